@@ -1,0 +1,96 @@
+import type { InferType } from 'yup';
+import { accept, reject } from '../input/parsed';
+import { currencies } from '../money/currency';
+import { payoutRails } from '../rules/quote';
+import { accountStatuses } from '../rules/send';
+import { transferStates } from '../rules/transfer-states';
+import { choice, group, id, instant, typed } from './fields';
+import { depositRails, depositStates } from './receiving';
+import * as reply from './reply-fields';
+import { route } from './route';
+import { checked, stripped } from './schema';
+
+const transactionTypes = ['card', 'send', 'receive', 'reward', 'fee', 'reversal'] as const;
+
+const account = reply.record({
+  id: reply.id(),
+  ownerId: reply.id(),
+  balanceCents: reply.integer(),
+  currency: reply.oneOf(['USD']),
+  rewardRate: reply.text(),
+  status: reply.oneOf(accountStatuses),
+});
+
+const transaction = reply.record({
+  id: reply.id(),
+  accountId: reply.id(),
+  userId: reply.id(),
+  type: reply.oneOf(transactionTypes),
+  amountCents: reply.integer(),
+  /** What was sent or received, where that was not dollars. */
+  originalMinor: reply.integer().nullable(),
+  originalCurrency: reply.oneOf(currencies).nullable(),
+  counterparty: reply.text(),
+  rail: reply.oneOf([...depositRails, ...payoutRails]),
+  /** The transfer or deposit behind it. */
+  refId: reply.id(),
+  state: reply.oneOf(['pending', 'posted', 'declined', 'held']),
+  occurredAt: reply.instant(),
+  transfer: reply
+    .record({
+      state: reply.oneOf(transferStates),
+      nickname: reply.text().nullable(),
+      institution: reply.text().nullable(),
+    })
+    .nullable(),
+});
+
+const transactionDetail = transaction.shape({
+  reference: reply.text().nullable(),
+  deposit: reply
+    .record({
+      state: reply.oneOf(depositStates),
+      /** The payer's own words or number. */
+      memo: reply.text().nullable(),
+      network: reply.text().nullable(),
+      timeline: reply.timeline(depositStates),
+    })
+    .nullable(),
+});
+
+const matching = (pattern: RegExp) =>
+  typed((value) => (pattern.test(value) ? accept(value) : reject('invalid')));
+
+const transactionQuery = group({
+  id: id(),
+  cursor: matching(/^\d{1,14}_\d{1,15}$/),
+  /** 1 to 100. */
+  limit: matching(/^([1-9]\d?|100)$/),
+  type: choice(transactionTypes),
+  from: instant(),
+  before: instant(),
+});
+
+export type Account = InferType<typeof account>;
+export type Transaction = InferType<typeof transaction>;
+export type TransactionRail = Transaction['rail'];
+export type TransactionDetail = InferType<typeof transactionDetail>;
+export type TransactionQuery = InferType<typeof transactionQuery>;
+
+export const accounts = {
+  get: route('GET', '/v1/accounts/{id}', 'session', 'An account and its balance')
+    .input(checked(group({ id: id() })))
+    .output(stripped(account)),
+
+  transactions: route('GET', '/v1/accounts/{id}/transactions', 'session', 'Activity, newest first')
+    .input(checked(transactionQuery))
+    .output(
+      stripped(
+        reply.record({ items: reply.list(transaction), nextCursor: reply.text().nullable() }),
+      ),
+    ),
+
+  transaction: route('GET', '/v1/transactions/{id}', 'session', 'One transaction')
+    .input(checked(group({ id: id() })))
+    .output(stripped(transactionDetail)),
+};

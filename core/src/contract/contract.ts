@@ -1,0 +1,9 @@
+import { accounts } from './accounts';
+import { identity } from './identity';
+import { receiving } from './receiving';
+import { recipients } from './recipients';
+import { signIn } from './sign-in';
+import { transfers } from './transfers';
+
+/** The whole API. The server implements it, the app calls it, and OpenAPI is generated from it. */
+export const contract = { signIn, identity, accounts, receiving, recipients, transfers };

@@ -1,0 +1,82 @@
+import * as yup from 'yup';
+import { parseSixDigits } from '../input/credentials';
+import { accept, reject, type Parsed } from '../input/parsed';
+import { cleanText } from '../input/text';
+import { MAX_MINOR } from '../money/currency';
+import { countryCodes } from '../translations/countries';
+import type { FieldProblem } from '../translations/field-problem';
+
+// The fields that requests are made of. Each error is a `FieldProblem`, put into words later.
+
+/** A string that is never made from something else: as a number, 004719 has lost its zeros. */
+export const text = () => yup.string().clone({ coerce: false }).typeError('invalid');
+
+/** An object of these fields alone. Others go before yup looks: one named `constructor` makes it throw. */
+export const group = <Shape extends yup.ObjectShape>(shape: Shape) =>
+  yup
+    .object(shape)
+    .typeError('invalid')
+    .transform((value: unknown, _raw, schema) => {
+      if (!value || !schema.isType(value)) return value;
+      return Object.fromEntries(
+        Object.entries(value).filter(([key]) => Object.hasOwn(schema.fields, key)),
+      );
+    });
+
+/** Text as a person typed it, which comes out canonical. Blank is the same as absent. */
+export function typed(parse: (text: string) => Parsed<FieldProblem>) {
+  return text()
+    .transform((value: unknown) => {
+      if (typeof value !== 'string') return value ?? undefined;
+      if (cleanText(value) === '') return undefined;
+      const parsed = parse(value);
+      return parsed.ok ? parsed.value : value;
+    })
+    .test((value, { createError }) => {
+      const parsed = value === undefined ? undefined : parse(value);
+      return !parsed || parsed.ok || createError({ message: parsed.reason });
+    });
+}
+
+export const line = (longest: number) =>
+  typed((value) => {
+    const clean = cleanText(value);
+    return clean.length > longest ? reject('too_long') : accept(clean);
+  });
+
+/** One of a list, in any case. */
+export const choice = <Value extends string>(values: readonly Value[]) =>
+  typed((value) => {
+    const wanted = cleanText(value).toLowerCase();
+    const found = values.find((candidate) => candidate.toLowerCase() === wanted);
+    return found === undefined ? reject('not_a_choice') : accept(found);
+  }).oneOf(values, 'not_a_choice');
+
+export const country = () => choice(countryCodes);
+
+export const id = () =>
+  typed((value) =>
+    /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i.test(value)
+      ? accept(value.toLowerCase())
+      : reject('invalid'),
+  ).required();
+
+export const instant = () =>
+  typed((value) => {
+    const date = new Date(/^[12]\d{3}-\d\d-\d\dT[\d:.]+(Z|[+-][\d:]+)$/.test(value) ? value : NaN);
+    return Number.isNaN(date.getTime()) ? reject('invalid') : accept(date.toISOString());
+  });
+
+export const minorUnits = () =>
+  yup
+    .number()
+    .clone({ coerce: false })
+    .typeError('not_a_number')
+    .integer('too_many_decimals')
+    .positive('negative')
+    .max(MAX_MINOR, 'too_large');
+
+/** What guarded routes ask for: the PIN, or the secret that the phone's biometrics release. */
+export const confirmation = group({ pin: typed(parseSixDigits), deviceSecret: line(100) });
+
+export type Confirmation = yup.InferType<typeof confirmation>;

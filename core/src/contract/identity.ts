@@ -1,0 +1,143 @@
+import { boolean, type InferType } from 'yup';
+import { parseNewPin } from '../input/credentials';
+import {
+  isSsnOrItin,
+  parseBirthDate,
+  parseName,
+  parseOfficialNumber,
+  parseTimeZone,
+} from '../input/identity';
+import { kycStates } from '../rules/access';
+import { countryCodes } from '../translations/countries';
+import { choice, country, group, line, text, typed } from './fields';
+import * as reply from './reply-fields';
+import { route } from './route';
+import { checked, stripped } from './schema';
+
+export const documentTypes = ['passport', 'drivers_license', 'national_id'] as const;
+
+export const rejectionReasons = [
+  'document_unreadable',
+  'document_expired',
+  'selfie_mismatch',
+  'details_mismatch',
+  'other',
+] as const;
+
+export type RejectionReason = (typeof rejectionReasons)[number];
+
+/** The base64 of a JPEG of 1.5 MB. */
+export const LONGEST_PHOTO = 2_000_000;
+
+export const hasBackSide = (documentType: unknown) => documentType !== 'passport';
+
+const photo = () =>
+  text()
+    .max(LONGEST_PHOTO, 'photo_too_large')
+    .matches(/^\/9j\/[A-Za-z\d+/]+={0,2}$/, 'photo_not_jpeg');
+
+export const personalDetails = group({
+  legalName: typed(parseName).required(),
+  dob: typed(parseBirthDate).required(),
+  country: country().required(),
+  address: group({
+    line1: line(100).required(),
+    line2: line(100),
+    city: line(60).required(),
+    region: line(60),
+    postalCode: line(12),
+  }).when('country', ([where], address) =>
+    where === 'US'
+      ? address.shape({
+          region: line(60).required(),
+          postalCode: line(12)
+            .required()
+            .matches(/^\d{5}([ -]?\d{4})?$/, 'zip_invalid'),
+        })
+      : address,
+  ),
+  taxId: typed(parseOfficialNumber).when('country', ([where], taxId) =>
+    where === 'US'
+      ? taxId.required().test('ssn', 'ssn_invalid', (value) => !value || isSsnOrItin(value))
+      : taxId,
+  ),
+});
+
+export const identityDocument = group({
+  documentType: choice(documentTypes).required(),
+  documentNumber: typed(parseOfficialNumber).required(),
+  frontPhoto: photo().required('photo_required'),
+  backPhoto: photo().when('documentType', ([type], back) =>
+    hasBackSide(type) ? back.required('photo_required') : back.strip(),
+  ),
+  selfie: photo().required('photo_required'),
+});
+
+const identitySubmission = personalDetails.concat(identityDocument).shape({
+  /** To the fee table, and to getting documents electronically. */
+  consent: boolean().strict().typeError('invalid').required().isTrue('consent_required'),
+  timeZone: typed(parseTimeZone).required(),
+  /** Needed the first time. A retry keeps the PIN already chosen. */
+  pin: typed(parseNewPin),
+});
+
+export type PersonalDetails = InferType<typeof personalDetails>;
+export type IdentityDocument = InferType<typeof identityDocument>;
+export type IdentitySubmission = InferType<typeof identitySubmission>;
+export type Address = PersonalDetails['address'];
+
+const me = reply.record({
+  id: reply.id(),
+  email: reply.text(),
+  kycState: reply.oneOf(kycStates),
+  kycRejection: reply.oneOf(rejectionReasons).nullable(),
+  legalName: reply.text().nullable(),
+  dob: reply.text().nullable(),
+  country: reply.oneOf(countryCodes).nullable(),
+  address: reply
+    .record({
+      line1: reply.text(),
+      line2: reply.text().optional(),
+      city: reply.text(),
+      region: reply.text().optional(),
+      postalCode: reply.text().optional(),
+    })
+    .nullable(),
+  hasPin: reply.flag(),
+  /** Whether this session has a device secret. */
+  hasBiometrics: reply.flag(),
+  accounts: reply.list(reply.record({ id: reply.id(), role: reply.oneOf(['owner', 'member']) })),
+});
+
+export type Me = InferType<typeof me>;
+
+/** In cents. Null is for what the account does not offer. */
+const feeSchedule = reply.record({
+  monthly: reply.integer(),
+  perPurchase: reply.integer(),
+  atmWithdrawal: reply.integer().nullable(),
+  cashReload: reply.integer().nullable(),
+  balanceInquiry: reply.integer(),
+  customerService: reply.integer(),
+  inactivity: reply.integer(),
+  send: reply.integer(),
+});
+
+const terms = reply.record({
+  providerName: reply.text(),
+  supportEmail: reply.text(),
+  feesCents: feeSchedule,
+  unsupportedCountries: reply.list(reply.text()),
+});
+
+export type Terms = InferType<typeof terms>;
+
+export const identity = {
+  me: route('GET', '/v1/me', 'session', 'The signed-in person').output(stripped(me)),
+
+  terms: route('GET', '/v1/terms', 'public', 'The provider and its fees').output(stripped(terms)),
+
+  submit: route('POST', '/v1/identity', 'session', 'Start the identity check and open the account')
+    .input(checked(identitySubmission))
+    .output(stripped(me)),
+};

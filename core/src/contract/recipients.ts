@@ -1,0 +1,90 @@
+import type { InferType, StringSchema } from 'yup';
+import { parseClabe } from '../input/clabe';
+import { parseIban } from '../input/iban';
+import { parseName } from '../input/identity';
+import { parsePhilippineAccountNumber, parsePhilippineMobile } from '../input/philippine-numbers';
+import { philippineBanks } from '../institutions/philippine-banks';
+import { walletProviders } from '../institutions/philippine-wallets';
+import { payoutCurrencies } from '../money/currency';
+import { countryCodes } from '../translations/countries';
+import { choice, confirmation, country, group, id, line, typed } from './fields';
+import * as reply from './reply-fields';
+import { route } from './route';
+import { checked, nothing, stripped } from './schema';
+
+export const payoutTypes = ['wallet', 'bank'] as const;
+
+/** Required for one kind of destination, and dropped from every other. */
+function onlyFor<Field extends StringSchema>(kind: string, field: Field): Field {
+  return field.when(['currency', 'payoutType'], (chosen: unknown[]) =>
+    chosen.join(' ') === kind ? field.required() : field.strip(),
+  );
+}
+
+const names = group({ name: typed(parseName).required(), nickname: line(40), country: country() });
+
+export const recipientFields = names.shape({
+  currency: choice(payoutCurrencies).required(),
+  payoutType: choice(payoutTypes)
+    .required()
+    .when('currency', ([currency], type) =>
+      currency === 'PHP' ? type : type.notOneOf(['wallet'], 'banks_only'),
+    ),
+  bankCode: onlyFor('PHP bank', choice(philippineBanks.map((bank) => bank.code))),
+  accountNumber: onlyFor('PHP bank', typed(parsePhilippineAccountNumber)),
+  walletProvider: onlyFor('PHP wallet', choice(walletProviders)),
+  mobile: onlyFor('PHP wallet', typed(parsePhilippineMobile)),
+  clabe: onlyFor('MXN bank', typed(parseClabe)),
+  iban: onlyFor('EUR bank', typed(parseIban)),
+});
+
+export const recipientDetails = reply.record({
+  name: reply.text(),
+  nickname: reply.text().nullable(),
+  country: reply.oneOf(countryCodes),
+  currency: reply.oneOf(payoutCurrencies),
+  payoutType: reply.oneOf(payoutTypes),
+  bankCode: reply.text().nullable(),
+  accountNumber: reply.text().nullable(),
+  walletProvider: reply.oneOf(walletProviders).nullable(),
+  mobile: reply.text().nullable(),
+  clabe: reply.text().nullable(),
+  iban: reply.text().nullable(),
+});
+
+const recipient = recipientDetails.shape({
+  id: reply.id(),
+  ownerId: reply.id(),
+  createdAt: reply.instant(),
+});
+
+export type RecipientNames = InferType<typeof names>;
+export type RecipientFields = InferType<typeof recipientFields>;
+export type RecipientDetails = InferType<typeof recipientDetails>;
+export type Recipient = InferType<typeof recipient>;
+
+/** A recipient's own details, without the fields of the row that holds them. */
+export const detailsOfRecipient = (saved: RecipientDetails): RecipientDetails =>
+  recipientDetails.cast(saved, { stripUnknown: true });
+
+export const recipients = {
+  list: route('GET', '/v1/recipients', 'session', 'Saved recipients').output(
+    stripped(reply.record({ items: reply.list(recipient) })),
+  ),
+
+  create: route('POST', '/v1/recipients', 'session', 'Save a recipient')
+    .input(checked(recipientFields))
+    .output(stripped(recipient)),
+
+  rename: route('PATCH', '/v1/recipients/{id}', 'session', 'Change the names or the country')
+    .input(checked(names.shape({ id: id() })))
+    .output(stripped(recipient)),
+
+  replace: route('PUT', '/v1/recipients/{id}', 'pin', 'Change where the money lands')
+    .input(checked(recipientFields.shape({ id: id(), confirmation })))
+    .output(stripped(recipient)),
+
+  remove: route('DELETE', '/v1/recipients/{id}', 'session', 'Delete a recipient')
+    .input(checked(group({ id: id() })))
+    .output(nothing),
+};

@@ -1,0 +1,32 @@
+import { parseEmail, parseSixDigits } from '../input/credentials';
+import { confirmation, group, typed } from './fields';
+import * as reply from './reply-fields';
+import { route } from './route';
+import { checked, nothing, stripped } from './schema';
+
+export const codeRequest = group({ email: typed(parseEmail).required() });
+
+const sessionRequest = codeRequest.shape({ code: typed(parseSixDigits).required() });
+
+export const signIn = {
+  requestCode: route('POST', '/v1/sign-in/codes', 'public', 'Email a one-time code')
+    .input(checked(codeRequest))
+    .output(nothing),
+
+  createSession: route('POST', '/v1/sessions', 'public', 'Trade the code for a session')
+    .input(checked(sessionRequest))
+    .output(stripped(reply.record({ token: reply.text(), userId: reply.id() }))),
+
+  signOut: route('DELETE', '/v1/sessions/current', 'session', 'Sign out').output(nothing),
+
+  enrolBiometrics: route('PUT', '/v1/sessions/current/biometrics', 'pin', 'Get a device secret')
+    .input(checked(group({ confirmation })))
+    .output(stripped(reply.record({ deviceSecret: reply.text() }))),
+
+  removeBiometrics: route(
+    'DELETE',
+    '/v1/sessions/current/biometrics',
+    'session',
+    'Revoke the device secret',
+  ).output(nothing),
+};

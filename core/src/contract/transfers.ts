@@ -1,0 +1,90 @@
+import { mixed, type InferType } from 'yup';
+import { payoutCurrencies } from '../money/currency';
+import { isRefusal } from '../refusals';
+import { payoutRails, sendWarnings } from '../rules/quote';
+import { failureReasons, transferStates } from '../rules/transfer-states';
+import { confirmation, group, id, minorUnits } from './fields';
+import { recipientDetails } from './recipients';
+import * as reply from './reply-fields';
+import { route } from './route';
+import { checked, stripped } from './schema';
+
+const quoteRequest = group({
+  accountId: id(),
+  recipientId: id(),
+  sourceCents: minorUnits(),
+  targetMinor: minorUnits(),
+});
+
+const priced = reply.record({
+  id: reply.id(),
+  accountId: reply.id(),
+  recipientId: reply.id(),
+  /** As they were when quoted, whatever happens to the saved recipient. */
+  recipient: recipientDetails,
+  sourceCents: reply.integer(),
+  targetCurrency: reply.oneOf(payoutCurrencies),
+  targetMinor: reply.integer(),
+  rate: reply.text(),
+  feeCents: reply.integer(),
+  rail: reply.oneOf(payoutRails),
+});
+
+const quote = priced.shape({
+  expiresAt: reply.instant(),
+  /** Why it cannot be paid as things stand. */
+  refusal: mixed(isRefusal)
+    .defined()
+    .nullable()
+    .meta({ jsonSchema: { type: ['object', 'null'] } }),
+  warnings: reply.list(reply.oneOf(sendWarnings)),
+});
+
+const transfer = priced.shape({
+  userId: reply.id(),
+  quoteId: reply.id(),
+  reference: reply.text(),
+  state: reply.oneOf(transferStates),
+  failureReason: reply.oneOf(failureReasons).nullable(),
+  /** Cancel came after dispatch, so the partner's word decides. */
+  cancelRequested: reply.flag(),
+  timeline: reply.timeline(transferStates),
+  createdAt: reply.instant(),
+  updatedAt: reply.instant(),
+});
+
+export type QuoteRequest = InferType<typeof quoteRequest>;
+export type Quote = InferType<typeof quote>;
+export type Transfer = InferType<typeof transfer>;
+
+export const transfers = {
+  maximum: route(
+    'GET',
+    '/v1/accounts/{accountId}/maximum-send',
+    'session',
+    'The most one send can be',
+  )
+    .input(checked(group({ accountId: id() })))
+    .output(stripped(reply.record({ sourceCents: reply.integer().nullable() }))),
+
+  quote: route('POST', '/v1/quotes', 'session', 'Price a send, given exactly one of its amounts')
+    .input(checked(quoteRequest))
+    .output(stripped(quote)),
+
+  create: route(
+    'POST',
+    '/v1/transfers',
+    'pin',
+    'Send a quote. An id sent again returns its transfer',
+  )
+    .input(checked(group({ id: id(), quoteId: id(), confirmation })))
+    .output(stripped(transfer)),
+
+  get: route('GET', '/v1/transfers/{id}', 'session', 'One transfer')
+    .input(checked(group({ id: id() })))
+    .output(stripped(transfer)),
+
+  cancel: route('POST', '/v1/transfers/{id}/cancel', 'session', 'Cancel a pending transfer')
+    .input(checked(group({ id: id() })))
+    .output(stripped(transfer)),
+};

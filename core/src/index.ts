@@ -1,0 +1,40 @@
+export type * from './contract/accounts';
+export { contract } from './contract/contract';
+export * as field from './contract/fields';
+export type { Confirmation } from './contract/fields';
+export * from './contract/identity';
+export * from './contract/live';
+export * from './contract/receiving';
+export * from './contract/recipients';
+export { check, checked } from './contract/schema';
+export { codeRequest } from './contract/sign-in';
+export type * from './contract/transfers';
+
+export * from './input/amount';
+export * from './input/clabe';
+export * from './input/credentials';
+export * from './input/iban';
+export * from './input/philippine-numbers';
+export * from './input/text';
+
+export * from './institutions/philippine-banks';
+export * from './institutions/philippine-wallets';
+
+export * from './money/arithmetic';
+export * from './money/currency';
+export * from './money/format';
+
+export * from './refusals';
+
+export * from './rules/access';
+export * from './rules/destination';
+export * from './rules/eligibility';
+export * from './rules/pin-lock';
+export * from './rules/quote';
+export * from './rules/send';
+export * from './rules/transfer-states';
+
+export * from './translations/countries';
+export type { NoticeKind } from './translations/en/mail';
+export * from './translations/field-problem';
+export * from './translations/translator';

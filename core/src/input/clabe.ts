@@ -1,0 +1,27 @@
+import { mexicanBanks } from '../institutions/mexican-banks';
+import { accept, reject, type Parsed } from './parsed';
+import { compact } from './text';
+
+const digitsOf = (text: string) => compact(text).replace(/^(CUENTA)?CLABE(INTERBANCARIA)?:?/, '');
+
+export function parseClabe(text: string): Parsed<'clabe_length' | 'clabe_invalid'> {
+  const clabe = digitsOf(text);
+  if (!/^\d{18}$/.test(clabe)) return reject('clabe_length');
+  return withClabeCheckDigit(clabe.slice(0, 17)) === clabe
+    ? accept(clabe)
+    : reject('clabe_invalid');
+}
+
+/** Completes 17 digits into a CLABE: weighted 3, 7, 1 in turn, all 18 sum to a multiple of ten. */
+export function withClabeCheckDigit(digits: string): string {
+  const sum = digits
+    .split('')
+    .reduce((total, digit, place) => total + Number(digit) * Number('371'[place % 3]), 0);
+  return `${digits}${(10 - (sum % 10)) % 10}`;
+}
+
+/** The bank that a CLABE's first three digits name, so that it can show while the rest is typed. */
+export const bankOfClabe = (text: string) => mexicanBanks.get(digitsOf(text).slice(0, 3));
+
+/** Bank, city, account and check digit: `646 180 00000000001 2`. */
+export const formatClabe = (clabe: string) => clabe.replace(/^(.{3})(.{3})(.{11})/, '$1 $2 $3 ');

@@ -1,0 +1,16 @@
+import { isValidIBAN } from 'ibantools';
+import { sepaCountries } from '../institutions/sepa-countries';
+import { accept, reject, type Parsed } from './parsed';
+import { compact } from './text';
+
+export function parseIban(text: string): Parsed<'iban_invalid' | 'iban_outside_sepa'> {
+  const iban = compact(text).replace(/^IBAN:?/, '');
+  // The shape is checked first because ibantools can hang on other characters.
+  if (!/^[A-Z]{2}\d{2}[A-Z\d]{11,30}$/.test(iban) || !isValidIBAN(iban)) {
+    return reject('iban_invalid');
+  }
+  return sepaCountries.has(iban.slice(0, 2)) ? accept(iban) : reject('iban_outside_sepa');
+}
+
+/** `DE89 3704 0044 …`, as banks print it. */
+export const formatIban = (iban: string) => iban.replace(/.{4}(?=.)/g, '$& ');

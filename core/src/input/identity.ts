@@ -1,0 +1,38 @@
+import { accept, reject, type Parsed } from './parsed';
+import { cleanText, compact } from './text';
+
+/** One name or five, in any script: all that a name needs is a letter. */
+export function parseName(text: string): Parsed<'name_invalid' | 'too_long'> {
+  const name = cleanText(text).replace(/[‘’ʼ]/g, "'");
+  if (name.length > 100) return reject('too_long');
+  return /\p{L}/u.test(name) ? accept(name) : reject('name_invalid');
+}
+
+/** A calendar day, year first. It stays text throughout, so no time zone can shift it. */
+export function parseBirthDate(text: string): Parsed<'date_invalid'> {
+  const [, year, month = '', day = ''] =
+    /^((?:19|20)\d\d) ?- ?(\d\d?) ?- ?(\d\d?)$/.exec(cleanText(text)) ?? [];
+  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  // February 30 rolls over into March, and so comes back as another day.
+  const exists = new Date(`${date}T00:00:00Z`).getUTCDate() === Number(day);
+  return exists ? accept(date) : reject('date_invalid');
+}
+
+/** The number on an ID document, or a tax ID from outside the U.S. */
+export function parseOfficialNumber(text: string): Parsed<'official_number_invalid'> {
+  const number = compact(text).replace(/[/()]/g, '');
+  return /^[\p{L}\d&*]{4,30}$/u.test(number) ? accept(number) : reject('official_number_invalid');
+}
+
+const ssn = /^(?!000|666|9)\d{3}(?!00)\d\d(?!0000)\d{4}$/;
+const itin = /^9\d\d(5\d|6[0-5]|7\d|8[0-8]|9[0-24-9])\d{4}$/;
+
+export const isSsnOrItin = (taxId: string) => ssn.test(taxId) || itin.test(taxId);
+
+export function parseTimeZone(text: string): Parsed<'invalid'> {
+  try {
+    return accept(new Intl.DateTimeFormat('en', { timeZone: text }).resolvedOptions().timeZone);
+  } catch {
+    return reject('invalid');
+  }
+}

@@ -1,0 +1,8 @@
+/** What a person typed, read into its one canonical form, or the reason it cannot be. */
+export type Parsed<Reason extends string> =
+  { ok: true; value: string } | { ok: false; reason: Reason };
+
+export const accept = (value: string) => ({ ok: true, value }) as const;
+
+export const reject = <const Reason extends string>(reason: Reason) =>
+  ({ ok: false, reason }) as const;

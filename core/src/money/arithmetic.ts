@@ -1,0 +1,45 @@
+/** Units of another currency per dollar, as an exact decimal with six places: `56.400000`. */
+export type Rate = string;
+
+const MILLION = 1_000_000n;
+const USDC_UNITS_PER_CENT = 10_000n;
+
+/** What `sourceCents` buy at `rate`. */
+export function targetMinorFor(sourceCents: number, rate: Rate): number {
+  return toSafeInteger(divideHalfEven(BigInt(sourceCents) * millionthsOf(rate), MILLION));
+}
+
+/** What `targetMinor` costs at `rate`. */
+export function sourceCentsFor(targetMinor: number, rate: Rate): number {
+  return toSafeInteger(divideHalfEven(BigInt(targetMinor) * MILLION, millionthsOf(rate)));
+}
+
+/** USDC is worth a dollar each, rounded down to whole cents. */
+export function centsForUsdc(usdcMinor: number): number {
+  return toSafeInteger(BigInt(usdcMinor) / USDC_UNITS_PER_CENT);
+}
+
+/** The rate as people see it, to four places. */
+export function tenThousandthsOf(rate: Rate): number {
+  return toSafeInteger(divideHalfEven(millionthsOf(rate), 100n));
+}
+
+function millionthsOf(rate: Rate): bigint {
+  const millionths = /^\d+\.\d{6}$/.test(rate) ? BigInt(rate.replace('.', '')) : 0n;
+  if (millionths === 0n) throw new RangeError(`Not a positive rate with six places: ${rate}`);
+  return millionths;
+}
+
+function divideHalfEven(dividend: bigint, divisor: bigint): bigint {
+  if (dividend < 0n) return -divideHalfEven(-dividend, divisor);
+  const quotient = dividend / divisor;
+  const twiceTheRest = (dividend % divisor) * 2n;
+  if (twiceTheRest === divisor) return quotient + (quotient % 2n);
+  return twiceTheRest > divisor ? quotient + 1n : quotient;
+}
+
+function toSafeInteger(value: bigint): number {
+  const integer = Number(value);
+  if (!Number.isSafeInteger(integer)) throw new RangeError(`Amount too large: ${value}`);
+  return integer;
+}

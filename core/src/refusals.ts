@@ -1,0 +1,72 @@
+/** Every way the server says no, with its HTTP status. Their words are in the translations. */
+export const refusalStatus = {
+  invalid_input: 400,
+  not_json: 400,
+  code_wrong: 400,
+  bad_signature: 401,
+  session_expired: 401,
+  confirmation_required: 403,
+  pin_wrong: 403,
+  biometrics_unknown: 403,
+  not_allowed: 403,
+  verification_pending: 403,
+  verification_required: 403,
+  account_frozen: 403,
+  not_found: 404,
+  identity_already_submitted: 409,
+  quote_expired: 409,
+  quote_used: 409,
+  recipient_changed: 409,
+  not_cancellable: 409,
+  too_large: 413,
+  too_many_recipients: 422,
+  amount_too_small: 422,
+  amount_too_large: 422,
+  insufficient_balance: 422,
+  daily_cap: 422,
+  // A 4xx, because the answer is definite. After a 5xx nobody knows what happened.
+  rates_unavailable: 424,
+  mail_unavailable: 424,
+  verification_unavailable: 424,
+  pin_locked: 429,
+  too_many_requests: 429,
+} as const;
+
+export type RefusalCode = keyof typeof refusalStatus;
+
+interface Details {
+  invalid_input: { fields: Record<string, string> };
+  pin_wrong: { triesLeft: number };
+  pin_locked: { until: string };
+  too_many_requests: { until: string };
+  too_many_recipients: { most: number };
+  amount_too_small: { minCents: number };
+  amount_too_large: { maxCents: number };
+  insufficient_balance: { feeCents: number };
+  daily_cap: { leftCents: number; freesAt: string };
+}
+
+export type PlainRefusalCode = Exclude<RefusalCode, keyof Details>;
+
+export type Refusal =
+  | { code: PlainRefusalCode }
+  | { [Code in keyof Details]: { code: Code } & Details[Code] }[keyof Details];
+
+export class Refused extends Error {
+  readonly refusal: Refusal;
+
+  constructor(refusal: Refusal, options?: ErrorOptions) {
+    super(refusal.code, options);
+    this.refusal = refusal;
+  }
+}
+
+/** Ends the request, and rolls back any transaction around it. */
+export function refuse(refusal: Refusal | PlainRefusalCode, options?: ErrorOptions): never {
+  throw new Refused(typeof refusal === 'string' ? { code: refusal } : refusal, options);
+}
+
+export function isRefusal(value: unknown): value is Refusal {
+  const code = typeof value === 'object' && value !== null && 'code' in value && value.code;
+  return typeof code === 'string' && Object.hasOwn(refusalStatus, code);
+}

@@ -1,0 +1,56 @@
+import { bankOfClabe, formatClabe } from '../input/clabe';
+import { formatIban } from '../input/iban';
+import { formatPhilippineMobile } from '../input/philippine-numbers';
+import { philippineBank } from '../institutions/philippine-banks';
+import { walletNames, type WalletProvider } from '../institutions/philippine-wallets';
+import type { PayoutCurrency } from '../money/currency';
+import { isCountry, type Country } from '../translations/countries';
+
+/** Where a recipient's money lands. Only the fields of one kind of destination are set. */
+export interface Destination {
+  bankCode?: string | null;
+  accountNumber?: string | null;
+  walletProvider?: WalletProvider | null;
+  mobile?: string | null;
+  clabe?: string | null;
+  iban?: string | null;
+}
+
+/** Equal for two recipients exactly when money sent to them lands in the same place. */
+export function destinationKey(to: Destination): string {
+  return [to.bankCode, to.accountNumber, to.walletProvider, to.mobile, to.clabe, to.iban]
+    .filter(Boolean)
+    .join(':');
+}
+
+/** Where the account is held, which is where most recipients live. */
+export function countryOfDestination(
+  to: Destination & { currency: PayoutCurrency },
+): Country | undefined {
+  const code = { PHP: 'PH', MXN: 'MX', EUR: to.iban?.slice(0, 2) ?? '' }[to.currency];
+  return isCountry(code) ? code : undefined;
+}
+
+/** The bank or wallet by its everyday name, where we know it. */
+export function institutionOf(to: Destination): string | undefined {
+  if (to.walletProvider) return walletNames[to.walletProvider];
+  if (to.clabe) return bankOfClabe(to.clabe);
+  const bank = philippineBank(to.bankCode);
+  return bank?.shortName ?? bank?.name;
+}
+
+/** The whole number, grouped for checking by eye. */
+export function formatDestinationNumber(to: Destination): string {
+  if (to.mobile) return formatPhilippineMobile(to.mobile);
+  if (to.clabe) return formatClabe(to.clabe);
+  if (to.iban) return formatIban(to.iban);
+  return to.accountNumber ?? '';
+}
+
+/** Something unusual about a valid destination. Our lists are second-hand, so it never refuses. */
+export function destinationDoubt(to: Destination): 'unlisted_bank' | 'unusual_length' | null {
+  if (to.clabe && !bankOfClabe(to.clabe)) return 'unlisted_bank';
+  const lengths = philippineBank(to.bankCode)?.accountLengths;
+  const unusual = to.accountNumber && lengths && !lengths.includes(to.accountNumber.length);
+  return unusual ? 'unusual_length' : null;
+}

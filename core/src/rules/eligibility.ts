@@ -1,0 +1,17 @@
+const ADULT_AGE = 18;
+
+interface Terms {
+  /** `YYYY-MM-DD`, where the person is. */
+  today: string;
+  unsupportedCountries: readonly string[];
+}
+
+/** What stops this person from opening an account, by field. Empty when nothing does. */
+export function eligibilityProblems(person: { dob: string; country: string }, terms: Terms) {
+  const problems: { dob?: 'under_age'; country?: 'country_unsupported' } = {};
+  // Days compare as text, so someone born on February 29 comes of age on March 1.
+  const comesOfAge = person.dob.replace(/^\d+/, (year) => String(Number(year) + ADULT_AGE));
+  if (comesOfAge > terms.today) problems.dob = 'under_age';
+  if (terms.unsupportedCountries.includes(person.country)) problems.country = 'country_unsupported';
+  return problems;
+}

@@ -1,0 +1,61 @@
+import { philippineBank } from '../institutions/philippine-banks';
+import { sourceCentsFor, targetMinorFor, type Rate } from '../money/arithmetic';
+import type { Destination } from './destination';
+
+export const QUOTE_LIFE_SECONDS = 30;
+
+const INSTAPAY_CEILING_MINOR = 50_000_00;
+const WALLET_MONTHLY_CEILING_MINOR = 100_000_00;
+
+export type TypedAmount = { sourceCents: number } | { targetMinor: number };
+
+export interface Figures {
+  sourceCents: number;
+  targetMinor: number;
+  rate: Rate;
+  feeCents: number;
+}
+
+/** The side that was typed stays exact, and the other is derived from it once. */
+export function convert(typed: TypedAmount, rate: Rate) {
+  return 'sourceCents' in typed
+    ? { sourceCents: typed.sourceCents, targetMinor: targetMinorFor(typed.sourceCents, rate) }
+    : { sourceCents: sourceCentsFor(typed.targetMinor, rate), targetMinor: typed.targetMinor };
+}
+
+export const totalCentsOf = (figures: Pick<Figures, 'sourceCents' | 'feeCents'>) =>
+  figures.sourceCents + figures.feeCents;
+
+export const sameFigures = (a: Figures, b: Figures) =>
+  (['sourceCents', 'targetMinor', 'rate', 'feeCents'] as const).every((key) => a[key] === b[key]);
+
+export const payoutRails = ['instapay', 'pesonet', 'spei', 'sepa'] as const;
+export type PayoutRail = (typeof payoutRails)[number];
+
+export function payoutRailFor(to: Destination, targetMinor: number): PayoutRail {
+  if (to.iban) return 'sepa';
+  if (to.clabe) return 'spei';
+  const onInstaPay = to.walletProvider ? true : philippineBank(to.bankCode)?.instaPay;
+  return onInstaPay && targetMinor <= INSTAPAY_CEILING_MINOR ? 'instapay' : 'pesonet';
+}
+
+export const arrivalBy = (rail: PayoutRail) => (rail === 'pesonet' ? 'business_day' : 'instant');
+
+export const sendWarnings = ['first_send', 'repeat_send', 'wallet_ceiling'] as const;
+
+/** What this person has sent to one destination and not had back. */
+export interface DestinationHistory {
+  everSent: boolean;
+  sameAmountWithinADay: boolean;
+  thisMonthMinor: number;
+}
+
+export function warningsFor(to: Destination, targetMinor: number, history: DestinationHistory) {
+  const monthMinor = history.thisMonthMinor + targetMinor;
+  const applies = {
+    first_send: !history.everSent,
+    repeat_send: history.sameAmountWithinADay,
+    wallet_ceiling: Boolean(to.walletProvider) && monthMinor > WALLET_MONTHLY_CEILING_MINOR,
+  };
+  return sendWarnings.filter((warning) => applies[warning]);
+}

@@ -1,0 +1,52 @@
+export const openTransferStates = ['pending', 'processing'] as const;
+/** The sender has had the amount and the fee back. */
+export const reversedTransferStates = ['failed', 'cancelled', 'returned'] as const;
+export const transferStates = [
+  ...openTransferStates,
+  'completed',
+  ...reversedTransferStates,
+] as const;
+
+export type TransferState = (typeof transferStates)[number];
+
+export const failureReasons = [
+  'account_not_found',
+  'account_closed',
+  'name_mismatch',
+  'recipient_limit',
+  'not_started',
+  'other',
+] as const;
+
+export type FailureReason = (typeof failureReasons)[number];
+
+export const isOpen = (state: TransferState) => openTransferStates.some((open) => open === state);
+
+export const isReversed = (state: TransferState) =>
+  reversedTransferStates.some((reversed) => reversed === state);
+
+/** What the payout partner can say of a payout that it has started or given up. */
+export type PayoutState = 'pending' | 'completed' | 'failed' | 'returned';
+
+/** `stale`: old news, since reports come late and out of order. `conflict`: for an operator. */
+type Next = Exclude<TransferState, 'pending'> | 'stale' | 'conflict';
+
+// prettier-ignore
+const onReport: Record<TransferState, Record<PayoutState, Next>> = {
+  pending:    { pending: 'processing', completed: 'completed', failed: 'failed',   returned: 'returned' },
+  processing: { pending: 'stale',      completed: 'completed', failed: 'failed',   returned: 'returned' },
+  completed:  { pending: 'stale',      completed: 'stale',     failed: 'returned', returned: 'returned' },
+  returned:   { pending: 'stale',      completed: 'stale',     failed: 'stale',    returned: 'stale' },
+  failed:     { pending: 'stale',      completed: 'conflict',  failed: 'stale',    returned: 'stale' },
+  cancelled:  { pending: 'stale',      completed: 'conflict',  failed: 'stale',    returned: 'stale' },
+};
+
+/** Where the partner's report takes a transfer. */
+export function stateAfterReport(
+  transfer: { state: TransferState; cancelRequested: boolean },
+  report: PayoutState,
+): Next {
+  const next = onReport[transfer.state][report];
+  const asWished = next === 'failed' && transfer.state === 'pending' && transfer.cancelRequested;
+  return asWished ? 'cancelled' : next;
+}

@@ -1,0 +1,53 @@
+import { createInstance, type i18n, type TFunction } from 'i18next';
+import { formatMoney } from '../money/format';
+import type { Refusal } from '../refusals';
+import { en } from './en';
+import { isFieldProblem } from './field-problem';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+    interpolationFormatTypeMap: { usd: number; moment: string };
+  }
+}
+
+const MINUTE_MS = 60_000;
+
+/** `locale` shapes numbers and times. Given a `timeZone`, times are in it and say so. */
+export function createTranslator({
+  locale,
+  timeZone,
+}: {
+  locale: string;
+  timeZone?: string;
+}): i18n {
+  const translator = createInstance();
+  void translator.init({
+    lng: 'en',
+    resources: { en: { translation: en } },
+    initAsync: false,
+    // Words are only ever drawn or mailed as plain text.
+    interpolation: { escapeValue: false },
+  });
+
+  const moment = new Intl.DateTimeFormat(locale, {
+    weekday: 'long',
+    hour: 'numeric',
+    minute: '2-digit',
+    ...(timeZone && { timeZone, timeZoneName: 'short' }),
+  });
+  // Rounded up, so that whoever comes back at the minute we name is not turned away again.
+  translator.services.formatter?.add('moment', (at: string) =>
+    moment.format(Math.ceil(Date.parse(at) / MINUTE_MS) * MINUTE_MS),
+  );
+  translator.services.formatter?.add('usd', (cents: number) =>
+    formatMoney(cents, { currency: 'USD', locale }),
+  );
+  return translator;
+}
+
+export const describeRefusal = (t: TFunction, refusal: Refusal): string =>
+  t(`refusals.${refusal.code}`, { replace: refusal });
+
+export const describeProblem = (t: TFunction, problem: string): string =>
+  t(`problems.${isFieldProblem(problem) ? problem : 'invalid'}`);
