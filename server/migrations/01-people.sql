@@ -1,0 +1,53 @@
+create type kyc_state as enum ('none', 'pending', 'approved', 'rejected');
+
+create table users (
+  id uuid primary key default gen_random_uuid(),
+  email text not null unique,
+  legal_name text,
+  dob date,
+  country char(2),
+  address jsonb,
+  kyc_state kyc_state not null default 'none',
+  kyc_attempt_id text unique,
+  kyc_rejection text,
+  document_number_hash bytea,
+  -- The payment partner's id for this person.
+  customer_id text unique,
+  consented_at timestamptz,
+  pin_hash bytea,
+  -- Shared by all sessions that have never given the PIN.
+  pin_misses integer not null default 0,
+  pin_locked_until timestamptz,
+  created_at timestamptz not null
+);
+
+create table sign_in_codes (
+  email text primary key,
+  code_hash bytea not null,
+  attempts integer not null,
+  expires_at timestamptz not null
+);
+create index on sign_in_codes (expires_at);
+
+create table sessions (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references users,
+  token_hash bytea not null unique,
+  device_secret_hash bytea,
+  -- A session that has given the PIN counts its own misses, so a thief cannot lock it out.
+  knows_pin boolean not null default false,
+  pin_misses integer not null default 0,
+  pin_locked_until timestamptz,
+  created_at timestamptz not null,
+  last_seen_at timestamptz not null,
+  expires_at timestamptz not null
+);
+create index on sessions (user_id);
+create index on sessions (expires_at);
+
+create table rate_limits (
+  key bytea primary key,
+  uses integer not null,
+  expires_at timestamptz not null
+);
+create index on rate_limits (expires_at);

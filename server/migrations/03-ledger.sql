@@ -1,0 +1,68 @@
+create table postings (
+  -- Taken under the account's lock, so it orders one account's postings.
+  id bigint generated always as identity primary key,
+  -- Names the cause, such as `send:<transfer id>`, so that no cause takes effect twice.
+  key text not null unique,
+  posted_at timestamptz not null
+);
+
+-- Only a customer's book has a balance row, so nothing queues on ours.
+create type book as enum ('customer', 'bank_partner', 'payouts_in_flight', 'fees');
+
+create table entries (
+  posting_id bigint not null references postings,
+  book book not null,
+  account_id uuid references accounts,
+  amount_cents bigint not null,
+  check ((book = 'customer') = (account_id is not null))
+);
+
+create function refuse_unbalanced_postings() returns trigger language plpgsql as $$
+begin
+  if exists (select from written group by posting_id having sum(amount_cents) <> 0) then
+    raise exception 'The entries of a posting must sum to zero';
+  end if;
+  return null;
+end $$;
+
+create trigger balanced after insert on entries referencing new table as written
+  for each statement execute function refuse_unbalanced_postings();
+
+create function refuse_change() returns trigger language plpgsql as $$
+begin
+  raise exception 'What is recorded in % never changes', tg_table_name;
+end $$;
+
+create trigger append_only before update or delete or truncate on postings
+  for each statement execute function refuse_change();
+create trigger append_only before update or delete or truncate on entries
+  for each statement execute function refuse_change();
+
+create type transaction_type as enum ('card', 'send', 'receive', 'reward', 'fee', 'reversal');
+create type transaction_state as enum ('pending', 'posted', 'declined', 'held');
+
+-- What people see. A row without a posting is outside the balance.
+create table transactions (
+  id uuid primary key,
+  -- Orders rows of the same instant.
+  seq bigint generated always as identity,
+  account_id uuid not null references accounts,
+  user_id uuid not null references users,
+  type transaction_type not null,
+  amount_cents bigint not null,
+  original_minor bigint,
+  original_currency text,
+  counterparty text not null,
+  rail text not null,
+  ref_id uuid not null,
+  state transaction_state not null,
+  posting_id bigint references postings,
+  occurred_at timestamptz not null,
+  check (state = 'pending' or (state = 'posted') = (posting_id is not null))
+);
+create index on transactions (account_id, occurred_at, seq);
+create index on transactions (account_id, type, occurred_at, seq);
+create index on transactions (ref_id);
+
+create trigger posted_is_final before update or delete on transactions
+  for each row when (old.state = 'posted') execute function refuse_change();

@@ -1,0 +1,12 @@
+import type { Account } from '@family/core';
+import type { Actor, Services } from '../../services';
+import { requireAccess } from '../membership/access';
+
+export async function getAccount(
+  { db }: Services,
+  actor: Actor,
+  { id }: { id: string },
+): Promise<Account> {
+  await requireAccess(db, actor, id, 'view');
+  return db.selectFrom('accounts').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+}

@@ -1,0 +1,31 @@
+import type { Tx } from '../../platform/database';
+import type { IdentityEvent } from '../../ports/partner-events';
+import { notify } from '../notifications/notify';
+
+/** Returns whether the event matched an attempt of ours. An attempt is decided once. */
+export async function applyIdentityEvent(
+  tx: Tx,
+  { attemptId, rejection }: IdentityEvent,
+): Promise<boolean> {
+  const user = await tx
+    .selectFrom('users')
+    .select(['id', 'kycState'])
+    .where('kycAttemptId', '=', attemptId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (user?.kycState !== 'pending') return user !== undefined;
+
+  const kycState = rejection ? 'rejected' : 'approved';
+  await tx
+    .updateTable('users')
+    .set({ kycState, kycRejection: rejection })
+    .where('id', '=', user.id)
+    .execute();
+  await notify(tx, {
+    about: 'identity',
+    id: user.id,
+    userId: user.id,
+    notice: { kind: `identity_${kycState}` },
+  });
+  return true;
+}

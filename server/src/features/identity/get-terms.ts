@@ -1,0 +1,19 @@
+import type { Terms } from '@family/core';
+import type { Services } from '../../services';
+
+/** The send fee here is the setting that prices quotes, so the table cannot say anything else. */
+export const getTerms = ({ settings }: Services): Terms => ({
+  providerName: settings.providerName,
+  supportEmail: settings.supportEmail,
+  unsupportedCountries: settings.unsupportedCountries,
+  feesCents: {
+    monthly: 0,
+    perPurchase: 0,
+    atmWithdrawal: null,
+    cashReload: null,
+    balanceInquiry: 0,
+    customerService: 0,
+    inactivity: 0,
+    send: settings.sendFeeCents,
+  },
+});

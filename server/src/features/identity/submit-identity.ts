@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { tz } from '@date-fns/tz';
+import { eligibilityProblems, refuse, type IdentitySubmission } from '@family/core';
+import { format } from 'date-fns';
+import { lockUser } from '../../ledger/locks';
+import type { Database } from '../../platform/database';
+import type { Actor, Services } from '../../services';
+import { openAccount } from '../membership/open-account';
+import { notify } from '../notifications/notify';
+import { setPin } from '../sign-in/pin';
+import { getMe } from './get-me';
+
+export async function submitIdentity(
+  services: Services,
+  actor: Actor,
+  submission: IdentitySubmission,
+) {
+  const { db, clock, hash, settings } = services;
+  const { userId } = actor;
+  const { legalName, dob, country, address, documentNumber, timeZone, pin } = submission;
+
+  const user = await unverifiedUser(db, userId);
+  const today = format(clock.now(), 'yyyy-MM-dd', { in: tz(timeZone) });
+  const fields = {
+    ...eligibilityProblems(submission, {
+      today,
+      unsupportedCountries: settings.unsupportedCountries,
+    }),
+    ...(!user.pinHash && !pin && { pin: 'required' }),
+  };
+  if (Object.keys(fields).length > 0) refuse({ code: 'invalid_input', fields });
+
+  const attempt = await sendForChecking(services, { userId, email: user.email }, submission).catch(
+    (cause: unknown) => refuse('verification_unavailable', { cause }),
+  );
+
+  await db.transaction().execute(async (tx) => {
+    await lockUser(tx, userId);
+    const { pinHash } = await unverifiedUser(tx, userId);
+    const now = clock.now();
+    await tx
+      .updateTable('users')
+      .set({ legalName, dob, country, address, ...attempt, consentedAt: now })
+      .set({ kycState: 'pending', kycRejection: null })
+      .set({ documentNumberHash: hash('document', userId, documentNumber) })
+      .where('id', '=', userId)
+      .execute();
+    if (pin && !pinHash) await setPin(services, tx, actor, pin);
+    await openAccount(tx, { ownerId: userId, timeZone, createdAt: now });
+    await notify(tx, { about: 'identity', id: userId, userId });
+  });
+  return getMe(services, actor);
+}
+
+async function unverifiedUser(db: Database, userId: string) {
+  const user = await db
+    .selectFrom('users')
+    .select(['email', 'pinHash'])
+    .where('id', '=', userId)
+    .where('kycState', 'in', ['none', 'rejected'])
+    .executeTakeFirst();
+  return user ?? refuse('identity_already_submitted');
+}
+
+/** Within the request, because the photos and the tax ID are never stored. */
+async function sendForChecking(
+  { payments, verification, timeLimit }: Services,
+  user: { userId: string; email: string },
+  submission: IdentitySubmission,
+) {
+  const { legalName, dob, country, address, taxId } = submission;
+  const { documentType, documentNumber, frontPhoto, backPhoto, selfie } = submission;
+  const details = { legalName, dob, country, address, taxId };
+  const document = { documentType, documentNumber, frontPhoto, backPhoto, selfie };
+
+  const attemptId = randomUUID();
+  const customerId = await payments.registerCustomer({ ...user, ...details }, timeLimit());
+  await verification.submit({ attemptId, customerId, ...details, ...document }, timeLimit());
+  return { customerId, kycAttemptId: attemptId };
+}

@@ -1,0 +1,91 @@
+import {
+  field,
+  HEARTBEAT_SECONDS,
+  LIVE_PATH,
+  liveSubjects,
+  SESSION_EXPIRED_CLOSE,
+  type LiveMessage,
+} from '@family/core';
+import type { WebSocket } from '@fastify/websocket';
+import type { FastifyInstance } from 'fastify';
+import { subscribe } from '../../platform/channel';
+import type { Services } from '../../services';
+import { authenticate } from '../sign-in/sessions';
+import { audienceOf } from './audience';
+
+const GREETING_TIME_LIMIT_MS = 5_000;
+const POLICY_CLOSE = 1008;
+
+const greeting = field.group({ token: field.text().required() }).json();
+const published = field
+  .group({
+    about: field.text().oneOf(liveSubjects).required(),
+    id: field.text().required(),
+    userId: field.text().required(),
+    accountId: field.text(),
+  })
+  .json();
+
+/** Forwards each committed change, from whichever server, to the sockets here that may hear of it. */
+export async function serveLive(http: FastifyInstance, services: Services, databaseUrl: string) {
+  const socketsBySession = new Map<string, Set<WebSocket>>();
+
+  function tell(sessionIds: Iterable<string>, message: LiveMessage) {
+    const text = JSON.stringify(message);
+    for (const id of sessionIds)
+      for (const socket of socketsBySession.get(id) ?? []) socket.send(text);
+  }
+
+  async function admit(socket: WebSocket, message: string) {
+    const actor = await authenticate(services, greeting.validateSync(message).token);
+    if (!actor) return socket.close(SESSION_EXPIRED_CLOSE);
+    if (socket.readyState !== socket.OPEN) return;
+
+    const sockets = socketsBySession.get(actor.sessionId) ?? new Set();
+    socketsBySession.set(actor.sessionId, sockets.add(socket));
+    socket.once('close', () => {
+      sockets.delete(socket);
+      if (sockets.size === 0) socketsBySession.delete(actor.sessionId);
+    });
+    socket.send(JSON.stringify({ about: 'ready' } satisfies LiveMessage));
+  }
+
+  async function forward(message: string) {
+    if (socketsBySession.size === 0) return;
+    const change = published.cast(message);
+    const { about, id, accountId } = change;
+    tell(await audienceOf(services, change), { about, id, accountId });
+  }
+
+  http.get(LIVE_PATH, { websocket: true }, (socket) => {
+    const silence = setTimeout(() => socket.close(POLICY_CLOSE), GREETING_TIME_LIMIT_MS).unref();
+    socket.once('message', (message: Buffer) => {
+      clearTimeout(silence);
+      admit(socket, message.toString()).catch(() => socket.close(POLICY_CLOSE));
+    });
+  });
+
+  const unsubscribe = await subscribe(
+    databaseUrl,
+    {
+      onMessage(message) {
+        forward(message).catch((error: unknown) =>
+          services.log.error({ err: error }, 'Could not forward a change'),
+        );
+      },
+      // `ready` has the app fetch everything again.
+      onGap: () => tell(socketsBySession.keys(), { about: 'ready' }),
+    },
+    services.log,
+  );
+  // Apps cannot see ping frames, so a message tells them that the socket still lives.
+  const heartbeat = setInterval(
+    () => tell(socketsBySession.keys(), { about: 'heartbeat' }),
+    HEARTBEAT_SECONDS * 1_000,
+  );
+
+  http.addHook('onClose', async () => {
+    clearInterval(heartbeat);
+    await unsubscribe();
+  });
+}

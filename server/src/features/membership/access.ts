@@ -1,0 +1,42 @@
+import { accessRefusal, may, refuse, type Permission, type Standing } from '@family/core';
+import type { Database } from '../../platform/database';
+import type { Actor } from '../../services';
+
+// Every route about an account decides access here, from the session's user and their Membership.
+
+export const activeMembers = (db: Database) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['users.id as userId', 'accountId', 'kycState', 'role', 'canSend'])
+    .where('state', '=', 'active');
+
+/** To a stranger the account is `not_found`, exactly as if it did not exist. */
+export async function requireAccess(
+  db: Database,
+  actor: Actor,
+  accountId: string,
+  permission: Permission,
+) {
+  const member =
+    (await activeMembers(db)
+      .where('accountId', '=', accountId)
+      .where('userId', '=', actor.userId)
+      .executeTakeFirst()) ?? refuse('not_found');
+  const refusal = accessRefusal(member, permission);
+  return refusal ? refuse(refusal) : member;
+}
+
+export const maySeeActivityOf = (member: Standing & { userId: string }, userId: string) =>
+  may(member, member.userId === userId ? 'view' : 'view_all');
+
+/** Returns one person's transaction or transfer, if there is one and the actor may see it. */
+export async function requireVisible<Thing extends { accountId: string; userId: string }>(
+  db: Database,
+  actor: Actor,
+  thing: Thing | undefined,
+): Promise<Thing> {
+  if (!thing) refuse('not_found');
+  const member = await requireAccess(db, actor, thing.accountId, 'view');
+  return maySeeActivityOf(member, thing.userId) ? thing : refuse('not_found');
+}

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { centsForUsdc } from '@family/core';
+import { lockAccount } from '../../ledger/locks';
+import { post, showUnposted, type Row } from '../../ledger/post';
+import { newReference } from '../../ledger/reference';
+import type { Tx } from '../../platform/database';
+import { timelineWith } from '../../platform/timeline';
+import type { Clock } from '../../ports/clock';
+import type { DepositEvent } from '../../ports/partner-events';
+import { notify, type Notice } from '../notifications/notify';
+
+const stateOfFirstRow = {
+  pending: 'pending',
+  held: 'held',
+  completed: 'posted',
+  reversed: 'declined',
+} as const;
+
+/**
+ * Posts the difference between what a deposit now amounts to and what it has been credited, so
+ * its events can come in any order and any number of times. Returns whether it found the account.
+ */
+export async function applyDepositEvent(
+  tx: Tx,
+  clock: Clock,
+  event: DepositEvent,
+): Promise<boolean> {
+  const holder = await tx
+    .selectFrom('accounts')
+    .innerJoin('users', 'users.id', 'ownerId')
+    .select(['accounts.id as accountId', 'users.id as userId'])
+    .where('customerId', '=', event.customerId)
+    .executeTakeFirst();
+  if (!holder) return false;
+
+  await lockAccount(tx, holder.accountId);
+  const now = clock.now();
+  const known = await tx
+    .selectFrom('deposits')
+    .selectAll()
+    .where('partnerDepositId', '=', event.depositId)
+    .executeTakeFirst();
+  if (known && known.accountId !== holder.accountId) return false;
+  if (known && known.revision >= event.revision) return true;
+
+  const id = known?.id ?? randomUUID();
+  const row = firstRow(event, { ...holder, id });
+  const creditedBefore = known?.creditedCents ?? null;
+  const neverCredited = creditedBefore === null && event.state !== 'completed';
+  const worthCents = event.state === 'completed' ? row.amountCents : 0;
+  const cents = worthCents - (creditedBefore ?? 0);
+
+  const posting = { key: `deposit:${id}:${event.revision}`, books: { bank_partner: -cents } };
+  if (neverCredited) await showUnposted(tx, now, [row]);
+  else if (creditedBefore === null) await post(tx, now, [{ ...posting, rows: [row] }]);
+  else if (cents !== 0) await post(tx, now, [{ ...posting, rows: [laterRow(row, cents)] }]);
+
+  const latest = {
+    revision: event.revision,
+    state: event.state,
+    creditedCents: neverCredited ? null : worthCents,
+    memo: event.memo,
+    network: event.network,
+    timeline: timelineWith(known?.timeline ?? [], event.state, now),
+  };
+  await tx
+    .insertInto('deposits')
+    .values({
+      id,
+      partnerDepositId: event.depositId,
+      accountId: holder.accountId,
+      reference: newReference(),
+      ...latest,
+    })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(latest))
+    .execute();
+
+  await notify(tx, { about: 'deposit', id, ...holder, notice: noticeOf(cents, event.sender) });
+  return true;
+}
+
+/** The row that follows the deposit until it is first credited, and from then on never changes. */
+function firstRow(
+  event: DepositEvent,
+  ids: { id: string; accountId: string; userId: string },
+): Row {
+  const { rail, originalMinor, originalCurrency } = event;
+  return {
+    ...ids,
+    refId: ids.id,
+    type: 'receive',
+    state: stateOfFirstRow[event.state],
+    // One for one is our own promise, whatever the partner got for the coins.
+    amountCents: originalCurrency === 'USDC' ? centsForUsdc(originalMinor) : event.amountCents,
+    ...(originalCurrency !== 'USD' && { originalMinor, originalCurrency }),
+    counterparty: event.sender,
+    rail,
+  };
+}
+
+function laterRow({ accountId, userId, refId, counterparty, rail }: Row, amountCents: number): Row {
+  const type = amountCents < 0 ? 'reversal' : 'receive';
+  return { accountId, userId, refId, counterparty, rail, amountCents, type, state: 'posted' };
+}
+
+function noticeOf(cents: number, name: string): Notice | undefined {
+  if (cents === 0) return undefined;
+  return { kind: cents > 0 ? 'money_arrived' : 'deposit_reversed', cents: Math.abs(cents), name };
+}

@@ -1,0 +1,67 @@
+import { refuse } from '@family/core';
+import { addMinutes } from 'date-fns';
+import { randomText, sameHash } from '../../platform/secrets';
+import { t } from '../../platform/words';
+import type { Caller, Services } from '../../services';
+import { limitRate } from './limit-rate';
+
+const LIFE_MINUTES = 10;
+const ATTEMPTS = 5;
+
+/** Mails a code to any address. It never looks at who is known, so its reply cannot reveal that. */
+export async function sendCode(services: Services, caller: Caller, { email }: { email: string }) {
+  const { db, clock, hash, mail } = services;
+  await limitRate(services, 'codesPerCaller', caller.ip);
+  await limitRate(services, 'codesPerAddress', email);
+  await limitRate(services, 'codesPerAddressDaily', email);
+
+  const code = randomText('0123456789', 6);
+  const fresh = {
+    codeHash: hash('code', email, code),
+    attempts: 0,
+    expiresAt: addMinutes(clock.now(), LIFE_MINUTES),
+  };
+  await db
+    .insertInto('signInCodes')
+    .values({ email, ...fresh })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
+    .execute();
+
+  // Sent here and now, because a job would have to store the code.
+  await mail
+    .send({
+      to: email,
+      subject: t('mail.code.subject', { code }),
+      text: t('mail.code.text', { code, minutes: LIFE_MINUTES }),
+    })
+    .catch((cause: unknown) => refuse('mail_unavailable', { cause }));
+}
+
+/** Uses the code up, or refuses. It takes no transaction, so that a refusal still costs an attempt. */
+export async function redeemCode(
+  services: Services,
+  caller: Caller,
+  { email, code }: { email: string; code: string },
+) {
+  const { db, clock, hash } = services;
+  await limitRate(services, 'guessesPerCaller', caller.ip);
+
+  const given = hash('code', email, code);
+  const live = await db
+    .updateTable('signInCodes')
+    .set((eb) => ({ attempts: eb('attempts', '+', 1) }))
+    .where('email', '=', email)
+    .where('attempts', '<', ATTEMPTS)
+    .where('expiresAt', '>', clock.now())
+    .returning('codeHash')
+    .executeTakeFirst();
+  if (!live || !sameHash(given, live.codeHash)) refuse('code_wrong');
+
+  const { numDeletedRows } = await db
+    .deleteFrom('signInCodes')
+    .where('email', '=', email)
+    .where('codeHash', '=', given)
+    .executeTakeFirst();
+  // Of two requests with the right code, one deletes it.
+  if (numDeletedRows === 0n) refuse('code_wrong');
+}

@@ -1,0 +1,46 @@
+import { check, contract, field, refuse } from '@family/core';
+import { implement } from '@orpc/server';
+import type { Actor, Caller, Services } from '../../services';
+import { checkDeviceSecret } from './biometrics';
+import { checkPin } from './pin';
+import { authenticate } from './sessions';
+
+interface RequestContext {
+  services: Services;
+  ip: string;
+  authorization: string | undefined;
+}
+
+const routes = implement(contract).$context<RequestContext>();
+
+/** For implementing the routes that the contract declares public, and no others. */
+export const unguarded = routes.use(({ context, procedure, next }) => {
+  if (procedure['~orpc'].meta.guard !== 'public') throw new Error('This route needs its guard');
+  const who: Caller = { ip: context.ip };
+  return next({ context: { who } });
+});
+
+/** For all other routes. It checks the session, and the confirmation where the contract asks. */
+export const guarded = routes.use(async ({ context, procedure, next }, input) => {
+  const [, token = ''] = /^Bearer (.+)$/i.exec(context.authorization ?? '') ?? [];
+  const actor = (await authenticate(context.services, token)) ?? refuse('session_expired');
+  if (procedure['~orpc'].meta.guard === 'pin') await confirm(context.services, actor, input);
+  return next({ context: { who: { ...actor, ip: context.ip } } });
+});
+
+const confirmed = field.group({ confirmation: field.confirmation });
+
+function confirm(services: Services, actor: Actor, input: unknown) {
+  const checked = check(confirmed, input);
+  if ('problems' in checked) refuse({ code: 'invalid_input', fields: checked.problems });
+  const { pin, deviceSecret } = checked.value.confirmation;
+  if (pin) return checkPin(services, actor, pin);
+  if (deviceSecret) return checkDeviceSecret(services, actor, deviceSecret);
+  return refuse('confirmation_required');
+}
+
+/** Makes a route's handler of a use case. */
+export const by =
+  <Who, Input, Reply>(useCase: (services: Services, who: Who, input: Input) => Reply) =>
+  ({ context, input }: { context: { services: Services; who: Who }; input: Input }) =>
+    useCase(context.services, context.who, input);

@@ -1,0 +1,38 @@
+import { refuse } from '@family/core';
+import { addMinutes } from 'date-fns';
+import { sql } from 'kysely';
+import type { Services } from '../../services';
+
+const limits = {
+  codesPerAddress: { uses: 5, minutes: 15 },
+  codesPerAddressDaily: { uses: 20, minutes: 24 * 60 },
+  codesPerCaller: { uses: 60, minutes: 15 },
+  guessesPerCaller: { uses: 300, minutes: 15 },
+};
+
+/** Counts one use, and refuses past the limit. The count is in PostgreSQL, and runs on our clock. */
+export async function limitRate(
+  { db, clock, hash }: Services,
+  limit: keyof typeof limits,
+  subject: string,
+) {
+  const now = clock.now();
+  const lapsed = sql`rate_limits.expires_at <= ${now}`;
+  const { uses, expiresAt } = await db
+    .insertInto('rateLimits')
+    .values({
+      key: hash(limit, subject),
+      uses: 1,
+      expiresAt: addMinutes(now, limits[limit].minutes),
+    })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet({
+        uses: sql`case when ${lapsed} then 1 else rate_limits.uses + 1 end`,
+        expiresAt: sql`case when ${lapsed} then excluded.expires_at else rate_limits.expires_at end`,
+      }),
+    )
+    .returning(['uses', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+  if (uses > limits[limit].uses)
+    refuse({ code: 'too_many_requests', until: expiresAt.toISOString() });
+}

@@ -1,0 +1,70 @@
+import { PIN_TRIES, pinLockMinutes, refuse, type Refusal } from '@family/core';
+import { addMinutes } from 'date-fns';
+import { lockUser } from '../../ledger/locks';
+import type { Tx } from '../../platform/database';
+import { sameHash } from '../../platform/secrets';
+import type { Actor, Services } from '../../services';
+
+const hashPin = ({ hash }: Services, userId: string, pin: string) => hash('pin', userId, pin);
+
+/** The session that chooses a PIN knows it. */
+export async function setPin(services: Services, tx: Tx, actor: Actor, pin: string): Promise<void> {
+  await tx
+    .updateTable('users')
+    .set({ pinHash: hashPin(services, actor.userId, pin), pinMisses: 0, pinLockedUntil: null })
+    .where('id', '=', actor.userId)
+    .execute();
+  await markKnowsPin(tx, actor);
+}
+
+export async function checkPin(services: Services, actor: Actor, pin: string): Promise<void> {
+  // The refusal waits for the commit, or it would roll back the miss that it reports.
+  const refusal = await services.db.transaction().execute(async (tx): Promise<Refusal | null> => {
+    await lockUser(tx, actor.userId);
+    const now = services.clock.now();
+    const count = await readCount(tx, actor);
+    if (count.pinLockedUntil && count.pinLockedUntil > now) return locked(count.pinLockedUntil);
+
+    if (sameHash(hashPin(services, actor.userId, pin), count.pinHash)) {
+      if (count.pinMisses > 0) await count.save({ pinMisses: 0, pinLockedUntil: null });
+      if (!count.knowsPin) await markKnowsPin(tx, actor);
+      return null;
+    }
+
+    const pinMisses = count.pinMisses + 1;
+    const minutes = pinLockMinutes(pinMisses);
+    const pinLockedUntil = minutes > 0 ? addMinutes(now, minutes) : null;
+    await count.save({ pinMisses, pinLockedUntil });
+    return pinLockedUntil
+      ? locked(pinLockedUntil)
+      : { code: 'pin_wrong', triesLeft: PIN_TRIES - pinMisses };
+  });
+  if (refusal) refuse(refusal);
+}
+
+const markKnowsPin = (tx: Tx, actor: Actor) =>
+  tx.updateTable('sessions').set({ knowsPin: true }).where('id', '=', actor.sessionId).execute();
+
+const locked = (until: Date): Refusal => ({ code: 'pin_locked', until: until.toISOString() });
+
+/** The session's own count if it has ever given the PIN, and otherwise the one that all others share. */
+async function readCount(tx: Tx, actor: Actor) {
+  const { knowsPin, pinHash } =
+    (await tx
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['knowsPin', 'pinHash'])
+      .where('sessions.id', '=', actor.sessionId)
+      .executeTakeFirst()) ?? refuse('session_expired');
+
+  const table = knowsPin ? 'sessions' : 'users';
+  const id = knowsPin ? actor.sessionId : actor.userId;
+  const count = await tx
+    .selectFrom(table)
+    .select(['pinMisses', 'pinLockedUntil'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const save = (next: typeof count) =>
+    tx.updateTable(table).set(next).where('id', '=', id).execute();
+  return { ...count, knowsPin, pinHash, save };
+}

@@ -1,0 +1,71 @@
+import { addHours, differenceInMinutes, min } from 'date-fns';
+import { randomToken } from '../../platform/secrets';
+import type { Actor, Services } from '../../services';
+import { notify } from '../notifications/notify';
+
+const IDLE_DAYS = 30;
+const LONGEST_DAYS = 90;
+
+const seen = (createdAt: Date, now: Date) => ({
+  lastSeenAt: now,
+  expiresAt: min([addHours(now, IDLE_DAYS * 24), addHours(createdAt, LONGEST_DAYS * 24)]),
+});
+
+/** Signs in whoever has proved that `email` is theirs. A new address becomes a new user. */
+export function startSession({ db, clock, hash }: Services, email: string) {
+  const now = clock.now();
+  const token = randomToken();
+  return db.transaction().execute(async (tx) => {
+    const created = await tx
+      .insertInto('users')
+      .values({ email, createdAt: now })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    const { id: userId } =
+      created ??
+      (await tx
+        .selectFrom('users')
+        .select('id')
+        .where('email', '=', email)
+        .executeTakeFirstOrThrow());
+
+    const { id } = await tx
+      .insertInto('sessions')
+      .values({ userId, tokenHash: hash('token', token), createdAt: now, ...seen(now, now) })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    if (!created)
+      await notify(tx, { about: 'sign_in', id, userId, notice: { kind: 'new_sign_in' } });
+    return { token, userId };
+  });
+}
+
+/** Whose token this is, if it is a live one. */
+export async function authenticate(
+  { db, clock, hash }: Services,
+  token: string,
+): Promise<Actor | undefined> {
+  const now = clock.now();
+  const session = await db
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'createdAt', 'lastSeenAt'])
+    .where('tokenHash', '=', hash('token', token))
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  if (!session) return undefined;
+
+  // At most once a minute, so that a read stays a read.
+  if (differenceInMinutes(now, session.lastSeenAt) >= 1) {
+    await db
+      .updateTable('sessions')
+      .set(seen(session.createdAt, now))
+      .where('id', '=', session.id)
+      .execute();
+  }
+  return { userId: session.userId, sessionId: session.id };
+}
+
+export async function signOut({ db }: Services, actor: Actor): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', actor.sessionId).execute();
+}

@@ -1,0 +1,82 @@
+import { isOpen, openTransferStates } from '@family/core';
+import type { NotNull } from 'kysely';
+import { backOff, forEachDue } from '../../platform/due-work';
+import type { PayoutStatus } from '../../ports/payments';
+import type { Services } from '../../services';
+import { applyPayoutReport } from './apply-payout-report';
+import { lockTransfer, transferById, type TransferRow } from './transfer-rows';
+
+/** Dispatches transfers whose wait is over, and asks after those that are still open. */
+export const advanceDueTransfers = (services: Services, now: Date) =>
+  forEachDue(services, { table: 'transfers', now }, (id) => advance(services, id));
+
+async function advance(services: Services, id: string): Promise<void> {
+  const { db, clock, log } = services;
+  const transfer = await transferById(db, id)
+    .innerJoin('users', 'users.id', 'transfers.userId')
+    .select('customerId')
+    .$narrowType<{ customerId: NotNull }>()
+    .executeTakeFirstOrThrow();
+  if (!isOpen(transfer.state)) return;
+
+  // No answer is an unknown outcome, never a failure: the transfer stays as it is.
+  const status = await askPartner(services, transfer).catch((error: unknown) => {
+    log.warn({ err: error, transferId: id }, 'No answer about a payout');
+    return null;
+  });
+
+  await db.transaction().execute(async (tx) => {
+    if (status && status.state !== 'unstarted') {
+      await applyPayoutReport(tx, clock, {
+        transferId: id,
+        state: status.state,
+        reason: status.reason,
+      });
+    }
+    const attempts = transfer.attempts + 1;
+    await tx
+      .updateTable('transfers')
+      .set({ attempts, dueAt: backOff(clock.now(), attempts) })
+      .where('id', '=', id)
+      .where('state', 'in', openTransferStates)
+      .execute();
+  });
+}
+
+async function askPartner(
+  services: Services,
+  transfer: TransferRow & { customerId: string },
+): Promise<PayoutStatus> {
+  const { payments, timeLimit } = services;
+  const { id, customerId, sourceCents, targetCurrency, targetMinor, rail, reference, recipient } =
+    transfer;
+  const quote = {
+    transferId: id,
+    customerId,
+    sourceCents,
+    targetCurrency,
+    targetMinor,
+    rail,
+    reference,
+  };
+
+  const status = transfer.dispatchedAt
+    ? await payments.getPayout(id, timeLimit())
+    : await payments.preparePayout(quote, recipient, timeLimit());
+  if (status.state !== 'unstarted' || !(await commitToDispatch(services, transfer))) return status;
+  return payments.createPayout(quote, recipient, timeLimit());
+}
+
+/** Under the lock that Cancel takes too, so exactly one of the two comes first. */
+function commitToDispatch({ db, clock }: Services, transfer: TransferRow): Promise<boolean> {
+  return db.transaction().execute(async (tx) => {
+    const { state, cancelRequested, dispatchedAt } = await lockTransfer(tx, transfer);
+    if (state !== 'pending' || cancelRequested) return false;
+    await tx
+      .updateTable('transfers')
+      .set({ dispatchedAt: dispatchedAt ?? clock.now() })
+      .where('id', '=', transfer.id)
+      .execute();
+    return true;
+  });
+}

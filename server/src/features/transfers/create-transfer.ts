@@ -1,0 +1,92 @@
+import {
+  destinationKey,
+  detailsOfRecipient,
+  refuse,
+  sendRefusal,
+  type Transfer,
+} from '@family/core';
+import { addSeconds } from 'date-fns';
+import { lockAccount, lockUser } from '../../ledger/locks';
+import { post } from '../../ledger/post';
+import { newReference } from '../../ledger/reference';
+import { timelineWith } from '../../platform/timeline';
+import type { Actor, Services } from '../../services';
+import { requireVisible } from '../membership/access';
+import { notify } from '../notifications/notify';
+import { savedBy } from '../recipients/saved-recipients';
+import { debit } from './postings';
+import { readSendingPosition } from './sending-position';
+import { showTransfer, transferById } from './transfer-rows';
+
+/** Long enough to see a mistake and tap Cancel. */
+const DISPATCH_DELAY_SECONDS = 10;
+
+export function createTransfer(
+  { db, clock }: Services,
+  actor: Actor,
+  { id, quoteId }: { id: string; quoteId: string },
+): Promise<Transfer> {
+  const { userId } = actor;
+  return db.transaction().execute(async (tx) => {
+    // The daily cap spans accounts, so the user is locked too. That also covers their quotes.
+    await lockUser(tx, userId);
+    const known = await transferById(tx, id)
+      .where('transfers.userId', '=', userId)
+      .executeTakeFirst();
+    if (known) return showTransfer(await requireVisible(tx, actor, known));
+
+    const quote =
+      (await tx
+        .selectFrom('quotes')
+        .selectAll()
+        .where('id', '=', quoteId)
+        .where('userId', '=', userId)
+        .executeTakeFirst()) ?? refuse('not_found');
+    const { accountId, recipientId, feeCents } = quote;
+    await lockAccount(tx, accountId);
+    const now = clock.now();
+
+    if (quote.used) refuse('quote_used');
+    if (now > quote.expiresAt) refuse('quote_expired');
+    const recipient = await savedBy(tx, actor).where('id', '=', recipientId).executeTakeFirst();
+    if (!recipient || destinationKey(recipient) !== quote.destinationKey)
+      refuse('recipient_changed');
+    const position = await readSendingPosition(tx, actor, { accountId, feeCents, now });
+    const refusal = sendRefusal(quote.sourceCents, position);
+    if (refusal) refuse(refusal);
+
+    const inserted = await tx
+      .insertInto('transfers')
+      .values({
+        id,
+        accountId,
+        userId,
+        recipientId,
+        quoteId,
+        recipient: detailsOfRecipient(recipient),
+        destinationKey: quote.destinationKey,
+        reference: newReference(),
+        state: 'pending',
+        timeline: timelineWith([], 'pending', now),
+        dueAt: addSeconds(now, DISPATCH_DELAY_SECONDS),
+        createdAt: now,
+        updatedAt: now,
+      })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    // The caller chose the id, and it may not be that of anything else that rows refer to.
+    const taken = await tx
+      .selectFrom('transactions')
+      .select('id')
+      .where('refId', '=', id)
+      .executeTakeFirst();
+    if (!inserted || taken) refuse({ code: 'invalid_input', fields: { id: 'id_taken' } });
+    await tx.updateTable('quotes').set({ used: true }).where('id', '=', quoteId).execute();
+
+    const transfer = await transferById(tx, id).executeTakeFirstOrThrow();
+    await post(tx, now, [debit(transfer)]);
+    await notify(tx, { about: 'transfer', id, accountId, userId });
+    return showTransfer(transfer);
+  });
+}

@@ -1,0 +1,40 @@
+import { DAILY_CAP_HOURS, maxSourceCents, type SendingPosition } from '@family/core';
+import { addHours, subHours } from 'date-fns';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database';
+import type { Actor, Services } from '../../services';
+import { requireAccess } from '../membership/access';
+import { standingSends } from './transfer-rows';
+
+/** Reads what the send rule needs, having refused whoever may not send from this account. */
+export async function readSendingPosition(
+  db: Database,
+  actor: Actor,
+  { accountId, feeCents, now }: { accountId: string; feeCents: number; now: Date },
+): Promise<SendingPosition> {
+  await requireAccess(db, actor, accountId, 'send');
+  const account = await db
+    .selectFrom('accounts')
+    .select(['status', 'balanceCents'])
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow();
+  const { sentCents, oldest } = await standingSends(db, actor.userId)
+    .select(sql<number>`coalesce(sum(source_cents), 0)::bigint`.as('sentCents'))
+    .select(sql<Date | null>`min(created_at)`.as('oldest'))
+    .where('createdAt', '>', subHours(now, DAILY_CAP_HOURS))
+    .executeTakeFirstOrThrow();
+  return { ...account, feeCents, sentCents, freesAt: addHours(oldest ?? now, DAILY_CAP_HOURS) };
+}
+
+export async function getMaximumSend(
+  { db, clock, settings }: Services,
+  actor: Actor,
+  { accountId }: { accountId: string },
+) {
+  const position = await readSendingPosition(db, actor, {
+    accountId,
+    feeCents: settings.sendFeeCents,
+    now: clock.now(),
+  });
+  return { sourceCents: maxSourceCents(position) };
+}

@@ -1,0 +1,37 @@
+import { reversedTransferStates, type Transfer } from '@family/core';
+import type { InferResult } from 'kysely';
+import { lockAccount } from '../../ledger/locks';
+import type { Database, Tx } from '../../platform/database';
+
+const withQuotes = (db: Database) =>
+  db.selectFrom('transfers').innerJoin('quotes', 'quotes.id', 'quoteId');
+
+/** What a person has sent and not had back. */
+export const standingSends = (db: Database, userId: string) =>
+  withQuotes(db)
+    .where('transfers.userId', '=', userId)
+    .where('state', 'not in', reversedTransferStates);
+
+/** A transfer with its quote's figures. */
+export const transferById = (db: Database, id: string) =>
+  withQuotes(db)
+    .selectAll('transfers')
+    .select(['sourceCents', 'targetCurrency', 'targetMinor', 'rate', 'feeCents', 'rail'])
+    .where('transfers.id', '=', id);
+
+export type TransferRow = InferResult<ReturnType<typeof transferById>>[number];
+
+/** Takes its account's lock, and then reads the transfer as it stands. */
+export async function lockTransfer(
+  tx: Tx,
+  { id, accountId }: Pick<TransferRow, 'id' | 'accountId'>,
+) {
+  await lockAccount(tx, accountId);
+  return transferById(tx, id).executeTakeFirstOrThrow();
+}
+
+export const showTransfer = (row: TransferRow): Transfer => ({
+  ...row,
+  createdAt: row.createdAt.toISOString(),
+  updatedAt: row.updatedAt.toISOString(),
+});

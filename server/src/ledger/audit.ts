@@ -1,0 +1,84 @@
+import { DAILY_CAP_CENTS, DAILY_CAP_HOURS } from '@family/core';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../platform/database';
+
+/** What must never be so, each with the query that lists where it is. */
+const faults: Record<string, RawBuilder<unknown>> = {
+  'A posting does not sum to zero': sql`
+    select posting_id as id from entries group by 1 having sum(amount_cents) <> 0`,
+
+  'A balance differs from its entries': sql`
+    select accounts.id from accounts left join entries on account_id = accounts.id
+    group by 1 having balance_cents <> coalesce(sum(amount_cents), 0)`,
+
+  'A balance differs from its transactions': sql`
+    select accounts.id from accounts
+    left join transactions on account_id = accounts.id and posting_id is not null
+    group by 1 having balance_cents <> coalesce(sum(amount_cents), 0)`,
+
+  'A send overdrew its account': sql`
+    select key as id from postings join (
+      select posting_id, sum(amount_cents) over (partition by account_id order by posting_id) as left_cents
+      from entries where book = 'customer'
+    ) as running on posting_id = postings.id
+    where key like 'send:%' and left_cents < 0`,
+
+  'A send passed the daily cap': sql`
+    with sent as (
+      select transfers.id, transfers.user_id, created_at, source_cents,
+        debit.id as debit_id, refund.id as refund_id
+      from transfers join quotes on quotes.id = quote_id
+      join postings as debit on debit.key = 'send:' || transfers.id
+      left join postings as refund on refund.key = 'reversal:' || transfers.id
+    )
+    select this.id from sent as this join sent as earlier using (user_id)
+    where earlier.debit_id <= this.debit_id
+      and earlier.created_at > this.created_at - make_interval(hours => ${DAILY_CAP_HOURS})
+      and (earlier.refund_id is null or earlier.refund_id > this.debit_id)
+    group by 1 having sum(earlier.source_cents) > ${DAILY_CAP_CENTS}`,
+
+  'A transfer was not debited exactly once': sql`
+    select transfers.id from transfers join quotes on quotes.id = quote_id
+    left join transactions on ref_id = transfers.id and type in ('send', 'fee')
+    group by transfers.id, quotes.id
+    having coalesce(sum(amount_cents), 0) <> -(source_cents + fee_cents)`,
+
+  'A transfer was not refunded as its state says': sql`
+    select transfers.id from transfers join quotes on quotes.id = quote_id
+    left join transactions on ref_id = transfers.id and type = 'reversal'
+    group by transfers.id, quotes.id
+    having array_remove(array_agg(amount_cents), null) <> case
+      when transfers.state in ('cancelled', 'failed', 'returned') then array[source_cents + fee_cents]
+      else '{}' end`,
+
+  'A deposit was not credited as its state says': sql`
+    select deposits.id from deposits
+    left join transactions on ref_id = deposits.id and posting_id is not null
+    group by 1
+    having coalesce(sum(amount_cents), 0)
+      is distinct from case deposits.state when 'completed' then credited_cents else 0 end`,
+
+  'Payouts in flight differ from the open transfers': sql`
+    select 'payouts_in_flight' as id
+    where (select coalesce(sum(amount_cents), 0) from entries where book = 'payouts_in_flight') <> (
+      select coalesce(sum(source_cents), 0) from transfers join quotes on quotes.id = quote_id
+      where state in ('pending', 'processing')
+    )`,
+};
+
+/** Checks the books, in one snapshot so that it can run beside live traffic. Empty means clean. */
+export function audit(db: Database): Promise<string[]> {
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (tx) => {
+      const found = [];
+      for (const [fault, query] of Object.entries(faults)) {
+        const { rows } = await sql<{
+          id: string;
+        }>`select distinct id::text from (${query}) as found`.execute(tx);
+        found.push(rows.map(({ id }) => `${fault}: ${id}`));
+      }
+      return found.flat();
+    });
+}

@@ -1,0 +1,16 @@
+import type { Tx } from '../platform/database';
+
+// Every money operation is: lock, read in a second statement, decide, write, commit. A join in the
+// locking statement would return what was true before the wait.
+//
+// Users are locked before accounts. The mode is NO KEY UPDATE because FOR UPDATE deadlocks with
+// the share locks that foreign keys take.
+
+async function lock(tx: Tx, table: 'users' | 'accounts', id: string): Promise<void> {
+  await tx.selectFrom(table).select('id').where('id', '=', id).forNoKeyUpdate().execute();
+}
+
+export const lockUser = (tx: Tx, userId: string) => lock(tx, 'users', userId);
+
+/** The lock for everything about an account: its balance, members, transfers and deposits. */
+export const lockAccount = (tx: Tx, accountId: string) => lock(tx, 'accounts', accountId);

@@ -1,0 +1,49 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { FastifyBaseLogger } from 'fastify';
+import { sql } from 'kysely';
+import { Client } from 'pg';
+import type { Tx } from './database';
+
+// Carries short messages from a commit to every server process, by PostgreSQL's NOTIFY.
+
+const CHANNEL = 'changes';
+const RECONNECT_MS = 1_000;
+
+/** Sent when the transaction commits. A message of 8,000 bytes would abort it, so send ids. */
+export async function publish(tx: Tx, messages: string[]): Promise<void> {
+  await sql`select pg_notify(${CHANNEL}, message) from unnest(${messages}::text[]) as message`.execute(
+    tx,
+  );
+}
+
+interface Subscriber {
+  onMessage: (message: string) => void;
+  /** The connection was lost and is back. Messages may have been missed. */
+  onGap: () => void;
+}
+
+/** Resolves, once listening, to the function that stops. */
+export async function subscribe(url: string, subscriber: Subscriber, log: FastifyBaseLogger) {
+  let stopped = false;
+  let client: Client;
+
+  async function connect() {
+    client = new Client({ connectionString: url, keepAlive: true });
+    client.on('error', (error) => log.warn({ err: error }, 'Lost the change channel'));
+    client.on('notification', ({ payload = '' }) => subscriber.onMessage(payload));
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+    client.once('end', () => void reconnect());
+  }
+
+  async function reconnect(): Promise<void> {
+    await sleep(RECONNECT_MS, null, { ref: false });
+    if (!stopped) await connect().then(subscriber.onGap, reconnect);
+  }
+
+  await connect();
+  return async () => {
+    stopped = true;
+    await client.end();
+  };
+}

@@ -1,0 +1,30 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import { Pool, TypeOverrides, types } from 'pg';
+import type { DB } from './tables';
+
+export type Database = Kysely<DB>;
+export type Tx = Transaction<DB>;
+
+const parsers = new TypeOverrides();
+// As a Date, a birthday would move with the server's time zone.
+parsers.setTypeParser(types.builtins.DATE, (day) => day);
+parsers.setTypeParser(types.builtins.INT8, (digits) => {
+  const integer = Number(digits);
+  if (!Number.isSafeInteger(integer)) throw new RangeError(`Not a safe integer: ${digits}`);
+  return integer;
+});
+
+export function openPool(url: string, log: FastifyBaseLogger): Pool {
+  const pool = new Pool({ connectionString: url, types: parsers, connectionTimeoutMillis: 10_000 });
+  // Unheard, a dropped connection would end the process. Its query fails, and the pool reconnects.
+  const report = (error: Error) => log.warn({ err: error }, 'Lost a database connection');
+  return pool.on('error', () => {}).on('connect', (client) => client.on('error', report));
+}
+
+export function queryBuilder<Tables = DB>(pool: Pool): Kysely<Tables> {
+  return new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,71 @@
+import { addSeconds } from 'date-fns';
+import type { FastifyBaseLogger } from 'fastify';
+import { sql } from 'kysely';
+import type { Database } from './database';
+
+// Work with a business time is recorded in its own row's `due_at`. Claiming a row only moves that
+// time on, so whatever a killed process had claimed simply falls due again.
+
+const BATCH = 20;
+const CLAIM_SECONDS = 60;
+const TICK_MS = 500;
+const LONGEST_WAIT_SECONDS = 60 * 60;
+
+type DueTable = 'transfers' | 'receivingDetails' | 'partnerEvents';
+
+/** Does `work` for each row that is due. The work sets the row's next `dueAt`, or clears it. */
+export async function forEachDue(
+  { db, log }: { db: Database; log: FastifyBaseLogger },
+  { table, now }: { table: DueTable; now: Date },
+  work: (id: string) => Promise<void>,
+): Promise<void> {
+  for (;;) {
+    const { rows } = await sql<{ id: string }>`
+      with due as materialized (
+        select id from ${sql.table(table)} where due_at <= ${now}
+        order by due_at limit ${BATCH} for no key update skip locked
+      )
+      update ${sql.table(table)} claimed set due_at = ${addSeconds(now, CLAIM_SECONDS)}
+      from due where claimed.id = due.id returning claimed.id`.execute(db);
+
+    await Promise.all(
+      rows.map(({ id }) =>
+        work(id).catch((error: unknown) => log.error({ err: error, table, id }, 'Due work failed')),
+      ),
+    );
+    if (rows.length < BATCH) return;
+  }
+}
+
+/** When to try again: 5 seconds after the first attempt, doubling up to an hour. */
+export const backOff = (now: Date, attempts: number) =>
+  addSeconds(now, Math.min(5 * 2 ** (attempts - 1), LONGEST_WAIT_SECONDS));
+
+/** Each task runs in a lane of its own, one run at a time, so a slow partner delays only its lane. */
+export function createScheduler(tasks: (() => Promise<void>)[], log: FastifyBaseLogger) {
+  const lanes = tasks.map((task) => ({ task, last: Promise.resolve(), waiting: 0 }));
+  let timer: NodeJS.Timeout | undefined;
+
+  function run(lane: (typeof lanes)[number]) {
+    lane.waiting += 1;
+    lane.last = lane.last
+      .then(lane.task)
+      .catch((error: unknown) => log.error({ err: error }, 'Due work failed'))
+      .finally(() => (lane.waiting -= 1));
+    return lane.last;
+  }
+
+  return {
+    /** Resolves once all that was due when it was called has run. */
+    runDue: () => Promise.all(lanes.map(run)),
+    start() {
+      timer = setInterval(() => {
+        for (const lane of lanes) if (lane.waiting === 0) void run(lane);
+      }, TICK_MS);
+    },
+    async stop() {
+      clearInterval(timer);
+      await Promise.all(lanes.map((lane) => lane.last));
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { Refused, type Refusal } from '@family/core';
+import cors from '@fastify/cors';
+import websocket from '@fastify/websocket';
+import { fastify, type FastifyBaseLogger, type FastifyError, type FastifyReply } from 'fastify';
+import { refusalReply } from './refusal-reply';
+
+export const LARGEST_BODY = 16 * 1024;
+const LARGEST_SOCKET_MESSAGE = 1024;
+
+export async function createHttp(log: FastifyBaseLogger, webOrigins: string[]) {
+  const http = fastify({ loggerInstance: log, bodyLimit: LARGEST_BODY, requestTimeout: 120_000 });
+  http.removeContentTypeParser('text/plain');
+  await http.register(cors, {
+    origin: webOrigins,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: 7_200,
+  });
+  await http.register(websocket, { options: { maxPayload: LARGEST_SOCKET_MESSAGE } });
+
+  http.setNotFoundHandler((_request, reply) => sendRefusal(reply, { code: 'not_found' }));
+  http.setErrorHandler<FastifyError>((error, request, reply) => {
+    const status = error.statusCode ?? 500;
+    if (error instanceof Refused) return sendRefusal(reply, error.refusal);
+    if (status === 413) return sendRefusal(reply, { code: 'too_large' });
+    if (status < 500) return sendRefusal(reply, { code: 'not_json' });
+    request.log.error({ err: error }, 'A request failed');
+    return reply.status(500).send({ code: 'INTERNAL_SERVER_ERROR' });
+  });
+  return http;
+}
+
+function sendRefusal(reply: FastifyReply, refusal: Refusal) {
+  const answer = refusalReply(refusal);
+  return reply.status(answer.status).send(answer.toJSON());
+}

@@ -1,0 +1,34 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { Logger, run, type TaskList } from 'graphile-worker';
+import { sql } from 'kysely';
+import type { Pool } from 'pg';
+import type { Tx } from './database';
+
+// The queue carries what has no business time, such as mail. It runs on the database's clock, and
+// a killed worker keeps its job for hours, so no money may wait on it.
+
+/** The jobs exist exactly if the transaction commits. */
+export async function enqueue<Task extends keyof GraphileWorker.Tasks>(
+  tx: Tx,
+  task: Task,
+  payloads: GraphileWorker.Tasks[Task][],
+): Promise<void> {
+  if (payloads.length === 0) return;
+  await sql`
+    select count(graphile_worker.add_job(${task}, payload))
+    from json_array_elements(${JSON.stringify(payloads)}) as payload`.execute(tx);
+}
+
+export function startJobs(pgPool: Pool, taskList: TaskList, log: FastifyBaseLogger) {
+  const logger = new Logger(() => (level: string, message: string) => {
+    if (level === 'error' || level === 'warning') log.warn(message);
+  });
+  return run({
+    pgPool,
+    taskList,
+    logger,
+    concurrency: 4,
+    noHandleSignals: true,
+    parsedCronItems: [],
+  });
+}

@@ -1,0 +1,25 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Database } from './database';
+
+const folder = new URL('../../migrations/', import.meta.url);
+
+/** Applies what is new in `migrations/`, under a lock, so servers can start together. */
+export async function migrate(db: Database): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw new Error('Could not migrate the database', { cause: error });
+}
+
+async function getMigrations() {
+  const migrations: Record<string, Migration> = {};
+  for (const file of await readdir(folder)) {
+    if (!file.endsWith('.sql')) continue;
+    migrations[file] = {
+      async up(db) {
+        await sql.raw(await readFile(new URL(file, folder), 'utf8')).execute(db);
+      },
+    };
+  }
+  return migrations;
+}

@@ -1,0 +1,46 @@
+import { contract, LONGEST_PHOTO, refuse, Refused } from '@family/core';
+import { OpenAPIHandler } from '@orpc/openapi/fastify';
+import { ORPCError, ValidationError, type Context, type Router } from '@orpc/server';
+import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { LARGEST_BODY } from './http';
+import { openApiDocument } from './openapi';
+import { refusalReply } from './refusal-reply';
+
+/** Serves the contract's routes, and its OpenAPI document. */
+export function serveApi<RequestContext extends Context>(
+  http: FastifyInstance,
+  router: Router<typeof contract, RequestContext>,
+  contextOf: (request: FastifyRequest) => RequestContext,
+): void {
+  const api = new OpenAPIHandler<Context>(router, {
+    interceptors: [(call) => call.next().catch((error: unknown) => rethrow(error, http.log))],
+  });
+
+  async function handler(request: FastifyRequest, reply: FastifyReply) {
+    reply.header('cache-control', 'no-store');
+    const { matched } = await api.handle(request, reply, { context: contextOf(request) });
+    return matched ? reply : refuse('not_found');
+  }
+
+  http.all('/v1/*', handler);
+  http.post('/v1/identity', { bodyLimit: 3 * LONGEST_PHOTO + LARGEST_BODY }, handler);
+
+  let document: ReturnType<typeof openApiDocument> | undefined;
+  http.get('/openapi.json', () => (document ??= openApiDocument()));
+}
+
+function rethrow(error: unknown, log: FastifyBaseLogger): never {
+  if (error instanceof Refused) {
+    if (error.cause) log.warn({ err: error.cause }, `Refused with ${error.message}`);
+    throw refusalReply(error.refusal);
+  }
+  if (error instanceof ORPCError && error.code === 'BAD_REQUEST') {
+    const issues = error.cause instanceof ValidationError ? error.cause.issues : [];
+    const fields = issues.map(
+      ({ path = [], message }) => [path.map(String).join('.') || 'body', message] as const,
+    );
+    throw refusalReply({ code: 'invalid_input', fields: Object.fromEntries(fields) });
+  }
+  log.error({ err: error }, 'A request failed');
+  throw error;
+}

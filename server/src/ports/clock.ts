@@ -1,0 +1,4 @@
+/** All business time comes from here, never from `Date.now()` or SQL's `now()`. */
+export interface Clock {
+  now(): Date;
+}

@@ -1,0 +1,10 @@
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mail {
+  /** Resolves once a mail server has taken the message, and never waits for ever. */
+  send(message: MailMessage): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { PayoutCurrency, Rate } from '@family/core';
+
+export interface Rates {
+  getRate(from: 'USD', to: PayoutCurrency, signal: AbortSignal): Promise<Rate>;
+}

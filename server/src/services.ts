@@ -1,0 +1,52 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from './platform/database';
+import type { KeyedHash } from './platform/secrets';
+import type { Clock } from './ports/clock';
+import type { Mail } from './ports/mail';
+import type { Payments } from './ports/payments';
+import type { Rates } from './ports/rates';
+import type { Verification } from './ports/verification';
+
+export interface Ports {
+  clock: Clock;
+  mail: Mail;
+  payments: Payments;
+  rates: Rates;
+  verification: Verification;
+}
+
+export const defaultSettings = {
+  sendFeeCents: 199,
+  unsupportedCountries: ['CU', 'IR', 'KP'],
+  partnerTimeLimitMs: 8_000,
+};
+
+export type Settings = typeof defaultSettings & {
+  /** Keys every stored hash. Changing it voids all sessions and PINs. */
+  secret: string;
+  providerName: string;
+  supportEmail: string;
+  /** Where the web app is served, if not by this server. */
+  webOrigins?: string[];
+};
+
+/** What every use case is handed. */
+export interface Services extends Ports {
+  db: Database;
+  settings: Settings;
+  log: FastifyBaseLogger;
+  hash: KeyedHash;
+  /** For one call to a partner. */
+  timeLimit: () => AbortSignal;
+}
+
+/** The signed-in person behind a request. */
+export interface Actor {
+  userId: string;
+  sessionId: string;
+}
+
+/** Whoever is behind a request, signed in or not. */
+export interface Caller {
+  ip: string;
+}
