@@ -1,0 +1,99 @@
+import {
+  check,
+  codeRequest,
+  depositRails,
+  depositStates,
+  field,
+  refuse,
+  rejectionReasons,
+} from '@family/core';
+import { number, type AnyObjectSchema, type InferType } from 'yup';
+import { approvedPerson, deposit } from './people';
+import { readSandboxState } from './sandbox-state';
+import { modes } from './stand-ins/behaviour';
+import { changeDeposit } from './stand-ins/deposits';
+import { customerIdOf } from './stand-ins/payments';
+import { returnPayout } from './stand-ins/payouts';
+import { decideIdentity } from './stand-ins/verification';
+import type { World } from './world';
+
+const { choice, group, id, line, minorUnits, text } = field;
+
+const TEN_YEARS_IN_SECONDS = 10 * 365 * 24 * 60 * 60;
+
+const bodies = {
+  people: codeRequest.partial().shape({ balanceCents: minorUnits().min(0, 'negative') }),
+  deposits: group({
+    accountId: id(),
+    rail: choice([...depositRails, 'ach_wire']).required(),
+    amountMinor: minorUnits().required(),
+    sender: text(),
+    memo: text(),
+    state: choice(depositStates),
+    eventId: line(100),
+  }),
+  depositChange: group({
+    depositId: line(200).required(),
+    state: choice(depositStates).required(),
+  }),
+  identity: group({ userId: id(), rejection: choice(rejectionReasons) }),
+  payoutReturn: group({ transferId: id() }),
+  clock: group({ advanceSeconds: number().strict().required().min(0).max(TEN_YEARS_IN_SECONDS) }),
+  behaviour: group(
+    Object.fromEntries(Object.entries(modes).map(([part, list]) => [part, choice(list)])),
+  ),
+};
+
+function read<Shape extends AnyObjectSchema>(shape: Shape, input: unknown): InferType<Shape> {
+  const checked = check(shape, input);
+  return 'value' in checked
+    ? checked.value
+    : refuse({ code: 'invalid_input', fields: checked.problems });
+}
+
+/** The controls of the outside world. Only the dev entry and the tests add these. */
+export function serveDevRoutes(world: World): void {
+  const { http, outside } = world;
+
+  function control<Shape extends AnyObjectSchema>(
+    path: string,
+    shape: Shape,
+    act: (body: InferType<Shape>) => Promise<object | void>,
+  ) {
+    http.post(`/dev/${path}`, async ({ body }) => {
+      const reply = await act(read(shape, body));
+      await world.deliverEvents();
+      return reply ?? {};
+    });
+  }
+
+  control('people', bodies.people, (wanted) => approvedPerson(world, wanted));
+  control('deposits', bodies.deposits, async ({ accountId, rail, ...payment }) => ({
+    depositId: await deposit(world, accountId, {
+      ...payment,
+      rail: rail === 'ach_wire' ? 'ach' : rail,
+    }),
+  }));
+  control('deposits/change', bodies.depositChange, ({ depositId, state }) =>
+    changeDeposit(outside, depositId, state),
+  );
+  control('identity', bodies.identity, ({ userId, rejection }) =>
+    decideIdentity(outside, customerIdOf(userId), rejection ?? null),
+  );
+  control('payouts/return', bodies.payoutReturn, ({ transferId }) =>
+    returnPayout(outside, transferId),
+  );
+  control('clock', bodies.clock, ({ advanceSeconds }) => world.advance(advanceSeconds));
+  control('behaviour', bodies.behaviour, (changes) => world.behave(changes));
+
+  http.get<{ Querystring: { to?: string } }>('/dev/mail', ({ query }) => {
+    const { email } = read(codeRequest, { email: query.to });
+    return outside.store
+      .selectFrom('outside.mail')
+      .select(['subject', 'text'])
+      .where('to', '=', email)
+      .orderBy('id', 'desc')
+      .execute();
+  });
+  http.get('/dev/state', () => readSandboxState(world));
+}

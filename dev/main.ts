@@ -1,0 +1,80 @@
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+import { smtpMail } from '@family/server';
+import { pino } from 'pino';
+import pretty from 'pino-pretty';
+import { renderUnicodeCompact } from 'uqr';
+import { databaseUrlFor, ensureDatabase, NoPostgres } from './databases';
+import { serveDevRoutes } from './dev-routes';
+import { expo } from './expo';
+import { seedSampleAccount } from './sample-account';
+import { serveSandbox } from './serve-sandbox';
+import { createWorld } from './world';
+
+const { values: flags } = parseArgs({
+  options: { lan: { type: 'boolean' }, 'server-only': { type: 'boolean' } },
+});
+const { DATABASE_URL, PORT, SMTP_URL } = process.env;
+
+const databaseUrl = DATABASE_URL || databaseUrlFor('family_dev');
+const port = Number(PORT || 4000);
+const host = flags.lan ? lanAddress() : 'localhost';
+const apiUrl = `http://${host}:${port}`;
+const appUrl = `http://${host}:${port + 1}`;
+
+await ensureDatabase(databaseUrl).catch((error: unknown) =>
+  quit(error instanceof NoPostgres ? error.message : error),
+);
+await seedSampleAccount(databaseUrl);
+
+const world = await createWorld({
+  databaseUrl,
+  log: pino(pretty({ ignore: 'pid,hostname', sync: true })),
+  settings: { webOrigins: [appUrl] },
+  mail: SMTP_URL
+    ? smtpMail({ url: SMTP_URL, from: 'no-reply@sample-provider.example' })
+    : undefined,
+});
+serveDevRoutes(world);
+if (!flags['server-only']) await serveSandbox(world.http, appUrl);
+await world.http
+  .listen({ port, host: flags.lan ? '0.0.0.0' : '127.0.0.1' })
+  .catch((error: unknown) =>
+    quit(`Could not listen on port ${port} (${String(error)}): set PORT to another.`),
+  );
+
+if (!flags['server-only']) startBundler();
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.once(signal, () => void world.close().finally(() => process.exit()));
+}
+
+console.log(`\n  ${flags['server-only'] ? 'The API is at' : 'Open the sandbox at'} ${apiUrl}\n`);
+if (flags.lan && !flags['server-only']) {
+  console.log(`${renderUnicodeCompact(appUrl)}\n  Scan this to open the app in a phone's browser.`);
+  console.log(`  Expo Go or a development build opens exp://${host}:${port + 1}\n`);
+}
+
+function startBundler() {
+  const bundler = expo(
+    'dev/app',
+    ['start', '--port', String(port + 1), flags.lan ? '--lan' : '--localhost'],
+    {
+      env: { EXPO_PUBLIC_API_URL: apiUrl },
+    },
+  );
+  process.once('exit', () => bundler.kill());
+  bundler.once('exit', (code) => {
+    if (code) quit(`The app's bundler stopped. If port ${port + 1} is taken, set PORT to another.`);
+  });
+}
+
+function lanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  const found = addresses.find((address) => address?.family === 'IPv4' && !address.internal);
+  return found?.address ?? quit('This computer is on no network that a phone could join.');
+}
+
+function quit(why: unknown): never {
+  console.error(why);
+  process.exit(1);
+}

@@ -1,0 +1,98 @@
+import { createTranslator, describeProblem, formatMoney, parseAmount } from '@family/core';
+import { useState } from 'react';
+import type { SandboxState } from '../sandbox-state';
+import { Action, Panel, tell } from './controls';
+
+const locale = navigator.language;
+const { t } = createTranslator({ locale });
+
+const ways = [
+  { label: 'ACH, in dollars', rail: 'ach', typedIn: 'USD', sender: 'Harbor Clinic Payroll' },
+  { label: 'Wire, in dollars', rail: 'wire', typedIn: 'USD', sender: 'Pacific Staffing' },
+  { label: 'SEPA, in euros', rail: 'sepa', typedIn: 'EUR', sender: 'Clínica del Mar' },
+  { label: 'SPEI, in pesos', rail: 'spei', typedIn: 'MXN', sender: 'Panadería Muñoz' },
+  { label: 'USDC', rail: 'usdc', typedIn: 'USD', sender: '0x7a3f…c91e', state: 'pending' },
+  {
+    label: 'USDC, wrong network',
+    rail: 'usdc',
+    typedIn: 'USD',
+    sender: 'TQn9…bLSE',
+    state: 'held',
+  },
+] as const;
+
+const nextStep = {
+  pending: ['Confirm', 'completed'],
+  held: ['Release', 'completed'],
+  completed: ['Reverse', 'reversed'],
+  reversed: ['Reinstate', 'completed'],
+} as const;
+
+export function DepositsPanel({
+  state,
+  accountId,
+}: {
+  state: SandboxState;
+  accountId?: string | null;
+}) {
+  const [way, setWay] = useState<(typeof ways)[number]>(ways[0]);
+  const [amount, setAmount] = useState('500');
+
+  async function pay() {
+    const parsed = parseAmount(amount, { locale, currency: way.typedIn });
+    if (!parsed.ok) throw new Error(describeProblem(t, parsed.reason));
+    await tell('deposits', {
+      ...way,
+      accountId,
+      amountMinor: parsed.minor * (way.rail === 'usdc' ? 10_000 : 1),
+    });
+  }
+
+  return (
+    <Panel title="Pay money in">
+      <div className="row">
+        <label>
+          By
+          <select
+            value={way.label}
+            onChange={(event) => setWay(ways[event.target.selectedIndex] ?? way)}
+          >
+            {ways.map(({ label }) => (
+              <option key={label}>{label}</option>
+            ))}
+          </select>
+        </label>
+        <label>
+          Amount
+          <input
+            value={amount}
+            inputMode="decimal"
+            onChange={(event) => setAmount(event.target.value)}
+          />
+        </label>
+        <Action main label="Deposit" act={pay} disabled={!accountId} />
+      </div>
+      {!accountId && <p className="soft">This person has no approved account yet.</p>}
+      <ul>
+        {state.deposits.map(
+          ({ event: { depositId, originalMinor, originalCurrency, ...deposit } }) => {
+            const [label, next] = nextStep[deposit.state];
+            return (
+              <li key={depositId}>
+                <span>
+                  {formatMoney(originalMinor, { currency: originalCurrency, locale })} ·{' '}
+                  {deposit.state}
+                  <small>From {deposit.sender}</small>
+                </span>
+                <Action
+                  label={label}
+                  act={() => tell('deposits/change', { depositId, state: next })}
+                />
+              </li>
+            );
+          },
+        )}
+      </ul>
+    </Panel>
+  );
+}

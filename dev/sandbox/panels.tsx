@@ -1,0 +1,106 @@
+import { formatMoney } from '@family/core';
+import type { SandboxState } from '../sandbox-state';
+import { Action, Mode, Options, Panel, tell } from './controls';
+
+type Props = { state: SandboxState };
+
+export const MailPanel = ({ state }: Props) => (
+  <Panel title="Mail inbox">
+    <ul>
+      {state.mail.map(({ id, to, subject, text }) => {
+        const [words, code] = subject.split(/(\d{6})$/);
+        return (
+          <li key={id}>
+            <details>
+              <summary>
+                {words}
+                {code && <mark>{code}</mark>}
+                <small>To {to}</small>
+              </summary>
+              <p>{text}</p>
+            </details>
+          </li>
+        );
+      })}
+    </ul>
+  </Panel>
+);
+
+const rejections = {
+  document_unreadable: 'Unreadable ID',
+  document_expired: 'Expired ID',
+  selfie_mismatch: 'Wrong face',
+  details_mismatch: 'Wrong details',
+};
+
+export function IdentityPanel({
+  state,
+  person,
+}: Props & { person?: SandboxState['people'][number] }) {
+  const userId = person?.id;
+  const disabled = person?.kycState !== 'pending';
+  return (
+    <Panel title="Identity check">
+      <Mode part="identity" behaviour={state.behaviour} />
+      <div className="row">
+        <Action label="Approve" disabled={disabled} act={() => tell('identity', { userId })} />
+        <Action
+          label="Reject"
+          disabled={disabled}
+          act={(form) => tell('identity', { userId, rejection: form.get('rejection') })}
+        >
+          <label>
+            Reason
+            <select name="rejection">
+              <Options labels={rejections} />
+            </select>
+          </label>
+        </Action>
+      </div>
+    </Panel>
+  );
+}
+
+export const PayoutsPanel = ({ state }: Props) => (
+  <Panel title="Payouts">
+    <Mode part="payouts" behaviour={state.behaviour} />
+    <ul>
+      {state.payouts.map(({ transferId, amountMinor, currency, ...payout }) => (
+        <li key={transferId}>
+          <span>
+            {formatMoney(amountMinor, { currency, locale: navigator.language })} · {payout.state}
+            <small>{payout.paidTo}</small>
+          </span>
+          {payout.state === 'completed' && (
+            <Action label="Return" act={() => tell('payouts/return', { transferId })} />
+          )}
+        </li>
+      ))}
+    </ul>
+  </Panel>
+);
+
+export const FaultsPanel = ({ state }: Props) => (
+  <Panel title="Other services">
+    <div className="row">
+      {(['rates', 'details', 'events', 'mail'] as const).map((part) => (
+        <Mode key={part} part={part} behaviour={state.behaviour} />
+      ))}
+    </div>
+  </Panel>
+);
+
+const jumps = { '+31 s': 31, '+1 hour': 3_600, '+1 day': 86_400, '+31 days': 31 * 86_400 };
+
+export const ClockPanel = ({ state }: Props) => (
+  <Panel title="Clock">
+    <p>
+      {new Date(state.now).toLocaleString(undefined, { dateStyle: 'full', timeStyle: 'medium' })}
+    </p>
+    <div className="row">
+      {Object.entries(jumps).map(([label, advanceSeconds]) => (
+        <Action key={label} label={label} act={() => tell('clock', { advanceSeconds })} />
+      ))}
+    </div>
+  </Panel>
+);

@@ -1,0 +1,18 @@
+import type { Payments } from '@family/server';
+import { misbehave } from './behaviour';
+import { payoutCalls } from './payouts';
+import { sampleDetails } from './receiving-details';
+import type { Surroundings } from './surroundings';
+import { readWebhook } from './webhooks';
+
+export const customerIdOf = (userId: string) => `customer-${userId}`;
+
+export const paymentsStandIn = (outside: Surroundings): Payments => ({
+  readWebhook,
+  registerCustomer: ({ userId }) => Promise.resolve(customerIdOf(userId)),
+  async issueDetails(rail, customerId, signal) {
+    await misbehave(outside.behaviour.details, signal);
+    return sampleDetails(rail, customerId);
+  },
+  ...payoutCalls(outside),
+});

@@ -1,0 +1,103 @@
+import {
+  formatDestinationNumber,
+  institutionOf,
+  type FailureReason,
+  type PayoutState,
+} from '@family/core';
+import type { BankRails, PayoutStatus } from '@family/server';
+import { addSeconds } from 'date-fns';
+import { misbehave } from './behaviour';
+import { DELAY_SECONDS, type Surroundings } from './surroundings';
+import { emit } from './webhooks';
+
+const PARTNER_QUOTE_SECONDS = 120;
+
+export function payoutCalls(
+  outside: Surroundings,
+): Pick<BankRails, `${'prepare' | 'create' | 'get'}Payout`> {
+  const { store, clock, behaviour } = outside;
+
+  async function statusOf(transferId: string): Promise<PayoutStatus> {
+    const payout = await store
+      .selectFrom('outside.payouts')
+      .selectAll()
+      .where('transferId', '=', transferId)
+      .executeTakeFirstOrThrow();
+    return { state: payout.state, reason: payout.reason ?? undefined };
+  }
+
+  return {
+    async preparePayout({ transferId, targetCurrency, targetMinor }, recipient, signal) {
+      await misbehave(behaviour.payouts, signal);
+      const paidTo = [recipient.name, institutionOf(recipient), formatDestinationNumber(recipient)];
+      await store
+        .insertInto('outside.payouts')
+        .values({
+          transferId,
+          paidTo: paidTo.filter(Boolean).join(' · '),
+          currency: targetCurrency,
+          amountMinor: targetMinor,
+          state: 'unstarted',
+          dueAt: addSeconds(clock.now(), PARTNER_QUOTE_SECONDS),
+        })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+      return statusOf(transferId);
+    },
+
+    async createPayout({ transferId }, _recipient, signal) {
+      const mode = behaviour.payouts;
+      await misbehave(mode === 'hang_before' ? 'hang' : mode, signal);
+      await movePayout(outside, transferId, { from: 'unstarted', to: 'pending' });
+      if (mode === 'hang_after') await misbehave('hang', signal);
+      return statusOf(transferId);
+    },
+
+    async getPayout(transferId, signal) {
+      await misbehave(behaviour.payouts, signal);
+      return statusOf(transferId);
+    },
+  };
+}
+
+/** Finishes the payouts that were started, and gives up on those whose quote has run out. */
+export async function settleDuePayouts(outside: Surroundings): Promise<void> {
+  const { store, clock, behaviour } = outside;
+  const due = await store
+    .selectFrom('outside.payouts')
+    .selectAll()
+    .where('dueAt', '<=', clock.now())
+    .execute();
+  for (const { transferId, state: from } of due) {
+    if (from === 'unstarted')
+      await movePayout(outside, transferId, { from, to: 'failed', reason: 'not_started' });
+    else if (behaviour.payouts === 'refuse')
+      await movePayout(outside, transferId, { from, to: 'failed', reason: 'account_not_found' });
+    else if (behaviour.payouts !== 'stall')
+      await movePayout(outside, transferId, { from, to: 'completed' });
+  }
+}
+
+/** The recipient's bank sends a delivered payout back. */
+export const returnPayout = (outside: Surroundings, transferId: string) =>
+  movePayout(outside, transferId, { from: 'completed', to: 'returned', reason: 'account_closed' });
+
+function movePayout(
+  { store, clock }: Surroundings,
+  transferId: string,
+  { from, to, reason }: { from: PayoutStatus['state']; to: PayoutState; reason?: FailureReason },
+) {
+  return store.transaction().execute(async (tx) => {
+    const { numUpdatedRows } = await tx
+      .updateTable('outside.payouts')
+      .set({
+        state: to,
+        reason,
+        dueAt: to === 'pending' ? addSeconds(clock.now(), DELAY_SECONDS) : null,
+      })
+      .where('transferId', '=', transferId)
+      .where('state', '=', from)
+      .executeTakeFirst();
+    if (numUpdatedRows) await emit(tx, 'payments', { type: `payout.${to}`, transferId, reason });
+  });
+}

@@ -1,0 +1,59 @@
+import type { FailureReason, PayoutCurrency } from '@family/core';
+import {
+  openPool,
+  queryBuilder,
+  type DepositEvent,
+  type MailMessage,
+  type PartnerEvent,
+  type PayoutStatus,
+} from '@family/server';
+import type { FastifyBaseLogger } from 'fastify';
+import { sql, type Generated, type Kysely } from 'kysely';
+import type { Behaviour } from './behaviour';
+
+export type Source = 'payments' | 'verification';
+
+interface Tables {
+  'outside.world': { clockOffsetMs: number; behaviour: Partial<Behaviour> };
+  'outside.mail': MailMessage & { id: Generated<number> };
+  'outside.checks': { attemptId: string; customerId: string; dueAt: Date };
+  'outside.deposits': {
+    seq: Generated<number>;
+    id: string;
+    event: DepositEvent;
+    dueAt: Date | null;
+  };
+  'outside.payouts': {
+    seq: Generated<number>;
+    transferId: string;
+    paidTo: string;
+    currency: PayoutCurrency;
+    amountMinor: number;
+    state: PayoutStatus['state'];
+    reason: FailureReason | null;
+    dueAt: Date | null;
+  };
+  'outside.outbox': { seq: Generated<number>; id: string; source: Source; event: PartnerEvent };
+}
+
+export type Store = Kysely<Tables>;
+
+/** What the outside world remembers, in a schema of its own, so that it survives a restart. */
+export async function openStore(databaseUrl: string, log: FastifyBaseLogger): Promise<Store> {
+  const store = queryBuilder<Tables>(openPool(databaseUrl, log));
+  await sql`
+    select pg_advisory_xact_lock(hashtext('outside'));
+    create schema if not exists outside;
+    create table if not exists outside.world as
+      select 0::bigint as clock_offset_ms, '{}'::jsonb as behaviour;
+    create table if not exists outside.mail (id bigserial primary key, "to" text, subject text, text text);
+    create table if not exists outside.checks (attempt_id text primary key, customer_id text, due_at timestamptz);
+    create table if not exists outside.deposits (seq bigserial, id text primary key, event json, due_at timestamptz);
+    create table if not exists outside.payouts (
+      seq bigserial, transfer_id text primary key, paid_to text, currency text, amount_minor bigint,
+      state text, reason text, due_at timestamptz
+    );
+    create table if not exists outside.outbox (seq bigserial primary key, id text, source text, event json);
+  `.execute(store);
+  return store;
+}

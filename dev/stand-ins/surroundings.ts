@@ -1,0 +1,13 @@
+import type { Clock } from '@family/server';
+import type { Behaviour } from './behaviour';
+import type { Store } from './store';
+
+/** What every stand-in is handed. */
+export interface Surroundings {
+  store: Store;
+  clock: Clock;
+  behaviour: Behaviour;
+}
+
+/** How long a partner takes over its work. */
+export const DELAY_SECONDS = 3;

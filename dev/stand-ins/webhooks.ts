@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import type { PartnerEvent, Webhook, WebhookSource } from '@family/server';
+import { Webhook as Signer } from 'standardwebhooks';
+import type { Source, Store } from './store';
+import type { Surroundings } from './surroundings';
+
+const signer = new Signer(btoa('a secret for stand-ins only'));
+
+/** Posts a webhook to the server, and says whether it was acknowledged. */
+export type PostWebhook = (source: Source, webhook: Webhook) => Promise<boolean>;
+
+export function signWebhook(id: string, event: PartnerEvent): Webhook {
+  const body = JSON.stringify({ id, event });
+  const messageId = randomUUID();
+  // Signatures age by the real clock, wherever ours has been moved to.
+  const sentAt = new Date();
+  return {
+    body: Buffer.from(body),
+    headers: {
+      'content-type': 'application/json',
+      'webhook-id': messageId,
+      'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1_000)),
+      'webhook-signature': signer.sign(messageId, sentAt, body),
+    },
+  };
+}
+
+export const readWebhook: WebhookSource['readWebhook'] = ({ headers, body }) => {
+  const plain = Object.entries(headers).map(([name, value]) => [name, String(value)] as const);
+  try {
+    // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- signed by `signWebhook`
+    return signer.verify(body, Object.fromEntries(plain)) as { id: string; event: PartnerEvent };
+  } catch {
+    return 'forged';
+  }
+};
+
+export async function emit(
+  store: Store,
+  source: Source,
+  event: PartnerEvent,
+  id: string = randomUUID(),
+) {
+  await store.insertInto('outside.outbox').values({ id, source, event }).execute();
+}
+
+/** Sends all that is waiting. What the server does not acknowledge stays for the next time. */
+export async function deliverEvents({ store, behaviour }: Surroundings, post: PostWebhook) {
+  if (behaviour.events === 'hold') return;
+  const waiting = await store
+    .selectFrom('outside.outbox')
+    .selectAll()
+    .orderBy('seq', behaviour.events === 'reorder' ? 'desc' : 'asc')
+    .execute();
+
+  for (const { seq, id, source, event } of waiting) {
+    const send = () => post(source, signWebhook(id, event));
+    const answers = await Promise.all(behaviour.events === 'repeat' ? [send(), send()] : [send()]);
+    if (answers.includes(true))
+      await store.deleteFrom('outside.outbox').where('seq', '=', seq).execute();
+  }
+}

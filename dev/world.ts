@@ -1,0 +1,131 @@
+import {
+  createScheduler,
+  createServer,
+  defaultSettings,
+  type Mail,
+  type Settings,
+} from '@family/server';
+import { createRouterClient } from '@orpc/server';
+import type { Logger } from 'pino';
+import { normalBehaviour, type Behaviour } from './stand-ins/behaviour';
+import { movableClock } from './stand-ins/clock';
+import { confirmDueDeposits } from './stand-ins/deposits';
+import { mailStandIn } from './stand-ins/mail';
+import { paymentsStandIn } from './stand-ins/payments';
+import { settleDuePayouts } from './stand-ins/payouts';
+import { ratesStandIn } from './stand-ins/rates';
+import { openStore } from './stand-ins/store';
+import { decideDueIdentities, verificationStandIn } from './stand-ins/verification';
+import { deliverEvents, type PostWebhook } from './stand-ins/webhooks';
+
+const sampleSettings: Settings = {
+  ...defaultSettings,
+  secret: 'a secret for development only',
+  providerName: 'Sample Provider, Inc.',
+  supportEmail: 'support@sample-provider.example',
+  partnerTimeLimitMs: 2_000,
+};
+
+const FIRST_STEP_SECONDS = 5;
+
+interface WorldOptions {
+  databaseUrl: string;
+  log: Logger;
+  settings?: Partial<Settings>;
+  /** Stops the clock at this moment. Then nothing falls due until `advance` or `runDue`. */
+  stoppedAt?: Date;
+  mail?: Mail;
+}
+
+/** The real server, with stand-ins for all that is outside it. */
+export async function createWorld({ databaseUrl, log, settings, stoppedAt, mail }: WorldOptions) {
+  const store = await openStore(databaseUrl, log);
+  const clock = await movableClock(store, stoppedAt);
+  const saved = await store
+    .selectFrom('outside.world')
+    .select('behaviour')
+    .executeTakeFirstOrThrow();
+  const outside = { store, clock, behaviour: { ...normalBehaviour, ...saved.behaviour } };
+
+  const { http, router, services, scheduler } = await createServer({
+    databaseUrl,
+    // Without a line per request, which would bury the sign-in codes.
+    log: log.child({}, { level: log.isLevelEnabled('warn') ? 'warn' : log.level }),
+    settings: { ...sampleSettings, ...settings },
+    ports: {
+      clock,
+      mail: mail ?? mailStandIn(outside, log),
+      payments: paymentsStandIn(outside),
+      rates: ratesStandIn(outside),
+      verification: verificationStandIn(outside),
+    },
+  });
+
+  const postWebhook: PostWebhook = async (source, { headers, body }) => {
+    const { statusCode } = await http.inject({
+      method: 'POST',
+      url: `/webhooks/${source}`,
+      headers,
+      body,
+    });
+    return statusCode === 200;
+  };
+  async function partnersAct() {
+    await decideDueIdentities(outside);
+    await confirmDueDeposits(outside);
+    await settleDuePayouts(outside);
+    await deliverEvents(outside, postWebhook);
+  }
+  const partners = createScheduler([partnersAct], log);
+
+  http.addHook('onListen', (done) => {
+    if (!stoppedAt) for (const timer of [scheduler, partners]) timer.start();
+    done();
+  });
+
+  async function runDue() {
+    await partners.runDue();
+    await scheduler.runDue();
+    await partners.runDue();
+  }
+
+  return {
+    http,
+    services,
+    outside,
+    runDue,
+
+    /** Has the partners send what they have to say. */
+    deliverEvents: partners.runDue,
+
+    /** Moves the clock in doubling steps, so that what one step sets off is finished by the next. */
+    async advance(seconds: number) {
+      let moved = 0;
+      do {
+        const step = Math.min(seconds - moved, Math.max(moved, FIRST_STEP_SECONDS));
+        await clock.moveBy(Math.round(step * 1_000));
+        await runDue();
+        moved += step;
+      } while (moved < seconds);
+    },
+
+    async behave(changes: Partial<Behaviour>) {
+      const behaviour = Object.assign(outside.behaviour, changes);
+      await store.updateTable('outside.world').set({ behaviour }).execute();
+    },
+
+    /** The API as one session sees it, guards and all, without the network. */
+    apiFor: (token: string) =>
+      createRouterClient(router, {
+        context: { services, ip: '127.0.0.1', authorization: `Bearer ${token}` },
+      }),
+
+    async close() {
+      await partners.stop();
+      await http.close();
+      await store.destroy();
+    },
+  };
+}
+
+export type World = Awaited<ReturnType<typeof createWorld>>;

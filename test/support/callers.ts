@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+
+export const gcash = {
+  name: 'Luzviminda Santos',
+  nickname: 'Nanay',
+  currency: 'PHP',
+  payoutType: 'wallet',
+  walletProvider: 'gcash',
+  mobile: '0917 555 4567',
+};
+
+/** Calls over real HTTP. `try` gives `{ status, body }`; the rest give the body, and throw unless 200. */
+export function caller(url, token?) {
+  async function attempt(method, path, body?) {
+    const response = await fetch(url + path, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+      },
+      body: JSON.stringify(body),
+    });
+    return { status: response.status, body: await response.json() };
+  }
+  const succeed = (method) => async (path, body?) => {
+    const reply = await attempt(method, path, body);
+    if (reply.status !== 200) throw new Error(`${method} ${path}: ${JSON.stringify(reply)}`);
+    return reply.body;
+  };
+  return {
+    try: attempt,
+    get: succeed('GET'),
+    post: succeed('POST'),
+    put: succeed('PUT'),
+    patch: succeed('PATCH'),
+    delete: succeed('DELETE'),
+  };
+}
+
+/** An approved person, signed in, with the everyday things that they do. */
+export async function person(url, wanted = {}) {
+  const who = await caller(url).post('/dev/people', wanted);
+  const { accountId, pin } = who;
+  const api = caller(url, who.token);
+
+  async function quote(amount, recipient = gcash) {
+    const { id: recipientId } = await api.post('/v1/recipients', recipient);
+    return api.post('/v1/quotes', { accountId, recipientId, ...amount });
+  }
+  const order = ({ id: quoteId }) => ({ id: randomUUID(), quoteId, confirmation: { pin } });
+
+  return {
+    ...who,
+    ...api,
+    quote,
+    /** The body that confirms a quote. */
+    order,
+    send: async (amount, recipient?) =>
+      api.post('/v1/transfers', order(await quote(amount, recipient))),
+    receive: (payment) => api.post('/dev/deposits', { accountId, ...payment }),
+    balance: async () => (await api.get(`/v1/accounts/${accountId}`)).balanceCents,
+    activity: async (query = '') =>
+      (await api.get(`/v1/accounts/${accountId}/transactions${query}`)).items,
+  };
+}

@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createWorld,
+  databaseUrlFor,
+  dropDatabase,
+  ensureDatabase,
+  serveDevRoutes,
+} from '@family/dev';
+import { pino } from 'pino';
+
+export async function throwawayDatabase() {
+  const url = databaseUrlFor(`family_test_${randomUUID().replaceAll('-', '')}`);
+  await ensureDatabase(url);
+  return { url, drop: () => dropDatabase(url) };
+}
+
+/** The real server with its stand-ins and dev routes, not yet listening. It keeps what it logs as errors. */
+export async function testWorld(options) {
+  const errors = [];
+  const log = pino({ level: 'error' }, { write: (line) => errors.push(line) });
+  const world = await createWorld({ log, settings: { partnerTimeLimitMs: 150 }, ...options });
+  serveDevRoutes(world);
+  return Object.assign(world, {
+    errors,
+    listen: () => world.http.listen({ host: '127.0.0.1', port: 0 }),
+  });
+}
