@@ -19,6 +19,7 @@ const account = reply.record({
   currency: reply.oneOf(['USD']),
   rewardRate: reply.text(),
   status: reply.oneOf(accountStatuses),
+  createdAt: reply.instant(),
 });
 
 const transaction = reply.record({

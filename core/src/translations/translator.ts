@@ -1,7 +1,7 @@
 import { createInstance, type i18n, type TFunction } from 'i18next';
 import { formatMoney } from '../money/format';
 import type { Refusal } from '../refusals';
-import { en } from './en';
+import * as en from './en';
 import { isFieldProblem } from './field-problem';
 
 declare module 'i18next' {
@@ -24,7 +24,7 @@ export function createTranslator({
   const translator = createInstance();
   void translator.init({
     lng: 'en',
-    resources: { en: { translation: en } },
+    resources: { en: { translation: { ...en } } },
     initAsync: false,
     // Words are only ever drawn or mailed as plain text.
     interpolation: { escapeValue: false },

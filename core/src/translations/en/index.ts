@@ -1,6 +1,9 @@
-import { countries } from './countries';
-import { mail, notices } from './mail';
-import { problems } from './problems';
-import { refusals } from './refusals';
-
-export const en = { countries, mail, notices, problems, refusals };
+export * from './countries';
+export * from './everywhere';
+export * from './joining';
+export * from './mail';
+export * from './money';
+export * from './problems';
+export * from './refusals';
+export * from './sending';
+export * from './settings';

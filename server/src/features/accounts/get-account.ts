@@ -8,5 +8,10 @@ export async function getAccount(
   { id }: { id: string },
 ): Promise<Account> {
   await requireAccess(db, actor, id, 'view');
-  return db.selectFrom('accounts').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  const account = await db
+    .selectFrom('accounts')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return { ...account, createdAt: account.createdAt.toISOString() };
 }

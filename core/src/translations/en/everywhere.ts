@@ -1,0 +1,59 @@
+export const appName = 'Family Account';
+
+export const actions = {
+  back: 'Back',
+  choose: 'Choose',
+  close: 'Close',
+  continue: 'Continue',
+  copy: 'Copy {{label}}',
+  copied: '{{label}} copied',
+  notCopied: "Couldn't copy. Press and hold the text instead.",
+  done: 'Done',
+  goBack: 'No, go back',
+  noMatch: 'Nothing matches "{{query}}"',
+  search: 'Search',
+  tryAgain: 'Try again',
+} as const;
+
+export const connection = {
+  loading: 'Loading',
+  offline: "You're offline.",
+  offlineSince: "You're offline. Last updated {{when}}",
+  unreachable: "We can't reach the server. Check your connection and try again.",
+  failed: "That didn't work. Try again.",
+  crashed: "This screen couldn't be shown",
+  crashedText: 'If you were sending money, look in Activity before you send it again.',
+} as const;
+
+export const confirmation = {
+  title: 'Enter your PIN',
+  pin: 'PIN',
+  newPin: 'New 6-digit PIN',
+  repeatPin: 'The same PIN again',
+} as const;
+
+export const account = {
+  writeTo: 'Write to {{email}}',
+} as const;
+
+export const fees = {
+  monthly: 'Monthly fee',
+  perPurchase: 'Per purchase',
+  atmWithdrawal: 'ATM withdrawal',
+  cashReload: 'Cash reload',
+  balanceInquiry: 'Balance inquiry',
+  customerService: 'Customer service',
+  inactivity: 'Inactivity',
+  send: 'Each send abroad',
+  notOffered: 'N/A',
+} as const;
+
+export const rails = {
+  ach: 'ACH',
+  wire: 'Wire',
+  sepa: 'SEPA',
+  spei: 'SPEI',
+  usdc: 'USDC',
+  instapay: 'InstaPay',
+  pesonet: 'PESONet',
+} as const;

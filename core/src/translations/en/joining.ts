@@ -1,0 +1,110 @@
+export const signIn = {
+  headline: 'One account for your whole family',
+  promise: 'Get paid in U.S. dollars, and send pesos or euros home in seconds.',
+  notABank: 'Family Account is not a bank. Fees may apply.',
+  email: 'Email',
+  emailHint: "New or returning, we'll email you a code. No password.",
+  checkEmail: 'Check your email',
+  sentTo: 'We sent a code to {{email}}. It works for 10 minutes.',
+  code: '6-digit code',
+  resend: 'Send a new code',
+  resent: 'New code sent',
+  elsewhere: 'Your account was just signed in to on another device.',
+} as const;
+
+export const onboarding = {
+  step: 'Step {{step}} of {{steps}}',
+  details: {
+    title: 'About you',
+    why: 'We have to check who you are before we can hold your money. Have your ID at hand.',
+    legalName: 'Full legal name',
+    dob: 'Date of birth',
+    month: 'Month',
+    day: 'Day',
+    year: 'Year',
+    address: 'Home address',
+    country: 'Country',
+    line1: 'Street and number',
+    line2: 'Apartment or neighborhood (optional)',
+    city: 'City',
+    state: 'State',
+    region: 'State or province (optional)',
+    zip: 'ZIP code',
+    postalCode: 'Postal code (optional)',
+    ssn: 'SSN or ITIN',
+    taxId: 'Tax ID (optional)',
+    taxIdHint: "It goes to the identity check. We don't keep it.",
+  },
+  fees: {
+    title: 'What it costs',
+    why: 'These are all our fees. Receiving money is free.',
+    howMoneyLeaves:
+      'Your balance is held in U.S. dollars. Money leaves it by card, or as pesos or euros that you send. {{providerName}} is not a bank.',
+    consent: 'I accept these fees, and agree to get documents electronically.',
+  },
+  document: {
+    title: 'Your ID',
+    why: "The photos go to the identity check. We don't keep them.",
+    type: 'Kind of ID',
+    types: {
+      passport: 'Passport',
+      drivers_license: "Driver's license",
+      national_id: 'National ID card',
+    },
+    number: 'ID number',
+    take: 'Tap to take',
+    retake: 'Tap to retake',
+  },
+  photos: {
+    frontPhoto: {
+      title: 'Front of your ID',
+      how: 'Show the side with your picture, with all four corners and no glare.',
+    },
+    backPhoto: { title: 'Back of your ID', how: 'Turn it over, and show all four corners.' },
+    selfie: {
+      title: 'Selfie',
+      how: 'Look at the camera in good light, without a hat or dark glasses.',
+    },
+  },
+  camera: {
+    take: 'Take photo',
+    library: 'Choose from library',
+    denied: "We can't use the camera",
+    deniedText: 'Choose a photo from your library instead, or allow the camera in settings.',
+    openSettings: 'Open settings',
+    allowInBrowser: 'Allow the camera',
+    allowInBrowserText:
+      "Tap the icon beside this page's address, open its site settings, and allow the camera. Then go back and tap the photo again.",
+    unreadable:
+      "This device couldn't open that picture. Some browsers can't read HEIC photos: choose a JPEG or PNG, or use the camera.",
+  },
+  pin: {
+    title: 'Choose a PIN',
+    why: 'It confirms every send, so nobody can move your money with your email alone.',
+  },
+  summary: {
+    title: 'Check and submit',
+    why: 'These must match your ID exactly.',
+    change: 'Change something',
+    submit: 'Submit',
+  },
+} as const;
+
+export const verification = {
+  title: 'Identity check',
+  pendingText: "This usually takes a few minutes. We'll email you when it's done.",
+  approved: "You're approved",
+  approvedText: 'Your account is open. Add money to start sending.',
+  rejected: "We couldn't confirm your identity",
+  goHome: 'Go to Home',
+  fix: {
+    document_unreadable:
+      "Your ID wasn't readable. Take its photos again in good light, with all four corners showing.",
+    document_expired: 'Your ID has expired. Use one that is still valid.',
+    selfie_mismatch:
+      "Your selfie didn't match your ID. Take it again in good light, without a hat or dark glasses.",
+    details_mismatch:
+      "Your details didn't match your ID. Check your name, date of birth and ID number.",
+    other: 'Check that your details match your ID, or try another kind of ID.',
+  },
+} as const;

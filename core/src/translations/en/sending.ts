@@ -1,0 +1,126 @@
+export const recipients = {
+  add: 'Add recipient',
+  edit: 'Edit recipient',
+  editNamed: 'Edit {{name}}',
+  search: 'Search recipients',
+  empty: 'Add someone you send money to.',
+  emptyText: 'Pesos to the Philippines or Mexico, or euros to Europe.',
+
+  currency: 'They receive',
+  currencies: { PHP: 'Philippine pesos', MXN: 'Mexican pesos', EUR: 'Euros' },
+  paidTo: {
+    PHP: 'Philippine pesos, to a wallet or a bank account',
+    MXN: 'Mexican pesos, to a bank account',
+    EUR: 'Euros, to a bank account',
+  },
+  payoutType: 'Send to their',
+  payoutTypes: { wallet: 'Wallet', bank: 'Bank' },
+  wallet: 'Wallet',
+  mobile: 'Mobile number',
+  mobileHint: 'The number that their wallet is registered to',
+  bank: 'Bank',
+  accountNumber: 'Account number',
+  clabe: 'CLABE',
+  clabeHint: "18 digits. It's in their bank's app, and is not the card's number.",
+  clabeBank: 'Bank: {{bank}}',
+  iban: 'IBAN',
+  ibanHint: 'It starts with two letters for the country.',
+  name: 'Full name on the account',
+  nameHint: 'Banks check it, so spell it as they have it.',
+  nickname: 'Nickname (optional)',
+  country: 'Country',
+  doubts: {
+    unlisted_bank: "We don't know this CLABE's bank. Check its first three digits.",
+    unusual_length:
+      "This bank's account numbers usually have a different length. Check the number.",
+  },
+
+  save: 'Save recipient',
+  saved: 'Recipient saved',
+  confirmChange: 'Change where money for {{name}} goes',
+  delete: 'Delete recipient',
+  deleteQuestion: 'Delete {{name}}?',
+  deleteConsequence:
+    'Past transfers stay in your activity, and any on their way will still arrive.',
+  deleted: 'Recipient deleted',
+} as const;
+
+export const send = {
+  title: 'Send',
+  change: 'Change',
+  youSend: 'You send',
+  theyGet: 'They get',
+  available: '{{cents, usd}} available',
+  maximum: 'Send the maximum',
+  arrival: { instant: 'Arrives in seconds', business_day: 'Arrives the same or next business day' },
+  figures: {
+    amount: 'Transfer Amount',
+    fees: 'Transfer Fees',
+    total: 'Total',
+    rate: 'Exchange Rate',
+    rateValue: '1 USD = {{rate}} {{currency}}',
+    toRecipient: 'Total to Recipient',
+  },
+  rateHeld: 'Rate held for {{seconds}} s',
+  renewing: 'Getting a new rate…',
+
+  review: 'Review',
+  gets: '{{name}} gets',
+  warnings: {
+    first_send: 'Your first send to this account. Check the number with them.',
+    repeat_send: 'You sent this same amount here within the last day.',
+    wallet_ceiling:
+      "This takes your sends to this wallet over ₱100,000 this month. If that's past its limit, the money comes back to you.",
+  },
+  rights:
+    'You can cancel for a full refund within 30 minutes, unless the money has been delivered, which usually takes seconds. If the account number is wrong, you could lose the money.',
+  priceChanged: 'The rate changed. Nothing was sent.',
+  deal: '{{amount}} for {{cents, usd}}',
+  wasAndIs: 'It was {{was}}. It is now {{is}}.',
+  confirm: 'Confirm and send',
+  confirmPurpose: 'Send {{amount}} to {{name}} for {{cents, usd}}',
+  notSent: 'Not sent',
+  safeToRetry: "It didn't reach us, and no money moved. It's safe to confirm again.",
+  unknownOutcome:
+    "We lost the connection, and are finding out whether this was sent. It can't be sent twice.",
+  wentThrough: 'Your transfer did go through. Here it is.',
+  earlierInstead: "Your earlier transfer went through, so we didn't send this one.",
+} as const;
+
+const laterStates = {
+  processing: 'Processing',
+  completed: 'Completed',
+  failed: 'Failed',
+  cancelled: 'Cancelled',
+  returned: 'Returned',
+} as const;
+
+export const transfer = {
+  title: 'Transfer',
+  recipient: 'Recipient',
+  states: { pending: 'Pending', ...laterStates },
+  steps: { pending: 'Confirmed', ...laterStates },
+  headlines: {
+    pending: 'Pending, for {{name}}',
+    processing: 'On its way to {{name}}',
+    completed: 'Delivered to {{name}}',
+    failed: 'Not delivered to {{name}}',
+    cancelled: 'Cancelled, and not sent to {{name}}',
+    returned: 'Came back from {{name}}',
+  },
+  failures: {
+    account_not_found:
+      "Their bank or wallet couldn't find that account. Check the number with them.",
+    account_closed: 'That account is closed. Ask them for another.',
+    name_mismatch: "The name didn't match the account. Check its spelling with them.",
+    recipient_limit: "Their account can't take this much right now. Try less, or another account.",
+    not_started: "Our payment partner didn't answer in time. You can send it again.",
+    other: "Their bank or wallet didn't accept it. Check the details with them.",
+  },
+  refunded: '{{cents, usd}}, fee included, is back in your balance.',
+  cancel: 'Cancel',
+  cancelling: 'Cancelling…',
+  cancellingText:
+    "We had already passed this on. As soon as we know that it wasn't paid, you get it all back.",
+  tooLateToCancel: 'It had already left when you cancelled.',
+} as const;

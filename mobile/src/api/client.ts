@@ -1,0 +1,49 @@
+import { createTanstackQueryUtils } from '@orpc/tanstack-query';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
+import { createStore } from 'jotai';
+import { createContext, use } from 'react';
+import type { Device } from '../device/device';
+import { feedBalances } from './balances';
+import { connect } from './connection';
+import { sessionControls } from './session';
+
+export function createClient(apiUrl: string, device: Device) {
+  const store = createStore();
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // Data goes stale when the socket says so, and failed reads are repeated on reconnecting.
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: 30_000,
+        gcTime: Infinity,
+        refetchOnWindowFocus: false,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  const session = sessionControls(store, queryClient, device);
+  const { calls, probe } = connect(apiUrl, store, () => void session.end('expired'));
+  const api = createTanstackQueryUtils(calls);
+  feedBalances(store, queryClient, api.accounts.get.key());
+
+  /** Fetches again whatever is on screen. A quote keeps its own time. */
+  async function refresh({ cancelRefetch = true } = {}) {
+    const shown: QueryFilters = { predicate: ({ meta }) => !meta?.selfTimed };
+    // A read that is under way may predate the change, and invalidating would let a first one stand.
+    if (cancelRefetch) await queryClient.cancelQueries(shown);
+    await queryClient.invalidateQueries(shown, { cancelRefetch });
+  }
+
+  return { apiUrl, store, queryClient, session, api, probe, refresh };
+}
+
+export const ClientContext = createContext<ReturnType<typeof createClient> | null>(null);
+
+export function useClient() {
+  const client = use(ClientContext);
+  if (!client) throw new Error('No client was handed in');
+  return client;
+}
+
+export const useApi = () => useClient().api;

@@ -1,0 +1,73 @@
+import { contract, isRefusal, Refused } from '@family/core';
+import { createORPCClient, ORPCError } from '@orpc/client';
+import type { ContractRouterClient } from '@orpc/contract';
+import { OpenAPILink } from '@orpc/openapi-client/fetch';
+import { atom, useAtomValue } from 'jotai';
+import { NoAnswer, Offline, wasRefused } from './failures';
+import { sessionAtom, type Store } from './session';
+
+const PROBE_LIMIT_MS = 4_000;
+const CALL_LIMIT_MS = 12_000;
+const UPLOAD_LIMIT_MS = 90_000;
+
+/** Whether our server answered last time. The radio is never asked, since it is often wrong. */
+const onlineAtom = atom(true);
+
+export const useOnline = () => useAtomValue(onlineAtom);
+
+async function withTimeLimit<Result>(ms: number, work: (signal: AbortSignal) => Promise<Result>) {
+  const limit = new AbortController();
+  const timer = setTimeout(() => limit.abort(), ms);
+  return work(limit.signal).finally(() => clearTimeout(timer));
+}
+
+/** The typed API. Every call ends in a reply, or in `Refused`, `Offline` or `NoAnswer`. */
+export function connect(apiUrl: string, store: Store, onSessionExpired: () => void) {
+  async function probe(): Promise<boolean> {
+    const answer = await withTimeLimit(PROBE_LIMIT_MS, (signal) =>
+      fetch(`${apiUrl}/health`, { signal }),
+    ).catch(() => null);
+    store.set(onlineAtom, answer?.ok ?? false);
+    return store.get(onlineAtom);
+  }
+
+  function failureOf(error: unknown): Error {
+    if (error instanceof Offline) return error;
+    // A 502, 503 or 504 comes from something that stands in front of our server.
+    store.set(onlineAtom, error instanceof ORPCError && error.status <= 500);
+    const refusal: unknown = error instanceof ORPCError && error.data;
+    return isRefusal(refusal) ? new Refused(refusal) : new NoAnswer('No answer', { cause: error });
+  }
+
+  const link = new OpenAPILink(contract, {
+    url: apiUrl,
+    headers() {
+      const session = store.get(sessionAtom);
+      return session ? { authorization: `Bearer ${session.token}` } : {};
+    },
+    async fetch(request) {
+      // The one offline guard. A write is never queued: it goes now, or not at all.
+      if (request.method !== 'GET' && !store.get(onlineAtom) && !(await probe()))
+        throw new Offline();
+      return fetch(request);
+    },
+    interceptors: [
+      async (call) => {
+        const session = store.get(sessionAtom);
+        const limit = call.path.join('.') === 'identity.submit' ? UPLOAD_LIMIT_MS : CALL_LIMIT_MS;
+        try {
+          const reply = await withTimeLimit(limit, (signal) => call.next({ ...call, signal }));
+          store.set(onlineAtom, true);
+          return reply;
+        } catch (error) {
+          const failure = failureOf(error);
+          const stillThatSession = session !== null && session === store.get(sessionAtom);
+          if (stillThatSession && wasRefused(failure, 'session_expired')) onSessionExpired();
+          throw failure;
+        }
+      },
+    ],
+  });
+
+  return { probe, calls: createORPCClient<ContractRouterClient<typeof contract>>(link) };
+}

@@ -1,0 +1,22 @@
+import { describeRefusal, Refused, type RefusalCode } from '@family/core';
+import type { TFunction } from 'i18next';
+
+/** The write was not attempted, so nothing happened. */
+export class Offline extends Error {}
+
+/** The request went out and no answer came. A write may or may not have happened. */
+export class NoAnswer extends Error {}
+
+export const wasRefused = (error: unknown, ...codes: RefusalCode[]) =>
+  error instanceof Refused && codes.includes(error.refusal.code);
+
+/** Each field that the server found wrong, with its problem. */
+export const fieldProblemsOf = (error: unknown) =>
+  error instanceof Refused && error.refusal.code === 'invalid_input' ? error.refusal.fields : {};
+
+/** Any failure in words for a person. An exception's own text is never shown. */
+export function describeFailure(t: TFunction, error: unknown): string {
+  if (error instanceof Refused) return describeRefusal(t, error.refusal);
+  const unreachable = error instanceof Offline || error instanceof NoAnswer;
+  return t(unreachable ? 'connection.unreachable' : 'connection.failed');
+}

@@ -1,0 +1,1 @@
+export { ChooseRecipientScreen as default } from '../../../features/send/choose-recipient-screen';

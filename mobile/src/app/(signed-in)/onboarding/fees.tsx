@@ -1,0 +1,1 @@
+export { FeesScreen as default } from '../../../features/onboarding/fees-screen';

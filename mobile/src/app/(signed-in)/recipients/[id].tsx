@@ -1,0 +1,1 @@
+export { EditRecipientScreen as default } from '../../../features/recipients/edit-recipient-screen';

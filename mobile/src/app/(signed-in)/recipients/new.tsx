@@ -1,0 +1,1 @@
+export { AddRecipientScreen as default } from '../../../features/recipients/add-recipient-screen';

@@ -1,0 +1,1 @@
+export { AmountScreen as default } from '../../../../features/send/amount-screen';

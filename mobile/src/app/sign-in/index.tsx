@@ -1,0 +1,1 @@
+export { WelcomeScreen as default } from '../../features/sign-in/welcome-screen';

@@ -1,0 +1,35 @@
+import { createContext, use } from 'react';
+
+export interface Storage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Keeps one secret that only the owner's face or finger releases. */
+interface Biometrics {
+  isAvailable(): Promise<boolean>;
+  keep(secret: string, prompt: string): Promise<void>;
+  /** Null when the secret is gone, as after a new finger is enrolled. Rejects when turned down. */
+  release(prompt: string): Promise<string | null>;
+  forget(): Promise<void>;
+}
+
+/** What the app needs of the thing that it runs on. What a device lacks, it leaves out. */
+export interface Device {
+  /** For what is not secret. Uninstalling the app wipes it. */
+  storage: Storage;
+  secrets: Storage;
+  biometrics?: Biometrics;
+  share?: (text: string) => Promise<unknown>;
+  openSettings?: () => Promise<void>;
+  signalSuccess?: () => void;
+}
+
+export const DeviceContext = createContext<Device | null>(null);
+
+export function useDevice(): Device {
+  const device = use(DeviceContext);
+  if (!device) throw new Error('No device was handed in');
+  return device;
+}

@@ -1,0 +1,32 @@
+import type { Terms } from '@family/core';
+import { useTranslation } from 'react-i18next';
+import { Fact } from '../../ui/facts';
+import { useFormat } from '../../ui/format';
+import { Card, Divider } from '../../ui/layout';
+
+// The rows that U.S. rules ask of every prepaid account, in their order.
+const standardFees = [
+  'monthly',
+  'perPurchase',
+  'atmWithdrawal',
+  'cashReload',
+  'balanceInquiry',
+  'customerService',
+  'inactivity',
+] as const;
+
+export function FeeTable({ feesCents }: Pick<Terms, 'feesCents'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const price = (cents: number | null) =>
+    cents === null ? t('fees.notOffered') : format.money(cents);
+  return (
+    <Card>
+      {standardFees.map((fee) => (
+        <Fact key={fee} label={t(`fees.${fee}`)} value={price(feesCents[fee])} />
+      ))}
+      <Divider />
+      <Fact strong label={t('fees.send')} value={price(feesCents.send)} />
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../ui/notice';
+import { TabScreen, TabTitle } from '../../ui/screen';
+import { useMe } from './me';
+
+export function VerificationBanner() {
+  const { t } = useTranslation();
+  const { kycRejection } = useMe();
+  return kycRejection ? (
+    <Notice
+      tone="trouble"
+      title={t('verification.rejected')}
+      action={{ label: t('actions.tryAgain'), onPress: () => router.push('/onboarding/details') }}
+    >
+      {t(`verification.fix.${kycRejection}`)}
+    </Notice>
+  ) : (
+    <Notice icon="clock" title={t('refusals.verification_pending')}>
+      {t('verification.pendingText')}
+    </Notice>
+  );
+}
+
+/** What a tab shows until the person is approved. */
+export const UnverifiedTab = ({ title }: { title: string }) => (
+  <TabScreen top={<TabTitle>{title}</TabTitle>}>
+    <VerificationBanner />
+  </TabScreen>
+);

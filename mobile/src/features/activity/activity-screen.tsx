@@ -1,0 +1,115 @@
+import type { Transaction } from '@family/core';
+import { LegendList } from '@legendapp/list/react-native';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { useFormat } from '../../ui/format';
+import { CardSlice, Column } from '../../ui/layout';
+import { Message, Spinner } from '../../ui/placeholders';
+import { TabScreen, TabTitle } from '../../ui/screen';
+import { Heading } from '../../ui/text';
+import { useMe } from '../account/me';
+import { UnverifiedTab } from '../account/verification-banner';
+import { Loaded } from '../connection/loaded';
+import { OfflineNotice } from '../connection/notices';
+import { Filters } from './filters';
+import { NoActivity } from './no-activity';
+import { TransactionRow } from './transaction-row';
+import { useActivity, type Filter } from './use-activity';
+
+export function ActivityScreen() {
+  const { t } = useTranslation();
+  return useMe().kycState === 'approved' ? (
+    <Activity />
+  ) : (
+    <UnverifiedTab title={t('activity.title')} />
+  );
+}
+
+function Activity() {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<Filter>({});
+  const activity = useActivity(filter);
+  const rows = useMemo(
+    () => byDay(activity.data?.pages.flatMap(({ items }) => items) ?? []),
+    [activity.data],
+  );
+  const loadMore = () =>
+    activity.hasNextPage && void activity.fetchNextPage({ cancelRefetch: false });
+
+  const nothing = Object.values(filter).some(Boolean) ? (
+    <Message icon="search" title={t('activity.noMatch')}>
+      <Button kind="second" label={t('activity.clearFilters')} onPress={() => setFilter({})} />
+    </Message>
+  ) : (
+    <NoActivity />
+  );
+  const more = activity.isFetching ? (
+    <Spinner />
+  ) : (
+    <Button kind="link" label={t('activity.older')} onPress={loadMore} />
+  );
+
+  return (
+    <TabScreen fixed top={<TabTitle>{t('activity.title')}</TabTitle>}>
+      <OfflineNotice updatedAt={activity.dataUpdatedAt} />
+      <Filters filter={filter} onChange={setFilter} />
+      <Loaded query={activity}>
+        {() =>
+          rows.length === 0 ? (
+            nothing
+          ) : (
+            <LegendList
+              key={JSON.stringify(filter)}
+              data={rows}
+              keyExtractor={({ transaction }) => transaction.id}
+              renderItem={({ item }) => <DayRow {...item} />}
+              recycleItems
+              showsVerticalScrollIndicator={false}
+              onEndReached={loadMore}
+              onEndReachedThreshold={1}
+              ListFooterComponent={<Column padded>{activity.hasNextPage && more}</Column>}
+            />
+          )
+        }
+      </Loaded>
+    </TabScreen>
+  );
+}
+
+/** Marks where each day, in the device's time zone, begins and ends. */
+function byDay(transactions: Transaction[]) {
+  return transactions.map((transaction, index) => {
+    const startsOrEnds = (other?: Transaction) =>
+      !other || !isSameDay(other.occurredAt, transaction.occurredAt);
+    return {
+      transaction,
+      first: startsOrEnds(transactions[index - 1]),
+      last: startsOrEnds(transactions[index + 1]),
+    };
+  });
+}
+
+function DayRow({ transaction, first, last }: ReturnType<typeof byDay>[number]) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  function nameOf(day: string) {
+    if (isToday(day)) return t('activity.today');
+    return isYesterday(day) ? t('activity.yesterday') : format.date(day);
+  }
+  return (
+    <>
+      {first && (
+        <Column padded>
+          <Heading>{nameOf(transaction.occurredAt)}</Heading>
+        </Column>
+      )}
+      <CardSlice first={first} last={last}>
+        <TransactionRow transaction={transaction} />
+      </CardSlice>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { isReversed, type Transaction } from '@family/core';
+import type { TFunction } from 'i18next';
+import type { IconName } from '../../ui/icon';
+import type { Tone } from '../../ui/theme';
+
+interface Description {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  /** How it moved and how it stands, a few words each. */
+  notes: string[];
+  /** It is not in the balance, and is not on its way there. */
+  struck?: boolean;
+}
+
+/** A transaction in words, for its row and for its own screen. */
+export function describeTransaction(t: TFunction, transaction: Transaction): Description {
+  const { type, state, transfer, counterparty } = transaction;
+  const name = transfer?.nickname ?? (counterparty || t('activity.unknownSender'));
+  const rail = t(`rails.${transaction.rail}`);
+
+  if (transfer && type === 'send') {
+    const notes = [transfer.institution ?? rail, t(`transfer.states.${transfer.state}`)];
+    return {
+      icon: 'send',
+      tone: isReversed(transfer.state) ? 'trouble' : 'notice',
+      title: name,
+      notes,
+    };
+  }
+  if (type === 'fee') {
+    return {
+      icon: 'fee',
+      tone: 'brand',
+      title: t('activity.fee'),
+      notes: [t('activity.sendTo', { name })],
+    };
+  }
+  if (type === 'reversal') {
+    return transfer
+      ? {
+          icon: 'undo',
+          tone: 'good',
+          title: t('activity.refund'),
+          notes: [t('activity.sendTo', { name })],
+        }
+      : {
+          icon: 'undo',
+          tone: 'trouble',
+          title: name,
+          notes: [rail, t('activity.depositStates.reversed')],
+        };
+  }
+
+  const deposits: Record<Transaction['state'], Omit<Description, 'title'>> = {
+    posted: { icon: 'received', tone: 'good', notes: [rail] },
+    pending: { icon: 'clock', tone: 'notice', notes: [rail, t('activity.depositStates.pending')] },
+    held: { icon: 'alert', tone: 'trouble', notes: [rail, t('activity.held')] },
+    declined: {
+      icon: 'declined',
+      tone: 'trouble',
+      notes: [rail, t('activity.notReceived')],
+      struck: true,
+    },
+  };
+  return { title: name, ...deposits[state] };
+}

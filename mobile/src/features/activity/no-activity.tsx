@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { Message } from '../../ui/placeholders';
+
+export function AddMoneyButton() {
+  const { t } = useTranslation();
+  return <Button icon="add" label={t('home.addMoney')} onPress={() => router.push('/receive')} />;
+}
+
+export function NoActivity() {
+  const { t } = useTranslation();
+  return (
+    <Message icon="wallet" title={t('home.empty')}>
+      <AddMoneyButton />
+    </Message>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Transaction } from '@family/core';
+import { isToday } from 'date-fns/isToday';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../ui/format';
+import { ListRow } from '../../ui/list-row';
+import { Caption, Text } from '../../ui/text';
+import { describeTransaction } from './describe-transaction';
+
+/** `dated` is for a list that has no headings by day. */
+export function TransactionRow({
+  transaction,
+  dated,
+}: {
+  transaction: Transaction;
+  dated?: boolean;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, refId, type, state, amountCents, originalMinor, originalCurrency, occurredAt } =
+    transaction;
+  const { icon, tone, title, notes, struck } = describeTransaction(t, transaction);
+  const when =
+    dated && notes.length === 1
+      ? [(isToday(occurredAt) ? format.time : format.day)(occurredAt)]
+      : [];
+  const postedColour = amountCents > 0 ? 'good' : 'text';
+
+  return (
+    <ListRow
+      badge={type === 'send' ? { initialOf: title, tone } : { icon, tone }}
+      title={title}
+      subtitle={[...notes, ...when].join(' · ')}
+      subtitleColour={tone === 'trouble' ? 'trouble' : 'soft'}
+      onPress={() => router.push(type === 'send' ? `/transfers/${refId}` : `/transactions/${id}`)}
+      value={
+        <>
+          <Text
+            kind="strong"
+            figures
+            struck={struck}
+            colour={state === 'posted' ? postedColour : 'soft'}
+          >
+            {format.signed(amountCents)}
+          </Text>
+          {originalMinor !== null && originalCurrency && (
+            <Caption figures>{format.money(originalMinor, originalCurrency)}</Caption>
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { Transaction } from '@family/core';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { addMonths } from 'date-fns/addMonths';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { useApi } from '../../api/client';
+import { unsaved } from '../../api/persisted-cache';
+import { useAccountId } from '../account/use-account';
+
+export interface Filter {
+  type?: Transaction['type'];
+  /** The month's first instant, in the device's time zone. */
+  month?: string;
+}
+
+export function useLatestActivity() {
+  const input = { id: useAccountId(), limit: '10' };
+  return useQuery(useApi().accounts.transactions.queryOptions({ input }));
+}
+
+export function useActivity({ type, month }: Filter) {
+  const id = useAccountId();
+  const during = month && { from: month, before: startOfMonth(addMonths(month, 1)).toISOString() };
+  return useInfiniteQuery(
+    useApi().accounts.transactions.infiniteOptions({
+      input: (cursor: string | null) => ({ id, type, ...during, cursor: cursor ?? undefined }),
+      initialPageParam: null,
+      getNextPageParam: ({ nextCursor }) => nextCursor,
+      ...((type ?? month) && unsaved),
+    }),
+  );
+}

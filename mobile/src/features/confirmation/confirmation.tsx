@@ -1,0 +1,46 @@
+import type { Confirmation } from '@family/core';
+import { createContext, use, useState, type ReactNode } from 'react';
+import { wasRefused } from '../../api/failures';
+import { useDevice } from '../../device/device';
+import { useMe } from '../account/me';
+import { PinSheet, type PinRequest } from './pin-sheet';
+
+const AskForPin = createContext<(request: PinRequest | null) => void>(() => {});
+
+export function ConfirmationProvider({ children }: { children: ReactNode }) {
+  const [request, setRequest] = useState<PinRequest | null>(null);
+  return (
+    <AskForPin value={setRequest}>
+      {children}
+      {request && <PinSheet {...request} />}
+    </AskForPin>
+  );
+}
+
+/**
+ * For calling a guarded route: with biometrics where they are set up and work, and otherwise with
+ * the PIN. Resolves to what `act` gives, or to undefined if the person backs out.
+ */
+export function useConfirm() {
+  const ask = use(AskForPin);
+  const { biometrics } = useDevice();
+  const { hasBiometrics } = useMe();
+
+  return async <Result,>(purpose: string, act: (confirmation: Confirmation) => Promise<Result>) => {
+    const deviceSecret = hasBiometrics && (await biometrics?.release(purpose).catch(() => null));
+    try {
+      if (deviceSecret) return await act({ deviceSecret });
+    } catch (error) {
+      if (!wasRefused(error, 'biometrics_unknown')) throw error;
+    }
+
+    return new Promise<Result | undefined>((resolve, reject) => {
+      ask({
+        purpose,
+        attempt: (pin) => act({ pin }).then(resolve),
+        onFailure: reject,
+        onClose: () => resolve(undefined),
+      });
+    }).finally(() => ask(null));
+  };
+}

@@ -1,0 +1,56 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FieldError, TextField } from '../../ui/field';
+import { useBoundField, type Bound } from '../../ui/form';
+import { useFormat } from '../../ui/format';
+import { Column, Row } from '../../ui/layout';
+import { SelectField } from '../../ui/select';
+import { Heading } from '../../ui/text';
+
+/** The month is picked by name, because 04/05 is April in Manila and May in Madrid. */
+export function BirthDateField<Values extends FieldValues>({ label, ...bound }: Bound<Values>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { ref, value, onChange, error } = useBoundField(bound);
+  const [year = '', month = '', day = ''] = value.split('-');
+  const change = (part: 'year' | 'month' | 'day') => (text: string) => {
+    const next = { year, month, day, [part]: text.replaceAll('-', '') };
+    onChange(`${next.year}-${next.month}-${next.day}`);
+  };
+  const months = Array.from({ length: 12 }, (_, index) => ({
+    value: String(index + 1).padStart(2, '0'),
+    label: format.monthName(new Date(2000, index, 15)),
+  }));
+
+  return (
+    <Column gap="close">
+      <Heading>{label}</Heading>
+      <SelectField
+        label={t('onboarding.details.month')}
+        options={months}
+        value={month}
+        onChange={change('month')}
+      />
+      <Row>
+        <Column fill>
+          <TextField
+            ref={ref}
+            label={t('onboarding.details.day')}
+            value={day}
+            onChangeText={change('day')}
+            inputMode="numeric"
+          />
+        </Column>
+        <Column fill>
+          <TextField
+            label={t('onboarding.details.year')}
+            value={year}
+            onChangeText={change('year')}
+            inputMode="numeric"
+          />
+        </Column>
+      </Row>
+      {error && <FieldError>{error}</FieldError>}
+    </Column>
+  );
+}

@@ -1,0 +1,116 @@
+import { useMutation } from '@tanstack/react-query';
+import { PermissionStatus, useCameraPermissions, type CameraView } from 'expo-camera';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { useDevice } from '../../device/device';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Viewfinder } from '../../ui/photo';
+import { Message } from '../../ui/placeholders';
+import { Screen } from '../../ui/screen';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { photoNames, useDraft } from './draft';
+import { preparePhoto } from './prepare-photo';
+
+async function pickFromLibrary() {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
+  return assets?.[0];
+}
+
+export function CameraScreen() {
+  const { t } = useTranslation();
+  const { photo } = useLocalSearchParams();
+  const name = photoNames.find((known) => known === photo) ?? 'frontPhoto';
+  const [{ photos }, amend] = useDraft();
+  const permission = useCameraPermission();
+  const camera = useRef<CameraView>(null);
+  const [lens, setLens] = useState<'starting' | 'ready' | 'broken'>('starting');
+  const showsCamera = permission === PermissionStatus.GRANTED && lens !== 'broken';
+
+  const keep = useMutation({
+    async mutationFn(source: () => Promise<{ uri: string } | undefined> | undefined) {
+      const picture = await source();
+      if (!picture) return;
+      amend({ photos: { ...photos, [name]: await preparePhoto(picture.uri) } });
+      router.dismissTo('/onboarding/document');
+    },
+  });
+
+  return (
+    <Screen
+      title={t(`onboarding.photos.${name}.title`)}
+      footer={
+        <>
+          {keep.isError && <Notice tone="trouble">{t('onboarding.camera.unreadable')}</Notice>}
+          {showsCamera && (
+            <Button
+              icon="camera"
+              label={t('onboarding.camera.take')}
+              disabled={lens !== 'ready'}
+              busy={keep.isPending}
+              onPress={() => keep.mutate(() => camera.current?.takePictureAsync())}
+            />
+          )}
+          <Button
+            kind={showsCamera ? 'link' : 'main'}
+            icon="library"
+            label={t('onboarding.camera.library')}
+            onPress={() => keep.mutate(pickFromLibrary)}
+          />
+        </>
+      }
+    >
+      <Text colour="soft">{t(`onboarding.photos.${name}.how`)}</Text>
+      {showsCamera && (
+        <Viewfinder
+          ref={camera}
+          facing={name === 'selfie' ? 'front' : 'back'}
+          onCameraReady={() => setLens('ready')}
+          onMountError={() => setLens('broken')}
+        />
+      )}
+      {permission && !showsCamera && <NoCamera />}
+    </Screen>
+  );
+}
+
+/** Asks on opening, and looks again on each return, which may be from the phone's settings. */
+function useCameraPermission() {
+  const [permission, , lookAgain] = useCameraPermissions({ request: true });
+  useEffect(() => {
+    const watch = AppState.addEventListener('change', (state) => {
+      if (state === 'active' && permission?.granted === false) void lookAgain();
+    });
+    return () => watch.remove();
+  }, [permission, lookAgain]);
+  return permission?.status;
+}
+
+function NoCamera() {
+  const { t } = useTranslation();
+  const { openSettings } = useDevice();
+  const [explaining, setExplaining] = useState(false);
+  return (
+    <Message
+      icon="camera"
+      tone="notice"
+      title={t('onboarding.camera.denied')}
+      text={t('onboarding.camera.deniedText')}
+    >
+      <Button
+        kind="link"
+        label={t('onboarding.camera.openSettings')}
+        onPress={() => (openSettings ? void openSettings() : setExplaining(true))}
+      />
+      {explaining && (
+        <Sheet title={t('onboarding.camera.allowInBrowser')} onClose={() => setExplaining(false)}>
+          <Text>{t('onboarding.camera.allowInBrowserText')}</Text>
+        </Sheet>
+      )}
+    </Message>
+  );
+}

@@ -1,0 +1,110 @@
+import { eligibilityProblems, personalDetails, type PersonalDetails } from '@family/core';
+import { lightFormat } from 'date-fns/lightFormat';
+import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { FormCountry, FormText, useCheckedForm } from '../../ui/form';
+import { Heading } from '../../ui/text';
+import { useMe } from '../account/me';
+import { useSignOut } from '../account/use-sign-out';
+import { useTerms } from '../account/use-terms';
+import { BirthDateField } from './birth-date-field';
+import { useDraft } from './draft';
+import { Step } from './step';
+
+export function DetailsScreen() {
+  const { t } = useTranslation();
+  const { control, submit } = useDetailsForm();
+  const signOut = useSignOut();
+  const inUs = useWatch({ control, name: 'country' }) === 'US';
+
+  return (
+    <Step
+      name="details"
+      action={<Button kind="link" label={t('settings.signOut')} onPress={signOut.run} />}
+      footer={<Button label={t('actions.continue')} onPress={submit} />}
+    >
+      <FormText
+        control={control}
+        name="legalName"
+        label={t('onboarding.details.legalName')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <BirthDateField control={control} name="dob" label={t('onboarding.details.dob')} />
+
+      <Heading>{t('onboarding.details.address')}</Heading>
+      <FormCountry control={control} name="country" label={t('onboarding.details.country')} />
+      <FormText
+        control={control}
+        name="address.line1"
+        label={t('onboarding.details.line1')}
+        autoComplete="address-line1"
+        autoCapitalize="words"
+      />
+      <FormText
+        control={control}
+        name="address.line2"
+        label={t('onboarding.details.line2')}
+        autoComplete="address-line2"
+        autoCapitalize="words"
+      />
+      <FormText
+        control={control}
+        name="address.city"
+        label={t('onboarding.details.city')}
+        textContentType="addressCity"
+        autoCapitalize="words"
+      />
+      <FormText
+        control={control}
+        name="address.region"
+        label={t(`onboarding.details.${inUs ? 'state' : 'region'}`)}
+        textContentType="addressState"
+        autoCapitalize="words"
+      />
+      <FormText
+        control={control}
+        name="address.postalCode"
+        label={t(`onboarding.details.${inUs ? 'zip' : 'postalCode'}`)}
+        autoComplete="postal-code"
+        autoCapitalize="characters"
+        inputMode={inUs ? 'numeric' : 'text'}
+      />
+      <FormText
+        control={control}
+        name="taxId"
+        label={t(`onboarding.details.${inUs ? 'ssn' : 'taxId'}`)}
+        hint={t('onboarding.details.taxIdHint')}
+        autoComplete="off"
+        autoCapitalize="characters"
+        inputMode={inUs ? 'numeric' : 'text'}
+      />
+    </Step>
+  );
+}
+
+function useDetailsForm() {
+  const { legalName, dob, country, address } = useMe();
+  const [draft, amend] = useDraft();
+  const unsupportedCountries = useTerms().data?.unsupportedCountries ?? [];
+  const lastSubmitted =
+    legalName && dob && country && address ? { legalName, dob, country, address } : {};
+  const form = useCheckedForm(personalDetails, {
+    initial: draft.details ?? lastSubmitted,
+    onValid,
+  });
+
+  function onValid(details: PersonalDetails) {
+    const today = lightFormat(new Date(), 'yyyy-MM-dd');
+    const problems = eligibilityProblems(details, { today, unsupportedCountries });
+    const failing = (['dob', 'country'] as const).filter((name) => problems[name]);
+    for (const name of failing)
+      form.setError(name, { message: problems[name] }, { shouldFocus: true });
+    if (failing.length > 0) return;
+    amend({ details });
+    router.push('/onboarding/fees');
+  }
+  return form;
+}

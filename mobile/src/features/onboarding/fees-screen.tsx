@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { Checkbox } from '../../ui/choices';
+import { FieldError } from '../../ui/field';
+import { Caption } from '../../ui/text';
+import { FeeTable } from '../account/fee-table';
+import { useTerms } from '../account/use-terms';
+import { Loaded } from '../connection/loaded';
+import { useDraft } from './draft';
+import { Step } from './step';
+
+export function FeesScreen() {
+  const { t } = useTranslation();
+  const terms = useTerms();
+  const [{ consent = false }, amend] = useDraft();
+  const [tried, setTried] = useState(false);
+  const proceed = () => (consent ? router.push('/onboarding/document') : setTried(true));
+
+  return (
+    <Step
+      name="fees"
+      footer={
+        terms.data && (
+          <>
+            <Checkbox
+              label={t('onboarding.fees.consent')}
+              on={consent}
+              onChange={(on) => amend({ consent: on })}
+            />
+            {tried && !consent && <FieldError>{t('problems.consent_required')}</FieldError>}
+            <Button label={t('actions.continue')} onPress={proceed} />
+          </>
+        )
+      }
+    >
+      <Loaded query={terms}>
+        {({ feesCents, providerName }) => (
+          <>
+            <FeeTable feesCents={feesCents} />
+            <Caption>{t('onboarding.fees.howMoneyLeaves', { providerName })}</Caption>
+          </>
+        )}
+      </Loaded>
+    </Step>
+  );
+}

@@ -1,0 +1,23 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+const LONGEST_SIDE = 1600;
+
+/**
+ * Draws a picture afresh as a JPEG of modest size, and returns its base64. Drawing turns it
+ * upright, and leaves its metadata, location included, behind.
+ */
+export async function preparePhoto(uri: string): Promise<string> {
+  const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+  const size =
+    width > height
+      ? { width: Math.min(width, LONGEST_SIDE) }
+      : { height: Math.min(height, LONGEST_SIDE) };
+  const image = await ImageManipulator.manipulate(uri).resize(size).renderAsync();
+  const { base64 } = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: 0.7,
+    base64: true,
+  });
+  if (!base64) throw new Error('The picture could not be encoded');
+  return base64;
+}

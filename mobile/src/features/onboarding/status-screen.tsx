@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { Message } from '../../ui/placeholders';
+import { Screen } from '../../ui/screen';
+import { useMe } from '../account/me';
+import { OfflineNotice } from '../connection/notices';
+
+export function StatusScreen() {
+  const { t } = useTranslation();
+  const { kycState, kycRejection } = useMe();
+  const approved = kycState === 'approved';
+
+  const footer = kycRejection ? (
+    <Button label={t('actions.tryAgain')} onPress={() => router.replace('/onboarding/details')} />
+  ) : (
+    <Button
+      kind={approved ? 'main' : 'second'}
+      label={t('verification.goHome')}
+      onPress={() => router.dismissTo('/')}
+    />
+  );
+  return (
+    <Screen title={t('verification.title')} footer={footer}>
+      <OfflineNotice />
+      <Column fill centred>
+        {approved && (
+          <Message
+            icon="check"
+            tone="good"
+            title={t('verification.approved')}
+            text={t('verification.approvedText')}
+          />
+        )}
+        {kycState === 'pending' && (
+          <Message
+            icon="clock"
+            tone="notice"
+            title={t('refusals.verification_pending')}
+            text={t('verification.pendingText')}
+          />
+        )}
+        {kycRejection && (
+          <Message
+            icon="alert"
+            tone="trouble"
+            title={t('verification.rejected')}
+            text={t(`verification.fix.${kycRejection}`)}
+          />
+        )}
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { describeProblem, type IdentitySubmission } from '@family/core';
+import { useCalendars } from 'expo-localization';
+import { Redirect, router, useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '../../api/client';
+import { fieldProblemsOf, wasRefused } from '../../api/failures';
+import { useWrite } from '../../api/use-write';
+import { Button } from '../../ui/button';
+import { LargeFact } from '../../ui/facts';
+import { FieldError } from '../../ui/field';
+import { useFormat } from '../../ui/format';
+import { CardList } from '../../ui/layout';
+import { WriteNotice } from '../connection/notices';
+import { useDraft } from './draft';
+import { Step } from './step';
+
+export function SummaryScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [{ details, document, consent, pin }] = useDraft();
+  const timeZone = useCalendars()[0].timeZone ?? 'UTC';
+  const submit = useSubmit();
+  if (!details || !document || !consent) return <Redirect href="/onboarding/details" />;
+
+  const { line1, line2, city, region, postalCode } = details.address;
+  const address = [line1, line2, city, region, postalCode, t(`countries.${details.country}`)];
+  return (
+    <Step
+      name="summary"
+      footer={
+        <>
+          <WriteNotice write={submit} />
+          {Object.entries(fieldProblemsOf(submit.error)).map(([name, problem]) => (
+            <FieldError key={name}>{describeProblem(t, problem)}</FieldError>
+          ))}
+          <Button
+            label={t('onboarding.summary.submit')}
+            busy={submit.busy}
+            disabled={submit.offline}
+            onPress={() => submit.run({ ...details, ...document, consent, pin, timeZone })}
+          />
+        </>
+      }
+    >
+      <CardList>
+        <LargeFact label={t('onboarding.details.legalName')} value={details.legalName} />
+        <LargeFact label={t('onboarding.details.dob')} value={format.calendarDay(details.dob)} />
+        <LargeFact
+          label={t('onboarding.details.address')}
+          value={address.filter(Boolean).join(', ')}
+        />
+        <LargeFact
+          label={t(`onboarding.document.types.${document.documentType}`)}
+          value={document.documentNumber}
+        />
+      </CardList>
+      <Button
+        kind="link"
+        label={t('onboarding.summary.change')}
+        onPress={() => router.dismissTo('/onboarding/details')}
+      />
+    </Step>
+  );
+}
+
+function useSubmit() {
+  const { api, queryClient } = useClient();
+  const navigation = useNavigation();
+  const [, amend] = useDraft();
+  return useWrite(async (submission: IdentitySubmission) => {
+    const me = await api.identity.submit.call(submission).catch((error: unknown) => {
+      // The first try arrived, and only its reply was lost.
+      if (wasRefused(error, 'identity_already_submitted')) return api.identity.me.call();
+      throw error;
+    });
+    queryClient.setQueryData(api.identity.me.queryKey(), me);
+    navigation.dispatch(
+      CommonActions.reset({ routes: [{ name: '(tabs)' }, { name: 'onboarding/status' }] }),
+    );
+    amend('forget');
+  });
+}

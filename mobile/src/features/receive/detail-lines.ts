@@ -1,0 +1,37 @@
+import { formatClabe, formatIban, type ReceivingDetail } from '@family/core';
+import type { TFunction } from 'i18next';
+
+const fields = [
+  'walletAddress',
+  'network',
+  'accountNumber',
+  'routingNumber',
+  'iban',
+  'clabe',
+  'reference',
+  'bic',
+  'accountType',
+  'holderName',
+  'bankName',
+  'bankAddress',
+] as const;
+
+const grouped: Partial<Record<(typeof fields)[number], (value: string) => string>> = {
+  iban: formatIban,
+  clabe: formatClabe,
+};
+
+/** What a payer needs. Numbers are shown in groups, and copied without them, as forms want. */
+export function detailLines(t: TFunction, detail: ReceivingDetail) {
+  const values = {
+    ...detail,
+    accountType: detail.accountType && t(`receive.accountTypes.${detail.accountType}`),
+    holderName: detail.walletAddress ? null : detail.holderName,
+  };
+  return fields.flatMap((field) => {
+    const value = values[field];
+    return value
+      ? [{ label: t(`receive.fields.${field}`), value, shown: grouped[field]?.(value) ?? value }]
+      : [];
+  });
+}

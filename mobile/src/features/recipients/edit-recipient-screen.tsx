@@ -1,0 +1,73 @@
+import {
+  destinationKey,
+  recipientFields,
+  type Recipient,
+  type RecipientFields,
+} from '@family/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { Screen } from '../../ui/screen';
+import { toast } from '../../ui/toasts';
+import { AskFirstButton } from '../confirmation/ask-first-button';
+import { useConfirm } from '../confirmation/confirmation';
+import { Loaded, NotFound } from '../connection/loaded';
+import { RecipientForm } from './recipient-form';
+import { everydayName } from './recipient-row';
+import { useRecipient, useRemember } from './use-recipients';
+
+export function EditRecipientScreen() {
+  const { t } = useTranslation();
+  const query = useRecipient(useLocalSearchParams<{ id: string }>().id);
+  return query.data ? (
+    <EditRecipient recipient={query.data} />
+  ) : (
+    <Screen title={t('recipients.edit')}>
+      <Loaded query={query}>{() => <NotFound />}</Loaded>
+    </Screen>
+  );
+}
+
+function EditRecipient({ recipient }: { recipient: Recipient }) {
+  const { t } = useTranslation();
+  const { recipients } = useApi();
+  const confirm = useConfirm();
+  const remember = useRemember();
+  const { id } = recipient;
+  const name = everydayName(recipient);
+
+  async function save(fields: RecipientFields) {
+    const saved =
+      destinationKey(fields) === destinationKey(recipient)
+        ? await recipients.rename.call({ ...fields, id })
+        : await confirm(t('recipients.confirmChange', { name }), (confirmation) =>
+            recipients.replace.call({ ...fields, id, confirmation }),
+          );
+    if (!saved) return;
+    remember(saved);
+    toast(t('recipients.saved'));
+    router.back();
+  }
+
+  async function remove() {
+    await recipients.remove.call({ id });
+    toast(t('recipients.deleted'));
+    router.back();
+  }
+
+  return (
+    <RecipientForm
+      title={t('recipients.edit')}
+      initial={recipientFields.cast(recipient)}
+      onSave={save}
+    >
+      <AskFirstButton
+        icon="delete"
+        label={t('recipients.delete')}
+        question={t('recipients.deleteQuestion', { name })}
+        consequence={t('recipients.deleteConsequence')}
+        act={remove}
+      />
+    </RecipientForm>
+  );
+}

@@ -1,0 +1,27 @@
+import { formatDestinationNumber, institutionOf, type RecipientDetails } from '@family/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../ui/list-row';
+
+export const everydayName = ({ nickname, name }: RecipientDetails) => nickname ?? name;
+
+interface RecipientRowProps {
+  recipient: RecipientDetails;
+  control?: ReactNode;
+  onPress?: () => void;
+}
+
+export function RecipientRow({ recipient, ...row }: RecipientRowProps) {
+  const { t } = useTranslation();
+  const name = everydayName(recipient);
+  const where = institutionOf(recipient) ?? t(`recipients.currencies.${recipient.currency}`);
+  const lastDigits = formatDestinationNumber(recipient).replaceAll(' ', '').slice(-4);
+  return (
+    <ListRow
+      badge={{ initialOf: name, tone: 'notice' }}
+      title={name}
+      subtitle={`${where} · •••• ${lastDigits}`}
+      {...row}
+    />
+  );
+}

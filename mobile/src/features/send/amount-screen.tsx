@@ -1,0 +1,104 @@
+import { payoutRailFor, type Recipient } from '@family/core';
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useOnline } from '../../api/connection';
+import { unsaved } from '../../api/persisted-cache';
+import { AmountField } from '../../ui/amount-field';
+import { Button } from '../../ui/button';
+import { CardList, Row } from '../../ui/layout';
+import { Skeleton } from '../../ui/placeholders';
+import { Screen } from '../../ui/screen';
+import { Caption } from '../../ui/text';
+import { useAccount, useAccountId } from '../account/use-account';
+import { Loaded, NotFound } from '../connection/loaded';
+import { everydayName, RecipientRow } from '../recipients/recipient-row';
+import { useRecipient } from '../recipients/use-recipients';
+import { FiguresCard, PriceCard } from './figures';
+import { Arrival, Countdown, Obstacle } from './quote-status';
+import { useAmount } from './use-amount';
+
+export function AmountScreen() {
+  const { t } = useTranslation();
+  const query = useRecipient(useLocalSearchParams<{ recipientId: string }>().recipientId);
+  return query.data ? (
+    <Amount recipient={query.data} />
+  ) : (
+    <Screen title={t('send.title')}>
+      <Loaded query={query}>{() => <NotFound />}</Loaded>
+    </Screen>
+  );
+}
+
+function Amount({ recipient }: { recipient: Recipient }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { amount, figures, live, field, setDollars } = useAmount(recipient);
+  const ready = online && live.isCurrent && live.quote?.refusal === null;
+  const review = () =>
+    router.push({
+      pathname: '/send/[recipientId]/review',
+      params: { recipientId: recipient.id, ...amount },
+    });
+
+  return (
+    <Screen
+      title={t('activity.sendTo', { name: everydayName(recipient) })}
+      footer={
+        <>
+          <Obstacle live={live} />
+          <Button label={t('send.review')} disabled={!ready} onPress={review} />
+        </>
+      }
+    >
+      <CardList>
+        <RecipientRow
+          recipient={recipient}
+          control={
+            <Button
+              kind="link"
+              label={t('send.change')}
+              onPress={() => router.dismissTo('/send')}
+            />
+          }
+        />
+      </CardList>
+      <AmountField label={t('send.youSend')} currency="USD" {...field('sourceCents')}>
+        <Available onMaximum={setDollars} />
+      </AmountField>
+      <AmountField
+        label={t('send.theyGet')}
+        currency={recipient.currency}
+        {...field('targetMinor')}
+      >
+        <Arrival rail={payoutRailFor(recipient, figures?.targetMinor ?? 0)} />
+      </AmountField>
+
+      {figures ? <FiguresCard of={figures} /> : live.quote && <PriceCard of={live.quote} />}
+      {figures && online && <Countdown until={figures.expiresOnStopwatch} />}
+      {!live.quote && live.renewing && <Skeleton />}
+    </Screen>
+  );
+}
+
+function Available({ onMaximum }: { onMaximum: (cents: number) => void }) {
+  const { t } = useTranslation();
+  const { balanceCents } = useAccount();
+  const input = { accountId: useAccountId() };
+  const most = useQuery(useApi().transfers.maximum.queryOptions({ input, ...unsaved })).data
+    ?.sourceCents;
+  return (
+    <Row spread>
+      {balanceCents !== undefined && (
+        <Caption figures>{t('send.available', { cents: balanceCents })}</Caption>
+      )}
+      <Button
+        kind="inline"
+        label={t('send.maximum')}
+        disabled={!most}
+        onPress={() => most && onMaximum(most)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  formatDestinationNumber,
+  institutionOf,
+  matchesSearch,
+  type Recipient,
+} from '@family/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../api/connection';
+import { Button, IconButton } from '../../ui/button';
+import { SearchField } from '../../ui/field';
+import { CardList } from '../../ui/layout';
+import { Message } from '../../ui/placeholders';
+import { TabScreen, TabTitle } from '../../ui/screen';
+import { useMe } from '../account/me';
+import { UnverifiedTab } from '../account/verification-banner';
+import { Loaded } from '../connection/loaded';
+import { OfflineNotice } from '../connection/notices';
+import { everydayName, RecipientRow } from '../recipients/recipient-row';
+import { useRecipients } from '../recipients/use-recipients';
+import { useEarlierSend } from './earlier-send';
+
+export function ChooseRecipientScreen() {
+  const { t } = useTranslation();
+  return useMe().kycState === 'approved' ? (
+    <ChooseRecipient />
+  ) : (
+    <UnverifiedTab title={t('send.title')} />
+  );
+}
+
+function ChooseRecipient() {
+  const { t } = useTranslation();
+  const online = useOnline();
+  useEarlierSend();
+  return (
+    <TabScreen
+      top={<TabTitle>{t('send.title')}</TabTitle>}
+      footer={
+        <Button
+          icon="add"
+          label={t('recipients.add')}
+          disabled={!online}
+          onPress={() => router.push('/recipients/new')}
+        />
+      }
+    >
+      <OfflineNotice />
+      <Loaded query={useRecipients()}>
+        {({ items }) =>
+          items.length > 0 ? (
+            <SearchableList recipients={items} />
+          ) : (
+            <Message icon="people" title={t('recipients.empty')} text={t('recipients.emptyText')} />
+          )
+        }
+      </Loaded>
+    </TabScreen>
+  );
+}
+
+const wordsOf = (recipient: Recipient) =>
+  [
+    recipient.nickname,
+    recipient.name,
+    institutionOf(recipient),
+    formatDestinationNumber(recipient),
+    recipient.mobile,
+  ].join(' ');
+
+function SearchableList({ recipients }: { recipients: Recipient[] }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const found = recipients
+    .filter((recipient) => matchesSearch(wordsOf(recipient), query))
+    .sort((a, b) => everydayName(a).localeCompare(everydayName(b)));
+
+  return (
+    <>
+      <SearchField label={t('recipients.search')} value={query} onChangeText={setQuery} />
+      {found.length === 0 && <Message icon="search" title={t('actions.noMatch', { query })} />}
+      <CardList>
+        {found.map((recipient) => (
+          <RecipientRow
+            key={recipient.id}
+            recipient={recipient}
+            onPress={() => router.push(`/send/${recipient.id}`)}
+            control={
+              <IconButton
+                icon="edit"
+                colour="soft"
+                label={t('recipients.editNamed', { name: everydayName(recipient) })}
+                onPress={() => router.push(`/recipients/${recipient.id}`)}
+              />
+            }
+          />
+        ))}
+      </CardList>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { totalCentsOf, type Figures, type PayoutCurrency } from '@family/core';
+import { useTranslation } from 'react-i18next';
+import { Fact } from '../../ui/facts';
+import { useFormat } from '../../ui/format';
+import { Card, Divider } from '../../ui/layout';
+
+interface FiguresProps {
+  of: Figures & { targetCurrency: PayoutCurrency };
+}
+
+/** The figures of a send, under the names that U.S. remittance rules give them. */
+export function FiguresCard({ of: figures }: FiguresProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card>
+      <Fact label={t('send.figures.amount')} value={format.money(figures.sourceCents)} />
+      <Fact label={t('send.figures.fees')} value={format.money(figures.feeCents)} />
+      <Fact strong label={t('send.figures.total')} value={format.money(totalCentsOf(figures))} />
+      <Divider />
+      <RateFact of={figures} />
+      <Fact
+        strong
+        label={t('send.figures.toRecipient')}
+        value={format.money(figures.targetMinor, figures.targetCurrency)}
+      />
+    </Card>
+  );
+}
+
+/** What is known before there is an amount. */
+export function PriceCard({ of: figures }: FiguresProps) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <RateFact of={figures} />
+      <Fact label={t('send.figures.fees')} value={useFormat().money(figures.feeCents)} />
+    </Card>
+  );
+}
+
+function RateFact({ of: { rate, targetCurrency } }: FiguresProps) {
+  const { t } = useTranslation();
+  const value = t('send.figures.rateValue', {
+    rate: useFormat().rate(rate),
+    currency: targetCurrency,
+  });
+  return <Fact label={t('send.figures.rate')} value={value} />;
+}

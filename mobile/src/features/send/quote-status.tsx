@@ -1,0 +1,67 @@
+import { arrivalBy, describeRefusal, QUOTE_LIFE_SECONDS, type PayoutRail } from '@family/core';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../api/connection';
+import { describeFailure } from '../../api/failures';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Caption } from '../../ui/text';
+import { OfflineNotice } from '../connection/notices';
+import type { LiveQuote } from './use-quote';
+
+/** Why the quote cannot be sent, if it cannot. */
+export function Obstacle({
+  live: { quote, isCurrent, error, renew, renewing },
+}: {
+  live: LiveQuote;
+}) {
+  const { t } = useTranslation();
+  if (!useOnline()) return <OfflineNotice />;
+  if (error) {
+    const retry = { label: t('actions.tryAgain'), busy: renewing, onPress: () => void renew() };
+    return (
+      <Notice tone="trouble" action={retry}>
+        {describeFailure(t, error)}
+      </Notice>
+    );
+  }
+  return (
+    isCurrent &&
+    quote?.refusal && <Notice tone="trouble">{describeRefusal(t, quote.refusal)}</Notice>
+  );
+}
+
+export function Countdown({ until }: { until: number }) {
+  const { t } = useTranslation();
+  const [now, setNow] = useState(() => performance.now());
+  useEffect(() => {
+    const timer = setInterval(() => setNow(performance.now()), 500);
+    return () => clearInterval(timer);
+  }, []);
+  const seconds = Math.min(
+    differenceInSeconds(until, now, { roundingMethod: 'ceil' }),
+    QUOTE_LIFE_SECONDS,
+  );
+  return (
+    <Row centred gap="tight">
+      <Icon name="timer" colour="soft" size="small" />
+      <Caption figures>
+        {seconds > 0 ? t('send.rateHeld', { seconds }) : t('send.renewing')}
+      </Caption>
+    </Row>
+  );
+}
+
+export function Arrival({ rail }: { rail: PayoutRail }) {
+  const { t } = useTranslation();
+  const arrival = arrivalBy(rail);
+  const colour = arrival === 'instant' ? 'good' : 'soft';
+  return (
+    <Row gap="tight">
+      <Icon name={arrival === 'instant' ? 'instant' : 'clock'} colour={colour} size="small" />
+      <Caption colour={colour}>{t(`send.arrival.${arrival}`)}</Caption>
+    </Row>
+  );
+}

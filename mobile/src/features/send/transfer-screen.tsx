@@ -1,0 +1,134 @@
+import {
+  formatDestinationNumber,
+  institutionOf,
+  isOpen,
+  isReversed,
+  totalCentsOf,
+  type Transfer,
+  type TransferState,
+} from '@family/core';
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '../../api/client';
+import { unsaved } from '../../api/persisted-cache';
+import { useWrite } from '../../api/use-write';
+import { Button } from '../../ui/button';
+import { Fact } from '../../ui/facts';
+import { useFormat } from '../../ui/format';
+import { Headline } from '../../ui/headline';
+import type { IconName } from '../../ui/icon';
+import { Card, Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import type { Tone } from '../../ui/theme';
+import { Timeline } from '../../ui/timeline';
+import { Loaded } from '../connection/loaded';
+import { WriteNotice } from '../connection/notices';
+import { everydayName } from '../recipients/recipient-row';
+import { FiguresCard } from './figures';
+import { Arrival } from './quote-status';
+
+const marks: Record<TransferState, { icon: IconName; tone: Tone }> = {
+  pending: { icon: 'clock', tone: 'notice' },
+  processing: { icon: 'send', tone: 'brand' },
+  completed: { icon: 'check', tone: 'good' },
+  failed: { icon: 'alert', tone: 'trouble' },
+  cancelled: { icon: 'undo', tone: 'brand' },
+  returned: { icon: 'undo', tone: 'trouble' },
+};
+
+const stillToCome: Partial<Record<TransferState, TransferState[]>> = {
+  pending: ['processing', 'completed'],
+  processing: ['completed'],
+};
+
+export function TransferScreen() {
+  const { t } = useTranslation();
+  const { api, queryClient } = useClient();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const options = api.transfers.get.queryOptions({ input: { id }, ...unsaved });
+  const query = useQuery(options);
+  const cancel = useWrite(async () =>
+    queryClient.setQueryData(options.queryKey, await api.transfers.cancel.call({ id })),
+  );
+  const cancelling = cancel.busy || query.data?.cancelRequested;
+
+  return (
+    <Screen
+      title={t('transfer.title')}
+      footer={
+        <>
+          <WriteNotice write={cancel} />
+          {query.data?.state === 'pending' ? (
+            <Button
+              kind="danger"
+              label={t(cancelling ? 'transfer.cancelling' : 'transfer.cancel')}
+              busy={cancelling}
+              disabled={cancel.offline}
+              onPress={cancel.run}
+            />
+          ) : (
+            <Button label={t('actions.done')} onPress={() => router.back()} />
+          )}
+        </>
+      }
+    >
+      <Loaded query={query}>{(transfer) => <Detail transfer={transfer} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Detail({ transfer }: { transfer: Transfer }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { state, recipient, failureReason } = transfer;
+  const steps = [
+    ...transfer.timeline.map((step) => ({
+      label: t(`transfer.steps.${step.state}`),
+      at: step.at,
+      stopped: isReversed(step.state),
+    })),
+    ...(stillToCome[state] ?? []).map((step) => ({ label: t(`transfer.steps.${step}`) })),
+  ];
+
+  return (
+    <>
+      <Headline
+        {...marks[state]}
+        amount={format.money(transfer.targetMinor, transfer.targetCurrency)}
+        struck={isReversed(state)}
+      >
+        {t(`transfer.headlines.${state}`, { name: everydayName(recipient) })}
+      </Headline>
+      {isOpen(state) && transfer.rail === 'pesonet' && (
+        <Column centred>
+          <Arrival rail={transfer.rail} />
+        </Column>
+      )}
+      {state === 'pending' && transfer.cancelRequested && (
+        <Notice>{t('transfer.cancellingText')}</Notice>
+      )}
+      {(state === 'processing' || state === 'completed') && transfer.cancelRequested && (
+        <Notice>{t('transfer.tooLateToCancel')}</Notice>
+      )}
+      {failureReason && <Notice tone="trouble">{t(`transfer.failures.${failureReason}`)}</Notice>}
+      {isReversed(state) && (
+        <Notice tone="good" icon="check">
+          {t('transfer.refunded', { cents: totalCentsOf(transfer) })}
+        </Notice>
+      )}
+      <Timeline steps={steps} />
+      <FiguresCard of={transfer} />
+      <Card>
+        <Fact label={t('transfer.recipient')} value={recipient.name} />
+        <Fact
+          label={institutionOf(recipient) ?? t('recipients.accountNumber')}
+          value={formatDestinationNumber(recipient)}
+        />
+        <Fact label={t('activity.date')} value={format.date(transfer.createdAt)} />
+        <Fact label={t('activity.reference')} value={transfer.reference} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import { Redirect } from 'expo-router';
+
+export const NotFoundScreen = () => <Redirect href="/" />;

@@ -1,0 +1,21 @@
+import { Stack } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { sessionAtom } from '../../api/session';
+import { AppFrame, stackOptions } from '../../ui/navigation';
+
+export function RootLayout() {
+  const signedIn = useAtomValue(sessionAtom) !== null;
+  return (
+    <AppFrame>
+      <Stack screenOptions={stackOptions}>
+        <Stack.Protected guard={signedIn}>
+          <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="sign-in/index" />
+          <Stack.Screen name="sign-in/code" />
+        </Stack.Protected>
+      </Stack>
+    </AppFrame>
+  );
+}

@@ -1,0 +1,83 @@
+import { currencySigns, describeProblem } from '@family/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, useWindowDimensions, View } from 'react-native';
+import { FieldError, useFieldStyles, type InputProps } from './field';
+import { Row } from './layout';
+import { Caption, LARGE_TYPE_SCALE, Text, type } from './text';
+import { radius, size, space, themedStyles, useColours } from './theme';
+
+interface AmountFieldProps extends InputProps {
+  label: string;
+  currency: keyof typeof currencySigns;
+  value: string;
+  problem?: string;
+  /** A line under the amount. */
+  children?: ReactNode;
+}
+
+const DIGIT_WIDTH = 19;
+const ROOM_BESIDE_DIGITS = 140;
+
+export function AmountField({ label, currency, problem, children, ...input }: AmountFieldProps) {
+  const { t } = useTranslation();
+  const error = problem && describeProblem(t, problem);
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const [focused, setFocused] = useState(false);
+  const sign = currencySigns[currency];
+  const needed = (sign + input.value).length * DIGIT_WIDTH * Math.min(fontScale, LARGE_TYPE_SCALE);
+  const kind = needed > Math.min(width, size.column) - ROOM_BESIDE_DIGITS ? 'heading' : 'amount';
+  return (
+    <View style={[styles.card, focused && styles.focused, error !== undefined && styles.invalid]}>
+      <Caption>{label}</Caption>
+      <Row gap="hair">
+        {/* A pasted amount may bring its own sign. */}
+        {/^[\d.,]|^$/.test(input.value) && (
+          <View aria-hidden>
+            <Text kind={kind}>{sign}</Text>
+          </View>
+        )}
+        <TextInput
+          aria-label={`${label} (${currency})`}
+          aria-invalid={error !== undefined}
+          inputMode="decimal"
+          autoComplete="off"
+          placeholder="0"
+          placeholderTextColor={useColours().outline}
+          selectTextOnFocus
+          maxFontSizeMultiplier={LARGE_TYPE_SCALE}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[type[kind], useFieldStyles().input, styles.input]}
+          {...input}
+        />
+        <View aria-hidden style={styles.currency}>
+          <Text kind="label" colour="brand" maxFontSizeMultiplier={LARGE_TYPE_SCALE}>
+            {currency}
+          </Text>
+        </View>
+      </Row>
+      {error ? <FieldError>{error}</FieldError> : children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  card: {
+    padding: space.base,
+    borderWidth: 2,
+    borderColor: colours.card,
+    borderRadius: radius.card,
+    backgroundColor: colours.card,
+  },
+  focused: { borderColor: colours.brand },
+  invalid: { borderColor: colours.trouble },
+  input: { minHeight: size.touch, fontVariant: ['tabular-nums'] },
+  currency: {
+    paddingHorizontal: 12,
+    paddingVertical: space.tight,
+    borderRadius: radius.round,
+    backgroundColor: colours.brandTint,
+  },
+}));

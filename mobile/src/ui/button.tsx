@@ -1,0 +1,97 @@
+import { Children, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { radius, size, space, useColours, type Colour } from './theme';
+import { Touchable } from './touchable';
+
+type Look = { ground?: Colour; ink: Colour };
+
+const looks = {
+  main: { ground: 'brand', ink: 'onBrand' },
+  second: { ground: 'brandTint', ink: 'brand' },
+  danger: { ground: 'troubleTint', ink: 'trouble' },
+  accent: { ground: 'accent', ink: 'onAccent' },
+  onHero: { ground: 'heroRaised', ink: 'onHero' },
+  link: { ink: 'brand' },
+  /** A link within a line of small text. Its target reaches beyond the line. */
+  inline: { ink: 'brand' },
+} satisfies Record<string, Look>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof looks;
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({ label, onPress, kind = 'main', icon, busy, disabled }: ButtonProps) {
+  const colours = useColours();
+  const { ground, ink }: Look = looks[kind];
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[
+        styles.button,
+        ground && [styles.filled, { backgroundColor: colours[ground] }],
+        kind === 'inline' && styles.inline,
+        disabled && styles.disabled,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colours[ink]} />
+      ) : (
+        icon && <Icon name={icon} colour={ink} />
+      )}
+      <Text kind={kind === 'inline' ? 'label' : 'strong'} colour={ink} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  /** Read out in place of the icon. */
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  colour?: Colour;
+  tinted?: boolean;
+}
+
+export function IconButton({ label, icon, onPress, colour, tinted }: IconButtonProps) {
+  const tint = { backgroundColor: useColours().brandTint };
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.round, tinted && tint]}>
+      <Icon name={icon} colour={tinted ? 'brand' : colour} size={tinted ? 'base' : 'bar'} />
+    </Touchable>
+  );
+}
+
+/** Buttons side by side, sharing the width, and stacked when their words no longer fit. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.share}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  filled: {
+    minHeight: size.button,
+    paddingHorizontal: space.base,
+    paddingVertical: space.tight,
+    borderRadius: radius.button,
+  },
+  inline: { marginVertical: -space.close },
+  disabled: { opacity: 0.4 },
+  round: { alignItems: 'center', borderRadius: radius.round },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.close },
+  share: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
+});

@@ -1,0 +1,35 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './button';
+import { LargeFact } from './facts';
+import { toast } from './toasts';
+
+export function useCopy() {
+  const { t } = useTranslation();
+  return async (label: string, text: string) => {
+    if (await setStringAsync(text)) toast(t('actions.copied', { label }));
+    else toast(t('actions.notCopied'), 'error');
+  };
+}
+
+export function CopyableFact({
+  label,
+  value,
+  shown,
+}: {
+  label: string;
+  value: string;
+  shown: string;
+}) {
+  const { t } = useTranslation();
+  const copy = useCopy();
+  const button = (
+    <IconButton
+      tinted
+      icon="copy"
+      label={t('actions.copy', { label })}
+      onPress={() => void copy(label, value)}
+    />
+  );
+  return <LargeFact label={label} value={shown} control={button} />;
+}

@@ -1,0 +1,78 @@
+import { cleanText } from '@family/core';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Field, useFieldStyles, type FieldProps } from './field';
+import { Text } from './text';
+
+const PLACES = [0, 1, 2, 3, 4, 5];
+const FOCUS_DELAY_MS = 80;
+
+interface DigitsFieldProps extends FieldProps {
+  /** A PIN is hidden as it is typed. A code is shown, and offered by the keyboard. */
+  secret?: boolean;
+  busy?: boolean;
+  onEdit?: () => void;
+  /** Called with the sixth digit. The field empties once it is no longer `busy`. */
+  onComplete: (digits: string) => void;
+}
+
+/** Six boxes over one real input, so that pasting, autofill and screen readers all work. */
+export function DigitsField({ secret, busy, onEdit, onComplete, ...field }: DigitsFieldProps) {
+  const boxes = useFieldStyles();
+  const input = useRef<TextInput>(null);
+  const [focused, setFocused] = useState(false);
+  const [typed, setTyped] = useState('');
+  const digits = typed.length === PLACES.length && !busy ? '' : typed;
+
+  // `autoFocus` comes before a sheet has its window, and then Android raises no keyboard.
+  useEffect(() => {
+    const timer = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function change(text: string) {
+    if (busy) return;
+    const next = cleanText(text).replace(/\D/g, '').slice(0, PLACES.length);
+    setTyped(next);
+    onEdit?.();
+    if (next.length === PLACES.length) onComplete(next);
+  }
+
+  return (
+    <Field {...field}>
+      <View>
+        <View aria-hidden style={[styles.boxes, busy && styles.busy]}>
+          {PLACES.map((place) => (
+            <View
+              key={place}
+              style={[boxes.box, styles.box, focused && place === digits.length && boxes.focused]}
+            >
+              <Text kind="title">{secret && digits[place] ? '•' : digits[place]}</Text>
+            </View>
+          ))}
+        </View>
+        <TextInput
+          ref={input}
+          aria-label={field.label}
+          value={digits}
+          onChangeText={change}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          inputMode="numeric"
+          secureTextEntry={secret}
+          autoComplete={secret ? 'off' : 'one-time-code'}
+          caretHidden
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxes: { flexDirection: 'row', gap: 8 },
+  box: { flex: 1, justifyContent: 'center', minHeight: 58, paddingHorizontal: 0 },
+  busy: { opacity: 0.5 },
+  // iOS gives no touches to a view that is wholly transparent.
+  input: { opacity: 0.02, color: 'transparent', fontSize: 16 },
+});

@@ -1,0 +1,99 @@
+import { checked, countryCodes, describeProblem } from '@family/core';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useMemo } from 'react';
+import {
+  useController,
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { AnyObjectSchema, InferType } from 'yup';
+import { TextField, type FieldProps, type InputProps } from './field';
+import { SelectField, type Option } from './select';
+
+/** A form checked by the very schema that the server uses. `onValid` gets the cleaned values. */
+export function useCheckedForm<Shape extends AnyObjectSchema>(
+  shape: Shape,
+  {
+    initial,
+    onValid,
+  }: { initial?: DefaultValues<InferType<Shape>>; onValid: (values: InferType<Shape>) => void },
+) {
+  const form = useForm<InferType<Shape>>({
+    resolver: standardSchemaResolver(checked(shape)),
+    defaultValues: initial,
+  });
+  return { ...form, submit: () => void form.handleSubmit((values) => onValid(values))() };
+}
+
+export interface Bound<Values extends FieldValues> extends Omit<FieldProps, 'error'> {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+}
+
+/** A form's field, with its problem in words. */
+export function useBoundField<Values extends FieldValues>({
+  control,
+  name,
+}: Pick<Bound<Values>, 'control' | 'name'>) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const problem = fieldState.error?.message;
+  const value: string = field.value ?? '';
+  return { ...field, value, error: problem && describeProblem(t, problem) };
+}
+
+export function FormText<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Bound<Values> & InputProps) {
+  const { ref, value, onChange, onBlur, error } = useBoundField({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error}
+      {...props}
+    />
+  );
+}
+
+export function FormSelect<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Bound<Values> & { options: Option<string>[] }) {
+  const { value, onChange, error } = useBoundField({ control, name });
+  return <SelectField value={value} onChange={onChange} error={error} {...props} />;
+}
+
+const otherNames: Partial<Record<string, string>> = {
+  US: 'USA America',
+  GB: 'UK Britain England',
+  AE: 'UAE Dubai',
+};
+const likeliest = ['US', 'PH', 'MX'];
+const rank = (code: string) =>
+  likeliest.includes(code) ? likeliest.indexOf(code) : likeliest.length;
+
+export function FormCountry<Values extends FieldValues>(props: Bound<Values>) {
+  const { t } = useTranslation();
+  const options = useMemo(
+    () =>
+      countryCodes
+        .map((code) => ({
+          value: code,
+          label: t(`countries.${code}`),
+          alsoKnownAs: otherNames[code],
+        }))
+        .sort((a, b) => rank(a.value) - rank(b.value) || a.label.localeCompare(b.label)),
+    [t],
+  );
+  return <FormSelect options={options} {...props} />;
+}

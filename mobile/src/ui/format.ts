@@ -1,0 +1,26 @@
+import { formatMoney, formatRate, type Currency, type Rate } from '@family/core';
+import { useLocales } from 'expo-localization';
+
+function formatsFor(locale: string) {
+  const dates = (options: Intl.DateTimeFormatOptions) => (moment: string | Date) =>
+    // Made anew each time, since a format keeps the time zone that it was made in, and phones travel.
+    new Date(moment).toLocaleString(locale, options);
+  return {
+    locale,
+    money: (minor: number, currency: Currency = 'USD') => formatMoney(minor, { currency, locale }),
+    signed: (cents: number) => formatMoney(cents, { currency: 'USD', locale, signed: true }),
+    rate: (rate: Rate) => formatRate(rate, locale),
+    time: dates({ hour: 'numeric', minute: '2-digit' }),
+    exactTime: dates({ hour: 'numeric', minute: '2-digit', second: '2-digit' }),
+    day: dates({ month: 'short', day: 'numeric' }),
+    date: dates({ month: 'short', day: 'numeric', year: 'numeric' }),
+    moment: dates({ month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' }),
+    month: dates({ month: 'long', year: 'numeric' }),
+    monthName: dates({ month: 'long' }),
+    /** A `YYYY-MM-DD` day, which has no time zone. */
+    calendarDay: dates({ month: 'long', day: 'numeric', year: 'numeric', timeZone: 'UTC' }),
+  };
+}
+
+/** Amounts and dates in the device's own region and time zone. */
+export const useFormat = () => formatsFor(useLocales()[0].languageTag);

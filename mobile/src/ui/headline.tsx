@@ -1,0 +1,29 @@
+import { Badge } from './badge';
+import type { IconName } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import type { Tone } from './theme';
+
+interface HeadlineProps {
+  icon: IconName;
+  tone: Tone;
+  amount: string;
+  /** For money that did not move after all. */
+  struck?: boolean;
+  children: string;
+}
+
+/** The top of a detail screen: how much, and how it stands. */
+export function Headline({ icon, tone, amount, struck, children }: HeadlineProps) {
+  return (
+    <Column centred gap="tight" role="status">
+      <Badge large icon={icon} tone={tone} />
+      <Text kind="amount" align="center" figures struck={struck}>
+        {amount}
+      </Text>
+      <Text colour="soft" align="center">
+        {children}
+      </Text>
+    </Column>
+  );
+}

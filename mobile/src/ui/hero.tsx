@@ -1,0 +1,66 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Circle } from 'react-native-svg';
+import { Text } from './text';
+import { radius, space, themedStyles, useColours } from './theme';
+
+/** The brand's panel at the top of a screen. It runs under the status bar. */
+export function Hero({ sunrise, children }: { sunrise?: boolean; children: ReactNode }) {
+  const styles = useStyles();
+  const paddingTop = useSafeAreaInsets().top + (sunrise ? 110 : space.base);
+  return (
+    <View style={[styles.hero, { paddingTop }]}>
+      {useIsFocused() && <StatusBar style="light" />}
+      {sunrise && <Sun />}
+      {children}
+    </View>
+  );
+}
+
+/** The brand's mark, rising in the top right corner of its parent. */
+function Sun() {
+  const { accent, heroRaised } = useColours();
+  return (
+    <View aria-hidden style={useStyles().sun}>
+      <Svg width={240} height={240}>
+        <Circle cx={230} cy={10} r={220} fill={heroRaised} opacity={0.35} />
+        <Circle cx={230} cy={10} r={150} fill={heroRaised} opacity={0.7} />
+        <Circle cx={230} cy={10} r={80} fill={accent} />
+      </Svg>
+    </View>
+  );
+}
+
+const LONGEST_AT_FULL_SIZE = 11;
+
+/** A large amount whose cents are smaller, so that the dollars are read first. */
+export function HeroAmount({ children: amount }: { children: string }) {
+  return (
+    <Text
+      kind={amount.length > LONGEST_AT_FULL_SIZE ? 'amount' : 'balance'}
+      colour="onHero"
+      figures
+    >
+      {amount.slice(0, -3)}
+      <Text kind="title" colour="onHero" figures>
+        {amount.slice(-3)}
+      </Text>
+    </Text>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  hero: {
+    gap: space.base,
+    padding: space.gutter,
+    overflow: 'hidden',
+    backgroundColor: colours.hero,
+    borderBottomLeftRadius: radius.hero,
+    borderBottomRightRadius: radius.hero,
+    marginBottom: space.tight,
+  },
+  sun: { position: 'absolute', top: 0, right: 0 },
+}));

@@ -1,0 +1,100 @@
+// One import each, because the bundler would keep all that the package index names.
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Ban from 'lucide-react-native/icons/ban';
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import Copy from 'lucide-react-native/icons/copy';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import House from 'lucide-react-native/icons/house';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Images from 'lucide-react-native/icons/images';
+import Info from 'lucide-react-native/icons/info';
+import List from 'lucide-react-native/icons/list';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Receipt from 'lucide-react-native/icons/receipt';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import Search from 'lucide-react-native/icons/search';
+import Send from 'lucide-react-native/icons/send';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sprout from 'lucide-react-native/icons/sprout';
+import Timer from 'lucide-react-native/icons/timer';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import Wallet from 'lucide-react-native/icons/wallet';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
+import Zap from 'lucide-react-native/icons/zap';
+import { View } from 'react-native';
+import { useColours, type Colour } from './theme';
+
+const icons = {
+  activity: List,
+  add: Plus,
+  alert: CircleAlert,
+  back: ArrowLeft,
+  biometrics: ScanFace,
+  camera: Camera,
+  card: CreditCard,
+  check: Check,
+  clock: Clock,
+  close: X,
+  copy: Copy,
+  declined: Ban,
+  delete: Trash2,
+  edit: Pencil,
+  fee: Receipt,
+  home: House,
+  idCard: IdCard,
+  info: Info,
+  instant: Zap,
+  library: Images,
+  mail: Mail,
+  offline: WifiOff,
+  open: ChevronDown,
+  people: UsersRound,
+  person: UserRound,
+  receive: ArrowDownToLine,
+  received: ArrowDownLeft,
+  rewards: Sprout,
+  search: Search,
+  send: Send,
+  settings: Settings,
+  share: Share,
+  shield: ShieldCheck,
+  signOut: LogOut,
+  timer: Timer,
+  undo: Undo2,
+  wallet: Wallet,
+};
+
+const sizes = { small: 16, base: 20, bar: 24, large: 32 };
+
+export type IconName = keyof typeof icons;
+
+interface IconProps {
+  name: IconName;
+  colour?: Colour;
+  size?: keyof typeof sizes;
+}
+
+/** Always beside words or inside a labelled control, so screen readers skip it. */
+export function Icon({ name, colour = 'text', size = 'base' }: IconProps) {
+  const Shape = icons[name];
+  return (
+    <View aria-hidden>
+      <Shape color={useColours()[colour]} size={sizes[size]} />
+    </View>
+  );
+}

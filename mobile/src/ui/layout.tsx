@@ -1,0 +1,98 @@
+import { Children, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { radius, space, themedStyles } from './theme';
+
+interface LayoutProps extends Omit<ViewProps, 'style'> {
+  gap?: keyof typeof space;
+  /** Takes the room that is left. */
+  fill?: boolean;
+  centred?: boolean;
+}
+
+export function Column({
+  gap = 'base',
+  fill,
+  centred,
+  padded,
+  ...rest
+}: LayoutProps & { padded?: boolean }) {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        { gap: space[gap] },
+        fill && styles.fill,
+        centred && styles.centred,
+        padded && styles.padded,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+/** `spread` pushes its two ends apart, and stacks them when they no longer fit. */
+export function Row({
+  gap = 'close',
+  fill,
+  centred,
+  spread,
+  ...rest
+}: LayoutProps & { spread?: boolean }) {
+  const styles = useStyles();
+  const layout = [fill && styles.fill, centred && styles.centred, spread && styles.spread];
+  return <View style={[styles.row, { columnGap: space[gap] }, layout]} {...rest} />;
+}
+
+export function Card({ children }: { children: ReactNode }) {
+  return <View style={useStyles().card}>{children}</View>;
+}
+
+/** A card of rows, with a line between them. */
+export function CardList({ children }: { children: ReactNode }) {
+  const rows = Children.toArray(children);
+  return (
+    <View>
+      {Children.map(rows, (row, index) => (
+        <CardSlice first={index === 0} last={index === rows.length - 1}>
+          {row}
+        </CardSlice>
+      ))}
+    </View>
+  );
+}
+
+/** One row's share of a `CardList`, for lists too long to draw at once. */
+export function CardSlice({
+  first,
+  last,
+  children,
+}: {
+  first: boolean;
+  last: boolean;
+  children: ReactNode;
+}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.slice, first && styles.first, last && styles.last]}>
+      {!first && <Divider />}
+      {children}
+    </View>
+  );
+}
+
+export function Divider() {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = themedStyles((colours) => ({
+  fill: { flex: 1 },
+  padded: { paddingTop: space.base, paddingBottom: space.close },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between', flexWrap: 'wrap' },
+  card: { backgroundColor: colours.card, borderRadius: radius.card, padding: 16, gap: space.close },
+  slice: { backgroundColor: colours.card, paddingHorizontal: 16 },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  divider: { height: 1, backgroundColor: colours.line },
+}));

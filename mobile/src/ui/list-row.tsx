@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Badge, type BadgeProps } from './badge';
+import { Caption, Text } from './text';
+import { space, type Colour } from './theme';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  badge?: BadgeProps;
+  title: string;
+  subtitle?: string;
+  subtitleColour?: Colour;
+  /** At the end of the row, or under its words when they need the room. */
+  value?: ReactNode;
+  /** A control of its own, beside the row. */
+  control?: ReactNode;
+  onPress?: () => void;
+}
+
+const NARROWEST_WORDS = 96;
+
+export function ListRow({
+  badge,
+  title,
+  subtitle,
+  subtitleColour = 'soft',
+  value,
+  control,
+  onPress,
+}: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
+  const Body = onPress ? Touchable : View;
+  return (
+    <View style={styles.row}>
+      <Body onPress={onPress} style={styles.body}>
+        {badge && <Badge {...badge} />}
+        <View style={styles.wrapping}>
+          <View style={[styles.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
+            <Text kind="strong">{title}</Text>
+            {subtitle ? <Caption colour={subtitleColour}>{subtitle}</Caption> : null}
+          </View>
+          {value && <View style={styles.value}>{value}</View>}
+        </View>
+      </Body>
+      {control}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.close },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
+  wrapping: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  words: { flexGrow: 1, flexShrink: 1 },
+  value: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
+});

@@ -1,0 +1,118 @@
+import { DarkTheme, DefaultTheme, router, ThemeProvider, useIsFocused } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { IconButton } from './button';
+import { Icon, type IconName } from './icon';
+import { LARGE_TYPE_SCALE, Text, type } from './text';
+import { size, space, themedStyles, useColours, useDark } from './theme';
+import { Toasts } from './toasts';
+import { Touchable } from './touchable';
+
+/** Themes the navigators, and in a wide window makes the app a centred column. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { page, text, brand, line } = useColours();
+  const base = useDark() ? DarkTheme : DefaultTheme;
+  const colors = {
+    ...base.colors,
+    background: page,
+    card: page,
+    text,
+    primary: brand,
+    border: line,
+  };
+  return (
+    <ThemeProvider value={{ ...base, colors }}>
+      <StatusBar />
+      <View style={styles.window}>
+        <View role="main" style={styles.column}>
+          {children}
+          <Toasts />
+        </View>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+function BackButton() {
+  const { t } = useTranslation();
+  return <IconButton icon="back" label={t('actions.back')} onPress={() => router.back()} />;
+}
+
+export const stackOptions = {
+  headerShown: false,
+  headerShadowVisible: false,
+  headerBackButtonDisplayMode: 'minimal',
+  headerTitleStyle: { fontFamily: type.heading.fontFamily, fontSize: type.heading.fontSize },
+  ...(Platform.OS === 'web' && {
+    headerLeft: ({ canGoBack }: { canGoBack?: boolean }) => canGoBack && <BackButton />,
+    headerLeftContainerStyle: { paddingStart: space.close, minWidth: 16 },
+    headerRightContainerStyle: { paddingEnd: space.gutter },
+  }),
+} as const;
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+  tabs,
+}: BottomTabBarProps & { tabs: { name: string; icon: IconName; label: string }[] }) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
+      {tabs.map(({ name, icon, label }) => {
+        const selected = state.routes[state.index]?.name === name;
+        const colour = selected ? 'brand' : 'soft';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon name={icon} colour={colour} size="bar" />
+            <Text
+              kind={selected ? 'label' : 'caption'}
+              colour={colour}
+              maxFontSizeMultiplier={LARGE_TYPE_SCALE}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** A browser keeps the other tabs in the page, where Tab and screen readers would find them. */
+function HiddenUnlessFocused({ children }: { children: ReactNode }) {
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return <View style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>{children}</View>;
+}
+
+export const tabScreenLayout = ({ children }: { children: ReactNode }) => (
+  <HiddenUnlessFocused>{children}</HiddenUnlessFocused>
+);
+
+const useStyles = themedStyles((colours) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colours.page },
+  column: { flex: 1, width: '100%', maxWidth: size.column },
+  tabBar: {
+    flexDirection: 'row',
+    backgroundColor: colours.card,
+    borderTopWidth: 1,
+    borderColor: colours.line,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.hair,
+    paddingTop: space.close,
+    paddingBottom: 8,
+  },
+}));

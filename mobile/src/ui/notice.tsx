@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Button, type ButtonProps } from './button';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { radius, space, tones, useColours, type Tone } from './theme';
+
+interface NoticeProps {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  children: string;
+  action?: ButtonProps;
+}
+
+export function Notice({ tone = 'notice', icon, title, children, action }: NoticeProps) {
+  const { ground, ink } = tones[tone];
+  const trouble = tone === 'trouble';
+  useAnnouncement(trouble ? children : undefined);
+  return (
+    <View
+      role={trouble ? 'alert' : 'status'}
+      style={[styles.notice, { backgroundColor: useColours()[ground] }]}
+    >
+      <Icon name={icon ?? (trouble ? 'alert' : 'info')} colour={ink} />
+      <View style={styles.words}>
+        {title && <Text kind="strong">{title}</Text>}
+        <Text>{children}</Text>
+        {action && (
+          <View style={styles.action}>
+            <Button kind="link" {...action} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Browsers read out an `alert` by themselves. Phones have to be told. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: space.close,
+    padding: space.base,
+    borderRadius: radius.button,
+  },
+  words: { flex: 1, gap: space.hair, marginTop: -1 },
+  action: { alignItems: 'flex-start', marginBottom: -space.close },
+});

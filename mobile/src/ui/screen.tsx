@@ -1,0 +1,121 @@
+import { Stack } from 'expo-router';
+import { HeaderHeightContext } from 'expo-router/react-navigation';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Row } from './layout';
+import { usePullToRefresh } from './pull-to-refresh';
+import { Title } from './text';
+import { size, space, themedStyles } from './theme';
+
+interface FrameProps {
+  /** Edge to edge, above the content, and scrolling with it. */
+  top?: ReactNode;
+  /** The main action. It stays at the bottom, clear of the keyboard. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** For a child that scrolls by itself. */
+  fixed?: boolean;
+  children?: ReactNode;
+}
+
+/** A screen of the stack. With a `title` it has the platform's own header. */
+export function Screen({
+  title,
+  action,
+  ...frame
+}: FrameProps & { title?: string; action?: ReactNode }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <>
+      <Stack.Screen
+        options={{
+          title,
+          headerShown: title !== undefined,
+          headerRight: action ? () => action : undefined,
+        }}
+      />
+      <Frame {...frame} bottomInset={bottom} />
+    </>
+  );
+}
+
+/** A screen above the tab bar, which keeps it clear of the home bar. */
+export const TabScreen = (frame: FrameProps) => <Frame {...frame} bottomInset={0} />;
+
+export function TabTitle({ children, action }: { children: string; action?: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[useStyles().tabTitle, { marginTop: top + space.gutter }]}>
+      <Row spread>
+        <Title>{children}</Title>
+        {action}
+      </Row>
+    </View>
+  );
+}
+
+function Frame({
+  top,
+  footer,
+  onRefresh,
+  fixed,
+  children,
+  bottomInset,
+}: FrameProps & { bottomInset: number }) {
+  const styles = useStyles();
+  const pull = usePullToRefresh(onRefresh);
+  const headerHeight = use(HeaderHeightContext) ?? 0;
+  const content = (
+    <>
+      {top}
+      <View style={[styles.content, fixed && styles.fixed]}>
+        {pull.spinner}
+        {children}
+      </View>
+    </>
+  );
+  return (
+    // The keyboard covers the home bar, so the room kept for that is given back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight - bottomInset}
+      style={styles.page}
+    >
+      {fixed ? (
+        content
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.grow}
+          {...pull.props}
+        >
+          {content}
+        </ScrollView>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+      <View style={{ height: bottomInset }} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  page: { flex: 1, backgroundColor: colours.page },
+  grow: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: space.base,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.close,
+    paddingBottom: space.gutter,
+  },
+  fixed: { flex: 1, paddingBottom: 0 },
+  footer: {
+    gap: space.close,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.close,
+    paddingBottom: space.base,
+  },
+  tabTitle: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.gutter },
+}));

@@ -1,0 +1,94 @@
+import { matchesSearch } from '@family/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Field, SearchField, useFieldStyles, type FieldProps } from './field';
+import { Icon } from './icon';
+import { CardList, Column } from './layout';
+import { ListRow } from './list-row';
+import { Message } from './placeholders';
+import { Sheet } from './sheet';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+  /** Other words that find it. */
+  alsoKnownAs?: string;
+}
+
+export interface Choosing<Value> {
+  options: Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+const MOST_WITHOUT_SEARCH = 12;
+
+export function SelectField<Value extends string>({
+  label,
+  hint,
+  error,
+  ...choosing
+}: FieldProps & Choosing<Value>) {
+  const { t } = useTranslation();
+  const styles = useFieldStyles();
+  const [open, setOpen] = useState(false);
+  const chosen = choosing.options.find(({ value }) => value === choosing.value)?.label;
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <Touchable
+        aria-label={`${label}: ${chosen ?? t('actions.choose')}`}
+        onPress={() => setOpen(true)}
+        style={[styles.box, error !== undefined && styles.invalid]}
+      >
+        <Column fill>
+          <Text kind="input" colour={chosen ? 'text' : 'soft'}>
+            {chosen ?? t('actions.choose')}
+          </Text>
+        </Column>
+        <Icon name="open" colour="soft" />
+      </Touchable>
+      {open && <OptionSheet title={label} onClose={() => setOpen(false)} {...choosing} />}
+    </Field>
+  );
+}
+
+export function OptionSheet<Value extends string>({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+}: Choosing<Value> & { title: string; onClose: () => void }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const found = options.filter(({ label, detail = '', alsoKnownAs = '' }) =>
+    [label, detail, alsoKnownAs].some((words) => matchesSearch(words, query)),
+  );
+  const search = <SearchField label={t('actions.search')} value={query} onChangeText={setQuery} />;
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      pinned={options.length > MOST_WITHOUT_SEARCH ? search : undefined}
+    >
+      {found.length === 0 && <Message icon="search" title={t('actions.noMatch', { query })} />}
+      <CardList>
+        {found.map((option) => (
+          <ListRow
+            key={option.value}
+            title={option.label}
+            subtitle={option.detail}
+            value={option.value === value && <Icon name="check" colour="brand" />}
+            onPress={() => {
+              onChange(option.value);
+              onClose();
+            }}
+          />
+        ))}
+      </CardList>
+    </Sheet>
+  );
+}

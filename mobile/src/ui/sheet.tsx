@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column } from './layout';
+import { Heading } from './text';
+import { radius, size, space, themedStyles } from './theme';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays above the scrolling content. A sheet with this is tall, so that it holds still. */
+  pinned?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. */
+export function Sheet({ title, onClose, pinned, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const native = Platform.OS === 'ios' && pinned !== undefined;
+
+  const panel = (
+    <View style={[styles.panel, pinned !== undefined && styles.tall]}>
+      <View style={styles.head}>
+        <Column fill>
+          <Heading kind="heading">{title}</Heading>
+        </Column>
+        <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
+      </View>
+      {pinned && <View style={styles.pinned}>{pinned}</View>}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets={native}
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+
+  return native ? (
+    <Modal
+      presentationStyle="pageSheet"
+      animationType="slide"
+      allowSwipeDismissal
+      onRequestClose={onClose}
+    >
+      {panel}
+    </Modal>
+  ) : (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top + space.wide }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        {panel}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colours.scrim },
+  panel: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.column,
+    backgroundColor: colours.page,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+  },
+  tall: { flex: 1 },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.close,
+    paddingLeft: space.gutter,
+  },
+  pinned: { paddingHorizontal: space.gutter, paddingBottom: space.base },
+  content: { gap: space.base, paddingHorizontal: space.gutter },
+}));

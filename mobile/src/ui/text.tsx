@@ -1,0 +1,65 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { useColours, type Colour } from './theme';
+
+export const fonts = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+
+export const type = StyleSheet.create({
+  balance: { fontFamily: 'Inter_700Bold', fontSize: 44, lineHeight: 52, letterSpacing: -1 },
+  amount: { fontFamily: 'Inter_700Bold', fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
+  title: { fontFamily: 'Inter_700Bold', fontSize: 27, lineHeight: 34, letterSpacing: -0.6 },
+  heading: { fontFamily: 'Inter_600SemiBold', fontSize: 17, lineHeight: 24 },
+  strong: { fontFamily: 'Inter_600SemiBold', fontSize: 15, lineHeight: 21 },
+  body: { fontFamily: 'Inter_400Regular', fontSize: 15, lineHeight: 22 },
+  // Below 16, Safari zooms in on a field that takes the focus.
+  input: { fontFamily: 'Inter_400Regular', fontSize: 16 },
+  label: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
+});
+
+/** Type that starts large needs less enlarging, and has less room for it. */
+export const LARGE_TYPE_SCALE = 1.3;
+const largeKinds = new Set(['balance', 'amount', 'title']);
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  figures: { fontVariant: ['tabular-nums'] },
+  struck: { textDecorationLine: 'line-through' },
+});
+
+interface TextProps extends Omit<NativeTextProps, 'style'> {
+  kind?: keyof typeof type;
+  colour?: Colour;
+  align?: 'center' | 'right';
+  /** For amounts and account numbers: every digit is as wide as the next. */
+  figures?: boolean;
+  struck?: boolean;
+}
+
+export function Text({
+  kind = 'body',
+  colour = 'text',
+  align,
+  figures,
+  struck,
+  ...rest
+}: TextProps) {
+  const look = { color: useColours()[colour], textAlign: align };
+  return (
+    <NativeText
+      maxFontSizeMultiplier={largeKinds.has(kind) ? LARGE_TYPE_SCALE : undefined}
+      style={[styles.text, type[kind], look, figures && styles.figures, struck && styles.struck]}
+      {...rest}
+    />
+  );
+}
+
+export const Caption = (props: TextProps) => <Text kind="caption" colour="soft" {...props} />;
+
+export const Title = (props: TextProps) => <Text kind="title" role="heading" {...props} />;
+
+export const Heading = (props: TextProps) => (
+  <Text kind="strong" role="heading" aria-level={2} {...props} />
+);
