@@ -8,8 +8,14 @@ import type { FieldProblem } from '../translations/field-problem';
 
 // The fields that requests are made of. Each error is a `FieldProblem`, put into words later.
 
-/** A string that is never made from something else: as a number, 004719 has lost its zeros. */
-export const text = () => yup.string().clone({ coerce: false }).typeError('invalid');
+/**
+ * Never made from another type: as a number 004719 has lost its zeros, and "1 00" is not 100.
+ * Set in place, because yup reads this option from the schema as first made, not from its copies.
+ */
+const uncoerced = <Fresh extends yup.Schema>(fresh: Fresh) =>
+  fresh.withMutation((same) => same.clone({ coerce: false }));
+
+export const text = () => uncoerced(yup.string()).typeError('invalid');
 
 /** An object of these fields alone. Others go before yup looks: one named `constructor` makes it throw. */
 export const group = <Shape extends yup.ObjectShape>(shape: Shape) =>
@@ -68,9 +74,7 @@ export const instant = () =>
   });
 
 export const minorUnits = () =>
-  yup
-    .number()
-    .clone({ coerce: false })
+  uncoerced(yup.number())
     .typeError('not_a_number')
     .integer('too_many_decimals')
     .positive('negative')

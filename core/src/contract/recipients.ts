@@ -17,7 +17,9 @@ export const payoutTypes = ['wallet', 'bank'] as const;
 /** Required for one kind of destination, and dropped from every other. */
 function onlyFor<Field extends StringSchema>(kind: string, field: Field): Field {
   return field.when(['currency', 'payoutType'], (chosen: unknown[]) =>
-    chosen.join(' ') === kind ? field.required() : field.strip(),
+    kind.split(' ').every((part, index) => chosen[index] === part)
+      ? field.required()
+      : field.strip(),
   );
 }
 

@@ -37,7 +37,10 @@ export function parseAmount(
   if (typed.length > LONGEST_AMOUNT) return reject('too_large');
 
   const sign = `(${signs[currency]})`;
-  const figure = typed.replace(new RegExp(`^(${sign} ?)+|( ?${sign})+$`, 'g'), '');
+  // After a letter, it is the tail of another currency's sign: the $ of MX$, or the P of GBP.
+  const figure = typed
+    .replace(new RegExp(`^(${sign} ?)+`), '')
+    .replace(new RegExp(`([^A-Z ])( ?${sign})+$`), '$1');
   if (figure === '') return reject('empty');
   if (/^[\p{Pd}−(]|[\p{Pd}−]$/u.test(figure)) return reject('negative');
   if (anyCurrency.test(figure)) return reject('other_currency');

@@ -27,9 +27,16 @@ export function matchesSearch(text: string, query: string): boolean {
   return query.split(/[\s\p{Pd}]+/u).every((word) => haystack.includes(fold(word)));
 }
 
+// Letters whose mark is part of them, so that decomposing leaves it on.
+// prettier-ignore
+const plainLetters: Record<string, string> = {
+  ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', ı: 'i',
+};
+
 function fold(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[^\p{L}\p{N}]|ʼ/gu, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[^a-z]/g, (letter) => plainLetters[letter] ?? letter);
 }

@@ -1,0 +1,79 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { centsForUsdc, sourceCentsFor, targetMinorFor } from './arithmetic';
+import { MAX_MINOR } from './currency';
+
+const seeded = { seed: 20_270_310, numRuns: 2_000 };
+const amounts = fc.integer({ min: 0, max: MAX_MINOR });
+// Whole quarters land on exact halves often, which arbitrary rates almost never do.
+const millionths = fc.oneof(
+  fc.integer({ min: 1_000, max: 999_999_999 }),
+  fc.integer({ min: 1, max: 400 }).map((quarters) => quarters * 250_000),
+);
+const rateOf = (units) =>
+  String(units)
+    .padStart(7, '0')
+    .replace(/\d{6}$/, '.$&');
+
+/** The definition itself: of the integers nearby, the closest, and of two as close, the even one. */
+function nearest(dividend, divisor) {
+  const distance = (candidate) => (BigInt(candidate) * divisor - dividend) ** 2n;
+  const guess = Math.round(Number(dividend) / Number(divisor));
+  const [best] = [guess - 1, guess, guess + 1].sort(
+    (a, b) => Number(distance(a) - distance(b)) || (a % 2) - (b % 2),
+  );
+  return best;
+}
+
+test.each([
+  [100_00, '56.400000', 5_640_00],
+  [100_00, '0.925926', 92_59],
+  [1_02, '17.250000', 17_60],
+  [1_06, '17.250000', 18_28],
+  [-1_06, '17.250000', -18_28],
+  [0, '56.400000', 0],
+])('%i cents at %s buy %i, a half going to the even side', (cents, rate, minor) => {
+  expect(targetMinorFor(cents, rate)).toBe(minor);
+});
+
+test.each([
+  [10_000_00, '56.400000', 177_30],
+  [100_00, '0.925926', 108_00],
+  [141, '56.400000', 2],
+  [423, '56.400000', 8],
+])('%i minor units at %s cost %i cents', (minor, rate, cents) => {
+  expect(sourceCentsFor(minor, rate)).toBe(cents);
+});
+
+test('either direction gives the nearest whole unit, and the even one on a tie', () => {
+  fc.assert(
+    fc.property(amounts, millionths, (amount, units) => {
+      const [exact, rate] = [BigInt(amount), BigInt(units)];
+      expect(targetMinorFor(amount, rateOf(units))).toBe(nearest(exact * rate, 1_000_000n));
+      expect(sourceCentsFor(amount, rateOf(units))).toBe(nearest(exact * 1_000_000n, rate));
+    }),
+    seeded,
+  );
+});
+
+test('dollars turned into pesos and back are the same dollars', () => {
+  fc.assert(
+    fc.property(amounts, fc.constantFrom('56.400000', '17.250000'), (cents, rate) => {
+      expect(sourceCentsFor(targetMinorFor(cents, rate), rate)).toBe(cents);
+    }),
+    seeded,
+  );
+});
+
+test('USDC rounds down to whole cents', () => {
+  expect([9_999, 10_000, 12_349_999].map(centsForUsdc)).toEqual([0, 1, 12_34]);
+});
+
+test.each(['0.000000', '56.4', '-1.000000', '1e3', ''])('"%s" is not a rate', (rate) => {
+  expect(() => targetMinorFor(1_00, rate)).toThrow('Not a positive rate');
+});
+
+test('a fraction of a cent, or a result past the safe integers, throws', () => {
+  expect(() => targetMinorFor(1.5, '56.400000')).toThrow(RangeError);
+  expect(() => targetMinorFor(Number.MAX_SAFE_INTEGER, '56.400000')).toThrow('too large');
+});

@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { arrivalBy, convert, payoutRailFor, sameFigures, warningsFor } from './quote';
+
+const wallet = { walletProvider: 'gcash', mobile: '+639175550142' };
+const bank = { bankCode: 'BNORPHMMXXX', accountNumber: '0000552086' };
+const ruralBank = { ...bank, bankCode: 'AGBUPHM1XXX' };
+
+test('the typed side stays exact', () => {
+  expect(convert({ targetMinor: 10_000_00 }, '56.400000')).toEqual({
+    sourceCents: 177_30,
+    targetMinor: 10_000_00,
+  });
+  expect(convert({ sourceCents: 177_30 }, '56.400000')).toEqual({
+    sourceCents: 177_30,
+    targetMinor: 9_999_72,
+  });
+});
+
+test.each([{ sourceCents: 1_01 }, { targetMinor: 56_41 }, { rate: '56.400001' }, { feeCents: 0 }])(
+  'a new quote with %j has changed',
+  (change) => {
+    const figures = { sourceCents: 1_00, targetMinor: 56_40, rate: '56.400000', feeCents: 1_99 };
+    expect(sameFigures(figures, { ...figures, id: 'another' })).toBe(true);
+    expect(sameFigures(figures, { ...figures, ...change })).toBe(false);
+  },
+);
+
+test.each([
+  [50_000_00, wallet, 'instapay', 'instant'],
+  [50_000_00, bank, 'instapay', 'instant'],
+  [50_000_01, bank, 'pesonet', 'business_day'],
+  [100_00, ruralBank, 'pesonet', 'business_day'],
+  [80_000_00, { clabe: '012180000000048213' }, 'spei', 'instant'],
+  [100_00, { iban: 'ES8999990001410000007310' }, 'sepa', 'instant'],
+])('%i to %j goes by %s', (minor, to, rail, arrival) => {
+  expect(payoutRailFor(to, minor)).toBe(rail);
+  expect(arrivalBy(rail)).toBe(arrival);
+});
+
+test('only a wallet is warned of passing ₱100,000 in a month', () => {
+  const history = { everSent: true, sameAmountWithinADay: false, thisMonthMinor: 90_000_00 };
+  expect(warningsFor(wallet, 10_000_00, history)).toEqual([]);
+  expect(warningsFor(wallet, 10_000_01, history)).toEqual(['wallet_ceiling']);
+  expect(warningsFor(bank, 10_000_01, history)).toEqual([]);
+});
