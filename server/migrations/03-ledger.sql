@@ -66,3 +66,5 @@ create index on transactions (ref_id);
 
 create trigger posted_is_final before update or delete on transactions
   for each row when (old.state = 'posted') execute function refuse_change();
+create trigger never_emptied before truncate on transactions
+  for each statement execute function refuse_change();

@@ -71,7 +71,7 @@ export async function createServer({ databaseUrl, ports, settings, log }: Server
     log,
   );
 
-  const http = await createHttp(log, settings.webOrigins ?? []);
+  const http = await createHttp(log, settings);
   http.addHook('onClose', async () => {
     await Promise.all([scheduler.stop(), jobs.stop()]);
     await db.destroy();

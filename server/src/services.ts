@@ -28,6 +28,8 @@ export type Settings = typeof defaultSettings & {
   supportEmail: string;
   /** Where the web app is served, if not by this server. */
   webOrigins?: string[];
+  /** Addresses or ranges of the proxies in front. Unlisted, all their callers share a rate limit. */
+  trustedProxies?: string[];
 };
 
 /** What every use case is handed. */

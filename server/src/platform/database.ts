@@ -25,6 +25,12 @@ export function openPool(url: string, log: FastifyBaseLogger): Pool {
 export function queryBuilder<Tables = DB>(pool: Pool): Kysely<Tables> {
   return new Kysely({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [
+      // Without the underscore, a column selected as `withinADay` comes back as `withinAday`.
+      new CamelCasePlugin({
+        maintainNestedObjectKeys: true,
+        underscoreBetweenUppercaseLetters: true,
+      }),
+    ],
   });
 }

@@ -7,15 +7,39 @@ import { refusalReply } from './refusal-reply';
 export const LARGEST_BODY = 16 * 1024;
 const LARGEST_SOCKET_MESSAGE = 1024;
 
-export async function createHttp(log: FastifyBaseLogger, webOrigins: string[]) {
-  const http = fastify({ loggerInstance: log, bodyLimit: LARGEST_BODY, requestTimeout: 120_000 });
-  http.removeContentTypeParser('text/plain');
+export async function createHttp(
+  log: FastifyBaseLogger,
+  { webOrigins = [], trustedProxies }: { webOrigins?: string[]; trustedProxies?: string[] },
+) {
+  const http = fastify({
+    loggerInstance: log,
+    bodyLimit: LARGEST_BODY,
+    requestTimeout: 120_000,
+    trustProxy: trustedProxies,
+    // A path that cannot be decoded names nothing.
+    frameworkErrors: (_error, _request, reply) => void sendRefusal(reply, { code: 'not_found' }),
+  });
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.removeAllContentTypeParsers();
+  // Many clients label every request as JSON, even one with no body.
+  http.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => parseJson(request, body || '{}', done),
+  );
   await http.register(cors, {
     origin: webOrigins,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 7_200,
   });
-  await http.register(websocket, { options: { maxPayload: LARGEST_SOCKET_MESSAGE } });
+  await http.register(websocket, {
+    options: { maxPayload: LARGEST_SOCKET_MESSAGE },
+    // A bad frame is the caller's fault, and must not fill the error log.
+    errorHandler(error, socket, request) {
+      request.log.info({ err: error }, 'Dropped a socket');
+      socket.terminate();
+    },
+  });
 
   http.setNotFoundHandler((_request, reply) => sendRefusal(reply, { code: 'not_found' }));
   http.setErrorHandler<FastifyError>((error, request, reply) => {

@@ -13,16 +13,19 @@ import { applyPayoutReport } from '../transfers/apply-payout-report';
 const MOST_ATTEMPTS = 32;
 const LONGEST_TEXT = 200;
 
+/** Cut between characters, since PostgreSQL refuses half of one. */
+const storable = (text: string) => Array.from(cleanText(text)).slice(0, LONGEST_TEXT).join('');
+
 /** Stores an event and applies it, in one transaction. One that we have seen changes nothing. */
 export function takeEvent({ db, clock }: Services, id: string, event: PartnerEvent): Promise<void> {
   // A signed event is true whatever a payer typed into it, so its text is cleaned, never refused.
   const cleaned = JSON.stringify(event, (_key, value: unknown) =>
-    typeof value === 'string' ? cleanText(value.slice(0, LONGEST_TEXT)) : value,
+    typeof value === 'string' ? storable(value) : value,
   );
   return db.transaction().execute(async (tx) => {
     const stored = await tx
       .insertInto('partnerEvents')
-      .values({ id, event: sql`${cleaned}`, receivedAt: clock.now() })
+      .values({ id: cleanText(id), event: sql`${cleaned}`, receivedAt: clock.now() })
       .onConflict((conflict) => conflict.doNothing())
       .returningAll()
       .executeTakeFirst();

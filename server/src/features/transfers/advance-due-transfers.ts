@@ -71,7 +71,13 @@ async function askPartner(
 function commitToDispatch({ db, clock }: Services, transfer: TransferRow): Promise<boolean> {
   return db.transaction().execute(async (tx) => {
     const { state, cancelRequested, dispatchedAt } = await lockTransfer(tx, transfer);
-    if (state !== 'pending' || cancelRequested) return false;
+    const { status } = await tx
+      .selectFrom('accounts')
+      .select('status')
+      .where('id', '=', transfer.accountId)
+      .executeTakeFirstOrThrow();
+    // A payout that we never start runs out at the partner, whose word then brings the refund.
+    if (state !== 'pending' || cancelRequested || status === 'frozen') return false;
     await tx
       .updateTable('transfers')
       .set({ dispatchedAt: dispatchedAt ?? clock.now() })

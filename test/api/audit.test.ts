@@ -1,0 +1,81 @@
+import { audit } from '@family/server';
+import { sql } from 'kysely';
+import { afterAll, expect, test } from 'vitest';
+import { person } from '../support/callers';
+import { testWorld, throwawayDatabase } from '../support/test-world';
+
+const database = await throwawayDatabase();
+const world = await testWorld({
+  databaseUrl: database.url,
+  stoppedAt: new Date('2027-03-10T12:00:00Z'),
+});
+const { db } = world.services;
+afterAll(async () => {
+  await world.close();
+  await database.drop();
+});
+
+// Books on the very edge: the balance is spent to the cent, and so is the daily cap.
+const maria = await person(await world.listen(), { balanceCents: 10_003_98 });
+const [deposit] = await maria.activity();
+const delivered = await maria.send({ sourceCents: 5_000_00 });
+await world.advance(15);
+const open = await maria.send({ sourceCents: 5_000_00 });
+await sql`alter table entries disable trigger user; alter table transactions disable trigger user`.execute(
+  db,
+);
+
+const shift = (table, column, where, by) =>
+  [by, -by].map((cents) => `update ${table} set ${column} = ${column} + ${cents} where ${where}`);
+const restate = (table, id, state) =>
+  [state, 'completed'].map((each) => `update ${table} set state = '${each}' where id = '${id}'`);
+
+test.each([
+  ['A posting does not sum to zero', '2', shift('entries', 'amount_cents', `book = 'fees'`, 1)],
+  [
+    'A balance differs from its entries',
+    maria.accountId,
+    shift('accounts', 'balance_cents', 'true', 1),
+  ],
+  [
+    'A balance differs from its transactions',
+    maria.accountId,
+    shift('transactions', 'amount_cents', `type = 'receive'`, 1),
+  ],
+  [
+    'A send overdrew its account',
+    `send:${open.id}`,
+    shift('entries', 'amount_cents', 'posting_id = 1', -1),
+  ],
+  [
+    'A send passed the daily cap',
+    open.id,
+    shift('quotes', 'source_cents', `id = '${open.quoteId}'`, 1),
+  ],
+  [
+    'A transfer was not debited exactly once',
+    open.id,
+    shift('transactions', 'amount_cents', `type = 'fee'`, 1),
+  ],
+  [
+    'A transfer was not refunded as its state says',
+    delivered.id,
+    restate('transfers', delivered.id, 'returned'),
+  ],
+  [
+    'A deposit was not credited as its state says',
+    deposit.refId,
+    restate('deposits', deposit.refId, 'reversed'),
+  ],
+  [
+    'Payouts in flight differ from the open transfers',
+    'payouts_in_flight',
+    shift('entries', 'amount_cents', `book = 'payouts_in_flight'`, 1),
+  ],
+])('the audit finds it when: %s', async (fault, id, [corrupt, repair]) => {
+  expect(await audit(db)).toEqual([]);
+  await sql.raw(corrupt).execute(db);
+  const found = await audit(db);
+  await sql.raw(repair).execute(db);
+  expect(found).toContain(`${fault}: ${id}`);
+});

@@ -1,0 +1,186 @@
+import { sampleIdentity } from '@family/dev';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { startApi } from '../support/api-test';
+import { gcash } from '../support/callers';
+import { everythingStored } from '../support/database-rows';
+import { atOnce, outcome, tally } from '../support/outcomes';
+import { postEvent } from '../support/partners';
+import { signIn } from '../support/signing-in';
+
+const { world, url } = await startApi();
+
+const submit = (who, changes?) =>
+  who.try('POST', '/v1/identity', { ...sampleIdentity, ...changes });
+const givePin = (who, pin) =>
+  who.try('PUT', '/v1/sessions/current/biometrics', { confirmation: { pin } });
+
+test('nothing can be sent while the check is pending, and approval opens the account', async () => {
+  const lola = await signIn(url);
+  const { body: me } = await submit(lola);
+  expect(me).toMatchObject({ kycState: 'pending', hasPin: true, accounts: [{ role: 'owner' }] });
+
+  const accountId = me.accounts[0].id;
+  const { id: recipientId } = await lola.post('/v1/recipients', gcash);
+  expect(
+    await lola.try('POST', '/v1/quotes', { accountId, recipientId, sourceCents: 5_00 }),
+  ).toMatchObject({
+    status: 403,
+    body: { code: 'verification_pending' },
+  });
+
+  await world.advance(3);
+  expect((await lola.get('/v1/me')).kycState).toBe('approved');
+  expect(await lola.get(`/v1/accounts/${accountId}`)).toEqual({
+    id: accountId,
+    ownerId: lola.userId,
+    balanceCents: 0,
+    currency: 'USD',
+    rewardRate: '0.030000',
+    createdAt: '2027-03-10T12:00:00.000Z',
+    status: 'active',
+  });
+});
+
+test('a rejection says what to fix, and a retry keeps the account and the PIN', async () => {
+  const lola = await signIn(url);
+  await world.behave({ identity: 'reject' });
+  const { accounts } = (await submit(lola)).body;
+  await world.advance(3);
+  expect(await lola.get('/v1/me')).toMatchObject({
+    kycState: 'rejected',
+    kycRejection: 'document_unreadable',
+  });
+  expect(outcome(await lola.try('GET', `/v1/accounts/${accounts[0].id}`))).toBe(
+    'verification_required',
+  );
+
+  await world.behave({ identity: 'approve' });
+  await submit(lola, { legalName: 'Lola Reyes', pin: '907153' });
+  await world.advance(3);
+  expect(await lola.get('/v1/me')).toMatchObject({
+    kycState: 'approved',
+    kycRejection: null,
+    legalName: 'Lola Reyes',
+    accounts,
+  });
+  expect(outcome(await givePin(lola, '907153'))).toBe('pin_wrong');
+  expect(outcome(await givePin(lola, '482916'))).toBe('ok');
+});
+
+test('a late word on an earlier attempt decides nothing', async () => {
+  const lola = await signIn(url);
+  await world.behave({ identity: 'wait' });
+  await submit(lola);
+  const { kycAttemptId } = await world.services.db
+    .selectFrom('users')
+    .select('kycAttemptId')
+    .where('id', '=', lola.userId)
+    .executeTakeFirstOrThrow();
+  const decide = (rejection) =>
+    postEvent(url, { type: 'identity.decided', attemptId: kycAttemptId, rejection });
+
+  await decide('selfie_mismatch');
+  await decide(null);
+  expect((await lola.get('/v1/me')).kycState).toBe('rejected');
+  await submit(lola);
+  await decide(null);
+  expect((await lola.get('/v1/me')).kycState).toBe('pending');
+});
+
+test('submitting three times at once opens one account', async () => {
+  const lola = await signIn(url);
+  expect(tally(await atOnce(3, () => submit(lola)))).toEqual({
+    ok: 1,
+    identity_already_submitted: 2,
+  });
+  await world.advance(3);
+  expect(await lola.get('/v1/me')).toMatchObject({
+    kycState: 'approved',
+    accounts: [{ role: 'owner' }],
+  });
+});
+
+test.each([
+  [{ dob: 'under_age' }, { dob: '2009-03-11' }],
+  [{ dob: 'date_invalid' }, { dob: '1990-02-30' }],
+  [{ taxId: 'required' }, { taxId: ' ' }],
+  [{ taxId: 'ssn_invalid' }, { taxId: '666-12-3456' }],
+  [{ country: 'country_unsupported' }, { country: 'ir' }],
+  [
+    { 'address.postalCode': 'zip_invalid' },
+    { address: { ...sampleIdentity.address, postalCode: '9002' } },
+  ],
+  [{ backPhoto: 'photo_required' }, { documentType: 'drivers_license' }],
+  [{ selfie: 'photo_required' }, { selfie: '' }],
+  [{ selfie: 'photo_not_jpeg' }, { selfie: 'iVBORw0KGgo=' }],
+  [{ selfie: 'photo_too_large' }, { selfie: '/9j/'.padEnd(2_000_004, 'A') }],
+  [{ consent: 'consent_required' }, { consent: false }],
+  [{ timeZone: 'invalid' }, { timeZone: 'Asia/Atlantis' }],
+  [{ pin: 'required' }, { pin: undefined }],
+  [{ pin: 'pin_guessable' }, { pin: '123456' }],
+])('the problem %j is named beside its field', async (fields, changes) => {
+  const { body } = await submit(await signIn(url), changes);
+  expect(body.data).toEqual({ code: 'invalid_input', fields });
+});
+
+test('someone is 18 as soon as it is their birthday where they are', async () => {
+  const reply = await submit(await signIn(url), {
+    dob: '2009-03-11',
+    timeZone: 'Pacific/Auckland',
+  });
+  expect(outcome(reply)).toBe('ok');
+});
+
+test('outside the U.S. no tax ID, region or postal code is needed', async () => {
+  const address = { line1: '4 Mabini Street', city: 'Cebu' };
+  const { body } = await submit(await signIn(url), { country: 'PH', taxId: undefined, address });
+  expect(body).toMatchObject({ kycState: 'pending', country: 'PH', address });
+});
+
+test('three photos of the largest size are taken', async () => {
+  const photo = '/9j/'.padEnd(2_000_000, 'A');
+  const photos = {
+    documentType: 'national_id',
+    frontPhoto: photo,
+    backPhoto: photo,
+    selfie: photo,
+  };
+  expect(outcome(await submit(await signIn(url), photos))).toBe('ok');
+});
+
+test('the photos, tax ID, document number and PIN are stored nowhere', async () => {
+  await submit(await signIn(url), {
+    legalName: 'Perpetua Lim',
+    taxId: '518-27-3946',
+    documentNumber: 'QZ7731905',
+  });
+  await world.advance(3);
+  const stored = await everythingStored(world);
+  expect(stored).toContain('Perpetua Lim');
+  expect(stored).not.toMatch(/518-?27-?3946|QZ7731905|4AAQSkZJRg|JFIF|[,("]482916\b/);
+});
+
+test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+  'a birthday stays put on a server in %s',
+  async (zone) => {
+    vi.stubEnv('TZ', zone);
+    onTestFinished(() => vi.unstubAllEnvs());
+    expect(new Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(zone);
+
+    const { body } = await submit(await signIn(url), {
+      dob: '1994-12-31',
+      timeZone: 'Asia/Manila',
+    });
+    expect(body.dob).toBe('1994-12-31');
+  },
+);
+
+test('a failed upload leaves nothing behind, and can be repeated', async () => {
+  const lola = await signIn(url);
+  await world.behave({ identity: 'fail' });
+  expect(outcome(await submit(lola))).toBe('verification_unavailable');
+  expect(await lola.get('/v1/me')).toMatchObject({ kycState: 'none', hasPin: false, accounts: [] });
+
+  await world.behave({ identity: 'approve' });
+  expect((await submit(lola)).body.kycState).toBe('pending');
+});

@@ -1,0 +1,47 @@
+import { SAMPLE_EMAIL, seedSampleAccount } from '@family/dev';
+import { audit } from '@family/server';
+import { afterAll, expect, test } from 'vitest';
+import { person } from '../support/callers';
+import { testWorld, throwawayDatabase } from '../support/test-world';
+
+const database = await throwawayDatabase();
+await seedSampleAccount(database.url);
+const world = await testWorld({ databaseUrl: database.url });
+const maria = await person(await world.listen(), { email: SAMPLE_EMAIL });
+afterAll(async () => {
+  await world.close();
+  await database.drop();
+});
+
+test('the sample account has months of finished history, and clean books', async () => {
+  const rows = await maria.activity('?limit=100');
+  const sends = rows.filter(({ type }) => type === 'send');
+
+  expect(new Set(rows.map(({ occurredAt }) => occurredAt.slice(0, 7))).size).toBeGreaterThanOrEqual(
+    4,
+  );
+  expect(new Set(sends.map(({ originalCurrency }) => originalCurrency))).toEqual(
+    new Set(['PHP', 'MXN', 'EUR']),
+  );
+  expect(new Set(sends.map(({ transfer }) => transfer.state))).toEqual(new Set(['completed']));
+  expect(Date.parse(rows[0].occurredAt)).toBeLessThan(Date.now());
+  expect(await audit(world.services.db)).toEqual([]);
+});
+
+test('it can afford to send ₱10,000', async () => {
+  expect((await maria.quote({ targetMinor: 10_000_00 })).refusal).toBeNull();
+});
+
+test('the clock is back at the present', async () => {
+  const { clockOffsetMs } = await world.outside.store
+    .selectFrom('outside.world')
+    .selectAll()
+    .executeTakeFirstOrThrow();
+  expect(Math.abs(clockOffsetMs)).toBeLessThan(1_000);
+});
+
+test('seeding again changes nothing', async () => {
+  const before = await maria.activity('?limit=100');
+  await seedSampleAccount(database.url);
+  expect(await maria.activity('?limit=100')).toEqual(before);
+});

@@ -1,0 +1,86 @@
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { smtpMail } from '@family/server';
+import { SMTPServer } from 'smtp-server';
+import { expect, onTestFinished, test } from 'vitest';
+
+const message = {
+  to: 'lola@example.com',
+  subject: 'Niño has your money',
+  text: 'Panadería Muñoz has been paid ₱2,820.00 in full.',
+};
+
+/** A real mail server, whose certificate nobody trusts. */
+async function mailServer(options = {}) {
+  const received = [];
+  const server = new SMTPServer({
+    authOptional: true,
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    logger: false,
+    onData(stream, { envelope, secure, user }, done) {
+      const to = envelope.rcptTo.map(({ address }) => address);
+      void text(stream).then((raw) => {
+        received.push({ from: envelope.mailFrom.address, to, secure, user, raw });
+        setImmediate(done);
+      });
+    },
+    ...options,
+  });
+  // A client that rejects the certificate hangs up, which the server reports as its own error.
+  server.on('error', () => {});
+  const listener = server.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  onTestFinished(() => new Promise((resolve) => server.close(resolve)));
+
+  const send = (query = '', login = '') =>
+    smtpMail({
+      url: `smtp://${login}127.0.0.1:${listener.address().port}${query}`,
+      from: 'no-reply@example.com',
+    }).send(message);
+  return { received, send };
+}
+
+const unquoted = (raw) =>
+  decodeURIComponent(raw.replaceAll('=\r\n', '').replace(/=([\dA-F]{2})/g, '%$1'));
+
+test('a message is delivered over STARTTLS, signed in, with its accents', async () => {
+  const { received, send } = await mailServer({
+    onAuth: ({ username, password }, _session, done) =>
+      done(null, { user: `${username} ${password}` }),
+  });
+  await send('?tls.rejectUnauthorized=false', 'family:p%40ss@');
+
+  expect(received).toMatchObject([
+    { from: 'no-reply@example.com', to: ['lola@example.com'], secure: true, user: 'family p@ss' },
+  ]);
+  expect(received[0].raw).toContain('Subject: =?UTF-8?Q?Ni=C3=B1o_has_your_money?=');
+  expect(unquoted(received[0].raw)).toContain('Panadería Muñoz has been paid ₱2,820.00 in full.');
+});
+
+test('a server without STARTTLS gets nothing, unless the address allows it', async () => {
+  const { received, send } = await mailServer({ disabledCommands: ['STARTTLS'] });
+  await expect(send()).rejects.toThrow('STARTTLS');
+  expect(received).toEqual([]);
+
+  await send('?requireTLS=false');
+  expect(received).toMatchObject([{ secure: false }]);
+});
+
+test('a server whose certificate is not trusted gets nothing', async () => {
+  const { received, send } = await mailServer();
+  await expect(send()).rejects.toThrow('certificate');
+  expect(received).toEqual([]);
+});
+
+test('sending fails when the server refuses the recipient', async () => {
+  const { send } = await mailServer({
+    onRcptTo: (_address, _session, done) => done(new Error('No such mailbox')),
+  });
+  await expect(send('?tls.rejectUnauthorized=false')).rejects.toThrow('No such mailbox');
+});
+
+test('sending gives up on a server that never greets', async () => {
+  const { send } = await mailServer({ onConnect() {} });
+  await expect(send('?greetingTimeout=50')).rejects.toThrow('Greeting never received');
+});

@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { expect, onTestFinished } from 'vitest';
+import { WebSocket } from 'ws';
+
+/** For polling what happens in real time, on a machine that may be busy. */
+export const patiently = { timeout: 15_000, interval: 20 };
+
+/** Opens the WebSocket and says `greeting`. It closes when the test ends. */
+export async function openSocket(url, greeting) {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/v1/live`);
+  const heard = [];
+  socket.on('message', (data) => {
+    const message = JSON.parse(new TextDecoder().decode(data));
+    if (message.about !== 'heartbeat') heard.push(message);
+  });
+  const closeCode = new Promise((resolve) => socket.once('close', resolve));
+  onTestFinished(() => socket.terminate());
+  await once(socket, 'open');
+  socket.send(greeting);
+
+  return {
+    heard,
+    closeCode,
+    subjects: () => heard.map(({ about }) => about),
+    hears: (message) =>
+      expect.poll(() => heard, patiently).toContainEqual(expect.objectContaining(message)),
+  };
+}
+
+export async function listenAs(url, { token }) {
+  const socket = await openSocket(url, JSON.stringify({ token }));
+  await socket.hears({ about: 'ready' });
+  return socket;
+}

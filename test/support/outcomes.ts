@@ -1,0 +1,26 @@
+/** `ok`, or the refusal's code. */
+export const outcome = ({ status, body }) => (status === 200 ? 'ok' : body.code);
+
+/** How many replies had each outcome. */
+export function tally(replies) {
+  const counts = {};
+  for (const each of replies.map(outcome)) counts[each] = (counts[each] ?? 0) + 1;
+  return counts;
+}
+
+export const atOnce = (count, act) =>
+  Promise.all(Array.from({ length: count }, (_, index) => act(index)));
+
+export async function inTurn(count, act) {
+  const results = [];
+  for (let index = 0; index < count; index += 1) results.push(await act(index));
+  return results;
+}
+
+/** Someone's activity, newest first, as pairs of type and amount. */
+export const movements = async (who, query?) =>
+  (await who.activity(query)).map(({ type, amountCents }) => [type, amountCents]);
+
+/** So many seconds from now on the world's clock, as the API writes it. */
+export const secondsOn = (world, seconds) =>
+  new Date(world.outside.clock.now().getTime() + seconds * 1_000).toISOString();

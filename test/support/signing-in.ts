@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import { caller } from './callers';
+
+export const newEmail = () => `new-${randomUUID().slice(0, 13)}@example.com`;
+
+/** Newest first. */
+export const inbox = (url, email) => caller(url).get(`/dev/mail?to=${encodeURIComponent(email)}`);
+
+export const subjects = async (url, email) =>
+  (await inbox(url, email)).map(({ subject }) => subject);
+
+/** Asks for a code, and reads it from the mail. */
+export async function mailedCode(url, email) {
+  await caller(url).post('/v1/sign-in/codes', { email });
+  return /code is (\d{6})/.exec((await subjects(url, email)).join('\n'))[1];
+}
+
+/** A new session, as on another device. */
+export async function signIn(url, email = newEmail()) {
+  const session = await caller(url).post('/v1/sessions', {
+    email,
+    code: await mailedCode(url, email),
+  });
+  return { ...session, email, ...caller(url, session.token) };
+}
