@@ -87,11 +87,15 @@ export async function seedSampleAccount(databaseUrl: string): Promise<void> {
   if (!(await world.services.db.selectFrom('users').select('id').limit(1).executeTakeFirst())) {
     const yesterday = subDays(Date.now(), 1);
     const firstPayday = startOfMonth(subMonths(yesterday, HISTORY_MONTHS));
+    let maria;
     for (let date = firstPayday; date < yesterday; date = addDays(date, 1)) {
       const happening = everyMonth(date.getMonth()).find(({ day }) => day === date.getDate());
       if (!happening) continue;
       await goTo(set(date, { hours: happening.hour, minutes: (happening.day * 17) % 60 }));
-      await live(world, happening);
+      // She signs in afresh each month, since no session would last through all of this.
+      if (!maria || happening.day === 1)
+        maria = await approvedPerson(world, { email: SAMPLE_EMAIL });
+      await live(world, maria, happening);
     }
   }
   // Also after a seeding that was interrupted.
@@ -99,8 +103,11 @@ export async function seedSampleAccount(databaseUrl: string): Promise<void> {
   await world.close();
 }
 
-async function live(world: World, happening: Happening): Promise<void> {
-  const { token, pin, accountId } = await approvedPerson(world, { email: SAMPLE_EMAIL });
+async function live(
+  world: World,
+  { token, pin, accountId }: Awaited<ReturnType<typeof approvedPerson>>,
+  happening: Happening,
+): Promise<void> {
   const api = world.apiFor(token);
   if ('paid' in happening) {
     await deposit(world, accountId, happening.paid);
@@ -114,5 +121,4 @@ async function live(world: World, happening: Happening): Promise<void> {
     await api.transfers.create({ id: randomUUID(), quoteId: quote.id, confirmation: { pin } });
     await world.advance(13);
   }
-  await api.signIn.signOut();
 }

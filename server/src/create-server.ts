@@ -90,5 +90,3 @@ export async function createServer({ databaseUrl, ports, settings, log }: Server
 
   return { http, router, services, scheduler };
 }
-
-export type Server = Awaited<ReturnType<typeof createServer>>;

@@ -1,6 +1,6 @@
 export { bundledRates, bundledRateTable } from './adapters/bundled-rates';
 export { smtpMail } from './adapters/smtp-mail';
-export { createServer, type Server } from './create-server';
+export { createServer } from './create-server';
 export { startSession } from './features/sign-in/sessions';
 export { audit } from './ledger/audit';
 export { openPool, queryBuilder } from './platform/database';
@@ -11,4 +11,4 @@ export type * from './ports/partner-events';
 export type * from './ports/payments';
 export type * from './ports/rates';
 export type * from './ports/verification';
-export { defaultSettings, type Ports, type Settings } from './services';
+export { defaultSettings, type Settings } from './services';

@@ -20,7 +20,7 @@ const priced = reply.record({
   id: reply.id(),
   accountId: reply.id(),
   recipientId: reply.id(),
-  /** As they were when quoted, whatever happens to the saved recipient. */
+  /** A copy, which stays as it is whatever happens to the saved recipient. */
   recipient: recipientDetails,
   sourceCents: reply.integer(),
   targetCurrency: reply.oneOf(payoutCurrencies),

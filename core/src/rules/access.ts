@@ -13,7 +13,7 @@ export interface Standing {
   canSend: boolean;
 }
 
-export function verificationRefusal(kycState: KycState): Refusal | null {
+function verificationRefusal(kycState: KycState): Refusal | null {
   if (kycState === 'approved') return null;
   return { code: kycState === 'pending' ? 'verification_pending' : 'verification_required' };
 }

@@ -49,7 +49,11 @@ export const stackOptions = {
   headerTitleStyle: { fontFamily: type.heading.fontFamily, fontSize: type.heading.fontSize },
   ...(Platform.OS === 'web' && {
     headerLeft: ({ canGoBack }: { canGoBack?: boolean }) => canGoBack && <BackButton />,
-    headerLeftContainerStyle: { paddingStart: space.close, minWidth: 16 },
+    headerLeftContainerStyle: {
+      paddingStart: space.close,
+      minWidth: space.gutter - 4,
+      marginEnd: 0,
+    },
     headerRightContainerStyle: { paddingEnd: space.gutter },
   }),
 } as const;

@@ -1,6 +1,12 @@
 export const signIn = {
   headline: 'One account for your whole family',
-  promise: 'Get paid in U.S. dollars, and send pesos or euros home in seconds.',
+  promises: {
+    receive: {
+      title: 'Get paid in U.S. dollars',
+      text: 'By ACH, wire, SEPA, SPEI or USDC, for free',
+    },
+    send: { title: 'Send pesos and euros home', text: 'To wallets and banks, usually in seconds' },
+  },
   notABank: 'Family Account is not a bank. Fees may apply.',
   email: 'Email',
   emailHint: "New or returning, we'll email you a code. No password.",

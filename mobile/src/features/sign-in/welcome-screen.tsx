@@ -9,10 +9,14 @@ import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { FormText, useCheckedForm } from '../../ui/form';
 import { Hero } from '../../ui/hero';
+import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Caption, Text, Title } from '../../ui/text';
 import { codeSentToAtom } from './code-sent-to';
+
+const promises = ['receive', 'send'] as const;
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
@@ -36,7 +40,6 @@ export function WelcomeScreen() {
           <Title kind="amount" colour="onHero">
             {t('signIn.headline')}
           </Title>
-          <Text colour="onHeroSoft">{t('signIn.promise')}</Text>
         </Hero>
       }
       footer={
@@ -62,6 +65,16 @@ export function WelcomeScreen() {
       }
     >
       {expired && <Notice>{t('refusals.session_expired')}</Notice>}
+      <Column gap="none">
+        {promises.map((icon) => (
+          <ListRow
+            key={icon}
+            badge={{ icon }}
+            title={t(`signIn.promises.${icon}.title`)}
+            subtitle={t(`signIn.promises.${icon}.text`)}
+          />
+        ))}
+      </Column>
       <Caption>{t('signIn.notABank')}</Caption>
     </Screen>
   );

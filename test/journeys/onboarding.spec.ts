@@ -1,0 +1,122 @@
+import { expect, test } from './support/journey';
+import {
+  choosePin,
+  fillDetails,
+  onboard,
+  reachDocumentStep,
+  signInByCode,
+  takePhotos,
+} from './support/steps';
+
+test.beforeEach(async ({ page, phone, outside }) => {
+  await page.goto('/');
+  await signInByCode({ phone, outside }, 'new@example.com');
+});
+
+test('each wrong detail gets its error beside its field', async ({ phone }) => {
+  await fillDetails(phone);
+  await phone.type('Day', '32');
+  await phone.type('SSN or ITIN', '000-12-3456');
+  await phone.tap('Continue');
+  await phone.sees('Enter a real date');
+  await phone.sees('Enter a valid 9-digit SSN or ITIN.');
+
+  await phone.type('Day', '1');
+  await phone.type('SSN or ITIN', '912 70 1234');
+  await phone.type('Year', String(new Date().getFullYear() - 16));
+  await phone.tap('Continue');
+  await expect(phone.text('You must be 18 or older')).toBeVisible();
+});
+
+test('a failed upload loses nothing', async ({ phone, world }) => {
+  await world.behave({ identity: 'fail' });
+  await onboard(phone, '739154');
+  await phone.sees("We couldn't send your details for checking.");
+
+  await world.behave({ identity: 'approve' });
+  await phone.tap('Submit');
+  await expect(phone.text("You're approved")).toBeVisible();
+});
+
+test('a rejection says what to fix, and the retry starts from what was typed', async ({
+  phone,
+  world,
+}) => {
+  await world.behave({ identity: 'reject' });
+  await onboard(phone, '739154');
+  await phone.sees("Your ID wasn't readable.");
+
+  await world.behave({ identity: 'approve' });
+  await phone.tap('Try again');
+  await expect(phone.field('Full legal name')).toHaveValue('Niño Peña Cruz');
+  await expect(phone.button('Month: March')).toBeVisible();
+  await phone.type('SSN or ITIN', '123456789');
+  await phone.tap('Continue');
+  await phone.control('checkbox', /I accept/).click();
+  await phone.tap('Continue');
+  await phone.pick('Kind of ID', 'Passport');
+  await phone.type('ID number', 'P1234567');
+  await takePhotos(phone);
+  await phone.tap('Continue');
+  await phone.tap('Submit');
+  await phone.sees("You're approved");
+});
+
+/** A 4000 × 3000 JPEG whose metadata says to turn it a quarter, and names a place. */
+async function sidewaysPhoto(page) {
+  const base64 = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 4000, height: 3000 });
+    canvas.getContext('2d').fillRect(0, 0, 2000, 3000);
+    return canvas.toDataURL('image/jpeg').split(',')[1];
+  });
+  const jpeg = Buffer.from(base64, 'base64');
+  const orientation = Buffer.from('4d4d002a00000008000101120003000000010006000000000000', 'hex');
+  const exif = Buffer.concat([Buffer.from('Exif\0\0'), orientation, Buffer.from('Quezon City')]);
+  return Buffer.concat([
+    jpeg.subarray(0, 2),
+    Buffer.from([0xff, 0xe1, 0, exif.length + 2]),
+    exif,
+    jpeg.subarray(2),
+  ]);
+}
+
+test.describe('with the camera denied', () => {
+  test.use({ permissions: [] });
+
+  test('the library gives an upright, modest JPEG without its metadata', async ({
+    page,
+    phone,
+  }) => {
+    async function choose(name, buffer) {
+      const choosing = page.waitForEvent('filechooser');
+      await phone.tap('Choose from library');
+      await (await choosing).setFiles({ name, mimeType: `image/${name.split('.')[1]}`, buffer });
+    }
+    const photo = await sidewaysPhoto(page);
+    await reachDocumentStep(phone);
+    await phone.tap(/^Front of your ID/);
+    await phone.tap('Open settings');
+    await phone.sees('open its site settings');
+    await phone.tap('Close');
+
+    await choose('broken.heic', Buffer.from('not a picture'));
+    await phone.sees("couldn't open that picture");
+    await choose('id.jpeg', photo);
+    await phone.tap(/^Selfie/);
+    await choose('me.jpeg', photo);
+    await phone.tap('Continue');
+    await choosePin(phone, '739154');
+
+    const uploading = page.waitForRequest('**/v1/identity');
+    await phone.tap('Submit');
+    const { frontPhoto } = (await uploading).postDataJSON();
+    expect(atob(frontPhoto)).not.toMatch(/Exif|Quezon City/);
+    const size = await page.evaluate(async (jpeg) => {
+      const { width, height } = await createImageBitmap(
+        await (await fetch(`data:image/jpeg;base64,${jpeg}`)).blob(),
+      );
+      return [width, height];
+    }, frontPhoto);
+    expect(size).toEqual([1200, 1600]);
+  });
+});

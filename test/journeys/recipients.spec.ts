@@ -1,0 +1,74 @@
+import { gcash } from '../support/callers';
+import { expect, test } from './support/journey';
+
+test('bank recipients in all three currencies are saved as pasted, and found by search', async ({
+  phone,
+  signedIn,
+}) => {
+  const maria = await signedIn();
+  async function add(name, fillDestination) {
+    await phone.tap('Add recipient');
+    await fillDestination();
+    await phone.type('Full name on the account', name);
+    await phone.tap('Save recipient');
+    await phone.tap('Change');
+  }
+  await phone.tab('Send');
+  await add('Nin\u0303o Pen\u0303a', async () => {
+    await phone.control('radio', 'Bank').click();
+    await phone.pick('Bank', 'BPI');
+    await phone.type('Account number', '0000-5520-8');
+    await phone.sees('usually have a different length');
+    await phone.type('Account number', '0000-5520-86');
+  });
+  await add('Lupe', async () => {
+    await phone.control('radio', 'MXN').click();
+    await phone.type('CLABE', '012');
+    await phone.sees('Bank: BBVA Mexico');
+    await phone.type('CLABE', '012-180-00000004821-3');
+  });
+  await add("Jose O'Neil", async () => {
+    await phone.control('radio', 'EUR').click();
+    await phone.type('IBAN', 'IBAN: es89 9999 0001 4100 0000 7310');
+    await expect(phone.button('Country: Spain')).toBeVisible();
+  });
+
+  expect((await maria.get('/v1/recipients')).items).toMatchObject([
+    {
+      name: 'Niño Peña',
+      bankCode: 'BOPIPHMMXXX',
+      accountNumber: '0000552086',
+      walletProvider: null,
+    },
+    { clabe: '012180000000048213', country: 'MX' },
+    { iban: 'ES8999990001410000007310', country: 'ES' },
+  ]);
+  await phone.type('Search recipients', 'PENA');
+  await expect(phone.button(/^Edit /)).toHaveAccessibleName('Edit Niño Peña');
+  await phone.type('Search recipients', 'o’neil');
+  await expect(phone.button(/^Edit /)).toHaveAccessibleName("Edit Jose O'Neil");
+});
+
+test('a new nickname needs no PIN, a new number does, and deleting asks first', async ({
+  phone,
+  signedIn,
+}) => {
+  const maria = await signedIn();
+  await maria.post('/v1/recipients', gcash);
+  await phone.tab('Send');
+  await phone.tap('Edit Nanay');
+  await phone.type('Nickname (optional)', 'Mama');
+  await phone.tap('Save recipient');
+
+  await phone.tap('Edit Mama');
+  await phone.type('Mobile number', '+63 (0) 905 555 0199');
+  await phone.tap('Save recipient');
+  await phone.type('PIN', maria.pin);
+  await phone.sees('GCash · •••• 0199');
+
+  await phone.tap('Edit Mama');
+  await phone.tap('Delete recipient');
+  await phone.sees('Delete Mama?');
+  await phone.tap('Delete recipient');
+  await expect(phone.text('Add someone you send money to.')).toBeVisible();
+});

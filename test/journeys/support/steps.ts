@@ -1,0 +1,76 @@
+// Stretches of the app that several journeys pass through. `pause` is called on each screen.
+
+const noPause = async (_screen) => {};
+
+export async function signInByCode({ phone, outside }, email, pause = noPause) {
+  await phone.type('Email', email);
+  await pause('welcome');
+  await phone.tap('Continue');
+  await phone.sees('We sent a code');
+  await pause('code');
+  const [{ text }] = await outside.get(`/dev/mail?to=${encodeURIComponent(email)}`);
+  await phone.type('6-digit code', text.replace(/.*?(\d{3})(\d{3}).*/s, ' $1 $2 '));
+}
+
+export async function fillDetails(phone) {
+  await phone.type('Full legal name', 'Niño Peña Cruz');
+  await phone.pick('Month', 'March');
+  await phone.type('Day', '1');
+  await phone.type('Year', '1990');
+  await phone.pick('Country', 'United States');
+  await phone.type('Street and number', '12 Sample Avenue');
+  await phone.type('City', 'Los Angeles');
+  await phone.type('State', 'CA');
+  await phone.type('ZIP code', '90026');
+  await phone.type('SSN or ITIN', '123-45-6789');
+}
+
+export async function reachDocumentStep(phone, pause = noPause) {
+  await fillDetails(phone);
+  await pause('details');
+  await phone.tap('Continue');
+  await phone.control('checkbox', /I accept these fees/).click();
+  await pause('fees');
+  await phone.tap('Continue');
+  await phone.pick('Kind of ID', 'Passport');
+  await phone.type('ID number', 'p 123-4567');
+}
+
+export async function takePhotos(phone, pause = noPause) {
+  for (const photo of ['Front of your ID', 'Selfie']) {
+    await phone.tap(new RegExp(`^${photo}`));
+    await phone.button('Take photo').click({ trial: true });
+    await pause('camera');
+    await phone.tap('Take photo');
+    await phone.button(new RegExp(`^${photo}.*retake`)).waitFor();
+  }
+}
+
+export async function choosePin(phone, pin, pause = noPause) {
+  await phone.type('New 6-digit PIN', pin);
+  await pause('pin');
+  await phone.type('The same PIN again', pin);
+  await phone.sees('These must match your ID exactly.');
+}
+
+export async function onboard(phone, pin, pause = noPause) {
+  await reachDocumentStep(phone, pause);
+  await takePhotos(phone, pause);
+  await pause('document');
+  await phone.tap('Continue');
+  await choosePin(phone, pin, pause);
+  await pause('summary');
+  await phone.tap('Submit');
+}
+
+/** From any tab to the amount screen for Nanay, who must be saved already. */
+export async function startSend(phone, dollars) {
+  await phone.tab('Send');
+  await phone.tap(/^Nanay/);
+  await phone.type('You send (USD)', dollars);
+}
+
+export async function confirmWithPin(phone, pin) {
+  await phone.tap('Confirm and send');
+  await phone.type('PIN', pin);
+}

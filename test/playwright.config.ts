@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { delimiter, join } from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const onPath = (process.env.PATH ?? '')
+  .split(delimiter)
+  .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => join(folder, name)));
+const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
+
+export default defineConfig({
+  forbidOnly: true,
+  fullyParallel: true,
+  workers: Math.min(availableParallelism(), 3),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  projects: [
+    { name: 'journeys', testDir: 'journeys' },
+    { name: 'screenshots', testDir: 'screenshots' },
+  ],
+  use: {
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'America/Los_Angeles',
+    permissions: ['camera', 'clipboard-read', 'clipboard-write'],
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    channel: executablePath ? undefined : 'chrome',
+    launchOptions: { executablePath, args: ['--use-fake-device-for-media-stream'] },
+  },
+});
