@@ -1,0 +1,48 @@
+const path = require('node:path');
+
+const SCRIPTS = '\\.[jt]sx?$';
+
+// Published as ES modules or as source, which Metro compiles too.
+const compiled = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@orpc',
+  '@standard-server',
+  '@openapi-spec',
+  '@legendapp',
+  'jotai',
+  'lucide-react-native',
+  'uqr',
+  'uuid',
+];
+
+function project(platform) {
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = preset.transform[SCRIPTS];
+  // The app has no Babel configuration for the preset to find.
+  const babel = [transformer, { ...options, presets: ['babel-preset-expo'] }];
+  return {
+    ...preset,
+    rootDir: path.join(__dirname, '../..'),
+    roots: ['<rootDir>/test/native', '<rootDir>/mobile/src', '<rootDir>/core/src'],
+    testMatch: ['<rootDir>/test/native/*.test.ts'],
+    transform: { ...preset.transform, [SCRIPTS]: babel, '\\.mjs$': babel },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${compiled.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFiles: [...preset.setupFiles, '@testing-library/react-native/dont-cleanup-after-each'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: './support/start-server.cjs',
+  globalTeardown: './support/stop-server.cjs',
+  // With a cold cache, a file's first test waits for Babel to compile the app.
+  testTimeout: 180_000,
+};

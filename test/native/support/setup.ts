@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import { resetAppState } from '../system/app-state';
+import { resetCamera } from '../system/camera';
+import { resetKeystore } from '../system/keystore';
+import { resetNetwork } from '../system/network';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-camera', () => ({
+  ...jest.requireActual('expo-camera'),
+  CameraView: require('../system/camera').CameraView,
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+
+// React reports a crash on `process`, and nothing listens to the copy that Jest hands a test.
+process.on('uncaughtException', (error) => console.error(error));
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  resetAppState();
+  resetCamera();
+  resetKeystore();
+  await AsyncStorage.clear();
+});
+
+afterEach(async () => {
+  // The library's own cleanup yields first, which lets a reply reach the app outside `act`.
+  await cleanupAsync();
+  resetNetwork();
+  expect(complaints.flatMap(({ mock }) => mock.calls)).toEqual([]);
+});

@@ -1,0 +1,53 @@
+import { saveSession } from '../../../mobile/src/api/saved-session';
+import { gcash, person } from '../../support/callers';
+import { apiUrl, outside } from './outside';
+import { phone } from './phone';
+
+/** Opens Home as an approved person who has $500 and has saved Nanay. */
+export async function signedIn() {
+  const who = await person(apiUrl);
+  await outside.pay(who, 500_00);
+  await who.post('/v1/recipients', gcash);
+  await saveSession(phone.device, who);
+  await phone.open();
+  await phone.sees(/^\$500\.00$/);
+  await phone.sees('Payroll');
+  return who;
+}
+
+export async function signInByCode(email) {
+  await phone.type('Email', email);
+  await phone.tap('Continue');
+  await phone.sees(`We sent a code to ${email}`);
+  const mail = await outside.get(`/dev/mail?to=${encodeURIComponent(email)}`);
+  const [, code] = /code is (\d{6})/.exec(mail.map(({ subject }) => subject).join('\n'));
+  await phone.type('6-digit code', code);
+}
+
+export async function reachDocumentStep() {
+  await phone.type('Full legal name', 'Niño Peña Cruz');
+  await phone.pick('Month', 'March');
+  await phone.type('Day', '1');
+  await phone.type('Year', '1990');
+  await phone.pick('Country', 'United States');
+  await phone.type('Street and number', '12 Sample Avenue');
+  await phone.type('City', 'Los Angeles');
+  await phone.type('State', 'CA');
+  await phone.type('ZIP code', '90026');
+  await phone.type('SSN or ITIN', '123-45-6789');
+  await phone.tap('Continue');
+  await phone.press('checkbox', /I accept these fees/);
+  await phone.tap('Continue');
+  await phone.pick('Kind of ID', 'Passport');
+  await phone.type('ID number', 'P1234567');
+}
+
+/** From any tab to Review, for ₱10,000 to Nanay. */
+export async function reviewSend() {
+  await phone.tab('Send');
+  await phone.tap(/^Nanay/);
+  await phone.type('They get (PHP)', '10,000');
+  await phone.sees('$179.29');
+  await phone.tap('Review');
+  await phone.sees('Nanay gets');
+}

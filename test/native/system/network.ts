@@ -1,0 +1,69 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { WebSocket as NodeWebSocket } from 'ws';
+
+export const network = { deliversSocketMessages: true };
+
+const unanswered = new Set();
+
+export const requestsUnderWay = () => unanswered.size;
+
+export function resetNetwork() {
+  network.deliversSocketMessages = true;
+  for (const call of unanswered) call.cancel();
+}
+
+// Only the native half of expo/fetch is replaced, so calls pass through its JavaScript as on a phone.
+
+class NativeResponse extends globalThis.expo.SharedObject {
+  get _rawHeaders() {
+    return this.received.headers;
+  }
+  get status() {
+    return this.received.status;
+  }
+  async text() {
+    return this.received.body;
+  }
+}
+
+class NativeRequest {
+  constructor(response) {
+    this.response = response;
+  }
+
+  async start(url, { method, headers }, body) {
+    this.outgoing = request(url, { method, headers: Object.fromEntries(headers), agent: false });
+    unanswered.add(this);
+    try {
+      const [reply] = await once(this.outgoing.end(body), 'response');
+      this.response.received = {
+        status: reply.statusCode,
+        headers: Object.entries(reply.headers),
+        body: await text(reply),
+      };
+    } finally {
+      unanswered.delete(this);
+    }
+  }
+
+  cancel() {
+    this.outgoing?.destroy();
+  }
+}
+
+class WebSocket extends NodeWebSocket {
+  emit(event, ...details) {
+    // Node throws an error that nobody listens for. A phone's socket only goes on to close.
+    if (event === 'error' && this.listenerCount(event) === 0) return false;
+    if (event === 'message' && !network.deliversSocketMessages) return false;
+    return super.emit(event, ...details);
+  }
+}
+
+globalThis.expo.modules.ExpoFetchModule = { NativeRequest, NativeResponse };
+// React Native's Request is whatwg-fetch's, which unlike Node's has no `body` to read.
+// It is loaded last because it reads `fetch`, which binds that to its native module.
+const { Headers, Request, Response } = require('whatwg-fetch');
+Object.assign(globalThis, { Headers, Request, Response, WebSocket });
