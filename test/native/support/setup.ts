@@ -4,6 +4,7 @@ import { resetAppState } from '../system/app-state';
 import { resetCamera } from '../system/camera';
 import { resetKeystore } from '../system/keystore';
 import { resetNetwork } from '../system/network';
+import { endTimers } from '../system/timers';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -32,5 +33,6 @@ afterEach(async () => {
   // The library's own cleanup yields first, which lets a reply reach the app outside `act`.
   await cleanupAsync();
   resetNetwork();
+  endTimers();
   expect(complaints.flatMap(({ mock }) => mock.calls)).toEqual([]);
 });
