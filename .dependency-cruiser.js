@@ -3,8 +3,8 @@ const serverLayers = [
   ['notifications'],
   ['sign-in', 'membership'],
   ['live', 'identity', 'accounts', 'receiving', 'recipients'],
-  ['transfers'],
-  ['partner-events'],
+  ['transfers', 'cards'],
+  ['family', 'partner-events'],
 ];
 
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });

@@ -4,8 +4,10 @@ import {
   depositRails,
   depositStates,
   field,
+  payoutCurrencies,
   refuse,
   rejectionReasons,
+  visibilities,
 } from '@family/core';
 import { number, type AnyObjectSchema, type InferType } from 'yup';
 import { approvedPerson, deposit } from './people';
@@ -14,15 +16,41 @@ import { modes } from './stand-ins/behaviour';
 import { changeDeposit } from './stand-ins/deposits';
 import { customerIdOf } from './stand-ins/payments';
 import { returnPayout } from './stand-ins/payouts';
+import { changePurchase, purchaseActs, swipe } from './stand-ins/purchases';
 import { decideIdentity } from './stand-ins/verification';
 import type { World } from './world';
 
-const { choice, group, id, line, minorUnits, text } = field;
+const { choice, flag, group, id, line, minorUnits, text } = field;
 
 const TEN_YEARS_IN_SECONDS = 10 * 365 * 24 * 60 * 60;
 
 const bodies = {
-  people: codeRequest.partial().shape({ balanceCents: minorUnits().min(0, 'negative') }),
+  people: codeRequest.partial().shape({
+    balanceCents: minorUnits().min(0, 'negative'),
+    memberOf: group({
+      accountId: id(),
+      monthlyLimitCents: minorUnits().min(0, 'negative').nullable(),
+      canSend: flag(),
+      visibility: choice(visibilities),
+      nickname: line(40),
+      simpleView: flag(),
+    })
+      .default(undefined)
+      .optional(),
+  }),
+  purchases: group({
+    cardId: id(),
+    amountCents: minorUnits().min(0, 'negative'),
+    merchant: text().defined(),
+    currency: choice(['USD', ...payoutCurrencies]),
+    merchantMinor: minorUnits(),
+    forced: flag(),
+  }),
+  purchaseChange: group({
+    purchaseId: line(100).required(),
+    act: choice(purchaseActs).required(),
+    amountCents: minorUnits(),
+  }),
   deposits: group({
     accountId: id(),
     rail: choice([...depositRails, 'ach_wire']).required(),
@@ -83,6 +111,10 @@ export function serveDevRoutes(world: World): void {
   control('payouts/return', bodies.payoutReturn, ({ transferId }) =>
     returnPayout(outside, transferId),
   );
+  control('purchases', bodies.purchases, (wanted) => swipe(outside, world.postWebhook, wanted));
+  control('purchases/change', bodies.purchaseChange, (change) =>
+    changePurchase(outside, world.postWebhook, change),
+  );
   control('clock', bodies.clock, ({ advanceSeconds }) => world.advance(advanceSeconds));
   control('behaviour', bodies.behaviour, (changes) => world.behave(changes));
 
@@ -95,5 +127,7 @@ export function serveDevRoutes(world: World): void {
       .orderBy('id', 'desc')
       .execute();
   });
-  http.get('/dev/state', () => readSandboxState(world));
+  http.get<{ Querystring: { userId?: string } }>('/dev/state', ({ query }) =>
+    readSandboxState(world, query.userId),
+  );
 }

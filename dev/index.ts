@@ -1,8 +1,10 @@
 export { databaseUrlFor, dropDatabase, ensureDatabase } from './databases';
 export { serveDevRoutes } from './dev-routes';
 export { approvedPerson, deposit, SAMPLE_PIN, sampleIdentity } from './people';
-export { SAMPLE_EMAIL, seedSampleAccount } from './sample-account';
+export { seedSampleFamily } from './sample-family';
+export { sampleEmails } from './sample-month';
 export { normalBehaviour } from './stand-ins/behaviour';
+export { partnerCardIdOf } from './stand-ins/card-issuer';
 export { customerIdOf } from './stand-ins/payments';
-export { signWebhook } from './stand-ins/webhooks';
+export { sign } from './stand-ins/webhooks';
 export { createWorld } from './world';

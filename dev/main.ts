@@ -7,7 +7,7 @@ import { renderUnicodeCompact } from 'uqr';
 import { databaseUrlFor, ensureDatabase, NoPostgres } from './databases';
 import { serveDevRoutes } from './dev-routes';
 import { expo } from './expo';
-import { seedSampleAccount } from './sample-account';
+import { seedSampleFamily } from './sample-family';
 import { serveSandbox } from './serve-sandbox';
 import { createWorld } from './world';
 
@@ -25,12 +25,12 @@ const appUrl = `http://${host}:${port + 1}`;
 await ensureDatabase(databaseUrl).catch((error: unknown) =>
   quit(error instanceof NoPostgres ? error.message : error),
 );
-await seedSampleAccount(databaseUrl);
+await seedSampleFamily(databaseUrl);
 
 const world = await createWorld({
   databaseUrl,
   log: pino(pretty({ ignore: 'pid,hostname', sync: true })),
-  settings: { webOrigins: [appUrl] },
+  settings: { appUrl },
   mail: SMTP_URL
     ? smtpMail({ url: SMTP_URL, from: 'no-reply@sample-provider.example' })
     : undefined,

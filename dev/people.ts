@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { refuse, type IdentitySubmission } from '@family/core';
-import { startSession } from '@family/server';
+import { refuse, type IdentitySubmission, type Invitation } from '@family/core';
+import { inviteMember, orderCard, startSession } from '@family/server';
 import { payIn, type Payment } from './stand-ins/deposits';
 import { customerIdOf } from './stand-ins/payments';
 import { decideIdentity } from './stand-ins/verification';
@@ -26,36 +26,83 @@ export const sampleIdentity: IdentitySubmission = {
   pin: SAMPLE_PIN,
 };
 
-interface PersonWanted {
+const relativeAbroad: Partial<IdentitySubmission> = {
+  legalName: 'Luzviminda Santos',
+  dob: '1961-09-03',
+  country: 'PH',
+  address: { line1: '8 Sample Street', city: 'Lipa', region: 'Batangas' },
+  taxId: undefined,
+  timeZone: 'Asia/Manila',
+};
+
+export interface PersonWanted {
   email?: string;
+  identity?: Partial<IdentitySubmission>;
   balanceCents?: number;
+  /** They join this account, from the Philippines unless `identity` says otherwise. */
+  memberOf?: Partial<Invitation> & { accountId: string; monthlyLimitCents?: number | null };
 }
 
-/** Signs someone in, taking them through the real identity check first if they are new. */
+/** Signs someone in. Whatever they lack of an invitation, an approval and a card, they get the real way. */
 export async function approvedPerson(world: World, wanted: PersonWanted = {}) {
-  const { email = `person-${randomUUID().slice(0, 13)}@example.com`, balanceCents } = wanted;
+  const {
+    email = `person-${randomUUID().slice(0, 13)}@example.com`,
+    balanceCents,
+    memberOf,
+  } = wanted;
+  const identity = { ...sampleIdentity, ...(memberOf && relativeAbroad), ...wanted.identity };
   const { token, userId } = await startSession(world.services, email);
   const api = world.apiFor(token);
 
   let me = await api.identity.me();
-  if (['none', 'rejected'].includes(me.kycState)) me = await api.identity.submit(sampleIdentity);
+  if (memberOf && !me.accounts.some(({ id }) => id === memberOf.accountId)) {
+    const { id } = await invite(world, { email, country: identity.country, ...memberOf });
+    await api.family.accept({ id, timeZone: identity.timeZone });
+  }
+  if (['none', 'rejected'].includes(me.kycState)) me = await api.identity.submit(identity);
   await decideIdentity(world.outside, customerIdOf(userId), null);
   await world.deliverEvents();
 
-  const accountId = me.accounts[0]?.id ?? refuse('not_found');
+  const accountId =
+    memberOf?.accountId ?? (me.accounts[0] ?? (await api.accounts.open(identity))).id;
+  const card = await orderCard(world.services, actingAs(userId), { accountId });
+  await world.runDue();
   if (balanceCents) await deposit(world, accountId, { rail: 'ach', amountMinor: balanceCents });
-  return { token, pin: SAMPLE_PIN, userId, accountId, email };
+  return { token, pin: SAMPLE_PIN, userId, accountId, cardId: card.id, email };
+}
+
+/** For calling a use case past its guard, since someone who signed up by hand has a PIN of their own. */
+const actingAs = (userId: string) => ({ userId, sessionId: randomUUID() });
+
+async function invite(
+  world: World,
+  wanted: PersonWanted['memberOf'] & Pick<Invitation, 'email' | 'country'>,
+) {
+  const minor = wanted.monthlyLimitCents ?? null;
+  return inviteMember(world.services, actingAs(await ownerIdOf(world, wanted.accountId)), {
+    monthlyLimit: minor === null ? null : { minor, currency: 'USD' },
+    canSend: false,
+    visibility: 'balance',
+    ...wanted,
+  });
+}
+
+async function ownerIdOf({ services }: World, accountId: string): Promise<string> {
+  const account = await services.db
+    .selectFrom('accounts')
+    .select('ownerId')
+    .where('id', '=', accountId)
+    .executeTakeFirst();
+  return account?.ownerId ?? refuse('not_found');
 }
 
 /** Resolves, to the partner's id for the deposit, once the server has taken its event. */
 export async function deposit(world: World, accountId: string, payment: Payment): Promise<string> {
-  const account =
-    (await world.services.db
-      .selectFrom('accounts')
-      .select('ownerId')
-      .where('id', '=', accountId)
-      .executeTakeFirst()) ?? refuse('not_found');
-  const depositId = await payIn(world.outside, customerIdOf(account.ownerId), payment);
+  const depositId = await payIn(
+    world.outside,
+    customerIdOf(await ownerIdOf(world, accountId)),
+    payment,
+  );
   await world.deliverEvents();
   return depositId;
 }

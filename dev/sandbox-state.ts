@@ -1,48 +1,74 @@
+import { localCurrencyOf } from '@family/core';
+import { sql } from 'kysely';
 import { SAMPLE_PIN } from './people';
-import { SAMPLE_EMAIL } from './sample-account';
+import { sampleEmails } from './sample-month';
+import { partnerCardIdOf } from './stand-ins/card-issuer';
+import { customerIdOf } from './stand-ins/payments';
 import type { World } from './world';
 
-const SHOWN = 4;
+const SHOWN = 3;
 
-/** What the sandbox page shows of the outside world. */
-export async function readSandboxState({
-  services: { db },
-  outside: { store, clock, behaviour },
-}: World) {
+/** What the sandbox page shows of the outside world, for one person or else whoever signed in last. */
+export async function readSandboxState({ services: { db }, outside }: World, userId?: string) {
+  const { store, clock, behaviour } = outside;
+  const people = await db
+    .selectFrom('users')
+    .select(['id', 'email', 'kycState', 'country'])
+    .orderBy(sql`(select max(created_at) from sessions where user_id = users.id)`, (order) =>
+      order.desc().nullsLast(),
+    )
+    .limit(20)
+    .execute();
+  const person = people.find(({ id }) => id === userId) ?? people[0];
+  const place =
+    person &&
+    (await db
+      .selectFrom('memberships')
+      .innerJoin('accounts', 'accounts.id', 'memberships.accountId')
+      .leftJoin('cards', (join) =>
+        join
+          .onRef('membershipId', '=', 'memberships.id')
+          .on('cards.state', 'in', ['active', 'frozen']),
+      )
+      .select(['accounts.id as accountId', 'ownerId', 'cards.id as cardId'])
+      .where('memberships.userId', '=', person.id)
+      .where('memberships.state', '=', 'active')
+      .orderBy('cards.createdAt', (order) => order.desc().nullsLast())
+      .executeTakeFirst());
+
   return {
     now: clock.now().toISOString(),
     behaviour,
-    sample: { email: SAMPLE_EMAIL, pin: SAMPLE_PIN },
-    /** Whoever signed in last comes first. */
-    people: await db
-      .selectFrom('users')
-      .leftJoin('accounts', 'accounts.ownerId', 'users.id')
-      .select(['users.id', 'email', 'kycState', 'accounts.id as accountId'])
-      .orderBy(
-        (eb) =>
-          eb
-            .selectFrom('sessions')
-            .select((own) => own.fn.max('createdAt').as('at'))
-            .whereRef('userId', '=', 'users.id'),
-        (order) => order.desc().nullsLast(),
-      )
-      .limit(20)
-      .execute(),
+    sample: { emails: sampleEmails, pin: SAMPLE_PIN },
+    people,
+    person: person && {
+      ...person,
+      ...place,
+      currency: localCurrencyOf(person.country) ?? ('USD' as const),
+    },
     mail: await store
       .selectFrom('outside.mail')
       .selectAll()
       .orderBy('id', 'desc')
       .limit(SHOWN)
       .execute(),
-    deposits: await store
-      .selectFrom('outside.deposits')
-      .select('event')
+    payouts: await store
+      .selectFrom('outside.payouts')
+      .selectAll()
       .orderBy('seq', 'desc')
       .limit(SHOWN)
       .execute(),
-    payouts: await store
-      .selectFrom('outside.payouts')
-      .select(['transferId', 'paidTo', 'currency', 'amountMinor', 'state'])
+    deposits: await store
+      .selectFrom('outside.deposits')
+      .select('event')
+      .where(sql`event ->> 'customerId'`, '=', customerIdOf(place?.ownerId ?? ''))
+      .orderBy('seq', 'desc')
+      .limit(SHOWN)
+      .execute(),
+    purchases: await store
+      .selectFrom('outside.purchases')
+      .select('event')
+      .where(sql`event ->> 'cardId'`, '=', partnerCardIdOf(place?.cardId ?? ''))
       .orderBy('seq', 'desc')
       .limit(SHOWN)
       .execute(),

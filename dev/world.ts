@@ -13,6 +13,7 @@ import { confirmDueDeposits } from './stand-ins/deposits';
 import { mailStandIn } from './stand-ins/mail';
 import { paymentsStandIn } from './stand-ins/payments';
 import { settleDuePayouts } from './stand-ins/payouts';
+import { clearDuePurchases } from './stand-ins/purchases';
 import { ratesStandIn } from './stand-ins/rates';
 import { openStore } from './stand-ins/store';
 import { decideDueIdentities, verificationStandIn } from './stand-ins/verification';
@@ -23,7 +24,10 @@ const sampleSettings: Settings = {
   secret: 'a secret for development only',
   providerName: 'Sample Provider, Inc.',
   supportEmail: 'support@sample-provider.example',
+  appUrl: 'https://app.sample-provider.example',
   partnerTimeLimitMs: 2_000,
+  // A laptop that is also bundling the app can be slow to decide.
+  authorizationDeadlineMs: 5_000,
 };
 
 const FIRST_STEP_SECONDS = 5;
@@ -62,18 +66,19 @@ export async function createWorld({ databaseUrl, log, settings, stoppedAt, mail 
   });
 
   const postWebhook: PostWebhook = async (source, { headers, body }) => {
-    const { statusCode } = await http.inject({
+    const reply = await http.inject({
       method: 'POST',
       url: `/webhooks/${source}`,
       headers,
       body,
     });
-    return statusCode === 200;
+    return reply.statusCode === 200 ? reply.body : null;
   };
   async function partnersAct() {
     await decideDueIdentities(outside);
     await confirmDueDeposits(outside);
     await settleDuePayouts(outside);
+    await clearDuePurchases(outside);
     await deliverEvents(outside, postWebhook);
   }
   const partners = createScheduler([partnersAct], log);
@@ -93,6 +98,7 @@ export async function createWorld({ databaseUrl, log, settings, stoppedAt, mail 
     http,
     services,
     outside,
+    postWebhook,
     runDue,
 
     /** Has the partners send what they have to say. */

@@ -1,5 +1,7 @@
-export type * from './contract/accounts';
+export * from './contract/accounts';
+export type * from './contract/cards';
 export { contract } from './contract/contract';
+export * from './contract/family';
 export * as field from './contract/fields';
 export type { Confirmation } from './contract/fields';
 export * from './contract/identity';
@@ -29,7 +31,9 @@ export * from './refusals';
 export * from './rules/access';
 export * from './rules/destination';
 export * from './rules/eligibility';
+export * from './rules/family';
 export * from './rules/pin-lock';
+export * from './rules/purchase';
 export * from './rules/quote';
 export * from './rules/send';
 export * from './rules/transfer-states';

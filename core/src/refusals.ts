@@ -12,22 +12,31 @@ export const refusalStatus = {
   verification_pending: 403,
   verification_required: 403,
   account_frozen: 403,
+  frozen_by_owner: 403,
   not_found: 404,
   identity_already_submitted: 409,
   quote_expired: 409,
   quote_used: 409,
   recipient_changed: 409,
   not_cancellable: 409,
+  card_not_ready: 409,
+  card_cancelled: 409,
+  family_full: 409,
+  invitation_expired: 409,
+  owner_stays: 409,
+  request_answered: 409,
   too_large: 413,
   too_many_recipients: 422,
   amount_too_small: 422,
   amount_too_large: 422,
   insufficient_balance: 422,
   daily_cap: 422,
+  monthly_limit: 422,
   // A 4xx, because the answer is definite. After a 5xx nobody knows what happened.
   rates_unavailable: 424,
   mail_unavailable: 424,
   verification_unavailable: 424,
+  issuer_unavailable: 424,
   pin_locked: 429,
   too_many_requests: 429,
 } as const;
@@ -43,6 +52,7 @@ interface Details {
   amount_too_small: { minCents: number };
   amount_too_large: { maxCents: number };
   insufficient_balance: { feeCents: number };
+  monthly_limit: { leftCents: number };
   daily_cap: { leftCents: number; freesAt: string };
 }
 

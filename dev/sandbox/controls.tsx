@@ -65,6 +65,7 @@ const wording: { [Part in keyof Behaviour]: [string, Record<Behaviour[Part], str
     },
   ],
   details: ['Receiving details', { work: 'Are issued', fail: 'Fail', hang: 'Hang' }],
+  cards: ['Card issuer', { work: 'Works', fail: 'Fails', hang: 'Hangs' }],
   events: [
     'Partner events',
     { deliver: 'Arrive', repeat: 'Arrive twice', reorder: 'Arrive backwards', hold: 'Are held up' },

@@ -1,10 +1,7 @@
-import { createTranslator, describeProblem, formatMoney, parseAmount } from '@family/core';
 import { useState } from 'react';
 import type { SandboxState } from '../sandbox-state';
+import { minorOf, money } from './amounts';
 import { Action, Panel, tell } from './controls';
-
-const locale = navigator.language;
-const { t } = createTranslator({ locale });
 
 const ways = [
   { label: 'ACH, in dollars', rail: 'ach', typedIn: 'USD', sender: 'Harbor Clinic Payroll' },
@@ -28,23 +25,16 @@ const nextStep = {
   reversed: ['Reinstate', 'completed'],
 } as const;
 
-export function DepositsPanel({
-  state,
-  accountId,
-}: {
-  state: SandboxState;
-  accountId?: string | null;
-}) {
+export function DepositsPanel({ state }: { state: SandboxState }) {
+  const accountId = state.person?.kycState === 'approved' ? state.person.accountId : undefined;
   const [way, setWay] = useState<(typeof ways)[number]>(ways[0]);
   const [amount, setAmount] = useState('500');
 
   async function pay() {
-    const parsed = parseAmount(amount, { locale, currency: way.typedIn });
-    if (!parsed.ok) throw new Error(describeProblem(t, parsed.reason));
     await tell('deposits', {
       ...way,
       accountId,
-      amountMinor: parsed.minor * (way.rail === 'usdc' ? 10_000 : 1),
+      amountMinor: minorOf(amount, way.typedIn) * (way.rail === 'usdc' ? 10_000 : 1),
     });
   }
 
@@ -62,7 +52,7 @@ export function DepositsPanel({
             ))}
           </select>
         </label>
-        <label>
+        <label className="short">
           Amount
           <input
             value={amount}
@@ -80,8 +70,7 @@ export function DepositsPanel({
             return (
               <li key={depositId}>
                 <span>
-                  {formatMoney(originalMinor, { currency: originalCurrency, locale })} ·{' '}
-                  {deposit.state}
+                  {money(originalMinor, originalCurrency)} · {deposit.state}
                   <small>From {deposit.sender}</small>
                 </span>
                 <Action

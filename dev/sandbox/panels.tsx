@@ -1,6 +1,7 @@
-import { formatMoney } from '@family/core';
 import type { SandboxState } from '../sandbox-state';
+import { money } from './amounts';
 import { Action, Mode, Options, Panel, tell } from './controls';
+import { tellPhone } from './phone';
 
 type Props = { state: SandboxState };
 
@@ -9,6 +10,7 @@ export const MailPanel = ({ state }: Props) => (
     <ul>
       {state.mail.map(({ id, to, subject, text }) => {
         const [words, code] = subject.split(/(\d{6})$/);
+        const link = /\/invitations\/[\w-]+/.exec(text)?.[0];
         return (
           <li key={id}>
             <details>
@@ -19,6 +21,11 @@ export const MailPanel = ({ state }: Props) => (
               </summary>
               <p>{text}</p>
             </details>
+            {link && (
+              <button onClick={() => tellPhone('Second phone', { open: link })}>
+                Open on second phone
+              </button>
+            )}
           </li>
         );
       })}
@@ -33,10 +40,7 @@ const rejections = {
   details_mismatch: 'Wrong details',
 };
 
-export function IdentityPanel({
-  state,
-  person,
-}: Props & { person?: SandboxState['people'][number] }) {
+export function IdentityPanel({ state, state: { person } }: Props) {
   const userId = person?.id;
   const disabled = person?.kycState !== 'pending';
   return (
@@ -68,7 +72,7 @@ export const PayoutsPanel = ({ state }: Props) => (
       {state.payouts.map(({ transferId, amountMinor, currency, ...payout }) => (
         <li key={transferId}>
           <span>
-            {formatMoney(amountMinor, { currency, locale: navigator.language })} · {payout.state}
+            {money(amountMinor, currency)} · {payout.state}
             <small>{payout.paidTo}</small>
           </span>
           {payout.state === 'completed' && (
@@ -83,7 +87,7 @@ export const PayoutsPanel = ({ state }: Props) => (
 export const FaultsPanel = ({ state }: Props) => (
   <Panel title="Other services">
     <div className="row">
-      {(['rates', 'details', 'events', 'mail'] as const).map((part) => (
+      {(['rates', 'details', 'cards', 'events', 'mail'] as const).map((part) => (
         <Mode key={part} part={part} behaviour={state.behaviour} />
       ))}
     </div>

@@ -1,43 +1,42 @@
-import { useEffect, useState, type Ref } from 'react';
+import { useEffect, useState } from 'react';
 
-interface PhoneProps {
-  ref: Ref<HTMLIFrameElement>;
-  appUrl: string;
-  /** Whether the app inside has started. */
-  ready: boolean;
-  onReady: (ready: true) => void;
-}
+declare const APP_URL: string;
 
-export function Phone({ ref, appUrl, ready, onReady }: PhoneProps) {
-  const [bundlerUp, setBundlerUp] = useState(false);
+export const phoneNames = ['First phone', 'Second phone'] as const;
+type PhoneName = (typeof phoneNames)[number];
 
-  // A frame that loads before the bundler listens would show the browser's error page for good.
+const frameOf = (name: PhoneName) =>
+  document.querySelector<HTMLIFrameElement>(`iframe[name="${name}"]`)?.contentWindow;
+
+export const tellPhone = (name: PhoneName, message: { signInAs: unknown } | { open: string }) =>
+  frameOf(name)?.postMessage(message, APP_URL);
+
+/** The phones whose app has started. */
+export function useReadyPhones(): PhoneName[] {
+  const [ready, setReady] = useState<PhoneName[]>([]);
   useEffect(() => {
-    if (bundlerUp) return undefined;
-    const ask = () =>
-      fetch(`${appUrl}/status`, { mode: 'no-cors' }).then(
-        () => setBundlerUp(true),
-        () => {},
-      );
-    void ask();
-    const timer = setInterval(() => void ask(), 1_000);
-    return () => clearInterval(timer);
-  }, [appUrl, bundlerUp]);
-
-  useEffect(() => {
-    const listen = ({ origin, data }: MessageEvent) => {
-      if (origin === appUrl && data === 'ready') onReady(true);
+    const listen = ({ source, data }: MessageEvent) => {
+      if (data === 'ready')
+        setReady((before) =>
+          phoneNames.filter((name) => before.includes(name) || frameOf(name) === source),
+        );
     };
     addEventListener('message', listen);
     return () => removeEventListener('message', listen);
-  }, [appUrl, onReady]);
-
-  return (
-    <div className="phone">
-      {bundlerUp && (
-        <iframe ref={ref} title="Phone" src={appUrl} allow="camera; clipboard-write; web-share" />
-      )}
-      {!ready && <p>Building the app. The first time takes about a minute.</p>}
-    </div>
-  );
+  }, []);
+  return ready;
 }
+
+export const Phone = ({ name, ready }: { name: PhoneName; ready: boolean }) => (
+  <div className="phone">
+    <iframe
+      name={name}
+      title={name}
+      src="/app"
+      allow={['camera', 'clipboard-write', 'web-share']
+        .map((power) => `${power} ${APP_URL}`)
+        .join('; ')}
+    />
+    {!ready && <p>Building the app. The first time takes about a minute.</p>}
+  </div>
+);

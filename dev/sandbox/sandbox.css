@@ -25,7 +25,7 @@ body {
 main {
   display: flex;
   flex-wrap: wrap;
-  gap: 28px;
+  gap: 20px;
   justify-content: center;
   align-items: start;
   padding: 20px;
@@ -34,7 +34,7 @@ main {
 .phone {
   position: relative;
   flex: none;
-  width: min(406px, 100%);
+  width: min(391px, 100%);
   height: clamp(560px, 100vh - 40px, 860px);
   border: 8px solid #12262a;
   border-radius: 40px;
@@ -57,7 +57,7 @@ main {
   background: var(--card);
   color: var(--soft);
 }
-@media (width > 840px) {
+@media (width > 1220px) {
   .phone {
     position: sticky;
     top: 20px;
@@ -116,6 +116,9 @@ label {
   gap: 2px;
   font-size: 12px;
   color: var(--soft);
+}
+label.short {
+  flex: 0 1 90px;
 }
 input,
 select,

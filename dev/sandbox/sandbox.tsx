@@ -1,30 +1,35 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { SandboxState } from '../sandbox-state';
+import { CardPanel } from './card-panel';
 import { Action, Options, Panel, tell } from './controls';
 import { DepositsPanel } from './deposits-panel';
 import { ClockPanel, FaultsPanel, IdentityPanel, MailPanel, PayoutsPanel } from './panels';
-import { Phone } from './phone';
+import { Phone, phoneNames, tellPhone, useReadyPhones } from './phone';
 
-export function Sandbox({ appUrl }: { appUrl: string }) {
-  const state = useSandboxState();
-  const frame = useRef<HTMLIFrameElement>(null);
-  const [ready, setReady] = useState(false);
-  const [chosenId, setChosenId] = useState<string>();
-  const person = state?.people.find(({ id }) => id === chosenId) ?? state?.people[0];
+export function Sandbox() {
+  const [chosenId, setChosenId] = useState('');
+  const state = useSandboxState(chosenId);
+  const ready = useReadyPhones();
 
-  async function openSampleAccount() {
-    const session = await tell('people', { email: state?.sample.email });
-    frame.current?.contentWindow?.postMessage({ signInAs: session }, appUrl);
-    setChosenId(undefined);
+  async function openSampleFamily() {
+    tellPhone('First phone', {
+      signInAs: await tell('people', { email: state?.sample.emails.maria }),
+    });
+    tellPhone('Second phone', {
+      signInAs: await tell('people', { email: state?.sample.emails.nanay }),
+    });
+    setChosenId('');
   }
 
   return (
     <main>
-      <Phone ref={frame} appUrl={appUrl} ready={ready} onReady={setReady} />
+      {phoneNames.map((name) => (
+        <Phone key={name} name={name} ready={ready.includes(name)} />
+      ))}
       <div className="world">
         <h1>The outside world</h1>
         <p className="soft">
-          The phone runs the real app on the real server. Banks, mail and time are stand-ins, and
+          The phones run the real app on the real server. Banks, mail and time are stand-ins, and
           you control them here.
         </p>
         {state === null && (
@@ -35,17 +40,21 @@ export function Sandbox({ appUrl }: { appUrl: string }) {
             <Panel title="Start here">
               <Action
                 main
-                label="Open the sample account"
-                act={openSampleAccount}
-                disabled={!ready}
+                label="Open the sample family"
+                act={openSampleFamily}
+                disabled={ready.length < phoneNames.length}
               />
               <p>
-                Its PIN is <mark>{state.sample.pin}</mark>. Or sign up on the phone with any email
-                address: the code comes to the inbox below.
+                Maria owns the account, and Nanay has a card. Their PIN is{' '}
+                <mark>{state.sample.pin}</mark>. Or sign up on a phone with any email address: the
+                code comes to the inbox below.
               </p>
               <label>
-                Deposits and identity checks apply to
-                <select value={person?.id} onChange={(event) => setChosenId(event.target.value)}>
+                Deposits, swipes and identity checks are for
+                <select
+                  value={state.person?.id}
+                  onChange={(event) => setChosenId(event.target.value)}
+                >
                   <Options
                     labels={Object.fromEntries(state.people.map(({ id, email }) => [id, email]))}
                   />
@@ -53,14 +62,12 @@ export function Sandbox({ appUrl }: { appUrl: string }) {
               </label>
             </Panel>
             <MailPanel state={state} />
-            <IdentityPanel state={state} person={person} />
-            <FaultsPanel state={state} />
-            <DepositsPanel
-              state={state}
-              accountId={person?.kycState === 'approved' ? person.accountId : null}
-            />
-            <PayoutsPanel state={state} />
+            <DepositsPanel state={state} />
+            <CardPanel key={state.person?.currency} state={state} />
             <ClockPanel state={state} />
+            <PayoutsPanel state={state} />
+            <IdentityPanel state={state} />
+            <FaultsPanel state={state} />
           </div>
         )}
       </div>
@@ -69,11 +76,11 @@ export function Sandbox({ appUrl }: { appUrl: string }) {
 }
 
 /** Null while the server does not answer. */
-function useSandboxState() {
+function useSandboxState(userId: string) {
   const [state, setState] = useState<SandboxState | null>();
   useEffect(() => {
     const refresh = () =>
-      void fetch('/dev/state')
+      void fetch(`/dev/state?userId=${userId}`)
         .then((response) => (response.ok ? response.json() : null))
         .then(setState, () => setState(null));
     refresh();
@@ -83,6 +90,6 @@ function useSandboxState() {
       clearInterval(timer);
       removeEventListener('world-changed', refresh);
     };
-  }, []);
+  }, [userId]);
   return state;
 }

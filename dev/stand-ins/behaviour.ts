@@ -6,6 +6,7 @@ export const modes = {
   rates: ['work', 'moved', 'fail', 'hang'],
   payouts: ['deliver', 'refuse', 'stall', 'hang_before', 'hang_after', 'fail'],
   details: ['work', 'fail', 'hang'],
+  cards: ['work', 'fail', 'hang'],
   events: ['deliver', 'repeat', 'reorder', 'hold'],
   mail: ['work', 'fail'],
 } as const;
@@ -17,6 +18,7 @@ export const normalBehaviour: Behaviour = {
   rates: 'work',
   payouts: 'deliver',
   details: 'work',
+  cards: 'work',
   events: 'deliver',
   mail: 'work',
 };

@@ -1,5 +1,6 @@
 import type { Payments } from '@family/server';
 import { misbehave } from './behaviour';
+import { cardIssuerStandIn } from './card-issuer';
 import { payoutCalls } from './payouts';
 import { sampleDetails } from './receiving-details';
 import type { Surroundings } from './surroundings';
@@ -15,4 +16,5 @@ export const paymentsStandIn = (outside: Surroundings): Payments => ({
     return sampleDetails(rail, customerId);
   },
   ...payoutCalls(outside),
+  ...cardIssuerStandIn(outside),
 });

@@ -1,4 +1,4 @@
-import type { FailureReason, PayoutCurrency } from '@family/core';
+import type { CardState, FailureReason, PayoutCurrency } from '@family/core';
 import {
   openPool,
   queryBuilder,
@@ -10,6 +10,7 @@ import {
 import type { FastifyBaseLogger } from 'fastify';
 import { sql, type Generated, type Kysely } from 'kysely';
 import type { Behaviour } from './behaviour';
+import type { Purchase } from './purchases';
 
 export type Source = 'payments' | 'verification';
 
@@ -33,6 +34,8 @@ interface Tables {
     reason: FailureReason | null;
     dueAt: Date | null;
   };
+  'outside.cards': { id: string; state: CardState; pin: string | null };
+  'outside.purchases': { seq: Generated<number>; id: string; event: Purchase; dueAt: Date | null };
   'outside.outbox': { seq: Generated<number>; id: string; source: Source; event: PartnerEvent };
 }
 
@@ -53,6 +56,9 @@ export async function openStore(databaseUrl: string, log: FastifyBaseLogger): Pr
       seq bigserial, transfer_id text primary key, paid_to text, currency text, amount_minor bigint,
       state text, reason text, due_at timestamptz
     );
+    create table if not exists outside.cards (id text primary key, state text, pin text);
+    create table if not exists outside.purchases (seq bigserial, id text primary key, event json, due_at timestamptz);
+    create index if not exists purchases_due on outside.purchases (due_at);
     create table if not exists outside.outbox (seq bigserial primary key, id text, source text, event json);
   `.execute(store);
   return store;

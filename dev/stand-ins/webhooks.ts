@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import type { PartnerEvent, Webhook, WebhookSource } from '@family/server';
+import type { PartnerEvent, Webhook } from '@family/server';
 import { Webhook as Signer } from 'standardwebhooks';
 import type { Source, Store } from './store';
 import type { Surroundings } from './surroundings';
 
 const signer = new Signer(btoa('a secret for stand-ins only'));
 
-/** Posts a webhook to the server, and says whether it was acknowledged. */
-export type PostWebhook = (source: Source, webhook: Webhook) => Promise<boolean>;
+/** Posts a webhook to the server, and gives the reply if it was acknowledged. */
+export type PostWebhook = (
+  to: Source | 'authorizations',
+  webhook: Webhook,
+) => Promise<string | null>;
 
-export function signWebhook(id: string, event: PartnerEvent): Webhook {
-  const body = JSON.stringify({ id, event });
+export function sign(payload: object): Webhook {
+  const body = JSON.stringify(payload);
   const messageId = randomUUID();
   // Signatures age by the real clock, wherever ours has been moved to.
   const sentAt = new Date();
@@ -25,15 +28,17 @@ export function signWebhook(id: string, event: PartnerEvent): Webhook {
   };
 }
 
-export const readWebhook: WebhookSource['readWebhook'] = ({ headers, body }) => {
+export function verified<Payload>({ headers, body }: Webhook): Payload | 'forged' {
   const plain = Object.entries(headers).map(([name, value]) => [name, String(value)] as const);
   try {
-    // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- signed by `signWebhook`
-    return signer.verify(body, Object.fromEntries(plain)) as { id: string; event: PartnerEvent };
+    // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- signed by `sign`
+    return signer.verify(body, Object.fromEntries(plain)) as Payload;
   } catch {
     return 'forged';
   }
-};
+}
+
+export const readWebhook = verified<{ id: string; event: PartnerEvent }>;
 
 export async function emit(
   store: Store,
@@ -54,9 +59,9 @@ export async function deliverEvents({ store, behaviour }: Surroundings, post: Po
     .execute();
 
   for (const { seq, id, source, event } of waiting) {
-    const send = () => post(source, signWebhook(id, event));
+    const send = () => post(source, sign({ id, event }));
     const answers = await Promise.all(behaviour.events === 'repeat' ? [send(), send()] : [send()]);
-    if (answers.includes(true))
+    if (answers.some((answer) => answer !== null))
       await store.deleteFrom('outside.outbox').where('seq', '=', seq).execute();
   }
 }

@@ -1,5 +1,6 @@
 import { createTranslator } from '@family/core';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { isToday } from 'date-fns/isToday';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { Provider as StoreProvider } from 'jotai';
@@ -20,7 +21,7 @@ void SplashScreen.preventAutoHideAsync();
 /** Holds the splash screen until the fonts, the session and its cache are in. No network is needed. */
 export function Providers({ apiUrl, device, children }: Surroundings & { children: ReactNode }) {
   const { locale } = useFormat();
-  const translator = useMemo(() => createTranslator({ locale }), [locale]);
+  const translator = useMemo(() => createTranslator({ locale, isToday }), [locale]);
   const [client] = useState(() => createClient(apiUrl, device));
   const [fontsLoaded, fontsFailed] = useFonts(fonts);
   const [resumed, setResumed] = useState(false);

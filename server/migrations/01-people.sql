@@ -11,8 +11,9 @@ create table users (
   kyc_attempt_id text unique,
   kyc_rejection text,
   document_number_hash bytea,
-  -- The payment partner's id for this person.
+  -- The bank's and the card issuer's ids for this person.
   customer_id text unique,
+  card_holder_id text,
   consented_at timestamptz,
   pin_hash bytea,
   -- Shared by all sessions that have never given the PIN.

@@ -3,11 +3,17 @@ create table postings (
   id bigint generated always as identity primary key,
   -- Names the cause, such as `send:<transfer id>`, so that no cause takes effect twice.
   key text not null unique,
-  posted_at timestamptz not null
+  posted_at timestamptz not null,
+  -- What it took from a member's month, and the limit that we approved it under.
+  membership_id uuid,
+  month text,
+  spent_cents bigint,
+  limit_cents bigint
 );
 
 -- Only a customer's book has a balance row, so nothing queues on ours.
-create type book as enum ('customer', 'bank_partner', 'payouts_in_flight', 'fees');
+create type book as enum
+  ('customer', 'bank_partner', 'payouts_in_flight', 'fees', 'card_partner', 'card_holds');
 
 create table entries (
   posting_id bigint not null references postings,
@@ -40,6 +46,7 @@ create trigger append_only before update or delete or truncate on entries
 
 create type transaction_type as enum ('card', 'send', 'receive', 'reward', 'fee', 'reversal');
 create type transaction_state as enum ('pending', 'posted', 'declined', 'held');
+create type decline_reason as enum ('frozen', 'limit', 'balance', 'network');
 
 -- What people see. A row without a posting is outside the balance.
 create table transactions (
@@ -56,12 +63,13 @@ create table transactions (
   rail text not null,
   ref_id uuid not null,
   state transaction_state not null,
+  decline_reason decline_reason,
   posting_id bigint references postings,
   occurred_at timestamptz not null,
   check (state = 'pending' or (state = 'posted') = (posting_id is not null))
 );
 create index on transactions (account_id, occurred_at, seq);
-create index on transactions (account_id, type, occurred_at, seq);
+create index on transactions (account_id, user_id, type, occurred_at, seq);
 create index on transactions (ref_id);
 
 create trigger posted_is_final before update or delete on transactions

@@ -1,4 +1,3 @@
-create type payout_currency as enum ('PHP', 'MXN', 'EUR');
 create type payout_type as enum ('bank', 'wallet');
 create type payout_rail as enum ('instapay', 'pesonet', 'spei', 'sepa');
 
@@ -48,6 +47,9 @@ create table transfers (
   user_id uuid not null references users,
   recipient_id uuid not null references recipients,
   quote_id uuid not null unique references quotes,
+  -- The limit that it counts against, and that a reversal frees.
+  membership_id uuid not null references memberships,
+  month text not null,
   recipient jsonb not null,
   destination_key text not null,
   reference text not null,

@@ -1,8 +1,14 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import { accountRoutes } from './features/accounts/routes';
+import { cardRoutes } from './features/cards/routes';
+import { syncDueCards } from './features/cards/sync-due-cards';
+import { mailInvitation } from './features/family/mail-invitation';
+import { convertDueLimits } from './features/family/monthly-limit';
+import { familyRoutes, limitRequestRoutes } from './features/family/routes';
 import { identityRoutes } from './features/identity/routes';
 import { serveLive } from './features/live/serve-live';
+import { refreshDueRates } from './features/membership/recent-rates';
 import { mailNotice } from './features/notifications/mail-notice';
 import { serveWebhooks } from './features/partner-events/serve-webhooks';
 import { retryDueEvents } from './features/partner-events/take-event';
@@ -30,12 +36,18 @@ const router = {
   receiving: receivingRoutes,
   recipients: recipientRoutes,
   transfers: transferRoutes,
+  cards: cardRoutes,
+  family: familyRoutes,
+  limitRequests: limitRequestRoutes,
 };
 
 /** Each can be repeated, run late, or run on several servers at once. */
 const dueWork = [
   advanceDueTransfers,
   issueDueDetails,
+  syncDueCards,
+  refreshDueRates,
+  convertDueLimits,
   retryDueEvents,
   discardUnusedQuotes,
   forgetExpired,
@@ -65,7 +77,14 @@ export async function createServer({ databaseUrl, ports, settings, log }: Server
   };
 
   await migrate(db);
-  const jobs = await startJobs(pool, { mailNotice: (job) => mailNotice(services, job) }, log);
+  const jobs = await startJobs(
+    pool,
+    {
+      mailNotice: (job) => mailNotice(services, job),
+      mailInvitation: (job) => mailInvitation(services, job),
+    },
+    log,
+  );
   const scheduler = createScheduler(
     dueWork.map((work) => () => work(services, ports.clock.now())),
     log,

@@ -1,10 +1,13 @@
 export { bundledRates, bundledRateTable } from './adapters/bundled-rates';
 export { smtpMail } from './adapters/smtp-mail';
 export { createServer } from './create-server';
+export { orderCard } from './features/cards/order-card';
+export { inviteMember } from './features/family/invite';
 export { startSession } from './features/sign-in/sessions';
 export { audit } from './ledger/audit';
 export { openPool, queryBuilder } from './platform/database';
 export { createScheduler } from './platform/due-work';
+export type * from './ports/card-issuer';
 export type * from './ports/clock';
 export type * from './ports/mail';
 export type * from './ports/partner-events';

@@ -19,6 +19,8 @@ export const defaultSettings = {
   sendFeeCents: 199,
   unsupportedCountries: ['CU', 'IR', 'KP'],
   partnerTimeLimitMs: 8_000,
+  /** Issuers wait a few seconds for a card decision, and ask once more after a failure. */
+  authorizationDeadlineMs: 1_000,
 };
 
 export type Settings = typeof defaultSettings & {
@@ -26,8 +28,8 @@ export type Settings = typeof defaultSettings & {
   secret: string;
   providerName: string;
   supportEmail: string;
-  /** Where the web app is served, if not by this server. */
-  webOrigins?: string[];
+  /** The web app's origin, which links in mail lead to. */
+  appUrl: string;
   /** Addresses or ranges of the proxies in front. Unlisted, all their callers share a rate limit. */
   trustedProxies?: string[];
 };

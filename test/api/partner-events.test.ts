@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sampleIdentity, signWebhook } from '@family/dev';
+import { sampleIdentity, sign } from '@family/dev';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { atOnce, movements, outcome, tally } from '../support/outcomes';
@@ -53,7 +53,7 @@ test.each(['payments', 'verification'])(
   'the %s webhook refuses what is unsigned, altered or empty',
   async (source) => {
     const maria = await person();
-    const { headers, body } = signWebhook(randomUUID(), depositEvent(maria));
+    const { headers, body } = sign({ id: randomUUID(), event: depositEvent(maria) });
     const forgeries = [
       { headers: { 'content-type': 'application/json' }, body },
       { headers, body: body.toString().replaceAll(':10000', ':90000') },

@@ -1,13 +1,13 @@
-import { SAMPLE_EMAIL, seedSampleAccount } from '@family/dev';
+import { sampleEmails, seedSampleFamily } from '@family/dev';
 import { audit } from '@family/server';
 import { afterAll, expect, test } from 'vitest';
 import { person } from '../support/callers';
 import { testWorld, throwawayDatabase } from '../support/test-world';
 
 const database = await throwawayDatabase();
-await seedSampleAccount(database.url);
+await seedSampleFamily(database.url);
 const world = await testWorld({ databaseUrl: database.url });
-const maria = await person(await world.listen(), { email: SAMPLE_EMAIL });
+const maria = await person(await world.listen(), { email: sampleEmails.maria });
 afterAll(async () => {
   await world.close();
   await database.drop();
@@ -42,6 +42,6 @@ test('the clock is back at the present', async () => {
 
 test('seeding again changes nothing', async () => {
   const before = await maria.activity('?limit=100');
-  await seedSampleAccount(database.url);
+  await seedSampleFamily(database.url);
   expect(await maria.activity('?limit=100')).toEqual(before);
 });

@@ -121,7 +121,7 @@ test('acceptance check 8: Cancel ends a pending transfer and restores the balanc
   await startSend(phone, '40');
   await phone.tap('Review');
   await confirmWithPin(phone, maria.pin);
-  await phone.tap('Cancel');
+  await phone.tap('Cancel transfer');
 
   await phone.sees('Cancelled, and not sent to Nanay');
   await phone.tap('Done');

@@ -170,7 +170,7 @@ test.describe('once confirmed', () => {
   test("Cancel after a timeout waits for the partner's word", async ({ phone, world, maria }) => {
     await world.behave({ payouts: 'hang_before' });
     await world.advance(11);
-    await phone.tap('Cancel');
+    await phone.tap('Cancel transfer');
     await phone.sees('We had already passed this on.');
     await expect(phone.button('Cancelling…')).toBeDisabled();
     expect(await maria.balance()).toBe(458_01);

@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
-import { SAMPLE_EMAIL } from '@family/dev';
+import { sampleEmails } from '@family/dev';
 import { expect, test } from '../journeys/support/journey';
 
-test.use({ withSampleAccount: true, deviceScaleFactor: 1.5 });
+test.use({ withSampleFamily: true, deviceScaleFactor: 1.5 });
 
 test("the README's pictures", async ({ page, phone, signedIn }) => {
   const shoot = (name) =>
@@ -10,7 +10,7 @@ test("the README's pictures", async ({ page, phone, signedIn }) => {
       path: fileURLToPath(new URL(`../../docs/screenshots/${name}.png`, import.meta.url)),
     });
 
-  await signedIn({ email: SAMPLE_EMAIL });
+  await signedIn({ email: sampleEmails.maria });
   await phone.sees('Recent activity');
   await shoot('home');
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { customerIdOf, signWebhook } from '@family/dev';
+import { customerIdOf, sign } from '@family/dev';
 
 export async function postWebhook(url, { headers, body }, source = 'payments') {
   const response = await fetch(`${url}/webhooks/${source}`, { method: 'POST', headers, body });
@@ -10,7 +10,7 @@ export async function postWebhook(url, { headers, body }, source = 'payments') {
 export const postEvent = (url, event, id = randomUUID()) =>
   postWebhook(
     url,
-    signWebhook(id, event),
+    sign({ id, event }),
     event.type === 'identity.decided' ? 'verification' : 'payments',
   );
 

@@ -1,25 +1,29 @@
 import type { InferType } from 'yup';
 import { accept, reject } from '../input/parsed';
-import { currencies } from '../money/currency';
+import { declineReasons } from '../rules/purchase';
 import { payoutRails } from '../rules/quote';
 import { accountStatuses } from '../rules/send';
 import { transferStates } from '../rules/transfer-states';
-import { choice, group, id, instant, typed } from './fields';
+import { spending } from './family';
+import { choice, group, id, instant, timeZone, typed } from './fields';
 import { depositRails, depositStates } from './receiving';
 import * as reply from './reply-fields';
 import { route } from './route';
-import { checked, stripped } from './schema';
+import { byId, checked, stripped } from './schema';
 
-const transactionTypes = ['card', 'send', 'receive', 'reward', 'fee', 'reversal'] as const;
+export const transactionTypes = ['card', 'send', 'receive', 'reward', 'fee', 'reversal'] as const;
 
 const account = reply.record({
   id: reply.id(),
   ownerId: reply.id(),
-  balanceCents: reply.integer(),
+  /** Null to a member who sees only their allowance. */
+  balanceCents: reply.integer().nullable(),
   currency: reply.oneOf(['USD']),
   rewardRate: reply.text(),
   status: reply.oneOf(accountStatuses),
   createdAt: reply.instant(),
+  /** The caller's own. */
+  spending,
 });
 
 const transaction = reply.record({
@@ -30,12 +34,15 @@ const transaction = reply.record({
   amountCents: reply.integer(),
   /** What was sent or received, where that was not dollars. */
   originalMinor: reply.integer().nullable(),
-  originalCurrency: reply.oneOf(currencies).nullable(),
+  originalCurrency: reply.text().nullable(),
   counterparty: reply.text(),
-  rail: reply.oneOf([...depositRails, ...payoutRails]),
-  /** The transfer or deposit behind it. */
+  rail: reply.oneOf([...depositRails, ...payoutRails, 'card']),
+  /** The transfer, deposit or purchase behind it. */
   refId: reply.id(),
   state: reply.oneOf(['pending', 'posted', 'declined', 'held']),
+  declineReason: reply.oneOf(declineReasons).nullable(),
+  /** Whose it is, when it is not the caller's. */
+  memberName: reply.text().nullable(),
   occurredAt: reply.instant(),
   transfer: reply
     .record({
@@ -47,7 +54,7 @@ const transaction = reply.record({
 });
 
 const transactionDetail = transaction.shape({
-  reference: reply.text().nullable(),
+  reference: reply.text(),
   deposit: reply
     .record({
       state: reply.oneOf(depositStates),
@@ -68,6 +75,7 @@ const transactionQuery = group({
   /** 1 to 100. */
   limit: matching(/^([1-9]\d?|100)$/),
   type: choice(transactionTypes),
+  userId: id().optional(),
   from: instant(),
   before: instant(),
 });
@@ -79,8 +87,12 @@ export type TransactionDetail = InferType<typeof transactionDetail>;
 export type TransactionQuery = InferType<typeof transactionQuery>;
 
 export const accounts = {
+  open: route('POST', '/v1/accounts', 'session', 'Open your own account, unless you have one')
+    .input(checked(group({ timeZone: timeZone() })))
+    .output(stripped(reply.record({ id: reply.id() }))),
+
   get: route('GET', '/v1/accounts/{id}', 'session', 'An account and its balance')
-    .input(checked(group({ id: id() })))
+    .input(byId)
     .output(stripped(account)),
 
   transactions: route('GET', '/v1/accounts/{id}/transactions', 'session', 'Activity, newest first')
@@ -92,6 +104,6 @@ export const accounts = {
     ),
 
   transaction: route('GET', '/v1/transactions/{id}', 'session', 'One transaction')
-    .input(checked(group({ id: id() })))
+    .input(byId)
     .output(stripped(transactionDetail)),
 };

@@ -1,4 +1,6 @@
 import { accounts } from './accounts';
+import { cards } from './cards';
+import { family, limitRequests } from './family';
 import { identity } from './identity';
 import { receiving } from './receiving';
 import { recipients } from './recipients';
@@ -6,4 +8,14 @@ import { signIn } from './sign-in';
 import { transfers } from './transfers';
 
 /** The whole API. The server implements it, the app calls it, and OpenAPI is generated from it. */
-export const contract = { signIn, identity, accounts, receiving, recipients, transfers };
+export const contract = {
+  signIn,
+  identity,
+  accounts,
+  receiving,
+  recipients,
+  transfers,
+  cards,
+  family,
+  limitRequests,
+};

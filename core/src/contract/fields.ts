@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 import { parseSixDigits } from '../input/credentials';
+import { parseTimeZone } from '../input/identity';
 import { accept, reject, type Parsed } from '../input/parsed';
 import { cleanText } from '../input/text';
 import { MAX_MINOR } from '../money/currency';
@@ -59,6 +60,10 @@ export const choice = <Value extends string>(values: readonly Value[]) =>
   }).oneOf(values, 'not_a_choice');
 
 export const country = () => choice(countryCodes);
+
+export const timeZone = () => typed(parseTimeZone).required();
+
+export const flag = () => uncoerced(yup.boolean()).typeError('invalid');
 
 export const id = () =>
   typed((value) =>

@@ -1,15 +1,10 @@
-import { boolean, type InferType } from 'yup';
+import type { InferType } from 'yup';
 import { parseNewPin } from '../input/credentials';
-import {
-  isSsnOrItin,
-  parseBirthDate,
-  parseName,
-  parseOfficialNumber,
-  parseTimeZone,
-} from '../input/identity';
-import { kycStates } from '../rules/access';
+import { isSsnOrItin, parseBirthDate, parseName, parseOfficialNumber } from '../input/identity';
+import { kycStates, visibilities } from '../rules/access';
 import { countryCodes } from '../translations/countries';
-import { choice, country, group, line, text, typed } from './fields';
+import { statedLimit } from './family';
+import { choice, country, flag, group, line, text, timeZone, typed } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
 import { checked, stripped } from './schema';
@@ -75,8 +70,8 @@ export const identityDocument = group({
 
 const identitySubmission = personalDetails.concat(identityDocument).shape({
   /** To the fee table, and to getting documents electronically. */
-  consent: boolean().strict().typeError('invalid').required().isTrue('consent_required'),
-  timeZone: typed(parseTimeZone).required(),
+  consent: flag().required().isTrue('consent_required'),
+  timeZone: timeZone(),
   /** Needed the first time. A retry keeps the PIN already chosen. */
   pin: typed(parseNewPin),
 });
@@ -106,7 +101,26 @@ const me = reply.record({
   hasPin: reply.flag(),
   /** Whether this session has a device secret. */
   hasBiometrics: reply.flag(),
-  accounts: reply.list(reply.record({ id: reply.id(), role: reply.oneOf(['owner', 'member']) })),
+  accounts: reply.list(
+    reply.record({
+      id: reply.id(),
+      ownerName: reply.text(),
+      membershipId: reply.id(),
+      role: reply.oneOf(['owner', 'member']),
+      canSend: reply.flag(),
+      visibility: reply.oneOf(visibilities),
+      simpleView: reply.flag(),
+    }),
+  ),
+  invitations: reply.list(
+    reply.record({
+      id: reply.id(),
+      accountId: reply.id(),
+      ownerName: reply.text(),
+      monthlyLimit: statedLimit,
+      canSend: reply.flag(),
+    }),
+  ),
 });
 
 export type Me = InferType<typeof me>;

@@ -15,6 +15,11 @@ export const liveSubjects = [
   'receiving_detail',
   'deposit',
   'transfer',
+  'purchase',
+  'balance',
+  'card',
+  'member',
+  'family',
 ] as const;
 
 export type LiveSubject = (typeof liveSubjects)[number];

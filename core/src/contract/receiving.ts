@@ -2,7 +2,7 @@ import type { InferType } from 'yup';
 import { choice, group, id } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
-import { checked, stripped } from './schema';
+import { byAccount, checked, stripped } from './schema';
 
 export const receivingRails = ['ach_wire', 'sepa', 'spei', 'usdc'] as const;
 export const depositRails = ['ach', 'wire', 'sepa', 'spei', 'usdc'] as const;
@@ -38,7 +38,7 @@ const path = '/v1/accounts/{accountId}/receiving-details';
 
 export const receiving = {
   list: route('GET', path, 'session', 'The details asked for so far')
-    .input(checked(group({ accountId: id() })))
+    .input(byAccount)
     .output(stripped(reply.record({ items: reply.list(receivingDetail) }))),
 
   request: route('POST', path, 'session', "Have a rail's details issued, or retry after a failure")

@@ -10,7 +10,7 @@ import { countryCodes } from '../translations/countries';
 import { choice, confirmation, country, group, id, line, typed } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
-import { checked, nothing, stripped } from './schema';
+import { byId, checked, nothing, stripped } from './schema';
 
 export const payoutTypes = ['wallet', 'bank'] as const;
 
@@ -87,6 +87,6 @@ export const recipients = {
     .output(stripped(recipient)),
 
   remove: route('DELETE', '/v1/recipients/{id}', 'session', 'Delete a recipient')
-    .input(checked(group({ id: id() })))
+    .input(byId)
     .output(nothing),
 };

@@ -1,6 +1,7 @@
 import type { Schema } from '@orpc/contract';
 import { object, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import { isFieldProblem, type FieldProblem } from '../translations/field-problem';
+import { confirmation, group, id } from './fields';
 
 type Wrapped<Shape extends AnyObjectSchema> = Schema<InferType<Shape>, InferType<Shape>> & {
   /** For the OpenAPI document. */
@@ -45,6 +46,10 @@ export function stripped<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<S
 
 /** A route with nothing to say replies `{}`, so that every reply is JSON. */
 export const nothing: Schema<unknown, object> = wrap(object(), () => ({ value: {} }));
+
+export const byId = checked(group({ id: id() }));
+export const byIdConfirmed = checked(group({ id: id(), confirmation }));
+export const byAccount = checked(group({ accountId: id() }));
 
 function wrap<Shape extends AnyObjectSchema>(
   shape: Shape,

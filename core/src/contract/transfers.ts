@@ -7,7 +7,7 @@ import { confirmation, group, id, minorUnits } from './fields';
 import { recipientDetails } from './recipients';
 import * as reply from './reply-fields';
 import { route } from './route';
-import { checked, stripped } from './schema';
+import { byAccount, byId, checked, stripped } from './schema';
 
 const quoteRequest = group({
   accountId: id(),
@@ -64,7 +64,7 @@ export const transfers = {
     'session',
     'The most one send can be',
   )
-    .input(checked(group({ accountId: id() })))
+    .input(byAccount)
     .output(stripped(reply.record({ sourceCents: reply.integer().nullable() }))),
 
   quote: route('POST', '/v1/quotes', 'session', 'Price a send, given exactly one of its amounts')
@@ -81,10 +81,10 @@ export const transfers = {
     .output(stripped(transfer)),
 
   get: route('GET', '/v1/transfers/{id}', 'session', 'One transfer')
-    .input(checked(group({ id: id() })))
+    .input(byId)
     .output(stripped(transfer)),
 
   cancel: route('POST', '/v1/transfers/{id}/cancel', 'session', 'Cancel a pending transfer')
-    .input(checked(group({ id: id() })))
+    .input(byId)
     .output(stripped(transfer)),
 };

@@ -1,9 +1,9 @@
-import { MAX_MINOR, type Currency } from '../money/currency';
+import { MAX_MINOR, type PayoutCurrency } from '../money/currency';
 import { numberMarksOf } from '../money/number-marks';
 import { reject } from './parsed';
 import { cleanText } from './text';
 
-type TypedCurrency = Exclude<Currency, 'USDC'>;
+type TypedCurrency = 'USD' | PayoutCurrency;
 
 export type AmountProblem =
   | 'empty'

@@ -28,3 +28,8 @@ export function parseNewPin(text: string): Parsed<'six_digits' | 'pin_guessable'
   const guessable = /^(\d)\1+$/.test(pin.value) || '0123456789 9876543210'.includes(pin.value);
   return guessable ? reject('pin_guessable') : pin;
 }
+
+export function parseCardPin(text: string): Parsed<'four_digits'> {
+  const digits = compact(text);
+  return /^\d{4}$/.test(digits) ? accept(digits) : reject('four_digits');
+}

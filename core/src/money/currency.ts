@@ -1,10 +1,21 @@
 export const payoutCurrencies = ['PHP', 'MXN', 'EUR'] as const;
-export const currencies = ['USD', ...payoutCurrencies, 'USDC'] as const;
 
 export type PayoutCurrency = (typeof payoutCurrencies)[number];
-export type Currency = (typeof currencies)[number];
+
+/** An ISO 4217 code, since a card works anywhere, or `USDC`. */
+export type Currency = string;
 
 /** The largest amount anyone can state. Converted at any real rate, it is still a safe integer. */
 export const MAX_MINOR = 999_999_999_99;
 
-export const decimalsOf = (currency: Currency) => (currency === 'USDC' ? 6 : 2);
+const unusualDecimals: [number, string][] = [
+  [0, 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'],
+  [3, 'BHD IQD JOD KWD LYD OMR TND'],
+  [6, 'USDC'],
+];
+
+const decimals = new Map(
+  unusualDecimals.flatMap(([places, codes]) => codes.split(' ').map((code) => [code, places])),
+);
+
+export const decimalsOf = (currency: Currency) => decimals.get(currency) ?? 2;

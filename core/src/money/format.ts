@@ -2,7 +2,12 @@ import { tenThousandthsOf, type Rate } from './arithmetic';
 import { decimalsOf, type Currency } from './currency';
 import { numberMarksOf } from './number-marks';
 
-export const currencySigns = { USD: '$', PHP: '₱', MXN: 'MX$', EUR: '€' } as const;
+export const currencySigns: Partial<Record<Currency, string>> = {
+  USD: '$',
+  PHP: '₱',
+  MXN: 'MX$',
+  EUR: '€',
+};
 
 interface Format {
   currency: Currency;
@@ -13,15 +18,24 @@ interface Format {
 export function formatMoney(minor: number, format: Format & { signed?: boolean }): string {
   const plus = format.signed && minor > 0 ? '+' : '';
   const sign = minor < 0 ? '−' : plus;
-  const figure = formatFigure(Math.abs(minor), format);
-  return format.currency === 'USDC'
-    ? `${sign}${figure.replace(/0{1,4}$/, '')} USDC`
-    : `${sign}${currencySigns[format.currency]}${figure}`;
+  const figure = formatFixed(Math.abs(minor), decimalsOf(format.currency), format.locale);
+  const symbol = currencySigns[format.currency];
+  if (symbol) return `${sign}${symbol}${figure}`;
+  const trimmed = format.currency === 'USDC' ? figure.replace(/0{1,4}$/, '') : figure;
+  return `${sign}${trimmed} ${format.currency}`;
 }
 
-/** `1,200.75`: an amount without its sign, as it stands in a field. */
+/** `₱2,820`: rounded down, for an amount that is only about right anyway. */
+export function formatWholeMoney(minor: number, format: Format): string {
+  return formatMoney(minor, format).replace(/\D\d\d$/, '');
+}
+
+/** `1200.75`, for a field. A group mark would turn into a decimal one as digits were deleted. */
 export function formatFigure(minor: number, { currency, locale }: Format): string {
-  return formatFixed(minor, decimalsOf(currency), locale);
+  return formatFixed(minor, decimalsOf(currency), locale).replaceAll(
+    numberMarksOf(locale).group,
+    '',
+  );
 }
 
 export function formatRate(rate: Rate, locale: string): string {
@@ -31,6 +45,6 @@ export function formatRate(rate: Rate, locale: string): string {
 function formatFixed(units: number, places: number, locale: string): string {
   const { group, decimal } = numberMarksOf(locale);
   const digits = String(units).padStart(places + 1, '0');
-  const whole = digits.slice(0, -places).replace(/\B(?=(\d{3})+$)/g, group);
-  return `${whole}${decimal}${digits.slice(-places)}`;
+  const whole = digits.slice(0, digits.length - places).replace(/\B(?=(\d{3})+$)/g, group);
+  return places === 0 ? whole : `${whole}${decimal}${digits.slice(-places)}`;
 }

@@ -3,25 +3,33 @@ import type { Refusal } from '../refusals';
 export const kycStates = ['none', 'pending', 'approved', 'rejected'] as const;
 export type KycState = (typeof kycStates)[number];
 
-/** `view` is the balance and one's own activity; `view_all` adds everyone's, and receiving details. */
-export type Permission = 'view' | 'view_all' | 'send';
+/** What a member sees, least first. Each level includes their own allowance and activity. */
+export const visibilities = ['allowance', 'balance', 'everything'] as const;
+export type Visibility = (typeof visibilities)[number];
+
+export type Permission = 'view_own' | 'view_balance' | 'view_all' | 'send' | 'manage';
 
 /** A person's active membership of an account. */
 export interface Standing {
   kycState: KycState;
   role: 'owner' | 'member';
   canSend: boolean;
-}
-
-function verificationRefusal(kycState: KycState): Refusal | null {
-  if (kycState === 'approved') return null;
-  return { code: kycState === 'pending' ? 'verification_pending' : 'verification_required' };
+  visibility: Visibility;
 }
 
 export function accessRefusal(standing: Standing, permission: Permission): Refusal | null {
-  const isOwner = standing.role === 'owner';
-  const granted = { view: true, view_all: isOwner, send: isOwner || standing.canSend }[permission];
-  return verificationRefusal(standing.kycState) ?? (granted ? null : { code: 'not_allowed' });
+  const { kycState, role, canSend, visibility } = standing;
+  if (kycState === 'pending') return { code: 'verification_pending' };
+  if (kycState !== 'approved') return { code: 'verification_required' };
+
+  const granted: Record<Permission, boolean> = {
+    view_own: true,
+    view_balance: visibility !== 'allowance',
+    view_all: visibility === 'everything',
+    send: canSend,
+    manage: false,
+  };
+  return role === 'owner' || granted[permission] ? null : { code: 'not_allowed' };
 }
 
 export const may = (standing: Standing, permission: Permission) =>

@@ -1,4 +1,5 @@
 import type { Refusal } from '../refusals';
+import { roomCents, type Allowance } from './family';
 
 const MIN_SEND_CENTS = 1_00;
 const MAX_SEND_CENTS = 5_000_00;
@@ -6,10 +7,12 @@ export const DAILY_CAP_CENTS = 10_000_00;
 export const DAILY_CAP_HOURS = 24;
 
 export const accountStatuses = ['active', 'frozen', 'closed'] as const;
+export type AccountStatus = (typeof accountStatuses)[number];
 
 /** All that decides how much one person can send from one account now. */
 export interface SendingPosition {
-  status: (typeof accountStatuses)[number];
+  status: AccountStatus;
+  allowance: Allowance;
   balanceCents: number;
   feeCents: number;
   /** Sent from all their accounts within the cap's window, without fees and reversed sends. */
@@ -22,10 +25,12 @@ export interface SendingPosition {
 export function sendRefusal(sourceCents: number, position: SendingPosition): Refusal | null {
   const { status, balanceCents, feeCents, sentCents, freesAt } = position;
   const leftCents = DAILY_CAP_CENTS - sentCents;
+  const room = roomCents(position.allowance);
 
   if (status !== 'active') return { code: 'account_frozen' };
   if (sourceCents < MIN_SEND_CENTS) return { code: 'amount_too_small', minCents: MIN_SEND_CENTS };
   if (sourceCents > MAX_SEND_CENTS) return { code: 'amount_too_large', maxCents: MAX_SEND_CENTS };
+  if (sourceCents + feeCents > room) return { code: 'monthly_limit', leftCents: Math.max(room, 0) };
   if (sourceCents + feeCents > balanceCents) return { code: 'insufficient_balance', feeCents };
   if (sourceCents > leftCents) {
     return { code: 'daily_cap', leftCents, freesAt: freesAt.toISOString() };
@@ -36,6 +41,7 @@ export function sendRefusal(sourceCents: number, position: SendingPosition): Ref
 /** The most that may go in one send, or null when nothing may. */
 export function maxSourceCents(position: SendingPosition): number | null {
   const { balanceCents, feeCents, sentCents } = position;
-  const most = Math.min(MAX_SEND_CENTS, balanceCents - feeCents, DAILY_CAP_CENTS - sentCents);
+  const spendable = Math.min(balanceCents, roomCents(position.allowance));
+  const most = Math.min(MAX_SEND_CENTS, spendable - feeCents, DAILY_CAP_CENTS - sentCents);
   return sendRefusal(most, position) ? null : most;
 }

@@ -35,7 +35,7 @@ type Next = Exclude<TransferState, 'pending'> | 'stale' | 'conflict';
 const onReport: Record<TransferState, Record<PayoutState, Next>> = {
   pending:    { pending: 'processing', completed: 'completed', failed: 'failed',   returned: 'returned' },
   processing: { pending: 'stale',      completed: 'completed', failed: 'failed',   returned: 'returned' },
-  completed:  { pending: 'stale',      completed: 'stale',     failed: 'returned', returned: 'returned' },
+  completed:  { pending: 'stale',      completed: 'stale',     failed: 'conflict', returned: 'returned' },
   returned:   { pending: 'stale',      completed: 'stale',     failed: 'stale',    returned: 'stale' },
   failed:     { pending: 'stale',      completed: 'conflict',  failed: 'stale',    returned: 'stale' },
   cancelled:  { pending: 'stale',      completed: 'conflict',  failed: 'stale',    returned: 'stale' },

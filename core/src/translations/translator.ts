@@ -13,14 +13,15 @@ declare module 'i18next' {
 
 const MINUTE_MS = 60_000;
 
-/** `locale` shapes numbers and times. Given a `timeZone`, times are in it and say so. */
-export function createTranslator({
-  locale,
-  timeZone,
-}: {
+interface Reader {
+  /** Shapes numbers and times. */
   locale: string;
+  /** Given this, times are in it and say so. */
   timeZone?: string;
-}): i18n {
+  isToday?: (moment: Date) => boolean;
+}
+
+export function createTranslator({ locale, timeZone, isToday }: Reader): i18n {
   const translator = createInstance();
   void translator.init({
     lng: 'en',
@@ -30,16 +31,16 @@ export function createTranslator({
     interpolation: { escapeValue: false },
   });
 
-  const moment = new Intl.DateTimeFormat(locale, {
-    weekday: 'long',
-    hour: 'numeric',
-    minute: '2-digit',
-    ...(timeZone && { timeZone, timeZoneName: 'short' }),
-  });
   // Rounded up, so that whoever comes back at the minute we name is not turned away again.
-  translator.services.formatter?.add('moment', (at: string) =>
-    moment.format(Math.ceil(Date.parse(at) / MINUTE_MS) * MINUTE_MS),
-  );
+  translator.services.formatter?.add('moment', (at: string) => {
+    const moment = new Date(Math.ceil(Date.parse(at) / MINUTE_MS) * MINUTE_MS);
+    return moment.toLocaleString(locale, {
+      ...(!isToday?.(moment) && { weekday: 'long' }),
+      hour: 'numeric',
+      minute: '2-digit',
+      ...(timeZone && { timeZone, timeZoneName: 'short' }),
+    });
+  });
   translator.services.formatter?.add('usd', (cents: number) =>
     formatMoney(cents, { currency: 'USD', locale }),
   );

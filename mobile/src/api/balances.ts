@@ -9,7 +9,7 @@ import { atom } from 'jotai';
 import type { Store } from './session';
 
 /** Each account's balance in cents, by id. Only the query cache writes it. */
-export const balancesAtom = atom<Partial<Record<string, number>>>({});
+export const balancesAtom = atom<Partial<Record<string, number | null>>>({});
 
 export function feedBalances(store: Store, queryClient: QueryClient, queryKey: QueryKey): void {
   function copy() {

@@ -18,7 +18,11 @@ export const useOnline = () => useAtomValue(onlineAtom);
 async function withTimeLimit<Result>(ms: number, work: (signal: AbortSignal) => Promise<Result>) {
   const limit = new AbortController();
   const timer = setTimeout(() => limit.abort(), ms);
-  return work(limit.signal).finally(() => clearTimeout(timer));
+  // On Android, aborting does not end the wait for a body that has begun to arrive.
+  const timedOut = new Promise<never>((_resolve, reject) =>
+    limit.signal.addEventListener('abort', () => reject(new Error('Timed out'))),
+  );
+  return Promise.race([work(limit.signal), timedOut]).finally(() => clearTimeout(timer));
 }
 
 /** The typed API. Every call ends in a reply, or in `Refused`, `Offline` or `NoAnswer`. */

@@ -10,9 +10,13 @@ export class NoAnswer extends Error {}
 export const wasRefused = (error: unknown, ...codes: RefusalCode[]) =>
   error instanceof Refused && codes.includes(error.refusal.code);
 
+const noProblems: Record<string, string> = {};
+
 /** Each field that the server found wrong, with its problem. */
 export const fieldProblemsOf = (error: unknown) =>
-  error instanceof Refused && error.refusal.code === 'invalid_input' ? error.refusal.fields : {};
+  error instanceof Refused && error.refusal.code === 'invalid_input'
+    ? error.refusal.fields
+    : noProblems;
 
 /** Any failure in words for a person. An exception's own text is never shown. */
 export function describeFailure(t: TFunction, error: unknown): string {

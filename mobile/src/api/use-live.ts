@@ -39,7 +39,8 @@ export function useLive(onNews: (about: string) => void): void {
         void refresh();
         announce(about);
       },
-      onLost: () => void probe(),
+      // Which finds out if we are offline, and if only sockets are blocked, serves as a poll.
+      onLost: () => void refresh({ cancelRefetch: false }),
       onSessionExpired: () => void session.end('expired'),
     });
   }, [foreground, online, token, apiUrl, probe, refresh, session]);

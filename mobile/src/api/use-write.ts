@@ -24,3 +24,5 @@ export function useWrite<Input = void>(work: (input: Input) => Promise<unknown>)
   }
   return { run, busy: isPending, offline: !online, error, clearError: reset };
 }
+
+export type Write<Input> = ReturnType<typeof useWrite<Input>>;

@@ -1,3 +1,4 @@
+import type { WalletChallenge, WalletPass } from '@family/core';
 import { createContext, use } from 'react';
 
 export interface Storage {
@@ -15,12 +16,23 @@ interface Biometrics {
   forget(): Promise<void>;
 }
 
+interface Wallet {
+  /** Shows the wallet's own sheet, which has the issuer `answer` a challenge. False if it was closed. */
+  add(
+    card: { last4: string; holderName: string },
+    answer: (challenge: WalletChallenge) => Promise<WalletPass>,
+  ): Promise<boolean>;
+}
+
 /** What the app needs of the thing that it runs on. What a device lacks, it leaves out. */
 export interface Device {
   /** For what is not secret. Uninstalling the app wipes it. */
   storage: Storage;
   secrets: Storage;
   biometrics?: Biometrics;
+  wallet?: Wallet;
+  /** Keeps what is on screen out of screenshots and the app switcher. */
+  shieldScreen?: (on: boolean) => Promise<void>;
   share?: (text: string) => Promise<unknown>;
   openSettings?: () => Promise<void>;
   signalSuccess?: () => void;

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Haptics from 'expo-haptics';
 import { getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import type { Device } from './device';
 
 const thisPhoneOnly = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
@@ -21,11 +22,24 @@ export const phone: Device = {
   biometrics: {
     // Android's keystore takes no weaker kind, such as face unlock by a plain camera.
     isAvailable: async () => (await getEnrolledLevelAsync()) === SecurityLevel.BIOMETRIC_STRONG,
-    keep: (secret, authenticationPrompt) =>
-      SecureStore.setItemAsync(DEVICE_SECRET, secret, { ...guarded, authenticationPrompt }),
+    async keep(secret, authenticationPrompt) {
+      // One left from before a reinstall would have to be unlocked to be overwritten.
+      await SecureStore.deleteItemAsync(DEVICE_SECRET, guarded);
+      await SecureStore.setItemAsync(DEVICE_SECRET, secret, { ...guarded, authenticationPrompt });
+    },
     release: (authenticationPrompt) =>
       SecureStore.getItemAsync(DEVICE_SECRET, { ...guarded, authenticationPrompt }),
     forget: () => SecureStore.deleteItemAsync(DEVICE_SECRET, guarded),
+  },
+  async shieldScreen(on) {
+    await (on
+      ? ScreenCapture.preventScreenCaptureAsync()
+      : ScreenCapture.allowScreenCaptureAsync());
+    // On Android, that also blanks the app switcher.
+    if (Platform.OS !== 'ios') return;
+    await (on
+      ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
+      : ScreenCapture.disableAppSwitcherProtectionAsync());
   },
   share: (message) => Share.share({ message }),
   openSettings: () => Linking.openSettings(),

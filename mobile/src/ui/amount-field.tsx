@@ -1,15 +1,22 @@
-import { currencySigns, describeProblem } from '@family/core';
+import {
+  currencySigns,
+  describeProblem,
+  formatMoney,
+  parseAmount,
+  type PayoutCurrency,
+} from '@family/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { FieldError, useFieldStyles, type InputProps } from './field';
+import { useFormat } from './format';
 import { Row } from './layout';
 import { Caption, LARGE_TYPE_SCALE, Text, type } from './text';
 import { radius, size, space, themedStyles, useColours } from './theme';
 
 interface AmountFieldProps extends InputProps {
   label: string;
-  currency: keyof typeof currencySigns;
+  currency: 'USD' | PayoutCurrency;
   value: string;
   problem?: string;
   /** A line under the amount. */
@@ -25,15 +32,22 @@ export function AmountField({ label, currency, problem, children, ...input }: Am
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const [focused, setFocused] = useState(false);
-  const sign = currencySigns[currency];
-  const needed = (sign + input.value).length * DIGIT_WIDTH * Math.min(fontScale, LARGE_TYPE_SCALE);
+  const { locale } = useFormat();
+  const parsed = parseAmount(input.value, { locale, currency });
+  // At rest it is grouped, so that a zero too many stands out.
+  const value =
+    focused || !parsed.ok
+      ? input.value
+      : formatMoney(parsed.minor, { locale, currency }).replace(/^\D+/, '');
+  const sign = currencySigns[currency] ?? '';
+  const needed = (sign + value).length * DIGIT_WIDTH * Math.min(fontScale, LARGE_TYPE_SCALE);
   const kind = needed > Math.min(width, size.column) - ROOM_BESIDE_DIGITS ? 'heading' : 'amount';
   return (
     <View style={[styles.card, focused && styles.focused, error !== undefined && styles.invalid]}>
       <Caption>{label}</Caption>
       <Row gap="hair">
         {/* A pasted amount may bring its own sign. */}
-        {/^[\d.,]|^$/.test(input.value) && (
+        {/^[\d.,]|^$/.test(value) && (
           <View aria-hidden>
             <Text kind={kind}>{sign}</Text>
           </View>
@@ -51,6 +65,7 @@ export function AmountField({ label, currency, problem, children, ...input }: Am
           onBlur={() => setFocused(false)}
           style={[type[kind], useFieldStyles().input, styles.input]}
           {...input}
+          value={value}
         />
         <View aria-hidden style={styles.currency}>
           <Text kind="label" colour="brand" maxFontSizeMultiplier={LARGE_TYPE_SCALE}>

@@ -3,14 +3,16 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { radius, tones, useColours, type Tone } from './theme';
 
-export type BadgeProps = { tone?: Tone; large?: boolean } & (
+const widths = { base: 42, medium: 54, large: 68 };
+
+export type BadgeProps = { tone?: Tone; size?: keyof typeof widths } & (
   { icon: IconName } | { initialOf: string }
 );
 
 /** A round mark: an icon, or a person's initial. */
-export function Badge({ tone = 'brand', large, ...mark }: BadgeProps) {
+export function Badge({ tone = 'brand', size = 'base', ...mark }: BadgeProps) {
   const { ground, ink } = tones[tone];
-  const width = large ? 68 : 42;
+  const width = widths[size];
   const backgroundColor = useColours()[ground];
   return (
     <View
@@ -25,12 +27,32 @@ export function Badge({ tone = 'brand', large, ...mark }: BadgeProps) {
       }}
     >
       {'icon' in mark ? (
-        <Icon name={mark.icon} colour={ink} size={large ? 'large' : 'base'} />
+        <Icon name={mark.icon} colour={ink} size={size} />
       ) : (
         <Text kind="strong" colour={ink} allowFontScaling={false}>
           {/[\p{L}\p{N}]/u.exec(mark.initialOf)?.[0].toUpperCase()}
         </Text>
       )}
+    </View>
+  );
+}
+
+/** A state in a word or two. */
+export function Pill({ tone, children }: { tone: Tone; children: string }) {
+  const { ground, ink } = tones[tone];
+  const backgroundColor = useColours()[ground];
+  return (
+    <View
+      style={{
+        backgroundColor,
+        borderRadius: radius.round,
+        paddingHorizontal: 12,
+        paddingVertical: 6,
+      }}
+    >
+      <Text kind="label" colour={ink}>
+        {children}
+      </Text>
     </View>
   );
 }

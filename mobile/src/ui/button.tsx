@@ -47,7 +47,7 @@ export function Button({ label, onPress, kind = 'main', icon, busy, disabled }: 
       ) : (
         icon && <Icon name={icon} colour={ink} />
       )}
-      <Text kind={kind === 'inline' ? 'label' : 'strong'} colour={ink} align="center">
+      <Text kind={kind === 'inline' ? 'label' : 'strong'} colour={ink} align={ground && 'center'}>
         {label}
       </Text>
     </Touchable>
@@ -67,7 +67,7 @@ export function IconButton({ label, icon, onPress, colour, tinted }: IconButtonP
   const tint = { backgroundColor: useColours().brandTint };
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.round, tinted && tint]}>
-      <Icon name={icon} colour={tinted ? 'brand' : colour} size={tinted ? 'base' : 'bar'} />
+      <Icon name={icon} colour={tinted ? 'brand' : colour} size={tinted ? 'base' : 'medium'} />
     </Touchable>
   );
 }
@@ -82,7 +82,7 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  button: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8 },
   filled: {
     minHeight: size.button,
     paddingHorizontal: space.base,

@@ -43,6 +43,7 @@ export function Chips({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.chipScroll}
       contentContainerStyle={styles.chips}
@@ -78,7 +79,7 @@ export function Chip({
   );
 }
 
-interface ToggleProps {
+export interface ToggleProps {
   label: string;
   on: boolean;
   onChange: (on: boolean) => void;

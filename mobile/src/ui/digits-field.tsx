@@ -4,25 +4,32 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Field, useFieldStyles, type FieldProps } from './field';
 import { Text } from './text';
 
-const PLACES = [0, 1, 2, 3, 4, 5];
 const FOCUS_DELAY_MS = 80;
 
 interface DigitsFieldProps extends FieldProps {
   /** A PIN is hidden as it is typed. A code is shown, and offered by the keyboard. */
   secret?: boolean;
+  length?: number;
   busy?: boolean;
   onEdit?: () => void;
-  /** Called with the sixth digit. The field empties once it is no longer `busy`. */
+  /** Called with the last digit. The field empties once it is no longer `busy`. */
   onComplete: (digits: string) => void;
 }
 
-/** Six boxes over one real input, so that pasting, autofill and screen readers all work. */
-export function DigitsField({ secret, busy, onEdit, onComplete, ...field }: DigitsFieldProps) {
+/** Boxes over one real input, so that pasting, autofill and screen readers all work. */
+export function DigitsField({
+  length = 6,
+  secret,
+  busy,
+  onEdit,
+  onComplete,
+  ...field
+}: DigitsFieldProps) {
   const boxes = useFieldStyles();
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const [typed, setTyped] = useState('');
-  const digits = typed.length === PLACES.length && !busy ? '' : typed;
+  const digits = typed.length === length && !busy ? '' : typed;
 
   // `autoFocus` comes before a sheet has its window, and then Android raises no keyboard.
   useEffect(() => {
@@ -32,17 +39,17 @@ export function DigitsField({ secret, busy, onEdit, onComplete, ...field }: Digi
 
   function change(text: string) {
     if (busy) return;
-    const next = cleanText(text).replace(/\D/g, '').slice(0, PLACES.length);
+    const next = cleanText(text).replace(/\D/g, '').slice(0, length);
     setTyped(next);
     onEdit?.();
-    if (next.length === PLACES.length) onComplete(next);
+    if (next.length === length) onComplete(next);
   }
 
   return (
     <Field {...field}>
       <View>
         <View aria-hidden style={[styles.boxes, busy && styles.busy]}>
-          {PLACES.map((place) => (
+          {Array.from({ length }, (_, place) => (
             <View
               key={place}
               style={[boxes.box, styles.box, focused && place === digits.length && boxes.focused]}

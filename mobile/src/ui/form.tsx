@@ -1,6 +1,6 @@
 import { checked, countryCodes, describeProblem } from '@family/core';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import {
   useController,
   useForm,
@@ -14,19 +14,30 @@ import type { AnyObjectSchema, InferType } from 'yup';
 import { TextField, type FieldProps, type InputProps } from './field';
 import { SelectField, type Option } from './select';
 
-/** A form checked by the very schema that the server uses. `onValid` gets the cleaned values. */
+interface FormOptions<Values> {
+  initial?: DefaultValues<Values>;
+  /** What the server found wrong, to show beside the fields. */
+  problems?: Record<string, string>;
+}
+
+/** A form checked by the very schema that the server uses. `submit` hands on the cleaned values. */
 export function useCheckedForm<Shape extends AnyObjectSchema>(
   shape: Shape,
-  {
-    initial,
-    onValid,
-  }: { initial?: DefaultValues<InferType<Shape>>; onValid: (values: InferType<Shape>) => void },
+  { initial, problems }: FormOptions<InferType<Shape>> = {},
 ) {
   const form = useForm<InferType<Shape>>({
     resolver: standardSchemaResolver(checked(shape)),
     defaultValues: initial,
   });
-  return { ...form, submit: () => void form.handleSubmit((values) => onValid(values))() };
+  const { setError }: { setError(name: string, error: { message: string }): void } = form;
+  useEffect(() => {
+    for (const [name, message] of Object.entries(problems ?? {})) setError(name, { message });
+  }, [problems, setError]);
+  return {
+    ...form,
+    submit: (onValid: (values: InferType<Shape>) => void) =>
+      void form.handleSubmit((values) => onValid(values))(),
+  };
 }
 
 export interface Bound<Values extends FieldValues> extends Omit<FieldProps, 'error'> {

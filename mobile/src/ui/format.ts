@@ -1,5 +1,5 @@
 import { formatMoney, formatRate, type Currency, type Rate } from '@family/core';
-import { useLocales } from 'expo-localization';
+import { useCalendars, useLocales } from 'expo-localization';
 
 function formatsFor(locale: string) {
   const dates = (options: Intl.DateTimeFormatOptions) => (moment: string | Date) =>
@@ -17,10 +17,16 @@ function formatsFor(locale: string) {
     moment: dates({ month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' }),
     month: dates({ month: 'long', year: 'numeric' }),
     monthName: dates({ month: 'long' }),
+    timeIn: (timeZone: string, now: Date) =>
+      dates({ hour: 'numeric', minute: '2-digit', timeZone })(now),
     /** A `YYYY-MM-DD` day, which has no time zone. */
+    dayOfYear: dates({ month: 'long', day: 'numeric', timeZone: 'UTC' }),
     calendarDay: dates({ month: 'long', day: 'numeric', year: 'numeric', timeZone: 'UTC' }),
   };
 }
 
 /** Amounts and dates in the device's own region and time zone. */
-export const useFormat = () => formatsFor(useLocales()[0].languageTag);
+export const useFormat = () => ({
+  ...formatsFor(useLocales()[0].languageTag),
+  timeZone: useCalendars()[0].timeZone ?? 'UTC',
+});

@@ -17,7 +17,7 @@ interface HeadlineProps {
 export function Headline({ icon, tone, amount, struck, children }: HeadlineProps) {
   return (
     <Column centred gap="tight" role="status">
-      <Badge large icon={icon} tone={tone} />
+      <Badge size="large" icon={icon} tone={tone} />
       <Text kind="amount" align="center" figures struck={struck}>
         {amount}
       </Text>

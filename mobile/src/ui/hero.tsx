@@ -21,7 +21,7 @@ export function Hero({ sunrise, children }: { sunrise?: boolean; children: React
 }
 
 /** The brand's mark, rising in the top right corner of its parent. */
-function Sun() {
+export function Sun() {
   const { accent, heroRaised } = useColours();
   return (
     <View aria-hidden style={useStyles().sun}>
@@ -34,20 +34,18 @@ function Sun() {
   );
 }
 
-const LONGEST_AT_FULL_SIZE = 11;
-
-/** A large amount whose cents are smaller, so that the dollars are read first. */
-export function HeroAmount({ children: amount }: { children: string }) {
+/** A large amount, as large as fits. Its cents are smaller, so that the dollars are read first. */
+export function HeroAmount({ giant, children: amount }: { giant?: boolean; children: string }) {
+  const [whole, cents] = amount.split(/(?=[.,]\d\d$)/);
+  const usual = amount.length > 11 ? 'amount' : 'balance';
   return (
-    <Text
-      kind={amount.length > LONGEST_AT_FULL_SIZE ? 'amount' : 'balance'}
-      colour="onHero"
-      figures
-    >
-      {amount.slice(0, -3)}
-      <Text kind="title" colour="onHero" figures>
-        {amount.slice(-3)}
-      </Text>
+    <Text kind={giant && amount.length <= 7 ? 'giant' : usual} colour="onHero" figures>
+      {whole}
+      {cents && (
+        <Text kind="title" colour="onHero" figures>
+          {cents}
+        </Text>
+      )}
     </Text>
   );
 }

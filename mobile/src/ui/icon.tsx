@@ -1,4 +1,5 @@
 // One import each, because the bundler would keep all that the package index names.
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
@@ -10,27 +11,35 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import List from 'lucide-react-native/icons/list';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -43,6 +52,7 @@ const icons = {
   activity: List,
   add: Plus,
   alert: CircleAlert,
+  ask: HandCoins,
   back: ArrowLeft,
   biometrics: ScanFace,
   camera: Camera,
@@ -55,18 +65,25 @@ const icons = {
   delete: Trash2,
   edit: Pencil,
   fee: Receipt,
+  freeze: Snowflake,
+  hide: EyeOff,
   home: House,
   idCard: IdCard,
   info: Info,
   instant: Zap,
+  invite: UserRoundPlus,
+  key: KeyRound,
   library: Images,
   mail: Mail,
   offline: WifiOff,
   open: ChevronDown,
   people: UsersRound,
   person: UserRound,
+  purchase: ShoppingBasket,
   receive: ArrowDownToLine,
   received: ArrowDownLeft,
+  replace: RefreshCw,
+  reveal: Eye,
   rewards: Sprout,
   search: Search,
   send: Send,
@@ -74,12 +91,13 @@ const icons = {
   share: Share,
   shield: ShieldCheck,
   signOut: LogOut,
+  simple: ALargeSmall,
   timer: Timer,
   undo: Undo2,
   wallet: Wallet,
 };
 
-const sizes = { small: 16, base: 20, bar: 24, large: 32 };
+const sizes = { small: 16, base: 20, medium: 24, large: 32 };
 
 export type IconName = keyof typeof icons;
 

@@ -14,8 +14,9 @@ export function Column({
   fill,
   centred,
   padded,
+  footed,
   ...rest
-}: LayoutProps & { padded?: boolean }) {
+}: LayoutProps & { padded?: boolean; footed?: boolean }) {
   const styles = useStyles();
   return (
     <View
@@ -24,6 +25,7 @@ export function Column({
         fill && styles.fill,
         centred && styles.centred,
         padded && styles.padded,
+        footed && styles.footed,
       ]}
       {...rest}
     />
@@ -86,6 +88,7 @@ export function Divider() {
 
 const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
+  footed: { paddingBottom: space.base },
   padded: { paddingTop: space.base, paddingBottom: space.close },
   centred: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center' },

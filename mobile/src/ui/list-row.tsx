@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge, type BadgeProps } from './badge';
+import { Toggle, type ToggleProps } from './choices';
 import { Caption, Text } from './text';
 import { space, type Colour } from './theme';
 import { Touchable } from './touchable';
@@ -44,6 +45,21 @@ export function ListRow({
       </Body>
       {control}
     </View>
+  );
+}
+
+/** A row whose control is a switch, named by the row's title. */
+export function ToggleRow({
+  on,
+  onChange,
+  disabled,
+  ...row
+}: ListRowProps & Omit<ToggleProps, 'label'>) {
+  return (
+    <ListRow
+      {...row}
+      control={<Toggle label={row.title} on={on} onChange={onChange} disabled={disabled} />}
+    />
   );
 }
 

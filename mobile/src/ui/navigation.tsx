@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Icon, type IconName } from './icon';
 import { LARGE_TYPE_SCALE, Text, type } from './text';
@@ -78,7 +79,7 @@ export function TabBar({
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <Icon name={icon} colour={colour} size="bar" />
+            <Icon name={icon} colour={colour} size="medium" />
             <Text
               kind={selected ? 'label' : 'caption'}
               colour={colour}
@@ -89,6 +90,16 @@ export function TabBar({
           </Touchable>
         );
       })}
+    </View>
+  );
+}
+
+/** Stands where the tab bar would. */
+export function BottomBar({ children }: { children: ReactNode }) {
+  const paddingBottom = useSafeAreaInsets().bottom + space.base;
+  return (
+    <View style={{ paddingHorizontal: space.gutter, paddingTop: space.tight, paddingBottom }}>
+      {children}
     </View>
   );
 }

@@ -10,10 +10,18 @@ interface NoticeProps {
   icon?: IconName;
   title?: string;
   children: string;
+  mainAction?: ButtonProps;
   action?: ButtonProps;
 }
 
-export function Notice({ tone = 'notice', icon, title, children, action }: NoticeProps) {
+export function Notice({
+  tone = 'notice',
+  icon,
+  title,
+  children,
+  mainAction,
+  action,
+}: NoticeProps) {
   const { ground, ink } = tones[tone];
   const trouble = tone === 'trouble';
   useAnnouncement(trouble ? children : undefined);
@@ -27,7 +35,8 @@ export function Notice({ tone = 'notice', icon, title, children, action }: Notic
         {title && <Text kind="strong">{title}</Text>}
         <Text>{children}</Text>
         {action && (
-          <View style={styles.action}>
+          <View style={[styles.actions, mainAction ? styles.spaced : styles.tucked]}>
+            {mainAction && <Button {...mainAction} />}
             <Button kind="link" {...action} />
           </View>
         )}
@@ -51,5 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   words: { flex: 1, gap: space.hair, marginTop: -1 },
-  action: { alignItems: 'flex-start', marginBottom: -space.close },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.base },
+  spaced: { marginTop: space.close },
+  tucked: { marginBottom: -space.close },
 });

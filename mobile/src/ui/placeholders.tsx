@@ -56,7 +56,7 @@ interface MessageProps {
 export function Message({ icon, tone, title, text, children }: MessageProps) {
   return (
     <View style={useStyles().message}>
-      <Badge large icon={icon} tone={tone} />
+      <Badge size="large" icon={icon} tone={tone} />
       <Column gap="tight" role="status">
         <Text kind="heading" align="center">
           {title}

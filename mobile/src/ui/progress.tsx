@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { radius, themedStyles } from './theme';
 
 /** Decoration: the words beside it say the same. */
-export function ProgressBar({ done, of }: { done: number; of: number }) {
+export function ProgressBar({ done, of, onHero }: { done: number; of: number; onHero?: boolean }) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.track}>
-      <View style={[styles.done, { flex: Math.max(done, 0) }]} />
+    <View aria-hidden style={[styles.track, onHero && styles.heroTrack]}>
+      <View style={[styles.done, onHero && styles.heroDone, { flex: Math.max(done, 0) }]} />
       <View style={{ flex: Math.max(of - done, 0) }} />
     </View>
   );
@@ -19,5 +19,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.round,
     backgroundColor: colours.brandTint,
   },
+  heroTrack: { backgroundColor: colours.heroRaised },
+  heroDone: { backgroundColor: colours.accent },
   done: { borderRadius: radius.round, backgroundColor: colours.brand },
 }));

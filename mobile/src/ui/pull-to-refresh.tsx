@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { Platform, RefreshControl, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Spinner } from './placeholders';
 import { useColours } from './theme';
 
@@ -8,6 +9,7 @@ const PULL_DISTANCE = 80;
 /** Props for a scrolling view, and the spinner to put at its top where the platform draws none. */
 export function usePullToRefresh(refresh?: () => Promise<unknown>) {
   const { brand } = useColours();
+  const { top } = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
   const touch = useRef({ scrolled: 0, startedAt: Infinity });
 
@@ -19,7 +21,12 @@ export function usePullToRefresh(refresh?: () => Promise<unknown>) {
   if (!refresh) return {};
   if (Platform.OS !== 'web') {
     const refreshControl = (
-      <RefreshControl refreshing={refreshing} onRefresh={start} tintColor={brand} />
+      <RefreshControl
+        refreshing={refreshing}
+        onRefresh={start}
+        tintColor={brand}
+        progressViewOffset={top}
+      />
     );
     return { props: { refreshControl } };
   }

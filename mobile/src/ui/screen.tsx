@@ -3,7 +3,6 @@ import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Row } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Title } from './text';
 import { size, space, themedStyles } from './theme';
@@ -11,6 +10,8 @@ import { size, space, themedStyles } from './theme';
 interface FrameProps {
   /** Edge to edge, above the content, and scrolling with it. */
   top?: ReactNode;
+  /** For a `top` that is the brand's panel. */
+  hero?: boolean;
   /** The main action. It stays at the bottom, clear of the keyboard. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
@@ -43,20 +44,18 @@ export function Screen({
 /** A screen above the tab bar, which keeps it clear of the home bar. */
 export const TabScreen = (frame: FrameProps) => <Frame {...frame} bottomInset={0} />;
 
-export function TabTitle({ children, action }: { children: string; action?: ReactNode }) {
+export function TabTitle({ children }: { children: string }) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[useStyles().tabTitle, { marginTop: top + space.gutter }]}>
-      <Row spread>
-        <Title>{children}</Title>
-        {action}
-      </Row>
+      <Title>{children}</Title>
     </View>
   );
 }
 
 function Frame({
   top,
+  hero,
   footer,
   onRefresh,
   fixed,
@@ -64,6 +63,7 @@ function Frame({
   bottomInset,
 }: FrameProps & { bottomInset: number }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
   const headerHeight = use(HeaderHeightContext) ?? 0;
   const content = (
@@ -94,6 +94,8 @@ function Frame({
           {content}
         </ScrollView>
       )}
+      {/* Without a header, this keeps the content from scrolling through the status bar. */}
+      {top && <View style={[styles.statusBar, hero && styles.onHero, { height: insets.top }]} />}
       {footer && <View style={styles.footer}>{footer}</View>}
       <View style={{ height: bottomInset }} />
     </KeyboardAvoidingView>
@@ -102,6 +104,8 @@ function Frame({
 
 const useStyles = themedStyles((colours) => ({
   page: { flex: 1, backgroundColor: colours.page },
+  statusBar: { position: 'absolute', top: 0, width: '100%', backgroundColor: colours.page },
+  onHero: { backgroundColor: colours.hero },
   grow: { flexGrow: 1 },
   content: {
     flexGrow: 1,

@@ -7,9 +7,11 @@ import { useColours, type Colour } from './theme';
 export const fonts = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 
 export const type = StyleSheet.create({
+  giant: { fontFamily: 'Inter_700Bold', fontSize: 60, lineHeight: 68, letterSpacing: -1.5 },
   balance: { fontFamily: 'Inter_700Bold', fontSize: 44, lineHeight: 52, letterSpacing: -1 },
   amount: { fontFamily: 'Inter_700Bold', fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
   title: { fontFamily: 'Inter_700Bold', fontSize: 27, lineHeight: 34, letterSpacing: -0.6 },
+  large: { fontFamily: 'Inter_600SemiBold', fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: 'Inter_600SemiBold', fontSize: 17, lineHeight: 24 },
   strong: { fontFamily: 'Inter_600SemiBold', fontSize: 15, lineHeight: 21 },
   body: { fontFamily: 'Inter_400Regular', fontSize: 15, lineHeight: 22 },
@@ -21,7 +23,7 @@ export const type = StyleSheet.create({
 
 /** Type that starts large needs less enlarging, and has less room for it. */
 export const LARGE_TYPE_SCALE = 1.3;
-const largeKinds = new Set(['balance', 'amount', 'title']);
+const largeKinds = new Set(['giant', 'large', 'balance', 'amount', 'title']);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },

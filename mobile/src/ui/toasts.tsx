@@ -1,4 +1,4 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Icon, type IconName } from './icon';
@@ -6,7 +6,14 @@ import { Text } from './text';
 import { radius, size, space, themedStyles } from './theme';
 
 export function toast(message: string, type: 'success' | 'info' | 'error' = 'success'): void {
-  Toast.show({ type, text1: message, visibilityTime: type === 'success' ? 2_500 : 7_000 });
+  // Android leaves a toast at the bottom under the keyboard.
+  const position = Keyboard.isVisible() ? 'top' : 'bottom';
+  Toast.show({
+    type,
+    position,
+    text1: message,
+    visibilityTime: type === 'success' ? 2_500 : 7_000,
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -30,8 +37,9 @@ const config: ToastConfig = {
 };
 
 export function Toasts() {
-  const aboveTheMainAction = useSafeAreaInsets().bottom + size.button + space.wide;
-  return <Toast config={config} position="bottom" bottomOffset={aboveTheMainAction} />;
+  const { top, bottom } = useSafeAreaInsets();
+  const aboveTheMainAction = bottom + size.button + space.wide;
+  return <Toast config={config} topOffset={top + space.close} bottomOffset={aboveTheMainAction} />;
 }
 
 const useStyles = themedStyles((colours) => ({

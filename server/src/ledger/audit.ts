@@ -16,12 +16,26 @@ const faults: Record<string, RawBuilder<unknown>> = {
     left join transactions on account_id = accounts.id and posting_id is not null
     group by 1 having balance_cents <> coalesce(sum(amount_cents), 0)`,
 
-  'A send overdrew its account': sql`
+  'Something we approved overdrew its account': sql`
     select key as id from postings join (
       select posting_id, sum(amount_cents) over (partition by account_id order by posting_id) as left_cents
       from entries where book = 'customer'
     ) as running on posting_id = postings.id
-    where key like 'send:%' and left_cents < 0`,
+    where key ~ '^(send|hold):' and left_cents < 0`,
+
+  'Something we approved passed a monthly limit': sql`
+    select key as id from (
+      select key, limit_cents, sum(spent_cents) over (partition by membership_id, month order by id) as spent
+      from postings where membership_id is not null
+    ) as running
+    where spent > limit_cents`,
+
+  "A member's month differs from its postings": sql`
+    select membership_id as id from member_months full join (
+      select membership_id, month, sum(spent_cents) as posted
+      from postings where membership_id is not null group by 1, 2
+    ) as sums using (membership_id, month)
+    where coalesce(spent_cents, 0) <> coalesce(posted, 0)`,
 
   'A send passed the daily cap': sql`
     with sent as (
@@ -57,6 +71,17 @@ const faults: Record<string, RawBuilder<unknown>> = {
     group by 1
     having coalesce(sum(amount_cents), 0)
       is distinct from case deposits.state when 'completed' then credited_cents else 0 end`,
+
+  'A purchase was not charged what it amounts to': sql`
+    select purchases.id from purchases
+    left join transactions on ref_id = purchases.id and posting_id is not null
+    group by partner_purchase_id
+    having coalesce(sum(amount_cents), 0) <> refunded_cents - held_cents - cleared_cents`,
+
+  'Card holds differ from the open purchases': sql`
+    select 'card_holds' as id
+    where (select coalesce(sum(amount_cents), 0) from entries where book = 'card_holds')
+      <> (select coalesce(sum(held_cents), 0) from purchases)`,
 
   'Payouts in flight differ from the open transfers': sql`
     select 'payouts_in_flight' as id

@@ -1,7 +1,11 @@
-import { randomText } from '../platform/secrets';
+import { createHash } from 'node:crypto';
 
 // No 0, 1, I, L or O, which are misread over the phone, and no vowels to spell a word with.
 const ALPHABET = '23456789BCDFGHJKMNPQRSTVWXZ';
 
-/** What people quote to support about a transfer or a deposit: `K7QM-42XD`. */
-export const newReference = () => `${randomText(ALPHABET, 4)}-${randomText(ALPHABET, 4)}`;
+/** What people quote to support about a transfer, a deposit or a purchase: `K7QM-42XD`. */
+export function referenceOf(id: string): string {
+  const bytes = createHash('sha256').update(id).digest().subarray(0, 8);
+  const letters = Array.from(bytes, (byte) => ALPHABET.charAt(byte % ALPHABET.length)).join('');
+  return `${letters.slice(0, 4)}-${letters.slice(4)}`;
+}

@@ -1,7 +1,9 @@
 import { addSeconds } from 'date-fns';
 import type { FastifyBaseLogger } from 'fastify';
-import { sql } from 'kysely';
+import { sql, type SelectType } from 'kysely';
+import type { Clock } from '../ports/clock';
 import type { Database } from './database';
+import type { DB } from './tables';
 
 // Work with a business time is recorded in its own row's `due_at`. Claiming a row only moves that
 // time on, so whatever a killed process had claimed simply falls due again.
@@ -11,21 +13,23 @@ const CLAIM_SECONDS = 60;
 const TICK_MS = 500;
 const LONGEST_WAIT_SECONDS = 60 * 60;
 
-type DueTable = 'transfers' | 'receivingDetails' | 'partnerEvents';
+type DueTable =
+  'transfers' | 'receivingDetails' | 'partnerEvents' | 'cards' | 'memberships' | 'recentRates';
+type IdOf<Table extends DueTable> = SelectType<DB[Table]['id']>;
 
 /** Does `work` for each row that is due. The work sets the row's next `dueAt`, or clears it. */
-export async function forEachDue(
-  { db, log }: { db: Database; log: FastifyBaseLogger },
-  { table, now }: { table: DueTable; now: Date },
-  work: (id: string) => Promise<void>,
+export async function forEachDue<Table extends DueTable>(
+  { db, clock, log }: { db: Database; clock: Clock; log: FastifyBaseLogger },
+  { table, now }: { table: Table; now: Date },
+  work: (id: IdOf<Table>) => Promise<void>,
 ): Promise<void> {
   for (;;) {
-    const { rows } = await sql<{ id: string }>`
+    const { rows } = await sql<{ id: IdOf<Table> }>`
       with due as materialized (
         select id from ${sql.table(table)} where due_at <= ${now}
         order by due_at limit ${BATCH} for no key update skip locked
       )
-      update ${sql.table(table)} claimed set due_at = ${addSeconds(now, CLAIM_SECONDS)}
+      update ${sql.table(table)} claimed set due_at = ${addSeconds(clock.now(), CLAIM_SECONDS)}
       from due where claimed.id = due.id returning claimed.id`.execute(db);
 
     await Promise.all(

@@ -9,7 +9,7 @@ const LARGEST_SOCKET_MESSAGE = 1024;
 
 export async function createHttp(
   log: FastifyBaseLogger,
-  { webOrigins = [], trustedProxies }: { webOrigins?: string[]; trustedProxies?: string[] },
+  { appUrl, trustedProxies }: { appUrl: string; trustedProxies?: string[] },
 ) {
   const http = fastify({
     loggerInstance: log,
@@ -28,7 +28,7 @@ export async function createHttp(
     (request, body, done) => parseJson(request, body || '{}', done),
   );
   await http.register(cors, {
-    origin: webOrigins,
+    origin: [appUrl],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 7_200,
   });

@@ -1,9 +1,11 @@
 import type {
   Currency,
+  DeclineReason,
   DepositRail,
   DepositState,
   FailureReason,
   PayoutState,
+  PurchaseAmounts,
   RejectionReason,
 } from '@family/core';
 
@@ -39,7 +41,32 @@ export interface IdentityEvent {
   rejection: RejectionReason | null;
 }
 
-export type PartnerEvent = PayoutEvent | DepositEvent | IdentityEvent;
+/** What the issuer tells us of any purchase. Its ids are the issuer's own. */
+export interface PurchaseFacts {
+  purchaseId: string;
+  cardId: string;
+  merchant: string;
+  /** What the whole purchase now comes to at the till. */
+  merchantMinor: number;
+  merchantCurrency: Currency;
+}
+
+/** Asks whether a purchase may hold `amountCents`, or that much more. The issuer waits for us. */
+export interface AuthorizationRequest extends PurchaseFacts {
+  requestId: string;
+  amountCents: number;
+}
+
+/** The whole of a purchase as it now stands. It may be one that we were never asked about. */
+export interface PurchaseEvent extends PurchaseFacts, PurchaseAmounts {
+  type: 'purchase.updated';
+  revision: number;
+  /** The requests that these amounts account for. An approval of any other still holds its money. */
+  requestIds: string[];
+  declined?: { reason: DeclineReason; amountCents: number };
+}
+
+export type PartnerEvent = PayoutEvent | DepositEvent | IdentityEvent | PurchaseEvent;
 
 export interface Webhook {
   headers: Record<string, string | string[] | undefined>;

@@ -7,6 +7,7 @@ import type {
   RecipientDetails,
   Transfer,
 } from '@family/core';
+import type { CardIssuer } from './card-issuer';
 import type { WebhookSource } from './partner-events';
 
 export interface Customer extends PersonalDetails {
@@ -61,4 +62,4 @@ export interface BankRails {
   getPayout(transferId: string, signal: AbortSignal): Promise<PayoutStatus>;
 }
 
-export type Payments = BankRails & WebhookSource;
+export type Payments = CardIssuer & BankRails & WebhookSource;

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { seedSampleAccount } from '@family/dev';
+import { seedSampleFamily } from '@family/dev';
 import { audit } from '@family/server';
 import serveFiles from '@fastify/static';
 import { test as base, expect } from '@playwright/test';
@@ -18,11 +18,11 @@ async function serveWebApp(http) {
 
 /** Each journey has the production web bundle, and a server and a database of its own. */
 export const test = base.extend({
-  withSampleAccount: [false, { option: true }],
+  withSampleFamily: [false, { option: true }],
 
-  async world({ withSampleAccount }, provide) {
+  async world({ withSampleFamily }, provide) {
     const database = await throwawayDatabase();
-    if (withSampleAccount) await seedSampleAccount(database.url);
+    if (withSampleFamily) await seedSampleFamily(database.url);
     const world = await testWorld({ databaseUrl: database.url });
     await serveWebApp(world.http);
     await provide(Object.assign(world, { url: await world.listen() }));
@@ -43,6 +43,13 @@ export const test = base.extend({
     page.on('pageerror', (error) => crashes.push(error.message));
     await provide(phoneOf(page));
     expect(crashes).toEqual([]);
+  },
+
+  /** Someone else's, with storage of its own. */
+  async secondPhone({ browser }, provide) {
+    const context = await browser.newContext({ timezoneId: 'Asia/Manila' });
+    await provide(phoneOf(await context.newPage()));
+    await context.close();
   },
 
   /** Makes an approved person, and opens the app as them. */

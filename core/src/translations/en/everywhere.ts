@@ -11,6 +11,9 @@ export const actions = {
   done: 'Done',
   goBack: 'No, go back',
   noMatch: 'Nothing matches "{{query}}"',
+  save: 'Save',
+  saved: 'Saved',
+  ok: 'OK',
   search: 'Search',
   tryAgain: 'Try again',
 } as const;
@@ -28,11 +31,18 @@ export const connection = {
 export const confirmation = {
   title: 'Enter your PIN',
   pin: 'PIN',
-  newPin: 'New 6-digit PIN',
+  newPin: 'New {{length}}-digit PIN',
+  repeatHint: 'Got it. Type it once more, to be sure.',
   repeatPin: 'The same PIN again',
 } as const;
 
 export const account = {
+  none: "You aren't on any account",
+  ownText: "It's free, and your identity is already confirmed.",
+  openOwn: 'Open my own account',
+  goToOwn: 'Go to my account',
+  maySpendOnly: "The account's owner hasn't turned on sending for you",
+  maySpendOnlyText: 'You can still spend with your card.',
   writeTo: 'Write to {{email}}',
 } as const;
 

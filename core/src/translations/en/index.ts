@@ -1,5 +1,6 @@
 export * from './countries';
 export * from './everywhere';
+export * from './family';
 export * from './joining';
 export * from './mail';
 export * from './money';

@@ -1,6 +1,7 @@
 export const signIn = {
   headline: 'One account for your whole family',
   promises: {
+    card: { title: 'Cards for family abroad', text: 'One balance, with a limit for each person' },
     receive: {
       title: 'Get paid in U.S. dollars',
       text: 'By ACH, wire, SEPA, SPEI or USDC, for free',
@@ -10,6 +11,7 @@ export const signIn = {
   notABank: 'Family Account is not a bank. Fees may apply.',
   email: 'Email',
   emailHint: "New or returning, we'll email you a code. No password.",
+  haveCode: 'I already have a code',
   checkEmail: 'Check your email',
   sentTo: 'We sent a code to {{email}}. It works for 10 minutes.',
   code: '6-digit code',
@@ -74,6 +76,7 @@ export const onboarding = {
   },
   camera: {
     take: 'Take photo',
+    notReady: "The camera wasn't ready. Take it again.",
     library: 'Choose from library',
     denied: "We can't use the camera",
     deniedText: 'Choose a photo from your library instead, or allow the camera in settings.',

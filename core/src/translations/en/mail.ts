@@ -3,6 +3,10 @@ export const mail = {
     subject: 'Your sign-in code is {{code}}',
     text: 'Your sign-in code is {{code}}.\n\nIt works once, for {{minutes}} minutes. We will never ask you for it, so give it to nobody. If you did not ask for a code, you can ignore this email.',
   },
+  invitation: {
+    subject: '{{name}} invited you to their Family Account',
+    text: '{{name}} would like to share their U.S. dollar account with you, with a card of your own.\n\nOpen this link, and sign in with this email address:\n{{link}}\n\nThe invitation lasts 7 days. If you do not know them, ignore this email.',
+  },
 };
 
 export const notices = {
@@ -33,6 +37,38 @@ export const notices = {
   transfer_undelivered: {
     subject: "Your transfer to {{name}} wasn't delivered",
     text: '{{cents, usd}}, fee included, is back in your balance. Open the transfer in the app to see why.',
+  },
+  limit_reached: {
+    subject: "{{name}}'s card was declined",
+    text: 'A purchase was {{cents, usd}} over their monthly limit. You can add that for this month.',
+  },
+  more_asked: {
+    subject: '{{name}} asks for {{cents, usd}} more',
+    text: 'You can add it to their limit for this month, or say no.',
+  },
+  more_granted: {
+    subject: '{{name}} added {{cents, usd}} for this month',
+    text: 'If your card was declined, try it again now.',
+  },
+  more_declined: {
+    subject: "{{name}} couldn't add more this time",
+    text: 'Your monthly limit stays as it is.',
+  },
+  invitation_accepted: {
+    subject: '{{name}} joined your account',
+    text: 'They can order their card once their identity is confirmed.',
+  },
+  invitation_declined: {
+    subject: '{{name}} declined your invitation',
+    text: 'Their place in your account is free again.',
+  },
+  member_left: {
+    subject: '{{name}} left your account',
+    text: 'Their card is cancelled. What they spent stays in your activity.',
+  },
+  member_removed: {
+    subject: "You are no longer on {{name}}'s account",
+    text: 'Your card for it is cancelled. You can still sign in, and open an account of your own.',
   },
 };
 

@@ -2,12 +2,26 @@ export const home = {
   title: 'Home',
   account: 'Family account',
   balance: 'Available balance',
+  ownAccount: 'My account',
+  accountOf: "{{name}}'s account",
+  switchAccount: 'Switch account',
+  canSpend: 'You can spend',
+  canSpendAbout: 'You can spend about',
+  until: 'until {{day}}',
+  untilWithDollars: 'until {{day}} ({{cents, usd}})',
+  spentThisMonth: 'Spent this month',
+  familyBalance: 'Family balance: {{cents, usd}}',
+  myCard: 'My card',
+  whatISpent: 'What I spent',
+  lastPurchase: 'Last purchase',
+  backHome: 'Back to Home',
   recent: 'Recent activity',
   seeAll: 'See all',
   empty: 'No activity yet — add money to get started',
+  nothingSpent: 'What you spend will show here',
   addMoney: 'Add money',
   negative:
-    'Your balance is below zero, because a payment was taken back after it was spent. Nothing can be spent until you add more than {{cents, usd}}.',
+    'Your balance is below zero, because a payment was taken back or a purchase cleared late. Nothing can be spent until you add more than {{cents, usd}}.',
 } as const;
 
 export const activity = {
@@ -28,7 +42,24 @@ export const activity = {
   held: 'held — contact support',
   notReceived: 'Not received',
   depositStates: { pending: 'Pending', held: 'Held', completed: 'Received', reversed: 'Reversed' },
+  member: 'Member',
+  everyone: 'Everyone',
+  sentBy: 'Sent by {{name}}',
+  cardOf: "{{name}}'s card",
+  unknownMerchant: 'Card purchase',
+  moneyBack: 'Money back',
+  declined: 'Declined',
+  declines: {
+    frozen: { word: 'frozen', why: 'The card was frozen or cancelled. No money moved.' },
+    limit: { word: 'limit', why: 'It was over the monthly limit. No money moved.' },
+    balance: { word: 'balance', why: "There wasn't enough in the balance. No money moved." },
+    network: {
+      word: 'card network',
+      why: 'The card network turned it down. No money moved, so it is safe to try again.',
+    },
+  },
   why: {
+    hold: 'This amount is held until the merchant collects it. The final amount can differ, as with a tip.',
     pending: 'This payment is on its way. It joins your balance once the network confirms it.',
     held: "This payment is not in your balance. It came by a network that we don't support, or needs a check.",
     reversed: "The sender's bank took this payment back, so it is not in your balance.",
@@ -36,8 +67,14 @@ export const activity = {
 
   transaction: 'Transaction',
   seeTransfer: 'See the transfer',
-  credited: 'Added to your balance',
-  charged: 'Taken from your balance',
+  steps: {
+    credited: 'Added to the balance',
+    charged: 'Taken from the balance',
+    pending: 'Approved and held',
+    declined: 'Declined',
+  },
+  merchant: 'Merchant',
+  price: 'Price',
   notYet: 'Not yet',
   from: 'From',
   amountSent: 'Amount sent',
@@ -49,6 +86,7 @@ export const activity = {
 
 export const receive = {
   title: 'Receive',
+  onlyOwn: 'To get paid, use an account of your own',
   rails: {
     ach_wire: {
       tab: 'U.S.',

@@ -18,6 +18,8 @@ export const problems = {
 
   email_invalid: 'Enter an email address, like name@example.com.',
   six_digits: 'Enter all 6 digits.',
+  four_digits: 'Enter all 4 digits.',
+  already_member: 'This person is already a member, or invited.',
   pin_guessable: 'That PIN is too easy to guess. Avoid repeated or counting digits.',
   pin_mismatch: "The two PINs didn't match. Choose it again.",
 

@@ -80,7 +80,8 @@ export const send = {
   confirm: 'Confirm and send',
   confirmPurpose: 'Send {{amount}} to {{name}} for {{cents, usd}}',
   notSent: 'Not sent',
-  safeToRetry: "It didn't reach us, and no money moved. It's safe to confirm again.",
+  safeToRetry:
+    "We have no record of this send so far. It's safe to confirm again. It can't be sent twice.",
   unknownOutcome:
     "We lost the connection, and are finding out whether this was sent. It can't be sent twice.",
   wentThrough: 'Your transfer did go through. Here it is.',
@@ -118,9 +119,10 @@ export const transfer = {
     other: "Their bank or wallet didn't accept it. Check the details with them.",
   },
   refunded: '{{cents, usd}}, fee included, is back in your balance.',
-  cancel: 'Cancel',
+  cancel: 'Cancel transfer',
   cancelling: 'Cancelling…',
   cancellingText:
-    "We had already passed this on. As soon as we know that it wasn't paid, you get it all back.",
+    "We had already passed this on. It may still be delivered. If it isn't, you get it all back.",
+  stopThroughSupport: 'To cancel it now, tell support within 30 minutes of sending.',
   tooLateToCancel: 'It had already left when you cancelled.',
 } as const;

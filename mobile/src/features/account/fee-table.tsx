@@ -22,11 +22,11 @@ export function FeeTable({ feesCents }: Pick<Terms, 'feesCents'>) {
     cents === null ? t('fees.notOffered') : format.money(cents);
   return (
     <Card>
+      <Fact strong label={t('fees.send')} value={price(feesCents.send)} />
+      <Divider />
       {standardFees.map((fee) => (
         <Fact key={fee} label={t(`fees.${fee}`)} value={price(feesCents[fee])} />
       ))}
-      <Divider />
-      <Fact strong label={t('fees.send')} value={price(feesCents.send)} />
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/notice';
-import { TabScreen, TabTitle } from '../../ui/screen';
 import { useMe } from './me';
 
 export function VerificationBanner() {
@@ -21,10 +20,3 @@ export function VerificationBanner() {
     </Notice>
   );
 }
-
-/** What a tab shows until the person is approved. */
-export const UnverifiedTab = ({ title }: { title: string }) => (
-  <TabScreen top={<TabTitle>{title}</TabTitle>}>
-    <VerificationBanner />
-  </TabScreen>
-);

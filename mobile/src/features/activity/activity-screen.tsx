@@ -11,8 +11,7 @@ import { CardSlice, Column } from '../../ui/layout';
 import { Message, Spinner } from '../../ui/placeholders';
 import { TabScreen, TabTitle } from '../../ui/screen';
 import { Heading } from '../../ui/text';
-import { useMe } from '../account/me';
-import { UnverifiedTab } from '../account/verification-banner';
+import { AccountTab } from '../account/account-tab';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
 import { Filters } from './filters';
@@ -22,10 +21,10 @@ import { useActivity, type Filter } from './use-activity';
 
 export function ActivityScreen() {
   const { t } = useTranslation();
-  return useMe().kycState === 'approved' ? (
-    <Activity />
-  ) : (
-    <UnverifiedTab title={t('activity.title')} />
+  return (
+    <AccountTab title={t('activity.title')}>
+      <Activity />
+    </AccountTab>
   );
 }
 

@@ -15,12 +15,16 @@ interface Description {
 
 /** A transaction in words, for its row and for its own screen. */
 export function describeTransaction(t: TFunction, transaction: Transaction): Description {
-  const { type, state, transfer, counterparty } = transaction;
+  const { type, state, transfer, counterparty, memberName } = transaction;
+  if (transaction.rail === 'card') return describePurchase(t, transaction);
   const name = transfer?.nickname ?? (counterparty || t('activity.unknownSender'));
   const rail = t(`rails.${transaction.rail}`);
 
   if (transfer && type === 'send') {
-    const notes = [transfer.institution ?? rail, t(`transfer.states.${transfer.state}`)];
+    const notes = [
+      memberName ? t('activity.sentBy', { name: memberName }) : (transfer.institution ?? rail),
+      t(`transfer.states.${transfer.state}`),
+    ];
     return {
       icon: 'send',
       tone: isReversed(transfer.state) ? 'trouble' : 'notice',
@@ -64,4 +68,24 @@ export function describeTransaction(t: TFunction, transaction: Transaction): Des
     },
   };
   return { title: name, ...deposits[state] };
+}
+
+function describePurchase(
+  t: TFunction,
+  { type, state, counterparty, memberName, declineReason }: Transaction,
+): Description {
+  const title = counterparty || t('activity.unknownMerchant');
+  const card = memberName ? t('activity.cardOf', { name: memberName }) : t('card.title');
+  if (declineReason) {
+    const notes = [
+      ...(memberName ? [memberName] : []),
+      t('activity.declined'),
+      t(`activity.declines.${declineReason}.word`),
+    ];
+    return { icon: 'declined', tone: 'trouble', title, notes, struck: true };
+  }
+  if (type === 'reversal')
+    return { icon: 'undo', tone: 'good', title, notes: [card, t('activity.moneyBack')] };
+  const notes = state === 'pending' ? [card, t('activity.depositStates.pending')] : [card];
+  return { icon: 'purchase', tone: 'brand', title, notes };
 }

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, Chips } from '../../ui/choices';
 import { useFormat } from '../../ui/format';
-import { OptionSheet } from '../../ui/select';
-import { useAccount } from '../account/use-account';
+import { OptionSheet, type Option } from '../../ui/select';
+import { useAccount, useMay } from '../account/use-account';
+import { useMembers } from '../family/use-members';
 import { useLatestActivity, type Filter } from './use-activity';
 
 const types = ['card', 'send', 'receive', 'reward', 'fee'] as const;
@@ -18,19 +19,35 @@ export function Filters({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [choosing, setChoosing] = useState(false);
-  const { openedAt } = useAccount();
+  const openedAt = useAccount().query.data?.createdAt;
   const latest = useLatestActivity().data?.items[0]?.occurredAt;
   const months = latest && openedAt ? eachMonthOfInterval({ start: latest, end: openedAt }) : [];
+  const people =
+    useMembers().data?.items.flatMap(({ userId, name }) =>
+      userId ? [{ value: userId, label: name }] : [],
+    ) ?? [];
 
   return (
     <Chips>
-      <Chip
-        icon="open"
-        label={filter.month ? format.month(filter.month) : t('activity.month')}
-        on={Boolean(filter.month)}
-        onPress={() => setChoosing(true)}
+      <ChoiceChip
+        title={t('activity.month')}
+        any={t('activity.allMonths')}
+        options={months.map((month) => ({
+          value: month.toISOString(),
+          label: format.month(month),
+        }))}
+        value={filter.month}
+        onChange={(month) => onChange({ ...filter, month })}
       />
+      {useMay('view_all') && people.length > 1 && (
+        <ChoiceChip
+          title={t('activity.member')}
+          any={t('activity.everyone')}
+          options={people}
+          value={filter.userId}
+          onChange={(userId) => onChange({ ...filter, userId })}
+        />
+      )}
       {types.map((type) => (
         <Chip
           key={type}
@@ -39,18 +56,34 @@ export function Filters({
           onPress={() => onChange({ ...filter, type: filter.type === type ? undefined : type })}
         />
       ))}
+    </Chips>
+  );
+}
+
+interface ChoiceChipProps {
+  title: string;
+  /** The name of choosing none. */
+  any: string;
+  options: Option<string>[];
+  value?: string;
+  onChange: (value?: string) => void;
+}
+
+function ChoiceChip({ title, any, options, value = '', onChange }: ChoiceChipProps) {
+  const [choosing, setChoosing] = useState(false);
+  const label = options.find((option) => option.value === value)?.label ?? title;
+  return (
+    <>
+      <Chip icon="open" label={label} on={value !== ''} onPress={() => setChoosing(true)} />
       {choosing && (
         <OptionSheet
-          title={t('activity.month')}
-          options={[
-            { value: '', label: t('activity.allMonths') },
-            ...months.map((month) => ({ value: month.toISOString(), label: format.month(month) })),
-          ]}
-          value={filter.month ?? ''}
-          onChange={(month) => onChange({ ...filter, month: month || undefined })}
+          title={title}
+          options={[{ value: '', label: any }, ...options]}
+          value={value}
+          onChange={(chosen) => onChange(chosen || undefined)}
           onClose={() => setChoosing(false)}
         />
       )}
-    </Chips>
+    </>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Message } from '../../ui/placeholders';
+import { useMay } from '../account/use-account';
 
 export function AddMoneyButton() {
   const { t } = useTranslation();
@@ -10,6 +11,7 @@ export function AddMoneyButton() {
 
 export function NoActivity() {
   const { t } = useTranslation();
+  if (!useMay('view_all')) return <Message icon="card" title={t('home.nothingSpent')} />;
   return (
     <Message icon="wallet" title={t('home.empty')}>
       <AddMoneyButton />

@@ -54,6 +54,9 @@ function Detail({ transaction }: { transaction: TransactionDetail }) {
     occurredAt,
   } = transaction;
   const { icon, tone, title, notes, struck } = describeTransaction(t, transaction);
+  const { declineReason } = transaction;
+  const isPurchase = transaction.rail === 'card';
+  const otherParty = isPurchase ? 'activity.merchant' : 'transfer.recipient';
   const steps = deposit?.timeline.map(({ state, at }) => ({
     label: t(`activity.depositStates.${state}`),
     at,
@@ -71,24 +74,24 @@ function Detail({ transaction }: { transaction: TransactionDetail }) {
       {(deposit?.state === 'pending' || deposit?.state === 'reversed') && (
         <Notice>{t(`activity.why.${deposit.state}`)}</Notice>
       )}
+      {declineReason && <Notice>{t(`activity.declines.${declineReason}.why`)}</Notice>}
+      {isPurchase && transaction.state === 'pending' && <Notice>{t('activity.why.hold')}</Notice>}
       <Timeline
         steps={
           steps ?? [
             {
-              label: t(amountCents > 0 ? 'activity.credited' : 'activity.charged'),
+              label: t(`activity.steps.${onlyStepOf(transaction)}`),
               at: occurredAt,
+              stopped: struck,
             },
           ]
         }
       />
       <Card>
-        <Fact
-          label={t(deposit ? 'activity.from' : 'transfer.recipient')}
-          value={counterparty || title}
-        />
+        <Fact label={t(deposit ? 'activity.from' : otherParty)} value={counterparty || title} />
         {originalMinor !== null && originalCurrency && (
           <Fact
-            label={t('activity.amountSent')}
+            label={t(isPurchase ? 'activity.price' : 'activity.amountSent')}
             value={format.money(originalMinor, originalCurrency)}
           />
         )}
@@ -103,4 +106,9 @@ function Detail({ transaction }: { transaction: TransactionDetail }) {
       </Card>
     </>
   );
+}
+
+function onlyStepOf({ state, amountCents }: TransactionDetail) {
+  if (state === 'pending' || state === 'declined') return state;
+  return amountCents > 0 ? 'credited' : 'charged';
 }

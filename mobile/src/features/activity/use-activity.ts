@@ -10,6 +10,7 @@ export interface Filter {
   type?: Transaction['type'];
   /** The month's first instant, in the device's time zone. */
   month?: string;
+  userId?: string;
 }
 
 export function useLatestActivity() {
@@ -17,15 +18,21 @@ export function useLatestActivity() {
   return useQuery(useApi().accounts.transactions.queryOptions({ input }));
 }
 
-export function useActivity({ type, month }: Filter) {
+export function useActivity({ type, month, userId }: Filter) {
   const id = useAccountId();
   const during = month && { from: month, before: startOfMonth(addMonths(month, 1)).toISOString() };
   return useInfiniteQuery(
     useApi().accounts.transactions.infiniteOptions({
-      input: (cursor: string | null) => ({ id, type, ...during, cursor: cursor ?? undefined }),
+      input: (cursor: string | null) => ({
+        id,
+        type,
+        userId,
+        ...during,
+        cursor: cursor ?? undefined,
+      }),
       initialPageParam: null,
       getNextPageParam: ({ nextCursor }) => nextCursor,
-      ...((type ?? month) && unsaved),
+      ...((type ?? month ?? userId) && unsaved),
     }),
   );
 }

@@ -1,5 +1,6 @@
 import type { Confirmation } from '@family/core';
 import { createContext, use, useState, type ReactNode } from 'react';
+import { useApi } from '../../api/client';
 import { wasRefused } from '../../api/failures';
 import { useDevice } from '../../device/device';
 import { useMe } from '../account/me';
@@ -22,12 +23,16 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
  * the PIN. Resolves to what `act` gives, or to undefined if the person backs out.
  */
 export function useConfirm() {
+  const api = useApi();
   const ask = use(AskForPin);
   const { biometrics } = useDevice();
   const { hasBiometrics } = useMe();
 
   return async <Result,>(purpose: string, act: (confirmation: Confirmation) => Promise<Result>) => {
-    const deviceSecret = hasBiometrics && (await biometrics?.release(purpose).catch(() => null));
+    const deviceSecret =
+      hasBiometrics && (await biometrics?.release(purpose).catch(() => undefined));
+    // The phone has dropped the secret, so Settings should offer to enrol again.
+    if (deviceSecret === null) await api.signIn.removeBiometrics.call();
     try {
       if (deviceSecret) return await act({ deviceSecret });
     } catch (error) {

@@ -1,16 +1,23 @@
-import { describeProblem, parseNewPin, type FieldProblem } from '@family/core';
+import { describeProblem, parseCardPin, parseNewPin, type FieldProblem } from '@family/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DigitsField } from '../../ui/digits-field';
 
 /** Asks for a new PIN, and then for the same again. */
-export function NewPinField({ onChosen }: { onChosen: (pin: string) => void }) {
+export function NewPinField({
+  forCard,
+  onChosen,
+}: {
+  forCard?: boolean;
+  onChosen: (pin: string) => void;
+}) {
   const { t } = useTranslation();
+  const length = forCard ? 4 : 6;
   const [first, setFirst] = useState<string>();
   const [problem, setProblem] = useState<FieldProblem>();
 
   function choose(pin: string) {
-    const parsed = parseNewPin(pin);
+    const parsed = forCard ? parseCardPin(pin) : parseNewPin(pin);
     if (parsed.ok) setFirst(pin);
     else setProblem(parsed.reason);
   }
@@ -24,7 +31,9 @@ export function NewPinField({ onChosen }: { onChosen: (pin: string) => void }) {
   return (
     <DigitsField
       secret
-      label={t(first ? 'confirmation.repeatPin' : 'confirmation.newPin')}
+      length={length}
+      hint={first && t('confirmation.repeatHint')}
+      label={t(first ? 'confirmation.repeatPin' : 'confirmation.newPin', { length })}
       error={problem && describeProblem(t, problem)}
       onEdit={() => setProblem(undefined)}
       onComplete={first ? repeat : choose}

@@ -1,8 +1,12 @@
 import { isToday } from 'date-fns/isToday';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../api/connection';
 import { describeFailure } from '../../api/failures';
+import type { Write } from '../../api/use-write';
+import { Button, type ButtonProps } from '../../ui/button';
 import { useFormat } from '../../ui/format';
+import { ToggleRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 
 export function OfflineNotice({ updatedAt }: { updatedAt?: number }) {
@@ -17,9 +21,35 @@ export function OfflineNotice({ updatedAt }: { updatedAt?: number }) {
   );
 }
 
-/** Stands above a write's button, and says why it cannot go or why it failed. */
-export function WriteNotice({ write }: { write: { offline: boolean; error: unknown } }) {
+export function FailureNotice({ error }: { error: unknown }) {
   const { t } = useTranslation();
-  if (write.offline) return <OfflineNotice />;
-  return write.error ? <Notice tone="trouble">{describeFailure(t, write.error)}</Notice> : null;
+  return error ? <Notice tone="trouble">{describeFailure(t, error)}</Notice> : null;
+}
+
+/** The button that starts a write, under why it cannot go or why it failed. */
+export function WriteButton({ write, disabled, ...button }: ButtonProps & { write: Write<never> }) {
+  return (
+    <>
+      {write.offline ? <OfflineNotice /> : <FailureNotice error={write.error} />}
+      <Button busy={write.busy} disabled={write.offline || disabled} {...button} />
+    </>
+  );
+}
+
+type WriteToggleProps = Omit<ComponentProps<typeof ToggleRow>, 'onChange'> & {
+  write: Write<boolean>;
+};
+
+/** A switch that is a write. A failure takes the place of its subtitle. */
+export function WriteToggle({ write, disabled, subtitle, ...row }: WriteToggleProps) {
+  const { t } = useTranslation();
+  return (
+    <ToggleRow
+      {...row}
+      subtitle={write.error ? describeFailure(t, write.error) : subtitle}
+      subtitleColour={write.error ? 'trouble' : 'soft'}
+      disabled={write.offline || disabled}
+      onChange={write.run}
+    />
+  );
 }

@@ -1,72 +1,52 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient } from '../../api/client';
 import { useOnline } from '../../api/connection';
-import { Button, ButtonRow, IconButton } from '../../ui/button';
-import { useFormat } from '../../ui/format';
-import { Hero, HeroAmount } from '../../ui/hero';
+import { Button, ButtonRow } from '../../ui/button';
 import { CardList, Column, Row } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
-import { TabScreen } from '../../ui/screen';
-import { Caption, Heading, Title } from '../../ui/text';
-import { useMe } from '../account/me';
-import { SupportNotice } from '../account/support-notice';
-import { useAccount } from '../account/use-account';
-import { VerificationBanner } from '../account/verification-banner';
+import { Heading } from '../../ui/text';
+import { NoAccess } from '../account/account-tab';
+import { useAccount, useMay, useMembership } from '../account/use-account';
 import { AddMoneyButton, NoActivity } from '../activity/no-activity';
 import { TransactionRow } from '../activity/transaction-row';
 import { useLatestActivity } from '../activity/use-activity';
 import { Loaded } from '../connection/loaded';
-import { OfflineNotice } from '../connection/notices';
+import { useMayAsk } from '../family/ask-screen';
+import { AccountNotices } from './account-notices';
+import { HomeFrame } from './home-frame';
+import { LeadingFigure } from './leading-figure';
+import { SimpleHome } from './simple-home';
 
 export function HomeScreen() {
-  return useMe().kycState === 'approved' ? (
-    <AccountHome />
-  ) : (
+  const simple = useMembership()?.simpleView;
+  if (useMay('view_own')) return simple ? <SimpleHome /> : <FullHome />;
+  return (
     <HomeFrame>
-      <VerificationBanner />
+      <NoAccess />
     </HomeFrame>
   );
 }
 
-function HomeFrame({ hero, children }: { hero?: ReactNode; children: ReactNode }) {
-  const { t } = useTranslation();
-  const top = (
-    <Hero>
-      <Row spread>
-        <Title kind="heading" colour="onHero">
-          {t('home.account')}
-        </Title>
-        <IconButton
-          icon="settings"
-          colour="onHero"
-          label={t('settings.title')}
-          onPress={() => router.push('/settings')}
-        />
-      </Row>
-      {hero}
-    </Hero>
-  );
-  return (
-    <TabScreen top={top} onRefresh={useClient().refresh}>
-      {children}
-    </TabScreen>
-  );
-}
+const FullHome = () => (
+  <HomeFrame
+    hero={
+      <>
+        <LeadingFigure />
+        <QuickActions />
+      </>
+    }
+  >
+    <AccountNotices />
+    <RecentActivity />
+  </HomeFrame>
+);
 
-function AccountHome() {
+function QuickActions() {
   const { t } = useTranslation();
-  const format = useFormat();
   const online = useOnline();
-  const { balanceCents, frozen, updatedAt } = useAccount();
-  const hero = (
-    <>
-      <Column gap="none" accessible>
-        <Caption colour="onHeroSoft">{t('home.balance')}</Caption>
-        <HeroAmount>{balanceCents === undefined ? '…' : format.money(balanceCents)}</HeroAmount>
-      </Column>
-      <ButtonRow>
+  const maySend = useMay('send');
+  return (
+    <ButtonRow>
+      {maySend && (
         <Button
           kind="accent"
           icon="send"
@@ -74,29 +54,35 @@ function AccountHome() {
           disabled={!online}
           onPress={() => router.navigate('/send')}
         />
+      )}
+      <Button
+        kind="onHero"
+        icon="receive"
+        label={t('receive.title')}
+        onPress={() => router.push('/receive')}
+      />
+      <Button
+        kind={maySend ? 'onHero' : 'accent'}
+        icon="card"
+        label={t('card.title')}
+        onPress={() => router.navigate('/card')}
+      />
+      {useMayAsk() && (
         <Button
           kind="onHero"
-          icon="receive"
-          label={t('receive.title')}
-          onPress={() => router.push('/receive')}
+          icon="ask"
+          label={t('ask.title')}
+          onPress={() => router.push('/ask')}
         />
-      </ButtonRow>
-    </>
-  );
-  return (
-    <HomeFrame hero={hero}>
-      <OfflineNotice updatedAt={updatedAt} />
-      {frozen && <SupportNotice>{t('refusals.account_frozen')}</SupportNotice>}
-      {balanceCents !== undefined && balanceCents < 0 && (
-        <Notice>{t('home.negative', { cents: -balanceCents })}</Notice>
       )}
-      <RecentActivity outOfMoney={balanceCents !== undefined && balanceCents <= 0} />
-    </HomeFrame>
+    </ButtonRow>
   );
 }
 
-function RecentActivity({ outOfMoney }: { outOfMoney: boolean }) {
+function RecentActivity() {
   const { t } = useTranslation();
+  const { balanceCents = Infinity } = useAccount();
+  const shouldAddMoney = useMay('view_all') && balanceCents <= 0;
   return (
     <Loaded query={useLatestActivity()}>
       {({ items }) =>
@@ -104,7 +90,7 @@ function RecentActivity({ outOfMoney }: { outOfMoney: boolean }) {
           <NoActivity />
         ) : (
           <Column gap="none">
-            {outOfMoney && <AddMoneyButton />}
+            {shouldAddMoney && <AddMoneyButton />}
             <Row spread>
               <Heading>{t('home.recent')}</Heading>
               <Button

@@ -45,7 +45,13 @@ export function CameraScreen() {
       title={t(`onboarding.photos.${name}.title`)}
       footer={
         <>
-          {keep.isError && <Notice tone="trouble">{t('onboarding.camera.unreadable')}</Notice>}
+          {keep.isError && (
+            <Notice tone="trouble">
+              {t(
+                `onboarding.camera.${keep.variables === pickFromLibrary ? 'unreadable' : 'notReady'}`,
+              )}
+            </Notice>
+          )}
           {showsCamera && (
             <Button
               icon="camera"

@@ -93,7 +93,6 @@ function useDetailsForm() {
     legalName && dob && country && address ? { legalName, dob, country, address } : {};
   const form = useCheckedForm(personalDetails, {
     initial: draft.details ?? lastSubmitted,
-    onValid,
   });
 
   function onValid(details: PersonalDetails) {
@@ -106,5 +105,5 @@ function useDetailsForm() {
     amend({ details });
     router.push('/onboarding/fees');
   }
-  return form;
+  return { control: form.control, submit: () => form.submit(onValid) };
 }

@@ -15,15 +15,20 @@ import { Step } from './step';
 export function DocumentScreen() {
   const { t } = useTranslation();
   const { hasPin } = useMe();
-  const [{ document: initial, photos, pin }, amend] = useDraft();
-  const { control, setValue, submit } = useCheckedForm(identityDocument, {
-    initial,
-    onValid(document) {
-      amend({ document });
-      router.push(hasPin || pin ? '/onboarding/summary' : '/onboarding/pin');
-    },
+  const [{ documentAsTyped: initial, photos, pin }, amend] = useDraft();
+  const { control, setValue, submit } = useCheckedForm(identityDocument, { initial });
+  function proceed(document: IdentityDocument) {
+    amend({ document });
+    router.push(hasPin || pin ? '/onboarding/summary' : '/onboarding/pin');
+  }
+  const [documentType, documentNumber] = useWatch({
+    control,
+    name: ['documentType', 'documentNumber'],
   });
-  const documentType = useWatch({ control, name: 'documentType' });
+  useEffect(
+    () => amend({ documentAsTyped: { documentType, documentNumber } }),
+    [amend, documentType, documentNumber],
+  );
 
   // Photos are taken on a screen of their own, and come back through the draft.
   useEffect(() => {
@@ -32,7 +37,10 @@ export function DocumentScreen() {
   }, [photos, setValue]);
 
   return (
-    <Step name="document" footer={<Button label={t('actions.continue')} onPress={submit} />}>
+    <Step
+      name="document"
+      footer={<Button label={t('actions.continue')} onPress={() => submit(proceed)} />}
+    >
       <FormSelect
         control={control}
         name="documentType"

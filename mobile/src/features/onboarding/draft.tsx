@@ -8,6 +8,7 @@ interface Draft {
   details?: PersonalDetails;
   consent?: boolean;
   photos?: Partial<Record<PhotoName, string>>;
+  documentAsTyped?: Partial<IdentityDocument>;
   document?: IdentityDocument;
   pin?: string;
 }

@@ -21,25 +21,19 @@ export function FeesScreen() {
   return (
     <Step
       name="fees"
-      footer={
-        terms.data && (
-          <>
-            <Checkbox
-              label={t('onboarding.fees.consent')}
-              on={consent}
-              onChange={(on) => amend({ consent: on })}
-            />
-            {tried && !consent && <FieldError>{t('problems.consent_required')}</FieldError>}
-            <Button label={t('actions.continue')} onPress={proceed} />
-          </>
-        )
-      }
+      footer={terms.data && <Button label={t('actions.continue')} onPress={proceed} />}
     >
       <Loaded query={terms}>
         {({ feesCents, providerName }) => (
           <>
             <FeeTable feesCents={feesCents} />
             <Caption>{t('onboarding.fees.howMoneyLeaves', { providerName })}</Caption>
+            <Checkbox
+              label={t('onboarding.fees.consent')}
+              on={consent}
+              onChange={(on) => amend({ consent: on })}
+            />
+            {tried && !consent && <FieldError>{t('problems.consent_required')}</FieldError>}
           </>
         )}
       </Loaded>

@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
 import { Caption, Text } from '../../ui/text';
@@ -19,7 +20,7 @@ interface StepProps {
 
 export function Step({ name, children, ...screen }: StepProps) {
   const { t } = useTranslation();
-  const { hasPin, kycState } = useMe();
+  const { hasPin, kycState, kycRejection } = useMe();
   const [draft] = useDraft();
   if (kycState === 'pending' && !draft.details) return <Redirect href="/" />;
   // A reloaded page has lost the earlier steps.
@@ -34,6 +35,9 @@ export function Step({ name, children, ...screen }: StepProps) {
         <ProgressBar done={place.step} of={place.steps} />
       </Column>
       <Text colour="soft">{t(`onboarding.${name}.why`)}</Text>
+      {kycRejection && (name === 'details' || name === 'document') && (
+        <Notice>{t(`verification.fix.${kycRejection}`)}</Notice>
+      )}
       {children}
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { describeProblem, type IdentitySubmission } from '@family/core';
-import { useCalendars } from 'expo-localization';
 import { Redirect, router, useNavigation } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,7 @@ import { LargeFact } from '../../ui/facts';
 import { FieldError } from '../../ui/field';
 import { useFormat } from '../../ui/format';
 import { CardList } from '../../ui/layout';
-import { WriteNotice } from '../connection/notices';
+import { WriteButton } from '../connection/notices';
 import { useDraft } from './draft';
 import { Step } from './step';
 
@@ -19,7 +18,7 @@ export function SummaryScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const [{ details, document, consent, pin }] = useDraft();
-  const timeZone = useCalendars()[0].timeZone ?? 'UTC';
+  const timeZone = format.timeZone;
   const submit = useSubmit();
   if (!details || !document || !consent) return <Redirect href="/onboarding/details" />;
 
@@ -30,14 +29,12 @@ export function SummaryScreen() {
       name="summary"
       footer={
         <>
-          <WriteNotice write={submit} />
           {Object.entries(fieldProblemsOf(submit.error)).map(([name, problem]) => (
             <FieldError key={name}>{describeProblem(t, problem)}</FieldError>
           ))}
-          <Button
+          <WriteButton
+            write={submit}
             label={t('onboarding.summary.submit')}
-            busy={submit.busy}
-            disabled={submit.offline}
             onPress={() => submit.run({ ...details, ...document, consent, pin, timeZone })}
           />
         </>

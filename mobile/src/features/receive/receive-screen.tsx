@@ -12,12 +12,25 @@ import { Message, Spinner } from '../../ui/placeholders';
 import { QrCode } from '../../ui/qr-code';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { OwnAccountOffer } from '../account/own-account-offer';
+import { useMay } from '../account/use-account';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
 import { detailLines } from './detail-lines';
 import { useIssuing, useReceivingDetail } from './use-receiving-detail';
 
 export function ReceiveScreen() {
+  const { t } = useTranslation();
+  return useMay('view_all') ? (
+    <Receive />
+  ) : (
+    <Screen title={t('receive.title')}>
+      <OwnAccountOffer title={t('receive.onlyOwn')} />
+    </Screen>
+  );
+}
+
+function Receive() {
   const { t } = useTranslation();
   const [rail, setRail] = useState<ReceivingRail>('ach_wire');
   const query = useReceivingDetail(rail);

@@ -1,4 +1,5 @@
 import type { RecipientFields } from '@family/core';
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
@@ -13,16 +14,28 @@ const commonest = {
   country: 'PH',
 } as const;
 
+// People leave to look a number up, and find the form as they left it.
+const draftKey = ['recipient-draft'];
+
 export function AddRecipientScreen() {
   const { t } = useTranslation();
   const api = useApi();
+  const queryClient = useQueryClient();
   const remember = useRemember();
 
   async function add(fields: RecipientFields) {
     const recipient = await api.recipients.create.call(fields);
     remember(recipient);
+    queryClient.removeQueries({ queryKey: draftKey });
     toast(t('recipients.saved'));
     router.replace(`/send/${recipient.id}`);
   }
-  return <RecipientForm title={t('recipients.add')} initial={commonest} onSave={add} />;
+  return (
+    <RecipientForm
+      title={t('recipients.add')}
+      initial={queryClient.getQueryData(draftKey) ?? commonest}
+      onEdit={(fields) => queryClient.setQueryData(draftKey, fields)}
+      onSave={add}
+    />
+  );
 }

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { Screen } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
-import { AskFirstButton } from '../confirmation/ask-first-button';
+import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
 import { Loaded, NotFound } from '../connection/loaded';
 import { RecipientForm } from './recipient-form';

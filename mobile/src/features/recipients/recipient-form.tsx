@@ -6,34 +6,41 @@ import {
   type PayoutCurrency,
   type RecipientFields,
 } from '@family/core';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { fieldProblemsOf } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
-import { Button } from '../../ui/button';
 import { Segmented } from '../../ui/choices';
 import { Field } from '../../ui/field';
 import { FormCountry, FormText, useCheckedForm } from '../../ui/form';
 import { Screen } from '../../ui/screen';
-import { WriteNotice } from '../connection/notices';
+import { WriteButton } from '../connection/notices';
 import { DestinationFields } from './destination-fields';
 
 interface RecipientFormProps {
   title: string;
   initial: Partial<RecipientFields>;
+  onEdit?: (fields: Partial<RecipientFields>) => void;
   onSave: (fields: RecipientFields) => Promise<void>;
   children?: ReactNode;
 }
 
 const currencies = payoutCurrencies.map((value) => ({ value, label: value }));
 
-export function RecipientForm({ title, initial, onSave, children }: RecipientFormProps) {
+export function RecipientForm({
+  title,
+  initial: given,
+  onEdit,
+  onSave,
+  children,
+}: RecipientFormProps) {
   const { t } = useTranslation();
+  const [initial] = useState(given);
   const save = useWrite(onSave);
-  const { control, submit, setValue, setError, clearErrors } = useCheckedForm(recipientFields, {
+  const { control, submit, setValue, clearErrors, subscribe } = useCheckedForm(recipientFields, {
     initial,
-    onValid: save.run,
+    problems: fieldProblemsOf(save.error),
   });
   const [currency, iban = ''] = useWatch({ control, name: ['currency', 'iban'] });
 
@@ -45,10 +52,14 @@ export function RecipientForm({ title, initial, onSave, children }: RecipientFor
   const likelyCountry = heldIn === heldInAtFirst ? initial.country : heldIn;
   useEffect(() => setValue('country', likelyCountry), [likelyCountry, setValue]);
 
-  const countryProblem = fieldProblemsOf(save.error).country;
-  useEffect(() => {
-    if (countryProblem) setError('country', { message: countryProblem });
-  }, [countryProblem, setError]);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values, name }) => name && onEdit?.({ ...values }),
+      }),
+    [subscribe, onEdit],
+  );
 
   function chooseCurrency(chosen: PayoutCurrency) {
     setValue('currency', chosen);
@@ -60,15 +71,7 @@ export function RecipientForm({ title, initial, onSave, children }: RecipientFor
     <Screen
       title={title}
       footer={
-        <>
-          <WriteNotice write={save} />
-          <Button
-            label={t('recipients.save')}
-            busy={save.busy}
-            disabled={save.offline}
-            onPress={submit}
-          />
-        </>
+        <WriteButton write={save} label={t('recipients.save')} onPress={() => submit(save.run)} />
       }
     >
       <Field label={t('recipients.currency')} hint={t(`recipients.paidTo.${currency}`)}>

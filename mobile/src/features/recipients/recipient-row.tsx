@@ -20,7 +20,7 @@ export function RecipientRow({ recipient, ...row }: RecipientRowProps) {
     <ListRow
       badge={{ initialOf: name, tone: 'notice' }}
       title={name}
-      subtitle={`${where} · •••• ${lastDigits}`}
+      subtitle={`${where} · ••••\u00A0${lastDigits}`}
       {...row}
     />
   );

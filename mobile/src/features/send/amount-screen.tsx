@@ -37,6 +37,7 @@ function Amount({ recipient }: { recipient: Recipient }) {
   const { amount, figures, live, field, setDollars } = useAmount(recipient);
   const ready = online && live.isCurrent && live.quote?.refusal === null;
   const review = () =>
+    ready &&
     router.push({
       pathname: '/send/[recipientId]/review',
       params: { recipientId: recipient.id, ...amount },
@@ -64,12 +65,18 @@ function Amount({ recipient }: { recipient: Recipient }) {
           }
         />
       </CardList>
-      <AmountField label={t('send.youSend')} currency="USD" {...field('sourceCents')}>
+      <AmountField
+        label={t('send.youSend')}
+        currency="USD"
+        onSubmitEditing={review}
+        {...field('sourceCents')}
+      >
         <Available onMaximum={setDollars} />
       </AmountField>
       <AmountField
         label={t('send.theyGet')}
         currency={recipient.currency}
+        onSubmitEditing={review}
         {...field('targetMinor')}
       >
         <Arrival rail={payoutRailFor(recipient, figures?.targetMinor ?? 0)} />
@@ -84,14 +91,14 @@ function Amount({ recipient }: { recipient: Recipient }) {
 
 function Available({ onMaximum }: { onMaximum: (cents: number) => void }) {
   const { t } = useTranslation();
-  const { balanceCents } = useAccount();
+  const { spendableCents } = useAccount();
   const input = { accountId: useAccountId() };
   const most = useQuery(useApi().transfers.maximum.queryOptions({ input, ...unsaved })).data
     ?.sourceCents;
   return (
     <Row spread>
-      {balanceCents !== undefined && (
-        <Caption figures>{t('send.available', { cents: balanceCents })}</Caption>
+      {spendableCents !== undefined && (
+        <Caption figures>{t('send.available', { cents: spendableCents })}</Caption>
       )}
       <Button
         kind="inline"

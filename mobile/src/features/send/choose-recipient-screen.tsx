@@ -13,8 +13,7 @@ import { SearchField } from '../../ui/field';
 import { CardList } from '../../ui/layout';
 import { Message } from '../../ui/placeholders';
 import { TabScreen, TabTitle } from '../../ui/screen';
-import { useMe } from '../account/me';
-import { UnverifiedTab } from '../account/verification-banner';
+import { AccountTab } from '../account/account-tab';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
 import { everydayName, RecipientRow } from '../recipients/recipient-row';
@@ -23,10 +22,10 @@ import { useEarlierSend } from './earlier-send';
 
 export function ChooseRecipientScreen() {
   const { t } = useTranslation();
-  return useMe().kycState === 'approved' ? (
-    <ChooseRecipient />
-  ) : (
-    <UnverifiedTab title={t('send.title')} />
+  return (
+    <AccountTab title={t('send.title')} needs="send">
+      <ChooseRecipient />
+    </AccountTab>
   );
 }
 

@@ -47,10 +47,12 @@ export function useEarlierSend({ paused = false } = {}) {
   const finish = useFinishSend();
   const enabled = useIsFocused() && !paused;
 
-  const { data, isSuccess } = useQuery({
+  const { data, isSuccess, isError } = useQuery({
     queryKey,
     enabled,
     staleTime: 0,
+    // A request that we gave up on can still land. Without a saved id, this asks nobody.
+    refetchInterval: 3_000,
     ...unsaved,
     async queryFn() {
       const id = await savedId.read();
@@ -70,7 +72,7 @@ export function useEarlierSend({ paused = false } = {}) {
     if (data && enabled) show(data);
   }, [data, enabled]);
 
-  return { settled: isSuccess && data === null };
+  return { settled: isSuccess && data === null, stillUnknown: isError };
 }
 
 /** After a call without an answer, nothing is known until the server has been asked again. */

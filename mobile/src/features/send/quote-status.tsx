@@ -1,6 +1,5 @@
 import { arrivalBy, describeRefusal, QUOTE_LIFE_SECONDS, type PayoutRail } from '@family/core';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../api/connection';
 import { describeFailure } from '../../api/failures';
@@ -8,6 +7,7 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Caption } from '../../ui/text';
+import { useTicking } from '../../ui/use-ticking';
 import { OfflineNotice } from '../connection/notices';
 import type { LiveQuote } from './use-quote';
 
@@ -33,13 +33,11 @@ export function Obstacle({
   );
 }
 
+const stopwatch = () => performance.now();
+
 export function Countdown({ until }: { until: number }) {
   const { t } = useTranslation();
-  const [now, setNow] = useState(() => performance.now());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(performance.now()), 500);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useTicking(stopwatch, 500);
   const seconds = Math.min(
     differenceInSeconds(until, now, { roundingMethod: 'ceil' }),
     QUOTE_LIFE_SECONDS,

@@ -47,6 +47,9 @@ export function ReviewScreen() {
         <>
           {quote && <ChangeNotice quote={quote} />}
           <Obstacle live={live} />
+          {send.stillUnknown && !send.error && (
+            <Notice icon="clock">{t('send.unknownOutcome')}</Notice>
+          )}
           {send.error && !quote?.refusal && !live.error && (
             <Outcome error={send.error} settled={send.settled} />
           )}
@@ -128,11 +131,5 @@ function Outcome({ error, settled }: { error: Error; settled: boolean }) {
         {describeFailure(t, error)}
       </Notice>
     );
-  return settled ? (
-    <Notice tone="trouble" title={t('send.notSent')}>
-      {t('send.safeToRetry')}
-    </Notice>
-  ) : (
-    <Notice icon="clock">{t('send.unknownOutcome')}</Notice>
-  );
+  return <Notice icon="clock">{t(settled ? 'send.safeToRetry' : 'send.unknownOutcome')}</Notice>;
 }

@@ -23,8 +23,9 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import type { Tone } from '../../ui/theme';
 import { Timeline } from '../../ui/timeline';
+import { SupportNotice } from '../account/support-notice';
 import { Loaded } from '../connection/loaded';
-import { WriteNotice } from '../connection/notices';
+import { FailureNotice, OfflineNotice } from '../connection/notices';
 import { everydayName } from '../recipients/recipient-row';
 import { FiguresCard } from './figures';
 import { Arrival } from './quote-status';
@@ -59,7 +60,8 @@ export function TransferScreen() {
       title={t('transfer.title')}
       footer={
         <>
-          <WriteNotice write={cancel} />
+          <OfflineNotice />
+          <FailureNotice error={cancel.error} />
           {query.data?.state === 'pending' ? (
             <Button
               kind="danger"
@@ -118,14 +120,21 @@ function Detail({ transfer }: { transfer: Transfer }) {
           {t('transfer.refunded', { cents: totalCentsOf(transfer) })}
         </Notice>
       )}
+      {state === 'processing' && transfer.rail === 'pesonet' && (
+        <SupportNotice reference={transfer.reference}>
+          {t('transfer.stopThroughSupport')}
+        </SupportNotice>
+      )}
       <Timeline steps={steps} />
       <FiguresCard of={transfer} />
       <Card>
         <Fact label={t('transfer.recipient')} value={recipient.name} />
-        <Fact
-          label={institutionOf(recipient) ?? t('recipients.accountNumber')}
-          value={formatDestinationNumber(recipient)}
-        />
+        {formatDestinationNumber(recipient) !== '' && (
+          <Fact
+            label={institutionOf(recipient) ?? t('recipients.accountNumber')}
+            value={formatDestinationNumber(recipient)}
+          />
+        )}
         <Fact label={t('activity.date')} value={format.date(transfer.createdAt)} />
         <Fact label={t('activity.reference')} value={transfer.reference} />
       </Card>

@@ -39,13 +39,13 @@ export function useQuote(recipientId: string, amount: TypedAmount) {
   }, [enabled, expiry, refetch]);
 
   // Money that arrives may lift a refusal.
-  const { balanceCents } = useAccount();
+  const { spendableCents } = useAccount();
   const reconsider = useEffectEvent(
     () => enabled && data?.refusal && refetch({ cancelRefetch: false }),
   );
   useEffect(() => {
-    if (balanceCents !== undefined) void reconsider();
-  }, [balanceCents]);
+    if (spendableCents !== undefined) void reconsider();
+  }, [spendableCents]);
 
   return {
     /** While the quote for a new amount is on its way, this is the one before. */

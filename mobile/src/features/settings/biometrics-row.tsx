@@ -1,14 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
-import { describeFailure } from '../../api/failures';
 import { unsaved } from '../../api/persisted-cache';
 import { useWrite } from '../../api/use-write';
 import { useDevice } from '../../device/device';
-import { Toggle } from '../../ui/choices';
-import { ListRow } from '../../ui/list-row';
 import { useMe } from '../account/me';
 import { useConfirm } from '../confirmation/confirmation';
+import { WriteToggle } from '../connection/notices';
 
 export function BiometricsRow() {
   const { t } = useTranslation();
@@ -40,19 +38,13 @@ export function BiometricsRow() {
   const usable = available === true || hasBiometrics;
   const about = t(usable ? 'settings.biometricsText' : 'settings.noBiometrics');
   return (
-    <ListRow
+    <WriteToggle
+      write={change}
+      on={hasBiometrics}
+      disabled={!usable}
       badge={{ icon: 'biometrics' }}
       title={t('settings.biometrics')}
-      subtitle={change.error ? describeFailure(t, change.error) : about}
-      subtitleColour={change.error ? 'trouble' : 'soft'}
-      control={
-        <Toggle
-          label={t('settings.biometrics')}
-          on={hasBiometrics}
-          disabled={!usable || change.offline}
-          onChange={change.run}
-        />
-      }
+      subtitle={about}
     />
   );
 }

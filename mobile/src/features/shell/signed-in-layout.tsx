@@ -7,6 +7,7 @@ import { stackOptions } from '../../ui/navigation';
 import { TabScreen, TabTitle } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
 import { MeContext } from '../account/me';
+import { useForgetLostAccess } from '../account/use-forget-lost-access';
 import { ConfirmationProvider } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
 import { DraftProvider } from '../onboarding/draft';
@@ -15,7 +16,10 @@ const onboarding = ['details', 'fees', 'document', 'camera', 'pin', 'summary'].m
   (step) => `onboarding/${step}`,
 );
 
-const needingApproval = [
+const needingAnAccount = [
+  'ask',
+  'members/invite',
+  'members/[id]',
   'receive',
   'recipients/new',
   'recipients/[id]',
@@ -35,6 +39,7 @@ export function SignedInLayout() {
   });
 
   const me = query.data;
+  useForgetLostAccess(me);
   if (!me) {
     return (
       <TabScreen top={<TabTitle>{t('appName')}</TabTitle>}>
@@ -51,8 +56,8 @@ export function SignedInLayout() {
             <Stack.Protected guard={me.kycState !== 'approved'}>
               {screens(onboarding)}
             </Stack.Protected>
-            <Stack.Protected guard={me.kycState === 'approved'}>
-              {screens(needingApproval)}
+            <Stack.Protected guard={me.kycState === 'approved' && me.accounts.length > 0}>
+              {screens(needingAnAccount)}
             </Stack.Protected>
           </Stack>
         </DraftProvider>

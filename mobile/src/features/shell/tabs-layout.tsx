@@ -1,23 +1,46 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
-import { TabBar, tabScreenLayout } from '../../ui/navigation';
+import { Button } from '../../ui/button';
+import { BottomBar, TabBar, tabScreenLayout } from '../../ui/navigation';
 import { useMe } from '../account/me';
+import { useMembership } from '../account/use-account';
+import { linkedInvitationAtom } from '../family/invitation-link';
 
 export function TabsLayout() {
   const { t } = useTranslation();
-  if (useMe().kycState === 'none') return <Redirect href="/onboarding/details" />;
+  const { kycState, accounts, invitations } = useMe();
+  const simple = useMembership()?.simpleView;
+  const followedLink = useAtomValue(linkedInvitationAtom) !== null;
+  const isNew = kycState === 'none';
+
+  if (followedLink || (isNew && accounts.length === 0 && invitations.length > 0))
+    return <Redirect href="/invitation" />;
+  if (isNew) return <Redirect href="/onboarding/details" />;
 
   const tabs = [
     { name: 'index', icon: 'home', label: t('home.title') } as const,
     { name: 'activity', icon: 'activity', label: t('activity.title') } as const,
     { name: 'send', icon: 'send', label: t('send.title') } as const,
+    { name: 'card', icon: 'card', label: t('card.title') } as const,
+    { name: 'family', icon: 'people', label: t('family.title') } as const,
   ];
+  const wayHome = (
+    <BottomBar>
+      <Button
+        kind="second"
+        icon="back"
+        label={t('home.backHome')}
+        onPress={() => router.navigate('/')}
+      />
+    </BottomBar>
+  );
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={tabScreenLayout}
-      tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+      tabBar={(bar) => (simple ? bar.state.index > 0 && wayHome : <TabBar {...bar} tabs={tabs} />)}
     >
       {tabs.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />

@@ -6,10 +6,10 @@ import { describeFailure } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { DigitsField } from '../../ui/digits-field';
-import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { toast } from '../../ui/toasts';
+import { FailureNotice } from '../connection/notices';
 import { codeSentToAtom } from './code-sent-to';
 
 export function CodeScreen() {
@@ -36,7 +36,7 @@ export function CodeScreen() {
         error={signIn.error ? describeFailure(t, signIn.error) : undefined}
         onComplete={signIn.run}
       />
-      {resend.error && <Notice tone="trouble">{describeFailure(t, resend.error)}</Notice>}
+      <FailureNotice error={resend.error} />
       <Button kind="link" label={t('signIn.resend')} busy={resend.busy} onPress={resend.run} />
     </Screen>
   );

@@ -3,35 +3,39 @@ import { router } from 'expo-router';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
-import { describeFailure } from '../../api/failures';
 import { sessionExpiredAtom } from '../../api/session';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { FormText, useCheckedForm } from '../../ui/form';
 import { Hero } from '../../ui/hero';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Caption, Text, Title } from '../../ui/text';
+import { FailureNotice } from '../connection/notices';
 import { codeSentToAtom } from './code-sent-to';
 
-const promises = ['receive', 'send'] as const;
+const promises = ['receive', 'send', 'card'] as const;
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const api = useApi();
   const expired = useAtomValue(sessionExpiredAtom);
   const setSentTo = useSetAtom(codeSentToAtom);
-  const request = useWrite(async ({ email }: { email: string }) => {
-    await api.signIn.requestCode.call({ email });
+  function askForCode({ email }: { email: string }) {
     setSentTo(email);
     router.push('/sign-in/code');
-  });
-  const { control, submit } = useCheckedForm(codeRequest, { onValid: request.run });
+  }
+  const request = useWrite((to: { email: string }) =>
+    api.signIn.requestCode.call(to).then(() => askForCode(to)),
+  );
+  const form = useCheckedForm(codeRequest);
+  const submit = () => form.submit(request.run);
 
   return (
     <Screen
+      hero
       top={
         <Hero sunrise>
           <Text kind="strong" colour="accent">
@@ -44,18 +48,8 @@ export function WelcomeScreen() {
       }
       footer={
         <>
-          {request.error && <Notice tone="trouble">{describeFailure(t, request.error)}</Notice>}
-          <FormText
-            control={control}
-            name="email"
-            label={t('signIn.email')}
-            hint={t('signIn.emailHint')}
-            inputMode="email"
-            autoComplete="email"
-            autoCapitalize="none"
-            enterKeyHint="go"
-            onSubmitEditing={submit}
-          />
+          {' '}
+          <FailureNotice error={request.error} />
           <Button
             label={t(request.error ? 'actions.tryAgain' : 'actions.continue')}
             busy={request.busy}
@@ -65,6 +59,24 @@ export function WelcomeScreen() {
       }
     >
       {expired && <Notice>{t('refusals.session_expired')}</Notice>}
+      <FormText
+        control={form.control}
+        name="email"
+        label={t('signIn.email')}
+        hint={t('signIn.emailHint')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Row>
+        <Button
+          kind="inline"
+          label={t('signIn.haveCode')}
+          onPress={() => form.submit(askForCode)}
+        />
+      </Row>
       <Column gap="none">
         {promises.map((icon) => (
           <ListRow

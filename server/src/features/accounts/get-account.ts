@@ -1,17 +1,23 @@
-import type { Account } from '@family/core';
+import { may, type Account } from '@family/core';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
+import { memberById, spendingOf } from '../membership/members';
 
 export async function getAccount(
-  { db }: Services,
+  { db, clock }: Services,
   actor: Actor,
   { id }: { id: string },
 ): Promise<Account> {
-  await requireAccess(db, actor, id, 'view');
-  const account = await db
-    .selectFrom('accounts')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  return { ...account, createdAt: account.createdAt.toISOString() };
+  const standing = await requireAccess(db, actor, id, 'view_own');
+  const now = clock.now();
+  const [account, member] = await Promise.all([
+    db.selectFrom('accounts').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
+    memberById(db, standing.membershipId, now),
+  ]);
+  return {
+    ...account,
+    balanceCents: may(standing, 'view_balance') ? account.balanceCents : null,
+    createdAt: account.createdAt.toISOString(),
+    spending: spendingOf(member, now),
+  };
 }

@@ -1,4 +1,5 @@
 import type { TransactionDetail } from '@family/core';
+import { referenceOf } from '../../ledger/reference';
 import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { showTransaction, transactionRows } from './transaction-rows';
@@ -8,10 +9,7 @@ export async function getTransaction(
   actor: Actor,
   { id }: { id: string },
 ): Promise<TransactionDetail> {
-  const found = await transactionRows(db)
-    .select('transfers.reference')
-    .where('row.id', '=', id)
-    .executeTakeFirst();
+  const found = await transactionRows(db).where('row.id', '=', id).executeTakeFirst();
   const row = await requireVisible(db, actor, found);
   const deposit = await db
     .selectFrom('deposits')
@@ -19,8 +17,8 @@ export async function getTransaction(
     .where('id', '=', row.refId)
     .executeTakeFirst();
   return {
-    ...showTransaction(row),
-    reference: deposit?.reference ?? row.reference,
+    ...showTransaction(row, actor),
+    reference: referenceOf(row.refId),
     deposit: deposit ?? null,
   };
 }

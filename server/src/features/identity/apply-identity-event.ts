@@ -1,5 +1,7 @@
 import type { Tx } from '../../platform/database';
 import type { IdentityEvent } from '../../ports/partner-events';
+import { activeMembers } from '../membership/access';
+import { memberChanged } from '../membership/members';
 import { notify } from '../notifications/notify';
 
 /** Returns whether the event matched an attempt of ours. An attempt is decided once. */
@@ -21,11 +23,11 @@ export async function applyIdentityEvent(
     .set({ kycState, kycRejection: rejection })
     .where('id', '=', user.id)
     .execute();
-  await notify(tx, {
-    about: 'identity',
-    id: user.id,
-    userId: user.id,
-    notice: { kind: `identity_${kycState}` },
-  });
+  const memberships = await activeMembers(tx).where('userId', '=', user.id).execute();
+  await notify(
+    tx,
+    { about: 'identity', id: user.id, userId: user.id, notice: { kind: `identity_${kycState}` } },
+    ...memberships.map(memberChanged),
+  );
   return true;
 }

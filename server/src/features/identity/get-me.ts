@@ -1,32 +1,42 @@
 import { refuse, type Me } from '@family/core';
+import { sql } from 'kysely';
 import type { Actor, Services } from '../../services';
 import { activeMembers } from '../membership/access';
+import { openInvitationsTo } from '../membership/invitations';
 
-export async function getMe({ db }: Services, actor: Actor): Promise<Me> {
-  const [user, memberships] = await Promise.all([
+const ownerName = sql<string>`(
+  select legal_name from accounts join users as owner on owner.id = owner_id
+  where accounts.id = memberships.account_id
+)`.as('ownerName');
+
+export async function getMe({ db, clock }: Services, actor: Actor): Promise<Me> {
+  const [user, accounts, invitations] = await Promise.all([
     db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
-      .select([
-        'users.id',
-        'email',
-        'kycState',
-        'kycRejection',
-        'legalName',
-        'dob',
-        'country',
-        'address',
-      ])
-      .select(['pinHash', 'deviceSecretHash'])
+      .selectAll('users')
+      .select('deviceSecretHash')
       .where('sessions.id', '=', actor.sessionId)
       .executeTakeFirst(),
-    activeMembers(db).where('userId', '=', actor.userId).orderBy('memberships.createdAt').execute(),
+    activeMembers(db)
+      .select(['accountId as id', 'simpleView', ownerName])
+      .where('userId', '=', actor.userId)
+      .orderBy('memberships.createdAt')
+      .execute(),
+    openInvitationsTo(db, actor.userId, clock.now())
+      .selectAll()
+      .select(ownerName)
+      .orderBy('createdAt')
+      .execute(),
   ]);
   const { pinHash, deviceSecretHash, ...shown } = user ?? refuse('session_expired');
   return {
     ...shown,
+    // It helps to reset the PIN, so it is given back only to someone who has to correct it.
+    dob: shown.kycState === 'rejected' ? shown.dob : null,
     hasPin: pinHash !== null,
     hasBiometrics: deviceSecretHash !== null,
-    accounts: memberships.map(({ accountId, role }) => ({ id: accountId, role })),
+    accounts,
+    invitations,
   };
 }

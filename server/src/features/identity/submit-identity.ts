@@ -5,7 +5,7 @@ import { format } from 'date-fns';
 import { lockUser } from '../../ledger/locks';
 import type { Database } from '../../platform/database';
 import type { Actor, Services } from '../../services';
-import { openAccount } from '../membership/open-account';
+import { openAccountIfAlone } from '../membership/open-account';
 import { notify } from '../notifications/notify';
 import { setPin } from '../sign-in/pin';
 import { getMe } from './get-me';
@@ -46,7 +46,7 @@ export async function submitIdentity(
       .where('id', '=', userId)
       .execute();
     if (pin && !pinHash) await setPin(services, tx, actor, pin);
-    await openAccount(tx, { ownerId: userId, timeZone, createdAt: now });
+    await openAccountIfAlone(tx, { ownerId: userId, timeZone, createdAt: now });
     await notify(tx, { about: 'identity', id: userId, userId });
   });
   return getMe(services, actor);
@@ -75,6 +75,7 @@ async function sendForChecking(
 
   const attemptId = randomUUID();
   const customerId = await payments.registerCustomer({ ...user, ...details }, timeLimit());
+  const cardHolderId = await payments.registerCardHolder({ ...user, ...details }, timeLimit());
   await verification.submit({ attemptId, customerId, ...details, ...document }, timeLimit());
-  return { customerId, kycAttemptId: attemptId };
+  return { customerId, cardHolderId, kycAttemptId: attemptId };
 }

@@ -10,7 +10,7 @@ import type { WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { subscribe } from '../../platform/channel';
 import type { Services } from '../../services';
-import { authenticate } from '../sign-in/sessions';
+import { authenticate, stillLive } from '../sign-in/sessions';
 import { audienceOf } from './audience';
 
 const GREETING_TIME_LIMIT_MS = 5_000;
@@ -52,10 +52,26 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
 
   async function forward(message: string) {
     if (socketsBySession.size === 0) return;
-    const change = published.cast(message);
-    const { about, id, accountId } = change;
-    tell(await audienceOf(services, change), { about, id, accountId });
+    for (const { sessionId, hears } of await audienceOf(services, published.cast(message)))
+      tell([sessionId], hears);
   }
+
+  async function closeEnded() {
+    const connected = [...socketsBySession.keys()];
+    if (connected.length === 0) return;
+    const live = await stillLive(services, connected);
+    for (const id of connected.filter((each) => !live.has(each))) {
+      for (const socket of socketsBySession.get(id) ?? []) socket.close(SESSION_EXPIRED_CLOSE);
+    }
+  }
+
+  /** Apps cannot see ping frames, so a message tells them that the socket still lives. */
+  async function beat() {
+    await closeEnded();
+    tell(socketsBySession.keys(), { about: 'heartbeat' });
+  }
+
+  const report = (error: unknown) => services.log.error({ err: error }, 'A live update failed');
 
   http.get(LIVE_PATH, { websocket: true }, (socket) => {
     const silence = setTimeout(() => socket.close(POLICY_CLOSE), GREETING_TIME_LIMIT_MS).unref();
@@ -68,21 +84,13 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
   const unsubscribe = await subscribe(
     databaseUrl,
     {
-      onMessage(message) {
-        forward(message).catch((error: unknown) =>
-          services.log.error({ err: error }, 'Could not forward a change'),
-        );
-      },
+      onMessage: (message) => void forward(message).catch(report),
       // `ready` has the app fetch everything again.
       onGap: () => tell(socketsBySession.keys(), { about: 'ready' }),
     },
     services.log,
   );
-  // Apps cannot see ping frames, so a message tells them that the socket still lives.
-  const heartbeat = setInterval(
-    () => tell(socketsBySession.keys(), { about: 'heartbeat' }),
-    HEARTBEAT_SECONDS * 1_000,
-  );
+  const heartbeat = setInterval(() => void beat().catch(report), HEARTBEAT_SECONDS * 1_000);
 
   http.addHook('onClose', async () => {
     clearInterval(heartbeat);

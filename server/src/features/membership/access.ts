@@ -8,27 +8,32 @@ export const activeMembers = (db: Database) =>
   db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['users.id as userId', 'accountId', 'kycState', 'role', 'canSend'])
+    .select(['memberships.id as membershipId', 'users.id as userId', 'accountId'])
+    .select(['users.kycState', 'role', 'canSend', 'visibility'])
     .where('state', '=', 'active');
 
-/** To a stranger the account is `not_found`, exactly as if it did not exist. */
+/** Their membership, verified or not. To a stranger the account is as if it did not exist. */
+export async function requireMembership(db: Database, actor: Actor, accountId: string) {
+  const member = await activeMembers(db)
+    .where('accountId', '=', accountId)
+    .where('userId', '=', actor.userId)
+    .executeTakeFirst();
+  return member ?? refuse('not_found');
+}
+
 export async function requireAccess(
   db: Database,
   actor: Actor,
   accountId: string,
   permission: Permission,
 ) {
-  const member =
-    (await activeMembers(db)
-      .where('accountId', '=', accountId)
-      .where('userId', '=', actor.userId)
-      .executeTakeFirst()) ?? refuse('not_found');
+  const member = await requireMembership(db, actor, accountId);
   const refusal = accessRefusal(member, permission);
   return refusal ? refuse(refusal) : member;
 }
 
 export const maySeeActivityOf = (member: Standing & { userId: string }, userId: string) =>
-  may(member, member.userId === userId ? 'view' : 'view_all');
+  may(member, member.userId === userId ? 'view_own' : 'view_all');
 
 /** Returns one person's transaction or transfer, if there is one and the actor may see it. */
 export async function requireVisible<Thing extends { accountId: string; userId: string }>(
@@ -37,6 +42,6 @@ export async function requireVisible<Thing extends { accountId: string; userId: 
   thing: Thing | undefined,
 ): Promise<Thing> {
   if (!thing) refuse('not_found');
-  const member = await requireAccess(db, actor, thing.accountId, 'view');
+  const member = await requireAccess(db, actor, thing.accountId, 'view_own');
   return maySeeActivityOf(member, thing.userId) ? thing : refuse('not_found');
 }

@@ -5,6 +5,8 @@ import { enqueue } from '../../platform/jobs';
 
 export interface Notice {
   kind: NoticeKind;
+  /** The user it is for, if not the one whose change it is. */
+  to?: string;
   cents?: number;
   name?: string;
 }
@@ -40,6 +42,8 @@ export async function notify(tx: Tx, ...changes: (Change & { notice?: Notice })[
   await enqueue(
     tx,
     'mailNotice',
-    changes.flatMap(({ userId, notice }) => (notice ? [{ userId, notice }] : [])),
+    changes.flatMap(({ userId, notice }) =>
+      notice ? [{ userId: notice.to ?? userId, notice }] : [],
+    ),
   );
 }

@@ -1,6 +1,8 @@
 import { refuse } from '@family/core';
 import type { FastifyInstance } from 'fastify';
+import { storable } from '../../platform/storable';
 import type { Services } from '../../services';
+import { createAuthorizer } from '../cards/authorizer';
 import { takeEvent } from './take-event';
 
 const LARGEST_WEBHOOK = 256 * 1024;
@@ -26,6 +28,21 @@ export async function serveWebhooks(http: FastifyInstance, services: Services): 
         },
       );
     }
+
+    const authorize = createAuthorizer(services);
+    scope.post<{ Body?: Buffer }>(
+      '/webhooks/authorizations',
+      { bodyLimit: LARGEST_WEBHOOK },
+      async ({ headers, body }, reply) => {
+        const request = body ? services.payments.readAuthorization({ headers, body }) : 'forged';
+        if (request === 'forged') refuse('bad_signature');
+        const decision = await authorize({ ...request, merchant: storable(request.merchant) });
+        // Only a committed decision is answered. Should one commit too late, the issuer's event undoes it.
+        return decision
+          ? services.payments.answerAuthorization(decision.reason)
+          : reply.status(503).send({ code: 'undecided' });
+      },
+    );
     done();
   });
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { centsForUsdc } from '@family/core';
 import { lockAccount } from '../../ledger/locks';
-import { post, showUnposted, type Row } from '../../ledger/post';
-import { newReference } from '../../ledger/reference';
+import { post, type Row } from '../../ledger/post';
+import { referenceOf } from '../../ledger/reference';
 import type { Tx } from '../../platform/database';
 import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
@@ -51,7 +51,7 @@ export async function applyDepositEvent(
   const cents = worthCents - (creditedBefore ?? 0);
 
   const posting = { key: `deposit:${id}:${event.revision}`, books: { bank_partner: -cents } };
-  if (neverCredited) await showUnposted(tx, now, [row]);
+  if (neverCredited) await post(tx, now, [], [row]);
   else if (creditedBefore === null) await post(tx, now, [{ ...posting, rows: [row] }]);
   else if (cents !== 0) await post(tx, now, [{ ...posting, rows: [laterRow(row, cents)] }]);
 
@@ -69,7 +69,7 @@ export async function applyDepositEvent(
       id,
       partnerDepositId: event.depositId,
       accountId: holder.accountId,
-      reference: newReference(),
+      reference: referenceOf(id),
       ...latest,
     })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(latest))

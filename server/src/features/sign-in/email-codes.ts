@@ -3,19 +3,32 @@ import { addMinutes } from 'date-fns';
 import { randomText, sameHash } from '../../platform/secrets';
 import { t } from '../../platform/words';
 import type { Caller, Services } from '../../services';
-import { limitRate } from './limit-rate';
+import { limitRate, returnUse } from './limit-rate';
 
 const LIFE_MINUTES = 10;
 const ATTEMPTS = 5;
+const perAddress = ['codesPerAddress', 'codesPerAddressDaily'] as const;
 
 /** Mails a code to any address. It never looks at who is known, so its reply cannot reveal that. */
 export async function sendCode(services: Services, caller: Caller, { email }: { email: string }) {
   const { db, clock, hash, mail } = services;
   await limitRate(services, 'codesPerCaller', caller.ip);
-  await limitRate(services, 'codesPerAddress', email);
-  await limitRate(services, 'codesPerAddressDaily', email);
+  for (const limit of perAddress) await limitRate(services, limit, email);
 
   const code = randomText('0123456789', 6);
+  // Sent here and now, because a job would have to store the code.
+  await mail
+    .send({
+      to: email,
+      subject: t('mail.code.subject', { code }),
+      text: t('mail.code.text', { code, minutes: LIFE_MINUTES }),
+    })
+    .catch(async (cause: unknown) => {
+      for (const limit of perAddress) await returnUse(services, limit, email);
+      refuse('mail_unavailable', { cause });
+    });
+
+  // Only now does it replace the code that may already be in their inbox.
   const fresh = {
     codeHash: hash('code', email, code),
     attempts: 0,
@@ -26,15 +39,6 @@ export async function sendCode(services: Services, caller: Caller, { email }: { 
     .values({ email, ...fresh })
     .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
     .execute();
-
-  // Sent here and now, because a job would have to store the code.
-  await mail
-    .send({
-      to: email,
-      subject: t('mail.code.subject', { code }),
-      text: t('mail.code.text', { code, minutes: LIFE_MINUTES }),
-    })
-    .catch((cause: unknown) => refuse('mail_unavailable', { cause }));
 }
 
 /** Uses the code up, or refuses. It takes no transaction, so that a refusal still costs an attempt. */

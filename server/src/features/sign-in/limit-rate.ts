@@ -7,6 +7,8 @@ const limits = {
   codesPerAddress: { uses: 5, minutes: 15 },
   codesPerAddressDaily: { uses: 20, minutes: 24 * 60 },
   codesPerCaller: { uses: 60, minutes: 15 },
+  invitationsPerUser: { uses: 20, minutes: 24 * 60 },
+  asksPerUser: { uses: 10, minutes: 24 * 60 },
   guessesPerCaller: { uses: 300, minutes: 15 },
 };
 
@@ -35,4 +37,17 @@ export async function limitRate(
     .executeTakeFirstOrThrow();
   if (uses > limits[limit].uses)
     refuse({ code: 'too_many_requests', until: expiresAt.toISOString() });
+}
+
+/** For a use that failed through our fault. */
+export async function returnUse(
+  { db, hash }: Services,
+  limit: keyof typeof limits,
+  subject: string,
+) {
+  await db
+    .updateTable('rateLimits')
+    .set({ uses: sql`uses - 1` })
+    .where('key', '=', hash(limit, subject))
+    .execute();
 }

@@ -1,4 +1,5 @@
 import { addHours, differenceInMinutes, min } from 'date-fns';
+import { sql } from 'kysely';
 import { randomToken } from '../../platform/secrets';
 import type { Actor, Services } from '../../services';
 import { notify } from '../notifications/notify';
@@ -68,4 +69,14 @@ export async function authenticate(
 
 export async function signOut({ db }: Services, actor: Actor): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', actor.sessionId).execute();
+}
+
+export async function stillLive({ db, clock }: Services, ids: string[]): Promise<Set<string>> {
+  const live = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sql<string>`any(${ids})`)
+    .where('expiresAt', '>', clock.now())
+    .execute();
+  return new Set(live.map(({ id }) => id));
 }

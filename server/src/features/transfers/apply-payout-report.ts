@@ -6,7 +6,7 @@ import { lockTransfer, transferById } from './transfer-rows';
 
 /**
  * Applies the partner's word, whether it came as an event or as a reply. Returns false when it
- * matches no transfer or contradicts a refund, which an operator then has to look at.
+ * matches no transfer or contradicts its outcome, which an operator then has to look at.
  */
 export async function applyPayoutReport(
   tx: Tx,

@@ -1,30 +1,41 @@
 import { refuse } from '@family/core';
+import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
+import { requireAccess } from '../membership/access';
 import { notify } from '../notifications/notify';
 import { getTransfer } from './get-transfer';
 import { moveTransfer } from './move-transfer';
-import { lockTransfer } from './transfer-rows';
+import { lockTransfer, type TransferRow } from './transfer-rows';
 
 export async function cancelTransfer(services: Services, actor: Actor, { id }: { id: string }) {
   const { accountId, userId } = await getTransfer(services, actor, { id });
-  if (userId !== actor.userId) refuse('not_allowed');
+  if (userId !== actor.userId) await requireAccess(services.db, actor, accountId, 'manage');
 
   await services.db.transaction().execute(async (tx) => {
     const transfer = await lockTransfer(tx, { id, accountId });
     if (transfer.state === 'cancelled') return;
     if (transfer.state !== 'pending') refuse('not_cancellable');
-
-    if (transfer.dispatchedAt) {
-      // The money may already be moving. We stop asking for it to, and wait for the partner's word.
-      await tx
-        .updateTable('transfers')
-        .set({ cancelRequested: true })
-        .where('id', '=', id)
-        .execute();
-      await notify(tx, { about: 'transfer', id, accountId, userId });
-    } else {
-      await moveTransfer(tx, transfer, { state: 'cancelled', now: services.clock.now() });
-    }
+    await stop(tx, transfer, services.clock.now());
   });
   return getTransfer(services, actor, { id });
+}
+
+/** For when a membership ends. The account must be locked. */
+export async function cancelPendingSends(tx: Tx, membershipId: string, now: Date): Promise<void> {
+  const pending = await tx
+    .selectFrom('transfers')
+    .select(['id', 'accountId'])
+    .where('dueAt', 'is not', null)
+    .where('membershipId', '=', membershipId)
+    .where('state', '=', 'pending')
+    .execute();
+  for (const transfer of pending) await stop(tx, await lockTransfer(tx, transfer), now);
+}
+
+async function stop(tx: Tx, transfer: TransferRow, now: Date): Promise<void> {
+  if (!transfer.dispatchedAt) return moveTransfer(tx, transfer, { state: 'cancelled', now });
+  // The money may already be moving. We stop asking for it to, and wait for the partner's word.
+  const { id, accountId, userId } = transfer;
+  await tx.updateTable('transfers').set({ cancelRequested: true }).where('id', '=', id).execute();
+  await notify(tx, { about: 'transfer', id, accountId, userId });
 }

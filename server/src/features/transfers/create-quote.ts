@@ -14,7 +14,7 @@ import { addSeconds, subHours } from 'date-fns';
 import type { Actor, Services } from '../../services';
 import { findRecipient } from '../recipients/saved-recipients';
 import { readDestinationHistory } from './destination-history';
-import { readSendingPosition } from './sending-position';
+import { asSeenBySender, readSendingPosition } from './sending-position';
 
 /** A quote that cannot be paid is still given, with the reason, so the screen can show both. */
 export async function createQuote(
@@ -57,7 +57,7 @@ export async function createQuote(
     ...quote,
     recipient,
     expiresAt: quote.expiresAt.toISOString(),
-    refusal: sendRefusal(sourceCents, position),
+    refusal: sendRefusal(sourceCents, asSeenBySender(position)),
     warnings: warningsFor(recipient, targetMinor, await readDestinationHistory(db, quote, now)),
   };
 }

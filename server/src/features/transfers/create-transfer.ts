@@ -8,7 +8,7 @@ import {
 import { addSeconds } from 'date-fns';
 import { lockAccount, lockUser } from '../../ledger/locks';
 import { post } from '../../ledger/post';
-import { newReference } from '../../ledger/reference';
+import { referenceOf } from '../../ledger/reference';
 import { timelineWith } from '../../platform/timeline';
 import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
@@ -63,9 +63,11 @@ export function createTransfer(
         userId,
         recipientId,
         quoteId,
+        membershipId: position.member.membershipId,
+        month: position.allowance.month,
         recipient: detailsOfRecipient(recipient),
         destinationKey: quote.destinationKey,
-        reference: newReference(),
+        reference: referenceOf(id),
         state: 'pending',
         timeline: timelineWith([], 'pending', now),
         dueAt: addSeconds(now, DISPATCH_DELAY_SECONDS),
@@ -85,7 +87,7 @@ export function createTransfer(
     await tx.updateTable('quotes').set({ used: true }).where('id', '=', quoteId).execute();
 
     const transfer = await transferById(tx, id).executeTakeFirstOrThrow();
-    await post(tx, now, [debit(transfer)]);
+    await post(tx, now, [debit(transfer, position.allowance.limitCents)]);
     await notify(tx, { about: 'transfer', id, accountId, userId });
     return showTransfer(transfer);
   });

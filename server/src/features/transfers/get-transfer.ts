@@ -2,7 +2,18 @@ import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { showTransfer, transferById } from './transfer-rows';
 
+/** Others on the account see who was paid. The rest of a recipient is the sender's own. */
+const privateToSender = {
+  nickname: null,
+  accountNumber: null,
+  mobile: null,
+  clabe: null,
+  iban: null,
+};
+
 export async function getTransfer({ db }: Services, actor: Actor, { id }: { id: string }) {
   const found = await transferById(db, id).executeTakeFirst();
-  return showTransfer(await requireVisible(db, actor, found));
+  const transfer = showTransfer(await requireVisible(db, actor, found));
+  if (transfer.userId === actor.userId) return transfer;
+  return { ...transfer, recipient: { ...transfer.recipient, ...privateToSender } };
 }

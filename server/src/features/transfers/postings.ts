@@ -16,7 +16,13 @@ function rowOf(transfer: TransferRow, type: Row['type'], amountCents: number): R
   };
 }
 
-export function debit(transfer: TransferRow): Posting {
+const spendOf = ({ membershipId, month }: TransferRow, spentCents: number) => ({
+  membershipId,
+  month,
+  spentCents,
+});
+
+export function debit(transfer: TransferRow, limitCents: number | null): Posting {
   const { id, sourceCents, feeCents, targetMinor, targetCurrency } = transfer;
   const send = {
     ...rowOf(transfer, 'send', -sourceCents),
@@ -28,6 +34,7 @@ export function debit(transfer: TransferRow): Posting {
     // Activity lists the newest first, so the fee goes in first to stand under its send.
     rows: feeCents > 0 ? [rowOf(transfer, 'fee', -feeCents), send] : [send],
     books: { payouts_in_flight: sourceCents, fees: feeCents },
+    spend: { ...spendOf(transfer, totalCentsOf(transfer)), limitCents },
   };
 }
 
@@ -43,5 +50,6 @@ export function reversal(transfer: TransferRow): Posting {
     key: `reversal:${transfer.id}`,
     rows: [rowOf(transfer, 'reversal', totalCentsOf(transfer))],
     books: { [whereItIs]: -transfer.sourceCents, fees: -transfer.feeCents },
+    spend: spendOf(transfer, -totalCentsOf(transfer)),
   };
 }

@@ -1,9 +1,17 @@
-import { DAILY_CAP_HOURS, maxSourceCents, type SendingPosition } from '@family/core';
+import {
+  DAILY_CAP_HOURS,
+  maxSourceCents,
+  may,
+  type SendingPosition,
+  type Standing,
+} from '@family/core';
 import { addHours, subHours } from 'date-fns';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
+import { allowanceOf } from '../membership/allowance';
+import { memberById } from '../membership/members';
 import { standingSends } from './transfer-rows';
 
 /** Reads what the send rule needs, having refused whoever may not send from this account. */
@@ -11,8 +19,9 @@ export async function readSendingPosition(
   db: Database,
   actor: Actor,
   { accountId, feeCents, now }: { accountId: string; feeCents: number; now: Date },
-): Promise<SendingPosition> {
-  await requireAccess(db, actor, accountId, 'send');
+) {
+  const member = await requireAccess(db, actor, accountId, 'send');
+  const allowance = allowanceOf(await memberById(db, member.membershipId, now), now);
   const account = await db
     .selectFrom('accounts')
     .select(['status', 'balanceCents'])
@@ -23,8 +32,21 @@ export async function readSendingPosition(
     .select(sql<Date | null>`min(created_at)`.as('oldest'))
     .where('createdAt', '>', subHours(now, DAILY_CAP_HOURS))
     .executeTakeFirstOrThrow();
-  return { ...account, feeCents, sentCents, freesAt: addHours(oldest ?? now, DAILY_CAP_HOURS) };
+  return {
+    ...account,
+    member,
+    allowance,
+    feeCents,
+    sentCents,
+    freesAt: addHours(oldest ?? now, DAILY_CAP_HOURS),
+  };
 }
+
+/** Quotes cost nothing to try, so to someone who may not see the balance they must not betray it. */
+export const asSeenBySender = (
+  position: SendingPosition & { member: Standing },
+): SendingPosition =>
+  may(position.member, 'view_balance') ? position : { ...position, balanceCents: Infinity };
 
 export async function getMaximumSend(
   { db, clock, settings }: Services,
@@ -36,5 +58,5 @@ export async function getMaximumSend(
     feeCents: settings.sendFeeCents,
     now: clock.now(),
   });
-  return { sourceCents: maxSourceCents(position) };
+  return { sourceCents: maxSourceCents(asSeenBySender(position)) };
 }

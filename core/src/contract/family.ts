@@ -1,0 +1,220 @@
+import type { InferType } from 'yup';
+import { parseEmail } from '../input/credentials';
+import { payoutCurrencies } from '../money/currency';
+import { visibilities } from '../rules/access';
+import { countryCodes } from '../translations/countries';
+import { card } from './cards';
+import {
+  choice,
+  confirmation,
+  country,
+  flag,
+  group,
+  id,
+  line,
+  minorUnits,
+  timeZone,
+  typed,
+} from './fields';
+import * as reply from './reply-fields';
+import { route } from './route';
+import { byAccount, byId, byIdConfirmed, checked, nothing, stripped } from './schema';
+
+const statedCurrencies = ['USD', ...payoutCurrencies] as const;
+
+const statedAmount = group({
+  minor: minorUnits().required(),
+  currency: choice(statedCurrencies).required(),
+});
+
+const terms = group({
+  nickname: line(40),
+  /** "No limit" has to be said, as null. */
+  monthlyLimit: statedAmount
+    .shape({ minor: minorUnits().min(0, 'negative').required() })
+    .default(undefined)
+    .nullable()
+    .defined(),
+  canSend: flag().required(),
+  visibility: choice(visibilities).required(),
+});
+
+export const invitee = group({
+  email: typed(parseEmail).required(),
+  country: country().required(),
+  nickname: line(40),
+});
+
+const invitation = invitee.concat(terms).shape({ accountId: id(), simpleView: flag() });
+
+export const statedLimit = reply
+  .record({ minor: reply.integer(), currency: reply.oneOf(statedCurrencies) })
+  .nullable();
+
+/** What one member may spend, and has. */
+export const spending = reply.record({
+  monthlyLimit: statedLimit,
+  monthlyLimitCents: reply.integer().nullable(),
+  /** This month's limit, with what was added for this month only. */
+  limitCents: reply.integer().nullable(),
+  spentCents: reply.integer(),
+  /** The day that their next month begins, where they are. */
+  resetsOn: reply.text(),
+  /** Their own currency, and about what a dollar buys of it. */
+  local: reply.record({ currency: reply.oneOf(payoutCurrencies), rate: reply.text() }).nullable(),
+  canSend: reply.flag(),
+  visibility: reply.oneOf(visibilities),
+  card: card.nullable(),
+});
+
+const member = reply.record({
+  id: reply.id(),
+  userId: reply.id().nullable(),
+  /** Their nickname, or else their name, or else the address invited. */
+  name: reply.text(),
+  nickname: reply.text().nullable(),
+  role: reply.oneOf(['owner', 'member']),
+  state: reply.oneOf(['invited', 'active', 'removed']),
+  verified: reply.flag(),
+  country: reply.oneOf(countryCodes),
+  timeZone: reply.text(),
+  invitedEmail: reply.text().nullable(),
+  invitationExpired: reply.flag(),
+  /** Null to anyone who may not see this member's activity. */
+  spending: spending.nullable(),
+});
+
+const limitRequest = reply.record({
+  id: reply.id(),
+  userId: reply.id(),
+  name: reply.text(),
+  /** Made by a purchase that was declined for the limit, or by the member. */
+  kind: reply.oneOf(['decline', 'ask']),
+  state: reply.oneOf(['open', 'granted', 'declined']),
+  /** The shortfall, or what was asked for, or what was granted. */
+  amountCents: reply.integer(),
+  /** The purchase or the request, in its own currency. */
+  originalMinor: reply.integer(),
+  originalCurrency: reply.text(),
+  /** The merchant, or the member's reason. */
+  reason: reply.text(),
+});
+
+const asking = statedAmount.shape({ accountId: id(), reason: line(140).required() });
+
+export type NewTerms = InferType<typeof terms>;
+export type Invitation = InferType<typeof invitation>;
+export type Spending = InferType<typeof spending>;
+export type Member = InferType<typeof member>;
+export type LimitRequest = InferType<typeof limitRequest>;
+export type Asking = InferType<typeof asking>;
+
+const answer = checked(group({ id: id(), timeZone: timeZone() }));
+
+export const family = {
+  list: route(
+    'GET',
+    '/v1/accounts/{accountId}/members',
+    'session',
+    'The members, and for the owner the invitations',
+  )
+    .input(byAccount)
+    .output(stripped(reply.record({ items: reply.list(member) }))),
+
+  invite: route('POST', '/v1/accounts/{accountId}/members', 'pin', 'Invite someone by email')
+    .input(checked(invitation.shape({ confirmation })))
+    .output(stripped(member)),
+
+  resend: route(
+    'POST',
+    '/v1/invitations/{id}/resend',
+    'pin',
+    'Mail it again, good for seven more days',
+  )
+    .input(byIdConfirmed)
+    .output(nothing),
+
+  revoke: route('DELETE', '/v1/invitations/{id}', 'session', 'Take an invitation back')
+    .input(byId)
+    .output(nothing),
+
+  accept: route('POST', '/v1/invitations/{id}/accept', 'session', 'Join the account')
+    .input(answer)
+    .output(nothing),
+
+  decline: route('POST', '/v1/invitations/{id}/decline', 'session', 'Turn an invitation down')
+    .input(answer)
+    .output(nothing),
+
+  narrowTerms: route(
+    'PATCH',
+    '/v1/members/{id}',
+    'session',
+    "Change a member's terms, giving them no more",
+  )
+    .input(checked(terms.shape({ id: id() })))
+    .output(stripped(member)),
+
+  setTerms: route('PUT', '/v1/members/{id}', 'pin', "Change a member's terms in any way")
+    .input(checked(terms.shape({ id: id(), confirmation })))
+    .output(stripped(member)),
+
+  remove: route('POST', '/v1/members/{id}/remove', 'pin', 'Remove a member, and cancel their card')
+    .input(byIdConfirmed)
+    .output(nothing),
+
+  leave: route('POST', '/v1/accounts/{accountId}/leave', 'session', 'Stop being a member')
+    .input(byAccount)
+    .output(nothing),
+
+  setSimpleView: route(
+    'PUT',
+    '/v1/accounts/{accountId}/simple-view',
+    'session',
+    'Turn your simple view on or off',
+  )
+    .input(checked(group({ accountId: id(), on: flag().required() })))
+    .output(nothing),
+};
+
+export const limitRequests = {
+  list: route(
+    'GET',
+    '/v1/accounts/{accountId}/limit-requests',
+    'session',
+    'For the owner the open ones, for a member their own',
+  )
+    .input(byAccount)
+    .output(stripped(reply.record({ items: reply.list(limitRequest) }))),
+
+  ask: route(
+    'POST',
+    '/v1/accounts/{accountId}/limit-requests',
+    'session',
+    'Ask for more this month',
+  )
+    .input(checked(asking))
+    .output(nothing),
+
+  grant: route(
+    'POST',
+    '/v1/limit-requests/{id}/grant',
+    'pin',
+    'Add to their limit, for this month only',
+  )
+    .input(checked(group({ id: id(), amountCents: minorUnits().required(), confirmation })))
+    .output(nothing),
+
+  decline: route('POST', '/v1/limit-requests/{id}/decline', 'session', 'Say no')
+    .input(byId)
+    .output(nothing),
+
+  dismiss: route(
+    'DELETE',
+    '/v1/limit-requests/{id}',
+    'session',
+    'Withdraw your own, or put its answer away',
+  )
+    .input(byId)
+    .output(nothing),
+};

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { eachMonthOfInterval, set, subDays, subMonths } from 'date-fns';
+import { pino } from 'pino';
+import { approvedPerson, deposit } from './people';
+import { happeningsIn, relativesOf, sampleEmails, type Happening } from './sample-month';
+import { swipe } from './stand-ins/purchases';
+import { createWorld, type World } from './world';
+
+const HISTORY_MONTHS = 4;
+
+/** Lives through the last four months, through the real use cases. A used database is left alone. */
+export async function seedSampleFamily(databaseUrl: string): Promise<void> {
+  // A world of its own, whose timers never start, so that only we move its clock.
+  const world = await createWorld({ databaseUrl, log: pino({ level: 'error' }) });
+  const { clock } = world.outside;
+  async function goTo(moment: Date) {
+    await clock.moveBy(moment.getTime() - clock.now().getTime());
+    await world.runDue();
+  }
+
+  if (!(await world.services.db.selectFrom('users').select('id').limit(1).executeTakeFirst())) {
+    const end = subDays(Date.now(), 1);
+    for (const month of eachMonthOfInterval({ start: subMonths(end, HISTORY_MONTHS), end })) {
+      await goTo(month);
+      // Afresh each month, since no session would last through all of this.
+      const family = await signInFamily(world);
+      for (const happening of happeningsIn(month.getMonth())) {
+        const moment = set(month, {
+          date: happening.day,
+          hours: happening.hour,
+          minutes: (happening.day * 17) % 60,
+        });
+        if (moment > end) break;
+        await goTo(moment);
+        await live(world, family, happening);
+      }
+    }
+  }
+  // Also after a seeding that was interrupted.
+  if (clock.now() < new Date()) await goTo(new Date());
+  await world.close();
+}
+
+async function signInFamily(world: World) {
+  const maria = await approvedPerson(world, { email: sampleEmails.maria });
+  const { nanay, kuya } = relativesOf(maria.accountId);
+  return {
+    maria,
+    nanay: await approvedPerson(world, nanay),
+    kuya: await approvedPerson(world, kuya),
+  };
+}
+
+async function live(
+  world: World,
+  family: Awaited<ReturnType<typeof signInFamily>>,
+  happening: Happening,
+): Promise<void> {
+  const { token, pin, accountId } = family.maria;
+  if ('paid' in happening) {
+    await deposit(world, accountId, happening.paid);
+  } else if ('sends' in happening) {
+    const api = world.apiFor(token);
+    const recipient = await api.recipients.create(happening.to);
+    const quote = await api.transfers.quote({
+      accountId,
+      recipientId: recipient.id,
+      ...happening.sends,
+    });
+    await api.transfers.create({ id: randomUUID(), quoteId: quote.id, confirmation: { pin } });
+    await world.advance(13);
+  } else {
+    const { by, at: merchant, minor, currency } = happening;
+    await swipe(world.outside, world.postWebhook, {
+      cardId: family[by].cardId,
+      merchant,
+      currency,
+      merchantMinor: minor,
+    });
+  }
+}

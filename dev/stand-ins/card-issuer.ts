@@ -1,0 +1,55 @@
+import { createHash } from 'node:crypto';
+import type { AuthorizationRequest, CardIssuer } from '@family/server';
+import { misbehave } from './behaviour';
+import type { Surroundings } from './surroundings';
+import { verified } from './webhooks';
+
+export const partnerCardIdOf = (cardId: string) => `card-${cardId}`;
+
+/** It begins with 9999, as no real card does. */
+function detailsOf(card: string) {
+  const digits = String(BigInt(`0x${createHash('sha256').update(card).digest('hex')}`));
+  return { number: `9999${digits.slice(-12)}`, cvv: digits.slice(1, 4), expiry: '08/32' };
+}
+
+export const cardIssuerStandIn = ({ store, behaviour }: Surroundings): CardIssuer => ({
+  registerCardHolder: ({ userId }) => Promise.resolve(`holder-${userId}`),
+
+  async createCard({ cardId }, signal) {
+    await misbehave(behaviour.cards, signal);
+    const id = partnerCardIdOf(cardId);
+    await store
+      .insertInto('outside.cards')
+      .values({ id, state: 'active' })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return { partnerCardId: id, last4: detailsOf(id).number.slice(-4) };
+  },
+
+  async setCardState(card, state, signal) {
+    await misbehave(behaviour.cards, signal);
+    await store.updateTable('outside.cards').set({ state }).where('id', '=', card).execute();
+  },
+
+  async revealCard(card, signal) {
+    await misbehave(behaviour.cards, signal);
+    return detailsOf(card);
+  },
+
+  async setCardPin(card, pin, signal) {
+    await misbehave(behaviour.cards, signal);
+    await store.updateTable('outside.cards').set({ pin }).where('id', '=', card).execute();
+  },
+
+  async provisionWallet(card, { wallet, nonce }, signal) {
+    await misbehave(behaviour.cards, signal);
+    return {
+      payload: Buffer.from([wallet, detailsOf(card).number.slice(-4), nonce].join(' ')).toString(
+        'base64',
+      ),
+    };
+  },
+
+  readAuthorization: verified<AuthorizationRequest>,
+  answerAuthorization: (reason) => (reason ? { approved: false, reason } : { approved: true }),
+});

@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto';
+import {
+  declineReasons,
+  field,
+  sourceCentsFor,
+  targetMinorFor,
+  type PayoutCurrency,
+  type PurchaseAmounts,
+} from '@family/core';
+import { bundledRateTable, type PurchaseEvent } from '@family/server';
+import { addHours } from 'date-fns';
+import { partnerCardIdOf } from './card-issuer';
+import type { Surroundings } from './surroundings';
+import { emit, sign, type PostWebhook } from './webhooks';
+
+// The card network. It asks us about every purchase, and reports each change to one.
+
+export type Purchase = PurchaseEvent & { merchantCurrency: 'USD' | PayoutCurrency };
+
+export interface Swipe {
+  cardId: string;
+  amountCents?: number;
+  merchant: string;
+  currency?: Purchase['merchantCurrency'];
+  /** The price at the till. Either amount follows from the other, at the bundled rate. */
+  merchantMinor?: number;
+  /** Cleared without asking us, as on a plane. */
+  forced?: boolean;
+}
+
+const rates = { ...bundledRateTable, USD: '1.000000' };
+
+export async function swipe(outside: Surroundings, post: PostWebhook, wanted: Swipe) {
+  const { merchant, currency = 'USD' } = wanted;
+  const amountCents =
+    wanted.amountCents ?? sourceCentsFor(wanted.merchantMinor ?? 0, rates[currency]);
+  const merchantMinor = wanted.merchantMinor ?? targetMinorFor(amountCents, rates[currency]);
+  const purchase: Purchase = {
+    type: 'purchase.updated',
+    purchaseId: `purchase-${randomUUID()}`,
+    cardId: partnerCardIdOf(wanted.cardId),
+    merchant,
+    merchantMinor,
+    merchantCurrency: currency,
+    revision: 0,
+    requestIds: [],
+    heldCents: 0,
+    clearedCents: 0,
+    refundedCents: 0,
+  };
+  if (!wanted.forced) return ask(outside, post, purchase, amountCents);
+  await report(outside, { ...purchase, clearedCents: amountCents });
+  return { approved: true, purchaseId: purchase.purchaseId };
+}
+
+const laterActs = {
+  reverse: ({ heldCents }, cents = heldCents) => ({ heldCents: Math.max(heldCents - cents, 0) }),
+  expire: () => ({ heldCents: 0 }),
+  clear: ({ heldCents, clearedCents }, cents = heldCents) => ({
+    heldCents: 0,
+    clearedCents: clearedCents + cents,
+  }),
+  refund: ({ clearedCents, refundedCents }, cents = clearedCents - refundedCents) => ({
+    refundedCents: refundedCents + Math.max(cents, 0),
+  }),
+} satisfies Record<string, (before: PurchaseAmounts, cents?: number) => Partial<PurchaseAmounts>>;
+
+export const purchaseActs = ['increment', 'reverse', 'expire', 'clear', 'refund'] as const;
+
+/** Without an amount, each act is for all that there is. */
+export async function changePurchase(
+  outside: Surroundings,
+  post: PostWebhook,
+  {
+    purchaseId,
+    act,
+    amountCents,
+  }: { purchaseId: string; act: (typeof purchaseActs)[number]; amountCents?: number },
+) {
+  const { event } = await outside.store
+    .selectFrom('outside.purchases')
+    .select('event')
+    .where('id', '=', purchaseId)
+    .executeTakeFirstOrThrow();
+  const total = event.heldCents + event.clearedCents;
+  const pricedAt = (cents: number) => ({
+    ...event,
+    merchantMinor:
+      cents && cents !== total
+        ? targetMinorFor(cents, rates[event.merchantCurrency])
+        : event.merchantMinor,
+  });
+  if (act === 'increment')
+    return ask(outside, post, pricedAt(total + (amountCents ?? total)), amountCents ?? total);
+
+  const { heldCents, clearedCents, refundedCents } = {
+    ...event,
+    ...laterActs[act](event, amountCents),
+  };
+  return report(outside, {
+    ...pricedAt(heldCents + clearedCents),
+    heldCents,
+    clearedCents,
+    refundedCents,
+  });
+}
+
+export async function clearDuePurchases(outside: Surroundings): Promise<void> {
+  const due = await outside.store
+    .selectFrom('outside.purchases')
+    .select('event')
+    .where('dueAt', '<=', outside.clock.now())
+    .execute();
+  for (const { event } of due) await report(outside, { ...event, ...laterActs.clear(event) });
+}
+
+const answer = field.group({ reason: field.choice(declineReasons) }).json();
+
+async function ask(
+  outside: Surroundings,
+  post: PostWebhook,
+  purchase: Purchase,
+  amountCents: number,
+) {
+  const { purchaseId, cardId, merchant, merchantMinor, merchantCurrency } = purchase;
+  const requestId = randomUUID();
+  const reply = await post(
+    'authorizations',
+    sign({ purchaseId, cardId, merchant, merchantMinor, merchantCurrency, requestId, amountCents }),
+  );
+  const reason = reply === null ? 'network' : answer.cast(reply).reason;
+  await report(outside, {
+    ...purchase,
+    requestIds: [...purchase.requestIds, requestId],
+    ...(reason
+      ? { declined: { reason, amountCents } }
+      : { heldCents: purchase.heldCents + amountCents }),
+  });
+  return { approved: !reason, reason, purchaseId };
+}
+
+function report({ store, clock }: Surroundings, purchase: Purchase) {
+  const event = { ...purchase, revision: purchase.revision + 1 };
+  // Left alone, a hold clears the next day.
+  const dueAt = event.heldCents > 0 ? addHours(clock.now(), 24) : null;
+  return store.transaction().execute(async (tx) => {
+    await tx
+      .insertInto('outside.purchases')
+      .values({ id: event.purchaseId, event, dueAt })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ event, dueAt }))
+      .execute();
+    await emit(tx, 'payments', event);
+  });
+}

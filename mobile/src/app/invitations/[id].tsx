@@ -1,0 +1,1 @@
+export { InvitationLink as default } from '../../features/family/invitation-link';

@@ -1,0 +1,38 @@
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Message } from '../../ui/placeholders';
+import { TabScreen, TabTitle } from '../../ui/screen';
+import { useMe } from './me';
+import { OwnAccountOffer } from './own-account-offer';
+import { useMay, useMembership } from './use-account';
+import { VerificationBanner } from './verification-banner';
+
+/** A tab about the account, started afresh for each account, or else why the person cannot use it. */
+export function AccountTab({
+  title,
+  needs = 'view_own',
+  children,
+}: {
+  title: string;
+  needs?: 'view_own' | 'send';
+  children: ReactNode;
+}) {
+  const accountId = useMembership()?.id;
+  return useMay(needs) ? (
+    <Fragment key={accountId}>{children}</Fragment>
+  ) : (
+    <TabScreen top={<TabTitle>{title}</TabTitle>}>
+      <NoAccess />
+    </TabScreen>
+  );
+}
+
+export function NoAccess() {
+  const { t } = useTranslation();
+  const { kycState, accounts } = useMe();
+  if (kycState !== 'approved') return <VerificationBanner />;
+  if (accounts.length === 0) return <OwnAccountOffer title={t('account.none')} />;
+  return (
+    <Message icon="card" title={t('account.maySpendOnly')} text={t('account.maySpendOnlyText')} />
+  );
+}

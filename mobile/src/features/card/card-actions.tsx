@@ -1,0 +1,74 @@
+import type { Card, CardDetails } from '@family/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useWrite } from '../../api/use-write';
+import { RoundActions } from '../../ui/action-tiles';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { toast } from '../../ui/toasts';
+import { AskFirstSheet } from '../confirmation/ask-first';
+import { useConfirm } from '../confirmation/confirmation';
+import { NewPinField } from '../confirmation/new-pin-field';
+import { FailureNotice } from '../connection/notices';
+import { RevealedDetails } from './revealed-details';
+
+export function CardActions({ card: { id } }: { card: Card }) {
+  const { t } = useTranslation();
+  const { cards } = useApi();
+  const confirm = useConfirm();
+  const [sheet, setSheet] = useState<'pin' | 'replace'>();
+  // Here alone: never in the cache.
+  const [details, setDetails] = useState<CardDetails>();
+  const close = () => setSheet(undefined);
+  const hide = () => setDetails(undefined);
+  const write = useWrite((act: () => Promise<unknown>) => act());
+
+  const reveal = () =>
+    confirm(t('card.revealPurpose'), (confirmation) =>
+      cards.reveal.call({ id, confirmation }),
+    ).then(setDetails);
+
+  const replace = () =>
+    confirm(t('card.replaceLost'), (confirmation) => cards.replace.call({ id, confirmation }));
+
+  async function setPin(cardPin: string) {
+    close();
+    const done = await confirm(t('card.pinPurpose'), (confirmation) =>
+      cards.setPin.call({ id, cardPin, confirmation }),
+    );
+    if (done) toast(t('card.pinSet'));
+  }
+
+  return (
+    <>
+      <RoundActions
+        disabled={write.offline}
+        actions={[
+          details
+            ? { icon: 'hide', label: t('card.hide'), onPress: hide }
+            : { icon: 'reveal', label: t('card.reveal'), onPress: () => write.run(reveal) },
+          { icon: 'key', label: t('card.setPin'), onPress: () => setSheet('pin') },
+          { icon: 'replace', label: t('card.replace'), onPress: () => setSheet('replace') },
+        ]}
+      />
+      <FailureNotice error={write.error} />
+      {details && <RevealedDetails details={details} onHide={hide} />}
+      {sheet === 'pin' && (
+        <Sheet title={t('card.pinPurpose')} onClose={close}>
+          <Text colour="soft">{t('card.pinText')}</Text>
+          <NewPinField forCard onChosen={(pin) => write.run(() => setPin(pin))} />
+        </Sheet>
+      )}
+      {sheet === 'replace' && (
+        <AskFirstSheet
+          label={t('card.replaceLost')}
+          question={t('card.replaceQuestion')}
+          consequence={t('card.replaceText')}
+          onYes={() => write.run(replace)}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

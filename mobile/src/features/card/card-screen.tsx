@@ -1,0 +1,115 @@
+import type { Card, Spending } from '@family/core';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useWrite } from '../../api/use-write';
+import { Button } from '../../ui/button';
+import { Fact } from '../../ui/facts';
+import { useFormat } from '../../ui/format';
+import { CardList, Card as Panel, Row } from '../../ui/layout';
+import { PaymentCard } from '../../ui/payment-card';
+import { Spinner } from '../../ui/placeholders';
+import { ProgressBar } from '../../ui/progress';
+import { TabScreen, TabTitle } from '../../ui/screen';
+import { Caption, Text } from '../../ui/text';
+import { AccountTab } from '../account/account-tab';
+import { useAccount, useAccountId, useMembership } from '../account/use-account';
+import { useConfirm } from '../confirmation/confirmation';
+import { Loaded } from '../connection/loaded';
+import { OfflineNotice, WriteButton } from '../connection/notices';
+import { AddToWallet } from './add-to-wallet';
+import { CardActions } from './card-actions';
+import { FreezeRow } from './freeze-row';
+
+export function CardScreen() {
+  const { t } = useTranslation();
+  return (
+    <AccountTab title={t('card.title')}>
+      <OwnCard />
+    </AccountTab>
+  );
+}
+
+function OwnCard() {
+  const { t } = useTranslation();
+  const { query } = useAccount();
+  const hasNone = query.data?.spending.card === null;
+  return (
+    <TabScreen top={<TabTitle>{t('card.title')}</TabTitle>} footer={hasNone && <OrderButton />}>
+      {!hasNone && <OfflineNotice updatedAt={query.dataUpdatedAt} />}
+      <Loaded query={query}>
+        {({ spending, spending: { card } }) => (
+          <>
+            <Picture card={card} />
+            {!card && <Text colour="soft">{t('card.pitch')}</Text>}
+            {card?.state === 'ordered' && <Spinner>{t('card.beingMade')}</Spinner>}
+            {card?.last4 && (
+              <>
+                <CardActions key={card.id} card={card} />
+                <CardList>
+                  <FreezeRow card={card} />
+                </CardList>
+                <MonthlyLimit spending={spending} />
+                <AddToWallet card={card} last4={card.last4} />
+              </>
+            )}
+          </>
+        )}
+      </Loaded>
+    </TabScreen>
+  );
+}
+
+function Picture({ card }: { card: Card | null }) {
+  const { t } = useTranslation();
+  const last4 = card?.last4 ?? null;
+  return (
+    <PaymentCard
+      brand={t('appName')}
+      last4={last4}
+      caption={t('card.kind')}
+      label={last4 ? t('card.endingIn', { last4 }) : t('card.kind')}
+      standstill={card?.state === 'frozen' ? t('card.frozen') : undefined}
+    />
+  );
+}
+
+function OrderButton() {
+  const { t } = useTranslation();
+  const api = useApi();
+  const accountId = useAccountId();
+  const confirm = useConfirm();
+  const order = useWrite(() =>
+    confirm(t('card.order'), (confirmation) => api.cards.order.call({ accountId, confirmation })),
+  );
+  return <WriteButton write={order} label={t('card.order')} onPress={order.run} />;
+}
+
+function MonthlyLimit({ spending: { limitCents, spentCents, resetsOn } }: { spending: Spending }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const membership = useMembership();
+  return (
+    <Panel>
+      <Fact
+        strong
+        label={t('terms.limit')}
+        value={limitCents === null ? t('terms.noLimit') : format.money(limitCents)}
+      />
+      {limitCents !== null && <ProgressBar done={spentCents} of={limitCents} />}
+      <Row spread>
+        <Caption figures>{t('card.spent', { cents: spentCents })}</Caption>
+        {limitCents !== null && (
+          <Caption>{t('card.resets', { day: format.dayOfYear(resetsOn) })}</Caption>
+        )}
+        {membership?.role === 'owner' && (
+          <Button
+            kind="inline"
+            label={t('card.changeLimit')}
+            onPress={() => router.push(`/members/${membership.membershipId}`)}
+          />
+        )}
+      </Row>
+    </Panel>
+  );
+}

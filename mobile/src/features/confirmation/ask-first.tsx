@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWrite } from '../../api/use-write';
+import { Button } from '../../ui/button';
+import type { IconName } from '../../ui/icon';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { FailureNotice } from '../connection/notices';
+
+interface Question {
+  /** Names the act, on the button that does it. */
+  label: string;
+  question: string;
+  consequence: string;
+}
+
+/** It closes as it is answered, so that the PIN's sheet can follow it. */
+export function AskFirstSheet({
+  label,
+  question,
+  consequence,
+  onYes,
+  onClose,
+}: Question & { onYes: () => void; onClose: () => void }) {
+  const { t } = useTranslation();
+  function agree() {
+    onClose();
+    onYes();
+  }
+  return (
+    <Sheet title={question} onClose={onClose}>
+      <Text colour="soft">{consequence}</Text>
+      <Button kind="danger" label={label} onPress={agree} />
+      <Button kind="second" label={t('actions.goBack')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+/** For a write that cannot be undone. */
+export function AskFirstButton({
+  icon,
+  act,
+  ...question
+}: Question & { icon?: IconName; act: () => Promise<unknown> }) {
+  const [asking, setAsking] = useState(false);
+  const write = useWrite(act);
+  return (
+    <>
+      <FailureNotice error={write.error} />
+      <Button
+        kind="danger"
+        icon={icon}
+        label={question.label}
+        busy={write.busy}
+        disabled={write.offline}
+        onPress={() => setAsking(true)}
+      />
+      {asking && <AskFirstSheet {...question} onYes={write.run} onClose={() => setAsking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { MOST_MEMBERS } from '@family/core';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useOnline } from '../../api/connection';
+import { Button } from '../../ui/button';
+import { Message } from '../../ui/placeholders';
+import { TabScreen, TabTitle } from '../../ui/screen';
+import { Heading } from '../../ui/text';
+import { AccountTab } from '../account/account-tab';
+import { useAccountId, useMay } from '../account/use-account';
+import { AskFirstButton } from '../confirmation/ask-first';
+import { Loaded } from '../connection/loaded';
+import { OfflineNotice } from '../connection/notices';
+import { LimitRequests } from './limit-requests';
+import { MemberCard } from './member-card';
+import { useMembers } from './use-members';
+
+export function FamilyScreen() {
+  const { t } = useTranslation();
+  return (
+    <AccountTab title={t('family.title')}>
+      <Family />
+    </AccountTab>
+  );
+}
+
+function Family() {
+  const { t } = useTranslation();
+  const api = useApi();
+  const online = useOnline();
+  const accountId = useAccountId();
+  const isOwner = useMay('manage');
+  const members = useMembers();
+  const taken =
+    members.data?.items.filter(({ invitationExpired }) => !invitationExpired).length ?? 0;
+
+  return (
+    <TabScreen
+      top={<TabTitle>{t('family.title')}</TabTitle>}
+      footer={
+        isOwner &&
+        taken < MOST_MEMBERS && (
+          <Button
+            icon="invite"
+            label={t('family.invite')}
+            disabled={!online}
+            onPress={() => router.push('/members/invite')}
+          />
+        )
+      }
+    >
+      <OfflineNotice updatedAt={members.dataUpdatedAt} />
+      {isOwner && <LimitRequests />}
+      <Loaded query={members}>
+        {({ items }) => (
+          <>
+            <Heading>{t('family.count', { taken, most: MOST_MEMBERS })}</Heading>
+            {items.map((member) => (
+              <MemberCard
+                key={member.id}
+                member={member}
+                onPress={isOwner ? () => router.push(`/members/${member.id}`) : undefined}
+              />
+            ))}
+            {items.length === 1 && (
+              <Message icon="people" title={t('family.empty')} text={t('family.emptyText')} />
+            )}
+          </>
+        )}
+      </Loaded>
+      {!isOwner && (
+        <AskFirstButton
+          label={t('family.leave')}
+          question={t('family.leaveQuestion')}
+          consequence={t('family.leaveText')}
+          act={() => api.family.leave.call({ accountId })}
+        />
+      )}
+    </TabScreen>
+  );
+}

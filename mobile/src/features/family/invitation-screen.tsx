@@ -1,0 +1,118 @@
+import type { Me } from '@family/core';
+import { router } from 'expo-router';
+import { useAtom } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '../../api/client';
+import { useWrite } from '../../api/use-write';
+import { Button } from '../../ui/button';
+import { Fact } from '../../ui/facts';
+import { useFormat } from '../../ui/format';
+import { Card } from '../../ui/layout';
+import { Message } from '../../ui/placeholders';
+import { Screen } from '../../ui/screen';
+import { Caption } from '../../ui/text';
+import { useMe } from '../account/me';
+import { useSwitchAccount } from '../account/use-account';
+import { useSignOut } from '../account/use-sign-out';
+import { WriteButton } from '../connection/notices';
+import { linkedInvitationAtom } from './invitation-link';
+
+export function InvitationScreen() {
+  const { t } = useTranslation();
+  const { api, queryClient } = useClient();
+  const { timeZone } = useFormat();
+  const { email, invitations } = useMe();
+  const [linked, setLinked] = useAtom(linkedInvitationAtom);
+  const switchTo = useSwitchAccount();
+  const signOut = useSignOut();
+  const invitation = invitations.find(({ id }) => id === linked) ?? invitations[0];
+
+  function moveOn() {
+    setLinked(null);
+    router.dismissTo('/');
+  }
+
+  const answer = useWrite(async (choice: 'accept' | 'decline') => {
+    if (!invitation) return;
+    await api.family[choice].call({ id: invitation.id, timeZone });
+    if (choice === 'accept') switchTo(invitation.accountId);
+    // Where the person goes next depends on it.
+    queryClient.setQueryData(api.identity.me.queryKey(), await api.identity.me.call());
+    moveOn();
+  });
+
+  if (!invitation) {
+    return (
+      <Screen
+        title={t('invitation.title')}
+        footer={<Button label={t('actions.continue')} busy={answer.busy} onPress={moveOn} />}
+      >
+        {!answer.busy && (
+          <Message
+            icon="mail"
+            tone="notice"
+            title={t('invitation.none', { email })}
+            text={t('invitation.noneText')}
+          >
+            <Button kind="link" label={t('invitation.otherAddress')} onPress={signOut.run} />
+          </Message>
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('invitation.title')}
+      footer={
+        <>
+          <WriteButton
+            write={answer}
+            label={t('invitation.accept')}
+            onPress={() => answer.run('accept')}
+          />
+          <Button
+            kind="second"
+            label={t('invitation.decline')}
+            disabled={answer.offline}
+            onPress={() => answer.run('decline')}
+          />
+        </>
+      }
+    >
+      <Offer invitation={invitation} />
+    </Screen>
+  );
+}
+
+function Offer({
+  invitation: { ownerName, monthlyLimit, canSend },
+}: {
+  invitation: Me['invitations'][number];
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <>
+      <Message
+        icon="people"
+        title={t('invitation.from', { name: ownerName })}
+        text={t('invitation.offer')}
+      />
+      <Card>
+        <Fact
+          label={t('terms.limit')}
+          value={
+            monthlyLimit
+              ? format.money(monthlyLimit.minor, monthlyLimit.currency)
+              : t('terms.noLimit')
+          }
+        />
+        <Fact
+          label={t('invitation.youCan')}
+          value={t(canSend ? 'invitation.spendAndSend' : 'invitation.spend')}
+        />
+      </Card>
+      <Caption>{t('invitation.theySee', { name: ownerName })}</Caption>
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { localMinorOf, roomCents, type Member, type Spending } from '@family/core';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '../../ui/badge';
+import { useFormat } from '../../ui/format';
+import { CardSlice, Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { ProgressBar } from '../../ui/progress';
+import { Caption } from '../../ui/text';
+import { useTicking } from '../../ui/use-ticking';
+
+const statusTones = {
+  expired: 'trouble',
+  invited: 'notice',
+  verifying: 'notice',
+  none: 'brand',
+  ordered: 'notice',
+  active: 'good',
+  frozen: 'brand',
+  cancelled: 'brand',
+} as const;
+
+function statusOf({
+  state,
+  invitationExpired,
+  verified,
+  spending,
+}: Member): keyof typeof statusTones {
+  if (state === 'invited') return invitationExpired ? 'expired' : 'invited';
+  return verified ? (spending?.card?.state ?? 'none') : 'verifying';
+}
+
+export function MemberCard({ member, onPress }: { member: Member; onPress?: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = new Date(useTicking(Date.now, 20_000));
+  const { name, role, state, country, timeZone, spending } = member;
+  const status = statusOf(member);
+  const timeThere = format.timeIn(timeZone, now);
+  const notes = [
+    t(`family.roles.${role}`),
+    t(`countries.${country}`),
+    state === 'active' && timeThere !== format.time(now) && timeThere,
+    role === 'member' && spending?.canSend && t('family.canSend'),
+  ];
+  return (
+    <CardSlice first last>
+      <ListRow
+        badge={{ initialOf: name, tone: role === 'owner' ? 'brand' : 'notice' }}
+        title={name}
+        subtitle={notes.filter(Boolean).join(' · ')}
+        value={spending && <Pill tone={statusTones[status]}>{t(`family.statuses.${status}`)}</Pill>}
+        onPress={onPress}
+      />
+      {spending && <MonthSoFar spending={spending} />}
+    </CardSlice>
+  );
+}
+
+function MonthSoFar({ spending }: { spending: Spending }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { limitCents, spentCents, local, monthlyLimit } = spending;
+  if (limitCents === null) {
+    return (
+      <Column footed>
+        <Caption figures>{t('family.spentWithoutLimit', { spentCents })}</Caption>
+      </Column>
+    );
+  }
+
+  const leftCents = Math.max(roomCents(spending), 0);
+  const left = local
+    ? format.money(localMinorOf(leftCents, local.rate, monthlyLimit), local.currency)
+    : format.money(leftCents);
+  return (
+    <Column footed gap="tight">
+      <ProgressBar done={spentCents} of={limitCents} />
+      <Row spread>
+        <Caption figures>{t('family.spentOf', { spentCents, limitCents })}</Caption>
+        <Caption figures kind="label" colour="text">
+          {t('family.left', { left })}
+        </Caption>
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,134 @@
+import { widens, type Member, type MemberTerms, type Spending } from '@family/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useWrite } from '../../api/use-write';
+import { Button } from '../../ui/button';
+import { TextField } from '../../ui/field';
+import { CardList } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { toast } from '../../ui/toasts';
+import { useMay } from '../account/use-account';
+import { FreezeRow } from '../card/freeze-row';
+import { AskFirstButton } from '../confirmation/ask-first';
+import { useConfirm } from '../confirmation/confirmation';
+import { Loaded, NotFound } from '../connection/loaded';
+import { FailureNotice, WriteButton } from '../connection/notices';
+import { MemberCard } from './member-card';
+import { LimitFields, PermissionFields, useTermsDraft } from './terms-fields';
+import { useMembers } from './use-members';
+
+export function MemberScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const members = useMembers();
+  const member = members.data?.items.find((each) => each.id === id);
+  return useMay('manage') && member?.spending ? (
+    <ManageMember member={member} spending={member.spending} />
+  ) : (
+    <Screen title={t('family.title')}>
+      <Loaded query={members}>{() => <NotFound />}</Loaded>
+    </Screen>
+  );
+}
+
+function ManageMember({ member, spending }: { member: Member; spending: Spending }) {
+  const { t } = useTranslation();
+  const { family } = useApi();
+  const confirm = useConfirm();
+  const draft = useTermsDraft(member.country, spending);
+  const [nickname, setNickname] = useState(member.nickname ?? '');
+
+  const save = useWrite(async (terms: MemberTerms) => {
+    const change = { ...terms, nickname, id: member.id };
+    const saved = widens(spending, terms)
+      ? await confirm(t('family.widenPurpose'), (confirmation) =>
+          family.setTerms.call({ ...change, confirmation }),
+        )
+      : await family.narrowTerms.call(change);
+    if (!saved) return;
+    toast(t('actions.saved'));
+    router.back();
+  });
+
+  function submit() {
+    const terms = draft.read();
+    if (terms) save.run(terms);
+  }
+
+  return (
+    <Screen
+      title={member.name}
+      footer={<WriteButton write={save} label={t('actions.save')} onPress={submit} />}
+    >
+      <MemberCard member={member} />
+      {member.state === 'invited' && <Resend member={member} />}
+      {spending.card && (
+        <CardList>
+          <FreezeRow card={spending.card} />
+        </CardList>
+      )}
+      <LimitFields draft={draft} />
+      {member.role === 'member' && (
+        <>
+          <PermissionFields draft={draft} />
+          <TextField
+            label={t('recipients.nickname')}
+            value={nickname}
+            onChangeText={setNickname}
+            maxLength={40}
+            autoCapitalize="words"
+          />
+          <Remove member={member} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function Resend({ member: { id, invitedEmail } }: { member: Member }) {
+  const { t } = useTranslation();
+  const { family } = useApi();
+  const confirm = useConfirm();
+  const resend = useWrite(async () => {
+    if (
+      await confirm(t('family.resend'), (confirmation) => family.resend.call({ id, confirmation }))
+    )
+      toast(t('family.invited'));
+  });
+  return (
+    <>
+      <Text colour="soft">{t('family.invitedAt', { email: invitedEmail ?? '' })}</Text>
+      <FailureNotice error={resend.error} />
+      <Button
+        kind="second"
+        icon="mail"
+        label={t('family.resend')}
+        busy={resend.busy}
+        disabled={resend.offline}
+        onPress={resend.run}
+      />
+    </>
+  );
+}
+
+function Remove({ member: { id, name, state } }: { member: Member }) {
+  const { t } = useTranslation();
+  const { family } = useApi();
+  const confirm = useConfirm();
+  const words = t(state === 'invited' ? 'family.revoke' : 'family.remove', {
+    returnObjects: true,
+    name,
+  });
+
+  async function act() {
+    const done =
+      state === 'invited'
+        ? await family.revoke.call({ id })
+        : await confirm(words.question, (confirmation) => family.remove.call({ id, confirmation }));
+    if (done) router.back();
+  }
+  return <AskFirstButton {...words} act={act} />;
+}

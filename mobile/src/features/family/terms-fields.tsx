@@ -1,0 +1,67 @@
+import { localCurrencyOf, visibilities, type MemberTerms } from '@family/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Checkbox } from '../../ui/choices';
+import { CardList } from '../../ui/layout';
+import { ToggleRow } from '../../ui/list-row';
+import { SelectField } from '../../ui/select';
+import { StatedAmountField, useStatedAmount } from './stated-amount-field';
+
+/** What the owner lets a member do, while it is being chosen. A new member starts with the least. */
+export function useTermsDraft(country: string | undefined, initial?: MemberTerms) {
+  const amount = useStatedAmount(localCurrencyOf(country), initial?.monthlyLimit);
+  const [choices, setChoices] = useState({
+    unlimited: initial?.monthlyLimit === null,
+    canSend: initial?.canSend ?? false,
+    visibility: initial?.visibility ?? 'balance',
+  });
+  return {
+    ...choices,
+    amount,
+    choose: (change: Partial<typeof choices>) => setChoices({ ...choices, ...change }),
+    read(): MemberTerms | undefined {
+      const monthlyLimit = choices.unlimited ? null : amount.read();
+      return monthlyLimit === undefined ? undefined : { ...choices, monthlyLimit };
+    },
+  };
+}
+
+type Props = { draft: ReturnType<typeof useTermsDraft> };
+
+export function LimitFields({ draft: { unlimited, amount, choose } }: Props) {
+  const { t } = useTranslation();
+  const hint = t(amount.currency === 'USD' ? 'terms.limitHint' : 'terms.localLimitHint');
+  return (
+    <>
+      {!unlimited && <StatedAmountField label={t('terms.limit')} hint={hint} amount={amount} />}
+      <Checkbox
+        label={t('terms.unlimited')}
+        on={unlimited}
+        onChange={(on) => choose({ unlimited: on })}
+      />
+    </>
+  );
+}
+
+export function PermissionFields({ draft: { canSend, visibility, choose } }: Props) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SelectField
+        label={t('terms.sees')}
+        options={visibilities.map((value) => ({ value, label: t(`terms.visibilities.${value}`) }))}
+        value={visibility}
+        onChange={(chosen) => choose({ visibility: chosen })}
+      />
+      <CardList>
+        <ToggleRow
+          badge={{ icon: 'send' }}
+          title={t('terms.canSend')}
+          subtitle={t('terms.canSendText')}
+          on={canSend}
+          onChange={(on) => choose({ canSend: on })}
+        />
+      </CardList>
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useMe } from '../account/me';
+import { useAccountId } from '../account/use-account';
+
+/** The family, with the person themselves named "You". */
+export function useMembers() {
+  const { t } = useTranslation();
+  const me = useMe();
+  return useQuery(
+    useApi().family.list.queryOptions({
+      input: { accountId: useAccountId() },
+      select: ({ items }) => ({
+        items: items.map((member) =>
+          member.userId === me.id ? { ...member, name: t('family.you') } : member,
+        ),
+      }),
+    }),
+  );
+}

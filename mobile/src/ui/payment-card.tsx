@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { Pill } from './badge';
+import { Sun } from './hero';
+import { Row } from './layout';
+import { Caption, Text } from './text';
+import { radius, space, themedStyles } from './theme';
+
+interface PaymentCardProps {
+  brand: string;
+  last4: string | null;
+  caption: string;
+  /** Read out in place of the picture. */
+  label: string;
+  /** Why it cannot be used just now. */
+  standstill?: string;
+}
+
+export function PaymentCard({ brand, last4, caption, label, standstill }: PaymentCardProps) {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={[label, standstill].join(' ').trim()}
+      style={styles.card}
+    >
+      {!standstill && <Sun />}
+      <Row spread>
+        <Text kind="heading" colour="onHero">
+          {brand}
+        </Text>
+        {standstill && <Pill tone="brand">{standstill}</Pill>}
+      </Row>
+      <View>
+        <Text kind="heading" colour="onHero" figures>{`••••  ••••  ••••  ${last4 ?? '••••'}`}</Text>
+        <Caption colour="onHeroSoft">{caption}</Caption>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  card: {
+    aspectRatio: 1.64,
+    justifyContent: 'space-between',
+    padding: space.gutter,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colours.hero,
+  },
+}));

@@ -1,0 +1,74 @@
+import { refuse, type Card, type CardState } from '@family/core';
+import type { InferResult } from 'kysely';
+import { lockAccount } from '../../ledger/locks';
+import type { Database, Tx } from '../../platform/database';
+import type { Actor, Services } from '../../services';
+import { requireVisible } from '../membership/access';
+import { memberById, spendingOf } from '../membership/members';
+import { notify } from '../notifications/notify';
+
+const cardRows = (db: Database) =>
+  db
+    .selectFrom('cards')
+    .innerJoin('memberships', 'memberships.id', 'membershipId')
+    .selectAll('cards')
+    .select('frozenByOwner');
+
+export type CardRow = InferResult<ReturnType<typeof cardRows>>[number];
+
+export const cardById = (db: Database, id: string) => cardRows(db).where('cards.id', '=', id);
+
+export const currentCardOf = (db: Database, membershipId: string) =>
+  cardRows(db)
+    .where('membershipId', '=', membershipId)
+    .where('cards.state', '<>', 'cancelled')
+    .executeTakeFirst();
+
+/** Changes a card that the actor can see, under its account's lock. Returns its holder's current card. */
+export function changeCard(
+  { db, clock }: Services,
+  actor: Actor,
+  id: string,
+  change: (tx: Tx, card: CardRow, now: Date) => Promise<void>,
+) {
+  return db.transaction().execute(async (tx) => {
+    const { accountId } = (await cardById(tx, id).executeTakeFirst()) ?? refuse('not_found');
+    await lockAccount(tx, accountId);
+    const card = await requireVisible(tx, actor, await cardById(tx, id).executeTakeFirst());
+    const now = clock.now();
+    await change(tx, card, now);
+    return showCurrentCard(tx, card.membershipId, now);
+  });
+}
+
+export async function showCurrentCard(
+  db: Database,
+  membershipId: string,
+  now: Date,
+): Promise<Card> {
+  return spendingOf(await memberById(db, membershipId, now), now).card ?? refuse('card_cancelled');
+}
+
+function stateOf(card: CardRow): CardState {
+  if (card.state === 'cancelled') return 'cancelled';
+  if (!card.partnerCardId) return 'ordered';
+  return card.frozenByHolder || card.frozenByOwner ? 'frozen' : 'active';
+}
+
+/** Stores a locked card in the state that follows from its facts, and has the issuer told. */
+export async function saveCard(tx: Tx, card: CardRow, now: Date): Promise<void> {
+  const { id, userId, accountId, partnerCardId, last4, frozenByHolder, walletProvisioned } = card;
+  await tx
+    .updateTable('cards')
+    .set({
+      state: stateOf(card),
+      partnerCardId,
+      last4,
+      frozenByHolder,
+      walletProvisioned,
+      dueAt: now,
+    })
+    .where('id', '=', id)
+    .execute();
+  await notify(tx, { about: 'card', id, userId, accountId });
+}

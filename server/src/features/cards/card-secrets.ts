@@ -1,0 +1,49 @@
+import { refuse, type WalletChallenge } from '@family/core';
+import type { Actor, Services } from '../../services';
+import { requireVisible } from '../membership/access';
+import { cardById, changeCard, saveCard } from './card-rows';
+
+// These calls are made within the request, because what they carry is never stored.
+
+export const revealCard = (services: Services, actor: Actor, { id }: { id: string }) =>
+  askIssuer(services, actor, id, (card, signal) => services.payments.revealCard(card, signal));
+
+export const setCardPin = (
+  services: Services,
+  actor: Actor,
+  { id, cardPin }: { id: string; cardPin: string },
+) =>
+  askIssuer(services, actor, id, (card, signal) =>
+    services.payments.setCardPin(card, cardPin, signal),
+  );
+
+export const provisionWallet = (
+  services: Services,
+  actor: Actor,
+  { id, challenge }: { id: string; challenge: WalletChallenge },
+) =>
+  askIssuer(services, actor, id, (card, signal) =>
+    services.payments.provisionWallet(card, challenge, signal),
+  );
+
+export const markProvisioned = (services: Services, actor: Actor, { id }: { id: string }) =>
+  changeCard(services, actor, id, (tx, card, now) =>
+    card.userId === actor.userId
+      ? saveCard(tx, { ...card, walletProvisioned: true }, now)
+      : refuse('not_allowed'),
+  );
+
+/** For the card's holder alone: not even the owner sees another member's number. */
+async function askIssuer<Answer>(
+  { db, timeLimit }: Services,
+  actor: Actor,
+  id: string,
+  ask: (card: string, signal: AbortSignal) => Promise<Answer>,
+) {
+  const card = await requireVisible(db, actor, await cardById(db, id).executeTakeFirst());
+  if (card.userId !== actor.userId) refuse('not_allowed');
+  if (card.state === 'cancelled') refuse('card_cancelled');
+  if (!card.partnerCardId) refuse('card_not_ready');
+  // Without its cause, which is logged, and might quote what was sent.
+  return ask(card.partnerCardId, timeLimit()).catch(() => refuse('issuer_unavailable'));
+}

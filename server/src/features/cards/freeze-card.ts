@@ -1,0 +1,28 @@
+import { refuse } from '@family/core';
+import type { Actor, Services } from '../../services';
+import { requireAccess } from '../membership/access';
+import { changeCard, currentCardOf, saveCard } from './card-rows';
+
+/** The holder and the owner each have a freeze of their own, and the card works only with neither. */
+const setFrozen =
+  (frozen: boolean) =>
+  (services: Services, actor: Actor, { id }: { id: string }) =>
+    changeCard(services, actor, id, async (tx, card, now) => {
+      if (card.userId === actor.userId) {
+        if (card.state === 'cancelled') refuse('card_cancelled');
+        if (card.frozenByOwner && !frozen) refuse('frozen_by_owner');
+        return saveCard(tx, { ...card, frozenByHolder: frozen }, now);
+      }
+      await requireAccess(tx, actor, card.accountId, 'manage');
+      await tx
+        .updateTable('memberships')
+        .set({ frozenByOwner: frozen })
+        .where('id', '=', card.membershipId)
+        .execute();
+      // It may have been replaced since the owner last looked.
+      const current = await currentCardOf(tx, card.membershipId);
+      if (current) await saveCard(tx, current, now);
+    });
+
+export const freezeCard = setFrozen(true);
+export const unfreezeCard = setFrozen(false);

@@ -1,0 +1,49 @@
+import { refuse } from '@family/core';
+import { lockAccount } from '../../ledger/locks';
+import type { Tx } from '../../platform/database';
+import type { Actor, Services } from '../../services';
+import { requireAccess } from '../membership/access';
+import { notify } from '../notifications/notify';
+import { changeCard, currentCardOf, saveCard, showCurrentCard, type CardRow } from './card-rows';
+
+export function orderCard(
+  { db, clock }: Services,
+  actor: Actor,
+  { accountId }: { accountId: string },
+) {
+  return db.transaction().execute(async (tx) => {
+    await lockAccount(tx, accountId);
+    const member = await requireAccess(tx, actor, accountId, 'view_own');
+    const now = clock.now();
+    if (!(await currentCardOf(tx, member.membershipId))) await order(tx, member, now);
+    return showCurrentCard(tx, member.membershipId, now);
+  });
+}
+
+/** Asked again for the same lost card, it returns the replacement that was already ordered. */
+export function replaceCard(services: Services, actor: Actor, { id }: { id: string }) {
+  return changeCard(services, actor, id, async (tx, card, now) => {
+    if (card.userId !== actor.userId) refuse('not_allowed');
+    if (card.state === 'cancelled') return;
+    await cancelCardOf(tx, card.membershipId, now);
+    await order(tx, card, now);
+  });
+}
+
+export async function cancelCardOf(tx: Tx, membershipId: string, now: Date): Promise<void> {
+  const card = await currentCardOf(tx, membershipId);
+  if (card) await saveCard(tx, { ...card, state: 'cancelled' }, now);
+}
+
+async function order(
+  tx: Tx,
+  { membershipId, userId, accountId }: Pick<CardRow, 'membershipId' | 'userId' | 'accountId'>,
+  now: Date,
+) {
+  const { id } = await tx
+    .insertInto('cards')
+    .values({ membershipId, userId, accountId, state: 'ordered', dueAt: now, createdAt: now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await notify(tx, { about: 'card', id, userId, accountId });
+}

@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { countedCents, purchaseRows, type DeclineReason, type PurchaseAmounts } from '@family/core';
+import { sql, type Selectable } from 'kysely';
+import type { Posting, Row } from '../../ledger/post';
+import type { Purchases } from '../../platform/tables';
+import type { PurchaseFacts } from '../../ports/partner-events';
+
+export type Purchase = Selectable<Purchases>;
+
+/** Whose card it is. */
+export interface Holder {
+  cardId: string;
+  membershipId: string;
+  userId: string;
+  accountId: string;
+}
+
+/** A purchase, with all that its rows say of it. */
+export interface PurchaseInHand {
+  purchase: Purchase;
+  holder: Holder;
+  facts: PurchaseFacts;
+}
+
+export const newPurchase = (facts: PurchaseFacts, { cardId }: Holder, month: string): Purchase => ({
+  partnerPurchaseId: facts.purchaseId,
+  id: randomUUID(),
+  cardId,
+  month,
+  firstRow: null,
+  heldCents: 0,
+  clearedCents: 0,
+  refundedCents: 0,
+  revision: 0,
+  reportedRequests: [],
+});
+
+const rowOf = ({ purchase, holder, facts }: PurchaseInHand, amountCents: number): Row => ({
+  accountId: holder.accountId,
+  userId: holder.userId,
+  type: amountCents > 0 ? 'reversal' : 'card',
+  amountCents,
+  counterparty: facts.merchant,
+  rail: 'card',
+  refId: purchase.id,
+  state: 'posted',
+});
+
+const atTheTill = ({ merchantMinor, merchantCurrency }: PurchaseFacts) =>
+  merchantCurrency !== 'USD' &&
+  merchantMinor > 0 && { originalMinor: merchantMinor, originalCurrency: merchantCurrency };
+
+export const declinedRow = (
+  inHand: PurchaseInHand,
+  cents: number,
+  declineReason: DeclineReason,
+): Row => ({
+  ...rowOf(inHand, -cents),
+  // The till's amount is the whole purchase's, which a declined increment is not.
+  ...(!inHand.purchase.firstRow && atTheTill(inHand.facts)),
+  state: 'declined',
+  declineReason,
+});
+
+/** The purchase once it amounts to `after`, and the posting of the difference, if there is any. */
+export function movePurchase(
+  inHand: PurchaseInHand,
+  after: PurchaseAmounts,
+  cause: { key: string; limitCents?: number | null },
+) {
+  const { purchase: before, holder, facts } = inHand;
+  const { heldCents, clearedCents, refundedCents } = after;
+  const held = heldCents - before.heldCents;
+  const cleared = clearedCents - before.clearedCents;
+  const refunded = refundedCents - before.refundedCents;
+  if (!held && !cleared && !refunded) return { purchase: before, postings: [] };
+
+  const { first, later } = purchaseRows(before, after);
+  const firstRow = first && {
+    ...rowOf(inHand, -first.cents),
+    ...atTheTill(facts),
+    id: before.id,
+    state: first.state,
+    alreadyCents: -first.was,
+  };
+  const posting: Posting = {
+    key: cause.key,
+    rows: [...(firstRow ? [firstRow] : []), ...later.map((cents) => rowOf(inHand, cents))],
+    books: { card_holds: held, card_partner: cleared - refunded },
+    spend: {
+      membershipId: holder.membershipId,
+      month: before.month,
+      spentCents: countedCents(after) - countedCents(before),
+      limitCents: cause.limitCents,
+    },
+  };
+  const purchase = {
+    ...before,
+    heldCents,
+    clearedCents,
+    refundedCents,
+    firstRow: first?.state ?? before.firstRow,
+  };
+  return { purchase, postings: [posting] };
+}
+
+export const savePurchases = (purchases: Purchase[]) => sql`
+  insert into purchases (
+    partner_purchase_id, id, card_id, month, first_row,
+    held_cents, cleared_cents, refunded_cents, revision, reported_requests
+  )
+  select * from json_to_recordset(${JSON.stringify(purchases)}) as (
+    "partnerPurchaseId" text, id uuid, "cardId" uuid, month text, "firstRow" first_row_state,
+    "heldCents" bigint, "clearedCents" bigint, "refundedCents" bigint,
+    revision bigint, "reportedRequests" text[]
+  )
+  on conflict (partner_purchase_id) do update set
+    first_row = excluded.first_row, held_cents = excluded.held_cents,
+    cleared_cents = excluded.cleared_cents, refunded_cents = excluded.refunded_cents,
+    revision = excluded.revision, reported_requests = excluded.reported_requests`;

@@ -1,0 +1,61 @@
+import { sql, type NotNull } from 'kysely';
+import { lockAccount } from '../../ledger/locks';
+import { backOff, forEachDue } from '../../platform/due-work';
+import type { Services } from '../../services';
+import { cardById, saveCard, type CardRow } from './card-rows';
+
+/** Has the issuer make the cards that were ordered, and tells it of each change of state. */
+export const syncDueCards = (services: Services, now: Date) =>
+  forEachDue(services, { table: 'cards', now }, async (id) => {
+    const { db, clock, log } = services;
+    const card = await cardById(db, id).executeTakeFirstOrThrow();
+    try {
+      await sync(services, card);
+    } catch (error) {
+      log.warn({ err: error, cardId: id }, 'No answer about a card');
+      const attempts = card.attempts + 1;
+      await db
+        .updateTable('cards')
+        .set({ attempts, dueAt: backOff(clock.now(), attempts) })
+        .where('id', '=', id)
+        .execute();
+    }
+  });
+
+async function sync(services: Services, card: CardRow): Promise<void> {
+  const { db, clock, payments, timeLimit } = services;
+  if (!card.partnerCardId || card.state === 'ordered') return issue(services, card);
+
+  await payments.setCardState(card.partnerCardId, card.state, timeLimit());
+  await db
+    .updateTable('cards')
+    // It is due again if it changed while we were calling.
+    .set({
+      attempts: 0,
+      dueAt: sql`case when state <> ${card.state} then ${clock.now()}::timestamptz end`,
+    })
+    .where('id', '=', card.id)
+    .execute();
+}
+
+async function issue(
+  { db, clock, payments, timeLimit }: Services,
+  { id, userId, accountId }: CardRow,
+) {
+  const { cardHolderId } = await db
+    .selectFrom('users')
+    .select('cardHolderId')
+    .where('id', '=', userId)
+    .$narrowType<{ cardHolderId: NotNull }>()
+    .executeTakeFirstOrThrow();
+  const issued = await payments.createCard({ cardHolderId, cardId: id }, timeLimit());
+
+  await db.transaction().execute(async (tx) => {
+    await lockAccount(tx, accountId);
+    await saveCard(
+      tx,
+      { ...(await cardById(tx, id).executeTakeFirstOrThrow()), ...issued },
+      clock.now(),
+    );
+  });
+}

@@ -1,0 +1,88 @@
+import { refuse } from '@family/core';
+import { lockAccount, lockUser } from '../../ledger/locks';
+import type { Tx } from '../../platform/database';
+import type { Actor, Services } from '../../services';
+import { activeMembers } from '../membership/access';
+import { invitationsTo } from '../membership/invitations';
+import { memberById, ownerOf } from '../membership/members';
+import { openAccountIfAlone } from '../membership/open-account';
+import { notify } from '../notifications/notify';
+import { hasExpired } from './list-members';
+import { nextConversion } from './monthly-limit';
+
+interface Answer {
+  id: string;
+  timeZone: string;
+}
+
+export function acceptInvitation(
+  { db, clock }: Services,
+  { userId }: Actor,
+  { id, timeZone }: Answer,
+) {
+  return db.transaction().execute(async (tx) => {
+    await lockUser(tx, userId);
+    const joined = await activeMembers(tx).where('userId', '=', userId).execute();
+    if (joined.some(({ membershipId }) => membershipId === id)) return;
+
+    const invitation = await lockInvitation(tx, userId, id);
+    const { accountId, monthlyLimit } = invitation;
+    const now = clock.now();
+    // Someone who is a member already can have taken on the address that was invited.
+    if (hasExpired(invitation, now) || joined.some((member) => member.accountId === accountId))
+      refuse('invitation_expired');
+
+    await tx
+      .updateTable('memberships')
+      .set({
+        state: 'active',
+        userId,
+        timeZone,
+        dueAt: nextConversion({ monthlyLimit, timeZone }, now),
+      })
+      .where('id', '=', id)
+      .execute();
+    const [{ name }, owner] = [await memberById(tx, id, now), await ownerOf(tx, accountId)];
+    await notify(
+      tx,
+      { about: 'family', id, userId },
+      {
+        about: 'family',
+        id,
+        userId: owner.id,
+        accountId,
+        notice: { kind: 'invitation_accepted', name },
+      },
+    );
+  });
+}
+
+export function declineInvitation(
+  { db, clock }: Services,
+  { userId }: Actor,
+  { id, timeZone }: Answer,
+) {
+  return db.transaction().execute(async (tx) => {
+    await lockUser(tx, userId);
+    const { accountId } = await lockInvitation(tx, userId, id);
+    const now = clock.now();
+    const [{ name }, owner] = [await memberById(tx, id, now), await ownerOf(tx, accountId)];
+
+    await tx.deleteFrom('memberships').where('id', '=', id).execute();
+    await openAccountIfAlone(tx, { ownerId: userId, timeZone, createdAt: now });
+    await notify(
+      tx,
+      { about: 'family', id, userId },
+      { about: 'family', id, userId: owner.id, notice: { kind: 'invitation_declined', name } },
+    );
+  });
+}
+
+/** An invitation works only for the address that was invited. To anyone else there is none. */
+async function lockInvitation(tx: Tx, userId: string, id: string) {
+  const read = async () =>
+    (await invitationsTo(tx, userId).selectAll().where('id', '=', id).executeTakeFirst()) ??
+    refuse('not_found');
+  await lockAccount(tx, (await read()).accountId);
+  return read();
+}

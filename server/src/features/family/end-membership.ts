@@ -1,0 +1,56 @@
+import { refuse } from '@family/core';
+import { lockAccount } from '../../ledger/locks';
+import type { Tx } from '../../platform/database';
+import type { Actor, Services } from '../../services';
+import { cancelCardOf } from '../cards/order-card';
+import { requireMembership } from '../membership/access';
+import { memberById, ownerOf, type MemberRow } from '../membership/members';
+import { notify } from '../notifications/notify';
+import { cancelPendingSends } from '../transfers/cancel-transfer';
+import { withManagedMember } from './managed-member';
+
+export const removeMember = (services: Services, actor: Actor, { id }: { id: string }) =>
+  withManagedMember(services, actor, id, (tx, member, now) =>
+    endMembership(tx, member, { why: 'member_removed', now }),
+  );
+
+export function leaveAccount(
+  { db, clock }: Services,
+  actor: Actor,
+  { accountId }: { accountId: string },
+) {
+  return db.transaction().execute(async (tx) => {
+    await lockAccount(tx, accountId);
+    const { membershipId } = await requireMembership(tx, actor, accountId);
+    const now = clock.now();
+    await endMembership(tx, await memberById(tx, membershipId, now), { why: 'member_left', now });
+  });
+}
+
+/** Access ends with the commit. Their holds settle as they will, and their history stays. */
+async function endMembership(
+  tx: Tx,
+  member: MemberRow,
+  { why, now }: { why: 'member_removed' | 'member_left'; now: Date },
+) {
+  const { id, userId, accountId } = member;
+  if (member.role === 'owner') refuse('owner_stays');
+  if (!userId) refuse('not_found');
+
+  await tx
+    .updateTable('memberships')
+    .set({ state: 'removed', dueAt: null })
+    .where('id', '=', id)
+    .execute();
+  await tx.deleteFrom('limitRequests').where('membershipId', '=', id).execute();
+  await cancelCardOf(tx, id, now);
+  await cancelPendingSends(tx, id, now);
+
+  const owner = await ownerOf(tx, accountId);
+  const notice = why === 'member_left' ? { to: owner.id, name: member.name } : { name: owner.name };
+  await notify(
+    tx,
+    { about: 'family', id, userId, accountId },
+    { about: 'family', id, userId, notice: { kind: why, ...notice } },
+  );
+}

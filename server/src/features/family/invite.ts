@@ -1,0 +1,112 @@
+import { MOST_MEMBERS, refuse, type Invitation } from '@family/core';
+import { addHours } from 'date-fns';
+import { lockAccount } from '../../ledger/locks';
+import type { Tx } from '../../platform/database';
+import { enqueue } from '../../platform/jobs';
+import type { Actor, Services } from '../../services';
+import { requireAccess } from '../membership/access';
+import { memberById, memberRows, type MemberRow } from '../membership/members';
+import { notify } from '../notifications/notify';
+import { limitRate } from '../sign-in/limit-rate';
+import { hasExpired, showMember } from './list-members';
+import { withManagedMember } from './managed-member';
+import { centsOf, nextConversion } from './monthly-limit';
+
+const expiryFrom = (now: Date) => addHours(now, 7 * 24);
+
+export async function inviteMember(services: Services, actor: Actor, invitation: Invitation) {
+  const { db, clock } = services;
+  const { accountId, email, country, nickname, monthlyLimit, canSend, visibility, simpleView } =
+    invitation;
+  await requireAccess(db, actor, accountId, 'manage');
+  await limitRate(services, 'invitationsPerUser', actor.userId);
+  const monthlyLimitCents = monthlyLimit && (await centsOf(services, monthlyLimit, country));
+
+  return db.transaction().execute(async (tx) => {
+    await lockAccount(tx, accountId);
+    const now = clock.now();
+    await requirePlace(tx, { accountId, invitedEmail: email }, now);
+
+    const { timeZone } = await tx
+      .selectFrom('accounts')
+      .select('timeZone')
+      .where('id', '=', accountId)
+      .executeTakeFirstOrThrow();
+    const terms = { nickname, monthlyLimit, monthlyLimitCents, canSend, visibility, simpleView };
+    const { id } = await tx
+      .insertInto('memberships')
+      .values({
+        ...terms,
+        accountId,
+        role: 'member',
+        state: 'invited',
+        invitedEmail: email,
+        invitationExpiresAt: expiryFrom(now),
+        dueAt: nextConversion({ monthlyLimit, timeZone }, now),
+        country,
+        timeZone,
+        createdAt: now,
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+
+    const member = await memberById(tx, id, now);
+    await enqueue(tx, 'mailInvitation', [{ id }]);
+    await tellBothSides(tx, actor, member);
+    return showMember(member, now);
+  });
+}
+
+export async function resendInvitation(services: Services, actor: Actor, { id }: { id: string }) {
+  await limitRate(services, 'invitationsPerUser', actor.userId);
+  await withManagedMember(services, actor, id, async (tx, member, now) => {
+    if (member.state !== 'invited') refuse('not_found');
+    // An expired one gave up its place.
+    await requirePlace(tx, member, now);
+    await tx
+      .updateTable('memberships')
+      .set({ invitationExpiresAt: expiryFrom(now) })
+      .where('id', '=', id)
+      .execute();
+    await enqueue(tx, 'mailInvitation', [{ id }]);
+    await tellBothSides(tx, actor, member);
+  });
+}
+
+export const revokeInvitation = (services: Services, actor: Actor, { id }: { id: string }) =>
+  withManagedMember(services, actor, id, async (tx, member) => {
+    if (member.state !== 'invited') refuse('not_found');
+    await tx.deleteFrom('memberships').where('id', '=', id).execute();
+    await tellBothSides(tx, actor, member);
+  });
+
+async function requirePlace(
+  tx: Tx,
+  wanted: { id?: string; accountId: string; invitedEmail: string | null },
+  now: Date,
+) {
+  const everyone = await memberRows(tx, now)
+    .select('users.email')
+    .where('accountId', '=', wanted.accountId)
+    .where('state', '<>', 'removed')
+    .execute();
+  const others = everyone.filter(({ id }) => id !== wanted.id);
+  if (others.some(({ email, invitedEmail }) => (email ?? invitedEmail) === wanted.invitedEmail)) {
+    refuse({ code: 'invalid_input', fields: { email: 'already_member' } });
+  }
+  if (others.filter((other) => !hasExpired(other, now)).length >= MOST_MEMBERS)
+    refuse('family_full');
+}
+
+/** The owner's screens, and the invitee's if they already use the app. */
+async function tellBothSides(tx: Tx, owner: Actor, { id, invitedEmail }: MemberRow) {
+  const invitees = await tx
+    .selectFrom('users')
+    .select('id as userId')
+    .where('email', '=', invitedEmail)
+    .execute();
+  await notify(
+    tx,
+    ...[owner, ...invitees].map(({ userId }) => ({ about: 'family', id, userId }) as const),
+  );
+}

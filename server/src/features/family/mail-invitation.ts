@@ -1,0 +1,31 @@
+import { t } from '../../platform/words';
+import type { Services } from '../../services';
+import { ownerOf } from '../membership/members';
+
+declare global {
+  namespace GraphileWorker {
+    interface Tasks {
+      mailInvitation: { id: string };
+    }
+  }
+}
+
+export async function mailInvitation(
+  { db, mail, settings }: Services,
+  { id }: { id: string },
+): Promise<void> {
+  const invitation = await db
+    .selectFrom('memberships')
+    .select(['invitedEmail', 'accountId'])
+    .where('id', '=', id)
+    .where('state', '=', 'invited')
+    .executeTakeFirst();
+  if (!invitation?.invitedEmail) return;
+
+  const { name } = await ownerOf(db, invitation.accountId);
+  await mail.send({
+    to: invitation.invitedEmail,
+    subject: t('mail.invitation.subject', { name }),
+    text: t('mail.invitation.text', { name, link: `${settings.appUrl}/invitations/${id}` }),
+  });
+}

@@ -1,0 +1,59 @@
+import { localCurrencyOf, refuse, sourceCentsFor, type StatedAmount } from '@family/core';
+import { lockAccount } from '../../ledger/locks';
+import { forEachDue } from '../../platform/due-work';
+import type { Services } from '../../services';
+import { nextMonthStart } from '../membership/allowance';
+import { notify } from '../notifications/notify';
+
+/** At the live rate, so call it before taking any lock. */
+export async function centsOf(
+  { rates, timeLimit }: Services,
+  { minor, currency }: StatedAmount,
+  country: string,
+): Promise<number> {
+  if (currency === 'USD') return minor;
+  if (currency !== localCurrencyOf(country))
+    refuse({ code: 'invalid_input', fields: { currency: 'not_a_choice' } });
+  const rate = await rates
+    .getRate('USD', currency, timeLimit())
+    .catch((cause: unknown) => refuse('rates_unavailable', { cause }));
+  return sourceCentsFor(minor, rate);
+}
+
+/** A limit in pesos or euros is converted again when the member's next month begins. */
+export function nextConversion(
+  member: { monthlyLimit: StatedAmount | null; timeZone: string },
+  now: Date,
+): Date | null {
+  const isLocal = member.monthlyLimit && member.monthlyLimit.currency !== 'USD';
+  return isLocal ? new Date(nextMonthStart(now, member.timeZone)) : null;
+}
+
+/** While rates are down, last month's dollars stand, and it is tried again. */
+export function convertDueLimits(services: Services, now: Date): Promise<void> {
+  const { db } = services;
+  return forEachDue(services, { table: 'memberships', now }, async (id) => {
+    const member = await db
+      .selectFrom('memberships')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    const { monthlyLimit, country, userId, accountId } = member;
+    const monthlyLimitCents =
+      monthlyLimit && (await centsOf(services, monthlyLimit, country).catch(() => null));
+    if (monthlyLimitCents === null) return;
+
+    await db.transaction().execute(async (tx) => {
+      await lockAccount(tx, accountId);
+      await tx
+        .updateTable('memberships')
+        .set({ monthlyLimitCents, dueAt: nextConversion(member, now) })
+        .where('id', '=', id)
+        // Unless the owner changed it while we were getting the rate.
+        .where('monthlyLimit', '=', monthlyLimit)
+        .where('state', '<>', 'removed')
+        .execute();
+      if (userId) await notify(tx, { about: 'member', id, userId, accountId });
+    });
+  });
+}

@@ -1,0 +1,15 @@
+import type { Database } from '../../platform/database';
+
+/** The invitations to the address that this user signs in with, expired or not. */
+export const invitationsTo = (db: Database, userId: string) =>
+  db
+    .selectFrom('memberships')
+    .where('state', '=', 'invited')
+    .where(
+      'invitedEmail',
+      '=',
+      db.selectFrom('users').select('email').where('users.id', '=', userId),
+    );
+
+export const openInvitationsTo = (db: Database, userId: string, now: Date) =>
+  invitationsTo(db, userId).where('invitationExpiresAt', '>', now);

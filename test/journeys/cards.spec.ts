@@ -1,0 +1,95 @@
+import { person } from '../support/callers';
+import { expect, test } from './support/journey';
+
+test('acceptance check 9: $60 on top of $150 is declined by a $200 limit', async ({
+  phone,
+  signedIn,
+  world,
+  outside,
+}) => {
+  const { accountId } = await person(world.url, { balanceCents: 1_000_00 });
+  const { cardId } = await signedIn({ memberOf: { accountId, monthlyLimitCents: 200_00 } });
+  await outside.post('/dev/purchases', { cardId, amountCents: 150_00, merchant: 'Corner Market' });
+  await phone.sees('₱2,820');
+
+  const answer = await outside.post('/dev/purchases', {
+    cardId,
+    amountCents: 60_00,
+    merchant: 'Town Pharmacy',
+  });
+  expect(answer).toMatchObject({ approved: false, reason: 'limit' });
+  await expect(phone.button(/^Town Pharmacy Declined · limit/)).toBeVisible();
+  await phone.sees('Family balance: $850.00');
+});
+
+test('acceptance check 11: a frozen card declines, and shows as frozen', async ({
+  phone,
+  signedIn,
+  outside,
+}) => {
+  const { cardId, pin } = await signedIn({ balanceCents: 100_00 });
+  const swipe = () =>
+    outside.post('/dev/purchases', { cardId, amountCents: 5_00, merchant: 'Bakery' });
+  await phone.tab('Card');
+  await phone.control('switch', 'Freeze card').click();
+  await expect(phone.control('img', /^Card ending in \d{4} Frozen$/)).toBeVisible();
+  expect(await swipe()).toMatchObject({ approved: false, reason: 'frozen' });
+
+  await phone.control('switch', 'Freeze card').click();
+  await phone.type('PIN', pin);
+  await expect(phone.control('switch', 'Freeze card')).not.toBeChecked();
+  expect(await swipe()).toMatchObject({ approved: true });
+});
+
+test('revealed details can be copied, are never saved, and hide after 30 seconds', async ({
+  page,
+  phone,
+  signedIn,
+}) => {
+  await page.clock.install();
+  const { pin } = await signedIn();
+  await phone.tab('Card');
+  await phone.tap('Show details');
+  await phone.type('PIN', pin);
+  await phone.tap('Copy Card number');
+  const number = await page.evaluate(() => navigator.clipboard.readText());
+  expect(number).toMatch(/^\d{16}$/);
+
+  await page.clock.fastForward(20_000);
+  await phone.sees('Security code');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(number);
+  await page.clock.fastForward(10_000);
+  await phone.doesNotSee('Security code');
+});
+
+test('a card gets a PIN, explains the wallet by hand, and is replaced when lost', async ({
+  phone,
+  signedIn,
+  world,
+}) => {
+  const { pin } = await signedIn();
+  const atTheIssuer = () =>
+    world.outside.store
+      .selectFrom('outside.cards')
+      .select(['state', 'pin'])
+      .orderBy('state')
+      .execute();
+  await phone.tab('Card');
+  await phone.tap('Set PIN');
+  await phone.type('New 4-digit PIN', '0473');
+  await phone.type('The same PIN again', '0473');
+  await phone.type('PIN', pin);
+  await phone.sees('Card PIN set');
+
+  await phone.tap('Add to phone wallet');
+  await phone.sees('Open Apple Wallet or Google Wallet');
+  await phone.tap('Close');
+
+  await phone.tap('Replace');
+  await phone.tap('Replace the card');
+  await phone.type('PIN', pin);
+  await expect.poll(atTheIssuer).toEqual([
+    { state: 'active', pin: null },
+    { state: 'cancelled', pin: '0473' },
+  ]);
+});
