@@ -1,7 +1,7 @@
 import { refuse, type WalletChallenge } from '@family/core';
 import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
-import { cardById, changeCard, saveCard } from './card-rows';
+import { cardById, changeCard, saveCard, type CardRow } from './card-rows';
 
 // These calls are made within the request, because what they carry is never stored.
 
@@ -27,13 +27,18 @@ export const provisionWallet = (
   );
 
 export const markProvisioned = (services: Services, actor: Actor, { id }: { id: string }) =>
-  changeCard(services, actor, id, (tx, card, now) =>
-    card.userId === actor.userId
-      ? saveCard(tx, { ...card, walletProvisioned: true }, now)
-      : refuse('not_allowed'),
-  );
+  changeCard(services, actor, id, (tx, card, now) => {
+    requireInHand(card, actor);
+    return saveCard(tx, { ...card, walletProvisioned: true }, now);
+  });
 
-/** For the card's holder alone: not even the owner sees another member's number. */
+/** For the card's holder alone, and not even the owner. Returns the issuer's id for it. */
+function requireInHand(card: CardRow, actor: Actor): string {
+  if (card.userId !== actor.userId) refuse('not_allowed');
+  if (card.state === 'cancelled') refuse('card_cancelled');
+  return card.partnerCardId ?? refuse('card_not_ready');
+}
+
 async function askIssuer<Answer>(
   { db, timeLimit }: Services,
   actor: Actor,
@@ -41,9 +46,7 @@ async function askIssuer<Answer>(
   ask: (card: string, signal: AbortSignal) => Promise<Answer>,
 ) {
   const card = await requireVisible(db, actor, await cardById(db, id).executeTakeFirst());
-  if (card.userId !== actor.userId) refuse('not_allowed');
-  if (card.state === 'cancelled') refuse('card_cancelled');
-  if (!card.partnerCardId) refuse('card_not_ready');
+  const partnerCardId = requireInHand(card, actor);
   // Without its cause, which is logged, and might quote what was sent.
-  return ask(card.partnerCardId, timeLimit()).catch(() => refuse('issuer_unavailable'));
+  return ask(partnerCardId, timeLimit()).catch(() => refuse('issuer_unavailable'));
 }

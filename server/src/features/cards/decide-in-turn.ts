@@ -3,7 +3,7 @@ import type { Selectable } from 'kysely';
 import type { Posting, Row } from '../../ledger/post';
 import type { Authorizations } from '../../platform/tables';
 import type { AuthorizationRequest } from '../../ports/partner-events';
-import { allowanceOf } from '../membership/allowance';
+import { allowanceOf, monthOf } from '../membership/allowance';
 import type { NewLimitRequest } from '../membership/raise-limit-requests';
 import type { Change, Notice } from '../notifications/notify';
 import { declinedRow, movePurchase, newPurchase, type Purchase } from './purchases';
@@ -67,7 +67,8 @@ export function decideInTurn(read: CardPositions, now: Date) {
     writes.changes.push({ about: 'purchase', id: purchase.id, userId, accountId });
     if (reason) {
       writes.declinedRows.push(declinedRow(inHand, amountCents, reason));
-      if (reason === 'limit')
+      // The owner can add only to this month.
+      if (reason === 'limit' && month === monthOf(now, card.timeZone))
         offerRescue(request, card, { month, shortCents: amountCents - roomCents(position) });
     } else {
       const held = movePurchase(
@@ -108,6 +109,8 @@ export function decideInTurn(read: CardPositions, now: Date) {
     const { purchaseId, requestId } = request;
     const madeWith = (writes.purchases.get(purchaseId) ?? known.get(purchaseId))?.cardId;
     if (madeWith && madeWith !== card.cardId) return { reason: 'network' };
+    // Holding less than nothing would add money. A refund counts only once the issuer reports it.
+    if (request.amountCents < 0) return { reason: 'network' };
 
     const key = `${purchaseId}:${requestId}`;
     const decision = answers.get(key) ?? decideAnew(request, card, key);

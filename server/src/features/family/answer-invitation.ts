@@ -38,7 +38,8 @@ export function acceptInvitation(
         state: 'active',
         userId,
         timeZone,
-        dueAt: nextConversion({ monthlyLimit, timeZone }, now),
+        // Due at once if a month has begun there since they were invited.
+        dueAt: nextConversion({ monthlyLimit, timeZone }, invitation.createdAt),
       })
       .where('id', '=', id)
       .execute();

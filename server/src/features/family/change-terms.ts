@@ -23,13 +23,17 @@ const changeTerms =
       if (!confirmed && widens(member, terms)) refuse('confirmation_required');
       // Fewer pesos can be more dollars at a new rate, which without the PIN they may not become.
       const mostCents = confirmed ? Infinity : (member.monthlyLimitCents ?? Infinity);
+      const newLimit = {
+        monthlyLimit,
+        monthlyLimitCents: monthlyLimitCents && Math.min(monthlyLimitCents, mostCents),
+        dueAt: nextConversion({ ...member, monthlyLimit }, now),
+      };
       await tx
         .updateTable('memberships')
         .set({
           nickname,
-          monthlyLimit,
-          monthlyLimitCents: monthlyLimitCents && Math.min(monthlyLimitCents, mostCents),
-          dueAt: nextConversion({ ...member, monthlyLimit }, now),
+          // An unchanged limit may have a conversion under way or overdue.
+          ...(!isDeepStrictEqual(monthlyLimit, member.monthlyLimit) && newLimit),
           ...(member.role === 'member' && { canSend, visibility }),
         })
         .where('id', '=', id)
