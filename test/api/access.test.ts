@@ -3,11 +3,11 @@ import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { gcash } from '../support/callers';
 import { contractRoutes } from '../support/contract-routes';
-import { addMember } from '../support/database-rows';
+import { invite, invitation } from '../support/invitations';
 import { outcome } from '../support/outcomes';
 import { partnerPayout } from '../support/partners';
 
-const { world, person } = await startApi();
+const { world, person, member } = await startApi();
 
 const setStatus = ({ accountId }, status) =>
   world.services.db.updateTable('accounts').set({ status }).where('id', '=', accountId).execute();
@@ -20,19 +20,45 @@ async function twoPeople() {
   return { maria, other, transfer: await maria.send({ sourceCents: 100_00 }) };
 }
 
+/** An account with one of everything that a path can name, and a stranger to it. */
+async function oneOfEverything() {
+  const { maria, other, transfer } = await twoPeople();
+  const nanay = await member(maria, { monthlyLimitCents: 0 });
+  await nanay.buy(5_00);
+  const things = [
+    transfer,
+    ...(await maria.activity('?type=send')),
+    ...(await maria.limitRequests()),
+    (await invite(maria)).body,
+  ];
+  const ids = [maria.accountId, maria.cardId, nanay.memberId, transfer.recipientId];
+  return { maria, other, ids: [...ids, ...things.map(({ id }) => id)] };
+}
+const everything = await oneOfEverything();
+
+const fitsEveryRoute = {
+  ...gcash,
+  ...invitation(),
+  rail: 'sepa',
+  cardPin: '7391',
+  challenge: { wallet: 'google' },
+  timeZone: 'Asia/Manila',
+  on: true,
+  minor: 5_00,
+  amountCents: 5_00,
+  reason: 'Medicine',
+};
+
 test.each(contractRoutes.filter(({ path }) => path.includes('{')))(
   '$name answers a stranger as if nothing were there',
   async ({ method, pathWith }) => {
-    const { maria, other, transfer } = await twoPeople();
-    const [row] = await maria.activity();
+    const { maria, other, ids } = everything;
     const body =
-      method === 'GET' ? undefined : { ...gcash, rail: 'sepa', confirmation: { pin: other.pin } };
+      method === 'GET' ? undefined : { ...fitsEveryRoute, confirmation: { pin: other.pin } };
     const nothing = await other.try(method, pathWith(randomUUID()), body);
 
     expect(outcome(nothing)).toBe('not_found');
-    for (const id of [maria.accountId, transfer.id, transfer.recipientId, row.id]) {
-      expect(await other.try(method, pathWith(id), body)).toEqual(nothing);
-    }
+    for (const id of ids) expect(await other.try(method, pathWith(id), body)).toEqual(nothing);
     expect(await maria.balance()).toBe(398_01);
   },
 );
@@ -59,7 +85,7 @@ test("the id of another person's transfer or deposit neither returns it nor send
 
 test("a member sees the balance, but not the owner's activity or details, and may not send", async () => {
   const { maria, other, transfer } = await twoPeople();
-  await addMember(world, maria, other);
+  await member(maria, { email: other.email });
   const account = `/v1/accounts/${maria.accountId}`;
 
   expect((await other.get(account)).balanceCents).toBe(398_01);
@@ -73,14 +99,9 @@ test("a member sees the balance, but not the owner's activity or details, and ma
 
 test('a member removed after getting a quote cannot confirm it', async () => {
   const { maria, other } = await twoPeople();
-  await addMember(world, maria, other, { canSend: true });
+  const { memberId } = await member(maria, { email: other.email, canSend: true });
   const quote = await other.quote({ accountId: maria.accountId, sourceCents: 5_00 });
-  await world.services.db
-    .updateTable('memberships')
-    .set({ state: 'removed' })
-    .where('userId', '=', other.userId)
-    .where('role', '=', 'member')
-    .execute();
+  await maria.confirm(`/v1/members/${memberId}/remove`);
   expect(outcome(await other.try('POST', '/v1/transfers', other.order(quote)))).toBe('not_found');
 });
 

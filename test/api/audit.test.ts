@@ -1,7 +1,8 @@
 import { audit } from '@family/server';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
-import { person } from '../support/callers';
+import { member, person } from '../support/callers';
+import { authorizationRequest, postAuthorization } from '../support/partners';
 import { testWorld, throwawayDatabase } from '../support/test-world';
 
 const database = await throwawayDatabase();
@@ -16,12 +17,21 @@ afterAll(async () => {
 });
 
 // Books on the very edge: the balance is spent to the cent, and so is the daily cap.
-const maria = await person(await world.listen(), { balanceCents: 10_003_98 });
+const url = await world.listen();
+const maria = await person(url, { balanceCents: 10_003_98 });
 const [deposit] = await maria.activity();
 const delivered = await maria.send({ sourceCents: 5_000_00 });
 await world.advance(15);
 const open = await maria.send({ sourceCents: 5_000_00 });
-await sql`alter table entries disable trigger user; alter table transactions disable trigger user`.execute(
+// In another family, one purchase takes the whole balance and the whole of a limit.
+const jose = await person(url, { balanceCents: 70_00 });
+const nanay = await member(url, jose, { monthlyLimitCents: 70_00 });
+await postAuthorization(
+  url,
+  authorizationRequest(nanay, 70_00, { purchaseId: 'rice', requestId: 'first' }),
+);
+const [purchase] = await nanay.activity();
+await sql`alter table postings disable trigger user; alter table entries disable trigger user; alter table transactions disable trigger user`.execute(
   db,
 );
 
@@ -43,7 +53,7 @@ test.each([
     shift('transactions', 'amount_cents', `type = 'receive'`, 1),
   ],
   [
-    'A send overdrew its account',
+    'Something we approved overdrew its account',
     `send:${open.id}`,
     shift('entries', 'amount_cents', 'posting_id = 1', -1),
   ],
@@ -71,6 +81,31 @@ test.each([
     'Payouts in flight differ from the open transfers',
     'payouts_in_flight',
     shift('entries', 'amount_cents', `book = 'payouts_in_flight'`, 1),
+  ],
+  [
+    'Something we approved overdrew its account',
+    'hold:rice:first',
+    shift('entries', 'amount_cents', `account_id = '${jose.accountId}'`, -1),
+  ],
+  [
+    'Something we approved passed a monthly limit',
+    'hold:rice:first',
+    shift('postings', 'limit_cents', 'true', -1),
+  ],
+  [
+    "A member's month differs from its postings",
+    nanay.memberId,
+    shift('member_months', 'spent_cents', 'true', 1),
+  ],
+  [
+    'A purchase was not charged what it amounts to',
+    purchase.refId,
+    shift('purchases', 'cleared_cents', 'true', 1),
+  ],
+  [
+    'Card holds differ from the open purchases',
+    'card_holds',
+    shift('entries', 'amount_cents', `book = 'card_holds'`, 1),
   ],
 ])('the audit finds it when: %s', async (fault, id, [corrupt, repair]) => {
   expect(await audit(db)).toEqual([]);

@@ -1,7 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { caller } from '../support/callers';
-import { addMember } from '../support/database-rows';
 import { atOnce, inTurn, tally } from '../support/outcomes';
 import { partnerPayout } from '../support/partners';
 import { testWorld } from '../support/test-world';
@@ -32,7 +31,7 @@ test('20 simultaneous sends never overdraw', async () => {
 
 test('20 simultaneous sends by two people never overdraw the account that they share', async () => {
   const [maria, jose] = [await person({ balanceCents: 500_00 }), await person()];
-  await addMember(world, maria, jose, { canSend: true });
+  await person({ email: jose.email, memberOf: { accountId: maria.accountId, canSend: true } });
   const ordersOf = (who) =>
     atOnce(10, async () =>
       who.order(await who.quote({ accountId: maria.accountId, sourceCents: 100_00 })),
@@ -46,7 +45,7 @@ test('20 simultaneous sends by two people never overdraw the account that they s
 
 test('20 simultaneous sends from two accounts never pass the daily cap', async () => {
   const [maria, jose] = await inTurn(2, () => person({ balanceCents: 50_000_00 }));
-  await addMember(world, jose, maria, { canSend: true });
+  await person({ email: maria.email, memberOf: { accountId: jose.accountId, canSend: true } });
   const quotes = await atOnce(20, (index) =>
     maria.quote({ accountId: (index % 4 < 2 ? maria : jose).accountId, sourceCents: 2_000_00 }),
   );

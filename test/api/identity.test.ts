@@ -38,6 +38,17 @@ test('nothing can be sent while the check is pending, and approval opens the acc
     rewardRate: '0.030000',
     createdAt: '2027-03-10T12:00:00.000Z',
     status: 'active',
+    spending: {
+      monthlyLimit: null,
+      monthlyLimitCents: null,
+      limitCents: null,
+      spentCents: 0,
+      resetsOn: '2027-04-01',
+      local: null,
+      canSend: true,
+      visibility: 'everything',
+      card: null,
+    },
   });
 });
 
@@ -61,7 +72,7 @@ test('a rejection says what to fix, and a retry keeps the account and the PIN', 
     kycState: 'approved',
     kycRejection: null,
     legalName: 'Lola Reyes',
-    accounts,
+    accounts: [{ id: accounts[0].id, ownerName: 'Lola Reyes' }],
   });
   expect(outcome(await givePin(lola, '907153'))).toBe('pin_wrong');
   expect(outcome(await givePin(lola, '482916'))).toBe('ok');
@@ -167,11 +178,11 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
     onTestFinished(() => vi.unstubAllEnvs());
     expect(new Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(zone);
 
-    const { body } = await submit(await signIn(url), {
-      dob: '1994-12-31',
-      timeZone: 'Asia/Manila',
-    });
-    expect(body.dob).toBe('1994-12-31');
+    const lola = await signIn(url);
+    await world.behave({ identity: 'reject' });
+    await submit(lola, { dob: '1994-12-31', timeZone: 'Asia/Manila' });
+    await world.advance(3);
+    expect((await lola.get('/v1/me')).dob).toBe('1994-12-31');
   },
 );
 
@@ -183,4 +194,16 @@ test('a failed upload leaves nothing behind, and can be repeated', async () => {
 
   await world.behave({ identity: 'approve' });
   expect((await submit(lola)).body.kycState).toBe('pending');
+});
+
+test.each([
+  ['approve', null],
+  ['wait', null],
+  ['reject', '1988-04-12'],
+])('when the check is told to %s, the date of birth given back is %s', async (identity, dob) => {
+  const lola = await signIn(url);
+  await world.behave({ identity });
+  await submit(lola);
+  await world.advance(3);
+  expect((await lola.get('/v1/me')).dob).toBe(dob);
 });

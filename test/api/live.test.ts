@@ -1,20 +1,12 @@
 import { sampleIdentity } from '@family/dev';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { startApi } from '../support/api-test';
-import { addMember } from '../support/database-rows';
-import { listenAs, openSocket, patiently } from '../support/live-socket';
-import { bbva } from '../support/recipients';
+import { catchUp, listenAs, openSocket, patiently } from '../support/live-socket';
 import { signIn } from '../support/signing-in';
 import { testWorld } from '../support/test-world';
 
 const { world, url, databaseUrl, person } = await startApi();
-
-/** Makes a change and waits to hear of it, by when anything earlier would have come too. */
-async function catchUp(who, socket) {
-  const { id } = await who.post('/v1/recipients', bbva);
-  await socket.hears({ about: 'recipient', id });
-}
 
 test('each step of a transfer is announced, by ids alone', async () => {
   const maria = await person({ balanceCents: 50_00 });
@@ -27,22 +19,23 @@ test('each step of a transfer is announced, by ids alone', async () => {
   await expect.poll(() => socket.heard, patiently).toEqual([{ about: 'ready' }, step, step, step]);
 });
 
-test('the identity check and new receiving details are announced', async () => {
+test('the identity check, the new account and its receiving details are announced', async () => {
   const lola = await signIn(url);
   const socket = await listenAs(url, lola);
   const { accounts } = await lola.post('/v1/identity', sampleIdentity);
   await world.advance(3);
   await lola.post(`/v1/accounts/${accounts[0].id}/receiving-details`, { rail: 'sepa' });
   await world.runDue();
+  // The messages of one commit come in any order.
   await expect
-    .poll(socket.subjects, patiently)
-    .toEqual(['ready', 'identity', 'identity', 'receiving_detail']);
+    .poll(() => socket.subjects().toSorted((a, b) => a.localeCompare(b)), patiently)
+    .toEqual(['family', 'identity', 'identity', 'member', 'ready', 'receiving_detail']);
 });
 
-test("the owner's deposit reaches neither a stranger, a member nor a signed-out device", async () => {
-  const [maria, member, stranger] = [await person(), await person(), await person()];
+test("the owner's deposit is only a new balance to a member, and nothing to a stranger or a signed-out device", async () => {
+  const [maria, stranger] = [await person(), await person()];
   const oldPhone = await signIn(url, maria.email);
-  await addMember(world, maria, member);
+  const member = await person({ memberOf: { accountId: maria.accountId } });
   const [hers, members, strangers, signedOut] = await Promise.all(
     [maria, member, stranger, oldPhone].map((who) => listenAs(url, who)),
   );
@@ -50,8 +43,9 @@ test("the owner's deposit reaches neither a stranger, a member nor a signed-out 
 
   await maria.receive({ rail: 'ach', amountMinor: 5_00 });
   await hers.hears({ about: 'deposit', accountId: maria.accountId });
+  await members.hears({ about: 'balance' });
   await Promise.all([catchUp(member, members), catchUp(stranger, strangers)]);
-  expect(members.subjects()).toEqual(['ready', 'recipient']);
+  expect(members.subjects()).toEqual(['ready', 'balance', 'recipient']);
   expect(strangers.subjects()).toEqual(['ready', 'recipient']);
   expect(signedOut.subjects()).toEqual(['ready']);
 });
@@ -97,4 +91,20 @@ test('after losing its LISTEN connection, the server has apps refetch, and carri
   await expect.poll(socket.subjects, patiently).toEqual(['ready', 'ready']);
   await catchUp(lola, socket);
   expect(socket.subjects()).toEqual(['ready', 'ready', 'recipient']);
+});
+
+test("the next heartbeat closes a signed-out device's socket, and no other", async () => {
+  const maria = await person();
+  const oldPhone = await signIn(url, maria.email);
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const second = await testWorld({ databaseUrl, stoppedAt: new Date('2027-03-10T12:00:00Z') });
+  onTestFinished(() => second.close());
+  const secondUrl = await second.listen();
+  const [hers, signedOut] = [await listenAs(secondUrl, maria), await listenAs(secondUrl, oldPhone)];
+
+  await oldPhone.delete('/v1/sessions/current');
+  vi.advanceTimersByTime(25_000);
+  expect(await signedOut.closeCode).toBe(4401);
+  await catchUp(maria, hers);
 });

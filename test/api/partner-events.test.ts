@@ -106,7 +106,19 @@ test('a delivery reported for a refunded transfer moves nothing, and is kept for
   expect(await keptEvent(world, 'conflict')).toMatchObject({ appliedAt: null });
 });
 
-test('an event that never matches is tried 32 times, and then waits for an operator', async () => {
+test('a failure reported after delivery is kept for an operator, and only a return refunds', async () => {
+  const maria = await person({ balanceCents: 50_00 });
+  const { id } = await maria.send({ sourceCents: 10_00 });
+  await world.advance(15);
+  await postEvent(url, { type: 'payout.failed', transferId: id }, 'late-failure');
+  expect(await maria.balance()).toBe(38_01);
+  expect(await keptEvent(world, 'late-failure')).toMatchObject({ appliedAt: null });
+
+  await postEvent(url, { type: 'payout.returned', transferId: id });
+  expect(await maria.balance()).toBe(50_00);
+});
+
+test('an event that never matches is tried 32 times, and then logged for an operator', async () => {
   await postEvent(url, { type: 'payout.completed', transferId: 'not-one-of-ours' }, 'stray');
   for (let hour = 0; hour < 33; hour += 1) {
     await world.outside.clock.moveBy(3_600_000);
@@ -117,4 +129,9 @@ test('an event that never matches is tried 32 times, and then waits for an opera
     appliedAt: null,
     dueAt: null,
   });
+  const logged = world.errors.splice(0).map((line) => JSON.parse(line));
+  expect(logged.filter(({ eventId }) => eventId === 'payments:stray')).toHaveLength(1);
+  expect(new Set(logged.map(({ msg }) => msg))).toEqual(
+    new Set(['An event matches nothing, and needs an operator']),
+  );
 });

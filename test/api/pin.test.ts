@@ -15,11 +15,22 @@ const hit = (who) => confirm(who, { pin: '482916' });
 
 const guardedRoutes = contractRoutes.filter(({ guard }) => guard === 'pin');
 
-test('sending, changing a destination and enrolling biometrics are guarded', () => {
+test('whatever moves money or widens access is guarded, and nothing else', () => {
   expect(guardedRoutes.map(({ name }) => name)).toEqual([
     'PUT /v1/sessions/current/biometrics',
     'PUT /v1/recipients/{id}',
     'POST /v1/transfers',
+    'POST /v1/accounts/{accountId}/cards',
+    'POST /v1/cards/{id}/replace',
+    'POST /v1/cards/{id}/unfreeze',
+    'POST /v1/cards/{id}/reveal',
+    'PUT /v1/cards/{id}/pin',
+    'POST /v1/cards/{id}/wallet',
+    'POST /v1/accounts/{accountId}/members',
+    'POST /v1/invitations/{id}/resend',
+    'PUT /v1/members/{id}',
+    'POST /v1/members/{id}/remove',
+    'POST /v1/limit-requests/{id}/grant',
   ]);
 });
 

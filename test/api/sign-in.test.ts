@@ -140,3 +140,12 @@ test('when mail is down, asking for a code says so', async () => {
   await world.behave({ mail: 'fail' });
   expect(await ask(email)).toMatchObject({ status: 424, body: { code: 'mail_unavailable' } });
 });
+
+test('a code that could not be mailed leaves the earlier one good, and costs the address nothing', async () => {
+  const code = await mailedCode(url, email);
+  await world.behave({ mail: 'fail' });
+  expect(tally(await inTurn(20, () => ask(email)))).toEqual({ mail_unavailable: 20 });
+  await world.behave({ mail: 'work' });
+  expect(outcome(await guess(email, code))).toBe('ok');
+  expect(tally(await inTurn(5, () => ask(email)))).toEqual({ ok: 4, too_many_requests: 1 });
+});

@@ -1,7 +1,7 @@
 import { normalBehaviour } from '@family/dev';
 import { audit } from '@family/server';
 import { afterAll, afterEach, expect } from 'vitest';
-import { caller, person } from './callers';
+import { caller, member, person } from './callers';
 import { testWorld, throwawayDatabase } from './test-world';
 
 /**
@@ -32,5 +32,19 @@ export async function startApi() {
     databaseUrl: database.url,
     anyone: caller(url),
     person: (wanted?) => person(url, wanted),
+    member: (owner, terms?) => member(url, owner, terms),
+    /** An owner with $500, and a member with a limit of $200 unless `terms` say otherwise. */
+    family: async (terms?) => {
+      const maria = await person(url, { balanceCents: 500_00 });
+      return {
+        maria,
+        nanay: await member(url, maria, { nickname: 'Nanay', monthlyLimitCents: 200_00, ...terms }),
+      };
+    },
+    /** Jumps to a later moment, and runs what has fallen due. */
+    goTo: async (moment) => {
+      await world.outside.clock.moveBy(Date.parse(moment) - world.outside.clock.now().getTime());
+      await world.runDue();
+    },
   };
 }

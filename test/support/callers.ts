@@ -58,8 +58,28 @@ export async function person(url, wanted = {}) {
     send: async (amount, recipient?) =>
       api.post('/v1/transfers', order(await quote(amount, recipient))),
     receive: (payment) => api.post('/dev/deposits', { accountId, ...payment }),
+    /** Posts with their PIN. */
+    confirm: (path, body?) => api.try('POST', path, { ...body, confirmation: { pin } }),
+    buy: (amountCents, more?) =>
+      api.post('/dev/purchases', {
+        cardId: who.cardId,
+        amountCents,
+        merchant: 'Corner Market',
+        ...more,
+      }),
+    spending: async () => (await api.get(`/v1/accounts/${accountId}`)).spending,
+    members: async () => (await api.get(`/v1/accounts/${accountId}/members`)).items,
+    limitRequests: async () => (await api.get(`/v1/accounts/${accountId}/limit-requests`)).items,
     balance: async () => (await api.get(`/v1/accounts/${accountId}`)).balanceCents,
     activity: async (query = '') =>
       (await api.get(`/v1/accounts/${accountId}/transactions${query}`)).items,
   };
+}
+
+/** An approved member of the owner's account, in Manila unless `email` is someone already known. */
+export async function member(url, owner, wanted?) {
+  const { email, ...terms } = wanted ?? {};
+  const who = await person(url, { email, memberOf: { accountId: owner.accountId, ...terms } });
+  const { id } = (await owner.members()).find(({ userId }) => userId === who.userId);
+  return { ...who, memberId: id };
 }

@@ -13,18 +13,3 @@ export async function everythingStored({ services: { db } }) {
     return rows.map(({ line }) => line).join('\n');
   });
 }
-
-/** Puts someone on another person's account. */
-export const addMember = ({ services: { db, clock } }, { accountId }, { userId }, changes = {}) =>
-  db
-    .insertInto('memberships')
-    .values({
-      accountId,
-      userId,
-      role: 'member',
-      state: 'active',
-      canSend: false,
-      createdAt: clock.now(),
-      ...changes,
-    })
-    .execute();

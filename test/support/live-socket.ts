@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { expect, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
+import { bbva } from './recipients';
 
 /** For polling what happens in real time, on a machine that may be busy. */
 export const patiently = { timeout: 15_000, interval: 20 };
@@ -31,4 +32,10 @@ export async function listenAs(url, { token }) {
   const socket = await openSocket(url, JSON.stringify({ token }));
   await socket.hears({ about: 'ready' });
   return socket;
+}
+
+/** Makes a change and waits to hear of it, by when anything earlier would have come too. */
+export async function catchUp(who, socket) {
+  const { id } = await who.post('/v1/recipients', bbva);
+  await socket.hears({ about: 'recipient', id });
 }

@@ -24,3 +24,12 @@ export const movements = async (who, query?) =>
 /** So many seconds from now on the world's clock, as the API writes it. */
 export const secondsOn = (world, seconds) =>
   new Date(world.outside.clock.now().getTime() + seconds * 1_000).toISOString();
+
+/** `approved`, or why a purchase was declined. */
+export const verdict = ({ approved, reason }) => (approved ? 'approved' : reason);
+
+/** Someone's activity, oldest first, as type, amount and state. */
+export const story = async (who) =>
+  (await who.activity())
+    .map(({ type, amountCents, state }) => [type, amountCents, state])
+    .toReversed();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { customerIdOf, sign } from '@family/dev';
+import { customerIdOf, partnerCardIdOf, sign } from '@family/dev';
 
 export async function postWebhook(url, { headers, body }, source = 'payments') {
   const response = await fetch(`${url}/webhooks/${source}`, { method: 'POST', headers, body });
@@ -42,4 +42,39 @@ export const keptEvent = (world, id) =>
     .selectFrom('partnerEvents')
     .selectAll()
     .where('id', '=', `payments:${id}`)
+    .executeTakeFirst();
+
+/** The issuer's question about a new purchase, unless `changes` name an earlier one. */
+export const authorizationRequest = ({ cardId }, amountCents, changes = {}) => ({
+  purchaseId: randomUUID(),
+  requestId: randomUUID(),
+  cardId: partnerCardIdOf(cardId),
+  amountCents,
+  merchant: 'Corner Market',
+  merchantMinor: amountCents,
+  merchantCurrency: 'USD',
+  ...changes,
+});
+
+export const postAuthorization = (url, request) =>
+  postWebhook(url, sign(request), 'authorizations');
+
+/** The issuer's first report of that request's purchase, in which it amounts to nothing unless `changes` say otherwise. */
+export const purchaseEvent = ({ requestId, amountCents: _asked, ...facts }, changes = {}) => ({
+  ...facts,
+  type: 'purchase.updated',
+  revision: 1,
+  requestIds: [requestId],
+  heldCents: 0,
+  clearedCents: 0,
+  refundedCents: 0,
+  ...changes,
+});
+
+/** What the issuer itself has on record for a card. */
+export const partnerCard = (world, cardId) =>
+  world.outside.store
+    .selectFrom('outside.cards')
+    .selectAll()
+    .where('id', '=', partnerCardIdOf(cardId))
     .executeTakeFirst();

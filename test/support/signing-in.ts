@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
 import { caller } from './callers';
+import { patiently } from './live-socket';
 
 export const newEmail = () => `new-${randomUUID().slice(0, 13)}@example.com`;
 
@@ -23,3 +25,7 @@ export async function signIn(url, email = newEmail()) {
   });
   return { ...session, email, ...caller(url, session.token) };
 }
+
+/** Waits for a mail that goes through the job queue. */
+export const expectMail = (url, { email }, subject) =>
+  expect.poll(() => subjects(url, email), patiently).toContain(subject);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatFigure, formatMoney, formatRate } from './format';
+import { formatFigure, formatMoney, formatRate, formatWholeMoney } from './format';
 
 test.each([
   [0, 'USD', 'en-US', '$0.00'],
@@ -12,6 +12,11 @@ test.each([
   [7_654_321, 'USDC', 'en-US', '7.654321 USDC'],
   [7_125_000, 'USDC', 'en-US', '7.125 USDC'],
   [1_000_000_000, 'USDC', 'en-US', '1,000.00 USDC'],
+  [1_500, 'JPY', 'en-US', '1,500 JPY'],
+  [0, 'JPY', 'en-US', '0 JPY'],
+  [1_234_500, 'KWD', 'de-DE', '1.234,500 KWD'],
+  [5, 'KWD', 'en-US', '0.005 KWD'],
+  [-12_50, 'GBP', 'en-GB', '−12.50 GBP'],
 ])('%i of %s in %s reads %s', (minor, currency, locale, shown) => {
   expect(formatMoney(minor, { currency, locale })).toBe(shown);
 });
@@ -22,12 +27,20 @@ test('a signed amount has a plus only when money comes in', () => {
   expect(shown).toEqual(['+$5.00', '$0.00', '−$5.00']);
 });
 
-test('a figure in a field has no currency sign', () => {
-  expect(formatFigure(12_345_06, { currency: 'EUR', locale: 'es-ES' })).toBe('12.345,06');
+test('a figure in a field has no currency sign and no group marks', () => {
+  expect(formatFigure(12_345_06, { currency: 'EUR', locale: 'es-ES' })).toBe('12345,06');
 });
 
 test('a rate shows four places, rounded half-even', () => {
   const rates = ['56.400000', '0.925926', '1.000050', '1.000150'];
   const shown = rates.map((rate) => formatRate(rate, 'en-US'));
   expect(shown).toEqual(['56.4000', '0.9259', '1.0000', '1.0002']);
+});
+
+test.each([
+  [2_820_99, 'PHP', 'en-US', '₱2,820'],
+  [1_046_30, 'EUR', 'de-DE', '€1.046'],
+  [99, 'MXN', 'es-MX', 'MX$0'],
+])('%i of %s in %s is about %s', (minor, currency, locale, shown) => {
+  expect(formatWholeMoney(minor, { currency, locale })).toBe(shown);
 });

@@ -1,13 +1,19 @@
 import { expect, test } from 'vitest';
 import { accessRefusal, may } from './access';
 
+const permissions = ['view_own', 'view_balance', 'view_all', 'send', 'manage'];
+
 test.each([
-  [{ role: 'owner', canSend: false }, ['view', 'view_all', 'send']],
-  [{ role: 'member', canSend: true }, ['view', 'send']],
-  [{ role: 'member', canSend: false }, ['view']],
+  [{ role: 'owner', canSend: false, visibility: 'allowance' }, permissions],
+  [
+    { role: 'member', canSend: true, visibility: 'everything' },
+    ['view_own', 'view_balance', 'view_all', 'send'],
+  ],
+  [{ role: 'member', canSend: false, visibility: 'balance' }, ['view_own', 'view_balance']],
+  [{ role: 'member', canSend: true, visibility: 'allowance' }, ['view_own', 'send']],
 ])('%j may %j', (membership, granted) => {
   const standing = { ...membership, kycState: 'approved' };
-  expect(['view', 'view_all', 'send'].filter((act) => may(standing, act))).toEqual(granted);
+  expect(permissions.filter((act) => may(standing, act))).toEqual(granted);
 });
 
 test.each([
@@ -15,5 +21,5 @@ test.each([
   ['pending', 'verification_pending'],
   ['rejected', 'verification_required'],
 ])('an owner whose identity check is %s is refused with %s', (kycState, code) => {
-  expect(accessRefusal({ kycState, role: 'owner', canSend: true }, 'view')).toEqual({ code });
+  expect(accessRefusal({ kycState, role: 'owner', canSend: true }, 'view_own')).toEqual({ code });
 });

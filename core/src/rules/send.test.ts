@@ -3,8 +3,10 @@ import { expect, test } from 'vitest';
 import { maxSourceCents, sendRefusal } from './send';
 
 const freesAt = '2027-03-11T12:00:00.000Z';
+const spentOf200 = (spentCents) => ({ allowance: { limitCents: 200_00, spentCents } });
 const position = (changes) => ({
   status: 'active',
+  allowance: { limitCents: null, spentCents: 0 },
   balanceCents: 20_000_00,
   feeCents: 1_99,
   sentCents: 0,
@@ -14,6 +16,7 @@ const position = (changes) => ({
 
 test.each([
   [1_00, {}],
+  [48_01, spentOf200(150_00)],
   [5_000_00, { sentCents: 5_000_00 }],
   [498_01, { balanceCents: 500_00 }],
 ])('%i cents may go given %j', (cents, changes) => {
@@ -26,6 +29,8 @@ test.each([
   [498_02, { balanceCents: 500_00 }, { code: 'insufficient_balance', feeCents: 1_99 }],
   [1_00, { balanceCents: -5_00 }, { code: 'insufficient_balance', feeCents: 1_99 }],
   [400_01, { sentCents: 9_600_00 }, { code: 'daily_cap', leftCents: 400_00, freesAt }],
+  [48_02, spentOf200(150_00), { code: 'monthly_limit', leftCents: 50_00 }],
+  [1_00, spentOf200(230_00), { code: 'monthly_limit', leftCents: 0 }],
   [1_00, { status: 'frozen' }, { code: 'account_frozen' }],
 ])('%i cents may not go given %j', (cents, changes, refusal) => {
   expect(sendRefusal(cents, position(changes))).toEqual(refusal);
@@ -34,6 +39,7 @@ test.each([
 test.each([
   [{ balanceCents: 500_00 }, 498_01],
   [{}, 5_000_00],
+  [spentOf200(150_00), 48_01],
   [{ sentCents: 9_600_00 }, 400_00],
   [{ balanceCents: 2_99 }, 1_00],
   [{ balanceCents: 2_98 }, null],

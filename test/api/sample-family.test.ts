@@ -13,7 +13,7 @@ afterAll(async () => {
   await database.drop();
 });
 
-test('the sample account has months of finished history, and clean books', async () => {
+test('the sample family has months of finished history, and clean books', async () => {
   const rows = await maria.activity('?limit=100');
   const sends = rows.filter(({ type }) => type === 'send');
 
@@ -26,6 +26,21 @@ test('the sample account has months of finished history, and clean books', async
   expect(new Set(sends.map(({ transfer }) => transfer.state))).toEqual(new Set(['completed']));
   expect(Date.parse(rows[0].occurredAt)).toBeLessThan(Date.now());
   expect(await audit(world.services.db)).toEqual([]);
+});
+
+test('it lives in three countries, and everyone has used their card', async () => {
+  expect(
+    (await maria.members()).map(({ country, spending }) => [country, spending.card.state]),
+  ).toEqual([
+    ['US', 'active'],
+    ['PH', 'active'],
+    ['ES', 'active'],
+  ]);
+  const purchases = await maria.activity('?type=card&limit=100');
+  expect(new Set(purchases.map(({ memberName }) => memberName))).toEqual(
+    new Set([null, 'Nanay', 'Kuya']),
+  );
+  expect(purchases.filter(({ state }) => state === 'declined')).toEqual([]);
 });
 
 test('it can afford to send ₱10,000', async () => {

@@ -1,0 +1,49 @@
+import { expect, test } from 'vitest';
+import { countedCents, declineReasonFor, purchaseRows } from './purchase';
+
+const amounts = (heldCents, clearedCents = 0, refundedCents = 0) => ({
+  heldCents,
+  clearedCents,
+  refundedCents,
+});
+
+test.each([
+  [50_00, {}, null],
+  [50_01, {}, 'limit'],
+  [50_01, { balanceCents: 0 }, 'limit'],
+  [500_00, { limitCents: null }, null],
+  [500_01, { limitCents: null }, 'balance'],
+  [1, { balanceCents: -5_00 }, 'balance'],
+  [900_00, { cardState: 'frozen' }, 'frozen'],
+  [1, { cardState: 'ordered' }, 'frozen'],
+  [1, { cardState: 'cancelled' }, 'frozen'],
+  [1, { accountStatus: 'frozen' }, 'frozen'],
+])('for %i cents given %j, the reason to decline is %s', (cents, changes, reason) => {
+  const position = {
+    cardState: 'active',
+    accountStatus: 'active',
+    balanceCents: 500_00,
+    limitCents: 200_00,
+    spentCents: 150_00,
+    ...changes,
+  };
+  expect(declineReasonFor(cents, position)).toBe(reason);
+});
+
+test('a refund gives back no more of a limit than its purchase took', () => {
+  expect(countedCents(amounts(10_00, 40_00, 15_00))).toBe(35_00);
+  expect(countedCents(amounts(0, 40_00, 45_00))).toBe(0);
+});
+
+// prettier-ignore
+test.each([
+  ['a hold is a pending row', null, amounts(0), amounts(40), { state: 'pending', cents: 40, was: 0 }, []],
+  ['the row follows the hold', 'pending', amounts(40), amounts(25), { state: 'pending', cents: 25, was: 40 }, []],
+  ['clearing posts the row', 'pending', amounts(40), amounts(0, 46), { state: 'posted', cents: 46, was: 40 }, []],
+  ['a released hold posts with a reversal', 'pending', amounts(40), amounts(0), { state: 'posted', cents: 40, was: 40 }, [40]],
+  ['a late clearing is a new row', 'posted', amounts(0), amounts(0, 40), null, [-40]],
+  ['a charge and a refund are not netted', 'posted', amounts(0, 40), amounts(0, 45, 5), null, [-5, 5]],
+  ['an unmatched refund stands alone', null, amounts(0), amounts(0, 0, 15), null, [15]],
+])('%s', (_what, firstRow, before, after, first, later) => {
+  expect(purchaseRows({ ...before, firstRow }, after)).toEqual({ first, later });
+});
