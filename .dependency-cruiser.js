@@ -2,9 +2,10 @@
 const serverLayers = [
   ['notifications'],
   ['sign-in', 'membership'],
-  ['live', 'identity', 'accounts', 'receiving', 'recipients'],
-  ['transfers', 'cards'],
+  ['live', 'identity', 'accounts', 'receiving', 'recipients', 'inbox', 'security'],
+  ['transfers', 'cards', 'rewards'],
   ['family', 'partner-events'],
+  ['leaving'],
 ];
 
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });

@@ -52,6 +52,13 @@ export async function readSandboxState({ services: { db }, outside }: World, use
       .orderBy('id', 'desc')
       .limit(SHOWN)
       .execute(),
+    pushes: await store
+      .selectFrom('outside.pushes')
+      .selectAll()
+      .distinctOn('token')
+      .orderBy('token')
+      .orderBy('id', 'desc')
+      .execute(),
     payouts: await store
       .selectFrom('outside.payouts')
       .selectAll()

@@ -14,6 +14,7 @@ import { mailStandIn } from './stand-ins/mail';
 import { paymentsStandIn } from './stand-ins/payments';
 import { settleDuePayouts } from './stand-ins/payouts';
 import { clearDuePurchases } from './stand-ins/purchases';
+import { pushStandIn } from './stand-ins/push';
 import { ratesStandIn } from './stand-ins/rates';
 import { openStore } from './stand-ins/store';
 import { decideDueIdentities, verificationStandIn } from './stand-ins/verification';
@@ -23,6 +24,7 @@ const sampleSettings: Settings = {
   ...defaultSettings,
   secret: 'a secret for development only',
   providerName: 'Sample Provider, Inc.',
+  partnerBank: 'Sample Partner Bank',
   supportEmail: 'support@sample-provider.example',
   appUrl: 'https://app.sample-provider.example',
   partnerTimeLimitMs: 2_000,
@@ -60,6 +62,7 @@ export async function createWorld({ databaseUrl, log, settings, stoppedAt, mail 
       clock,
       mail: mail ?? mailStandIn(outside, log),
       payments: paymentsStandIn(outside),
+      push: pushStandIn(outside),
       rates: ratesStandIn(outside),
       verification: verificationStandIn(outside),
     },

@@ -6,3 +6,5 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? globalThis.location?.origin;
 if (!apiUrl) throw new Error('Set EXPO_PUBLIC_API_URL when building the app for a phone.');
 
 registerRootComponent(() => <Root apiUrl={apiUrl} device={realDevice} />);
+
+if ('serviceWorker' in navigator) void navigator.serviceWorker.register('/service-worker.js');

@@ -26,6 +26,8 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/Los_Angeles',
     permissions: ['camera', 'clipboard-read', 'clipboard-write'],
+    // It would hide requests from the journeys that break them. The offline ones allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     channel: executablePath ? undefined : 'chrome',

@@ -3,6 +3,7 @@ export const refusalStatus = {
   invalid_input: 400,
   not_json: 400,
   code_wrong: 400,
+  proof_wrong: 400,
   bad_signature: 401,
   session_expired: 401,
   confirmation_required: 403,
@@ -13,6 +14,7 @@ export const refusalStatus = {
   verification_required: 403,
   account_frozen: 403,
   frozen_by_owner: 403,
+  reset_hold: 403,
   not_found: 404,
   identity_already_submitted: 409,
   quote_expired: 409,
@@ -25,6 +27,9 @@ export const refusalStatus = {
   invitation_expired: 409,
   owner_stays: 409,
   request_answered: 409,
+  email_taken: 409,
+  withdraw_first: 409,
+  balance_owed: 409,
   too_large: 413,
   too_many_recipients: 422,
   amount_too_small: 422,
@@ -46,6 +51,9 @@ export type RefusalCode = keyof typeof refusalStatus;
 interface Details {
   invalid_input: { fields: Record<string, string> };
   pin_wrong: { triesLeft: number };
+  withdraw_first: { leftCents: number };
+  balance_owed: { owedCents: number };
+  reset_hold: { until: string };
   pin_locked: { until: string };
   too_many_requests: { until: string };
   too_many_recipients: { most: number };

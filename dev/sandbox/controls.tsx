@@ -70,6 +70,7 @@ const wording: { [Part in keyof Behaviour]: [string, Record<Behaviour[Part], str
     'Partner events',
     { deliver: 'Arrive', repeat: 'Arrive twice', reorder: 'Arrive backwards', hold: 'Are held up' },
   ],
+  push: ['Push', { work: 'Works', fail: 'Fails' }],
   mail: ['Mail', { work: 'Works', fail: 'Fails' }],
 };
 

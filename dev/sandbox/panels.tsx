@@ -87,7 +87,7 @@ export const PayoutsPanel = ({ state }: Props) => (
 export const FaultsPanel = ({ state }: Props) => (
   <Panel title="Other services">
     <div className="row">
-      {(['rates', 'details', 'cards', 'events', 'mail'] as const).map((part) => (
+      {(['rates', 'details', 'cards', 'events', 'mail', 'push'] as const).map((part) => (
         <Mode key={part} part={part} behaviour={state.behaviour} />
       ))}
     </div>

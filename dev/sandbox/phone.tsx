@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import type { SandboxState } from '../sandbox-state';
 
 declare const APP_URL: string;
 
@@ -8,8 +9,10 @@ type PhoneName = (typeof phoneNames)[number];
 const frameOf = (name: PhoneName) =>
   document.querySelector<HTMLIFrameElement>(`iframe[name="${name}"]`)?.contentWindow;
 
-export const tellPhone = (name: PhoneName, message: { signInAs: unknown } | { open: string }) =>
-  frameOf(name)?.postMessage(message, APP_URL);
+export const tellPhone = (
+  name: PhoneName,
+  message: { signInAs: unknown } | { open: string } | { tapped: unknown },
+) => frameOf(name)?.postMessage(message, APP_URL);
 
 /** The phones whose app has started. */
 export function useReadyPhones(): PhoneName[] {
@@ -27,7 +30,15 @@ export function useReadyPhones(): PhoneName[] {
   return ready;
 }
 
-export const Phone = ({ name, ready }: { name: PhoneName; ready: boolean }) => (
+export const Phone = ({
+  name,
+  ready,
+  push,
+}: {
+  name: PhoneName;
+  ready: boolean;
+  push?: SandboxState['pushes'][number];
+}) => (
   <div className="phone">
     <iframe
       name={name}
@@ -37,6 +48,12 @@ export const Phone = ({ name, ready }: { name: PhoneName; ready: boolean }) => (
         .map((power) => `${power} ${APP_URL}`)
         .join('; ')}
     />
+    {push && (
+      <button key={push.id} className="push" onClick={() => tellPhone(name, { tapped: push.data })}>
+        {push.title}
+        <small>{push.body}</small>
+      </button>
+    )}
     {!ready && <p>Building the app. The first time takes about a minute.</p>}
   </div>
 );

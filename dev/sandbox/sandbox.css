@@ -189,3 +189,23 @@ mark {
   font-weight: 700;
   user-select: all;
 }
+
+.push {
+  position: absolute;
+  inset: 10px 10px auto;
+  padding: 10px 14px;
+  border-radius: 18px;
+  background: var(--card);
+  color: var(--text);
+  text-align: left;
+  box-shadow: 0 6px 24px #0006;
+  animation: leave 0s 6s forwards;
+}
+.push small {
+  font-weight: 400;
+}
+@keyframes leave {
+  to {
+    visibility: hidden;
+  }
+}

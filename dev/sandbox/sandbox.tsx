@@ -24,7 +24,12 @@ export function Sandbox() {
   return (
     <main>
       {phoneNames.map((name) => (
-        <Phone key={name} name={name} ready={ready.includes(name)} />
+        <Phone
+          key={name}
+          name={name}
+          ready={ready.includes(name)}
+          push={state?.pushes.find(({ token }) => token === name)}
+        />
       ))}
       <div className="world">
         <h1>The outside world</h1>

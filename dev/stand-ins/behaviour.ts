@@ -9,6 +9,7 @@ export const modes = {
   cards: ['work', 'fail', 'hang'],
   events: ['deliver', 'repeat', 'reorder', 'hold'],
   mail: ['work', 'fail'],
+  push: ['work', 'fail'],
 } as const;
 
 export type Behaviour = { -readonly [Part in keyof typeof modes]: (typeof modes)[Part][number] };
@@ -21,6 +22,7 @@ export const normalBehaviour: Behaviour = {
   cards: 'work',
   events: 'deliver',
   mail: 'work',
+  push: 'work',
 };
 
 /** Fails at once, or hangs until the caller gives up, if `mode` says so. */

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { AuthorizationRequest, CardIssuer } from '@family/server';
+import type { CardIssuer } from '@family/server';
 import { misbehave } from './behaviour';
 import type { Surroundings } from './surroundings';
 import { verified } from './webhooks';
@@ -50,6 +50,6 @@ export const cardIssuerStandIn = ({ store, behaviour }: Surroundings): CardIssue
     };
   },
 
-  readAuthorization: verified<AuthorizationRequest>,
+  readAuthorization: verified,
   answerAuthorization: (reason) => (reason ? { approved: false, reason } : { approved: true }),
 });

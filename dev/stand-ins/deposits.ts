@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { centsForUsdc, sourceCentsFor, type DepositRail, type DepositState } from '@family/core';
+import { centsForMicros, sourceCentsFor, type DepositRail, type DepositState } from '@family/core';
 import { bundledRateTable, type DepositEvent } from '@family/server';
 import { addSeconds } from 'date-fns';
 import type { Surroundings } from './surroundings';
@@ -94,6 +94,6 @@ function report({ store, clock }: Surroundings, event: DepositEvent, eventId?: s
 function dollarsFor(minor: number, currency: (typeof currencyOf)[DepositRail]): number {
   if (currency === 'USD') return minor;
   return currency === 'USDC'
-    ? centsForUsdc(minor)
+    ? centsForMicros(minor)
     : sourceCentsFor(minor, bundledRateTable[currency]);
 }

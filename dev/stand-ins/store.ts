@@ -6,6 +6,7 @@ import {
   type MailMessage,
   type PartnerEvent,
   type PayoutStatus,
+  type PushMessage,
 } from '@family/server';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql, type Generated, type Kysely } from 'kysely';
@@ -17,6 +18,7 @@ export type Source = 'payments' | 'verification';
 interface Tables {
   'outside.world': { clockOffsetMs: number; behaviour: Partial<Behaviour> };
   'outside.mail': MailMessage & { id: Generated<number> };
+  'outside.pushes': PushMessage & { id: Generated<number> };
   'outside.checks': { attemptId: string; customerId: string; dueAt: Date };
   'outside.deposits': {
     seq: Generated<number>;
@@ -50,6 +52,7 @@ export async function openStore(databaseUrl: string, log: FastifyBaseLogger): Pr
     create table if not exists outside.world as
       select 0::bigint as clock_offset_ms, '{}'::jsonb as behaviour;
     create table if not exists outside.mail (id bigserial primary key, "to" text, subject text, text text);
+    create table if not exists outside.pushes (id bigserial primary key, token text, title text, body text, data json);
     create table if not exists outside.checks (attempt_id text primary key, customer_id text, due_at timestamptz);
     create table if not exists outside.deposits (seq bigserial, id text primary key, event json, due_at timestamptz);
     create table if not exists outside.payouts (

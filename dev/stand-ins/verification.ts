@@ -3,10 +3,10 @@ import type { Verification } from '@family/server';
 import { addSeconds } from 'date-fns';
 import { misbehave } from './behaviour';
 import { DELAY_SECONDS, type Surroundings } from './surroundings';
-import { emit, readWebhook } from './webhooks';
+import { emit, verified } from './webhooks';
 
 export const verificationStandIn = ({ store, clock, behaviour }: Surroundings): Verification => ({
-  readWebhook,
+  readWebhook: verified,
   async submit({ attemptId, customerId }, signal) {
     await misbehave(behaviour.identity, signal);
     const dueAt = addSeconds(clock.now(), DELAY_SECONDS);

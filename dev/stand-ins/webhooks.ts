@@ -28,17 +28,16 @@ export function sign(payload: object): Webhook {
   };
 }
 
-export function verified<Payload>({ headers, body }: Webhook): Payload | 'forged' {
+/** What `sign` was given. */
+export function verified({ headers, body }: Webhook) {
   const plain = Object.entries(headers).map(([name, value]) => [name, String(value)] as const);
   try {
-    // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- signed by `sign`
-    return signer.verify(body, Object.fromEntries(plain)) as Payload;
+    signer.verify(body, Object.fromEntries(plain));
+    return JSON.parse(body.toString());
   } catch {
     return 'forged';
   }
 }
-
-export const readWebhook = verified<{ id: string; event: PartnerEvent }>;
 
 export async function emit(
   store: Store,

@@ -19,14 +19,25 @@ create table users (
   -- Shared by all sessions that have never given the PIN.
   pin_misses integer not null default 0,
   pin_locked_until timestamptz,
+  -- After a reset: when its hold ends, and the PIN that undoing it brings back.
+  reset_hold_until timestamptz,
+  previous_pin_hash bytea,
+  previous_email text,
+  notice_choices jsonb not null default '{}',
+  inbox_read_through bigint not null default 0,
+  erased boolean not null default false,
   created_at timestamptz not null
 );
 
+create type code_purpose as enum ('sign_in', 'pin_reset', 'email_change');
+
 create table sign_in_codes (
-  email text primary key,
+  email text not null,
+  purpose code_purpose not null,
   code_hash bytea not null,
   attempts integer not null,
-  expires_at timestamptz not null
+  expires_at timestamptz not null,
+  primary key (email, purpose)
 );
 create index on sign_in_codes (expires_at);
 
@@ -34,7 +45,10 @@ create table sessions (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users,
   token_hash bytea not null unique,
+  device_name text,
   device_secret_hash bytea,
+  push_token text,
+  knew_old_pin boolean not null default false,
   -- A session that has given the PIN counts its own misses, so a thief cannot lock it out.
   knows_pin boolean not null default false,
   pin_misses integer not null default 0,
@@ -45,6 +59,7 @@ create table sessions (
 );
 create index on sessions (user_id);
 create index on sessions (expires_at);
+create index on sessions (push_token) where push_token is not null;
 
 create table rate_limits (
   key bytea primary key,

@@ -12,16 +12,24 @@ create table postings (
 );
 
 -- Only a customer's book has a balance row, so nothing queues on ours.
-create type book as enum
-  ('customer', 'bank_partner', 'payouts_in_flight', 'fees', 'card_partner', 'card_holds');
+create type book as enum (
+  'customer', 'bank_partner', 'payouts_in_flight', 'fees', 'card_partner', 'card_holds', 'rewards',
+  'owed_to_customers'
+);
 
 create table entries (
   posting_id bigint not null references postings,
   book book not null,
   account_id uuid references accounts,
   amount_cents bigint not null,
+  -- The row that a customer sees of it.
+  transaction_id uuid,
+  posted_at timestamptz not null,
+  -- For a reward that was paid late: when it fell due.
+  earns_from timestamptz,
   check ((book = 'customer') = (account_id is not null))
 );
+create index on entries using brin (posted_at);
 
 create function refuse_unbalanced_postings() returns trigger language plpgsql as $$
 begin
@@ -72,7 +80,11 @@ create index on transactions (account_id, occurred_at, seq);
 create index on transactions (account_id, user_id, type, occurred_at, seq);
 create index on transactions (ref_id);
 
-create trigger posted_is_final before update or delete on transactions
+-- The one change allowed is the purge, which blanks the counterparty's name.
+create trigger posted_is_final before update on transactions for each row
+  when (old.state = 'posted' and to_jsonb(new) <> to_jsonb(old) || '{"counterparty": ""}')
+  execute function refuse_change();
+create trigger posted_stays before delete on transactions
   for each row when (old.state = 'posted') execute function refuse_change();
 create trigger never_emptied before truncate on transactions
   for each statement execute function refuse_change();

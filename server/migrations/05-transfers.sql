@@ -32,6 +32,9 @@ create table quotes (
   rate numeric(14, 6) not null,
   fee_cents bigint not null,
   rail payout_rail not null,
+  min_cents bigint not null,
+  -- For the payout that empties an account as it closes.
+  closing boolean not null,
   used boolean not null default false,
   expires_at timestamptz not null
 );

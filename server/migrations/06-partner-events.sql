@@ -1,7 +1,8 @@
 create table partner_events (
   -- The partner's own id, behind the name of the webhook that it came by.
   id text primary key,
-  event jsonb not null,
+  -- Dropped once applied, with the names that it carries.
+  event jsonb,
   received_at timestamptz not null,
   -- Null while it matches nothing of ours. Once `due_at` is null too, it waits for an operator.
   applied_at timestamptz,

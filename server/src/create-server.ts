@@ -1,25 +1,8 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
-import { accountRoutes } from './features/accounts/routes';
-import { cardRoutes } from './features/cards/routes';
-import { syncDueCards } from './features/cards/sync-due-cards';
-import { mailInvitation } from './features/family/mail-invitation';
-import { convertDueLimits } from './features/family/monthly-limit';
-import { familyRoutes, limitRequestRoutes } from './features/family/routes';
-import { identityRoutes } from './features/identity/routes';
+import { dueWork, jobsOf, router } from './all-features';
 import { serveLive } from './features/live/serve-live';
-import { refreshDueRates } from './features/membership/recent-rates';
-import { mailNotice } from './features/notifications/mail-notice';
 import { serveWebhooks } from './features/partner-events/serve-webhooks';
-import { retryDueEvents } from './features/partner-events/take-event';
-import { issueDueDetails } from './features/receiving/issue-due-details';
-import { receivingRoutes } from './features/receiving/routes';
-import { recipientRoutes } from './features/recipients/routes';
-import { forgetExpired } from './features/sign-in/forget-expired';
-import { signInRoutes } from './features/sign-in/routes';
-import { advanceDueTransfers } from './features/transfers/advance-due-transfers';
-import { discardUnusedQuotes } from './features/transfers/create-quote';
-import { transferRoutes } from './features/transfers/routes';
 import { openPool, queryBuilder } from './platform/database';
 import { createScheduler } from './platform/due-work';
 import { createHttp } from './platform/http';
@@ -28,30 +11,6 @@ import { migrate } from './platform/migrate';
 import { keyedHash } from './platform/secrets';
 import { serveApi } from './platform/serve-api';
 import type { Ports, Services, Settings } from './services';
-
-const router = {
-  signIn: signInRoutes,
-  identity: identityRoutes,
-  accounts: accountRoutes,
-  receiving: receivingRoutes,
-  recipients: recipientRoutes,
-  transfers: transferRoutes,
-  cards: cardRoutes,
-  family: familyRoutes,
-  limitRequests: limitRequestRoutes,
-};
-
-/** Each can be repeated, run late, or run on several servers at once. */
-const dueWork = [
-  advanceDueTransfers,
-  issueDueDetails,
-  syncDueCards,
-  refreshDueRates,
-  convertDueLimits,
-  retryDueEvents,
-  discardUnusedQuotes,
-  forgetExpired,
-];
 
 interface ServerOptions {
   databaseUrl: string;
@@ -77,14 +36,7 @@ export async function createServer({ databaseUrl, ports, settings, log }: Server
   };
 
   await migrate(db);
-  const jobs = await startJobs(
-    pool,
-    {
-      mailNotice: (job) => mailNotice(services, job),
-      mailInvitation: (job) => mailInvitation(services, job),
-    },
-    log,
-  );
+  const jobs = await startJobs(pool, jobsOf(services), log);
   const scheduler = createScheduler(
     dueWork.map((work) => () => work(services, ports.clock.now())),
     log,

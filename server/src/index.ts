@@ -1,4 +1,5 @@
 export { bundledRates, bundledRateTable } from './adapters/bundled-rates';
+export { expoPush } from './adapters/expo-push';
 export { smtpMail } from './adapters/smtp-mail';
 export { createServer } from './create-server';
 export { orderCard } from './features/cards/order-card';
@@ -12,6 +13,7 @@ export type * from './ports/clock';
 export type * from './ports/mail';
 export type * from './ports/partner-events';
 export type * from './ports/payments';
+export type * from './ports/push';
 export type * from './ports/rates';
 export type * from './ports/verification';
 export { defaultSettings, type Settings } from './services';

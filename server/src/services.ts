@@ -4,6 +4,7 @@ import type { KeyedHash } from './platform/secrets';
 import type { Clock } from './ports/clock';
 import type { Mail } from './ports/mail';
 import type { Payments } from './ports/payments';
+import type { Push } from './ports/push';
 import type { Rates } from './ports/rates';
 import type { Verification } from './ports/verification';
 
@@ -11,6 +12,7 @@ export interface Ports {
   clock: Clock;
   mail: Mail;
   payments: Payments;
+  push: Push;
   rates: Rates;
   verification: Verification;
 }
@@ -18,6 +20,7 @@ export interface Ports {
 export const defaultSettings = {
   sendFeeCents: 199,
   unsupportedCountries: ['CU', 'IR', 'KP'],
+  retentionYears: 5,
   partnerTimeLimitMs: 8_000,
   /** Issuers wait a few seconds for a card decision, and ask once more after a failure. */
   authorizationDeadlineMs: 1_000,
@@ -27,6 +30,7 @@ export type Settings = typeof defaultSettings & {
   /** Keys every stored hash. Changing it voids all sessions and PINs. */
   secret: string;
   providerName: string;
+  partnerBank: string;
   supportEmail: string;
   /** The web app's origin, which links in mail lead to. */
   appUrl: string;

@@ -1,11 +1,10 @@
 import type { InferType } from 'yup';
-import { accept, reject } from '../input/parsed';
 import { declineReasons } from '../rules/purchase';
 import { payoutRails } from '../rules/quote';
 import { accountStatuses } from '../rules/send';
 import { transferStates } from '../rules/transfer-states';
 import { spending } from './family';
-import { choice, group, id, instant, timeZone, typed } from './fields';
+import { choice, group, id, instant, matching, timeZone } from './fields';
 import { depositRails, depositStates } from './receiving';
 import * as reply from './reply-fields';
 import { route } from './route';
@@ -36,7 +35,7 @@ const transaction = reply.record({
   originalMinor: reply.integer().nullable(),
   originalCurrency: reply.text().nullable(),
   counterparty: reply.text(),
-  rail: reply.oneOf([...depositRails, ...payoutRails, 'card']),
+  rail: reply.oneOf([...depositRails, ...payoutRails, 'card', 'rewards', 'remainder']),
   /** The transfer, deposit or purchase behind it. */
   refId: reply.id(),
   state: reply.oneOf(['pending', 'posted', 'declined', 'held']),
@@ -65,9 +64,6 @@ const transactionDetail = transaction.shape({
     })
     .nullable(),
 });
-
-const matching = (pattern: RegExp) =>
-  typed((value) => (pattern.test(value) ? accept(value) : reject('invalid')));
 
 const transactionQuery = group({
   id: id(),

@@ -2,8 +2,12 @@ import { accounts } from './accounts';
 import { cards } from './cards';
 import { family, limitRequests } from './family';
 import { identity } from './identity';
+import { leaving } from './leaving';
+import { notifications } from './notifications';
 import { receiving } from './receiving';
 import { recipients } from './recipients';
+import { rewards } from './rewards';
+import { security } from './security';
 import { signIn } from './sign-in';
 import { transfers } from './transfers';
 
@@ -18,4 +22,8 @@ export const contract = {
   cards,
   family,
   limitRequests,
+  rewards,
+  notifications,
+  security,
+  leaving,
 };

@@ -59,6 +59,9 @@ export const choice = <Value extends string>(values: readonly Value[]) =>
     return found === undefined ? reject('not_a_choice') : accept(found);
   }).oneOf(values, 'not_a_choice');
 
+export const matching = (pattern: RegExp) =>
+  typed((value) => (pattern.test(value) ? accept(value) : reject('invalid')));
+
 export const country = () => choice(countryCodes);
 
 export const timeZone = () => typed(parseTimeZone).required();

@@ -101,6 +101,10 @@ const me = reply.record({
   hasPin: reply.flag(),
   /** Whether this session has a device secret. */
   hasBiometrics: reply.flag(),
+  /** The hold that follows a PIN reset, and whether this session can undo the reset. */
+  pinReset: reply.record({ until: reply.instant(), canUndo: reply.flag() }).nullable(),
+  hasUnread: reply.flag(),
+  isLeaving: reply.flag(),
   accounts: reply.list(
     reply.record({
       id: reply.id(),
@@ -139,6 +143,7 @@ const feeSchedule = reply.record({
 
 const terms = reply.record({
   providerName: reply.text(),
+  partnerBank: reply.text(),
   supportEmail: reply.text(),
   feesCents: feeSchedule,
   unsupportedCountries: reply.list(reply.text()),

@@ -1,12 +1,15 @@
 import { parseEmail, parseSixDigits } from '../input/credentials';
-import { confirmation, group, typed } from './fields';
+import { confirmation, group, line, typed } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
 import { checked, nothing, stripped } from './schema';
 
 export const codeRequest = group({ email: typed(parseEmail).required() });
 
-const sessionRequest = codeRequest.shape({ code: typed(parseSixDigits).required() });
+const sessionRequest = codeRequest.shape({
+  code: typed(parseSixDigits).required(),
+  deviceName: line(100),
+});
 
 export const signIn = {
   requestCode: route('POST', '/v1/sign-in/codes', 'public', 'Email a one-time code')

@@ -30,7 +30,7 @@ const priced = reply.record({
   rail: reply.oneOf(payoutRails),
 });
 
-const quote = priced.shape({
+export const quote = priced.shape({
   expiresAt: reply.instant(),
   /** Why it cannot be paid as things stand. */
   refusal: mixed(isRefusal)
@@ -77,6 +77,7 @@ export const transfers = {
     'pin',
     'Send a quote. An id sent again returns its transfer',
   )
+    .meta({ guard: 'pin', decidesResetHold: true })
     .input(checked(group({ id: id(), quoteId: id(), confirmation })))
     .output(stripped(transfer)),
 

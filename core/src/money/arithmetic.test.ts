@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { centsForUsdc, sourceCentsFor, targetMinorFor } from './arithmetic';
+import { centsForMicros, sourceCentsFor, targetMinorFor } from './arithmetic';
 import { MAX_MINOR } from './currency';
 
 const seeded = { seed: 20_270_310, numRuns: 2_000 };
@@ -66,7 +66,7 @@ test('dollars turned into pesos and back are the same dollars', () => {
 });
 
 test('USDC rounds down to whole cents', () => {
-  expect([9_999, 10_000, 12_349_999].map(centsForUsdc)).toEqual([0, 1, 12_34]);
+  expect([9_999, 10_000, 12_349_999].map(centsForMicros)).toEqual([0, 1, 12_34]);
 });
 
 test.each(['0.000000', '56.4', '-1.000000', '1e3', ''])('"%s" is not a rate', (rate) => {

@@ -2,7 +2,7 @@
 export type Rate = string;
 
 const MILLION = 1_000_000n;
-const USDC_UNITS_PER_CENT = 10_000n;
+const MICROS_PER_CENT = 10_000n;
 
 /** What `sourceCents` buy at `rate`. */
 export function targetMinorFor(sourceCents: number, rate: Rate): number {
@@ -14,9 +14,9 @@ export function sourceCentsFor(targetMinor: number, rate: Rate): number {
   return toSafeInteger(divideHalfEven(BigInt(targetMinor) * MILLION, millionthsOf(rate)));
 }
 
-/** USDC is worth a dollar each, rounded down to whole cents. */
-export function centsForUsdc(usdcMinor: number): number {
-  return toSafeInteger(BigInt(usdcMinor) / USDC_UNITS_PER_CENT);
+/** Millionths of a dollar, as rewards accrue in and USDC is counted in, rounded down to cents. */
+export function centsForMicros(micros: number): number {
+  return toSafeInteger(BigInt(micros) / MICROS_PER_CENT);
 }
 
 /** The rate as people see it, to four places. */

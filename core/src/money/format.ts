@@ -42,6 +42,11 @@ export function formatRate(rate: Rate, locale: string): string {
   return formatFixed(tenThousandthsOf(rate), 4, locale);
 }
 
+/** `3%` for `0.030000`. */
+export function formatPercent(rate: Rate, locale: string): string {
+  return `${formatFixed(tenThousandthsOf(rate), 2, locale).replace(/\D00$/, '')}%`;
+}
+
 function formatFixed(units: number, places: number, locale: string): string {
   const { group, decimal } = numberMarksOf(locale);
   const digits = String(units).padStart(places + 1, '0');

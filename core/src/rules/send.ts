@@ -1,7 +1,7 @@
 import type { Refusal } from '../refusals';
 import { roomCents, type Allowance } from './family';
 
-const MIN_SEND_CENTS = 1_00;
+export const MIN_SEND_CENTS = 1_00;
 const MAX_SEND_CENTS = 5_000_00;
 export const DAILY_CAP_CENTS = 10_000_00;
 export const DAILY_CAP_HOURS = 24;
@@ -15,6 +15,8 @@ export interface SendingPosition {
   allowance: Allowance;
   balanceCents: number;
   feeCents: number;
+  /** Where it is not $1: the partner's minimum is higher, or this is a closing payout. */
+  minCents?: number;
   /** Sent from all their accounts within the cap's window, without fees and reversed sends. */
   sentCents: number;
   /** When the oldest of those sends leaves the window. */
@@ -23,12 +25,19 @@ export interface SendingPosition {
 
 /** Why this send may not go, or null when it may. */
 export function sendRefusal(sourceCents: number, position: SendingPosition): Refusal | null {
-  const { status, balanceCents, feeCents, sentCents, freesAt } = position;
+  const {
+    status,
+    balanceCents,
+    feeCents,
+    sentCents,
+    freesAt,
+    minCents = MIN_SEND_CENTS,
+  } = position;
   const leftCents = DAILY_CAP_CENTS - sentCents;
   const room = roomCents(position.allowance);
 
   if (status !== 'active') return { code: 'account_frozen' };
-  if (sourceCents < MIN_SEND_CENTS) return { code: 'amount_too_small', minCents: MIN_SEND_CENTS };
+  if (sourceCents < minCents) return { code: 'amount_too_small', minCents };
   if (sourceCents > MAX_SEND_CENTS) return { code: 'amount_too_large', maxCents: MAX_SEND_CENTS };
   if (sourceCents + feeCents > room) return { code: 'monthly_limit', leftCents: Math.max(room, 0) };
   if (sourceCents + feeCents > balanceCents) return { code: 'insufficient_balance', feeCents };

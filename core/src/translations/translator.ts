@@ -1,13 +1,14 @@
 import { createInstance, type i18n, type TFunction } from 'i18next';
 import { formatMoney } from '../money/format';
 import type { Refusal } from '../refusals';
+import type { NoticeKind, NoticeValues } from '../rules/notices';
 import * as en from './en';
 import { isFieldProblem } from './field-problem';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
-    interpolationFormatTypeMap: { usd: number; moment: string };
+    interpolationFormatTypeMap: { usd: number; moment: string; month: string };
   }
 }
 
@@ -44,6 +45,9 @@ export function createTranslator({ locale, timeZone, isToday }: Reader): i18n {
   translator.services.formatter?.add('usd', (cents: number) =>
     formatMoney(cents, { currency: 'USD', locale }),
   );
+  translator.services.formatter?.add('month', (month: string) =>
+    new Date(`${month}-01`).toLocaleString(locale, { month: 'long', timeZone: 'UTC' }),
+  );
   return translator;
 }
 
@@ -52,3 +56,11 @@ export const describeRefusal = (t: TFunction, refusal: Refusal): string =>
 
 export const describeProblem = (t: TFunction, problem: string): string =>
   t(`problems.${isFieldProblem(problem) ? problem : 'invalid'}`);
+
+export const describeNotice = (
+  t: TFunction,
+  { kind, values }: { kind: NoticeKind; values: NoticeValues },
+) => ({
+  subject: t(`notices.${kind}.subject`, { replace: values }),
+  text: t(`notices.${kind}.text`, { replace: values }),
+});

@@ -3,14 +3,15 @@ import { createORPCClient, ORPCError } from '@orpc/client';
 import type { ContractRouterClient } from '@orpc/contract';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
 import { atom, useAtomValue } from 'jotai';
+import type { SavedFile } from '../device/device';
 import { NoAnswer, Offline, wasRefused } from './failures';
 import { sessionAtom, type Store } from './session';
 
 const PROBE_LIMIT_MS = 4_000;
 const CALL_LIMIT_MS = 12_000;
-const UPLOAD_LIMIT_MS = 90_000;
+const FILE_LIMIT_MS = 90_000;
 
-/** Whether our server answered last time. The radio is never asked, since it is often wrong. */
+/** Whether our server answered last time. The radio does not decide, since it is often wrong. */
 const onlineAtom = atom(true);
 
 export const useOnline = () => useAtomValue(onlineAtom);
@@ -23,6 +24,11 @@ async function withTimeLimit<Result>(ms: number, work: (signal: AbortSignal) => 
     limit.signal.addEventListener('abort', () => reject(new Error('Timed out'))),
   );
   return Promise.race([work(limit.signal), timedOut]).finally(() => clearTimeout(timer));
+}
+
+export interface CallContext {
+  /** For a route whose reply is a file. */
+  onFile?: (file: SavedFile) => void;
 }
 
 /** The typed API. Every call ends in a reply, or in `Refused`, `Offline` or `NoAnswer`. */
@@ -43,22 +49,31 @@ export function connect(apiUrl: string, store: Store, onSessionExpired: () => vo
     return isRefusal(refusal) ? new Refused(refusal) : new NoAnswer('No answer', { cause: error });
   }
 
-  const link = new OpenAPILink(contract, {
+  const link = new OpenAPILink<CallContext>(contract, {
     url: apiUrl,
     headers() {
       const session = store.get(sessionAtom);
       return session ? { authorization: `Bearer ${session.token}` } : {};
     },
-    async fetch(request) {
+    async fetch(request, _init, { context }) {
       // The one offline guard. A write is never queued: it goes now, or not at all.
       if (request.method !== 'GET' && !store.get(onlineAtom) && !(await probe()))
         throw new Offline();
-      return fetch(request);
+      const response = await fetch(request);
+      if (!context.onFile || !response.ok) return response;
+      const [, name = ''] =
+        /filename="(.+)"/.exec(response.headers.get('content-disposition') ?? '') ?? [];
+      const [type = ''] = response.headers.get('content-type')?.split(';') ?? [];
+      context.onFile({ name, type, bytes: await response.arrayBuffer() });
+      return new Response();
     },
     interceptors: [
       async (call) => {
         const session = store.get(sessionAtom);
-        const limit = call.path.join('.') === 'identity.submit' ? UPLOAD_LIMIT_MS : CALL_LIMIT_MS;
+        const limit =
+          call.context.onFile || call.path.join('.') === 'identity.submit'
+            ? FILE_LIMIT_MS
+            : CALL_LIMIT_MS;
         try {
           const reply = await withTimeLimit(limit, (signal) => call.next({ ...call, signal }));
           store.set(onlineAtom, true);
@@ -73,5 +88,8 @@ export function connect(apiUrl: string, store: Store, onSessionExpired: () => vo
     ],
   });
 
-  return { probe, calls: createORPCClient<ContractRouterClient<typeof contract>>(link) };
+  return {
+    probe,
+    calls: createORPCClient<ContractRouterClient<typeof contract, CallContext>>(link),
+  };
 }

@@ -1,6 +1,7 @@
+import { addNetworkStateListener } from 'expo-network';
 import { useAtomValue } from 'jotai';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
+import { useInForeground } from '../ui/use-in-foreground';
 import { useClient } from './client';
 import { useOnline } from './connection';
 import { keepSocketOpen } from './live-socket';
@@ -8,21 +9,19 @@ import { sessionAtom } from './session';
 
 const PROBE_EVERY_MS = 3_000;
 
-function onAppStateChange(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-// A biometric prompt makes the app `inactive`, which is not leaving it.
-const inForeground = () => AppState.currentState !== 'background';
-
 /** Keeps the screens current. Every return and reconnection refetches, so a lost message is harmless. */
 export function useLive(onNews: (about: string) => void): void {
   const { apiUrl, probe, refresh, session } = useClient();
   const token = useAtomValue(sessionAtom)?.token;
   const online = useOnline();
-  const foreground = useSyncExternalStore(onAppStateChange, inForeground);
+  const foreground = useInForeground();
   const announce = useEffectEvent(onNews);
+
+  // The radio is only a hint that it is time to ask the server.
+  useEffect(() => {
+    const watch = addNetworkStateListener(() => void probe());
+    return () => watch.remove();
+  }, [probe]);
 
   useEffect(() => {
     if (!foreground || online) return;

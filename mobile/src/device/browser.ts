@@ -3,8 +3,15 @@ import type { Device } from './device';
 
 /** A browser has no keystore, so no biometrics, and the token lives in the site's own storage. */
 export const browser = (): Device => ({
+  name: `Web · ${navigator.platform}`,
   storage: AsyncStorage,
   secrets: AsyncStorage,
+  saveFile({ name, type, bytes }) {
+    const href = URL.createObjectURL(new Blob([bytes], { type }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), 60_000);
+    return Promise.resolve();
+  },
   // Closing the share sheet rejects, and is no failure.
   share: 'share' in navigator ? (text) => navigator.share({ text }).catch(() => {}) : undefined,
 });

@@ -24,13 +24,38 @@ interface Wallet {
   ): Promise<boolean>;
 }
 
+interface Push {
+  /** Null without the person's permission, which it asks for only if told to. */
+  getToken(options: { ask: boolean }): Promise<string | null>;
+  /** Hears of each tapped notification's data, and of the one that started the app. */
+  onTap(listener: (data: unknown) => void): () => void;
+}
+
+/** The phone's own biometrics or passcode. */
+interface ScreenLock {
+  isSet(): Promise<boolean>;
+  unlock(prompt: string): Promise<boolean>;
+}
+
+export interface SavedFile {
+  name: string;
+  type: string;
+  bytes: ArrayBuffer;
+}
+
 /** What the app needs of the thing that it runs on. What a device lacks, it leaves out. */
 export interface Device {
+  /** How its owner would know it in a list. */
+  name: string;
   /** For what is not secret. Uninstalling the app wipes it. */
   storage: Storage;
   secrets: Storage;
   biometrics?: Biometrics;
   wallet?: Wallet;
+  push?: Push;
+  screenLock?: ScreenLock;
+  /** Hands a file to the person: by the share sheet, or as a download. */
+  saveFile: (file: SavedFile) => Promise<void>;
   /** Keeps what is on screen out of screenshots and the app switcher. */
   shieldScreen?: (on: boolean) => Promise<void>;
   share?: (text: string) => Promise<unknown>;

@@ -1,10 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { File, Paths } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
-import { getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
 import { Linking, Platform, Share } from 'react-native';
 import type { Device } from './device';
+import { push } from './phone-push';
 
 const thisPhoneOnly = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
@@ -13,6 +17,7 @@ const guarded = { ...thisPhoneOnly, keychainService: 'biometrics', requireAuthen
 const DEVICE_SECRET = 'device-secret';
 
 export const phone: Device = {
+  name: Constants.deviceName ?? Platform.OS,
   storage: AsyncStorage,
   secrets: {
     getItem: (key) => SecureStore.getItemAsync(key, thisPhoneOnly),
@@ -30,6 +35,17 @@ export const phone: Device = {
     release: (authenticationPrompt) =>
       SecureStore.getItemAsync(DEVICE_SECRET, { ...guarded, authenticationPrompt }),
     forget: () => SecureStore.deleteItemAsync(DEVICE_SECRET, guarded),
+  },
+  push,
+  screenLock: {
+    isSet: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
+    unlock: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
+  },
+  async saveFile({ name, type, bytes }) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(new Uint8Array(bytes));
+    await shareAsync(file.uri, { mimeType: type });
   },
   async shieldScreen(on) {
     await (on

@@ -1,4 +1,4 @@
-import { formatMoney, formatRate, type Currency, type Rate } from '@family/core';
+import { formatMoney, formatPercent, formatRate, type Currency, type Rate } from '@family/core';
 import { useCalendars, useLocales } from 'expo-localization';
 
 function formatsFor(locale: string) {
@@ -9,6 +9,7 @@ function formatsFor(locale: string) {
     locale,
     money: (minor: number, currency: Currency = 'USD') => formatMoney(minor, { currency, locale }),
     signed: (cents: number) => formatMoney(cents, { currency: 'USD', locale, signed: true }),
+    percent: (rate: Rate) => formatPercent(rate, locale),
     rate: (rate: Rate) => formatRate(rate, locale),
     time: dates({ hour: 'numeric', minute: '2-digit' }),
     exactTime: dates({ hour: 'numeric', minute: '2-digit', second: '2-digit' }),
@@ -19,7 +20,8 @@ function formatsFor(locale: string) {
     monthName: dates({ month: 'long' }),
     timeIn: (timeZone: string, now: Date) =>
       dates({ hour: 'numeric', minute: '2-digit', timeZone })(now),
-    /** A `YYYY-MM-DD` day, which has no time zone. */
+    /** These take a `YYYY-MM-DD` day or a `YYYY-MM` month, which have no time zone. */
+    calendarMonth: dates({ month: 'long', year: 'numeric', timeZone: 'UTC' }),
     dayOfYear: dates({ month: 'long', day: 'numeric', timeZone: 'UTC' }),
     calendarDay: dates({ month: 'long', day: 'numeric', year: 'numeric', timeZone: 'UTC' }),
   };

@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
+import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { radius, space, themedStyles, useColours } from './theme';
+import { Touchable } from './touchable';
 
 /** The brand's panel at the top of a screen. It runs under the status bar. */
 export function Hero({ sunrise, children }: { sunrise?: boolean; children: ReactNode }) {
@@ -50,6 +52,28 @@ export function HeroAmount({ giant, children: amount }: { giant?: boolean; child
   );
 }
 
+export function HeroChip({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}) {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.chipTarget}>
+      <View style={styles.chip}>
+        <Icon name={icon} colour="onHeroAccent" size="small" />
+        <Text kind="label" colour="onHeroAccent">
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
 const useStyles = themedStyles((colours) => ({
   hero: {
     gap: space.base,
@@ -61,4 +85,19 @@ const useStyles = themedStyles((colours) => ({
     marginBottom: space.tight,
   },
   sun: { position: 'absolute', top: 0, right: 0 },
+  chipTarget: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginTop: -space.base,
+    marginBottom: -4,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.tight,
+    paddingHorizontal: 12,
+    paddingVertical: space.tight,
+    borderRadius: radius.round,
+    backgroundColor: colours.heroRaised,
+  },
 }));

@@ -4,15 +4,20 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import BellDot from 'lucide-react-native/icons/bell-dot';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -20,6 +25,7 @@ import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import List from 'lucide-react-native/icons/list';
+import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -33,6 +39,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Timer from 'lucide-react-native/icons/timer';
@@ -54,6 +61,7 @@ const icons = {
   alert: CircleAlert,
   ask: HandCoins,
   back: ArrowLeft,
+  bell: Bell,
   biometrics: ScanFace,
   camera: Camera,
   card: CreditCard,
@@ -63,6 +71,8 @@ const icons = {
   copy: Copy,
   declined: Ban,
   delete: Trash2,
+  document: FileText,
+  download: Download,
   edit: Pencil,
   fee: Receipt,
   freeze: Snowflake,
@@ -74,11 +84,14 @@ const icons = {
   invite: UserRoundPlus,
   key: KeyRound,
   library: Images,
+  lock: Lock,
   mail: Mail,
+  next: ChevronRight,
   offline: WifiOff,
   open: ChevronDown,
   people: UsersRound,
   person: UserRound,
+  phone: Smartphone,
   purchase: ShoppingBasket,
   receive: ArrowDownToLine,
   received: ArrowDownLeft,
@@ -94,6 +107,7 @@ const icons = {
   simple: ALargeSmall,
   timer: Timer,
   undo: Undo2,
+  unread: BellDot,
   wallet: Wallet,
 };
 

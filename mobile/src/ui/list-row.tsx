@@ -1,7 +1,9 @@
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge, type BadgeProps } from './badge';
 import { Toggle, type ToggleProps } from './choices';
+import { Icon } from './icon';
 import { Caption, Text } from './text';
 import { space, type Colour } from './theme';
 import { Touchable } from './touchable';
@@ -47,6 +49,11 @@ export function ListRow({
     </View>
   );
 }
+
+/** A row that leads to another screen. */
+export const LinkRow = ({ to, ...row }: ListRowProps & { to: Href }) => (
+  <ListRow {...row} value={<Icon name="next" colour="soft" />} onPress={() => router.push(to)} />
+);
 
 /** A row whose control is a switch, named by the row's title. */
 export function ToggleRow({

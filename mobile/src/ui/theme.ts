@@ -22,6 +22,7 @@ const light = {
   heroRaised: '#2B6268',
   onHero: '#FFFFFF',
   onHeroSoft: '#C5DEDE',
+  onHeroAccent: '#FFDD8F',
   scrim: '#0C171999',
 };
 

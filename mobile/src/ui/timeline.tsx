@@ -9,8 +9,8 @@ import { radius, themedStyles } from './theme';
 
 export interface Step {
   label: string;
-  /** Absent while the step is still to come. */
-  at?: string;
+  /** Absent while the step is still to come, and `true` if it is done but has no time. */
+  at?: string | true;
   stopped?: boolean;
 }
 
@@ -35,7 +35,7 @@ export function Timeline({ steps }: { steps: Step[] }) {
                 <Text kind="strong" colour={at ? 'text' : 'soft'}>
                   {label}
                 </Text>
-                <Caption figures>{at ? when(at) : t('activity.notYet')}</Caption>
+                <Caption figures>{at !== true && (at ? when(at) : t('activity.notYet'))}</Caption>
               </Row>
             </Row>
           </View>

@@ -78,6 +78,20 @@ const faults: Record<string, RawBuilder<unknown>> = {
     group by partner_purchase_id
     having coalesce(sum(amount_cents), 0) <> refunded_cents - held_cents - cleared_cents`,
 
+  'Rewards paid differ from those accrued': sql`
+    select account_id as id from (
+      select account_id, sum(cents) as cents from (
+        select account_id, div(sum(accrued_micros), 10000) as cents from reward_accruals
+        where paid group by account_id, date_trunc('month', date)
+      ) as months group by 1
+    ) as accrued full join (
+      select account_id, sum(amount_cents) as cents from transactions where type = 'reward' group by 1
+    ) as paid using (account_id)
+    -- Each payout that is made early, for a closing, is rounded on its own.
+    where abs(coalesce(accrued.cents, 0) - coalesce(paid.cents, 0)) > (
+      select count(*) from postings where key like 'reward:' || account_id || ':closing%'
+    ) and coalesce(accrued.cents, 0) <> coalesce(paid.cents, 0)`,
+
   'Card holds differ from the open purchases': sql`
     select 'card_holds' as id
     where (select coalesce(sum(amount_cents), 0) from entries where book = 'card_holds')

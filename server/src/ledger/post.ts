@@ -19,6 +19,8 @@ export interface Posting {
   books: Partial<Record<Exclude<Book, 'customer'>, number>>;
   /** What it takes from a member's month. An approval records the limit that it was given under. */
   spend?: { membershipId: string; month: string; spentCents: number; limitCents?: number | null };
+  /** From when it counts toward rewards, if that is earlier than it is posted. */
+  earnsFrom?: Date;
 }
 
 /**
@@ -33,26 +35,27 @@ export async function post(
   unposted: Row[] = [],
 ): Promise<void> {
   const heads = postings.map(({ key, spend }) => ({ key, ...spend }));
-  const entries = postings.flatMap(({ key, rows, books }) => [
-    ...rows.map(({ accountId, amountCents, alreadyCents = 0 }) => ({
+  const identified = (row: Row) => ({ ...row, id: row.id ?? randomUUID() });
+  const posted = postings.flatMap(({ key, rows, earnsFrom }) =>
+    rows.map((row) => ({ ...identified(row), key, earnsFrom })),
+  );
+  const entries = [
+    ...posted.map(({ key, id, accountId, amountCents, alreadyCents = 0, earnsFrom }) => ({
       key,
       book: 'customer',
+      id,
       accountId,
       amountCents: amountCents - alreadyCents,
+      earnsFrom,
     })),
-    ...Object.entries(books)
-      .filter(([, cents]) => cents !== 0)
-      .map(([book, amountCents]) => ({ key, book, amountCents })),
-  ]);
+    ...postings.flatMap(({ key, books }) =>
+      Object.entries(books).flatMap(([book, amountCents]) =>
+        amountCents ? [{ key, book, amountCents }] : [],
+      ),
+    ),
+  ];
   // A hold can grow within one batch, and then its last row is the one to show.
-  const shown = new Map<string, Row>();
-  for (const row of [
-    ...postings.flatMap(({ key, rows }) => rows.map((own) => ({ ...own, key }))),
-    ...unposted,
-  ]) {
-    const id = row.id ?? randomUUID();
-    shown.set(id, { ...row, id });
-  }
+  const shown = new Map([...posted, ...unposted.map(identified)].map((row) => [row.id, row]));
 
   await sql`
     with posting as (
@@ -61,10 +64,10 @@ export async function post(
         as (key text, "membershipId" uuid, month text, "spentCents" bigint, "limitCents" bigint)
       returning id, key, membership_id, month, spent_cents
     ), entry as (
-      insert into entries (posting_id, book, account_id, amount_cents)
-      select posting.id, book, "accountId", "amountCents"
+      insert into entries (posting_id, book, account_id, amount_cents, transaction_id, earns_from, posted_at)
+      select posting.id, book, "accountId", "amountCents", given.id, "earnsFrom", ${at}
       from json_to_recordset(${JSON.stringify(entries)})
-        as given (key text, book book, "accountId" uuid, "amountCents" bigint)
+        as given (key text, book book, "accountId" uuid, "amountCents" bigint, id uuid, "earnsFrom" timestamptz)
       join posting using (key)
       returning account_id, amount_cents
     ), balance as (

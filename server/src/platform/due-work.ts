@@ -14,7 +14,13 @@ const TICK_MS = 500;
 const LONGEST_WAIT_SECONDS = 60 * 60;
 
 type DueTable =
-  'transfers' | 'receivingDetails' | 'partnerEvents' | 'cards' | 'memberships' | 'recentRates';
+  | 'transfers'
+  | 'receivingDetails'
+  | 'partnerEvents'
+  | 'cards'
+  | 'memberships'
+  | 'recentRates'
+  | 'deletionRequests';
 type IdOf<Table extends DueTable> = SelectType<DB[Table]['id']>;
 
 /** Does `work` for each row that is due. The work sets the row's next `dueAt`, or clears it. */

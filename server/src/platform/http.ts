@@ -30,6 +30,7 @@ export async function createHttp(
   await http.register(cors, {
     origin: [appUrl],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['content-disposition'],
     maxAge: 7_200,
   });
   await http.register(websocket, {

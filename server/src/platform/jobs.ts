@@ -7,16 +7,16 @@ import type { Tx } from './database';
 // The queue carries what has no business time, such as mail. It runs on the database's clock, and
 // a killed worker keeps its job for hours, so no money may wait on it.
 
-/** The jobs exist exactly if the transaction commits. */
+/** The job exists exactly if the transaction commits. */
 export async function enqueue<Task extends keyof GraphileWorker.Tasks>(
   tx: Tx,
   task: Task,
-  payloads: GraphileWorker.Tasks[Task][],
+  payload: GraphileWorker.Tasks[Task],
+  afterMinutes = 0,
 ): Promise<void> {
-  if (payloads.length === 0) return;
-  await sql`
-    select count(graphile_worker.add_job(${task}, payload))
-    from json_array_elements(${JSON.stringify(payloads)}) as payload`.execute(tx);
+  await sql`select graphile_worker.add_job(
+    ${task}, ${JSON.stringify(payload)}, run_at => now() + make_interval(mins => ${afterMinutes})
+  )`.execute(tx);
 }
 
 export function startJobs(pgPool: Pool, taskList: TaskList, log: FastifyBaseLogger) {

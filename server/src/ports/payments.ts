@@ -1,5 +1,6 @@
 import type {
   FailureReason,
+  PayoutCurrency,
   PayoutState,
   PersonalDetails,
   ReceivingDetail,
@@ -44,6 +45,8 @@ export interface BankRails {
     customerId: string,
     signal: AbortSignal,
   ): Promise<IssuedDetails>;
+
+  getPayoutLimits(currency: PayoutCurrency, signal: AbortSignal): Promise<{ minMinor: number }>;
 
   /** Gets the one partner quote that can pay this transfer. Moves no money. */
   preparePayout(

@@ -1,6 +1,7 @@
 export const signIn = {
   headline: 'One account for your whole family',
   promises: {
+    rewards: { title: 'Earn 3% in rewards', text: 'On your whole balance, paid every month' },
     card: { title: 'Cards for family abroad', text: 'One balance, with a limit for each person' },
     receive: {
       title: 'Get paid in U.S. dollars',

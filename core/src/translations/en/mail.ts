@@ -1,7 +1,11 @@
+import type { NoticeKind } from '../../rules/notices';
+
 export const mail = {
   code: {
-    subject: 'Your sign-in code is {{code}}',
-    text: 'Your sign-in code is {{code}}.\n\nIt works once, for {{minutes}} minutes. We will never ask you for it, so give it to nobody. If you did not ask for a code, you can ignore this email.',
+    sign_in: 'Your sign-in code is {{code}}',
+    pin_reset: 'Your PIN reset code is {{code}}',
+    email_change: 'Your new-address code is {{code}}',
+    text: '{{subject}}.\n\nIt works once, for {{minutes}} minutes. We will never ask you for it, so give it to nobody. If you did not ask for a code, you can ignore this email.',
   },
   invitation: {
     subject: '{{name}} invited you to their Family Account',
@@ -70,6 +74,48 @@ export const notices = {
     subject: "You are no longer on {{name}}'s account",
     text: 'Your card for it is cancelled. You can still sign in, and open an account of your own.',
   },
-};
-
-export type NoticeKind = keyof typeof notices;
+  account_closing: {
+    subject: '{{name}} is closing their account',
+    text: 'Your card for it is cancelled. You can still sign in, and open an account of your own.',
+  },
+  invited: {
+    subject: '{{name}} invited you',
+    text: 'They would like to share their account with you, with a card of your own.',
+  },
+  purchase_made: {
+    subject: '{{cents, usd}} at {{merchant}}',
+    text: "Paid with your card. If that wasn't you, freeze it now.",
+  },
+  member_purchase: {
+    subject: '{{cents, usd}} at {{merchant}}',
+    text: "Paid with {{name}}'s card.",
+  },
+  purchase_declined: {
+    subject: 'Your card was declined at {{merchant}}',
+    text: '{{cents, usd}} was not paid. Open it to see why.',
+  },
+  pin_changed: {
+    subject: 'Your PIN was changed',
+    text: "If that wasn't you, freeze your card and contact us at once.",
+  },
+  pin_reset: {
+    subject: 'Your PIN was reset',
+    text: "If that wasn't you, open the app on your usual device within 24 hours and undo it. Until then, money can only go to people you have paid before.",
+  },
+  pin_reset_undone: {
+    subject: 'Your old PIN is back',
+    text: "The reset was undone, and devices that didn't know your PIN were signed out. Change your email password too.",
+  },
+  email_changed: {
+    subject: 'Your email address was changed',
+    text: "You now sign in with the new address. If that wasn't you, contact us at once.",
+  },
+  deletion_requested: {
+    subject: "We're deleting your data",
+    text: 'Once any transfers and purchases under way have finished, we close your account, erase your data and sign you out.',
+  },
+  withdraw_again: {
+    subject: "Your account can't close yet",
+    text: 'Money moved after you asked for deletion, so the balance is no longer zero.',
+  },
+} satisfies Record<NoticeKind, object>;

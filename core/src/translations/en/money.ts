@@ -139,3 +139,16 @@ export const receive = {
   share: 'Share details',
   details: 'Details',
 } as const;
+
+export const rewards = {
+  title: 'Rewards',
+  thisMonth: '{{cents, usd}} earned this month · {{rate}}',
+  ofMonth: '{{month, month}} rewards',
+  toDate: 'earned to date',
+  rate: 'Rate',
+  aYear: '{{rate}} a year',
+  nextPayout: 'Next payout',
+  byMonth: 'Month by month',
+  soFar: '{{month}}, so far',
+  note: 'Rewards accrue daily on your balance, and are paid monthly, on the 1st.',
+} as const;

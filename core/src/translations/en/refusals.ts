@@ -36,6 +36,12 @@ export const refusals: Record<RefusalCode, string> = {
   invitation_expired: 'This invitation has expired. Ask for a new one.',
   owner_stays: "The owner can't be removed from their own account.",
   request_answered: 'This request was already answered, or its month is over.',
+  proof_wrong: "That date of birth and ID number don't match what you gave us.",
+  reset_hold:
+    'Your PIN was just reset. To keep your money safe, this has to wait until {{until, moment}}.',
+  email_taken: 'That address already has a sign-in of its own.',
+  withdraw_first: 'Withdraw the {{leftCents, usd}} in your account first.',
+  balance_owed: 'Your balance is below zero. Add {{owedCents, usd}} first.',
   rates_unavailable: 'Rates unavailable, try again',
   mail_unavailable: "We couldn't send the email. Try again in a moment.",
   verification_unavailable: "We couldn't send your details for checking. Try again in a moment.",

@@ -78,7 +78,9 @@ export const send = {
   deal: '{{amount}} for {{cents, usd}}',
   wasAndIs: 'It was {{was}}. It is now {{is}}.',
   confirm: 'Confirm and send',
-  confirmPurpose: 'Send {{amount}} to {{name}} for {{cents, usd}}',
+  amountTo: '{{amount}} to {{name}}',
+  allTogether: 'All together',
+  confirmPurpose: 'Send {{sends}} for {{cents, usd}}',
   notSent: 'Not sent',
   safeToRetry:
     "We have no record of this send so far. It's safe to confirm again. It can't be sent twice.",

@@ -7,5 +7,101 @@ export const settings = {
   biometricsPurpose: 'Turn on face or fingerprint',
   simpleView: 'Simple view',
   simpleViewText: 'One large number and three buttons',
+  profile: 'Profile',
+  profileText: 'Your name and address are as on your ID. To change them, contact support.',
+  changeEmail: 'Change email',
+  newEmail: 'New email',
+  newEmailHint: "We'll send a code there, to be sure that it's yours.",
+  emailChanged: 'Email changed',
+  notifications: 'Notifications',
+  fees: 'Fee schedule',
+  disclosures: 'Disclosures',
   signOut: 'Sign out',
+} as const;
+
+export const disclosures = {
+  notABank: {
+    title: 'We are not a bank',
+    text: '{{providerName}} is a technology company, not a bank. Fees may apply.',
+  },
+  card: {
+    title: 'Your card',
+    text: 'The prepaid debit card is issued by our partner bank, {{partnerBank}}.',
+  },
+  data: {
+    title: 'What we collect',
+    text: 'Personal data: your name, date of birth, address and email. Financial data: your balance, transactions and recipients. Device data: the name of each signed-in device, and where to send its notifications.\n\nYour ID photos and tax ID go to the identity check, and we do not keep them. All data is encrypted in transit, and you can ask us to delete yours.',
+  },
+} as const;
+
+export const security = {
+  changePin: 'Change PIN',
+  changePinPurpose: 'Enter your current PIN to change it',
+  pinChanged: 'PIN changed',
+  forgot: 'Forgot your PIN?',
+  reset: 'Reset PIN',
+  resetText:
+    "We'll email you a code, and ask for your date of birth and the number of the ID that you signed up with. For 24 hours afterwards you can only send to people you have paid before. Your card keeps working.",
+  sendCode: 'Email me a code',
+  holdTitle: 'Your PIN was reset',
+  holdText:
+    'Until {{until, moment}}, you can only send to people you have paid before. Your card keeps working.',
+  undo: "That wasn't me: undo it",
+  undone: 'Your old PIN is back',
+  appLock: 'Lock the app',
+  appLockText: "Ask for this phone's face, fingerprint or passcode on opening",
+  locked: 'Family Account is locked',
+  unlock: 'Unlock',
+  devices: 'Signed-in devices',
+  unnamedDevice: 'Unnamed device',
+  thisDevice: 'This device',
+  lastUsed: 'Last used {{when}}',
+  signOutDevice: 'Sign out {{name}}',
+} as const;
+
+export const inbox = {
+  title: 'Notifications',
+  unread: 'Notifications, some new',
+  new: 'New',
+  empty: 'Nothing yet',
+  emptyText: "When money arrives or a card is used, you'll see it here.",
+  topics: {
+    money: 'Money arriving',
+    transfers: 'Transfers',
+    purchases: 'Purchases and declines',
+    family: 'Family and requests',
+    identity: 'Identity check',
+  },
+  channels: { push: 'Push', email: 'Email' },
+  always: 'Security notices, such as a new sign-in or a changed PIN, are always sent.',
+  pushOff: 'This phone is not getting notifications.',
+  turnOn: 'Turn on notifications',
+  noPush: 'Push goes to the phone app. Here you get the inbox and email.',
+} as const;
+
+export const leaving = {
+  title: 'Request data deletion',
+  about:
+    'This closes your account, cancels its cards, tells your family, and erases your data. It cannot be undone.',
+  keptTitle: 'What we have to keep',
+  kept: 'By law we keep your name, date of birth, address and money records until {{day}}, and then purge them. Everything else goes now. You can sign up again with the same email.',
+  download: 'Download my data',
+  withdrawFirst: 'Withdraw first',
+  withdrawText:
+    'Your account holds {{cents, usd}}, rewards included. Send it to one of your recipients, with no fee.',
+  withdraw: 'Withdraw {{cents, usd}}',
+  leaveRemainder: 'Close without withdrawing',
+  remainderText:
+    '{{cents, usd}} is too small for some banks to accept. It stays yours: we set it aside, and support can pay it another way. Your data is deleted for good.',
+  setAside: 'Set aside for you',
+  delete: 'Delete my data',
+  question: 'Delete everything?',
+  sendAndDelete: 'Send it and delete my data',
+  whoGetsIt: 'Who should get it?',
+  states: { requested: 'Requested', processing: 'Account closed', done: 'Data erased' },
+  waiting:
+    "We're waiting for transfers and purchases under way to finish. You will be signed out when your data is erased.",
+  erasing: 'Your data will be erased within a minute, and you will be signed out.',
+  underWay: 'Your account is being deleted.',
+  seeHow: 'See how it stands',
 } as const;

@@ -17,6 +17,15 @@ interface Description {
 export function describeTransaction(t: TFunction, transaction: Transaction): Description {
   const { type, state, transfer, counterparty, memberName } = transaction;
   if (transaction.rail === 'card') return describePurchase(t, transaction);
+  if (transaction.rail === 'rewards')
+    return {
+      icon: 'rewards',
+      tone: 'good',
+      title: t('rewards.ofMonth', { month: counterparty }),
+      notes: [t('rewards.title')],
+    };
+  if (transaction.rail === 'remainder')
+    return { icon: 'wallet', tone: 'brand', title: t('leaving.setAside'), notes: [] };
   const name = transfer?.nickname ?? (counterparty || t('activity.unknownSender'));
   const rail = t(`rails.${transaction.rail}`);
 

@@ -24,15 +24,16 @@ export function TransactionRow({
     dated && notes.length === 1
       ? [(isToday(occurredAt) ? format.time : format.day)(occurredAt)]
       : [];
+  const isTransfer = type === 'send' && transaction.transfer !== null;
   const postedColour = amountCents > 0 ? 'good' : 'text';
 
   return (
     <ListRow
-      badge={type === 'send' ? { initialOf: title, tone } : { icon, tone }}
+      badge={isTransfer ? { initialOf: title, tone } : { icon, tone }}
       title={title}
       subtitle={[...notes, ...when].join(' · ')}
       subtitleColour={tone === 'trouble' ? 'trouble' : 'soft'}
-      onPress={() => router.push(type === 'send' ? `/transfers/${refId}` : `/transactions/${id}`)}
+      onPress={() => router.push(isTransfer ? `/transfers/${refId}` : `/transactions/${id}`)}
       value={
         <>
           <Text

@@ -1,7 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { describeFailure, wasRefused } from '../../api/failures';
+import { Button } from '../../ui/button';
 import { DigitsField } from '../../ui/digits-field';
+import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 
@@ -25,6 +28,17 @@ export function PinSheet({ purpose, attempt, onFailure, onClose }: PinRequest) {
     // Once the PIN is on its way there is no backing out, so the sheet stays for the answer.
     <Sheet title={t('confirmation.title')} onClose={isPending ? () => {} : onClose}>
       <Text colour="soft">{purpose}</Text>
+      <Row>
+        <Button
+          kind="inline"
+          label={t('security.forgot')}
+          disabled={isPending}
+          onPress={() => {
+            onClose();
+            router.push('/settings/reset-pin');
+          }}
+        />
+      </Row>
       <DigitsField
         secret
         label={t('confirmation.pin')}

@@ -14,17 +14,28 @@ import { Title } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { useMe } from '../account/me';
 import { useMembership, useSwitchAccount } from '../account/use-account';
+import { LeavingNotice } from '../leaving/deletion-screen';
+import { ResetHoldNotice } from '../security/reset-hold-notice';
 
 /** What every kind of Home has around it. */
 export function HomeFrame({ hero, children }: { hero?: ReactNode; children: ReactNode }) {
   const { t } = useTranslation();
-  const [invitation] = useMe().invitations;
+  const {
+    hasUnread,
+    invitations: [invitation],
+  } = useMe();
   const top = (
     <Hero>
       <Row gap="none">
         <Column fill>
           <AccountSwitcher />
         </Column>
+        <IconButton
+          icon={hasUnread ? 'unread' : 'bell'}
+          colour={hasUnread ? 'accent' : 'onHero'}
+          label={t(hasUnread ? 'inbox.unread' : 'inbox.title')}
+          onPress={() => router.push('/notifications')}
+        />
         <IconButton
           icon="settings"
           colour="onHero"
@@ -37,6 +48,8 @@ export function HomeFrame({ hero, children }: { hero?: ReactNode; children: Reac
   );
   return (
     <TabScreen hero top={top} onRefresh={useClient().refresh}>
+      <ResetHoldNotice />
+      <LeavingNotice />
       {invitation && (
         <Notice
           tone="brand"

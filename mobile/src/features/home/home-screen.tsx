@@ -11,6 +11,7 @@ import { TransactionRow } from '../activity/transaction-row';
 import { useLatestActivity } from '../activity/use-activity';
 import { Loaded } from '../connection/loaded';
 import { useMayAsk } from '../family/ask-screen';
+import { RewardsChip } from '../rewards/rewards-screen';
 import { AccountNotices } from './account-notices';
 import { HomeFrame } from './home-frame';
 import { LeadingFigure } from './leading-figure';
@@ -31,6 +32,7 @@ const FullHome = () => (
     hero={
       <>
         <LeadingFigure />
+        <RewardsChip />
         <QuickActions />
       </>
     }

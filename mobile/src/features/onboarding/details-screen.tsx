@@ -3,13 +3,13 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BirthDateField } from '../../ui/birth-date-field';
 import { Button } from '../../ui/button';
 import { FormCountry, FormText, useCheckedForm } from '../../ui/form';
 import { Heading } from '../../ui/text';
 import { useMe } from '../account/me';
 import { useSignOut } from '../account/use-sign-out';
 import { useTerms } from '../account/use-terms';
-import { BirthDateField } from './birth-date-field';
 import { useDraft } from './draft';
 import { Step } from './step';
 

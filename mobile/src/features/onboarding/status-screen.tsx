@@ -6,6 +6,7 @@ import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { useMe } from '../account/me';
 import { OfflineNotice } from '../connection/notices';
+import { PushNotice } from '../notifications/push-notice';
 
 export function StatusScreen() {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function StatusScreen() {
   return (
     <Screen title={t('verification.title')} footer={footer}>
       <OfflineNotice />
+      <PushNotice />
       <Column fill centred>
         {approved && (
           <Message

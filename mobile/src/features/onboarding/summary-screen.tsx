@@ -10,6 +10,7 @@ import { LargeFact } from '../../ui/facts';
 import { FieldError } from '../../ui/field';
 import { useFormat } from '../../ui/format';
 import { CardList } from '../../ui/layout';
+import { AddressFact } from '../account/address-fact';
 import { WriteButton } from '../connection/notices';
 import { useDraft } from './draft';
 import { Step } from './step';
@@ -22,8 +23,6 @@ export function SummaryScreen() {
   const submit = useSubmit();
   if (!details || !document || !consent) return <Redirect href="/onboarding/details" />;
 
-  const { line1, line2, city, region, postalCode } = details.address;
-  const address = [line1, line2, city, region, postalCode, t(`countries.${details.country}`)];
   return (
     <Step
       name="summary"
@@ -43,10 +42,7 @@ export function SummaryScreen() {
       <CardList>
         <LargeFact label={t('onboarding.details.legalName')} value={details.legalName} />
         <LargeFact label={t('onboarding.details.dob')} value={format.calendarDay(details.dob)} />
-        <LargeFact
-          label={t('onboarding.details.address')}
-          value={address.filter(Boolean).join(', ')}
-        />
+        <AddressFact {...details} />
         <LargeFact
           label={t(`onboarding.document.types.${document.documentType}`)}
           value={document.documentNumber}

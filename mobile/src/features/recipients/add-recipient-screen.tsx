@@ -1,6 +1,6 @@
 import type { RecipientFields } from '@family/core';
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { toast } from '../../ui/toasts';
@@ -21,6 +21,7 @@ export function AddRecipientScreen() {
   const { t } = useTranslation();
   const api = useApi();
   const queryClient = useQueryClient();
+  const { then } = useLocalSearchParams();
   const remember = useRemember();
 
   async function add(fields: RecipientFields) {
@@ -28,7 +29,8 @@ export function AddRecipientScreen() {
     remember(recipient);
     queryClient.removeQueries({ queryKey: draftKey });
     toast(t('recipients.saved'));
-    router.replace(`/send/${recipient.id}`);
+    if (then === 'back') router.back();
+    else router.replace(`/send/${recipient.id}`);
   }
   return (
     <RecipientForm

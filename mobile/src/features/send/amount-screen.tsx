@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
-import { useOnline } from '../../api/connection';
 import { unsaved } from '../../api/persisted-cache';
 import { AmountField } from '../../ui/amount-field';
 import { Button } from '../../ui/button';
@@ -33,9 +32,9 @@ export function AmountScreen() {
 
 function Amount({ recipient }: { recipient: Recipient }) {
   const { t } = useTranslation();
-  const online = useOnline();
   const { amount, figures, live, field, setDollars } = useAmount(recipient);
-  const ready = online && live.isCurrent && live.quote?.refusal === null;
+  const [quote] = live.quotes;
+  const ready = live.isCurrent && live.payable;
   const review = () =>
     ready &&
     router.push({
@@ -82,9 +81,9 @@ function Amount({ recipient }: { recipient: Recipient }) {
         <Arrival rail={payoutRailFor(recipient, figures?.targetMinor ?? 0)} />
       </AmountField>
 
-      {figures ? <FiguresCard of={figures} /> : live.quote && <PriceCard of={live.quote} />}
-      {figures && online && <Countdown until={figures.expiresOnStopwatch} />}
-      {!live.quote && live.renewing && <Skeleton />}
+      {figures ? <FiguresCard of={figures} /> : quote && <PriceCard of={quote} />}
+      {figures && <Countdown until={live.expiry} />}
+      {!quote && live.renewing && <Skeleton />}
     </Screen>
   );
 }

@@ -9,13 +9,13 @@ import { Notice } from '../../ui/notice';
 import { Caption } from '../../ui/text';
 import { useTicking } from '../../ui/use-ticking';
 import { OfflineNotice } from '../connection/notices';
-import type { LiveQuote } from './use-quote';
+import type { LiveQuotes } from './use-quotes';
 
 /** Why the quote cannot be sent, if it cannot. */
 export function Obstacle({
-  live: { quote, isCurrent, error, renew, renewing },
+  live: { refusal, isCurrent, error, renew, renewing },
 }: {
-  live: LiveQuote;
+  live: LiveQuotes;
 }) {
   const { t } = useTranslation();
   if (!useOnline()) return <OfflineNotice />;
@@ -27,17 +27,15 @@ export function Obstacle({
       </Notice>
     );
   }
-  return (
-    isCurrent &&
-    quote?.refusal && <Notice tone="trouble">{describeRefusal(t, quote.refusal)}</Notice>
-  );
+  return isCurrent && refusal && <Notice tone="trouble">{describeRefusal(t, refusal)}</Notice>;
 }
 
 const stopwatch = () => performance.now();
 
-export function Countdown({ until }: { until: number }) {
+export function Countdown({ until }: { until?: number }) {
   const { t } = useTranslation();
   const now = useTicking(stopwatch, 500);
+  if (until === undefined) return null;
   const seconds = Math.min(
     differenceInSeconds(until, now, { roundingMethod: 'ceil' }),
     QUOTE_LIFE_SECONDS,

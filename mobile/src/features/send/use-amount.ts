@@ -1,7 +1,7 @@
 import { convert, formatFigure, parseAmount, type Recipient, type TypedAmount } from '@family/core';
 import { useEffect, useState } from 'react';
 import { useFormat } from '../../ui/format';
-import { useQuote } from './use-quote';
+import { useQuote } from './use-quotes';
 
 type Side = 'sourceCents' | 'targetMinor';
 
@@ -42,8 +42,9 @@ export function useAmount(recipient: Recipient) {
     ...quoted,
     isCurrent: quoted.isCurrent && entry === rested && amount !== undefined,
   };
+  const [quote] = live.quotes;
   // Worked out here from the last rate, so that the figures keep up with the typing.
-  const figures = live.quote && amount && { ...live.quote, ...convert(amount, live.quote.rate) };
+  const figures = quote && amount && { ...quote, ...convert(amount, quote.rate) };
 
   function field(side: Side) {
     const derived = figures ? formatFigure(figures[side], formatOf(side)) : '';

@@ -1,41 +1,26 @@
-import {
-  destinationKey,
-  Refused,
-  sameFigures,
-  totalCentsOf,
-  type Confirmation,
-  type Quote,
-} from '@family/core';
+import { Refused, type Confirmation, type Quote } from '@family/core';
 import { getRandomBytes } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useApi } from '../../api/client';
-import { Offline, wasRefused } from '../../api/failures';
+import { Offline } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
 import { useDevice } from '../../device/device';
-import { useFormat } from '../../ui/format';
 import { toast } from '../../ui/toasts';
-import { useConfirm } from '../confirmation/confirmation';
-import { everydayName } from '../recipients/recipient-row';
 import { useEarlierSend, useFinishSend, useSavedTransferId, useUnsettle } from './earlier-send';
-import type { LiveQuote } from './use-quote';
+import { sameDeals, useConfirmQuotes, type LiveQuotes } from './use-quotes';
 
-type Deal = Pick<Quote, 'sourceCents' | 'targetMinor' | 'rate' | 'feeCents' | 'recipient'>;
-
-export const sameDeal = (a: Deal, b: Deal) =>
-  sameFigures(a, b) && destinationKey(a.recipient) === destinationKey(b.recipient);
-
-export function useSend(renew: LiveQuote['renew']) {
+export function useSend(live: LiveQuotes) {
   const { t } = useTranslation();
   const api = useApi();
-  const format = useFormat();
-  const confirm = useConfirm();
+  const confirmQuotes = useConfirmQuotes(live);
   const savedId = useSavedTransferId();
   const finish = useFinishSend();
   const unsettle = useUnsettle();
   const { signalSuccess } = useDevice();
 
-  async function create(quote: Quote, confirmation: Confirmation) {
+  async function create([quote]: Quote[], confirmation: Confirmation) {
+    if (!quote) return undefined;
     const earlierId = await savedId.read();
     // Not `randomUUID`, which browsers lack on a page without HTTPS.
     const id = earlierId ?? uuid({ random: getRandomBytes(16) });
@@ -50,26 +35,10 @@ export function useSend(renew: LiveQuote['renew']) {
     }
   }
 
-  /** A quote that has lapsed is renewed. If anything about it changed, Review asks again. */
-  async function createOrRenew(agreed: Quote, confirmation: Confirmation) {
-    try {
-      return await create(agreed, confirmation);
-    } catch (error) {
-      if (!wasRefused(error, 'quote_expired', 'recipient_changed')) throw error;
-      const { data: fresh } = await renew({ throwOnError: true });
-      return fresh && sameDeal(fresh, agreed) ? create(fresh, confirmation) : undefined;
-    }
-  }
-
-  const write = useWrite(async (agreed: Quote) => {
-    const purpose = t('send.confirmPurpose', {
-      amount: format.money(agreed.targetMinor, agreed.targetCurrency),
-      name: everydayName(agreed.recipient),
-      cents: totalCentsOf(agreed),
-    });
-    const transfer = await confirm(purpose, (confirmation) => createOrRenew(agreed, confirmation));
+  const write = useWrite(async () => {
+    const transfer = await confirmQuotes(create);
     if (!transfer) return;
-    if (sameDeal(transfer, agreed)) signalSuccess?.();
+    if (sameDeals([transfer], live.quotes)) signalSuccess?.();
     else toast(t('send.earlierInstead'), 'info');
     await finish(transfer);
   });

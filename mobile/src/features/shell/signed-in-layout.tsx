@@ -10,7 +10,9 @@ import { MeContext } from '../account/me';
 import { useForgetLostAccess } from '../account/use-forget-lost-access';
 import { ConfirmationProvider } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
+import { usePush } from '../notifications/use-push';
 import { DraftProvider } from '../onboarding/draft';
+import { AppLock } from '../security/app-lock';
 
 const onboarding = ['details', 'fees', 'document', 'camera', 'pin', 'summary'].map(
   (step) => `onboarding/${step}`,
@@ -21,6 +23,8 @@ const needingAnAccount = [
   'members/invite',
   'members/[id]',
   'receive',
+  'rewards',
+  'settings/closing-payout',
   'recipients/new',
   'recipients/[id]',
   'send/[recipientId]/index',
@@ -40,6 +44,7 @@ export function SignedInLayout() {
 
   const me = query.data;
   useForgetLostAccess(me);
+  usePush();
   if (!me) {
     return (
       <TabScreen top={<TabTitle>{t('appName')}</TabTitle>}>
@@ -62,6 +67,7 @@ export function SignedInLayout() {
           </Stack>
         </DraftProvider>
       </ConfirmationProvider>
+      <AppLock />
     </MeContext>
   );
 }

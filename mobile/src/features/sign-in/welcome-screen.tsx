@@ -16,7 +16,7 @@ import { Caption, Text, Title } from '../../ui/text';
 import { FailureNotice } from '../connection/notices';
 import { codeSentToAtom } from './code-sent-to';
 
-const promises = ['receive', 'send', 'card'] as const;
+const promises = ['receive', 'rewards', 'send', 'card'] as const;
 
 export function WelcomeScreen() {
   const { t } = useTranslation();

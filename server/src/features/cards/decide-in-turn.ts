@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { declineReasonFor, roomCents, type DeclineReason } from '@family/core';
 import type { Selectable } from 'kysely';
 import type { Posting, Row } from '../../ledger/post';
@@ -34,7 +35,7 @@ export function decideInTurn(read: CardPositions, now: Date) {
     postings: [] as Posting[],
     declinedRows: [] as Row[],
     limitRequests: [] as NewLimitRequest[],
-    changes: [] as (Change & { notice?: Notice })[],
+    changes: [] as Change[],
   };
 
   function decideAnew(request: AuthorizationRequest, card: Card, key: string): Decision {
@@ -64,9 +65,12 @@ export function decideInTurn(read: CardPositions, now: Date) {
     // The issuer's report of this very request came first, and has already settled its money.
     if (purchase.reportedRequests.includes(requestId)) return { reason };
 
-    writes.changes.push({ about: 'purchase', id: purchase.id, userId, accountId });
+    const change = { about: 'purchase', userId, accountId } as const;
+    const told = { cents: amountCents, merchant: request.merchant, at: now };
     if (reason) {
-      writes.declinedRows.push(declinedRow(inHand, amountCents, reason));
+      const id = randomUUID();
+      writes.declinedRows.push({ ...declinedRow(inHand, amountCents, reason), id });
+      writes.changes.push({ ...change, id, notices: [{ kind: 'purchase_declined', ...told }] });
       // The owner can add only to this month.
       if (reason === 'limit' && month === monthOf(now, card.timeZone))
         offerRescue(request, card, { month, shortCents: amountCents - roomCents(position) });
@@ -78,6 +82,11 @@ export function decideInTurn(read: CardPositions, now: Date) {
       );
       writes.purchases.set(purchaseId, held.purchase);
       writes.postings.push(...held.postings);
+      const notices: Notice[] = [{ kind: 'purchase_made', ...told }];
+      if (userId !== card.ownerId)
+        notices.push({ kind: 'member_purchase', to: card.ownerId, name: card.name, ...told });
+      // A check that the card works is for nothing, and leaves no row to tell of.
+      if (amountCents > 0) writes.changes.push({ ...change, id: purchase.id, notices });
       for (const counter of [accountId, memberMonth])
         approvedCents.set(counter, soFar(counter) + amountCents);
     }
@@ -101,8 +110,20 @@ export function decideInTurn(read: CardPositions, now: Date) {
       updatedAt: now,
     });
     if (userId === ownerId) return;
-    const notice = { kind: 'limit_reached', to: ownerId, name, cents: shortCents } as const;
-    writes.changes.push({ about: 'member', id: membershipId, userId, accountId, notice });
+    const notice = {
+      kind: 'limit_reached',
+      to: ownerId,
+      name,
+      cents: shortCents,
+      at: now,
+    } as const;
+    writes.changes.push({
+      about: 'member',
+      id: membershipId,
+      userId,
+      accountId,
+      notices: [notice],
+    });
   }
 
   function decide(request: AuthorizationRequest, card: Card): Decision {

@@ -52,7 +52,7 @@ export function acceptInvitation(
         id,
         userId: owner.id,
         accountId,
-        notice: { kind: 'invitation_accepted', name },
+        notices: [{ kind: 'invitation_accepted', name, names: userId, at: now }],
       },
     );
   });
@@ -74,7 +74,12 @@ export function declineInvitation(
     await notify(
       tx,
       { about: 'family', id, userId },
-      { about: 'family', id, userId: owner.id, notice: { kind: 'invitation_declined', name } },
+      {
+        about: 'family',
+        id,
+        userId: owner.id,
+        notices: [{ kind: 'invitation_declined', name, names: userId, at: now }],
+      },
     );
   });
 }

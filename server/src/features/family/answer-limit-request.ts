@@ -53,11 +53,15 @@ export async function answerLimitRequest(
       }
 
       const { name } = await ownerOf(tx, accountId);
-      const notice =
-        userId === actor.userId
-          ? undefined
-          : ({ kind: `more_${state}`, name, cents: amountCents } as const);
-      await notify(tx, { about: 'member', id: membershipId, userId, accountId, notice });
+      const notice = {
+        kind: `more_${state}`,
+        name,
+        names: actor.userId,
+        cents: amountCents,
+        at: now,
+      } as const;
+      const notices = userId === actor.userId ? [] : [notice];
+      await notify(tx, { about: 'member', id: membershipId, userId, accountId, notices });
     },
   );
 }

@@ -28,10 +28,10 @@ export function leaveAccount(
 }
 
 /** Access ends with the commit. Their holds settle as they will, and their history stays. */
-async function endMembership(
+export async function endMembership(
   tx: Tx,
   member: MemberRow,
-  { why, now }: { why: 'member_removed' | 'member_left'; now: Date },
+  { why, now }: { why: 'member_removed' | 'member_left' | 'account_closing'; now: Date },
 ) {
   const { id, userId, accountId } = member;
   if (member.role === 'owner') refuse('owner_stays');
@@ -47,10 +47,13 @@ async function endMembership(
   await cancelPendingSends(tx, id, now);
 
   const owner = await ownerOf(tx, accountId);
-  const notice = why === 'member_left' ? { to: owner.id, name: member.name } : { name: owner.name };
+  const notice =
+    why === 'member_left'
+      ? { to: owner.id, name: member.name }
+      : { names: owner.id, name: owner.name };
   await notify(
     tx,
     { about: 'family', id, userId, accountId },
-    { about: 'family', id, userId, notice: { kind: why, ...notice } },
+    { about: 'family', id, userId, notices: [{ kind: why, at: now, ...notice }] },
   );
 }

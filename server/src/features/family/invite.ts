@@ -5,8 +5,8 @@ import type { Tx } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
-import { memberById, memberRows, type MemberRow } from '../membership/members';
-import { notify } from '../notifications/notify';
+import { memberById, memberRows, ownerOf, type MemberRow } from '../membership/members';
+import { notify, type Notice } from '../notifications/notify';
 import { limitRate } from '../sign-in/limit-rate';
 import { hasExpired, showMember } from './list-members';
 import { withManagedMember } from './managed-member';
@@ -51,8 +51,7 @@ export async function inviteMember(services: Services, actor: Actor, invitation:
       .executeTakeFirstOrThrow();
 
     const member = await memberById(tx, id, now);
-    await enqueue(tx, 'mailInvitation', [{ id }]);
-    await tellBothSides(tx, actor, member);
+    await send(tx, member, now);
     return showMember(member, now);
   });
 }
@@ -68,8 +67,7 @@ export async function resendInvitation(services: Services, actor: Actor, { id }:
       .set({ invitationExpiresAt: expiryFrom(now) })
       .where('id', '=', id)
       .execute();
-    await enqueue(tx, 'mailInvitation', [{ id }]);
-    await tellBothSides(tx, actor, member);
+    await send(tx, member, now);
   });
 }
 
@@ -77,7 +75,7 @@ export const revokeInvitation = (services: Services, actor: Actor, { id }: { id:
   withManagedMember(services, actor, id, async (tx, member) => {
     if (member.state !== 'invited') refuse('not_found');
     await tx.deleteFrom('memberships').where('id', '=', id).execute();
-    await tellBothSides(tx, actor, member);
+    await tellBothSides(tx, actor.userId, member);
   });
 
 async function requirePlace(
@@ -98,8 +96,21 @@ async function requirePlace(
     refuse('family_full');
 }
 
+async function send(tx: Tx, invitation: MemberRow, at: Date) {
+  const owner = await ownerOf(tx, invitation.accountId);
+  await enqueue(tx, 'mailInvitation', { id: invitation.id });
+  await tellBothSides(tx, owner.id, invitation, [
+    { kind: 'invited', name: owner.name, names: owner.id, at },
+  ]);
+}
+
 /** The owner's screens, and the invitee's if they already use the app. */
-async function tellBothSides(tx: Tx, owner: Actor, { id, invitedEmail }: MemberRow) {
+async function tellBothSides(
+  tx: Tx,
+  ownerId: string,
+  { id, invitedEmail }: MemberRow,
+  notices?: Notice[],
+) {
   const invitees = await tx
     .selectFrom('users')
     .select('id as userId')
@@ -107,6 +118,7 @@ async function tellBothSides(tx: Tx, owner: Actor, { id, invitedEmail }: MemberR
     .execute();
   await notify(
     tx,
-    ...[owner, ...invitees].map(({ userId }) => ({ about: 'family', id, userId }) as const),
+    { about: 'family', id, userId: ownerId },
+    ...invitees.map(({ userId }) => ({ about: 'family', id, userId, notices }) as const),
   );
 }

@@ -78,7 +78,7 @@ export async function askForMore(services: Services, actor: Actor, asking: Askin
     const owner = await ownerOf(tx, accountId);
     await notify(tx, {
       ...memberChanged(member),
-      notice: { kind: 'more_asked', to: owner.id, name, cents },
+      notices: [{ kind: 'more_asked', to: owner.id, name, cents, at: now }],
     });
   });
 }

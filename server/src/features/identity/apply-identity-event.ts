@@ -1,4 +1,5 @@
 import type { Tx } from '../../platform/database';
+import type { Clock } from '../../ports/clock';
 import type { IdentityEvent } from '../../ports/partner-events';
 import { activeMembers } from '../membership/access';
 import { memberChanged } from '../membership/members';
@@ -7,6 +8,7 @@ import { notify } from '../notifications/notify';
 /** Returns whether the event matched an attempt of ours. An attempt is decided once. */
 export async function applyIdentityEvent(
   tx: Tx,
+  clock: Clock,
   { attemptId, rejection }: IdentityEvent,
 ): Promise<boolean> {
   const user = await tx
@@ -26,7 +28,12 @@ export async function applyIdentityEvent(
   const memberships = await activeMembers(tx).where('userId', '=', user.id).execute();
   await notify(
     tx,
-    { about: 'identity', id: user.id, userId: user.id, notice: { kind: `identity_${kycState}` } },
+    {
+      about: 'identity',
+      id: user.id,
+      userId: user.id,
+      notices: [{ kind: `identity_${kycState}`, at: clock.now() }],
+    },
     ...memberships.map(memberChanged),
   );
   return true;

@@ -15,7 +15,17 @@ export async function getMe({ db, clock }: Services, actor: Actor): Promise<Me> 
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .selectAll('users')
-      .select('deviceSecretHash')
+      .select(['deviceSecretHash', 'knewOldPin'])
+      .select(
+        sql<boolean>`exists (select from notifications where user_id = users.id and id > inbox_read_through)`.as(
+          'hasUnread',
+        ),
+      )
+      .select(
+        sql<boolean>`exists (select from deletion_requests where user_id = users.id)`.as(
+          'isLeaving',
+        ),
+      )
       .where('sessions.id', '=', actor.sessionId)
       .executeTakeFirst(),
     activeMembers(db)
@@ -29,11 +39,16 @@ export async function getMe({ db, clock }: Services, actor: Actor): Promise<Me> 
       .orderBy('createdAt')
       .execute(),
   ]);
-  const { pinHash, deviceSecretHash, ...shown } = user ?? refuse('session_expired');
+  const { pinHash, deviceSecretHash, resetHoldUntil, knewOldPin, ...shown } =
+    user ?? refuse('session_expired');
   return {
     ...shown,
     // It helps to reset the PIN, so it is given back only to someone who has to correct it.
     dob: shown.kycState === 'rejected' ? shown.dob : null,
+    pinReset:
+      resetHoldUntil && resetHoldUntil > clock.now()
+        ? { until: resetHoldUntil.toISOString(), canUndo: knewOldPin }
+        : null,
     hasPin: pinHash !== null,
     hasBiometrics: deviceSecretHash !== null,
     accounts,

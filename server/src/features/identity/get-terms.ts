@@ -4,6 +4,7 @@ import type { Services } from '../../services';
 /** The send fee here is the setting that prices quotes, so the table cannot say anything else. */
 export const getTerms = ({ settings }: Services): Terms => ({
   providerName: settings.providerName,
+  partnerBank: settings.partnerBank,
   supportEmail: settings.supportEmail,
   unsupportedCountries: settings.unsupportedCountries,
   feesCents: {

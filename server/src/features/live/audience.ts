@@ -3,7 +3,7 @@ import type { Services } from '../../services';
 import { activeMembers, maySeeActivityOf } from '../membership/access';
 import type { Change } from '../notifications/notify';
 
-const movesMoney = new Set<LiveSubject>(['deposit', 'transfer', 'purchase']);
+const movesMoney = new Set<LiveSubject>(['deposit', 'transfer', 'purchase', 'reward']);
 
 /** Of other people's doings a member hears no more than that the balance or the family changed. */
 function heardBy(

@@ -52,8 +52,9 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
 
   async function forward(message: string) {
     if (socketsBySession.size === 0) return;
-    for (const { sessionId, hears } of await audienceOf(services, published.cast(message)))
-      tell([sessionId], hears);
+    const change = published.cast(message);
+    if (change.about === 'sign_out') await closeEnded();
+    for (const { sessionId, hears } of await audienceOf(services, change)) tell([sessionId], hears);
   }
 
   async function closeEnded() {

@@ -1,14 +1,15 @@
-import type { LiveSubject, NoticeKind } from '@family/core';
+import type { LiveSubject, NoticeKind, NoticeValues } from '@family/core';
+import { sql } from 'kysely';
 import { publish } from '../../platform/channel';
 import type { Tx } from '../../platform/database';
-import { enqueue } from '../../platform/jobs';
 
-export interface Notice {
+export interface Notice extends NoticeValues {
   kind: NoticeKind;
+  at: Date;
   /** The user it is for, if not the one whose change it is. */
   to?: string;
-  cents?: number;
-  name?: string;
+  /** The user whose `name` it carries, if not the one whose change it is. */
+  names?: string;
 }
 
 export interface Change {
@@ -18,32 +19,42 @@ export interface Change {
   userId: string;
   /** With this, it also reaches the members who may see that person's activity. */
   accountId?: string;
-}
-
-declare global {
-  namespace GraphileWorker {
-    interface Tasks {
-      mailNotice: { userId: string; notice: Notice };
-    }
-  }
+  notices?: Notice[];
 }
 
 /**
- * The one way to tell anyone anything. Open screens hear of the change, and a notice goes to the
- * person by mail. Both happen exactly if `tx` commits, and neither can hold it up.
+ * The one way to tell anyone anything. Open screens hear of each change, and its notices go to an
+ * inbox and then out by a job. All of it happens exactly if `tx` commits, and none can hold that up.
  */
-export async function notify(tx: Tx, ...changes: (Change & { notice?: Notice })[]): Promise<void> {
+export async function notify(tx: Tx, ...changes: Change[]): Promise<void> {
+  const notices = changes.flatMap(({ id, userId, accountId, notices: own = [] }) =>
+    own.map(({ kind, at, to = userId, names = userId, ...values }) => ({
+      to,
+      kind,
+      values,
+      id,
+      accountId,
+      names: names === to ? null : names,
+      at,
+    })),
+  );
+  if (notices.length > 0) {
+    await sql`
+      with written as (
+        insert into notifications (user_id, kind, "values", about_id, account_id, names_user_id, created_at)
+        select given.* from json_to_recordset(${JSON.stringify(notices)}) as given (
+          "to" uuid, kind text, "values" jsonb, id uuid, "accountId" uuid, names uuid, at timestamptz
+        )
+        where not (select erased from users where users.id = given."to")
+        returning user_id as "userId", id
+      )
+      select graphile_worker.add_job('deliverNotices', json_build_object('notices', json_agg(written)))
+      from written having count(*) > 0`.execute(tx);
+  }
   await publish(
     tx,
     changes.map(({ about, id, userId, accountId }) =>
       JSON.stringify({ about, id, userId, accountId }),
-    ),
-  );
-  await enqueue(
-    tx,
-    'mailNotice',
-    changes.flatMap(({ userId, notice }) =>
-      notice ? [{ userId: notice.to ?? userId, notice }] : [],
     ),
   );
 }

@@ -42,7 +42,7 @@ export function retryDueEvents(services: Services, now: Date): Promise<void> {
         .where('id', '=', id)
         .forNoKeyUpdate()
         .executeTakeFirstOrThrow();
-      if (!stored.appliedAt) await attempt(services, tx, stored);
+      await attempt(services, tx, stored);
     }),
   );
 }
@@ -50,8 +50,9 @@ export function retryDueEvents(services: Services, now: Date): Promise<void> {
 async function attempt(
   { clock, log }: Services,
   tx: Tx,
-  stored: { id: string; event: PartnerEvent; attempts: number },
+  stored: { id: string; event: PartnerEvent | null; attempts: number },
 ) {
+  if (!stored.event) return;
   const matched = await apply(tx, clock, stored.event);
   const now = clock.now();
   const attempts = stored.attempts + 1;
@@ -61,7 +62,7 @@ async function attempt(
     .updateTable('partnerEvents')
     .set({
       attempts,
-      appliedAt: matched ? now : null,
+      ...(matched && { appliedAt: now, event: null }),
       dueAt: matched || givenUp ? null : backOff(now, attempts),
     })
     .where('id', '=', stored.id)
@@ -76,7 +77,7 @@ const payoutStates = {
 } as const;
 
 function apply(tx: Tx, clock: Clock, event: PartnerEvent): Promise<boolean> {
-  if (event.type === 'identity.decided') return applyIdentityEvent(tx, event);
+  if (event.type === 'identity.decided') return applyIdentityEvent(tx, clock, event);
   if (event.type === 'deposit.updated') return applyDepositEvent(tx, clock, event);
   if (event.type === 'purchase.updated') return applyPurchaseEvent(tx, clock, event);
   return applyPayoutReport(tx, clock, { ...event, state: payoutStates[event.type] });

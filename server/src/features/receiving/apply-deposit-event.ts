@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { centsForUsdc } from '@family/core';
+import { centsForMicros } from '@family/core';
 import { lockAccount } from '../../ledger/locks';
 import { post, type Row } from '../../ledger/post';
 import { referenceOf } from '../../ledger/reference';
@@ -75,7 +75,12 @@ export async function applyDepositEvent(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(latest))
     .execute();
 
-  await notify(tx, { about: 'deposit', id, ...holder, notice: noticeOf(cents, event.sender) });
+  await notify(tx, {
+    about: 'deposit',
+    id,
+    ...holder,
+    notices: noticesOf(cents, event.sender, now),
+  });
   return true;
 }
 
@@ -91,7 +96,7 @@ function firstRow(
     type: 'receive',
     state: stateOfFirstRow[event.state],
     // One for one is our own promise, whatever the partner got for the coins.
-    amountCents: originalCurrency === 'USDC' ? centsForUsdc(originalMinor) : event.amountCents,
+    amountCents: originalCurrency === 'USDC' ? centsForMicros(originalMinor) : event.amountCents,
     ...(originalCurrency !== 'USD' && { originalMinor, originalCurrency }),
     counterparty: event.sender,
     rail,
@@ -103,7 +108,9 @@ function laterRow({ accountId, userId, refId, counterparty, rail }: Row, amountC
   return { accountId, userId, refId, counterparty, rail, amountCents, type, state: 'posted' };
 }
 
-function noticeOf(cents: number, name: string): Notice | undefined {
-  if (cents === 0) return undefined;
-  return { kind: cents > 0 ? 'money_arrived' : 'deposit_reversed', cents: Math.abs(cents), name };
+function noticesOf(cents: number, name: string, at: Date): Notice[] {
+  if (cents === 0) return [];
+  return [
+    { kind: cents > 0 ? 'money_arrived' : 'deposit_reversed', cents: Math.abs(cents), name, at },
+  ];
 }

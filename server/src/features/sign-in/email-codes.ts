@@ -1,6 +1,7 @@
 import { refuse } from '@family/core';
 import { addMinutes } from 'date-fns';
 import { randomText, sameHash } from '../../platform/secrets';
+import type { CodePurpose } from '../../platform/tables';
 import { t } from '../../platform/words';
 import type { Caller, Services } from '../../services';
 import { limitRate, returnUse } from './limit-rate';
@@ -9,19 +10,25 @@ const LIFE_MINUTES = 10;
 const ATTEMPTS = 5;
 const perAddress = ['codesPerAddress', 'codesPerAddressDaily'] as const;
 
+interface Addressed {
+  email: string;
+  purpose: CodePurpose;
+}
+
 /** Mails a code to any address. It never looks at who is known, so its reply cannot reveal that. */
-export async function sendCode(services: Services, caller: Caller, { email }: { email: string }) {
+export async function sendCode(services: Services, caller: Caller, { email, purpose }: Addressed) {
   const { db, clock, hash, mail } = services;
   await limitRate(services, 'codesPerCaller', caller.ip);
   for (const limit of perAddress) await limitRate(services, limit, email);
 
   const code = randomText('0123456789', 6);
+  const subject = t(`mail.code.${purpose}`, { code });
   // Sent here and now, because a job would have to store the code.
   await mail
     .send({
       to: email,
-      subject: t('mail.code.subject', { code }),
-      text: t('mail.code.text', { code, minutes: LIFE_MINUTES }),
+      subject,
+      text: t('mail.code.text', { subject, minutes: LIFE_MINUTES }),
     })
     .catch(async (cause: unknown) => {
       for (const limit of perAddress) await returnUse(services, limit, email);
@@ -36,8 +43,8 @@ export async function sendCode(services: Services, caller: Caller, { email }: { 
   };
   await db
     .insertInto('signInCodes')
-    .values({ email, ...fresh })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
+    .values({ email, purpose, ...fresh })
+    .onConflict((conflict) => conflict.columns(['email', 'purpose']).doUpdateSet(fresh))
     .execute();
 }
 
@@ -45,7 +52,7 @@ export async function sendCode(services: Services, caller: Caller, { email }: { 
 export async function redeemCode(
   services: Services,
   caller: Caller,
-  { email, code }: { email: string; code: string },
+  { email, purpose, code }: Addressed & { code: string },
 ) {
   const { db, clock, hash } = services;
   await limitRate(services, 'guessesPerCaller', caller.ip);
@@ -54,7 +61,7 @@ export async function redeemCode(
   const live = await db
     .updateTable('signInCodes')
     .set((eb) => ({ attempts: eb('attempts', '+', 1) }))
-    .where('email', '=', email)
+    .where((eb) => eb.and({ email, purpose }))
     .where('attempts', '<', ATTEMPTS)
     .where('expiresAt', '>', clock.now())
     .returning('codeHash')
@@ -63,7 +70,7 @@ export async function redeemCode(
 
   const { numDeletedRows } = await db
     .deleteFrom('signInCodes')
-    .where('email', '=', email)
+    .where((eb) => eb.and({ email, purpose }))
     .where('codeHash', '=', given)
     .executeTakeFirst();
   // Of two requests with the right code, one deletes it.

@@ -2,7 +2,7 @@ import { check, contract, field, refuse } from '@family/core';
 import { implement } from '@orpc/server';
 import type { Actor, Caller, Services } from '../../services';
 import { checkDeviceSecret } from './biometrics';
-import { checkPin } from './pin';
+import { checkPin, resetHoldOf } from './pin';
 import { authenticate } from './sessions';
 
 interface RequestContext {
@@ -24,7 +24,15 @@ export const unguarded = routes.use(({ context, procedure, next }) => {
 export const guarded = routes.use(async ({ context, procedure, next }, input) => {
   const [, token = ''] = /^Bearer (.+)$/i.exec(context.authorization ?? '') ?? [];
   const actor = (await authenticate(context.services, token)) ?? refuse('session_expired');
-  if (procedure['~orpc'].meta.guard === 'pin') await confirm(context.services, actor, input);
+  const { services } = context;
+  const { guard, decidesResetHold } = procedure['~orpc'].meta;
+  if (guard === 'pin') {
+    await confirm(services, actor, input);
+    const hold = decidesResetHold
+      ? null
+      : await resetHoldOf(services.db, actor.userId, services.clock.now());
+    if (hold) refuse(hold);
+  }
   return next({ context: { who: { ...actor, ip: context.ip } } });
 });
 

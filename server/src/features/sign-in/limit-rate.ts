@@ -8,6 +8,7 @@ const limits = {
   codesPerAddressDaily: { uses: 20, minutes: 24 * 60 },
   codesPerCaller: { uses: 60, minutes: 15 },
   invitationsPerUser: { uses: 20, minutes: 24 * 60 },
+  pinResetsPerUser: { uses: 5, minutes: 24 * 60 },
   asksPerUser: { uses: 10, minutes: 24 * 60 },
   guessesPerCaller: { uses: 300, minutes: 15 },
 };

@@ -1,20 +1,40 @@
 import { PIN_TRIES, pinLockMinutes, refuse, type Refusal } from '@family/core';
 import { addMinutes } from 'date-fns';
 import { lockUser } from '../../ledger/locks';
-import type { Tx } from '../../platform/database';
+import type { Database, Tx } from '../../platform/database';
 import { sameHash } from '../../platform/secrets';
 import type { Actor, Services } from '../../services';
 
 const hashPin = ({ hash }: Services, userId: string, pin: string) => hash('pin', userId, pin);
 
-/** The session that chooses a PIN knows it. */
+/** The session that chooses a PIN knows it. Every other has to give it anew, biometrics or not. */
 export async function setPin(services: Services, tx: Tx, actor: Actor, pin: string): Promise<void> {
   await tx
     .updateTable('users')
     .set({ pinHash: hashPin(services, actor.userId, pin), pinMisses: 0, pinLockedUntil: null })
     .where('id', '=', actor.userId)
     .execute();
+  await tx
+    .updateTable('sessions')
+    .set({ knowsPin: false, deviceSecretHash: null })
+    .where('userId', '=', actor.userId)
+    .where('id', '<>', actor.sessionId)
+    .execute();
   await markKnowsPin(tx, actor);
+}
+
+/** The refusal that guarded acts meet in the day after a reset. */
+export async function resetHoldOf(
+  db: Database,
+  userId: string,
+  now: Date,
+): Promise<Refusal | null> {
+  const { resetHoldUntil: until } = await db
+    .selectFrom('users')
+    .select('resetHoldUntil')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return until && until > now ? { code: 'reset_hold', until: until.toISOString() } : null;
 }
 
 export async function checkPin(services: Services, actor: Actor, pin: string): Promise<void> {

@@ -1,11 +1,10 @@
 import { enrolBiometrics, removeBiometrics } from './biometrics';
-import { sendCode } from './email-codes';
 import { by, guarded, unguarded } from './guards';
 import { signOut } from './sessions';
-import { signIn } from './sign-in';
+import { requestSignInCode, signIn } from './sign-in';
 
 export const signInRoutes = {
-  requestCode: unguarded.signIn.requestCode.handler(by(sendCode)),
+  requestCode: unguarded.signIn.requestCode.handler(by(requestSignInCode)),
   createSession: unguarded.signIn.createSession.handler(by(signIn)),
   signOut: guarded.signIn.signOut.handler(by(signOut)),
   enrolBiometrics: guarded.signIn.enrolBiometrics.handler(by(enrolBiometrics)),

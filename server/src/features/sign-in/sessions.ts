@@ -13,7 +13,7 @@ const seen = (createdAt: Date, now: Date) => ({
 });
 
 /** Signs in whoever has proved that `email` is theirs. A new address becomes a new user. */
-export function startSession({ db, clock, hash }: Services, email: string) {
+export function startSession({ db, clock, hash }: Services, email: string, deviceName?: string) {
   const now = clock.now();
   const token = randomToken();
   return db.transaction().execute(async (tx) => {
@@ -33,11 +33,22 @@ export function startSession({ db, clock, hash }: Services, email: string) {
 
     const { id } = await tx
       .insertInto('sessions')
-      .values({ userId, tokenHash: hash('token', token), createdAt: now, ...seen(now, now) })
+      .values({
+        userId,
+        deviceName,
+        tokenHash: hash('token', token),
+        createdAt: now,
+        ...seen(now, now),
+      })
       .returning('id')
       .executeTakeFirstOrThrow();
     if (!created)
-      await notify(tx, { about: 'sign_in', id, userId, notice: { kind: 'new_sign_in' } });
+      await notify(tx, {
+        about: 'sign_in',
+        id,
+        userId,
+        notices: [{ kind: 'new_sign_in', at: now }],
+      });
     return { token, userId };
   });
 }

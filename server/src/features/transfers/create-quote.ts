@@ -1,6 +1,7 @@
 import {
   convert,
   destinationKey,
+  MIN_SEND_CENTS,
   payoutRailFor,
   QUOTE_LIFE_SECONDS,
   refuse,
@@ -13,7 +14,8 @@ import {
 import { addSeconds, subHours } from 'date-fns';
 import type { Actor, Services } from '../../services';
 import { findRecipient } from '../recipients/saved-recipients';
-import { readDestinationHistory } from './destination-history';
+import { corridorOf } from './corridor';
+import { readDestinationHistory, resetHoldFor } from './destination-history';
 import { asSeenBySender, readSendingPosition } from './sending-position';
 
 /** A quote that cannot be paid is still given, with the reason, so the screen can show both. */
@@ -21,17 +23,21 @@ export async function createQuote(
   services: Services,
   actor: Actor,
   request: QuoteRequest,
+  { closing = false } = {},
 ): Promise<Quote> {
-  const { db, clock, rates, settings, timeLimit } = services;
+  const { db, clock, settings } = services;
   const { accountId, recipientId } = request;
-  const feeCents = settings.sendFeeCents;
+  const feeCents = closing ? 0 : settings.sendFeeCents;
 
   const typed = typedAmount(request);
-  const position = await readSendingPosition(db, actor, { accountId, feeCents, now: clock.now() });
+  const position = await readSendingPosition(db, actor, {
+    accountId,
+    feeCents,
+    closing,
+    now: clock.now(),
+  });
   const recipient = await findRecipient(db, actor, recipientId);
-  const rate = await rates
-    .getRate('USD', recipient.currency, timeLimit())
-    .catch((cause: unknown) => refuse('rates_unavailable', { cause }));
+  const { rate, minCents } = await corridorOf(services, recipient.currency);
 
   const now = clock.now();
   const { sourceCents, targetMinor } = convert(typed, rate);
@@ -47,6 +53,8 @@ export async function createQuote(
       targetMinor,
       rate,
       feeCents,
+      minCents: closing ? minCents : Math.max(minCents, MIN_SEND_CENTS),
+      closing,
       rail: payoutRailFor(recipient, targetMinor),
       expiresAt: addSeconds(now, QUOTE_LIFE_SECONDS),
     })
@@ -57,7 +65,9 @@ export async function createQuote(
     ...quote,
     recipient,
     expiresAt: quote.expiresAt.toISOString(),
-    refusal: sendRefusal(sourceCents, asSeenBySender(position)),
+    refusal:
+      (await resetHoldFor(db, quote, now)) ??
+      sendRefusal(sourceCents, { ...asSeenBySender(position), minCents: quote.minCents }),
     warnings: warningsFor(recipient, targetMinor, await readDestinationHistory(db, quote, now)),
   };
 }

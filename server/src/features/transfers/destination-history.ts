@@ -4,6 +4,7 @@ import { min, startOfMonth, subHours } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database';
 import type { Quotes } from '../../platform/tables';
+import { resetHoldOf } from '../sign-in/pin';
 import { standingSends } from './transfer-rows';
 
 export async function readDestinationHistory(
@@ -36,4 +37,19 @@ export async function readDestinationHistory(
       .executeTakeFirstOrThrow(),
   ]);
   return { everSent: latest !== undefined, ...recent };
+}
+
+/** In the day after a PIN reset, money goes only where this person's money has arrived before. */
+export async function resetHoldFor(
+  db: Database,
+  { userId, destinationKey }: Selectable<Quotes>,
+  now: Date,
+) {
+  const hold = await resetHoldOf(db, userId, now);
+  const paidBefore = standingSends(db, userId)
+    .select('state')
+    .where('transfers.destinationKey', '=', destinationKey)
+    .where('state', '=', 'completed')
+    .limit(1);
+  return hold && !(await paidBefore.executeTakeFirst()) ? hold : null;
 }

@@ -43,6 +43,6 @@ export async function moveTransfer(
 
   const kind = noticeKinds[state];
   const name = recipient.nickname ?? recipient.name;
-  const notice = kind && { kind, name, cents: totalCentsOf(transfer) };
-  await notify(tx, { about: 'transfer', id, accountId, userId, notice });
+  const notices = kind && [{ kind, name, cents: totalCentsOf(transfer), at: now }];
+  await notify(tx, { about: 'transfer', id, accountId, userId, notices });
 }

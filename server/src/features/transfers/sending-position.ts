@@ -18,10 +18,16 @@ import { standingSends } from './transfer-rows';
 export async function readSendingPosition(
   db: Database,
   actor: Actor,
-  { accountId, feeCents, now }: { accountId: string; feeCents: number; now: Date },
+  {
+    accountId,
+    feeCents,
+    closing,
+    now,
+  }: { accountId: string; feeCents: number; closing?: boolean; now: Date },
 ) {
   const member = await requireAccess(db, actor, accountId, 'send');
-  const allowance = allowanceOf(await memberById(db, member.membershipId, now), now);
+  const usual = allowanceOf(await memberById(db, member.membershipId, now), now);
+  const allowance = closing ? { ...usual, limitCents: null } : usual;
   const account = await db
     .selectFrom('accounts')
     .select(['status', 'balanceCents'])

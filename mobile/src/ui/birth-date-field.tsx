@@ -1,11 +1,11 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldError, TextField } from '../../ui/field';
-import { useBoundField, type Bound } from '../../ui/form';
-import { useFormat } from '../../ui/format';
-import { Column, Row } from '../../ui/layout';
-import { SelectField } from '../../ui/select';
-import { Heading } from '../../ui/text';
+import { FieldError, TextField } from './field';
+import { useBoundField, type Bound } from './form';
+import { useFormat } from './format';
+import { Column, Row } from './layout';
+import { SelectField } from './select';
+import { Heading } from './text';
 
 /** The month is picked by name, because 04/05 is April in Manila and May in Madrid. */
 export function BirthDateField<Values extends FieldValues>({ label, ...bound }: Bound<Values>) {

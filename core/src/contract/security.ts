@@ -1,0 +1,71 @@
+import type { InferType } from 'yup';
+import { parseNewPin, parseSixDigits } from '../input/credentials';
+import { parseBirthDate, parseOfficialNumber } from '../input/identity';
+import { confirmation, group, typed } from './fields';
+import * as reply from './reply-fields';
+import { route } from './route';
+import { byIdConfirmed, checked, nothing, stripped } from './schema';
+import { codeRequest } from './sign-in';
+
+const code = typed(parseSixDigits).required();
+const newPin = typed(parseNewPin).required();
+
+export const proofOfIdentity = group({
+  code,
+  dob: typed(parseBirthDate).required(),
+  documentNumber: typed(parseOfficialNumber).required(),
+});
+
+export type ProofOfIdentity = InferType<typeof proofOfIdentity>;
+
+const device = reply.record({
+  id: reply.id(),
+  deviceName: reply.text().nullable(),
+  current: reply.flag(),
+  lastSeenAt: reply.instant(),
+});
+
+export const security = {
+  devices: route('GET', '/v1/sessions', 'session', 'The devices that are signed in').output(
+    stripped(reply.record({ items: reply.list(device) })),
+  ),
+
+  signOutDevice: route('POST', '/v1/sessions/{id}/sign-out', 'pin', 'Sign another device out')
+    .input(byIdConfirmed)
+    .output(nothing),
+
+  changePin: route('PUT', '/v1/me/pin', 'pin', 'Change the PIN')
+    .input(checked(group({ newPin, confirmation })))
+    .output(nothing),
+
+  requestResetCode: route(
+    'POST',
+    '/v1/me/pin-reset/codes',
+    'session',
+    'Email a code for resetting the PIN',
+  ).output(nothing),
+
+  resetPin: route(
+    'POST',
+    '/v1/me/pin-reset',
+    'session',
+    'Replace a forgotten PIN, which starts a 24-hour hold',
+  )
+    .input(checked(proofOfIdentity.shape({ newPin })))
+    .output(nothing),
+
+  undoReset: route(
+    'DELETE',
+    '/v1/me/pin-reset',
+    'session',
+    'Bring the old PIN back, from a device that knew it',
+  ).output(nothing),
+
+  requestEmailCode: route('POST', '/v1/me/email/codes', 'session', 'Email a code to a new address')
+    .input(checked(codeRequest))
+    .output(nothing),
+
+  changeEmail: route('PUT', '/v1/me/email', 'pin', 'Sign in with the new address from now on')
+    .input(checked(codeRequest.shape({ code, confirmation })))
+    .output(nothing),
+};

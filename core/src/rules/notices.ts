@@ -1,0 +1,65 @@
+/** What a person can choose to hear about. Security notices are not among them: those always go. */
+export const noticeTopics = ['money', 'transfers', 'purchases', 'family', 'identity'] as const;
+export const noticeChannels = ['push', 'email'] as const;
+
+export type NoticeTopic = (typeof noticeTopics)[number];
+export type NoticeChannel = (typeof noticeChannels)[number];
+
+/** Only what the person has changed. */
+export type NoticeChoices = Partial<Record<`${NoticeTopic}.${NoticeChannel}`, boolean>>;
+
+/** Each kind of notice, with its topic and the screen that a tap opens. `:id` is what it is about. */
+const notices = {
+  money_arrived: ['money', '/transactions/:id'],
+  deposit_reversed: ['money', '/transactions/:id'],
+  transfer_completed: ['transfers', '/transfers/:id'],
+  transfer_undelivered: ['transfers', '/transfers/:id'],
+  purchase_made: ['purchases', '/transactions/:id'],
+  purchase_declined: ['purchases', '/transactions/:id'],
+  member_purchase: ['purchases', '/transactions/:id'],
+  limit_reached: ['family', '/family'],
+  more_asked: ['family', '/family'],
+  more_granted: ['family', '/'],
+  more_declined: ['family', '/'],
+  invited: ['family', '/invitation'],
+  invitation_accepted: ['family', '/family'],
+  invitation_declined: ['family', '/family'],
+  member_left: ['family', '/family'],
+  member_removed: ['family', '/'],
+  account_closing: ['family', '/'],
+  identity_approved: ['identity', '/onboarding/status'],
+  identity_rejected: ['identity', '/onboarding/status'],
+  new_sign_in: ['security', '/settings/security'],
+  pin_changed: ['security', '/settings/security'],
+  pin_reset: ['security', '/settings/security'],
+  pin_reset_undone: ['security', '/settings/security'],
+  email_changed: ['security', '/settings/profile'],
+  deletion_requested: ['security', '/settings/deletion'],
+  withdraw_again: ['security', '/settings/deletion'],
+} as const satisfies Record<string, [NoticeTopic | 'security', string]>;
+
+export type NoticeKind = keyof typeof notices;
+
+export const noticeKinds = Object.keys(notices).filter(
+  (kind): kind is NoticeKind => kind in notices,
+);
+
+export const screenOfNotice = (kind: NoticeKind, id: string) => notices[kind][1].replace(':id', id);
+
+/** Everything is on until changed, except a mail for every purchase. */
+export const isChosen = (choices: NoticeChoices, topic: NoticeTopic, channel: NoticeChannel) =>
+  choices[`${topic}.${channel}`] ?? !(topic === 'purchases' && channel === 'email');
+
+export function goesBy(channel: NoticeChannel, kind: NoticeKind, choices: NoticeChoices): boolean {
+  // An invitation has a mail of its own, with its link.
+  if (kind === 'invited' && channel === 'email') return false;
+  const [topic] = notices[kind];
+  return topic === 'security' || isChosen(choices, topic, channel);
+}
+
+/** What fills the blanks in a notice's words. */
+export interface NoticeValues {
+  cents?: number;
+  name?: string;
+  merchant?: string;
+}

@@ -1,0 +1,1 @@
+export { ClosingPayoutScreen as default } from '../../../features/leaving/closing-payout-screen';

@@ -1,0 +1,1 @@
+export { DisclosuresScreen as default } from '../../../features/settings/legal-screens';

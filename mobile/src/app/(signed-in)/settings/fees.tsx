@@ -1,0 +1,1 @@
+export { FeeScheduleScreen as default } from '../../../features/settings/legal-screens';

@@ -1,0 +1,1 @@
+export { ChoicesScreen as default } from '../../../features/notifications/choices-screen';

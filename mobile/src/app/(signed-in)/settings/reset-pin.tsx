@@ -1,0 +1,1 @@
+export { ResetPinScreen as default } from '../../../features/security/reset-pin-screen';

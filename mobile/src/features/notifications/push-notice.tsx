@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useWrite } from '../../api/use-write';
+import { useDevice } from '../../device/device';
+import { Notice } from '../../ui/notice';
+import { usePushRegistration } from './use-push';
+
+/** Offers to turn pushes on, where the phone can have them and does not. */
+export function PushNotice() {
+  const { t } = useTranslation();
+  const { push, openSettings } = useDevice();
+  const registration = usePushRegistration();
+  const turnOn = useWrite(async () => {
+    // Once refused, the system does not ask again.
+    if (await push?.getToken({ ask: true })) await registration.refetch();
+    else await openSettings?.();
+  });
+  if (!push || registration.data !== false) return null;
+  return (
+    <Notice tone="brand" icon="bell" action={{ label: t('inbox.turnOn'), onPress: turnOn.run }}>
+      {t('inbox.pushOff')}
+    </Notice>
+  );
+}

@@ -1,0 +1,48 @@
+import { field } from '@family/core';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useApi } from '../../api/client';
+import { useDevice } from '../../device/device';
+import { useInForeground } from '../../ui/use-in-foreground';
+import { useSwitchAccount } from '../account/use-account';
+
+const target = field.group({
+  path: field.matching(/^\/(?!\/)/).required(),
+  accountId: field.id().optional(),
+});
+
+/** Opens the thing that a notification is about, in the account that it belongs to. */
+export function useOpenNotification() {
+  const switchTo = useSwitchAccount();
+  return ({ path, accountId }: { path: string; accountId?: string | null }) => {
+    if (accountId) switchTo(accountId);
+    if (path === '/' || path === '/family') router.dismissTo(path);
+    else router.push(path);
+  };
+}
+
+/** Tells the server where to push, if the person allows it. Its data is whether they do. */
+export function usePushRegistration() {
+  const api = useApi();
+  const { push } = useDevice();
+  return useQuery({
+    queryKey: ['push-registered'],
+    async queryFn() {
+      const pushToken = await push?.getToken({ ask: false });
+      if (pushToken) await api.notifications.setPushToken.call({ pushToken });
+      return Boolean(pushToken);
+    },
+    // Again on each return, which may be from the phone's settings.
+    enabled: useInForeground(),
+    staleTime: 0,
+    meta: { unsaved: true, selfTimed: true },
+  });
+}
+
+export function usePush(): void {
+  const { push } = useDevice();
+  const open = useEffectEvent(useOpenNotification());
+  usePushRegistration();
+  useEffect(() => push?.onTap((data) => target.isValidSync(data) && open(data)), [push]);
+}

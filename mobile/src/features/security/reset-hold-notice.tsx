@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useWrite } from '../../api/use-write';
+import { Notice } from '../../ui/notice';
+import { toast } from '../../ui/toasts';
+import { useMe } from '../account/me';
+import { FailureNotice } from '../connection/notices';
+
+export function ResetHoldNotice() {
+  const { t } = useTranslation();
+  const api = useApi();
+  const { pinReset } = useMe();
+  const undo = useWrite(() =>
+    api.security.undoReset.call().then(() => toast(t('security.undone'))),
+  );
+  if (!pinReset) return null;
+  const action = { label: t('security.undo'), disabled: undo.offline, onPress: undo.run };
+  return (
+    <>
+      <Notice
+        icon="shield"
+        title={t('security.holdTitle')}
+        action={pinReset.canUndo ? action : undefined}
+      >
+        {t('security.holdText', { until: pinReset.until })}
+      </Notice>
+      <FailureNotice error={undo.error} />
+    </>
+  );
+}

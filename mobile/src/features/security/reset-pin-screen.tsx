@@ -1,0 +1,86 @@
+import { proofOfIdentity, type ProofOfIdentity } from '@family/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useWrite } from '../../api/use-write';
+import { BirthDateField } from '../../ui/birth-date-field';
+import { Button } from '../../ui/button';
+import { FormText, useCheckedForm } from '../../ui/form';
+import { Screen } from '../../ui/screen';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { toast } from '../../ui/toasts';
+import { useMe } from '../account/me';
+import { NewPinField } from '../confirmation/new-pin-field';
+import { FailureNotice, WriteButton } from '../connection/notices';
+
+export function ResetPinScreen() {
+  const { t } = useTranslation();
+  const { security } = useApi();
+  const { email } = useMe();
+  const [codeSent, setCodeSent] = useState(false);
+  const [proof, setProof] = useState<ProofOfIdentity>();
+  const { control, submit } = useCheckedForm(proofOfIdentity);
+
+  const sendCode = useWrite(() =>
+    security.requestResetCode
+      .call()
+      .then(() => (codeSent ? toast(t('signIn.resent')) : setCodeSent(true))),
+  );
+  const reset = useWrite(async (given: ProofOfIdentity & { newPin: string }) => {
+    setProof(undefined);
+    await security.resetPin.call(given);
+    toast(t('security.pinChanged'));
+    router.back();
+  });
+
+  if (!codeSent) {
+    return (
+      <Screen
+        title={t('security.reset')}
+        footer={
+          <WriteButton write={sendCode} label={t('security.sendCode')} onPress={sendCode.run} />
+        }
+      >
+        <Text>{t('security.resetText')}</Text>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('security.reset')}
+      footer={
+        <WriteButton
+          write={reset}
+          label={t('onboarding.pin.title')}
+          onPress={() => submit(setProof)}
+        />
+      }
+    >
+      <FormText
+        control={control}
+        name="code"
+        label={t('signIn.code')}
+        hint={t('signIn.sentTo', { email })}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+      />
+      <FormText
+        control={control}
+        name="documentNumber"
+        label={t('onboarding.document.number')}
+        autoComplete="off"
+        autoCapitalize="characters"
+      />
+      <BirthDateField control={control} name="dob" label={t('onboarding.details.dob')} />
+      <FailureNotice error={sendCode.error} />
+      <Button kind="link" label={t('signIn.resend')} busy={sendCode.busy} onPress={sendCode.run} />
+      {proof && (
+        <Sheet title={t('onboarding.pin.title')} onClose={() => setProof(undefined)}>
+          <NewPinField onChosen={(newPin) => reset.run({ ...proof, newPin })} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { formatDestinationNumber, institutionOf, type Quote } from '@family/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { Fact, LargeFact } from '../../ui/facts';
+import { useFormat } from '../../ui/format';
+import { CardList, Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Skeleton } from '../../ui/placeholders';
+import { Screen } from '../../ui/screen';
+import { Caption, Text } from '../../ui/text';
+import { Doubt } from '../recipients/destination-fields';
+import { everydayName } from '../recipients/recipient-row';
+import { FiguresCard } from './figures';
+import { Arrival, Countdown, Obstacle } from './quote-status';
+import { sameDeals, totalOf, type LiveQuotes } from './use-quotes';
+
+interface ReviewProps {
+  live: LiveQuotes;
+  label: string;
+  busy: boolean;
+  disabled?: boolean;
+  onConfirm: () => void;
+  /** Below the figures. */
+  extra?: ReactNode;
+  /** What became of the last try. */
+  children: ReactNode;
+}
+
+/** The last look before any money leaves, for one send or several. */
+export function Review({ live, label, busy, disabled, onConfirm, extra, children }: ReviewProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { quotes } = live;
+  return (
+    <Screen
+      title={t('send.review')}
+      footer={
+        <>
+          {quotes.length > 0 && <ChangeNotice quotes={quotes} />}
+          <Obstacle live={live} />
+          {!live.refusal && !live.error && children}
+          {quotes.length > 1 && (
+            <Fact strong label={t('send.allTogether')} value={format.money(totalOf(quotes))} />
+          )}
+          <Button
+            label={label}
+            disabled={!live.payable || disabled}
+            busy={busy}
+            onPress={onConfirm}
+          />
+        </>
+      }
+    >
+      {quotes.length === 0 && live.renewing && <Skeleton />}
+      {quotes.map((quote) => (
+        <Summary key={quote.id} quote={quote} />
+      ))}
+      <Countdown until={live.expiry} />
+      <Caption>{t('send.rights')}</Caption>
+      {extra}
+    </Screen>
+  );
+}
+
+function Summary({ quote }: { quote: Quote }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { recipient } = quote;
+  const name = everydayName(recipient);
+  return (
+    <>
+      <Column centred gap="hair">
+        <Text colour="soft" align="center">
+          {t('send.gets', { name })}
+        </Text>
+        <Text kind="amount" figures>
+          {format.money(quote.targetMinor, quote.targetCurrency)}
+        </Text>
+        <Arrival rail={quote.rail} />
+      </Column>
+      {quote.warnings.map((warning) => (
+        <Notice key={warning}>{t(`send.warnings.${warning}`)}</Notice>
+      ))}
+      <Doubt about={recipient} />
+      <CardList>
+        <LargeFact label={t('recipients.name')} value={recipient.name} />
+        <LargeFact
+          label={institutionOf(recipient) ?? t('recipients.accountNumber')}
+          value={formatDestinationNumber(recipient)}
+        />
+      </CardList>
+      <FiguresCard of={quote} />
+    </>
+  );
+}
+
+/** Says so when renewed quotes are not the ones that the person first saw here. */
+function ChangeNotice({ quotes }: { quotes: Quote[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [first] = useState(quotes);
+  if (sameDeals(first, quotes)) return null;
+
+  const [was = '', is = ''] = [first, quotes].map((some) =>
+    t('send.deal', {
+      amount: some
+        .map((quote) => format.money(quote.targetMinor, quote.targetCurrency))
+        .join(' + '),
+      cents: totalOf(some),
+    }),
+  );
+  return was === is ? (
+    <Notice>{t('refusals.recipient_changed')}</Notice>
+  ) : (
+    <Notice title={t('send.priceChanged')}>{t('send.wasAndIs', { was, is })}</Notice>
+  );
+}

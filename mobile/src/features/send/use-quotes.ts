@@ -1,0 +1,126 @@
+import {
+  destinationKey,
+  QUOTE_LIFE_SECONDS,
+  sameFigures,
+  totalCentsOf,
+  type Confirmation,
+  type Figures,
+  type Quote,
+  type TypedAmount,
+} from '@family/core';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { addSeconds } from 'date-fns/addSeconds';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useOnline } from '../../api/connection';
+import { wasRefused } from '../../api/failures';
+import { useFormat } from '../../ui/format';
+import { useAccount, useAccountId } from '../account/use-account';
+import { useConfirm } from '../confirmation/confirmation';
+import { everydayName } from '../recipients/recipient-row';
+
+/** Quotes that are replaced as they expire. Screens that give the same `key` share them. */
+export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>) {
+  const online = useOnline();
+  const enabled = useIsFocused() && online;
+
+  const { data, error, refetch, isFetching, isPlaceholderData } = useQuery({
+    queryKey: ['quotes', key],
+    async queryFn() {
+      // On a stopwatch started before the request, so the phone's clock plays no part.
+      const expiry = addSeconds(performance.now(), QUOTE_LIFE_SECONDS).getTime();
+      return { quotes: await fetchQuotes(), expiry };
+    },
+    enabled,
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    gcTime: 0,
+    meta: { unsaved: true, selfTimed: true },
+  });
+  const { quotes = [], expiry } = (error ? undefined : data) ?? {};
+  const refusal = quotes.find((quote) => quote.refusal)?.refusal;
+
+  useEffect(() => {
+    if (!enabled || expiry === undefined) return;
+    const timer = setTimeout(
+      () => void refetch({ cancelRefetch: false }),
+      expiry - performance.now(),
+    );
+    return () => clearTimeout(timer);
+  }, [enabled, expiry, refetch]);
+
+  // Money that arrives may lift a refusal.
+  const { spendableCents } = useAccount();
+  const reconsider = useEffectEvent(() => enabled && refusal && refetch({ cancelRefetch: false }));
+  useEffect(() => {
+    if (spendableCents !== undefined) void reconsider();
+  }, [spendableCents]);
+
+  return {
+    /** While those for a new key are on their way, these are the ones before. */
+    quotes,
+    isCurrent: !isPlaceholderData,
+    payable: online && quotes.length > 0 && !refusal,
+    expiry: online ? expiry : undefined,
+    refusal,
+    error,
+    renewing: isFetching,
+    renew: refetch,
+  };
+}
+
+export type LiveQuotes = ReturnType<typeof useLiveQuotes>;
+
+export function useQuote(recipientId: string, amount: TypedAmount): LiveQuotes {
+  const api = useApi();
+  const request = { accountId: useAccountId(), recipientId, ...amount };
+  return useLiveQuotes(request, async () => [await api.transfers.quote.call(request)]);
+}
+
+type Deal = Figures & Pick<Quote, 'recipient'>;
+
+export const sameDeals = (these: Deal[], those: Deal[]) =>
+  these.length === those.length &&
+  these.every((one, place) => {
+    const other = those[place];
+    return (
+      other &&
+      sameFigures(one, other) &&
+      destinationKey(one.recipient) === destinationKey(other.recipient)
+    );
+  });
+
+export const totalOf = (deals: Figures[]) =>
+  deals.reduce((cents, deal) => cents + totalCentsOf(deal), 0);
+
+/**
+ * Has the person confirm the quotes on screen, and sends them. If they have lapsed they are renewed,
+ * and sent only if nothing changed: otherwise it resolves to undefined, and Review asks again.
+ */
+export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const sends = agreed.map((quote) =>
+    t('send.amountTo', {
+      amount: format.money(quote.targetMinor, quote.targetCurrency),
+      name: everydayName(quote.recipient),
+    }),
+  );
+
+  return <Result>(send: (quotes: Quote[], confirmation: Confirmation) => Promise<Result>) =>
+    confirm(
+      t('send.confirmPurpose', { sends: sends.join(', '), cents: totalOf(agreed) }),
+      async (confirmation) => {
+        try {
+          return await send(agreed, confirmation);
+        } catch (error) {
+          if (!wasRefused(error, 'quote_expired', 'recipient_changed')) throw error;
+          const fresh = (await renew({ throwOnError: true })).data?.quotes ?? [];
+          return sameDeals(fresh, agreed) ? send(fresh, confirmation) : undefined;
+        }
+      },
+    );
+}

@@ -1,0 +1,68 @@
+import { codeRequest } from '@family/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useWrite } from '../../api/use-write';
+import { FormText, useCheckedForm } from '../../ui/form';
+import { Screen } from '../../ui/screen';
+import { toast } from '../../ui/toasts';
+import { useConfirm } from '../confirmation/confirmation';
+import { EmailedCode } from '../confirmation/emailed-code';
+import { WriteButton } from '../connection/notices';
+
+export function EmailScreen() {
+  const { t } = useTranslation();
+  const { security } = useApi();
+  const confirm = useConfirm();
+  const [email, setEmail] = useState<string>();
+  const { control, submit } = useCheckedForm(codeRequest);
+  const request = useWrite((to: { email: string }) =>
+    security.requestEmailCode.call(to).then(() => setEmail(to.email)),
+  );
+
+  if (!email) {
+    return (
+      <Screen
+        title={t('settings.changeEmail')}
+        footer={
+          <WriteButton
+            write={request}
+            label={t('actions.continue')}
+            onPress={() => submit(request.run)}
+          />
+        }
+      >
+        <FormText
+          control={control}
+          name="email"
+          label={t('settings.newEmail')}
+          hint={t('settings.newEmailHint')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+        />
+      </Screen>
+    );
+  }
+
+  const change = async (code: string) => {
+    if (
+      !(await confirm(t('settings.changeEmail'), (confirmation) =>
+        security.changeEmail.call({ email, code, confirmation }),
+      ))
+    )
+      return;
+    toast(t('settings.emailChanged'));
+    router.back();
+  };
+  return (
+    <Screen title={t('settings.changeEmail')}>
+      <EmailedCode
+        email={email}
+        onCode={change}
+        onResend={() => security.requestEmailCode.call({ email })}
+      />
+    </Screen>
+  );
+}

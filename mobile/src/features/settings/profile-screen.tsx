@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { LargeFact } from '../../ui/facts';
+import { CardList } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Caption } from '../../ui/text';
+import { AddressFact } from '../account/address-fact';
+import { useMe } from '../account/me';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const { legalName, email, address, country, hasPin } = useMe();
+  return (
+    <Screen
+      title={t('settings.profile')}
+      footer={
+        hasPin && (
+          <Button
+            label={t('settings.changeEmail')}
+            onPress={() => router.push('/settings/email')}
+          />
+        )
+      }
+    >
+      <CardList>
+        <LargeFact label={t('signIn.email')} value={email} />
+        {legalName && <LargeFact label={t('onboarding.details.legalName')} value={legalName} />}
+        {address && country && <AddressFact address={address} country={country} />}
+      </CardList>
+      <Caption>{t('settings.profileText')}</Caption>
+    </Screen>
+  );
+}

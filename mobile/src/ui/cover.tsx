@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useColours } from './theme';
+
+/** Hides the whole app, open sheets included, and leaves it as it was underneath. */
+export function Cover({ children }: { children: ReactNode }) {
+  // iOS shows no second Modal over an open one.
+  const Layer = Platform.OS === 'ios' ? FullWindowOverlay : Modal;
+  return (
+    <Layer>
+      <View
+        aria-modal
+        style={[
+          StyleSheet.absoluteFill,
+          { justifyContent: 'center', backgroundColor: useColours().page },
+        ]}
+      >
+        {children}
+      </View>
+    </Layer>
+  );
+}

@@ -1,0 +1,64 @@
+import type { TaskList } from 'graphile-worker';
+import { accountRoutes } from './features/accounts/routes';
+import { cardRoutes } from './features/cards/routes';
+import { syncDueCards } from './features/cards/sync-due-cards';
+import { mailInvitation } from './features/family/mail-invitation';
+import { convertDueLimits } from './features/family/monthly-limit';
+import { familyRoutes, limitRequestRoutes } from './features/family/routes';
+import { identityRoutes } from './features/identity/routes';
+import { notificationRoutes } from './features/inbox/routes';
+import { advanceDueDeletions } from './features/leaving/advance-due-deletions';
+import { leavingRoutes } from './features/leaving/routes';
+import { refreshDueRates } from './features/membership/recent-rates';
+import { deliverNotices, forgetGoneDevices } from './features/notifications/deliver-notices';
+import { retryDueEvents } from './features/partner-events/take-event';
+import { issueDueDetails } from './features/receiving/issue-due-details';
+import { receivingRoutes } from './features/receiving/routes';
+import { recipientRoutes } from './features/recipients/routes';
+import { rewardRoutes } from './features/rewards/routes';
+import { runDueRewards } from './features/rewards/run-due-rewards';
+import { mailOldAddress } from './features/security/change-email';
+import { securityRoutes } from './features/security/routes';
+import { forgetExpired } from './features/sign-in/forget-expired';
+import { signInRoutes } from './features/sign-in/routes';
+import { advanceDueTransfers } from './features/transfers/advance-due-transfers';
+import { discardUnusedQuotes } from './features/transfers/create-quote';
+import { transferRoutes } from './features/transfers/routes';
+import type { Services } from './services';
+
+export const router = {
+  signIn: signInRoutes,
+  identity: identityRoutes,
+  accounts: accountRoutes,
+  receiving: receivingRoutes,
+  recipients: recipientRoutes,
+  transfers: transferRoutes,
+  cards: cardRoutes,
+  family: familyRoutes,
+  limitRequests: limitRequestRoutes,
+  rewards: rewardRoutes,
+  notifications: notificationRoutes,
+  security: securityRoutes,
+  leaving: leavingRoutes,
+};
+
+/** Each can be repeated, run late, or run on several servers at once. */
+export const dueWork = [
+  advanceDueTransfers,
+  issueDueDetails,
+  syncDueCards,
+  refreshDueRates,
+  convertDueLimits,
+  runDueRewards,
+  advanceDueDeletions,
+  retryDueEvents,
+  discardUnusedQuotes,
+  forgetExpired,
+];
+
+export const jobsOf = (services: Services): TaskList => ({
+  deliverNotices: (job) => deliverNotices(services, job),
+  forgetGoneDevices: (job) => forgetGoneDevices(services, job),
+  mailInvitation: (job) => mailInvitation(services, job),
+  mailOldAddress: (job) => mailOldAddress(services, job),
+});

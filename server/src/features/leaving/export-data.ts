@@ -1,0 +1,111 @@
+import { detailsOfRecipient } from '@family/core';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database';
+import { fileReply } from '../../platform/file-reply';
+import { inPages } from '../../platform/in-pages';
+import type { Actor, Services } from '../../services';
+import { savedBy } from '../recipients/saved-recipients';
+
+/** The person's own data, and nobody else's: from a shared account, only what they did themselves. */
+export const exportData = ({ db }: Services, actor: Actor) =>
+  fileReply({ name: 'my-data.json', type: 'application/json' }, write(db, actor));
+
+async function* write(db: Database, actor: Actor) {
+  const { userId } = actor;
+  const memberships = await db
+    .selectFrom('memberships')
+    .select([
+      'accountId',
+      'role',
+      'state',
+      'nickname',
+      'monthlyLimit',
+      'canSend',
+      'timeZone',
+      'createdAt',
+    ])
+    .where('userId', '=', userId)
+    .execute();
+  const small = {
+    profile: await db
+      .selectFrom('users')
+      .select([
+        'email',
+        'legalName',
+        'dob',
+        'country',
+        'address',
+        'kycState',
+        'consentedAt',
+        'noticeChoices',
+        'createdAt',
+      ])
+      .where('id', '=', userId)
+      .executeTakeFirst(),
+    memberships,
+    devices: await db
+      .selectFrom('sessions')
+      .select(['deviceName', 'createdAt', 'lastSeenAt'])
+      .where('userId', '=', userId)
+      .execute(),
+    cards: await db
+      .selectFrom('cards')
+      .select(['accountId', 'last4', 'state', 'createdAt'])
+      .where('userId', '=', userId)
+      .execute(),
+    recipients: (await savedBy(db, actor).execute()).map(detailsOfRecipient),
+  };
+  yield JSON.stringify(small, null, 2).replace(/\n}$/, '');
+  yield* list(
+    'transactions',
+    transactionsOf(db, userId, new Set(memberships.map(({ accountId }) => accountId))),
+  );
+  yield* list('notifications', notificationsOf(db, userId));
+  yield '\n}\n';
+}
+
+async function* list(name: string, pages: AsyncIterable<object[]>) {
+  yield `,\n  "${name}": [`;
+  let separator = '';
+  for await (const page of pages) {
+    yield separator + page.map((row) => `\n    ${JSON.stringify(row)}`).join(',');
+    separator = ',';
+  }
+  yield '\n  ]';
+}
+
+async function* transactionsOf(db: Database, userId: string, accountIds: Set<string>) {
+  for (const accountId of accountIds) {
+    const rows = db
+      .selectFrom('transactions as row')
+      .leftJoin('transfers', 'transfers.id', 'row.refId')
+      .select([
+        'seq',
+        'row.accountId',
+        'occurredAt',
+        'type',
+        'row.state',
+        'amountCents',
+        'originalMinor',
+        'originalCurrency',
+        'counterparty',
+        'rail',
+        'recipient',
+      ])
+      .where('row.accountId', '=', accountId)
+      .where('row.userId', '=', userId)
+      .orderBy('occurredAt')
+      .orderBy('seq');
+    yield* inPages(rows, (last) => sql`(occurred_at, seq) > (${last.occurredAt}, ${last.seq})`);
+  }
+}
+
+const notificationsOf = (db: Database, userId: string) =>
+  inPages(
+    db
+      .selectFrom('notifications')
+      .select(['id', 'kind', 'values', 'createdAt'])
+      .where('userId', '=', userId)
+      .orderBy('id'),
+    (last) => sql`id > ${last.id}`,
+  );

@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { refuse, type DeletionRequest } from '@family/core';
+import { post } from '../../ledger/post';
+import type { Tx } from '../../platform/database';
+import type { Actor, Services } from '../../services';
+import { notify } from '../notifications/notify';
+import { payRewards } from '../rewards/pay-rewards';
+import { createQuote } from '../transfers/create-quote';
+import { sendQuote } from '../transfers/create-transfer';
+import { alwaysPayableCents, ownAccountOf } from './deletion-status';
+import { lockEverythingOf, withdrawFromEverything } from './withdraw-from-everything';
+
+export async function quoteClosingPayout(
+  services: Services,
+  actor: Actor,
+  { recipientId }: { recipientId: string },
+) {
+  const account = await ownAccountOf(services.db, actor.userId);
+  if (!account || account.leftCents <= 0) refuse('not_found');
+  return createQuote(
+    services,
+    actor,
+    { accountId: account.id, recipientId, sourceCents: account.leftCents },
+    { closing: true },
+  );
+}
+
+/**
+ * Empties the person's account as they ask, and starts the deletion, all or nothing. It can be
+ * called again if money comes back before the account has closed.
+ */
+export async function requestDeletion(
+  services: Services,
+  actor: Actor,
+  { quoteId, leaveRemainder }: DeletionRequest,
+) {
+  const { userId } = actor;
+  const payableCents = leaveRemainder ? await alwaysPayableCents(services) : 0;
+
+  await services.db.transaction().execute(async (tx) => {
+    await lockEverythingOf(tx, userId);
+    const now = services.clock.now();
+    const account = await ownAccountOf(tx, userId);
+    if (account) {
+      const { id: accountId, leftCents, rewards } = account;
+      if (account.status === 'frozen') refuse('account_frozen');
+      if (leftCents < 0) refuse({ code: 'balance_owed', owedCents: -leftCents });
+      if (rewards.month && rewards.cents > 0)
+        await payRewards(tx, {
+          accountIds: [accountId],
+          month: rewards.month,
+          occasion: `closing:${randomUUID()}`,
+          now,
+        });
+
+      if (leftCents > 0 && quoteId) {
+        const sent = await sendQuote(tx, services.clock, actor, {
+          id: randomUUID(),
+          quoteId,
+          closing: true,
+        });
+        if (sent.sourceCents !== leftCents) refuse('quote_expired');
+      } else if (leftCents > 0) {
+        if (leftCents >= payableCents) refuse({ code: 'withdraw_first', leftCents });
+        await setAside(tx, { accountId, userId, cents: leftCents, now });
+      }
+    }
+
+    await withdrawFromEverything(tx, userId, now);
+    const { id } = await tx
+      .insertInto('deletionRequests')
+      .values({ userId, state: 'requested', requestedAt: now, dueAt: now })
+      .onConflict((conflict) =>
+        conflict.column('userId').doUpdateSet({ dueAt: now, askedToWithdraw: false }),
+      )
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await notify(tx, {
+      about: 'identity',
+      id,
+      userId,
+      notices: [{ kind: 'deletion_requested', at: now }],
+    });
+  });
+}
+
+/** It stays the customer's, in a book that an operator pays out by other means. */
+function setAside(
+  tx: Tx,
+  { cents, now, ...whose }: { accountId: string; userId: string; cents: number; now: Date },
+) {
+  const refId = randomUUID();
+  return post(tx, now, [
+    {
+      key: `remainder:${refId}`,
+      rows: [
+        {
+          ...whose,
+          refId,
+          type: 'send',
+          rail: 'remainder',
+          counterparty: '',
+          amountCents: -cents,
+          state: 'posted',
+        },
+      ],
+      books: { owed_to_customers: cents },
+    },
+  ]);
+}

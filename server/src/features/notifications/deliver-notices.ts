@@ -1,0 +1,123 @@
+import { describeNotice, goesBy, screenOfNotice } from '@family/core';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database';
+import { enqueue } from '../../platform/jobs';
+import { t } from '../../platform/words';
+import type { Services } from '../../services';
+
+type NoticeKey = { userId: string; id: number };
+
+declare global {
+  namespace GraphileWorker {
+    interface Tasks {
+      deliverNotices: { notices: NoticeKey[] };
+      forgetGoneDevices: { sessionByTicket: Record<string, string> };
+    }
+  }
+}
+
+/** How long the push service may take to know what became of a message. */
+const RECEIPT_DELAY_MINUTES = 15;
+
+const among = (keys: NoticeKey[]) =>
+  sql<boolean>`(notifications.user_id, notifications.id) in (
+    select * from unnest(${keys.map(({ userId }) => userId)}::uuid[], ${keys.map(({ id }) => id)}::bigint[])
+  )`;
+
+const read = (db: Database, keys: NoticeKey[]) =>
+  db
+    .selectFrom('notifications')
+    .innerJoin('users', 'users.id', 'notifications.userId')
+    .selectAll('notifications')
+    .select(['email', 'noticeChoices'])
+    .where(among(keys))
+    .orderBy('notifications.id');
+
+/** Each channel marks what it has sent, so an outage of one neither holds up nor repeats the other. */
+export async function deliverNotices(
+  services: Services,
+  { notices }: { notices: NoticeKey[] },
+): Promise<void> {
+  for (const outcome of await Promise.allSettled([
+    pushAll(services, notices),
+    mailAll(services, notices),
+  ])) {
+    if (outcome.status === 'rejected') throw outcome.reason;
+  }
+}
+
+async function mailAll({ db, mail, settings }: Services, keys: NoticeKey[]) {
+  const failures = [];
+  for (const notice of await read(db, keys).where('mailed', '=', false).execute()) {
+    if (!goesBy('email', notice.kind, notice.noticeChoices)) continue;
+    const { subject, text } = describeNotice(t, notice);
+    const link = settings.appUrl + screenOfNotice(notice.kind, notice.aboutId);
+    try {
+      await mail.send({ to: notice.email, subject, text: `${text}\n\n${link}` });
+      await db
+        .updateTable('notifications')
+        .set({ mailed: true })
+        .where(among([notice]))
+        .execute();
+    } catch (error) {
+      // One bad address must not keep the others from their mail.
+      failures.push(error);
+    }
+  }
+  if (failures.length > 0) throw new AggregateError(failures, 'Some notices were not mailed');
+}
+
+async function pushAll({ db, push }: Services, keys: NoticeKey[]) {
+  const found = await read(db, keys)
+    .innerJoin('sessions', 'sessions.userId', 'users.id')
+    .select(['sessions.id as sessionId', sql<string>`push_token`.as('token')])
+    .where('pushToken', 'is not', null)
+    .where('pushed', '=', false)
+    .execute();
+  const wanted = found.filter(({ kind, noticeChoices }) => goesBy('push', kind, noticeChoices));
+  if (wanted.length === 0) return;
+
+  const outcomes = await push.send(
+    wanted.map((notice) => {
+      const { subject, text } = describeNotice(t, notice);
+      const data = {
+        path: screenOfNotice(notice.kind, notice.aboutId),
+        accountId: notice.accountId,
+      };
+      return { token: notice.token, title: subject, body: text, data };
+    }),
+  );
+
+  const sessionByTicket: Record<string, string> = {};
+  const gone: string[] = [];
+  for (const [place, { sessionId }] of wanted.entries()) {
+    const outcome = outcomes[place];
+    if (outcome === 'gone') gone.push(sessionId);
+    if (typeof outcome === 'object') sessionByTicket[outcome.ticket] = sessionId;
+  }
+  await db.transaction().execute(async (tx) => {
+    await tx.updateTable('notifications').set({ pushed: true }).where(among(wanted)).execute();
+    await forgetTokens(tx, gone);
+    await enqueue(tx, 'forgetGoneDevices', { sessionByTicket }, RECEIPT_DELAY_MINUTES);
+  });
+}
+
+export async function forgetGoneDevices(
+  { db, push }: Services,
+  { sessionByTicket }: GraphileWorker.Tasks['forgetGoneDevices'],
+) {
+  const gone = await push.findGone(Object.keys(sessionByTicket));
+  await forgetTokens(
+    db,
+    gone.flatMap((ticket) => sessionByTicket[ticket] ?? []),
+  );
+}
+
+async function forgetTokens(db: Database, sessionIds: string[]) {
+  if (sessionIds.length > 0)
+    await db
+      .updateTable('sessions')
+      .set({ pushToken: null })
+      .where('id', 'in', sessionIds)
+      .execute();
+}

@@ -1,0 +1,60 @@
+import { tz } from '@date-fns/tz';
+import { centsForMicros, type Rewards } from '@family/core';
+import { eachMonthOfInterval, max, subHours, subMonths } from 'date-fns';
+import { sql } from 'kysely';
+import type { Actor, Services } from '../../services';
+import { requireAccess } from '../membership/access';
+import { monthOf, nextMonthStart } from '../membership/allowance';
+import { unpaidRewards } from './pay-rewards';
+import { PAID_AFTER_HOURS } from './run-due-rewards';
+
+const inUtc = { in: tz('UTC') };
+
+export async function getRewards(
+  { db, clock }: Services,
+  actor: Actor,
+  { accountId }: { accountId: string },
+): Promise<Rewards> {
+  await requireAccess(db, actor, accountId, 'view_all');
+  const now = clock.now();
+  const yearAgo = subMonths(now, 11, inUtc);
+
+  const [account, unpaid, accrued] = await Promise.all([
+    db
+      .selectFrom('accounts')
+      .select(['rewardRate', 'createdAt'])
+      .select(
+        sql<number>`(
+        select coalesce(sum(amount_cents), 0)::bigint from transactions
+        where account_id = accounts.id and user_id = owner_id and type = 'reward'
+      )`.as('paidCents'),
+      )
+      .where('id', '=', accountId)
+      .executeTakeFirstOrThrow(),
+    unpaidRewards(db, accountId),
+    db
+      .selectFrom('rewardAccruals')
+      .select([
+        sql<string>`to_char(date, 'YYYY-MM')`.as('month'),
+        sql<number>`sum(accrued_micros)::bigint`.as('micros'),
+      ])
+      .where('accountId', '=', accountId)
+      .where('date', '>=', `${monthOf(yearAgo, 'UTC')}-01`)
+      .groupBy('month')
+      .execute(),
+  ]);
+
+  const months = eachMonthOfInterval(
+    { start: max([account.createdAt, yearAgo]), end: now },
+    inUtc,
+  ).map((start) => monthOf(start, 'UTC'));
+  return {
+    rate: account.rewardRate,
+    totalCents: account.paidCents + unpaid.cents,
+    nextPayoutOn: nextMonthStart(subHours(now, PAID_AFTER_HOURS), 'UTC').toISOString().slice(0, 10),
+    months: months.map((month) => ({
+      month,
+      cents: centsForMicros(accrued.find((each) => each.month === month)?.micros ?? 0),
+    })),
+  };
+}

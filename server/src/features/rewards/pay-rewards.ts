@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { centsForMicros } from '@family/core';
+import { sql } from 'kysely';
+import { post, type Posting } from '../../ledger/post';
+import type { Database, Tx } from '../../platform/database';
+import { notify } from '../notifications/notify';
+
+interface Payout {
+  accountIds: string[];
+  /** The `YYYY-MM` that they were earned in. Accruals from before it have all been paid. */
+  month: string;
+  /** The first day not to pay, if there is one. */
+  before?: string;
+  /** Makes the postings' keys. */
+  occasion: string;
+  now: Date;
+  /** When it fell due. It earns from then, so that a late run pays the same as a punctual one. */
+  earnsFrom?: Date;
+}
+
+/** Pays locked accounts all that they have accrued, rounded down to cents. */
+export async function payRewards(
+  tx: Tx,
+  { accountIds, month, before = 'infinity', occasion, now, earnsFrom }: Payout,
+): Promise<void> {
+  const { rows } = await sql<{ accountId: string; userId: string; micros: number }>`
+    with settled as (
+      update reward_accruals set paid = true
+      where account_id = any(${accountIds}) and date >= ${`${month}-01`} and date < ${before} and not paid
+      returning account_id, accrued_micros
+    )
+    select account_id, (select owner_id from accounts where id = account_id) as user_id,
+      sum(accrued_micros)::bigint as micros
+    from settled group by account_id`.execute(tx);
+
+  const earned = rows
+    .map(({ micros, ...whose }) => ({
+      ...whose,
+      id: randomUUID(),
+      amountCents: centsForMicros(micros),
+    }))
+    .filter(({ amountCents }) => amountCents > 0);
+  const postings = earned.map((reward): Posting => ({
+    key: `reward:${reward.accountId}:${occasion}`,
+    rows: [
+      {
+        ...reward,
+        type: 'reward',
+        rail: 'rewards',
+        counterparty: month,
+        refId: reward.id,
+        state: 'posted',
+      },
+    ],
+    books: { rewards: -reward.amountCents },
+    earnsFrom,
+  }));
+  await post(tx, now, postings);
+  await notify(
+    tx,
+    ...earned.map(
+      ({ id, userId, accountId }) => ({ about: 'reward', id, userId, accountId }) as const,
+    ),
+  );
+}
+
+/** What an account has accrued and not been paid, and the month that this began in. */
+export async function unpaidRewards(db: Database, accountId: string) {
+  const { micros, month } = await db
+    .selectFrom('rewardAccruals')
+    .select(sql<number>`coalesce(sum(accrued_micros), 0)::bigint`.as('micros'))
+    .select(sql<string | null>`to_char(min(date), 'YYYY-MM')`.as('month'))
+    .where('accountId', '=', accountId)
+    .where(
+      'date',
+      '>=',
+      sql<string>`(select coalesce(paid_before, '-infinity') from reward_calendar)`,
+    )
+    .where('paid', '=', false)
+    .executeTakeFirstOrThrow();
+  return { cents: centsForMicros(micros), month };
+}

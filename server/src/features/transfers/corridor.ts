@@ -1,0 +1,15 @@
+import { refuse, sourceCentsFor, targetMinorFor, type PayoutCurrency } from '@family/core';
+import type { Services } from '../../services';
+
+/** The rate to a currency now, and the fewest cents that the partner will pay out in it. */
+export async function corridorOf(
+  { rates, payments, timeLimit }: Services,
+  currency: PayoutCurrency,
+) {
+  const [rate, { minMinor }] = await Promise.all([
+    rates.getRate('USD', currency, timeLimit()),
+    payments.getPayoutLimits(currency, timeLimit()),
+  ]).catch((cause: unknown) => refuse('rates_unavailable', { cause }));
+  const nearest = sourceCentsFor(minMinor, rate);
+  return { rate, minCents: targetMinorFor(nearest, rate) < minMinor ? nearest + 1 : nearest };
+}

@@ -1,0 +1,10 @@
+import { Readable } from 'node:stream';
+
+/** The reply of a file route. It is sent as it is made, so its size costs no memory. */
+export const fileReply = (
+  { name, type }: { name: string; type: string },
+  content: AsyncIterable<string | Buffer>,
+) => ({
+  headers: { 'content-type': type, 'content-disposition': `attachment; filename="${name}"` },
+  body: Readable.toWeb(Readable.from(content, { objectMode: false })),
+});
