@@ -44,6 +44,7 @@ export const family = {
   empty: 'Share this account with family abroad',
   emptyText: 'Each person gets their own card, with a monthly limit that you set.',
   roles: { owner: 'Owner', member: 'Member' },
+  timeThere: '{{time}} there',
   canSend: 'Can send',
   statuses: {
     invited: 'Invited',

@@ -1,5 +1,5 @@
 import type { Transaction } from '@family/core';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { useApi } from '../../api/client';
@@ -13,9 +13,10 @@ export interface Filter {
   userId?: string;
 }
 
+/** The head of Activity's own list, so that whoever has seen Home has that too when offline. */
 export function useLatestActivity() {
-  const input = { id: useAccountId(), limit: '10' };
-  return useQuery(useApi().accounts.transactions.queryOptions({ input }));
+  const all = useActivity({});
+  return { ...all, data: all.data && { items: all.data.pages[0]?.items.slice(0, 10) ?? [] } };
 }
 
 export function useActivity({ type, month, userId }: Filter) {

@@ -39,7 +39,9 @@ export function MemberCard({ member, onPress }: { member: Member; onPress?: () =
   const notes = [
     t(`family.roles.${role}`),
     t(`countries.${country}`),
-    state === 'active' && timeThere !== format.time(now) && timeThere,
+    state === 'active' &&
+      timeThere !== format.time(now) &&
+      t('family.timeThere', { time: timeThere }),
     role === 'member' && spending?.canSend && t('family.canSend'),
   ];
   return (
