@@ -28,6 +28,7 @@ export const refusalStatus = {
   owner_stays: 409,
   request_answered: 409,
   email_taken: 409,
+  leaving: 409,
   withdraw_first: 409,
   balance_owed: 409,
   too_large: 413,

@@ -22,7 +22,6 @@ create table users (
   -- After a reset: when its hold ends, and the PIN that undoing it brings back.
   reset_hold_until timestamptz,
   previous_pin_hash bytea,
-  previous_email text,
   notice_choices jsonb not null default '{}',
   inbox_read_through bigint not null default 0,
   erased boolean not null default false,

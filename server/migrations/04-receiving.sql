@@ -41,3 +41,5 @@ create table deposits (
   network text,
   timeline jsonb not null
 );
+
+create index on deposits (account_id) where state in ('pending', 'held');

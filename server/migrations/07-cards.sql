@@ -17,6 +17,7 @@ create table cards (
   created_at timestamptz not null
 );
 create unique index on cards (membership_id) where state <> 'cancelled';
+create index on cards (membership_id);
 create index on cards (due_at) where due_at is not null;
 
 create type first_row_state as enum ('pending', 'posted');
@@ -36,6 +37,7 @@ create table purchases (
   revision bigint not null,
   reported_requests text[] not null
 );
+create index on purchases (card_id) where held_cents > 0;
 
 -- Our answer to each request, so that a repeated one gets the same.
 create table authorizations (

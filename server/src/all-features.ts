@@ -2,6 +2,7 @@ import type { TaskList } from 'graphile-worker';
 import { accountRoutes } from './features/accounts/routes';
 import { cardRoutes } from './features/cards/routes';
 import { syncDueCards } from './features/cards/sync-due-cards';
+import { forgetOldInvitations } from './features/family/invite';
 import { mailInvitation } from './features/family/mail-invitation';
 import { convertDueLimits } from './features/family/monthly-limit';
 import { familyRoutes, limitRequestRoutes } from './features/family/routes';
@@ -17,7 +18,6 @@ import { receivingRoutes } from './features/receiving/routes';
 import { recipientRoutes } from './features/recipients/routes';
 import { rewardRoutes } from './features/rewards/routes';
 import { runDueRewards } from './features/rewards/run-due-rewards';
-import { mailOldAddress } from './features/security/change-email';
 import { securityRoutes } from './features/security/routes';
 import { forgetExpired } from './features/sign-in/forget-expired';
 import { signInRoutes } from './features/sign-in/routes';
@@ -54,11 +54,11 @@ export const dueWork = [
   retryDueEvents,
   discardUnusedQuotes,
   forgetExpired,
+  forgetOldInvitations,
 ];
 
 export const jobsOf = (services: Services): TaskList => ({
   deliverNotices: (job) => deliverNotices(services, job),
   forgetGoneDevices: (job) => forgetGoneDevices(services, job),
   mailInvitation: (job) => mailInvitation(services, job),
-  mailOldAddress: (job) => mailOldAddress(services, job),
 });

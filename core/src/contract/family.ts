@@ -96,6 +96,8 @@ const limitRequest = reply.record({
   /** The purchase or the request, in its own currency. */
   originalMinor: reply.integer(),
   originalCurrency: reply.text(),
+  /** To the owner: the balance would not cover it either. */
+  balanceIsShort: reply.flag(),
   /** The merchant, or the member's reason. */
   reason: reply.text(),
 });

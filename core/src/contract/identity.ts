@@ -4,7 +4,7 @@ import { isSsnOrItin, parseBirthDate, parseName, parseOfficialNumber } from '../
 import { kycStates, visibilities } from '../rules/access';
 import { countryCodes } from '../translations/countries';
 import { statedLimit } from './family';
-import { choice, country, flag, group, line, text, timeZone, typed } from './fields';
+import { choice, confirmation, country, flag, group, line, text, timeZone, typed } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
 import { checked, stripped } from './schema';
@@ -156,7 +156,16 @@ export const identity = {
 
   terms: route('GET', '/v1/terms', 'public', 'The provider and its fees').output(stripped(terms)),
 
-  submit: route('POST', '/v1/identity', 'session', 'Start the identity check and open the account')
-    .input(checked(identitySubmission))
+  submit: route(
+    'POST',
+    '/v1/identity',
+    'pin_if_set',
+    'Start the identity check and open the account',
+  )
+    .input(
+      checked(
+        identitySubmission.shape({ confirmation: confirmation.default(undefined).optional() }),
+      ),
+    )
     .output(stripped(me)),
 };

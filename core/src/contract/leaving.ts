@@ -38,13 +38,16 @@ export const leaving = {
   request: route(
     'POST',
     '/v1/me/deletion',
-    'pin',
+    'pin_if_set',
     'Ask for deletion, with a closing payout if money is left',
   )
     .input(checked(request.shape({ confirmation })))
     .output(nothing),
 
-  exportData: fileRoute('POST', '/v1/me/export', 'pin', "The person's own data, as JSON").input(
-    checked(group({ confirmation })),
-  ),
+  exportData: fileRoute(
+    'POST',
+    '/v1/me/export',
+    'pin_if_set',
+    "The person's own data, as JSON",
+  ).input(checked(group({ confirmation }))),
 };

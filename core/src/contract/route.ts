@@ -1,7 +1,10 @@
 import { oc, type HTTPMethod, type HTTPPath } from '@orpc/contract';
 
-/** What a caller must show: nothing, a session, or a session and the PIN or biometrics. */
-export type Guard = 'public' | 'session' | 'pin';
+/**
+ * What a caller must show: nothing, a session, or a session and the PIN or biometrics. `pin_if_set`
+ * lets through someone who has yet to choose a PIN, and so has no money to lose.
+ */
+export type Guard = 'public' | 'session' | 'pin' | 'pin_if_set';
 
 interface RouteRules {
   guard: Guard;

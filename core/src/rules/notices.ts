@@ -16,6 +16,7 @@ const notices = {
   transfer_undelivered: ['transfers', '/transfers/:id'],
   purchase_made: ['purchases', '/transactions/:id'],
   purchase_declined: ['purchases', '/transactions/:id'],
+  purchase_refunded: ['purchases', '/activity'],
   member_purchase: ['purchases', '/transactions/:id'],
   limit_reached: ['family', '/family'],
   more_asked: ['family', '/family'],
@@ -62,4 +63,6 @@ export interface NoticeValues {
   cents?: number;
   name?: string;
   merchant?: string;
+  /** The address that they had until now, which is mailed too. */
+  formerEmail?: string;
 }

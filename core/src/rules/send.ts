@@ -2,7 +2,7 @@ import type { Refusal } from '../refusals';
 import { roomCents, type Allowance } from './family';
 
 export const MIN_SEND_CENTS = 1_00;
-const MAX_SEND_CENTS = 5_000_00;
+export const MAX_SEND_CENTS = 5_000_00;
 export const DAILY_CAP_CENTS = 10_000_00;
 export const DAILY_CAP_HOURS = 24;
 

@@ -42,5 +42,5 @@ export function useLive(onNews: (about: string) => void): void {
       onLost: () => void refresh({ cancelRefetch: false }),
       onSessionExpired: () => void session.end('expired'),
     });
-  }, [foreground, online, token, apiUrl, probe, refresh, session]);
+  }, [foreground, online, token, apiUrl, refresh, session]);
 }

@@ -29,7 +29,8 @@ export function useCheckedForm<Shape extends AnyObjectSchema>(
     resolver: standardSchemaResolver(checked(shape)),
     defaultValues: initial,
   });
-  const { setError }: { setError(name: string, error: { message: string }): void } = form;
+  const { setError }: { setError(this: void, name: string, error: { message: string }): void } =
+    form;
   useEffect(() => {
     for (const [name, message] of Object.entries(problems ?? {})) setError(name, { message });
   }, [problems, setError]);

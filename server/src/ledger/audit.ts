@@ -88,9 +88,11 @@ const faults: Record<string, RawBuilder<unknown>> = {
       select account_id, sum(amount_cents) as cents from transactions where type = 'reward' group by 1
     ) as paid using (account_id)
     -- Each payout that is made early, for a closing, is rounded on its own.
-    where abs(coalesce(accrued.cents, 0) - coalesce(paid.cents, 0)) > (
-      select count(*) from postings where key like 'reward:' || account_id || ':closing%'
-    ) and coalesce(accrued.cents, 0) <> coalesce(paid.cents, 0)`,
+    left join (
+      select split_part(key, ':', 2)::uuid as account_id, count(*) from postings
+      where key like 'reward:%:closing:%' group by 1
+    ) as early using (account_id)
+    where abs(coalesce(accrued.cents, 0) - coalesce(paid.cents, 0)) > coalesce(early.count, 0)`,
 
   'Card holds differ from the open purchases': sql`
     select 'card_holds' as id

@@ -129,6 +129,7 @@ export const ask = {
   grant: 'Add {{cents, usd}} this month',
   grantPurpose: 'Add {{cents, usd}} for {{name}}, this month only',
   granted: '{{cents, usd}} added for this month',
+  balanceIsShort: 'Your balance is too low for it as well, so add money too.',
   toOwner: {
     decline: {
       title: "{{name}}'s card was declined",

@@ -90,6 +90,10 @@ export const notices = {
     subject: '{{cents, usd}} at {{merchant}}',
     text: "Paid with {{name}}'s card.",
   },
+  purchase_refunded: {
+    subject: '{{merchant}} refunded {{cents, usd}}',
+    text: 'It is back in the balance.',
+  },
   purchase_declined: {
     subject: 'Your card was declined at {{merchant}}',
     text: '{{cents, usd}} was not paid. Open it to see why.',

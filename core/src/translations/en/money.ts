@@ -44,6 +44,7 @@ export const activity = {
   depositStates: { pending: 'Pending', held: 'Held', completed: 'Received', reversed: 'Reversed' },
   member: 'Member',
   everyone: 'Everyone',
+  formerMember: 'Former member',
   sentBy: 'Sent by {{name}}',
   cardOf: "{{name}}'s card",
   unknownMerchant: 'Card purchase',

@@ -40,6 +40,7 @@ export const refusals: Record<RefusalCode, string> = {
   reset_hold:
     'Your PIN was just reset. To keep your money safe, this has to wait until {{until, moment}}.',
   email_taken: 'That address already has a sign-in of its own.',
+  leaving: "You've asked us to delete your data, so this isn't possible any more.",
   withdraw_first: 'Withdraw the {{leftCents, usd}} in your account first.',
   balance_owed: 'Your balance is below zero. Add {{owedCents, usd}} first.',
   rates_unavailable: 'Rates unavailable, try again',

@@ -89,6 +89,8 @@ export const leaving = {
   withdrawFirst: 'Withdraw first',
   withdrawText:
     'Your account holds {{cents, usd}}, rewards included. Send it to one of your recipients, with no fee.',
+  sendSomeFirst:
+    'Your account holds {{cents, usd}}, rewards included. Send some of it first. The last {{mostCents, usd}} goes with no fee.',
   withdraw: 'Withdraw {{cents, usd}}',
   leaveRemainder: 'Close without withdrawing',
   remainderText:

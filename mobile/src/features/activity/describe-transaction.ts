@@ -14,7 +14,10 @@ interface Description {
 }
 
 /** A transaction in words, for its row and for its own screen. */
-export function describeTransaction(t: TFunction, transaction: Transaction): Description {
+export function describeTransaction(t: TFunction, row: Transaction): Description {
+  // Someone whose data was erased has no name.
+  const transaction =
+    row.memberName === '' ? { ...row, memberName: t('activity.formerMember') } : row;
   const { type, state, transfer, counterparty, memberName } = transaction;
   if (transaction.rail === 'card') return describePurchase(t, transaction);
   if (transaction.rail === 'rewards')

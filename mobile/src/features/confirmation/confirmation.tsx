@@ -26,9 +26,10 @@ export function useConfirm() {
   const api = useApi();
   const ask = use(AskForPin);
   const { biometrics } = useDevice();
-  const { hasBiometrics } = useMe();
+  const { hasPin, hasBiometrics } = useMe();
 
   return async <Result,>(purpose: string, act: (confirmation: Confirmation) => Promise<Result>) => {
+    if (!hasPin) return act({});
     const deviceSecret =
       hasBiometrics && (await biometrics?.release(purpose).catch(() => undefined));
     // The phone has dropped the secret, so Settings should offer to enrol again.

@@ -62,7 +62,12 @@ function RequestToAnswer({ request }: { request: LimitRequest }) {
           onPress: () => answer.run(false),
         }}
       >
-        {t(`ask.toOwner.${kind}.text`, words)}
+        {[
+          t(`ask.toOwner.${kind}.text`, words),
+          request.balanceIsShort ? t('ask.balanceIsShort') : [],
+        ]
+          .flat()
+          .join(' ')}
       </Notice>
       <FailureNotice error={answer.error} />
     </>

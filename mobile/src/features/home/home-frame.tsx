@@ -14,7 +14,7 @@ import { Title } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { useMe } from '../account/me';
 import { useMembership, useSwitchAccount } from '../account/use-account';
-import { LeavingNotice } from '../leaving/deletion-screen';
+import { LeavingNotice } from '../leaving/leaving-notice';
 import { ResetHoldNotice } from '../security/reset-hold-notice';
 
 /** What every kind of Home has around it. */

@@ -1,4 +1,4 @@
-import type { Deletion } from '@family/core';
+import { MAX_SEND_CENTS, type Deletion } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -13,17 +13,10 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 import { Timeline } from '../../ui/timeline';
-import { useMe } from '../account/me';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
 import { WriteButton } from '../connection/notices';
-
-export function LeavingNotice() {
-  const { t } = useTranslation();
-  const see = { label: t('leaving.seeHow'), onPress: () => router.push('/settings/deletion') };
-  return useMe().isLeaving && <Notice action={see}>{t('leaving.underWay')}</Notice>;
-}
 
 export function DeletionScreen() {
   const { t } = useTranslation();
@@ -52,7 +45,10 @@ export function DeletionScreen() {
             )}
             {leftCents > 0 && (
               <Notice title={t('leaving.withdrawFirst')}>
-                {t('leaving.withdrawText', { cents: leftCents })}
+                {t(leftCents > MAX_SEND_CENTS ? 'leaving.sendSomeFirst' : 'leaving.withdrawText', {
+                  cents: leftCents,
+                  mostCents: MAX_SEND_CENTS,
+                })}
               </Notice>
             )}
             {leftCents < 0 && (
@@ -105,6 +101,8 @@ function NextStep({ state, leftCents, mayLeaveRemainder }: Deletion) {
     );
   const question = t('leaving.question');
   const cents = leftCents;
+  if (cents > MAX_SEND_CENTS)
+    return <Button label={t('send.title')} onPress={() => router.dismissTo('/send')} />;
   return (
     <>
       {leftCents > 0 && (

@@ -11,6 +11,7 @@ import { FieldError } from '../../ui/field';
 import { useFormat } from '../../ui/format';
 import { CardList } from '../../ui/layout';
 import { AddressFact } from '../account/address-fact';
+import { useConfirm } from '../confirmation/confirmation';
 import { WriteButton } from '../connection/notices';
 import { useDraft } from './draft';
 import { Step } from './step';
@@ -61,12 +62,17 @@ function useSubmit() {
   const { api, queryClient } = useClient();
   const navigation = useNavigation();
   const [, amend] = useDraft();
+  const { t } = useTranslation();
+  const confirm = useConfirm();
   return useWrite(async (submission: IdentitySubmission) => {
-    const me = await api.identity.submit.call(submission).catch((error: unknown) => {
+    const me = await confirm(t('verification.title'), (confirmation) =>
+      api.identity.submit.call({ ...submission, confirmation }),
+    ).catch((error: unknown) => {
       // The first try arrived, and only its reply was lost.
       if (wasRefused(error, 'identity_already_submitted')) return api.identity.me.call();
       throw error;
     });
+    if (!me) return;
     queryClient.setQueryData(api.identity.me.queryKey(), me);
     navigation.dispatch(
       CommonActions.reset({ routes: [{ name: '(tabs)' }, { name: 'onboarding/status' }] }),

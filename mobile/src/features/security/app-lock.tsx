@@ -21,7 +21,7 @@ function useAppLock() {
   const queryClient = useQueryClient();
   const { storage, screenLock } = useDevice();
   const key = `app-lock:${useMe().id}`;
-  const { data } = useQuery({
+  const query = useQuery({
     queryKey,
     queryFn: async () => ({
       possible: (await screenLock?.isSet()) ?? false,
@@ -29,6 +29,9 @@ function useAppLock() {
     }),
     meta: { unsaved: true, selfTimed: true },
   });
+
+  // A phone that will not say whether the lock is on is taken to be locked.
+  const data = query.isError ? { possible: true, on: true } : query.data;
 
   async function unlock() {
     if (prompting || !screenLock) return false;
@@ -71,7 +74,7 @@ function Lock({ enabled, unlock }: { enabled: boolean; unlock: () => Promise<boo
   const { t } = useTranslation();
   const signOut = useSignOut();
   const [locked, setLocked] = useState(enabled);
-  const owesPrompt = useRef(enabled);
+  const owesPrompt = useRef(false);
   const prompt = () => void unlock().then((passed) => passed && setLocked(false));
 
   const follow = useEffectEvent((state: string) => {
@@ -84,8 +87,9 @@ function Lock({ enabled, unlock }: { enabled: boolean; unlock: () => Promise<boo
       prompt();
     }
   });
+  const start = useEffectEvent(() => enabled && prompt());
   useEffect(() => {
-    follow('active');
+    start();
     const watch = AppState.addEventListener('change', (state) => follow(state));
     return () => watch.remove();
   }, []);

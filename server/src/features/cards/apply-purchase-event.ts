@@ -4,8 +4,15 @@ import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import type { PurchaseEvent } from '../../ports/partner-events';
 import { monthOf } from '../membership/allowance';
+import { memberName } from '../membership/members';
 import { notify } from '../notifications/notify';
-import { declinedRow, movePurchase, newPurchase, savePurchases } from './purchases';
+import {
+  declinedRow,
+  movePurchase,
+  newPurchase,
+  purchaseNotices,
+  savePurchases,
+} from './purchases';
 
 /**
  * Posts the difference between what a purchase now amounts to and what it has been charged. It
@@ -20,7 +27,10 @@ export async function applyPurchaseEvent(
   const holder = await tx
     .selectFrom('cards')
     .innerJoin('memberships', 'memberships.id', 'membershipId')
-    .select(['cards.id as cardId', 'membershipId', 'cards.userId', 'cards.accountId', 'timeZone'])
+    .innerJoin('accounts', 'accounts.id', 'cards.accountId')
+    .innerJoin('users', 'users.id', 'cards.userId')
+    .select(['cards.id as cardId', 'membershipId', 'cards.userId', 'cards.accountId'])
+    .select(['memberships.timeZone', 'ownerId', memberName.as('name')])
     .where('partnerCardId', '=', event.cardId)
     .executeTakeFirst();
   if (!holder) return false;
@@ -67,7 +77,21 @@ export async function applyPurchaseEvent(
   ]).execute(tx);
   if (postings.length + declined.length > 0) {
     await post(tx, now, postings, declined);
-    await notify(tx, { about: 'purchase', id, userId: holder.userId, accountId: holder.accountId });
+    const told = { merchant: event.merchant, at: now };
+    const refundCents = purchase.refundedCents - inHand.purchase.refundedCents;
+    // One that we approved was announced then.
+    const isNews = purchase.firstRow && !inHand.purchase.firstRow;
+    const notices = isNews
+      ? purchaseNotices(holder, { ...told, cents: heldCents + event.clearedCents })
+      : [];
+    if (refundCents > 0) notices.push({ kind: 'purchase_refunded', ...told, cents: refundCents });
+    await notify(tx, {
+      about: 'purchase',
+      id,
+      userId: holder.userId,
+      accountId: holder.accountId,
+      notices,
+    });
   }
   return true;
 }

@@ -1,13 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import { declineReasonFor, roomCents, type DeclineReason } from '@family/core';
 import type { Selectable } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import type { Posting, Row } from '../../ledger/post';
 import type { Authorizations } from '../../platform/tables';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import { allowanceOf, monthOf } from '../membership/allowance';
 import type { NewLimitRequest } from '../membership/raise-limit-requests';
-import type { Change, Notice } from '../notifications/notify';
-import { declinedRow, movePurchase, newPurchase, type Purchase } from './purchases';
+import type { Change } from '../notifications/notify';
+import {
+  declinedRow,
+  movePurchase,
+  newPurchase,
+  purchaseNotices,
+  type Purchase,
+} from './purchases';
 import type { CardPositions } from './read-card-positions';
 
 export interface Decision {
@@ -82,9 +88,7 @@ export function decideInTurn(read: CardPositions, now: Date) {
       );
       writes.purchases.set(purchaseId, held.purchase);
       writes.postings.push(...held.postings);
-      const notices: Notice[] = [{ kind: 'purchase_made', ...told }];
-      if (userId !== card.ownerId)
-        notices.push({ kind: 'member_purchase', to: card.ownerId, name: card.name, ...told });
+      const notices = purchaseNotices(card, told);
       // A check that the card works is for nothing, and leaves no row to tell of.
       if (amountCents > 0) writes.changes.push({ ...change, id: purchase.id, notices });
       for (const counter of [accountId, memberMonth])

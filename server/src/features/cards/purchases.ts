@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { countedCents, purchaseRows, type DeclineReason, type PurchaseAmounts } from '@family/core';
 import { sql, type Selectable } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import type { Posting, Row } from '../../ledger/post';
 import type { Purchases } from '../../platform/tables';
 import type { PurchaseFacts } from '../../ports/partner-events';
+import type { Notice } from '../notifications/notify';
 
 export type Purchase = Selectable<Purchases>;
 
@@ -118,3 +119,14 @@ export const savePurchases = (purchases: Purchase[]) => sql`
     first_row = excluded.first_row, held_cents = excluded.held_cents,
     cleared_cents = excluded.cleared_cents, refunded_cents = excluded.refunded_cents,
     revision = excluded.revision, reported_requests = excluded.reported_requests`;
+
+/** The holder hears of their purchase, and so does the owner whose money it is. */
+export function purchaseNotices(
+  { userId, ownerId, name }: { userId: string; ownerId: string; name: string },
+  told: { cents: number; merchant: string; at: Date },
+): Notice[] {
+  const own = { kind: 'purchase_made', ...told } as const;
+  return userId === ownerId
+    ? [own]
+    : [own, { kind: 'member_purchase', to: ownerId, name, ...told }];
+}

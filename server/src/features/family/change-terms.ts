@@ -1,8 +1,9 @@
-import { isDeepStrictEqual } from 'node:util';
 import { refuse, widens, type NewTerms } from '@family/core';
+import { isDeepStrictEqual } from 'node:util';
 import type { Actor, Services } from '../../services';
-import { requireAccess, requireMembership } from '../membership/access';
-import { memberById, memberChanged } from '../membership/members';
+import { requireAccess } from '../membership/access';
+import { monthOf } from '../membership/allowance';
+import { memberById } from '../membership/members';
 import { notify } from '../notifications/notify';
 import { showMember } from './list-members';
 import { withManagedMember } from './managed-member';
@@ -38,6 +39,18 @@ const changeTerms =
         })
         .where('id', '=', id)
         .execute();
+      // A lower limit is meant at once, so what was added for this month goes.
+      if (
+        newLimit.monthlyLimitCents !== null &&
+        newLimit.monthlyLimitCents < (member.monthlyLimitCents ?? Infinity)
+      ) {
+        await tx
+          .updateTable('memberMonths')
+          .set({ extraCents: 0 })
+          .where('membershipId', '=', id)
+          .where('month', '=', monthOf(now, member.timeZone))
+          .execute();
+      }
       await notify(tx, {
         about: 'member',
         id,
@@ -50,20 +63,3 @@ const changeTerms =
 
 export const setTerms = changeTerms({ confirmed: true });
 export const narrowTerms = changeTerms({ confirmed: false });
-
-export function setSimpleView(
-  { db }: Services,
-  actor: Actor,
-  { accountId, on }: { accountId: string; on: boolean },
-) {
-  return db.transaction().execute(async (tx) => {
-    const member = await requireMembership(tx, actor, accountId);
-    if (member.role === 'owner') refuse('not_allowed');
-    await tx
-      .updateTable('memberships')
-      .set({ simpleView: on })
-      .where('id', '=', member.membershipId)
-      .execute();
-    await notify(tx, memberChanged(member));
-  });
-}

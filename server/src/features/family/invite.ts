@@ -1,10 +1,11 @@
 import { MOST_MEMBERS, refuse, type Invitation } from '@family/core';
-import { addHours } from 'date-fns';
+import { addHours, subDays } from 'date-fns';
+import { sql } from 'kysely';
 import { lockAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
 import type { Actor, Services } from '../../services';
-import { requireAccess } from '../membership/access';
+import { requireAccess, requireStaying } from '../membership/access';
 import { memberById, memberRows, ownerOf, type MemberRow } from '../membership/members';
 import { notify, type Notice } from '../notifications/notify';
 import { limitRate } from '../sign-in/limit-rate';
@@ -24,6 +25,7 @@ export async function inviteMember(services: Services, actor: Actor, invitation:
 
   return db.transaction().execute(async (tx) => {
     await lockAccount(tx, accountId);
+    await requireStaying(tx, actor.userId);
     const now = clock.now();
     await requirePlace(tx, { accountId, invitedEmail: email }, now);
 
@@ -121,4 +123,13 @@ async function tellBothSides(
     { about: 'family', id, userId: ownerId },
     ...invitees.map(({ userId }) => ({ about: 'family', id, userId, notices }) as const),
   );
+}
+
+/** An address that never answered is not ours to keep. */
+export async function forgetOldInvitations({ db }: Services, now: Date): Promise<void> {
+  await db
+    .deleteFrom('memberships')
+    .where('state', '=', sql.lit('invited'))
+    .where('invitationExpiresAt', '<', subDays(now, 30))
+    .execute();
 }

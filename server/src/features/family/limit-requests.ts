@@ -1,5 +1,6 @@
 import { may, refuse, roomCents, type Asking, type LimitRequest } from '@family/core';
 import { subHours } from 'date-fns';
+import { sql } from 'kysely';
 import { lockAccount } from '../../ledger/locks';
 import type { Actor, Services } from '../../services';
 import { activeMembers, requireAccess } from '../membership/access';
@@ -24,6 +25,11 @@ export async function listLimitRequests(
     .innerJoin('memberships', 'memberships.id', 'membershipId')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .selectAll('limitRequests')
+    .select(
+      sql<boolean>`${isOwner} and amount_cents > (select balance_cents from accounts where id = ${accountId})`.as(
+        'balanceIsShort',
+      ),
+    )
     .select([
       'users.id as userId',
       memberName.as('name'),

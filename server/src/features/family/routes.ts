@@ -1,11 +1,12 @@
 import { by, guarded } from '../sign-in/guards';
 import { acceptInvitation, declineInvitation } from './answer-invitation';
 import { answerLimitRequest } from './answer-limit-request';
-import { narrowTerms, setSimpleView, setTerms } from './change-terms';
+import { narrowTerms, setTerms } from './change-terms';
 import { leaveAccount, removeMember } from './end-membership';
 import { inviteMember, resendInvitation, revokeInvitation } from './invite';
 import { askForMore, dismissLimitRequest, listLimitRequests } from './limit-requests';
 import { listMembers } from './list-members';
+import { setSimpleView } from './simple-view';
 
 export const familyRoutes = {
   list: guarded.family.list.handler(by(listMembers)),

@@ -1,6 +1,7 @@
 import { by, guarded } from '../sign-in/guards';
-import { choose, listChoices, setPushToken } from './choices';
+import { choose, listChoices } from './choices';
 import { listNotifications, markRead } from './inbox';
+import { setPushToken } from './push-token';
 
 export const notificationRoutes = {
   list: guarded.notifications.list.handler(by(listNotifications)),

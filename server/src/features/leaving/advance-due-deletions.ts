@@ -2,12 +2,13 @@ import { addDays, addSeconds, addYears } from 'date-fns';
 import { sql, type Selectable, type Updateable } from 'kysely';
 import type { Tx } from '../../platform/database';
 import { forEachDue } from '../../platform/due-work';
-import type { DeletionRequests } from '../../platform/tables';
+import type { Accounts, DeletionRequests } from '../../platform/tables';
 import type { Services } from '../../services';
 import { notify } from '../notifications/notify';
 import { ownAccountOf } from './deletion-status';
-import { erase, purge } from './erase';
-import { lockEverythingOf, withdrawFromEverything } from './withdraw-from-everything';
+import { erase } from './erase';
+import { purge } from './purge';
+import { lockEverythingOf } from './withdraw-from-everything';
 
 const LOOK_AGAIN_SECONDS = 15;
 /** For the last notices to go out, and for the person to see that the account has closed. */
@@ -15,16 +16,20 @@ const FAREWELL_SECONDS = 60;
 
 type Request = Selectable<DeletionRequests>;
 type Next = Updateable<DeletionRequests>;
+type Account = Selectable<Accounts>;
+
+const read = (tx: Tx, id: string) =>
+  tx.selectFrom('deletionRequests').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
 /** Takes each request a step on: the account closes, the person is erased, and years later purged. */
 export function advanceDueDeletions(services: Services, due: Date): Promise<void> {
   const { db, clock, settings } = services;
-  const read = (tx: Tx, id: string) =>
-    tx.selectFrom('deletionRequests').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
   async function step(tx: Tx, request: Request, now: Date): Promise<Next> {
     const { state, userId } = request;
-    if (state !== 'done') await withdrawFromEverything(tx, userId, now);
+    const account = await ownAccountOf(tx, userId, now);
+    if (state !== 'done' && account && !(await isSettled(tx, account)))
+      return wait(tx, request, account, now);
     if (state === 'requested') return close(tx, request, now);
     if (state === 'processing')
       return {
@@ -32,9 +37,8 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
         retainedIdentity: await erase(tx, userId),
         dueAt: addYears(now, settings.retentionYears),
       };
-
-    // An operator needs to know whose money it is that came after the closing.
-    if ((await ownAccountOf(tx, userId))?.balanceCents) return { dueAt: addDays(now, 30) };
+    // An operator needs to know whose money it is that we still hold.
+    if (account && (await isFlagged(tx, account.id))) return { dueAt: addDays(now, 30) };
     await purge(tx, userId);
     return { retainedIdentity: null, dueAt: null };
   }
@@ -54,37 +58,53 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
   );
 }
 
-async function close(tx: Tx, { id, userId, askedToWithdraw }: Request, now: Date): Promise<Next> {
-  const account = await ownAccountOf(tx, userId);
-  const dueAt = addSeconds(now, LOOK_AGAIN_SECONDS);
-  if (account && account.balanceCents !== 0) {
-    if (!askedToWithdraw)
-      await notify(tx, {
-        about: 'identity',
-        id,
-        userId,
-        notices: [{ kind: 'withdraw_again', at: now }],
-      });
-    return { askedToWithdraw: true, dueAt };
-  }
-  if (account && (await hasMoneyUnderWay(tx, account.id))) return { dueAt };
+/** Money that moves before the erasure opens the account again, for its owner to withdraw. */
+async function wait(
+  tx: Tx,
+  { id, userId, askedToWithdraw }: Request,
+  account: Account,
+  now: Date,
+): Promise<Next> {
+  if (account.status === 'closed') await setStatus(tx, userId, 'active');
+  const holdsMoney = account.balanceCents !== 0;
+  if (holdsMoney && !askedToWithdraw)
+    await notify(tx, {
+      about: 'identity',
+      id,
+      userId,
+      notices: [{ kind: 'withdraw_again', at: now }],
+    });
+  return {
+    state: 'requested',
+    askedToWithdraw: holdsMoney,
+    dueAt: addSeconds(now, LOOK_AGAIN_SECONDS),
+  };
+}
 
-  await tx
-    .updateTable('accounts')
-    .set({ status: 'closed' })
-    .where('ownerId', '=', userId)
-    .execute();
+async function close(tx: Tx, { id, userId }: Request, now: Date): Promise<Next> {
+  await setStatus(tx, userId, 'closed');
   await notify(tx, { about: 'identity', id, userId });
   return { state: 'processing', dueAt: addSeconds(now, FAREWELL_SECONDS) };
 }
 
-/** An open transfer, a hold, or a deposit that is unconfirmed or held. */
-async function hasMoneyUnderWay(tx: Tx, accountId: string): Promise<boolean> {
+const setStatus = (tx: Tx, ownerId: string, status: Account['status']) =>
+  tx.updateTable('accounts').set({ status }).where('ownerId', '=', ownerId).execute();
+
+const isFlagged = (tx: Tx, accountId: string) =>
+  tx.selectFrom('operatorFlags').select('flag').where('id', '=', accountId).executeTakeFirst();
+
+/** Empty and not frozen, with no open transfer, no hold, and no unconfirmed or held deposit. */
+async function isSettled(tx: Tx, { id, balanceCents, status }: Account): Promise<boolean> {
+  if (balanceCents !== 0 || status === 'frozen') return false;
   const { rows } = await sql`
-    select from transfers where account_id = ${accountId} and due_at is not null
-    union all select from transactions
-      left join purchases on purchases.id = transactions.id and held_cents > 0
-      where account_id = ${accountId} and (state in ('pending', 'held') or held_cents > 0)
+    select from transfers where account_id = ${id} and due_at is not null
+    union all
+    select from deposits where account_id = ${id} and state in ('pending', 'held')
+    union all
+    select from memberships
+      join cards on membership_id = memberships.id
+      join purchases on card_id = cards.id and held_cents > 0
+    where memberships.account_id = ${id}
     limit 1`.execute(tx);
-  return rows.length > 0;
+  return rows.length === 0;
 }

@@ -2,18 +2,18 @@ import { payoutCurrencies, type Deletion } from '@family/core';
 import { addYears } from 'date-fns';
 import type { Database } from '../../platform/database';
 import type { Actor, Services } from '../../services';
-import { unpaidRewards } from '../rewards/pay-rewards';
+import { closingRewards } from '../rewards/pay-rewards';
 import { corridorOf } from '../transfers/corridor';
 
 /** The person's own account if they have one, and what is left in it with its accrued rewards. */
-export async function ownAccountOf(db: Database, userId: string) {
+export async function ownAccountOf(db: Database, userId: string, now: Date) {
   const account = await db
     .selectFrom('accounts')
     .selectAll()
     .where('ownerId', '=', userId)
     .executeTakeFirst();
   if (!account) return undefined;
-  const rewards = await unpaidRewards(db, account.id);
+  const rewards = await closingRewards(db, account.id, now);
   return { ...account, rewards, leftCents: account.balanceCents + rewards.cents };
 }
 
@@ -32,7 +32,7 @@ export async function getDeletion(services: Services, { userId }: Actor): Promis
     .select('state')
     .where('userId', '=', userId)
     .executeTakeFirst();
-  const leftCents = (await ownAccountOf(db, userId))?.leftCents ?? 0;
+  const leftCents = (await ownAccountOf(db, userId, clock.now()))?.leftCents ?? 0;
   return {
     state: request?.state ?? null,
     leftCents,

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Tx } from '../../platform/database';
 import { notify } from '../notifications/notify';
 
-const noRecipient = {
+export const noRecipient = {
   name: '',
   nickname: null,
   bankCode: null,
@@ -13,7 +13,7 @@ const noRecipient = {
   iban: null,
 };
 
-const ownAccount = (tx: Tx, userId: string) =>
+export const ownAccount = (tx: Tx, userId: string) =>
   tx.selectFrom('accounts').select('id').where('ownerId', '=', userId);
 
 /**
@@ -60,11 +60,16 @@ export async function erase(tx: Tx, userId: string) {
     .set({ state: 'removed', nickname: null, invitedEmail: null, timeZone: 'UTC', dueAt: null })
     .where('userId', '=', userId)
     .execute();
+  await tx
+    .updateTable('transfers')
+    .set({ recipient: sql`recipient || '{"nickname": null}'` })
+    .where('userId', '=', userId)
+    .execute();
   await tx.updateTable('recipients').set(noRecipient).where('ownerId', '=', userId).execute();
   await tx
     .updateTable('users')
     // No address has this shape, so the real one is free to sign up afresh.
-    .set({ erased: true, email: userId, previousEmail: null, noticeChoices: {} })
+    .set({ erased: true, email: userId, noticeChoices: {} })
     .set({ legalName: null, dob: null, country: null, address: null, kycRejection: null })
     .set({ documentNumberHash: null, pinHash: null, previousPinHash: null })
     .where('id', '=', userId)
@@ -78,37 +83,4 @@ export async function erase(tx: Tx, userId: string) {
     address,
     documentNumberHash: documentNumberHash?.toString('hex'),
   };
-}
-
-/** At the retention date the money records lose every name and number. Their amounts stay. */
-export async function purge(tx: Tx, userId: string): Promise<void> {
-  const accounts = tx.selectFrom('memberships').select('accountId').where('userId', '=', userId);
-  await tx
-    .updateTable('transactions')
-    .set({ counterparty: '' })
-    .where('accountId', 'in', accounts)
-    .where('userId', '=', userId)
-    .execute();
-  await tx
-    .updateTable('transfers')
-    .set({ recipient: sql`recipient || ${noRecipient}::jsonb`, destinationKey: '' })
-    .where('userId', '=', userId)
-    .execute();
-  await tx
-    .updateTable('quotes')
-    .set({ destinationKey: '' })
-    .where('id', 'in', tx.selectFrom('transfers').select('quoteId').where('userId', '=', userId))
-    .execute();
-  await tx
-    .updateTable('deposits')
-    .set({ memo: null })
-    .where('accountId', 'in', ownAccount(tx, userId))
-    .execute();
-  await tx.updateTable('cards').set({ last4: null }).where('userId', '=', userId).execute();
-  await tx.updateTable('accounts').set({ timeZone: 'UTC' }).where('ownerId', '=', userId).execute();
-  await tx
-    .updateTable('users')
-    .set({ customerId: null, cardHolderId: null, kycAttemptId: null })
-    .where('id', '=', userId)
-    .execute();
 }

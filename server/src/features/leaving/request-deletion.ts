@@ -4,7 +4,6 @@ import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { notify } from '../notifications/notify';
-import { payRewards } from '../rewards/pay-rewards';
 import { createQuote } from '../transfers/create-quote';
 import { sendQuote } from '../transfers/create-transfer';
 import { alwaysPayableCents, ownAccountOf } from './deletion-status';
@@ -15,7 +14,7 @@ export async function quoteClosingPayout(
   actor: Actor,
   { recipientId }: { recipientId: string },
 ) {
-  const account = await ownAccountOf(services.db, actor.userId);
+  const account = await ownAccountOf(services.db, actor.userId, services.clock.now());
   if (!account || account.leftCents <= 0) refuse('not_found');
   return createQuote(
     services,
@@ -40,18 +39,12 @@ export async function requestDeletion(
   await services.db.transaction().execute(async (tx) => {
     await lockEverythingOf(tx, userId);
     const now = services.clock.now();
-    const account = await ownAccountOf(tx, userId);
+    const account = await ownAccountOf(tx, userId, now);
     if (account) {
       const { id: accountId, leftCents, rewards } = account;
       if (account.status === 'frozen') refuse('account_frozen');
       if (leftCents < 0) refuse({ code: 'balance_owed', owedCents: -leftCents });
-      if (rewards.month && rewards.cents > 0)
-        await payRewards(tx, {
-          accountIds: [accountId],
-          month: rewards.month,
-          occasion: `closing:${randomUUID()}`,
-          now,
-        });
+      await rewards.pay(tx);
 
       if (leftCents > 0 && quoteId) {
         const sent = await sendQuote(tx, services.clock, actor, {

@@ -1,5 +1,5 @@
 import { accessRefusal, may, refuse, type Permission, type Standing } from '@family/core';
-import type { Database } from '../../platform/database';
+import type { Database, Tx } from '../../platform/database';
 import type { Actor } from '../../services';
 
 // Every route about an account decides access here, from the session's user and their Membership.
@@ -44,4 +44,16 @@ export async function requireVisible<Thing extends { accountId: string; userId: 
   if (!thing) refuse('not_found');
   const member = await requireAccess(db, actor, thing.accountId, 'view_own');
   return maySeeActivityOf(member, thing.userId) ? thing : refuse('not_found');
+}
+
+/** Nothing new begins for someone who has asked for deletion. The user or their account must be locked. */
+export async function requireStaying(tx: Tx, userId: string): Promise<void> {
+  if (
+    await tx
+      .selectFrom('deletionRequests')
+      .select('id')
+      .where('userId', '=', userId)
+      .executeTakeFirst()
+  )
+    refuse('leaving');
 }

@@ -3,7 +3,7 @@ import { lockUser } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { notify } from '../notifications/notify';
-import { activeMembers } from './access';
+import { activeMembers, requireStaying } from './access';
 import { openInvitationsTo } from './invitations';
 
 interface Opening {
@@ -49,6 +49,7 @@ async function open(tx: Tx, opening: Opening) {
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   if (existing || !country) return existing;
+  await requireStaying(tx, userId);
 
   const account = await tx
     .insertInto('accounts')

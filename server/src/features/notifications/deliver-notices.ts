@@ -53,7 +53,8 @@ async function mailAll({ db, mail, settings }: Services, keys: NoticeKey[]) {
     const { subject, text } = describeNotice(t, notice);
     const link = settings.appUrl + screenOfNotice(notice.kind, notice.aboutId);
     try {
-      await mail.send({ to: notice.email, subject, text: `${text}\n\n${link}` });
+      for (const to of [notice.values.formerEmail ?? [], notice.email].flat())
+        await mail.send({ to, subject, text: `${text}\n\n${link}` });
       await db
         .updateTable('notifications')
         .set({ mailed: true })
@@ -96,8 +97,8 @@ async function pushAll({ db, push }: Services, keys: NoticeKey[]) {
     if (typeof outcome === 'object') sessionByTicket[outcome.ticket] = sessionId;
   }
   await db.transaction().execute(async (tx) => {
-    await tx.updateTable('notifications').set({ pushed: true }).where(among(wanted)).execute();
     await forgetTokens(tx, gone);
+    await tx.updateTable('notifications').set({ pushed: true }).where(among(wanted)).execute();
     await enqueue(tx, 'forgetGoneDevices', { sessionByTicket }, RECEIPT_DELAY_MINUTES);
   });
 }

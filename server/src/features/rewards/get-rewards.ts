@@ -50,7 +50,7 @@ export async function getRewards(
   ).map((start) => monthOf(start, 'UTC'));
   return {
     rate: account.rewardRate,
-    totalCents: account.paidCents + unpaid.cents,
+    totalCents: account.paidCents + centsForMicros(unpaid.micros),
     nextPayoutOn: nextMonthStart(subHours(now, PAID_AFTER_HOURS), 'UTC').toISOString().slice(0, 10),
     months: months.map((month) => ({
       month,

@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { centsForMicros } from '@family/core';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { post, type Posting } from '../../ledger/post';
 import type { Database, Tx } from '../../platform/database';
 import { notify } from '../notifications/notify';
+import { accrualsToCome } from './accruals';
 
 interface Payout {
   accountIds: string[];
@@ -78,5 +79,32 @@ export async function unpaidRewards(db: Database, accountId: string) {
     )
     .where('paid', '=', false)
     .executeTakeFirstOrThrow();
-  return { cents: centsForMicros(micros), month };
+  return { micros, month };
+}
+
+/** All that an account has earned and not been paid, up to the last midnight, for when it closes. */
+export async function closingRewards(db: Database, accountId: string, now: Date) {
+  const unpaid = await unpaidRewards(db, accountId);
+  const toCome = await accrualsToCome(db, accountId, now);
+  const month = unpaid.month ?? toCome[0]?.date.slice(0, 7);
+  return {
+    cents: centsForMicros(
+      toCome.reduce((micros, day) => micros + day.accruedMicros, unpaid.micros),
+    ),
+    async pay(tx: Tx) {
+      if (toCome.length > 0)
+        await tx
+          .insertInto('rewardAccruals')
+          .values(toCome)
+          .onConflict((conflict) => conflict.doNothing())
+          .execute();
+      if (month)
+        await payRewards(tx, {
+          accountIds: [accountId],
+          month,
+          occasion: `closing:${randomUUID()}`,
+          now,
+        });
+    },
+  };
 }

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns';
 import { sql } from 'kysely';
-import type { Database } from '../../platform/database';
 import type { Services } from '../../services';
+import { accrue, readCalendar } from './accruals';
 import { payRewards } from './pay-rewards';
 
 // Days and months are UTC. A day closes an hour after it ends, by when every posting dated in it
@@ -26,42 +26,6 @@ export async function runDueRewards(services: Services, now: Date): Promise<void
       await accrue(services.db, day);
     }
   }
-}
-
-const readCalendar = (db: Database) =>
-  db
-    .selectFrom('rewardCalendar')
-    .select('paidBefore')
-    .select(
-      sql<
-        string | null
-      >`coalesce(next_day, (select (posted_at at time zone 'UTC')::date from postings order by id limit 1))`.as(
-        'day',
-      ),
-    )
-    .executeTakeFirstOrThrow();
-
-/**
- * One statement moves the calendar on and accrues for every account, so a second server finds the
- * day gone. The balance at the day's end is today's, less what has been posted since.
- */
-async function accrue(db: Database, day: string): Promise<void> {
-  const end = addHours(new Date(day), 24);
-  await sql`
-    with turn as (
-      update reward_calendar set next_day = ${day}::date + 1
-      where next_day is null or next_day = ${day} returning 1
-    ), since as (
-      select account_id as id, sum(amount_cents)::bigint as cents from entries
-      where posted_at >= ${end} and coalesce(earns_from, posted_at) >= ${end} and book = 'customer'
-      group by 1
-    ), closing as (
-      select id, reward_rate, balance_cents - coalesce(cents, 0) as cents
-      from accounts left join since using (id) where status <> 'closed'
-    )
-    insert into reward_accruals (account_id, date, balance_cents, accrued_micros)
-    select id, ${day}, cents, div(cents * 10000 * reward_rate, 365)
-    from closing where cents > 0 and exists (select from turn)`.execute(db);
 }
 
 async function payMonthBefore({ db, clock }: Services, first: string): Promise<void> {

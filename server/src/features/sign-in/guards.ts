@@ -2,7 +2,7 @@ import { check, contract, field, refuse } from '@family/core';
 import { implement } from '@orpc/server';
 import type { Actor, Caller, Services } from '../../services';
 import { checkDeviceSecret } from './biometrics';
-import { checkPin, resetHoldOf } from './pin';
+import { checkPin, hasPin, resetHoldOf } from './pin';
 import { authenticate } from './sessions';
 
 interface RequestContext {
@@ -26,7 +26,7 @@ export const guarded = routes.use(async ({ context, procedure, next }, input) =>
   const actor = (await authenticate(context.services, token)) ?? refuse('session_expired');
   const { services } = context;
   const { guard, decidesResetHold } = procedure['~orpc'].meta;
-  if (guard === 'pin') {
+  if (guard === 'pin' || (guard === 'pin_if_set' && (await hasPin(services.db, actor)))) {
     await confirm(services, actor, input);
     const hold = decidesResetHold
       ? null

@@ -23,6 +23,15 @@ export async function setPin(services: Services, tx: Tx, actor: Actor, pin: stri
   await markKnowsPin(tx, actor);
 }
 
+export async function hasPin(db: Database, { userId }: Actor): Promise<boolean> {
+  const { pinHash } = await db
+    .selectFrom('users')
+    .select('pinHash')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return pinHash !== null;
+}
+
 /** The refusal that guarded acts meet in the day after a reset. */
 export async function resetHoldOf(
   db: Database,
@@ -63,7 +72,11 @@ export async function checkPin(services: Services, actor: Actor, pin: string): P
 }
 
 const markKnowsPin = (tx: Tx, actor: Actor) =>
-  tx.updateTable('sessions').set({ knowsPin: true }).where('id', '=', actor.sessionId).execute();
+  tx
+    .updateTable('sessions')
+    .set({ knowsPin: true, pinMisses: 0, pinLockedUntil: null })
+    .where('id', '=', actor.sessionId)
+    .execute();
 
 const locked = (until: Date): Refusal => ({ code: 'pin_locked', until: until.toISOString() });
 

@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+import type { Tx } from '../../platform/database';
+import { noRecipient, ownAccount } from './erase';
+
+/** At the retention date the money records lose every name and number. Their amounts stay. */
+export async function purge(tx: Tx, userId: string): Promise<void> {
+  const accounts = tx.selectFrom('memberships').select('accountId').where('userId', '=', userId);
+  await tx
+    .updateTable('transactions')
+    .set({ counterparty: '' })
+    .where('accountId', 'in', accounts)
+    .where('userId', '=', userId)
+    .execute();
+  await tx
+    .updateTable('transfers')
+    .set({ recipient: sql`recipient || ${noRecipient}::jsonb`, destinationKey: '' })
+    .where('userId', '=', userId)
+    .execute();
+  await tx
+    .updateTable('quotes')
+    .set({ destinationKey: '' })
+    .where('id', 'in', tx.selectFrom('transfers').select('quoteId').where('userId', '=', userId))
+    .execute();
+  await tx
+    .updateTable('deposits')
+    .set({ memo: null })
+    .where('accountId', 'in', ownAccount(tx, userId))
+    .execute();
+  await tx.updateTable('cards').set({ last4: null }).where('userId', '=', userId).execute();
+  await tx.updateTable('accounts').set({ timeZone: 'UTC' }).where('ownerId', '=', userId).execute();
+  await tx
+    .updateTable('users')
+    .set({ customerId: null, cardHolderId: null, kycAttemptId: null })
+    .where('id', '=', userId)
+    .execute();
+}

@@ -1,0 +1,60 @@
+import { addHours } from 'date-fns';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
+import type { Database } from '../../platform/database';
+import type { RewardAccruals } from '../../platform/tables';
+
+export const readCalendar = (db: Database) =>
+  db
+    .selectFrom('rewardCalendar')
+    .select('paidBefore')
+    .select(
+      sql<
+        string | null
+      >`coalesce(next_day, (select (posted_at at time zone 'UTC')::date from postings order by id limit 1))`.as(
+        'day',
+      ),
+    )
+    .executeTakeFirstOrThrow();
+
+const endOf = (day: string) => addHours(new Date(day), 24);
+
+/**
+ * What a day accrues, rounded down to micros. The balance at its end is today's, less what has been
+ * posted since. An account stops earning when its owner asks for deletion.
+ */
+const accrualsOn = (day: string, accounts: RawBuilder<boolean>) => sql<
+  Omit<Selectable<RewardAccruals>, 'paid'>
+>`
+  select id as account_id, ${day}::date as date, cents as balance_cents,
+    div(cents * 10000 * reward_rate, 365)::bigint as accrued_micros
+  from (
+    select id, reward_rate, balance_cents - coalesce(since.cents, 0) as cents
+    from accounts left join (
+      select account_id as id, sum(amount_cents)::bigint as cents from entries
+      where posted_at >= ${endOf(day)} and coalesce(earns_from, posted_at) >= ${endOf(day)} and book = 'customer'
+      group by 1
+    ) as since using (id)
+    where ${accounts} and not exists (select from deletion_requests where user_id = owner_id)
+  ) as closing
+  where cents > 0`;
+
+/** One statement moves the calendar on and accrues for every account, so a second server finds the day gone. */
+export async function accrue(db: Database, day: string): Promise<void> {
+  await sql`
+    with turn as (
+      update reward_calendar set next_day = ${day}::date + 1
+      where next_day is null or next_day = ${day} returning 1
+    )
+    insert into reward_accruals (account_id, date, balance_cents, accrued_micros)
+    ${accrualsOn(day, sql`exists (select from turn)`)}`.execute(db);
+}
+
+/** For one account, the days that have ended and that the calendar has yet to reach. */
+export async function accrualsToCome(db: Database, accountId: string, now: Date) {
+  const accruals = [];
+  let { day } = await readCalendar(db);
+  for (; day && endOf(day) <= now; day = endOf(day).toISOString().slice(0, 10)) {
+    accruals.push(...(await accrualsOn(day, sql`id = ${accountId}`).execute(db)).rows);
+  }
+  return accruals;
+}
