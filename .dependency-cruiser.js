@@ -4,6 +4,7 @@ const serverLayers = [
   ['sign-in', 'membership'],
   ['live', 'identity', 'accounts', 'receiving', 'recipients', 'inbox', 'security'],
   ['transfers', 'cards', 'rewards'],
+  ['plans', 'documents', 'cases'],
   ['family', 'partner-events'],
   ['leaving'],
 ];

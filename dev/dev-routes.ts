@@ -9,6 +9,7 @@ import {
   rejectionReasons,
   visibilities,
 } from '@family/core';
+import { answerCase } from '@family/server';
 import { number, type AnyObjectSchema, type InferType } from 'yup';
 import { approvedPerson, deposit } from './people';
 import { readSandboxState } from './sandbox-state';
@@ -20,7 +21,7 @@ import { changePurchase, purchaseActs, swipe } from './stand-ins/purchases';
 import { decideIdentity } from './stand-ins/verification';
 import type { World } from './world';
 
-const { choice, flag, group, id, line, minorUnits, text } = field;
+const { choice, flag, group, id, line, matching, minorUnits, text } = field;
 
 const TEN_YEARS_IN_SECONDS = 10 * 365 * 24 * 60 * 60;
 
@@ -65,6 +66,11 @@ const bodies = {
     state: choice(depositStates).required(),
   }),
   identity: group({ userId: id(), rejection: choice(rejectionReasons) }),
+  caseAnswer: group({
+    caseId: id(),
+    answer: line(1_000).required(),
+    creditCents: minorUnits().min(0, 'negative'),
+  }),
   payoutReturn: group({ transferId: id() }),
   clock: group({ advanceSeconds: number().strict().required().min(0).max(TEN_YEARS_IN_SECONDS) }),
   behaviour: group(
@@ -115,6 +121,9 @@ export function serveDevRoutes(world: World): void {
   control('purchases/change', bodies.purchaseChange, (change) =>
     changePurchase(outside, world.postWebhook, change),
   );
+  control('cases/answer', bodies.caseAnswer, (answer) =>
+    world.services.db.transaction().execute((tx) => answerCase(tx, outside.clock, answer)),
+  );
   control('clock', bodies.clock, ({ advanceSeconds }) => world.advance(advanceSeconds));
   control('behaviour', bodies.behaviour, (changes) => world.behave(changes));
 
@@ -126,6 +135,15 @@ export function serveDevRoutes(world: World): void {
       .where('to', '=', email)
       .orderBy('id', 'desc')
       .execute();
+  });
+  http.get('/dev/attachment', async ({ query }, reply) => {
+    const { mail } = read(group({ mail: matching(/^\d{1,9}$/).required() }), query);
+    const found = await outside.store
+      .selectFrom('outside.mail')
+      .select('pdf')
+      .where('id', '=', Number(mail))
+      .executeTakeFirst();
+    return found?.pdf ? reply.type('application/pdf').send(found.pdf) : refuse('not_found');
   });
   http.get<{ Querystring: { userId?: string } }>('/dev/state', ({ query }) =>
     readSandboxState(world, query.userId),

@@ -48,8 +48,15 @@ export async function readSandboxState({ services: { db }, outside }: World, use
     },
     mail: await store
       .selectFrom('outside.mail')
-      .selectAll()
+      .select(['id', 'to', 'subject', 'text', sql<boolean>`pdf is not null`.as('hasPdf')])
       .orderBy('id', 'desc')
+      .limit(SHOWN)
+      .execute(),
+    cases: await db
+      .selectFrom('cases')
+      .select(['id', 'kind', 'message', 'amountCents'])
+      .where('answeredAt', 'is', null)
+      .orderBy('openedAt', 'desc')
       .limit(SHOWN)
       .execute(),
     pushes: await store

@@ -26,6 +26,8 @@ const sampleSettings: Settings = {
   providerName: 'Sample Provider, Inc.',
   partnerBank: 'Sample Partner Bank',
   supportEmail: 'support@sample-provider.example',
+  supportPhone: '800-555-0100',
+  regulator: 'Sample State Regulator, 800-555-0199, regulator.example',
   appUrl: 'https://app.sample-provider.example',
   partnerTimeLimitMs: 2_000,
   // A laptop that is also bundling the app can be slow to decide.

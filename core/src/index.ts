@@ -1,6 +1,8 @@
 export * from './contract/accounts';
 export type * from './contract/cards';
+export * from './contract/cases';
 export { contract } from './contract/contract';
+export type * from './contract/documents';
 export * from './contract/family';
 export * as field from './contract/fields';
 export type { Confirmation } from './contract/fields';
@@ -8,6 +10,7 @@ export * from './contract/identity';
 export type * from './contract/leaving';
 export * from './contract/live';
 export type * from './contract/notifications';
+export type * from './contract/plans';
 export * from './contract/receiving';
 export * from './contract/recipients';
 export type * from './contract/rewards';
@@ -33,11 +36,14 @@ export * from './money/format';
 export * from './refusals';
 
 export * from './rules/access';
+export * from './rules/days';
 export * from './rules/destination';
 export * from './rules/eligibility';
 export * from './rules/family';
+export * from './rules/help';
 export * from './rules/notices';
 export * from './rules/pin-lock';
+export * from './rules/plan';
 export * from './rules/purchase';
 export * from './rules/quote';
 export * from './rules/send';
@@ -45,4 +51,5 @@ export * from './rules/transfer-states';
 
 export * from './translations/countries';
 export * from './translations/field-problem';
+export * from './translations/languages';
 export * from './translations/translator';

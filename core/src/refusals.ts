@@ -29,10 +29,15 @@ export const refusalStatus = {
   request_answered: 409,
   email_taken: 409,
   leaving: 409,
+  occurrence_over: 409,
+  plan_changed: 409,
+  case_answered: 409,
   withdraw_first: 409,
   balance_owed: 409,
   too_large: 413,
   too_many_recipients: 422,
+  too_many_plans: 422,
+  too_late_to_report: 422,
   amount_too_small: 422,
   amount_too_large: 422,
   insufficient_balance: 422,
@@ -58,6 +63,8 @@ interface Details {
   pin_locked: { until: string };
   too_many_requests: { until: string };
   too_many_recipients: { most: number };
+  too_many_plans: { most: number };
+  too_late_to_report: { days: number };
   amount_too_small: { minCents: number };
   amount_too_large: { maxCents: number };
   insufficient_balance: { feeCents: number };

@@ -7,7 +7,7 @@ import {
 } from '@family/core';
 
 const locale = navigator.language;
-const { t } = createTranslator({ locale });
+const { t } = createTranslator({ language: 'en', locale });
 
 export const money = (minor: number, currency: string) => formatMoney(minor, { currency, locale });
 

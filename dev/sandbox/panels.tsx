@@ -8,7 +8,7 @@ type Props = { state: SandboxState };
 export const MailPanel = ({ state }: Props) => (
   <Panel title="Mail inbox">
     <ul>
-      {state.mail.map(({ id, to, subject, text }) => {
+      {state.mail.map(({ id, to, subject, text, hasPdf }) => {
         const [words, code] = subject.split(/(\d{6})$/);
         const link = /\/invitations\/[\w-]+/.exec(text)?.[0];
         return (
@@ -21,6 +21,11 @@ export const MailPanel = ({ state }: Props) => (
               </summary>
               <p>{text}</p>
             </details>
+            {hasPdf && (
+              <a href={`/dev/attachment?mail=${id}`} target="_blank">
+                PDF
+              </a>
+            )}
             {link && (
               <button onClick={() => tellPhone('Second phone', { open: link })}>
                 Open on second phone
@@ -77,6 +82,40 @@ export const PayoutsPanel = ({ state }: Props) => (
           </span>
           {payout.state === 'completed' && (
             <Action label="Return" act={() => tell('payouts/return', { transferId })} />
+          )}
+        </li>
+      ))}
+    </ul>
+  </Panel>
+);
+
+export const SupportPanel = ({ state }: Props) => (
+  <Panel title="Support">
+    {state.cases.length === 0 && <p className="soft">No case is open.</p>}
+    <ul>
+      {state.cases.map(({ id: caseId, kind, message, amountCents }) => (
+        <li key={caseId}>
+          <span>
+            {kind.replace('_', ' ')}
+            <small>{message}</small>
+          </span>
+          <Action
+            label="Answer"
+            act={() =>
+              tell('cases/answer', { caseId, answer: 'We looked into it, and found no error.' })
+            }
+          />
+          {amountCents !== null && amountCents < 0 && (
+            <Action
+              label="Refund"
+              act={() =>
+                tell('cases/answer', {
+                  caseId,
+                  answer: 'You were right, and we are sorry.',
+                  creditCents: -amountCents,
+                })
+              }
+            />
           )}
         </li>
       ))}

@@ -3,7 +3,14 @@ import type { SandboxState } from '../sandbox-state';
 import { CardPanel } from './card-panel';
 import { Action, Options, Panel, tell } from './controls';
 import { DepositsPanel } from './deposits-panel';
-import { ClockPanel, FaultsPanel, IdentityPanel, MailPanel, PayoutsPanel } from './panels';
+import {
+  ClockPanel,
+  FaultsPanel,
+  IdentityPanel,
+  MailPanel,
+  PayoutsPanel,
+  SupportPanel,
+} from './panels';
 import { Phone, phoneNames, tellPhone, useReadyPhones } from './phone';
 
 export function Sandbox() {
@@ -72,6 +79,7 @@ export function Sandbox() {
             <ClockPanel state={state} />
             <PayoutsPanel state={state} />
             <IdentityPanel state={state} />
+            <SupportPanel state={state} />
             <FaultsPanel state={state} />
           </div>
         )}

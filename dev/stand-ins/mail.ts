@@ -5,9 +5,12 @@ import type { Surroundings } from './surroundings';
 
 /** Writes to the log, and keeps each message for the sandbox's inbox. */
 export const mailStandIn = ({ store, behaviour }: Surroundings, log: FastifyBaseLogger): Mail => ({
-  async send(message) {
+  async send({ attachment, ...message }) {
     await misbehave(behaviour.mail);
-    await store.insertInto('outside.mail').values(message).execute();
+    await store
+      .insertInto('outside.mail')
+      .values({ ...message, pdf: attachment?.content })
+      .execute();
     log.info(`Mail to ${message.to}: ${message.subject}`);
   },
 });

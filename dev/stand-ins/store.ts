@@ -17,7 +17,7 @@ export type Source = 'payments' | 'verification';
 
 interface Tables {
   'outside.world': { clockOffsetMs: number; behaviour: Partial<Behaviour> };
-  'outside.mail': MailMessage & { id: Generated<number> };
+  'outside.mail': Omit<MailMessage, 'attachment'> & { id: Generated<number>; pdf: Buffer | null };
   'outside.pushes': PushMessage & { id: Generated<number> };
   'outside.checks': { attemptId: string; customerId: string; dueAt: Date };
   'outside.deposits': {
@@ -51,7 +51,7 @@ export async function openStore(databaseUrl: string, log: FastifyBaseLogger): Pr
     create schema if not exists outside;
     create table if not exists outside.world as
       select 0::bigint as clock_offset_ms, '{}'::jsonb as behaviour;
-    create table if not exists outside.mail (id bigserial primary key, "to" text, subject text, text text);
+    create table if not exists outside.mail (id bigserial primary key, "to" text, subject text, text text, pdf bytea);
     create table if not exists outside.pushes (id bigserial primary key, token text, title text, body text, data json);
     create table if not exists outside.checks (attempt_id text primary key, customer_id text, due_at timestamptz);
     create table if not exists outside.deposits (seq bigserial, id text primary key, event json, due_at timestamptz);

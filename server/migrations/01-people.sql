@@ -22,6 +22,8 @@ create table users (
   -- After a reset: when its hold ends, and the PIN that undoing it brings back.
   reset_hold_until timestamptz,
   previous_pin_hash bytea,
+  language text not null default 'en',
+  locale text not null default 'en-US',
   notice_choices jsonb not null default '{}',
   inbox_read_through bigint not null default 0,
   erased boolean not null default false,

@@ -4,6 +4,10 @@ create table accounts (
   id uuid primary key default gen_random_uuid(),
   owner_id uuid not null unique references users,
   balance_cents bigint not null default 0,
+  -- All the fees that it has paid and not had back.
+  fees_cents bigint not null default 0,
+  -- Its entries are never dated before this, even by a server whose clock is behind.
+  last_posted_at timestamptz,
   currency char(3) not null default 'USD' check (currency = 'USD'),
   reward_rate numeric(7, 6) not null default 0.03,
   status account_status not null default 'active',

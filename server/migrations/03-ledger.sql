@@ -14,14 +14,20 @@ create table postings (
 -- Only a customer's book has a balance row, so nothing queues on ours.
 create type book as enum (
   'customer', 'bank_partner', 'payouts_in_flight', 'fees', 'card_partner', 'card_holds', 'rewards',
-  'owed_to_customers'
+  'owed_to_customers',
+  'support_credits'
 );
 
 create table entries (
+  seq bigint generated always as identity,
   posting_id bigint not null references postings,
   book book not null,
   account_id uuid references accounts,
   amount_cents bigint not null,
+  -- The account's own two figures after it, so that no statement has to add up the past.
+  balance_cents bigint,
+  fees_cents bigint,
+  original_minor bigint,
   -- The row that a customer sees of it.
   transaction_id uuid,
   posted_at timestamptz not null,
@@ -30,6 +36,7 @@ create table entries (
   check ((book = 'customer') = (account_id is not null))
 );
 create index on entries using brin (posted_at);
+create index on entries (account_id, posted_at, seq) where account_id is not null;
 
 create function refuse_unbalanced_postings() returns trigger language plpgsql as $$
 begin
@@ -68,6 +75,7 @@ create table transactions (
   original_minor bigint,
   original_currency text,
   counterparty text not null,
+  label bigint not null default 0,
   rail text not null,
   ref_id uuid not null,
   state transaction_state not null,
@@ -79,6 +87,19 @@ create table transactions (
 create index on transactions (account_id, occurred_at, seq);
 create index on transactions (account_id, user_id, type, occurred_at, seq);
 create index on transactions (ref_id);
+create index on transactions (account_id, label, occurred_at, seq);
+create index on transactions (account_id, abs(amount_cents), occurred_at, seq);
+create index on transactions (account_id, original_minor, occurred_at, seq) where original_minor is not null;
+
+-- The names and notes in an account's transactions, each once, so that a search reads these few.
+create table labels (
+  account_id uuid not null,
+  label bigint not null,
+  user_id uuid not null,
+  type transaction_type not null,
+  words text not null,
+  primary key (account_id, label)
+);
 
 -- The one change allowed is the purge, which blanks the counterparty's name.
 create trigger posted_is_final before update on transactions for each row

@@ -20,6 +20,8 @@ create table recipients (
 );
 create index on recipients (owner_id, deleted_at);
 
+create type quote_side as enum ('source', 'target');
+
 create table quotes (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users,
@@ -29,6 +31,7 @@ create table quotes (
   source_cents bigint not null,
   target_currency payout_currency not null,
   target_minor bigint not null,
+  typed_side quote_side not null,
   rate numeric(14, 6) not null,
   fee_cents bigint not null,
   rail payout_rail not null,
@@ -56,6 +59,9 @@ create table transfers (
   recipient jsonb not null,
   destination_key text not null,
   reference text not null,
+  note text,
+  -- The plan's occurrence that it was sent for.
+  occurrence_id uuid,
   state transfer_state not null,
   failure_reason text,
   timeline jsonb not null,
@@ -72,3 +78,4 @@ create table transfers (
 create index on transfers (due_at) where due_at is not null;
 create index on transfers (user_id, created_at);
 create index on transfers (user_id, destination_key, created_at);
+create index on transfers (occurrence_id) where occurrence_id is not null;

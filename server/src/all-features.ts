@@ -2,6 +2,9 @@ import type { TaskList } from 'graphile-worker';
 import { accountRoutes } from './features/accounts/routes';
 import { cardRoutes } from './features/cards/routes';
 import { syncDueCards } from './features/cards/sync-due-cards';
+import { caseRoutes } from './features/cases/routes';
+import { mailReceipt } from './features/documents/receipts';
+import { documentRoutes } from './features/documents/routes';
 import { forgetOldInvitations } from './features/family/invite';
 import { mailInvitation } from './features/family/mail-invitation';
 import { convertDueLimits } from './features/family/monthly-limit';
@@ -13,6 +16,8 @@ import { leavingRoutes } from './features/leaving/routes';
 import { refreshDueRates } from './features/membership/recent-rates';
 import { deliverNotices, forgetGoneDevices } from './features/notifications/deliver-notices';
 import { retryDueEvents } from './features/partner-events/take-event';
+import { offerDuePlans } from './features/plans/offer-plans';
+import { planRoutes } from './features/plans/routes';
 import { issueDueDetails } from './features/receiving/issue-due-details';
 import { receivingRoutes } from './features/receiving/routes';
 import { recipientRoutes } from './features/recipients/routes';
@@ -33,6 +38,9 @@ export const router = {
   receiving: receivingRoutes,
   recipients: recipientRoutes,
   transfers: transferRoutes,
+  plans: planRoutes,
+  documents: documentRoutes,
+  cases: caseRoutes,
   cards: cardRoutes,
   family: familyRoutes,
   limitRequests: limitRequestRoutes,
@@ -49,6 +57,7 @@ export const dueWork = [
   syncDueCards,
   refreshDueRates,
   convertDueLimits,
+  offerDuePlans,
   runDueRewards,
   advanceDueDeletions,
   retryDueEvents,
@@ -60,5 +69,6 @@ export const dueWork = [
 export const jobsOf = (services: Services): TaskList => ({
   deliverNotices: (job) => deliverNotices(services, job),
   forgetGoneDevices: (job) => forgetGoneDevices(services, job),
+  mailReceipt: (job) => mailReceipt(services, job),
   mailInvitation: (job) => mailInvitation(services, job),
 });

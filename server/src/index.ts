@@ -3,6 +3,7 @@ export { expoPush } from './adapters/expo-push';
 export { smtpMail } from './adapters/smtp-mail';
 export { createServer } from './create-server';
 export { orderCard } from './features/cards/order-card';
+export { answerCase } from './features/cases/answer-case';
 export { inviteMember } from './features/family/invite';
 export { startSession } from './features/sign-in/sessions';
 export { audit } from './ledger/audit';

@@ -32,6 +32,9 @@ export type Settings = typeof defaultSettings & {
   providerName: string;
   partnerBank: string;
   supportEmail: string;
+  supportPhone: string;
+  /** The state regulator's name, phone and website, for receipts. */
+  regulator: string;
   /** The web app's origin, which links in mail lead to. */
   appUrl: string;
   /** Addresses or ranges of the proxies in front. Unlisted, all their callers share a rate limit. */

@@ -4,7 +4,7 @@ import { payoutRails } from '../rules/quote';
 import { accountStatuses } from '../rules/send';
 import { transferStates } from '../rules/transfer-states';
 import { spending } from './family';
-import { choice, group, id, instant, matching, timeZone } from './fields';
+import { choice, group, id, instant, line, matching, timeZone } from './fields';
 import { depositRails, depositStates } from './receiving';
 import * as reply from './reply-fields';
 import { route } from './route';
@@ -35,7 +35,7 @@ const transaction = reply.record({
   originalMinor: reply.integer().nullable(),
   originalCurrency: reply.text().nullable(),
   counterparty: reply.text(),
-  rail: reply.oneOf([...depositRails, ...payoutRails, 'card', 'rewards', 'remainder']),
+  rail: reply.oneOf([...depositRails, ...payoutRails, 'card', 'rewards', 'remainder', 'support']),
   /** The transfer, deposit or purchase behind it. */
   refId: reply.id(),
   state: reply.oneOf(['pending', 'posted', 'declined', 'held']),
@@ -72,6 +72,8 @@ const transactionQuery = group({
   limit: matching(/^([1-9]\d?|100)$/),
   type: choice(transactionTypes),
   userId: id().optional(),
+  /** A name, a note or an amount. */
+  search: line(60),
   from: instant(),
   before: instant(),
 });

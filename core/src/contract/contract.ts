@@ -1,9 +1,12 @@
 import { accounts } from './accounts';
 import { cards } from './cards';
+import { cases } from './cases';
+import { documents } from './documents';
 import { family, limitRequests } from './family';
 import { identity } from './identity';
 import { leaving } from './leaving';
 import { notifications } from './notifications';
+import { plans } from './plans';
 import { receiving } from './receiving';
 import { recipients } from './recipients';
 import { rewards } from './rewards';
@@ -19,6 +22,9 @@ export const contract = {
   receiving,
   recipients,
   transfers,
+  plans,
+  documents,
+  cases,
   cards,
   family,
   limitRequests,

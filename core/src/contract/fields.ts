@@ -88,6 +88,10 @@ export const minorUnits = () =>
     .positive('negative')
     .max(MAX_MINOR, 'too_large');
 
+/** One to `most` of something. */
+export const list = <Item>(item: yup.ISchema<Item>, most: number) =>
+  yup.array(item).typeError('invalid').required().min(1, 'required').max(most, 'too_many');
+
 /** What guarded routes ask for: the PIN, or the secret that the phone's biometrics release. */
 export const confirmation = group({ pin: typed(parseSixDigits), deviceSecret: line(100) });
 

@@ -1,13 +1,20 @@
 import type { InferType } from 'yup';
 import { parseNewPin } from '../input/credentials';
-import { isSsnOrItin, parseBirthDate, parseName, parseOfficialNumber } from '../input/identity';
+import {
+  isSsnOrItin,
+  parseDay,
+  parseLocale,
+  parseName,
+  parseOfficialNumber,
+} from '../input/identity';
 import { kycStates, visibilities } from '../rules/access';
 import { countryCodes } from '../translations/countries';
+import { languages } from '../translations/languages';
 import { statedLimit } from './family';
 import { choice, confirmation, country, flag, group, line, text, timeZone, typed } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
-import { checked, stripped } from './schema';
+import { checked, nothing, stripped } from './schema';
 
 export const documentTypes = ['passport', 'drivers_license', 'national_id'] as const;
 
@@ -33,7 +40,7 @@ const photo = () =>
 
 export const personalDetails = group({
   legalName: typed(parseName).required(),
-  dob: typed(parseBirthDate).required(),
+  dob: typed(parseDay).required(),
   country: country().required(),
   address: group({
     line1: line(100).required(),
@@ -145,6 +152,7 @@ const terms = reply.record({
   providerName: reply.text(),
   partnerBank: reply.text(),
   supportEmail: reply.text(),
+  supportPhone: reply.text(),
   feesCents: feeSchedule,
   unsupportedCountries: reply.list(reply.text()),
 });
@@ -154,6 +162,18 @@ export type Terms = InferType<typeof terms>;
 export const identity = {
   me: route('GET', '/v1/me', 'session', 'The signed-in person').output(stripped(me)),
 
+  setLanguage: route(
+    'PUT',
+    '/v1/me/language',
+    'session',
+    'Choose how mail, pushes and documents are written',
+  )
+    .input(
+      checked(
+        group({ language: choice(languages).required(), locale: typed(parseLocale).required() }),
+      ),
+    )
+    .output(nothing),
   terms: route('GET', '/v1/terms', 'public', 'The provider and its fees').output(stripped(terms)),
 
   submit: route(

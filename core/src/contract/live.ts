@@ -22,6 +22,8 @@ export const liveSubjects = [
   'card',
   'member',
   'family',
+  'plan',
+  'case',
 ] as const;
 
 export type LiveSubject = (typeof liveSubjects)[number];

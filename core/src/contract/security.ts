@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
 import { parseNewPin, parseSixDigits } from '../input/credentials';
-import { parseBirthDate, parseOfficialNumber } from '../input/identity';
+import { parseDay, parseOfficialNumber } from '../input/identity';
 import { confirmation, group, typed } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
@@ -12,7 +12,7 @@ const newPin = typed(parseNewPin).required();
 
 export const proofOfIdentity = group({
   code,
-  dob: typed(parseBirthDate).required(),
+  dob: typed(parseDay).required(),
   documentNumber: typed(parseOfficialNumber).required(),
 });
 

@@ -1,5 +1,6 @@
 import { parseEmail, parseSixDigits } from '../input/credentials';
-import { confirmation, group, line, typed } from './fields';
+import { languages } from '../translations/languages';
+import { choice, confirmation, group, line, typed } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
 import { checked, nothing, stripped } from './schema';
@@ -13,7 +14,7 @@ const sessionRequest = codeRequest.shape({
 
 export const signIn = {
   requestCode: route('POST', '/v1/sign-in/codes', 'public', 'Email a one-time code')
-    .input(checked(codeRequest))
+    .input(checked(codeRequest.shape({ language: choice(languages) })))
     .output(nothing),
 
   createSession: route('POST', '/v1/sessions', 'public', 'Trade the code for a session')

@@ -2,8 +2,9 @@ import { mixed, type InferType } from 'yup';
 import { payoutCurrencies } from '../money/currency';
 import { isRefusal } from '../refusals';
 import { payoutRails, sendWarnings } from '../rules/quote';
+import { LONGEST_NOTE } from '../rules/send';
 import { failureReasons, transferStates } from '../rules/transfer-states';
-import { confirmation, group, id, minorUnits } from './fields';
+import { confirmation, group, id, line, minorUnits } from './fields';
 import { recipientDetails } from './recipients';
 import * as reply from './reply-fields';
 import { route } from './route';
@@ -27,6 +28,8 @@ const priced = reply.record({
   targetMinor: reply.integer(),
   rate: reply.text(),
   feeCents: reply.integer(),
+  /** The amount that was typed. The other was derived from it. */
+  typedSide: reply.oneOf(['source', 'target']),
   rail: reply.oneOf(payoutRails),
 });
 
@@ -40,10 +43,13 @@ export const quote = priced.shape({
   warnings: reply.list(reply.oneOf(sendWarnings)),
 });
 
-const transfer = priced.shape({
+export const transfer = priced.shape({
   userId: reply.id(),
   quoteId: reply.id(),
   reference: reply.text(),
+  note: reply.text().nullable(),
+  /** The day by which the recipient has it, where they are. */
+  dateAvailable: reply.text(),
   state: reply.oneOf(transferStates),
   failureReason: reply.oneOf(failureReasons).nullable(),
   /** Cancel came after dispatch, so the partner's word decides. */
@@ -53,6 +59,15 @@ const transfer = priced.shape({
   updatedAt: reply.instant(),
 });
 
+/** Someone to send to, and exactly one of the two amounts. */
+export const preparedSend = reply.record({
+  recipientId: reply.id(),
+  recipient: recipientDetails,
+  sourceCents: reply.integer().optional(),
+  targetMinor: reply.integer().optional(),
+});
+
+export type PreparedSend = InferType<typeof preparedSend>;
 export type QuoteRequest = InferType<typeof quoteRequest>;
 export type Quote = InferType<typeof quote>;
 export type Transfer = InferType<typeof transfer>;
@@ -67,6 +82,12 @@ export const transfers = {
     .input(byAccount)
     .output(stripped(reply.record({ sourceCents: reply.integer().nullable() }))),
 
+  recent: route(
+    'GET',
+    '/v1/recent-sends',
+    'session',
+    'The last send to each of a few recipients',
+  ).output(stripped(reply.record({ items: reply.list(preparedSend) }))),
   quote: route('POST', '/v1/quotes', 'session', 'Price a send, given exactly one of its amounts')
     .input(checked(quoteRequest))
     .output(stripped(quote)),
@@ -78,7 +99,7 @@ export const transfers = {
     'Send a quote. An id sent again returns its transfer',
   )
     .meta({ guard: 'pin', decidesResetHold: true })
-    .input(checked(group({ id: id(), quoteId: id(), confirmation })))
+    .input(checked(group({ id: id(), quoteId: id(), note: line(LONGEST_NOTE), confirmation })))
     .output(stripped(transfer)),
 
   get: route('GET', '/v1/transfers/{id}', 'session', 'One transfer')

@@ -1,11 +1,5 @@
 import { expect, test } from 'vitest';
-import {
-  isSsnOrItin,
-  parseBirthDate,
-  parseName,
-  parseOfficialNumber,
-  parseTimeZone,
-} from './identity';
+import { isSsnOrItin, parseDay, parseName, parseOfficialNumber, parseTimeZone } from './identity';
 
 test.each([
   ['Begon\u0303a  Iba\u0301n\u0303ez', 'Begoña Ibáñez'],
@@ -30,7 +24,7 @@ test.each([
   ['1994-12-31', '1994-12-31'],
   ['2000-10-08', '2000-10-08'],
 ])('the birthday %s is %s', (typed, value) => {
-  expect(parseBirthDate(typed)).toEqual({ ok: true, value });
+  expect(parseDay(typed)).toEqual({ ok: true, value });
 });
 
 test.each([
@@ -42,7 +36,7 @@ test.each([
   '1975-01-05T00:00Z',
   '',
 ])('%j is not a birthday', (typed) => {
-  expect(parseBirthDate(typed)).toEqual({ ok: false, reason: 'date_invalid' });
+  expect(parseDay(typed)).toEqual({ ok: false, reason: 'date_invalid' });
 });
 
 test('a document number is the same however it is grouped', () => {

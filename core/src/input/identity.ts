@@ -9,7 +9,7 @@ export function parseName(text: string): Parsed<'name_invalid' | 'too_long'> {
 }
 
 /** A calendar day, year first. It stays text throughout, so no time zone can shift it. */
-export function parseBirthDate(text: string): Parsed<'date_invalid'> {
+export function parseDay(text: string): Parsed<'date_invalid'> {
   const [, year, month = '', day = ''] =
     /^((?:19|20)\d\d) ?- ?(\d\d?) ?- ?(\d\d?)$/.exec(cleanText(text)) ?? [];
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
@@ -32,6 +32,15 @@ export const isSsnOrItin = (taxId: string) => ssn.test(taxId) || itin.test(taxId
 export function parseTimeZone(text: string): Parsed<'invalid'> {
   try {
     return accept(new Intl.DateTimeFormat('en', { timeZone: text }).resolvedOptions().timeZone);
+  } catch {
+    return reject('invalid');
+  }
+}
+
+/** The nearest locale that we can write numbers in. */
+export function parseLocale(text: string): Parsed<'invalid'> {
+  try {
+    return accept(new Intl.NumberFormat(text.replace(/-u-.*/, '')).resolvedOptions().locale);
   } catch {
     return reject('invalid');
   }

@@ -21,10 +21,16 @@ export function compact(text: string): string {
     .toUpperCase();
 }
 
-/** Whether each word of `query` is in `text`, whatever their case, accents and punctuation. */
+/** The words of a search, each to be looked for in folded text. */
+export const searchWords = (query: string) =>
+  query
+    .split(/[\s\p{Pd}]+/u)
+    .map(fold)
+    .filter(Boolean);
+
 export function matchesSearch(text: string, query: string): boolean {
   const haystack = fold(text);
-  return query.split(/[\s\p{Pd}]+/u).every((word) => haystack.includes(fold(word)));
+  return searchWords(query).every((word) => haystack.includes(word));
 }
 
 // Letters whose mark is part of them, so that decomposing leaves it on.
@@ -33,7 +39,8 @@ const plainLetters: Record<string, string> = {
   ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', ı: 'i',
 };
 
-function fold(text: string): string {
+/** Text without its case, accents, spaces and punctuation. */
+export function fold(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[^\p{L}\p{N}]|ʼ/gu, '')

@@ -1,3 +1,5 @@
+import { decimalsOf, type Currency } from './currency';
+
 /** Units of another currency per dollar, as an exact decimal with six places: `56.400000`. */
 export type Rate = string;
 
@@ -17,6 +19,24 @@ export function sourceCentsFor(targetMinor: number, rate: Rate): number {
 /** Millionths of a dollar, as rewards accrue in and USDC is counted in, rounded down to cents. */
 export function centsForMicros(micros: number): number {
   return toSafeInteger(BigInt(micros) / MICROS_PER_CENT);
+}
+
+/** The rate at which so many cents were that much of another currency, or null if either is too small to tell. */
+export function rateBetween(
+  cents: number,
+  { minor, currency }: { minor: number; currency: Currency },
+): Rate | null {
+  const millionths =
+    cents &&
+    divideHalfEven(
+      BigInt(minor) * 100n * MILLION,
+      BigInt(cents) * 10n ** BigInt(decimalsOf(currency)),
+    );
+  return millionths
+    ? String(millionths)
+        .padStart(7, '0')
+        .replace(/\d{6}$/, '.$&')
+    : null;
 }
 
 /** The rate as people see it, to four places. */

@@ -54,3 +54,6 @@ export function destinationDoubt(to: Destination): 'unlisted_bank' | 'unusual_le
   const unusual = to.accountNumber && lengths && !lengths.includes(to.accountNumber.length);
   return unusual ? 'unusual_length' : null;
 }
+
+export const everydayName = ({ nickname, name }: { nickname: string | null; name: string }) =>
+  nickname ?? name;

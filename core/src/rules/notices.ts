@@ -14,6 +14,8 @@ const notices = {
   deposit_reversed: ['money', '/transactions/:id'],
   transfer_completed: ['transfers', '/transfers/:id'],
   transfer_undelivered: ['transfers', '/transfers/:id'],
+  plan_due: ['transfers', '/plans/:id'],
+  plan_needs_mending: ['transfers', '/plans/:id'],
   purchase_made: ['purchases', '/transactions/:id'],
   purchase_declined: ['purchases', '/transactions/:id'],
   purchase_refunded: ['purchases', '/activity'],
@@ -35,6 +37,7 @@ const notices = {
   pin_reset: ['security', '/settings/security'],
   pin_reset_undone: ['security', '/settings/security'],
   email_changed: ['security', '/settings/profile'],
+  case_answered: ['security', '/help/:id'],
   deletion_requested: ['security', '/settings/deletion'],
   withdraw_again: ['security', '/settings/deletion'],
 } as const satisfies Record<string, [NoticeTopic | 'security', string]>;

@@ -26,6 +26,19 @@ export function convert(typed: TypedAmount, rate: Rate) {
 export const totalCentsOf = (figures: Pick<Figures, 'sourceCents' | 'feeCents'>) =>
   figures.sourceCents + figures.feeCents;
 
+export const sumOfTotals = (sends: Figures[]) =>
+  sends.reduce((cents, send) => cents + totalCentsOf(send), 0);
+
+export const typedAmountOf = ({
+  typedSide,
+  sourceCents,
+  targetMinor,
+}: {
+  typedSide: 'source' | 'target';
+  sourceCents: number;
+  targetMinor: number;
+}): TypedAmount => (typedSide === 'source' ? { sourceCents } : { targetMinor });
+
 export const sameFigures = (a: Figures, b: Figures) =>
   (['sourceCents', 'targetMinor', 'rate', 'feeCents'] as const).every((key) => a[key] === b[key]);
 

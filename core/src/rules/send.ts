@@ -1,10 +1,12 @@
 import type { Refusal } from '../refusals';
 import { roomCents, type Allowance } from './family';
+import { sumOfTotals, type Figures } from './quote';
 
 export const MIN_SEND_CENTS = 1_00;
 export const MAX_SEND_CENTS = 5_000_00;
 export const DAILY_CAP_CENTS = 10_000_00;
 export const DAILY_CAP_HOURS = 24;
+export const LONGEST_NOTE = 140;
 
 export const accountStatuses = ['active', 'frozen', 'closed'] as const;
 export type AccountStatus = (typeof accountStatuses)[number];
@@ -45,6 +47,17 @@ export function sendRefusal(sourceCents: number, position: SendingPosition): Ref
     return { code: 'daily_cap', leftCents, freesAt: freesAt.toISOString() };
   }
   return null;
+}
+
+/** The position once these sends have gone. */
+export function positionAfter(position: SendingPosition, sends: Figures[]): SendingPosition {
+  const cents = sumOfTotals(sends);
+  return {
+    ...position,
+    allowance: { ...position.allowance, spentCents: position.allowance.spentCents + cents },
+    balanceCents: position.balanceCents - cents,
+    sentCents: sends.reduce((sent, { sourceCents }) => sent + sourceCents, position.sentCents),
+  };
 }
 
 /** The most that may go in one send, or null when nothing may. */

@@ -4,6 +4,7 @@ import type { Refusal } from '../refusals';
 import type { NoticeKind, NoticeValues } from '../rules/notices';
 import * as en from './en';
 import { isFieldProblem } from './field-problem';
+import { dateLocaleOf, type Language, type Reader, type Translation } from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,21 +13,22 @@ declare module 'i18next' {
   }
 }
 
+const translations: Record<Language, Translation> = { en, es: en, fil: en };
+
 const MINUTE_MS = 60_000;
 
-interface Reader {
-  /** Shapes numbers and times. */
-  locale: string;
+interface Setting extends Reader {
   /** Given this, times are in it and say so. */
   timeZone?: string;
   isToday?: (moment: Date) => boolean;
 }
 
-export function createTranslator({ locale, timeZone, isToday }: Reader): i18n {
+export function createTranslator({ language, locale, timeZone, isToday }: Setting): i18n {
+  const dateLocale = dateLocaleOf({ language, locale });
   const translator = createInstance();
   void translator.init({
-    lng: 'en',
-    resources: { en: { translation: { ...en } } },
+    lng: language,
+    resources: { [language]: { translation: { ...translations[language] } } },
     initAsync: false,
     // Words are only ever drawn or mailed as plain text.
     interpolation: { escapeValue: false },
@@ -35,7 +37,7 @@ export function createTranslator({ locale, timeZone, isToday }: Reader): i18n {
   // Rounded up, so that whoever comes back at the minute we name is not turned away again.
   translator.services.formatter?.add('moment', (at: string) => {
     const moment = new Date(Math.ceil(Date.parse(at) / MINUTE_MS) * MINUTE_MS);
-    return moment.toLocaleString(locale, {
+    return moment.toLocaleString(dateLocale, {
       ...(!isToday?.(moment) && { weekday: 'long' }),
       hour: 'numeric',
       minute: '2-digit',
@@ -46,7 +48,7 @@ export function createTranslator({ locale, timeZone, isToday }: Reader): i18n {
     formatMoney(cents, { currency: 'USD', locale }),
   );
   translator.services.formatter?.add('month', (month: string) =>
-    new Date(`${month}-01`).toLocaleString(locale, { month: 'long', timeZone: 'UTC' }),
+    new Date(`${month}-01`).toLocaleString(dateLocale, { month: 'long', timeZone: 'UTC' }),
   );
   return translator;
 }
@@ -64,3 +66,14 @@ export const describeNotice = (
   subject: t(`notices.${kind}.subject`, { replace: values }),
   text: t(`notices.${kind}.text`, { replace: values }),
 });
+
+/** What a transaction is called where the other side is us. */
+export function nameOfOurOwn(
+  t: TFunction,
+  { rail, counterparty }: { rail: string; counterparty: string },
+): string | undefined {
+  if (rail === 'rewards')
+    return counterparty ? t('rewards.ofMonth', { month: counterparty }) : t('rewards.title');
+  if (rail === 'remainder') return t('leaving.setAside');
+  return rail === 'support' ? t('help.credit') : undefined;
+}

@@ -12,6 +12,9 @@ export const browser = (): Device => ({
     setTimeout(() => URL.revokeObjectURL(href), 60_000);
     return Promise.resolve();
   },
+  declareLanguage(language) {
+    document.documentElement.lang = language;
+  },
   // Closing the share sheet rejects, and is no failure.
   share: 'share' in navigator ? (text) => navigator.share({ text }).catch(() => {}) : undefined,
 });

@@ -61,6 +61,8 @@ export interface Device {
   share?: (text: string) => Promise<unknown>;
   openSettings?: () => Promise<void>;
   signalSuccess?: () => void;
+  /** Tells screen readers which language to speak. */
+  declareLanguage?: (language: string) => void;
 }
 
 export const DeviceContext = createContext<Device | null>(null);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Badge } from './badge';
 import type { IconName } from './icon';
-import { Text } from './text';
+import { Caption, Text } from './text';
 import { radius, space, themedStyles, type Tone } from './theme';
 import { Touchable } from './touchable';
 
@@ -38,10 +38,54 @@ export function BigAction({ icon, label, tone, onPress }: Action & { tone?: Tone
   );
 }
 
+/** Two to a line, or one when their words need the room. */
+export function PersonTiles({
+  tiles,
+  disabled,
+}: {
+  tiles: (Omit<Action, 'icon'> & { id: string; name: string; amount: string })[];
+  disabled?: boolean;
+}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tiles, disabled && styles.disabled]}>
+      {tiles.map(({ id, name, amount, label, onPress }) => (
+        <Touchable
+          key={id}
+          aria-label={label}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={styles.person}
+        >
+          <Badge initialOf={name} tone="notice" />
+          <View style={styles.words}>
+            <Text kind="strong">{name}</Text>
+            <Caption figures>{amount}</Caption>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
 const useStyles = themedStyles((colours) => ({
   row: { flexDirection: 'row' },
   disabled: { opacity: 0.4 },
   round: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', gap: space.tight },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.close },
+  person: {
+    flexGrow: 1,
+    minWidth: '45%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.close,
+    padding: 12,
+    borderRadius: radius.card,
+    backgroundColor: colours.card,
+  },
+  words: { flexShrink: 1 },
   big: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -57,7 +57,7 @@ export function AmountField({ label, currency, problem, children, ...input }: Am
           aria-invalid={error !== undefined}
           inputMode="decimal"
           autoComplete="off"
-          placeholder="0"
+          placeholder={String(0)}
           placeholderTextColor={useColours().outline}
           selectTextOnFocus
           maxFontSizeMultiplier={LARGE_TYPE_SCALE}

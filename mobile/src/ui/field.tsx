@@ -61,7 +61,7 @@ function Input({ invalid, children, onBlur, ...input }: InputProps & { invalid?:
         autoCorrect={false}
         aria-invalid={invalid}
         placeholderTextColor={useColours().soft}
-        style={[type.input, styles.input]}
+        style={[type.input, styles.input, input.multiline && styles.tall]}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);
@@ -87,6 +87,7 @@ export const useFieldStyles = themedStyles((colours) => ({
   },
   focused: { borderColor: colours.brand, boxShadow: `0 0 0 1px ${colours.brand}` },
   invalid: { borderColor: colours.trouble, boxShadow: `0 0 0 1px ${colours.trouble}` },
+  tall: { minHeight: 130, paddingVertical: space.base, verticalAlign: 'top' },
   // The box shows the focus, in place of the browser's outline.
   input: {
     flex: 1,

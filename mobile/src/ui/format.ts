@@ -1,10 +1,20 @@
-import { formatMoney, formatPercent, formatRate, type Currency, type Rate } from '@family/core';
-import { useCalendars, useLocales } from 'expo-localization';
+import {
+  dateLocaleOf,
+  formatMoney,
+  formatPercent,
+  formatRate,
+  type Currency,
+  type Rate,
+  type Reader,
+} from '@family/core';
+import { lightFormat } from 'date-fns/lightFormat';
+import { useCalendars } from 'expo-localization';
+import { useReader } from './reader';
 
-function formatsFor(locale: string) {
+function formatsFor({ language, locale }: Reader) {
   const dates = (options: Intl.DateTimeFormatOptions) => (moment: string | Date) =>
     // Made anew each time, since a format keeps the time zone that it was made in, and phones travel.
-    new Date(moment).toLocaleString(locale, options);
+    new Date(moment).toLocaleString(dateLocaleOf({ language, locale }), options);
   return {
     locale,
     money: (minor: number, currency: Currency = 'USD') => formatMoney(minor, { currency, locale }),
@@ -23,12 +33,16 @@ function formatsFor(locale: string) {
     /** These take a `YYYY-MM-DD` day or a `YYYY-MM` month, which have no time zone. */
     calendarMonth: dates({ month: 'long', year: 'numeric', timeZone: 'UTC' }),
     dayOfYear: dates({ month: 'long', day: 'numeric', timeZone: 'UTC' }),
+    weekday: dates({ weekday: 'long', month: 'long', day: 'numeric', timeZone: 'UTC' }),
     calendarDay: dates({ month: 'long', day: 'numeric', year: 'numeric', timeZone: 'UTC' }),
   };
 }
 
 /** Amounts and dates in the device's own region and time zone. */
 export const useFormat = () => ({
-  ...formatsFor(useLocales()[0].languageTag),
+  ...formatsFor(useReader()),
   timeZone: useCalendars()[0].timeZone ?? 'UTC',
 });
+
+/** `YYYY-MM-DD`, where the device is. */
+export const today = () => lightFormat(new Date(), 'yyyy-MM-dd');

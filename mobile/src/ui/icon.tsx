@@ -6,6 +6,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import BellDot from 'lucide-react-native/icons/bell-dot';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -24,6 +25,8 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Languages from 'lucide-react-native/icons/languages';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -76,6 +79,7 @@ const icons = {
   edit: Pencil,
   fee: Receipt,
   freeze: Snowflake,
+  help: LifeBuoy,
   hide: EyeOff,
   home: House,
   idCard: IdCard,
@@ -83,6 +87,7 @@ const icons = {
   instant: Zap,
   invite: UserRoundPlus,
   key: KeyRound,
+  language: Languages,
   library: Images,
   lock: Lock,
   mail: Mail,
@@ -92,6 +97,7 @@ const icons = {
   people: UsersRound,
   person: UserRound,
   phone: Smartphone,
+  plan: CalendarClock,
   purchase: ShoppingBasket,
   receive: ArrowDownToLine,
   received: ArrowDownLeft,

@@ -5,6 +5,8 @@ import { Row } from './layout';
 import { Caption, Text } from './text';
 import { radius, space, themedStyles } from './theme';
 
+const HIDDEN = '••••';
+
 interface PaymentCardProps {
   brand: string;
   last4: string | null;
@@ -32,7 +34,9 @@ export function PaymentCard({ brand, last4, caption, label, standstill }: Paymen
         {standstill && <Pill tone="brand">{standstill}</Pill>}
       </Row>
       <View>
-        <Text kind="heading" colour="onHero" figures>{`••••  ••••  ••••  ${last4 ?? '••••'}`}</Text>
+        <Text kind="heading" colour="onHero" figures>
+          {[HIDDEN, HIDDEN, HIDDEN, last4 ?? HIDDEN].join('  ')}
+        </Text>
         <Caption colour="onHeroSoft">{caption}</Caption>
       </View>
     </View>

@@ -3,6 +3,7 @@ import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Title } from './text';
 import { size, space, themedStyles } from './theme';
@@ -44,11 +45,14 @@ export function Screen({
 /** A screen above the tab bar, which keeps it clear of the home bar. */
 export const TabScreen = (frame: FrameProps) => <Frame {...frame} bottomInset={0} />;
 
-export function TabTitle({ children }: { children: string }) {
+export function TabTitle({ children, actions }: { children: string; actions?: ReactNode }) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[useStyles().tabTitle, { marginTop: top + space.gutter }]}>
-      <Title>{children}</Title>
+      <Column fill>
+        <Title>{children}</Title>
+      </Column>
+      {actions}
     </View>
   );
 }
@@ -121,5 +125,10 @@ const useStyles = themedStyles((colours) => ({
     paddingTop: space.close,
     paddingBottom: space.base,
   },
-  tabTitle: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.gutter },
+  tabTitle: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.gutter,
+  },
 }));

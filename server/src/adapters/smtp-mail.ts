@@ -26,8 +26,11 @@ export function smtpMail({ url, from }: SmtpSettings): Mail {
 
   const transport = createTransport(address.href);
   return {
-    async send({ to, subject, text }) {
-      await transport.sendMail({ from, to, subject, text });
+    async send({ to, subject, text, attachment: file }) {
+      const attachments = file && [
+        { filename: file.name, contentType: file.type, content: file.content },
+      ];
+      await transport.sendMail({ from, to, subject, text, attachments });
     },
   };
 }

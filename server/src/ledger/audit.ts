@@ -11,6 +11,13 @@ const faults: Record<string, RawBuilder<unknown>> = {
     select accounts.id from accounts left join entries on account_id = accounts.id
     group by 1 having balance_cents <> coalesce(sum(amount_cents), 0)`,
 
+  'An entry records the wrong balance': sql`
+    select account_id as id from (
+      select account_id, balance_cents, sum(amount_cents) over (partition by account_id order by posted_at, seq)
+      from entries where book = 'customer'
+    ) as running
+    where balance_cents <> sum`,
+
   'A balance differs from its transactions': sql`
     select accounts.id from accounts
     left join transactions on account_id = accounts.id and posting_id is not null

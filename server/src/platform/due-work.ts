@@ -19,6 +19,7 @@ type DueTable =
   | 'partnerEvents'
   | 'cards'
   | 'memberships'
+  | 'plans'
   | 'recentRates'
   | 'deletionRequests';
 type IdOf<Table extends DueTable> = SelectType<DB[Table]['id']>;

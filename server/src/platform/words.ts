@@ -1,4 +1,26 @@
-import { createTranslator } from '@family/core';
+import { createTranslator, dateLocaleOf, formatMoney, type Reader } from '@family/core';
+import type { Database } from './database';
 
-/** The server's own voice, for mail and for the messages beside refusal codes. */
-export const { t } = createTranslator({ locale: 'en-US', timeZone: 'UTC' });
+/** The server's own voice, for the messages beside refusal codes. */
+export const { t } = createTranslator({ language: 'en', locale: 'en-US', timeZone: 'UTC' });
+
+/** How to write to one person, in mail, pushes and documents. */
+export const wordsFor = ({ language, locale }: Reader) => ({
+  language,
+  locale,
+  t: createTranslator({ language, locale, timeZone: 'UTC' }).t,
+  money: (minor: number, currency = 'USD') => formatMoney(minor, { currency, locale }),
+  day: (day: string, style: Intl.DateTimeFormatOptions = { dateStyle: 'long' }) =>
+    new Date(day).toLocaleString(dateLocaleOf({ language, locale }), { timeZone: 'UTC', ...style }),
+});
+
+export type Words = ReturnType<typeof wordsFor>;
+
+export const wordsForUser = async (db: Database, id: string) =>
+  wordsFor(
+    await db
+      .selectFrom('users')
+      .select(['language', 'locale'])
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(),
+  );

@@ -2,6 +2,7 @@ export interface MailMessage {
   to: string;
   subject: string;
   text: string;
+  attachment?: { name: string; type: string; content: Buffer };
 }
 
 export interface Mail {

@@ -43,7 +43,6 @@ export const account = {
   goToOwn: 'Go to my account',
   maySpendOnly: "The account's owner hasn't turned on sending for you",
   maySpendOnlyText: 'You can still spend with your card.',
-  writeTo: 'Write to {{email}}',
 } as const;
 
 export const fees = {

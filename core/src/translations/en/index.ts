@@ -6,5 +6,6 @@ export * from './mail';
 export * from './money';
 export * from './problems';
 export * from './refusals';
+export * from './routine';
 export * from './sending';
 export * from './settings';

@@ -7,6 +7,10 @@ export const mail = {
     email_change: 'Your new-address code is {{code}}',
     text: '{{subject}}.\n\nIt works once, for {{minutes}} minutes. We will never ask you for it, so give it to nobody. If you did not ask for a code, you can ignore this email.',
   },
+  receipt: {
+    subject: 'Receipt: {{amount}} to {{name}}',
+    text: 'Your receipt for sending {{amount}} to {{name}} is attached. Its reference is {{reference}}.',
+  },
   invitation: {
     subject: '{{name}} invited you to their Family Account',
     text: '{{name}} would like to share their U.S. dollar account with you, with a card of your own.\n\nOpen this link, and sign in with this email address:\n{{link}}\n\nThe invitation lasts 7 days. If you do not know them, ignore this email.',
@@ -41,6 +45,18 @@ export const notices = {
   transfer_undelivered: {
     subject: "Your transfer to {{name}} wasn't delivered",
     text: '{{cents, usd}}, fee included, is back in your balance. Open the transfer in the app to see why.',
+  },
+  plan_due: {
+    subject: 'Time to send to {{name}}',
+    text: 'Your plan is ready. Nothing is sent until you confirm it.',
+  },
+  plan_needs_mending: {
+    subject: 'Your plan is due, and needs a look',
+    text: 'Someone in it was deleted or changed. Edit the plan, and then send it.',
+  },
+  case_answered: {
+    subject: 'Support has answered you',
+    text: 'Open your case to read the answer.',
   },
   limit_reached: {
     subject: "{{name}}'s card was declined",

@@ -34,6 +34,8 @@ export const activity = {
   noMatch: 'Nothing matches these filters',
   clearFilters: 'Clear filters',
   older: 'Show older',
+  search: 'Search by name, note or amount',
+  closeSearch: 'Close search',
 
   fee: 'Transfer fee',
   refund: 'Transfer reversal',

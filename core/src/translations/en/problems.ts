@@ -4,6 +4,9 @@ export const problems = {
   not_a_choice: 'Choose one from the list.',
   id_taken: 'This id is already in use.',
   too_long: 'This is too long.',
+  too_many: 'That is too many.',
+  recipient_twice: 'Each person can be in a plan only once.',
+  nobody: 'Add at least one person.',
 
   empty: 'Enter an amount.',
   not_a_number: 'Enter the amount in digits, like 150 or 150.50.',

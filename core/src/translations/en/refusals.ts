@@ -22,6 +22,12 @@ export const refusals: Record<RefusalCode, string> = {
   not_cancellable: "This transfer is no longer pending, so it can't be cancelled.",
   too_large: 'That is too much data for one request.',
   too_many_recipients: 'You can save up to {{most}} recipients. Delete one first.',
+  too_many_plans: 'You can have up to {{most}} plans. Delete one first.',
+  occurrence_over: 'This one was already sent or skipped.',
+  plan_changed: 'This plan has changed, so nothing was sent. Open it again.',
+  case_answered: 'This case was already answered.',
+  too_late_to_report:
+    'Problems can be reported here for {{days}} days. For anything older, contact support from Help.',
   amount_too_small: 'The least you can send is {{minCents, usd}}.',
   amount_too_large: 'The most you can send at once is {{maxCents, usd}}.',
   insufficient_balance: 'Insufficient balance (fee {{feeCents, usd}}).',

@@ -48,6 +48,9 @@ export const recipients = {
 export const send = {
   title: 'Send',
   change: 'Change',
+  again: 'Send again',
+  note: 'Note (optional)',
+  noteHint: "For your records. It isn't sent with the money.",
   youSend: 'You send',
   theyGet: 'They get',
   available: '{{cents, usd}} available',
@@ -101,6 +104,8 @@ const laterStates = {
 export const transfer = {
   title: 'Transfer',
   recipient: 'Recipient',
+  note: 'Note',
+  dateAvailable: 'Date Available',
   states: { pending: 'Pending', ...laterStates },
   steps: { pending: 'Confirmed', ...laterStates },
   headlines: {

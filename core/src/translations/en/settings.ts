@@ -8,6 +8,8 @@ export const settings = {
   simpleView: 'Simple view',
   simpleViewText: 'One large number and three buttons',
   profile: 'Profile',
+  language: 'Language',
+  deviceLanguage: 'Same as this device',
   profileText: 'Your name and address are as on your ID. To change them, contact support.',
   changeEmail: 'Change email',
   newEmail: 'New email',

@@ -3,17 +3,22 @@ import { LegendList } from '@legendapp/list/react-native';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
+import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
+import { SearchField } from '../../ui/field';
 import { useFormat } from '../../ui/format';
 import { CardSlice, Column } from '../../ui/layout';
 import { Message, Spinner } from '../../ui/placeholders';
 import { TabScreen, TabTitle } from '../../ui/screen';
 import { Heading } from '../../ui/text';
+import { useRested } from '../../ui/use-rested';
 import { AccountTab } from '../account/account-tab';
+import { useMay } from '../account/use-account';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
+import { FeeTotals } from '../statements/fee-totals';
 import { Filters } from './filters';
 import { NoActivity } from './no-activity';
 import { TransactionRow } from './transaction-row';
@@ -30,7 +35,10 @@ export function ActivityScreen() {
 
 function Activity() {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<Filter>({});
+  const seesAll = useMay('view_all');
+  const [chips, setChips] = useState<Filter>({});
+  const [typed, setTyped] = useState<string>();
+  const filter = { ...chips, search: useRested(typed?.trim() || undefined) };
   const activity = useActivity(filter);
   const rows = useMemo(
     () => byDay(activity.data?.pages.flatMap(({ items }) => items) ?? []),
@@ -41,7 +49,14 @@ function Activity() {
 
   const nothing = Object.values(filter).some(Boolean) ? (
     <Message icon="search" title={t('activity.noMatch')}>
-      <Button kind="second" label={t('activity.clearFilters')} onPress={() => setFilter({})} />
+      <Button
+        kind="second"
+        label={t('activity.clearFilters')}
+        onPress={() => {
+          setChips({});
+          setTyped(undefined);
+        }}
+      />
     </Message>
   ) : (
     <NoActivity />
@@ -52,10 +67,40 @@ function Activity() {
     <Button kind="link" label={t('activity.older')} onPress={loadMore} />
   );
 
+  const actions = (
+    <>
+      {typed === undefined ? (
+        <IconButton icon="search" label={t('actions.search')} onPress={() => setTyped('')} />
+      ) : (
+        <IconButton
+          icon="close"
+          label={t('activity.closeSearch')}
+          onPress={() => setTyped(undefined)}
+        />
+      )}
+      {seesAll && (
+        <IconButton
+          icon="document"
+          label={t('statement.title')}
+          onPress={() => router.push('/statements')}
+        />
+      )}
+    </>
+  );
+
   return (
-    <TabScreen fixed top={<TabTitle>{t('activity.title')}</TabTitle>}>
+    <TabScreen fixed top={<TabTitle actions={actions}>{t('activity.title')}</TabTitle>}>
       <OfflineNotice updatedAt={activity.dataUpdatedAt} />
-      <Filters filter={filter} onChange={setFilter} />
+      {typed !== undefined && (
+        <SearchField
+          autoFocus
+          label={t('activity.search')}
+          maxLength={60}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      )}
+      <Filters filter={chips} onChange={setChips} />
       <Loaded query={activity}>
         {() =>
           rows.length === 0 ? (
@@ -67,6 +112,8 @@ function Activity() {
               keyExtractor={({ transaction }) => transaction.id}
               renderItem={({ item }) => <DayRow {...item} />}
               recycleItems
+              keyboardShouldPersistTaps="handled"
+              ListHeaderComponent={seesAll ? FeeTotals : undefined}
               showsVerticalScrollIndicator={false}
               onEndReached={loadMore}
               onEndReachedThreshold={1}

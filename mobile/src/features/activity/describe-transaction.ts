@@ -1,4 +1,4 @@
-import { isReversed, type Transaction } from '@family/core';
+import { isReversed, nameOfOurOwn, type Transaction } from '@family/core';
 import type { TFunction } from 'i18next';
 import type { IconName } from '../../ui/icon';
 import type { Tone } from '../../ui/theme';
@@ -20,15 +20,12 @@ export function describeTransaction(t: TFunction, row: Transaction): Description
     row.memberName === '' ? { ...row, memberName: t('activity.formerMember') } : row;
   const { type, state, transfer, counterparty, memberName } = transaction;
   if (transaction.rail === 'card') return describePurchase(t, transaction);
+  const title = nameOfOurOwn(t, transaction) ?? '';
   if (transaction.rail === 'rewards')
-    return {
-      icon: 'rewards',
-      tone: 'good',
-      title: t('rewards.ofMonth', { month: counterparty }),
-      notes: [t('rewards.title')],
-    };
-  if (transaction.rail === 'remainder')
-    return { icon: 'wallet', tone: 'brand', title: t('leaving.setAside'), notes: [] };
+    return { icon: 'rewards', tone: 'good', title, notes: [t('rewards.title')] };
+  if (transaction.rail === 'support')
+    return { icon: 'help', tone: 'good', title, notes: [t('help.title')] };
+  if (transaction.rail === 'remainder') return { icon: 'wallet', tone: 'brand', title, notes: [] };
   const name = transfer?.nickname ?? (counterparty || t('activity.unknownSender'));
   const rail = t(`rails.${transaction.rail}`);
 

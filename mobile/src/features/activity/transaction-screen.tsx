@@ -1,4 +1,4 @@
-import type { TransactionDetail } from '@family/core';
+import { nameOfOurOwn, type TransactionDetail } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -12,9 +12,9 @@ import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Timeline } from '../../ui/timeline';
-import { SupportNotice } from '../account/support-notice';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
+import { ReportProblem, SupportNotice } from '../help/ways-to-help';
 import { describeTransaction } from './describe-transaction';
 
 export function TransactionScreen() {
@@ -69,7 +69,7 @@ function Detail({ transaction }: { transaction: TransactionDetail }) {
         {[title, ...notes].join(' · ')}
       </Headline>
       {deposit?.state === 'held' && (
-        <SupportNotice reference={reference}>{t('activity.why.held')}</SupportNotice>
+        <SupportNotice transactionId={transaction.id}>{t('activity.why.held')}</SupportNotice>
       )}
       {(deposit?.state === 'pending' || deposit?.state === 'reversed') && (
         <Notice>{t(`activity.why.${deposit.state}`)}</Notice>
@@ -88,7 +88,9 @@ function Detail({ transaction }: { transaction: TransactionDetail }) {
         }
       />
       <Card>
-        <Fact label={t(deposit ? 'activity.from' : otherParty)} value={counterparty || title} />
+        {!nameOfOurOwn(t, transaction) && (
+          <Fact label={t(deposit ? 'activity.from' : otherParty)} value={counterparty || title} />
+        )}
         {originalMinor !== null && originalCurrency && (
           <Fact
             label={t(isPurchase ? 'activity.price' : 'activity.amountSent')}
@@ -104,6 +106,7 @@ function Detail({ transaction }: { transaction: TransactionDetail }) {
         <Fact label={t('activity.date')} value={format.date(occurredAt)} />
         {reference && <Fact label={t('activity.reference')} value={reference} />}
       </Card>
+      <ReportProblem transactionId={transaction.id} />
     </>
   );
 }

@@ -11,6 +11,7 @@ export interface Filter {
   /** The month's first instant, in the device's time zone. */
   month?: string;
   userId?: string;
+  search?: string;
 }
 
 /** The head of Activity's own list, so that whoever has seen Home has that too when offline. */
@@ -19,7 +20,7 @@ export function useLatestActivity() {
   return { ...all, data: all.data && { items: all.data.pages[0]?.items.slice(0, 10) ?? [] } };
 }
 
-export function useActivity({ type, month, userId }: Filter) {
+export function useActivity({ type, month, userId, search }: Filter) {
   const id = useAccountId();
   const during = month && { from: month, before: startOfMonth(addMonths(month, 1)).toISOString() };
   return useInfiniteQuery(
@@ -28,12 +29,13 @@ export function useActivity({ type, month, userId }: Filter) {
         id,
         type,
         userId,
+        search,
         ...during,
         cursor: cursor ?? undefined,
       }),
       initialPageParam: null,
       getNextPageParam: ({ nextCursor }) => nextCursor,
-      ...((type ?? month ?? userId) && unsaved),
+      ...((type ?? month ?? userId ?? search) && unsaved),
     }),
   );
 }

@@ -7,10 +7,10 @@ import { fieldProblemsOf } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
 import { TextField } from '../../ui/field';
 import { Screen } from '../../ui/screen';
+import { StatedAmountField, useStatedAmount } from '../../ui/stated-amount-field';
 import { Text } from '../../ui/text';
 import { useAccount, useAccountId, useMembership } from '../account/use-account';
 import { WriteButton } from '../connection/notices';
-import { StatedAmountField, useStatedAmount } from './stated-amount-field';
 
 export function useMayAsk(): boolean {
   const hasLimit = Boolean(useAccount().query.data?.spending.monthlyLimit);

@@ -5,7 +5,7 @@ import { Checkbox } from '../../ui/choices';
 import { CardList } from '../../ui/layout';
 import { ToggleRow } from '../../ui/list-row';
 import { SelectField } from '../../ui/select';
-import { StatedAmountField, useStatedAmount } from './stated-amount-field';
+import { StatedAmountField, useStatedAmount } from '../../ui/stated-amount-field';
 
 /** What the owner lets a member do, while it is being chosen. A new member starts with the least. */
 export function useTermsDraft(country: string | undefined, initial?: MemberTerms) {

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/notice';
-import { SupportNotice } from '../account/support-notice';
-import { useAccount } from '../account/use-account';
+import { useAccount, useMay } from '../account/use-account';
 import { OfflineNotice } from '../connection/notices';
 import { LimitRequests } from '../family/limit-requests';
+import { SupportNotice } from '../help/ways-to-help';
+import { DuePlans } from '../plans/due-plans';
 
 /** Whatever needs the person's attention, above the rest of Home. */
 export function AccountNotices() {
@@ -13,10 +14,11 @@ export function AccountNotices() {
     <>
       <OfflineNotice updatedAt={query.dataUpdatedAt} />
       {query.data?.status === 'frozen' && (
-        <SupportNotice>{t('refusals.account_frozen')}</SupportNotice>
+        <SupportNotice kind="frozen_account">{t('refusals.account_frozen')}</SupportNotice>
       )}
       {balanceCents < 0 && <Notice>{t('home.negative', { cents: -balanceCents })}</Notice>}
       <LimitRequests />
+      {useMay('send') && <DuePlans />}
     </>
   );
 }

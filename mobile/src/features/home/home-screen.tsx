@@ -12,6 +12,7 @@ import { useLatestActivity } from '../activity/use-activity';
 import { Loaded } from '../connection/loaded';
 import { useMayAsk } from '../family/ask-screen';
 import { RewardsChip } from '../rewards/rewards-screen';
+import { SendAgain } from '../send/send-again';
 import { AccountNotices } from './account-notices';
 import { HomeFrame } from './home-frame';
 import { LeadingFigure } from './leading-figure';
@@ -38,6 +39,7 @@ const FullHome = () => (
     }
   >
     <AccountNotices />
+    {useMay('send') && <SendAgain />}
     <RecentActivity />
   </HomeFrame>
 );

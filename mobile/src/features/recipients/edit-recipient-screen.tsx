@@ -1,5 +1,6 @@
 import {
   destinationKey,
+  everydayName,
   recipientFields,
   type Recipient,
   type RecipientFields,
@@ -13,7 +14,6 @@ import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
 import { Loaded, NotFound } from '../connection/loaded';
 import { RecipientForm } from './recipient-form';
-import { everydayName } from './recipient-row';
 import { useRecipient, useRemember } from './use-recipients';
 
 export function EditRecipientScreen() {

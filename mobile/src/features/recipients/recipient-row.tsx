@@ -1,12 +1,16 @@
-import { formatDestinationNumber, institutionOf, type RecipientDetails } from '@family/core';
+import {
+  everydayName,
+  formatDestinationNumber,
+  institutionOf,
+  type RecipientDetails,
+} from '@family/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../ui/list-row';
 
-export const everydayName = ({ nickname, name }: RecipientDetails) => nickname ?? name;
-
 interface RecipientRowProps {
   recipient: RecipientDetails;
+  value?: ReactNode;
   control?: ReactNode;
   onPress?: () => void;
 }

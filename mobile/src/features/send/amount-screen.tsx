@@ -1,4 +1,4 @@
-import { payoutRailFor, type Recipient } from '@family/core';
+import { everydayName, payoutRailFor, type Recipient } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -12,9 +12,10 @@ import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 import { useAccount, useAccountId } from '../account/use-account';
 import { Loaded, NotFound } from '../connection/loaded';
-import { everydayName, RecipientRow } from '../recipients/recipient-row';
+import { RecipientRow } from '../recipients/recipient-row';
 import { useRecipient } from '../recipients/use-recipients';
 import { FiguresCard, PriceCard } from './figures';
+import { goToReview } from './prepared-sends';
 import { Arrival, Countdown, Obstacle } from './quote-status';
 import { useAmount } from './use-amount';
 
@@ -35,12 +36,7 @@ function Amount({ recipient }: { recipient: Recipient }) {
   const { amount, figures, live, field, setDollars } = useAmount(recipient);
   const [quote] = live.quotes;
   const ready = live.isCurrent && live.payable;
-  const review = () =>
-    ready &&
-    router.push({
-      pathname: '/send/[recipientId]/review',
-      params: { recipientId: recipient.id, ...amount },
-    });
+  const review = () => ready && amount && goToReview(recipient.id, amount);
 
   return (
     <Screen

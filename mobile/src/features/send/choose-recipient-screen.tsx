@@ -1,4 +1,5 @@
 import {
+  everydayName,
   formatDestinationNumber,
   institutionOf,
   matchesSearch,
@@ -16,7 +17,7 @@ import { TabScreen, TabTitle } from '../../ui/screen';
 import { AccountTab } from '../account/account-tab';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
-import { everydayName, RecipientRow } from '../recipients/recipient-row';
+import { RecipientRow } from '../recipients/recipient-row';
 import { useRecipients } from '../recipients/use-recipients';
 import { useEarlierSend } from './earlier-send';
 

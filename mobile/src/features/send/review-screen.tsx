@@ -1,9 +1,11 @@
-import type { TypedAmount } from '@family/core';
+import { cleanText, LONGEST_NOTE, type TypedAmount } from '@family/core';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure, NoAnswer } from '../../api/failures';
+import { NoAnswer } from '../../api/failures';
+import { TextField } from '../../ui/field';
 import { Notice } from '../../ui/notice';
-import { Review } from './review';
+import { NotSent, Review } from './review';
 import { useQuote } from './use-quotes';
 import { useSend } from './use-send';
 
@@ -18,13 +20,25 @@ export function ReviewScreen() {
     ? { sourceCents: Number(sourceCents) }
     : { targetMinor: Number(targetMinor) };
   const live = useQuote(recipientId, amount);
-  const send = useSend(live);
+  const [note, setNote] = useState('');
+  const tooLong = cleanText(note).length > LONGEST_NOTE;
+  const send = useSend(live, note);
   return (
     <Review
       live={live}
       label={t('send.confirm')}
       busy={send.busy}
-      disabled={!send.settled}
+      disabled={!send.settled || tooLong}
+      extra={
+        <TextField
+          label={t('send.note')}
+          hint={t('send.noteHint')}
+          error={tooLong ? t('problems.too_long') : undefined}
+          value={note}
+          onChangeText={setNote}
+          autoCorrect
+        />
+      }
       onConfirm={send.run}
     >
       <Outcome {...send} />
@@ -37,11 +51,5 @@ function Outcome({ error, settled, stillUnknown }: ReturnType<typeof useSend>) {
   const { t } = useTranslation();
   if (stillUnknown || error instanceof NoAnswer)
     return <Notice icon="clock">{t(settled ? 'send.safeToRetry' : 'send.unknownOutcome')}</Notice>;
-  return (
-    error && (
-      <Notice tone="trouble" title={t('send.notSent')}>
-        {describeFailure(t, error)}
-      </Notice>
-    )
-  );
+  return <NotSent error={error} />;
 }

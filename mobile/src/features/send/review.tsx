@@ -1,6 +1,13 @@
-import { formatDestinationNumber, institutionOf, type Quote } from '@family/core';
+import {
+  everydayName,
+  formatDestinationNumber,
+  institutionOf,
+  sumOfTotals,
+  type Quote,
+} from '@family/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeFailure } from '../../api/failures';
 import { Button } from '../../ui/button';
 import { Fact, LargeFact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
@@ -10,10 +17,9 @@ import { Skeleton } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { Caption, Text } from '../../ui/text';
 import { Doubt } from '../recipients/destination-fields';
-import { everydayName } from '../recipients/recipient-row';
 import { FiguresCard } from './figures';
 import { Arrival, Countdown, Obstacle } from './quote-status';
-import { sameDeals, totalOf, type LiveQuotes } from './use-quotes';
+import { sameDeals, type LiveQuotes } from './use-quotes';
 
 interface ReviewProps {
   live: LiveQuotes;
@@ -41,7 +47,7 @@ export function Review({ live, label, busy, disabled, onConfirm, extra, children
           <Obstacle live={live} />
           {!live.refusal && !live.error && children}
           {quotes.length > 1 && (
-            <Fact strong label={t('send.allTogether')} value={format.money(totalOf(quotes))} />
+            <Fact strong label={t('send.allTogether')} value={format.money(sumOfTotals(quotes))} />
           )}
           <Button
             label={label}
@@ -57,10 +63,19 @@ export function Review({ live, label, busy, disabled, onConfirm, extra, children
         <Summary key={quote.id} quote={quote} />
       ))}
       <Countdown until={live.expiry} />
-      <Caption>{t('send.rights')}</Caption>
       {extra}
+      <Caption>{t('send.rights')}</Caption>
     </Screen>
   );
+}
+
+export function NotSent({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  return error ? (
+    <Notice tone="trouble" title={t('send.notSent')}>
+      {describeFailure(t, error)}
+    </Notice>
+  ) : null;
 }
 
 function Summary({ quote }: { quote: Quote }) {
@@ -107,7 +122,7 @@ function ChangeNotice({ quotes }: { quotes: Quote[] }) {
       amount: some
         .map((quote) => format.money(quote.targetMinor, quote.targetCurrency))
         .join(' + '),
-      cents: totalOf(some),
+      cents: sumOfTotals(some),
     }),
   );
   return was === is ? (

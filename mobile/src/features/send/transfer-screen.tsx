@@ -1,4 +1,5 @@
 import {
+  everydayName,
   formatDestinationNumber,
   institutionOf,
   isOpen,
@@ -8,12 +9,10 @@ import {
   type TransferState,
 } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useClient } from '../../api/client';
+import { useApi } from '../../api/client';
 import { unsaved } from '../../api/persisted-cache';
-import { useWrite } from '../../api/use-write';
-import { Button } from '../../ui/button';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
 import { Headline } from '../../ui/headline';
@@ -23,12 +22,11 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import type { Tone } from '../../ui/theme';
 import { Timeline } from '../../ui/timeline';
-import { SupportNotice } from '../account/support-notice';
 import { Loaded } from '../connection/loaded';
-import { FailureNotice, OfflineNotice } from '../connection/notices';
-import { everydayName } from '../recipients/recipient-row';
+import { ReportProblem, SupportNotice } from '../help/ways-to-help';
 import { FiguresCard } from './figures';
 import { Arrival } from './quote-status';
+import { TransferActions } from './transfer-actions';
 
 const marks: Record<TransferState, { icon: IconName; tone: Tone }> = {
   pending: { icon: 'clock', tone: 'notice' },
@@ -46,35 +44,12 @@ const stillToCome: Partial<Record<TransferState, TransferState[]>> = {
 
 export function TransferScreen() {
   const { t } = useTranslation();
-  const { api, queryClient } = useClient();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const options = api.transfers.get.queryOptions({ input: { id }, ...unsaved });
-  const query = useQuery(options);
-  const cancel = useWrite(async () =>
-    queryClient.setQueryData(options.queryKey, await api.transfers.cancel.call({ id })),
-  );
-  const cancelling = cancel.busy || query.data?.cancelRequested;
-
+  const query = useQuery(useApi().transfers.get.queryOptions({ input: { id }, ...unsaved }));
   return (
     <Screen
       title={t('transfer.title')}
-      footer={
-        <>
-          <OfflineNotice />
-          <FailureNotice error={cancel.error} />
-          {query.data?.state === 'pending' ? (
-            <Button
-              kind="danger"
-              label={t(cancelling ? 'transfer.cancelling' : 'transfer.cancel')}
-              busy={cancelling}
-              disabled={cancel.offline}
-              onPress={cancel.run}
-            />
-          ) : (
-            <Button label={t('actions.done')} onPress={() => router.back()} />
-          )}
-        </>
-      }
+      footer={query.data && <TransferActions transfer={query.data} />}
     >
       <Loaded query={query}>{(transfer) => <Detail transfer={transfer} />}</Loaded>
     </Screen>
@@ -121,7 +96,7 @@ function Detail({ transfer }: { transfer: Transfer }) {
         </Notice>
       )}
       {state === 'processing' && transfer.rail === 'pesonet' && (
-        <SupportNotice reference={transfer.reference}>
+        <SupportNotice kind="stop" transactionId={transfer.id}>
           {t('transfer.stopThroughSupport')}
         </SupportNotice>
       )}
@@ -136,8 +111,16 @@ function Detail({ transfer }: { transfer: Transfer }) {
           />
         )}
         <Fact label={t('activity.date')} value={format.date(transfer.createdAt)} />
+        {!isReversed(state) && (
+          <Fact
+            label={t('transfer.dateAvailable')}
+            value={format.calendarDay(transfer.dateAvailable)}
+          />
+        )}
         <Fact label={t('activity.reference')} value={transfer.reference} />
+        {transfer.note && <Fact label={t('transfer.note')} value={transfer.note} />}
       </Card>
+      <ReportProblem transactionId={transfer.id} />
     </>
   );
 }

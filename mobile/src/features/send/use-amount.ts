@@ -1,11 +1,10 @@
 import { convert, formatFigure, parseAmount, type Recipient, type TypedAmount } from '@family/core';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useFormat } from '../../ui/format';
+import { useRested } from '../../ui/use-rested';
 import { useQuote } from './use-quotes';
 
 type Side = 'sourceCents' | 'targetMinor';
-
-const TYPING_PAUSE_MS = 300;
 
 /** Quoted while the fields are empty, so that the rate and the fee show from the start. */
 const SAMPLE_AMOUNT = { sourceCents: 100_00 };
@@ -17,11 +16,7 @@ export function useAmount(recipient: Recipient) {
     side: 'sourceCents',
     text: '',
   });
-  const [rested, setRested] = useState(entry);
-  useEffect(() => {
-    const timer = setTimeout(() => setRested(entry), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [entry]);
+  const rested = useRested(entry);
 
   const formatOf = (side: Side) =>
     ({ locale, currency: side === 'sourceCents' ? 'USD' : recipient.currency }) as const;

@@ -1,8 +1,9 @@
 import {
   destinationKey,
+  everydayName,
   QUOTE_LIFE_SECONDS,
   sameFigures,
-  totalCentsOf,
+  sumOfTotals,
   type Confirmation,
   type Figures,
   type Quote,
@@ -19,7 +20,6 @@ import { wasRefused } from '../../api/failures';
 import { useFormat } from '../../ui/format';
 import { useAccount, useAccountId } from '../account/use-account';
 import { useConfirm } from '../confirmation/confirmation';
-import { everydayName } from '../recipients/recipient-row';
 
 /** Quotes that are replaced as they expire. Screens that give the same `key` share them. */
 export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>) {
@@ -92,9 +92,6 @@ export const sameDeals = (these: Deal[], those: Deal[]) =>
     );
   });
 
-export const totalOf = (deals: Figures[]) =>
-  deals.reduce((cents, deal) => cents + totalCentsOf(deal), 0);
-
 /**
  * Has the person confirm the quotes on screen, and sends them. If they have lapsed they are renewed,
  * and sent only if nothing changed: otherwise it resolves to undefined, and Review asks again.
@@ -112,7 +109,7 @@ export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes) {
 
   return <Result>(send: (quotes: Quote[], confirmation: Confirmation) => Promise<Result>) =>
     confirm(
-      t('send.confirmPurpose', { sends: sends.join(', '), cents: totalOf(agreed) }),
+      t('send.confirmPurpose', { sends: sends.join(', '), cents: sumOfTotals(agreed) }),
       async (confirmation) => {
         try {
           return await send(agreed, confirmation);

@@ -1,16 +1,15 @@
 import { Refused, type Confirmation, type Quote } from '@family/core';
-import { getRandomBytes } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
-import { v4 as uuid } from 'uuid';
 import { useApi } from '../../api/client';
 import { Offline } from '../../api/failures';
+import { newId } from '../../api/new-id';
 import { useWrite } from '../../api/use-write';
 import { useDevice } from '../../device/device';
 import { toast } from '../../ui/toasts';
 import { useEarlierSend, useFinishSend, useSavedTransferId, useUnsettle } from './earlier-send';
 import { sameDeals, useConfirmQuotes, type LiveQuotes } from './use-quotes';
 
-export function useSend(live: LiveQuotes) {
+export function useSend(live: LiveQuotes, note: string) {
   const { t } = useTranslation();
   const api = useApi();
   const confirmQuotes = useConfirmQuotes(live);
@@ -22,11 +21,11 @@ export function useSend(live: LiveQuotes) {
   async function create([quote]: Quote[], confirmation: Confirmation) {
     if (!quote) return undefined;
     const earlierId = await savedId.read();
-    // Not `randomUUID`, which browsers lack on a page without HTTPS.
-    const id = earlierId ?? uuid({ random: getRandomBytes(16) });
+
+    const id = earlierId ?? newId();
     await savedId.save(id);
     try {
-      return await api.transfers.create.call({ id, quoteId: quote.id, confirmation });
+      return await api.transfers.create.call({ id, quoteId: quote.id, note, confirmation });
     } catch (error) {
       const definite = error instanceof Refused || error instanceof Offline;
       if (!definite) await unsettle();

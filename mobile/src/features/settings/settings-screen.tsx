@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/layout';
-import { LinkRow } from '../../ui/list-row';
+import { LinkRow, ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { useMe } from '../account/me';
-import { useMembership } from '../account/use-account';
+import { useMay, useMembership } from '../account/use-account';
 import { useSignOut } from '../account/use-sign-out';
 import { OfflineNotice } from '../connection/notices';
+import { LanguagePicker } from '../language/language-picker';
 import { SimpleViewRow } from './simple-view-row';
 
 export function SettingsScreen() {
@@ -34,11 +36,25 @@ export function SettingsScreen() {
           badge={{ icon: 'bell' }}
           title={t('settings.notifications')}
         />
+        <LanguagePicker>
+          {(name, open) => (
+            <ListRow
+              badge={{ icon: 'language' }}
+              title={t('settings.language')}
+              value={<Text colour="soft">{name}</Text>}
+              onPress={open}
+            />
+          )}
+        </LanguagePicker>
         {membership?.role === 'member' && (
           <SimpleViewRow accountId={membership.id} on={membership.simpleView} />
         )}
       </CardList>
       <CardList>
+        <LinkRow to="/help" badge={{ icon: 'help' }} title={t('help.title')} />
+        {useMay('view_all') && (
+          <LinkRow to="/statements" badge={{ icon: 'download' }} title={t('statement.title')} />
+        )}
         <LinkRow to="/settings/fees" badge={{ icon: 'fee' }} title={t('settings.fees')} />
         <LinkRow
           to="/settings/disclosures"

@@ -10,6 +10,7 @@ import { MeContext } from '../account/me';
 import { useForgetLostAccess } from '../account/use-forget-lost-access';
 import { ConfirmationProvider } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
+import { useShareLanguage } from '../language/use-share-language';
 import { usePush } from '../notifications/use-push';
 import { DraftProvider } from '../onboarding/draft';
 import { AppLock } from '../security/app-lock';
@@ -22,6 +23,13 @@ const needingAnAccount = [
   'ask',
   'members/invite',
   'members/[id]',
+  'help/new',
+  'plans/index',
+  'plans/new',
+  'plans/[id]/index',
+  'plans/[id]/edit',
+  'plans/[id]/review',
+  'statements',
   'receive',
   'rewards',
   'settings/closing-payout',
@@ -45,6 +53,7 @@ export function SignedInLayout() {
   const me = query.data;
   useForgetLostAccess(me);
   usePush();
+  useShareLanguage();
   if (!me) {
     return (
       <TabScreen top={<TabTitle>{t('appName')}</TabTitle>}>

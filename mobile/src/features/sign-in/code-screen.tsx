@@ -3,6 +3,7 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../api/client';
 import { useDevice } from '../../device/device';
+import { useReader } from '../../ui/reader';
 import { Screen } from '../../ui/screen';
 import { EmailedCode } from '../confirmation/emailed-code';
 import { codeSentToAtom } from './code-sent-to';
@@ -10,6 +11,7 @@ import { codeSentToAtom } from './code-sent-to';
 export function CodeScreen() {
   const { t } = useTranslation();
   const { api, session } = useClient();
+  const { language } = useReader();
   const deviceName = useDevice().name.slice(0, 100);
   const email = useAtomValue(codeSentToAtom);
   const signIn = async (code: string) =>
@@ -21,7 +23,7 @@ export function CodeScreen() {
       <EmailedCode
         email={email}
         onCode={signIn}
-        onResend={() => api.signIn.requestCode.call({ email })}
+        onResend={() => api.signIn.requestCode.call({ email, language })}
       />
     </Screen>
   );

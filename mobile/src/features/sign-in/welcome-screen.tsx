@@ -7,13 +7,15 @@ import { sessionExpiredAtom } from '../../api/session';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { FormText, useCheckedForm } from '../../ui/form';
-import { Hero } from '../../ui/hero';
+import { Hero, HeroChip } from '../../ui/hero';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
+import { useReader } from '../../ui/reader';
 import { Screen } from '../../ui/screen';
 import { Caption, Text, Title } from '../../ui/text';
 import { FailureNotice } from '../connection/notices';
+import { LanguagePicker } from '../language/language-picker';
 import { codeSentToAtom } from './code-sent-to';
 
 const promises = ['receive', 'rewards', 'send', 'card'] as const;
@@ -21,6 +23,7 @@ const promises = ['receive', 'rewards', 'send', 'card'] as const;
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const api = useApi();
+  const { language } = useReader();
   const expired = useAtomValue(sessionExpiredAtom);
   const setSentTo = useSetAtom(codeSentToAtom);
   function askForCode({ email }: { email: string }) {
@@ -28,7 +31,7 @@ export function WelcomeScreen() {
     router.push('/sign-in/code');
   }
   const request = useWrite((to: { email: string }) =>
-    api.signIn.requestCode.call(to).then(() => askForCode(to)),
+    api.signIn.requestCode.call({ ...to, language }).then(() => askForCode(to)),
   );
   const form = useCheckedForm(codeRequest);
   const submit = () => form.submit(request.run);
@@ -44,11 +47,13 @@ export function WelcomeScreen() {
           <Title kind="amount" colour="onHero">
             {t('signIn.headline')}
           </Title>
+          <LanguagePicker>
+            {(name, open) => <HeroChip icon="language" label={name} onPress={open} />}
+          </LanguagePicker>
         </Hero>
       }
       footer={
         <>
-          {' '}
           <FailureNotice error={request.error} />
           <Button
             label={t(request.error ? 'actions.tryAgain' : 'actions.continue')}

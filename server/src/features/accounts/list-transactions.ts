@@ -1,8 +1,8 @@
-import { may, transactionTypes, type TransactionQuery } from '@family/core';
+import { may, type TransactionQuery } from '@family/core';
 import { sql } from 'kysely';
-import type { Database } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
+import { newestIds } from './newest-ids';
 import { showTransaction, transactionRows } from './transaction-rows';
 
 const PAGE_SIZE = 30;
@@ -24,36 +24,4 @@ export async function listTransactions({ db }: Services, actor: Actor, query: Tr
     items: rows.slice(0, size).map((row) => showTransaction(row, actor)),
     nextCursor: last ? `${last.occurredAt.getTime()}_${last.seq}` : null,
   };
-}
-
-function newestIds(
-  db: Database,
-  { id, userId, type, from, before, cursor }: TransactionQuery,
-  count: number,
-) {
-  let newest = db
-    .selectFrom('transactions')
-    .select(['id', 'occurredAt', 'seq'])
-    .where('accountId', '=', id)
-    .orderBy('occurredAt', 'desc')
-    .orderBy('seq', 'desc')
-    .limit(count);
-  if (from) newest = newest.where('occurredAt', '>=', new Date(from));
-  if (before) newest = newest.where('occurredAt', '<', new Date(before));
-  if (cursor) {
-    const [time, seq] = cursor.split('_');
-    newest = newest.where(sql<boolean>`(occurred_at, seq) < (${new Date(Number(time))}, ${seq})`);
-  }
-  if (!userId && !type) return sql`select id from ${newest} as page`;
-
-  // One index serves every filter, however rare its matches: read the newest of each person's rows
-  // of each type, and merge those few short runs.
-  const people = userId
-    ? sql`select ${userId}::uuid`
-    : sql`select distinct user_id from memberships where account_id = ${id}`;
-  return sql`
-    select id from (${people}) as people (person),
-      unnest(${type ? [type] : transactionTypes}::transaction_type[]) as kind,
-      lateral ${newest.where(sql<boolean>`user_id = person and type = kind`)} as run
-    order by occurred_at desc, seq desc limit ${count}`;
 }

@@ -39,6 +39,15 @@ const changeTerms =
         })
         .where('id', '=', id)
         .execute();
+      // A plan that waits for pay would go on telling them of deposits.
+      if (member.role === 'member' && visibility !== 'everything') {
+        await tx
+          .deleteFrom('plans')
+          .where('userId', '=', member.userId)
+          .where('accountId', '=', member.accountId)
+          .where('repeat', '=', 'payday')
+          .execute();
+      }
       // A lower limit is meant at once, so what was added for this month goes.
       if (
         newLimit.monthlyLimitCents !== null &&

@@ -43,6 +43,10 @@ export async function endMembership(
     .where('id', '=', id)
     .execute();
   await tx.deleteFrom('limitRequests').where('membershipId', '=', id).execute();
+  await tx
+    .deleteFrom('plans')
+    .where((eb) => eb.and({ userId, accountId }))
+    .execute();
   await cancelCardOf(tx, id, now);
   await cancelPendingSends(tx, id, now);
 

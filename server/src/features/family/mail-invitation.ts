@@ -1,4 +1,4 @@
-import { t } from '../../platform/words';
+import { wordsForUser } from '../../platform/words';
 import type { Services } from '../../services';
 import { ownerOf } from '../membership/members';
 
@@ -22,7 +22,14 @@ export async function mailInvitation(
     .executeTakeFirst();
   if (!invitation?.invitedEmail) return;
 
-  const { name } = await ownerOf(db, invitation.accountId);
+  const { id: ownerId, name } = await ownerOf(db, invitation.accountId);
+  const invitee = await db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', invitation.invitedEmail)
+    .executeTakeFirst();
+  // Someone new most likely reads what their relative reads.
+  const { t } = await wordsForUser(db, invitee?.id ?? ownerId);
   await mail.send({
     to: invitation.invitedEmail,
     subject: t('mail.invitation.subject', { name }),

@@ -6,6 +6,7 @@ export const getTerms = ({ settings }: Services): Terms => ({
   providerName: settings.providerName,
   partnerBank: settings.partnerBank,
   supportEmail: settings.supportEmail,
+  supportPhone: settings.supportPhone,
   unsupportedCountries: settings.unsupportedCountries,
   feesCents: {
     monthly: 0,

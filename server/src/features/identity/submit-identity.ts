@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { tz } from '@date-fns/tz';
 import { eligibilityProblems, refuse, type IdentitySubmission } from '@family/core';
-import { format } from 'date-fns';
+import { randomUUID } from 'node:crypto';
 import { lockUser } from '../../ledger/locks';
 import type { Database } from '../../platform/database';
+import { dayOf } from '../../platform/days';
 import type { Actor, Services } from '../../services';
 import { openAccountIfAlone } from '../membership/open-account';
 import { notify } from '../notifications/notify';
@@ -20,7 +19,7 @@ export async function submitIdentity(
   const { legalName, dob, country, address, documentNumber, timeZone, pin } = submission;
 
   const user = await unverifiedUser(db, userId);
-  const today = format(clock.now(), 'yyyy-MM-dd', { in: tz(timeZone) });
+  const today = dayOf(clock.now(), timeZone);
   const fields = {
     ...eligibilityProblems(submission, {
       today,

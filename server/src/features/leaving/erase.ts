@@ -13,6 +13,9 @@ export const noRecipient = {
   iban: null,
 };
 
+export const accountsOf = (tx: Tx, userId: string) =>
+  tx.selectFrom('memberships').select('accountId').where('userId', '=', userId);
+
 export const ownAccount = (tx: Tx, userId: string) =>
   tx.selectFrom('accounts').select('id').where('ownerId', '=', userId);
 
@@ -62,14 +65,25 @@ export async function erase(tx: Tx, userId: string) {
     .execute();
   await tx
     .updateTable('transfers')
-    .set({ recipient: sql`recipient || '{"nickname": null}'` })
+    .set({ note: null, recipient: sql`recipient || '{"nickname": null}'` })
     .where('userId', '=', userId)
+    .execute();
+  await tx
+    .deleteFrom('labels')
+    .where('accountId', 'in', accountsOf(tx, userId))
+    .where('userId', '=', userId)
+    .execute();
+  // A dispute about a transaction is a money record.
+  await tx
+    .deleteFrom('cases')
+    .where('userId', '=', userId)
+    .where('transactionId', 'is', null)
     .execute();
   await tx.updateTable('recipients').set(noRecipient).where('ownerId', '=', userId).execute();
   await tx
     .updateTable('users')
     // No address has this shape, so the real one is free to sign up afresh.
-    .set({ erased: true, email: userId, noticeChoices: {} })
+    .set({ erased: true, email: userId, noticeChoices: {}, language: 'en', locale: 'en-US' })
     .set({ legalName: null, dob: null, country: null, address: null, kycRejection: null })
     .set({ documentNumberHash: null, pinHash: null, previousPinHash: null })
     .where('id', '=', userId)

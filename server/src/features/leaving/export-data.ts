@@ -4,11 +4,13 @@ import type { Database } from '../../platform/database';
 import { fileReply } from '../../platform/file-reply';
 import { inPages } from '../../platform/in-pages';
 import type { Actor, Services } from '../../services';
+import { casesOf } from '../cases/own-cases';
+import { plansOf } from '../plans/plan-rows';
 import { savedBy } from '../recipients/saved-recipients';
 
 /** The person's own data, and nobody else's: from a shared account, only what they did themselves. */
 export const exportData = ({ db }: Services, actor: Actor) =>
-  fileReply({ name: 'my-data.json', type: 'application/json' }, write(db, actor));
+  fileReply({ name: 'my-data.json', type: 'application/json', content: write(db, actor) });
 
 async function* write(db: Database, actor: Actor) {
   const { userId } = actor;
@@ -37,6 +39,7 @@ async function* write(db: Database, actor: Actor) {
         'address',
         'kycState',
         'consentedAt',
+        'language',
         'noticeChoices',
         'createdAt',
       ])
@@ -53,6 +56,8 @@ async function* write(db: Database, actor: Actor) {
       .select(['accountId', 'last4', 'state', 'createdAt'])
       .where('userId', '=', userId)
       .execute(),
+    plans: await plansOf(db, actor).execute(),
+    cases: await casesOf(db, actor).execute(),
     recipients: (await savedBy(db, actor).execute()).map(detailsOfRecipient),
   };
   yield JSON.stringify(small, null, 2).replace(/\n}$/, '');
@@ -91,6 +96,7 @@ async function* transactionsOf(db: Database, userId: string, accountIds: Set<str
         'counterparty',
         'rail',
         'recipient',
+        'note',
       ])
       .where('row.accountId', '=', accountId)
       .where('row.userId', '=', userId)

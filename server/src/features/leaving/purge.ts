@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 import type { Tx } from '../../platform/database';
-import { noRecipient, ownAccount } from './erase';
+import { accountsOf, noRecipient, ownAccount } from './erase';
 
 /** At the retention date the money records lose every name and number. Their amounts stay. */
 export async function purge(tx: Tx, userId: string): Promise<void> {
-  const accounts = tx.selectFrom('memberships').select('accountId').where('userId', '=', userId);
+  await tx.deleteFrom('cases').where('userId', '=', userId).execute();
   await tx
     .updateTable('transactions')
     .set({ counterparty: '' })
-    .where('accountId', 'in', accounts)
+    .where('accountId', 'in', accountsOf(tx, userId))
     .where('userId', '=', userId)
     .execute();
   await tx

@@ -15,6 +15,7 @@ export async function lockEverythingOf(tx: Tx, userId: string): Promise<void> {
 
 /** They leave other people's accounts, and their own loses its members, invitations and cards. */
 export async function withdrawFromEverything(tx: Tx, userId: string, now: Date): Promise<void> {
+  await tx.deleteFrom('plans').where('userId', '=', userId).execute();
   for (const { membershipId, accountId, role } of await membershipsOf(tx, userId)) {
     if (role === 'member') {
       await endMembership(tx, await memberById(tx, membershipId, now), { why: 'member_left', now });

@@ -13,7 +13,11 @@ export const activeMembers = (db: Database) =>
     .where('state', '=', 'active');
 
 /** Their membership, verified or not. To a stranger the account is as if it did not exist. */
-export async function requireMembership(db: Database, actor: Actor, accountId: string) {
+export async function requireMembership(
+  db: Database,
+  actor: Pick<Actor, 'userId'>,
+  accountId: string,
+) {
   const member = await activeMembers(db)
     .where('accountId', '=', accountId)
     .where('userId', '=', actor.userId)

@@ -1,10 +1,10 @@
 import { TZDate } from '@date-fns/tz';
 import { subHours } from 'date-fns';
 import { sql } from 'kysely';
+import { dayOf } from '../../platform/days';
 
 /** `YYYY-MM`, where the member is. */
-export const monthOf = (now: Date, timeZone: string) =>
-  new TZDate(now, timeZone).toISOString().slice(0, 7);
+export const monthOf = (now: Date, timeZone: string) => dayOf(now, timeZone).slice(0, 7);
 
 export function nextMonthStart(now: Date, timeZone: string): TZDate {
   const there = new TZDate(now, timeZone);

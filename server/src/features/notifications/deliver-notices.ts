@@ -2,7 +2,7 @@ import { describeNotice, goesBy, screenOfNotice } from '@family/core';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
-import { t } from '../../platform/words';
+import { wordsFor } from '../../platform/words';
 import type { Services } from '../../services';
 
 type NoticeKey = { userId: string; id: number };
@@ -29,7 +29,7 @@ const read = (db: Database, keys: NoticeKey[]) =>
     .selectFrom('notifications')
     .innerJoin('users', 'users.id', 'notifications.userId')
     .selectAll('notifications')
-    .select(['email', 'noticeChoices'])
+    .select(['email', 'noticeChoices', 'language', 'locale'])
     .where(among(keys))
     .orderBy('notifications.id');
 
@@ -50,7 +50,7 @@ async function mailAll({ db, mail, settings }: Services, keys: NoticeKey[]) {
   const failures = [];
   for (const notice of await read(db, keys).where('mailed', '=', false).execute()) {
     if (!goesBy('email', notice.kind, notice.noticeChoices)) continue;
-    const { subject, text } = describeNotice(t, notice);
+    const { subject, text } = describeNotice(wordsFor(notice).t, notice);
     const link = settings.appUrl + screenOfNotice(notice.kind, notice.aboutId);
     try {
       for (const to of [notice.values.formerEmail ?? [], notice.email].flat())
@@ -80,7 +80,7 @@ async function pushAll({ db, push }: Services, keys: NoticeKey[]) {
 
   const outcomes = await push.send(
     wanted.map((notice) => {
-      const { subject, text } = describeNotice(t, notice);
+      const { subject, text } = describeNotice(wordsFor(notice).t, notice);
       const data = {
         path: screenOfNotice(notice.kind, notice.aboutId),
         accountId: notice.accountId,

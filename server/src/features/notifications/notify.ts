@@ -10,6 +10,8 @@ export interface Notice extends NoticeValues {
   to?: string;
   /** The user whose `name` it carries, if not the one whose change it is. */
   names?: string;
+  /** The account that a tap opens, where the change itself is not for its members to hear. */
+  opens?: string;
 }
 
 export interface Change {
@@ -28,12 +30,12 @@ export interface Change {
  */
 export async function notify(tx: Tx, ...changes: Change[]): Promise<void> {
   const notices = changes.flatMap(({ id, userId, accountId, notices: own = [] }) =>
-    own.map(({ kind, at, to = userId, names = userId, ...values }) => ({
+    own.map(({ kind, at, to = userId, names = userId, opens = accountId, ...values }) => ({
       to,
       kind,
       values,
       id,
-      accountId,
+      accountId: opens,
       names: names === to ? null : names,
       at,
     })),

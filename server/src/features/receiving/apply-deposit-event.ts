@@ -24,6 +24,7 @@ export async function applyDepositEvent(
   tx: Tx,
   clock: Clock,
   event: DepositEvent,
+  onFirstCredit: (tx: Tx, credit: { accountId: string; cents: number; now: Date }) => Promise<void>,
 ): Promise<boolean> {
   const holder = await tx
     .selectFrom('accounts')
@@ -59,7 +60,8 @@ export async function applyDepositEvent(
     revision: event.revision,
     state: event.state,
     creditedCents: neverCredited ? null : worthCents,
-    memo: event.memo,
+    // Once credited it is on a statement, which never changes.
+    memo: creditedBefore === null ? event.memo : undefined,
     network: event.network,
     timeline: timelineWith(known?.timeline ?? [], event.state, now),
   };
@@ -81,6 +83,7 @@ export async function applyDepositEvent(
     ...holder,
     notices: noticesOf(cents, event.sender, now),
   });
+  if (creditedBefore === null && cents > 0) await onFirstCredit(tx, { ...holder, cents, now });
   return true;
 }
 
@@ -99,6 +102,7 @@ function firstRow(
     amountCents: originalCurrency === 'USDC' ? centsForMicros(originalMinor) : event.amountCents,
     ...(originalCurrency !== 'USD' && { originalMinor, originalCurrency }),
     counterparty: event.sender,
+    alsoKnownAs: [event.memo],
     rail,
   };
 }

@@ -5,7 +5,7 @@ import type { Recipients } from '../../platform/tables';
 import type { Actor, Services } from '../../services';
 
 /** Recipients are private to the person who saved them, whatever accounts they share. */
-export const savedBy = (db: Database, actor: Actor) =>
+export const savedBy = (db: Database, actor: Pick<Actor, 'userId'>) =>
   db
     .selectFrom('recipients')
     .selectAll()

@@ -1,14 +1,22 @@
 import { refuse } from '@family/core';
 import { lockUser } from '../../ledger/locks';
+import { wordsForUser } from '../../platform/words';
 import type { Actor, Caller, Services } from '../../services';
 import { notify } from '../notifications/notify';
 import { redeemCode, sendCode } from '../sign-in/email-codes';
 
-export const requestEmailCode = (
+export async function requestEmailCode(
   services: Services,
-  caller: Caller,
+  actor: Actor & Caller,
   { email }: { email: string },
-) => sendCode(services, caller, { email, purpose: 'email_change' });
+) {
+  await sendCode(
+    services,
+    actor,
+    { email, purpose: 'email_change' },
+    await wordsForUser(services.db, actor.userId),
+  );
+}
 
 export async function changeEmail(
   services: Services,

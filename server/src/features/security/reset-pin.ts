@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { lockUser } from '../../ledger/locks';
 import type { Database } from '../../platform/database';
 import { sameHash } from '../../platform/secrets';
+import { wordsFor } from '../../platform/words';
 import type { Actor, Caller, Services } from '../../services';
 import { notify } from '../notifications/notify';
 import { redeemCode, sendCode } from '../sign-in/email-codes';
@@ -16,8 +17,8 @@ const userOf = (db: Database, { userId }: Actor) =>
   db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
 
 export async function requestResetCode(services: Services, actor: Actor & Caller) {
-  const { email } = await userOf(services.db, actor);
-  await sendCode(services, actor, { email, purpose: 'pin_reset' });
+  const user = await userOf(services.db, actor);
+  await sendCode(services, actor, { email: user.email, purpose: 'pin_reset' }, wordsFor(user));
 }
 
 export async function resetPin(

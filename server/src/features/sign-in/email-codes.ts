@@ -2,7 +2,7 @@ import { refuse } from '@family/core';
 import { addMinutes } from 'date-fns';
 import { randomText, sameHash } from '../../platform/secrets';
 import type { CodePurpose } from '../../platform/tables';
-import { t } from '../../platform/words';
+import type { Words } from '../../platform/words';
 import type { Caller, Services } from '../../services';
 import { limitRate, returnUse } from './limit-rate';
 
@@ -16,7 +16,12 @@ interface Addressed {
 }
 
 /** Mails a code to any address. It never looks at who is known, so its reply cannot reveal that. */
-export async function sendCode(services: Services, caller: Caller, { email, purpose }: Addressed) {
+export async function sendCode(
+  services: Services,
+  caller: Caller,
+  { email, purpose }: Addressed,
+  { t }: Words,
+) {
   const { db, clock, hash, mail } = services;
   await limitRate(services, 'codesPerCaller', caller.ip);
   for (const limit of perAddress) await limitRate(services, limit, email);

@@ -10,6 +10,8 @@ const limits = {
   invitationsPerUser: { uses: 20, minutes: 24 * 60 },
   pinResetsPerUser: { uses: 5, minutes: 24 * 60 },
   asksPerUser: { uses: 10, minutes: 24 * 60 },
+  casesPerUser: { uses: 20, minutes: 24 * 60 },
+  documentsPerUser: { uses: 120, minutes: 60 },
   guessesPerCaller: { uses: 300, minutes: 15 },
 };
 

@@ -1,3 +1,5 @@
+import type { Language } from '@family/core';
+import { wordsFor } from '../../platform/words';
 import type { Caller, Services } from '../../services';
 import { redeemCode, sendCode } from './email-codes';
 import { startSession } from './sessions';
@@ -5,8 +7,14 @@ import { startSession } from './sessions';
 export const requestSignInCode = (
   services: Services,
   caller: Caller,
-  { email }: { email: string },
-) => sendCode(services, caller, { email, purpose: 'sign_in' });
+  { email, language = 'en' }: { email: string; language?: Language },
+) =>
+  sendCode(
+    services,
+    caller,
+    { email, purpose: 'sign_in' },
+    wordsFor({ language, locale: language }),
+  );
 
 export async function signIn(
   services: Services,

@@ -29,7 +29,16 @@ export async function cancelPendingSends(tx: Tx, membershipId: string, now: Date
     .where('membershipId', '=', membershipId)
     .where('state', '=', 'pending')
     .execute();
-  for (const transfer of pending) await stop(tx, await lockTransfer(tx, transfer), now);
+  for (const transfer of pending) await stopIfPending(tx, transfer, now);
+}
+
+export async function stopIfPending(
+  tx: Tx,
+  which: Pick<TransferRow, 'id' | 'accountId'>,
+  now: Date,
+): Promise<void> {
+  const transfer = await lockTransfer(tx, which);
+  if (transfer.state === 'pending') await stop(tx, transfer, now);
 }
 
 async function stop(tx: Tx, transfer: TransferRow, now: Date): Promise<void> {

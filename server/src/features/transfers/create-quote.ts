@@ -3,6 +3,7 @@ import {
   destinationKey,
   MIN_SEND_CENTS,
   payoutRailFor,
+  positionAfter,
   QUOTE_LIFE_SECONDS,
   refuse,
   sendRefusal,
@@ -23,7 +24,7 @@ export async function createQuote(
   services: Services,
   actor: Actor,
   request: QuoteRequest,
-  { closing = false } = {},
+  { closing = false, after = [] }: { closing?: boolean; after?: Quote[] } = {},
 ): Promise<Quote> {
   const { db, clock, settings } = services;
   const { accountId, recipientId } = request;
@@ -51,6 +52,7 @@ export async function createQuote(
       sourceCents,
       targetCurrency: recipient.currency,
       targetMinor,
+      typedSide: 'sourceCents' in typed ? 'source' : 'target',
       rate,
       feeCents,
       minCents: closing ? minCents : Math.max(minCents, MIN_SEND_CENTS),
@@ -67,12 +69,18 @@ export async function createQuote(
     expiresAt: quote.expiresAt.toISOString(),
     refusal:
       (await resetHoldFor(db, quote, now)) ??
-      sendRefusal(sourceCents, { ...asSeenBySender(position), minCents: quote.minCents }),
+      sendRefusal(sourceCents, {
+        ...positionAfter(asSeenBySender(position), after),
+        minCents: quote.minCents,
+      }),
     warnings: warningsFor(recipient, targetMinor, await readDestinationHistory(db, quote, now)),
   };
 }
 
-function typedAmount({ sourceCents, targetMinor }: QuoteRequest): TypedAmount {
+export function typedAmount({
+  sourceCents,
+  targetMinor,
+}: Pick<QuoteRequest, 'sourceCents' | 'targetMinor'>): TypedAmount {
   if (sourceCents && !targetMinor) return { sourceCents };
   if (targetMinor && !sourceCents) return { targetMinor };
   return refuse({ code: 'invalid_input', fields: { sourceCents: 'one_amount' } });

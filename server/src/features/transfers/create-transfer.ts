@@ -10,6 +10,7 @@ import { lockAccount, lockUser } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import { referenceOf } from '../../ledger/reference';
 import type { Tx } from '../../platform/database';
+import { enqueue } from '../../platform/jobs';
 import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
 import type { Actor, Services } from '../../services';
@@ -21,13 +22,31 @@ import { debit } from './postings';
 import { readSendingPosition } from './sending-position';
 import { showTransfer, transferById } from './transfer-rows';
 
+declare global {
+  namespace GraphileWorker {
+    interface Tasks {
+      mailReceipt: { id: string };
+    }
+  }
+}
+
+interface Order {
+  id: string;
+  quoteId: string;
+  note?: string;
+  /** For a plan's send, whose quote must be for the plan's own account. */
+  occurrenceId?: string;
+  accountId?: string;
+  closing?: boolean;
+}
+
 /** Long enough to see a mistake and tap Cancel. */
 const DISPATCH_DELAY_SECONDS = 10;
 
 export function createTransfer(
   { db, clock }: Services,
   actor: Actor,
-  { id, quoteId }: { id: string; quoteId: string },
+  { id, quoteId, note }: Order,
 ): Promise<Transfer> {
   const { userId } = actor;
   return db.transaction().execute(async (tx) => {
@@ -37,7 +56,7 @@ export function createTransfer(
       .where('transfers.userId', '=', userId)
       .executeTakeFirst();
     if (known) return showTransfer(await requireVisible(tx, actor, known));
-    return sendQuote(tx, clock, actor, { id, quoteId });
+    return sendQuote(tx, clock, actor, { id, quoteId, note });
   });
 }
 
@@ -46,14 +65,14 @@ export async function sendQuote(
   tx: Tx,
   clock: Clock,
   actor: Actor,
-  { id, quoteId, closing = false }: { id: string; quoteId: string; closing?: boolean },
+  { id, quoteId, note, occurrenceId, closing = false, ...only }: Order,
 ): Promise<Transfer> {
   const { userId } = actor;
   const quote =
     (await tx
       .selectFrom('quotes')
       .selectAll()
-      .where((eb) => eb.and({ id: quoteId, userId, closing }))
+      .where((eb) => eb.and({ id: quoteId, userId, closing, ...only }))
       .executeTakeFirst()) ?? refuse('not_found');
   const { accountId, recipientId, feeCents, minCents } = quote;
   await lockAccount(tx, accountId);
@@ -82,6 +101,8 @@ export async function sendQuote(
       recipient: detailsOfRecipient(recipient),
       destinationKey: quote.destinationKey,
       reference: referenceOf(id),
+      note,
+      occurrenceId,
       state: 'pending',
       timeline: timelineWith([], 'pending', now),
       dueAt: addSeconds(now, DISPATCH_DELAY_SECONDS),
@@ -95,13 +116,14 @@ export async function sendQuote(
   const taken = await tx
     .selectFrom('transactions')
     .select('id')
-    .where('refId', '=', id)
+    .where((eb) => eb.or({ id, refId: id }))
     .executeTakeFirst();
   if (!inserted || taken) refuse({ code: 'invalid_input', fields: { id: 'id_taken' } });
   await tx.updateTable('quotes').set({ used: true }).where('id', '=', quoteId).execute();
 
   const transfer = await transferById(tx, id).executeTakeFirstOrThrow();
   await post(tx, now, [debit(transfer, position.allowance.limitCents)]);
+  await enqueue(tx, 'mailReceipt', { id });
   await notify(tx, { about: 'transfer', id, accountId, userId });
   return showTransfer(transfer);
 }

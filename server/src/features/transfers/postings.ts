@@ -3,13 +3,14 @@ import type { Posting, Row } from '../../ledger/post';
 import type { TransferRow } from './transfer-rows';
 
 function rowOf(transfer: TransferRow, type: Row['type'], amountCents: number): Row {
-  const { id, accountId, userId, recipient, rail } = transfer;
+  const { id, accountId, userId, recipient, rail, note } = transfer;
   return {
     accountId,
     userId,
     type,
     amountCents,
     counterparty: recipient.name,
+    alsoKnownAs: [recipient.nickname, note],
     rail,
     refId: id,
     state: 'posted',
@@ -26,6 +27,7 @@ export function debit(transfer: TransferRow, limitCents: number | null): Posting
   const { id, sourceCents, feeCents, targetMinor, targetCurrency } = transfer;
   const send = {
     ...rowOf(transfer, 'send', -sourceCents),
+    id,
     originalMinor: targetMinor,
     originalCurrency: targetCurrency,
   };

@@ -2,6 +2,7 @@ import { reversedTransferStates, type Transfer } from '@family/core';
 import type { InferResult } from 'kysely';
 import { lockAccount } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
+import { dateAvailable } from './date-available';
 
 const withQuotes = (db: Database) =>
   db.selectFrom('transfers').innerJoin('quotes', 'quotes.id', 'quoteId');
@@ -12,12 +13,22 @@ export const standingSends = (db: Database, userId: string) =>
     .where('transfers.userId', '=', userId)
     .where('state', 'not in', reversedTransferStates);
 
-/** A transfer with its quote's figures. */
-export const transferById = (db: Database, id: string) =>
+/** Transfers, each with its quote's figures. */
+export const transferRows = (db: Database) =>
   withQuotes(db)
     .selectAll('transfers')
-    .select(['sourceCents', 'targetCurrency', 'targetMinor', 'rate', 'feeCents', 'rail'])
-    .where('transfers.id', '=', id);
+    .select([
+      'sourceCents',
+      'targetCurrency',
+      'targetMinor',
+      'rate',
+      'feeCents',
+      'rail',
+      'typedSide',
+    ]);
+
+export const transferById = (db: Database, id: string) =>
+  transferRows(db).where('transfers.id', '=', id);
 
 export type TransferRow = InferResult<ReturnType<typeof transferById>>[number];
 
@@ -32,6 +43,7 @@ export async function lockTransfer(
 
 export const showTransfer = (row: TransferRow): Transfer => ({
   ...row,
+  dateAvailable: dateAvailable(row),
   createdAt: row.createdAt.toISOString(),
   updatedAt: row.updatedAt.toISOString(),
 });

@@ -1,0 +1,45 @@
+import type { InferType } from 'yup';
+import { choice, group, id, matching } from './fields';
+import * as reply from './reply-fields';
+import { fileRoute, route } from './route';
+import { byAccount, byId, checked, stripped } from './schema';
+
+const statementRequest = group({
+  id: id(),
+  /** `YYYY-MM` or `YYYY`. */
+  period: matching(/^2\d{3}(-(0[1-9]|1[0-2]))?$/).required(),
+  format: choice(['pdf', 'csv']),
+});
+
+export type StatementRequest = InferType<typeof statementRequest>;
+
+const statementIndex = reply.record({
+  /** Each `YYYY-MM` since the account opened, newest first. The first has not ended. */
+  months: reply.list(reply.text()),
+  previousMonth: reply.text(),
+  previousMonthFeeCents: reply.integer(),
+  yearFeeCents: reply.integer(),
+});
+
+export const documents = {
+  statements: route(
+    'GET',
+    '/v1/accounts/{accountId}/statements',
+    'session',
+    'The months there are, and the fee totals',
+  )
+    .input(byAccount)
+    .output(stripped(statementIndex)),
+  statement: fileRoute(
+    'GET',
+    '/v1/accounts/{id}/statements/{period}',
+    'session',
+    "A month's or a year's statement",
+  ).input(checked(statementRequest)),
+  receipt: fileRoute(
+    'GET',
+    '/v1/transfers/{id}/receipt',
+    'session',
+    "A transfer's receipt, as a PDF",
+  ).input(byId),
+};

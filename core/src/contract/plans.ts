@@ -1,0 +1,83 @@
+import type { InferType } from 'yup';
+import { parseDay } from '../input/identity';
+import { MOST_PLAN_SENDS, planRepeats } from '../rules/plan';
+import { choice, confirmation, flag, group, id, list, minorUnits, timeZone, typed } from './fields';
+import * as reply from './reply-fields';
+import { route } from './route';
+import { byAccount, byId, checked, nothing, stripped } from './schema';
+import { preparedSend, quote, transfer } from './transfers';
+
+const plannedSend = group({
+  recipientId: id(),
+  sourceCents: minorUnits(),
+  targetMinor: minorUnits(),
+});
+
+const planFields = group({
+  /** Made by the caller, so that saving twice makes one plan. */
+  id: id(),
+  accountId: id(),
+  sends: list(plannedSend, MOST_PLAN_SENDS),
+  repeat: choice(planRepeats).required(),
+  /** Today, if not given. */
+  startsOn: typed(parseDay),
+  /** For `payday`: pay is a deposit above this. */
+  aboveCents: minorUnits()
+    .min(0, 'negative')
+    .when('repeat', ([repeat], above) => (repeat === 'payday' ? above.required() : above.strip())),
+  timeZone: timeZone(),
+});
+
+const plan = reply.record({
+  id: reply.id(),
+  accountId: reply.id(),
+  sends: reply.list(preparedSend),
+  /** A recipient was deleted, or changed currency, and is left out of `sends`. Saving it again mends that. */
+  lostRecipient: reply.flag(),
+  repeat: reply.oneOf(planRepeats),
+  startsOn: reply.text(),
+  aboveCents: reply.integer().nullable(),
+  state: reply.oneOf(['waiting', 'due', 'paused']),
+  /** The occurrence that is due, or else the next, and its day if it has one. */
+  occurrenceId: reply.id(),
+  dueOn: reply.text().nullable(),
+});
+
+const occurrence = group({ id: id(), occurrenceId: id() });
+
+export type PlanFields = InferType<typeof planFields>;
+export type Plan = InferType<typeof plan>;
+export type Occurrence = InferType<typeof occurrence>;
+
+export const plans = {
+  list: route('GET', '/v1/accounts/{accountId}/plans', 'session', 'Your plans')
+    .input(byAccount)
+    .output(stripped(reply.record({ items: reply.list(plan) }))),
+  save: route('PUT', '/v1/plans/{id}', 'pin', 'Make a plan, or change it')
+    .input(checked(planFields.shape({ confirmation })))
+    .output(stripped(plan)),
+  pause: route('PUT', '/v1/plans/{id}/paused', 'session', 'Pause or resume it')
+    .input(checked(group({ id: id(), on: flag().required() })))
+    .output(stripped(plan)),
+  skip: route('POST', '/v1/plans/{id}/skip', 'session', 'Leave one occurrence out')
+    .input(checked(occurrence))
+    .output(stripped(plan)),
+  remove: route('DELETE', '/v1/plans/{id}', 'session', 'Delete it').input(byId).output(nothing),
+  quote: route(
+    'POST',
+    '/v1/plans/{id}/quotes',
+    'session',
+    'Price each send, as if those before it had gone',
+  )
+    .input(checked(occurrence))
+    .output(stripped(reply.record({ items: reply.list(quote) }))),
+  send: route(
+    'POST',
+    '/v1/plans/{id}/transfers',
+    'pin',
+    'Send all of an occurrence, or none. Sent again, it returns its transfers',
+  )
+    .meta({ guard: 'pin', decidesResetHold: true })
+    .input(checked(occurrence.shape({ quoteIds: list(id(), MOST_PLAN_SENDS), confirmation })))
+    .output(stripped(reply.record({ items: reply.list(transfer) }))),
+};

@@ -1,0 +1,16 @@
+// A day is `YYYY-MM-DD`. It has no time zone, and days compare as text.
+
+const DAY_MS = 24 * 60 * 60 * 1_000;
+
+export const plusDays = (day: string, days: number) =>
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (from: string, to: string) =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** Counts Monday to Friday, and knows no holidays. */
+export function plusBusinessDays(day: string, days: number): string {
+  if (days === 0) return day;
+  const next = plusDays(day, 1);
+  return plusBusinessDays(next, new Date(next).getUTCDay() % 6 === 0 ? days : days - 1);
+}

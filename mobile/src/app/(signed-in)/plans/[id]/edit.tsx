@@ -1,0 +1,1 @@
+export { EditPlanScreen as default } from '../../../../features/plans/edit-plan-screen';

@@ -1,0 +1,1 @@
+export { PlanReviewScreen as default } from '../../../../features/plans/plan-review-screen';

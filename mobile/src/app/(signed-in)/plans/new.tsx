@@ -1,0 +1,1 @@
+export { NewPlanScreen as default } from '../../../features/plans/edit-plan-screen';

@@ -1,0 +1,45 @@
+import type { CaseKind } from '@family/core';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { CardList } from '../../ui/layout';
+import { LinkRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { CaseRow } from './case-row';
+
+const openCase = (params: { transactionId?: string; kind?: CaseKind }) =>
+  router.push({ pathname: '/help/new', params });
+
+/** Something that only support can put right. */
+export function SupportNotice({
+  children,
+  ...about
+}: Parameters<typeof openCase>[0] & { children: string }) {
+  const { t } = useTranslation();
+  return (
+    <Notice action={{ label: t('help.contact'), onPress: () => openCase(about) }}>
+      {children}
+    </Notice>
+  );
+}
+
+/** Under a transaction: the cases about it, and the way to open one. */
+export function ReportProblem({ transactionId }: { transactionId: string }) {
+  const { t } = useTranslation();
+  const cases = useQuery(useApi().cases.list.queryOptions()).data?.items.filter(
+    (each) => each.transactionId === transactionId,
+  );
+  return (
+    <CardList>
+      {cases?.map((each) => (
+        <CaseRow key={each.id} helpCase={each} />
+      ))}
+      <LinkRow
+        to={{ pathname: '/help/new', params: { transactionId } }}
+        badge={{ icon: 'help' }}
+        title={t('help.report')}
+      />
+    </CardList>
+  );
+}

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { useApi } from '../../api/client';
+import { useOnline } from '../../api/connection';
+import { useReader } from '../../ui/reader';
+
+/** Has the server write mail, pushes and documents in the language of the device last opened. */
+export function useShareLanguage(): void {
+  const api = useApi();
+  const online = useOnline();
+  const { language, locale } = useReader();
+  useEffect(() => {
+    if (online) api.identity.setLanguage.call({ language, locale }).catch(() => {});
+  }, [api, online, language, locale]);
+}

@@ -1,0 +1,137 @@
+import { everydayName, MOST_PLAN_SENDS, type Plan } from '@family/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { newId } from '../../api/new-id';
+import { useWrite } from '../../api/use-write';
+import { Button, IconButton } from '../../ui/button';
+import { FieldError } from '../../ui/field';
+import { useFormat } from '../../ui/format';
+import { CardList, Column } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Sheet } from '../../ui/sheet';
+import { StatedAmountField } from '../../ui/stated-amount-field';
+import { Caption, Heading } from '../../ui/text';
+import { toast } from '../../ui/toasts';
+import { useAccountId } from '../account/use-account';
+import { useConfirm } from '../confirmation/confirmation';
+import { Loaded, NotFound } from '../connection/loaded';
+import { WriteButton } from '../connection/notices';
+import { RecipientRow } from '../recipients/recipient-row';
+import { useRecipients } from '../recipients/use-recipients';
+import { ScheduleFields } from './schedule-fields';
+import { usePlanDraft, type PlanDraft } from './use-plan-draft';
+import { useAddressedPlan } from './use-plans';
+
+export const NewPlanScreen = () => <PlanForm />;
+
+export function EditPlanScreen() {
+  const { query, plan } = useAddressedPlan();
+  const { t } = useTranslation();
+  return plan ? (
+    <PlanForm plan={plan} />
+  ) : (
+    <Screen title={t('plans.edit')}>
+      <Loaded query={query}>{() => <NotFound />}</Loaded>
+    </Screen>
+  );
+}
+
+function PlanForm({ plan }: { plan?: Plan }) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const confirm = useConfirm();
+  const accountId = useAccountId();
+  const { timeZone } = useFormat();
+  const draft = usePlanDraft(plan);
+  const [id] = useState(() => plan?.id ?? newId());
+
+  const save = useWrite(async () => {
+    const fields = draft.read();
+    const saved =
+      fields &&
+      (await confirm(t('plans.save'), (confirmation) =>
+        api.plans.save.call({ ...fields, id, accountId, timeZone, confirmation }),
+      ));
+    if (!saved) return;
+    toast(t('plans.saved'));
+    router.back();
+  });
+
+  return (
+    <Screen
+      title={t(plan ? 'plans.edit' : 'plans.add')}
+      footer={<WriteButton write={save} label={t('plans.save')} onPress={save.run} />}
+    >
+      <Heading>{t('plans.who')}</Heading>
+      {draft.sends.map(({ recipientId, recipient, amount, remove }) => {
+        const name = everydayName(recipient);
+        return (
+          <Column key={recipientId} gap="tight">
+            <RecipientRow
+              recipient={recipient}
+              control={
+                <IconButton
+                  icon="close"
+                  colour="soft"
+                  label={t('plans.takeOut', { name })}
+                  onPress={remove}
+                />
+              }
+            />
+            <StatedAmountField label={t('plans.amountFor', { name })} amount={amount} />
+          </Column>
+        );
+      })}
+      <AddSomeone draft={draft} />
+      {draft.lacksSends && <FieldError>{t('problems.nobody')}</FieldError>}
+      <ScheduleFields draft={draft} />
+      <Caption>{t('plans.neverByItself')}</Caption>
+    </Screen>
+  );
+}
+
+function AddSomeone({ draft: { sends, add } }: { draft: PlanDraft }) {
+  const { t } = useTranslation();
+  const [choosing, setChoosing] = useState(false);
+  const others = useRecipients().data?.items.filter(
+    ({ id }) => !sends.some(({ recipientId }) => recipientId === id),
+  );
+  const closeAnd = (act: () => void) => () => {
+    setChoosing(false);
+    act();
+  };
+
+  return (
+    <>
+      {sends.length < MOST_PLAN_SENDS && (
+        <Button
+          kind="second"
+          icon="add"
+          label={t('plans.addSomeone')}
+          onPress={() => setChoosing(true)}
+        />
+      )}
+      {choosing && (
+        <Sheet title={t('plans.addSomeone')} onClose={() => setChoosing(false)}>
+          <CardList>
+            {others?.map((recipient) => (
+              <RecipientRow
+                key={recipient.id}
+                recipient={recipient}
+                onPress={closeAnd(() => add(recipient))}
+              />
+            ))}
+            <ListRow
+              badge={{ icon: 'add' }}
+              title={t('plans.someoneNew')}
+              onPress={closeAnd(() => router.push('/recipients/new?then=back'))}
+            />
+          </CardList>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import type { Plan } from '@family/core';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useWrite } from '../../api/use-write';
+import { Button, IconButton } from '../../ui/button';
+import { Fact } from '../../ui/facts';
+import { useFormat } from '../../ui/format';
+import { Card, CardList } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Caption, Text } from '../../ui/text';
+import { AskFirstButton } from '../confirmation/ask-first';
+import { Loaded, NotFound } from '../connection/loaded';
+import { FailureNotice, OfflineNotice, WriteToggle } from '../connection/notices';
+import { RecipientRow } from '../recipients/recipient-row';
+import { statedAmountOf } from '../send/prepared-sends';
+import { reviewPlan, useAddressedPlan, useSkip } from './use-plans';
+
+export function PlanScreen() {
+  const { query, plan } = useAddressedPlan();
+  const { t } = useTranslation();
+  return plan ? (
+    <OnePlan plan={plan} />
+  ) : (
+    <Screen title={t('plans.plan')}>
+      <Loaded query={query}>{() => <NotFound />}</Loaded>
+    </Screen>
+  );
+}
+
+function OnePlan({ plan }: { plan: Plan }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { plans } = useApi();
+  const { id, state, dueOn, aboveCents, lostRecipient } = plan;
+  const skip = useSkip(plan);
+  const pause = useWrite((on: boolean) => plans.pause.call({ id, on }));
+
+  return (
+    <Screen
+      title={t('plans.plan')}
+      action={
+        <IconButton
+          icon="edit"
+          label={t('plans.edit')}
+          onPress={() => router.push(`/plans/${id}/edit`)}
+        />
+      }
+      footer={
+        <>
+          <OfflineNotice />
+          <Button
+            label={t(state === 'due' ? 'plans.review' : 'plans.sendNow')}
+            disabled={skip.offline || lostRecipient}
+            onPress={() => reviewPlan(plan)}
+          />
+        </>
+      }
+    >
+      {lostRecipient && <Notice>{t('plans.lostRecipient')}</Notice>}
+      <CardList>
+        {plan.sends.map((send) => {
+          const { minor, currency } = statedAmountOf(send);
+          return (
+            <RecipientRow
+              key={send.recipientId}
+              recipient={send.recipient}
+              value={
+                <Text kind="strong" figures>
+                  {format.money(minor, currency)}
+                </Text>
+              }
+            />
+          );
+        })}
+      </CardList>
+      <Card>
+        <Fact label={t('plans.when')} value={t(`plans.repeats.${plan.repeat}`)} />
+        {aboveCents !== null && <Fact label={t('plans.above')} value={format.money(aboveCents)} />}
+        {dueOn && (
+          <Fact
+            label={t(state === 'due' ? 'plans.states.due' : 'plans.next')}
+            value={format.weekday(dueOn)}
+          />
+        )}
+        <Caption>{t('plans.neverByItself')}</Caption>
+      </Card>
+      <CardList>
+        <WriteToggle
+          write={pause}
+          on={state === 'paused'}
+          title={t('plans.pause')}
+          subtitle={t('plans.pauseText')}
+        />
+      </CardList>
+      <FailureNotice error={skip.error} />
+      {dueOn && (
+        <Button
+          kind="second"
+          label={t(state === 'due' ? 'plans.skip' : 'plans.skipNext')}
+          busy={skip.busy}
+          disabled={skip.offline}
+          onPress={skip.run}
+        />
+      )}
+      <AskFirstButton
+        icon="delete"
+        label={t('plans.delete')}
+        question={t('plans.deleteQuestion')}
+        consequence={t('plans.deleteConsequence')}
+        act={() => plans.remove.call({ id }).then(() => router.back())}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Plan, Recipient, RecipientDetails } from '@family/core';
+import { useState } from 'react';
+import { today, useFormat } from '../../ui/format';
+import {
+  statedAmountFor,
+  typingOf,
+  useStatedAmount,
+  type Typing,
+} from '../../ui/stated-amount-field';
+import { statedAmountOf, typedAmountFrom } from '../send/prepared-sends';
+
+export interface DraftSend {
+  recipientId: string;
+  recipient: RecipientDetails;
+  typing: Typing;
+}
+
+/** A plan while it is being made or changed. */
+export function usePlanDraft(plan?: Plan) {
+  const { locale } = useFormat();
+  const [tried, setTried] = useState(false);
+  const [schedule, setSchedule] = useState({
+    repeat: plan?.repeat ?? 'monthly',
+    startsOn: plan?.startsOn ?? today(),
+  });
+  const above = useStatedAmount(null, { minor: plan?.aboveCents ?? 100_00, currency: 'USD' });
+  const [sends, setSends] = useState<DraftSend[]>(
+    () =>
+      plan?.sends.map((send) => ({ ...send, typing: typingOf(statedAmountOf(send), locale) })) ??
+      [],
+  );
+
+  const fields = sends.map((send) => ({
+    ...send,
+    amount: statedAmountFor(
+      send.typing,
+      (typing) => setSends(sends.map((each) => (each === send ? { ...send, typing } : each))),
+      { local: send.recipient.currency, locale, tried, aboveZero: true },
+    ),
+    remove: () => setSends(sends.filter((each) => each !== send)),
+  }));
+
+  return {
+    schedule,
+    setSchedule,
+    above,
+    sends: fields,
+    lacksSends: tried && sends.length === 0,
+    add: (recipient: Recipient) =>
+      setSends([
+        ...sends,
+        { recipientId: recipient.id, recipient, typing: typingOf(null, locale) },
+      ]),
+
+    /** The plan, or else nothing, and from then on the fields say why. */
+    read() {
+      setTried(true);
+      const aboveCents = schedule.repeat === 'payday' ? above.read()?.minor : 0;
+      const typed = fields.flatMap(({ recipientId, amount: { stated } }) =>
+        stated ? [{ recipientId, ...typedAmountFrom(stated) }] : [],
+      );
+      const isWhole =
+        typed.length > 0 && typed.length === fields.length && aboveCents !== undefined;
+      return isWhole ? { ...schedule, aboveCents, sends: typed } : undefined;
+    },
+  };
+}
+
+export type PlanDraft = ReturnType<typeof usePlanDraft>;

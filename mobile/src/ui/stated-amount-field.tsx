@@ -1,0 +1,99 @@
+import { formatFigure, parseAmount, type PayoutCurrency, type StatedAmount } from '@family/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AmountField } from './amount-field';
+import { Segmented } from './choices';
+import { useFormat } from './format';
+import { Caption } from './text';
+
+/** Each currency has its own text, so that 10,000 pesos never become 10,000 dollars. */
+export interface Typing {
+  inDollars: boolean;
+  texts: Partial<Record<string, string>>;
+}
+
+export const typingOf = (amount: StatedAmount | null | undefined, locale: string): Typing => ({
+  inDollars: amount?.currency === 'USD',
+  texts: amount ? { [amount.currency]: formatFigure(amount.minor, { ...amount, locale }) } : {},
+});
+
+/** An amount typed in dollars or, where there is one, in a `local` currency. */
+export function statedAmountFor(
+  typing: Typing,
+  onChange: (typing: Typing) => void,
+  {
+    local,
+    locale,
+    tried,
+    aboveZero,
+  }: { local: PayoutCurrency | null; locale: string; tried: boolean; aboveZero?: boolean },
+) {
+  const currency: StatedAmount['currency'] = typing.inDollars ? 'USD' : (local ?? 'USD');
+  const text = typing.texts[currency] ?? '';
+  const parsed = parseAmount(text, { locale, currency });
+  const stated =
+    parsed.ok && (parsed.minor > 0 || !aboveZero) ? { minor: parsed.minor, currency } : undefined;
+  const problem: string = parsed.ok ? 'empty' : parsed.reason;
+  return {
+    local,
+    currency,
+    text,
+    stated,
+    problem: tried && !stated ? problem : undefined,
+    setText: (typed: string) =>
+      onChange({ ...typing, texts: { ...typing.texts, [currency]: typed } }),
+    setCurrency: (chosen: string) => onChange({ ...typing, inDollars: chosen === 'USD' }),
+  };
+}
+
+export function useStatedAmount(local: PayoutCurrency | null, initial?: StatedAmount | null) {
+  const { locale } = useFormat();
+  const [typing, setTyping] = useState(() => typingOf(initial, locale));
+  const [tried, setTried] = useState(false);
+  const amount = statedAmountFor(typing, setTyping, { local, locale, tried });
+  return {
+    ...amount,
+    /** The amount, or else nothing, and from then on the field says why. */
+    read() {
+      setTried(true);
+      return amount.stated;
+    },
+  };
+}
+
+export function StatedAmountField({
+  label,
+  hint,
+  amount,
+}: {
+  label: string;
+  hint?: string;
+  amount: ReturnType<typeof statedAmountFor>;
+}) {
+  const { t } = useTranslation();
+  const { local, currency, text, problem, setText, setCurrency } = amount;
+  return (
+    <>
+      <AmountField
+        label={label}
+        currency={currency}
+        value={text}
+        onChangeText={setText}
+        problem={problem}
+      >
+        {hint && <Caption>{hint}</Caption>}
+      </AmountField>
+      {local && (
+        <Segmented
+          label={t('terms.currency')}
+          options={[local, 'USD' as const].map((value) => ({
+            value,
+            label: t(`terms.in.${value}`),
+          }))}
+          value={currency}
+          onChange={setCurrency}
+        />
+      )}
+    </>
+  );
+}

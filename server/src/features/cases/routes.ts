@@ -1,0 +1,9 @@
+import { by, guarded } from '../sign-in/guards';
+import { openCase } from './open-case';
+import { getCase, listCases } from './own-cases';
+
+export const caseRoutes = {
+  open: guarded.cases.open.handler(by(openCase)),
+  list: guarded.cases.list.handler(by(listCases)),
+  get: guarded.cases.get.handler(by(getCase)),
+};

@@ -1,0 +1,85 @@
+import { createRequire } from 'node:module';
+import PdfKit from 'pdfkit';
+
+// The fonts built into PDF have no ₱.
+const fontFile = (weight: string) =>
+  createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
+
+const MARGIN = 48;
+const WIDTH = 612 - 2 * MARGIN;
+const GAP = 6;
+
+const styles = {
+  title: { font: 'strong', size: 22, colour: '#0E4D54' },
+  heading: { font: 'strong', size: 12, colour: '#0E4D54' },
+  strong: { font: 'strong', size: 9.5, colour: '#12262A' },
+  body: { font: 'plain', size: 9.5, colour: '#12262A' },
+  small: { font: 'plain', size: 8.5, colour: '#566669' },
+};
+
+type Style = keyof typeof styles;
+
+export interface Column {
+  /** In hundredths of the line. */
+  share: number;
+  align?: 'right';
+}
+
+/** A cell's text, and a line in small print to go under it. */
+export type Cell = string | [string, string];
+
+const factColumns: Column[] = [{ share: 45 }, { share: 55, align: 'right' }];
+
+/** Letter-size pages, written top to bottom. */
+export function newPaper(about: { title: string; language: string; dated: Date }) {
+  const pdf = new PdfKit({
+    size: 'LETTER',
+    margin: MARGIN,
+    lang: about.language,
+    displayTitle: true,
+    info: { Title: about.title, CreationDate: about.dated },
+    // It would keep every word of a long statement.
+    fontLayoutCache: false,
+  });
+  pdf.registerFont('plain', fontFile('400Regular')).registerFont('strong', fontFile('600SemiBold'));
+  const pen = (style: Style) =>
+    pdf.font(styles[style].font).fontSize(styles[style].size).fillColor(styles[style].colour);
+
+  function row(columns: Column[], cells: Cell[], style: Style = 'body') {
+    const top = pdf.y + GAP;
+    let [left, bottom] = [MARGIN, top];
+    for (const [place, { share, align }] of columns.entries()) {
+      const [words = '', smallPrint] = [cells[place]].flat();
+      const box = { width: (WIDTH * share) / 100 - (align ? 0 : GAP), align };
+      pen(style).text(words, left, top, box);
+      if (smallPrint) pen('small').text(smallPrint, box);
+      left += (WIDTH * share) / 100;
+      bottom = Math.max(bottom, pdf.y);
+    }
+    pdf.y = bottom + GAP;
+    pdf
+      .moveTo(MARGIN, pdf.y)
+      .lineTo(MARGIN + WIDTH, pdf.y)
+      .lineWidth(0.5)
+      .stroke('#D9D6CE');
+  }
+
+  return {
+    row,
+    fact: (label: string, value: string, style?: Style) => row(factColumns, [label, value], style),
+    write: (style: Style, words: string) =>
+      void pen(style).text(words, MARGIN, pdf.y + GAP, { width: WIDTH, lineGap: 1.5 }),
+    skip: () => void (pdf.y += 2 * GAP),
+    newPage: () => void pdf.addPage(),
+    hasRoomFor: (points: number) => pdf.y + points < pdf.page.maxY(),
+    /** What has been written since the last time. */
+    take: (): Buffer => pdf.read() ?? Buffer.alloc(0),
+    /** The rest of the file. */
+    finish(): AsyncIterable<Buffer | string> {
+      pdf.end();
+      return pdf;
+    },
+  };
+}
+
+export type Paper = ReturnType<typeof newPaper>;

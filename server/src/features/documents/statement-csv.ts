@@ -1,0 +1,90 @@
+import { formatFigure, formatRate } from '@family/core';
+import { stringify } from 'csv-stringify/sync';
+import type { Words } from '../../platform/words';
+import type { Statement } from './read-statement';
+import { lineOf, tallyRelatives } from './statement-lines';
+
+const columns = [
+  'date',
+  'type',
+  'counterparty',
+  'member',
+  'reference',
+  'note',
+  'originalAmount',
+  'originalCurrency',
+  'rate',
+  'amount',
+  'balance',
+] as const;
+const yearColumns = [...columns, 'byCard', 'byTransfer'] as const;
+
+/** Text is kept from being taken for a formula. A figure is not, since it may begin with a minus. */
+type CsvRow = Partial<Record<(typeof yearColumns)[number], string | { figure: string } | null>>;
+
+/** In the reader's own marks, so that their spreadsheet opens it with the amounts as numbers. */
+export async function* statementCsv(statement: Statement, words: Words) {
+  const { t, locale } = words;
+  const keys = statement.isYear ? yearColumns : columns;
+  const figure = (minor: number, currency = 'USD') => ({
+    figure: (minor < 0 ? '-' : '') + formatFigure(Math.abs(minor), { currency, locale }),
+  });
+  const csv = (rows: CsvRow[], bom = false) =>
+    stringify(rows, {
+      bom,
+      columns: keys,
+      delimiter: figure(0).figure.includes(',') ? ';' : ',',
+      record_delimiter: 'windows',
+      escape_formulas: true,
+      cast: { object: (cell) => ({ value: String(cell.figure), escape_formulas: false }) },
+    });
+
+  yield csv(
+    [
+      Object.fromEntries(keys.map((key) => [key, t(`statement.columns.${key}`)])),
+      {
+        date: statement.firstDay,
+        type: t('statement.opening'),
+        balance: figure(statement.openingCents),
+      },
+    ],
+    true,
+  );
+
+  const relatives = tallyRelatives(statement);
+  for await (const page of statement.pages) {
+    yield csv(
+      page.map((entry) => {
+        const line = lineOf(entry, statement.timeZone, words);
+        const { original, rate } = line;
+        relatives.count(entry, line);
+        return {
+          ...line,
+          date: line.day,
+          originalAmount: original && figure(original.minor, original.currency),
+          originalCurrency: original?.currency,
+          rate: rate && { figure: formatRate(rate, locale) },
+          amount: figure(line.amountCents),
+          balance: figure(line.balanceCents),
+        };
+      }),
+    );
+  }
+
+  yield csv([
+    {
+      date: statement.lastDay,
+      type: t('statement.closing'),
+      balance: figure(statement.closingCents),
+    },
+  ]);
+  if (!statement.isYear) return;
+  yield csv(
+    relatives.totals().map(({ name, cardCents, transferCents }) => ({
+      type: t('statement.toEachRelative'),
+      counterparty: name,
+      byCard: figure(cardCents),
+      byTransfer: figure(transferCents),
+    })),
+  );
+}

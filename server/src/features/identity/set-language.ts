@@ -1,0 +1,10 @@
+import type { Reader } from '@family/core';
+import type { Actor, Services } from '../../services';
+
+export async function setLanguage(
+  { db }: Services,
+  { userId }: Actor,
+  { language, locale }: Reader,
+) {
+  await db.updateTable('users').set({ language, locale }).where('id', '=', userId).execute();
+}

@@ -1,0 +1,28 @@
+import { destinationKey, typedAmountOf } from '@family/core';
+import { sql, type InferResult } from 'kysely';
+import type { Actor, Services } from '../../services';
+import { savedBy } from '../recipients/saved-recipients';
+import { standingSends } from './transfer-rows';
+
+const SHOWN = 4;
+
+/** The last send to each saved recipient, as it was typed, for sending again. */
+export async function listRecentSends({ db }: Services, actor: Actor) {
+  const saved = await savedBy(db, actor).execute();
+  const byDestination = new Map(saved.map((recipient) => [destinationKey(recipient), recipient]));
+  const latest = standingSends(db, actor.userId)
+    .select(['typedSide', 'sourceCents', 'targetMinor', 'createdAt'])
+    .where(sql<boolean>`transfers.destination_key = key`)
+    .orderBy('createdAt', 'desc')
+    .limit(1);
+  const { rows } = await sql<InferResult<typeof latest>[number] & { key: string }>`
+    select * from unnest(${[...byDestination.keys()]}::text[]) as key, lateral ${latest} as latest
+    order by created_at desc limit ${SHOWN}`.execute(db);
+
+  return {
+    items: rows.flatMap((sent) => {
+      const recipient = byDestination.get(sent.key);
+      return recipient ? [{ recipientId: recipient.id, recipient, ...typedAmountOf(sent) }] : [];
+    }),
+  };
+}

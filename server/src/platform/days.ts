@@ -1,0 +1,10 @@
+import { tz, TZDate } from '@date-fns/tz';
+import { parseISO, setHours } from 'date-fns';
+
+/** `YYYY-MM-DD`, in that zone. */
+export const dayOf = (moment: Date, timeZone: string) =>
+  new TZDate(moment, timeZone).toISOString().slice(0, 10);
+
+/** The moment that a day, or an hour of it, begins in that zone. */
+export const startOf = (day: string, timeZone: string, hour = 0) =>
+  new Date(setHours(parseISO(day, { in: tz(timeZone) }), hour));
