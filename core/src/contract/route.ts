@@ -1,4 +1,5 @@
 import { oc, type HTTPMethod, type HTTPPath } from '@orpc/contract';
+import { file } from './schema';
 
 /**
  * What a caller must show: nothing, a session, or a session and the PIN or biometrics. `pin_if_set`
@@ -23,4 +24,6 @@ export const route = (method: HTTPMethod, path: HTTPPath, guard: Guard, summary:
 
 /** A route whose reply is a file, with headers of its own. */
 export const fileRoute = (...declared: Parameters<typeof route>) =>
-  route(...declared).route({ outputStructure: 'detailed' });
+  route(...declared)
+    .route({ outputStructure: 'detailed' })
+    .output(file);

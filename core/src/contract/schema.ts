@@ -1,5 +1,5 @@
 import type { Schema } from '@orpc/contract';
-import { object, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import { object, string, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import { isFieldProblem, type FieldProblem } from '../translations/field-problem';
 import { confirmation, group, id } from './fields';
 
@@ -46,6 +46,12 @@ export function stripped<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<S
 
 /** A route with nothing to say replies `{}`, so that every reply is JSON. */
 export const nothing: Schema<unknown, object> = wrap(object(), () => ({ value: {} }));
+
+/** A file passes as it is, with its headers. */
+export const file: Schema<unknown, unknown> = wrap(
+  object({ body: string().meta({ jsonSchema: { contentMediaType: '*/*' } }) }),
+  (value) => ({ value }),
+);
 
 export const byId = checked(group({ id: id() }));
 export const byIdConfirmed = checked(group({ id: id(), confirmation }));
