@@ -7,8 +7,8 @@ await person({ balanceCents: 50_00 });
 
 const posting = (entries) => `
   with posting as (insert into postings (key, posted_at) values ('test', now()) returning id)
-  insert into entries (posting_id, book, amount_cents)
-  select id, name::book, cents from posting, (values ${entries}) as given (name, cents)`;
+  insert into entries (posting_id, book, amount_cents, posted_at)
+  select id, name::book, cents, now() from posting, (values ${entries}) as given (name, cents)`;
 
 test.each([
   ['an unbalanced posting', posting(`('fees', 5), ('bank_partner', -4)`), 'must sum to zero'],
@@ -30,6 +30,11 @@ test.each([
   [
     'to change a posted transaction',
     `update transactions set counterparty = 'Other'`,
+    'never changes',
+  ],
+  [
+    'to change an amount under cover of blanking a name',
+    `update transactions set counterparty = '', amount_cents = 1`,
     'never changes',
   ],
   ['to delete a posted transaction', 'delete from transactions', 'never changes'],

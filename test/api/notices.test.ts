@@ -12,11 +12,12 @@ test.each(["O'Brien & Muñoz <Ltd>", '{{cents}} $t(mail.code.text) $&'])(
   async (sender) => {
     const maria = await person();
     await maria.receive({ rail: 'sepa', amountMinor: 100_00, sender });
+    const [{ id }] = await maria.activity();
     await expect
       .poll(() => inbox(url, maria.email), patiently)
       .toContainEqual({
         subject: 'You received $108.00',
-        text: `$108.00 from ${sender} is now in your balance.`,
+        text: `$108.00 from ${sender} is now in your balance.\n\nhttps://app.sample-provider.example/transactions/${id}`,
       });
   },
 );

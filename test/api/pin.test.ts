@@ -31,6 +31,11 @@ test('whatever moves money or widens access is guarded, and nothing else', () =>
     'PUT /v1/members/{id}',
     'POST /v1/members/{id}/remove',
     'POST /v1/limit-requests/{id}/grant',
+    'POST /v1/sessions/{id}/sign-out',
+    'PUT /v1/me/pin',
+    'PUT /v1/me/email',
+    'POST /v1/me/deletion',
+    'POST /v1/me/export',
   ]);
 });
 
