@@ -50,7 +50,7 @@ export const nothing: Schema<unknown, object> = wrap(object(), () => ({ value: {
 /** A file passes as it is, with its headers. */
 export const file: Schema<unknown, unknown> = wrap(
   object({ body: string().meta({ jsonSchema: { contentMediaType: '*/*' } }) }),
-  (value) => ({ value }),
+  (reply) => ({ value: reply ?? {} }),
 );
 
 export const byId = checked(group({ id: id() }));
