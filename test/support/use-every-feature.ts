@@ -1,0 +1,195 @@
+import { sampleIdentity } from '@family/dev';
+import { expect } from 'vitest';
+import { dollars, invite } from './invitations';
+import { jobsTried } from './notices';
+import { outcome, verdict } from './outcomes';
+import { bbva, bdo, spanishBank } from './recipients';
+import { changeEmail, changePin, enrolBiometrics, resetPin } from './security';
+import { mailedCode, signIn } from './signing-in';
+
+// Each step uses one feature as the person `her`. It passes every personal detail through a note:
+// `erased` if deletion must remove it, or `retained` with the only tables that may keep it until
+// the purge. A detail has to be unlike anything of anyone else's. A new feature adds a step.
+const steps = [
+  // First, because the weeks that it takes would sweep away the quotes and codes of the others.
+  earnRewards,
+  receive,
+  send,
+  useCard,
+  shareAccount,
+  joinAccount,
+  secureAccount,
+  readNotices,
+];
+
+/** Someone who has used every feature, and each of their details with the tables that retain it. */
+export async function useEveryFeature(api) {
+  const details = {};
+  const retained = (detail, ...tables) => {
+    details[detail] = tables.map((table) => `public.${table}`);
+    return detail;
+  };
+  const notes = { retained, erased: (detail) => retained(detail) };
+  const her = await signUp({ ...api, ...notes });
+  for (const step of steps) await step(her, { ...api, ...notes });
+  await jobsTried(api.world);
+  return { her, details };
+}
+
+const succeeds = async (reply) => expect(outcome(await reply)).toBe('ok');
+
+async function signUp({ url, person, erased, retained }) {
+  const identity = (detail) => retained(detail, 'deletion_requests');
+  const phone = await signIn(url, erased('zenaida.first@example.com'), erased('Lavender Pixel'));
+  await phone.post('/v1/identity', {
+    ...sampleIdentity,
+    legalName: `Zenaida ${identity('Quisumbing')}`,
+    dob: identity('1979-11-23'),
+    address: {
+      line1: identity('77 Jacaranda Terrace'),
+      city: identity('Pocatello'),
+      region: 'ID',
+      postalCode: '83201',
+    },
+    taxId: erased('529713846'),
+    documentNumber: erased('QZ7741905'),
+    timeZone: retained('America/Boise', 'accounts'),
+  });
+  return person({ email: phone.email });
+}
+
+async function earnRewards(her, { goTo }) {
+  await her.receive({ rail: 'ach', amountMinor: 100_00 });
+  await goTo('2027-04-03T12:00:00Z');
+  expect(await her.activity('?type=reward')).toHaveLength(1);
+}
+
+async function receive(her, { world, erased, retained }) {
+  const path = `/v1/accounts/${her.accountId}/receiving-details`;
+  for (const rail of ['ach_wire', 'sepa', 'spei', 'usdc']) await her.post(path, { rail });
+  await world.runDue();
+  for (const { accountNumber, iban, clabe, walletAddress } of (await her.get(path)).items)
+    erased(accountNumber ?? iban ?? clabe ?? walletAddress);
+
+  await her.receive({
+    rail: 'ach',
+    amountMinor: 900_00,
+    sender: retained('Kestrel Hospice', 'transactions'),
+    memo: retained('Night shifts in February', 'deposits'),
+  });
+  const sender = retained('Ottokar Lindqvist', 'transactions');
+  const { depositId } = await her.receive({ rail: 'sepa', amountMinor: 20_00, sender });
+  await her.post('/dev/deposits/change', { depositId, state: 'reversed' });
+}
+
+async function send(her, { world, erased, retained }) {
+  const paid = {
+    ...bdo,
+    name: retained('Teofilo Macaraeg', 'transactions', 'transfers'),
+    nickname: retained('Tito Pilo', 'transfers'),
+    accountNumber: retained('0047718265', 'quotes', 'transfers'),
+  };
+  await her.send({ sourceCents: 40_00 }, paid);
+  const returned = await her.send({ sourceCents: 30_00 }, paid);
+  const cancelled = await her.send({ sourceCents: 20_00 }, paid);
+  await her.post(`/v1/transfers/${cancelled.id}/cancel`);
+  await world.advance(15);
+  await her.post('/dev/payouts/return', { transferId: returned.id });
+
+  await her.quote(
+    { sourceCents: 10_00 },
+    { ...bbva, name: erased('Xochitl Barragan'), clabe: erased(bbva.clabe) },
+  );
+  const { id } = await her.post('/v1/recipients', {
+    ...spanishBank,
+    name: erased('Iker Zubizarreta'),
+    iban: erased(spanishBank.iban),
+  });
+  await her.delete(`/v1/recipients/${id}`);
+}
+
+async function useCard(her, { erased, retained }) {
+  const card = `/v1/cards/${her.cardId}`;
+  erased((await her.confirm(`${card}/reveal`)).body.number);
+  await her.put(`${card}/pin`, { cardPin: '7391', confirmation: { pin: her.pin } });
+  const challenge = { wallet: 'google', deviceId: erased('wallet-of-the-pixel') };
+  await succeeds(her.confirm(`${card}/wallet`, { challenge }));
+  await her.put(`${card}/wallet`);
+
+  const { purchaseId } = await her.buy(12_00, {
+    merchant: retained('Juniper Pharmacy', 'transactions'),
+  });
+  for (const act of ['clear', 'refund'])
+    await her.post('/dev/purchases/change', { purchaseId, act });
+  await her.post(`${card}/freeze`);
+  await her.buy(3_00, { merchant: retained('Midnight Kiosk', 'transactions') });
+  await succeeds(her.confirm(`${card}/replace`));
+}
+
+async function shareAccount(her, { url, member, erased }) {
+  const relative = await member(her, { monthlyLimitCents: 10_00 });
+  await relative.buy(15_00);
+  const [{ id }] = await her.limitRequests();
+  await succeeds(her.confirm(`/v1/limit-requests/${id}/grant`, { amountCents: 5_00 }));
+  await succeeds(
+    invite(her, { email: erased('never.joined@example.com'), nickname: erased('Bunso') }),
+  );
+  await succeeds(invite(her, { email: (await signIn(url)).email }));
+}
+
+async function joinAccount(her, { person, member, erased, retained }) {
+  const { email } = her;
+  const owner = await person({ balanceCents: 200_00 });
+  const asMember = await member(owner, {
+    email,
+    nickname: erased('Ate Zeny'),
+    monthlyLimitCents: 50_00,
+    canSend: true,
+  });
+  await asMember.send(
+    { sourceCents: 5_00 },
+    {
+      ...bdo,
+      name: retained('Perpetua Dimalanta', 'transactions', 'transfers'),
+      accountNumber: retained('0093356174', 'quotes', 'transfers'),
+    },
+  );
+  await asMember.buy(8_00, { merchant: retained('Sampaguita Bakery', 'transactions') });
+  const merchant = retained('Narra Furniture', 'transactions');
+  expect(verdict(await asMember.buy(90_00, { merchant }))).toBe('limit');
+  await her.post(`/v1/accounts/${owner.accountId}/limit-requests`, {
+    ...dollars(60_00),
+    reason: erased('Insulin refill'),
+  });
+
+  const stranger = await person();
+  const { body } = await invite(stranger, { email, nickname: erased('Kumareng Z') });
+  await her.post(`/v1/invitations/${body.id}/decline`, { timeZone: 'America/Boise' });
+  await succeeds(invite(stranger, { email, nickname: erased('Ninang Z') }));
+}
+
+async function secureAccount(her, { url, erased }) {
+  erased((await enrolBiometrics(her)).deviceSecret);
+  const laptop = await signIn(url, her.email);
+  await succeeds(resetPin(url, laptop, { dob: '1979-11-23', documentNumber: 'QZ7741905' }));
+  await her.delete('/v1/me/pin-reset');
+  await signIn(url, her.email, erased('Dented ThinkPad'));
+  await succeeds(changePin(her, her.pin));
+
+  her.email = erased('zenaida.second@example.com');
+  await succeeds(changeEmail(url, her, her.email));
+  await mailedCode(url, her.email);
+  await succeeds(her.confirm('/v1/me/export'));
+}
+
+async function readNotices(her, { erased }) {
+  await her.put('/v1/sessions/current/push-token', { pushToken: erased('ExponentPushToken[zq]') });
+  await her.patch('/v1/me/notification-choices', {
+    topic: 'purchases',
+    channel: 'email',
+    on: true,
+  });
+  erased('purchases.email');
+  await her.receive({ rail: 'ach', amountMinor: 1_00 });
+  await her.post('/v1/notifications/read', { through: '999999' });
+}
