@@ -1,6 +1,6 @@
-import { networkInterfaces } from 'node:os';
-import { parseArgs } from 'node:util';
 import { smtpMail } from '@family/server';
+import { networkInterfaces, userInfo } from 'node:os';
+import { parseArgs } from 'node:util';
 import { pino } from 'pino';
 import pretty from 'pino-pretty';
 import { renderUnicodeCompact } from 'uqr';
@@ -16,6 +16,8 @@ const { values: flags } = parseArgs({
 });
 const { DATABASE_URL, PORT, SMTP_URL } = process.env;
 
+// `pg` takes its default user from $USER, which can be unset.
+process.env.PGUSER ??= userInfo().username;
 const databaseUrl = DATABASE_URL || databaseUrlFor('family_dev');
 const port = Number(PORT || 4000);
 const host = flags.lan ? lanAddress() : 'localhost';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eachMonthOfInterval, set, subDays, subMonths } from 'date-fns';
+import { eachMonthOfInterval, subDays, subMonths } from 'date-fns';
 import { pino } from 'pino';
 import { approvedPerson, deposit } from './people';
 import { happeningsIn, relativesOf, sampleEmails, type Happening } from './sample-month';
@@ -25,11 +25,10 @@ export async function seedSampleFamily(databaseUrl: string): Promise<void> {
       // Afresh each month, since no session would last through all of this.
       const family = await signInFamily(world);
       for (const happening of happeningsIn(month.getMonth())) {
-        const moment = set(month, {
-          date: happening.day,
-          hours: happening.hour,
-          minutes: (happening.day * 17) % 60,
-        });
+        const { day, hour } = happening;
+        const moment = new Date(
+          Date.UTC(month.getFullYear(), month.getMonth(), day, hour, (day * 17) % 60),
+        );
         if (moment > end) break;
         await goTo(moment);
         await live(world, family, happening);

@@ -76,7 +76,7 @@ const payroll: Payment = { rail: 'ach', amountMinor: 740_00, sender: 'Harbor Cli
 
 // prettier-ignore
 export const happeningsIn = (month: number): Happening[] => [
-  { day: 1, hour: 6, paid: payroll },
+  { day: 1, hour: 14, paid: payroll },
   { day: 2, hour: 19, to: nanay, sends: { targetMinor: 10_000_00 } },
   { day: 3, hour: 2, by: 'nanay', at: 'Lipa Supermarket', minor: 6_610_00, currency: 'PHP' },
   { day: 4, hour: 12, to: tia, sends: { targetMinor: 3_000_00 } },
@@ -84,7 +84,7 @@ export const happeningsIn = (month: number): Happening[] => [
   { day: 6, hour: 1, by: 'nanay', at: 'Corner Market', minor: 1_850_00, currency: 'PHP' },
   { day: 9, hour: 10, paid: { rail: 'sepa', amountMinor: 100_00 + 35_00 * (month % 4), sender: 'Clínica del Mar', memo: 'Translation work' } },
   { day: 12, hour: 17, by: 'maria', at: 'Echo Park Grocery', minor: 54_12 + 3_07 * month, currency: 'USD' },
-  { day: 15, hour: 6, paid: payroll },
+  { day: 15, hour: 14, paid: payroll },
   { day: 16, hour: 20, to: nanay, sends: { targetMinor: 6_500_00 + 500_00 * (month % 3) } },
   { day: 19, hour: 8, by: 'kuya', at: 'Metro de Madrid', minor: 32_70, currency: 'EUR' },
   month % 2

@@ -98,6 +98,8 @@ const limitRequest = reply.record({
   originalCurrency: reply.text(),
   /** To the owner: the balance would not cover it either. */
   balanceIsShort: reply.flag(),
+  /** The limit was passed even before this purchase. */
+  wasAlreadyOver: reply.flag(),
   /** The merchant, or the member's reason. */
   reason: reply.text(),
 });

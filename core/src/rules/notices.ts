@@ -24,6 +24,9 @@ const notices = {
   more_asked: ['family', '/family'],
   more_granted: ['family', '/'],
   more_declined: ['family', '/'],
+  card_frozen: ['family', '/card'],
+  card_unfrozen: ['family', '/card'],
+  limit_changed: ['family', '/'],
   invited: ['family', '/invitation'],
   invitation_accepted: ['family', '/family'],
   invitation_declined: ['family', '/family'],
@@ -48,6 +51,8 @@ export const noticeKinds = Object.keys(notices).filter(
   (kind): kind is NoticeKind => kind in notices,
 );
 
+export const topicOfNotice = (kind: NoticeKind) => notices[kind][0];
+
 export const screenOfNotice = (kind: NoticeKind, id: string) => notices[kind][1].replace(':id', id);
 
 /** Everything is on until changed, except a mail for every purchase. */
@@ -57,7 +62,7 @@ export const isChosen = (choices: NoticeChoices, topic: NoticeTopic, channel: No
 export function goesBy(channel: NoticeChannel, kind: NoticeKind, choices: NoticeChoices): boolean {
   // An invitation has a mail of its own, with its link.
   if (kind === 'invited' && channel === 'email') return false;
-  const [topic] = notices[kind];
+  const topic = topicOfNotice(kind);
   return topic === 'security' || isChosen(choices, topic, channel);
 }
 

@@ -9,7 +9,7 @@ const faults: Record<string, RawBuilder<unknown>> = {
 
   'A balance differs from its entries': sql`
     select accounts.id from accounts left join entries on account_id = accounts.id
-    group by 1 having balance_cents <> coalesce(sum(amount_cents), 0)`,
+    group by 1 having accounts.balance_cents <> coalesce(sum(amount_cents), 0)`,
 
   'An entry records the wrong balance': sql`
     select account_id as id from (
@@ -21,7 +21,7 @@ const faults: Record<string, RawBuilder<unknown>> = {
   'A balance differs from its transactions': sql`
     select accounts.id from accounts
     left join transactions on account_id = accounts.id and posting_id is not null
-    group by 1 having balance_cents <> coalesce(sum(amount_cents), 0)`,
+    group by 1 having accounts.balance_cents <> coalesce(sum(amount_cents), 0)`,
 
   'Something we approved overdrew its account': sql`
     select key as id from postings join (

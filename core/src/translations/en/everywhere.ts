@@ -38,7 +38,7 @@ export const confirmation = {
 
 export const account = {
   none: "You aren't on any account",
-  ownText: "It's free, and your identity is already confirmed.",
+  ownText: 'An account of your own is free, and your identity is already confirmed.',
   openOwn: 'Open my own account',
   goToOwn: 'Go to my account',
   maySpendOnly: "The account's owner hasn't turned on sending for you",

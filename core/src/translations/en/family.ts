@@ -5,8 +5,11 @@ export const card = {
   pitch:
     'A free card for shops and online, ready in moments. It spends straight from the balance, and is issued by our partner bank.',
   order: 'Order card',
+  get: 'Get my card',
   beingMade: 'Making your card…',
   frozen: 'Frozen',
+  isFrozen: 'Your card is frozen, so it will be declined.',
+  noneYet: 'Order your free card to start spending.',
   freeze: 'Freeze card',
   freezeText: 'Declines every purchase',
   frozenByHolder: 'They have frozen it themselves',
@@ -21,6 +24,7 @@ export const card = {
   setPin: 'Set PIN',
   pinPurpose: "Set the card's PIN",
   pinText: "These four digits are for paying in shops. They aren't the app's PIN.",
+  pinConfirm: "Now your 6-digit app PIN, to save the card's",
   pinSet: 'Card PIN set',
   replace: 'Replace',
   replaceLost: 'Replace the card',
@@ -61,6 +65,7 @@ export const family = {
   left: '{{left}} left',
 
   invite: 'Invite someone',
+  full: 'To invite someone else, remove a member or an invitation first.',
   email: 'Their email',
   country: 'Where they live',
   sendInvitation: 'Send invitation',
@@ -87,7 +92,7 @@ export const family = {
 
 export const terms = {
   limit: 'Monthly limit',
-  limitHint: 'It starts afresh on the 1st.',
+  limitHint: 'It covers purchases, sends and fees, and starts afresh on the 1st.',
   localLimitHint: "It starts afresh on the 1st, in dollars at that day's rate.",
   noLimit: 'No limit',
   unlimited: 'No limit: the whole balance can be spent',
@@ -114,6 +119,10 @@ export const invitation = {
   theySee: '{{name}} will see what you spend. Before you start, we confirm your identity, once.',
   accept: 'Accept',
   decline: 'Decline',
+  declineQuestion: 'Decline this invitation?',
+  declineText:
+    "You won't get a card for their account. You can go on to open an account of your own.",
+  signInFirst: 'To see your invitation, sign in with the address that it was sent to.',
   none: 'No invitation is waiting for {{email}}',
   noneText: 'It was sent to another address, or was answered already, or has expired.',
   otherAddress: 'Sign in with another address',
@@ -130,6 +139,8 @@ export const ask = {
   grantPurpose: 'Add {{cents, usd}} for {{name}}, this month only',
   granted: '{{cents, usd}} added for this month',
   balanceIsShort: 'Your balance is too low for it as well, so add money too.',
+  alreadyOver:
+    'The limit was already passed. {{cents, usd}} more would cover {{amount}} at {{reason}}.',
   toOwner: {
     decline: {
       title: "{{name}}'s card was declined",

@@ -20,11 +20,11 @@ export const mail = {
 export const notices = {
   new_sign_in: {
     subject: 'New sign-in to your account',
-    text: 'Someone has just signed in to your account on another device. If that was not you, change your email password and contact us. Nobody can move your money without your PIN.',
+    text: 'Your account was just signed in to on a new device. If that was not you, change your email password and contact us. Nobody can move your money without your PIN.',
   },
   identity_approved: {
     subject: 'Your account is ready',
-    text: 'We have confirmed your identity. You can now get paid and send money.',
+    text: 'We have confirmed your identity, so you can start using the app.',
   },
   identity_rejected: {
     subject: "We couldn't confirm your identity",
@@ -73,6 +73,18 @@ export const notices = {
   more_declined: {
     subject: "{{name}} couldn't add more this time",
     text: 'Your monthly limit stays as it is.',
+  },
+  card_frozen: {
+    subject: '{{name}} froze your card',
+    text: 'It is declined everywhere until they unfreeze it.',
+  },
+  card_unfrozen: {
+    subject: '{{name}} unfroze your card',
+    text: 'You can use it again, unless you froze it too.',
+  },
+  limit_changed: {
+    subject: '{{name}} changed your monthly limit',
+    text: 'Home shows what you can spend now.',
   },
   invitation_accepted: {
     subject: '{{name}} joined your account',

@@ -106,6 +106,7 @@ export const leaving = {
   waiting:
     "We're waiting for transfers and purchases under way to finish. You will be signed out when your data is erased.",
   erasing: 'Your data will be erased within a minute, and you will be signed out.',
+  farewell: 'We signed you out to erase your data. You can sign up again at any time.',
   underWay: 'Your account is being deleted.',
   seeHow: 'See how it stands',
 } as const;

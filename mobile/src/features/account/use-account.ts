@@ -46,3 +46,8 @@ export function useAccount() {
     spendableCents: mostCents === Infinity ? undefined : Math.max(mostCents, 0),
   };
 }
+
+export function useMayAsk(): boolean {
+  const hasLimit = Boolean(useAccount().query.data?.spending.monthlyLimit);
+  return useMembership()?.role === 'member' && hasLimit;
+}

@@ -15,7 +15,7 @@ import { TabScreen, TabTitle } from '../../ui/screen';
 import { Heading } from '../../ui/text';
 import { useRested } from '../../ui/use-rested';
 import { AccountTab } from '../account/account-tab';
-import { useMay } from '../account/use-account';
+import { useMay, useMembership } from '../account/use-account';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
 import { FeeTotals } from '../statements/fee-totals';
@@ -100,7 +100,7 @@ function Activity() {
           onChangeText={setTyped}
         />
       )}
-      <Filters filter={chips} onChange={setChips} />
+      {!useMembership()?.simpleView && <Filters filter={chips} onChange={setChips} />}
       <Loaded query={activity}>
         {() =>
           rows.length === 0 ? (

@@ -34,7 +34,7 @@ export function CardActions({ card: { id } }: { card: Card }) {
 
   async function setPin(cardPin: string) {
     close();
-    const done = await confirm(t('card.pinPurpose'), (confirmation) =>
+    const done = await confirm(t('card.pinConfirm'), (confirmation) =>
       cards.setPin.call({ id, cardPin, confirmation }),
     );
     if (done) toast(t('card.pinSet'));

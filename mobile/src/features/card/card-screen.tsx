@@ -17,6 +17,7 @@ import { useAccount, useAccountId, useMembership } from '../account/use-account'
 import { useConfirm } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice, WriteButton } from '../connection/notices';
+import { WhatIsLeft } from '../family/what-is-left';
 import { AddToWallet } from './add-to-wallet';
 import { CardActions } from './card-actions';
 import { FreezeRow } from './freeze-row';
@@ -85,7 +86,12 @@ function OrderButton() {
   return <WriteButton write={order} label={t('card.order')} onPress={order.run} />;
 }
 
-function MonthlyLimit({ spending: { limitCents, spentCents, resetsOn } }: { spending: Spending }) {
+function MonthlyLimit({
+  spending,
+  spending: { limitCents, spentCents, resetsOn },
+}: {
+  spending: Spending;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const membership = useMembership();
@@ -96,7 +102,12 @@ function MonthlyLimit({ spending: { limitCents, spentCents, resetsOn } }: { spen
         label={t('terms.limit')}
         value={limitCents === null ? t('terms.noLimit') : format.money(limitCents)}
       />
-      {limitCents !== null && <ProgressBar done={spentCents} of={limitCents} />}
+      {limitCents !== null && (
+        <>
+          <ProgressBar done={spentCents} of={limitCents} />
+          <WhatIsLeft spending={spending} />
+        </>
+      )}
       <Row spread>
         <Caption figures>{t('card.spent', { cents: spentCents })}</Caption>
         {limitCents !== null && (

@@ -12,11 +12,6 @@ import { Text } from '../../ui/text';
 import { useAccount, useAccountId, useMembership } from '../account/use-account';
 import { WriteButton } from '../connection/notices';
 
-export function useMayAsk(): boolean {
-  const hasLimit = Boolean(useAccount().query.data?.spending.monthlyLimit);
-  return useMembership()?.role === 'member' && hasLimit;
-}
-
 export function AskScreen() {
   const { t } = useTranslation();
   const api = useApi();

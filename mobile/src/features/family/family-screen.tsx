@@ -6,7 +6,7 @@ import { useOnline } from '../../api/connection';
 import { Button } from '../../ui/button';
 import { Message } from '../../ui/placeholders';
 import { TabScreen, TabTitle } from '../../ui/screen';
-import { Heading } from '../../ui/text';
+import { Caption, Heading } from '../../ui/text';
 import { AccountTab } from '../account/account-tab';
 import { useAccountId, useMay } from '../account/use-account';
 import { AskFirstButton } from '../confirmation/ask-first';
@@ -63,6 +63,7 @@ function Family() {
                 onPress={isOwner ? () => router.push(`/members/${member.id}`) : undefined}
               />
             ))}
+            {isOwner && taken >= MOST_MEMBERS && <Caption>{t('family.full')}</Caption>}
             {items.length === 1 && (
               <Message icon="people" title={t('family.empty')} text={t('family.emptyText')} />
             )}

@@ -1,6 +1,7 @@
 import type { Me } from '@family/core';
 import { router } from 'expo-router';
 import { useAtom } from 'jotai';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../api/client';
 import { useWrite } from '../../api/use-write';
@@ -14,6 +15,7 @@ import { Caption } from '../../ui/text';
 import { useMe } from '../account/me';
 import { useSwitchAccount } from '../account/use-account';
 import { useSignOut } from '../account/use-sign-out';
+import { AskFirstSheet } from '../confirmation/ask-first';
 import { WriteButton } from '../connection/notices';
 import { linkedInvitationAtom } from './invitation-link';
 
@@ -23,6 +25,7 @@ export function InvitationScreen() {
   const { timeZone } = useFormat();
   const { email, invitations } = useMe();
   const [linked, setLinked] = useAtom(linkedInvitationAtom);
+  const [asking, setAsking] = useState(false);
   const switchTo = useSwitchAccount();
   const signOut = useSignOut();
   const invitation = invitations.find(({ id }) => id === linked) ?? invitations[0];
@@ -74,8 +77,17 @@ export function InvitationScreen() {
             kind="second"
             label={t('invitation.decline')}
             disabled={answer.offline}
-            onPress={() => answer.run('decline')}
+            onPress={() => setAsking(true)}
           />
+          {asking && (
+            <AskFirstSheet
+              label={t('invitation.decline')}
+              question={t('invitation.declineQuestion')}
+              consequence={t('invitation.declineText')}
+              onYes={() => answer.run('decline')}
+              onClose={() => setAsking(false)}
+            />
+          )}
         </>
       }
     >

@@ -63,7 +63,12 @@ function RequestToAnswer({ request }: { request: LimitRequest }) {
         }}
       >
         {[
-          t(`ask.toOwner.${kind}.text`, words),
+          t(
+            request.wasAlreadyOver && kind !== 'ask'
+              ? 'ask.alreadyOver'
+              : `ask.toOwner.${kind}.text`,
+            words,
+          ),
           request.balanceIsShort ? t('ask.balanceIsShort') : [],
         ]
           .flat()

@@ -1,4 +1,4 @@
-import { localMinorOf, roomCents, type Member, type Spending } from '@family/core';
+import type { Member, Spending } from '@family/core';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../ui/badge';
 import { useFormat } from '../../ui/format';
@@ -7,6 +7,7 @@ import { ListRow } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress';
 import { Caption } from '../../ui/text';
 import { useTicking } from '../../ui/use-ticking';
+import { WhatIsLeft } from './what-is-left';
 
 const statusTones = {
   expired: 'trouble',
@@ -41,7 +42,7 @@ export function MemberCard({ member, onPress }: { member: Member; onPress?: () =
     t(`countries.${country}`),
     state === 'active' &&
       timeThere !== format.time(now) &&
-      t('family.timeThere', { time: timeThere }),
+      t('family.timeThere', { time: timeThere }).replaceAll(' ', '\u00A0'),
     role === 'member' && spending?.canSend && t('family.canSend'),
   ];
   return (
@@ -60,8 +61,7 @@ export function MemberCard({ member, onPress }: { member: Member; onPress?: () =
 
 function MonthSoFar({ spending }: { spending: Spending }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { limitCents, spentCents, local, monthlyLimit } = spending;
+  const { limitCents, spentCents } = spending;
   if (limitCents === null) {
     return (
       <Column footed>
@@ -70,18 +70,12 @@ function MonthSoFar({ spending }: { spending: Spending }) {
     );
   }
 
-  const leftCents = Math.max(roomCents(spending), 0);
-  const left = local
-    ? format.money(localMinorOf(leftCents, local.rate, monthlyLimit), local.currency)
-    : format.money(leftCents);
   return (
     <Column footed gap="tight">
       <ProgressBar done={spentCents} of={limitCents} />
       <Row spread>
         <Caption figures>{t('family.spentOf', { spentCents, limitCents })}</Caption>
-        <Caption figures kind="label" colour="text">
-          {t('family.left', { left })}
-        </Caption>
+        <WhatIsLeft spending={spending} />
       </Row>
     </Column>
   );

@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/notice';
-import { useAccount, useMay } from '../account/use-account';
+import { useAccount, useMay, useMembership } from '../account/use-account';
 import { OfflineNotice } from '../connection/notices';
 import { LimitRequests } from '../family/limit-requests';
 import { SupportNotice } from '../help/ways-to-help';
@@ -10,6 +11,8 @@ import { DuePlans } from '../plans/due-plans';
 export function AccountNotices() {
   const { t } = useTranslation();
   const { query, balanceCents = 0 } = useAccount();
+  const isMember = useMembership()?.role === 'member';
+  const card = query.data?.spending.card;
   return (
     <>
       <OfflineNotice updatedAt={query.dataUpdatedAt} />
@@ -17,6 +20,20 @@ export function AccountNotices() {
         <SupportNotice kind="frozen_account">{t('refusals.account_frozen')}</SupportNotice>
       )}
       {balanceCents < 0 && <Notice>{t('home.negative', { cents: -balanceCents })}</Notice>}
+      {card?.state === 'frozen' && (
+        <Notice icon="freeze">
+          {t(card.frozenByOwner ? 'refusals.frozen_by_owner' : 'card.isFrozen')}
+        </Notice>
+      )}
+      {isMember && card === null && (
+        <Notice
+          tone="brand"
+          icon="card"
+          action={{ label: t('card.get'), onPress: () => router.navigate('/card') }}
+        >
+          {t('card.noneYet')}
+        </Notice>
+      )}
       <LimitRequests />
       {useMay('send') && <DuePlans />}
     </>

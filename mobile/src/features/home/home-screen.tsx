@@ -5,13 +5,12 @@ import { Button, ButtonRow } from '../../ui/button';
 import { CardList, Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { NoAccess } from '../account/account-tab';
-import { useAccount, useMay, useMembership } from '../account/use-account';
+import { useAccount, useMay, useMayAsk, useMembership } from '../account/use-account';
 import { AddMoneyButton, NoActivity } from '../activity/no-activity';
 import { TransactionRow } from '../activity/transaction-row';
 import { useLatestActivity } from '../activity/use-activity';
 import { Loaded } from '../connection/loaded';
-import { useMayAsk } from '../family/ask-screen';
-import { RewardsChip } from '../rewards/rewards-screen';
+import { RewardsChip } from '../rewards/rewards-chip';
 import { SendAgain } from '../send/send-again';
 import { AccountNotices } from './account-notices';
 import { HomeFrame } from './home-frame';
@@ -33,7 +32,7 @@ const FullHome = () => (
     hero={
       <>
         <LeadingFigure />
-        <RewardsChip />
+        {useMay('view_all') && <RewardsChip />}
         <QuickActions />
       </>
     }

@@ -33,7 +33,7 @@ export function LeadingFigure() {
     );
   }
 
-  const { local, monthlyLimit, spentCents, limitCents } = spending;
+  const { local, monthlyLimit, limitCents } = spending;
   const until = { day: format.dayOfYear(spending.resetsOn), cents: spendableCents };
   const amount = local
     ? formatWholeMoney(localMinorOf(spendableCents, local.rate, monthlyLimit), {
@@ -53,7 +53,7 @@ export function LeadingFigure() {
           {t(local ? 'home.untilWithDollars' : 'home.until', until)}
         </Text>
       </Column>
-      <ProgressBar onHero done={spentCents} of={limitCents} />
+      <ProgressBar onHero done={spendableCents} of={limitCents} />
       {balanceCents !== undefined && !simpleView && (
         <Caption colour="onHeroSoft">{t('home.familyBalance', { cents: balanceCents })}</Caption>
       )}

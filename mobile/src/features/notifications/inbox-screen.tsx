@@ -1,4 +1,4 @@
-import { describeNotice, type Notification } from '@family/core';
+import { describeNotice, topicOfNotice, type Notification } from '@family/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -64,6 +64,15 @@ export function InboxScreen() {
   );
 }
 
+const badges = {
+  money: { icon: 'received', tone: 'good' },
+  transfers: { icon: 'send', tone: 'notice' },
+  purchases: { icon: 'purchase' },
+  family: { icon: 'people', tone: 'notice' },
+  identity: { icon: 'idCard' },
+  security: { icon: 'shield' },
+} as const;
+
 function NotificationRow({ notification }: { notification: Notification }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -73,6 +82,7 @@ function NotificationRow({ notification }: { notification: Notification }) {
   const { subject, text } = describeNotice(t, notification);
   return (
     <ListRow
+      badge={badges[topicOfNotice(notification.kind)]}
       title={subject}
       subtitle={`${text}\n${format.moment(notification.createdAt)}`}
       value={isNew && <Pill tone="notice">{t('inbox.new')}</Pill>}

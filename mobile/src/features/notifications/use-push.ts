@@ -17,7 +17,7 @@ export function useOpenNotification() {
   const switchTo = useSwitchAccount();
   return ({ path, accountId }: { path: string; accountId?: string | null }) => {
     if (accountId) switchTo(accountId);
-    if (['/', '/activity', '/family'].includes(path)) router.dismissTo(path);
+    if (['/', '/activity', '/card', '/family'].includes(path)) router.dismissTo(path);
     else router.push(path);
   };
 }

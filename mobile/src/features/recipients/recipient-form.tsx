@@ -1,4 +1,5 @@
 import {
+  compact,
   countryOfDestination,
   parseIban,
   payoutCurrencies,
@@ -46,7 +47,7 @@ export function RecipientForm({
 
   // The country follows the account, until the person picks another.
   const parsed = parseIban(iban);
-  const heldIn = countryOfDestination({ currency, iban: parsed.ok ? parsed.value : null });
+  const heldIn = countryOfDestination({ currency, iban: parsed.ok ? parsed.value : compact(iban) });
   const heldInAtFirst =
     initial.currency && countryOfDestination({ ...initial, currency: initial.currency });
   const likelyCountry = heldIn === heldInAtFirst ? initial.country : heldIn;

@@ -1,40 +1,15 @@
 import type { Rewards } from '@family/core';
-import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../api/client';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
 import { Headline } from '../../ui/headline';
-import { HeroChip } from '../../ui/hero';
 import { Card, Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
 import { Caption, Heading } from '../../ui/text';
-import { useAccountId, useMay } from '../account/use-account';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
-
-function useRewards() {
-  return useQuery(
-    useApi().rewards.get.queryOptions({
-      input: { accountId: useAccountId() },
-      enabled: useMay('view_all'),
-    }),
-  );
-}
-
-export function RewardsChip() {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { data, isEnabled } = useRewards();
-  if (!data || !isEnabled) return null;
-  const label = t('rewards.thisMonth', {
-    cents: data.months.at(-1)?.cents ?? 0,
-    rate: format.percent(data.rate),
-  });
-  return <HeroChip icon="rewards" label={label} onPress={() => router.push('/rewards')} />;
-}
+import { useRewards } from './use-rewards';
 
 export function RewardsScreen() {
   const { t } = useTranslation();

@@ -15,7 +15,9 @@ import { useReader } from '../../ui/reader';
 import { Screen } from '../../ui/screen';
 import { Caption, Text, Title } from '../../ui/text';
 import { FailureNotice } from '../connection/notices';
+import { linkedInvitationAtom } from '../family/invitation-link';
 import { LanguagePicker } from '../language/language-picker';
+import { isLeavingAtom } from '../leaving/leaving-notice';
 import { codeSentToAtom } from './code-sent-to';
 
 const promises = ['receive', 'rewards', 'send', 'card'] as const;
@@ -25,6 +27,8 @@ export function WelcomeScreen() {
   const api = useApi();
   const { language } = useReader();
   const expired = useAtomValue(sessionExpiredAtom);
+  const wasLeaving = useAtomValue(isLeavingAtom);
+  const invited = useAtomValue(linkedInvitationAtom) !== null;
   const setSentTo = useSetAtom(codeSentToAtom);
   function askForCode({ email }: { email: string }) {
     setSentTo(email);
@@ -63,7 +67,14 @@ export function WelcomeScreen() {
         </>
       }
     >
-      {expired && <Notice>{t('refusals.session_expired')}</Notice>}
+      {expired && (
+        <Notice>{t(wasLeaving ? 'leaving.farewell' : 'refusals.session_expired')}</Notice>
+      )}
+      {invited && (
+        <Notice tone="brand" icon="invite">
+          {t('invitation.signInFirst')}
+        </Notice>
+      )}
       <FormText
         control={form.control}
         name="email"

@@ -1,6 +1,8 @@
 import { refuse } from '@family/core';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
+import { ownerOf } from '../membership/members';
+import { notify } from '../notifications/notify';
 import { changeCard, currentCardOf, saveCard } from './card-rows';
 
 /** The holder and the owner each have a freeze of their own, and the card works only with neither. */
@@ -19,6 +21,22 @@ const setFrozen =
         .set({ frozenByOwner: frozen })
         .where('id', '=', card.membershipId)
         .execute();
+      if (card.frozenByOwner !== frozen) {
+        const { name } = await ownerOf(tx, card.accountId);
+        const notice = {
+          kind: frozen ? 'card_frozen' : 'card_unfrozen',
+          name,
+          names: actor.userId,
+          at: now,
+        } as const;
+        await notify(tx, {
+          about: 'card',
+          id,
+          userId: card.userId,
+          accountId: card.accountId,
+          notices: [notice],
+        });
+      }
       // It may have been replaced since the owner last looked.
       const current = await currentCardOf(tx, card.membershipId);
       if (current) await saveCard(tx, current, now);

@@ -1,9 +1,10 @@
 import { refuse, widens, type NewTerms } from '@family/core';
 import { isDeepStrictEqual } from 'node:util';
+import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { monthOf } from '../membership/allowance';
-import { memberById } from '../membership/members';
+import { memberById, ownerOf, type MemberRow } from '../membership/members';
 import { notify } from '../notifications/notify';
 import { showMember } from './list-members';
 import { withManagedMember } from './managed-member';
@@ -29,14 +30,12 @@ const changeTerms =
         monthlyLimitCents: monthlyLimitCents && Math.min(monthlyLimitCents, mostCents),
         dueAt: nextConversion({ ...member, monthlyLimit }, now),
       };
+      // An unchanged limit may have a conversion under way or overdue.
+      if (!isDeepStrictEqual(monthlyLimit, member.monthlyLimit))
+        await changeLimit(tx, member, newLimit, now);
       await tx
         .updateTable('memberships')
-        .set({
-          nickname,
-          // An unchanged limit may have a conversion under way or overdue.
-          ...(!isDeepStrictEqual(monthlyLimit, member.monthlyLimit) && newLimit),
-          ...(member.role === 'member' && { canSend, visibility }),
-        })
+        .set({ nickname, ...(member.role === 'member' && { canSend, visibility }) })
         .where('id', '=', id)
         .execute();
       // A plan that waits for pay would go on telling them of deposits.
@@ -46,18 +45,6 @@ const changeTerms =
           .where('userId', '=', member.userId)
           .where('accountId', '=', member.accountId)
           .where('repeat', '=', 'payday')
-          .execute();
-      }
-      // A lower limit is meant at once, so what was added for this month goes.
-      if (
-        newLimit.monthlyLimitCents !== null &&
-        newLimit.monthlyLimitCents < (member.monthlyLimitCents ?? Infinity)
-      ) {
-        await tx
-          .updateTable('memberMonths')
-          .set({ extraCents: 0 })
-          .where('membershipId', '=', id)
-          .where('month', '=', monthOf(now, member.timeZone))
           .execute();
       }
       await notify(tx, {
@@ -72,3 +59,38 @@ const changeTerms =
 
 export const setTerms = changeTerms({ confirmed: true });
 export const narrowTerms = changeTerms({ confirmed: false });
+
+async function changeLimit(
+  tx: Tx,
+  member: MemberRow,
+  limit: Pick<MemberRow, 'monthlyLimit' | 'monthlyLimitCents' | 'dueAt'>,
+  now: Date,
+) {
+  const { id, userId, accountId } = member;
+  await tx.updateTable('memberships').set(limit).where('id', '=', id).execute();
+
+  // A lower limit is meant at once: what was added for this month goes, and so do old declines.
+  if ((limit.monthlyLimitCents ?? Infinity) < (member.monthlyLimitCents ?? Infinity)) {
+    await tx
+      .updateTable('memberMonths')
+      .set({ extraCents: 0 })
+      .where('membershipId', '=', id)
+      .where('month', '=', monthOf(now, member.timeZone))
+      .execute();
+    await tx
+      .deleteFrom('limitRequests')
+      .where('membershipId', '=', id)
+      .where('kind', '=', 'decline')
+      .execute();
+  }
+
+  if (!userId || member.role === 'owner') return;
+  const owner = await ownerOf(tx, accountId);
+  await notify(tx, {
+    about: 'member',
+    id,
+    userId,
+    accountId,
+    notices: [{ kind: 'limit_changed', name: owner.name, names: owner.id, at: now }],
+  });
+}

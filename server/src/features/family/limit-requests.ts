@@ -26,6 +26,14 @@ export async function listLimitRequests(
     .innerJoin('users', 'users.id', 'memberships.userId')
     .selectAll('limitRequests')
     .select(
+      sql<boolean>`exists (
+      select from transactions
+      where account_id = ${accountId} and user_id = users.id and type = 'card'
+        and occurred_at >= updated_at and amount_cents <= -limit_requests.amount_cents
+        and counterparty = reason and state <> 'declined'
+    )`.as('wasRetried'),
+    )
+    .select(
       sql<boolean>`${isOwner} and amount_cents > (select balance_cents from accounts where id = ${accountId})`.as(
         'balanceIsShort',
       ),
@@ -44,8 +52,10 @@ export async function listLimitRequests(
     .orderBy('updatedAt', 'desc')
     .execute();
 
-  const items = rows.flatMap((row): LimitRequest[] => {
-    const allowance = allowanceOf(row, now);
+  const items = rows.flatMap((found): LimitRequest[] => {
+    const allowance = allowanceOf(found, now);
+    const row = { ...found, wasAlreadyOver: roomCents(allowance) < 0 };
+    if (row.state === 'granted' && row.wasRetried) return [];
     if (row.month !== allowance.month || allowance.limitCents === null) return [];
     if (row.state !== 'open') return row.updatedAt > subHours(now, ANSWER_SHOWN_HOURS) ? [row] : [];
     // The shortfall as it is now, so that adding it is enough whatever was spent since.

@@ -72,6 +72,8 @@ export async function createQuote(
       sendRefusal(sourceCents, {
         ...positionAfter(asSeenBySender(position), after),
         minCents: quote.minCents,
+        // The rewards that a closing payout includes join the balance only as it is sent.
+        ...(closing && { balanceCents: sourceCents }),
       }),
     warnings: warningsFor(recipient, targetMinor, await readDestinationHistory(db, quote, now)),
   };
