@@ -42,7 +42,8 @@ export const writeLedger = (
     from movement join posting using (key) left join account using ("accountId")
     order by ordinality
   ), shown as (
-    select *, hashtextextended(concat("userId", type, words), 0) as label from rows from (
+    -- The label is cut to 52 bits, which is a safe integer.
+    select *, hashtextextended(concat("userId", type, words), 0) >> 12 as label from rows from (
       json_to_recordset(${JSON.stringify(given.rows)}) as (
         key text, id uuid, "accountId" uuid, "userId" uuid, type transaction_type, "amountCents" bigint,
         "originalMinor" bigint, "originalCurrency" text, counterparty text, words text, rail text,
