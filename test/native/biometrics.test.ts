@@ -9,11 +9,13 @@ const SEND_PROMPT = 'Send ₱10,000.00 to Nanay for $179.29';
 async function reviewWithBiometricsOn() {
   const who = await signedIn();
   await phone.tap('Settings');
+  await phone.tap('Security');
   await phone.press('switch', SWITCH);
   await phone.type('PIN', who.pin);
   if (Platform.OS === 'android') await biometricPrompt.accept();
   await phone.control('switch', SWITCH, { checked: true });
   keystore.prompts = [];
+  await phone.goBack();
   await phone.goBack();
   await reviewSend();
   return who;
@@ -65,6 +67,7 @@ test('a phone without biometrics cannot turn them on, and says why', async () =>
   changeEnrolment('passcode');
   await signedIn();
   await phone.tap('Settings');
+  await phone.tap('Security');
   await phone.settle();
   await phone.sees('Not available on this device');
   expect(await phone.control('switch', SWITCH)).toBeDisabled();

@@ -1,5 +1,5 @@
+import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
-import { newEmail } from '../support/signing-in';
 import { outside } from './support/outside';
 import { phone } from './support/phone';
 import { reachDocumentStep, signInByCode } from './support/steps';
@@ -8,7 +8,7 @@ import { camera } from './system/camera';
 
 async function openCamera() {
   await phone.open();
-  await signInByCode(newEmail());
+  await signInByCode(`${randomUUID()}@example.com`);
   await reachDocumentStep();
   await phone.tap(/^Front of your ID/);
 }

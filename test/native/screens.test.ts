@@ -57,7 +57,7 @@ test('₱10,000 is sent with the PIN, and the balance falls by $179.29', async (
   await phone.tap('Confirm and send');
   await phone.type('PIN', pin);
   await phone.sees('Pending, for Nanay');
-  expect(await phone.control('button', 'Cancel')).toBeEnabled();
+  expect(await phone.control('button', 'Cancel transfer')).toBeEnabled();
 
   await phone.goBack();
   await phone.sees('$320.71');

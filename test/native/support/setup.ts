@@ -1,9 +1,13 @@
+// First, since Expo's modules read it as they load.
+import '../system/installation';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { resetAppState } from '../system/app-state';
 import { resetCamera } from '../system/camera';
 import { resetKeystore } from '../system/keystore';
 import { resetNetwork } from '../system/network';
+import { resetNotifications } from '../system/notifications';
+import { resetScreenCapture } from '../system/screen-capture';
 import { endTimers } from '../system/timers';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -26,6 +30,8 @@ beforeEach(async () => {
   resetAppState();
   resetCamera();
   resetKeystore();
+  resetNotifications();
+  resetScreenCapture();
   await AsyncStorage.clear();
 });
 

@@ -40,6 +40,7 @@ globalThis.expo.modules.ExponentImagePicker = {
 };
 
 const drawing = ({ width, height }) => ({
+  release() {},
   resize(wanted) {
     const scale = wanted.width ? wanted.width / width : wanted.height / height;
     return drawing({ width: width * scale, height: height * scale, ...wanted });
@@ -47,6 +48,7 @@ const drawing = ({ width, height }) => ({
   renderAsync: async () => ({
     width,
     height,
+    release() {},
     saveAsync: async ({ base64 }) => ({
       uri: 'file:///cache/drawn.jpg',
       width,

@@ -1,9 +1,12 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import { WebSocket as NodeWebSocket } from 'ws';
 
 export const network = { deliversSocketMessages: true };
+
+/** Answers by URL for every host but our server, so that no test reaches one. */
+export const services = new Map();
 
 const unanswered = new Set();
 
@@ -12,6 +15,12 @@ export const requestsUnderWay = () => unanswered.size;
 export function resetNetwork() {
   network.deliversSocketMessages = true;
   for (const call of unanswered) call.cancel();
+}
+
+function askService(url, body) {
+  if (!services.has(url)) throw new Error(`Nothing stands in for ${url}`);
+  const answer = services.get(url)(JSON.parse(Buffer.from(body).toString()));
+  return { status: 200, headers: [], body: Buffer.from(JSON.stringify(answer)) };
 }
 
 // Only the native half of expo/fetch is replaced, so calls pass through its JavaScript as on a phone.
@@ -24,7 +33,10 @@ class NativeResponse extends globalThis.expo.SharedObject {
     return this.received.status;
   }
   async text() {
-    return this.received.body;
+    return this.received.body.toString();
+  }
+  async arrayBuffer() {
+    return Uint8Array.from(this.received.body).buffer;
   }
 }
 
@@ -34,6 +46,10 @@ class NativeRequest {
   }
 
   async start(url, { method, headers }, body) {
+    if (!url.startsWith(`${process.env.TEST_API_URL}/`)) {
+      this.response.received = askService(url, body);
+      return;
+    }
     this.outgoing = request(url, { method, headers: Object.fromEntries(headers), agent: false });
     unanswered.add(this);
     try {
@@ -41,7 +57,7 @@ class NativeRequest {
       this.response.received = {
         status: reply.statusCode,
         headers: Object.entries(reply.headers),
-        body: await text(reply),
+        body: await buffer(reply),
       };
     } finally {
       unanswered.delete(this);
@@ -62,6 +78,8 @@ class WebSocket extends NodeWebSocket {
   }
 }
 
+// jest-expo's own gives no subscription to remove. An empty one inherits a working emitter.
+globalThis.expo.modules.ExpoNetwork = {};
 globalThis.expo.modules.ExpoFetchModule = { NativeRequest, NativeResponse };
 // React Native's Request is whatwg-fetch's, which unlike Node's has no `body` to read.
 // It is loaded last because it reads `fetch`, which binds that to its native module.

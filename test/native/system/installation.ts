@@ -1,0 +1,17 @@
+import { NativeModulesProxy } from 'expo-modules-core';
+import { NativeModules } from 'react-native';
+import app from '../../../mobile/app.json';
+
+// The native halves of expo-constants and expo-application, in a store build. jest-expo's are Expo Go's.
+
+delete NativeModulesProxy.ExpoGo;
+delete NativeModules.ExpoGo;
+
+globalThis.expo.modules.ExponentConstants = {
+  deviceName: "Maria's phone",
+  executionEnvironment: 'bare',
+  // `eas init` adds the project's id.
+  manifest: { ...app.expo, extra: { eas: { projectId: 'sample-project' } } },
+};
+
+globalThis.expo.modules.ExpoApplication = { applicationId: 'com.example.familyaccount' };
