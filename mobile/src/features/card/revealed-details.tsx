@@ -6,6 +6,7 @@ import { useDevice } from '../../device/device';
 import { CopyableFact } from '../../ui/copy';
 import { CardList } from '../../ui/layout';
 import { Caption } from '../../ui/text';
+import { useInForeground } from '../../ui/use-in-foreground';
 
 const SHOWN_MS = 30_000;
 
@@ -19,6 +20,7 @@ export function RevealedDetails({
   const { t } = useTranslation();
   const { shieldScreen } = useDevice();
   const focused = useIsFocused();
+  const foreground = useInForeground();
   const hide = useEffectEvent(onHide);
 
   useEffect(() => {
@@ -31,6 +33,8 @@ export function RevealedDetails({
     return () => void shieldScreen?.(false);
   }, [shieldScreen]);
 
+  // Still mounted, so the shield stays up and they are back after a paste into another app.
+  if (!foreground) return null;
   return (
     <>
       <CardList>
