@@ -4,7 +4,7 @@ import { Icon, type IconName } from './icon';
 import type { Choosing } from './select';
 import { Text } from './text';
 import { radius, space, themedStyles } from './theme';
-import { Touchable } from './touchable';
+import { tabRole, Touchable } from './touchable';
 
 /** A few choices side by side: `tabs` switch what is shown, and otherwise it is a form's field. */
 export function Segmented<Value extends string>({
@@ -23,7 +23,7 @@ export function Segmented<Value extends string>({
           <Touchable
             key={option.value}
             {...(tabs
-              ? { role: 'tab', 'aria-selected': chosen }
+              ? { role: tabRole, 'aria-selected': chosen }
               : { role: 'radio', 'aria-checked': chosen })}
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosenSegment]}

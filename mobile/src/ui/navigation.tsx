@@ -10,7 +10,7 @@ import { Icon, type IconName } from './icon';
 import { LARGE_TYPE_SCALE, Text, type } from './text';
 import { size, space, themedStyles, useColours, useDark } from './theme';
 import { Toasts } from './toasts';
-import { Touchable } from './touchable';
+import { tabRole, Touchable } from './touchable';
 
 /** Themes the navigators, and in a wide window makes the app a centred column. */
 export function AppFrame({ children }: { children: ReactNode }) {
@@ -74,7 +74,7 @@ export function TabBar({
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={tabRole}
             aria-selected={selected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}

@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -11,6 +12,9 @@ const styles = StyleSheet.create({
   target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
   pressed: { opacity: 0.6 },
 });
+
+/** React Native gives `tab` no trait on iOS, so VoiceOver would not say that it can be pressed. */
+export const tabRole = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Whatever can be tapped: large enough for a thumb, and visibly pressed. */
 export function Touchable({
