@@ -1,22 +1,12 @@
-import { Platform } from 'react-native';
 import { phone } from './support/phone';
-import { reviewSend, signedIn } from './support/steps';
+import { reviewSend, signedIn, signedInWithBiometrics } from './support/steps';
 import { biometricPrompt, changeEnrolment, keystore } from './system/keystore';
 
 const SWITCH = 'Face or fingerprint';
 const SEND_PROMPT = 'Send ₱10,000.00 to Nanay for $179.29';
 
 async function reviewWithBiometricsOn() {
-  const who = await signedIn();
-  await phone.tap('Settings');
-  await phone.tap('Security');
-  await phone.press('switch', SWITCH);
-  await phone.type('PIN', who.pin);
-  if (Platform.OS === 'android') await biometricPrompt.accept();
-  await phone.control('switch', SWITCH, { checked: true });
-  keystore.prompts = [];
-  await phone.goBack();
-  await phone.goBack();
+  const who = await signedInWithBiometrics();
   await reviewSend();
   return who;
 }

@@ -35,7 +35,11 @@ function project(platform) {
       ...preset.transformIgnorePatterns.slice(1),
     ],
     setupFiles: [...preset.setupFiles, '@testing-library/react-native/dont-cleanup-after-each'],
-    setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
+    // The installation comes first, since Expo's modules read it as they load.
+    setupFilesAfterEnv: [
+      '<rootDir>/test/native/system/installation.ts',
+      '<rootDir>/test/native/support/setup.ts',
+    ],
   };
 }
 

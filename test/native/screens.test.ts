@@ -73,6 +73,27 @@ test('Activity lists a deposit, which opens its transaction', async () => {
   await phone.sees('Amount in USD');
 });
 
+test("the open tab is selected, in a role that the phone's screen reader announces", async () => {
+  await signedIn();
+  expect(await phone.findTab('Home')).toBeSelected();
+  expect(await phone.findTab('Send')).not.toBeSelected();
+
+  await phone.tap('Receive');
+  expect(await phone.findTab('U.S.')).toBeSelected();
+  expect(await phone.findTab('EUR')).not.toBeSelected();
+});
+
+test('Rewards and the inbox open from Home, and a notification opens its transaction', async () => {
+  await signedIn();
+  await phone.tap(/earned this month/);
+  await phone.sees(/accrue daily/);
+  await phone.goBack();
+
+  await phone.tap('Notifications, some new');
+  await phone.tap(/^You received \$500\.00/);
+  expect(await phone.sees('Amount in USD')).toHaveLength(1);
+});
+
 test('Settings signs out, and the next start asks to sign in', async () => {
   const { email } = await signedIn();
   await phone.tap('Settings');

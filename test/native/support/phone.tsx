@@ -10,7 +10,7 @@ import {
 } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { Modal, RefreshControl, ScrollView } from 'react-native';
+import { Modal, Platform, RefreshControl, ScrollView } from 'react-native';
 import { phone as device } from '../../../mobile/src/device/phone';
 import { Providers } from '../../../mobile/src/providers';
 import { requestsUnderWay } from '../system/network';
@@ -26,8 +26,32 @@ function inReach() {
   return sheet ? within(sheet) : screen;
 }
 
-const control = (role, name, state?) =>
-  waitFor(() => inReach().getByRole(role, { name, ...state }));
+/** A phone draws no text outside a `Text`, and the test renderer does not mind it. */
+function expectNoLooseText() {
+  const views = screen.UNSAFE_root.findAll(({ type }) => type === 'View');
+  const children = views.flatMap((view) => view.children);
+  expect(children.filter((child) => typeof child === 'string')).toEqual([]);
+}
+
+async function control(role, name, state?) {
+  const found = await waitFor(() => inReach().getByRole(role, { name, ...state }));
+  expectNoLooseText();
+  return found;
+}
+
+// On iOS only its selected state tells a tab from a button of the same name.
+const tabs = (wanted) =>
+  screen
+    .getAllByRole(Platform.OS === 'ios' ? 'button' : 'tab', wanted)
+    .filter(({ props }) => props.accessibilityState.selected !== undefined);
+
+const findTab = (name) =>
+  waitFor(() => {
+    const found = tabs({ name });
+    expect(found.length).toBe(1);
+    return found[0];
+  });
+
 const field = (label) => waitFor(() => inReach().getByLabelText(label));
 const press = async (role, name) =>
   fireEventAsync.press(await control(role, name, { disabled: false }));
@@ -44,7 +68,8 @@ export const phone = {
   field,
   press,
   tap: (name) => press('button', name),
-  tab: (name) => press('tab', name),
+  findTab,
+  tab: async (name) => fireEventAsync.press(await findTab(name)),
   type: async (label, text) => fireEventAsync.changeText(await field(label), text),
   sees: (words) => screen.findAllByText(words, { exact: false }),
   doesNotSee: (words) => expect(screen.queryAllByText(words, { exact: false })).toHaveLength(0),

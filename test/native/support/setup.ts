@@ -1,5 +1,3 @@
-// First, since Expo's modules read it as they load.
-import '../system/installation';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { resetAppState } from '../system/app-state';
@@ -8,6 +6,7 @@ import { resetKeystore } from '../system/keystore';
 import { resetNetwork } from '../system/network';
 import { resetNotifications } from '../system/notifications';
 import { resetScreenCapture } from '../system/screen-capture';
+import { shareSheet } from '../system/share-sheet';
 import { endTimers } from '../system/timers';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -32,6 +31,7 @@ beforeEach(async () => {
   resetKeystore();
   resetNotifications();
   resetScreenCapture();
+  shareSheet.mockReset();
   await AsyncStorage.clear();
 });
 

@@ -1,17 +1,38 @@
+import { Platform } from 'react-native';
 import { saveSession } from '../../../mobile/src/api/saved-session';
 import { gcash, person } from '../../support/callers';
+import { biometricPrompt, keystore } from '../system/keystore';
 import { apiUrl, outside } from './outside';
 import { phone } from './phone';
+
+export async function openAs(who) {
+  await phone.close();
+  await saveSession(phone.device, who);
+  await phone.open();
+}
 
 /** Opens Home as an approved person who has $500 and has saved Nanay. */
 export async function signedIn() {
   const who = await person(apiUrl);
   await outside.pay(who, 500_00);
   await who.post('/v1/recipients', gcash);
-  await saveSession(phone.device, who);
-  await phone.open();
+  await openAs(who);
   await phone.sees(/^\$500\.00$/);
   await phone.sees('Payroll');
+  return who;
+}
+
+export async function signedInWithBiometrics() {
+  const who = await signedIn();
+  await phone.tap('Settings');
+  await phone.tap('Security');
+  await phone.press('switch', 'Face or fingerprint');
+  await phone.type('PIN', who.pin);
+  if (Platform.OS === 'android') await biometricPrompt.accept();
+  await phone.control('switch', 'Face or fingerprint', { checked: true });
+  keystore.prompts = [];
+  await phone.goBack();
+  await phone.goBack();
   return who;
 }
 

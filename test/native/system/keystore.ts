@@ -1,5 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { appBecomes } from './app-state';
 
 // The native halves of expo-secure-store and expo-local-authentication.
@@ -35,14 +35,15 @@ async function answer(accepted) {
   const close = openPrompt;
   openPrompt = undefined;
   await act(async () => close(accepted));
-  if (ios) appBecomes('active');
+  if (AppState.currentState !== 'active') appBecomes('active');
 }
 
 async function authenticate({ authenticationPrompt }) {
   if (openPrompt) throw new Error('Authentication is already in progress');
   keystore.prompts.push(authenticationPrompt);
-  // Android has no `inactive`: its prompt leaves the app active.
+  // Android has no `inactive`: its prompt leaves the app active, and its passcode takes the screen.
   if (ios) appBecomes('inactive');
+  else if (keystore.enrolled === 'passcode') appBecomes('background');
   const accepted = await new Promise((resolve) => (openPrompt = resolve));
   if (!accepted) throw new Error('User canceled the operation.');
 }
@@ -73,4 +74,12 @@ globalThis.expo.modules.ExpoSecureStore = {
 
 globalThis.expo.modules.ExpoLocalAuthentication = {
   getEnrolledLevelAsync: async () => securityLevels[keystore.enrolled],
+  async authenticateAsync({ promptMessage }) {
+    // A native call starts only once the JavaScript that made it has run.
+    await Promise.resolve();
+    return authenticate({ authenticationPrompt: promptMessage }).then(
+      () => ({ success: true }),
+      () => ({ success: false, error: 'user_cancel' }),
+    );
+  },
 };
