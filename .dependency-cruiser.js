@@ -7,6 +7,7 @@ const serverLayers = [
   ['plans', 'documents', 'cases'],
   ['family', 'partner-events'],
   ['leaving'],
+  ['operators'],
 ];
 
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });

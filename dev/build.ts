@@ -1,5 +1,7 @@
 import { once } from 'node:events';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import { gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { expo } from './expo';
 
@@ -24,4 +26,13 @@ await generateSW({
   skipWaiting: true,
   clientsClaim: true,
 });
+// The server sends these to browsers that take them.
+for (const name of await readdir(dist, { recursive: true })) {
+  if (/\.js$|Inter_.*\.ttf$/.test(name))
+    await writeFile(
+      `${dist}/${name}.gz`,
+      gzipSync(await readFile(`${dist}/${name}`), { level: 9 }),
+    );
+}
+
 console.log('Exported the app to mobile/dist.');

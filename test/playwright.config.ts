@@ -22,6 +22,7 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     isMobile: true,
+    ignoreHTTPSErrors: true,
     hasTouch: true,
     locale: 'en-US',
     timezoneId: 'America/Los_Angeles',
@@ -31,6 +32,9 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     channel: executablePath ? undefined : 'chrome',
-    launchOptions: { executablePath, args: ['--use-fake-device-for-media-stream'] },
+    launchOptions: {
+      executablePath,
+      args: ['--use-fake-device-for-media-stream', '--ignore-certificate-errors'],
+    },
   },
 });

@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { Provider as StoreProvider } from 'jotai';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -18,13 +17,13 @@ void SplashScreen.preventAutoHideAsync();
 /** Holds the splash screen until the fonts, the session and its cache are in. No network is needed. */
 export function Providers({ apiUrl, device, children }: Surroundings & { children: ReactNode }) {
   const [client] = useState(() => createClient(apiUrl, device));
-  const [fontsLoaded, fontsFailed] = useFonts(fonts);
-  const [resumed, setResumed] = useState(false);
-  const ready = resumed && (fontsLoaded || fontsFailed !== null);
+  const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    void client.session.resume().finally(() => setResumed(true));
-  }, [client]);
+    void Promise.allSettled([client.session.resume(), device.loadFonts(fonts)]).then(() =>
+      setReady(true),
+    );
+  }, [client, device]);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

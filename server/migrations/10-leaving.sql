@@ -12,12 +12,3 @@ create table deletion_requests (
   requested_at timestamptz not null
 );
 create index on deletion_requests (due_at) where due_at is not null;
-
-create view operator_flags as
-  select 'money_in_closed_account' as flag, id::text, balance_cents as cents
-  from accounts where status = 'closed' and balance_cents <> 0
-  union all
-  select 'owed_to_customer', account_id::text, -amount_cents
-  from transactions where rail = 'remainder'
-  union all
-  select 'unmatched_event', id, null from partner_events where applied_at is null and due_at is null;

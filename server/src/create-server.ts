@@ -5,7 +5,7 @@ import { serveLive } from './features/live/serve-live';
 import { serveWebhooks } from './features/partner-events/serve-webhooks';
 import { openPool, queryBuilder } from './platform/database';
 import { createScheduler } from './platform/due-work';
-import { createHttp } from './platform/http';
+import { createHttp, type Tls } from './platform/http';
 import { startJobs } from './platform/jobs';
 import { migrate } from './platform/migrate';
 import { keyedHash } from './platform/secrets';
@@ -19,21 +19,27 @@ interface ServerOptions {
   log: FastifyBaseLogger;
 }
 
-/**
- * Migrates the database and assembles the server. The entry point then starts `scheduler` and has
- * `http` listen. Closing `http` stops everything.
- */
-export async function createServer({ databaseUrl, ports, settings, log }: ServerOptions) {
+export function createServices({ databaseUrl, ports, settings, log }: ServerOptions) {
   const pool = openPool(databaseUrl, log);
-  const db = queryBuilder(pool);
   const services: Services = {
     ...ports,
-    db,
+    db: queryBuilder(pool),
     settings,
     log,
     hash: keyedHash(settings.secret),
     timeLimit: () => AbortSignal.timeout(settings.partnerTimeLimitMs),
   };
+  return { services, pool };
+}
+
+/**
+ * Migrates the database and assembles the server. The entry point then starts `scheduler` and has
+ * `http` listen. Closing `http` stops everything.
+ */
+export async function createServer({ tls, ...options }: ServerOptions & { tls?: Tls }) {
+  const { databaseUrl, ports, settings, log } = options;
+  const { services, pool } = createServices(options);
+  const { db } = services;
 
   await migrate(db);
   const jobs = await startJobs(pool, jobsOf(services), log);
@@ -42,7 +48,7 @@ export async function createServer({ databaseUrl, ports, settings, log }: Server
     log,
   );
 
-  const http = await createHttp(log, settings);
+  const http = await createHttp(log, { ...settings, tls });
   http.addHook('onClose', async () => {
     await Promise.all([scheduler.stop(), jobs.stop()]);
     await db.destroy();

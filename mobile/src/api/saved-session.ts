@@ -25,10 +25,11 @@ export async function saveSession({ secrets, storage }: Device, { token, userId 
     .catch(() => {});
 }
 
-export async function forgetSession({ secrets, storage, biometrics }: Device) {
+export async function forgetSession({ secrets, storage, biometrics, forgetUser }: Device) {
   await Promise.allSettled([
     secrets.removeItem('token'),
     storage.removeItem('user'),
     biometrics?.forget(),
+    forgetUser?.(),
   ]);
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Asset } from 'expo-asset';
 import type { Device } from './device';
 
 /** A browser has no keystore, so no biometrics, and the token lives in the site's own storage. */
@@ -6,6 +7,15 @@ export const browser = (): Device => ({
   name: `Web · ${navigator.platform}`,
   storage: AsyncStorage,
   secrets: AsyncStorage,
+  // expo-font would write a <style>, which the content security policy forbids.
+  loadFonts: (assets) =>
+    Promise.all(
+      Object.entries(assets).map(async ([family, asset]) =>
+        document.fonts.add(
+          await new FontFace(family, `url("${Asset.fromModule(asset).uri}")`).load(),
+        ),
+      ),
+    ),
   saveFile({ name, type, bytes }) {
     const href = URL.createObjectURL(new Blob([bytes], { type }));
     Object.assign(document.createElement('a'), { href, download: name }).click();

@@ -54,6 +54,9 @@ export interface Device {
   wallet?: Wallet;
   push?: Push;
   screenLock?: ScreenLock;
+  loadFonts: (assets: Record<string, number>) => Promise<unknown>;
+  /** At sign-out: deletes the files that were handed over, and stops the pushes. */
+  forgetUser?: () => Promise<void>;
   /** Hands a file to the person: by the share sheet, or as a download. */
   saveFile: (file: SavedFile) => Promise<void>;
   /** Keeps what is on screen out of screenshots and the app switcher. */

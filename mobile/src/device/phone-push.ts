@@ -35,3 +35,6 @@ export const push: Device['push'] = {
     return () => subscription.remove();
   },
 };
+
+/** For when our server could not be told of a sign-out. */
+export const stopPushes = () => load().unregisterForNotificationsAsync();

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { loadAsync } from 'expo-font';
 import * as Haptics from 'expo-haptics';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
@@ -8,13 +9,15 @@ import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform, Share } from 'react-native';
 import type { Device } from './device';
-import { push } from './phone-push';
+import { push, stopPushes } from './phone-push';
 
 const thisPhoneOnly = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
 // Guarded items need a keychain service of their own, or they break the unguarded ones.
 const guarded = { ...thisPhoneOnly, keychainService: 'biometrics', requireAuthentication: true };
 const DEVICE_SECRET = 'device-secret';
+
+const handedOver = () => new Directory(Paths.cache, 'handed-over');
 
 export const phone: Device = {
   name: Constants.deviceName ?? Platform.OS,
@@ -41,9 +44,14 @@ export const phone: Device = {
     isSet: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
     unlock: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
   },
+  loadFonts: (assets) => loadAsync(assets),
+  async forgetUser() {
+    if (handedOver().exists) handedOver().delete();
+    await stopPushes();
+  },
   async saveFile({ name, type, bytes }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(handedOver(), name);
+    file.create({ overwrite: true, intermediates: true });
     file.write(new Uint8Array(bytes));
     await shareAsync(file.uri, { mimeType: type });
   },

@@ -1,24 +1,60 @@
 import { Refused, type Refusal } from '@family/core';
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
-import { fastify, type FastifyBaseLogger, type FastifyError, type FastifyReply } from 'fastify';
+import {
+  fastify,
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import { randomUUID } from 'node:crypto';
 import { refusalReply } from './refusal-reply';
 
 export const LARGEST_BODY = 16 * 1024;
 const LARGEST_SOCKET_MESSAGE = 1024;
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** The contract's path for it, since Fastify sees all of those as one route. */
+    contractPath?: string;
+  }
+}
+
+export interface Tls {
+  cert: Buffer;
+  key: Buffer;
+}
+
+/** For logs and metrics: without the ids and the query that the caller gave. */
+export const routeOf = ({ method, contractPath, routeOptions }: FastifyRequest) =>
+  `${method} ${contractPath ?? routeOptions.url ?? 'unknown'}`;
+
 export async function createHttp(
   log: FastifyBaseLogger,
-  { appUrl, trustedProxies }: { appUrl: string; trustedProxies?: string[] },
-) {
+  { appUrl, trustedProxies, tls }: { appUrl: string; trustedProxies?: string[]; tls?: Tls },
+): Promise<FastifyInstance> {
   const http = fastify({
+    https: tls ?? null,
     loggerInstance: log,
+    genReqId: () => randomUUID(),
+    // Fastify's own lines hold the caller's address and the query, which may be a search for a name.
+    disableRequestLogging: true,
     bodyLimit: LARGEST_BODY,
     requestTimeout: 120_000,
     trustProxy: trustedProxies,
     // A path that cannot be decoded names nothing.
     frameworkErrors: (_error, _request, reply) => void sendRefusal(reply, { code: 'not_found' }),
   });
+  http.addHook('onResponse', (request, reply, done) => {
+    request.log.info(
+      { route: routeOf(request), status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
+      'Answered',
+    );
+    done();
+  });
+
   const parseJson = http.getDefaultJsonParser('error', 'error');
   http.removeAllContentTypeParsers();
   // Many clients label every request as JSON, even one with no body.

@@ -19,10 +19,19 @@ export async function enqueue<Task extends keyof GraphileWorker.Tasks>(
   )`.execute(tx);
 }
 
-export function startJobs(pgPool: Pool, taskList: TaskList, log: FastifyBaseLogger) {
+export function startJobs(pgPool: Pool, tasks: TaskList, log: FastifyBaseLogger) {
   const logger = new Logger(() => (level: string, message: string) => {
-    if (level === 'error' || level === 'warning') log.warn(message);
+    if (level === 'error' || level === 'warning') log.warn(message.split('\n')[0]);
   });
+  // The queue stores and logs what a job throws, and a mail server's error quotes the address.
+  function discreetly(error: unknown): never {
+    log.warn({ err: error }, 'A job failed');
+    throw new Error('See the log');
+  }
+  const taskList: TaskList = {};
+  for (const [name, task] of Object.entries(tasks))
+    taskList[name] = async (...job) => Promise.resolve(task?.(...job)).catch(discreetly);
+
   return run({
     pgPool,
     taskList,

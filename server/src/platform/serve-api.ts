@@ -13,12 +13,22 @@ export function serveApi<RequestContext extends Context>(
   contextOf: (request: FastifyRequest) => RequestContext,
 ): void {
   const api = new OpenAPIHandler<Context>(router, {
-    interceptors: [(call) => call.next().catch((error: unknown) => rethrow(error, http.log))],
+    interceptors: [
+      (call) => call.next().catch((error: unknown) => rethrow(error, call.context.request.log)),
+    ],
+    clientInterceptors: [
+      (call) => {
+        call.context.request.contractPath = call.procedure['~orpc'].route.path;
+        return call.next();
+      },
+    ],
   });
 
   async function handler(request: FastifyRequest, reply: FastifyReply) {
-    reply.header('cache-control', 'no-store');
-    const { matched } = await api.handle(request, reply, { context: contextOf(request) });
+    reply.headers({ 'cache-control': 'no-store', 'x-request-id': request.id });
+    const { matched } = await api.handle(request, reply, {
+      context: { ...contextOf(request), request },
+    });
     return matched ? reply : refuse('not_found');
   }
 

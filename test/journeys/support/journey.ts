@@ -1,20 +1,12 @@
-import { fileURLToPath } from 'node:url';
 import { seedSampleFamily } from '@family/dev';
-import { audit } from '@family/server';
-import serveFiles from '@fastify/static';
+import { audit, serveWebApp } from '@family/server';
 import { test as base, expect } from '@playwright/test';
 import { caller, person } from '../../support/callers';
 import { testWorld, throwawayDatabase } from '../../support/test-world';
+import { behindTls } from '../../support/tls';
 import { phoneOf } from './phone';
 
 export { expect };
-
-/** Serves what `npm run build` exported, beside the API. */
-async function serveWebApp(http) {
-  const root = fileURLToPath(new URL('../../../mobile/dist', import.meta.url));
-  await http.register(serveFiles, { root, wildcard: false });
-  http.get('/*', (_request, reply) => reply.sendFile('index.html'));
-}
 
 /** Each journey has the production web bundle, and a server and a database of its own. */
 export const test = base.extend({
@@ -33,7 +25,11 @@ export const test = base.extend({
     expect(faults).toEqual([]);
   },
 
-  baseURL: ({ world }, provide) => provide(world.url),
+  async baseURL({ world }, provide) {
+    const front = await behindTls(world.url);
+    await provide(front.url);
+    front.close();
+  },
 
   /** The dev routes. */
   outside: ({ world }, provide) => provide(caller(world.url)),

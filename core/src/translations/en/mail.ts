@@ -142,6 +142,18 @@ export const notices = {
     subject: 'Your email address was changed',
     text: "You now sign in with the new address. If that wasn't you, contact us at once.",
   },
+  access_restored: {
+    subject: 'Support restored your access',
+    text: "Every device was signed out. If you didn't ask for this, contact us within 24 hours.",
+  },
+  account_frozen: {
+    subject: 'Your account is frozen',
+    text: 'No money can leave it for now. Open the app to contact support.',
+  },
+  account_unfrozen: {
+    subject: 'Your account is open again',
+    text: 'You can spend and send as before.',
+  },
   deletion_requested: {
     subject: "We're deleting your data",
     text: 'Once any transfers and purchases under way have finished, we close your account, erase your data and sign you out.',

@@ -4,6 +4,8 @@ export const refusals: Record<RefusalCode, string> = {
   invalid_input: 'Some details need fixing.',
   not_json: 'The request must be JSON.',
   bad_signature: "The webhook's signature is wrong.",
+  https_required: 'Use HTTPS.',
+  not_in_that_state: 'Nothing has that id, or it is not in a state for that.',
   code_wrong: 'That code is wrong or has expired. Check it, or ask for a new one.',
   session_expired: 'Your session has ended. Sign in again.',
   confirmation_required: 'Confirm this with your PIN.',

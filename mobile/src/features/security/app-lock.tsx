@@ -74,10 +74,13 @@ function Lock({ enabled, unlock }: { enabled: boolean; unlock: () => Promise<boo
   const { t } = useTranslation();
   const signOut = useSignOut();
   const [locked, setLocked] = useState(enabled);
+  const [glimpsed, setGlimpsed] = useState(false);
   const owesPrompt = useRef(false);
   const prompt = () => void unlock().then((passed) => passed && setLocked(false));
 
   const follow = useEffectEvent((state: string) => {
+    // iOS takes the app switcher's picture while the app is only inactive.
+    setGlimpsed(enabled && state === 'inactive');
     if (!enabled || prompting) return;
     if (state === 'background') {
       owesPrompt.current = true;
@@ -94,7 +97,7 @@ function Lock({ enabled, unlock }: { enabled: boolean; unlock: () => Promise<boo
     return () => watch.remove();
   }, []);
 
-  if (!locked) return null;
+  if (!locked) return glimpsed && <Cover>{null}</Cover>;
   return (
     <Cover>
       <Message icon="lock" title={t('security.locked')}>

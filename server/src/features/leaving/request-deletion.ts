@@ -78,7 +78,7 @@ export async function requestDeletion(
 }
 
 /** It stays the customer's, in a book that an operator pays out by other means. */
-function setAside(
+export function setAside(
   tx: Tx,
   { cents, now, ...whose }: { accountId: string; userId: string; cents: number; now: Date },
 ) {

@@ -1,13 +1,29 @@
-import { randomUUID } from 'node:crypto';
 import { centsForMicros } from '@family/core';
+import type { Selectable } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { lockAccount } from '../../ledger/locks';
 import { post, type Row } from '../../ledger/post';
 import { referenceOf } from '../../ledger/reference';
 import type { Tx } from '../../platform/database';
+import type { Deposits } from '../../platform/tables';
 import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
 import type { DepositEvent } from '../../ports/partner-events';
 import { notify, type Notice } from '../notifications/notify';
+
+export type OnFirstCredit = (
+  tx: Tx,
+  credit: { accountId: string; cents: number; now: Date },
+) => Promise<void>;
+
+type Report = Omit<DepositEvent, 'type' | 'customerId'>;
+
+interface Circumstances {
+  known: Selectable<Deposits> | undefined;
+  holder: { accountId: string; userId: string };
+  now: Date;
+  onFirstCredit: OnFirstCredit;
+}
 
 const stateOfFirstRow = {
   pending: 'pending',
@@ -24,7 +40,7 @@ export async function applyDepositEvent(
   tx: Tx,
   clock: Clock,
   event: DepositEvent,
-  onFirstCredit: (tx: Tx, credit: { accountId: string; cents: number; now: Date }) => Promise<void>,
+  onFirstCredit: OnFirstCredit,
 ): Promise<boolean> {
   const holder = await tx
     .selectFrom('accounts')
@@ -44,6 +60,16 @@ export async function applyDepositEvent(
   if (known && known.accountId !== holder.accountId) return false;
   if (known && known.revision >= event.revision) return true;
 
+  await moveDeposit(tx, event, { known, holder, now, onFirstCredit });
+  return true;
+}
+
+/** Its account must be locked. */
+export async function moveDeposit(
+  tx: Tx,
+  event: Report,
+  { known, holder, now, onFirstCredit }: Circumstances,
+): Promise<void> {
   const id = known?.id ?? randomUUID();
   const row = firstRow(event, { ...holder, id });
   const creditedBefore = known?.creditedCents ?? null;
@@ -51,7 +77,10 @@ export async function applyDepositEvent(
   const worthCents = event.state === 'completed' ? row.amountCents : 0;
   const cents = worthCents - (creditedBefore ?? 0);
 
-  const posting = { key: `deposit:${id}:${event.revision}`, books: { bank_partner: -cents } };
+  const posting = {
+    key: `deposit:${id}:${event.revision}:${event.state}`,
+    books: { bank_partner: -cents },
+  };
   if (neverCredited) await post(tx, now, [], [row]);
   else if (creditedBefore === null) await post(tx, now, [{ ...posting, rows: [row] }]);
   else if (cents !== 0) await post(tx, now, [{ ...posting, rows: [laterRow(row, cents)] }]);
@@ -84,14 +113,10 @@ export async function applyDepositEvent(
     notices: noticesOf(cents, event.sender, now),
   });
   if (creditedBefore === null && cents > 0) await onFirstCredit(tx, { ...holder, cents, now });
-  return true;
 }
 
 /** The row that follows the deposit until it is first credited, and from then on never changes. */
-function firstRow(
-  event: DepositEvent,
-  ids: { id: string; accountId: string; userId: string },
-): Row {
+function firstRow(event: Report, ids: { id: string; accountId: string; userId: string }): Row {
   const { rail, originalMinor, originalCurrency } = event;
   return {
     ...ids,

@@ -2,7 +2,7 @@ import { refuse, type ProofOfIdentity } from '@family/core';
 import { addHours } from 'date-fns';
 import { sql } from 'kysely';
 import { lockUser } from '../../ledger/locks';
-import type { Database } from '../../platform/database';
+import type { Database, Tx } from '../../platform/database';
 import { sameHash } from '../../platform/secrets';
 import { wordsFor } from '../../platform/words';
 import type { Actor, Caller, Services } from '../../services';
@@ -54,11 +54,7 @@ export async function resetPin(
         .where('userId', '=', userId)
         .execute();
     }
-    await tx
-      .updateTable('users')
-      .set({ resetHoldUntil: addHours(now, HOLD_HOURS) })
-      .where('id', '=', userId)
-      .execute();
+    await startResetHold(tx, userId, now);
     await setPin(services, tx, actor, proof.newPin);
     await notify(tx, {
       about: 'identity',
@@ -68,6 +64,13 @@ export async function resetPin(
     });
   });
 }
+
+export const startResetHold = (tx: Tx, userId: string, now: Date) =>
+  tx
+    .updateTable('users')
+    .set({ resetHoldUntil: addHours(now, HOLD_HOURS) })
+    .where('id', '=', userId)
+    .execute();
 
 /** Brings the old PIN back, and signs out every device that did not know it. */
 export function undoReset({ db, clock }: Services, { userId, sessionId }: Actor) {

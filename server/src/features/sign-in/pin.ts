@@ -7,13 +7,16 @@ import type { Actor, Services } from '../../services';
 
 const hashPin = ({ hash }: Services, userId: string, pin: string) => hash('pin', userId, pin);
 
+export const storePin = (services: Services, tx: Tx, userId: string, pin: string) =>
+  tx
+    .updateTable('users')
+    .set({ pinHash: hashPin(services, userId, pin), pinMisses: 0, pinLockedUntil: null })
+    .where('id', '=', userId)
+    .execute();
+
 /** The session that chooses a PIN knows it. Every other has to give it anew, biometrics or not. */
 export async function setPin(services: Services, tx: Tx, actor: Actor, pin: string): Promise<void> {
-  await tx
-    .updateTable('users')
-    .set({ pinHash: hashPin(services, actor.userId, pin), pinMisses: 0, pinLockedUntil: null })
-    .where('id', '=', actor.userId)
-    .execute();
+  await storePin(services, tx, actor.userId, pin);
   await tx
     .updateTable('sessions')
     .set({ knowsPin: false, deviceSecretHash: null })

@@ -1,0 +1,47 @@
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { cleanText, field, parseEmail } from '@family/core';
+import { sql } from 'kysely';
+import type { Services } from '../../services';
+import { onTheRecord, type Operator } from './on-the-record';
+
+/** By email address, user or account id, or legal name. */
+export async function findUsers(services: Services, by: Operator, text: string) {
+  const { db } = services;
+  const email = parseEmail(text);
+  const id = field.id().isValidSync(text) ? text : null;
+  const users = await db
+    .selectFrom('users')
+    .leftJoin('deletionRequests', 'deletionRequests.userId', 'users.id')
+    .select([
+      'users.id',
+      'email',
+      'legalName',
+      'dob',
+      'country',
+      'kycState',
+      'state as deletion',
+      'retainedIdentity',
+    ])
+    .select((eb) =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('memberships')
+          .innerJoin('accounts', 'accounts.id', 'accountId')
+          .select(['accounts.id', 'role', 'memberships.state', 'status', 'balanceCents as cents'])
+          .whereRef('memberships.userId', '=', 'users.id'),
+      ).as('accounts'),
+    )
+    .where((eb) => {
+      if (email.ok) return eb('email', '=', email.value);
+      if (id)
+        return eb('users.id', 'in', [
+          id,
+          db.selectFrom('accounts').select('ownerId').where('id', '=', id),
+        ]);
+      return sql`lower(legal_name) = lower(${cleanText(text)})`;
+    })
+    .limit(20)
+    .execute();
+  await onTheRecord(services, by, { act: 'find', subject: users.map((user) => user.id).join(' ') });
+  return users;
+}

@@ -1,0 +1,59 @@
+import { subMinutes } from 'date-fns';
+import { sql } from 'kysely';
+import type { Services } from '../../services';
+
+const STUCK_AFTER_MINUTES = 15;
+
+/** What waits for an operator. The tool lists each, and the metrics count it. */
+export const queuesOf = ({ db, clock }: Services) => ({
+  stuck_transfers: db
+    .selectFrom('transfers')
+    .innerJoin('quotes', 'quotes.id', 'quoteId')
+    .select(['transfers.id', 'reference', 'state', 'rail', 'sourceCents', 'attempts', 'createdAt'])
+    .where('dueAt', 'is not', null)
+    .where('createdAt', '<', subMinutes(clock.now(), STUCK_AFTER_MINUTES))
+    .orderBy('createdAt'),
+
+  unmatched_events: db
+    .selectFrom('partnerEvents')
+    .select(['id', 'receivedAt', 'attempts', 'event'])
+    .where('event', 'is not', null)
+    .orderBy('receivedAt'),
+
+  held_deposits: db
+    .selectFrom('deposits')
+    .innerJoin('transactions', 'transactions.id', 'deposits.id')
+    .select([
+      'deposits.id',
+      'reference',
+      'deposits.accountId',
+      'amountCents',
+      'rail',
+      'network',
+      'counterparty',
+      'occurredAt',
+    ])
+    .where('deposits.state', '=', sql.lit('held'))
+    .orderBy('occurredAt'),
+
+  open_cases: db
+    .selectFrom('cases')
+    .select([
+      'id',
+      'kind',
+      'dueOn',
+      'openedAt',
+      'userId',
+      'transactionId',
+      'counterparty',
+      'amountCents',
+      'message',
+    ])
+    .where('answeredAt', 'is', null)
+    .orderBy('dueOn'),
+
+  money_owed: db
+    .selectFrom('operatorFlags')
+    .select(['id as accountId', 'flag', 'cents'])
+    .where('cents', 'is not', null),
+});

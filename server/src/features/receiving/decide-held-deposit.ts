@@ -1,0 +1,39 @@
+import { depositRails, refuse } from '@family/core';
+import { lockAccount } from '../../ledger/locks';
+import type { Tx } from '../../platform/database';
+import type { Clock } from '../../ports/clock';
+import { moveDeposit, type OnFirstCredit } from './apply-deposit-event';
+
+/** An operator's word on a held deposit. It stands until the partner says something newer. */
+export async function decideHeldDeposit(
+  tx: Tx,
+  clock: Clock,
+  { id, state }: { id: string; state: 'completed' | 'reversed' },
+  onFirstCredit: OnFirstCredit,
+): Promise<void> {
+  const row =
+    (await tx.selectFrom('transactions').selectAll().where('id', '=', id).executeTakeFirst()) ??
+    refuse('not_found');
+  await lockAccount(tx, row.accountId);
+  const known = await tx.selectFrom('deposits').selectAll().where('id', '=', id).executeTakeFirst();
+  const rail = depositRails.find((each) => each === row.rail);
+  if (known?.state !== 'held' || !rail) refuse('not_in_that_state');
+
+  const report = {
+    depositId: known.partnerDepositId,
+    revision: known.revision,
+    state,
+    rail,
+    amountCents: row.amountCents,
+    originalMinor: row.originalMinor ?? row.amountCents,
+    originalCurrency: row.originalCurrency ?? 'USD',
+    sender: row.counterparty,
+    memo: known.memo ?? undefined,
+  };
+  await moveDeposit(tx, report, {
+    known,
+    holder: { accountId: row.accountId, userId: row.userId },
+    now: clock.now(),
+    onFirstCredit,
+  });
+}

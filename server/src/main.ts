@@ -1,0 +1,44 @@
+import { readFile } from 'node:fs/promises';
+import { createServer } from './create-server';
+import { createLog } from './platform/log';
+import { BadSettings, readEnvironment, type Environment } from './production/environment';
+import { insistOnTls } from './production/insist-on-tls';
+import { createMonitor } from './production/metrics';
+import { serveAppLinks } from './production/serve-app-links';
+import { serveWebApp } from './production/serve-web-app';
+
+// The production server: `npm start`.
+
+const log = createLog('info');
+
+async function start(env: Environment) {
+  const tls =
+    env.TLS_CERT_FILE && env.TLS_KEY_FILE
+      ? { cert: await readFile(env.TLS_CERT_FILE), key: await readFile(env.TLS_KEY_FILE) }
+      : undefined;
+  const { http, services, scheduler } = await createServer({ ...realSurroundings(env), log, tls });
+  const monitor = createMonitor(http, services);
+  insistOnTls(http);
+  serveAppLinks(http, env);
+  await serveWebApp(http);
+
+  await monitor.listen({ host: env.METRICS_HOST, port: env.METRICS_PORT });
+  await http.listen({ host: env.HOST, port: env.PORT });
+  scheduler.start();
+
+  async function stop() {
+    log.info('Finishing what is under way');
+    await http.close();
+    await monitor.close();
+    process.exit(0);
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
+}
+
+try {
+  await start(readEnvironment(process.env));
+} catch (error) {
+  // No user has been served yet, so the whole of it is safe to show.
+  console.error(error instanceof BadSettings ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,34 @@
+import { describeRefusal, Refused } from '@family/core';
+import { CommanderError } from 'commander';
+import { userInfo } from 'node:os';
+import { createServices } from './create-server';
+import { createLog } from './platform/log';
+import { t } from './platform/words';
+import { BadSettings, readEnvironment } from './production/environment';
+import { operatorProgram } from './production/operator-program';
+import type { Services } from './services';
+// The operator's tool: `npm run ops`.
+
+let services: Services | undefined;
+
+const program = operatorProgram({
+  operator: userInfo().username,
+  // Only once a command runs, so that --help needs no settings.
+  connect: () =>
+    (services ??= createServices({
+      ...realSurroundings(readEnvironment(process.env)),
+      log: createLog('error'),
+    }).services),
+  print: (text) => console.log(text),
+});
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  process.exitCode = error instanceof CommanderError ? error.exitCode : 1;
+  if (error instanceof Refused) console.error(describeRefusal(t, error.refusal));
+  else if (error instanceof BadSettings) console.error(error.message);
+  else if (!(error instanceof CommanderError)) throw error;
+} finally {
+  await services?.db.destroy();
+}

@@ -1,0 +1,64 @@
+import { fastify, type FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { queuesOf } from '../features/operators/queues';
+import { routeOf } from '../platform/http';
+import type { Services } from '../services';
+
+/** A second server, for a port that the public cannot reach: metrics, liveness and readiness. */
+export function createMonitor(http: FastifyInstance, services: Services): FastifyInstance {
+  const register = new Registry();
+  const registers = [register];
+  collectDefaultMetrics({ register });
+
+  const durations = new Histogram({
+    name: 'http_request_duration_seconds',
+    help: 'Requests, card decisions among them',
+    labelNames: ['route', 'status'],
+    registers,
+  });
+  http.addHook('onResponse', (request, reply, done) => {
+    durations.observe(
+      { route: routeOf(request), status: reply.statusCode },
+      reply.elapsedTime / 1_000,
+    );
+    done();
+  });
+
+  const waiting = new Gauge({
+    name: 'operator_queue_length',
+    help: 'What waits for an operator',
+    labelNames: ['queue'],
+    registers,
+  });
+  async function countQueues() {
+    const failingJobs = sql`(select from graphile_worker.jobs where last_error is not null)`;
+    for (const [queue, rows] of Object.entries({
+      ...queuesOf(services),
+      failing_jobs: failingJobs,
+    })) {
+      const counted = await sql<{ count: number }>`select count(*) from ${rows} as queue`.execute(
+        services.db,
+      );
+      for (const { count } of counted.rows) waiting.set({ queue }, count);
+    }
+  }
+
+  const monitor = fastify();
+  monitor.get('/live', () => ({ live: true }));
+  monitor.get('/ready', async (_request, reply) => {
+    const ready =
+      http.server.listening &&
+      (await sql`select 1`.execute(services.db).then(
+        () => true,
+        () => false,
+      ));
+    return reply.status(ready ? 200 : 503).send({ ready });
+  });
+  monitor.get('/metrics', async (_request, reply) => {
+    // The rest is wanted most when the database is down.
+    await countQueues().catch(() => waiting.reset());
+    return reply.type(register.contentType).send(await register.metrics());
+  });
+  return monitor;
+}

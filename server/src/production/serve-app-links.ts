@@ -1,0 +1,25 @@
+import type { FastifyInstance } from 'fastify';
+import type { Environment } from './environment';
+
+/** The files by which a phone lets the installed app open our invitation links. */
+export function serveAppLinks(http: FastifyInstance, env: Environment): void {
+  if (env.APPLE_APP_ID) {
+    http.get('/.well-known/apple-app-site-association', () => ({
+      applinks: {
+        details: [{ appIDs: [env.APPLE_APP_ID], components: [{ '/': '/invitations/*' }] }],
+      },
+    }));
+  }
+  if (env.ANDROID_PACKAGE) {
+    http.get('/.well-known/assetlinks.json', () => [
+      {
+        relation: ['delegate_permission/common.handle_all_urls'],
+        target: {
+          namespace: 'android_app',
+          package_name: env.ANDROID_PACKAGE,
+          sha256_cert_fingerprints: env.ANDROID_CERT_SHA256,
+        },
+      },
+    ]);
+  }
+}
