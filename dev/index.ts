@@ -6,5 +6,5 @@ export { sampleEmails } from './sample-month';
 export { normalBehaviour } from './stand-ins/behaviour';
 export { partnerCardIdOf } from './stand-ins/card-issuer';
 export { customerIdOf } from './stand-ins/payments';
-export { sign } from './stand-ins/webhooks';
-export { createWorld } from './world';
+export { sign, verified } from './stand-ins/webhooks';
+export { createWorld, type World } from './world';

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
+import { preparing } from './prepared';
 import type { DB } from './tables';
 
 export type Database = Kysely<DB>;
@@ -15,8 +16,16 @@ parsers.setTypeParser(types.builtins.INT8, (digits) => {
   return integer;
 });
 
+// Our statements look up a few rows by index. PostgreSQL's defaults suit spinning disks and reports.
+const PLANNER = '-c jit=off -c random_page_cost=1.1';
+
 export function openPool(url: string, log: FastifyBaseLogger): Pool {
-  const pool = new Pool({ connectionString: url, types: parsers, connectionTimeoutMillis: 10_000 });
+  const pool = new Pool({
+    connectionString: url,
+    types: parsers,
+    connectionTimeoutMillis: 10_000,
+    options: PLANNER,
+  });
   // Unheard, a dropped connection would end the process. Its query fails, and the pool reconnects.
   const report = (error: Error) => log.warn({ err: error }, 'Lost a database connection');
   return pool.on('error', () => {}).on('connect', (client) => client.on('error', report));
@@ -24,7 +33,7 @@ export function openPool(url: string, log: FastifyBaseLogger): Pool {
 
 export function queryBuilder<Tables = DB>(pool: Pool): Kysely<Tables> {
   return new Kysely({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: preparing(pool) }),
     plugins: [
       // Without the underscore, a column selected as `withinADay` comes back as `withinAday`.
       new CamelCasePlugin({

@@ -8,6 +8,7 @@ import {
   type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
+  LogController,
 } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { refusalReply } from './refusal-reply';
@@ -40,7 +41,7 @@ export async function createHttp(
     loggerInstance: log,
     genReqId: () => randomUUID(),
     // Fastify's own lines hold the caller's address and the query, which may be a search for a name.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LARGEST_BODY,
     requestTimeout: 120_000,
     trustProxy: trustedProxies,

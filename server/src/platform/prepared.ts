@@ -1,0 +1,24 @@
+import type { PostgresPool } from 'kysely';
+import type { Pool } from 'pg';
+
+/** Lists of different lengths make different statements, and each connection keeps all that it is given. */
+const MOST_PREPARED = 1_000;
+
+const names = new Map<string, string>();
+
+function nameOf(text: string): string | undefined {
+  if (!names.has(text) && names.size < MOST_PREPARED) names.set(text, String(names.size));
+  return names.get(text);
+}
+
+/** Has each connection parse and plan a statement once, which often costs more than running it. */
+export const preparing = (pool: Pool): PostgresPool => ({
+  end: () => pool.end(),
+  async connect() {
+    const client = await pool.connect();
+    const query = (text: string, values: unknown[]) =>
+      // Without values it may be several statements, which cannot be prepared.
+      client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined });
+    return Object.assign(Object.create(null), { query, release: () => client.release() });
+  },
+});
