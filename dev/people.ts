@@ -12,13 +12,17 @@ export const SAMPLE_PIN = '482916';
 const photo = '/9j/4AAQSkZJRg==';
 
 export const sampleIdentity: IdentitySubmission = {
-  legalName: 'Maria Santos Reyes',
+  givenName: 'Maria',
+  familyName: 'Santos Reyes',
   dob: '1988-04-12',
+  nationality: 'PH',
   country: 'US',
   address: { line1: '12 Sample Avenue', city: 'Los Angeles', region: 'CA', postalCode: '90026' },
+  phone: '+12135550142',
   taxId: '123456789',
   documentType: 'passport',
   documentNumber: 'X1234567',
+  issuingCountry: 'PH',
   frontPhoto: photo,
   selfie: photo,
   consent: true,
@@ -27,10 +31,12 @@ export const sampleIdentity: IdentitySubmission = {
 };
 
 const relativeAbroad: Partial<IdentitySubmission> = {
-  legalName: 'Luzviminda Santos',
+  givenName: 'Luzviminda',
+  familyName: 'Santos',
   dob: '1961-09-03',
   country: 'PH',
   address: { line1: '8 Sample Street', city: 'Lipa', region: 'Batangas' },
+  phone: '+639175554567',
   taxId: undefined,
   timeZone: 'Asia/Manila',
 };

@@ -26,10 +26,12 @@ export const relativesOf = (accountId: string) =>
     kuya: {
       email: sampleEmails.kuya,
       identity: {
-        legalName: 'Jose Santos',
+        givenName: 'Jose',
+        familyName: 'Santos',
         dob: '1985-06-21',
         country: 'ES',
         address: { line1: 'Calle de Muestra 3', city: 'Madrid' },
+        phone: '+34612345678',
         timeZone: 'Europe/Madrid',
       },
       memberOf: { accountId, nickname: 'Kuya', monthlyLimitCents: 400_00, canSend: true },

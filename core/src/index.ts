@@ -24,6 +24,7 @@ export * from './input/clabe';
 export * from './input/credentials';
 export * from './input/iban';
 export * from './input/philippine-numbers';
+export * from './input/phone';
 export * from './input/text';
 
 export * from './institutions/philippine-banks';

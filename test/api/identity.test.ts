@@ -66,7 +66,7 @@ test('a rejection says what to fix, and a retry keeps the account and the PIN', 
   );
 
   await world.behave({ identity: 'approve' });
-  await submit(lola, { legalName: 'Lola Reyes', pin: '907153' });
+  await submit(lola, { givenName: 'Lola', familyName: 'Reyes', pin: '907153' });
   await world.advance(3);
   expect(await lola.get('/v1/me')).toMatchObject({
     kycState: 'approved',
@@ -114,6 +114,7 @@ test('submitting three times at once opens one account', async () => {
 test.each([
   [{ dob: 'under_age' }, { dob: '2009-03-11' }],
   [{ dob: 'date_invalid' }, { dob: '1990-02-30' }],
+  [{ phone: 'phone_invalid' }, { phone: '555-0142' }],
   [{ taxId: 'required' }, { taxId: ' ' }],
   [{ taxId: 'ssn_invalid' }, { taxId: '666-12-3456' }],
   [{ country: 'country_unsupported' }, { country: 'ir' }],
@@ -148,6 +149,11 @@ test('outside the U.S. no tax ID, region or postal code is needed', async () => 
   expect(body).toMatchObject({ kycState: 'pending', country: 'PH', address });
 });
 
+test('someone with one name needs no other', async () => {
+  const { body } = await submit(await signIn(url), { givenName: 'Sukarti', familyName: ' ' });
+  expect(body.legalName).toBe('Sukarti');
+});
+
 test('three photos of the largest size are taken', async () => {
   const photo = '/9j/'.padEnd(2_000_000, 'A');
   const photos = {
@@ -159,16 +165,18 @@ test('three photos of the largest size are taken', async () => {
   expect(outcome(await submit(await signIn(url), photos))).toBe('ok');
 });
 
-test('the photos, tax ID, document number and PIN are stored nowhere', async () => {
+test('the photos, phone, tax ID, document number and PIN are stored nowhere', async () => {
   await submit(await signIn(url), {
-    legalName: 'Perpetua Lim',
+    givenName: 'Perpetua',
+    familyName: 'Lim',
+    phone: '(213) 555-0177',
     taxId: '518-27-3946',
     documentNumber: 'QZ7731905',
   });
   await world.advance(3);
   const stored = await everythingStored(world);
   expect(stored).toContain('Perpetua Lim');
-  expect(stored).not.toMatch(/518-?27-?3946|QZ7731905|4AAQSkZJRg|JFIF|[,("]482916\b/);
+  expect(stored).not.toMatch(/518-?27-?3946|2135550177|QZ7731905|4AAQSkZJRg|JFIF|[,("]482916\b/);
 });
 
 test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(

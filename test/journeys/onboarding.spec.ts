@@ -48,8 +48,10 @@ test('a rejection says what to fix, and the retry starts from what was typed', a
 
   await world.behave({ identity: 'approve' });
   await phone.tap('Try again');
-  await expect(phone.field('Full legal name')).toHaveValue('Niño Peña Cruz');
+  await expect(phone.field('Last names')).toHaveValue('Peña Cruz');
   await expect(phone.button('Month: March')).toBeVisible();
+  await phone.pick('Nationality', 'Mexico');
+  await phone.type('Mobile number', '2135550142');
   await phone.type('SSN or ITIN', '123456789');
   await phone.tap('Continue');
   await phone.control('checkbox', /I accept/).click();
@@ -59,6 +61,7 @@ test('a rejection says what to fix, and the retry starts from what was typed', a
   await takePhotos(phone);
   await phone.tap('Continue');
   await phone.tap('Submit');
+  await phone.type('PIN', '739154');
   await phone.sees("You're approved");
 });
 

@@ -7,6 +7,7 @@ import {
   parseName,
   parseOfficialNumber,
 } from '../input/identity';
+import { parsePhone } from '../input/phone';
 import { kycStates, visibilities } from '../rules/access';
 import { countryCodes } from '../translations/countries';
 import { languages } from '../translations/languages';
@@ -39,8 +40,11 @@ const photo = () =>
     .matches(/^\/9j\/[A-Za-z\d+/]+={0,2}$/, 'photo_not_jpeg');
 
 export const personalDetails = group({
-  legalName: typed(parseName).required(),
+  givenName: typed(parseName).required(),
+  /** Absent for someone who has one name. */
+  familyName: typed(parseName),
   dob: typed(parseDay).required(),
+  nationality: country().required(),
   country: country().required(),
   address: group({
     line1: line(100).required(),
@@ -58,6 +62,11 @@ export const personalDetails = group({
         })
       : address,
   ),
+  phone: text()
+    .required()
+    .when('country', ([where]: unknown[]) =>
+      typed((phone) => parsePhone(phone, typeof where === 'string' ? where : undefined)).required(),
+    ),
   taxId: typed(parseOfficialNumber).when('country', ([where], taxId) =>
     where === 'US'
       ? taxId.required().test('ssn', 'ssn_invalid', (value) => !value || isSsnOrItin(value))
@@ -68,6 +77,7 @@ export const personalDetails = group({
 export const identityDocument = group({
   documentType: choice(documentTypes).required(),
   documentNumber: typed(parseOfficialNumber).required(),
+  issuingCountry: country().required(),
   frontPhoto: photo().required('photo_required'),
   backPhoto: photo().when('documentType', ([type], back) =>
     hasBackSide(type) ? back.required('photo_required') : back.strip(),
@@ -87,6 +97,12 @@ export type PersonalDetails = InferType<typeof personalDetails>;
 export type IdentityDocument = InferType<typeof identityDocument>;
 export type IdentitySubmission = InferType<typeof identitySubmission>;
 export type Address = PersonalDetails['address'];
+
+export const legalNameOf = ({
+  givenName,
+  familyName,
+}: Pick<PersonalDetails, 'givenName' | 'familyName'>) =>
+  familyName ? `${givenName} ${familyName}` : givenName;
 
 const me = reply.record({
   id: reply.id(),

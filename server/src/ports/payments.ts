@@ -14,6 +14,8 @@ import type { WebhookSource } from './partner-events';
 export interface Customer extends PersonalDetails {
   userId: string;
   email: string;
+  /** When, and from which IP address, they accepted the terms. */
+  consent: { at: Date; ip: string };
 }
 
 /** The holder is the account's owner, unless the partner names another. */

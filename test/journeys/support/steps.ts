@@ -13,7 +13,8 @@ export async function signInByCode({ phone, outside }, email, pause = noPause) {
 }
 
 export async function fillDetails(phone) {
-  await phone.type('Full legal name', 'Niño Peña Cruz');
+  await phone.type('First and middle names', 'Niño');
+  await phone.type('Last names', 'Peña Cruz');
   await phone.pick('Month', 'March');
   await phone.type('Day', '1');
   await phone.type('Year', '1990');
@@ -22,6 +23,8 @@ export async function fillDetails(phone) {
   await phone.type('City', 'Los Angeles');
   await phone.type('State', 'CA');
   await phone.type('ZIP code', '90026');
+  await phone.pick('Nationality', 'Mexico');
+  await phone.type('Mobile number', '(213) 555-0142');
   await phone.type('SSN or ITIN', '123-45-6789');
 }
 

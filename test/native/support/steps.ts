@@ -46,7 +46,8 @@ export async function signInByCode(email) {
 }
 
 export async function reachDocumentStep() {
-  await phone.type('Full legal name', 'Niño Peña Cruz');
+  await phone.type('First and middle names', 'Niño');
+  await phone.type('Last names', 'Peña Cruz');
   await phone.pick('Month', 'March');
   await phone.type('Day', '1');
   await phone.type('Year', '1990');
@@ -55,6 +56,8 @@ export async function reachDocumentStep() {
   await phone.type('City', 'Los Angeles');
   await phone.type('State', 'CA');
   await phone.type('ZIP code', '90026');
+  await phone.pick('Nationality', 'Mexico');
+  await phone.type('Mobile number', '(213) 555-0142');
   await phone.type('SSN or ITIN', '123-45-6789');
   await phone.tap('Continue');
   await phone.press('checkbox', /I accept these fees/);

@@ -30,6 +30,7 @@ export const problems = {
   date_invalid: 'Enter a real date, with all four digits of the year.',
   under_age: 'You must be 18 or older to open an account.',
   country_unsupported: "We can't serve this country.",
+  phone_invalid: 'Enter a mobile number. If it is from another country, start with + and its code.',
   zip_invalid: 'Enter a 5-digit ZIP code.',
   ssn_invalid: 'Enter a valid 9-digit SSN or ITIN.',
   official_number_invalid: 'Enter the number as printed: 4 to 30 letters and digits.',

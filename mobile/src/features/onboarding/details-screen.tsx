@@ -27,12 +27,32 @@ export function DetailsScreen() {
     >
       <FormText
         control={control}
-        name="legalName"
-        label={t('onboarding.details.legalName')}
-        autoComplete="name"
+        name="givenName"
+        label={t('onboarding.details.givenName')}
+        autoComplete="given-name"
+        autoCapitalize="words"
+      />
+      <FormText
+        control={control}
+        name="familyName"
+        label={t('onboarding.details.familyName')}
+        hint={t('onboarding.details.familyNameHint')}
+        autoComplete="family-name"
         autoCapitalize="words"
       />
       <BirthDateField control={control} name="dob" label={t('onboarding.details.dob')} />
+      <FormCountry
+        control={control}
+        name="nationality"
+        label={t('onboarding.details.nationality')}
+      />
+      <FormText
+        control={control}
+        name="phone"
+        label={t('onboarding.details.phone')}
+        autoComplete="tel"
+        inputMode="tel"
+      />
 
       <Heading>{t('onboarding.details.address')}</Heading>
       <FormCountry control={control} name="country" label={t('onboarding.details.country')} />
@@ -85,12 +105,20 @@ export function DetailsScreen() {
   );
 }
 
+/** Only the whole name is kept. Wherever it is cut, the parts join to the same name again. */
+function likelyParts(legalName: string) {
+  const [givenName, ...others] = legalName.split(' ');
+  return { givenName, familyName: others.join(' ') };
+}
+
 function useDetailsForm() {
   const { legalName, dob, country, address } = useMe();
   const [draft, amend] = useDraft();
   const unsupportedCountries = useTerms().data?.unsupportedCountries ?? [];
   const lastSubmitted =
-    legalName && dob && country && address ? { legalName, dob, country, address } : {};
+    legalName && dob && country && address
+      ? { ...likelyParts(legalName), dob, country, address }
+      : {};
   const form = useCheckedForm(personalDetails, {
     initial: draft.details ?? lastSubmitted,
   });

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
-import { FormSelect, FormText, useBoundField, useCheckedForm } from '../../ui/form';
+import { FormCountry, FormSelect, FormText, useBoundField, useCheckedForm } from '../../ui/form';
 import { CardList } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Thumbnail } from '../../ui/photo';
@@ -15,19 +15,20 @@ import { Step } from './step';
 export function DocumentScreen() {
   const { t } = useTranslation();
   const { hasPin } = useMe();
-  const [{ documentAsTyped: initial, photos, pin }, amend] = useDraft();
+  const [{ details, documentAsTyped, photos, pin }, amend] = useDraft();
+  const initial = { issuingCountry: details?.nationality, ...documentAsTyped };
   const { control, setValue, submit } = useCheckedForm(identityDocument, { initial });
   function proceed(document: IdentityDocument) {
     amend({ document });
     router.push(hasPin || pin ? '/onboarding/summary' : '/onboarding/pin');
   }
-  const [documentType, documentNumber] = useWatch({
+  const [documentType, documentNumber, issuingCountry] = useWatch({
     control,
-    name: ['documentType', 'documentNumber'],
+    name: ['documentType', 'documentNumber', 'issuingCountry'],
   });
   useEffect(
-    () => amend({ documentAsTyped: { documentType, documentNumber } }),
-    [amend, documentType, documentNumber],
+    () => amend({ documentAsTyped: { documentType, documentNumber, issuingCountry } }),
+    [amend, documentType, documentNumber, issuingCountry],
   );
 
   // Photos are taken on a screen of their own, and come back through the draft.
@@ -56,6 +57,11 @@ export function DocumentScreen() {
         label={t('onboarding.document.number')}
         autoComplete="off"
         autoCapitalize="characters"
+      />
+      <FormCountry
+        control={control}
+        name="issuingCountry"
+        label={t('onboarding.document.issuingCountry')}
       />
       <CardList>
         <PhotoRow control={control} name="frontPhoto" />

@@ -1,4 +1,4 @@
-import { describeProblem, type IdentitySubmission } from '@family/core';
+import { describeProblem, formatPhone, legalNameOf, type IdentitySubmission } from '@family/core';
 import { Redirect, router, useNavigation } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
@@ -41,9 +41,14 @@ export function SummaryScreen() {
       }
     >
       <CardList>
-        <LargeFact label={t('onboarding.details.legalName')} value={details.legalName} />
+        <LargeFact label={t('onboarding.details.legalName')} value={legalNameOf(details)} />
         <LargeFact label={t('onboarding.details.dob')} value={format.calendarDay(details.dob)} />
+        <LargeFact
+          label={t('onboarding.details.nationality')}
+          value={t(`countries.${details.nationality}`)}
+        />
         <AddressFact {...details} />
+        <LargeFact label={t('onboarding.details.phone')} value={formatPhone(details.phone)} />
         <LargeFact
           label={t(`onboarding.document.types.${document.documentType}`)}
           value={document.documentNumber}

@@ -1,9 +1,10 @@
-import { eligibilityProblems, refuse, type IdentitySubmission } from '@family/core';
+import { eligibilityProblems, legalNameOf, refuse, type IdentitySubmission } from '@family/core';
 import { randomUUID } from 'node:crypto';
 import { lockUser } from '../../ledger/locks';
 import type { Database } from '../../platform/database';
 import { dayOf } from '../../platform/days';
-import type { Actor, Services } from '../../services';
+import type { Customer } from '../../ports/payments';
+import type { Actor, Caller, Services } from '../../services';
 import { openAccountIfAlone } from '../membership/open-account';
 import { notify } from '../notifications/notify';
 import { setPin } from '../sign-in/pin';
@@ -11,12 +12,12 @@ import { getMe } from './get-me';
 
 export async function submitIdentity(
   services: Services,
-  actor: Actor,
+  actor: Actor & Caller,
   submission: IdentitySubmission,
 ) {
   const { db, clock, hash, settings } = services;
-  const { userId } = actor;
-  const { legalName, dob, country, address, documentNumber, timeZone, pin } = submission;
+  const { userId, ip } = actor;
+  const { dob, country, address, documentNumber, timeZone, pin } = submission;
 
   const user = await unverifiedUser(db, userId);
   const today = dayOf(clock.now(), timeZone);
@@ -29,8 +30,9 @@ export async function submitIdentity(
   };
   if (Object.keys(fields).length > 0) refuse({ code: 'invalid_input', fields });
 
-  const attempt = await sendForChecking(services, { userId, email: user.email }, submission).catch(
-    (cause: unknown) => refuse('verification_unavailable', { cause }),
+  const applicant = { userId, email: user.email, consent: { at: clock.now(), ip } };
+  const attempt = await sendForChecking(services, applicant, submission).catch((cause: unknown) =>
+    refuse('verification_unavailable', { cause }),
   );
 
   await db.transaction().execute(async (tx) => {
@@ -39,7 +41,8 @@ export async function submitIdentity(
     const now = clock.now();
     await tx
       .updateTable('users')
-      .set({ legalName, dob, country, address, ...attempt, consentedAt: now })
+      .set({ legalName: legalNameOf(submission), dob, country, address })
+      .set({ ...attempt, consentedAt: applicant.consent.at })
       .set({ kycState: 'pending', kycRejection: null })
       .set({ documentNumberHash: hash('document', userId, documentNumber) })
       .where('id', '=', userId)
@@ -64,13 +67,14 @@ async function unverifiedUser(db: Database, userId: string) {
 /** Within the request, because the photos and the tax ID are never stored. */
 async function sendForChecking(
   { payments, verification, timeLimit }: Services,
-  user: { userId: string; email: string },
+  user: Pick<Customer, 'userId' | 'email' | 'consent'>,
   submission: IdentitySubmission,
 ) {
-  const { legalName, dob, country, address, taxId } = submission;
-  const { documentType, documentNumber, frontPhoto, backPhoto, selfie } = submission;
-  const details = { legalName, dob, country, address, taxId };
-  const document = { documentType, documentNumber, frontPhoto, backPhoto, selfie };
+  const { givenName, familyName, dob, nationality, country, address, phone, taxId } = submission;
+  const { documentType, documentNumber, issuingCountry, frontPhoto, backPhoto, selfie } =
+    submission;
+  const details = { givenName, familyName, dob, nationality, country, address, phone, taxId };
+  const document = { documentType, documentNumber, issuingCountry, frontPhoto, backPhoto, selfie };
 
   const attemptId = randomUUID();
   const customerId = await payments.registerCustomer({ ...user, ...details }, timeLimit());

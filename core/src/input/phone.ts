@@ -1,0 +1,14 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { accept, reject, type Parsed } from './parsed';
+import { cleanText } from './text';
+
+/** A mobile number of any country, in E.164. Without a country code it is one of `home`'s. */
+export function parsePhone(text: string, home = ''): Parsed<'phone_invalid'> {
+  // People dial 00 for abroad out of habit, even where the prefix is another.
+  const dialled = cleanText(text).replace(/^00/, '+');
+  const number = parsePhoneNumberFromString(dialled, isSupportedCountry(home) ? home : undefined);
+  return number?.isValid() && !number.ext ? accept(number.number) : reject('phone_invalid');
+}
+
+export const formatPhone = (phone: string) =>
+  parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
