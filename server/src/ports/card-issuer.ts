@@ -34,8 +34,8 @@ export interface CardIssuer {
     signal: AbortSignal,
   ): Promise<WalletPass>;
 
-  /** Checks the signature, and translates. */
-  readAuthorization(webhook: Webhook): AuthorizationRequest | 'forged';
+  /** Checks the signature, and translates. A merchant may also ask before it sends a `refund`. */
+  readAuthorization(webhook: Webhook): AuthorizationRequest | 'refund' | 'forged';
 
   /** The reply that approves (null) or declines, in the issuer's words. */
   answerAuthorization(declineReason: DeclineReason | null): object;

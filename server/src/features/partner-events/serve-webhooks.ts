@@ -36,6 +36,8 @@ export async function serveWebhooks(http: FastifyInstance, services: Services): 
       async ({ headers, body }, reply) => {
         const request = body ? services.payments.readAuthorization({ headers, body }) : 'forged';
         if (request === 'forged') refuse('bad_signature');
+        // Money coming back is welcome, above all to an account that is overdrawn.
+        if (request === 'refund') return services.payments.answerAuthorization(null);
         const decision = await authorize({ ...request, merchant: storable(request.merchant) });
         // Only a committed decision is answered. Should one commit too late, the issuer's event undoes it.
         return decision
