@@ -1,0 +1,41 @@
+import type { DeclineReason } from '@family/core';
+import type { Lithic } from 'lithic';
+import type { AuthorizationRequest } from '../../ports/partner-events';
+import { sizeOf } from './amounts';
+import { requestIdOf } from './request-ids';
+
+const credits = new Set<Lithic.CardAuthorization['status']>([
+  'CREDIT_AUTHORIZATION',
+  'FINANCIAL_CREDIT_AUTHORIZATION',
+]);
+
+export function authorizationRequestOf(
+  request: Lithic.CardAuthorization,
+): AuthorizationRequest | 'refund' {
+  const { status, amounts } = request;
+  if (credits.has(status)) return 'refund';
+  // At a pump or a restaurant, Lithic may hold more than the merchant asked for.
+  const heldCents = Math.max(sizeOf(amounts.cardholder), sizeOf(amounts.hold));
+  return {
+    purchaseId: request.token,
+    requestId: requestIdOf(request),
+    cardId: request.card.token,
+    amountCents: status === 'BALANCE_INQUIRY' ? 0 : heldCents,
+    merchant: request.merchant.descriptor,
+    merchantMinor: sizeOf(amounts.merchant),
+    merchantCurrency: amounts.merchant.currency,
+  };
+}
+
+const results: Record<DeclineReason, string> = {
+  frozen: 'CARD_PAUSED',
+  limit: 'VELOCITY_EXCEEDED',
+  balance: 'INSUFFICIENT_FUNDS',
+  // Lithic lists no plain decline, and this one at least accuses the holder of nothing.
+  network: 'UNAUTHORIZED_MERCHANT',
+};
+
+/** It states no balance, even to an inquiry, since not every member may see one. */
+export const answerAuthorization = (reason: DeclineReason | null) => ({
+  result: reason ? results[reason] : 'APPROVED',
+});

@@ -1,0 +1,61 @@
+import type { Transaction } from 'lithic/resources/transactions';
+import type { PurchaseEvent } from '../../ports/partner-events';
+import { sizeOf } from './amounts';
+import { requestIdsIn } from './request-ids';
+
+export function purchaseEventOf(transaction: Transaction): PurchaseEvent {
+  const { token, events = [] } = transaction;
+  const [opening] = events;
+  // Unacknowledged, it is sent again. Read as worth nothing, it would give the money back.
+  if (!opening) throw new Error(`Lithic reported transaction ${token} without its events`);
+
+  const approved = events.filter(({ result }) => result === 'APPROVED');
+  const settled = approved.filter(({ amounts }) => amounts.settlement);
+  const charges = settled.filter(isDebit);
+  const refunds = settled.filter((event) => !isDebit(event));
+  return {
+    type: 'purchase.updated',
+    purchaseId: token,
+    cardId: transaction.card_token,
+    // Two changes can share a timestamp, and neither term ever shrinks.
+    revision: Date.parse(transaction.updated) + events.length,
+    requestIds: requestIdsIn(events),
+    merchant: transaction.merchant.descriptor,
+    merchantMinor:
+      total(charges, 'merchant') || pendingAtTill(approved) || sizeOf(opening.amounts.merchant),
+    merchantCurrency: opening.amounts.merchant.currency,
+    heldCents: heldCentsOf(transaction),
+    clearedCents: total(charges, 'settlement'),
+    refundedCents: total(refunds, 'settlement'),
+    declined: declineOf(opening),
+  };
+}
+
+const isDebit = (event: Transaction.Event) => event.effective_polarity === 'DEBIT';
+
+const total = (events: Transaction.Event[], side: 'merchant' | 'settlement') =>
+  events.reduce((minor, { amounts }) => minor + sizeOf(amounts[side]), 0);
+
+function heldCentsOf({ status, amounts, events }: Transaction): number {
+  // A refund that is only promised is a hold to Lithic, and nothing yet to us.
+  if (events?.some(({ type }) => type.startsWith('CREDIT_AUTHORIZATION'))) return 0;
+  return status === 'PENDING' || status === 'SETTLED' ? sizeOf(amounts.hold) : 0;
+}
+
+/** Lithic totals a hold only in dollars. */
+const pendingAtTill = (approved: Transaction.Event[]) =>
+  approved.reduce((minor, { type, amounts }) => {
+    const size = sizeOf(amounts.merchant);
+    if (type === 'AUTHORIZATION') return minor + size;
+    if (type === 'AUTHORIZATION_REVERSAL') return Math.max(minor - size, 0);
+    return type === 'AUTHORIZATION_ADVICE' ? size : minor;
+  }, 0);
+
+function declineOf(opening: Transaction.Event): PurchaseEvent['declined'] {
+  const { result, amounts } = opening;
+  const amountCents = sizeOf(amounts.cardholder);
+  if (result === 'APPROVED' || !isDebit(opening) || amountCents === 0) return undefined;
+  // Lithic declines a paused or closed card without asking us.
+  const isFrozen = result === 'CARD_PAUSED' || result === 'CARD_CLOSED';
+  return { reason: isFrozen ? 'frozen' : 'network', amountCents };
+}
