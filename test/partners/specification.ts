@@ -39,6 +39,12 @@ export function specification(partner: keyof typeof files) {
         return webhook ? bodyProblems(file, webhook, body) : ['no such webhook'];
       });
     },
+    checkWebhookReply(name, { status, body }) {
+      collect(`${status} to webhook ${name}`, () => {
+        const reply = file.at(['webhooks', name, 'post', 'responses', String(status)]);
+        return reply ? bodyProblems(file, reply, body) : ['no such reply'];
+      });
+    },
   };
 }
 

@@ -1,0 +1,20 @@
+import { randomUUID } from 'node:crypto';
+import { sampleIdentity } from '@family/dev';
+
+export const patiently = () => AbortSignal.timeout(10_000);
+
+/** A new person in Los Angeles, unless `changes` say otherwise. */
+export const applicant = (changes = {}) => ({
+  ...sampleIdentity,
+  userId: randomUUID(),
+  email: 'maria@example.com',
+  consent: { at: new Date('2027-03-10T12:00:00Z'), ip: '127.0.0.1' },
+  ...changes,
+});
+
+export const cardOrder = async (issuer) => ({
+  cardHolderId: await issuer.registerCardHolder(applicant(), patiently()),
+  cardId: randomUUID(),
+});
+
+export const issuedCard = async (issuer) => issuer.createCard(await cardOrder(issuer), patiently());

@@ -1,0 +1,105 @@
+import { privateDecrypt, randomInt, randomUUID } from 'node:crypto';
+
+const PAGE_SIZE = 2;
+
+const ok = (body) => ({ status: 200, body });
+
+export const refusal = (status, message) => ({
+  status,
+  body: { message, debugging_request_id: randomUUID() },
+});
+
+/** The routes that our adapter calls, and what they remember. */
+export function fakeApi(behaviour, pinKey) {
+  const holders = [];
+  const cards = [];
+
+  const show = ({ pan, cvv, pinBlock: _pin, idempotencyKey: _key, ...card }) =>
+    ok({ ...card, ...(behaviour.pciCompliant && { pan, cvv }) });
+
+  const routes = {
+    'POST /v1/account_holders'({ body }) {
+      const holder = {
+        token: randomUUID(),
+        account_token: randomUUID(),
+        external_id: body.external_id,
+        created: new Date().toISOString(),
+        status: behaviour.holders,
+        status_reasons: [],
+      };
+      holders.push({ ...holder, verification_application: { status: holder.status } });
+      return ok(holder);
+    },
+
+    'GET /v1/account_holders'({ query }) {
+      const rest = holders
+        .slice(holders.findIndex(({ token }) => token === query.starting_after) + 1)
+        .filter(({ external_id }) => behaviour.looseSearch || external_id === query.external_id);
+      return ok({ data: rest.slice(0, PAGE_SIZE), has_more: rest.length > PAGE_SIZE });
+    },
+
+    'POST /v1/cards'({ body, headers }) {
+      const holder = holders.find(({ account_token }) => account_token === body.account_token);
+      if (holder?.status !== 'ACCEPTED') return refusal(422, 'The account cannot have cards');
+      const idempotencyKey = headers['idempotency-key'] ?? randomUUID();
+      const made = () => cards.find((card) => card.idempotencyKey === idempotencyKey);
+      if (!made()) cards.push({ ...newCard(), ...body, idempotencyKey });
+      return show(made());
+    },
+
+    'GET /v1/cards/{token}': (_request, card) => show(card),
+
+    'PATCH /v1/cards/{token}'({ body: { state, pin } }, card) {
+      if (card.state === 'CLOSED') return refusal(422, 'The card is closed');
+      if (state) card.state = state;
+      if (pin) {
+        const block = privateDecrypt({ key: pinKey, oaepHash: 'sha1' }, Buffer.from(pin, 'base64'));
+        card.pinBlock = JSON.parse(block.toString());
+      }
+      return show(card);
+    },
+
+    'POST /v1/cards/{token}/provision'({ body }) {
+      if (body.digital_wallet === 'APPLE_PAY') {
+        const isChallenged = body.certificate && body.nonce && body.nonce_signature;
+        const pass = { encryptedData: btoa('pass'), ephemeralPublicKey: btoa('key') };
+        return ok({
+          provisioning_payload: { activationData: btoa('activation'), ...(isChallenged && pass) },
+        });
+      }
+      return body.client_device_id && body.client_wallet_account_id
+        ? ok({ provisioning_payload: btoa('opaque card') })
+        : refusal(400, 'The device and its wallet must be named');
+    },
+  };
+
+  function answer(request) {
+    const [, token] = /^\/v1\/cards\/([^/]+)/.exec(request.path) ?? [];
+    const card = cards.find((each) => each.token === token);
+    const path = card ? request.path.replace(token, '{token}') : request.path;
+    return routes[`${request.method} ${path}`]?.(request, card) ?? refusal(404, 'Not found');
+  }
+
+  return { answer, holders, cards };
+}
+
+function newCard() {
+  // It begins with 9999, as no real card does.
+  const pan = `9999${randomInt(1e11, 1e12)}`;
+  return {
+    token: randomUUID(),
+    card_program_token: randomUUID(),
+    created: new Date().toISOString(),
+    state: 'OPEN',
+    pan,
+    last_four: pan.slice(-4),
+    cvv: String(randomInt(100, 1_000)),
+    exp_month: '08',
+    exp_year: '2032',
+    funding: null,
+    pin_status: 'NOT_SET',
+    spend_limit: 0,
+    spend_limit_duration: 'TRANSACTION',
+    tags: {},
+  };
+}

@@ -1,0 +1,95 @@
+import { generateKeyPairSync, randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { specification } from '../specification';
+import { fakeApi, refusal } from './api';
+import { cardNetwork } from './card-network';
+import { webhookSender } from './webhooks';
+
+const normalBehaviour = {
+  /** Or `hang`, `hang_after` (a write takes effect, and is never answered), or a status to fail with. */
+  api: 'work',
+  /** Or `hold`, `repeat`, `reorder`. */
+  events: 'deliver',
+  /** Whether a request to authorise names its event, as in Lithic's beta. */
+  eventTokens: false,
+  /** Whether a search for holders also returns those that it did not ask for. */
+  looseSearch: false,
+  holders: 'ACCEPTED',
+  pciCompliant: true,
+};
+
+const newSecret = () => `whsec_${randomBytes(24).toString('base64')}`;
+
+/** Lithic's API and card network, on loopback. `settings` are those that its adapter takes. */
+export async function startFakeLithic() {
+  const spec = specification('lithic');
+  const behaviour = { ...normalBehaviour };
+  const pinKeys = generateKeyPairSync('rsa', { modulusLength: 2048 });
+  const secrets = {
+    apiKey: randomUUID(),
+    webhookSecret: newSecret(),
+    authorizationSecret: newSecret(),
+  };
+  const { answer, holders, cards } = fakeApi(behaviour, pinKeys.privateKey);
+  const webhooks = webhookSender(spec, behaviour, secrets);
+  const requests = [];
+
+  function replyTo(request) {
+    if (request.headers.authorization !== secrets.apiKey) return refusal(401, 'Unknown key');
+    // It quotes what it was sent, which is the worst that an error could do.
+    if (typeof behaviour.api === 'number')
+      return refusal(behaviour.api, `Cannot take ${JSON.stringify(request.body)}`);
+    return answer(request);
+  }
+
+  async function serve(incoming, outgoing) {
+    const request = await read(incoming);
+    requests.push(request);
+    spec.checkRequest(request);
+    if (behaviour.api === 'hang') return;
+
+    const reply = replyTo(request);
+    if (behaviour.api === 'hang_after' && request.method !== 'GET') return;
+    // The specification describes no outage.
+    if (reply.status < 500) spec.checkReply(request, reply);
+    outgoing.writeHead(reply.status, { 'content-type': 'application/json' });
+    outgoing.end(JSON.stringify(reply.body));
+  }
+
+  const server = createServer((incoming, outgoing) => void serve(incoming, outgoing));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  return {
+    settings: {
+      baseUrl: `http://127.0.0.1:${server.address().port}`,
+      pinPublicKey: pinKeys.publicKey.export({ type: 'spki', format: 'pem' }),
+      ...secrets,
+    },
+    holders,
+    cards,
+    requests,
+    violations: spec.violations,
+    webhooks,
+    ...cardNetwork(cards, behaviour, webhooks),
+    behave: (changes) => void Object.assign(behaviour, changes),
+    behaveNormally: () => void Object.assign(behaviour, normalBehaviour),
+    async close() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
+
+async function read(incoming) {
+  const { pathname, searchParams } = new URL(incoming.url, 'http://127.0.0.1');
+  const body = await text(incoming);
+  return {
+    method: incoming.method,
+    path: pathname,
+    query: Object.fromEntries(searchParams),
+    headers: incoming.headers,
+    body: body ? JSON.parse(body) : undefined,
+  };
+}
