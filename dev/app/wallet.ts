@@ -36,6 +36,7 @@ function ask(question: string): Promise<boolean> {
 }
 
 export const wallet: Device['wallet'] = {
+  isAvailable: () => Promise.resolve(true),
   async add({ last4, holderName }, answer) {
     await answer({ wallet: 'apple', nonce: String(Date.now()) });
     return ask(`Add ${holderName}'s card ending in ${last4}?`);

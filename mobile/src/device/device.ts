@@ -17,6 +17,7 @@ interface Biometrics {
 }
 
 interface Wallet {
+  isAvailable(): Promise<boolean>;
   /** Shows the wallet's own sheet, which has the issuer `answer` a challenge. False if it was closed. */
   add(
     card: { last4: string; holderName: string },

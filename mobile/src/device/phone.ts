@@ -10,6 +10,7 @@ import { shareAsync } from 'expo-sharing';
 import { Linking, Platform, Share } from 'react-native';
 import type { Device } from './device';
 import { push, stopPushes } from './phone-push';
+import { phoneWallet } from './phone-wallet';
 
 const thisPhoneOnly = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
@@ -40,6 +41,7 @@ export const phone: Device = {
     forget: () => SecureStore.deleteItemAsync(DEVICE_SECRET, guarded),
   },
   push,
+  wallet: phoneWallet(Constants.expoConfig?.extra?.wallets),
   screenLock: {
     isSet: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
     unlock: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,

@@ -27,7 +27,7 @@ export function AddToWallet({
   const [explaining, setExplaining] = useState(false);
 
   const add = useWrite(async () => {
-    if (!wallet) return setExplaining(true);
+    if (!wallet || !(await wallet.isAvailable())) return setExplaining(true);
     const added = await confirm(t('card.addToWallet'), (confirmation) =>
       wallet.add({ last4, holderName }, (challenge) =>
         cards.provisionWallet.call({ id, challenge, confirmation }),
