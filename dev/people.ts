@@ -65,7 +65,8 @@ export async function approvedPerson(world: World, wanted: PersonWanted = {}) {
     const { id } = await invite(world, { email, country: identity.country, ...memberOf });
     await api.family.accept({ id, timeZone: identity.timeZone });
   }
-  if (['none', 'rejected'].includes(me.kycState)) me = await api.identity.submit(identity);
+  if (['none', 'rejected'].includes(me.kycState))
+    me = await api.identity.submit({ ...identity, confirmation: { pin: SAMPLE_PIN } });
   await decideIdentity(world.outside, customerIdOf(userId), null);
   await world.deliverEvents();
 

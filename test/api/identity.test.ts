@@ -10,7 +10,11 @@ import { signIn } from '../support/signing-in';
 const { world, url } = await startApi();
 
 const submit = (who, changes?) =>
-  who.try('POST', '/v1/identity', { ...sampleIdentity, ...changes });
+  who.try('POST', '/v1/identity', {
+    ...sampleIdentity,
+    confirmation: { pin: sampleIdentity.pin },
+    ...changes,
+  });
 const givePin = (who, pin) =>
   who.try('PUT', '/v1/sessions/current/biometrics', { confirmation: { pin } });
 
