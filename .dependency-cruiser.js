@@ -2,6 +2,7 @@
 const serverLayers = [
   ['notifications'],
   ['sign-in', 'membership'],
+  ['challenges'],
   ['live', 'identity', 'accounts', 'receiving', 'recipients', 'inbox', 'security'],
   ['transfers', 'cards', 'rewards'],
   ['plans', 'documents', 'cases'],

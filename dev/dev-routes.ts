@@ -15,7 +15,7 @@ import { approvedPerson, deposit } from './people';
 import { readSandboxState } from './sandbox-state';
 import { modes } from './stand-ins/behaviour';
 import { changeDeposit } from './stand-ins/deposits';
-import { customerIdOf } from './stand-ins/payments';
+import { customerIdOf } from './stand-ins/customers';
 import { returnPayout } from './stand-ins/payouts';
 import { changePurchase, purchaseActs, swipe } from './stand-ins/purchases';
 import { decideIdentity } from './stand-ins/verification';
@@ -128,11 +128,11 @@ export function serveDevRoutes(world: World): void {
   control('behaviour', bodies.behaviour, (changes) => world.behave(changes));
 
   http.get<{ Querystring: { to?: string } }>('/dev/mail', ({ query }) => {
-    const { email } = read(codeRequest, { email: query.to });
+    const to = /^\+\d+$/.exec(query.to ?? '')?.[0] ?? read(codeRequest, { email: query.to }).email;
     return outside.store
       .selectFrom('outside.mail')
       .select(['subject', 'text'])
-      .where('to', '=', email)
+      .where('to', '=', to)
       .orderBy('id', 'desc')
       .execute();
   });

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { refuse, type IdentitySubmission, type Invitation } from '@family/core';
 import { inviteMember, orderCard, startSession } from '@family/server';
+import { waiveContactChecks } from './stand-ins/contacts';
 import { payIn, type Payment } from './stand-ins/deposits';
-import { customerIdOf } from './stand-ins/payments';
+import { customerIdOf } from './stand-ins/customers';
 import { decideIdentity } from './stand-ins/verification';
 import type { World } from './world';
 
@@ -65,6 +66,7 @@ export async function approvedPerson(world: World, wanted: PersonWanted = {}) {
     const { id } = await invite(world, { email, country: identity.country, ...memberOf });
     await api.family.accept({ id, timeZone: identity.timeZone });
   }
+  await waiveContactChecks(world.outside, customerIdOf(userId), [me.email, identity.phone]);
   if (['none', 'rejected'].includes(me.kycState))
     me = await api.identity.submit({ ...identity, confirmation: { pin: SAMPLE_PIN } });
   await decideIdentity(world.outside, customerIdOf(userId), null);

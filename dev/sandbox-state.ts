@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { SAMPLE_PIN } from './people';
 import { sampleEmails } from './sample-month';
 import { partnerCardIdOf } from './stand-ins/card-issuer';
-import { customerIdOf } from './stand-ins/payments';
+import { customerIdOf } from './stand-ins/customers';
 import type { World } from './world';
 
 const SHOWN = 3;

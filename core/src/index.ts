@@ -1,6 +1,7 @@
 export * from './contract/accounts';
 export type * from './contract/cards';
 export * from './contract/cases';
+export type * from './contract/challenges';
 export { contract } from './contract/contract';
 export type * from './contract/documents';
 export * from './contract/family';
@@ -43,6 +44,7 @@ export * from './rules/eligibility';
 export * from './rules/family';
 export * from './rules/help';
 export * from './rules/notices';
+export * from './rules/partner-price';
 export * from './rules/pin-lock';
 export * from './rules/plan';
 export * from './rules/purchase';

@@ -1,3 +1,5 @@
+import type { Contact } from './contract/identity';
+
 /** Every way the server says no, with its HTTP status. Their words are in the translations. */
 export const refusalStatus = {
   invalid_input: 400,
@@ -18,6 +20,8 @@ export const refusalStatus = {
   reset_hold: 403,
   not_found: 404,
   identity_already_submitted: 409,
+  contact_unconfirmed: 409,
+  challenge_over: 409,
   quote_expired: 409,
   quote_used: 409,
   recipient_changed: 409,
@@ -42,15 +46,20 @@ export const refusalStatus = {
   too_late_to_report: 422,
   amount_too_small: 422,
   amount_too_large: 422,
+  institution_unlisted: 422,
+  account_number_unpayable: 422,
   insufficient_balance: 422,
   daily_cap: 422,
   monthly_limit: 422,
   // A 4xx, because the answer is definite. After a 5xx nobody knows what happened.
   rates_unavailable: 424,
+  corridor_paused: 424,
+  partner_unavailable: 424,
   mail_unavailable: 424,
   verification_unavailable: 424,
   issuer_unavailable: 424,
   pin_locked: 429,
+  codes_locked: 429,
   too_many_requests: 429,
 } as const;
 
@@ -59,6 +68,7 @@ export type RefusalCode = keyof typeof refusalStatus;
 interface Details {
   invalid_input: { fields: Record<string, string> };
   pin_wrong: { triesLeft: number };
+  contact_unconfirmed: { contact: Contact };
   withdraw_first: { leftCents: number };
   balance_owed: { owedCents: number };
   reset_hold: { until: string };

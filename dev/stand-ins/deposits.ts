@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { centsForMicros, sourceCentsFor, type DepositRail, type DepositState } from '@family/core';
+import {
+  centsForMicros,
+  sourceCentsFor,
+  type Currency,
+  type DepositRail,
+  type DepositState,
+} from '@family/core';
 import { bundledRateTable, type DepositEvent } from '@family/server';
 import { addSeconds } from 'date-fns';
 import type { Surroundings } from './surroundings';
@@ -53,6 +59,25 @@ export async function payIn(
   return event.depositId;
 }
 
+/** A payment that stays in the customer's own account, as it would at a partner that leaves sweeping to us. */
+export const landDeposit = (
+  { store }: Surroundings,
+  customerId: string,
+  { rail, amountMinor, sender = 'Sample Payer' }: Payment,
+) =>
+  emit(store, 'payments', {
+    type: 'deposit.landed',
+    depositId: `deposit-${randomUUID()}`,
+    revision: 1,
+    customerId,
+    partnerAccountId: `${rail}-${customerId}`,
+    state: 'completed',
+    rail,
+    originalMinor: amountMinor,
+    originalCurrency: currencyOf[rail],
+    sender,
+  });
+
 export async function changeDeposit(
   outside: Surroundings,
   id: string,
@@ -91,9 +116,8 @@ function report({ store, clock }: Surroundings, event: DepositEvent, eventId?: s
   });
 }
 
-function dollarsFor(minor: number, currency: (typeof currencyOf)[DepositRail]): number {
-  if (currency === 'USD') return minor;
-  return currency === 'USDC'
-    ? centsForMicros(minor)
-    : sourceCentsFor(minor, bundledRateTable[currency]);
+export function dollarsFor(minor: number, currency: Currency): number {
+  if (currency === 'EUR' || currency === 'MXN')
+    return sourceCentsFor(minor, bundledRateTable[currency]);
+  return currency === 'USDC' ? centsForMicros(minor) : minor;
 }

@@ -7,27 +7,25 @@ import {
 import type { BankRails, PayoutStatus } from '@family/server';
 import { addSeconds } from 'date-fns';
 import { misbehave } from './behaviour';
+import { sendCode } from './codes';
+import { customerById } from './customers';
 import { DELAY_SECONDS, type Surroundings } from './surroundings';
 import { emit } from './webhooks';
 
 const PARTNER_QUOTE_SECONDS = 120;
+const CHALLENGE_SECONDS = 300;
 
 export function payoutCalls(
   outside: Surroundings,
 ): Pick<BankRails, `${'prepare' | 'create' | 'get'}Payout`> {
   const { store, clock, behaviour } = outside;
 
-  async function statusOf(transferId: string): Promise<PayoutStatus> {
-    const payout = await store
-      .selectFrom('outside.payouts')
-      .selectAll()
-      .where('transferId', '=', transferId)
-      .executeTakeFirstOrThrow();
-    return { state: payout.state, reason: payout.reason ?? undefined };
-  }
-
   return {
-    async preparePayout({ transferId, targetCurrency, targetMinor }, recipient, signal) {
+    async preparePayout(
+      { transferId, sourceCents, targetCurrency, targetMinor },
+      recipient,
+      signal,
+    ) {
       await misbehave(behaviour.payouts, signal);
       const paidTo = [recipient.name, institutionOf(recipient), formatDestinationNumber(recipient)];
       await store
@@ -37,27 +35,51 @@ export function payoutCalls(
           paidTo: paidTo.filter(Boolean).join(' · '),
           currency: targetCurrency,
           amountMinor: targetMinor,
+          costCents: sourceCents,
           state: 'unstarted',
           dueAt: addSeconds(clock.now(), PARTNER_QUOTE_SECONDS),
         })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
-      return statusOf(transferId);
+      return statusOfPayout(outside, transferId);
     },
 
-    async createPayout({ transferId }, _recipient, signal) {
+    async createPayout({ transferId, customerId }, _recipient, signal) {
       const mode = behaviour.payouts;
       await misbehave(mode === 'hang_before' ? 'hang' : mode, signal);
-      await movePayout(outside, transferId, { from: 'unstarted', to: 'pending' });
+      const { inEu, phone } = await customerById(outside, customerId);
+      if (inEu) await challenge(outside, transferId, phone);
+      else await movePayout(outside, transferId, { from: 'unstarted', to: 'pending' });
       if (mode === 'hang_after') await misbehave('hang', signal);
-      return statusOf(transferId);
+      return statusOfPayout(outside, transferId);
     },
 
     async getPayout(transferId, signal) {
       await misbehave(behaviour.payouts, signal);
-      return statusOf(transferId);
+      return statusOfPayout(outside, transferId);
     },
   };
+}
+
+export async function statusOfPayout(
+  { store }: Surroundings,
+  transferId: string,
+): Promise<PayoutStatus> {
+  const { state, reason, costCents } = await store
+    .selectFrom('outside.payouts')
+    .selectAll()
+    .where('transferId', '=', transferId)
+    .executeTakeFirstOrThrow();
+  return { state, reason: reason ?? undefined, costCents };
+}
+
+async function challenge(outside: Surroundings, transferId: string, phone: string): Promise<void> {
+  const { numUpdatedRows } = await outside.store
+    .updateTable('outside.payouts')
+    .set({ state: 'challenged', dueAt: addSeconds(outside.clock.now(), CHALLENGE_SECONDS) })
+    .where((eb) => eb.and({ transferId, state: 'unstarted' }))
+    .executeTakeFirst();
+  if (numUpdatedRows) await sendCode(outside, transferId, phone);
 }
 
 /** Finishes the payouts that were started, and gives up on those whose quote has run out. */
@@ -71,6 +93,8 @@ export async function settleDuePayouts(outside: Surroundings): Promise<void> {
   for (const { transferId, state: from } of due) {
     if (from === 'unstarted')
       await movePayout(outside, transferId, { from, to: 'failed', reason: 'not_started' });
+    else if (from === 'challenged')
+      await movePayout(outside, transferId, { from, to: 'failed', reason: 'not_authorized' });
     else if (behaviour.payouts === 'refuse')
       await movePayout(outside, transferId, { from, to: 'failed', reason: 'account_not_found' });
     else if (behaviour.payouts !== 'stall')
@@ -82,7 +106,7 @@ export async function settleDuePayouts(outside: Surroundings): Promise<void> {
 export const returnPayout = (outside: Surroundings, transferId: string) =>
   movePayout(outside, transferId, { from: 'completed', to: 'returned', reason: 'account_closed' });
 
-function movePayout(
+export function movePayout(
   { store, clock }: Surroundings,
   transferId: string,
   { from, to, reason }: { from: PayoutStatus['state']; to: PayoutState; reason?: FailureReason },

@@ -19,6 +19,8 @@ interface Tables {
   'outside.world': { clockOffsetMs: number; behaviour: Partial<Behaviour> };
   'outside.mail': Omit<MailMessage, 'attachment'> & { id: Generated<number>; pdf: Buffer | null };
   'outside.pushes': PushMessage & { id: Generated<number> };
+  'outside.customers': { id: string; email: string; phone: string; inEu: boolean };
+  'outside.codes': { purpose: string; code: string; given: boolean };
   'outside.checks': { attemptId: string; customerId: string; dueAt: Date };
   'outside.deposits': {
     seq: Generated<number>;
@@ -32,6 +34,7 @@ interface Tables {
     paidTo: string;
     currency: PayoutCurrency;
     amountMinor: number;
+    costCents: number;
     state: PayoutStatus['state'];
     reason: FailureReason | null;
     dueAt: Date | null;
@@ -53,11 +56,14 @@ export async function openStore(databaseUrl: string, log: FastifyBaseLogger): Pr
       select 0::bigint as clock_offset_ms, '{}'::jsonb as behaviour;
     create table if not exists outside.mail (id bigserial primary key, "to" text, subject text, text text, pdf bytea);
     create table if not exists outside.pushes (id bigserial primary key, token text, title text, body text, data json);
+    create table if not exists outside.customers (id text primary key, email text, phone text, in_eu boolean);
+    create table if not exists outside.codes (purpose text, code text, given boolean);
+    create index if not exists codes_purpose on outside.codes (purpose);
     create table if not exists outside.checks (attempt_id text primary key, customer_id text, due_at timestamptz);
     create table if not exists outside.deposits (seq bigserial, id text primary key, event json, due_at timestamptz);
     create table if not exists outside.payouts (
       seq bigserial, transfer_id text primary key, paid_to text, currency text, amount_minor bigint,
-      state text, reason text, due_at timestamptz
+      cost_cents bigint, state text, reason text, due_at timestamptz
     );
     create table if not exists outside.cards (id text primary key, state text, pin text);
     create table if not exists outside.purchases (seq bigserial, id text primary key, event json, due_at timestamptz);

@@ -1,16 +1,22 @@
+import { randomUUID } from 'node:crypto';
 import type { RejectionReason } from '@family/core';
 import type { Verification } from '@family/server';
 import { addSeconds } from 'date-fns';
 import { misbehave } from './behaviour';
+import { contactCalls } from './contacts';
 import { DELAY_SECONDS, type Surroundings } from './surroundings';
 import { emit, verified } from './webhooks';
 
-export const verificationStandIn = ({ store, clock, behaviour }: Surroundings): Verification => ({
+export const verificationStandIn = (outside: Surroundings): Verification => ({
   readWebhook: verified,
-  async submit({ attemptId, customerId }, signal) {
+  ...contactCalls(outside),
+  async submit({ customerId }, signal) {
+    const { store, clock, behaviour } = outside;
     await misbehave(behaviour.identity, signal);
+    const attemptId = randomUUID();
     const dueAt = addSeconds(clock.now(), DELAY_SECONDS);
     await store.insertInto('outside.checks').values({ attemptId, customerId, dueAt }).execute();
+    return { attemptId, revision: 0 };
   },
 });
 
@@ -27,7 +33,12 @@ export function decideIdentity(
       .returning('attemptId')
       .execute();
     for (const { attemptId } of checks)
-      await emit(tx, 'verification', { type: 'identity.decided', attemptId, rejection });
+      await emit(tx, 'verification', {
+        type: 'identity.decided',
+        attemptId,
+        revision: 1,
+        rejection,
+      });
   });
 }
 

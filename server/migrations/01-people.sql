@@ -9,6 +9,7 @@ create table users (
   address jsonb,
   kyc_state kyc_state not null default 'none',
   kyc_attempt_id text unique,
+  kyc_revision bigint not null default 0,
   kyc_rejection text,
   document_number_hash bytea,
   -- The bank's and the card issuer's ids for this person.

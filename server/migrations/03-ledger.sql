@@ -13,6 +13,8 @@ create table postings (
 
 -- Only a customer's book has a balance row, so nothing queues on ours.
 create type book as enum (
+  -- What we gain or lose by keeping to our own price where the partner's differs.
+  'exchange',
   'customer', 'bank_partner', 'payouts_in_flight', 'fees', 'card_partner', 'card_holds', 'rewards',
   'owed_to_customers',
   'support_credits'

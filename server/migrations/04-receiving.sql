@@ -1,5 +1,5 @@
 create type receiving_rail as enum ('ach_wire', 'sepa', 'spei', 'usdc');
-create type receiving_state as enum ('issuing', 'active', 'failed');
+create type receiving_state as enum ('issuing', 'active', 'failed', 'unavailable');
 create type bank_account_type as enum ('checking', 'savings');
 
 create table receiving_details (
@@ -43,3 +43,22 @@ create table deposits (
 );
 
 create index on deposits (account_id) where state in ('pending', 'held');
+
+-- For a deposit that landed in its customer's account at the partner, and is to be moved to ours.
+create table sweeps (
+  id uuid primary key references deposits,
+  partner_account_id text not null,
+  minor bigint not null,
+  currency text not null,
+  rail text not null,
+  -- The partner's newest word. The deposit itself stays pending until its dollars are known.
+  reported_state deposit_state not null,
+  reported_revision bigint not null,
+  -- Counts the tries that have definitely failed, and so names the current one.
+  round integer not null default 0,
+  -- What reached our account.
+  pooled_cents bigint,
+  due_at timestamptz,
+  attempts integer not null default 0
+);
+create index on sweeps (due_at) where due_at is not null;

@@ -36,6 +36,8 @@ create table quotes (
   fee_cents bigint not null,
   rail payout_rail not null,
   min_cents bigint not null,
+  -- Why the partner cannot pay it.
+  obstacle jsonb,
   -- For the payout that empties an account as it closes.
   closing boolean not null,
   used boolean not null default false,
@@ -67,6 +69,8 @@ create table transfers (
   timeline jsonb not null,
   -- Set before the partner is told to pay. From then on only the partner's word brings a refund.
   dispatched_at timestamptz,
+  -- What the partner takes for it, set with `dispatched_at`.
+  cost_cents bigint,
   cancel_requested boolean not null default false,
   -- When to dispatch it, or to ask after it.
   due_at timestamptz,

@@ -5,6 +5,7 @@ import { syncDueCards } from './features/cards/sync-due-cards';
 import { caseRoutes } from './features/cases/routes';
 import { mailReceipt } from './features/documents/receipts';
 import { documentRoutes } from './features/documents/routes';
+import { challengeRoutes } from './features/challenges/routes';
 import { forgetOldInvitations } from './features/family/invite';
 import { mailInvitation } from './features/family/mail-invitation';
 import { convertDueLimits } from './features/family/monthly-limit';
@@ -20,6 +21,7 @@ import { offerDuePlans } from './features/plans/offer-plans';
 import { planRoutes } from './features/plans/routes';
 import { issueDueDetails } from './features/receiving/issue-due-details';
 import { receivingRoutes } from './features/receiving/routes';
+import { sweepDueDeposits } from './features/receiving/sweep-due-deposits';
 import { recipientRoutes } from './features/recipients/routes';
 import { rewardRoutes } from './features/rewards/routes';
 import { runDueRewards } from './features/rewards/run-due-rewards';
@@ -41,6 +43,7 @@ export const router = {
   plans: planRoutes,
   documents: documentRoutes,
   cases: caseRoutes,
+  challenges: challengeRoutes,
   cards: cardRoutes,
   family: familyRoutes,
   limitRequests: limitRequestRoutes,
@@ -54,6 +57,7 @@ export const router = {
 export const dueWork = [
   advanceDueTransfers,
   issueDueDetails,
+  sweepDueDeposits,
   syncDueCards,
   refreshDueRates,
   convertDueLimits,

@@ -14,6 +14,7 @@ export { createScheduler } from './platform/due-work';
 export { createHttp } from './platform/http';
 export { createLog } from './platform/log';
 export type * from './ports/card-issuer';
+export type * from './ports/challenger';
 export type * from './ports/clock';
 export type * from './ports/mail';
 export type * from './ports/partner-events';

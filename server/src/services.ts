@@ -19,6 +19,9 @@ export interface Ports {
 
 export const defaultSettings = {
   sendFeeCents: 199,
+  /** A payout that would cost us more than these two together, over our quote, is refunded. */
+  priceToleranceCents: 2_00,
+  priceToleranceBasisPoints: 100,
   unsupportedCountries: ['CU', 'IR', 'KP'],
   retentionYears: 5,
   partnerTimeLimitMs: 8_000,
@@ -31,6 +34,8 @@ export type Settings = typeof defaultSettings & {
   secret: string;
   providerName: string;
   partnerBank: string;
+  /** The payment partner's agreements, which people accept with our fees. */
+  partnerTermsUrl?: string;
   supportEmail: string;
   supportPhone: string;
   /** The state regulator's name, phone and website, for receipts. */

@@ -2,6 +2,7 @@ import { accounts } from './accounts';
 import { cards } from './cards';
 import { cases } from './cases';
 import { documents } from './documents';
+import { challenges } from './challenges';
 import { family, limitRequests } from './family';
 import { identity } from './identity';
 import { leaving } from './leaving';
@@ -25,6 +26,7 @@ export const contract = {
   plans,
   documents,
   cases,
+  challenges,
   cards,
   family,
   limitRequests,

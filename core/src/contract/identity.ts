@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { parseNewPin } from '../input/credentials';
+import { parseNewPin, parseSixDigits } from '../input/credentials';
 import {
   isSsnOrItin,
   parseDay,
@@ -11,6 +11,7 @@ import { parsePhone } from '../input/phone';
 import { kycStates, visibilities } from '../rules/access';
 import { countryCodes } from '../translations/countries';
 import { languages } from '../translations/languages';
+import { challenge } from './challenges';
 import { statedLimit } from './family';
 import { choice, confirmation, country, flag, group, line, text, timeZone, typed } from './fields';
 import * as reply from './reply-fields';
@@ -24,10 +25,15 @@ export const rejectionReasons = [
   'document_expired',
   'selfie_mismatch',
   'details_mismatch',
+  'details_missing',
   'other',
 ] as const;
 
 export type RejectionReason = (typeof rejectionReasons)[number];
+
+const contacts = ['email', 'phone'] as const;
+
+export type Contact = (typeof contacts)[number];
 
 /** The base64 of a JPEG of 1.5 MB. */
 export const LONGEST_PHOTO = 2_000_000;
@@ -128,6 +134,7 @@ const me = reply.record({
   pinReset: reply.record({ until: reply.instant(), canUndo: reply.flag() }).nullable(),
   hasUnread: reply.flag(),
   isLeaving: reply.flag(),
+  challenges: reply.list(challenge),
   accounts: reply.list(
     reply.record({
       id: reply.id(),
@@ -167,6 +174,7 @@ const feeSchedule = reply.record({
 const terms = reply.record({
   providerName: reply.text(),
   partnerBank: reply.text(),
+  partnerTermsUrl: reply.text().nullable(),
   supportEmail: reply.text(),
   supportPhone: reply.text(),
   feesCents: feeSchedule,
@@ -174,6 +182,9 @@ const terms = reply.record({
 });
 
 export type Terms = InferType<typeof terms>;
+
+/** Where a code has just gone. Null once the partner needs no more, and will take the submission. */
+const awaitedContact = stripped(reply.record({ contact: reply.oneOf(contacts).nullable() }));
 
 export const identity = {
   me: route('GET', '/v1/me', 'session', 'The signed-in person').output(stripped(me)),
@@ -204,4 +215,24 @@ export const identity = {
       ),
     )
     .output(stripped(me)),
+
+  sendContactCode: route(
+    'POST',
+    '/v1/identity/contact-codes',
+    'session',
+    'Have the partner send its code again',
+  ).output(awaitedContact),
+
+  confirmContact: route(
+    'POST',
+    '/v1/identity/contacts',
+    'session',
+    "Give the partner's code, after a submission was refused for want of it",
+  )
+    .input(
+      checked(
+        group({ contact: choice(contacts).required(), code: typed(parseSixDigits).required() }),
+      ),
+    )
+    .output(awaitedContact),
 };

@@ -16,7 +16,7 @@ const receivingDetail = reply.record({
   id: reply.id(),
   accountId: reply.id(),
   rail: reply.oneOf(receivingRails),
-  state: reply.oneOf(['issuing', 'active', 'failed']),
+  state: reply.oneOf(['issuing', 'active', 'failed', 'unavailable']),
   holderName: reply.text().nullable(),
   bankName: reply.text().nullable(),
   bankAddress: reply.text().nullable(),

@@ -16,6 +16,12 @@ export function sourceCentsFor(targetMinor: number, rate: Rate): number {
   return toSafeInteger(divideHalfEven(BigInt(targetMinor) * MILLION, millionthsOf(rate)));
 }
 
+/** The rate at which `sourceCents` buy `targetMinor`. */
+export function rateBetween(sourceCents: number, targetMinor: number): Rate {
+  const millionths = divideHalfEven(BigInt(targetMinor) * MILLION, BigInt(sourceCents));
+  return `${millionths / MILLION}.${String(millionths % MILLION).padStart(6, '0')}`;
+}
+
 /** Millionths of a dollar, as rewards accrue in and USDC is counted in, rounded down to cents. */
 export function centsForMicros(micros: number): number {
   return toSafeInteger(BigInt(micros) / MICROS_PER_CENT);

@@ -35,6 +35,7 @@ const notices = {
   account_closing: ['family', '/'],
   identity_approved: ['identity', '/onboarding/status'],
   identity_rejected: ['identity', '/onboarding/status'],
+  code_needed: ['security', '/challenges/:id'],
   new_sign_in: ['security', '/settings/security'],
   pin_changed: ['security', '/settings/security'],
   pin_reset: ['security', '/settings/security'],

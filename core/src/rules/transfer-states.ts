@@ -15,6 +15,8 @@ export const failureReasons = [
   'name_mismatch',
   'recipient_limit',
   'not_started',
+  'not_authorized',
+  'price_moved',
   'other',
 ] as const;
 

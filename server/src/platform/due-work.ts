@@ -16,6 +16,7 @@ const LONGEST_WAIT_SECONDS = 60 * 60;
 type DueTable =
   | 'transfers'
   | 'receivingDetails'
+  | 'sweeps'
   | 'partnerEvents'
   | 'cards'
   | 'memberships'

@@ -34,9 +34,24 @@ export interface DepositEvent {
   network?: string;
 }
 
+/** A deposit that is in its customer's own account at the partner, and is ours to sweep. */
+export interface LandedDepositEvent extends Omit<DepositEvent, 'type' | 'amountCents'> {
+  type: 'deposit.landed';
+  partnerAccountId: string;
+}
+
+/** Money has moved at the partner in a way that we cannot book. */
+interface AnomalyEvent {
+  type: 'anomaly';
+  what: 'account_debited' | 'unknown_rail' | 'refund_failed';
+  partnerTransactionId: string;
+}
+
 export interface IdentityEvent {
   type: 'identity.decided';
   attemptId: string;
+  /** One below that of the attempt is about an earlier submission. */
+  revision: number;
   /** Null when approved. */
   rejection: RejectionReason | null;
 }
@@ -66,7 +81,8 @@ export interface PurchaseEvent extends PurchaseFacts, PurchaseAmounts {
   declined?: { reason: DeclineReason; amountCents: number };
 }
 
-export type PartnerEvent = PayoutEvent | DepositEvent | IdentityEvent | PurchaseEvent;
+export type PartnerEvent =
+  PayoutEvent | DepositEvent | LandedDepositEvent | IdentityEvent | PurchaseEvent | AnomalyEvent;
 
 export interface Webhook {
   headers: Record<string, string | string[] | undefined>;

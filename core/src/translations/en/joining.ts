@@ -121,6 +121,7 @@ export const verification = {
       "Your selfie didn't match your ID. Take it again in good light, without a hat or dark glasses.",
     details_mismatch:
       "Your details didn't match your ID. Check your name, date of birth and ID number.",
+    details_missing: 'The check needs more from you. Add your postal code and your tax ID.',
     other: 'Check that your details match your ID, or try another kind of ID.',
   },
 } as const;

@@ -30,6 +30,10 @@ export const notices = {
     subject: "We couldn't confirm your identity",
     text: 'Open the app to see what to fix, and try again.',
   },
+  code_needed: {
+    subject: 'Your money is waiting for a code',
+    text: 'Open the app, and enter the code that our payment partner texts you. Never give it to anyone.',
+  },
   money_arrived: {
     subject: 'You received {{cents, usd}}',
     text: '{{cents, usd}} from {{name}} is now in your balance.',

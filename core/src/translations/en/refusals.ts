@@ -18,6 +18,9 @@ export const refusals: Record<RefusalCode, string> = {
   account_frozen: 'This account is frozen, so no money can leave it. Contact support.',
   not_found: "We couldn't find that.",
   identity_already_submitted: 'We already have your details.',
+  contact_unconfirmed: 'Enter the code from our payment partner first.',
+  challenge_over: 'This is no longer waiting for a code.',
+  codes_locked: 'Too many codes were tried or asked for. Try again later.',
   quote_expired: 'That rate has expired. Nothing was sent.',
   quote_used: 'That quote was already sent.',
   recipient_changed: "This recipient's details have changed. Nothing was sent.",
@@ -32,6 +35,11 @@ export const refusals: Record<RefusalCode, string> = {
     'Problems can be reported here for {{days}} days. For anything older, contact support from Help.',
   amount_too_small: 'The least you can send is {{minCents, usd}}.',
   amount_too_large: 'The most you can send at once is {{maxCents, usd}}.',
+  institution_unlisted: "We can't send to this bank or wallet yet. Ask them for another account.",
+  account_number_unpayable:
+    "We can't send to an account number of this length. Check it with them.",
+  corridor_paused: 'Sending in this currency is paused for now. Try again later.',
+  partner_unavailable: "We couldn't reach our payment partner. Try again in a moment.",
   insufficient_balance: 'Insufficient balance (fee {{feeCents, usd}}).',
   daily_cap:
     'This is over your 24-hour limit. You can send {{leftCents, usd}} now, and more after {{freesAt, moment}}.',

@@ -123,6 +123,8 @@ export const transfer = {
     name_mismatch: "The name didn't match the account. Check its spelling with them.",
     recipient_limit: "Their account can't take this much right now. Try less, or another account.",
     not_started: "Our payment partner didn't answer in time. You can send it again.",
+    price_moved: 'The exchange rate jumped before this could leave. You can send it again.',
+    not_authorized: "The texted code wasn't entered in time. You can send it again.",
     other: "Their bank or wallet didn't accept it. Check the details with them.",
   },
   refunded: '{{cents, usd}}, fee included, is back in your balance.',

@@ -9,15 +9,16 @@ import { notify } from '../notifications/notify';
 export async function applyIdentityEvent(
   tx: Tx,
   clock: Clock,
-  { attemptId, rejection }: IdentityEvent,
+  { attemptId, revision, rejection }: Omit<IdentityEvent, 'type'>,
 ): Promise<boolean> {
   const user = await tx
     .selectFrom('users')
-    .select(['id', 'kycState'])
+    .select(['id', 'kycState', 'kycRevision'])
     .where('kycAttemptId', '=', attemptId)
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (user?.kycState !== 'pending') return user !== undefined;
+  if (revision < user.kycRevision) return true;
 
   const kycState = rejection ? 'rejected' : 'approved';
   await tx

@@ -1,6 +1,7 @@
 import { refuse, type Me } from '@family/core';
 import { sql } from 'kysely';
 import type { Actor, Services } from '../../services';
+import { openChallengesOf } from '../challenges/open-challenges';
 import { activeMembers } from '../membership/access';
 import { openInvitationsTo } from '../membership/invitations';
 
@@ -53,5 +54,6 @@ export async function getMe({ db, clock }: Services, actor: Actor): Promise<Me> 
     hasBiometrics: deviceSecretHash !== null,
     accounts,
     invitations,
+    challenges: await openChallengesOf(db, actor.userId).execute(),
   };
 }

@@ -1,4 +1,5 @@
 import { by, guarded, unguarded } from '../sign-in/guards';
+import { confirmContact, sendContactCode } from './confirm-contacts';
 import { getMe } from './get-me';
 import { getTerms } from './get-terms';
 import { setLanguage } from './set-language';
@@ -9,4 +10,6 @@ export const identityRoutes = {
   setLanguage: guarded.identity.setLanguage.handler(by(setLanguage)),
   terms: unguarded.identity.terms.handler(by(getTerms)),
   submit: guarded.identity.submit.handler(by(submitIdentity)),
+  sendContactCode: guarded.identity.sendContactCode.handler(by(sendContactCode)),
+  confirmContact: guarded.identity.confirmContact.handler(by(confirmContact)),
 };

@@ -1,14 +1,14 @@
 import { eligibilityProblems, legalNameOf, refuse, type IdentitySubmission } from '@family/core';
-import { randomUUID } from 'node:crypto';
 import { lockUser } from '../../ledger/locks';
 import type { Database } from '../../platform/database';
 import { dayOf } from '../../platform/days';
-import type { Customer } from '../../ports/payments';
 import type { Actor, Caller, Services } from '../../services';
 import { openAccountIfAlone } from '../membership/open-account';
 import { notify } from '../notifications/notify';
 import { setPin } from '../sign-in/pin';
+import { applyIdentityEvent } from './apply-identity-event';
 import { getMe } from './get-me';
+import { sendForChecking } from './send-for-checking';
 
 export async function submitIdentity(
   services: Services,
@@ -31,9 +31,12 @@ export async function submitIdentity(
   if (Object.keys(fields).length > 0) refuse({ code: 'invalid_input', fields });
 
   const applicant = { userId, email: user.email, consent: { at: clock.now(), ip } };
-  const attempt = await sendForChecking(services, applicant, submission).catch((cause: unknown) =>
-    refuse('verification_unavailable', { cause }),
+  const { customerId, cardHolderId, attempt } = await sendForChecking(
+    services,
+    applicant,
+    submission,
   );
+  const { attemptId, revision, rejection } = attempt;
 
   await db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
@@ -42,7 +45,8 @@ export async function submitIdentity(
     await tx
       .updateTable('users')
       .set({ legalName: legalNameOf(submission), dob, country, address })
-      .set({ ...attempt, consentedAt: applicant.consent.at })
+      .set({ customerId, cardHolderId, consentedAt: applicant.consent.at })
+      .set({ kycAttemptId: attemptId, kycRevision: revision })
       .set({ kycState: 'pending', kycRejection: null })
       .set({ documentNumberHash: hash('document', userId, documentNumber) })
       .where('id', '=', userId)
@@ -50,6 +54,7 @@ export async function submitIdentity(
     if (pin && !pinHash) await setPin(services, tx, actor, pin);
     await openAccountIfAlone(tx, { ownerId: userId, timeZone, createdAt: now });
     await notify(tx, { about: 'identity', id: userId, userId });
+    if (rejection !== undefined) await applyIdentityEvent(tx, clock, { ...attempt, rejection });
   });
   return getMe(services, actor);
 }
@@ -62,23 +67,4 @@ async function unverifiedUser(db: Database, userId: string) {
     .where('kycState', 'in', ['none', 'rejected'])
     .executeTakeFirst();
   return user ?? refuse('identity_already_submitted');
-}
-
-/** Within the request, because the photos and the tax ID are never stored. */
-async function sendForChecking(
-  { payments, verification, timeLimit }: Services,
-  user: Pick<Customer, 'userId' | 'email' | 'consent'>,
-  submission: IdentitySubmission,
-) {
-  const { givenName, familyName, dob, nationality, country, address, phone, taxId } = submission;
-  const { documentType, documentNumber, issuingCountry, frontPhoto, backPhoto, selfie } =
-    submission;
-  const details = { givenName, familyName, dob, nationality, country, address, phone, taxId };
-  const document = { documentType, documentNumber, issuingCountry, frontPhoto, backPhoto, selfie };
-
-  const attemptId = randomUUID();
-  const customerId = await payments.registerCustomer({ ...user, ...details }, timeLimit());
-  const cardHolderId = await payments.registerCardHolder({ ...user, ...details }, timeLimit());
-  await verification.submit({ attemptId, customerId, ...details, ...document }, timeLimit());
-  return { customerId, cardHolderId, kycAttemptId: attemptId };
 }

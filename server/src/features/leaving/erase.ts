@@ -31,6 +31,7 @@ export async function erase(tx: Tx, userId: string) {
     .executeTakeFirstOrThrow();
 
   await tx.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await tx.deleteFrom('challenges').where('userId', '=', userId).execute();
   await tx.deleteFrom('signInCodes').where('email', '=', email).execute();
   await tx
     .deleteFrom('notifications')

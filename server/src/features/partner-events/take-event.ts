@@ -10,6 +10,7 @@ import { applyPurchaseEvent } from '../cards/apply-purchase-event';
 import { applyIdentityEvent } from '../identity/apply-identity-event';
 import { offerPaydayPlans } from '../plans/offer-plans';
 import { applyDepositEvent } from '../receiving/apply-deposit-event';
+import { applyLandedDeposit } from '../receiving/apply-landed-deposit';
 import { applyPayoutReport } from '../transfers/apply-payout-report';
 
 /** With back-off, about a day's worth. */
@@ -81,6 +82,8 @@ function apply(tx: Tx, clock: Clock, event: PartnerEvent): Promise<boolean> {
   if (event.type === 'identity.decided') return applyIdentityEvent(tx, clock, event);
   if (event.type === 'deposit.updated')
     return applyDepositEvent(tx, clock, event, offerPaydayPlans);
+  if (event.type === 'deposit.landed') return applyLandedDeposit(tx, clock, event);
+  if (event.type === 'anomaly') return Promise.resolve(false);
   if (event.type === 'purchase.updated') return applyPurchaseEvent(tx, clock, event);
   return applyPayoutReport(tx, clock, { ...event, state: payoutStates[event.type] });
 }

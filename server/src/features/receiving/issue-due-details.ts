@@ -1,5 +1,6 @@
 import type { NotNull } from 'kysely';
 import { forEachDue } from '../../platform/due-work';
+import type { IssuedDetails } from '../../ports/payments';
 import type { Services } from '../../services';
 import { notify } from '../notifications/notify';
 
@@ -20,16 +21,19 @@ async function issue({ db, payments, timeLimit, log }: Services, id: string): Pr
     .issueDetails(rail, customerId, timeLimit())
     .catch((error: unknown) => {
       log.warn({ err: error, id }, 'The partner did not issue receiving details');
-      return null;
+      return 'failed' as const;
     });
 
   await db.transaction().execute(async (tx) => {
     await tx
       .updateTable('receivingDetails')
-      .set({ holderName: legalName, ...issued, state: issued ? 'active' : 'failed', dueAt: null })
+      .set({ holderName: legalName, ...outcomeOf(issued), dueAt: null })
       .where('id', '=', id)
       .where('state', '=', 'issuing')
       .execute();
     await notify(tx, { about: 'receiving_detail', id, accountId, userId: ownerId });
   });
 }
+
+const outcomeOf = (issued: IssuedDetails | 'unavailable' | 'failed') =>
+  typeof issued === 'string' ? { state: issued } : { ...issued, state: 'active' as const };

@@ -1,8 +1,9 @@
-import { isOpen, openTransferStates } from '@family/core';
+import { isBearable, isOpen, openTransferStates } from '@family/core';
 import type { NotNull } from 'kysely';
 import { backOff, forEachDue } from '../../platform/due-work';
 import type { PayoutStatus } from '../../ports/payments';
 import type { Services } from '../../services';
+import { openChallenge } from '../challenges/open-challenges';
 import { applyPayoutReport } from './apply-payout-report';
 import { lockTransfer, transferById, type TransferRow } from './transfer-rows';
 
@@ -26,7 +27,14 @@ async function advance(services: Services, id: string): Promise<void> {
   });
 
   await db.transaction().execute(async (tx) => {
-    if (status && status.state !== 'unstarted') {
+    if (status?.state === 'challenged') {
+      await openChallenge(tx, clock, {
+        id,
+        about: 'transfer',
+        userId: transfer.userId,
+        movementId: id,
+      });
+    } else if (status && status.state !== 'unstarted') {
       await applyPayoutReport(tx, clock, {
         transferId: id,
         state: status.state,
@@ -47,7 +55,7 @@ async function askPartner(
   services: Services,
   transfer: TransferRow & { customerId: string },
 ): Promise<PayoutStatus> {
-  const { payments, timeLimit } = services;
+  const { payments, settings, timeLimit } = services;
   const { id, customerId, sourceCents, targetCurrency, targetMinor, rail, reference, recipient } =
     transfer;
   const quote = {
@@ -63,12 +71,23 @@ async function askPartner(
   const status = transfer.dispatchedAt
     ? await payments.getPayout(id, timeLimit())
     : await payments.preparePayout(quote, recipient, timeLimit());
-  if (status.state !== 'unstarted' || !(await commitToDispatch(services, transfer))) return status;
+  if (status.state !== 'unstarted') return status;
+
+  const costCents = transfer.costCents ?? status.costCents ?? sourceCents;
+  // Only before dispatch is it certain that nothing has been paid.
+  if (!transfer.dispatchedAt && !isBearable({ sourceCents, costCents }, settings)) {
+    return { state: 'failed', reason: 'price_moved' };
+  }
+  if (!(await commitToDispatch(services, transfer, costCents))) return status;
   return payments.createPayout(quote, recipient, timeLimit());
 }
 
 /** Under the lock that Cancel takes too, so exactly one of the two comes first. */
-function commitToDispatch({ db, clock }: Services, transfer: TransferRow): Promise<boolean> {
+function commitToDispatch(
+  { db, clock }: Services,
+  transfer: TransferRow,
+  costCents: number,
+): Promise<boolean> {
   return db.transaction().execute(async (tx) => {
     const { state, cancelRequested, dispatchedAt } = await lockTransfer(tx, transfer);
     const { status } = await tx
@@ -80,7 +99,7 @@ function commitToDispatch({ db, clock }: Services, transfer: TransferRow): Promi
     if (state !== 'pending' || cancelRequested || status === 'frozen') return false;
     await tx
       .updateTable('transfers')
-      .set({ dispatchedAt: dispatchedAt ?? clock.now() })
+      .set({ dispatchedAt: dispatchedAt ?? clock.now(), costCents })
       .where('id', '=', transfer.id)
       .execute();
     return true;

@@ -1,4 +1,10 @@
-import { refuse, sourceCentsFor, targetMinorFor, type PayoutCurrency } from '@family/core';
+import {
+  refuse,
+  sourceCentsFor,
+  targetMinorFor,
+  type PayoutCurrency,
+  type RecipientDetails,
+} from '@family/core';
 import type { Services } from '../../services';
 
 /** The rate to a currency now, and the fewest cents that the partner will pay out in it. */
@@ -13,3 +19,12 @@ export async function corridorOf(
   const nearest = sourceCentsFor(minMinor, rate);
   return { rate, minCents: targetMinorFor(nearest, rate) < minMinor ? nearest + 1 : nearest };
 }
+
+export const obstacleTo = (
+  { payments, timeLimit }: Services,
+  recipient: RecipientDetails,
+  sourceCents: number,
+) =>
+  payments
+    .findObstacle(recipient, sourceCents, timeLimit())
+    .catch((cause: unknown) => refuse('rates_unavailable', { cause }));

@@ -15,7 +15,7 @@ import {
 import { addSeconds, subHours } from 'date-fns';
 import type { Actor, Services } from '../../services';
 import { findRecipient } from '../recipients/saved-recipients';
-import { corridorOf } from './corridor';
+import { corridorOf, obstacleTo } from './corridor';
 import { readDestinationHistory, resetHoldFor } from './destination-history';
 import { asSeenBySender, readSendingPosition } from './sending-position';
 
@@ -56,6 +56,7 @@ export async function createQuote(
       rate,
       feeCents,
       minCents: closing ? minCents : Math.max(minCents, MIN_SEND_CENTS),
+      obstacle: await obstacleTo(services, recipient, sourceCents),
       closing,
       rail: payoutRailFor(recipient, targetMinor),
       expiresAt: addSeconds(now, QUOTE_LIFE_SECONDS),
@@ -68,6 +69,7 @@ export async function createQuote(
     recipient,
     expiresAt: quote.expiresAt.toISOString(),
     refusal:
+      quote.obstacle ??
       (await resetHoldFor(db, quote, now)) ??
       sendRefusal(sourceCents, {
         ...positionAfter(asSeenBySender(position), after),

@@ -84,6 +84,7 @@ export async function sendQuote(
   if (!recipient || destinationKey(recipient) !== quote.destinationKey) refuse('recipient_changed');
   const position = await readSendingPosition(tx, actor, { accountId, feeCents, closing, now });
   const refusal =
+    quote.obstacle ??
     (await resetHoldFor(tx, quote, now)) ??
     sendRefusal(quote.sourceCents, { ...position, minCents });
   if (refusal) refuse(refusal);

@@ -9,6 +9,7 @@ import {
 import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import { timelineWith } from '../../platform/timeline';
+import { closeChallenge } from '../challenges/open-challenges';
 import { notify } from '../notifications/notify';
 import { delivery, reversal } from './postings';
 import type { TransferRow } from './transfer-rows';
@@ -28,6 +29,7 @@ export async function moveTransfer(
   const { id, accountId, userId, recipient } = transfer;
   if (state === 'completed') await post(tx, now, [delivery(transfer)]);
   if (isReversed(state)) await post(tx, now, [reversal(transfer)]);
+  if (transfer.state === 'pending') await closeChallenge(tx, id);
 
   await tx
     .updateTable('transfers')

@@ -40,18 +40,31 @@ export function debit(transfer: TransferRow, limitCents: number | null): Posting
   };
 }
 
-export const delivery = ({ id, sourceCents }: TransferRow): Posting => ({
-  key: `payout:${id}`,
-  rows: [],
-  books: { payouts_in_flight: -sourceCents, bank_partner: sourceCents },
-});
+/** What our quote left us after the partner's price. A loss is negative. */
+const marginOf = ({ sourceCents, costCents }: TransferRow) =>
+  costCents === null ? 0 : sourceCents - costCents;
+
+export function delivery(transfer: TransferRow): Posting {
+  const { id, sourceCents } = transfer;
+  const exchange = marginOf(transfer);
+  return {
+    key: `payout:${id}`,
+    rows: [],
+    books: { payouts_in_flight: -sourceCents, bank_partner: sourceCents - exchange, exchange },
+  };
+}
 
 export function reversal(transfer: TransferRow): Posting {
-  const whereItIs = transfer.state === 'completed' ? 'bank_partner' : 'payouts_in_flight';
+  const { state, sourceCents } = transfer;
+  const margin = marginOf(transfer);
+  const fromWhereItIs =
+    state === 'completed'
+      ? { bank_partner: margin - sourceCents, exchange: -margin }
+      : { payouts_in_flight: -sourceCents };
   return {
     key: `reversal:${transfer.id}`,
     rows: [rowOf(transfer, 'reversal', totalCentsOf(transfer))],
-    books: { [whereItIs]: -transfer.sourceCents, fees: -transfer.feeCents },
+    books: { ...fromWhereItIs, fees: -transfer.feeCents },
     spend: spendOf(transfer, -totalCentsOf(transfer)),
   };
 }

@@ -1,0 +1,33 @@
+import type { InferType } from 'yup';
+import { parseSixDigits } from '../input/credentials';
+import { group, id, typed } from './fields';
+import * as reply from './reply-fields';
+import { route } from './route';
+import { byId, checked, nothing, stripped } from './schema';
+
+/** Money that the partner moves only once its customer gives a texted code, as EU law asks. */
+export const challenge = reply.record({
+  /** That of the transfer or the deposit. */
+  id: reply.id(),
+  about: reply.oneOf(['transfer', 'deposit']),
+  minor: reply.integer(),
+  currency: reply.text(),
+  counterparty: reply.text(),
+});
+
+export type Challenge = InferType<typeof challenge>;
+
+export const challenges = {
+  sendCode: route('POST', '/v1/challenges/{id}/codes', 'session', 'Have a new code texted')
+    .input(byId)
+    .output(nothing),
+
+  answer: route(
+    'POST',
+    '/v1/challenges/{id}/answers',
+    'session',
+    'Give the texted code. Unless that has `passed`, another is on its way',
+  )
+    .input(checked(group({ id: id(), code: typed(parseSixDigits).required() })))
+    .output(stripped(reply.record({ passed: reply.flag() }))),
+};

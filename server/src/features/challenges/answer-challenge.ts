@@ -1,0 +1,69 @@
+import { refuse, type Challenge } from '@family/core';
+import type { NotNull } from 'kysely';
+import type { CodeSent } from '../../ports/challenger';
+import type { Actor, Caller, Services } from '../../services';
+import { limitRate } from '../sign-in/limit-rate';
+import { closeChallenge, openChallengesOf } from './open-challenges';
+
+const refusals = { wrong: 'code_wrong', over: 'code_wrong', locked: 'codes_locked' } as const;
+
+const unavailable = (cause: unknown) => refuse('partner_unavailable', { cause });
+
+export async function answerChallenge(
+  services: Services,
+  actor: Actor & Caller,
+  { id, code }: { id: string; code: string },
+) {
+  const { db, payments, timeLimit } = services;
+  const challenge = await findChallenge(services, actor, id);
+  await limitRate(services, 'partnerGuessesPerUser', actor.userId);
+  const outcome = await payments
+    .answerChallenge(challenge, { code, ip: actor.ip }, timeLimit())
+    .catch(unavailable);
+
+  if (typeof outcome === 'object') {
+    await keepStep(services, id, outcome);
+    return { passed: false };
+  }
+  if (outcome !== 'passed') refuse(refusals[outcome]);
+  await closeChallenge(db, id);
+  await wake(services, challenge);
+  return { passed: true };
+}
+
+export async function sendChallengeCode(services: Services, actor: Actor, { id }: { id: string }) {
+  const { payments, timeLimit } = services;
+  const challenge = await findChallenge(services, actor, id);
+  await limitRate(services, 'partnerCodesPerUser', actor.userId);
+  const outcome = await payments.resendChallenge(challenge, timeLimit()).catch(unavailable);
+
+  if (outcome === 'locked') refuse('codes_locked');
+  if (outcome !== 'over') return keepStep(services, id, outcome);
+  // Woken, a sweep starts afresh and so brings a new code. A transfer has only its refund left.
+  await wake(services, challenge);
+  if (challenge.about === 'transfer') refuse('challenge_over');
+}
+
+async function findChallenge({ db }: Services, { userId }: Actor, id: string) {
+  const challenge = await openChallengesOf(db, userId)
+    .innerJoin('users', 'users.id', 'challenges.userId')
+    .select(['movementId', 'step', 'customerId'])
+    .where('challenges.id', '=', id)
+    .$narrowType<{ customerId: NotNull }>()
+    .executeTakeFirst();
+  return challenge ?? refuse('not_found');
+}
+
+async function keepStep({ db }: Services, id: string, { step }: CodeSent): Promise<void> {
+  await db.updateTable('challenges').set({ step }).where('id', '=', id).execute();
+}
+
+/** Has the partner asked about the money now, and not when its back-off ends. */
+async function wake({ db, clock }: Services, { id, about }: Challenge): Promise<void> {
+  const due = { dueAt: clock.now(), attempts: 0 };
+  await (
+    about === 'deposit'
+      ? db.updateTable('sweeps').set(due).where('id', '=', id)
+      : db.updateTable('transfers').set(due).where('id', '=', id).where('dueAt', 'is not', null)
+  ).execute();
+}

@@ -1,0 +1,47 @@
+import { sql, type Insertable } from 'kysely';
+import type { Database, Tx } from '../../platform/database';
+import type { Challenges } from '../../platform/tables';
+import type { Clock } from '../../ports/clock';
+import { notify } from '../notifications/notify';
+
+/** Records that the partner wants a code, and tells the person the first time. */
+export async function openChallenge(
+  tx: Tx,
+  clock: Clock,
+  challenge: Insertable<Challenges>,
+): Promise<void> {
+  const { id, about, userId, movementId } = challenge;
+  const isNew = await tx
+    .insertInto('challenges')
+    .values(challenge)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (isNew) {
+    await notify(tx, { about, id, userId, notices: [{ kind: 'code_needed', at: clock.now() }] });
+  } else {
+    await tx.updateTable('challenges').set({ movementId }).where('id', '=', id).execute();
+  }
+}
+
+export const closeChallenge = (db: Database, id: string) =>
+  db.deleteFrom('challenges').where('id', '=', id).execute();
+
+/** A code releases money, so none is taken for a send that was cancelled, or from a frozen account. */
+export const openChallengesOf = (db: Database, userId: string) =>
+  db
+    .selectFrom('challenges')
+    .innerJoin('transactions', 'transactions.refId', 'challenges.id')
+    .innerJoin('accounts', 'accounts.id', 'transactions.accountId')
+    .leftJoin('transfers', 'transfers.id', 'challenges.id')
+    .select(['challenges.id', 'about', 'counterparty'])
+    .select(sql<number>`coalesce(original_minor, amount_cents)`.as('minor'))
+    .select(sql<string>`coalesce(original_currency, 'USD')`.as('currency'))
+    .where('challenges.userId', '=', userId)
+    .where((eb) =>
+      eb.or([
+        eb('transactions.id', '=', eb.ref('challenges.id')).and('about', '=', 'deposit'),
+        eb.and({ type: 'send', cancelRequested: false, status: 'active' }),
+      ]),
+    )
+    .orderBy('seq');

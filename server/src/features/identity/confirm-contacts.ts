@@ -1,0 +1,48 @@
+import { refuse, type Contact } from '@family/core';
+import type { Actor, Services } from '../../services';
+import { limitRate } from '../sign-in/limit-rate';
+
+const unavailable = (cause: unknown) => refuse('partner_unavailable', { cause });
+
+export async function sendContactCode(services: Services, actor: Actor) {
+  return askForNextContact(services, await applicantOf(services, actor));
+}
+
+export async function confirmContact(
+  services: Services,
+  actor: Actor,
+  answer: { contact: Contact; code: string },
+) {
+  const { verification, timeLimit } = services;
+  const applicant = await applicantOf(services, actor);
+  await limitRate(services, 'partnerGuessesPerUser', actor.userId);
+  const confirmed = await verification
+    .confirmContact(applicant.customerId, answer, timeLimit())
+    .catch(unavailable);
+  return confirmed ? askForNextContact(services, applicant) : refuse('code_wrong');
+}
+
+/** Has a code sent to whichever contact the partner still wants confirmed. */
+export async function askForNextContact(
+  services: Services,
+  { userId, customerId }: { userId: string; customerId: string },
+) {
+  const { verification, timeLimit } = services;
+  const contact = await verification
+    .findUnconfirmedContact(customerId, timeLimit())
+    .catch(unavailable);
+  if (contact) {
+    await limitRate(services, 'partnerCodesPerUser', userId);
+    await verification.sendContactCode(customerId, contact, timeLimit()).catch(unavailable);
+  }
+  return { contact };
+}
+
+async function applicantOf({ db }: Services, { userId }: Actor) {
+  const { customerId } = await db
+    .selectFrom('users')
+    .select('customerId')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return { userId, customerId: customerId ?? refuse('verification_required') };
+}

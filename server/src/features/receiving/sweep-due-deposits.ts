@@ -1,0 +1,101 @@
+import { lockAccount } from '../../ledger/locks';
+import { post } from '../../ledger/post';
+import type { Database, Tx } from '../../platform/database';
+import { backOff, forEachDue } from '../../platform/due-work';
+import type { Clock } from '../../ports/clock';
+import type { SweepStatus } from '../../ports/payments';
+import type { Services } from '../../services';
+import { closeChallenge, openChallenge } from '../challenges/open-challenges';
+import { applyDepositEvent } from './apply-deposit-event';
+import { promisedCentsOf, standingOf, sweepsIn, type SweepRow } from './sweep-rows';
+
+/** Pools landed deposits in our own account at the partner, from which all payouts are funded. */
+export const sweepDueDeposits = (services: Services, now: Date) =>
+  forEachDue(services, { table: 'sweeps', now }, (id) => advance(services, id));
+
+const sweepById = (db: Database, id: string) =>
+  sweepsIn(db).where('sweeps.id', '=', id).executeTakeFirstOrThrow();
+
+const movementIdOf = ({ id, round }: SweepRow) => `sweep:${id}:${round}`;
+
+const isOutstanding = ({ reportedState, pooledCents }: SweepRow) =>
+  reportedState === 'completed' && pooledCents === null;
+
+async function advance(services: Services, id: string): Promise<void> {
+  const { db, clock } = services;
+  const asked = await sweepById(db, id);
+  const status = isOutstanding(asked) ? await askPartner(services, asked) : null;
+
+  await db.transaction().execute(async (tx) => {
+    await lockAccount(tx, asked.accountId);
+    const sweep = await sweepById(tx, id);
+    const overtaken = sweep.round !== asked.round || sweep.pooledCents !== null;
+    const next = await follow(tx, clock, sweep, overtaken ? null : status);
+    const attempts = sweep.attempts + 1;
+    await tx
+      .updateTable('sweeps')
+      .set({
+        attempts,
+        dueAt: isOutstanding(sweep) ? backOff(clock.now(), attempts) : null,
+        ...next,
+      })
+      .where('id', '=', id)
+      .execute();
+  });
+}
+
+/** No answer is an unknown outcome, so the next try asks after the same movement. */
+function askPartner({ payments, timeLimit, log }: Services, sweep: SweepRow) {
+  const { id, customerId, partnerAccountId, minor, currency } = sweep;
+  const movementId = movementIdOf(sweep);
+  return payments
+    .sweepDeposit({ movementId, customerId, partnerAccountId, minor, currency }, timeLimit())
+    .catch((error: unknown) => {
+      log.warn({ err: error, depositId: id }, 'No answer about a sweep');
+      return null;
+    });
+}
+
+/** Acts on the partner's word, and returns what it changes of the sweep. */
+async function follow(tx: Tx, clock: Clock, sweep: SweepRow, status: SweepStatus | null) {
+  const { id, userId, round, attempts } = sweep;
+  if (!status) return {};
+  if (status.state === 'challenged') {
+    await openChallenge(tx, clock, {
+      id,
+      about: 'deposit',
+      userId,
+      movementId: movementIdOf(sweep),
+    });
+    return {};
+  }
+  if (status.state === 'failed') {
+    // Each round texts a code, so after one that went unanswered we wait to be asked for the next.
+    const unanswered = status.reason === 'not_authorized' && attempts > 0;
+    return { round: round + 1, ...(unanswered && { dueAt: null }) };
+  }
+
+  await closeChallenge(tx, id);
+  if (status.state !== 'completed') return {};
+  await book(tx, clock, sweep, status.pooledCents);
+  return { pooledCents: status.pooledCents, dueAt: null };
+}
+
+async function book(tx: Tx, clock: Clock, sweep: SweepRow, pooledCents: number): Promise<void> {
+  const promisedCents = promisedCentsOf(sweep);
+  if (promisedCents === null) {
+    await applyDepositEvent(tx, clock, {
+      ...sweep,
+      ...(await standingOf(tx, { ...sweep, pooledCents })),
+      type: 'deposit.updated',
+      depositId: sweep.partnerDepositId,
+      revision: sweep.revision + 1,
+      originalMinor: sweep.minor,
+      originalCurrency: sweep.currency,
+    });
+  } else if (pooledCents !== promisedCents) {
+    const exchange = pooledCents - promisedCents;
+    const books = { bank_partner: -exchange, exchange };
+    await post(tx, clock.now(), [{ key: `sweep:${sweep.id}`, rows: [], books }]);
+  }
+}
