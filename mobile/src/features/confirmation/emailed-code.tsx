@@ -1,37 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { describeFailure } from '../../api/failures';
-import { useWrite } from '../../api/use-write';
-import { Button } from '../../ui/button';
-import { DigitsField } from '../../ui/digits-field';
-import { Text } from '../../ui/text';
-import { toast } from '../../ui/toasts';
-import { FailureNotice } from '../connection/notices';
+import { SentCode, type SentCodeProps } from './sent-code';
 
-interface EmailedCodeProps {
-  email: string;
-  onCode: (code: string) => Promise<unknown>;
-  onResend: () => Promise<unknown>;
-}
-
-export function EmailedCode({ email, onCode, onResend }: EmailedCodeProps) {
+export function EmailedCode({
+  email,
+  ...code
+}: { email: string } & Omit<SentCodeProps, 'children'>) {
   const { t } = useTranslation();
-  const attempt = useWrite(onCode);
-  const resend = useWrite(async () => {
-    await onResend();
-    attempt.clearError();
-    toast(t('signIn.resent'));
-  });
-  return (
-    <>
-      <Text colour="soft">{t('signIn.sentTo', { email })}</Text>
-      <DigitsField
-        label={t('signIn.code')}
-        busy={attempt.busy}
-        error={attempt.error ? describeFailure(t, attempt.error) : undefined}
-        onComplete={attempt.run}
-      />
-      <FailureNotice error={resend.error} />
-      <Button kind="link" label={t('signIn.resend')} busy={resend.busy} onPress={resend.run} />
-    </>
-  );
+  return <SentCode {...code}>{t('signIn.sentTo', { email })}</SentCode>;
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/choices';
 import { FieldError } from '../../ui/field';
@@ -24,12 +25,19 @@ export function FeesScreen() {
       footer={terms.data && <Button label={t('actions.continue')} onPress={proceed} />}
     >
       <Loaded query={terms}>
-        {({ feesCents, providerName }) => (
+        {({ feesCents, providerName, partnerTermsUrl }) => (
           <>
             <FeeTable feesCents={feesCents} />
             <Caption>{t('onboarding.fees.howMoneyLeaves', { providerName })}</Caption>
+            {partnerTermsUrl && (
+              <Button
+                kind="link"
+                label={t('partnerTerms.read')}
+                onPress={() => void Linking.openURL(partnerTermsUrl)}
+              />
+            )}
             <Checkbox
-              label={t('onboarding.fees.consent')}
+              label={t(partnerTermsUrl ? 'partnerTerms.consent' : 'onboarding.fees.consent')}
               on={consent}
               onChange={(on) => amend({ consent: on })}
             />

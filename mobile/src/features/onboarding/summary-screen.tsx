@@ -1,6 +1,14 @@
-import { describeProblem, formatPhone, legalNameOf, type IdentitySubmission } from '@family/core';
+import {
+  describeProblem,
+  formatPhone,
+  legalNameOf,
+  Refused,
+  type Contact,
+  type IdentitySubmission,
+} from '@family/core';
 import { Redirect, router, useNavigation } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../api/client';
 import { fieldProblemsOf, wasRefused } from '../../api/failures';
@@ -13,6 +21,7 @@ import { CardList } from '../../ui/layout';
 import { AddressFact } from '../account/address-fact';
 import { useConfirm } from '../confirmation/confirmation';
 import { WriteButton } from '../connection/notices';
+import { ContactSheet } from './contact-sheet';
 import { useDraft } from './draft';
 import { Step } from './step';
 
@@ -21,8 +30,15 @@ export function SummaryScreen() {
   const format = useFormat();
   const [{ details, document, consent, pin }] = useDraft();
   const timeZone = format.timeZone;
-  const submit = useSubmit();
+  const [contact, setContact] = useState<Contact | null>(null);
+  const submit = useSubmit(setContact);
   if (!details || !document || !consent) return <Redirect href="/onboarding/details" />;
+
+  const send = () => submit.run({ ...details, ...document, consent, pin, timeZone });
+  function proceedTo(next: Contact | null) {
+    setContact(next);
+    if (!next) send();
+  }
 
   return (
     <Step
@@ -32,11 +48,7 @@ export function SummaryScreen() {
           {Object.entries(fieldProblemsOf(submit.error)).map(([name, problem]) => (
             <FieldError key={name}>{describeProblem(t, problem)}</FieldError>
           ))}
-          <WriteButton
-            write={submit}
-            label={t('onboarding.summary.submit')}
-            onPress={() => submit.run({ ...details, ...document, consent, pin, timeZone })}
-          />
+          <WriteButton write={submit} label={t('onboarding.summary.submit')} onPress={send} />
         </>
       }
     >
@@ -59,11 +71,19 @@ export function SummaryScreen() {
         label={t('onboarding.summary.change')}
         onPress={() => router.dismissTo('/onboarding/details')}
       />
+      {contact && (
+        <ContactSheet
+          contact={contact}
+          phone={details.phone}
+          onNext={proceedTo}
+          onClose={() => setContact(null)}
+        />
+      )}
     </Step>
   );
 }
 
-function useSubmit() {
+function useSubmit(onUnconfirmed: (contact: Contact) => void) {
   const { api, queryClient } = useClient();
   const navigation = useNavigation();
   const [, amend] = useDraft();
@@ -75,6 +95,10 @@ function useSubmit() {
     ).catch((error: unknown) => {
       // The first try arrived, and only its reply was lost.
       if (wasRefused(error, 'identity_already_submitted')) return api.identity.me.call();
+      if (error instanceof Refused && error.refusal.code === 'contact_unconfirmed') {
+        onUnconfirmed(error.refusal.contact);
+        return undefined;
+      }
       throw error;
     });
     if (!me) return;

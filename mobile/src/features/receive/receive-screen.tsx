@@ -58,6 +58,11 @@ function Receive() {
 function Issuing({ rail, detail }: { rail: ReceivingRail; detail: ReceivingDetail | null }) {
   const { t } = useTranslation();
   const { offline, failed, retry } = useIssuing(rail, detail);
+  if (detail?.state === 'unavailable') {
+    return (
+      <Message icon="info" title={t('railUnavailable.title')} text={t('railUnavailable.text')} />
+    );
+  }
   if (offline) return <OfflineNotice />;
   if (!failed) return <Spinner>{t('receive.issuing')}</Spinner>;
   return (

@@ -22,8 +22,10 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import type { Tone } from '../../ui/theme';
 import { Timeline } from '../../ui/timeline';
+import { SupportNotice } from '../account/support-notice';
+import { ChallengeForm } from '../challenges/challenge-form';
 import { Loaded } from '../connection/loaded';
-import { ReportProblem, SupportNotice } from '../help/ways-to-help';
+import { ReportProblem } from '../help/ways-to-help';
 import { FiguresCard } from './figures';
 import { Arrival } from './quote-status';
 import { TransferActions } from './transfer-actions';
@@ -78,6 +80,7 @@ function Detail({ transfer }: { transfer: Transfer }) {
       >
         {t(`transfer.headlines.${state}`, { name: everydayName(recipient) })}
       </Headline>
+      <ChallengeForm id={transfer.id} />
       {isOpen(state) && transfer.rail === 'pesonet' && (
         <Column centred>
           <Arrival rail={transfer.rail} />

@@ -21,6 +21,7 @@ const onboarding = ['details', 'fees', 'document', 'camera', 'pin', 'summary'].m
 
 const needingAnAccount = [
   'ask',
+  'challenges/[id]',
   'members/invite',
   'members/[id]',
   'help/new',
