@@ -1,0 +1,105 @@
+import { array, boolean, object, string, type Schema } from 'yup';
+import { jsonIn, parse } from './parse';
+
+export interface GridAccess {
+  /** With the API's version, as in `https://…/grid/2025-10-13`. */
+  baseUrl: string;
+  clientId: string;
+  clientSecret: string;
+}
+
+type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH'} /${string}`;
+
+interface Call {
+  signal: AbortSignal;
+  query?: Record<string, string>;
+  body?: object;
+  idempotencyKey?: string;
+}
+
+const PAGE_SIZE = '100';
+
+const errorReply = object({
+  code: string().matches(/^[A-Z_]+$/),
+  details: object({ externalAccountId: string() }).optional(),
+});
+
+/** It leaves out Grid's own explanation, which can quote a name or a number. */
+export class GridError extends Error {
+  readonly status: number;
+  readonly code: string;
+  /** The account that a duplicate collided with. */
+  readonly externalAccountId?: string;
+
+  constructor(route: Route, status: number, reply: unknown) {
+    const { code = 'UNKNOWN', details } =
+      errorReply.isValidSync(reply, { strict: true }) && reply ? reply : {};
+    super(`Grid answered ${route} with ${status} ${code}`);
+    this.status = status;
+    this.code = code;
+    this.externalAccountId = details?.externalAccountId;
+  }
+}
+
+/** For a `catch`: gives the outcome listed under the error's code, or else its status, and rethrows the rest. */
+export const onError =
+  <const Outcome>(outcomes: Record<string, Outcome>) =>
+  (error: unknown): Outcome => {
+    const outcome =
+      error instanceof GridError ? (outcomes[error.code] ?? outcomes[error.status]) : undefined;
+    if (outcome === undefined) throw error;
+    return outcome;
+  };
+
+/** It never retries: its callers' work is durable, and comes again with back-off. */
+export function gridClient({ baseUrl, clientId, clientSecret }: GridAccess) {
+  const root = new URL(baseUrl).href.replace(/\/$/, '');
+  const authorization = `Basic ${Buffer.from(`${clientId}:${clientSecret}`).toString('base64')}`;
+
+  async function send(route: Route, { signal, query, body, idempotencyKey }: Call) {
+    const [method, path] = route.split(' ');
+    const url = new URL(`${root}${path}`);
+    url.search = new URLSearchParams(query).toString();
+    const isForm = body instanceof FormData;
+    const response = await fetch(url, {
+      method,
+      signal,
+      redirect: 'error',
+      headers: {
+        authorization,
+        ...(body && !isForm && { 'content-type': 'application/json' }),
+        ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
+      },
+      body: isForm ? body : JSON.stringify(body),
+    });
+    const reply = jsonIn(await response.text());
+    if (!response.ok) throw new GridError(route, response.status, reply);
+    return reply;
+  }
+
+  const call = async <Reply>(route: Route, shape: Schema<Reply>, options: Call) =>
+    parse(shape, await send(route, options), `reply to ${route}`);
+
+  async function list<Item>(route: Route, item: Schema<Item>, { signal, query }: Call) {
+    const page = object({
+      data: array(item).required(),
+      hasMore: boolean(),
+      nextCursor: string(),
+    }).required();
+    const items: Item[] = [];
+    let cursor: string | undefined;
+    do {
+      const { data, hasMore, nextCursor } = await call(route, page, {
+        signal,
+        query: { ...query, limit: PAGE_SIZE, ...(cursor && { cursor }) },
+      });
+      items.push(...data);
+      cursor = hasMore ? nextCursor : undefined;
+    } while (cursor);
+    return items;
+  }
+
+  return { send, call, list };
+}
+
+export type GridClient = ReturnType<typeof gridClient>;

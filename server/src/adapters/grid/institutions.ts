@@ -1,0 +1,52 @@
+import { philippineBank, walletNames, type Destination } from '@family/core';
+import { array, object, string } from 'yup';
+import type { GridClient } from './client';
+import { remembered } from './remembered';
+
+const discoveries = object({
+  data: array(object({ bankName: string().required(), displayName: string().required() })),
+}).required();
+
+export type FindBankName = (to: Destination, signal: AbortSignal) => Promise<string | undefined>;
+
+/**
+ * Grid knows Philippine institutions by name alone. The same number at a similar bank is a
+ * stranger's, so a name must match one listed institution exactly, spelling aside.
+ */
+export function gridInstitutions(
+  grid: GridClient,
+  { bankNames, cacheSeconds }: { bankNames: Record<string, string>; cacheSeconds: number },
+): FindBankName {
+  const listedIn = remembered(cacheSeconds, (currency, signal) =>
+    grid.call('GET /discoveries', discoveries, { signal, query: { country: 'PH', currency } }),
+  );
+
+  return async (to, signal) => {
+    const { data: listed = [] } = await listedIn('PHP', signal);
+    const stated = bankNames[to.walletProvider ?? to.bankCode ?? ''];
+    if (stated) return listed.find(({ bankName }) => bankName === stated)?.bankName;
+
+    const matches = ourNamesFor(to).map((ours) =>
+      listed.filter(({ bankName, displayName }) =>
+        [bankName, displayName].flatMap(readingsOf).includes(bare(ours)),
+      ),
+    );
+    return matches.find(({ length }) => length === 1)?.[0]?.bankName;
+  };
+}
+
+function ourNamesFor({ walletProvider, bankCode }: Destination): string[] {
+  if (walletProvider) return [walletNames[walletProvider]];
+  const bank = philippineBank(bankCode);
+  return [bank?.name, bank?.shortName].filter((name) => name !== undefined);
+}
+
+/** `Bank of the Philippine Islands (BPI)` goes by the whole, and by each part. */
+const readingsOf = (name: string) => [name, ...name.split(/[()]/)].map(bare);
+
+const bare = (name: string) =>
+  name
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/\b(inc|corp|corporation)\b/g, '')
+    .replace(/[^a-z\d]/g, '');

@@ -1,0 +1,66 @@
+import type { WebhookSource } from '../../ports/partner-events';
+import type { BankRails } from '../../ports/payments';
+import type { Rates } from '../../ports/rates';
+import type { Verification } from '../../ports/verification';
+import { gridChallenger } from './challenges';
+import { gridClient, type GridAccess } from './client';
+import { gridCorridors } from './corridors';
+import { gridCustomers } from './customers';
+import { gridIdentity } from './identity';
+import { gridInstitutions } from './institutions';
+import { gridMovements } from './movements';
+import { gridPayouts } from './payouts';
+import { gridReceiving } from './receiving';
+import { gridRecipients } from './recipients';
+import { gridWebhooks } from './webhooks';
+
+export interface GridSettings extends GridAccess {
+  /** In PEM. Grid signs its webhooks with the other half. */
+  webhookPublicKey: string;
+  /** Our own dollar account, `InternalAccount:…`, which pools deposits and funds payouts. */
+  platformAccountId: string;
+  /** What each customer can be paid in. A rail in any other currency is not offered. */
+  currencies?: readonly string[];
+  /** The types of Grid's agreements that people accept at onboarding. */
+  agreements?: readonly string[];
+  /** Grid's `bankName`, by our bank code or wallet, where the two names differ too much to be matched. */
+  bankNames?: Record<string, string>;
+  /** How long rates and the list of institutions are remembered. */
+  cacheSeconds?: number;
+}
+
+/** Lightspark Grid. It posts all its webhooks to one address, so each `readWebhook` reads them all. */
+export function gridPartner(settings: GridSettings): {
+  bankRails: BankRails & WebhookSource;
+  verification: Verification;
+  rates: Rates;
+} {
+  const {
+    platformAccountId,
+    currencies = ['USD', 'EUR', 'USDC'],
+    agreements = ['LIGHTSPARK_END_USER_TERMS'],
+    bankNames = {},
+    cacheSeconds = 30,
+  } = settings;
+  const grid = gridClient(settings);
+  const movements = gridMovements(grid);
+  const { getRate, getPayoutLimits, findCorridorObstacle } = gridCorridors(grid, cacheSeconds);
+  const recipients = gridRecipients(grid, gridInstitutions(grid, { bankNames, cacheSeconds }));
+  const webhooks = gridWebhooks(settings);
+
+  return {
+    bankRails: {
+      ...webhooks,
+      ...gridCustomers(grid, { currencies, agreements }),
+      ...gridReceiving({ grid, movements }, { currencies, platformAccountId }),
+      ...gridPayouts({ movements, recipients }, platformAccountId),
+      ...gridChallenger({ grid, movements }),
+      getPayoutLimits,
+      findObstacle: async (recipient, sourceCents, signal) =>
+        (await recipients.findObstacle(recipient, signal)) ??
+        findCorridorObstacle(recipient.currency, sourceCents, signal),
+    },
+    verification: { ...webhooks, ...gridIdentity(grid) },
+    rates: { getRate },
+  };
+}

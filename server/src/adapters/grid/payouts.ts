@@ -1,0 +1,82 @@
+import type { FailureReason, RecipientDetails } from '@family/core';
+import type { BankRails, PayoutQuote, PayoutStatus } from '../../ports/payments';
+import { onError } from './client';
+import type { Movement, Movements } from './movements';
+import type { Recipients } from './recipients';
+
+const failed = (reason: FailureReason): PayoutStatus => ({ state: 'failed', reason });
+
+/** The refusals that asking again will not change. */
+const finalRefusals = {
+  INVALID_BANK_ACCOUNT: failed('account_not_found'),
+  INVALID_RECEIVER: failed('account_not_found'),
+  VELOCITY_LIMIT_EXCEEDED: failed('recipient_limit'),
+  TRANSACTION_SIZE_LIMIT_EXCEEDED: failed('recipient_limit'),
+  AMOUNT_OUT_OF_RANGE: failed('other'),
+  INVALID_INPUT: failed('other'),
+  MISSING_MANDATORY_USER_INFO: failed('other'),
+  COUNTERPARTY_NOT_ALLOWED: failed('other'),
+  SANCTION_BLOCKED: failed('other'),
+};
+
+export function gridPayouts(
+  { movements, recipients }: { movements: Movements; recipients: Recipients },
+  platformAccountId: string,
+): Pick<BankRails, `${'prepare' | 'create' | 'get'}Payout`> {
+  const quoteTo = (to: string, payout: PayoutQuote, signal: AbortSignal) =>
+    movements.quote(
+      {
+        movementId: payout.transferId,
+        customerId: payout.customerId,
+        from: platformAccountId,
+        to,
+        terms: {
+          lockedCurrencySide: 'RECEIVING',
+          lockedCurrencyAmount: payout.targetMinor,
+          purposeOfPayment: 'FAMILY_SUPPORT',
+          remittanceInformation: payout.reference,
+        },
+      },
+      signal,
+    );
+
+  async function quoteAfresh(
+    payout: PayoutQuote,
+    recipient: RecipientDetails,
+    signal: AbortSignal,
+  ) {
+    const account = await recipients.register(payout.customerId, recipient, signal);
+    if (account.beneficiaryVerificationStatus === 'NOT_MATCHED') return failed('name_mismatch');
+    return payoutStatusOf(await quoteTo(account.id, payout, signal));
+  }
+
+  return {
+    async preparePayout(payout, recipient, signal) {
+      const known = await movements.find(payout.transferId, signal);
+      if (known) return payoutStatusOf(known);
+      // Only here is a refusal a failure, since nothing can have been executed yet.
+      return quoteAfresh(payout, recipient, signal).catch(onError(finalRefusals));
+    },
+
+    async createPayout(payout, recipient, signal) {
+      // Should Grid not list the quote yet, asking for it again brings the same one.
+      async function quoteAgain() {
+        const account = await recipients.register(payout.customerId, recipient, signal);
+        return quoteTo(account.id, payout, signal);
+      }
+      const prepared = (await movements.find(payout.transferId, signal)) ?? (await quoteAgain());
+      return payoutStatusOf(await movements.start(prepared, signal));
+    },
+
+    async getPayout(transferId, signal) {
+      const known = await movements.find(transferId, signal);
+      return known ? payoutStatusOf(known) : { state: 'unstarted' };
+    },
+  };
+}
+
+const payoutStatusOf = ({ state, reason, sentMinor }: Movement): PayoutStatus => ({
+  state,
+  reason,
+  costCents: sentMinor,
+});

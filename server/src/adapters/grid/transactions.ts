@@ -1,0 +1,80 @@
+import type { FailureReason } from '@family/core';
+import { object, string, type InferType } from 'yup';
+import type { PayoutStatus } from '../../ports/payments';
+import { gridId, identified, instant, minorUnits } from './parse';
+
+const amount = object({
+  amount: minorUnits(),
+  currency: object({ code: string().required() }).required(),
+}).optional();
+
+const railDetails = object({
+  paymentRail: string(),
+  bankAccount: object({ accountHolderName: string() }).optional(),
+  addenda: string(),
+  originatorToBeneficiaryInformation: string(),
+  remittanceInformation: string(),
+  network: string(),
+  sourceAddress: string(),
+}).optional();
+
+export const transaction = identified.shape({
+  type: string().required(),
+  status: string().required(),
+  direction: string().required(),
+  customerId: string().required(),
+  platformTransactionId: string(),
+  quoteId: gridId().optional(),
+  source: object({
+    accountId: string(),
+    paymentRail: string(),
+    accountHolderName: string(),
+    remittanceInformation: string(),
+    railDetails,
+  }).optional(),
+  destination: object({ accountId: string() }).required(),
+  sentAmount: amount,
+  receivedAmount: amount,
+  pendingReason: string(),
+  failureReason: string(),
+  updatedAt: instant(),
+});
+
+export type Transaction = InferType<typeof transaction>;
+
+// Quotes and transactions share these. To Grid, PENDING is a quote that nobody has executed.
+const states: Record<string, PayoutStatus['state']> = {
+  CREATED: 'unstarted',
+  PENDING: 'unstarted',
+  PENDING_AUTHORIZATION: 'challenged',
+  PROCESSING: 'pending',
+  COMPLETED: 'completed',
+  FAILED: 'failed',
+  REJECTED: 'failed',
+  REFUNDED: 'failed',
+};
+
+const reasons: Record<string, FailureReason> = {
+  ACCOUNT_INVALID: 'account_not_found',
+  LIMIT_EXCEEDED: 'recipient_limit',
+  QUOTE_EXPIRED: 'not_started',
+  QUOTE_EXECUTION_FAILED: 'not_started',
+  QUOTE_RATE_UNAVAILABLE: 'price_moved',
+  SCA_NOT_COMPLETED: 'not_authorized',
+};
+
+/** A status that we do not know is an unknown outcome, and throws. */
+export function statusOf({
+  status,
+  failureReason = '',
+}: Pick<Transaction, 'status' | 'failureReason'>): PayoutStatus {
+  if (status === 'EXPIRED')
+    return { state: 'failed', reason: reasons[failureReason] ?? 'not_started' };
+  const state = states[status];
+  if (!state) throw new Error('Grid gave a payment a status that we do not know');
+  if (state !== 'failed') return { state };
+  return {
+    state: failureReason === 'PAYOUT_RETURNED' ? 'returned' : 'failed',
+    reason: reasons[failureReason] ?? 'other',
+  };
+}

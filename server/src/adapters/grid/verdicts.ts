@@ -1,0 +1,34 @@
+import type { RejectionReason } from '@family/core';
+import { array, object, string, type InferType } from 'yup';
+import type { IdentityAttempt } from '../../ports/verification';
+import { gridId, instant } from './parse';
+
+export const verification = object({
+  customerId: gridId(),
+  verificationStatus: string().required(),
+  errors: array(object({ type: string().required() })).required(),
+  createdAt: instant().required(),
+  updatedAt: instant(),
+}).required();
+
+// Sanctions and suspected fraud fall under `other`: a person is never told of those.
+const rejections: Record<string, RejectionReason> = {
+  MISSING_FIELD: 'details_missing',
+  INVALID_FIELD: 'details_mismatch',
+  EXPIRED_DOCUMENT: 'document_expired',
+  POOR_QUALITY_DOCUMENT: 'document_unreadable',
+  INCOMPLETE_DOCUMENT: 'document_unreadable',
+  UNREADABLE_DOCUMENT: 'document_unreadable',
+};
+
+/** Some verdicts name only the customer, so that is the attempt's id, and Grid's clock orders them. */
+export function attemptOf(check: InferType<typeof verification>): IdentityAttempt {
+  const { customerId, verificationStatus: status, errors, createdAt, updatedAt } = check;
+  const attempt = { attemptId: customerId, revision: Date.parse(updatedAt ?? createdAt) };
+  if (status === 'APPROVED') return { ...attempt, rejection: null };
+  if (status !== 'REJECTED' && status !== 'RESOLVE_ERRORS') return attempt;
+  return {
+    ...attempt,
+    rejection: errors.map(({ type }) => rejections[type]).find(Boolean) ?? 'other',
+  };
+}

@@ -1,0 +1,81 @@
+import { createPublicKey, verify } from 'node:crypto';
+import { mixed, object, string, type InferType } from 'yup';
+import type { PartnerEvent, WebhookSource } from '../../ports/partner-events';
+import { depositEventOf } from './deposits';
+import { identified, instant, jsonIn, parse } from './parse';
+import { statusOf, transaction, type Transaction } from './transactions';
+import { attemptOf, verification } from './verdicts';
+
+const signatureHeader = object({ s: string().required() }).required();
+
+const envelope = identified.shape({
+  type: string().required(),
+  timestamp: instant().required(),
+  data: mixed(),
+});
+
+/** Grid retries for a week, so age proves nothing. A replay is harmless by its id and its revision. */
+export function gridWebhooks(settings: {
+  webhookPublicKey: string;
+  platformAccountId: string;
+}): WebhookSource {
+  const key = createPublicKey(settings.webhookPublicKey);
+  return {
+    readWebhook({ headers, body }) {
+      const header = headers['x-grid-signature'];
+      if (typeof header !== 'string' || !verify('sha256', body, key, signatureIn(header)))
+        return 'forged';
+      const webhook = parse(envelope, jsonIn(body.toString()), 'webhook');
+      return { id: webhook.id, event: eventOf(webhook, settings.platformAccountId) };
+    },
+  };
+}
+
+/** Grid's published example wraps the base64 in JSON, and its OpenAPI file has it bare. */
+function signatureIn(header: string): Buffer {
+  const wrapped = jsonIn(header);
+  const isWrapped = signatureHeader.isValidSync(wrapped, { strict: true });
+  return Buffer.from(isWrapped ? wrapped.s : header, 'base64');
+}
+
+function eventOf(
+  { type, timestamp, data }: InferType<typeof envelope>,
+  platformAccountId: string,
+): PartnerEvent | undefined {
+  const [subject] = type.split('.');
+  if (subject === 'VERIFICATION') {
+    const { rejection, ...attempt } = attemptOf({
+      updatedAt: timestamp,
+      ...parse(verification, data, type),
+    });
+    return rejection === undefined
+      ? undefined
+      : { type: 'identity.decided', ...attempt, rejection };
+  }
+  if (type === 'CUSTOMER.KYC_APPROVED' || type === 'CUSTOMER.KYC_REJECTED') {
+    return {
+      type: 'identity.decided',
+      attemptId: parse(identified, data, type).id,
+      revision: Date.parse(timestamp),
+      rejection: type === 'CUSTOMER.KYC_APPROVED' ? null : 'other',
+    };
+  }
+  if (subject !== 'INCOMING_PAYMENT' && subject !== 'OUTGOING_PAYMENT') return undefined;
+
+  const payment = parse(transaction, data, type);
+  // A sweep, or the operator topping up. Neither is any customer's money arriving or leaving.
+  if (payment.destination.accountId === platformAccountId) return undefined;
+  if (type.endsWith('.REFUND_FAILED')) {
+    return { type: 'anomaly', what: 'refund_failed', partnerTransactionId: payment.id };
+  }
+  return subject === 'INCOMING_PAYMENT'
+    ? depositEventOf(payment, timestamp)
+    : payoutEventOf(payment);
+}
+
+function payoutEventOf(payment: Transaction): PartnerEvent | undefined {
+  const transferId = payment.platformTransactionId;
+  const { state, reason } = statusOf(payment);
+  if (!transferId || state === 'unstarted' || state === 'challenged') return undefined;
+  return { type: `payout.${state}`, transferId, reason };
+}
