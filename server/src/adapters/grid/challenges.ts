@@ -57,7 +57,10 @@ export function gridChallenger({
         body: { ...proof, factor, challengeId: step },
       });
       if (status !== 'SUCCESS') return 'wrong';
-      if (waiting.state === 'unstarted') return 'passed';
+      if (waiting.state === 'unstarted') {
+        const { state } = await movements.start(waiting, signal);
+        return state === 'challenged' ? quoteCodeSent : 'passed';
+      }
       // Again, so that the code to enter is always the newest text.
       return resendQuoteCode(waiting.quoteId, signal).catch(onError({ 429: quoteCodeSent }));
     }

@@ -45,6 +45,7 @@ export function gridPayouts(
     recipient: RecipientDetails,
     signal: AbortSignal,
   ) {
+    if (await recipients.findObstacle(recipient, signal)) return failed('other');
     const account = await recipients.register(payout.customerId, recipient, signal);
     if (account.beneficiaryVerificationStatus === 'NOT_MATCHED') return failed('name_mismatch');
     return payoutStatusOf(await quoteTo(account.id, payout, signal));

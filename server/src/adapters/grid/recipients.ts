@@ -15,10 +15,8 @@ export function gridRecipients(grid: GridClient, findBankName: FindBankName) {
   async function destinationOf(recipient: RecipientDetails, signal: AbortSignal) {
     if (recipient.currency === 'EUR') return { iban: recipient.iban };
     if (recipient.currency === 'MXN') return { clabeNumber: recipient.clabe };
-    return {
-      bankName: await findBankName(recipient, signal),
-      accountNumber: philippineNumberOf(recipient),
-    };
+    const bankName = await findBankName(recipient, signal);
+    return { bankName, accountNumber: philippineNumberOf(recipient) };
   }
 
   return {

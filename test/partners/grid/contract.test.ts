@@ -1,0 +1,235 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { gridAdapter, standIns } from './partners';
+import { inSpain, newCustomer, newPayout, patiently, recipients } from './samples';
+
+describe.each([
+  ['the stand-ins', standIns],
+  ['the Grid adapter', gridAdapter],
+])('%s', (_name, start) => {
+  let partner, bankRails, verification;
+  beforeAll(async () => {
+    partner = await start();
+    ({ bankRails, verification } = partner);
+  });
+  afterEach(async () => {
+    await partner.letTimeRunOut();
+    await events();
+    expect(partner.violations.splice(0)).toEqual([]);
+  });
+  afterAll(() => partner.close());
+
+  const events = async () =>
+    (await partner.takeWebhooks()).flatMap((webhook) => bankRails.readWebhook(webhook).event ?? []);
+
+  async function registered(changes?) {
+    const customer = newCustomer(changes);
+    return { ...customer, customerId: await bankRails.registerCustomer(customer, patiently()) };
+  }
+
+  async function confirm(person, contact) {
+    await verification.sendContactCode(person.customerId, contact, patiently());
+    const code = await partner.lastCodeTo(person[contact]);
+    return verification.confirmContact(person.customerId, { contact, code }, patiently());
+  }
+
+  async function approved(changes?) {
+    const person = await registered(changes);
+    if (changes === inSpain)
+      for (const contact of ['email', 'phone']) await confirm(person, contact);
+    await verification.submit(person, patiently());
+    await partner.approve(person);
+    await events();
+    return person;
+  }
+
+  async function prepared({ sender, recipient = recipients.wallet } = {}) {
+    const payout = newPayout((await approved(sender)).customerId, recipient);
+    const prepare = () => bankRails.preparePayout(payout, recipient, patiently());
+    await prepare();
+    return {
+      ...payout,
+      challenge: { movementId: payout.transferId, customerId: payout.customerId, step: null },
+      prepare,
+      create: () => bankRails.createPayout(payout, recipient, patiently()),
+      get: () => bankRails.getPayout(payout.transferId, patiently()),
+    };
+  }
+
+  test('registering someone again gives the same id', async () => {
+    const person = await registered();
+    expect(
+      await bankRails.registerCustomer({ ...person, phone: '+12135550199' }, patiently()),
+    ).toBe(person.customerId);
+  });
+
+  test.each([
+    ['approve', null],
+    ['rejectAsExpired', 'document_expired'],
+  ])('a verdict (%s) names its attempt, and is newer than it', async (decide, rejection) => {
+    const person = await registered();
+    const { attemptId, revision, ...onTheSpot } = await verification.submit(person, patiently());
+    expect(onTheSpot).toEqual({});
+    await partner[decide](person);
+    const [verdict] = await events();
+    expect(verdict).toMatchObject({ type: 'identity.decided', attemptId, rejection });
+    expect(verdict.revision).toBeGreaterThan(revision);
+  });
+
+  test('only in the EU must the email and then the phone be confirmed', async () => {
+    const next = ({ customerId }) => verification.findUnconfirmedContact(customerId, patiently());
+    expect(await next(await registered())).toBeNull();
+
+    const jose = await registered(inSpain);
+    for (const contact of ['email', 'phone']) {
+      expect(
+        await verification.confirmContact(
+          jose.customerId,
+          { contact, code: '000000' },
+          patiently(),
+        ),
+      ).toBe(false);
+      expect(await next(jose)).toBe(contact);
+      expect(await confirm(jose, contact)).toBe(true);
+    }
+    expect(await next(jose)).toBeNull();
+  });
+
+  test.each([
+    ['ach_wire', ['accountNumber', 'routingNumber', 'accountType', 'bankName']],
+    ['sepa', ['iban', 'bic', 'reference']],
+    ['spei', ['clabe']],
+    ['usdc', ['walletAddress', 'network']],
+  ])('%s details have %j, and stay the same', async (rail, fields) => {
+    const { customerId } = await approved();
+    const details = await bankRails.issueDetails(rail, customerId, patiently());
+    expect(fields.filter((field) => !details[field])).toEqual([]);
+    expect(await bankRails.issueDetails(rail, customerId, patiently())).toEqual(details);
+  });
+
+  test.each([
+    ['ach', 740_00, 'USD', 740_00],
+    ['wire', 12_34, 'USD', 12_34],
+    ['sepa', 100_00, 'EUR', 108_00],
+    ['spei', 1_725_00, 'MXN', 100_00],
+    ['usdc', 85_250_000, 'USDC', 85_25],
+  ])(
+    'a deposit by %s lands and is swept once, and the sweep is no deposit',
+    async (rail, minor, currency, pooledCents) => {
+      const person = await approved();
+      const { customerId } = person;
+      await partner.payIn(person, { rail, amountMinor: minor, sender: 'Harbor Clinic' });
+      const [landed] = await events();
+      expect(landed).toMatchObject({
+        type: 'deposit.landed',
+        state: 'completed',
+        customerId,
+        rail,
+      });
+      expect(landed).toMatchObject({
+        originalMinor: minor,
+        originalCurrency: currency,
+        sender: 'Harbor Clinic',
+      });
+
+      const sweep = { ...landed, movementId: randomUUID(), minor, currency };
+      expect(await bankRails.sweepDeposit(sweep, patiently())).toEqual({
+        state: 'completed',
+        pooledCents,
+      });
+      expect(await bankRails.sweepDeposit(sweep, patiently())).toEqual({
+        state: 'completed',
+        pooledCents,
+      });
+      expect(await events()).toEqual([]);
+    },
+  );
+
+  test('a webhook that was altered, or is unsigned, is forged', async () => {
+    await partner.payIn(await approved(), { rail: 'ach', amountMinor: 100_00 });
+    const [{ headers, body }] = await partner.takeWebhooks();
+    const altered = Buffer.from(String(body).replace(':10000', ':90000'));
+    for (const port of [bankRails, verification]) {
+      expect(port.readWebhook({ headers, body: altered })).toBe('forged');
+      expect(port.readWebhook({ headers: {}, body })).toBe('forged');
+    }
+  });
+
+  test.each([
+    ['PHP', '56.400000'],
+    ['MXN', '17.250000'],
+    ['EUR', '0.925926'],
+  ])('%s has a rate of six places, and a minimum', async (currency, rate) => {
+    expect(await partner.rates.getRate('USD', currency, patiently())).toBe(rate);
+    expect((await bankRails.getPayoutLimits(currency, patiently())).minMinor).toBeGreaterThan(0);
+  });
+
+  test('an unlisted bank is an obstacle', async () => {
+    const recipient = { ...recipients.bank, bankCode: 'ZARUPHM1XXX' };
+    expect(await bankRails.findObstacle(recipient, 100_00, patiently())).toEqual({
+      code: 'institution_unlisted',
+    });
+  });
+
+  test.each(Object.entries(recipients))(
+    'a payout to a %s starts once, however often asked',
+    async (_kind, recipient) => {
+      expect(await bankRails.findObstacle(recipient, 100_00, patiently())).toBeNull();
+      const { transferId, prepare, create, get } = await prepared({ recipient });
+      expect(await prepare()).toEqual({ state: 'unstarted', costCents: 100_00 });
+      expect(await events()).toEqual([]);
+
+      expect([await create(), await create()]).toMatchObject([
+        { state: 'pending' },
+        { state: 'pending' },
+      ]);
+      await partner.completePayout(transferId);
+      expect([await get(), await create()]).toMatchObject([
+        { state: 'completed' },
+        { state: 'completed' },
+      ]);
+      await partner.returnPayout(transferId);
+      expect(await get()).toMatchObject({ state: 'returned' });
+      expect(await events()).toMatchObject(
+        ['pending', 'completed', 'returned'].map((state) => ({
+          type: `payout.${state}`,
+          transferId,
+        })),
+      );
+    },
+  );
+
+  test('a payout that is not started in time fails, and can then never start', async () => {
+    const { transferId, create } = await prepared();
+    await partner.letTimeRunOut();
+    expect(await create()).toMatchObject({ state: 'failed', reason: 'not_started' });
+    expect(await events()).toEqual([{ type: 'payout.failed', transferId, reason: 'not_started' }]);
+  });
+
+  test('in the EU a payout waits until every texted code is given', async () => {
+    const { challenge, create, get } = await prepared({ sender: inSpain });
+    const answer = (sent, code) =>
+      bankRails.answerChallenge(
+        { ...challenge, ...sent },
+        { code, ip: '203.0.113.7' },
+        patiently(),
+      );
+    expect(await create()).toMatchObject({ state: 'challenged' });
+
+    let outcome = await bankRails.resendChallenge(challenge, patiently());
+    while (typeof outcome === 'object') {
+      expect(await get()).toMatchObject({ state: 'challenged' });
+      outcome = await answer(outcome, await partner.lastCodeTo(inSpain.phone));
+    }
+    expect(outcome).toBe('passed');
+    expect(await get()).toMatchObject({ state: 'pending' });
+  });
+
+  test('an unanswered challenge fails its payout', async () => {
+    const { challenge, create, get } = await prepared({ sender: inSpain });
+    await create();
+    await partner.letTimeRunOut();
+    expect(await get()).toMatchObject({ state: 'failed', reason: 'not_authorized' });
+    expect(await bankRails.resendChallenge(challenge, patiently())).toBe('over');
+  });
+});

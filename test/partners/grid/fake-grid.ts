@@ -1,0 +1,113 @@
+import { randomInt } from 'node:crypto';
+import { specification } from '../specification';
+import { fakeAccounts } from './fake/accounts';
+import { fakeCustomers } from './fake/customers';
+import { fakeDeposits } from './fake/deposits';
+import { executingRoutes } from './fake/executing';
+import { serve } from './fake/http';
+import { fakeQuotes } from './fake/quotes';
+import { createOutbox } from './fake/webhooks';
+
+export const usualConditions = () => ({
+  minorPerCent: { USD: 1, USDC: 10_000, PHP: 56.4, MXN: 17.25, EUR: 1 / 1.08 },
+  feeCents: 0,
+  maxSendingAmount: 100_000_00,
+  corridorStatus: 'OPEN',
+  banks: ['BDO Network Bank', 'BDO Unibank, Inc.', 'Bank of the Philippine Islands (BPI)', 'GCash'],
+  nameCheck: 'MATCHED',
+  largestPage: 100,
+  // Grid's OpenAPI file leaves these three open, so they are tried both ways.
+  listsUnexecuted: true,
+  loginComesFirst: false,
+  furtherChallenges: 0,
+});
+
+/**
+ * Grid on loopback, written from its OpenAPI file. Its controls take our own ids for people and
+ * transfers, and resolve once their webhooks have been posted to `webhookUrl`.
+ */
+export async function startFakeGrid({ webhookUrl } = {}) {
+  const spec = specification('grid');
+  let lastMs = 0;
+  const now = () => new Date((lastMs = Math.max(lastMs + 1, Date.now()))).toISOString();
+  const webhooks = createOutbox({ spec, now, webhookUrl });
+  const conditions = usualConditions();
+  const { routes: accountRoutes, pool, ...accounts } = fakeAccounts({ now, conditions });
+  const state = {
+    ...accounts,
+    now,
+    conditions,
+    emit: webhooks.emit,
+    codes: oneTimeCodes(),
+    customers: new Map(),
+    transactions: new Map(),
+  };
+
+  const people = fakeCustomers(state);
+  const deposits = fakeDeposits(state);
+  const { routes: quoteRoutes, quotes, quoteFor, move } = fakeQuotes(state);
+  const { baseUrl, ...http } = await serve(
+    {
+      ...accountRoutes,
+      ...people.routes,
+      ...quoteRoutes,
+      ...executingRoutes({ ...state, quotes, move }),
+    },
+    { spec, credentials: 'sample-id:sample-secret', afterReply: webhooks.deliver },
+  );
+
+  const customerOf = (userId) =>
+    [...state.customers.values()].find((each) => each.platformCustomerId === userId);
+  const control =
+    (act) =>
+    async (...given) => {
+      const result = act(...given);
+      await webhooks.deliver();
+      return result;
+    };
+
+  return {
+    ...http,
+    /** For `gridPartner`. */
+    settings: {
+      baseUrl,
+      clientId: 'sample-id',
+      clientSecret: 'sample-secret',
+      webhookPublicKey: webhooks.publicKey,
+      platformAccountId: pool.id,
+    },
+    violations: spec.violations,
+    conditions,
+    webhooks,
+    customerOf,
+    /** The platform's account, which starts with $10,000. */
+    pooledCents: () => pool.minor,
+    /** To an email address or a phone number, oldest first. */
+    codesSentTo: state.codes.sentTo,
+
+    approveIdentity: control((userId) => people.decide(customerOf(userId))),
+    rejectIdentity: control((userId, errorType) => people.decide(customerOf(userId), errorType)),
+    /** Takes `{ amountMinor, rail?, sender?, memo?, status? }`, and gives the deposit's id. */
+    payIn: control((userId, payment) => deposits.payIn(customerOf(userId), payment)),
+    changeDeposit: control(deposits.change),
+    completePayout: control((transferId) => move(quoteFor(transferId), 'COMPLETED')),
+    returnPayout: control((transferId) => move(quoteFor(transferId), 'FAILED', 'PAYOUT_RETURNED')),
+    failPayout: control((transferId, reason) => move(quoteFor(transferId), 'FAILED', reason)),
+    /** Ends every quote that is waiting to be executed or authorised. */
+    expireQuotes: control(() => {
+      for (const quote of quotes.values()) {
+        if (quote.status === 'PENDING') move(quote, 'EXPIRED');
+        if (quote.scaChallenge) move(quote, 'FAILED', 'SCA_NOT_COMPLETED');
+      }
+    }),
+  };
+}
+
+function oneTimeCodes() {
+  const sent = [];
+  return {
+    send: (purpose, to) => sent.push({ purpose, to, code: String(randomInt(100_000, 1_000_000)) }),
+    isRight: (purpose, code) => sent.findLast((each) => each.purpose === purpose)?.code === code,
+    sentTo: (address) => sent.filter(({ to }) => to === address).map(({ code }) => code),
+  };
+}

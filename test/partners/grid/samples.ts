@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { sampleIdentity } from '@family/dev';
+
+export const patiently = () => AbortSignal.timeout(30_000);
+
+export const inSpain = {
+  country: 'ES',
+  address: { line1: 'Calle de Muestra 3', city: 'Madrid', postalCode: '28001' },
+  phone: '+34612345678',
+  taxId: 'X1234567L',
+};
+
+export const newCustomer = (changes = {}) => ({
+  ...sampleIdentity,
+  userId: randomUUID(),
+  email: `${randomUUID()}@example.com`,
+  consent: { at: new Date('2026-12-01T10:00:00Z'), ip: '203.0.113.7' },
+  ...changes,
+});
+
+const name = 'Luzviminda Santos';
+
+export const recipients = {
+  wallet: {
+    name,
+    country: 'PH',
+    currency: 'PHP',
+    walletProvider: 'gcash',
+    mobile: '+639175554567',
+  },
+  bank: {
+    name,
+    country: 'PH',
+    currency: 'PHP',
+    bankCode: 'BNORPHMMXXX',
+    accountNumber: '0000552086',
+  },
+  clabe: { name, country: 'MX', currency: 'MXN', clabe: '012180000000048213' },
+  iban: { name, country: 'ES', currency: 'EUR', iban: 'ES8999990001410000007310' },
+};
+
+/** Our quote for $100, at the bundled rates. */
+export const newPayout = (customerId, { currency } = recipients.wallet) => ({
+  transferId: randomUUID(),
+  customerId,
+  sourceCents: 100_00,
+  targetCurrency: currency,
+  targetMinor: { PHP: 5_640_00, MXN: 1_725_00, EUR: 92_59 }[currency],
+  rail: { PHP: 'instapay', MXN: 'spei', EUR: 'sepa' }[currency],
+  reference: 'FA7K2M9Q',
+});

@@ -1,0 +1,63 @@
+import { readFileSync } from 'node:fs';
+import { inspect } from 'node:util';
+import { gridPartner } from '@family/server';
+import { expect, test } from 'vitest';
+import { hasSpecifications } from '../specification';
+import { newSigner } from './fake/webhooks';
+
+const readerFor = (webhookPublicKey) =>
+  gridPartner({
+    baseUrl: 'http://127.0.0.1',
+    clientId: '',
+    clientSecret: '',
+    platformAccountId: '',
+    webhookPublicKey,
+  }).bankRails;
+
+const { publicKey, sign } = newSigner();
+const reader = readerFor(publicKey);
+const ping = { id: 'Webhook:1', type: 'TEST', timestamp: '2027-01-01T00:00:00Z', data: {} };
+
+test.runIf(hasSpecifications)("Grid's published signature verifies, for its own body alone", () => {
+  const { publicKeyPem, rawBody, signatureHeader } = JSON.parse(
+    readFileSync(`${process.env.PARTNER_SPECS}/grid/webhook-test-vector.json`, 'utf8'),
+  );
+  const read = (text) =>
+    readerFor(publicKeyPem).readWebhook({
+      headers: { 'x-grid-signature': signatureHeader },
+      body: Buffer.from(text),
+    });
+  expect(read(rawBody)).toEqual({ id: JSON.parse(rawBody).id });
+  expect(read(`${rawBody} `)).toBe('forged');
+});
+
+test('a signature is also read when it comes as bare base64', () => {
+  const { headers, body } = sign(ping);
+  const bare = JSON.parse(headers['x-grid-signature']).s;
+  expect(reader.readWebhook({ headers: { 'x-grid-signature': bare }, body })).toEqual({
+    id: 'Webhook:1',
+  });
+});
+
+test.each([
+  '',
+  'null',
+  '{',
+  '{"s":7}',
+  '{"s":""}',
+  '{"s":"AAAA"}',
+  newSigner().sign(ping).headers['x-grid-signature'],
+])('signature %# is forged', (signature) => {
+  expect(reader.readWebhook({ ...sign(ping), headers: { 'x-grid-signature': signature } })).toBe(
+    'forged',
+  );
+});
+
+test('a true webhook that we cannot read throws, so that it comes again, and quotes nobody', async () => {
+  const webhook = sign({ ...ping, type: 'CUSTOMER.KYC_APPROVED', data: { id: 'Maria Santos' } });
+  const error = await Promise.resolve()
+    .then(() => reader.readWebhook(webhook))
+    .catch((thrown) => thrown);
+  expect(error.message).toBe("Grid's CUSTOMER.KYC_APPROVED has an unexpected id");
+  expect(inspect(error, { showHidden: true, depth: null })).not.toContain('Santos');
+});
