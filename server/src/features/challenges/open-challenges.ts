@@ -41,7 +41,12 @@ export const openChallengesOf = (db: Database, userId: string) =>
     .where((eb) =>
       eb.or([
         eb('transactions.id', '=', eb.ref('challenges.id')).and('about', '=', 'deposit'),
-        eb.and({ type: 'send', cancelRequested: false, status: 'active' }),
+        eb.and({
+          type: 'send',
+          'transfers.state': 'pending',
+          cancelRequested: false,
+          status: 'active',
+        }),
       ]),
     )
     .orderBy('seq');
