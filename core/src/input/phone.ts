@@ -10,5 +10,6 @@ export function parsePhone(text: string, home = ''): Parsed<'phone_invalid'> {
   return number?.isValid() && !number.ext ? accept(number.number) : reject('phone_invalid');
 }
 
+/** Grouped by spaces that keep it on one line. */
 export const formatPhone = (phone: string) =>
-  parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+  parsePhoneNumberFromString(phone)?.formatInternational().replaceAll(' ', '\u00a0') ?? phone;
