@@ -41,6 +41,7 @@ const fitsEveryRoute = {
   ...invitation(),
   rail: 'sepa',
   cardPin: '7391',
+  code: '583016',
   challenge: { wallet: 'google' },
   timeZone: 'Asia/Manila',
   on: true,

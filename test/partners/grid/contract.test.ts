@@ -22,6 +22,9 @@ describe.each([
   const events = async () =>
     (await partner.takeWebhooks()).flatMap((webhook) => bankRails.readWebhook(webhook).event ?? []);
 
+  const unconfirmed = ({ customerId }) =>
+    verification.findUnconfirmedContact(customerId, patiently());
+
   async function registered(changes?) {
     const customer = newCustomer(changes);
     return { ...customer, customerId: await bankRails.registerCustomer(customer, patiently()) };
@@ -77,8 +80,7 @@ describe.each([
   });
 
   test('only in the EU must the email and then the phone be confirmed', async () => {
-    const next = ({ customerId }) => verification.findUnconfirmedContact(customerId, patiently());
-    expect(await next(await registered())).toBeNull();
+    expect(await unconfirmed(await registered())).toBeNull();
 
     const jose = await registered(inSpain);
     for (const contact of ['email', 'phone']) {
@@ -89,10 +91,10 @@ describe.each([
           patiently(),
         ),
       ).toBe(false);
-      expect(await next(jose)).toBe(contact);
+      expect(await unconfirmed(jose)).toBe(contact);
       expect(await confirm(jose, contact)).toBe(true);
     }
-    expect(await next(jose)).toBeNull();
+    expect(await unconfirmed(jose)).toBeNull();
   });
 
   test.each([

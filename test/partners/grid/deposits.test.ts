@@ -4,6 +4,8 @@ import { startServerOnGrid } from './server-on-grid';
 
 const { grid, services, advance, person, watchBooks, post } = await startServerOnGrid();
 
+const flags = () => services.db.selectFrom('operatorFlags').select(['flag', 'cents']).execute();
+
 test('dollars are credited at once, and then pooled', async () => {
   const maria = await person();
   const moved = await watchBooks();
@@ -80,7 +82,6 @@ test('a deposit under review is held, outside the balance and the pool', async (
 });
 
 test('a return after pooling is debited and flagged, and reinstating it pools nothing more', async () => {
-  const flags = () => services.db.selectFrom('operatorFlags').select(['flag', 'cents']).execute();
   const maria = await person();
   const moved = await watchBooks();
   const id = await maria.receive({ amountMinor: 100_00 });

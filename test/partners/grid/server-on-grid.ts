@@ -112,16 +112,17 @@ export async function startServerOnGrid() {
     return entries.reduce((sum, { amountCents }) => sum + amountCents, 0);
   }
 
+  const readBooks = async () => [
+    grid.pooledCents(),
+    await book('bank_partner'),
+    await book('exchange'),
+  ];
+
   /** Gives a function that says how far our account at Grid, and our books, have moved since. */
   async function watchBooks() {
-    const read = async () => [
-      grid.pooledCents(),
-      await book('bank_partner'),
-      await book('exchange'),
-    ];
-    const before = await read();
+    const before = await readBooks();
     return async () => {
-      const [atGrid, bankPartner, exchange] = (await read()).map(
+      const [atGrid, bankPartner, exchange] = (await readBooks()).map(
         (cents, place) => cents - before[place],
       );
       return { atGrid, bankPartner, exchange };

@@ -4,10 +4,11 @@ const someEuCountries = ['DE', 'ES', 'FR', 'IT'];
 
 export const BLURRED_PHOTO = '/9j/blur';
 
+const shown = ({ identifier: _writeOnly, ...customer }) => customer;
+
 export function fakeCustomers({ now, emit, codes, conditions, customers, openAccounts }) {
   const documents = [];
   const verifications = new Map();
-  const shown = ({ identifier: _writeOnly, ...customer }) => customer;
 
   const contactRoutes = (contact, field) => ({
     [`POST /customers/:id/verify-${contact}`]: ({ id }) => {
