@@ -1,5 +1,3 @@
-import { decimalsOf, type Currency } from './currency';
-
 /** Units of another currency per dollar, as an exact decimal with six places: `56.400000`. */
 export type Rate = string;
 
@@ -17,32 +15,17 @@ export function sourceCentsFor(targetMinor: number, rate: Rate): number {
 }
 
 /** The rate at which `sourceCents` buy `targetMinor`. */
-export function rateBetween(sourceCents: number, targetMinor: number): Rate {
-  const millionths = divideHalfEven(BigInt(targetMinor) * MILLION, BigInt(sourceCents));
+export function rateBetween(sourceCents: number, targetMinor: number, targetDecimals = 2): Rate {
+  const millionths = divideHalfEven(
+    BigInt(targetMinor) * 100n * MILLION,
+    BigInt(sourceCents) * 10n ** BigInt(targetDecimals),
+  );
   return `${millionths / MILLION}.${String(millionths % MILLION).padStart(6, '0')}`;
 }
 
 /** Millionths of a dollar, as rewards accrue in and USDC is counted in, rounded down to cents. */
 export function centsForMicros(micros: number): number {
   return toSafeInteger(BigInt(micros) / MICROS_PER_CENT);
-}
-
-/** The rate at which so many cents were that much of another currency, or null if either is too small to tell. */
-export function rateBetween(
-  cents: number,
-  { minor, currency }: { minor: number; currency: Currency },
-): Rate | null {
-  const millionths =
-    cents &&
-    divideHalfEven(
-      BigInt(minor) * 100n * MILLION,
-      BigInt(cents) * 10n ** BigInt(decimalsOf(currency)),
-    );
-  return millionths
-    ? String(millionths)
-        .padStart(7, '0')
-        .replace(/\d{6}$/, '.$&')
-    : null;
 }
 
 /** The rate as people see it, to four places. */

@@ -2,12 +2,14 @@ import { isCountry } from '@family/core';
 import { existsSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { array, number, object, string, ValidationError, type InferType } from 'yup';
-import { defaultSettings, type Settings } from '../services';
+import { defaultSettings } from '../services';
 /** The settings are wrong. The message names every one that is. */
 export class BadSettings extends Error {}
 
+const MISSING = '${path} is missing';
+
 const optional = () => string().trim();
-const required = () => optional().required('${path} is missing');
+const required = () => optional().required(MISSING);
 const whole = (usual: number) =>
   number().typeError('${path} must be a whole number').integer().min(0).default(usual);
 const port = (usual: number) => whole(usual).max(65_535);
@@ -39,7 +41,7 @@ const environment = object({
         ),
   ),
   TLS_KEY_FILE: file().when(['TRUSTED_PROXIES', 'TLS_CERT_FILE'], ([proxies, cert], path) =>
-    proxies && !cert ? path : path.required('${path} is missing'),
+    proxies && !cert ? path : path.required(MISSING),
   ),
   TRUSTED_PROXIES: list().test(
     'ranges',
@@ -53,15 +55,33 @@ const environment = object({
   MAIL_FROM: required(),
   EXPO_ACCESS_TOKEN: optional(),
 
+  LITHIC_URL: address('https'),
+  LITHIC_API_KEY: required(),
+  LITHIC_WEBHOOK_SECRET: required(),
+  LITHIC_AUTHORIZATION_SECRET: required(),
+  LITHIC_PIN_KEY_FILE: file().required(MISSING),
+  GRID_URL: address('https'),
+  GRID_CLIENT_ID: required(),
+  GRID_CLIENT_SECRET: required(),
+  GRID_WEBHOOK_KEY_FILE: file().required(MISSING),
+  GRID_PLATFORM_ACCOUNT: required(),
+  GRID_TERMS_URL: address('https'),
+  GRID_CURRENCIES: list(),
+  GRID_AGREEMENTS: list(),
+  GRID_BANK_NAMES: optional(),
+
   PROVIDER_NAME: required(),
   PARTNER_BANK: required(),
   SUPPORT_EMAIL: required().email(),
   SUPPORT_PHONE: required(),
   REGULATOR: required(),
   SEND_FEE_CENTS: whole(defaultSettings.sendFeeCents),
+  PRICE_TOLERANCE_CENTS: whole(defaultSettings.priceToleranceCents),
+  PRICE_TOLERANCE_BASIS_POINTS: whole(defaultSettings.priceToleranceBasisPoints),
   RETENTION_YEARS: whole(defaultSettings.retentionYears),
+  // The sanctioned ones, and those where Lithic issues no cards.
   UNSUPPORTED_COUNTRIES: list()
-    .default(defaultSettings.unsupportedCountries)
+    .default([...defaultSettings.unsupportedCountries, 'BY', 'RU', 'SD', 'SY', 'UA'])
     .test('countries', '${path} must list country codes such as CU', (codes) =>
       codes.every(isCountry),
     ),
@@ -69,7 +89,7 @@ const environment = object({
   APPLE_APP_ID: optional(),
   ANDROID_PACKAGE: optional(),
   ANDROID_CERT_SHA256: list().when('ANDROID_PACKAGE', ([name], prints) =>
-    name ? prints.required('${path} is missing') : prints,
+    name ? prints.required(MISSING) : prints,
   ),
 });
 
@@ -93,27 +113,3 @@ export function readEnvironment(variables: Record<string, string | undefined>): 
     );
   }
 }
-
-/** A database on another machine is reached over verified TLS, unless its address chooses an `sslmode`. */
-export function databaseUrlOf({ DATABASE_URL }: Pick<Environment, 'DATABASE_URL'>): string {
-  const url = new URL(DATABASE_URL);
-  const host = url.searchParams.get('host') ?? decodeURIComponent(url.hostname);
-  const isLocal = /^(|\/.*|localhost|127(\.\d+){3}|\[::1\])$/.test(host);
-  if (!isLocal && !url.searchParams.has('sslmode')) url.searchParams.set('sslmode', 'verify-full');
-  return url.href;
-}
-
-export const settingsOf = (env: Environment): Settings => ({
-  ...defaultSettings,
-  secret: env.SECRET,
-  appUrl: new URL(env.APP_URL).origin,
-  trustedProxies: env.TRUSTED_PROXIES,
-  providerName: env.PROVIDER_NAME,
-  partnerBank: env.PARTNER_BANK,
-  supportEmail: env.SUPPORT_EMAIL,
-  supportPhone: env.SUPPORT_PHONE,
-  regulator: env.REGULATOR,
-  sendFeeCents: env.SEND_FEE_CENTS,
-  retentionYears: env.RETENTION_YEARS,
-  unsupportedCountries: env.UNSUPPORTED_COUNTRIES,
-});

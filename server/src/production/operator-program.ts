@@ -10,7 +10,6 @@ import { reconcile } from '../features/operators/reconcile';
 import { recordRepayment } from '../features/operators/record-repayment';
 import { restoreAccess } from '../features/operators/restore-access';
 import { decideEvent, retryTransfer } from '../features/operators/retry';
-import { offerPaydayPlans } from '../features/plans/offer-plans';
 import { decideHeldDeposit } from '../features/receiving/decide-held-deposit';
 import { audit } from '../ledger/audit';
 import type { Services } from '../services';
@@ -75,6 +74,7 @@ export function operatorProgram({ operator, connect, print }: Terminal): Command
     ['held_deposits', 'Deposits that wait for a decision'],
     ['stuck_transfers', 'Transfers still open after 15 minutes'],
     ['unmatched_events', 'Partner events that match nothing, or contradict our books'],
+    ['stuck_sweeps', 'Deposits that could not be pooled, or were taken back afterwards'],
     ['money_owed', 'Money of people who have left'],
   ] as const;
   for (const [queue, about] of queues) {
@@ -102,7 +102,7 @@ export function operatorProgram({ operator, connect, print }: Terminal): Command
       .argument('<deposit>', 'its id', anId)
       .action((id: string, by: Operator) =>
         onTheRecord(connect(), by, { act: name, subject: id }, (tx) =>
-          decideHeldDeposit(tx, connect().clock, { id, state }, offerPaydayPlans),
+          decideHeldDeposit(tx, connect().clock, { id, state }),
         ).then(done),
       );
   }

@@ -1,4 +1,4 @@
-import { fold, nameOfOurOwn, rateBetween } from '@family/core';
+import { decimalsOf, fold, nameOfOurOwn, rateBetween } from '@family/core';
 import { referenceOf } from '../../ledger/reference';
 import { dayOf } from '../../platform/days';
 import type { Words } from '../../platform/words';
@@ -22,7 +22,10 @@ export function lineOf(entry: Entry, timeZone: string, { t }: Words) {
     reference: referenceOf(entry.refId),
     note: entry.note ?? entry.memo ?? '',
     original,
-    rate: original && (entry.rate ?? rateBetween(Math.abs(amountCents), original)),
+    rate:
+      original &&
+      (entry.rate ??
+        rateBetween(Math.abs(amountCents), original.minor, decimalsOf(original.currency))),
     amountCents,
     balanceCents,
   };

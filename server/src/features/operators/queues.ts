@@ -52,8 +52,13 @@ export const queuesOf = ({ db, clock }: Services) => ({
     .where('answeredAt', 'is', null)
     .orderBy('dueOn'),
 
+  stuck_sweeps: db
+    .selectFrom('operatorFlags')
+    .select(['id as depositId', 'flag', 'cents'])
+    .where('flag', 'in', ['stuck_sweep', 'reversed_after_sweep']),
+
   money_owed: db
     .selectFrom('operatorFlags')
     .select(['id as accountId', 'flag', 'cents'])
-    .where('cents', 'is not', null),
+    .where('flag', 'in', ['money_in_closed_account', 'owed_to_customer']),
 });

@@ -9,7 +9,7 @@ import { transferById } from '../transfers/transfer-rows';
 import { onTheRecord, type Operator } from './on-the-record';
 
 const agreeing: Record<TransferState, PayoutStatus['state'][]> = {
-  pending: ['unstarted'],
+  pending: ['unstarted', 'challenged'],
   processing: ['pending'],
   completed: ['completed'],
   failed: ['failed', 'returned'],
@@ -38,7 +38,7 @@ export async function reconcile(services: Services, by: Operator, days: number) 
     for (const { id, state: ours } of page) {
       const status = await payments.getPayout(id, timeLimit()).catch(() => null);
       if (status && agreeing[ours].includes(status.state)) continue;
-      if (status && status.state !== 'unstarted') {
+      if (status && status.state !== 'unstarted' && status.state !== 'challenged') {
         const report = { ...status, state: status.state, transferId: id };
         await onTheRecord(services, by, { act: 'reconcile', subject: id }, (tx) =>
           applyPayoutReport(tx, clock, report),

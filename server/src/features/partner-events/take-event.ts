@@ -8,7 +8,6 @@ import type { PartnerEvent } from '../../ports/partner-events';
 import type { Services } from '../../services';
 import { applyPurchaseEvent } from '../cards/apply-purchase-event';
 import { applyIdentityEvent } from '../identity/apply-identity-event';
-import { offerPaydayPlans } from '../plans/offer-plans';
 import { applyDepositEvent } from '../receiving/apply-deposit-event';
 import { applyLandedDeposit } from '../receiving/apply-landed-deposit';
 import { applyPayoutReport } from '../transfers/apply-payout-report';
@@ -80,8 +79,7 @@ const payoutStates = {
 
 function apply(tx: Tx, clock: Clock, event: PartnerEvent): Promise<boolean> {
   if (event.type === 'identity.decided') return applyIdentityEvent(tx, clock, event);
-  if (event.type === 'deposit.updated')
-    return applyDepositEvent(tx, clock, event, offerPaydayPlans);
+  if (event.type === 'deposit.updated') return applyDepositEvent(tx, clock, event);
   if (event.type === 'deposit.landed') return applyLandedDeposit(tx, clock, event);
   if (event.type === 'anomaly') return Promise.resolve(false);
   if (event.type === 'purchase.updated') return applyPurchaseEvent(tx, clock, event);

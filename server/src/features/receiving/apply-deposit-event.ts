@@ -10,11 +10,7 @@ import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
 import type { DepositEvent } from '../../ports/partner-events';
 import { notify, type Notice } from '../notifications/notify';
-
-export type OnFirstCredit = (
-  tx: Tx,
-  credit: { accountId: string; cents: number; now: Date },
-) => Promise<void>;
+import { offerPaydayPlans } from '../plans/offer-plans';
 
 type Report = Omit<DepositEvent, 'type' | 'customerId'>;
 
@@ -22,7 +18,6 @@ interface Circumstances {
   known: Selectable<Deposits> | undefined;
   holder: { accountId: string; userId: string };
   now: Date;
-  onFirstCredit: OnFirstCredit;
 }
 
 const stateOfFirstRow = {
@@ -40,7 +35,6 @@ export async function applyDepositEvent(
   tx: Tx,
   clock: Clock,
   event: DepositEvent,
-  onFirstCredit: OnFirstCredit,
 ): Promise<boolean> {
   const holder = await tx
     .selectFrom('accounts')
@@ -60,7 +54,7 @@ export async function applyDepositEvent(
   if (known && known.accountId !== holder.accountId) return false;
   if (known && known.revision >= event.revision) return true;
 
-  await moveDeposit(tx, event, { known, holder, now, onFirstCredit });
+  await moveDeposit(tx, event, { known, holder, now });
   return true;
 }
 
@@ -68,7 +62,7 @@ export async function applyDepositEvent(
 export async function moveDeposit(
   tx: Tx,
   event: Report,
-  { known, holder, now, onFirstCredit }: Circumstances,
+  { known, holder, now }: Circumstances,
 ): Promise<void> {
   const id = known?.id ?? randomUUID();
   const row = firstRow(event, { ...holder, id });
@@ -112,7 +106,7 @@ export async function moveDeposit(
     ...holder,
     notices: noticesOf(cents, event.sender, now),
   });
-  if (creditedBefore === null && cents > 0) await onFirstCredit(tx, { ...holder, cents, now });
+  if (creditedBefore === null && cents > 0) await offerPaydayPlans(tx, { ...holder, cents, now });
 }
 
 /** The row that follows the deposit until it is first credited, and from then on never changes. */

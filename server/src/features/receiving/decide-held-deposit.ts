@@ -2,14 +2,13 @@ import { depositRails, refuse } from '@family/core';
 import { lockAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
-import { moveDeposit, type OnFirstCredit } from './apply-deposit-event';
+import { moveDeposit } from './apply-deposit-event';
 
 /** An operator's word on a held deposit. It stands until the partner says something newer. */
 export async function decideHeldDeposit(
   tx: Tx,
   clock: Clock,
   { id, state }: { id: string; state: 'completed' | 'reversed' },
-  onFirstCredit: OnFirstCredit,
 ): Promise<void> {
   const row =
     (await tx.selectFrom('transactions').selectAll().where('id', '=', id).executeTakeFirst()) ??
@@ -34,6 +33,5 @@ export async function decideHeldDeposit(
     known,
     holder: { accountId: row.accountId, userId: row.userId },
     now: clock.now(),
-    onFirstCredit,
   });
 }
