@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/notice';
 import { useAccount, useMay, useMembership } from '../account/use-account';
-import { SupportNotice } from '../account/support-notice';
 import { ChallengeNotices } from '../challenges/challenge-notices';
 import { OfflineNotice } from '../connection/notices';
 import { LimitRequests } from '../family/limit-requests';
+import { SupportNotice } from '../help/ways-to-help';
 import { DuePlans } from '../plans/due-plans';
 
 /** Whatever needs the person's attention, above the rest of Home. */
