@@ -2,7 +2,10 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,server,mobile}/src/**/*.test.ts', 'test/{api,build,partners}/**/*.test.ts'],
+    include: [
+      '{core,server,mobile}/src/**/*.test.ts',
+      'test/{api,build,partners,production}/**/*.test.ts',
+    ],
     isolate: false,
     // Each test server takes about 20 of the 100 connections that PostgreSQL allows by default.
     maxWorkers: 3,

@@ -6,6 +6,7 @@ import { insistOnTls } from './production/insist-on-tls';
 import { createMonitor } from './production/metrics';
 import { serveAppLinks } from './production/serve-app-links';
 import { serveWebApp } from './production/serve-web-app';
+import { realSurroundings } from './production/surroundings';
 
 // The production server: `npm start`.
 
@@ -22,9 +23,10 @@ async function start(env: Environment) {
   serveAppLinks(http, env);
   await serveWebApp(http);
 
-  await monitor.listen({ host: env.METRICS_HOST, port: env.METRICS_PORT });
-  await http.listen({ host: env.HOST, port: env.PORT });
+  const monitorUrl = await monitor.listen({ host: env.METRICS_HOST, port: env.METRICS_PORT });
+  const url = await http.listen({ host: env.HOST, port: env.PORT });
   scheduler.start();
+  log.info({ url, monitorUrl }, 'Ready');
 
   async function stop() {
     log.info('Finishing what is under way');

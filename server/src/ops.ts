@@ -6,6 +6,7 @@ import { createLog } from './platform/log';
 import { t } from './platform/words';
 import { BadSettings, readEnvironment } from './production/environment';
 import { operatorProgram } from './production/operator-program';
+import { realSurroundings } from './production/surroundings';
 import type { Services } from './services';
 // The operator's tool: `npm run ops`.
 

@@ -1,6 +1,6 @@
 import { DAILY_CAP_CENTS, DAILY_CAP_HOURS } from '@family/core';
 import { sql, type RawBuilder } from 'kysely';
-import type { Database } from '../platform/database';
+import { allowScans, type Database } from '../platform/database';
 
 /** What must never be so, each with the query that lists where it is. */
 const faults: Record<string, RawBuilder<unknown>> = {
@@ -120,6 +120,7 @@ export function audit(db: Database): Promise<string[]> {
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (tx) => {
+      await allowScans(tx);
       const found = [];
       for (const [fault, query] of Object.entries(faults)) {
         const { rows } = await sql<{

@@ -2,18 +2,21 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import { Client } from 'pg';
-import type { Tx } from './database';
 
 // Carries short messages from a commit to every server process, by PostgreSQL's NOTIFY.
 
 const CHANNEL = 'changes';
 const RECONNECT_MS = 1_000;
 
-/** Sent when the transaction commits. A message of 8,000 bytes would abort it, so send ids. */
-export async function publish(tx: Tx, messages: string[]): Promise<void> {
-  await sql`select pg_notify(${CHANNEL}, message) from unnest(${messages}::text[]) as message`.execute(
-    tx,
-  );
+/** A message of 8,000 bytes would abort its transaction, so items hold only a few ids. */
+const ITEMS_PER_MESSAGE = 40;
+
+/** The query that sends items, as JSON lists, when its transaction commits. */
+export function publishing(items: object[]) {
+  const messages = [];
+  for (let from = 0; from < items.length; from += ITEMS_PER_MESSAGE)
+    messages.push(JSON.stringify(items.slice(from, from + ITEMS_PER_MESSAGE)));
+  return sql`select count(pg_notify(${CHANNEL}, message)) from unnest(${messages}::text[]) as message`;
 }
 
 interface Subscriber {

@@ -1,9 +1,9 @@
-import { tz, TZDate } from '@date-fns/tz';
-import { parseISO, setHours } from 'date-fns';
+import { tz, tzOffset } from '@date-fns/tz';
+import { addMinutes, parseISO, setHours } from 'date-fns';
 
 /** `YYYY-MM-DD`, in that zone. */
 export const dayOf = (moment: Date, timeZone: string) =>
-  new TZDate(moment, timeZone).toISOString().slice(0, 10);
+  addMinutes(moment.getTime(), tzOffset(timeZone, moment)).toISOString().slice(0, 10);
 
 /** The moment that a day, or an hour of it, begins in that zone. */
 export const startOf = (day: string, timeZone: string, hour = 0) =>

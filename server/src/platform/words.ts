@@ -4,8 +4,17 @@ import type { Database } from './database';
 /** The server's own voice, for the messages beside refusal codes. */
 export const { t } = createTranslator({ language: 'en', locale: 'en-US', timeZone: 'UTC' });
 
+const known = new Map<string, Words>();
+
 /** How to write to one person, in mail, pushes and documents. */
-export const wordsFor = ({ language, locale }: Reader) => ({
+export function wordsFor(reader: Reader): Words {
+  const key = `${reader.language} ${reader.locale}`;
+  const words = known.get(key) ?? newWords(reader);
+  known.set(key, words);
+  return words;
+}
+
+const newWords = ({ language, locale }: Reader) => ({
   language,
   locale,
   t: createTranslator({ language, locale, timeZone: 'UTC' }).t,
@@ -14,7 +23,7 @@ export const wordsFor = ({ language, locale }: Reader) => ({
     new Date(day).toLocaleString(dateLocaleOf({ language, locale }), { timeZone: 'UTC', ...style }),
 });
 
-export type Words = ReturnType<typeof wordsFor>;
+export type Words = ReturnType<typeof newWords>;
 
 export const wordsForUser = async (db: Database, id: string) =>
   wordsFor(

@@ -26,6 +26,12 @@ const address = (...schemes: string[]) =>
     (url) => !url || (URL.canParse(url) && schemes.includes(new URL(url).protocol.slice(0, -1))),
   );
 
+const partnerAddress = () =>
+  address('https', 'http').matches(
+    /^(https:|http:\/\/(localhost|127\.0\.0\.1)[:/])/,
+    '${path} must begin with https://, unless it is on this machine',
+  );
+
 const environment = object({
   DATABASE_URL: address('postgres', 'postgresql'),
   APP_URL: address('https'),
@@ -55,12 +61,12 @@ const environment = object({
   MAIL_FROM: required(),
   EXPO_ACCESS_TOKEN: optional(),
 
-  LITHIC_URL: address('https'),
+  LITHIC_URL: partnerAddress(),
   LITHIC_API_KEY: required(),
   LITHIC_WEBHOOK_SECRET: required(),
   LITHIC_AUTHORIZATION_SECRET: required(),
   LITHIC_PIN_KEY_FILE: file().required(MISSING),
-  GRID_URL: address('https'),
+  GRID_URL: partnerAddress(),
   GRID_CLIENT_ID: required(),
   GRID_CLIENT_SECRET: required(),
   GRID_WEBHOOK_KEY_FILE: file().required(MISSING),

@@ -5,6 +5,9 @@ import type { Decision } from './decide-in-turn';
 
 const LARGEST_BATCH = 200;
 const BUSY_RETRY_MS = 5;
+/** With a second batch under way, we and PostgreSQL work at once. */
+const MOST_LANES = 2;
+const WORTH_A_LANE = 12;
 
 interface Waiting {
   request: AuthorizationRequest;
@@ -18,18 +21,32 @@ interface Waiting {
  * by its deadline resolves to null.
  */
 export function createAuthorizer(services: Services) {
-  const queue: Waiting[] = [];
-  let draining = false;
+  const queue = new Set<Waiting>();
+  const cardsUnderWay = new Set<string>();
+  let batches = 0;
 
   function enqueue(...more: Waiting[]) {
-    queue.push(...more);
-    if (!draining) void drain();
+    for (const waiting of more) queue.add(waiting);
+    void decideNext();
   }
 
-  async function drain() {
-    draining = true;
-    while (queue.length > 0) await decide(queue.splice(0, LARGEST_BATCH));
-    draining = false;
+  async function decideNext() {
+    if (batches === MOST_LANES) return;
+    // A card that is in one batch would only find its account locked in another.
+    const batch = [...queue]
+      .filter(({ request }) => !cardsUnderWay.has(request.cardId))
+      .slice(0, LARGEST_BATCH);
+    if (batch.length < (batches > 0 ? WORTH_A_LANE : 1)) return;
+
+    batches += 1;
+    for (const waiting of batch) {
+      queue.delete(waiting);
+      cardsUnderWay.add(waiting.request.cardId);
+    }
+    await decide(batch);
+    batches -= 1;
+    for (const { request } of batch) cardsUnderWay.delete(request.cardId);
+    void decideNext();
   }
 
   async function decide(taken: Waiting[]): Promise<void> {

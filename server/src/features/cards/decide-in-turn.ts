@@ -14,14 +14,12 @@ import {
   purchaseNotices,
   type Purchase,
 } from './purchases';
-import type { CardPositions } from './read-card-positions';
+import type { CardPosition, CardPositions } from './read-card-positions';
 
 export interface Decision {
   /** Null is approved. */
   reason: DeclineReason | null;
 }
-
-type Card = CardPositions['cards'][number];
 
 /** Decides requests one after another, in memory, each seeing what those before it have spent. */
 export function decideInTurn(read: CardPositions, now: Date) {
@@ -44,7 +42,7 @@ export function decideInTurn(read: CardPositions, now: Date) {
     changes: [] as Change[],
   };
 
-  function decideAnew(request: AuthorizationRequest, card: Card, key: string): Decision {
+  function decideAnew(request: AuthorizationRequest, card: CardPosition, key: string): Decision {
     const { purchaseId, requestId, amountCents } = request;
     const { accountId, membershipId, userId } = card;
     const before = writes.purchases.get(purchaseId) ?? known.get(purchaseId);
@@ -99,7 +97,7 @@ export function decideInTurn(read: CardPositions, now: Date) {
 
   function offerRescue(
     request: AuthorizationRequest,
-    card: Card,
+    card: CardPosition,
     { month, shortCents }: { month: string; shortCents: number },
   ) {
     const { membershipId, userId, accountId, ownerId, name } = card;
@@ -130,7 +128,7 @@ export function decideInTurn(read: CardPositions, now: Date) {
     });
   }
 
-  function decide(request: AuthorizationRequest, card: Card): Decision {
+  function decide(request: AuthorizationRequest, card: CardPosition): Decision {
     const { purchaseId, requestId } = request;
     const madeWith = (writes.purchases.get(purchaseId) ?? known.get(purchaseId))?.cardId;
     if (madeWith && madeWith !== card.cardId) return { reason: 'network' };

@@ -1,10 +1,13 @@
-import { sql, type Selectable } from 'kysely';
+import type { CardState } from '@family/core';
+import { sql } from 'kysely';
 import type { Tx } from '../../platform/database';
-import type { Authorizations } from '../../platform/tables';
+import type { AccountStatus } from '../../platform/tables';
 import type { AuthorizationRequest } from '../../ports/partner-events';
-import { currentMonths } from '../membership/allowance';
+import { currentMonths, type Limited } from '../membership/allowance';
 import { memberName } from '../membership/members';
-import type { Purchase } from './purchases';
+import type { Holder, Purchase } from './purchases';
+
+// These run for every purchase, so they are plain SQL: the query builder would cost more than they do.
 
 /** Locks the cards' accounts, except any that someone else has locked. Returns those that it got. */
 export async function lockFreeAccounts(
@@ -18,35 +21,36 @@ export async function lockFreeAccounts(
   return new Set(rows.map(({ id }) => id));
 }
 
-/** All that deciding a batch needs to know. */
-export async function readCardPositions(tx: Tx, requests: AuthorizationRequest[], now: Date) {
-  const purchaseIds = sql<string>`any(${requests.map(({ purchaseId }) => purchaseId)})`;
-  const purchases: Purchase[] = await tx
-    .selectFrom('purchases')
-    .selectAll()
-    .where('partnerPurchaseId', '=', purchaseIds)
-    .execute();
-  const earlier: Selectable<Authorizations>[] =
-    purchases.length > 0
-      ? await tx
-          .selectFrom('authorizations')
-          .selectAll()
-          .where('partnerPurchaseId', '=', purchaseIds)
-          .execute()
-      : [];
+export interface CardPosition extends Holder, Limited {
+  partnerCardId: string;
+  cardState: CardState;
+  name: string;
+  ownerId: string;
+  accountStatus: AccountStatus;
+  balanceCents: number;
+}
 
-  const cards = await tx
-    .selectFrom('cards')
-    .innerJoin('memberships', 'memberships.id', 'cards.membershipId')
-    .innerJoin('accounts', 'accounts.id', 'cards.accountId')
-    .innerJoin('users', 'users.id', 'cards.userId')
-    .select(['cards.id as cardId', 'partnerCardId', 'cards.state as cardState'])
-    .select(['cards.membershipId', 'cards.userId', memberName.as('name')])
-    .select(['monthlyLimitCents', 'memberships.timeZone', currentMonths(now, purchases)])
-    .select(['cards.accountId', 'ownerId', 'accounts.status as accountStatus', 'balanceCents'])
-    .where('partnerCardId', '=', sql<string>`any(${requests.map(({ cardId }) => cardId)})`)
-    .execute();
-  return { cards, purchases, earlier };
+/** All that deciding a batch needs to know. When every purchase is new, that is one statement. */
+export async function readCardPositions(tx: Tx, requests: AuthorizationRequest[], now: Date) {
+  const isAsked = sql<boolean>`partner_purchase_id = any(${requests.map(({ purchaseId }) => purchaseId)})`;
+  const readCards = (known: Purchase[]) =>
+    sql<CardPosition & { anyKnown: boolean }>`
+      select cards.id as card_id, partner_card_id, cards.state as card_state, cards.membership_id,
+        cards.user_id, ${memberName} as name, monthly_limit_cents, memberships.time_zone,
+        ${currentMonths(now, known)}, cards.account_id, owner_id, accounts.status as account_status,
+        balance_cents, exists (select from purchases where ${isAsked}) as any_known
+      from cards
+        join memberships on memberships.id = cards.membership_id
+        join accounts on accounts.id = cards.account_id
+        join users on users.id = cards.user_id
+      where partner_card_id = any(${requests.map(({ cardId }) => cardId)})`.execute(tx);
+
+  const { rows: cards } = await readCards([]);
+  if (!cards[0]?.anyKnown) return { cards, purchases: [], earlier: [] };
+
+  const purchases = await tx.selectFrom('purchases').selectAll().where(isAsked).execute();
+  const earlier = await tx.selectFrom('authorizations').selectAll().where(isAsked).execute();
+  return { cards: (await readCards(purchases)).rows, purchases, earlier };
 }
 
 export type CardPositions = Awaited<ReturnType<typeof readCardPositions>>;

@@ -1,4 +1,5 @@
 import { may, type LiveMessage, type LiveSubject, type Standing } from '@family/core';
+import { sql } from 'kysely';
 import type { Services } from '../../services';
 import { activeMembers, maySeeActivityOf } from '../membership/access';
 import type { Change } from '../notifications/notify';
@@ -19,27 +20,35 @@ function heardBy(
  * The sessions that may hear of a change, and what each hears. It is worked out afresh each time,
  * so a sign-out, an expiry or a removal silences a socket at once, on every server.
  */
-export async function audienceOf({ db, clock }: Services, change: Change) {
-  const { about, id, userId, accountId } = change;
+export async function audienceOf({ db, clock }: Services, changes: Change[]) {
+  const accountIds = changes.flatMap(({ accountId }) => accountId ?? []);
   const members =
-    accountId && (await activeMembers(db).where('accountId', '=', accountId).execute());
-  const messages = new Map<string, LiveMessage | undefined>(
-    members
-      ? members.map((member) => [member.userId, heardBy(member, change)])
-      : [[userId, { about, id }]],
-  );
-  if (messages.size === 0) return [];
-
+    accountIds.length > 0
+      ? await activeMembers(db)
+          .where('accountId', '=', sql<string>`any(${accountIds})`)
+          .execute()
+      : [];
   const sessions = await db
     .selectFrom('sessions')
     .select(['id', 'userId'])
-    .where('userId', 'in', [...messages.keys()])
+    .where('userId', '=', sql<string>`any(${[...changes, ...members].map(({ userId }) => userId)})`)
     .where('expiresAt', '>', clock.now())
-    // A sign-in is news to every device but its own.
-    .where('id', '<>', id)
     .execute();
-  return sessions.flatMap((session) => {
-    const hears = messages.get(session.userId);
-    return hears ? [{ sessionId: session.id, hears }] : [];
-  });
+
+  function messageFor(userId: string, change: Change): LiveMessage | undefined {
+    if (!change.accountId)
+      return userId === change.userId ? { about: change.about, id: change.id } : undefined;
+    const member = members.find(
+      (each) => each.userId === userId && each.accountId === change.accountId,
+    );
+    return member && heardBy(member, change);
+  }
+
+  return changes.flatMap((change) =>
+    sessions.flatMap(({ id: sessionId, userId }) => {
+      // A sign-in is news to every device but its own.
+      const hears = sessionId !== change.id && messageFor(userId, change);
+      return hears ? [{ sessionId, hears }] : [];
+    }),
+  );
 }

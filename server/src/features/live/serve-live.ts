@@ -2,7 +2,6 @@ import {
   field,
   HEARTBEAT_SECONDS,
   LIVE_PATH,
-  liveSubjects,
   SESSION_EXPIRED_CLOSE,
   type LiveMessage,
 } from '@family/core';
@@ -10,6 +9,7 @@ import type { WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { subscribe } from '../../platform/channel';
 import type { Services } from '../../services';
+import type { Change } from '../notifications/notify';
 import { authenticate, stillLive } from '../sign-in/sessions';
 import { audienceOf } from './audience';
 
@@ -17,14 +17,6 @@ const GREETING_TIME_LIMIT_MS = 5_000;
 const POLICY_CLOSE = 1008;
 
 const greeting = field.group({ token: field.text().required() }).json();
-const published = field
-  .group({
-    about: field.text().oneOf(liveSubjects).required(),
-    id: field.text().required(),
-    userId: field.text().required(),
-    accountId: field.text(),
-  })
-  .json();
 
 /** Forwards each committed change, from whichever server, to the sockets here that may hear of it. */
 export async function serveLive(http: FastifyInstance, services: Services, databaseUrl: string) {
@@ -52,9 +44,10 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
 
   async function forward(message: string) {
     if (socketsBySession.size === 0) return;
-    const change = published.cast(message);
-    if (change.about === 'sign_out') await closeEnded();
-    for (const { sessionId, hears } of await audienceOf(services, change)) tell([sessionId], hears);
+    const changes: Change[] = JSON.parse(message);
+    if (changes.some(({ about }) => about === 'sign_out')) await closeEnded();
+    for (const { sessionId, hears } of await audienceOf(services, changes))
+      tell([sessionId], hears);
   }
 
   async function closeEnded() {

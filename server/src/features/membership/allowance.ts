@@ -17,20 +17,22 @@ interface MonthRow {
   extraCents: number;
 }
 
+export interface Limited {
+  monthlyLimitCents: number | null;
+  timeZone: string;
+  months: MonthRow[] | null;
+}
+
 /** To select beside `memberships`: the one or two months that it is now somewhere on Earth, and any others. */
 export const currentMonths = (now: Date, others: { month: string }[] = []) =>
   sql<MonthRow[] | null>`(
     select json_agg(json_build_object('month', month, 'spentCents', spent_cents, 'extraCents', extra_cents))
     from member_months
     where membership_id = memberships.id
-      and (month >= ${monthOf(subHours(now, 24), 'UTC')} or month = any(${others.map(({ month }) => month)}))
+      and (month >= ${subHours(now, 24).toISOString().slice(0, 7)} or month = any(${others.map(({ month }) => month)}))
   )`.as('months');
 
-export function allowanceOf(
-  member: { monthlyLimitCents: number | null; timeZone: string; months: MonthRow[] | null },
-  now: Date,
-  month = monthOf(now, member.timeZone),
-) {
+export function allowanceOf(member: Limited, now: Date, month = monthOf(now, member.timeZone)) {
   const { spentCents = 0, extraCents = 0 } =
     member.months?.find((each) => each.month === month) ?? {};
   const limitCents =

@@ -1,5 +1,5 @@
 import { describeNotice, goesBy, screenOfNotice } from '@family/core';
-import { sql } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
 import { wordsFor } from '../../platform/words';
@@ -30,26 +30,35 @@ const read = (db: Database, keys: NoticeKey[]) =>
     .innerJoin('users', 'users.id', 'notifications.userId')
     .selectAll('notifications')
     .select(['email', 'noticeChoices', 'language', 'locale'])
+    .select(
+      sql<{ sessionId: string; token: string }[] | null>`(
+      select json_agg(json_build_object('sessionId', id, 'token', push_token))
+      from sessions where user_id = users.id and push_token is not null
+    )`.as('phones'),
+    )
     .where(among(keys))
     .orderBy('notifications.id');
+
+type StoredNotice = InferResult<ReturnType<typeof read>>[number];
 
 /** Each channel marks what it has sent, so an outage of one neither holds up nor repeats the other. */
 export async function deliverNotices(
   services: Services,
   { notices }: { notices: NoticeKey[] },
 ): Promise<void> {
+  const stored = await read(services.db, notices).execute();
   for (const outcome of await Promise.allSettled([
-    pushAll(services, notices),
-    mailAll(services, notices),
+    pushAll(services, stored),
+    mailAll(services, stored),
   ])) {
     if (outcome.status === 'rejected') throw outcome.reason;
   }
 }
 
-async function mailAll({ db, mail, settings }: Services, keys: NoticeKey[]) {
+async function mailAll({ db, mail, settings }: Services, notices: StoredNotice[]) {
   const failures = [];
-  for (const notice of await read(db, keys).where('mailed', '=', false).execute()) {
-    if (!goesBy('email', notice.kind, notice.noticeChoices)) continue;
+  for (const notice of notices) {
+    if (notice.mailed || !goesBy('email', notice.kind, notice.noticeChoices)) continue;
     const { subject, text } = describeNotice(wordsFor(notice).t, notice);
     const link = settings.appUrl + screenOfNotice(notice.kind, notice.aboutId);
     try {
@@ -68,14 +77,10 @@ async function mailAll({ db, mail, settings }: Services, keys: NoticeKey[]) {
   if (failures.length > 0) throw new AggregateError(failures, 'Some notices were not mailed');
 }
 
-async function pushAll({ db, push }: Services, keys: NoticeKey[]) {
-  const found = await read(db, keys)
-    .innerJoin('sessions', 'sessions.userId', 'users.id')
-    .select(['sessions.id as sessionId', sql<string>`push_token`.as('token')])
-    .where('pushToken', 'is not', null)
-    .where('pushed', '=', false)
-    .execute();
-  const wanted = found.filter(({ kind, noticeChoices }) => goesBy('push', kind, noticeChoices));
+async function pushAll({ db, push }: Services, notices: StoredNotice[]) {
+  const wanted = notices
+    .filter(({ pushed, kind, noticeChoices }) => !pushed && goesBy('push', kind, noticeChoices))
+    .flatMap((notice) => notice.phones?.map((phone) => ({ ...notice, ...phone })) ?? []);
   if (wanted.length === 0) return;
 
   const outcomes = await push.send(

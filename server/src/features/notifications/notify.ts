@@ -1,6 +1,6 @@
 import type { LiveSubject, NoticeKind, NoticeValues } from '@family/core';
 import { sql } from 'kysely';
-import { publish } from '../../platform/channel';
+import { publishing } from '../../platform/channel';
 import type { Tx } from '../../platform/database';
 
 export interface Notice extends NoticeValues {
@@ -40,23 +40,22 @@ export async function notify(tx: Tx, ...changes: Change[]): Promise<void> {
       at,
     })),
   );
-  if (notices.length > 0) {
-    await sql`
-      with written as (
-        insert into notifications (user_id, kind, "values", about_id, account_id, names_user_id, created_at)
-        select given.* from json_to_recordset(${JSON.stringify(notices)}) as given (
-          "to" uuid, kind text, "values" jsonb, id uuid, "accountId" uuid, names uuid, at timestamptz
-        )
-        where not (select erased from users where users.id = given."to")
-        returning user_id as "userId", id
-      )
-      select graphile_worker.add_job('deliverNotices', json_build_object('notices', json_agg(written)))
-      from written having count(*) > 0`.execute(tx);
-  }
-  await publish(
-    tx,
-    changes.map(({ about, id, userId, accountId }) =>
-      JSON.stringify({ about, id, userId, accountId }),
-    ),
+  const published = publishing(
+    changes.map(({ about, id, userId, accountId }) => ({ about, id, userId, accountId })),
   );
+  if (notices.length === 0) return void (await published.execute(tx));
+
+  await sql`
+    with written as (
+      insert into notifications (user_id, kind, "values", about_id, account_id, names_user_id, created_at)
+      select given.* from json_to_recordset(${JSON.stringify(notices)}) as given (
+        "to" uuid, kind text, "values" jsonb, id uuid, "accountId" uuid, names uuid, at timestamptz
+      )
+      where not (select erased from users where users.id = given."to")
+      returning user_id as "userId", id
+    )
+    select (${published}), (
+      select (graphile_worker.add_job('deliverNotices', json_build_object('notices', json_agg(written)))).id
+      from written having count(*) > 0
+    )`.execute(tx);
 }

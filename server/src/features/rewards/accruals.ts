@@ -1,6 +1,7 @@
+import { plusDays } from '@family/core';
 import { addHours } from 'date-fns';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
-import type { Database } from '../../platform/database';
+import { allowScans, type Database } from '../../platform/database';
 import type { RewardAccruals } from '../../platform/tables';
 
 export const readCalendar = (db: Database) =>
@@ -38,16 +39,20 @@ const accrualsOn = (day: string, accounts: RawBuilder<boolean>) => sql<
   ) as closing
   where cents > 0`;
 
-/** One statement moves the calendar on and accrues for every account, so a second server finds the day gone. */
-export async function accrue(db: Database, day: string): Promise<void> {
-  await sql`
-    with turn as (
-      update reward_calendar set next_day = ${day}::date + 1
-      where next_day is null or next_day = ${day} returning 1
-    )
-    insert into reward_accruals (account_id, date, balance_cents, accrued_micros)
-    ${accrualsOn(day, sql`exists (select from turn)`)}`.execute(db);
-}
+/** One transaction moves the calendar on and accrues for every account, so a second server finds the day gone. */
+export const accrue = (db: Database, day: string) =>
+  db.transaction().execute(async (tx) => {
+    const { numUpdatedRows } = await tx
+      .updateTable('rewardCalendar')
+      .set({ nextDay: plusDays(day, 1) })
+      .where(sql<boolean>`coalesce(next_day = ${day}, true)`)
+      .executeTakeFirst();
+    if (numUpdatedRows === 0n) return;
+    await allowScans(tx);
+    await sql`insert into reward_accruals (account_id, date, balance_cents, accrued_micros) ${accrualsOn(day, sql`true`)}`.execute(
+      tx,
+    );
+  });
 
 /** For one account, the days that have ended and that the calendar has yet to reach. */
 export async function accrualsToCome(db: Database, accountId: string, now: Date) {

@@ -1,0 +1,114 @@
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { request } from 'node:https';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { afterAll, expect, vi } from 'vitest';
+import { startFakeGrid } from '../partners/grid/fake-grid';
+import { startFakeLithic } from '../partners/lithic/fake-lithic';
+import { throwawayDatabase } from '../support/test-world';
+import { certificate } from '../support/tls';
+
+/** All that a deployment needs around it, on loopback, and the settings that lead there. */
+export async function startDeployment() {
+  const tls = await certificate();
+  const database = await throwawayDatabase();
+  const [grid, lithic] = [await startFakeGrid({}), await startFakeLithic()];
+  const folder = await mkdtemp(join(tmpdir(), 'family-'));
+  const file = (name, content) =>
+    writeFile(join(folder, name), content).then(() => join(folder, name));
+
+  const mail = [];
+  const smtp = new SMTPServer({
+    ...tls,
+    authOptional: true,
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onData: (stream, { secure }, done) =>
+      void text(stream).then((raw) => mail.push({ raw, secure }) && setImmediate(done)),
+  });
+  const listener = smtp.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+
+  const settings = {
+    DATABASE_URL: database.url,
+    APP_URL: 'https://app.example.com',
+    SECRET: randomUUID(),
+    HOST: '127.0.0.1',
+    PORT: '0',
+    METRICS_PORT: '0',
+    TLS_CERT_FILE: await file('cert.pem', tls.cert),
+    TLS_KEY_FILE: await file('key.pem', tls.key),
+    SMTP_URL: `smtp://127.0.0.1:${listener.address().port}`,
+    MAIL_FROM: 'no-reply@example.com',
+    PROVIDER_NAME: 'Test Provider',
+    PARTNER_BANK: 'Test Bank',
+    SUPPORT_EMAIL: 'support@example.com',
+    SUPPORT_PHONE: '800-555-0100',
+    REGULATOR: 'Test Regulator',
+    LITHIC_URL: lithic.settings.baseUrl,
+    LITHIC_API_KEY: lithic.settings.apiKey,
+    LITHIC_WEBHOOK_SECRET: lithic.settings.webhookSecret,
+    LITHIC_AUTHORIZATION_SECRET: lithic.settings.authorizationSecret,
+    LITHIC_PIN_KEY_FILE: await file('pin.pem', lithic.settings.pinPublicKey),
+    GRID_URL: grid.settings.baseUrl,
+    GRID_CLIENT_ID: grid.settings.clientId,
+    GRID_CLIENT_SECRET: grid.settings.clientSecret,
+    GRID_WEBHOOK_KEY_FILE: await file('grid.pem', grid.settings.webhookPublicKey),
+    GRID_PLATFORM_ACCOUNT: grid.settings.platformAccountId,
+    GRID_TERMS_URL: 'https://example.com/terms',
+    APPLE_APP_ID: 'TEAM123.com.example.family',
+    ANDROID_PACKAGE: 'com.example.family',
+    ANDROID_CERT_SHA256: 'AB:CD',
+    NODE_EXTRA_CA_CERTS: join(folder, 'cert.pem'),
+  };
+
+  const children = [];
+  afterAll(async () => {
+    for (const child of children) child.kill('SIGKILL');
+    await Promise.all([
+      grid.close(),
+      lithic.close(),
+      new Promise((resolve) => smtp.close(resolve)),
+    ]);
+    await Promise.all([database.drop(), rm(folder, { recursive: true })]);
+  });
+
+  /** Runs `main` or `ops` as its npm script does. */
+  function run(entry, args, env) {
+    const inherited = Object.entries(process.env).filter(([name]) => /^(PG|PATH$)/.test(name));
+    const child = spawn(process.execPath, ['--import', 'tsx', `server/src/${entry}.ts`, ...args], {
+      env: { ...Object.fromEntries(inherited), ...env },
+    });
+    children.push(child);
+    const lines = [];
+    for (const input of [child.stdout, child.stderr])
+      createInterface({ input }).on('line', (line) => lines.push(line));
+    const ended = once(child, 'close').then(([code]) => ({ code, output: lines.join('\n') }));
+    return { child, lines, ended };
+  }
+
+  async function start(changes = {}) {
+    const server = run('main', [], { ...settings, ...changes });
+    await vi.waitFor(() => expect(server.lines.join('\n')).toContain('"Ready"'), {
+      timeout: 50_000,
+    });
+    const { url, monitorUrl } = JSON.parse(server.lines.find((line) => line.includes('"Ready"')));
+
+    async function send(method, path, { headers, body } = {}) {
+      const [response] = await once(
+        request(url + path, { method, headers, ca: tls.cert }).end(body),
+        'response',
+      );
+      return { status: response.statusCode, headers: response.headers, text: await text(response) };
+    }
+    return { ...server, url, monitorUrl, send, stop: () => server.child.kill() && server.ended };
+  }
+
+  return { settings, ca: tls.cert, grid, lithic, mail, run, start };
+}

@@ -1,0 +1,184 @@
+import { operatorProgram } from '@family/server';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { startApi } from '../support/api-test';
+import { outcome, story, verdict } from '../support/outcomes';
+import { depositEvent, postEvent } from '../support/partners';
+import { expectMail, newEmail, signIn } from '../support/signing-in';
+const { world, url, person, anyone } = await startApi();
+const { db } = world.services;
+
+async function look(...args) {
+  const printed = [];
+  const program = operatorProgram({
+    operator: 'sam',
+    connect: () => world.services,
+    print: (line) => printed.push(line),
+  });
+  for (const command of program.commands) command.configureOutput({ writeErr() {} });
+  await program
+    .parseAsync(args, { from: 'user' })
+    .catch((error) => printed.push(`Failed: ${error.message}`));
+  return printed.join('\n');
+}
+
+const act = (...args) => look(...args, '--reason', 'Ticket 7');
+
+test('an act needs a reason, and is written in a log that cannot be changed', async () => {
+  const maria = await person({ balanceCents: 50_00 });
+  expect(await look('freeze', maria.accountId)).toContain("'--reason <text>' not specified");
+  expect(await act('freeze', maria.accountId)).toBe('Done.');
+  expect(await act('freeze', maria.accountId)).toBe('Failed: not_in_that_state');
+  expect(verdict(await maria.buy(1_00))).toBe('frozen');
+
+  await act('unfreeze', maria.accountId);
+  expect(verdict(await maria.buy(1_00))).toBe('approved');
+  expect(
+    await db
+      .selectFrom('operatorLog')
+      .select(['act', 'operator', 'reason'])
+      .where('subject', '=', maria.accountId)
+      .orderBy('id')
+      .execute(),
+  ).toEqual([
+    { act: 'freeze', operator: 'sam', reason: 'Ticket 7' },
+    { act: 'unfreeze', operator: 'sam', reason: 'Ticket 7' },
+  ]);
+  expect(await look('log')).toContain("act: 'unfreeze'");
+  await expect(db.deleteFrom('operatorLog').execute()).rejects.toThrow('never changes');
+});
+
+test('a user is found by address, id, account or name', async () => {
+  const maria = await person();
+  for (const text of [
+    ` ${maria.email.toUpperCase()}`,
+    maria.userId,
+    maria.accountId,
+    'maria santos reyes',
+  ])
+    expect(await act('find', text)).toContain(maria.userId);
+  expect(await act('find', '%')).toBe('None.');
+});
+
+test('restored access ends every session, warns the old address, and holds new sends for a day', async () => {
+  const maria = await person({ balanceCents: 50_00 });
+  const email = newEmail();
+  const [pin] = /\d{6}/.exec(
+    await act('restore-access', maria.userId, '--email', email, '--new-pin'),
+  );
+  expect(outcome(await maria.try('GET', '/v1/me'))).toBe('session_expired');
+  await expectMail(url, maria, 'Your email address was changed');
+
+  const again = await signIn(url, email);
+  const reveal = async () =>
+    outcome(await again.try('POST', `/v1/cards/${maria.cardId}/reveal`, { confirmation: { pin } }));
+  expect(await reveal()).toBe('reset_hold');
+  await world.advance(86_400);
+  expect(await reveal()).toBe('ok');
+});
+
+test('a held deposit is released once, or returned', async () => {
+  const maria = await person();
+  for (const amountMinor of [25_000_000, 40_000_000])
+    await maria.receive({ rail: 'usdc', amountMinor, state: 'held' });
+  const [returned, released] = await maria.activity();
+  expect(await look('held-deposits')).toContain(released.id);
+
+  expect([
+    await act('release-deposit', released.id),
+    await act('release-deposit', released.id),
+    await act('return-deposit', returned.id),
+  ]).toEqual(['Done.', 'Failed: not_in_that_state', 'Done.']);
+  expect(await story(maria)).toEqual([
+    ['receive', 25_00, 'posted'],
+    ['receive', 40_00, 'declined'],
+  ]);
+  expect(await look('held-deposits')).toBe('None.');
+});
+
+test('a case is answered, and credited, once', async () => {
+  const maria = await person();
+  const { id } = await maria.post('/v1/cases', {
+    accountId: maria.accountId,
+    kind: 'other',
+    message: 'Why the fee?',
+  });
+  expect(await look('open-cases')).toContain('Why the fee?');
+
+  const answer = (credit) => act('answer-case', id, '--answer', 'Our mistake.', '--credit', credit);
+  expect(await answer('1e3')).toContain('Write the amount out in full');
+  expect([await answer('$1.99'), await answer('$1.99')]).toEqual([
+    'Done.',
+    'Failed: case_answered',
+  ]);
+  expect(await maria.get(`/v1/cases/${id}`)).toMatchObject({
+    answer: 'Our mistake.',
+    creditCents: 1_99,
+  });
+  expect(await maria.balance()).toBe(1_99);
+});
+
+test('a stuck transfer is listed, and a retry asks after it at once', async () => {
+  const maria = await person({ balanceCents: 50_00 });
+  await world.behave({ payouts: 'stall', events: 'hold' });
+  const { id } = await maria.send({ sourceCents: 10_00 });
+  await world.advance(1_000);
+  await world.behave({ payouts: 'deliver' });
+  await world.runDue();
+  expect(await look('stuck-transfers')).toContain(id);
+
+  await act('retry-transfer', id);
+  await world.runDue();
+  expect(await maria.get(`/v1/transfers/${id}`)).toMatchObject({ state: 'completed' });
+});
+
+test('reconciling mends a return that we never heard of, and fails on what it cannot mend', async () => {
+  const maria = await person({ balanceCents: 50_00 });
+  const { id } = await maria.send({ sourceCents: 10_00 });
+  await world.advance(20);
+  await world.behave({ events: 'hold' });
+  await anyone.post('/dev/payouts/return', { transferId: id });
+
+  expect(await act('reconcile')).toMatch(
+    /ours: 'completed',\s+partners: 'returned',\s+mended: true/,
+  );
+  expect(await maria.balance()).toBe(50_00);
+  expect(await act('reconcile')).toBe('None.');
+  await world.behave({ payouts: 'fail' });
+  expect(await act('reconcile')).toMatch(/no answer.*Failed/s);
+});
+
+test('an unmatched event is retried, or dismissed', async () => {
+  const maria = await person();
+  const [late, stray] = [randomUUID(), randomUUID()];
+  for (const id of [late, stray]) await postEvent(url, depositEvent(maria, { customerId: id }), id);
+  await db.updateTable('users').set({ customerId: late }).where('id', '=', maria.userId).execute();
+  expect(await look('unmatched-events')).toContain(`payments:${late}`);
+
+  await act('retry-event', `payments:${late}`);
+  await act('dismiss-event', `payments:${stray}`);
+  await world.runDue();
+  expect(await maria.balance()).toBe(100_00);
+  expect(await look('unmatched-events')).toBe('None.');
+});
+
+test('money owed to someone who left is listed until its repayment is recorded', async () => {
+  const maria = await person({ balanceCents: 30 });
+  await maria.confirm('/v1/me/deletion', { leaveRemainder: true });
+  await world.advance(300);
+  await maria.receive({ rail: 'ach', amountMinor: 5_00 });
+  expect(await look('money-owed')).toMatch(/cents: 500.*cents: 30/s);
+
+  expect(await act('record-repayment', maria.accountId)).toBe('Recorded $5.30.');
+  expect(await look('money-owed')).toBe('None.');
+});
+
+test('the audit fails when the books are wrong', async () => {
+  const { accountId } = await person();
+  const setBalance = (balanceCents) =>
+    db.updateTable('accounts').set({ balanceCents }).where('id', '=', accountId).execute();
+  await setBalance(1);
+  expect(await look('audit')).toMatch(/A balance differs.*Failed/s);
+  await setBalance(0);
+  expect(await look('audit')).toBe('The books are clean.');
+});
