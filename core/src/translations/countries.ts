@@ -5,3 +5,11 @@ export type Country = keyof typeof countries;
 export const isCountry = (code: string): code is Country => Object.hasOwn(countries, code);
 
 export const countryCodes = Object.keys(countries).filter(isCountry);
+
+/** Names between bars, in the order of `countryCodes`, which spares the bundle a copy of the codes. */
+export function countriesNamed(names: string): Record<Country, string> {
+  const named: Record<Country, string> = { ...countries };
+  const inOrder = names.split('|');
+  for (const [place, code] of countryCodes.entries()) named[code] = inOrder[place] ?? '';
+  return named;
+}

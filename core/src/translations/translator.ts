@@ -3,7 +3,9 @@ import { formatMoney } from '../money/format';
 import type { Refusal } from '../refusals';
 import type { NoticeKind, NoticeValues } from '../rules/notices';
 import * as en from './en';
+import * as es from './es';
 import { isFieldProblem } from './field-problem';
+import * as fil from './fil';
 import { dateLocaleOf, type Language, type Reader, type Translation } from './languages';
 
 declare module 'i18next' {
@@ -13,7 +15,7 @@ declare module 'i18next' {
   }
 }
 
-const translations: Record<Language, Translation> = { en, es: en, fil: en };
+const translations: Record<Language, Translation> = { en, es, fil };
 
 const MINUTE_MS = 60_000;
 

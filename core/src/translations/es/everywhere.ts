@@ -1,0 +1,58 @@
+export { appName, rails } from '../en/everywhere';
+
+export const actions = {
+  back: 'Atrás',
+  choose: 'Elegir',
+  close: 'Cerrar',
+  continue: 'Continuar',
+  copy: 'Copiar {{label}}',
+  copied: 'Se copió: {{label}}',
+  notCopied: 'No se pudo copiar. Mantén presionado el texto.',
+  done: 'Listo',
+  goBack: 'No, volver',
+  noMatch: 'Nada coincide con "{{query}}"',
+  save: 'Guardar',
+  saved: 'Guardado',
+  ok: 'Entendido',
+  search: 'Buscar',
+  tryAgain: 'Reintentar',
+};
+
+export const connection = {
+  loading: 'Cargando',
+  offline: 'No tienes conexión.',
+  offlineSince: 'Sin conexión. Actualizado: {{when}}',
+  unreachable: 'No podemos conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',
+  failed: 'No funcionó. Inténtalo de nuevo.',
+  crashed: 'No se pudo mostrar esta pantalla',
+  crashedText: 'Si estabas enviando dinero, revisa Actividad antes de enviarlo otra vez.',
+};
+
+export const confirmation = {
+  title: 'Escribe tu PIN',
+  pin: 'PIN',
+  newPin: 'Nuevo PIN de {{length}} dígitos',
+  repeatHint: 'Muy bien. Escríbelo otra vez para confirmarlo.',
+  repeatPin: 'El mismo PIN otra vez',
+};
+
+export const account = {
+  none: 'No estás en ninguna cuenta',
+  ownText: 'Tener tu propia cuenta es gratis, y tu identidad ya está confirmada.',
+  openOwn: 'Abrir mi propia cuenta',
+  goToOwn: 'Ir a mi cuenta',
+  maySpendOnly: 'El titular de la cuenta no te ha activado los envíos',
+  maySpendOnlyText: 'Sí puedes pagar con tu tarjeta.',
+};
+
+export const fees = {
+  monthly: 'Cargo mensual',
+  perPurchase: 'Por compra',
+  atmWithdrawal: 'Retiro en cajero',
+  cashReload: 'Recarga en efectivo',
+  balanceInquiry: 'Consulta de saldo',
+  customerService: 'Servicio al cliente',
+  inactivity: 'Inactividad',
+  send: 'Cada envío al extranjero',
+  notOffered: 'N/A',
+};

@@ -1,0 +1,13 @@
+// Spanish, with "tú", for Mexico and the U.S.
+// Model-written, and not yet reviewed by a native speaker.
+export * from './countries';
+export * from './everywhere';
+export * from './family';
+export * from './joining';
+export * from './mail';
+export * from './money';
+export * from './problems';
+export * from './refusals';
+export * from './routine';
+export * from './sending';
+export * from './settings';

@@ -1,0 +1,126 @@
+export const signIn = {
+  headline: 'Una cuenta para toda tu familia',
+  promises: {
+    rewards: { title: 'Gana 3% en recompensas', text: 'Sobre todo tu saldo, cada mes' },
+    card: {
+      title: 'Tarjetas para tu familia en otro país',
+      text: 'Un saldo, con un límite por persona',
+    },
+    receive: { title: 'Cobra en dólares', text: 'Por ACH, wire, SEPA, SPEI o USDC, gratis' },
+    send: {
+      title: 'Envía pesos y euros a casa',
+      text: 'A billeteras y bancos, casi siempre en segundos',
+    },
+  },
+  notABank: 'Family Account no es un banco. Puede haber cargos.',
+  email: 'Correo electrónico',
+  emailHint: 'Tengas cuenta o no, te enviamos un código. Sin contraseña.',
+  haveCode: 'Ya tengo un código',
+  checkEmail: 'Revisa tu correo',
+  sentTo: 'Enviamos un código a {{email}}. Sirve por 10 minutos.',
+  code: 'Código de 6 dígitos',
+  resend: 'Enviar otro código',
+  resent: 'Enviamos otro código',
+  elsewhere: 'Se acaba de iniciar sesión en tu cuenta desde otro dispositivo.',
+};
+
+export const onboarding = {
+  step: 'Paso {{step}} de {{steps}}',
+  details: {
+    title: 'Tus datos',
+    why: 'Tenemos que comprobar quién eres antes de guardar tu dinero. Ten a mano tu identificación.',
+    legalName: 'Nombre legal completo',
+    dob: 'Fecha de nacimiento',
+    month: 'Mes',
+    day: 'Día',
+    year: 'Año',
+    address: 'Domicilio',
+    country: 'País',
+    line1: 'Calle y número',
+    line2: 'Apartamento o colonia (opcional)',
+    city: 'Ciudad',
+    state: 'Estado',
+    region: 'Estado o provincia (opcional)',
+    zip: 'Código postal',
+    postalCode: 'Código postal (opcional)',
+    ssn: 'SSN o ITIN',
+    taxId: 'Número fiscal (opcional)',
+    taxIdHint: 'Se usa para verificar tu identidad. No lo guardamos.',
+  },
+  fees: {
+    title: 'Cuánto cuesta',
+    why: 'Estos son todos nuestros cargos. Recibir dinero es gratis.',
+    howMoneyLeaves:
+      'Tu saldo se guarda en dólares de EE.\u00a0UU. El dinero sale con la tarjeta, o en los pesos o euros que envíes. {{providerName}} no es un banco.',
+    consent: 'Acepto estos cargos y recibir los documentos por medios electrónicos.',
+  },
+  document: {
+    title: 'Tu identificación',
+    why: 'Las fotos se usan para verificar tu identidad. No las guardamos.',
+    type: 'Tipo de identificación',
+    types: {
+      passport: 'Pasaporte',
+      drivers_license: 'Licencia de conducir',
+      national_id: 'Identificación nacional',
+    },
+    number: 'Número de identificación',
+    take: 'Toca para tomarla',
+    retake: 'Toca para repetirla',
+  },
+  photos: {
+    frontPhoto: {
+      title: 'Frente del documento',
+      how: 'Muestra el lado de tu foto, con las cuatro esquinas y sin reflejos.',
+    },
+    backPhoto: {
+      title: 'Reverso del documento',
+      how: 'Dale la vuelta y muestra las cuatro esquinas.',
+    },
+    selfie: {
+      title: 'Selfie',
+      how: 'Mira a la cámara con buena luz, sin gorra ni lentes oscuros.',
+    },
+  },
+  camera: {
+    take: 'Tomar foto',
+    notReady: 'La cámara no estaba lista. Tómala otra vez.',
+    library: 'Elegir de la galería',
+    denied: 'No podemos usar la cámara',
+    deniedText: 'Elige una foto de tu galería, o permite la cámara en los ajustes.',
+    openSettings: 'Abrir ajustes',
+    allowInBrowser: 'Permitir la cámara',
+    allowInBrowserText:
+      'Toca el icono junto a la dirección de esta página, abre los ajustes del sitio y permite la cámara. Luego vuelve y toca la foto otra vez.',
+    unreadable:
+      'Este dispositivo no pudo abrir esa imagen. Algunos navegadores no leen fotos HEIC: elige una JPEG o PNG, o usa la cámara.',
+  },
+  pin: {
+    title: 'Elige un PIN',
+    why: 'Confirma cada envío, para que nadie pueda mover tu dinero solo con tu correo.',
+  },
+  summary: {
+    title: 'Revisa y envía',
+    why: 'Deben ser iguales a los de tu identificación.',
+    change: 'Cambiar algo',
+    submit: 'Enviar',
+  },
+};
+
+export const verification = {
+  title: 'Verificación',
+  pendingText: 'Suele tardar unos minutos. Te avisamos por correo al terminar.',
+  approved: 'Todo aprobado',
+  approvedText: 'Tu cuenta está abierta. Agrega dinero para empezar a enviar.',
+  rejected: 'No pudimos confirmar tu identidad',
+  goHome: 'Ir a Inicio',
+  fix: {
+    document_unreadable:
+      'Tu identificación no se pudo leer. Repite las fotos con buena luz y con las cuatro esquinas a la vista.',
+    document_expired: 'Tu identificación está vencida. Usa una vigente.',
+    selfie_mismatch:
+      'Tu selfie no coincide con tu identificación. Repítela con buena luz, sin gorra ni lentes oscuros.',
+    details_mismatch:
+      'Tus datos no coinciden con tu identificación. Revisa el nombre, la fecha de nacimiento y el número.',
+    other: 'Revisa que tus datos coincidan con tu identificación, o prueba con otro documento.',
+  },
+};

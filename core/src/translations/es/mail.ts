@@ -1,0 +1,148 @@
+export const mail = {
+  code: {
+    sign_in: 'Tu código para entrar es {{code}}',
+    pin_reset: 'Tu código para restablecer el PIN es {{code}}',
+    email_change: 'El código para tu nuevo correo es {{code}}',
+    text: '{{subject}}.\n\nSirve una sola vez, por {{minutes}} minutos. Nunca te lo pediremos, así que no se lo des a nadie. Si no pediste un código, puedes ignorar este correo.',
+  },
+  receipt: {
+    subject: 'Recibo: {{amount}} para {{name}}',
+    text: 'Adjuntamos el recibo de tu envío de {{amount}} a {{name}}. Su referencia es {{reference}}.',
+  },
+  invitation: {
+    subject: '{{name}} te invitó a su Family Account',
+    text: '{{name}} quiere compartir contigo su cuenta en dólares, con una tarjeta para ti.\n\nAbre este enlace y entra con esta dirección de correo:\n{{link}}\n\nLa invitación dura 7 días. Si no conoces a esta persona, ignora este correo.',
+  },
+};
+
+export const notices = {
+  new_sign_in: {
+    subject: 'Nuevo inicio de sesión en tu cuenta',
+    text: 'Se acaba de iniciar sesión en tu cuenta desde un dispositivo nuevo. Si no fuiste tú, cambia la contraseña de tu correo y contáctanos. Nadie puede mover tu dinero sin tu PIN.',
+  },
+  identity_approved: {
+    subject: 'Tu cuenta está lista',
+    text: 'Confirmamos tu identidad, así que ya puedes usar la app.',
+  },
+  identity_rejected: {
+    subject: 'No pudimos confirmar tu identidad',
+    text: 'Abre la app para ver qué corregir e inténtalo de nuevo.',
+  },
+  money_arrived: {
+    subject: 'Recibiste {{cents, usd}}',
+    text: 'Ya tienes en tu saldo {{cents, usd}} de {{name}}.',
+  },
+  deposit_reversed: {
+    subject: 'Se revirtió un pago de {{cents, usd}}',
+    text: 'El banco del remitente retiró el pago de {{cents, usd}} de {{name}}, así que salió de tu saldo.',
+  },
+  transfer_completed: {
+    subject: '{{name}} ya tiene tu dinero',
+    text: 'Tu envío a {{name}} se entregó. Costó {{cents, usd}} en total.',
+  },
+  transfer_undelivered: {
+    subject: 'Tu envío a {{name}} no se entregó',
+    text: 'Devolvimos {{cents, usd}} a tu saldo, con el cargo incluido. Abre el envío en la app para ver por qué.',
+  },
+  plan_due: {
+    subject: 'Es hora de enviar a {{name}}',
+    text: 'Tu plan está listo. No se envía nada hasta que lo confirmes.',
+  },
+  plan_needs_mending: {
+    subject: 'Ya toca tu plan, pero hay que revisarlo',
+    text: 'Se eliminó o se cambió a alguien del plan. Edítalo y luego envíalo.',
+  },
+  case_answered: { subject: 'Soporte te respondió', text: 'Abre tu caso para leer la respuesta.' },
+  limit_reached: {
+    subject: 'Se rechazó la tarjeta de {{name}}',
+    text: 'Una compra superó su límite mensual por {{cents, usd}}. Puedes sumar esa cantidad este mes.',
+  },
+  more_asked: {
+    subject: '{{name}} pide {{cents, usd}} más',
+    text: 'Puedes sumarlo a su límite de este mes, o decir que no.',
+  },
+  more_granted: {
+    subject: '{{name}} sumó {{cents, usd}} para este mes',
+    text: 'Si se rechazó tu tarjeta, pruébala otra vez ahora.',
+  },
+  more_declined: {
+    subject: '{{name}} no pudo sumar más esta vez',
+    text: 'Tu límite mensual queda igual.',
+  },
+  card_frozen: {
+    subject: '{{name}} congeló tu tarjeta',
+    text: 'Será rechazada en todas partes hasta que la descongele.',
+  },
+  card_unfrozen: {
+    subject: '{{name}} descongeló tu tarjeta',
+    text: 'Ya puedes usarla, a menos que tú también la hayas congelado.',
+  },
+  limit_changed: {
+    subject: '{{name}} cambió tu límite mensual',
+    text: 'En Inicio ves cuánto puedes gastar ahora.',
+  },
+  invitation_accepted: {
+    subject: '{{name}} se unió a tu cuenta',
+    text: 'Podrá pedir su tarjeta cuando se confirme su identidad.',
+  },
+  invitation_declined: {
+    subject: '{{name}} rechazó tu invitación',
+    text: 'Su lugar en tu cuenta vuelve a estar libre.',
+  },
+  member_left: {
+    subject: '{{name}} dejó tu cuenta',
+    text: 'Su tarjeta se canceló. Lo que gastó se queda en tu actividad.',
+  },
+  member_removed: {
+    subject: 'Ya no estás en la cuenta de {{name}}',
+    text: 'Tu tarjeta de esa cuenta se canceló. Todavía puedes entrar y abrir tu propia cuenta.',
+  },
+  account_closing: {
+    subject: '{{name}} está cerrando su cuenta',
+    text: 'Tu tarjeta de esa cuenta se canceló. Todavía puedes entrar y abrir tu propia cuenta.',
+  },
+  invited: {
+    subject: '{{name}} te invitó',
+    text: 'Quiere compartir su cuenta contigo, con una tarjeta para ti.',
+  },
+  purchase_made: {
+    subject: '{{cents, usd}} en {{merchant}}',
+    text: 'Se pagó con tu tarjeta. Si no fuiste tú, congélala ahora.',
+  },
+  member_purchase: {
+    subject: '{{cents, usd}} en {{merchant}}',
+    text: 'Se pagó con la tarjeta de {{name}}.',
+  },
+  purchase_refunded: {
+    subject: '{{merchant}} reembolsó {{cents, usd}}',
+    text: 'Ya está de vuelta en el saldo.',
+  },
+  purchase_declined: {
+    subject: 'Se rechazó tu tarjeta en {{merchant}}',
+    text: 'No se hizo el pago de {{cents, usd}}. Ábrelo para ver por qué.',
+  },
+  pin_changed: {
+    subject: 'Se cambió tu PIN',
+    text: 'Si no fuiste tú, congela tu tarjeta y contáctanos de inmediato.',
+  },
+  pin_reset: {
+    subject: 'Se restableció tu PIN',
+    text: 'Si no fuiste tú, abre la app en tu dispositivo de siempre antes de 24 horas y deshaz el cambio. Hasta entonces, el dinero solo puede ir a personas a las que ya les has enviado.',
+  },
+  pin_reset_undone: {
+    subject: 'Tu PIN anterior vuelve a servir',
+    text: 'Se deshizo el cambio y se cerró la sesión en los dispositivos que no sabían tu PIN. Cambia también la contraseña de tu correo.',
+  },
+  email_changed: {
+    subject: 'Se cambió tu dirección de correo',
+    text: 'Ahora entras con la nueva dirección. Si no fuiste tú, contáctanos de inmediato.',
+  },
+  deletion_requested: {
+    subject: 'Estamos eliminando tus datos',
+    text: 'Cuando terminen los envíos y las compras en curso, cerraremos tu cuenta, borraremos tus datos y cerraremos tu sesión.',
+  },
+  withdraw_again: {
+    subject: 'Tu cuenta aún no se puede cerrar',
+    text: 'Hubo un movimiento después de que pediste eliminarla, así que el saldo ya no es cero.',
+  },
+};

@@ -1,0 +1,50 @@
+export const problems = {
+  required: 'Completa este dato.',
+  invalid: 'Esto no parece correcto.',
+  not_a_choice: 'Elige una opción de la lista.',
+  id_taken: 'Este identificador ya está en uso.',
+  too_long: 'Es demasiado largo.',
+  too_many: 'Son demasiados.',
+  recipient_twice: 'Cada persona puede estar una sola vez en un plan.',
+  nobody: 'Agrega al menos a una persona.',
+
+  empty: 'Escribe una cantidad.',
+  not_a_number: 'Escribe la cantidad con números, como 150 o 150.50.',
+  negative: 'Escribe una cantidad mayor que cero, sin signo de menos.',
+  exponent: 'Escribe la cantidad completa, sin la "e".',
+  other_currency: 'Ese símbolo no es de la moneda de este campo.',
+  too_many_decimals: 'Usa dos decimales como máximo.',
+  ambiguous_separator:
+    '¿Son miles o decimales? Escribe los miles sin separador, o usa dos decimales.',
+  one_amount: 'Indica solo una de las dos cantidades.',
+  too_large: 'Esa cantidad es demasiado grande.',
+
+  email_invalid: 'Escribe un correo, como nombre@example.com.',
+  six_digits: 'Escribe los 6 dígitos.',
+  four_digits: 'Escribe los 4 dígitos.',
+  already_member: 'Esta persona ya es miembro o ya tiene invitación.',
+  pin_guessable: 'Ese PIN es muy fácil de adivinar. Evita dígitos repetidos o seguidos.',
+  pin_mismatch: 'Los dos PIN no coinciden. Elígelo otra vez.',
+
+  name_invalid: 'Escribe el nombre con letras.',
+  date_invalid: 'Escribe una fecha real, con los cuatro dígitos del año.',
+  under_age: 'Debes tener 18 años o más para abrir una cuenta.',
+  country_unsupported: 'No damos servicio en este país.',
+  zip_invalid: 'Escribe un código postal de 5 dígitos.',
+  ssn_invalid: 'Escribe un SSN o ITIN válido, de 9 dígitos.',
+  official_number_invalid: 'Escribe el número tal como aparece: de 4 a 30 letras y dígitos.',
+  photo_required: 'Agrega esta foto.',
+  photo_too_large: 'Esta foto pesa más de 1.5 MB. Tómala otra vez.',
+  photo_not_jpeg: 'Esta foto no es JPEG. Tómala otra vez.',
+  consent_required: 'Acepta esto para abrir tu cuenta.',
+
+  banks_only: 'Esta moneda solo se puede enviar a una cuenta bancaria.',
+  iban_invalid: 'IBAN no válido.',
+  iban_outside_sepa:
+    'Este IBAN es válido, pero su país está fuera de SEPA y no podemos enviar euros allí.',
+  clabe_length: 'Una CLABE tiene 18 dígitos.',
+  clabe_invalid: 'CLABE no válida. Uno de los dígitos está mal.',
+  mobile_invalid:
+    'Escribe un número de celular de Filipinas, como 0917 123 4567. Los teléfonos fijos no tienen billetera.',
+  account_number_invalid: 'Escribe el número de cuenta: de 6 a 20 dígitos.',
+};

@@ -1,0 +1,123 @@
+export const signIn = {
+  headline: 'Isang account para sa buong pamilya',
+  promises: {
+    rewards: { title: 'Kumita ng 3% na rewards', text: 'Sa buong balance mo, buwan-buwan' },
+    card: {
+      title: 'Card para sa pamilya sa ibang bansa',
+      text: 'Isang balance, may limit ang bawat isa',
+    },
+    receive: { title: 'Sumahod sa U.S. dollars', text: 'Sa ACH, wire, SEPA, SPEI o USDC, libre' },
+    send: {
+      title: 'Magpadala ng piso at euro',
+      text: 'Sa e-wallet at bangko, kadalasan ilang segundo lang',
+    },
+  },
+  notABank: 'Hindi bangko ang Family Account. Maaaring may mga fee.',
+  email: 'Email',
+  emailHint: 'Bago ka man o hindi, mag-e-email kami ng code. Walang password.',
+  haveCode: 'May code na ako',
+  checkEmail: 'I-check ang email mo',
+  sentTo: 'Nagpadala kami ng code sa {{email}}. Gagana ito nang 10 minuto.',
+  code: '6-digit na code',
+  resend: 'Magpadala ng bagong code',
+  resent: 'Naipadala ang bagong code',
+  elsewhere: 'May kaka-sign in lang sa account mo sa ibang device.',
+};
+
+export const onboarding = {
+  step: 'Step {{step}} sa {{steps}}',
+  details: {
+    title: 'Tungkol sa iyo',
+    why: 'Kailangan ka muna naming i-verify bago namin mahawakan ang pera mo. Ihanda ang ID mo.',
+    legalName: 'Buong legal na pangalan',
+    dob: 'Petsa ng kapanganakan',
+    month: 'Buwan',
+    day: 'Araw',
+    year: 'Taon',
+    address: 'Address ng bahay',
+    country: 'Bansa',
+    line1: 'Numero at kalye',
+    line2: 'Unit o barangay (opsyonal)',
+    city: 'Lungsod o bayan',
+    state: 'State',
+    region: 'State o probinsya (opsyonal)',
+    zip: 'ZIP code',
+    postalCode: 'Postal code (opsyonal)',
+    ssn: 'SSN o ITIN',
+    taxId: 'Tax ID o TIN (opsyonal)',
+    taxIdHint: 'Para ito sa verification. Hindi namin ito itinatabi.',
+  },
+  fees: {
+    title: 'Magkano ang bayad',
+    why: 'Ito na ang lahat ng fee namin. Libre ang pagtanggap ng pera.',
+    howMoneyLeaves:
+      'Nasa U.S. dollars ang balance mo. Lumalabas ang pera sa card, o bilang piso o euro na ipinapadala mo. Hindi bangko ang {{providerName}}.',
+    consent: 'Tinatanggap ko ang mga fee na ito, at payag akong electronic ang mga dokumento.',
+  },
+  document: {
+    title: 'Ang ID mo',
+    why: 'Para sa verification ang mga litrato. Hindi namin itinatabi ang mga ito.',
+    type: 'Uri ng ID',
+    types: {
+      passport: 'Passport',
+      drivers_license: "Driver's license",
+      national_id: 'National ID',
+    },
+    number: 'ID number',
+    take: 'I-tap para kunan',
+    retake: 'I-tap para ulitin',
+  },
+  photos: {
+    frontPhoto: {
+      title: 'Harap ng ID mo',
+      how: 'Ipakita ang side na may litrato mo, kita ang apat na sulok at walang silaw.',
+    },
+    backPhoto: { title: 'Likod ng ID mo', how: 'Baligtarin ito, at ipakita ang apat na sulok.' },
+    selfie: {
+      title: 'Selfie',
+      how: 'Tumingin sa camera sa maliwanag na lugar, nang walang sumbrero o shades.',
+    },
+  },
+  camera: {
+    take: 'Kunan',
+    notReady: 'Hindi pa handa ang camera. Kunan ulit.',
+    library: 'Pumili sa gallery',
+    denied: 'Hindi namin magamit ang camera',
+    deniedText: 'Pumili na lang ng litrato sa gallery, o payagan ang camera sa settings.',
+    openSettings: 'Buksan ang settings',
+    allowInBrowser: 'Payagan ang camera',
+    allowInBrowserText:
+      'I-tap ang icon sa tabi ng address ng page na ito, buksan ang site settings, at payagan ang camera. Pagkatapos, bumalik at i-tap ulit ang litrato.',
+    unreadable:
+      'Hindi mabuksan ng device na ito ang litrato. May mga browser na hindi nakakabasa ng HEIC: pumili ng JPEG o PNG, o gamitin ang camera.',
+  },
+  pin: {
+    title: 'Pumili ng PIN',
+    why: 'Ito ang pang-confirm sa bawat padala, kaya walang makakagalaw ng pera mo gamit lang ang email mo.',
+  },
+  summary: {
+    title: 'I-check at i-submit',
+    why: 'Dapat eksaktong tugma ang mga ito sa ID mo.',
+    change: 'May babaguhin',
+    submit: 'I-submit',
+  },
+};
+
+export const verification = {
+  title: 'Verification',
+  pendingText: 'Kadalasan ilang minuto lang ito. Mag-e-email kami kapag tapos na.',
+  approved: 'Approved ka na',
+  approvedText: 'Bukas na ang account mo. Magdagdag ng pera para makapagpadala.',
+  rejected: 'Hindi ka namin ma-verify',
+  goHome: 'Pumunta sa Home',
+  fix: {
+    document_unreadable:
+      'Hindi mabasa ang ID mo. Kunan ulit sa maliwanag na lugar, kita ang apat na sulok.',
+    document_expired: 'Expired na ang ID mo. Gumamit ng valid pa.',
+    selfie_mismatch:
+      'Hindi tugma ang selfie mo sa ID. Kunan ulit sa maliwanag na lugar, nang walang sumbrero o shades.',
+    details_mismatch:
+      'Hindi tugma ang detalye mo sa ID. I-check ang pangalan, petsa ng kapanganakan at ID number.',
+    other: 'I-check kung tugma ang detalye mo sa ID, o sumubok ng ibang ID.',
+  },
+};

@@ -1,0 +1,151 @@
+export const mail = {
+  code: {
+    sign_in: 'Ang sign-in code mo ay {{code}}',
+    pin_reset: 'Ang code mo para i-reset ang PIN ay {{code}}',
+    email_change: 'Ang code para sa bago mong email ay {{code}}',
+    text: '{{subject}}.\n\nIsang beses lang ito gagana, sa loob ng {{minutes}} minuto. Hindi namin ito hihingin kahit kailan, kaya huwag itong ibigay kahit kanino. Kung hindi ka humingi ng code, huwag pansinin ang email na ito.',
+  },
+  receipt: {
+    subject: 'Resibo: {{amount}} kay {{name}}',
+    text: 'Naka-attach ang resibo ng padala mong {{amount}} kay {{name}}. Ang reference nito ay {{reference}}.',
+  },
+  invitation: {
+    subject: 'In-invite ka ni {{name}} sa Family Account niya',
+    text: 'Gustong i-share sa iyo ni {{name}} ang U.S. dollar account niya, at may sarili kang card.\n\nBuksan ang link na ito, at mag-sign in gamit ang email na ito:\n{{link}}\n\nTumatagal nang 7 araw ang invite. Kung hindi mo siya kilala, huwag pansinin ang email na ito.',
+  },
+};
+
+export const notices = {
+  new_sign_in: {
+    subject: 'May bagong sign-in sa account mo',
+    text: 'May kaka-sign in lang sa account mo sa bagong device. Kung hindi ikaw iyon, palitan ang password ng email mo at kontakin kami. Walang makakagalaw ng pera mo kung wala ang PIN mo.',
+  },
+  identity_approved: {
+    subject: 'Handa na ang account mo',
+    text: 'Verified ka na, kaya magagamit mo na ang app.',
+  },
+  identity_rejected: {
+    subject: 'Hindi ka namin ma-verify',
+    text: 'Buksan ang app para makita ang dapat ayusin, at subukan ulit.',
+  },
+  money_arrived: {
+    subject: 'Nakatanggap ka ng {{cents, usd}}',
+    text: 'Nasa balance mo na ang {{cents, usd}} mula kay {{name}}.',
+  },
+  deposit_reversed: {
+    subject: 'Binawi ang bayad na {{cents, usd}}',
+    text: 'Binawi ng bangko ng nagpadala ang {{cents, usd}} mula kay {{name}}, kaya nabawas ito sa balance mo.',
+  },
+  transfer_completed: {
+    subject: 'Natanggap na ni {{name}} ang padala mo',
+    text: 'Dumating na ang padala mo kay {{name}}. {{cents, usd}} ang kabuuang bayad.',
+  },
+  transfer_undelivered: {
+    subject: 'Hindi dumating ang padala mo kay {{name}}',
+    text: 'Naibalik sa balance mo ang {{cents, usd}}, kasama ang fee. Buksan ang padala sa app para makita kung bakit.',
+  },
+  plan_due: {
+    subject: 'Oras nang magpadala kay {{name}}',
+    text: 'Handa na ang plano mo. Walang ipapadala hangga’t hindi mo kino-confirm.',
+  },
+  plan_needs_mending: {
+    subject: 'Oras na ng plano mo, pero may dapat ayusin',
+    text: 'May recipient dito na nabura o nabago. I-edit ang plano, saka ipadala.',
+  },
+  case_answered: {
+    subject: 'Sumagot na ang support',
+    text: 'Buksan ang ticket mo para mabasa ang sagot.',
+  },
+  limit_reached: {
+    subject: 'Na-decline ang card ni {{name}}',
+    text: 'May bili na lampas nang {{cents, usd}} sa buwanang limit niya. Puwede mo itong idagdag ngayong buwan.',
+  },
+  more_asked: {
+    subject: 'Humihingi si {{name}} ng dagdag na {{cents, usd}}',
+    text: 'Puwede mo itong idagdag sa limit niya ngayong buwan, o tumanggi.',
+  },
+  more_granted: {
+    subject: 'Nagdagdag si {{name}} ng {{cents, usd}} ngayong buwan',
+    text: 'Kung na-decline ang card mo, subukan ulit ngayon.',
+  },
+  more_declined: {
+    subject: 'Hindi muna makakapagdagdag si {{name}}',
+    text: 'Hindi nagbago ang buwanang limit mo.',
+  },
+  card_frozen: {
+    subject: 'Na-freeze ni {{name}} ang card mo',
+    text: 'Made-decline ito kahit saan hanggang i-unfreeze niya.',
+  },
+  card_unfrozen: {
+    subject: 'Na-unfreeze ni {{name}} ang card mo',
+    text: 'Magagamit mo na ulit ito, maliban kung na-freeze mo rin.',
+  },
+  limit_changed: {
+    subject: 'Binago ni {{name}} ang buwanang limit mo',
+    text: 'Nasa Home kung magkano na ang puwede mong gastusin.',
+  },
+  invitation_accepted: {
+    subject: 'Sumali si {{name}} sa account mo',
+    text: 'Makakakuha siya ng card kapag verified na siya.',
+  },
+  invitation_declined: {
+    subject: 'Tinanggihan ni {{name}} ang invite mo',
+    text: 'Bakante na ulit ang puwesto niya sa account mo.',
+  },
+  member_left: {
+    subject: 'Umalis si {{name}} sa account mo',
+    text: 'Kanselado na ang card niya. Mananatili sa activity mo ang mga nagastos niya.',
+  },
+  member_removed: {
+    subject: 'Wala ka na sa account ni {{name}}',
+    text: 'Kanselado na ang card mo roon. Puwede ka pa ring mag-sign in at magbukas ng sariling account.',
+  },
+  account_closing: {
+    subject: 'Isinasara ni {{name}} ang account niya',
+    text: 'Kanselado na ang card mo roon. Puwede ka pa ring mag-sign in at magbukas ng sariling account.',
+  },
+  invited: {
+    subject: 'In-invite ka ni {{name}}',
+    text: 'Gusto niyang i-share sa iyo ang account niya, at may sarili kang card.',
+  },
+  purchase_made: {
+    subject: '{{cents, usd}} sa {{merchant}}',
+    text: 'Binayaran gamit ang card mo. Kung hindi ikaw iyon, i-freeze ito ngayon.',
+  },
+  member_purchase: {
+    subject: '{{cents, usd}} sa {{merchant}}',
+    text: 'Binayaran gamit ang card ni {{name}}.',
+  },
+  purchase_refunded: {
+    subject: 'Nag-refund ang {{merchant}} ng {{cents, usd}}',
+    text: 'Naibalik na ito sa balance.',
+  },
+  purchase_declined: {
+    subject: 'Na-decline ang card mo sa {{merchant}}',
+    text: 'Hindi nabayaran ang {{cents, usd}}. Buksan ito para makita kung bakit.',
+  },
+  pin_changed: {
+    subject: 'Napalitan ang PIN mo',
+    text: 'Kung hindi ikaw iyon, i-freeze ang card mo at kontakin kami agad.',
+  },
+  pin_reset: {
+    subject: 'Na-reset ang PIN mo',
+    text: 'Kung hindi ikaw iyon, buksan ang app sa dati mong device sa loob ng 24 oras at i-undo ito. Hanggang doon, sa mga napadalhan mo na lang puwedeng mapunta ang pera.',
+  },
+  pin_reset_undone: {
+    subject: 'Naibalik ang dati mong PIN',
+    text: 'Na-undo ang reset, at na-sign out ang mga device na hindi alam ang PIN mo. Palitan din ang password ng email mo.',
+  },
+  email_changed: {
+    subject: 'Napalitan ang email mo',
+    text: 'Ang bagong email na ang pang-sign in mo. Kung hindi ikaw iyon, kontakin kami agad.',
+  },
+  deletion_requested: {
+    subject: 'Binubura na namin ang data mo',
+    text: 'Kapag tapos na ang mga kasalukuyang padala at bili, isasara namin ang account mo, buburahin ang data mo at isa-sign out ka.',
+  },
+  withdraw_again: {
+    subject: 'Hindi pa maisasara ang account mo',
+    text: 'May gumalaw na pera matapos mong ipabura ito, kaya hindi na zero ang balance.',
+  },
+};

@@ -1,0 +1,140 @@
+export const recipients = {
+  add: 'Mag-add ng recipient',
+  edit: 'I-edit ang recipient',
+  editNamed: 'I-edit si {{name}}',
+  search: 'Maghanap ng recipient',
+  empty: 'I-add ang pinapadalhan mo ng pera.',
+  emptyText: 'Piso sa Pilipinas o Mexico, o euro sa Europe.',
+
+  currency: 'Matatanggap niya',
+  currencies: { PHP: 'Philippine peso', MXN: 'Mexican peso', EUR: 'Euro' },
+  paidTo: {
+    PHP: 'Philippine peso, sa e-wallet o bank account',
+    MXN: 'Mexican peso, sa bank account',
+    EUR: 'Euro, sa bank account',
+  },
+  payoutType: 'Ipadala sa kanyang',
+  payoutTypes: { wallet: 'E-wallet', bank: 'Bangko' },
+  wallet: 'E-wallet',
+  mobile: 'Mobile number',
+  mobileHint: 'Ang number kung saan naka-register ang e-wallet niya',
+  bank: 'Bangko',
+  accountNumber: 'Account number',
+  clabe: 'CLABE',
+  clabeHint: '18 digit. Nasa app ito ng bangko niya, at hindi ito ang card number.',
+  clabeBank: 'Bangko: {{bank}}',
+  iban: 'IBAN',
+  ibanHint: 'Nagsisimula ito sa dalawang letra ng bansa.',
+  name: 'Buong pangalan sa account',
+  nameHint: 'Tinitingnan ito ng bangko, kaya sundin ang spelling nila.',
+  nickname: 'Palayaw (opsyonal)',
+  country: 'Bansa',
+  doubts: {
+    unlisted_bank:
+      'Hindi namin kilala ang bangko ng CLABE na ito. I-check ang unang tatlong digit.',
+    unusual_length:
+      'Kadalasang iba ang haba ng account number sa bangkong ito. I-check ang number.',
+  },
+
+  save: 'I-save ang recipient',
+  saved: 'Na-save ang recipient',
+  confirmChange: 'Baguhin kung saan mapupunta ang pera para kay {{name}}',
+  delete: 'Burahin ang recipient',
+  deleteQuestion: 'Burahin si {{name}}?',
+  deleteConsequence:
+    'Mananatili sa activity mo ang mga dating padala, at darating pa rin ang mga papunta na.',
+  deleted: 'Nabura ang recipient',
+};
+
+export const send = {
+  title: 'Padala',
+  change: 'Palitan',
+  again: 'Ipadala ulit',
+  note: 'Note (opsyonal)',
+  noteHint: 'Para sa record mo. Hindi ito kasama sa padala.',
+  youSend: 'Ipapadala mo',
+  theyGet: 'Matatanggap niya',
+  available: '{{cents, usd}} ang available',
+  maximum: 'Ipadala ang maximum',
+  arrival: {
+    instant: 'Darating sa ilang segundo',
+    business_day: 'Darating ngayon o sa susunod na banking day',
+  },
+  figures: {
+    amount: 'Halaga ng Padala',
+    fees: 'Mga Fee sa Padala',
+    total: 'Kabuuan',
+    rate: 'Palitan',
+    rateValue: '1 USD = {{rate}} {{currency}}',
+    toRecipient: 'Kabuuang Matatanggap',
+  },
+  rateHeld: 'Naka-lock ang palitan nang {{seconds}} s',
+  renewing: 'Kinukuha ang bagong palitan…',
+
+  review: 'I-review',
+  gets: 'Matatanggap ni {{name}}',
+  warnings: {
+    first_send: 'Unang padala mo sa account na ito. I-check sa kanya ang number.',
+    repeat_send: 'Nagpadala ka na rito ng ganito ring halaga sa nakaraang 24 oras.',
+    wallet_ceiling:
+      'Lalampas na sa ₱100,000 ang padala mo sa e-wallet na ito ngayong buwan. Kung lampas iyon sa limit nito, babalik sa iyo ang pera.',
+  },
+  rights:
+    'Puwede kang mag-cancel at makuha ang buong refund sa loob ng 30 minuto, maliban kung natanggap na ang pera, na kadalasang ilang segundo lang. Kung mali ang account number, puwedeng mawala ang pera mo.',
+  priceChanged: 'Nagbago ang palitan. Walang naipadala.',
+  deal: '{{amount}} sa halagang {{cents, usd}}',
+  wasAndIs: 'Dati: {{was}}. Ngayon: {{is}}.',
+  confirm: 'I-confirm at ipadala',
+  amountTo: '{{amount}} kay {{name}}',
+  allTogether: 'Lahat-lahat',
+  confirmPurpose: 'Ipadala ang {{sends}} sa halagang {{cents, usd}}',
+  notSent: 'Hindi naipadala',
+  safeToRetry:
+    'Wala pa kaming record ng padalang ito. Ligtas na mag-confirm ulit. Hindi ito madodoble.',
+  unknownOutcome: 'Nawala ang koneksyon, at inaalam namin kung naipadala ito. Hindi ito madodoble.',
+  wentThrough: 'Natuloy ang padala mo. Heto na.',
+  earlierInstead: 'Natuloy ang nauna mong padala, kaya hindi na namin ito ipinadala.',
+};
+
+const laterStates = {
+  processing: 'Pinoproseso',
+  completed: 'Natanggap na',
+  failed: 'Hindi natuloy',
+  cancelled: 'Na-cancel',
+  returned: 'Ibinalik',
+};
+
+export const transfer = {
+  title: 'Padala',
+  recipient: 'Tatanggap',
+  note: 'Note',
+  dateAvailable: 'Petsang Makukuha',
+  states: { pending: 'Pending', ...laterStates },
+  steps: { pending: 'Na-confirm', ...laterStates },
+  headlines: {
+    pending: 'Pending, para kay {{name}}',
+    processing: 'Papunta na kay {{name}}',
+    completed: 'Natanggap na ni {{name}}',
+    failed: 'Hindi nakarating kay {{name}}',
+    cancelled: 'Na-cancel, at hindi naipadala kay {{name}}',
+    returned: 'Bumalik mula kay {{name}}',
+  },
+  failures: {
+    account_not_found:
+      'Hindi makita ng bangko o e-wallet niya ang account. I-check sa kanya ang number.',
+    account_closed: 'Sarado na ang account na iyon. Humingi sa kanya ng iba.',
+    name_mismatch: 'Hindi tugma ang pangalan sa account. I-check sa kanya ang spelling.',
+    recipient_limit:
+      'Hindi kaya ng account niya ang ganito kalaki ngayon. Bawasan, o sumubok ng ibang account.',
+    not_started: 'Hindi nakasagot sa oras ang payment partner namin. Puwede mo itong ipadala ulit.',
+    other: 'Hindi ito tinanggap ng bangko o e-wallet niya. I-check sa kanya ang detalye.',
+  },
+  refunded: 'Naibalik sa balance mo ang {{cents, usd}}, kasama ang fee.',
+  cancel: 'I-cancel ang padala',
+  cancelling: 'Kina-cancel…',
+  cancellingText:
+    'Naipasa na namin ito, kaya baka makarating pa rin. Kung hindi, ibabalik sa iyo ang lahat.',
+  stopThroughSupport:
+    'Para ma-cancel ito, sabihin sa support sa loob ng 30 minuto mula nang ipadala.',
+  tooLateToCancel: 'Nakaalis na ito nang mag-cancel ka.',
+};
