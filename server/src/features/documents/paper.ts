@@ -5,6 +5,16 @@ import PdfKit from 'pdfkit';
 const fontFile = (weight: string) =>
   createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
 
+// Shaping takes five sixths of a receipt's time, during which no purchase can be decided. Names are
+// stored composed, so they need none.
+// @ts-expect-error The types lack the object form, which alone can turn a feature off.
+const features: PDFKit.Mixins.OpenTypeFeatures[] = Object.fromEntries(
+  ['kern', 'mark', 'mkmk', 'calt', 'ccmp', 'locl', 'liga', 'frac', 'numr', 'dnom'].map((tag) => [
+    tag,
+    false,
+  ]),
+);
+
 const MARGIN = 48;
 const WIDTH = 612 - 2 * MARGIN;
 const GAP = 6;
@@ -28,6 +38,10 @@ export interface Column {
 /** A cell's text, and a line in small print to go under it. */
 export type Cell = string | [string, string];
 
+/** Without emoji, which the font would draw as boxes. */
+const textsOf = (cell: Cell = '') =>
+  [cell].flat().map((text) => text.replace(/\p{Emoji_Presentation}/gu, '').trim());
+
 const factColumns: Column[] = [{ share: 45 }, { share: 55, align: 'right' }];
 
 /** Letter-size pages, written top to bottom. */
@@ -45,15 +59,28 @@ export function newPaper(about: { title: string; language: string; dated: Date }
   const pen = (style: Style) =>
     pdf.font(styles[style].font).fontSize(styles[style].size).fillColor(styles[style].colour);
 
+  const boxOf = ({ share, align }: Column) => ({
+    width: (WIDTH * share) / 100 - (align ? 0 : GAP),
+    align,
+    features,
+  });
+
+  function fits(column: Column, cell?: Cell) {
+    const [words = '', smallPrint = ''] = textsOf(cell);
+    const height =
+      pen('body').heightOfString(words, boxOf(column)) +
+      pen('small').heightOfString(smallPrint, boxOf(column));
+    return pdf.y + 2 * GAP + height < pdf.page.maxY();
+  }
+
   function row(columns: Column[], cells: Cell[], style: Style = 'body') {
     const top = pdf.y + GAP;
     let [left, bottom] = [MARGIN, top];
-    for (const [place, { share, align }] of columns.entries()) {
-      const [words = '', smallPrint] = [cells[place]].flat();
-      const box = { width: (WIDTH * share) / 100 - (align ? 0 : GAP), align };
-      pen(style).text(words, left, top, box);
-      if (smallPrint) pen('small').text(smallPrint, box);
-      left += (WIDTH * share) / 100;
+    for (const [place, column] of columns.entries()) {
+      const [words = '', smallPrint] = textsOf(cells[place]);
+      pen(style).text(words, left, top, boxOf(column));
+      if (smallPrint) pen('small').text(smallPrint, boxOf(column));
+      left += (WIDTH * column.share) / 100;
       bottom = Math.max(bottom, pdf.y);
     }
     pdf.y = bottom + GAP;
@@ -68,10 +95,13 @@ export function newPaper(about: { title: string; language: string; dated: Date }
     row,
     fact: (label: string, value: string, style?: Style) => row(factColumns, [label, value], style),
     write: (style: Style, words: string) =>
-      void pen(style).text(words, MARGIN, pdf.y + GAP, { width: WIDTH, lineGap: 1.5 }),
+      void pen(style).text(words, MARGIN, pdf.y + GAP, { width: WIDTH, lineGap: 1.5, features }),
     skip: () => void (pdf.y += 2 * GAP),
     newPage: () => void pdf.addPage(),
-    hasRoomFor: (points: number) => pdf.y + points < pdf.page.maxY(),
+    // Measuring is as slow as writing, and no row takes a third of a page.
+    hasRoomFor: (columns: Column[], cells: Cell[]) =>
+      pdf.y < (pdf.page.maxY() * 2) / 3 ||
+      columns.every((column, place) => fits(column, cells[place])),
     /** What has been written since the last time. */
     take: (): Buffer => pdf.read() ?? Buffer.alloc(0),
     /** The rest of the file. */

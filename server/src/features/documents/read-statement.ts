@@ -25,10 +25,10 @@ export async function totalsBefore(db: Database, accountId: string, moment: Date
 
 /** `period` is `YYYY-MM` or `YYYY`, in the zone that the account was opened in. */
 export async function readStatement(db: Database, accountId: string, period: string, now: Date) {
-  const { timeZone, legalName } = await db
+  const { timeZone, legalName, ownerId } = await db
     .selectFrom('accounts')
     .innerJoin('users', 'users.id', 'ownerId')
-    .select(['timeZone', 'legalName'])
+    .select(['timeZone', 'legalName', 'ownerId'])
     .where('accounts.id', '=', accountId)
     .executeTakeFirstOrThrow();
   const [year, month] = period.split('-');
@@ -47,6 +47,7 @@ export async function readStatement(db: Database, accountId: string, period: str
 
   return {
     holder: legalName ?? '',
+    ownerId,
     timeZone,
     isYear: !month,
     isOpen: now < end,
@@ -80,7 +81,7 @@ const entriesOf = (db: Database, accountId: string) =>
       'entries.originalMinor',
     ])
     .select(['type', 'row.rail', 'refId', 'counterparty', 'originalCurrency', 'legalName'])
-    .select(['memo', 'note', 'rate', 'sourceCents'])
+    .select(['row.userId', 'memo', 'note', 'rate', 'sourceCents'])
     .where('entries.accountId', '=', accountId)
     .where('entries.amountCents', '<>', 0)
     .orderBy('postedAt')

@@ -12,6 +12,8 @@ export function lineOf(entry: Entry, timeZone: string, { t }: Words) {
       ? { minor: originalMinor, currency: originalCurrency }
       : null;
   const kind = t(`statement.types.${type === 'card' && amountCents > 0 ? 'reversal' : type}`);
+  // USDC is credited one for one, whatever was lost in rounding it down to cents.
+  const knownRate = originalCurrency === 'USDC' ? '1.000000' : entry.rate;
   const isBankRail =
     rail !== 'card' && rail !== 'rewards' && rail !== 'remainder' && rail !== 'support';
   return {
@@ -24,7 +26,7 @@ export function lineOf(entry: Entry, timeZone: string, { t }: Words) {
     original,
     rate:
       original &&
-      (entry.rate ??
+      (knownRate ??
         rateBetween(Math.abs(amountCents), original.minor, decimalsOf(original.currency))),
     amountCents,
     balanceCents,
@@ -34,7 +36,7 @@ export function lineOf(entry: Entry, timeZone: string, { t }: Words) {
 export type Line = ReturnType<typeof lineOf>;
 
 /** Adds up what went to each relative, less what came back. A member who is also a recipient is one person. */
-export function tallyRelatives({ holder }: Statement) {
+export function tallyRelatives({ ownerId }: Statement) {
   const relatives = new Map<string, { name: string; cardCents: number; transferCents: number }>();
 
   function named(name: string) {
@@ -44,8 +46,8 @@ export function tallyRelatives({ holder }: Statement) {
   }
 
   return {
-    count({ rail, type, amountCents, sourceCents }: Entry, { member, counterparty }: Line) {
-      if (rail === 'card' && member !== holder) named(member).cardCents -= amountCents;
+    count({ userId, rail, type, amountCents, sourceCents }: Entry, { member, counterparty }: Line) {
+      if (rail === 'card' && userId !== ownerId) named(member).cardCents -= amountCents;
       if (sourceCents && type !== 'fee')
         named(counterparty).transferCents += type === 'send' ? sourceCents : -sourceCents;
     },

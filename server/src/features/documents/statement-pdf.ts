@@ -2,15 +2,15 @@ import { formatRate } from '@family/core';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Words } from '../../platform/words';
 import type { Settings } from '../../services';
-import { newPaper, type Column, type Paper } from './paper';
+import { newPaper, type Cell, type Column } from './paper';
 import type { Statement } from './read-statement';
 import { lineOf, tallyRelatives, type Line } from './statement-lines';
 
 const lineColumns: Column[] = [
-  { share: 13 },
+  { share: 15 },
   { share: 53 },
-  { share: 17, align: 'right' },
-  { share: 17, align: 'right' },
+  { share: 16, align: 'right' },
+  { share: 16, align: 'right' },
 ];
 const relativeColumns: Column[] = [
   { share: 40 },
@@ -18,9 +18,6 @@ const relativeColumns: Column[] = [
   { share: 20, align: 'right' },
   { share: 20, align: 'right' },
 ];
-
-/** In points: the longest name and note that a line can have. */
-const TALLEST_LINE = 110;
 
 export async function* statementPdf(statement: Statement, words: Words, settings: Settings) {
   const { t, money, day, language } = words;
@@ -30,14 +27,16 @@ export async function* statementPdf(statement: Statement, words: Words, settings
   });
   const title = t('statement.titleFor', { period });
   const paper = newPaper({ title, language, dated: statement.dated });
-  const writeHeadings = () =>
-    paper.row(
-      lineColumns,
-      (['date', 'counterparty', 'amount', 'balance'] as const).map((key) =>
-        t(`statement.columns.${key}`),
-      ),
-      'small',
-    );
+  const headings = (columns: Column[], cells: Cell[]) => paper.row(columns, cells, 'small');
+  const lineHeadings = (['date', 'counterparty', 'amount', 'balance'] as const).map((key) =>
+    t(`statement.columns.${key}`),
+  );
+  let pageNumber = 1;
+  function turnPage() {
+    pageNumber += 1;
+    paper.newPage();
+    paper.fact(title, String(pageNumber), 'strong');
+  }
 
   paper.write('strong', settings.providerName);
   paper.write('title', title);
@@ -58,29 +57,45 @@ export async function* statementPdf(statement: Statement, words: Words, settings
   paper.fact(t('statement.yearFees'), money(statement.yearFeeCents));
   paper.write('small', t('statement.whereToAsk', settings));
   paper.skip();
-  writeHeadings();
+  headings(lineColumns, lineHeadings);
 
   const relatives = tallyRelatives(statement);
   for await (const page of statement.pages) {
     for (const entry of page) {
-      if (!paper.hasRoomFor(TALLEST_LINE)) {
-        paper.newPage();
-        writeHeadings();
+      const line = lineOf(entry, statement.timeZone, words);
+      const cells = cellsOf(line, words);
+      if (!paper.hasRoomFor(lineColumns, cells)) {
+        turnPage();
+        headings(lineColumns, lineHeadings);
         yield paper.take();
       }
-      const line = lineOf(entry, statement.timeZone, words);
       relatives.count(entry, line);
-      writeLine(paper, line, words);
+      paper.row(lineColumns, cells);
       // Setting type is slow, and a card may be waiting at a till.
       await nextTurn();
     }
   }
 
-  if (statement.isYear) writeRelatives(paper, relatives.totals(), words);
+  const totals = statement.isYear ? relatives.totals() : [];
+  for (const [place, { name, cardCents, transferCents }] of totals.entries()) {
+    const cells = [name, money(cardCents), money(transferCents), money(cardCents + transferCents)];
+    if (place === 0 || !paper.hasRoomFor(relativeColumns, cells)) {
+      turnPage();
+      paper.skip();
+      paper.write('heading', t('statement.toEachRelative'));
+      headings(relativeColumns, [
+        '',
+        t('statement.columns.byCard'),
+        t('statement.columns.byTransfer'),
+        t('send.figures.total'),
+      ]);
+    }
+    paper.row(relativeColumns, cells);
+  }
   yield* paper.finish();
 }
 
-function writeLine(paper: Paper, line: Line, { t, money, day, locale }: Words) {
+function cellsOf(line: Line, { t, money, day, locale }: Words): Cell[] {
   const { original, rate } = line;
   const exchange =
     original &&
@@ -89,37 +104,11 @@ function writeLine(paper: Paper, line: Line, { t, money, day, locale }: Words) {
       amount: money(original.minor, original.currency),
       rate: formatRate(rate, locale),
     });
-  const details = [line.type, exchange, line.member, line.reference, line.note]
-    .filter(Boolean)
-    .join(' · ');
-  paper.row(lineColumns, [
-    day(line.day, { month: 'short', day: 'numeric' }),
-    [line.counterparty || line.type, details],
+  const details = [line.type, exchange, line.member].filter(Boolean).join(' · ');
+  return [
+    [day(line.day, { month: 'short', day: 'numeric' }), line.reference],
+    [line.counterparty || line.type, `${details}\n${line.note}`],
     money(line.amountCents),
     money(line.balanceCents),
-  ]);
-}
-
-function writeRelatives(
-  paper: Paper,
-  totals: ReturnType<ReturnType<typeof tallyRelatives>['totals']>,
-  { t, money }: Words,
-) {
-  if (totals.length === 0) return;
-  paper.newPage();
-  paper.write('heading', t('statement.toEachRelative'));
-  paper.row(
-    relativeColumns,
-    ['', t('statement.columns.byCard'), t('statement.columns.byTransfer'), t('send.figures.total')],
-    'small',
-  );
-  for (const { name, cardCents, transferCents } of totals) {
-    if (!paper.hasRoomFor(TALLEST_LINE)) paper.newPage();
-    paper.row(relativeColumns, [
-      name,
-      money(cardCents),
-      money(transferCents),
-      money(cardCents + transferCents),
-    ]);
-  }
+  ];
 }
