@@ -100,6 +100,8 @@ create table labels (
   user_id uuid not null,
   type transaction_type not null,
   words text not null,
+  -- Searched only for the person whose rows they are.
+  private_words text not null,
   primary key (account_id, label)
 );
 

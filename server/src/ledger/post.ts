@@ -15,6 +15,8 @@ export type Row = Omit<
   alreadyCents?: number;
   /** What a search finds it by, besides its counterparty. */
   alsoKnownAs?: (string | null | undefined)[];
+  /** What only its own user's search finds it by. */
+  nickname?: string | null;
 };
 
 export interface Posting {
@@ -46,9 +48,12 @@ export async function post(
   // By id, because a hold can grow within one batch, and then its last row is the one to show.
   const shown = new Map<string, object>();
 
-  function show({ id = randomUUID(), alsoKnownAs = [], ...row }: Row, key?: string): string {
+  function show(
+    { id = randomUUID(), alsoKnownAs = [], nickname, ...row }: Row,
+    key?: string,
+  ): string {
     const words = [row.counterparty, ...alsoKnownAs].map((text) => fold(text ?? '')).join(' ');
-    shown.set(id, { ...row, id, key, words });
+    shown.set(id, { ...row, id, key, words, privateWords: fold(nickname ?? '') });
     return id;
   }
 

@@ -43,16 +43,17 @@ export const writeLedger = (
     order by ordinality
   ), shown as (
     -- The label is cut to 52 bits, which is a safe integer.
-    select *, hashtextextended(concat("userId", type, words), 0) >> 12 as label from rows from (
+    select *, hashtextextended(concat("userId", type, words, '/', "privateWords"), 0) >> 12 as label from rows from (
       json_to_recordset(${JSON.stringify(given.rows)}) as (
         key text, id uuid, "accountId" uuid, "userId" uuid, type transaction_type, "amountCents" bigint,
-        "originalMinor" bigint, "originalCurrency" text, counterparty text, words text, rail text,
-        "refId" uuid, state transaction_state, "declineReason" decline_reason
+        "originalMinor" bigint, "originalCurrency" text, counterparty text, words text, "privateWords" text,
+        rail text, "refId" uuid, state transaction_state, "declineReason" decline_reason
       )
     ) with ordinality
   ), labelled as (
-    insert into labels (account_id, label, user_id, type, words)
-    select "accountId", label, "userId", type, words from shown
+    insert into labels (account_id, label, user_id, type, words, private_words)
+    select "accountId", label, "userId", type, words, "privateWords" from shown
+    where not (select erased from users where users.id = "userId")
     on conflict do nothing
   )
   insert into transactions (

@@ -13,9 +13,10 @@ export async function listTransactions({ db }: Services, actor: Actor, query: Tr
   const member = await requireAccess(db, actor, query.id, asksForOthers ? 'view_all' : 'view_own');
   const userId = may(member, 'view_all') ? query.userId : actor.userId;
   const size = Number(query.limit ?? PAGE_SIZE);
+  const ids = newestIds(db, { ...query, userId, readerId: actor.userId }, size + 1);
 
   const rows = await transactionRows(db)
-    .where(sql<boolean>`"row".id = any(array(${newestIds(db, { ...query, userId }, size + 1)}))`)
+    .where(sql<boolean>`"row".id = any(array(${ids}))`)
     .orderBy('occurredAt', 'desc')
     .orderBy('seq', 'desc')
     .execute();

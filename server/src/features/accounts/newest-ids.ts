@@ -8,8 +8,12 @@ import type { Database } from '../../platform/database';
 type Rows = ReturnType<typeof rowsWithin>;
 
 /** The query for the ids of an account's newest `count` rows that match. */
-export function newestIds(db: Database, query: TransactionQuery, count: number) {
-  const { id, userId, type, search } = query;
+export function newestIds(
+  db: Database,
+  query: TransactionQuery & { readerId: string },
+  count: number,
+) {
+  const { id, userId, type, search, readerId } = query;
   const rows = rowsWithin(db, query);
   if (!userId && !type && !search) return sql`select id from ${rows.limit(count)} as page`;
 
@@ -19,7 +23,7 @@ export function newestIds(db: Database, query: TransactionQuery, count: number) 
   const types = sql`${type ? [type] : transactionTypes}::transaction_type[]`;
   const filtered = sql<boolean>`(${userId ?? null}::uuid is null or user_id = ${userId ?? null}) and type = any(${types})`;
   const runs = search
-    ? searchRuns(rows.where(filtered), { accountId: id, search, filtered }, count)
+    ? searchRuns(rows.where(filtered), { accountId: id, readerId, search, filtered }, count)
     : [
         runsOf(
           sql`select * from (${people}) as people (person), unnest(${types}) as kind`,
@@ -58,13 +62,15 @@ function searchRuns(
   rows: Rows,
   {
     accountId,
+    readerId,
     search,
     filtered,
-  }: { accountId: string; search: string; filtered: RawBuilder<boolean> },
+  }: { accountId: string; readerId: string; search: string; filtered: RawBuilder<boolean> },
   count: number,
 ) {
   const patterns = searchWords(search).map((word) => `%${word}%`);
-  const labels = sql`select label as wanted from labels where account_id = ${accountId} and ${filtered} and ${patterns.length > 0} and words like all(${patterns})`;
+  const words = sql`concat(words, ' ', case when user_id = ${readerId} then private_words end)`;
+  const labels = sql`select label as wanted from labels where account_id = ${accountId} and ${filtered} and ${patterns.length > 0} and ${words} like all(${patterns})`;
   const byName = runsOf(labels, rows.where(sql<boolean>`label = wanted`), count);
 
   const amounts = amountsMeantBy(search);
