@@ -1,6 +1,7 @@
 import {
   caseDeadline,
   caseKindsFor,
+  may,
   refuse,
   reportDaysFor,
   type Case,
@@ -27,7 +28,7 @@ export async function openCase(
   const { db, clock } = services;
   const { userId } = actor;
   const { accountId, kind, transactionId = null, message = null } = request;
-  const { membershipId } = await requireAccess(db, actor, accountId, 'view_own');
+  const member = await requireAccess(db, actor, accountId, 'view_own');
   const subject = transactionId
     ? await getTransaction(services, actor, { id: transactionId })
     : null;
@@ -40,11 +41,15 @@ export async function openCase(
     refuse({ code: 'too_late_to_report', days: reportDaysFor(subject) });
   await limitRate(services, 'casesPerUser', userId);
 
-  const { timeZone } = await memberById(db, membershipId, now);
+  const { timeZone } = await memberById(db, member.membershipId, now);
   return db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
     // What can still be stopped is stopped now, not when support gets to it.
-    if (kind === 'stop' && subject?.transfer && subject.userId === userId)
+    if (
+      kind === 'stop' &&
+      subject?.transfer &&
+      (subject.userId === userId || may(member, 'manage'))
+    )
       await stopIfPending(tx, { id: subject.refId, accountId }, now);
 
     const said = { accountId, transactionId, kind, message };
