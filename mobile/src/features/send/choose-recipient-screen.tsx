@@ -12,6 +12,7 @@ import { useOnline } from '../../api/connection';
 import { Button, IconButton } from '../../ui/button';
 import { SearchField } from '../../ui/field';
 import { CardList } from '../../ui/layout';
+import { LinkRow } from '../../ui/list-row';
 import { Message } from '../../ui/placeholders';
 import { TabScreen, TabTitle } from '../../ui/screen';
 import { AccountTab } from '../account/account-tab';
@@ -78,6 +79,14 @@ function SearchableList({ recipients }: { recipients: Recipient[] }) {
 
   return (
     <>
+      <CardList>
+        <LinkRow
+          to="/plans"
+          badge={{ icon: 'plan' }}
+          title={t('plans.title')}
+          subtitle={t('plans.addText')}
+        />
+      </CardList>
       <SearchField label={t('recipients.search')} value={query} onChangeText={setQuery} />
       {found.length === 0 && <Message icon="search" title={t('actions.noMatch', { query })} />}
       <CardList>
