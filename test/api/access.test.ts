@@ -6,11 +6,9 @@ import { contractRoutes } from '../support/contract-routes';
 import { invite, invitation } from '../support/invitations';
 import { outcome } from '../support/outcomes';
 import { partnerPayout } from '../support/partners';
+import { makePlan } from '../support/plans';
 
-const { world, person, member } = await startApi();
-
-const setStatus = ({ accountId }, status) =>
-  world.services.db.updateTable('accounts').set({ status }).where('id', '=', accountId).execute();
+const { world, person, member, setStatus } = await startApi();
 
 async function twoPeople() {
   const [maria, other] = [
@@ -30,6 +28,8 @@ async function oneOfEverything() {
     ...(await maria.activity('?type=send')),
     ...(await maria.limitRequests()),
     (await invite(maria)).body,
+    await makePlan(maria),
+    await maria.post('/v1/cases', { accountId: maria.accountId, kind: 'frozen_account' }),
   ];
   const ids = [maria.accountId, maria.cardId, nanay.memberId, transfer.recipientId];
   return { maria, other, ids: [...ids, ...things.map(({ id }) => id)] };
@@ -48,14 +48,21 @@ const fitsEveryRoute = {
   minor: 5_00,
   amountCents: 5_00,
   reason: 'Medicine',
+  repeat: 'weekly',
+  sends: [{ recipientId: randomUUID(), sourceCents: 5_00 }],
+  occurrenceId: randomUUID(),
+  quoteIds: [randomUUID()],
 };
 
 test.each(contractRoutes.filter(({ path }) => path.includes('{')))(
   '$name answers a stranger as if nothing were there',
-  async ({ method, pathWith }) => {
+  async ({ method, path, pathWith }) => {
     const { maria, other, ids } = everything;
+    const account = !path.includes('{accountId}') && { accountId: maria.accountId };
     const body =
-      method === 'GET' ? undefined : { ...fitsEveryRoute, confirmation: { pin: other.pin } };
+      method === 'GET'
+        ? undefined
+        : { ...fitsEveryRoute, ...account, confirmation: { pin: other.pin } };
     const nothing = await other.try(method, pathWith(randomUUID()), body);
 
     expect(outcome(nothing)).toBe('not_found');

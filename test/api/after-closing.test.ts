@@ -1,3 +1,4 @@
+import { approvedPerson } from '@family/dev';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
@@ -5,7 +6,16 @@ import { everythingStored } from '../support/database-rows';
 
 const { world, anyone, person, goTo } = await startApi();
 
-test('money that comes after closing posts, is flagged, earns nothing and puts off the purge', async () => {
+async function leaveAs(legalName, balanceCents) {
+  const { email } = await approvedPerson(world, { identity: { legalName }, balanceCents });
+  const who = await person({ email });
+  await who.confirm('/v1/me/deletion', { leaveRemainder: true });
+  return who;
+}
+
+test('money that comes after closing, or is left for an operator, is flagged, earns nothing and puts off the purge', async () => {
+  const owed = await leaveAs('Perpetua Lim', 50);
+  await leaveAs('Teofilo Cruz', 0);
   const maria = await person({ balanceCents: 51_99 });
   const { id: transferId } = await maria.send({ sourceCents: 50_00 });
   await maria.confirm('/v1/me/deletion');
@@ -15,9 +25,13 @@ test('money that comes after closing posts, is flagged, earns nothing and puts o
   await maria.receive({ rail: 'ach', amountMinor: 100_00 });
   await goTo('2032-03-11T12:00:00Z');
 
-  const { rows } = await sql`select * from operator_flags`.execute(world.services.db);
-  expect(rows).toEqual([{ flag: 'money_in_closed_account', id: maria.accountId, cents: 151_99 }]);
+  const { rows } = await sql`select * from operator_flags order by 1`.execute(world.services.db);
+  expect(rows).toEqual([
+    { flag: 'money_in_closed_account', id: maria.accountId, cents: 151_99 },
+    { flag: 'owed_to_customer', id: owed.accountId, cents: 50 },
+  ]);
   const stored = await everythingStored(world);
   expect(stored).toContain('Maria Santos Reyes');
-  expect(stored).not.toMatch(/money_arrived|transfer_undelivered/);
+  expect(stored).toContain('Perpetua Lim');
+  expect(stored).not.toMatch(/Teofilo Cruz|money_arrived|transfer_undelivered/);
 });

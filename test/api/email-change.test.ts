@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
+import { jobsRetried, jobsTried } from '../support/notices';
 import { outcome, tally } from '../support/outcomes';
 import { changeEmail } from '../support/security';
 import { expectMail, latestCode, mailedCode, newEmail, signIn } from '../support/signing-in';
 
-const { url, person } = await startApi();
+const { world, url, person } = await startApi();
 
 const emailOf = async (who) => (await who.get('/v1/me')).email;
 const change = (who, email, code) =>
@@ -27,6 +28,20 @@ test('the new address signs in to the account, the old one no longer does, and b
     kycState: 'none',
     accounts: [],
   });
+});
+
+test('each former address is warned, even of two changes made while mail was behind', async () => {
+  const [maria, second, third] = [await person(), newEmail(), newEmail()];
+  const codes = [await codeFor(maria, second), await codeFor(maria, third)];
+  await world.behave({ mail: 'fail' });
+  await change(maria, second, codes[0]);
+  await change(maria, third, codes[1]);
+  await jobsTried(world);
+  await world.behave({ mail: 'work' });
+  await jobsRetried(world);
+
+  for (const email of [maria.email, second, third])
+    await expectMail(url, { email }, 'Your email address was changed');
 });
 
 test('neither a sign-in code nor a code for another address changes it', async () => {

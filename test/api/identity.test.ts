@@ -10,11 +10,8 @@ import { signIn } from '../support/signing-in';
 const { world, url } = await startApi();
 
 const submit = (who, changes?) =>
-  who.try('POST', '/v1/identity', {
-    ...sampleIdentity,
-    confirmation: { pin: sampleIdentity.pin },
-    ...changes,
-  });
+  who.try('POST', '/v1/identity', { ...sampleIdentity, ...changes });
+const confirmation = { pin: '482916' };
 const givePin = (who, pin) =>
   who.try('PUT', '/v1/sessions/current/biometrics', { confirmation: { pin } });
 
@@ -70,7 +67,7 @@ test('a rejection says what to fix, and a retry keeps the account and the PIN', 
   );
 
   await world.behave({ identity: 'approve' });
-  await submit(lola, { givenName: 'Lola', familyName: 'Reyes', pin: '907153' });
+  await submit(lola, { givenName: 'Lola', familyName: 'Reyes', pin: '907153', confirmation });
   await world.advance(3);
   expect(await lola.get('/v1/me')).toMatchObject({
     kycState: 'approved',
@@ -80,6 +77,19 @@ test('a rejection says what to fix, and a retry keeps the account and the PIN', 
   });
   expect(outcome(await givePin(lola, '907153'))).toBe('pin_wrong');
   expect(outcome(await givePin(lola, '482916'))).toBe('ok');
+});
+
+test("a repeated check needs the PIN, so a mailbox alone cannot replace the ID's details", async () => {
+  const lola = await signIn(url);
+  await world.behave({ identity: 'reject' });
+  await submit(lola);
+  await world.advance(3);
+
+  const fresh = await signIn(url, lola.email);
+  const own = { dob: '1990-01-01', documentNumber: 'Z7654321', pin: '907153' };
+  expect(outcome(await submit(fresh, own))).toBe('confirmation_required');
+  expect(outcome(await submit(fresh, { ...own, confirmation: own }))).toBe('pin_wrong');
+  expect(await lola.get('/v1/me')).toMatchObject({ kycState: 'rejected', dob: '1988-04-12' });
 });
 
 test('a late word on an earlier attempt decides nothing', async () => {
@@ -97,7 +107,7 @@ test('a late word on an earlier attempt decides nothing', async () => {
   await decide('selfie_mismatch');
   await decide(null);
   expect((await lola.get('/v1/me')).kycState).toBe('rejected');
-  await submit(lola);
+  await submit(lola, { confirmation });
   await decide(null);
   expect((await lola.get('/v1/me')).kycState).toBe('pending');
 });

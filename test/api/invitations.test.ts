@@ -2,6 +2,7 @@ import { sampleIdentity } from '@family/dev';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { gcash } from '../support/callers';
+import { everythingStored } from '../support/database-rows';
 import { invite } from '../support/invitations';
 import { catchUp, listenAs, patiently } from '../support/live-socket';
 import { atOnce, inTurn, outcome, tally } from '../support/outcomes';
@@ -174,4 +175,14 @@ test('an expired invitation gives up its place, and cannot be resent into a full
   await wait(WEEK);
   expect(tally(await inTurn(4, () => invite(maria)))).toEqual({ ok: 4 });
   expect(outcome(await maria.confirm(`/v1/invitations/${id}/resend`))).toBe('family_full');
+});
+
+test('an address that never answered is forgotten 30 days after its invitation ran out', async () => {
+  await invite(await person(), { email: 'silent.tita@example.com' });
+  await wait(WEEK + 30 * 86_400 - 3_600);
+  await world.runDue();
+  expect(await everythingStored(world)).toContain('silent.tita');
+  await wait(2 * 3_600);
+  await world.runDue();
+  expect(await everythingStored(world)).not.toContain('silent.tita');
 });

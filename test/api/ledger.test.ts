@@ -38,7 +38,7 @@ test.each([
     'never changes',
   ],
   ['to delete a posted transaction', 'delete from transactions', 'never changes'],
-  ['to empty the transactions', 'truncate transactions', 'never changes'],
+  ['to empty the transactions', 'truncate transactions cascade', 'never changes'],
 ])('PostgreSQL refuses %s', async (_what, statement, error) => {
   await expect(sql.raw(statement).execute(world.services.db)).rejects.toThrow(error);
 });

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
-import { pesos } from '../support/invitations';
+import { dollars, narrowTerms, pesos, setTerms } from '../support/invitations';
 import { listenAs } from '../support/live-socket';
 import { atOnce, outcome, tally, verdict } from '../support/outcomes';
 import { expectMail } from '../support/signing-in';
 
-const { url, anyone, family, goTo } = await startApi();
+const { world, url, anyone, family, goTo } = await startApi();
 
 const ask = (who, amount = pesos(2_820_00)) =>
   who.try('POST', `/v1/accounts/${who.accountId}/limit-requests`, {
@@ -18,6 +18,7 @@ const grant = (owner, { id, amountCents }) =>
 test('a decline for the limit shows the owner its shortfall, and granting it twice adds it once', async () => {
   const { maria, nanay } = await family();
   await nanay.buy(150_00);
+  await world.advance(1);
   const socket = await listenAs(url, maria);
   expect(verdict(await nanay.buy(60_00, { currency: 'PHP' }))).toBe('limit');
   await socket.hears({ about: 'member', id: nanay.memberId });
@@ -29,6 +30,8 @@ test('a decline for the limit shows the owner its shortfall, and granting it twi
     amountCents: 10_00,
     originalMinor: 3_384_00,
     reason: 'Corner Market',
+    balanceIsShort: false,
+    wasAlreadyOver: false,
   });
 
   expect(tally(await atOnce(2, () => grant(maria, request)))).toEqual({ ok: 2 });
@@ -37,6 +40,38 @@ test('a decline for the limit shows the owner its shortfall, and granting it twi
   expect(await nanay.spending()).toMatchObject({ limitCents: 210_00, monthlyLimitCents: 200_00 });
   await expectMail(url, nanay, 'Maria Santos Reyes added $10.00 for this month');
   expect(verdict(await nanay.buy(60_00))).toBe('approved');
+  expect(await nanay.limitRequests()).toEqual([]);
+});
+
+test('only the owner is told that the balance would not cover the purchase either', async () => {
+  const { maria, nanay } = await family({ visibility: 'allowance' });
+  await nanay.buy(500_00);
+  expect(await maria.limitRequests()).toMatchObject([{ balanceIsShort: false }]);
+  await nanay.buy(500_01);
+  expect(await maria.limitRequests()).toMatchObject([
+    { amountCents: 300_01, balanceIsShort: true },
+  ]);
+  expect(await nanay.limitRequests()).toMatchObject([{ balanceIsShort: false }]);
+});
+
+test('a shortfall larger than its purchase says that the limit was already passed', async () => {
+  const { maria, nanay } = await family();
+  await nanay.buy(230_00, { forced: true });
+  await nanay.buy(5_00);
+  expect(await maria.limitRequests()).toMatchObject([{ amountCents: 35_00, wasAlreadyOver: true }]);
+});
+
+test("raising a limit keeps this month's extra, and lowering it drops that and the old declines", async () => {
+  const { maria, nanay } = await family();
+  await ask(nanay);
+  await grant(maria, (await maria.limitRequests())[0]);
+  await setTerms(maria, nanay, { monthlyLimit: dollars(220_00) });
+  expect((await nanay.spending()).limitCents).toBe(270_00);
+
+  await nanay.buy(300_00);
+  await narrowTerms(maria, nanay, { monthlyLimit: dollars(100_00) });
+  expect((await nanay.spending()).limitCents).toBe(100_00);
+  expect(await maria.limitRequests()).toEqual([]);
 });
 
 test('the shortfall follows what is spent and released after the decline', async () => {

@@ -6,7 +6,7 @@ import { verdict } from '../support/outcomes';
 const api = await startApi();
 const { world, person } = api;
 
-const mailed = ['Nanay has your money', 'You received $50.00'];
+const mailed = ['Nanay has your money', 'Receipt: ₱564.00 to Nanay', 'You received $50.00'];
 const pushed = ['$5.00 at Corner Market', 'Nanay has your money', 'You received $50.00'];
 
 const sent = ({ mails, pushes }) => ({

@@ -1,9 +1,10 @@
 import { sampleIdentity } from '@family/dev';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
-import { dollars, invite } from '../support/invitations';
+import { dollars, invite, narrowTerms } from '../support/invitations';
 import { patiently } from '../support/live-socket';
 import { watchNotices } from '../support/notices';
+import { makePlan } from '../support/plans';
 import { changeEmail, changePin, resetPin } from '../support/security';
 import { inbox, newEmail, signIn } from '../support/signing-in';
 
@@ -13,15 +14,16 @@ const { world, url, anyone, person, family } = api;
 const watch = (who) => watchNotices(api, who);
 
 /** What the three channels hold after these notices, each given as kind, subject and screen. */
-const told = (notices, { byMail = true } = {}) => ({
+const told = (notices, { byMail = true, receipts = [] } = {}) => ({
   inApp: notices.map(([kind, , path]) => [kind, path]),
   pushes: Object.fromEntries(notices.map(([, subject, path]) => [subject, [path]])),
-  mails: Object.fromEntries(
-    (byMail ? notices : []).map(([, subject, path]) => [
+  mails: Object.fromEntries([
+    ...(byMail ? notices : []).map(([, subject, path]) => [
       subject,
       [`https://app.sample-provider.example${path}`],
     ]),
-  ),
+    ...receipts.map((subject) => [subject, [undefined]]),
+  ]),
 });
 
 /** Jobs run side by side, so pushes and mails are compared by subject, in any order. */
@@ -68,10 +70,13 @@ test('a sender hears that a transfer was delivered, and that it came back', asyn
   await anyone.post('/dev/payouts/return', { transferId: id });
 
   expect(await heard(hers)).toEqual(
-    told([
-      ['transfer_completed', 'Nanay has your money', `/transfers/${id}`],
-      ['transfer_undelivered', "Your transfer to Nanay wasn't delivered", `/transfers/${id}`],
-    ]),
+    told(
+      [
+        ['transfer_completed', 'Nanay has your money', `/transfers/${id}`],
+        ['transfer_undelivered', "Your transfer to Nanay wasn't delivered", `/transfers/${id}`],
+      ],
+      { receipts: ['Receipt: ₱564.00 to Nanay'] },
+    ),
   );
 });
 
@@ -84,7 +89,10 @@ test('a sender hears once of a failure reported twice, and nothing of their own 
   await world.advance(15);
 
   expect(await heard(hers)).toEqual(
-    told([['transfer_undelivered', "Your transfer to Nanay wasn't delivered", `/transfers/${id}`]]),
+    told(
+      [['transfer_undelivered', "Your transfer to Nanay wasn't delivered", `/transfers/${id}`]],
+      { receipts: ['Receipt: ₱282.00 to Nanay', 'Receipt: ₱564.00 to Nanay'] },
+    ),
   );
 });
 
@@ -106,6 +114,65 @@ test("the owner hears of a member's purchase, a member only of their own, and ne
       ],
       { byMail: false },
     ),
+  );
+});
+
+test('a purchase cleared without asking is told, as is its refund, and an approved one only once', async () => {
+  const { maria, nanay } = await family();
+  const approved = await nanay.buy(5_00);
+  const [owners, members] = [await watch(maria), await watch(nanay)];
+  await anyone.post('/dev/purchases/change', { ...approved, act: 'clear' });
+  const { purchaseId } = await nanay.buy(12_00, { forced: true });
+  const path = `/transactions/${(await nanay.activity())[0].id}`;
+  await anyone.post('/dev/purchases/change', { purchaseId, act: 'refund', amountCents: 4_00 });
+
+  expect(await heard(members)).toEqual(
+    told(
+      [
+        ['purchase_made', '$12.00 at Corner Market', path],
+        ['purchase_refunded', 'Corner Market refunded $4.00', '/activity'],
+      ],
+      { byMail: false },
+    ),
+  );
+  expect(await heard(owners)).toEqual(
+    told([['member_purchase', '$12.00 at Corner Market', path]], { byMail: false }),
+  );
+});
+
+test("a member hears once of the owner's freeze, of its end, and of a new limit but not a new nickname", async () => {
+  const { maria, nanay } = await family();
+  const members = await watch(nanay);
+  for (const who of [maria, maria, nanay]) await who.post(`/v1/cards/${nanay.cardId}/freeze`);
+  await maria.confirm(`/v1/cards/${nanay.cardId}/unfreeze`);
+  await narrowTerms(maria, nanay, { nickname: 'Inay' });
+  await narrowTerms(maria, nanay, { monthlyLimit: dollars(150_00) });
+
+  expect(await heard(members)).toEqual(
+    told([
+      ['card_frozen', 'Maria Santos Reyes froze your card', '/card'],
+      ['card_unfrozen', 'Maria Santos Reyes unfroze your card', '/card'],
+      ['limit_changed', 'Maria Santos Reyes changed your monthly limit', '/'],
+    ]),
+  );
+});
+
+test('a plan that falls due and an answer from support are told', async () => {
+  const maria = await person();
+  const hers = await watch(maria);
+  const plan = await makePlan(maria, { timeZone: 'Asia/Manila' });
+  await world.runDue();
+  const { id } = await maria.post('/v1/cases', {
+    accountId: plan.accountId,
+    kind: 'frozen_account',
+  });
+  await anyone.post('/dev/cases/answer', { caseId: id, answer: 'It is open.' });
+
+  expect(await heard(hers)).toEqual(
+    told([
+      ['plan_due', 'Time to send to Nanay, Guadalupe Reyes', `/plans/${plan.id}`],
+      ['case_answered', 'Support has answered you', `/help/${id}`],
+    ]),
   );
 });
 
@@ -196,7 +263,7 @@ test('each result of an identity check is told', async () => {
   const lola = await signIn(url);
   const hers = await watch(lola);
   for (const rejection of ['document_unreadable', undefined]) {
-    await lola.post('/v1/identity', sampleIdentity);
+    await lola.post('/v1/identity', { ...sampleIdentity, confirmation: { pin: '482916' } });
     await anyone.post('/dev/identity', { userId: lola.userId, rejection });
   }
   expect(await heard(hers)).toEqual(

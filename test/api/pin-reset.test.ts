@@ -67,8 +67,9 @@ test('there are five tries a day, over all devices', async () => {
 test('the hold refuses every guarded act but sending', async () => {
   const { other } = await resetElsewhere();
   const held = { code: 'reset_hold', until: secondsOn(world, 86_400) };
+  const sending = ['POST /v1/transfers', 'POST /v1/plans/{id}/transfers'];
   for (const { name, guard, method, pathWith } of contractRoutes) {
-    if (guard !== 'pin' || name === 'POST /v1/transfers') continue;
+    if (!guard.startsWith('pin') || sending.includes(name)) continue;
     const { body } = await other.try(method, pathWith(randomUUID()), {
       confirmation: { pin: NEW_PIN },
     });

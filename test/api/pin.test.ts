@@ -13,13 +13,16 @@ const confirm = (who, confirmation) => who.try('PUT', BIOMETRICS, { confirmation
 const miss = (who) => confirm(who, { pin: '135790' });
 const hit = (who) => confirm(who, { pin: '482916' });
 
-const guardedRoutes = contractRoutes.filter(({ guard }) => guard === 'pin');
+const guardedRoutes = contractRoutes.filter(({ guard }) => guard.startsWith('pin'));
 
 test('whatever moves money or widens access is guarded, and nothing else', () => {
   expect(guardedRoutes.map(({ name }) => name)).toEqual([
     'PUT /v1/sessions/current/biometrics',
+    'POST /v1/identity',
     'PUT /v1/recipients/{id}',
     'POST /v1/transfers',
+    'PUT /v1/plans/{id}',
+    'POST /v1/plans/{id}/transfers',
     'POST /v1/accounts/{accountId}/cards',
     'POST /v1/cards/{id}/replace',
     'POST /v1/cards/{id}/unfreeze',
@@ -34,6 +37,14 @@ test('whatever moves money or widens access is guarded, and nothing else', () =>
     'POST /v1/sessions/{id}/sign-out',
     'PUT /v1/me/pin',
     'PUT /v1/me/email',
+    'POST /v1/me/deletion',
+    'POST /v1/me/export',
+  ]);
+});
+
+test('someone who has yet to choose a PIN is let through only to join, export or leave', () => {
+  expect(guardedRoutes.filter(({ guard }) => guard !== 'pin').map(({ name }) => name)).toEqual([
+    'POST /v1/identity',
     'POST /v1/me/deletion',
     'POST /v1/me/export',
   ]);

@@ -33,11 +33,11 @@ async function mailServer(options = {}) {
   await once(listener, 'listening');
   onTestFinished(() => new Promise((resolve) => server.close(resolve)));
 
-  const send = (query = '', login = '') =>
+  const send = (query = '', login = '', more = {}) =>
     smtpMail({
       url: `smtp://${login}127.0.0.1:${listener.address().port}${query}`,
       from: 'no-reply@example.com',
-    }).send(message);
+    }).send({ ...message, ...more });
   return { received, send };
 }
 
@@ -56,6 +56,20 @@ test('a message is delivered over STARTTLS, signed in, with its accents', async 
   ]);
   expect(received[0].raw).toContain('Subject: =?UTF-8?Q?Ni=C3=B1o_has_your_money?=');
   expect(unquoted(received[0].raw)).toContain('Panadería Muñoz has been paid ₱2,820.00 in full.');
+});
+
+test('an attachment arrives with its name, its type and every byte', async () => {
+  const { received, send } = await mailServer();
+  const content = Buffer.from(Array.from({ length: 256 }, (_, byte) => byte));
+  await send('?tls.rejectUnauthorized=false', '', {
+    attachment: { name: 'receipt-7Q2M.pdf', type: 'application/pdf', content },
+  });
+
+  const [, headers, body] = /(Content-Type: application\/pdf.*?)\r\n\r\n(.*?)--/s.exec(
+    received[0].raw,
+  );
+  expect(headers).toContain('Content-Disposition: attachment; filename=receipt-7Q2M.pdf');
+  expect(Buffer.from(body, 'base64')).toEqual(content);
 });
 
 test('a server without STARTTLS gets nothing, unless the address allows it', async () => {

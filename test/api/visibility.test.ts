@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { contractRoutes } from '../support/contract-routes';
+import { pagesOf } from '../support/documents';
 import { invite } from '../support/invitations';
 import { catchUp, listenAs, patiently } from '../support/live-socket';
 import { bdo } from '../support/recipients';
@@ -10,7 +11,7 @@ const { url, member, family } = await startApi();
 const marks = {
   ownPurchase: /Corner Market/,
   // $500 less $5, $23.17, $31.41 and a fee of $1.99, or the most that could be sent of that.
-  balance: /:(43843|43644)\b/,
+  balance: /:(43843|43644)\b|\$438\.43/,
   othersPurchase: /Night Pharmacy|:-?2317\b/,
   othersLimit: /:7777\b/,
   othersSend: /Niño Peña|:-?3141\b/,
@@ -50,7 +51,11 @@ test.each([
       (query) => `/v1/accounts/${maria.accountId}/transactions?${query}`,
     ),
   ]);
-  const read = JSON.stringify(await Promise.all([...paths].map((path) => nanay.try('GET', path))));
+  const replies = [...paths].map(async (path) => {
+    const { body } = await nanay.try('GET', path);
+    return body.bytes ? pagesOf(body) : body;
+  });
+  const read = JSON.stringify(await Promise.all(replies));
   expect(Object.keys(marks).filter((name) => marks[name].test(read))).toEqual(shown);
 });
 

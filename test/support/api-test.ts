@@ -8,11 +8,11 @@ import { testWorld, throwawayDatabase } from './test-world';
  * A server and database for one test file, on a clock that moves only when told to. After every
  * test the books must pass the audit, and the server must have logged no error.
  */
-export async function startApi() {
+export async function startApi(stoppedAt = '2027-03-10T12:00:00Z') {
   const database = await throwawayDatabase();
   const world = await testWorld({
     databaseUrl: database.url,
-    stoppedAt: new Date('2027-03-10T12:00:00Z'),
+    stoppedAt: new Date(stoppedAt),
   });
   const url = await world.listen();
 
@@ -41,6 +41,13 @@ export async function startApi() {
         nanay: await member(url, maria, { nickname: 'Nanay', monthlyLimitCents: 200_00, ...terms }),
       };
     },
+    /** As an operator would. */
+    setStatus: ({ accountId }, status) =>
+      world.services.db
+        .updateTable('accounts')
+        .set({ status })
+        .where('id', '=', accountId)
+        .execute(),
     /** Jumps to a later moment, and runs what has fallen due. */
     goTo: async (moment) => {
       await world.outside.clock.moveBy(Date.parse(moment) - world.outside.clock.now().getTime());

@@ -9,6 +9,11 @@ export const gcash = {
   mobile: '0917 555 4567',
 };
 
+const bodyOf = async (response) =>
+  response.headers.get('content-type') === 'application/pdf'
+    ? { bytes: await response.arrayBuffer() }
+    : response.json();
+
 /** Calls over real HTTP. `try` gives `{ status, body }`; the rest give the body, and throw unless 200. */
 export function caller(url, token?) {
   async function attempt(method, path, body?) {
@@ -20,7 +25,7 @@ export function caller(url, token?) {
       },
       body: JSON.stringify(body),
     });
-    return { status: response.status, body: await response.json() };
+    return { status: response.status, body: await bodyOf(response) };
   }
   const succeed = (method) => async (path, body?) => {
     const reply = await attempt(method, path, body);
@@ -55,8 +60,8 @@ export async function person(url, wanted = {}) {
     quote,
     /** The body that confirms a quote. */
     order,
-    send: async (amount, recipient?) =>
-      api.post('/v1/transfers', order(await quote(amount, recipient))),
+    send: async ({ note = undefined, ...amount }, recipient?) =>
+      api.post('/v1/transfers', { ...order(await quote(amount, recipient)), note }),
     receive: (payment) => api.post('/dev/deposits', { accountId, ...payment }),
     /** Posts with their PIN. */
     confirm: (path, body?) => api.try('POST', path, { ...body, confirmation: { pin } }),

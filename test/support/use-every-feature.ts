@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { dollars, invite } from './invitations';
 import { jobsTried } from './notices';
 import { outcome, verdict } from './outcomes';
+import { makePlan, sendPlan } from './plans';
 import { bbva, bdo, spanishBank } from './recipients';
 import { changeEmail, changePin, enrolBiometrics, resetPin } from './security';
 import { mailedCode, signIn } from './signing-in';
@@ -16,10 +17,14 @@ const steps = [
   receive,
   send,
   useCard,
+  plan,
+  askForHelp,
   shareAccount,
   joinAccount,
   secureAccount,
   readNotices,
+  // Last, because the others read her mail in English.
+  chooseLanguage,
 ];
 
 /** Someone who has used every feature, and each of their details with the tables that retain it. */
@@ -85,11 +90,13 @@ async function receive(her, { world, erased, retained }) {
 async function send(her, { world, erased, retained }) {
   const paid = {
     ...bdo,
-    name: retained('Teofilo Macaraeg', 'transactions', 'transfers'),
-    nickname: retained('Tito Pilo', 'transfers'),
+    name: retained('Teofilo Macaraeg', 'cases', 'transactions', 'transfers'),
+    nickname: erased('Tito Pilo'),
     accountNumber: retained('0047718265', 'quotes', 'transfers'),
   };
-  await her.send({ sourceCents: 40_00 }, paid);
+  await her.send({ sourceCents: 40_00, note: erased('Dialysis copay') }, paid);
+  // As search keeps them.
+  for (const label of ['teofilomacaraeg', 'titopilo', 'dialysiscopay']) erased(label);
   const returned = await her.send({ sourceCents: 30_00 }, paid);
   const cancelled = await her.send({ sourceCents: 20_00 }, paid);
   await her.post(`/v1/transfers/${cancelled.id}/cancel`);
@@ -126,6 +133,43 @@ async function useCard(her, { erased, retained }) {
   await succeeds(her.confirm(`${card}/replace`));
 }
 
+async function plan(her, { world, erased }) {
+  const { items } = await her.get('/v1/recipients');
+  const recipientId = items.find(({ nickname }) => nickname === 'Tito Pilo').id;
+  const made = await makePlan(her, {
+    sends: [{ recipientId, sourceCents: 6_00 }],
+    repeat: 'payday',
+    aboveCents: 0,
+    timeZone: erased('Pacific/Chatham'),
+  });
+  await her.receive({ rail: 'ach', amountMinor: 10_00 });
+  await succeeds(sendPlan(her, made));
+  await world.advance(15);
+  erased(made.id);
+}
+
+async function askForHelp(her, { erased, retained }) {
+  const { accountId } = her;
+  const [{ id: transactionId }] = await her.activity('?type=send');
+  const dispute = await her.post('/v1/cases', {
+    accountId,
+    transactionId,
+    kind: 'not_received',
+    message: retained('He checked at the branch', 'cases'),
+  });
+  const question = await her.post('/v1/cases', {
+    accountId,
+    kind: 'other',
+    message: erased('Can my godson join?'),
+  });
+  await her.post('/dev/cases/answer', {
+    caseId: dispute.id,
+    answer: retained('His bank mislaid it', 'cases'),
+    creditCents: 6_00,
+  });
+  await her.post('/dev/cases/answer', { caseId: question.id, answer: erased('Once he is 18') });
+}
+
 async function shareAccount(her, { url, member, erased }) {
   const relative = await member(her, { monthlyLimitCents: 10_00 });
   await relative.buy(15_00);
@@ -154,6 +198,7 @@ async function joinAccount(her, { person, member, erased, retained }) {
       accountNumber: retained('0093356174', 'quotes', 'transfers'),
     },
   );
+  erased('sampaguitabakery');
   await asMember.buy(8_00, { merchant: retained('Sampaguita Bakery', 'transactions') });
   const merchant = retained('Narra Furniture', 'transactions');
   expect(verdict(await asMember.buy(90_00, { merchant }))).toBe('limit');
@@ -165,10 +210,9 @@ async function joinAccount(her, { person, member, erased, retained }) {
   const stranger = await person();
   const { body } = await invite(stranger, { email, nickname: erased('Kumareng Z') });
   await her.post(`/v1/invitations/${body.id}/decline`, { timeZone: 'America/Boise' });
-  await succeeds(invite(stranger, { email, nickname: erased('Ninang Z') }));
 }
 
-async function secureAccount(her, { url, erased }) {
+async function secureAccount(her, { url, person, erased }) {
   erased((await enrolBiometrics(her)).deviceSecret);
   const laptop = await signIn(url, her.email);
   await succeeds(resetPin(url, laptop, { dob: '1979-11-23', documentNumber: 'QZ7741905' }));
@@ -179,6 +223,7 @@ async function secureAccount(her, { url, erased }) {
   her.email = erased('zenaida.second@example.com');
   await succeeds(changeEmail(url, her, her.email));
   await mailedCode(url, her.email);
+  await succeeds(invite(await person(), { email: her.email, nickname: erased('Ninang Z') }));
   await succeeds(her.confirm('/v1/me/export'));
 }
 
@@ -192,4 +237,8 @@ async function readNotices(her, { erased }) {
   erased('purchases.email');
   await her.receive({ rail: 'ach', amountMinor: 1_00 });
   await her.post('/v1/notifications/read', { through: '999999' });
+}
+
+async function chooseLanguage(her, { erased }) {
+  await her.put('/v1/me/language', { language: 'fil', locale: erased('fil-PH') });
 }

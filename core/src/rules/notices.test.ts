@@ -3,8 +3,8 @@ import { goesBy, noticeKinds } from './notices';
 
 test.each([
   ['money', ['money_arrived', 'deposit_reversed']],
-  ['transfers', ['transfer_completed', 'transfer_undelivered']],
-  ['purchases', ['purchase_made', 'purchase_declined', 'member_purchase']],
+  ['transfers', ['transfer_completed', 'transfer_undelivered', 'plan_due', 'plan_needs_mending']],
+  ['purchases', ['purchase_made', 'purchase_declined', 'purchase_refunded', 'member_purchase']],
   [
     'family',
     [
@@ -12,6 +12,9 @@ test.each([
       'more_asked',
       'more_granted',
       'more_declined',
+      'card_frozen',
+      'card_unfrozen',
+      'limit_changed',
       'invited',
       'invitation_accepted',
       'invitation_declined',
