@@ -1,0 +1,19 @@
+import { expect, test } from 'vitest';
+import { plusDays } from './days';
+import { nextDueDay } from './plan';
+
+test.each([
+  ['weekly', '2027-12-22', ['2027-12-22', '2027-12-29', '2028-01-05']],
+  ['every_two_weeks', '2028-02-18', ['2028-02-18', '2028-03-03', '2028-03-17']],
+  ['twice_monthly', '2028-02-01', ['2028-02-15', '2028-02-29', '2028-03-15', '2028-03-31']],
+  ['monthly', '2027-01-31', ['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30']],
+  ['monthly', '2028-01-30', ['2028-01-30', '2028-02-29', '2028-03-30', '2028-04-30']],
+  ['monthly', '2027-02-28', ['2027-02-28', '2027-03-28', '2027-04-28']],
+] as const)('%s from %s falls on %j', (repeat, startsOn, days) => {
+  const froms = ['2020-01-01', ...days.slice(0, -1).map((day) => plusDays(day, 1))];
+  expect(froms.map((from) => nextDueDay({ repeat, startsOn }, from))).toEqual(days);
+});
+
+test('a plan that waits for pay has no day', () => {
+  expect(nextDueDay({ repeat: 'payday', startsOn: '2027-01-31' }, '2027-02-01')).toBeNull();
+});
