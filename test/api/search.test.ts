@@ -1,0 +1,114 @@
+import { expect, test } from 'vitest';
+import { startApi } from '../support/api-test';
+import { inTurn, movements } from '../support/outcomes';
+import { bdo } from '../support/recipients';
+
+const { world, anyone, person, member } = await startApi();
+
+const find = (who, search, more = {}) =>
+  movements(who, `?${new URLSearchParams({ search, ...more })}`);
+
+const maria = await person();
+const nanay = await member(maria, { canSend: true });
+await maria.receive({
+  rail: 'ach',
+  amountMinor: 1_200_75,
+  sender: 'O’Brien Clinic',
+  memo: 'Night shifts',
+});
+await maria.send({ targetMinor: 10_000_00, note: 'Matrícula' });
+await maria.buy(8_00, { merchant: 'Panadería Muñoz' });
+await world.advance(60);
+await nanay.buy(12_50, { merchant: 'PANADERIA MUNOZ', currency: 'PHP' });
+await nanay.send({ sourceCents: 30_00, note: 'Roof' }, { ...bdo, nickname: 'Sweetheart' });
+
+const pay = ['receive', 1_200_75];
+const fee = ['fee', -1_99];
+const [tuition, roof] = [
+  ['send', -177_30],
+  ['send', -30_00],
+];
+const [ownersBread, membersBread] = [
+  ['card', -8_00],
+  ['card', -12_50],
+];
+
+test.each([
+  ['luzviminda', [tuition, fee]],
+  ['santos  LUZ', [tuition, fee]],
+  ['nanay', [tuition, fee]],
+  ['matricula', [tuition, fee]],
+  ['nanay matrícula', [tuition, fee]],
+  ['roof', [roof, fee]],
+  ['Mun\u0303oz', [membersBread, ownersBread]],
+  ["o'brien", [pay]],
+  ['night-shift', [pay]],
+  ['177.30', [tuition]],
+  ['177,3', [tuition]],
+  ['$177', [tuition]],
+  ['₱10,000', [tuition]],
+  ['1.200,75', [pay]],
+  ['705', [membersBread]],
+  ['1.99', [fee, fee]],
+  ['177.31', []],
+  ['nanay clinic', []],
+  ['%', []],
+  ['_', []],
+  ['\\', []],
+  ['9'.repeat(30), []],
+])('the owner searches for %s', async (search, found) => {
+  expect(await find(maria, search)).toEqual(found);
+});
+
+test('a search keeps to the type, the member and the dates', async () => {
+  const moment = '2027-03-10T12:00:30Z';
+  expect(await find(maria, 'nanay', { type: 'send' })).toEqual([tuition]);
+  expect(await find(maria, '1.99', { type: 'send' })).toEqual([]);
+  expect(await find(maria, 'munoz', { userId: nanay.userId })).toEqual([membersBread]);
+  expect(await find(maria, '8', { userId: nanay.userId })).toEqual([]);
+  expect(await find(maria, 'munoz', { from: moment })).toEqual([membersBread]);
+  expect(await find(maria, 'munoz', { before: moment })).toEqual([ownersBread]);
+});
+
+test("a member finds others' rows only at the level of everything, and nobody finds another account's", async () => {
+  const kuya = await member(maria, { visibility: 'everything' });
+  expect(await find(kuya, 'munoz')).toEqual([membersBread, ownersBread]);
+  expect(await find(nanay, 'munoz')).toEqual([membersBread]);
+  for (const who of [nanay, await person()])
+    for (const search of ['clinic', '1200.75', '10000'])
+      expect(await find(who, search)).toEqual([]);
+  await expect(find(nanay, 'munoz', { userId: maria.userId })).rejects.toThrow('not_allowed');
+});
+
+test("a recipient's nickname finds a send only for whoever gave it", async () => {
+  expect(await find(nanay, 'sweetheart')).toEqual([roof, fee]);
+  expect(await find(maria, 'sweetheart')).toEqual([]);
+});
+
+test('a purchase that cleared for more is found at its new amount', async () => {
+  const jose = await person({ balanceCents: 500_00 });
+  const { purchaseId } = await jose.buy(40_00);
+  await anyone.post('/dev/purchases/change', { purchaseId, act: 'clear', amountCents: 46_00 });
+  expect([await find(jose, '40'), await find(jose, '46')]).toEqual([[], [['card', -46_00]]]);
+});
+
+test('pages hold each match once, newest first, whether it matched by name, amount or both', async () => {
+  const jose = await person();
+  const kinds = [
+    (cents) => ({ sender: 'Route 66', amountMinor: 1_00 + cents }),
+    (cents) => ({ sender: 'Clinic', amountMinor: 66_00 + cents }),
+    (cents) => ({ sender: `Pier 66, gate ${cents}`, amountMinor: 66_00 + cents }),
+    (cents) => ({ sender: 'Clinic', amountMinor: 5_00 + cents }),
+  ];
+  await inTurn(12, (index) => jose.receive({ rail: 'ach', ...kinds[index % 4](index) }));
+
+  const pages = [];
+  for (let cursor = ''; cursor !== null;) {
+    const { items, nextCursor } = await jose.get(
+      `/v1/accounts/${jose.accountId}/transactions?search=66&limit=2&cursor=${cursor}`,
+    );
+    pages.push(items.map(({ amountCents }) => amountCents));
+    cursor = nextCursor;
+  }
+  expect(pages).toEqual([[66_10, 66_09], [1_08, 66_06], [66_05, 1_04], [66_02, 66_01], [1_00]]);
+});
