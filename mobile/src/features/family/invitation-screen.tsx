@@ -1,4 +1,5 @@
 import type { Me } from '@family/core';
+import { notifyManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useAtom } from 'jotai';
 import { useState } from 'react';
@@ -41,7 +42,8 @@ export function InvitationScreen() {
     if (choice === 'accept') switchTo(invitation.accountId);
     // Where the person goes next depends on it.
     queryClient.setQueryData(api.identity.me.queryKey(), await api.identity.me.call());
-    moveOn();
+    // Screens hear of that a tick later, and until then Home would send the person back here.
+    notifyManager.schedule(moveOn);
   });
 
   if (!invitation) {
