@@ -40,6 +40,7 @@ test('each former address is warned, even of two changes made while mail was beh
   await world.behave({ mail: 'work' });
   await jobsRetried(world);
 
+  expect(await emailOf(maria)).toBe(third);
   for (const email of [maria.email, second, third])
     await expectMail(url, { email }, 'Your email address was changed');
 });

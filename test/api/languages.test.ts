@@ -3,7 +3,7 @@ import { startApi } from '../support/api-test';
 import { mailedReceipts, pagesOf, receiptOf, rowsOf, statementOf } from '../support/documents';
 import { invite } from '../support/invitations';
 import { jobsTried, watchNotices } from '../support/notices';
-import { expectMail, inbox, newEmail } from '../support/signing-in';
+import { inbox, newEmail } from '../support/signing-in';
 
 const api = await startApi();
 const { world, url, anyone, person } = api;
@@ -58,8 +58,10 @@ test("an invitation is in its reader's language, or for someone new, in the owne
   const [maria, nanay, email] = [await reading('es'), await reading('fil'), newEmail()];
   await invite(maria, { email });
   await invite(maria, { email: nanay.email });
-  await expectMail(url, { email }, 'Maria Santos Reyes te invitó a su Family Account');
-  await expectMail(url, nanay, 'In-invite ka ni Maria Santos Reyes sa Family Account niya');
+  await jobsTried(world);
+  const [[toNewcomer], [toNanay]] = [await inbox(url, email), await inbox(url, nanay.email)];
+  expect(toNewcomer.subject).toBe('Maria Santos Reyes te invitó a su Family Account');
+  expect(toNanay.subject).toBe('In-invite ka ni Maria Santos Reyes sa Family Account niya');
 });
 
 test.each([

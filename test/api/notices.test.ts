@@ -14,7 +14,7 @@ const { world, url, anyone, person, family } = api;
 const watch = (who) => watchNotices(api, who);
 
 /** What the three channels hold after these notices, each given as kind, subject and screen. */
-const told = (notices, { byMail = true, receipts = [] } = {}) => ({
+const told = (notices, { byMail = true, receipts = [] as string[] } = {}) => ({
   inApp: notices.map(([kind, , path]) => [kind, path]),
   pushes: Object.fromEntries(notices.map(([, subject, path]) => [subject, [path]])),
   mails: Object.fromEntries([

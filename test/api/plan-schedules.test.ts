@@ -61,6 +61,7 @@ test.each([
   await makePlan(maria, { startsOn });
   await expectToFallDue(maria, first);
   await expectToFallDue(maria, next);
+  expect(await reminders(maria)).toEqual(['plan_due', 'plan_due']);
 });
 
 test('a plan left unsent reminds again on its next day, and is still one occurrence', async () => {

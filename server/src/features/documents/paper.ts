@@ -42,6 +42,12 @@ export type Cell = string | [string, string];
 const textsOf = (cell: Cell = '') =>
   [cell].flat().map((text) => text.replace(/\p{Emoji_Presentation}/gu, '').trim());
 
+const boxOf = ({ share, align }: Column) => ({
+  width: (WIDTH * share) / 100 - (align ? 0 : GAP),
+  align,
+  features,
+});
+
 const factColumns: Column[] = [{ share: 45 }, { share: 55, align: 'right' }];
 
 /** Letter-size pages, written top to bottom. */
@@ -58,12 +64,6 @@ export function newPaper(about: { title: string; language: string; dated: Date }
   pdf.registerFont('plain', fontFile('400Regular')).registerFont('strong', fontFile('600SemiBold'));
   const pen = (style: Style) =>
     pdf.font(styles[style].font).fontSize(styles[style].size).fillColor(styles[style].colour);
-
-  const boxOf = ({ share, align }: Column) => ({
-    width: (WIDTH * share) / 100 - (align ? 0 : GAP),
-    align,
-    features,
-  });
 
   function fits(column: Column, cell?: Cell) {
     const [words = '', smallPrint = ''] = textsOf(cell);
