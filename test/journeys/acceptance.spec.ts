@@ -124,7 +124,7 @@ test('acceptance check 8: Cancel ends a pending transfer and restores the balanc
   await phone.tap('Cancel transfer');
 
   await phone.sees('Cancelled, and not sent to Nanay');
-  await phone.tap('Done');
+  await phone.tap('Back');
   await expect(phone.button(/^Transfer reversal.*\+\$41\.99$/)).toBeVisible();
   await phone.sees(/^\$500\.00$/);
 });

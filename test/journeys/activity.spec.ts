@@ -7,7 +7,7 @@ test('Activity pages to the oldest row, and filters by type', async ({ page, pho
     await maria.receive({ rail: 'ach', amountMinor: 10_00, sender: `Payer ${n}.` });
   await maria.send({ sourceCents: 40_00 });
   await phone.openAs(maria);
-  await expect(phone.button(/\$\d+\.\d\d/)).toHaveCount(10);
+  await expect(phone.button(/[+−]\$\d+\.\d\d/)).toHaveCount(10);
 
   await phone.tab('Activity');
   await phone.text('Payer 70.').hover();

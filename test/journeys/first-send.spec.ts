@@ -29,7 +29,7 @@ test('a new address signs up, is paid, and sends ₱10,000 to a GCash wallet', a
   await check();
   await phone.tap('Back');
 
-  const [{ accountId, email }] = (await outside.get('/dev/state')).people;
+  const { accountId, email } = (await outside.get('/dev/state')).person;
   expect(email).toBe('nino@example.com');
   await outside.post('/dev/deposits', {
     accountId,
@@ -68,7 +68,7 @@ test('a new address signs up, is paid, and sends ₱10,000 to a GCash wallet', a
   await world.advance(15);
   await phone.sees('Delivered to Nanay');
   await check();
-  await phone.tap('Done');
+  await phone.tap('Back');
   await phone.sees('$320.71');
   await check();
   await phone.tab('Activity');

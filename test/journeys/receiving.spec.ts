@@ -37,7 +37,10 @@ test('USDC joins the balance once confirmed, and a held deposit does not', async
   await phone.sees(/^\$12\.34$/);
   await phone.sees('12.349999 USDC');
   await phone.tap(/held — contact support/);
-  await expect(phone.button('Write to support@sample-provider.example')).toBeVisible();
+  await phone.tap('Contact support');
+  await phone.sees('A payment is held');
+  await phone.tap('Send to support');
+  await phone.sees('We got your message');
 });
 
 test('a reversed deposit that leaves the balance negative is explained', async ({

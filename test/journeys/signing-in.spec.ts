@@ -26,14 +26,15 @@ test('an expired session returns to Sign in, and a known address goes on to Home
   world,
   outside,
 }) => {
-  const maria = await signedIn({ balanceCents: 75_00 });
+  // Too little to earn a cent in the month away.
+  const maria = await signedIn({ balanceCents: 75 });
   await phone.sees('Recent activity');
   await world.advance(31 * 86_400);
   await phone.page.reload();
   await phone.sees('Your session has ended.');
 
   await signInByCode({ phone, outside }, maria.email.toUpperCase());
-  await expect(phone.text(/^\$75\.00$/)).toBeVisible();
+  await expect(phone.text(/^\$0\.75$/)).toBeVisible();
 });
 
 test('signing out ends the session and wipes what the device had saved', async ({
