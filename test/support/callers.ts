@@ -60,8 +60,8 @@ export async function person(url, wanted = {}) {
     quote,
     /** The body that confirms a quote. */
     order,
-    send: async (wanted, recipient?) =>
-      api.post('/v1/transfers', { ...order(await quote(wanted, recipient)), note: wanted.note }),
+    send: async (amount, recipient?) =>
+      api.post('/v1/transfers', { ...order(await quote(amount, recipient)), note: amount.note }),
     receive: (payment) => api.post('/dev/deposits', { accountId, ...payment }),
     /** Posts with their PIN. */
     confirm: (path, body?) => api.try('POST', path, { ...body, confirmation: { pin } }),
