@@ -36,7 +36,7 @@ const relativeAbroad: Partial<IdentitySubmission> = {
   familyName: 'Santos',
   dob: '1961-09-03',
   country: 'PH',
-  address: { line1: '8 Sample Street', city: 'Lipa', region: 'Batangas' },
+  address: { line1: '8 Sample Street', city: 'Lipa', region: 'Batangas', postalCode: '4217' },
   phone: '+639175554567',
   taxId: undefined,
   timeZone: 'Asia/Manila',

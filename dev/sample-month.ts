@@ -30,7 +30,7 @@ export const relativesOf = (accountId: string) =>
         familyName: 'Santos',
         dob: '1985-06-21',
         country: 'ES',
-        address: { line1: 'Calle de Muestra 3', city: 'Madrid' },
+        address: { line1: 'Calle de Muestra 3', city: 'Madrid', postalCode: '28001' },
         phone: '+34612345678',
         timeZone: 'Europe/Madrid',
       },

@@ -28,6 +28,7 @@ export * from './input/philippine-numbers';
 export * from './input/phone';
 export * from './input/text';
 
+export { needsState } from './institutions/addresses';
 export * from './institutions/philippine-banks';
 export * from './institutions/philippine-wallets';
 

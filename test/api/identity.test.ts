@@ -157,10 +157,22 @@ test('someone is 18 as soon as it is their birthday where they are', async () =>
   expect(outcome(reply)).toBe('ok');
 });
 
-test('outside the U.S. no tax ID, region or postal code is needed', async () => {
-  const address = { line1: '4 Mabini Street', city: 'Cebu' };
+test('outside the U.S. no tax ID is needed', async () => {
+  const address = { line1: '4 Mabini Street', city: 'Cebu', postalCode: '6000' };
   const { body } = await submit(await signIn(url), { country: 'PH', taxId: undefined, address });
   expect(body).toMatchObject({ kycState: 'pending', country: 'PH', address });
+});
+
+test.each([
+  ['PH', ['address.postalCode']],
+  ['MX', ['address.postalCode', 'address.region']],
+  ['AE', []],
+])('an address in %s needs %j as well', async (country, needed) => {
+  const { body } = await submit(await signIn(url), {
+    country,
+    address: { line1: '4 Main Street', city: 'Sample' },
+  });
+  expect(Object.keys(body.data?.fields ?? {}).toSorted()).toEqual(needed);
 });
 
 test('someone with one name needs no other', async () => {

@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { extractText } from 'unpdf';
 
 /** A file, over real HTTP. It throws unless the reply is 200. */
 export async function download(url, { token = '' }, path) {
@@ -35,9 +36,6 @@ export async function mailedReceipts({ world, url }, { email }) {
 
 /** The lines of each page of a PDF. */
 export async function pagesOf({ bytes }) {
-  // PDF.js looks for this as it loads, and Node 20 has no name for it.
-  globalThis['Iterator'] ??= { prototype: Object.getPrototypeOf(Object.getPrototypeOf([].keys())) };
-  const { extractText } = await import('unpdf');
   const { text } = await extractText(new Uint8Array(bytes));
   return text.map((page) => page.split('\n'));
 }

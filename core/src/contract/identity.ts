@@ -8,6 +8,7 @@ import {
   parseOfficialNumber,
 } from '../input/identity';
 import { parsePhone } from '../input/phone';
+import { needsPostalCode, needsState } from '../institutions/addresses';
 import { kycStates, visibilities } from '../rules/access';
 import { countryCodes } from '../translations/countries';
 import { languages } from '../translations/languages';
@@ -59,14 +60,15 @@ export const personalDetails = group({
     region: line(60),
     postalCode: line(12),
   }).when('country', ([where], address) =>
-    where === 'US'
-      ? address.shape({
-          region: line(60).required(),
-          postalCode: line(12)
-            .required()
-            .matches(/^\d{5}([ -]?\d{4})?$/, 'zip_invalid'),
-        })
-      : address,
+    address.shape({
+      ...(needsState(where) && { region: line(60).required() }),
+      ...(needsPostalCode(where) && { postalCode: line(12).required() }),
+      ...(where === 'US' && {
+        postalCode: line(12)
+          .required()
+          .matches(/^\d{5}([ -]?\d{4})?$/, 'zip_invalid'),
+      }),
+    }),
   ),
   phone: text()
     .required()

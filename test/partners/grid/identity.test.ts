@@ -6,14 +6,14 @@ import { startServerOnGrid } from './server-on-grid';
 const { grid, applicant, post } = await startServerOnGrid();
 
 test('what Grid finds missing is said at once, and a retry corrects the same customer', async () => {
-  const address = { line1: '8 Sample Street', city: 'Lipa' };
+  const address = { line1: '8 Sample Street', city: 'Lipa', postalCode: '4217' };
   const nanay = await applicant({ country: 'PH', address, taxId: undefined });
   expect((await nanay.submit()).body).toMatchObject({
     kycState: 'rejected',
     kycRejection: 'details_missing',
   });
 
-  await nanay.submit({ address: { ...address, postalCode: '4217' }, taxId: '123-456-789-000' });
+  await nanay.submit({ taxId: '123-456-789-000' });
   await grid.approveIdentity(nanay.userId);
   expect(await nanay.me()).toMatchObject({ kycState: 'approved' });
   expect(grid.customerOf(nanay.userId)).toMatchObject({

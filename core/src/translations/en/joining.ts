@@ -44,7 +44,7 @@ export const onboarding = {
     state: 'State',
     region: 'State or province (optional)',
     zip: 'ZIP code',
-    postalCode: 'Postal code (optional)',
+    postalCode: 'Postal code',
     ssn: 'SSN or ITIN',
     taxId: 'Tax ID (optional)',
     taxIdHint: "It goes to the identity check. We don't keep it.",

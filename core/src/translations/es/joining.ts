@@ -42,10 +42,15 @@ export const onboarding = {
     state: 'Estado',
     region: 'Estado o provincia (opcional)',
     zip: 'Código postal',
-    postalCode: 'Código postal (opcional)',
+    postalCode: 'Código postal',
     ssn: 'SSN o ITIN',
     taxId: 'Número fiscal (opcional)',
     taxIdHint: 'Se usa para verificar tu identidad. No lo guardamos.',
+    givenName: 'Nombres',
+    familyName: 'Apellidos',
+    familyNameHint: 'Déjalo vacío solo si tu identificación no tiene apellidos.',
+    nationality: 'Nacionalidad',
+    phone: 'Número de celular',
   },
   fees: {
     title: 'Cuánto cuesta',
@@ -66,6 +71,7 @@ export const onboarding = {
     number: 'Número de identificación',
     take: 'Toca para tomarla',
     retake: 'Toca para repetirla',
+    issuingCountry: 'País que la emitió',
   },
   photos: {
     frontPhoto: {
@@ -122,5 +128,7 @@ export const verification = {
     details_mismatch:
       'Tus datos no coinciden con tu identificación. Revisa el nombre, la fecha de nacimiento y el número.',
     other: 'Revisa que tus datos coincidan con tu identificación, o prueba con otro documento.',
+    details_missing:
+      'Faltan datos para la verificación. Agrega tu código postal y tu número fiscal.',
   },
 };

@@ -145,4 +145,20 @@ export const notices = {
     subject: 'Tu cuenta aún no se puede cerrar',
     text: 'Hubo un movimiento después de que pediste eliminarla, así que el saldo ya no es cero.',
   },
+  code_needed: {
+    subject: 'Tu dinero espera un código',
+    text: 'Abre la app y escribe el código que nuestro socio de pagos te envía por SMS. No se lo des a nadie.',
+  },
+  access_restored: {
+    subject: 'Soporte restableció tu acceso',
+    text: 'Se cerró la sesión en todos los dispositivos. Si no lo pediste, contáctanos antes de 24 horas.',
+  },
+  account_frozen: {
+    subject: 'Tu cuenta está congelada',
+    text: 'Por ahora no puede salir dinero de ella. Abre la app para contactar a soporte.',
+  },
+  account_unfrozen: {
+    subject: 'Tu cuenta ya está activa otra vez',
+    text: 'Puedes gastar y enviar como antes.',
+  },
 };

@@ -47,4 +47,5 @@ export const problems = {
   mobile_invalid:
     'Escribe un número de celular de Filipinas, como 0917 123 4567. Los teléfonos fijos no tienen billetera.',
   account_number_invalid: 'Escribe el número de cuenta: de 6 a 20 dígitos.',
+  phone_invalid: 'Escribe un número de celular. Si es de otro país, empieza con + y su código.',
 };

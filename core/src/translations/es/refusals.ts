@@ -52,4 +52,14 @@ export const refusals = {
   mail_unavailable: 'No pudimos enviar el correo. Inténtalo en un momento.',
   verification_unavailable: 'No pudimos enviar tus datos a revisión. Inténtalo en un momento.',
   too_many_requests: 'Demasiados intentos. Inténtalo más tarde ({{until, moment}}).',
+  https_required: 'Usa HTTPS.',
+  not_in_that_state: 'Nada tiene ese id, o su estado no lo permite.',
+  contact_unconfirmed: 'Primero escribe el código de nuestro socio de pagos.',
+  challenge_over: 'Esto ya no espera un código.',
+  codes_locked: 'Se probaron o pidieron demasiados códigos. Inténtalo más tarde.',
+  institution_unlisted: 'Aún no podemos enviar a este banco o billetera. Pídele otra cuenta.',
+  account_number_unpayable:
+    'No podemos enviar a un número de cuenta de este largo. Confírmalo con la persona.',
+  corridor_paused: 'Los envíos en esta moneda están en pausa. Inténtalo más tarde.',
+  partner_unavailable: 'No pudimos contactar a nuestro socio de pagos. Inténtalo en un momento.',
 };

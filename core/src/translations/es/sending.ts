@@ -129,6 +129,8 @@ export const transfer = {
       'Su cuenta no puede recibir tanto por ahora. Prueba con menos o con otra cuenta.',
     not_started: 'Nuestro socio de pagos no respondió a tiempo. Puedes enviarlo otra vez.',
     other: 'Su banco o billetera no lo aceptó. Confirma los datos con esa persona.',
+    price_moved: 'El tipo de cambio se movió mucho antes de que saliera. Puedes enviarlo de nuevo.',
+    not_authorized: 'El código del SMS no se escribió a tiempo. Puedes enviarlo de nuevo.',
   },
   refunded: 'Devolvimos {{cents, usd}} a tu saldo, con el cargo incluido.',
   cancel: 'Cancelar envío',

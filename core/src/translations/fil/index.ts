@@ -6,6 +6,7 @@ export * from './family';
 export * from './joining';
 export * from './mail';
 export * from './money';
+export * from './partners';
 export * from './problems';
 export * from './refusals';
 export * from './routine';

@@ -42,10 +42,15 @@ export const onboarding = {
     state: 'State',
     region: 'State o probinsya (opsyonal)',
     zip: 'ZIP code',
-    postalCode: 'Postal code (opsyonal)',
+    postalCode: 'Postal code',
     ssn: 'SSN o ITIN',
     taxId: 'Tax ID o TIN (opsyonal)',
     taxIdHint: 'Para ito sa verification. Hindi namin ito itinatabi.',
+    givenName: 'Pangalan at middle name',
+    familyName: 'Apelyido',
+    familyNameHint: 'Iwanang blangko lang kung iisa ang pangalan sa ID mo.',
+    nationality: 'Nasyonalidad',
+    phone: 'Mobile number',
   },
   fees: {
     title: 'Magkano ang bayad',
@@ -66,6 +71,7 @@ export const onboarding = {
     number: 'ID number',
     take: 'I-tap para kunan',
     retake: 'I-tap para ulitin',
+    issuingCountry: 'Bansang nag-isyu',
   },
   photos: {
     frontPhoto: {
@@ -119,5 +125,6 @@ export const verification = {
     details_mismatch:
       'Hindi tugma ang detalye mo sa ID. I-check ang pangalan, petsa ng kapanganakan at ID number.',
     other: 'I-check kung tugma ang detalye mo sa ID, o sumubok ng ibang ID.',
+    details_missing: 'May kulang pa para sa check. Idagdag ang postal code at tax ID mo.',
   },
 };

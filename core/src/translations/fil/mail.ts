@@ -148,4 +148,20 @@ export const notices = {
     subject: 'Hindi pa maisasara ang account mo',
     text: 'May gumalaw na pera matapos mong ipabura ito, kaya hindi na zero ang balance.',
   },
+  code_needed: {
+    subject: 'Naghihintay ng code ang pera mo',
+    text: 'Buksan ang app at ilagay ang code na ite-text ng payment partner namin. Huwag itong ibigay kahit kanino.',
+  },
+  access_restored: {
+    subject: 'Ibinalik ng support ang access mo',
+    text: 'Na-sign out ang lahat ng device. Kung hindi ikaw ang humiling nito, kontakin kami sa loob ng 24 oras.',
+  },
+  account_frozen: {
+    subject: 'Naka-freeze ang account mo',
+    text: 'Walang perang makakalabas dito sa ngayon. Buksan ang app para kontakin ang support.',
+  },
+  account_unfrozen: {
+    subject: 'Bukas na ulit ang account mo',
+    text: 'Puwede ka na ulit gumastos at magpadala.',
+  },
 };

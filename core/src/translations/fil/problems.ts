@@ -47,4 +47,6 @@ export const problems = {
   mobile_invalid:
     'Maglagay ng mobile number sa Pilipinas, gaya ng 0917 123 4567. Walang e-wallet ang landline.',
   account_number_invalid: 'Ilagay ang account number: 6 hanggang 20 digit.',
+  phone_invalid:
+    'Maglagay ng mobile number. Kung sa ibang bansa ito, simulan sa + at country code.',
 };

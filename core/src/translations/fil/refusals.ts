@@ -54,4 +54,15 @@ export const refusals = {
   verification_unavailable:
     'Hindi namin naipasa ang detalye mo para masuri. Subukan ulit maya-maya.',
   too_many_requests: 'Masyado nang maraming subok. Subukan ulit paglampas ng {{until, moment}}.',
+  https_required: 'Gumamit ng HTTPS.',
+  not_in_that_state: 'Walang may ganyang id, o hindi ito puwede sa kalagayan nito.',
+  contact_unconfirmed: 'Ilagay muna ang code mula sa payment partner namin.',
+  challenge_over: 'Hindi na ito naghihintay ng code.',
+  codes_locked: 'Masyado nang maraming code ang sinubukan o hiningi. Subukan ulit mamaya.',
+  institution_unlisted:
+    'Hindi pa kami makapagpadala sa bangko o wallet na ito. Humingi sa kanya ng ibang account.',
+  account_number_unpayable:
+    'Hindi kami makapagpadala sa account number na ganito kahaba. I-check ito sa kanya.',
+  corridor_paused: 'Naka-pause muna ang padala sa currency na ito. Subukan ulit mamaya.',
+  partner_unavailable: 'Hindi namin makontak ang payment partner namin. Subukan ulit maya-maya.',
 };

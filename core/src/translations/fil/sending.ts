@@ -128,6 +128,8 @@ export const transfer = {
       'Hindi kaya ng account niya ang ganito kalaki ngayon. Bawasan, o sumubok ng ibang account.',
     not_started: 'Hindi nakasagot sa oras ang payment partner namin. Puwede mo itong ipadala ulit.',
     other: 'Hindi ito tinanggap ng bangko o e-wallet niya. I-check sa kanya ang detalye.',
+    price_moved: 'Biglang nagbago ang palitan bago ito makaalis. Puwede mo itong ipadala ulit.',
+    not_authorized: 'Hindi nailagay sa oras ang code na na-text. Puwede mo itong ipadala ulit.',
   },
   refunded: 'Naibalik sa balance mo ang {{cents, usd}}, kasama ang fee.',
   cancel: 'I-cancel ang padala',

@@ -1,4 +1,9 @@
-import { eligibilityProblems, personalDetails, type PersonalDetails } from '@family/core';
+import {
+  eligibilityProblems,
+  needsState,
+  personalDetails,
+  type PersonalDetails,
+} from '@family/core';
 import { lightFormat } from 'date-fns/lightFormat';
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
@@ -17,7 +22,8 @@ export function DetailsScreen() {
   const { t } = useTranslation();
   const { control, submit } = useDetailsForm();
   const signOut = useSignOut();
-  const inUs = useWatch({ control, name: 'country' }) === 'US';
+  const country = useWatch({ control, name: 'country' });
+  const inUs = country === 'US';
 
   return (
     <Step
@@ -80,7 +86,7 @@ export function DetailsScreen() {
       <FormText
         control={control}
         name="address.region"
-        label={t(`onboarding.details.${inUs ? 'state' : 'region'}`)}
+        label={t(`onboarding.details.${needsState(country) ? 'state' : 'region'}`)}
         textContentType="addressState"
         autoCapitalize="words"
       />
