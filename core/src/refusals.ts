@@ -38,11 +38,13 @@ export const refusalStatus = {
   plan_changed: 409,
   case_answered: 409,
   not_in_that_state: 409,
+  held_by_partner: 409,
   withdraw_first: 409,
   balance_owed: 409,
   too_large: 413,
   too_many_recipients: 422,
   too_many_plans: 422,
+  credit_too_large: 422,
   too_late_to_report: 422,
   amount_too_small: 422,
   amount_too_large: 422,
@@ -76,6 +78,7 @@ interface Details {
   too_many_requests: { until: string };
   too_many_recipients: { most: number };
   too_many_plans: { most: number };
+  credit_too_large: { maxCents: number };
   too_late_to_report: { days: number };
   amount_too_small: { minCents: number };
   amount_too_large: { maxCents: number };

@@ -7,6 +7,7 @@ create table cases (
   user_id uuid not null references users,
   account_id uuid not null references accounts,
   transaction_id uuid references transactions,
+  ref_id uuid,
   counterparty text,
   amount_cents bigint,
   kind case_kind not null,
@@ -18,4 +19,5 @@ create table cases (
   answered_at timestamptz
 );
 create index on cases (user_id, opened_at);
+create index on cases (ref_id);
 create index on cases (due_on) where answered_at is null;

@@ -3,7 +3,7 @@ create table operator_log (
   at timestamptz not null,
   operator text not null,
   act text not null,
-  -- Ids only, since nothing here can ever be erased.
+  -- Ids and amounts only, since nothing here can ever be erased.
   subject text not null,
   reason text not null
 );
@@ -19,10 +19,11 @@ create view operator_flags as
   from transactions
   where rail = 'remainder' and not exists (select from postings where key = 'repaid:' || ref_id)
   union all
-  select 'stuck_sweep', id::text, null from sweeps where due_at is not null and attempts > 10
+  select 'stuck_sweep', id::text, null from sweeps
+  where reported_state = 'completed' and pooled_cents is null and (due_at is null or attempts > 10)
   union all
   select 'reversed_after_sweep', id::text, pooled_cents
-  from sweeps where reported_state = 'reversed' and pooled_cents is not null
+  from sweeps where reported_state = 'reversed' and attempts > 0
   union all
   select 'unmatched_event', id, null
   from partner_events where event is not null and due_at is null;

@@ -1,9 +1,9 @@
 import { sampleIdentity } from '@family/dev';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startApi } from '../support/api-test';
-import { gcash } from '../support/callers';
+import { gcash, person } from '../support/callers';
 import { everythingStored } from '../support/database-rows';
-import { atOnce, outcome, tally } from '../support/outcomes';
+import { atOnce, outcome, tally, verdict } from '../support/outcomes';
 import { postEvent } from '../support/partners';
 import { signIn } from '../support/signing-in';
 
@@ -92,6 +92,24 @@ test("a repeated check needs the PIN, so a mailbox alone cannot replace the ID's
   expect(await lola.get('/v1/me')).toMatchObject({ kycState: 'rejected', dob: '1988-04-12' });
 });
 
+test('a newer verdict replaces an approval, and stops the card until it is lifted', async () => {
+  const maria = await person({ balanceCents: 50_00 });
+  const { kycAttemptId: attemptId } = await world.services.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', maria.userId)
+    .executeTakeFirstOrThrow();
+  async function buyAfter(revision, rejection) {
+    await postEvent(url, { type: 'identity.decided', attemptId, revision, rejection });
+    return verdict(await maria.buy(1_00));
+  }
+  expect([await buyAfter(5, 'other'), await buyAfter(4, null), await buyAfter(6, null)]).toEqual([
+    'frozen',
+    'frozen',
+    'approved',
+  ]);
+});
+
 test('a late word on an earlier attempt decides nothing', async () => {
   const lola = await signIn(url);
   await world.behave({ identity: 'wait' });
@@ -102,7 +120,7 @@ test('a late word on an earlier attempt decides nothing', async () => {
     .where('id', '=', lola.userId)
     .executeTakeFirstOrThrow();
   const decide = (rejection) =>
-    postEvent(url, { type: 'identity.decided', attemptId: kycAttemptId, rejection });
+    postEvent(url, { type: 'identity.decided', attemptId: kycAttemptId, revision: 1, rejection });
 
   await decide('selfie_mismatch');
   await decide(null);

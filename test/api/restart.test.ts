@@ -67,3 +67,19 @@ test('the stand-ins and the clock pick up where they were', async () => {
   expect((await get(maria, `/v1/accounts/${maria.accountId}`)).balanceCents).toBe(35_00);
   expect(await audit(world.services.db)).toEqual([]);
 });
+
+test("a running server recovers when a newer one's migration adds a column", async () => {
+  const database = await throwawayDatabase();
+  const world = await testWorld({ databaseUrl: database.url, stoppedAt: new Date() });
+  const { db } = world.services;
+  await db.connection().execute(async (one) => {
+    const read = () =>
+      one.selectFrom('accounts').selectAll().where('balanceCents', '>', 0).execute();
+    await read();
+    await one.schema.alterTable('accounts').addColumn('colour', 'text').execute();
+    await expect(read()).rejects.toThrow('cached plan');
+    expect(await read()).toEqual([]);
+  });
+  await world.close();
+  await database.drop();
+});

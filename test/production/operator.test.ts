@@ -118,6 +118,30 @@ test('a case is answered, and credited, once', async () => {
   expect(await maria.balance()).toBe(1_99);
 });
 
+test('no payment is made good twice', async () => {
+  const maria = await person({ balanceCents: 500_00 });
+  const { id: transactionId } = await maria.send({ sourceCents: 400_00 });
+  const report = (kind) =>
+    maria.post('/v1/cases', { accountId: maria.accountId, transactionId, kind });
+  const [first, second] = [await report('not_received'), await report('wrong_amount')];
+  const answer = ({ id }, credit) =>
+    act('answer-case', id, '--answer', 'Sorry.', '--credit', credit);
+  expect(await answer(first, '401.99')).toBe('Failed: credit_too_large');
+
+  await world.advance(20);
+  expect([
+    await answer(first, '402'),
+    await answer(first, '401.99'),
+    await answer(second, '0.01'),
+  ]).toEqual(['Failed: credit_too_large', 'Done.', 'Failed: credit_too_large']);
+
+  await anyone.post('/dev/payouts/return', { transferId: transactionId });
+  expect(await look('double-credits')).toContain('excessCents: 40199');
+  await act('take-back-credit', first.id);
+  expect(await maria.balance()).toBe(500_00);
+  expect(await look('double-credits')).toBe('None.');
+});
+
 test('a stuck transfer is listed, and a retry asks after it at once', async () => {
   const maria = await person({ balanceCents: 50_00 });
   await world.behave({ payouts: 'stall', events: 'hold' });

@@ -44,6 +44,7 @@ const notices = {
   access_restored: ['security', '/settings/security'],
   account_frozen: ['security', '/'],
   account_unfrozen: ['security', '/'],
+  credit_taken_back: ['security', '/help/:id'],
   case_answered: ['security', '/help/:id'],
   deletion_requested: ['security', '/settings/deletion'],
   withdraw_again: ['security', '/settings/deletion'],

@@ -1,7 +1,9 @@
 import { pino, type DestinationStream, type Level } from 'pino';
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+
 /**
  * An error's fields and words can quote a row, an address or a number that somebody gave us. So the
- * log gets its kind, its code and its stack, and of its message only the plain words.
+ * log gets its kind, its code and its stack, and of its message only the plain words and ids.
  */
 function withoutDetails(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
@@ -10,7 +12,9 @@ function withoutDetails(error: unknown): object {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
     constraint: 'constraint' in error ? error.constraint : undefined,
-    message: error.message.replace(/".*"|'.*'|\{.*\}|\S*(@|\d{4})\S*/gs, '…'),
+    message: error.message.replace(/".*"|'.*'|\{.*\}|\S*(@|\d{4})\S*/gs, (quoted) =>
+      UUID.test(quoted) ? quoted : '…',
+    ),
     stack: error.stack
       ?.split('\n')
       .filter((line) => line.startsWith('    at '))

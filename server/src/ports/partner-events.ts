@@ -70,6 +70,8 @@ export interface PurchaseFacts {
 export interface AuthorizationRequest extends PurchaseFacts {
   requestId: string;
   amountCents: number;
+  /** A later request for as much would have the same id. */
+  sharesId?: boolean;
 }
 
 /** The whole of a purchase as it now stands. It may be one that we were never asked about. */

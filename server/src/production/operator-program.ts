@@ -2,6 +2,7 @@ import { formatMoney } from '@family/core';
 import { Command, CommanderError, Option } from 'commander';
 import { inspect } from 'node:util';
 import { answerCase } from '../features/cases/answer-case';
+import { takeBackCredit } from '../features/cases/credits';
 import { findUsers } from '../features/operators/find-user';
 import { setAccountFrozen } from '../features/operators/freeze-account';
 import { onTheRecord, type Operator } from '../features/operators/on-the-record';
@@ -40,7 +41,9 @@ export function operatorProgram({ operator, connect, print }: Terminal): Command
         someWords,
       )
       .addOption(
-        new Option('--operator <name>', 'who you are').default(operator).argParser(someWords),
+        new Option('--operator <name>', 'who you are, on a shared login')
+          .default(operator)
+          .argParser((who) => `${someWords(who)} as ${operator}`),
       );
 
   program.commandsGroup('People and accounts:');
@@ -71,6 +74,7 @@ export function operatorProgram({ operator, connect, print }: Terminal): Command
   program.commandsGroup('What is waiting:');
   const queues = [
     ['open_cases', 'Cases, by deadline'],
+    ['double_credits', 'Credits for a payment that then came back by itself'],
     ['held_deposits', 'Deposits that wait for a decision'],
     ['stuck_transfers', 'Transfers still open after 15 minutes'],
     ['unmatched_events', 'Partner events that match nothing, or contradict our books'],
@@ -90,8 +94,19 @@ export function operatorProgram({ operator, connect, print }: Terminal): Command
     .requiredOption('--answer <text>', 'what the person reads', someWords)
     .option('--credit <dollars>', 'to add to their balance', someDollars)
     .action((caseId: string, by: Operator & { answer: string; credit?: number }) =>
-      onTheRecord(connect(), by, { act: 'answer-case', subject: caseId }, (tx) =>
-        answerCase(tx, connect().clock, { caseId, answer: by.answer, creditCents: by.credit }),
+      onTheRecord(
+        connect(),
+        by,
+        { act: 'answer-case', subject: `${caseId} ${by.credit ?? 0} cents` },
+        (tx) =>
+          answerCase(tx, connect().clock, { caseId, answer: by.answer, creditCents: by.credit }),
+      ).then(done),
+    );
+  act('take-back-credit', 'Take back what was credited twice')
+    .argument('<case>', 'its id', anId)
+    .action((id: string, by: Operator) =>
+      onTheRecord(connect(), by, { act: 'take-back-credit', subject: id }, (tx) =>
+        takeBackCredit(tx, connect().clock, id),
       ).then(done),
     );
   for (const [name, state, about] of [
@@ -133,7 +148,7 @@ export function operatorProgram({ operator, connect, print }: Terminal): Command
       if (faults.length > 0) fail();
     });
   act('reconcile', "Compare open and recent transfers with the partner's, and mend ours")
-    .option('--days <days>', 'how recent', aCount, 7)
+    .option('--days <days>', 'how recent', aCount, 60)
     .action(async (by: Operator & { days: number }) => {
       const differences = await reconcile(connect(), by, by.days);
       show(differences);

@@ -166,4 +166,8 @@ export const notices = {
     subject: "Your account can't close yet",
     text: 'Money moved after you asked for deletion, so the balance is no longer zero.',
   },
+  credit_taken_back: {
+    subject: 'We took back a credit of {{cents, usd}}',
+    text: 'The payment that it was for has now come back to you, so you had it twice.',
+  },
 } satisfies Record<NoticeKind, object>;

@@ -63,4 +63,6 @@ export const refusals: Record<RefusalCode, string> = {
   mail_unavailable: "We couldn't send the email. Try again in a moment.",
   verification_unavailable: "We couldn't send your details for checking. Try again in a moment.",
   too_many_requests: 'Too many tries. Try again after {{until, moment}}.',
+  held_by_partner: 'The partner holds this deposit, and only it can release it.',
+  credit_too_large: 'The most that this case can be credited now is {{maxCents, usd}}.',
 };

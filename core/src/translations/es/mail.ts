@@ -161,4 +161,8 @@ export const notices = {
     subject: 'Tu cuenta ya está activa otra vez',
     text: 'Puedes gastar y enviar como antes.',
   },
+  credit_taken_back: {
+    subject: 'Retiramos un abono de {{cents, usd}}',
+    text: 'El pago por el que te lo dimos ya volvió a ti, así que lo tenías dos veces.',
+  },
 };

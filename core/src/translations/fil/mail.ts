@@ -164,4 +164,8 @@ export const notices = {
     subject: 'Bukas na ulit ang account mo',
     text: 'Puwede ka na ulit gumastos at magpadala.',
   },
+  credit_taken_back: {
+    subject: 'Binawi namin ang credit na {{cents, usd}}',
+    text: 'Bumalik na sa iyo ang bayad na pinalitan nito, kaya nadoble ito.',
+  },
 };

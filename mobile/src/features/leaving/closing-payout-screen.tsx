@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
+import { NoAnswer } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Loaded } from '../connection/loaded';
-import { FailureNotice } from '../connection/notices';
 import { RecipientRow } from '../recipients/recipient-row';
 import { useRecipients } from '../recipients/use-recipients';
 import { Review } from '../send/review';
@@ -64,8 +64,13 @@ function ClosingReview({ recipientId }: { recipientId: string }) {
       router.back();
   });
   return (
-    <Review live={live} label={t('leaving.sendAndDelete')} busy={send.busy} onConfirm={send.run}>
-      <FailureNotice error={send.error} />
-    </Review>
+    <Review
+      live={live}
+      label={t('leaving.sendAndDelete')}
+      busy={send.busy}
+      onConfirm={send.run}
+      failure={send.error}
+      unanswered={send.error instanceof NoAnswer ? t('plans.noAnswer') : undefined}
+    />
   );
 }

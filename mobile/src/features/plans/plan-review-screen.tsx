@@ -4,9 +4,8 @@ import { useApi } from '../../api/client';
 import { NoAnswer } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
 import { useDevice } from '../../device/device';
-import { Notice } from '../../ui/notice';
 import { toast } from '../../ui/toasts';
-import { NotSent, Review } from '../send/review';
+import { Review } from '../send/review';
 import { useConfirmQuotes, useLiveQuotes } from '../send/use-quotes';
 
 /** It is for one occurrence, so confirming again after a lost reply sends nothing more. */
@@ -42,12 +41,8 @@ export function PlanReviewScreen() {
       label={t(live.quotes.length > 1 ? 'plans.sendAll' : 'send.confirm')}
       busy={send.busy}
       onConfirm={send.run}
-    >
-      {send.error instanceof NoAnswer ? (
-        <Notice icon="clock">{t('plans.noAnswer')}</Notice>
-      ) : (
-        <NotSent error={send.error} />
-      )}
-    </Review>
+      failure={send.error}
+      unanswered={send.error instanceof NoAnswer ? t('plans.noAnswer') : undefined}
+    />
   );
 }

@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoAnswer } from '../../api/failures';
 import { TextField } from '../../ui/field';
-import { Notice } from '../../ui/notice';
-import { NotSent, Review } from './review';
+import { Review } from './review';
 import { useQuote } from './use-quotes';
 import { useSend } from './use-send';
 
@@ -40,16 +39,12 @@ export function ReviewScreen() {
         />
       }
       onConfirm={send.run}
-    >
-      <Outcome {...send} />
-    </Review>
+      failure={send.error}
+      unanswered={
+        send.stillUnknown || send.error instanceof NoAnswer
+          ? t(send.settled ? 'send.safeToRetry' : 'send.unknownOutcome')
+          : undefined
+      }
+    />
   );
-}
-
-/** What became of a try that failed, and above all whether money moved. */
-function Outcome({ error, settled, stillUnknown }: ReturnType<typeof useSend>) {
-  const { t } = useTranslation();
-  if (stillUnknown || error instanceof NoAnswer)
-    return <Notice icon="clock">{t(settled ? 'send.safeToRetry' : 'send.unknownOutcome')}</Notice>;
-  return <NotSent error={error} />;
 }

@@ -29,12 +29,23 @@ interface ReviewProps {
   onConfirm: () => void;
   /** Below the figures. */
   extra?: ReactNode;
-  /** What became of the last try. */
-  children: ReactNode;
+  /** Why the last try failed. */
+  failure: unknown;
+  /** What to say in its place, when money may have left all the same. */
+  unanswered?: string;
 }
 
 /** The last look before any money leaves, for one send or several. */
-export function Review({ live, label, busy, disabled, onConfirm, extra, children }: ReviewProps) {
+export function Review({
+  live,
+  label,
+  busy,
+  disabled,
+  onConfirm,
+  extra,
+  failure,
+  unanswered,
+}: ReviewProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { quotes } = live;
@@ -45,7 +56,11 @@ export function Review({ live, label, busy, disabled, onConfirm, extra, children
         <>
           {quotes.length > 0 && <ChangeNotice quotes={quotes} />}
           <Obstacle live={live} />
-          {!live.refusal && !live.error && children}
+          {unanswered ? (
+            <Notice icon="clock">{unanswered}</Notice>
+          ) : (
+            !live.refusal && !live.error && <NotSent error={failure} />
+          )}
           {quotes.length > 1 && (
             <Fact strong label={t('send.allTogether')} value={format.money(sumOfTotals(quotes))} />
           )}
@@ -69,7 +84,7 @@ export function Review({ live, label, busy, disabled, onConfirm, extra, children
   );
 }
 
-export function NotSent({ error }: { error: unknown }) {
+function NotSent({ error }: { error: unknown }) {
   const { t } = useTranslation();
   return error ? (
     <Notice tone="trouble" title={t('send.notSent')}>

@@ -19,6 +19,7 @@ export function authorizationRequestOf(
   return {
     purchaseId: request.token,
     requestId: requestIdOf(request),
+    ...(!request.event_token && { sharesId: true }),
     cardId: request.card.token,
     amountCents: status === 'BALANCE_INQUIRY' ? 0 : heldCents,
     merchant: request.merchant.descriptor,

@@ -4,8 +4,8 @@ import { sizeOf } from './amounts';
 
 // A request has to be recognised among its transaction's events, or its money stays held. Only a
 // programme in Lithic's beta is told the event's token. For any other, the amount at the till is
-// all that the two share. An increment equal to an earlier request then gets that one's answer, and
-// is held when it is reported.
+// all that the two share. An increment equal to an earlier request is then checked, but held
+// only when it is reported.
 
 const byAmount = (till: { amount: number }) => `for-${sizeOf(till)}`;
 

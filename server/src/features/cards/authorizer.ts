@@ -8,6 +8,8 @@ const BUSY_RETRY_MS = 5;
 /** With a second batch under way, we and PostgreSQL work at once. */
 const MOST_LANES = 2;
 const WORTH_A_LANE = 12;
+/** A batch that takes longer is waiting for a lock, and even one request is let past it. */
+const SLOW_BATCH_MS = 50;
 
 interface Waiting {
   request: AuthorizationRequest;
@@ -30,20 +32,22 @@ export function createAuthorizer(services: Services) {
     void decideNext();
   }
 
-  async function decideNext() {
+  async function decideNext(least = batches > 0 ? WORTH_A_LANE : 1) {
     if (batches === MOST_LANES) return;
     // A card that is in one batch would only find its account locked in another.
     const batch = [...queue]
       .filter(({ request }) => !cardsUnderWay.has(request.cardId))
       .slice(0, LARGEST_BATCH);
-    if (batch.length < (batches > 0 ? WORTH_A_LANE : 1)) return;
+    if (batch.length < least) return;
 
     batches += 1;
     for (const waiting of batch) {
       queue.delete(waiting);
       cardsUnderWay.add(waiting.request.cardId);
     }
+    const impatience = setInterval(() => void decideNext(1), SLOW_BATCH_MS);
     await decide(batch);
+    clearInterval(impatience);
     batches -= 1;
     for (const { request } of batch) cardsUnderWay.delete(request.cardId);
     void decideNext();

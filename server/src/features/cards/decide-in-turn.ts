@@ -59,12 +59,13 @@ export function decideInTurn(read: CardPositions, now: Date) {
 
     const purchase = before ?? newPurchase(request, card, month);
     const inHand = { purchase, holder: card, facts: request };
-    writes.authorizations.push({
-      partnerPurchaseId: purchaseId,
-      requestId,
-      amountCents,
-      declineReason: reason,
-    });
+    if (!answers.has(key))
+      writes.authorizations.push({
+        partnerPurchaseId: purchaseId,
+        requestId,
+        amountCents,
+        declineReason: reason,
+      });
     writes.purchases.set(purchaseId, purchase);
     // The issuer's report of this very request came first, and has already settled its money.
     if (purchase.reportedRequests.includes(requestId)) return { reason };
@@ -136,7 +137,10 @@ export function decideInTurn(read: CardPositions, now: Date) {
     if (request.amountCents < 0) return { reason: 'network' };
 
     const key = `${purchaseId}:${requestId}`;
-    const decision = answers.get(key) ?? decideAnew(request, card, key);
+    // The issuer repeats no request that it has already reported.
+    const isAnother =
+      request.sharesId && known.get(purchaseId)?.reportedRequests.includes(requestId);
+    const decision = (!isAnother && answers.get(key)) || decideAnew(request, card, key);
     answers.set(key, decision);
     return decision;
   }

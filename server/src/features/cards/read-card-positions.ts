@@ -37,8 +37,9 @@ export async function readCardPositions(tx: Tx, requests: AuthorizationRequest[]
     sql<CardPosition & { anyKnown: boolean }>`
       select cards.id as card_id, partner_card_id, cards.state as card_state, cards.membership_id,
         cards.user_id, ${memberName} as name, monthly_limit_cents, memberships.time_zone,
-        ${currentMonths(now, known)}, cards.account_id, owner_id, accounts.status as account_status,
-        balance_cents, exists (select from purchases where ${isAsked}) as any_known
+        ${currentMonths(now, known)}, cards.account_id, owner_id, balance_cents,
+        case when kyc_state = 'approved' then accounts.status else 'frozen' end as account_status,
+        exists (select from purchases where ${isAsked}) as any_known
       from cards
         join memberships on memberships.id = cards.membership_id
         join accounts on accounts.id = cards.account_id

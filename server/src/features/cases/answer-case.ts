@@ -1,9 +1,9 @@
 import { refuse } from '@family/core';
 import { lockAccount } from '../../ledger/locks';
-import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import { notify } from '../notifications/notify';
+import { credit, mostCreditCents } from './credits';
 
 export interface CaseAnswer {
   caseId: string;
@@ -24,22 +24,16 @@ export async function answerCase(
   const now = clock.now();
   const { numUpdatedRows } = await tx
     .updateTable('cases')
-    .set({ answer, creditCents, answeredAt: now })
+    .set({ answer, answeredAt: now })
     .where('id', '=', id)
     .where('answeredAt', 'is', null)
     .executeTakeFirst();
   if (numUpdatedRows === 0n) refuse('case_answered');
 
   if (creditCents > 0) {
-    const credit = { accountId, userId, refId: id, counterparty: '', amountCents: creditCents };
-    await post(tx, now, [
-      {
-        key: `case:${id}`,
-        rows: [{ ...credit, type: 'reversal', rail: 'support', state: 'posted' }],
-        books: { support_credits: -creditCents },
-      },
-    ]);
-    await notify(tx, { about: 'deposit', id, userId, accountId });
+    const maxCents = await mostCreditCents(tx, id);
+    if (creditCents > maxCents) refuse({ code: 'credit_too_large', maxCents });
+    await credit(tx, { id, userId, accountId }, creditCents, now);
   }
   await notify(tx, { about: 'case', id, userId, notices: [{ kind: 'case_answered', at: now }] });
 }

@@ -63,6 +63,7 @@ export async function openCase(
       .values({
         ...said,
         userId,
+        refId: subject?.refId,
         counterparty: subject?.counterparty,
         amountCents: subject?.amountCents,
         openedAt: now,

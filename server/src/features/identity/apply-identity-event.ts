@@ -5,7 +5,7 @@ import { activeMembers } from '../membership/access';
 import { memberChanged } from '../membership/members';
 import { notify } from '../notifications/notify';
 
-/** Returns whether the event matched an attempt of ours. An attempt is decided once. */
+/** Returns whether the event matched an attempt of ours. A verdict stands until a newer one. */
 export async function applyIdentityEvent(
   tx: Tx,
   clock: Clock,
@@ -17,15 +17,19 @@ export async function applyIdentityEvent(
     .where('kycAttemptId', '=', attemptId)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  if (user?.kycState !== 'pending') return user !== undefined;
-  if (revision < user.kycRevision) return true;
+  if (!user) return false;
+  const isNews =
+    user.kycState === 'pending' ? revision >= user.kycRevision : revision > user.kycRevision;
+  if (!isNews) return true;
 
   const kycState = rejection ? 'rejected' : 'approved';
   await tx
     .updateTable('users')
-    .set({ kycState, kycRejection: rejection })
+    .set({ kycState, kycRejection: rejection, kycRevision: revision })
     .where('id', '=', user.id)
     .execute();
+  if (kycState === user.kycState) return true;
+
   const memberships = await activeMembers(tx).where('userId', '=', user.id).execute();
   await notify(
     tx,

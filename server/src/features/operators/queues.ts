@@ -1,6 +1,7 @@
 import { subMinutes } from 'date-fns';
 import { sql } from 'kysely';
 import type { Services } from '../../services';
+import { doubleCredits } from '../cases/credits';
 
 const STUCK_AFTER_MINUTES = 15;
 
@@ -38,19 +39,21 @@ export const queuesOf = ({ db, clock }: Services) => ({
 
   open_cases: db
     .selectFrom('cases')
+    .leftJoin('transfers', 'transfers.id', 'refId')
     .select([
-      'id',
+      'cases.id',
       'kind',
       'dueOn',
       'openedAt',
-      'userId',
-      'transactionId',
+      'cases.userId',
       'counterparty',
       'amountCents',
-      'message',
     ])
+    .select(['reference as transfer', 'state as transferState', 'createdAt as sentAt', 'message'])
     .where('answeredAt', 'is', null)
     .orderBy('dueOn'),
+
+  double_credits: doubleCredits(db),
 
   stuck_sweeps: db
     .selectFrom('operatorFlags')

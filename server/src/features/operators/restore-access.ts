@@ -17,27 +17,35 @@ export function restoreAccess(
   by: Operator,
   { userId, email, newPin }: { userId: string; email?: string; newPin?: boolean },
 ) {
-  return onTheRecord(services, by, { act: 'restore-access', subject: userId }, async (tx) => {
-    await lockUser(tx, userId);
-    const now = services.clock.now();
-    const user = await tx
-      .selectFrom('users')
-      .select('erased')
-      .where('id', '=', userId)
-      .executeTakeFirst();
-    if (!user || user.erased) refuse('not_found');
+  return onTheRecord(
+    services,
+    by,
+    {
+      act: 'restore-access',
+      subject: [userId, email && 'email', newPin && 'pin'].filter(Boolean).join(' '),
+    },
+    async (tx) => {
+      await lockUser(tx, userId);
+      const now = services.clock.now();
+      const user = await tx
+        .selectFrom('users')
+        .select('erased')
+        .where('id', '=', userId)
+        .executeTakeFirst();
+      if (!user || user.erased) refuse('not_found');
 
-    const pin = newPin ? randomText('0123456789', 6) : undefined;
-    await tx.deleteFrom('sessions').where('userId', '=', userId).execute();
-    await startResetHold(tx, userId, now);
-    if (email) await moveToEmail(tx, userId, email, now);
-    if (pin) await storePin(services, tx, userId, pin);
-    await notify(tx, {
-      about: 'sign_out',
-      id: userId,
-      userId,
-      notices: [{ kind: 'access_restored', at: now }],
-    });
-    return pin;
-  });
+      const pin = newPin ? randomText('0123456789', 6) : undefined;
+      await tx.deleteFrom('sessions').where('userId', '=', userId).execute();
+      await startResetHold(tx, userId, now);
+      if (email) await moveToEmail(tx, userId, email, now);
+      if (pin) await storePin(services, tx, userId, pin);
+      await notify(tx, {
+        about: 'sign_out',
+        id: userId,
+        userId,
+        notices: [{ kind: 'access_restored', at: now }],
+      });
+      return pin;
+    },
+  );
 }

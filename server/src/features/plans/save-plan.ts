@@ -22,7 +22,8 @@ export function savePlan({ db, clock }: Services, actor: Actor, fields: PlanFiel
     if (repeat === 'payday' && !may(member, 'view_all')) refuse('not_allowed');
 
     const now = clock.now();
-    const startsOn = fields.startsOn ?? dayOf(now, timeZone);
+    const today = dayOf(now, timeZone);
+    const startsOn = fields.startsOn ?? today;
     const chosen = {
       sends: JSON.stringify(await checkedSends(tx, actor, fields)),
       repeat,
@@ -50,9 +51,14 @@ export function savePlan({ db, clock }: Services, actor: Actor, fields: PlanFiel
         .returningAll()
         .executeTakeFirst()) ??
       refuse({ code: 'invalid_input', fields: { id: 'id_taken' } });
+    // What was skipped or sent early belongs to the old schedule.
+    const isSameSchedule = plan.repeat === repeat && plan.startsOn === startsOn;
+    const settledOn =
+      plan.settledOn && plan.settledOn > today && !isSameSchedule ? today : plan.settledOn;
     const retimed =
-      plan.state !== 'paused' && { waiting, due }[plan.state]({ ...plan, ...chosen }, now);
-    return updatePlan(tx, plan, { ...chosen, ...retimed });
+      plan.state !== 'paused' &&
+      { waiting, due }[plan.state]({ ...plan, ...chosen, settledOn }, now);
+    return updatePlan(tx, plan, { ...chosen, settledOn, ...retimed });
   });
 }
 

@@ -38,23 +38,26 @@ export function sendPlan(
   return withLockedPlan(services, actor, id, async (tx, plan, now) => {
     if (plan.occurrenceId !== occurrenceId) return sentEarlier(tx, actor, occurrenceId);
 
-    const items: Transfer[] = [];
-    for (const quoteId of quoteIds) {
-      items.push(
-        await sendQuote(tx, services.clock, actor, {
-          id: randomUUID(),
-          quoteId,
-          occurrenceId,
-          accountId: plan.accountId,
-        }),
-      );
-    }
-    const sent = items.map((transfer) => ({
-      recipientId: transfer.recipientId,
-      currency: transfer.targetCurrency,
-      ...typedAmountOf(transfer),
+    const quotes = await tx
+      .selectFrom('quotes')
+      .selectAll()
+      .where('id', 'in', quoteIds)
+      .where('userId', '=', actor.userId)
+      .where('accountId', '=', plan.accountId)
+      .execute();
+    const quoted = quotes.map((quote) => ({
+      recipientId: quote.recipientId,
+      currency: quote.targetCurrency,
+      ...typedAmountOf(quote),
     }));
-    if (!isDeepStrictEqual(sent, plan.sends)) refuse('plan_changed');
+    if (quotes.length < quoteIds.length || !isDeepStrictEqual(new Set(quoted), new Set(plan.sends)))
+      refuse('plan_changed');
+
+    const items: Transfer[] = [];
+    for (const quoteId of quoteIds)
+      items.push(
+        await sendQuote(tx, services.clock, actor, { id: randomUUID(), quoteId, occurrenceId }),
+      );
 
     await updatePlan(tx, plan, settled(plan, now));
     return { items };

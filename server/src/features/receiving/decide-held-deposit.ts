@@ -18,6 +18,13 @@ export async function decideHeldDeposit(
   const rail = depositRails.find((each) => each === row.rail);
   if (known?.state !== 'held' || !rail) refuse('not_in_that_state');
 
+  // One that waits to be swept is held by the partner, so the money is not ours to release.
+  if (
+    state === 'completed' &&
+    (await tx.selectFrom('sweeps').select('id').where('id', '=', id).executeTakeFirst())
+  )
+    refuse('held_by_partner');
+
   const report = {
     depositId: known.partnerDepositId,
     revision: known.revision,

@@ -34,9 +34,9 @@ interface Order {
   id: string;
   quoteId: string;
   note?: string;
-  /** For a plan's send, whose quote must be for the plan's own account. */
+
   occurrenceId?: string;
-  accountId?: string;
+
   closing?: boolean;
 }
 
@@ -65,14 +65,14 @@ export async function sendQuote(
   tx: Tx,
   clock: Clock,
   actor: Actor,
-  { id, quoteId, note, occurrenceId, closing = false, ...only }: Order,
+  { id, quoteId, note, occurrenceId, closing = false }: Order,
 ): Promise<Transfer> {
   const { userId } = actor;
   const quote =
     (await tx
       .selectFrom('quotes')
       .selectAll()
-      .where((eb) => eb.and({ id: quoteId, userId, closing, ...only }))
+      .where((eb) => eb.and({ id: quoteId, userId, closing }))
       .executeTakeFirst()) ?? refuse('not_found');
   const { accountId, recipientId, feeCents, minCents } = quote;
   await lockAccount(tx, accountId);

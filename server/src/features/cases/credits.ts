@@ -1,0 +1,81 @@
+import { refuse } from '@family/core';
+import { sql } from 'kysely';
+import { lockAccount } from '../../ledger/locks';
+import { post } from '../../ledger/post';
+import type { Database, Tx } from '../../platform/database';
+import type { Clock } from '../../ports/clock';
+import { notify } from '../notifications/notify';
+
+/** For a case about no payment that left the account. */
+const MOST_GOODWILL_CENTS = 100_00;
+
+/** What a case's payment still costs its account, after its refunds and every credit given for it. */
+const stillCosts = sql<number>`(
+  select -coalesce(sum(moved.amount_cents), 0) from transactions as moved
+  where moved.ref_id = cases.ref_id and posting_id is not null
+)::bigint - (select sum(credit_cents) from cases as other where other.ref_id = cases.ref_id)::bigint`;
+
+/** Nothing for a transfer that is open, since it may yet be refunded. The account must be locked. */
+export async function mostCreditCents(tx: Tx, caseId: string): Promise<number> {
+  const { amountCents, cents, dueAt } = await tx
+    .selectFrom('cases')
+    .leftJoin('transfers', 'transfers.id', 'refId')
+    .select(['amountCents', 'dueAt', stillCosts.as('cents')])
+    .where('cases.id', '=', caseId)
+    .executeTakeFirstOrThrow();
+  if (dueAt) return 0;
+  return amountCents !== null && amountCents < 0 ? Math.max(cents, 0) : MOST_GOODWILL_CENTS;
+}
+
+/** Cases that we credited, whose payment then came back by itself too. */
+export const doubleCredits = (db: Database) =>
+  db
+    .selectFrom('cases')
+    .select([
+      'id',
+      'userId',
+      'accountId',
+      sql<number>`least(credit_cents, -(${stillCosts}))`.as('excessCents'),
+    ])
+    .where('creditCents', '>', sql.lit(0))
+    .where('amountCents', '<', 0)
+    .where(stillCosts, '<', 0);
+
+/** Adds to a case's credit, or with fewer than no cents takes some back. The account must be locked. */
+export async function credit(
+  tx: Tx,
+  { id, userId, accountId }: { id: string; userId: string; accountId: string },
+  cents: number,
+  now: Date,
+): Promise<void> {
+  const { creditCents } = await tx
+    .updateTable('cases')
+    .set({ creditCents: sql`credit_cents + ${cents}` })
+    .where('id', '=', id)
+    .returning('creditCents')
+    .executeTakeFirstOrThrow();
+  const row = { accountId, userId, refId: id, counterparty: '', amountCents: cents };
+  await post(tx, now, [
+    {
+      key: `case:${id}:${creditCents}`,
+      rows: [{ ...row, type: 'reversal', rail: 'support', state: 'posted' }],
+      books: { support_credits: -cents },
+    },
+  ]);
+  await notify(tx, { about: 'deposit', id, userId, accountId });
+}
+
+export async function takeBackCredit(tx: Tx, clock: Clock, caseId: string): Promise<void> {
+  const read = async () =>
+    (await doubleCredits(tx).where('id', '=', caseId).executeTakeFirst()) ??
+    refuse('not_in_that_state');
+  await lockAccount(tx, (await read()).accountId);
+  const { excessCents: cents, ...which } = await read();
+  await credit(tx, which, -cents, clock.now());
+  await notify(tx, {
+    about: 'case',
+    id: caseId,
+    userId: which.userId,
+    notices: [{ kind: 'credit_taken_back', cents, at: clock.now() }],
+  });
+}
