@@ -5,6 +5,7 @@ export { seedSampleFamily } from './sample-family';
 export { sampleEmails } from './sample-month';
 export { normalBehaviour } from './stand-ins/behaviour';
 export { partnerCardIdOf } from './stand-ins/card-issuer';
+export { waiveContactChecks } from './stand-ins/contacts';
 export { customerIdOf } from './stand-ins/customers';
 export { landDeposit } from './stand-ins/deposits';
 export { returnPayout, settleDuePayouts } from './stand-ins/payouts';

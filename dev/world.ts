@@ -3,6 +3,7 @@ import {
   createServer,
   defaultSettings,
   type Mail,
+  type Payments,
   type Settings,
 } from '@family/server';
 import { createRouterClient } from '@orpc/server';
@@ -42,13 +43,25 @@ interface WorldOptions {
   settings?: Partial<Settings>;
   /** Stops the clock at this moment. Then nothing falls due until `advance` or `runDue`. */
   stoppedAt?: Date;
+  /** Milliseconds since 1970, for a clock that runs at another pace than the real one. */
+  time?: () => number;
   mail?: Mail;
+  /** Comes between the server and the payments stand-in, as a network does. */
+  paymentsLine?: (partner: Payments) => Payments;
 }
 
 /** The real server, with stand-ins for all that is outside it. */
-export async function createWorld({ databaseUrl, log, settings, stoppedAt, mail }: WorldOptions) {
+export async function createWorld({
+  databaseUrl,
+  log,
+  settings,
+  stoppedAt,
+  time = () => stoppedAt?.getTime() ?? Date.now(),
+  mail,
+  paymentsLine = (partner) => partner,
+}: WorldOptions) {
   const store = await openStore(databaseUrl, log);
-  const clock = await movableClock(store, stoppedAt);
+  const clock = await movableClock(store, time);
   const saved = await store
     .selectFrom('outside.world')
     .select('behaviour')
@@ -63,7 +76,7 @@ export async function createWorld({ databaseUrl, log, settings, stoppedAt, mail 
     ports: {
       clock,
       mail: mail ?? mailStandIn(outside, log),
-      payments: paymentsStandIn(outside),
+      payments: paymentsLine(paymentsStandIn(outside)),
       push: pushStandIn(outside),
       rates: ratesStandIn(outside),
       verification: verificationStandIn(outside),
