@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import type { Mail } from '@family/server';
 import type { FastifyBaseLogger } from 'fastify';
 import { misbehave } from './behaviour';
@@ -9,7 +10,7 @@ export const mailStandIn = ({ store, behaviour }: Surroundings, log: FastifyBase
     await misbehave(behaviour.mail);
     await store
       .insertInto('outside.mail')
-      .values({ ...message, pdf: attachment?.content })
+      .values({ ...message, pdf: attachment && (await buffer(attachment.content)) })
       .execute();
     log.info(`Mail to ${message.to}: ${message.subject}`);
   },

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { createTransport } from 'nodemailer';
 import type { Mail } from '../ports/mail';
 
@@ -28,7 +29,7 @@ export function smtpMail({ url, from }: SmtpSettings): Mail {
   return {
     async send({ to, subject, text, attachment: file }) {
       const attachments = file && [
-        { filename: file.name, contentType: file.type, content: file.content },
+        { filename: file.name, contentType: file.type, content: await buffer(file.content) },
       ];
       await transport.sendMail({ from, to, subject, text, attachments });
     },

@@ -2,7 +2,8 @@ export interface MailMessage {
   to: string;
   subject: string;
   text: string;
-  attachment?: { name: string; type: string; content: Buffer };
+  /** Its content is made as it is read. */
+  attachment?: { name: string; type: string; content: AsyncIterable<Buffer | string> };
 }
 
 export interface Mail {

@@ -17,7 +17,7 @@ interface Receipt {
 }
 
 /** A page in the reader's language, and one in English if that is another. */
-export function receiptPdf(receipt: Receipt, words: Words) {
+export async function* receiptPdf(receipt: Receipt, words: Words) {
   const { reference, createdAt } = receipt.transfer;
   const paper = newPaper({
     title: `${words.t('receipt.title')} ${reference}`,
@@ -29,7 +29,7 @@ export function receiptPdf(receipt: Receipt, words: Words) {
     paper.newPage();
     writePage(paper, receipt, wordsFor({ language: 'en', locale: 'en-US' }));
   }
-  return paper.finish();
+  yield* paper.finish();
 }
 
 function writePage(

@@ -1,5 +1,4 @@
 import { everydayName, type Transfer } from '@family/core';
-import { buffer } from 'node:stream/consumers';
 import { fileReply } from '../../platform/file-reply';
 import { wordsFor, wordsForUser, type Words } from '../../platform/words';
 import type { Actor, Services } from '../../services';
@@ -48,6 +47,6 @@ export async function mailReceipt(services: Services, { id }: { id: string }): P
     to: row.email,
     subject: words.t('mail.receipt.subject', sent),
     text: words.t('mail.receipt.text', sent),
-    attachment: { ...file, content: await buffer(file.content) },
+    attachment: file,
   });
 }
