@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: [
       '{core,server,mobile}/src/**/*.test.ts',
-      'test/{api,build,partners,production}/**/*.test.ts',
+      'test/{api,build,crashes,guards,partners,production,simulation}/**/*.test.ts',
     ],
     isolate: false,
     // Each test server takes about 20 of the 100 connections that PostgreSQL allows by default.

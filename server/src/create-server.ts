@@ -42,7 +42,10 @@ export async function createServer({ tls, ...options }: ServerOptions & { tls?: 
   const { db } = services;
 
   await migrate(db);
-  const jobs = await startJobs(pool, jobsOf(services), log);
+  const jobs = await startJobs(pool, jobsOf(services), {
+    log,
+    timeLimitMs: settings.jobTimeLimitMs,
+  });
   const scheduler = createScheduler(
     dueWork.map((work) => () => work(services, ports.clock.now())),
     log,

@@ -27,6 +27,8 @@ export const defaultSettings = {
   partnerTimeLimitMs: 8_000,
   /** Issuers wait a few seconds for a card decision, and ask once more after a failure. */
   authorizationDeadlineMs: 1_000,
+  /** A job that has been running for longer is given to another worker. */
+  jobTimeLimitMs: 5 * 60_000,
 };
 
 export type Settings = typeof defaultSettings & {

@@ -1,0 +1,67 @@
+import { createLog, openPool, queryBuilder } from '@family/server';
+import { sql } from 'kysely';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { person } from '../support/callers';
+import { cutConnections } from '../support/cut-connections';
+import { patiently } from '../support/live-socket';
+import { testWorld, throwawayDatabase } from '../support/test-world';
+
+const database = await throwawayDatabase();
+const db = queryBuilder(openPool(database.url, createLog('error')));
+/** Each receipt waits here for the test to say how the mail server answers. */
+const receipts = [];
+const world = await testWorld({
+  databaseUrl: database.url,
+  stoppedAt: new Date('2027-03-10T12:00:00Z'),
+  settings: { jobTimeLimitMs: 3_000 },
+  mail: {
+    send: async ({ attachment }) =>
+      attachment && new Promise((accept, refuse) => receipts.push({ accept, refuse })),
+  },
+});
+const maria = await person(await world.listen(), { balanceCents: 500_00 });
+
+afterAll(async () => {
+  await Promise.all([world.close(), db.destroy()]);
+  await database.drop();
+});
+
+const rowsOf = (query) => async () => (await query.execute(db)).rows;
+const queuedJobs = rowsOf(sql`select id from graphile_worker.jobs`);
+const waitingOutcomes = rowsOf(sql`
+  select from pg_stat_activity
+  where datname = current_database() and wait_event_type = 'Lock' and query !~* 'skip locked'`);
+
+async function nextReceipt() {
+  await expect.poll(() => receipts, patiently).not.toEqual([]);
+  return receipts.shift();
+}
+
+test('a job whose worker is not heard from again is taken over', async () => {
+  await maria.send({ sourceCents: 10_00 });
+  const abandoned = await nextReceipt();
+  onTestFinished(() => abandoned.accept());
+
+  (await nextReceipt()).accept();
+  await expect.poll(queuedJobs, patiently).toEqual([]);
+});
+
+test.each([
+  ['done', 'accept'],
+  ['failed', 'refuse'],
+])(
+  'jobs go on after a connection is cut while one is being recorded as %s',
+  async (_as, answer) => {
+    await maria.send({ sourceCents: 10_00 });
+    const receipt = await nextReceipt();
+    await db.transaction().execute(async (tx) => {
+      await sql`lock graphile_worker.jobs in share mode`.execute(tx);
+      receipt[answer]();
+      await expect.poll(waitingOutcomes, patiently).not.toEqual([]);
+      await cutConnections(tx);
+    });
+
+    (await nextReceipt()).accept();
+    await expect.poll(queuedJobs, patiently).toEqual([]);
+  },
+);
