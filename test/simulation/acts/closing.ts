@@ -1,0 +1,50 @@
+import { agree, outcomeOf } from '../checks';
+import { exchange } from '../model/exchange';
+import { beginClosing } from '../model/leaving';
+import { payRewards, unpaidCents } from '../model/rewards';
+import { outcomeOfClosingPayout } from '../model/sends';
+import { apiOf, confirmation } from './people';
+import { payIn } from './receiving';
+import { trackSend } from './sending';
+
+/** Without waiting for anything that is under way. */
+export const closeAccount = (run) => withdrawAll(run, run.chance.oneOf(run.open), 'close');
+
+/** Money has moved since they asked to close, so they withdraw it, or pay what they owe. */
+export async function finishClosing(run) {
+  const account = run.chance.oneOf(run.closing.filter(({ balanceCents }) => balanceCents !== 0));
+  if (!account) return;
+  if (account.balanceCents > 0) await withdrawAll(run, account, 'withdraw again');
+  else payIn(run, account, { rail: 'wire', cents: -account.balanceCents, state: 'completed' });
+}
+
+async function withdrawAll(run, account, operation) {
+  const market = run.world.outside.behaviour.rates;
+  if (market === 'fail') return;
+  const [owner] = account.members;
+  const { leaving, accounts } = await apiOf(run, owner);
+  const cents = account.balanceCents + unpaidCents(account);
+  const paysOut = cents > 0 && exchange(market, owner.recipient.currency).isPayable(cents);
+
+  const quote = paysOut && (await leaving.quote({ recipientId: owner.recipient.id }));
+  const how = quote ? { quoteId: quote.id } : { leaveRemainder: true };
+  const outcome = await outcomeOf(leaving.request({ ...how, confirmation }));
+  if (quote)
+    agree(
+      'A closing payout',
+      [quote.sourceCents, outcome],
+      [cents, outcomeOfClosingPayout(owner, cents, run.now())],
+    );
+  else agree('A closing', outcome, cents < 0 ? 'balance_owed' : 'ok');
+
+  if (outcome === 'ok') {
+    payRewards(account);
+    if (paysOut) {
+      const { items } = await accounts.transactions({ id: account.id, type: 'send', limit: '1' });
+      trackSend(run, owner, { id: items[0].refId, cents, feeCents: 0 });
+    } else account.balanceCents = 0;
+    if (!account.closing) run.closing.push(...run.open.splice(run.open.indexOf(account), 1));
+    beginClosing(account);
+  }
+  run.record(account, operation, outcome);
+}

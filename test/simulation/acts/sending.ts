@@ -1,0 +1,80 @@
+import { returnPayout } from '@family/dev';
+import { chanceFrom } from '../chance';
+import { agree, outcomeOf } from '../checks';
+import { collectPayoutEvents } from '../events';
+import { exchange } from '../model/exchange';
+import { cancel, debit, FEE_CENTS, outcomeOfSend } from '../model/sends';
+import { passSeconds } from '../time';
+import { amountFor, anyMember, apiOf, confirmation } from './people';
+
+export function trackSend(run, member, order) {
+  const number = run.sends.length;
+  const made = debit(member, order, run.now());
+  Object.assign(made, { number, chance: chanceFrom(`${run.seed}:send:${number}`) });
+  run.sends.push(made);
+  run.sendsById.set(made.id, made);
+}
+
+export async function send(run) {
+  const member = anyMember(run);
+  run.record(member.account, 'send', await quoteAndConfirm(run, member));
+}
+
+async function quoteAndConfirm(run, member) {
+  const { chance, world } = run;
+  const { transfers } = await apiOf(run, member);
+  const market = world.outside.behaviour.rates;
+  const ask = (typed) =>
+    transfers.quote({ accountId: member.account.id, recipientId: member.recipient.id, ...typed });
+
+  if (!member.canSend || market === 'fail') {
+    const outcome = await outcomeOf(ask({ sourceCents: 50_00 }));
+    agree('A quote', outcome, member.canSend ? 'rates_unavailable' : 'not_allowed');
+    return outcome;
+  }
+
+  const { minorFor, centsFor } = exchange(market, member.recipient.currency);
+  const usualCents = chance.percent(75) ? 400_00 : chance.oneOf([3_00, 5_000_00, 6_000_00]);
+  const wantedCents = amountFor(run, member, { usualCents, feeCents: FEE_CENTS });
+  const inDollars = chance.percent(60);
+  const targetMinor = minorFor(wantedCents) + (inDollars ? 0 : chance.between(0, 20));
+  const sourceCents = inDollars ? wantedCents : centsFor(targetMinor);
+  const quote = await ask(inDollars ? { sourceCents } : { targetMinor });
+  agree('A quote', [quote.sourceCents, quote.targetMinor], [sourceCents, targetMinor]);
+  return confirm(run, member, quote);
+}
+
+async function confirm(run, member, { id: quoteId, sourceCents: cents }) {
+  const { chance } = run;
+  const [id, dawdles, tapsTwice] = [chance.uuid(), chance.percent(2), chance.percent(5)];
+  if (dawdles) await passSeconds(run, 31);
+  if (tapsTwice) run.faults.count('send confirmed twice at once');
+
+  const expected = dawdles ? 'quote_expired' : outcomeOfSend(member, cents, run.now());
+  const tap = () => outcomeOf(member.api.transfers.create({ id, quoteId, confirmation }));
+  for (const outcome of await Promise.all(tapsTwice ? [tap(), tap()] : [tap()]))
+    agree(`A send of ${cents} cents`, outcome, expected);
+  if (expected === 'ok') trackSend(run, member, { id, cents, feeCents: FEE_CENTS });
+  return expected;
+}
+
+export async function cancelSend(run) {
+  const chosen = run.chance.oneOf(run.sends.slice(-5));
+  if (!chosen || chosen.account.closing) return;
+  const { id, member, account } = chosen;
+  const { transfers } = await apiOf(
+    run,
+    account.members.includes(member) ? member : account.members[0],
+  );
+  const outcome = await outcomeOf(transfers.cancel({ id }), ({ state }) => state);
+  agree('A cancellation', outcome, cancel(chosen));
+  run.record(account, 'cancel', outcome);
+}
+
+/** The recipient's bank sends one back, up to weeks after it was paid. */
+export async function returnSend(run) {
+  const paid = run.chance.oneOf(run.sends.slice(-200).filter(({ state }) => state === 'completed'));
+  if (!paid) return;
+  await returnPayout(run.world.outside, paid.id);
+  await collectPayoutEvents(run);
+}

@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import { audit } from '@family/server';
+import { requireNone } from '../support/long-runs';
+import { payoutFaults } from '../support/payout-faults';
+
+export function agree(about, product, model) {
+  const [found, predicted] = [JSON.stringify(product), JSON.stringify(model)];
+  assert(found === predicted, `${about} is ${found}, and the model says ${predicted}`);
+}
+
+/** What `describe` makes of a call's reply, or the refusal's code. */
+export const outcomeOf = (call, describe = (_reply) => 'ok') =>
+  call.then(describe, (error) => error.refusal?.code ?? Promise.reject(error));
+
+/** From the database, since nobody can sign in to a closed account. */
+export async function checkBalances({ world, accounts }) {
+  requireNone(world.errors);
+  const rows = await world.services.db
+    .selectFrom('accounts')
+    .select(['id', 'balanceCents'])
+    .execute();
+  const balances = new Map(rows.map(({ id, balanceCents }) => [id, balanceCents]));
+  for (const [number, { id, balanceCents }] of accounts.entries())
+    agree(`The balance of account ${number}`, balances.get(id), balanceCents);
+}
+
+export async function checkSettled(run) {
+  const { db } = run.world.services;
+  requireNone([...(await audit(db)), ...(await payoutFaults(db))]);
+  await checkBalances(run);
+
+  const transfers = await db.selectFrom('transfers').select(['id', 'state']).execute();
+  agree('The number of transfers', transfers.length, run.sends.length);
+  for (const { id, state } of transfers)
+    agree(`Transfer ${id}`, state, run.sendsById.get(id).state);
+}

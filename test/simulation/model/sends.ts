@@ -1,0 +1,65 @@
+import { countAgainst, monthOf, roomIn } from './accounts';
+
+export const FEE_CENTS = 1_99;
+const DAY = 24 * 60 * 60 * 1_000;
+
+/** Returns `ok`, or the refusal's code. */
+export function outcomeOfSend(member, cents, now) {
+  if (cents < 1_00) return 'amount_too_small';
+  if (cents > 5_000_00) return 'amount_too_large';
+  if (cents + FEE_CENTS > roomIn(member, monthOf(member, now))) return 'monthly_limit';
+  if (cents + FEE_CENTS > member.account.balanceCents) return 'insufficient_balance';
+  return passesDailyCap(member, cents, now) ? 'daily_cap' : 'ok';
+}
+
+export function outcomeOfClosingPayout(owner, cents, now) {
+  if (cents > 5_000_00) return 'amount_too_large';
+  return passesDailyCap(owner, cents, now) ? 'daily_cap' : 'ok';
+}
+
+const passesDailyCap = (member, cents, now) =>
+  member.sends
+    .filter(({ at, refunded }) => now - at < DAY && !refunded)
+    .reduce((sum, send) => sum + send.cents, cents) > 10_000_00;
+
+export function debit(member, { id, cents, feeCents }, now) {
+  const { account } = member;
+  const month = monthOf(member, now);
+  const send = { id, member, account, cents, feeCents, month, at: now, state: 'pending' };
+  account.balanceCents -= cents + feeCents;
+  countAgainst(member, month, cents + feeCents);
+  account.openSends.add(send);
+  member.sends.push(send);
+  return send;
+}
+
+/** Once the partner has been asked to pay, only its word brings the money back. */
+export function cancel(send) {
+  if (send.state === 'cancelled') return 'cancelled';
+  if (send.state !== 'pending') return 'not_cancellable';
+  send.unwanted = true;
+  if (!send.dispatched) refund(send, 'cancelled');
+  return send.state;
+}
+
+/** Takes the partner's word, from an event or from an answer that got through. */
+export function hearOfPayout(send, word) {
+  if (send.refunded) return;
+  const pending = send.state === 'pending';
+  if (word === 'pending' && pending) send.state = 'processing';
+  if (word === 'completed') settle(send, 'completed');
+  if (word === 'returned') refund(send, 'returned');
+  if (word === 'failed') refund(send, pending && send.unwanted ? 'cancelled' : 'failed');
+}
+
+function settle(send, state) {
+  send.state = state;
+  send.account.openSends.delete(send);
+}
+
+function refund(send, state) {
+  settle(send, state);
+  send.refunded = true;
+  send.account.balanceCents += send.cents + send.feeCents;
+  countAgainst(send.member, send.month, -send.cents - send.feeCents);
+}

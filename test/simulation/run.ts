@@ -1,0 +1,62 @@
+import { createHash } from 'node:crypto';
+import { createLog, openPool } from '@family/server';
+import { createTally } from '../support/long-runs';
+import { testWorld } from '../support/test-world';
+import { chanceFrom } from './chance';
+import { payoutLine } from './payout-line';
+
+/** Near a month's end, so that even a short run sees rewards paid and limits reset. */
+const START = new Date('2027-01-29T12:00:00Z');
+
+/** All that one simulation knows: the server, the model's accounts, and what has happened. */
+export async function startRun(seed, databaseUrl) {
+  const run = {
+    seed,
+    chance: chanceFrom(seed),
+    faulty: true,
+    now: () => run.world.outside.clock.now().getTime(),
+
+    accounts: [],
+    open: [],
+    closing: [],
+    formerMembers: [],
+    sends: [],
+    sendsById: new Map(),
+    holds: [],
+    finished: [],
+    unconfirmed: [],
+    credited: [],
+    inTransit: [],
+
+    steps: 0,
+    rewardsPaid: 0,
+    operations: createTally(),
+    faults: createTally(),
+    trace: createHash('sha256'),
+    /** Counts one step: a person's act, a card request, or the first arrival of an event. */
+    record(account, operation, outcome = 'ok') {
+      run.steps += 1;
+      run.operations.count(`${operation}: ${outcome}`);
+      run.trace.update(`${run.now()} ${operation} ${outcome} ${account.balanceCents}\n`);
+    },
+  };
+  await commitWithoutDisk(databaseUrl);
+  run.world = await testWorld({
+    databaseUrl,
+    stoppedAt: START,
+    // No real time limit may decide anything, however busy the machine.
+    settings: { partnerTimeLimitMs: 60_000, authorizationDeadlineMs: 60_000 },
+    mail: { send: async () => {} },
+    paymentsLine: (partner) => payoutLine(run, partner),
+  });
+  // The run carries every event itself.
+  await run.world.behave({ events: 'hold' });
+  return run;
+}
+
+async function commitWithoutDisk(databaseUrl) {
+  const pool = openPool(databaseUrl, createLog('error'));
+  const name = new URL(databaseUrl).pathname.slice(1);
+  await pool.query(`alter database ${name} set synchronous_commit = off`);
+  await pool.end();
+}

@@ -1,0 +1,76 @@
+import { normalBehaviour } from '@family/dev';
+import { throwawayDatabase } from '../support/test-world';
+import { freezeCard, replaceCard, unfreezeCard } from './acts/cards';
+import { closeAccount, finishClosing } from './acts/closing';
+import { changeLimit, invite, lookAtAccount, openAccount, removeMember } from './acts/family';
+import { decideDeposit, receive, reverseDeposit } from './acts/receiving';
+import { cancelSend, returnSend, send } from './acts/sending';
+import { clearUnasked, growHold, reopenPurchase, settleHold, swipe } from './acts/spending';
+import { checkSettled } from './checks';
+import { deliverOne } from './events';
+import { startRun } from './run';
+import { HOUR, passSeconds, wait } from './time';
+
+const FAMILIES = 6;
+
+/** What happens next, by weight. */
+const acts = [
+  [280, swipe],
+  [240, settleHold],
+  [15, growHold],
+  [15, reopenPurchase],
+  [5, clearUnasked],
+  [60, receive],
+  [15, decideDeposit],
+  [4, reverseDeposit],
+  [80, send],
+  [20, cancelSend],
+  [5, returnSend],
+  [60, lookAtAccount],
+  [12, changeLimit],
+  [4, freezeCard],
+  [10, unfreezeCard],
+  [1, replaceCard],
+  [6, invite],
+  [3, removeMember],
+  [2, closeAccount],
+  [15, finishClosing],
+  [25, wait],
+];
+
+async function step(run) {
+  if (run.open.length < FAMILIES) await openAccount(run);
+  else if (!(await deliverOne(run))) await run.chance.weighted(acts)(run);
+}
+
+/** The faults stop, and every event and retry gets the time that it needs. */
+async function calmDown(run) {
+  run.faulty = false;
+  await run.world.behave({ ...normalBehaviour, events: 'hold' });
+  for (const hours of [1, 1, 21 * 24, 1]) {
+    await passSeconds(run, hours * HOUR);
+    while (await deliverOne(run));
+  }
+}
+
+/** Lives through at least `steps` operations, and throws at the first violation. */
+export async function simulate({ seed, steps, onStep = (_run) => {} }) {
+  const database = await throwawayDatabase();
+  let run;
+  try {
+    run = await startRun(seed, database.url);
+    while (run.steps < steps) {
+      await step(run);
+      onStep(run);
+    }
+    await calmDown(run);
+    await checkSettled(run);
+    return { ...run, trace: run.trace.digest('hex').slice(0, 16) };
+  } catch (cause) {
+    const replay = `npm run simulate -- --seed ${seed} --steps ${steps}`;
+    throw new Error(`Stopped after step ${run?.steps ?? 0}. To replay it: ${replay}`, { cause });
+  } finally {
+    await run?.world.close();
+    await database.drop();
+  }
+}

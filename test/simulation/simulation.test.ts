@@ -1,0 +1,30 @@
+import { expect, test } from 'vitest';
+import { simulate } from './simulate';
+
+test('no cent is lost while partners time out, repeat themselves and run late', async () => {
+  const { operations, faults, rewardsPaid } = await simulate({ seed: 1, steps: 2_000 });
+
+  expect(rewardsPaid).toBeGreaterThan(0);
+  expect(Object.keys({ ...operations.counts, ...faults.counts })).toEqual(
+    expect.arrayContaining([
+      'send: ok',
+      'cancel: cancelled',
+      'swipe: limit',
+      'swipe: balance',
+      'close: ok',
+      'event: payout.returned',
+      'createPayout timed out before acting',
+      'createPayout timed out after acting',
+      'event repeated',
+      'event overtaken by a later one',
+    ]),
+  );
+}, 120_000);
+
+test('a seed replays the same run, and another seed does not', async () => {
+  const traces = [];
+  for (const seed of [2, 2, 3]) traces.push((await simulate({ seed, steps: 300 })).trace);
+
+  expect(traces[1]).toBe(traces[0]);
+  expect(traces[2]).not.toBe(traces[0]);
+});
