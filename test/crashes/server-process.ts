@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import { createWorld, serveDevRoutes } from '@family/dev';
+import { createLog } from '@family/server';
+
+// One server, in a process that the test may kill. It starts when it is told to.
+
+/** So that a send is dispatched after a second, and a dead server's claim lapses after six. */
+const PACE = 10;
+/** Far from the 1st, so that no reward is paid. */
+const START = Date.parse('2027-03-02T12:00:00Z');
+
+const [databaseUrl, startedAt] = process.argv.slice(2);
+
+function mayTimeOut() {
+  if (Math.random() < 0.1) throw new DOMException('The partner did not answer', 'TimeoutError');
+}
+
+process.once('disconnect', () => process.exit());
+process.send('loaded');
+await once(process, 'message');
+
+const world = await createWorld({
+  databaseUrl,
+  log: createLog('fatal'),
+  time: () => START + (Date.now() - Number(startedAt)) * PACE,
+  settings: { jobTimeLimitMs: 5_000 },
+  paymentsLine: (partner) => ({
+    ...partner,
+    async createPayout(...request) {
+      mayTimeOut();
+      const status = await partner.createPayout(...request);
+      mayTimeOut();
+      return status;
+    },
+  }),
+});
+serveDevRoutes(world);
+process.send(await world.http.listen({ host: '127.0.0.1', port: 0 }));
