@@ -14,6 +14,7 @@ import { authenticate, stillLive } from '../sign-in/sessions';
 import { audienceOf } from './audience';
 
 const GREETING_TIME_LIMIT_MS = 5_000;
+const CATCH_UP_DELAY_MS = 2_000;
 const POLICY_CLOSE = 1008;
 
 const greeting = field.group({ token: field.text().required() }).json();
@@ -67,6 +68,16 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
 
   const report = (error: unknown) => services.log.error({ err: error }, 'A live update failed');
 
+  let catchingUp: NodeJS.Timeout | undefined;
+  /** Nobody knows whom a lost change was for, so all are told, once for a burst of failures. */
+  function makeUpForLoss(error: unknown) {
+    report(error);
+    catchingUp ??= setTimeout(() => {
+      catchingUp = undefined;
+      tell(socketsBySession.keys(), { about: 'ready' });
+    }, CATCH_UP_DELAY_MS).unref();
+  }
+
   http.get(LIVE_PATH, { websocket: true }, (socket) => {
     const silence = setTimeout(() => socket.close(POLICY_CLOSE), GREETING_TIME_LIMIT_MS).unref();
     socket.once('message', (message: Buffer) => {
@@ -78,7 +89,7 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
   const unsubscribe = await subscribe(
     databaseUrl,
     {
-      onMessage: (message) => void forward(message).catch(report),
+      onMessage: (message) => void forward(message).catch(makeUpForLoss),
       // `ready` has the app fetch everything again.
       onGap: () => tell(socketsBySession.keys(), { about: 'ready' }),
     },
