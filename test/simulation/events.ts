@@ -16,11 +16,12 @@ export function emit(run, subject, event, hear) {
   const { chance, faulty } = run;
   subject.emitted = (subject.emitted ?? 0) + 1;
   const message = { id: chance.uuid(), place: subject.emitted, subject, event, hear };
-  do {
+  const copies = faulty && chance.percent(5) ? chance.between(2, 3) : 1;
+  for (let copy = 0; copy < copies; copy += 1) {
     const { mostMs, fault } = faulty ? chance.weighted(delays) : { mostMs: 0 };
     if (fault) run.faults.count(fault);
     run.inTransit.push({ message, dueAt: run.now() + chance.between(0, mostMs) });
-  } while (faulty && chance.percent(6));
+  }
 }
 
 /** Takes over what the payout stand-in has to say, in an order that no race decides. */

@@ -9,7 +9,7 @@ export function payoutLine(run, partner) {
   async function call(name, transferId, ...request) {
     const send = run.sendsById.get(transferId);
     function mayTimeOut(when) {
-      if (!run.faulty || !send.chance.percent(12)) return;
+      if (!run.faulty || !send.chance.percent(name === 'createPayout' ? 20 : 10)) return;
       run.faults.count(`${name} timed out ${when} acting`);
       throw new DOMException('The partner did not answer', 'TimeoutError');
     }

@@ -4,7 +4,7 @@ import { freezeCard, replaceCard, unfreezeCard } from './acts/cards';
 import { closeAccount, finishClosing } from './acts/closing';
 import { changeLimit, invite, lookAtAccount, openAccount, removeMember } from './acts/family';
 import { decideDeposit, receive, reverseDeposit } from './acts/receiving';
-import { cancelSend, returnSend, send } from './acts/sending';
+import { cancelSend, returnSend, send, sendSavings } from './acts/sending';
 import { clearUnasked, growHold, reopenPurchase, settleHold, swipe } from './acts/spending';
 import { checkSettled } from './checks';
 import { deliverOne } from './events';
@@ -24,6 +24,7 @@ const acts = [
   [15, decideDeposit],
   [4, reverseDeposit],
   [80, send],
+  [3, sendSavings],
   [20, cancelSend],
   [5, returnSend],
   [60, lookAtAccount],
@@ -31,11 +32,11 @@ const acts = [
   [4, freezeCard],
   [10, unfreezeCard],
   [1, replaceCard],
-  [6, invite],
-  [3, removeMember],
+  [9, invite],
+  [4, removeMember],
   [2, closeAccount],
   [15, finishClosing],
-  [25, wait],
+  [30, wait],
 ];
 
 async function step(run) {

@@ -9,6 +9,7 @@ test('no cent is lost while partners time out, repeat themselves and run late', 
     expect.arrayContaining([
       'send: ok',
       'cancel: cancelled',
+      'cancel: pending',
       'swipe: limit',
       'swipe: balance',
       'close: ok',

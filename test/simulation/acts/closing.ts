@@ -7,8 +7,12 @@ import { apiOf, confirmation } from './people';
 import { payIn } from './receiving';
 import { trackSend } from './sending';
 
-/** Without waiting for anything that is under way. */
-export const closeAccount = (run) => withdrawAll(run, run.chance.oneOf(run.open), 'close');
+/** Mostly the emptiest account, and without waiting for anything that is under way. */
+export function closeAccount(run) {
+  const { chance, open } = run;
+  const [emptiest] = open.toSorted((a, b) => a.balanceCents - b.balanceCents);
+  return withdrawAll(run, chance.percent(70) ? emptiest : chance.oneOf(open), 'close');
+}
 
 /** Money has moved since they asked to close, so they withdraw it, or pay what they owe. */
 export async function finishClosing(run) {

@@ -17,10 +17,20 @@ export function trackSend(run, member, order) {
 
 export async function send(run) {
   const member = anyMember(run);
-  run.record(member.account, 'send', await quoteAndConfirm(run, member));
+  const usualCents = run.chance.percent(80) ? 400_00 : run.chance.oneOf([3_00, 6_000_00]);
+  const cents = amountFor(run, member, { usualCents, feeCents: FEE_CENTS });
+  run.record(member.account, 'send', await quoteAndConfirm(run, member, cents));
 }
 
-async function quoteAndConfirm(run, member) {
+/** More than one day allows, in parts. */
+export async function sendSavings(run) {
+  const account = run.open.find(({ balanceCents }) => balanceCents > 11_000_00);
+  if (!account) return;
+  for (const cents of [5_000_00, 4_900_00, 100_00 + run.chance.between(0, 1)])
+    run.record(account, 'send', await quoteAndConfirm(run, account.members[0], cents));
+}
+
+async function quoteAndConfirm(run, member, wantedCents) {
   const { chance, world } = run;
   const { transfers } = await apiOf(run, member);
   const market = world.outside.behaviour.rates;
@@ -34,8 +44,6 @@ async function quoteAndConfirm(run, member) {
   }
 
   const { minorFor, centsFor } = exchange(market, member.recipient.currency);
-  const usualCents = chance.percent(75) ? 400_00 : chance.oneOf([3_00, 5_000_00, 6_000_00]);
-  const wantedCents = amountFor(run, member, { usualCents, feeCents: FEE_CENTS });
   const inDollars = chance.percent(60);
   const targetMinor = minorFor(wantedCents) + (inDollars ? 0 : chance.between(0, 20));
   const sourceCents = inDollars ? wantedCents : centsFor(targetMinor);
@@ -58,8 +66,13 @@ async function confirm(run, member, { id: quoteId, sourceCents: cents }) {
   return expected;
 }
 
+/** One of the latest, or one that a timeout has left in doubt. */
 export async function cancelSend(run) {
-  const chosen = run.chance.oneOf(run.sends.slice(-5));
+  const inDoubt = run.sends
+    .slice(-50)
+    .filter(({ state, dispatched }) => dispatched && state === 'pending');
+  const chosen =
+    (run.chance.percent(70) && run.chance.oneOf(inDoubt)) || run.chance.oneOf(run.sends.slice(-5));
   if (!chosen || chosen.account.closing) return;
   const { id, member, account } = chosen;
   const { transfers } = await apiOf(
