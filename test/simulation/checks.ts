@@ -29,6 +29,13 @@ export async function checkSettled(run) {
   requireNone([...(await audit(db)), ...(await payoutFaults(db))]);
   await checkBalances(run);
 
+  const events = await db
+    .selectFrom('partnerEvents')
+    .select('id')
+    .where('id', 'like', 'payments:%')
+    .execute();
+  agree('The number of events taken', events.length, run.arrived.size);
+
   const transfers = await db.selectFrom('transfers').select(['id', 'state']).execute();
   agree('The number of transfers', transfers.length, run.sends.length);
   for (const { id, state } of transfers)

@@ -41,7 +41,7 @@ export async function deliverOne(run) {
   if (!arriving) return false;
   run.inTransit.splice(run.inTransit.indexOf(arriving), 1);
 
-  const { id, event, subject, place, hear, delivered } = arriving.message;
+  const { id, event, subject, place, hear } = arriving.message;
   const post = () => run.world.postWebhook('payments', sign({ id, event }));
   const twice = run.faulty && run.chance.percent(2);
   const replies = await Promise.all(twice ? [post(), post()] : [post()]);
@@ -51,8 +51,8 @@ export async function deliverOne(run) {
   if (twice) run.faults.count('event delivered twice at once');
   if (place < subject.newestArrived) run.faults.count('event overtaken by a later one');
   else subject.newestArrived = place;
-  if (delivered) run.faults.count('event repeated');
+  if (run.arrived.has(id)) run.faults.count('event repeated');
   else run.record(subject.account, 'event', event.type);
-  arriving.message.delivered = true;
+  run.arrived.add(id);
   return true;
 }

@@ -27,6 +27,7 @@ export async function startRun(seed, databaseUrl) {
     unconfirmed: [],
     credited: [],
     inTransit: [],
+    arrived: new Set(),
 
     steps: 0,
     rewardsPaid: 0,
