@@ -33,6 +33,8 @@ const sampleSettings: Settings = {
   partnerTimeLimitMs: 2_000,
   // A laptop that is also bundling the app can be slow to decide.
   authorizationDeadlineMs: 5_000,
+  // On a stopped clock a minute never ends.
+  requestsPerMinute: { user: Infinity, address: Infinity },
 };
 
 const FIRST_STEP_SECONDS = 5;

@@ -8,6 +8,7 @@ import { createScheduler } from './platform/due-work';
 import { createHttp, type Tls } from './platform/http';
 import { startJobs } from './platform/jobs';
 import { migrate } from './platform/migrate';
+import { requestMeter } from './platform/request-meter';
 import { keyedHash } from './platform/secrets';
 import { serveApi } from './platform/serve-api';
 import type { Ports, Services, Settings } from './services';
@@ -21,12 +22,15 @@ interface ServerOptions {
 
 export function createServices({ databaseUrl, ports, settings, log }: ServerOptions) {
   const pool = openPool(databaseUrl, log);
+  const db = queryBuilder(pool);
+  const hash = keyedHash(settings.secret);
   const services: Services = {
     ...ports,
-    db: queryBuilder(pool),
+    db,
     settings,
     log,
-    hash: keyedHash(settings.secret),
+    hash,
+    meter: requestMeter(db, ports.clock, hash),
     timeLimit: () => AbortSignal.timeout(settings.partnerTimeLimitMs),
   };
   return { services, pool };

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './platform/database';
+import type { RequestMeter } from './platform/request-meter';
 import type { KeyedHash } from './platform/secrets';
 import type { Clock } from './ports/clock';
 import type { Mail } from './ports/mail';
@@ -29,6 +30,8 @@ export const defaultSettings = {
   authorizationDeadlineMs: 1_000,
   /** A job that has been running for longer is given to another worker. */
   jobTimeLimitMs: 5 * 60_000,
+  /** An address's limit is for its callers without a session. */
+  requestsPerMinute: { user: 1_200, address: 600 },
 };
 
 export type Settings = typeof defaultSettings & {
@@ -54,6 +57,7 @@ export interface Services extends Ports {
   settings: Settings;
   log: FastifyBaseLogger;
   hash: KeyedHash;
+  meter: RequestMeter;
   /** For one call to a partner. */
   timeLimit: () => AbortSignal;
 }

@@ -6,10 +6,11 @@ import {
   type LiveMessage,
 } from '@family/core';
 import type { WebSocket } from '@fastify/websocket';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { subscribe } from '../../platform/channel';
 import type { Services } from '../../services';
 import type { Change } from '../notifications/notify';
+import { admitAnyone } from '../sign-in/admit-request';
 import { authenticate, stillLive } from '../sign-in/sessions';
 import { audienceOf } from './audience';
 
@@ -78,7 +79,10 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
     }, CATCH_UP_DELAY_MS).unref();
   }
 
-  http.get(LIVE_PATH, { websocket: true }, (socket) => {
+  // A socket has no session until it has greeted us.
+  const onRequest = (request: FastifyRequest) => admitAnyone(services, request);
+
+  http.get(LIVE_PATH, { websocket: true, onRequest }, (socket) => {
     const silence = setTimeout(() => socket.close(POLICY_CLOSE), GREETING_TIME_LIMIT_MS).unref();
     socket.once('message', (message: Buffer) => {
       clearTimeout(silence);

@@ -1,30 +1,28 @@
 import { check, contract, field, refuse } from '@family/core';
 import { implement } from '@orpc/server';
 import type { Actor, Caller, Services } from '../../services';
+import { admitAnyone, admitUser, type Credentials } from './admit-request';
 import { checkDeviceSecret } from './biometrics';
 import { checkPin, hasPin, resetHoldOf } from './pin';
-import { authenticate } from './sessions';
 
-interface RequestContext {
+interface RequestContext extends Credentials {
   services: Services;
-  ip: string;
-  authorization: string | undefined;
 }
 
 const routes = implement(contract).$context<RequestContext>();
 
 /** For implementing the routes that the contract declares public, and no others. */
-export const unguarded = routes.use(({ context, procedure, next }) => {
+export const unguarded = routes.use(async ({ context, procedure, next }) => {
   if (procedure['~orpc'].meta.guard !== 'public') throw new Error('This route needs its guard');
   const who: Caller = { ip: context.ip };
+  await admitAnyone(context.services, who);
   return next({ context: { who } });
 });
 
 /** For all other routes. It checks the session, and the confirmation where the contract asks. */
 export const guarded = routes.use(async ({ context, procedure, next }, input) => {
-  const [, token = ''] = /^Bearer (.+)$/i.exec(context.authorization ?? '') ?? [];
-  const actor = (await authenticate(context.services, token)) ?? refuse('session_expired');
   const { services } = context;
+  const actor = await admitUser(services, context);
   const { guard, decidesResetHold } = procedure['~orpc'].meta;
   if (guard === 'pin' || (guard === 'pin_if_set' && (await hasPin(services.db, actor)))) {
     await confirm(services, actor, input);
