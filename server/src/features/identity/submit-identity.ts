@@ -5,6 +5,7 @@ import { dayOf } from '../../platform/days';
 import type { Actor, Caller, Services } from '../../services';
 import { openAccountIfAlone } from '../membership/open-account';
 import { notify } from '../notifications/notify';
+import { limitRate } from '../sign-in/limit-rate';
 import { setPin } from '../sign-in/pin';
 import { applyIdentityEvent } from './apply-identity-event';
 import { getMe } from './get-me';
@@ -29,6 +30,7 @@ export async function submitIdentity(
     ...(!user.pinHash && !pin && { pin: 'required' }),
   };
   if (Object.keys(fields).length > 0) refuse({ code: 'invalid_input', fields });
+  await limitRate(services, 'identityChecksPerUser', userId);
 
   const applicant = { userId, email: user.email, consent: { at: clock.now(), ip } };
   const { customerId, cardHolderId, attempt } = await sendForChecking(

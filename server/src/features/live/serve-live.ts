@@ -16,6 +16,7 @@ import { audienceOf } from './audience';
 
 const GREETING_TIME_LIMIT_MS = 5_000;
 const CATCH_UP_DELAY_MS = 2_000;
+const MOST_SOCKETS_PER_SESSION = 10;
 const POLICY_CLOSE = 1008;
 
 const greeting = field.group({ token: field.text().required() }).json();
@@ -36,6 +37,7 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
     if (socket.readyState !== socket.OPEN) return;
 
     const sockets = socketsBySession.get(actor.sessionId) ?? new Set();
+    if (sockets.size >= MOST_SOCKETS_PER_SESSION) return socket.close(POLICY_CLOSE);
     socketsBySession.set(actor.sessionId, sockets.add(socket));
     socket.once('close', () => {
       sockets.delete(socket);

@@ -9,6 +9,7 @@ const limits = {
   codesPerCaller: { uses: 60, minutes: 15 },
   partnerCodesPerUser: { uses: 10, minutes: 60 },
   partnerGuessesPerUser: { uses: 30, minutes: 60 },
+  identityChecksPerUser: { uses: 10, minutes: 60 },
   invitationsPerUser: { uses: 20, minutes: 24 * 60 },
   pinResetsPerUser: { uses: 5, minutes: 24 * 60 },
   asksPerUser: { uses: 10, minutes: 24 * 60 },

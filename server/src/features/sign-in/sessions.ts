@@ -1,11 +1,14 @@
 import { addHours, differenceInMinutes, min } from 'date-fns';
 import { sql } from 'kysely';
+import { lockUser } from '../../ledger/locks';
+import type { Tx } from '../../platform/database';
 import { randomToken } from '../../platform/secrets';
 import type { Actor, Services } from '../../services';
 import { notify } from '../notifications/notify';
 
 const IDLE_DAYS = 30;
 const LONGEST_DAYS = 90;
+const MOST_SESSIONS = 20;
 
 const seen = (createdAt: Date, now: Date) => ({
   lastSeenAt: now,
@@ -31,6 +34,8 @@ export function startSession({ db, clock, hash }: Services, email: string, devic
         .where('email', '=', email)
         .executeTakeFirstOrThrow());
 
+    await lockUser(tx, userId);
+    await makeRoomForSession(tx, userId);
     const { id } = await tx
       .insertInto('sessions')
       .values({
@@ -51,6 +56,19 @@ export function startSession({ db, clock, hash }: Services, email: string, devic
       });
     return { token, userId };
   });
+}
+
+/** Those that never gave the PIN end first, so a stolen mailbox cannot push the owner's devices out. */
+async function makeRoomForSession(tx: Tx, userId: string): Promise<void> {
+  const surplus = tx
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('knewOldPin', 'desc')
+    .orderBy('knowsPin', 'desc')
+    .orderBy('lastSeenAt', 'desc')
+    .offset(MOST_SESSIONS - 1);
+  await tx.deleteFrom('sessions').where('id', 'in', surplus).execute();
 }
 
 /** Whose token this is, if it is a live one. */
