@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import { dueWork, jobsOf, router } from './all-features';
+import { createUploadGate } from './features/identity/upload-gate';
 import { serveLive } from './features/live/serve-live';
 import { serveWebhooks } from './features/partner-events/serve-webhooks';
 import { openPool, queryBuilder } from './platform/database';
@@ -64,11 +65,12 @@ export async function createServer({ tls, ...options }: ServerOptions & { tls?: 
     await sql`select 1`.execute(db);
     return { ready: true };
   });
-  serveApi(http, router, ({ ip, headers }) => ({
-    services,
-    ip,
-    authorization: headers.authorization,
-  }));
+  serveApi(
+    http,
+    router,
+    ({ ip, headers }) => ({ services, ip, authorization: headers.authorization }),
+    createUploadGate(services),
+  );
   await serveWebhooks(http, services);
   await serveLive(http, services, databaseUrl);
 

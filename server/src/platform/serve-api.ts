@@ -11,6 +11,7 @@ export function serveApi<RequestContext extends Context>(
   http: FastifyInstance,
   router: Router<typeof contract, RequestContext>,
   contextOf: (request: FastifyRequest) => RequestContext,
+  beforePhotos: (request: FastifyRequest, reply: FastifyReply) => Promise<void>,
 ): void {
   const api = new OpenAPIHandler<Context>(router, {
     interceptors: [
@@ -33,7 +34,11 @@ export function serveApi<RequestContext extends Context>(
   }
 
   http.all('/v1/*', handler);
-  http.post('/v1/identity', { bodyLimit: 3 * LONGEST_PHOTO + LARGEST_BODY }, handler);
+  http.post(
+    '/v1/identity',
+    { bodyLimit: 3 * LONGEST_PHOTO + LARGEST_BODY, onRequest: beforePhotos },
+    handler,
+  );
 
   let document: ReturnType<typeof openApiDocument> | undefined;
   http.get('/openapi.json', () => (document ??= openApiDocument()));
