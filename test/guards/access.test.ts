@@ -1,12 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
-import { gcash } from '../support/callers';
-import { contractRoutes } from '../support/contract-routes';
-import { invite, invitation } from '../support/invitations';
 import { outcome } from '../support/outcomes';
 import { partnerPayout } from '../support/partners';
-import { makePlan } from '../support/plans';
 
 const { world, person, member, setStatus } = await startApi();
 
@@ -17,59 +12,6 @@ async function twoPeople() {
   ];
   return { maria, other, transfer: await maria.send({ sourceCents: 100_00 }) };
 }
-
-/** An account with one of everything that a path can name, and a stranger to it. */
-async function oneOfEverything() {
-  const { maria, other, transfer } = await twoPeople();
-  const nanay = await member(maria, { monthlyLimitCents: 0 });
-  await nanay.buy(5_00);
-  const things = [
-    transfer,
-    ...(await maria.activity('?type=send')),
-    ...(await maria.limitRequests()),
-    (await invite(maria)).body,
-    await makePlan(maria),
-    await maria.post('/v1/cases', { accountId: maria.accountId, kind: 'frozen_account' }),
-  ];
-  const ids = [maria.accountId, maria.cardId, nanay.memberId, transfer.recipientId];
-  return { maria, other, ids: [...ids, ...things.map(({ id }) => id)] };
-}
-const everything = await oneOfEverything();
-
-const fitsEveryRoute = {
-  ...gcash,
-  ...invitation(),
-  rail: 'sepa',
-  cardPin: '7391',
-  code: '583016',
-  challenge: { wallet: 'google' },
-  timeZone: 'Asia/Manila',
-  on: true,
-  minor: 5_00,
-  amountCents: 5_00,
-  reason: 'Medicine',
-  repeat: 'weekly',
-  sends: [{ recipientId: randomUUID(), sourceCents: 5_00 }],
-  occurrenceId: randomUUID(),
-  quoteIds: [randomUUID()],
-};
-
-test.each(contractRoutes.filter(({ path }) => path.includes('{')))(
-  '$name answers a stranger as if nothing were there',
-  async ({ method, path, pathWith }) => {
-    const { maria, other, ids } = everything;
-    const account = !path.includes('{accountId}') && { accountId: maria.accountId };
-    const body =
-      method === 'GET'
-        ? undefined
-        : { ...fitsEveryRoute, ...account, confirmation: { pin: other.pin } };
-    const nothing = await other.try(method, pathWith(randomUUID()), body);
-
-    expect(outcome(nothing)).toBe('not_found');
-    for (const id of ids) expect(await other.try(method, pathWith(id), body)).toEqual(nothing);
-    expect(await maria.balance()).toBe(398_01);
-  },
-);
 
 test("nobody quotes from another person's account or confirms their quote", async () => {
   const { maria, other } = await twoPeople();

@@ -1,0 +1,146 @@
+import { sampleIdentity } from '@family/dev';
+import { createLog, createServer } from '@family/server';
+import { expect, onTestFinished, test } from 'vitest';
+import { startApi } from '../support/api-test';
+import { caller, gcash } from '../support/callers';
+import { openSocket } from '../support/live-socket';
+import { jobsTried } from '../support/notices';
+import { NEW_PIN } from '../support/security';
+import { latestCode } from '../support/signing-in';
+
+const { world, url: devUrl, databaseUrl, anyone } = await startApi();
+
+const email = 'zenaida@example.com';
+const identity = {
+  ...sampleIdentity,
+  givenName: 'Zenaida',
+  familyName: 'Quisumbing',
+  address: { line1: '77 Jacaranda Terrace', city: 'Pocatello', region: 'ID', postalCode: '83201' },
+  taxId: '529713846',
+};
+const { pin, dob, documentNumber, phone, taxId } = identity;
+const confirmation = { pin };
+
+const textsIn = (value) =>
+  value && typeof value === 'object'
+    ? Object.values(value).flatMap(textsIn)
+    : [value].filter((each) => typeof each === 'string');
+
+/** Each of its calls fails the first time, with an error that repeats all that it was given. */
+function indiscreet(port) {
+  const failOnce = (call) => {
+    let calls = 0;
+    return async (...given) => {
+      if (calls++ > 0) return call(...given);
+      throw Object.assign(new Error(`Could not take ${textsIn(given).join(' ')}`), { given });
+    };
+  };
+  const isLocal = (name) => /^read|^answerAuthorization/.test(name);
+  return Object.fromEntries(
+    Object.entries(port).map(([name, call]) => [name, isLocal(name) ? call : failOnce(call)]),
+  );
+}
+
+/** A second server on the same stand-ins, which logs as production does. */
+async function loggingServer(lines) {
+  const { clock, rates, mail, payments, push, verification, settings } = world.services;
+  const { http, scheduler } = await createServer({
+    databaseUrl,
+    settings,
+    log: createLog('info', { write: (line) => lines.push(line) }),
+    ports: {
+      clock,
+      rates,
+      mail: indiscreet(mail),
+      payments: indiscreet(payments),
+      push: indiscreet(push),
+      verification: indiscreet(verification),
+    },
+  });
+  onTestFinished(() => http.close());
+  async function timePasses() {
+    for (let turn = 0; turn < 4; turn += 1) {
+      await world.outside.clock.moveBy(61_000);
+      await scheduler.runDue();
+    }
+  }
+  return { url: await http.listen({ host: '127.0.0.1', port: 0 }), timePasses };
+}
+
+/** Tries again while a partner is unavailable, as a person would. */
+const insisting = (who) =>
+  async function call(method, path, body?) {
+    const reply = await who.try(method, path, body);
+    if (reply.status === 424) return call(method, path, body);
+    expect({ path, ...reply }).toMatchObject({ path, status: 200 });
+    return reply.body;
+  };
+
+test('no log line holds a secret or a personal detail, from signing up to leaving', async () => {
+  const lines = [];
+  const { url, timePasses } = await loggingServer(lines);
+  await insisting(caller(url))('POST', '/v1/sign-in/codes', { email });
+  const code = await latestCode(devUrl, email);
+  const { token, userId } = await caller(url).post('/v1/sessions', { email, code });
+  const call = insisting(caller(url, token));
+
+  await call('PUT', '/v1/sessions/current/push-token', { pushToken: 'ExponentPushToken[zq]' });
+  const [{ id: accountId }] = (await call('POST', '/v1/identity', identity)).accounts;
+  await anyone.post('/dev/identity', { userId });
+  await anyone.post('/dev/deposits', { accountId, rail: 'ach', amountMinor: 90_00 });
+  const card = await call('POST', `/v1/accounts/${accountId}/cards`, { confirmation });
+  await call('POST', `/v1/accounts/${accountId}/receiving-details`, { rail: 'sepa' });
+  const { id: recipientId } = await call('POST', '/v1/recipients', gcash);
+  const quote = await call('POST', '/v1/quotes', { accountId, recipientId, sourceCents: 5_00 });
+  await call('POST', '/v1/transfers', { id: crypto.randomUUID(), quoteId: quote.id, confirmation });
+  await timePasses();
+
+  const { number } = await call('POST', `/v1/cards/${card.id}/reveal`, { confirmation });
+  await call('PUT', `/v1/cards/${card.id}/pin`, { cardPin: '7391', confirmation });
+  await call('GET', `/v1/accounts/${accountId}/transactions?search=Luzviminda`);
+  await caller(url).try('GET', `/v1/${token}`);
+  await (
+    await openSocket(url, `{"token":${token}`)
+  ).closeCode;
+  await call('POST', '/v1/me/export', { confirmation });
+  const closing = await call('POST', '/v1/me/deletion/quotes', { recipientId });
+  await call('POST', '/v1/me/deletion', { quoteId: closing.id, confirmation });
+  await call('POST', '/v1/me/pin-reset/codes');
+  const resetCode = await latestCode(devUrl, email);
+  await call('POST', '/v1/me/pin-reset', { code: resetCode, dob, documentNumber, newPin: NEW_PIN });
+  await timePasses();
+  await jobsTried(world);
+
+  // Ids and times are left out, since their digits could spell a PIN by chance.
+  const logged = lines.join('').replace(/[\da-f-]{36}|"(time|pid|hostname)":[^,]+/g, '');
+  const secrets = [
+    code,
+    resetCode,
+    token,
+    pin,
+    NEW_PIN,
+    '7391',
+    number,
+    taxId,
+    'ExponentPushToken',
+  ];
+  const details = [
+    email,
+    dob,
+    documentNumber,
+    phone,
+    'Zenaida',
+    'Quisumbing',
+    'Jacaranda',
+    'Pocatello',
+    'Luzviminda',
+  ];
+  for (const sign of [
+    'POST /v1/identity',
+    'mail_unavailable',
+    'verification_unavailable',
+    'issuer_unavailable',
+  ])
+    expect(logged).toContain(sign);
+  expect([...secrets, ...details].filter((each) => logged.includes(each))).toEqual([]);
+});

@@ -1,0 +1,59 @@
+import { members, privateTo, signedIn, thoseWhoSeeAll, viewersOf } from './audiences';
+
+const account = ({ accountId }) => ({ accountId });
+const question = ({ accountId }) => ({ accountId, kind: 'other', message: 'Where is my card?' });
+
+const filters = {
+  cursor: '1900000000000_1',
+  limit: '5',
+  type: 'send',
+  search: 'Nanay',
+  from: '2027-01-01T00:00:00Z',
+  before: '2028-01-01T00:00:00Z',
+};
+
+export const accountRows = [
+  [
+    'POST /v1/accounts',
+    { ...signedIn(), newcomer: 'verification_required' },
+    () => ({ timeZone: 'Asia/Manila' }),
+  ],
+  ['GET /v1/accounts/{id}', members, ({ accountId }) => ({ id: accountId })],
+  [
+    'GET /v1/accounts/{id}/transactions',
+    members,
+    ({ accountId }) => ({ id: accountId, ...filters }),
+  ],
+  [
+    'GET /v1/accounts/{id}/transactions',
+    thoseWhoSeeAll,
+    ({ accountId, callers }) => ({ id: accountId, userId: callers.owner.userId }),
+  ],
+  ['GET /v1/transactions/{id}', viewersOf('owner'), ({ transaction }) => ({ id: transaction.id })],
+  ['GET /v1/accounts/{accountId}/rewards', thoseWhoSeeAll, account],
+  ['GET /v1/accounts/{accountId}/receiving-details', thoseWhoSeeAll, account],
+  [
+    'POST /v1/accounts/{accountId}/receiving-details',
+    thoseWhoSeeAll,
+    ({ accountId }) => ({ accountId, rail: 'sepa' }),
+  ],
+  ['GET /v1/accounts/{accountId}/statements', thoseWhoSeeAll, account],
+  [
+    'GET /v1/accounts/{id}/statements/{period}',
+    thoseWhoSeeAll,
+    ({ accountId }) => ({ id: accountId, period: '2027-03', format: 'csv' }),
+  ],
+
+  ['GET /v1/cases', signedIn()],
+  ['POST /v1/cases', members, question],
+  [
+    'POST /v1/cases',
+    viewersOf('owner'),
+    ({ accountId, transaction }) => ({ accountId, kind: 'stop', transactionId: transaction.id }),
+  ],
+  [
+    'GET /v1/cases/{id}',
+    privateTo('owner'),
+    async (family) => ({ id: (await family.callers.owner.post('/v1/cases', question(family))).id }),
+  ],
+];

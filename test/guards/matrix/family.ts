@@ -1,0 +1,79 @@
+import { dollars, invitation, terms } from '../../support/invitations';
+import { holderAlone, members, ownerAnd, privateTo, theOwner, withPin } from './audiences';
+
+const account = ({ accountId }) => ({ accountId });
+const theInvitation = (family) => ({ id: family.invitation.id });
+const answer = (family) => ({ ...theInvitation(family), timeZone: 'Asia/Manila' });
+const request = ({ limitRequest }) => ({ id: limitRequest.id });
+const aMember =
+  (more?) =>
+  ({ callers }) => ({ id: callers.balance.memberId, ...more });
+
+/** The family is full, so when the owner's turn comes two members leave. */
+const withRoom = (input) => async (family, who) => {
+  const { owner, allowance, balance } = family.callers;
+  for (const leaver of who === owner ? [allowance, balance] : [])
+    await leaver.post(`/v1/accounts/${family.accountId}/leave`);
+  return input(family);
+};
+
+const challenge = { wallet: 'google', deviceId: 'pixel', walletAccountId: 'wallet' };
+
+function cardRows(holder) {
+  const card =
+    (more?) =>
+    ({ callers }) => ({ id: callers[holder].cardId, ...more });
+  return [
+    ['POST /v1/cards/{id}/freeze', ownerAnd(holder), card()],
+    ['POST /v1/cards/{id}/unfreeze', withPin(ownerAnd(holder)), card()],
+    ['POST /v1/cards/{id}/replace', withPin(holderAlone(holder)), card()],
+    ['POST /v1/cards/{id}/reveal', withPin(holderAlone(holder)), card()],
+    ['PUT /v1/cards/{id}/pin', withPin(holderAlone(holder)), card({ cardPin: '7391' })],
+    ['POST /v1/cards/{id}/wallet', withPin(holderAlone(holder)), card({ challenge })],
+    ['PUT /v1/cards/{id}/wallet', holderAlone(holder), card()],
+  ];
+}
+
+export const familyRows = [
+  ['GET /v1/accounts/{accountId}/members', members, account],
+  [
+    'POST /v1/accounts/{accountId}/members',
+    withPin(theOwner),
+    withRoom(({ accountId }) => invitation({ accountId, simpleView: true })),
+  ],
+  ['POST /v1/invitations/{id}/resend', withPin(theOwner), withRoom(theInvitation)],
+  ['DELETE /v1/invitations/{id}', theOwner, theInvitation],
+  ['POST /v1/invitations/{id}/accept', privateTo('invitee'), answer],
+  ['POST /v1/invitations/{id}/decline', privateTo('invitee'), answer],
+  ['PATCH /v1/members/{id}', theOwner, aMember(terms({ visibility: 'allowance' }))],
+  ['PUT /v1/members/{id}', withPin(theOwner), aMember(terms({ canSend: true }))],
+  ['POST /v1/members/{id}/remove', withPin(theOwner), aMember()],
+  [
+    'POST /v1/accounts/{accountId}/leave',
+    { ...members, unverified: 'ok', owner: 'owner_stays' },
+    account,
+  ],
+  [
+    'PUT /v1/accounts/{accountId}/simple-view',
+    { ...members, unverified: 'ok', owner: 'not_allowed' },
+    ({ accountId }) => ({ accountId, on: true }),
+  ],
+
+  ['GET /v1/accounts/{accountId}/limit-requests', members, account],
+  [
+    'POST /v1/accounts/{accountId}/limit-requests',
+    { ...members, owner: 'not_allowed' },
+    ({ accountId }) => ({ accountId, ...dollars(5_00), reason: 'Medicine' }),
+  ],
+  [
+    'POST /v1/limit-requests/{id}/grant',
+    withPin(theOwner),
+    (family) => ({ ...request(family), amountCents: 5_00 }),
+  ],
+  ['POST /v1/limit-requests/{id}/decline', theOwner, request],
+  ['DELETE /v1/limit-requests/{id}', privateTo('balance'), request],
+
+  ['POST /v1/accounts/{accountId}/cards', withPin(members), account],
+  ...cardRows('owner'),
+  ...cardRows('balance'),
+];

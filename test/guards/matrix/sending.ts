@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { gcash } from '../../support/callers';
+import { bbva, bdo, spanishBank } from '../../support/recipients';
+import {
+  ownerAnd,
+  privateTo,
+  senders,
+  signedIn,
+  thoseWhoSeeAll,
+  viewersOf,
+  withPin,
+} from './audiences';
+
+const owners = privateTo('owner');
+
+const account = ({ accountId }) => ({ accountId });
+const ownersTransfer = ({ transfer }) => ({ id: transfer.id });
+const membersTransfer = (family) => ({ id: family.membersTransfer.id });
+
+const ownRecipient = async (who) =>
+  (await who.try('POST', '/v1/recipients', gcash)).body.id ?? randomUUID();
+
+const newPlan = async ({ accountId }, who) => ({
+  id: randomUUID(),
+  accountId,
+  sends: [{ recipientId: await ownRecipient(who), targetMinor: 500_00 }],
+  repeat: 'weekly',
+  startsOn: '2027-04-01',
+  timeZone: 'Asia/Manila',
+});
+
+async function quotedPlan({ callers, occurrence }) {
+  const { items } = await callers.owner.post(`/v1/plans/${occurrence.id}/quotes`, occurrence);
+  return { ...occurrence, quoteIds: items.map(({ id }) => id) };
+}
+
+export const sendingRows = [
+  ['GET /v1/recipients', signedIn()],
+  ...[gcash, bdo, spanishBank].map((recipient) => [
+    'POST /v1/recipients',
+    signedIn(),
+    () => recipient,
+  ]),
+  [
+    'PATCH /v1/recipients/{id}',
+    owners,
+    ({ recipientId: id }) => ({ id, name: 'Luz', country: 'PH' }),
+  ],
+  ['PUT /v1/recipients/{id}', withPin(owners), ({ recipientId: id }) => ({ id, ...bbva })],
+  ['DELETE /v1/recipients/{id}', owners, ({ recipientId: id }) => ({ id })],
+
+  ['GET /v1/recent-sends', signedIn()],
+  ['GET /v1/accounts/{accountId}/maximum-send', senders, account],
+  [
+    'POST /v1/quotes',
+    senders,
+    async ({ accountId }, who) => ({
+      accountId,
+      recipientId: await ownRecipient(who),
+      sourceCents: 5_00,
+    }),
+  ],
+  // To the owner's recipient.
+  [
+    'POST /v1/quotes',
+    { ...senders, allowance: 'not_found', everything: 'not_found' },
+    ({ accountId, recipientId }) => ({ accountId, recipientId, targetMinor: 500_00 }),
+  ],
+  [
+    'POST /v1/transfers',
+    withPin(owners),
+    ({ quote }) => ({ id: randomUUID(), quoteId: quote.id, note: 'For rent' }),
+  ],
+  ['GET /v1/transfers/{id}', viewersOf('owner'), ownersTransfer],
+  ['GET /v1/transfers/{id}', viewersOf('allowance'), membersTransfer],
+  ['GET /v1/transfers/{id}/receipt', viewersOf('owner'), ownersTransfer],
+  ['POST /v1/transfers/{id}/cancel', ownerAnd('owner'), ownersTransfer],
+  ['POST /v1/transfers/{id}/cancel', ownerAnd('allowance'), membersTransfer],
+  ['POST /v1/challenges/{id}/codes', privateTo('everything'), ({ challenge: { id } }) => ({ id })],
+  ['POST /v1/challenges/{id}/answers', privateTo('everything'), ({ challenge }) => challenge],
+
+  ['GET /v1/accounts/{accountId}/plans', senders, account],
+  ['PUT /v1/plans/{id}', withPin(senders), newPlan],
+  // A plan that waits for pay would tell of deposits.
+  [
+    'PUT /v1/plans/{id}',
+    withPin(thoseWhoSeeAll),
+    async (family, who) => ({
+      ...(await newPlan(family, who)),
+      repeat: 'payday',
+      aboveCents: 100_00,
+    }),
+  ],
+  // Over the owner's plan.
+  [
+    'PUT /v1/plans/{id}',
+    withPin({ ...senders, allowance: 'invalid_input', everything: 'invalid_input' }),
+    async (family, who) => ({ ...(await newPlan(family, who)), id: family.occurrence.id }),
+  ],
+  ['PUT /v1/plans/{id}/paused', owners, ({ occurrence: { id } }) => ({ id, on: true })],
+  ['POST /v1/plans/{id}/skip', owners, ({ occurrence }) => occurrence],
+  ['POST /v1/plans/{id}/quotes', owners, ({ occurrence }) => occurrence],
+  ['POST /v1/plans/{id}/transfers', withPin(owners), quotedPlan],
+  ['DELETE /v1/plans/{id}', owners, ({ occurrence: { id } }) => ({ id })],
+];

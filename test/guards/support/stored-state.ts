@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+import { vi } from 'vitest';
+import { storedRows } from '../../support/database-rows';
+
+const dueJobs = sql`select from graphile_worker.jobs where run_at <= now() and last_error is null`;
+
+/** Mail and pushes mark their rows as they go out. */
+const atRest = ({ services }) =>
+  vi.waitUntil(async () => (await dueJobs.execute(services.db)).rows.length === 0, {
+    timeout: 15_000,
+    interval: 5,
+  });
+
+/** Every stored row, but for the counts of requests, which a refused one rightly adds to. */
+async function storedState(world) {
+  await atRest(world);
+  return new Set(
+    (await storedRows(world))
+      .filter(({ source }) => source !== 'public.rate_limits')
+      .map(({ source, line }) => `${source} ${line}`),
+  );
+}
+
+/** Every row of ours as JSON, in which a hash is hex and so cannot look like odd text. */
+export async function storedText({ services: { db } }) {
+  const { rows: tables } =
+    await sql`select tablename from pg_tables where schemaname = 'public'`.execute(db);
+  const all = tables.map(
+    ({ tablename }) =>
+      sql`select to_json(stored)::text as line from ${sql.table(tablename)} stored`,
+  );
+  return (await sql.join(all, sql` union all `).execute(db)).rows.map(({ line }) => line);
+}
+
+/** The rows that came, went or changed while `act` ran. */
+export async function changesBy(world, act) {
+  const before = await storedState(world);
+  await act();
+  const after = await storedState(world);
+  return [...before, ...after].filter((row) => before.has(row) !== after.has(row));
+}
+
+/** Copies every table. The result puts the copies back, far sooner than a new family could be made. */
+export async function checkpoint(world) {
+  const { db } = world.services;
+  async function run(...statements) {
+    await atRest(world);
+    await sql.raw(statements.flat().join(';')).execute(db);
+  }
+  const { rows: tables } = await sql`
+    select format('%I.%I', table_schema, table_name) as name,
+      format('outside.%I', 'saved_' || table_schema || '_' || table_name) as copy,
+      string_agg(quote_ident(column_name), ',') as columns
+    from information_schema.columns join information_schema.tables using (table_schema, table_name)
+    where table_schema in ('public', 'outside') and table_type = 'BASE TABLE' and is_generated = 'NEVER'
+    group by table_schema, table_name`.execute(db);
+  await run(
+    tables.map(
+      ({ name, copy, columns }) => `create table ${copy} as select ${columns} from ${name}`,
+    ),
+  );
+
+  // Foreign keys are checked when a statement ends, so within one the tables' order is free.
+  const together = (change) =>
+    `with ${tables.map((table, place) => `t${place} as (${change(table)})`).join()} select`;
+  // The ledger's triggers refuse deletions.
+  const { rows: guarded } = await sql`
+    select distinct tgrelid::regclass::text as name from pg_trigger
+    where not tgisinternal and pg_table_is_visible(tgrelid)`.execute(db);
+  const triggers = (how) => guarded.map(({ name }) => `alter table ${name} ${how} trigger user`);
+  return () =>
+    run(
+      triggers('disable'),
+      together(({ name }) => `delete from ${name}`),
+      together(
+        ({ name, copy, columns }) =>
+          `insert into ${name} (${columns}) overriding system value table ${copy}`,
+      ),
+      'set constraints all immediate',
+      triggers('enable'),
+    );
+}
