@@ -93,7 +93,7 @@ test("a repeated check needs the PIN, so a mailbox alone cannot replace the ID's
 });
 
 test('a newer verdict replaces an approval, and stops the card until it is lifted', async () => {
-  const maria = await person({ balanceCents: 50_00 });
+  const maria = await person(url, { balanceCents: 50_00 });
   const { kycAttemptId: attemptId } = await world.services.db
     .selectFrom('users')
     .selectAll()

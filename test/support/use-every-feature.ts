@@ -48,7 +48,8 @@ async function signUp({ url, person, erased, retained }) {
   const phone = await signIn(url, erased('zenaida.first@example.com'), erased('Lavender Pixel'));
   await phone.post('/v1/identity', {
     ...sampleIdentity,
-    legalName: `Zenaida ${identity('Quisumbing')}`,
+    givenName: 'Zenaida',
+    familyName: identity('Quisumbing'),
     dob: identity('1979-11-23'),
     address: {
       line1: identity('77 Jacaranda Terrace'),

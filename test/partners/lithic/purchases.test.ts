@@ -31,15 +31,18 @@ test.each([true, false])(
 );
 
 test.each([
-  ['is decided afresh with event tokens', true, 40_00],
-  ['passes for a repeat without them, and is held once reported', false, -20_00],
-])('an increment equal to the first request %s', async (_how, eventTokens, balanceCents) => {
-  lithic.behave({ eventTokens });
-  const maria = await shopper();
-  const { purchaseId } = await maria.swipe(60_00);
-  await lithic.increment(purchaseId, 60_00);
-  expect(await maria.balance()).toBe(balanceCents);
-});
+  ['with', true],
+  ['without', false],
+])(
+  'an increment equal to the first request is decided afresh, %s event tokens',
+  async (_how, eventTokens) => {
+    lithic.behave({ eventTokens });
+    const maria = await shopper();
+    const { purchaseId } = await maria.swipe(60_00);
+    await lithic.increment(purchaseId, 60_00);
+    expect(await maria.balance()).toBe(40_00);
+  },
+);
 
 test('an advice replaces the hold, and the price at the till', async () => {
   const maria = await shopper();
