@@ -15,8 +15,9 @@ const rewind = await checkpoint(world);
 const { callers } = family;
 const kinds = Object.keys(callers);
 
+const names = (list) => new Set(list.map(({ name }) => name));
+
 test('every route of the contract has a row, and every row a route', () => {
-  const names = (list) => new Set(list.map(({ name }) => name));
   expect(names(matrix)).toEqual(names(contractRoutes));
 });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { outcome } from '../support/outcomes';

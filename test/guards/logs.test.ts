@@ -7,6 +7,7 @@ import { openSocket } from '../support/live-socket';
 import { jobsTried } from '../support/notices';
 import { NEW_PIN } from '../support/security';
 import { latestCode } from '../support/signing-in';
+import { indiscreet } from './support/indiscreet-port';
 
 const { world, url: devUrl, databaseUrl, anyone } = await startApi();
 
@@ -20,26 +21,6 @@ const identity = {
 };
 const { pin, dob, documentNumber, phone, taxId } = identity;
 const confirmation = { pin };
-
-const textsIn = (value) =>
-  value && typeof value === 'object'
-    ? Object.values(value).flatMap(textsIn)
-    : [value].filter((each) => typeof each === 'string');
-
-/** Each of its calls fails the first time, with an error that repeats all that it was given. */
-function indiscreet(port) {
-  const failOnce = (call) => {
-    let calls = 0;
-    return async (...given) => {
-      if (calls++ > 0) return call(...given);
-      throw Object.assign(new Error(`Could not take ${textsIn(given).join(' ')}`), { given });
-    };
-  };
-  const isLocal = (name) => /^read|^answerAuthorization/.test(name);
-  return Object.fromEntries(
-    Object.entries(port).map(([name, call]) => [name, isLocal(name) ? call : failOnce(call)]),
-  );
-}
 
 /** A second server on the same stand-ins, which logs as production does. */
 async function loggingServer(lines) {
@@ -139,7 +120,7 @@ test('no log line holds a secret or a personal detail, from signing up to leavin
     'POST /v1/identity',
     'mail_unavailable',
     'verification_unavailable',
-    'issuer_unavailable',
+    'A job failed',
   ])
     expect(logged).toContain(sign);
   expect([...secrets, ...details].filter((each) => logged.includes(each))).toEqual([]);

@@ -45,7 +45,7 @@ function stallUploads(people) {
     return upload;
   });
   return {
-    outcomes: () => expect.poll(() => tally(replies), patiently),
+    outcomes: () => tally(replies),
     finish: () => uploads.forEach((upload) => upload.end(largestBody.subarray(-1))),
     abandon: () => uploads.forEach((upload) => upload.destroy()),
   };
@@ -53,20 +53,20 @@ function stallUploads(people) {
 
 test('photos from callers without a session are refused before they are read', async () => {
   const uploads = stallUploads(Array.from({ length: 80 }, () => ({ token: 'a guess' })));
-  await uploads.outcomes().toEqual({ session_expired: 80 });
+  await expect.poll(uploads.outcomes, patiently).toEqual({ session_expired: 80 });
 });
 
 test('a server takes sixteen of the largest submissions at once, and turns the rest away', async () => {
   const uploads = stallUploads(await atOnce(40, () => signIn(url)));
-  await uploads.outcomes().toEqual({ too_many_requests: 24 });
+  await expect.poll(uploads.outcomes, patiently).toEqual({ too_many_requests: 24 });
   uploads.finish();
-  await uploads.outcomes().toEqual({ too_many_requests: 24, ok: 16 });
+  await expect.poll(uploads.outcomes, patiently).toEqual({ too_many_requests: 24, ok: 16 });
 });
 
 test('one person gets two of those places, and hanging up frees them', async () => {
   const applicant = await signIn(url);
   const uploads = stallUploads(Array(5).fill(applicant));
-  await uploads.outcomes().toEqual({ too_many_requests: 3 });
+  await expect.poll(uploads.outcomes, patiently).toEqual({ too_many_requests: 3 });
   uploads.abandon();
   await expect
     .poll(async () => outcome(await applicant.try('POST', '/v1/identity', largest)), patiently)
@@ -88,12 +88,12 @@ test('sockets that send megabytes are dropped', async () => {
   expect(closeCodes.filter((code) => code !== 1006 && code !== 1009)).toEqual([]);
 });
 
+const flood = async (who, path, each) =>
+  tally((await atOnce(10, () => inTurn(each, () => who.try('GET', path)))).flat());
+
 test('a flood gets 1,200 answers for a person, and 600 for an address', async () => {
   const maria = await person(url);
   await maria.post('/dev/clock', { advanceSeconds: 60 });
-  const flood = async (who, path, each) =>
-    tally((await atOnce(10, () => inTurn(each, () => who.try('GET', path)))).flat());
-
   expect(await flood(maria, '/v1/cases', 125)).toEqual({ ok: 1_200, too_many_requests: 50 });
   expect(await flood(caller(url), '/v1/terms', 65)).toEqual({ ok: 600, too_many_requests: 50 });
 });

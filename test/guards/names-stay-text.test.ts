@@ -28,9 +28,12 @@ test('even an uncleaned name adds no header, recipient or markup to a mail', asy
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
-    async onData(stream, { envelope }, done) {
-      received.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
-      done();
+    onData(stream, { envelope }, done) {
+      const to = envelope.rcptTo.map(({ address }) => address);
+      void text(stream).then((raw) => {
+        received.push({ to, raw });
+        setImmediate(done);
+      });
     },
   });
   const listener = server.listen(0, '127.0.0.1');

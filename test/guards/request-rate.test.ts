@@ -32,8 +32,9 @@ test('a second server adds one block of fifty to the limit, and no more', async 
   expect(tally(replies)).toEqual({ ok: 250, too_many_requests: 150 });
 });
 
+const list = () => maria.try('GET', '/v1/cases');
+
 test('neither the first fifty requests nor the refused ones write a count', async () => {
-  const list = () => maria.try('GET', '/v1/cases');
   const before = await sharedCounts();
   await atOnce(50, list);
   expect(await sharedCounts()).toEqual(before);

@@ -8,6 +8,7 @@ const { world, person } = await startApi();
 
 test('markup in a name is shown as text on the sandbox page', async () => {
   vi.stubGlobal('APP_URL', 'http://localhost');
+  vi.stubGlobal('navigator', { language: 'en-US' });
   onTestFinished(() => void vi.unstubAllGlobals());
   const { MailPanel, SupportPanel } = await import('../../dev/sandbox/panels');
   const { DepositsPanel } = await import('../../dev/sandbox/deposits-panel');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 // Each value is JSON text, since JSON.stringify can write neither 1e999 nor thousands of levels.
 
