@@ -1,7 +1,6 @@
 export { bundledRates, bundledRateTable } from './adapters/bundled-rates';
-export { expoPush } from './adapters/expo-push';
 export { lithicCards } from './adapters/lithic/lithic-cards';
-export { gridPartner, type GridSettings } from './adapters/grid/partner';
+export { gridPartner } from './adapters/grid/partner';
 export { smtpMail } from './adapters/smtp-mail';
 export { createServer } from './create-server';
 export { orderCard } from './features/cards/order-card';

@@ -69,9 +69,9 @@ test('the stand-ins and the clock pick up where they were', async () => {
 });
 
 test("a running server recovers when a newer one's migration adds a column", async () => {
-  const database = await throwawayDatabase();
-  const world = await testWorld({ databaseUrl: database.url, stoppedAt: new Date() });
-  const { db } = world.services;
+  const own = await throwawayDatabase();
+  const older = await testWorld({ databaseUrl: own.url, stoppedAt: new Date() });
+  const { db } = older.services;
   await db.connection().execute(async (one) => {
     const read = () =>
       one.selectFrom('accounts').selectAll().where('balanceCents', '>', 0).execute();
@@ -80,6 +80,6 @@ test("a running server recovers when a newer one's migration adds a column", asy
     await expect(read()).rejects.toThrow('cached plan');
     expect(await read()).toEqual([]);
   });
-  await world.close();
-  await database.drop();
+  await older.close();
+  await own.drop();
 });

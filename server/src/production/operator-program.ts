@@ -30,7 +30,7 @@ export function operatorProgram({ operator, connect, print }: Terminal): Command
   // People's text is quoted and escaped, so none of it can steer the terminal.
   const show = (found: unknown[]) =>
     print(found.length > 0 ? inspect(found, { depth: null, maxArrayLength: null }) : 'None.');
-  const done = () => print('Done.');
+  const sayDone = () => print('Done.');
   const act = (name: string, about: string) =>
     program
       .command(name)
@@ -66,10 +66,10 @@ export function operatorProgram({ operator, connect, print }: Terminal): Command
     });
   act('freeze', 'Let nothing leave an account')
     .argument('<account>', 'its id', anId)
-    .action((id: string, by: Operator) => setAccountFrozen(connect(), by, id, true).then(done));
+    .action((id: string, by: Operator) => setAccountFrozen(connect(), by, id, true).then(sayDone));
   act('unfreeze', 'Lift a freeze')
     .argument('<account>', 'its id', anId)
-    .action((id: string, by: Operator) => setAccountFrozen(connect(), by, id, false).then(done));
+    .action((id: string, by: Operator) => setAccountFrozen(connect(), by, id, false).then(sayDone));
 
   program.commandsGroup('What is waiting:');
   const queues = [
@@ -100,14 +100,14 @@ export function operatorProgram({ operator, connect, print }: Terminal): Command
         { act: 'answer-case', subject: `${caseId} ${by.credit ?? 0} cents` },
         (tx) =>
           answerCase(tx, connect().clock, { caseId, answer: by.answer, creditCents: by.credit }),
-      ).then(done),
+      ).then(sayDone),
     );
   act('take-back-credit', 'Take back what was credited twice')
     .argument('<case>', 'its id', anId)
     .action((id: string, by: Operator) =>
       onTheRecord(connect(), by, { act: 'take-back-credit', subject: id }, (tx) =>
         takeBackCredit(tx, connect().clock, id),
-      ).then(done),
+      ).then(sayDone),
     );
   for (const [name, state, about] of [
     ['release-deposit', 'completed', 'Add a held deposit to the balance'],
@@ -118,18 +118,18 @@ export function operatorProgram({ operator, connect, print }: Terminal): Command
       .action((id: string, by: Operator) =>
         onTheRecord(connect(), by, { act: name, subject: id }, (tx) =>
           decideHeldDeposit(tx, connect().clock, { id, state }),
-        ).then(done),
+        ).then(sayDone),
       );
   }
   act('retry-transfer', 'Ask the partner about a stuck transfer now')
     .argument('<transfer>', 'its id', anId)
-    .action((id: string, by: Operator) => retryTransfer(connect(), by, id).then(done));
+    .action((id: string, by: Operator) => retryTransfer(connect(), by, id).then(sayDone));
   act('retry-event', 'Try an unmatched event again')
     .argument('<event>', 'its id')
-    .action((id: string, by: Operator) => decideEvent(connect(), by, id, 'retry').then(done));
+    .action((id: string, by: Operator) => decideEvent(connect(), by, id, 'retry').then(sayDone));
   act('dismiss-event', 'Drop an event that will never match')
     .argument('<event>', 'its id')
-    .action((id: string, by: Operator) => decideEvent(connect(), by, id, 'dismiss').then(done));
+    .action((id: string, by: Operator) => decideEvent(connect(), by, id, 'dismiss').then(sayDone));
   act('record-repayment', "Record that you paid a closed account's money to its owner")
     .argument('<account>', 'its id', anId)
     .action(async (id: string, by: Operator) =>
@@ -156,7 +156,7 @@ export function operatorProgram({ operator, connect, print }: Terminal): Command
     });
   program
     .command('log')
-    .description('What operators have done, newest first')
+    .description('What operators have sayDone, newest first')
     .option('--last <count>', 'how many lines', aCount, 50)
     .action(async ({ last }: { last: number }) =>
       show(

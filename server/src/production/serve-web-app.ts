@@ -53,7 +53,7 @@ export async function serveWebApp(http: FastifyInstance): Promise<void> {
     cacheControl: false,
     // The name of each file in these folders holds a hash of it.
     setHeaders: (response, path) =>
-      response.setHeader(
+      void response.setHeader(
         'cache-control',
         /\/(_expo|assets)\//.test(path.slice(root.length - 1))
           ? 'public, max-age=31536000, immutable'

@@ -1,6 +1,6 @@
 import { NativeModulesProxy } from 'expo-modules-core';
 import { NativeModules } from 'react-native';
-import app from '../../../mobile/app.json';
+import app from '../../../mobile/app.config';
 
 // The native halves of expo-constants and expo-application, in a store build. jest-expo's are Expo Go's.
 
@@ -10,8 +10,8 @@ delete NativeModules.ExpoGo;
 globalThis.expo.modules.ExponentConstants = {
   deviceName: "Maria's phone",
   executionEnvironment: 'bare',
-  // `eas init` adds the project's id.
-  manifest: { ...app.expo, extra: { eas: { projectId: 'sample-project' } } },
+
+  manifest: { ...app, extra: { ...app.extra, eas: { projectId: 'sample-project' } } },
 };
 
 globalThis.expo.modules.ExpoApplication = { applicationId: 'com.example.familyaccount' };

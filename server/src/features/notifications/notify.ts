@@ -43,9 +43,7 @@ export async function notify(tx: Tx, ...changes: Change[]): Promise<void> {
   const published = publishing(
     changes.map(({ about, id, userId, accountId }) => ({ about, id, userId, accountId })),
   );
-  if (notices.length === 0) return void (await published.execute(tx));
-
-  await sql`
+  const withNotices = sql`
     with written as (
       insert into notifications (user_id, kind, "values", about_id, account_id, names_user_id, created_at)
       select given.* from json_to_recordset(${JSON.stringify(notices)}) as given (
@@ -57,5 +55,6 @@ export async function notify(tx: Tx, ...changes: Change[]): Promise<void> {
     select (${published}), (
       select (graphile_worker.add_job('deliverNotices', json_build_object('notices', json_agg(written)))).id
       from written having count(*) > 0
-    )`.execute(tx);
+    )`;
+  await (notices.length > 0 ? withNotices : published).execute(tx);
 }
