@@ -2,6 +2,7 @@ import type { Schema } from '@orpc/contract';
 import { object, string, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import { isFieldProblem, type FieldProblem } from '../translations/field-problem';
 import { confirmation, group, id } from './fields';
+import { namedKeysOf } from './named-keys';
 
 type Wrapped<Shape extends AnyObjectSchema> = Schema<InferType<Shape>, InferType<Shape>> & {
   /** For the OpenAPI document. */
@@ -41,7 +42,8 @@ export function checked<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<Sh
 
 /** A reply loses every key that its shape does not name, so a selected hash cannot leak. */
 export function stripped<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<Shape> {
-  return wrap(shape, (reply) => ({ value: shape.cast(reply, { stripUnknown: true }) }));
+  const strip = namedKeysOf(shape.describe());
+  return wrap(shape, (reply) => ({ value: strip(reply) }));
 }
 
 /** A route with nothing to say replies `{}`, so that every reply is JSON. */
