@@ -2,6 +2,8 @@ import { DAILY_CAP_CENTS, DAILY_CAP_HOURS } from '@family/core';
 import { sql, type RawBuilder } from 'kysely';
 import { allowScans, type Database } from '../platform/database';
 
+const capWindow = sql`make_interval(hours => ${DAILY_CAP_HOURS})`;
+
 /** What must never be so, each with the query that lists where it is. */
 const faults: Record<string, RawBuilder<unknown>> = {
   'A posting does not sum to zero': sql`
@@ -45,18 +47,27 @@ const faults: Record<string, RawBuilder<unknown>> = {
     where coalesce(spent_cents, 0) <> coalesce(posted, 0)`,
 
   'A send passed the daily cap': sql`
-    with sent as (
+    with sent as not materialized (
       select transfers.id, transfers.user_id, created_at, source_cents,
         debit.id as debit_id, refund.id as refund_id
       from transfers join quotes on quotes.id = quote_id
       join postings as debit on debit.key = 'send:' || transfers.id
       left join postings as refund on refund.key = 'reversal:' || transfers.id
+    ), suspect as (
+      -- Refunds aside, and a day to each side in case two servers' clocks disagreed.
+      select * from (
+        select *, sum(source_cents) over (
+          partition by user_id order by created_at range between ${capWindow} preceding and ${capWindow} following
+        ) as nearby_cents from sent
+      ) as sums where nearby_cents > ${DAILY_CAP_CENTS}
     )
-    select this.id from sent as this join sent as earlier using (user_id)
-    where earlier.debit_id <= this.debit_id
-      and earlier.created_at > this.created_at - make_interval(hours => ${DAILY_CAP_HOURS})
-      and (earlier.refund_id is null or earlier.refund_id > this.debit_id)
-    group by 1 having sum(earlier.source_cents) > ${DAILY_CAP_CENTS}`,
+    select id from suspect as this where ${DAILY_CAP_CENTS} < (
+      select sum(source_cents) from sent as earlier
+      where earlier.user_id = this.user_id and earlier.debit_id <= this.debit_id
+        and earlier.created_at > this.created_at - ${capWindow}
+        and earlier.created_at <= this.created_at + ${capWindow}
+        and (earlier.refund_id is null or earlier.refund_id > this.debit_id)
+    )`,
 
   'A transfer was not debited exactly once': sql`
     select transfers.id from transfers join quotes on quotes.id = quote_id
