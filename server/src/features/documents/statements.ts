@@ -1,6 +1,4 @@
-import { tz } from '@date-fns/tz';
-import { plusDays, type StatementRequest } from '@family/core';
-import { eachMonthOfInterval } from 'date-fns';
+import { monthsThrough, plusMonths, type StatementRequest } from '@family/core';
 import { startOf } from '../../platform/days';
 import { fileReply } from '../../platform/file-reply';
 import { wordsForUser } from '../../platform/words';
@@ -44,18 +42,20 @@ export async function listStatements(
     .selectAll()
     .where('id', '=', accountId)
     .executeTakeFirstOrThrow();
-  const now = clock.now();
-  const month = monthOf(now, timeZone);
-  const previousMonth = plusDays(`${month}-01`, -1).slice(0, 7);
+  const month = monthOf(clock.now(), timeZone);
+  const previousMonth = plusMonths(month, -1);
   const feesBefore = async (first: string) =>
     (await totalsBefore(db, accountId, startOf(`${first}-01`, timeZone))).feesCents;
+  const [atNewYear, atPrevious, atThis] = await Promise.all([
+    feesBefore(`${month.slice(0, 4)}-01`),
+    feesBefore(previousMonth),
+    feesBefore(month),
+  ]);
 
   return {
-    months: eachMonthOfInterval({ start: now, end: createdAt }, { in: tz(timeZone) }).map((start) =>
-      monthOf(start, timeZone),
-    ),
+    months: monthsThrough(monthOf(createdAt, timeZone), month).toReversed(),
     previousMonth,
-    previousMonthFeeCents: (await feesBefore(month)) - (await feesBefore(previousMonth)),
-    yearFeeCents: feesCents - (await feesBefore(`${month.slice(0, 4)}-01`)),
+    previousMonthFeeCents: atThis - atPrevious,
+    yearFeeCents: feesCents - atNewYear,
   };
 }

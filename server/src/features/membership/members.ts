@@ -1,5 +1,6 @@
 import {
   localCurrencyOf,
+  plusMonths,
   refuse,
   type PayoutCurrency,
   type Rate,
@@ -9,7 +10,7 @@ import { sql, type InferResult, type NotNull } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database';
 import type { Change } from '../notifications/notify';
-import { allowanceOf, currentMonths, nextMonthStart } from './allowance';
+import { allowanceOf, currentMonths } from './allowance';
 
 /** What the family calls a member, given `memberships` joined with `users`. */
 export const memberName = sql<string>`coalesce(memberships.nickname, users.legal_name, memberships.invited_email, '')`;
@@ -53,7 +54,7 @@ export function spendingOf(member: MemberRow, now: Date): Spending {
   return {
     ...member,
     ...allowance,
-    resetsOn: nextMonthStart(now, member.timeZone).toISOString().slice(0, 10),
+    resetsOn: `${plusMonths(allowance.month, 1)}-01`,
     local: currency && rate ? { currency, rate } : null,
     card:
       card && userId

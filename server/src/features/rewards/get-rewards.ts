@@ -1,14 +1,11 @@
-import { tz } from '@date-fns/tz';
-import { centsForMicros, type Rewards } from '@family/core';
-import { eachMonthOfInterval, max, subHours, subMonths } from 'date-fns';
+import { centsForMicros, monthsThrough, plusMonths, type Rewards } from '@family/core';
+import { subHours } from 'date-fns';
 import { sql } from 'kysely';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
-import { monthOf, nextMonthStart } from '../membership/allowance';
+import { monthOf } from '../membership/allowance';
 import { unpaidRewards } from './pay-rewards';
 import { PAID_AFTER_HOURS } from './run-due-rewards';
-
-const inUtc = { in: tz('UTC') };
 
 export async function getRewards(
   { db, clock }: Services,
@@ -17,7 +14,7 @@ export async function getRewards(
 ): Promise<Rewards> {
   await requireAccess(db, actor, accountId, 'view_all');
   const now = clock.now();
-  const yearAgo = subMonths(now, 11, inUtc);
+  const thisMonth = monthOf(now, 'UTC');
 
   const [account, unpaid, accrued] = await Promise.all([
     db
@@ -39,19 +36,16 @@ export async function getRewards(
         sql<number>`sum(accrued_micros)::bigint`.as('micros'),
       ])
       .where('accountId', '=', accountId)
-      .where('date', '>=', `${monthOf(yearAgo, 'UTC')}-01`)
+      .where('date', '>=', `${plusMonths(thisMonth, -11)}-01`)
       .groupBy('month')
       .execute(),
   ]);
 
-  const months = eachMonthOfInterval(
-    { start: max([account.createdAt, yearAgo]), end: now },
-    inUtc,
-  ).map((start) => monthOf(start, 'UTC'));
+  const months = monthsThrough(monthOf(account.createdAt, 'UTC'), thisMonth).slice(-12);
   return {
     rate: account.rewardRate,
     totalCents: account.paidCents + centsForMicros(unpaid.micros),
-    nextPayoutOn: nextMonthStart(subHours(now, PAID_AFTER_HOURS), 'UTC').toISOString().slice(0, 10),
+    nextPayoutOn: `${plusMonths(monthOf(subHours(now, PAID_AFTER_HOURS), 'UTC'), 1)}-01`,
     months: months.map((month) => ({
       month,
       cents: centsForMicros(accrued.find((each) => each.month === month)?.micros ?? 0),
