@@ -51,15 +51,20 @@ const boxOf = ({ share, align }: Column) => ({
 const factColumns: Column[] = [{ share: 45 }, { share: 55, align: 'right' }];
 
 /** Letter-size pages, written top to bottom. */
-export function newPaper(about: { title: string; language: string; dated: Date }) {
+export function newPaper(about: {
+  title: string;
+  language: string;
+  dated: Date;
+  mayBeLong?: boolean;
+}) {
   const pdf = new PdfKit({
     size: 'LETTER',
     margin: MARGIN,
     lang: about.language,
     displayTitle: true,
     info: { Title: about.title, CreationDate: about.dated },
-    // It would keep every word of a long statement.
-    fontLayoutCache: false,
+    // It sets type four times as fast, and would keep every word of a long statement.
+    fontLayoutCache: !about.mayBeLong,
   });
   pdf.registerFont('plain', fontFile('400Regular')).registerFont('strong', fontFile('600SemiBold'));
   const pen = (style: Style) =>

@@ -26,7 +26,7 @@ export async function* statementPdf(statement: Statement, words: Words, settings
     ...(!statement.isYear && { month: 'long' }),
   });
   const title = t('statement.titleFor', { period });
-  const paper = newPaper({ title, language, dated: statement.dated });
+  const paper = newPaper({ title, language, dated: statement.dated, mayBeLong: true });
   const headings = (columns: Column[], cells: Cell[]) => paper.row(columns, cells, 'small');
   const lineHeadings = (['date', 'counterparty', 'amount', 'balance'] as const).map((key) =>
     t(`statement.columns.${key}`),
