@@ -1,4 +1,5 @@
 export * from './contract/accounts';
+export * from './contract/batch';
 export type * from './contract/cards';
 export * from './contract/cases';
 export type * from './contract/challenges';

@@ -35,7 +35,13 @@ export function createClient(apiUrl: string, device: Device) {
     await queryClient.invalidateQueries(shown, { cancelRefetch });
   }
 
-  return { apiUrl, store, queryClient, session, api, probe, refresh };
+  /** The same, when nothing is known to have changed: replies that are on their way are drawn first. */
+  async function catchUp() {
+    await queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
+    await refresh();
+  }
+
+  return { apiUrl, store, queryClient, session, api, probe, refresh, catchUp };
 }
 
 export const ClientContext = createContext<ReturnType<typeof createClient> | null>(null);

@@ -1,5 +1,6 @@
-import { contract, isRefusal, Refused } from '@family/core';
+import { BATCH_PATH, contract, isRefusal, MOST_BATCHED, Refused } from '@family/core';
 import { createORPCClient, ORPCError } from '@orpc/client';
+import { BatchLinkPlugin } from '@orpc/client/plugins';
 import type { ContractRouterClient } from '@orpc/contract';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
 import { atom, useAtomValue } from 'jotai';
@@ -10,6 +11,9 @@ import { sessionAtom, type Store } from './session';
 const PROBE_LIMIT_MS = 4_000;
 const CALL_LIMIT_MS = 12_000;
 const FILE_LIMIT_MS = 90_000;
+
+/** Proxies commonly allow 8 KB. */
+const LONGEST_URL = 6_000;
 
 /** Whether our server answered last time. The radio does not decide, since it is often wrong. */
 const onlineAtom = atom(true);
@@ -51,6 +55,21 @@ export function connect(apiUrl: string, store: Store, onSessionExpired: () => vo
 
   const link = new OpenAPILink<CallContext>(contract, {
     url: apiUrl,
+    // A screen's reads travel together, since HTTP/1.1 would have them queue for a few connections.
+    plugins: [
+      new BatchLinkPlugin({
+        url: apiUrl + BATCH_PATH,
+        groups: [
+          {
+            condition: ({ request, context }) => request.method === 'GET' && !context.onFile,
+            context: {},
+          },
+        ],
+        mode: 'buffered',
+        maxSize: MOST_BATCHED,
+        maxUrlLength: LONGEST_URL,
+      }),
+    ],
     headers() {
       const session = store.get(sessionAtom);
       return session ? { authorization: `Bearer ${session.token}` } : {};

@@ -11,7 +11,7 @@ const PROBE_EVERY_MS = 3_000;
 
 /** Keeps the screens current. Every return and reconnection refetches, so a lost message is harmless. */
 export function useLive(onNews: (about: string) => void): void {
-  const { apiUrl, probe, refresh, session } = useClient();
+  const { apiUrl, probe, refresh, catchUp, session } = useClient();
   const token = useAtomValue(sessionAtom)?.token;
   const online = useOnline();
   const foreground = useInForeground();
@@ -35,12 +35,12 @@ export function useLive(onNews: (about: string) => void): void {
     void refresh({ cancelRefetch: false });
     return keepSocketOpen(apiUrl, token, {
       onNews(about) {
-        void refresh();
+        void (about === 'ready' ? catchUp() : refresh());
         announce(about);
       },
       // Which finds out if we are offline, and if only sockets are blocked, serves as a poll.
       onLost: () => void refresh({ cancelRefetch: false }),
       onSessionExpired: () => void session.end('expired'),
     });
-  }, [foreground, online, token, apiUrl, refresh, session]);
+  }, [foreground, online, token, apiUrl, refresh, catchUp, session]);
 }

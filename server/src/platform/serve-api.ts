@@ -1,7 +1,8 @@
-import { contract, LONGEST_PHOTO, refuse, Refused } from '@family/core';
+import { BATCH_PATH, contract, LONGEST_PHOTO, refuse, Refused } from '@family/core';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { ORPCError, ValidationError, type Context, type Router } from '@orpc/server';
 import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { batchedReads, refuseEmptyBatch } from './batch';
 import { LARGEST_BODY } from './http';
 import { openApiDocument } from './openapi';
 import { refusalReply } from './refusal-reply';
@@ -14,12 +15,15 @@ export function serveApi<RequestContext extends Context>(
   beforePhotos: (request: FastifyRequest, reply: FastifyReply) => Promise<void>,
 ): void {
   const api = new OpenAPIHandler<Context>(router, {
+    plugins: [batchedReads()],
     interceptors: [
       (call) => call.next().catch((error: unknown) => rethrow(error, call.context.request.log)),
     ],
     clientInterceptors: [
       (call) => {
-        call.context.request.contractPath = call.procedure['~orpc'].route.path;
+        const { request } = call.context;
+        if (request.routeOptions.url !== BATCH_PATH)
+          request.contractPath = call.procedure['~orpc'].route.path;
         return call.next();
       },
     ],
@@ -27,6 +31,7 @@ export function serveApi<RequestContext extends Context>(
 
   async function handler(request: FastifyRequest, reply: FastifyReply) {
     reply.headers({ 'cache-control': 'no-store', 'x-request-id': request.id });
+    refuseEmptyBatch(request);
     const { matched } = await api.handle(request, reply, {
       context: { ...contextOf(request), request },
     });
@@ -39,6 +44,7 @@ export function serveApi<RequestContext extends Context>(
     { bodyLimit: 3 * LONGEST_PHOTO + LARGEST_BODY, onRequest: beforePhotos },
     handler,
   );
+  http.get(BATCH_PATH, handler);
 
   let document: ReturnType<typeof openApiDocument> | undefined;
   http.get('/openapi.json', () => (document ??= openApiDocument()));
