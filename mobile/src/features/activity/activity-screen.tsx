@@ -22,7 +22,7 @@ import { FeeTotals } from '../statements/fee-totals';
 import { Filters } from './filters';
 import { NoActivity } from './no-activity';
 import { TransactionRow } from './transaction-row';
-import { useActivity, type Filter } from './use-activity';
+import { useActivity, useLoadMore, type Filter } from './use-activity';
 
 export function ActivityScreen() {
   const { t } = useTranslation();
@@ -44,8 +44,7 @@ function Activity() {
     () => byDay(activity.data?.pages.flatMap(({ items }) => items) ?? []),
     [activity.data],
   );
-  const loadMore = () =>
-    activity.hasNextPage && void activity.fetchNextPage({ cancelRefetch: false });
+  const loadMore = useLoadMore(activity);
 
   const nothing = Object.values(filter).some(Boolean) ? (
     <Message icon="search" title={t('activity.noMatch')}>
@@ -114,7 +113,6 @@ function Activity() {
               recycleItems
               keyboardShouldPersistTaps="handled"
               ListHeaderComponent={seesAll ? FeeTotals : undefined}
-              showsVerticalScrollIndicator={false}
               onEndReached={loadMore}
               onEndReachedThreshold={1}
               ListFooterComponent={<Column padded>{activity.hasNextPage && more}</Column>}

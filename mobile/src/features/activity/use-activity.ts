@@ -1,10 +1,17 @@
 import type { Transaction } from '@family/core';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryFunctionContext,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
+import { useEffect, useState } from 'react';
 import { useApi } from '../../api/client';
 import { unsaved } from '../../api/persisted-cache';
 import { useAccountId } from '../account/use-account';
+import { heldPage, pageAfter, type NextPage, type Page } from './activity-pages';
 
 export interface Filter {
   type?: Transaction['type'];
@@ -23,19 +30,29 @@ export function useLatestActivity() {
 export function useActivity({ type, month, userId, search }: Filter) {
   const id = useAccountId();
   const during = month && { from: month, before: startOfMonth(addMonths(month, 1)).toISOString() };
-  return useInfiniteQuery(
-    useApi().accounts.transactions.infiniteOptions({
-      input: (cursor: string | null) => ({
-        id,
-        type,
-        userId,
-        search,
-        ...during,
-        cursor: cursor ?? undefined,
-      }),
-      initialPageParam: null,
-      getNextPageParam: ({ nextCursor }) => nextCursor,
-      ...((type ?? month ?? userId ?? search) && unsaved),
-    }),
-  );
+  const input = { id, type, userId, search, ...during };
+  const { transactions } = useApi().accounts;
+  return useInfiniteQuery({
+    queryKey: transactions.key({ type: 'infinite', input }),
+    queryFn({ client, queryKey, pageParam: next }: QueryFunctionContext<QueryKey, NextPage>) {
+      const held = client.getQueryData<InfiniteData<Page>>(queryKey)?.pages ?? [];
+      return (
+        (next && heldPage(held, next)) ?? transactions.call({ ...input, cursor: next?.cursor })
+      );
+    },
+    initialPageParam: null,
+    getNextPageParam: pageAfter,
+    ...((type ?? month ?? userId ?? search) && unsaved),
+  });
+}
+
+/** A list says only once that its end is near, so the wish has to outlast a refresh that interrupts it. */
+export function useLoadMore(activity: ReturnType<typeof useActivity>) {
+  const { isFetching, isError, fetchNextPage } = activity;
+  const next = activity.data?.pages.at(-1)?.nextCursor;
+  const [wanted, setWanted] = useState<typeof next>();
+  useEffect(() => {
+    if (next && next === wanted && !isFetching && !isError) void fetchNextPage();
+  }, [next, wanted, isFetching, isError, fetchNextPage]);
+  return () => (isError ? void fetchNextPage({ cancelRefetch: false }) : setWanted(next));
 }
