@@ -1,3 +1,4 @@
+export { findChromium } from './chromium';
 export { databaseUrlFor, dropDatabase, ensureDatabase } from './databases';
 export { serveDevRoutes } from './dev-routes';
 export { approvedPerson, deposit, SAMPLE_PIN, sampleIdentity } from './people';
@@ -11,4 +12,5 @@ export { landDeposit } from './stand-ins/deposits';
 export { returnPayout, settleDuePayouts } from './stand-ins/payouts';
 export { decideIdentity } from './stand-ins/verification';
 export { deliverEvents, sign, verified } from './stand-ins/webhooks';
+export { behindTls, certificate } from './tls';
 export { createWorld, type World } from './world';

@@ -1,12 +1,6 @@
-import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { findChromium } from '@family/dev';
 import { defineConfig } from '@playwright/test';
-
-const onPath = (process.env.PATH ?? '')
-  .split(delimiter)
-  .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => join(folder, name)));
-const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
 
 export default defineConfig({
   forbidOnly: true,
@@ -31,9 +25,8 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    channel: executablePath ? undefined : 'chrome',
     launchOptions: {
-      executablePath,
+      ...findChromium(),
       args: ['--use-fake-device-for-media-stream', '--ignore-certificate-errors'],
     },
   },

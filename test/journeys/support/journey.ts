@@ -1,9 +1,8 @@
-import { seedSampleFamily } from '@family/dev';
+import { behindTls, seedSampleFamily } from '@family/dev';
 import { audit, serveWebApp } from '@family/server';
 import { test as base, expect } from '@playwright/test';
 import { caller, person } from '../../support/callers';
 import { testWorld, throwawayDatabase } from '../../support/test-world';
-import { behindTls } from '../../support/tls';
 import { phoneOf } from './phone';
 
 export { expect };

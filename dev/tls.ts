@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { connect } from 'node:net';
+import { connect, type Socket } from 'node:net';
 import { createServer } from 'node:tls';
 import { generate } from 'selfsigned';
 
-let made;
+let made: ReturnType<typeof generate> | undefined;
 
 /** A certificate for this machine, signed by itself. */
 export async function certificate() {
@@ -25,8 +25,8 @@ export async function certificate() {
 }
 
 /** Puts TLS in front of a plain server on loopback, since the production app and server speak nothing else. */
-export async function behindTls(url) {
-  const sockets = new Set();
+export async function behindTls(url: string) {
+  const sockets = new Set<Socket>();
   const front = createServer(await certificate(), (outer) => {
     const inner = connect({ port: Number(new URL(url).port), host: '127.0.0.1', noDelay: true });
     sockets.add(outer.setNoDelay());
@@ -37,8 +37,10 @@ export async function behindTls(url) {
     inner.on('error', () => outer.destroy()).pipe(outer);
   });
   await once(front.listen(0, '127.0.0.1'), 'listening');
+  const address = front.address();
+  if (!address || typeof address === 'string') throw new Error('No port was given');
   return {
-    url: `https://127.0.0.1:${front.address().port}`,
+    url: `https://127.0.0.1:${address.port}`,
     close() {
       front.close();
       for (const socket of sockets) socket.destroy();
