@@ -1,3 +1,4 @@
+import { certificate } from '@family/dev';
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -12,7 +13,6 @@ import { afterAll, expect, vi } from 'vitest';
 import { startFakeGrid } from '../partners/grid/fake-grid';
 import { startFakeLithic } from '../partners/lithic/fake-lithic';
 import { throwawayDatabase } from '../support/test-world';
-import { certificate } from '../support/tls';
 
 /** All that a deployment needs around it, on loopback, and the settings that lead there. */
 export async function startDeployment() {
