@@ -59,6 +59,7 @@ export async function readStatement(db: Database, accountId: string, period: str
     feeCents: closing.feesCents - opening.feesCents,
     yearFeeCents: closing.feesCents - atNewYear.feesCents,
     pages: inPages(
+      db,
       entries,
       (last) => sql`(posted_at, entries.seq) > (${last.postedAt}, ${last.seq})`,
     ),

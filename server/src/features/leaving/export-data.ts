@@ -102,12 +102,13 @@ async function* transactionsOf(db: Database, userId: string, accountIds: Set<str
       .where('row.userId', '=', userId)
       .orderBy('occurredAt')
       .orderBy('seq');
-    yield* inPages(rows, (last) => sql`(occurred_at, seq) > (${last.occurredAt}, ${last.seq})`);
+    yield* inPages(db, rows, (last) => sql`(occurred_at, seq) > (${last.occurredAt}, ${last.seq})`);
   }
 }
 
 const notificationsOf = (db: Database, userId: string) =>
   inPages(
+    db,
     db
       .selectFrom('notifications')
       .select(['id', 'kind', 'values', 'createdAt'])

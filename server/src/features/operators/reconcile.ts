@@ -34,7 +34,7 @@ export async function reconcile(services: Services, by: Operator, days: number) 
     .orderBy('id');
 
   const differences = [];
-  for await (const page of inPages(transfers, (last) => sql`id > ${last.id}`)) {
+  for await (const page of inPages(db, transfers, (last) => sql`id > ${last.id}`)) {
     for (const { id, state: ours } of page) {
       const status = await payments.getPayout(id, timeLimit()).catch(() => null);
       if (status && agreeing[ours].includes(status.state)) continue;
