@@ -90,8 +90,8 @@ create index on transactions (account_id, occurred_at, seq);
 create index on transactions (account_id, user_id, type, occurred_at, seq);
 create index on transactions (ref_id);
 create index on transactions (account_id, label, occurred_at, seq);
-create index on transactions (account_id, abs(amount_cents), occurred_at, seq);
-create index on transactions (account_id, original_minor, occurred_at, seq) where original_minor is not null;
+create index on transactions (account_id, abs(amount_cents), type, occurred_at, seq);
+create index on transactions (account_id, original_minor, type, occurred_at, seq) where original_minor is not null;
 
 -- The names and notes in an account's transactions, each once, so that a search reads these few.
 create table labels (
@@ -102,7 +102,7 @@ create table labels (
   words text not null,
   -- Searched only for the person whose rows they are.
   private_words text not null,
-  primary key (account_id, label)
+  primary key (account_id, label) include (user_id, type, words, private_words)
 );
 
 -- The one change allowed is the purge, which blanks the counterparty's name.

@@ -23,7 +23,7 @@ export function newestIds(
   const types = sql`${type ? [type] : transactionTypes}::transaction_type[]`;
   const filtered = sql<boolean>`(${userId ?? null}::uuid is null or user_id = ${userId ?? null}) and type = any(${types})`;
   const runs = search
-    ? searchRuns(rows.where(filtered), { accountId: id, readerId, search, filtered }, count)
+    ? searchRuns(rows.where(filtered), { accountId: id, readerId, search, types, filtered }, count)
     : [
         runsOf(
           sql`select * from (${people}) as people (person), unnest(${types}) as kind`,
@@ -58,14 +58,17 @@ const runsOf = (keys: RawBuilder<unknown>, run: Rows, count: number) => sql`
     order by occurred_at desc, seq desc limit ${count}
   ) as keys, lateral ${run.limit(count)} as run`;
 
+interface Search {
+  accountId: string;
+  readerId: string;
+  search: string;
+  types: RawBuilder<unknown>;
+  filtered: RawBuilder<boolean>;
+}
+
 function searchRuns(
   rows: Rows,
-  {
-    accountId,
-    readerId,
-    search,
-    filtered,
-  }: { accountId: string; readerId: string; search: string; filtered: RawBuilder<boolean> },
+  { accountId, readerId, search, types, filtered }: Search,
   count: number,
 ) {
   const patterns = searchWords(search).map((word) => `%${word}%`);
@@ -77,8 +80,8 @@ function searchRuns(
   if (amounts.length === 0) return [byName];
   const byAmount = [sql`abs(amount_cents)`, sql`original_minor`].map((amount) =>
     runsOf(
-      sql`select unnest(${amounts}::bigint[]) as wanted`,
-      rows.where(sql<boolean>`${amount} = wanted`),
+      sql`select * from unnest(${amounts}::bigint[]) as wanted, unnest(${types}) as kind`,
+      rows.where(sql<boolean>`${amount} = wanted and type = kind`),
       count,
     ),
   );
