@@ -7,7 +7,7 @@ export default defineConfig({
       'test/{api,build,crashes,guards,partners,production,simulation}/**/*.test.ts',
     ],
     isolate: false,
-    // Each test server takes about 20 of the 100 connections that PostgreSQL allows by default.
+    // A test can take 30 of the 100 connections that PostgreSQL allows by default.
     maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,

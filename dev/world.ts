@@ -31,6 +31,8 @@ const sampleSettings: Settings = {
   regulator: 'Sample State Regulator, 800-555-0199, regulator.example',
   appUrl: 'https://app.sample-provider.example',
   partnerTimeLimitMs: 2_000,
+  // Tests run several servers at once, and PostgreSQL allows 100 connections by default.
+  databaseConnections: 7,
   // A laptop that is also bundling the app can be slow to decide.
   authorizationDeadlineMs: 5_000,
   // On a stopped clock a minute never ends.

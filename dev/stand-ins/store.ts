@@ -48,7 +48,7 @@ export type Store = Kysely<Tables>;
 
 /** What the outside world remembers, in a schema of its own, so that it survives a restart. */
 export async function openStore(databaseUrl: string, log: FastifyBaseLogger): Promise<Store> {
-  const store = queryBuilder<Tables>(openPool(databaseUrl, log));
+  const store = queryBuilder<Tables>(openPool(databaseUrl, log, 2));
   await sql`
     select pg_advisory_xact_lock(hashtext('outside'));
     create schema if not exists outside;

@@ -107,7 +107,7 @@ create table labels (
 
 -- The one change allowed is the purge, which blanks the counterparty's name.
 create trigger posted_is_final before update on transactions for each row
-  when (old.state = 'posted' and to_jsonb(new) <> to_jsonb(old) || '{"counterparty": ""}')
+  when (old.state = 'posted' and to_jsonb(new) <> to_jsonb(old) || '{"counterparty": "", "label": 0}')
   execute function refuse_change();
 create trigger posted_stays before delete on transactions
   for each row when (old.state = 'posted') execute function refuse_change();

@@ -22,7 +22,7 @@ interface ServerOptions {
 }
 
 export function createServices({ databaseUrl, ports, settings, log }: ServerOptions) {
-  const pool = openPool(databaseUrl, log);
+  const pool = openPool(databaseUrl, log, settings.databaseConnections);
   const db = queryBuilder(pool);
   const hash = keyedHash(settings.secret);
   const services: Services = {

@@ -25,6 +25,7 @@ export const defaultSettings = {
   priceToleranceBasisPoints: 100,
   unsupportedCountries: ['CU', 'IR', 'KP'],
   retentionYears: 5,
+  databaseConnections: 10,
   partnerTimeLimitMs: 8_000,
   /** Issuers wait a few seconds for a card decision, and ask once more after a failure. */
   authorizationDeadlineMs: 1_000,

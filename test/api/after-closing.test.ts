@@ -6,8 +6,11 @@ import { everythingStored } from '../support/database-rows';
 
 const { world, anyone, person, goTo } = await startApi();
 
-async function leaveAs(legalName, balanceCents) {
-  const { email } = await approvedPerson(world, { identity: { legalName }, balanceCents });
+async function leaveAs(givenName, balanceCents) {
+  const { email } = await approvedPerson(world, {
+    identity: { givenName, familyName: undefined },
+    balanceCents,
+  });
   const who = await person({ email });
   await who.confirm('/v1/me/deletion', { leaveRemainder: true });
   return who;

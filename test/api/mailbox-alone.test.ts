@@ -77,6 +77,7 @@ async function greedyBody(fresh, { accountId, occurrenceId }) {
     amountCents: 400_00,
     leaveRemainder: true,
     email,
+    contact: 'email',
     code: await latestCode(url, email),
     dob: '1990-01-01',
     documentNumber: 'Z7654321',

@@ -1,6 +1,7 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import { smtpMail } from '@family/server';
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -62,7 +63,11 @@ test('an attachment arrives with its name, its type and every byte', async () =>
   const { received, send } = await mailServer();
   const content = Buffer.from(Array.from({ length: 256 }, (_, byte) => byte));
   await send('?tls.rejectUnauthorized=false', '', {
-    attachment: { name: 'receipt-7Q2M.pdf', type: 'application/pdf', content },
+    attachment: {
+      name: 'receipt-7Q2M.pdf',
+      type: 'application/pdf',
+      content: Readable.from(content),
+    },
   });
 
   const [, headers, body] = /(Content-Type: application\/pdf.*?)\r\n\r\n(.*?)--/s.exec(

@@ -132,7 +132,7 @@ test('the year adds what went to each relative, less fees and what came back', a
 test("a daughter with the owner's very name is still a relative", async () => {
   const maria = await person({ balanceCents: 50_00 });
   const { cardId } = await approvedPerson(world, {
-    identity: { legalName: 'Maria Santos Reyes' },
+    identity: { givenName: 'Maria', familyName: 'Santos Reyes' },
     memberOf: { accountId: maria.accountId },
   });
   await maria.buy(9_00);

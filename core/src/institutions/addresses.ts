@@ -7,4 +7,5 @@ const withoutPostalCodes = new Set(
 
 export const needsPostalCode = (country: string) => !withoutPostalCodes.has(country);
 
-export const needsState = (country: string) => /^(US|MX|CA|AU|CN|KR|MY|NZ)$/.test(country);
+export const needsState = (country: string) =>
+  ['US', 'MX', 'CA', 'AU', 'CN', 'KR', 'MY', 'NZ'].includes(country);

@@ -7,7 +7,7 @@ export async function purge(tx: Tx, userId: string): Promise<void> {
   await tx.deleteFrom('cases').where('userId', '=', userId).execute();
   await tx
     .updateTable('transactions')
-    .set({ counterparty: '' })
+    .set({ counterparty: '', label: 0 })
     .where('accountId', 'in', accountsOf(tx, userId))
     .where('userId', '=', userId)
     .execute();
