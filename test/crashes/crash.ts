@@ -18,7 +18,7 @@ const CUTS_PER_KILL = 2;
 /** Has two servers take traffic while they are killed, and throws at any violation. Returns the tally. */
 export async function crash({ kills, onKill = (_count) => {} }) {
   const database = await throwawayDatabase();
-  const db = queryBuilder(openPool(database.url, createLog('error')));
+  const db = queryBuilder(openPool(database.url, createLog('error'), 2));
   const end = new AbortController();
   const shared = { startedAt: Date.now(), onDeath: (error) => end.abort(error) };
   const servers = [serverOn(database.url, shared), serverOn(database.url, shared)];

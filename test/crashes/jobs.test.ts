@@ -7,7 +7,7 @@ import { patiently } from '../support/live-socket';
 import { testWorld, throwawayDatabase } from '../support/test-world';
 
 const database = await throwawayDatabase();
-const db = queryBuilder(openPool(database.url, createLog('error')));
+const db = queryBuilder(openPool(database.url, createLog('error'), 2));
 /** Each receipt waits here for the test to say how the mail server answers. */
 const receipts = [];
 const world = await testWorld({

@@ -116,7 +116,7 @@ test.describe('with the camera denied', () => {
     expect(atob(frontPhoto)).not.toMatch(/Exif|Quezon City/);
     const size = await page.evaluate(async (jpeg) => {
       const { width, height } = await createImageBitmap(
-        await (await fetch(`data:image/jpeg;base64,${jpeg}`)).blob(),
+        new Blob([Uint8Array.from(atob(jpeg), (byte) => byte.charCodeAt(0))]),
       );
       return [width, height];
     }, frontPhoto);

@@ -119,7 +119,7 @@ test('an unknown outcome outlives a restart, and is settled before the next send
   maria,
 }) => {
   await page.route('**/v1/transfers', (route) => route.fetch().then(() => route.abort()));
-  await page.route('**/v1/transfers/*', (route) => route.abort());
+  await page.route(/\/v1\/(transfers\/|batch)/, (route) => route.abort());
   await phone.tap('Review');
   await confirmWithPin(phone, maria.pin);
   await phone.sees('finding out whether this was sent');

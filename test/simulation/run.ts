@@ -56,7 +56,7 @@ export async function startRun(seed, databaseUrl) {
 }
 
 async function commitWithoutDisk(databaseUrl) {
-  const pool = openPool(databaseUrl, createLog('error'));
+  const pool = openPool(databaseUrl, createLog('error'), 2);
   const name = new URL(databaseUrl).pathname.slice(1);
   await pool.query(`alter database ${name} set synchronous_commit = off`);
   await pool.end();

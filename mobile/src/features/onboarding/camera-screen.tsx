@@ -21,6 +21,20 @@ async function pickFromLibrary() {
   return assets?.[0];
 }
 
+/** A browser's camera says that it is ready a moment before it has a picture. */
+async function takePicture(
+  camera: CameraView | null,
+  tries = 15,
+): Promise<{ uri: string } | undefined> {
+  try {
+    return await camera?.takePictureAsync();
+  } catch (error) {
+    if (tries === 1) throw error;
+    await new Promise((resolve) => setTimeout(resolve, 200));
+    return takePicture(camera, tries - 1);
+  }
+}
+
 export function CameraScreen() {
   const { t } = useTranslation();
   const { photo } = useLocalSearchParams();
@@ -58,7 +72,7 @@ export function CameraScreen() {
               label={t('onboarding.camera.take')}
               disabled={lens !== 'ready'}
               busy={keep.isPending}
-              onPress={() => keep.mutate(() => camera.current?.takePictureAsync())}
+              onPress={() => keep.mutate(() => takePicture(camera.current))}
             />
           )}
           <Button
