@@ -34,7 +34,7 @@ export const activity = {
   noMatch: 'Nada coincide con estos filtros',
   clearFilters: 'Quitar filtros',
   older: 'Ver anteriores',
-  search: 'Busca por nombre, nota o cantidad',
+  search: 'Nombre, nota o cantidad',
   closeSearch: 'Cerrar búsqueda',
 
   fee: 'Cargo por envío',

@@ -19,7 +19,7 @@ export const plans = {
     twice_monthly: 'El 15 y el último día',
     monthly: 'Cada mes',
   },
-  above: 'Mi sueldo es un depósito de más de',
+  above: 'Si el depósito pasa de',
 
   firstDay: 'Empieza el',
   dayOfMonth: 'Día del mes',
@@ -29,7 +29,7 @@ export const plans = {
   next: 'Próximo',
   states: { due: 'Listo', paused: 'En pausa' },
   due: 'Tu plan está listo para enviar',
-  payArrived: 'Llegó tu sueldo. ¿Envías tu plan?',
+  payArrived: 'Llegó tu sueldo. ¿Envías tu\u00a0plan?',
   review: 'Revisar y enviar',
   sendNow: 'Enviar ahora',
   sendAll: 'Confirmar y enviar todo',
@@ -79,7 +79,7 @@ export const help = {
   deadline: 'Te responderemos a más tardar el {{day}}, aquí y por correo.',
   answer: 'Nuestra respuesta',
   credited: 'Se sumaron {{cents, usd}} al saldo.',
-  opened: 'Abierto el',
+  opened: 'Abierto',
   credit: 'Abono de soporte',
 };
 

@@ -80,7 +80,7 @@ export const inbox = {
     'Los avisos de seguridad, como un nuevo inicio de sesión o un cambio de PIN, se envían siempre.',
   pushOff: 'Este teléfono no está recibiendo avisos.',
   turnOn: 'Activar avisos',
-  noPush: 'Los avisos del teléfono llegan a su app. Aquí los ves en Avisos y por correo.',
+  noPush: 'Estos llegan a la app del teléfono. Aquí los recibes en Avisos y por correo.',
 };
 
 export const leaving = {

@@ -56,7 +56,7 @@ export const onboarding = {
     title: 'Magkano ang bayad',
     why: 'Ito na ang lahat ng fee namin. Libre ang pagtanggap ng pera.',
     howMoneyLeaves:
-      'Nasa U.S. dollars ang balance mo. Lumalabas ang pera sa card, o bilang piso o euro na ipinapadala mo. Hindi bangko ang {{providerName}}.',
+      'Nasa U.S. dollars ang balance mo. Lumalabas ang pera sa card, o bilang piso o euro na ipinapadala mo. Ang {{providerName}} ay hindi bangko.',
     consent: 'Tinatanggap ko ang mga fee na ito, at payag akong electronic ang mga dokumento.',
   },
   document: {

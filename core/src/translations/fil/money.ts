@@ -34,7 +34,7 @@ export const activity = {
   noMatch: 'Walang tugma sa mga filter na ito',
   clearFilters: 'Alisin ang filter',
   older: 'Ipakita ang mas luma',
-  search: 'Hanapin sa pangalan, note o halaga',
+  search: 'Pangalan, note o halaga',
   closeSearch: 'Isara ang paghahanap',
 
   fee: 'Fee sa padala',
