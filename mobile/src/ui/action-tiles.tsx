@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 import { Badge } from './badge';
 import type { IconName } from './icon';
+import { useContentWidth } from './layout';
 import { Caption, Text } from './text';
+import { useEnlarged, useTextScale } from './text-scale';
 import { radius, space, themedStyles, type Tone } from './theme';
 import { Touchable } from './touchable';
 
@@ -11,15 +13,21 @@ interface Action {
   onPress: () => void;
 }
 
-/** Round icons in a row, each above its name. */
+/** Round icons in a row, each above its name. With enlarged text they are a list. */
 export function RoundActions({ actions, disabled }: { actions: Action[]; disabled?: boolean }) {
   const styles = useStyles();
+  const enlarged = useEnlarged();
   return (
-    <View style={[styles.row, disabled && styles.disabled]}>
+    <View style={[enlarged ? styles.list : styles.row, disabled && styles.disabled]}>
       {actions.map(({ icon, label, onPress }) => (
-        <Touchable key={label} disabled={disabled} onPress={() => onPress()} style={styles.round}>
+        <Touchable
+          key={label}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={enlarged ? styles.listed : styles.round}
+        >
           <Badge icon={icon} size="medium" />
-          <Text kind="label" align="center">
+          <Text kind="label" align={enlarged ? undefined : 'center'}>
             {label}
           </Text>
         </Touchable>
@@ -38,6 +46,8 @@ export function BigAction({ icon, label, tone, onPress }: Action & { tone?: Tone
   );
 }
 
+const TWO_BADGED_TILES = 350;
+
 /** Two to a line, or one when their words need the room. */
 export function PersonTiles({
   tiles,
@@ -47,6 +57,8 @@ export function PersonTiles({
   disabled?: boolean;
 }) {
   const styles = useStyles();
+  const enlarged = useEnlarged();
+  const hasRoomForBadges = useContentWidth() / useTextScale() >= TWO_BADGED_TILES;
   return (
     <View style={[styles.tiles, disabled && styles.disabled]}>
       {tiles.map(({ id, name, amount, label, onPress }) => (
@@ -55,9 +67,9 @@ export function PersonTiles({
           aria-label={label}
           disabled={disabled}
           onPress={() => onPress()}
-          style={styles.person}
+          style={[styles.person, enlarged && styles.wholeLine]}
         >
-          <Badge initialOf={name} tone="notice" />
+          {hasRoomForBadges && <Badge initialOf={name} tone="notice" size="small" />}
           <View style={styles.words}>
             <Text kind="strong">{name}</Text>
             <Caption figures>{amount}</Caption>
@@ -72,19 +84,26 @@ const useStyles = themedStyles((colours) => ({
   row: { flexDirection: 'row' },
   disabled: { opacity: 0.4 },
   round: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', gap: space.tight },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.close },
-  person: {
-    flexGrow: 1,
-    minWidth: '45%',
-    maxWidth: '100%',
+  list: { gap: space.close },
+  listed: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-start',
-    gap: space.close,
+    gap: space.base,
+  },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.close },
+  person: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 8,
     padding: 12,
     borderRadius: radius.card,
     backgroundColor: colours.card,
   },
+  wholeLine: { flexBasis: '100%' },
   words: { flexShrink: 1 },
   big: {
     flexDirection: 'row',

@@ -7,11 +7,12 @@ import {
 } from '@family/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { FieldError, useFieldStyles, type InputProps } from './field';
 import { useFormat } from './format';
+import { useKindThatFits } from './large-amount';
 import { Row } from './layout';
-import { Caption, LARGE_TYPE_SCALE, Text, type } from './text';
+import { Caption, LARGE_TYPE_SCALE, Text, useType } from './text';
 import { radius, size, space, themedStyles, useColours } from './theme';
 
 interface AmountFieldProps extends InputProps {
@@ -23,14 +24,12 @@ interface AmountFieldProps extends InputProps {
   children?: ReactNode;
 }
 
-const DIGIT_WIDTH = 19;
-const ROOM_BESIDE_DIGITS = 140;
+const ROOM_BESIDE_DIGITS = 100;
 
 export function AmountField({ label, currency, problem, children, ...input }: AmountFieldProps) {
   const { t } = useTranslation();
   const error = problem && describeProblem(t, problem);
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
   const [focused, setFocused] = useState(false);
   const { locale } = useFormat();
   const parsed = parseAmount(input.value, { locale, currency });
@@ -40,8 +39,7 @@ export function AmountField({ label, currency, problem, children, ...input }: Am
       ? input.value
       : formatMoney(parsed.minor, { locale, currency }).replace(/^\D+/, '');
   const sign = currencySigns[currency] ?? '';
-  const needed = (sign + value).length * DIGIT_WIDTH * Math.min(fontScale, LARGE_TYPE_SCALE);
-  const kind = needed > Math.min(width, size.column) - ROOM_BESIDE_DIGITS ? 'heading' : 'amount';
+  const kind = useKindThatFits(sign + value, { largest: 'amount', roomBeside: ROOM_BESIDE_DIGITS });
   return (
     <View style={[styles.card, focused && styles.focused, error !== undefined && styles.invalid]}>
       <Caption>{label}</Caption>
@@ -49,7 +47,9 @@ export function AmountField({ label, currency, problem, children, ...input }: Am
         {/* A pasted amount may bring its own sign. */}
         {/^[\d.,]|^$/.test(value) && (
           <View aria-hidden>
-            <Text kind={kind}>{sign}</Text>
+            <Text kind={kind} maxFontSizeMultiplier={LARGE_TYPE_SCALE}>
+              {sign}
+            </Text>
           </View>
         )}
         <TextInput
@@ -63,7 +63,7 @@ export function AmountField({ label, currency, problem, children, ...input }: Am
           maxFontSizeMultiplier={LARGE_TYPE_SCALE}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[type[kind], useFieldStyles().input, styles.input]}
+          style={[useType(kind, LARGE_TYPE_SCALE), useFieldStyles().input, styles.input]}
           {...input}
           value={value}
         />

@@ -3,7 +3,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { radius, tones, useColours, type Tone } from './theme';
 
-const widths = { base: 42, medium: 54, large: 68 };
+const widths = { small: 36, base: 42, medium: 54, large: 68 };
 
 export type BadgeProps = { tone?: Tone; size?: keyof typeof widths } & (
   { icon: IconName } | { initialOf: string }
@@ -29,7 +29,7 @@ export function Badge({ tone = 'brand', size = 'base', ...mark }: BadgeProps) {
       {'icon' in mark ? (
         <Icon name={mark.icon} colour={ink} size={size} />
       ) : (
-        <Text kind="strong" colour={ink} allowFontScaling={false}>
+        <Text kind="strong" colour={ink} maxFontSizeMultiplier={1}>
           {/[\p{L}\p{N}]/u.exec(mark.initialOf)?.[0].toUpperCase()}
         </Text>
       )}

@@ -1,7 +1,9 @@
 import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
+import { useContentWidth } from './layout';
 import { Text } from './text';
+import { useEnlarged, useTextScale } from './text-scale';
 import { radius, size, space, useColours, type Colour } from './theme';
 import { Touchable } from './touchable';
 
@@ -29,6 +31,7 @@ export interface ButtonProps {
 
 export function Button({ label, onPress, kind = 'main', icon, busy, disabled }: ButtonProps) {
   const colours = useColours();
+  const enlarged = useEnlarged();
   const { ground, ink }: Look = looks[kind];
   return (
     <Touchable
@@ -38,14 +41,14 @@ export function Button({ label, onPress, kind = 'main', icon, busy, disabled }: 
       style={[
         styles.button,
         ground && [styles.filled, { backgroundColor: colours[ground] }],
-        kind === 'inline' && styles.inline,
+        kind === 'inline' && !enlarged && styles.inline,
         disabled && styles.disabled,
       ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[ink]} />
       ) : (
-        icon && <Icon name={icon} colour={ink} />
+        icon && !enlarged && <Icon name={icon} colour={ink} />
       )}
       <Text kind={kind === 'inline' ? 'label' : 'strong'} colour={ink} align={ground && 'center'}>
         {label}
@@ -81,6 +84,27 @@ export function ButtonRow({ children }: { children: ReactNode }) {
   );
 }
 
+const LETTER_WIDTH = 8.6;
+const ROOM_AROUND_LABEL = 62;
+
+/** A `ButtonRow` that gives up its icons rather than a line. */
+export function ButtonBar({ buttons }: { buttons: (ButtonProps | false)[] }) {
+  const shown = buttons.filter((button) => button !== false);
+  const letterWidth = LETTER_WIDTH * useTextScale();
+  const needed = shown.reduce(
+    (sum, { label }) => sum + label.length * letterWidth + ROOM_AROUND_LABEL,
+    0,
+  );
+  const hasRoom = needed <= useContentWidth();
+  return (
+    <ButtonRow>
+      {shown.map(({ icon, ...button }) => (
+        <Button key={button.label} icon={hasRoom ? icon : undefined} {...button} />
+      ))}
+    </ButtonRow>
+  );
+}
+
 const styles = StyleSheet.create({
   button: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8 },
   filled: {
@@ -93,5 +117,5 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },
   round: { alignItems: 'center', borderRadius: radius.round },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.close },
-  share: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
+  share: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -131,7 +131,12 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.button,
     backgroundColor: colours.sunken,
   },
-  segment: { flexGrow: 1, paddingHorizontal: space.tight, borderRadius: radius.button - 3 },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: space.tight,
+    borderRadius: radius.button - 3,
+  },
   chosenSegment: { backgroundColor: colours.card },
   chipScroll: {
     flexGrow: 0,

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, Row } from './layout';
+import { Row } from './layout';
 import { Caption, Text } from './text';
+import { useEnlarged } from './text-scale';
 import { space } from './theme';
 
 /** A label and its value on one line, read out together. */
@@ -12,9 +13,11 @@ export function Fact({ label, value, strong }: { label: string; value: string; s
       <Text kind={kind} colour={strong ? 'text' : 'soft'}>
         {label}
       </Text>
-      <Text kind={kind} figures={!value.includes('-')} selectable>
-        {value}
-      </Text>
+      <View style={styles.value}>
+        <Text kind={kind} align="right" figures={!value.includes('-')} selectable>
+          {value}
+        </Text>
+      </View>
     </Row>
   );
 }
@@ -29,21 +32,26 @@ export function LargeFact({
   value: string;
   control?: ReactNode;
 }) {
+  const enlarged = useEnlarged();
   return (
     <View style={styles.large}>
-      <Column fill gap="none" accessible>
+      <View accessible style={enlarged ? styles.wholeLine : styles.fill}>
         <Caption>{label}</Caption>
-        <Text kind="heading" selectable>
+        <Text kind={enlarged ? 'strong' : 'heading'} selectable>
           {value}
         </Text>
-      </Column>
+      </View>
       {control}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  value: { marginLeft: 'auto', maxWidth: '100%' },
+  fill: { flex: 1 },
+  wholeLine: { width: '100%' },
   large: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.close,

@@ -1,9 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { useAnnouncement } from './notice';
-import { Caption, Text, type } from './text';
+import { Caption, Text, useType } from './text';
+import { useTextScale } from './text-scale';
 import { radius, size, space, themedStyles, useColours } from './theme';
 
 export interface FieldProps {
@@ -44,8 +46,17 @@ export function TextField({ label, hint, error, ...input }: FieldProps & InputPr
 }
 
 export function SearchField({ label, ...input }: { label: string } & InputProps) {
+  const { t } = useTranslation();
+  // A placeholder cannot wrap.
+  const placeholder = useTextScale() > 1 ? t('actions.search') : label;
   return (
-    <Input aria-label={label} placeholder={label} inputMode="search" autoComplete="off" {...input}>
+    <Input
+      aria-label={label}
+      placeholder={placeholder}
+      inputMode="search"
+      autoComplete="off"
+      {...input}
+    >
       <Icon name="search" colour="soft" />
     </Input>
   );
@@ -61,7 +72,7 @@ function Input({ invalid, children, onBlur, ...input }: InputProps & { invalid?:
         autoCorrect={false}
         aria-invalid={invalid}
         placeholderTextColor={useColours().soft}
-        style={[type.input, styles.input, input.multiline && styles.tall]}
+        style={[useType('input'), styles.input, input.multiline && styles.tall]}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);

@@ -15,6 +15,9 @@ function formatsFor({ language, locale }: Reader) {
   const dates = (options: Intl.DateTimeFormatOptions) => (moment: string | Date) =>
     // Made anew each time, since a format keeps the time zone that it was made in, and phones travel.
     new Date(moment).toLocaleString(dateLocaleOf({ language, locale }), options);
+  // Spanish months have no capital of their own, and these begin a line.
+  const titles = (options: Intl.DateTimeFormatOptions) => (moment: string | Date) =>
+    dates(options)(moment).replace(/^./, (first) => first.toUpperCase());
   return {
     locale,
     money: (minor: number, currency: Currency = 'USD') => formatMoney(minor, { currency, locale }),
@@ -26,12 +29,12 @@ function formatsFor({ language, locale }: Reader) {
     day: dates({ month: 'short', day: 'numeric' }),
     date: dates({ month: 'short', day: 'numeric', year: 'numeric' }),
     moment: dates({ month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' }),
-    month: dates({ month: 'long', year: 'numeric' }),
-    monthName: dates({ month: 'long' }),
+    month: titles({ month: 'long', year: 'numeric' }),
+    monthName: titles({ month: 'long' }),
     timeIn: (timeZone: string, now: Date) =>
       dates({ hour: 'numeric', minute: '2-digit', timeZone })(now),
     /** These take a `YYYY-MM-DD` day or a `YYYY-MM` month, which have no time zone. */
-    calendarMonth: dates({ month: 'long', year: 'numeric', timeZone: 'UTC' }),
+    calendarMonth: titles({ month: 'long', year: 'numeric', timeZone: 'UTC' }),
     dayOfYear: dates({ month: 'long', day: 'numeric', timeZone: 'UTC' }),
     weekday: dates({ weekday: 'long', month: 'long', day: 'numeric', timeZone: 'UTC' }),
     calendarDay: dates({ month: 'long', day: 'numeric', year: 'numeric', timeZone: 'UTC' }),

@@ -1,5 +1,6 @@
 import { Badge } from './badge';
 import type { IconName } from './icon';
+import { LargeAmount } from './large-amount';
 import { Column } from './layout';
 import { Text } from './text';
 import type { Tone } from './theme';
@@ -18,9 +19,7 @@ export function Headline({ icon, tone, amount, struck, children }: HeadlineProps
   return (
     <Column centred gap="tight" role="status">
       <Badge size="large" icon={icon} tone={tone} />
-      <Text kind="amount" align="center" figures struck={struck}>
-        {amount}
-      </Text>
+      <LargeAmount struck={struck}>{amount}</LargeAmount>
       <Text colour="soft" align="center">
         {children}
       </Text>

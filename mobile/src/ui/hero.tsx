@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
 import { Icon, type IconName } from './icon';
+import { useKindThatFits } from './large-amount';
 import { Text } from './text';
 import { radius, space, themedStyles, useColours } from './theme';
 import { Touchable } from './touchable';
@@ -39,9 +40,9 @@ export function Sun() {
 /** A large amount, as large as fits. Its cents are smaller, so that the dollars are read first. */
 export function HeroAmount({ giant, children: amount }: { giant?: boolean; children: string }) {
   const [whole, cents] = amount.split(/(?=[.,]\d\d$)/);
-  const usual = amount.length > 11 ? 'amount' : 'balance';
+  const kind = useKindThatFits(amount, { largest: giant ? 'giant' : 'balance' });
   return (
-    <Text kind={giant && amount.length <= 7 ? 'giant' : usual} colour="onHero" figures>
+    <Text kind={kind} colour="onHero" figures>
       {whole}
       {cents && (
         <Text kind="title" colour="onHero" figures>
@@ -97,7 +98,7 @@ const useStyles = themedStyles((colours) => ({
     gap: space.tight,
     paddingHorizontal: 12,
     paddingVertical: space.tight,
-    borderRadius: radius.round,
+    borderRadius: radius.card,
     backgroundColor: colours.heroRaised,
   },
 }));

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
-import { radius, space, themedStyles } from './theme';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { radius, size, space, themedStyles } from './theme';
 
 interface LayoutProps extends Omit<ViewProps, 'style'> {
   gap?: keyof typeof space;
@@ -8,6 +8,10 @@ interface LayoutProps extends Omit<ViewProps, 'style'> {
   fill?: boolean;
   centred?: boolean;
 }
+
+/** The room between a screen's gutters. */
+export const useContentWidth = () =>
+  Math.min(useWindowDimensions().width, size.column) - 2 * space.gutter;
 
 export function Column({
   gap = 'base',

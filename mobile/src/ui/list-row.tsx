@@ -1,10 +1,11 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from './badge';
 import { Toggle, type ToggleProps } from './choices';
 import { Icon } from './icon';
 import { Caption, Text } from './text';
+import { useEnlarged, useTextScale } from './text-scale';
 import { space, type Colour } from './theme';
 import { Touchable } from './touchable';
 
@@ -15,6 +16,8 @@ interface ListRowProps {
   subtitleColour?: Colour;
   /** At the end of the row, or under its words when they need the room. */
   value?: ReactNode;
+  /** A last line, such as a time and a state, which would crowd long words if it stood beside them. */
+  below?: ReactNode;
   /** A control of its own, beside the row. */
   control?: ReactNode;
   onPress?: () => void;
@@ -28,21 +31,24 @@ export function ListRow({
   subtitle,
   subtitleColour = 'soft',
   value,
+  below,
   control,
   onPress,
 }: ListRowProps) {
-  const { fontScale } = useWindowDimensions();
+  const scale = useTextScale();
+  const enlarged = useEnlarged();
   const Body = onPress ? Touchable : View;
   return (
     <View style={styles.row}>
       <Body onPress={onPress} style={styles.body}>
-        {badge && <Badge {...badge} />}
+        {badge && !enlarged && <Badge {...badge} />}
         <View style={styles.wrapping}>
-          <View style={[styles.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
+          <View style={[styles.words, { flexBasis: NARROWEST_WORDS * scale }]}>
             <Text kind="strong">{title}</Text>
             {subtitle ? <Caption colour={subtitleColour}>{subtitle}</Caption> : null}
           </View>
           {value && <View style={styles.value}>{value}</View>}
+          {below && <View style={styles.below}>{below}</View>}
         </View>
       </Body>
       {control}
@@ -71,9 +77,24 @@ export function ToggleRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.close },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
-  wrapping: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.close },
+  body: {
+    flexGrow: 1,
+    flexBasis: '60%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 12,
+  },
+  wrapping: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 4,
+  },
+  below: { width: '100%' },
   words: { flexGrow: 1, flexShrink: 1 },
   value: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Icon, type IconName } from './icon';
 import { LARGE_TYPE_SCALE, Text, type } from './text';
+import { TextScaleProvider, useTextScale } from './text-scale';
 import { size, space, themedStyles, useColours, useDark } from './theme';
 import { Toasts } from './toasts';
 import { tabRole, Touchable } from './touchable';
@@ -30,8 +31,10 @@ export function AppFrame({ children }: { children: ReactNode }) {
       <StatusBar />
       <View style={styles.window}>
         <View role="main" style={styles.column}>
-          {children}
-          <Toasts />
+          <TextScaleProvider>
+            {children}
+            <Toasts />
+          </TextScaleProvider>
         </View>
       </View>
     </ThemeProvider>
@@ -66,6 +69,7 @@ export function TabBar({
   tabs,
 }: BottomTabBarProps & { tabs: { name: string; icon: IconName; label: string }[] }) {
   const styles = useStyles();
+  const crowded = useTextScale() > 1;
   return (
     <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
       {tabs.map(({ name, icon, label }) => {
@@ -77,7 +81,7 @@ export function TabBar({
             role={tabRole}
             aria-selected={selected}
             onPress={() => navigation.navigate(name)}
-            style={styles.tab}
+            style={[styles.tab, !crowded && styles.evenTab]}
           >
             <Icon name={icon} colour={colour} size="medium" />
             <Text
@@ -123,8 +127,9 @@ const useStyles = themedStyles((colours) => ({
     borderTopWidth: 1,
     borderColor: colours.line,
   },
+  evenTab: { flexBasis: 0 },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: space.hair,
     paddingTop: space.close,

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useEnlarged } from './text-scale';
 import { radius, space, tones, useColours, type Tone } from './theme';
 
 interface NoticeProps {
@@ -24,18 +25,19 @@ export function Notice({
 }: NoticeProps) {
   const { ground, ink } = tones[tone];
   const trouble = tone === 'trouble';
+  const enlarged = useEnlarged();
   useAnnouncement(trouble ? children : undefined);
   return (
     <View
       role={trouble ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: useColours()[ground] }]}
     >
-      <Icon name={icon ?? (trouble ? 'alert' : 'info')} colour={ink} />
+      {!enlarged && <Icon name={icon ?? (trouble ? 'alert' : 'info')} colour={ink} />}
       <View style={styles.words}>
         {title && <Text kind="strong">{title}</Text>}
         <Text>{children}</Text>
         {action && (
-          <View style={[styles.actions, mainAction ? styles.spaced : styles.tucked]}>
+          <View style={[styles.actions, mainAction || enlarged ? styles.spaced : styles.tucked]}>
             {mainAction && <Button {...mainAction} />}
             <Button kind="link" {...action} />
           </View>

@@ -6,6 +6,8 @@ import { Caption, Text } from './text';
 import { radius, space, themedStyles } from './theme';
 
 const HIDDEN = '••••';
+// The card is a picture of a fixed shape, so its print can grow only a little.
+const printed = { maxFontSizeMultiplier: 1.15 };
 
 interface PaymentCardProps {
   brand: string;
@@ -28,16 +30,18 @@ export function PaymentCard({ brand, last4, caption, label, standstill }: Paymen
     >
       {!standstill && <Sun />}
       <Row spread>
-        <Text kind="heading" colour="onHero">
+        <Text kind="heading" colour="onHero" {...printed}>
           {brand}
         </Text>
         {standstill && <Pill tone="brand">{standstill}</Pill>}
       </Row>
       <View>
-        <Text kind="heading" colour="onHero" figures>
+        <Text kind="heading" colour="onHero" figures {...printed}>
           {[HIDDEN, HIDDEN, HIDDEN, last4 ?? HIDDEN].join('  ')}
         </Text>
-        <Caption colour="onHeroSoft">{caption}</Caption>
+        <Caption colour="onHeroSoft" {...printed}>
+          {caption}
+        </Caption>
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import { Badge } from './badge';
 import type { IconName } from './icon';
 import { Card, Column, Row } from './layout';
 import { Text } from './text';
+import { useEnlarged } from './text-scale';
 import { radius, space, themedStyles, useColours, type Tone } from './theme';
 
 /** The shape of a list that is on its way. */
@@ -54,8 +55,9 @@ interface MessageProps {
 
 /** Stands where there is nothing to list: an empty state, a failure, or an outcome. */
 export function Message({ icon, tone, title, text, children }: MessageProps) {
+  const styles = useStyles();
   return (
-    <View style={useStyles().message}>
+    <View style={[styles.message, useEnlarged() && styles.tight]}>
       <Badge size="large" icon={icon} tone={tone} />
       <Column gap="tight" role="status">
         <Text kind="heading" align="center">
@@ -81,6 +83,7 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.sunken,
   },
   bar: { height: 12, borderRadius: radius.round, backgroundColor: colours.sunken },
+  tight: { paddingVertical: space.base, paddingHorizontal: 0 },
   message: {
     alignItems: 'center',
     gap: space.base,

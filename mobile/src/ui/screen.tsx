@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
-import { Title } from './text';
+import { MostTextScale, Title } from './text';
 import { size, space, themedStyles } from './theme';
 
 interface FrameProps {
@@ -21,6 +21,8 @@ interface FrameProps {
   children?: ReactNode;
 }
 
+const inHeader = (action: ReactNode) => <MostTextScale value={1}>{action}</MostTextScale>;
+
 /** A screen of the stack. With a `title` it has the platform's own header. */
 export function Screen({
   title,
@@ -34,7 +36,7 @@ export function Screen({
         options={{
           title,
           headerShown: title !== undefined,
-          headerRight: action ? () => action : undefined,
+          headerRight: action ? () => inHeader(action) : undefined,
         }}
       />
       <Frame {...frame} bottomInset={bottom} />

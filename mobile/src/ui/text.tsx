@@ -1,7 +1,14 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { createContext, use } from 'react';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import { useTextScale } from './text-scale';
 import { useColours, type Colour } from './theme';
 
 export const fonts = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
@@ -25,6 +32,17 @@ export const type = StyleSheet.create({
 export const LARGE_TYPE_SCALE = 1.3;
 const largeKinds = new Set(['giant', 'large', 'balance', 'amount', 'title']);
 
+/** Caps the text inside something that cannot grow, such as a header. */
+export const MostTextScale = createContext<number | undefined>(undefined);
+
+/** Phones enlarge text by themselves. A browser leaves sizes in pixels alone, so there we do it. */
+export function useType(kind: keyof typeof type, mostScale = Infinity) {
+  const scale = Math.min(useTextScale(), mostScale);
+  if (Platform.OS !== 'web' || scale <= 1) return type[kind];
+  const { fontSize, lineHeight }: { fontSize: number; lineHeight?: number } = type[kind];
+  return [type[kind], { fontSize: fontSize * scale, lineHeight: lineHeight && lineHeight * scale }];
+}
+
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   figures: { fontVariant: ['tabular-nums'] },
@@ -46,13 +64,17 @@ export function Text({
   align,
   figures,
   struck,
+  maxFontSizeMultiplier,
   ...rest
 }: TextProps) {
+  const usualMost = use(MostTextScale) ?? (largeKinds.has(kind) ? LARGE_TYPE_SCALE : undefined);
+  const mostScale = maxFontSizeMultiplier ?? usualMost;
+  const sized = useType(kind, mostScale);
   const look = { color: useColours()[colour], textAlign: align };
   return (
     <NativeText
-      maxFontSizeMultiplier={largeKinds.has(kind) ? LARGE_TYPE_SCALE : undefined}
-      style={[styles.text, type[kind], look, figures && styles.figures, struck && styles.struck]}
+      maxFontSizeMultiplier={mostScale}
+      style={[styles.text, sized, look, figures && styles.figures, struck && styles.struck]}
       {...rest}
     />
   );

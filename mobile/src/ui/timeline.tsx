@@ -5,7 +5,7 @@ import { useFormat } from './format';
 import { Icon } from './icon';
 import { Card, Row } from './layout';
 import { Caption, Text } from './text';
-import { radius, themedStyles } from './theme';
+import { radius, space, themedStyles } from './theme';
 
 export interface Step {
   label: string;
@@ -19,26 +19,34 @@ export function Timeline({ steps }: { steps: Step[] }) {
   const styles = useStyles();
   const format = useFormat();
   const when = (at: string) => (isToday(at) ? format.exactTime(at) : format.moment(at));
+  // Each step draws half of the line on either side of its dot, so the line holds when words wrap.
+  const linkInto = (index: number) => [
+    styles.link,
+    index > 0 && steps[index] && (steps[index].at ? styles.done : styles.ahead),
+  ];
   return (
     <Card>
-      <View role="list">
+      <View role="list" style={styles.list}>
         {steps.map(({ label, at, stopped }, index) => (
-          <View key={`${label} ${at}`} role="listitem" accessible>
-            {index > 0 && <View style={[styles.link, at !== undefined && styles.done]} />}
-            <Row gap="base">
+          <Row key={`${label} ${at}`} gap="base" role="listitem" accessible>
+            <View style={styles.rail}>
+              <View style={linkInto(index)} />
               <View
                 style={[styles.dot, at !== undefined && styles.done, stopped && styles.stopped]}
               >
                 {at && <Icon name={stopped ? 'close' : 'check'} colour="card" size="small" />}
               </View>
-              <Row fill spread>
+              <View style={linkInto(index + 1)} />
+            </View>
+            <View style={styles.words}>
+              <Row spread>
                 <Text kind="strong" colour={at ? 'text' : 'soft'}>
                   {label}
                 </Text>
                 <Caption figures>{at !== true && (at ? when(at) : t('activity.notYet'))}</Caption>
               </Row>
-            </Row>
-          </View>
+            </View>
+          </Row>
         ))}
       </View>
     </Card>
@@ -55,7 +63,11 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.outline,
     borderRadius: radius.round,
   },
-  link: { width: 2, height: 16, marginLeft: 11, backgroundColor: colours.line },
+  list: { marginVertical: -8 },
+  rail: { alignSelf: 'stretch', alignItems: 'center' },
+  words: { flex: 1, paddingVertical: space.close },
+  link: { width: 2, flexGrow: 1 },
+  ahead: { backgroundColor: colours.line },
   done: { backgroundColor: colours.brand, borderColor: colours.brand },
   stopped: { backgroundColor: colours.trouble, borderColor: colours.trouble },
 }));

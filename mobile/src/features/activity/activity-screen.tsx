@@ -6,6 +6,7 @@ import { isYesterday } from 'date-fns/isYesterday';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { Button, IconButton } from '../../ui/button';
 import { SearchField } from '../../ui/field';
 import { useFormat } from '../../ui/format';
@@ -103,7 +104,7 @@ function Activity() {
       <Loaded query={activity}>
         {() =>
           rows.length === 0 ? (
-            nothing
+            <ScrollView keyboardShouldPersistTaps="handled">{nothing}</ScrollView>
           ) : (
             <LegendList
               key={JSON.stringify(filter)}

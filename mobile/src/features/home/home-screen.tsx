@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../api/connection';
-import { Button, ButtonRow } from '../../ui/button';
+import { Button, ButtonBar } from '../../ui/button';
 import { CardList, Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { NoAccess } from '../account/account-tab';
@@ -47,38 +47,37 @@ function QuickActions() {
   const { t } = useTranslation();
   const online = useOnline();
   const maySend = useMay('send');
+  const mayAsk = useMayAsk();
   return (
-    <ButtonRow>
-      {maySend && (
-        <Button
-          kind="accent"
-          icon="send"
-          label={t('send.title')}
-          disabled={!online}
-          onPress={() => router.navigate('/send')}
-        />
-      )}
-      <Button
-        kind="onHero"
-        icon="receive"
-        label={t('receive.title')}
-        onPress={() => router.push('/receive')}
-      />
-      <Button
-        kind={maySend ? 'onHero' : 'accent'}
-        icon="card"
-        label={t('card.title')}
-        onPress={() => router.navigate('/card')}
-      />
-      {useMayAsk() && (
-        <Button
-          kind="onHero"
-          icon="ask"
-          label={t('ask.title')}
-          onPress={() => router.push('/ask')}
-        />
-      )}
-    </ButtonRow>
+    <ButtonBar
+      buttons={[
+        maySend && {
+          kind: 'accent',
+          icon: 'send',
+          label: t('send.title'),
+          disabled: !online,
+          onPress: () => router.navigate('/send'),
+        },
+        {
+          kind: 'onHero',
+          icon: 'receive',
+          label: t('receive.title'),
+          onPress: () => router.push('/receive'),
+        },
+        {
+          kind: maySend ? 'onHero' : 'accent',
+          icon: 'card',
+          label: t('card.title'),
+          onPress: () => router.navigate('/card'),
+        },
+        mayAsk && {
+          kind: 'onHero',
+          icon: 'ask',
+          label: t('ask.title'),
+          onPress: () => router.push('/ask'),
+        },
+      ]}
+    />
   );
 }
 

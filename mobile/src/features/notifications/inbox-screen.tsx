@@ -4,13 +4,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
-import { Pill } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { useFormat } from '../../ui/format';
-import { CardList } from '../../ui/layout';
+import { CardList, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
+import { Caption, Text } from '../../ui/text';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
 import { PushNotice } from './push-notice';
@@ -84,8 +84,17 @@ function NotificationRow({ notification }: { notification: Notification }) {
     <ListRow
       badge={badges[topicOfNotice(notification.kind)]}
       title={subject}
-      subtitle={`${text}\n${format.moment(notification.createdAt)}`}
-      value={isNew && <Pill tone="notice">{t('inbox.new')}</Pill>}
+      subtitle={text}
+      below={
+        <Row spread>
+          <Caption>{format.moment(notification.createdAt)}</Caption>
+          {isNew && (
+            <Text kind="label" colour="brand">
+              {t('inbox.new')}
+            </Text>
+          )}
+        </Row>
+      }
       onPress={() => open(notification)}
     />
   );

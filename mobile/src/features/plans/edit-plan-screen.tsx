@@ -8,7 +8,7 @@ import { useWrite } from '../../api/use-write';
 import { Button, IconButton } from '../../ui/button';
 import { FieldError } from '../../ui/field';
 import { useFormat } from '../../ui/format';
-import { CardList, Column } from '../../ui/layout';
+import { CardList, Column, Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
@@ -87,6 +87,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
       })}
       <AddSomeone draft={draft} />
       {draft.lacksSends && <FieldError>{t('problems.nobody')}</FieldError>}
+      <Divider />
       <ScheduleFields draft={draft} />
       <Caption>{t('plans.neverByItself')}</Caption>
     </Screen>

@@ -5,10 +5,11 @@ import { useOnline } from '../../api/connection';
 import { Pill } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { useFormat } from '../../ui/format';
-import { CardList } from '../../ui/layout';
+import { CardList, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
+import { Caption } from '../../ui/text';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
 import { usePlans, useSendsInWords } from './use-plans';
@@ -55,13 +56,14 @@ function PlanRow({ plan }: { plan: Plan }) {
     <ListRow
       badge={{ icon: 'plan' }}
       title={useSendsInWords(plan)}
-      subtitle={[t(`plans.repeats.${repeat}`), dueOn && format.dayOfYear(dueOn)]
-        .filter(Boolean)
-        .join(' · ')}
-      value={
-        state !== 'waiting' && (
-          <Pill tone={state === 'due' ? 'notice' : 'brand'}>{t(`plans.states.${state}`)}</Pill>
-        )
+      subtitle={t(`plans.repeats.${repeat}`)}
+      below={
+        <Row spread>
+          {dueOn && <Caption>{format.dayOfYear(dueOn)}</Caption>}
+          {state !== 'waiting' && (
+            <Pill tone={state === 'due' ? 'notice' : 'brand'}>{t(`plans.states.${state}`)}</Pill>
+          )}
+        </Row>
       }
       onPress={() => router.push(`/plans/${id}`)}
     />

@@ -11,7 +11,8 @@ import { describeFailure } from '../../api/failures';
 import { Button } from '../../ui/button';
 import { Fact, LargeFact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
-import { CardList, Column } from '../../ui/layout';
+import { LargeAmount } from '../../ui/large-amount';
+import { CardList, Column, Divider } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Skeleton } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
@@ -74,8 +75,11 @@ export function Review({
       }
     >
       {quotes.length === 0 && live.renewing && <Skeleton />}
-      {quotes.map((quote) => (
-        <Summary key={quote.id} quote={quote} />
+      {quotes.map((quote, place) => (
+        <Column key={quote.id} gap="gutter">
+          {place > 0 && <Divider />}
+          <Summary quote={quote} />
+        </Column>
       ))}
       <Countdown until={live.expiry} />
       {extra}
@@ -99,14 +103,12 @@ function Summary({ quote }: { quote: Quote }) {
   const { recipient } = quote;
   const name = everydayName(recipient);
   return (
-    <>
+    <Column>
       <Column centred gap="hair">
         <Text colour="soft" align="center">
           {t('send.gets', { name })}
         </Text>
-        <Text kind="amount" figures>
-          {format.money(quote.targetMinor, quote.targetCurrency)}
-        </Text>
+        <LargeAmount>{format.money(quote.targetMinor, quote.targetCurrency)}</LargeAmount>
         <Arrival rail={quote.rail} />
       </Column>
       {quote.warnings.map((warning) => (
@@ -121,7 +123,7 @@ function Summary({ quote }: { quote: Quote }) {
         />
       </CardList>
       <FiguresCard of={quote} />
-    </>
+    </Column>
   );
 }
 

@@ -1,0 +1,38 @@
+import { useContentWidth } from './layout';
+import { LARGE_TYPE_SCALE, Text, type } from './text';
+import { useTextScale } from './text-scale';
+
+const largestFirst = ['giant', 'balance', 'amount', 'title', 'large', 'heading'] as const;
+const ems = { digit: 0.64, mark: 0.28, letter: 0.82 };
+
+function emsOf(character: string) {
+  if (/[.,\s]/.test(character)) return ems.mark;
+  return /[A-Z]/.test(character) ? ems.letter : ems.digit;
+}
+
+/** The largest type that keeps an amount on one line, since a broken one reads as a smaller sum. */
+export function useKindThatFits(
+  amount: string,
+  { largest, roomBeside = 0 }: { largest: (typeof largestFirst)[number]; roomBeside?: number },
+) {
+  const room = useContentWidth() - roomBeside;
+  const scale = Math.min(useTextScale(), LARGE_TYPE_SCALE);
+  const length = amount.split('').reduce((sum, character) => sum + emsOf(character), 0);
+  const kinds = largestFirst.slice(largestFirst.indexOf(largest));
+  return kinds.find((kind) => length * type[kind].fontSize * scale <= room) ?? 'heading';
+}
+
+export function LargeAmount({ struck, children }: { struck?: boolean; children: string }) {
+  const kind = useKindThatFits(children, { largest: 'amount' });
+  return (
+    <Text
+      kind={kind}
+      maxFontSizeMultiplier={LARGE_TYPE_SCALE}
+      align="center"
+      figures
+      struck={struck}
+    >
+      {children}
+    </Text>
+  );
+}
