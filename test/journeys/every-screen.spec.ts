@@ -1,0 +1,105 @@
+import { readdir } from 'node:fs/promises';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from './support/journey';
+import { layoutFaults } from './support/layout-faults';
+import { tours } from './support/tours';
+
+const onlyRedirects = ['+not-found', 'invitations/[id]'];
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test('every screen of the app is on a tour', async () => {
+  const files = await readdir(new URL('../../mobile/src/app', import.meta.url), {
+    recursive: true,
+  });
+  const screens = files
+    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+    .map((file) => file.replaceAll('\\', '/').replace(/\(.*?\)\/|\.tsx$/g, ''));
+  const toured = Object.values(tours).flatMap((tour) => tour.screens);
+  expect([...toured, ...onlyRedirects].toSorted()).toEqual(screens.toSorted());
+});
+
+for (const [name, { screens, walk, withSampleFamily = false }] of Object.entries(tours)) {
+  test.describe(name, () => {
+    test.use({ withSampleFamily });
+
+    test('passes axe in both themes, and fits a small phone in Spanish at up to 200% text', async ({
+      page,
+      phone,
+      world,
+      outside,
+    }) => {
+      test.slow();
+      const paths = [];
+      async function look(sight) {
+        await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+        paths.push(new URL(page.url()).pathname);
+        await inspect(page, sight);
+      }
+      async function visit(path, words) {
+        await page.goto(path);
+        await phone.sees(words);
+        await look(path);
+      }
+
+      await walk({ phone, world, outside, look, visit });
+      expect(screens.filter((screen) => !paths.some((path) => shows(screen, path)))).toEqual([]);
+    });
+  });
+}
+
+const shows = (screen, path) =>
+  new RegExp(`^/${screen.replace(/^\+|\/?index$/, '').replace(/\[\w+\]/, '[\\w-]{36}')}$`).test(
+    path,
+  );
+
+async function inspect(page, sight) {
+  await setLanguage(page, 'es');
+  expect.soft(await page.evaluate(layoutFaults), sight).toEqual([]);
+  expect.soft(await violations(axe(page)), `${sight}, light`).toEqual([]);
+
+  // Only colours differ in the dark.
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await painted(page);
+  expect
+    .soft(await violations(axe(page).withRules('color-contrast')), `${sight}, dark`)
+    .toEqual([]);
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  await setFontSize(page, '200%');
+  expect.soft(await page.evaluate(layoutFaults), `${sight}, at 200%`).toEqual([]);
+  await setFontSize(page, '100%');
+  await setLanguage(page, 'en');
+}
+
+// The app has no frames, so axe need not open a second page to gather their results.
+const axe = (page) => new AxeBuilder({ page }).setLegacyMode();
+
+const violations = async (builder) =>
+  (await builder.analyze()).violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html}`),
+  );
+
+const painted = (page) =>
+  page.evaluate(
+    () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
+  );
+
+/** As if in the device's settings, so that the screen stays as it is. */
+async function setLanguage(page, language) {
+  await page.evaluate((tag) => {
+    Object.defineProperty(navigator, 'languages', { value: [tag], configurable: true });
+    dispatchEvent(new Event('languagechange'));
+  }, `${language}-US`);
+  await expect(page.locator('html')).toHaveAttribute('lang', language);
+  await painted(page);
+}
+
+/** The kit follows the browser's font size with the caps and the layouts that it has on phones. */
+async function setFontSize(page, fontSize) {
+  await page.evaluate((size) => {
+    document.documentElement.style.fontSize = size;
+    visualViewport.dispatchEvent(new Event('resize'));
+  }, fontSize);
+  await painted(page);
+}
