@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
+import { movements } from '../support/outcomes';
 
 const { world, family } = await startApi();
 
@@ -47,4 +48,12 @@ test.each([
   ['a type and a start', { type: 'card', from: '2027-03-10T12:01:00.000Z' }, [[-6_00, -5_00]]],
 ])('filtered by %s, the pages hold each row once, newest first', async (_by, filter, pages) => {
   expect(await pagesOf(filter)).toEqual(pages);
+});
+
+test("a search for a member's name finds what they spent, for those who see it", async () => {
+  const { maria, nanay } = await family();
+  await nanay.buy(7_00);
+  await maria.buy(9_00);
+  expect(await movements(maria, '?search=nanay')).toEqual([['card', -7_00]]);
+  expect(await movements(nanay, '?search=maria')).toEqual([]);
 });

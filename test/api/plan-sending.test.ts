@@ -103,6 +103,13 @@ test('an occurrence confirmed five times at once, each with its own quotes, is s
   await expect(quotePlan(maria, plan)).rejects.toThrow('occurrence_over');
 });
 
+test('a plan that could never be sent is not saved', async () => {
+  const maria = await person();
+  const fields = await planFields(maria);
+  const sends = [{ recipientId: fields.sends[0].recipientId, targetMinor: 300_000_00 }];
+  expect(outcome(await savePlan(maria, { ...fields, sends }))).toBe('amount_too_large');
+});
+
 test('an occurrence skipped on another device cannot be sent', async () => {
   const maria = await person({ balanceCents: 500_00 });
   const plan = await makePlan(maria);

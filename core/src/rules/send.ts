@@ -25,22 +25,22 @@ export interface SendingPosition {
   freesAt: Date;
 }
 
+export function sizeRefusal(sourceCents: number, minCents = MIN_SEND_CENTS): Refusal | null {
+  if (sourceCents < minCents) return { code: 'amount_too_small', minCents };
+  return sourceCents > MAX_SEND_CENTS
+    ? { code: 'amount_too_large', maxCents: MAX_SEND_CENTS }
+    : null;
+}
+
 /** Why this send may not go, or null when it may. */
 export function sendRefusal(sourceCents: number, position: SendingPosition): Refusal | null {
-  const {
-    status,
-    balanceCents,
-    feeCents,
-    sentCents,
-    freesAt,
-    minCents = MIN_SEND_CENTS,
-  } = position;
+  const { status, balanceCents, feeCents, sentCents, freesAt, minCents } = position;
   const leftCents = DAILY_CAP_CENTS - sentCents;
   const room = roomCents(position.allowance);
 
   if (status !== 'active') return { code: 'account_frozen' };
-  if (sourceCents < minCents) return { code: 'amount_too_small', minCents };
-  if (sourceCents > MAX_SEND_CENTS) return { code: 'amount_too_large', maxCents: MAX_SEND_CENTS };
+  const wrongSize = sizeRefusal(sourceCents, minCents);
+  if (wrongSize) return wrongSize;
   if (sourceCents + feeCents > room) return { code: 'monthly_limit', leftCents: Math.max(room, 0) };
   if (sourceCents + feeCents > balanceCents) return { code: 'insufficient_balance', feeCents };
   if (sourceCents > leftCents) {

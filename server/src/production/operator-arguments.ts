@@ -2,23 +2,26 @@ import { cleanText, describeProblem, field, parseAmount, parseEmail } from '@fam
 import { InvalidArgumentError } from 'commander';
 import { t } from '../platform/words';
 
-function invalid(problem: string): never {
-  throw new InvalidArgumentError(describeProblem(t, problem));
+function invalid(why: string): never {
+  throw new InvalidArgumentError(why);
 }
 
-export const someWords = (text: string) => cleanText(text) || invalid('required');
+export const someWords = (text: string) => cleanText(text) || invalid('It cannot be blank.');
 
-export const anId = (text: string) => (field.id().isValidSync(text) ? text : invalid('invalid'));
+export const anId = (text: string) =>
+  field.id().isValidSync(text)
+    ? text
+    : invalid('Give an id, as `find` or one of the lists shows it.');
 
 export const aCount = (text: string) =>
-  /^[1-9]\d{0,4}$/.test(text) ? Number(text) : invalid('invalid');
+  /^[1-9]\d{0,4}$/.test(text) ? Number(text) : invalid('Give a whole number.');
 
 export function anEmail(text: string): string {
   const email = parseEmail(text);
-  return email.ok ? email.value : invalid(email.reason);
+  return email.ok ? email.value : invalid(describeProblem(t, email.reason));
 }
 
 export function someDollars(text: string): number {
   const amount = parseAmount(text, { locale: 'en-US', currency: 'USD' });
-  return amount.ok ? amount.minor : invalid(amount.reason);
+  return amount.ok ? amount.minor : invalid(describeProblem(t, amount.reason));
 }

@@ -156,7 +156,7 @@ export function operatorProgram({ operator, connect, print }: Terminal): Command
     });
   program
     .command('log')
-    .description('What operators have sayDone, newest first')
+    .description('What operators have done, newest first')
     .option('--last <count>', 'how many lines', aCount, 50)
     .action(async ({ last }: { last: number }) =>
       show(

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { userInfo } from 'node:os';
 import { expoPush } from '../adapters/expo-push';
 import { gridPartner } from '../adapters/grid/partner';
 import { lithicCards } from '../adapters/lithic/lithic-cards';
@@ -41,6 +42,9 @@ export function realSurroundings(env: Environment) {
 export function databaseUrlOf({ DATABASE_URL }: Pick<Environment, 'DATABASE_URL'>): string {
   const url = new URL(DATABASE_URL);
   const host = url.searchParams.get('host') ?? decodeURIComponent(url.hostname);
+  // As psql does. `pg` would take $USER, which can be unset.
+  if (!url.username && !url.searchParams.has('user'))
+    url.searchParams.set('user', userInfo().username);
   const isLocal = /^(|\/.*|localhost|127(\.\d+){3}|\[::1\])$/.test(host);
   if (!isLocal && !url.searchParams.has('sslmode')) url.searchParams.set('sslmode', 'verify-full');
   return url.href;

@@ -16,6 +16,11 @@ export const actions = {
   ok: 'OK',
   search: 'Search',
   tryAgain: 'Try again',
+  discard: {
+    label: 'Discard changes',
+    question: 'Leave without saving?',
+    consequence: 'What you changed here will be lost.',
+  },
 } as const;
 
 export const connection = {

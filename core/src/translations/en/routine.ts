@@ -43,6 +43,8 @@ export const plans = {
   delete: 'Delete plan',
   deleteQuestion: 'Delete this plan?',
   deleteConsequence: 'What you have already sent stays in your activity.',
+  skipQuestion: 'Skip {{day}}?',
+  skipConsequence: 'You get no reminder for it. The plan goes on afterwards.',
 } as const;
 
 export const help = {

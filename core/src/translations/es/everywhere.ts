@@ -16,6 +16,11 @@ export const actions = {
   ok: 'Entendido',
   search: 'Buscar',
   tryAgain: 'Reintentar',
+  discard: {
+    label: 'Descartar cambios',
+    question: '¿Salir sin guardar?',
+    consequence: 'Se perderá lo que cambiaste aquí.',
+  },
 };
 
 export const connection = {

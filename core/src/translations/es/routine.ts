@@ -45,6 +45,8 @@ export const plans = {
   delete: 'Eliminar plan',
   deleteQuestion: '¿Eliminar este plan?',
   deleteConsequence: 'Lo que ya enviaste se queda en tu actividad.',
+  skipQuestion: '¿Omitir el {{day}}?',
+  skipConsequence: 'No recibirás ese recordatorio. El plan sigue después.',
 };
 
 export const help = {

@@ -75,7 +75,7 @@ export const send = {
   gets: '{{name}} recibe',
   warnings: {
     first_send: 'Es tu primer envío a esta cuenta. Confirma el número con esa persona.',
-    repeat_send: 'Ya enviaste esta misma cantidad aquí en el último día.',
+    repeat_send: 'Ya le enviaste esta misma cantidad en las últimas 24 horas.',
     wallet_ceiling:
       'Con este, tus envíos a esta billetera pasan de ₱100,000 este mes. Si eso supera su límite, el dinero vuelve a ti.',
   },

@@ -16,6 +16,11 @@ export const actions = {
   ok: 'OK',
   search: 'Maghanap',
   tryAgain: 'Subukan ulit',
+  discard: {
+    label: 'Huwag i-save',
+    question: 'Aalis nang hindi nagse-save?',
+    consequence: 'Mawawala ang mga binago mo rito.',
+  },
 };
 
 export const connection = {

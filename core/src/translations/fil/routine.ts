@@ -44,6 +44,8 @@ export const plans = {
   delete: 'Burahin ang plano',
   deleteQuestion: 'Burahin ang planong ito?',
   deleteConsequence: 'Mananatili sa activity mo ang mga naipadala mo na.',
+  skipQuestion: 'Laktawan ang {{day}}?',
+  skipConsequence: 'Wala kang matatanggap na paalala para dito. Tuloy ang plan pagkatapos.',
 };
 
 export const help = {

@@ -75,7 +75,7 @@ export const send = {
   gets: 'Matatanggap ni {{name}}',
   warnings: {
     first_send: 'Unang padala mo sa account na ito. I-check sa kanya ang number.',
-    repeat_send: 'Nagpadala ka na rito ng ganito ring halaga sa nakaraang 24 oras.',
+    repeat_send: 'Nagpadala ka na ng parehong halaga rito sa nakaraang 24 oras.',
     wallet_ceiling:
       'Lalampas na sa ₱100,000 ang padala mo sa e-wallet na ito ngayong buwan. Kung lampas iyon sa limit nito, babalik sa iyo ang pera.',
   },

@@ -38,17 +38,18 @@ export function AskFirstSheet({
 
 /** For a write that cannot be undone. */
 export function AskFirstButton({
+  kind = 'danger',
   icon,
   act,
   ...question
-}: Question & { icon?: IconName; act: () => Promise<unknown> }) {
+}: Question & { kind?: 'danger' | 'second'; icon?: IconName; act: () => Promise<unknown> }) {
   const [asking, setAsking] = useState(false);
   const write = useWrite(act);
   return (
     <>
       <FailureNotice error={write.error} />
       <Button
-        kind="danger"
+        kind={kind}
         icon={icon}
         label={question.label}
         busy={write.busy}

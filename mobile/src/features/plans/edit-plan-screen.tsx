@@ -16,6 +16,7 @@ import { StatedAmountField } from '../../ui/stated-amount-field';
 import { Caption, Heading } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { useAccountId } from '../account/use-account';
+import { AskBeforeLeaving } from '../confirmation/ask-before-leaving';
 import { useConfirm } from '../confirmation/confirmation';
 import { Loaded, NotFound } from '../connection/loaded';
 import { WriteButton } from '../connection/notices';
@@ -48,6 +49,8 @@ function PlanForm({ plan }: { plan?: Plan }) {
   const draft = usePlanDraft(plan);
   const [id] = useState(() => plan?.id ?? newId());
 
+  const [isSaved, setSaved] = useState(false);
+
   const save = useWrite(async () => {
     const fields = draft.read();
     const saved =
@@ -56,6 +59,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
         api.plans.save.call({ ...fields, id, accountId, timeZone, confirmation }),
       ));
     if (!saved) return;
+    setSaved(true);
     toast(t('plans.saved'));
     router.back();
   });
@@ -89,6 +93,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
       {draft.lacksSends && <FieldError>{t('problems.nobody')}</FieldError>}
       <Divider />
       <ScheduleFields draft={draft} />
+      <AskBeforeLeaving when={draft.isChanged && !save.busy && !isSaved} />
       <Caption>{t('plans.neverByItself')}</Caption>
     </Screen>
   );

@@ -12,10 +12,10 @@ import { Screen } from '../../ui/screen';
 import { Caption, Text } from '../../ui/text';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { Loaded, NotFound } from '../connection/loaded';
-import { FailureNotice, OfflineNotice, WriteToggle } from '../connection/notices';
+import { OfflineNotice, WriteToggle } from '../connection/notices';
 import { RecipientRow } from '../recipients/recipient-row';
 import { statedAmountOf } from '../send/prepared-sends';
-import { reviewPlan, useAddressedPlan, useSkip } from './use-plans';
+import { reviewPlan, useAddressedPlan } from './use-plans';
 
 export function PlanScreen() {
   const { query, plan } = useAddressedPlan();
@@ -34,7 +34,7 @@ function OnePlan({ plan }: { plan: Plan }) {
   const format = useFormat();
   const { plans } = useApi();
   const { id, state, dueOn, aboveCents, lostRecipient } = plan;
-  const skip = useSkip(plan);
+
   const pause = useWrite((on: boolean) => plans.pause.call({ id, on }));
 
   return (
@@ -52,7 +52,7 @@ function OnePlan({ plan }: { plan: Plan }) {
           <OfflineNotice />
           <Button
             label={t(state === 'due' ? 'plans.review' : 'plans.sendNow')}
-            disabled={skip.offline || lostRecipient}
+            disabled={pause.offline || lostRecipient}
             onPress={() => reviewPlan(plan)}
           />
         </>
@@ -94,14 +94,13 @@ function OnePlan({ plan }: { plan: Plan }) {
           subtitle={t('plans.pauseText')}
         />
       </CardList>
-      <FailureNotice error={skip.error} />
       {dueOn && (
-        <Button
+        <AskFirstButton
           kind="second"
           label={t(state === 'due' ? 'plans.skip' : 'plans.skipNext')}
-          busy={skip.busy}
-          disabled={skip.offline}
-          onPress={skip.run}
+          question={t('plans.skipQuestion', { day: format.dayOfYear(dueOn) })}
+          consequence={t('plans.skipConsequence')}
+          act={() => plans.skip.call({ id, occurrenceId: plan.occurrenceId })}
         />
       )}
       <AskFirstButton

@@ -30,6 +30,9 @@ export function usePlanDraft(plan?: Plan) {
       [],
   );
 
+  const typedSoFar = JSON.stringify([schedule, above.text, sends]);
+  const [atFirst] = useState(typedSoFar);
+
   const fields = sends.map((send) => ({
     ...send,
     amount: statedAmountFor(
@@ -45,6 +48,7 @@ export function usePlanDraft(plan?: Plan) {
     setSchedule,
     above,
     sends: fields,
+    isChanged: typedSoFar !== atFirst,
     lacksSends: tried && sends.length === 0,
     add: (recipient: Recipient) =>
       setSends([

@@ -116,7 +116,7 @@ function Detail({ transfer }: { transfer: Transfer }) {
         {!isReversed(state) && (
           <Fact
             label={t('transfer.dateAvailable')}
-            value={format.calendarDay(transfer.dateAvailable)}
+            value={format.date(`${transfer.dateAvailable}T12:00`)}
           />
         )}
         <Fact label={t('activity.reference')} value={transfer.reference} />

@@ -1,7 +1,9 @@
-import { may, type TransactionQuery } from '@family/core';
+import { matchesSearch, may, searchWords, type TransactionQuery } from '@family/core';
 import { sql } from 'kysely';
+import type { Database } from '../../platform/database';
 import type { Actor, Services } from '../../services';
-import { requireAccess } from '../membership/access';
+import { activeMembers, requireAccess } from '../membership/access';
+import { memberName } from '../membership/members';
 import { newestIds } from './newest-ids';
 import { showTransaction, transactionRows } from './transaction-rows';
 
@@ -13,7 +15,8 @@ export async function listTransactions({ db }: Services, actor: Actor, query: Tr
   const member = await requireAccess(db, actor, query.id, asksForOthers ? 'view_all' : 'view_own');
   const userId = may(member, 'view_all') ? query.userId : actor.userId;
   const size = Number(query.limit ?? PAGE_SIZE);
-  const ids = newestIds(db, { ...query, userId, readerId: actor.userId }, size + 1);
+  const membersNamed = query.search && !userId ? await othersNamed(db, member, query.search) : [];
+  const ids = newestIds(db, { ...query, userId, membersNamed, readerId: actor.userId }, size + 1);
 
   const rows = await transactionRows(db)
     .where(sql<boolean>`"row".id = any(array(${ids}))`)
@@ -25,4 +28,19 @@ export async function listTransactions({ db }: Services, actor: Actor, query: Tr
     items: rows.slice(0, size).map((row) => showTransaction(row, actor)),
     nextCursor: last ? `${last.occurredAt.getTime()}_${last.seq}` : null,
   };
+}
+
+/** Other members' rows show their names, so a search for a name finds those too. */
+async function othersNamed(
+  db: Database,
+  { accountId, userId }: { accountId: string; userId: string },
+  search: string,
+): Promise<string[]> {
+  if (searchWords(search).length === 0) return [];
+  const others = await activeMembers(db)
+    .select(memberName.as('name'))
+    .where('accountId', '=', accountId)
+    .where('userId', '<>', userId)
+    .execute();
+  return others.filter(({ name }) => matchesSearch(name, search)).map((other) => other.userId);
 }

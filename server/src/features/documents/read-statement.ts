@@ -2,7 +2,7 @@ import { plusDays } from '@family/core';
 import { min } from 'date-fns';
 import { sql, type InferResult, type NotNull } from 'kysely';
 import type { Database } from '../../platform/database';
-import { startOf } from '../../platform/days';
+import { dayOf, startOf } from '../../platform/days';
 import { inPages } from '../../platform/in-pages';
 
 // A statement lists the ledger's entries, which never change, and not Activity's rows, which follow
@@ -53,7 +53,7 @@ export async function readStatement(db: Database, accountId: string, period: str
     isOpen: now < end,
     dated: min([now, end]),
     firstDay,
-    lastDay: plusDays(dayAfter, -1),
+    lastDay: now >= start && now < end ? dayOf(now, timeZone) : plusDays(dayAfter, -1),
     openingCents: opening.balanceCents,
     closingCents: closing.balanceCents,
     feeCents: closing.feesCents - opening.feesCents,

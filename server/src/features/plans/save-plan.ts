@@ -1,4 +1,4 @@
-import { may, refuse, type Plan, type PlanFields } from '@family/core';
+import { convert, may, refuse, sizeRefusal, type Plan, type PlanFields } from '@family/core';
 import { lockAccount, lockUser } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { dayOf } from '../../platform/days';
@@ -70,8 +70,12 @@ async function checkedSends(
   const saved = await savedBy(tx, actor).execute();
   if (new Set(sends.map(({ recipientId }) => recipientId)).size < sends.length)
     refuse({ code: 'invalid_input', fields: { sends: 'recipient_twice' } });
+  const rates = await tx.selectFrom('recentRates').selectAll().execute();
   return sends.map(({ recipientId, ...amount }) => {
     const { currency } = saved.find(({ id }) => id === recipientId) ?? refuse('not_found');
-    return { recipientId, currency, ...typedAmount(amount) };
+    const typed = typedAmount(amount);
+    const rate = rates.find(({ id }) => id === currency)?.rate;
+    const refusal = rate && sizeRefusal(convert(typed, rate).sourceCents);
+    return refusal ? refuse(refusal) : { recipientId, currency, ...typed };
   });
 }

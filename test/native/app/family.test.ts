@@ -1,7 +1,7 @@
-import { member, person } from '../support/callers';
-import { apiUrl } from './support/outside';
-import { phone } from './support/phone';
-import { openAs, signedIn } from './support/steps';
+import { member, person } from '../../support/callers';
+import { apiUrl } from '../support/outside';
+import { phone } from '../support/phone';
+import { openAs, signedIn } from '../support/steps';
 
 async function family() {
   const maria = await person(apiUrl, { balanceCents: 500_00 });

@@ -1,6 +1,6 @@
-import { phone } from './support/phone';
-import { reviewSend, signedIn, signedInWithBiometrics } from './support/steps';
-import { biometricPrompt, changeEnrolment, keystore } from './system/keystore';
+import { phone } from '../support/phone';
+import { reviewSend, signedIn, signedInWithBiometrics } from '../support/steps';
+import { biometricPrompt, changeEnrolment, keystore } from '../system/keystore';
 
 const SWITCH = 'Face or fingerprint';
 const SEND_PROMPT = 'Send ₱10,000.00 to Nanay for $179.29';

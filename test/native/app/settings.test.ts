@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
-import { phone } from './support/phone';
-import { signedIn } from './support/steps';
-import { shareSheet } from './system/share-sheet';
+import { phone } from '../support/phone';
+import { signedIn } from '../support/steps';
+import { shareSheet } from '../system/share-sheet';
 
 async function openSettings() {
   const who = await signedIn();

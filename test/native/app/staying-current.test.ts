@@ -1,9 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
-import { outside } from './support/outside';
-import { phone } from './support/phone';
-import { signedIn } from './support/steps';
-import { appBecomes } from './system/app-state';
-import { network } from './system/network';
+import { outside } from '../support/outside';
+import { phone } from '../support/phone';
+import { signedIn } from '../support/steps';
+import { appBecomes } from '../system/app-state';
+import { network } from '../system/network';
 
 async function homeWithSilentSocket() {
   network.deliversSocketMessages = false;

@@ -1,9 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
-import { phone } from './support/phone';
-import { signedInWithBiometrics } from './support/steps';
-import { appBecomes } from './system/app-state';
-import { biometricPrompt, keystore } from './system/keystore';
-import { showsIn } from './system/screen-capture';
+import { phone } from '../support/phone';
+import { signedInWithBiometrics } from '../support/steps';
+import { appBecomes } from '../system/app-state';
+import { biometricPrompt, keystore } from '../system/keystore';
+import { showsIn } from '../system/screen-capture';
 
 const NUMBER = /^\d{4} \d{4} \d{4} \d{4}$/;
 const SHIELDED = { screenshots: false, appSwitcher: false };

@@ -1,7 +1,7 @@
 import { Share } from 'react-native';
-import { outside } from './support/outside';
-import { phone } from './support/phone';
-import { reviewSend, signedIn } from './support/steps';
+import { outside } from '../support/outside';
+import { phone } from '../support/phone';
+import { reviewSend, signedIn } from '../support/steps';
 
 test.each([
   ['U.S.', 'Routing number', '990000013'],

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
-import { outside } from './support/outside';
-import { phone } from './support/phone';
-import { reachDocumentStep, signInByCode } from './support/steps';
-import { appBecomes } from './system/app-state';
-import { camera } from './system/camera';
+import { outside } from '../support/outside';
+import { phone } from '../support/phone';
+import { reachDocumentStep, signInByCode } from '../support/steps';
+import { appBecomes } from '../system/app-state';
+import { camera } from '../system/camera';
 
 async function openCamera() {
   await phone.open();

@@ -1,10 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { outside } from './support/outside';
-import { phone } from './support/phone';
-import { signedIn } from './support/steps';
-import { appBecomes } from './system/app-state';
-import { notifications, tapPush } from './system/notifications';
+import { outside } from '../support/outside';
+import { phone } from '../support/phone';
+import { signedIn } from '../support/steps';
+import { appBecomes } from '../system/app-state';
+import { notifications, tapPush } from '../system/notifications';
 
 const TURN_ON = 'Turn on notifications';
 const TRANSACTION = 'Amount in USD';

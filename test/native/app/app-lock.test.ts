@@ -1,7 +1,7 @@
-import { phone } from './support/phone';
-import { signedIn } from './support/steps';
-import { appBecomes } from './system/app-state';
-import { biometricPrompt, changeEnrolment, keystore } from './system/keystore';
+import { phone } from '../support/phone';
+import { signedIn } from '../support/steps';
+import { appBecomes } from '../system/app-state';
+import { biometricPrompt, changeEnrolment, keystore } from '../system/keystore';
 
 const SWITCH = 'Lock the app';
 const LOCKED = 'Family Account is locked';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { phone } from './support/phone';
-import { signedIn, signInByCode } from './support/steps';
-import { keystore } from './system/keystore';
+import { phone } from '../support/phone';
+import { signedIn, signInByCode } from '../support/steps';
+import { keystore } from '../system/keystore';
 
 const BALANCE = /^\$500\.00$/;
 
