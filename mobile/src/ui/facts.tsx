@@ -33,12 +33,14 @@ export function LargeFact({
   control?: ReactNode;
 }) {
   const enlarged = useEnlarged();
+  // A number too long for its line should break between its groups.
+  const shown = enlarged ? value.replaceAll('\u00A0', ' ') : value;
   return (
     <View style={styles.large}>
       <View accessible style={enlarged ? styles.wholeLine : styles.fill}>
         <Caption>{label}</Caption>
         <Text kind={enlarged ? 'strong' : 'heading'} selectable>
-          {value}
+          {shown}
         </Text>
       </View>
       {control}

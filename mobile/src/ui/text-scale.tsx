@@ -9,7 +9,7 @@ const TextScale = createContext(1);
 // React Native Web always says 1, whatever font size the reader has chosen in their browser.
 const readScale = () =>
   Platform.OS === 'web'
-    ? parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_BROWSER_FONT_SIZE
+    ? parseInt(getComputedStyle(document.documentElement).fontSize, 10) / USUAL_BROWSER_FONT_SIZE
     : PixelRatio.getFontScale();
 
 function watchScale(onChange: () => void) {
