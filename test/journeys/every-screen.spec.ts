@@ -19,7 +19,8 @@ test('every screen of the app is on a tour', async () => {
   expect([...toured, ...onlyRedirects].toSorted()).toEqual(screens.toSorted());
 });
 
-for (const [name, { screens, walk, withSampleFamily = false }] of Object.entries(tours)) {
+for (const [name, tour] of Object.entries(tours)) {
+  const { screens, withSampleFamily = false } = tour;
   test.describe(name, () => {
     test.use({ withSampleFamily });
 
@@ -42,7 +43,7 @@ for (const [name, { screens, walk, withSampleFamily = false }] of Object.entries
         await look(path);
       }
 
-      await walk({ phone, world, outside, look, visit });
+      await tour.walk({ phone, world, outside, look, visit });
       expect(screens.filter((screen) => !paths.some((path) => shows(screen, path)))).toEqual([]);
     });
   });
