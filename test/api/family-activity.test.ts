@@ -51,9 +51,9 @@ test.each([
 });
 
 test("a search for a member's name finds what they spent, for those who see it", async () => {
-  const { maria, nanay } = await family();
-  await nanay.buy(7_00);
-  await maria.buy(9_00);
-  expect(await movements(maria, '?search=nanay')).toEqual([['card', -7_00]]);
-  expect(await movements(nanay, '?search=maria')).toEqual([]);
+  const { maria: owner, nanay: mother } = await family();
+  await mother.buy(7_00);
+  await owner.buy(9_00);
+  expect(await movements(owner, '?search=nanay')).toEqual([['card', -7_00]]);
+  expect(await movements(mother, '?search=maria')).toEqual([]);
 });
