@@ -1,18 +1,43 @@
 import { once } from 'node:events';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
 import { gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { expo } from './expo';
 
 // Exports the production app for iOS, Android and the web into mobile/dist. The source maps list
 // every module in each bundle, which is how a test shows that no stand-in is among them.
-const exporting = expo('mobile', ['export', '--source-maps', 'external', ...process.argv.slice(2)]);
-const [code] = await once(exporting, 'exit');
-if (code !== 0) process.exit(1);
+
+const { values: flags } = parseArgs({
+  options: { 'web-only': { type: 'boolean' }, 'no-bytecode': { type: 'boolean' } },
+});
+
+async function exportTo(folder: string, args: string[], env = {}): Promise<boolean> {
+  const [code] = await once(
+    expo(
+      'mobile',
+      ['export', '--source-maps', 'external', '--output-dir', `dist/${folder}`, ...args],
+      { env },
+    ),
+    'exit',
+  );
+  return code === 0;
+}
+
+// Expo calls this experimental, and it takes a minute a platform. So it is for the web alone, where
+// the bundle is downloaded and where the journeys try it.
+const treeShaking = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
+const unfinished = flags['no-bytecode'] ? ['--no-bytecode', '--no-minify'] : [];
+
+const exported = await Promise.all([
+  exportTo('web', ['-p', 'web'], treeShaking),
+  flags['web-only'] ?? exportTo('phones', ['-p', 'ios', '-p', 'android', ...unfinished]),
+]);
+if (exported.includes(false)) process.exit(1);
 
 // So that the web app starts without a network. It keeps the shell only, never a reply of the API.
-const dist = fileURLToPath(new URL('../mobile/dist', import.meta.url));
+const dist = fileURLToPath(new URL('../mobile/dist/web', import.meta.url));
 await generateSW({
   swDest: `${dist}/service-worker.js`,
   globDirectory: dist,

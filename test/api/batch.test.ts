@@ -45,3 +45,9 @@ test('a batch of none, or of more than twenty, is refused', async () => {
     ),
   ).toBe(413);
 });
+
+test('a batch gives no file', async () => {
+  const maria = await person();
+  const path = `/v1/accounts/${maria.accountId}/statements/2027`;
+  expect(await batch(maria, [{ path }])).toEqual([404]);
+});

@@ -3,7 +3,10 @@ import { expect, test } from 'vitest';
 
 /** Every module in a platform's bundles, by its path from the repository's root. */
 async function modulesOf(platform) {
-  const folder = new URL(`../../mobile/dist/_expo/static/js/${platform}/`, import.meta.url);
+  const folder = new URL(
+    `../../mobile/dist/${platform === 'web' ? 'web' : 'phones'}/_expo/static/js/${platform}/`,
+    import.meta.url,
+  );
   const maps = (await readdir(folder)).filter((file) => file.endsWith('.map'));
   const read = await Promise.all(maps.map((file) => readFile(new URL(file, folder), 'utf8')));
   return read.flatMap((map) => JSON.parse(map).sources);

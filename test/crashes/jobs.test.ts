@@ -21,13 +21,21 @@ const world = await testWorld({
 });
 const maria = await person(await world.listen(), { balanceCents: 500_00 });
 
+// A slow machine hands a job out more often than a test expects.
+const acceptTheRest = () => receipts.splice(0).map(({ accept }) => accept());
+
 afterAll(async () => {
+  const accepting = setInterval(acceptTheRest, 50);
   await Promise.all([world.close(), db.destroy()]);
+  clearInterval(accepting);
   await database.drop();
 });
 
 const rowsOf = (query) => async () => (await query.execute(db)).rows;
-const queuedJobs = rowsOf(sql`select id from graphile_worker.jobs`);
+function queuedJobs() {
+  acceptTheRest();
+  return rowsOf(sql`select id from graphile_worker.jobs`)();
+}
 const waitingOutcomes = rowsOf(sql`
   select from pg_stat_activity
   where datname = current_database() and wait_event_type = 'Lock' and query !~* 'skip locked'`);

@@ -15,13 +15,20 @@ function mayTimeOut() {
   if (Math.random() < 0.1) throw new DOMException('The partner did not answer', 'TimeoutError');
 }
 
+/** A cut connection explains many errors, but not a broken constraint or a deadlock. */
+function dieOfAnyRace(line) {
+  if (!/"code":"(23\d{3}|40P01)"/.test(line)) return;
+  console.error(line);
+  process.exit(1);
+}
+
 process.once('disconnect', () => process.exit());
 process.send('loaded');
 await once(process, 'message');
 
 const world = await createWorld({
   databaseUrl,
-  log: createLog('fatal'),
+  log: createLog('warn', { write: dieOfAnyRace }),
   time: () => START + (Date.now() - Number(startedAt)) * PACE,
   settings: { jobTimeLimitMs: 5_000 },
   paymentsLine: (partner) => ({

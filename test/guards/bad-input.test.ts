@@ -82,7 +82,13 @@ test.each(rows.filter(({ route }) => route.fields.length > 0))(
       });
     const unsent = Object.fromEntries(route.fields.map((name) => [name, 'a']));
     for (const [index, place] of placesIn({ ...unsent, ...input }).entries())
-      await fc.assert(isRefusedOrCleaned(place), { seed: seed + index, numRuns: RUNS });
+      await fc.assert(isRefusedOrCleaned(place), {
+        seed: seed + index,
+        numRuns: RUNS,
+        examples: [
+          [JSON.stringify(`\uDC00${typeof place.good === 'string' ? place.good : ''}\0\uD800`)],
+        ],
+      });
   },
 );
 

@@ -1,7 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Client } from 'pg';
+import { keepAlive } from './database';
 
 // Carries short messages from a commit to every server process, by PostgreSQL's NOTIFY.
 
@@ -31,7 +32,7 @@ export async function subscribe(url: string, subscriber: Subscriber, log: Fastif
   let client: Client;
 
   async function connect() {
-    client = new Client({ connectionString: url, keepAlive: true });
+    client = new Client({ connectionString: url, ...keepAlive });
     client.on('error', (error) => log.warn({ err: error }, 'Lost the change channel'));
     client.on('notification', ({ payload = '' }) => subscriber.onMessage(payload));
     await client.connect();

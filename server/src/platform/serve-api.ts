@@ -22,8 +22,10 @@ export function serveApi<RequestContext extends Context>(
     clientInterceptors: [
       (call) => {
         const { request } = call.context;
-        if (request.routeOptions.url !== BATCH_PATH)
-          request.contractPath = call.procedure['~orpc'].route.path;
+        const { path, outputStructure } = call.procedure['~orpc'].route;
+        if (request.routeOptions.url !== BATCH_PATH) request.contractPath = path;
+        // A file has no place in a batch's JSON.
+        else if (outputStructure === 'detailed') refuse('not_found');
         return call.next();
       },
     ],

@@ -6,7 +6,7 @@ import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
-const root = fileURLToPath(new URL('../../../mobile/dist/', import.meta.url));
+const root = fileURLToPath(new URL('../../../mobile/dist/web/', import.meta.url));
 
 const notTheApps = /^\/(v1|dev|webhooks|metrics|\.well-known|_expo|assets)(\/|\?|$)/;
 
@@ -49,7 +49,7 @@ export async function serveWebApp(http: FastifyInstance): Promise<void> {
     wildcard: false,
     index: false,
     preCompressed: true,
-    globIgnore: ['**/*.{map,hbc,br,gz}', 'metadata.json'],
+    globIgnore: ['**/*.{map,gz}', 'metadata.json'],
     cacheControl: false,
     // The name of each file in these folders holds a hash of it.
     setHeaders: (response, path) =>

@@ -82,6 +82,7 @@ export function createAuthorizer(services: Services) {
       function answer(decision: Decision | null) {
         clearTimeout(deadline);
         waiting.answered = true;
+        queue.delete(waiting);
         resolve(decision);
       }
       enqueue(waiting);

@@ -15,15 +15,16 @@ const stillCosts = sql<number>`(
   where moved.ref_id = cases.ref_id and posting_id is not null
 )::bigint - (select sum(credit_cents) from cases as other where other.ref_id = cases.ref_id)::bigint`;
 
-/** Nothing for a transfer that is open, since it may yet be refunded. The account must be locked. */
+/** Nothing for a refund, or for what may yet be refunded. The account must be locked. */
 export async function mostCreditCents(tx: Tx, caseId: string): Promise<number> {
-  const { amountCents, cents, dueAt } = await tx
+  const { amountCents, cents, dueAt, state, type } = await tx
     .selectFrom('cases')
-    .leftJoin('transfers', 'transfers.id', 'refId')
-    .select(['amountCents', 'dueAt', stillCosts.as('cents')])
+    .leftJoin('transfers', 'transfers.id', 'cases.refId')
+    .leftJoin('transactions', 'transactions.id', 'transactionId')
+    .select(['cases.amountCents', 'dueAt', 'transactions.state', 'type', stillCosts.as('cents')])
     .where('cases.id', '=', caseId)
     .executeTakeFirstOrThrow();
-  if (dueAt) return 0;
+  if (dueAt || state === 'pending' || type === 'reversal') return 0;
   return amountCents !== null && amountCents < 0 ? Math.max(cents, 0) : MOST_GOODWILL_CENTS;
 }
 

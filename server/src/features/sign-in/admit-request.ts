@@ -4,7 +4,11 @@ import { authenticate } from './sessions';
 
 export interface Credentials extends Caller {
   authorization: string | undefined;
+  /** The same for every call of one batch, which then share one look at the session. */
+  request?: object;
 }
+
+const lookUps = new WeakMap<object, Promise<Actor | undefined>>();
 
 /** Without a session, a request counts against the address that it came from. */
 export const admitAnyone = ({ meter, settings }: Services, { ip }: Caller) =>
@@ -13,7 +17,9 @@ export const admitAnyone = ({ meter, settings }: Services, { ip }: Caller) =>
 /** With one it counts against the person, so that nobody on their network can shut them out. */
 export async function admitUser(services: Services, credentials: Credentials): Promise<Actor> {
   const [, token] = /^Bearer (.+)$/i.exec(credentials.authorization ?? '') ?? [];
-  const actor = token && (await authenticate(services, token));
+  const { request = {} } = credentials;
+  if (token && !lookUps.has(request)) lookUps.set(request, authenticate(services, token));
+  const actor = await lookUps.get(request);
   if (!actor) {
     await admitAnyone(services, credentials);
     refuse('session_expired');
