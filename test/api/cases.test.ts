@@ -20,10 +20,10 @@ const casesOf = async (who) => (await who.get('/v1/cases')).items;
 async function oneOfEach() {
   const maria = await person({ balanceCents: 500_00 });
   await maria.send({ sourceCents: 100_00 });
-  await maria.buy(20_00);
+  const { purchaseId } = await maria.buy(20_00);
   await maria.receive({ rail: 'ach', amountMinor: 70_00, state: 'held' });
   const [held, purchase, send, fee, deposit] = await maria.activity();
-  return { maria, held, purchase, send, fee, deposit };
+  return { maria, purchaseId, held, purchase, send, fee, deposit };
 }
 
 test('a case shows what was reported, its deadline, and then its answer', async () => {
@@ -102,9 +102,11 @@ test("asking to stop someone else's transfer cancels it only for the owner, as C
 });
 
 test('three reports at once are one case, and three answers at once credit it once', async () => {
-  const { maria, purchase } = await oneOfEach();
+  const { maria, purchase, purchaseId } = await oneOfEach();
   expect(tally(await atOnce(3, () => report(maria, 'not_mine', purchase)))).toEqual({ ok: 3 });
   const [opened] = await casesOf(maria);
+  expect(outcome(await answer(opened, 20_00))).toBe('credit_too_large');
+  await maria.post('/dev/purchases/change', { purchaseId, act: 'clear' });
   expect(tally(await atOnce(3, () => answer(opened, 20_00)))).toEqual({ ok: 1, case_answered: 2 });
 
   expect(await casesOf(maria)).toMatchObject([{ state: 'answered', creditCents: 20_00 }]);

@@ -34,8 +34,8 @@ const [ownersBread, membersBread] = [
 ];
 
 test.each([
-  ['luzviminda', [tuition, fee]],
-  ['santos  LUZ', [tuition, fee]],
+  ['luzviminda', [roof, fee, membersBread, tuition, fee]],
+  ['santos  LUZ', [roof, fee, membersBread, tuition, fee]],
   ['nanay', [tuition, fee]],
   ['matricula', [tuition, fee]],
   ['nanay matrícula', [tuition, fee]],

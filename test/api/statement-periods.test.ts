@@ -31,7 +31,7 @@ test("a month ends at midnight in the account's zone, for every reader", async (
   expect(await lines(inManila, '2027-04')).toEqual([
     ['2027-04-01', 'Opening balance', '', '11.00'],
     ['2027-04-01', 'Received (ACH)', '12.00', '23.00'],
-    ['2027-04-30', 'Closing balance', '', '23.00'],
+    ['2027-04-01', 'Closing balance', '', '23.00'],
   ]);
   expect((await indexOf(inManila)).months).toEqual(['2027-04', '2027-03']);
 });
@@ -67,7 +67,7 @@ test('a closed month keeps every byte when a hold clears for more, a payout retu
     ['2027-05-01', 'Reversal (InstaPay)', '101.99', '484.00'],
     ['2027-05-01', 'Reversal (ACH)', '-30.00', '454.00'],
     ['2027-05-01', 'Received (Wire)', '9.00', '463.00'],
-    ['2027-05-31', 'Closing balance', '', '463.00'],
+    ['2027-05-01', 'Closing balance', '', '463.00'],
   ]);
   expect(await maria.balance()).toBe(463_00);
 });

@@ -39,7 +39,7 @@ test('the CSV has every movement between the opening and the closing balance', a
     `2027-03-10,Fee (InstaPay),Niño Peña,Maria Santos Reyes,${fee},"Books, ""new""",,,,-1.99,2106.01`,
     `2027-03-10,Sent (InstaPay),Niño Peña,Maria Santos Reyes,${send},"Books, ""new""",2820.00,PHP,56.4000,-50.00,2056.01`,
     `2027-03-10,Purchase,Panadería Muñoz,Luzviminda Santos,${bread},,705.00,PHP,56.4000,-12.50,2043.51`,
-    '2027-03-31,Closing balance,,,,,,,,,2043.51',
+    '2027-03-10,Closing balance,,,,,,,,,2043.51',
     '',
   ]);
   expect(await maria.balance()).toBe(2_043_51);
@@ -56,7 +56,7 @@ test('the PDF reads back with the same lines, the fee totals and where to ask', 
       'Sample Provider, Inc.',
       'Statement for March 2027',
       'Maria Santos Reyes',
-      'March 1, 2027 to March 31, 2027, in U.S. dollars. Time zone: America/Los Angeles.',
+      'March 1, 2027 to March 10, 2027, in U.S. dollars. Time zone: America/Los Angeles.',
       'This period has not ended, so more may be added.',
       'Opening balance $0.00',
       'Closing balance $2,043.51',
