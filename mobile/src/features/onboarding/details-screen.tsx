@@ -4,13 +4,13 @@ import {
   personalDetails,
   type PersonalDetails,
 } from '@family/core';
-import { lightFormat } from 'date-fns/lightFormat';
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BirthDateField } from '../../ui/birth-date-field';
 import { Button } from '../../ui/button';
 import { FormCountry, FormText, useCheckedForm } from '../../ui/form';
+import { today } from '../../ui/format';
 import { Heading } from '../../ui/text';
 import { useMe } from '../account/me';
 import { useSignOut } from '../account/use-sign-out';
@@ -130,8 +130,7 @@ function useDetailsForm() {
   });
 
   function onValid(details: PersonalDetails) {
-    const today = lightFormat(new Date(), 'yyyy-MM-dd');
-    const problems = eligibilityProblems(details, { today, unsupportedCountries });
+    const problems = eligibilityProblems(details, { today: today(), unsupportedCountries });
     const failing = (['dob', 'country'] as const).filter((name) => problems[name]);
     for (const name of failing)
       form.setError(name, { message: problems[name] }, { shouldFocus: true });

@@ -63,7 +63,8 @@ export function createAuthorizer(services: Services) {
       );
       for (const [place, answer] of answers.entries())
         if (answer !== 'busy') batch[place]?.answer(answer);
-      if (answers.includes('busy')) setTimeout(enqueue, BUSY_RETRY_MS, ...batch);
+      const busy = batch.filter(({ answered }) => !answered);
+      if (busy.length > 0) setTimeout(enqueue, BUSY_RETRY_MS, ...busy);
     } catch (error) {
       if (batch.length > 1) {
         // Halving finds the one bad request, and lets the rest through.

@@ -5,8 +5,7 @@ import { forEachDue } from '../../platform/due-work';
 import type { Accounts, DeletionRequests } from '../../platform/tables';
 import type { Services } from '../../services';
 import { notify } from '../notifications/notify';
-import { ownAccountOf } from './deletion-status';
-import { erase } from './erase';
+import { erase, ownAccount } from './erase';
 import { purge } from './purge';
 import { lockEverythingOf } from './withdraw-from-everything';
 
@@ -16,7 +15,7 @@ const FAREWELL_SECONDS = 60;
 
 type Request = Selectable<DeletionRequests>;
 type Next = Updateable<DeletionRequests>;
-type Account = Selectable<Accounts>;
+type Account = Pick<Selectable<Accounts>, 'id' | 'balanceCents' | 'status'>;
 
 const read = (tx: Tx, id: string) =>
   tx.selectFrom('deletionRequests').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
@@ -27,7 +26,9 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
 
   async function step(tx: Tx, request: Request, now: Date): Promise<Next> {
     const { state, userId } = request;
-    const account = await ownAccountOf(tx, userId, now);
+    const account = await ownAccount(tx, userId)
+      .select(['balanceCents', 'status'])
+      .executeTakeFirst();
     if (state !== 'done' && account && !(await isSettled(tx, account)))
       return wait(tx, request, account, now);
     if (state === 'requested') return close(tx, request, now);

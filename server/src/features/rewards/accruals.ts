@@ -58,7 +58,7 @@ export const accrue = (db: Database, day: string) =>
 export async function accrualsToCome(db: Database, accountId: string, now: Date) {
   const accruals = [];
   let { day } = await readCalendar(db);
-  for (; day && endOf(day) <= now; day = endOf(day).toISOString().slice(0, 10)) {
+  for (; day && endOf(day) <= now; day = plusDays(day, 1)) {
     accruals.push(...(await accrualsOn(day, sql`id = ${accountId}`).execute(db)).rows);
   }
   return accruals;

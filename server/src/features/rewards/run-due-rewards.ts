@@ -1,3 +1,4 @@
+import { plusMonths } from '@family/core';
 import { addHours } from 'date-fns';
 import { sql } from 'kysely';
 import type { Services } from '../../services';
@@ -29,7 +30,7 @@ export async function runDueRewards(services: Services, now: Date): Promise<void
 }
 
 async function payMonthBefore({ db, clock }: Services, first: string): Promise<void> {
-  const month = addHours(new Date(first), -1).toISOString().slice(0, 7);
+  const month = plusMonths(first.slice(0, 7), -1);
   const earnsFrom = addHours(new Date(first), PAID_AFTER_HOURS);
 
   /** Pays the next accounts after `cursor`, and returns the last of them. */
