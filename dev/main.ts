@@ -1,4 +1,4 @@
-import { smtpMail } from '@family/server';
+import { smtpMail, type Mail } from '@family/server';
 import { networkInterfaces, userInfo } from 'node:os';
 import { parseArgs } from 'node:util';
 import { pino } from 'pino';
@@ -29,13 +29,17 @@ await ensureDatabase(databaseUrl).catch((error: unknown) =>
 );
 await seedSampleFamily(databaseUrl);
 
+const log = pino(pretty({ ignore: 'pid,hostname', sync: true }));
 const world = await createWorld({
   databaseUrl,
-  log: pino(pretty({ ignore: 'pid,hostname', sync: true })),
+  // Without a line per request, which would bury the sign-in codes.
+  log: log.child({}, { level: 'warn' }),
   settings: { appUrl },
-  mail: SMTP_URL
-    ? smtpMail({ url: SMTP_URL, from: 'no-reply@sample-provider.example' })
-    : undefined,
+  ports: ({ mail }) => ({
+    mail: SMTP_URL
+      ? smtpMail({ url: SMTP_URL, from: 'no-reply@sample-provider.example' })
+      : logged(mail),
+  }),
 });
 serveDevRoutes(world);
 if (!flags['server-only']) await serveSandbox(world.http, appUrl);
@@ -54,6 +58,15 @@ console.log(`\n  ${flags['server-only'] ? 'The API is at' : 'Open the sandbox at
 if (flags.lan && !flags['server-only']) {
   console.log(`${renderUnicodeCompact(appUrl)}\n  Scan this to open the app in a phone's browser.`);
   console.log(`  Expo Go or a development build opens exp://${host}:${port + 1}\n`);
+}
+
+function logged(mail: Mail): Mail {
+  return {
+    async send(message) {
+      await mail.send(message);
+      log.info(`Mail to ${message.to}: ${message.subject}`);
+    },
+  };
 }
 
 function startBundler() {

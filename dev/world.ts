@@ -2,8 +2,7 @@ import {
   createScheduler,
   createServer,
   defaultSettings,
-  type Mail,
-  type Payments,
+  type Ports,
   type Settings,
 } from '@family/server';
 import { createRouterClient } from '@orpc/server';
@@ -49,9 +48,8 @@ interface WorldOptions {
   stoppedAt?: Date;
   /** Milliseconds since 1970, for a clock that runs at another pace than the real one. */
   time?: () => number;
-  mail?: Mail;
-  /** Comes between the server and the payments stand-in, as a network does. */
-  paymentsLine?: (partner: Payments) => Payments;
+  /** Gives ports to use instead of the stand-ins, or in front of them as a network is. */
+  ports?: (standIns: Ports) => Partial<Ports>;
 }
 
 /** The real server, with stand-ins for all that is outside it. */
@@ -61,8 +59,7 @@ export async function createWorld({
   settings,
   stoppedAt,
   time = () => stoppedAt?.getTime() ?? Date.now(),
-  mail,
-  paymentsLine = (partner) => partner,
+  ports,
 }: WorldOptions) {
   const store = await openStore(databaseUrl, log);
   const clock = await movableClock(store, time);
@@ -72,19 +69,19 @@ export async function createWorld({
     .executeTakeFirstOrThrow();
   const outside = { store, clock, behaviour: { ...normalBehaviour, ...saved.behaviour } };
 
+  const standIns: Ports = {
+    clock,
+    mail: mailStandIn(outside),
+    payments: paymentsStandIn(outside),
+    push: pushStandIn(outside),
+    rates: ratesStandIn(outside),
+    verification: verificationStandIn(outside),
+  };
   const { http, router, services, scheduler } = await createServer({
     databaseUrl,
-    // Without a line per request, which would bury the sign-in codes.
-    log: log.child({}, { level: log.isLevelEnabled('warn') ? 'warn' : log.level }),
+    log,
     settings: { ...sampleSettings, ...settings },
-    ports: {
-      clock,
-      mail: mail ?? mailStandIn(outside, log),
-      payments: paymentsLine(paymentsStandIn(outside)),
-      push: pushStandIn(outside),
-      rates: ratesStandIn(outside),
-      verification: verificationStandIn(outside),
-    },
+    ports: { ...standIns, ...ports?.(standIns) },
   });
 
   const postWebhook: PostWebhook = async (source, { headers, body }) => {

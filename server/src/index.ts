@@ -29,4 +29,4 @@ export { readEnvironment, settingNames } from './production/environment';
 export { operatorProgram } from './production/operator-program';
 export { serveWebApp } from './production/serve-web-app';
 export { databaseUrlOf } from './production/surroundings';
-export { defaultSettings, type Settings } from './services';
+export { defaultSettings, type Ports, type Settings } from './services';

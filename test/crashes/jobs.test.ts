@@ -14,10 +14,12 @@ const world = await testWorld({
   databaseUrl: database.url,
   stoppedAt: new Date('2027-03-10T12:00:00Z'),
   settings: { jobTimeLimitMs: 3_000 },
-  mail: {
-    send: async ({ attachment }) =>
-      attachment && new Promise((accept, refuse) => receipts.push({ accept, refuse })),
-  },
+  ports: () => ({
+    mail: {
+      send: async ({ attachment }) =>
+        attachment && new Promise((accept, refuse) => receipts.push({ accept, refuse })),
+    },
+  }),
 });
 const maria = await person(await world.listen(), { balanceCents: 500_00 });
 

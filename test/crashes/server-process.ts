@@ -31,13 +31,15 @@ const world = await createWorld({
   log: createLog('warn', { write: dieOfAnyRace }),
   time: () => START + (Date.now() - Number(startedAt)) * PACE,
   settings: { jobTimeLimitMs: 5_000 },
-  paymentsLine: (partner) => ({
-    ...partner,
-    async createPayout(...request) {
-      mayTimeOut();
-      const status = await partner.createPayout(...request);
-      mayTimeOut();
-      return status;
+  ports: ({ payments }) => ({
+    payments: {
+      ...payments,
+      async createPayout(...request) {
+        mayTimeOut();
+        const status = await payments.createPayout(...request);
+        mayTimeOut();
+        return status;
+      },
     },
   }),
 });

@@ -1,15 +1,13 @@
 import { sampleIdentity } from '@family/dev';
-import { createLog, createServer } from '@family/server';
+import { createLog } from '@family/server';
 import { expect, onTestFinished, test } from 'vitest';
-import { startApi } from '../support/api-test';
 import { caller, gcash } from '../support/callers';
 import { openSocket } from '../support/live-socket';
 import { jobsTried } from '../support/notices';
 import { NEW_PIN } from '../support/security';
 import { latestCode } from '../support/signing-in';
+import { testWorld, throwawayDatabase } from '../support/test-world';
 import { indiscreet } from './support/indiscreet-port';
-
-const { world, url: devUrl, databaseUrl, anyone } = await startApi();
 
 const email = 'zenaida@example.com';
 const identity = {
@@ -22,30 +20,30 @@ const identity = {
 const { pin, dob, documentNumber, phone, taxId } = identity;
 const confirmation = { pin };
 
-/** A second server on the same stand-ins, which logs as production does. */
+/** A server that logs as production does. It is the only one, so every job fails on it. */
 async function loggingServer(lines) {
-  const { clock, rates, mail, payments, push, verification, settings } = world.services;
-  const { http, scheduler } = await createServer({
-    databaseUrl,
-    settings,
+  const database = await throwawayDatabase();
+  const world = await testWorld({
+    databaseUrl: database.url,
+    stoppedAt: new Date('2027-03-10T12:00:00Z'),
+    settings: {},
     log: createLog('info', { write: (line) => lines.push(line) }),
-    ports: {
-      clock,
-      rates,
+    ports: ({ mail, payments, push, verification }) => ({
       mail: indiscreet(mail),
       payments: indiscreet(payments),
       push: indiscreet(push),
       verification: indiscreet(verification),
-    },
+    }),
   });
-  onTestFinished(() => http.close());
+  onTestFinished(() => world.close().then(database.drop));
   async function timePasses() {
     for (let turn = 0; turn < 4; turn += 1) {
       await world.outside.clock.moveBy(61_000);
-      await scheduler.runDue();
+      await world.runDue();
     }
+    await jobsTried(world);
   }
-  return { url: await http.listen({ host: '127.0.0.1', port: 0 }), timePasses };
+  return { url: await world.listen(), timePasses };
 }
 
 /** Tries again while a partner is unavailable, as a person would. */
@@ -61,14 +59,14 @@ test('no log line holds a secret or a personal detail, from signing up to leavin
   const lines = [];
   const { url, timePasses } = await loggingServer(lines);
   await insisting(caller(url))('POST', '/v1/sign-in/codes', { email });
-  const code = await latestCode(devUrl, email);
+  const code = await latestCode(url, email);
   const { token, userId } = await caller(url).post('/v1/sessions', { email, code });
   const call = insisting(caller(url, token));
 
   await call('PUT', '/v1/sessions/current/push-token', { pushToken: 'ExponentPushToken[zq]' });
   const [{ id: accountId }] = (await call('POST', '/v1/identity', identity)).accounts;
-  await anyone.post('/dev/identity', { userId });
-  await anyone.post('/dev/deposits', { accountId, rail: 'ach', amountMinor: 90_00 });
+  await caller(url).post('/dev/identity', { userId });
+  await caller(url).post('/dev/deposits', { accountId, rail: 'ach', amountMinor: 90_00 });
   const card = await call('POST', `/v1/accounts/${accountId}/cards`, { confirmation });
   await call('POST', `/v1/accounts/${accountId}/receiving-details`, { rail: 'sepa' });
   const { id: recipientId } = await call('POST', '/v1/recipients', gcash);
@@ -87,10 +85,9 @@ test('no log line holds a secret or a personal detail, from signing up to leavin
   const closing = await call('POST', '/v1/me/deletion/quotes', { recipientId });
   await call('POST', '/v1/me/deletion', { quoteId: closing.id, confirmation });
   await call('POST', '/v1/me/pin-reset/codes');
-  const resetCode = await latestCode(devUrl, email);
+  const resetCode = await latestCode(url, email);
   await call('POST', '/v1/me/pin-reset', { code: resetCode, dob, documentNumber, newPin: NEW_PIN });
   await timePasses();
-  await jobsTried(world);
 
   // Ids and times are left out, since their digits could spell a PIN by chance.
   const logged = lines.join('').replace(/[\da-f-]{36}|"(time|pid|hostname)":[^,]+/g, '');

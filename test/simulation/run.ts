@@ -47,8 +47,10 @@ export async function startRun(seed, databaseUrl) {
     stoppedAt: START,
     // No real time limit may decide anything, however busy the machine.
     settings: { partnerTimeLimitMs: 60_000, authorizationDeadlineMs: 60_000 },
-    mail: { send: async () => {} },
-    paymentsLine: (partner) => payoutLine(run, partner),
+    ports: ({ payments }) => ({
+      mail: { send: async () => {} },
+      payments: payoutLine(run, payments),
+    }),
   });
   // The run carries every event itself.
   await run.world.behave({ events: 'hold' });
