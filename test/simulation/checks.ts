@@ -31,10 +31,15 @@ export async function checkSettled(run) {
 
   const events = await db
     .selectFrom('partnerEvents')
-    .select('id')
+    .select(['id', 'attempts'])
     .where('id', 'like', 'payments:%')
     .execute();
   agree('The number of events taken', events.length, run.arrived.size);
+  agree(
+    'The events applied more than once',
+    events.filter(({ attempts }) => attempts > 1),
+    [],
+  );
 
   const transfers = await db.selectFrom('transfers').select(['id', 'state']).execute();
   agree('The number of transfers', transfers.length, run.sends.length);

@@ -5,7 +5,14 @@ import { closeAccount, finishClosing } from './acts/closing';
 import { changeLimit, invite, lookAtAccount, openAccount, removeMember } from './acts/family';
 import { decideDeposit, receive, reverseDeposit } from './acts/receiving';
 import { cancelSend, returnSend, send, sendSavings } from './acts/sending';
-import { clearUnasked, growHold, reopenPurchase, settleHold, swipe } from './acts/spending';
+import {
+  clearUnasked,
+  growHold,
+  reopenPurchase,
+  settleHold,
+  swipe,
+  swipeTogether,
+} from './acts/spending';
 import { checkSettled } from './checks';
 import { deliverOne } from './events';
 import { startRun } from './run';
@@ -15,7 +22,8 @@ const FAMILIES = 6;
 
 /** What happens next, by weight. */
 const acts = [
-  [280, swipe],
+  [220, swipe],
+  [20, swipeTogether],
   [240, settleHold],
   [15, growHold],
   [15, reopenPurchase],

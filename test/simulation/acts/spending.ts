@@ -6,10 +6,12 @@ import { amountFor, anyMember } from './people';
 
 // The card network. A purchase's `said` is its own record, which we learn only from its events.
 
-function atTheTill(run) {
-  const { chance, formerMembers } = run;
-  const member = (chance.percent(1) && formerMembers.at(-1)) || anyMember(run);
-  const cents = amountFor(run, member, { usualCents: 120_00 });
+function atTheTill(
+  run,
+  member = (run.chance.percent(1) && run.formerMembers.at(-1)) || anyMember(run),
+  cents = amountFor(run, member, { usualCents: 120_00 }),
+) {
+  const { chance } = run;
   const purchase = newPurchase(member);
   const facts = {
     purchaseId: chance.uuid(),
@@ -24,6 +26,42 @@ function atTheTill(run) {
 export function swipe(run) {
   const { purchase, cents } = atTheTill(run);
   return ask(run, purchase, cents, 'swipe');
+}
+
+/**
+ * Several purchases reach us at once, one of them twice. They are alike, so that the model knows
+ * how many are approved, whichever come first.
+ */
+export async function swipeTogether(run) {
+  const { chance } = run;
+  const member = anyMember(run);
+  const amountCents = Math.ceil(
+    amountFor(run, member, { usualCents: 120_00 }) / chance.between(1, 3),
+  );
+  const attempts = Array.from({ length: chance.between(2, 6) }, () => {
+    const { purchase } = atTheTill(run, member, amountCents);
+    return { purchase, request: { ...purchase.facts, requestId: chance.uuid(), amountCents } };
+  });
+
+  const repeated = chance.between(0, attempts.length - 1);
+  const answers = await Promise.all(
+    [...attempts, attempts[repeated]].map(({ request }) => answerTo(run, request)),
+  );
+  agree('The answer to a request made twice at once', answers.pop(), answers[repeated]);
+  if (new Set(answers).size > 1) run.faults.count('purchases raced for the last of the money');
+
+  const approvedFirst = attempts
+    .map((attempt, place) => ({ ...attempt, answer: answers[place] }))
+    .toSorted((a, b) => a.answer.localeCompare(b.answer));
+  for (const { purchase, request, answer } of approvedFirst) {
+    agree(
+      `One of several purchases of ${amountCents} cents`,
+      answer,
+      authorize(purchase, request, run.now()),
+    );
+    run.record(purchase.account, 'swipe together', answer);
+    reportAnswer(run, purchase, request, answer);
+  }
 }
 
 export function clearUnasked(run) {
@@ -62,28 +100,29 @@ export function reopenPurchase(run) {
   else report(run, purchase, { clearedCents: purchase.facts.merchantMinor });
 }
 
+async function answerTo({ world }, request) {
+  const answer = JSON.parse(await world.postWebhook('authorizations', sign(request)));
+  return answer?.approved ? 'approved' : String(answer?.reason);
+}
+
 async function ask(run, purchase, amountCents, operation) {
-  const { chance, world } = run;
+  const { chance } = run;
   const request = { ...purchase.facts, requestId: chance.uuid(), amountCents };
   const [asksAgain, answerLost] = [chance.percent(3), chance.percent(3)];
   if (asksAgain) run.faults.count('card request repeated');
   if (answerLost) run.faults.count('card answer lost');
 
   const verdict = authorize(purchase, request, run.now());
-  for (const webhook of asksAgain ? [sign(request), sign(request)] : [sign(request)]) {
-    const answer = JSON.parse(await world.postWebhook('authorizations', webhook));
-    agree(
-      `A purchase of ${amountCents} cents`,
-      answer?.approved ? 'approved' : answer?.reason,
-      verdict,
-    );
-  }
+  for (let asked = 0; asked < (asksAgain ? 2 : 1); asked += 1)
+    agree(`A purchase of ${amountCents} cents`, await answerTo(run, request), verdict);
   run.record(purchase.account, operation, verdict);
+  reportAnswer(run, purchase, request, answerLost ? 'network' : verdict);
+}
 
+function reportAnswer(run, purchase, { requestId, amountCents }, reason) {
   const { requestIds, heldCents } = purchase.said;
-  const reason = answerLost ? 'network' : verdict;
   report(run, purchase, {
-    requestIds: [...requestIds, request.requestId],
+    requestIds: [...requestIds, requestId],
     ...(reason === 'approved'
       ? { heldCents: heldCents + amountCents }
       : { declined: { reason, amountCents } }),
