@@ -6,6 +6,7 @@ export default defineConfig({
       '{core,server,mobile}/src/**/*.test.ts',
       'test/{api,build,crashes,guards,partners,production,simulation}/**/*.test.ts',
     ],
+    globalSetup: 'test/support/template-database.ts',
     isolate: false,
     // A test can take 30 of the 100 connections that PostgreSQL allows by default.
     maxWorkers: 3,

@@ -35,9 +35,12 @@ export async function ensureDatabase(url: string): Promise<void> {
   } catch (error) {
     if (!(error instanceof DatabaseError && error.code === NO_SUCH_DATABASE))
       throw new NoPostgres(error);
-    await administer(url, (name) => `create database ${name}`);
+    await createDatabase(url);
   }
 }
+
+export const createDatabase = (url: string, template = 'template1') =>
+  administer(url, (name) => `create database ${name} template ${escapeIdentifier(template)}`);
 
 export const dropDatabase = (url: string) =>
   administer(url, (name) => `drop database if exists ${name} with (force)`);

@@ -1,5 +1,5 @@
 export { findChromium } from './chromium';
-export { databaseUrlFor, dropDatabase, ensureDatabase } from './databases';
+export { createDatabase, databaseUrlFor, dropDatabase, ensureDatabase } from './databases';
 export { serveDevRoutes } from './dev-routes';
 export { approvedPerson, deposit, SAMPLE_PIN, sampleIdentity } from './people';
 export { seedSampleFamily } from './sample-family';

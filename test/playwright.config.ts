@@ -3,6 +3,7 @@ import { findChromium } from '@family/dev';
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
+  globalSetup: './support/template-database.ts',
   forbidOnly: true,
   fullyParallel: true,
   workers: Math.min(availableParallelism(), 3),

@@ -1,8 +1,8 @@
 import { readdir } from 'node:fs/promises';
-import { AxeBuilder } from '@axe-core/playwright';
+import { axeViolations } from './support/axe';
 import { expect, test } from './support/journey';
 import { layoutFaults } from './support/layout-faults';
-import { tours } from './support/tours';
+import { tours } from './tours';
 
 const onlyRedirects = ['+not-found', 'invitations/[id]'];
 
@@ -57,14 +57,12 @@ const shows = (screen, path) =>
 async function inspect(page, sight) {
   await setLanguage(page, 'es');
   expect.soft(await page.evaluate(layoutFaults), sight).toEqual([]);
-  expect.soft(await violations(axe(page)), `${sight}, light`).toEqual([]);
+  expect.soft(await axeViolations(page), `${sight}, light`).toEqual([]);
 
   // Only colours differ in the dark.
   await page.emulateMedia({ colorScheme: 'dark' });
   await painted(page);
-  expect
-    .soft(await violations(axe(page).withRules('color-contrast')), `${sight}, dark`)
-    .toEqual([]);
+  expect.soft(await axeViolations(page, ['color-contrast']), `${sight}, dark`).toEqual([]);
   await page.emulateMedia({ colorScheme: 'light' });
 
   await setFontSize(page, '200%');
@@ -72,14 +70,6 @@ async function inspect(page, sight) {
   await setFontSize(page, '100%');
   await setLanguage(page, 'en');
 }
-
-// The app has no frames, so axe need not open a second page to gather their results.
-const axe = (page) => new AxeBuilder({ page }).setLegacyMode();
-
-const violations = async (builder) =>
-  (await builder.analyze()).violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html}`),
-  );
 
 const painted = (page) =>
   page.evaluate(

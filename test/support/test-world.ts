@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  createDatabase,
   createWorld,
   databaseUrlFor,
   dropDatabase,
@@ -8,9 +9,11 @@ import {
 } from '@family/dev';
 import { pino } from 'pino';
 
-export async function throwawayDatabase() {
+/** A copy of the run's migrated database, if it has one and an `empty` one is not wanted. */
+export async function throwawayDatabase({ empty = false } = {}) {
   const url = databaseUrlFor(`family_test_${randomUUID().replaceAll('-', '')}`);
-  await ensureDatabase(url);
+  const template = process.env.TEST_TEMPLATE_DATABASE;
+  await (template && !empty ? createDatabase(url, template) : ensureDatabase(url));
   return { url, drop: () => dropDatabase(url) };
 }
 

@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { axeViolations } from './axe';
 
 /** A page, in the words of someone holding a phone. Screens further down the stack are ignored. */
 export function phoneOf(page) {
@@ -35,11 +35,6 @@ export function phoneOf(page) {
       await page.goto('/');
     },
 
-    async isAccessible() {
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(
-        violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-      ).toEqual([]);
-    },
+    isAccessible: async () => expect(await axeViolations(page)).toEqual([]),
   };
 }

@@ -1,0 +1,54 @@
+import { member, person } from '../../support/callers';
+import { invite, pesos } from '../../support/invitations';
+
+export const family = {
+  screens: ['family', 'members/[id]', 'members/invite', 'card', 'ask', 'invitation'],
+  async walk({ phone, world, look, visit }) {
+    const maria = await person(world.url, { balanceCents: 4_286_51 });
+    const kuya = await person(world.url);
+    const nanay = await member(world.url, maria, {
+      nickname: 'Nanay',
+      monthlyLimitCents: 400_00,
+      visibility: 'allowance',
+      simpleView: true,
+    });
+    await invite(maria, {
+      email: kuya.email,
+      nickname: 'Kuya',
+      canSend: true,
+      monthlyLimit: pesos(11_280_00),
+    });
+    await nanay.buy(150_00);
+    await nanay.buy(260_00, {
+      merchant: 'Town Pharmacy',
+      currency: 'PHP',
+      merchantMinor: 14_664_00,
+    });
+
+    await phone.openAs(maria);
+    await phone.tap(/^Town Pharmacy/);
+    await phone.sees('It was over the monthly limit');
+    await look('declined purchase');
+    await visit('/family', '3 of 5 members');
+    await phone.tap(/^Nanay/);
+    await phone.sees('Remove from account');
+    await look('member');
+    await visit('/members/invite', 'Their email');
+    await visit('/card', 'Freeze card');
+    await phone.tap('Show details');
+    await phone.type('PIN', maria.pin);
+    await phone.sees('Security code');
+    await look('card details');
+
+    await phone.openAs(nanay);
+    await phone.sees('Last purchase');
+    await look('simple view');
+    await phone.tap('My card');
+    await phone.sees('Monthly limit');
+    await look('card with a limit');
+    await visit('/ask', 'How much more');
+
+    await phone.openAs(kuya);
+    await visit('/invitation', 'Accept');
+  },
+};
