@@ -46,6 +46,7 @@ create table memberships (
 create unique index on memberships (user_id, account_id) where state = 'active';
 create index on memberships (account_id);
 create index on memberships (invited_email) where state = 'invited';
+create index on memberships (invitation_expires_at) where state = 'invited';
 create index on memberships (due_at) where due_at is not null;
 
 -- `month` is `YYYY-MM` in the member's time zone, so a limit resets with no work to do.

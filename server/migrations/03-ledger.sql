@@ -93,7 +93,7 @@ create index on transactions (account_id, label, occurred_at, seq);
 create index on transactions (account_id, abs(amount_cents), type, occurred_at, seq);
 create index on transactions (account_id, original_minor, type, occurred_at, seq) where original_minor is not null;
 
--- The names and notes in an account's transactions, each once, so that a search reads these few.
+-- The names and notes in an account's transactions, each once, for search.
 create table labels (
   account_id uuid not null,
   label bigint not null,
@@ -102,8 +102,12 @@ create table labels (
   words text not null,
   -- Searched only for the person whose rows they are.
   private_words text not null,
-  primary key (account_id, label) include (user_id, type, words, private_words)
+  primary key (account_id, label)
 );
+create extension if not exists pg_trgm;
+-- New labels wait in a list that every search reads whole, and that a purchase may have to empty.
+create index on labels using gin ((array[account_id, user_id]), (words || ' ' || private_words) gin_trgm_ops)
+  with (gin_pending_list_limit = 256);
 
 -- The one change allowed is the purge, which blanks the counterparty's name.
 create trigger posted_is_final before update on transactions for each row
