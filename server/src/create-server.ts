@@ -71,7 +71,7 @@ export async function createServer({ tls, ...options }: ServerOptions & { tls?: 
     ({ ip, headers }) => ({ services, ip, authorization: headers.authorization }),
     createUploadGate(services),
   );
-  await serveWebhooks(http, services);
+  await serveWebhooks(http, services, databaseUrl);
   await serveLive(http, services, databaseUrl);
 
   return { http, router, services, scheduler };

@@ -1,6 +1,6 @@
 import type { PostgresPool } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { DatabaseError, type Pool } from 'pg';
+import { DatabaseError, type Pool, type PoolClient } from 'pg';
 
 /** Lists of different lengths make different statements, and each connection keeps all that it is given. */
 const MOST_PREPARED = 1_000;
@@ -21,15 +21,17 @@ function forgetIfOutdated(error: unknown): never {
 }
 
 /** Has each connection parse and plan a statement once, which often costs more than running it. */
+export const runPrepared = (client: PoolClient, text: string, values: unknown[]) =>
+  // Without values it may be several statements, which cannot be prepared.
+  client
+    .query({ text, values, name: values.length > 0 ? nameOf(text) : undefined })
+    .catch(forgetIfOutdated);
+
 export const preparing = (pool: Pool): PostgresPool => ({
   end: () => pool.end(),
   async connect() {
     const client = await pool.connect();
-    const query = (text: string, values: unknown[]) =>
-      // Without values it may be several statements, which cannot be prepared.
-      client
-        .query({ text, values, name: values.length > 0 ? nameOf(text) : undefined })
-        .catch(forgetIfOutdated);
+    const query = (text: string, values: unknown[]) => runPrepared(client, text, values);
     return Object.assign(Object.create(null), { query, release: () => client.release() });
   },
 });

@@ -1,3 +1,4 @@
+import { openPipeline } from '../../platform/pipeline';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import type { Services } from '../../services';
 import { authorize } from './authorize';
@@ -22,7 +23,12 @@ interface Waiting {
  * server shares each commit among many and an idle one adds no wait. A request that is not decided
  * by its deadline resolves to null.
  */
-export function createAuthorizer(services: Services) {
+export function createAuthorizer({ clock, log, settings }: Services, databaseUrl: string) {
+  const deadlineMs = settings.authorizationDeadlineMs;
+  const pipeline = openPipeline(databaseUrl, log, {
+    connections: MOST_LANES,
+    timeLimitMs: deadlineMs,
+  });
   const queue = new Set<Waiting>();
   const cardsUnderWay = new Set<string>();
   let batches = 0;
@@ -58,7 +64,8 @@ export function createAuthorizer(services: Services) {
     if (batch.length === 0) return;
     try {
       const answers = await authorize(
-        services,
+        pipeline,
+        clock,
         batch.map(({ request }) => request),
       );
       for (const [place, answer] of answers.entries())
@@ -71,15 +78,15 @@ export function createAuthorizer(services: Services) {
         await decide(batch.splice(0, batch.length / 2));
         return decide(batch);
       }
-      services.log.error({ err: error }, 'Could not decide a purchase');
+      log.error({ err: error }, 'Could not decide a purchase');
       batch[0]?.answer(null);
     }
   }
 
-  return (request: AuthorizationRequest) =>
+  const ask = (request: AuthorizationRequest) =>
     new Promise<Decision | null>((resolve) => {
       const waiting: Waiting = { request, answer, answered: false };
-      const deadline = setTimeout(answer, services.settings.authorizationDeadlineMs, null);
+      const deadline = setTimeout(answer, deadlineMs, null);
       function answer(decision: Decision | null) {
         clearTimeout(deadline);
         waiting.answered = true;
@@ -88,4 +95,6 @@ export function createAuthorizer(services: Services) {
       }
       enqueue(waiting);
     });
+
+  return { ask, close: pipeline.end };
 }

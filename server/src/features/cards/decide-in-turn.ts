@@ -147,3 +147,5 @@ export function decideInTurn(read: CardPositions, now: Date) {
 
   return { decide, writes };
 }
+
+export type Writes = ReturnType<typeof decideInTurn>['writes'];

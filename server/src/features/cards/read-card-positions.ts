@@ -1,7 +1,7 @@
 import type { CardState } from '@family/core';
-import { sql } from 'kysely';
-import type { Tx } from '../../platform/database';
-import type { AccountStatus } from '../../platform/tables';
+import { sql, type Selectable } from 'kysely';
+import type { Send } from '../../platform/pipeline';
+import type { AccountStatus, Authorizations } from '../../platform/tables';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import { currentMonths, type Limited } from '../membership/allowance';
 import { memberName } from '../membership/members';
@@ -11,13 +11,13 @@ import type { Holder, Purchase } from './purchases';
 
 /** Locks the cards' accounts, except any that someone else has locked. Returns those that it got. */
 export async function lockFreeAccounts(
-  tx: Tx,
+  send: Send,
   requests: AuthorizationRequest[],
 ): Promise<Set<string>> {
-  const { rows } = await sql<{ id: string }>`
+  const rows = await send(sql<{ id: string }>`
     select id from accounts
     where id = any(array(select account_id from cards where partner_card_id = any(${requests.map(({ cardId }) => cardId)})))
-    for no key update skip locked`.execute(tx);
+    for no key update skip locked`);
   return new Set(rows.map(({ id }) => id));
 }
 
@@ -31,10 +31,10 @@ export interface CardPosition extends Holder, Limited {
 }
 
 /** All that deciding a batch needs to know. When every purchase is new, that is one statement. */
-export async function readCardPositions(tx: Tx, requests: AuthorizationRequest[], now: Date) {
+export async function readCardPositions(send: Send, requests: AuthorizationRequest[], now: Date) {
   const isAsked = sql<boolean>`partner_purchase_id = any(${requests.map(({ purchaseId }) => purchaseId)})`;
   const readCards = (known: Purchase[]) =>
-    sql<CardPosition & { anyKnown: boolean }>`
+    send(sql<CardPosition & { anyKnown: boolean }>`
       select cards.id as card_id, partner_card_id, cards.state as card_state, cards.membership_id,
         cards.user_id, ${memberName} as name, monthly_limit_cents, memberships.time_zone,
         ${currentMonths(now, known)}, cards.account_id, owner_id, balance_cents,
@@ -44,14 +44,16 @@ export async function readCardPositions(tx: Tx, requests: AuthorizationRequest[]
         join memberships on memberships.id = cards.membership_id
         join accounts on accounts.id = cards.account_id
         join users on users.id = cards.user_id
-      where partner_card_id = any(${requests.map(({ cardId }) => cardId)})`.execute(tx);
+      where partner_card_id = any(${requests.map(({ cardId }) => cardId)})`);
 
-  const { rows: cards } = await readCards([]);
+  const cards = await readCards([]);
   if (!cards[0]?.anyKnown) return { cards, purchases: [], earlier: [] };
 
-  const purchases = await tx.selectFrom('purchases').selectAll().where(isAsked).execute();
-  const earlier = await tx.selectFrom('authorizations').selectAll().where(isAsked).execute();
-  return { cards: (await readCards(purchases)).rows, purchases, earlier };
+  const [purchases, earlier] = await Promise.all([
+    send(sql<Purchase>`select * from purchases where ${isAsked}`),
+    send(sql<Selectable<Authorizations>>`select * from authorizations where ${isAsked}`),
+  ]);
+  return { cards: await readCards(purchases), purchases, earlier };
 }
 
 export type CardPositions = Awaited<ReturnType<typeof readCardPositions>>;

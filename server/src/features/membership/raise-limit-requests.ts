@@ -1,24 +1,21 @@
-import { randomUUID } from 'node:crypto';
-import type { Insertable } from 'kysely';
-import type { Tx } from '../../platform/database';
+import { sql, type Insertable } from 'kysely';
 import type { LimitRequests } from '../../platform/tables';
 
 export type NewLimitRequest = Omit<Insertable<LimitRequests>, 'id' | 'state'>;
 
-/** Each replaces that member's last of its kind, under a new id, so none is granted unseen. */
-export async function raiseLimitRequests(tx: Tx, requests: NewLimitRequest[]): Promise<void> {
-  const [first] = requests;
-  if (!first) return;
-  const latest = new Map(requests.map((request) => [request.membershipId, request]));
-  await tx
-    .deleteFrom('limitRequests')
-    .where('kind', '=', first.kind)
-    .where('membershipId', 'in', [...latest.keys()])
-    .execute();
-  await tx
-    .insertInto('limitRequests')
-    .values(
-      [...latest.values()].map((request) => ({ ...request, id: randomUUID(), state: 'open' })),
+/** The statement by which each replaces that member's last of its kind, under a new id, so none is granted unseen. */
+export function raisingLimitRequests(requests: NewLimitRequest[]) {
+  const latest = new Map(requests.map((request) => [request.membershipId + request.kind, request]));
+  return sql`
+    insert into limit_requests (
+      id, state, membership_id, kind, month, amount_cents, original_minor, original_currency, reason, updated_at
     )
-    .execute();
+    select gen_random_uuid(), 'open', * from json_to_recordset(${JSON.stringify([...latest.values()])}) as (
+      "membershipId" uuid, kind limit_request_kind, month text, "amountCents" bigint,
+      "originalMinor" bigint, "originalCurrency" text, reason text, "updatedAt" timestamptz
+    )
+    on conflict (membership_id, kind) do update set
+      id = excluded.id, state = excluded.state, month = excluded.month, amount_cents = excluded.amount_cents,
+      original_minor = excluded.original_minor, original_currency = excluded.original_currency,
+      reason = excluded.reason, updated_at = excluded.updated_at`;
 }

@@ -29,6 +29,11 @@ export interface Change {
  * inbox and then out by a job. All of it happens exactly if `tx` commits, and none can hold that up.
  */
 export async function notify(tx: Tx, ...changes: Change[]): Promise<void> {
+  await notifying(changes).execute(tx);
+}
+
+/** The statement that `notify` runs. */
+export function notifying(changes: Change[]) {
   const notices = changes.flatMap(({ id, userId, accountId, notices: own = [] }) =>
     own.map(({ kind, at, to = userId, names = userId, opens = accountId, ...values }) => ({
       to,
@@ -43,7 +48,8 @@ export async function notify(tx: Tx, ...changes: Change[]): Promise<void> {
   const published = publishing(
     changes.map(({ about, id, userId, accountId }) => ({ about, id, userId, accountId })),
   );
-  const withNotices = sql`
+  if (notices.length === 0) return published;
+  return sql`
     with written as (
       insert into notifications (user_id, kind, "values", about_id, account_id, names_user_id, created_at)
       select given.* from json_to_recordset(${JSON.stringify(notices)}) as given (
@@ -56,5 +62,4 @@ export async function notify(tx: Tx, ...changes: Change[]): Promise<void> {
       select (graphile_worker.add_job('deliverNotices', json_build_object('notices', json_agg(written)))).id
       from written having count(*) > 0
     )`;
-  await (notices.length > 0 ? withNotices : published).execute(tx);
 }

@@ -8,7 +8,11 @@ import { takeEvent } from './take-event';
 const LARGEST_WEBHOOK = 256 * 1024;
 
 /** Plain routes, outside the contract: they need the raw body, and all the speed there is. */
-export async function serveWebhooks(http: FastifyInstance, services: Services): Promise<void> {
+export async function serveWebhooks(
+  http: FastifyInstance,
+  services: Services,
+  databaseUrl: string,
+): Promise<void> {
   await http.register((scope, _options, done) => {
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, parsed) =>
@@ -29,7 +33,8 @@ export async function serveWebhooks(http: FastifyInstance, services: Services): 
       );
     }
 
-    const authorize = createAuthorizer(services);
+    const authorizer = createAuthorizer(services, databaseUrl);
+    scope.addHook('onClose', authorizer.close);
     scope.post<{ Body?: Buffer }>(
       '/webhooks/authorizations',
       { bodyLimit: LARGEST_WEBHOOK },
@@ -38,7 +43,7 @@ export async function serveWebhooks(http: FastifyInstance, services: Services): 
         if (request === 'forged') refuse('bad_signature');
         // Money coming back is welcome, above all to an account that is overdrawn.
         if (request === 'refund') return services.payments.answerAuthorization(null);
-        const decision = await authorize({ ...request, merchant: storable(request.merchant) });
+        const decision = await authorizer.ask({ ...request, merchant: storable(request.merchant) });
         // Only a committed decision is answered. Should one commit too late, the issuer's event undoes it.
         return decision
           ? services.payments.answerAuthorization(decision.reason)
