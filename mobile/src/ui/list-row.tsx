@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from './badge';
-import { Toggle, type ToggleProps } from './choices';
+import { Toggle, type ToggleProps } from './toggle';
 import { Icon } from './icon';
 import { Caption, Text } from './text';
 import { useEnlarged, useTextScale } from './text-scale';

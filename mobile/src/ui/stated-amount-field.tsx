@@ -2,7 +2,7 @@ import { formatFigure, parseAmount, type PayoutCurrency, type StatedAmount } fro
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from './amount-field';
-import { Segmented } from './choices';
+import { Segmented } from './segmented';
 import { useFormat } from './format';
 import { Caption } from './text';
 

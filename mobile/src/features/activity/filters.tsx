@@ -1,7 +1,7 @@
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, Chips } from '../../ui/choices';
+import { Chip, Chips } from '../../ui/chips';
 import { useFormat } from '../../ui/format';
 import { OptionSheet, type Option } from '../../ui/select';
 import { useAccount, useMay } from '../account/use-account';

@@ -1,7 +1,7 @@
 import { localCurrencyOf, visibilities, type MemberTerms } from '@family/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Checkbox } from '../../ui/choices';
+import { Checkbox } from '../../ui/checkbox';
 import { CardList } from '../../ui/layout';
 import { ToggleRow } from '../../ui/list-row';
 import { SelectField } from '../../ui/select';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Button } from '../../ui/button';
-import { Checkbox } from '../../ui/choices';
+import { Checkbox } from '../../ui/checkbox';
 import { FieldError } from '../../ui/field';
 import { Caption } from '../../ui/text';
 import { FeeTable } from '../account/fee-table';

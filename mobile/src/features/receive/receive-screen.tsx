@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device';
 import { Button } from '../../ui/button';
-import { Segmented } from '../../ui/choices';
+import { Segmented } from '../../ui/segmented';
 import { CopyableFact, useCopy } from '../../ui/copy';
 import { Fact } from '../../ui/facts';
 import { Card, CardList } from '../../ui/layout';

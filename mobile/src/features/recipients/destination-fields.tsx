@@ -11,7 +11,7 @@ import {
 } from '@family/core';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Segmented } from '../../ui/choices';
+import { Segmented } from '../../ui/segmented';
 import { Field } from '../../ui/field';
 import { FormSelect, FormText } from '../../ui/form';
 import { Notice } from '../../ui/notice';

@@ -12,7 +12,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { fieldProblemsOf } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
-import { Segmented } from '../../ui/choices';
+import { Segmented } from '../../ui/segmented';
 import { Field } from '../../ui/field';
 import { FormCountry, FormText, useCheckedForm } from '../../ui/form';
 import { Screen } from '../../ui/screen';

@@ -3,7 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
-import { BottomBar, TabBar, tabScreenLayout } from '../../ui/navigation';
+import { BottomBar, TabBar, tabScreenLayout } from '../../ui/tabs';
 import { useMe } from '../account/me';
 import { useMembership } from '../account/use-account';
 import { linkedInvitationAtom } from '../family/invitation-link';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useDownload } from '../../api/use-download';
 import { useWrite } from '../../api/use-write';
-import { Segmented } from '../../ui/choices';
+import { Segmented } from '../../ui/segmented';
 import { useFormat } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { CardList } from '../../ui/layout';
