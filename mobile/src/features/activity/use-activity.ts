@@ -7,7 +7,6 @@ import {
 } from '@tanstack/react-query';
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { useEffect, useState } from 'react';
 import { useApi } from '../../api/client';
 import { unsaved } from '../../api/persisted-cache';
 import { useAccountId } from '../account/use-account';
@@ -46,13 +45,4 @@ export function useActivity({ type, month, userId, search }: Filter) {
   });
 }
 
-/** A list says only once that its end is near, so the wish has to outlast a refresh that interrupts it. */
-export function useLoadMore(activity: ReturnType<typeof useActivity>) {
-  const { isFetching, isError, fetchNextPage } = activity;
-  const next = activity.data?.pages.at(-1)?.nextCursor;
-  const [wanted, setWanted] = useState<typeof next>();
-  useEffect(() => {
-    if (next && next === wanted && !isFetching && !isError) void fetchNextPage();
-  }, [next, wanted, isFetching, isError, fetchNextPage]);
-  return () => (isError ? void fetchNextPage({ cancelRefetch: false }) : setWanted(next));
-}
+export type Activity = ReturnType<typeof useActivity>;

@@ -1,6 +1,5 @@
 import {
   bankOfClabe,
-  destinationDoubt,
   parseClabe,
   parsePhilippineAccountNumber,
   payoutTypes,
@@ -14,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { Segmented } from '../../ui/segmented';
 import { Field } from '../../ui/field';
 import { FormSelect, FormText } from '../../ui/form';
-import { Notice } from '../../ui/notice';
+import { Doubt } from './doubt';
 
 type Props = { control: Control<RecipientFields> };
 
@@ -128,10 +127,4 @@ function IbanField({ control }: Props) {
       autoComplete="off"
     />
   );
-}
-
-export function Doubt({ about }: { about: Parameters<typeof destinationDoubt>[0] }) {
-  const { t } = useTranslation();
-  const doubt = destinationDoubt(about);
-  return doubt && <Notice>{t(`recipients.doubts.${doubt}`)}</Notice>;
 }

@@ -1,26 +1,19 @@
-import {
-  everydayName,
-  formatDestinationNumber,
-  institutionOf,
-  sumOfTotals,
-  type Quote,
-} from '@family/core';
-import { useState, type ReactNode } from 'react';
+import { sumOfTotals } from '@family/core';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../api/failures';
 import { Button } from '../../ui/button';
-import { Fact, LargeFact } from '../../ui/facts';
+import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
-import { LargeAmount } from '../../ui/large-amount';
-import { CardList, Column, Divider } from '../../ui/layout';
+import { Column, Divider } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Skeleton } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
-import { Caption, Text } from '../../ui/text';
-import { Doubt } from '../recipients/destination-fields';
-import { FiguresCard } from './figures';
-import { Arrival, Countdown, Obstacle } from './quote-status';
-import { sameDeals, type LiveQuotes } from './use-quotes';
+import { Caption } from '../../ui/text';
+import { ChangeNotice } from './change-notice';
+import { Countdown, Obstacle } from './quote-status';
+import { QuoteSummary } from './quote-summary';
+import { type LiveQuotes } from './use-quotes';
 
 interface ReviewProps {
   live: LiveQuotes;
@@ -78,7 +71,7 @@ export function Review({
       {quotes.map((quote, place) => (
         <Column key={quote.id} gap="gutter">
           {place > 0 && <Divider />}
-          <Summary quote={quote} />
+          <QuoteSummary quote={quote} />
         </Column>
       ))}
       <Countdown until={live.expiry} />
@@ -95,56 +88,4 @@ function NotSent({ error }: { error: unknown }) {
       {describeFailure(t, error)}
     </Notice>
   ) : null;
-}
-
-function Summary({ quote }: { quote: Quote }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { recipient } = quote;
-  const name = everydayName(recipient);
-  return (
-    <Column>
-      <Column centred gap="hair">
-        <Text colour="soft" align="center">
-          {t('send.gets', { name })}
-        </Text>
-        <LargeAmount>{format.money(quote.targetMinor, quote.targetCurrency)}</LargeAmount>
-        <Arrival rail={quote.rail} />
-      </Column>
-      {quote.warnings.map((warning) => (
-        <Notice key={warning}>{t(`send.warnings.${warning}`)}</Notice>
-      ))}
-      <Doubt about={recipient} />
-      <CardList>
-        <LargeFact label={t('recipients.name')} value={recipient.name} />
-        <LargeFact
-          label={institutionOf(recipient) ?? t('recipients.accountNumber')}
-          value={formatDestinationNumber(recipient)}
-        />
-      </CardList>
-      <FiguresCard of={quote} />
-    </Column>
-  );
-}
-
-/** Says so when renewed quotes are not the ones that the person first saw here. */
-function ChangeNotice({ quotes }: { quotes: Quote[] }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [first] = useState(quotes);
-  if (sameDeals(first, quotes)) return null;
-
-  const [was = '', is = ''] = [first, quotes].map((some) =>
-    t('send.deal', {
-      amount: some
-        .map((quote) => format.money(quote.targetMinor, quote.targetCurrency))
-        .join(' + '),
-      cents: sumOfTotals(some),
-    }),
-  );
-  return was === is ? (
-    <Notice>{t('refusals.recipient_changed')}</Notice>
-  ) : (
-    <Notice title={t('send.priceChanged')}>{t('send.wasAndIs', { was, is })}</Notice>
-  );
 }

@@ -1,0 +1,41 @@
+import { everydayName, formatDestinationNumber, institutionOf, type Quote } from '@family/core';
+import { useTranslation } from 'react-i18next';
+import { LargeFact } from '../../ui/facts';
+import { useFormat } from '../../ui/format';
+import { LargeAmount } from '../../ui/large-amount';
+import { CardList, Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { Doubt } from '../recipients/doubt';
+import { FiguresCard } from './figures';
+import { Arrival } from './quote-status';
+
+export function QuoteSummary({ quote }: { quote: Quote }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { recipient } = quote;
+  const name = everydayName(recipient);
+  return (
+    <Column>
+      <Column centred gap="hair">
+        <Text colour="soft" align="center">
+          {t('send.gets', { name })}
+        </Text>
+        <LargeAmount>{format.money(quote.targetMinor, quote.targetCurrency)}</LargeAmount>
+        <Arrival rail={quote.rail} />
+      </Column>
+      {quote.warnings.map((warning) => (
+        <Notice key={warning}>{t(`send.warnings.${warning}`)}</Notice>
+      ))}
+      <Doubt about={recipient} />
+      <CardList>
+        <LargeFact label={t('recipients.name')} value={recipient.name} />
+        <LargeFact
+          label={institutionOf(recipient) ?? t('recipients.accountNumber')}
+          value={formatDestinationNumber(recipient)}
+        />
+      </CardList>
+      <FiguresCard of={quote} />
+    </Column>
+  );
+}
