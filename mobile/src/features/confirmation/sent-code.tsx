@@ -7,7 +7,7 @@ import { Text } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { FailureNotice } from '../connection/notices';
 
-export interface SentCodeProps {
+interface SentCodeProps {
   /** Says where the code went. */
   children: string;
   onCode: (code: string) => Promise<unknown>;

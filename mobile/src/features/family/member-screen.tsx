@@ -14,7 +14,7 @@ import { useMay } from '../account/use-account';
 import { FreezeRow } from '../card/freeze-row';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
-import { Loaded, NotFound } from '../connection/loaded';
+import { AbsentScreen } from '../connection/absent-screen';
 import { FailureNotice, WriteButton } from '../connection/notices';
 import { MemberCard } from './member-card';
 import { LimitFields, PermissionFields, useTermsDraft } from './terms-fields';
@@ -28,9 +28,7 @@ export function MemberScreen() {
   return useMay('manage') && member?.spending ? (
     <ManageMember member={member} spending={member.spending} />
   ) : (
-    <Screen title={t('family.title')}>
-      <Loaded query={members}>{() => <NotFound />}</Loaded>
-    </Screen>
+    <AbsentScreen title={t('family.title')} query={members} />
   );
 }
 

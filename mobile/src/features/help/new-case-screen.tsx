@@ -13,7 +13,7 @@ import { Screen } from '../../ui/screen';
 import { Heading } from '../../ui/text';
 import { useAccountId } from '../account/use-account';
 import { TransactionRow } from '../activity/transaction-row';
-import { Loaded } from '../connection/loaded';
+import { AbsentScreen } from '../connection/absent-screen';
 import { WriteButton } from '../connection/notices';
 
 export function NewCaseScreen() {
@@ -26,9 +26,7 @@ export function NewCaseScreen() {
     useApi().accounts.transaction.queryOptions({ input: id ? { id } : skipToken, ...unsaved }),
   );
   return id && !query.data ? (
-    <Screen title={t('help.report')}>
-      <Loaded query={query} />
-    </Screen>
+    <AbsentScreen title={t('help.report')} query={query} />
   ) : (
     <CaseForm subject={query.data ?? null} given={kind ?? (id ? 'held_deposit' : 'other')} />
   );

@@ -18,7 +18,7 @@ import { toast } from '../../ui/toasts';
 import { useAccountId } from '../account/use-account';
 import { AskBeforeLeaving } from '../confirmation/ask-before-leaving';
 import { useConfirm } from '../confirmation/confirmation';
-import { Loaded, NotFound } from '../connection/loaded';
+import { AbsentScreen } from '../connection/absent-screen';
 import { WriteButton } from '../connection/notices';
 import { RecipientRow } from '../recipients/recipient-row';
 import { useRecipients } from '../recipients/use-recipients';
@@ -31,13 +31,7 @@ export const NewPlanScreen = () => <PlanForm />;
 export function EditPlanScreen() {
   const { query, plan } = useAddressedPlan();
   const { t } = useTranslation();
-  return plan ? (
-    <PlanForm plan={plan} />
-  ) : (
-    <Screen title={t('plans.edit')}>
-      <Loaded query={query}>{() => <NotFound />}</Loaded>
-    </Screen>
-  );
+  return plan ? <PlanForm plan={plan} /> : <AbsentScreen title={t('plans.edit')} query={query} />;
 }
 
 function PlanForm({ plan }: { plan?: Plan }) {

@@ -11,7 +11,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Caption, Text } from '../../ui/text';
 import { AskFirstButton } from '../confirmation/ask-first';
-import { Loaded, NotFound } from '../connection/loaded';
+import { AbsentScreen } from '../connection/absent-screen';
 import { OfflineNotice, WriteToggle } from '../connection/notices';
 import { RecipientRow } from '../recipients/recipient-row';
 import { statedAmountOf } from '../send/prepared-sends';
@@ -20,13 +20,7 @@ import { reviewPlan, useAddressedPlan } from './use-plans';
 export function PlanScreen() {
   const { query, plan } = useAddressedPlan();
   const { t } = useTranslation();
-  return plan ? (
-    <OnePlan plan={plan} />
-  ) : (
-    <Screen title={t('plans.plan')}>
-      <Loaded query={query}>{() => <NotFound />}</Loaded>
-    </Screen>
-  );
+  return plan ? <OnePlan plan={plan} /> : <AbsentScreen title={t('plans.plan')} query={query} />;
 }
 
 function OnePlan({ plan }: { plan: Plan }) {

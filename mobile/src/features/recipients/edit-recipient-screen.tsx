@@ -8,11 +8,10 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
-import { Screen } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
-import { Loaded, NotFound } from '../connection/loaded';
+import { AbsentScreen } from '../connection/absent-screen';
 import { RecipientForm } from './recipient-form';
 import { useRecipient, useRemember } from './use-recipients';
 
@@ -22,9 +21,7 @@ export function EditRecipientScreen() {
   return query.data ? (
     <EditRecipient recipient={query.data} />
   ) : (
-    <Screen title={t('recipients.edit')}>
-      <Loaded query={query}>{() => <NotFound />}</Loaded>
-    </Screen>
+    <AbsentScreen title={t('recipients.edit')} query={query} />
   );
 }
 

@@ -11,7 +11,7 @@ import { Skeleton } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 import { useAccount, useAccountId } from '../account/use-account';
-import { Loaded, NotFound } from '../connection/loaded';
+import { AbsentScreen } from '../connection/absent-screen';
 import { RecipientRow } from '../recipients/recipient-row';
 import { useRecipient } from '../recipients/use-recipients';
 import { FiguresCard, PriceCard } from './figures';
@@ -25,9 +25,7 @@ export function AmountScreen() {
   return query.data ? (
     <Amount recipient={query.data} />
   ) : (
-    <Screen title={t('send.title')}>
-      <Loaded query={query}>{() => <NotFound />}</Loaded>
-    </Screen>
+    <AbsentScreen title={t('send.title')} query={query} />
   );
 }
 

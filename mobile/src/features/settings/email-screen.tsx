@@ -8,7 +8,7 @@ import { FormText, useCheckedForm } from '../../ui/form';
 import { Screen } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
 import { useConfirm } from '../confirmation/confirmation';
-import { EmailedCode } from '../confirmation/emailed-code';
+import { SentCode } from '../confirmation/sent-code';
 import { WriteButton } from '../connection/notices';
 
 export function EmailScreen() {
@@ -58,11 +58,9 @@ export function EmailScreen() {
   };
   return (
     <Screen title={t('settings.changeEmail')}>
-      <EmailedCode
-        email={email}
-        onCode={change}
-        onResend={() => security.requestEmailCode.call({ email })}
-      />
+      <SentCode onCode={change} onResend={() => security.requestEmailCode.call({ email })}>
+        {t('signIn.sentTo', { email })}
+      </SentCode>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useClient } from '../../api/client';
 import { useDevice } from '../../device/device';
 import { useReader } from '../../ui/reader';
 import { Screen } from '../../ui/screen';
-import { EmailedCode } from '../confirmation/emailed-code';
+import { SentCode } from '../confirmation/sent-code';
 import { codeSentToAtom } from './code-sent-to';
 
 export function CodeScreen() {
@@ -20,11 +20,9 @@ export function CodeScreen() {
   if (!email) return <Redirect href="/sign-in" />;
   return (
     <Screen title={t('signIn.checkEmail')}>
-      <EmailedCode
-        email={email}
-        onCode={signIn}
-        onResend={() => api.signIn.requestCode.call({ email, language })}
-      />
+      <SentCode onCode={signIn} onResend={() => api.signIn.requestCode.call({ email, language })}>
+        {t('signIn.sentTo', { email })}
+      </SentCode>
     </Screen>
   );
 }
