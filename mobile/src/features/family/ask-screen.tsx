@@ -10,6 +10,7 @@ import { Screen } from '../../ui/screen';
 import { StatedAmountField, useStatedAmount } from '../../ui/stated-amount-field';
 import { Text } from '../../ui/text';
 import { useAccount, useAccountId, useMembership } from '../account/use-account';
+import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { WriteButton } from '../connection/notices';
 
 export function AskScreen() {
@@ -19,9 +20,11 @@ export function AskScreen() {
   const name = useMembership()?.ownerName ?? '';
   const amount = useStatedAmount(useAccount().query.data?.spending.local?.currency ?? null);
   const [reason, setReason] = useState('');
+  const guard = useTypingGuard([amount.text, reason]);
 
   const ask = useWrite(async (stated: StatedAmount) => {
     await api.limitRequests.ask.call({ ...stated, accountId, reason });
+    guard.release();
     router.back();
   });
   const problems = fieldProblemsOf(ask.error);
@@ -48,6 +51,7 @@ export function AskScreen() {
         error={problems.reason && describeProblem(t, problems.reason)}
         autoCorrect
       />
+      {guard.question}
     </Screen>
   );
 }

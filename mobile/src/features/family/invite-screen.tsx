@@ -13,6 +13,7 @@ import { Screen } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
 import { useAccountId } from '../account/use-account';
 import { useConfirm } from '../confirmation/confirmation';
+import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { WriteButton } from '../connection/notices';
 import { LimitFields, PermissionFields, useTermsDraft } from './terms-fields';
 
@@ -22,25 +23,29 @@ export function InviteScreen() {
   const confirm = useConfirm();
   const accountId = useAccountId();
   const [simpleView, setSimpleView] = useState(false);
-
-  const invite = useWrite(async (invitation: Invitation) => {
-    const purpose = t('family.invitePurpose', { email: invitation.email });
-    if (
-      !(await confirm(purpose, (confirmation) =>
-        api.family.invite.call({ ...invitation, confirmation }),
-      ))
-    )
-      return;
-    toast(t('family.invited'));
-    router.back();
-  });
+  const invite = useWrite((act: () => Promise<void>) => act());
   const form = useCheckedForm(invitee, { problems: fieldProblemsOf(invite.error) });
   const { control } = form;
-  const draft = useTermsDraft(useWatch({ control, name: 'country' }));
+  const typed = useWatch({ control });
+  const draft = useTermsDraft(typed.country);
+  const guard = useTypingGuard([typed, draft.values, simpleView]);
+
+  async function send(invitation: Invitation) {
+    const purpose = t('family.invitePurpose', { email: invitation.email });
+    const sent = await confirm(purpose, (confirmation) =>
+      api.family.invite.call({ ...invitation, confirmation }),
+    );
+    if (!sent) return;
+    guard.release();
+    toast(t('family.invited'));
+    router.back();
+  }
 
   function submit() {
     const terms = draft.read();
-    form.submit((who) => terms && invite.run({ ...who, ...terms, simpleView, accountId }));
+    form.submit(
+      (who) => terms && invite.run(() => send({ ...who, ...terms, simpleView, accountId })),
+    );
   }
 
   return (
@@ -75,6 +80,7 @@ export function InviteScreen() {
           onChange={setSimpleView}
         />
       </CardList>
+      {guard.question}
     </Screen>
   );
 }

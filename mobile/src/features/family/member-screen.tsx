@@ -14,6 +14,7 @@ import { useMay } from '../account/use-account';
 import { FreezeRow } from '../card/freeze-row';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
+import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { AbsentScreen } from '../connection/absent-screen';
 import { FailureNotice, WriteButton } from '../connection/notices';
 import { MemberCard } from './member-card';
@@ -38,6 +39,12 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
   const confirm = useConfirm();
   const draft = useTermsDraft(member.country, spending);
   const [nickname, setNickname] = useState(member.nickname ?? '');
+  const guard = useTypingGuard([draft.values, nickname]);
+
+  function leave() {
+    guard.release();
+    router.back();
+  }
 
   const save = useWrite(async (terms: MemberTerms) => {
     const change = { ...terms, nickname, id: member.id };
@@ -48,7 +55,7 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
       : await family.narrowTerms.call(change);
     if (!saved) return;
     toast(t('actions.saved'));
-    router.back();
+    leave();
   });
 
   function submit() {
@@ -79,9 +86,10 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
             maxLength={40}
             autoCapitalize="words"
           />
-          <Remove member={member} />
+          <Remove member={member} onRemoved={leave} />
         </>
       )}
+      {guard.question}
     </Screen>
   );
 }
@@ -112,7 +120,13 @@ function Resend({ member: { id, invitedEmail } }: { member: Member }) {
   );
 }
 
-function Remove({ member: { id, name, state } }: { member: Member }) {
+function Remove({
+  member: { id, name, state },
+  onRemoved,
+}: {
+  member: Member;
+  onRemoved: () => void;
+}) {
   const { t } = useTranslation();
   const { family } = useApi();
   const confirm = useConfirm();
@@ -126,7 +140,7 @@ function Remove({ member: { id, name, state } }: { member: Member }) {
       state === 'invited'
         ? await family.revoke.call({ id })
         : await confirm(words.question, (confirmation) => family.remove.call({ id, confirmation }));
-    if (done) router.back();
+    if (done) onRemoved();
   }
   return <AskFirstButton {...words} act={act} />;
 }

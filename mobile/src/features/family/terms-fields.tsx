@@ -18,6 +18,7 @@ export function useTermsDraft(country: string | undefined, initial?: MemberTerms
   return {
     ...choices,
     amount,
+    values: [choices, amount.text],
     choose: (change: Partial<typeof choices>) => setChoices({ ...choices, ...change }),
     read(): MemberTerms | undefined {
       const monthlyLimit = choices.unlimited ? null : amount.read();

@@ -13,6 +13,7 @@ import { Screen } from '../../ui/screen';
 import { Heading } from '../../ui/text';
 import { useAccountId } from '../account/use-account';
 import { TransactionRow } from '../activity/transaction-row';
+import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { AbsentScreen } from '../connection/absent-screen';
 import { WriteButton } from '../connection/notices';
 
@@ -39,6 +40,9 @@ function CaseForm({ subject, given }: { subject: Transaction | null; given: stri
   const accountId = useAccountId();
   const kinds = caseKindsFor(subject);
   const known = kinds.find((kind) => kind === given);
+  const { control, submit } = useCheckedForm(caseFields, { initial: { kind: known } });
+  const [kind, message] = useWatch({ control, name: ['kind', 'message'] });
+  const guard = useTypingGuard(message);
 
   const open = useWrite(async (fields: Pick<CaseRequest, 'kind' | 'message'>) => {
     const opened = await api.cases.open.call({
@@ -46,10 +50,9 @@ function CaseForm({ subject, given }: { subject: Transaction | null; given: stri
       accountId: subject?.accountId ?? accountId,
       transactionId: subject?.id,
     });
+    guard.release();
     router.replace(`/help/${opened.id}`);
   });
-  const { control, submit } = useCheckedForm(caseFields, { initial: { kind: known } });
-  const kind = useWatch({ control, name: 'kind' });
 
   return (
     <Screen
@@ -79,6 +82,7 @@ function CaseForm({ subject, given }: { subject: Transaction | null; given: stri
         multiline
         autoCorrect
       />
+      {guard.question}
     </Screen>
   );
 }

@@ -15,12 +15,13 @@ import { Heading } from '../../ui/text';
 import { useMe } from '../account/me';
 import { useSignOut } from '../account/use-sign-out';
 import { useTerms } from '../account/use-terms';
+import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { useDraft } from './draft';
 import { Step } from './step';
 
 export function DetailsScreen() {
   const { t } = useTranslation();
-  const { control, submit } = useDetailsForm();
+  const { control, submit, guard } = useDetailsForm();
   const signOut = useSignOut();
   const country = useWatch({ control, name: 'country' });
   const inUs = country === 'US';
@@ -107,6 +108,7 @@ export function DetailsScreen() {
         autoCapitalize="characters"
         inputMode={inUs ? 'numeric' : 'text'}
       />
+      {guard.question}
     </Step>
   );
 }
@@ -128,6 +130,8 @@ function useDetailsForm() {
   const form = useCheckedForm(personalDetails, {
     initial: draft.details ?? lastSubmitted,
   });
+  // Watching the values would redraw this long form at every key.
+  const guard = useTypingGuard(form.formState.dirtyFields);
 
   function onValid(details: PersonalDetails) {
     const problems = eligibilityProblems(details, { today: today(), unsupportedCountries });
@@ -136,7 +140,8 @@ function useDetailsForm() {
       form.setError(name, { message: problems[name] }, { shouldFocus: true });
     if (failing.length > 0) return;
     amend({ details });
+    guard.release();
     router.push('/onboarding/fees');
   }
-  return { control: form.control, submit: () => form.submit(onValid) };
+  return { control: form.control, guard, submit: () => form.submit(onValid) };
 }

@@ -16,8 +16,8 @@ import { StatedAmountField } from '../../ui/stated-amount-field';
 import { Caption, Heading } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { useAccountId } from '../account/use-account';
-import { AskBeforeLeaving } from '../confirmation/ask-before-leaving';
 import { useConfirm } from '../confirmation/confirmation';
+import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { AbsentScreen } from '../connection/absent-screen';
 import { WriteButton } from '../connection/notices';
 import { RecipientRow } from '../recipients/recipient-row';
@@ -42,8 +42,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
   const { timeZone } = useFormat();
   const draft = usePlanDraft(plan);
   const [id] = useState(() => plan?.id ?? newId());
-
-  const [isSaved, setSaved] = useState(false);
+  const guard = useTypingGuard(draft.values);
 
   const save = useWrite(async () => {
     const fields = draft.read();
@@ -53,7 +52,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
         api.plans.save.call({ ...fields, id, accountId, timeZone, confirmation }),
       ));
     if (!saved) return;
-    setSaved(true);
+    guard.release();
     toast(t('plans.saved'));
     router.back();
   });
@@ -87,8 +86,8 @@ function PlanForm({ plan }: { plan?: Plan }) {
       {draft.lacksSends && <FieldError>{t('problems.nobody')}</FieldError>}
       <Divider />
       <ScheduleFields draft={draft} />
-      <AskBeforeLeaving when={draft.isChanged && !save.busy && !isSaved} />
       <Caption>{t('plans.neverByItself')}</Caption>
+      {guard.question}
     </Screen>
   );
 }

@@ -30,9 +30,6 @@ export function usePlanDraft(plan?: Plan) {
       [],
   );
 
-  const typedSoFar = JSON.stringify([schedule, above.text, sends]);
-  const [atFirst] = useState(typedSoFar);
-
   const fields = sends.map((send) => ({
     ...send,
     amount: statedAmountFor(
@@ -48,7 +45,7 @@ export function usePlanDraft(plan?: Plan) {
     setSchedule,
     above,
     sends: fields,
-    isChanged: typedSoFar !== atFirst,
+    values: [schedule, above.text, sends],
     lacksSends: tried && sends.length === 0,
     add: (recipient: Recipient) =>
       setSends([

@@ -6,11 +6,13 @@ import {
   type RecipientFields,
 } from '@family/core';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { toast } from '../../ui/toasts';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
+import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { AbsentScreen } from '../connection/absent-screen';
 import { RecipientForm } from './recipient-form';
 import { useRecipient, useRemember } from './use-recipients';
@@ -32,6 +34,16 @@ function EditRecipient({ recipient }: { recipient: Recipient }) {
   const remember = useRemember();
   const { id } = recipient;
   const name = everydayName(recipient);
+  const [typed, setTyped] = useState<Partial<RecipientFields>>(() =>
+    recipientFields.cast(recipient),
+  );
+  const guard = useTypingGuard(typed);
+
+  function leave(outcome: string) {
+    guard.release();
+    toast(outcome);
+    router.back();
+  }
 
   async function save(fields: RecipientFields) {
     const saved =
@@ -42,22 +54,16 @@ function EditRecipient({ recipient }: { recipient: Recipient }) {
           );
     if (!saved) return;
     remember(saved);
-    toast(t('recipients.saved'));
-    router.back();
+    leave(t('recipients.saved'));
   }
 
   async function remove() {
     await recipients.remove.call({ id });
-    toast(t('recipients.deleted'));
-    router.back();
+    leave(t('recipients.deleted'));
   }
 
   return (
-    <RecipientForm
-      title={t('recipients.edit')}
-      initial={recipientFields.cast(recipient)}
-      onSave={save}
-    >
+    <RecipientForm title={t('recipients.edit')} initial={typed} onEdit={setTyped} onSave={save}>
       <AskFirstButton
         icon="delete"
         label={t('recipients.delete')}
@@ -65,6 +71,7 @@ function EditRecipient({ recipient }: { recipient: Recipient }) {
         consequence={t('recipients.deleteConsequence')}
         act={remove}
       />
+      {guard.question}
     </RecipientForm>
   );
 }

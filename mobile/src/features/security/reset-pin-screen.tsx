@@ -1,6 +1,7 @@
 import { proofOfIdentity, type ProofOfIdentity } from '@family/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
@@ -13,6 +14,7 @@ import { Text } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { useMe } from '../account/me';
 import { NewPinField } from '../confirmation/new-pin-field';
+import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { FailureNotice, WriteButton } from '../connection/notices';
 
 export function ResetPinScreen() {
@@ -22,6 +24,7 @@ export function ResetPinScreen() {
   const [codeSent, setCodeSent] = useState(false);
   const [proof, setProof] = useState<ProofOfIdentity>();
   const { control, submit } = useCheckedForm(proofOfIdentity);
+  const guard = useTypingGuard(useWatch({ control }));
 
   const sendCode = useWrite(() =>
     security.requestResetCode
@@ -31,6 +34,7 @@ export function ResetPinScreen() {
   const reset = useWrite(async (given: ProofOfIdentity & { newPin: string }) => {
     setProof(undefined);
     await security.resetPin.call(given);
+    guard.release();
     toast(t('security.pinChanged'));
     router.back();
   });
@@ -81,6 +85,7 @@ export function ResetPinScreen() {
           <NewPinField onChosen={(newPin) => reset.run({ ...proof, newPin })} />
         </Sheet>
       )}
+      {guard.question}
     </Screen>
   );
 }

@@ -26,7 +26,7 @@ export function useSavedTransferId() {
 }
 
 /** Ends a send on its transfer's screen, with Home behind it. */
-export function useFinishSend() {
+export function useFinishSend(onSent?: () => void) {
   const { api, queryClient } = useClient();
   const savedId = useSavedTransferId();
   return async (transfer: Transfer) => {
@@ -34,17 +34,18 @@ export function useFinishSend() {
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, null);
     queryClient.setQueryData(api.transfers.get.queryKey({ input: { id: transfer.id } }), transfer);
+    onSent?.();
     router.dismissTo('/');
     router.push(`/transfers/${transfer.id}`);
   };
 }
 
 /** Finds out what became of a send that got no answer, and shows its transfer if there is one. */
-export function useEarlierSend({ paused = false } = {}) {
+export function useEarlierSend({ paused, onSent }: { paused?: boolean; onSent?: () => void } = {}) {
   const { t } = useTranslation();
   const { api } = useClient();
   const savedId = useSavedTransferId();
-  const finish = useFinishSend();
+  const finish = useFinishSend(onSent);
   const enabled = useIsFocused() && !paused;
 
   const { data, isSuccess, isError } = useQuery({

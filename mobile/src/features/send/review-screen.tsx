@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoAnswer } from '../../api/failures';
 import { TextField } from '../../ui/field';
+import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { Review } from './review';
 import { useQuote } from './use-quotes';
 import { useSend } from './use-send';
@@ -21,7 +22,8 @@ export function ReviewScreen() {
   const live = useQuote(recipientId, amount);
   const [note, setNote] = useState('');
   const tooLong = cleanText(note).length > LONGEST_NOTE;
-  const send = useSend(live, note);
+  const guard = useTypingGuard(note);
+  const send = useSend(live, { note, onSent: guard.release });
   return (
     <Review
       live={live}
@@ -29,14 +31,17 @@ export function ReviewScreen() {
       busy={send.busy}
       disabled={!send.settled || tooLong}
       extra={
-        <TextField
-          label={t('send.note')}
-          hint={t('send.noteHint')}
-          error={tooLong ? t('problems.too_long') : undefined}
-          value={note}
-          onChangeText={setNote}
-          autoCorrect
-        />
+        <>
+          <TextField
+            label={t('send.note')}
+            hint={t('send.noteHint')}
+            error={tooLong ? t('problems.too_long') : undefined}
+            value={note}
+            onChangeText={setNote}
+            autoCorrect
+          />
+          {guard.question}
+        </>
       }
       onConfirm={send.run}
       failure={send.error}

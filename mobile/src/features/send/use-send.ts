@@ -9,12 +9,12 @@ import { toast } from '../../ui/toasts';
 import { useEarlierSend, useFinishSend, useSavedTransferId, useUnsettle } from './earlier-send';
 import { sameDeals, useConfirmQuotes, type LiveQuotes } from './use-quotes';
 
-export function useSend(live: LiveQuotes, note: string) {
+export function useSend(live: LiveQuotes, { note, onSent }: { note: string; onSent: () => void }) {
   const { t } = useTranslation();
   const api = useApi();
   const confirmQuotes = useConfirmQuotes(live);
   const savedId = useSavedTransferId();
-  const finish = useFinishSend();
+  const finish = useFinishSend(onSent);
   const unsettle = useUnsettle();
   const { signalSuccess } = useDevice();
 
@@ -42,5 +42,5 @@ export function useSend(live: LiveQuotes, note: string) {
     await finish(transfer);
   });
 
-  return { ...write, ...useEarlierSend({ paused: write.busy }) };
+  return { ...write, ...useEarlierSend({ paused: write.busy, onSent }) };
 }

@@ -1,6 +1,7 @@
 import { codeRequest } from '@family/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
@@ -9,6 +10,7 @@ import { Screen } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
 import { useConfirm } from '../confirmation/confirmation';
 import { SentCode } from '../confirmation/sent-code';
+import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { WriteButton } from '../connection/notices';
 
 export function EmailScreen() {
@@ -17,6 +19,7 @@ export function EmailScreen() {
   const confirm = useConfirm();
   const [email, setEmail] = useState<string>();
   const { control, submit } = useCheckedForm(codeRequest);
+  const guard = useTypingGuard(useWatch({ control }));
   const request = useWrite((to: { email: string }) =>
     security.requestEmailCode.call(to).then(() => setEmail(to.email)),
   );
@@ -42,17 +45,17 @@ export function EmailScreen() {
           autoComplete="email"
           autoCapitalize="none"
         />
+        {guard.question}
       </Screen>
     );
   }
 
   const change = async (code: string) => {
-    if (
-      !(await confirm(t('settings.changeEmail'), (confirmation) =>
-        security.changeEmail.call({ email, code, confirmation }),
-      ))
-    )
-      return;
+    const changed = await confirm(t('settings.changeEmail'), (confirmation) =>
+      security.changeEmail.call({ email, code, confirmation }),
+    );
+    if (!changed) return;
+    guard.release();
     toast(t('settings.emailChanged'));
     router.back();
   };
@@ -61,6 +64,7 @@ export function EmailScreen() {
       <SentCode onCode={change} onResend={() => security.requestEmailCode.call({ email })}>
         {t('signIn.sentTo', { email })}
       </SentCode>
+      {guard.question}
     </Screen>
   );
 }
