@@ -1,7 +1,9 @@
+import { waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { outside } from '../support/outside';
 import { phone } from '../support/phone';
 import { reviewSend, signedIn } from '../support/steps';
+import { shareSheet } from '../system/share-sheet';
 
 test.each([
   ['U.S.', 'Routing number', '990000013'],
@@ -61,6 +63,22 @@ test('₱10,000 is sent with the PIN, and the balance falls by $179.29', async (
 
   await phone.goBack();
   await phone.sees('$320.71');
+});
+
+test('a pending transfer hands its receipt to the share sheet', async () => {
+  const { pin } = await signedIn();
+  await reviewSend();
+  await phone.tap('Confirm and send');
+  await phone.type('PIN', pin);
+  await phone.tap('Receipt');
+  await waitFor(() => expect(shareSheet).toHaveBeenCalledTimes(1));
+
+  expect(shareSheet).toHaveBeenCalledWith({
+    name: expect.stringMatching(/^receipt-.+\.pdf$/),
+    mimeType: 'application/pdf',
+    text: expect.stringMatching(/^%PDF-/),
+  });
+  await phone.sees('Pending, for Nanay');
 });
 
 test('Activity lists a deposit, which opens its transaction', async () => {

@@ -9,7 +9,7 @@ import { FailureNotice, OfflineNotice } from '../connection/notices';
 import { useRecipient } from '../recipients/use-recipients';
 import { goToReview } from './prepared-sends';
 
-/** Cancel while it is pending. Afterwards, send again and the receipt. */
+/** The receipt, beside Cancel while it is pending and Send again afterwards. */
 export function TransferActions({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const { api, queryClient } = useClient();
@@ -35,33 +35,32 @@ export function TransferActions({ transfer }: { transfer: Transfer }) {
     <>
       <OfflineNotice />
       <FailureNotice error={cancel.error ?? receipt.error} />
-      {state === 'pending' ? (
-        <Button
-          kind="danger"
-          label={t(cancelling ? 'transfer.cancelling' : 'transfer.cancel')}
-          busy={cancelling}
-          disabled={disabled}
-          onPress={cancel.run}
-        />
-      ) : (
-        <ButtonRow>
-          {mayRepeat && (
-            <Button
-              label={t('send.again')}
-              disabled={disabled}
-              onPress={() => goToReview(recipientId, typedAmountOf(transfer))}
-            />
-          )}
+      <ButtonRow>
+        {state === 'pending' && (
           <Button
-            kind="second"
-            icon="share"
-            label={t('receipt.title')}
-            busy={receipt.busy}
+            kind="danger"
+            label={t(cancelling ? 'transfer.cancelling' : 'transfer.cancel')}
+            busy={cancelling}
             disabled={disabled}
-            onPress={receipt.run}
+            onPress={cancel.run}
           />
-        </ButtonRow>
-      )}
+        )}
+        {state !== 'pending' && mayRepeat && (
+          <Button
+            label={t('send.again')}
+            disabled={disabled}
+            onPress={() => goToReview(recipientId, typedAmountOf(transfer))}
+          />
+        )}
+        <Button
+          kind="second"
+          icon="share"
+          label={t('receipt.title')}
+          busy={receipt.busy}
+          disabled={disabled}
+          onPress={receipt.run}
+        />
+      </ButtonRow>
     </>
   );
 }
