@@ -1,9 +1,7 @@
-import { Children, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
-import { useContentWidth } from './layout';
 import { Text } from './text';
-import { useEnlarged, useTextScale } from './text-scale';
+import { useEnlarged } from './text-scale';
 import { radius, size, space, useColours, type Colour } from './theme';
 import { Touchable } from './touchable';
 
@@ -75,36 +73,6 @@ export function IconButton({ label, icon, onPress, colour, tinted }: IconButtonP
   );
 }
 
-/** Buttons side by side, sharing the width, and stacked when their words no longer fit. */
-export function ButtonRow({ children }: { children: ReactNode }) {
-  return (
-    <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.share}>{child}</View>)}
-    </View>
-  );
-}
-
-const LETTER_WIDTH = 8.6;
-const ROOM_AROUND_LABEL = 62;
-
-/** A `ButtonRow` that gives up its icons rather than a line. */
-export function ButtonBar({ buttons }: { buttons: (ButtonProps | false)[] }) {
-  const shown = buttons.filter((button) => button !== false);
-  const letterWidth = LETTER_WIDTH * useTextScale();
-  const needed = shown.reduce(
-    (sum, { label }) => sum + label.length * letterWidth + ROOM_AROUND_LABEL,
-    0,
-  );
-  const hasRoom = needed <= useContentWidth();
-  return (
-    <ButtonRow>
-      {shown.map(({ icon, ...button }) => (
-        <Button key={button.label} icon={hasRoom ? icon : undefined} {...button} />
-      ))}
-    </ButtonRow>
-  );
-}
-
 const styles = StyleSheet.create({
   button: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8 },
   filled: {
@@ -116,6 +84,4 @@ const styles = StyleSheet.create({
   inline: { marginVertical: -space.close },
   disabled: { opacity: 0.4 },
   round: { alignItems: 'center', borderRadius: radius.round },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.close },
-  share: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../api/connection';
-import { Button, ButtonBar } from '../../ui/button';
+import { Button } from '../../ui/button';
+import { ButtonBar } from '../../ui/button-row';
 import { CardList, Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { NoAccess } from '../account/account-tab';
