@@ -96,16 +96,16 @@ const rank = (code: string) =>
 
 export function FormCountry<Values extends FieldValues>(props: Bound<Values>) {
   const { t } = useTranslation();
-  const options = useMemo(
-    () =>
-      countryCodes
-        .map((code) => ({
-          value: code,
-          label: t(`countries.${code}`),
-          alsoKnownAs: otherNames[code],
-        }))
-        .sort((a, b) => rank(a.value) - rank(b.value) || a.label.localeCompare(b.label)),
-    [t],
-  );
+  const options = useMemo(() => {
+    // On a phone, `localeCompare` makes a collator for each pair.
+    const alphabet = new Intl.Collator();
+    return countryCodes
+      .map((code) => ({
+        value: code,
+        label: t(`countries.${code}`),
+        alsoKnownAs: otherNames[code],
+      }))
+      .sort((a, b) => rank(a.value) - rank(b.value) || alphabet.compare(a.label, b.label));
+  }, [t]);
   return <FormSelect options={options} {...props} />;
 }

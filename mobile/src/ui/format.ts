@@ -8,13 +8,27 @@ import {
   type Reader,
 } from '@family/core';
 import { lightFormat } from 'date-fns/lightFormat';
-import { useCalendars } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { useReader } from './reader';
+
+/** Short, since a format keeps the time zone that it was made in, and phones travel. */
+const FORMAT_LIFE_MS = 10_000;
+
+const dateFormats = new Map<string, { format: Intl.DateTimeFormat; expiry: number }>();
+
+/** Making a format costs far more than using one, and a list wants the same one for every row. */
+function dateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
+  const key = JSON.stringify([locale, options]);
+  const kept = dateFormats.get(key);
+  if (kept && performance.now() < kept.expiry) return kept.format;
+  const format = new Intl.DateTimeFormat(locale, options);
+  dateFormats.set(key, { format, expiry: performance.now() + FORMAT_LIFE_MS });
+  return format;
+}
 
 function formatsFor({ language, locale }: Reader) {
   const dates = (options: Intl.DateTimeFormatOptions) => (moment: string | Date) =>
-    // Made anew each time, since a format keeps the time zone that it was made in, and phones travel.
-    new Date(moment).toLocaleString(dateLocaleOf({ language, locale }), options);
+    dateFormat(dateLocaleOf({ language, locale }), options).format(new Date(moment));
   // Spanish months have no capital of their own, and these begin a line.
   const titles = (options: Intl.DateTimeFormatOptions) => (moment: string | Date) =>
     dates(options)(moment).replace(/^./, (first) => first.toUpperCase());
@@ -42,10 +56,9 @@ function formatsFor({ language, locale }: Reader) {
 }
 
 /** Amounts and dates in the device's own region and time zone. */
-export const useFormat = () => ({
-  ...formatsFor(useReader()),
-  timeZone: useCalendars()[0].timeZone ?? 'UTC',
-});
+export const useFormat = () => formatsFor(useReader());
+
+export const deviceTimeZone = () => getCalendars()[0].timeZone ?? 'UTC';
 
 /** `YYYY-MM-DD`, where the device is. */
 export const today = () => lightFormat(new Date(), 'yyyy-MM-dd');

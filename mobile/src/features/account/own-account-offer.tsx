@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
-import { useFormat } from '../../ui/format';
+import { deviceTimeZone } from '../../ui/format';
 import { Message } from '../../ui/placeholders';
 import { WriteButton } from '../connection/notices';
 import { useMe } from './me';
@@ -10,10 +10,11 @@ import { useSwitchAccount } from './use-account';
 export function OwnAccountOffer({ title }: { title: string }) {
   const { t } = useTranslation();
   const api = useApi();
-  const { timeZone } = useFormat();
   const switchTo = useSwitchAccount();
   const hasOne = useMe().accounts.some(({ role }) => role === 'owner');
-  const open = useWrite(async () => switchTo((await api.accounts.open.call({ timeZone })).id));
+  const open = useWrite(async () =>
+    switchTo((await api.accounts.open.call({ timeZone: deviceTimeZone() })).id),
+  );
   return (
     <Message icon="wallet" title={title} text={hasOne ? undefined : t('account.ownText')}>
       <WriteButton

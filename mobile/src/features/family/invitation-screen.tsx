@@ -8,7 +8,7 @@ import { useClient } from '../../api/client';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { Fact } from '../../ui/facts';
-import { useFormat } from '../../ui/format';
+import { deviceTimeZone, useFormat } from '../../ui/format';
 import { Card } from '../../ui/layout';
 import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
@@ -23,7 +23,6 @@ import { linkedInvitationAtom } from './invitation-link';
 export function InvitationScreen() {
   const { t } = useTranslation();
   const { api, queryClient } = useClient();
-  const { timeZone } = useFormat();
   const { email, invitations } = useMe();
   const [linked, setLinked] = useAtom(linkedInvitationAtom);
   const [asking, setAsking] = useState(false);
@@ -38,7 +37,7 @@ export function InvitationScreen() {
 
   const answer = useWrite(async (choice: 'accept' | 'decline') => {
     if (!invitation) return;
-    await api.family[choice].call({ id: invitation.id, timeZone });
+    await api.family[choice].call({ id: invitation.id, timeZone: deviceTimeZone() });
     if (choice === 'accept') switchTo(invitation.accountId);
     // Where the person goes next depends on it.
     queryClient.setQueryData(api.identity.me.queryKey(), await api.identity.me.call());

@@ -16,7 +16,7 @@ import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { LargeFact } from '../../ui/facts';
 import { FieldError } from '../../ui/field';
-import { useFormat } from '../../ui/format';
+import { deviceTimeZone, useFormat } from '../../ui/format';
 import { CardList } from '../../ui/layout';
 import { AddressFact } from '../account/address-fact';
 import { useConfirm } from '../confirmation/confirmation';
@@ -29,12 +29,12 @@ export function SummaryScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const [{ details, document, consent, pin }] = useDraft();
-  const timeZone = format.timeZone;
   const [contact, setContact] = useState<Contact | null>(null);
   const submit = useSubmit(setContact);
   if (!details || !document || !consent) return <Redirect href="/onboarding/details" />;
 
-  const send = () => submit.run({ ...details, ...document, consent, pin, timeZone });
+  const send = () =>
+    submit.run({ ...details, ...document, consent, pin, timeZone: deviceTimeZone() });
   function proceedTo(next: Contact | null) {
     setContact(next);
     if (!next) send();

@@ -7,7 +7,7 @@ import { newId } from '../../api/new-id';
 import { useWrite } from '../../api/use-write';
 import { Button, IconButton } from '../../ui/button';
 import { FieldError } from '../../ui/field';
-import { useFormat } from '../../ui/format';
+import { deviceTimeZone } from '../../ui/format';
 import { CardList, Column, Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
@@ -39,7 +39,6 @@ function PlanForm({ plan }: { plan?: Plan }) {
   const api = useApi();
   const confirm = useConfirm();
   const accountId = useAccountId();
-  const { timeZone } = useFormat();
   const draft = usePlanDraft(plan);
   const [id] = useState(() => plan?.id ?? newId());
   const guard = useTypingGuard(draft.values);
@@ -49,7 +48,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
     const saved =
       fields &&
       (await confirm(t('plans.save'), (confirmation) =>
-        api.plans.save.call({ ...fields, id, accountId, timeZone, confirmation }),
+        api.plans.save.call({ ...fields, id, accountId, timeZone: deviceTimeZone(), confirmation }),
       ));
     if (!saved) return;
     guard.release();
