@@ -91,8 +91,11 @@ function OwnRequest({ request }: { request: LimitRequest }) {
   } as const;
   const label = t(state === 'open' ? 'ask.withdraw' : 'actions.ok');
   return (
-    <Notice {...look[state]} action={{ label, disabled: dismiss.offline, onPress: dismiss.run }}>
-      {t(`ask.toMember.${kind}.${state}`, useWordsOf(request))}
-    </Notice>
+    <>
+      <Notice {...look[state]} action={{ label, disabled: dismiss.offline, onPress: dismiss.run }}>
+        {t(`ask.toMember.${kind}.${state}`, useWordsOf(request))}
+      </Notice>
+      <FailureNotice error={dismiss.error} />
+    </>
   );
 }
