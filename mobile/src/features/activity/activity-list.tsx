@@ -5,6 +5,7 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Button } from '../../ui/button';
 import { useFormat } from '../../ui/format';
 import { CardSlice, Column } from '../../ui/layout';
@@ -14,6 +15,9 @@ import { useMay } from '../account/use-account';
 import { FeeTotals } from '../statements/fee-totals';
 import { TransactionRow } from './transaction-row';
 import type { Activity } from './use-activity';
+
+// In a browser the list is a plain <div>, which is handed every prop that the list does not know.
+const phoneOnly = Platform.OS !== 'web' && ({ keyboardShouldPersistTaps: 'handled' } as const);
 
 /** Transactions by day. Older ones are fetched as the end comes near. */
 export function ActivityList({ activity }: { activity: Activity }) {
@@ -34,7 +38,7 @@ export function ActivityList({ activity }: { activity: Activity }) {
       keyExtractor={({ transaction }) => transaction.id}
       renderItem={({ item }) => <DayRow {...item} />}
       recycleItems
-      keyboardShouldPersistTaps="handled"
+      {...phoneOnly}
       ListHeaderComponent={useMay('view_all') ? FeeTotals : undefined}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
