@@ -8,7 +8,6 @@ export const actions = {
   copy: 'Copy {{label}}',
   copied: '{{label}} copied',
   notCopied: "Couldn't copy. Press and hold the text instead.",
-  done: 'Done',
   goBack: 'No, go back',
   noMatch: 'Nothing matches "{{query}}"',
   save: 'Save',

@@ -8,7 +8,6 @@ export const actions = {
   copy: 'Copiar {{label}}',
   copied: 'Se copió: {{label}}',
   notCopied: 'No se pudo copiar. Mantén presionado el texto.',
-  done: 'Listo',
   goBack: 'No, volver',
   noMatch: 'Nada coincide con "{{query}}"',
   save: 'Guardar',

@@ -8,7 +8,6 @@ export const actions = {
   copy: 'Kopyahin ang {{label}}',
   copied: 'Nakopya ang {{label}}',
   notCopied: 'Hindi nakopya. Pindutin na lang nang matagal ang text.',
-  done: 'Tapos na',
   goBack: 'Hindi, bumalik',
   noMatch: 'Walang tugma sa "{{query}}"',
   save: 'I-save',
