@@ -27,6 +27,7 @@ export * from './input/credentials';
 export * from './input/iban';
 export * from './input/philippine-numbers';
 export * from './input/phone';
+export * from './input/search';
 export * from './input/text';
 
 export { needsState } from './institutions/addresses';

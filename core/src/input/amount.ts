@@ -1,4 +1,4 @@
-import { MAX_MINOR, payoutCurrencies, type PayoutCurrency } from '../money/currency';
+import { MAX_MINOR, type PayoutCurrency } from '../money/currency';
 import { numberMarksOf } from '../money/number-marks';
 import { reject } from './parsed';
 import { cleanText } from './text';
@@ -61,16 +61,4 @@ function readFigure(figure: string, locale: string): ParsedAmount {
 
   const minor = BigInt(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));
   return minor > MAX_MINOR ? reject('too_large') : { ok: true, minor: Number(minor) };
-}
-
-/** Every amount that a search could mean, in any currency and with either mark. `177` also finds 177.30. */
-export function amountsMeantBy(search: string): number[] {
-  const readings = (['USD', ...payoutCurrencies] as const).flatMap((currency) =>
-    ['en', 'de'].map((locale) => parseAmount(search, { locale, currency })),
-  );
-  const meant = new Set(readings.flatMap((reading) => (reading.ok ? reading.minor : [])));
-  const decimals = /[.,](\d\d?)\D*$/.exec(search)?.[1]?.length ?? 0;
-  return [...meant].flatMap((minor) =>
-    Array.from({ length: 10 ** (2 - decimals) }, (_, more) => minor + more),
-  );
 }

@@ -20,30 +20,3 @@ export function compact(text: string): string {
     .replace(/[ .\p{Pd}−]/gu, '')
     .toUpperCase();
 }
-
-/** The words of a search, each to be looked for in folded text. */
-export const searchWords = (query: string) =>
-  query
-    .split(/[\s\p{Pd}]+/u)
-    .map(fold)
-    .filter(Boolean);
-
-export function matchesSearch(text: string, query: string): boolean {
-  const haystack = fold(text);
-  return searchWords(query).every((word) => haystack.includes(word));
-}
-
-// Letters whose mark is part of them, so that decomposing leaves it on.
-// prettier-ignore
-const plainLetters: Record<string, string> = {
-  ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', ı: 'i',
-};
-
-/** Text without its case, accents, spaces and punctuation. */
-export function fold(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[^\p{L}\p{N}]|ʼ/gu, '')
-    .toLowerCase()
-    .replace(/[^a-z]/g, (letter) => plainLetters[letter] ?? letter);
-}

@@ -1,0 +1,41 @@
+import { payoutCurrencies } from '../money/currency';
+import { parseAmount } from './amount';
+
+/** The words of a search, each to be looked for in folded text. */
+export const searchWords = (query: string) =>
+  query
+    .split(/[\s\p{Pd}]+/u)
+    .map(fold)
+    .filter(Boolean);
+
+export function matchesSearch(text: string, query: string): boolean {
+  const haystack = fold(text);
+  return searchWords(query).every((word) => haystack.includes(word));
+}
+
+// Letters whose mark is part of them, so that decomposing leaves it on.
+// prettier-ignore
+const plainLetters: Record<string, string> = {
+  ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', ı: 'i',
+};
+
+/** Text without its case, accents, spaces and punctuation. */
+export function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[^\p{L}\p{N}]|ʼ/gu, '')
+    .toLowerCase()
+    .replace(/[^a-z]/g, (letter) => plainLetters[letter] ?? letter);
+}
+
+/** Every amount that a search could mean, in any currency and with either mark. `177` also finds 177.30. */
+export function amountsMeantBy(search: string): number[] {
+  const readings = (['USD', ...payoutCurrencies] as const).flatMap((currency) =>
+    ['en', 'de'].map((locale) => parseAmount(search, { locale, currency })),
+  );
+  const meant = new Set(readings.flatMap((reading) => (reading.ok ? reading.minor : [])));
+  const decimals = /[.,](\d\d?)\D*$/.exec(search)?.[1]?.length ?? 0;
+  return [...meant].flatMap((minor) =>
+    Array.from({ length: 10 ** (2 - decimals) }, (_, more) => minor + more),
+  );
+}
