@@ -23,6 +23,9 @@ test('every word of a search must match', () => {
 test.each([
   ['$177.30', [177_30]],
   ['€1.200,50', [1_200_50]],
+  ['−$177.30', [177_30]],
+  ['-177.30', [177_30]],
+  ['+$740.00', [740_00]],
   ['Begoña', []],
 ])('a search for %j means the amounts %j', (search, amounts) => {
   expect(amountsMeantBy(search)).toEqual(amounts);

@@ -30,8 +30,10 @@ export function fold(text: string): string {
 
 /** Every amount that a search could mean, in any currency and with either mark. `177` also finds 177.30. */
 export function amountsMeantBy(search: string): number[] {
+  // Activity shows each amount with a sign, which is copied with it.
+  const unsigned = search.replace(/^[+\p{Pd}−]/u, '');
   const readings = (['USD', ...payoutCurrencies] as const).flatMap((currency) =>
-    ['en', 'de'].map((locale) => parseAmount(search, { locale, currency })),
+    ['en', 'de'].map((locale) => parseAmount(unsigned, { locale, currency })),
   );
   const meant = new Set(readings.flatMap((reading) => (reading.ok ? reading.minor : [])));
   const decimals = /[.,](\d\d?)\D*$/.exec(search)?.[1]?.length ?? 0;
