@@ -17,12 +17,18 @@ export type AmountProblem =
 
 type ParsedAmount = { ok: true; minor: number } | { ok: false; reason: AmountProblem };
 
-const signs: Record<TypedCurrency, string> = {
-  USD: 'US\\$|USD|DOLLARS?|\\$',
-  PHP: 'PHP|PESOS?|₱|P',
+const onEitherSide = (sign: string) => ({
+  leading: new RegExp(`^((${sign}) ?)+`),
+  // After a letter, it is the tail of another currency's sign: the $ of MX$, or the P of GBP.
+  trailing: new RegExp(`([^A-Z ])( ?(${sign}))+$`),
+});
+
+const signs = {
+  USD: onEitherSide('US\\$|USD|DOLLARS?|\\$'),
+  PHP: onEitherSide('PHP|PESOS?|₱|P'),
   // Mexicans write their peso with a bare dollar sign.
-  MXN: 'ME?X\\$|MXN|PESOS?|\\$',
-  EUR: 'EUROS?|EUR|€',
+  MXN: onEitherSide('ME?X\\$|MXN|PESOS?|\\$'),
+  EUR: onEitherSide('EUROS?|EUR|€'),
 };
 
 const anyCurrency = /\p{Sc}|USD|PHP|MXN|EUR|GBP|CAD|DOLLAR|PESO|^P ?\d/u;
@@ -36,11 +42,8 @@ export function parseAmount(
   const typed = cleanText(text).toUpperCase();
   if (typed.length > LONGEST_AMOUNT) return reject('too_large');
 
-  const sign = `(${signs[currency]})`;
-  // After a letter, it is the tail of another currency's sign: the $ of MX$, or the P of GBP.
-  const figure = typed
-    .replace(new RegExp(`^(${sign} ?)+`), '')
-    .replace(new RegExp(`([^A-Z ])( ?${sign})+$`), '$1');
+  const { leading, trailing } = signs[currency];
+  const figure = typed.replace(leading, '').replace(trailing, '$1');
   if (figure === '') return reject('empty');
   if (/^[\p{Pd}−(]|[\p{Pd}−]$/u.test(figure)) return reject('negative');
   if (anyCurrency.test(figure)) return reject('other_currency');
