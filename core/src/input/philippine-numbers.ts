@@ -1,13 +1,10 @@
-// The `mobile` metadata is the one that tells mobiles from landlines.
-import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { accept, reject, type Parsed } from './parsed';
-import { cleanText, compact } from './text';
+import { parsePhone } from './phone';
+import { compact } from './text';
 
 export function parsePhilippineMobile(text: string): Parsed<'mobile_invalid'> {
-  const number = parsePhoneNumberFromString(cleanText(text), 'PH');
-  return number?.country === 'PH' && number.isValid() && !number.ext
-    ? accept(number.number)
-    : reject('mobile_invalid');
+  const mobile = parsePhone(text, 'PH');
+  return mobile.ok && mobile.value.startsWith('+63') ? mobile : reject('mobile_invalid');
 }
 
 /** `0917 123 4567`, as a wallet shows it to its owner. */

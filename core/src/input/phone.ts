@@ -1,3 +1,4 @@
+// The `mobile` metadata is the one that tells mobiles from landlines.
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { accept, reject, type Parsed } from './parsed';
 import { cleanText } from './text';
