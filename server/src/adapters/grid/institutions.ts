@@ -17,20 +17,23 @@ export function gridInstitutions(
   grid: GridClient,
   { bankNames, cacheSeconds }: { bankNames: Record<string, string>; cacheSeconds: number },
 ): FindBankName {
-  const listedIn = remembered(cacheSeconds, (currency, signal) =>
-    grid.call('GET /discoveries', discoveries, { signal, query: { country: 'PH', currency } }),
-  );
+  const listedIn = remembered(cacheSeconds, async (currency, signal) => {
+    const query = { country: 'PH', currency };
+    const { data = [] } = await grid.call('GET /discoveries', discoveries, { signal, query });
+    return data.map(({ bankName, displayName }) => ({
+      bankName,
+      readings: [bankName, displayName].flatMap(readingsOf),
+    }));
+  });
 
   return async (to, signal) => {
-    const { data: listed = [] } = await listedIn('PHP', signal);
+    const listed = await listedIn('PHP', signal);
     const stated = bankNames[to.walletProvider ?? to.bankCode ?? ''];
     if (stated) return listed.find(({ bankName }) => bankName === stated)?.bankName;
 
-    const matches = ourNamesFor(to).map((ours) =>
-      listed.filter(({ bankName, displayName }) =>
-        [bankName, displayName].flatMap(readingsOf).includes(bare(ours)),
-      ),
-    );
+    const matches = ourNamesFor(to)
+      .map(bare)
+      .map((ours) => listed.filter(({ readings }) => readings.includes(ours)));
     return matches.find(({ length }) => length === 1)?.[0]?.bankName;
   };
 }
