@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { array, number, object, string, ValidationError, type InferType } from 'yup';
 import { defaultSettings } from '../services';
+
 /** The settings are wrong. The message names every one that is. */
 export class BadSettings extends Error {}
 
@@ -26,10 +27,18 @@ const address = (...schemes: string[]) =>
     (url) => !url || (URL.canParse(url) && schemes.includes(new URL(url).protocol.slice(0, -1))),
   );
 
+export const isLoopback = (host: string) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(host);
+
+function travelsInClear(given = ''): boolean {
+  const url = URL.parse(given);
+  return url?.protocol === 'http:' && !isLoopback(url.hostname);
+}
+
 const partnerAddress = () =>
-  address('https', 'http').matches(
-    /^(https:|http:\/\/(localhost|127\.0\.0\.1)[:/])/,
+  address('https', 'http').test(
+    'encrypted',
     '${path} must begin with https://, unless it is on this machine',
+    (url) => !travelsInClear(url),
   );
 
 const environment = object({

@@ -5,7 +5,7 @@ import { gridPartner } from '../adapters/grid/partner';
 import { lithicCards } from '../adapters/lithic/lithic-cards';
 import { smtpMail } from '../adapters/smtp-mail';
 import { defaultSettings, type Ports, type Settings } from '../services';
-import type { Environment } from './environment';
+import { isLoopback, type Environment } from './environment';
 
 /** The real outside world, as the settings describe it. */
 export function realSurroundings(env: Environment) {
@@ -45,7 +45,7 @@ export function databaseUrlOf({ DATABASE_URL }: Pick<Environment, 'DATABASE_URL'
   // As psql does. `pg` would take $USER, which can be unset.
   if (!url.username && !url.searchParams.has('user'))
     url.searchParams.set('user', userInfo().username);
-  const isLocal = /^(|\/.*|localhost|127(\.\d+){3}|\[::1\])$/.test(host);
+  const isLocal = host === '' || host.startsWith('/') || isLoopback(host);
   if (!isLocal && !url.searchParams.has('sslmode')) url.searchParams.set('sslmode', 'verify-full');
   return url.href;
 }
