@@ -32,7 +32,10 @@ export async function behindTls(url: string) {
     sockets.add(outer.setNoDelay());
     outer
       .on('error', () => {})
-      .on('close', () => inner.destroy())
+      .on('close', () => {
+        sockets.delete(outer);
+        inner.destroy();
+      })
       .pipe(inner);
     inner.on('error', () => outer.destroy()).pipe(outer);
   });
