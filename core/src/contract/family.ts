@@ -19,13 +19,10 @@ import {
 import * as reply from './reply-fields';
 import { route } from './route';
 import { byAccount, byId, byIdConfirmed, checked, nothing, stripped } from './schema';
+import { statedAmount, statedLimit } from './stated-amounts';
 
-const statedCurrencies = ['USD', ...payoutCurrencies] as const;
-
-const statedAmount = group({
-  minor: minorUnits().required(),
-  currency: choice(statedCurrencies).required(),
-});
+export * from './limit-requests';
+export { statedLimit };
 
 const terms = group({
   nickname: line(40),
@@ -46,10 +43,6 @@ export const invitee = group({
 });
 
 const invitation = invitee.concat(terms).shape({ accountId: id(), simpleView: flag() });
-
-export const statedLimit = reply
-  .record({ minor: reply.integer(), currency: reply.oneOf(statedCurrencies) })
-  .nullable();
 
 /** What one member may spend, and has. */
 export const spending = reply.record({
@@ -84,34 +77,10 @@ const member = reply.record({
   spending: spending.nullable(),
 });
 
-const limitRequest = reply.record({
-  id: reply.id(),
-  userId: reply.id(),
-  name: reply.text(),
-  /** Made by a purchase that was declined for the limit, or by the member. */
-  kind: reply.oneOf(['decline', 'ask']),
-  state: reply.oneOf(['open', 'granted', 'declined']),
-  /** The shortfall, or what was asked for, or what was granted. */
-  amountCents: reply.integer(),
-  /** The purchase or the request, in its own currency. */
-  originalMinor: reply.integer(),
-  originalCurrency: reply.text(),
-  /** To the owner: the balance would not cover it either. */
-  balanceIsShort: reply.flag(),
-  /** The limit was passed even before this purchase. */
-  wasAlreadyOver: reply.flag(),
-  /** The merchant, or the member's reason. */
-  reason: reply.text(),
-});
-
-const asking = statedAmount.shape({ accountId: id(), reason: line(140).required() });
-
 export type NewTerms = InferType<typeof terms>;
 export type Invitation = InferType<typeof invitation>;
 export type Spending = InferType<typeof spending>;
 export type Member = InferType<typeof member>;
-export type LimitRequest = InferType<typeof limitRequest>;
-export type Asking = InferType<typeof asking>;
 
 const answer = checked(group({ id: id(), timeZone: timeZone() }));
 
@@ -178,47 +147,5 @@ export const family = {
     'Turn your simple view on or off',
   )
     .input(checked(group({ accountId: id(), on: flag().required() })))
-    .output(nothing),
-};
-
-export const limitRequests = {
-  list: route(
-    'GET',
-    '/v1/accounts/{accountId}/limit-requests',
-    'session',
-    'For the owner the open ones, for a member their own',
-  )
-    .input(byAccount)
-    .output(stripped(reply.record({ items: reply.list(limitRequest) }))),
-
-  ask: route(
-    'POST',
-    '/v1/accounts/{accountId}/limit-requests',
-    'session',
-    'Ask for more this month',
-  )
-    .input(checked(asking))
-    .output(nothing),
-
-  grant: route(
-    'POST',
-    '/v1/limit-requests/{id}/grant',
-    'pin',
-    'Add to their limit, for this month only',
-  )
-    .input(checked(group({ id: id(), amountCents: minorUnits().required(), confirmation })))
-    .output(nothing),
-
-  decline: route('POST', '/v1/limit-requests/{id}/decline', 'session', 'Say no')
-    .input(byId)
-    .output(nothing),
-
-  dismiss: route(
-    'DELETE',
-    '/v1/limit-requests/{id}',
-    'session',
-    'Withdraw your own, or put its answer away',
-  )
-    .input(byId)
     .output(nothing),
 };

@@ -1,0 +1,84 @@
+import type { InferType } from 'yup';
+import { parseNewPin } from '../input/credentials';
+import { isSsnOrItin, parseDay, parseName, parseOfficialNumber } from '../input/identity';
+import { parsePhone } from '../input/phone';
+import { needsPostalCode, needsState } from '../institutions/addresses';
+import { choice, country, flag, group, line, text, timeZone, typed } from './fields';
+
+export const documentTypes = ['passport', 'drivers_license', 'national_id'] as const;
+
+/** The base64 of a JPEG of 1.5 MB. */
+export const LONGEST_PHOTO = 2_000_000;
+
+export const hasBackSide = (documentType: unknown) => documentType !== 'passport';
+
+const photo = () =>
+  text()
+    .max(LONGEST_PHOTO, 'photo_too_large')
+    .matches(/^\/9j\/[A-Za-z\d+/]+={0,2}$/, 'photo_not_jpeg');
+
+export const personalDetails = group({
+  givenName: typed(parseName).required(),
+  /** Absent for someone who has one name. */
+  familyName: typed(parseName),
+  dob: typed(parseDay).required(),
+  nationality: country().required(),
+  country: country().required(),
+  address: group({
+    line1: line(100).required(),
+    line2: line(100),
+    city: line(60).required(),
+    region: line(60),
+    postalCode: line(12),
+  }).when('country', ([where], address) =>
+    address.shape({
+      ...(needsState(where) && { region: line(60).required() }),
+      ...(needsPostalCode(where) && { postalCode: line(12).required() }),
+      ...(where === 'US' && {
+        postalCode: line(12)
+          .required()
+          .matches(/^\d{5}([ -]?\d{4})?$/, 'zip_invalid'),
+      }),
+    }),
+  ),
+  phone: text()
+    .required()
+    .when('country', ([where]: unknown[]) =>
+      typed((phone) => parsePhone(phone, typeof where === 'string' ? where : undefined)).required(),
+    ),
+  taxId: typed(parseOfficialNumber).when('country', ([where], taxId) =>
+    where === 'US'
+      ? taxId.required().test('ssn', 'ssn_invalid', (value) => !value || isSsnOrItin(value))
+      : taxId,
+  ),
+});
+
+export const identityDocument = group({
+  documentType: choice(documentTypes).required(),
+  documentNumber: typed(parseOfficialNumber).required(),
+  issuingCountry: country().required(),
+  frontPhoto: photo().required('photo_required'),
+  backPhoto: photo().when('documentType', ([type], back) =>
+    hasBackSide(type) ? back.required('photo_required') : back.strip(),
+  ),
+  selfie: photo().required('photo_required'),
+});
+
+export const identitySubmission = personalDetails.concat(identityDocument).shape({
+  /** To the fee table, and to getting documents electronically. */
+  consent: flag().required().isTrue('consent_required'),
+  timeZone: timeZone(),
+  /** Needed the first time. A retry keeps the PIN already chosen. */
+  pin: typed(parseNewPin),
+});
+
+export type PersonalDetails = InferType<typeof personalDetails>;
+export type IdentityDocument = InferType<typeof identityDocument>;
+export type IdentitySubmission = InferType<typeof identitySubmission>;
+export type Address = PersonalDetails['address'];
+
+export const legalNameOf = ({
+  givenName,
+  familyName,
+}: Pick<PersonalDetails, 'givenName' | 'familyName'>) =>
+  familyName ? `${givenName} ${familyName}` : givenName;

@@ -1,0 +1,66 @@
+import type { InferType } from 'yup';
+import { kycStates, visibilities } from '../rules/access';
+import { countryCodes } from '../translations/countries';
+import { challenge } from './challenges';
+import { statedLimit } from './family';
+import * as reply from './reply-fields';
+
+export const rejectionReasons = [
+  'document_unreadable',
+  'document_expired',
+  'selfie_mismatch',
+  'details_mismatch',
+  'details_missing',
+  'other',
+] as const;
+
+export type RejectionReason = (typeof rejectionReasons)[number];
+
+export const me = reply.record({
+  id: reply.id(),
+  email: reply.text(),
+  kycState: reply.oneOf(kycStates),
+  kycRejection: reply.oneOf(rejectionReasons).nullable(),
+  legalName: reply.text().nullable(),
+  dob: reply.text().nullable(),
+  country: reply.oneOf(countryCodes).nullable(),
+  address: reply
+    .record({
+      line1: reply.text(),
+      line2: reply.text().optional(),
+      city: reply.text(),
+      region: reply.text().optional(),
+      postalCode: reply.text().optional(),
+    })
+    .nullable(),
+  hasPin: reply.flag(),
+  /** Whether this session has a device secret. */
+  hasBiometrics: reply.flag(),
+  /** The hold that follows a PIN reset, and whether this session can undo the reset. */
+  pinReset: reply.record({ until: reply.instant(), canUndo: reply.flag() }).nullable(),
+  hasUnread: reply.flag(),
+  isLeaving: reply.flag(),
+  challenges: reply.list(challenge),
+  accounts: reply.list(
+    reply.record({
+      id: reply.id(),
+      ownerName: reply.text(),
+      membershipId: reply.id(),
+      role: reply.oneOf(['owner', 'member']),
+      canSend: reply.flag(),
+      visibility: reply.oneOf(visibilities),
+      simpleView: reply.flag(),
+    }),
+  ),
+  invitations: reply.list(
+    reply.record({
+      id: reply.id(),
+      accountId: reply.id(),
+      ownerName: reply.text(),
+      monthlyLimit: statedLimit,
+      canSend: reply.flag(),
+    }),
+  ),
+});
+
+export type Me = InferType<typeof me>;

@@ -1,0 +1,26 @@
+import type { InferType } from 'yup';
+import * as reply from './reply-fields';
+
+/** In cents. Null is for what the account does not offer. */
+const feeSchedule = reply.record({
+  monthly: reply.integer(),
+  perPurchase: reply.integer(),
+  atmWithdrawal: reply.integer().nullable(),
+  cashReload: reply.integer().nullable(),
+  balanceInquiry: reply.integer(),
+  customerService: reply.integer(),
+  inactivity: reply.integer(),
+  send: reply.integer(),
+});
+
+export const terms = reply.record({
+  providerName: reply.text(),
+  partnerBank: reply.text(),
+  partnerTermsUrl: reply.text().nullable(),
+  supportEmail: reply.text(),
+  supportPhone: reply.text(),
+  feesCents: feeSchedule,
+  unsupportedCountries: reply.list(reply.text()),
+});
+
+export type Terms = InferType<typeof terms>;
