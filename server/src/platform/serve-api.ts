@@ -2,7 +2,7 @@ import { BATCH_PATH, contract, LONGEST_PHOTO, refuse, Refused } from '@family/co
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { ORPCError, ValidationError, type Context, type Router } from '@orpc/server';
 import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { batchedReads, refuseEmptyBatch } from './batch';
+import { batchedReads, refuseMalformedBatch } from './batch';
 import { LARGEST_BODY } from './http';
 import { openApiDocument } from './openapi';
 import { refusalReply } from './refusal-reply';
@@ -17,7 +17,11 @@ export function serveApi<RequestContext extends Context>(
   const api = new OpenAPIHandler<Context>(router, {
     plugins: [batchedReads()],
     interceptors: [
-      (call) => call.next().catch((error: unknown) => rethrow(error, call.context.request.log)),
+      (call) =>
+        call
+          .next()
+          .then((result) => (result.matched ? result : refuse('not_found')))
+          .catch((error: unknown) => rethrow(error, call.context.request.log)),
     ],
     clientInterceptors: [
       (call) => {
@@ -33,11 +37,11 @@ export function serveApi<RequestContext extends Context>(
 
   async function handler(request: FastifyRequest, reply: FastifyReply) {
     reply.headers({ 'cache-control': 'no-store', 'x-request-id': request.id });
-    refuseEmptyBatch(request);
-    const { matched } = await api.handle(request, reply, {
+    refuseMalformedBatch(request);
+    await api.handle(request, reply, {
       context: { ...contextOf(request), request },
     });
-    return matched ? reply : refuse('not_found');
+    return reply;
   }
 
   http.all('/v1/*', handler);
