@@ -26,6 +26,7 @@ test('a page has 30 rows unless asked otherwise', async () => {
   const { items, nextCursor } = await maria.get(pathOf(maria, ''));
   expect(items).toHaveLength(30);
   expect(amounts(await maria.get(pathOf(maria, `cursor=${nextCursor}`)))).toEqual([1]);
+  expect(await maria.activity('?limit=100')).toHaveLength(31);
 });
 
 test('the type filter shows one kind of row', async () => {

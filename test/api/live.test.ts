@@ -74,7 +74,8 @@ test.each([
   ['a made-up token', 4401, '{"token":"made-up"}'],
   ['no token', 1008, '{"constructor":1}'],
   ['no JSON', 1008, 'hello'],
-  ['too much text', 1009, 'x'.repeat(2_000)],
+  ['a made-up token in 1 KiB', 4401, '{"token":"made-up"}'.padEnd(1024)],
+  ['a byte more', 1009, '{"token":"made-up"}'.padEnd(1025)],
 ])('a greeting with %s closes the socket with %i', async (_what, code, greeting) => {
   const socket = await openSocket(url, greeting);
   expect(await socket.closeCode).toBe(code);

@@ -3,7 +3,13 @@ import { sampleIdentity, sign } from '@family/dev';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { atOnce, movements, outcome, tally } from '../support/outcomes';
-import { depositEvent, keptEvent, postEvent, postWebhook } from '../support/partners';
+import {
+  authorizationRequest,
+  depositEvent,
+  keptEvent,
+  postEvent,
+  postWebhook,
+} from '../support/partners';
 import { signIn } from '../support/signing-in';
 
 const { world, url, person } = await startApi();
@@ -62,6 +68,26 @@ test.each(['payments', 'verification'])(
     const replies = await Promise.all(forgeries.map((forged) => postWebhook(url, forged, source)));
     expect(tally(replies)).toEqual({ bad_signature: 3 });
     expect(await maria.activity()).toEqual([]);
+  },
+);
+
+test.each([
+  ['payments', 150_00, (who) => ({ id: randomUUID(), event: depositEvent(who) })],
+  ['verification', 150_00, (who) => ({ id: randomUUID(), event: depositEvent(who) })],
+  ['authorizations', 45_00, (who) => authorizationRequest(who, 5_00)],
+])(
+  'the %s webhook takes 256 KiB, and not a byte more',
+  async (source, balanceCents, messageFor) => {
+    const maria = await person({ balanceCents: 50_00 });
+    // Injected, because over a socket the server's hanging up can overtake its refusal.
+    function post(bytes) {
+      const message = { ...messageFor(maria), padding: '' };
+      message.padding = 'x'.repeat(bytes - JSON.stringify(message).length);
+      return world.http.inject({ method: 'POST', url: `/webhooks/${source}`, ...sign(message) });
+    }
+    expect((await post(256 * 1024 + 1)).json().code).toBe('too_large');
+    expect((await post(256 * 1024)).statusCode).toBe(200);
+    expect(await maria.balance()).toBe(balanceCents);
   },
 );
 

@@ -68,7 +68,8 @@ test.each([
   ['plain text', 'not_json', 'hello', 'text/plain'],
   ['a form', 'not_json', 'name=A', 'application/x-www-form-urlencoded'],
   ['an empty body', 'invalid_input', '', undefined],
-  ['an oversized body', 'too_large', JSON.stringify({ name: 'a'.repeat(20_000) }), undefined],
+  ['16 KiB without a field', 'invalid_input', '{}'.padEnd(16 * 1024), undefined],
+  ['a byte more', 'too_large', '{}'.padEnd(16 * 1024 + 1), undefined],
 ])('%s is refused as %s', async (_what, code, body, type) => {
   expect(outcome(await post('/v1/recipients', body, type))).toBe(code);
 });
