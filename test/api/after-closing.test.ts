@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { everythingStored } from '../support/database-rows';
+import { jobsTried } from '../support/notices';
 
 const { world, anyone, person, goTo } = await startApi();
 
@@ -33,6 +34,7 @@ test('money that comes after closing, or is left for an operator, is flagged, ea
     { flag: 'money_in_closed_account', id: maria.accountId, cents: 151_99 },
     { flag: 'owed_to_customer', id: owed.accountId, cents: 50 },
   ]);
+  await jobsTried(world);
   const stored = await everythingStored(world);
   expect(stored).toContain('Maria Santos Reyes');
   expect(stored).toContain('Perpetua Lim');

@@ -132,7 +132,8 @@ test('a late word on an earlier attempt decides nothing', async () => {
 
 test('submitting three times at once opens one account', async () => {
   const lola = await signIn(url);
-  expect(tally(await atOnce(3, () => submit(lola)))).toEqual({
+  // With the PIN, which a straggler is asked for once the first has set it.
+  expect(tally(await atOnce(3, () => submit(lola, { confirmation })))).toEqual({
     ok: 1,
     identity_already_submitted: 2,
   });

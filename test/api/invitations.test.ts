@@ -4,7 +4,7 @@ import { startApi } from '../support/api-test';
 import { gcash } from '../support/callers';
 import { everythingStored } from '../support/database-rows';
 import { invite } from '../support/invitations';
-import { catchUp, listenAs, patiently } from '../support/live-socket';
+import { catchUp, letNewsPass, listenAs, patiently } from '../support/live-socket';
 import { atOnce, inTurn, outcome, tally } from '../support/outcomes';
 import { expectMail, inbox, signIn } from '../support/signing-in';
 
@@ -138,6 +138,7 @@ test('a member sees, hears and spends nothing until approved', async () => {
     await lola.try('POST', '/v1/quotes', { accountId, recipientId, sourceCents: 5_00 }),
   ];
   expect(tally([...spend, ...(await look())])).toEqual({ verification_pending: 8 });
+  await letNewsPass(url, lola);
   const socket = await listenAs(url, lola);
   await maria.buy(5_00);
   await catchUp(lola, socket);

@@ -4,6 +4,7 @@ import { startApi } from '../support/api-test';
 import { gcash } from '../support/callers';
 import { storedRows } from '../support/database-rows';
 import { invite } from '../support/invitations';
+import { jobsTried } from '../support/notices';
 import { movements, outcome, secondsOn, tally, verdict } from '../support/outcomes';
 import { partnerPayout } from '../support/partners';
 import { planFields, savePlan } from '../support/plans';
@@ -276,6 +277,7 @@ test('a former address, left only in an unanswered invitation, is forgotten with
   await changeEmail(url, maria, newEmail());
   await leave(maria);
   await world.advance(80);
+  await jobsTried(world);
   const holders = async () =>
     (await storedRows(world))
       .filter(({ line }) => line.includes(maria.email))

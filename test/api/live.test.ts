@@ -2,7 +2,7 @@ import { sampleIdentity } from '@family/dev';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startApi } from '../support/api-test';
-import { catchUp, listenAs, openSocket, patiently } from '../support/live-socket';
+import { catchUp, letNewsPass, listenAs, openSocket, patiently } from '../support/live-socket';
 import { signIn } from '../support/signing-in';
 import { testWorld } from '../support/test-world';
 
@@ -11,6 +11,7 @@ const { world, url, databaseUrl, person } = await startApi();
 test('each step of a transfer is announced, by ids alone', async () => {
   const maria = await person({ balanceCents: 50_00 });
   const order = maria.order(await maria.quote({ sourceCents: 10_00 }));
+  await letNewsPass(url, maria);
   const socket = await listenAs(url, maria);
   await maria.post('/v1/transfers', order);
   await world.advance(15);
@@ -21,6 +22,7 @@ test('each step of a transfer is announced, by ids alone', async () => {
 
 test('the identity check, the new account and its receiving details are announced', async () => {
   const lola = await signIn(url);
+  await letNewsPass(url, lola);
   const socket = await listenAs(url, lola);
   const { accounts } = await lola.post('/v1/identity', sampleIdentity);
   await world.advance(3);
@@ -36,6 +38,7 @@ test("the owner's deposit is only a new balance to a member, and nothing to a st
   const [maria, stranger] = [await person(), await person()];
   const oldPhone = await signIn(url, maria.email);
   const member = await person({ memberOf: { accountId: maria.accountId } });
+  await letNewsPass(url, maria);
   const [hers, members, strangers, signedOut] = await Promise.all(
     [maria, member, stranger, oldPhone].map((who) => listenAs(url, who)),
   );
@@ -62,6 +65,7 @@ test('a change on one server reaches the right sockets on another', async () => 
   onTestFinished(() => second.close());
   const [maria, stranger] = [await person(), await person()];
   const secondUrl = await second.listen();
+  await letNewsPass(secondUrl, stranger);
   const [hers, strangers] = [await listenAs(secondUrl, maria), await listenAs(secondUrl, stranger)];
 
   await maria.receive({ rail: 'ach', amountMinor: 5_00 });
@@ -84,6 +88,7 @@ test.each([
 
 test('after losing its LISTEN connection, the server has apps refetch, and carries on', async () => {
   const lola = await signIn(url);
+  await letNewsPass(url, lola);
   const socket = await listenAs(url, lola);
   await sql`
     select pg_terminate_backend(pid) from pg_stat_activity

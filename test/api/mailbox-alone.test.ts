@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { contractRoutes } from '../support/contract-routes';
 import { dollars, invite, narrowTerms } from '../support/invitations';
-import { outcome } from '../support/outcomes';
+import { byId, outcome } from '../support/outcomes';
 import { makePlan } from '../support/plans';
 import { bdo } from '../support/recipients';
 import { NEW_PIN, resetPin, tryPin } from '../support/security';
@@ -39,7 +39,7 @@ async function freshSignInAs(whom) {
   const stakes = async () => ({
     balance: await maria.balance(),
     activity: await maria.activity(),
-    members: (await maria.members()).map(({ id, spending }) => {
+    members: byId(await maria.members()).map(({ id, spending }) => {
       const { limitCents, canSend, visibility, card } = spending;
       return { id, limitCents, canSend, visibility, card: card && [card.id, card.state] };
     }),

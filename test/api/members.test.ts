@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { invite, narrowTerms, setTerms } from '../support/invitations';
-import { catchUp, listenAs } from '../support/live-socket';
-import { outcome, tally, verdict } from '../support/outcomes';
+import { catchUp, letNewsPass, listenAs } from '../support/live-socket';
+import { byId, outcome, tally, verdict } from '../support/outcomes';
 import { partnerCard } from '../support/partners';
 import { expectMail } from '../support/signing-in';
 
@@ -35,7 +35,7 @@ test('a member can do nothing that only the owner may', async () => {
     await nanay.try('POST', `/v1/transfers/${transfer.id}/cancel`),
   ];
   expect(tally(replies)).toEqual({ not_allowed: 13 });
-  expect(await maria.members()).toEqual(before);
+  expect(byId(await maria.members())).toEqual(byId(before));
 });
 
 test('the owner can neither leave nor be removed', async () => {
@@ -52,6 +52,7 @@ test("a removed member's token, socket and card stop at once, for that account a
   const { maria, nanay } = await family({ ...trusted, email: atHome.email });
   await nanay.buy(40_00);
   const [row] = await nanay.activity();
+  await letNewsPass(url, nanay);
   const socket = await listenAs(url, nanay);
   await maria.confirm(`/v1/members/${nanay.memberId}/remove`);
 

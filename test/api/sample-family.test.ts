@@ -1,14 +1,19 @@
 import { sampleEmails, seedSampleFamily } from '@family/dev';
 import { audit } from '@family/server';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { person } from '../support/callers';
 import { testWorld, throwawayDatabase } from '../support/test-world';
 
+// The history ends yesterday, so what it holds depends on the date.
+const today = new Date('2027-03-10T12:00:00Z');
+vi.setSystemTime(today);
+
 const database = await throwawayDatabase();
 await seedSampleFamily(database.url);
-const world = await testWorld({ databaseUrl: database.url });
+const world = await testWorld({ databaseUrl: database.url, stoppedAt: today });
 const maria = await person(await world.listen(), { email: sampleEmails.maria });
 afterAll(async () => {
+  vi.useRealTimers();
   await world.close();
   await database.drop();
 });
@@ -30,12 +35,10 @@ test('the sample family has months of finished history, and clean books', async 
 
 test('it lives in three countries, and everyone has used their card', async () => {
   expect(
-    (await maria.members()).map(({ country, spending }) => [country, spending.card.state]),
-  ).toEqual([
-    ['US', 'active'],
-    ['PH', 'active'],
-    ['ES', 'active'],
-  ]);
+    (await maria.members())
+      .map(({ country, spending }) => `${country} ${spending.card.state}`)
+      .toSorted((a, b) => a.localeCompare(b)),
+  ).toEqual(['ES active', 'PH active', 'US active']);
   const purchases = await maria.activity('?type=card&limit=100');
   expect(new Set(purchases.map(({ memberName }) => memberName))).toEqual(
     new Set([null, 'Nanay', 'Kuya']),
@@ -52,7 +55,7 @@ test('the clock is back at the present', async () => {
     .selectFrom('outside.world')
     .selectAll()
     .executeTakeFirstOrThrow();
-  expect(Math.abs(clockOffsetMs)).toBeLessThan(1_000);
+  expect(clockOffsetMs).toBe(0);
 });
 
 test('seeding again changes nothing', async () => {

@@ -3,7 +3,7 @@ import { startApi } from '../support/api-test';
 import { contractRoutes } from '../support/contract-routes';
 import { pagesOf } from '../support/documents';
 import { invite } from '../support/invitations';
-import { catchUp, listenAs, patiently } from '../support/live-socket';
+import { catchUp, letNewsPass, listenAs, patiently } from '../support/live-socket';
 import { bdo } from '../support/recipients';
 
 const { url, member, family } = await startApi();
@@ -85,6 +85,7 @@ test.each([
 ])("at the level of %s, other people's doings are heard as %j", async (visibility, expected) => {
   const { maria, nanay } = await family({ visibility });
   const kuya = await member(maria, { monthlyLimitCents: 10_00 });
+  await letNewsPass(url, nanay);
   const socket = await listenAs(url, nanay);
   await maria.receive({ rail: 'ach', amountMinor: 5_00 });
   await maria.send({ sourceCents: 5_00 });

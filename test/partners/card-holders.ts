@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sampleIdentity } from '@family/dev';
 
-export const patiently = () => AbortSignal.timeout(10_000);
+export const patiently = () => AbortSignal.timeout(30_000);
 
 /** A new person in Los Angeles, unless `changes` say otherwise. */
 export const applicant = (changes = {}) => ({

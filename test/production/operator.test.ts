@@ -191,7 +191,10 @@ test('money owed to someone who left is listed until its repayment is recorded',
   await maria.confirm('/v1/me/deletion', { leaveRemainder: true });
   await world.advance(300);
   await maria.receive({ rail: 'ach', amountMinor: 5_00 });
-  expect(await look('money-owed')).toMatch(/cents: 500.*cents: 30/s);
+  expect((await look('money-owed')).match(/cents: \d+/g).toSorted()).toEqual([
+    'cents: 30',
+    'cents: 500',
+  ]);
 
   expect(await act('record-repayment', maria.accountId)).toBe('Recorded $5.30.');
   expect(await look('money-owed')).toBe('None.');

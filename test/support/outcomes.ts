@@ -33,3 +33,6 @@ export const story = async (who) =>
   (await who.activity())
     .map(({ type, amountCents, state }) => [type, amountCents, state])
     .toReversed();
+
+/** On a stopped clock, rows that are listed by age come in any order. */
+export const byId = (rows) => rows.toSorted((a, b) => a.id.localeCompare(b.id));

@@ -41,6 +41,8 @@ export async function startServerOnGrid() {
   grid.webhooks.postTo(webhookUrl);
 
   async function advance(seconds = 0) {
+    // Grid posts its webhooks after it has replied, so some may still be on their way.
+    await grid.webhooks.deliver();
     nowMs += seconds * 1_000;
     await scheduler.runDue();
     await grid.webhooks.deliver();

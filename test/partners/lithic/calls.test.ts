@@ -13,7 +13,7 @@ test('a card whose reply never came is not made again', async () => {
   const timeLimit = new AbortController();
   lithic.behave({ api: 'hang_after' });
   const first = issuer.createCard(order, timeLimit.signal);
-  await vi.waitUntil(() => made().length > 0, 10_000);
+  await vi.waitUntil(() => made().length > 0, 30_000);
   timeLimit.abort();
   await expect(first).rejects.toThrow('Lithic did not answer in time');
 

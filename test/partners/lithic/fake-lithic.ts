@@ -58,7 +58,11 @@ export async function startFakeLithic() {
     outgoing.end(JSON.stringify(reply.body));
   }
 
-  const server = createServer((incoming, outgoing) => void serve(incoming, outgoing));
+  // Idle connections stay open, since closing one races with its next request.
+  const server = createServer(
+    { keepAliveTimeout: 0 },
+    (incoming, outgoing) => void serve(incoming, outgoing),
+  );
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {

@@ -58,7 +58,7 @@ test('a holder whose reply never came is found, and not made again', async () =>
   const timeLimit = new AbortController();
   lithic.behave({ api: 'hang_after' });
   const first = register(maria, timeLimit.signal);
-  await vi.waitUntil(() => holdersFor(maria).length > 0, 10_000);
+  await vi.waitUntil(() => holdersFor(maria).length > 0, 30_000);
   timeLimit.abort();
   await expect(first).rejects.toThrow('Lithic did not answer in time');
 

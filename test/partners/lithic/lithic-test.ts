@@ -21,7 +21,7 @@ export async function startApiOnLithic() {
   const { services } = api.world;
   const bank = services.payments;
   // Room for real HTTP, and for compiling a schema at its first use.
-  services.settings.partnerTimeLimitMs = 10_000;
+  services.settings.partnerTimeLimitMs = 30_000;
   services.payments = {
     ...bank,
     ...issuer,

@@ -64,7 +64,11 @@ export async function serve(routes, { credentials, spec, afterReply }) {
     afterReply();
   }
 
-  const server = createServer((incoming, response) => void handle(incoming, response));
+  // Idle connections stay open, since closing one races with its next request.
+  const server = createServer(
+    { keepAliveTimeout: 0 },
+    (incoming, response) => void handle(incoming, response),
+  );
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     baseUrl: `http://127.0.0.1:${server.address().port}${BASE_PATH}`,
