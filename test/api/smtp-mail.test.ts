@@ -1,9 +1,7 @@
 import { smtpMail } from '@family/server';
-import { once } from 'node:events';
 import { Readable } from 'node:stream';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
+import { startMailServer } from '../support/mail-server';
 
 const message = {
   to: 'lola@example.com',
@@ -11,32 +9,13 @@ const message = {
   text: 'Panadería Muñoz has been paid ₱2,820.00 in full.',
 };
 
-/** A real mail server, whose certificate nobody trusts. */
 async function mailServer(options = {}) {
-  const received = [];
-  const server = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    logger: false,
-    onData(stream, { envelope, secure, user }, done) {
-      const to = envelope.rcptTo.map(({ address }) => address);
-      void text(stream).then((raw) => {
-        received.push({ from: envelope.mailFrom.address, to, secure, user, raw });
-        setImmediate(done);
-      });
-    },
-    ...options,
-  });
-  // A client that rejects the certificate hangs up, which the server reports as its own error.
-  server.on('error', () => {});
-  const listener = server.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  onTestFinished(() => new Promise((resolve) => server.close(resolve)));
+  const { url, received, close } = await startMailServer(options);
+  onTestFinished(close);
 
   const send = (query = '', login = '', more = {}) =>
     smtpMail({
-      url: `smtp://${login}127.0.0.1:${listener.address().port}${query}`,
+      url: url.replace('//', `//${login}`) + query,
       from: 'no-reply@example.com',
     }).send({ ...message, ...more });
   return { received, send };

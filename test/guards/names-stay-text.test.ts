@@ -1,48 +1,44 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import { approvedPerson } from '@family/dev';
-import { operatorProgram, smtpMail } from '@family/server';
-import { SMTPServer } from 'smtp-server';
+import { smtpMail } from '@family/server';
 import { expect, onTestFinished, test } from 'vitest';
 import { startApi } from '../support/api-test';
+import { startMailServer } from '../support/mail-server';
 import { jobsTried } from '../support/notices';
+import { operatorOf } from '../support/operator';
 import { depositEvent, postEvent } from '../support/partners';
 import { inbox } from '../support/signing-in';
 
 const { world, url, person } = await startApi();
 
-test.each(['$t(appName)', '{{cents}}', '{{- name}}', "$& $' $1", '<img src=x onerror=alert(1)>'])(
-  'the name %s is mailed as typed',
-  async (name) => {
-    const maria = await person();
-    await maria.receive({ rail: 'ach', amountMinor: 5_00, sender: name });
-    await jobsTried(world);
-    const lines = (await inbox(url, maria.email)).map((mail) => mail.text.split('\n')[0]);
-    expect(lines).toContain(`$5.00 from ${name} is now in your balance.`);
-  },
-);
+test.each([
+  "O'Brien & Muñoz <Ltd>",
+  '$t(appName)',
+  '{{cents}} $t(mail.code.text)',
+  '{{- name}}',
+  "$& $' $1",
+  '<img src=x onerror=alert(1)>',
+])('the name %s is mailed as typed', async (name) => {
+  const maria = await person();
+  await maria.receive({ rail: 'sepa', amountMinor: 100_00, sender: name });
+  const [{ id }] = await maria.activity();
+  await jobsTried(world);
+  expect(await inbox(url, maria.email)).toContainEqual({
+    subject: 'You received $108.00',
+    text: `$108.00 from ${name} is now in your balance.\n\nhttps://app.sample-provider.example/transactions/${id}`,
+  });
+});
 
 test('even an uncleaned name adds no header, recipient or markup to a mail', async () => {
-  const received = [];
-  const server = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
-    disabledCommands: ['STARTTLS'],
-    onData(stream, { envelope }, done) {
-      const to = envelope.rcptTo.map(({ address }) => address);
-      void text(stream).then((raw) => {
-        received.push({ to, raw });
-        setImmediate(done);
-      });
-    },
-  });
-  const listener = server.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  onTestFinished(() => new Promise((resolve) => server.close(resolve)));
+  const {
+    url: smtpUrl,
+    received,
+    close,
+  } = await startMailServer({ disabledCommands: ['STARTTLS'] });
+  onTestFinished(close);
 
   const name = 'Eve\r\nBcc: eve@example.com\r\nContent-Type: text/html\r\n\r\n<b>Hi</b>\r\n.\r\n';
   const mail = smtpMail({
-    url: `smtp://127.0.0.1:${listener.address().port}?requireTLS=false`,
+    url: `${smtpUrl}?requireTLS=false`,
     from: 'no-reply@example.com',
   });
   await mail.send({ to: 'lola@example.com', subject: `${name} invited you`, text: name });
@@ -68,13 +64,7 @@ test("no text of a person's or a partner's steers the operator's terminal", asyn
     ['held-deposits'],
     ['unmatched-events'],
   ]) {
-    let shown = '';
-    const terminal = {
-      operator: 'ops',
-      connect: () => world.services,
-      print: (line) => (shown += line),
-    };
-    await operatorProgram(terminal).parseAsync(command, { from: 'user' });
+    const shown = await operatorOf(world).look(...command);
     expect(shown).toContain('Eve');
     expect(shown).not.toMatch(/(?!\n)[\p{Cc}\p{Cf}]/u);
   }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sampleIdentity } from '@family/dev';
-
-export const patiently = () => AbortSignal.timeout(30_000);
+import { patiently } from './time-limit';
 
 /** A new person in Los Angeles, unless `changes` say otherwise. */
 export const applicant = (changes = {}) => ({

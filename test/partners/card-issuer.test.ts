@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { applicant, cardOrder, issuedCard, patiently } from './card-holders';
+import { applicant, cardOrder, issuedCard } from './card-holders';
+import { patiently } from './time-limit';
 import { cardIssuers } from './card-issuers';
 
 describe.each(Object.entries(cardIssuers))('%s', async (_name, start) => {

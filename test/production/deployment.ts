@@ -8,32 +8,22 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, vi } from 'vitest';
 import { startFakeGrid } from '../partners/grid/fake-grid';
 import { startFakeLithic } from '../partners/lithic/fake-lithic';
+import { startMailServer } from '../support/mail-server';
 import { throwawayDatabase } from '../support/test-world';
 
 /** All that a deployment needs around it, on loopback, and the settings that lead there. */
 export async function startDeployment() {
   const tls = await certificate();
   const database = await throwawayDatabase();
-  const [grid, lithic] = [await startFakeGrid({}), await startFakeLithic()];
+  const [grid, lithic] = [await startFakeGrid(), await startFakeLithic()];
   const folder = await mkdtemp(join(tmpdir(), 'family-'));
   const file = (name, content) =>
     writeFile(join(folder, name), content).then(() => join(folder, name));
 
-  const mail = [];
-  const smtp = new SMTPServer({
-    ...tls,
-    authOptional: true,
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    onData: (stream, { secure }, done) =>
-      void text(stream).then((raw) => mail.push({ raw, secure }) && setImmediate(done)),
-  });
-  const listener = smtp.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
+  const smtp = await startMailServer(tls);
 
   const settings = {
     DATABASE_URL: database.url,
@@ -44,7 +34,7 @@ export async function startDeployment() {
     METRICS_PORT: '0',
     TLS_CERT_FILE: await file('cert.pem', tls.cert),
     TLS_KEY_FILE: await file('key.pem', tls.key),
-    SMTP_URL: `smtp://127.0.0.1:${listener.address().port}`,
+    SMTP_URL: smtp.url,
     MAIL_FROM: 'no-reply@example.com',
     PROVIDER_NAME: 'Test Provider',
     PARTNER_BANK: 'Test Bank',
@@ -71,11 +61,7 @@ export async function startDeployment() {
   const children = [];
   afterAll(async () => {
     for (const child of children) child.kill('SIGKILL');
-    await Promise.all([
-      grid.close(),
-      lithic.close(),
-      new Promise((resolve) => smtp.close(resolve)),
-    ]);
+    await Promise.all([grid.close(), lithic.close(), smtp.close()]);
     await Promise.all([database.drop(), rm(folder, { recursive: true })]);
   });
 
@@ -110,5 +96,5 @@ export async function startDeployment() {
     return { ...server, url, monitorUrl, send, stop: () => server.child.kill() && server.ended };
   }
 
-  return { settings, ca: tls.cert, grid, lithic, mail, run, start };
+  return { settings, ca: tls.cert, grid, lithic, mail: smtp.received, run, start };
 }

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { patiently } from './live-socket';
 import { inbox } from './signing-in';
 
 const untilNone = ({ services }, query) =>
-  expect.poll(async () => (await query.execute(services.db)).rows, patiently).toEqual([]);
+  vi.waitFor(async () => expect((await query.execute(services.db)).rows).toEqual([]), patiently);
 
 /** Waits until every job that is due has been done, or has failed. */
 export const jobsTried = (world) =>

@@ -1,19 +1,11 @@
 import { sql } from 'kysely';
-import { vi } from 'vitest';
 import { storedRows } from '../../support/database-rows';
-
-const dueJobs = sql`select from graphile_worker.jobs where run_at <= now() and last_error is null`;
-
-/** Mail and pushes mark their rows as they go out. */
-const atRest = ({ services }) =>
-  vi.waitUntil(async () => (await dueJobs.execute(services.db)).rows.length === 0, {
-    timeout: 15_000,
-    interval: 5,
-  });
+import { jobsTried } from '../../support/notices';
 
 /** Every stored row, but for the counts of requests, which a refused one rightly adds to. */
 async function storedState(world) {
-  await atRest(world);
+  // Mail and pushes mark their rows as they go out.
+  await jobsTried(world);
   return new Set(
     (await storedRows(world))
       .filter(({ source }) => source !== 'public.rate_limits')
@@ -44,7 +36,7 @@ export async function changesBy(world, act) {
 export async function checkpoint(world) {
   const { db } = world.services;
   async function run(...statements) {
-    await atRest(world);
+    await jobsTried(world);
     await sql.raw(statements.flat().join(';')).execute(db);
   }
   const { rows: tables } = await sql`

@@ -3,7 +3,8 @@ import { gridPartner } from '@family/server';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { startFakeGrid } from './fake-grid';
 import { BLURRED_PHOTO } from './fake/customers';
-import { newCustomer, newPayout, patiently, recipients } from './samples';
+import { newCustomer, newPayout, recipients } from './samples';
+import { patiently } from '../time-limit';
 
 let grid, bankRails, verification, rates, maria;
 

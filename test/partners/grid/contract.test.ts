@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { gridAdapter, standIns } from './partners';
-import { inSpain, newCustomer, newPayout, patiently, recipients } from './samples';
+import { inSpain, newCustomer, newPayout, recipients } from './samples';
+import { patiently } from '../time-limit';
 
 describe.each([
   ['the stand-ins', standIns],

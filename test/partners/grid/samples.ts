@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sampleIdentity } from '@family/dev';
 
-export const patiently = () => AbortSignal.timeout(30_000);
-
 export const inSpain = {
   country: 'ES',
   address: { line1: 'Calle de Muestra 3', city: 'Madrid', postalCode: '28001' },

@@ -1,7 +1,8 @@
 import { inspect } from 'node:util';
 import { lithicCards } from '@family/server';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { applicant, cardOrder, issuedCard, patiently } from '../card-holders';
+import { applicant, cardOrder, issuedCard } from '../card-holders';
+import { patiently } from '../time-limit';
 import { hasSpecifications } from '../specification';
 import { startLithic } from './lithic-test';
 

@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
-import { applicant, patiently } from '../card-holders';
+import { applicant } from '../card-holders';
+import { patiently } from '../time-limit';
 import { startLithic } from './lithic-test';
 
 const { lithic, issuer } = await startLithic();
