@@ -1,10 +1,10 @@
-import { approvedPerson } from '@family/dev';
+import { approvedPerson, sign } from '@family/dev';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { gcash } from '../support/callers';
 import { pagesOf, rowsOf, statementOf } from '../support/documents';
 import { atOnce, inTurn } from '../support/outcomes';
-import { authorizationRequest, postAuthorization } from '../support/partners';
+import { authorizationRequest } from '../support/partners';
 import { bbva, bdo } from '../support/recipients';
 
 // The accounts are in Los Angeles.
@@ -74,7 +74,8 @@ test('a closed month keeps every byte when a hold clears for more, a payout retu
 
 test('over a thousand lines of one instant each come once, under headings on every page', async () => {
   const maria = await person({ balanceCents: 20_00 });
-  await inTurn(21, () => atOnce(50, () => postAuthorization(url, authorizationRequest(maria, 1))));
+  const buy = () => world.postWebhook('authorizations', sign(authorizationRequest(maria, 1)));
+  await inTurn(7, () => atOnce(150, buy));
   const balances = Array.from({ length: 1_050 }, (_, index) => 19_99 - index);
 
   const rows = (await csv(maria, '2027-05')).slice(2, -1);

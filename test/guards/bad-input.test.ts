@@ -5,7 +5,7 @@ import { outcome } from '../support/outcomes';
 import { matrix } from './matrix/matrix';
 import { oneFamily } from './support/family';
 import { doubtfulFor, placesIn, replaced, wrongFor } from './support/odd-values';
-import { isSurprise, pathFields, requestFor, send } from './support/requests';
+import { inject, isSurprise, pathFields, requestFor } from './support/requests';
 import { changesBy, checkpoint, storedText } from './support/stored-state';
 
 // Each request is one that the access matrix shows to succeed, with a single field spoiled.
@@ -18,7 +18,7 @@ const HOLE = 'the-spoiled-field';
 const unclean = /(?!\n)[\p{Cc}\p{Cf}]|\uFFFD|\\u(00[01]|d[89a-f])/iu;
 
 const api = await startApi();
-const { world, url } = api;
+const { world } = api;
 const family = await oneFamily(api);
 const rewind = await checkpoint(world);
 
@@ -38,7 +38,7 @@ const rows = matrix.map(({ name, route, expected, inputFor }, index) => {
     name,
     route,
     goodInput: () => inputFor(family, who),
-    call: (request) => send(url, who, request),
+    call: (request) => inject(world, who, request),
     seed: SEED * 100_000 + index * 100,
   };
 });
@@ -70,7 +70,7 @@ test.each(withBodies.filter(hasBodyFields))(
 test.each(rows.filter(({ route }) => route.fields.length > 0))(
   '$name refuses NUL, lone surrogates and controls, or stores none of them',
   async ({ route, goodInput, call, seed }) => {
-    onTestFinished(rewind);
+    if (route.method !== 'GET') onTestFinished(rewind);
     let input = await goodInput();
     const isRefusedOrCleaned = ({ path, good }) =>
       fc.asyncProperty(doubtfulFor(good), async (json) => {

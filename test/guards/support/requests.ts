@@ -14,16 +14,28 @@ export function requestFor(route, input) {
     : { method, path, body: JSON.stringify(Object.fromEntries(rest)) };
 }
 
+const headersFor = ({ token }, type = 'application/json') => ({
+  'content-type': type,
+  ...(token && { authorization: `Bearer ${token}` }),
+});
+
 /** Sends a body exactly as given. A reply that is not JSON comes back as text. */
-export async function send(url, { token }, { method, path, body, type = 'application/json' }) {
+export async function send(url, who, { method, path, body, type }) {
   const response = await fetch(url + path, {
     method,
     body,
     duplex: 'half',
-    headers: { 'content-type': type, ...(token && { authorization: `Bearer ${token}` }) },
+    headers: headersFor(who, type),
   });
   const isJson = response.headers.get('content-type')?.includes('json');
   return { status: response.status, body: await (isJson ? response.json() : response.text()) };
+}
+
+/** `send` without a socket: half the work, and no hanging up can overtake the refusal of a large body. */
+export async function inject({ http }, who, { method, path, body }) {
+  const reply = await http.inject({ method, url: path, body, headers: headersFor(who) });
+  const isJson = reply.headers['content-type']?.includes('json');
+  return { status: reply.statusCode, body: isJson ? reply.json() : reply.body };
 }
 
 /** Neither a success nor one of our refusals. */
