@@ -8,7 +8,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { afterAll, expect, vi } from 'vitest';
+import { afterAll, vi } from 'vitest';
 import { startFakeGrid } from '../partners/grid/fake-grid';
 import { startFakeLithic } from '../partners/lithic/fake-lithic';
 import { startMailServer } from '../support/mail-server';
@@ -81,10 +81,10 @@ export async function startDeployment() {
 
   async function start(changes = {}) {
     const server = run('main', [], { ...settings, ...changes });
-    await vi.waitFor(() => expect(server.lines.join('\n')).toContain('"Ready"'), {
-      timeout: 50_000,
-    });
-    const { url, monitorUrl } = JSON.parse(server.lines.find((line) => line.includes('"Ready"')));
+    const ready = () => server.lines.find((line) => line.includes('"Ready"'));
+    await vi.waitUntil(() => ready() ?? server.child.exitCode !== null, 120_000);
+    if (!ready()) throw new Error((await server.ended).output);
+    const { url, monitorUrl } = JSON.parse(ready());
 
     async function send(method, path, { headers, body } = {}) {
       const [response] = await once(

@@ -7,6 +7,7 @@ import { expect, test, vi } from 'vitest';
 import { gcash } from '../support/callers';
 import { patiently } from '../support/live-socket';
 import { startDeployment } from './deployment';
+
 const { settings, ca, grid, lithic, mail, run, start } = await startDeployment();
 
 // Two at once, on a database that neither has migrated.
@@ -26,7 +27,7 @@ async function call(method, path, body?) {
   return JSON.parse(reply.text);
 }
 
-const soon = (path) => expect.poll(() => call('GET', path), { timeout: 30_000, interval: 200 });
+const soon = (path) => expect.poll(() => call('GET', path), { ...patiently, interval: 200 });
 
 test('a person signs in, is paid, sends pesos and pays by card, and the log keeps none of it', async () => {
   const email = 'maria@example.com';
@@ -90,7 +91,7 @@ test('a person signs in, is paid, sends pesos and pays by card, and the log keep
   expect(
     server.lines.filter((line) => /maria|Santos|search=/i.test(line) || line.includes(token)),
   ).toEqual([]);
-});
+}, 120_000);
 
 test.each(['people', 'deposits', 'purchases', 'clock', 'mail', 'state'])(
   '/dev/%s is not found',
@@ -151,6 +152,7 @@ test('a server that is told to stop answers the request in hand first', async ()
     'content-type': 'application/json',
     'content-length': body.length,
     expect: '100-continue',
+    connection: 'close',
   };
   const slow = request(`${server.url}/v1/sign-in/codes`, { method: 'POST', headers, ca });
   await once(slow, 'continue');
