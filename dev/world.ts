@@ -77,7 +77,7 @@ export async function createWorld({
     rates: ratesStandIn(outside),
     verification: verificationStandIn(outside),
   };
-  const { http, router, services, scheduler } = await createServer({
+  const { http, router, services, scheduler, jobs } = await createServer({
     databaseUrl,
     log,
     settings: { ...sampleSettings, ...settings },
@@ -119,6 +119,9 @@ export async function createWorld({
     outside,
     postWebhook,
     runDue,
+
+    /** Leaves the queue to other servers. */
+    stopJobs: () => jobs.stop(),
 
     /** Has the partners send what they have to say. */
     deliverEvents: partners.runDue,

@@ -107,6 +107,9 @@ export function refuse(refusal: Refusal | PlainRefusalCode, options?: ErrorOptio
   throw new Refused(typeof refusal === 'string' ? { code: refusal } : refusal, options);
 }
 
+/** For `catch`: refuses, and keeps what went wrong for the log. */
+export const refuseAs = (code: PlainRefusalCode) => (cause: unknown) => refuse(code, { cause });
+
 export function isRefusal(value: unknown): value is Refusal {
   const code = typeof value === 'object' && value !== null && 'code' in value && value.code;
   return typeof code === 'string' && Object.hasOwn(refusalStatus, code);

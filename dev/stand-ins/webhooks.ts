@@ -30,9 +30,11 @@ export function sign(payload: object): Webhook {
 
 /** What `sign` was given. */
 export function verified({ headers, body }: Webhook) {
-  const plain = Object.entries(headers).map(([name, value]) => [name, String(value)] as const);
+  const signed: Record<string, string> = {};
+  for (const name of ['webhook-id', 'webhook-timestamp', 'webhook-signature'])
+    signed[name] = String(headers[name]);
   try {
-    signer.verify(body, Object.fromEntries(plain));
+    signer.verify(body, signed, { jsonParse: false });
     return JSON.parse(body.toString());
   } catch {
     return 'forged';

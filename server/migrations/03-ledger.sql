@@ -1,8 +1,9 @@
+-- Keys and ids are compared as bytes, which is several times faster than by a language's rules.
 create table postings (
   -- Taken under the account's lock, so it orders one account's postings.
   id bigint generated always as identity primary key,
   -- Names the cause, such as `send:<transfer id>`, so that no cause takes effect twice.
-  key text not null unique,
+  key text collate "C" not null unique,
   posted_at timestamptz not null,
   -- What it took from a member's month, and the limit that we approved it under.
   membership_id uuid,
@@ -20,11 +21,13 @@ create type book as enum (
   'support_credits'
 );
 
+-- An entry gets its posting's id and its balance from rows that the same statement writes, and
+-- neither is ever deleted. So foreign keys would add only their cost.
 create table entries (
   seq bigint generated always as identity,
-  posting_id bigint not null references postings,
+  posting_id bigint not null,
   book book not null,
-  account_id uuid references accounts,
+  account_id uuid,
   amount_cents bigint not null,
   -- The account's own two figures after it, so that no statement has to add up the past.
   balance_cents bigint,
@@ -35,7 +38,8 @@ create table entries (
   posted_at timestamptz not null,
   -- For a reward that was paid late: when it fell due.
   earns_from timestamptz,
-  check ((book = 'customer') = (account_id is not null))
+  check ((book = 'customer') = (account_id is not null)),
+  check ((book = 'customer') = (balance_cents is not null))
 );
 create index on entries using brin (posted_at);
 create index on entries (account_id, posted_at, seq) where account_id is not null;
@@ -82,7 +86,7 @@ create table transactions (
   ref_id uuid not null,
   state transaction_state not null,
   decline_reason decline_reason,
-  posting_id bigint references postings,
+  posting_id bigint,
   occurred_at timestamptz not null,
   check (state = 'pending' or (state = 'posted') = (posting_id is not null))
 );

@@ -6,7 +6,7 @@ create table cards (
   membership_id uuid not null references memberships,
   user_id uuid not null references users,
   account_id uuid not null references accounts,
-  partner_card_id text unique,
+  partner_card_id text collate "C" unique,
   last4 char(4),
   state card_state not null,
   frozen_by_holder boolean not null default false,
@@ -23,7 +23,7 @@ create index on cards (due_at) where due_at is not null;
 create type first_row_state as enum ('pending', 'posted');
 
 create table purchases (
-  partner_purchase_id text primary key,
+  partner_purchase_id text collate "C" primary key,
   -- Also the id of its first row.
   id uuid not null,
   card_id uuid not null references cards,
@@ -35,15 +35,8 @@ create table purchases (
   refunded_cents bigint not null,
   -- The newest of the issuer's reports that we have applied, and the requests that it accounts for.
   revision bigint not null,
-  reported_requests text[] not null
+  reported_requests text[] not null,
+  -- Our answer to each request, so that a repeated one gets the same.
+  answers json not null
 );
 create index on purchases (card_id) where held_cents > 0;
-
--- Our answer to each request, so that a repeated one gets the same.
-create table authorizations (
-  partner_purchase_id text not null,
-  request_id text not null,
-  amount_cents bigint not null,
-  decline_reason decline_reason,
-  primary key (partner_purchase_id, request_id)
-);

@@ -13,3 +13,6 @@ create table notifications (
   primary key (user_id, id)
 );
 create index on notifications (names_user_id) where names_user_id is not null;
+
+-- Lists of notices that wait a moment, to share the jobs that deliver them.
+create table pooled_notices (notices json not null);

@@ -16,6 +16,7 @@ import { advanceDueDeletions } from './features/leaving/advance-due-deletions';
 import { leavingRoutes } from './features/leaving/routes';
 import { refreshDueRates } from './features/membership/recent-rates';
 import { deliverNotices, forgetGoneDevices } from './features/notifications/deliver-notices';
+import { enqueuePooledNotices } from './features/notifications/notify';
 import { retryDueEvents } from './features/partner-events/take-event';
 import { offerDuePlans } from './features/plans/offer-plans';
 import { planRoutes } from './features/plans/routes';
@@ -65,6 +66,7 @@ export const dueWork = [
   runDueRewards,
   advanceDueDeletions,
   retryDueEvents,
+  enqueuePooledNotices,
   discardUnusedQuotes,
   forgetExpired,
   forgetOldInvitations,

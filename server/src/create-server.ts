@@ -74,5 +74,5 @@ export async function createServer({ tls, ...options }: ServerOptions & { tls?: 
   await serveWebhooks(http, services, databaseUrl);
   await serveLive(http, services, databaseUrl);
 
-  return { http, router, services, scheduler };
+  return { http, router, services, scheduler, jobs };
 }

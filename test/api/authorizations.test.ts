@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { patiently } from '../support/live-socket';
+import { watchNotices } from '../support/notices';
 import { atOnce, story, tally, verdict } from '../support/outcomes';
 import {
   authorizationRequest,
@@ -136,7 +137,7 @@ test('a request fails while its account stays locked, and costs nothing once the
 test("a hold that commits after its deadline is released by the issuer's event", async () => {
   const [{ nanay }, server] = [await family(), await impatientServer()];
   const request = authorizationRequest(nanay, 40_00);
-  const noWrites = sql`lock table authorizations in share mode`;
+  const noWrites = sql`lock table purchases in share mode`;
   expect(await holding(noWrites, () => postAuthorization(server, request))).toEqual(undecided);
   await expect.poll(nanay.balance, patiently).toBe(460_00);
 
@@ -178,4 +179,19 @@ test('a request that cannot be stored fails alone', async () => {
   expect(tally(replies)).toEqual({ ok: 11, undecided: 1 });
   expect(await maria.balance()).toBe(39_00);
   expect(world.errors.splice(0)).toEqual([expect.stringContaining('Could not decide a purchase')]);
+});
+
+test('purchases that are decided together are each pushed once', async () => {
+  const maria = await person({ balanceCents: 500_00 });
+  const told = await watchNotices({ world, url }, maria);
+
+  await atOnce(120, (index) =>
+    ask(authorizationRequest(maria, 1_00, { merchant: `Stall ${index}` })),
+  );
+  await world.runDue();
+  await world.runDue();
+
+  const { pushes } = await told();
+  expect(pushes).toHaveLength(120);
+  expect(new Set(pushes.map((push) => JSON.stringify(push).match(/Stall \d+/)[0])).size).toBe(120);
 });

@@ -17,7 +17,7 @@ import { throwawayDatabase } from '../support/test-world';
 /** All that a deployment needs around it, on loopback, and the settings that lead there. */
 export async function startDeployment() {
   const tls = await certificate();
-  const database = await throwawayDatabase();
+  const database = await throwawayDatabase({ empty: true });
   const [grid, lithic] = [await startFakeGrid(), await startFakeLithic()];
   const folder = await mkdtemp(join(tmpdir(), 'family-'));
   const file = (name, content) =>

@@ -2,7 +2,7 @@ import { sampleIdentity } from '@family/dev';
 import { readEnvironment } from '@family/server';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { request } from 'node:https';
+import { Agent, request } from 'node:https';
 import { expect, test, vi } from 'vitest';
 import { gcash } from '../support/callers';
 import { patiently } from '../support/live-socket';
@@ -152,9 +152,10 @@ test('a server that is told to stop answers the request in hand first', async ()
     'content-type': 'application/json',
     'content-length': body.length,
     expect: '100-continue',
-    connection: 'close',
   };
-  const slow = request(`${server.url}/v1/sign-in/codes`, { method: 'POST', headers, ca });
+  // As a proxy's does, its connection stays open for as long as the server lets it.
+  const agent = new Agent({ keepAlive: true, ca });
+  const slow = request(`${server.url}/v1/sign-in/codes`, { method: 'POST', headers, agent });
   await once(slow, 'continue');
 
   const stopped = server.stop();

@@ -21,7 +21,11 @@ export async function throwawayDatabase({ empty = false } = {}) {
 export async function testWorld(options) {
   const errors = [];
   const log = pino({ level: 'error' }, { write: (line) => errors.push(line) });
-  const world = await createWorld({ log, settings: { partnerTimeLimitMs: 150 }, ...options });
+  const settings = {
+    authorizationDeadlineMs: 60_000,
+    ...(options.settings ?? { partnerTimeLimitMs: 150 }),
+  };
+  const world = await createWorld({ log, ...options, settings });
   serveDevRoutes(world);
   return Object.assign(world, {
     errors,

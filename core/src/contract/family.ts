@@ -21,9 +21,6 @@ import { route } from './route';
 import { byAccount, byId, byIdConfirmed, checked, nothing, stripped } from './schema';
 import { statedAmount, statedLimit } from './stated-amounts';
 
-export * from './limit-requests';
-export { statedLimit };
-
 const terms = group({
   nickname: line(40),
   /** "No limit" has to be said, as null. */

@@ -9,21 +9,6 @@ import { route } from './route';
 import { checked, nothing, stripped } from './schema';
 import { terms } from './terms';
 
-export {
-  documentTypes,
-  hasBackSide,
-  identityDocument,
-  legalNameOf,
-  LONGEST_PHOTO,
-  personalDetails,
-  type Address,
-  type IdentityDocument,
-  type IdentitySubmission,
-  type PersonalDetails,
-} from './identity-submission';
-export { rejectionReasons, type Me, type RejectionReason } from './me';
-export type { Terms } from './terms';
-
 const contacts = ['email', 'phone'] as const;
 
 export type Contact = (typeof contacts)[number];

@@ -2,7 +2,7 @@ import type { InferType } from 'yup';
 import { kycStates, visibilities } from '../rules/access';
 import { countryCodes } from '../translations/countries';
 import { challenge } from './challenges';
-import { statedLimit } from './family';
+import { statedLimit } from './stated-amounts';
 import * as reply from './reply-fields';
 
 export const rejectionReasons = [

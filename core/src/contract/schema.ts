@@ -42,8 +42,9 @@ export function checked<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<Sh
 
 /** A reply loses every key that its shape does not name, so a selected hash cannot leak. */
 export function stripped<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<Shape> {
-  const strip = namedKeysOf(shape.describe());
-  return wrap(shape, (reply) => ({ value: strip(reply) }));
+  // Not until it is needed, since the app loads every route and strips no reply.
+  let strip: ReturnType<typeof namedKeysOf> | undefined;
+  return wrap(shape, (reply) => ({ value: (strip ??= namedKeysOf(shape.describe()))(reply) }));
 }
 
 /** A route with nothing to say replies `{}`, so that every reply is JSON. */

@@ -1,6 +1,6 @@
 import { fold } from '@family/core';
 import type { Insertable } from 'kysely';
-import { randomUUID } from 'node:crypto';
+import { v7 as timeOrderedId } from 'uuid';
 import type { Tx } from '../platform/database';
 import type { Book, Transactions } from '../platform/tables';
 import { writeLedger } from './write-ledger';
@@ -18,6 +18,9 @@ export type Row = Omit<
   /** What only its own user's search finds it by. */
   nickname?: string | null;
 };
+
+/** In order of time, so that new rows share the last pages of an index however large it is. */
+export const newRowId = () => timeOrderedId();
 
 export interface Posting {
   /** Names the cause. PostgreSQL refuses a second posting with the same key. */
@@ -49,11 +52,11 @@ export function posting(at: Date, postings: Posting[], unposted: Row[] = []) {
   const shown = new Map<string, object>();
 
   function show(
-    { id = randomUUID(), alsoKnownAs = [], nickname, ...row }: Row,
+    { id = newRowId(), alsoKnownAs = [], nickname, ...row }: Row,
     key?: string,
   ): string {
     const words = [row.counterparty, ...alsoKnownAs].map((text) => fold(text ?? '')).join(' ');
-    shown.set(id, { ...row, id, key, words, privateWords: fold(nickname ?? '') });
+    shown.set(id, { id, key, words, privateWords: nickname ? fold(nickname) : '', ...row });
     return id;
   }
 

@@ -53,6 +53,8 @@ export async function createHttp(
       { route: routeOf(request), status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
       'Answered',
     );
+    // A stopping server would otherwise wait for this caller to hang up.
+    if (!http.server.listening) http.server.closeIdleConnections();
     done();
   });
 

@@ -9,16 +9,14 @@ export type Send = <Row>(statement: RawBuilder<Row>) => Promise<Row[]>;
 
 export type Pipeline = ReturnType<typeof openPipeline>;
 
+const STATEMENT_TIME_LIMIT_MS = 10_000;
+
 /** Connections of their own, for transactions that wait for PostgreSQL twice: to read, and to commit. */
-export function openPipeline(
-  url: string,
-  log: FastifyBaseLogger,
-  { connections, timeLimitMs }: { connections: number; timeLimitMs: number },
-) {
+export function openPipeline(url: string, log: FastifyBaseLogger, connections: number) {
   const pool = openPool(url, log, connections, {
     pipeline: true,
     min: 1,
-    statement_timeout: timeLimitMs,
+    statement_timeout: STATEMENT_TIME_LIMIT_MS,
   });
   const db = queryBuilder(pool);
 
@@ -27,6 +25,10 @@ export function openPipeline(
     (statement): Promise<QueryResult['rows']> => {
       // Not async, so that a statement that cannot be compiled keeps the commit from being sent.
       const { sql: text, parameters, queryId } = statement.compile(db);
+      // What is sent together leaves in one write, which is most of a statement's cost to us.
+      const { stream } = client.connection;
+      stream.cork();
+      queueMicrotask(() => stream.uncork());
       return runPrepared(client, text, [...parameters])
         .then((result) => camelCase.transformResult({ result, queryId }))
         .then(({ rows }) => rows);

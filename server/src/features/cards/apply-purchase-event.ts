@@ -45,14 +45,8 @@ export async function applyPurchaseEvent(
   if (known && known.cardId !== holder.cardId) return false;
   if (known && known.revision >= event.revision) return true;
 
-  const approvals = await tx
-    .selectFrom('authorizations')
-    .selectAll()
-    .where('partnerPurchaseId', '=', event.purchaseId)
-    .where('declineReason', 'is', null)
-    .execute();
-  const heldCents = approvals
-    .filter(({ requestId }) => !event.requestIds.includes(requestId))
+  const heldCents = (known?.answers ?? [])
+    .filter(({ requestId, reason }) => !reason && !event.requestIds.includes(requestId))
     .reduce((total, { amountCents }) => total + amountCents, event.heldCents);
 
   const inHand = {

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { posting } from '../../ledger/post';
 import type { Pipeline } from '../../platform/pipeline';
 import type { Clock } from '../../ports/clock';
@@ -33,16 +32,12 @@ export function authorize(pipeline: Pipeline, clock: Clock, requests: Authorizat
 }
 
 function statementsOf(writes: Writes, now: Date) {
-  if (writes.authorizations.length === 0) return [];
+  if (writes.purchases.size === 0) return [];
   return [
-    sql`
-      with saved as (${savePurchases([...writes.purchases.values()])})
-      insert into authorizations (partner_purchase_id, request_id, amount_cents, decline_reason)
-      select * from json_to_recordset(${JSON.stringify(writes.authorizations)}) as (
-        "partnerPurchaseId" text, "requestId" text, "amountCents" bigint, "declineReason" decline_reason
-      )`,
+    savePurchases([...writes.purchases.values()]),
     posting(now, writes.postings, writes.declinedRows),
     ...(writes.limitRequests.length > 0 ? [raisingLimitRequests(writes.limitRequests)] : []),
-    notifying(writes.changes),
+    // A job for every batch would take a quarter of a busy server's time.
+    notifying(writes.changes, { pooled: writes.purchases.size > 1 }),
   ];
 }

@@ -6,9 +6,9 @@ import type { Decision } from './decide-in-turn';
 
 const LARGEST_BATCH = 200;
 const BUSY_RETRY_MS = 5;
-/** With a second batch under way, we and PostgreSQL work at once. */
-const MOST_LANES = 2;
-const WORTH_A_LANE = 12;
+/** With several batches under way, we and PostgreSQL work at once. */
+const MOST_LANES = 3;
+const WORTH_A_LANE = 10;
 /** A batch that takes longer is waiting for a lock, and even one request is let past it. */
 const SLOW_BATCH_MS = 50;
 
@@ -24,11 +24,7 @@ interface Waiting {
  * by its deadline resolves to null.
  */
 export function createAuthorizer({ clock, log, settings }: Services, databaseUrl: string) {
-  const deadlineMs = settings.authorizationDeadlineMs;
-  const pipeline = openPipeline(databaseUrl, log, {
-    connections: MOST_LANES,
-    timeLimitMs: deadlineMs,
-  });
+  const pipeline = openPipeline(databaseUrl, log, MOST_LANES);
   const queue = new Set<Waiting>();
   const cardsUnderWay = new Set<string>();
   let batches = 0;
@@ -86,7 +82,7 @@ export function createAuthorizer({ clock, log, settings }: Services, databaseUrl
   const ask = (request: AuthorizationRequest) =>
     new Promise<Decision | null>((resolve) => {
       const waiting: Waiting = { request, answer, answered: false };
-      const deadline = setTimeout(answer, deadlineMs, null);
+      const deadline = setTimeout(answer, settings.authorizationDeadlineMs, null);
       function answer(decision: Decision | null) {
         clearTimeout(deadline);
         waiting.answered = true;

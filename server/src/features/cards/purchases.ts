@@ -1,7 +1,6 @@
 import { countedCents, purchaseRows, type DeclineReason, type PurchaseAmounts } from '@family/core';
 import { sql, type Selectable } from 'kysely';
-import { randomUUID } from 'node:crypto';
-import type { Posting, Row } from '../../ledger/post';
+import { newRowId, type Posting, type Row } from '../../ledger/post';
 import type { Purchases } from '../../platform/tables';
 import type { PurchaseFacts } from '../../ports/partner-events';
 import type { Notice } from '../notifications/notify';
@@ -25,7 +24,7 @@ export interface PurchaseInHand {
 
 export const newPurchase = (facts: PurchaseFacts, { cardId }: Holder, month: string): Purchase => ({
   partnerPurchaseId: facts.purchaseId,
-  id: randomUUID(),
+  id: newRowId(),
   cardId,
   month,
   firstRow: null,
@@ -34,9 +33,14 @@ export const newPurchase = (facts: PurchaseFacts, { cardId }: Holder, month: str
   refundedCents: 0,
   revision: 0,
   reportedRequests: [],
+  answers: [],
 });
 
-const rowOf = ({ purchase, holder, facts }: PurchaseInHand, amountCents: number): Row => ({
+const rowOf = (
+  { purchase, holder, facts }: PurchaseInHand,
+  amountCents: number,
+  state: Row['state'] = 'posted',
+): Row => ({
   accountId: holder.accountId,
   userId: holder.userId,
   type: amountCents > 0 ? 'reversal' : 'card',
@@ -44,7 +48,7 @@ const rowOf = ({ purchase, holder, facts }: PurchaseInHand, amountCents: number)
   counterparty: facts.merchant,
   rail: 'card',
   refId: purchase.id,
-  state: 'posted',
+  state,
 });
 
 const atTheTill = ({ merchantMinor, merchantCurrency }: PurchaseFacts) =>
@@ -56,11 +60,10 @@ export const declinedRow = (
   cents: number,
   declineReason: DeclineReason,
 ): Row => ({
-  ...rowOf(inHand, -cents),
+  declineReason,
+  ...rowOf(inHand, -cents, 'declined'),
   // The till's amount is the whole purchase's, which a declined increment is not.
   ...(!inHand.purchase.firstRow && atTheTill(inHand.facts)),
-  state: 'declined',
-  declineReason,
 });
 
 /** The purchase once it amounts to `after`, and the posting of the difference, if there is any. */
@@ -78,11 +81,10 @@ export function movePurchase(
 
   const { first, later } = purchaseRows(before, after);
   const firstRow = first && {
-    ...rowOf(inHand, -first.cents),
-    ...atTheTill(facts),
     id: before.id,
-    state: first.state,
     alreadyCents: -first.was,
+    ...rowOf(inHand, -first.cents, first.state),
+    ...atTheTill(facts),
   };
   const posting: Posting = {
     key: cause.key,
@@ -108,17 +110,17 @@ export function movePurchase(
 export const savePurchases = (purchases: Purchase[]) => sql`
   insert into purchases (
     partner_purchase_id, id, card_id, month, first_row,
-    held_cents, cleared_cents, refunded_cents, revision, reported_requests
+    held_cents, cleared_cents, refunded_cents, revision, reported_requests, answers
   )
   select * from json_to_recordset(${JSON.stringify(purchases)}) as (
     "partnerPurchaseId" text, id uuid, "cardId" uuid, month text, "firstRow" first_row_state,
     "heldCents" bigint, "clearedCents" bigint, "refundedCents" bigint,
-    revision bigint, "reportedRequests" text[]
+    revision bigint, "reportedRequests" text[], answers json
   )
   on conflict (partner_purchase_id) do update set
     first_row = excluded.first_row, held_cents = excluded.held_cents,
     cleared_cents = excluded.cleared_cents, refunded_cents = excluded.refunded_cents,
-    revision = excluded.revision, reported_requests = excluded.reported_requests`;
+    revision = excluded.revision, reported_requests = excluded.reported_requests, answers = excluded.answers`;
 
 /** The holder hears of their purchase, and so does the owner whose money it is. */
 export function purchaseNotices(

@@ -1,7 +1,7 @@
 import type { CardState } from '@family/core';
-import { sql, type Selectable } from 'kysely';
+import { sql } from 'kysely';
 import type { Send } from '../../platform/pipeline';
-import type { AccountStatus, Authorizations } from '../../platform/tables';
+import type { AccountStatus } from '../../platform/tables';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import { currentMonths, type Limited } from '../membership/allowance';
 import { memberName } from '../membership/members';
@@ -47,13 +47,10 @@ export async function readCardPositions(send: Send, requests: AuthorizationReque
       where partner_card_id = any(${requests.map(({ cardId }) => cardId)})`);
 
   const cards = await readCards([]);
-  if (!cards[0]?.anyKnown) return { cards, purchases: [], earlier: [] };
+  if (!cards[0]?.anyKnown) return { cards, purchases: [] };
 
-  const [purchases, earlier] = await Promise.all([
-    send(sql<Purchase>`select * from purchases where ${isAsked}`),
-    send(sql<Selectable<Authorizations>>`select * from authorizations where ${isAsked}`),
-  ]);
-  return { cards: await readCards(purchases), purchases, earlier };
+  const purchases = await send(sql<Purchase>`select * from purchases where ${isAsked}`);
+  return { cards: await readCards(purchases), purchases };
 }
 
 export type CardPositions = Awaited<ReturnType<typeof readCardPositions>>;

@@ -1,4 +1,4 @@
-import { refuse, type Challenge } from '@family/core';
+import { refuse, refuseAs, type Challenge } from '@family/core';
 import type { NotNull } from 'kysely';
 import type { CodeSent } from '../../ports/challenger';
 import type { Actor, Caller, Services } from '../../services';
@@ -7,7 +7,7 @@ import { closeChallenge, openChallengesOf } from './open-challenges';
 
 const refusals = { wrong: 'code_wrong', over: 'code_wrong', locked: 'codes_locked' } as const;
 
-const unavailable = (cause: unknown) => refuse('partner_unavailable', { cause });
+const unavailable = refuseAs('partner_unavailable');
 
 export async function answerChallenge(
   services: Services,

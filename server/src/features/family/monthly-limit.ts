@@ -1,4 +1,4 @@
-import { localCurrencyOf, refuse, sourceCentsFor, type StatedAmount } from '@family/core';
+import { localCurrencyOf, refuse, refuseAs, sourceCentsFor, type StatedAmount } from '@family/core';
 import { lockAccount } from '../../ledger/locks';
 import { forEachDue } from '../../platform/due-work';
 import type { Services } from '../../services';
@@ -16,7 +16,7 @@ export async function centsOf(
     refuse({ code: 'invalid_input', fields: { currency: 'not_a_choice' } });
   const rate = await rates
     .getRate('USD', currency, timeLimit())
-    .catch((cause: unknown) => refuse('rates_unavailable', { cause }));
+    .catch(refuseAs('rates_unavailable'));
   return sourceCentsFor(minor, rate);
 }
 

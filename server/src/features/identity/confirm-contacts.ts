@@ -1,8 +1,8 @@
-import { refuse, type Contact } from '@family/core';
+import { refuse, refuseAs, type Contact } from '@family/core';
 import type { Actor, Services } from '../../services';
 import { limitRate } from '../sign-in/limit-rate';
 
-const unavailable = (cause: unknown) => refuse('partner_unavailable', { cause });
+const unavailable = refuseAs('partner_unavailable');
 
 export async function sendContactCode(services: Services, actor: Actor) {
   return askForNextContact(services, await applicantOf(services, actor));

@@ -1,9 +1,9 @@
-import { refuse, type IdentitySubmission } from '@family/core';
+import { refuse, refuseAs, type IdentitySubmission } from '@family/core';
 import type { Customer } from '../../ports/payments';
 import type { Services } from '../../services';
 import { askForNextContact } from './confirm-contacts';
 
-const unavailable = (cause: unknown) => refuse('verification_unavailable', { cause });
+const unavailable = refuseAs('verification_unavailable');
 
 /** Within the request, because the photos, the phone number and the tax ID are never stored. */
 export async function sendForChecking(

@@ -1,4 +1,4 @@
-import { addDays, addSeconds, addYears } from 'date-fns';
+import { addDays, addHours, addSeconds, addYears } from 'date-fns';
 import { sql, type Selectable, type Updateable } from 'kysely';
 import type { Tx } from '../../platform/database';
 import { forEachDue } from '../../platform/due-work';
@@ -78,7 +78,8 @@ async function wait(
   return {
     state: 'requested',
     askedToWithdraw: holdsMoney,
-    dueAt: addSeconds(now, LOOK_AGAIN_SECONDS),
+    // Withdrawing wakes the request, and its owner may take months to.
+    dueAt: holdsMoney ? addHours(now, 1) : addSeconds(now, LOOK_AGAIN_SECONDS),
   };
 }
 

@@ -1,7 +1,8 @@
 import type { LiveSubject, NoticeKind, NoticeValues } from '@family/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { publishing } from '../../platform/channel';
 import type { Tx } from '../../platform/database';
+import type { Services } from '../../services';
 
 export interface Notice extends NoticeValues {
   kind: NoticeKind;
@@ -32,8 +33,8 @@ export async function notify(tx: Tx, ...changes: Change[]): Promise<void> {
   await notifying(changes).execute(tx);
 }
 
-/** The statement that `notify` runs. */
-export function notifying(changes: Change[]) {
+/** The statement that `notify` runs. `pooled` notices wait a moment for others to share a job with. */
+export function notifying(changes: Change[], { pooled = false } = {}) {
   const notices = changes.flatMap(({ id, userId, accountId, notices: own = [] }) =>
     own.map(({ kind, at, to = userId, names = userId, opens = accountId, ...values }) => ({
       to,
@@ -49,6 +50,10 @@ export function notifying(changes: Change[]) {
     changes.map(({ about, id, userId, accountId }) => ({ about, id, userId, accountId })),
   );
   if (notices.length === 0) return published;
+
+  const handedOn = pooled
+    ? sql`insert into pooled_notices select json_agg(written) from written having count(*) > 0 returning 1`
+    : sql`select ${deliveryJob(sql`json_agg(written)`)} from written having count(*) > 0`;
   return sql`
     with written as (
       insert into notifications (user_id, kind, "values", about_id, account_id, names_user_id, created_at)
@@ -57,9 +62,21 @@ export function notifying(changes: Change[]) {
       )
       where not (select erased from users where users.id = given."to")
       returning user_id as "userId", id
-    )
-    select (${published}), (
-      select (graphile_worker.add_job('deliverNotices', json_build_object('notices', json_agg(written)))).id
-      from written having count(*) > 0
-    )`;
+    ), handed_on as (${handedOn})
+    select (${published}), (select count(*) from handed_on)`;
+}
+
+const deliveryJob = (notices: RawBuilder<unknown>) =>
+  sql`graphile_worker.add_job('deliverNotices', json_build_object('notices', ${notices}))`;
+
+/** As many as the push service takes in one call. */
+const NOTICES_PER_JOB = 100;
+
+export async function enqueuePooledNotices({ db }: Services): Promise<void> {
+  await sql`
+    with taken as (delete from pooled_notices returning notices)
+    select (${deliveryJob(sql`json_agg(notice)`)}).id from (
+      select notice, (row_number() over () - 1) / ${NOTICES_PER_JOB} as job
+      from taken, json_array_elements(notices) as notice
+    ) as numbered group by job order by job`.execute(db);
 }

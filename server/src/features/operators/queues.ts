@@ -63,5 +63,6 @@ export const queuesOf = ({ db, clock }: Services) => ({
   money_owed: db
     .selectFrom('operatorFlags')
     .select(['id as accountId', 'flag', 'cents'])
-    .where('flag', 'in', ['money_in_closed_account', 'owed_to_customer']),
+    .where('flag', 'in', ['money_in_closed_account', 'owed_to_customer'])
+    .orderBy('id'),
 });

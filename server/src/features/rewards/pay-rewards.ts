@@ -1,7 +1,7 @@
 import { centsForMicros } from '@family/core';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { post, type Posting } from '../../ledger/post';
+import { newRowId, post, type Posting } from '../../ledger/post';
 import type { Database, Tx } from '../../platform/database';
 import { notify } from '../notifications/notify';
 import { accrualsToCome } from './accruals';
@@ -36,21 +36,21 @@ export async function payRewards(
 
   const earned = rows
     .map(({ micros, ...whose }) => ({
-      ...whose,
-      id: randomUUID(),
+      id: newRowId(),
       amountCents: centsForMicros(micros),
+      ...whose,
     }))
     .filter(({ amountCents }) => amountCents > 0);
   const postings = earned.map((reward): Posting => ({
     key: `reward:${reward.accountId}:${occasion}`,
     rows: [
       {
-        ...reward,
         type: 'reward',
         rail: 'rewards',
         counterparty: month,
         refId: reward.id,
         state: 'posted',
+        ...reward,
       },
     ],
     books: { rewards: -reward.amountCents },

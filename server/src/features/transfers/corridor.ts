@@ -1,5 +1,5 @@
 import {
-  refuse,
+  refuseAs,
   sourceCentsFor,
   targetMinorFor,
   type PayoutCurrency,
@@ -15,7 +15,7 @@ export async function corridorOf(
   const [rate, { minMinor }] = await Promise.all([
     rates.getRate('USD', currency, timeLimit()),
     payments.getPayoutLimits(currency, timeLimit()),
-  ]).catch((cause: unknown) => refuse('rates_unavailable', { cause }));
+  ]).catch(refuseAs('rates_unavailable'));
   const nearest = sourceCentsFor(minMinor, rate);
   return { rate, minCents: targetMinorFor(nearest, rate) < minMinor ? nearest + 1 : nearest };
 }
@@ -25,6 +25,4 @@ export const obstacleTo = (
   recipient: RecipientDetails,
   sourceCents: number,
 ) =>
-  payments
-    .findObstacle(recipient, sourceCents, timeLimit())
-    .catch((cause: unknown) => refuse('rates_unavailable', { cause }));
+  payments.findObstacle(recipient, sourceCents, timeLimit()).catch(refuseAs('rates_unavailable'));
