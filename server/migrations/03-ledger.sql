@@ -108,9 +108,22 @@ create table labels (
   private_words text not null,
   primary key (account_id, label)
 );
-create extension if not exists pg_trgm;
+
+-- Whose it is, each Latin letter with the character after it, and each other character. A label
+-- that has a search's words has all of that search's keys.
+create function search_keys(account_id uuid, user_id uuid, words text) returns integer[]
+language plpgsql immutable parallel safe as $$
+begin
+  return array[uuid_hash(account_id), uuid_hash(user_id)] || array(
+    select case when this between 97 and 122 then -(this + 128 * following) else this end
+    from generate_series(1, length(words)) as place,
+      lateral (select ascii(substr(words, place, 1)) as this, ascii(substr(words, place + 1, 1)) as following) as pair
+    where this > 32 and (following > 32 or this not between 97 and 122)
+  );
+end $$;
+
 -- New labels wait in a list that every search reads whole, and that a purchase may have to empty.
-create index on labels using gin ((array[account_id, user_id]), (words || ' ' || private_words) gin_trgm_ops)
+create index on labels using gin (search_keys(account_id, user_id, words || ' ' || private_words))
   with (gin_pending_list_limit = 256);
 
 -- The one change allowed is the purge, which blanks the counterparty's name.

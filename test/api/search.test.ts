@@ -85,6 +85,19 @@ test("a recipient's nickname finds a send only for whoever gave it", async () =>
   expect(await find(maria, 'sweetheart')).toEqual([]);
 });
 
+test('any part of a name finds it, however short and in any script', async () => {
+  const jose = await person({ balanceCents: 500_00 });
+  await jose.buy(1_11, { merchant: 'SM Φαρμακείο 東京 7' });
+  await jose.buy(2_22, { merchant: 'Bakery' });
+
+  for (const search of ['s', 'sm', 'mφ', 'ΦΑΡΜΑΚΕΙΟ', 'ακε', '京', '東京7', '7 sm'])
+    expect([search, await find(jose, search, { type: 'card' })]).toEqual([
+      search,
+      [['card', -1_11]],
+    ]);
+  for (const search of ['ms', '京東']) expect(await find(jose, search)).toEqual([]);
+});
+
 test('a purchase that cleared for more is found at its new amount', async () => {
   const jose = await person({ balanceCents: 500_00 });
   const { purchaseId } = await jose.buy(40_00);

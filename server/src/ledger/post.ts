@@ -40,12 +40,11 @@ export interface Posting {
  * any `unposted` rows: those that are declined, held or unconfirmed, and move no money.
  * The caller holds each account's lock, and read `at` from the clock after taking it.
  */
-export async function post(tx: Tx, ...given: Parameters<typeof posting>): Promise<void> {
-  await posting(...given).execute(tx);
+export async function post(tx: Tx, ...given: Parameters<typeof postStatement>): Promise<void> {
+  await postStatement(...given).execute(tx);
 }
 
-/** The statement that `post` runs. */
-export function posting(at: Date, postings: Posting[], unposted: Row[] = []) {
+export function postStatement(at: Date, postings: Posting[], unposted: Row[] = []) {
   const heads = postings.map(({ key, spend }) => ({ key, ...spend }));
   const entries: object[] = [];
   // By id, because a hold can grow within one batch, and then its last row is the one to show.

@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { PoolClient, QueryResult } from 'pg';
 import { camelCase, openPool, queryBuilder } from './database';
 import { runPrepared } from './prepared';
@@ -17,22 +17,10 @@ export function openPipeline(url: string, log: FastifyBaseLogger, connections: n
     pipeline: true,
     min: 1,
     statement_timeout: STATEMENT_TIME_LIMIT_MS,
+    // For a PostgreSQL that has vanished without a word. The driver then drops the connection.
+    query_timeout: STATEMENT_TIME_LIMIT_MS + 1_000,
   });
   const db = queryBuilder(pool);
-
-  const senderOn =
-    (client: PoolClient): Send =>
-    (statement): Promise<QueryResult['rows']> => {
-      // Not async, so that a statement that cannot be compiled keeps the commit from being sent.
-      const { sql: text, parameters, queryId } = statement.compile(db);
-      // What is sent together leaves in one write, which is most of a statement's cost to us.
-      const { stream } = client.connection;
-      stream.cork();
-      queueMicrotask(() => stream.uncork());
-      return runPrepared(client, text, [...parameters])
-        .then((result) => camelCase.transformResult({ result, queryId }))
-        .then(({ rows }) => rows);
-    };
 
   return {
     /** `decide` reads what it needs. The writes that it returns go out together with the commit. */
@@ -40,19 +28,37 @@ export function openPipeline(url: string, log: FastifyBaseLogger, connections: n
       decide: (send: Send) => Promise<{ result: Result; writes: RawBuilder<unknown>[] }>,
     ): Promise<Result> {
       const client = await pool.connect();
-      const send = senderOn(client);
+      const send: Send = (statement) => sendOn(client, statement.compile(db));
       try {
         const [, { result, writes }] = await Promise.all([send(sql`begin`), decide(send)]);
-        // After a write that fails, PostgreSQL takes the commit for a rollback.
-        await Promise.all([...writes, sql`commit`].map(send));
+        const ending = [...writes, sql`commit`].map((statement) => statement.compile(db));
+        // After a write that fails, PostgreSQL takes the commit for a rollback. But of a write
+        // whose values the driver cannot serialise, it would never hear.
+        if (!ending.every(({ parameters }) => parameters.every(isPlain)))
+          throw new TypeError('A pipelined write takes only plain values');
+        await Promise.all(ending.map((query) => sendOn(client, query)));
+        client.release();
         return result;
       } catch (error) {
-        await send(sql`rollback`);
+        await send(sql`rollback`).then(
+          () => client.release(),
+          () => client.release(true),
+        );
         throw error;
-      } finally {
-        client.release();
       }
     },
     end: () => pool.end(),
   };
+}
+
+const isPlain = (value: unknown): boolean =>
+  Array.isArray(value) ? value.every(isPlain) : value instanceof Date || Object(value) !== value;
+
+async function sendOn(client: PoolClient, query: CompiledQuery): Promise<QueryResult['rows']> {
+  // What is sent together leaves in one write, which is most of a statement's cost to us.
+  const { stream } = client.connection;
+  stream.cork();
+  queueMicrotask(() => stream.uncork());
+  const result = await runPrepared(client, query.sql, [...query.parameters]);
+  return (await camelCase.transformResult({ result, queryId: query.queryId })).rows;
 }

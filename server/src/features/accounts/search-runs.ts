@@ -42,18 +42,9 @@ function byWords(rows: Rows, search: Search, count: number) {
 function testsOfLabels({ accountId, userId, readerId, search, filtered }: Search) {
   const words = searchWords(search);
   const readable = sql`concat(words, ' ', case when user_id = ${readerId} then private_words end)`;
-  // Given a pattern in which it finds no trigram, the index would read every account's labels.
-  const indexed = words.join(' ').match(/[a-z\d]{3,}/g) ?? [];
   return {
-    isCandidate: sql.join(
-      [
-        sql`array[account_id, user_id] @> ${[accountId, userId ?? accountId]}`,
-        ...indexed
-          .slice(0, 3)
-          .map((part) => sql`words || ' ' || private_words like ${within(part)}`),
-      ],
-      sql` and `,
-    ),
+    isCandidate: sql`search_keys(account_id, user_id, words || ' ' || private_words)
+      @> search_keys(${accountId}, ${userId ?? accountId}, ${words.join(' ')})`,
     matches: sql`${words.length > 0} and ${filtered} and ${readable} like all(${words.map(within)})`,
   };
 }

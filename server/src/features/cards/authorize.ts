@@ -1,9 +1,9 @@
-import { posting } from '../../ledger/post';
+import { postStatement } from '../../ledger/post';
 import type { Pipeline } from '../../platform/pipeline';
 import type { Clock } from '../../ports/clock';
 import type { AuthorizationRequest } from '../../ports/partner-events';
-import { raisingLimitRequests } from '../membership/raise-limit-requests';
-import { notifying } from '../notifications/notify';
+import { raiseLimitRequests } from '../membership/raise-limit-requests';
+import { notifyStatement } from '../notifications/notify';
 import { decideInTurn, type Decision, type Writes } from './decide-in-turn';
 import { savePurchases } from './purchases';
 import { lockFreeAccounts, readCardPositions } from './read-card-positions';
@@ -35,9 +35,9 @@ function statementsOf(writes: Writes, now: Date) {
   if (writes.purchases.size === 0) return [];
   return [
     savePurchases([...writes.purchases.values()]),
-    posting(now, writes.postings, writes.declinedRows),
-    ...(writes.limitRequests.length > 0 ? [raisingLimitRequests(writes.limitRequests)] : []),
+    postStatement(now, writes.postings, writes.declinedRows),
+    ...(writes.limitRequests.length > 0 ? [raiseLimitRequests(writes.limitRequests)] : []),
     // A job for every batch would take a quarter of a busy server's time.
-    notifying(writes.changes, { pooled: writes.purchases.size > 1 }),
+    notifyStatement(writes.changes, { pooled: writes.purchases.size > 1 }),
   ];
 }

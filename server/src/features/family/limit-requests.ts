@@ -6,7 +6,7 @@ import type { Actor, Services } from '../../services';
 import { activeMembers, requireAccess } from '../membership/access';
 import { allowanceOf, currentMonths, monthOf } from '../membership/allowance';
 import { memberById, memberChanged, memberName, ownerOf } from '../membership/members';
-import { raisingLimitRequests } from '../membership/raise-limit-requests';
+import { raiseLimitRequests } from '../membership/raise-limit-requests';
 import { notify } from '../notifications/notify';
 import { limitRate } from '../sign-in/limit-rate';
 import { centsOf } from './monthly-limit';
@@ -79,7 +79,7 @@ export async function askForMore(services: Services, actor: Actor, asking: Askin
     await lockAccount(tx, accountId);
     const member = await requireAccess(tx, actor, accountId, 'view_own');
     const now = clock.now();
-    await raisingLimitRequests([
+    await raiseLimitRequests([
       {
         membershipId,
         kind: 'ask',

@@ -4,7 +4,7 @@ import type { LimitRequests } from '../../platform/tables';
 export type NewLimitRequest = Omit<Insertable<LimitRequests>, 'id' | 'state'>;
 
 /** The statement by which each replaces that member's last of its kind, under a new id, so none is granted unseen. */
-export function raisingLimitRequests(requests: NewLimitRequest[]) {
+export function raiseLimitRequests(requests: NewLimitRequest[]) {
   const latest = new Map(requests.map((request) => [request.membershipId + request.kind, request]));
   return sql`
     insert into limit_requests (

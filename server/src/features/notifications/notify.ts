@@ -30,11 +30,11 @@ export interface Change {
  * inbox and then out by a job. All of it happens exactly if `tx` commits, and none can hold that up.
  */
 export async function notify(tx: Tx, ...changes: Change[]): Promise<void> {
-  await notifying(changes).execute(tx);
+  await notifyStatement(changes).execute(tx);
 }
 
-/** The statement that `notify` runs. `pooled` notices wait a moment for others to share a job with. */
-export function notifying(changes: Change[], { pooled = false } = {}) {
+/** `pooled` notices wait a moment for others to share a job with. */
+export function notifyStatement(changes: Change[], { pooled = false } = {}) {
   const notices = changes.flatMap(({ id, userId, accountId, notices: own = [] }) =>
     own.map(({ kind, at, to = userId, names = userId, opens = accountId, ...values }) => ({
       to,
