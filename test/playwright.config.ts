@@ -1,12 +1,21 @@
-import { availableParallelism } from 'node:os';
 import { findChromium } from '@family/dev';
 import { defineConfig } from '@playwright/test';
+
+// Chromium heeds only the last such list, so this one also names what we need of Playwright's.
+const disabledFeatures = [
+  // Each new context would load the address bar's pop-ups, at about a second of processor time.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+  // These call outside hosts.
+  'OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch,MediaRouter',
+  // These get in the way of automation.
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,PaintHolding,LensOverlay',
+];
 
 export default defineConfig({
   globalSetup: './support/template-database.ts',
   forbidOnly: true,
   fullyParallel: true,
-  workers: Math.min(availableParallelism(), 3),
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -28,7 +37,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       ...findChromium(),
-      args: ['--use-fake-device-for-media-stream', '--ignore-certificate-errors'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--ignore-certificate-errors',
+        `--disable-features=${disabledFeatures.join(',')}`,
+      ],
     },
   },
 });

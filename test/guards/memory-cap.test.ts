@@ -14,7 +14,7 @@ const database = await throwawayDatabase();
 const server = fork(new URL('support/server-process.ts', import.meta.url), [database.url], {
   execArgv: ['--import=tsx', '--max-old-space-size=320'],
 });
-const [url] = await once(server, 'message');
+const [url] = await Promise.race([once(server, 'message'), once(server, 'exit')]);
 
 afterEach(async () => expect(await caller(url).get('/health')).toEqual({ ready: true }));
 afterAll(async () => {

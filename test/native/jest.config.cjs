@@ -23,7 +23,8 @@ function project(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, options] = preset.transform[SCRIPTS];
   // The app has no Babel configuration for the preset to find.
-  const babel = [transformer, { ...options, presets: ['babel-preset-expo'] }];
+  const caller = { ...options.caller, engine: 'hermes' };
+  const babel = [transformer, { ...options, caller, presets: ['babel-preset-expo'] }];
   return {
     ...preset,
     rootDir: path.join(__dirname, '../..'),
@@ -45,6 +46,7 @@ function project(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
+  maxWorkers: 2,
   globalSetup: './support/start-server.cjs',
   globalTeardown: './support/stop-server.cjs',
   // With a cold cache, a file's first test waits for Babel to compile the app.

@@ -27,15 +27,15 @@ function inReach() {
 }
 
 /** A phone draws no text outside a `Text`, and the test renderer does not mind it. */
-function expectNoLooseText() {
-  const views = screen.UNSAFE_root.findAll(({ type }) => type === 'View');
-  const children = views.flatMap((view) => view.children);
-  expect(children.filter((child) => typeof child === 'string')).toEqual([]);
-}
+const looseTextIn = ({ type, children }) =>
+  (children ?? []).flatMap((child) => {
+    if (typeof child !== 'string') return looseTextIn(child);
+    return type === 'View' ? [child] : [];
+  });
 
 async function control(role, name, state?) {
   const found = await waitFor(() => inReach().getByRole(role, { name, ...state }));
-  expectNoLooseText();
+  expect([screen.toJSON()].flat().flatMap(looseTextIn)).toEqual([]);
   return found;
 }
 

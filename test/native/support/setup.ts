@@ -19,6 +19,9 @@ jest.mock('expo-camera', () => ({
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React takes a stack for each element that it makes, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
 const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 
 // React reports a crash on `process`, and nothing listens to the copy that Jest hands a test.
