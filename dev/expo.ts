@@ -6,7 +6,8 @@ const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Runs Expo's command line in a workspace, told to reach for no outside host and open no window. */
 export function expo(workspace: 'mobile' | 'dev/app', args: string[], options: SpawnOptions = {}) {
-  return spawn(process.execPath, [cli, ...args], {
+  // With more room for short-lived objects, bundling takes less time.
+  return spawn(process.execPath, ['--max-semi-space-size=128', cli, ...args], {
     cwd: fileURLToPath(new URL(`../${workspace}`, import.meta.url)),
     stdio: ['ignore', 'ignore', 'inherit'],
     ...options,

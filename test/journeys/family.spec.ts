@@ -160,3 +160,26 @@ test.describe('with a member', () => {
     await expect(maria.button(/Market/)).toHaveText([/Corner MarketNanay's card/]);
   });
 });
+
+test("the browser's Back asks before a typed invitation is lost", async ({
+  page,
+  phone,
+  signedIn,
+}) => {
+  await signedIn();
+  await phone.tab('Family');
+  await phone.tap(/Invite/);
+  await phone.type('Their email', 'kuya@example.com');
+
+  // Playwright's own would wait for a navigation that never happens.
+  const goBack = () => page.evaluate(() => history.back());
+
+  await goBack();
+  await phone.tap('Keep editing');
+  await expect(phone.field('Their email')).toHaveValue('kuya@example.com');
+
+  await goBack();
+  await phone.tap('Discard changes');
+  await phone.sees('1 of 5 members');
+  await expect(page).toHaveURL('/family');
+});

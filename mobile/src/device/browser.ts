@@ -25,6 +25,15 @@ export const browser = (): Device => ({
   declareLanguage(language) {
     document.documentElement.lang = language;
   },
+  watchBack: 'navigation' in globalThis ? watchBack : undefined,
   // Closing the share sheet rejects, and is no failure.
   share: 'share' in navigator ? (text) => navigator.share({ text }).catch(() => {}) : undefined,
 });
+
+function watchBack(stops: () => boolean) {
+  function onNavigate(event: NavigateEvent) {
+    if (event.navigationType === 'traverse' && event.cancelable && stops()) event.preventDefault();
+  }
+  navigation.addEventListener('navigate', onNavigate);
+  return () => navigation.removeEventListener('navigate', onNavigate);
+}

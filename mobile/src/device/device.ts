@@ -65,6 +65,8 @@ export interface Device {
   share?: (text: string) => Promise<unknown>;
   openSettings?: () => Promise<void>;
   signalSuccess?: () => void;
+  /** Until its result is called, the browser's own Back is stopped whenever `stops` says so. */
+  watchBack?: (stops: () => boolean) => () => void;
   /** Tells screen readers which language to speak. */
   declareLanguage?: (language: string) => void;
 }

@@ -21,7 +21,7 @@ async function expectGuarded(taps, label, text) {
   await phone.type(label, text);
   await phone.goBack();
   await phone.sees(QUESTION);
-  await phone.tap('No, go back');
+  await phone.tap('Keep editing');
   expect(await phone.field(label)).toHaveDisplayValue(text);
 
   await phone.goBack();
@@ -84,7 +84,7 @@ test('a plan asks before it is left, but not once it is saved', async () => {
   await tapThrough(/^Plans/, 'New plan', 'Add someone', /^Nanay/);
   await phone.type('Amount for Nanay (PHP)', '1,000');
   await phone.goBack();
-  await tapThrough('No, go back', 'Save plan');
+  await tapThrough('Keep editing', 'Save plan');
   await phone.type('PIN', pin);
   expect(await phone.sees('₱1,000.00 to Nanay')).toHaveLength(1);
 });
@@ -94,7 +94,7 @@ test('a note on Review asks before it is lost, and does not hold up the send', a
   await reviewSend();
   await phone.type('Note (optional)', 'January rent');
   await phone.goBack();
-  await tapThrough('No, go back', 'Confirm and send');
+  await tapThrough('Keep editing', 'Confirm and send');
   await phone.type('PIN', pin);
   await phone.sees('Pending, for Nanay');
   await phone.sees('January rent');

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { saveSession } from '../../../mobile/src/api/saved-session';
+import { fillDetails } from '../../journeys/support/steps';
 import { gcash, person } from '../../support/callers';
 import { biometricPrompt, keystore } from '../system/keystore';
 import { apiUrl, outside } from './outside';
@@ -46,19 +47,7 @@ export async function signInByCode(email) {
 }
 
 export async function reachDocumentStep() {
-  await phone.type('First and middle names', 'Niño');
-  await phone.type('Last names', 'Peña Cruz');
-  await phone.pick('Month', 'March');
-  await phone.type('Day', '1');
-  await phone.type('Year', '1990');
-  await phone.pick('Country', 'United States');
-  await phone.type('Street and number', '12 Sample Avenue');
-  await phone.type('City', 'Los Angeles');
-  await phone.type('State', 'CA');
-  await phone.type('ZIP code', '90026');
-  await phone.pick('Nationality', 'Mexico');
-  await phone.type('Mobile number', '(213) 555-0142');
-  await phone.type('SSN or ITIN', '123-45-6789');
+  await fillDetails(phone);
   await phone.tap('Continue');
   await phone.press('checkbox', /I accept these fees/);
   await phone.tap('Continue');

@@ -19,6 +19,7 @@ export const actions = {
     label: 'Discard changes',
     question: 'Leave without saving?',
     consequence: 'What you changed here will be lost.',
+    declining: 'Keep editing',
   },
 } as const;
 

@@ -19,6 +19,7 @@ export const actions = {
     label: 'Descartar cambios',
     question: '¿Salir sin guardar?',
     consequence: 'Se perderá lo que cambiaste aquí.',
+    declining: 'Seguir editando',
   },
 };
 

@@ -19,6 +19,7 @@ export const actions = {
     label: 'Huwag i-save',
     question: 'Aalis nang hindi nagse-save?',
     consequence: 'Mawawala ang mga binago mo rito.',
+    declining: 'Ituloy ang pag-edit',
   },
 };
 

@@ -12,6 +12,8 @@ interface Question {
   label: string;
   question: string;
   consequence: string;
+  /** On the button that says no. */
+  declining?: string;
 }
 
 /** It closes as it is answered, so that the PIN's sheet can follow it. */
@@ -19,6 +21,7 @@ export function AskFirstSheet({
   label,
   question,
   consequence,
+  declining,
   onYes,
   onClose,
 }: Question & { onYes: () => void; onClose: () => void }) {
@@ -31,7 +34,7 @@ export function AskFirstSheet({
     <Sheet title={question} onClose={onClose}>
       <Text colour="soft">{consequence}</Text>
       <Button kind="danger" label={label} onPress={agree} />
-      <Button kind="second" label={t('actions.goBack')} onPress={onClose} />
+      <Button kind="second" label={declining ?? t('actions.goBack')} onPress={onClose} />
     </Sheet>
   );
 }
