@@ -113,13 +113,20 @@ create table labels (
 -- that has a search's words has all of that search's keys.
 create function search_keys(account_id uuid, user_id uuid, words text) returns integer[]
 language plpgsql immutable parallel safe as $$
+declare
+  keys integer[] := array[uuid_hash(account_id), uuid_hash(user_id)];
+  previous integer := 0;
+  this integer;
 begin
-  return array[uuid_hash(account_id), uuid_hash(user_id)] || array(
-    select case when this between 97 and 122 then -(this + 128 * following) else this end
-    from generate_series(1, length(words)) as place,
-      lateral (select ascii(substr(words, place, 1)) as this, ascii(substr(words, place + 1, 1)) as following) as pair
-    where this > 32 and (following > 32 or this not between 97 and 122)
-  );
+  for place in 1..length(words) loop
+    this := ascii(substr(words, place, 1));
+    if this <> ascii(' ') then
+      if previous between ascii('a') and ascii('z') then keys := keys || -(previous + 128 * this); end if;
+      if this not between ascii('a') and ascii('z') then keys := keys || this; end if;
+    end if;
+    previous := this;
+  end loop;
+  return keys;
 end $$;
 
 -- New labels wait in a list that every search reads whole, and that a purchase may have to empty.
