@@ -8,6 +8,18 @@ const { world, anyone, person, member } = await startApi();
 const find = (who, search, more = {}) =>
   movements(who, `?${new URLSearchParams({ search, ...more })}`);
 
+async function pagesOf(who, query) {
+  const pages = [];
+  for (let cursor = ''; cursor !== null;) {
+    const { items, nextCursor } = await who.get(
+      `/v1/accounts/${who.accountId}/transactions?${query}&cursor=${cursor}`,
+    );
+    pages.push(items.map(({ amountCents }) => amountCents));
+    cursor = nextCursor;
+  }
+  return pages;
+}
+
 const maria = await person();
 const nanay = await member(maria, { canSend: true });
 await maria.receive({
@@ -115,13 +127,22 @@ test('pages hold each match once, newest first, whether it matched by name, amou
   ];
   await inTurn(12, (index) => jose.receive({ rail: 'ach', ...kinds[index % 4](index) }));
 
-  const pages = [];
-  for (let cursor = ''; cursor !== null;) {
-    const { items, nextCursor } = await jose.get(
-      `/v1/accounts/${jose.accountId}/transactions?search=66&limit=2&cursor=${cursor}`,
-    );
-    pages.push(items.map(({ amountCents }) => amountCents));
-    cursor = nextCursor;
-  }
-  expect(pages).toEqual([[66_10, 66_09], [1_08, 66_06], [66_05, 1_04], [66_02, 66_01], [1_00]]);
+  expect(await pagesOf(jose, 'search=66&limit=2')).toEqual([
+    [66_10, 66_09],
+    [1_08, 66_06],
+    [66_05, 1_04],
+    [66_02, 66_01],
+    [1_00],
+  ]);
+});
+
+test('pages hold every match when more names match than a page holds', async () => {
+  const jose = await person({ balanceCents: 500_00 });
+  await inTurn(12, (index) => jose.buy(1_00 + index, { merchant: `Tienda ${index}` }));
+
+  expect(await pagesOf(jose, 'search=tienda&limit=4')).toEqual([
+    [-1_11, -1_10, -1_09, -1_08],
+    [-1_07, -1_06, -1_05, -1_04],
+    [-1_03, -1_02, -1_01, -1_00],
+  ]);
 });

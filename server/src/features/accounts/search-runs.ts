@@ -34,7 +34,7 @@ function byWords(rows: Rows, search: Search, count: number) {
         and (select ${matches} from labels where account_id = ${accountId} and label = walked.label)
       order by occurred_at desc, seq desc limit ${count}
     )
-    table recent union all
+    table recent union
     ${runsOf(unlessFilled, rows.where(sql<boolean>`label = wanted and ${filtered}`), count)}
   )`;
 }
