@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
+import { NotSetUp } from './long-run';
 
 const NO_SUCH_DATABASE = '3D000';
 
-export class NoPostgres extends Error {
+class NoPostgres extends NotSetUp {
   constructor(cause: unknown) {
     const why = cause instanceof Error && cause.message ? ` (${cause.message})` : '';
     super(

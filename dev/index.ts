@@ -1,6 +1,7 @@
 export { findChromium } from './chromium';
 export { createDatabase, databaseUrlFor, dropDatabase, ensureDatabase } from './databases';
 export { serveDevRoutes } from './dev-routes';
+export { longRun, NotSetUp } from './long-run';
 export { approvedPerson, deposit, SAMPLE_PIN, sampleIdentity } from './people';
 export { seedSampleFamily } from './sample-family';
 export { sampleEmails } from './sample-month';

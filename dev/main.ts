@@ -4,9 +4,10 @@ import { parseArgs } from 'node:util';
 import { pino } from 'pino';
 import pretty from 'pino-pretty';
 import { renderUnicodeCompact } from 'uqr';
-import { databaseUrlFor, ensureDatabase, NoPostgres } from './databases';
+import { databaseUrlFor, ensureDatabase } from './databases';
 import { serveDevRoutes } from './dev-routes';
 import { expo } from './expo';
+import { NotSetUp } from './long-run';
 import { seedSampleFamily } from './sample-family';
 import { serveSandbox } from './serve-sandbox';
 import { createWorld } from './world';
@@ -25,7 +26,7 @@ const apiUrl = `http://${host}:${port}`;
 const appUrl = `http://${host}:${port + 1}`;
 
 await ensureDatabase(databaseUrl).catch((error: unknown) =>
-  quit(error instanceof NoPostgres ? error.message : error),
+  quit(error instanceof NotSetUp ? error.message : error),
 );
 await seedSampleFamily(databaseUrl);
 

@@ -1,11 +1,21 @@
 import { randomInt } from 'node:crypto';
-import { untilInterrupted, wholeNumberOptions } from '../support/long-runs';
+import { longRun } from '@family/dev';
+import { Command } from 'commander';
+import { countingNumber } from '../support/long-runs';
 import { simulate } from './simulate';
 
 const PROGRESS_STEPS = 2_500;
 
-const { seed, steps } = wholeNumberOptions({ seed: randomInt(1e9), steps: 10_000 });
-const interruption = untilInterrupted();
+const { seed, steps } = new Command('npm run simulate --')
+  .option(
+    '--seed <number>',
+    'the same seed replays the same run',
+    countingNumber,
+    randomInt(1, 1e9),
+  )
+  .option('--steps <count>', 'how many operations, at least', countingNumber, 10_000)
+  .parse()
+  .opts();
 const startedAt = performance.now();
 let shownAt = 0;
 
@@ -16,19 +26,21 @@ function showProgress(run) {
   shownAt = run.steps;
 }
 
-console.log(`Seed ${seed}: starting`);
-const finished = await simulate({
-  seed,
-  steps,
-  onStep(run) {
-    interruption.throwIfAborted();
-    if (run.steps >= shownAt + PROGRESS_STEPS) showProgress(run);
-  },
-});
+await longRun(async (interruption) => {
+  console.log(`Seed ${seed}: starting`);
+  const finished = await simulate({
+    seed,
+    steps,
+    onStep(run) {
+      interruption.throwIfAborted();
+      if (run.steps >= shownAt + PROGRESS_STEPS) showProgress(run);
+    },
+  });
 
-console.log(`\nOperations\n${finished.operations.table()}`);
-console.log(`\nFaults and surprises\n${finished.faults.table()}\n`);
-showProgress(finished);
-console.log(
-  `No violation in ${finished.accounts.length} accounts, with ${finished.rewardsPaid} rewards paid. Trace ${finished.trace}`,
-);
+  console.log(`\nOperations\n${finished.operations.table()}`);
+  console.log(`\nFaults and surprises\n${finished.faults.table()}\n`);
+  showProgress(finished);
+  console.log(
+    `No violation in ${finished.accounts.length} accounts, with ${finished.rewardsPaid} rewards paid. Trace ${finished.trace}`,
+  );
+});

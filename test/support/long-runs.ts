@@ -1,22 +1,10 @@
-import { parseArgs } from 'node:util';
+import { InvalidArgumentError } from 'commander';
 
-/** Reads `--name N` for each name in `defaults`. */
-export function wholeNumberOptions(defaults) {
-  const options = Object.fromEntries(
-    Object.keys(defaults).map((name) => [name, { type: 'string' }]),
-  );
-  const given = Object.entries(parseArgs({ options }).values).map(([name, text]) => {
-    if (!/^\d{1,9}$/.test(text)) throw new Error(`--${name} takes a whole number`);
-    return [name, Number(text)];
-  });
-  return { ...defaults, ...Object.fromEntries(given) };
-}
-
-/** Aborts on Ctrl-C, so that a run can stop its servers and drop its database. */
-export function untilInterrupted() {
-  const interruption = new AbortController();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => interruption.abort());
-  return interruption.signal;
+/** Reads an option such as `20000` or `20,000`. */
+export function countingNumber(text) {
+  if (!/^[1-9]\d{0,2}([,_]?\d{3}){0,3}$/.test(text))
+    throw new InvalidArgumentError('Give a whole number, from 1.');
+  return Number(text.replace(/\D/g, ''));
 }
 
 export function createTally() {
