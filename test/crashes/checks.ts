@@ -11,6 +11,8 @@ export async function unfinishedWork(db) {
     select concat('A ', task_identifier, ' job is still waiting', ', locked by ' || locked_by)
     from graphile_worker.jobs
     union all
+    select 'Notices are still pooled' from pooled_notices
+    union all
     select 'No receipt was mailed: ' || id from transfers
     where not exists (select from outside.mail where pdf is not null and strpos(text, reference) > 0)
   `.execute(db);

@@ -24,6 +24,7 @@ test("the README's pictures", async ({ page, phone, signedIn }) => {
   await phone.tap(/^Nanay/);
   await phone.type('They get (PHP)', '10,000');
   await expect(phone.button('Review')).toBeEnabled();
+  await phone.field('They get (PHP)').blur();
   await shoot('send');
   await phone.tap('Back');
 
