@@ -1,8 +1,7 @@
 import { describeNotice, goesBy, screenOfNotice } from '@family/core';
-import { sql, type Selectable } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
-import type { Notifications, Users } from '../../platform/tables';
 import { wordsFor } from '../../platform/words';
 import type { Services } from '../../services';
 
@@ -25,28 +24,29 @@ const among = (keys: NoticeKey[]) =>
     select * from unnest(${keys.map(({ userId }) => userId)}::uuid[], ${keys.map(({ id }) => id)}::bigint[])
   )`;
 
-type StoredNotice = Omit<Selectable<Notifications>, 'createdAt' | 'namesUserId'> &
-  Pick<Selectable<Users>, 'email' | 'noticeChoices' | 'language' | 'locale'> & {
-    phones: { sessionId: string; token: string }[] | null;
-  };
-
-// It follows every batch of purchases, so it is plain SQL.
-const read = (keys: NoticeKey[]) => sql<StoredNotice>`
-  select notifications.id, user_id, kind, "values", about_id, account_id, mailed, pushed,
-    email, notice_choices, language, locale, (
+const read = (db: Database, keys: NoticeKey[]) =>
+  db
+    .selectFrom('notifications')
+    .innerJoin('users', 'users.id', 'notifications.userId')
+    .selectAll('notifications')
+    .select(['email', 'noticeChoices', 'language', 'locale'])
+    .select(
+      sql<{ sessionId: string; token: string }[] | null>`(
       select json_agg(json_build_object('sessionId', id, 'token', push_token))
       from sessions where user_id = users.id and push_token is not null
-    ) as phones
-  from notifications join users on users.id = user_id
-  where ${among(keys)}
-  order by notifications.id`;
+    )`.as('phones'),
+    )
+    .where(among(keys))
+    .orderBy('notifications.id');
+
+type StoredNotice = InferResult<ReturnType<typeof read>>[number];
 
 /** Each channel marks what it has sent, so an outage of one neither holds up nor repeats the other. */
 export async function deliverNotices(
   services: Services,
   { notices }: { notices: NoticeKey[] },
 ): Promise<void> {
-  const { rows: stored } = await read(notices).execute(services.db);
+  const stored = await read(services.db, notices).execute();
   for (const outcome of await Promise.allSettled([
     pushAll(services, stored),
     mailAll(services, stored),
