@@ -2,6 +2,7 @@ import { sampleIdentity } from '@family/dev';
 import { audit } from '@family/server';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { caller, person } from '../support/callers';
+import { inTurn, verdict } from '../support/outcomes';
 import { partnerPayout } from '../support/partners';
 import { signIn } from '../support/signing-in';
 import { testWorld, throwawayDatabase } from '../support/test-world';
@@ -68,18 +69,21 @@ test('the stand-ins and the clock pick up where they were', async () => {
   expect(await audit(world.services.db)).toEqual([]);
 });
 
-test("a running server recovers when a newer one's migration adds a column", async () => {
-  const own = await throwawayDatabase();
-  const older = await testWorld({ databaseUrl: own.url, stoppedAt: new Date() });
-  const { db } = older.services;
-  await db.connection().execute(async (one) => {
-    const read = () =>
-      one.selectFrom('accounts').selectAll().where('balanceCents', '>', 0).execute();
-    await read();
-    await one.schema.alterTable('accounts').addColumn('colour', 'text').execute();
-    await expect(read()).rejects.toThrow('cached plan');
-    expect(await read()).toEqual([]);
-  });
-  await older.close();
-  await own.drop();
+test("a running server fails no request when a newer server's migration adds columns", async () => {
+  const maria = await person(url, { balanceCents: 500_00 });
+  async function useTheAccount() {
+    const { purchaseId } = await maria.buy(1_00);
+    await maria.send({ sourceCents: 1_00 });
+    await maria.activity();
+    return verdict(await maria.post('/dev/purchases/change', { purchaseId, act: 'increment' }));
+  }
+  await inTurn(3, useTheAccount);
+
+  const { db } = world.services;
+  for (const { schema, name, isView } of await db.introspection.getTables()) {
+    if (schema === 'public' && !isView)
+      await db.schema.alterTable(name).addColumn('colour', 'text').execute();
+  }
+  expect(await inTurn(3, useTheAccount)).toEqual(['approved', 'approved', 'approved']);
+  expect(world.errors).toEqual([]);
 });

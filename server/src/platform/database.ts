@@ -1,7 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql, type Transaction } from 'kysely';
 import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
-import { preparing } from './prepared';
 import type { DB } from './tables';
 
 export type Database = Kysely<DB>;
@@ -55,6 +54,6 @@ export const camelCase = new CamelCasePlugin({
 
 export const queryBuilder = <Tables = DB>(pool: Pool) =>
   new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: preparing(pool) }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [camelCase],
   });

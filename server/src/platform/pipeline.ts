@@ -1,8 +1,8 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import type { PoolClient, QueryResult } from 'pg';
 import { camelCase, openPool, queryBuilder } from './database';
-import { runPrepared } from './prepared';
 
 /** Sends a statement at once, behind those not yet answered. PostgreSQL runs them in that order. */
 export type Send = <Row>(statement: RawBuilder<Row>) => Promise<Row[]>;
@@ -54,11 +54,27 @@ export function openPipeline(url: string, log: FastifyBaseLogger, connections: n
 const isPlain = (value: unknown): boolean =>
   Array.isArray(value) ? value.every(isPlain) : value instanceof Date || Object(value) !== value;
 
+const statementNames = new Map<string, string>();
+
+/**
+ * Each connection parses and plans a named statement only once. A named statement must list the
+ * columns that it returns: with `select *` it would fail as soon as a migration added a column.
+ */
+function nameOf(text: string): string {
+  const name = statementNames.get(text) ?? randomUUID();
+  statementNames.set(text, name);
+  return name;
+}
+
 async function sendOn(client: PoolClient, query: CompiledQuery): Promise<QueryResult['rows']> {
   // What is sent together leaves in one write, which is most of a statement's cost to us.
   const { stream } = client.connection;
   stream.cork();
   queueMicrotask(() => stream.uncork());
-  const result = await runPrepared(client, query.sql, [...query.parameters]);
+  const result = await client.query({
+    name: nameOf(query.sql),
+    text: query.sql,
+    values: [...query.parameters],
+  });
   return (await camelCase.transformResult({ result, queryId: query.queryId })).rows;
 }

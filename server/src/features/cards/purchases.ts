@@ -107,11 +107,12 @@ export function movePurchase(
   return { purchase, postings: [posting] };
 }
 
+export const purchaseColumns = sql`
+  partner_purchase_id, id, card_id, month, first_row, held_cents, cleared_cents, refunded_cents,
+  revision, reported_requests, answers`;
+
 export const savePurchases = (purchases: Purchase[]) => sql`
-  insert into purchases (
-    partner_purchase_id, id, card_id, month, first_row,
-    held_cents, cleared_cents, refunded_cents, revision, reported_requests, answers
-  )
+  insert into purchases (${purchaseColumns})
   select * from json_to_recordset(${JSON.stringify(purchases)}) as (
     "partnerPurchaseId" text, id uuid, "cardId" uuid, month text, "firstRow" first_row_state,
     "heldCents" bigint, "clearedCents" bigint, "refundedCents" bigint,

@@ -5,7 +5,7 @@ import type { AccountStatus } from '../../platform/tables';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import { currentMonths, type Limited } from '../membership/allowance';
 import { memberName } from '../membership/members';
-import type { Holder, Purchase } from './purchases';
+import { purchaseColumns, type Holder, type Purchase } from './purchases';
 
 // These run for every purchase, so they are plain SQL: the query builder would cost more than they do.
 
@@ -49,7 +49,9 @@ export async function readCardPositions(send: Send, requests: AuthorizationReque
   const cards = await readCards([]);
   if (!cards[0]?.anyKnown) return { cards, purchases: [] };
 
-  const purchases = await send(sql<Purchase>`select * from purchases where ${isAsked}`);
+  const purchases = await send(
+    sql<Purchase>`select ${purchaseColumns} from purchases where ${isAsked}`,
+  );
   return { cards: await readCards(purchases), purchases };
 }
 
