@@ -29,12 +29,14 @@ export * from './input/amount';
 export * from './input/clabe';
 export * from './input/credentials';
 export * from './input/iban';
+export { parseTimeZone } from './input/identity';
 export * from './input/philippine-numbers';
 export * from './input/phone';
 export * from './input/search';
-export * from './input/text';
+export { cleanNumber, cleanParagraphs, cleanText, compact } from './input/text';
 
-export { needsState } from './institutions/addresses';
+export { isInUs } from './institutions/addresses';
+export * from './institutions/states';
 export * from './institutions/philippine-banks';
 export * from './institutions/philippine-wallets';
 

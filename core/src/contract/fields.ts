@@ -2,7 +2,7 @@ import * as yup from 'yup';
 import { parseSixDigits } from '../input/credentials';
 import { parseTimeZone } from '../input/identity';
 import { accept, reject, type Parsed } from '../input/parsed';
-import { cleanText } from '../input/text';
+import { cleanParagraphs, cleanText } from '../input/text';
 import { MAX_MINOR } from '../money/currency';
 import { countryCodes } from '../translations/countries';
 import type { FieldProblem } from '../translations/field-problem';
@@ -45,11 +45,18 @@ export function typed(parse: (text: string) => Parsed<FieldProblem>) {
     });
 }
 
-export const line = (longest: number) =>
+const cleanedBy = (clean: (text: string) => string) => (longest: number) =>
   typed((value) => {
-    const clean = cleanText(value);
-    return clean.length > longest ? reject('too_long') : accept(clean);
+    const cleaned = clean(value);
+    return cleaned.length > longest ? reject('too_long') : accept(cleaned);
   });
+
+export const line = cleanedBy(cleanText);
+
+export const paragraphs = cleanedBy(cleanParagraphs);
+
+/** Of the record that an edit started from. The edit is refused if the record has changed since. */
+export const version = () => line(40);
 
 /** One of a list, in any case. */
 export const choice = <Value extends string>(values: readonly Value[]) =>

@@ -1,8 +1,11 @@
 import type { InferType } from 'yup';
 import { parseNewPin } from '../input/credentials';
 import { isSsnOrItin, parseDay, parseName, parseOfficialNumber } from '../input/identity';
+import { accept, reject, type Parsed } from '../input/parsed';
 import { parsePhone } from '../input/phone';
-import { needsPostalCode, needsState } from '../institutions/addresses';
+import { withLatinDigits } from '../input/text';
+import { isInUs, isUsTerritory, needsPostalCode } from '../institutions/addresses';
+import { needsState, stateCodeOf } from '../institutions/states';
 import { choice, country, flag, group, line, text, timeZone, typed } from './fields';
 
 export const documentTypes = ['passport', 'drivers_license', 'national_id'] as const;
@@ -17,6 +20,14 @@ const photo = () =>
     .max(LONGEST_PHOTO, 'photo_too_large')
     .matches(/^\/9j\/[A-Za-z\d+/]+={0,2}$/, 'photo_not_jpeg');
 
+const postalCode = () =>
+  line(12).transform((code: unknown) => (typeof code === 'string' ? withLatinDigits(code) : code));
+
+function parseUsState(state: string): Parsed<'state_invalid'> {
+  const code = stateCodeOf('US', state);
+  return code ? accept(code) : reject('state_invalid');
+}
+
 export const personalDetails = group({
   givenName: typed(parseName).required(),
   /** Absent for someone who has one name. */
@@ -29,13 +40,14 @@ export const personalDetails = group({
     line2: line(100),
     city: line(60).required(),
     region: line(60),
-    postalCode: line(12),
+    postalCode: postalCode(),
   }).when('country', ([where], address) =>
     address.shape({
       ...(needsState(where) && { region: line(60).required() }),
-      ...(needsPostalCode(where) && { postalCode: line(12).required() }),
-      ...(where === 'US' && {
-        postalCode: line(12)
+      ...(needsPostalCode(where) && { postalCode: postalCode().required() }),
+      ...(where === 'US' && { region: typed(parseUsState).required() }),
+      ...(isInUs(where) && {
+        postalCode: postalCode()
           .required()
           .matches(/^\d{5}([ -]?\d{4})?$/, 'zip_invalid'),
       }),
@@ -47,7 +59,7 @@ export const personalDetails = group({
       typed((phone) => parsePhone(phone, typeof where === 'string' ? where : undefined)).required(),
     ),
   taxId: typed(parseOfficialNumber).when('country', ([where], taxId) =>
-    where === 'US'
+    isInUs(where)
       ? taxId.required().test('ssn', 'ssn_invalid', (value) => !value || isSsnOrItin(value))
       : taxId,
   ),
@@ -82,3 +94,9 @@ export const legalNameOf = ({
   familyName,
 }: Pick<PersonalDetails, 'givenName' | 'familyName'>) =>
   familyName ? `${givenName} ${familyName}` : givenName;
+
+/** Our partners know Puerto Rico and the other territories only as states of the U.S. */
+export const withTerritoryAsState = (details: PersonalDetails): PersonalDetails =>
+  isUsTerritory(details.country)
+    ? { ...details, country: 'US', address: { ...details.address, region: details.country } }
+    : details;

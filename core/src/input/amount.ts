@@ -1,7 +1,7 @@
 import { MAX_MINOR, type PayoutCurrency } from '../money/currency';
 import { numberMarksOf } from '../money/number-marks';
 import { reject } from './parsed';
-import { cleanText } from './text';
+import { cleanNumber } from './text';
 
 type TypedCurrency = 'USD' | PayoutCurrency;
 
@@ -39,7 +39,7 @@ export function parseAmount(
   text: string,
   { locale, currency }: { locale: string; currency: TypedCurrency },
 ): ParsedAmount {
-  const typed = cleanText(text).toUpperCase();
+  const typed = cleanNumber(text).toUpperCase();
   if (typed.length > LONGEST_AMOUNT) return reject('too_large');
 
   const { leading, trailing } = signs[currency];
@@ -48,7 +48,9 @@ export function parseAmount(
   if (/^[\p{Pd}−(]|[\p{Pd}−]$/u.test(figure)) return reject('negative');
   if (anyCurrency.test(figure)) return reject('other_currency');
   if (/\dE[+-]?\d/.test(figure)) return reject('exponent');
-  return readFigure(figure.replace(/['’]/g, ' '), locale);
+  // An Arabic keypad has a mark for decimals alone (٫), one for groups alone (٬), and a comma (،).
+  if (/٫\d{3}/.test(figure)) return reject('too_many_decimals');
+  return readFigure(figure.replace(/['’٬]/g, ' ').replace(/٫/g, '.').replace(/،/g, ','), locale);
 }
 
 function readFigure(figure: string, locale: string): ParsedAmount {

@@ -1,10 +1,14 @@
 import { mexicanBanks } from '../institutions/mexican-banks';
 import { accept, reject, type Parsed } from './parsed';
+import { digitGroupsIn, parsePasted } from './pasted';
 import { compact } from './text';
+
+export const parseClabe = (text: string) =>
+  parsePasted(text, { parse: parseLoneClabe, candidatesIn: digitGroupsIn });
 
 const digitsOf = (text: string) => compact(text).replace(/^(CUENTA)?CLABE(INTERBANCARIA)?:?/, '');
 
-export function parseClabe(text: string): Parsed<'clabe_length' | 'clabe_invalid'> {
+function parseLoneClabe(text: string): Parsed<'clabe_length' | 'clabe_invalid'> {
   const clabe = digitsOf(text);
   if (!/^\d{18}$/.test(clabe)) return reject('clabe_length');
   return withClabeCheckDigit(clabe.slice(0, 17)) === clabe
@@ -21,7 +25,10 @@ export function withClabeCheckDigit(digits: string): string {
 }
 
 /** The bank that a CLABE's first three digits name, so that it can show while the rest is typed. */
-export const bankOfClabe = (text: string) => mexicanBanks.get(digitsOf(text).slice(0, 3));
+export function bankOfClabe(text: string): string | undefined {
+  const clabe = parseClabe(text);
+  return mexicanBanks.get((clabe.ok ? clabe.value : digitsOf(text)).slice(0, 3));
+}
 
 /** Bank, city, account and check digit: `646 180 00000000001 2`. */
 export const formatClabe = (clabe: string) => clabe.replace(/^(.{3})(.{3})(.{11})/, '$1 $2 $3 ');

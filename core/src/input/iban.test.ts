@@ -27,7 +27,7 @@ test.each([
   '',
   'NL',
   'NL17SMPL00007310420',
-  'NL17SMPL0000731042!',
+  'NL17SMPL000073104!',
   'ZZ61SMPL0000731042',
   '-'.repeat(60),
 ])('%j is invalid', (typed) => {

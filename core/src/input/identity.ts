@@ -1,5 +1,5 @@
 import { accept, reject, type Parsed } from './parsed';
-import { cleanText, compact } from './text';
+import { cleanNumber, cleanText, compact } from './text';
 
 /** One name or five, in any script: all that a name needs is a letter. */
 export function parseName(text: string): Parsed<'name_invalid' | 'too_long'> {
@@ -11,7 +11,7 @@ export function parseName(text: string): Parsed<'name_invalid' | 'too_long'> {
 /** A calendar day, year first. It stays text throughout, so no time zone can shift it. */
 export function parseDay(text: string): Parsed<'date_invalid'> {
   const [, year, month = '', day = ''] =
-    /^((?:19|20)\d\d) ?- ?(\d\d?) ?- ?(\d\d?)$/.exec(cleanText(text)) ?? [];
+    /^((?:19|2\d)\d\d) ?- ?(\d\d?) ?- ?(\d\d?)$/.exec(cleanNumber(text)) ?? [];
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   // February 30 rolls over into March, and so comes back as another day.
   const exists = new Date(`${date}T00:00:00Z`).getUTCDate() === Number(day);
@@ -30,6 +30,8 @@ const itin = /^9\d\d(5\d|6[0-5]|7\d|8[0-8]|9[0-24-9])\d{4}$/;
 export const isSsnOrItin = (taxId: string) => ssn.test(taxId) || itin.test(taxId);
 
 export function parseTimeZone(text: string): Parsed<'invalid'> {
+  // The standard name that a device reports when it cannot tell its own zone.
+  if (text === 'Etc/Unknown') return accept('UTC');
   try {
     return accept(new Intl.DateTimeFormat('en', { timeZone: text }).resolvedOptions().timeZone);
   } catch {

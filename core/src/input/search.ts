@@ -1,9 +1,12 @@
 import { payoutCurrencies } from '../money/currency';
 import { parseAmount } from './amount';
+import { cleanNumber, withLatinDigits } from './text';
 
 /** The words of a search, each to be looked for in folded text. */
 export const searchWords = (query: string) =>
   query
+    // "Nanay's card" should find Nanay.
+    .replace(/['’]s\b/giu, '')
     .split(/[\s\p{Pd}]+/u)
     .map(fold)
     .filter(Boolean);
@@ -21,11 +24,27 @@ const plainLetters: Record<string, string> = {
 
 /** Text without its case, accents, spaces and punctuation. */
 export function fold(text: string): string {
-  return text
+  return withLatinDigits(text)
     .normalize('NFKD')
     .replace(/[^\p{L}\p{N}]|ʼ/gu, '')
     .toLowerCase()
     .replace(/[^a-z]/g, (letter) => plainLetters[letter] ?? letter);
+}
+
+/**
+ * The ways to read a search as an amount beside some words. The amount comes first or last, and may
+ * be all of it: "nanay 1,000 pesos" is ₱1,000 with "nanay".
+ */
+export function amountSearches(search: string): { amounts: number[]; words: string[] }[] {
+  const parts = cleanNumber(search).split(' ');
+  const splits = parts.flatMap((_, place) => {
+    const [head, tail] = [parts.slice(0, place).join(' '), parts.slice(place).join(' ')];
+    return [
+      { amounts: amountsMeantBy(tail), words: searchWords(head) },
+      { amounts: amountsMeantBy(head), words: searchWords(tail) },
+    ];
+  });
+  return splits.filter(({ amounts }) => amounts.length > 0);
 }
 
 /** Every amount that a search could mean, in any currency and with either mark. `177` also finds 177.30. */

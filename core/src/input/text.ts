@@ -14,9 +14,34 @@ export function cleanText(text: string): string {
     .trim();
 }
 
+/** Like `cleanText`, but it keeps line breaks, with at most one blank line in a row. */
+export function cleanParagraphs(text: string): string {
+  const lines = text.split(/\r\n|[\n\r\u0085\u2028\u2029]/).map(cleanText);
+  return lines
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}
+
+const isDigit = (codePoint: number) => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
+
+/** Turns the digits of any script, such as those of an Arabic or a Hindi keypad, into 0 to 9. */
+export function withLatinDigits(text: string): string {
+  return text.replace(/(?!\d)\p{Nd}/gu, (digit) => {
+    // Unicode stores each set of digits in order, from zero to nine.
+    const codePoint = digit.codePointAt(0) ?? 0;
+    let first = codePoint;
+    while (isDigit(first - 1)) first -= 1;
+    return String((codePoint - first) % 10);
+  });
+}
+
+/** Clean text for a field that holds a number. */
+export const cleanNumber = (text: string) => withLatinDigits(cleanText(text));
+
 /** A number or code without the spaces, dots and dashes that people group it with. */
 export function compact(text: string): string {
-  return cleanText(text)
+  return cleanNumber(text)
     .replace(/[ .\p{Pd}−]/gu, '')
     .toUpperCase();
 }

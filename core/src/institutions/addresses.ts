@@ -7,5 +7,7 @@ const withoutPostalCodes = new Set(
 
 export const needsPostalCode = (country: string) => !withoutPostalCodes.has(country);
 
-export const needsState = (country: string) =>
-  ['US', 'MX', 'CA', 'AU', 'CN', 'KR', 'MY', 'NZ'].includes(country);
+/** Each has a country code of its own, which is also its postal code as a U.S. state. */
+export const isUsTerritory = (country: string) => ['PR', 'GU', 'VI', 'AS', 'MP'].includes(country);
+
+export const isInUs = (country: string) => country === 'US' || isUsTerritory(country);

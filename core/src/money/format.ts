@@ -2,7 +2,7 @@ import { tenThousandthsOf, type Rate } from './arithmetic';
 import { decimalsOf, type Currency } from './currency';
 import { numberMarksOf } from './number-marks';
 
-export const currencySigns: Partial<Record<Currency, string>> = {
+const currencySigns: Partial<Record<Currency, string>> = {
   USD: '$',
   PHP: '₱',
   MXN: 'MX$',
@@ -14,12 +14,20 @@ interface Format {
   locale: string;
 }
 
+/** Regions whose own currency is written with a dollar sign. 419 is Latin America as a whole. */
+const otherDollarRegion =
+  /-(419|AG|AR|AU|BB|BM|BN|BS|BZ|CA|CL|CO|CU|DM|DO|FJ|GD|GY|HK|JM|KN|KY|LC|LR|MO|MX|NA|NI|NZ|SB|SG|SR|TT|TW|UY|VC)\b/;
+
+/** In Mexico a bare `$` means pesos, so there U.S. dollars are `US$`. */
+export const currencySignOf = ({ currency, locale }: Format) =>
+  currency === 'USD' && otherDollarRegion.test(locale) ? 'US$' : currencySigns[currency];
+
 /** `$1,200.75`, `−₱50.00`, `12.345678 USDC`. With `signed`, money coming in gets a plus. */
 export function formatMoney(minor: number, format: Format & { signed?: boolean }): string {
   const plus = format.signed && minor > 0 ? '+' : '';
   const sign = minor < 0 ? '−' : plus;
   const figure = formatFixed(Math.abs(minor), decimalsOf(format.currency), format.locale);
-  const symbol = currencySigns[format.currency];
+  const symbol = currencySignOf(format);
   if (symbol) return `${sign}${symbol}${figure}`;
   const trimmed = format.currency === 'USDC' ? figure.replace(/0{1,4}$/, '') : figure;
   return `${sign}${trimmed} ${format.currency}`;

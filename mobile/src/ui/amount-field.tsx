@@ -1,5 +1,5 @@
 import {
-  currencySigns,
+  currencySignOf,
   describeProblem,
   formatMoney,
   parseAmount,
@@ -38,14 +38,14 @@ export function AmountField({ label, currency, problem, children, ...input }: Am
     focused || !parsed.ok
       ? input.value
       : formatMoney(parsed.minor, { locale, currency }).replace(/^\D+/, '');
-  const sign = currencySigns[currency] ?? '';
+  const sign = currencySignOf({ currency, locale }) ?? '';
   const kind = useKindThatFits(sign + value, { largest: 'amount', roomBeside: ROOM_BESIDE_DIGITS });
   return (
     <View style={[styles.card, focused && styles.focused, error !== undefined && styles.invalid]}>
       <Caption>{label}</Caption>
       <Row gap="hair">
         {/* A pasted amount may bring its own sign. */}
-        {/^[\d.,]|^$/.test(value) && (
+        {/^[\p{Nd}.,]|^$/u.test(value) && (
           <View aria-hidden>
             <Text kind={kind} maxFontSizeMultiplier={LARGE_TYPE_SCALE}>
               {sign}

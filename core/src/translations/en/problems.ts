@@ -47,4 +47,7 @@ export const problems = {
   clabe_invalid: 'Invalid CLABE. One of the digits is wrong.',
   mobile_invalid: 'Enter a Philippine mobile number, like 0917 123 4567. Landlines have no wallet.',
   account_number_invalid: 'Enter the account number: 6 to 20 digits.',
+  several_numbers: 'There is more than one number here. Keep only the one for this account.',
+  state_invalid: 'Enter a U.S. state by its name or its two letters, like CA.',
+  date_in_future: 'This date is in the future. Check the year.',
 } as const;

@@ -48,4 +48,7 @@ export const problems = {
     'Escribe un número de celular de Filipinas, como 0917 123 4567. Los teléfonos fijos no tienen billetera.',
   account_number_invalid: 'Escribe el número de cuenta: de 6 a 20 dígitos.',
   phone_invalid: 'Escribe un número de celular. Si es de otro país, empieza con + y su código.',
+  several_numbers: 'Aquí hay más de un número. Deja solo el de esta cuenta.',
+  state_invalid: 'Escribe un estado de EE. UU. con su nombre o sus dos letras, como CA.',
+  date_in_future: 'Esta fecha está en el futuro. Revisa el año.',
 };

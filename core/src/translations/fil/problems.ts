@@ -49,4 +49,7 @@ export const problems = {
   account_number_invalid: 'Ilagay ang account number: 6 hanggang 20 digit.',
   phone_invalid:
     'Maglagay ng mobile number. Kung sa ibang bansa ito, simulan sa + at country code.',
+  several_numbers: 'Higit sa isa ang number dito. Iwan lang ang para sa account na ito.',
+  state_invalid: 'Ilagay ang pangalan o dalawang letra ng state sa U.S., gaya ng CA.',
+  date_in_future: 'Nasa hinaharap pa ang petsang ito. I-check ang taon.',
 };

@@ -1,4 +1,4 @@
-import { refuse, refuseAs, type IdentitySubmission } from '@family/core';
+import { refuse, refuseAs, withTerritoryAsState, type IdentitySubmission } from '@family/core';
 import type { Customer } from '../../ports/payments';
 import type { Services } from '../../services';
 import { askForNextContact } from './confirm-contacts';
@@ -16,7 +16,16 @@ export async function sendForChecking(
   const { givenName, familyName, dob, nationality, country, address, phone, taxId } = submission;
   const { documentType, documentNumber, issuingCountry, frontPhoto, backPhoto, selfie } =
     submission;
-  const details = { givenName, familyName, dob, nationality, country, address, phone, taxId };
+  const details = withTerritoryAsState({
+    givenName,
+    familyName,
+    dob,
+    nationality,
+    country,
+    address,
+    phone,
+    taxId,
+  });
   const document = { documentType, documentNumber, issuingCountry, frontPhoto, backPhoto, selfie };
   const customer = { ...applicant, ...details };
 
