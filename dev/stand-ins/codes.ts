@@ -32,5 +32,11 @@ export async function wasCodeGiven({ store }: Surroundings, purpose: string): Pr
   return given !== undefined;
 }
 
+export const revokeUnusedCodes = ({ store }: Surroundings, purpose: string) =>
+  store
+    .deleteFrom('outside.codes')
+    .where((eb) => eb.and({ purpose, given: false }))
+    .execute();
+
 export const waiveCode = ({ store }: Surroundings, purpose: string) =>
   store.insertInto('outside.codes').values({ purpose, code: '', given: true }).execute();

@@ -1,14 +1,20 @@
 import type { Contact } from '@family/core';
 import type { Verification } from '@family/server';
 import { misbehave } from './behaviour';
-import { giveCode, sendCode, waiveCode, wasCodeGiven } from './codes';
+import { giveCode, revokeUnusedCodes, sendCode, waiveCode, wasCodeGiven } from './codes';
 import { customerById } from './customers';
 import type { Surroundings } from './surroundings';
+
+/** Grid's specification says that contact codes expire, but not when. */
+const CODE_LIFETIME_MS = 10 * 60_000;
 
 const purposeOf = (customerId: string, address: string) => `${customerId} ${address}`;
 
 /** Customers in the EU confirm their email and then their phone. */
 export function contactCalls(outside: Surroundings): Omit<Verification, 'submit' | 'readWebhook'> {
+  /** In memory, so a restart also expires a code. */
+  const expiryMsByPurpose = new Map<string, number>();
+
   async function addressOf(customerId: string, contact: Contact, signal: AbortSignal) {
     await misbehave(outside.behaviour.identity, signal);
     return (await customerById(outside, customerId))[contact];
@@ -23,11 +29,17 @@ export function contactCalls(outside: Surroundings): Omit<Verification, 'submit'
     },
     async sendContactCode(customerId, contact, signal) {
       const address = await addressOf(customerId, contact, signal);
-      await sendCode(outside, purposeOf(customerId, address), address);
+      const purpose = purposeOf(customerId, address);
+      await revokeUnusedCodes(outside, purpose);
+      expiryMsByPurpose.set(purpose, outside.clock.now().getTime() + CODE_LIFETIME_MS);
+      await sendCode(outside, purpose, address);
     },
     async confirmContact(customerId, { contact, code }, signal) {
       const address = await addressOf(customerId, contact, signal);
-      return giveCode(outside, purposeOf(customerId, address), code);
+      const purpose = purposeOf(customerId, address);
+      const hasExpired = outside.clock.now().getTime() >= (expiryMsByPurpose.get(purpose) ?? 0);
+      if (hasExpired) await revokeUnusedCodes(outside, purpose);
+      return giveCode(outside, purpose, code);
     },
   };
 }

@@ -11,19 +11,21 @@ import { text } from 'node:stream/consumers';
 import { afterAll, vi } from 'vitest';
 import { startFakeGrid } from '../partners/grid/fake-grid';
 import { startFakeLithic } from '../partners/lithic/fake-lithic';
+import { startFakeExpo } from '../support/fake-expo';
 import { startMailServer } from '../support/mail-server';
 import { throwawayDatabase } from '../support/test-world';
 
 /** All that a deployment needs around it, on loopback, and the settings that lead there. */
-export async function startDeployment() {
+export async function startDeployment({ migrated = false } = {}) {
   const tls = await certificate();
-  const database = await throwawayDatabase({ empty: true });
+  const database = await throwawayDatabase({ empty: !migrated });
   const [grid, lithic] = [await startFakeGrid(), await startFakeLithic()];
   const folder = await mkdtemp(join(tmpdir(), 'family-'));
   const file = (name, content) =>
     writeFile(join(folder, name), content).then(() => join(folder, name));
 
   const smtp = await startMailServer(tls);
+  const expo = await startFakeExpo();
 
   const settings = {
     DATABASE_URL: database.url,
@@ -36,6 +38,7 @@ export async function startDeployment() {
     TLS_KEY_FILE: await file('key.pem', tls.key),
     SMTP_URL: smtp.url,
     MAIL_FROM: 'no-reply@example.com',
+    EXPO_BASE_URL: expo.url,
     PROVIDER_NAME: 'Test Provider',
     PARTNER_BANK: 'Test Bank',
     SUPPORT_EMAIL: 'support@example.com',
@@ -61,7 +64,7 @@ export async function startDeployment() {
   const children = [];
   afterAll(async () => {
     for (const child of children) child.kill('SIGKILL');
-    await Promise.all([grid.close(), lithic.close(), smtp.close()]);
+    await Promise.all([grid.close(), lithic.close(), smtp.close(), expo.close()]);
     await Promise.all([database.drop(), rm(folder, { recursive: true })]);
   });
 
@@ -96,5 +99,5 @@ export async function startDeployment() {
     return { ...server, url, monitorUrl, send, stop: () => server.child.kill() && server.ended };
   }
 
-  return { settings, ca: tls.cert, grid, lithic, mail: smtp.received, run, start };
+  return { settings, ca: tls.cert, grid, lithic, expo, mail: smtp.received, run, start };
 }

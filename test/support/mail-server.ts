@@ -29,3 +29,22 @@ export async function startMailServer(options = {}) {
     close: () => new Promise((resolve) => server.close(resolve)),
   };
 }
+
+const decodeQuotedPrintable = (encoded) =>
+  decodeURIComponent(
+    encoded
+      .replaceAll('=\r\n', '')
+      .replaceAll('%', '%25')
+      .replace(/=([\dA-F]{2})/g, '%$1'),
+  );
+
+/** The subject and body of a received message. A subject outside ASCII stays encoded. */
+export function readMail({ raw }) {
+  const [folded, ...paragraphs] = raw.split('\r\n\r\n');
+  const headers = folded.replace(/\r\n(?=[ \t])/g, '');
+  const body = paragraphs.join('\r\n\r\n');
+  return {
+    subject: /^Subject: (.*)/m.exec(headers)[1],
+    text: headers.includes('quoted-printable') ? decodeQuotedPrintable(body) : body,
+  };
+}

@@ -98,6 +98,26 @@ describe.each([
     expect(await unconfirmed(jose)).toBeNull();
   });
 
+  test('an expired contact code is refused, also after a new code has been sent', async () => {
+    const jose = await registered(inSpain);
+    for (const contact of ['email', 'phone']) {
+      const send = () => verification.sendContactCode(jose.customerId, contact, patiently());
+      const give = (code) =>
+        verification.confirmContact(jose.customerId, { contact, code }, patiently());
+      await send();
+      const expired = await partner.lastCodeTo(jose[contact]);
+      await partner.letTimeRunOut();
+      expect(await give(expired)).toBe(false);
+
+      await send();
+      expect(await give(expired)).toBe(false);
+      expect(await unconfirmed(jose)).toBe(contact);
+      expect(await give(await partner.lastCodeTo(jose[contact]))).toBe(true);
+    }
+    await partner.letTimeRunOut();
+    expect(await unconfirmed(jose)).toBeNull();
+  });
+
   test.each([
     ['ach_wire', ['accountNumber', 'routingNumber', 'accountType', 'bankName']],
     ['sepa', ['iban', 'bic', 'reference']],

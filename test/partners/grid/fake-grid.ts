@@ -84,9 +84,14 @@ export async function startFakeGrid({ webhookUrl } = {}) {
     pooledCents: () => pool.minor,
     /** To an email address or a phone number, oldest first. */
     codesSentTo: state.codes.sentTo,
+    /** Expires every code sent so far. Grid answers an expired code as it does a wrong code. */
+    expireCodes: state.codes.expire,
 
     approveIdentity: control((userId) => people.decide(customerOf(userId))),
-    rejectIdentity: control((userId, errorType) => people.decide(customerOf(userId), errorType)),
+    /** `details` are further fields of Grid's `VerificationError`. */
+    rejectIdentity: control((userId, type, details?) =>
+      people.decide(customerOf(userId), { type, ...details }),
+    ),
     /** Takes `{ amountMinor, rail?, sender?, memo?, status? }`, and gives the deposit's id. */
     payIn: control((userId, payment) => deposits.payIn(customerOf(userId), payment)),
     changeDeposit: control(deposits.change),
@@ -105,9 +110,15 @@ export async function startFakeGrid({ webhookUrl } = {}) {
 
 function oneTimeCodes() {
   const sent = [];
+  const validByPurpose = new Map();
   return {
-    send: (purpose, to) => sent.push({ purpose, to, code: String(randomInt(100_000, 1_000_000)) }),
-    isRight: (purpose, code) => sent.findLast((each) => each.purpose === purpose)?.code === code,
+    send(purpose, to) {
+      const code = String(randomInt(100_000, 1_000_000));
+      sent.push({ to, code });
+      validByPurpose.set(purpose, code);
+    },
+    isRight: (purpose, code) => validByPurpose.get(purpose) === code,
+    expire: () => validByPurpose.clear(),
     sentTo: (address) => sent.filter(({ to }) => to === address).map(({ code }) => code),
   };
 }

@@ -37,6 +37,19 @@ test('a late rejection of the first try does not decide the second', async () =>
   expect(await maria.me()).toMatchObject({ kycState: 'pending' });
 });
 
+test('a verification that asks for another selfie is a rejection of the selfie', async () => {
+  const maria = await applicant();
+  await maria.submit();
+  await grid.webhooks.deliver();
+  grid.webhooks.postTo(undefined);
+  await grid.rejectIdentity(maria.userId, 'INVALID_DOCUMENT', {
+    acceptedDocumentTypes: ['SELFIE'],
+  });
+  const [aboutVerification] = grid.webhooks.take();
+  await post(aboutVerification);
+  expect(await maria.me()).toMatchObject({ kycRejection: 'selfie_mismatch' });
+});
+
 test('in the EU a submission is taken only once both contacts are confirmed', async () => {
   const jose = await applicant(inSpain);
   expect(outcome(await jose.try('POST', '/v1/identity/contact-codes'))).toBe(

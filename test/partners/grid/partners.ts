@@ -21,7 +21,10 @@ export async function gridAdapter() {
     payIn: ({ userId }, payment) => grid.payIn(userId, payment),
     completePayout: grid.completePayout,
     returnPayout: grid.returnPayout,
-    letTimeRunOut: grid.expireQuotes,
+    letTimeRunOut() {
+      grid.expireCodes();
+      return grid.expireQuotes();
+    },
     lastCodeTo: async (address) => grid.codesSentTo(address).at(-1),
     takeWebhooks: async () => grid.webhooks.take(),
     close: () => grid.close(),

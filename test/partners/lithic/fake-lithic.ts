@@ -73,6 +73,8 @@ export async function startFakeLithic() {
     },
     holders,
     cards,
+    /** By our own id for the card. */
+    cardFor: (cardId) => cards.find((card) => card.idempotencyKey === cardId),
     requests,
     violations: spec.violations,
     webhooks,

@@ -3,13 +3,18 @@ import { afterAll, afterEach, expect } from 'vitest';
 import { startApi } from '../../support/api-test';
 import { startFakeLithic } from './fake-lithic';
 
-/** The real adapter, talking to a fake. After every test, their traffic must fit the specification. */
-export async function startLithic() {
-  const lithic = await startFakeLithic();
+/** After every test, the fake behaves normally again, and its traffic must fit the specification. */
+export function checkLithicAfterEach(lithic) {
   afterEach(() => {
     lithic.behaveNormally();
     expect(lithic.violations.splice(0)).toEqual([]);
   });
+}
+
+/** The real adapter, talking to a fake. */
+export async function startLithic() {
+  const lithic = await startFakeLithic();
+  checkLithicAfterEach(lithic);
   afterAll(() => lithic.close());
   return { lithic, issuer: lithicCards(lithic.settings) };
 }
@@ -33,6 +38,6 @@ export async function startApiOnLithic() {
   lithic.webhooks.sendTo(api.url);
 
   /** Lithic's token for a person's card. */
-  const cardOf = ({ cardId }) => lithic.cards.find((card) => card.idempotencyKey === cardId).token;
+  const cardOf = ({ cardId }) => lithic.cardFor(cardId).token;
   return { ...api, lithic, issuer, cardOf };
 }

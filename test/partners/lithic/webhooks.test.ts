@@ -41,9 +41,8 @@ test.each([
 });
 
 test('a request that is asked again holds its money once', async () => {
-  const { maria, request } = await unreportedPurchase();
-  const again = await postWebhook(url, signed(request, authorizationSecret), 'authorizations');
-  expect(again.body).toEqual({ result: 'APPROVED' });
+  const { maria } = await unreportedPurchase();
+  expect(await lithic.webhooks.askAgain()).toBe('APPROVED');
   expect(await maria.balance()).toBe(60_00);
 });
 

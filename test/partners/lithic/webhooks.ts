@@ -22,6 +22,7 @@ export function signed(message, secret, { id = randomUUID(), sentAt = new Date()
 export function webhookSender(spec, behaviour, { webhookSecret, authorizationSecret }) {
   const outbox = [];
   let server;
+  let lastRequest;
 
   async function post(route, { headers, body }) {
     const { url, ca } = server;
@@ -44,6 +45,15 @@ export function webhookSender(spec, behaviour, { webhookSecret, authorizationSec
     }
   }
 
+  async function requestDecision({ id, message }) {
+    const send = () => post('authorizations', signed(message, authorizationSecret, { id }));
+    const first = await send();
+    const reply = first.status >= 500 ? await send() : first;
+    if (reply.status !== 200) return undefined;
+    spec.checkWebhookReply(message.event_type, reply);
+    return reply.body.result;
+  }
+
   return {
     outbox,
     deliver,
@@ -60,14 +70,13 @@ export function webhookSender(spec, behaviour, { webhookSecret, authorizationSec
     },
 
     /** Gives our server's `result`, if it reached one. */
-    async ask(message) {
+    ask(message) {
       spec.checkWebhook(message.event_type, message);
-      const send = () => post('authorizations', signed(message, authorizationSecret));
-      const first = await send();
-      const reply = first.status >= 500 ? await send() : first;
-      if (reply.status !== 200) return undefined;
-      spec.checkWebhookReply(message.event_type, reply);
-      return reply.body.result;
+      lastRequest = { id: randomUUID(), message };
+      return requestDecision(lastRequest);
     },
+
+    /** Sends the last request again under the same message id, as after a lost reply. */
+    askAgain: () => requestDecision(lastRequest),
   };
 }

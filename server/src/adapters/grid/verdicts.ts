@@ -3,10 +3,15 @@ import { array, object, string, type InferType } from 'yup';
 import type { IdentityAttempt } from '../../ports/verification';
 import { gridId, instant } from './parse';
 
+const verificationError = object({
+  type: string().required(),
+  acceptedDocumentTypes: array(string().required()),
+});
+
 export const verification = object({
   customerId: gridId(),
   verificationStatus: string().required(),
-  errors: array(object({ type: string().required() })).required(),
+  errors: array(verificationError).required(),
   createdAt: instant().required(),
   updatedAt: instant(),
 }).required();
@@ -21,6 +26,13 @@ const rejections: Record<string, RejectionReason> = {
   UNREADABLE_DOCUMENT: 'document_unreadable',
 };
 
+/** Grid has no error type for a selfie, but it lists the documents that would resolve an error. */
+const reasonOf = ({
+  type,
+  acceptedDocumentTypes,
+}: InferType<typeof verificationError>): RejectionReason | undefined =>
+  acceptedDocumentTypes?.includes('SELFIE') ? 'selfie_mismatch' : rejections[type];
+
 /** Some verdicts name only the customer, so that is the attempt's id, and Grid's clock orders them. */
 export function attemptOf(check: InferType<typeof verification>): IdentityAttempt {
   const { customerId, verificationStatus: status, errors, createdAt, updatedAt } = check;
@@ -29,6 +41,6 @@ export function attemptOf(check: InferType<typeof verification>): IdentityAttemp
   if (status !== 'REJECTED' && status !== 'RESOLVE_ERRORS') return attempt;
   return {
     ...attempt,
-    rejection: errors.map(({ type }) => rejections[type]).find(Boolean) ?? 'other',
+    rejection: errors.map(reasonOf).find(Boolean) ?? 'other',
   };
 }

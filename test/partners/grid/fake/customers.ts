@@ -29,10 +29,8 @@ export function fakeCustomers({ now, emit, codes, conditions, customers, openAcc
     return [status, Object.assign(document, fields)];
   }
 
-  function setVerification(customerId, verificationStatus, errorType?) {
-    const errors = errorType
-      ? [{ resourceId: customerId, type: errorType, reason: errorType }]
-      : [];
+  function setVerification(customerId, verificationStatus, error?) {
+    const errors = error ? [{ resourceId: customerId, reason: error.type, ...error }] : [];
     const { id = newId('Verification'), createdAt = now() } = verifications.get(customerId) ?? {};
     const verification = {
       id,
@@ -113,14 +111,14 @@ export function fakeCustomers({ now, emit, codes, conditions, customers, openAcc
       const { address, identifier } = customers.get(customerId);
       return address && identifier
         ? [200, setVerification(customerId, 'IN_PROGRESS')]
-        : [200, setVerification(customerId, 'RESOLVE_ERRORS', 'MISSING_FIELD')];
+        : [200, setVerification(customerId, 'RESOLVE_ERRORS', { type: 'MISSING_FIELD' })];
     },
   };
 
-  function decide(customer, errorType?) {
-    customer.kycStatus = errorType ? 'REJECTED' : 'APPROVED';
-    if (!errorType) openAccounts(customer);
-    setVerification(customer.id, customer.kycStatus, errorType);
+  function decide(customer, error?) {
+    customer.kycStatus = error ? 'REJECTED' : 'APPROVED';
+    if (!error) openAccounts(customer);
+    setVerification(customer.id, customer.kycStatus, error);
     emit(`CUSTOMER.KYC_${customer.kycStatus}`, shown(customer));
   }
 
