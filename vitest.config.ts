@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: [
       '{core,server,mobile}/src/**/*.test.ts',
-      'test/{api,build,crashes,guards,partners,production,simulation}/**/*.test.ts',
+      'test/{api,build,crashes,guards,integration,partners,production,simulation,upgrade}/**/*.test.ts',
     ],
     globalSetup: 'test/support/template-database.ts',
     isolate: false,

@@ -68,7 +68,7 @@ const bodies = {
   identity: group({ userId: id(), rejection: choice(rejectionReasons) }),
   caseAnswer: group({
     caseId: id(),
-    answer: line(1_000).required(),
+    answer: field.paragraphs(1_000).required(),
     creditCents: minorUnits().min(0, 'negative'),
   }),
   payoutReturn: group({ transferId: id() }),

@@ -1,4 +1,5 @@
 import { localCurrencyOf } from '@family/core';
+import { latestMessage } from '@family/server';
 import { sql } from 'kysely';
 import { SAMPLE_PIN } from './people';
 import { sampleEmails } from './sample-month';
@@ -54,7 +55,7 @@ export async function readSandboxState({ services: { db }, outside }: World, use
       .execute(),
     cases: await db
       .selectFrom('cases')
-      .select(['id', 'kind', 'message', 'amountCents'])
+      .select(['id', 'kind', latestMessage, 'amountCents'])
       .where('answeredAt', 'is', null)
       .orderBy('openedAt', 'desc')
       .limit(SHOWN)

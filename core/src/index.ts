@@ -47,6 +47,7 @@ export * from './money/format';
 export * from './refusals';
 
 export * from './rules/access';
+export * from './rules/allowance';
 export * from './rules/days';
 export * from './rules/destination';
 export * from './rules/eligibility';

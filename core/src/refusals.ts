@@ -19,6 +19,9 @@ export const refusalStatus = {
   frozen_by_owner: 403,
   reset_hold: 403,
   not_found: 404,
+  membership_ended: 404,
+  changed_elsewhere: 409,
+  currency_changed: 409,
   identity_already_submitted: 409,
   contact_unconfirmed: 409,
   challenge_over: 409,
@@ -37,6 +40,8 @@ export const refusalStatus = {
   occurrence_over: 409,
   plan_changed: 409,
   case_answered: 409,
+  case_credited: 409,
+  already_closed: 409,
   not_in_that_state: 409,
   held_by_partner: 409,
   withdraw_first: 409,
@@ -44,6 +49,8 @@ export const refusalStatus = {
   too_large: 413,
   too_many_recipients: 422,
   too_many_plans: 422,
+  too_many_open_requests: 422,
+  plan_over_daily_cap: 422,
   credit_too_large: 422,
   too_late_to_report: 422,
   amount_too_small: 422,
@@ -78,6 +85,8 @@ interface Details {
   too_many_requests: { until: string };
   too_many_recipients: { most: number };
   too_many_plans: { most: number };
+  too_many_open_requests: { most: number };
+  plan_over_daily_cap: { maxCents: number };
   credit_too_large: { maxCents: number };
   too_late_to_report: { days: number };
   amount_too_small: { minCents: number };
@@ -89,9 +98,15 @@ interface Details {
 
 export type PlainRefusalCode = Exclude<RefusalCode, keyof Details>;
 
-export type Refusal =
+export type Refusal = (
   | { code: PlainRefusalCode }
-  | { [Code in keyof Details]: { code: Code } & Details[Code] }[keyof Details];
+  // The code has had all its attempts, so even the right digits would be refused.
+  | { code: 'code_wrong'; usedUp: true }
+  | { [Code in keyof Details]: { code: Code } & Details[Code] }[keyof Details]
+) & {
+  /** Where one of several sends is refused, whom that send was for. */
+  recipientName?: string;
+};
 
 export class Refused extends Error {
   readonly refusal: Refusal;

@@ -47,7 +47,8 @@ const rejections = {
 
 export function IdentityPanel({ state, state: { person } }: Props) {
   const userId = person?.id;
-  const disabled = person?.kycState !== 'pending';
+  // A verdict can be overturned later, as a partner's review can overturn one.
+  const disabled = (person?.kycState ?? 'none') === 'none';
   return (
     <Panel title="Identity check">
       <Mode part="identity" behaviour={state.behaviour} />

@@ -21,7 +21,12 @@ interface Tables {
   'outside.pushes': PushMessage & { id: Generated<number> };
   'outside.customers': { id: string; email: string; phone: string; inEu: boolean };
   'outside.codes': { purpose: string; code: string; given: boolean };
-  'outside.checks': { attemptId: string; customerId: string; dueAt: Date };
+  'outside.checks': {
+    attemptId: string;
+    customerId: string;
+    revision: Generated<number>;
+    dueAt: Date | null;
+  };
   'outside.deposits': {
     seq: Generated<number>;
     id: string;
@@ -60,6 +65,7 @@ export async function openStore(databaseUrl: string, log: FastifyBaseLogger): Pr
     create table if not exists outside.codes (purpose text, code text, given boolean);
     create index if not exists codes_purpose on outside.codes (purpose);
     create table if not exists outside.checks (attempt_id text primary key, customer_id text, due_at timestamptz);
+    alter table outside.checks add if not exists revision integer not null default 0;
     create table if not exists outside.deposits (seq bigserial, id text primary key, event json, due_at timestamptz);
     create table if not exists outside.payouts (
       seq bigserial, transfer_id text primary key, paid_to text, currency text, amount_minor bigint,

@@ -15,12 +15,17 @@ export const verificationStandIn = (outside: Surroundings): Verification => ({
     await misbehave(behaviour.identity, signal);
     const attemptId = randomUUID();
     const dueAt = addSeconds(clock.now(), DELAY_SECONDS);
+    await store
+      .deleteFrom('outside.checks')
+      .where('customerId', '=', customerId)
+      .where('dueAt', 'is', null)
+      .execute();
     await store.insertInto('outside.checks').values({ attemptId, customerId, dueAt }).execute();
     return { attemptId, revision: 0 };
   },
 });
 
-/** Decides a person's waiting check, if they have one. */
+/** Decides a person's latest check. A later call overturns the verdict, as a partner's review can. */
 export function decideIdentity(
   { store }: Surroundings,
   customerId: string,
@@ -28,15 +33,16 @@ export function decideIdentity(
 ) {
   return store.transaction().execute(async (tx) => {
     const checks = await tx
-      .deleteFrom('outside.checks')
+      .updateTable('outside.checks')
+      .set((eb) => ({ dueAt: null, revision: eb('revision', '+', 1) }))
       .where('customerId', '=', customerId)
-      .returning('attemptId')
+      .returning(['attemptId', 'revision'])
       .execute();
-    for (const { attemptId } of checks)
+    for (const { attemptId, revision } of checks)
       await emit(tx, 'verification', {
         type: 'identity.decided',
         attemptId,
-        revision: 1,
+        revision,
         rejection,
       });
   });

@@ -3,16 +3,18 @@ import { accountRoutes } from './features/accounts/routes';
 import { cardRoutes } from './features/cards/routes';
 import { syncDueCards } from './features/cards/sync-due-cards';
 import { caseRoutes } from './features/cases/routes';
+import { challengeRoutes } from './features/challenges/routes';
 import { mailReceipt } from './features/documents/receipts';
 import { documentRoutes } from './features/documents/routes';
-import { challengeRoutes } from './features/challenges/routes';
 import { forgetOldInvitations } from './features/family/invite';
+import { forgetOldLimitRequests } from './features/family/limit-requests';
 import { mailInvitation } from './features/family/mail-invitation';
 import { convertDueLimits } from './features/family/monthly-limit';
 import { familyRoutes, limitRequestRoutes } from './features/family/routes';
 import { identityRoutes } from './features/identity/routes';
 import { notificationRoutes } from './features/inbox/routes';
 import { advanceDueDeletions } from './features/leaving/advance-due-deletions';
+import { mailClosedAccountBalance } from './features/leaving/mail-closed-account-balance';
 import { leavingRoutes } from './features/leaving/routes';
 import { refreshDueRates } from './features/membership/recent-rates';
 import { deliverNotices, forgetGoneDevices } from './features/notifications/deliver-notices';
@@ -70,11 +72,13 @@ export const dueWork = [
   discardUnusedQuotes,
   forgetExpired,
   forgetOldInvitations,
+  forgetOldLimitRequests,
 ];
 
 export const jobsOf = (services: Services): TaskList => ({
   deliverNotices: (job) => deliverNotices(services, job),
   forgetGoneDevices: (job) => forgetGoneDevices(services, job),
   mailReceipt: (job) => mailReceipt(services, job),
+  mailClosedAccountBalance: (job) => mailClosedAccountBalance(services, job),
   mailInvitation: (job) => mailInvitation(services, job),
 });

@@ -5,6 +5,7 @@ export { smtpMail } from './adapters/smtp-mail';
 export { createServer } from './create-server';
 export { orderCard } from './features/cards/order-card';
 export { answerCase } from './features/cases/answer-case';
+export { latestMessage } from './features/cases/own-cases';
 export { inviteMember } from './features/family/invite';
 export { startSession } from './features/sign-in/sessions';
 export { debit, delivery } from './features/transfers/postings';

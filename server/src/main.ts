@@ -17,7 +17,7 @@ async function start(env: Environment) {
     env.TLS_CERT_FILE && env.TLS_KEY_FILE
       ? { cert: await readFile(env.TLS_CERT_FILE), key: await readFile(env.TLS_KEY_FILE) }
       : undefined;
-  const { http, services, scheduler } = await createServer({ ...realSurroundings(env), log, tls });
+  const { http, services, scheduler } = await createServer({ ...realSurroundings(env, log), tls });
   const monitor = createMonitor(http, services);
   insistOnTls(http);
   serveAppLinks(http, env);

@@ -1,13 +1,13 @@
+import { userInfo } from 'node:os';
 import { describeRefusal, Refused } from '@family/core';
 import { CommanderError } from 'commander';
-import { userInfo } from 'node:os';
 import { createServices } from './create-server';
 import { createLog } from './platform/log';
-import { t } from './platform/words';
 import { BadSettings, readEnvironment } from './production/environment';
 import { operatorProgram } from './production/operator-program';
 import { realSurroundings } from './production/surroundings';
 import type { Services } from './services';
+import { t } from './platform/words';
 // The operator's tool: `npm run ops`.
 
 let services: Services | undefined;
@@ -16,10 +16,9 @@ const program = operatorProgram({
   operator: userInfo().username,
   // Only once a command runs, so that --help needs no settings.
   connect: () =>
-    (services ??= createServices({
-      ...realSurroundings(readEnvironment(process.env)),
-      log: createLog('error'),
-    }).services),
+    (services ??= createServices(
+      realSurroundings(readEnvironment(process.env), createLog('error')),
+    ).services),
   print: (text) => console.log(text),
 });
 

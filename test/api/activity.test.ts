@@ -46,6 +46,9 @@ test("a send's row carries its transfer's state, names and reference", async () 
   expect(await maria.get(`/v1/transactions/${row.id}`)).toEqual({
     ...row,
     reference,
+    reportable: true,
+    caseId: null,
+    purchaseSteps: [],
     deposit: null,
   });
   expect(row).toMatchObject({

@@ -34,7 +34,7 @@ test('a case shows what was reported, its deadline, and then its answer', async 
     transactionId: send.id,
     counterparty: 'Luzviminda Santos',
     amountCents: -100_00,
-    message: 'Nanay has nothing yet',
+    message: 'Nanay has\nnothing yet',
     state: 'open',
     openedAt: '2027-03-10T20:00:00.000Z',
     dueOn: '2027-06-08',

@@ -111,12 +111,12 @@ test("closing cancels every card, waits for a member's hold, and leaves the memb
   expect(await nanay.get('/v1/me')).toMatchObject({ kycState: 'approved', accounts: [] });
 });
 
-test('a closing payout that fails keeps the account open until it is made again', async () => {
+test('a closing payout that fails withdraws the request, which can be made again', async () => {
   const maria = await person({ balanceCents: 50_00 });
   await world.behave({ payouts: 'refuse' });
   await leaveWithPayout(maria);
   await world.advance(160);
-  expect(await maria.get(DELETION)).toMatchObject({ state: 'requested', leftCents: 50_00 });
+  expect(await maria.get(DELETION)).toMatchObject({ state: null, leftCents: 50_00 });
 
   await world.behave({ payouts: 'deliver' });
   await leaveWithPayout(maria);
@@ -170,10 +170,10 @@ test('closing at 00:30 UTC pays every day that has ended, though the last has ye
   expect(await flagsOf(maria)).toEqual([]);
 });
 
-test('an account stops earning once its deletion is asked for', async () => {
+test('an account goes on earning for as long as money keeps it from closing', async () => {
   const maria = await person();
   await leave(maria);
   await maria.receive({ rail: 'ach', amountMinor: 3_650_00 });
   await goTo('2027-05-05T12:00:00Z');
-  expect(await maria.get(DELETION)).toMatchObject({ state: 'requested', leftCents: 3_650_00 });
+  expect(await maria.get(DELETION)).toMatchObject({ state: 'requested', leftCents: 3_651_20 });
 });

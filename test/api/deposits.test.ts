@@ -93,3 +93,20 @@ test('a reversed deposit can be reinstated, each step in a row of its own', asyn
     ['receive', 100_00],
   ]);
 });
+
+test('a credited deposit that is then held reads as held, and keeps its original amount throughout', async () => {
+  const maria = await person();
+  const deposit = await maria.receive({ rail: 'sepa', amountMinor: 100_00 });
+  const euros = { originalMinor: 100_00, originalCurrency: 'EUR' };
+
+  for (const [state, kind] of [
+    ['held', 'deposit_held'],
+    ['completed', 'money_arrived'],
+    ['reversed', 'deposit_reversed'],
+  ]) {
+    await change(deposit, state);
+    for (const row of await maria.activity())
+      expect(row).toMatchObject({ depositState: state, ...euros });
+    expect((await maria.noticeKinds())[0]).toBe(kind);
+  }
+});

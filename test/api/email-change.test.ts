@@ -4,6 +4,7 @@ import { jobsRetried, jobsTried } from '../support/notices';
 import { outcome, tally } from '../support/outcomes';
 import { changeEmail } from '../support/security';
 import { expectMail, latestCode, mailedCode, newEmail, signIn } from '../support/signing-in';
+import { invite } from '../support/invitations';
 
 const { world, url, person } = await startApi();
 
@@ -67,4 +68,14 @@ test('of two people who take one address at once, one gets it', async () => {
   const code = await codeFor(maria, email);
   const replies = await Promise.all([maria, jose].map((who) => change(who, email, code)));
   expect(tally(replies)).toEqual({ ok: 1, code_wrong: 1 });
+});
+
+test('a change sent again after a lost reply succeeds, and an open invitation comes along', async () => {
+  const [maria, email] = [await person(), newEmail()];
+  const { body: invitation } = await invite(await person(), { email: maria.email });
+  const code = await codeFor(maria, email);
+  await change(maria, email, code);
+
+  expect(outcome(await change(maria, email, code))).toBe('ok');
+  expect(await maria.get('/v1/me')).toMatchObject({ email, invitations: [{ id: invitation.id }] });
 });

@@ -108,7 +108,7 @@ test('the owner hears each request for more, and the member each answer', async 
   );
   expect(await heard(members)).toEqual(
     told([
-      ['more_granted', 'Maria Santos Reyes added $25.00 for this month', '/'],
+      ['more_granted', 'Maria Santos Reyes added ₱1,410.00 for this month', '/'],
       ['more_declined', "Maria Santos Reyes couldn't add more this time", '/'],
     ]),
   );

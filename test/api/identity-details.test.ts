@@ -76,7 +76,7 @@ test('three photos of the largest size are taken', async () => {
   expect(outcome(await submit(await signIn(url), photos))).toBe('ok');
 });
 
-test('the photos, phone, tax ID, document number and PIN are stored nowhere', async () => {
+test("an approved person's photos, phone, tax ID, document number and PIN are stored nowhere", async () => {
   await submit(await signIn(url), {
     givenName: 'Perpetua',
     familyName: 'Lim',
@@ -104,3 +104,16 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
     expect((await lola.get('/v1/me')).dob).toBe('1994-12-31');
   },
 );
+
+test('after a rejection, the names come back as they were typed, with whether a tax ID was given', async () => {
+  const names = { givenName: 'María José', familyName: 'García López' };
+  const who = await signIn(url);
+  await world.behave({ identity: 'reject' });
+  await submit(who, names);
+  await world.advance(3);
+  expect((await who.get('/v1/me')).application).toMatchObject({ ...names, gaveTaxId: true });
+});
+
+test('a device that does not know its time zone can apply', async () => {
+  expect(outcome(await submit(await signIn(url), { timeZone: 'Etc/Unknown' }))).toBe('ok');
+});

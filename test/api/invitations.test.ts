@@ -161,8 +161,16 @@ test("the owner hears when a member's identity is approved", async () => {
 
 test('nobody is invited who is already invited or a member', async () => {
   const { maria, lola } = await invited();
-  for (const { email } of [maria, lola])
-    expect((await invite(maria, { email })).body.data.fields).toEqual({ email: 'already_member' });
+  for (const { email } of [maria, lola]) {
+    const { body } = await invite(maria, { email, canSend: true });
+    expect(body.data.fields).toEqual({ email: 'already_member' });
+  }
+});
+
+test('the same invitation again, as after a lost reply, returns the first', async () => {
+  const { maria, lola, id } = await invited();
+  expect((await invite(maria, { email: lola.email })).body.id).toBe(id);
+  expect(await maria.members()).toHaveLength(2);
 });
 
 test('simultaneous invitations never make a sixth member', async () => {

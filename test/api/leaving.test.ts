@@ -17,6 +17,8 @@ test('an empty account closes at once, and a minute later its address can sign u
     state: null,
     leftCents: 0,
     mayLeaveRemainder: false,
+    waitingFor: [],
+    payoutId: null,
     keptUntil: '2032-03-10',
   });
   await leave(maria);
@@ -91,8 +93,8 @@ test('an invitation to a former address stays if someone else signs in with it n
 
 test('a former address, left only in an unanswered invitation, is forgotten with it', async () => {
   const maria = await person();
-  await invite(await person(), { email: maria.email });
   await changeEmail(url, maria, newEmail());
+  await invite(await person(), { email: maria.email });
   await leave(maria);
   await world.advance(80);
   await jobsTried(world);

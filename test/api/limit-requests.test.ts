@@ -38,7 +38,7 @@ test('a decline for the limit shows the owner its shortfall, and granting it twi
   expect(await maria.limitRequests()).toEqual([]);
   expect(await nanay.limitRequests()).toMatchObject([{ state: 'granted', amountCents: 10_00 }]);
   expect(await nanay.spending()).toMatchObject({ limitCents: 210_00, monthlyLimitCents: 200_00 });
-  await expectMail(url, nanay, 'Maria Santos Reyes added $10.00 for this month');
+  await expectMail(url, nanay, 'Maria Santos Reyes added ₱564.00 for this month');
   expect(verdict(await nanay.buy(60_00))).toBe('approved');
   expect(await nanay.limitRequests()).toEqual([]);
 });

@@ -67,7 +67,7 @@ test("a removed member's token, socket and card stop at once, for that account a
       `/v1/cards/${nanay.cardId}/replace`,
     ].map((path) => nanay.confirm(path)),
   ]);
-  expect(tally(replies)).toEqual({ not_found: 7 });
+  expect(tally(replies)).toEqual({ membership_ended: 7 });
   expect(verdict(await nanay.buy(1_00))).toBe('frozen');
   await socket.hears({ about: 'family', id: nanay.memberId });
   await maria.buy(1_00);

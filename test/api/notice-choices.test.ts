@@ -114,3 +114,15 @@ test('a device that a later receipt calls gone gets no more pushes', async () =>
   await pay(maria);
   expect(counts(await hers())).toEqual({ inApp: 2, push: 1, email: 2 });
 });
+
+test('a notice whose topic is switched off is kept, and does not light the bell', async () => {
+  const maria = await person();
+  const [{ id }] = (await maria.get('/v1/notifications')).items;
+  await maria.post('/v1/notifications/read', { through: String(id) });
+  for (const channel of ['push', 'email'])
+    await maria.patch(CHOICES, { topic: 'money', channel, on: false });
+
+  await pay(maria);
+  expect((await maria.noticeKinds())[0]).toBe('money_arrived');
+  expect((await maria.get('/v1/me')).hasUnread).toBe(false);
+});

@@ -111,7 +111,7 @@ test('security notices go by every channel, with every choice turned off', async
   const maria = await withEverythingOff(await person());
   const hers = await watch(maria);
   await resetPin(url, await signIn(url, maria.email));
-  await maria.delete('/v1/me/pin-reset');
+  await maria.delete('/v1/me/pin-reset', { oldPin: maria.pin });
   await changePin(maria);
 
   expect(await heard(hers)).toEqual(

@@ -8,6 +8,7 @@ import { atOnce, inTurn, outcome, secondsOn, tally, verdict } from '../support/o
 import { bbva, bdo } from '../support/recipients';
 import { NEW_PIN, resetPin, tryPin } from '../support/security';
 import { latestCode, mailedCode, signIn } from '../support/signing-in';
+import { sampleIdentity } from '@family/dev';
 
 const { world, url, person } = await startApi();
 
@@ -15,7 +16,7 @@ const RESET = '/v1/me/pin-reset';
 const DAY_MS = 24 * 60 * 60 * 1_000;
 const proof = { dob: '1988-04-12', documentNumber: 'X1234567', newPin: NEW_PIN };
 
-const undo = async (who) => outcome(await who.try('DELETE', RESET));
+const undo = async (who, oldPin = who.pin) => outcome(await who.try('DELETE', RESET, { oldPin }));
 
 /** The PIN is reset on a device other than Maria's usual one. */
 async function resetElsewhere() {
@@ -45,14 +46,16 @@ test.each([{ dob: '1988-04-13' }, { documentNumber: 'X1234568' }])(
   },
 );
 
-test('a reset takes a code of its own, once', async () => {
+test('a reset takes a code of its own, which sets one PIN however often it is sent', async () => {
   const maria = await person();
-  const giving = async (code) => outcome(await maria.try('POST', RESET, { ...proof, code }));
+  const giving = async (code, newPin = NEW_PIN) =>
+    outcome(await maria.try('POST', RESET, { ...proof, code, newPin }));
   expect(await giving(await mailedCode(url, maria.email))).toBe('code_wrong');
 
   await maria.post(`${RESET}/codes`);
   const code = await latestCode(url, maria.email);
-  expect(await inTurn(2, () => giving(code))).toEqual(['ok', 'code_wrong']);
+  expect(await inTurn(2, () => giving(code))).toEqual(['ok', 'ok']);
+  expect(await giving(code, '604827')).toBe('code_wrong');
 });
 
 test('there are five tries a day, over all devices', async () => {
@@ -124,6 +127,7 @@ test('undoing brings the old PIN back, ends the hold and signs out whoever did n
     canUndo: true,
   });
 
+  expect(await undo(maria, '604827')).toBe('pin_wrong');
   expect(await undo(maria)).toBe('ok');
   expect(await socket.closeCode).toBe(4401);
   expect(await tryPin(other, NEW_PIN)).toBe('session_expired');
@@ -132,16 +136,26 @@ test('undoing brings the old PIN back, ends the hold and signs out whoever did n
   expect(await undo(maria)).toBe('not_found');
 });
 
-test('a device that never knew the old PIN cannot undo, even after a second reset', async () => {
+test('after a second reset, only the PIN from before the first undoes it', async () => {
   const { maria, other } = await resetElsewhere();
   const third = await signIn(url, maria.email);
   expect(outcome(await resetPin(url, third, { newPin: '604827' }))).toBe('ok');
 
-  expect((await other.get('/v1/me')).pinReset.canUndo).toBe(false);
-  expect([await undo(other), await undo(third), await undo(maria)]).toEqual([
-    'not_found',
-    'not_found',
+  expect([await undo(other, NEW_PIN), await undo(third, '604827'), await undo(maria)]).toEqual([
+    'pin_wrong',
+    'pin_wrong',
     'ok',
   ]);
   expect(await tryPin(maria, maria.pin)).toBe('ok');
+});
+
+test('someone rejected for a mistyped ID number resets without repeating the typo, or waiting', async () => {
+  const lola = await signIn(url);
+  await world.behave({ identity: 'reject' });
+  await lola.post('/v1/identity', { ...sampleIdentity, documentNumber: 'X1234568' });
+  await world.advance(3);
+
+  expect(outcome(await resetPin(url, lola, { dob: '1990-01-01' }))).toBe('proof_wrong');
+  expect(outcome(await resetPin(url, lola))).toBe('ok');
+  expect(await tryPin(lola, NEW_PIN)).toBe('ok');
 });

@@ -17,6 +17,7 @@ const guardedRoutes = contractRoutes.filter(({ guard }) => guard.startsWith('pin
 
 test('whatever moves money or widens access is guarded, and nothing else', () => {
   expect(guardedRoutes.map(({ name }) => name)).toEqual([
+    'POST /v1/sessions/current/pin',
     'PUT /v1/sessions/current/biometrics',
     'POST /v1/identity',
     'PUT /v1/recipients/{id}',

@@ -48,6 +48,8 @@ test.each([
       ...cleaned,
       id: expect.any(String),
       ownerId: maria.userId,
+      version: expect.any(String),
+      planCount: 0,
       createdAt: '2027-03-10T12:00:00.000Z',
     });
     expect(await list(maria)).toEqual([saved]);
@@ -86,7 +88,14 @@ test('renaming needs no PIN, and cannot change where the money lands', async () 
   const maria = await person();
   const saved = await maria.post('/v1/recipients', gcash);
   await maria.patch(`/v1/recipients/${saved.id}`, { name: 'Luz Santos', mobile: '0917 555 0142' });
-  expect(await list(maria)).toEqual([{ ...saved, name: 'Luz Santos', nickname: null }]);
+  expect(await list(maria)).toEqual([
+    {
+      ...saved,
+      name: 'Luz Santos',
+      nickname: null,
+      version: expect.not.stringContaining(saved.version),
+    },
+  ]);
 });
 
 test('a new destination replaces the whole of the old one', async () => {

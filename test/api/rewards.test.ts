@@ -110,3 +110,16 @@ test.each([
   await set('accrued_micros = 821917, paid = true');
   expect(found).toEqual([`Rewards paid differ from those accrued: ${accountId}`]);
 });
+
+test("December's reward is announced, and is found by its name but not by its month's number", async () => {
+  await goTo('2029-12-30T12:00:00Z');
+  const maria = await person({ balanceCents: 3_650_00 });
+  await goTo('2030-01-01T04:00:00Z');
+  // It is still the evening of the 31st in Los Angeles.
+  expect((await rewardsOf(maria)).months.at(-1)).toEqual({ month: '2029-12', cents: 60 });
+
+  await goTo('2030-01-01T12:00:00Z');
+  expect((await maria.noticeKinds())[0]).toBe('reward_paid');
+  expect(await movements(maria, '?search=rewards')).toEqual([['reward', 60]]);
+  expect(await movements(maria, '?search=12')).toEqual([]);
+});

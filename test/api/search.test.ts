@@ -51,7 +51,11 @@ test.each([
   ['nanay', [tuition, fee]],
   ['matricula', [tuition, fee]],
   ['nanay matrícula', [tuition, fee]],
-  ['roof', [roof, fee]],
+  ['roof', []],
+  ['gcash', [tuition, fee]],
+  ['nanay 177.30', [tuition]],
+  ['muñoz $8', [ownersBread]],
+  ['purchase', [membersBread, ownersBread]],
   ['Mun\u0303oz', [membersBread, ownersBread]],
   ["o'brien", [pay]],
   ['night-shift', [pay]],
@@ -145,4 +149,26 @@ test('pages hold every match when more names match than a page holds', async () 
     [-1_07, -1_06, -1_05, -1_04],
     [-1_03, -1_02, -1_01, -1_00],
   ]);
+});
+
+test('a row is found by its reference, however that is typed', async () => {
+  const [{ reference }] = await maria.activity('?type=receive');
+  for (const typed of [reference, reference.toLowerCase().replace('-', '')])
+    expect(await find(maria, typed)).toEqual([pay]);
+});
+
+test('earlier transfers are found by a nickname that was added later', async () => {
+  const rosa = await person({ balanceCents: 100_00 });
+  const { recipientId } = await rosa.send({ sourceCents: 30_00 }, bdo);
+  await rosa.patch(`/v1/recipients/${recipientId}`, { name: bdo.name, nickname: 'Bunso' });
+  expect(await find(rosa, 'bunso')).toEqual([roof, fee]);
+});
+
+test('a removed member stays among those whom Activity can be filtered by', async () => {
+  const rosa = await person({ balanceCents: 100_00 });
+  const abuela = await member(rosa, { nickname: 'Abuela' });
+  await abuela.buy(5_00);
+  await rosa.confirm(`/v1/members/${abuela.memberId}/remove`);
+  const { former } = await rosa.get(`/v1/accounts/${rosa.accountId}/members`);
+  expect(former).toEqual([{ userId: abuela.userId, name: 'Abuela' }]);
 });

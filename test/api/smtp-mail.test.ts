@@ -1,7 +1,7 @@
 import { smtpMail } from '@family/server';
 import { Readable } from 'node:stream';
 import { expect, onTestFinished, test } from 'vitest';
-import { startMailServer } from '../support/mail-server';
+import { readMail, startMailServer } from '../support/mail-server';
 
 const message = {
   to: 'lola@example.com',
@@ -21,9 +21,6 @@ async function mailServer(options = {}) {
   return { received, send };
 }
 
-const unquoted = (raw) =>
-  decodeURIComponent(raw.replaceAll('=\r\n', '').replace(/=([\dA-F]{2})/g, '%$1'));
-
 test('a message is delivered over STARTTLS, signed in, with its accents', async () => {
   const { received, send } = await mailServer({
     onAuth: ({ username, password }, _session, done) =>
@@ -35,7 +32,7 @@ test('a message is delivered over STARTTLS, signed in, with its accents', async 
     { from: 'no-reply@example.com', to: ['lola@example.com'], secure: true, user: 'family p@ss' },
   ]);
   expect(received[0].raw).toContain('Subject: =?UTF-8?Q?Ni=C3=B1o_has_your_money?=');
-  expect(unquoted(received[0].raw)).toContain('Panadería Muñoz has been paid ₱2,820.00 in full.');
+  expect(readMail(received[0]).text).toContain('Panadería Muñoz has been paid ₱2,820.00 in full.');
 });
 
 test('an attachment arrives with its name, its type and every byte', async () => {

@@ -63,10 +63,10 @@ test('a closed month keeps every byte when a hold clears for more, a payout retu
   expect(await april()).toEqual(closed);
   expect(await lines(maria, '2027-05')).toEqual([
     ['2027-05-01', 'Opening balance', '', '388.01'],
-    ['2027-05-01', 'Purchase', '-6.00', '382.01'],
-    ['2027-05-01', 'Reversal (InstaPay)', '101.99', '484.00'],
-    ['2027-05-01', 'Reversal (ACH)', '-30.00', '454.00'],
-    ['2027-05-01', 'Received (Wire)', '9.00', '463.00'],
+    ['2027-05-01', 'Received (Wire)', '9.00', '397.01'],
+    ['2027-05-01', 'Change to purchase of Apr 30', '-6.00', '391.01'],
+    ['2027-05-01', 'Reversal (InstaPay)', '101.99', '493.00'],
+    ['2027-05-01', 'Reversal (ACH)', '-30.00', '463.00'],
     ['2027-05-01', 'Closing balance', '', '463.00'],
   ]);
   expect(await maria.balance()).toBe(463_00);

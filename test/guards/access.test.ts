@@ -52,7 +52,9 @@ test('a member removed after getting a quote cannot confirm it', async () => {
   const { memberId } = await member(maria, { email: other.email, canSend: true });
   const quote = await other.quote({ accountId: maria.accountId, sourceCents: 5_00 });
   await maria.confirm(`/v1/members/${memberId}/remove`);
-  expect(outcome(await other.try('POST', '/v1/transfers', other.order(quote)))).toBe('not_found');
+  expect(outcome(await other.try('POST', '/v1/transfers', other.order(quote)))).toBe(
+    'membership_ended',
+  );
 });
 
 test('a frozen account takes no new send, and its history stays open', async () => {

@@ -32,7 +32,7 @@ test('whoever reset the PIN cannot push out the device that could undo it', asyn
   await resetPin(url, await signIn(url, maria.email));
   await world.advance(1);
   await inTurn(21, async () => tryPin(await anotherDevice(maria), NEW_PIN));
-  expect(outcome(await maria.try('DELETE', '/v1/me/pin-reset'))).toBe('ok');
+  expect(outcome(await maria.try('DELETE', '/v1/me/pin-reset', { oldPin: maria.pin }))).toBe('ok');
 });
 
 test('a session gets ten sockets, which an eleventh does not disturb', async () => {

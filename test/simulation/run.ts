@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { createLog, openPool } from '@family/server';
 import { createTally } from '../support/long-runs';
 import { testWorld } from '../support/test-world';
-import { chanceFrom } from './chance';
+import { chanceFrom } from '../support/chance';
 import { payoutLine } from './payout-line';
 
 /** Near a month's end, so that even a short run sees rewards paid and limits reset. */

@@ -1,4 +1,4 @@
-import { checkBalances } from './checks';
+import { agree, checkBalances } from './checks';
 import { collectPayoutEvents } from './events';
 import { isEmpty } from './model/accounts';
 import { earn } from './model/rewards';
@@ -14,8 +14,26 @@ export async function passSeconds(run, seconds) {
   await run.world.runDue();
   await collectPayoutEvents(run);
   await checkBalances(run);
-  // From here on its owner may be erased at any moment. Late events still reach the account.
-  run.closing = run.closing.filter((account) => !isEmpty(account));
+  await followClosures(run);
+}
+
+/** The model does not predict when an account closes, only that it must be empty then. */
+async function followClosures(run) {
+  const requests = await run.world.services.db
+    .selectFrom('deletionRequests')
+    .innerJoin('accounts', 'ownerId', 'userId')
+    .select(['accounts.id', 'state'])
+    .execute();
+  const states = new Map(requests.map(({ id, state }) => [id, state]));
+
+  // Late events still reach a closed account.
+  for (const account of run.closing.filter(({ id }) => states.get(id) === 'done')) {
+    agree('Whether a closed account is empty', true, isEmpty(account));
+    account.closed = true;
+  }
+  run.closing = run.closing.filter(({ closed }) => !closed);
+  // The owner of an account that has just closed is erased a minute later.
+  if (requests.some(({ state }) => state === 'processing')) await passSeconds(run, 61);
 }
 
 /** Time passes, and the market and the payout partner change their moods. */

@@ -42,9 +42,12 @@ export function caller(url, token?) {
   };
 }
 
-/** An approved person, signed in, with the everyday things that they do. */
-export async function person(url, wanted = {}) {
-  const who = await caller(url).post('/dev/people', wanted);
+/** A new approved person, signed in. */
+export const person = async (url, wanted = {}) =>
+  actingAs(url, await caller(url).post('/dev/people', wanted));
+
+/** A signed-in person, with the everyday things that they do. */
+export function actingAs(url, who) {
   const { accountId, pin } = who;
   const api = caller(url, who.token);
 
@@ -72,6 +75,14 @@ export async function person(url, wanted = {}) {
         merchant: 'Corner Market',
         ...more,
       }),
+    /** At the bundled rate, priced in pesos. */
+    buyInPesos: (merchantMinor, merchant = 'Sari-Sari') =>
+      api.post('/dev/purchases', { cardId: who.cardId, currency: 'PHP', merchantMinor, merchant }),
+    /** The merchant clears, refunds or otherwise changes a purchase. */
+    changePurchase: ({ purchaseId }, act, amountCents?) =>
+      api.post('/dev/purchases/change', { purchaseId, act, amountCents }),
+    /** The kinds of their notices, newest first. */
+    noticeKinds: async () => (await api.get('/v1/notifications')).items.map(({ kind }) => kind),
     spending: async () => (await api.get(`/v1/accounts/${accountId}`)).spending,
     members: async () => (await api.get(`/v1/accounts/${accountId}/members`)).items,
     limitRequests: async () => (await api.get(`/v1/accounts/${accountId}/limit-requests`)).items,

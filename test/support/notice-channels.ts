@@ -24,6 +24,6 @@ export async function heard(read) {
   return {
     inApp: inApp.map(({ kind, path }) => [kind, path]),
     pushes: bySubject(pushes.map(({ title, data }) => [title, data.path])),
-    mails: bySubject(mails.map(({ subject, text }) => [subject, /https:\S+/.exec(text)?.[0]])),
+    mails: bySubject(mails.map(({ subject, text }) => [subject, /https:[^\s?]+/.exec(text)?.[0]])),
   };
 }

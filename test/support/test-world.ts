@@ -17,10 +17,13 @@ export async function throwawayDatabase({ empty = false } = {}) {
   return { url, drop: () => dropDatabase(url) };
 }
 
-/** The real server with its stand-ins and dev routes, not yet listening. It keeps what it logs as errors. */
+/** The real server with its stand-ins and dev routes, not yet listening. It keeps the errors and warnings that it logs. */
 export async function testWorld(options) {
-  const errors = [];
-  const log = pino({ level: 'error' }, { write: (line) => errors.push(line) });
+  const [errors, warnings] = [[], []];
+  const log = pino(
+    { level: 'warn' },
+    { write: (line) => (JSON.parse(line).level > log.levelVal ? errors : warnings).push(line) },
+  );
   const settings = {
     authorizationDeadlineMs: 60_000,
     ...(options.settings ?? { partnerTimeLimitMs: 150 }),
@@ -29,6 +32,7 @@ export async function testWorld(options) {
   serveDevRoutes(world);
   return Object.assign(world, {
     errors,
+    warnings,
     listen: () => world.http.listen({ host: '127.0.0.1', port: 0 }),
   });
 }

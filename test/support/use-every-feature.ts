@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sampleIdentity } from '@family/dev';
 import { expect } from 'vitest';
 import { dollars, invite } from './invitations';
@@ -58,6 +59,7 @@ async function signUp({ url, person, erased, retained }) {
       postalCode: '83201',
     },
     taxId: erased('529713846'),
+    phone: erased('+12085550177'),
     documentNumber: erased('QZ7741905'),
     timeZone: retained('America/Boise', 'accounts'),
   });
@@ -156,7 +158,7 @@ async function askForHelp(her, { erased, retained }) {
     accountId,
     transactionId,
     kind: 'not_received',
-    message: retained('He checked at the branch', 'cases'),
+    message: retained('He checked at the branch', 'case_messages'),
   });
   const question = await her.post('/v1/cases', {
     accountId,
@@ -165,10 +167,14 @@ async function askForHelp(her, { erased, retained }) {
   });
   await her.post('/dev/cases/answer', {
     caseId: dispute.id,
-    answer: retained('His bank mislaid it', 'cases'),
+    answer: retained('His bank mislaid it', 'case_messages'),
     creditCents: 6_00,
   });
   await her.post('/dev/cases/answer', { caseId: question.id, answer: erased('Once he is 18') });
+  await her.post(`/v1/cases/${question.id}/messages`, {
+    messageId: randomUUID(),
+    text: erased('He turns 18 in May'),
+  });
 }
 
 async function shareAccount(her, { url, member, erased }) {
@@ -213,15 +219,16 @@ async function joinAccount(her, { person, member, erased, retained }) {
   await her.post(`/v1/invitations/${body.id}/decline`, { timeZone: 'America/Boise' });
 }
 
-async function secureAccount(her, { url, person, erased }) {
+async function secureAccount(her, { url, person, erased, retained }) {
   erased((await enrolBiometrics(her)).deviceSecret);
   const laptop = await signIn(url, her.email);
   await succeeds(resetPin(url, laptop, { dob: '1979-11-23', documentNumber: 'QZ7741905' }));
-  await her.delete('/v1/me/pin-reset');
-  await signIn(url, her.email, erased('Dented ThinkPad'));
+  await her.delete('/v1/me/pin-reset', { oldPin: her.pin });
+  const withoutPin = await signIn(url, her.email, erased('Dented ThinkPad'));
+  await withoutPin.post('/v1/recipients', { ...bdo, name: erased('Wenceslao Ybarra') });
   await succeeds(changePin(her, her.pin));
 
-  her.email = erased('zenaida.second@example.com');
+  her.email = retained('zenaida.second@example.com', 'deletion_requests');
   await succeeds(changeEmail(url, her, her.email));
   await mailedCode(url, her.email);
   await succeeds(invite(await person(), { email: her.email, nickname: erased('Ninang Z') }));

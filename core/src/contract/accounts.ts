@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
+import { accountStatuses } from '../rules/access';
 import { declineReasons } from '../rules/purchase';
 import { payoutRails } from '../rules/quote';
-import { accountStatuses } from '../rules/send';
 import { transferStates } from '../rules/transfer-states';
 import { spending } from './family';
 import { choice, group, id, instant, line, matching, timeZone } from './fields';
@@ -43,6 +43,20 @@ const transaction = reply.record({
   /** Whose it is, when it is not the caller's. */
   memberName: reply.text().nullable(),
   occurredAt: reply.instant(),
+  /** Set when its money has come back, in whole or in part, on a later row. */
+  undone: reply
+    .record({
+      how: reply.oneOf(['not_charged', 'refunded', 'partly_refunded']),
+      cents: reply.integer(),
+    })
+    .nullable(),
+  /** The row that this one follows from: what a refund undoes, a change alters, or a fee was for. */
+  original: reply
+    .record({ id: reply.id(), counterparty: reply.text(), occurredAt: reply.instant() })
+    .nullable(),
+  /** How the deposit behind it stands now. */
+  depositState: reply.oneOf(depositStates).nullable(),
+  reference: reply.text(),
   transfer: reply
     .record({
       state: reply.oneOf(transferStates),
@@ -53,7 +67,19 @@ const transaction = reply.record({
 });
 
 const transactionDetail = transaction.shape({
-  reference: reply.text(),
+  /** False once it is too old for a problem with it to be reported. */
+  reportable: reply.flag(),
+  /** For a credit from support, the case that it answered, if that is the caller's. */
+  caseId: reply.id().nullable(),
+  /** What the purchase behind it amounted to after each change, oldest first. */
+  purchaseSteps: reply.list(
+    reply.record({
+      at: reply.instant(),
+      heldCents: reply.integer(),
+      clearedCents: reply.integer(),
+      refundedCents: reply.integer(),
+    }),
+  ),
   deposit: reply
     .record({
       state: reply.oneOf(depositStates),
@@ -72,7 +98,7 @@ const transactionQuery = group({
   limit: matching(/^([1-9]\d?|100)$/),
   type: choice(transactionTypes),
   userId: id().optional(),
-  /** A name, a note or an amount. */
+  /** Words that Activity shows, a note, a reference or an amount. */
   search: line(60),
   from: instant(),
   before: instant(),
@@ -97,7 +123,12 @@ export const accounts = {
     .input(checked(transactionQuery))
     .output(
       stripped(
-        reply.record({ items: reply.list(transaction), nextCursor: reply.text().nullable() }),
+        reply.record({
+          items: reply.list(transaction),
+          nextCursor: reply.text().nullable(),
+          /** On a first page. While it stays the same, no posted row on a later page has changed. */
+          historyVersion: reply.text().nullable(),
+        }),
       ),
     ),
 

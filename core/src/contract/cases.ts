@@ -1,13 +1,17 @@
 import type { InferType } from 'yup';
 import { caseKinds } from '../rules/help';
-import { choice, group, id, line } from './fields';
+import { choice, group, id, paragraphs } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
 import { byId, checked, stripped } from './schema';
 
+const words = () => paragraphs(1_000);
+
+export const caseReplyFields = group({ text: words().required() });
+
 export const caseFields = group({
   kind: choice(caseKinds).required(),
-  message: line(1_000).when('kind', ([kind], message) =>
+  message: words().when('kind', ([kind], message) =>
     kind === 'other' ? message.required() : message,
   ),
 });
@@ -22,11 +26,25 @@ const helpCase = reply.record({
   /** The transaction's, as they were when it was reported. */
   counterparty: reply.text().nullable(),
   amountCents: reply.integer().nullable(),
+  /** The whole conversation, oldest first. */
+  messages: reply.list(
+    reply.record({
+      id: reply.id(),
+      fromSupport: reply.flag(),
+      text: reply.text(),
+      sentAt: reply.instant(),
+    }),
+  ),
+  /** What the person wrote when they opened it. */
   message: reply.text().nullable(),
+  /** Opening it cancelled the transfer that it is about. */
+  cancelledTransfer: reply.flag(),
+  /** It is open whenever the person wrote last. */
   state: reply.oneOf(['open', 'answered']),
   openedAt: reply.instant(),
   /** The day by which we answer. */
   dueOn: reply.text(),
+  /** Support's latest message. */
   answer: reply.text().nullable(),
   creditCents: reply.integer(),
   answeredAt: reply.instant().nullable(),
@@ -39,6 +57,15 @@ export const cases = {
   open: route('POST', '/v1/cases', 'session', 'Report a problem, or write to support')
     .input(checked(caseRequest))
     .output(stripped(helpCase)),
+  reply: route(
+    'POST',
+    '/v1/cases/{id}/messages',
+    'session',
+    'Write to support again. An id sent twice adds one message',
+  )
+    .input(checked(caseReplyFields.shape({ id: id(), messageId: id() })))
+    .output(stripped(helpCase)),
+
   list: route('GET', '/v1/cases', 'session', 'Your newest 100 cases').output(
     stripped(reply.record({ items: reply.list(helpCase) })),
   ),

@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
 import { parseEmail } from '../input/credentials';
 import { payoutCurrencies } from '../money/currency';
-import { visibilities } from '../rules/access';
+import { kycStates, visibilities } from '../rules/access';
 import { countryCodes } from '../translations/countries';
 import { card } from './cards';
 import {
@@ -15,6 +15,7 @@ import {
   minorUnits,
   timeZone,
   typed,
+  version,
 } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
@@ -39,6 +40,8 @@ export const invitee = group({
   nickname: line(40),
 });
 
+const termsChange = terms.shape({ id: id(), version: version() });
+
 const invitation = invitee.concat(terms).shape({ accountId: id(), simpleView: flag() });
 
 /** What one member may spend, and has. */
@@ -50,8 +53,22 @@ export const spending = reply.record({
   spentCents: reply.integer(),
   /** The day that their next month begins, where they are. */
   resetsOn: reply.text(),
-  /** Their own currency, and about what a dollar buys of it. */
-  local: reply.record({ currency: reply.oneOf(payoutCurrencies), rate: reply.text() }).nullable(),
+  /** What was added for this month only. */
+  extraCents: reply.integer(),
+  /** The same month in their own currency, and about what a dollar buys of it. */
+  local: reply
+    .record({
+      currency: reply.oneOf(payoutCurrencies),
+      rate: reply.text(),
+      limitMinor: reply.integer().nullable(),
+      spentMinor: reply.integer(),
+      extraMinor: reply.integer(),
+    })
+    .nullable(),
+  /** The account holds less than is left of their limit. */
+  balanceIsLow: reply.flag(),
+  /** Of their terms, for a change to name. */
+  version: reply.text(),
   canSend: reply.flag(),
   visibility: reply.oneOf(visibilities),
   card: card.nullable(),
@@ -66,6 +83,8 @@ const member = reply.record({
   role: reply.oneOf(['owner', 'member']),
   state: reply.oneOf(['invited', 'active', 'removed']),
   verified: reply.flag(),
+  /** How their identity check stands. Only the owner is told. */
+  kycState: reply.oneOf(kycStates).nullable(),
   country: reply.oneOf(countryCodes),
   timeZone: reply.text(),
   invitedEmail: reply.text().nullable(),
@@ -74,7 +93,7 @@ const member = reply.record({
   spending: spending.nullable(),
 });
 
-export type NewTerms = InferType<typeof terms>;
+export type TermsChange = InferType<typeof termsChange>;
 export type Invitation = InferType<typeof invitation>;
 export type Spending = InferType<typeof spending>;
 export type Member = InferType<typeof member>;
@@ -89,7 +108,15 @@ export const family = {
     'The members, and for the owner the invitations',
   )
     .input(byAccount)
-    .output(stripped(reply.record({ items: reply.list(member) }))),
+    .output(
+      stripped(
+        reply.record({
+          items: reply.list(member),
+          /** People whose history the caller can see, and who have since left or been removed. */
+          former: reply.list(reply.record({ userId: reply.id(), name: reply.text() })),
+        }),
+      ),
+    ),
 
   invite: route('POST', '/v1/accounts/{accountId}/members', 'pin', 'Invite someone by email')
     .input(checked(invitation.shape({ confirmation })))
@@ -122,11 +149,11 @@ export const family = {
     'session',
     "Change a member's terms, giving them no more",
   )
-    .input(checked(terms.shape({ id: id() })))
+    .input(checked(termsChange))
     .output(stripped(member)),
 
   setTerms: route('PUT', '/v1/members/{id}', 'pin', "Change a member's terms in any way")
-    .input(checked(terms.shape({ id: id(), confirmation })))
+    .input(checked(termsChange.shape({ confirmation })))
     .output(stripped(member)),
 
   remove: route('POST', '/v1/members/{id}/remove', 'pin', 'Remove a member, and cancel their card')

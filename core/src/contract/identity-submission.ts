@@ -28,6 +28,25 @@ function parseUsState(state: string): Parsed<'state_invalid'> {
   return code ? accept(code) : reject('state_invalid');
 }
 
+/** An SSN or ITIN is required in the U.S. Elsewhere a tax ID is optional. */
+export function taxIdIn(where: string) {
+  const taxId = typed(parseOfficialNumber);
+  return isInUs(where)
+    ? taxId.required().test('ssn', 'ssn_invalid', (value) => !value || isSsnOrItin(value))
+    : taxId;
+}
+
+const addressRulesIn = (where: string) => ({
+  ...(needsState(where) && { region: line(60).required() }),
+  ...(needsPostalCode(where) && { postalCode: postalCode().required() }),
+  ...(where === 'US' && { region: typed(parseUsState).required() }),
+  ...(isInUs(where) && {
+    postalCode: postalCode()
+      .required()
+      .matches(/^\d{5}([ -]?\d{4})?$/, 'zip_invalid'),
+  }),
+});
+
 export const personalDetails = group({
   givenName: typed(parseName).required(),
   /** Absent for someone who has one name. */
@@ -41,28 +60,15 @@ export const personalDetails = group({
     city: line(60).required(),
     region: line(60),
     postalCode: postalCode(),
-  }).when('country', ([where], address) =>
-    address.shape({
-      ...(needsState(where) && { region: line(60).required() }),
-      ...(needsPostalCode(where) && { postalCode: postalCode().required() }),
-      ...(where === 'US' && { region: typed(parseUsState).required() }),
-      ...(isInUs(where) && {
-        postalCode: postalCode()
-          .required()
-          .matches(/^\d{5}([ -]?\d{4})?$/, 'zip_invalid'),
-      }),
-    }),
+  }).when('country', ([where]: unknown[], address) =>
+    typeof where === 'string' ? address.shape(addressRulesIn(where)) : address,
   ),
   phone: text()
     .required()
     .when('country', ([where]: unknown[]) =>
       typed((phone) => parsePhone(phone, typeof where === 'string' ? where : undefined)).required(),
     ),
-  taxId: typed(parseOfficialNumber).when('country', ([where], taxId) =>
-    isInUs(where)
-      ? taxId.required().test('ssn', 'ssn_invalid', (value) => !value || isSsnOrItin(value))
-      : taxId,
-  ),
+  taxId: typed(parseOfficialNumber).when('country', ([where]) => taxIdIn(where)),
 });
 
 export const identityDocument = group({
@@ -88,6 +94,16 @@ export type PersonalDetails = InferType<typeof personalDetails>;
 export type IdentityDocument = InferType<typeof identityDocument>;
 export type IdentitySubmission = InferType<typeof identitySubmission>;
 export type Address = PersonalDetails['address'];
+
+/** The answers that we keep for another try, besides the date of birth and the address. */
+export type Application = Pick<
+  IdentitySubmission,
+  'givenName' | 'familyName' | 'nationality' | 'documentType' | 'issuingCountry'
+> & {
+  /** Erased once the person is approved. */
+  phone?: string;
+  gaveTaxId: boolean;
+};
 
 export const legalNameOf = ({
   givenName,

@@ -1,5 +1,8 @@
 import type { InferType } from 'yup';
+import type { Country } from '../translations/countries';
+import type { Language } from '../translations/languages';
 import { confirmation, flag, group, id } from './fields';
+import type { Address } from './identity-submission';
 import * as reply from './reply-fields';
 import { fileRoute, route } from './route';
 import { checked, nothing, stripped } from './schema';
@@ -12,11 +15,32 @@ const deletion = reply.record({
   leftCents: reply.integer(),
   /** It is too small for the partner to pay in every currency. */
   mayLeaveRemainder: reply.flag(),
+  /** What has to finish before the account can close. */
+  waitingFor: reply.list(reply.oneOf(['transfer', 'hold', 'deposit', 'dispute'] as const)),
+  /** The closing payout, while it is on its way. */
+  payoutId: reply.id().nullable(),
   /** The day until which the law has us keep identity and money records. */
   keptUntil: reply.text(),
 });
 
-const request = group({ quoteId: id().optional(), leaveRemainder: flag() });
+const request = group({
+  quoteId: id().optional(),
+  /** The closing payout's id, made by the caller so that it can be looked up after a lost reply. */
+  transferId: id().optional(),
+  leaveRemainder: flag(),
+});
+
+/** Who someone was, from their erasure until the purge. No route returns it. */
+export interface RetainedIdentity {
+  legalName: string | null;
+  dob: string | null;
+  country: Country | null;
+  address: Address | null;
+  documentNumberHash?: string;
+  /** Where to write, and in which language, if money arrives after their account has closed. */
+  email?: string;
+  language?: Language;
+}
 
 export type Deletion = InferType<typeof deletion>;
 export type DeletionRequest = InferType<typeof request>;
@@ -43,6 +67,13 @@ export const leaving = {
   )
     .input(checked(request.shape({ confirmation })))
     .output(nothing),
+
+  withdrawRequest: route(
+    'DELETE',
+    '/v1/me/deletion',
+    'session',
+    'Keep the account after all, and cancel a closing payout that is pending',
+  ).output(nothing),
 
   exportData: fileRoute(
     'POST',

@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { payoutCurrencies } from '../money/currency';
 import { confirmation, group, id, line, minorUnits } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
@@ -14,6 +15,10 @@ const limitRequest = reply.record({
   state: reply.oneOf(['open', 'granted', 'declined']),
   /** The shortfall, or what was asked for, or what was granted. */
   amountCents: reply.integer(),
+  /** The same amount in the member's own currency, if they have one. */
+  local: reply
+    .record({ minor: reply.integer(), currency: reply.oneOf(payoutCurrencies) })
+    .nullable(),
   /** The purchase or the request, in its own currency. */
   originalMinor: reply.integer(),
   originalCurrency: reply.text(),

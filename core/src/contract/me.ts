@@ -2,8 +2,9 @@ import type { InferType } from 'yup';
 import { kycStates, visibilities } from '../rules/access';
 import { countryCodes } from '../translations/countries';
 import { challenge } from './challenges';
-import { statedLimit } from './stated-amounts';
+import { documentTypes } from './identity-submission';
 import * as reply from './reply-fields';
+import { statedLimit } from './stated-amounts';
 
 export const rejectionReasons = [
   'document_unreadable',
@@ -22,6 +23,7 @@ export const me = reply.record({
   kycState: reply.oneOf(kycStates),
   kycRejection: reply.oneOf(rejectionReasons).nullable(),
   legalName: reply.text().nullable(),
+  /** This, `address` and `application` are null to a session that has never given the PIN. */
   dob: reply.text().nullable(),
   country: reply.oneOf(countryCodes).nullable(),
   address: reply
@@ -33,6 +35,22 @@ export const me = reply.record({
       postalCode: reply.text().optional(),
     })
     .nullable(),
+  /** After a rejection, the answers that were kept from the last try. */
+  application: reply
+    .record({
+      givenName: reply.text(),
+      familyName: reply.text().optional(),
+      nationality: reply.oneOf(countryCodes),
+      phone: reply.text().optional(),
+      documentType: reply.oneOf(documentTypes),
+      issuingCountry: reply.oneOf(countryCodes),
+      gaveTaxId: reply.flag(),
+    })
+    .nullable(),
+  /** What their own account holds while their identity is not approved, if it holds anything. */
+  frozenCents: reply.integer().nullable(),
+  /** Ends this session at `POST /v1/sign-outs`, and can do nothing else. */
+  signOutKey: reply.text(),
   hasPin: reply.flag(),
   /** Whether this session has a device secret. */
   hasBiometrics: reply.flag(),

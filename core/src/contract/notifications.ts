@@ -10,8 +10,11 @@ const notification = reply.record({
   kind: reply.oneOf(noticeKinds),
   values: reply.record({
     cents: reply.integer().optional(),
+    minor: reply.integer().optional(),
+    currency: reply.text().optional(),
     name: reply.text().optional(),
     merchant: reply.text().optional(),
+    recipient: reply.text().optional(),
   }),
   /** The screen that it opens, and the account that it is about. */
   path: reply.text(),

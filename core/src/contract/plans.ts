@@ -1,7 +1,19 @@
 import type { InferType } from 'yup';
 import { parseDay } from '../input/identity';
+import { payoutCurrencies } from '../money/currency';
 import { MOST_PLAN_SENDS, planRepeats } from '../rules/plan';
-import { choice, confirmation, flag, group, id, list, minorUnits, timeZone, typed } from './fields';
+import {
+  choice,
+  confirmation,
+  flag,
+  group,
+  id,
+  list,
+  minorUnits,
+  timeZone,
+  typed,
+  version,
+} from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
 import { byAccount, byId, checked, nothing, stripped } from './schema';
@@ -11,6 +23,8 @@ const plannedSend = group({
   recipientId: id(),
   sourceCents: minorUnits(),
   targetMinor: minorUnits(),
+  /** The currency that the caller saw. The plan is refused if the recipient now takes another. */
+  targetCurrency: choice(payoutCurrencies),
 });
 
 const planFields = group({
@@ -26,6 +40,7 @@ const planFields = group({
     .min(0, 'negative')
     .when('repeat', ([repeat], above) => (repeat === 'payday' ? above.required() : above.strip())),
   timeZone: timeZone(),
+  version: version(),
 });
 
 const plan = reply.record({
@@ -41,6 +56,18 @@ const plan = reply.record({
   /** The occurrence that is due, or else the next, and its day if it has one. */
   occurrenceId: reply.id(),
   dueOn: reply.text().nullable(),
+  /** If the occurrence repeats sends that were not delivered, their recipients. Only they are paid. */
+  undelivered: reply.list(reply.id()),
+  /** The occurrences of about the last three months, and any that were settled early. Newest first. */
+  history: reply.list(
+    reply.record({
+      id: reply.id(),
+      dueOn: reply.text(),
+      outcome: reply.oneOf(['sent', 'undelivered', 'skipped', 'missed', 'settled']),
+      canUndo: reply.flag(),
+    }),
+  ),
+  version: reply.text(),
 });
 
 const occurrence = group({ id: id(), occurrenceId: id() });
@@ -62,12 +89,21 @@ export const plans = {
   skip: route('POST', '/v1/plans/{id}/skip', 'session', 'Leave one occurrence out')
     .input(checked(occurrence))
     .output(stripped(plan)),
+  undoSkip: route(
+    'POST',
+    '/v1/plans/{id}/undo-skip',
+    'session',
+    'Bring back the occurrence that was skipped last',
+  )
+    .input(checked(occurrence))
+    .output(stripped(plan)),
+
   remove: route('DELETE', '/v1/plans/{id}', 'session', 'Delete it').input(byId).output(nothing),
   quote: route(
     'POST',
     '/v1/plans/{id}/quotes',
     'session',
-    'Price each send, as if those before it had gone',
+    'Price each send. A refusal of their total is on the last quote',
   )
     .input(checked(occurrence))
     .output(stripped(reply.record({ items: reply.list(quote) }))),
@@ -78,6 +114,15 @@ export const plans = {
     'Send all of an occurrence, or none. Sent again, it returns its transfers',
   )
     .meta({ guard: 'pin', decidesResetHold: true })
-    .input(checked(occurrence.shape({ quoteIds: list(id(), MOST_PLAN_SENDS), confirmation })))
+    .input(
+      checked(
+        occurrence.shape({
+          quoteIds: list(id(), MOST_PLAN_SENDS),
+          /** The first transfer's id, made by the caller so that it can be looked up after a lost reply. */
+          transferId: id().optional(),
+          confirmation,
+        }),
+      ),
+    )
     .output(stripped(reply.record({ items: reply.list(transfer) }))),
 };

@@ -7,7 +7,7 @@ import { philippineBanks } from '../institutions/philippine-banks';
 import { walletProviders } from '../institutions/philippine-wallets';
 import { payoutCurrencies } from '../money/currency';
 import { countryCodes } from '../translations/countries';
-import { choice, confirmation, country, group, id, line, typed } from './fields';
+import { choice, confirmation, country, group, id, line, typed, version } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
 import { byId, checked, nothing, stripped } from './schema';
@@ -57,6 +57,10 @@ export const recipientDetails = reply.record({
 const recipient = recipientDetails.shape({
   id: reply.id(),
   ownerId: reply.id(),
+  /** For a change to name. */
+  version: reply.text(),
+  /** How many of the person's plans pay them. */
+  planCount: reply.integer(),
   createdAt: reply.instant(),
 });
 
@@ -79,11 +83,11 @@ export const recipients = {
     .output(stripped(recipient)),
 
   rename: route('PATCH', '/v1/recipients/{id}', 'session', 'Change the names or the country')
-    .input(checked(names.shape({ id: id() })))
+    .input(checked(names.shape({ id: id(), version: version() })))
     .output(stripped(recipient)),
 
   replace: route('PUT', '/v1/recipients/{id}', 'pin', 'Change where the money lands')
-    .input(checked(recipientFields.shape({ id: id(), confirmation })))
+    .input(checked(recipientFields.shape({ id: id(), version: version(), confirmation })))
     .output(stripped(recipient)),
 
   remove: route('DELETE', '/v1/recipients/{id}', 'session', 'Delete a recipient')

@@ -8,7 +8,7 @@ const summary = reply.record({
   /** Paid, and accrued to be paid. */
   totalCents: reply.integer(),
   nextPayoutOn: reply.text(),
-  /** Up to twelve, by UTC month. The last is this one, so far. */
+  /** Up to twelve, by UTC month. The last is the caller's current month, so far. */
   months: reply.list(reply.record({ month: reply.text(), cents: reply.integer() })),
 });
 

@@ -54,12 +54,9 @@ export const security = {
     .input(checked(proofOfIdentity.shape({ newPin })))
     .output(nothing),
 
-  undoReset: route(
-    'DELETE',
-    '/v1/me/pin-reset',
-    'session',
-    'Bring the old PIN back, from a device that knew it',
-  ).output(nothing),
+  undoReset: route('DELETE', '/v1/me/pin-reset', 'session', 'Undo a reset, by giving the old PIN')
+    .input(checked(group({ oldPin: typed(parseSixDigits).required() })))
+    .output(nothing),
 
   requestEmailCode: route('POST', '/v1/me/email/codes', 'session', 'Email a code to a new address')
     .input(checked(codeRequest))

@@ -23,6 +23,24 @@ export const signIn = {
 
   signOut: route('DELETE', '/v1/sessions/current', 'session', 'Sign out').output(nothing),
 
+  signOutByKey: route(
+    'POST',
+    '/v1/sign-outs',
+    'public',
+    'End a session whose token a device has already erased',
+  )
+    .input(checked(group({ key: line(200).required() })))
+    .output(nothing),
+
+  givePin: route(
+    'POST',
+    '/v1/sessions/current/pin',
+    'pin',
+    'Give the PIN, to be shown personal details',
+  )
+    .input(checked(group({ confirmation })))
+    .output(nothing),
+
   enrolBiometrics: route('PUT', '/v1/sessions/current/biometrics', 'pin', 'Get a device secret')
     .input(checked(group({ confirmation })))
     .output(stripped(reply.record({ deviceSecret: reply.text() }))),

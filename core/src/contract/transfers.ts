@@ -4,7 +4,7 @@ import { isRefusal } from '../refusals';
 import { payoutRails, sendWarnings } from '../rules/quote';
 import { LONGEST_NOTE } from '../rules/send';
 import { failureReasons, transferStates } from '../rules/transfer-states';
-import { confirmation, group, id, line, minorUnits } from './fields';
+import { choice, confirmation, group, id, line, minorUnits } from './fields';
 import { recipientDetails } from './recipients';
 import * as reply from './reply-fields';
 import { route } from './route';
@@ -15,6 +15,8 @@ const quoteRequest = group({
   recipientId: id(),
   sourceCents: minorUnits(),
   targetMinor: minorUnits(),
+  /** The currency that the caller saw. The quote is refused if the recipient now takes another. */
+  targetCurrency: choice(payoutCurrencies),
 });
 
 const priced = reply.record({
@@ -31,6 +33,8 @@ const priced = reply.record({
   /** The amount that was typed. The other was derived from it. */
   typedSide: reply.oneOf(['source', 'target']),
   rail: reply.oneOf(payoutRails),
+  /** It empties an account that is closing. */
+  closing: reply.flag(),
 });
 
 export const quote = priced.shape({
@@ -41,13 +45,22 @@ export const quote = priced.shape({
     .nullable()
     .meta({ jsonSchema: { type: ['object', 'null'] } }),
   warnings: reply.list(reply.oneOf(sendWarnings)),
+  /** With the warning `added_elsewhere`, the name of that device. */
+  addedOnDevice: reply.text().nullable(),
 });
 
 export const transfer = priced.shape({
   userId: reply.id(),
   quoteId: reply.id(),
   reference: reply.text(),
+  /** Null to everyone but its writer. */
   note: reply.text().nullable(),
+  /** The plan's occurrence that it was sent for. */
+  occurrenceId: reply.id().nullable(),
+  /** When its wait ends and it goes to the partner. */
+  leavesAt: reply.instant(),
+  /** It is still open, and has taken longer than we said it would. */
+  delayed: reply.flag(),
   /** The day by which the recipient has it, where they are. */
   dateAvailable: reply.text(),
   state: reply.oneOf(transferStates),

@@ -4,9 +4,16 @@ export type Rate = string;
 const MILLION = 1_000_000n;
 const MICROS_PER_CENT = 10_000n;
 
-/** What `sourceCents` buy at `rate`. */
-export function targetMinorFor(sourceCents: number, rate: Rate): number {
-  return toSafeInteger(divideHalfEven(BigInt(sourceCents) * millionthsOf(rate), MILLION));
+/** What `sourceCents` buy at `rate`, after taking off any `lessMicros` millionths of a dollar. */
+export function targetMinorFor(sourceCents: number, rate: Rate, lessMicros = 0): number {
+  const micros = BigInt(sourceCents) * MICROS_PER_CENT - BigInt(lessMicros);
+  return toSafeInteger(divideHalfEven(micros * millionthsOf(rate), MILLION * MICROS_PER_CENT));
+}
+
+/** By how many millionths of a dollar `sourceCents` exceed the exact cost of `targetMinor`. */
+export function microsAbove(sourceCents: number, targetMinor: number, rate: Rate): number {
+  const exact = divideHalfEven(BigInt(targetMinor) * MILLION * MICROS_PER_CENT, millionthsOf(rate));
+  return toSafeInteger(BigInt(sourceCents) * MICROS_PER_CENT - exact);
 }
 
 /** What `targetMinor` costs at `rate`. */

@@ -34,3 +34,16 @@ export function accessRefusal(standing: Standing, permission: Permission): Refus
 
 export const may = (standing: Standing, permission: Permission) =>
   accessRefusal(standing, permission) === null;
+
+export const accountStatuses = ['active', 'frozen', 'closed'] as const;
+export type AccountStatus = (typeof accountStatuses)[number];
+
+/** An account is frozen for a person unless both their identity and its owner's are approved. */
+export function accountStatusFor(person: {
+  accountStatus: AccountStatus;
+  kycState: KycState | null;
+  ownerKycState: KycState;
+}): AccountStatus {
+  const verified = person.kycState === 'approved' && person.ownerKycState === 'approved';
+  return person.accountStatus === 'active' && !verified ? 'frozen' : person.accountStatus;
+}

@@ -19,9 +19,15 @@ export function monthsThrough(first: string, last: string): string[] {
 export const daysBetween = (from: string, to: string) =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
-/** Counts Monday to Friday, and knows no holidays. */
-export function plusBusinessDays(day: string, days: number): string {
+/** Whether one country's banks are shut on a day. */
+export type IsHoliday = (day: string) => boolean;
+
+/** Counts Monday to Friday, without holidays. */
+export function plusBusinessDays(day: string, days: number, isHoliday: IsHoliday): string {
   if (days === 0) return day;
   const next = plusDays(day, 1);
-  return plusBusinessDays(next, new Date(next).getUTCDay() % 6 === 0 ? days : days - 1);
+  const isShut = new Date(next).getUTCDay() % 6 === 0 || isHoliday(next);
+  return plusBusinessDays(next, isShut ? days : days - 1, isHoliday);
 }
+
+export const laterDay = (one: string, other: string) => (one > other ? one : other);

@@ -1,7 +1,8 @@
 import { bankOfClabe, formatClabe } from '../input/clabe';
 import { formatIban } from '../input/iban';
 import { formatPhilippineMobile } from '../input/philippine-numbers';
-import { philippineBank } from '../institutions/philippine-banks';
+import { mexicanBanks } from '../institutions/mexican-banks';
+import { philippineBank, philippineBanks } from '../institutions/philippine-banks';
 import { walletNames, type WalletProvider } from '../institutions/philippine-wallets';
 import type { PayoutCurrency } from '../money/currency';
 import { isCountry, type Country } from '../translations/countries';
@@ -31,13 +32,17 @@ export function countryOfDestination(
   return isCountry(code) ? code : undefined;
 }
 
-/** The bank or wallet by its everyday name, where we know it. */
-export function institutionOf(to: Destination): string | undefined {
-  if (to.walletProvider) return walletNames[to.walletProvider];
-  if (to.clabe) return bankOfClabe(to.clabe);
-  const bank = philippineBank(to.bankCode);
-  return bank?.shortName ?? bank?.name;
-}
+/** The everyday name of each wallet and bank that we know, by its code. */
+export const institutionNames = new Map([
+  ...Object.entries(walletNames),
+  ...philippineBanks.map(({ code, name, shortName }) => [code, shortName ?? name] as const),
+  ...mexicanBanks,
+]);
+
+export const institutionCodeOf = (to: Destination) =>
+  to.walletProvider ?? to.bankCode ?? to.clabe?.slice(0, 3);
+
+export const institutionOf = (to: Destination) => institutionNames.get(institutionCodeOf(to) ?? '');
 
 /** The whole number, grouped for checking by eye. */
 export function formatDestinationNumber(to: Destination): string {

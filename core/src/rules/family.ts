@@ -1,4 +1,3 @@
-import { sourceCentsFor, targetMinorFor, type Rate } from '../money/arithmetic';
 import type { PayoutCurrency } from '../money/currency';
 import { visibilities, type Visibility } from './access';
 
@@ -31,28 +30,25 @@ export interface MemberTerms {
   visibility: Visibility;
 }
 
-/** Whether a change gives the member more of anything, and so needs the PIN. */
-export function widens(before: MemberTerms, after: MemberTerms): boolean {
+/** What a change gives the member more of. Giving more of anything needs the PIN. */
+export function widenedTerms(before: MemberTerms, after: MemberTerms): (keyof MemberTerms)[] {
   const [was, is] = [before.monthlyLimit, after.monthlyLimit];
-  const raised = was !== null && (is?.currency !== was.currency || is.minor > was.minor);
-  const seesMore = visibilities.indexOf(after.visibility) > visibilities.indexOf(before.visibility);
-  return raised || seesMore || (after.canSend && !before.canSend);
+  const isWider = {
+    monthlyLimit: was !== null && (is?.currency !== was.currency || is.minor > was.minor),
+    canSend: after.canSend && !before.canSend,
+    visibility: visibilities.indexOf(after.visibility) > visibilities.indexOf(before.visibility),
+  };
+  return (['monthlyLimit', 'canSend', 'visibility'] as const).filter((term) => isWider[term]);
 }
 
-/** One member's month. The one limit covers their purchases, sends and fees. */
-export interface Allowance {
-  /** With whatever was added for this month only. Null is no limit. */
-  limitCents: number | null;
-  spentCents: number;
-}
+export const widens = (before: MemberTerms, after: MemberTerms) =>
+  widenedTerms(before, after).length > 0;
 
-/** Below zero after a limit was lowered, or a purchase cleared for more than it held. */
-export const roomCents = ({ limitCents, spentCents }: Allowance) =>
-  limitCents === null ? Infinity : limitCents - spentCents;
+type Limit = Pick<MemberTerms, 'monthlyLimit'> & { monthlyLimitCents: number | null };
 
-/** About what dollars buy at home. A whole limit of ₱10,000 reads ₱10,000, not ₱9,999.72. */
-export function localMinorOf(cents: number, rate: Rate, stated: StatedAmount | null): number {
-  const isWholeLimit =
-    stated && stated.currency !== 'USD' && sourceCentsFor(stated.minor, rate) === cents;
-  return isWholeLimit ? stated.minor : targetMinorFor(cents, rate);
+/** Two limits in one currency are compared as they were stated, whatever the rate has done between. */
+export function lowersLimit(before: Limit, after: Limit): boolean {
+  const [was, is] = [before.monthlyLimit, after.monthlyLimit];
+  if (was && is?.currency === was.currency) return is.minor < was.minor;
+  return (after.monthlyLimitCents ?? Infinity) < (before.monthlyLimitCents ?? Infinity);
 }

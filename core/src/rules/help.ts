@@ -1,5 +1,5 @@
 import type { Transaction } from '../contract/accounts';
-import { plusBusinessDays, plusDays } from './days';
+import { plusBusinessDays, plusDays, type IsHoliday } from './days';
 
 export const caseKinds = [
   'not_received',
@@ -12,14 +12,14 @@ export const caseKinds = [
 ] as const;
 export type CaseKind = (typeof caseKinds)[number];
 
-type Subject = Pick<Transaction, 'rail' | 'state' | 'transfer'>;
+type Subject = Pick<Transaction, 'rail' | 'depositState' | 'transfer'>;
 
 /** What can be reported of a transaction, or without one, of the account. */
 export function caseKindsFor(subject: Subject | null): CaseKind[] {
   if (!subject) return ['frozen_account', 'other'];
-  return subject.state === 'held'
+  return subject.depositState === 'held'
     ? ['held_deposit']
-    : ['not_received', 'wrong_amount', 'not_mine', 'stop'];
+    : ['not_received', 'wrong_amount', 'not_mine', 'stop', 'other'];
 }
 
 /** For how many days after a transaction a report of it is taken. */
@@ -29,9 +29,12 @@ export function reportDaysFor({ rail, transfer }: Subject): number {
 }
 
 /** The day by which a case is answered. */
-export function caseDeadline(kind: CaseKind, subject: Subject | null, openedOn: string): string {
-  if (kind === 'stop') return plusBusinessDays(openedOn, 3);
-  return subject?.transfer && kind !== 'not_mine'
+export function caseDeadline(
+  { kind, aboutTransfer, openedOn }: { kind: CaseKind; aboutTransfer: boolean; openedOn: string },
+  isHoliday: IsHoliday,
+): string {
+  if (kind === 'stop') return plusBusinessDays(openedOn, 3, isHoliday);
+  return aboutTransfer && (kind === 'not_received' || kind === 'wrong_amount')
     ? plusDays(openedOn, 90)
-    : plusBusinessDays(openedOn, 10);
+    : plusBusinessDays(openedOn, 10, isHoliday);
 }

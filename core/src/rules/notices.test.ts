@@ -2,8 +2,29 @@ import { expect, test } from 'vitest';
 import { goesBy, noticeKinds } from './notices';
 
 test.each([
-  ['money', ['money_arrived', 'deposit_reversed']],
-  ['transfers', ['transfer_completed', 'transfer_undelivered', 'plan_due', 'plan_needs_mending']],
+  [
+    'money',
+    [
+      'money_arrived',
+      'deposit_reversed',
+      'credit_given',
+      'credit_withdrawn',
+      'deposit_held',
+      'reward_paid',
+    ],
+  ],
+  [
+    'transfers',
+    [
+      'transfer_completed',
+      'transfer_undelivered',
+      'plan_due',
+      'plan_needs_mending',
+      'transfer_delayed',
+      'member_sent',
+      'member_send_undone',
+    ],
+  ],
   ['purchases', ['purchase_made', 'purchase_declined', 'purchase_refunded', 'member_purchase']],
   [
     'family',
@@ -21,11 +42,16 @@ test.each([
       'member_left',
       'member_removed',
       'account_closing',
+      'balance_too_low',
+      'member_not_verified',
+      'former_member_left',
+      'shared_account_closed',
     ],
   ],
   ['identity', ['identity_approved', 'identity_rejected']],
   ['security', []],
 ])('turning off %s silences only %j', (topic, kinds) => {
   const choices = { [`${topic}.push`]: false };
-  expect(noticeKinds.filter((kind) => !goesBy('push', kind, choices))).toEqual(kinds);
+  const silenced = noticeKinds.filter((kind) => !goesBy('push', kind, choices));
+  expect(new Set(silenced)).toEqual(new Set(kinds));
 });

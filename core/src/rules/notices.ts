@@ -11,7 +11,14 @@ export type NoticeChoices = Partial<Record<`${NoticeTopic}.${NoticeChannel}`, bo
 /** Each kind of notice, with its topic and the screen that a tap opens. `:id` is what it is about. */
 const notices = {
   money_arrived: ['money', '/transactions/:id'],
+  credit_given: ['money', '/transactions/:id'],
+  credit_withdrawn: ['money', '/transactions/:id'],
   deposit_reversed: ['money', '/transactions/:id'],
+  deposit_held: ['money', '/transactions/:id'],
+  reward_paid: ['money', '/rewards'],
+  transfer_delayed: ['transfers', '/transfers/:id'],
+  member_sent: ['transfers', '/transfers/:id'],
+  member_send_undone: ['transfers', '/transfers/:id'],
   transfer_completed: ['transfers', '/transfers/:id'],
   transfer_undelivered: ['transfers', '/transfers/:id'],
   plan_due: ['transfers', '/plans/:id'],
@@ -21,6 +28,8 @@ const notices = {
   purchase_refunded: ['purchases', '/activity'],
   member_purchase: ['purchases', '/transactions/:id'],
   limit_reached: ['family', '/family'],
+  balance_too_low: ['family', '/transactions/:id'],
+  member_not_verified: ['family', '/family'],
   more_asked: ['family', '/family'],
   more_granted: ['family', '/'],
   more_declined: ['family', '/'],
@@ -33,6 +42,9 @@ const notices = {
   member_left: ['family', '/family'],
   member_removed: ['family', '/'],
   account_closing: ['family', '/'],
+  // What the three above become when the person whom they name is erased.
+  former_member_left: ['family', '/family'],
+  shared_account_closed: ['family', '/'],
   identity_approved: ['identity', '/onboarding/status'],
   identity_rejected: ['identity', '/onboarding/status'],
   code_needed: ['security', '/challenges/:id'],
@@ -41,12 +53,17 @@ const notices = {
   pin_reset: ['security', '/settings/security'],
   pin_reset_undone: ['security', '/settings/security'],
   email_changed: ['security', '/settings/profile'],
+  recipient_added: ['security', '/settings/security'],
+  recipient_renamed: ['security', '/settings/security'],
+  recipient_deleted: ['security', '/settings/security'],
   access_restored: ['security', '/settings/security'],
   account_frozen: ['security', '/'],
   account_unfrozen: ['security', '/'],
   credit_taken_back: ['security', '/help/:id'],
   case_answered: ['security', '/help/:id'],
   deletion_requested: ['security', '/settings/deletion'],
+  deletion_withdrawn: ['security', '/'],
+  closing_payout_waiting: ['security', '/transfers/:id'],
   withdraw_again: ['security', '/settings/deletion'],
 } as const satisfies Record<string, [NoticeTopic | 'security', string]>;
 
@@ -64,6 +81,19 @@ export const screenOfNotice = (kind: NoticeKind, id: string) => notices[kind][1]
 export const isChosen = (choices: NoticeChoices, topic: NoticeTopic, channel: NoticeChannel) =>
   choices[`${topic}.${channel}`] ?? !(topic === 'purchases' && channel === 'email');
 
+/** The topics that have every channel switched off. Their notices arrive in the inbox as read. */
+export const mutedTopicsOf = (choices: NoticeChoices) =>
+  noticeTopics.filter(
+    (topic) => !noticeChannels.some((channel) => isChosen(choices, topic, channel)),
+  );
+
+/** Someone at a till tries a declined card several times. Only the first notice of a run is mailed. */
+export const declineNotices: NoticeKind[] = [
+  'limit_reached',
+  'balance_too_low',
+  'purchase_declined',
+];
+
 export function goesBy(channel: NoticeChannel, kind: NoticeKind, choices: NoticeChoices): boolean {
   // An invitation has a mail of its own, with its link.
   if (kind === 'invited' && channel === 'email') return false;
@@ -74,8 +104,12 @@ export function goesBy(channel: NoticeChannel, kind: NoticeKind, choices: Notice
 /** What fills the blanks in a notice's words. */
 export interface NoticeValues {
   cents?: number;
+  /** The same amount in the reader's own currency, which the words then use. */
+  minor?: number;
+  currency?: string;
   name?: string;
   merchant?: string;
+  recipient?: string;
   /** The address that they had until now, which is mailed too. */
   formerEmail?: string;
 }

@@ -1,6 +1,8 @@
 import type { PayoutCurrency } from '../money/currency';
-import { daysBetween, plusDays } from './days';
+import type { Refusal } from '../refusals';
+import { daysBetween, laterDay, plusDays } from './days';
 import type { TypedAmount } from './quote';
+import { DAILY_CAP_CENTS, sizeRefusal } from './send';
 
 export const planRepeats = [
   'payday',
@@ -37,7 +39,35 @@ const fallsOn: Record<Exclude<PlanRepeat, 'payday'>, (day: string, startsOn: str
 /** The first day, `from` or later, that a plan falls due. Null when it waits for pay instead. */
 export function nextDueDay({ repeat, startsOn }: Schedule, from: string): string | null {
   if (repeat === 'payday') return null;
-  let day = from > startsOn ? from : startsOn;
+  let day = laterDay(from, startsOn);
   while (!fallsOn[repeat](day, startsOn)) day = plusDays(day, 1);
   return day;
+}
+
+/** The first day of the calendar month, half month or week that a day is in. Weeks begin on Monday. */
+export function periodStartOf(repeat: PlanRepeat, day: string): string {
+  const month = day.slice(0, 7);
+  if (repeat === 'monthly') return `${month}-01`;
+  if (repeat === 'twice_monthly') return dayOfMonth(day) <= 15 ? `${month}-01` : `${month}-16`;
+  return plusDays(day, -((new Date(day).getUTCDay() + 6) % 7));
+}
+
+/** A plan falls due once in each period, so two days in one period are the same occurrence. */
+export function isSamePeriod(repeat: PlanRepeat, one: string, other: string): boolean {
+  const daysApart = Math.abs(daysBetween(periodStartOf(repeat, one), periodStartOf(repeat, other)));
+  return daysApart <= (repeat === 'every_two_weeks' ? 7 : 0);
+}
+
+/** Why a plan could never be sent, whatever the balance, or null if it could. */
+export function planRefusal(
+  sends: { sourceCents: number; recipientName: string }[],
+): Refusal | null {
+  for (const { sourceCents, recipientName } of sends) {
+    const wrongSize = sizeRefusal(sourceCents);
+    if (wrongSize) return { ...wrongSize, recipientName };
+  }
+  const totalCents = sends.reduce((cents, send) => cents + send.sourceCents, 0);
+  return totalCents > DAILY_CAP_CENTS
+    ? { code: 'plan_over_daily_cap', maxCents: DAILY_CAP_CENTS }
+    : null;
 }

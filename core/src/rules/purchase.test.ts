@@ -35,15 +35,18 @@ test('a refund gives back no more of a limit than its purchase took', () => {
   expect(countedCents(amounts(0, 40_00, 45_00))).toBe(0);
 });
 
+const charge = (cents) => ({ type: 'card', cents: -cents });
+const back = (cents) => ({ type: 'reversal', cents });
+
 // prettier-ignore
 test.each([
   ['a hold is a pending row', null, amounts(0), amounts(40), { state: 'pending', cents: 40, was: 0 }, []],
   ['the row follows the hold', 'pending', amounts(40), amounts(25), { state: 'pending', cents: 25, was: 40 }, []],
   ['clearing posts the row', 'pending', amounts(40), amounts(0, 46), { state: 'posted', cents: 46, was: 40 }, []],
-  ['a released hold posts with a reversal', 'pending', amounts(40), amounts(0), { state: 'posted', cents: 40, was: 40 }, [40]],
-  ['a late clearing is a new row', 'posted', amounts(0), amounts(0, 40), null, [-40]],
-  ['a charge and a refund are not netted', 'posted', amounts(0, 40), amounts(0, 45, 5), null, [-5, 5]],
-  ['an unmatched refund stands alone', null, amounts(0), amounts(0, 0, 15), null, [15]],
+  ['a released hold posts with a reversal', 'pending', amounts(40), amounts(0), { state: 'posted', cents: 40, was: 40 }, [back(40)]],
+  ['a late clearing is a new row', 'posted', amounts(0), amounts(0, 40), null, [charge(40)]],
+  ['a charge and a refund are not netted', 'posted', amounts(0, 40), amounts(0, 45, 5), null, [charge(5), back(5)]],
+  ['an unmatched refund stands alone', null, amounts(0), amounts(0, 0, 15), null, [back(15)]],
 ])('%s', (_what, firstRow, before, after, first, later) => {
   expect(purchaseRows({ ...before, firstRow }, after)).toEqual({ first, later });
 });

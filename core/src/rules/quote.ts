@@ -54,10 +54,20 @@ export function payoutRailFor(to: Destination, targetMinor: number): PayoutRail 
 
 export const arrivalBy = (rail: PayoutRail) => (rail === 'pesonet' ? 'business_day' : 'instant');
 
-export const sendWarnings = ['first_send', 'repeat_send', 'wallet_ceiling'] as const;
+export const sendWarnings = [
+  'failed_before',
+  'added_elsewhere',
+  'first_send',
+  'repeat_send',
+  'wallet_ceiling',
+] as const;
 
 /** What this person has sent to one destination and not had back. */
 export interface DestinationHistory {
+  /** The last send there came back because its details were wrong, and they are still the same. */
+  lastSendBounced?: boolean;
+  /** Another device added the recipient without giving the PIN, and they have not been paid since. */
+  addedElsewhere?: boolean;
   everSent: boolean;
   sameAmountWithinADay: boolean;
   thisMonthMinor: number;
@@ -66,7 +76,9 @@ export interface DestinationHistory {
 export function warningsFor(to: Destination, targetMinor: number, history: DestinationHistory) {
   const monthMinor = history.thisMonthMinor + targetMinor;
   const applies = {
-    first_send: !history.everSent,
+    failed_before: history.lastSendBounced,
+    added_elsewhere: history.addedElsewhere,
+    first_send: !history.everSent && !history.lastSendBounced,
     repeat_send: history.sameAmountWithinADay,
     wallet_ceiling: Boolean(to.walletProvider) && monthMinor > WALLET_MONTHLY_CEILING_MINOR,
   };

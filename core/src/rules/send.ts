@@ -1,6 +1,6 @@
 import type { Refusal } from '../refusals';
-import { roomCents, type Allowance } from './family';
-import { sumOfTotals, type Figures } from './quote';
+import type { AccountStatus } from './access';
+import { roomCents, type Allowance } from './allowance';
 
 export const MIN_SEND_CENTS = 1_00;
 export const MAX_SEND_CENTS = 5_000_00;
@@ -8,15 +8,18 @@ export const DAILY_CAP_CENTS = 10_000_00;
 export const DAILY_CAP_HOURS = 24;
 export const LONGEST_NOTE = 140;
 
-export const accountStatuses = ['active', 'frozen', 'closed'] as const;
-export type AccountStatus = (typeof accountStatuses)[number];
+/** A closing payout above the usual maximum waits this long, so that a thief's can be cancelled. */
+export const LARGE_CLOSING_WAIT_HOURS = 48;
 
 /** All that decides how much one person can send from one account now. */
 export interface SendingPosition {
   status: AccountStatus;
   allowance: Allowance;
   balanceCents: number;
+  /** For each send. */
   feeCents: number;
+  /** A closing payout has no maximum, and neither the monthly limit nor the daily cap applies. */
+  closing?: boolean;
   /** Where it is not $1: the partner's minimum is higher, or this is a closing payout. */
   minCents?: number;
   /** Sent from all their accounts within the cap's window, without fees and reversed sends. */
@@ -25,39 +28,53 @@ export interface SendingPosition {
   freesAt: Date;
 }
 
-export function sizeRefusal(sourceCents: number, minCents = MIN_SEND_CENTS): Refusal | null {
+export function sizeRefusal(
+  sourceCents: number,
+  { minCents = MIN_SEND_CENTS, closing }: Pick<SendingPosition, 'minCents' | 'closing'> = {},
+): Refusal | null {
   if (sourceCents < minCents) return { code: 'amount_too_small', minCents };
-  return sourceCents > MAX_SEND_CENTS
+  return sourceCents > MAX_SEND_CENTS && !closing
     ? { code: 'amount_too_large', maxCents: MAX_SEND_CENTS }
     : null;
 }
 
-/** Why this send may not go, or null when it may. */
-export function sendRefusal(sourceCents: number, position: SendingPosition): Refusal | null {
-  const { status, balanceCents, feeCents, sentCents, freesAt, minCents } = position;
-  const leftCents = DAILY_CAP_CENTS - sentCents;
-  const room = roomCents(position.allowance);
-
-  if (status !== 'active') return { code: 'account_frozen' };
-  const wrongSize = sizeRefusal(sourceCents, minCents);
-  if (wrongSize) return wrongSize;
-  if (sourceCents + feeCents > room) return { code: 'monthly_limit', leftCents: Math.max(room, 0) };
-  if (sourceCents + feeCents > balanceCents) return { code: 'insufficient_balance', feeCents };
-  if (sourceCents > leftCents) {
-    return { code: 'daily_cap', leftCents, freesAt: freesAt.toISOString() };
-  }
-  return null;
+interface Send {
+  sourceCents: number;
+  minCents?: number;
+  /** A reason that comes from outside this rule, such as a bank that the partner cannot pay. */
+  obstacle?: Refusal | null;
+  recipientName?: string;
 }
 
-/** The position once these sends have gone. */
-export function positionAfter(position: SendingPosition, sends: Figures[]): SendingPosition {
-  const cents = sumOfTotals(sends);
-  return {
-    ...position,
-    allowance: { ...position.allowance, spentCents: position.allowance.spentCents + cents },
-    balanceCents: position.balanceCents - cents,
-    sentCents: sends.reduce((sent, { sourceCents }) => sent + sourceCents, position.sentCents),
-  };
+/**
+ * For sends that go together or not at all: why each may not go, or null where it may. A refusal
+ * that is about one send names its recipient. One that is about their total is given to the last.
+ */
+export function sendRefusals(sends: Send[], position: SendingPosition): (Refusal | null)[] {
+  return sends.map(({ sourceCents, minCents, obstacle, recipientName }, place) => {
+    if (!obstacle && position.status !== 'active') return { code: 'account_frozen' };
+    const own = obstacle ?? sizeRefusal(sourceCents, { minCents, closing: position.closing });
+    if (own) return sends.length > 1 ? { ...own, recipientName } : own;
+    return place === sends.length - 1 ? totalRefusal(sends, position) : null;
+  });
+}
+
+/** Why this send may not go, or null when it may. */
+export const sendRefusal = (sourceCents: number, position: SendingPosition) =>
+  sendRefusals([{ sourceCents, minCents: position.minCents }], position)[0] ?? null;
+
+function totalRefusal(sends: Send[], position: SendingPosition): Refusal | null {
+  const { closing, balanceCents, sentCents, freesAt } = position;
+  const sourceCents = sends.reduce((cents, send) => cents + send.sourceCents, 0);
+  const feeCents = position.feeCents * sends.length;
+  const room = closing ? Infinity : roomCents(position.allowance);
+  const leftCents = closing ? Infinity : DAILY_CAP_CENTS - sentCents;
+
+  if (sourceCents + feeCents > room) return { code: 'monthly_limit', leftCents: Math.max(room, 0) };
+  if (sourceCents + feeCents > balanceCents) return { code: 'insufficient_balance', feeCents };
+  if (sourceCents > leftCents)
+    return { code: 'daily_cap', leftCents, freesAt: freesAt.toISOString() };
+  return null;
 }
 
 /** The most that may go in one send, or null when nothing may. */
@@ -67,3 +84,6 @@ export function maxSourceCents(position: SendingPosition): number | null {
   const most = Math.min(MAX_SEND_CENTS, spendable - feeCents, DAILY_CAP_CENTS - sentCents);
   return sendRefusal(most, position) ? null : most;
 }
+
+export const isLargeClosingPayout = (send: { closing: boolean; sourceCents: number }) =>
+  send.closing && send.sourceCents > MAX_SEND_CENTS;

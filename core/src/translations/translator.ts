@@ -11,13 +11,18 @@ import { dateLocaleOf, type Language, type Reader, type Translation } from './la
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
-    interpolationFormatTypeMap: { usd: number; moment: string; month: string };
+    interpolationFormatTypeMap: { usd: number; moment: string; month: string; money: Money };
   }
 }
 
 const translations: Record<Language, Translation> = { en, es, fil };
 
 const MINUTE_MS = 60_000;
+
+interface Money {
+  minor: number;
+  currency: string;
+}
 
 interface Setting extends Reader {
   /** Given this, times are in it and say so. */
@@ -49,25 +54,36 @@ export function createTranslator({ language, locale, timeZone, isToday }: Settin
   translator.services.formatter?.add('usd', (cents: number) =>
     formatMoney(cents, { currency: 'USD', locale }),
   );
+  translator.services.formatter?.add('money', ({ minor, currency }: Money) =>
+    formatMoney(minor, { currency, locale }),
+  );
   translator.services.formatter?.add('month', (month: string) =>
     new Date(`${month}-01`).toLocaleString(dateLocale, { month: 'long', timeZone: 'UTC' }),
   );
   return translator;
 }
 
-export const describeRefusal = (t: TFunction, refusal: Refusal): string =>
-  t(`refusals.${refusal.code}`, { replace: refusal });
+export function describeRefusal(t: TFunction, refusal: Refusal): string {
+  if ('usedUp' in refusal) return t('signIn.codeUsedUp');
+  const reason = t(`refusals.${refusal.code}`, { replace: refusal });
+  const name = refusal.recipientName;
+  return name ? t('send.refusedFor', { name, reason }) : reason;
+}
 
 export const describeProblem = (t: TFunction, problem: string): string =>
   t(`problems.${isFieldProblem(problem) ? problem : 'invalid'}`);
 
-export const describeNotice = (
+export function describeNotice(
   t: TFunction,
   { kind, values }: { kind: NoticeKind; values: NoticeValues },
-) => ({
-  subject: t(`notices.${kind}.subject`, { replace: values }),
-  text: t(`notices.${kind}.text`, { replace: values }),
-});
+) {
+  const { cents, minor = cents, currency = 'USD' } = values;
+  const replace = { ...values, amount: { minor, currency } };
+  return {
+    subject: t(`notices.${kind}.subject`, { replace }),
+    text: t(`notices.${kind}.text`, { replace }),
+  };
+}
 
 /** What a transaction is called where the other side is us. */
 export function nameOfOurOwn(

@@ -1,11 +1,17 @@
 import { Expo, type ExpoPushReceipt } from 'expo-server-sdk';
+import type { FastifyBaseLogger } from 'fastify';
 import type { Push, PushOutcome } from '../ports/push';
 
-const isGone = (result: ExpoPushReceipt) =>
-  result.status === 'error' && result.details?.error === 'DeviceNotRegistered';
-
-export function expoPush(accessToken?: string): Push {
+export function expoPush(log: FastifyBaseLogger, accessToken?: string): Push {
   const expo = new Expo({ accessToken });
+
+  /** Any other error is logged, by its code alone, because Expo's message quotes the push token. */
+  function isGone(result: ExpoPushReceipt): boolean {
+    if (result.status === 'ok') return false;
+    const code = result.details?.error;
+    if (code !== 'DeviceNotRegistered') log.warn({ code }, 'Expo did not deliver a push');
+    return code === 'DeviceNotRegistered';
+  }
   return {
     async send(messages) {
       const chunks = expo.chunkPushNotifications(

@@ -25,6 +25,17 @@ const faults: Record<string, RawBuilder<unknown>> = {
     left join transactions on account_id = accounts.id and posting_id is not null
     group by 1 having accounts.balance_cents <> coalesce(sum(amount_cents), 0)`,
 
+  "A transaction changed after its month's statement had closed": sql`
+    with zones as materialized (select name from pg_timezone_names)
+    select transactions.id from entries
+    join transactions on transactions.id = transaction_id
+    join accounts on accounts.id = entries.account_id
+    where case when status <> 'closed' and entries.amount_cents <> 0 and posted_at > occurred_at + '1 minute'
+      then exists (
+        select from zones where name = time_zone
+          and date_trunc('month', posted_at at time zone name) <> date_trunc('month', occurred_at at time zone name)
+      ) end`,
+
   'Something we approved overdrew its account': sql`
     select key as id from postings join (
       select posting_id, sum(amount_cents) over (partition by account_id order by posting_id) as left_cents
@@ -53,6 +64,7 @@ const faults: Record<string, RawBuilder<unknown>> = {
       from transfers join quotes on quotes.id = quote_id
       join postings as debit on debit.key = 'send:' || transfers.id
       left join postings as refund on refund.key = 'reversal:' || transfers.id
+      where not closing
     ), suspect as (
       -- Refunds aside, and a day to each side in case two servers' clocks disagreed.
       select * from (

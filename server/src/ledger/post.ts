@@ -3,12 +3,13 @@ import type { Insertable } from 'kysely';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Tx } from '../platform/database';
 import type { Book, Transactions } from '../platform/tables';
+import { referenceOf } from './reference';
 import { writeLedger } from './write-ledger';
 
 /** A Transaction row. Given the `id` of one that is not yet posted, it takes that row's place. */
 export type Row = Omit<
   Insertable<Transactions>,
-  'id' | 'seq' | 'label' | 'postingId' | 'occurredAt'
+  'id' | 'seq' | 'label' | 'reference' | 'postingId' | 'occurredAt'
 > & {
   id?: string;
   /** What the row that it replaces has already moved, as a hold has. */
@@ -16,7 +17,9 @@ export type Row = Omit<
   /** What a search finds it by, besides its counterparty. */
   alsoKnownAs?: (string | null | undefined)[];
   /** What only its own user's search finds it by. */
-  nickname?: string | null;
+  privatelyKnownAs?: (string | null)[];
+  /** Facts that Activity puts into words, besides the row's own person, type, rail and state. */
+  tags?: string[];
 };
 
 /** In order of time, so that new rows share the last pages of an index however large it is. */
@@ -30,7 +33,13 @@ export interface Posting {
   /** Our side. With the rows, it must sum to zero. */
   books: Partial<Record<Exclude<Book, 'customer'>, number>>;
   /** What it takes from a member's month. An approval records the limit that it was given under. */
-  spend?: { membershipId: string; month: string; spentCents: number; limitCents?: number | null };
+  spend?: {
+    membershipId: string;
+    month: string;
+    spentCents: number;
+    roundingMicros?: number;
+    limitCents?: number | null;
+  };
   /** From when it counts toward rewards, if that is earlier than it is posted. */
   earnsFrom?: Date;
 }
@@ -50,18 +59,14 @@ export function postStatement(at: Date, postings: Posting[], unposted: Row[] = [
   // By id, because a hold can grow within one batch, and then its last row is the one to show.
   const shown = new Map<string, object>();
 
-  function show(
-    { id = newRowId(), alsoKnownAs = [], nickname, ...row }: Row,
-    key?: string,
-  ): string {
-    const words = [row.counterparty, ...alsoKnownAs].map((text) => fold(text ?? '')).join(' ');
-    shown.set(id, { id, key, words, privateWords: nickname ? fold(nickname) : '', ...row });
+  function show({ id = newRowId(), ...row }: Row, key?: string): string {
+    shown.set(id, { id, key, ...row, reference: referenceOf(row.refId), ...searchLabelOf(row) });
     return id;
   }
 
   for (const { key, rows, books, earnsFrom } of postings) {
     for (const [place, row] of rows.entries()) {
-      const { accountId, amountCents, originalMinor, alreadyCents = 0 } = row;
+      const { accountId, amountCents, alreadyCents = 0 } = row;
       entries.push({
         key,
         book: 'customer',
@@ -70,7 +75,6 @@ export function postStatement(at: Date, postings: Posting[], unposted: Row[] = [
         earnsFrom,
         cents: amountCents - alreadyCents,
         fee: place === 0 ? (books.fees ?? 0) : 0,
-        originalMinor: alreadyCents === 0 ? originalMinor : null,
       });
     }
     for (const [book, cents] of Object.entries(books))
@@ -80,3 +84,23 @@ export function postStatement(at: Date, postings: Posting[], unposted: Row[] = [
 
   return writeLedger(at, { heads, entries, rows: [...shown.values()] });
 }
+
+const folded = (texts: (string | null | undefined)[]) =>
+  texts.map((text) => fold(text ?? '')).join(' ');
+
+function searchLabelOf(row: Row) {
+  const { userId, type, rail, state, counterparty, alsoKnownAs = [], privatelyKnownAs = [] } = row;
+  const tags = [`user:${userId}`, `type:${type}`, `rail:${rail}`, ...(row.tags ?? [])];
+  if (state === 'declined' || state === 'held') tags.push(`state:${state}`);
+  // A reward's counterparty is its month, as `YYYY-MM`, which Activity shows by name.
+  if (rail === 'rewards') tags.push(`month:${counterparty.slice(5)}`);
+  return {
+    words: rail === 'rewards' ? '' : folded([counterparty, ...alsoKnownAs]),
+    privateWords: folded(privatelyKnownAs),
+    tags,
+  };
+}
+
+/** With the name, so that a saved recipient who is edited into someone else leaves their history behind. */
+export const recipientTagOf = ({ id, name }: { id: string; name: string }) =>
+  `recipient:${id}:${fold(name)}`;

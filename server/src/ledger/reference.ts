@@ -9,3 +9,9 @@ export function referenceOf(id: string): string {
   const letters = Array.from(bytes, (byte) => ALPHABET.charAt(byte % ALPHABET.length)).join('');
   return `${letters.slice(0, 4)}-${letters.slice(4)}`;
 }
+
+const typedReference = new RegExp(`\\b([${ALPHABET}]{4})[ \\p{Pd}]?([${ALPHABET}]{4})\\b`, 'u');
+
+/** The reference in what someone typed, in any case and with or without its hyphen. */
+export const findReference = (text: string) =>
+  typedReference.exec(text.toUpperCase())?.slice(1).join('-');

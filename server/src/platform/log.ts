@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import type { FastifyBaseLogger } from 'fastify';
 import { pino, type DestinationStream, type Level } from 'pino';
 
 const OUR_SOURCE = fileURLToPath(new URL('..', import.meta.url));
@@ -28,3 +29,10 @@ function withoutDetails(error: unknown): object {
 /** Lines of JSON, without personal data. */
 export const createLog = (level: Level, destination?: DestinationStream) =>
   pino({ level, serializers: { err: withoutDetails } }, destination);
+
+/** For `catch`, where the work goes on without a result: logs the error, and gives null. */
+export const warnOf =
+  (log: FastifyBaseLogger, message: string, ids?: object) => (error: unknown) => {
+    log.warn({ err: error, ...ids }, message);
+    return null;
+  };

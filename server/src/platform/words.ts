@@ -25,11 +25,18 @@ const newWords = ({ language, locale }: Reader) => ({
 
 export type Words = ReturnType<typeof newWords>;
 
-export const wordsForUser = async (db: Database, id: string) =>
-  wordsFor(
-    await db
-      .selectFrom('users')
-      .select(['language', 'locale'])
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow(),
-  );
+/** The language of the device that is asking, or else that of the person's last device. */
+export const wordsForDevice = (
+  db: Database,
+  { userId, sessionId }: { userId: string; sessionId?: string },
+) =>
+  db
+    .selectFrom('users')
+    .leftJoin('sessions', (join) => join.on('sessions.id', '=', sessionId ?? null))
+    .select(({ fn }) => [
+      fn.coalesce('sessions.language', 'users.language').as('language'),
+      fn.coalesce('sessions.locale', 'users.locale').as('locale'),
+    ])
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow()
+    .then(wordsFor);

@@ -70,15 +70,21 @@ export interface PurchaseFacts {
 export interface AuthorizationRequest extends PurchaseFacts {
   requestId: string;
   amountCents: number;
-  /** A later request for as much would have the same id. */
-  sharesId?: boolean;
+  /**
+   * Given when `requestId` may be shared with other requests of the purchase. It is then the only
+   * way to tell a repeat of this request from another request.
+   */
+  messageId?: string;
 }
 
 /** The whole of a purchase as it now stands. It may be one that we were never asked about. */
 export interface PurchaseEvent extends PurchaseFacts, PurchaseAmounts {
   type: 'purchase.updated';
   revision: number;
-  /** The requests that these amounts account for. An approval of any other still holds its money. */
+  /**
+   * The requests that these amounts account for, with a shared id listed once for each request that
+   * has it. An approval of any other request still holds its money.
+   */
   requestIds: string[];
   declined?: { reason: DeclineReason; amountCents: number };
 }

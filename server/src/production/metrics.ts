@@ -57,7 +57,10 @@ export function createMonitor(http: FastifyInstance, services: Services): Fastif
   });
   monitor.get('/metrics', async (_request, reply) => {
     // The rest is wanted most when the database is down.
-    await countQueues().catch(() => waiting.reset());
+    await countQueues().catch((error: unknown) => {
+      services.log.warn({ err: error }, "Could not count the operators' queues");
+      waiting.reset();
+    });
     return reply.type(register.contentType).send(await register.metrics());
   });
   return monitor;

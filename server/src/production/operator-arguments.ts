@@ -1,4 +1,11 @@
-import { cleanText, describeProblem, field, parseAmount, parseEmail } from '@family/core';
+import {
+  cleanParagraphs,
+  cleanText,
+  describeProblem,
+  field,
+  parseAmount,
+  parseEmail,
+} from '@family/core';
 import { InvalidArgumentError } from 'commander';
 import { t } from '../platform/words';
 
@@ -7,6 +14,9 @@ function invalid(why: string): never {
 }
 
 export const someWords = (text: string) => cleanText(text) || invalid('It cannot be blank.');
+
+export const someParagraphs = (text: string) =>
+  cleanParagraphs(text) || invalid('It cannot be blank.');
 
 export const anId = (text: string) =>
   field.id().isValidSync(text)

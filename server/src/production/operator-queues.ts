@@ -1,12 +1,13 @@
 import { formatMoney } from '@family/core';
 import { answerCase } from '../features/cases/answer-case';
 import { takeBackCredit } from '../features/cases/credits';
+import { messagesOf } from '../features/cases/own-cases';
 import { onTheRecord, type Operator } from '../features/operators/on-the-record';
 import { queuesOf } from '../features/operators/queues';
 import { recordRepayment } from '../features/operators/record-repayment';
 import { decideEvent, retryTransfer } from '../features/operators/retry';
 import { decideHeldDeposit } from '../features/receiving/decide-held-deposit';
-import { anId, someDollars, someWords } from './operator-arguments';
+import { anId, someDollars, someParagraphs } from './operator-arguments';
 import type { CommandParts } from './operator-terminal';
 
 export function addQueueCommands({ program, connect, print, show, sayDone, act }: CommandParts) {
@@ -27,10 +28,16 @@ export function addQueueCommands({ program, connect, print, show, sayDone, act }
       .action(async () => show(await queuesOf(connect())[queue].execute()));
   }
 
+  program
+    .command('read-case')
+    .description("A case's whole conversation")
+    .argument('<case>', 'its id', anId)
+    .action(async (id: string) => show(await messagesOf(connect().db, [id]).execute()));
+
   program.commandsGroup('Dealing with it:');
   act('answer-case', 'Answer a case, with a credit where due')
     .argument('<case>', 'its id', anId)
-    .requiredOption('--answer <text>', 'what the person reads', someWords)
+    .requiredOption('--answer <text>', 'what the person reads', someParagraphs)
     .option('--credit <dollars>', 'to add to their balance', someDollars)
     .action((caseId: string, by: Operator & { answer: string; credit?: number }) =>
       onTheRecord(

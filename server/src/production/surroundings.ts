@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import type { FastifyBaseLogger } from 'fastify';
 import { expoPush } from '../adapters/expo-push';
 import { gridPartner } from '../adapters/grid/partner';
 import { lithicCards } from '../adapters/lithic/lithic-cards';
@@ -8,7 +9,7 @@ import { defaultSettings, type Ports, type Settings } from '../services';
 import { isLoopback, type Environment } from './environment';
 
 /** The real outside world, as the settings describe it. */
-export function realSurroundings(env: Environment) {
+export function realSurroundings(env: Environment, log: FastifyBaseLogger) {
   const { bankRails, verification, rates } = gridPartner({
     baseUrl: env.GRID_URL,
     clientId: env.GRID_CLIENT_ID,
@@ -33,9 +34,9 @@ export function realSurroundings(env: Environment) {
     payments: { ...bankRails, ...cardIssuer },
     verification,
     rates,
-    push: expoPush(env.EXPO_ACCESS_TOKEN),
+    push: expoPush(log, env.EXPO_ACCESS_TOKEN),
   };
-  return { databaseUrl: databaseUrlOf(env), settings: settingsOf(env), ports };
+  return { databaseUrl: databaseUrlOf(env), settings: settingsOf(env), ports, log };
 }
 
 /** A database on another machine is reached over verified TLS, unless its address chooses an `sslmode`. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { members, privateTo, signedIn, thoseWhoSeeAll, viewersOf } from './audiences';
 
 const account = ({ accountId }) => ({ accountId });
@@ -45,7 +46,16 @@ export const accountRows = [
   ],
 
   ['GET /v1/cases', signedIn()],
-  ['POST /v1/cases', members, question],
+  ['POST /v1/cases', { ...members, unverified: 'ok' }, question],
+  [
+    'POST /v1/cases/{id}/messages',
+    privateTo('owner'),
+    async (family) => ({
+      id: (await family.callers.owner.post('/v1/cases', question(family))).id,
+      messageId: randomUUID(),
+      text: 'It has come now.',
+    }),
+  ],
   [
     'POST /v1/cases',
     viewersOf('owner'),

@@ -28,6 +28,7 @@ export const privateTo = (kind) => ({ ...signedIn('not_found'), [kind]: 'ok' });
 export const members = {
   ...signedIn(),
   ...all('not_found', ...outsiders),
+  removed: 'membership_ended',
   unverified: 'verification_pending',
 };
 export const senders = { ...members, balance: 'not_allowed' };

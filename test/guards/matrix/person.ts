@@ -27,7 +27,7 @@ async function proof({ url }, who) {
 
 async function afterOwnersReset({ url, callers: { owner } }) {
   if (!(await owner.get('/v1/me')).pinReset) await resetPin(url, await signIn(url, owner.email));
-  return {};
+  return { oldPin: owner.pin };
 }
 
 const applicants = { ...signedIn(), newcomer: 'verification_required' };
@@ -43,6 +43,8 @@ export const personRows = [
     withPin(privateTo('owner')),
     ({ device }) => ({ id: device.id }),
   ],
+  ['POST /v1/sign-outs', anyone, ({ device }) => ({ key: `${device.id}.a-guess` })],
+  ['POST /v1/sessions/current/pin', withPin(signedIn())],
   ['PUT /v1/sessions/current/biometrics', withPin(signedIn())],
   ['DELETE /v1/sessions/current/biometrics', signedIn()],
   [
@@ -84,6 +86,7 @@ export const personRows = [
 
   ['POST /v1/me/export', signedIn()],
   ['GET /v1/me/deletion', signedIn()],
+  ['DELETE /v1/me/deletion', signedIn()],
   ['POST /v1/me/deletion/quotes', privateTo('owner'), ({ recipientId }) => ({ recipientId })],
   // The quote is the owner's. It is looked at only for someone who has money left.
   [

@@ -99,6 +99,7 @@ export const sendingRows = [
   ],
   ['PUT /v1/plans/{id}/paused', owners, ({ occurrence: { id } }) => ({ id, on: true })],
   ['POST /v1/plans/{id}/skip', owners, ({ occurrence }) => occurrence],
+  ['POST /v1/plans/{id}/undo-skip', owners, ({ occurrence }) => occurrence],
   ['POST /v1/plans/{id}/quotes', owners, ({ occurrence }) => occurrence],
   ['POST /v1/plans/{id}/transfers', withPin(owners), quotedPlan],
   ['DELETE /v1/plans/{id}', owners, ({ occurrence: { id } }) => ({ id })],

@@ -2,7 +2,6 @@ import { agree, outcomeOf } from '../checks';
 import { exchange } from '../model/exchange';
 import { beginClosing } from '../model/leaving';
 import { payRewards, unpaidCents } from '../model/rewards';
-import { outcomeOfClosingPayout } from '../model/sends';
 import { apiOf, confirmation } from './people';
 import { payIn } from './receiving';
 import { trackSend } from './sending';
@@ -27,27 +26,24 @@ async function withdrawAll(run, account, operation) {
   if (market === 'fail') return;
   const [owner] = account.members;
   const { leaving, accounts } = await apiOf(run, owner);
+  agree('Whether deletion is requested', (await leaving.status()).state !== null, account.closing);
   const cents = account.balanceCents + unpaidCents(account);
   const paysOut = cents > 0 && exchange(market, owner.recipient.currency).isPayable(cents);
 
   const quote = paysOut && (await leaving.quote({ recipientId: owner.recipient.id }));
   const how = quote ? { quoteId: quote.id } : { leaveRemainder: true };
   const outcome = await outcomeOf(leaving.request({ ...how, confirmation }));
-  if (quote)
-    agree(
-      'A closing payout',
-      [quote.sourceCents, outcome],
-      [cents, outcomeOfClosingPayout(owner, cents, run.now())],
-    );
+  if (quote) agree('A closing payout', [quote.sourceCents, outcome], [cents, 'ok']);
   else agree('A closing', outcome, cents < 0 ? 'balance_owed' : 'ok');
 
   if (outcome === 'ok') {
     payRewards(account);
     if (paysOut) {
       const { items } = await accounts.transactions({ id: account.id, type: 'send', limit: '1' });
-      trackSend(run, owner, { id: items[0].refId, cents, feeCents: 0 });
+      trackSend(run, owner, { id: items[0].refId, cents, feeCents: 0, closing: true });
     } else account.balanceCents = 0;
-    if (!account.closing) run.closing.push(...run.open.splice(run.open.indexOf(account), 1));
+    if (run.open.includes(account))
+      run.closing.push(...run.open.splice(run.open.indexOf(account), 1));
     beginClosing(account);
   }
   run.record(account, operation, outcome);

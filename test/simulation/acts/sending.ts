@@ -1,5 +1,5 @@
 import { returnPayout } from '@family/dev';
-import { chanceFrom } from '../chance';
+import { chanceFrom } from '../../support/chance';
 import { agree, outcomeOf } from '../checks';
 import { collectPayoutEvents } from '../events';
 import { exchange } from '../model/exchange';
@@ -73,7 +73,7 @@ export async function cancelSend(run) {
     .filter(({ state, dispatched }) => dispatched && state === 'pending');
   const chosen =
     (run.chance.percent(70) && run.chance.oneOf(inDoubt)) || run.chance.oneOf(run.sends.slice(-5));
-  if (!chosen || chosen.account.closing) return;
+  if (!chosen || chosen.account.closed) return;
   const { id, member, account } = chosen;
   const { transfers } = await apiOf(
     run,

@@ -6,7 +6,9 @@ export const newAccount = (id) => ({
   heldCents: 0,
   unpaidMicros: 0,
   openSends: new Set(),
+  /** Its owner has asked for deletion. */
   closing: false,
+  closed: false,
 });
 
 export const newMember = (account, { timeZone, limitCents = null, canSend = true }) => ({

@@ -14,7 +14,7 @@ export function earn(account, from, to) {
     const moment = new Date(time);
     if (moment.getUTCHours() === 0) {
       // 3% of a cent is 300 millionths of a dollar.
-      if (account.balanceCents > 0 && !account.closing)
+      if (account.balanceCents > 0 && !account.closed)
         account.unpaidMicros += Math.floor((account.balanceCents * 300) / 365);
     } else if (moment.getUTCDate() === 1) {
       if (unpaidCents(account) > 0) paid += 1;

@@ -12,20 +12,16 @@ export function outcomeOfSend(member, cents, now) {
   return passesDailyCap(member, cents, now) ? 'daily_cap' : 'ok';
 }
 
-export function outcomeOfClosingPayout(owner, cents, now) {
-  if (cents > 5_000_00) return 'amount_too_large';
-  return passesDailyCap(owner, cents, now) ? 'daily_cap' : 'ok';
-}
-
 const passesDailyCap = (member, cents, now) =>
   member.sends
-    .filter(({ at, refunded }) => now - at < DAY && !refunded)
+    .filter(({ at, refunded, closing }) => now - at < DAY && !refunded && !closing)
     .reduce((sum, send) => sum + send.cents, cents) > 10_000_00;
 
-export function debit(member, { id, cents, feeCents }, now) {
+export function debit(member, order, now) {
+  const { cents, feeCents } = order;
   const { account } = member;
   const month = monthOf(member, now);
-  const send = { id, member, account, cents, feeCents, month, at: now, state: 'pending' };
+  const send = { ...order, member, account, month, at: now, state: 'pending' };
   account.balanceCents -= cents + feeCents;
   countAgainst(member, month, cents + feeCents);
   account.openSends.add(send);
@@ -60,6 +56,7 @@ function settle(send, state) {
 function refund(send, state) {
   settle(send, state);
   send.refunded = true;
+  if (send.closing) send.account.closing = false;
   send.account.balanceCents += send.cents + send.feeCents;
   countAgainst(send.member, send.month, -send.cents - send.feeCents);
 }

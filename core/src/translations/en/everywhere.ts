@@ -31,6 +31,8 @@ export const connection = {
   failed: "That didn't work. Try again.",
   crashed: "This screen couldn't be shown",
   crashedText: 'If you were sending money, look in Activity before you send it again.',
+  unanswered:
+    "We can't reach the server, and can't tell if that went through. Check your connection, and if nothing has changed, try again.",
 } as const;
 
 export const confirmation = {
@@ -48,6 +50,9 @@ export const account = {
   goToOwn: 'Go to my account',
   maySpendOnly: "The account's owner hasn't turned on sending for you",
   maySpendOnlyText: 'You can still spend with your card.',
+  nothingMoreSent:
+    'Nothing more can be sent from it, and nothing was taken from any other account.',
+  paysFrom: 'Pays from',
 } as const;
 
 export const fees = {

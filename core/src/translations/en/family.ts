@@ -30,7 +30,7 @@ export const card = {
   replaceLost: 'Replace the card',
   replaceQuestion: 'Lost or stolen?',
   replaceText: 'This card stops working for good, and you get a new number at once, for free.',
-  spent: '{{cents, usd}} spent',
+  spent: '{{amount}} spent',
   resets: 'Resets {{day}}',
   changeLimit: 'Change limit',
   addToWallet: 'Add to phone wallet',
@@ -39,6 +39,7 @@ export const card = {
   byHand: 'Add the card by hand',
   byHandText:
     "This device can't add it for you.\n\n1. Open Apple Wallet or Google Wallet on your phone.\n2. Choose to add a debit card, and to enter its details yourself.\n3. Tap Show details here, and type or copy them in.",
+  orderFor: 'Order a card for: {{account}}',
 } as const;
 
 export const family = {
@@ -59,8 +60,10 @@ export const family = {
     active: 'Card active',
     frozen: 'Card frozen',
     cancelled: 'Card cancelled',
+    not_started: 'Yet to verify',
+    not_verified: 'Not verified',
   },
-  spentOf: '{{spentCents, usd}} of {{limitCents, usd}}',
+  spentOf: '{{spent}} of {{limit}}',
   spentWithoutLimit: '{{spentCents, usd}} this month · No limit',
   left: '{{left}} left',
 
@@ -73,7 +76,7 @@ export const family = {
   invited: 'Invitation sent',
   invitedAt: 'Sent to {{email}}. An invitation lasts 7 days.',
   resend: 'Send the invitation again',
-  widenPurpose: 'Raise a limit or a permission',
+  widenPurpose: 'New terms for {{name}}',
   revoke: {
     label: 'Take back the invitation',
     question: 'Take back the invitation to {{name}}?',
@@ -106,6 +109,9 @@ export const terms = {
     balance: 'The balance and their own activity',
     everything: 'Everything',
   },
+  cannotSend: 'Cannot send money',
+  willHaveLeft: '{{name}} will have {{left}} left this month.',
+  extraGoes: 'Lowering the limit also takes back the {{extra}} that you added.',
 } as const;
 
 export const invitation = {
@@ -136,7 +142,7 @@ export const ask = {
   send: 'Send request',
   withdraw: 'Never mind',
   grant: 'Add {{cents, usd}} this month',
-  grantPurpose: 'Add {{cents, usd}} for {{name}}, this month only',
+  grantPurpose: 'Add {{cents, usd}} for {{name}} ({{reason}}), this month only',
   granted: '{{cents, usd}} added for this month',
   balanceIsShort: 'Your balance is too low for it as well, so add money too.',
   alreadyOver:
@@ -157,12 +163,12 @@ export const ask = {
   toMember: {
     decline: {
       open: '{{amount}} at {{reason}} was over your limit. We have asked {{owner}} to add the rest.',
-      granted: '{{owner}} added {{cents, usd}}. Try your card again at {{reason}}.',
+      granted: '{{owner}} added {{added}}. Try your card again at {{reason}}.',
       declined: "{{owner}} can't add more for {{reason}} just now.",
     },
     ask: {
       open: 'You asked {{owner}} for {{amount}} more.',
-      granted: '{{owner}} said yes, and added {{cents, usd}} for this month.',
+      granted: '{{owner}} said yes, and added {{added}} for this month.',
       declined: "{{owner}} can't add {{amount}} just now.",
     },
   },

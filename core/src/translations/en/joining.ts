@@ -19,6 +19,7 @@ export const signIn = {
   resend: 'Send a new code',
   resent: 'New code sent',
   elsewhere: 'Your account was just signed in to on another device.',
+  codeUsedUp: 'That code has had too many wrong tries, and no longer works. Ask for a new one.',
 } as const;
 
 export const onboarding = {
@@ -69,6 +70,12 @@ export const onboarding = {
     issuingCountry: 'Issued by',
     take: 'Tap to take',
     retake: 'Tap to retake',
+    taxIdAgain: "We don't keep this, so please enter it again.",
+    withoutTaxId: {
+      label: 'Go on without it',
+      question: 'Leave out your tax ID?',
+      consequence: 'You gave one before. Without it, the check may ask you for more.',
+    },
   },
   photos: {
     frontPhoto: {
@@ -103,6 +110,10 @@ export const onboarding = {
     why: 'These must match your ID exactly.',
     change: 'Change something',
     submit: 'Submit',
+    notGiven: 'Not given',
+    taxId: 'Tax ID',
+    endingIn: 'Ending in {{last4}}',
+    purpose: 'Send these details for the identity check',
   },
 } as const;
 
@@ -110,7 +121,10 @@ export const verification = {
   title: 'Identity check',
   pendingText: "This usually takes a few minutes. We'll email you when it's done.",
   approved: "You're approved",
-  approvedText: 'Your account is open. Add money to start sending.',
+  approvedText: {
+    owner: 'Your account is open. Add money to start sending.',
+    member: "You are on {{name}}'s account. Get your card from Home to start spending.",
+  },
   rejected: "We couldn't confirm your identity",
   goHome: 'Go to Home',
   fix: {
@@ -124,4 +138,8 @@ export const verification = {
     details_missing: 'The check needs more from you. Add your postal code and your tax ID.',
     other: 'Check that your details match your ID, or try another kind of ID.',
   },
+  moneyTitle: 'Your balance of {{cents, usd}} is still yours',
+  moneyText:
+    'Until your identity is confirmed, nobody on your account can spend or send it. Support can help you with the check, or with getting your money.',
+  pinFirst: "Enter your PIN, and we'll fill in what you told us last time.",
 } as const;

@@ -15,6 +15,10 @@ export const mail = {
     subject: '{{name}} invited you to their Family Account',
     text: '{{name}} would like to share their U.S. dollar account with you, with a card of your own.\n\nOpen this link, and sign in with this email address:\n{{link}}\n\nThe invitation lasts 7 days. If you do not know them, ignore this email.',
   },
+  closedAccount: {
+    subject: 'We are holding {{cents, usd}} for you',
+    text: 'Money reached your Family Account after you closed it. It now holds {{cents, usd}} in U.S. dollars, which is yours.\n\nTo claim it, write to {{supportEmail}} from this address, or call {{supportPhone}}. We will check who you are, and pay it to an account that you choose.\n\nIf your pay still goes to the closed account, give your employer your new details.',
+  },
 };
 
 export const notices = {
@@ -40,7 +44,7 @@ export const notices = {
   },
   deposit_reversed: {
     subject: 'A payment of {{cents, usd}} was taken back',
-    text: "The sender's bank took back {{cents, usd}} from {{name}}, so it has left your balance.",
+    text: "{{cents, usd}} from {{name}} went back to the sender's bank, so it is not in your balance.",
   },
   transfer_completed: {
     subject: '{{name}} has your money',
@@ -64,14 +68,14 @@ export const notices = {
   },
   limit_reached: {
     subject: "{{name}}'s card was declined",
-    text: 'A purchase was {{cents, usd}} over their monthly limit. You can add that for this month.',
+    text: 'A purchase was {{cents, usd}} over their monthly limit. Open the app to add that for this month, and to see any later tries.',
   },
   more_asked: {
     subject: '{{name}} asks for {{cents, usd}} more',
     text: 'You can add it to their limit for this month, or say no.',
   },
   more_granted: {
-    subject: '{{name}} added {{cents, usd}} for this month',
+    subject: '{{name}} added {{amount, money}} for this month',
     text: 'If your card was declined, try it again now.',
   },
   more_declined: {
@@ -115,7 +119,7 @@ export const notices = {
     text: 'They would like to share their account with you, with a card of your own.',
   },
   purchase_made: {
-    subject: '{{cents, usd}} at {{merchant}}',
+    subject: '{{amount, money}} at {{merchant}}',
     text: "Paid with your card. If that wasn't you, freeze it now.",
   },
   member_purchase: {
@@ -123,12 +127,12 @@ export const notices = {
     text: "Paid with {{name}}'s card.",
   },
   purchase_refunded: {
-    subject: '{{merchant}} refunded {{cents, usd}}',
+    subject: '{{merchant}} refunded {{amount, money}}',
     text: 'It is back in the balance.',
   },
   purchase_declined: {
     subject: 'Your card was declined at {{merchant}}',
-    text: '{{cents, usd}} was not paid. Open it to see why.',
+    text: '{{amount, money}} was not paid. Open it to see why.',
   },
   pin_changed: {
     subject: 'Your PIN was changed',
@@ -136,7 +140,7 @@ export const notices = {
   },
   pin_reset: {
     subject: 'Your PIN was reset',
-    text: "If that wasn't you, open the app on your usual device within 24 hours and undo it. Until then, money can only go to people you have paid before.",
+    text: "If that wasn't you, open the app within 24 hours and undo it with your old PIN. Until then, money can only go to people you have paid before.",
   },
   pin_reset_undone: {
     subject: 'Your old PIN is back',
@@ -160,7 +164,7 @@ export const notices = {
   },
   deletion_requested: {
     subject: "We're deleting your data",
-    text: 'Once any transfers and purchases under way have finished, we close your account, erase your data and sign you out.',
+    text: 'Once any transfers, purchases and disputes have finished, we close any account of your own, erase your data and sign you out. Move your direct deposits elsewhere now. Until it closes, you can change your mind in the app.',
   },
   withdraw_again: {
     subject: "Your account can't close yet",
@@ -169,5 +173,69 @@ export const notices = {
   credit_taken_back: {
     subject: 'We took back a credit of {{cents, usd}}',
     text: 'The payment that it was for has now come back to you, so you had it twice.',
+  },
+  deposit_held: {
+    subject: 'A payment of {{cents, usd}} is held',
+    text: '{{cents, usd}} from {{name}} needs a check, and is not in your balance for now. Open it to contact support.',
+  },
+  reward_paid: {
+    subject: 'You earned {{cents, usd}} in rewards',
+    text: "Last month's rewards are now in your balance.",
+  },
+  credit_given: {
+    subject: 'Support paid back {{cents, usd}}',
+    text: 'It is in the balance. Open it to see what it was for.',
+  },
+  credit_withdrawn: {
+    subject: 'Support took back a credit of {{cents, usd}}',
+    text: 'The payment that it was for has now come back by itself, so the account had it twice.',
+  },
+  transfer_delayed: {
+    subject: 'Your transfer to {{name}} is delayed',
+    text: "We are following it up, so don't send it again. If it isn't delivered, you get all {{cents, usd}} back.",
+  },
+  member_sent: {
+    subject: '{{name}} sent {{cents, usd}}',
+    text: 'It goes to {{recipient}}. That amount includes the fee, and came from your balance.',
+  },
+  member_send_undone: {
+    subject: "{{name}}'s transfer was not delivered",
+    text: 'The {{cents, usd}} for {{recipient}} is back in your balance.',
+  },
+  balance_too_low: {
+    subject: "{{name}}'s card was declined: your balance is too low",
+    text: 'They tried to pay {{cents, usd}} at {{merchant}}. Add money, and they can try again.',
+  },
+  member_not_verified: {
+    subject: "We couldn't confirm {{name}}'s identity",
+    text: "They can't use the account until we do. Their app says what to fix, and they can try again.",
+  },
+  former_member_left: {
+    subject: 'A member left your account',
+    text: 'They had their data deleted, so we no longer show their name. What they spent stays in your activity.',
+  },
+  shared_account_closed: {
+    subject: 'An account that you shared has closed',
+    text: 'Its owner closed it, and your card for it is cancelled. You can still sign in, and open an account of your own.',
+  },
+  recipient_added: {
+    subject: '{{name}} was added to your recipients',
+    text: "This was done on a device that has never given your PIN. If it wasn't you, sign that device out and delete the recipient.",
+  },
+  recipient_renamed: {
+    subject: 'Your recipient {{name}} was edited',
+    text: "This was done on a device that has never given your PIN. If it wasn't you, sign that device out and check your recipients.",
+  },
+  recipient_deleted: {
+    subject: '{{name}} was deleted from your recipients',
+    text: "This was done on a device that has never given your PIN. If it wasn't you, sign that device out and check your recipients.",
+  },
+  deletion_withdrawn: {
+    subject: 'Your account stays open',
+    text: 'Your request for deletion was withdrawn, or its payout did not go. Nothing was erased. You can order a new card, and invite your family again.',
+  },
+  closing_payout_waiting: {
+    subject: '{{cents, usd}} goes to {{name}} in 48 hours',
+    text: "It is all that your account holds, and the account then closes. If you didn't ask for this, open it and cancel it now.",
   },
 } satisfies Record<NoticeKind, object>;

@@ -22,6 +22,10 @@ export const home = {
   addMoney: 'Add money',
   negative:
     'Your balance is below zero, because a payment was taken back or a purchase cleared late. Nothing can be spent until you add more than {{cents, usd}}.',
+  balanceIsLow: "The family's balance is low",
+  balanceIsLowText:
+    "It can't cover all of your allowance just now, so your card may be declined until {{name}} adds money.",
+  leftWhileFrozen: 'Left of your limit',
 } as const;
 
 export const activity = {
@@ -65,7 +69,7 @@ export const activity = {
     hold: 'This amount is held until the merchant collects it. The final amount can differ, as with a tip.',
     pending: 'This payment is on its way. It joins your balance once the network confirms it.',
     held: "This payment is not in your balance. It came by a network that we don't support, or needs a check.",
-    reversed: "The sender's bank took this payment back, so it is not in your balance.",
+    reversed: "This payment went back to the sender's bank, so it is not in your balance.",
   },
 
   transaction: 'Transaction',
@@ -85,6 +89,25 @@ export const activity = {
   memo: "Sender's note",
   date: 'Date',
   reference: 'Reference',
+  changeTo: 'Change to purchase of {{day}}',
+  undone: {
+    not_charged: 'Not charged',
+    refunded: 'Refunded',
+    partly_refunded: '{{cents, usd}} refunded',
+  },
+  change: 'Change to an earlier purchase',
+  takenOut: 'Taken out of the balance',
+  putBack: 'Released',
+  seeOriginal: 'See the original',
+  seeCase: 'See your case',
+  purchaseSteps: {
+    held: '{{cents, usd}} held',
+    hold_changed: 'Hold changed to {{cents, usd}}',
+    charged: '{{cents, usd}} charged',
+    released: '{{cents, usd}} released',
+    refunded: '{{cents, usd}} refunded',
+    refund_undone: 'Refund of {{cents, usd}} taken back',
+  },
 } as const;
 
 export const receive = {
@@ -141,6 +164,8 @@ export const receive = {
   failed: "We couldn't get these details ready",
   share: 'Share details',
   details: 'Details',
+  ownersDetails:
+    "These are {{name}}'s details. Money sent here belongs to their account, so don't use them for your own pay.",
 } as const;
 
 export const rewards = {

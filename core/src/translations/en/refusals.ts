@@ -30,7 +30,7 @@ export const refusals: Record<RefusalCode, string> = {
   too_many_plans: 'You can have up to {{most}} plans. Delete one first.',
   occurrence_over: 'This one was already sent or skipped.',
   plan_changed: 'This plan has changed, so nothing was sent. Open it again.',
-  case_answered: 'This case was already answered.',
+  case_answered: 'This case already has that answer.',
   too_late_to_report:
     'Problems can be reported here for {{days}} days. For anything older, contact support from Help.',
   amount_too_small: 'The least you can send is {{minCents, usd}}.',
@@ -43,7 +43,7 @@ export const refusals: Record<RefusalCode, string> = {
   insufficient_balance: 'Insufficient balance (fee {{feeCents, usd}}).',
   daily_cap:
     'This is over your 24-hour limit. You can send {{leftCents, usd}} now, and more after {{freesAt, moment}}.',
-  monthly_limit: 'With its fee, this is over your monthly limit. You have {{leftCents, usd}} left.',
+  monthly_limit: 'With fees, this is over your monthly limit. You have {{leftCents, usd}} left.',
   frozen_by_owner: "The account's owner froze this card, and only they can unfreeze it.",
   card_not_ready: 'This card is still being made. Try again in a moment.',
   card_cancelled: 'This card was cancelled.',
@@ -65,4 +65,15 @@ export const refusals: Record<RefusalCode, string> = {
   too_many_requests: 'Too many tries. Try again after {{until, moment}}.',
   held_by_partner: 'The partner holds this deposit, and only it can release it.',
   credit_too_large: 'The most that this case can be credited now is {{maxCents, usd}}.',
+  membership_ended: 'You are no longer on this account.',
+  changed_elsewhere:
+    'This was just changed on another device, so nothing was saved. Check it, and try again.',
+  currency_changed:
+    'This recipient now receives another currency. Nothing was sent. Enter the amount again.',
+  case_credited: 'This case already has a credit.',
+  already_closed: 'Your account has already closed.',
+  too_many_open_requests:
+    'You already have {{most}} requests waiting for an answer. Withdraw one first.',
+  plan_over_daily_cap:
+    'This plan could never be sent, because the most you can send in a day is {{maxCents, usd}}.',
 };

@@ -33,7 +33,6 @@ export const plans = {
   sendNow: 'Send it now',
   sendAll: 'Confirm and send all',
   sent: 'Your plan is on its way',
-  noAnswer: "We lost the connection. It's safe to confirm again, because it can't be sent twice.",
   skip: 'Skip this time',
   skipNext: 'Skip the next one',
   skipped: 'Skipped',
@@ -45,6 +44,18 @@ export const plans = {
   deleteConsequence: 'What you have already sent stays in your activity.',
   skipQuestion: 'Skip {{day}}?',
   skipConsequence: 'You get no reminder for it. The plan goes on afterwards.',
+  wentThrough: 'Your plan did go through.',
+  see: 'See the plan',
+  undoSkip: 'Undo skip',
+  undelivered: "This wasn't delivered. Send it again?",
+  history: 'History',
+  outcomes: {
+    sent: 'Sent',
+    undelivered: 'Not all delivered',
+    skipped: 'Skipped',
+    missed: 'Not sent',
+    settled: 'Sent or skipped',
+  },
 } as const;
 
 export const help = {
@@ -65,6 +76,8 @@ export const help = {
     not_mine:
       'If someone else may have your card or your PIN, freeze the card and change the PIN now.',
     stop: "We stop it if we still can. Money that was already delivered can't be called back.",
+    cancels:
+      'This transfer is still pending, so this cancels it now. Unless it has just left, you get it all back, fee included.',
   },
   message: 'Tell us more (optional)',
   question: 'How can we help?',
@@ -81,6 +94,12 @@ export const help = {
   credited: '{{cents, usd}} was added to the balance.',
   opened: 'Opened',
   credit: 'Credit from support',
+  somethingElse: 'Something else',
+  tooLate: 'This is too old to report here',
+  cancelled: 'We cancelled this transfer. The money, fee included, is back in the balance.',
+  sendReply: 'Send message',
+  addMore: 'Anything to add?',
+  reply: 'Your reply',
 } as const;
 
 export const receipt = {
@@ -94,6 +113,14 @@ export const receipt = {
     'You can cancel for a full refund within 30 minutes of paying, unless the money has been delivered.',
   complaints:
     'For questions or complaints about {{providerName}} ({{appUrl}}), contact:\n{{regulator}}\nConsumer Financial Protection Bureau, 855-411-2372, 855-729-2372 (TTY/TDD), www.consumerfinance.gov',
+  states: {
+    pending: 'Pending. Not delivered yet.',
+    processing: 'On its way. Not delivered yet.',
+    completed: 'Delivered.',
+    failed: 'Failed. Not delivered.',
+    cancelled: 'Cancelled. Not delivered.',
+    returned: 'Returned. The recipient does not have this money.',
+  },
 } as const;
 
 export const statement = {

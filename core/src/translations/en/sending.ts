@@ -37,12 +37,18 @@ export const recipients = {
 
   save: 'Save recipient',
   saved: 'Recipient saved',
-  confirmChange: 'Change where money for {{name}} goes',
+  confirmChange: 'Change where money for {{name}} goes, to {{account}}',
   delete: 'Delete recipient',
   deleteQuestion: 'Delete {{name}}?',
   deleteConsequence:
     'Past transfers stay in your activity, and any on their way will still arrive.',
   deleted: 'Recipient deleted',
+  correct: 'Correct the details',
+  clear: 'Clear',
+  alreadySaved: 'You already have this account as {{name}}.',
+  useSaved: 'Use {{name}}',
+  deleteStopsPlans:
+    "{{name}} is in one or more of your plans, which can't be sent until you edit them.",
 } as const;
 
 export const send = {
@@ -50,7 +56,7 @@ export const send = {
   change: 'Change',
   again: 'Send again',
   note: 'Note (optional)',
-  noteHint: "For your records. It isn't sent with the money.",
+  noteHint: "Only you see this. It isn't on the receipt, or sent with the money.",
   youSend: 'You send',
   theyGet: 'They get',
   available: '{{cents, usd}} available',
@@ -74,6 +80,10 @@ export const send = {
     repeat_send: 'You sent this same amount here within the last day.',
     wallet_ceiling:
       "This takes your sends to this wallet over ₱100,000 this month. If that's past its limit, the money comes back to you.",
+    failed_before:
+      'Your last send to this account came back, because the account was closed or its details were wrong. It is likely to come back again.',
+    added_elsewhere:
+      "This recipient was added on another device ({{device}}), without your PIN. If that wasn't you, don't send.",
   },
   rights:
     'You can cancel for a full refund within 30 minutes, unless the money has been delivered, which usually takes seconds. If the account number is wrong, you could lose the money.',
@@ -89,8 +99,13 @@ export const send = {
     "We have no record of this send so far. It's safe to confirm again. It can't be sent twice.",
   unknownOutcome:
     "We lost the connection, and are finding out whether this was sent. It can't be sent twice.",
-  wentThrough: 'Your transfer did go through. Here it is.',
+  wentThrough: 'Your transfer did go through.',
   earlierInstead: "Your earlier transfer went through, so we didn't send this one.",
+  refusedFor: '{{name}}: {{reason}}',
+  cameBack: 'An earlier transfer was not delivered.',
+  foundText: 'It is the one of {{when}}: {{amount}} to {{name}}.',
+  enterAgain: 'Enter the amount',
+  amountChanged: 'The amount changed. Nothing was sent.',
 } as const;
 
 const laterStates = {
@@ -134,4 +149,10 @@ export const transfer = {
     "We had already passed this on. It may still be delivered. If it isn't, you get it all back.",
   stopThroughSupport: 'To cancel it now, tell support within 30 minutes of sending.',
   tooLateToCancel: 'It had already left when you cancelled.',
+  delayed: 'This is taking longer than it should.',
+  getHelp: 'Get help',
+  delayedText:
+    "Our payment partner hasn't delivered it yet, and we keep asking. Don't send it again. If it isn't delivered, you get it all back, fee included.",
+  stopWhenDelayed:
+    'To cancel it, ask support. It has already left us, so they have to ask for it back.',
 } as const;

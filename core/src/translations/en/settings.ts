@@ -19,6 +19,11 @@ export const settings = {
   fees: 'Fee schedule',
   disclosures: 'Disclosures',
   signOut: 'Sign out',
+  signOutQuestion: 'Sign out and lose what you typed?',
+  signOutLosesDraft: "You have a form that isn't finished. Signing out erases it from this device.",
+  showAddress: 'Show my address',
+  showDetailsPurpose: 'Show your personal details on this device',
+  changeEmailTo: 'Sign in with {{email}} from now on',
 } as const;
 
 export const disclosures = {
@@ -32,7 +37,7 @@ export const disclosures = {
   },
   data: {
     title: 'What we collect',
-    text: 'Personal data: your name, date of birth, address and email. Financial data: your balance, transactions and recipients. Device data: the name of each signed-in device, and where to send its notifications.\n\nYour ID photos and tax ID go to the identity check, and we do not keep them. All data is encrypted in transit, and you can ask us to delete yours.',
+    text: 'Personal data: your name, date of birth, nationality, address, mobile number and email. Financial data: your balance, transactions and recipients. Device data: the name and language of each signed-in device, and where to send its notifications.\n\nYour ID photos and tax ID go to the identity check, and we do not keep them. All data is encrypted in transit, and you can ask us to delete yours.',
   },
 } as const;
 
@@ -43,11 +48,11 @@ export const security = {
   forgot: 'Forgot your PIN?',
   reset: 'Reset PIN',
   resetText:
-    "We'll email you a code, and ask for your date of birth and the number of the ID that you signed up with. For 24 hours afterwards you can only send to people you have paid before. Your card keeps working.",
+    "We'll email you a code, and ask for your date of birth and the number of the ID that you signed up with.",
   sendCode: 'Email me a code',
   holdTitle: 'Your PIN was reset',
   holdText:
-    'Until {{until, moment}}, you can only send to people you have paid before. Your card keeps working.',
+    "Until {{until, moment}}, you can send only to people you have paid before, and anything else that needs your PIN has to wait. A card that isn't frozen keeps working.",
   undo: "That wasn't me: undo it",
   undone: 'Your old PIN is back',
   appLock: 'Lock the app',
@@ -59,6 +64,14 @@ export const security = {
   thisDevice: 'This device',
   lastUsed: 'Last used {{when}}',
   signOutDevice: 'Sign out {{name}}',
+  oldPin: 'Enter your old PIN',
+  undoPurpose: 'Undo the reset, and sign out the devices that never knew this PIN',
+  resetAfterRejection:
+    "We'll email you a code, and ask for your date of birth and your ID's number. Type them as they are on your ID.",
+  holdList: "For 24 hours afterwards, you can't:",
+  holdItems:
+    "• Send to someone you haven't paid before, or change a recipient's account\n• Order, replace, unfreeze or show a card, set its PIN, or add it to a wallet\n• Invite or remove a member, or give one more\n• Make or edit a plan\n• Change your PIN or email, turn on biometrics, or sign other devices out\n• Download or delete your data",
+  holdSpares: "A card that isn't frozen keeps working, and you can still freeze one.",
 } as const;
 
 export const inbox = {
@@ -75,24 +88,29 @@ export const inbox = {
     identity: 'Identity check',
   },
   channels: { push: 'Push', email: 'Email' },
-  always: 'Security notices, such as a new sign-in or a changed PIN, are always sent.',
+  always:
+    'Security notices, such as a new sign-in or a changed PIN, are always sent. So is the receipt for each transfer, by email, because the law requires it. A topic with both switches off still reaches the inbox, already read.',
   pushOff: 'This phone is not getting notifications.',
   turnOn: 'Turn on notifications',
   noPush: 'Push goes to the phone app. Here you get the inbox and email.',
+  pushFailed: "We couldn't turn on notifications on this phone. Try again.",
 } as const;
 
 export const leaving = {
   title: 'Request data deletion',
-  about:
-    'This closes your account, cancels its cards, tells your family, and erases your data. It cannot be undone.',
+  about: {
+    owner:
+      "This cancels your cards and your family's, tells your family, closes your account, and erases your data. Move your pay and other direct deposits elsewhere first. Once the account has closed, it cannot be undone.",
+    member:
+      "This takes you off the family's account, cancels your card, and erases your data. The account and its money stay with its owner, who is told. It cannot be undone.",
+    nobody: 'This erases your data and signs you out. It cannot be undone.',
+  },
   keptTitle: 'What we have to keep',
-  kept: 'By law we keep your name, date of birth, address and money records until {{day}}, and then purge them. Everything else goes now. You can sign up again with the same email.',
+  kept: 'By law we keep your name, date of birth, address and money records until {{day}}, and then purge them. Your email stays with them, so that we can tell you if money arrives for you. Everything else goes now. You can sign up again with the same email.',
   download: 'Download my data',
   withdrawFirst: 'Withdraw first',
   withdrawText:
     'Your account holds {{cents, usd}}, rewards included. Send it to one of your recipients, with no fee.',
-  sendSomeFirst:
-    'Your account holds {{cents, usd}}, rewards included. Send some of it first. The last {{mostCents, usd}} goes with no fee.',
   withdraw: 'Withdraw {{cents, usd}}',
   leaveRemainder: 'Close without withdrawing',
   remainderText:
@@ -103,10 +121,20 @@ export const leaving = {
   sendAndDelete: 'Send it and delete my data',
   whoGetsIt: 'Who should get it?',
   states: { requested: 'Requested', processing: 'Account closed', done: 'Data erased' },
-  waiting:
-    "We're waiting for transfers and purchases under way to finish. You will be signed out when your data is erased.",
+  waiting: 'You will be signed out when your data is erased. First we are waiting for:',
   erasing: 'Your data will be erased within a minute, and you will be signed out.',
   farewell: 'We signed you out to erase your data. You can sign up again at any time.',
   underWay: 'Your account is being deleted.',
   seeHow: 'See how it stands',
+  waitingFor: {
+    transfer: 'A transfer to be delivered',
+    hold: 'A card purchase to be charged',
+    deposit: 'A payment that is pending or held',
+    dispute: "Support's answer about a reported problem",
+  },
+  keep: 'Keep my account',
+  thenDelete: 'Then close the account, and delete my data',
+  waits:
+    'Because it is large, this payout waits 48 hours before it leaves. You can cancel it until then.',
+  leavesAt: 'This leaves on {{when}}. Cancelling it also keeps your account open.',
 } as const;

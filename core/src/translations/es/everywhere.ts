@@ -31,6 +31,8 @@ export const connection = {
   failed: 'No funcionó. Inténtalo de nuevo.',
   crashed: 'No se pudo mostrar esta pantalla',
   crashedText: 'Si estabas enviando dinero, revisa Actividad antes de enviarlo otra vez.',
+  unanswered:
+    'No pudimos conectar con el servidor y no sabemos si se realizó. Revisa tu conexión y, si nada cambió, inténtalo de nuevo.',
 };
 
 export const confirmation = {
@@ -48,6 +50,9 @@ export const account = {
   goToOwn: 'Ir a mi cuenta',
   maySpendOnly: 'El titular de la cuenta no te ha activado los envíos',
   maySpendOnlyText: 'Sí puedes pagar con tu tarjeta.',
+  nothingMoreSent:
+    'Ya no se puede enviar nada desde ella, y no se tomó nada de ninguna otra cuenta.',
+  paysFrom: 'Se paga con',
 };
 
 export const fees = {

@@ -31,7 +31,7 @@ export const card = {
   replaceQuestion: '¿La perdiste o te la robaron?',
   replaceText:
     'Esta tarjeta deja de funcionar para siempre y recibes un número nuevo al instante, gratis.',
-  spent: '{{cents, usd}} gastados',
+  spent: '{{amount}} gastados',
   resets: 'Se renueva el {{day}}',
   changeLimit: 'Cambiar límite',
   addToWallet: 'Agregar a Wallet',
@@ -40,6 +40,7 @@ export const card = {
   byHand: 'Agrega la tarjeta a mano',
   byHandText:
     'Este dispositivo no puede agregarla por ti.\n\n1. Abre Apple Wallet o Google Wallet en tu teléfono.\n2. Elige agregar una tarjeta de débito y escribir sus datos a mano.\n3. Toca Ver datos aquí, y escríbelos o cópialos.',
+  orderFor: 'Pedir una tarjeta para: {{account}}',
 };
 
 export const family = {
@@ -60,8 +61,10 @@ export const family = {
     active: 'Tarjeta activa',
     frozen: 'Tarjeta congelada',
     cancelled: 'Tarjeta cancelada',
+    not_started: 'Falta verificar',
+    not_verified: 'No se verificó',
   },
-  spentOf: '{{spentCents, usd}} de {{limitCents, usd}}',
+  spentOf: '{{spent}} de {{limit}}',
   spentWithoutLimit: '{{spentCents, usd}} este mes · Sin límite',
   left: 'Quedan {{left}}',
 
@@ -74,7 +77,7 @@ export const family = {
   invited: 'Invitación enviada',
   invitedAt: 'Se envió a {{email}}. Una invitación dura 7 días.',
   resend: 'Reenviar la invitación',
-  widenPurpose: 'Subir un límite o dar un permiso',
+  widenPurpose: 'Nuevas condiciones para {{name}}',
   revoke: {
     label: 'Retirar la invitación',
     question: '¿Retirar la invitación a {{name}}?',
@@ -107,6 +110,9 @@ export const terms = {
     balance: 'El saldo y su propia actividad',
     everything: 'Todo',
   },
+  cannotSend: 'No puede enviar dinero',
+  willHaveLeft: '{{name}}: quedarán {{left}} este mes.',
+  extraGoes: 'Bajar el límite también retira los {{extra}} que sumaste.',
 };
 
 export const invitation = {
@@ -136,7 +142,7 @@ export const ask = {
   send: 'Enviar solicitud',
   withdraw: 'Ya no hace falta',
   grant: 'Sumar {{cents, usd}} este mes',
-  grantPurpose: 'Sumar {{cents, usd}} para {{name}}, solo este mes',
+  grantPurpose: 'Sumar {{cents, usd}} para {{name}} ({{reason}}), solo este mes',
   granted: 'Se sumaron {{cents, usd}} este mes',
   balanceIsShort: 'Tu saldo tampoco alcanza, así que también agrega dinero.',
   alreadyOver:
@@ -157,12 +163,12 @@ export const ask = {
   toMember: {
     decline: {
       open: '{{amount}} en {{reason}} superó tu límite. Le pedimos a {{owner}} que sume lo que falta.',
-      granted: '{{owner}} sumó {{cents, usd}}. Prueba tu tarjeta otra vez en {{reason}}.',
+      granted: '{{owner}} sumó {{added}}. Prueba tu tarjeta otra vez en {{reason}}.',
       declined: '{{owner}} no puede sumar más para {{reason}} por ahora.',
     },
     ask: {
       open: 'Le pediste {{amount}} más a {{owner}}.',
-      granted: '{{owner}} dijo que sí y sumó {{cents, usd}} para este mes.',
+      granted: '{{owner}} dijo que sí y sumó {{added}} para este mes.',
       declined: '{{owner}} no puede sumar {{amount}} por ahora.',
     },
   },

@@ -22,6 +22,7 @@ export const signIn = {
   resend: 'Enviar otro código',
   resent: 'Enviamos otro código',
   elsewhere: 'Se acaba de iniciar sesión en tu cuenta desde otro dispositivo.',
+  codeUsedUp: 'Ese código tuvo demasiados intentos fallidos y ya no sirve. Pide uno nuevo.',
 };
 
 export const onboarding = {
@@ -72,6 +73,12 @@ export const onboarding = {
     take: 'Toca para tomarla',
     retake: 'Toca para repetirla',
     issuingCountry: 'País que la emitió',
+    taxIdAgain: 'No lo guardamos, así que escríbelo otra vez.',
+    withoutTaxId: {
+      label: 'Seguir sin él',
+      question: '¿Omitir tu número fiscal?',
+      consequence: 'Antes nos diste uno. Sin él, la verificación podría pedirte más datos.',
+    },
   },
   photos: {
     frontPhoto: {
@@ -109,6 +116,10 @@ export const onboarding = {
     why: 'Deben ser iguales a los de tu identificación.',
     change: 'Cambiar algo',
     submit: 'Enviar',
+    notGiven: 'No se indicó',
+    taxId: 'Número fiscal',
+    endingIn: 'Termina en {{last4}}',
+    purpose: 'Enviar estos datos a la verificación de identidad',
   },
 };
 
@@ -116,7 +127,10 @@ export const verification = {
   title: 'Verificación',
   pendingText: 'Suele tardar unos minutos. Te avisamos por correo al terminar.',
   approved: 'Todo aprobado',
-  approvedText: 'Tu cuenta está abierta. Agrega dinero para empezar a enviar.',
+  approvedText: {
+    owner: 'Tu cuenta está abierta. Agrega dinero para empezar a enviar.',
+    member: 'Ya estás en la cuenta de {{name}}. Pide tu tarjeta en Inicio para empezar a pagar.',
+  },
   rejected: 'No pudimos confirmar tu identidad',
   goHome: 'Ir a Inicio',
   fix: {
@@ -131,4 +145,8 @@ export const verification = {
     details_missing:
       'Faltan datos para la verificación. Agrega tu código postal y tu número fiscal.',
   },
+  moneyTitle: 'Tu saldo de {{cents, usd}} sigue siendo tuyo',
+  moneyText:
+    'Hasta que se confirme tu identidad, nadie en tu cuenta puede gastarlo ni enviarlo. Soporte puede ayudarte con la verificación o a recuperar tu dinero.',
+  pinFirst: 'Escribe tu PIN y llenaremos lo que nos dijiste la vez pasada.',
 };

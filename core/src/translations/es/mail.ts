@@ -13,6 +13,10 @@ export const mail = {
     subject: '{{name}} te invitó a su Family Account',
     text: '{{name}} quiere compartir contigo su cuenta en dólares, con una tarjeta para ti.\n\nAbre este enlace y entra con esta dirección de correo:\n{{link}}\n\nLa invitación dura 7 días. Si no conoces a esta persona, ignora este correo.',
   },
+  closedAccount: {
+    subject: 'Tenemos {{cents, usd}} a tu nombre',
+    text: 'Llegó dinero a tu Family Account después de que la cerraste. Ahora tiene {{cents, usd}} en dólares de EE. UU., que son tuyos.\n\nPara reclamarlos, escribe a {{supportEmail}} desde este correo o llama al {{supportPhone}}. Confirmaremos quién eres y te los pagaremos a la cuenta que elijas.\n\nSi tu sueldo aún llega a la cuenta cerrada, dale tus nuevos datos a tu empleador.',
+  },
 };
 
 export const notices = {
@@ -34,7 +38,7 @@ export const notices = {
   },
   deposit_reversed: {
     subject: 'Se revirtió un pago de {{cents, usd}}',
-    text: 'El banco del remitente retiró el pago de {{cents, usd}} de {{name}}, así que salió de tu saldo.',
+    text: 'El pago de {{cents, usd}} de {{name}} volvió al banco de quien lo envió, así que no está en tu saldo.',
   },
   transfer_completed: {
     subject: '{{name}} ya tiene tu dinero',
@@ -55,14 +59,14 @@ export const notices = {
   case_answered: { subject: 'Soporte te respondió', text: 'Abre tu caso para leer la respuesta.' },
   limit_reached: {
     subject: 'Se rechazó la tarjeta de {{name}}',
-    text: 'Una compra superó su límite mensual por {{cents, usd}}. Puedes sumar esa cantidad este mes.',
+    text: 'Una compra superó su límite mensual por {{cents, usd}}. Abre la app para sumarlo este mes y ver si hubo más intentos.',
   },
   more_asked: {
     subject: '{{name}} pide {{cents, usd}} más',
     text: 'Puedes sumarlo a su límite de este mes, o decir que no.',
   },
   more_granted: {
-    subject: '{{name}} sumó {{cents, usd}} para este mes',
+    subject: '{{name}} sumó {{amount, money}} para este mes',
     text: 'Si se rechazó tu tarjeta, pruébala otra vez ahora.',
   },
   more_declined: {
@@ -106,7 +110,7 @@ export const notices = {
     text: 'Quiere compartir su cuenta contigo, con una tarjeta para ti.',
   },
   purchase_made: {
-    subject: '{{cents, usd}} en {{merchant}}',
+    subject: '{{amount, money}} en {{merchant}}',
     text: 'Se pagó con tu tarjeta. Si no fuiste tú, congélala ahora.',
   },
   member_purchase: {
@@ -114,12 +118,12 @@ export const notices = {
     text: 'Se pagó con la tarjeta de {{name}}.',
   },
   purchase_refunded: {
-    subject: '{{merchant}} reembolsó {{cents, usd}}',
+    subject: '{{merchant}} reembolsó {{amount, money}}',
     text: 'Ya está de vuelta en el saldo.',
   },
   purchase_declined: {
     subject: 'Se rechazó tu tarjeta en {{merchant}}',
-    text: 'No se hizo el pago de {{cents, usd}}. Ábrelo para ver por qué.',
+    text: 'No se hizo el pago de {{amount, money}}. Ábrelo para ver por qué.',
   },
   pin_changed: {
     subject: 'Se cambió tu PIN',
@@ -127,7 +131,7 @@ export const notices = {
   },
   pin_reset: {
     subject: 'Se restableció tu PIN',
-    text: 'Si no fuiste tú, abre la app en tu dispositivo de siempre antes de 24 horas y deshaz el cambio. Hasta entonces, el dinero solo puede ir a personas a las que ya les has enviado.',
+    text: 'Si no fuiste tú, abre la app en las próximas 24 horas y deshazlo con tu PIN anterior. Hasta entonces, solo se puede enviar a quienes ya les pagaste.',
   },
   pin_reset_undone: {
     subject: 'Tu PIN anterior vuelve a servir',
@@ -139,7 +143,7 @@ export const notices = {
   },
   deletion_requested: {
     subject: 'Estamos eliminando tus datos',
-    text: 'Cuando terminen los envíos y las compras en curso, cerraremos tu cuenta, borraremos tus datos y cerraremos tu sesión.',
+    text: 'Cuando terminen los envíos, compras y disputas en curso, cerraremos tu cuenta propia si la tienes, borraremos tus datos y cerraremos tu sesión. Cambia ya tus depósitos directos a otra cuenta. Hasta el cierre, puedes arrepentirte en la app.',
   },
   withdraw_again: {
     subject: 'Tu cuenta aún no se puede cerrar',
@@ -164,5 +168,69 @@ export const notices = {
   credit_taken_back: {
     subject: 'Retiramos un abono de {{cents, usd}}',
     text: 'El pago por el que te lo dimos ya volvió a ti, así que lo tenías dos veces.',
+  },
+  deposit_held: {
+    subject: 'Un pago de {{cents, usd}} está retenido',
+    text: 'El pago de {{cents, usd}} de {{name}} necesita una revisión y por ahora no está en tu saldo. Ábrelo para contactar a soporte.',
+  },
+  reward_paid: {
+    subject: 'Ganaste {{cents, usd}} en recompensas',
+    text: 'Las recompensas del mes pasado ya están en tu saldo.',
+  },
+  credit_given: {
+    subject: 'Soporte devolvió {{cents, usd}}',
+    text: 'Ya está en el saldo. Ábrelo para ver a qué corresponde.',
+  },
+  credit_withdrawn: {
+    subject: 'Soporte retiró un abono de {{cents, usd}}',
+    text: 'El pago al que correspondía ya se devolvió, así que la cuenta lo tenía dos veces.',
+  },
+  transfer_delayed: {
+    subject: 'Tu envío a {{name}} está retrasado',
+    text: 'Le estamos dando seguimiento, así que no lo envíes de nuevo. Si no se entrega, te devolvemos los {{cents, usd}}.',
+  },
+  member_sent: {
+    subject: '{{name}} envió {{cents, usd}}',
+    text: 'Es para {{recipient}}. Esa cantidad incluye el cargo y salió de tu saldo.',
+  },
+  member_send_undone: {
+    subject: 'El envío de {{name}} no se entregó',
+    text: 'Los {{cents, usd}} para {{recipient}} volvieron a tu saldo.',
+  },
+  balance_too_low: {
+    subject: 'Se rechazó la tarjeta de {{name}}: tu saldo no alcanza',
+    text: 'Intentó pagar {{cents, usd}} en {{merchant}}. Agrega dinero para que pueda intentarlo de nuevo.',
+  },
+  member_not_verified: {
+    subject: 'No pudimos confirmar la identidad de {{name}}',
+    text: 'No puede usar la cuenta hasta que lo hagamos. Su app le dice qué corregir y puede intentarlo de nuevo.',
+  },
+  former_member_left: {
+    subject: 'Un miembro dejó tu cuenta',
+    text: 'Pidió eliminar sus datos, así que ya no mostramos su nombre. Lo que gastó se queda en tu actividad.',
+  },
+  shared_account_closed: {
+    subject: 'Se cerró una cuenta que compartías',
+    text: 'Su titular la cerró y tu tarjeta de esa cuenta se canceló. Aún puedes entrar y abrir tu propia cuenta.',
+  },
+  recipient_added: {
+    subject: 'Se agregó a {{name}} a tus destinatarios',
+    text: 'Se hizo en un dispositivo donde nunca se ha escrito tu PIN. Si no fuiste tú, cierra esa sesión y elimina al destinatario.',
+  },
+  recipient_renamed: {
+    subject: 'Se editó a tu destinatario {{name}}',
+    text: 'Se hizo en un dispositivo donde nunca se ha escrito tu PIN. Si no fuiste tú, cierra esa sesión y revisa tus destinatarios.',
+  },
+  recipient_deleted: {
+    subject: 'Se eliminó a {{name}} de tus destinatarios',
+    text: 'Se hizo en un dispositivo donde nunca se ha escrito tu PIN. Si no fuiste tú, cierra esa sesión y revisa tus destinatarios.',
+  },
+  deletion_withdrawn: {
+    subject: 'Tu cuenta sigue abierta',
+    text: 'Se retiró tu solicitud de eliminación, o su pago no se realizó. No se borró nada. Puedes pedir otra tarjeta e invitar de nuevo a tu familia.',
+  },
+  closing_payout_waiting: {
+    subject: '{{cents, usd}} irán a {{name}} en 48 horas',
+    text: 'Es todo lo que hay en tu cuenta, que después se cierra. Si no lo pediste, ábrelo y cancélalo ahora.',
   },
 };

@@ -22,6 +22,10 @@ export const home = {
   addMoney: 'Agregar dinero',
   negative:
     'Tu saldo es negativo porque se revirtió un pago o una compra se cobró tarde. No se puede gastar nada hasta que agregues más de {{cents, usd}}.',
+  balanceIsLow: 'El saldo de la familia está bajo',
+  balanceIsLowText:
+    'Por ahora no alcanza para todo tu límite, así que tu tarjeta podría ser rechazada hasta que {{name}} agregue dinero.',
+  leftWhileFrozen: 'Queda de tu límite',
 };
 
 export const activity = {
@@ -73,7 +77,7 @@ export const activity = {
     hold: 'Esta cantidad queda retenida hasta que el comercio la cobre. La cantidad final puede cambiar, por ejemplo con una propina.',
     pending: 'Este pago está en camino. Se suma a tu saldo cuando la red lo confirme.',
     held: 'Este pago no está en tu saldo. Llegó por una red que no aceptamos, o necesita una revisión.',
-    reversed: 'El banco del remitente retiró este pago, así que no está en tu saldo.',
+    reversed: 'Este pago volvió al banco de quien lo envió, así que no está en tu saldo.',
   },
 
   transaction: 'Movimiento',
@@ -93,6 +97,25 @@ export const activity = {
   memo: 'Nota del remitente',
   date: 'Fecha',
   reference: 'Referencia',
+  changeTo: 'Ajuste a la compra del {{day}}',
+  undone: {
+    not_charged: 'No se cobró',
+    refunded: 'Reembolsado',
+    partly_refunded: '{{cents, usd}} reembolsados',
+  },
+  change: 'Ajuste a una compra anterior',
+  takenOut: 'Se retiró del saldo',
+  putBack: 'Liberado',
+  seeOriginal: 'Ver el original',
+  seeCase: 'Ver tu caso',
+  purchaseSteps: {
+    held: '{{cents, usd}} retenidos',
+    hold_changed: 'La retención cambió a {{cents, usd}}',
+    charged: '{{cents, usd}} cobrados',
+    released: '{{cents, usd}} liberados',
+    refunded: '{{cents, usd}} reembolsados',
+    refund_undone: 'Se retiró un reembolso de {{cents, usd}}',
+  },
 };
 
 export const receive = {
@@ -149,6 +172,8 @@ export const receive = {
   failed: 'No pudimos preparar estos datos',
   share: 'Compartir datos',
   details: 'Datos',
+  ownersDetails:
+    'Estos son los datos de {{name}}. El dinero que se envíe aquí es de su cuenta, así que no los uses para tu sueldo.',
 };
 
 export const rewards = {

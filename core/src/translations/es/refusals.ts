@@ -24,7 +24,7 @@ export const refusals = {
   too_many_plans: 'Puedes tener hasta {{most}} planes. Primero elimina uno.',
   occurrence_over: 'Este ya se envió o se omitió.',
   plan_changed: 'Este plan cambió, así que no se envió nada. Ábrelo otra vez.',
-  case_answered: 'Este caso ya tiene respuesta.',
+  case_answered: 'Este caso ya tiene esa respuesta.',
   too_late_to_report:
     'Aquí puedes reportar problemas durante {{days}} días. Para algo más antiguo, contacta a soporte desde Ayuda.',
   amount_too_small: 'Lo mínimo que puedes enviar es {{minCents, usd}}.',
@@ -32,7 +32,7 @@ export const refusals = {
   insufficient_balance: 'Saldo insuficiente (cargo de {{feeCents, usd}}).',
   daily_cap:
     'Esto supera tu límite de 24 horas. Puedes enviar {{leftCents, usd}} ahora, y más después ({{freesAt, moment}}).',
-  monthly_limit: 'Con el cargo, esto supera tu límite mensual. Te quedan {{leftCents, usd}}.',
+  monthly_limit: 'Con los cargos, esto supera tu límite mensual. Te quedan {{leftCents, usd}}.',
   frozen_by_owner: 'El titular de la cuenta congeló esta tarjeta, y nadie más puede descongelarla.',
   card_not_ready: 'Aún estamos creando esta tarjeta. Inténtalo en un momento.',
   card_cancelled: 'Esta tarjeta se canceló.',
@@ -64,4 +64,14 @@ export const refusals = {
   partner_unavailable: 'No pudimos contactar a nuestro socio de pagos. Inténtalo en un momento.',
   held_by_partner: 'El socio retiene este depósito y solo él puede liberarlo.',
   credit_too_large: 'Lo máximo que se puede abonar ahora en este caso es {{maxCents, usd}}.',
+  membership_ended: 'Ya no formas parte de esta cuenta.',
+  changed_elsewhere:
+    'Esto se acaba de cambiar en otro dispositivo, así que no se guardó nada. Revísalo e inténtalo de nuevo.',
+  currency_changed:
+    'Este destinatario ahora recibe otra moneda. No se envió nada. Escribe la cantidad otra vez.',
+  case_credited: 'Este caso ya tiene un abono.',
+  already_closed: 'Tu cuenta ya se cerró.',
+  too_many_open_requests: 'Ya tienes {{most}} solicitudes sin respuesta. Primero retira una.',
+  plan_over_daily_cap:
+    'Este plan nunca podría enviarse, porque lo máximo que puedes enviar en un día es {{maxCents, usd}}.',
 };

@@ -34,8 +34,6 @@ export const plans = {
   sendNow: 'Enviar ahora',
   sendAll: 'Confirmar y enviar todo',
   sent: 'Tu plan va en camino',
-  noAnswer:
-    'Se perdió la conexión. Puedes confirmar otra vez sin riesgo: no se puede enviar dos veces.',
   skip: 'Omitir esta vez',
   skipNext: 'Omitir el próximo',
   skipped: 'Omitido',
@@ -47,6 +45,18 @@ export const plans = {
   deleteConsequence: 'Lo que ya enviaste se queda en tu actividad.',
   skipQuestion: '¿Omitir el {{day}}?',
   skipConsequence: 'No recibirás ese recordatorio. El plan sigue después.',
+  wentThrough: 'Tu plan sí se envió.',
+  see: 'Ver el plan',
+  undoSkip: 'Deshacer',
+  undelivered: 'Esto no se entregó. ¿Lo envías otra vez?',
+  history: 'Historial',
+  outcomes: {
+    sent: 'Enviado',
+    undelivered: 'No se entregó todo',
+    skipped: 'Omitido',
+    missed: 'No se envió',
+    settled: 'Enviado u omitido',
+  },
 };
 
 export const help = {
@@ -67,6 +77,8 @@ export const help = {
     not_mine:
       'Si alguien más podría tener tu tarjeta o tu PIN, congela la tarjeta y cambia el PIN ahora.',
     stop: 'Lo detenemos si aún se puede. El dinero que ya se entregó no se puede recuperar.',
+    cancels:
+      'Este envío sigue pendiente, así que esto lo cancela ahora. A menos que acabe de salir, te devolvemos todo, con el cargo.',
   },
   message: 'Cuéntanos más (opcional)',
   question: '¿Cómo podemos ayudarte?',
@@ -83,6 +95,12 @@ export const help = {
   credited: 'Se sumaron {{cents, usd}} al saldo.',
   opened: 'Abierto',
   credit: 'Abono de soporte',
+  somethingElse: 'Otra cosa',
+  tooLate: 'Esto es demasiado antiguo para reportarlo aquí',
+  cancelled: 'Cancelamos este envío. El dinero, con el cargo, volvió al saldo.',
+  sendReply: 'Enviar mensaje',
+  addMore: '¿Algo más que agregar?',
+  reply: 'Tu respuesta',
 };
 
 export const receipt = {
@@ -96,6 +114,14 @@ export const receipt = {
     'Puedes cancelar y recibir un reembolso total en los 30 minutos siguientes al pago, a menos que el dinero ya se haya entregado.',
   complaints:
     'Para preguntas o quejas sobre {{providerName}} ({{appUrl}}), contacta a:\n{{regulator}}\nOficina para la Protección Financiera del Consumidor (Consumer Financial Protection Bureau), 855-411-2372, 855-729-2372 (TTY/TDD), www.consumerfinance.gov',
+  states: {
+    pending: 'Pendiente. Aún no se entrega.',
+    processing: 'En camino. Aún no se entrega.',
+    completed: 'Entregado.',
+    failed: 'Falló. No se entregó.',
+    cancelled: 'Cancelado. No se entregó.',
+    returned: 'Devuelto. El destinatario no tiene este dinero.',
+  },
 };
 
 export const statement = {

@@ -37,12 +37,18 @@ export const recipients = {
 
   save: 'Guardar destinatario',
   saved: 'Destinatario guardado',
-  confirmChange: 'Cambiar adónde va el dinero de {{name}}',
+  confirmChange: 'Cambiar adónde va el dinero para {{name}}, a {{account}}',
   delete: 'Eliminar destinatario',
   deleteQuestion: '¿Eliminar a {{name}}?',
   deleteConsequence:
     'Los envíos anteriores se quedan en tu actividad, y los que van en camino sí llegarán.',
   deleted: 'Destinatario eliminado',
+  correct: 'Corregir los datos',
+  clear: 'Borrar',
+  alreadySaved: 'Ya tienes esta cuenta como {{name}}.',
+  useSaved: 'Usar a {{name}}',
+  deleteStopsPlans:
+    '{{name}} está en uno o más de tus planes, que no se podrán enviar hasta que los edites.',
 };
 
 export const send = {
@@ -50,7 +56,7 @@ export const send = {
   change: 'Cambiar',
   again: 'Repetir envío',
   note: 'Nota (opcional)',
-  noteHint: 'Es para ti. No se envía con el dinero.',
+  noteHint: 'Solo tú la ves. No aparece en el recibo ni se envía con el dinero.',
   youSend: 'Tú envías',
   theyGet: 'Recibe',
   available: '{{cents, usd}} disponibles',
@@ -78,6 +84,10 @@ export const send = {
     repeat_send: 'Ya le enviaste esta misma cantidad en las últimas 24 horas.',
     wallet_ceiling:
       'Con este, tus envíos a esta billetera pasan de ₱100,000 este mes. Si eso supera su límite, el dinero vuelve a ti.',
+    failed_before:
+      'Tu último envío a esta cuenta se devolvió porque estaba cerrada o sus datos eran incorrectos. Es probable que se devuelva otra vez.',
+    added_elsewhere:
+      'Este destinatario se agregó en otro dispositivo ({{device}}), sin tu PIN. Si no fuiste tú, no envíes.',
   },
   rights:
     'Tienes 30 minutos para cancelar con reembolso total, a menos que el dinero ya se haya entregado, lo que suele tardar segundos. Si el número de cuenta está mal, podrías perder el dinero.',
@@ -93,8 +103,13 @@ export const send = {
     'Por ahora no tenemos registro de este envío. Puedes confirmar otra vez sin riesgo: no se puede enviar dos veces.',
   unknownOutcome:
     'Se perdió la conexión y estamos averiguando si se envió. No se puede enviar dos veces.',
-  wentThrough: 'Tu envío sí se hizo. Aquí está.',
+  wentThrough: 'Tu envío sí se realizó.',
   earlierInstead: 'Tu envío anterior sí se hizo, así que no mandamos este.',
+  refusedFor: '{{name}}: {{reason}}',
+  cameBack: 'Un envío anterior no se entregó.',
+  foundText: 'Es el del {{when}}: {{amount}} para {{name}}.',
+  enterAgain: 'Escribir la cantidad',
+  amountChanged: 'La cantidad cambió. No se envió nada.',
 };
 
 const laterStates = {
@@ -140,4 +155,10 @@ export const transfer = {
   stopThroughSupport:
     'Para cancelarlo ahora, avisa a soporte en los 30 minutos siguientes al envío.',
   tooLateToCancel: 'Ya había salido cuando lo cancelaste.',
+  delayed: 'Esto está tardando más de lo debido.',
+  getHelp: 'Pedir ayuda',
+  delayedText:
+    'Nuestro socio de pagos aún no lo entrega y le seguimos preguntando. No lo envíes de nuevo. Si no se entrega, te devolvemos todo, con el cargo.',
+  stopWhenDelayed:
+    'Para cancelarlo, pídeselo a soporte. Ya salió de nuestras manos, así que tienen que solicitar su devolución.',
 };

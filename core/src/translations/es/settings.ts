@@ -20,6 +20,12 @@ export const settings = {
   fees: 'Tabla de cargos',
   disclosures: 'Información legal',
   signOut: 'Cerrar sesión',
+  signOutQuestion: '¿Cerrar sesión y perder lo que escribiste?',
+  signOutLosesDraft:
+    'Tienes un formulario sin terminar. Al cerrar sesión se borra de este dispositivo.',
+  showAddress: 'Ver mi dirección',
+  showDetailsPurpose: 'Ver tus datos personales en este dispositivo',
+  changeEmailTo: 'Entrar con {{email}} de ahora en adelante',
 };
 
 export const disclosures = {
@@ -33,7 +39,7 @@ export const disclosures = {
   },
   data: {
     title: 'Qué datos recopilamos',
-    text: 'Datos personales: tu nombre, fecha de nacimiento, domicilio y correo. Datos financieros: tu saldo, movimientos y destinatarios. Datos del dispositivo: el nombre de cada dispositivo con sesión abierta y adónde enviar sus avisos.\n\nLas fotos de tu identificación y tu número fiscal se usan para verificar tu identidad, y no los guardamos. Todos los datos viajan cifrados, y puedes pedirnos que eliminemos los tuyos.',
+    text: 'Datos personales: tu nombre, fecha de nacimiento, nacionalidad, dirección, celular y correo. Datos financieros: tu saldo, movimientos y destinatarios. Datos del dispositivo: el nombre y el idioma de cada dispositivo con sesión, y adónde enviar sus notificaciones.\n\nLas fotos de tu identificación y tu número fiscal van a la verificación de identidad, y no los guardamos. Todos los datos viajan cifrados, y puedes pedirnos que eliminemos los tuyos.',
   },
 };
 
@@ -44,11 +50,11 @@ export const security = {
   forgot: '¿Olvidaste tu PIN?',
   reset: 'Restablecer PIN',
   resetText:
-    'Te enviaremos un código por correo y te pediremos tu fecha de nacimiento y el número de la identificación con la que te registraste. Durante las siguientes 24 horas solo podrás enviar a quienes ya les has enviado. Tu tarjeta sigue funcionando.',
+    'Te enviaremos un código por correo y te pediremos tu fecha de nacimiento y el número de la identificación con la que te registraste.',
   sendCode: 'Enviarme un código',
   holdTitle: 'Se restableció tu PIN',
   holdText:
-    'Hasta que termine la espera ({{until, moment}}), solo puedes enviar a quienes ya les has enviado. Tu tarjeta sigue funcionando.',
+    'Por ahora ({{until, moment}}) solo puedes enviar a quienes ya les pagaste, y todo lo demás que pide tu PIN tiene que esperar. Una tarjeta que no esté congelada sigue funcionando.',
   undo: 'No fui yo: deshacer',
   undone: 'Tu PIN anterior vuelve a servir',
   appLock: 'Bloquear la app',
@@ -60,6 +66,15 @@ export const security = {
   thisDevice: 'Este dispositivo',
   lastUsed: 'Último uso: {{when}}',
   signOutDevice: 'Cerrar sesión en {{name}}',
+  oldPin: 'Escribe tu PIN anterior',
+  undoPurpose:
+    'Deshacer el cambio y cerrar la sesión de los dispositivos que nunca supieron este PIN',
+  resetAfterRejection:
+    'Te enviaremos un código por correo y te pediremos tu fecha de nacimiento y el número de tu identificación. Escríbelos tal como aparecen en ella.',
+  holdList: 'Durante las 24 horas siguientes no podrás:',
+  holdItems:
+    '• Enviar a alguien a quien no le hayas pagado, ni cambiar la cuenta de un destinatario\n• Pedir, reponer, descongelar o ver una tarjeta, elegir su PIN ni agregarla a Wallet\n• Invitar o quitar a un miembro, ni darle más\n• Crear o editar un plan\n• Cambiar tu PIN o correo, activar rostro o huella, ni cerrar otras sesiones\n• Descargar o eliminar tus datos',
+  holdSpares: 'Una tarjeta que no esté congelada sigue funcionando, y aún puedes congelarla.',
 };
 
 export const inbox = {
@@ -77,24 +92,28 @@ export const inbox = {
   },
   channels: { push: 'En el teléfono', email: 'Correo' },
   always:
-    'Los avisos de seguridad, como un nuevo inicio de sesión o un cambio de PIN, se envían siempre.',
+    'Los avisos de seguridad, como un nuevo inicio de sesión o un cambio de PIN, siempre se envían. También el recibo de cada envío, por correo, porque la ley lo exige. Un tema con ambas opciones apagadas llega a la bandeja como leído.',
   pushOff: 'Este teléfono no está recibiendo avisos.',
   turnOn: 'Activar avisos',
   noPush: 'Estos llegan a la app del teléfono. Aquí los recibes en Avisos y por correo.',
+  pushFailed: 'No pudimos activar las notificaciones en este teléfono. Inténtalo de nuevo.',
 };
 
 export const leaving = {
   title: 'Eliminar mis datos',
-  about:
-    'Esto cierra tu cuenta, cancela sus tarjetas, avisa a tu familia y borra tus datos. No se puede deshacer.',
+  about: {
+    owner:
+      'Esto cancela tus tarjetas y las de tu familia, les avisa, cierra tu cuenta y borra tus datos. Primero cambia tu sueldo y otros depósitos directos a otra cuenta. Una vez cerrada la cuenta, no se puede deshacer.',
+    member:
+      'Esto te quita de la cuenta familiar, cancela tu tarjeta y borra tus datos. La cuenta y su dinero siguen con su titular, a quien le avisamos. No se puede deshacer.',
+    nobody: 'Esto borra tus datos y cierra tu sesión. No se puede deshacer.',
+  },
   keptTitle: 'Lo que debemos conservar',
-  kept: 'Por ley conservamos tu nombre, fecha de nacimiento, domicilio y movimientos hasta el {{day}}, y luego los borramos. Todo lo demás se borra ahora. Puedes registrarte otra vez con el mismo correo.',
+  kept: 'Por ley guardamos tu nombre, fecha de nacimiento, dirección y registros de dinero hasta el {{day}}, y luego los eliminamos. Tu correo se guarda con ellos, para avisarte si te llega dinero. Todo lo demás se borra ahora. Puedes volver a registrarte con el mismo correo.',
   download: 'Descargar mis datos',
   withdrawFirst: 'Primero retira tu dinero',
   withdrawText:
     'Tu cuenta tiene {{cents, usd}}, con las recompensas. Envíalo a uno de tus destinatarios, sin cargo.',
-  sendSomeFirst:
-    'Tu cuenta tiene {{cents, usd}}, con las recompensas. Primero envía una parte. Los últimos {{mostCents, usd}} van sin cargo.',
   withdraw: 'Retirar {{cents, usd}}',
   leaveRemainder: 'Cerrar sin retirar',
   remainderText:
@@ -105,10 +124,20 @@ export const leaving = {
   sendAndDelete: 'Enviar y eliminar mis datos',
   whoGetsIt: '¿Quién lo recibe?',
   states: { requested: 'Solicitado', processing: 'Cuenta cerrada', done: 'Datos borrados' },
-  waiting:
-    'Estamos esperando a que terminen los envíos y las compras en curso. Tu sesión se cerrará cuando se borren tus datos.',
+  waiting: 'Cerraremos tu sesión cuando se borren tus datos. Antes esperamos:',
   erasing: 'Tus datos se borrarán en menos de un minuto y se cerrará tu sesión.',
   farewell: 'Cerramos tu sesión para borrar tus datos. Puedes registrarte otra vez cuando quieras.',
   underWay: 'Tu cuenta se está eliminando.',
   seeHow: 'Ver cómo va',
+  waitingFor: {
+    transfer: 'Que se entregue un envío',
+    hold: 'Que se cobre una compra con tarjeta',
+    deposit: 'Un pago pendiente o retenido',
+    dispute: 'La respuesta de soporte a un problema reportado',
+  },
+  keep: 'Conservar mi cuenta',
+  thenDelete: 'Después, cerrar la cuenta y eliminar mis datos',
+  waits:
+    'Por ser grande, este pago espera 48 horas antes de salir. Hasta entonces puedes cancelarlo.',
+  leavesAt: 'Sale el {{when}}. Si lo cancelas, tu cuenta sigue abierta.',
 };

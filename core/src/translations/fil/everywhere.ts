@@ -31,6 +31,8 @@ export const connection = {
   failed: 'Hindi ito gumana. Subukan ulit.',
   crashed: 'Hindi maipakita ang screen na ito',
   crashedText: 'Kung nagpapadala ka ng pera, tingnan muna ang Activity bago magpadala ulit.',
+  unanswered:
+    'Hindi namin maabot ang server, kaya hindi namin alam kung natuloy iyon. I-check ang koneksyon mo, at kung walang nagbago, subukan ulit.',
 };
 
 export const confirmation = {
@@ -48,6 +50,8 @@ export const account = {
   goToOwn: 'Pumunta sa account ko',
   maySpendOnly: 'Hindi ka pa pinapayagang magpadala ng may-ari ng account',
   maySpendOnlyText: 'Magagamit mo pa rin ang card mo.',
+  nothingMoreSent: 'Wala nang maipapadala mula rito, at walang ibinawas sa iba pang account.',
+  paysFrom: 'Ibabawas sa',
 };
 
 export const fees = {

@@ -31,7 +31,7 @@ export const card = {
   replaceQuestion: 'Nawala o nanakaw?',
   replaceText:
     'Hindi na gagana ang card na ito kahit kailan, at may bago ka agad na number, libre.',
-  spent: '{{cents, usd}} ang nagastos',
+  spent: '{{amount}} ang nagastos',
   resets: 'Mare-reset sa {{day}}',
   changeLimit: 'Baguhin ang limit',
   addToWallet: 'I-add sa phone wallet',
@@ -40,6 +40,7 @@ export const card = {
   byHand: 'Ikaw mismo ang mag-add ng card',
   byHandText:
     'Hindi ito maia-add ng device na ito para sa iyo.\n\n1. Buksan ang Apple Wallet o Google Wallet sa phone mo.\n2. Piliing mag-add ng debit card at ikaw ang maglalagay ng detalye.\n3. I-tap dito ang Ipakita ang detalye, at i-type o kopyahin ang mga ito.',
+  orderFor: 'Kumuha ng card para sa: {{account}}',
 };
 
 export const family = {
@@ -60,8 +61,10 @@ export const family = {
     active: 'Active ang card',
     frozen: 'Naka-freeze',
     cancelled: 'Kanselado ang card',
+    not_started: 'Magve-verify pa',
+    not_verified: 'Hindi na-verify',
   },
-  spentOf: '{{spentCents, usd}} sa {{limitCents, usd}}',
+  spentOf: '{{spent}} sa {{limit}}',
   spentWithoutLimit: '{{spentCents, usd}} ngayong buwan · Walang limit',
   left: '{{left}} pa',
 
@@ -74,7 +77,7 @@ export const family = {
   invited: 'Naipadala ang invite',
   invitedAt: 'Ipinadala sa {{email}}. Tumatagal nang 7 araw ang invite.',
   resend: 'Ipadala ulit ang invite',
-  widenPurpose: 'Magtaas ng limit o magbigay ng pahintulot',
+  widenPurpose: 'Bagong setting para kay {{name}}',
   revoke: {
     label: 'Bawiin ang invite',
     question: 'Bawiin ang invite kay {{name}}?',
@@ -107,6 +110,9 @@ export const terms = {
     balance: 'Ang balance at sarili niyang activity',
     everything: 'Lahat',
   },
+  cannotSend: 'Hindi puwedeng magpadala',
+  willHaveLeft: '{{name}}: {{left}} na lang ang matitira ngayong buwan.',
+  extraGoes: 'Kapag ibinaba ang limit, mababawi rin ang {{extra}} na idinagdag mo.',
 };
 
 export const invitation = {
@@ -138,7 +144,7 @@ export const ask = {
   send: 'Ipadala ang request',
   withdraw: 'Huwag na lang',
   grant: 'Dagdagan ng {{cents, usd}} ngayong buwan',
-  grantPurpose: 'Magdagdag ng {{cents, usd}} para kay {{name}}, ngayong buwan lang',
+  grantPurpose: 'Magdagdag ng {{cents, usd}} para kay {{name}} ({{reason}}), ngayong buwan lang',
   granted: 'Nadagdagan ng {{cents, usd}} ngayong buwan',
   balanceIsShort: 'Kulang din ang balance mo para dito, kaya magdagdag din ng pera.',
   alreadyOver:
@@ -163,12 +169,12 @@ export const ask = {
   toMember: {
     decline: {
       open: 'Lampas sa limit mo ang {{amount}} sa {{reason}}. Hiniling na namin kay {{owner}} na idagdag ang kulang.',
-      granted: 'Nagdagdag si {{owner}} ng {{cents, usd}}. Subukan ulit ang card mo sa {{reason}}.',
+      granted: 'Nagdagdag si {{owner}} ng {{added}}. Subukan ulit ang card mo sa {{reason}}.',
       declined: 'Hindi muna makakapagdagdag si {{owner}} para sa {{reason}}.',
     },
     ask: {
       open: 'Humingi ka kay {{owner}} ng dagdag na {{amount}}.',
-      granted: 'Pumayag si {{owner}}, at nagdagdag ng {{cents, usd}} ngayong buwan.',
+      granted: 'Pumayag si {{owner}}, at nagdagdag ng {{added}} ngayong buwan.',
       declined: 'Hindi muna makakapagdagdag si {{owner}} ng {{amount}}.',
     },
   },

@@ -22,6 +22,8 @@ export const signIn = {
   resend: 'Magpadala ng bagong code',
   resent: 'Naipadala ang bagong code',
   elsewhere: 'May kaka-sign in lang sa account mo sa ibang device.',
+  codeUsedUp:
+    'Sobra na ang maling subok sa code na iyan, kaya hindi na ito gagana. Humingi ng bago.',
 };
 
 export const onboarding = {
@@ -72,6 +74,12 @@ export const onboarding = {
     take: 'I-tap para kunan',
     retake: 'I-tap para ulitin',
     issuingCountry: 'Bansang nag-isyu',
+    taxIdAgain: 'Hindi namin ito itinatago, kaya pakilagay ulit.',
+    withoutTaxId: {
+      label: 'Magpatuloy nang wala ito',
+      question: 'Huwag isama ang tax ID mo?',
+      consequence: 'Nagbigay ka nito dati. Kung wala ito, baka humingi pa ng iba ang verification.',
+    },
   },
   photos: {
     frontPhoto: {
@@ -106,6 +114,10 @@ export const onboarding = {
     why: 'Dapat eksaktong tugma ang mga ito sa ID mo.',
     change: 'May babaguhin',
     submit: 'I-submit',
+    notGiven: 'Hindi ibinigay',
+    taxId: 'Tax ID',
+    endingIn: 'Nagtatapos sa {{last4}}',
+    purpose: 'Ipadala ang mga detalyeng ito para sa identity check',
   },
 };
 
@@ -113,7 +125,10 @@ export const verification = {
   title: 'Verification',
   pendingText: 'Kadalasan ilang minuto lang ito. Mag-e-email kami kapag tapos na.',
   approved: 'Approved ka na',
-  approvedText: 'Bukas na ang account mo. Magdagdag ng pera para makapagpadala.',
+  approvedText: {
+    owner: 'Bukas na ang account mo. Magdagdag ng pera para makapagpadala.',
+    member: 'Kasama ka na sa account ni {{name}}. Kunin ang card mo sa Home para makabili na.',
+  },
   rejected: 'Hindi ka namin ma-verify',
   goHome: 'Pumunta sa Home',
   fix: {
@@ -127,4 +142,8 @@ export const verification = {
     other: 'I-check kung tugma ang detalye mo sa ID, o sumubok ng ibang ID.',
     details_missing: 'May kulang pa para sa check. Idagdag ang postal code at tax ID mo.',
   },
+  moneyTitle: 'Sa iyo pa rin ang balance mong {{cents, usd}}',
+  moneyText:
+    "Hangga't hindi ka nave-verify, walang sinuman sa account mo ang makakagastos o makakapagpadala nito. Matutulungan ka ng support sa verification, o sa pagkuha ng pera mo.",
+  pinFirst: 'Ilagay ang PIN mo, at ilalagay namin ang mga sinagot mo dati.',
 };

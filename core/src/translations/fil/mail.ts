@@ -13,6 +13,10 @@ export const mail = {
     subject: 'In-invite ka ni {{name}} sa Family Account niya',
     text: 'Gustong i-share sa iyo ni {{name}} ang U.S. dollar account niya, at may sarili kang card.\n\nBuksan ang link na ito, at mag-sign in gamit ang email na ito:\n{{link}}\n\nTumatagal nang 7 araw ang invite. Kung hindi mo siya kilala, huwag pansinin ang email na ito.',
   },
+  closedAccount: {
+    subject: 'May {{cents, usd}} kaming hawak para sa iyo',
+    text: 'May perang pumasok sa Family Account mo matapos mo itong isara. May {{cents, usd}} na ito sa U.S. dollars, at sa iyo iyon.\n\nPara makuha ito, sumulat sa {{supportEmail}} gamit ang email na ito, o tumawag sa {{supportPhone}}. Ive-verify ka namin, at ibabayad ito sa account na pipiliin mo.\n\nKung sa saradong account pa rin napupunta ang sahod mo, ibigay sa employer mo ang bago mong detalye.',
+  },
 };
 
 export const notices = {
@@ -34,7 +38,7 @@ export const notices = {
   },
   deposit_reversed: {
     subject: 'Binawi ang bayad na {{cents, usd}}',
-    text: 'Binawi ng bangko ng nagpadala ang {{cents, usd}} mula kay {{name}}, kaya nabawas ito sa balance mo.',
+    text: 'Bumalik sa bangko ng nagpadala ang {{cents, usd}} mula kay {{name}}, kaya wala ito sa balance mo.',
   },
   transfer_completed: {
     subject: 'Natanggap na ni {{name}} ang padala mo',
@@ -58,14 +62,14 @@ export const notices = {
   },
   limit_reached: {
     subject: 'Na-decline ang card ni {{name}}',
-    text: 'May bili na lampas nang {{cents, usd}} sa buwanang limit niya. Puwede mo itong idagdag ngayong buwan.',
+    text: 'May biling lumampas nang {{cents, usd}} sa buwanang limit niya. Buksan ang app para idagdag iyon ngayong buwan, at makita ang iba pang subok.',
   },
   more_asked: {
     subject: 'Humihingi si {{name}} ng dagdag na {{cents, usd}}',
     text: 'Puwede mo itong idagdag sa limit niya ngayong buwan, o tumanggi.',
   },
   more_granted: {
-    subject: 'Nagdagdag si {{name}} ng {{cents, usd}} ngayong buwan',
+    subject: 'Nagdagdag si {{name}} ng {{amount, money}} ngayong buwan',
     text: 'Kung na-decline ang card mo, subukan ulit ngayon.',
   },
   more_declined: {
@@ -109,7 +113,7 @@ export const notices = {
     text: 'Gusto niyang i-share sa iyo ang account niya, at may sarili kang card.',
   },
   purchase_made: {
-    subject: '{{cents, usd}} sa {{merchant}}',
+    subject: '{{amount, money}} sa {{merchant}}',
     text: 'Binayaran gamit ang card mo. Kung hindi ikaw iyon, i-freeze ito ngayon.',
   },
   member_purchase: {
@@ -117,12 +121,12 @@ export const notices = {
     text: 'Binayaran gamit ang card ni {{name}}.',
   },
   purchase_refunded: {
-    subject: 'Nag-refund ang {{merchant}} ng {{cents, usd}}',
+    subject: 'Nag-refund ang {{merchant}} ng {{amount, money}}',
     text: 'Naibalik na ito sa balance.',
   },
   purchase_declined: {
     subject: 'Na-decline ang card mo sa {{merchant}}',
-    text: 'Hindi nabayaran ang {{cents, usd}}. Buksan ito para makita kung bakit.',
+    text: 'Hindi nabayaran ang {{amount, money}}. Buksan ito para makita kung bakit.',
   },
   pin_changed: {
     subject: 'Napalitan ang PIN mo',
@@ -130,7 +134,7 @@ export const notices = {
   },
   pin_reset: {
     subject: 'Na-reset ang PIN mo',
-    text: 'Kung hindi ikaw iyon, buksan ang app sa dati mong device sa loob ng 24 oras at i-undo ito. Hanggang doon, sa mga napadalhan mo na lang puwedeng mapunta ang pera.',
+    text: 'Kung hindi ikaw iyon, buksan ang app sa loob ng 24 oras at bawiin ito gamit ang luma mong PIN. Sa ngayon, sa mga napadalhan mo na lang puwedeng magpadala.',
   },
   pin_reset_undone: {
     subject: 'Naibalik ang dati mong PIN',
@@ -142,7 +146,7 @@ export const notices = {
   },
   deletion_requested: {
     subject: 'Binubura na namin ang data mo',
-    text: 'Kapag tapos na ang mga kasalukuyang padala at bili, isasara namin ang account mo, buburahin ang data mo at isa-sign out ka.',
+    text: "Kapag tapos na ang mga padala, bili at dispute, isasara namin ang sarili mong account kung mayroon, buburahin ang data mo at isa-sign out ka. Ilipat na ang mga direct deposit mo. Hangga't hindi pa sarado, puwede kang magbago ng isip sa app.",
   },
   withdraw_again: {
     subject: 'Hindi pa maisasara ang account mo',
@@ -167,5 +171,69 @@ export const notices = {
   credit_taken_back: {
     subject: 'Binawi namin ang credit na {{cents, usd}}',
     text: 'Bumalik na sa iyo ang bayad na pinalitan nito, kaya nadoble ito.',
+  },
+  deposit_held: {
+    subject: 'Naka-hold ang bayad na {{cents, usd}}',
+    text: 'Kailangang i-check ang {{cents, usd}} mula kay {{name}}, kaya wala muna ito sa balance mo. Buksan ito para kontakin ang support.',
+  },
+  reward_paid: {
+    subject: 'Kumita ka ng {{cents, usd}} na rewards',
+    text: 'Nasa balance mo na ang rewards noong nakaraang buwan.',
+  },
+  credit_given: {
+    subject: 'Ibinalik ng support ang {{cents, usd}}',
+    text: 'Nasa balance na ito. Buksan para makita kung para saan.',
+  },
+  credit_withdrawn: {
+    subject: 'Binawi ng support ang credit na {{cents, usd}}',
+    text: 'Bumalik na ang bayad na pinag-ukulan nito, kaya nadoble ito sa account.',
+  },
+  transfer_delayed: {
+    subject: 'Na-delay ang padala mo kay {{name}}',
+    text: 'Sinusundan namin ito, kaya huwag mo itong ipadala ulit. Kung hindi ito makarating, ibabalik sa iyo ang buong {{cents, usd}}.',
+  },
+  member_sent: {
+    subject: 'Nagpadala si {{name}} ng {{cents, usd}}',
+    text: 'Para ito kay {{recipient}}. Kasama na ang fee, at galing ito sa balance mo.',
+  },
+  member_send_undone: {
+    subject: 'Hindi nakarating ang padala ni {{name}}',
+    text: 'Bumalik na sa balance mo ang {{cents, usd}} para kay {{recipient}}.',
+  },
+  balance_too_low: {
+    subject: 'Na-decline ang card ni {{name}}: kulang ang balance mo',
+    text: 'Sinubukan niyang magbayad ng {{cents, usd}} sa {{merchant}}. Magdagdag ng pera para masubukan niya ulit.',
+  },
+  member_not_verified: {
+    subject: 'Hindi namin ma-verify si {{name}}',
+    text: 'Hindi pa niya magagamit ang account. Nakasaad sa app niya ang dapat ayusin, at puwede siyang sumubok ulit.',
+  },
+  former_member_left: {
+    subject: 'May miyembrong umalis sa account mo',
+    text: 'Ipinabura niya ang data niya, kaya hindi na namin ipinapakita ang pangalan niya. Nasa activity mo pa rin ang mga nagastos niya.',
+  },
+  shared_account_closed: {
+    subject: 'Nagsara na ang account na kasama ka',
+    text: 'Isinara ito ng may-ari, at kanselado na ang card mo roon. Makakapag-sign in ka pa rin, at makakapagbukas ng sarili mong account.',
+  },
+  recipient_added: {
+    subject: 'Na-add si {{name}} sa mga recipient mo',
+    text: 'Ginawa ito sa device na hindi pa kailanman naglagay ng PIN mo. Kung hindi ikaw iyon, i-sign out ang device at burahin ang recipient.',
+  },
+  recipient_renamed: {
+    subject: 'Na-edit ang recipient mong si {{name}}',
+    text: 'Ginawa ito sa device na hindi pa kailanman naglagay ng PIN mo. Kung hindi ikaw iyon, i-sign out ang device at i-check ang mga recipient mo.',
+  },
+  recipient_deleted: {
+    subject: 'Nabura si {{name}} sa mga recipient mo',
+    text: 'Ginawa ito sa device na hindi pa kailanman naglagay ng PIN mo. Kung hindi ikaw iyon, i-sign out ang device at i-check ang mga recipient mo.',
+  },
+  deletion_withdrawn: {
+    subject: 'Mananatiling bukas ang account mo',
+    text: 'Binawi ang request mong magbura, o hindi natuloy ang payout nito. Walang nabura. Puwede kang kumuha ng bagong card at i-invite ulit ang pamilya mo.',
+  },
+  closing_payout_waiting: {
+    subject: 'Mapupunta ang {{cents, usd}} kay {{name}} sa loob ng 48 oras',
+    text: 'Iyon ang buong laman ng account mo, at magsasara ito pagkatapos. Kung hindi ikaw ang humiling, buksan at i-cancel ito ngayon.',
   },
 };

@@ -22,6 +22,10 @@ export const home = {
   addMoney: 'Magdagdag ng pera',
   negative:
     'Negative ang balance mo dahil may binawing bayad o may biling huli nang nasingil. Hindi makakagastos hanggang magdagdag ka ng higit sa {{cents, usd}}.',
+  balanceIsLow: 'Mababa ang balance ng pamilya',
+  balanceIsLowText:
+    "Hindi nito kaya ang buong allowance mo ngayon, kaya baka ma-decline ang card mo hangga't hindi nagdadagdag ng pera si {{name}}.",
+  leftWhileFrozen: 'Natitira sa limit mo',
 };
 
 export const activity = {
@@ -70,7 +74,7 @@ export const activity = {
     hold: 'Naka-hold ang halagang ito hanggang singilin ng tindahan. Puwedeng mag-iba ang huling halaga, gaya kapag may tip.',
     pending: 'Parating na ang bayad na ito. Papasok ito sa balance mo kapag na-confirm ng network.',
     held: 'Wala sa balance mo ang bayad na ito. Dumaan ito sa network na hindi namin suportado, o kailangan pang suriin.',
-    reversed: 'Binawi ng bangko ng nagpadala ang bayad na ito, kaya wala ito sa balance mo.',
+    reversed: 'Bumalik sa bangko ng nagpadala ang bayad na ito, kaya wala ito sa balance mo.',
   },
 
   transaction: 'Transaksyon',
@@ -90,6 +94,25 @@ export const activity = {
   memo: 'Note ng nagpadala',
   date: 'Petsa',
   reference: 'Reference',
+  changeTo: 'Pagbabago sa bili noong {{day}}',
+  undone: {
+    not_charged: 'Hindi siningil',
+    refunded: 'Na-refund',
+    partly_refunded: 'Na-refund ang {{cents, usd}}',
+  },
+  change: 'Pagbabago sa naunang bili',
+  takenOut: 'Inalis sa balance',
+  putBack: 'Na-release na',
+  seeOriginal: 'Tingnan ang orihinal',
+  seeCase: 'Tingnan ang case mo',
+  purchaseSteps: {
+    held: 'Na-hold ang {{cents, usd}}',
+    hold_changed: 'Naging {{cents, usd}} ang hold',
+    charged: 'Nasingil ang {{cents, usd}}',
+    released: 'Na-release ang {{cents, usd}}',
+    refunded: 'Na-refund ang {{cents, usd}}',
+    refund_undone: 'Binawi ang refund na {{cents, usd}}',
+  },
 };
 
 export const receive = {
@@ -147,6 +170,8 @@ export const receive = {
   failed: 'Hindi namin naihanda ang detalyeng ito',
   share: 'I-share ang detalye',
   details: 'Detalye',
+  ownersDetails:
+    'Kay {{name}} ang mga detalyeng ito. Sa account niya mapupunta ang perang ipapadala rito, kaya huwag itong gamitin para sa sahod mo.',
 };
 
 export const rewards = {

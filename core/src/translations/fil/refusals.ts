@@ -24,7 +24,7 @@ export const refusals = {
   too_many_plans: 'Hanggang {{most}} plano lang ang puwede. Magbura muna ng isa.',
   occurrence_over: 'Naipadala o nalaktawan na ito.',
   plan_changed: 'Nagbago ang planong ito, kaya walang naipadala. Buksan ito ulit.',
-  case_answered: 'Nasagot na ang ticket na ito.',
+  case_answered: 'Naibigay na ang sagot na iyan sa case na ito.',
   too_late_to_report:
     'Puwedeng mag-report ng problema rito sa loob ng {{days}} araw. Kung mas luma, kontakin ang support sa Tulong.',
   amount_too_small: '{{minCents, usd}} ang pinakamababang puwedeng ipadala.',
@@ -32,7 +32,8 @@ export const refusals = {
   insufficient_balance: 'Kulang ang balance ({{feeCents, usd}} ang fee).',
   daily_cap:
     'Lampas ito sa limit mo sa 24 oras. Makakapagpadala ka ng {{leftCents, usd}} ngayon, at higit pa paglampas ng {{freesAt, moment}}.',
-  monthly_limit: 'Kasama ang fee, lampas ito sa buwanang limit mo. May {{leftCents, usd}} ka pa.',
+  monthly_limit:
+    'Kasama ang fee, lampas ito sa buwanang limit mo. {{leftCents, usd}} na lang ang natitira.',
   frozen_by_owner:
     'May-ari ng account ang nag-freeze sa card na ito, at siya lang ang makakapag-unfreeze.',
   card_not_ready: 'Ginagawa pa ang card na ito. Subukan ulit maya-maya.',
@@ -67,4 +68,14 @@ export const refusals = {
   partner_unavailable: 'Hindi namin makontak ang payment partner namin. Subukan ulit maya-maya.',
   held_by_partner: 'Hawak ng partner ang deposito, at ito lang ang makakapag-release nito.',
   credit_too_large: 'Hanggang {{maxCents, usd}} lang ang puwedeng i-credit ngayon sa case na ito.',
+  membership_ended: 'Wala ka na sa account na ito.',
+  changed_elsewhere:
+    'Kababago lang nito sa ibang device, kaya walang na-save. I-check ito at subukan ulit.',
+  currency_changed:
+    'Iba na ang currency na natatanggap ng recipient na ito. Walang naipadala. Ilagay ulit ang halaga.',
+  case_credited: 'May credit na ang case na ito.',
+  already_closed: 'Sarado na ang account mo.',
+  too_many_open_requests: 'May {{most}} request ka nang naghihintay ng sagot. Bawiin muna ang isa.',
+  plan_over_daily_cap:
+    'Hindi maipapadala ang planong ito, dahil hanggang {{maxCents, usd}} lang ang puwede mong ipadala sa isang araw.',
 };

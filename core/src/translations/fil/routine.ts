@@ -34,7 +34,6 @@ export const plans = {
   sendNow: 'Ipadala ngayon',
   sendAll: 'I-confirm at ipadala lahat',
   sent: 'Papunta na ang mga padala mo',
-  noAnswer: 'Nawala ang koneksyon. Ligtas na mag-confirm ulit, dahil hindi ito madodoble.',
   skip: 'Laktawan muna',
   skipNext: 'Laktawan ang susunod',
   skipped: 'Nilaktawan',
@@ -46,6 +45,18 @@ export const plans = {
   deleteConsequence: 'Mananatili sa activity mo ang mga naipadala mo na.',
   skipQuestion: 'Laktawan ang {{day}}?',
   skipConsequence: 'Wala kang matatanggap na paalala para dito. Tuloy ang plan pagkatapos.',
+  wentThrough: 'Natuloy ang plano mo.',
+  see: 'Tingnan ang plano',
+  undoSkip: 'Bawiin ang pag-skip',
+  undelivered: 'Hindi ito nakarating. Ipadala ulit?',
+  history: 'Mga nakaraan',
+  outcomes: {
+    sent: 'Naipadala',
+    undelivered: 'May hindi nakarating',
+    skipped: 'Na-skip',
+    missed: 'Hindi naipadala',
+    settled: 'Naipadala o na-skip',
+  },
 };
 
 export const help = {
@@ -66,6 +77,8 @@ export const help = {
     not_mine:
       'Kung baka hawak ng iba ang card o PIN mo, i-freeze ang card at palitan ang PIN ngayon.',
     stop: 'Pipigilan namin ito kung kaya pa. Hindi na mababawi ang perang natanggap na.',
+    cancels:
+      'Pending pa ang padalang ito, kaya maka-cancel ito ngayon. Maliban kung kaaalis lang nito, ibabalik sa iyo ang lahat, kasama ang fee.',
   },
   message: 'Iba pang detalye (opsyonal)',
   question: 'Ano ang maitutulong namin?',
@@ -83,6 +96,12 @@ export const help = {
   credited: 'Naidagdag sa balance ang {{cents, usd}}.',
   opened: 'Binuksan',
   credit: 'Credit mula sa support',
+  somethingElse: 'Iba pa',
+  tooLate: 'Masyado na itong luma para i-report dito',
+  cancelled: 'Na-cancel namin ang padalang ito. Nasa balance na ulit ang pera, kasama ang fee.',
+  sendReply: 'Ipadala ang mensahe',
+  addMore: 'May idadagdag ka ba?',
+  reply: 'Sagot mo',
 };
 
 export const receipt = {
@@ -96,6 +115,14 @@ export const receipt = {
     'Puwede kang mag-cancel at makuha ang buong refund sa loob ng 30 minuto mula nang magbayad, maliban kung natanggap na ang pera.',
   complaints:
     'Para sa mga tanong o reklamo tungkol sa {{providerName}} ({{appUrl}}), kontakin ang:\n{{regulator}}\nConsumer Financial Protection Bureau, 855-411-2372, 855-729-2372 (TTY/TDD), www.consumerfinance.gov',
+  states: {
+    pending: 'Pending. Hindi pa natatanggap.',
+    processing: 'Papunta na. Hindi pa natatanggap.',
+    completed: 'Natanggap na.',
+    failed: 'Hindi natuloy. Hindi natanggap.',
+    cancelled: 'Na-cancel. Hindi natanggap.',
+    returned: 'Ibinalik. Wala sa tatanggap ang perang ito.',
+  },
 };
 
 export const statement = {

@@ -38,20 +38,26 @@ export const recipients = {
 
   save: 'I-save ang recipient',
   saved: 'Na-save ang recipient',
-  confirmChange: 'Baguhin kung saan mapupunta ang pera para kay {{name}}',
+  confirmChange: 'Ilipat sa {{account}} ang perang para kay {{name}}',
   delete: 'Burahin ang recipient',
   deleteQuestion: 'Burahin si {{name}}?',
   deleteConsequence:
     'Mananatili sa activity mo ang mga dating padala, at darating pa rin ang mga papunta na.',
   deleted: 'Nabura ang recipient',
+  correct: 'Itama ang detalye',
+  clear: 'I-clear',
+  alreadySaved: 'Naka-save na ang account na ito bilang {{name}}.',
+  useSaved: 'Gamitin si {{name}}',
+  deleteStopsPlans:
+    "Kasama si {{name}} sa plano mo, na hindi maipapadala hangga't hindi mo ine-edit.",
 };
 
 export const send = {
   title: 'Padala',
-  change: 'Palitan',
+  change: 'Ibahin',
   again: 'Ipadala ulit',
   note: 'Note (opsyonal)',
-  noteHint: 'Para sa record mo. Hindi ito kasama sa padala.',
+  noteHint: 'Ikaw lang ang makakakita nito. Wala ito sa resibo, at hindi kasama sa padala.',
   youSend: 'Ipapadala mo',
   theyGet: 'Matatanggap niya',
   available: '{{cents, usd}} ang available',
@@ -78,6 +84,10 @@ export const send = {
     repeat_send: 'Nagpadala ka na ng parehong halaga rito sa nakaraang 24 oras.',
     wallet_ceiling:
       'Lalampas na sa ₱100,000 ang padala mo sa e-wallet na ito ngayong buwan. Kung lampas iyon sa limit nito, babalik sa iyo ang pera.',
+    failed_before:
+      'Bumalik ang huli mong padala sa account na ito, dahil sarado ito o mali ang detalye. Malamang na bumalik ulit ito.',
+    added_elsewhere:
+      'Na-add ang recipient na ito sa ibang device ({{device}}), nang walang PIN mo. Kung hindi ikaw iyon, huwag magpadala.',
   },
   rights:
     'Puwede kang mag-cancel at makuha ang buong refund sa loob ng 30 minuto, maliban kung natanggap na ang pera, na kadalasang ilang segundo lang. Kung mali ang account number, puwedeng mawala ang pera mo.',
@@ -92,8 +102,13 @@ export const send = {
   safeToRetry:
     'Wala pa kaming record ng padalang ito. Ligtas na mag-confirm ulit. Hindi ito madodoble.',
   unknownOutcome: 'Nawala ang koneksyon, at inaalam namin kung naipadala ito. Hindi ito madodoble.',
-  wentThrough: 'Natuloy ang padala mo. Heto na.',
+  wentThrough: 'Natuloy ang padala mo.',
   earlierInstead: 'Natuloy ang nauna mong padala, kaya hindi na namin ito ipinadala.',
+  refusedFor: '{{name}}: {{reason}}',
+  cameBack: 'Hindi nakarating ang nauna mong padala.',
+  foundText: 'Ito ang noong {{when}}: {{amount}} kay {{name}}.',
+  enterAgain: 'Ilagay ang halaga',
+  amountChanged: 'Nagbago ang halaga. Walang naipadala.',
 };
 
 const laterStates = {
@@ -139,4 +154,10 @@ export const transfer = {
   stopThroughSupport:
     'Para ma-cancel ito, sabihin sa support sa loob ng 30 minuto mula nang ipadala.',
   tooLateToCancel: 'Nakaalis na ito nang mag-cancel ka.',
+  delayed: 'Mas matagal ito kaysa dapat.',
+  getHelp: 'Humingi ng tulong',
+  delayedText:
+    'Hindi pa ito naihahatid ng payment partner namin, at patuloy kaming nagtatanong. Huwag itong ipadala ulit. Kung hindi makarating, ibabalik sa iyo ang lahat, kasama ang fee.',
+  stopWhenDelayed:
+    'Para ma-cancel ito, magsabi sa support. Naipasa na namin ito, kaya kailangan nila itong ipabalik.',
 };

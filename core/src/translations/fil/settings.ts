@@ -19,6 +19,12 @@ export const settings = {
   fees: 'Listahan ng fee',
   disclosures: 'Mga dapat malaman',
   signOut: 'Mag-sign out',
+  signOutQuestion: 'Mag-sign out at mawala ang na-type mo?',
+  signOutLosesDraft:
+    'May form kang hindi pa tapos. Mabubura ito sa device na ito kapag nag-sign out ka.',
+  showAddress: 'Ipakita ang address ko',
+  showDetailsPurpose: 'Ipakita sa device na ito ang personal mong detalye',
+  changeEmailTo: 'Gamitin ang {{email}} sa pag-sign in mula ngayon',
 };
 
 export const disclosures = {
@@ -32,7 +38,7 @@ export const disclosures = {
   },
   data: {
     title: 'Ang kinokolekta namin',
-    text: 'Personal na data: pangalan, petsa ng kapanganakan, address at email mo. Data sa pera: balance, mga transaksyon at mga recipient mo. Data ng device: pangalan ng bawat naka-sign in na device, at kung saan ipapadala ang mga abiso nito.\n\nPara sa verification ang mga litrato ng ID at ang tax ID mo, at hindi namin itinatabi ang mga ito. Naka-encrypt ang lahat ng data habang ipinapadala, at puwede mong ipabura sa amin ang sa iyo.',
+    text: 'Personal na data: pangalan, petsa ng kapanganakan, nasyonalidad, address, mobile number at email mo. Data sa pera: balance, mga transaksyon at recipient mo. Data ng device: pangalan at wika ng bawat naka-sign in na device, at kung saan ipapadala ang mga notification nito.\n\nSa identity check napupunta ang mga litrato ng ID at tax ID mo, at hindi namin itinatago ang mga iyon. Naka-encrypt ang lahat ng data habang ipinapadala, at puwede mong ipabura ang sa iyo.',
   },
 };
 
@@ -43,11 +49,11 @@ export const security = {
   forgot: 'Nakalimutan ang PIN?',
   reset: 'I-reset ang PIN',
   resetText:
-    'Mag-e-email kami ng code, at hihingin ang petsa ng kapanganakan mo at ang number ng ID na ginamit mo sa pag-sign up. Sa susunod na 24 oras, sa mga napadalhan mo na lang puwedeng magpadala. Gagana pa rin ang card mo.',
+    'Magpapadala kami ng code sa email mo, at hihingin ang petsa ng kapanganakan mo at ang number ng ID na ginamit mo sa pag-sign up.',
   sendCode: 'I-email ang code',
   holdTitle: 'Na-reset ang PIN mo',
   holdText:
-    'Hanggang {{until, moment}}, sa mga napadalhan mo na lang puwedeng magpadala. Gagana pa rin ang card mo.',
+    'Hanggang {{until, moment}}, sa mga napadalhan mo na lang puwedeng magpadala, at maghihintay ang iba pang nangangailangan ng PIN. Gagana pa rin ang card na hindi naka-freeze.',
   undo: 'Hindi ako iyon: i-undo',
   undone: 'Naibalik ang dati mong PIN',
   appLock: 'I-lock ang app',
@@ -59,6 +65,14 @@ export const security = {
   thisDevice: 'Ang device na ito',
   lastUsed: 'Huling ginamit: {{when}}',
   signOutDevice: 'I-sign out ang {{name}}',
+  oldPin: 'Ilagay ang luma mong PIN',
+  undoPurpose: 'Bawiin ang reset, at i-sign out ang mga device na hindi alam ang PIN na ito',
+  resetAfterRejection:
+    'Magpapadala kami ng code sa email mo, at hihingin ang petsa ng kapanganakan at ID number mo. I-type ang mga ito ayon sa ID mo.',
+  holdList: 'Sa susunod na 24 oras, hindi ka puwedeng:',
+  holdItems:
+    '• Magpadala sa hindi mo pa napadalhan, o magbago ng account ng recipient\n• Kumuha, magpalit, mag-unfreeze o magpakita ng card, mag-set ng PIN nito, o i-add ito sa wallet\n• Mag-invite o mag-alis ng miyembro, o magdagdag sa kanya\n• Gumawa o mag-edit ng plano\n• Magbago ng PIN o email, mag-on ng biometrics, o mag-sign out ng ibang device\n• Mag-download o magbura ng data mo',
+  holdSpares: 'Gagana pa rin ang card na hindi naka-freeze, at puwede mo pa rin itong i-freeze.',
 };
 
 export const inbox = {
@@ -75,24 +89,29 @@ export const inbox = {
     identity: 'Verification',
   },
   channels: { push: 'Push', email: 'Email' },
-  always: 'Laging ipinapadala ang mga abiso sa seguridad, gaya ng bagong sign-in o napalitang PIN.',
+  always:
+    'Laging ipinapadala ang mga abiso sa seguridad, gaya ng bagong sign-in o binagong PIN. Ganoon din ang resibo ng bawat padala, sa email, dahil utos ito ng batas. Ang paksang parehong naka-off ay darating pa rin sa inbox bilang nabasa na.',
   pushOff: 'Hindi nakakatanggap ng abiso ang phone na ito.',
   turnOn: 'I-on ang mga abiso',
   noPush: 'Sa phone app napupunta ang push. Dito, inbox at email ang matatanggap mo.',
+  pushFailed: 'Hindi namin ma-on ang mga notification sa phone na ito. Subukan ulit.',
 };
 
 export const leaving = {
   title: 'Ipabura ang data',
-  about:
-    'Isasara nito ang account mo, kakanselahin ang mga card, sasabihan ang pamilya mo, at buburahin ang data mo. Hindi na ito mababawi.',
+  about: {
+    owner:
+      'Makakansela ang mga card mo at ng pamilya mo, sasabihan sila, isasara ang account mo at buburahin ang data mo. Ilipat muna ang sahod at iba pang direct deposit mo. Kapag sarado na ang account, hindi na ito mababawi.',
+    member:
+      'Aalisin ka sa account ng pamilya, makakansela ang card mo at buburahin ang data mo. Mananatili sa may-ari ang account at ang pera, at sasabihan siya. Hindi na ito mababawi.',
+    nobody: 'Buburahin ang data mo at isa-sign out ka. Hindi na ito mababawi.',
+  },
   keptTitle: 'Ang kailangan naming itabi',
-  kept: 'Ayon sa batas, itatabi namin ang pangalan, petsa ng kapanganakan, address at mga record ng pera mo hanggang {{day}}, saka buburahin. Ngayon na mabubura ang lahat ng iba pa. Puwede kang mag-sign up ulit gamit ang parehong email.',
+  kept: 'Ayon sa batas, itatago namin ang pangalan, petsa ng kapanganakan, address at mga record ng pera mo hanggang {{day}}, saka buburahin. Kasama ang email mo, para masabihan ka kung may dumating na pera. Mabubura na ngayon ang iba pa. Puwede kang mag-sign up ulit gamit ang parehong email.',
   download: 'I-download ang data ko',
   withdrawFirst: 'Mag-withdraw muna',
   withdrawText:
     'May {{cents, usd}} ang account mo, kasama ang rewards. Ipadala ito sa isa sa mga recipient mo, nang walang fee.',
-  sendSomeFirst:
-    'May {{cents, usd}} ang account mo, kasama ang rewards. Ipadala muna ang bahagi nito. Walang fee ang huling {{mostCents, usd}}.',
   withdraw: 'I-withdraw ang {{cents, usd}}',
   leaveRemainder: 'Isara nang walang withdraw',
   remainderText:
@@ -107,10 +126,20 @@ export const leaving = {
     processing: 'Sarado na ang account',
     done: 'Nabura na ang data',
   },
-  waiting:
-    'Hinihintay naming matapos ang mga kasalukuyang padala at bili. Masa-sign out ka kapag nabura na ang data mo.',
+  waiting: 'Masa-sign out ka kapag nabura na ang data mo. Hinihintay muna namin ang:',
   erasing: 'Mabubura ang data mo sa loob ng isang minuto, at masa-sign out ka.',
   farewell: 'Na-sign out ka para mabura ang data mo. Puwede kang mag-sign up ulit kahit kailan.',
   underWay: 'Binubura na ang account mo.',
   seeHow: 'Tingnan ang status',
+  waitingFor: {
+    transfer: 'Pagdating ng isang padala',
+    hold: 'Pagsingil sa isang bili gamit ang card',
+    deposit: 'Bayad na pending o naka-hold',
+    dispute: 'Sagot ng support sa isang ini-report na problema',
+  },
+  keep: 'Panatilihin ang account ko',
+  thenDelete: 'Pagkatapos, isara ang account at burahin ang data ko',
+  waits:
+    'Dahil malaki ito, maghihintay nang 48 oras ang payout bago umalis. Puwede mo itong i-cancel hanggang doon.',
+  leavesAt: 'Aalis ito sa {{when}}. Kapag kinancel mo ito, mananatiling bukas ang account mo.',
 };

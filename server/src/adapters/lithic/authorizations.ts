@@ -11,6 +11,7 @@ const credits = new Set<Lithic.CardAuthorization['status']>([
 
 export function authorizationRequestOf(
   request: Lithic.CardAuthorization,
+  messageId: string,
 ): AuthorizationRequest | 'refund' {
   const { status, amounts } = request;
   if (credits.has(status)) return 'refund';
@@ -19,7 +20,7 @@ export function authorizationRequestOf(
   return {
     purchaseId: request.token,
     requestId: requestIdOf(request),
-    ...(!request.event_token && { sharesId: true }),
+    ...(!request.event_token && { messageId }),
     cardId: request.card.token,
     amountCents: status === 'BALANCE_INQUIRY' ? 0 : heldCents,
     merchant: request.merchant.descriptor,

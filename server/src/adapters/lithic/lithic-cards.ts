@@ -1,6 +1,6 @@
 import { createPublicKey } from 'node:crypto';
 import type { CardIssuer } from '../../ports/card-issuer';
-import type { WebhookSource } from '../../ports/partner-events';
+import type { Webhook, WebhookSource } from '../../ports/partner-events';
 import { answerAuthorization, authorizationRequestOf } from './authorizations';
 import { cardCalls } from './cards';
 import { lithicClient } from './client';
@@ -18,6 +18,9 @@ export interface LithicSettings {
   pinPublicKey: string;
 }
 
+/** Standard Webhooks, which Lithic signs by, keeps this the same when a message is sent again. */
+const messageIdOf = ({ headers }: Webhook) => String(headers['webhook-id']);
+
 export function lithicCards(settings: LithicSettings): CardIssuer & WebhookSource {
   const client = lithicClient(settings);
   return {
@@ -27,7 +30,7 @@ export function lithicCards(settings: LithicSettings): CardIssuer & WebhookSourc
     readAuthorization(webhook) {
       const message = client.verify(webhook, settings.authorizationSecret);
       return message?.event_type === 'card_authorization.approval_request'
-        ? authorizationRequestOf(message)
+        ? authorizationRequestOf(message, messageIdOf(webhook))
         : 'forged';
     },
     answerAuthorization,
@@ -35,7 +38,7 @@ export function lithicCards(settings: LithicSettings): CardIssuer & WebhookSourc
     readWebhook(webhook) {
       const message = client.verify(webhook, settings.webhookSecret);
       if (!message) return 'forged';
-      const id = String(webhook.headers['webhook-id']);
+      const id = messageIdOf(webhook);
       return message.event_type === 'card_transaction.updated'
         ? { id, event: purchaseEventOf(message) }
         : { id };

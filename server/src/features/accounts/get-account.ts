@@ -1,4 +1,4 @@
-import { may, type Account } from '@family/core';
+import { accountStatusFor, may, type Account } from '@family/core';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { memberById, spendingOf } from '../membership/members';
@@ -16,6 +16,7 @@ export async function getAccount(
   ]);
   return {
     ...account,
+    status: accountStatusFor(member),
     balanceCents: may(standing, 'view_balance') ? account.balanceCents : null,
     createdAt: account.createdAt.toISOString(),
     spending: spendingOf(member, now),

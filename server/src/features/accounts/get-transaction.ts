@@ -1,24 +1,28 @@
-import type { TransactionDetail } from '@family/core';
-import { referenceOf } from '../../ledger/reference';
+import { reportDaysFor, type TransactionDetail } from '@family/core';
+import { differenceInDays } from 'date-fns';
 import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { showTransaction, transactionRows } from './transaction-rows';
 
 export async function getTransaction(
-  { db }: Services,
+  { db, clock }: Services,
   actor: Actor,
   { id }: { id: string },
 ): Promise<TransactionDetail> {
-  const found = await transactionRows(db).where('row.id', '=', id).executeTakeFirst();
-  const row = await requireVisible(db, actor, found);
-  const deposit = await db
-    .selectFrom('deposits')
-    .selectAll()
-    .where('id', '=', row.refId)
+  const found = await transactionRows(db)
+    .leftJoin('purchases', 'purchases.id', 'row.refId')
+    .select(['cases.userId as caseOpener', 'purchases.timeline as purchaseSteps'])
+    .select(['memo', 'network', 'deposits.timeline as depositSteps'])
+    .where('row.id', '=', id)
     .executeTakeFirst();
+  const row = await requireVisible(db, actor, found);
+  const { depositState: state, depositSteps: timeline, memo, network } = row;
+  const shown = showTransaction(row, actor);
   return {
-    ...showTransaction(row, actor),
-    reference: referenceOf(row.refId),
-    deposit: deposit ?? null,
+    ...shown,
+    reportable: differenceInDays(clock.now(), row.occurredAt) <= reportDaysFor(shown),
+    caseId: row.caseOpener === actor.userId ? row.refId : null,
+    purchaseSteps: (row.state !== 'declined' && row.purchaseSteps) || [],
+    deposit: state && timeline && { state, timeline, memo, network },
   };
 }

@@ -1,4 +1,10 @@
-import { institutionOf, type Transaction } from '@family/core';
+import {
+  chargedCents,
+  institutionOf,
+  isReversed,
+  type PurchaseAmounts,
+  type Transaction,
+} from '@family/core';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../platform/database';
 import type { Actor } from '../../services';
@@ -11,30 +17,93 @@ const whose = sql<string>`(
   order by memberships.created_at desc limit 1
 )`;
 
-/** Transactions, each with the transfer behind it if there is one. */
-export const transactionRows = (db: Database) =>
-  db
+/** Today's nickname, unless the saved recipient has since been edited into someone else. */
+const nickname = sql<string | null>`case
+  when recipients.name = transfers.recipient ->> 'name' then recipients.nickname
+  else transfers.recipient ->> 'nickname' end`;
+
+const purchaseAmounts = sql<(PurchaseAmounts & { creditedCents: number }) | null>`(
+  select json_build_object(
+    'heldCents', held_cents, 'clearedCents', cleared_cents,
+    'refundedCents', refunded_cents, 'creditedCents', purchases.credited_cents
+  ) from purchases where purchases.id = "row".ref_id
+)`;
+
+/**
+ * Transactions, each with the transfer, purchase or deposit behind it, and with the earlier row that
+ * it follows from. Activity and statements both read these, so they tell the same story. A credit
+ * from support belongs to whatever its case was about.
+ */
+export const transactionsWithContext = (db: Database) => {
+  const subjectId = sql<string>`coalesce(cases.ref_id, "row".ref_id)`;
+  return db
     .selectFrom('transactions as row')
-    .leftJoin('transfers', 'transfers.id', 'row.refId')
+    .leftJoin('cases', 'cases.id', 'row.refId')
+    .leftJoin('transactions as original', (join) =>
+      join.on('original.id', '=', subjectId).onRef('original.id', '<>', 'row.id'),
+    )
+    .leftJoin('transfers', (join) => join.on('transfers.id', '=', subjectId))
+    .leftJoin('deposits', 'deposits.id', 'row.refId')
     .selectAll('row')
-    .select(['transfers.state as transferState', 'transfers.recipient', whose.as('memberName')]);
+    .select([
+      'original.id as originalId',
+      'original.counterparty as originalCounterparty',
+      'original.amountCents as originalCents',
+      'original.occurredAt as originalAt',
+      'deposits.state as depositState',
+    ]);
+};
+
+export const transactionRows = (db: Database) =>
+  transactionsWithContext(db)
+    .leftJoin('recipients', 'recipients.id', 'transfers.recipientId')
+    .select(['transfers.state as transferState', 'transfers.recipient', 'transfers.creditedCents'])
+    .select([whose.as('memberName'), nickname.as('nickname'), purchaseAmounts.as('purchase')]);
 
 type TransactionRow = InferResult<ReturnType<typeof transactionRows>>[number];
 
-export function showTransaction(
-  { transferState, recipient, ...row }: TransactionRow,
-  actor: Actor,
-): Transaction {
+export function showTransaction(row: TransactionRow, actor: Actor): Transaction {
+  const { transferState, recipient, originalId, originalCounterparty, originalAt } = row;
   const own = row.userId === actor.userId;
   return {
     ...row,
     memberName: own ? null : row.memberName,
     occurredAt: row.occurredAt.toISOString(),
-    transfer: transferState &&
-      recipient && {
-        state: transferState,
-        nickname: own ? recipient.nickname : null,
-        institution: institutionOf(recipient) ?? null,
-      },
+    undone: undoingOf(row),
+    original:
+      originalId && originalAt
+        ? {
+            id: originalId,
+            counterparty: originalCounterparty ?? '',
+            occurredAt: originalAt.toISOString(),
+          }
+        : null,
+    transfer:
+      transferState && recipient && row.rail !== 'support'
+        ? {
+            state: transferState,
+            nickname: own ? row.nickname : null,
+            institution: institutionOf(recipient) ?? null,
+          }
+        : null,
   };
+}
+
+/** What has come back of the money that a row took out. */
+function undoingOf(row: TransactionRow): Transaction['undone'] {
+  const { type, state, amountCents, transferState, purchase } = row;
+  if (type === 'card' && state !== 'declined' && purchase) {
+    if (chargedCents(purchase) > 0)
+      return refundOf(purchase.refundedCents + purchase.creditedCents, chargedCents(purchase));
+    return row.id === row.refId ? { how: 'not_charged', cents: -amountCents } : null;
+  }
+  if (!transferState || type === 'reversal') return null;
+  if (isReversed(transferState)) return refundOf(-amountCents, -amountCents);
+  // A credit pays back the amount that was sent first, and the fee with what is left over.
+  const forTheSend = type === 'fee' ? -(row.originalCents ?? 0) : 0;
+  return refundOf((row.creditedCents ?? 0) - forTheSend, -amountCents);
+}
+
+function refundOf(cents: number, ofCents: number): Transaction['undone'] {
+  return cents > 0 ? { how: cents >= ofCents ? 'refunded' : 'partly_refunded', cents } : null;
 }

@@ -5,14 +5,11 @@ import type { Clock } from '../../ports/clock';
 import type { PurchaseEvent } from '../../ports/partner-events';
 import { monthOf } from '../membership/allowance';
 import { memberName } from '../membership/members';
+import { recentRates } from '../membership/recent-rates';
 import { notify } from '../notifications/notify';
-import {
-  declinedRow,
-  movePurchase,
-  newPurchase,
-  purchaseNotices,
-  savePurchases,
-} from './purchases';
+import { unreportedCents } from './answers';
+import { holderNotice, purchaseNotices } from './purchase-notices';
+import { declinedRow, movePurchase, newPurchase, savePurchases } from './purchases';
 
 /**
  * Posts the difference between what a purchase now amounts to and what it has been charged. It
@@ -24,18 +21,20 @@ export async function applyPurchaseEvent(
   clock: Clock,
   event: PurchaseEvent,
 ): Promise<boolean> {
-  const holder = await tx
+  const holderQuery = tx
     .selectFrom('cards')
     .innerJoin('memberships', 'memberships.id', 'membershipId')
     .innerJoin('accounts', 'accounts.id', 'cards.accountId')
     .innerJoin('users', 'users.id', 'cards.userId')
     .select(['cards.id as cardId', 'membershipId', 'cards.userId', 'cards.accountId'])
-    .select(['memberships.timeZone', 'ownerId', memberName.as('name')])
-    .where('partnerCardId', '=', event.cardId)
-    .executeTakeFirst();
-  if (!holder) return false;
+    .select(['memberships.timeZone', 'memberships.country', recentRates, memberName.as('name')])
+    .select(['ownerId', 'lastPostedAt', 'accounts.timeZone as statementZone'])
+    .where('partnerCardId', '=', event.cardId);
+  const card = await holderQuery.clearSelect().select('cards.accountId').executeTakeFirst();
+  if (!card) return false;
 
-  await lockAccount(tx, holder.accountId);
+  await lockAccount(tx, card.accountId);
+  const holder = await holderQuery.executeTakeFirstOrThrow();
   const now = clock.now();
   const known = await tx
     .selectFrom('purchases')
@@ -45,25 +44,23 @@ export async function applyPurchaseEvent(
   if (known && known.cardId !== holder.cardId) return false;
   if (known && known.revision >= event.revision) return true;
 
-  const heldCents = (known?.answers ?? [])
-    .filter(({ requestId, reason }) => !reason && !event.requestIds.includes(requestId))
-    .reduce((total, { amountCents }) => total + amountCents, event.heldCents);
+  const heldCents = event.heldCents + unreportedCents(known?.answers ?? [], event);
 
-  const inHand = {
+  const context = {
     purchase: known ?? newPurchase(event, holder, monthOf(now, holder.timeZone)),
     holder,
     facts: event,
   };
-  const { id } = inHand.purchase;
+  const { id } = context.purchase;
   const { purchase, postings } = movePurchase(
-    inHand,
+    context,
     { ...event, heldCents },
-    { key: `purchase:${id}:${event.revision}` },
+    { key: `purchase:${id}:${event.revision}`, now },
   );
   // A decline of our own already has its row.
   const declined =
     !known && event.declined
-      ? [declinedRow(inHand, event.declined.amountCents, event.declined.reason)]
+      ? [declinedRow(context, event.declined.amountCents, event.declined.reason)]
       : [];
 
   await savePurchases([
@@ -71,14 +68,17 @@ export async function applyPurchaseEvent(
   ]).execute(tx);
   if (postings.length + declined.length > 0) {
     await post(tx, now, postings, declined);
-    const told = { merchant: event.merchant, at: now };
-    const refundCents = purchase.refundedCents - inHand.purchase.refundedCents;
+
+    const refundCents = purchase.refundedCents - context.purchase.refundedCents;
     // One that we approved was announced then.
-    const isNews = purchase.firstRow && !inHand.purchase.firstRow;
+    const isNews = purchase.firstRow && !context.purchase.firstRow;
     const notices = isNews
-      ? purchaseNotices(holder, { ...told, cents: heldCents + event.clearedCents })
+      ? purchaseNotices(context, { at: now, cents: heldCents + event.clearedCents })
       : [];
-    if (refundCents > 0) notices.push({ kind: 'purchase_refunded', ...told, cents: refundCents });
+    if (refundCents > 0)
+      notices.push(
+        holderNotice(context, { kind: 'purchase_refunded', cents: refundCents, at: now }),
+      );
     await notify(tx, {
       about: 'purchase',
       id,

@@ -1,4 +1,4 @@
-import { refuse, type WalletChallenge } from '@family/core';
+import { refuse, refuseAs, type WalletChallenge } from '@family/core';
 import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { cardById, changeCard, saveCard, type CardRow } from './card-rows';
@@ -47,6 +47,5 @@ async function askIssuer<Answer>(
 ) {
   const card = await requireVisible(db, actor, await cardById(db, id).executeTakeFirst());
   const partnerCardId = requireInHand(card, actor);
-  // Without its cause, which is logged, and might quote what was sent.
-  return ask(partnerCardId, timeLimit()).catch(() => refuse('issuer_unavailable'));
+  return ask(partnerCardId, timeLimit()).catch(refuseAs('issuer_unavailable'));
 }

@@ -1,23 +1,34 @@
-import { declineReasonFor, roomCents, type DeclineReason } from '@family/core';
+import {
+  accountStatusFor,
+  declineReasonFor,
+  limitCentsFor,
+  roomCents,
+  type DeclineReason,
+} from '@family/core';
 import { newRowId, type Posting, type Row } from '../../ledger/post';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import { allowanceOf, monthOf } from '../membership/allowance';
 import type { NewLimitRequest } from '../membership/raise-limit-requests';
 import type { Change } from '../notifications/notify';
+import { earlierAnswerTo, isReported, ordinalOf } from './answers';
+import { holderNotice, ownerNotices, purchaseNotices } from './purchase-notices';
 import {
   declinedRow,
   movePurchase,
   newPurchase,
-  purchaseNotices,
+  priceOf,
   type Purchase,
+  type PurchaseContext,
 } from './purchases';
 import type { CardPosition, CardPositions } from './read-card-positions';
-import { rescueOf } from './rescue';
+import { shortfallRequestFor } from './shortfall-request';
 
 export interface Decision {
   /** Null is approved. */
   reason: DeclineReason | null;
 }
+
+type Deciding = PurchaseContext & { holder: CardPosition; facts: AuthorizationRequest };
 
 export type Writes = ReturnType<typeof decideInTurn>['writes'];
 
@@ -26,9 +37,8 @@ export function decideInTurn(read: CardPositions, now: Date) {
   const known = new Map(read.purchases.map((purchase) => [purchase.partnerPurchaseId, purchase]));
   const zones = new Set(read.cards.map(({ timeZone }) => timeZone));
   const monthIn = new Map(Array.from(zones, (zone) => [zone, monthOf(now, zone)]));
-  /** Approved so far, by account and by member's month. */
+  /** What this batch has approved so far, by account. */
   const approvedCents = new Map<string, number>();
-  const soFar = (key: string) => approvedCents.get(key) ?? 0;
   const writes = {
     purchases: new Map<string, Purchase>(),
     postings: [] as Posting[],
@@ -38,15 +48,13 @@ export function decideInTurn(read: CardPositions, now: Date) {
   };
 
   function decide(request: AuthorizationRequest, card: CardPosition): Decision {
-    const { purchaseId, requestId } = request;
+    const { purchaseId } = request;
     const before = writes.purchases.get(purchaseId) ?? known.get(purchaseId);
     if (before && before.cardId !== card.cardId) return { reason: 'network' };
     // Holding less than nothing would add money. A refund counts only once the issuer reports it.
     if (request.amountCents < 0) return { reason: 'network' };
 
-    // The issuer repeats no request that it has already reported.
-    const isAnother = request.sharesId && before?.reportedRequests.includes(requestId);
-    return (!isAnother && answerTo(requestId, before)) || decideAnew(request, card, before);
+    return earlierAnswerTo(request, before) ?? decideAnew(request, card, before);
   }
 
   function decideAnew(
@@ -54,61 +62,93 @@ export function decideInTurn(read: CardPositions, now: Date) {
     card: CardPosition,
     before?: Purchase,
   ): Decision {
-    const { purchaseId, requestId, amountCents } = request;
-    const { accountId, membershipId, userId, cardState, accountStatus } = card;
-    const thisMonth = monthIn.get(card.timeZone);
+    const { purchaseId, requestId, messageId, amountCents } = request;
     // A hold that grows counts in the month that it began in, which is the one its release frees.
-    const { month, limitCents, spentCents } = allowanceOf(card, now, before?.month ?? thisMonth);
-    const memberMonth = `${membershipId}:${month}`;
+    const allowance = allowanceOf(card, now, before?.month ?? monthIn.get(card.timeZone));
     const position = {
-      cardState,
-      accountStatus,
-      limitCents,
-      spentCents: spentCents + soFar(memberMonth),
-      balanceCents: card.balanceCents - soFar(accountId),
+      cardState: card.cardState,
+      accountStatus: accountStatusFor(card),
+      limitCents: limitCentsFor(priceOf(request, amountCents), allowance),
+      spentCents: allowance.spentCents,
+      balanceCents: card.balanceCents - (approvedCents.get(card.accountId) ?? 0),
     };
     const reason = declineReasonFor(amountCents, position);
 
-    const purchase = before ?? newPurchase(request, card, month);
-    if (!answerTo(requestId, purchase)) purchase.answers.push({ requestId, amountCents, reason });
+    const purchase = before ?? newPurchase(request, card, allowance.month);
+    const answer = {
+      requestId,
+      messageId,
+      ordinal: ordinalOf(request, purchase),
+      amountCents,
+      reason,
+    };
+    purchase.answers.push(answer);
     writes.purchases.set(purchaseId, purchase);
     // The issuer's report of this very request came first, and has already settled its money.
-    if (purchase.reportedRequests.includes(requestId)) return { reason };
+    if (isReported(answer, purchase.reportedRequests)) return { reason };
 
-    const inHand = { purchase, holder: card, facts: request };
-    const change = { about: 'purchase', userId, accountId } as const;
-    const told = { cents: amountCents, merchant: request.merchant, at: now };
-    if (reason) {
-      const id = newRowId();
-      writes.declinedRows.push({ id, ...declinedRow(inHand, amountCents, reason) });
-      writes.changes.push({ id, notices: [{ kind: 'purchase_declined', ...told }], ...change });
-      // The owner can add only to this month.
-      if (reason === 'limit' && month === thisMonth) {
-        const shortCents = amountCents - roomCents(position);
-        const { limitRequest, changes } = rescueOf(request, card, { month, shortCents, now });
-        writes.limitRequests.push(limitRequest);
-        writes.changes.push(...changes);
-      }
-      return { reason };
-    }
+    const context = { purchase, holder: card, facts: request };
+    if (reason) decline(context, { reason, shortCents: amountCents - roomCents(position) });
+    else hold(context, position.limitCents);
+    return { reason };
+  }
 
+  function decline(
+    context: Deciding,
+    { reason, shortCents }: { reason: DeclineReason; shortCents: number },
+  ) {
+    const {
+      purchase,
+      holder: { userId, accountId, timeZone },
+      facts: { amountCents },
+    } = context;
+    const id = newRowId();
+    const told = { cents: amountCents, at: now };
+    const notices = [
+      holderNotice(context, { kind: 'purchase_declined', ...told }),
+      ...(reason === 'balance' ? ownerNotices(context, { kind: 'balance_too_low', ...told }) : []),
+    ];
+    writes.declinedRows.push({ id, ...declinedRow(context, amountCents, reason) });
+    writes.changes.push({ about: 'purchase', id, userId, accountId, notices });
+
+    // The owner can add only to this month.
+    if (reason !== 'limit' || purchase.month !== monthIn.get(timeZone)) return;
+    const { limitRequest, change } = shortfallRequestFor(context, { amountCents, shortCents, now });
+    writes.limitRequests.push(limitRequest);
+    writes.changes.push(change);
+  }
+
+  function hold(context: Deciding, limitCents: number | null) {
+    const {
+      purchase,
+      holder: card,
+      facts: { purchaseId, requestId, messageId, amountCents },
+    } = context;
+    const { userId, accountId } = card;
+    const key = `hold:${purchaseId}:${messageId ?? requestId}`;
     const held = movePurchase(
-      inHand,
+      context,
       { ...purchase, heldCents: purchase.heldCents + amountCents },
-      { key: `hold:${purchaseId}:${requestId}`, limitCents },
+      { key, now, limitCents },
     );
     writes.purchases.set(purchaseId, held.purchase);
-    writes.postings.push(...held.postings);
-    // A check that the card works is for nothing, and leaves no row to tell of.
-    if (amountCents > 0)
-      writes.changes.push({ id: purchase.id, notices: purchaseNotices(card, told), ...change });
-    for (const counter of [accountId, memberMonth])
-      approvedCents.set(counter, soFar(counter) + amountCents);
-    return { reason };
+    // A check that the card works is for no money, and has no posting.
+    const [posting] = held.postings;
+    if (!posting) return;
+
+    writes.postings.push(posting);
+    const notices = purchaseNotices(context, { cents: amountCents, at: now });
+    writes.changes.push({ about: 'purchase', id: purchase.id, userId, accountId, notices });
+    approvedCents.set(accountId, (approvedCents.get(accountId) ?? 0) + amountCents);
+    // A member has only one card that works, so the rest of the batch sees this through the same `card`.
+    (card.months ??= []).push({
+      month: purchase.month,
+      spentCents: amountCents,
+      spentRoundingMicros: posting.spend?.roundingMicros ?? 0,
+      extraCents: 0,
+      extraRoundingMicros: 0,
+    });
   }
 
   return { decide, writes };
 }
-
-const answerTo = (requestId: string, purchase?: Purchase) =>
-  purchase?.answers.find((answer) => answer.requestId === requestId);

@@ -2,7 +2,8 @@ import { refuse } from '@family/core';
 import { lockAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
-import { requireAccess, requireStaying } from '../membership/access';
+import { requireAccess } from '../membership/access';
+import { refuseIfDeletionRequested } from '../membership/deletion-requests';
 import { notify } from '../notifications/notify';
 import { changeCard, currentCardOf, saveCard, showCurrentCard, type CardRow } from './card-rows';
 
@@ -40,7 +41,7 @@ async function order(
   { membershipId, userId, accountId }: Pick<CardRow, 'membershipId' | 'userId' | 'accountId'>,
   now: Date,
 ) {
-  await requireStaying(tx, userId);
+  await refuseIfDeletionRequested(tx, userId);
   const { id } = await tx
     .insertInto('cards')
     .values({ membershipId, userId, accountId, state: 'ordered', dueAt: now, createdAt: now })

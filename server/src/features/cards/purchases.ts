@@ -1,22 +1,39 @@
-import { countedCents, purchaseRows, type DeclineReason, type PurchaseAmounts } from '@family/core';
+import {
+  chargedCents,
+  countedCents,
+  purchaseRows,
+  roundingMicrosOf,
+  type DeclineReason,
+  type Price,
+  type PurchaseAmounts,
+} from '@family/core';
+import { max } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
 import { newRowId, type Posting, type Row } from '../../ledger/post';
+import type { Tx } from '../../platform/database';
 import type { Purchases } from '../../platform/tables';
 import type { PurchaseFacts } from '../../ports/partner-events';
-import type { Notice } from '../notifications/notify';
+import { monthOf } from '../membership/allowance';
+import { localRateOf, type RecentRates } from '../membership/recent-rates';
 
 export type Purchase = Selectable<Purchases>;
 
-/** Whose card it is. */
+/** Whose card it is, and the account that it spends from. */
 export interface Holder {
   cardId: string;
   membershipId: string;
   userId: string;
+  name: string;
+  country: string;
+  rates: RecentRates;
   accountId: string;
+  ownerId: string;
+  statementZone: string;
+  lastPostedAt: Date | null;
 }
 
-/** A purchase, with all that its rows say of it. */
-export interface PurchaseInHand {
+/** A stored purchase, with the card's holder and what the issuer has just said about it. */
+export interface PurchaseContext {
   purchase: Purchase;
   holder: Holder;
   facts: PurchaseFacts;
@@ -31,19 +48,28 @@ export const newPurchase = (facts: PurchaseFacts, { cardId }: Holder, month: str
   heldCents: 0,
   clearedCents: 0,
   refundedCents: 0,
+  creditedCents: 0,
+  roundingMicros: 0,
   revision: 0,
   reportedRequests: [],
   answers: [],
+  timeline: [],
+});
+
+export const priceOf = (facts: PurchaseFacts, cents: number): Price => ({
+  cents,
+  minor: facts.merchantMinor,
+  currency: facts.merchantCurrency,
 });
 
 const rowOf = (
-  { purchase, holder, facts }: PurchaseInHand,
+  { purchase, holder, facts }: PurchaseContext,
   amountCents: number,
-  state: Row['state'] = 'posted',
+  state: Row['state'],
 ): Row => ({
   accountId: holder.accountId,
   userId: holder.userId,
-  type: amountCents > 0 ? 'reversal' : 'card',
+  type: 'card',
   amountCents,
   counterparty: facts.merchant,
   rail: 'card',
@@ -51,85 +77,120 @@ const rowOf = (
   state,
 });
 
-const atTheTill = ({ merchantMinor, merchantCurrency }: PurchaseFacts) =>
+const merchantAmount = ({ merchantMinor, merchantCurrency }: PurchaseFacts) =>
   merchantCurrency !== 'USD' &&
   merchantMinor > 0 && { originalMinor: merchantMinor, originalCurrency: merchantCurrency };
 
 export const declinedRow = (
-  inHand: PurchaseInHand,
+  context: PurchaseContext,
   cents: number,
   declineReason: DeclineReason,
 ): Row => ({
   declineReason,
-  ...rowOf(inHand, -cents, 'declined'),
-  // The till's amount is the whole purchase's, which a declined increment is not.
-  ...(!inHand.purchase.firstRow && atTheTill(inHand.facts)),
+  ...rowOf(context, -cents, 'declined'),
+  // The merchant's amount is that of the whole purchase, so it would be wrong for a declined increment.
+  ...(!context.purchase.firstRow && merchantAmount(context.facts)),
 });
 
 /** The purchase once it amounts to `after`, and the posting of the difference, if there is any. */
 export function movePurchase(
-  inHand: PurchaseInHand,
-  after: PurchaseAmounts,
-  cause: { key: string; limitCents?: number | null },
+  context: PurchaseContext,
+  { heldCents, clearedCents, refundedCents }: PurchaseAmounts,
+  cause: { key: string; now: Date; limitCents?: number | null },
 ) {
-  const { purchase: before, holder, facts } = inHand;
-  const { heldCents, clearedCents, refundedCents } = after;
+  const { purchase: before, holder, facts } = context;
   const held = heldCents - before.heldCents;
   const cleared = clearedCents - before.clearedCents;
   const refunded = refundedCents - before.refundedCents;
   if (!held && !cleared && !refunded) return { purchase: before, postings: [] };
 
-  const { first, later } = purchaseRows(before, after);
+  // The ledger never dates an account's posting before its last one.
+  const at = max([cause.now, holder.lastPostedAt ?? cause.now]);
+  const after = { heldCents, clearedCents, refundedCents };
+  const closedCents = centsOnClosedStatement(before, at, holder.statementZone);
+  const { first, later } = purchaseRows(before, after, closedCents);
   const firstRow = first && {
     id: before.id,
     alreadyCents: -first.was,
-    ...rowOf(inHand, -first.cents, first.state),
-    ...atTheTill(facts),
+    ...rowOf(context, -first.cents, first.state),
+    ...(closedCents === undefined && merchantAmount(facts)),
+  };
+  const laterRows = later.map(({ type, cents }) => ({
+    ...rowOf(context, cents, 'posted'),
+    type,
+    // All of it came back, so it is the same amount in the merchant's currency too.
+    ...(cents === chargedCents(before) && merchantAmount(facts)),
+  }));
+
+  const counted = countedCents({ ...before, ...after });
+  const purchase = {
+    ...before,
+    ...after,
+    firstRow: first?.state ?? before.firstRow,
+    roundingMicros: roundingMicrosOf(priceOf(facts, counted), localRateOf(holder)),
+    timeline: [...before.timeline, { at: at.toISOString(), ...after }],
   };
   const posting: Posting = {
     key: cause.key,
-    rows: [...(firstRow ? [firstRow] : []), ...later.map((cents) => rowOf(inHand, cents))],
+    rows: firstRow ? [firstRow, ...laterRows] : laterRows,
     books: { card_holds: held, card_partner: cleared - refunded },
     spend: {
+      ...spendBetween(before, purchase),
       membershipId: holder.membershipId,
-      month: before.month,
-      spentCents: countedCents(after) - countedCents(before),
       limitCents: cause.limitCents,
     },
-  };
-  const purchase = {
-    ...before,
-    heldCents,
-    clearedCents,
-    refundedCents,
-    firstRow: first?.state ?? before.firstRow,
   };
   return { purchase, postings: [posting] };
 }
 
+const spendBetween = (before: Purchase, after: Purchase) => ({
+  month: before.month,
+  spentCents: countedCents(after) - countedCents(before),
+  roundingMicros: after.roundingMicros - before.roundingMicros,
+});
+
+/** What the purchase's first row amounted to when its month ended, if that month has ended. */
+function centsOnClosedStatement(
+  { timeline }: Purchase,
+  now: Date,
+  zone: string,
+): number | undefined {
+  const charges = timeline
+    .filter((step) => chargedCents(step) > 0)
+    .map((step) => ({ cents: chargedCents(step), month: monthOf(new Date(step.at), zone) }));
+  const last = charges.findLast(({ month }) => month === charges[0]?.month);
+  return last && last.month !== monthOf(now, zone) ? last.cents : undefined;
+}
+
+/** Records a credit from support, and returns what it frees of the month's limit. The account must be locked. */
+export async function creditPurchase(tx: Tx, id: string, cents: number): Promise<Posting['spend']> {
+  const before = await tx
+    .selectFrom('purchases')
+    .innerJoin('cards', 'cards.id', 'cardId')
+    .selectAll('purchases')
+    .select('membershipId')
+    .where('purchases.id', '=', id)
+    .executeTakeFirst();
+  if (!before) return undefined;
+  const after = { ...before, creditedCents: before.creditedCents + cents, roundingMicros: 0 };
+  await savePurchases([after]).execute(tx);
+  return { ...spendBetween(before, after), membershipId: before.membershipId };
+}
+
 export const purchaseColumns = sql`
   partner_purchase_id, id, card_id, month, first_row, held_cents, cleared_cents, refunded_cents,
-  revision, reported_requests, answers`;
+  credited_cents, rounding_micros, revision, reported_requests, answers, timeline`;
 
 export const savePurchases = (purchases: Purchase[]) => sql`
   insert into purchases (${purchaseColumns})
   select * from json_to_recordset(${JSON.stringify(purchases)}) as (
     "partnerPurchaseId" text, id uuid, "cardId" uuid, month text, "firstRow" first_row_state,
-    "heldCents" bigint, "clearedCents" bigint, "refundedCents" bigint,
-    revision bigint, "reportedRequests" text[], answers json
+    "heldCents" bigint, "clearedCents" bigint, "refundedCents" bigint, "creditedCents" bigint,
+    "roundingMicros" bigint, revision bigint, "reportedRequests" text[], answers json, timeline json
   )
   on conflict (partner_purchase_id) do update set
     first_row = excluded.first_row, held_cents = excluded.held_cents,
     cleared_cents = excluded.cleared_cents, refunded_cents = excluded.refunded_cents,
-    revision = excluded.revision, reported_requests = excluded.reported_requests, answers = excluded.answers`;
-
-/** The holder hears of their purchase, and so does the owner whose money it is. */
-export function purchaseNotices(
-  { userId, ownerId, name }: { userId: string; ownerId: string; name: string },
-  told: { cents: number; merchant: string; at: Date },
-): Notice[] {
-  const own = { kind: 'purchase_made', ...told } as const;
-  return userId === ownerId
-    ? [own]
-    : [own, { kind: 'member_purchase', to: ownerId, name, ...told }];
-}
+    credited_cents = excluded.credited_cents, rounding_micros = excluded.rounding_micros,
+    revision = excluded.revision, reported_requests = excluded.reported_requests,
+    answers = excluded.answers, timeline = excluded.timeline`;

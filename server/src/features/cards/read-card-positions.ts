@@ -1,10 +1,12 @@
 import type { CardState } from '@family/core';
 import { sql } from 'kysely';
 import type { Send } from '../../platform/pipeline';
-import type { AccountStatus } from '../../platform/tables';
+import type { AccountStatus, KycState } from '../../platform/tables';
 import type { AuthorizationRequest } from '../../ports/partner-events';
-import { currentMonths, type Limited } from '../membership/allowance';
+import { ownerKycState } from '../membership/access';
+import { currentMonths, type AllowanceFacts } from '../membership/allowance';
 import { memberName } from '../membership/members';
+import { recentRates } from '../membership/recent-rates';
 import { purchaseColumns, type Holder, type Purchase } from './purchases';
 
 // These run for every purchase, so they are plain SQL: the query builder would cost more than they do.
@@ -21,11 +23,11 @@ export async function lockFreeAccounts(
   return new Set(rows.map(({ id }) => id));
 }
 
-export interface CardPosition extends Holder, Limited {
+export interface CardPosition extends Holder, AllowanceFacts {
   partnerCardId: string;
   cardState: CardState;
-  name: string;
-  ownerId: string;
+  kycState: KycState;
+  ownerKycState: KycState;
   accountStatus: AccountStatus;
   balanceCents: number;
 }
@@ -36,9 +38,10 @@ export async function readCardPositions(send: Send, requests: AuthorizationReque
   const readCards = (known: Purchase[]) =>
     send(sql<CardPosition & { anyKnown: boolean }>`
       select cards.id as card_id, partner_card_id, cards.state as card_state, cards.membership_id,
-        cards.user_id, ${memberName} as name, monthly_limit_cents, memberships.time_zone,
-        ${currentMonths(now, known)}, cards.account_id, owner_id, balance_cents,
-        case when kyc_state = 'approved' then accounts.status else 'frozen' end as account_status,
+        cards.user_id, ${memberName} as name, kyc_state, memberships.country, memberships.time_zone,
+        monthly_limit, monthly_limit_cents, ${currentMonths(now, known)}, ${recentRates},
+        cards.account_id, owner_id, ${ownerKycState}, balance_cents, last_posted_at,
+        accounts.status as account_status, accounts.time_zone as statement_zone,
         exists (select from purchases where ${isAsked}) as any_known
       from cards
         join memberships on memberships.id = cards.membership_id

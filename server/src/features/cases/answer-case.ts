@@ -4,6 +4,8 @@ import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import { notify } from '../notifications/notify';
 import { credit, mostCreditCents } from './credits';
+import { addMessage } from './open-case';
+import { messagesOf } from './own-cases';
 
 export interface CaseAnswer {
   caseId: string;
@@ -11,29 +13,29 @@ export interface CaseAnswer {
   creditCents?: number;
 }
 
-/** A case is answered once, and so credited once. */
+/** Support can write any number of times, but a command that is repeated neither writes nor pays twice. */
 export async function answerCase(
   tx: Tx,
   clock: Clock,
   { caseId: id, answer, creditCents = 0 }: CaseAnswer,
 ): Promise<void> {
-  const { userId, accountId } =
+  const read = async () =>
     (await tx.selectFrom('cases').selectAll().where('id', '=', id).executeTakeFirst()) ??
     refuse('not_found');
-  await lockAccount(tx, accountId);
+  await lockAccount(tx, (await read()).accountId);
+  const { userId, creditCents: creditedBefore } = await read();
   const now = clock.now();
-  const { numUpdatedRows } = await tx
-    .updateTable('cases')
-    .set({ answer, answeredAt: now })
-    .where('id', '=', id)
-    .where('answeredAt', 'is', null)
-    .executeTakeFirst();
-  if (numUpdatedRows === 0n) refuse('case_answered');
+
+  const last = (await messagesOf(tx, [id]).execute()).at(-1);
+  if (last?.fromSupport && last.text === answer) refuse('case_answered');
+  if (creditCents > 0 && creditedBefore > 0) refuse('case_credited');
+  await addMessage(tx, { caseId: id, fromSupport: true, text: answer, sentAt: now });
+  await tx.updateTable('cases').set({ answeredAt: now }).where('id', '=', id).execute();
 
   if (creditCents > 0) {
     const maxCents = await mostCreditCents(tx, id);
     if (creditCents > maxCents) refuse({ code: 'credit_too_large', maxCents });
-    await credit(tx, { id, userId, accountId }, creditCents, now);
+    await credit(tx, id, creditCents, now);
   }
   await notify(tx, { about: 'case', id, userId, notices: [{ kind: 'case_answered', at: now }] });
 }

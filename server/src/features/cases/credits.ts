@@ -1,10 +1,13 @@
 import { refuse } from '@family/core';
 import { sql } from 'kysely';
 import { lockAccount } from '../../ledger/locks';
-import { post } from '../../ledger/post';
+import { newRowId, post } from '../../ledger/post';
 import type { Database, Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
+import { creditPurchase } from '../cards/purchases';
+import { ownerOf } from '../membership/members';
 import { notify } from '../notifications/notify';
+import { creditTransfer } from '../transfers/credit-transfer';
 
 /** For a case about no payment that left the account. */
 const MOST_GOODWILL_CENTS = 100_00;
@@ -42,28 +45,63 @@ export const doubleCredits = (db: Database) =>
     .where('amountCents', '<', 0)
     .where(stillCosts, '<', 0);
 
-/** Adds to a case's credit, or with fewer than no cents takes some back. The account must be locked. */
-export async function credit(
-  tx: Tx,
-  { id, userId, accountId }: { id: string; userId: string; accountId: string },
-  cents: number,
-  now: Date,
-): Promise<void> {
-  const { creditCents } = await tx
+/** Adds to a case's credit, or with negative cents takes some back. The account must be locked. */
+export async function credit(tx: Tx, caseId: string, cents: number, now: Date): Promise<void> {
+  const {
+    creditCents,
+    accountId,
+    refId,
+    transactionId,
+    counterparty,
+    userId: opener,
+  } = await tx
     .updateTable('cases')
     .set({ creditCents: sql`credit_cents + ${cents}` })
-    .where('id', '=', id)
-    .returning('creditCents')
+    .where('id', '=', caseId)
+    .returningAll()
     .executeTakeFirstOrThrow();
-  const row = { accountId, userId, refId: id, counterparty: '', amountCents: cents };
+  // The credit belongs with the payment that it undoes, whoever reported that.
+  const subject = await tx
+    .selectFrom('transactions')
+    .select('userId')
+    .where('id', '=', transactionId)
+    .executeTakeFirst();
+  const userId = subject?.userId ?? opener;
+  const spend = refId
+    ? ((await creditPurchase(tx, refId, cents)) ?? (await creditTransfer(tx, refId, cents)))
+    : undefined;
+
+  const id = newRowId();
+  const row = {
+    id,
+    accountId,
+    userId,
+    refId: caseId,
+    counterparty: '',
+    alsoKnownAs: [counterparty],
+    amountCents: cents,
+  };
   await post(tx, now, [
     {
-      key: `case:${id}:${creditCents}`,
+      key: `case:${caseId}:${creditCents}`,
       rows: [{ ...row, type: 'reversal', rail: 'support', state: 'posted' }],
       books: { support_credits: -cents },
+      spend,
     },
   ]);
-  await notify(tx, { about: 'deposit', id, userId, accountId });
+
+  // Whoever opened the case hears through the case itself.
+  const others = new Set(
+    [userId, (await ownerOf(tx, accountId)).id].filter((person) => person !== opener),
+  );
+  const kind = cents > 0 ? 'credit_given' : 'credit_withdrawn';
+  await notify(tx, {
+    about: 'deposit',
+    id,
+    userId,
+    accountId,
+    notices: Array.from(others, (to) => ({ kind, to, cents: Math.abs(cents), at: now })),
+  });
 }
 
 export async function takeBackCredit(tx: Tx, clock: Clock, caseId: string): Promise<void> {
@@ -72,7 +110,7 @@ export async function takeBackCredit(tx: Tx, clock: Clock, caseId: string): Prom
     refuse('not_in_that_state');
   await lockAccount(tx, (await read()).accountId);
   const { excessCents: cents, ...which } = await read();
-  await credit(tx, which, -cents, clock.now());
+  await credit(tx, caseId, -cents, clock.now());
   await notify(tx, {
     about: 'case',
     id: caseId,

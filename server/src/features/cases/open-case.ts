@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   caseDeadline,
   caseKindsFor,
@@ -7,18 +8,23 @@ import {
   type Case,
   type CaseRequest,
 } from '@family/core';
-import { differenceInDays } from 'date-fns';
-import { isDeepStrictEqual } from 'node:util';
+import { sql, type Insertable } from 'kysely';
 import { lockUser } from '../../ledger/locks';
+import { bankHolidaysOf } from '../../platform/bank-holidays';
+import type { Tx } from '../../platform/database';
 import { dayOf } from '../../platform/days';
+import type { CaseMessages } from '../../platform/tables';
 import type { Actor, Services } from '../../services';
 import { getTransaction } from '../accounts/get-transaction';
-import { requireAccess } from '../membership/access';
+import { requireMembership } from '../membership/access';
 import { memberById } from '../membership/members';
 import { notify } from '../notifications/notify';
 import { limitRate } from '../sign-in/limit-rate';
 import { stopIfPending } from '../transfers/cancel-transfer';
-import { casesOf, showCase } from './own-cases';
+import { casesOf, getCase, showCases } from './own-cases';
+
+/** Support's deadlines come from U.S. rules, so they count U.S. business days. */
+const isSupportHoliday = bankHolidaysOf('US');
 
 export async function openCase(
   services: Services,
@@ -28,7 +34,8 @@ export async function openCase(
   const { db, clock } = services;
   const { userId } = actor;
   const { accountId, kind, transactionId = null, message = null } = request;
-  const member = await requireAccess(db, actor, accountId, 'view_own');
+  // Someone whose identity is not approved sees nothing of the account, but can still ask for help.
+  const member = await requireMembership(db, actor, accountId);
   const subject = transactionId
     ? await getTransaction(services, actor, { id: transactionId })
     : null;
@@ -37,41 +44,94 @@ export async function openCase(
   if (subject && subject.accountId !== accountId) refuse('not_found');
   if (!caseKindsFor(subject).includes(kind))
     refuse({ code: 'invalid_input', fields: { kind: 'not_a_choice' } });
-  if (subject && differenceInDays(now, subject.occurredAt) > reportDaysFor(subject))
+  if (subject && !subject.reportable)
     refuse({ code: 'too_late_to_report', days: reportDaysFor(subject) });
   await limitRate(services, 'casesPerUser', userId);
-
   const { timeZone } = await memberById(db, member.membershipId, now);
+  const aboutTransfer = Boolean(subject?.transfer);
+  const mayCancel =
+    kind === 'stop' && aboutTransfer && (subject?.userId === userId || may(member, 'manage'));
+
   return db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
-    // What can still be stopped is stopped now, not when support gets to it.
-    if (
-      kind === 'stop' &&
-      subject?.transfer &&
-      (subject.userId === userId || may(member, 'manage'))
-    )
-      await stopIfPending(tx, { id: subject.refId, accountId }, now);
-
-    const said = { accountId, transactionId, kind, message };
-    const open = await casesOf(tx, actor).where('answeredAt', 'is', null).execute();
     // The very same report again, as after a lost reply, returns the first.
-    const twin = open.find((other) => isDeepStrictEqual({ ...other, ...said }, other));
-    if (twin) return showCase(twin);
+    const open = await casesOf(tx, actor)
+      .where('accountId', '=', accountId)
+      .where('answeredAt', 'is', null)
+      .execute();
+    const twin = (await showCases(tx, open)).find((other) =>
+      isDeepStrictEqual({ ...other, transactionId, kind, message }, other),
+    );
+    if (twin) return twin;
 
-    const opened = await tx
+    const { id } = await tx
       .insertInto('cases')
       .values({
-        ...said,
+        accountId,
+        transactionId,
+        kind,
         userId,
         refId: subject?.refId,
         counterparty: subject?.counterparty,
         amountCents: subject?.amountCents,
+        // What can still be stopped is stopped now, not when support gets to it.
+        cancelledTransfer:
+          subject !== null &&
+          mayCancel &&
+          (await stopIfPending(tx, { id: subject.refId, accountId }, now)),
         openedAt: now,
-        dueOn: caseDeadline(kind, subject, dayOf(now, timeZone)),
+        dueOn: caseDeadline(
+          { kind, aboutTransfer, openedOn: dayOf(now, timeZone) },
+          isSupportHoliday,
+        ),
       })
-      .returningAll()
+      .returning('id')
       .executeTakeFirstOrThrow();
-    await notify(tx, { about: 'case', id: opened.id, userId });
-    return showCase(opened);
+    if (message)
+      await addMessage(tx, { caseId: id, fromSupport: false, text: message, sentAt: now });
+    await notify(tx, { about: 'case', id, userId });
+    return getCase({ db: tx }, actor, { id });
   });
 }
+
+/** The person writes again, which reopens a case that was answered. */
+export async function replyToCase(
+  services: Services,
+  actor: Actor,
+  { id, messageId, text }: { id: string; messageId: string; text: string },
+): Promise<Case> {
+  await getCase(services, actor, { id });
+  await limitRate(services, 'caseMessagesPerUser', actor.userId);
+  return services.db.transaction().execute(async (tx) => {
+    const now = services.clock.now();
+    if (
+      await addMessage(tx, { id: messageId, caseId: id, fromSupport: false, text, sentAt: now })
+    ) {
+      const openedOn = dayOf(now, 'UTC');
+      const anew = caseDeadline(
+        { kind: 'other', aboutTransfer: false, openedOn },
+        isSupportHoliday,
+      );
+      await tx
+        .updateTable('cases')
+        // A question from support never puts off a deadline that is still to come.
+        .set({
+          answeredAt: null,
+          dueOn: sql`case when answered_at is null or due_on > ${openedOn} then due_on else ${anew} end`,
+        })
+        .where('id', '=', id)
+        .execute();
+      await notify(tx, { about: 'case', id, userId: actor.userId });
+    }
+    return getCase({ db: tx }, actor, { id });
+  });
+}
+
+/** Returns nothing if there already is a message with that id. */
+export const addMessage = (tx: Tx, message: Insertable<CaseMessages>) =>
+  tx
+    .insertInto('caseMessages')
+    .values(message)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();

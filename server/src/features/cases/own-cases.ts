@@ -1,5 +1,5 @@
 import { refuse, type Case } from '@family/core';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { referenceOf } from '../../ledger/reference';
 import type { Database } from '../../platform/database';
 import type { Cases } from '../../platform/tables';
@@ -8,21 +8,49 @@ import type { Actor, Services } from '../../services';
 export const casesOf = (db: Database, { userId }: Actor) =>
   db.selectFrom('cases').selectAll().where('userId', '=', userId);
 
+export const messagesOf = (db: Database, caseIds: string[]) =>
+  db
+    .selectFrom('caseMessages')
+    .select(['id', 'caseId', 'fromSupport', 'text', 'sentAt'])
+    .where('caseId', '=', sql<string>`any(${caseIds})`)
+    .orderBy('seq');
+
+/** To select beside `cases`. */
+export const latestMessage = sql<string | null>`(
+  select text from case_messages where case_id = cases.id order by seq desc limit 1
+)`.as('message');
+
 export async function listCases({ db }: Services, actor: Actor) {
   const rows = await casesOf(db, actor).orderBy('openedAt', 'desc').limit(100).execute();
-  return { items: rows.map(showCase) };
+  return { items: await showCases(db, rows) };
 }
 
-export async function getCase({ db }: Services, actor: Actor, { id }: { id: string }) {
-  return showCase(
-    (await casesOf(db, actor).where('id', '=', id).executeTakeFirst()) ?? refuse('not_found'),
-  );
+export async function getCase(
+  { db }: Pick<Services, 'db'>,
+  actor: Actor,
+  { id }: { id: string },
+): Promise<Case> {
+  const [found] = await showCases(db, await casesOf(db, actor).where('id', '=', id).execute());
+  return found ?? refuse('not_found');
 }
 
-export const showCase = (row: Selectable<Cases>): Case => ({
-  ...row,
-  reference: referenceOf(row.id),
-  state: row.answeredAt ? 'answered' : 'open',
-  openedAt: row.openedAt.toISOString(),
-  answeredAt: row.answeredAt?.toISOString() ?? null,
-});
+export async function showCases(db: Database, rows: Selectable<Cases>[]): Promise<Case[]> {
+  const all = await messagesOf(
+    db,
+    rows.map(({ id }) => id),
+  ).execute();
+  return rows.map((row) => {
+    const messages = all.filter(({ caseId }) => caseId === row.id);
+    const [first] = messages;
+    return {
+      ...row,
+      reference: referenceOf(row.id),
+      state: row.answeredAt ? 'answered' : 'open',
+      messages: messages.map((message) => ({ ...message, sentAt: message.sentAt.toISOString() })),
+      message: first && !first.fromSupport ? first.text : null,
+      answer: messages.findLast(({ fromSupport }) => fromSupport)?.text ?? null,
+      openedAt: row.openedAt.toISOString(),
+      answeredAt: row.answeredAt?.toISOString() ?? null,
+    };
+  });
+}

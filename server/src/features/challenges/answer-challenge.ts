@@ -1,5 +1,4 @@
 import { refuse, refuseAs, type Challenge } from '@family/core';
-import type { NotNull } from 'kysely';
 import type { CodeSent } from '../../ports/challenger';
 import type { Actor, Caller, Services } from '../../services';
 import { limitRate } from '../sign-in/limit-rate';
@@ -45,13 +44,8 @@ export async function sendChallengeCode(services: Services, actor: Actor, { id }
 }
 
 async function findChallenge({ db }: Services, { userId }: Actor, id: string) {
-  const challenge = await openChallengesOf(db, userId)
-    .innerJoin('users', 'users.id', 'challenges.userId')
-    .select(['movementId', 'step', 'customerId'])
-    .where('challenges.id', '=', id)
-    .$narrowType<{ customerId: NotNull }>()
-    .executeTakeFirst();
-  return challenge ?? refuse('not_found');
+  const challenges = await openChallengesOf(db, userId);
+  return challenges.find((challenge) => challenge.id === id) ?? refuse('not_found');
 }
 
 async function keepStep({ db }: Services, id: string, { step }: CodeSent): Promise<void> {

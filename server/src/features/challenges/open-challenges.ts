@@ -1,7 +1,9 @@
-import { sql, type Insertable } from 'kysely';
+import { accountStatusFor } from '@family/core';
+import { sql, type Insertable, type NotNull } from 'kysely';
 import type { Database, Tx } from '../../platform/database';
 import type { Challenges } from '../../platform/tables';
 import type { Clock } from '../../ports/clock';
+import { ownerKycState } from '../membership/access';
 import { notify } from '../notifications/notify';
 
 /** Records that the partner wants a code, and tells the person the first time. */
@@ -28,13 +30,15 @@ export const closeChallenge = (db: Database, id: string) =>
   db.deleteFrom('challenges').where('id', '=', id).execute();
 
 /** A code releases money, so none is taken for a send that was cancelled, or from a frozen account. */
-export const openChallengesOf = (db: Database, userId: string) =>
-  db
+export async function openChallengesOf(db: Database, userId: string) {
+  const challenges = await db
     .selectFrom('challenges')
     .innerJoin('transactions', 'transactions.refId', 'challenges.id')
     .innerJoin('accounts', 'accounts.id', 'transactions.accountId')
     .leftJoin('transfers', 'transfers.id', 'challenges.id')
-    .select(['challenges.id', 'about', 'counterparty'])
+    .innerJoin('users', 'users.id', 'challenges.userId')
+    .select(['challenges.id', 'about', 'counterparty', 'movementId', 'step', 'customerId'])
+    .select(['status as accountStatus', 'kycState', ownerKycState])
     .select(sql<number>`coalesce(original_minor, amount_cents)`.as('minor'))
     .select(sql<string>`coalesce(original_currency, 'USD')`.as('currency'))
     .where('challenges.userId', '=', userId)
@@ -45,8 +49,13 @@ export const openChallengesOf = (db: Database, userId: string) =>
           type: 'send',
           'transfers.state': 'pending',
           cancelRequested: false,
-          status: 'active',
         }),
       ]),
     )
-    .orderBy('seq');
+    .orderBy('seq')
+    .$narrowType<{ customerId: NotNull }>()
+    .execute();
+  return challenges.filter(
+    (challenge) => challenge.about === 'deposit' || accountStatusFor(challenge) === 'active',
+  );
+}

@@ -1,9 +1,5 @@
-import { createRequire } from 'node:module';
 import PdfKit from 'pdfkit';
-
-// The fonts built into PDF have no ₱.
-const fontFile = (weight: string) =>
-  createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
+import { interFile, notoFile, splitByScript } from './typefaces';
 
 // Shaping takes five sixths of a receipt's time, during which no purchase can be decided. Names are
 // stored composed, so they need none.
@@ -18,6 +14,8 @@ const features: PDFKit.Mixins.OpenTypeFeatures[] = Object.fromEntries(
 const MARGIN = 48;
 const WIDTH = 612 - 2 * MARGIN;
 const GAP = 6;
+/** How far Inter's baseline lies below the top of its line, as a share of the type's size. */
+const INTER_ASCENT = 0.96875;
 
 const styles = {
   title: { font: 'strong', size: 22, colour: '#0E4D54' },
@@ -66,9 +64,36 @@ export function newPaper(about: {
     // It sets type four times as fast, and would keep every word of a long statement.
     fontLayoutCache: !about.mayBeLong,
   });
-  pdf.registerFont('plain', fontFile('400Regular')).registerFont('strong', fontFile('600SemiBold'));
+  // The fonts built into PDF have no ₱.
+  pdf
+    .registerFont('plain', interFile('400Regular'))
+    .registerFont('strong', interFile('600SemiBold'));
   const pen = (style: Style) =>
     pdf.font(styles[style].font).fontSize(styles[style].size).fillColor(styles[style].colour);
+
+  /** Draws text from a point, changing typeface wherever its script changes. */
+  function draw(
+    style: Style,
+    text: string,
+    [x, y]: [number, number],
+    box: PDFKit.Mixins.TextOptions,
+  ) {
+    const parts = splitByScript(text);
+    // Each typeface would otherwise hang its letters at a height of its own.
+    const baseline = -INTER_ASCENT * styles[style].size;
+    Object.assign(pdf, { x, y });
+    for (const [place, { part, noto }] of parts.entries()) {
+      pen(style);
+      if (noto) pdf.font(notoFile(noto));
+      // Arabic and Devanagari letters join, so these parts keep the shaping that Latin goes without.
+      pdf.text(part, {
+        ...box,
+        baseline,
+        features: noto ? [] : features,
+        continued: place < parts.length - 1,
+      });
+    }
+  }
 
   function fits(column: Column, cell?: Cell) {
     const [words = '', smallPrint = ''] = textsOf(cell);
@@ -83,8 +108,8 @@ export function newPaper(about: {
     let [left, bottom] = [MARGIN, top];
     for (const [place, column] of columns.entries()) {
       const [words = '', smallPrint] = textsOf(cells[place]);
-      pen(style).text(words, left, top, boxOf(column));
-      if (smallPrint) pen('small').text(smallPrint, boxOf(column));
+      draw(style, words, [left, top], boxOf(column));
+      if (smallPrint) draw('small', smallPrint, [left, pdf.y], boxOf(column));
       left += (WIDTH * column.share) / 100;
       bottom = Math.max(bottom, pdf.y);
     }
@@ -100,7 +125,7 @@ export function newPaper(about: {
     row,
     fact: (label: string, value: string, style?: Style) => row(factColumns, [label, value], style),
     write: (style: Style, words: string) =>
-      void pen(style).text(words, MARGIN, pdf.y + GAP, { width: WIDTH, lineGap: 1.5, features }),
+      draw(style, words, [MARGIN, pdf.y + GAP], { width: WIDTH, lineGap: 1.5 }),
     skip: () => void (pdf.y += 2 * GAP),
     newPage: () => void pdf.addPage(),
     // Measuring is as slow as writing, and no row takes a third of a page.

@@ -1,18 +1,19 @@
 import { plusDays } from '@family/core';
 import { min } from 'date-fns';
 import { sql, type InferResult, type NotNull } from 'kysely';
-import type { Database } from '../../platform/database';
+import type { Database, Tx } from '../../platform/database';
 import { dayOf, startOf } from '../../platform/days';
 import { inPages } from '../../platform/in-pages';
+import { transactionsWithContext } from '../accounts/transaction-rows';
 
-// A statement lists the ledger's entries, which never change, and not Activity's rows, which follow
-// their holds. So a purchase that clears for more next month adds a line to next month.
+// A statement's lines are Activity's rows that have moved money, and its balances are the ledger's.
+// The two agree because a row's amount never changes once its month has ended.
 
 /** An account's balance and all its fees so far, just before a moment. */
 export async function totalsBefore(db: Database, accountId: string, moment: Date) {
   const last = await db
     .selectFrom('entries')
-    .select(['balanceCents', 'feesCents', 'seq'])
+    .select(['balanceCents', 'feesCents'])
     .where('accountId', '=', accountId)
     .where('postedAt', '<', moment)
     .orderBy('postedAt', 'desc')
@@ -20,7 +21,7 @@ export async function totalsBefore(db: Database, accountId: string, moment: Date
     .limit(1)
     .$narrowType<{ balanceCents: NotNull; feesCents: NotNull }>()
     .executeTakeFirst();
-  return last ?? { balanceCents: 0, feesCents: 0, seq: 0 };
+  return last ?? { balanceCents: 0, feesCents: 0 };
 }
 
 /** `period` is `YYYY-MM` or `YYYY`, in the zone that the account was opened in. */
@@ -38,12 +39,35 @@ export async function readStatement(db: Database, accountId: string, period: str
 
   const atNewYear = await totalsBefore(db, accountId, startOf(`${year}-01-01`, timeZone));
   const opening = await totalsBefore(db, accountId, start);
-  const closing = await totalsBefore(db, accountId, end);
-  // Bounded by `seq`, so that what is posted while it is being read is left out.
-  const entries = entriesOf(db, accountId)
-    .where('postedAt', '>=', start)
-    .where('postedAt', '<', end)
-    .where('entries.seq', '<=', closing.seq);
+  const { closing, snapshot } = await db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (tx) => ({
+      closing: await totalsBefore(tx, accountId, end),
+      snapshot: await snapshotOfRows(tx, accountId),
+    }));
+  // A long statement is read a page at a time. What changes meanwhile is taken as it was at the start.
+  const rows = statementRows(db, accountId)
+    .where('row.occurredAt', '>=', start)
+    .where('row.occurredAt', '<', end)
+    .where(
+      sql<boolean>`("row".posting_id <= ${snapshot.lastPostingId} or "row".id = any(${[...snapshot.pending.keys()]}))`,
+    );
+
+  async function* pages() {
+    let { balanceCents } = opening;
+    for await (const page of inPages(
+      db,
+      rows,
+      (last) => sql`("row".occurred_at, "row".seq) > (${last.occurredAt}, ${last.seq})`,
+    )) {
+      yield page.map((current) => {
+        const row = { ...current, ...snapshot.pending.get(current.id) };
+        balanceCents += row.amountCents;
+        return { ...row, balanceCents };
+      });
+    }
+  }
 
   return {
     holder: legalName ?? '',
@@ -58,36 +82,43 @@ export async function readStatement(db: Database, accountId: string, period: str
     closingCents: closing.balanceCents,
     feeCents: closing.feesCents - opening.feesCents,
     yearFeeCents: closing.feesCents - atNewYear.feesCents,
-    pages: inPages(
-      db,
-      entries,
-      (last) => sql`(posted_at, entries.seq) > (${last.postedAt}, ${last.seq})`,
-    ),
+    pages: pages(),
   };
 }
 
-const entriesOf = (db: Database, accountId: string) =>
-  db
+/** The account's last posting so far, and the rows that can still change: its open card holds. */
+async function snapshotOfRows(tx: Tx, accountId: string) {
+  const { lastPostingId } = await tx
     .selectFrom('entries')
-    .innerJoin('transactions as row', 'row.id', 'transactionId')
+    .innerJoin('accounts', (join) =>
+      join.onRef('accounts.id', '=', 'accountId').onRef('lastPostedAt', '=', 'postedAt'),
+    )
+    .select(sql<number>`coalesce(max(posting_id), 0)`.as('lastPostingId'))
+    .where('accountId', '=', accountId)
+    .executeTakeFirstOrThrow();
+  const pending = await tx
+    .selectFrom('memberships')
+    .innerJoin('cards', 'cards.membershipId', 'memberships.id')
+    .innerJoin('purchases', 'purchases.cardId', 'cards.id')
+    .innerJoin('transactions', 'transactions.id', 'purchases.id')
+    .select(['transactions.id', 'amountCents', 'originalMinor'])
+    .where('memberships.accountId', '=', accountId)
+    .where('heldCents', '>', 0)
+    .execute();
+  return { lastPostingId, pending: new Map(pending.map((row) => [row.id, row])) };
+}
+
+const statementRows = (db: Database, accountId: string) =>
+  transactionsWithContext(db)
     .innerJoin('users', 'users.id', 'row.userId')
-    .leftJoin('deposits', 'deposits.id', 'refId')
-    .leftJoin('transfers', 'transfers.id', 'refId')
     .leftJoin('quotes', 'quotes.id', 'quoteId')
-    .select([
-      'entries.seq',
-      'postedAt',
-      'entries.amountCents',
-      'balanceCents',
-      'entries.originalMinor',
-    ])
-    .select(['type', 'row.rail', 'refId', 'counterparty', 'originalCurrency', 'legalName'])
-    .select(['row.userId', 'memo', 'note', 'rate', 'sourceCents'])
-    .where('entries.accountId', '=', accountId)
-    .where('entries.amountCents', '<>', 0)
-    .orderBy('postedAt')
-    .orderBy('entries.seq')
-    .$narrowType<{ balanceCents: NotNull }>();
+    .select(['legalName', 'memo', 'note', 'rate', 'sourceCents', 'original.rail as originalRail'])
+    .where('row.accountId', '=', accountId)
+    .where('row.amountCents', '<>', 0)
+    .orderBy('row.occurredAt')
+    .orderBy('row.seq');
 
 export type Statement = Awaited<ReturnType<typeof readStatement>>;
-export type Entry = InferResult<ReturnType<typeof entriesOf>>[number];
+export type StatementRow = InferResult<ReturnType<typeof statementRows>>[number] & {
+  balanceCents: number;
+};

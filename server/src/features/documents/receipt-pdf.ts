@@ -40,11 +40,10 @@ function writePage(
   const { recipient, targetCurrency: currency } = transfer;
   paper.write('strong', settings.providerName);
   paper.write('title', t('receipt.title'));
-  if (isReversed(transfer.state))
-    paper.write(
-      'strong',
-      `${t(`transfer.states.${transfer.state}`)}. ${t('transfer.refunded', { cents: totalCentsOf(transfer) })}`,
-    );
+  const cameBack = isReversed(transfer.state);
+  paper.write('heading', t(`receipt.states.${transfer.state}`));
+  if (cameBack) paper.write('strong', t('transfer.refunded', { cents: totalCentsOf(transfer) }));
+  if (transfer.delayed) paper.write('strong', t('transfer.delayed'));
   paper.skip();
 
   paper.fact(t('send.figures.amount'), money(transfer.sourceCents));
@@ -62,14 +61,15 @@ function writePage(
     institutionOf(recipient) ?? t('recipients.accountNumber'),
     formatDestinationNumber(recipient),
   );
-  paper.fact(t('transfer.dateAvailable'), day(transfer.dateAvailable));
+  if (!cameBack && !transfer.delayed)
+    paper.fact(t('transfer.dateAvailable'), day(transfer.dateAvailable));
   paper.fact(t('receipt.sender'), sender.legalName ?? t('activity.formerMember'));
   paper.fact(
     t('receipt.sentAt'),
     day(transfer.createdAt, { dateStyle: 'long', timeStyle: 'long', timeZone: sender.timeZone }),
   );
   paper.fact(t('activity.reference'), transfer.reference);
-  if (transfer.note) paper.fact(t('transfer.note'), transfer.note);
+
   paper.skip();
 
   paper.write('heading', t('receipt.rights'));

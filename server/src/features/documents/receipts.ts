@@ -1,6 +1,6 @@
 import { everydayName, type Transfer } from '@family/core';
 import { fileReply } from '../../platform/file-reply';
-import { wordsFor, wordsForUser, type Words } from '../../platform/words';
+import { wordsForDevice, type Words } from '../../platform/words';
 import type { Actor, Services } from '../../services';
 import { limitRate } from '../sign-in/limit-rate';
 import { getTransfer } from '../transfers/get-transfer';
@@ -24,19 +24,20 @@ async function receiptOf({ db, settings }: Services, transfer: Transfer, words: 
 export async function getReceipt(services: Services, actor: Actor, { id }: { id: string }) {
   const transfer = await getTransfer(services, actor, { id });
   await limitRate(services, 'documentsPerUser', actor.userId);
-  return fileReply(
-    await receiptOf(services, transfer, await wordsForUser(services.db, actor.userId)),
-  );
+  return fileReply(await receiptOf(services, transfer, await wordsForDevice(services.db, actor)));
 }
 
-export async function mailReceipt(services: Services, { id }: { id: string }): Promise<void> {
+export async function mailReceipt(
+  services: Services,
+  { id, sessionId }: GraphileWorker.Tasks['mailReceipt'],
+): Promise<void> {
   const row = await transferById(services.db, id)
     .innerJoin('users', 'users.id', 'transfers.userId')
-    .select(['email', 'language', 'locale', 'erased'])
+    .select(['email', 'erased'])
     .executeTakeFirstOrThrow();
   if (row.erased) return;
 
-  const words = wordsFor(row);
+  const words = await wordsForDevice(services.db, { userId: row.userId, sessionId });
   const file = await receiptOf(services, showTransfer(row), words);
   const sent = {
     amount: words.money(row.targetMinor, row.targetCurrency),

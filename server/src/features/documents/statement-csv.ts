@@ -1,6 +1,7 @@
 import { formatFigure, formatRate } from '@family/core';
 import { stringify } from 'csv-stringify/sync';
 import type { Words } from '../../platform/words';
+import type { Actor } from '../../services';
 import type { Statement } from './read-statement';
 import { lineOf, tallyRelatives } from './statement-lines';
 
@@ -22,8 +23,11 @@ const yearColumns = [...columns, 'byCard', 'byTransfer'] as const;
 /** Text is kept from being taken for a formula. A figure is not, since it may begin with a minus. */
 type CsvRow = Partial<Record<(typeof yearColumns)[number], string | { figure: string } | null>>;
 
-/** In the reader's own marks, so that their spreadsheet opens it with the amounts as numbers. */
-export async function* statementCsv(statement: Statement, words: Words) {
+/**
+ * Uses the reader's own number marks, so that their spreadsheet opens the amounts as numbers. Unlike
+ * the PDF, which is for handing to others, it has the reader's private notes.
+ */
+export async function* statementCsv(statement: Statement, words: Words, reader: Actor) {
   const { t, locale } = words;
   const keys = statement.isYear ? yearColumns : columns;
   const figure = (minor: number, currency = 'USD') => ({
@@ -54,13 +58,14 @@ export async function* statementCsv(statement: Statement, words: Words) {
   const relatives = tallyRelatives(statement);
   for await (const page of statement.pages) {
     yield csv(
-      page.map((entry) => {
-        const line = lineOf(entry, statement.timeZone, words);
+      page.map((row) => {
+        const line = lineOf(row, statement.timeZone, words);
         const { original, rate } = line;
-        relatives.count(entry, line);
+        relatives.count(row, line);
         return {
           ...line,
           date: line.day,
+          note: (row.userId === reader.userId && row.note) || line.note,
           originalAmount: original && figure(original.minor, original.currency),
           originalCurrency: original?.currency,
           rate: rate && { figure: formatRate(rate, locale) },

@@ -1,28 +1,36 @@
 import { decimalsOf, fold, nameOfOurOwn, rateBetween } from '@family/core';
-import { referenceOf } from '../../ledger/reference';
 import { dayOf } from '../../platform/days';
 import type { Words } from '../../platform/words';
-import type { Entry, Statement } from './read-statement';
+import type { Statement, StatementRow } from './read-statement';
 
-/** An entry in words, for either format. */
-export function lineOf(entry: Entry, timeZone: string, { t }: Words) {
-  const { amountCents, balanceCents, originalMinor, originalCurrency, rail, type } = entry;
+/** A row in words, for either format. */
+export function lineOf(row: StatementRow, timeZone: string, { t, day }: Words) {
+  const { amountCents, balanceCents, originalMinor, originalCurrency, originalAt, rail, type } =
+    row;
   const original =
     originalMinor !== null && originalCurrency
       ? { minor: originalMinor, currency: originalCurrency }
       : null;
-  const kind = t(`statement.types.${type === 'card' && amountCents > 0 ? 'reversal' : type}`);
+  const isChange = type === 'card' && originalAt !== null;
+  const kind = isChange
+    ? t('activity.changeTo', {
+        day: day(dayOf(originalAt, timeZone), { month: 'short', day: 'numeric' }),
+      })
+    : t(`statement.types.${type}`);
+  const ours = nameOfOurOwn(t, row);
   // USDC is credited one for one, whatever was lost in rounding it down to cents.
-  const knownRate = originalCurrency === 'USDC' ? '1.000000' : entry.rate;
+  const knownRate = originalCurrency === 'USDC' ? '1.000000' : row.rate;
   const isBankRail =
     rail !== 'card' && rail !== 'rewards' && rail !== 'remainder' && rail !== 'support';
   return {
-    day: dayOf(entry.postedAt, timeZone),
+    day: dayOf(row.occurredAt, timeZone),
     type: isBankRail ? `${kind} (${t(`rails.${rail}`)})` : kind,
-    counterparty: nameOfOurOwn(t, entry) ?? entry.counterparty,
-    member: entry.legalName ?? t('activity.formerMember'),
-    reference: referenceOf(entry.refId),
-    note: entry.note ?? entry.memo ?? '',
+    counterparty: ours
+      ? [ours, row.originalCounterparty].filter(Boolean).join(' · ')
+      : row.counterparty,
+    member: row.legalName ?? t('activity.formerMember'),
+    reference: row.reference,
+    note: row.memo ?? '',
     original,
     rate:
       original &&
@@ -46,10 +54,15 @@ export function tallyRelatives({ ownerId }: Statement) {
   }
 
   return {
-    count({ userId, rail, type, amountCents, sourceCents }: Entry, { member, counterparty }: Line) {
-      if (rail === 'card' && userId !== ownerId) named(member).cardCents -= amountCents;
-      if (sourceCents && type !== 'fee')
-        named(counterparty).transferCents += type === 'send' ? sourceCents : -sourceCents;
+    count(row: StatementRow, { member }: Line) {
+      const { userId, type, amountCents, sourceCents } = row;
+      // A credit from support counts against the purchase or transfer that it pays back.
+      if ((row.originalRail ?? row.rail) === 'card' && userId !== ownerId)
+        named(member).cardCents -= amountCents;
+      if (sourceCents && type !== 'fee') {
+        const withoutFee = Math.sign(amountCents) * Math.min(Math.abs(amountCents), sourceCents);
+        named(row.originalCounterparty ?? row.counterparty).transferCents -= withoutFee;
+      }
     },
     totals: () =>
       [...relatives.values()]

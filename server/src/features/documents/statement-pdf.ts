@@ -61,15 +61,15 @@ export async function* statementPdf(statement: Statement, words: Words, settings
 
   const relatives = tallyRelatives(statement);
   for await (const page of statement.pages) {
-    for (const entry of page) {
-      const line = lineOf(entry, statement.timeZone, words);
+    for (const row of page) {
+      const line = lineOf(row, statement.timeZone, words);
       const cells = cellsOf(line, words);
       if (!paper.hasRoomFor(lineColumns, cells)) {
         turnPage();
         headings(lineColumns, lineHeadings);
         yield paper.take();
       }
-      relatives.count(entry, line);
+      relatives.count(row, line);
       paper.row(lineColumns, cells);
       // Setting type is slow, and a card may be waiting at a till.
       await nextTurn();

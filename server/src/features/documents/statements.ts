@@ -1,7 +1,7 @@
 import { monthsThrough, plusMonths, type StatementRequest } from '@family/core';
 import { startOf } from '../../platform/days';
 import { fileReply } from '../../platform/file-reply';
-import { wordsForUser } from '../../platform/words';
+import { wordsForDevice } from '../../platform/words';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { monthOf } from '../membership/allowance';
@@ -19,11 +19,15 @@ export async function getStatement(
   await requireAccess(db, actor, id, 'view_all');
   await limitRate(services, 'documentsPerUser', actor.userId);
   const statement = await readStatement(db, id, period, clock.now());
-  const words = await wordsForUser(db, actor.userId);
+  const words = await wordsForDevice(db, actor);
 
   const name = `statement-${period}.${format}`;
   return format === 'csv'
-    ? fileReply({ name, type: 'text/csv; charset=utf-8', content: statementCsv(statement, words) })
+    ? fileReply({
+        name,
+        type: 'text/csv; charset=utf-8',
+        content: statementCsv(statement, words, actor),
+      })
     : fileReply({
         name,
         type: 'application/pdf',

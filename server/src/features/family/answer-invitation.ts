@@ -2,7 +2,8 @@ import { refuse } from '@family/core';
 import { lockAccount, lockUser } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
-import { activeMembers, requireStaying } from '../membership/access';
+import { activeMembers } from '../membership/access';
+import { refuseIfDeletionRequested } from '../membership/deletion-requests';
 import { invitationsTo } from '../membership/invitations';
 import { memberById, ownerOf } from '../membership/members';
 import { openAccountIfAlone } from '../membership/open-account';
@@ -25,7 +26,7 @@ export function acceptInvitation(
     const joined = await activeMembers(tx).where('userId', '=', userId).execute();
     if (joined.some(({ membershipId }) => membershipId === id)) return;
 
-    await requireStaying(tx, userId);
+    await refuseIfDeletionRequested(tx, userId);
     const invitation = await lockInvitation(tx, userId, id);
     const { accountId, monthlyLimit } = invitation;
     const now = clock.now();

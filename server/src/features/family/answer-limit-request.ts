@@ -1,10 +1,13 @@
-import { refuse } from '@family/core';
+import { microsAbove, refuse, roundingMicrosOf, targetMinorFor } from '@family/core';
 import { sql } from 'kysely';
+import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { monthOf } from '../membership/allowance';
-import { ownerOf } from '../membership/members';
+import { ownerOf, type MemberRow } from '../membership/members';
+import { localRateOf } from '../membership/recent-rates';
 import { notify } from '../notifications/notify';
 import { withManagedMember } from './managed-member';
+import { readLimitRequests } from './read-limit-requests';
 
 /** With `amountCents`, which is what the owner saw and confirmed, it is granted. Without, declined. */
 export async function answerLimitRequest(
@@ -20,48 +23,72 @@ export async function answerLimitRequest(
   const { membershipId } = found ?? refuse('not_found');
   const state = amountCents ? 'granted' : 'declined';
 
-  await withManagedMember(
-    services,
-    actor,
-    membershipId,
-    async (tx, { userId, accountId, timeZone }, now) => {
-      const request = await tx
-        .selectFrom('limitRequests')
-        .selectAll()
-        .where('id', '=', id)
-        .executeTakeFirst();
-      if (request?.state === state) return;
-      const month = monthOf(now, timeZone);
-      if (request?.state !== 'open' || request.month !== month || !userId)
-        refuse('request_answered');
+  await withManagedMember(services, actor, membershipId, async (tx, member, now) => {
+    const { userId, accountId, timeZone } = member;
+    const request = await tx
+      .selectFrom('limitRequests')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (request?.state === state) return;
+    const month = monthOf(now, timeZone);
+    if (request?.state !== 'open' || request.month !== month || !userId) refuse('request_answered');
 
-      await tx
-        .updateTable('limitRequests')
-        .set({ state, amountCents, updatedAt: now })
-        .where('id', '=', id)
-        .execute();
-      if (amountCents) {
-        await tx
-          .insertInto('memberMonths')
-          .values({ membershipId, month, extraCents: amountCents })
-          .onConflict((conflict) =>
-            conflict
-              .columns(['membershipId', 'month'])
-              .doUpdateSet({ extraCents: sql`member_months.extra_cents + ${amountCents}` }),
-          )
-          .execute();
-      }
+    const granted = amountCents
+      ? await addExtra(tx, member, { id, amountCents, month, now })
+      : undefined;
+    await tx
+      .updateTable('limitRequests')
+      .set({ state, grantedCents: amountCents, grantedMinor: granted?.minor, updatedAt: now })
+      .where('id', '=', id)
+      .execute();
 
-      const { name } = await ownerOf(tx, accountId);
-      const notice = {
-        kind: `more_${state}`,
-        name,
-        names: actor.userId,
-        cents: amountCents,
-        at: now,
-      } as const;
-      const notices = userId === actor.userId ? [] : [notice];
-      await notify(tx, { about: 'member', id: membershipId, userId, accountId, notices });
-    },
-  );
+    const { name } = await ownerOf(tx, accountId);
+    const notice = {
+      kind: `more_${state}`,
+      name,
+      names: actor.userId,
+      cents: amountCents,
+      ...granted,
+      at: now,
+    } as const;
+    const notices = userId === actor.userId ? [] : [notice];
+    await notify(tx, { about: 'member', id: membershipId, userId, accountId, notices });
+  });
+}
+
+/** Adds to a member's limit for one month. Returns the amount in their own currency, if they have one. */
+async function addExtra(
+  tx: Tx,
+  member: MemberRow,
+  { id, amountCents, month, now }: { id: string; amountCents: number; month: string; now: Date },
+) {
+  const local = localRateOf(member);
+  const shown = (await readLimitRequests(tx, [member], now)).find((request) => request.id === id);
+  const asShown = shown?.amountCents === amountCents ? shown.local : null;
+  const granted =
+    local &&
+    (asShown ?? { minor: targetMinorFor(amountCents, local.rate), currency: local.currency });
+  // A shortfall is a difference of rounded amounts, so it can be out by more than one price can.
+  const roundingMicros =
+    local && granted && shown?.kind === 'decline'
+      ? microsAbove(amountCents, granted.minor, local.rate)
+      : granted && roundingMicrosOf({ cents: amountCents, ...granted }, local);
+
+  await tx
+    .insertInto('memberMonths')
+    .values({
+      membershipId: member.id,
+      month,
+      extraCents: amountCents,
+      extraRoundingMicros: roundingMicros ?? 0,
+    })
+    .onConflict((conflict) =>
+      conflict.columns(['membershipId', 'month']).doUpdateSet({
+        extraCents: sql`member_months.extra_cents + excluded.extra_cents`,
+        extraRoundingMicros: sql`member_months.extra_rounding_micros + excluded.extra_rounding_micros`,
+      }),
+    )
+    .execute();
+  return granted;
 }

@@ -1,10 +1,11 @@
-import { refuse, widens, type NewTerms } from '@family/core';
 import { isDeepStrictEqual } from 'node:util';
+import { lowersLimit, refuse, widens, type TermsChange } from '@family/core';
 import type { Tx } from '../../platform/database';
+import { refuseIfStale } from '../../platform/version';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { monthOf } from '../membership/allowance';
-import { memberById, ownerOf, type MemberRow } from '../membership/members';
+import { memberById, ownerOf, versionOfTerms, type MemberRow } from '../membership/members';
 import { notify } from '../notifications/notify';
 import { showMember } from './list-members';
 import { withManagedMember } from './managed-member';
@@ -12,7 +13,7 @@ import { centsOf, nextConversion } from './monthly-limit';
 
 const changeTerms =
   ({ confirmed }: { confirmed: boolean }) =>
-  async (services: Services, actor: Actor, { id, ...terms }: NewTerms & { id: string }) => {
+  async (services: Services, actor: Actor, { id, version, ...terms }: TermsChange) => {
     const { monthlyLimit, canSend, visibility, nickname = null } = terms;
     const seen = await memberById(services.db, id, services.clock.now());
     await requireAccess(services.db, actor, seen.accountId, 'manage');
@@ -22,6 +23,11 @@ const changeTerms =
       : monthlyLimit && (await centsOf(services, monthlyLimit, seen.country));
 
     return withManagedMember(services, actor, id, async (tx, member, now) => {
+      refuseIfStale({
+        seen: version,
+        stored: versionOfTerms(member),
+        wanted: versionOfTerms(terms),
+      });
       if (!confirmed && widens(member, terms)) refuse('confirmation_required');
       // Fewer pesos can be more dollars at a new rate, which without the PIN they may not become.
       const mostCents = confirmed ? Infinity : (member.monthlyLimitCents ?? Infinity);
@@ -69,18 +75,18 @@ async function changeLimit(
   const { id, userId, accountId } = member;
   await tx.updateTable('memberships').set(limit).where('id', '=', id).execute();
 
-  // A lower limit is meant at once: what was added for this month goes, and so do old declines.
-  if ((limit.monthlyLimitCents ?? Infinity) < (member.monthlyLimitCents ?? Infinity)) {
+  // A lower limit is meant at once: what was added for this month goes, with its grants and old declines.
+  if (lowersLimit(member, limit)) {
     await tx
       .updateTable('memberMonths')
-      .set({ extraCents: 0 })
+      .set({ extraCents: 0, extraRoundingMicros: 0 })
       .where('membershipId', '=', id)
       .where('month', '=', monthOf(now, member.timeZone))
       .execute();
     await tx
       .deleteFrom('limitRequests')
       .where('membershipId', '=', id)
-      .where('kind', '=', 'decline')
+      .where((eb) => eb.or({ kind: 'decline', state: 'granted' }))
       .execute();
   }
 

@@ -1,17 +1,26 @@
 import { MOST_MEMBERS, refuse, type Invitation } from '@family/core';
-import { addHours, subDays } from 'date-fns';
+import { addHours, subDays, subMinutes } from 'date-fns';
 import { sql } from 'kysely';
 import { lockAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
 import type { Actor, Services } from '../../services';
-import { requireAccess, requireStaying } from '../membership/access';
-import { memberById, memberRows, ownerOf, type MemberRow } from '../membership/members';
+import { requireAccess } from '../membership/access';
+import { refuseIfDeletionRequested } from '../membership/deletion-requests';
+import {
+  memberById,
+  memberRows,
+  ownerOf,
+  versionOfTerms,
+  type MemberRow,
+} from '../membership/members';
 import { notify, type Notice } from '../notifications/notify';
 import { limitRate } from '../sign-in/limit-rate';
 import { hasExpired, showMember } from './list-members';
 import { withManagedMember } from './managed-member';
 import { centsOf, nextConversion } from './monthly-limit';
+
+const RETRY_MINUTES = 10;
 
 const expiryFrom = (now: Date) => addHours(now, 7 * 24);
 
@@ -25,8 +34,14 @@ export async function inviteMember(services: Services, actor: Actor, invitation:
 
   return db.transaction().execute(async (tx) => {
     await lockAccount(tx, accountId);
-    await requireStaying(tx, actor.userId);
+    await refuseIfDeletionRequested(tx, actor.userId);
     const now = clock.now();
+    // The very same invitation again, as after a lost reply, returns the first.
+    const twin = await memberRows(tx, now)
+      .where((eb) => eb.and({ accountId, invitedEmail: email, state: 'invited' }))
+      .where('memberships.createdAt', '>', subMinutes(now, RETRY_MINUTES))
+      .executeTakeFirst();
+    if (twin && versionOfTerms(twin) === versionOfTerms(invitation)) return showMember(twin, now);
     await requirePlace(tx, { accountId, invitedEmail: email }, now);
 
     const { timeZone } = await tx

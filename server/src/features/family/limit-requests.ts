@@ -1,17 +1,15 @@
-import { may, refuse, roomCents, type Asking, type LimitRequest } from '@family/core';
-import { subHours } from 'date-fns';
-import { sql } from 'kysely';
+import { may, MOST_OPEN_REQUESTS, refuse, type Asking } from '@family/core';
+import { subDays } from 'date-fns';
 import { lockAccount } from '../../ledger/locks';
 import type { Actor, Services } from '../../services';
 import { activeMembers, requireAccess } from '../membership/access';
-import { allowanceOf, currentMonths, monthOf } from '../membership/allowance';
-import { memberById, memberChanged, memberName, ownerOf } from '../membership/members';
+import { monthOf } from '../membership/allowance';
+import { memberById, memberChanged, memberRows, ownerOf } from '../membership/members';
 import { raiseLimitRequests } from '../membership/raise-limit-requests';
 import { notify } from '../notifications/notify';
 import { limitRate } from '../sign-in/limit-rate';
 import { centsOf } from './monthly-limit';
-
-const ANSWER_SHOWN_HOURS = 24;
+import { readLimitRequests } from './read-limit-requests';
 
 export async function listLimitRequests(
   { db, clock }: Services,
@@ -20,49 +18,21 @@ export async function listLimitRequests(
 ) {
   const isOwner = may(await requireAccess(db, actor, accountId, 'view_own'), 'manage');
   const now = clock.now();
-  const rows = await db
-    .selectFrom('limitRequests')
-    .innerJoin('memberships', 'memberships.id', 'membershipId')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .selectAll('limitRequests')
-    .select(
-      sql<boolean>`exists (
-      select from transactions
-      where account_id = ${accountId} and user_id = users.id and type = 'card'
-        and occurred_at >= updated_at and amount_cents <= -limit_requests.amount_cents
-        and counterparty = reason and state <> 'declined'
-    )`.as('wasRetried'),
-    )
-    .select(
-      sql<boolean>`${isOwner} and amount_cents > (select balance_cents from accounts where id = ${accountId})`.as(
-        'balanceIsShort',
-      ),
-    )
-    .select([
-      'users.id as userId',
-      memberName.as('name'),
-      'monthlyLimitCents',
-      'timeZone',
-      currentMonths(now),
-    ])
-    .where('accountId', '=', accountId)
+  const members = await memberRows(db, now)
     .where((eb) =>
-      isOwner ? eb('limitRequests.state', '=', 'open') : eb('users.id', '=', actor.userId),
+      eb.and({ accountId, state: 'active', ...(!isOwner && { userId: actor.userId }) }),
     )
-    .orderBy('updatedAt', 'desc')
     .execute();
+  const requests = await readLimitRequests(db, members, now);
 
-  const items = rows.flatMap((found): LimitRequest[] => {
-    const allowance = allowanceOf(found, now);
-    const row = { ...found, wasAlreadyOver: roomCents(allowance) < 0 };
-    if (row.state === 'granted' && row.wasRetried) return [];
-    if (row.month !== allowance.month || allowance.limitCents === null) return [];
-    if (row.state !== 'open') return row.updatedAt > subHours(now, ANSWER_SHOWN_HOURS) ? [row] : [];
-    // The shortfall as it is now, so that adding it is enough whatever was spent since.
-    const amountCents = row.amountCents - (row.kind === 'decline' ? roomCents(allowance) : 0);
-    return amountCents > 0 ? [{ ...row, amountCents }] : [];
-  });
-  return { items };
+  // A decline cannot be refused for being one too many. The largest are shown, and the rest wait their turn.
+  const open = requests.filter(({ state }) => state === 'open');
+  const shown = members.flatMap(({ userId }) =>
+    open.filter((request) => request.userId === userId).slice(0, MOST_OPEN_REQUESTS),
+  );
+  if (isOwner) return { items: shown };
+  const own = requests.filter((request) => request.state !== 'open' || shown.includes(request));
+  return { items: own.map((request) => ({ ...request, balanceIsShort: false })) };
 }
 
 export async function askForMore(services: Services, actor: Actor, asking: Asking): Promise<void> {
@@ -79,6 +49,14 @@ export async function askForMore(services: Services, actor: Actor, asking: Askin
     await lockAccount(tx, accountId);
     const member = await requireAccess(tx, actor, accountId, 'view_own');
     const now = clock.now();
+    const requests = await readLimitRequests(tx, [await memberById(tx, membershipId, now)], now);
+    const open = requests.filter(({ state }) => state === 'open');
+    const replaced = open.find((request) => request.kind === 'ask' && request.reason === reason);
+    // The very same request again, as after a lost reply, changes nothing.
+    if (replaced?.originalMinor === minor && replaced.originalCurrency === currency) return;
+    if (!replaced && open.length >= MOST_OPEN_REQUESTS)
+      refuse({ code: 'too_many_open_requests', most: MOST_OPEN_REQUESTS });
+
     await raiseLimitRequests([
       {
         membershipId,
@@ -113,4 +91,9 @@ export function dismissLimitRequest({ db }: Services, actor: Actor, { id }: { id
     await tx.deleteFrom('limitRequests').where('id', '=', id).execute();
     await notify(tx, memberChanged(member));
   });
+}
+
+/** A request matters only in its own month. */
+export async function forgetOldLimitRequests({ db }: Services, now: Date): Promise<void> {
+  await db.deleteFrom('limitRequests').where('updatedAt', '<', subDays(now, 62)).execute();
 }

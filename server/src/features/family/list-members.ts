@@ -1,7 +1,8 @@
 import { may, type Member } from '@family/core';
+import type { Database } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
-import { memberRows, spendingOf, type MemberRow } from '../membership/members';
+import { memberName, memberRows, spendingOf, type MemberRow } from '../membership/members';
 
 export async function listMembers(
   { db, clock }: Services,
@@ -9,21 +10,38 @@ export async function listMembers(
   { accountId }: { accountId: string },
 ) {
   const viewer = await requireAccess(db, actor, accountId, 'view_own');
+  const isOwner = may(viewer, 'manage');
   const now = clock.now();
   const rows = await memberRows(db, now)
     .where('accountId', '=', accountId)
-    .where('state', 'in', may(viewer, 'manage') ? ['active', 'invited'] : ['active'])
+    .where('state', 'in', isOwner ? ['active', 'invited'] : ['active'])
     .orderBy('role')
     .orderBy('memberships.createdAt')
+    .orderBy('memberships.id')
     .execute();
   const items = rows.map((row) => {
-    const member = showMember(row, now);
+    const member = { ...showMember(row, now), ...(!isOwner && { kycState: null }) };
     return row.userId === actor.userId || may(viewer, 'view_all')
       ? member
       : { ...member, spending: null };
   });
-  return { items };
+  const removed = may(viewer, 'view_all') ? await removedMembers(db, accountId) : [];
+  return {
+    items,
+    former: removed.filter(({ userId }) => !rows.some((row) => row.userId === userId)),
+  };
 }
+
+const removedMembers = (db: Database, accountId: string) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'userId')
+    .distinctOn('users.id')
+    .select(['users.id as userId', memberName.as('name')])
+    .where((eb) => eb.and({ accountId, state: 'removed' }))
+    .orderBy('users.id')
+    .orderBy('memberships.createdAt', 'desc')
+    .execute();
 
 export const hasExpired = (row: Pick<MemberRow, 'state' | 'invitationExpiresAt'>, now: Date) =>
   row.state === 'invited' && row.invitationExpiresAt !== null && row.invitationExpiresAt <= now;

@@ -1,4 +1,4 @@
-import { wordsForUser } from '../../platform/words';
+import { wordsForDevice } from '../../platform/words';
 import type { Services } from '../../services';
 import { ownerOf } from '../membership/members';
 
@@ -29,7 +29,7 @@ export async function mailInvitation(
     .where('email', '=', invitation.invitedEmail)
     .executeTakeFirst();
   // Someone new most likely reads what their relative reads.
-  const { t } = await wordsForUser(db, invitee?.id ?? ownerId);
+  const { t } = await wordsForDevice(db, { userId: invitee?.id ?? ownerId });
   await mail.send({
     to: invitation.invitedEmail,
     subject: t('mail.invitation.subject', { name }),

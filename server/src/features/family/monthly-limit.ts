@@ -1,6 +1,7 @@
 import { localCurrencyOf, refuse, refuseAs, sourceCentsFor, type StatedAmount } from '@family/core';
 import { lockAccount } from '../../ledger/locks';
 import { forEachDue } from '../../platform/due-work';
+import { warnOf } from '../../platform/log';
 import type { Services } from '../../services';
 import { nextMonthStart } from '../membership/allowance';
 import { notify } from '../notifications/notify';
@@ -40,7 +41,10 @@ export function convertDueLimits(services: Services, now: Date): Promise<void> {
       .executeTakeFirstOrThrow();
     const { monthlyLimit, country, userId, accountId } = member;
     const monthlyLimitCents =
-      monthlyLimit && (await centsOf(services, monthlyLimit, country).catch(() => null));
+      monthlyLimit &&
+      (await centsOf(services, monthlyLimit, country).catch(
+        warnOf(services.log, 'Could not convert a limit', { membershipId: id }),
+      ));
     if (monthlyLimitCents === null) return;
 
     await db.transaction().execute(async (tx) => {

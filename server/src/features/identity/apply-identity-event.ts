@@ -2,8 +2,9 @@ import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import type { IdentityEvent } from '../../ports/partner-events';
 import { activeMembers } from '../membership/access';
-import { memberChanged } from '../membership/members';
+import { freezeNoticeFor, memberById, memberChanged, ownerOf } from '../membership/members';
 import { notify } from '../notifications/notify';
+import { sql } from 'kysely';
 
 /** Returns whether the event matched an attempt of ours. A verdict stands until a newer one. */
 export async function applyIdentityEvent(
@@ -13,7 +14,7 @@ export async function applyIdentityEvent(
 ): Promise<boolean> {
   const user = await tx
     .selectFrom('users')
-    .select(['id', 'kycState', 'kycRevision'])
+    .select(['id', 'kycState', 'kycRejection', 'kycRevision'])
     .where('kycAttemptId', '=', attemptId)
     .forNoKeyUpdate()
     .executeTakeFirst();
@@ -23,9 +24,13 @@ export async function applyIdentityEvent(
   if (!isNews) return true;
 
   const kycState = rejection ? 'rejected' : 'approved';
+  // The partner follows a rejection that gives its reason with one that does not.
+  const repeatsRejection = user.kycState === 'rejected' && rejection === 'other';
+  const kycRejection = repeatsRejection ? user.kycRejection : rejection;
   await tx
     .updateTable('users')
-    .set({ kycState, kycRejection: rejection, kycRevision: revision })
+    .set({ kycState, kycRejection, kycRevision: revision })
+    .$if(!rejection, (update) => update.set({ application: sql`application - 'phone'` }))
     .where('id', '=', user.id)
     .execute();
   if (kycState === user.kycState) return true;
@@ -41,5 +46,39 @@ export async function applyIdentityEvent(
     },
     ...memberships.map(memberChanged),
   );
+  for (const membership of memberships) await tellTheFamily(tx, membership, clock.now());
   return true;
+}
+
+/** An owner's verdict stops or restarts every member's card. A member's rejection is news to the owner. */
+async function tellTheFamily(
+  tx: Tx,
+  { membershipId }: { membershipId: string },
+  at: Date,
+): Promise<void> {
+  const { id, accountId, userId, role, kycState, accountStatus, name } = await memberById(
+    tx,
+    membershipId,
+    at,
+  );
+  const isApproved = kycState === 'approved';
+  if (role === 'member' && userId && !isApproved) {
+    const owner = await ownerOf(tx, accountId);
+    await notify(tx, {
+      about: 'member',
+      id,
+      userId,
+      accountId,
+      notices: [{ kind: 'member_not_verified', to: owner.id, name, at }],
+    });
+  }
+  if (role === 'owner' && accountStatus === 'active') {
+    const members = await activeMembers(tx)
+      .where((eb) => eb.and({ accountId, role: 'member' }))
+      .execute();
+    await notify(
+      tx,
+      ...members.map((member) => freezeNoticeFor(member, { frozen: !isApproved, at })),
+    );
+  }
 }

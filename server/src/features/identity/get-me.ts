@@ -4,21 +4,28 @@ import type { Actor, Services } from '../../services';
 import { openChallengesOf } from '../challenges/open-challenges';
 import { activeMembers } from '../membership/access';
 import { openInvitationsTo } from '../membership/invitations';
+import { signOutKeyOf } from '../sign-in/sessions';
 
 const ownerName = sql<string>`(
   select legal_name from accounts join users as owner on owner.id = owner_id
   where accounts.id = memberships.account_id
 )`.as('ownerName');
 
-export async function getMe({ db, clock }: Services, actor: Actor): Promise<Me> {
+export async function getMe(services: Services, actor: Actor): Promise<Me> {
+  const { db, clock } = services;
   const [user, accounts, invitations] = await Promise.all([
     db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .selectAll('users')
-      .select(['deviceSecretHash', 'knewOldPin'])
+      .select(['deviceSecretHash', 'knowsPin', 'knewOldPin'])
       .select(
-        sql<boolean>`exists (select from notifications where user_id = users.id and id > inbox_read_through)`.as(
+        sql<number | null>`(
+          select nullif(balance_cents, 0) from accounts where owner_id = users.id and kyc_state <> 'approved'
+        )`.as('frozenCents'),
+      )
+      .select(
+        sql<boolean>`exists (select from notifications where user_id = users.id and id > inbox_read_through and not muted)`.as(
           'hasUnread',
         ),
       )
@@ -40,20 +47,34 @@ export async function getMe({ db, clock }: Services, actor: Actor): Promise<Me> 
       .orderBy('createdAt')
       .execute(),
   ]);
-  const { pinHash, deviceSecretHash, resetHoldUntil, knewOldPin, ...shown } =
-    user ?? refuse('session_expired');
+  const {
+    pinHash,
+    deviceSecretHash,
+    previousPinHash,
+    resetHoldUntil,
+    knowsPin,
+    knewOldPin,
+    ...shown
+  } = user ?? refuse('session_expired');
+  // Only someone who has to correct them is given back the answers that help to reset the PIN.
+  const mayCorrect = knowsPin && shown.kycState === 'rejected';
   return {
     ...shown,
-    // It helps to reset the PIN, so it is given back only to someone who has to correct it.
-    dob: shown.kycState === 'rejected' ? shown.dob : null,
+    address: knowsPin ? shown.address : null,
+    dob: mayCorrect ? shown.dob : null,
+    application: mayCorrect ? shown.application : null,
+    signOutKey: signOutKeyOf(services, actor.sessionId),
     pinReset:
       resetHoldUntil && resetHoldUntil > clock.now()
-        ? { until: resetHoldUntil.toISOString(), canUndo: knewOldPin }
+        ? {
+            until: resetHoldUntil.toISOString(),
+            canUndo: previousPinHash !== null && (knewOldPin || !knowsPin),
+          }
         : null,
     hasPin: pinHash !== null,
     hasBiometrics: deviceSecretHash !== null,
     accounts,
     invitations,
-    challenges: await openChallengesOf(db, actor.userId).execute(),
+    challenges: await openChallengesOf(db, actor.userId),
   };
 }

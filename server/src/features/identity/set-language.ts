@@ -3,8 +3,9 @@ import type { Actor, Services } from '../../services';
 
 export async function setLanguage(
   { db }: Services,
-  { userId }: Actor,
+  { userId, sessionId }: Actor,
   { language, locale }: Reader,
 ) {
   await db.updateTable('users').set({ language, locale }).where('id', '=', userId).execute();
+  await db.updateTable('sessions').set({ language, locale }).where('id', '=', sessionId).execute();
 }

@@ -1,4 +1,10 @@
-import { eligibilityProblems, legalNameOf, refuse, type IdentitySubmission } from '@family/core';
+import {
+  eligibilityProblems,
+  legalNameOf,
+  refuse,
+  type Application,
+  type IdentitySubmission,
+} from '@family/core';
 import { lockUser } from '../../ledger/locks';
 import type { Database } from '../../platform/database';
 import { dayOf } from '../../platform/days';
@@ -46,7 +52,13 @@ export async function submitIdentity(
     const now = clock.now();
     await tx
       .updateTable('users')
-      .set({ legalName: legalNameOf(submission), dob, country, address })
+      .set({
+        legalName: legalNameOf(submission),
+        dob,
+        country,
+        address,
+        application: applicationOf(submission),
+      })
       .set({ customerId, cardHolderId, consentedAt: applicant.consent.at })
       .set({ kycAttemptId: attemptId, kycRevision: revision })
       .set({ kycState: 'pending', kycRejection: null })
@@ -59,6 +71,20 @@ export async function submitIdentity(
     if (rejection !== undefined) await applyIdentityEvent(tx, clock, { ...attempt, rejection });
   });
   return getMe(services, actor);
+}
+
+function applicationOf(submission: IdentitySubmission): Application {
+  const { givenName, familyName, nationality, phone, documentType, issuingCountry, taxId } =
+    submission;
+  return {
+    givenName,
+    familyName,
+    nationality,
+    phone,
+    documentType,
+    issuingCountry,
+    gaveTaxId: taxId !== undefined,
+  };
 }
 
 async function unverifiedUser(db: Database, userId: string) {

@@ -1,13 +1,26 @@
-import { isChosen, noticeTopics, type NoticeChannel, type NoticeTopic } from '@family/core';
-import { sql } from 'kysely';
+import {
+  isChosen,
+  mutedTopicsOf,
+  noticeTopics,
+  type NoticeChannel,
+  type NoticeTopic,
+} from '@family/core';
+import { lockUser } from '../../ledger/locks';
+import type { Database } from '../../platform/database';
 import type { Actor, Services } from '../../services';
+import { notify } from '../notifications/notify';
 
-export async function listChoices({ db }: Services, { userId }: Actor) {
-  const { noticeChoices } = await db
+async function choicesOf(db: Database, userId: string) {
+  const user = await db
     .selectFrom('users')
     .select('noticeChoices')
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
+  return user.noticeChoices;
+}
+
+export async function listChoices({ db }: Services, { userId }: Actor) {
+  const noticeChoices = await choicesOf(db, userId);
   return {
     items: noticeTopics.map((topic) => ({
       topic,
@@ -22,9 +35,14 @@ export async function choose(
   { userId }: Actor,
   { topic, channel, on }: { topic: NoticeTopic; channel: NoticeChannel; on: boolean },
 ) {
-  await db
-    .updateTable('users')
-    .set({ noticeChoices: sql`notice_choices || ${{ [`${topic}.${channel}`]: on }}::jsonb` })
-    .where('id', '=', userId)
-    .execute();
+  await db.transaction().execute(async (tx) => {
+    await lockUser(tx, userId);
+    const noticeChoices = { ...(await choicesOf(tx, userId)), [`${topic}.${channel}`]: on };
+    await tx
+      .updateTable('users')
+      .set({ noticeChoices, mutedTopics: mutedTopicsOf(noticeChoices) })
+      .where('id', '=', userId)
+      .execute();
+    await notify(tx, { about: 'identity', id: userId, userId });
+  });
 }

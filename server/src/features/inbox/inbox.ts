@@ -13,7 +13,7 @@ export async function listNotifications(
     .selectFrom('notifications')
     .selectAll()
     .select(
-      sql<boolean>`id <= (select inbox_read_through from users where users.id = ${userId})`.as(
+      sql<boolean>`muted or id <= (select inbox_read_through from users where users.id = ${userId})`.as(
         'read',
       ),
     )

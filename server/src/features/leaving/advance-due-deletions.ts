@@ -1,10 +1,12 @@
 import { addDays, addHours, addSeconds, addYears } from 'date-fns';
-import { sql, type Selectable, type Updateable } from 'kysely';
+import type { Selectable, Updateable } from 'kysely';
 import type { Tx } from '../../platform/database';
 import { forEachDue } from '../../platform/due-work';
+import { enqueue } from '../../platform/jobs';
 import type { Accounts, DeletionRequests } from '../../platform/tables';
 import type { Services } from '../../services';
 import { notify } from '../notifications/notify';
+import { openWorkOf } from './deletion-status';
 import { erase, ownAccount } from './erase';
 import { purge } from './purge';
 import { lockEverythingOf } from './withdraw-from-everything';
@@ -18,7 +20,7 @@ type Next = Updateable<DeletionRequests>;
 type Account = Pick<Selectable<Accounts>, 'id' | 'balanceCents' | 'status'>;
 
 const read = (tx: Tx, id: string) =>
-  tx.selectFrom('deletionRequests').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  tx.selectFrom('deletionRequests').selectAll().where('id', '=', id).executeTakeFirst();
 
 /** Takes each request a step on: the account closes, the person is erased, and years later purged. */
 export function advanceDueDeletions(services: Services, due: Date): Promise<void> {
@@ -32,14 +34,22 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
     if (state !== 'done' && account && !(await isSettled(tx, account)))
       return wait(tx, request, account, now);
     if (state === 'requested') return close(tx, request, now);
-    if (state === 'processing')
-      return {
-        state: 'done',
-        retainedIdentity: await erase(tx, userId),
-        dueAt: addYears(now, settings.retentionYears),
-      };
+    if (state === 'processing') {
+      const purgeAt = addYears(now, settings.retentionYears);
+      return { state: 'done', retainedIdentity: await erase(tx, userId), purgeAt, dueAt: purgeAt };
+    }
+
+    // A trigger makes the request due whenever the balance of its closed account changes.
+    const announcedCents = account?.balanceCents ?? 0;
+    if (announcedCents > Math.max(request.announcedCents, 0))
+      await enqueue(tx, 'mailClosedAccountBalance', {
+        requestId: request.id,
+        cents: announcedCents,
+      });
+    if (request.purgeAt && now < request.purgeAt) return { announcedCents, dueAt: request.purgeAt };
     // An operator needs to know whose money it is that we still hold.
-    if (account && (await isFlagged(tx, account.id))) return { dueAt: addDays(now, 30) };
+    if (account && (await isFlagged(tx, account.id)))
+      return { announcedCents, dueAt: addDays(now, 30) };
     await purge(tx, userId);
     return { retainedIdentity: null, dueAt: null };
   }
@@ -47,9 +57,10 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
   return forEachDue(services, { table: 'deletionRequests', now: due }, (id) =>
     db.transaction().execute(async (tx) => {
       const claimed = await read(tx, id);
-      await lockEverythingOf(tx, claimed.userId);
+      if (claimed) await lockEverythingOf(tx, claimed.userId);
       const request = await read(tx, id);
-      if (request.state !== claimed.state) return;
+      // It may have been withdrawn, or taken a step on by another server.
+      if (!request || request.state !== claimed?.state) return;
       await tx
         .updateTable('deletionRequests')
         .set(await step(tx, request, clock.now()))
@@ -95,18 +106,5 @@ const setStatus = (tx: Tx, ownerId: string, status: Account['status']) =>
 const isFlagged = (tx: Tx, accountId: string) =>
   tx.selectFrom('operatorFlags').select('flag').where('id', '=', accountId).executeTakeFirst();
 
-/** Empty and not frozen, with no open transfer, no hold, and no unconfirmed or held deposit. */
-async function isSettled(tx: Tx, { id, balanceCents, status }: Account): Promise<boolean> {
-  if (balanceCents !== 0 || status === 'frozen') return false;
-  const { rows } = await sql`
-    select from transfers where account_id = ${id} and due_at is not null
-    union all
-    select from deposits where account_id = ${id} and state in ('pending', 'held')
-    union all
-    select from memberships
-      join cards on membership_id = memberships.id
-      join purchases on card_id = cards.id and held_cents > 0
-    where memberships.account_id = ${id}
-    limit 1`.execute(tx);
-  return rows.length === 0;
-}
+const isSettled = async (tx: Tx, { id, balanceCents, status }: Account) =>
+  balanceCents === 0 && status !== 'frozen' && (await openWorkOf(tx, id)).length === 0;

@@ -1,9 +1,13 @@
 import { payoutCurrencies, type Deletion } from '@family/core';
 import { addYears } from 'date-fns';
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
+import { warnOf } from '../../platform/log';
 import type { Actor, Services } from '../../services';
+import { deletionRequestOf } from '../membership/deletion-requests';
 import { closingRewards } from '../rewards/pay-rewards';
 import { corridorOf } from '../transfers/corridor';
+import { transferRows } from '../transfers/transfer-rows';
 
 /** The person's own account if they have one, and what is left in it with its accrued rewards. */
 export async function ownAccountOf(db: Database, userId: string, now: Date) {
@@ -25,19 +29,48 @@ export async function alwaysPayableCents(services: Services): Promise<number> {
   return Math.max(...corridors.map(({ minCents }) => minCents));
 }
 
-export async function getDeletion(services: Services, { userId }: Actor): Promise<Deletion> {
-  const { db, clock, settings } = services;
-  const request = await db
-    .selectFrom('deletionRequests')
-    .select('state')
-    .where('userId', '=', userId)
+/** What has to finish before an account can close. */
+export async function openWorkOf(db: Database, accountId: string) {
+  const { rows } = await sql<{ kind: Deletion['waitingFor'][number] }>`
+    select 'transfer' as kind from transfers where account_id = ${accountId} and due_at is not null
+    union
+    select 'deposit' from deposits where account_id = ${accountId} and state in ('pending', 'held')
+    union
+    select 'hold' from memberships
+    join cards on membership_id = memberships.id
+    join purchases on card_id = cards.id and held_cents > 0
+    where memberships.account_id = ${accountId}
+    union
+    select 'dispute' from cases
+    where account_id = ${accountId} and answered_at is null and transaction_id is not null and not cancelled_transfer
+    order by 1`.execute(db);
+  return rows.map(({ kind }) => kind);
+}
+
+export const openClosingPayoutOf = (db: Database, userId: string) =>
+  transferRows(db)
+    .where('transfers.userId', '=', userId)
+    .where('dueAt', 'is not', null)
+    .where('closing', '=', true)
     .executeTakeFirst();
-  const leftCents = (await ownAccountOf(db, userId, clock.now()))?.leftCents ?? 0;
+
+export async function getDeletion(services: Services, { userId }: Actor): Promise<Deletion> {
+  const { db, clock, log, settings } = services;
+  const request = await deletionRequestOf(db, userId);
+  const account = await ownAccountOf(db, userId, clock.now());
+  const leftCents = account?.leftCents ?? 0;
+  const payableCents =
+    leftCents > 0
+      ? await alwaysPayableCents(services).catch(
+          warnOf(log, "Could not read the partner's minimums"),
+        )
+      : null;
   return {
     state: request?.state ?? null,
     leftCents,
-    mayLeaveRemainder:
-      leftCents > 0 && leftCents < (await alwaysPayableCents(services).catch(() => 0)),
+    mayLeaveRemainder: payableCents !== null && leftCents < payableCents,
+    waitingFor: account ? await openWorkOf(db, account.id) : [],
+    payoutId: (await openClosingPayoutOf(db, userId))?.id ?? null,
     keptUntil: addYears(clock.now(), settings.retentionYears).toISOString().slice(0, 10),
   };
 }

@@ -1,3 +1,4 @@
+import type { RetainedIdentity } from '@family/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../platform/database';
 import { notify } from '../notifications/notify';
@@ -13,6 +14,12 @@ export const noRecipient = {
   iban: null,
 };
 
+const namelessNotices = [
+  ['member_left', 'former_member_left'],
+  ['member_removed', 'shared_account_closed'],
+  ['account_closing', 'shared_account_closed'],
+] as const;
+
 export const accountsOf = (tx: Tx, userId: string) =>
   tx.selectFrom('memberships').select('accountId').where('userId', '=', userId);
 
@@ -23,8 +30,8 @@ export const ownAccount = (tx: Tx, userId: string) =>
  * Erases all that the law does not make us keep. Money records stay where they are, and the
  * identity record is returned, for keeping out of reach.
  */
-export async function erase(tx: Tx, userId: string) {
-  const { email, documentNumberHash, legalName, dob, country, address } = await tx
+export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
+  const { email, language, documentNumberHash, legalName, dob, country, address } = await tx
     .selectFrom('users')
     .selectAll()
     .where('id', '=', userId)
@@ -33,6 +40,14 @@ export async function erase(tx: Tx, userId: string) {
   await tx.deleteFrom('sessions').where('userId', '=', userId).execute();
   await tx.deleteFrom('challenges').where('userId', '=', userId).execute();
   await tx.deleteFrom('signInCodes').where('email', '=', email).execute();
+  // The others keep the notice that explains why this person, or their account, has gone.
+  for (const [named, nameless] of namelessNotices) {
+    await tx
+      .updateTable('notifications')
+      .set({ kind: nameless, values: {}, namesUserId: null })
+      .where((eb) => eb.and({ namesUserId: userId, kind: named }))
+      .execute();
+  }
   await tx
     .deleteFrom('notifications')
     .where((eb) => eb.or({ userId, namesUserId: userId }))
@@ -80,18 +95,38 @@ export async function erase(tx: Tx, userId: string) {
     .where('userId', '=', userId)
     .where('transactionId', 'is', null)
     .execute();
-  await tx.updateTable('recipients').set(noRecipient).where('ownerId', '=', userId).execute();
+  await tx
+    .updateTable('recipients')
+    .set({ ...noRecipient, addedOnDevice: null })
+    .where('ownerId', '=', userId)
+    .execute();
   await tx
     .updateTable('users')
     // No address has this shape, so the real one is free to sign up afresh.
-    .set({ erased: true, email: userId, noticeChoices: {}, language: 'en', locale: 'en-US' })
-    .set({ legalName: null, dob: null, country: null, address: null, kycRejection: null })
+    .set({
+      erased: true,
+      email: userId,
+      noticeChoices: {},
+      mutedTopics: [],
+      language: 'en',
+      locale: 'en-US',
+    })
+    .set({
+      legalName: null,
+      dob: null,
+      country: null,
+      address: null,
+      application: null,
+      kycRejection: null,
+    })
     .set({ documentNumberHash: null, pinHash: null, previousPinHash: null })
     .where('id', '=', userId)
     .execute();
 
   await notify(tx, { about: 'sign_out', id: userId, userId });
   return {
+    email,
+    language,
     legalName,
     dob,
     country,

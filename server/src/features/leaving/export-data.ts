@@ -4,7 +4,7 @@ import type { Database } from '../../platform/database';
 import { fileReply } from '../../platform/file-reply';
 import { inPages } from '../../platform/in-pages';
 import type { Actor, Services } from '../../services';
-import { casesOf } from '../cases/own-cases';
+import { casesOf, showCases } from '../cases/own-cases';
 import { plansOf } from '../plans/plan-rows';
 import { savedBy } from '../recipients/saved-recipients';
 
@@ -37,6 +37,7 @@ async function* write(db: Database, actor: Actor) {
         'dob',
         'country',
         'address',
+        'application',
         'kycState',
         'consentedAt',
         'language',
@@ -57,7 +58,29 @@ async function* write(db: Database, actor: Actor) {
       .where('userId', '=', userId)
       .execute(),
     plans: await plansOf(db, actor).execute(),
-    cases: await casesOf(db, actor).execute(),
+    planOccurrences: await db
+      .selectFrom('planOccurrences')
+      .select(['planId', 'dueOn', 'outcome'])
+      .where('planId', 'in', plansOf(db, actor).clearSelect().select('id'))
+      .orderBy('seq')
+      .execute(),
+    limitRequests: await db
+      .selectFrom('limitRequests')
+      .innerJoin('memberships', 'memberships.id', 'membershipId')
+      .select([
+        'accountId',
+        'kind',
+        'limitRequests.state',
+        'reason',
+        'originalMinor',
+        'originalCurrency',
+        'grantedCents',
+        'updatedAt',
+      ])
+      .where('userId', '=', userId)
+      .where('memberships.state', '=', 'active')
+      .execute(),
+    cases: await showCases(db, await casesOf(db, actor).execute()),
     recipients: (await savedBy(db, actor).execute()).map(detailsOfRecipient),
   };
   yield JSON.stringify(small, null, 2).replace(/\n}$/, '');

@@ -3,10 +3,12 @@ import { refuse, type DeletionRequest } from '@family/core';
 import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
+import { deletionRequestOf, withdrawDeletionRequest } from '../membership/deletion-requests';
 import { notify } from '../notifications/notify';
+import { stopIfPending } from '../transfers/cancel-transfer';
 import { createQuote } from '../transfers/create-quote';
-import { sendQuote } from '../transfers/create-transfer';
-import { alwaysPayableCents, ownAccountOf } from './deletion-status';
+import { findOwnTransfer, sendQuotes } from '../transfers/create-transfer';
+import { alwaysPayableCents, openClosingPayoutOf, ownAccountOf } from './deletion-status';
 import { lockEverythingOf, withdrawFromEverything } from './withdraw-from-everything';
 
 export async function quoteClosingPayout(
@@ -16,12 +18,12 @@ export async function quoteClosingPayout(
 ) {
   const account = await ownAccountOf(services.db, actor.userId, services.clock.now());
   if (!account || account.leftCents <= 0) refuse('not_found');
-  return createQuote(
-    services,
-    actor,
-    { accountId: account.id, recipientId, sourceCents: account.leftCents },
-    { closing: true },
-  );
+  return createQuote(services, actor, {
+    accountId: account.id,
+    recipientId,
+    sourceCents: account.leftCents,
+    closing: true,
+  });
 }
 
 /**
@@ -31,13 +33,15 @@ export async function quoteClosingPayout(
 export async function requestDeletion(
   services: Services,
   actor: Actor,
-  { quoteId, leaveRemainder }: DeletionRequest,
+  { quoteId, transferId = randomUUID(), leaveRemainder }: DeletionRequest,
 ) {
   const { userId } = actor;
   const payableCents = leaveRemainder ? await alwaysPayableCents(services) : 0;
 
   await services.db.transaction().execute(async (tx) => {
     await lockEverythingOf(tx, userId);
+    if (await findOwnTransfer(tx, actor, transferId)) return;
+    const isRepeat = await deletionRequestOf(tx, userId);
     const now = services.clock.now();
     const account = await ownAccountOf(tx, userId, now);
     if (account) {
@@ -47,12 +51,9 @@ export async function requestDeletion(
       await rewards.pay(tx);
 
       if (leftCents > 0 && quoteId) {
-        const sent = await sendQuote(tx, services.clock, actor, {
-          id: randomUUID(),
-          quoteId,
-          closing: true,
-        });
-        if (sent.sourceCents !== leftCents) refuse('quote_expired');
+        const order = { lines: [{ id: transferId, quoteId }], closing: true };
+        const [sent] = await sendQuotes(tx, services.clock, actor, order);
+        if (sent?.sourceCents !== leftCents) refuse('quote_expired');
       } else if (leftCents > 0) {
         if (leftCents >= payableCents) refuse({ code: 'withdraw_first', leftCents });
         await setAside(tx, { accountId, userId, cents: leftCents, now });
@@ -72,8 +73,22 @@ export async function requestDeletion(
       about: 'identity',
       id,
       userId,
-      notices: [{ kind: 'deletion_requested', at: now }],
+      notices: isRepeat ? [] : [{ kind: 'deletion_requested', at: now }],
     });
+  });
+}
+
+/** The person changes their mind. Their closing payout is cancelled too, unless it has already left. */
+export function keepAccount({ db, clock }: Services, { userId }: Actor) {
+  return db.transaction().execute(async (tx) => {
+    await lockEverythingOf(tx, userId);
+    const request = await deletionRequestOf(tx, userId);
+    if (!request) return;
+    if (request.state !== 'requested') refuse('already_closed');
+
+    const payout = await openClosingPayoutOf(tx, userId);
+    if (payout) await stopIfPending(tx, payout, clock.now());
+    await withdrawDeletionRequest(tx, userId, clock.now());
   });
 }
 

@@ -4,13 +4,15 @@ import { cancelCardOf } from '../cards/order-card';
 import { endMembership } from '../family/end-membership';
 import { activeMembers } from '../membership/access';
 import { memberById, memberRows } from '../membership/members';
+import { accountsOf } from './erase';
 
 const membershipsOf = (tx: Tx, userId: string) =>
   activeMembers(tx).where('userId', '=', userId).orderBy('accountId').execute();
 
 export async function lockEverythingOf(tx: Tx, userId: string): Promise<void> {
   await lockUser(tx, userId);
-  for (const { accountId } of await membershipsOf(tx, userId)) await lockAccount(tx, accountId);
+  const accounts = await accountsOf(tx, userId).distinct().orderBy('accountId').execute();
+  for (const { accountId } of accounts) await lockAccount(tx, accountId);
 }
 
 /** They leave other people's accounts, and their own loses its members, invitations and cards. */

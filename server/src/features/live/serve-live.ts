@@ -88,7 +88,10 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
     const silence = setTimeout(() => socket.close(POLICY_CLOSE), GREETING_TIME_LIMIT_MS).unref();
     socket.once('message', (message: Buffer) => {
       clearTimeout(silence);
-      admit(socket, message.toString()).catch(() => socket.close(POLICY_CLOSE));
+      admit(socket, message.toString()).catch((error: unknown) => {
+        services.log.info({ err: error }, 'Refused a socket');
+        socket.close(POLICY_CLOSE);
+      });
     });
   });
 

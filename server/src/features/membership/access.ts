@@ -1,5 +1,7 @@
 import { accessRefusal, may, refuse, type Permission, type Standing } from '@family/core';
-import type { Database, Tx } from '../../platform/database';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database';
+import type { KycState } from '../../platform/tables';
 import type { Actor } from '../../services';
 
 // Every route about an account decides access here, from the session's user and their Membership.
@@ -22,7 +24,13 @@ export async function requireMembership(
     .where('accountId', '=', accountId)
     .where('userId', '=', actor.userId)
     .executeTakeFirst();
-  return member ?? refuse('not_found');
+  if (member) return member;
+  const ended = await db
+    .selectFrom('memberships')
+    .select('id')
+    .where((eb) => eb.and({ accountId, userId: actor.userId }))
+    .executeTakeFirst();
+  return refuse(ended ? 'membership_ended' : 'not_found');
 }
 
 export async function requireAccess(
@@ -50,14 +58,8 @@ export async function requireVisible<Thing extends { accountId: string; userId: 
   return maySeeActivityOf(member, thing.userId) ? thing : refuse('not_found');
 }
 
-/** Nothing new begins for someone who has asked for deletion. The user or their account must be locked. */
-export async function requireStaying(tx: Tx, userId: string): Promise<void> {
-  if (
-    await tx
-      .selectFrom('deletionRequests')
-      .select('id')
-      .where('userId', '=', userId)
-      .executeTakeFirst()
-  )
-    refuse('leaving');
-}
+/** To select beside `accounts`, for `accountStatusFor`. */
+export const ownerKycState =
+  sql<KycState>`(select kyc_state from users as owner where owner.id = accounts.owner_id)`.as(
+    'ownerKycState',
+  );

@@ -1,7 +1,9 @@
 import { TZDate } from '@date-fns/tz';
+import { localAllowanceOf, type MonthSoFar, type StatedAmount } from '@family/core';
 import { subHours } from 'date-fns';
 import { sql } from 'kysely';
 import { dayOf } from '../../platform/days';
+import { localRateOf, type RecentRates } from './recent-rates';
 
 /** `YYYY-MM`, where the member is. */
 export const monthOf = (now: Date, timeZone: string) => dayOf(now, timeZone).slice(0, 7);
@@ -11,31 +13,59 @@ export function nextMonthStart(now: Date, timeZone: string): TZDate {
   return new TZDate(there.getFullYear(), there.getMonth() + 1, 1, timeZone);
 }
 
-interface MonthRow {
-  month: string;
-  spentCents: number;
-  extraCents: number;
-}
+type MonthTotals = Omit<MonthSoFar, 'monthlyLimit' | 'monthlyLimitCents'>;
 
-export interface Limited {
+/** What a member's allowance is worked out from. */
+export interface AllowanceFacts {
+  monthlyLimit: StatedAmount | null;
   monthlyLimitCents: number | null;
+  country: string;
   timeZone: string;
-  months: MonthRow[] | null;
+  months: (MonthTotals & { month: string })[] | null;
+  rates: RecentRates;
 }
 
-/** To select beside `memberships`: the one or two months that it is now somewhere on Earth, and any others. */
+/**
+ * To select beside `memberships`: the totals of the one or two months that it is now somewhere on
+ * Earth, and of any `others`. What the person spent under an earlier membership of the same account
+ * counts too, so that a new invitation does not reset the limit.
+ */
 export const currentMonths = (now: Date, others: { month: string }[] = []) =>
-  sql<MonthRow[] | null>`(
-    select json_agg(json_build_object('month', month, 'spentCents', spent_cents, 'extraCents', extra_cents))
-    from member_months
-    where membership_id = memberships.id
+  sql<AllowanceFacts['months']>`(
+    select json_agg(json_build_object(
+      'month', month, 'spentCents', spent_cents, 'spentRoundingMicros', spent_rounding_micros,
+      'extraCents', case when same.id = memberships.id then extra_cents else 0 end,
+      'extraRoundingMicros', case when same.id = memberships.id then extra_rounding_micros else 0 end
+    ))
+    from memberships as same join member_months on membership_id = same.id
+    where same.account_id = memberships.account_id and same.user_id = memberships.user_id
       and (month >= ${subHours(now, 24).toISOString().slice(0, 7)} or month = any(${others.map(({ month }) => month)}))
   )`.as('months');
 
-export function allowanceOf(member: Limited, now: Date, month = monthOf(now, member.timeZone)) {
-  const { spentCents = 0, extraCents = 0 } =
-    member.months?.find((each) => each.month === month) ?? {};
-  const limitCents =
-    member.monthlyLimitCents === null ? null : member.monthlyLimitCents + extraCents;
-  return { month, spentCents, limitCents };
+export function allowanceOf(
+  member: AllowanceFacts,
+  now: Date,
+  month = monthOf(now, member.timeZone),
+) {
+  const { monthlyLimit, monthlyLimitCents } = member;
+  const rows = member.months?.filter((row) => row.month === month) ?? [];
+  const total = (key: keyof MonthTotals) => rows.reduce((sum, row) => sum + row[key], 0);
+  const soFar = {
+    monthlyLimit,
+    monthlyLimitCents,
+    spentCents: total('spentCents'),
+    spentRoundingMicros: total('spentRoundingMicros'),
+    extraCents: total('extraCents'),
+    extraRoundingMicros: total('extraRoundingMicros'),
+  };
+  const rate = localRateOf(member);
+  return {
+    month,
+    spentCents: soFar.spentCents,
+    extraCents: soFar.extraCents,
+    limitCents: monthlyLimitCents === null ? null : monthlyLimitCents + soFar.extraCents,
+    local: rate && localAllowanceOf(soFar, rate),
+  };
 }
+
+export type MonthlyAllowance = ReturnType<typeof allowanceOf>;

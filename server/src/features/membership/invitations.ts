@@ -1,4 +1,4 @@
-import type { Database } from '../../platform/database';
+import type { Database, Tx } from '../../platform/database';
 
 /** The invitations to the address that this user signs in with, expired or not. */
 export const invitationsTo = (db: Database, userId: string) =>
@@ -13,3 +13,12 @@ export const invitationsTo = (db: Database, userId: string) =>
 
 export const openInvitationsTo = (db: Database, userId: string, now: Date) =>
   invitationsTo(db, userId).where('invitationExpiresAt', '>', now);
+
+/** Takes a person's invitations along to their new address. Call it before their address changes. */
+export async function readdressInvitations(tx: Tx, userId: string, email: string): Promise<void> {
+  await tx
+    .updateTable('memberships')
+    .set({ invitedEmail: email })
+    .where('id', 'in', invitationsTo(tx, userId).select('id'))
+    .execute();
+}

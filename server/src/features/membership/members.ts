@@ -1,16 +1,12 @@
-import {
-  localCurrencyOf,
-  plusMonths,
-  refuse,
-  type PayoutCurrency,
-  type Rate,
-  type Spending,
-} from '@family/core';
+import { plusMonths, refuse, roomCents, type MemberTerms, type Spending } from '@family/core';
 import { sql, type InferResult, type NotNull } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database';
+import { versionOf } from '../../platform/version';
 import type { Change } from '../notifications/notify';
+import { ownerKycState } from './access';
 import { allowanceOf, currentMonths } from './allowance';
+import { recentRates } from './recent-rates';
 
 /** What the family calls a member, given `memberships` joined with `users`. */
 export const memberName = sql<string>`coalesce(memberships.nickname, users.legal_name, memberships.invited_email, '')`;
@@ -20,14 +16,17 @@ export const memberRows = (db: Database, now: Date) =>
   db
     .selectFrom('memberships')
     .leftJoin('users', 'users.id', 'memberships.userId')
+    .innerJoin('accounts', 'accounts.id', 'memberships.accountId')
     .selectAll('memberships')
     .select((eb) => [
       'users.kycState',
+      'accounts.status as accountStatus',
+      'balanceCents',
+      'ownerId',
+      ownerKycState,
       memberName.as('name'),
       currentMonths(now),
-      sql<
-        Record<PayoutCurrency, Rate | null>
-      >`(select json_object_agg(id, rate::text) from recent_rates)`.as('rates'),
+      recentRates,
       jsonObjectFrom(
         eb
           .selectFrom('cards')
@@ -49,13 +48,14 @@ export async function memberById(db: Database, id: string, now: Date): Promise<M
 export function spendingOf(member: MemberRow, now: Date): Spending {
   const { userId, accountId, card, frozenByOwner } = member;
   const allowance = allowanceOf(member, now);
-  const currency = localCurrencyOf(member.country);
-  const rate = currency && member.rates[currency];
+
   return {
     ...member,
     ...allowance,
     resetsOn: `${plusMonths(allowance.month, 1)}-01`,
-    local: currency && rate ? { currency, rate } : null,
+    balanceIsLow:
+      allowance.limitCents !== null && Math.max(member.balanceCents, 0) < roomCents(allowance),
+    version: versionOfTerms(member),
     card:
       card && userId
         ? {
@@ -69,6 +69,15 @@ export function spendingOf(member: MemberRow, now: Date): Spending {
         : null,
   };
 }
+
+export const versionOfTerms = (terms: MemberTerms & { nickname?: string | null }) =>
+  versionOf([
+    terms.nickname,
+    terms.monthlyLimit?.minor,
+    terms.monthlyLimit?.currency,
+    terms.canSend,
+    terms.visibility,
+  ]);
 
 export const ownerOf = (db: Database, accountId: string) =>
   db
@@ -88,4 +97,15 @@ export const memberChanged = (member: {
   id: member.membershipId,
   userId: member.userId,
   accountId: member.accountId,
+});
+
+/** Tells one person that no money can leave their account, or that it can again. */
+export const freezeNoticeFor = (
+  { userId, accountId }: { userId: string; accountId: string },
+  { frozen, at }: { frozen: boolean; at: Date },
+): Change => ({
+  about: 'family',
+  id: accountId,
+  userId,
+  notices: [{ kind: frozen ? 'account_frozen' : 'account_unfrozen', opens: accountId, at }],
 });

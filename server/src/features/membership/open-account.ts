@@ -3,7 +3,8 @@ import { lockUser } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { notify } from '../notifications/notify';
-import { activeMembers, requireStaying } from './access';
+import { activeMembers } from './access';
+import { refuseIfDeletionRequested } from './deletion-requests';
 import { openInvitationsTo } from './invitations';
 
 interface Opening {
@@ -49,7 +50,7 @@ async function open(tx: Tx, opening: Opening) {
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   if (existing || !country) return existing;
-  await requireStaying(tx, userId);
+  await refuseIfDeletionRequested(tx, userId);
 
   const account = await tx
     .insertInto('accounts')

@@ -1,4 +1,4 @@
-import { describeNotice, goesBy, screenOfNotice } from '@family/core';
+import { declineNotices, describeNotice, goesBy, screenOfNotice } from '@family/core';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
@@ -19,6 +19,18 @@ declare global {
 /** How long the push service may take to know what became of a message. */
 const RECEIPT_DELAY_MINUTES = 15;
 
+/** Declines less than an hour apart are one run, and a run is mailed once. */
+const continuesRunOfDeclines = sql<boolean>`notifications.kind = any(${declineNotices}) and exists (
+  select from (
+    select * from notifications as earlier
+    where earlier.user_id = notifications.user_id and earlier.id < notifications.id
+    order by earlier.id desc limit 20
+  ) as earlier
+  where earlier.kind = notifications.kind
+    and earlier.names_user_id is not distinct from notifications.names_user_id
+    and earlier.created_at > notifications.created_at - interval '1 hour'
+)`;
+
 const among = (keys: NoticeKey[]) =>
   sql<boolean>`(notifications.user_id, notifications.id) in (
     select * from unnest(${keys.map(({ userId }) => userId)}::uuid[], ${keys.map(({ id }) => id)}::bigint[])
@@ -29,7 +41,7 @@ const read = (db: Database, keys: NoticeKey[]) =>
     .selectFrom('notifications')
     .innerJoin('users', 'users.id', 'notifications.userId')
     .selectAll('notifications')
-    .select(['email', 'noticeChoices', 'language', 'locale'])
+    .select(['email', 'noticeChoices', 'language', 'locale', continuesRunOfDeclines.as('isRepeat')])
     .select(
       sql<{ sessionId: string; token: string }[] | null>`(
       select json_agg(json_build_object('sessionId', id, 'token', push_token))
@@ -58,9 +70,12 @@ export async function deliverNotices(
 async function mailAll({ db, mail, settings }: Services, notices: StoredNotice[]) {
   const failures = [];
   for (const notice of notices) {
-    if (notice.mailed || !goesBy('email', notice.kind, notice.noticeChoices)) continue;
+    if (notice.mailed || notice.isRepeat || !goesBy('email', notice.kind, notice.noticeChoices))
+      continue;
     const { subject, text } = describeNotice(wordsFor(notice).t, notice);
-    const link = settings.appUrl + screenOfNotice(notice.kind, notice.aboutId);
+    // Someone who is on several accounts has to land in the right one.
+    const query = notice.accountId ? `?account=${notice.accountId}` : '';
+    const link = settings.appUrl + screenOfNotice(notice.kind, notice.aboutId) + query;
     try {
       for (const to of [notice.values.formerEmail ?? [], notice.email].flat())
         await mail.send({ to, subject, text: `${text}\n\n${link}` });

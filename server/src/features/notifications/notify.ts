@@ -1,4 +1,4 @@
-import type { LiveSubject, NoticeKind, NoticeValues } from '@family/core';
+import { topicOfNotice, type LiveSubject, type NoticeKind, type NoticeValues } from '@family/core';
 import { sql, type RawBuilder } from 'kysely';
 import { publishing } from '../../platform/channel';
 import type { Tx } from '../../platform/database';
@@ -39,6 +39,7 @@ export function notifyStatement(changes: Change[], { pooled = false } = {}) {
     own.map(({ kind, at, to = userId, names = userId, opens = accountId, ...values }) => ({
       to,
       kind,
+      topic: topicOfNotice(kind),
       values,
       id,
       accountId: opens,
@@ -56,11 +57,16 @@ export function notifyStatement(changes: Change[], { pooled = false } = {}) {
     : sql`select ${deliveryJob(sql`json_agg(written)`)} from written having count(*) > 0`;
   return sql`
     with written as (
-      insert into notifications (user_id, kind, "values", about_id, account_id, names_user_id, created_at)
-      select given.* from json_to_recordset(${JSON.stringify(notices)}) as given (
-        "to" uuid, kind text, "values" jsonb, id uuid, "accountId" uuid, names uuid, at timestamptz
+      insert into notifications (user_id, kind, "values", about_id, account_id, names_user_id, created_at, muted)
+      select "to", kind, "values", given.id, "accountId", names, at, topic = any(muted_topics)
+      from json_to_recordset(${JSON.stringify(notices)}) as given (
+        "to" uuid, kind text, topic text, "values" jsonb, id uuid, "accountId" uuid, names uuid, at timestamptz
       )
-      where not (select erased from users where users.id = given."to")
+      join users on users.id = "to"
+      -- A notice about an account goes only to someone who is still on it.
+      where not erased and ("accountId" is null or (
+        select true from memberships where user_id = "to" and account_id = "accountId" and state = 'active'
+      ))
       returning user_id as "userId", id
     ), handed_on as (${handedOn})
     select (${published}), (select count(*) from handed_on)`;

@@ -32,7 +32,7 @@ export async function findUsers(services: Services, by: Operator, text: string) 
       ).as('accounts'),
     )
     .where((eb) => {
-      if (email.ok) return eb('email', '=', email.value);
+      if (email.ok) return sql`${email.value} in (email, retained_identity ->> 'email')`;
       if (id)
         return eb('users.id', 'in', [
           id,

@@ -1,6 +1,7 @@
 import { refuse } from '@family/core';
 import type { Services } from '../../services';
 import { activeMembers } from '../membership/access';
+import { freezeNoticeFor } from '../membership/members';
 import { notify } from '../notifications/notify';
 import { onTheRecord, type Operator } from './on-the-record';
 
@@ -25,19 +26,8 @@ export function setAccountFrozen(
       if (!account) refuse('not_in_that_state');
 
       const members = await activeMembers(tx).where('accountId', '=', accountId).execute();
-      const notice = {
-        kind: frozen ? 'account_frozen' : 'account_unfrozen',
-        at: services.clock.now(),
-      } as const;
-      await notify(
-        tx,
-        ...members.map(({ userId }) => ({
-          about: 'family' as const,
-          id: accountId,
-          userId,
-          notices: [{ ...notice, opens: accountId }],
-        })),
-      );
+      const at = services.clock.now();
+      await notify(tx, ...members.map((member) => freezeNoticeFor(member, { frozen, at })));
     },
   );
 }

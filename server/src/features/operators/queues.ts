@@ -2,6 +2,7 @@ import { subMinutes } from 'date-fns';
 import { sql } from 'kysely';
 import type { Services } from '../../services';
 import { doubleCredits } from '../cases/credits';
+import { latestMessage } from '../cases/own-cases';
 
 const STUCK_AFTER_MINUTES = 15;
 
@@ -26,7 +27,7 @@ export const queuesOf = ({ db, clock }: Services) => ({
     .innerJoin('transactions', 'transactions.id', 'deposits.id')
     .select([
       'deposits.id',
-      'reference',
+      'deposits.reference',
       'deposits.accountId',
       'amountCents',
       'rail',
@@ -49,7 +50,12 @@ export const queuesOf = ({ db, clock }: Services) => ({
       'counterparty',
       'amountCents',
     ])
-    .select(['reference as transfer', 'state as transferState', 'createdAt as sentAt', 'message'])
+    .select([
+      'reference as transfer',
+      'state as transferState',
+      'createdAt as sentAt',
+      latestMessage,
+    ])
     .where('answeredAt', 'is', null)
     .orderBy('dueOn'),
 

@@ -2,6 +2,7 @@ import type { TransferState } from '@family/core';
 import { subDays } from 'date-fns';
 import { sql } from 'kysely';
 import { inPages } from '../../platform/in-pages';
+import { warnOf } from '../../platform/log';
 import type { PayoutStatus } from '../../ports/payments';
 import type { Services } from '../../services';
 import { applyPayoutReport } from '../transfers/apply-payout-report';
@@ -36,7 +37,9 @@ export async function reconcile(services: Services, by: Operator, days: number) 
   const differences = [];
   for await (const page of inPages(db, transfers, (last) => sql`id > ${last.id}`)) {
     for (const { id, state: ours } of page) {
-      const status = await payments.getPayout(id, timeLimit()).catch(() => null);
+      const status = await payments
+        .getPayout(id, timeLimit())
+        .catch(warnOf(services.log, 'No answer about a payout', { transferId: id }));
       if (status && agreeing[ours].includes(status.state)) continue;
       if (status && status.state !== 'unstarted' && status.state !== 'challenged') {
         const report = { ...status, state: status.state, transferId: id };

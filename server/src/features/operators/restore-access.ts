@@ -37,6 +37,12 @@ export function restoreAccess(
       const pin = newPin ? randomText('0123456789', 6) : undefined;
       await tx.deleteFrom('sessions').where('userId', '=', userId).execute();
       await startResetHold(tx, userId, now);
+      // Unlike the person's own reset, this cannot be undone with an earlier PIN.
+      await tx
+        .updateTable('users')
+        .set({ previousPinHash: null })
+        .where('id', '=', userId)
+        .execute();
       if (email) await moveToEmail(tx, userId, email, now);
       if (pin) await storePin(services, tx, userId, pin);
       await notify(tx, {

@@ -1,21 +1,20 @@
 import { refuse, type Occurrence } from '@family/core';
 import type { Actor, Services } from '../../services';
 import { notify } from '../notifications/notify';
-import { updatePlan, withLockedPlan } from './plan-rows';
-import { settled, waiting } from './timing';
+import { openDayInPeriodOf, openOccurrence, resumedDay, undoableSkip } from './occurrences';
+import { findPlan, recordMissed, settleOccurrence, updatePlan, withLockedPlan } from './plan-rows';
 
 export const pausePlan = (
   services: Services,
   actor: Actor,
   { id, on }: { id: string; on: boolean },
 ) =>
-  withLockedPlan(services, actor, id, (tx, plan, now) => {
-    if (on) return updatePlan(tx, plan, { state: 'paused', dueOn: null, dueAt: null });
-    return updatePlan(
-      tx,
-      plan,
-      plan.state === 'paused' ? waiting(plan, now) : { state: plan.state },
-    );
+  withLockedPlan(services, actor, id, async (tx, plan, now) => {
+    if (on) return updatePlan(tx, plan, { pausedAt: plan.pausedAt ?? now }, now);
+    if (!plan.pausedAt) return updatePlan(tx, plan, { dueAt: plan.dueAt }, now);
+    const { dueOn, missed } = resumedDay(plan, now);
+    await recordMissed(tx, plan, missed);
+    return updatePlan(tx, plan, { pausedAt: null, dueOn }, now);
   });
 
 export const skipOccurrence = (
@@ -24,10 +23,31 @@ export const skipOccurrence = (
   { id, occurrenceId }: Occurrence,
 ) =>
   withLockedPlan(services, actor, id, (tx, plan, now) =>
-    plan.occurrenceId === occurrenceId
-      ? updatePlan(tx, plan, settled(plan, now))
+    openOccurrence(plan, now).id === occurrenceId
+      ? settleOccurrence(tx, plan, 'skipped', now)
       : refuse('occurrence_over'),
   );
+
+export const undoSkip = (services: Services, actor: Actor, { id, occurrenceId }: Occurrence) =>
+  withLockedPlan(services, actor, id, async (tx, plan, now) => {
+    if (openOccurrence(plan, now).id === occurrenceId)
+      return updatePlan(tx, plan, { dueAt: plan.dueAt }, now);
+    const skipped = undoableSkip(plan, now);
+    if (skipped?.id !== occurrenceId) refuse('changed_elsewhere');
+
+    await tx.deleteFrom('planOccurrences').where('id', '=', occurrenceId).execute();
+    const restored = await findPlan(tx, plan, now);
+    // A repeat of undelivered sends is open again as soon as its skip is gone.
+    if (skipped.replaces.includes(occurrenceId)) return updatePlan(tx, restored, {}, now);
+    const dueOn = openDayInPeriodOf(restored, skipped.dueOn, now);
+    const isEarlier = dueOn !== null && (plan.dueOn === null || dueOn < plan.dueOn);
+    return updatePlan(
+      tx,
+      restored,
+      { occurrenceId, depositIds: skipped.depositIds, ...(isEarlier && { dueOn }) },
+      now,
+    );
+  });
 
 export const deletePlan = (services: Services, actor: Actor, { id }: { id: string }) =>
   withLockedPlan(services, actor, id, async (tx) => {

@@ -1,4 +1,4 @@
-import { everydayName, may } from '@family/core';
+import { everydayName, may, plusDays, type Plan } from '@family/core';
 import { lockAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { dayOf } from '../../platform/days';
@@ -6,52 +6,54 @@ import { forEachDue } from '../../platform/due-work';
 import type { Services } from '../../services';
 import { requireMembership } from '../membership/access';
 import { notify } from '../notifications/notify';
-import { updatePlan, type PlanRow } from './plan-rows';
-import { due } from './timing';
+import { nextLookAt, scheduledDay } from './occurrences';
+import { readPlans, recordMissed, updatePlan } from './plan-rows';
 
 // A plan that falls due is only ever offered. No money moves until the person confirms.
 
-export function offerDuePlans(services: Services, now: Date): Promise<void> {
+export function offerDuePlans(services: Services, due: Date): Promise<void> {
   const { db, clock } = services;
-  return forEachDue(services, { table: 'plans', now }, (id) =>
+  return forEachDue(services, { table: 'plans', now: due }, (id) =>
     db.transaction().execute(async (tx) => {
-      const read = () => tx.selectFrom('plans').selectAll().where('id', '=', id).executeTakeFirst();
-      const claimed = await read();
+      const claimed = await tx
+        .selectFrom('plans')
+        .select('accountId')
+        .where('id', '=', id)
+        .executeTakeFirst();
       if (claimed) await lockAccount(tx, claimed.accountId);
-      const plan = await read();
-      // It may have been sent, skipped or paused since it was claimed.
-      if (plan?.dueOn && plan.dueOn <= dayOf(now, plan.timeZone))
-        await offer(tx, plan, clock.now());
+      const now = clock.now();
+      const [plan] = await readPlans(tx, { id }, now);
+      // It may have been deleted or paused since it was claimed.
+      if (!plan || plan.pausedAt) return;
+
+      const { dueOn, missed } = scheduledDay(plan, now);
+      await recordMissed(tx, plan, missed);
+      const today = dayOf(now, plan.timeZone);
+      const soonest = nextLookAt(plan, today);
+      const dueAt = soonest && soonest > now ? soonest : nextLookAt(plan, plusDays(today, 1));
+      await remindIfDue(tx, plan.userId, await updatePlan(tx, plan, { dueOn, dueAt }, now), now);
     }),
   );
 }
 
-/** For a deposit that has just been credited. Its account is locked. */
+/** For a deposit that has just been credited for the first time. Its account is locked. */
 export async function offerPaydayPlans(
   tx: Tx,
-  { accountId, cents, now }: { accountId: string; cents: number; now: Date },
+  deposit: { id: string; accountId: string; cents: number; now: Date },
 ): Promise<void> {
-  const plans = await tx
-    .selectFrom('plans')
-    .selectAll()
-    .where('accountId', '=', accountId)
-    .where('aboveCents', '<', cents)
-    .where('state', '<>', 'paused')
-    .execute();
-  for (const plan of plans) await offer(tx, plan, now);
+  const { id, accountId, cents, now } = deposit;
+  for (const plan of await readPlans(tx, { accountId }, now)) {
+    if (plan.aboveCents === null || plan.aboveCents >= cents || plan.pausedAt) continue;
+    const offered = await updatePlan(tx, plan, { depositIds: [...plan.depositIds, id] }, now);
+    await remindIfDue(tx, plan.userId, offered, now);
+  }
 }
 
-async function offer(tx: Tx, plan: PlanRow, now: Date) {
-  const { id, userId, accountId } = plan;
-  const { sends } = await updatePlan(tx, plan, {
-    ...due(plan, now),
-    dueOn: dayOf(now, plan.timeZone),
-  });
-  const member = await requireMembership(tx, plan, accountId);
-  if (!may(member, 'send')) return;
-
+async function remindIfDue(tx: Tx, userId: string, plan: Plan, now: Date): Promise<void> {
+  const { id, accountId, state, sends, lostRecipient } = plan;
+  if (state !== 'due' || !may(await requireMembership(tx, { userId }, accountId), 'send')) return;
   const name = sends.map(({ recipient }) => everydayName(recipient)).join(', ');
-  const kind = sends.length < plan.sends.length ? 'plan_needs_mending' : 'plan_due';
+  const kind = lostRecipient ? 'plan_needs_mending' : 'plan_due';
   await notify(tx, {
     about: 'plan',
     id,

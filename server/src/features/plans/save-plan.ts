@@ -1,23 +1,38 @@
-import { convert, may, refuse, sizeRefusal, type Plan, type PlanFields } from '@family/core';
+import {
+  convert,
+  everydayName,
+  may,
+  planRefusal,
+  refuse,
+  type Plan,
+  type PlanFields,
+  type PlannedSend,
+} from '@family/core';
+import type { Insertable } from 'kysely';
 import { lockAccount, lockUser } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { dayOf } from '../../platform/days';
+import type { Plans } from '../../platform/tables';
+import { refuseIfStale } from '../../platform/version';
 import type { Actor, Services } from '../../services';
-import { requireAccess, requireStaying } from '../membership/access';
+import { requireAccess } from '../membership/access';
+import { refuseIfDeletionRequested } from '../membership/deletion-requests';
+import { recentRates } from '../membership/recent-rates';
 import { savedBy } from '../recipients/saved-recipients';
 import { typedAmount } from '../transfers/create-quote';
-import { plansOf, updatePlan, type PlanRow } from './plan-rows';
-import { due, waiting } from './timing';
+import { openDayInPeriodOf, scheduledDay, type PlanRecord } from './occurrences';
+import { plansOf, readPlans, recordMissed, updatePlan, versionOfPlan } from './plan-rows';
 
 const MOST_PLANS = 20;
 
 export function savePlan({ db, clock }: Services, actor: Actor, fields: PlanFields): Promise<Plan> {
-  const { id, accountId, repeat, timeZone, aboveCents = null } = fields;
+  const { id, accountId, repeat, timeZone, aboveCents = null, version } = fields;
+  const { userId } = actor;
   return db.transaction().execute(async (tx) => {
-    await lockUser(tx, actor.userId);
+    await lockUser(tx, userId);
     await lockAccount(tx, accountId);
     const member = await requireAccess(tx, actor, accountId, 'send');
-    await requireStaying(tx, actor.userId);
+    await refuseIfDeletionRequested(tx, userId);
     // It would tell them of deposits that they may not see.
     if (repeat === 'payday' && !may(member, 'view_all')) refuse('not_allowed');
 
@@ -25,57 +40,73 @@ export function savePlan({ db, clock }: Services, actor: Actor, fields: PlanFiel
     const today = dayOf(now, timeZone);
     const startsOn = fields.startsOn ?? today;
     const chosen = {
-      sends: JSON.stringify(await checkedSends(tx, actor, fields)),
+      sends: await checkedSends(tx, actor, fields),
       repeat,
       startsOn,
       aboveCents,
       timeZone,
     };
-    const all = await plansOf(tx, actor).execute();
-    const known = all.find((plan) => plan.id === id && plan.accountId === accountId);
-    if (!known && all.length >= MOST_PLANS) refuse({ code: 'too_many_plans', most: MOST_PLANS });
 
+    const [known] = await readPlans(tx, { id, userId, accountId }, now);
+    // An edit must not bring back a plan that another device has deleted.
+    if (!known && version) refuse('not_found');
     const plan =
-      known ??
-      (await tx
-        .insertInto('plans')
-        .values({
-          ...chosen,
-          id,
-          userId: actor.userId,
-          accountId,
-          state: 'waiting',
-          createdAt: now,
-        })
-        .onConflict((conflict) => conflict.doNothing())
-        .returningAll()
-        .executeTakeFirst()) ??
-      refuse({ code: 'invalid_input', fields: { id: 'id_taken' } });
-    // What was skipped or sent early belongs to the old schedule.
-    const isSameSchedule = plan.repeat === repeat && plan.startsOn === startsOn;
-    const settledOn =
-      plan.settledOn && plan.settledOn > today && !isSameSchedule ? today : plan.settledOn;
-    const retimed =
-      plan.state !== 'paused' &&
-      { waiting, due }[plan.state]({ ...plan, ...chosen, settledOn }, now);
-    return updatePlan(tx, plan, { ...chosen, settledOn, ...retimed });
+      known ?? (await insertPlan(tx, { ...chosen, id, userId, accountId, createdAt: now }));
+    refuseIfStale({ seen: version, stored: versionOfPlan(plan), wanted: versionOfPlan(chosen) });
+    if (known?.repeat === repeat && known.startsOn === startsOn && known.timeZone === timeZone)
+      return updatePlan(tx, plan, { ...chosen, dueAt: plan.dueAt }, now);
+
+    // A new schedule begins with this period, or with an earlier one that is still unsent.
+    const { dueOn, missed } = scheduledDay(plan, now);
+    await recordMissed(tx, plan, missed);
+    const from = dueOn && dueOn < today ? dueOn : today;
+    return updatePlan(
+      tx,
+      plan,
+      { ...chosen, dueOn: openDayInPeriodOf({ ...plan, ...chosen }, from, now) },
+      now,
+    );
   });
 }
 
-async function checkedSends(
+async function insertPlan(
   tx: Tx,
-  actor: Actor,
-  { sends }: PlanFields,
-): Promise<PlanRow['sends']> {
+  plan: Omit<Insertable<Plans>, 'sends'> & Pick<PlanRecord, 'sends'>,
+): Promise<PlanRecord> {
+  if ((await plansOf(tx, plan).execute()).length >= MOST_PLANS)
+    refuse({ code: 'too_many_plans', most: MOST_PLANS });
+  const inserted = await tx
+    .insertInto('plans')
+    .values({ ...plan, sends: JSON.stringify(plan.sends) })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!inserted) refuse({ code: 'invalid_input', fields: { id: 'id_taken' } });
+  return { ...inserted, history: [], paidAt: null };
+}
+
+async function checkedSends(tx: Tx, actor: Actor, { sends }: PlanFields): Promise<PlannedSend[]> {
   const saved = await savedBy(tx, actor).execute();
   if (new Set(sends.map(({ recipientId }) => recipientId)).size < sends.length)
     refuse({ code: 'invalid_input', fields: { sends: 'recipient_twice' } });
-  const rates = await tx.selectFrom('recentRates').selectAll().execute();
-  return sends.map(({ recipientId, ...amount }) => {
-    const { currency } = saved.find(({ id }) => id === recipientId) ?? refuse('not_found');
-    const typed = typedAmount(amount);
-    const rate = rates.find(({ id }) => id === currency)?.rate;
-    const refusal = rate && sizeRefusal(convert(typed, rate).sourceCents);
-    return refusal ? refuse(refusal) : { recipientId, currency, ...typed };
+
+  const lines = sends.map(({ recipientId, targetCurrency, ...amount }) => {
+    const recipient = saved.find(({ id }) => id === recipientId) ?? refuse('not_found');
+    const recipientName = everydayName(recipient);
+    if (targetCurrency && targetCurrency !== recipient.currency)
+      refuse({ code: 'currency_changed', recipientName });
+    return {
+      recipientName,
+      send: { recipientId, currency: recipient.currency, ...typedAmount(amount) },
+    };
   });
+
+  const { rates } = await tx.selectNoFrom(recentRates).executeTakeFirstOrThrow();
+  const priced = lines.flatMap(({ recipientName, send }) => {
+    const rate = rates[send.currency];
+    if ('sourceCents' in send) return { recipientName, ...send };
+    return rate ? { recipientName, ...convert(send, rate) } : [];
+  });
+  const refusal = planRefusal(priced);
+  return refusal ? refuse(refusal) : lines.map(({ send }) => send);
 }

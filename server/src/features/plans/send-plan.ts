@@ -1,42 +1,49 @@
-import { refuse, typedAmountOf, type Occurrence, type Quote, type Transfer } from '@family/core';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { refuse, typedAmountOf, type Occurrence } from '@family/core';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { savedBy } from '../recipients/saved-recipients';
-import { createQuote } from '../transfers/create-quote';
-import { sendQuote } from '../transfers/create-transfer';
+import { createQuotes } from '../transfers/create-quote';
+import { sendQuotes } from '../transfers/create-transfer';
 import { showTransfer, transferRows } from '../transfers/transfer-rows';
-import { findPlan, showPlan, updatePlan, withLockedPlan } from './plan-rows';
-import { settled } from './timing';
+import { openOccurrence, type OpenOccurrence, type PlanRecord } from './occurrences';
+import { findPlan, settleOccurrence, showPlan, withLockedPlan } from './plan-rows';
+
+/** All of a plan's sends, or only the undelivered ones if the occurrence repeats those. */
+const sendsOf = (plan: PlanRecord, { onlyTo }: OpenOccurrence) =>
+  plan.sends.filter(({ recipientId }) => onlyTo?.includes(recipientId) ?? true);
 
 export async function quotePlan(
   services: Services,
   actor: Actor,
   { id, occurrenceId }: Occurrence,
 ) {
-  const { db } = services;
-  const plan = showPlan(await findPlan(db, actor, id), await savedBy(db, actor).execute());
-  if (plan.occurrenceId !== occurrenceId) refuse('occurrence_over');
-  if (plan.lostRecipient) refuse('plan_changed');
+  const { db, clock } = services;
+  const now = clock.now();
+  const plan = await findPlan(db, { id, userId: actor.userId }, now);
+  const open = openOccurrence(plan, now);
+  if (open.id !== occurrenceId) refuse('occurrence_over');
+  if (showPlan(plan, await savedBy(db, actor).execute(), now).lostRecipient) refuse('plan_changed');
 
-  const items: Quote[] = [];
-  for (const send of plan.sends) {
-    items.push(
-      await createQuote(services, actor, { ...send, accountId: plan.accountId }, { after: items }),
-    );
-  }
-  return { items };
+  const sends = sendsOf(plan, open).map((send) => ({ ...send, targetCurrency: send.currency }));
+  return { items: await createQuotes(services, actor, { accountId: plan.accountId, sends }) };
 }
 
 /** One transaction, so a refusal of any send undoes those before it. */
 export function sendPlan(
   services: Services,
   actor: Actor,
-  { id, occurrenceId, quoteIds }: Occurrence & { quoteIds: string[] },
+  {
+    id,
+    occurrenceId,
+    quoteIds,
+    transferId = randomUUID(),
+  }: Occurrence & { quoteIds: string[]; transferId?: string },
 ) {
   return withLockedPlan(services, actor, id, async (tx, plan, now) => {
-    if (plan.occurrenceId !== occurrenceId) return sentEarlier(tx, actor, occurrenceId);
+    const open = openOccurrence(plan, now);
+    if (open.id !== occurrenceId) return sentEarlier(tx, actor, occurrenceId);
 
     const quotes = await tx
       .selectFrom('quotes')
@@ -50,16 +57,18 @@ export function sendPlan(
       currency: quote.targetCurrency,
       ...typedAmountOf(quote),
     }));
-    if (quotes.length < quoteIds.length || !isDeepStrictEqual(new Set(quoted), new Set(plan.sends)))
+    if (
+      quotes.length < quoteIds.length ||
+      !isDeepStrictEqual(new Set(quoted), new Set(sendsOf(plan, open)))
+    )
       refuse('plan_changed');
 
-    const items: Transfer[] = [];
-    for (const quoteId of quoteIds)
-      items.push(
-        await sendQuote(tx, services.clock, actor, { id: randomUUID(), quoteId, occurrenceId }),
-      );
-
-    await updatePlan(tx, plan, settled(plan, now));
+    const lines = quoteIds.map((quoteId, place) => ({
+      id: place === 0 ? transferId : randomUUID(),
+      quoteId,
+    }));
+    const items = await sendQuotes(tx, services.clock, actor, { lines, occurrenceId });
+    await settleOccurrence(tx, plan, 'sent', now);
     return { items };
   });
 }

@@ -1,11 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { centsForMicros } from '@family/core';
 import type { Selectable } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import { lockAccount } from '../../ledger/locks';
 import { post, type Row } from '../../ledger/post';
 import { referenceOf } from '../../ledger/reference';
 import type { Tx } from '../../platform/database';
-import type { Deposits } from '../../platform/tables';
+import type { Deposits, DepositState } from '../../platform/tables';
 import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
 import type { DepositEvent } from '../../ports/partner-events';
@@ -104,9 +104,10 @@ export async function moveDeposit(
     about: 'deposit',
     id,
     ...holder,
-    notices: noticesOf(cents, event.sender, now),
+    notices: noticesOf({ was: known?.state, is: event.state, cents, row }, now),
   });
-  if (creditedBefore === null && cents > 0) await offerPaydayPlans(tx, { ...holder, cents, now });
+  if (creditedBefore === null && cents > 0)
+    await offerPaydayPlans(tx, { ...holder, id, cents, now });
 }
 
 /** The row that follows the deposit until it is first credited, and from then on never changes. */
@@ -126,14 +127,28 @@ function firstRow(event: Report, ids: { id: string; accountId: string; userId: s
   };
 }
 
-function laterRow({ accountId, userId, refId, counterparty, rail }: Row, amountCents: number): Row {
-  const type = amountCents < 0 ? 'reversal' : 'receive';
-  return { accountId, userId, refId, counterparty, rail, amountCents, type, state: 'posted' };
+/** Takes a credited deposit out of the balance again, puts it back, or corrects its amount. */
+function laterRow(first: Row, amountCents: number): Row {
+  const isWhole = Math.abs(amountCents) === first.amountCents;
+  return {
+    ...first,
+    id: undefined,
+    type: amountCents < 0 ? 'reversal' : 'receive',
+    state: 'posted',
+    amountCents,
+    ...(!isWhole && { originalMinor: null, originalCurrency: null }),
+  };
 }
 
-function noticesOf(cents: number, name: string, at: Date): Notice[] {
-  if (cents === 0) return [];
-  return [
-    { kind: cents > 0 ? 'money_arrived' : 'deposit_reversed', cents: Math.abs(cents), name, at },
-  ];
+function noticesOf(
+  { was, is, cents, row }: { was?: DepositState; is: DepositState; cents: number; row: Row },
+  at: Date,
+): Notice[] {
+  const told = { cents: Math.abs(cents) || row.amountCents, name: row.counterparty, at };
+  if (cents > 0) return [{ kind: 'money_arrived', ...told }];
+  if (is === 'held' ? was !== 'held' : is === 'pending' && cents < 0)
+    return [{ kind: 'deposit_held', ...told }];
+  return cents < 0 || (is === 'reversed' && was === 'held')
+    ? [{ kind: 'deposit_reversed', ...told }]
+    : [];
 }

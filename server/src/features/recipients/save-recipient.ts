@@ -2,18 +2,21 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   countryOfDestination,
   detailsOfRecipient,
+  everydayName,
   refuse,
   type Country,
   type RecipientDetails,
   type RecipientFields,
   type RecipientNames,
 } from '@family/core';
-import type { Updateable } from 'kysely';
+import type { Selectable } from 'kysely';
 import { lockUser } from '../../ledger/locks';
+import type { Tx } from '../../platform/database';
 import type { Recipients } from '../../platform/tables';
+import { refuseIfStale } from '../../platform/version';
 import type { Actor, Services } from '../../services';
-import { notify } from '../notifications/notify';
-import { savedBy, showRecipient } from './saved-recipients';
+import { notify, type Notice } from '../notifications/notify';
+import { findRecipient, savedBy, showRecipient, versionOfRecipient } from './saved-recipients';
 
 const MOST_RECIPIENTS = 200;
 
@@ -24,64 +27,96 @@ export function addRecipient(services: Services, actor: Actor, fields: Recipient
     await lockUser(tx, actor.userId);
     const saved = await savedBy(tx, actor).execute();
     const twin = saved.find((other) => isDeepStrictEqual(detailsOfRecipient(other), details));
-    if (twin) return showRecipient(twin);
+    if (twin) return showRecipient(await findRecipient(tx, actor, twin.id));
     if (saved.length >= MOST_RECIPIENTS)
       refuse({ code: 'too_many_recipients', most: MOST_RECIPIENTS });
 
+    const now = services.clock.now();
+    const device = await deviceWithoutPin(tx, actor);
     const row = await tx
       .insertInto('recipients')
-      .values({ ...details, ownerId: actor.userId, createdAt: services.clock.now() })
+      .values({
+        ...details,
+        ownerId: actor.userId,
+        addedBySession: device?.id,
+        addedOnDevice: device?.deviceName,
+        createdAt: now,
+      })
       .returningAll()
       .executeTakeFirstOrThrow();
-    await notify(tx, { about: 'recipient', id: row.id, userId: actor.userId });
-    return showRecipient(row);
+    await announce(tx, actor, row, { kind: 'recipient_added', at: now });
+    return showRecipient({ ...row, planCount: 0 });
   });
 }
 
-export function renameRecipient(
-  services: Services,
-  actor: Actor,
-  names: RecipientNames & { id: string },
-) {
-  const { id, name, nickname = null, country } = names;
-  return update(services, actor, {
-    id,
+interface Edit {
+  id: string;
+  version?: string;
+}
+
+export function renameRecipient(services: Services, actor: Actor, edit: RecipientNames & Edit) {
+  const { name, nickname = null, country } = edit;
+  return update(services, actor, edit, {
     name,
     nickname,
-    country: country && served(services, country),
+    ...(country && { country: served(services, country) }),
   });
 }
 
-export function replaceRecipient(
-  services: Services,
-  actor: Actor,
-  fields: RecipientFields & { id: string },
-) {
-  return update(services, actor, { ...detailsFrom(services, fields), id: fields.id });
-}
-
-export async function deleteRecipient(services: Services, actor: Actor, { id }: { id: string }) {
-  await update(services, actor, { id, deletedAt: services.clock.now() });
-}
+export const replaceRecipient = (services: Services, actor: Actor, edit: RecipientFields & Edit) =>
+  update(services, actor, edit, detailsFrom(services, edit));
 
 function update(
-  { db }: Services,
+  { db, clock }: Services,
   actor: Actor,
-  { id, ...changes }: Updateable<Recipients> & { id: string },
+  { id, version }: Edit,
+  changes: Partial<RecipientDetails>,
 ) {
   return db.transaction().execute(async (tx) => {
-    const row = await tx
-      .updateTable('recipients')
-      .set(changes)
-      .where('id', '=', id)
-      .where('ownerId', '=', actor.userId)
-      .where('deletedAt', 'is', null)
-      .returningAll()
-      .executeTakeFirst();
-    if (!row) refuse('not_found');
-    await notify(tx, { about: 'recipient', id, userId: actor.userId });
-    return showRecipient(row);
+    await lockUser(tx, actor.userId);
+    const stored = await findRecipient(tx, actor, id);
+    const edited = showRecipient({ ...stored, ...changes });
+    refuseIfStale({ seen: version, stored: versionOfRecipient(stored), wanted: edited.version });
+    if (edited.version === versionOfRecipient(stored)) return edited;
+
+    await tx.updateTable('recipients').set(changes).where('id', '=', id).execute();
+    await announce(tx, actor, stored, { kind: 'recipient_renamed', at: clock.now() });
+    return edited;
   });
+}
+
+export function deleteRecipient({ db, clock }: Services, actor: Actor, { id }: { id: string }) {
+  return db.transaction().execute(async (tx) => {
+    await lockUser(tx, actor.userId);
+    const recipient = await findRecipient(tx, actor, id);
+    const now = clock.now();
+    await tx.updateTable('recipients').set({ deletedAt: now }).where('id', '=', id).execute();
+    await announce(tx, actor, recipient, { kind: 'recipient_deleted', at: now });
+  });
+}
+
+/** The actor's session, if the person has a PIN and this session has never given it. */
+const deviceWithoutPin = (tx: Tx, { sessionId }: Actor) =>
+  tx
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['sessions.id', 'deviceName'])
+    .where('sessions.id', '=', sessionId)
+    .where('knowsPin', '=', false)
+    .where('pinHash', 'is not', null)
+    .executeTakeFirst();
+
+/** Someone who has only the mailbox could swap a recipient for their own, so their changes get a notice. */
+async function announce(
+  tx: Tx,
+  actor: Actor,
+  recipient: Selectable<Recipients>,
+  notice: Notice,
+): Promise<void> {
+  const notices = (await deviceWithoutPin(tx, actor))
+    ? [{ ...notice, name: everydayName(recipient) }]
+    : [];
+  await notify(tx, { about: 'recipient', id: recipient.id, userId: actor.userId, notices });
 }
 
 function detailsFrom(services: Services, fields: RecipientFields): RecipientDetails {

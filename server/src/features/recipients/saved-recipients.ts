@@ -1,8 +1,14 @@
-import { refuse, type Recipient } from '@family/core';
-import type { Selectable } from 'kysely';
+import { destinationKey, refuse, type Recipient, type RecipientDetails } from '@family/core';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database';
 import type { Recipients } from '../../platform/tables';
+import { versionOf } from '../../platform/version';
 import type { Actor, Services } from '../../services';
+
+const planCount = sql<number>`(
+  select count(*) from plans
+  where user_id = owner_id and sends @> jsonb_build_array(jsonb_build_object('recipientId', recipients.id))
+)`.as('planCount');
 
 /** Recipients are private to the person who saved them, whatever accounts they share. */
 export const savedBy = (db: Database, actor: Pick<Actor, 'userId'>) =>
@@ -13,15 +19,24 @@ export const savedBy = (db: Database, actor: Pick<Actor, 'userId'>) =>
     .where('deletedAt', 'is', null);
 
 export async function findRecipient(db: Database, actor: Actor, id: string) {
-  return (await savedBy(db, actor).where('id', '=', id).executeTakeFirst()) ?? refuse('not_found');
+  const found = await savedBy(db, actor).select(planCount).where('id', '=', id).executeTakeFirst();
+  return found ?? refuse('not_found');
 }
 
 export async function listRecipients({ db }: Services, actor: Actor) {
-  const rows = await savedBy(db, actor).orderBy('createdAt').orderBy('id').execute();
+  const rows = await savedBy(db, actor)
+    .select(planCount)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
   return { items: rows.map(showRecipient) };
 }
 
-export const showRecipient = (row: Selectable<Recipients>): Recipient => ({
+export const versionOfRecipient = (details: RecipientDetails) =>
+  versionOf([details.name, details.nickname, details.country, destinationKey(details)]);
+
+export const showRecipient = (row: Selectable<Recipients> & { planCount: number }): Recipient => ({
   ...row,
+  version: versionOfRecipient(row),
   createdAt: row.createdAt.toISOString(),
 });

@@ -21,7 +21,7 @@ const endOf = (day: string) => addHours(new Date(day), 24);
 
 /**
  * What a day accrues, rounded down to micros. The balance at its end is today's, less what has been
- * posted since. An account stops earning when its owner asks for deletion.
+ * posted since. An account earns until it is closed.
  */
 const accrualsOn = (day: string, accounts: RawBuilder<boolean>) => sql<
   Omit<Selectable<RewardAccruals>, 'paid'>
@@ -35,7 +35,7 @@ const accrualsOn = (day: string, accounts: RawBuilder<boolean>) => sql<
       where posted_at >= ${endOf(day)} and coalesce(earns_from, posted_at) >= ${endOf(day)} and book = 'customer'
       group by 1
     ) as since using (id)
-    where ${accounts} and not exists (select from deletion_requests where user_id = owner_id)
+    where ${accounts} and status <> 'closed' and coalesce(rewards_paid_through < ${day}, true)
   ) as closing
   where cents > 0`;
 

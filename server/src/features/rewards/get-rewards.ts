@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { monthOf } from '../membership/allowance';
+import { memberById } from '../membership/members';
 import { unpaidRewards } from './pay-rewards';
 import { PAID_AFTER_HOURS } from './run-due-rewards';
 
@@ -12,9 +13,10 @@ export async function getRewards(
   actor: Actor,
   { accountId }: { accountId: string },
 ): Promise<Rewards> {
-  await requireAccess(db, actor, accountId, 'view_all');
+  const { membershipId } = await requireAccess(db, actor, accountId, 'view_all');
   const now = clock.now();
-  const thisMonth = monthOf(now, 'UTC');
+  // Reward months are UTC, but "this month" is the one that the reader's own calendar shows.
+  const thisMonth = monthOf(now, (await memberById(db, membershipId, now)).timeZone);
 
   const [account, unpaid, accrued] = await Promise.all([
     db

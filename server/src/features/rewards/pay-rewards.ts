@@ -1,9 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { centsForMicros } from '@family/core';
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import { newRowId, post, type Posting } from '../../ledger/post';
 import type { Database, Tx } from '../../platform/database';
-import { notify } from '../notifications/notify';
+import { notify, type Change } from '../notifications/notify';
 import { accrualsToCome } from './accruals';
 
 interface Payout {
@@ -17,12 +17,14 @@ interface Payout {
   now: Date;
   /** When it fell due. It earns from then, so that a late run pays the same as a punctual one. */
   earnsFrom?: Date;
+  /** Whether each owner gets a notice. */
+  announced?: boolean;
 }
 
 /** Pays locked accounts all that they have accrued, rounded down to cents. */
 export async function payRewards(
   tx: Tx,
-  { accountIds, month, before = 'infinity', occasion, now, earnsFrom }: Payout,
+  { accountIds, month, before = 'infinity', occasion, now, earnsFrom, announced }: Payout,
 ): Promise<void> {
   const { rows } = await sql<{ accountId: string; userId: string; micros: number }>`
     with settled as (
@@ -59,9 +61,13 @@ export async function payRewards(
   await post(tx, now, postings);
   await notify(
     tx,
-    ...earned.map(
-      ({ id, userId, accountId }) => ({ about: 'reward', id, userId, accountId }) as const,
-    ),
+    ...earned.map(({ id, userId, accountId, amountCents: cents }): Change => ({
+      about: 'reward',
+      id,
+      userId,
+      accountId,
+      notices: announced ? [{ kind: 'reward_paid', cents, at: now }] : [],
+    })),
   );
 }
 
@@ -92,12 +98,19 @@ export async function closingRewards(db: Database, accountId: string, now: Date)
       toCome.reduce((micros, day) => micros + day.accruedMicros, unpaid.micros),
     ),
     async pay(tx: Tx) {
-      if (toCome.length > 0)
+      const last = toCome.at(-1);
+      if (last) {
         await tx
           .insertInto('rewardAccruals')
           .values(toCome)
           .onConflict((conflict) => conflict.doNothing())
           .execute();
+        await tx
+          .updateTable('accounts')
+          .set({ rewardsPaidThrough: last.date })
+          .where('id', '=', accountId)
+          .execute();
+      }
       if (month)
         await payRewards(tx, {
           accountIds: [accountId],

@@ -57,6 +57,7 @@ async function payMonthBefore({ db, clock }: Services, first: string): Promise<v
         month,
         before: first,
         occasion: month,
+        announced: true,
         earnsFrom,
         now: clock.now(),
       });

@@ -1,8 +1,9 @@
 import { refuse } from '@family/core';
 import { lockUser } from '../../ledger/locks';
-import type { Tx } from '../../platform/database';
-import { wordsForUser } from '../../platform/words';
+import type { Database, Tx } from '../../platform/database';
+import { wordsForDevice } from '../../platform/words';
 import type { Actor, Caller, Services } from '../../services';
+import { readdressInvitations } from '../membership/invitations';
 import { notify } from '../notifications/notify';
 import { redeemCode, sendCode } from '../sign-in/email-codes';
 
@@ -15,7 +16,7 @@ export async function requestEmailCode(
     services,
     actor,
     { email, purpose: 'email_change' },
-    await wordsForUser(services.db, actor.userId),
+    await wordsForDevice(services.db, actor),
   );
 }
 
@@ -25,6 +26,8 @@ export async function changeEmail(
   { email, code }: { email: string; code: string },
 ) {
   const { userId } = actor;
+  // The same request again, after a lost reply, finds its code used and its work done.
+  if ((await emailOf(services.db, userId)) === email) return;
   await redeemCode(services, actor, { email, code, purpose: 'email_change' });
   await services.db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
@@ -37,16 +40,22 @@ export async function changeEmail(
 export async function moveToEmail(tx: Tx, userId: string, email: string, at: Date): Promise<void> {
   if (await tx.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())
     refuse('email_taken');
-  const former = await tx
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const formerEmail = await emailOf(tx, userId);
+  await readdressInvitations(tx, userId, email);
   await tx.updateTable('users').set({ email }).where('id', '=', userId).execute();
   await notify(tx, {
     about: 'identity',
     id: userId,
     userId,
-    notices: [{ kind: 'email_changed', formerEmail: former.email, at }],
+    notices: [{ kind: 'email_changed', formerEmail, at }],
   });
+}
+
+async function emailOf(db: Database, userId: string): Promise<string> {
+  const user = await db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return user.email;
 }

@@ -1,6 +1,6 @@
 import { refuse } from '@family/core';
 import type { Actor, Services } from '../../services';
-import { notify } from '../notifications/notify';
+import { endSession } from '../sign-in/sessions';
 
 export async function listDevices({ db, clock }: Services, actor: Actor) {
   const sessions = await db
@@ -19,14 +19,6 @@ export async function listDevices({ db, clock }: Services, actor: Actor) {
   };
 }
 
-export function signOutDevice({ db }: Services, { userId }: Actor, { id }: { id: string }) {
-  return db.transaction().execute(async (tx) => {
-    const { numDeletedRows } = await tx
-      .deleteFrom('sessions')
-      .where('id', '=', id)
-      .where('userId', '=', userId)
-      .executeTakeFirst();
-    if (numDeletedRows === 0n) refuse('not_found');
-    await notify(tx, { about: 'sign_out', id, userId });
-  });
+export async function signOutDevice({ db }: Services, { userId }: Actor, { id }: { id: string }) {
+  if (!(await endSession(db, { id, userId }))) refuse('not_found');
 }

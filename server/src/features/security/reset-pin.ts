@@ -4,21 +4,32 @@ import { sql } from 'kysely';
 import { lockUser } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import { sameHash } from '../../platform/secrets';
-import { wordsFor } from '../../platform/words';
+import type { KycState } from '../../platform/tables';
+import { wordsForDevice } from '../../platform/words';
 import type { Actor, Caller, Services } from '../../services';
+import { activeMembers } from '../membership/access';
 import { notify } from '../notifications/notify';
 import { redeemCode, sendCode } from '../sign-in/email-codes';
-import { limitRate } from '../sign-in/limit-rate';
-import { resetHoldOf, setPin } from '../sign-in/pin';
+import { limitRate, returnUse } from '../sign-in/limit-rate';
+import { hashPin, resetHoldOf, setPin } from '../sign-in/pin';
 
 const HOLD_HOURS = 24;
 
 const userOf = (db: Database, { userId }: Actor) =>
   db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
 
+const sessionOf = async (db: Database, { sessionId }: Actor) =>
+  (await db.selectFrom('sessions').selectAll().where('id', '=', sessionId).executeTakeFirst()) ??
+  refuse('session_expired');
+
 export async function requestResetCode(services: Services, actor: Actor & Caller) {
-  const user = await userOf(services.db, actor);
-  await sendCode(services, actor, { email: user.email, purpose: 'pin_reset' }, wordsFor(user));
+  const { email } = await userOf(services.db, actor);
+  await sendCode(
+    services,
+    actor,
+    { email, purpose: 'pin_reset' },
+    await wordsForDevice(services.db, actor),
+  );
 }
 
 export async function resetPin(
@@ -27,42 +38,77 @@ export async function resetPin(
   proof: ProofOfIdentity & { newPin: string },
 ) {
   const { db, clock, hash } = services;
-  const { userId, sessionId } = actor;
+  const { userId } = actor;
   await limitRate(services, 'pinResetsPerUser', userId);
-  const { email, dob, documentNumberHash } = await userOf(db, actor);
+  const user = await userOf(db, actor);
+
+  const matches = [
+    user.dob === proof.dob,
+    sameHash(hash('document', userId, proof.documentNumber), user.documentNumberHash),
+  ];
+  // A rejection may well be for a mistyped date or number, which the person cannot be asked to repeat.
+  const { isRejectedNewcomer, isMemberElsewhere } = await exposureOf(db, user);
   // One answer for both, so that neither can be guessed alone.
-  if (
-    dob !== proof.dob ||
-    !sameHash(hash('document', userId, proof.documentNumber), documentNumberHash)
-  )
-    refuse('proof_wrong');
-  await redeemCode(services, actor, { email, code: proof.code, purpose: 'pin_reset' });
+  if (isRejectedNewcomer ? !matches.includes(true) : matches.includes(false)) refuse('proof_wrong');
+
+  // The same request again, after a lost reply, finds its code used and its work done.
+  const isCurrentPin = sameHash(hashPin(services, userId, proof.newPin), user.pinHash);
+  if (isCurrentPin && (await sessionOf(db, actor)).knowsPin && !(await hasLiveCode(db, user.email)))
+    return;
+  await redeemCode(services, actor, { email: user.email, code: proof.code, purpose: 'pin_reset' });
 
   await db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
     const now = clock.now();
-    // A second reset within the hold leaves the way back as it was, or a thief could undo to their own PIN.
-    if (!(await resetHoldOf(tx, userId, now))) {
-      await tx
-        .updateTable('users')
-        .set({ previousPinHash: sql`pin_hash` })
-        .where('id', '=', userId)
-        .execute();
-      await tx
-        .updateTable('sessions')
-        .set({ knewOldPin: sql`knows_pin and id <> ${sessionId}` })
-        .where('userId', '=', userId)
-        .execute();
+    const needsHold = !isRejectedNewcomer || isMemberElsewhere;
+    if (needsHold) {
+      await rememberOldPin(tx, actor, now);
+      await startResetHold(tx, userId, now);
     }
-    await startResetHold(tx, userId, now);
     await setPin(services, tx, actor, proof.newPin);
     await notify(tx, {
       about: 'identity',
       id: userId,
       userId,
-      notices: [{ kind: 'pin_reset', at: now }],
+      notices: [{ kind: needsHold ? 'pin_reset' : 'pin_changed', at: now }],
     });
   });
+}
+
+const hasLiveCode = (db: Database, email: string) =>
+  db
+    .selectFrom('signInCodes')
+    .select('email')
+    .where((eb) => eb.and({ email, purpose: 'pin_reset' }))
+    .executeTakeFirst();
+
+/** What an impostor could reach. A rejected newcomer has never had money in an account of their own. */
+async function exposureOf(db: Database, { id, kycState }: { id: string; kycState: KycState }) {
+  const accounts = await activeMembers(db)
+    .innerJoin('accounts', 'accounts.id', 'accountId')
+    .select('lastPostedAt')
+    .where('userId', '=', id)
+    .execute();
+  const hasHadMoney = accounts.some(({ role, lastPostedAt }) => role === 'owner' && lastPostedAt);
+  return {
+    isRejectedNewcomer: kycState === 'rejected' && !hasHadMoney,
+    isMemberElsewhere: accounts.some(({ role }) => role === 'member'),
+  };
+}
+
+/** A second reset within the hold leaves this as it was, or a thief could undo to a PIN of their own. */
+async function rememberOldPin(tx: Tx, { userId, sessionId }: Actor, now: Date): Promise<void> {
+  if (await resetHoldOf(tx, userId, now)) return;
+  await tx
+    .updateTable('users')
+    .set({ previousPinHash: sql`pin_hash` })
+    .where('id', '=', userId)
+    .execute();
+  await tx
+    .updateTable('sessions')
+    .set({ knewOldPin: sql`knows_pin and id <> ${sessionId}` })
+    .where('userId', '=', userId)
+    .execute();
 }
 
 export const startResetHold = (tx: Tx, userId: string, now: Date) =>
@@ -72,34 +118,39 @@ export const startResetHold = (tx: Tx, userId: string, now: Date) =>
     .where('id', '=', userId)
     .execute();
 
-/** Brings the old PIN back, and signs out every device that did not know it. */
-export function undoReset({ db, clock }: Services, { userId, sessionId }: Actor) {
-  return db.transaction().execute(async (tx) => {
+/** Brings the old PIN back, and signs out every other device that did not know it. */
+export async function undoReset(services: Services, actor: Actor, { oldPin }: { oldPin: string }) {
+  const { db, clock } = services;
+  const { userId, sessionId } = actor;
+  if (!(await resetHoldOf(db, userId, clock.now()))) refuse('not_found');
+  // Guesses are counted apart from those at the new PIN, whose count the one who reset it can clear.
+  // A device that knew the old PIN has a count of its own, which no other device can use up.
+  const guesser = (await sessionOf(db, actor)).knewOldPin ? sessionId : userId;
+  const triesLeft = await limitRate(services, 'oldPinGuesses', guesser);
+
+  await db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
-    const now = clock.now();
-    const session = await tx
-      .selectFrom('sessions')
-      .select('knewOldPin')
-      .where('id', '=', sessionId)
-      .executeTakeFirst();
-    if (!session?.knewOldPin || !(await resetHoldOf(tx, userId, now))) refuse('not_found');
+    const { previousPinHash } = await userOf(tx, actor);
+    if (!sameHash(hashPin(services, userId, oldPin), previousPinHash))
+      refuse({ code: 'pin_wrong', triesLeft });
 
     await tx
       .updateTable('users')
-      .set({ pinHash: sql`previous_pin_hash`, previousPinHash: null, resetHoldUntil: null })
+      .set({ pinHash: previousPinHash, previousPinHash: null, resetHoldUntil: null })
       .where('id', '=', userId)
       .execute();
     await tx
       .deleteFrom('sessions')
-      .where('userId', '=', userId)
-      .where('knewOldPin', '=', false)
+      .where((eb) => eb.and({ userId, knewOldPin: false }))
+      .where('id', '<>', sessionId)
       .execute();
     await tx.updateTable('sessions').set({ knowsPin: true }).where('userId', '=', userId).execute();
     await notify(tx, {
       about: 'sign_out',
       id: userId,
       userId,
-      notices: [{ kind: 'pin_reset_undone', at: now }],
+      notices: [{ kind: 'pin_reset_undone', at: clock.now() }],
     });
   });
+  await returnUse(services, 'oldPinGuesses', guesser);
 }

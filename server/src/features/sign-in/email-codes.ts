@@ -67,11 +67,13 @@ export async function redeemCode(
     .updateTable('signInCodes')
     .set((eb) => ({ attempts: eb('attempts', '+', 1) }))
     .where((eb) => eb.and({ email, purpose }))
-    .where('attempts', '<', ATTEMPTS)
+
     .where('expiresAt', '>', clock.now())
-    .returning('codeHash')
+    .returning(['codeHash', 'attempts'])
     .executeTakeFirst();
-  if (!live || !sameHash(given, live.codeHash)) refuse('code_wrong');
+  if (!live) refuse('code_wrong');
+  if (live.attempts > ATTEMPTS || !sameHash(given, live.codeHash))
+    refuse(live.attempts < ATTEMPTS ? 'code_wrong' : { code: 'code_wrong', usedUp: true });
 
   const { numDeletedRows } = await db
     .deleteFrom('signInCodes')

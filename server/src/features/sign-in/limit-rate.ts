@@ -1,4 +1,4 @@
-import { refuse } from '@family/core';
+import { PIN_TRIES, refuse } from '@family/core';
 import { addMinutes } from 'date-fns';
 import { sql } from 'kysely';
 import type { Services } from '../../services';
@@ -12,13 +12,15 @@ const limits = {
   identityChecksPerUser: { uses: 10, minutes: 60 },
   invitationsPerUser: { uses: 20, minutes: 24 * 60 },
   pinResetsPerUser: { uses: 5, minutes: 24 * 60 },
+  oldPinGuesses: { uses: PIN_TRIES, minutes: 24 * 60 },
+  caseMessagesPerUser: { uses: 100, minutes: 24 * 60 },
   asksPerUser: { uses: 10, minutes: 24 * 60 },
   casesPerUser: { uses: 20, minutes: 24 * 60 },
   documentsPerUser: { uses: 120, minutes: 60 },
   guessesPerCaller: { uses: 300, minutes: 15 },
 };
 
-/** Counts one use, and refuses past the limit. The count is in PostgreSQL, and runs on our clock. */
+/** Counts one use and returns how many are left, or refuses past the limit. The count is in PostgreSQL. */
 export async function limitRate(
   { db, clock, hash }: Services,
   limit: keyof typeof limits,
@@ -43,6 +45,7 @@ export async function limitRate(
     .executeTakeFirstOrThrow();
   if (uses > limits[limit].uses)
     refuse({ code: 'too_many_requests', until: expiresAt.toISOString() });
+  return limits[limit].uses - uses;
 }
 
 /** For a use that failed through our fault. */

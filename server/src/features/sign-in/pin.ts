@@ -5,7 +5,8 @@ import type { Database, Tx } from '../../platform/database';
 import { sameHash } from '../../platform/secrets';
 import type { Actor, Services } from '../../services';
 
-const hashPin = ({ hash }: Services, userId: string, pin: string) => hash('pin', userId, pin);
+export const hashPin = ({ hash }: Services, userId: string, pin: string) =>
+  hash('pin', userId, pin);
 
 export const storePin = (services: Services, tx: Tx, userId: string, pin: string) =>
   tx

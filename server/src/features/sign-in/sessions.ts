@@ -1,9 +1,9 @@
 import { addHours, differenceInMinutes, min } from 'date-fns';
 import { sql } from 'kysely';
 import { lockUser } from '../../ledger/locks';
-import type { Tx } from '../../platform/database';
-import { randomToken } from '../../platform/secrets';
-import type { Actor, Services } from '../../services';
+import type { Database, Tx } from '../../platform/database';
+import { randomToken, sameHash } from '../../platform/secrets';
+import type { Actor, Caller, Services } from '../../services';
 import { notify } from '../notifications/notify';
 
 const IDLE_DAYS = 30;
@@ -96,8 +96,30 @@ export async function authenticate(
   return { userId: session.userId, sessionId: session.id };
 }
 
-export async function signOut({ db }: Services, actor: Actor): Promise<void> {
-  await db.deleteFrom('sessions').where('id', '=', actor.sessionId).execute();
+/** Returns whether there was such a session. Its other browser tabs hear of it through their sockets. */
+export function endSession(db: Database, which: { id: string; userId?: string }): Promise<boolean> {
+  return db.transaction().execute(async (tx) => {
+    const ended = await tx
+      .deleteFrom('sessions')
+      .where((eb) => eb.and(which))
+      .returning(['id', 'userId'])
+      .executeTakeFirst();
+    if (ended) await notify(tx, { about: 'sign_out', ...ended });
+    return ended !== undefined;
+  });
+}
+
+export const signOut = ({ db }: Services, actor: Actor) => endSession(db, { id: actor.sessionId });
+
+/** A device that signs out while offline erases its token, and keeps only this to end the session later. */
+export const signOutKeyOf = ({ hash }: Services, sessionId: string) =>
+  `${sessionId}.${hash('sign-out', sessionId).toString('base64url')}`;
+
+export async function signOutByKey(services: Services, _caller: Caller, { key }: { key: string }) {
+  const { db, hash } = services;
+  const [id = ''] = key.split('.');
+  if (sameHash(hash('key', key), hash('key', signOutKeyOf(services, id))))
+    await endSession(db, { id });
 }
 
 export async function stillLive({ db, clock }: Services, ids: string[]): Promise<Set<string>> {

@@ -1,10 +1,14 @@
-import { isBearable, isOpen, openTransferStates } from '@family/core';
+import { accountStatusFor, isBearable, isOpen, openTransferStates } from '@family/core';
 import type { NotNull } from 'kysely';
 import { backOff, forEachDue } from '../../platform/due-work';
+import { warnOf } from '../../platform/log';
 import type { PayoutStatus } from '../../ports/payments';
 import type { Services } from '../../services';
 import { openChallenge } from '../challenges/open-challenges';
+import { memberById } from '../membership/members';
+import { announceTransfer } from './announce-transfer';
 import { applyPayoutReport } from './apply-payout-report';
+import { isOverdue } from './arrival';
 import { lockTransfer, transferById, type TransferRow } from './transfer-rows';
 
 /** Dispatches transfers whose wait is over, and asks after those that are still open. */
@@ -21,10 +25,9 @@ async function advance(services: Services, id: string): Promise<void> {
   if (!isOpen(transfer.state)) return;
 
   // No answer is an unknown outcome, never a failure: the transfer stays as it is.
-  const status = await askPartner(services, transfer).catch((error: unknown) => {
-    log.warn({ err: error, transferId: id }, 'No answer about a payout');
-    return null;
-  });
+  const status = await askPartner(services, transfer).catch(
+    warnOf(log, 'No answer about a payout', { transferId: id }),
+  );
 
   await db.transaction().execute(async (tx) => {
     if (status?.state === 'challenged') {
@@ -42,12 +45,17 @@ async function advance(services: Services, id: string): Promise<void> {
       });
     }
     const attempts = transfer.attempts + 1;
-    await tx
+    const now = clock.now();
+    const delayed = isOverdue(transfer, now);
+    const stillOpen = await tx
       .updateTable('transfers')
-      .set({ attempts, dueAt: backOff(clock.now(), attempts) })
+      .set({ attempts, delayed, dueAt: backOff(now, attempts) })
       .where('id', '=', id)
       .where('state', 'in', openTransferStates)
-      .execute();
+      .returning('id')
+      .executeTakeFirst();
+    if (stillOpen && delayed && !transfer.delayed)
+      await announceTransfer(tx, transfer, { at: now, toSender: 'transfer_delayed' });
   });
 }
 
@@ -90,11 +98,7 @@ function commitToDispatch(
 ): Promise<boolean> {
   return db.transaction().execute(async (tx) => {
     const { state, cancelRequested, dispatchedAt } = await lockTransfer(tx, transfer);
-    const { status } = await tx
-      .selectFrom('accounts')
-      .select('status')
-      .where('id', '=', transfer.accountId)
-      .executeTakeFirstOrThrow();
+    const status = accountStatusFor(await memberById(tx, transfer.membershipId, clock.now()));
     // A payout that we never start runs out at the partner, whose word then brings the refund.
     if (state !== 'pending' || cancelRequested || status === 'frozen') return false;
     await tx

@@ -32,13 +32,16 @@ export async function cancelPendingSends(tx: Tx, membershipId: string, now: Date
   for (const transfer of pending) await stopIfPending(tx, transfer, now);
 }
 
+/** Returns whether this cancelled the transfer there and then. */
 export async function stopIfPending(
   tx: Tx,
   which: Pick<TransferRow, 'id' | 'accountId'>,
   now: Date,
-): Promise<void> {
+): Promise<boolean> {
   const transfer = await lockTransfer(tx, which);
-  if (transfer.state === 'pending') await stop(tx, transfer, now);
+  if (transfer.state !== 'pending') return false;
+  await stop(tx, transfer, now);
+  return transfer.dispatchedAt === null;
 }
 
 async function stop(tx: Tx, transfer: TransferRow, now: Date): Promise<void> {

@@ -3,10 +3,8 @@ import {
   destinationKey,
   MIN_SEND_CENTS,
   payoutRailFor,
-  positionAfter,
   QUOTE_LIFE_SECONDS,
   refuse,
-  sendRefusal,
   warningsFor,
   type Quote,
   type QuoteRequest,
@@ -14,71 +12,97 @@ import {
 } from '@family/core';
 import { addSeconds, subHours } from 'date-fns';
 import type { Actor, Services } from '../../services';
-import { findRecipient } from '../recipients/saved-recipients';
+import { findRecipient, versionOfRecipient } from '../recipients/saved-recipients';
 import { corridorOf, obstacleTo } from './corridor';
-import { readDestinationHistory, resetHoldFor } from './destination-history';
-import { asSeenBySender, readSendingPosition } from './sending-position';
+import { readDestinationHistory } from './destination-history';
+import {
+  asSeenBySender,
+  readSendingPosition,
+  refusalsOf,
+  type QuotedSend,
+} from './sending-position';
 
-/** A quote that cannot be paid is still given, with the reason, so the screen can show both. */
+type SendRequest = Omit<QuoteRequest, 'accountId'>;
+
 export async function createQuote(
   services: Services,
   actor: Actor,
-  request: QuoteRequest,
-  { closing = false, after = [] }: { closing?: boolean; after?: Quote[] } = {},
+  { accountId, closing, ...send }: QuoteRequest & { closing?: boolean },
 ): Promise<Quote> {
-  const { db, clock, settings } = services;
-  const { accountId, recipientId } = request;
-  const feeCents = closing ? 0 : settings.sendFeeCents;
+  const [quote] = await createQuotes(services, actor, { accountId, closing, sends: [send] });
+  return quote ?? refuse('not_found');
+}
 
-  const typed = typedAmount(request);
-  const position = await readSendingPosition(db, actor, {
+/** Prices sends that go together. A quote that cannot be paid is still given, with the reason. */
+export async function createQuotes(
+  services: Services,
+  actor: Actor,
+  {
     accountId,
-    feeCents,
-    closing,
-    now: clock.now(),
-  });
-  const recipient = await findRecipient(db, actor, recipientId);
-  const { rate, minCents } = await corridorOf(services, recipient.currency);
+    sends,
+    closing = false,
+  }: { accountId: string; sends: SendRequest[]; closing?: boolean },
+): Promise<Quote[]> {
+  const { db, clock, settings } = services;
+  const terms = { accountId, closing, feeCents: closing ? 0 : settings.sendFeeCents };
+  const position = asSeenBySender(
+    await readSendingPosition(db, actor, { ...terms, now: clock.now() }),
+  );
+  // The rewards that a closing payout includes join the balance only as it is sent.
+  if (closing) position.balanceCents = Infinity;
 
+  const quotes: QuotedSend[] = [];
+  for (const send of sends) quotes.push(await storeQuote(services, actor, send, terms));
   const now = clock.now();
+  const refusals = await refusalsOf(db, quotes, position, now);
+
+  return Promise.all(
+    quotes.map(async (quote, place) => {
+      const history = await readDestinationHistory(db, actor, quote, now);
+      return {
+        ...quote,
+        expiresAt: quote.expiresAt.toISOString(),
+        refusal: refusals[place] ?? null,
+        warnings: warningsFor(quote.recipient, quote.targetMinor, history),
+        addedOnDevice: history.addedElsewhere ? quote.recipient.addedOnDevice : null,
+      };
+    }),
+  );
+}
+
+async function storeQuote(
+  services: Services,
+  actor: Actor,
+  send: SendRequest,
+  terms: { accountId: string; closing: boolean; feeCents: number },
+): Promise<QuotedSend> {
+  const typed = typedAmount(send);
+  const recipient = await findRecipient(services.db, actor, send.recipientId);
+  if (send.targetCurrency && send.targetCurrency !== recipient.currency) refuse('currency_changed');
+  const { rate, minCents } = await corridorOf(services, recipient.currency);
   const { sourceCents, targetMinor } = convert(typed, rate);
-  const quote = await db
+
+  const quote = await services.db
     .insertInto('quotes')
     .values({
+      ...terms,
       userId: actor.userId,
-      accountId,
-      recipientId,
+      recipientId: recipient.id,
+      recipientVersion: versionOfRecipient(recipient),
       destinationKey: destinationKey(recipient),
       sourceCents,
       targetCurrency: recipient.currency,
       targetMinor,
       typedSide: 'sourceCents' in typed ? 'source' : 'target',
       rate,
-      feeCents,
-      minCents: closing ? minCents : Math.max(minCents, MIN_SEND_CENTS),
-      obstacle: await obstacleTo(services, recipient, sourceCents),
-      closing,
+      minCents: terms.closing ? minCents : Math.max(minCents, MIN_SEND_CENTS),
       rail: payoutRailFor(recipient, targetMinor),
-      expiresAt: addSeconds(now, QUOTE_LIFE_SECONDS),
+      expiresAt: addSeconds(services.clock.now(), QUOTE_LIFE_SECONDS),
+      obstacle: await obstacleTo(services, recipient, sourceCents),
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-
-  return {
-    ...quote,
-    recipient,
-    expiresAt: quote.expiresAt.toISOString(),
-    refusal:
-      quote.obstacle ??
-      (await resetHoldFor(db, quote, now)) ??
-      sendRefusal(sourceCents, {
-        ...positionAfter(asSeenBySender(position), after),
-        minCents: quote.minCents,
-        // The rewards that a closing payout includes join the balance only as it is sent.
-        ...(closing && { balanceCents: sourceCents }),
-      }),
-    warnings: warningsFor(recipient, targetMinor, await readDestinationHistory(db, quote, now)),
-  };
+  return { ...quote, recipient };
 }
 
 export function typedAmount({

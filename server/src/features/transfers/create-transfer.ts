@@ -1,114 +1,153 @@
-import {
-  destinationKey,
-  detailsOfRecipient,
-  refuse,
-  sendRefusal,
-  type Transfer,
-} from '@family/core';
-import { addSeconds } from 'date-fns';
+import { detailsOfRecipient, isLargeClosingPayout, refuse, type Transfer } from '@family/core';
+import type { Insertable } from 'kysely';
 import { lockAccount, lockUser } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import { referenceOf } from '../../ledger/reference';
-import type { Tx } from '../../platform/database';
+import type { Database, Tx } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
+import type { Transfers } from '../../platform/tables';
 import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
 import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
-import { notify } from '../notifications/notify';
-import { savedBy } from '../recipients/saved-recipients';
-import { resetHoldFor } from './destination-history';
+import { savedBy, versionOfRecipient } from '../recipients/saved-recipients';
+import { announceTransfer } from './announce-transfer';
+import { leavesAt } from './arrival';
 import { debit } from './postings';
-import { readSendingPosition } from './sending-position';
-import { showTransfer, transferById } from './transfer-rows';
+import { readSendingPosition, refusalsOf, type QuotedSend } from './sending-position';
+import { showTransfer, transferById, type TransferRow } from './transfer-rows';
 
 declare global {
   namespace GraphileWorker {
     interface Tasks {
-      mailReceipt: { id: string };
+      /** It is written in the language of the session that sent the transfer. */
+      mailReceipt: { id: string; sessionId?: string };
     }
   }
 }
 
-interface Order {
+/** One send of an order. Its `id` becomes the transfer's. */
+interface OrderLine {
   id: string;
   quoteId: string;
   note?: string;
-
-  occurrenceId?: string;
-
-  closing?: boolean;
 }
 
-/** Long enough to see a mistake and tap Cancel. */
-const DISPATCH_DELAY_SECONDS = 10;
+interface Order {
+  lines: OrderLine[];
+  occurrenceId?: string;
+  closing?: boolean;
+}
 
 export function createTransfer(
   { db, clock }: Services,
   actor: Actor,
-  { id, quoteId, note }: Order,
+  { id, quoteId, note }: OrderLine,
 ): Promise<Transfer> {
-  const { userId } = actor;
   return db.transaction().execute(async (tx) => {
     // The daily cap spans accounts, so the user is locked too. That also covers their quotes.
-    await lockUser(tx, userId);
-    const known = await transferById(tx, id)
-      .where('transfers.userId', '=', userId)
-      .executeTakeFirst();
+    await lockUser(tx, actor.userId);
+    const known = await findOwnTransfer(tx, actor, id);
     if (known) return showTransfer(await requireVisible(tx, actor, known));
-    return sendQuote(tx, clock, actor, { id, quoteId, note });
+    const [transfer] = await sendQuotes(tx, clock, actor, { lines: [{ id, quoteId, note }] });
+    return transfer ?? refuse('not_found');
   });
 }
 
-/** Makes a transfer of a quote, and debits it. The user must be locked. */
-export async function sendQuote(
+export const findOwnTransfer = (db: Database, { userId }: Actor, id: string) =>
+  transferById(db, id).where('transfers.userId', '=', userId).executeTakeFirst();
+
+/** Makes and debits a transfer for each quote, all from one account. The user must be locked. */
+export async function sendQuotes(
   tx: Tx,
   clock: Clock,
   actor: Actor,
-  { id, quoteId, note, occurrenceId, closing = false }: Order,
-): Promise<Transfer> {
-  const { userId } = actor;
+  { lines, occurrenceId, closing = false }: Order,
+): Promise<Transfer[]> {
+  const sends = [];
+  for (const line of lines)
+    sends.push({
+      ...line,
+      quote: await lockQuote(tx, clock, actor, { id: line.quoteId, closing }),
+    });
+  const quotes = sends.map(({ quote }) => quote);
+  const { accountId, feeCents } = quotes[0] ?? refuse('not_found');
+
+  const now = clock.now();
+  const position = await readSendingPosition(tx, actor, { accountId, feeCents, closing, now });
+  const refusal = (await refusalsOf(tx, quotes, position, now)).find(Boolean);
+  if (refusal) refuse(refusal);
+
+  const { member, allowance } = position;
+
+  const transfers = [];
+  for (const { id, note, quote } of sends) {
+    const counted = { membershipId: member.membershipId, month: allowance.month };
+    const transfer = await insertTransfer(tx, quote, {
+      id,
+      note,
+      occurrenceId,
+      ...counted,
+      createdAt: now,
+    });
+    await post(tx, now, [debit(transfer, closing ? null : allowance.limitCents)]);
+    await enqueue(tx, 'mailReceipt', { id, sessionId: actor.sessionId });
+    await announceTransfer(tx, transfer, {
+      at: now,
+      toSender: isLargeClosingPayout(transfer) ? 'closing_payout_waiting' : undefined,
+      toOwner: 'member_sent',
+    });
+    transfers.push(showTransfer(transfer));
+  }
+  return transfers;
+}
+
+/** Locks a quote's account, and returns the quote if it can still be used as it was shown. */
+async function lockQuote(
+  tx: Tx,
+  clock: Clock,
+  actor: Actor,
+  which: { id: string; closing: boolean },
+): Promise<QuotedSend> {
   const quote =
     (await tx
       .selectFrom('quotes')
       .selectAll()
-      .where((eb) => eb.and({ id: quoteId, userId, closing }))
+      .where((eb) => eb.and({ ...which, userId: actor.userId }))
       .executeTakeFirst()) ?? refuse('not_found');
-  const { accountId, recipientId, feeCents, minCents } = quote;
-  await lockAccount(tx, accountId);
-  const now = clock.now();
-
+  await lockAccount(tx, quote.accountId);
   if (quote.used) refuse('quote_used');
-  if (now > quote.expiresAt) refuse('quote_expired');
-  const recipient = await savedBy(tx, actor).where('id', '=', recipientId).executeTakeFirst();
-  if (!recipient || destinationKey(recipient) !== quote.destinationKey) refuse('recipient_changed');
-  const position = await readSendingPosition(tx, actor, { accountId, feeCents, closing, now });
-  const refusal =
-    quote.obstacle ??
-    (await resetHoldFor(tx, quote, now)) ??
-    sendRefusal(quote.sourceCents, { ...position, minCents });
-  if (refusal) refuse(refusal);
+  if (clock.now() > quote.expiresAt) refuse('quote_expired');
+  const recipient = await savedBy(tx, actor).where('id', '=', quote.recipientId).executeTakeFirst();
+  if (!recipient || versionOfRecipient(recipient) !== quote.recipientVersion)
+    refuse('recipient_changed');
+  return { ...quote, recipient };
+}
 
+async function insertTransfer(
+  tx: Tx,
+  quote: QuotedSend,
+  own: Pick<
+    Insertable<Transfers>,
+    'id' | 'note' | 'occurrenceId' | 'membershipId' | 'month' | 'createdAt'
+  >,
+): Promise<TransferRow> {
+  const { id, createdAt } = own;
   const inserted = await tx
     .insertInto('transfers')
     .values({
-      id,
-      accountId,
-      userId,
-      recipientId,
-      quoteId,
-      membershipId: position.member.membershipId,
-      month: position.allowance.month,
-      recipient: detailsOfRecipient(recipient),
+      ...own,
+      accountId: quote.accountId,
+      userId: quote.userId,
+      recipientId: quote.recipientId,
+      quoteId: quote.id,
+      recipient: detailsOfRecipient(quote.recipient),
       destinationKey: quote.destinationKey,
       reference: referenceOf(id),
-      note,
-      occurrenceId,
       state: 'pending',
-      timeline: timelineWith([], 'pending', now),
-      dueAt: addSeconds(now, DISPATCH_DELAY_SECONDS),
-      createdAt: now,
-      updatedAt: now,
+      timeline: timelineWith([], 'pending', createdAt),
+      dueAt: leavesAt({ ...quote, createdAt }),
+      updatedAt: createdAt,
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
@@ -118,13 +157,14 @@ export async function sendQuote(
     .selectFrom('transactions')
     .select('id')
     .where((eb) => eb.or({ id, refId: id }))
+    .unionAll(tx.selectFrom('cases').select('id').where('id', '=', id))
     .executeTakeFirst();
   if (!inserted || taken) refuse({ code: 'invalid_input', fields: { id: 'id_taken' } });
-  await tx.updateTable('quotes').set({ used: true }).where('id', '=', quoteId).execute();
 
-  const transfer = await transferById(tx, id).executeTakeFirstOrThrow();
-  await post(tx, now, [debit(transfer, position.allowance.limitCents)]);
-  await enqueue(tx, 'mailReceipt', { id });
-  await notify(tx, { about: 'transfer', id, accountId, userId });
-  return showTransfer(transfer);
+  await tx
+    .updateTable('quotes')
+    .set({ used: true, recipientVersion: null })
+    .where('id', '=', quote.id)
+    .execute();
+  return transferById(tx, id).executeTakeFirstOrThrow();
 }

@@ -1,15 +1,17 @@
 import { tz } from '@date-fns/tz';
-import type { DestinationHistory } from '@family/core';
+import { isAboutDetails, type DestinationHistory } from '@family/core';
 import { min, startOfMonth, subHours } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database';
-import type { Quotes } from '../../platform/tables';
+import type { Quotes, Recipients } from '../../platform/tables';
+import type { Actor } from '../../services';
 import { resetHoldOf } from '../sign-in/pin';
 import { standingSends } from './transfer-rows';
 
 export async function readDestinationHistory(
   db: Database,
-  quote: Selectable<Quotes>,
+  actor: Actor,
+  quote: Selectable<Quotes> & { recipient: Selectable<Recipients> },
   now: Date,
 ): Promise<DestinationHistory> {
   const sends = standingSends(db, quote.userId).where(
@@ -21,8 +23,16 @@ export async function readDestinationHistory(
   // The month matters only to Philippine wallets, which count it in their own time.
   const monthStart = new Date(startOfMonth(now, { in: tz('Asia/Manila') }));
 
-  const [latest, recent] = await Promise.all([
-    sends.select('createdAt').orderBy('createdAt', 'desc').limit(1).executeTakeFirst(),
+  const [lastAttempt, lastPaid, recent] = await Promise.all([
+    db
+      .selectFrom('transfers')
+      .select(['failureReason', 'recipient'])
+      .where((eb) => eb.and({ userId: quote.userId, destinationKey: quote.destinationKey }))
+      .where('state', '<>', 'cancelled')
+      .orderBy('createdAt', 'desc')
+      .limit(1)
+      .executeTakeFirst(),
+    sends.select('transfers.recipientId').orderBy('createdAt', 'desc').limit(1).executeTakeFirst(),
     sends
       .select([
         sql<boolean>`count(*) filter (
@@ -36,7 +46,16 @@ export async function readDestinationHistory(
       .where('createdAt', '>=', min([dayAgo, monthStart]))
       .executeTakeFirstOrThrow(),
   ]);
-  return { everSent: latest !== undefined, ...recent };
+  const { id, name, addedBySession } = quote.recipient;
+  const failure = lastAttempt?.failureReason ?? null;
+  const nameWasCorrected = failure === 'name_mismatch' && lastAttempt?.recipient.name !== name;
+  return {
+    ...recent,
+    everSent: lastPaid !== undefined,
+    lastSendBounced: isAboutDetails(failure) && !nameWasCorrected,
+    addedElsewhere:
+      addedBySession !== null && addedBySession !== actor.sessionId && lastPaid?.recipientId !== id,
+  };
 }
 
 /** In the day after a PIN reset, money goes only where this person's money has arrived before. */

@@ -2,7 +2,7 @@ import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { showTransfer, transferById } from './transfer-rows';
 
-/** Others on the account see who was paid. The rest of a recipient is the sender's own. */
+/** Others on the account see who was paid. The rest of a recipient, like the note, is the sender's own. */
 const privateToSender = {
   nickname: null,
   accountNumber: null,
@@ -15,5 +15,5 @@ export async function getTransfer({ db }: Services, actor: Actor, { id }: { id: 
   const found = await transferById(db, id).executeTakeFirst();
   const transfer = showTransfer(await requireVisible(db, actor, found));
   if (transfer.userId === actor.userId) return transfer;
-  return { ...transfer, recipient: { ...transfer.recipient, ...privateToSender } };
+  return { ...transfer, note: null, recipient: { ...transfer.recipient, ...privateToSender } };
 }

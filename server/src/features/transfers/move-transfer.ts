@@ -1,7 +1,6 @@
 import {
   isOpen,
   isReversed,
-  totalCentsOf,
   type FailureReason,
   type NoticeKind,
   type TransferState,
@@ -10,7 +9,8 @@ import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import { timelineWith } from '../../platform/timeline';
 import { closeChallenge } from '../challenges/open-challenges';
-import { notify } from '../notifications/notify';
+import { withdrawDeletionRequest } from '../membership/deletion-requests';
+import { announceTransfer } from './announce-transfer';
 import { delivery, reversal } from './postings';
 import type { TransferRow } from './transfer-rows';
 
@@ -26,7 +26,7 @@ export async function moveTransfer(
   transfer: TransferRow,
   { state, now, reason = 'other' }: { state: TransferState; now: Date; reason?: FailureReason },
 ): Promise<void> {
-  const { id, accountId, userId, recipient } = transfer;
+  const { id } = transfer;
   if (state === 'completed') await post(tx, now, [delivery(transfer)]);
   if (isReversed(state)) await post(tx, now, [reversal(transfer)]);
   if (transfer.state === 'pending') await closeChallenge(tx, id);
@@ -38,13 +38,16 @@ export async function moveTransfer(
       failureReason: state === 'failed' || state === 'returned' ? reason : null,
       timeline: timelineWith(transfer.timeline, state, now),
       updatedAt: now,
-      ...(!isOpen(state) && { dueAt: null }),
+      ...(!isOpen(state) && { dueAt: null, delayed: false }),
     })
     .where('id', '=', id)
     .execute();
 
-  const kind = noticeKinds[state];
-  const name = recipient.nickname ?? recipient.name;
-  const notices = kind && [{ kind, name, cents: totalCentsOf(transfer), at: now }];
-  await notify(tx, { about: 'transfer', id, accountId, userId, notices });
+  await announceTransfer(tx, transfer, {
+    at: now,
+    toSender: noticeKinds[state],
+    toOwner: isReversed(state) ? 'member_send_undone' : undefined,
+  });
+  if (transfer.closing && isReversed(state))
+    await withdrawDeletionRequest(tx, transfer.userId, now);
 }

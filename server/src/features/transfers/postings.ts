@@ -1,28 +1,40 @@
-import { totalCentsOf } from '@family/core';
-import type { Posting, Row } from '../../ledger/post';
+import { institutionCodeOf, isReversed, microsAbove, totalCentsOf } from '@family/core';
+import { recipientTagOf, type Posting, type Row } from '../../ledger/post';
 import type { TransferRow } from './transfer-rows';
 
 function rowOf(transfer: TransferRow, type: Row['type'], amountCents: number): Row {
-  const { id, accountId, userId, recipient, rail, note } = transfer;
+  const { id, accountId, userId, recipientId, recipient, rail, note } = transfer;
   return {
     accountId,
     userId,
     type,
     amountCents,
     counterparty: recipient.name,
-    alsoKnownAs: [note],
-    nickname: recipient.nickname,
+    privatelyKnownAs: [note, recipient.nickname],
+    tags: [
+      recipientTagOf({ id: recipientId, name: recipient.name }),
+      `institution:${institutionCodeOf(recipient) ?? ''}`,
+    ],
     rail,
     refId: id,
     state: 'posted',
   };
 }
 
-const spendOf = ({ membershipId, month }: TransferRow, spentCents: number) => ({
-  membershipId,
-  month,
-  spentCents,
-});
+/** What a transfer takes from its month's limit, once support has paid back `creditedCents` of it. */
+export const countedCentsOf = (transfer: TransferRow, creditedCents = transfer.creditedCents) =>
+  isReversed(transfer.state) ? 0 : Math.max(totalCentsOf(transfer) - creditedCents, 0);
+
+/** Takes the transfer from its month's limit (1), or gives it back (-1). */
+function spendOf(transfer: TransferRow, sign: 1 | -1) {
+  const { membershipId, month, sourceCents, targetMinor, rate } = transfer;
+  return {
+    membershipId,
+    month,
+    spentCents: sign * countedCentsOf(transfer),
+    roundingMicros: sign * microsAbove(sourceCents, targetMinor, rate),
+  };
+}
 
 export function debit(transfer: TransferRow, limitCents: number | null): Posting {
   const { id, sourceCents, feeCents, targetMinor, targetCurrency } = transfer;
@@ -37,7 +49,7 @@ export function debit(transfer: TransferRow, limitCents: number | null): Posting
     // Activity lists the newest first, so the fee goes in first to stand under its send.
     rows: feeCents > 0 ? [rowOf(transfer, 'fee', -feeCents), send] : [send],
     books: { payouts_in_flight: sourceCents, fees: feeCents },
-    spend: { ...spendOf(transfer, totalCentsOf(transfer)), limitCents },
+    spend: { ...spendOf(transfer, 1), limitCents },
   };
 }
 
@@ -66,6 +78,6 @@ export function reversal(transfer: TransferRow): Posting {
     key: `reversal:${transfer.id}`,
     rows: [rowOf(transfer, 'reversal', totalCentsOf(transfer))],
     books: { ...fromWhereItIs, fees: -transfer.feeCents },
-    spend: spendOf(transfer, -totalCentsOf(transfer)),
+    spend: spendOf(transfer, -1),
   };
 }

@@ -9,19 +9,21 @@ const SHOWN = 4;
 /** The last send to each saved recipient, as it was typed, for sending again. */
 export async function listRecentSends({ db }: Services, actor: Actor) {
   const saved = await savedBy(db, actor).execute();
-  const byDestination = new Map(saved.map((recipient) => [destinationKey(recipient), recipient]));
+  const destinations = [...new Set(saved.map(destinationKey))];
   const latest = standingSends(db, actor.userId)
-    .select(['typedSide', 'sourceCents', 'targetMinor', 'createdAt'])
+    .select(['transfers.recipientId', 'typedSide', 'sourceCents', 'targetMinor', 'createdAt'])
     .where(sql<boolean>`transfers.destination_key = key`)
     .orderBy('createdAt', 'desc')
     .limit(1);
   const { rows } = await sql<InferResult<typeof latest>[number] & { key: string }>`
-    select * from unnest(${[...byDestination.keys()]}::text[]) as key, lateral ${latest} as latest
+    select * from unnest(${destinations}::text[]) as key, lateral ${latest} as latest
     order by created_at desc limit ${SHOWN}`.execute(db);
 
   return {
     items: rows.flatMap((sent) => {
-      const recipient = byDestination.get(sent.key);
+      // One account can be saved under two names. The tile keeps the name that was paid.
+      const there = saved.filter((each) => destinationKey(each) === sent.key);
+      const recipient = there.find(({ id }) => id === sent.recipientId) ?? there[0];
       return recipient ? [{ recipientId: recipient.id, recipient, ...typedAmountOf(sent) }] : [];
     }),
   };

@@ -1,51 +1,73 @@
 import {
+  accountStatusFor,
   DAILY_CAP_HOURS,
+  everydayName,
   maxSourceCents,
   may,
+  sendRefusals,
   type SendingPosition,
   type Standing,
 } from '@family/core';
 import { addHours, subHours } from 'date-fns';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database';
+import type { Quotes, Recipients } from '../../platform/tables';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { allowanceOf } from '../membership/allowance';
 import { memberById } from '../membership/members';
+import { resetHoldFor } from './destination-history';
 import { standingSends } from './transfer-rows';
+
+interface Sending {
+  accountId: string;
+  feeCents: number;
+  closing?: boolean;
+  now: Date;
+}
 
 /** Reads what the send rule needs, having refused whoever may not send from this account. */
 export async function readSendingPosition(
   db: Database,
   actor: Actor,
-  {
-    accountId,
-    feeCents,
-    closing,
-    now,
-  }: { accountId: string; feeCents: number; closing?: boolean; now: Date },
+  { accountId, feeCents, closing, now }: Sending,
 ) {
-  const member = await requireAccess(db, actor, accountId, 'send');
-  const usual = allowanceOf(await memberById(db, member.membershipId, now), now);
-  const allowance = closing ? { ...usual, limitCents: null } : usual;
-  const account = await db
-    .selectFrom('accounts')
-    .select(['status', 'balanceCents'])
-    .where('id', '=', accountId)
-    .executeTakeFirstOrThrow();
+  const access = await requireAccess(db, actor, accountId, 'send');
+  const member = await memberById(db, access.membershipId, now);
   const { sentCents, oldest } = await standingSends(db, actor.userId)
     .select(sql<number>`coalesce(sum(source_cents), 0)::bigint`.as('sentCents'))
     .select(sql<Date | null>`min(created_at)`.as('oldest'))
     .where('createdAt', '>', subHours(now, DAILY_CAP_HOURS))
+    .where('closing', '=', false)
     .executeTakeFirstOrThrow();
   return {
-    ...account,
-    member,
-    allowance,
+    status: accountStatusFor(member),
+    balanceCents: member.balanceCents,
+    member: access,
+    allowance: allowanceOf(member, now),
     feeCents,
+    closing,
     sentCents,
     freesAt: addHours(oldest ?? now, DAILY_CAP_HOURS),
   };
+}
+
+/** A quote, with the saved recipient that it is for. */
+export type QuotedSend = Selectable<Quotes> & { recipient: Selectable<Recipients> };
+
+/** Why each of these quotes cannot be paid together with the others, or null where it can. */
+export async function refusalsOf(
+  db: Database,
+  quotes: QuotedSend[],
+  position: SendingPosition,
+  now: Date,
+) {
+  const sends = [];
+  for (const quote of quotes) {
+    const obstacle = quote.obstacle ?? (await resetHoldFor(db, quote, now));
+    sends.push({ ...quote, obstacle, recipientName: everydayName(quote.recipient) });
+  }
+  return sendRefusals(sends, position);
 }
 
 /** Quotes cost nothing to try, so to someone who may not see the balance they must not betray it. */

@@ -2,7 +2,7 @@ import { reversedTransferStates, type Transfer } from '@family/core';
 import type { InferResult } from 'kysely';
 import { lockAccount } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
-import { dateAvailable } from './date-available';
+import { dateAvailable, leavesAt } from './arrival';
 
 const withQuotes = (db: Database) =>
   db.selectFrom('transfers').innerJoin('quotes', 'quotes.id', 'quoteId');
@@ -25,6 +25,7 @@ export const transferRows = (db: Database) =>
       'feeCents',
       'rail',
       'typedSide',
+      'closing',
     ]);
 
 export const transferById = (db: Database, id: string) =>
@@ -44,6 +45,7 @@ export async function lockTransfer(
 export const showTransfer = (row: TransferRow): Transfer => ({
   ...row,
   dateAvailable: dateAvailable(row),
+  leavesAt: leavesAt(row).toISOString(),
   createdAt: row.createdAt.toISOString(),
   updatedAt: row.updatedAt.toISOString(),
 });

@@ -2,8 +2,9 @@ import type { TransactionQuery } from '@family/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/database';
 
-// However rare a filter's matches, no page scans for them. Each filter is a few runs of an index,
-// newest first: one for each person and type, each label that has the words, or each amount.
+// A filter never reads rows that it does not match, however rare its matches are. It is split into
+// keys (each person and type, each matching label, or each amount), and an index gives the rows of
+// each key newest first.
 
 export type Rows = ReturnType<typeof rowsWithin>;
 
@@ -23,9 +24,9 @@ export function rowsWithin(db: Database, { id, from, before, cursor }: Transacti
   return rows;
 }
 
-/** The newest rows of each key's run. Only the keys with the newest first rows can be on the page. */
-export const runsOf = (keys: RawBuilder<unknown>, run: Rows, count: number) => sql`
-  select run.* from (
-    select keys.* from (${keys}) as keys, lateral ${run.limit(1)} as head
+/** The newest rows of each key. Only the `count` keys with the newest first rows can be on the page. */
+export const scanEachKey = (keys: RawBuilder<unknown>, rowsOfKey: Rows, count: number) => sql`
+  select newest.* from (
+    select keys.* from (${keys}) as keys, lateral ${rowsOfKey.limit(1)} as head
     order by occurred_at desc, seq desc limit ${count}
-  ) as keys, lateral ${run.limit(count)} as run`;
+  ) as keys, lateral ${rowsOfKey.limit(count)} as newest`;

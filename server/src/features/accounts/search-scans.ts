@@ -1,0 +1,83 @@
+import { amountSearches, searchWords } from '@family/core';
+import { sql, type RawBuilder } from 'kysely';
+import { findReference } from '../../ledger/reference';
+import { scanEachKey, type Rows } from './index-scans';
+import type { TagFinder } from './search-tags';
+
+// Search goes through `labels`, which hold each distinct set of names, notes and tags once.
+
+interface Search {
+  accountId: string;
+  readerId: string;
+  search: string;
+  tagsNamedBy: TagFinder;
+  types: RawBuilder<unknown>;
+  /** Keeps to the person and the types, in transactions and in labels alike. */
+  filtered: RawBuilder<boolean>;
+}
+
+const RECENT_ROWS = 2_000;
+
+/** One query for each way to read a search: as words, as an amount beside words, or as a reference. */
+export const searchScans = (rows: Rows, search: Search, count: number) => [
+  byWords(rows, search, count),
+  ...byAmount(rows, search, count),
+  ...byReference(rows, search, count),
+];
+
+/** Words that many labels have will mostly fill a page from the recent rows, with no scan of each label. */
+function byWords(rows: Rows, search: Search, count: number) {
+  const { accountId, filtered } = search;
+  const words = searchWords(search.search);
+  const matches = sql`${words.length > 0} and ${filtered} and ${labelHas(words, search)}`;
+  const unlessFilled = sql`select * from matching where (select count(*) from recent) < ${count}`;
+  return sql`(
+    with matching as materialized (
+      select label as wanted from labels where account_id = ${accountId} and ${matches}
+    ), recent as materialized (
+      select id, occurred_at, seq from ${rows.select('label').limit(RECENT_ROWS)} as walked
+      where exists (table matching offset ${count})
+        and (select ${matches} from labels where account_id = ${accountId} and label = walked.label)
+      order by occurred_at desc, seq desc limit ${count}
+    )
+    table recent
+    union ${scanEachKey(unlessFilled, rows.where(sql<boolean>`label = wanted and ${filtered}`), count)}
+  )`;
+}
+
+/** Whether a label has every one of the words, in its text or as the name of one of its tags. */
+function labelHas(words: string[], { readerId, tagsNamedBy }: Search) {
+  const tests = words.map((word) => {
+    // Folded text has no character that `like` treats specially.
+    const pattern = `%${word}%`;
+    return sql`(words like ${pattern} or tags && ${tagsNamedBy(word)}
+      or (private_words like ${pattern} and labels.user_id = ${readerId}))`;
+  });
+  return sql.join([sql`true`, ...tests], sql` and `);
+}
+
+function byAmount(rows: Rows, search: Search, count: number) {
+  const { accountId, types, filtered } = search;
+  return amountSearches(search.search).flatMap(({ amounts, words }) => {
+    const hasWords = sql`(${words.length === 0} or (
+      select ${labelHas(words, search)} from labels
+      where labels.account_id = ${accountId} and labels.label = transactions.label
+    ))`;
+    return [sql`abs(amount_cents)`, sql`original_minor`].map((amount) =>
+      scanEachKey(
+        sql`select * from unnest(${amounts}::bigint[]) as wanted, unnest(${types}) as kind`,
+        rows.where(
+          sql<boolean>`${amount} = wanted and type = kind and ${filtered} and ${hasWords}`,
+        ),
+        count,
+      ),
+    );
+  });
+}
+
+function byReference(rows: Rows, { search, filtered }: Search, count: number) {
+  const reference = findReference(search);
+  return reference
+    ? [sql`${rows.where('reference', '=', reference).where(filtered).limit(count)}`]
+    : [];
+}

@@ -1,0 +1,37 @@
+import { refuse } from '@family/core';
+import type { Database, Tx } from '../../platform/database';
+import { notify } from '../notifications/notify';
+
+export const deletionRequestOf = (db: Database, userId: string) =>
+  db
+    .selectFrom('deletionRequests')
+    .select(['id', 'state'])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+
+/** Nothing new begins for someone who has asked for deletion. The user or their account must be locked. */
+export async function refuseIfDeletionRequested(tx: Tx, userId: string): Promise<void> {
+  if (await deletionRequestOf(tx, userId)) refuse('leaving');
+}
+
+/** Does nothing once the person has been erased. Their account must be locked. */
+export async function withdrawDeletionRequest(tx: Tx, userId: string, now: Date): Promise<void> {
+  const request = await tx
+    .deleteFrom('deletionRequests')
+    .where('userId', '=', userId)
+    .where('state', '<>', 'done')
+    .returning('id')
+    .executeTakeFirst();
+  if (!request) return;
+  await tx
+    .updateTable('accounts')
+    .set({ status: 'active' })
+    .where((eb) => eb.and({ ownerId: userId, status: 'closed' }))
+    .execute();
+  await notify(tx, {
+    about: 'identity',
+    id: request.id,
+    userId,
+    notices: [{ kind: 'deletion_withdrawn', at: now }],
+  });
+}

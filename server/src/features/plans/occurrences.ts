@@ -1,0 +1,129 @@
+import { isSamePeriod, laterDay, nextDueDay, periodStartOf, plusDays } from '@family/core';
+import type { Selectable } from 'kysely';
+import { dayOf, startOf } from '../../platform/days';
+import type { PlanOccurrences, Plans } from '../../platform/tables';
+
+// Works out which occurrence of a plan is open, from its schedule and its recorded past. Nothing
+// here changes that past, so no edit or pause can bring back a period that was sent or skipped.
+
+const REMINDER_HOUR = 9;
+
+export interface PastOccurrence extends Selectable<PlanOccurrences> {
+  /** Its transfers that were cancelled, failed or came back. */
+  undelivered: { id: string; recipientId: string }[];
+}
+
+export interface PlanRecord extends Selectable<Plans> {
+  /** In the order that they were recorded. */
+  history: PastOccurrence[];
+  /** For a payday plan, when the latest pay that still stands arrived, if any has since its last occurrence. */
+  paidAt: Date | null;
+}
+
+export interface OpenOccurrence {
+  id: string;
+  /** Null while a payday plan waits. */
+  dueOn: string | null;
+  isDue: boolean;
+  /** Set when it repeats sends that were not delivered: their recipients. */
+  onlyTo?: string[];
+}
+
+const reminderOn = (day: string, { timeZone }: PlanRecord) => startOf(day, timeZone, REMINDER_HOUR);
+
+/** The first scheduled day, `from` or later, whose period is still open. */
+function firstOpenDay(plan: PlanRecord, from: string, now: Date): string | null {
+  const day = nextDueDay(plan, laterDay(from, dayOf(plan.createdAt, plan.timeZone)));
+  if (!day) return null;
+  const isTaken = plan.history.some(
+    ({ dueOn, outcome }) =>
+      // A period that was missed can still be sent, if the plan is moved to a day that is yet to come.
+      isSamePeriod(plan.repeat, dueOn, day) &&
+      (outcome !== 'missed' || day < dayOf(now, plan.timeZone)),
+  );
+  return isTaken ? firstOpenDay(plan, plusDays(day, 1), now) : day;
+}
+
+/** The first open day in the period of `day`, or in a later one. */
+export const openDayInPeriodOf = (plan: PlanRecord, day: string, now: Date) =>
+  firstOpenDay(plan, periodStartOf(plan.repeat, day), now);
+
+export const openDayAfter = (plan: PlanRecord, day: string, now: Date) =>
+  firstOpenDay(plan, plusDays(day, 1), now);
+
+/** Steps from the plan's stored day to each next one while `isPassed`, and lists the days left behind. */
+function advance(plan: PlanRecord, now: Date, isPassed: (day: string, next: string) => boolean) {
+  const missed: string[] = [];
+  let dueOn = plan.dueOn ?? firstOpenDay(plan, dayOf(now, plan.timeZone), now);
+  for (;;) {
+    const next = dueOn && openDayAfter(plan, dueOn, now);
+    if (!dueOn || !next || !isPassed(dueOn, next)) return { dueOn, missed };
+    missed.push(dueOn);
+    dueOn = next;
+  }
+}
+
+/** Days that come during a pause do not fall due. One that was due before the pause stays due. */
+const passesOverPause = (plan: PlanRecord) =>
+  plan.pausedAt !== null && (!plan.dueOn || reminderOn(plan.dueOn, plan) > plan.pausedAt);
+
+/** The scheduled day that is open now. When the next one comes, an unsent one is missed, so they never pile up. */
+export function scheduledDay(plan: PlanRecord, now: Date) {
+  const thisPeriod = periodStartOf(plan.repeat, dayOf(now, plan.timeZone));
+  return advance(plan, now, (day, next) =>
+    passesOverPause(plan) ? day < thisPeriod : reminderOn(next, plan) <= now,
+  );
+}
+
+/** The scheduled day that is open once a paused plan is resumed. */
+export const resumedDay = (plan: PlanRecord, now: Date) =>
+  passesOverPause(plan)
+    ? advance(plan, now, (day) => day < dayOf(now, plan.timeZone))
+    : scheduledDay(plan, now);
+
+/** The undelivered transfers that nothing has replaced yet, oldest first, each with the day that it is owed for. */
+export function owedSends(plan: PlanRecord) {
+  const replaced = new Set(plan.history.flatMap(({ replaces }) => replaces));
+  return plan.history
+    .flatMap(({ dueOn, undelivered }) => {
+      const moved = nextDueDay(plan, periodStartOf(plan.repeat, dueOn));
+      const owedOn = moved && isSamePeriod(plan.repeat, moved, dueOn) ? moved : dueOn;
+      return undelivered.map((transfer) => ({ ...transfer, dueOn: owedOn }));
+    })
+    .filter(
+      ({ id, recipientId }) =>
+        !replaced.has(id) && plan.sends.some((send) => send.recipientId === recipientId),
+    )
+    .toSorted((one, other) => one.dueOn.localeCompare(other.dueOn));
+}
+
+export function openOccurrence(plan: PlanRecord, now: Date): OpenOccurrence {
+  const isPayday = plan.repeat === 'payday';
+  const hasCome = (day: string) =>
+    isPayday ? day <= dayOf(now, plan.timeZone) : reminderOn(day, plan) <= now;
+  const dueOn = isPayday
+    ? plan.paidAt && dayOf(plan.paidAt, plan.timeZone)
+    : scheduledDay(plan, now).dueOn;
+  const regular = { id: plan.occurrenceId, dueOn, isDue: dueOn !== null && hasCome(dueOn) };
+
+  const owed = owedSends(plan);
+  const [first] = owed;
+  if (!first || regular.isDue || (dueOn && dueOn < first.dueOn)) return regular;
+  // The repeat takes the id of the transfer that it replaces, so it is stable without being stored.
+  const onlyTo = owed
+    .filter((send) => send.dueOn === first.dueOn)
+    .map(({ recipientId }) => recipientId);
+  return { id: first.id, dueOn: first.dueOn, isDue: hasCome(first.dueOn), onlyTo };
+}
+
+/** When to look at the plan next: at the reminder hour of its next scheduled day, `from` or later. */
+export function nextLookAt(plan: PlanRecord, from: string): Date | null {
+  const day = plan.pausedAt ? null : nextDueDay(plan, from);
+  return day ? reminderOn(day, plan) : null;
+}
+
+/** The last thing done to the plan, if that was a skip and nothing has fallen due since. */
+export function undoableSkip(plan: PlanRecord, now: Date): PastOccurrence | undefined {
+  const last = plan.history.at(-1);
+  return last?.outcome === 'skipped' && !openOccurrence(plan, now).isDue ? last : undefined;
+}

@@ -1,0 +1,38 @@
+import { everydayName, totalCentsOf, type NoticeKind } from '@family/core';
+import type { Tx } from '../../platform/database';
+import { memberById } from '../membership/members';
+import { notify, type Notice } from '../notifications/notify';
+import type { TransferRow } from './transfer-rows';
+
+interface Announcement {
+  at: Date;
+  toSender?: NoticeKind;
+  /** Sent only if the sender is not the owner. */
+  toOwner?: NoticeKind;
+}
+
+/** Tells open screens that a transfer has changed, and sends the notices that go with the change. */
+export async function announceTransfer(
+  tx: Tx,
+  transfer: TransferRow,
+  { at, toSender, toOwner }: Announcement,
+): Promise<void> {
+  const { id, accountId, userId, membershipId, recipient } = transfer;
+  const cents = totalCentsOf(transfer);
+  const notices: Notice[] = toSender
+    ? [{ kind: toSender, name: everydayName(recipient), cents, at }]
+    : [];
+  const sender = toOwner && (await memberById(tx, membershipId, at));
+  if (toOwner && sender?.role === 'member') {
+    // The owner sees who was paid, but not the sender's nickname for them.
+    notices.push({
+      kind: toOwner,
+      to: sender.ownerId,
+      name: sender.name,
+      recipient: recipient.name,
+      cents,
+      at,
+    });
+  }
+  await notify(tx, { about: 'transfer', id, accountId, userId, notices });
+}
