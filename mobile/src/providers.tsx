@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ClientContext, createClient } from './api/client';
 import { DeviceContext, type Device } from './device/device';
 import { LanguageProvider } from './features/language/language-provider';
+import { resumeSignIn } from './features/sign-in/progress';
 import { fonts } from './ui/text';
 
 export interface Surroundings {
@@ -20,10 +21,13 @@ export function Providers({ apiUrl, device, children }: Surroundings & { childre
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    void Promise.allSettled([client.session.resume(), device.loadFonts(fonts)]).then(() =>
-      setReady(true),
-    );
+    void Promise.allSettled([
+      client.session.resume(),
+      resumeSignIn(client.store, device.storage),
+      device.loadFonts(fonts),
+    ]).then(() => setReady(true));
   }, [client, device]);
+  useEffect(() => client.session.followOtherTabs(), [client]);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

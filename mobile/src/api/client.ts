@@ -1,15 +1,22 @@
 import { createTanstackQueryUtils } from '@orpc/tanstack-query';
-import { QueryClient, type QueryFilters } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { createStore } from 'jotai';
 import { createContext, use } from 'react';
 import type { Device } from '../device/device';
 import { feedBalances } from './balances';
 import { connect } from './connection';
+import { secretDraftsKey } from './drafts';
+import { dropDataOnAccessChange, meansLostAccess } from './lost-access';
 import { sessionControls } from './session';
 
 export function createClient(apiUrl: string, device: Device) {
   const store = createStore();
   const queryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onError(error, query) {
+        if (meansLostAccess(error)) query.setState({ data: undefined });
+      },
+    }),
     defaultOptions: {
       // Data goes stale when the socket says so, and failed reads are repeated on reconnecting.
       queries: {
@@ -26,6 +33,8 @@ export function createClient(apiUrl: string, device: Device) {
   const { calls, probe } = connect(apiUrl, store, () => void session.end('expired'));
   const api = createTanstackQueryUtils(calls);
   feedBalances(store, queryClient, api.accounts.get.key());
+  dropDataOnAccessChange(queryClient, api.identity.me.queryKey());
+  queryClient.setQueryDefaults(secretDraftsKey, { meta: { unsaved: true } });
 
   /** Fetches again whatever is on screen. A quote keeps its own time. */
   async function refresh({ cancelRefetch = true } = {}) {

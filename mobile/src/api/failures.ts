@@ -1,4 +1,4 @@
-import { describeRefusal, Refused, type RefusalCode } from '@family/core';
+import { describeRefusal, refusalStatus, Refused, type RefusalCode } from '@family/core';
 import type { TFunction } from 'i18next';
 
 /** The write was not attempted, so nothing happened. */
@@ -24,3 +24,11 @@ export function describeFailure(t: TFunction, error: unknown): string {
   const unreachable = error instanceof Offline || error instanceof NoAnswer;
   return t(unreachable ? 'connection.unreachable' : 'connection.failed');
 }
+
+/** The same for a write, which may have happened although no answer came. */
+export const describeWriteFailure = (t: TFunction, error: unknown) =>
+  error instanceof NoAnswer ? t('connection.unanswered') : describeFailure(t, error);
+
+/** Whether the very same request could succeed if it were made again. */
+export const isWorthRetrying = (error: unknown) =>
+  !(error instanceof Refused) || [424, 429].includes(refusalStatus[error.refusal.code]);

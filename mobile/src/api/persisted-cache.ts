@@ -2,9 +2,10 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import type { Storage } from '../device/device';
+import { upgradeSavedCache } from './upgrade-saved-cache';
 
-/** Raise this when a reply changes shape, so that no screen meets an old one. */
-const VERSION = 1;
+/** Raise this when a saved reply changes shape, and have `upgradeSavedCache` convert the old shape. */
+const VERSION = 2;
 const KEY = 'cache';
 
 /** For a query's options: its data never reaches the disk. */
@@ -19,6 +20,9 @@ export async function persistCache(queryClient: QueryClient, storage: Storage, u
     maxAge: Infinity,
     persister: createAsyncStoragePersister({
       key: KEY,
+      // Drafts are saved here too, and should be on the disk soon after the last key press.
+      throttleTime: 300,
+      deserialize: upgradeSavedCache,
       storage: {
         getItem: (key) => storage.getItem(key),
         removeItem: (key) => storage.removeItem(key),

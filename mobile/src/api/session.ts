@@ -19,7 +19,19 @@ export function sessionControls(store: Store, queryClient: QueryClient, device: 
     store.set(sessionAtom, session);
   }
 
+  async function end(why: 'signed_out' | 'expired') {
+    if (why === 'expired' && !store.get(sessionAtom)) return;
+    store.set(sessionExpiredAtom, why === 'expired');
+    store.set(sessionAtom, null);
+    await Promise.all([forgetSession(device), wipeCache?.()]);
+  }
+
+  async function endIfErased() {
+    if (store.get(sessionAtom) && !(await loadSession(device))) await end('signed_out');
+  }
+
   return {
+    end,
     async resume() {
       const saved = await loadSession(device);
       if (saved) await enter(saved);
@@ -28,10 +40,7 @@ export function sessionControls(store: Store, queryClient: QueryClient, device: 
       await saveSession(device, session);
       await enter(session);
     },
-    async end(why: 'signed_out' | 'expired') {
-      store.set(sessionExpiredAtom, why === 'expired');
-      store.set(sessionAtom, null);
-      await Promise.all([forgetSession(device), wipeCache?.()]);
-    },
+    /** Until its result is called, signing out in another browser tab signs this one out too. */
+    followOtherTabs: () => device.watchErasures?.(() => void endIfErased()),
   };
 }

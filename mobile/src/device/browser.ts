@@ -26,8 +26,9 @@ export const browser = (): Device => ({
     document.documentElement.lang = language;
   },
   watchBack: 'navigation' in globalThis ? watchBack : undefined,
-  // Closing the share sheet rejects, and is no failure.
-  share: 'share' in navigator ? (text) => navigator.share({ text }).catch(() => {}) : undefined,
+  watchErasures,
+  share:
+    'share' in navigator ? (text) => navigator.share({ text }).catch(ignoreClosing) : undefined,
 });
 
 function watchBack(stops: () => boolean) {
@@ -36,4 +37,15 @@ function watchBack(stops: () => boolean) {
   }
   navigation.addEventListener('navigate', onNavigate);
   return () => navigation.removeEventListener('navigate', onNavigate);
+}
+
+/** Closing the share sheet rejects, and is no failure. */
+function ignoreClosing(error: unknown): void {
+  if (!(error instanceof DOMException && error.name === 'AbortError')) throw error;
+}
+
+function watchErasures(listener: () => void) {
+  const onStorage = ({ newValue }: StorageEvent) => newValue === null && listener();
+  addEventListener('storage', onStorage);
+  return () => removeEventListener('storage', onStorage);
 }

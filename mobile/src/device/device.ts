@@ -67,6 +67,8 @@ export interface Device {
   signalSuccess?: () => void;
   /** Until its result is called, the browser's own Back is stopped whenever `stops` says so. */
   watchBack?: (stops: () => boolean) => () => void;
+  /** Until its result is called, hears when another browser tab erases something from storage. */
+  watchErasures?: (listener: () => void) => () => void;
   /** Tells screen readers which language to speak. */
   declareLanguage?: (language: string) => void;
 }

@@ -1,4 +1,4 @@
-import { cleanText } from '@family/core';
+import { cleanNumber } from '@family/core';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Field, useFieldStyles, type FieldProps } from './field';
@@ -11,6 +11,8 @@ interface DigitsFieldProps extends FieldProps {
   secret?: boolean;
   length?: number;
   busy?: boolean;
+  /** Keeps all the digits on show, as when they could not be sent. */
+  kept?: boolean;
   onEdit?: () => void;
   /** Called with the last digit. The field empties once it is no longer `busy`. */
   onComplete: (digits: string) => void;
@@ -21,6 +23,7 @@ export function DigitsField({
   length = 6,
   secret,
   busy,
+  kept,
   onEdit,
   onComplete,
   ...field
@@ -29,7 +32,7 @@ export function DigitsField({
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const [typed, setTyped] = useState('');
-  const digits = typed.length === length && !busy ? '' : typed;
+  const digits = typed.length === length && !busy && !kept ? '' : typed;
 
   // `autoFocus` comes before a sheet has its window, and then Android raises no keyboard.
   useEffect(() => {
@@ -39,7 +42,7 @@ export function DigitsField({
 
   function change(text: string) {
     if (busy) return;
-    const next = cleanText(text).replace(/\D/g, '').slice(0, length);
+    const next = cleanNumber(text).replace(/\D/g, '').slice(0, length);
     setTyped(next);
     onEdit?.();
     if (next.length === length) onComplete(next);

@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { useAnnouncement } from './notice';
+import { useErrorRef } from './reveal-errors';
 import { Caption, Text, useType } from './text';
 import { useTextScale } from './text-scale';
 import { radius, size, space, themedStyles, useColours } from './theme';
@@ -28,10 +29,12 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 export function FieldError({ children }: { children: string }) {
   useAnnouncement(children);
   return (
-    <Row gap="tight" role="alert">
-      <Icon name="alert" colour="trouble" size="small" />
-      <Caption colour="trouble">{children}</Caption>
-    </Row>
+    <View ref={useErrorRef()} collapsable={false}>
+      <Row gap="tight" role="alert">
+        <Icon name="alert" colour="trouble" size="small" />
+        <Caption colour="trouble">{children}</Caption>
+      </Row>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import { checked, countryCodes, describeProblem } from '@family/core';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import {
   useController,
   useForm,
@@ -16,6 +16,10 @@ import { SelectField, type Option } from './select';
 
 interface FormOptions<Values> {
   initial?: DefaultValues<Values>;
+  /** The saved record that the form edits. Fields that have not been edited follow it as it changes. */
+  saved?: Values;
+  /** Called with all the values, as typed, whenever one changes. */
+  onEdit?: (values: Partial<Values>) => void;
   /** What the server found wrong, to show beside the fields. */
   problems?: Record<string, string>;
 }
@@ -23,19 +27,35 @@ interface FormOptions<Values> {
 /** A form checked by the very schema that the server uses. `submit` hands on the cleaned values. */
 export function useCheckedForm<Shape extends AnyObjectSchema>(
   shape: Shape,
-  { initial, problems }: FormOptions<InferType<Shape>> = {},
+  { initial, saved, onEdit, problems }: FormOptions<InferType<Shape>> = {},
 ) {
   const form = useForm<InferType<Shape>>({
     resolver: standardSchemaResolver(checked(shape)),
     defaultValues: initial,
+    values: saved,
+    resetOptions: { keepDirtyValues: true },
   });
+  // The library tracks which fields were edited only if this is read.
+  const edited = saved && form.formState.dirtyFields;
   const { setError }: { setError(this: void, name: string, error: { message: string }): void } =
     form;
+  const { subscribe } = form;
+  const reportEdit = useEffectEvent((values: InferType<Shape>) => onEdit?.(values));
+  useEffect(
+    // The form changes its values in place, so each report is a copy.
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values, name }) => name && reportEdit(structuredClone(values)),
+      }),
+    [subscribe],
+  );
   useEffect(() => {
     for (const [name, message] of Object.entries(problems ?? {})) setError(name, { message });
   }, [problems, setError]);
   return {
     ...form,
+    edited,
     submit: (onValid: (values: InferType<Shape>) => void) =>
       void form.handleSubmit((values) => onValid(values))(),
   };

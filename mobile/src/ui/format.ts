@@ -3,6 +3,7 @@ import {
   formatMoney,
   formatPercent,
   formatRate,
+  parseTimeZone,
   type Currency,
   type Rate,
   type Reader,
@@ -58,7 +59,11 @@ function formatsFor({ language, locale }: Reader) {
 /** Amounts and dates in the device's own region and time zone. */
 export const useFormat = () => formatsFor(useReader());
 
-export const deviceTimeZone = () => getCalendars()[0].timeZone ?? 'UTC';
+/** UTC if the device gives no zone, or a name that is not one. */
+export function deviceTimeZone(): string {
+  const zone = parseTimeZone(getCalendars()[0].timeZone ?? 'UTC');
+  return zone.ok ? zone.value : 'UTC';
+}
 
 /** `YYYY-MM-DD`, where the device is. */
 export const today = () => lightFormat(new Date(), 'yyyy-MM-dd');

@@ -6,32 +6,37 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
 import { Icon, type IconName } from './icon';
 import { useKindThatFits } from './large-amount';
-import { Text } from './text';
+import { LARGE_TYPE_SCALE, Text, type } from './text';
 import { radius, space, themedStyles, useColours } from './theme';
 import { Touchable } from './touchable';
 
 /** The brand's panel at the top of a screen. It runs under the status bar. */
 export function Hero({ sunrise, children }: { sunrise?: boolean; children: ReactNode }) {
   const styles = useStyles();
-  const paddingTop = useSafeAreaInsets().top + (sunrise ? 110 : space.base);
+  const { top } = useSafeAreaInsets();
+  const paddingTop = top + (sunrise ? 110 : space.base);
   return (
     <View style={[styles.hero, { paddingTop }]}>
       {useIsFocused() && <StatusBar style="light" />}
-      {sunrise && <Sun />}
+      {sunrise && <Sun centre={{ right: 64, top: top + 60 }} radius={40} />}
       {children}
     </View>
   );
 }
 
-/** The brand's mark, rising in the top right corner of its parent. */
-export function Sun() {
+/** The brand's mark, in the top right corner of its parent unless its `centre` is further in. */
+export function Sun({ centre = { right: 10, top: 10 }, radius: core = 80 }) {
   const { accent, heroRaised } = useColours();
+  const glow = core * 2.75;
   return (
-    <View aria-hidden style={useStyles().sun}>
-      <Svg width={240} height={240}>
-        <Circle cx={230} cy={10} r={220} fill={heroRaised} opacity={0.35} />
-        <Circle cx={230} cy={10} r={150} fill={heroRaised} opacity={0.7} />
-        <Circle cx={230} cy={10} r={80} fill={accent} />
+    <View
+      aria-hidden
+      style={{ position: 'absolute', top: centre.top - glow, right: centre.right - glow }}
+    >
+      <Svg width={2 * glow} height={2 * glow}>
+        <Circle cx={glow} cy={glow} r={glow} fill={heroRaised} opacity={0.35} />
+        <Circle cx={glow} cy={glow} r={(core + glow) / 2} fill={heroRaised} opacity={0.7} />
+        <Circle cx={glow} cy={glow} r={core} fill={accent} />
       </Svg>
     </View>
   );
@@ -42,10 +47,15 @@ export function HeroAmount({ giant, children: amount }: { giant?: boolean; child
   const [whole, cents] = amount.split(/(?=[.,]\d\d$)/);
   const kind = useKindThatFits(amount, { largest: giant ? 'giant' : 'balance' });
   return (
-    <Text kind={kind} colour="onHero" figures>
+    <Text kind={kind} colour="onHero" figures maxFontSizeMultiplier={LARGE_TYPE_SCALE}>
       {whole}
       {cents && (
-        <Text kind="title" colour="onHero" figures>
+        <Text
+          kind={type[kind].fontSize > type.title.fontSize ? 'title' : kind}
+          colour="onHero"
+          figures
+          maxFontSizeMultiplier={LARGE_TYPE_SCALE}
+        >
           {cents}
         </Text>
       )}
@@ -85,7 +95,7 @@ const useStyles = themedStyles((colours) => ({
     borderBottomRightRadius: radius.hero,
     marginBottom: space.tight,
   },
-  sun: { position: 'absolute', top: 0, right: 0 },
+
   chipTarget: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

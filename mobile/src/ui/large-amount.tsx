@@ -3,7 +3,7 @@ import { LARGE_TYPE_SCALE, Text, type } from './text';
 import { useTextScale } from './text-scale';
 
 const largestFirst = ['giant', 'balance', 'amount', 'title', 'large', 'heading'] as const;
-const ems = { digit: 0.64, mark: 0.28, letter: 0.82 };
+const ems = { digit: 0.67, mark: 0.32, letter: 0.82 };
 
 function emsOf(character: string) {
   if (/[.,\s]/.test(character)) return ems.mark;

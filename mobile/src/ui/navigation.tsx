@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { IconButton } from './button';
+import { TapShield } from './tap-shield';
 import { type } from './text';
 import { TextScaleProvider } from './text-scale';
 import { size, space, themedStyles, useColours, useDark } from './theme';
@@ -32,6 +33,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
             <Toasts />
           </TextScaleProvider>
         </View>
+        <TapShield />
       </View>
     </ThemeProvider>
   );

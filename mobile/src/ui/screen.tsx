@@ -1,12 +1,16 @@
-import { Stack } from 'expo-router';
+import { Stack, useFocusEffect } from 'expo-router';
 import { HeaderHeightContext } from 'expo-router/react-navigation';
-import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSetAtom } from 'jotai';
+import { use, useCallback, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
+import { AddError, useRevealErrors } from './reveal-errors';
 import { MostTextScale, Title } from './text';
 import { size, space, themedStyles } from './theme';
+import { footerHeightAtom } from './toasts';
+import { AfterPress } from './touchable';
 
 interface FrameProps {
   /** Edge to edge, above the content, and scrolling with it. */
@@ -29,7 +33,6 @@ export function Screen({
   action,
   ...frame
 }: FrameProps & { title?: string; action?: ReactNode }) {
-  const { bottom } = useSafeAreaInsets();
   return (
     <>
       <Stack.Screen
@@ -39,13 +42,13 @@ export function Screen({
           headerRight: action ? () => inHeader(action) : undefined,
         }}
       />
-      <Frame {...frame} bottomInset={bottom} />
+      <Frame {...frame} />
     </>
   );
 }
 
 /** A screen above the tab bar, which keeps it clear of the home bar. */
-export const TabScreen = (frame: FrameProps) => <Frame {...frame} bottomInset={0} />;
+export const TabScreen = (frame: FrameProps) => <Frame {...frame} aboveTabs />;
 
 export function TabTitle({ children, actions }: { children: string; actions?: ReactNode }) {
   const { top } = useSafeAreaInsets();
@@ -66,12 +69,15 @@ function Frame({
   onRefresh,
   fixed,
   children,
-  bottomInset,
-}: FrameProps & { bottomInset: number }) {
+  aboveTabs = false,
+}: FrameProps & { aboveTabs?: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = aboveTabs ? 0 : insets.bottom;
   const pull = usePullToRefresh(onRefresh);
   const headerHeight = use(HeaderHeightContext) ?? 0;
+  const { scroller, viewport, contentTop, reveal, addError } = useRevealErrors();
+  const measureFooter = useKeepToastsAboveFooter(Boolean(footer), aboveTabs);
   const content = (
     <>
       {top}
@@ -91,27 +97,47 @@ function Frame({
       {fixed ? (
         content
       ) : (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.grow}
-          {...pull.props}
-        >
-          {content}
-        </ScrollView>
+        <View ref={viewport} collapsable={false} style={styles.fill}>
+          <ScrollView
+            ref={scroller}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.grow}
+            {...pull.props}
+          >
+            <View ref={contentTop} collapsable={false} />
+            <AddError value={addError}>{content}</AddError>
+          </ScrollView>
+        </View>
       )}
       {/* Without a header, this keeps the content from scrolling through the status bar. */}
       {top && <View style={[styles.statusBar, hero && styles.onHero, { height: insets.top }]} />}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer} onLayout={measureFooter}>
+          <AfterPress value={reveal}>{footer}</AfterPress>
+        </View>
+      )}
       <View style={{ height: bottomInset }} />
     </KeyboardAvoidingView>
   );
+}
+
+const TAB_BAR_HEIGHT = 64;
+
+/** Returns the footer's `onLayout`. A footer grows with the text size, and no toast may cover it. */
+function useKeepToastsAboveFooter(hasFooter: boolean, aboveTabs: boolean) {
+  const [measured, setMeasured] = useState(0);
+  const setFooterHeight = useSetAtom(footerHeightAtom);
+  const height = (hasFooter ? measured : 0) + (aboveTabs ? TAB_BAR_HEIGHT : 0);
+  useFocusEffect(useCallback(() => setFooterHeight(height), [height, setFooterHeight]));
+  return ({ nativeEvent }: LayoutChangeEvent) => setMeasured(nativeEvent.layout.height);
 }
 
 const useStyles = themedStyles((colours) => ({
   page: { flex: 1, backgroundColor: colours.page },
   statusBar: { position: 'absolute', top: 0, width: '100%', backgroundColor: colours.page },
   onHero: { backgroundColor: colours.hero },
+  fill: { flex: 1 },
   grow: { flexGrow: 1 },
   content: {
     flexGrow: 1,

@@ -1,11 +1,14 @@
+import { useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column } from './layout';
+import { lastTapAtom, TapShield } from './tap-shield';
 import { Heading } from './text';
 import { radius, size, space, themedStyles } from './theme';
+import { Toasts } from './toasts';
 
 interface SheetProps {
   title: string;
@@ -20,6 +23,7 @@ export function Sheet({ title, onClose, pinned, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const shieldTap = useSetAtom(lastTapAtom);
   const native = Platform.OS === 'ios' && pinned !== undefined;
 
   const panel = (
@@ -41,6 +45,14 @@ export function Sheet({ title, onClose, pinned, children }: SheetProps) {
     </View>
   );
 
+  // A sheet is a window of its own, which covers the app's toasts and its shield.
+  const overlays = (
+    <>
+      <Toasts overSheet />
+      <TapShield />
+    </>
+  );
+
   return native ? (
     <Modal
       presentationStyle="pageSheet"
@@ -49,6 +61,7 @@ export function Sheet({ title, onClose, pinned, children }: SheetProps) {
       onRequestClose={onClose}
     >
       {panel}
+      {overlays}
     </Modal>
   ) : (
     <Modal
@@ -65,10 +78,14 @@ export function Sheet({ title, onClose, pinned, children }: SheetProps) {
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={({ nativeEvent: { pageX, pageY } }) => {
+            shieldTap({ pageX, pageY });
+            onClose();
+          }}
         />
         {panel}
       </KeyboardAvoidingView>
+      {overlays}
     </Modal>
   );
 }

@@ -2,9 +2,10 @@ import { formatFigure, parseAmount, type PayoutCurrency, type StatedAmount } fro
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from './amount-field';
-import { Segmented } from './segmented';
 import { useFormat } from './format';
+import { Segmented } from './segmented';
 import { Caption } from './text';
+import { useEdits } from './use-edits';
 
 /** Each currency has its own text, so that 10,000 pesos never become 10,000 dollars. */
 export interface Typing {
@@ -46,13 +47,18 @@ export function statedAmountFor(
   };
 }
 
-export function useStatedAmount(local: PayoutCurrency | null, initial?: StatedAmount | null) {
+export function useStatedAmount(local: PayoutCurrency | null, saved?: StatedAmount | null) {
   const { locale } = useFormat();
-  const [typing, setTyping] = useState(() => typingOf(initial, locale));
+  const { values, edits, edit } = useEdits({ typing: typingOf(saved, locale) });
   const [tried, setTried] = useState(false);
-  const amount = statedAmountFor(typing, setTyping, { local, locale, tried });
+  const amount = statedAmountFor(values.typing, (typing) => edit({ typing }), {
+    local,
+    locale,
+    tried,
+  });
   return {
     ...amount,
+    edits,
     /** The amount, or else nothing, and from then on the field says why. */
     read() {
       setTried(true);

@@ -1,3 +1,5 @@
+import { atom, useAtomValue } from 'jotai';
+import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -5,23 +7,45 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { radius, size, space, themedStyles } from './theme';
 
-export function toast(message: string, type: 'success' | 'info' | 'error' = 'success'): void {
-  // Android leaves a toast at the bottom under the keyboard.
-  const position = Keyboard.isVisible() ? 'top' : 'bottom';
-  Toast.show({
-    type,
-    position,
-    text1: message,
-    visibilityTime: type === 'success' ? 2_500 : 7_000,
-  });
+type ToastType = 'success' | 'info' | 'error';
+
+/** How much of the bottom of the window the screen in front uses for its buttons. */
+export const footerHeightAtom = atom(0);
+
+let latest: { message: string; type: ToastType; endsAt: number } | undefined;
+let openSheets = 0;
+
+export function toast(message: string, type: ToastType = 'success'): void {
+  latest = { message, type, endsAt: performance.now() + (type === 'success' ? 2_500 : 7_000) };
+  showLatest();
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-function Pill({ icon, text1, isVisible }: { icon: IconName; text1?: string; isVisible: boolean }) {
+/** Shows the latest toast in the window that is now in front, for whatever time it has left. */
+function showLatest() {
+  const visibilityTime = (latest?.endsAt ?? 0) - performance.now();
+  if (!latest || visibilityTime <= 0) return;
+  // A sheet fills the bottom of the window, and Android leaves a toast there under the keyboard.
+  const position = openSheets > 0 || Keyboard.isVisible() ? 'top' : 'bottom';
+  Toast.show({ type: latest.type, text1: latest.message, position, visibilityTime });
+}
+
+function Pill({
+  icon,
+  text1,
+  isVisible,
+  position,
+}: {
+  icon: IconName;
+  text1?: string;
+  isVisible: boolean;
+  position: string;
+}) {
   const styles = useStyles();
+  const footerHeight = Math.max(useAtomValue(footerHeightAtom), size.button + space.gutter);
   if (!isVisible) return null;
   return (
-    <View role="alert" style={styles.pill}>
+    <View role="alert" style={[styles.pill, position === 'bottom' && { bottom: footerHeight }]}>
       <Icon name={icon} colour="page" size="small" />
       <Text kind="strong" colour="page">
         {text1}
@@ -36,10 +60,20 @@ const config: ToastConfig = {
   error: (shown) => <Pill icon="alert" {...shown} />,
 };
 
-export function Toasts() {
+export function Toasts({ overSheet }: { overSheet?: boolean }) {
   const { top, bottom } = useSafeAreaInsets();
-  const aboveTheMainAction = bottom + size.button + space.wide;
-  return <Toast config={config} topOffset={top + space.close} bottomOffset={aboveTheMainAction} />;
+  useEffect(() => {
+    if (!overSheet) return;
+    openSheets += 1;
+    return () => {
+      openSheets -= 1;
+      // A toast that came as the sheet was closing would otherwise go with it.
+      showLatest();
+    };
+  }, [overSheet]);
+  return (
+    <Toast config={config} topOffset={top + space.close} bottomOffset={bottom + space.close} />
+  );
 }
 
 const useStyles = themedStyles((colours) => ({

@@ -7,7 +7,7 @@ import { OwnAccountOffer } from './own-account-offer';
 import { useMay, useMembership } from './use-account';
 import { VerificationBanner } from './verification-banner';
 
-/** A tab about the account, started afresh for each account, or else why the person cannot use it. */
+/** A tab about the account, started afresh for each account and level of access, or else why the person cannot use it. */
 export function AccountTab({
   title,
   needs = 'view_own',
@@ -17,9 +17,9 @@ export function AccountTab({
   needs?: 'view_own' | 'send';
   children: ReactNode;
 }) {
-  const accountId = useMembership()?.id;
+  const { id, visibility } = useMembership() ?? {};
   return useMay(needs) ? (
-    <Fragment key={accountId}>{children}</Fragment>
+    <Fragment key={`${id} ${visibility}`}>{children}</Fragment>
   ) : (
     <TabScreen top={<TabTitle>{title}</TabTitle>}>
       <NoAccess />

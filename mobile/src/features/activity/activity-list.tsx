@@ -11,7 +11,7 @@ import { useFormat } from '../../ui/format';
 import { CardSlice, Column } from '../../ui/layout';
 import { Spinner } from '../../ui/placeholders';
 import { Heading } from '../../ui/text';
-import { useMay } from '../account/use-account';
+import { useMay, useMembership } from '../account/use-account';
 import { FeeTotals } from '../statements/fee-totals';
 import { TransactionRow } from './transaction-row';
 import type { Activity } from './use-activity';
@@ -27,6 +27,8 @@ export function ActivityList({ activity }: { activity: Activity }) {
     [activity.data],
   );
   const loadMore = useLoadMore(activity);
+  const simple = useMembership()?.simpleView;
+  const showsFees = useMay('view_all') && !simple;
   const more = activity.isFetching ? (
     <Spinner />
   ) : (
@@ -39,7 +41,7 @@ export function ActivityList({ activity }: { activity: Activity }) {
       renderItem={({ item }) => <DayRow {...item} />}
       recycleItems
       {...phoneOnly}
-      ListHeaderComponent={useMay('view_all') ? FeeTotals : undefined}
+      ListHeaderComponent={showsFees ? FeeTotals : undefined}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       ListFooterComponent={<Column padded>{activity.hasNextPage && more}</Column>}

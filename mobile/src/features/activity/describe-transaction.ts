@@ -9,79 +9,122 @@ interface Description {
   title: string;
   /** How it moved and how it stands, a few words each. */
   notes: string[];
-  /** It is not in the balance, and is not on its way there. */
+  /** It never reached the balance, and is not on its way there. */
   struck?: boolean;
+  /** It moved the balance, and a later row has undone all of it. */
+  undone?: boolean;
 }
 
 /** A transaction in words, for its row and for its own screen. */
 export function describeTransaction(t: TFunction, row: Transaction): Description {
   // Someone whose data was erased has no name.
-  const transaction =
-    row.memberName === '' ? { ...row, memberName: t('activity.formerMember') } : row;
-  const { type, state, transfer, counterparty, memberName } = transaction;
-  if (transaction.rail === 'card') return describePurchase(t, transaction);
+  const description = describeByKind(
+    t,
+    row.memberName === '' ? { ...row, memberName: t('activity.formerMember') } : row,
+  );
+  if (!row.undone) return description;
+  const { how, cents } = row.undone;
+  const saysSoAlready = row.type === 'send' && row.transfer && isReversed(row.transfer.state);
+  return {
+    ...description,
+    notes: saysSoAlready
+      ? description.notes
+      : [...description.notes, t(`activity.undone.${how}`, { cents })],
+    undone: how !== 'partly_refunded',
+  };
+}
+
+function describeByKind(t: TFunction, transaction: Transaction): Description {
+  const { rail, transfer, original } = transaction;
   const title = nameOfOurOwn(t, transaction) ?? '';
-  if (transaction.rail === 'rewards')
+  if (rail === 'card') return describePurchase(t, transaction);
+  if (rail === 'rewards')
     return { icon: 'rewards', tone: 'good', title, notes: [t('rewards.title')] };
-  if (transaction.rail === 'support')
-    return { icon: 'help', tone: 'good', title, notes: [t('help.title')] };
-  if (transaction.rail === 'remainder') return { icon: 'wallet', tone: 'brand', title, notes: [] };
-  const name = transfer?.nickname ?? (counterparty || t('activity.unknownSender'));
-  const rail = t(`rails.${transaction.rail}`);
-
-  if (transfer && type === 'send') {
-    const notes = [
-      memberName ? t('activity.sentBy', { name: memberName }) : (transfer.institution ?? rail),
-      t(`transfer.states.${transfer.state}`),
-    ];
+  if (rail === 'support')
     return {
-      icon: 'send',
-      tone: isReversed(transfer.state) ? 'trouble' : 'notice',
-      title: name,
-      notes,
+      icon: 'help',
+      tone: 'good',
+      title,
+      notes: [original?.counterparty || t('help.title')],
     };
-  }
-  if (type === 'fee') {
-    return {
-      icon: 'fee',
-      tone: 'brand',
-      title: t('activity.fee'),
-      notes: [t('activity.sendTo', { name })],
-    };
-  }
-  if (type === 'reversal') {
-    return transfer
-      ? {
-          icon: 'undo',
-          tone: 'good',
-          title: t('activity.refund'),
-          notes: [t('activity.sendTo', { name })],
-        }
-      : {
-          icon: 'undo',
-          tone: 'trouble',
-          title: name,
-          notes: [rail, t('activity.depositStates.reversed')],
-        };
-  }
+  if (rail === 'remainder') return { icon: 'wallet', tone: 'brand', title, notes: [] };
+  const railName = t(`rails.${rail}`);
+  return transfer
+    ? describeTransfer(t, { ...transaction, transfer }, railName)
+    : describeDeposit(t, transaction, railName);
+}
 
-  const deposits: Record<Transaction['state'], Omit<Description, 'title'>> = {
-    posted: { icon: 'received', tone: 'good', notes: [rail] },
-    pending: { icon: 'clock', tone: 'notice', notes: [rail, t('activity.depositStates.pending')] },
-    held: { icon: 'alert', tone: 'trouble', notes: [rail, t('activity.held')] },
-    declined: {
+function describeTransfer(
+  t: TFunction,
+  { type, transfer, counterparty, memberName }: Transaction & { transfer: object },
+  rail: string,
+): Description {
+  const name = transfer.nickname ?? counterparty;
+  const about = [t('activity.sendTo', { name })];
+  if (type === 'fee') return { icon: 'fee', tone: 'brand', title: t('activity.fee'), notes: about };
+  if (type === 'reversal')
+    return { icon: 'undo', tone: 'good', title: t('activity.refund'), notes: about };
+  const notes = [
+    memberName ? t('activity.sentBy', { name: memberName }) : (transfer.institution ?? rail),
+    t(`transfer.states.${transfer.state}`),
+  ];
+  return {
+    icon: 'send',
+    tone: isReversed(transfer.state) ? 'trouble' : 'notice',
+    title: name,
+    notes,
+  };
+}
+
+/** `0x71C7…976F`, for a sender who is only a wallet address. The detail screen shows all of it. */
+const shortened = (sender: string) => sender.replace(/^(\w{6})\w{16,}(\w{4})$/, '$1…$2');
+
+function describeDeposit(
+  t: TFunction,
+  { type, state, depositState, counterparty, original }: Transaction,
+  rail: string,
+): Description {
+  const title = shortened(counterparty) || t('activity.unknownSender');
+  const saying = (note: string) => ({ title, notes: [rail, note] });
+  if (state === 'declined')
+    return {
       icon: 'declined',
       tone: 'trouble',
-      notes: [rail, t('activity.notReceived')],
       struck: true,
-    },
+      ...saying(t('activity.notReceived')),
+    };
+
+  // Each of a deposit's rows says how the deposit stands now.
+  const undone = type === 'receive' && state === 'posted';
+  const current = depositState ?? state;
+  if (current === 'pending')
+    return {
+      icon: 'clock',
+      tone: 'notice',
+      undone,
+      ...saying(t('activity.depositStates.pending')),
+    };
+  if (current === 'held')
+    return { icon: 'alert', tone: 'trouble', undone, ...saying(t('activity.held')) };
+  if (current === 'reversed')
+    return {
+      icon: 'undo',
+      tone: 'trouble',
+      undone,
+      ...saying(t('activity.depositStates.reversed')),
+    };
+  if (type === 'reversal')
+    return { icon: 'undo', tone: 'brand', ...saying(t('activity.takenOut')) };
+  return {
+    icon: 'received',
+    tone: 'good',
+    ...(original ? saying(t('activity.putBack')) : { title, notes: [rail] }),
   };
-  return { title: name, ...deposits[state] };
 }
 
 function describePurchase(
   t: TFunction,
-  { type, state, counterparty, memberName, declineReason }: Transaction,
+  { type, state, counterparty, memberName, declineReason, original }: Transaction,
 ): Description {
   const title = counterparty || t('activity.unknownMerchant');
   const card = memberName ? t('activity.cardOf', { name: memberName }) : t('card.title');
@@ -95,6 +138,7 @@ function describePurchase(
   }
   if (type === 'reversal')
     return { icon: 'undo', tone: 'good', title, notes: [card, t('activity.moneyBack')] };
+  if (original) return { icon: 'edit', tone: 'brand', title, notes: [card, t('activity.change')] };
   const notes = state === 'pending' ? [card, t('activity.depositStates.pending')] : [card];
   return { icon: 'purchase', tone: 'brand', title, notes };
 }

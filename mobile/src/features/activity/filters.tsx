@@ -22,10 +22,10 @@ export function Filters({
   const openedAt = useAccount().query.data?.createdAt;
   const latest = useLatestActivity().data?.items[0]?.occurredAt;
   const months = latest && openedAt ? eachMonthOfInterval({ start: latest, end: openedAt }) : [];
-  const people =
-    useMembers().data?.items.flatMap(({ userId, name }) =>
-      userId ? [{ value: userId, label: name }] : [],
-    ) ?? [];
+  const { items = [], former = [] } = useMembers().data ?? {};
+  const people = [...items, ...former].flatMap(({ userId, name }) =>
+    userId ? [{ value: userId, label: name || t('activity.formerMember') }] : [],
+  );
 
   return (
     <Chips>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/list-row';
 import { Caption, Text } from '../../ui/text';
+import { useMembership } from '../account/use-account';
 import { describeTransaction } from './describe-transaction';
 
 /** `dated` is for a list that has no headings by day. */
@@ -19,12 +20,21 @@ export function TransactionRow({
   const format = useFormat();
   const { id, refId, type, state, amountCents, originalMinor, originalCurrency, occurredAt } =
     transaction;
-  const { icon, tone, title, notes, struck } = describeTransaction(t, transaction);
+  const { icon, tone, title, notes, struck, undone } = describeTransaction(t, transaction);
   const when =
     dated && notes.length === 1
       ? [(isToday(occurredAt) ? format.time : format.day)(occurredAt)]
       : [];
   const isTransfer = type === 'send' && transaction.transfer !== null;
+  const original =
+    originalMinor !== null && originalCurrency
+      ? format.money(originalMinor, originalCurrency)
+      : undefined;
+  // In the simple view, a purchase leads with the price that the member saw in the shop.
+  const leadsWithPrice = useMembership()?.simpleView && type === 'card' && original;
+  const [first, second] = leadsWithPrice
+    ? [original, format.money(-amountCents)]
+    : [format.signed(amountCents), original];
   const postedColour = amountCents > 0 ? 'good' : 'text';
 
   return (
@@ -40,13 +50,11 @@ export function TransactionRow({
             kind="strong"
             figures
             struck={struck}
-            colour={state === 'posted' ? postedColour : 'soft'}
+            colour={state === 'posted' && !undone ? postedColour : 'soft'}
           >
-            {format.signed(amountCents)}
+            {first}
           </Text>
-          {originalMinor !== null && originalCurrency && (
-            <Caption figures>{format.money(originalMinor, originalCurrency)}</Caption>
-          )}
+          {second && <Caption figures>{second}</Caption>}
         </>
       }
     />

@@ -1,26 +1,37 @@
-import { nameOfOurOwn, type TransactionDetail } from '@family/core';
+import {
+  nameOfOurOwn,
+  purchaseChangeOf,
+  type Transaction,
+  type TransactionDetail,
+} from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
+import { useOnline } from '../../api/connection';
 import { unsaved } from '../../api/persisted-cache';
 import { Button } from '../../ui/button';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
 import { Headline } from '../../ui/headline';
-import { Card } from '../../ui/layout';
+import { Card, CardList } from '../../ui/layout';
+import { LinkRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { Timeline } from '../../ui/timeline';
+import { Timeline, type Step } from '../../ui/timeline';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
 import { ReportProblem, SupportNotice } from '../help/ways-to-help';
 import { describeTransaction } from './describe-transaction';
+import { useListedTransaction } from './use-activity';
 
 export function TransactionScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(useApi().accounts.transaction.queryOptions({ input: { id }, ...unsaved }));
+  const listed = useListedTransaction(id);
+  const online = useOnline();
   const transferId = query.data?.transfer && query.data.refId;
   return (
     <Screen
@@ -36,12 +47,62 @@ export function TransactionScreen() {
       }
     >
       <OfflineNotice updatedAt={query.dataUpdatedAt} />
-      <Loaded query={query}>{(transaction) => <Detail transaction={transaction} />}</Loaded>
+      {!query.data && !online && listed ? (
+        <Detail transaction={listed} />
+      ) : (
+        <Loaded query={query}>{(transaction) => <Detail transaction={transaction} />}</Loaded>
+      )}
     </Screen>
   );
 }
 
-function Detail({ transaction }: { transaction: TransactionDetail }) {
+/** Offline, only what the transaction's row had is known. */
+type Known = Transaction & Partial<TransactionDetail>;
+
+function Detail({ transaction }: { transaction: Known }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, amountCents, state, rail, depositState, declineReason, original, caseId } =
+    transaction;
+  const { icon, tone, title, notes, struck } = describeTransaction(t, transaction);
+  return (
+    <>
+      <Headline icon={icon} tone={tone} amount={format.signed(amountCents)} struck={struck}>
+        {[title, ...notes].join(' · ')}
+      </Headline>
+      {depositState === 'held' && (
+        <SupportNotice transactionId={id} kind="held_deposit">
+          {t('activity.why.held')}
+        </SupportNotice>
+      )}
+      {(depositState === 'pending' || depositState === 'reversed') && (
+        <Notice>{t(`activity.why.${depositState}`)}</Notice>
+      )}
+      {declineReason && <Notice>{t(`activity.declines.${declineReason}.why`)}</Notice>}
+      {rail === 'card' && state === 'pending' && <Notice>{t('activity.why.hold')}</Notice>}
+      <Timeline steps={stepsOf(t, transaction)} />
+      <Facts transaction={transaction} title={title} />
+      <CardList>
+        {original && !transaction.transfer && (
+          <LinkRow
+            to={`/transactions/${original.id}`}
+            badge={{ icon: 'activity' }}
+            title={t('activity.seeOriginal')}
+            subtitle={[original.counterparty, format.date(original.occurredAt)]
+              .filter(Boolean)
+              .join(' · ')}
+          />
+        )}
+        {caseId && (
+          <LinkRow to={`/help/${caseId}`} badge={{ icon: 'mail' }} title={t('activity.seeCase')} />
+        )}
+      </CardList>
+      <ReportProblem transactionId={id} />
+    </>
+  );
+}
+
+function Facts({ transaction, title }: { transaction: Known; title: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const {
@@ -51,67 +112,62 @@ function Detail({ transaction }: { transaction: TransactionDetail }) {
     counterparty,
     reference,
     deposit,
+    depositState,
     occurredAt,
   } = transaction;
-  const { icon, tone, title, notes, struck } = describeTransaction(t, transaction);
-  const { declineReason } = transaction;
   const isPurchase = transaction.rail === 'card';
   const otherParty = isPurchase ? 'activity.merchant' : 'transfer.recipient';
-  const steps = deposit?.timeline.map(({ state, at }) => ({
-    label: t(`activity.depositStates.${state}`),
-    at,
-    stopped: state === 'held' || state === 'reversed',
-  }));
-
   return (
-    <>
-      <Headline icon={icon} tone={tone} amount={format.signed(amountCents)} struck={struck}>
-        {[title, ...notes].join(' · ')}
-      </Headline>
-      {deposit?.state === 'held' && (
-        <SupportNotice transactionId={transaction.id}>{t('activity.why.held')}</SupportNotice>
+    <Card>
+      {!nameOfOurOwn(t, transaction) && (
+        <Fact
+          label={t(depositState ? 'activity.from' : otherParty)}
+          value={counterparty || title}
+        />
       )}
-      {(deposit?.state === 'pending' || deposit?.state === 'reversed') && (
-        <Notice>{t(`activity.why.${deposit.state}`)}</Notice>
+      {originalMinor !== null && originalCurrency && (
+        <Fact
+          label={t(isPurchase ? 'activity.price' : 'activity.amountSent')}
+          value={format.money(originalMinor, originalCurrency)}
+        />
       )}
-      {declineReason && <Notice>{t(`activity.declines.${declineReason}.why`)}</Notice>}
-      {isPurchase && transaction.state === 'pending' && <Notice>{t('activity.why.hold')}</Notice>}
-      <Timeline
-        steps={
-          steps ?? [
-            {
-              label: t(`activity.steps.${onlyStepOf(transaction)}`),
-              at: occurredAt,
-              stopped: struck,
-            },
-          ]
-        }
-      />
-      <Card>
-        {!nameOfOurOwn(t, transaction) && (
-          <Fact label={t(deposit ? 'activity.from' : otherParty)} value={counterparty || title} />
-        )}
-        {originalMinor !== null && originalCurrency && (
-          <Fact
-            label={t(isPurchase ? 'activity.price' : 'activity.amountSent')}
-            value={format.money(originalMinor, originalCurrency)}
-          />
-        )}
-        {deposit && <Fact label={t('receive.fee')} value={t('receive.free')} />}
-        <Fact strong label={t('activity.inDollars')} value={format.money(Math.abs(amountCents))} />
-        {deposit?.network ? (
-          <Fact label={t('receive.fields.network')} value={deposit.network} />
-        ) : null}
-        {deposit?.memo ? <Fact label={t('activity.memo')} value={deposit.memo} /> : null}
-        <Fact label={t('activity.date')} value={format.date(occurredAt)} />
-        {reference && <Fact label={t('activity.reference')} value={reference} />}
-      </Card>
-      <ReportProblem transactionId={transaction.id} />
-    </>
+      {depositState && <Fact label={t('receive.fee')} value={t('receive.free')} />}
+      <Fact strong label={t('activity.inDollars')} value={format.money(Math.abs(amountCents))} />
+      {deposit?.network ? (
+        <Fact label={t('receive.fields.network')} value={deposit.network} />
+      ) : null}
+      {deposit?.memo ? <Fact label={t('activity.memo')} value={deposit.memo} /> : null}
+      <Fact label={t('activity.date')} value={format.date(occurredAt)} />
+      {reference ? <Fact label={t('activity.reference')} value={reference} /> : null}
+    </Card>
   );
 }
 
-function onlyStepOf({ state, amountCents }: TransactionDetail) {
-  if (state === 'pending' || state === 'declined') return state;
-  return amountCents > 0 ? 'credited' : 'charged';
+function stepsOf(
+  t: TFunction,
+  { deposit, purchaseSteps = [], state, amountCents, occurredAt }: Known,
+): Step[] {
+  if (deposit) {
+    return deposit.timeline.map((step) => ({
+      label: t(`activity.depositStates.${step.state}`),
+      at: step.at,
+      stopped: step.state === 'held' || step.state === 'reversed',
+    }));
+  }
+  if (purchaseSteps.length > 0) {
+    return purchaseSteps.map((step, place) => {
+      const { change, cents } = purchaseChangeOf(step, purchaseSteps[place - 1]);
+      return { label: t(`activity.purchaseSteps.${change}`, { cents }), at: step.at };
+    });
+  }
+  const posted = amountCents > 0 ? 'credited' : 'charged';
+  if (state === 'held' || (state === 'pending' && amountCents > 0))
+    return [{ label: t(`activity.depositStates.${state}`), at: occurredAt }];
+  return [
+    {
+      label: t(`activity.steps.${state === 'posted' ? posted : state}`),
+      at: occurredAt,
+      stopped: state === 'declined',
+    },
+  ];
 }

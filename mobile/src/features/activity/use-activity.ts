@@ -7,9 +7,10 @@ import {
 } from '@tanstack/react-query';
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { useApi } from '../../api/client';
+import { useApi, useClient } from '../../api/client';
 import { unsaved } from '../../api/persisted-cache';
-import { useAccountId } from '../account/use-account';
+import { useMe } from '../account/me';
+import { useAccountId, useMembership } from '../account/use-account';
 import { heldPage, pageAfter, type NextPage, type Page } from './activity-pages';
 
 export interface Filter {
@@ -29,15 +30,24 @@ export function useLatestActivity() {
 export function useActivity({ type, month, userId, search }: Filter) {
   const id = useAccountId();
   const during = month && { from: month, before: startOfMonth(addMonths(month, 1)).toISOString() };
-  const input = { id, type, userId, search, ...during };
+  // The simple view is about the member's own spending, whatever else they may see.
+  const ownId = useMe().id;
+  const input = {
+    id,
+    type,
+    userId: useMembership()?.simpleView ? ownId : userId,
+    search,
+    ...during,
+  };
   const { transactions } = useApi().accounts;
   return useInfiniteQuery({
     queryKey: transactions.key({ type: 'infinite', input }),
-    queryFn({ client, queryKey, pageParam: next }: QueryFunctionContext<QueryKey, NextPage>) {
+    async queryFn({ client, queryKey, pageParam: next }: QueryFunctionContext<QueryKey, NextPage>) {
       const held = client.getQueryData<InfiniteData<Page>>(queryKey)?.pages ?? [];
-      return (
-        (next && heldPage(held, next)) ?? transactions.call({ ...input, cursor: next?.cursor })
-      );
+      const page =
+        (next && heldPage(held, next)) ??
+        (await transactions.call({ ...input, cursor: next?.cursor }));
+      return { ...page, historyVersion: next?.historyVersion ?? page.historyVersion };
     },
     initialPageParam: null,
     getNextPageParam: pageAfter,
@@ -46,3 +56,15 @@ export function useActivity({ type, month, userId, search }: Filter) {
 }
 
 export type Activity = ReturnType<typeof useActivity>;
+
+/** A transaction as a list last showed it, for when its detail cannot be fetched. */
+export function useListedTransaction(id: string): Transaction | undefined {
+  const { api, queryClient } = useClient();
+  return queryClient
+    .getQueriesData<InfiniteData<Page>>({
+      queryKey: api.accounts.transactions.key({ type: 'infinite' }),
+    })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap(({ items }) => items)
+    .find((transaction) => transaction.id === id);
+}

@@ -9,8 +9,8 @@ import { Sheet } from '../../ui/sheet';
 import { Caption, Text } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { useMe } from '../account/me';
-import { useConfirm } from '../confirmation/confirmation';
 import { FailureNotice } from '../connection/notices';
+import { useConfirmForCard } from './use-confirm-for-card';
 
 export function AddToWallet({
   card: { id, walletProvisioned },
@@ -22,7 +22,7 @@ export function AddToWallet({
   const { t } = useTranslation();
   const { cards } = useApi();
   const { wallet } = useDevice();
-  const confirm = useConfirm();
+  const confirm = useConfirmForCard({ last4 });
   const holderName = useMe().legalName ?? '';
   const [explaining, setExplaining] = useState(false);
 

@@ -8,15 +8,15 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { AskFirstSheet } from '../confirmation/ask-first';
-import { useConfirm } from '../confirmation/confirmation';
 import { NewPinField } from '../confirmation/new-pin-field';
 import { FailureNotice } from '../connection/notices';
 import { RevealedDetails } from './revealed-details';
+import { useConfirmForCard } from './use-confirm-for-card';
 
-export function CardActions({ card: { id } }: { card: Card }) {
+export function CardActions({ card: { id, last4 } }: { card: Card }) {
   const { t } = useTranslation();
   const { cards } = useApi();
-  const confirm = useConfirm();
+  const confirm = useConfirmForCard({ last4 });
   const [sheet, setSheet] = useState<'pin' | 'replace'>();
   // Here alone: never in the cache.
   const [details, setDetails] = useState<CardDetails>();

@@ -6,18 +6,20 @@ import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
-import { CardList, Card as Panel, Row } from '../../ui/layout';
+import { Card as Panel, CardList, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { PaymentCard } from '../../ui/payment-card';
 import { Spinner } from '../../ui/placeholders';
 import { ProgressBar } from '../../ui/progress';
 import { TabScreen, TabTitle } from '../../ui/screen';
 import { Caption, Text } from '../../ui/text';
+import { PayingAccount } from '../account/account-screen';
 import { AccountTab } from '../account/account-tab';
-import { useAccount, useAccountId, useMembership } from '../account/use-account';
+import { useAccount, useAccountId, useAccountName, useMembership } from '../account/use-account';
 import { useConfirm } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice, WriteButton } from '../connection/notices';
-import { WhatIsLeft } from '../family/what-is-left';
+import { useAllowanceInWords, WhatIsLeft } from '../family/what-is-left';
 import { AddToWallet } from './add-to-wallet';
 import { CardActions } from './card-actions';
 import { FreezeRow } from './freeze-row';
@@ -42,6 +44,7 @@ function OwnCard() {
         {({ spending, spending: { card } }) => (
           <>
             <Picture card={card} />
+            <PayingAccount />
             {!card && <Text colour="soft">{t('card.pitch')}</Text>}
             {card?.state === 'ordered' && <Spinner>{t('card.beingMade')}</Spinner>}
             {card?.last4 && (
@@ -80,8 +83,11 @@ function OrderButton() {
   const api = useApi();
   const accountId = useAccountId();
   const confirm = useConfirm();
+  const account = useAccountName()(accountId);
   const order = useWrite(() =>
-    confirm(t('card.order'), (confirmation) => api.cards.order.call({ accountId, confirmation })),
+    confirm(account ? t('card.orderFor', { account }) : t('card.order'), (confirmation) =>
+      api.cards.order.call({ accountId, confirmation }),
+    ),
   );
   return <WriteButton write={order} label={t('card.order')} onPress={order.run} />;
 }
@@ -95,13 +101,10 @@ function MonthlyLimit({
   const { t } = useTranslation();
   const format = useFormat();
   const membership = useMembership();
+  const { limit, spent } = useAllowanceInWords(spending);
   return (
     <Panel>
-      <Fact
-        strong
-        label={t('terms.limit')}
-        value={limitCents === null ? t('terms.noLimit') : format.money(limitCents)}
-      />
+      <Fact strong label={t('terms.limit')} value={limit ?? t('terms.noLimit')} />
       {limitCents !== null && (
         <>
           <ProgressBar done={spentCents} of={limitCents} />
@@ -109,7 +112,7 @@ function MonthlyLimit({
         </>
       )}
       <Row spread>
-        <Caption figures>{t('card.spent', { cents: spentCents })}</Caption>
+        <Caption figures>{t('card.spent', { amount: spent })}</Caption>
         {limitCents !== null && (
           <Caption>{t('card.resets', { day: format.dayOfYear(resetsOn) })}</Caption>
         )}
@@ -121,6 +124,11 @@ function MonthlyLimit({
           />
         )}
       </Row>
+      {membership?.role === 'member' && spending.balanceIsLow && (
+        <Notice title={t('home.balanceIsLow')}>
+          {t('home.balanceIsLowText', { name: membership.ownerName })}
+        </Notice>
+      )}
     </Panel>
   );
 }

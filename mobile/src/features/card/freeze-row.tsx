@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
 import { useMe } from '../account/me';
-import { useConfirm } from '../confirmation/confirmation';
 import { WriteToggle } from '../connection/notices';
+import { useConfirmForCard } from './use-confirm-for-card';
 
 /** The holder's switch, or on someone else's card the owner's. Freezing never asks for the PIN. */
 export function FreezeRow({ card }: { card: Card }) {
   const { t } = useTranslation();
   const { cards } = useApi();
-  const confirm = useConfirm();
+  const confirm = useConfirmForCard(card);
   const { id, frozenByOwner } = card;
   const change = useWrite((on: boolean) =>
     on

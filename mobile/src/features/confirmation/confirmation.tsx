@@ -1,5 +1,5 @@
 import type { Confirmation } from '@family/core';
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useApi } from '../../api/client';
 import { wasRefused } from '../../api/failures';
 import { useDevice } from '../../device/device';
@@ -18,13 +18,37 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
   );
 }
 
+/** Shows the PIN sheet until `attempt` succeeds. The sheet goes if the screen that asked for it does. */
+export function useAskForPin() {
+  const show = use(AskForPin);
+  const backOut = useRef<() => void>(undefined);
+  useEffect(() => () => backOut.current?.(), []);
+
+  return <Result,>(
+    words: Pick<PinRequest, 'title' | 'purpose'>,
+    attempt: (pin: string) => Promise<Result>,
+  ) =>
+    new Promise<Result | undefined>((resolve, reject) => {
+      const onClose = () => resolve(undefined);
+      async function tryPin(pin: string) {
+        // Once the PIN is on its way, its success may be the very thing that removes the screen.
+        backOut.current = undefined;
+        await attempt(pin)
+          .then(resolve)
+          .finally(() => (backOut.current = onClose));
+      }
+      backOut.current = onClose;
+      show({ ...words, attempt: tryPin, onFailure: reject, onClose });
+    }).finally(() => show(null));
+}
+
 /**
  * For calling a guarded route: with biometrics where they are set up and work, and otherwise with
  * the PIN. Resolves to what `act` gives, or to undefined if the person backs out.
  */
 export function useConfirm() {
   const api = useApi();
-  const ask = use(AskForPin);
+  const askForPin = useAskForPin();
   const { biometrics } = useDevice();
   const { hasPin, hasBiometrics } = useMe();
 
@@ -40,13 +64,6 @@ export function useConfirm() {
       if (!wasRefused(error, 'biometrics_unknown')) throw error;
     }
 
-    return new Promise<Result | undefined>((resolve, reject) => {
-      ask({
-        purpose,
-        attempt: (pin) => act({ pin }).then(resolve),
-        onFailure: reject,
-        onClose: () => resolve(undefined),
-      });
-    }).finally(() => ask(null));
+    return askForPin({ purpose }, (pin) => act({ pin }));
   };
 }

@@ -9,6 +9,8 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 
 export interface PinRequest {
+  title?: string;
+  /** Exactly what the PIN confirms. */
   purpose: string;
   attempt: (pin: string) => Promise<void>;
   /** For any failure but the PIN's own, which the sheet shows. */
@@ -16,7 +18,7 @@ export interface PinRequest {
   onClose: () => void;
 }
 
-export function PinSheet({ purpose, attempt, onFailure, onClose }: PinRequest) {
+export function PinSheet({ title, purpose, attempt, onFailure, onClose }: PinRequest) {
   const { t } = useTranslation();
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: attempt,
@@ -26,7 +28,7 @@ export function PinSheet({ purpose, attempt, onFailure, onClose }: PinRequest) {
   });
   return (
     // Once the PIN is on its way there is no backing out, so the sheet stays for the answer.
-    <Sheet title={t('confirmation.title')} onClose={isPending ? () => {} : onClose}>
+    <Sheet title={title ?? t('confirmation.title')} onClose={isPending ? () => {} : onClose}>
       <Text colour="soft">{purpose}</Text>
       <Row>
         <Button

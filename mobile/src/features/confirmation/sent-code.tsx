@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure } from '../../api/failures';
+import { describeFailure, isWorthRetrying } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { DigitsField } from '../../ui/digits-field';
@@ -17,6 +18,9 @@ interface SentCodeProps {
 export function SentCode({ children, onCode, onResend }: SentCodeProps) {
   const { t } = useTranslation();
   const attempt = useWrite(onCode);
+  const [code, setCode] = useState('');
+  // The code may well be right, so it stays as typed.
+  const mayRetry = attempt.error !== null && isWorthRetrying(attempt.error);
   const resend = useWrite(async () => {
     await onResend();
     attempt.clearError();
@@ -29,8 +33,14 @@ export function SentCode({ children, onCode, onResend }: SentCodeProps) {
         label={t('signIn.code')}
         busy={attempt.busy}
         error={attempt.error ? describeFailure(t, attempt.error) : undefined}
-        onComplete={attempt.run}
+        kept={mayRetry}
+        onEdit={attempt.clearError}
+        onComplete={(digits) => {
+          setCode(digits);
+          attempt.run(digits);
+        }}
       />
+      {mayRetry && <Button label={t('actions.tryAgain')} onPress={() => attempt.run(code)} />}
       <FailureNotice error={resend.error} />
       <Button kind="link" label={t('signIn.resend')} busy={resend.busy} onPress={resend.run} />
     </>

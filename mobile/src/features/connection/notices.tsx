@@ -2,7 +2,7 @@ import { isToday } from 'date-fns/isToday';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../api/connection';
-import { describeFailure } from '../../api/failures';
+import { describeWriteFailure } from '../../api/failures';
 import type { Write } from '../../api/use-write';
 import { Button, type ButtonProps } from '../../ui/button';
 import { useFormat } from '../../ui/format';
@@ -23,7 +23,7 @@ export function OfflineNotice({ updatedAt }: { updatedAt?: number }) {
 
 export function FailureNotice({ error }: { error: unknown }) {
   const { t } = useTranslation();
-  return error ? <Notice tone="trouble">{describeFailure(t, error)}</Notice> : null;
+  return error ? <Notice tone="trouble">{describeWriteFailure(t, error)}</Notice> : null;
 }
 
 /** The button that starts a write, under why it cannot go or why it failed. */
@@ -46,7 +46,7 @@ export function WriteToggle({ write, disabled, subtitle, ...row }: WriteTogglePr
   return (
     <ToggleRow
       {...row}
-      subtitle={write.error ? describeFailure(t, write.error) : subtitle}
+      subtitle={write.error ? describeWriteFailure(t, write.error) : subtitle}
       subtitleColour={write.error ? 'trouble' : 'soft'}
       disabled={write.offline || disabled}
       onChange={write.run}

@@ -1,8 +1,7 @@
 import type { Me } from '@family/core';
 import { notifyManager } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useAtom } from 'jotai';
-import { useState } from 'react';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../api/client';
 import { useWrite } from '../../api/use-write';
@@ -14,26 +13,34 @@ import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 import { useMe } from '../account/me';
+import { useSignOut } from '../account/sign-out';
 import { useSwitchAccount } from '../account/use-account';
-import { useSignOut } from '../account/use-sign-out';
 import { AskFirstSheet } from '../confirmation/ask-first';
 import { WriteButton } from '../connection/notices';
-import { linkedInvitationAtom } from './invitation-link';
+import { useReturnAfterSignIn } from '../sign-in/progress';
+
+const moveOn = () => router.dismissTo('/');
 
 export function InvitationScreen() {
   const { t } = useTranslation();
   const { api, queryClient } = useClient();
-  const { email, invitations } = useMe();
-  const [linked, setLinked] = useAtom(linkedInvitationAtom);
+  const { email, invitations, accounts } = useMe();
+  const { id: linked } = useLocalSearchParams<{ id?: string }>();
+  const returnAfterSignIn = useReturnAfterSignIn();
   const [asking, setAsking] = useState(false);
   const switchTo = useSwitchAccount();
-  const signOut = useSignOut();
+  const signOut = useSignOut(() => linked && returnAfterSignIn(`/invitations/${linked}`));
   const invitation = invitations.find(({ id }) => id === linked) ?? invitations[0];
 
-  function moveOn() {
-    setLinked(null);
-    router.dismissTo('/');
-  }
+  // An invitation's id becomes its membership's. People keep the mail, and use its link to find the app.
+  const joined = accounts.find(({ membershipId }) => membershipId === linked)?.id;
+  useFocusEffect(
+    useCallback(() => {
+      if (!joined) return;
+      switchTo(joined);
+      moveOn();
+    }, [joined, switchTo]),
+  );
 
   const answer = useWrite(async (choice: 'accept' | 'decline') => {
     if (!invitation) return;
@@ -45,6 +52,7 @@ export function InvitationScreen() {
     notifyManager.schedule(moveOn);
   });
 
+  if (joined) return null;
   if (!invitation) {
     return (
       <Screen

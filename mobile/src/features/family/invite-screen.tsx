@@ -15,6 +15,7 @@ import { useAccountId } from '../account/use-account';
 import { useConfirm } from '../confirmation/confirmation';
 import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { WriteButton } from '../connection/notices';
+import { useDescribeTerms } from './describe-terms';
 import { LimitFields, PermissionFields, useTermsDraft } from './terms-fields';
 
 export function InviteScreen() {
@@ -22,16 +23,18 @@ export function InviteScreen() {
   const api = useApi();
   const confirm = useConfirm();
   const accountId = useAccountId();
+  const describeTerms = useDescribeTerms();
   const [simpleView, setSimpleView] = useState(false);
   const invite = useWrite((act: () => Promise<void>) => act());
   const form = useCheckedForm(invitee, { problems: fieldProblemsOf(invite.error) });
   const { control } = form;
   const typed = useWatch({ control });
   const draft = useTermsDraft(typed.country);
-  const guard = useTypingGuard([typed, draft.values, simpleView]);
+  const guard = useTypingGuard([typed, draft.edits, simpleView]);
 
   async function send(invitation: Invitation) {
-    const purpose = t('family.invitePurpose', { email: invitation.email });
+    const granted = describeTerms(invitation, ['monthlyLimit', 'canSend', 'visibility']);
+    const purpose = `${t('family.invitePurpose', { email: invitation.email })}\n${granted}`;
     const sent = await confirm(purpose, (confirmation) =>
       api.family.invite.call({ ...invitation, confirmation }),
     );

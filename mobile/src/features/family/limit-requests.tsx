@@ -19,14 +19,23 @@ export function LimitRequests() {
   return requests.map((request) => <Request key={request.id} request={request} />);
 }
 
-function useWordsOf({ name, reason, amountCents, originalMinor, originalCurrency }: LimitRequest) {
+function useWordsOf({
+  name,
+  reason,
+  amountCents,
+  local,
+  originalMinor,
+  originalCurrency,
+}: LimitRequest) {
+  const { money } = useFormat();
   const owner = useMembership()?.ownerName ?? '';
   return {
     name,
     owner,
     reason,
     cents: amountCents,
-    amount: useFormat().money(originalMinor, originalCurrency),
+    amount: money(originalMinor, originalCurrency),
+    added: money(local?.minor ?? amountCents, local?.currency),
   };
 }
 

@@ -7,12 +7,14 @@ import { ListRow } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress';
 import { Caption } from '../../ui/text';
 import { useTicking } from '../../ui/use-ticking';
-import { WhatIsLeft } from './what-is-left';
+import { useAllowanceInWords, WhatIsLeft } from './what-is-left';
 
 const statusTones = {
   expired: 'trouble',
   invited: 'notice',
   verifying: 'notice',
+  not_started: 'notice',
+  not_verified: 'trouble',
   none: 'brand',
   ordered: 'notice',
   active: 'good',
@@ -24,9 +26,12 @@ function statusOf({
   state,
   invitationExpired,
   verified,
+  kycState,
   spending,
 }: Member): keyof typeof statusTones {
   if (state === 'invited') return invitationExpired ? 'expired' : 'invited';
+  if (kycState === 'rejected') return 'not_verified';
+  if (kycState === 'none') return 'not_started';
   return verified ? (spending?.card?.state ?? 'none') : 'verifying';
 }
 
@@ -62,6 +67,7 @@ export function MemberCard({ member, onPress }: { member: Member; onPress?: () =
 function MonthSoFar({ spending }: { spending: Spending }) {
   const { t } = useTranslation();
   const { limitCents, spentCents } = spending;
+  const { limit = '', spent } = useAllowanceInWords(spending);
   if (limitCents === null) {
     return (
       <Column footed>
@@ -74,7 +80,7 @@ function MonthSoFar({ spending }: { spending: Spending }) {
     <Column footed gap="tight">
       <ProgressBar done={spentCents} of={limitCents} />
       <Row spread>
-        <Caption figures>{t('family.spentOf', { spentCents, limitCents })}</Caption>
+        <Caption figures>{t('family.spentOf', { spent, limit })}</Caption>
         <WhatIsLeft spending={spending} />
       </Row>
     </Column>

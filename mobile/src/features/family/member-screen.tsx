@@ -1,15 +1,16 @@
-import { widens, type Member, type MemberTerms, type Spending } from '@family/core';
+import { widenedTerms, type Member, type MemberTerms, type Spending } from '@family/core';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { TextField } from '../../ui/field';
 import { CardList } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { toast } from '../../ui/toasts';
+import { useEdits } from '../../ui/use-edits';
 import { useMay } from '../account/use-account';
 import { FreezeRow } from '../card/freeze-row';
 import { AskFirstButton } from '../confirmation/ask-first';
@@ -17,6 +18,7 @@ import { useConfirm } from '../confirmation/confirmation';
 import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { AbsentScreen } from '../connection/absent-screen';
 import { FailureNotice, WriteButton } from '../connection/notices';
+import { useDescribeLowering, useDescribeTerms } from './describe-terms';
 import { MemberCard } from './member-card';
 import { LimitFields, PermissionFields, useTermsDraft } from './terms-fields';
 import { useMembers } from './use-members';
@@ -38,8 +40,17 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
   const { family } = useApi();
   const confirm = useConfirm();
   const draft = useTermsDraft(member.country, spending);
-  const [nickname, setNickname] = useState(member.nickname ?? '');
-  const guard = useTypingGuard([draft.values, nickname]);
+  const {
+    values: { nickname },
+    edits,
+    edit,
+  } = useEdits({ nickname: member.nickname ?? '' });
+  const guard = useTypingGuard([draft.edits, edits]);
+  const describeTerms = useDescribeTerms();
+  const lowering = useDescribeLowering(
+    member.name,
+    spending,
+  )(draft.unlimited ? null : (draft.amount.stated ?? null));
 
   function leave() {
     guard.release();
@@ -47,12 +58,15 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
   }
 
   const save = useWrite(async (terms: MemberTerms) => {
-    const change = { ...terms, nickname, id: member.id };
-    const saved = widens(spending, terms)
-      ? await confirm(t('family.widenPurpose'), (confirmation) =>
-          family.setTerms.call({ ...change, confirmation }),
-        )
-      : await family.narrowTerms.call(change);
+    const change = { ...terms, nickname, id: member.id, version: spending.version };
+    const widened = widenedTerms(spending, terms);
+    const purpose = `${t('family.widenPurpose', { name: member.name })}\n${describeTerms(terms, widened)}`;
+    const saved =
+      widened.length > 0
+        ? await confirm(purpose, (confirmation) =>
+            family.setTerms.call({ ...change, confirmation }),
+          )
+        : await family.narrowTerms.call(change);
     if (!saved) return;
     toast(t('actions.saved'));
     leave();
@@ -66,7 +80,12 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
   return (
     <Screen
       title={member.name}
-      footer={<WriteButton write={save} label={t('actions.save')} onPress={submit} />}
+      footer={
+        <>
+          {lowering && <Notice>{lowering}</Notice>}
+          <WriteButton write={save} label={t('actions.save')} onPress={submit} />
+        </>
+      }
     >
       <MemberCard member={member} />
       {member.state === 'invited' && <Resend member={member} />}
@@ -82,7 +101,7 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
           <TextField
             label={t('recipients.nickname')}
             value={nickname}
-            onChangeText={setNickname}
+            onChangeText={(typed) => edit({ nickname: typed })}
             maxLength={40}
             autoCapitalize="words"
           />
@@ -100,7 +119,9 @@ function Resend({ member: { id, invitedEmail } }: { member: Member }) {
   const confirm = useConfirm();
   const resend = useWrite(async () => {
     if (
-      await confirm(t('family.resend'), (confirmation) => family.resend.call({ id, confirmation }))
+      await confirm(`${t('family.resend')}\n${invitedEmail}`, (confirmation) =>
+        family.resend.call({ id, confirmation }),
+      )
     )
       toast(t('family.invited'));
   });

@@ -1,25 +1,29 @@
 import { localCurrencyOf, visibilities, type MemberTerms } from '@family/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Checkbox } from '../../ui/checkbox';
 import { CardList } from '../../ui/layout';
 import { ToggleRow } from '../../ui/list-row';
 import { SelectField } from '../../ui/select';
 import { StatedAmountField, useStatedAmount } from '../../ui/stated-amount-field';
+import { useEdits } from '../../ui/use-edits';
 
 /** What the owner lets a member do, while it is being chosen. A new member starts with the least. */
-export function useTermsDraft(country: string | undefined, initial?: MemberTerms) {
-  const amount = useStatedAmount(localCurrencyOf(country), initial?.monthlyLimit);
-  const [choices, setChoices] = useState({
-    unlimited: initial?.monthlyLimit === null,
-    canSend: initial?.canSend ?? false,
-    visibility: initial?.visibility ?? 'balance',
+export function useTermsDraft(country: string | undefined, saved?: MemberTerms) {
+  const amount = useStatedAmount(localCurrencyOf(country), saved?.monthlyLimit);
+  const {
+    values: choices,
+    edits,
+    edit,
+  } = useEdits({
+    unlimited: saved?.monthlyLimit === null,
+    canSend: saved?.canSend ?? false,
+    visibility: saved?.visibility ?? 'balance',
   });
   return {
     ...choices,
     amount,
-    values: [choices, amount.text],
-    choose: (change: Partial<typeof choices>) => setChoices({ ...choices, ...change }),
+    edits: [edits, amount.edits],
+    choose: edit,
     read(): MemberTerms | undefined {
       const monthlyLimit = choices.unlimited ? null : amount.read();
       return monthlyLimit === undefined ? undefined : { ...choices, monthlyLimit };

@@ -11,7 +11,8 @@ export function useMembers() {
   return useQuery(
     useApi().family.list.queryOptions({
       input: { accountId: useAccountId() },
-      select: ({ items }) => ({
+      select: ({ items, former }) => ({
+        former,
         items: items.map((member) =>
           member.userId === me.id ? { ...member, name: t('family.you') } : member,
         ),

@@ -1,21 +1,26 @@
-import { localMinorOf, roomCents, type Spending } from '@family/core';
+import { roomCents, roomMinor, type Spending } from '@family/core';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../ui/format';
 import { Caption } from '../../ui/text';
 
+/** A month's limit and spending, in the currency that the limit was stated in. */
+export function useAllowanceInWords({ local, monthlyLimit, limitCents, spentCents }: Spending) {
+  const { money } = useFormat();
+  if (local && local.limitMinor !== null && monthlyLimit?.currency === local.currency)
+    return {
+      limit: money(local.limitMinor, local.currency),
+      spent: money(local.spentMinor, local.currency),
+    };
+  return { limit: limitCents === null ? undefined : money(limitCents), spent: money(spentCents) };
+}
+
 /** Of a monthly limit, in the member's own currency where they have one. */
-export function WhatIsLeft({
-  spending,
-  spending: { local, monthlyLimit },
-}: {
-  spending: Spending;
-}) {
+export function WhatIsLeft({ spending, spending: { local } }: { spending: Spending }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const cents = Math.max(roomCents(spending), 0);
-  const left = local
-    ? format.money(localMinorOf(cents, local.rate, monthlyLimit), local.currency)
-    : format.money(cents);
+  const left = useFormat().money(
+    Math.max(local ? roomMinor(local) : roomCents(spending), 0),
+    local?.currency,
+  );
   return (
     <Caption figures kind="label" colour="text">
       {t('family.left', { left })}

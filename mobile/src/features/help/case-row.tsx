@@ -1,5 +1,6 @@
-import type { Case } from '@family/core';
+import type { Case, CaseKind } from '@family/core';
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../ui/badge';
 import { useFormat } from '../../ui/format';
@@ -14,10 +15,14 @@ export function CaseRow({
   const format = useFormat();
   return (
     <ListRow
-      title={t(`help.kinds.${kind}`)}
+      title={nameOfCaseKind(t, kind, counterparty !== null)}
       subtitle={[counterparty, format.day(openedAt)].filter(Boolean).join(' · ')}
       value={<Pill tone={state === 'open' ? 'notice' : 'good'}>{t(`help.states.${state}`)}</Pill>}
       onPress={() => router.push(`/help/${id}`)}
     />
   );
 }
+
+/** `other` is "Something else" among the problems of a transaction, and otherwise "A question". */
+export const nameOfCaseKind = (t: TFunction, kind: CaseKind, aboutTransaction: boolean) =>
+  t(kind === 'other' && aboutTransaction ? 'help.somethingElse' : `help.kinds.${kind}`);

@@ -1,83 +1,117 @@
-import type { Case } from '@family/core';
+import { caseReplyFields, type Case } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
+import { useDraft } from '../../api/drafts';
+import { newId } from '../../api/new-id';
 import { unsaved } from '../../api/persisted-cache';
+import { useWrite } from '../../api/use-write';
+import { Bubble } from '../../ui/bubble';
 import { Fact } from '../../ui/facts';
+import { FormText, useCheckedForm } from '../../ui/form';
 import { useFormat } from '../../ui/format';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
-import { Heading, Text } from '../../ui/text';
-import { Timeline } from '../../ui/timeline';
-import { Loaded } from '../connection/loaded';
-import { OfflineNotice } from '../connection/notices';
+import { Heading } from '../../ui/text';
+import { AbsentScreen } from '../connection/absent-screen';
+import { WriteButton } from '../connection/notices';
+import { nameOfCaseKind } from './case-row';
 
 export function CaseScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(useApi().cases.get.queryOptions({ input: { id }, ...unsaved }));
-  return (
-    <Screen title={t('help.title')}>
-      <OfflineNotice updatedAt={query.dataUpdatedAt} />
-      <Loaded query={query}>{(helpCase) => <Standing {...helpCase} />}</Loaded>
-    </Screen>
+  return query.data ? (
+    <Conversation helpCase={query.data} />
+  ) : (
+    <AbsentScreen title={t('help.title')} query={query} />
   );
 }
 
-function Standing({
-  kind,
-  counterparty,
-  amountCents,
-  message,
-  reference,
-  openedAt,
-  dueOn,
-  answer,
-  answeredAt,
-  creditCents,
-}: Case) {
+function Conversation({ helpCase }: { helpCase: Case }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const {
+    kind,
+    state,
+    counterparty,
+    amountCents,
+    messages,
+    reference,
+    openedAt,
+    dueOn,
+    creditCents,
+    cancelledTransfer,
+  } = helpCase;
+  const { control, write, submit } = useReply(helpCase.id);
+
   return (
-    <>
-      {answer ? (
-        <Card>
-          <Heading>{t('help.answer')}</Heading>
-          <Text selectable>{answer}</Text>
-        </Card>
-      ) : (
-        <Message
-          icon="check"
-          tone="good"
-          title={t('help.received')}
-          text={t('help.deadline', { day: format.calendarDay(dueOn) })}
-        />
+    <Screen
+      title={t('help.title')}
+      footer={<WriteButton write={write} label={t('help.sendReply')} onPress={submit} />}
+    >
+      {cancelledTransfer && (
+        <Notice tone="good" icon="undo">
+          {t('help.cancelled')}
+        </Notice>
+      )}
+      {state === 'open' && (
+        <Notice tone="good" icon="check" title={t('help.received')}>
+          {t('help.deadline', { day: format.calendarDay(dueOn) })}
+        </Notice>
       )}
       {creditCents > 0 && (
         <Notice tone="good" icon="check">
           {t('help.credited', { cents: creditCents })}
         </Notice>
       )}
-      <Timeline
-        steps={[
-          { label: t('help.opened'), at: openedAt },
-          { label: t('help.states.answered'), at: answeredAt ?? undefined },
-        ]}
-      />
       <Card>
-        <Heading>{t(`help.kinds.${kind}`)}</Heading>
-        {message && <Text colour="soft">{message}</Text>}
+        <Heading>{nameOfCaseKind(t, kind, counterparty !== null)}</Heading>
         {amountCents !== null && (
           <Fact
             label={counterparty || t('activity.transaction')}
             value={format.signed(amountCents)}
           />
         )}
+        <Fact label={t('help.opened')} value={format.date(openedAt)} />
         <Fact label={t('activity.reference')} value={reference} />
       </Card>
-    </>
+      {messages.map(({ id, fromSupport, text, sentAt }) => (
+        <Bubble
+          key={id}
+          own={!fromSupport}
+          caption={`${t(fromSupport ? 'help.answer' : 'family.you')} · ${format.moment(sentAt)}`}
+        >
+          {text}
+        </Bubble>
+      ))}
+      <FormText
+        control={control}
+        name="text"
+        label={t(state === 'open' ? 'help.addMore' : 'help.reply')}
+        multiline
+        autoCorrect
+      />
+    </Screen>
   );
+}
+
+/** The message's id is saved with its draft, so that it is sent once however often it is tried. */
+function useReply(id: string) {
+  const api = useApi();
+  const draft = useDraft<{ messageId: string; text: string }>(`reply ${id}`);
+  const form = useCheckedForm(caseReplyFields, {
+    initial: { text: draft.read()?.text },
+    onEdit({ text }) {
+      if (text !== draft.read()?.text) draft.write(text ? { messageId: newId(), text } : null);
+    },
+  });
+  const write = useWrite(async ({ text }: { text: string }) => {
+    await api.cases.reply.call({ id, text, messageId: draft.read()?.messageId ?? newId() });
+    form.reset({ text: '' }, { keepDirtyValues: false });
+    draft.clear();
+  });
+  return { control: form.control, write, submit: () => form.submit(write.run) };
 }

@@ -7,7 +7,7 @@ import { CardList } from '../../ui/layout';
 import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { Caption, Heading } from '../../ui/text';
-import { useMay } from '../account/use-account';
+import { useMembership } from '../account/use-account';
 import { useTerms } from '../account/use-terms';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
@@ -21,7 +21,7 @@ export function HelpScreen() {
     <Screen
       title={t('help.title')}
       footer={
-        useMay('view_own') && (
+        useMembership() && (
           <Button label={t('help.contact')} onPress={() => router.push('/help/new')} />
         )
       }

@@ -1,21 +1,31 @@
-import { caseFields, caseKindsFor, type CaseRequest, type Transaction } from '@family/core';
+import {
+  caseFields,
+  caseKindsFor,
+  reportDaysFor,
+  type CaseRequest,
+  type Transaction,
+} from '@family/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
+import { useDraft } from '../../api/drafts';
 import { unsaved } from '../../api/persisted-cache';
 import { useWrite } from '../../api/use-write';
+import { Button } from '../../ui/button';
 import { FormSelect, FormText, useCheckedForm } from '../../ui/form';
 import { CardList } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { Heading } from '../../ui/text';
-import { useAccountId } from '../account/use-account';
+import { useMe } from '../account/me';
+import { useMay, useMembership } from '../account/use-account';
 import { TransactionRow } from '../activity/transaction-row';
-import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { AbsentScreen } from '../connection/absent-screen';
 import { WriteButton } from '../connection/notices';
+import { nameOfCaseKind } from './case-row';
 
 export function NewCaseScreen() {
   const { t } = useTranslation();
@@ -26,38 +36,82 @@ export function NewCaseScreen() {
   const query = useQuery(
     useApi().accounts.transaction.queryOptions({ input: id ? { id } : skipToken, ...unsaved }),
   );
-  return id && !query.data ? (
-    <AbsentScreen title={t('help.report')} query={query} />
-  ) : (
-    <CaseForm subject={query.data ?? null} given={kind ?? (id ? 'held_deposit' : 'other')} />
+  const accountId = useMembership()?.id;
+  const subject = query.data ?? null;
+  if (!accountId) return <Redirect href="/help" />;
+  if (id && !subject) return <AbsentScreen title={t('help.report')} query={query} />;
+  if (subject && !subject.reportable) return <TooLate days={reportDaysFor(subject)} />;
+  return (
+    <CaseForm
+      accountId={subject?.accountId ?? accountId}
+      subject={subject}
+      given={kind ?? (id ? 'held_deposit' : 'other')}
+    />
+  );
+}
+
+function TooLate({ days }: { days: number }) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={t('help.report')}
+      footer={<Button label={t('help.contact')} onPress={() => router.replace('/help/new')} />}
+    >
+      <Message
+        icon="clock"
+        tone="notice"
+        title={t('help.tooLate')}
+        text={t('refusals.too_late_to_report', { days })}
+      />
+    </Screen>
   );
 }
 
 /** It asks what went wrong, unless the `given` kind fits. */
-function CaseForm({ subject, given }: { subject: Transaction | null; given: string }) {
+function CaseForm({
+  accountId,
+  subject,
+  given,
+}: {
+  accountId: string;
+  subject: Transaction | null;
+  given: string;
+}) {
   const { t } = useTranslation();
   const api = useApi();
-  const accountId = useAccountId();
+
   const kinds = caseKindsFor(subject);
   const known = kinds.find((kind) => kind === given);
-  const { control, submit } = useCheckedForm(caseFields, { initial: { kind: known } });
-  const [kind, message] = useWatch({ control, name: ['kind', 'message'] });
-  const guard = useTypingGuard(message);
+  const draft = useDraft<string>(`case ${subject?.id ?? ''}`);
+  const { control, submit } = useCheckedForm(caseFields, {
+    initial: { kind: known, message: draft.read() },
+    onEdit: ({ message }) => draft.write(message ?? null),
+  });
+  const kind = useWatch({ control, name: 'kind' });
+  const isOwn = useMe().id === subject?.userId;
+  const cancels =
+    (useMay('manage') || isOwn) && kind === 'stop' && subject?.transfer?.state === 'pending';
 
   const open = useWrite(async (fields: Pick<CaseRequest, 'kind' | 'message'>) => {
     const opened = await api.cases.open.call({
       ...fields,
-      accountId: subject?.accountId ?? accountId,
+      accountId,
       transactionId: subject?.id,
     });
-    guard.release();
+    draft.clear();
     router.replace(`/help/${opened.id}`);
   });
 
   return (
     <Screen
       title={t(known ? 'help.contact' : 'help.report')}
-      footer={<WriteButton write={open} label={t('help.send')} onPress={() => submit(open.run)} />}
+      footer={
+        <WriteButton
+          write={open}
+          label={t(cancels ? 'transfer.cancel' : 'help.send')}
+          onPress={() => submit(open.run)}
+        />
+      }
     >
       {subject && (
         <CardList>
@@ -71,10 +125,15 @@ function CaseForm({ subject, given }: { subject: Transaction | null; given: stri
           control={control}
           name="kind"
           label={t('help.what')}
-          options={kinds.map((value) => ({ value, label: t(`help.kinds.${value}`) }))}
+          options={kinds.map((value) => ({
+            value,
+            label: nameOfCaseKind(t, value, subject !== null),
+          }))}
         />
       )}
-      {(kind === 'not_mine' || kind === 'stop') && <Notice>{t(`help.advice.${kind}`)}</Notice>}
+      {(kind === 'not_mine' || kind === 'stop') && (
+        <Notice>{t(`help.advice.${cancels ? 'cancels' : kind}`)}</Notice>
+      )}
       <FormText
         control={control}
         name="message"
@@ -82,7 +141,6 @@ function CaseForm({ subject, given }: { subject: Transaction | null; given: stri
         multiline
         autoCorrect
       />
-      {guard.question}
     </Screen>
   );
 }

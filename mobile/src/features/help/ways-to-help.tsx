@@ -8,7 +8,7 @@ import { LinkRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { CaseRow } from './case-row';
 
-const openCase = (params: { transactionId?: string; kind?: CaseKind }) =>
+export const openCase = (params: { transactionId?: string; kind?: CaseKind }) =>
   router.push({ pathname: '/help/new', params });
 
 /** Something that only support can put right. */

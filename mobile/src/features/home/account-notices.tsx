@@ -7,6 +7,7 @@ import { OfflineNotice } from '../connection/notices';
 import { LimitRequests } from '../family/limit-requests';
 import { SupportNotice } from '../help/ways-to-help';
 import { DuePlans } from '../plans/due-plans';
+import { FoundSendNotice } from '../send/earlier-send';
 
 /** Whatever needs the person's attention, above the rest of Home. */
 export function AccountNotices() {
@@ -35,6 +36,7 @@ export function AccountNotices() {
           {t('card.noneYet')}
         </Notice>
       )}
+      <FoundSendNotice />
       <ChallengeNotices />
       <LimitRequests />
       {useMay('send') && <DuePlans />}

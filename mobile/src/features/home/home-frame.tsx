@@ -1,4 +1,3 @@
-import type { Me } from '@family/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,7 @@ import { OptionSheet } from '../../ui/select';
 import { Title } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { useMe } from '../account/me';
-import { useMembership, useSwitchAccount } from '../account/use-account';
+import { useAccountName, useMembership, useSwitchAccount } from '../account/use-account';
 import { LeavingNotice } from '../leaving/leaving-notice';
 import { ResetHoldNotice } from '../security/reset-hold-notice';
 
@@ -70,8 +69,8 @@ function AccountSwitcher() {
   const current = useMembership();
   const switchTo = useSwitchAccount();
   const [choosing, setChoosing] = useState(false);
-  const nameOf = ({ role, ownerName }: Me['accounts'][number]) =>
-    role === 'owner' ? t('home.ownAccount') : t('home.accountOf', { name: ownerName });
+  const nameOfAccount = useAccountName();
+  const nameOf = ({ id }: { id: string }) => nameOfAccount(id) ?? '';
 
   if (!current || accounts.length === 1) {
     return (

@@ -1,4 +1,4 @@
-import { formatWholeMoney, localMinorOf } from '@family/core';
+import { formatWholeMoney, roomMinor, targetMinorFor, type Account } from '@family/core';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../ui/format';
 import { HeroAmount } from '../../ui/hero';
@@ -11,49 +11,64 @@ import { useAccount, useMembership } from '../account/use-account';
 export function LeadingFigure() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { role, simpleView } = useMembership() ?? {};
-  const { query, balanceCents, spendableCents } = useAccount();
+  const { query, balanceCents } = useAccount();
   const spending = query.data?.spending;
+  if (useMembership()?.role === 'member' && query.data && spending?.limitCents !== null)
+    return <AllowanceFigure account={query.data} />;
 
-  if (
-    role === 'owner' ||
-    !spending ||
-    spending.limitCents === null ||
-    spendableCents === undefined
-  ) {
-    const onlySpent = query.data?.balanceCents === null;
-    const cents = onlySpent ? spending?.spentCents : balanceCents;
+  const onlySpent = query.data?.balanceCents === null;
+  const cents = onlySpent ? spending?.spentCents : balanceCents;
+  return (
+    <Column gap="none" accessible>
+      <Caption colour="onHeroSoft">{t(onlySpent ? 'home.spentThisMonth' : 'home.balance')}</Caption>
+      <HeroAmount>{cents === undefined ? '…' : format.money(cents)}</HeroAmount>
+    </Column>
+  );
+}
+
+/** "You can spend" is never more than would be approved. */
+function AllowanceFigure({ account: { spending, status } }: { account: Account }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { simpleView, ownerName = '' } = useMembership() ?? {};
+  const { balanceCents, spendableCents } = useAccount();
+  const kind = simpleView ? 'large' : 'body';
+
+  if (spendableCents === undefined) {
     return (
-      <Column gap="none" accessible>
-        <Caption colour="onHeroSoft">
-          {t(onlySpent ? 'home.spentThisMonth' : 'home.balance')}
-        </Caption>
-        <HeroAmount>{cents === undefined ? '…' : format.money(cents)}</HeroAmount>
+      <Column gap="tight" accessible>
+        <Text kind="title" colour="onHero">
+          {t('home.balanceIsLow')}
+        </Text>
+        <Text colour="onHeroSoft">{t('home.balanceIsLowText', { name: ownerName })}</Text>
       </Column>
     );
   }
 
-  const { local, monthlyLimit, limitCents } = spending;
+  const { local, limitCents, balanceIsLow, card } = spending;
   const until = { day: format.dayOfYear(spending.resetsOn), cents: spendableCents };
   const amount = local
-    ? formatWholeMoney(localMinorOf(spendableCents, local.rate, monthlyLimit), {
-        currency: local.currency,
-        locale: format.locale,
-      })
+    ? formatWholeMoney(
+        balanceIsLow ? targetMinorFor(spendableCents, local.rate) : Math.max(roomMinor(local), 0),
+        {
+          currency: local.currency,
+          locale: format.locale,
+        },
+      )
     : format.money(spendableCents);
-  const kind = simpleView ? 'large' : 'body';
+  const canSpend = local ? 'home.canSpendAbout' : 'home.canSpend';
   return (
     <>
       <Column gap="none" accessible>
         <Text kind={kind} colour="onHeroSoft">
-          {t(local ? 'home.canSpendAbout' : 'home.canSpend')}
+          {t(status !== 'active' || card?.state === 'frozen' ? 'home.leftWhileFrozen' : canSpend)}
         </Text>
         <HeroAmount giant={simpleView}>{amount}</HeroAmount>
         <Text kind={kind} colour="onHeroSoft">
           {t(local ? 'home.untilWithDollars' : 'home.until', until)}
         </Text>
       </Column>
-      <ProgressBar onHero done={spendableCents} of={limitCents} />
+      <ProgressBar onHero done={spendableCents} of={limitCents ?? spendableCents} />
       {balanceCents !== undefined && !simpleView && (
         <Caption colour="onHeroSoft">{t('home.familyBalance', { cents: balanceCents })}</Caption>
       )}

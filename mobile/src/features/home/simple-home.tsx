@@ -1,20 +1,21 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../api/client';
 import { BigAction } from '../../ui/action-tiles';
 import { CardList } from '../../ui/layout';
 import { Heading } from '../../ui/text';
-import { useAccountId, useMayAsk } from '../account/use-account';
+import { useMayAsk } from '../account/use-account';
 import { TransactionRow } from '../activity/transaction-row';
+import { useActivity } from '../activity/use-activity';
 import { AccountNotices } from './account-notices';
 import { HomeFrame } from './home-frame';
 import { LeadingFigure } from './leading-figure';
 
 export function SimpleHome() {
   const { t } = useTranslation();
-  const input = { id: useAccountId(), type: 'card', limit: '1' } as const;
-  const last = useQuery(useApi().accounts.transactions.queryOptions({ input })).data?.items[0];
+  const last = useActivity({}).data?.pages[0]?.items.find(
+    ({ type, state, original, undone }) =>
+      type === 'card' && state !== 'declined' && !original && undone?.how !== 'not_charged',
+  );
   return (
     <HomeFrame hero={<LeadingFigure />}>
       <AccountNotices />

@@ -1,4 +1,4 @@
-import { MAX_SEND_CENTS, type Deletion } from '@family/core';
+import type { Deletion } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +8,14 @@ import { useDownload } from '../../api/use-download';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { useFormat } from '../../ui/format';
-import { Card } from '../../ui/layout';
+import { Card, CardList } from '../../ui/layout';
+import { LinkRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 import { Timeline } from '../../ui/timeline';
+import { toast } from '../../ui/toasts';
+import { useMe } from '../account/me';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
@@ -24,6 +27,7 @@ export function DeletionScreen() {
   const format = useFormat();
   const confirm = useConfirm();
   const download = useDownload();
+  const about = useWhatDeletionDoes();
   const query = useQuery(leaving.status.queryOptions(unsaved));
   const exportData = useWrite(() =>
     download((options) =>
@@ -36,19 +40,21 @@ export function DeletionScreen() {
   return (
     <Screen title={t('leaving.title')} footer={query.data && <NextStep {...query.data} />}>
       <Loaded query={query}>
-        {({ state, leftCents, keptUntil }) => (
+        {({ state, leftCents, waitingFor, payoutId, keptUntil }) => (
           <>
-            {state ? (
-              <Progress state={state} waiting={leftCents === 0} />
-            ) : (
-              <Text>{t('leaving.about')}</Text>
+            {state ? <Progress state={state} waitingFor={waitingFor} /> : <Text>{about}</Text>}
+            {state && payoutId && (
+              <CardList>
+                <LinkRow
+                  to={`/transfers/${payoutId}`}
+                  badge={{ icon: 'send' }}
+                  title={t('activity.seeTransfer')}
+                />
+              </CardList>
             )}
             {leftCents > 0 && (
               <Notice title={t('leaving.withdrawFirst')}>
-                {t(leftCents > MAX_SEND_CENTS ? 'leaving.sendSomeFirst' : 'leaving.withdrawText', {
-                  cents: leftCents,
-                  mostCents: MAX_SEND_CENTS,
-                })}
+                {t('leaving.withdrawText', { cents: leftCents })}
               </Notice>
             )}
             {leftCents < 0 && (
@@ -72,9 +78,20 @@ export function DeletionScreen() {
   );
 }
 
+const useOwnAccountId = () => useMe().accounts.find(({ role }) => role === 'owner')?.id;
+
+function useWhatDeletionDoes() {
+  const { t } = useTranslation();
+  const others = useMe().accounts.length > 0 ? 'member' : 'nobody';
+  return t(`leaving.about.${useOwnAccountId() ? 'owner' : others}`);
+}
+
 const states = ['requested', 'processing', 'done'] as const;
 
-function Progress({ state, waiting }: { state: (typeof states)[number]; waiting: boolean }) {
+function Progress({
+  state,
+  waitingFor,
+}: Pick<Deletion, 'waitingFor'> & { state: (typeof states)[number] }) {
   const { t } = useTranslation();
   const steps = states.map(
     (each, place) =>
@@ -86,7 +103,15 @@ function Progress({ state, waiting }: { state: (typeof states)[number]; waiting:
   return (
     <>
       <Timeline steps={steps} />
-      {waiting && <Text>{t(state === 'requested' ? 'leaving.waiting' : 'leaving.erasing')}</Text>}
+      {state === 'processing' && <Text>{t('leaving.erasing')}</Text>}
+      {waitingFor.length > 0 && (
+        <Text>
+          {[
+            t('leaving.waiting'),
+            ...waitingFor.map((work) => `• ${t(`leaving.waitingFor.${work}`)}`),
+          ].join('\n')}
+        </Text>
+      )}
     </>
   );
 }
@@ -101,14 +126,17 @@ function NextStep({ state, leftCents, mayLeaveRemainder }: Deletion) {
     );
   const question = t('leaving.question');
   const cents = leftCents;
-  if (cents > MAX_SEND_CENTS)
-    return <Button label={t('send.title')} onPress={() => router.dismissTo('/send')} />;
+  const about = useWhatDeletionDoes();
+  const account = useOwnAccountId();
+  const keep = useWrite(() =>
+    leaving.withdrawRequest.call().then(() => toast(t('notices.deletion_withdrawn.subject'))),
+  );
   return (
     <>
       {leftCents > 0 && (
         <Button
           label={t('leaving.withdraw', { cents })}
-          onPress={() => router.push('/settings/closing-payout')}
+          onPress={() => router.push({ pathname: '/settings/closing-payout', params: { account } })}
         />
       )}
       {mayLeaveRemainder && (
@@ -124,9 +152,12 @@ function NextStep({ state, leftCents, mayLeaveRemainder }: Deletion) {
           icon="delete"
           label={t('leaving.delete')}
           question={question}
-          consequence={t('leaving.about')}
+          consequence={about}
           act={request}
         />
+      )}
+      {state === 'requested' && (
+        <WriteButton write={keep} kind="second" label={t('leaving.keep')} onPress={keep.run} />
       )}
     </>
   );

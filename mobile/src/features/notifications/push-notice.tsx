@@ -14,10 +14,11 @@ export function PushNotice() {
     if (await push?.getToken({ ask: true })) await registration.refetch();
     else await openSettings?.();
   });
-  if (!push || registration.data !== false) return null;
+  const failed = turnOn.error !== null || registration.isError;
+  if (!push || turnOn.offline || (registration.data !== false && !failed)) return null;
   return (
     <Notice tone="brand" icon="bell" action={{ label: t('inbox.turnOn'), onPress: turnOn.run }}>
-      {t('inbox.pushOff')}
+      {t(failed ? 'inbox.pushFailed' : 'inbox.pushOff')}
     </Notice>
   );
 }

@@ -13,7 +13,7 @@ import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { photoNames, useDraft } from './draft';
+import { photoNames, useAnswers } from './draft';
 import { preparePhoto } from './prepare-photo';
 
 async function pickFromLibrary() {
@@ -39,7 +39,7 @@ export function CameraScreen() {
   const { t } = useTranslation();
   const { photo } = useLocalSearchParams();
   const name = photoNames.find((known) => known === photo) ?? 'frontPhoto';
-  const [{ photos }, amend] = useDraft();
+  const { read, amend } = useAnswers();
   const permission = useCameraPermission();
   const camera = useRef<CameraView>(null);
   const [lens, setLens] = useState<'starting' | 'ready' | 'broken'>('starting');
@@ -49,7 +49,8 @@ export function CameraScreen() {
     async mutationFn(source: () => Promise<{ uri: string } | undefined> | undefined) {
       const picture = await source();
       if (!picture) return;
-      amend({ photos: { ...photos, [name]: await preparePhoto(picture.uri) } });
+      const jpeg = await preparePhoto(picture.uri);
+      amend({ document: { ...read().document, [name]: jpeg } });
       router.dismissTo('/onboarding/document');
     },
   });

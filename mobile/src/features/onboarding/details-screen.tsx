@@ -1,5 +1,6 @@
 import {
   eligibilityProblems,
+  isInUs,
   needsState,
   personalDetails,
   type PersonalDetails,
@@ -12,24 +13,22 @@ import { Button } from '../../ui/button';
 import { FormCountry, FormText, useCheckedForm } from '../../ui/form';
 import { today } from '../../ui/format';
 import { Heading } from '../../ui/text';
-import { useMe } from '../account/me';
-import { useSignOut } from '../account/use-sign-out';
+import { SignOutButton } from '../account/sign-out';
 import { useTerms } from '../account/use-terms';
-import { useTypingGuard } from '../confirmation/use-typing-guard';
-import { useDraft } from './draft';
+import { useAnswers } from './draft';
 import { Step } from './step';
+import { TaxIdField } from './tax-id-field';
 
 export function DetailsScreen() {
   const { t } = useTranslation();
-  const { control, submit, guard } = useDetailsForm();
-  const signOut = useSignOut();
+  const { control, submit } = useDetailsForm();
   const country = useWatch({ control, name: 'country' });
-  const inUs = country === 'US';
+  const inUs = isInUs(country);
 
   return (
     <Step
       name="details"
-      action={<Button kind="link" label={t('settings.signOut')} onPress={signOut.run} />}
+      action={<SignOutButton kind="link" />}
       footer={<Button label={t('actions.continue')} onPress={submit} />}
     >
       <FormText
@@ -99,39 +98,23 @@ export function DetailsScreen() {
         autoCapitalize="characters"
         inputMode={inUs ? 'numeric' : 'text'}
       />
-      <FormText
+      <TaxIdField
         control={control}
         name="taxId"
-        label={t(`onboarding.details.${inUs ? 'ssn' : 'taxId'}`)}
+        country={country}
         hint={t('onboarding.details.taxIdHint')}
-        autoComplete="off"
-        autoCapitalize="characters"
-        inputMode={inUs ? 'numeric' : 'text'}
       />
-      {guard.question}
     </Step>
   );
 }
 
-/** Only the whole name is kept. Wherever it is cut, the parts join to the same name again. */
-function likelyParts(legalName: string) {
-  const [givenName, ...others] = legalName.split(' ');
-  return { givenName, familyName: others.join(' ') };
-}
-
 function useDetailsForm() {
-  const { legalName, dob, country, address } = useMe();
-  const [draft, amend] = useDraft();
+  const { read, amend } = useAnswers();
   const unsupportedCountries = useTerms().data?.unsupportedCountries ?? [];
-  const lastSubmitted =
-    legalName && dob && country && address
-      ? { ...likelyParts(legalName), dob, country, address }
-      : {};
   const form = useCheckedForm(personalDetails, {
-    initial: draft.details ?? lastSubmitted,
+    initial: read().details,
+    onEdit: (details) => amend({ details }),
   });
-  // Watching the values would redraw this long form at every key.
-  const guard = useTypingGuard(form.formState.dirtyFields);
 
   function onValid(details: PersonalDetails) {
     const problems = eligibilityProblems(details, { today: today(), unsupportedCountries });
@@ -140,8 +123,8 @@ function useDetailsForm() {
       form.setError(name, { message: problems[name] }, { shouldFocus: true });
     if (failing.length > 0) return;
     amend({ details });
-    guard.release();
+
     router.push('/onboarding/fees');
   }
-  return { control: form.control, guard, submit: () => form.submit(onValid) };
+  return { control: form.control, submit: () => form.submit(onValid) };
 }

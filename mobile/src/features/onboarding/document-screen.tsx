@@ -1,6 +1,13 @@
-import { documentTypes, hasBackSide, identityDocument, type IdentityDocument } from '@family/core';
+import {
+  documentTypes,
+  hasBackSide,
+  identityDocument,
+  taxIdIn,
+  type IdentityDocument,
+  type PersonalDetails,
+} from '@family/core';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
@@ -9,38 +16,57 @@ import { CardList } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Thumbnail } from '../../ui/photo';
 import { useMe } from '../account/me';
-import { photoNames, useDraft, type PhotoName } from './draft';
+import { AskFirstSheet } from '../confirmation/ask-first';
+import { lacksTaxId, photoNames, useAnswers, useCurrentAnswers, type PhotoName } from './draft';
 import { Step } from './step';
+import { TaxIdField } from './tax-id-field';
+
+type Values = IdentityDocument & Pick<PersonalDetails, 'taxId'>;
 
 export function DocumentScreen() {
   const { t } = useTranslation();
   const { hasPin } = useMe();
-  const [{ details, documentAsTyped, photos, pin }, amend] = useDraft();
-  const initial = { issuingCountry: details?.nationality, ...documentAsTyped };
-  const { control, setValue, submit } = useCheckedForm(identityDocument, { initial });
-  function proceed(document: IdentityDocument) {
-    amend({ document });
+  const { amend } = useAnswers();
+  const answers = useCurrentAnswers();
+  const { details, document, pin } = answers;
+  const country = details?.country ?? '';
+  const [asksTaxId] = useState(() => lacksTaxId(answers));
+  const [withoutTaxId, setWithoutTaxId] = useState<IdentityDocument>();
+
+  const shape = useMemo(() => identityDocument.shape({ taxId: taxIdIn(country) }), [country]);
+  const keep = ({ taxId, ...typed }: Partial<Values>) =>
+    amend({ document: typed, details: { ...details, taxId } });
+  const { control, getValues, setValue, submit } = useCheckedForm(shape, {
+    initial: {
+      ...document,
+      issuingCountry: document?.issuingCountry ?? details?.nationality,
+      taxId: details?.taxId,
+    },
+    onEdit: keep,
+  });
+
+  const documentType = useWatch({ control, name: 'documentType' });
+
+  function proceed(values: Values) {
+    keep(values);
+    amend({ gaveTaxId: Boolean(values.taxId) });
     router.push(hasPin || pin ? '/onboarding/summary' : '/onboarding/pin');
   }
-  const [documentType, documentNumber, issuingCountry] = useWatch({
-    control,
-    name: ['documentType', 'documentNumber', 'issuingCountry'],
-  });
-  useEffect(
-    () => amend({ documentAsTyped: { documentType, documentNumber, issuingCountry } }),
-    [amend, documentType, documentNumber, issuingCountry],
-  );
+  const proceedOrAsk = (values: Values) =>
+    asksTaxId && !values.taxId ? setWithoutTaxId(values) : proceed(values);
 
-  // Photos are taken on a screen of their own, and come back through the draft.
+  // Photos are taken on a screen of their own, and come back through the answers.
   useEffect(() => {
-    for (const name of photoNames)
-      if (photos?.[name]) setValue(name, photos[name], { shouldValidate: true });
-  }, [photos, setValue]);
+    for (const name of photoNames) {
+      const photo = document?.[name];
+      if (photo && photo !== getValues(name)) setValue(name, photo, { shouldValidate: true });
+    }
+  }, [document, getValues, setValue]);
 
   return (
     <Step
       name="document"
-      footer={<Button label={t('actions.continue')} onPress={() => submit(proceed)} />}
+      footer={<Button label={t('actions.continue')} onPress={() => submit(proceedOrAsk)} />}
     >
       <FormSelect
         control={control}
@@ -63,6 +89,21 @@ export function DocumentScreen() {
         name="issuingCountry"
         label={t('onboarding.document.issuingCountry')}
       />
+      {asksTaxId && (
+        <TaxIdField
+          control={control}
+          name="taxId"
+          country={country}
+          hint={t('onboarding.document.taxIdAgain')}
+        />
+      )}
+      {withoutTaxId && (
+        <AskFirstSheet
+          {...t('onboarding.document.withoutTaxId', { returnObjects: true })}
+          onYes={() => proceed(withoutTaxId)}
+          onClose={() => setWithoutTaxId(undefined)}
+        />
+      )}
       <CardList>
         <PhotoRow control={control} name="frontPhoto" />
         {hasBackSide(documentType) && <PhotoRow control={control} name="backPhoto" />}
@@ -72,7 +113,7 @@ export function DocumentScreen() {
   );
 }
 
-function PhotoRow({ control, name }: { control: Control<IdentityDocument>; name: PhotoName }) {
+function PhotoRow({ control, name }: { control: Control<Values>; name: PhotoName }) {
   const { t } = useTranslation();
   const { value, error } = useBoundField({ control, name });
   return (

@@ -1,26 +1,100 @@
-import type { IdentityDocument, PersonalDetails } from '@family/core';
-import { createContext, use, useReducer, type ReactNode } from 'react';
+import {
+  check,
+  identityDocument,
+  isInUs,
+  personalDetails,
+  type IdentityDocument,
+  type Me,
+  type PersonalDetails,
+} from '@family/core';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useDraft, useWatchedDraft } from '../../api/drafts';
+import { useMe } from '../account/me';
 
 export const photoNames = ['frontPhoto', 'backPhoto', 'selfie'] as const;
 export type PhotoName = (typeof photoNames)[number];
 
-interface Draft {
-  details?: PersonalDetails;
+export const onboardingSteps = ['details', 'fees', 'document', 'pin', 'summary'] as const;
+export type StepName = (typeof onboardingSteps)[number];
+
+/** What the steps have gathered so far, as it was typed. */
+export interface Answers {
+  details?: Partial<PersonalDetails>;
+  /** Remembered even where the tax ID itself is not, so that it is asked for again. */
+  gaveTaxId?: boolean;
   consent?: boolean;
-  photos?: Partial<Record<PhotoName, string>>;
-  documentAsTyped?: Partial<IdentityDocument>;
-  document?: IdentityDocument;
+  document?: Partial<IdentityDocument>;
   pin?: string;
+  /** These very answers were submitted. */
+  submitted?: boolean;
 }
 
-const amend = (draft: Draft, change: Draft | 'forget'): Draft =>
-  change === 'forget' ? {} : { ...draft, ...change };
+const NAME = 'onboarding';
 
-const DraftContext = createContext<[Draft, (change: Draft | 'forget') => void]>([{}, () => {}]);
-
-/** What the steps have gathered. It holds a tax ID, photos and a PIN, so it stays in memory. */
-export function DraftProvider({ children }: { children: ReactNode }) {
-  return <DraftContext value={useReducer(amend, {})}>{children}</DraftContext>;
+/** The tax ID, the ID's number, the photos and the PIN stay in memory. The rest outlives a restart. */
+function withoutSecrets({ details, gaveTaxId, consent, document }: Answers): Answers {
+  const { documentType, issuingCountry } = document ?? {};
+  return {
+    details: { ...details, taxId: undefined },
+    gaveTaxId: gaveTaxId || Boolean(details?.taxId),
+    consent,
+    document: { documentType, issuingCountry },
+  };
 }
 
-export const useDraft = () => use(DraftContext);
+/** What the server kept of a submission that was rejected. */
+function lastSubmitted({ application, dob, country, address }: Me): Answers {
+  if (!dob || !country || !address) return {};
+  const { documentType, issuingCountry, gaveTaxId, ...person } = application ?? {};
+  return {
+    details: { ...person, dob, country, address },
+    gaveTaxId,
+    consent: true,
+    document: { documentType, issuingCountry },
+    submitted: true,
+  };
+}
+
+export function useAnswers() {
+  const me = useMe();
+  const whole = useDraft<Answers>(NAME, { secret: true });
+  const saved = useDraft<Answers>(NAME);
+  return useMemo(() => {
+    const read = () => whole.read() ?? saved.read() ?? lastSubmitted(me);
+    function amend(change: Answers) {
+      const answers = { ...read(), submitted: false, ...change };
+      whole.write(answers);
+      saved.write(answers.submitted ? null : withoutSecrets(answers));
+    }
+    return { read, amend, forget: () => [whole, saved].forEach(({ clear }) => clear()) };
+  }, [me, whole, saved]);
+}
+
+/** The answers, for a screen that is drawn again whenever they change. */
+export function useCurrentAnswers(): Answers {
+  useWatchedDraft(NAME, { secret: true });
+  return useAnswers().read();
+}
+
+/** The answers stay in memory after they are submitted, for a second try, until none can be needed. */
+export function useForgetApprovedApplication(): void {
+  const isApproved = useMe().kycState === 'approved';
+  const forget = useEffectEvent(useAnswers().forget);
+  useEffect(() => {
+    if (isApproved) forget();
+  }, [isApproved]);
+}
+
+/** The tax ID was needed or given, and is no longer in memory. The ID step then asks for it again. */
+export const lacksTaxId = ({ details, gaveTaxId }: Answers) =>
+  !details?.taxId && (Boolean(gaveTaxId) || isInUs(details?.country ?? ''));
+
+const detailsBesidesTaxId = personalDetails.omit(['taxId']);
+
+export function firstOpenStep(answers: Answers, { hasPin }: Me): StepName {
+  if ('problems' in check(detailsBesidesTaxId, answers.details)) return 'details';
+  if (!answers.consent) return 'fees';
+  if (lacksTaxId(answers) || 'problems' in check(identityDocument, answers.document))
+    return 'document';
+  return hasPin || answers.pin ? 'summary' : 'pin';
+}

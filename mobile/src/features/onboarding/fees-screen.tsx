@@ -9,13 +9,14 @@ import { Caption } from '../../ui/text';
 import { FeeTable } from '../account/fee-table';
 import { useTerms } from '../account/use-terms';
 import { Loaded } from '../connection/loaded';
-import { useDraft } from './draft';
+import { useAnswers, useCurrentAnswers } from './draft';
 import { Step } from './step';
 
 export function FeesScreen() {
   const { t } = useTranslation();
   const terms = useTerms();
-  const [{ consent = false }, amend] = useDraft();
+  const { amend } = useAnswers();
+  const { consent = false } = useCurrentAnswers();
   const [tried, setTried] = useState(false);
   const proceed = () => (consent ? router.push('/onboarding/document') : setTried(true));
 

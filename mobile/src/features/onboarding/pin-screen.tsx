@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { NewPinField } from '../confirmation/new-pin-field';
-import { useDraft } from './draft';
+import { useAnswers } from './draft';
 import { Step } from './step';
 
 export function PinScreen() {
-  const [, amend] = useDraft();
+  const { amend } = useAnswers();
   function proceed(pin: string) {
     amend({ pin });
     router.push('/onboarding/summary');

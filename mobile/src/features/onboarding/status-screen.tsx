@@ -5,6 +5,8 @@ import { Column } from '../../ui/layout';
 import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { useMe } from '../account/me';
+import { useMembership } from '../account/use-account';
+import { VerificationBanner } from '../account/verification-banner';
 import { OfflineNotice } from '../connection/notices';
 import { PushNotice } from '../notifications/push-notice';
 
@@ -12,27 +14,33 @@ export function StatusScreen() {
   const { t } = useTranslation();
   const { kycState, kycRejection } = useMe();
   const approved = kycState === 'approved';
+  const membership = useMembership();
 
-  const footer = kycRejection ? (
-    <Button label={t('actions.tryAgain')} onPress={() => router.replace('/onboarding/details')} />
-  ) : (
-    <Button
-      kind={approved ? 'main' : 'second'}
-      label={t('verification.goHome')}
-      onPress={() => router.dismissTo('/')}
-    />
-  );
+  const footer =
+    kycState === 'rejected' ? (
+      <Button label={t('actions.tryAgain')} onPress={() => router.replace('/onboarding')} />
+    ) : (
+      <Button
+        kind={approved ? 'main' : 'second'}
+        label={t('verification.goHome')}
+        onPress={() => router.dismissTo('/')}
+      />
+    );
   return (
     <Screen title={t('verification.title')} footer={footer}>
       <OfflineNotice />
       <PushNotice />
       <Column fill centred>
+        {kycState === 'none' && <VerificationBanner />}
         {approved && (
           <Message
             icon="check"
             tone="good"
             title={t('verification.approved')}
-            text={t('verification.approvedText')}
+            text={
+              membership &&
+              t(`verification.approvedText.${membership.role}`, { name: membership.ownerName })
+            }
           />
         )}
         {kycState === 'pending' && (
@@ -43,12 +51,12 @@ export function StatusScreen() {
             text={t('verification.pendingText')}
           />
         )}
-        {kycRejection && (
+        {kycState === 'rejected' && (
           <Message
             icon="alert"
             tone="trouble"
             title={t('verification.rejected')}
-            text={t(`verification.fix.${kycRejection}`)}
+            text={t(`verification.fix.${kycRejection ?? 'other'}`)}
           />
         )}
       </Column>

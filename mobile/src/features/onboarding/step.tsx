@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -7,12 +7,10 @@ import { ProgressBar } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
 import { Caption, Text } from '../../ui/text';
 import { useMe } from '../account/me';
-import { useDraft } from './draft';
-
-const allSteps = ['details', 'fees', 'document', 'pin', 'summary'] as const;
+import { firstOpenStep, onboardingSteps, useAnswers, type StepName } from './draft';
 
 interface StepProps {
-  name: (typeof allSteps)[number];
+  name: StepName;
   action?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
@@ -20,13 +18,16 @@ interface StepProps {
 
 export function Step({ name, children, ...screen }: StepProps) {
   const { t } = useTranslation();
-  const { hasPin, kycState, kycRejection } = useMe();
-  const [draft] = useDraft();
-  if (kycState === 'pending' && !draft.details) return <Redirect href="/" />;
-  // A reloaded page has lost the earlier steps.
-  if (name !== 'details' && !draft.details) return <Redirect href="/onboarding/details" />;
+  const me = useMe();
+  const { hasPin, kycState, kycRejection } = me;
+  const { read } = useAnswers();
+  // A reloaded page has lost what is kept only in memory, which may be an earlier step's.
+  const [opened] = useState(() => ({ kycState, firstOpen: firstOpenStep(read(), me) }));
+  if (opened.kycState === 'pending') return <Redirect href="/" />;
+  if (onboardingSteps.indexOf(opened.firstOpen) < onboardingSteps.indexOf(name))
+    return <Redirect href={`/onboarding/${opened.firstOpen}`} />;
 
-  const steps = allSteps.filter((step) => step !== 'pin' || !hasPin);
+  const steps = onboardingSteps.filter((step) => step !== 'pin' || !hasPin);
   const place = { step: steps.indexOf(name) + 1, steps: steps.length };
   return (
     <Screen title={t(`onboarding.${name}.title`)} {...screen}>

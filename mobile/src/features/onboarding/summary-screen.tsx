@@ -1,7 +1,9 @@
 import {
+  check,
   describeProblem,
   formatPhone,
-  legalNameOf,
+  identitySubmission,
+  isInUs,
   Refused,
   type Contact,
   type IdentitySubmission,
@@ -22,19 +24,27 @@ import { AddressFact } from '../account/address-fact';
 import { useConfirm } from '../confirmation/confirmation';
 import { WriteButton } from '../connection/notices';
 import { ContactSheet } from './contact-sheet';
-import { useDraft } from './draft';
+import { useAnswers, useCurrentAnswers } from './draft';
 import { Step } from './step';
 
 export function SummaryScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const [{ details, document, consent, pin }] = useDraft();
+  const answers = useCurrentAnswers();
   const [contact, setContact] = useState<Contact | null>(null);
   const submit = useSubmit(setContact);
-  if (!details || !document || !consent) return <Redirect href="/onboarding/details" />;
+  const { consent, pin } = answers;
+  const whole = check(identitySubmission, {
+    ...answers.details,
+    ...answers.document,
+    consent,
+    pin,
+    timeZone: deviceTimeZone(),
+  });
+  if ('problems' in whole) return <Redirect href="/onboarding" />;
+  const details = whole.value;
 
-  const send = () =>
-    submit.run({ ...details, ...document, consent, pin, timeZone: deviceTimeZone() });
+  const send = () => submit.run(details);
   function proceedTo(next: Contact | null) {
     setContact(next);
     if (!next) send();
@@ -53,7 +63,11 @@ export function SummaryScreen() {
       }
     >
       <CardList>
-        <LargeFact label={t('onboarding.details.legalName')} value={legalNameOf(details)} />
+        <LargeFact label={t('onboarding.details.givenName')} value={details.givenName} />
+        <LargeFact
+          label={t('onboarding.details.familyName')}
+          value={details.familyName ?? t('onboarding.summary.notGiven')}
+        />
         <LargeFact label={t('onboarding.details.dob')} value={format.calendarDay(details.dob)} />
         <LargeFact
           label={t('onboarding.details.nationality')}
@@ -62,8 +76,16 @@ export function SummaryScreen() {
         <AddressFact {...details} />
         <LargeFact label={t('onboarding.details.phone')} value={formatPhone(details.phone)} />
         <LargeFact
-          label={t(`onboarding.document.types.${document.documentType}`)}
-          value={document.documentNumber}
+          label={t(isInUs(details.country) ? 'onboarding.details.ssn' : 'onboarding.summary.taxId')}
+          value={
+            details.taxId
+              ? t('onboarding.summary.endingIn', { last4: details.taxId.slice(-4) })
+              : t('onboarding.summary.notGiven')
+          }
+        />
+        <LargeFact
+          label={t(`onboarding.document.types.${details.documentType}`)}
+          value={details.documentNumber}
         />
       </CardList>
       <Button
@@ -86,11 +108,11 @@ export function SummaryScreen() {
 function useSubmit(onUnconfirmed: (contact: Contact) => void) {
   const { api, queryClient } = useClient();
   const navigation = useNavigation();
-  const [, amend] = useDraft();
+  const { amend } = useAnswers();
   const { t } = useTranslation();
   const confirm = useConfirm();
   return useWrite(async (submission: IdentitySubmission) => {
-    const me = await confirm(t('verification.title'), (confirmation) =>
+    const me = await confirm(t('onboarding.summary.purpose'), (confirmation) =>
       api.identity.submit.call({ ...submission, confirmation }),
     ).catch((error: unknown) => {
       // The first try arrived, and only its reply was lost.
@@ -106,6 +128,6 @@ function useSubmit(onUnconfirmed: (contact: Contact) => void) {
     navigation.dispatch(
       CommonActions.reset({ routes: [{ name: '(tabs)' }, { name: 'onboarding/status' }] }),
     );
-    amend('forget');
+    amend({ pin: undefined, submitted: true });
   });
 }

@@ -1,34 +1,63 @@
 import type { Plan } from '@family/core';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useWrite } from '../../api/use-write';
 import { Notice } from '../../ui/notice';
 import { FailureNotice } from '../connection/notices';
-import { reviewPlan, usePlans, useSendsInWords, useSkip } from './use-plans';
+import { openSendsOf, reviewPlan, usePlans, useSendsInWords, useUndoSkip } from './use-plans';
 
-export function DuePlans() {
-  const due = usePlans().data?.items.filter(({ state }) => state === 'due') ?? [];
-  return due.map((plan) => <DuePlan key={plan.occurrenceId} plan={plan} />);
-}
+export const DuePlans = () =>
+  usePlans().data?.items.map((plan) => <DuePlan key={plan.id} plan={plan} />);
 
+/** Offers a plan that is due. Skipped from here, it offers to undo that instead. */
 function DuePlan({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
-  const skip = useSkip(plan);
-  const sends = useSendsInWords(plan);
+  const api = useApi();
+  const { id, occurrenceId, lostRecipient } = plan;
+  const sends = useSendsInWords(openSendsOf(plan));
+  const [skippedHere, setSkippedHere] = useState<string>();
+  const { skipped, undo } = useUndoSkip(plan);
+  const skip = useWrite(() => {
+    setSkippedHere(occurrenceId);
+    return api.plans.skip.call({ id, occurrenceId });
+  });
   const disabled = skip.offline;
-  const mend = { label: t('plans.edit'), onPress: () => router.push(`/plans/${plan.id}/edit`) };
+
+  if (skipped && skipped.id === skippedHere) {
+    return (
+      <>
+        <Notice
+          tone="brand"
+          icon="plan"
+          title={t('plans.skipped')}
+          mainAction={{ label: t('actions.ok'), onPress: () => setSkippedHere(undefined) }}
+          action={{ label: t('plans.undoSkip'), disabled, onPress: undo.run }}
+        >
+          {sends}
+        </Notice>
+        <FailureNotice error={undo.error} />
+      </>
+    );
+  }
+  if (plan.state !== 'due') return null;
+
+  const why = plan.repeat === 'payday' ? 'plans.payArrived' : 'plans.due';
+  const mend = { label: t('plans.edit'), onPress: () => router.push(`/plans/${id}/edit`) };
   return (
     <>
       <Notice
         icon="plan"
-        title={t(plan.repeat === 'payday' ? 'plans.payArrived' : 'plans.due')}
+        title={t(plan.undelivered.length > 0 ? 'plans.undelivered' : why)}
         mainAction={
-          plan.lostRecipient
+          lostRecipient
             ? mend
             : { label: t('plans.review'), disabled, onPress: () => reviewPlan(plan) }
         }
         action={{ label: t('plans.skip'), disabled, onPress: skip.run }}
       >
-        {plan.lostRecipient ? t('plans.lostRecipient') : sends}
+        {lostRecipient ? t('plans.lostRecipient') : sends}
       </Notice>
       <FailureNotice error={skip.error} />
     </>

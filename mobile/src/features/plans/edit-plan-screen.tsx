@@ -20,11 +20,13 @@ import { useConfirm } from '../confirmation/confirmation';
 import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { AbsentScreen } from '../connection/absent-screen';
 import { WriteButton } from '../connection/notices';
+import { useAddRecipient } from '../recipients/add-recipient-screen';
 import { RecipientRow } from '../recipients/recipient-row';
 import { useRecipients } from '../recipients/use-recipients';
+import { typedAmountFrom } from '../send/prepared-sends';
 import { ScheduleFields } from './schedule-fields';
 import { usePlanDraft, type PlanDraft } from './use-plan-draft';
-import { useAddressedPlan } from './use-plans';
+import { useAddressedPlan, useSendsInWords } from './use-plans';
 
 export const NewPlanScreen = () => <PlanForm />;
 
@@ -41,14 +43,29 @@ function PlanForm({ plan }: { plan?: Plan }) {
   const accountId = useAccountId();
   const draft = usePlanDraft(plan);
   const [id] = useState(() => plan?.id ?? newId());
-  const guard = useTypingGuard(draft.values);
+  const guard = useTypingGuard(draft.edits);
+  const typed = draft.sends.flatMap(({ recipientId, recipient, amount: { stated } }) =>
+    stated ? { recipientId, recipient, ...typedAmountFrom(stated) } : [],
+  );
+  const purpose = [
+    t('plans.save'),
+    useSendsInWords(typed),
+    t(`plans.repeats.${draft.schedule.repeat}`),
+  ].join('\n');
 
   const save = useWrite(async () => {
     const fields = draft.read();
     const saved =
       fields &&
-      (await confirm(t('plans.save'), (confirmation) =>
-        api.plans.save.call({ ...fields, id, accountId, timeZone: deviceTimeZone(), confirmation }),
+      (await confirm(purpose, (confirmation) =>
+        api.plans.save.call({
+          ...fields,
+          id,
+          accountId,
+          version: plan?.version,
+          timeZone: deviceTimeZone(),
+          confirmation,
+        }),
       ));
     if (!saved) return;
     guard.release();
@@ -97,6 +114,9 @@ function AddSomeone({ draft: { sends, add } }: { draft: PlanDraft }) {
   const others = useRecipients().data?.items.filter(
     ({ id }) => !sends.some(({ recipientId }) => recipientId === id),
   );
+  const addNew = useAddRecipient((recipient) => {
+    if (!sends.some(({ recipientId }) => recipientId === recipient.id)) add(recipient);
+  });
   const closeAnd = (act: () => void) => () => {
     setChoosing(false);
     act();
@@ -125,7 +145,7 @@ function AddSomeone({ draft: { sends, add } }: { draft: PlanDraft }) {
             <ListRow
               badge={{ icon: 'add' }}
               title={t('plans.someoneNew')}
-              onPress={closeAnd(() => router.push('/recipients/new?then=back'))}
+              onPress={closeAnd(addNew)}
             />
           </CardList>
         </Sheet>

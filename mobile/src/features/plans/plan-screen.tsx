@@ -9,13 +9,19 @@ import { useFormat } from '../../ui/format';
 import { Card, CardList } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { Caption, Text } from '../../ui/text';
+import { Caption, Heading, Text } from '../../ui/text';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { AbsentScreen } from '../connection/absent-screen';
-import { OfflineNotice, WriteToggle } from '../connection/notices';
+import { FailureNotice, OfflineNotice, WriteToggle } from '../connection/notices';
 import { RecipientRow } from '../recipients/recipient-row';
 import { statedAmountOf } from '../send/prepared-sends';
-import { reviewPlan, useAddressedPlan } from './use-plans';
+import {
+  openSendsOf,
+  reviewPlan,
+  useAddressedPlan,
+  useSendsInWords,
+  useUndoSkip,
+} from './use-plans';
 
 export function PlanScreen() {
   const { query, plan } = useAddressedPlan();
@@ -29,6 +35,7 @@ function OnePlan({ plan }: { plan: Plan }) {
   const { plans } = useApi();
   const { id, state, dueOn, aboveCents, lostRecipient } = plan;
 
+  const owed = useSendsInWords(openSendsOf(plan));
   const pause = useWrite((on: boolean) => plans.pause.call({ id, on }));
 
   return (
@@ -53,6 +60,7 @@ function OnePlan({ plan }: { plan: Plan }) {
       }
     >
       {lostRecipient && <Notice>{t('plans.lostRecipient')}</Notice>}
+      {plan.undelivered.length > 0 && <Notice title={t('plans.undelivered')}>{owed}</Notice>}
       <CardList>
         {plan.sends.map((send) => {
           const { minor, currency } = statedAmountOf(send);
@@ -88,8 +96,11 @@ function OnePlan({ plan }: { plan: Plan }) {
           subtitle={t('plans.pauseText')}
         />
       </CardList>
+      <History plan={plan} />
       {dueOn && (
         <AskFirstButton
+          // If another device settles this occurrence, the question must not be left open for the next one.
+          key={plan.occurrenceId}
           kind="second"
           label={t(state === 'due' ? 'plans.skip' : 'plans.skipNext')}
           question={t('plans.skipQuestion', { day: format.dayOfYear(dueOn) })}
@@ -105,5 +116,33 @@ function OnePlan({ plan }: { plan: Plan }) {
         act={() => plans.remove.call({ id }).then(() => router.back())}
       />
     </Screen>
+  );
+}
+
+const SHOWN_OCCURRENCES = 6;
+
+function History({ plan }: { plan: Plan }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { skipped, undo } = useUndoSkip(plan);
+  if (plan.history.length === 0) return null;
+  return (
+    <Card>
+      <Heading>{t('plans.history')}</Heading>
+      {plan.history.slice(0, SHOWN_OCCURRENCES).map(({ id, dueOn, outcome }) => (
+        <Fact key={id} label={format.dayOfYear(dueOn)} value={t(`plans.outcomes.${outcome}`)} />
+      ))}
+      <FailureNotice error={undo.error} />
+      {skipped && (
+        <Button
+          kind="second"
+          icon="undo"
+          label={t('plans.undoSkip')}
+          busy={undo.busy}
+          disabled={undo.offline}
+          onPress={undo.run}
+        />
+      )}
+    </Card>
   );
 }

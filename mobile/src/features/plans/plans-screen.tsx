@@ -55,7 +55,7 @@ function PlanRow({ plan }: { plan: Plan }) {
   return (
     <ListRow
       badge={{ icon: 'plan' }}
-      title={useSendsInWords(plan)}
+      title={useSendsInWords(plan.sends)}
       subtitle={t(`plans.repeats.${repeat}`)}
       below={
         <Row spread>

@@ -7,6 +7,7 @@ import {
   useStatedAmount,
   type Typing,
 } from '../../ui/stated-amount-field';
+import { useEdits } from '../../ui/use-edits';
 import { statedAmountOf, typedAmountFrom } from '../send/prepared-sends';
 
 export interface DraftSend {
@@ -19,16 +20,19 @@ export interface DraftSend {
 export function usePlanDraft(plan?: Plan) {
   const { locale } = useFormat();
   const [tried, setTried] = useState(false);
-  const [schedule, setSchedule] = useState({
-    repeat: plan?.repeat ?? 'monthly',
-    startsOn: plan?.startsOn ?? today(),
+  const {
+    values: { schedule, sends },
+    edits,
+    edit,
+  } = useEdits({
+    schedule: { repeat: plan?.repeat ?? 'monthly', startsOn: plan?.startsOn ?? today() },
+    sends: (plan?.sends ?? []).map((send): DraftSend => ({
+      ...send,
+      typing: typingOf(statedAmountOf(send), locale),
+    })),
   });
+  const setSends = (changed: DraftSend[]) => edit({ sends: changed });
   const above = useStatedAmount(null, { minor: plan?.aboveCents ?? 100_00, currency: 'USD' });
-  const [sends, setSends] = useState<DraftSend[]>(
-    () =>
-      plan?.sends.map((send) => ({ ...send, typing: typingOf(statedAmountOf(send), locale) })) ??
-      [],
-  );
 
   const fields = sends.map((send) => ({
     ...send,
@@ -42,10 +46,10 @@ export function usePlanDraft(plan?: Plan) {
 
   return {
     schedule,
-    setSchedule,
+    setSchedule: (changed: typeof schedule) => edit({ schedule: changed }),
     above,
     sends: fields,
-    values: [schedule, above.text, sends],
+    edits: [edits, above.edits],
     lacksSends: tried && sends.length === 0,
     add: (recipient: Recipient) =>
       setSends([
@@ -57,8 +61,10 @@ export function usePlanDraft(plan?: Plan) {
     read() {
       setTried(true);
       const aboveCents = schedule.repeat === 'payday' ? above.read()?.minor : 0;
-      const typed = fields.flatMap(({ recipientId, amount: { stated } }) =>
-        stated ? [{ recipientId, ...typedAmountFrom(stated) }] : [],
+      const typed = fields.flatMap(({ recipientId, recipient, amount: { stated } }) =>
+        stated
+          ? [{ recipientId, targetCurrency: recipient.currency, ...typedAmountFrom(stated) }]
+          : [],
       );
       const isWhole =
         typed.length > 0 && typed.length === fields.length && aboveCents !== undefined;

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
 import { useFormat } from '../../ui/format';
-import { toast } from '../../ui/toasts';
 import { useAccountId } from '../account/use-account';
 import { statedAmountOf } from '../send/prepared-sends';
 
@@ -23,16 +22,22 @@ export function useAddressedPlan() {
 export const reviewPlan = ({ id, occurrenceId }: Plan) =>
   router.push({ pathname: '/plans/[id]/review', params: { id, occurrenceId } });
 
-export function useSkip({ id, occurrenceId }: Plan) {
-  const { t } = useTranslation();
+/** Brings back the occurrence that was skipped last, if that can still be done. */
+export function useUndoSkip({ id, history }: Plan) {
   const api = useApi();
-  return useWrite(() =>
-    api.plans.skip.call({ id, occurrenceId }).then(() => toast(t('plans.skipped'))),
+  const skipped = history.find(({ canUndo }) => canUndo);
+  const undo = useWrite(
+    async () => skipped && api.plans.undoSkip.call({ id, occurrenceId: skipped.id }),
   );
+  return { skipped, undo };
 }
 
+/** The sends of the open occurrence: all of the plan's, or only those that were not delivered last time. */
+export const openSendsOf = ({ sends, undelivered }: Plan) =>
+  sends.filter(({ recipientId }) => undelivered.length === 0 || undelivered.includes(recipientId));
+
 /** A line for each send, such as "₱10,000.00 to Nanay". */
-export function useSendsInWords({ sends }: Plan): string {
+export function useSendsInWords(sends: Plan['sends']): string {
   const { t } = useTranslation();
   const format = useFormat();
   const lines = sends.map((send) => {

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device';
 import { Button } from '../../ui/button';
-import { Segmented } from '../../ui/segmented';
 import { CopyableFact, useCopy } from '../../ui/copy';
 import { Fact } from '../../ui/facts';
 import { Card, CardList } from '../../ui/layout';
@@ -11,9 +10,10 @@ import { Notice } from '../../ui/notice';
 import { Message, Spinner } from '../../ui/placeholders';
 import { QrCode } from '../../ui/qr-code';
 import { Screen } from '../../ui/screen';
+import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
 import { OwnAccountOffer } from '../account/own-account-offer';
-import { useMay } from '../account/use-account';
+import { useMay, useMembership } from '../account/use-account';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
 import { detailLines } from './detail-lines';
@@ -34,6 +34,7 @@ function Receive() {
   const { t } = useTranslation();
   const [rail, setRail] = useState<ReceivingRail>('ach_wire');
   const query = useReceivingDetail(rail);
+  const membership = useMembership();
   const tabs = receivingRails.map((value) => ({ value, label: t(`receive.rails.${value}.tab`) }));
   return (
     <Screen
@@ -41,7 +42,11 @@ function Receive() {
       footer={query.data?.state === 'active' && <ShareButton detail={query.data} />}
     >
       <Segmented tabs label={t('receive.title')} options={tabs} value={rail} onChange={setRail} />
-      <Text>{t(`receive.rails.${rail}.about`)}</Text>
+      {membership?.role === 'member' ? (
+        <Notice>{t('receive.ownersDetails', { name: membership.ownerName })}</Notice>
+      ) : (
+        <Text>{t(`receive.rails.${rail}.about`)}</Text>
+      )}
       <Loaded query={query}>
         {(detail) =>
           detail?.state === 'active' ? (
@@ -51,6 +56,7 @@ function Receive() {
           )
         }
       </Loaded>
+      {membership?.role === 'member' && <OwnAccountOffer title={t('receive.onlyOwn')} />}
     </Screen>
   );
 }
@@ -106,11 +112,13 @@ function ShareButton({ detail }: { detail: ReceivingDetail }) {
   const text = [t(`receive.rails.${detail.rail}.shared`), ...lines, useCaution(detail)]
     .join('\n')
     .trim();
+  const copyAll = () => copy(t('receive.details'), text);
   return (
     <Button
       icon="share"
       label={t('receive.share')}
-      onPress={() => void (share?.(text) ?? copy(t('receive.details'), text))}
+      // Where there is no share sheet, or it fails, the details are copied, and a toast says so.
+      onPress={() => void (share?.(text).catch(copyAll) ?? copyAll())}
     />
   );
 }

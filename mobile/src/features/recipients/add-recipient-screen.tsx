@@ -1,8 +1,11 @@
-import type { RecipientFields } from '@family/core';
-import { useQueryClient } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import type { Recipient, RecipientFields } from '@family/core';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { atom, useAtom, useSetAtom } from 'jotai';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
+import { useDraft } from '../../api/drafts';
+import { Button } from '../../ui/button';
 import { toast } from '../../ui/toasts';
 import { RecipientForm } from './recipient-form';
 import { useRemember } from './use-recipients';
@@ -14,30 +17,75 @@ const commonest = {
   country: 'PH',
 } as const;
 
-// People leave to look a number up, and find the form as they left it.
-const draftKey = ['recipient-draft'];
+/** The recipient who was just added for the screen underneath, until that screen takes them. */
+const addedAtom = atom<Recipient | null>(null);
+
+/** Returns what opens the form. Once it is saved, the person is back here and `onAdded` is called. */
+export function useAddRecipient(onAdded: (recipient: Recipient) => void) {
+  const [added, setAdded] = useAtom(addedAtom);
+  const focused = useIsFocused();
+  const take = useEffectEvent(onAdded);
+  useEffect(() => {
+    if (!added || !focused) return;
+    setAdded(null);
+    take(added);
+  }, [added, focused, setAdded]);
+  return () => router.push('/recipients/new?then=back');
+}
+
+const hasText = ({
+  name,
+  nickname,
+  mobile,
+  accountNumber,
+  clabe,
+  iban,
+}: Partial<RecipientFields>) => [name, nickname, mobile, accountNumber, clabe, iban].some(Boolean);
 
 export function AddRecipientScreen() {
   const { t } = useTranslation();
   const api = useApi();
-  const queryClient = useQueryClient();
   const { then } = useLocalSearchParams();
   const remember = useRemember();
+  const setAdded = useSetAtom(addedAtom);
+  // People leave to look a number up, and find the form as they left it.
+  const draft = useDraft<Partial<RecipientFields>>('recipient');
+  const [hasDraft, setHasDraft] = useState(draft.read() !== undefined);
+  const [clearings, setClearings] = useState(0);
+
+  function keep(fields: Partial<RecipientFields>) {
+    draft.write(hasText(fields) ? fields : null);
+    setHasDraft(hasText(fields));
+  }
+
+  function clear() {
+    keep({});
+    setClearings(clearings + 1);
+  }
+
+  function proceedWith(recipient: Recipient) {
+    draft.clear();
+    if (then !== 'back') return router.replace(`/send/${recipient.id}`);
+    setAdded(recipient);
+    router.back();
+  }
 
   async function add(fields: RecipientFields) {
     const recipient = await api.recipients.create.call(fields);
     remember(recipient);
-    queryClient.removeQueries({ queryKey: draftKey });
     toast(t('recipients.saved'));
-    if (then === 'back') router.back();
-    else router.replace(`/send/${recipient.id}`);
+    proceedWith(recipient);
   }
+
   return (
     <RecipientForm
+      key={clearings}
       title={t('recipients.add')}
-      initial={queryClient.getQueryData(draftKey) ?? commonest}
-      onEdit={(fields) => queryClient.setQueryData(draftKey, fields)}
+      action={hasDraft && <Button kind="link" label={t('recipients.clear')} onPress={clear} />}
+      initial={draft.read() ?? commonest}
+      onEdit={keep}
       onSave={add}
+      onChooseSaved={proceedWith}
     />
   );
 }

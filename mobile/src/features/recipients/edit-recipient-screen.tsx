@@ -1,10 +1,13 @@
 import {
   destinationKey,
   everydayName,
+  formatDestinationNumber,
+  institutionOf,
   recipientFields,
   type Recipient,
   type RecipientFields,
 } from '@family/core';
+import { hashKey } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,12 +35,13 @@ function EditRecipient({ recipient }: { recipient: Recipient }) {
   const { recipients } = useApi();
   const confirm = useConfirm();
   const remember = useRemember();
-  const { id } = recipient;
+  const { id, version, planCount } = recipient;
   const name = everydayName(recipient);
-  const [typed, setTyped] = useState<Partial<RecipientFields>>(() =>
-    recipientFields.cast(recipient),
-  );
-  const guard = useTypingGuard(typed);
+  const [isEdited, setIsEdited] = useState(false);
+  const guard = useTypingGuard(isEdited);
+  const fields = recipientFields.cast(recipient);
+  const noteEdit = (typed: Partial<RecipientFields>) =>
+    setIsEdited(hashKey([recipientFields.cast(typed, { assert: false })]) !== hashKey([fields]));
 
   function leave(outcome: string) {
     guard.release();
@@ -45,12 +49,15 @@ function EditRecipient({ recipient }: { recipient: Recipient }) {
     router.back();
   }
 
-  async function save(fields: RecipientFields) {
+  async function save(edited: RecipientFields) {
+    const account = [institutionOf(edited), formatDestinationNumber(edited)]
+      .filter(Boolean)
+      .join(' ');
     const saved =
-      destinationKey(fields) === destinationKey(recipient)
-        ? await recipients.rename.call({ ...fields, id })
-        : await confirm(t('recipients.confirmChange', { name }), (confirmation) =>
-            recipients.replace.call({ ...fields, id, confirmation }),
+      destinationKey(edited) === destinationKey(recipient)
+        ? await recipients.rename.call({ ...edited, id, version })
+        : await confirm(t('recipients.confirmChange', { name, account }), (confirmation) =>
+            recipients.replace.call({ ...edited, id, version, confirmation }),
           );
     if (!saved) return;
     remember(saved);
@@ -63,12 +70,21 @@ function EditRecipient({ recipient }: { recipient: Recipient }) {
   }
 
   return (
-    <RecipientForm title={t('recipients.edit')} initial={typed} onEdit={setTyped} onSave={save}>
+    <RecipientForm
+      title={t('recipients.edit')}
+      initial={fields}
+      editing={recipient}
+      onEdit={noteEdit}
+      onSave={save}
+    >
       <AskFirstButton
         icon="delete"
         label={t('recipients.delete')}
         question={t('recipients.deleteQuestion', { name })}
-        consequence={t('recipients.deleteConsequence')}
+        consequence={[
+          t('recipients.deleteConsequence'),
+          ...(planCount > 0 ? [t('recipients.deleteStopsPlans', { name })] : []),
+        ].join(' ')}
         act={remove}
       />
       {guard.question}

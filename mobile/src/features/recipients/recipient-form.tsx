@@ -5,25 +5,32 @@ import {
   payoutCurrencies,
   recipientFields,
   type PayoutCurrency,
+  type Recipient,
   type RecipientFields,
 } from '@family/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { fieldProblemsOf } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
-import { Segmented } from '../../ui/segmented';
 import { Field } from '../../ui/field';
 import { FormCountry, FormText, useCheckedForm } from '../../ui/form';
 import { Screen } from '../../ui/screen';
+import { Segmented } from '../../ui/segmented';
 import { WriteButton } from '../connection/notices';
+import { AlreadySaved } from './already-saved';
 import { DestinationFields } from './destination-fields';
 
 interface RecipientFormProps {
   title: string;
+  action?: ReactNode;
   initial: Partial<RecipientFields>;
+  /** The recipient who is being edited, as the server has them now. */
+  editing?: Recipient;
   onEdit?: (fields: Partial<RecipientFields>) => void;
   onSave: (fields: RecipientFields) => Promise<void>;
+  /** Called if the person goes on with a recipient whom they have already saved with this account. */
+  onChooseSaved?: (recipient: Recipient) => void;
   children?: ReactNode;
 }
 
@@ -31,16 +38,23 @@ const currencies = payoutCurrencies.map((value) => ({ value, label: value }));
 
 export function RecipientForm({
   title,
+  action,
   initial: given,
+  editing,
   onEdit,
   onSave,
+  onChooseSaved,
   children,
 }: RecipientFormProps) {
   const { t } = useTranslation();
-  const [initial] = useState(given);
+  const [opened] = useState(given);
+  const saved = useMemo(() => editing && recipientFields.cast(editing), [editing]);
+  const initial = saved ?? opened;
   const save = useWrite(onSave);
-  const { control, submit, setValue, clearErrors, subscribe } = useCheckedForm(recipientFields, {
+  const { control, submit, setValue, clearErrors } = useCheckedForm(recipientFields, {
     initial,
+    saved,
+    onEdit,
     problems: fieldProblemsOf(save.error),
   });
   const [currency, iban = ''] = useWatch({ control, name: ['currency', 'iban'] });
@@ -53,26 +67,25 @@ export function RecipientForm({
   const likelyCountry = heldIn === heldInAtFirst ? initial.country : heldIn;
   useEffect(() => setValue('country', likelyCountry), [likelyCountry, setValue]);
 
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values, name }) => name && onEdit?.({ ...values }),
-      }),
-    [subscribe, onEdit],
-  );
-
   function chooseCurrency(chosen: PayoutCurrency) {
-    setValue('currency', chosen);
-    setValue('payoutType', chosen === 'PHP' && initial.payoutType ? initial.payoutType : 'bank');
+    setValue('currency', chosen, { shouldDirty: true });
+    setValue('payoutType', chosen === 'PHP' && initial.payoutType ? initial.payoutType : 'bank', {
+      shouldDirty: true,
+    });
     clearErrors();
   }
 
   return (
     <Screen
       title={title}
+      action={action}
       footer={
-        <WriteButton write={save} label={t('recipients.save')} onPress={() => submit(save.run)} />
+        <>
+          {!save.busy && (
+            <AlreadySaved control={control} besides={editing} onChoose={onChooseSaved} />
+          )}
+          <WriteButton write={save} label={t('recipients.save')} onPress={() => submit(save.run)} />
+        </>
       }
     >
       <Field label={t('recipients.currency')} hint={t(`recipients.paidTo.${currency}`)}>

@@ -9,7 +9,7 @@ import { CardList } from '../../ui/layout';
 import { ToggleRow } from '../../ui/list-row';
 import { Message } from '../../ui/placeholders';
 import { useMe } from '../account/me';
-import { useSignOut } from '../account/use-sign-out';
+import { useSignOut } from '../account/sign-out';
 
 const queryKey = ['app-lock'];
 

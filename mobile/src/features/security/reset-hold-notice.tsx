@@ -4,15 +4,19 @@ import { useWrite } from '../../api/use-write';
 import { Notice } from '../../ui/notice';
 import { toast } from '../../ui/toasts';
 import { useMe } from '../account/me';
+import { useAskForPin } from '../confirmation/confirmation';
 import { FailureNotice } from '../connection/notices';
 
 export function ResetHoldNotice() {
   const { t } = useTranslation();
   const api = useApi();
   const { pinReset } = useMe();
-  const undo = useWrite(() =>
-    api.security.undoReset.call().then(() => toast(t('security.undone'))),
-  );
+  const askForPin = useAskForPin();
+  const undo = useWrite(async () => {
+    const words = { title: t('security.oldPin'), purpose: t('security.undoPurpose') };
+    if (await askForPin(words, (oldPin) => api.security.undoReset.call({ oldPin })))
+      toast(t('security.undone'));
+  });
   if (!pinReset) return null;
   const action = { label: t('security.undo'), disabled: undo.offline, onPress: undo.run };
   return (

@@ -8,9 +8,10 @@ import { useWrite } from '../../api/use-write';
 import { BirthDateField } from '../../ui/birth-date-field';
 import { Button } from '../../ui/button';
 import { FormText, useCheckedForm } from '../../ui/form';
+import { Card } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
+import { Heading, Text } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { useMe } from '../account/me';
 import { NewPinField } from '../confirmation/new-pin-field';
@@ -20,7 +21,12 @@ import { FailureNotice, WriteButton } from '../connection/notices';
 export function ResetPinScreen() {
   const { t } = useTranslation();
   const { security } = useApi();
-  const { email } = useMe();
+  const { email, kycState, frozenCents, accounts } = useMe();
+  // With nothing to steal, a reset starts no hold.
+  const mayBeHeld =
+    kycState !== 'rejected' ||
+    frozenCents !== null ||
+    accounts.some(({ role }) => role === 'member');
   const [codeSent, setCodeSent] = useState(false);
   const [proof, setProof] = useState<ProofOfIdentity>();
   const { control, submit } = useCheckedForm(proofOfIdentity);
@@ -47,7 +53,16 @@ export function ResetPinScreen() {
           <WriteButton write={sendCode} label={t('security.sendCode')} onPress={sendCode.run} />
         }
       >
-        <Text>{t('security.resetText')}</Text>
+        <Text>
+          {t(kycState === 'rejected' ? 'security.resetAfterRejection' : 'security.resetText')}
+        </Text>
+        {mayBeHeld && (
+          <Card>
+            <Heading>{t('security.holdList')}</Heading>
+            <Text>{t('security.holdItems')}</Text>
+            <Text colour="soft">{t('security.holdSpares')}</Text>
+          </Card>
+        )}
       </Screen>
     );
   }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
+import { NoAnswer } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
 import { CardList } from '../../ui/layout';
 import { LinkRow, ListRow } from '../../ui/list-row';
@@ -17,13 +18,19 @@ import { ResetHoldNotice } from './reset-hold-notice';
 
 export function SecurityScreen() {
   const { t } = useTranslation();
-  const { security } = useApi();
+  const { security, signIn } = useApi();
   const confirm = useConfirm();
   const [choosing, setChoosing] = useState(false);
   const change = useWrite(async (newPin: string) => {
     setChoosing(false);
     const done = await confirm(t('security.changePinPurpose'), (confirmation) =>
-      security.changePin.call({ newPin, confirmation }),
+      security.changePin.call({ newPin, confirmation }).catch((error: unknown) => {
+        // Without an answer the person cannot know which PIN they have, so the new one is tried for them.
+        if (!(error instanceof NoAnswer)) throw error;
+        return signIn.givePin
+          .call({ confirmation: { pin: newPin } })
+          .catch(() => Promise.reject(error));
+      }),
     );
     if (done) toast(t('security.pinChanged'));
   });

@@ -1,15 +1,18 @@
 import { everydayName, payoutRailFor, type Recipient } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { unsaved } from '../../api/persisted-cache';
 import { AmountField } from '../../ui/amount-field';
 import { Button } from '../../ui/button';
 import { CardList, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { Skeleton } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
+import { PayingAccount } from '../account/account-screen';
 import { useAccount, useAccountId } from '../account/use-account';
 import { AbsentScreen } from '../connection/absent-screen';
 import { RecipientRow } from '../recipients/recipient-row';
@@ -23,25 +26,49 @@ export function AmountScreen() {
   const { t } = useTranslation();
   const query = useRecipient(useLocalSearchParams<{ recipientId: string }>().recipientId);
   return query.data ? (
-    <Amount recipient={query.data} />
+    <InOneCurrency recipient={query.data} />
   ) : (
     <AbsentScreen title={t('send.title')} query={query} />
   );
 }
 
-function Amount({ recipient }: { recipient: Recipient }) {
+/** Starts afresh if the recipient's currency changes, so that ₱1,000 never becomes €1,000. */
+function InOneCurrency({ recipient }: { recipient: Recipient }) {
+  const [atFirst] = useState(recipient.currency);
+  return (
+    <Amount
+      key={recipient.currency}
+      recipient={recipient}
+      currencyChanged={recipient.currency !== atFirst}
+    />
+  );
+}
+
+function Amount({
+  recipient,
+  currencyChanged,
+}: {
+  recipient: Recipient;
+  currencyChanged: boolean;
+}) {
+  const account = useAccountId();
   const { t } = useTranslation();
   const { amount, figures, live, field, setDollars } = useAmount(recipient);
   const [quote] = live.quotes;
   const ready = live.isCurrent && live.payable;
-  const review = () => ready && amount && goToReview(recipient.id, amount);
+  const review = () =>
+    ready &&
+    amount &&
+    goToReview({ account, recipientId: recipient.id, currency: recipient.currency }, amount);
 
   return (
     <Screen
       title={t('activity.sendTo', { name: everydayName(recipient) })}
       footer={
         <>
+          {currencyChanged && !amount && <Notice>{t('refusals.currency_changed')}</Notice>}
           <Obstacle live={live} />
+          <PayingAccount />
           <Button label={t('send.review')} disabled={!ready} onPress={review} />
         </>
       }

@@ -1,17 +1,18 @@
-import { sumOfTotals, type Quote } from '@family/core';
+import { sumOfTotals, typedAmountOf, type Quote } from '@family/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../ui/format';
 import { Notice } from '../../ui/notice';
-import { sameDeals } from './use-quotes';
+import { samePrices, sameRecipients } from './use-quotes';
 
 /** Says so when renewed quotes are not the ones that the person first saw here. */
 export function ChangeNotice({ quotes }: { quotes: Quote[] }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [first] = useState(quotes);
-  if (sameDeals(first, quotes)) return null;
 
+  const sameAmounts =
+    JSON.stringify(first.map(typedAmountOf)) === JSON.stringify(quotes.map(typedAmountOf));
   const [was = '', is = ''] = [first, quotes].map((some) =>
     t('send.deal', {
       amount: some
@@ -20,9 +21,14 @@ export function ChangeNotice({ quotes }: { quotes: Quote[] }) {
       cents: sumOfTotals(some),
     }),
   );
-  return was === is ? (
-    <Notice>{t('refusals.recipient_changed')}</Notice>
-  ) : (
-    <Notice title={t('send.priceChanged')}>{t('send.wasAndIs', { was, is })}</Notice>
+  return (
+    <>
+      {!sameRecipients(first, quotes) && <Notice>{t('refusals.recipient_changed')}</Notice>}
+      {!samePrices(first, quotes) && (
+        <Notice title={t(sameAmounts ? 'send.priceChanged' : 'send.amountChanged')}>
+          {t('send.wasAndIs', { was, is })}
+        </Notice>
+      )}
+    </>
   );
 }

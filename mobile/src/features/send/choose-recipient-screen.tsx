@@ -5,9 +5,11 @@ import {
   matchesSearch,
   type Recipient,
 } from '@family/core';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
 import { useOnline } from '../../api/connection';
 import { Button, IconButton } from '../../ui/button';
 import { SearchField } from '../../ui/field';
@@ -15,12 +17,14 @@ import { CardList } from '../../ui/layout';
 import { LinkRow } from '../../ui/list-row';
 import { Message } from '../../ui/placeholders';
 import { TabScreen, TabTitle } from '../../ui/screen';
+import { PayingAccount } from '../account/account-screen';
 import { AccountTab } from '../account/account-tab';
+import { useAccountId } from '../account/use-account';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
 import { RecipientRow } from '../recipients/recipient-row';
 import { useRecipients } from '../recipients/use-recipients';
-import { useEarlierSend } from './earlier-send';
+import { FoundSendNotice } from './earlier-send';
 
 export function ChooseRecipientScreen() {
   const { t } = useTranslation();
@@ -34,7 +38,10 @@ export function ChooseRecipientScreen() {
 function ChooseRecipient() {
   const { t } = useTranslation();
   const online = useOnline();
-  useEarlierSend();
+  const recipients = useRecipients();
+  const hasPlans = useQuery(
+    useApi().plans.list.queryOptions({ input: { accountId: useAccountId() } }),
+  ).data?.items.length;
   return (
     <TabScreen
       top={<TabTitle>{t('send.title')}</TabTitle>}
@@ -48,7 +55,19 @@ function ChooseRecipient() {
       }
     >
       <OfflineNotice />
-      <Loaded query={useRecipients()}>
+      <FoundSendNotice />
+      <PayingAccount />
+      {Boolean(recipients.data?.items.length || hasPlans) && (
+        <CardList>
+          <LinkRow
+            to="/plans"
+            badge={{ icon: 'plan' }}
+            title={t('plans.title')}
+            subtitle={t('plans.addText')}
+          />
+        </CardList>
+      )}
+      <Loaded query={recipients}>
         {({ items }) =>
           items.length > 0 ? (
             <SearchableList recipients={items} />
@@ -79,14 +98,6 @@ function SearchableList({ recipients }: { recipients: Recipient[] }) {
 
   return (
     <>
-      <CardList>
-        <LinkRow
-          to="/plans"
-          badge={{ icon: 'plan' }}
-          title={t('plans.title')}
-          subtitle={t('plans.addText')}
-        />
-      </CardList>
       <SearchField label={t('recipients.search')} value={query} onChangeText={setQuery} />
       {found.length === 0 && <Message icon="search" title={t('actions.noMatch', { query })} />}
       <CardList>

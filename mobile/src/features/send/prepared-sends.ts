@@ -1,8 +1,11 @@
-import type { PreparedSend, StatedAmount, TypedAmount } from '@family/core';
+import type { PayoutCurrency, PreparedSend, StatedAmount, TypedAmount } from '@family/core';
 import { router } from 'expo-router';
 
-export const goToReview = (recipientId: string, amount: TypedAmount) =>
-  router.push({ pathname: '/send/[recipientId]/review', params: { recipientId, ...amount } });
+/** Review's address names all that the person chose, so none of it can change on the way there. */
+export const goToReview = (
+  chosen: { account: string; recipientId: string; currency: PayoutCurrency },
+  amount: TypedAmount,
+) => router.push({ pathname: '/send/[recipientId]/review', params: { ...chosen, ...amount } });
 
 /** The amount that was typed, in the currency that it was typed in. */
 export const statedAmountOf = ({

@@ -2,7 +2,8 @@ import { arrivalBy, describeRefusal, QUOTE_LIFE_SECONDS, type PayoutRail } from 
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../api/connection';
-import { describeFailure } from '../../api/failures';
+import { describeFailure, isWorthRetrying } from '../../api/failures';
+import type { ButtonProps } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -14,15 +15,17 @@ import type { LiveQuotes } from './use-quotes';
 /** Why the quote cannot be sent, if it cannot. */
 export function Obstacle({
   live: { refusal, isCurrent, error, renew, renewing },
+  wayOut,
 }: {
   live: LiveQuotes;
+  wayOut?: ButtonProps;
 }) {
   const { t } = useTranslation();
   if (!useOnline()) return <OfflineNotice />;
   if (error) {
     const retry = { label: t('actions.tryAgain'), busy: renewing, onPress: () => void renew() };
     return (
-      <Notice tone="trouble" action={retry}>
+      <Notice tone="trouble" action={isWorthRetrying(error) ? retry : wayOut}>
         {describeFailure(t, error)}
       </Notice>
     );

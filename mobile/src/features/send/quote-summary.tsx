@@ -1,4 +1,11 @@
-import { everydayName, formatDestinationNumber, institutionOf, type Quote } from '@family/core';
+import {
+  everydayName,
+  formatDestinationNumber,
+  institutionOf,
+  isLargeClosingPayout,
+  type Quote,
+} from '@family/core';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { LargeFact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
@@ -15,6 +22,10 @@ export function QuoteSummary({ quote }: { quote: Quote }) {
   const format = useFormat();
   const { recipient } = quote;
   const name = everydayName(recipient);
+  const correct = {
+    label: t('recipients.correct'),
+    onPress: () => router.push(`/recipients/${quote.recipientId}`),
+  };
   return (
     <Column>
       <Column centred gap="hair">
@@ -22,10 +33,15 @@ export function QuoteSummary({ quote }: { quote: Quote }) {
           {t('send.gets', { name })}
         </Text>
         <LargeAmount>{format.money(quote.targetMinor, quote.targetCurrency)}</LargeAmount>
-        <Arrival rail={quote.rail} />
+        {!isLargeClosingPayout(quote) && <Arrival rail={quote.rail} />}
       </Column>
+      {isLargeClosingPayout(quote) && <Notice icon="clock">{t('leaving.waits')}</Notice>}
       {quote.warnings.map((warning) => (
-        <Notice key={warning}>{t(`send.warnings.${warning}`)}</Notice>
+        <Notice key={warning} action={warning === 'failed_before' ? correct : undefined}>
+          {t(`send.warnings.${warning}`, {
+            device: quote.addedOnDevice ?? t('security.unnamedDevice'),
+          })}
+        </Notice>
       ))}
       <Doubt about={recipient} />
       <CardList>

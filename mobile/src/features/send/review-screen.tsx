@@ -1,8 +1,9 @@
-import { cleanText, LONGEST_NOTE, type TypedAmount } from '@family/core';
-import { useLocalSearchParams } from 'expo-router';
+import { cleanText, LONGEST_NOTE, type PayoutCurrency, type TypedAmount } from '@family/core';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NoAnswer } from '../../api/failures';
+import { useApi } from '../../api/client';
+import { wasRefused } from '../../api/failures';
 import { TextField } from '../../ui/field';
 import { useTypingGuard } from '../confirmation/use-typing-guard';
 import { Review } from './review';
@@ -11,45 +12,56 @@ import { useSend } from './use-send';
 
 export function ReviewScreen() {
   const { t } = useTranslation();
-  const { recipientId, sourceCents, targetMinor } = useLocalSearchParams<{
+  const api = useApi();
+  const { recipientId, currency, sourceCents, targetMinor } = useLocalSearchParams<{
     recipientId: string;
+    currency?: PayoutCurrency;
     sourceCents?: string;
     targetMinor?: string;
   }>();
   const amount: TypedAmount = sourceCents
     ? { sourceCents: Number(sourceCents) }
     : { targetMinor: Number(targetMinor) };
-  const live = useQuote(recipientId, amount);
+  const live = useQuote({ recipientId, currency }, amount);
+
   const [note, setNote] = useState('');
   const tooLong = cleanText(note).length > LONGEST_NOTE;
   const guard = useTypingGuard(note);
-  const send = useSend(live, { note, onSent: guard.release });
+  const send = useSend(live, {
+    create: (id, quotes, confirmation) =>
+      Promise.all(
+        quotes.map((quote) =>
+          api.transfers.create.call({ id, quoteId: quote.id, note, confirmation }),
+        ),
+      ),
+    onSent(id) {
+      guard.release();
+      router.dismissTo('/');
+      router.push(`/transfers/${id}`);
+    },
+  });
+
+  const retype = {
+    label: t('send.enterAgain'),
+    onPress: () => router.dismissTo(`/send/${recipientId}`),
+  };
   return (
     <Review
       live={live}
+      send={send}
       label={t('send.confirm')}
-      busy={send.busy}
-      disabled={!send.settled || tooLong}
-      extra={
-        <>
-          <TextField
-            label={t('send.note')}
-            hint={t('send.noteHint')}
-            error={tooLong ? t('problems.too_long') : undefined}
-            value={note}
-            onChangeText={setNote}
-            autoCorrect
-          />
-          {guard.question}
-        </>
-      }
-      onConfirm={send.run}
-      failure={send.error}
-      unanswered={
-        send.stillUnknown || send.error instanceof NoAnswer
-          ? t(send.settled ? 'send.safeToRetry' : 'send.unknownOutcome')
-          : undefined
-      }
-    />
+      disabled={tooLong}
+      wayOut={wasRefused(live.error, 'currency_changed') ? retype : undefined}
+    >
+      <TextField
+        label={t('send.note')}
+        hint={t('send.noteHint')}
+        error={tooLong ? t('problems.too_long') : undefined}
+        value={note}
+        onChangeText={setNote}
+        autoCorrect
+      />
+      {guard.question}
+    </Review>
   );
 }

@@ -1,8 +1,8 @@
 import { sumOfTotals } from '@family/core';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure } from '../../api/failures';
-import { Button } from '../../ui/button';
+import { describeFailure, NoAnswer } from '../../api/failures';
+import { Button, type ButtonProps } from '../../ui/button';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
 import { Column, Divider } from '../../ui/layout';
@@ -10,35 +10,36 @@ import { Notice } from '../../ui/notice';
 import { Skeleton } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
+import { PayingAccount } from '../account/account-screen';
 import { ChangeNotice } from './change-notice';
+import { FoundSendNotice } from './earlier-send';
 import { Countdown, Obstacle } from './quote-status';
 import { QuoteSummary } from './quote-summary';
-import { type LiveQuotes } from './use-quotes';
+import type { LiveQuotes } from './use-quotes';
+import type { Send } from './use-send';
 
 interface ReviewProps {
   live: LiveQuotes;
+  send: Send;
   label: string;
-  busy: boolean;
   disabled?: boolean;
-  onConfirm: () => void;
+  /** In place of sending at once. */
+  onConfirm?: () => void;
+  /** The way on, when there can be no quote as things stand. */
+  wayOut?: ButtonProps;
   /** Below the figures. */
-  extra?: ReactNode;
-  /** Why the last try failed. */
-  failure: unknown;
-  /** What to say in its place, when money may have left all the same. */
-  unanswered?: string;
+  children?: ReactNode;
 }
 
 /** The last look before any money leaves, for one send or several. */
 export function Review({
   live,
+  send,
   label,
-  busy,
   disabled,
-  onConfirm,
-  extra,
-  failure,
-  unanswered,
+  onConfirm = send.run,
+  wayOut,
+  children,
 }: ReviewProps) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -48,44 +49,56 @@ export function Review({
       title={t('send.review')}
       footer={
         <>
-          {quotes.length > 0 && <ChangeNotice quotes={quotes} />}
-          <Obstacle live={live} />
-          {unanswered ? (
-            <Notice icon="clock">{unanswered}</Notice>
-          ) : (
-            !live.refusal && !live.error && <NotSent error={failure} />
-          )}
+          <Status live={live} send={send} wayOut={wayOut} />
+          {quotes[0] && <PayingAccount accountId={quotes[0].accountId} />}
           {quotes.length > 1 && (
             <Fact strong label={t('send.allTogether')} value={format.money(sumOfTotals(quotes))} />
           )}
           <Button
             label={label}
-            disabled={!live.payable || disabled}
-            busy={busy}
+            disabled={!live.payable || !send.settled || disabled}
+            busy={send.busy}
             onPress={onConfirm}
           />
         </>
       }
     >
+      {send.foundAnother && <FoundSendNotice />}
       {quotes.length === 0 && live.renewing && <Skeleton />}
       {quotes.map((quote, place) => (
-        <Column key={quote.id} gap="gutter">
+        <Column key={quote.recipientId} gap="gutter">
           {place > 0 && <Divider />}
           <QuoteSummary quote={quote} />
         </Column>
       ))}
       <Countdown until={live.expiry} />
-      {extra}
+      {children}
       <Caption>{t('send.rights')}</Caption>
     </Screen>
   );
 }
 
-function NotSent({ error }: { error: unknown }) {
+/** While money may have left, that is all it says, so that no two notices contradict each other. */
+function Status({ live, send, wayOut }: Pick<ReviewProps, 'live' | 'send' | 'wayOut'>) {
   const { t } = useTranslation();
-  return error ? (
-    <Notice tone="trouble" title={t('send.notSent')}>
-      {describeFailure(t, error)}
-    </Notice>
-  ) : null;
+  const unanswered = send.error instanceof NoAnswer;
+  const isUnknown = send.stillUnknown || (unanswered && !send.settled);
+  const isBlocked = Boolean(live.refusal ?? live.error);
+  const failure = !isUnknown && !isBlocked && send.error;
+  return (
+    <>
+      {live.quotes.length > 0 && <ChangeNotice quotes={live.quotes} />}
+      {isUnknown ? (
+        <Notice icon="clock">{t('send.unknownOutcome')}</Notice>
+      ) : (
+        <Obstacle live={live} wayOut={wayOut} />
+      )}
+      {failure && unanswered && <Notice icon="clock">{t('send.safeToRetry')}</Notice>}
+      {failure && !unanswered && (
+        <Notice tone="trouble" title={t('send.notSent')}>
+          {describeFailure(t, failure)}
+        </Notice>
+      )}
+    </>
+  );
 }

@@ -7,12 +7,14 @@ import { PersonTiles } from '../../ui/action-tiles';
 import { useFormat } from '../../ui/format';
 import { Column } from '../../ui/layout';
 import { Heading } from '../../ui/text';
+import { useAccountId } from '../account/use-account';
 import { goToReview, statedAmountOf, typedAmountFrom } from './prepared-sends';
 
 export function SendAgain() {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
+  const account = useAccountId();
   const sends = useQuery(useApi().transfers.recent.queryOptions()).data?.items ?? [];
   if (sends.length === 0) return null;
   return (
@@ -30,7 +32,11 @@ export function SendAgain() {
             ...words,
             id: send.recipientId,
             label: `${t('send.again')}: ${t('send.amountTo', words)}`,
-            onPress: () => goToReview(send.recipientId, typedAmountFrom(stated)),
+            onPress: () =>
+              goToReview(
+                { account, recipientId: send.recipientId, currency: send.recipient.currency },
+                typedAmountFrom(stated),
+              ),
           };
         })}
       />

@@ -1,24 +1,27 @@
-import { destinationKey, typedAmountOf, type Transfer } from '@family/core';
+import { destinationKey, isAboutDetails, isOpen, typedAmountOf, type Transfer } from '@family/core';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../api/client';
 import { useDownload } from '../../api/use-download';
 import { useWrite } from '../../api/use-write';
-import { Button } from '../../ui/button';
+import { Button, type ButtonProps } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
-import { useMay } from '../account/use-account';
+import { useMe } from '../account/me';
 import { FailureNotice, OfflineNotice } from '../connection/notices';
+import { openCase } from '../help/ways-to-help';
 import { useRecipient } from '../recipients/use-recipients';
 import { goToReview } from './prepared-sends';
 
-/** The receipt, beside Cancel while it is pending and Send again afterwards. */
+/** The receipt, beside the one next step: cancelling, getting help, correcting the details, or sending again. */
 export function TransferActions({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const { api, queryClient } = useClient();
   const download = useDownload();
-  const { id, state, recipientId } = transfer;
-  const saved = useRecipient(recipientId).data;
-  const mayRepeat =
-    useMay('send') && saved && destinationKey(saved) === destinationKey(transfer.recipient);
+  const { id, state, userId, accountId } = transfer;
+  const me = useMe();
+  const membership = me.accounts.find((account) => account.id === accountId);
+  const mayCancel = state === 'pending' && (userId === me.id || membership?.role === 'owner');
+  const next = useNextStep(transfer, Boolean(membership?.canSend));
 
   const receipt = useWrite(() =>
     download((options) => api.documents.receipt.call({ id }, options)),
@@ -37,7 +40,7 @@ export function TransferActions({ transfer }: { transfer: Transfer }) {
       <OfflineNotice />
       <FailureNotice error={cancel.error ?? receipt.error} />
       <ButtonRow>
-        {state === 'pending' && (
+        {mayCancel && (
           <Button
             kind="danger"
             label={t(cancelling ? 'transfer.cancelling' : 'transfer.cancel')}
@@ -46,13 +49,7 @@ export function TransferActions({ transfer }: { transfer: Transfer }) {
             onPress={cancel.run}
           />
         )}
-        {state !== 'pending' && mayRepeat && (
-          <Button
-            label={t('send.again')}
-            disabled={disabled}
-            onPress={() => goToReview(recipientId, typedAmountOf(transfer))}
-          />
-        )}
+        {!mayCancel && next && <Button {...next} disabled={disabled} />}
         <Button
           kind="second"
           icon="share"
@@ -64,4 +61,30 @@ export function TransferActions({ transfer }: { transfer: Transfer }) {
       </ButtonRow>
     </>
   );
+}
+
+function useNextStep(transfer: Transfer, maySend: boolean): ButtonProps | undefined {
+  const { t } = useTranslation();
+  const { id, state, delayed, accountId, recipientId, recipient, failureReason } = transfer;
+  const saved = useRecipient(recipientId).data;
+
+  if (delayed)
+    return {
+      label: t('transfer.getHelp'),
+      onPress: () => openCase({ transactionId: id, kind: 'not_received' }),
+    };
+  if (isOpen(state) || transfer.closing || !maySend || saved?.currency !== recipient.currency)
+    return undefined;
+
+  const samePlace = destinationKey(saved) === destinationKey(recipient);
+  const isUncorrected =
+    samePlace && (failureReason !== 'name_mismatch' || saved.name === recipient.name);
+  if (isAboutDetails(failureReason) && isUncorrected)
+    return {
+      label: t('recipients.correct'),
+      onPress: () => router.push(`/recipients/${recipientId}`),
+    };
+  if (!samePlace && !isAboutDetails(failureReason)) return undefined;
+  const chosen = { account: accountId, recipientId, currency: recipient.currency };
+  return { label: t('send.again'), onPress: () => goToReview(chosen, typedAmountOf(transfer)) };
 }

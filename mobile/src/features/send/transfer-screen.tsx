@@ -2,6 +2,7 @@ import {
   everydayName,
   formatDestinationNumber,
   institutionOf,
+  isLargeClosingPayout,
   isOpen,
   isReversed,
   totalCentsOf,
@@ -12,6 +13,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
+import { useOnline } from '../../api/connection';
 import { unsaved } from '../../api/persisted-cache';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
@@ -22,6 +24,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import type { Tone } from '../../ui/theme';
 import { Timeline } from '../../ui/timeline';
+import { TransactionScreen } from '../activity/transaction-screen';
 import { ChallengeForm } from '../challenges/challenge-form';
 import { Loaded } from '../connection/loaded';
 import { ReportProblem, SupportNotice } from '../help/ways-to-help';
@@ -47,6 +50,8 @@ export function TransferScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(useApi().transfers.get.queryOptions({ input: { id }, ...unsaved }));
+  // Offline, what Activity has saved of the transfer is all that there is to show.
+  if (!useOnline() && !query.data) return <TransactionScreen />;
   return (
     <Screen
       title={t('transfer.title')}
@@ -60,7 +65,7 @@ export function TransferScreen() {
 function Detail({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { state, recipient, failureReason } = transfer;
+  const { state, recipient, failureReason, delayed } = transfer;
   const steps = [
     ...transfer.timeline.map((step) => ({
       label: t(`transfer.steps.${step.state}`),
@@ -80,7 +85,17 @@ function Detail({ transfer }: { transfer: Transfer }) {
         {t(`transfer.headlines.${state}`, { name: everydayName(recipient) })}
       </Headline>
       <ChallengeForm id={transfer.id} />
-      {isOpen(state) && transfer.rail === 'pesonet' && (
+      {state === 'pending' && isLargeClosingPayout(transfer) && !delayed && (
+        <Notice icon="clock">
+          {t('leaving.leavesAt', { when: format.moment(transfer.leavesAt) })}
+        </Notice>
+      )}
+      {delayed && (
+        <Notice icon="clock" title={t('transfer.delayed')}>
+          {t('transfer.delayedText')}
+        </Notice>
+      )}
+      {isOpen(state) && !delayed && transfer.rail === 'pesonet' && (
         <Column centred>
           <Arrival rail={transfer.rail} />
         </Column>
@@ -97,9 +112,9 @@ function Detail({ transfer }: { transfer: Transfer }) {
           {t('transfer.refunded', { cents: totalCentsOf(transfer) })}
         </Notice>
       )}
-      {state === 'processing' && transfer.rail === 'pesonet' && (
+      {state === 'processing' && (delayed || transfer.rail === 'pesonet') && (
         <SupportNotice kind="stop" transactionId={transfer.id}>
-          {t('transfer.stopThroughSupport')}
+          {t(delayed ? 'transfer.stopWhenDelayed' : 'transfer.stopThroughSupport')}
         </SupportNotice>
       )}
       <Timeline steps={steps} />
@@ -113,7 +128,7 @@ function Detail({ transfer }: { transfer: Transfer }) {
           />
         )}
         <Fact label={t('activity.date')} value={format.date(transfer.createdAt)} />
-        {!isReversed(state) && (
+        {!isReversed(state) && !delayed && (
           <Fact
             label={t('transfer.dateAvailable')}
             value={format.date(`${transfer.dateAvailable}T12:00`)}

@@ -32,7 +32,10 @@ export function useAmount(recipient: Recipient) {
   }
 
   const { amount, problem } = read(entry);
-  const quoted = useQuote(recipient.id, read(rested).amount ?? SAMPLE_AMOUNT);
+  const quoted = useQuote(
+    { recipientId: recipient.id, currency: recipient.currency },
+    read(rested).amount ?? SAMPLE_AMOUNT,
+  );
   const live = {
     ...quoted,
     isCurrent: quoted.isCurrent && entry === rested && amount !== undefined,

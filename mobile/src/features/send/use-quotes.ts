@@ -6,6 +6,7 @@ import {
   sumOfTotals,
   type Confirmation,
   type Figures,
+  type PayoutCurrency,
   type Quote,
   type TypedAmount,
 } from '@family/core';
@@ -18,8 +19,9 @@ import { useApi } from '../../api/client';
 import { useOnline } from '../../api/connection';
 import { wasRefused } from '../../api/failures';
 import { useFormat } from '../../ui/format';
-import { useAccount, useAccountId } from '../account/use-account';
+import { useAccount, useAccountId, useAccountName } from '../account/use-account';
 import { useConfirm } from '../confirmation/confirmation';
+import { useRecipient } from '../recipients/use-recipients';
 
 /** Quotes that are replaced as they expire. Screens that give the same `key` share them. */
 export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>) {
@@ -39,7 +41,9 @@ export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>) 
     gcTime: 0,
     meta: { unsaved: true, selfTimed: true },
   });
-  const { quotes = [], expiry } = (error ? undefined : data) ?? {};
+  // When they cannot be renewed, the last ones stay on screen, but cannot be paid.
+  const quotes = data?.quotes ?? [];
+  const expiry = error ? undefined : data?.expiry;
   const refusal = quotes.find((quote) => quote.refusal)?.refusal;
 
   useEffect(() => {
@@ -62,7 +66,7 @@ export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>) 
     /** While those for a new key are on their way, these are the ones before. */
     quotes,
     isCurrent: !isPlaceholderData,
-    payable: online && quotes.length > 0 && !refusal,
+    payable: online && quotes.length > 0 && !isPlaceholderData && !refusal && !error,
     expiry: online ? expiry : undefined,
     refusal,
     error,
@@ -73,24 +77,38 @@ export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>) 
 
 export type LiveQuotes = ReturnType<typeof useLiveQuotes>;
 
-export function useQuote(recipientId: string, amount: TypedAmount): LiveQuotes {
+/** The quote for an amount that was typed while the recipient took `currency`. */
+export function useQuote(
+  { recipientId, currency }: { recipientId: string; currency?: PayoutCurrency },
+  amount: TypedAmount,
+): LiveQuotes {
   const api = useApi();
-  const request = { accountId: useAccountId(), recipientId, ...amount };
-  return useLiveQuotes(request, async () => [await api.transfers.quote.call(request)]);
+  const request = { accountId: useAccountId(), recipientId, targetCurrency: currency, ...amount };
+  // A change to the recipient on another device brings a new quote at once.
+  const version = useRecipient(recipientId).data?.version;
+  return useLiveQuotes({ ...request, version }, async () => [
+    await api.transfers.quote.call(request),
+  ]);
 }
 
 type Deal = Figures & Pick<Quote, 'recipient'>;
 
-export const sameDeals = (these: Deal[], those: Deal[]) =>
+const pairwise = (isSame: (one: Deal, other: Deal) => boolean) => (these: Deal[], those: Deal[]) =>
   these.length === those.length &&
   these.every((one, place) => {
     const other = those[place];
-    return (
-      other &&
-      sameFigures(one, other) &&
-      destinationKey(one.recipient) === destinationKey(other.recipient)
-    );
+    return other && isSame(one, other);
   });
+
+export const samePrices = pairwise(sameFigures);
+
+export const sameRecipients = pairwise(
+  ({ recipient: one }, { recipient: other }) =>
+    one.name === other.name && destinationKey(one) === destinationKey(other),
+);
+
+export const sameDeals = (these: Deal[], those: Deal[]) =>
+  samePrices(these, those) && sameRecipients(these, those);
 
 /**
  * Has the person confirm the quotes on screen, and sends them. If they have lapsed they are renewed,
@@ -107,17 +125,21 @@ export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes) {
     }),
   );
 
+  const account = useAccountName()(agreed[0]?.accountId);
+  const purpose = [
+    t('send.confirmPurpose', { sends: sends.join(', '), cents: sumOfTotals(agreed) }),
+    account && `${t('account.paysFrom')}: ${account}`,
+    agreed[0]?.closing && t('leaving.thenDelete'),
+  ];
+
   return <Result>(send: (quotes: Quote[], confirmation: Confirmation) => Promise<Result>) =>
-    confirm(
-      t('send.confirmPurpose', { sends: sends.join(', '), cents: sumOfTotals(agreed) }),
-      async (confirmation) => {
-        try {
-          return await send(agreed, confirmation);
-        } catch (error) {
-          if (!wasRefused(error, 'quote_expired', 'recipient_changed')) throw error;
-          const fresh = (await renew({ throwOnError: true })).data?.quotes ?? [];
-          return sameDeals(fresh, agreed) ? send(fresh, confirmation) : undefined;
-        }
-      },
-    );
+    confirm(purpose.filter(Boolean).join('\n'), async (confirmation) => {
+      try {
+        return await send(agreed, confirmation);
+      } catch (error) {
+        if (!wasRefused(error, 'quote_expired', 'recipient_changed')) throw error;
+        const fresh = (await renew({ throwOnError: true })).data?.quotes ?? [];
+        return sameDeals(fresh, agreed) ? send(fresh, confirmation) : undefined;
+      }
+    });
 }

@@ -1,46 +1,82 @@
-import { Refused, type Confirmation, type Quote } from '@family/core';
+import { Refused, type Confirmation, type Quote, type Transfer } from '@family/core';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../api/client';
+import { useClient } from '../../api/client';
 import { Offline } from '../../api/failures';
 import { newId } from '../../api/new-id';
 import { useWrite } from '../../api/use-write';
 import { useDevice } from '../../device/device';
 import { toast } from '../../ui/toasts';
-import { useEarlierSend, useFinishSend, useSavedTransferId, useUnsettle } from './earlier-send';
+import { useFoundSend, useSavedTransferId, useSettleUnansweredSend } from './earlier-send';
 import { sameDeals, useConfirmQuotes, type LiveQuotes } from './use-quotes';
 
-export function useSend(live: LiveQuotes, { note, onSent }: { note: string; onSent: () => void }) {
+interface Sending {
+  /** Makes the transfers, giving the first of them this id. It returns those that the reply holds. */
+  create: (transferId: string, quotes: Quote[], confirmation: Confirmation) => Promise<Transfer[]>;
+  onSent: (transferId: string) => void;
+}
+
+/** Confirms and sends the quotes on screen exactly once, for a single send, a plan or a closing payout. */
+export function useSend(live: LiveQuotes, { create, onSent }: Sending) {
   const { t } = useTranslation();
-  const api = useApi();
+  const { api, queryClient } = useClient();
+  const { signalSuccess } = useDevice();
   const confirmQuotes = useConfirmQuotes(live);
   const savedId = useSavedTransferId();
-  const finish = useFinishSend(onSent);
-  const unsettle = useUnsettle();
-  const { signalSuccess } = useDevice();
+  const { unsettle, ...outcome } = useSettleUnansweredSend();
+  const { found, dismiss } = useFoundSend();
+  /** The id under which this very screen has tried to send. */
+  const [triedId, setTriedId] = useState<string>();
 
-  async function create([quote]: Quote[], confirmation: Confirmation) {
-    if (!quote) return undefined;
-    const earlierId = await savedId.read();
-
-    const id = earlierId ?? newId();
-    await savedId.save(id);
-    try {
-      return await api.transfers.create.call({ id, quoteId: quote.id, note, confirmation });
-    } catch (error) {
-      const definite = error instanceof Refused || error instanceof Offline;
-      if (!definite) await unsettle();
-      else if (!earlierId) await savedId.forget();
-      throw error;
-    }
+  async function finish(id: string, transfers: Transfer[]) {
+    await savedId.forget();
+    dismiss();
+    for (const transfer of transfers)
+      queryClient.setQueryData(
+        api.transfers.get.queryKey({ input: { id: transfer.id } }),
+        transfer,
+      );
+    onSent(id);
   }
 
   const write = useWrite(async () => {
-    const transfer = await confirmQuotes(create);
-    if (!transfer) return;
-    if (sameDeals([transfer], live.quotes)) signalSuccess?.();
+    const earlierId = await savedId.read();
+    const id = triedId ?? earlierId ?? newId();
+    setTriedId(id);
+    const transfers = await confirmQuotes(async (quotes, confirmation) => {
+      await savedId.save(id);
+      try {
+        return await create(id, quotes, confirmation);
+      } catch (error) {
+        const definite = error instanceof Refused || error instanceof Offline;
+        if (!definite) await unsettle();
+        else if (!earlierId) await savedId.forget();
+        throw error;
+      }
+    });
+    if (!transfers) return;
+    if (transfers.length === 0 || sameDeals(transfers, live.quotes)) signalSuccess?.();
     else toast(t('send.earlierInstead'), 'info');
-    await finish(transfer);
+    await finish(id, transfers);
   });
 
-  return { ...write, ...useEarlierSend({ paused: write.busy, onSent }) };
+  const foundOwn = found?.id === triedId ? found : undefined;
+  const showFound = useEffectEvent((transfer: Transfer) => {
+    toast(t(transfer.occurrenceId ? 'plans.wentThrough' : 'send.wentThrough'), 'info');
+    void finish(transfer.id, [transfer]);
+  });
+  const hasFailed = write.error !== null;
+  useEffect(() => {
+    if (foundOwn && hasFailed) showFound(foundOwn);
+  }, [foundOwn, hasFailed]);
+
+  // A refusal was about the quotes of the time, so it goes when new ones come.
+  const clearRefusal = useEffectEvent(() => write.error instanceof Refused && write.clearError());
+  useEffect(() => {
+    if (live.expiry) clearRefusal();
+  }, [live.expiry]);
+
+  return { ...write, ...outcome, foundAnother: Boolean(found) && !foundOwn };
 }
+
+export type Send = ReturnType<typeof useSend>;

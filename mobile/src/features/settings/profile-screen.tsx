@@ -7,6 +7,7 @@ import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 import { AddressFact } from '../account/address-fact';
 import { useMe } from '../account/me';
+import { GivePinButton } from '../confirmation/give-pin-button';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function ProfileScreen() {
         {legalName && <LargeFact label={t('onboarding.details.legalName')} value={legalName} />}
         {address && country && <AddressFact address={address} country={country} />}
       </CardList>
+      {legalName && !address && <GivePinButton kind="second" label={t('settings.showAddress')} />}
       <Caption>{t('settings.profileText')}</Caption>
     </Screen>
   );

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
 import { CardList } from '../../ui/layout';
 import { LinkRow, ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useMe } from '../account/me';
+import { SignOutButton } from '../account/sign-out';
 import { useMay, useMembership } from '../account/use-account';
-import { useSignOut } from '../account/use-sign-out';
 import { OfflineNotice } from '../connection/notices';
 import { LanguagePicker } from '../language/language-picker';
 import { SimpleViewRow } from './simple-view-row';
@@ -15,7 +14,7 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const { email } = useMe();
   const membership = useMembership();
-  const signOut = useSignOut();
+
   return (
     <Screen title={t('settings.title')}>
       <OfflineNotice />
@@ -67,13 +66,7 @@ export function SettingsScreen() {
           title={t('leaving.title')}
         />
       </CardList>
-      <Button
-        kind="second"
-        icon="signOut"
-        label={t('settings.signOut')}
-        busy={signOut.busy}
-        onPress={signOut.run}
-      />
+      <SignOutButton kind="second" icon="signOut" />
     </Screen>
   );
 }

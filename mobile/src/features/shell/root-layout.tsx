@@ -2,9 +2,13 @@ import { Stack } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { sessionAtom } from '../../api/session';
 import { AppFrame, stackOptions } from '../../ui/navigation';
+import { useFinishSignOuts } from '../account/sign-out';
+import { useRememberLink } from '../sign-in/progress';
 
 export function RootLayout() {
   const signedIn = useAtomValue(sessionAtom) !== null;
+  useRememberLink();
+  useFinishSignOuts();
   return (
     <AppFrame>
       <Stack screenOptions={stackOptions}>

@@ -1,46 +1,90 @@
+import type { Permission } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
+import { Stack, useGlobalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useLive } from '../../api/use-live';
 import { stackOptions } from '../../ui/navigation';
 import { TabScreen, TabTitle } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
+import { AccountScreen } from '../account/account-screen';
 import { MeContext } from '../account/me';
-import { useForgetLostAccess } from '../account/use-forget-lost-access';
+import { useSwitchAccount } from '../account/use-account';
+import { useTerms } from '../account/use-terms';
 import { ConfirmationProvider } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
 import { useShareLanguage } from '../language/use-share-language';
 import { usePush } from '../notifications/use-push';
-import { DraftProvider } from '../onboarding/draft';
+import { useForgetApprovedApplication } from '../onboarding/draft';
 import { AppLock } from '../security/app-lock';
+import { useSettleUnansweredSend } from '../send/earlier-send';
+import { useFollowLink } from '../sign-in/progress';
 
-const onboarding = ['details', 'fees', 'document', 'camera', 'pin', 'summary'].map(
+const onboarding = ['index', 'details', 'fees', 'document', 'camera', 'pin', 'summary'].map(
   (step) => `onboarding/${step}`,
 );
 
-const needingAnAccount = [
-  'ask',
-  'challenges/[id]',
-  'members/invite',
-  'members/[id]',
-  'help/new',
-  'plans/index',
-  'plans/new',
-  'plans/[id]/index',
-  'plans/[id]/edit',
-  'plans/[id]/review',
-  'statements',
-  'receive',
-  'rewards',
-  'settings/closing-payout',
-  'recipients/new',
-  'recipients/[id]',
-  'send/[recipientId]/index',
-  'send/[recipientId]/review',
-  'transfers/[id]',
-  'transactions/[id]',
-];
+/** The screens that are about one account, each with what the person must be allowed there. */
+const accountScreens: Partial<Record<string, Permission>> = {
+  ask: 'view_own',
+  'challenges/[id]': 'view_own',
+  receive: 'view_own',
+  'recipients/new': 'view_own',
+  'recipients/[id]': 'view_own',
+  'settings/closing-payout': 'view_own',
+  'settings/closing-review': 'view_own',
+  'transfers/[id]': 'view_own',
+  'transactions/[id]': 'view_own',
+  rewards: 'view_all',
+  statements: 'view_all',
+  'plans/index': 'send',
+  'plans/new': 'send',
+  'plans/[id]/index': 'send',
+  'plans/[id]/edit': 'send',
+  'plans/[id]/review': 'send',
+  'send/[recipientId]/index': 'send',
+  'send/[recipientId]/review': 'send',
+  'members/invite': 'manage',
+  'members/[id]': 'manage',
+};
+
+function withinItsAccount({
+  route,
+  children,
+}: {
+  route: { name: string; params?: { account?: string } };
+  children: ReactElement;
+}) {
+  const needs = accountScreens[route.name];
+  return needs ? (
+    <AccountScreen needs={needs} named={route.params?.account}>
+      {children}
+    </AccountScreen>
+  ) : (
+    children
+  );
+}
+
+/** A link from a mail names the account that it is about. */
+function SwitchToLinkedAccount() {
+  const { account } = useGlobalSearchParams<{ account?: string }>();
+  const switchTo = useSwitchAccount();
+  useEffect(() => {
+    if (account) switchTo(account);
+  }, [account, switchTo]);
+  return null;
+}
+
+/** What runs for as long as someone is signed in, whatever is on screen. */
+function BackgroundTasks({ sessionIsLive }: { sessionIsLive: boolean }) {
+  useFollowLink(sessionIsLive);
+  useSettleUnansweredSend();
+  useForgetApprovedApplication();
+  // So that the fees and the disclosures are in the saved cache, and open offline.
+  useTerms();
+  return <SwitchToLinkedAccount />;
+}
 
 const screens = (names: string[]) => names.map((name) => <Stack.Screen key={name} name={name} />);
 
@@ -52,7 +96,7 @@ export function SignedInLayout() {
   });
 
   const me = query.data;
-  useForgetLostAccess(me);
+
   usePush();
   useShareLanguage();
   if (!me) {
@@ -65,18 +109,17 @@ export function SignedInLayout() {
   return (
     <MeContext value={me}>
       <ConfirmationProvider>
-        <DraftProvider>
-          <Stack screenOptions={stackOptions}>
-            <Stack.Screen name="(tabs)" />
-            <Stack.Protected guard={me.kycState !== 'approved'}>
-              {screens(onboarding)}
-            </Stack.Protected>
-            <Stack.Protected guard={me.kycState === 'approved' && me.accounts.length > 0}>
-              {screens(needingAnAccount)}
-            </Stack.Protected>
-          </Stack>
-        </DraftProvider>
+        <Stack screenOptions={stackOptions} screenLayout={withinItsAccount}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Protected guard={me.kycState !== 'approved'}>
+            {screens(onboarding)}
+          </Stack.Protected>
+          <Stack.Protected guard={me.kycState === 'approved' && me.accounts.length > 0}>
+            {screens(Object.keys(accountScreens))}
+          </Stack.Protected>
+        </Stack>
       </ConfirmationProvider>
+      <BackgroundTasks sessionIsLive={query.isSuccess && query.isFetchedAfterMount} />
       <AppLock />
     </MeContext>
   );

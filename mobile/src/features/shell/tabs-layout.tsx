@@ -1,23 +1,22 @@
 import { Redirect, router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { BottomBar, TabBar, tabScreenLayout } from '../../ui/tabs';
+import { useRememberAccount } from '../account/account-screen';
 import { useMe } from '../account/me';
 import { useMembership } from '../account/use-account';
-import { linkedInvitationAtom } from '../family/invitation-link';
 
 export function TabsLayout() {
   const { t } = useTranslation();
   const { kycState, accounts, invitations } = useMe();
   const simple = useMembership()?.simpleView;
-  const followedLink = useAtomValue(linkedInvitationAtom) !== null;
+  useRememberAccount();
   const isNew = kycState === 'none';
 
-  if (followedLink || (isNew && accounts.length === 0 && invitations.length > 0))
+  if (isNew && accounts.length === 0 && invitations.length > 0)
     return <Redirect href="/invitation" />;
-  if (isNew) return <Redirect href="/onboarding/details" />;
+  if (isNew) return <Redirect href="/onboarding" />;
 
   const tabs = [
     { name: 'index', icon: 'home', label: t('home.title') } as const,

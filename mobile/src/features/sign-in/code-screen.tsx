@@ -1,19 +1,23 @@
 import { Redirect } from 'expo-router';
 import { useAtomValue } from 'jotai';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../api/client';
 import { useDevice } from '../../device/device';
 import { useReader } from '../../ui/reader';
 import { Screen } from '../../ui/screen';
 import { SentCode } from '../confirmation/sent-code';
-import { codeSentToAtom } from './code-sent-to';
+import { signInProgressAtom, useAwaitCode } from './progress';
 
 export function CodeScreen() {
   const { t } = useTranslation();
   const { api, session } = useClient();
   const { language } = useReader();
   const deviceName = useDevice().name.slice(0, 100);
-  const email = useAtomValue(codeSentToAtom);
+  const [email = ''] = useState(useAtomValue(signInProgressAtom).email);
+  const stopAwaiting = useEffectEvent(useAwaitCode());
+  // Whether by signing in or by going back. A restart runs no clean-up, and so finds the address again.
+  useEffect(() => () => stopAwaiting(), []);
   const signIn = async (code: string) =>
     session.begin(await api.signIn.createSession.call({ email, code, deviceName }));
 

@@ -1,6 +1,7 @@
 import { codeRequest } from '@family/core';
 import { router } from 'expo-router';
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useAtomValue } from 'jotai';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { sessionExpiredAtom } from '../../api/session';
@@ -15,10 +16,9 @@ import { useReader } from '../../ui/reader';
 import { Screen } from '../../ui/screen';
 import { Caption, Text, Title } from '../../ui/text';
 import { FailureNotice } from '../connection/notices';
-import { linkedInvitationAtom } from '../family/invitation-link';
 import { LanguagePicker } from '../language/language-picker';
 import { isLeavingAtom } from '../leaving/leaving-notice';
-import { codeSentToAtom } from './code-sent-to';
+import { signInProgressAtom, useAwaitCode } from './progress';
 
 const promises = ['receive', 'rewards', 'send', 'card'] as const;
 
@@ -28,8 +28,12 @@ export function WelcomeScreen() {
   const { language } = useReader();
   const expired = useAtomValue(sessionExpiredAtom);
   const wasLeaving = useAtomValue(isLeavingAtom);
-  const invited = useAtomValue(linkedInvitationAtom) !== null;
-  const setSentTo = useSetAtom(codeSentToAtom);
+  const { link, email: awaited } = useAtomValue(signInProgressAtom);
+  const invited = link?.startsWith('/invitations/');
+  const setSentTo = useAwaitCode();
+  // After a restart, the person is back where they were, with this screen behind them.
+  const resume = useEffectEvent(() => awaited && router.push('/sign-in/code'));
+  useEffect(() => void resume(), []);
   function askForCode({ email }: { email: string }) {
     setSentTo(email);
     router.push('/sign-in/code');
@@ -37,7 +41,7 @@ export function WelcomeScreen() {
   const request = useWrite((to: { email: string }) =>
     api.signIn.requestCode.call({ ...to, language }).then(() => askForCode(to)),
   );
-  const form = useCheckedForm(codeRequest);
+  const form = useCheckedForm(codeRequest, { initial: { email: awaited } });
   const submit = () => form.submit(request.run);
 
   return (

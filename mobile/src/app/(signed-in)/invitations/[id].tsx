@@ -1,1 +1,1 @@
-export { InvitationLink as default } from '../../features/family/invitation-link';
+export { InvitationScreen as default } from '../../../features/family/invitation-screen';

@@ -1,0 +1,1 @@
+export { ResumeScreen as default } from '../../../features/onboarding/resume-screen';

@@ -1,0 +1,1 @@
+export { ClosingReviewScreen as default } from '../../../features/leaving/closing-review-screen';

@@ -1,0 +1,1 @@
+export { EmailCodeScreen as default } from '../../../features/settings/email-screen';

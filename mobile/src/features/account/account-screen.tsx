@@ -1,0 +1,77 @@
+import type { Permission } from '@family/core';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { Fact } from '../../ui/facts';
+import { Message } from '../../ui/placeholders';
+import { Screen } from '../../ui/screen';
+import {
+  PinnedAccount,
+  useAccountName,
+  useChosenAccountId,
+  useMay,
+  useMembership,
+  useSwitchAccount,
+} from './use-account';
+
+interface AccountScreenProps {
+  needs: Permission;
+  children: ReactNode;
+}
+
+/**
+ * Keeps a screen to the account that it was opened for: the one that its address names, or else the
+ * one that was showing. If the person loses that account, or may no longer do this there, the screen
+ * says so. It never carries on with another account.
+ */
+export function AccountScreen({ named, ...screen }: AccountScreenProps & { named?: string }) {
+  const chosen = useChosenAccountId();
+  const showing = useMembership()?.id;
+  const [id, pin] = useState(named ?? chosen ?? showing);
+  const pinned = useMemo(() => ({ id, pin }), [id]);
+  return (
+    <PinnedAccount value={pinned}>
+      <IfAllowed {...screen} />
+    </PinnedAccount>
+  );
+}
+
+function IfAllowed({ needs, children }: AccountScreenProps) {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  useRememberAccount();
+  if (useMay(needs)) return children;
+  return (
+    <Screen
+      title={t('appName')}
+      footer={<Button label={t('verification.goHome')} onPress={() => router.dismissTo('/')} />}
+    >
+      <Message
+        icon="lock"
+        tone="notice"
+        title={t(membership ? 'refusals.not_allowed' : 'refusals.membership_ended')}
+        text={needs === 'send' ? t('account.nothingMoreSent') : undefined}
+      />
+    </Screen>
+  );
+}
+
+/** Screens that are opened from the one in front are for the same account. */
+export function useRememberAccount(): void {
+  const id = useMembership()?.id;
+  const switchTo = useSwitchAccount();
+  useFocusEffect(
+    useCallback(() => {
+      if (id) switchTo(id);
+    }, [id, switchTo]),
+  );
+}
+
+/** Says which account pays, to someone who is on several. */
+export function PayingAccount({ accountId }: { accountId?: string }) {
+  const { t } = useTranslation();
+  const showing = useMembership()?.id;
+  const name = useAccountName()(accountId ?? showing);
+  return name && <Fact strong label={t('account.paysFrom')} value={name} />;
+}

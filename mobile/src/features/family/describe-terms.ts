@@ -1,0 +1,49 @@
+import {
+  lowersLimit,
+  sourceCentsFor,
+  type MemberTerms,
+  type Spending,
+  type StatedAmount,
+} from '@family/core';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../ui/format';
+
+/** Some of a member's terms in words, one to a line, for the PIN sheet that confirms them. */
+export function useDescribeTerms() {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  return ({ monthlyLimit, canSend, visibility }: MemberTerms, which: (keyof MemberTerms)[]) => {
+    const lines = {
+      monthlyLimit: monthlyLimit
+        ? `${t('terms.limit')}: ${money(monthlyLimit.minor, monthlyLimit.currency)}`
+        : t('terms.unlimited'),
+      canSend: t(canSend ? 'terms.canSend' : 'terms.cannotSend'),
+      visibility: `${t('terms.sees')}: ${t(`terms.visibilities.${visibility}`)}`,
+    };
+    return which.map((term) => `• ${lines[term]}`).join('\n');
+  };
+}
+
+/** What a member will have left if their limit is lowered to `wanted`. Nothing if that is no lower. */
+export function useDescribeLowering(name: string, spending: Spending) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { local, spentCents, extraCents } = spending;
+
+  return (wanted: StatedAmount | null) => {
+    if (!wanted) return undefined;
+    const inLocal = wanted.currency === local?.currency ? local : undefined;
+    const monthlyLimitCents = inLocal ? sourceCentsFor(wanted.minor, inLocal.rate) : wanted.minor;
+    if (!lowersLimit(spending, { monthlyLimit: wanted, monthlyLimitCents })) return undefined;
+
+    const left = money(
+      Math.max(wanted.minor - (inLocal?.spentMinor ?? spentCents), 0),
+      wanted.currency,
+    );
+    const extra = money(inLocal?.extraMinor ?? extraCents, wanted.currency);
+    return [
+      t('terms.willHaveLeft', { name, left }),
+      ...(extraCents > 0 ? [t('terms.extraGoes', { extra })] : []),
+    ].join(' ');
+  };
+}

@@ -1,0 +1,47 @@
+import type { IdentityDocument, RejectionReason } from '@family/core';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useMe } from '../account/me';
+import { GivePinButton } from '../confirmation/give-pin-button';
+import { firstOpenStep, useAnswers } from './draft';
+
+/** The photos that a rejection asks for again. For any other reason, the details need another look. */
+const photosToRetake: Partial<Record<RejectionReason, Partial<IdentityDocument>>> = {
+  selfie_mismatch: { selfie: undefined },
+  document_unreadable: { frontPhoto: undefined, backPhoto: undefined },
+  document_expired: { frontPhoto: undefined, backPhoto: undefined, documentNumber: undefined },
+};
+
+/** Leads to the step where the person left off, or to the one that a rejection is about. */
+export function ResumeScreen() {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { read, amend } = useAnswers();
+  // The server shows earlier answers only to a device that has given the PIN.
+  const needsPin = me.kycState === 'rejected' && !read().details;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (needsPin) return;
+      const { submitted, document, consent } = read();
+      const retake = submitted && me.kycRejection && photosToRetake[me.kycRejection];
+      if (retake) amend({ document: { ...document, ...retake } });
+      const isPastDetails = submitted ? retake : consent;
+      router.replace(`/onboarding/${isPastDetails ? firstOpenStep(read(), me) : 'details'}`);
+    }, [needsPin, me, read, amend]),
+  );
+
+  return (
+    needsPin && (
+      <Screen
+        title={t('verification.title')}
+        footer={<GivePinButton label={t('actions.continue')} />}
+      >
+        <Text>{t('verification.pinFirst')}</Text>
+      </Screen>
+    )
+  );
+}

@@ -1,0 +1,80 @@
+import { parse, useLinkingURL } from 'expo-linking';
+import { router } from 'expo-router';
+import { atom, useAtomValue, useSetAtom } from 'jotai';
+import { useEffect } from 'react';
+import { useClient } from '../../api/client';
+import { sessionAtom, type Store } from '../../api/session';
+import { useDevice, type Storage } from '../../device/device';
+
+// People leave the app to fetch their code, and a phone short of memory restarts it meanwhile.
+
+const KEY = 'signing-in';
+/** As long as a code works. After that, a shared computer no longer remembers the address. */
+const KEPT_MS = 10 * 60_000;
+
+interface Progress {
+  /** Where a code was sent. */
+  email?: string;
+  /** The path to open once signed in. */
+  link?: string;
+  /** The token of the session that already opened `link`, if there was one. */
+  openedAs?: string;
+}
+
+export const signInProgressAtom = atom<Progress>({});
+
+export async function resumeSignIn(store: Store, storage: Storage): Promise<void> {
+  const saved = await storage.getItem(KEY);
+  if (!saved) return;
+  const { savedAt, ...progress }: Progress & { savedAt: number } = JSON.parse(saved);
+  if (Date.now() - savedAt < KEPT_MS) store.set(signInProgressAtom, progress);
+  else await storage.removeItem(KEY);
+}
+
+/** Records where a code was sent or, given nothing, that none is awaited any more. */
+export function useAwaitCode() {
+  const { storage } = useDevice();
+  const { store } = useClient();
+  return (email?: string) => {
+    store.set(signInProgressAtom, (progress) => ({ ...progress, email }));
+    const { link } = store.get(signInProgressAtom);
+    const saving = email
+      ? storage.setItem(KEY, JSON.stringify({ email, link, savedAt: Date.now() }))
+      : storage.removeItem(KEY);
+    // If it cannot be saved, it still lasts until the app closes.
+    saving.catch(() => {});
+  };
+}
+
+export function useReturnAfterSignIn() {
+  const setProgress = useSetAtom(signInProgressAtom);
+  return (link: string) => setProgress({ link });
+}
+
+/** Remembers the link that opened the app, in case nobody is signed in or the session has ended. */
+export function useRememberLink(): void {
+  const url = useLinkingURL();
+  const { store } = useClient();
+  useEffect(() => {
+    const { path, queryParams } = url ? parse(url) : {};
+    if (!path || path.startsWith('sign-in')) return;
+    const account = queryParams?.account;
+    const link = `/${path}${typeof account === 'string' ? `?account=${encodeURIComponent(account)}` : ''}`;
+    store.set(signInProgressAtom, (progress) => ({
+      ...progress,
+      link,
+      openedAs: store.get(sessionAtom)?.token,
+    }));
+  }, [url, store]);
+}
+
+/** Once the server has accepted the session, opens the remembered link unless that session already has. */
+export function useFollowLink(sessionIsLive: boolean): void {
+  const { store } = useClient();
+  const { link, openedAs } = useAtomValue(signInProgressAtom);
+  useEffect(() => {
+    if (!link || !sessionIsLive) return;
+    if (openedAs !== store.get(sessionAtom)?.token) router.push(link);
+    store.set(signInProgressAtom, {});
+  }, [link, openedAs, sessionIsLive, store]);
+}
