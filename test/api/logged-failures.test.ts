@@ -18,7 +18,8 @@ test('a failure that the server works around is logged, with its cause', async (
   expect(new Set(logged)).toEqual(
     new Set([
       'Refused with issuer_unavailable',
-      'No answer about a card', 'Could not convert a limit',
+      'No answer about a card',
+      'Could not convert a limit',
       'Could not refresh a rate',
     ]),
   );

@@ -4,6 +4,7 @@ import {
   choosePin,
   confirmWithPin,
   fillDetails,
+  partnerCode,
   signInByCode,
   startSend,
   takePhotos,
@@ -19,11 +20,8 @@ test('someone in the EU confirms both contacts, and gives a texted code to send'
   outside,
   world,
 }) => {
-  async function typeCodeSentTo(address) {
-    const inbox = await outside.get(`/dev/mail?to=${encodeURIComponent(address)}`);
-    const { subject } = inbox.find((message) => message.subject.includes('Sample Partner'));
-    await phone.type('6-digit code', subject.slice(-6));
-  }
+  const typeCodeSentTo = async (address) =>
+    phone.type('6-digit code', await partnerCode(outside, address));
 
   await page.goto('/');
   await signInByCode({ phone, outside }, email);

@@ -4,7 +4,7 @@ import { expect, test } from './support/journey';
 import { layoutFaults } from './support/layout-faults';
 import { tours } from './tours';
 
-const onlyRedirects = ['+not-found', 'invitations/[id]'];
+const onlyRedirects = ['+not-found', 'invitations/[id]', 'onboarding/index'];
 
 test.use({ viewport: { width: 320, height: 568 } });
 

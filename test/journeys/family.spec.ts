@@ -29,10 +29,10 @@ test('from an invitation, through a decline and its rescue, to an approved purch
   await nanay.sees('Maria Santos Reyes invited you');
   await nanay.isAccessible();
   await nanay.tap('Accept');
-  await maria.sees('Verifying');
+  await maria.sees('Yet to verify');
 
   await onboard(nanay, '739154');
-  await nanay.sees("You're approved");
+  await nanay.sees("You are on Maria Santos Reyes's account.");
   await nanay.tap('Go to Home');
   await nanay.tap('My card');
   await nanay.isAccessible();

@@ -38,31 +38,72 @@ test('a failed upload loses nothing', async ({ phone, world }) => {
   await expect(phone.text("You're approved")).toBeVisible();
 });
 
-test('a rejection says what to fix, and the retry starts from what was typed', async ({
-  phone,
-  world,
-}) => {
-  await world.behave({ identity: 'reject' });
-  await onboard(phone, '739154');
-  await phone.sees("Your ID wasn't readable.");
-
-  await world.behave({ identity: 'approve' });
-  await phone.tap('Try again');
-  await expect(phone.field('Last names')).toHaveValue('Peña Cruz');
-  await expect(phone.button('Month: March')).toBeVisible();
-  await phone.pick('Nationality', 'Mexico');
-  await phone.type('Mobile number', '2135550142');
+test('a skipped field above the visible area is brought into view', async ({ phone }) => {
+  await fillDetails(phone);
+  await phone.type('Year', '');
   await phone.type('SSN or ITIN', '123456789');
   await phone.tap('Continue');
-  await phone.control('checkbox', /I accept/).click();
-  await phone.tap('Continue');
-  await phone.pick('Kind of ID', 'Passport');
-  await phone.type('ID number', 'P1234567');
-  await takePhotos(phone);
-  await phone.tap('Continue');
-  await phone.tap('Submit');
-  await phone.type('PIN', '739154');
-  await phone.sees("You're approved");
+  await expect(phone.text('Enter a real date')).toBeInViewport();
+});
+
+test.describe('rejected for the selfie', () => {
+  const sameAnswers = { givenName: 'Niño', familyName: 'Peña Cruz', taxId: '123456789' };
+
+  async function submitAgain(phone) {
+    await phone.tap('Continue');
+    await phone.sees('Ending in 6789');
+    const uploading = phone.page.waitForRequest('**/v1/identity');
+    await phone.tap('Submit');
+    await phone.type('PIN', '739154');
+    await phone.sees("You're approved");
+    return (await uploading).postDataJSON();
+  }
+
+  test.beforeEach(async ({ page, phone, world, outside }) => {
+    await world.behave({ identity: 'wait' });
+    await onboard(phone, '739154');
+    await phone.sees('Verification in progress');
+    const userId = await page.evaluate(() => localStorage.user);
+    await outside.post('/dev/identity', { userId, rejection: 'selfie_mismatch' });
+    await phone.sees("Your selfie didn't match");
+    await world.behave({ identity: 'approve' });
+  });
+
+  test('the person retakes only the selfie', async ({ phone }) => {
+    await phone.tap('Try again');
+    await expect(phone.button(/^Front of your ID.*retake/)).toBeVisible();
+    await takePhotos(phone, { photos: ['Selfie'] });
+    expect(await submitAgain(phone)).toMatchObject(sameAnswers);
+  });
+
+  test('after a restart, the person gives again only what we may not keep', async ({
+    page,
+    phone,
+  }) => {
+    await page.reload();
+    await phone.tap('Try again');
+    await phone.type('ID number', 'P1234567');
+    await phone.type('SSN or ITIN', '123-45-6789');
+    await takePhotos(phone);
+    expect(await submitAgain(phone)).toMatchObject(sameAnswers);
+  });
+});
+
+test('a restart returns to the same step with no secret saved, and signing out asks first', async ({
+  page,
+  phone,
+}) => {
+  const saved = () => page.evaluate(() => JSON.stringify(localStorage));
+  await reachDocumentStep(phone);
+  await expect.poll(saved).toContain('passport');
+  expect(await saved()).not.toMatch(/123-?45-?6789|123-?4567/);
+
+  await page.goto('/');
+  await expect(phone.button('Kind of ID: Passport')).toBeVisible();
+  await page.goto('/onboarding/details');
+  await expect(phone.field('Last names')).toHaveValue('Peña Cruz');
+  await phone.tap('Sign out');
+  await phone.sees('Sign out and lose what you typed?');
 });
 
 /** A 4000 × 3000 JPEG whose metadata says to turn it a quarter, and names a place. */

@@ -72,3 +72,43 @@ test('a new nickname needs no PIN, a new number does, and deleting asks first', 
   await phone.tap('Delete recipient');
   await expect(phone.text('Add someone you send money to.')).toBeVisible();
 });
+
+test('a number that is already saved is named, and a draft can be cleared', async ({
+  phone,
+  signedIn,
+}) => {
+  await (await signedIn()).post('/v1/recipients', gcash);
+  await phone.tab('Send');
+  await phone.sees('Nanay');
+  await phone.tap('Add recipient');
+  await phone.type('Mobile number', '+63 917 555 4567');
+  await phone.sees('You already have this account as Nanay.');
+
+  await phone.tap('Clear');
+  await expect(phone.field('Mobile number')).toHaveValue('');
+});
+
+test('someone new joins the plan, whose loss is mentioned when they are deleted', async ({
+  page,
+  phone,
+  signedIn,
+}) => {
+  const { pin } = await signedIn();
+  await page.goto('/plans');
+  for (const button of ['New plan', 'Add someone', /^Someone new/]) await phone.tap(button);
+  await phone.type('Mobile number', gcash.mobile);
+  await phone.type('Full name on the account', 'Luz Santos');
+  await phone.tap('Save recipient');
+  await phone.type('Amount for Luz Santos (PHP)', '1,000');
+  await phone.tap('Save plan');
+  await phone.type('PIN', pin);
+  await phone.sees('Plan saved');
+
+  await page.goto('/send');
+  await phone.tap('Edit Luz Santos');
+  await phone.tap('Delete recipient');
+  await phone.sees('is in one or more of your plans');
+  await phone.tap('Delete recipient');
+  await phone.sees('Add someone you send money to.');
+  await expect(phone.button(/^Plans/)).toBeVisible();
+});

@@ -86,6 +86,25 @@ test('a rate that changed at confirmation is shown, and asked about again', asyn
   expect(await maria.activity('?type=send')).toMatchObject([{ originalMinor: 2_238_00 }]);
 });
 
+test('with rates down after the PIN, Review keeps the send until they are back', async ({
+  phone,
+  world,
+  maria,
+}) => {
+  await phone.tap('Review');
+  await expect(phone.button('Confirm and send')).toBeEnabled();
+  await world.behave({ rates: 'fail' });
+  await world.advance(31);
+  await confirmWithPin(phone, maria.pin);
+  await phone.sees('Rates unavailable, try again');
+  await phone.sees('Nanay gets');
+
+  await world.behave({ rates: 'work' });
+  await phone.tap('Try again');
+  await expect(phone.button('Confirm and send')).toBeEnabled();
+  await phone.doesNotSee('Not sent');
+});
+
 test('two taps 80 ms apart, and a wrong PIN first, make one transfer', async ({
   page,
   phone,
@@ -155,7 +174,16 @@ test.describe('once confirmed', () => {
     await world.advance(15);
     await phone.sees("couldn't find that account");
     await phone.sees('$41.99, fee included, is back in your balance.');
+    await expect(phone.button(/Correct the details|Send again$/)).toHaveText('Correct the details');
     expect(await maria.balance()).toBe(500_00);
+  });
+
+  test('a stalled payout says what is happening, and offers help', async ({ phone, world }) => {
+    await world.behave({ payouts: 'stall' });
+    await world.advance(3 * 86_400);
+    await phone.sees('This is taking longer than it should.');
+    await phone.doesNotSee('Date Available');
+    await expect(phone.button(/Get help|Send again$/)).toHaveText('Get help');
   });
 
   test('a delivered payout can come back days later', async ({ phone, world, maria }) => {

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { gcash, person } from '../support/callers';
 import { expect, test } from './support/journey';
+import { resetPin, typeNewPin } from './support/steps';
 
 async function latestCode(outside, email) {
   const mail = await outside.get(`/dev/mail?to=${email}`);
@@ -72,8 +73,7 @@ test('the email and the PIN are changed, and another device is signed out', asyn
 
   await phone.tap('Security');
   await phone.tap('Change PIN');
-  await phone.type('New 6-digit PIN', '905172');
-  await phone.type('The same PIN again', '905172');
+  await typeNewPin(phone, '905172');
   await phone.type('PIN', maria.pin);
   await phone.sees('PIN changed');
   await phone.isAccessible();
@@ -94,20 +94,14 @@ test('a forgotten PIN is reset, and a device that knew the old one can undo that
   await other.tab('Card');
   await other.tap('Show details');
   await other.tap('Forgot your PIN?');
-  await other.tap('Email me a code');
-  await other.type('ID number', 'x-123 4567');
-  await other.type('6-digit code', await latestCode(outside, maria.email));
-  await other.pick('Month', 'April');
-  await other.type('Day', '12');
-  await other.type('Year', '1988');
-  await other.tap('Choose a PIN');
-  await other.type('New 6-digit PIN', '905172');
-  await other.type('The same PIN again', '905172');
+  await resetPin(other, { readCode: () => latestCode(outside, maria.email), newPin: '905172' });
 
   await other.tap('Show details');
   await other.type('PIN', '905172');
   await other.sees('this has to wait until');
   await phone.tap("That wasn't me: undo it");
+  await phone.sees('Enter your old PIN');
+  await phone.type('PIN', maria.pin);
   await expect(other.text('Your session has ended.')).toBeVisible();
 });
 
@@ -135,10 +129,15 @@ test('an owner with $0.50 downloads their data, withdraws it all and leaves', as
 
   await phone.tap('Withdraw $0.50');
   await phone.tap(/^Nanay/);
+  await phone.sees('Total to Recipient');
+  await phone.tap('Back');
+  await phone.tap(/^Nanay/);
+  await phone.tap('Send it and delete my data');
+  await phone.sees('Delete everything?');
   await phone.tap('Send it and delete my data');
   await phone.sees('Send ₱28.20 to Nanay for $0.50');
   await phone.type('PIN', maria.pin);
-  await phone.sees("We're waiting for transfers");
+  await phone.sees('A transfer to be delivered');
   await phone.isAccessible();
   await world.advance(300);
   await phone.sees('One account for your whole family');

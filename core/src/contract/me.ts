@@ -23,7 +23,7 @@ export const me = reply.record({
   kycState: reply.oneOf(kycStates),
   kycRejection: reply.oneOf(rejectionReasons).nullable(),
   legalName: reply.text().nullable(),
-  /** This, `address` and `application` are null to a session that has never given the PIN. */
+  /** Given only after a rejection. Like `address` and `application`, it needs a session that has given the PIN. */
   dob: reply.text().nullable(),
   country: reply.oneOf(countryCodes).nullable(),
   address: reply

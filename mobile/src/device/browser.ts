@@ -31,9 +31,11 @@ export const browser = (): Device => ({
     'share' in navigator ? (text) => navigator.share({ text }).catch(ignoreClosing) : undefined,
 });
 
-function watchBack(stops: () => boolean) {
+function watchBack(stops: (path: string) => boolean) {
   function onNavigate(event: NavigateEvent) {
-    if (event.navigationType === 'traverse' && event.cancelable && stops()) event.preventDefault();
+    const { pathname } = new URL(event.destination.url);
+    if (event.navigationType === 'traverse' && event.cancelable && stops(pathname))
+      event.preventDefault();
   }
   navigation.addEventListener('navigate', onNavigate);
   return () => navigation.removeEventListener('navigate', onNavigate);

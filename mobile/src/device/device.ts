@@ -66,7 +66,7 @@ export interface Device {
   openSettings?: () => Promise<void>;
   signalSuccess?: () => void;
   /** Until its result is called, the browser's own Back is stopped whenever `stops` says so. */
-  watchBack?: (stops: () => boolean) => () => void;
+  watchBack?: (stops: (path: string) => boolean) => () => void;
   /** Until its result is called, hears when another browser tab erases something from storage. */
   watchErasures?: (listener: () => void) => () => void;
   /** Tells screen readers which language to speak. */

@@ -3,6 +3,7 @@ import { audit, serveWebApp } from '@family/server';
 import { test as base, expect } from '@playwright/test';
 import { caller, person } from '../../support/callers';
 import { testWorld, throwawayDatabase } from '../../support/test-world';
+import { releasedDatabase } from '../../upgrade/released-database';
 import { phoneOf } from './phone';
 
 export { expect };
@@ -10,11 +11,18 @@ export { expect };
 /** Each journey has the production web bundle, and a server and a database of its own. */
 export const test = base.extend({
   withSampleFamily: [false, { option: true }],
+  /** Stops the server's clock at this moment, so that nothing falls due until the journey says. */
+  stoppedAt: [undefined, { option: true }],
 
-  async world({ withSampleFamily }, provide) {
-    const database = await throwawayDatabase();
+  /** Starts from the database that this release made. */
+  releasedFormat: [undefined, { option: true }],
+
+  async world({ withSampleFamily, stoppedAt, releasedFormat }, provide) {
+    const database = await (releasedFormat
+      ? releasedDatabase(releasedFormat)
+      : throwawayDatabase());
     if (withSampleFamily) await seedSampleFamily(database.url);
-    const world = await testWorld({ databaseUrl: database.url });
+    const world = await testWorld({ databaseUrl: database.url, stoppedAt });
     await serveWebApp(world.http);
     await provide(Object.assign(world, { url: await world.listen() }));
 

@@ -6,8 +6,18 @@ export function phoneOf(page) {
   const control = (role, name) => page.getByRole(role, { name, exact: typeof name === 'string' });
   const button = (name) => control('button', name);
   const field = (label) =>
-    page.getByLabel(label, { exact: true }).and(page.locator('input:visible'));
+    page.getByLabel(label, { exact: true }).and(page.locator('input:visible, textarea:visible'));
   const text = (words) => page.getByText(words).filter({ visible: true });
+
+  /** Starts the app on a device that has saved this, and nothing else. */
+  async function openWith(saved, path = '/') {
+    await page.goto('/health');
+    await page.evaluate((items) => {
+      localStorage.clear();
+      Object.assign(localStorage, items);
+    }, saved);
+    await page.goto(path);
+  }
 
   return {
     page,
@@ -17,7 +27,11 @@ export function phoneOf(page) {
     text,
     tap: (name) => button(name).last().click(),
     tab: (name) => control('tab', name).click(),
-    type: (label, value) => field(label).fill(value),
+    // An amount drops its separators on focus, so `fill` must select its text after that.
+    type: (label, value) =>
+      field(label)
+        .focus()
+        .then(() => field(label).fill(value)),
     sees: (words) => expect(text(words).first()).toBeVisible(),
     doesNotSee: (words) => expect(text(words)).toHaveCount(0),
 
@@ -26,14 +40,8 @@ export function phoneOf(page) {
       await page.getByRole('dialog').getByText(option, { exact: true }).click();
     },
 
-    async openAs({ token, userId }) {
-      await page.goto('/health');
-      await page.evaluate((saved) => Object.assign(localStorage, saved) && null, {
-        token,
-        user: userId,
-      });
-      await page.goto('/');
-    },
+    openWith,
+    openAs: ({ token, userId }, path?) => openWith({ token, user: userId }, path),
 
     isAccessible: async () => expect(await axeViolations(page)).toEqual([]),
   };

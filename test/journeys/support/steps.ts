@@ -39,8 +39,11 @@ export async function reachDocumentStep(phone, pause = noPause) {
   await phone.type('ID number', 'p 123-4567');
 }
 
-export async function takePhotos(phone, pause = noPause) {
-  for (const photo of ['Front of your ID', 'Selfie']) {
+export async function takePhotos(
+  phone,
+  { pause = noPause, photos = ['Front of your ID', 'Selfie'] } = {},
+) {
+  for (const photo of photos) {
     await phone.tap(new RegExp(`^${photo}`));
     await phone.button('Take photo').click({ trial: true });
     await pause('camera');
@@ -58,12 +61,24 @@ export async function choosePin(phone, pin, pause = noPause) {
 
 export async function onboard(phone, pin, pause = noPause) {
   await reachDocumentStep(phone, pause);
-  await takePhotos(phone, pause);
+  await takePhotos(phone, { pause });
   await pause('document');
   await phone.tap('Continue');
   await choosePin(phone, pin, pause);
   await pause('summary');
   await phone.tap('Submit');
+}
+
+/** From the first screen of a PIN reset to its end, for the sample identity. */
+export async function resetPin(phone, { readCode, newPin }) {
+  await phone.tap('Email me a code');
+  await phone.type('ID number', 'x-123 4567');
+  await phone.type('6-digit code', await readCode());
+  await phone.pick('Month', 'April');
+  await phone.type('Day', '12');
+  await phone.type('Year', '1988');
+  await phone.tap('Choose a PIN');
+  await typeNewPin(phone, newPin);
 }
 
 /** From any tab to the amount screen for Nanay, who must be saved already. */
@@ -76,4 +91,15 @@ export async function startSend(phone, dollars) {
 export async function confirmWithPin(phone, pin) {
   await phone.tap('Confirm and send');
   await phone.type('PIN', pin);
+}
+
+/** The payment partner's latest code, sent to an email address or a mobile number. */
+export async function partnerCode(outside, address) {
+  const inbox = await outside.get(`/dev/mail?to=${encodeURIComponent(address)}`);
+  return inbox.find(({ subject }) => subject.includes('Sample Partner')).subject.slice(-6);
+}
+
+export async function typeNewPin(phone, pin) {
+  await phone.type(`New ${pin.length}-digit PIN`, pin);
+  await phone.type('The same PIN again', pin);
 }

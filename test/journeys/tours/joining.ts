@@ -1,6 +1,6 @@
 import { SAMPLE_PIN } from '@family/dev';
 import { person } from '../../support/callers';
-import { onboard, signInByCode } from '../support/steps';
+import { onboard, partnerCode, signInByCode } from '../support/steps';
 
 export const joining = {
   screens: [
@@ -35,9 +35,7 @@ export const joining = {
     ]) {
       await phone.sees(title);
       await look(title);
-      const inbox = await outside.get(`/dev/mail?to=${encodeURIComponent(address)}`);
-      const { subject } = inbox.find((message) => message.subject.includes('Sample Partner'));
-      await phone.type('6-digit code', subject.slice(-6));
+      await phone.type('6-digit code', await partnerCode(outside, address));
     }
     await phone.sees("You're approved");
     await look('identity check');

@@ -6,6 +6,7 @@ export const settings = {
     'settings/index',
     'settings/profile',
     'settings/email',
+    'settings/email-code',
     'settings/security',
     'settings/reset-pin',
     'settings/notifications',
@@ -13,6 +14,7 @@ export const settings = {
     'settings/disclosures',
     'settings/deletion',
     'settings/closing-payout',
+    'settings/closing-review',
   ],
   async walk({ phone, world, look, visit }) {
     const maria = await person(world.url, { email: sampleEmails.maria, balanceCents: 1_286_51 });
@@ -21,6 +23,10 @@ export const settings = {
     await visit('/settings', 'Sign out');
     await visit('/settings/profile', 'Home address');
     await visit('/settings/email', 'New email');
+    await phone.type('New email', 'maria.santos.reyes@example.com');
+    await phone.tap('Continue');
+    await phone.sees('We sent a code');
+    await look('code for a new email');
     await visit('/settings/security', 'This device');
     await visit('/settings/reset-pin', 'Email me a code');
     await visit('/settings/notifications', 'Money arriving');

@@ -54,7 +54,7 @@ const findTab = (name) =>
 
 const field = (label) => waitFor(() => inReach().getByLabelText(label));
 const press = async (role, name) =>
-  fireEventAsync.press(await control(role, name, { disabled: false }));
+  fireEventAsync.press(await control(role, name, { disabled: false }), { nativeEvent: {} });
 const measure = (view, height) =>
   fireEventAsync(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
 
@@ -89,7 +89,7 @@ export const phone = {
 
   async pick(label, option) {
     await phone.tap(new RegExp(`^${label}: `));
-    await fireEventAsync.press(await screen.findByText(option));
+    await fireEventAsync.press(await screen.findByText(option), { nativeEvent: {} });
   },
 
   pullToRefresh: () => fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh'),

@@ -1,6 +1,6 @@
 import type { Permission } from '@family/core';
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Fact } from '../../ui/facts';
@@ -38,10 +38,15 @@ export function AccountScreen({ named, ...screen }: AccountScreenProps & { named
 }
 
 function IfAllowed({ needs, children }: AccountScreenProps) {
+  useRememberAccount();
+  return useMay(needs) ? children : <NotAllowed needs={needs} />;
+}
+
+// `Screen` sets its header whenever it is drawn, which has the navigator draw this wrapper again.
+// Without `memo`, that would never end.
+const NotAllowed = memo(function NotAllowed({ needs }: { needs: Permission }) {
   const { t } = useTranslation();
   const membership = useMembership();
-  useRememberAccount();
-  if (useMay(needs)) return children;
   return (
     <Screen
       title={t('appName')}
@@ -55,7 +60,7 @@ function IfAllowed({ needs, children }: AccountScreenProps) {
       />
     </Screen>
   );
-}
+});
 
 /** Screens that are opened from the one in front are for the same account. */
 export function useRememberAccount(): void {

@@ -1,5 +1,6 @@
+import { notifyManager } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../api/client';
+import { useClient } from '../../api/client';
 import { useWrite } from '../../api/use-write';
 import { deviceTimeZone } from '../../ui/format';
 import { Message } from '../../ui/placeholders';
@@ -9,12 +10,15 @@ import { useSwitchAccount } from './use-account';
 
 export function OwnAccountOffer({ title }: { title: string }) {
   const { t } = useTranslation();
-  const api = useApi();
+  const { api, refresh } = useClient();
   const switchTo = useSwitchAccount();
   const hasOne = useMe().accounts.some(({ role }) => role === 'owner');
-  const open = useWrite(async () =>
-    switchTo((await api.accounts.open.call({ timeZone: deviceTimeZone() })).id),
-  );
+  const open = useWrite(async () => {
+    const { id } = await api.accounts.open.call({ timeZone: deviceTimeZone() });
+    // Screens must know of the new account first, and they hear of a refresh a tick after it ends.
+    await refresh();
+    notifyManager.schedule(() => switchTo(id));
+  });
   return (
     <Message icon="wallet" title={title} text={hasOne ? undefined : t('account.ownText')}>
       <WriteButton

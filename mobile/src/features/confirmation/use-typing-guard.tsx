@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation, usePathname } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ export function useTypingGuard(values: unknown) {
   const { t } = useTranslation();
   const { watchBack } = useDevice();
   const navigation = useNavigation();
+  const path = usePathname();
   const typed = JSON.stringify(filledIn(values));
   const [atFirst] = useState(typed);
   const isChanged = typed !== atFirst;
@@ -33,12 +34,13 @@ export function useTypingGuard(values: unknown) {
   useFocusEffect(
     useCallback(
       () =>
-        watchBack?.(() => {
-          if (!isChanged || released.current) return false;
+        watchBack?.((destination) => {
+          // After the app returns to this screen, the router steps the browser's history back to it.
+          if (!isChanged || released.current || destination === path) return false;
           setLeave(() => navigation.goBack);
           return true;
         }),
-      [isChanged, navigation, watchBack],
+      [isChanged, navigation, path, watchBack],
     ),
   );
 

@@ -51,9 +51,9 @@ export async function requestDeletion(
       await rewards.pay(tx);
 
       if (leftCents > 0 && quoteId) {
+        await requireWholeBalance(tx, { id: quoteId, userId }, leftCents);
         const order = { lines: [{ id: transferId, quoteId }], closing: true };
-        const [sent] = await sendQuotes(tx, services.clock, actor, order);
-        if (sent?.sourceCents !== leftCents) refuse('quote_expired');
+        await sendQuotes(tx, services.clock, actor, order);
       } else if (leftCents > 0) {
         if (leftCents >= payableCents) refuse({ code: 'withdraw_first', leftCents });
         await setAside(tx, { accountId, userId, cents: leftCents, now });
@@ -76,6 +76,16 @@ export async function requestDeletion(
       notices: isRepeat ? [] : [{ kind: 'deletion_requested', at: now }],
     });
   });
+}
+
+/** A closing payout's quote is out of date once the balance has moved, up or down. */
+async function requireWholeBalance(tx: Tx, which: { id: string; userId: string }, cents: number) {
+  const quote = await tx
+    .selectFrom('quotes')
+    .select('sourceCents')
+    .where((eb) => eb.and({ ...which, closing: true }))
+    .executeTakeFirst();
+  if (quote?.sourceCents !== cents) refuse(quote ? 'quote_expired' : 'not_found');
 }
 
 /** The person changes their mind. Their closing payout is cancelled too, unless it has already left. */
