@@ -10,6 +10,7 @@ alter table users add application jsonb;
 -- A topic is muted when all of its channels are off. Its notices arrive as read.
 alter table users add muted_topics text[] not null default '{}';
 alter table notifications add muted boolean not null default false;
+create index on notifications (user_id, id) where not muted;
 
 update users set muted_topics = array(
   select topic from unnest('{money,transfers,purchases,family,identity}'::text[]) as topic

@@ -37,9 +37,10 @@ select gen_random_uuid() as id, entries.seq, transaction_id, entries.posting_id,
 from entries
 join transactions on transactions.id = transaction_id
 join accounts on accounts.id = entries.account_id
+join (select transaction_id, min(seq) as first_seq from entries group by 1) as firsts using (transaction_id)
 left join pg_timezone_names as zone on zone.name = time_zone
 where type = 'card' and entries.amount_cents <> 0
-  and entries.seq not in (select min(seq) from entries where transaction_id is not null group by transaction_id)
+  and entries.seq > first_seq
   and date_trunc('month', posted_at at time zone coalesce(zone.name, 'UTC'))
     > date_trunc('month', occurred_at at time zone coalesce(zone.name, 'UTC'));
 

@@ -3,6 +3,7 @@ import { startApi } from '../support/api-test';
 import { pagesOf, receiptOf } from '../support/documents';
 import { bdo } from '../support/recipients';
 import { signIn } from '../support/signing-in';
+import { getDocumentProxy } from 'unpdf';
 
 // In Manila, the Wednesday before Maundy Thursday and Good Friday.
 const { world, url, person } = await startApi('2027-03-24T02:00:00Z');
@@ -43,6 +44,19 @@ test.for(['王小明', 'やまだ 太郎', '김민준'])('a receipt draws the na
   const maria = await person({ balanceCents: 500_00 });
   const transfer = await maria.send({ sourceCents: 20_00 }, { ...bdo, name });
   expect(await receiptText(maria, transfer)).toContain(name);
+});
+
+test('a name in another script does not overlap the country after it', async () => {
+  const maria = await person({ balanceCents: 500_00 });
+  const transfer = await maria.send({ sourceCents: 20_00 }, { ...bdo, name: '王小明' });
+  const pdf = await getDocumentProxy(new Uint8Array((await receiptOf(url, maria, transfer)).bytes));
+  const { items } = await (await pdf.getPage(1)).getTextContent();
+
+  const [name, country] = ['王小明', 'Philippines'].map((words) =>
+    items.find(({ str }) => str.includes(words)),
+  );
+  expect(country.transform[4]).toBeCloseTo(name.transform[4] + name.width, 0);
+  expect(country.transform[5]).toBeCloseTo(name.transform[5], 0);
 });
 
 test('a stalled transfer is marked as delayed, and its sender is told once', async () => {

@@ -70,6 +70,8 @@ test('an account does not close while a dispute is open', async () => {
   const { id } = await maria.post('/v1/cases', { accountId, transactionId, kind: 'not_mine' });
   await leave(maria);
   await world.advance(300);
+  await anyone.post('/dev/cases/answer', { caseId: id, answer: 'Which purchase do you mean?' });
+  await world.advance(300);
   expect(await maria.get(DELETION)).toMatchObject({ state: 'requested', waitingFor: ['dispute'] });
 
   await anyone.post('/dev/cases/answer', { caseId: id, answer: 'Sorry.', creditCents: 250_00 });

@@ -151,9 +151,11 @@ test('after a second reset, only the PIN from before the first undoes it', async
 
 test('someone rejected for a mistyped ID number resets without repeating the typo, or waiting', async () => {
   const lola = await signIn(url);
-  await world.behave({ identity: 'reject' });
+  const reject = (rejection) => lola.post('/dev/identity', { userId: lola.userId, rejection });
   await lola.post('/v1/identity', { ...sampleIdentity, documentNumber: 'X1234568' });
-  await world.advance(3);
+  await reject('selfie_mismatch');
+  expect(outcome(await resetPin(url, lola))).toBe('proof_wrong');
+  await reject('details_mismatch');
 
   expect(outcome(await resetPin(url, lola, { dob: '1990-01-01' }))).toBe('proof_wrong');
   expect(outcome(await resetPin(url, lola))).toBe('ok');

@@ -109,3 +109,14 @@ test('an overdue plan is still due after a pause', async () => {
   expect(await read()).toMatchObject({ state: 'due', dueOn: '2027-03-15' });
   expect(outcome(await sendPlan(maria, await read()))).toBe('ok');
 });
+
+test('an overdue occurrence that a new schedule leaves behind is recorded as missed', async () => {
+  const { read, edit } = await duePlan({ startsOn: '2027-03-17' });
+  await world.advance(24 * 60 * 60);
+  await edit({ startsOn: '2027-04-02' });
+
+  expect(await read()).toMatchObject({
+    dueOn: '2027-04-02',
+    history: [{ dueOn: '2027-03-17', outcome: 'missed' }],
+  });
+});

@@ -23,6 +23,12 @@ test('someone in the EU confirms both contacts, and gives a texted code to send'
   const typeCodeSentTo = async (address) =>
     phone.type('6-digit code', await partnerCode(outside, address));
 
+  async function typeWhileAway(address) {
+    await page.route(/\/(contacts|answers)$/, (call) => call.abort(), { times: 1 });
+    await typeCodeSentTo(address);
+    await phone.tap('Try again');
+  }
+
   await page.goto('/');
   await signInByCode({ phone, outside }, email);
   await fillDetails(phone);
@@ -40,7 +46,7 @@ test('someone in the EU confirms both contacts, and gives a texted code to send'
 
   await phone.sees(`It sent a code to ${email}.`);
   await phone.isAccessible();
-  await typeCodeSentTo(email);
+  await typeWhileAway(email);
   await phone.sees('texted a code to +34 612 34 56 78.');
   await typeCodeSentTo(email);
   await phone.sees('That code is wrong');
@@ -66,6 +72,6 @@ test('someone in the EU confirms both contacts, and gives a texted code to send'
   await phone.isAccessible();
   await phone.tap('Send a new code');
   await phone.sees('New code sent');
-  await typeCodeSentTo(mobile);
+  await typeWhileAway(mobile);
   await expect(phone.text('Delivered to Nanay')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { axeViolations } from './support/axe';
 import { expect, test } from './support/journey';
 import { layoutFaults } from './support/layout-faults';
+import { phoneOf } from './support/phone';
 import { tours } from './tours';
 
 const onlyRedirects = ['+not-found', 'invitations/[id]', 'onboarding/index'];
@@ -86,11 +87,7 @@ async function setLanguage(page, language) {
   await painted(page);
 }
 
-/** The kit follows the browser's font size with the caps and the layouts that it has on phones. */
 async function setFontSize(page, fontSize) {
-  await page.evaluate((size) => {
-    document.documentElement.style.fontSize = size;
-    visualViewport.dispatchEvent(new Event('resize'));
-  }, fontSize);
+  await phoneOf(page).setTextSize(fontSize);
   await painted(page);
 }

@@ -33,6 +33,13 @@ test.describe('with the service worker', () => {
     await expect(phone.control('switch', 'Freeze card')).toBeDisabled();
 
     await phone.tab('Home');
+    await phone.tap(/^Sample Payer/);
+    await phone.sees('Amount in USD');
+    for (const button of ['Back', 'Settings', 'Fee schedule']) await phone.tap(button);
+    await phone.sees('Monthly fee');
+    for (const button of ['Back', 'Disclosures']) await phone.tap(button);
+    await phone.sees('What we collect');
+    for (const button of ['Back', 'Back']) await phone.tap(button);
     await maria.receive({ rail: 'ach', amountMinor: 25_00 });
     await context.setOffline(false);
     await phone.sees(/^\$525\.00$/);

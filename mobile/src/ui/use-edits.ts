@@ -10,6 +10,7 @@ export function useEdits<Values extends object>(saved: Values) {
   return {
     values,
     edits,
+    discard: () => setEdits({}),
     edit: (change: Partial<Values>) => setEdits((earlier) => ({ ...earlier, ...change })),
   };
 }

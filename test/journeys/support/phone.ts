@@ -43,6 +43,13 @@ export function phoneOf(page) {
     openWith,
     openAs: ({ token, userId }, path?) => openWith({ token, user: userId }, path),
 
+    /** The app follows the browser's font size, with the caps and the layouts that it has on phones. */
+    setTextSize: (fontSize) =>
+      page.evaluate((size) => {
+        document.documentElement.style.fontSize = size;
+        visualViewport.dispatchEvent(new Event('resize'));
+      }, fontSize),
+
     isAccessible: async () => expect(await axeViolations(page)).toEqual([]),
   };
 }

@@ -70,7 +70,7 @@ export const security = {
     "We'll email you a code, and ask for your date of birth and your ID's number. Type them as they are on your ID.",
   holdList: "For 24 hours afterwards, you can't:",
   holdItems:
-    "• Send to someone you haven't paid before, or change a recipient's account\n• Order, replace, unfreeze or show a card, set its PIN, or add it to a wallet\n• Invite or remove a member, or give one more\n• Make or edit a plan\n• Change your PIN or email, turn on biometrics, or sign other devices out\n• Download or delete your data",
+    "Send to someone you haven't paid before, or change a recipient's account\nOrder, replace, unfreeze or show a card, set its PIN, or add it to a wallet\nInvite or remove a member, or raise their limit\nMake or edit a plan\nChange your PIN or email, turn on biometrics, or sign other devices out\nDownload or delete your data",
   holdSpares: "A card that isn't frozen keeps working, and you can still freeze one.",
 } as const;
 
@@ -130,7 +130,7 @@ export const leaving = {
     transfer: 'A transfer to be delivered',
     hold: 'A card purchase to be charged',
     deposit: 'A payment that is pending or held',
-    dispute: "Support's answer about a reported problem",
+    dispute: 'A problem that you reported. After support answers, you have 14 days to reply.',
   },
   keep: 'Keep my account',
   thenDelete: 'Then close the account, and delete my data',

@@ -73,7 +73,7 @@ export const security = {
     'Te enviaremos un código por correo y te pediremos tu fecha de nacimiento y el número de tu identificación. Escríbelos tal como aparecen en ella.',
   holdList: 'Durante las 24 horas siguientes no podrás:',
   holdItems:
-    '• Enviar a alguien a quien no le hayas pagado, ni cambiar la cuenta de un destinatario\n• Pedir, reponer, descongelar o ver una tarjeta, elegir su PIN ni agregarla a Wallet\n• Invitar o quitar a un miembro, ni darle más\n• Crear o editar un plan\n• Cambiar tu PIN o correo, activar rostro o huella, ni cerrar otras sesiones\n• Descargar o eliminar tus datos',
+    'Enviar a alguien a quien no le hayas pagado, ni cambiar la cuenta de un destinatario\nPedir, reponer, descongelar o ver una tarjeta, elegir su PIN ni agregarla a Wallet\nInvitar o quitar a un miembro, ni darle más\nCrear o editar un plan\nCambiar tu PIN o correo, activar rostro o huella, ni cerrar otras sesiones\nDescargar o eliminar tus datos',
   holdSpares: 'Una tarjeta que no esté congelada sigue funcionando, y aún puedes congelarla.',
 };
 
@@ -133,7 +133,7 @@ export const leaving = {
     transfer: 'Que se entregue un envío',
     hold: 'Que se cobre una compra con tarjeta',
     deposit: 'Un pago pendiente o retenido',
-    dispute: 'La respuesta de soporte a un problema reportado',
+    dispute: 'Un problema que reportaste. Cuando soporte responda, tienes 14 días para contestar.',
   },
   keep: 'Conservar mi cuenta',
   thenDelete: 'Después, cerrar la cuenta y eliminar mis datos',

@@ -71,7 +71,7 @@ export const security = {
     'Magpapadala kami ng code sa email mo, at hihingin ang petsa ng kapanganakan at ID number mo. I-type ang mga ito ayon sa ID mo.',
   holdList: 'Sa susunod na 24 oras, hindi ka puwedeng:',
   holdItems:
-    '• Magpadala sa hindi mo pa napadalhan, o magbago ng account ng recipient\n• Kumuha, magpalit, mag-unfreeze o magpakita ng card, mag-set ng PIN nito, o i-add ito sa wallet\n• Mag-invite o mag-alis ng miyembro, o magdagdag sa kanya\n• Gumawa o mag-edit ng plano\n• Magbago ng PIN o email, mag-on ng biometrics, o mag-sign out ng ibang device\n• Mag-download o magbura ng data mo',
+    'Magpadala sa hindi mo pa napadalhan, o magbago ng account ng recipient\nKumuha, magpalit, mag-unfreeze o magpakita ng card, mag-set ng PIN nito, o i-add ito sa wallet\nMag-invite o mag-alis ng miyembro, o magdagdag sa kanya\nGumawa o mag-edit ng plano\nMagbago ng PIN o email, mag-on ng biometrics, o mag-sign out ng ibang device\nMag-download o magbura ng data mo',
   holdSpares: 'Gagana pa rin ang card na hindi naka-freeze, at puwede mo pa rin itong i-freeze.',
 };
 
@@ -135,7 +135,7 @@ export const leaving = {
     transfer: 'Pagdating ng isang padala',
     hold: 'Pagsingil sa isang bili gamit ang card',
     deposit: 'Bayad na pending o naka-hold',
-    dispute: 'Sagot ng support sa isang ini-report na problema',
+    dispute: 'Problemang ini-report mo. Pagkasagot ng support, may 14 na araw ka para sumagot.',
   },
   keep: 'Panatilihin ang account ko',
   thenDelete: 'Pagkatapos, isara ang account at burahin ang data ko',

@@ -6,6 +6,7 @@ import { useApi } from '../../api/client';
 import { unsaved } from '../../api/persisted-cache';
 import { useDownload } from '../../api/use-download';
 import { useWrite } from '../../api/use-write';
+import { Bullets } from '../../ui/bullets';
 import { Button } from '../../ui/button';
 import { useFormat } from '../../ui/format';
 import { Card, CardList } from '../../ui/layout';
@@ -105,12 +106,10 @@ function Progress({
       <Timeline steps={steps} />
       {state === 'processing' && <Text>{t('leaving.erasing')}</Text>}
       {waitingFor.length > 0 && (
-        <Text>
-          {[
-            t('leaving.waiting'),
-            ...waitingFor.map((work) => `• ${t(`leaving.waitingFor.${work}`)}`),
-          ].join('\n')}
-        </Text>
+        <>
+          <Text>{t('leaving.waiting')}</Text>
+          <Bullets items={waitingFor.map((work) => t(`leaving.waitingFor.${work}`))} />
+        </>
       )}
     </>
   );

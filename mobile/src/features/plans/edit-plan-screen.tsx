@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
+import { wasRefused } from '../../api/failures';
 import { newId } from '../../api/new-id';
 import { useWrite } from '../../api/use-write';
 import { Button, IconButton } from '../../ui/button';
@@ -53,6 +54,11 @@ function PlanForm({ plan }: { plan?: Plan }) {
     t(`plans.repeats.${draft.schedule.repeat}`),
   ].join('\n');
 
+  function showLatestIfStale(error: unknown): never {
+    if (wasRefused(error, 'changed_elsewhere')) draft.discard();
+    throw error;
+  }
+
   const save = useWrite(async () => {
     const fields = draft.read();
     const saved =
@@ -62,11 +68,11 @@ function PlanForm({ plan }: { plan?: Plan }) {
           ...fields,
           id,
           accountId,
-          version: plan?.version,
+
           timeZone: deviceTimeZone(),
           confirmation,
         }),
-      ));
+      ).catch(showLatestIfStale));
     if (!saved) return;
     guard.release();
     toast(t('plans.saved'));

@@ -21,17 +21,20 @@ export function usePlanDraft(plan?: Plan) {
   const { locale } = useFormat();
   const [tried, setTried] = useState(false);
   const {
-    values: { schedule, sends },
+    values: { schedule, sends, version },
     edits,
     edit,
+    discard,
   } = useEdits({
+    version: plan?.version,
     schedule: { repeat: plan?.repeat ?? 'monthly', startsOn: plan?.startsOn ?? today() },
     sends: (plan?.sends ?? []).map((send): DraftSend => ({
       ...send,
       typing: typingOf(statedAmountOf(send), locale),
     })),
   });
-  const setSends = (changed: DraftSend[]) => edit({ sends: changed });
+  // An edit replaces the whole list or schedule, so it also keeps the version that it started from.
+  const setSends = (changed: DraftSend[]) => edit({ sends: changed, version });
   const above = useStatedAmount(null, { minor: plan?.aboveCents ?? 100_00, currency: 'USD' });
 
   const fields = sends.map((send) => ({
@@ -46,7 +49,8 @@ export function usePlanDraft(plan?: Plan) {
 
   return {
     schedule,
-    setSchedule: (changed: typeof schedule) => edit({ schedule: changed }),
+    setSchedule: (changed: typeof schedule) => edit({ schedule: changed, version }),
+    discard,
     above,
     sends: fields,
     edits: [edits, above.edits],
@@ -68,7 +72,7 @@ export function usePlanDraft(plan?: Plan) {
       );
       const isWhole =
         typed.length > 0 && typed.length === fields.length && aboveCents !== undefined;
-      return isWhole ? { ...schedule, aboveCents, sends: typed } : undefined;
+      return isWhole ? { ...schedule, aboveCents, sends: typed, version } : undefined;
     },
   };
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
 import { BirthDateField } from '../../ui/birth-date-field';
+import { Bullets } from '../../ui/bullets';
 import { Button } from '../../ui/button';
 import { FormText, useCheckedForm } from '../../ui/form';
 import { Card } from '../../ui/layout';
@@ -59,7 +60,7 @@ export function ResetPinScreen() {
         {mayBeHeld && (
           <Card>
             <Heading>{t('security.holdList')}</Heading>
-            <Text>{t('security.holdItems')}</Text>
+            <Bullets items={t('security.holdItems').split('\n')} />
             <Text colour="soft">{t('security.holdSpares')}</Text>
           </Card>
         )}

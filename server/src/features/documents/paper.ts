@@ -76,22 +76,29 @@ export function newPaper(about: {
     style: Style,
     text: string,
     [x, y]: [number, number],
-    box: PDFKit.Mixins.TextOptions,
+    { width, align, lineGap }: { width: number; align?: 'right'; lineGap?: number },
   ) {
-    const parts = splitByScript(text);
-    // Each typeface would otherwise hang its letters at a height of its own.
-    const baseline = -INTER_ASCENT * styles[style].size;
-    Object.assign(pdf, { x, y });
-    for (const [place, { part, noto }] of parts.entries()) {
-      pen(style);
-      if (noto) pdf.font(notoFile(noto));
+    const parts = splitByScript(text).map(({ part, noto }) => ({
+      part,
+      typeface: () => (noto ? pen(style).font(notoFile(noto)) : pen(style)),
       // Arabic and Devanagari letters join, so these parts keep the shaping that Latin goes without.
-      pdf.text(part, {
-        ...box,
-        baseline,
-        features: noto ? [] : features,
-        continued: place < parts.length - 1,
-      });
+      shaping: { features: noto ? [] : features },
+    }));
+    // PDFKit would align each part by itself, on top of the others. So mixed text is indented instead.
+    const spareWidth = () =>
+      parts.reduce(
+        (left, each) => left - each.typeface().widthOfString(each.part, each.shaping),
+        width,
+      );
+    const placing =
+      align && parts.length > 1 ? { indent: Math.max(spareWidth() - 1, 0) } : { align };
+    // Each typeface would otherwise put its letters at a height of its own.
+    const baseline = -INTER_ASCENT * styles[style].size;
+
+    Object.assign(pdf, { x, y });
+    for (const [place, { part, typeface, shaping }] of parts.entries()) {
+      const continued = place < parts.length - 1;
+      typeface().text(part, { width, lineGap, baseline, continued, ...placing, ...shaping });
     }
   }
 

@@ -31,7 +31,7 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
     const account = await ownAccount(tx, userId)
       .select(['balanceCents', 'status'])
       .executeTakeFirst();
-    if (state !== 'done' && account && !(await isSettled(tx, account)))
+    if (state !== 'done' && account && !(await isSettled(tx, account, now)))
       return wait(tx, request, account, now);
     if (state === 'requested') return close(tx, request, now);
     if (state === 'processing') {
@@ -106,5 +106,5 @@ const setStatus = (tx: Tx, ownerId: string, status: Account['status']) =>
 const isFlagged = (tx: Tx, accountId: string) =>
   tx.selectFrom('operatorFlags').select('flag').where('id', '=', accountId).executeTakeFirst();
 
-const isSettled = async (tx: Tx, { id, balanceCents, status }: Account) =>
-  balanceCents === 0 && status !== 'frozen' && (await openWorkOf(tx, id)).length === 0;
+const isSettled = async (tx: Tx, { id, balanceCents, status }: Account, now: Date) =>
+  balanceCents === 0 && status !== 'frozen' && (await openWorkOf(tx, id, now)).length === 0;

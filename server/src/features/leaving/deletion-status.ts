@@ -1,5 +1,5 @@
 import { payoutCurrencies, type Deletion } from '@family/core';
-import { addYears } from 'date-fns';
+import { addYears, subDays } from 'date-fns';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 import { warnOf } from '../../platform/log';
@@ -29,8 +29,11 @@ export async function alwaysPayableCents(services: Services): Promise<number> {
   return Math.max(...corridors.map(({ minCents }) => minCents));
 }
 
+/** Support's answer may be a question, so a dispute that it has not credited stays open for a reply. */
+const DAYS_TO_REPLY = 14;
+
 /** What has to finish before an account can close. */
-export async function openWorkOf(db: Database, accountId: string) {
+export async function openWorkOf(db: Database, accountId: string, now: Date) {
   const { rows } = await sql<{ kind: Deletion['waitingFor'][number] }>`
     select 'transfer' as kind from transfers where account_id = ${accountId} and due_at is not null
     union
@@ -42,7 +45,8 @@ export async function openWorkOf(db: Database, accountId: string) {
     where memberships.account_id = ${accountId}
     union
     select 'dispute' from cases
-    where account_id = ${accountId} and answered_at is null and transaction_id is not null and not cancelled_transfer
+    where account_id = ${accountId} and transaction_id is not null and not cancelled_transfer
+      and (answered_at is null or credit_cents = 0 and answered_at > ${subDays(now, DAYS_TO_REPLY)})
     order by 1`.execute(db);
   return rows.map(({ kind }) => kind);
 }
@@ -69,7 +73,7 @@ export async function getDeletion(services: Services, { userId }: Actor): Promis
     state: request?.state ?? null,
     leftCents,
     mayLeaveRemainder: payableCents !== null && leftCents < payableCents,
-    waitingFor: account ? await openWorkOf(db, account.id) : [],
+    waitingFor: account ? await openWorkOf(db, account.id, clock.now()) : [],
     payoutId: (await openClosingPayoutOf(db, userId))?.id ?? null,
     keptUntil: addYears(clock.now(), settings.retentionYears).toISOString().slice(0, 10),
   };

@@ -14,6 +14,10 @@ export const queuesOf = ({ db, clock }: Services) => ({
     .select(['transfers.id', 'reference', 'state', 'rail', 'sourceCents', 'attempts', 'createdAt'])
     .where('dueAt', 'is not', null)
     .where('createdAt', '<', subMinutes(clock.now(), STUCK_AFTER_MINUTES))
+    // A large closing payout waits on purpose.
+    .where((eb) =>
+      eb.or([eb('attempts', '>', 0), eb('dueAt', '<=', clock.now()), eb('closing', '=', false)]),
+    )
     .orderBy('createdAt'),
 
   unmatched_events: db

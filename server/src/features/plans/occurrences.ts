@@ -51,10 +51,20 @@ export const openDayInPeriodOf = (plan: PlanRecord, day: string, now: Date) =>
 export const openDayAfter = (plan: PlanRecord, day: string, now: Date) =>
   firstOpenDay(plan, plusDays(day, 1), now);
 
+function storedDay(plan: PlanRecord, now: Date): string | null {
+  const { dueOn, history, repeat, timeZone } = plan;
+  if (!dueOn) return firstOpenDay(plan, dayOf(now, timeZone), now);
+  // Storage format 1 can hold a day in a period that was already sent or skipped.
+  const isSettled = history.some(
+    (past) => past.outcome === 'settled' && isSamePeriod(repeat, past.dueOn, dueOn),
+  );
+  return isSettled ? openDayAfter(plan, dueOn, now) : dueOn;
+}
+
 /** Steps from the plan's stored day to each next one while `isPassed`, and lists the days left behind. */
 function advance(plan: PlanRecord, now: Date, isPassed: (day: string, next: string) => boolean) {
   const missed: string[] = [];
-  let dueOn = plan.dueOn ?? firstOpenDay(plan, dayOf(now, plan.timeZone), now);
+  let dueOn = storedDay(plan, now);
   for (;;) {
     const next = dueOn && openDayAfter(plan, dueOn, now);
     if (!dueOn || !next || !isPassed(dueOn, next)) return { dueOn, missed };

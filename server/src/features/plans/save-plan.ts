@@ -1,6 +1,7 @@
 import {
   convert,
   everydayName,
+  isSamePeriod,
   may,
   planRefusal,
   refuse,
@@ -58,14 +59,11 @@ export function savePlan({ db, clock }: Services, actor: Actor, fields: PlanFiel
 
     // A new schedule begins with this period, or with an earlier one that is still unsent.
     const { dueOn, missed } = scheduledDay(plan, now);
-    await recordMissed(tx, plan, missed);
     const from = dueOn && dueOn < today ? dueOn : today;
-    return updatePlan(
-      tx,
-      plan,
-      { ...chosen, dueOn: openDayInPeriodOf({ ...plan, ...chosen }, from, now) },
-      now,
-    );
+    const movedTo = openDayInPeriodOf({ ...plan, ...chosen }, from, now);
+    const isLeftBehind = from < today && !(movedTo && isSamePeriod(repeat, from, movedTo));
+    await recordMissed(tx, plan, isLeftBehind ? [...missed, from] : missed);
+    return updatePlan(tx, plan, { ...chosen, dueOn: movedTo }, now);
   });
 }
 

@@ -1,4 +1,4 @@
-import { refuse, type ProofOfIdentity } from '@family/core';
+import { refuse, type ProofOfIdentity, type RejectionReason } from '@family/core';
 import { addHours } from 'date-fns';
 import { sql } from 'kysely';
 import { lockUser } from '../../ledger/locks';
@@ -14,6 +14,12 @@ import { limitRate, returnUse } from '../sign-in/limit-rate';
 import { hashPin, resetHoldOf, setPin } from '../sign-in/pin';
 
 const HOLD_HOURS = 24;
+
+const photoRejections = new Set<RejectionReason | null>([
+  'selfie_mismatch',
+  'document_unreadable',
+  'document_expired',
+]);
 
 const userOf = (db: Database, { userId }: Actor) =>
   db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
@@ -46,10 +52,11 @@ export async function resetPin(
     user.dob === proof.dob,
     sameHash(hash('document', userId, proof.documentNumber), user.documentNumberHash),
   ];
-  // A rejection may well be for a mistyped date or number, which the person cannot be asked to repeat.
   const { isRejectedNewcomer, isMemberElsewhere } = await exposureOf(db, user);
-  // One answer for both, so that neither can be guessed alone.
-  if (isRejectedNewcomer ? !matches.includes(true) : matches.includes(false)) refuse('proof_wrong');
+  // Unless a photo was at fault, the rejection may be for a typo, which the person cannot be asked to repeat.
+  const mayHaveTypo = isRejectedNewcomer && !photoRejections.has(user.kycRejection);
+  // The refusal is the same for both facts, so that neither can be guessed alone.
+  if (mayHaveTypo ? !matches.includes(true) : matches.includes(false)) refuse('proof_wrong');
 
   // The same request again, after a lost reply, finds its code used and its work done.
   const isCurrentPin = sameHash(hashPin(services, userId, proof.newPin), user.pinHash);
