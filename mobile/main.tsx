@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { realDevice, Root } from './src';
 
-// The web app may be served by the API's own server. A phone has to be told where that is.
+// In a browser the API defaults to the page's own origin. A phone build must be given its address.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? globalThis.location?.origin;
 if (!apiUrl?.startsWith('https://'))
   throw new Error(

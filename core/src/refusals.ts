@@ -1,6 +1,6 @@
 import type { Contact } from './contract/identity';
 
-/** Every way the server says no, with its HTTP status. Their words are in the translations. */
+/** Every refusal code, with its HTTP status. The messages are in the translations. */
 export const refusalStatus = {
   invalid_input: 400,
   not_json: 400,
@@ -60,7 +60,8 @@ export const refusalStatus = {
   insufficient_balance: 422,
   daily_cap: 422,
   monthly_limit: 422,
-  // A 4xx, because the answer is definite. After a 5xx nobody knows what happened.
+  // These outages are 4xx because the request definitely had no effect. A 5xx means an unknown
+  // outcome.
   rates_unavailable: 424,
   corridor_paused: 424,
   partner_unavailable: 424,
@@ -104,7 +105,7 @@ export type Refusal = (
   | { code: 'code_wrong'; usedUp: true }
   | { [Code in keyof Details]: { code: Code } & Details[Code] }[keyof Details]
 ) & {
-  /** Where one of several sends is refused, whom that send was for. */
+  /** When one of a plan's sends is refused, the name of its recipient. */
   recipientName?: string;
 };
 
@@ -122,7 +123,7 @@ export function refuse(refusal: Refusal | PlainRefusalCode, options?: ErrorOptio
   throw new Refused(typeof refusal === 'string' ? { code: refusal } : refusal, options);
 }
 
-/** For `catch`: refuses, and keeps what went wrong for the log. */
+/** A `catch` handler that refuses with `code`, and keeps the original error for the log. */
 export const refuseAs = (code: PlainRefusalCode) => (cause: unknown) => refuse(code, { cause });
 
 export function isRefusal(value: unknown): value is Refusal {

@@ -15,7 +15,10 @@ export interface Surroundings {
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Holds the splash screen until the fonts, the session and its cache are in. No network is needed. */
+/**
+ * Keeps the splash screen up until the fonts, the session and its cache have loaded. It needs no
+ * network.
+ */
 export function Providers({ apiUrl, device, children }: Surroundings & { children: ReactNode }) {
   const [client] = useState(() => createClient(apiUrl, device));
   const [ready, setReady] = useState(false);

@@ -56,7 +56,9 @@ export const router = {
   leaving: leavingRoutes,
 };
 
-/** Each can be repeated, run late, or run on several servers at once. */
+/**
+ * The scheduled tasks. Each is safe to repeat, to run late, and to run on several servers at once.
+ */
 export const dueWork = [
   advanceDueTransfers,
   issueDueDetails,

@@ -40,7 +40,7 @@ async function start(env: Environment) {
 try {
   await start(readEnvironment(process.env));
 } catch (error) {
-  // No user has been served yet, so the whole of it is safe to show.
+  // No request has been served yet, so the error holds no personal data and can be printed in full.
   console.error(error instanceof BadSettings ? error.message : error);
   process.exit(1);
 }

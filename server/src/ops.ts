@@ -14,7 +14,7 @@ let services: Services | undefined;
 
 const program = operatorProgram({
   operator: userInfo().username,
-  // Only once a command runs, so that --help needs no settings.
+  // Connect only when a command runs, so that --help needs no settings.
   connect: () =>
     (services ??= createServices(
       realSurroundings(readEnvironment(process.env), createLog('error')),

@@ -20,7 +20,10 @@ export interface Ports {
 
 export const defaultSettings = {
   sendFeeCents: 199,
-  /** A payout that would cost us more than these two together, over our quote, is refunded. */
+  /**
+   * A transfer is refunded if the partner's price exceeds our quote by more than these two
+   * tolerances together.
+   */
   priceToleranceCents: 2_00,
   priceToleranceBasisPoints: 100,
   unsupportedCountries: ['CU', 'IR', 'KP'],
@@ -31,12 +34,12 @@ export const defaultSettings = {
   authorizationDeadlineMs: 1_000,
   /** A job that has been running for longer is given to another worker. */
   jobTimeLimitMs: 5 * 60_000,
-  /** An address's limit is for its callers without a session. */
+  /** The `address` limit applies per IP address, to requests without a session. */
   requestsPerMinute: { user: 1_200, address: 600 },
 };
 
 export type Settings = typeof defaultSettings & {
-  /** Keys every stored hash. Changing it voids all sessions and PINs. */
+  /** The key for every stored hash. Changing it invalidates all sessions and PINs. */
   secret: string;
   providerName: string;
   partnerBank: string;
@@ -48,18 +51,21 @@ export type Settings = typeof defaultSettings & {
   regulator: string;
   /** The web app's origin, which links in mail lead to. */
   appUrl: string;
-  /** Addresses or ranges of the proxies in front. Unlisted, all their callers share a rate limit. */
+  /**
+   * The addresses or ranges of our reverse proxies. If a proxy is not listed, all its callers share
+   * one rate limit.
+   */
   trustedProxies?: string[];
 };
 
-/** What every use case is handed. */
+/** The dependencies that every use case receives. */
 export interface Services extends Ports {
   db: Database;
   settings: Settings;
   log: FastifyBaseLogger;
   hash: KeyedHash;
   meter: RequestMeter;
-  /** For one call to a partner. */
+  /** Creates the timeout signal for one call to a partner. */
   timeLimit: () => AbortSignal;
 }
 
@@ -69,7 +75,7 @@ export interface Actor {
   sessionId: string;
 }
 
-/** Whoever is behind a request, signed in or not. */
+/** The source of a request, signed in or not. */
 export interface Caller {
   ip: string;
 }

@@ -15,13 +15,13 @@ export const transactionTypes = ['card', 'send', 'receive', 'reward', 'fee', 're
 const account = reply.record({
   id: reply.id(),
   ownerId: reply.id(),
-  /** Null to a member who sees only their allowance. */
+  /** Null for a member who may see only their allowance. */
   balanceCents: reply.integer().nullable(),
   currency: reply.oneOf(['USD']),
   rewardRate: reply.text(),
   status: reply.oneOf(accountStatuses),
   createdAt: reply.instant(),
-  /** The caller's own. */
+  /** The caller's own monthly limit and spending on this account. */
   spending,
 });
 
@@ -31,30 +31,32 @@ const transaction = reply.record({
   userId: reply.id(),
   type: reply.oneOf(transactionTypes),
   amountCents: reply.integer(),
-  /** What was sent or received, where that was not dollars. */
+  /** The amount that was sent or received, if it was not in dollars. */
   originalMinor: reply.integer().nullable(),
   originalCurrency: reply.text().nullable(),
   counterparty: reply.text(),
   rail: reply.oneOf([...depositRails, ...payoutRails, 'card', 'rewards', 'remainder', 'support']),
-  /** The transfer, deposit or purchase behind it. */
+  /** The id of the transfer, deposit or purchase that this row belongs to. */
   refId: reply.id(),
   state: reply.oneOf(['pending', 'posted', 'declined', 'held']),
   declineReason: reply.oneOf(declineReasons).nullable(),
-  /** Whose it is, when it is not the caller's. */
+  /** The member who made the transaction. Null if that is the caller. */
   memberName: reply.text().nullable(),
   occurredAt: reply.instant(),
-  /** Set when its money has come back, in whole or in part, on a later row. */
+  /** Set when a later row has returned some or all of this row's money. */
   undone: reply
     .record({
       how: reply.oneOf(['not_charged', 'refunded', 'partly_refunded']),
       cents: reply.integer(),
     })
     .nullable(),
-  /** The row that this one follows from: what a refund undoes, a change alters, or a fee was for. */
+  /**
+   * The earlier row that this one relates to: the refunded or changed payment, or a fee's transfer.
+   */
   original: reply
     .record({ id: reply.id(), counterparty: reply.text(), occurredAt: reply.instant() })
     .nullable(),
-  /** How the deposit behind it stands now. */
+  /** For a deposit's row, the current state of the deposit. */
   depositState: reply.oneOf(depositStates).nullable(),
   reference: reply.text(),
   transfer: reply
@@ -67,11 +69,13 @@ const transaction = reply.record({
 });
 
 const transactionDetail = transaction.shape({
-  /** False once it is too old for a problem with it to be reported. */
+  /** False once the transaction is too old for a problem with it to be reported. */
   reportable: reply.flag(),
-  /** For a credit from support, the case that it answered, if that is the caller's. */
+  /**
+   * For a credit from support, the support case behind it. Null if someone else opened the case.
+   */
   caseId: reply.id().nullable(),
-  /** What the purchase behind it amounted to after each change, oldest first. */
+  /** For a card purchase, its amounts after each change, oldest first. */
   purchaseSteps: reply.list(
     reply.record({
       at: reply.instant(),
@@ -83,7 +87,7 @@ const transactionDetail = transaction.shape({
   deposit: reply
     .record({
       state: reply.oneOf(depositStates),
-      /** The payer's own words or number. */
+      /** The message or invoice number that the payer sent with the money. */
       memo: reply.text().nullable(),
       network: reply.text().nullable(),
       timeline: reply.timeline(depositStates),
@@ -98,7 +102,9 @@ const transactionQuery = group({
   limit: matching(/^([1-9]\d?|100)$/),
   type: choice(transactionTypes),
   userId: id().optional(),
-  /** Words that Activity shows, a note, a reference or an amount. */
+  /**
+   * Text to search for: a name, a note, a reference, an amount, or other words that Activity shows.
+   */
   search: line(60),
   from: instant(),
   before: instant(),
@@ -126,7 +132,10 @@ export const accounts = {
         reply.record({
           items: reply.list(transaction),
           nextCursor: reply.text().nullable(),
-          /** On a first page. While it stays the same, no posted row on a later page has changed. */
+          /**
+           * Set on the first page only. While it stays the same, no posted row on a later page has
+           * changed.
+           */
           historyVersion: reply.text().nullable(),
         }),
       ),

@@ -23,7 +23,7 @@ const helpCase = reply.record({
   reference: reply.text(),
   kind: reply.oneOf(caseKinds),
   transactionId: reply.id().nullable(),
-  /** The transaction's, as they were when it was reported. */
+  /** The reported transaction's counterparty and amount, as they were when the case was opened. */
   counterparty: reply.text().nullable(),
   amountCents: reply.integer().nullable(),
   /** The whole conversation, oldest first. */
@@ -35,14 +35,14 @@ const helpCase = reply.record({
       sentAt: reply.instant(),
     }),
   ),
-  /** What the person wrote when they opened it. */
+  /** The message that the person wrote when they opened the case. */
   message: reply.text().nullable(),
-  /** Opening it cancelled the transfer that it is about. */
+  /** True if opening this case cancelled the transfer that it is about. */
   cancelledTransfer: reply.flag(),
-  /** It is open whenever the person wrote last. */
+  /** A case is open whenever the person, not support, wrote last. */
   state: reply.oneOf(['open', 'answered']),
   openedAt: reply.instant(),
-  /** The day by which we answer. */
+  /** The deadline for support's answer. */
   dueOn: reply.text(),
   /** Support's latest message. */
   answer: reply.text().nullable(),

@@ -5,9 +5,12 @@ import * as reply from './reply-fields';
 import { route } from './route';
 import { byId, checked, nothing, stripped } from './schema';
 
-/** Money that the partner moves only once its customer gives a texted code, as EU law asks. */
+/**
+ * A transfer or deposit that the partner moves only after the customer enters a texted code, as EU
+ * law requires.
+ */
 export const challenge = reply.record({
-  /** That of the transfer or the deposit. */
+  /** The id of the transfer or the deposit. */
   id: reply.id(),
   about: reply.oneOf(['transfer', 'deposit']),
   minor: reply.integer(),

@@ -14,7 +14,10 @@ const statementRequest = group({
 export type StatementRequest = InferType<typeof statementRequest>;
 
 const statementIndex = reply.record({
-  /** Each `YYYY-MM` since the account opened, newest first. The first has not ended. */
+  /**
+   * Each month since the account opened, as `YYYY-MM`, newest first. The first is the current
+   * month.
+   */
   months: reply.list(reply.text()),
   previousMonth: reply.text(),
   previousMonthFeeCents: reply.integer(),

@@ -24,7 +24,7 @@ import { statedAmount, statedLimit } from './stated-amounts';
 
 const terms = group({
   nickname: line(40),
-  /** "No limit" has to be said, as null. */
+  /** Null means no limit. The field is required, so that a limit is never removed by omission. */
   monthlyLimit: statedAmount
     .shape({ minor: minorUnits().min(0, 'negative').required() })
     .default(undefined)
@@ -44,18 +44,18 @@ const termsChange = terms.shape({ id: id(), version: version() });
 
 const invitation = invitee.concat(terms).shape({ accountId: id(), simpleView: flag() });
 
-/** What one member may spend, and has. */
+/** One member's monthly limit, spending, permissions and card. */
 export const spending = reply.record({
   monthlyLimit: statedLimit,
   monthlyLimitCents: reply.integer().nullable(),
-  /** This month's limit, with what was added for this month only. */
+  /** This month's limit, including any extra that the owner added for this month only. */
   limitCents: reply.integer().nullable(),
   spentCents: reply.integer(),
-  /** The day that their next month begins, where they are. */
+  /** The day that the limit resets, in the member's time zone. */
   resetsOn: reply.text(),
-  /** What was added for this month only. */
+  /** The extra that the owner added for this month only. */
   extraCents: reply.integer(),
-  /** The same month in their own currency, and about what a dollar buys of it. */
+  /** The same figures in the member's own currency, with the recent exchange rate that they use. */
   local: reply
     .record({
       currency: reply.oneOf(payoutCurrencies),
@@ -65,9 +65,11 @@ export const spending = reply.record({
       extraMinor: reply.integer(),
     })
     .nullable(),
-  /** The account holds less than is left of their limit. */
+  /** True if the account's balance is less than what is left of the member's limit. */
   balanceIsLow: reply.flag(),
-  /** Of their terms, for a change to name. */
+  /**
+   * The version of the member's terms. Send it back with an edit, to detect a concurrent change.
+   */
   version: reply.text(),
   canSend: reply.flag(),
   visibility: reply.oneOf(visibilities),
@@ -77,13 +79,15 @@ export const spending = reply.record({
 const member = reply.record({
   id: reply.id(),
   userId: reply.id().nullable(),
-  /** Their nickname, or else their name, or else the address invited. */
+  /**
+   * The member's nickname, or else their legal name, or else the email address that was invited.
+   */
   name: reply.text(),
   nickname: reply.text().nullable(),
   role: reply.oneOf(['owner', 'member']),
   state: reply.oneOf(['invited', 'active', 'removed']),
   verified: reply.flag(),
-  /** How their identity check stands. Only the owner is told. */
+  /** The state of the member's identity check. Null unless the caller is the owner. */
   kycState: reply.oneOf(kycStates).nullable(),
   country: reply.oneOf(countryCodes),
   timeZone: reply.text(),

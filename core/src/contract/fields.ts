@@ -7,18 +7,21 @@ import { MAX_MINOR } from '../money/currency';
 import { countryCodes } from '../translations/countries';
 import type { FieldProblem } from '../translations/field-problem';
 
-// The fields that requests are made of. Each error is a `FieldProblem`, put into words later.
+// The building blocks of request schemas. Each error is a `FieldProblem` code, translated later.
 
 /**
- * Never made from another type: as a number 004719 has lost its zeros, and "1 00" is not 100.
- * Set in place, because yup reads this option from the schema as first made, not from its copies.
+ * Turns off yup's type coercion, which would change input: the number 4719 is not the PIN "004719".
+ * It mutates the schema because yup reads this option from the original, not from its clones.
  */
 const uncoerced = <Fresh extends yup.Schema>(fresh: Fresh) =>
   fresh.withMutation((same) => same.clone({ coerce: false }));
 
 export const text = () => uncoerced(yup.string()).typeError('invalid');
 
-/** An object of these fields alone. Others go before yup looks: one named `constructor` makes it throw. */
+/**
+ * An object schema that drops unknown keys first, because a key named `constructor` makes yup
+ * throw.
+ */
 export const group = <Shape extends yup.ObjectShape>(shape: Shape) =>
   yup
     .object(shape)
@@ -30,7 +33,7 @@ export const group = <Shape extends yup.ObjectShape>(shape: Shape) =>
       );
     });
 
-/** Text as a person typed it, which comes out canonical. Blank is the same as absent. */
+/** A text field that `parse` turns into its canonical form. Blank text counts as absent. */
 export function typed(parse: (text: string) => Parsed<FieldProblem>) {
   return text()
     .transform((value: unknown) => {
@@ -55,10 +58,13 @@ export const line = cleanedBy(cleanText);
 
 export const paragraphs = cleanedBy(cleanParagraphs);
 
-/** Of the record that an edit started from. The edit is refused if the record has changed since. */
+/**
+ * The version of the record that an edit started from. The edit is refused if the record has
+ * changed since.
+ */
 export const version = () => line(40);
 
-/** One of a list, in any case. */
+/** One of `values`, matched without regard to upper or lower case. */
 export const choice = <Value extends string>(values: readonly Value[]) =>
   typed((value) => {
     const wanted = cleanText(value).toLowerCase();
@@ -95,11 +101,14 @@ export const minorUnits = () =>
     .positive('negative')
     .max(MAX_MINOR, 'too_large');
 
-/** One to `most` of something. */
+/** A list of at least one item and at most `most`. */
 export const list = <Item>(item: yup.ISchema<Item>, most: number) =>
   yup.array(item).typeError('invalid').required().min(1, 'required').max(most, 'too_many');
 
-/** What guarded routes ask for: the PIN, or the secret that the phone's biometrics release. */
+/**
+ * What PIN-guarded routes require: the PIN, or the device secret that the phone's biometrics
+ * unlock.
+ */
 export const confirmation = group({ pin: typed(parseSixDigits), deviceSecret: line(100) });
 
 export type Confirmation = yup.InferType<typeof confirmation>;

@@ -10,7 +10,7 @@ import { choice, country, flag, group, line, text, timeZone, typed } from './fie
 
 export const documentTypes = ['passport', 'drivers_license', 'national_id'] as const;
 
-/** The base64 of a JPEG of 1.5 MB. */
+/** The length in base64 of a 1.5 MB JPEG. */
 export const LONGEST_PHOTO = 2_000_000;
 
 export const hasBackSide = (documentType: unknown) => documentType !== 'passport';
@@ -83,10 +83,10 @@ export const identityDocument = group({
 });
 
 export const identitySubmission = personalDetails.concat(identityDocument).shape({
-  /** To the fee table, and to getting documents electronically. */
+  /** Consent to the fee table, and to receiving documents electronically. */
   consent: flag().required().isTrue('consent_required'),
   timeZone: timeZone(),
-  /** Needed the first time. A retry keeps the PIN already chosen. */
+  /** Required on the first submission. A later submission keeps the PIN that was already chosen. */
   pin: typed(parseNewPin),
 });
 
@@ -95,7 +95,7 @@ export type IdentityDocument = InferType<typeof identityDocument>;
 export type IdentitySubmission = InferType<typeof identitySubmission>;
 export type Address = PersonalDetails['address'];
 
-/** The answers that we keep for another try, besides the date of birth and the address. */
+/** The answers that we keep to prefill another try, besides the date of birth and the address. */
 export type Application = Pick<
   IdentitySubmission,
   'givenName' | 'familyName' | 'nationality' | 'documentType' | 'issuingCountry'

@@ -13,7 +13,10 @@ const contacts = ['email', 'phone'] as const;
 
 export type Contact = (typeof contacts)[number];
 
-/** Where a code has just gone. Null once the partner needs no more, and will take the submission. */
+/**
+ * Whether the partner has just sent a code to the email address or the phone. Null once both are
+ * confirmed.
+ */
 const awaitedContact = stripped(reply.record({ contact: reply.oneOf(contacts).nullable() }));
 
 export const identity = {

@@ -9,17 +9,23 @@ import { checked, nothing, stripped } from './schema';
 import { quote } from './transfers';
 
 const deletion = reply.record({
-  /** Null until it is asked for. */
+  /** Null until the person has requested deletion. */
   state: reply.oneOf(['requested', 'processing', 'done']).nullable(),
-  /** What is in the person's own account, with the rewards accrued. It has to be zero. */
+  /**
+   * The balance of the person's own account, plus unpaid rewards. It must be zero before the
+   * account closes.
+   */
   leftCents: reply.integer(),
-  /** It is too small for the partner to pay in every currency. */
+  /**
+   * True if `leftCents` is below the partner's minimum payout in some currency, so it may be left
+   * behind.
+   */
   mayLeaveRemainder: reply.flag(),
   /** What has to finish before the account can close. */
   waitingFor: reply.list(reply.oneOf(['transfer', 'hold', 'deposit', 'dispute'] as const)),
-  /** The closing payout, while it is on its way. */
+  /** The id of the transfer that empties the account, while that transfer is open. */
   payoutId: reply.id().nullable(),
-  /** The day until which the law has us keep identity and money records. */
+  /** The day until which the law requires us to keep identity and money records. */
   keptUntil: reply.text(),
 });
 
@@ -30,7 +36,10 @@ const request = group({
   leaveRemainder: flag(),
 });
 
-/** Who someone was, from their erasure until the purge. No route returns it. */
+/**
+ * The identity details that the law requires us to keep after a person is erased. No route returns
+ * them.
+ */
 export interface RetainedIdentity {
   legalName: string | null;
   dob: string | null;

@@ -10,21 +10,24 @@ const limitRequest = reply.record({
   id: reply.id(),
   userId: reply.id(),
   name: reply.text(),
-  /** Made by a purchase that was declined for the limit, or by the member. */
+  /** `decline` was created by a purchase that went over the limit. `ask` was made by the member. */
   kind: reply.oneOf(['decline', 'ask']),
   state: reply.oneOf(['open', 'granted', 'declined']),
-  /** The shortfall, or what was asked for, or what was granted. */
+  /**
+   * The amount that would cover the declined purchase, or was asked for. Once granted, the amount
+   * granted.
+   */
   amountCents: reply.integer(),
   /** The same amount in the member's own currency, if they have one. */
   local: reply
     .record({ minor: reply.integer(), currency: reply.oneOf(payoutCurrencies) })
     .nullable(),
-  /** The purchase or the request, in its own currency. */
+  /** The full amount of the purchase or the request, in its original currency. */
   originalMinor: reply.integer(),
   originalCurrency: reply.text(),
-  /** To the owner: the balance would not cover it either. */
+  /** True if the balance is also too low for it. Always false unless the caller is the owner. */
   balanceIsShort: reply.flag(),
-  /** The limit was passed even before this purchase. */
+  /** True if the member was over the limit even before this purchase. */
   wasAlreadyOver: reply.flag(),
   /** The merchant, or the member's reason. */
   reason: reply.text(),

@@ -1,9 +1,12 @@
-/** The WebSocket. Its first message is `{ "token": … }`; from then on only the server speaks. */
+/**
+ * The WebSocket's path. The client sends `{ "token": … }` once, and after that only the server
+ * sends.
+ */
 export const LIVE_PATH = '/v1/live';
 
 export const HEARTBEAT_SECONDS = 25;
 
-/** The close code for a token that is no good. */
+/** The WebSocket close code for an invalid or expired token. */
 export const SESSION_EXPIRED_CLOSE = 4401;
 
 export const liveSubjects = [
@@ -28,7 +31,9 @@ export const liveSubjects = [
 
 export type LiveSubject = (typeof liveSubjects)[number];
 
-/** Says what changed and never how: the app asks the API, which decides what it may see. */
+/**
+ * Names what changed, but carries no data. The app refetches through the API, which checks access.
+ */
 export interface LiveMessage {
   about: LiveSubject;
   id?: string;

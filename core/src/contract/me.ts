@@ -23,7 +23,10 @@ export const me = reply.record({
   kycState: reply.oneOf(kycStates),
   kycRejection: reply.oneOf(rejectionReasons).nullable(),
   legalName: reply.text().nullable(),
-  /** Given only after a rejection. Like `address` and `application`, it needs a session that has given the PIN. */
+  /**
+   * Returned only after a rejection. Like `address` and `application`, it needs a session that has
+   * given the PIN.
+   */
   dob: reply.text().nullable(),
   country: reply.oneOf(countryCodes).nullable(),
   address: reply
@@ -47,14 +50,19 @@ export const me = reply.record({
       gaveTaxId: reply.flag(),
     })
     .nullable(),
-  /** What their own account holds while their identity is not approved, if it holds anything. */
+  /**
+   * The balance of the person's own account, if it is not zero and their identity is not approved.
+   */
   frozenCents: reply.integer().nullable(),
   /** Ends this session at `POST /v1/sign-outs`, and can do nothing else. */
   signOutKey: reply.text(),
   hasPin: reply.flag(),
   /** Whether this session has a device secret. */
   hasBiometrics: reply.flag(),
-  /** The hold that follows a PIN reset, and whether this session can undo the reset. */
+  /**
+   * Set for 24 hours after a PIN reset: when the restrictions end, and whether this session can
+   * undo the reset.
+   */
   pinReset: reply.record({ until: reply.instant(), canUndo: reply.flag() }).nullable(),
   hasUnread: reply.flag(),
   isLeaving: reply.flag(),

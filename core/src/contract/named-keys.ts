@@ -3,8 +3,8 @@ import type { SchemaFieldDescription } from 'yup';
 type Copier = (value: unknown) => unknown;
 
 /**
- * Makes the function that copies a value with only the keys that its shape names, at every depth.
- * yup's own `cast` does the same, and for a page of transactions costs more than the query.
+ * Builds a function that copies a value with only the keys that the schema names, at every depth.
+ * yup's `cast` does the same, but on a page of transactions it is slower than the database query.
  */
 export function namedKeysOf(shape: SchemaFieldDescription): Copier {
   if ('fields' in shape) {

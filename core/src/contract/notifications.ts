@@ -16,7 +16,7 @@ const notification = reply.record({
     merchant: reply.text().optional(),
     recipient: reply.text().optional(),
   }),
-  /** The screen that it opens, and the account that it is about. */
+  /** The app screen that opens when the notification is tapped. */
   path: reply.text(),
   accountId: reply.id().nullable(),
   read: reply.flag(),

@@ -28,14 +28,14 @@ const plannedSend = group({
 });
 
 const planFields = group({
-  /** Made by the caller, so that saving twice makes one plan. */
+  /** Chosen by the caller as an idempotency key, so that saving twice makes one plan. */
   id: id(),
   accountId: id(),
   sends: list(plannedSend, MOST_PLAN_SENDS),
   repeat: choice(planRepeats).required(),
   /** Today, if not given. */
   startsOn: typed(parseDay),
-  /** For `payday`: pay is a deposit above this. */
+  /** For a `payday` plan: a deposit above this amount makes the plan due. */
   aboveCents: minorUnits()
     .min(0, 'negative')
     .when('repeat', ([repeat], above) => (repeat === 'payday' ? above.required() : above.strip())),
@@ -47,16 +47,22 @@ const plan = reply.record({
   id: reply.id(),
   accountId: reply.id(),
   sends: reply.list(preparedSend),
-  /** A recipient was deleted, or changed currency, and is left out of `sends`. Saving it again mends that. */
+  /**
+   * True if a recipient was deleted or changed currency, and so is missing from `sends`. Saving the
+   * plan clears it.
+   */
   lostRecipient: reply.flag(),
   repeat: reply.oneOf(planRepeats),
   startsOn: reply.text(),
   aboveCents: reply.integer().nullable(),
   state: reply.oneOf(['waiting', 'due', 'paused']),
-  /** The occurrence that is due, or else the next, and its day if it has one. */
+  /** The occurrence that is due, or else the next one. `dueOn` is its day, if it has one. */
   occurrenceId: reply.id(),
   dueOn: reply.text().nullable(),
-  /** If the occurrence repeats sends that were not delivered, their recipients. Only they are paid. */
+  /**
+   * If this occurrence retries sends that were not delivered, the ids of their recipients. Only
+   * they are paid.
+   */
   undelivered: reply.list(reply.id()),
   /** The occurrences of about the last three months, and any that were settled early. Newest first. */
   history: reply.list(

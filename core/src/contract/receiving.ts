@@ -26,7 +26,7 @@ const receivingDetail = reply.record({
   iban: reply.text().nullable(),
   bic: reply.text().nullable(),
   clabe: reply.text().nullable(),
-  /** Where there is one, a payment without it is not credited. */
+  /** If set, the payer must quote it, or the payment is not credited. */
   reference: reply.text().nullable(),
   walletAddress: reply.text().nullable(),
   network: reply.text().nullable(),

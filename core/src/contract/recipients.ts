@@ -14,7 +14,10 @@ import { byId, checked, nothing, stripped } from './schema';
 
 export const payoutTypes = ['wallet', 'bank'] as const;
 
-/** Required for one kind of destination, and dropped from every other. */
+/**
+ * Makes a field required for one kind of destination, such as `PHP bank`, and drops it for the
+ * others.
+ */
 function onlyFor<Field extends StringSchema>(kind: string, field: Field): Field {
   return field.when(['currency', 'payoutType'], (chosen: unknown[]) =>
     kind.split(' ').every((part, index) => chosen[index] === part)
@@ -57,9 +60,9 @@ export const recipientDetails = reply.record({
 const recipient = recipientDetails.shape({
   id: reply.id(),
   ownerId: reply.id(),
-  /** For a change to name. */
+  /** Send this back with an edit, to detect a concurrent change. */
   version: reply.text(),
-  /** How many of the person's plans pay them. */
+  /** How many of the caller's plans pay this recipient. */
   planCount: reply.integer(),
   createdAt: reply.instant(),
 });
@@ -69,7 +72,9 @@ export type RecipientFields = InferType<typeof recipientFields>;
 export type RecipientDetails = InferType<typeof recipientDetails>;
 export type Recipient = InferType<typeof recipient>;
 
-/** A recipient's own details, without the fields of the row that holds them. */
+/**
+ * Picks the recipient's name and account details, without the ids and dates of the saved record.
+ */
 export const detailsOfRecipient = (saved: RecipientDetails): RecipientDetails =>
   recipientDetails.cast(saved, { stripUnknown: true });
 

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 
-// The fields that replies are made of. Each is always present; `.nullable()` lets one be null.
+// The building blocks of reply schemas. Every field is always present; `.nullable()` allows null.
 
 export const text = () => yup.string().defined();
 export const id = () => text().meta({ jsonSchema: { format: 'uuid' } });

@@ -5,7 +5,7 @@ import { byAccount, stripped } from './schema';
 
 const summary = reply.record({
   rate: reply.text(),
-  /** Paid, and accrued to be paid. */
+  /** All rewards so far, both paid and accrued. */
   totalCents: reply.integer(),
   nextPayoutOn: reply.text(),
   /** Up to twelve, by UTC month. The last is the caller's current month, so far. */

@@ -2,18 +2,22 @@ import { oc, type HTTPMethod, type HTTPPath } from '@orpc/contract';
 import { file } from './schema';
 
 /**
- * What a caller must show: nothing, a session, or a session and the PIN or biometrics. `pin_if_set`
- * lets through someone who has yet to choose a PIN, and so has no money to lose.
+ * The authentication that a route requires: none, a session, or a session plus the PIN or
+ * biometrics. `pin_if_set` also admits someone who has not chosen a PIN yet, and so has no money to
+ * lose.
  */
 export type Guard = 'public' | 'session' | 'pin' | 'pin_if_set';
 
 interface RouteRules {
   guard: Guard;
-  /** After a PIN reset every guarded route is shut for a day, unless it decides that for itself. */
+  /**
+   * PIN-guarded routes are refused for 24 hours after a PIN reset. With this set, the use case
+   * decides instead.
+   */
   decidesResetHold?: boolean;
 }
 
-/** A route names its guard here, and the server applies it before any handler runs. */
+/** Declares a route. The server applies its guard before the handler runs. */
 export const route = (method: HTTPMethod, path: HTTPPath, guard: Guard, summary: string) =>
   oc.$meta<RouteRules>({ guard }).route({
     method,

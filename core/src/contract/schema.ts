@@ -11,7 +11,9 @@ type Wrapped<Shape extends AnyObjectSchema> = Schema<InferType<Shape>, InferType
 
 type Checked<Value> = { value: Value } | { problems: Record<string, FieldProblem> };
 
-/** Cleans what was sent and drops unknown keys, or names each field's problem. */
+/**
+ * Validates input. Returns the cleaned value without unknown keys, or the problem with each field.
+ */
 export function check<Shape extends AnyObjectSchema>(
   shape: Shape,
   input: unknown,
@@ -30,7 +32,10 @@ function problemOf({ message, type = '' }: ValidationError): FieldProblem {
   return ['required', 'optionality', 'nullable'].includes(type) ? 'required' : 'invalid';
 }
 
-/** `check` as a Standard Schema, which both a route and a form can take. */
+/**
+ * Wraps `check` as a Standard Schema, the interface that both oRPC routes and the app's forms
+ * accept.
+ */
 export function checked<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<Shape> {
   return wrap(shape, (input) => {
     const result = check(shape, input);
@@ -40,17 +45,20 @@ export function checked<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<Sh
   });
 }
 
-/** A reply loses every key that its shape does not name, so a selected hash cannot leak. */
+/**
+ * Removes from a reply every key that its schema does not name, so that a column such as a hash
+ * cannot leak.
+ */
 export function stripped<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<Shape> {
-  // Not until it is needed, since the app loads every route and strips no reply.
+  // Built on first use, because the app loads every route but never strips a reply.
   let strip: ReturnType<typeof namedKeysOf> | undefined;
   return wrap(shape, (reply) => ({ value: (strip ??= namedKeysOf(shape.describe()))(reply) }));
 }
 
-/** A route with nothing to say replies `{}`, so that every reply is JSON. */
+/** The reply of a route that returns no data: `{}`, so that every reply is JSON. */
 export const nothing: Schema<unknown, object> = wrap(object(), () => ({ value: {} }));
 
-/** A file passes as it is, with its headers. */
+/** The reply of a route that returns a file. The body and headers pass through unchanged. */
 export const file: Schema<unknown, unknown> = wrap(
   object({ body: string().meta({ jsonSchema: { contentMediaType: '*/*' } }) }),
   (reply) => ({ value: reply ?? {} }),

@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
 import * as reply from './reply-fields';
 
-/** In cents. Null is for what the account does not offer. */
+/** Fees in cents. Null means that the account does not offer that service. */
 const feeSchedule = reply.record({
   monthly: reply.integer(),
   perPurchase: reply.integer(),

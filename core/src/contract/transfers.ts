@@ -23,29 +23,29 @@ const priced = reply.record({
   id: reply.id(),
   accountId: reply.id(),
   recipientId: reply.id(),
-  /** A copy, which stays as it is whatever happens to the saved recipient. */
+  /** A copy of the recipient's details. Later edits to the saved recipient do not change it. */
   recipient: recipientDetails,
   sourceCents: reply.integer(),
   targetCurrency: reply.oneOf(payoutCurrencies),
   targetMinor: reply.integer(),
   rate: reply.text(),
   feeCents: reply.integer(),
-  /** The amount that was typed. The other was derived from it. */
+  /** Which of the two amounts the person typed. The other was derived from it. */
   typedSide: reply.oneOf(['source', 'target']),
   rail: reply.oneOf(payoutRails),
-  /** It empties an account that is closing. */
+  /** True for the payout that empties an account before it closes. */
   closing: reply.flag(),
 });
 
 export const quote = priced.shape({
   expiresAt: reply.instant(),
-  /** Why it cannot be paid as things stand. */
+  /** Why the quote cannot be paid now, or null if it can. */
   refusal: mixed(isRefusal)
     .defined()
     .nullable()
     .meta({ jsonSchema: { type: ['object', 'null'] } }),
   warnings: reply.list(reply.oneOf(sendWarnings)),
-  /** With the warning `added_elsewhere`, the name of that device. */
+  /** With the warning `added_elsewhere`, the name of the device that added the recipient. */
   addedOnDevice: reply.text().nullable(),
 });
 
@@ -53,19 +53,22 @@ export const transfer = priced.shape({
   userId: reply.id(),
   quoteId: reply.id(),
   reference: reply.text(),
-  /** Null to everyone but its writer. */
+  /** The sender's private note. Null for everyone else. */
   note: reply.text().nullable(),
-  /** The plan's occurrence that it was sent for. */
+  /** The plan occurrence that this transfer was sent for, if any. */
   occurrenceId: reply.id().nullable(),
-  /** When its wait ends and it goes to the partner. */
+  /** When the transfer goes to the partner. Until then it can be cancelled at once. */
   leavesAt: reply.instant(),
-  /** It is still open, and has taken longer than we said it would. */
+  /** True if the transfer is still open and has taken longer than promised. */
   delayed: reply.flag(),
-  /** The day by which the recipient has it, where they are. */
+  /** The day by which the recipient has the money, in their own time zone. */
   dateAvailable: reply.text(),
   state: reply.oneOf(transferStates),
   failureReason: reply.oneOf(failureReasons).nullable(),
-  /** Cancel came after dispatch, so the partner's word decides. */
+  /**
+   * True if the sender cancelled after the transfer went to the partner, which now decides the
+   * outcome.
+   */
   cancelRequested: reply.flag(),
   timeline: reply.timeline(transferStates),
   createdAt: reply.instant(),

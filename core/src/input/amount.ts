@@ -19,7 +19,7 @@ type ParsedAmount = { ok: true; minor: number } | { ok: false; reason: AmountPro
 
 const onEitherSide = (sign: string) => ({
   leading: new RegExp(`^((${sign}) ?)+`),
-  // After a letter, it is the tail of another currency's sign: the $ of MX$, or the P of GBP.
+  // A sign after a letter is part of another currency's sign, like the $ of MX$ or the P of GBP.
   trailing: new RegExp(`([^A-Z ])( ?(${sign}))+$`),
 });
 
@@ -34,7 +34,7 @@ const signs = {
 const anyCurrency = /\p{Sc}|USD|PHP|MXN|EUR|GBP|CAD|DOLLAR|PESO|^P ?\d/u;
 const LONGEST_AMOUNT = 40;
 
-/** Reads an amount as people type or paste it. Where it could mean two things, it never guesses. */
+/** Parses an amount as people type or paste it. Ambiguous input is rejected, never guessed at. */
 export function parseAmount(
   text: string,
   { locale, currency }: { locale: string; currency: TypedCurrency },
@@ -48,7 +48,8 @@ export function parseAmount(
   if (/^[\p{Pd}−(]|[\p{Pd}−]$/u.test(figure)) return reject('negative');
   if (anyCurrency.test(figure)) return reject('other_currency');
   if (/\dE[+-]?\d/.test(figure)) return reject('exponent');
-  // An Arabic keypad has a mark for decimals alone (٫), one for groups alone (٬), and a comma (،).
+  // An Arabic keypad has a decimal mark (٫), a thousands mark (٬), and a comma (،) that could be
+  // either.
   if (/٫\d{3}/.test(figure)) return reject('too_many_decimals');
   return readFigure(figure.replace(/['’٬]/g, ' ').replace(/٫/g, '.').replace(/،/g, ','), locale);
 }

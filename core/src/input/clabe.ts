@@ -16,7 +16,10 @@ function parseLoneClabe(text: string): Parsed<'clabe_length' | 'clabe_invalid'> 
     : reject('clabe_invalid');
 }
 
-/** Completes 17 digits into a CLABE: weighted 3, 7, 1 in turn, all 18 sum to a multiple of ten. */
+/**
+ * Appends a CLABE's check digit. With weights 3, 7, 1 repeating, all 18 digits sum to a multiple of
+ * ten.
+ */
 export function withClabeCheckDigit(digits: string): string {
   const sum = digits
     .split('')
@@ -30,5 +33,5 @@ export function bankOfClabe(text: string): string | undefined {
   return mexicanBanks.get((clabe.ok ? clabe.value : digitsOf(text)).slice(0, 3));
 }
 
-/** Bank, city, account and check digit: `646 180 00000000001 2`. */
+/** Groups a CLABE into bank, city, account and check digit: `646 180 00000000001 2`. */
 export const formatClabe = (clabe: string) => clabe.replace(/^(.{3})(.{3})(.{11})/, '$1 $2 $3 ');

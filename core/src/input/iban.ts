@@ -7,7 +7,10 @@ import { compact } from './text';
 export const parseIban = (text: string) =>
   parsePasted(text, { parse: parseLoneIban, candidatesIn: possibleIbansIn });
 
-/** From each country code with check digits, the whole groups that reach that country's length. */
+/**
+ * Finds IBAN candidates in a line: each starts at a country code and runs to that country's IBAN
+ * length.
+ */
 function possibleIbansIn(line: string): string[] {
   return Array.from(line.matchAll(/\b([A-Z]{2}) ?\d\d/g), ({ 1: country = '', index }) => {
     const length = countrySpecs[country]?.chars ?? 0;

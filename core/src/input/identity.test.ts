@@ -20,7 +20,7 @@ test('a name needs a letter, and has at most 100 characters', () => {
 test.each([
   ['1975-1-5', '1975-01-05'],
   ['2000-02-29', '2000-02-29'],
-  // Kiritimati skipped this day, and São Paulo the first hour of the next.
+  // Kiritimati skipped the first of these days, and São Paulo skipped midnight on the second.
   ['1994-12-31', '1994-12-31'],
   ['2000-10-08', '2000-10-08'],
 ])('the birthday %s is %s', (typed, value) => {

@@ -1,19 +1,19 @@
 import { accept, reject, type Parsed } from './parsed';
 import { cleanNumber, cleanText, compact } from './text';
 
-/** One name or five, in any script: all that a name needs is a letter. */
+/** Accepts any number of names in any script, as long as there is at least one letter. */
 export function parseName(text: string): Parsed<'name_invalid' | 'too_long'> {
   const name = cleanText(text).replace(/[‘’ʼ]/g, "'");
   if (name.length > 100) return reject('too_long');
   return /\p{L}/u.test(name) ? accept(name) : reject('name_invalid');
 }
 
-/** A calendar day, year first. It stays text throughout, so no time zone can shift it. */
+/** Parses a calendar day, year first. It stays a string, so no time zone can shift it. */
 export function parseDay(text: string): Parsed<'date_invalid'> {
   const [, year, month = '', day = ''] =
     /^((?:19|2\d)\d\d) ?- ?(\d\d?) ?- ?(\d\d?)$/.exec(cleanNumber(text)) ?? [];
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  // February 30 rolls over into March, and so comes back as another day.
+  // `Date` rolls February 30 over into March, so a day that does not exist comes back changed.
   const exists = new Date(`${date}T00:00:00Z`).getUTCDate() === Number(day);
   return exists ? accept(date) : reject('date_invalid');
 }
@@ -39,7 +39,7 @@ export function parseTimeZone(text: string): Parsed<'invalid'> {
   }
 }
 
-/** The nearest locale that we can write numbers in. */
+/** Resolves a locale tag to the closest locale in which we can format numbers. */
 export function parseLocale(text: string): Parsed<'invalid'> {
   try {
     return accept(new Intl.NumberFormat(text.replace(/-u-.*/, '')).resolvedOptions().locale);

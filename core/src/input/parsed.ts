@@ -1,4 +1,4 @@
-/** What a person typed, read into its one canonical form, or the reason it cannot be. */
+/** The result of parsing typed input: its canonical form, or the reason that it was rejected. */
 export type Parsed<Reason extends string> =
   { ok: true; value: string } | { ok: false; reason: Reason };
 

@@ -1,10 +1,11 @@
 import { reject, type Parsed } from './parsed';
 import { cleanParagraphs, withLatinDigits } from './text';
 
-/** Longer than any chat message that gives an account. */
+/** Longer than any chat message that someone would paste an account number from. */
 const LONGEST_PASTE = 1_000;
 
-// A word with any digit in it belongs to the number, so that a mistyped O never cuts a number short.
+// A word that contains a digit counts as part of the number, so a letter O typed for a zero is
+// reported, not cut off.
 const digitGroups = /\+?\(?\b[A-Z]*\d[A-Z\d]*(?:[ .\p{Pd}()]{1,3}[A-Z]*\d[A-Z\d]*)*/gu;
 
 export const digitGroupsIn = (line: string): string[] => line.match(digitGroups) ?? [];
@@ -33,6 +34,7 @@ export function parsePasted<Reason extends string>(
     .map(parse);
   const valid = readings.filter((reading) => reading.ok);
   if (new Set(valid.map(({ value }) => value)).size > 1) return reject('several_numbers');
-  // With no valid number, the longest candidate is the likeliest to show what is wrong.
+  // If no candidate is valid, report the longest one's error, since it is most likely the intended
+  // number.
   return valid[0] ?? readings[0] ?? whole;
 }

@@ -1,12 +1,14 @@
-// The `mobile` metadata is the one that tells mobiles from landlines.
+// Only the library's `mobile` metadata can tell mobile numbers from landlines.
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { accept, reject, type Parsed } from './parsed';
 import { cleanNumber } from './text';
 
-/** A mobile number of any country, in E.164. Without a country code it is one of `home`'s. */
+/**
+ * Parses a mobile number into E.164 form. A number without a country code is taken to be in `home`.
+ */
 export function parsePhone(text: string, home = ''): Parsed<'phone_invalid'> {
   const dialled = cleanNumber(text)
-    // People dial 00 for abroad out of habit, even where the prefix is another.
+    // People type 00 as the international prefix out of habit, even in countries that use another.
     .replace(/^00/, '+')
     // Mexico dropped the 1 before mobile numbers in 2019, and WhatsApp still shows it.
     .replace(/^\(?\+?52\D*1(?=(\D*\d){10}$)/, '+52');
@@ -14,6 +16,6 @@ export function parsePhone(text: string, home = ''): Parsed<'phone_invalid'> {
   return number?.isValid() && !number.ext ? accept(number.number) : reject('phone_invalid');
 }
 
-/** Grouped by spaces that keep it on one line. */
+/** Formats a phone number in groups, with non-breaking spaces so that it stays on one line. */
 export const formatPhone = (phone: string) =>
   parsePhoneNumberFromString(phone)?.formatInternational().replaceAll(' ', '\u00a0') ?? phone;

@@ -2,7 +2,7 @@ import { payoutCurrencies } from '../money/currency';
 import { parseAmount } from './amount';
 import { cleanNumber, withLatinDigits } from './text';
 
-/** The words of a search, each to be looked for in folded text. */
+/** Splits a search into words, each normalised by `fold`. */
 export const searchWords = (query: string) =>
   query
     // "Nanay's card" should find Nanay.
@@ -16,13 +16,13 @@ export function matchesSearch(text: string, query: string): boolean {
   return searchWords(query).every((word) => haystack.includes(word));
 }
 
-// Letters whose mark is part of them, so that decomposing leaves it on.
+// Letters such as ø, whose marks Unicode decomposition does not separate.
 // prettier-ignore
 const plainLetters: Record<string, string> = {
   ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', ı: 'i',
 };
 
-/** Text without its case, accents, spaces and punctuation. */
+/** Normalises text for searching, by removing case, accents, spaces and punctuation. */
 export function fold(text: string): string {
   return withLatinDigits(text)
     .normalize('NFKD')
@@ -32,8 +32,8 @@ export function fold(text: string): string {
 }
 
 /**
- * The ways to read a search as an amount beside some words. The amount comes first or last, and may
- * be all of it: "nanay 1,000 pesos" is ₱1,000 with "nanay".
+ * Lists the ways to split a search into an amount and words. The amount comes first or last: "nanay
+ * 1,000 pesos" is ₱1,000 with the word "nanay".
  */
 export function amountSearches(search: string): { amounts: number[]; words: string[] }[] {
   const parts = cleanNumber(search).split(' ');
@@ -47,9 +47,12 @@ export function amountSearches(search: string): { amounts: number[]; words: stri
   return splits.filter(({ amounts }) => amounts.length > 0);
 }
 
-/** Every amount that a search could mean, in any currency and with either mark. `177` also finds 177.30. */
+/**
+ * Every amount that a search could mean, in any currency and with either decimal mark. `177` also
+ * finds 177.30.
+ */
 export function amountsMeantBy(search: string): number[] {
-  // Activity shows each amount with a sign, which is copied with it.
+  // An amount copied from Activity comes with its plus or minus sign.
   const unsigned = search.replace(/^[+\p{Pd}−]/u, '');
   const readings = (['USD', ...payoutCurrencies] as const).flatMap((currency) =>
     ['en', 'de'].map((locale) => parseAmount(unsigned, { locale, currency })),

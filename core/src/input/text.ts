@@ -1,9 +1,9 @@
-// Controls, direction marks, zero-width characters, lone surrogates and variation selectors:
-// contact cards and chat apps add them to whatever is copied, and PostgreSQL refuses some.
+// Control characters, direction marks, zero-width characters, lone surrogates and variation
+// selectors. Contact cards and chat apps add them to copied text, and PostgreSQL rejects some.
 const invisible = /[\p{Cc}\p{Cf}\p{Cs}]|[\uFE00-\uFE0F]/gu;
 const fullWidth = /[\uFF01-\uFF5E]/g;
 
-/** One line of visible text, composed, with single spaces. */
+/** Reduces text to one line of visible characters, in composed Unicode form, with single spaces. */
 export function cleanText(text: string): string {
   return text
     .replace(/[\t-\r\u0085]/g, ' ')
@@ -36,7 +36,7 @@ export function withLatinDigits(text: string): string {
   });
 }
 
-/** Clean text for a field that holds a number. */
+/** `cleanText` for a field that holds a number, with its digits turned into 0 to 9. */
 export const cleanNumber = (text: string) => withLatinDigits(cleanText(text));
 
 /** A number or code without the spaces, dots and dashes that people group it with. */

@@ -1,11 +1,13 @@
 export interface PhilippineBank {
-  /** The BIC by which InstaPay and PESONet know it. */
+  /** The bank's BIC, which identifies it on the InstaPay and PESONet networks. */
   code: string;
   name: string;
   shortName?: string;
   /** Without InstaPay, money comes by PESONet, which runs on business days. */
   instaPay: boolean;
-  /** Second-hand, so good for a warning and never for a refusal. */
+  /**
+   * The usual lengths of an account number. The source is unofficial, so use it only for a warning.
+   */
   accountLengths?: readonly number[];
 }
 

@@ -2,7 +2,7 @@ export const walletProviders = ['gcash', 'maya', 'grabpay', 'shopeepay', 'palawa
 
 export type WalletProvider = (typeof walletProviders)[number];
 
-/** Each is on InstaPay and is paid by mobile number. */
+/** Philippine mobile wallets. Each is paid by mobile number, over InstaPay. */
 export const walletNames: Record<WalletProvider, string> = {
   gcash: 'GCash',
   maya: 'Maya',

@@ -1,6 +1,9 @@
 import { fold } from '../input/search';
 
-/** The countries where the card issuer needs a state. Where no names are listed, the code must be typed. */
+/**
+ * The countries where the card issuer requires a state. Where no state names are listed, the person
+ * must type the code.
+ */
 // prettier-ignore
 const stateCodes: Partial<Record<string, Record<string, string>>> = {
   AU: {

@@ -5,7 +5,8 @@ import { MAX_MINOR } from './currency';
 
 const seeded = { seed: 20_270_310, numRuns: 2_000 };
 const amounts = fc.integer({ min: 0, max: MAX_MINOR });
-// Whole quarters land on exact halves often, which arbitrary rates almost never do.
+// Rates in quarters often give an exact half cent, which tests rounding. Arbitrary rates almost
+// never do.
 const millionths = fc.oneof(
   fc.integer({ min: 1_000, max: 999_999_999 }),
   fc.integer({ min: 1, max: 400 }).map((quarters) => quarters * 250_000),
@@ -15,7 +16,7 @@ const rateOf = (units) =>
     .padStart(7, '0')
     .replace(/\d{6}$/, '.$&');
 
-/** The definition itself: of the integers nearby, the closest, and of two as close, the even one. */
+/** A slow reference for rounding half to even: the closest integer, or the even one in a tie. */
 function nearest(dividend, divisor) {
   const distance = (candidate) => (BigInt(candidate) * divisor - dividend) ** 2n;
   const guess = Math.round(Number(dividend) / Number(divisor));

@@ -4,7 +4,10 @@ export type Rate = string;
 const MILLION = 1_000_000n;
 const MICROS_PER_CENT = 10_000n;
 
-/** What `sourceCents` buy at `rate`, after taking off any `lessMicros` millionths of a dollar. */
+/**
+ * Converts cents to another currency's minor units, after subtracting `lessMicros` millionths of a
+ * dollar.
+ */
 export function targetMinorFor(sourceCents: number, rate: Rate, lessMicros = 0): number {
   const micros = BigInt(sourceCents) * MICROS_PER_CENT - BigInt(lessMicros);
   return toSafeInteger(divideHalfEven(micros * millionthsOf(rate), MILLION * MICROS_PER_CENT));
@@ -16,7 +19,7 @@ export function microsAbove(sourceCents: number, targetMinor: number, rate: Rate
   return toSafeInteger(BigInt(sourceCents) * MICROS_PER_CENT - exact);
 }
 
-/** What `targetMinor` costs at `rate`. */
+/** Converts another currency's minor units to cents. */
 export function sourceCentsFor(targetMinor: number, rate: Rate): number {
   return toSafeInteger(divideHalfEven(BigInt(targetMinor) * MILLION, millionthsOf(rate)));
 }
@@ -30,7 +33,10 @@ export function rateBetween(sourceCents: number, targetMinor: number, targetDeci
   return `${millionths / MILLION}.${String(millionths % MILLION).padStart(6, '0')}`;
 }
 
-/** Millionths of a dollar, as rewards accrue in and USDC is counted in, rounded down to cents. */
+/**
+ * Rounds millionths of a dollar down to cents. Reward accruals and USDC are both counted in
+ * millionths.
+ */
 export function centsForMicros(micros: number): number {
   return toSafeInteger(BigInt(micros) / MICROS_PER_CENT);
 }

@@ -2,10 +2,13 @@ export const payoutCurrencies = ['PHP', 'MXN', 'EUR'] as const;
 
 export type PayoutCurrency = (typeof payoutCurrencies)[number];
 
-/** An ISO 4217 code, since a card works anywhere, or `USDC`. */
+/** Any ISO 4217 code, because a card can be charged in any currency, or `USDC`. */
 export type Currency = string;
 
-/** The largest amount anyone can state. Converted at any real rate, it is still a safe integer. */
+/**
+ * The largest amount that we accept as input. Converted at any real rate, it is still a safe
+ * integer.
+ */
 export const MAX_MINOR = 999_999_999_99;
 
 const unusualDecimals: [number, string][] = [

@@ -33,12 +33,15 @@ export function formatMoney(minor: number, format: Format & { signed?: boolean }
   return `${sign}${trimmed} ${format.currency}`;
 }
 
-/** `₱2,820`: rounded down, for an amount that is only about right anyway. */
+/** Formats an approximate amount without decimals, rounded down: `₱2,820`. */
 export function formatWholeMoney(minor: number, format: Format): string {
   return formatMoney(minor, format).replace(/\D\d\d$/, '');
 }
 
-/** `1200.75`, for a field. A group mark would turn into a decimal one as digits were deleted. */
+/**
+ * Formats an amount for an input field: `1200.75`. A thousands mark is left out, because it could
+ * be read as a decimal mark once digits are deleted.
+ */
 export function formatFigure(minor: number, { currency, locale }: Format): string {
   return formatFixed(minor, decimalsOf(currency), locale).replaceAll(
     numberMarksOf(locale).group,

@@ -5,7 +5,10 @@ interface NumberMarks {
 
 const marksByLocale = new Map<string, NumberMarks>();
 
-/** How a locale writes 1,234.5. Read off a sample, because iPhones lack `formatToParts`. */
+/**
+ * A locale's thousands and decimal marks. They are read from a sample number, because iPhones lack
+ * `formatToParts`.
+ */
 export function numberMarksOf(locale: string): NumberMarks {
   const known = marksByLocale.get(locale);
   if (known) return known;

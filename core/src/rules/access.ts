@@ -3,13 +3,16 @@ import type { Refusal } from '../refusals';
 export const kycStates = ['none', 'pending', 'approved', 'rejected'] as const;
 export type KycState = (typeof kycStates)[number];
 
-/** What a member sees, least first. Each level includes their own allowance and activity. */
+/**
+ * The levels of what a member may see, lowest first. Each includes their own allowance and
+ * activity.
+ */
 export const visibilities = ['allowance', 'balance', 'everything'] as const;
 export type Visibility = (typeof visibilities)[number];
 
 export type Permission = 'view_own' | 'view_balance' | 'view_all' | 'send' | 'manage';
 
-/** A person's active membership of an account. */
+/** The facts about an active member that decide what they may do on an account. */
 export interface Standing {
   kycState: KycState;
   role: 'owner' | 'member';

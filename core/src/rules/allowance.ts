@@ -2,27 +2,32 @@ import { microsAbove, sourceCentsFor, targetMinorFor, type Rate } from '../money
 import type { Currency, PayoutCurrency } from '../money/currency';
 import type { StatedAmount } from './family';
 
-/** Requests and declines that one member can have waiting for the owner's answer. */
+/**
+ * How many limit requests, declined purchases included, one member can have waiting for the owner.
+ */
 export const MOST_OPEN_REQUESTS = 5;
 
-/** One member's month. The one limit covers their purchases, sends and fees. */
+/** A member's limit and spending for one month. The limit covers purchases, sends and fees. */
 export interface Allowance {
-  /** Includes whatever was added for this month only. Null is no limit. */
+  /** Includes any extra that was added for this month only. Null means no limit. */
   limitCents: number | null;
   spentCents: number;
 }
 
-/** Below zero after a limit was lowered, or a purchase cleared for more than it held. */
+/**
+ * What is left of the limit. It can be negative after the limit is lowered, or a purchase clears
+ * above its hold.
+ */
 export const roomCents = ({ limitCents, spentCents }: Allowance) =>
   limitCents === null ? Infinity : limitCents - spentCents;
 
-/** A member's own currency, and about what a dollar buys of it. */
+/** A member's own currency, and a recent rate from dollars to it. */
 export interface LocalRate {
   currency: PayoutCurrency;
   rate: Rate;
 }
 
-/** An amount as it was stated or charged in some currency, and the cents that it came to. */
+/** An amount in its original currency, together with its cost in cents. */
 export interface Price {
   cents: number;
   minor: number;
@@ -32,13 +37,16 @@ export interface Price {
 const isAtRate = ({ cents, minor, currency }: Price, local: LocalRate) =>
   currency === local.currency && sourceCentsFor(minor, local.rate) === cents;
 
-/** A price in the member's own currency: as it was stated if it is at our rate, or else converted. */
+/**
+ * A price in the member's currency. It is exact if it was charged in that currency at our rate, and
+ * converted otherwise.
+ */
 export const localMinorOf = (price: Price, local: LocalRate) =>
   isAtRate(price, local) ? price.minor : targetMinorFor(price.cents, local.rate);
 
 /**
- * What rounding a price to cents added to it, in millionths of a dollar. Two purchases of ₱500 cost
- * a cent more than ₱1,000 does, and keeping count of this is how that cent is forgiven.
+ * How much rounding to cents added to a price, in millionths of a dollar. Two purchases of ₱500
+ * cost a cent more than ₱1,000 does. Tracking that difference lets both fit a ₱1,000 limit.
  */
 export const roundingMicrosOf = (price: Price, local: LocalRate | null) =>
   local && isAtRate(price, local) ? microsAbove(price.cents, price.minor, local.rate) : 0;
@@ -52,7 +60,10 @@ export interface MonthSoFar {
   spentRoundingMicros: number;
 }
 
-/** A member's month in their own currency. A limit that was stated in it is free of rounding. */
+/**
+ * A member's limit and spending in their own currency. They are exact if the limit was set in that
+ * currency.
+ */
 export function localAllowanceOf(month: MonthSoFar, local: LocalRate) {
   const { monthlyLimit, monthlyLimitCents: cents } = month;
   const isStated = monthlyLimit?.currency === local.currency;
@@ -76,7 +87,10 @@ export const roomMinor = ({
 }: Pick<LocalAllowance, 'limitMinor' | 'spentMinor'>) =>
   limitMinor === null ? Infinity : limitMinor - spentMinor;
 
-/** The limit to hold one purchase to. It stretches by the cents of rounding if the purchase fits in pesos. */
+/**
+ * The dollar limit to check one purchase against. If the purchase fits a limit that was set in
+ * pesos or euros, the dollar limit is raised enough to absorb rounding.
+ */
 export function limitCentsFor(
   price: Price,
   { limitCents, spentCents, local }: Allowance & { local: LocalAllowance | null },

@@ -1,4 +1,4 @@
-// A day is `YYYY-MM-DD`. It has no time zone, and days compare as text.
+// A day is a `YYYY-MM-DD` string. It has no time zone, and days can be compared as strings.
 
 const DAY_MS = 24 * 60 * 60 * 1_000;
 
@@ -22,7 +22,7 @@ export const daysBetween = (from: string, to: string) =>
 /** Whether one country's banks are shut on a day. */
 export type IsHoliday = (day: string) => boolean;
 
-/** Counts Monday to Friday, without holidays. */
+/** Adds business days: Monday to Friday, except holidays. */
 export function plusBusinessDays(day: string, days: number, isHoliday: IsHoliday): string {
   if (days === 0) return day;
   const next = plusDays(day, 1);

@@ -7,7 +7,7 @@ import { walletNames, type WalletProvider } from '../institutions/philippine-wal
 import type { PayoutCurrency } from '../money/currency';
 import { isCountry, type Country } from '../translations/countries';
 
-/** Where a recipient's money lands. Only the fields of one kind of destination are set. */
+/** The wallet or bank account where a recipient is paid. Only the fields of one kind are set. */
 export interface Destination {
   bankCode?: string | null;
   accountNumber?: string | null;
@@ -24,7 +24,7 @@ export function destinationKey(to: Destination): string {
     .join(':');
 }
 
-/** Where the account is held, which is where most recipients live. */
+/** The country of the wallet or bank account, used as the default for where the recipient lives. */
 export function countryOfDestination(
   to: Destination & { currency: PayoutCurrency },
 ): Country | undefined {
@@ -52,7 +52,10 @@ export function formatDestinationNumber(to: Destination): string {
   return to.accountNumber ?? '';
 }
 
-/** Something unusual about a valid destination. Our lists are second-hand, so it never refuses. */
+/**
+ * A warning about a valid but unusual destination. Our bank lists are unofficial, so it is never a
+ * refusal.
+ */
 export function destinationDoubt(to: Destination): 'unlisted_bank' | 'unusual_length' | null {
   if (to.clabe && !bankOfClabe(to.clabe)) return 'unlisted_bank';
   const lengths = philippineBank(to.bankCode)?.accountLengths;

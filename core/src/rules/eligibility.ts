@@ -1,7 +1,7 @@
 const ADULT_AGE = 18;
 
 interface Terms {
-  /** `YYYY-MM-DD`, where the person is. */
+  /** Today's date in the person's time zone, as `YYYY-MM-DD`. */
   today: string;
   unsupportedCountries: readonly string[];
 }

@@ -1,7 +1,7 @@
 import type { PayoutCurrency } from '../money/currency';
 import { visibilities, type Visibility } from './access';
 
-/** The owner and open invitations count. */
+/** The most members of one account, counting the owner and open invitations. */
 export const MOST_MEMBERS = 5;
 
 const euroCountries = new Set(
@@ -9,7 +9,7 @@ const euroCountries = new Set(
    AD MC ME SM VA XK AX BL GF GP MF MQ PM RE YT`.split(/\s+/),
 );
 
-/** A member's own currency, where it is one that we have a rate for. */
+/** The currency of a member's country, if we have an exchange rate for it. */
 export function localCurrencyOf(country: string | null | undefined): PayoutCurrency | null {
   if (country === 'PH') return 'PHP';
   if (country === 'MX') return 'MXN';
@@ -24,13 +24,13 @@ export interface StatedAmount {
 
 /** What the owner lets a member do. */
 export interface MemberTerms {
-  /** Null is no limit. */
+  /** Null means no limit. */
   monthlyLimit: StatedAmount | null;
   canSend: boolean;
   visibility: Visibility;
 }
 
-/** What a change gives the member more of. Giving more of anything needs the PIN. */
+/** Lists the terms in which a change gives the member more. Any such change needs the PIN. */
 export function widenedTerms(before: MemberTerms, after: MemberTerms): (keyof MemberTerms)[] {
   const [was, is] = [before.monthlyLimit, after.monthlyLimit];
   const isWider = {
@@ -46,7 +46,10 @@ export const widens = (before: MemberTerms, after: MemberTerms) =>
 
 type Limit = Pick<MemberTerms, 'monthlyLimit'> & { monthlyLimitCents: number | null };
 
-/** Two limits in one currency are compared as they were stated, whatever the rate has done between. */
+/**
+ * Whether a change lowers the limit. Limits in the same currency are compared directly, ignoring
+ * the rate.
+ */
 export function lowersLimit(before: Limit, after: Limit): boolean {
   const [was, is] = [before.monthlyLimit, after.monthlyLimit];
   if (was && is?.currency === was.currency) return is.minor < was.minor;

@@ -14,7 +14,10 @@ export type CaseKind = (typeof caseKinds)[number];
 
 type Subject = Pick<Transaction, 'rail' | 'depositState' | 'transfer'>;
 
-/** What can be reported of a transaction, or without one, of the account. */
+/**
+ * The kinds of case that can be opened about a transaction, or about the account if `subject` is
+ * null.
+ */
 export function caseKindsFor(subject: Subject | null): CaseKind[] {
   if (!subject) return ['frozen_account', 'other'];
   return subject.depositState === 'held'
@@ -22,13 +25,13 @@ export function caseKindsFor(subject: Subject | null): CaseKind[] {
     : ['not_received', 'wrong_amount', 'not_mine', 'stop', 'other'];
 }
 
-/** For how many days after a transaction a report of it is taken. */
+/** For how many days after a transaction a problem with it can be reported. */
 export function reportDaysFor({ rail, transfer }: Subject): number {
   if (transfer) return 180;
   return rail === 'card' ? 120 : Infinity;
 }
 
-/** The day by which a case is answered. */
+/** The deadline for support's answer to a case. */
 export function caseDeadline(
   { kind, aboutTransfer, openedOn }: { kind: CaseKind; aboutTransfer: boolean; openedOn: string },
   isHoliday: IsHoliday,

@@ -1,14 +1,17 @@
-/** What a person can choose to hear about. Security notices are not among them: those always go. */
+/** The notification topics that a person can switch off. Security notifications are always sent. */
 export const noticeTopics = ['money', 'transfers', 'purchases', 'family', 'identity'] as const;
 export const noticeChannels = ['push', 'email'] as const;
 
 export type NoticeTopic = (typeof noticeTopics)[number];
 export type NoticeChannel = (typeof noticeChannels)[number];
 
-/** Only what the person has changed. */
+/** A person's notification settings. Only those that they have changed are stored. */
 export type NoticeChoices = Partial<Record<`${NoticeTopic}.${NoticeChannel}`, boolean>>;
 
-/** Each kind of notice, with its topic and the screen that a tap opens. `:id` is what it is about. */
+/**
+ * Each kind of notification, with its topic and the screen that a tap opens. `:id` is replaced by
+ * its subject's id.
+ */
 const notices = {
   money_arrived: ['money', '/transactions/:id'],
   credit_given: ['money', '/transactions/:id'],
@@ -42,7 +45,7 @@ const notices = {
   member_left: ['family', '/family'],
   member_removed: ['family', '/'],
   account_closing: ['family', '/'],
-  // What the three above become when the person whom they name is erased.
+  // These replace the three kinds above once the person named in them has been erased.
   former_member_left: ['family', '/family'],
   shared_account_closed: ['family', '/'],
   identity_approved: ['identity', '/onboarding/status'],
@@ -77,17 +80,21 @@ export const topicOfNotice = (kind: NoticeKind) => notices[kind][0];
 
 export const screenOfNotice = (kind: NoticeKind, id: string) => notices[kind][1].replace(':id', id);
 
-/** Everything is on until changed, except a mail for every purchase. */
+/** Whether a topic is on for a channel. By default all are, except email for purchases. */
 export const isChosen = (choices: NoticeChoices, topic: NoticeTopic, channel: NoticeChannel) =>
   choices[`${topic}.${channel}`] ?? !(topic === 'purchases' && channel === 'email');
 
-/** The topics that have every channel switched off. Their notices arrive in the inbox as read. */
+/**
+ * The topics that have every channel switched off. Their notifications arrive in the inbox as read.
+ */
 export const mutedTopicsOf = (choices: NoticeChoices) =>
   noticeTopics.filter(
     (topic) => !noticeChannels.some((channel) => isChosen(choices, topic, channel)),
   );
 
-/** Someone at a till tries a declined card several times. Only the first notice of a run is mailed. */
+/**
+ * People retry a declined card several times, so only the first of a series of these is emailed.
+ */
 export const declineNotices: NoticeKind[] = [
   'limit_reached',
   'balance_too_low',
@@ -95,21 +102,21 @@ export const declineNotices: NoticeKind[] = [
 ];
 
 export function goesBy(channel: NoticeChannel, kind: NoticeKind, choices: NoticeChoices): boolean {
-  // An invitation has a mail of its own, with its link.
+  // An invitation already has its own email, which contains its link.
   if (kind === 'invited' && channel === 'email') return false;
   const topic = topicOfNotice(kind);
   return topic === 'security' || isChosen(choices, topic, channel);
 }
 
-/** What fills the blanks in a notice's words. */
+/** The values that are substituted into a notification's text. */
 export interface NoticeValues {
   cents?: number;
-  /** The same amount in the reader's own currency, which the words then use. */
+  /** The amount in the reader's own currency. If set, the text shows this instead of dollars. */
   minor?: number;
   currency?: string;
   name?: string;
   merchant?: string;
   recipient?: string;
-  /** The address that they had until now, which is mailed too. */
+  /** The person's previous email address, which also gets the email. */
   formerEmail?: string;
 }

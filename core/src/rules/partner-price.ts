@@ -1,11 +1,14 @@
 export interface PriceTolerance {
-  /** For the partner's fixed fees, which weigh most on a small send. */
+  /** Allows for the partner's fixed fees, which matter most on a small send. */
   priceToleranceCents: number;
-  /** For its percentage, and for the market moving after our quote. */
+  /** Allows for the partner's percentage fee, and for the market moving after our quote. */
   priceToleranceBasisPoints: number;
 }
 
-/** Whether we keep to our quote of `sourceCents`, now that the partner asks `costCents`. */
+/**
+ * Whether we still honour our quote of `sourceCents`, given that the partner will charge us
+ * `costCents`.
+ */
 export function isBearable(
   { sourceCents, costCents }: { sourceCents: number; costCents: number },
   { priceToleranceCents, priceToleranceBasisPoints }: PriceTolerance,

@@ -15,12 +15,12 @@ export type PlanRepeat = (typeof planRepeats)[number];
 
 export const MOST_PLAN_SENDS = 10;
 
-/** As it is stored: with the currency that its recipient had. */
+/** One send of a stored plan, with the currency that its recipient had when the plan was saved. */
 export type PlannedSend = TypedAmount & { recipientId: string; currency: PayoutCurrency };
 
 interface Schedule {
   repeat: PlanRepeat;
-  /** It falls due no earlier, and counts its weeks or takes its day of the month from this. */
+  /** The plan's first possible day. It also sets the weekday or the day of the month. */
   startsOn: string;
 }
 
@@ -36,7 +36,10 @@ const fallsOn: Record<Exclude<PlanRepeat, 'payday'>, (day: string, startsOn: str
     (endsItsMonth(day) && dayOfMonth(day) < dayOfMonth(startsOn)),
 };
 
-/** The first day, `from` or later, that a plan falls due. Null when it waits for pay instead. */
+/**
+ * The first day, `from` or later, on which a plan falls due. Null for a payday plan, which has no
+ * fixed days.
+ */
 export function nextDueDay({ repeat, startsOn }: Schedule, from: string): string | null {
   if (repeat === 'payday') return null;
   let day = laterDay(from, startsOn);

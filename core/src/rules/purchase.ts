@@ -4,7 +4,7 @@ import { roomCents, type Allowance } from './allowance';
 export const cardStates = ['ordered', 'active', 'frozen', 'cancelled'] as const;
 export type CardState = (typeof cardStates)[number];
 
-/** `network` is for a decline that was not our decision. */
+/** `network` means that the card network or the issuer declined, not our own rules. */
 export const declineReasons = ['frozen', 'limit', 'balance', 'network'] as const;
 export type DeclineReason = (typeof declineReasons)[number];
 
@@ -30,36 +30,45 @@ export interface PurchaseAmounts {
   refundedCents: number;
 }
 
-/** What a purchase amounted to after one change. */
+/** A purchase's amounts after one change. */
 export interface PurchaseStep extends PurchaseAmounts {
   at: string;
 }
 
-/** How we answered one of the card issuer's requests. */
+/** Our answer to one of the card issuer's authorization requests. */
 export interface PurchaseAnswer {
   requestId: string;
   amountCents: number;
   reason: DeclineReason | null;
-  /** Where several requests have one id: the id of this one's message, and which of them it was. */
+  /**
+   * Set when several requests share a `requestId`: this request's webhook id, and its position
+   * among them.
+   */
   messageId?: string;
   ordinal?: number;
 }
 
-/** What the merchant has asked for, before any refund. */
+/** The total that the merchant has held or charged, before any refund. */
 export const chargedCents = ({ heldCents, clearedCents }: PurchaseAmounts) =>
   heldCents + clearedCents;
 
-/** What a purchase takes from its month's limit. Refunds and credits free no more than it took. */
+/**
+ * How much of the monthly limit a purchase uses. Refunds and credits can bring it to zero, but no
+ * lower.
+ */
 export const countedCents = (purchase: PurchaseAmounts & { creditedCents?: number }) =>
   Math.max(0, chargedCents(purchase) - purchase.refundedCents - (purchase.creditedCents ?? 0));
 
-/** The state of a purchase's first row, which it has once any money was held or taken. */
+/**
+ * The state of a purchase's main row in Activity. Null until any money has been held or charged.
+ */
 export type FirstRowState = 'pending' | 'posted' | null;
 
 /**
- * How a change to a purchase shows in Activity and on statements. The first row follows the hold
- * until the hold ends or the row's month does, when `closedCents` is what its statement shows. From
- * then on each difference is a row of its own: a change (`card`), or money back (`reversal`).
+ * Works out the Activity rows for a change to a purchase.
+ * The first row is updated in place while it is pending and its month is open. Once the month has
+ * ended, `closedCents` is the amount on that month's statement, and the row keeps it.
+ * Any other difference becomes a later row: a change (`card`), or money back (`reversal`).
  */
 export function purchaseRows(
   before: PurchaseAmounts & { firstRow: FirstRowState },
@@ -81,14 +90,14 @@ export function purchaseRows(
   const state = after.heldCents > 0 ? 'pending' : 'posted';
   if (closedCents === undefined && is > 0)
     return { first: { state, cents: is, was } as const, later: later(0) };
-  // Released in full, or on a closed statement, the first row keeps the amount that it has.
+  // The first row keeps its amount if the hold was released in full, or its month has ended.
   const cents = closedCents ?? was;
   return { first: { state, cents, was: cents } as const, later: later(was - is) };
 }
 
 const untouched = { heldCents: 0, clearedCents: 0, refundedCents: 0 };
 
-/** What one step of a purchase's timeline did, and the amount to name with it. */
+/** Names the change between two steps of a purchase's timeline, with the amount to show for it. */
 export function purchaseChangeOf(step: PurchaseAmounts, before: PurchaseAmounts = untouched) {
   const refunded = step.refundedCents - before.refundedCents;
   if (refunded !== 0)

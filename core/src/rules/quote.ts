@@ -16,7 +16,7 @@ export interface Figures {
   feeCents: number;
 }
 
-/** The side that was typed stays exact, and the other is derived from it once. */
+/** Gives both amounts of a send. The typed amount stays exact, and the other is derived from it. */
 export function convert(typed: TypedAmount, rate: Rate) {
   return 'sourceCents' in typed
     ? { sourceCents: typed.sourceCents, targetMinor: targetMinorFor(typed.sourceCents, rate) }
@@ -62,11 +62,15 @@ export const sendWarnings = [
   'wallet_ceiling',
 ] as const;
 
-/** What this person has sent to one destination and not had back. */
+/** This person's earlier sends to one destination, without those that were refunded. */
 export interface DestinationHistory {
-  /** The last send there came back because its details were wrong, and they are still the same. */
+  /**
+   * The last send there failed because the details were wrong, and they have not been corrected.
+   */
   lastSendBounced?: boolean;
-  /** Another device added the recipient without giving the PIN, and they have not been paid since. */
+  /**
+   * A device that never gave the PIN added this recipient, and nothing has been sent to them yet.
+   */
   addedElsewhere?: boolean;
   everSent: boolean;
   sameAmountWithinADay: boolean;

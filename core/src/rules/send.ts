@@ -8,23 +8,29 @@ export const DAILY_CAP_CENTS = 10_000_00;
 export const DAILY_CAP_HOURS = 24;
 export const LONGEST_NOTE = 140;
 
-/** A closing payout above the usual maximum waits this long, so that a thief's can be cancelled. */
+/**
+ * A closing payout above the usual maximum waits this long, so that the owner can cancel a
+ * fraudulent one.
+ */
 export const LARGE_CLOSING_WAIT_HOURS = 48;
 
-/** All that decides how much one person can send from one account now. */
+/** Everything that decides how much one person can send from one account now. */
 export interface SendingPosition {
   status: AccountStatus;
   allowance: Allowance;
   balanceCents: number;
-  /** For each send. */
+  /** The fee for each send. */
   feeCents: number;
   /** A closing payout has no maximum, and neither the monthly limit nor the daily cap applies. */
   closing?: boolean;
-  /** Where it is not $1: the partner's minimum is higher, or this is a closing payout. */
+  /** The minimum, if it is not $1: the partner's may be higher, and a closing payout's lower. */
   minCents?: number;
-  /** Sent from all their accounts within the cap's window, without fees and reversed sends. */
+  /**
+   * The total sent from all the person's accounts in the last 24 hours, without fees and refunded
+   * sends.
+   */
   sentCents: number;
-  /** When the oldest of those sends leaves the window. */
+  /** When the oldest of those sends stops counting toward the daily cap. */
   freesAt: Date;
 }
 
@@ -41,14 +47,14 @@ export function sizeRefusal(
 interface Send {
   sourceCents: number;
   minCents?: number;
-  /** A reason that comes from outside this rule, such as a bank that the partner cannot pay. */
+  /** A refusal that was decided elsewhere, such as for a bank that the partner cannot pay. */
   obstacle?: Refusal | null;
   recipientName?: string;
 }
 
 /**
- * For sends that go together or not at all: why each may not go, or null where it may. A refusal
- * that is about one send names its recipient. One that is about their total is given to the last.
+ * Checks sends that must all go together, and gives a refusal or null for each. A refusal about one
+ * send names its recipient. A refusal about the total is put on the last send.
  */
 export function sendRefusals(sends: Send[], position: SendingPosition): (Refusal | null)[] {
   return sends.map(({ sourceCents, minCents, obstacle, recipientName }, place) => {

@@ -1,5 +1,5 @@
 export const openTransferStates = ['pending', 'processing'] as const;
-/** The sender has had the amount and the fee back. */
+/** The states in which the amount and the fee have been refunded to the sender. */
 export const reversedTransferStates = ['failed', 'cancelled', 'returned'] as const;
 export const transferStates = [
   ...openTransferStates,
@@ -31,10 +31,13 @@ export const isOpen = (state: TransferState) => openTransferStates.some((open) =
 export const isReversed = (state: TransferState) =>
   reversedTransferStates.some((reversed) => reversed === state);
 
-/** What the payout partner can say of a payout that it has started or given up. */
+/** The states that the payout partner can report for a payout. */
 export type PayoutState = 'pending' | 'completed' | 'failed' | 'returned';
 
-/** `stale`: old news, since reports come late and out of order. `conflict`: for an operator. */
+/**
+ * `stale` is a report that arrived late or twice, and is ignored. `conflict` contradicts our
+ * records, and needs an operator.
+ */
 type Next = Exclude<TransferState, 'pending'> | 'stale' | 'conflict';
 
 // prettier-ignore
@@ -47,7 +50,7 @@ const onReport: Record<TransferState, Record<PayoutState, Next>> = {
   cancelled:  { pending: 'stale',      completed: 'conflict',  failed: 'stale',    returned: 'stale' },
 };
 
-/** Where the partner's report takes a transfer. */
+/** The state that a transfer moves to when the partner reports on it. */
 export function stateAfterReport(
   transfer: { state: TransferState; cancelRequested: boolean },
   report: PayoutState,

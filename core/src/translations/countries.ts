@@ -6,7 +6,10 @@ export const isCountry = (code: string): code is Country => Object.hasOwn(countr
 
 export const countryCodes = Object.keys(countries).filter(isCountry);
 
-/** Names between bars, in the order of `countryCodes`, which spares the bundle a copy of the codes. */
+/**
+ * Builds a table of country names from `|`-separated names, listed in the order of `countryCodes`.
+ * That keeps the app's bundle smaller than a table for each language would.
+ */
 export function countriesNamed(names: string): Record<Country, string> {
   const named: Record<Country, string> = { ...countries };
   const inOrder = names.split('|');

@@ -25,7 +25,7 @@ interface Money {
 }
 
 interface Setting extends Reader {
-  /** Given this, times are in it and say so. */
+  /** If given, times are shown in this zone, with its name. */
   timeZone?: string;
   isToday?: (moment: Date) => boolean;
 }
@@ -37,11 +37,12 @@ export function createTranslator({ language, locale, timeZone, isToday }: Settin
     lng: language,
     resources: { [language]: { translation: { ...translations[language] } } },
     initAsync: false,
-    // Words are only ever drawn or mailed as plain text.
+    // No HTML escaping is needed, because text is only ever shown or emailed as plain text.
     interpolation: { escapeValue: false },
   });
 
-  // Rounded up, so that whoever comes back at the minute we name is not turned away again.
+  // A retry time is rounded up to the minute, so that someone who returns then is not refused
+  // again.
   translator.services.formatter?.add('moment', (at: string) => {
     const moment = new Date(Math.ceil(Date.parse(at) / MINUTE_MS) * MINUTE_MS);
     return moment.toLocaleString(dateLocale, {
@@ -85,7 +86,7 @@ export function describeNotice(
   };
 }
 
-/** What a transaction is called where the other side is us. */
+/** The name shown for a transaction with us, such as a reward or a credit from support. */
 export function nameOfOurOwn(
   t: TFunction,
   { rail, counterparty }: { rail: string; counterparty: string },

@@ -18,7 +18,7 @@ export function createClient(apiUrl: string, device: Device) {
       },
     }),
     defaultOptions: {
-      // Data goes stale when the socket says so, and failed reads are repeated on reconnecting.
+      // The socket tells us when to refetch, and failed reads are repeated on reconnecting.
       queries: {
         networkMode: 'always',
         retry: false,
@@ -36,15 +36,19 @@ export function createClient(apiUrl: string, device: Device) {
   dropDataOnAccessChange(queryClient, api.identity.me.queryKey());
   queryClient.setQueryDefaults(secretDraftsKey, { meta: { unsaved: true } });
 
-  /** Fetches again whatever is on screen. A quote keeps its own time. */
+  /** Refetches the data on screen. Quotes are left out, because they renew on their own timer. */
   async function refresh({ cancelRefetch = true } = {}) {
     const shown: QueryFilters = { predicate: ({ meta }) => !meta?.selfTimed };
-    // A read that is under way may predate the change, and invalidating would let a first one stand.
+    // Cancel reads in flight, whose replies may predate the change. Invalidating alone does not
+    // restart a query's first fetch.
     if (cancelRefetch) await queryClient.cancelQueries(shown);
     await queryClient.invalidateQueries(shown, { cancelRefetch });
   }
 
-  /** The same, when nothing is known to have changed: replies that are on their way are drawn first. */
+  /**
+   * Like `refresh`, for when nothing is known to have changed. It lets reads in flight finish
+   * first.
+   */
   async function catchUp() {
     await queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
     await refresh();

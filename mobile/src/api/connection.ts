@@ -12,10 +12,10 @@ const PROBE_LIMIT_MS = 4_000;
 const CALL_LIMIT_MS = 12_000;
 const FILE_LIMIT_MS = 90_000;
 
-/** Proxies commonly allow 8 KB. */
+/** Proxies commonly limit a URL to 8 KB. */
 const LONGEST_URL = 6_000;
 
-/** Whether our server answered last time. The radio does not decide, since it is often wrong. */
+/** Whether our server answered the last request. The device's own network status is often wrong. */
 const onlineAtom = atom(true);
 
 export const useOnline = () => useAtomValue(onlineAtom);
@@ -23,7 +23,7 @@ export const useOnline = () => useAtomValue(onlineAtom);
 async function withTimeLimit<Result>(ms: number, work: (signal: AbortSignal) => Promise<Result>) {
   const limit = new AbortController();
   const timer = setTimeout(() => limit.abort(), ms);
-  // On Android, aborting does not end the wait for a body that has begun to arrive.
+  // On Android, aborting does not interrupt a response body that has begun to arrive.
   const timedOut = new Promise<never>((_resolve, reject) =>
     limit.signal.addEventListener('abort', () => reject(new Error('Timed out'))),
   );
@@ -35,7 +35,10 @@ export interface CallContext {
   onFile?: (file: SavedFile) => void;
 }
 
-/** The typed API. Every call ends in a reply, or in `Refused`, `Offline` or `NoAnswer`. */
+/**
+ * Creates the typed API client. Every call gives a reply, or throws `Refused`, `Offline` or
+ * `NoAnswer`.
+ */
 export function connect(apiUrl: string, store: Store, onSessionExpired: () => void) {
   async function probe(): Promise<boolean> {
     const answer = await withTimeLimit(PROBE_LIMIT_MS, (signal) =>
@@ -47,7 +50,7 @@ export function connect(apiUrl: string, store: Store, onSessionExpired: () => vo
 
   function failureOf(error: unknown): Error {
     if (error instanceof Offline) return error;
-    // A 502, 503 or 504 comes from something that stands in front of our server.
+    // A 502, 503 or 504 comes from a proxy, and means that our server is unreachable.
     store.set(onlineAtom, error instanceof ORPCError && error.status <= 500);
     const refusal: unknown = error instanceof ORPCError && error.data;
     return isRefusal(refusal) ? new Refused(refusal) : new NoAnswer('No answer', { cause: error });
@@ -55,7 +58,7 @@ export function connect(apiUrl: string, store: Store, onSessionExpired: () => vo
 
   const link = new OpenAPILink<CallContext>(contract, {
     url: apiUrl,
-    // A screen's reads travel together, since HTTP/1.1 would have them queue for a few connections.
+    // Reads are batched into one request, because HTTP/1.1 allows only a few connections at once.
     plugins: [
       new BatchLinkPlugin({
         url: apiUrl + BATCH_PATH,
@@ -75,7 +78,8 @@ export function connect(apiUrl: string, store: Store, onSessionExpired: () => vo
       return session ? { authorization: `Bearer ${session.token}` } : {};
     },
     async fetch(request, _init, { context }) {
-      // The one offline guard. A write is never queued: it goes now, or not at all.
+      // Every write is checked for connectivity here. A write is never queued: it is sent now or
+      // not at all.
       if (request.method !== 'GET' && !store.get(onlineAtom) && !(await probe()))
         throw new Offline();
       const response = await fetch(request);

@@ -1,8 +1,8 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-// What has been typed and not yet sent is kept in the query cache. That is saved for each user, so a
-// draft outlives a restart, and it is wiped at sign-out.
+// Drafts hold input that has not been submitted yet. They live in the query cache, which is saved
+// for each user, so they survive a restart and are wiped at sign-out.
 
 /** Drafts under this key stay in memory, and never reach the disk. */
 export const secretDraftsKey = ['draft', 'secret'];
@@ -10,7 +10,7 @@ export const secretDraftsKey = ['draft', 'secret'];
 const keyOf = (name: string, secret: boolean) =>
   secret ? [...secretDraftsKey, name] : ['draft', name];
 
-/** Reads and writes one draft. Writing redraws nothing but those that use `useWatchedDraft`. */
+/** Reads and writes one draft. A write rerenders only the components that use `useWatchedDraft`. */
 export function useDraft<Value>(name: string, { secret = false } = {}) {
   const queryClient = useQueryClient();
   return useMemo(() => {
@@ -21,7 +21,7 @@ export function useDraft<Value>(name: string, { secret = false } = {}) {
   }, [queryClient, name, secret]);
 }
 
-/** Redraws its component whenever the draft is written. */
+/** Rerenders its component whenever the draft is written. */
 export function useWatchedDraft(name: string, { secret = false } = {}): void {
   useQuery({ queryKey: keyOf(name, secret), queryFn: skipToken, notifyOnChangeProps: ['data'] });
 }

@@ -18,14 +18,14 @@ export const fieldProblemsOf = (error: unknown) =>
     ? error.refusal.fields
     : noProblems;
 
-/** Any failure in words for a person. An exception's own text is never shown. */
+/** A message for the user about any failure. An exception's own text is never shown. */
 export function describeFailure(t: TFunction, error: unknown): string {
   if (error instanceof Refused) return describeRefusal(t, error.refusal);
   const unreachable = error instanceof Offline || error instanceof NoAnswer;
   return t(unreachable ? 'connection.unreachable' : 'connection.failed');
 }
 
-/** The same for a write, which may have happened although no answer came. */
+/** `describeFailure` for a write, which may have succeeded even though no reply came. */
 export const describeWriteFailure = (t: TFunction, error: unknown) =>
   error instanceof NoAnswer ? t('connection.unanswered') : describeFailure(t, error);
 

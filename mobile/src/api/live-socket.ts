@@ -32,7 +32,8 @@ export function keepSocketOpen(apiUrl: string, token: string, listener: Listener
   function lost() {
     close();
     listener.onLost();
-    // With jitter, so that a restarted server does not meet every phone at once.
+    // Exponential backoff with jitter, so that phones do not all reconnect at once after a server
+    // restart.
     after(Math.min(1_000 * 2 ** failures++, LONGEST_WAIT_MS) * (0.5 + Math.random() / 2), open);
   }
 

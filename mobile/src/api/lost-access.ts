@@ -2,7 +2,8 @@ import type { Me } from '@family/core';
 import { hashKey, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { wasRefused } from './failures';
 
-// What was fetched under one level of access must not outlive it, on screen or in the saved cache.
+// Data that was fetched under one level of access is dropped when that access changes, on screen
+// and on disk.
 
 /** Route groups that are about the person alone, whatever accounts they are on. */
 const personal = new Set<unknown>(['identity', 'recipients', 'cases', 'security', 'leaving']);
@@ -27,7 +28,10 @@ export function dropDataOnAccessChange(queryClient: QueryClient, meKey: QueryKey
   });
 }
 
-/** A read that fails keeps its old data, unless the server has said that it is not the person's to see. */
+/**
+ * Whether a failed read means that the person may no longer see its data. Other failures keep the
+ * cached data.
+ */
 export const meansLostAccess = (error: unknown) =>
   wasRefused(
     error,

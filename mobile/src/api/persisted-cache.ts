@@ -8,10 +8,13 @@ import { upgradeSavedCache } from './upgrade-saved-cache';
 const VERSION = 2;
 const KEY = 'cache';
 
-/** For a query's options: its data never reaches the disk. */
+/** Spread into a query's options to keep its data off the disk. */
 export const unsaved = { meta: { unsaved: true }, gcTime: 0 };
 
-/** Loads one user's cache and keeps it saved. Resolves to the function that stops and wipes it. */
+/**
+ * Loads one user's cache and keeps saving it. Resolves to a function that stops saving and wipes
+ * it.
+ */
 export async function persistCache(queryClient: QueryClient, storage: Storage, userId: string) {
   let wiped = false;
   const [stop, restored] = persistQueryClient({
@@ -31,7 +34,7 @@ export async function persistCache(queryClient: QueryClient, storage: Storage, u
       },
     }),
     dehydrateOptions: {
-      // Also after a failed refresh, which is just when the old data is wanted.
+      // Data is saved even after a failed refresh, because that is when it is needed most.
       shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.unsaved,
       serializeData: firstPageOnly,
     },
@@ -47,7 +50,7 @@ export async function persistCache(queryClient: QueryClient, storage: Storage, u
   };
 }
 
-/** However far someone has scrolled, the next start reads one page. */
+/** Only a list's first page is saved, so that the next start refetches only one page. */
 function firstPageOnly(data: { pages?: unknown[]; pageParams?: unknown[] } | null) {
   return data?.pages
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams?.slice(0, 1) }

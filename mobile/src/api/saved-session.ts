@@ -5,9 +5,9 @@ export interface Session {
   userId: string;
 }
 
-// A session is kept in two halves. An iPhone's keychain outlives a reinstall and plain storage does
-// not, so the phone's next owner finds a token with no user, and is asked to sign in.
-// When storage fails, the session lasts until the app closes.
+// The token is kept in the keychain and the user's id in plain storage, and a session needs both.
+// An iPhone's keychain survives a reinstall, so the token alone would sign in the phone's next
+// owner. If storage fails, the session lasts until the app closes.
 
 export async function loadSession({ secrets, storage }: Device): Promise<Session | null> {
   const [token, userId] = await Promise.all([
@@ -18,7 +18,7 @@ export async function loadSession({ secrets, storage }: Device): Promise<Session
 }
 
 export async function saveSession({ secrets, storage }: Device, { token, userId }: Session) {
-  // The user comes second, so that it is never paired with a token left from before.
+  // The user's id is saved second, so that it is never paired with an older token.
   await secrets
     .setItem('token', token)
     .then(() => storage.setItem('user', userId))

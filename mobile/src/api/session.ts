@@ -8,7 +8,7 @@ export type Store = ReturnType<typeof createStore>;
 
 export const sessionAtom = atom<Session | null>(null);
 
-/** Whether the last session was ended by the server, which Sign in then explains. */
+/** Whether the server ended the last session. The sign-in screen then says so. */
 export const sessionExpiredAtom = atom(false);
 
 export function sessionControls(store: Store, queryClient: QueryClient, device: Device) {
@@ -40,7 +40,10 @@ export function sessionControls(store: Store, queryClient: QueryClient, device: 
       await saveSession(device, session);
       await enter(session);
     },
-    /** Until its result is called, signing out in another browser tab signs this one out too. */
+    /**
+     * Signs this browser tab out when another tab signs out. Returns a function that stops
+     * listening.
+     */
     followOtherTabs: () => device.watchErasures?.(() => void endIfErased()),
   };
 }

@@ -2,8 +2,8 @@ import { localAllowanceOf, type Spending } from '@family/core';
 import { hashKey } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
-// The app draws its saved cache before the server has answered, and offline it draws nothing else.
-// So a cache that an earlier release saved is converted to today's shapes, not thrown away.
+// The app shows its saved cache before the server answers, and offline it has nothing else. So a
+// cache saved by an earlier release is converted to the current format, not thrown away.
 
 /** No record has this version, so an edit made from it is refused until the record is fetched again. */
 const version = 'unknown';
@@ -15,7 +15,10 @@ function upgradeSpending(spending: Spending): Spending {
   return { ...spending, extraCents, local, balanceIsLow: false, version };
 }
 
-/** What version 2 added to each kind of record, by a field that only that kind has. */
+/**
+ * The fields that version 2 added to each kind of record. Each key is a field that identifies that
+ * kind.
+ */
 const addedFields = Object.entries({
   hasUnread: { application: null, frozenCents: null, signOutKey: '' },
   invitationExpired: { kycState: null },

@@ -9,7 +9,10 @@ import { sessionAtom } from './session';
 
 const PROBE_EVERY_MS = 3_000;
 
-/** Keeps the screens current. Every return and reconnection refetches, so a lost message is harmless. */
+/**
+ * Keeps the screens up to date. It refetches on every reconnection and return to the foreground, so
+ * a lost socket message is harmless.
+ */
 export function useLive(onNews: (about: string) => void): void {
   const { apiUrl, probe, refresh, catchUp, session } = useClient();
   const token = useAtomValue(sessionAtom)?.token;
@@ -17,7 +20,7 @@ export function useLive(onNews: (about: string) => void): void {
   const foreground = useInForeground();
   const announce = useEffectEvent(onNews);
 
-  // The radio is only a hint that it is time to ask the server.
+  // A change in the device's network status only prompts us to check whether the server answers.
   useEffect(() => {
     const watch = addNetworkStateListener(() => void probe());
     return () => watch.remove();
@@ -31,14 +34,14 @@ export function useLive(onNews: (about: string) => void): void {
 
   useEffect(() => {
     if (!foreground || !online || !token) return;
-    // Not left to the socket's `ready`, since some networks let no socket through.
+    // Refresh without waiting for the socket's `ready`, because some networks block sockets.
     void refresh({ cancelRefetch: false });
     return keepSocketOpen(apiUrl, token, {
       onNews(about) {
         void (about === 'ready' ? catchUp() : refresh());
         announce(about);
       },
-      // Which finds out if we are offline, and if only sockets are blocked, serves as a poll.
+      // A refresh detects being offline. If only sockets are blocked, it also acts as polling.
       onLost: () => void refresh({ cancelRefetch: false }),
       onSessionExpired: () => void session.end('expired'),
     });

@@ -3,11 +3,14 @@ import { useRef } from 'react';
 import { useClient } from './client';
 import { useOnline } from './connection';
 
-/** Runs something that changes the server, one at a time, and then refreshes what is on screen. */
+/**
+ * Runs a request that changes data, ignores repeats while it is running, and then refreshes the
+ * screen.
+ */
 export function useWrite<Input = void>(work: (input: Input) => Promise<unknown>) {
   const { refresh } = useClient();
   const online = useOnline();
-  // A second tap can land before the button has been drawn as busy.
+  // A ref, because a second tap can come before the button has rerendered as busy.
   const running = useRef(false);
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: work,

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
 import type { Device } from './device';
 
-/** A browser has no keystore, so no biometrics, and the token lives in the site's own storage. */
+/** A browser has no keystore, so it offers no biometrics and keeps the token in local storage. */
 export const browser = (): Device => ({
   name: `Web · ${navigator.platform}`,
   storage: AsyncStorage,
@@ -41,7 +41,7 @@ function watchBack(stops: (path: string) => boolean) {
   return () => navigation.removeEventListener('navigate', onNavigate);
 }
 
-/** Closing the share sheet rejects, and is no failure. */
+/** The browser rejects when the person closes the share sheet, which is not a failure. */
 function ignoreClosing(error: unknown): void {
   if (!(error instanceof DOMException && error.name === 'AbortError')) throw error;
 }

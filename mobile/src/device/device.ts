@@ -7,18 +7,24 @@ export interface Storage {
   removeItem(key: string): Promise<void>;
 }
 
-/** Keeps one secret that only the owner's face or finger releases. */
+/** Stores one secret that only the phone owner's face or fingerprint unlocks. */
 interface Biometrics {
   isAvailable(): Promise<boolean>;
   keep(secret: string, prompt: string): Promise<void>;
-  /** Null when the secret is gone, as after a new finger is enrolled. Rejects when turned down. */
+  /**
+   * Null if the secret is gone, as after a new fingerprint is added. Rejects if the person cancels
+   * or is not recognised.
+   */
   release(prompt: string): Promise<string | null>;
   forget(): Promise<void>;
 }
 
 interface Wallet {
   isAvailable(): Promise<boolean>;
-  /** Shows the wallet's own sheet, which has the issuer `answer` a challenge. False if it was closed. */
+  /**
+   * Shows the wallet's sheet for adding a card. `answer` passes the wallet's data to the card
+   * issuer. False if the person closed the sheet.
+   */
   add(
     card: { last4: string; holderName: string },
     answer: (challenge: WalletChallenge) => Promise<WalletPass>,
@@ -26,9 +32,9 @@ interface Wallet {
 }
 
 interface Push {
-  /** Null without the person's permission, which it asks for only if told to. */
+  /** The push token, or null without permission. It asks for permission only if `ask` is true. */
   getToken(options: { ask: boolean }): Promise<string | null>;
-  /** Hears of each tapped notification's data, and of the one that started the app. */
+  /** Calls `listener` for each notification that is tapped, including one that launched the app. */
   onTap(listener: (data: unknown) => void): () => void;
 }
 
@@ -44,11 +50,14 @@ export interface SavedFile {
   bytes: ArrayBuffer;
 }
 
-/** What the app needs of the thing that it runs on. What a device lacks, it leaves out. */
+/**
+ * What the app needs from the phone or browser. A device leaves out the optional parts that it
+ * lacks.
+ */
 export interface Device {
-  /** How its owner would know it in a list. */
+  /** The device's name, as shown in the list of signed-in devices. */
   name: string;
-  /** For what is not secret. Uninstalling the app wipes it. */
+  /** Storage for data that is not secret. Uninstalling the app wipes it. */
   storage: Storage;
   secrets: Storage;
   biometrics?: Biometrics;
@@ -56,7 +65,7 @@ export interface Device {
   push?: Push;
   screenLock?: ScreenLock;
   loadFonts: (assets: Record<string, number>) => Promise<unknown>;
-  /** At sign-out: deletes the files that were handed over, and stops the pushes. */
+  /** Called at sign-out. Deletes downloaded files, and unregisters from push notifications. */
   forgetUser?: () => Promise<void>;
   /** Hands a file to the person: by the share sheet, or as a download. */
   saveFile: (file: SavedFile) => Promise<void>;
@@ -65,9 +74,15 @@ export interface Device {
   share?: (text: string) => Promise<unknown>;
   openSettings?: () => Promise<void>;
   signalSuccess?: () => void;
-  /** Until its result is called, the browser's own Back is stopped whenever `stops` says so. */
+  /**
+   * Cancels the browser's Back whenever `stops` returns true for the destination. Returns a
+   * function that stops listening.
+   */
   watchBack?: (stops: (path: string) => boolean) => () => void;
-  /** Until its result is called, hears when another browser tab erases something from storage. */
+  /**
+   * Calls `listener` when another browser tab removes something from storage. Returns a function
+   * that stops listening.
+   */
   watchErasures?: (listener: () => void) => () => void;
   /** Tells screen readers which language to speak. */
   declareLanguage?: (language: string) => void;

@@ -2,7 +2,8 @@ import type * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Device } from './device';
 
-// Loaded on first use, since Expo Go on Android throws at its import, and left out of the web bundle.
+// Loads the module on first use, because importing it throws in Expo Go on Android. This also keeps
+// it out of the web bundle.
 function load(): typeof Notifications {
   if (Platform.OS !== 'web') return require('expo-notifications');
   throw new Error('A browser is not a phone');
@@ -11,7 +12,7 @@ function load(): typeof Notifications {
 export const push: Device['push'] = {
   async getToken({ ask }) {
     const system = load();
-    // Android asks for permission only once there is a channel.
+    // Android shows the permission prompt only once a notification channel exists.
     if (Platform.OS === 'android')
       await system.setNotificationChannelAsync('default', {
         name: 'Family Account',
@@ -36,5 +37,5 @@ export const push: Device['push'] = {
   },
 };
 
-/** For when our server could not be told of a sign-out. */
+/** Stops pushes on the device itself, in case our server could not be told of a sign-out. */
 export const stopPushes = () => load().unregisterForNotificationsAsync();

@@ -9,7 +9,8 @@ type Card = Omit<NativeWallet.IOSCardData, 'cardDescription'>;
 /** From app.config.ts: the platforms whose wallet has approved this app. */
 type Approvals = Partial<Record<typeof Platform.OS, { network: string }>>;
 
-// Loaded on first use, since its import throws where it is not linked, and left out of the web bundle.
+// Loads the module on first use, because importing it throws in a build without its native code.
+// This also keeps it out of the web bundle.
 function load(): typeof NativeWallet {
   if (Platform.OS !== 'web') return require('@expensify/react-native-wallet');
   throw new Error('A browser is not a phone');
@@ -42,7 +43,8 @@ function addToApple(card: Card, answer: Answer) {
       const pass = await answer({ wallet: 'apple', certificate, nonce, nonceSignature }).catch(
         reject,
       );
-      // An empty pass closes Apple's sheet. A rejection would leave it waiting, over our message.
+      // An empty pass closes Apple's sheet. Rejecting would leave the sheet open, covering our
+      // error message.
       return {
         encryptedPassData: pass?.payload ?? '',
         activationData: pass?.activationData ?? '',
@@ -66,7 +68,7 @@ async function addToGoogle(card: Card, answer: Answer) {
   return system.addCardToGoogleWallet({
     ...card,
     opaquePaymentCard: payload,
-    // The library insists on an address, which only fills in Google's own form.
+    // The library requires an address, which it uses only to prefill Google's form.
     userAddress: {
       name: card.cardHolderName,
       addressOne: '',

@@ -14,7 +14,7 @@ import { phoneWallet } from './phone-wallet';
 
 const thisPhoneOnly = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
-// Guarded items need a keychain service of their own, or they break the unguarded ones.
+// Items protected by biometrics need a separate keychain service, or they break the other items.
 const guarded = { ...thisPhoneOnly, keychainService: 'biometrics', requireAuthentication: true };
 const DEVICE_SECRET = 'device-secret';
 
@@ -29,10 +29,11 @@ export const phone: Device = {
     removeItem: (key) => SecureStore.deleteItemAsync(key, thisPhoneOnly),
   },
   biometrics: {
-    // Android's keystore takes no weaker kind, such as face unlock by a plain camera.
+    // Android's keystore accepts only strong biometrics, not face unlock by an ordinary camera.
     isAvailable: async () => (await getEnrolledLevelAsync()) === SecurityLevel.BIOMETRIC_STRONG,
     async keep(secret, authenticationPrompt) {
-      // One left from before a reinstall would have to be unlocked to be overwritten.
+      // Delete first, because overwriting a secret left from before a reinstall would require
+      // unlocking it.
       await SecureStore.deleteItemAsync(DEVICE_SECRET, guarded);
       await SecureStore.setItemAsync(DEVICE_SECRET, secret, { ...guarded, authenticationPrompt });
     },
@@ -61,7 +62,7 @@ export const phone: Device = {
     await (on
       ? ScreenCapture.preventScreenCaptureAsync()
       : ScreenCapture.allowScreenCaptureAsync());
-    // On Android, that also blanks the app switcher.
+    // On Android, blocking screenshots also hides the app in the app switcher.
     if (Platform.OS !== 'ios') return;
     await (on
       ? ScreenCapture.enableAppSwitcherProtectionAsync(1)

@@ -13,7 +13,7 @@ interface Action {
   onPress: () => void;
 }
 
-/** Round icons in a row, each above its name. With enlarged text they are a list. */
+/** A row of round icon buttons with labels below. With enlarged text it becomes a list. */
 export function RoundActions({ actions, disabled }: { actions: Action[]; disabled?: boolean }) {
   const styles = useStyles();
   const enlarged = useEnlarged();
@@ -36,7 +36,7 @@ export function RoundActions({ actions, disabled }: { actions: Action[]; disable
   );
 }
 
-/** A button that nobody can miss. */
+/** A very large button, for the simple view. */
 export function BigAction({ icon, label, tone, onPress }: Action & { tone?: Tone }) {
   return (
     <Touchable onPress={() => onPress()} style={useStyles().big}>
@@ -48,7 +48,7 @@ export function BigAction({ icon, label, tone, onPress }: Action & { tone?: Tone
 
 const TWO_BADGED_TILES = 350;
 
-/** Two to a line, or one when their words need the room. */
+/** A grid of people, two to a row, or one when the text is too wide. */
 export function PersonTiles({
   tiles,
   disabled,

@@ -33,7 +33,7 @@ export function AmountField({ label, currency, problem, children, ...input }: Am
   const [focused, setFocused] = useState(false);
   const { locale } = useFormat();
   const parsed = parseAmount(input.value, { locale, currency });
-  // At rest it is grouped, so that a zero too many stands out.
+  // While not focused, the amount shows thousands marks, so that an extra zero stands out.
   const value =
     focused || !parsed.ok
       ? input.value
@@ -44,7 +44,7 @@ export function AmountField({ label, currency, problem, children, ...input }: Am
     <View style={[styles.card, focused && styles.focused, error !== undefined && styles.invalid]}>
       <Caption>{label}</Caption>
       <Row gap="hair">
-        {/* A pasted amount may bring its own sign. */}
+        {/* Hide our currency sign if the text starts with its own, as a pasted amount may. */}
         {/^[\p{Nd}.,]|^$/u.test(value) && (
           <View aria-hidden>
             <Text kind={kind} maxFontSizeMultiplier={LARGE_TYPE_SCALE}>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Caption, Text } from './text';
 import { radius, space, themedStyles } from './theme';
 
-/** One message of a conversation. The person's own stand to the right. */
+/** One message of a conversation. The person's own messages are aligned right. */
 export function Bubble({
   own,
   caption,

@@ -15,7 +15,10 @@ export function ButtonRow({ children }: { children: ReactNode }) {
   );
 }
 
-/** Close to the truth for a button's type. A count of letters is not: "m" is thrice "i". */
+/**
+ * A letter's approximate width in ems. Counting letters is not enough: "m" is three times as wide
+ * as "i".
+ */
 function emsOf(letter: string) {
   if (/[fijlrt ]/.test(letter)) return 0.31;
   return /[mw]/i.test(letter) ? 0.93 : 0.62;
@@ -24,7 +27,7 @@ function emsOf(letter: string) {
 /** The padding on both sides, the icon, and the gap after it. */
 const ROOM_AROUND_LABEL = 56;
 
-/** A `ButtonRow` that gives up its icons rather than a line. */
+/** A `ButtonRow` that drops its icons if that keeps the buttons on one line. */
 export function ButtonBar({ buttons }: { buttons: (ButtonProps | false)[] }) {
   const shown = buttons.filter((button) => button !== false);
   const letters = shown.flatMap(({ label }) => label.split(''));

@@ -14,7 +14,7 @@ const looks = {
   accent: { ground: 'accent', ink: 'onAccent' },
   onHero: { ground: 'heroRaised', ink: 'onHero' },
   link: { ink: 'brand' },
-  /** A link within a line of small text. Its target reaches beyond the line. */
+  /** A link within a line of small text. Its touch target is taller than the line. */
   inline: { ink: 'brand' },
 } satisfies Record<string, Look>;
 
@@ -56,7 +56,7 @@ export function Button({ label, onPress, kind = 'main', icon, busy, disabled }: 
 }
 
 interface IconButtonProps {
-  /** Read out in place of the icon. */
+  /** The label that screen readers announce. */
   label: string;
   icon: IconName;
   onPress: () => void;

@@ -20,7 +20,7 @@ export function Chips({ children }: { children: ReactNode }) {
   );
 }
 
-/** A filter that is on or off. With an icon it opens a choice instead. */
+/** A filter chip that toggles on and off. With an icon, it opens a list of options instead. */
 export function Chip({
   label,
   on,

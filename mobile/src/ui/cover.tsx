@@ -3,9 +3,9 @@ import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useColours } from './theme';
 
-/** Hides the whole app, open sheets included, and leaves it as it was underneath. */
+/** Hides the whole app, open sheets included, without unmounting it. */
 export function Cover({ children }: { children: ReactNode }) {
-  // iOS shows no second Modal over an open one.
+  // iOS cannot show a second Modal over an open one.
   const Layer = Platform.OS === 'ios' ? FullWindowOverlay : Modal;
   return (
     <Layer>

@@ -7,18 +7,21 @@ import { Text } from './text';
 const FOCUS_DELAY_MS = 80;
 
 interface DigitsFieldProps extends FieldProps {
-  /** A PIN is hidden as it is typed. A code is shown, and offered by the keyboard. */
+  /** True for a PIN, which is masked. A one-time code is visible, and can be autofilled. */
   secret?: boolean;
   length?: number;
   busy?: boolean;
-  /** Keeps all the digits on show, as when they could not be sent. */
+  /** Keeps the complete code in the field, as when sending it failed. */
   kept?: boolean;
   onEdit?: () => void;
-  /** Called with the last digit. The field empties once it is no longer `busy`. */
+  /** Called when the last digit is typed. The field clears once it is no longer `busy`. */
   onComplete: (digits: string) => void;
 }
 
-/** Boxes over one real input, so that pasting, autofill and screen readers all work. */
+/**
+ * One box for each digit, drawn over a single real input so that pasting, autofill and screen
+ * readers work.
+ */
 export function DigitsField({
   length = 6,
   secret,
@@ -34,7 +37,8 @@ export function DigitsField({
   const [typed, setTyped] = useState('');
   const digits = typed.length === length && !busy && !kept ? '' : typed;
 
-  // `autoFocus` comes before a sheet has its window, and then Android raises no keyboard.
+  // On Android, `autoFocus` fires before a sheet has its window, and no keyboard appears. So focus
+  // later.
   useEffect(() => {
     const timer = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
     return () => clearTimeout(timer);

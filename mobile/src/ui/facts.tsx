@@ -5,7 +5,7 @@ import { Caption, Text } from './text';
 import { useEnlarged } from './text-scale';
 import { space } from './theme';
 
-/** A label and its value on one line, read out together. */
+/** A label and its value on one line. Screen readers announce them together. */
 export function Fact({ label, value, strong }: { label: string; value: string; strong?: boolean }) {
   const kind = strong ? 'strong' : 'body';
   return (
@@ -22,7 +22,7 @@ export function Fact({ label, value, strong }: { label: string; value: string; s
   );
 }
 
-/** A value to read out or copy, large, under its label. */
+/** A large value under its label, for details that people read aloud or copy. */
 export function LargeFact({
   label,
   value,

@@ -50,7 +50,7 @@ export function TextField({ label, hint, error, ...input }: FieldProps & InputPr
 
 export function SearchField({ label, ...input }: { label: string } & InputProps) {
   const { t } = useTranslation();
-  // A placeholder cannot wrap.
+  // A placeholder cannot wrap, so enlarged text gets a shorter one.
   const placeholder = useTextScale() > 1 ? t('actions.search') : label;
   return (
     <Input
@@ -102,7 +102,7 @@ export const useFieldStyles = themedStyles((colours) => ({
   focused: { borderColor: colours.brand, boxShadow: `0 0 0 1px ${colours.brand}` },
   invalid: { borderColor: colours.trouble, boxShadow: `0 0 0 1px ${colours.trouble}` },
   tall: { minHeight: 130, paddingVertical: space.base, verticalAlign: 'top' },
-  // The box shows the focus, in place of the browser's outline.
+  // The surrounding box shows the focus, in place of the browser's outline.
   input: {
     flex: 1,
     alignSelf: 'stretch',

@@ -24,7 +24,10 @@ interface FormOptions<Values> {
   problems?: Record<string, string>;
 }
 
-/** A form checked by the very schema that the server uses. `submit` hands on the cleaned values. */
+/**
+ * A form that is validated by the same schema that the server uses. `submit` passes on the cleaned
+ * values.
+ */
 export function useCheckedForm<Shape extends AnyObjectSchema>(
   shape: Shape,
   { initial, saved, onEdit, problems }: FormOptions<InferType<Shape>> = {},
@@ -35,7 +38,7 @@ export function useCheckedForm<Shape extends AnyObjectSchema>(
     values: saved,
     resetOptions: { keepDirtyValues: true },
   });
-  // The library tracks which fields were edited only if this is read.
+  // react-hook-form tracks which fields were edited only if `dirtyFields` is read.
   const edited = saved && form.formState.dirtyFields;
   const { setError }: { setError(this: void, name: string, error: { message: string }): void } =
     form;
@@ -66,7 +69,7 @@ export interface Bound<Values extends FieldValues> extends Omit<FieldProps, 'err
   name: FieldPath<Values>;
 }
 
-/** A form's field, with its problem in words. */
+/** A form field's value and handlers, with its error translated. */
 export function useBoundField<Values extends FieldValues>({
   control,
   name,
@@ -117,7 +120,7 @@ const rank = (code: string) =>
 export function FormCountry<Values extends FieldValues>(props: Bound<Values>) {
   const { t } = useTranslation();
   const options = useMemo(() => {
-    // On a phone, `localeCompare` makes a collator for each pair.
+    // One shared collator, because on a phone `localeCompare` creates one for every comparison.
     const alphabet = new Intl.Collator();
     return countryCodes
       .map((code) => ({

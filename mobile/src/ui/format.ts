@@ -12,12 +12,14 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { getCalendars } from 'expo-localization';
 import { useReader } from './reader';
 
-/** Short, since a format keeps the time zone that it was made in, and phones travel. */
+/** Formatters are cached only briefly, because each keeps the time zone that it was created in. */
 const FORMAT_LIFE_MS = 10_000;
 
 const dateFormats = new Map<string, { format: Intl.DateTimeFormat; expiry: number }>();
 
-/** Making a format costs far more than using one, and a list wants the same one for every row. */
+/**
+ * Caches date formatters, because creating one is slow and every row of a list needs the same one.
+ */
 function dateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
   const key = JSON.stringify([locale, options]);
   const kept = dateFormats.get(key);
@@ -30,7 +32,7 @@ function dateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
 function formatsFor({ language, locale }: Reader) {
   const dates = (options: Intl.DateTimeFormatOptions) => (moment: string | Date) =>
     dateFormat(dateLocaleOf({ language, locale }), options).format(new Date(moment));
-  // Spanish months have no capital of their own, and these begin a line.
+  // Capitalises a date that starts a line, because Spanish month names are lower case.
   const titles = (options: Intl.DateTimeFormatOptions) => (moment: string | Date) =>
     dates(options)(moment).replace(/^./, (first) => first.toUpperCase());
   return {
@@ -59,11 +61,11 @@ function formatsFor({ language, locale }: Reader) {
 /** Amounts and dates in the device's own region and time zone. */
 export const useFormat = () => formatsFor(useReader());
 
-/** UTC if the device gives no zone, or a name that is not one. */
+/** The device's time zone, or UTC if it reports none or an invalid one. */
 export function deviceTimeZone(): string {
   const zone = parseTimeZone(getCalendars()[0].timeZone ?? 'UTC');
   return zone.ok ? zone.value : 'UTC';
 }
 
-/** `YYYY-MM-DD`, where the device is. */
+/** Today's date in the device's time zone, as `YYYY-MM-DD`. */
 export const today = () => lightFormat(new Date(), 'yyyy-MM-dd');

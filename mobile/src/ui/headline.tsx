@@ -9,12 +9,12 @@ interface HeadlineProps {
   icon: IconName;
   tone: Tone;
   amount: string;
-  /** For money that did not move after all. */
+  /** Strikes the amount through, for money that did not move after all. */
   struck?: boolean;
   children: string;
 }
 
-/** The top of a detail screen: how much, and how it stands. */
+/** The top of a detail screen: an icon, the amount and its status. */
 export function Headline({ icon, tone, amount, struck, children }: HeadlineProps) {
   return (
     <Column centred gap="tight" role="status">

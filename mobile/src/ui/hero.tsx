@@ -24,7 +24,7 @@ export function Hero({ sunrise, children }: { sunrise?: boolean; children: React
   );
 }
 
-/** The brand's mark, in the top right corner of its parent unless its `centre` is further in. */
+/** The sun from the logo. It sits in its parent's top right corner, unless `centre` moves it. */
 export function Sun({ centre = { right: 10, top: 10 }, radius: core = 80 }) {
   const { accent, heroRaised } = useColours();
   const glow = core * 2.75;

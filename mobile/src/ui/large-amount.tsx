@@ -10,7 +10,10 @@ function emsOf(character: string) {
   return /[A-Z]/.test(character) ? ems.letter : ems.digit;
 }
 
-/** The largest type that keeps an amount on one line, since a broken one reads as a smaller sum. */
+/**
+ * The largest text style that keeps an amount on one line. A wrapped amount can be misread as a
+ * smaller one.
+ */
 export function useKindThatFits(
   amount: string,
   { largest, roomBeside = 0 }: { largest: (typeof largestFirst)[number]; roomBeside?: number },

@@ -4,12 +4,12 @@ import { radius, size, space, themedStyles } from './theme';
 
 interface LayoutProps extends Omit<ViewProps, 'style'> {
   gap?: keyof typeof space;
-  /** Takes the room that is left. */
+  /** Grows to fill the remaining space. */
   fill?: boolean;
   centred?: boolean;
 }
 
-/** The room between a screen's gutters. */
+/** The width of the screen without its side margins. */
 export const useContentWidth = () =>
   Math.min(useWindowDimensions().width, size.column) - 2 * space.gutter;
 
@@ -36,7 +36,10 @@ export function Column({
   );
 }
 
-/** `spread` pushes its two ends apart, and stacks them when they no longer fit. */
+/**
+ * A horizontal layout. `spread` pushes its children to both ends, and stacks them when they no
+ * longer fit.
+ */
 export function Row({
   gap = 'close',
   fill,
@@ -67,7 +70,7 @@ export function CardList({ children }: { children: ReactNode }) {
   );
 }
 
-/** One row's share of a `CardList`, for lists too long to draw at once. */
+/** One row of a card, for virtualised lists that cannot use `CardList`. */
 export function CardSlice({
   first,
   last,

@@ -14,11 +14,11 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   subtitleColour?: Colour;
-  /** At the end of the row, or under its words when they need the room. */
+  /** Shown at the end of the row, or under the text when there is no room. */
   value?: ReactNode;
-  /** A last line, such as a time and a state, which would crowd long words if it stood beside them. */
+  /** An extra line under the subtitle, such as a time and a status. */
   below?: ReactNode;
-  /** A control of its own, beside the row. */
+  /** A separate control at the end of the row, such as a switch or a button. */
   control?: ReactNode;
   onPress?: () => void;
 }

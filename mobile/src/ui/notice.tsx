@@ -47,7 +47,9 @@ export function Notice({
   );
 }
 
-/** Browsers read out an `alert` by themselves. Phones have to be told. */
+/**
+ * Has a phone's screen reader announce a message. Browsers do this themselves for the `alert` role.
+ */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);

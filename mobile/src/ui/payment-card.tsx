@@ -6,16 +6,16 @@ import { Caption, Text } from './text';
 import { radius, space, themedStyles } from './theme';
 
 const HIDDEN = '••••';
-// The card is a picture of a fixed shape, so its print can grow only a little.
+// The card picture has a fixed size, so its text can be enlarged only a little.
 const printed = { maxFontSizeMultiplier: 1.15 };
 
 interface PaymentCardProps {
   brand: string;
   last4: string | null;
   caption: string;
-  /** Read out in place of the picture. */
+  /** The label that screen readers announce in place of the picture. */
   label: string;
-  /** Why it cannot be used just now. */
+  /** A label for why the card cannot be used now, such as "Frozen". */
   standstill?: string;
 }
 

@@ -8,7 +8,7 @@ import { Text } from './text';
 import { useEnlarged } from './text-scale';
 import { radius, space, themedStyles, useColours, type Tone } from './theme';
 
-/** The shape of a list that is on its way. */
+/** A placeholder for a list that is loading. */
 export function Skeleton() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -49,11 +49,11 @@ interface MessageProps {
   tone?: Tone;
   title: string;
   text?: string;
-  /** What to do next. */
+  /** A button or link for what to do next. */
   children?: ReactNode;
 }
 
-/** Stands where there is nothing to list: an empty state, a failure, or an outcome. */
+/** A centred message with an icon, for an empty state, an error or a result. */
 export function Message({ icon, tone, title, text, children }: MessageProps) {
   const styles = useStyles();
   return (

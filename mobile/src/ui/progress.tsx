@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { radius, themedStyles } from './theme';
 
-/** Decoration: the words beside it say the same. */
+/** Hidden from screen readers, because the text beside it gives the same information. */
 export function ProgressBar({ done, of, onHero }: { done: number; of: number; onHero?: boolean }) {
   const styles = useStyles();
   return (

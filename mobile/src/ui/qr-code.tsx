@@ -4,7 +4,10 @@ import { encode } from 'uqr';
 
 const WIDTH = 185;
 
-/** Black on white in both themes, with the standard's quiet border, so that any scanner reads it. */
+/**
+ * Black on white in both themes, with the standard quiet zone around it, so that any scanner can
+ * read it.
+ */
 export function QrCode({ value, label }: { value: string; label: string }) {
   const { data, size } = encode(value, { ecc: 'M', border: 4 });
   const squares = data.flatMap((row, y) =>

@@ -2,7 +2,7 @@ import type { Language, Reader } from '@family/core';
 import { createContext, use } from 'react';
 
 interface CurrentReader extends Reader {
-  /** Absent while the language follows the device. */
+  /** The language that the person picked. Absent while the app follows the device's language. */
   chosen?: Language;
   choose: (language?: Language) => void;
 }

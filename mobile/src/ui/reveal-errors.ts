@@ -1,12 +1,12 @@
 import { createContext, use, useEffect, useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
 
-/** Long enough for a form to have checked its fields and drawn their errors. */
+/** Long enough for a form to validate its fields and render their errors. */
 const SETTLE_MS = 120;
 /** Room above an error for the field and the label that it belongs to. */
 const FIELD_HEIGHT = 140;
 
-/** Adds an error to those of the screen around it. Its result removes the error again. */
+/** Registers an error's view with the enclosing screen. Returns a function that unregisters it. */
 export const AddError = createContext<(error: View) => () => void>(() => () => {});
 
 const boxOf = (view: View) =>
@@ -14,7 +14,9 @@ const boxOf = (view: View) =>
     view.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height })),
   );
 
-/** For a scrolling screen. It brings the topmost error into view, so that no button seems to do nothing. */
+/**
+ * Scrolls a screen to its topmost error, so that a failed submit never looks like a dead button.
+ */
 export function useRevealErrors() {
   const scroller = useRef<ScrollView>(null);
   const viewport = useRef<View>(null);
@@ -48,7 +50,7 @@ export function useRevealErrors() {
   return { scroller, viewport, contentTop, ...actions };
 }
 
-/** The ref for an error's view, by which the screen around it can scroll there. */
+/** The ref to put on an error's view, so that the enclosing screen can scroll to it. */
 export function useErrorRef() {
   const view = useRef<View>(null);
   const addError = use(AddError);

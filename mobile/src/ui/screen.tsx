@@ -13,14 +13,14 @@ import { footerHeightAtom } from './toasts';
 import { AfterPress } from './touchable';
 
 interface FrameProps {
-  /** Edge to edge, above the content, and scrolling with it. */
+  /** A full-width header above the content, which scrolls with it. */
   top?: ReactNode;
-  /** For a `top` that is the brand's panel. */
+  /** Set if `top` is a `Hero`, so that the status bar gets the same colour. */
   hero?: boolean;
   /** The main action. It stays at the bottom, clear of the keyboard. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
-  /** For a child that scrolls by itself. */
+  /** Set if the child is a list that does its own scrolling. */
   fixed?: boolean;
   children?: ReactNode;
 }
@@ -47,7 +47,7 @@ export function Screen({
   );
 }
 
-/** A screen above the tab bar, which keeps it clear of the home bar. */
+/** The layout of a tab. It needs no bottom inset, because the tab bar is below it. */
 export const TabScreen = (frame: FrameProps) => <Frame {...frame} aboveTabs />;
 
 export function TabTitle({ children, actions }: { children: string; actions?: ReactNode }) {
@@ -88,7 +88,7 @@ function Frame({
     </>
   );
   return (
-    // The keyboard covers the home bar, so the room kept for that is given back.
+    // The keyboard covers the home indicator, so the bottom inset is subtracted.
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={headerHeight - bottomInset}

@@ -4,7 +4,7 @@ import { Text } from './text';
 import { radius, space, themedStyles } from './theme';
 import { tabRole, Touchable } from './touchable';
 
-/** A few choices side by side: `tabs` switch what is shown, and otherwise it is a form's field. */
+/** A segmented control. With `tabs` it switches what is shown, and otherwise it is a form field. */
 export function Segmented<Value extends string>({
   label,
   tabs,

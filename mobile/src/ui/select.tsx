@@ -14,7 +14,7 @@ export interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;
-  /** Other words that find it. */
+  /** Other words that match this option in a search. */
   alsoKnownAs?: string;
 }
 

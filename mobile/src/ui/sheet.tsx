@@ -13,12 +13,15 @@ import { Toasts } from './toasts';
 interface SheetProps {
   title: string;
   onClose: () => void;
-  /** Stays above the scrolling content. A sheet with this is tall, so that it holds still. */
+  /**
+   * Stays fixed above the scrolling content. It also gives the sheet a fixed height, so that it
+   * does not jump.
+   */
   pinned?: ReactNode;
   children: ReactNode;
 }
 
-/** Open for as long as it is mounted. */
+/** A bottom sheet, open for as long as it is mounted. */
 export function Sheet({ title, onClose, pinned, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -45,7 +48,7 @@ export function Sheet({ title, onClose, pinned, children }: SheetProps) {
     </View>
   );
 
-  // A sheet is a window of its own, which covers the app's toasts and its shield.
+  // A sheet is a separate native window, so it needs its own toasts and tap shield.
   const overlays = (
     <>
       <Toasts overSheet />

@@ -7,7 +7,10 @@ import { Segmented } from './segmented';
 import { Caption } from './text';
 import { useEdits } from './use-edits';
 
-/** Each currency has its own text, so that 10,000 pesos never become 10,000 dollars. */
+/**
+ * The text typed for each currency is kept separately, so that 10,000 pesos never become 10,000
+ * dollars.
+ */
 export interface Typing {
   inDollars: boolean;
   texts: Partial<Record<string, string>>;
@@ -18,7 +21,7 @@ export const typingOf = (amount: StatedAmount | null | undefined, locale: string
   texts: amount ? { [amount.currency]: formatFigure(amount.minor, { ...amount, locale }) } : {},
 });
 
-/** An amount typed in dollars or, where there is one, in a `local` currency. */
+/** The state of an amount field that takes dollars or, if given, a `local` currency. */
 export function statedAmountFor(
   typing: Typing,
   onChange: (typing: Typing) => void,
@@ -59,7 +62,10 @@ export function useStatedAmount(local: PayoutCurrency | null, saved?: StatedAmou
   return {
     ...amount,
     edits,
-    /** The amount, or else nothing, and from then on the field says why. */
+    /**
+     * Returns the amount, or undefined if it is invalid. After the first call, the field shows its
+     * error.
+     */
     read() {
       setTried(true);
       return amount.stated;

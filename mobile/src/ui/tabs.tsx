@@ -45,7 +45,7 @@ export function TabBar({
   );
 }
 
-/** Stands where the tab bar would. */
+/** A bar that takes the tab bar's place in the simple view. */
 export function BottomBar({ children }: { children: ReactNode }) {
   const paddingBottom = useSafeAreaInsets().bottom + space.base;
   return (
@@ -55,7 +55,10 @@ export function BottomBar({ children }: { children: ReactNode }) {
   );
 }
 
-/** A browser keeps the other tabs in the page, where Tab and screen readers would find them. */
+/**
+ * Hides inactive tabs. A browser keeps them in the page, where the Tab key and screen readers would
+ * reach them.
+ */
 function HiddenUnlessFocused({ children }: { children: ReactNode }) {
   const hidden = !useIsFocused() && Platform.OS === 'web';
   return <View style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>{children}</View>;

@@ -9,8 +9,8 @@ const DOUBLE_TAP_REACH = 24;
 export const lastTapAtom = atom<{ pageX: number; pageY: number } | null>(null);
 
 /**
- * Covers the spot that was just tapped, for a moment. Whatever the tap brings there, such as the next
- * screen's button, is then safe from a second tap. Each window needs its own: the app's, and a sheet's.
+ * Briefly blocks touches on the spot that was just tapped, so that the second tap of a double tap
+ * cannot hit whatever appears there next. Each native window needs its own.
  */
 export function TapShield() {
   const [tap, setTap] = useAtom(lastTapAtom);

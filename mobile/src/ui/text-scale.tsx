@@ -6,7 +6,7 @@ const ENLARGED_FROM = 1.4;
 
 const TextScale = createContext(1);
 
-// React Native Web always says 1, whatever font size the reader has chosen in their browser.
+// React Native Web always reports a font scale of 1, so in a browser we read the root font size.
 const readScale = () =>
   Platform.OS === 'web'
     ? parseInt(getComputedStyle(document.documentElement).fontSize, 10) / USUAL_BROWSER_FONT_SIZE
@@ -21,8 +21,8 @@ export const TextScaleProvider = ({ children }: { children: ReactNode }) => (
   <TextScale value={useSyncExternalStore(watchScale, readScale)}>{children}</TextScale>
 );
 
-/** How many times its usual size the reader wants text to be. */
+/** The reader's text size, as a multiple of the default. */
 export const useTextScale = () => use(TextScale);
 
-/** Words are so large that ornaments give up their room, and what stood side by side is stacked. */
+/** Whether text is so large that layouts should drop decoration and stack their columns. */
 export const useEnlarged = () => useTextScale() >= ENLARGED_FROM;

@@ -28,14 +28,14 @@ export const type = StyleSheet.create({
   caption: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
 });
 
-/** Type that starts large needs less enlarging, and has less room for it. */
+/** Large text styles are enlarged less, because they need it less and have less room. */
 export const LARGE_TYPE_SCALE = 1.3;
 const largeKinds = new Set(['giant', 'large', 'balance', 'amount', 'title']);
 
-/** Caps the text inside something that cannot grow, such as a header. */
+/** The most that text may be enlarged inside something that cannot grow, such as a header. */
 export const MostTextScale = createContext<number | undefined>(undefined);
 
-/** Phones enlarge text by themselves. A browser leaves sizes in pixels alone, so there we do it. */
+/** A text style at the reader's size. Phones scale text themselves, but in a browser we have to. */
 export function useType(kind: keyof typeof type, mostScale = Infinity) {
   const scale = Math.min(useTextScale(), mostScale);
   if (Platform.OS !== 'web' || scale <= 1) return type[kind];

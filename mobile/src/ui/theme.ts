@@ -51,7 +51,7 @@ const dark: typeof light = {
 export type Colours = typeof light;
 export type Colour = keyof Colours;
 
-/** A ground, and the ink that reads on it. */
+/** Pairs of a background colour and a text colour that is readable on it. */
 export const tones = {
   brand: { ground: 'brandTint', ink: 'brand' },
   notice: { ground: 'notice', ink: 'text' },
@@ -69,7 +69,9 @@ export const useDark = () => useColorScheme() === 'dark';
 
 export const useColours = () => (useDark() ? dark : light);
 
-/** Makes a hook of a style sheet, built once for each theme. */
+/**
+ * Returns a hook that gives a style sheet for the current theme. Each theme's sheet is built once.
+ */
 export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
   build: (colours: Colours) => Sheet,
 ) {

@@ -9,7 +9,7 @@ import { radius, size, space, themedStyles } from './theme';
 
 type ToastType = 'success' | 'info' | 'error';
 
-/** How much of the bottom of the window the screen in front uses for its buttons. */
+/** The height of the focused screen's footer and tab bar, which toasts must stay above. */
 export const footerHeightAtom = atom(0);
 
 let latest: { message: string; type: ToastType; endsAt: number } | undefined;
@@ -21,11 +21,11 @@ export function toast(message: string, type: ToastType = 'success'): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Shows the latest toast in the window that is now in front, for whatever time it has left. */
+/** Shows the latest toast again in the frontmost window, for the time that it has left. */
 function showLatest() {
   const visibilityTime = (latest?.endsAt ?? 0) - performance.now();
   if (!latest || visibilityTime <= 0) return;
-  // A sheet fills the bottom of the window, and Android leaves a toast there under the keyboard.
+  // Show the toast at the top if a sheet or the keyboard covers the bottom.
   const position = openSheets > 0 || Keyboard.isVisible() ? 'top' : 'bottom';
   Toast.show({ type: latest.type, text1: latest.message, position, visibilityTime });
 }
@@ -67,7 +67,7 @@ export function Toasts({ overSheet }: { overSheet?: boolean }) {
     openSheets += 1;
     return () => {
       openSheets -= 1;
-      // A toast that came as the sheet was closing would otherwise go with it.
+      // A toast shown as the sheet closes would otherwise disappear with it.
       showLatest();
     };
   }, [overSheet]);

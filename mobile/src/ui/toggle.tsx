@@ -9,7 +9,7 @@ export interface ToggleProps {
   disabled?: boolean;
 }
 
-/** It shows what the server holds, so it moves only once the change is made. */
+/** A switch that shows the server's value, so it moves only after the change has been saved. */
 export function Toggle({ label, on, onChange, disabled }: ToggleProps) {
   const styles = useStyles();
   return (

@@ -23,7 +23,7 @@ export const tabRole = Platform.OS === 'ios' ? 'button' : 'tab';
 /** Called after every press of anything inside it. */
 export const AfterPress = createContext(() => {});
 
-/** Whatever can be tapped: large enough for a thumb, and visibly pressed. */
+/** The base of every tappable control. It is large enough for a thumb, and dims while pressed. */
 export function Touchable({
   style,
   onPress,
@@ -34,7 +34,7 @@ export function Touchable({
 
   function press(event: GestureResponderEvent) {
     const { pageX, pageY } = event.nativeEvent;
-    // A press by a keyboard or a screen reader has no place on the screen.
+    // A press by a keyboard or a screen reader has no coordinates.
     if (pageX) shieldTap({ pageX, pageY });
     onPress?.(event);
     afterPress();

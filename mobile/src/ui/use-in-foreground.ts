@@ -6,6 +6,8 @@ function onChange(listener: () => void) {
   return () => subscription.remove();
 }
 
-/** A biometric prompt makes the app `inactive`, which is not leaving it. */
+/**
+ * Whether the app is in the foreground. `inactive` counts, because a biometric prompt causes it.
+ */
 export const useInForeground = () =>
   useSyncExternalStore(onChange, () => AppState.currentState !== 'background');

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/** What a clock reads, read again every so often. */
+/** Calls `read` at a fixed interval, and returns its latest result. */
 export function useTicking(read: () => number, everyMs: number): number {
   const [reading, setReading] = useState(read);
   useEffect(() => {

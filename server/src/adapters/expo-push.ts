@@ -5,7 +5,10 @@ import type { Push, PushOutcome } from '../ports/push';
 export function expoPush(log: FastifyBaseLogger, accessToken?: string): Push {
   const expo = new Expo({ accessToken });
 
-  /** Any other error is logged, by its code alone, because Expo's message quotes the push token. */
+  /**
+   * Whether the device is no longer registered. Other errors are logged by code only, because
+   * Expo's message quotes the push token.
+   */
   function isGone(result: ExpoPushReceipt): boolean {
     if (result.status === 'ok') return false;
     const code = result.details?.error;

@@ -4,7 +4,10 @@ import { allowScans, type Database } from '../platform/database';
 
 const capWindow = sql`make_interval(hours => ${DAILY_CAP_HOURS})`;
 
-/** What must never be so, each with the query that lists where it is. */
+/**
+ * The ledger's invariants. Each key describes a violation, and its query lists the rows that have
+ * it.
+ */
 const faults: Record<string, RawBuilder<unknown>> = {
   'A posting does not sum to zero': sql`
     select posting_id as id from entries group by 1 having sum(amount_cents) <> 0`,
@@ -137,7 +140,10 @@ const faults: Record<string, RawBuilder<unknown>> = {
     )`,
 };
 
-/** Checks the books, in one snapshot so that it can run beside live traffic. Empty means clean. */
+/**
+ * Checks the ledger, and returns a line for each violation. It reads one snapshot, so it can run
+ * beside live traffic.
+ */
 export function audit(db: Database): Promise<string[]> {
   return db
     .transaction()

@@ -6,33 +6,39 @@ import type { Book, Transactions } from '../platform/tables';
 import { referenceOf } from './reference';
 import { writeLedger } from './write-ledger';
 
-/** A Transaction row. Given the `id` of one that is not yet posted, it takes that row's place. */
+/** A row for Activity. If `id` is that of a row that is not yet posted, it replaces that row. */
 export type Row = Omit<
   Insertable<Transactions>,
   'id' | 'seq' | 'label' | 'reference' | 'postingId' | 'occurredAt'
 > & {
   id?: string;
-  /** What the row that it replaces has already moved, as a hold has. */
+  /** The amount by which the replaced row has already changed the balance, as a card hold has. */
   alreadyCents?: number;
-  /** What a search finds it by, besides its counterparty. */
+  /** Other text that finds this row in a search, besides its counterparty. */
   alsoKnownAs?: (string | null | undefined)[];
-  /** What only its own user's search finds it by. */
+  /** Text that finds this row only in its own user's searches, such as a private note. */
   privatelyKnownAs?: (string | null)[];
-  /** Facts that Activity puts into words, besides the row's own person, type, rail and state. */
+  /** Extra search tags. Tags for the row's user, type, rail and state are added automatically. */
   tags?: string[];
 };
 
-/** In order of time, so that new rows share the last pages of an index however large it is. */
+/** Row ids are ordered by time, so that inserts touch only the end of the index. */
 export const newRowId = () => timeOrderedId();
 
 export interface Posting {
-  /** Names the cause. PostgreSQL refuses a second posting with the same key. */
+  /**
+   * An idempotency key, such as `send:<transfer id>`. PostgreSQL refuses a second posting with the
+   * same key.
+   */
   key: string;
   /** The customers' side: each row moves its account's balance by its amount. */
   rows: Row[];
-  /** Our side. With the rows, it must sum to zero. */
+  /** The amounts for our own internal accounts. Together with the rows they must sum to zero. */
   books: Partial<Record<Exclude<Book, 'customer'>, number>>;
-  /** What it takes from a member's month. An approval records the limit that it was given under. */
+  /**
+   * The change to a member's monthly spending. An approval also records the limit that applied, for
+   * the audit.
+   */
   spend?: {
     membershipId: string;
     month: string;
@@ -40,14 +46,14 @@ export interface Posting {
     roundingMicros?: number;
     limitCents?: number | null;
   };
-  /** From when it counts toward rewards, if that is earlier than it is posted. */
+  /** When the money starts to earn rewards, if that is earlier than the posting. */
   earnsFrom?: Date;
 }
 
 /**
- * The only code that changes a balance. It writes any number of postings in one statement, with
- * any `unposted` rows: those that are declined, held or unconfirmed, and move no money.
- * The caller holds each account's lock, and read `at` from the clock after taking it.
+ * The only code that changes a balance. It writes any number of postings in one statement.
+ * `unposted` rows are declined, held or unconfirmed, and move no money. The caller must hold each
+ * account's lock, and read `at` from the clock after taking it.
  */
 export async function post(tx: Tx, ...given: Parameters<typeof postStatement>): Promise<void> {
   await postStatement(...given).execute(tx);
@@ -56,7 +62,7 @@ export async function post(tx: Tx, ...given: Parameters<typeof postStatement>): 
 export function postStatement(at: Date, postings: Posting[], unposted: Row[] = []) {
   const heads = postings.map(({ key, spend }) => ({ key, ...spend }));
   const entries: object[] = [];
-  // By id, because a hold can grow within one batch, and then its last row is the one to show.
+  // Keyed by id, because a hold can grow within one batch and only its last version is written.
   const shown = new Map<string, object>();
 
   function show({ id = newRowId(), ...row }: Row, key?: string): string {
@@ -101,6 +107,9 @@ function searchLabelOf(row: Row) {
   };
 }
 
-/** With the name, so that a saved recipient who is edited into someone else leaves their history behind. */
+/**
+ * The search tag for a recipient. It includes the name, so that a recipient who is renamed to
+ * someone else no longer matches old transfers.
+ */
 export const recipientTagOf = ({ id, name }: { id: string; name: string }) =>
   `recipient:${id}:${fold(name)}`;

@@ -3,7 +3,10 @@ import { createHash } from 'node:crypto';
 // No 0, 1, I, L or O, which are misread over the phone, and no vowels to spell a word with.
 const ALPHABET = '23456789BCDFGHJKMNPQRSTVWXZ';
 
-/** What people quote to support about a transfer, a deposit or a purchase: `K7QM-42XD`. */
+/**
+ * The short reference that people quote to support for a transfer, deposit or purchase:
+ * `K7QM-42XD`.
+ */
 export function referenceOf(id: string): string {
   const bytes = createHash('sha256').update(id).digest().subarray(0, 8);
   const letters = Array.from(bytes, (byte) => ALPHABET.charAt(byte % ALPHABET.length)).join('');
@@ -12,6 +15,6 @@ export function referenceOf(id: string): string {
 
 const typedReference = new RegExp(`\\b([${ALPHABET}]{4})[ \\p{Pd}]?([${ALPHABET}]{4})\\b`, 'u');
 
-/** The reference in what someone typed, in any case and with or without its hyphen. */
+/** Finds a reference in typed text, in upper or lower case and with or without its hyphen. */
 export const findReference = (text: string) =>
   typedReference.exec(text.toUpperCase())?.slice(1).join('-');

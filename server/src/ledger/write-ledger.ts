@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
 
-/** The statement behind `post`. */
+/**
+ * The SQL statement that `post` runs. It updates balances and monthly totals, and inserts the
+ * entries and Activity rows.
+ */
 export const writeLedger = (
   at: Date,
   given: { heads: object[]; entries: object[]; rows: object[] },

@@ -4,14 +4,20 @@ import type { FastifyRequest } from 'fastify';
 
 const MODE_HEADER = 'x-orpc-batch';
 
-/** Each call passes its own guard. None can write, so a batch cannot hold many guesses at a PIN. */
+/**
+ * The plugin for batched requests. Each call passes its own guard. Only reads are allowed, so a
+ * batch cannot carry many guesses at a PIN.
+ */
 export const batchedReads = () =>
   new BatchHandlerPlugin({
     maxSize: MOST_BATCHED,
     mapRequestItem: (read) => ({ ...read, method: 'GET', headers: {}, body: undefined }),
   });
 
-/** The plugin's own refusals have no code, and it would wait for ever on an empty batch. */
+/**
+ * Validates a batch before the plugin sees it. The plugin's errors have no refusal code, and it
+ * hangs on an empty batch.
+ */
 export function refuseMalformedBatch(request: FastifyRequest): void {
   const fields = problemOf(request);
   if (fields) refuse({ code: 'invalid_input', fields });
@@ -24,7 +30,7 @@ function problemOf({
   routeOptions,
 }: FastifyRequest): Record<string, string> | null {
   const mode = headers[MODE_HEADER];
-  // The plugin goes by the header alone, whatever the route.
+  // The plugin would treat any route with the batch header as a batch.
   if (routeOptions.url !== BATCH_PATH || method !== 'GET')
     return mode === undefined ? null : { [MODE_HEADER]: 'invalid' };
   if (mode === undefined) return { [MODE_HEADER]: 'required' };
@@ -36,7 +42,7 @@ function problemOf({
 }
 
 function readsIn(url: string): unknown {
-  // Of several, the plugin takes the last.
+  // If the parameter is repeated, the plugin uses the last one.
   const json = new URL(url, 'http://localhost').searchParams.getAll('batch').at(-1);
   try {
     return JSON.parse(json || '[]');

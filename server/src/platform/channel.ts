@@ -9,7 +9,7 @@ import { keepAlive } from './database';
 const CHANNEL = 'changes';
 const RECONNECT_MS = 1_000;
 
-/** A message of 8,000 bytes would abort its transaction, so items hold only a few ids. */
+/** NOTIFY fails its transaction at 8,000 bytes, so each message carries only a few small items. */
 const ITEMS_PER_MESSAGE = 40;
 
 /** The query that sends items, as JSON lists, when its transaction commits. */
@@ -26,7 +26,7 @@ interface Subscriber {
   onGap: () => void;
 }
 
-/** Resolves, once listening, to the function that stops. */
+/** Listens for messages. Resolves, once connected, to a function that stops listening. */
 export async function subscribe(url: string, subscriber: Subscriber, log: FastifyBaseLogger) {
   let stopped = false;
   let client: Client;

@@ -5,6 +5,6 @@ import { addMinutes, parseISO, setHours } from 'date-fns';
 export const dayOf = (moment: Date, timeZone: string) =>
   addMinutes(moment.getTime(), tzOffset(timeZone, moment)).toISOString().slice(0, 10);
 
-/** The moment that a day, or an hour of it, begins in that zone. */
+/** The moment when a day, or the given hour of that day, begins in that time zone. */
 export const startOf = (day: string, timeZone: string, hour = 0) =>
   new Date(setHours(parseISO(day, { in: tz(timeZone) }), hour));

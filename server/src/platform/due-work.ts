@@ -5,8 +5,8 @@ import type { Clock } from '../ports/clock';
 import type { Database } from './database';
 import type { DB } from './tables';
 
-// Work with a business time is recorded in its own row's `due_at`. Claiming a row only moves that
-// time on, so whatever a killed process had claimed simply falls due again.
+// Scheduled work is recorded in the `due_at` column of the row that it concerns. Claiming a row
+// only postpones that time, so work that a killed process had claimed falls due again.
 
 const BATCH = 20;
 const CLAIM_SECONDS = 60;
@@ -25,7 +25,7 @@ type DueTable =
   | 'deletionRequests';
 type IdOf<Table extends DueTable> = SelectType<DB[Table]['id']>;
 
-/** Does `work` for each row that is due. The work sets the row's next `dueAt`, or clears it. */
+/** Runs `work` for each row that is due. `work` must set the row's next `dueAt`, or clear it. */
 export async function forEachDue<Table extends DueTable>(
   { db, clock, log }: { db: Database; clock: Clock; log: FastifyBaseLogger },
   { table, now }: { table: Table; now: Date },
@@ -53,7 +53,9 @@ export async function forEachDue<Table extends DueTable>(
 export const backOff = (now: Date, attempts: number) =>
   addSeconds(now, Math.min(5 * 2 ** (attempts - 1), LONGEST_WAIT_SECONDS));
 
-/** Each task runs in a lane of its own, one run at a time, so a slow partner delays only its lane. */
+/**
+ * Runs tasks repeatedly. A task never overlaps itself, and a slow task does not delay the others.
+ */
 export function createScheduler(tasks: (() => Promise<void>)[], log: FastifyBaseLogger) {
   const lanes = tasks.map((task) => ({ task, last: Promise.resolve(), waiting: 0 }));
   let timer: NodeJS.Timeout | undefined;
@@ -68,7 +70,7 @@ export function createScheduler(tasks: (() => Promise<void>)[], log: FastifyBase
   }
 
   return {
-    /** Resolves once all that was due when it was called has run. */
+    /** Runs every task once more, and resolves when they have all finished. */
     runDue: () => Promise.all(lanes.map(run)),
     start() {
       timer = setInterval(() => {

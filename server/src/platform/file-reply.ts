@@ -6,7 +6,10 @@ interface Download {
   content: AsyncIterable<string | Buffer>;
 }
 
-/** The reply of a file route. It is sent as it is made, so its size costs no memory. */
+/**
+ * The reply of a route that returns a file. The content is streamed, so a large file uses little
+ * memory.
+ */
 export const fileReply = ({ name, type, content }: Download) => ({
   headers: { 'content-type': type, 'content-disposition': `attachment; filename="${name}"` },
   body: Readable.toWeb(Readable.from(content, { objectMode: false })),

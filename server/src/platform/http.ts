@@ -18,7 +18,7 @@ const LARGEST_SOCKET_MESSAGE = 1024;
 
 declare module 'fastify' {
   interface FastifyRequest {
-    /** The contract's path for it, since Fastify sees all of those as one route. */
+    /** The route's path in the contract. Fastify itself sees all the contract's routes as one. */
     contractPath?: string;
   }
 }
@@ -28,7 +28,7 @@ export interface Tls {
   key: Buffer;
 }
 
-/** For logs and metrics: without the ids and the query that the caller gave. */
+/** A request's route pattern, for logs and metrics. It has none of the caller's ids or query. */
 export const routeOf = ({ method, contractPath, routeOptions }: FastifyRequest) =>
   `${method} ${contractPath ?? routeOptions.url ?? 'unknown'}`;
 
@@ -40,12 +40,13 @@ export async function createHttp(
     https: tls ?? null,
     loggerInstance: log,
     genReqId: () => randomUUID(),
-    // Fastify's own lines hold the caller's address and the query, which may be a search for a name.
+    // Fastify's request log would include the caller's IP address and the query, which may contain
+    // a name.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LARGEST_BODY,
     requestTimeout: 120_000,
     trustProxy: trustedProxies,
-    // A path that cannot be decoded names nothing.
+    // A URL that cannot be decoded gets `not_found`.
     frameworkErrors: (_error, _request, reply) => void sendRefusal(reply, { code: 'not_found' }),
   });
   http.addHook('onResponse', (request, reply, done) => {
@@ -53,7 +54,8 @@ export async function createHttp(
       { route: routeOf(request), status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
       'Answered',
     );
-    // A stopping server would otherwise wait for this caller to hang up.
+    // During shutdown, close idle connections so that the server need not wait for callers to
+    // disconnect.
     if (!http.server.listening) http.server.closeIdleConnections();
     done();
   });
@@ -74,7 +76,7 @@ export async function createHttp(
   });
   await http.register(websocket, {
     options: { maxPayload: LARGEST_SOCKET_MESSAGE },
-    // A bad frame is the caller's fault, and must not fill the error log.
+    // A malformed WebSocket frame is the caller's fault, and must not fill the error log.
     errorHandler(error, socket, request) {
       request.log.info({ err: error }, 'Dropped a socket');
       socket.terminate();

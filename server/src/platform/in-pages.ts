@@ -3,7 +3,10 @@ import type { Database } from './database';
 
 const ROWS_AT_A_TIME = 1_000;
 
-/** Reads an ordered query of any length. Unlike a cursor, it holds no connection for a slow reader. */
+/**
+ * Reads an ordered query page by page. Unlike a database cursor, it holds no connection between
+ * pages.
+ */
 export async function* inPages<Tables, From extends keyof Tables, Row>(
   db: Database,
   query: SelectQueryBuilder<Tables, From, Row>,

@@ -5,10 +5,10 @@ import type { Pool } from 'pg';
 import type { Tx } from './database';
 import { createScheduler } from './due-work';
 
-// The queue carries what has no business time, such as mail. It runs on the database's clock, and
-// a killed worker keeps its job for minutes, so no money may wait on it.
+// The job queue is for background work such as email. It uses the database's clock, and a killed
+// worker keeps its job for minutes, so money movements never depend on it.
 
-/** The job exists exactly if the transaction commits. */
+/** Adds a job to the queue, as part of the transaction. */
 export async function enqueue<Task extends keyof GraphileWorker.Tasks>(
   tx: Tx,
   task: Task,
@@ -20,7 +20,10 @@ export async function enqueue<Task extends keyof GraphileWorker.Tasks>(
   )`.execute(tx);
 }
 
-/** Works through the queue until stopped, whatever becomes of connections and of other servers. */
+/**
+ * Runs queued jobs until stopped. It recovers from lost connections, and frees the jobs of dead
+ * servers.
+ */
 export async function startJobs(
   pool: Pool,
   tasks: TaskList,
@@ -29,7 +32,7 @@ export async function startJobs(
   let runner: Runner | undefined;
   const report = (error: unknown) => log.warn({ err: error }, 'The job queue failed');
 
-  /** A runner that cannot record a job's outcome shuts itself down. */
+  /** Restarts the runner, which shuts itself down if it cannot record a job's outcome. */
   async function keepRunning() {
     if (runner) return;
     runner = await startRunner(pool, tasks, log);
@@ -53,7 +56,10 @@ export async function startJobs(
   };
 }
 
-/** Whoever has held a job for so long is taken for dead. The queue itself would wait four hours. */
+/**
+ * Unlocks jobs that have run past the time limit, assuming that their worker died. The library
+ * would wait four hours.
+ */
 const freeAbandonedJobs = (pool: Pool, timeLimitMs: number) =>
   pool.query(
     `select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
@@ -66,7 +72,8 @@ function startRunner(pgPool: Pool, tasks: TaskList, log: FastifyBaseLogger) {
   const logger = new Logger(() => (level: string, message: string) => {
     if (level === 'error' || level === 'warning') log.warn(message.split('\n')[0]);
   });
-  // The queue stores and logs what a job throws, and a mail server's error quotes the address.
+  // The queue stores and logs a job's error, which may quote an email address. So throw a generic
+  // one.
   function discreetly(error: unknown): never {
     log.warn({ err: error }, 'A job failed');
     throw new Error('See the log');
@@ -82,7 +89,8 @@ function startRunner(pgPool: Pool, tasks: TaskList, log: FastifyBaseLogger) {
     concurrency: 4,
     noHandleSignals: true,
     parsedCronItems: [],
-    // Unbatched, nothing awaits the write of an outcome, and its failure would end the process.
+    // Without batching, the library does not await the write of a job's outcome, and a failure
+    // would crash the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 }

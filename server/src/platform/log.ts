@@ -6,8 +6,8 @@ const OUR_SOURCE = fileURLToPath(new URL('..', import.meta.url));
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
 /**
- * An error's fields and words can quote whatever somebody gave us, and no pattern finds a name. So
- * the log gets its kind, its code and its stack, and its plain words only if we wrote them.
+ * Serialises an error without personal data, which its fields and message could contain. It keeps
+ * the type, the code and the stack. The message is kept only if our own code threw the error.
  */
 function withoutDetails(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
@@ -26,11 +26,14 @@ function withoutDetails(error: unknown): object {
   };
 }
 
-/** Lines of JSON, without personal data. */
+/** Creates a logger that writes lines of JSON, without personal data. */
 export const createLog = (level: Level, destination?: DestinationStream) =>
   pino({ level, serializers: { err: withoutDetails } }, destination);
 
-/** For `catch`, where the work goes on without a result: logs the error, and gives null. */
+/**
+ * A `catch` handler for a failure that the caller can work around. It logs a warning, and returns
+ * null.
+ */
 export const warnOf =
   (log: FastifyBaseLogger, message: string, ids?: object) => (error: unknown) => {
     log.warn({ err: error, ...ids }, message);

@@ -2,7 +2,7 @@ import { describeProblem, describeRefusal, refusalStatus, type Refusal } from '@
 import { ORPCError } from '@orpc/server';
 import { t } from './words';
 
-/** A refusal as it travels: a stable `code`, its `data`, and English for whoever reads it raw. */
+/** A refusal's HTTP reply: a stable `code`, its `data`, and an English message for developers. */
 export function refusalReply(refusal: Refusal) {
   const fields = refusal.code === 'invalid_input' ? Object.entries(refusal.fields) : [];
   const problems = fields.map(([path, problem]) => `${path}: ${describeProblem(t, problem)}`);

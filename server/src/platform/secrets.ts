@@ -3,8 +3,8 @@ import { createHmac, randomBytes, randomInt, timingSafeEqual } from 'node:crypto
 export type KeyedHash = (purpose: string, ...parts: string[]) => Buffer;
 
 /**
- * Six digits fall to a search under any hash, however slow. What protects them is the key, which
- * the database never sees.
+ * Hashes secrets with a key that the database never sees. A slow hash would not help: six digits
+ * can be brute-forced under any hash.
  */
 export const keyedHash =
   (key: string): KeyedHash =>

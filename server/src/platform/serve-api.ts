@@ -28,7 +28,7 @@ export function serveApi<RequestContext extends Context>(
         const { request } = call.context;
         const { path, outputStructure } = call.procedure['~orpc'].route;
         if (request.routeOptions.url !== BATCH_PATH) request.contractPath = path;
-        // A file has no place in a batch's JSON.
+        // A route that returns a file cannot be part of a batch.
         else if (outputStructure === 'detailed') refuse('not_found');
         return call.next();
       },

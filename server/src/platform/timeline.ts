@@ -5,7 +5,7 @@ interface Step<State> {
   at: string;
 }
 
-/** A column of the states that something has been in, oldest first. */
+/** A JSON column that lists the states that a record has been in, oldest first. */
 export type Timeline<State> = JSONColumnType<Step<State>[]>;
 
 export function timelineWith<State>(steps: Step<State>[], state: State, at: Date): string {

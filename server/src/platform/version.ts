@@ -6,8 +6,8 @@ export const versionOf = (values: unknown[]) =>
   createHash('sha256').update(JSON.stringify(values)).digest('base64url').slice(0, 22);
 
 /**
- * Refuses an edit that started from another version than the stored one. An edit that would change
- * nothing passes, so that it can be repeated after a lost reply.
+ * Refuses an edit that started from an outdated version. An edit that would change nothing is
+ * allowed, so that a retry succeeds.
  */
 export function refuseIfStale(versions: { seen?: string; stored: string; wanted: string }): void {
   const { seen, stored, wanted } = versions;

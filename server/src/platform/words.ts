@@ -1,12 +1,12 @@
 import { createTranslator, dateLocaleOf, formatMoney, type Reader } from '@family/core';
 import type { Database } from './database';
 
-/** The server's own voice, for the messages beside refusal codes. */
+/** The English translator, for the messages that accompany refusal codes. */
 export const { t } = createTranslator({ language: 'en', locale: 'en-US', timeZone: 'UTC' });
 
 const known = new Map<string, Words>();
 
-/** How to write to one person, in mail, pushes and documents. */
+/** The translator and formatters for one person's emails, pushes and documents. */
 export function wordsFor(reader: Reader): Words {
   const key = `${reader.language} ${reader.locale}`;
   const words = known.get(key) ?? newWords(reader);
@@ -25,7 +25,9 @@ const newWords = ({ language, locale }: Reader) => ({
 
 export type Words = ReturnType<typeof newWords>;
 
-/** The language of the device that is asking, or else that of the person's last device. */
+/**
+ * `wordsFor` the language of the given session, or else of the person's most recently used device.
+ */
 export const wordsForDevice = (
   db: Database,
   { userId, sessionId }: { userId: string; sessionId?: string },

@@ -8,12 +8,15 @@ import type {
 import type { AuthorizationRequest, Webhook } from './partner-events';
 import type { Customer } from './payments';
 
-/** A `card` is the issuer's id for one. As with the bank, a rejection is an unknown outcome. */
+/**
+ * The card issuer's API. A `card` is the issuer's id for a card. A rejected promise means an
+ * unknown outcome.
+ */
 export interface CardIssuer {
   /** Returns the issuer's id for the person: the same one each time for one `userId`. */
   registerCardHolder(customer: Customer, signal: AbortSignal): Promise<string>;
 
-  /** Makes an active card, once for each `cardId` of ours however often it is called. */
+  /** Creates an active card. `cardId` is the idempotency key. */
   createCard(
     user: { cardHolderId: string; cardId: string },
     signal: AbortSignal,
@@ -25,7 +28,7 @@ export interface CardIssuer {
     signal: AbortSignal,
   ): Promise<void>;
 
-  // These three pass through the server, and are never stored, logged or cached.
+  // The next three calls carry card secrets, which are never stored, logged or cached.
   revealCard(card: string, signal: AbortSignal): Promise<CardDetails>;
   setCardPin(card: string, pin: string, signal: AbortSignal): Promise<void>;
   provisionWallet(
@@ -34,9 +37,12 @@ export interface CardIssuer {
     signal: AbortSignal,
   ): Promise<WalletPass>;
 
-  /** Checks the signature, and translates. A merchant may also ask before it sends a `refund`. */
+  /**
+   * Verifies and parses an authorization request. It gives `refund` when a merchant asks before
+   * sending a refund.
+   */
   readAuthorization(webhook: Webhook): AuthorizationRequest | 'refund' | 'forged';
 
-  /** The reply that approves (null) or declines, in the issuer's words. */
+  /** Builds the reply that approves (null) or declines, in the issuer's format. */
   answerAuthorization(declineReason: DeclineReason | null): object;
 }

@@ -1,19 +1,21 @@
-/** The partner's demand for a texted code, before it makes one payout or sweep. */
+/** The partner's request for a texted code, before it makes one payout or sweep. */
 export interface PartnerChallenge {
   /** The `transferId` of the payout, or the `movementId` of the sweep. */
   movementId: string;
   customerId: string;
-  /** As the last `CodeSent` gave it. Null at first. */
+  /** The `step` from the last `CodeSent`. Null at first. */
   step: string | null;
 }
 
 export type CodeSent = Pick<PartnerChallenge, 'step'>;
 
-/** `over`: the partner is not waiting for a code, or no longer. */
+/** `over` means that the partner is not waiting for a code. `locked` means too many attempts. */
 export type ChallengeSetback = 'over' | 'locked';
 
 export interface Challenger {
-  /** A right code either starts the movement or brings the next code. */
+  /**
+   * Submits a code. A correct one either starts the payment, or causes the next code to be sent.
+   */
   answerChallenge(
     challenge: PartnerChallenge,
     answer: { code: string; ip: string },

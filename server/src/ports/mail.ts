@@ -2,11 +2,11 @@ export interface MailMessage {
   to: string;
   subject: string;
   text: string;
-  /** Its content is made as it is read. */
+  /** The attachment's content is streamed. */
   attachment?: { name: string; type: string; content: AsyncIterable<Buffer | string> };
 }
 
 export interface Mail {
-  /** Resolves once a mail server has taken the message, and never waits for ever. */
+  /** Resolves once a mail server has accepted the message. It has a timeout. */
   send(message: MailMessage): Promise<void>;
 }

@@ -9,7 +9,7 @@ import type {
   RejectionReason,
 } from '@family/core';
 
-// Events arrive twice, late and out of order, and one deposit or payout has many event ids.
+// Events can arrive twice, late and out of order. One deposit or payout has many events.
 
 interface PayoutEvent {
   type: `payout.${PayoutState}`;
@@ -21,7 +21,7 @@ interface PayoutEvent {
 export interface DepositEvent {
   type: 'deposit.updated';
   depositId: string;
-  /** Grows with each change to the deposit, and so tells old news from new. */
+  /** Increases with each change to the deposit, so that an outdated event can be ignored. */
   revision: number;
   customerId: string;
   state: DepositState;
@@ -40,7 +40,7 @@ export interface LandedDepositEvent extends Omit<DepositEvent, 'type' | 'amountC
   partnerAccountId: string;
 }
 
-/** Money has moved at the partner in a way that we cannot book. */
+/** Money has moved at the partner in a way that we cannot record. An operator must look at it. */
 interface AnomalyEvent {
   type: 'anomaly';
   what: 'account_debited' | 'unknown_rail' | 'refund_failed';
@@ -50,40 +50,43 @@ interface AnomalyEvent {
 export interface IdentityEvent {
   type: 'identity.decided';
   attemptId: string;
-  /** One below that of the attempt is about an earlier submission. */
+  /** An event whose revision is lower than the current attempt's is about an earlier submission. */
   revision: number;
   /** Null when approved. */
   rejection: RejectionReason | null;
 }
 
-/** What the issuer tells us of any purchase. Its ids are the issuer's own. */
+/** The fields that every message from the issuer has about a purchase. The ids are the issuer's. */
 export interface PurchaseFacts {
   purchaseId: string;
   cardId: string;
   merchant: string;
-  /** What the whole purchase now comes to at the till. */
+  /** The purchase's current total, in the merchant's currency. */
   merchantMinor: number;
   merchantCurrency: Currency;
 }
 
-/** Asks whether a purchase may hold `amountCents`, or that much more. The issuer waits for us. */
+/**
+ * The issuer asks whether to hold `amountCents` for a new purchase, or to add that much to a hold.
+ * It waits for our answer.
+ */
 export interface AuthorizationRequest extends PurchaseFacts {
   requestId: string;
   amountCents: number;
   /**
-   * Given when `requestId` may be shared with other requests of the purchase. It is then the only
-   * way to tell a repeat of this request from another request.
+   * The webhook's id, given when other requests of the purchase may share `requestId`. It tells a
+   * retry from a new request.
    */
   messageId?: string;
 }
 
-/** The whole of a purchase as it now stands. It may be one that we were never asked about. */
+/** A purchase's complete current state. We may never have been asked to authorize it. */
 export interface PurchaseEvent extends PurchaseFacts, PurchaseAmounts {
   type: 'purchase.updated';
   revision: number;
   /**
-   * The requests that these amounts account for, with a shared id listed once for each request that
-   * has it. An approval of any other request still holds its money.
+   * The authorization requests that these amounts cover. A shared id is listed once for each
+   * request. Any other approved request still holds its money.
    */
   requestIds: string[];
   declined?: { reason: DeclineReason; amountCents: number };
@@ -94,11 +97,11 @@ export type PartnerEvent =
 
 export interface Webhook {
   headers: Record<string, string | string[] | undefined>;
-  /** Untouched, because the signature covers these very bytes. */
+  /** The raw body, because the signature covers these exact bytes. */
   body: Buffer;
 }
 
 export interface WebhookSource {
-  /** Checks the signature, and translates. A webhook of no interest to us has no `event`. */
+  /** Verifies and parses a webhook. `event` is absent if the webhook is of no interest to us. */
   readWebhook(webhook: Webhook): { id: string; event?: PartnerEvent } | 'forged';
 }

@@ -21,10 +21,13 @@ export interface Customer extends PersonalDetails {
   consent: { at: Date; ip: string };
 }
 
-/** The holder is the account's owner, unless the partner names another. */
+/** Receiving details from the partner. `holderName` defaults to the account owner's name. */
 export type IssuedDetails = Partial<Omit<ReceivingDetail, 'id' | 'accountId' | 'rail' | 'state'>>;
 
-/** Our confirmed quote. `transferId` is the idempotency key of every call about it. */
+/**
+ * A quote that the sender has confirmed. `transferId` is the idempotency key of every call about
+ * it.
+ */
 export interface PayoutQuote extends Pick<
   Transfer,
   'sourceCents' | 'targetCurrency' | 'targetMinor' | 'rail' | 'reference'
@@ -35,16 +38,21 @@ export interface PayoutQuote extends Pick<
 
 export interface PayoutStatus {
   /**
-   * `unstarted` may still start, and `challenged` will once the customer gives a code. One that
-   * never can, its time having run out, has `failed`.
+   * `unstarted` can still be started. `challenged` is waiting for the customer's code. A payout
+   * that expired before starting has `failed`.
    */
   state: PayoutState | 'unstarted' | 'challenged';
   reason?: FailureReason;
-  /** What the partner takes from our account for it, fees included. Known once it is prepared. */
+  /**
+   * What the partner charges us for the payout, fees included. It is known once the payout is
+   * prepared.
+   */
   costCents?: number;
 }
 
-/** The moving of one landed deposit into our own account, as dollars. */
+/**
+ * A request to move one deposit from the customer's account at the partner into ours, as dollars.
+ */
 export interface Sweep {
   /** The idempotency key. A sweep that has failed needs a new one. */
   movementId: string;
@@ -59,12 +67,18 @@ export type SweepStatus =
   | { state: 'completed'; pooledCents: number }
   | { state: 'failed'; reason?: FailureReason };
 
-/** A call rejects when its signal aborts. A rejection is an unknown outcome, never a no. */
+/**
+ * The payment partner's API. A call rejects when its signal aborts. A rejection means an unknown
+ * outcome, not a failure.
+ */
 export interface BankRails extends Challenger {
   /** Returns the partner's id for the person: the same one each time for one `userId`. */
   registerCustomer(customer: Customer, signal: AbortSignal): Promise<string>;
 
-  /** Returns the same details each time for one rail and customer, unless it lacks the rail. */
+  /**
+   * Issues receiving details, the same ones each time for a rail and customer, unless the partner
+   * lacks the rail.
+   */
   issueDetails(
     rail: ReceivingRail,
     customerId: string,
@@ -73,21 +87,21 @@ export interface BankRails extends Challenger {
 
   getPayoutLimits(currency: PayoutCurrency, signal: AbortSignal): Promise<{ minMinor: number }>;
 
-  /** Why the partner cannot make this payout, its minimum aside, or null if it can. */
+  /** Why the partner cannot make this payout, apart from its minimum amount. Null if it can. */
   findObstacle(
     recipient: RecipientDetails,
     sourceCents: number,
     signal: AbortSignal,
   ): Promise<Refusal | null>;
 
-  /** Gets the one partner quote that can pay this transfer. Moves no money. */
+  /** Gets the partner's quote for this transfer, the same one on every call. It moves no money. */
   preparePayout(
     quote: PayoutQuote,
     recipient: RecipientDetails,
     signal: AbortSignal,
   ): Promise<PayoutStatus>;
 
-  /** Starts the prepared payout, once however often it is called. */
+  /** Starts the prepared payout. Calling it again does not pay twice. */
   createPayout(
     quote: PayoutQuote,
     recipient: RecipientDetails,
@@ -96,7 +110,7 @@ export interface BankRails extends Challenger {
 
   getPayout(transferId: string, signal: AbortSignal): Promise<PayoutStatus>;
 
-  /** Starts a sweep, once however often it is called, and says how it stands. */
+  /** Starts a sweep, unless it has already started, and returns its status. */
   sweepDeposit(sweep: Sweep, signal: AbortSignal): Promise<SweepStatus>;
 }
 

@@ -2,17 +2,20 @@ export interface PushMessage {
   token: string;
   title: string;
   body: string;
-  /** What a tap opens. */
+  /** The screen and account that open when the notification is tapped. */
   data: { path: string; accountId: string | null };
 }
 
-/** What became of one message: a ticket to ask about later, or word that its device is gone. */
+/**
+ * The result for one message: a ticket for checking delivery later, `gone` for an unregistered
+ * device, or `refused`.
+ */
 export type PushOutcome = { ticket: string } | 'gone' | 'refused';
 
 export interface Push {
-  /** Answers in the messages' order. */
+  /** Returns the outcomes in the same order as the messages. */
   send(messages: PushMessage[]): Promise<PushOutcome[]>;
 
-  /** Which of these tickets turned out to be for a device that is gone. */
+  /** Returns the tickets whose devices turned out to be unregistered. */
   findGone(tickets: string[]): Promise<string[]>;
 }

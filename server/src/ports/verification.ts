@@ -6,20 +6,26 @@ export interface IdentityCheck extends PersonalDetails, IdentityDocument {
 }
 
 export interface IdentityAttempt {
-  /** Comes back in the `identity.decided` event. A partner may use one for all of a person's tries. */
+  /**
+   * The id that the `identity.decided` event will carry. A partner may use one id for all of a
+   * person's attempts.
+   */
   attemptId: string;
   revision: number;
-  /** Present if it was decided on the spot, and then null if approved. */
+  /**
+   * Present if the partner decided immediately: the reason for a rejection, or null for an
+   * approval.
+   */
   rejection?: RejectionReason | null;
 }
 
 export interface Verification extends WebhookSource {
-  /** What this person must confirm by a code before `submit`, if anything. */
+  /** The contact that this person must confirm by a code before `submit`, if any. */
   findUnconfirmedContact(customerId: string, signal: AbortSignal): Promise<Contact | null>;
 
   sendContactCode(customerId: string, contact: Contact, signal: AbortSignal): Promise<void>;
 
-  /** Whether the contact is now confirmed. */
+  /** Submits a code, and returns whether the contact is now confirmed. */
   confirmContact(
     customerId: string,
     answer: { contact: Contact; code: string },

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { readEnvironment } from './environment';
 
-// Every other setting is missing, so each of these is refused for something.
+// The other settings are missing, so every call throws. The tests check only what is said about
+// GRID_URL.
 
 test.each([
   'http://grid.example',

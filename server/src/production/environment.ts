@@ -4,7 +4,7 @@ import { isIP } from 'node:net';
 import { array, number, object, string, ValidationError, type InferType } from 'yup';
 import { defaultSettings } from '../services';
 
-/** The settings are wrong. The message names every one that is. */
+/** Thrown for invalid settings. The message lists every setting that is wrong. */
 export class BadSettings extends Error {}
 
 const MISSING = '${path} is missing';
@@ -94,7 +94,7 @@ const environment = object({
   PRICE_TOLERANCE_CENTS: whole(defaultSettings.priceToleranceCents),
   PRICE_TOLERANCE_BASIS_POINTS: whole(defaultSettings.priceToleranceBasisPoints),
   RETENTION_YEARS: whole(defaultSettings.retentionYears),
-  // The sanctioned ones, and those where Lithic issues no cards.
+  // The sanctioned countries, and those where Lithic issues no cards.
   UNSUPPORTED_COUNTRIES: list()
     .default([...defaultSettings.unsupportedCountries, 'BY', 'RU', 'SD', 'SY', 'UA'])
     .test('countries', '${path} must list country codes such as CU', (codes) =>

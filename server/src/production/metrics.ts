@@ -56,7 +56,7 @@ export function createMonitor(http: FastifyInstance, services: Services): Fastif
     return reply.status(ready ? 200 : 503).send({ ready });
   });
   monitor.get('/metrics', async (_request, reply) => {
-    // The rest is wanted most when the database is down.
+    // Serve the other metrics even if the database is down, which is when they matter most.
     await countQueues().catch((error: unknown) => {
       services.log.warn({ err: error }, "Could not count the operators' queues");
       waiting.reset();

@@ -9,9 +9,11 @@ export interface Terminal {
   print: (text: string) => void;
 }
 
-/** What every group of commands is made with. An `act` is a command that goes on the record. */
+/**
+ * Shared helpers for defining commands. `act` defines a command that needs a reason and is logged.
+ */
 export function commandParts(program: Command, { operator, connect, print }: Terminal) {
-  // People's text is quoted and escaped, so none of it can steer the terminal.
+  // Users' text is quoted and escaped, so that it cannot inject terminal control codes.
   const show = (found: unknown[]) =>
     print(found.length > 0 ? inspect(found, { depth: null, maxArrayLength: null }) : 'None.');
   const sayDone = () => print('Done.');

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Environment } from './environment';
 
-/** The files by which a phone lets the installed app open our invitation links. */
+/** Serves the files that let iOS and Android open our invitation links in the installed app. */
 export function serveAppLinks(http: FastifyInstance, env: Environment): void {
   if (env.APPLE_APP_ID) {
     http.get('/.well-known/apple-app-site-association', () => ({

@@ -10,7 +10,9 @@ const root = fileURLToPath(new URL('../../../mobile/dist/web/', import.meta.url)
 
 const notTheApps = /^\/(v1|dev|webhooks|metrics|\.well-known|_expo|assets)(\/|\?|$)/;
 
-/** Serves what `npm run build` exported for the web, which may load nothing from anywhere else. */
+/**
+ * Serves the built web app, with a content security policy that allows nothing from other origins.
+ */
 export async function serveWebApp(http: FastifyInstance): Promise<void> {
   const page = await readFile(`${root}index.html`, 'utf8').catch((cause: unknown) => {
     throw new Error('The web app is not built. Run `npm run build` first.', { cause });
@@ -35,7 +37,7 @@ export async function serveWebApp(http: FastifyInstance): Promise<void> {
         ],
         fontSrc: [self],
         connectSrc: [self],
-        // Photos are drawn from memory before they are sent.
+        // ID photos are previewed from memory before they are uploaded.
         imgSrc: [self, 'data:', 'blob:'],
         baseUri: [none],
         formAction: [none],
@@ -51,7 +53,7 @@ export async function serveWebApp(http: FastifyInstance): Promise<void> {
     preCompressed: true,
     globIgnore: ['**/*.{map,gz}', 'metadata.json'],
     cacheControl: false,
-    // The name of each file in these folders holds a hash of it.
+    // Files in these folders have a content hash in their names, so they can be cached for ever.
     setHeaders: (response, path) =>
       void response.setHeader(
         'cache-control',

@@ -8,7 +8,7 @@ import { smtpMail } from '../adapters/smtp-mail';
 import { defaultSettings, type Ports, type Settings } from '../services';
 import { isLoopback, type Environment } from './environment';
 
-/** The real outside world, as the settings describe it. */
+/** Builds the real adapters and the server's settings from the environment. */
 export function realSurroundings(env: Environment, log: FastifyBaseLogger) {
   const { bankRails, verification, rates } = gridPartner({
     baseUrl: env.GRID_URL,
@@ -43,7 +43,7 @@ export function realSurroundings(env: Environment, log: FastifyBaseLogger) {
 export function databaseUrlOf({ DATABASE_URL }: Pick<Environment, 'DATABASE_URL'>): string {
   const url = new URL(DATABASE_URL);
   const host = url.searchParams.get('host') ?? decodeURIComponent(url.hostname);
-  // As psql does. `pg` would take $USER, which can be unset.
+  // Default to the operating system's user, as psql does. `pg` would use $USER, which can be unset.
   if (!url.username && !url.searchParams.has('user'))
     url.searchParams.set('user', userInfo().username);
   const isLocal = host === '' || host.startsWith('/') || isLoopback(host);

@@ -1,4 +1,5 @@
-// A moment is "3:45 p.m." or "viernes, 3:45 p.m.". No one article suits both, so it is in brackets.
+// `moment` gives "3:45 p.m." or "viernes, 3:45 p.m.". No Spanish article fits both, so it goes in
+// brackets.
 export const refusals = {
   invalid_input: 'Hay que corregir algunos datos.',
   not_json: 'La solicitud debe ser JSON.',

@@ -1,6 +1,6 @@
 import { countries as english } from '../en/countries';
 
-/** From Unicode CLDR 48.0, whose Filipino keeps the English name of all but these. */
+/** From Unicode CLDR 48.0. Filipino uses the English name for every other country. */
 export const countries = {
   ...english,
   BA: 'Bosnia and Herzegovina',

@@ -1,4 +1,4 @@
 export { SignedInLayout as default } from '../../features/shell/signed-in-layout';
 
-// A screen opened by its address has Home behind it.
+// When a screen is opened by a link, Back leads to Home.
 export const unstable_settings = { anchor: '(tabs)' };

@@ -21,9 +21,9 @@ interface AccountScreenProps {
 }
 
 /**
- * Keeps a screen to the account that it was opened for: the one that its address names, or else the
- * one that was showing. If the person loses that account, or may no longer do this there, the screen
- * says so. It never carries on with another account.
+ * Ties a screen to the account that it was opened for: the one in its URL, or else the one that was
+ * showing. If the person loses that account or the permission, the screen says so. It never
+ * switches to another account by itself.
  */
 export function AccountScreen({ named, ...screen }: AccountScreenProps & { named?: string }) {
   const chosen = useChosenAccountId();
@@ -42,8 +42,8 @@ function IfAllowed({ needs, children }: AccountScreenProps) {
   return useMay(needs) ? children : <NotAllowed needs={needs} />;
 }
 
-// `Screen` sets its header whenever it is drawn, which has the navigator draw this wrapper again.
-// Without `memo`, that would never end.
+// `Screen` sets its header options on every render, which makes the navigator rerender this
+// wrapper. `memo` breaks that loop.
 const NotAllowed = memo(function NotAllowed({ needs }: { needs: Permission }) {
   const { t } = useTranslation();
   const membership = useMembership();
@@ -62,7 +62,10 @@ const NotAllowed = memo(function NotAllowed({ needs }: { needs: Permission }) {
   );
 });
 
-/** Screens that are opened from the one in front are for the same account. */
+/**
+ * Makes the focused screen's account the current one, so that screens opened from it use the same
+ * account.
+ */
 export function useRememberAccount(): void {
   const id = useMembership()?.id;
   const switchTo = useSwitchAccount();

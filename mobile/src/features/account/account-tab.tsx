@@ -7,7 +7,10 @@ import { OwnAccountOffer } from './own-account-offer';
 import { useMay, useMembership } from './use-account';
 import { VerificationBanner } from './verification-banner';
 
-/** A tab about the account, started afresh for each account and level of access, or else why the person cannot use it. */
+/**
+ * Wraps a tab that shows an account. The tab is reset when the account or the access level changes.
+ * Someone who may not use it sees why.
+ */
 export function AccountTab({
   title,
   needs = 'view_own',

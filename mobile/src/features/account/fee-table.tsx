@@ -4,7 +4,7 @@ import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
 import { Card, Divider } from '../../ui/layout';
 
-// The rows that U.S. rules ask of every prepaid account, in their order.
+// The fees that U.S. rules require every prepaid account to disclose, in the required order.
 const standardFees = [
   'monthly',
   'perPurchase',

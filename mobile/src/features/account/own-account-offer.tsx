@@ -15,7 +15,8 @@ export function OwnAccountOffer({ title }: { title: string }) {
   const hasOne = useMe().accounts.some(({ role }) => role === 'owner');
   const open = useWrite(async () => {
     const { id } = await api.accounts.open.call({ timeZone: deviceTimeZone() });
-    // Screens must know of the new account first, and they hear of a refresh a tick after it ends.
+    // Screens must know of the new account before we switch to it. They get refreshed data one tick
+    // after the refresh ends.
     await refresh();
     notifyManager.schedule(() => switchTo(id));
   });

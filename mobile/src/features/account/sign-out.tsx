@@ -13,7 +13,7 @@ import { useMe } from './me';
 const UNTOLD_KEY = 'sign-out-keys';
 const RETRY_MS = 3_000;
 
-/** This device erases the session at once. If the server cannot be told now, it is told later. */
+/** Signs out on this device at once. If the server cannot be reached now, it is told later. */
 export function useSignOut(onSignedOut?: () => unknown) {
   const { api, session } = useClient();
   const { storage } = useDevice();
@@ -44,7 +44,7 @@ export function useFinishSignOuts(): void {
       if (keys) await storage.removeItem(UNTOLD_KEY);
       clearInterval(timer);
     }
-    // A failure leaves the keys saved, and the timer running.
+    // After a failure the keys stay saved, and the timer tries again.
     const attempt = () => void finish().catch(() => {});
     const timer = setInterval(attempt, RETRY_MS);
     if (!session) attempt();
@@ -52,7 +52,7 @@ export function useFinishSignOuts(): void {
   }, [api, storage, session]);
 }
 
-/** It asks first if signing out would lose something that was typed. */
+/** Asks first if signing out would lose a draft. */
 export function SignOutButton(look: Pick<ButtonProps, 'kind' | 'icon'>) {
   const { t } = useTranslation();
   const signOut = useSignOut();

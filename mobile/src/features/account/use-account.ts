@@ -7,10 +7,11 @@ import { balancesAtom } from '../../api/balances';
 import { useApi } from '../../api/client';
 import { useMe } from './me';
 
-// Kept in the cache, which is already saved for each user and wiped at sign-out.
+// The chosen account is kept in the query cache, which is saved for each user and wiped at
+// sign-out.
 const chosenKey = ['chosen-account'];
 
-/** Inside a screen that keeps to one account: that account's id, and the way to move it to another. */
+/** Provided by `AccountScreen`: the id of the screen's account, and a function to change it. */
 export const PinnedAccount = createContext<{ id?: string; pin: (id: string) => void } | null>(null);
 
 export function useSwitchAccount() {
@@ -29,7 +30,10 @@ export function useSwitchAccount() {
 export const useChosenAccountId = () =>
   useQuery<string>({ queryKey: chosenKey, queryFn: skipToken }).data;
 
-/** The account on screen and the person's place in it. Only the tabs fall back to another account. */
+/**
+ * The person's membership of the account on screen. If it has ended, only the tabs fall back to
+ * another account.
+ */
 export function useMembership() {
   const { accounts } = useMe();
   const chosen = useChosenAccountId();
@@ -70,13 +74,14 @@ export function useAccount() {
   const query = useQuery(
     useApi().accounts.get.queryOptions({
       input: { id },
-      // The socket never tells of the balance to a member who may not see it, yet they must learn that it is low.
+      // A member who may not see the balance gets no socket message about it, so poll to learn when
+      // it is low.
       refetchInterval: ({ state }) => state.data?.balanceCents === null && HIDDEN_BALANCE_POLL_MS,
     }),
   );
   const balanceCents = useAtomValue(balancesAtom)[id] ?? undefined;
   const spending = query.data?.spending;
-  // A member who may not see the balance cannot be given a figure while the balance is what limits them.
+  // If a hidden balance is lower than the allowance, we do not know how much the member can spend.
   const isKnown = spending && (balanceCents !== undefined || !spending.balanceIsLow);
   const mostCents = isKnown ? Math.min(balanceCents ?? Infinity, roomCents(spending)) : Infinity;
   return {

@@ -16,7 +16,7 @@ import { FeeTotals } from '../statements/fee-totals';
 import { TransactionRow } from './transaction-row';
 import type { Activity } from './use-activity';
 
-// In a browser the list is a plain <div>, which is handed every prop that the list does not know.
+// In a browser the list passes unknown props to a plain <div>, so these are for phones only.
 const phoneOnly = Platform.OS !== 'web' && ({ keyboardShouldPersistTaps: 'handled' } as const);
 
 /** Transactions by day. Older ones are fetched as the end comes near. */
@@ -49,7 +49,10 @@ export function ActivityList({ activity }: { activity: Activity }) {
   );
 }
 
-/** A list says only once that its end is near, so the wish has to outlast a refresh that interrupts it. */
+/**
+ * The list fires `onEndReached` only once. This remembers the request, in case a refresh interrupts
+ * it.
+ */
 function useLoadMore(activity: Activity) {
   const { isFetching, isError, fetchNextPage } = activity;
   const next = activity.data?.pages.at(-1)?.nextCursor;

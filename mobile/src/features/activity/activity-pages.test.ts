@@ -31,7 +31,7 @@ const page = (items: Transaction[], historyVersion = '1'): Page => ({
   historyVersion,
 });
 
-/** The second page, once a new row has arrived above the two pages that are held. */
+/** The second page, after a new row has arrived above two cached pages. */
 function secondPage(third: Transaction, historyVersion?: string) {
   const next = pageAfter(page([row('new'), row('a')], historyVersion));
   return next && heldPage([page([row('a'), row('b')]), page([third, row('d')])], next);

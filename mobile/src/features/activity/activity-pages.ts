@@ -1,8 +1,8 @@
 import type { Transaction } from '@family/core';
 
-// A refresh reads a list's pages again one after another, however many were scrolled through. Old
-// rows seldom change, so a later page is reused for as long as the first page's `historyVersion` is
-// the same as when that later page was fetched.
+// A refresh would refetch every page that was scrolled through, one after another. Old rows seldom
+// change, so a later page is reused from the cache while the first page's `historyVersion` stays
+// the same.
 
 export interface Page {
   items: Transaction[];
@@ -15,7 +15,9 @@ export type NextPage = ReturnType<typeof pageAfter>;
 export const pageAfter = ({ items, nextCursor, historyVersion }: Page) =>
   nextCursor ? { cursor: nextCursor, afterId: items.at(-1)?.id, historyVersion } : null;
 
-/** That page, from those already held, unless one of its rows may have changed since. */
+/**
+ * Rebuilds the requested page from the cached ones. Undefined if any of its rows may have changed.
+ */
 export function heldPage(held: Page[], { afterId, historyVersion }: NonNullable<NextPage>) {
   const place = held.findIndex(({ items }) => items.some(({ id }) => id === afterId));
   const [above, page] = [held[place], held[place + 1]];

@@ -7,15 +7,15 @@ interface Description {
   icon: IconName;
   tone: Tone;
   title: string;
-  /** How it moved and how it stands, a few words each. */
+  /** Short labels for the payment method and the state, such as "GCash" and "Pending". */
   notes: string[];
-  /** It never reached the balance, and is not on its way there. */
+  /** True if the money never moved and never will, so the amount is struck through. */
   struck?: boolean;
-  /** It moved the balance, and a later row has undone all of it. */
+  /** True if a later row has returned all of this row's money. */
   undone?: boolean;
 }
 
-/** A transaction in words, for its row and for its own screen. */
+/** The text and icon for a transaction, used by its row and by its detail screen. */
 export function describeTransaction(t: TFunction, row: Transaction): Description {
   // Someone whose data was erased has no name.
   const description = describeByKind(
@@ -94,7 +94,7 @@ function describeDeposit(
       ...saying(t('activity.notReceived')),
     };
 
-  // Each of a deposit's rows says how the deposit stands now.
+  // Every row of a deposit shows the deposit's current state.
   const undone = type === 'receive' && state === 'posted';
   const current = depositState ?? state;
   if (current === 'pending')

@@ -62,7 +62,7 @@ export function Filters({
 
 interface ChoiceChipProps {
   title: string;
-  /** The name of choosing none. */
+  /** The label of the option that clears the filter. */
   any: string;
   options: Option<string>[];
   value?: string;

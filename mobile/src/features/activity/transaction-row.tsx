@@ -8,7 +8,7 @@ import { Caption, Text } from '../../ui/text';
 import { useMembership } from '../account/use-account';
 import { describeTransaction } from './describe-transaction';
 
-/** `dated` is for a list that has no headings by day. */
+/** Set `dated` in a list that has no day headings, so that the row shows its own date. */
 export function TransactionRow({
   transaction,
   dated,

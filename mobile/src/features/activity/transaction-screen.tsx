@@ -56,7 +56,7 @@ export function TransactionScreen() {
   );
 }
 
-/** Offline, only what the transaction's row had is known. */
+/** Offline, only the fields from the cached list row are available. */
 type Known = Transaction & Partial<TransactionDetail>;
 
 function Detail({ transaction }: { transaction: Known }) {

@@ -21,7 +21,10 @@ export interface Filter {
   search?: string;
 }
 
-/** The head of Activity's own list, so that whoever has seen Home has that too when offline. */
+/**
+ * The first rows of Activity. It shares Activity's query, so opening Home also caches Activity for
+ * offline use.
+ */
 export function useLatestActivity() {
   const all = useActivity({});
   return { ...all, data: all.data && { items: all.data.pages[0]?.items.slice(0, 10) ?? [] } };

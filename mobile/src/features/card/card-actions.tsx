@@ -18,7 +18,7 @@ export function CardActions({ card: { id, last4 } }: { card: Card }) {
   const { cards } = useApi();
   const confirm = useConfirmForCard({ last4 });
   const [sheet, setSheet] = useState<'pin' | 'replace'>();
-  // Here alone: never in the cache.
+  // Card details are kept only in this component's state, never in the cache.
   const [details, setDetails] = useState<CardDetails>();
   const close = () => setSheet(undefined);
   const hide = () => setDetails(undefined);

@@ -6,7 +6,10 @@ import { useMe } from '../account/me';
 import { WriteToggle } from '../connection/notices';
 import { useConfirmForCard } from './use-confirm-for-card';
 
-/** The holder's switch, or on someone else's card the owner's. Freezing never asks for the PIN. */
+/**
+ * The switch that freezes a card, for its holder or the account's owner. Only unfreezing asks for
+ * the PIN.
+ */
 export function FreezeRow({ card }: { card: Card }) {
   const { t } = useTranslation();
   const { cards } = useApi();

@@ -33,7 +33,8 @@ export function RevealedDetails({
     return () => void shieldScreen?.(false);
   }, [shieldScreen]);
 
-  // Still mounted, so the shield stays up and they are back after a paste into another app.
+  // Hidden but still mounted, so screenshots stay blocked and the details return after a visit to
+  // another app.
   if (!foreground) return null;
   return (
     <>

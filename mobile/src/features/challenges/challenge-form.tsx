@@ -9,7 +9,10 @@ import { SentCode } from '../confirmation/sent-code';
 
 export const useChallenge = (id: string) => useMe().challenges.find((each) => each.id === id);
 
-/** Takes the code that this transfer or deposit is waiting for. If it waits for none, it draws nothing. */
+/**
+ * Asks for the partner's code that this transfer or deposit is waiting for. Renders nothing if it
+ * needs none.
+ */
 export function ChallengeForm({ id, onPassed }: { id: string; onPassed?: () => void }) {
   const { t } = useTranslation();
   const api = useApi();

@@ -8,15 +8,15 @@ import { Text } from '../../ui/text';
 import { FailureNotice } from '../connection/notices';
 
 interface Question {
-  /** Names the act, on the button that does it. */
+  /** The label of the button that confirms. */
   label: string;
   question: string;
   consequence: string;
-  /** On the button that says no. */
+  /** The label of the button that cancels. */
   declining?: string;
 }
 
-/** It closes as it is answered, so that the PIN's sheet can follow it. */
+/** A confirmation dialog. It closes before `onYes` runs, so that the PIN sheet can open next. */
 export function AskFirstSheet({
   label,
   question,
@@ -39,7 +39,7 @@ export function AskFirstSheet({
   );
 }
 
-/** For a write that cannot be undone. */
+/** A button for an action that cannot be undone. It asks for confirmation first. */
 export function AskFirstButton({
   kind = 'danger',
   icon,

@@ -18,7 +18,10 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** Shows the PIN sheet until `attempt` succeeds. The sheet goes if the screen that asked for it does. */
+/**
+ * Shows the PIN sheet until `attempt` succeeds. The sheet closes if the screen that opened it
+ * unmounts.
+ */
 export function useAskForPin() {
   const show = use(AskForPin);
   const backOut = useRef<() => void>(undefined);
@@ -31,7 +34,8 @@ export function useAskForPin() {
     new Promise<Result | undefined>((resolve, reject) => {
       const onClose = () => resolve(undefined);
       async function tryPin(pin: string) {
-        // Once the PIN is on its way, its success may be the very thing that removes the screen.
+        // While the request is in flight, unmounting must not cancel: its success may be what
+        // unmounts the screen.
         backOut.current = undefined;
         await attempt(pin)
           .then(resolve)
@@ -43,8 +47,8 @@ export function useAskForPin() {
 }
 
 /**
- * For calling a guarded route: with biometrics where they are set up and work, and otherwise with
- * the PIN. Resolves to what `act` gives, or to undefined if the person backs out.
+ * Gets the confirmation that a PIN-guarded route needs: by biometrics if they are set up and work,
+ * and otherwise by PIN. Resolves to the result of `act`, or to undefined if the person cancels.
  */
 export function useConfirm() {
   const api = useApi();

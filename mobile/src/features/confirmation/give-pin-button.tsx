@@ -5,7 +5,10 @@ import type { ButtonProps } from '../../ui/button';
 import { WriteButton } from '../connection/notices';
 import { useConfirm } from './confirmation';
 
-/** Has this device give the PIN, after which the server shows it the person's own details. */
+/**
+ * Asks for the PIN once, after which the server shows this device the person's address and other
+ * details.
+ */
 export function GivePinButton(button: Pick<ButtonProps, 'label' | 'kind'>) {
   const { t } = useTranslation();
   const api = useApi();

@@ -10,10 +10,10 @@ import { Text } from '../../ui/text';
 
 export interface PinRequest {
   title?: string;
-  /** Exactly what the PIN confirms. */
+  /** The text that tells the person exactly what the PIN confirms. */
   purpose: string;
   attempt: (pin: string) => Promise<void>;
-  /** For any failure but the PIN's own, which the sheet shows. */
+  /** Called for any failure except a wrong or locked PIN, which the sheet shows itself. */
   onFailure: (error: unknown) => void;
   onClose: () => void;
 }
@@ -27,7 +27,7 @@ export function PinSheet({ title, purpose, attempt, onFailure, onClose }: PinReq
     },
   });
   return (
-    // Once the PIN is on its way there is no backing out, so the sheet stays for the answer.
+    // The sheet cannot be closed while the request is in flight.
     <Sheet title={title ?? t('confirmation.title')} onClose={isPending ? () => {} : onClose}>
       <Text colour="soft">{purpose}</Text>
       <Row>

@@ -19,7 +19,7 @@ export function SentCode({ children, onCode, onResend }: SentCodeProps) {
   const { t } = useTranslation();
   const attempt = useWrite(onCode);
   const [code, setCode] = useState('');
-  // The code may well be right, so it stays as typed.
+  // After a connection or server failure the code may well be right, so it stays in the field.
   const mayRetry = attempt.error !== null && isWorthRetrying(attempt.error);
   const resend = useWrite(async () => {
     await onResend();

@@ -11,7 +11,10 @@ function filledIn(values: unknown): unknown[] {
   return typeof values === 'object' ? Object.values(values).flatMap(filledIn) : [values];
 }
 
-/** Asks before the screen is left, once a form's `values` differ from those that it opened with. */
+/**
+ * Asks for confirmation before leaving the screen, if a form's `values` have changed since it
+ * opened.
+ */
 export function useTypingGuard(values: unknown) {
   const { t } = useTranslation();
   const { watchBack } = useDevice();
@@ -21,7 +24,7 @@ export function useTypingGuard(values: unknown) {
   const [atFirst] = useState(typed);
   const isChanged = typed !== atFirst;
   const [leave, setLeave] = useState<() => void>();
-  // Not state, since the screen may be left before it is drawn again.
+  // A ref, not state, because the screen may be left before it rerenders.
   const released = useRef(false);
 
   usePreventRemove(isChanged, ({ data }) => {
@@ -30,12 +33,13 @@ export function useTypingGuard(values: unknown) {
     else setLeave(() => proceed);
   });
 
-  // The router hears of a browser's Back only once it has happened.
+  // The router learns of the browser's Back too late to stop it, so it is intercepted separately.
   useFocusEffect(
     useCallback(
       () =>
         watchBack?.((destination) => {
-          // After the app returns to this screen, the router steps the browser's history back to it.
+          // When the app itself returns to this screen, the router also moves the browser's history
+          // back. Allow that.
           if (!isChanged || released.current || destination === path) return false;
           setLeave(() => navigation.goBack);
           return true;
@@ -49,7 +53,7 @@ export function useTypingGuard(values: unknown) {
   }
 
   return {
-    /** For the screen to draw. */
+    /** The confirmation dialog, which the screen must render. */
     question: leave && (
       <AskFirstSheet
         {...t('actions.discard', { returnObjects: true })}
@@ -60,7 +64,7 @@ export function useTypingGuard(values: unknown) {
         onClose={() => setLeave(undefined)}
       />
     ),
-    /** For when there is nothing left to lose, as after a save. */
+    /** Lets the screen be left without asking, as after a save. */
     release,
   };
 }

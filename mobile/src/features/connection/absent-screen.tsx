@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 import { Screen } from '../../ui/screen';
 import { Loaded, NotFound } from './loaded';
 
-/** Stands in for a screen whose subject is on its way, could not be read, or does not exist. */
+/** Shown in place of a screen whose record is loading, failed to load, or does not exist. */
 export function AbsentScreen({
   title,
   query,

@@ -9,7 +9,9 @@ interface LoadedProps<Data> {
   children?: (data: Data) => ReactNode;
 }
 
-/** The data if there is any, however old. Failing that, why not, or a skeleton while it comes. */
+/**
+ * Renders a query's data, even if it is stale. Without data, shows the error or a loading skeleton.
+ */
 export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
   const { t } = useTranslation();
   if (query.data !== undefined) return children?.(query.data);

@@ -26,7 +26,7 @@ export function FailureNotice({ error }: { error: unknown }) {
   return error ? <Notice tone="trouble">{describeWriteFailure(t, error)}</Notice> : null;
 }
 
-/** The button that starts a write, under why it cannot go or why it failed. */
+/** A button that starts a write, with any offline or error message above it. */
 export function WriteButton({ write, disabled, ...button }: ButtonProps & { write: Write<never> }) {
   return (
     <>
@@ -40,7 +40,7 @@ type WriteToggleProps = Omit<ComponentProps<typeof ToggleRow>, 'onChange'> & {
   write: Write<boolean>;
 };
 
-/** A switch that is a write. A failure takes the place of its subtitle. */
+/** A switch that starts a write. An error message replaces its subtitle. */
 export function WriteToggle({ write, disabled, subtitle, ...row }: WriteToggleProps) {
   const { t } = useTranslation();
   return (

@@ -8,7 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../ui/format';
 
-/** Some of a member's terms in words, one to a line, for the PIN sheet that confirms them. */
+/** Describes some of a member's terms, one to a line, for the PIN sheet that confirms them. */
 export function useDescribeTerms() {
   const { t } = useTranslation();
   const { money } = useFormat();
@@ -24,7 +24,10 @@ export function useDescribeTerms() {
   };
 }
 
-/** What a member will have left if their limit is lowered to `wanted`. Nothing if that is no lower. */
+/**
+ * Says what a member will have left if their limit is lowered to `wanted`. Gives nothing if it is
+ * not lower.
+ */
 export function useDescribeLowering(name: string, spending: Spending) {
   const { t } = useTranslation();
   const { money } = useFormat();

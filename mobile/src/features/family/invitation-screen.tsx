@@ -32,7 +32,8 @@ export function InvitationScreen() {
   const signOut = useSignOut(() => linked && returnAfterSignIn(`/invitations/${linked}`));
   const invitation = invitations.find(({ id }) => id === linked) ?? invitations[0];
 
-  // An invitation's id becomes its membership's. People keep the mail, and use its link to find the app.
+  // An accepted invitation's id becomes the membership's id. People reuse the emailed link to open
+  // the app.
   const joined = accounts.find(({ membershipId }) => membershipId === linked)?.id;
   useFocusEffect(
     useCallback(() => {
@@ -46,9 +47,9 @@ export function InvitationScreen() {
     if (!invitation) return;
     await api.family[choice].call({ id: invitation.id, timeZone: deviceTimeZone() });
     if (choice === 'accept') switchTo(invitation.accountId);
-    // Where the person goes next depends on it.
+    // Refetch the profile first, because it decides which screen comes next.
     queryClient.setQueryData(api.identity.me.queryKey(), await api.identity.me.call());
-    // Screens hear of that a tick later, and until then Home would send the person back here.
+    // Screens get the new profile one tick later. Before that, Home would redirect back here.
     notifyManager.schedule(moveOn);
   });
 

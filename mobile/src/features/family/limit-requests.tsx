@@ -11,7 +11,7 @@ import { useAccountId, useMay, useMembership } from '../account/use-account';
 import { useConfirm } from '../confirmation/confirmation';
 import { FailureNotice } from '../connection/notices';
 
-/** For the owner, declines to rescue and requests to answer. For a member, how theirs stand. */
+/** Shows the owner the limit requests to answer, and shows a member the state of their own. */
 export function LimitRequests() {
   const input = { accountId: useAccountId() };
   const requests = useQuery(useApi().limitRequests.list.queryOptions({ input })).data?.items ?? [];

@@ -7,7 +7,9 @@ import { SelectField } from '../../ui/select';
 import { StatedAmountField, useStatedAmount } from '../../ui/stated-amount-field';
 import { useEdits } from '../../ui/use-edits';
 
-/** What the owner lets a member do, while it is being chosen. A new member starts with the least. */
+/**
+ * The form state for a member's limit and permissions. A new member starts with the default terms.
+ */
 export function useTermsDraft(country: string | undefined, saved?: MemberTerms) {
   const amount = useStatedAmount(localCurrencyOf(country), saved?.monthlyLimit);
   const {

@@ -4,7 +4,7 @@ import { useApi } from '../../api/client';
 import { useMe } from '../account/me';
 import { useAccountId } from '../account/use-account';
 
-/** The family, with the person themselves named "You". */
+/** The account's members, with the signed-in person's name replaced by "You". */
 export function useMembers() {
   const { t } = useTranslation();
   const me = useMe();

@@ -14,7 +14,7 @@ export function useAllowanceInWords({ local, monthlyLimit, limitCents, spentCent
   return { limit: limitCents === null ? undefined : money(limitCents), spent: money(spentCents) };
 }
 
-/** Of a monthly limit, in the member's own currency where they have one. */
+/** Shows what is left of a monthly limit, in the member's own currency if they have one. */
 export function WhatIsLeft({ spending, spending: { local } }: { spending: Spending }) {
   const { t } = useTranslation();
   const left = useFormat().money(

@@ -98,7 +98,10 @@ function Conversation({ helpCase }: { helpCase: Case }) {
   );
 }
 
-/** The message's id is saved with its draft, so that it is sent once however often it is tried. */
+/**
+ * The message's id is saved with its draft as an idempotency key, so that retries send it only
+ * once.
+ */
 function useReply(id: string) {
   const api = useApi();
   const draft = useDraft<{ messageId: string; text: string }>(`reply ${id}`);

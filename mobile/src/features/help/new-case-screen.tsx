@@ -67,7 +67,10 @@ function TooLate({ days }: { days: number }) {
   );
 }
 
-/** It asks what went wrong, unless the `given` kind fits. */
+/**
+ * The form for a new case. It asks what went wrong, unless the `given` kind applies to the
+ * transaction.
+ */
 function CaseForm({
   accountId,
   subject,

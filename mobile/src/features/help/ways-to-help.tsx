@@ -11,7 +11,7 @@ import { CaseRow } from './case-row';
 export const openCase = (params: { transactionId?: string; kind?: CaseKind }) =>
   router.push({ pathname: '/help/new', params });
 
-/** Something that only support can put right. */
+/** A banner about a problem that only support can fix, with a link to contact them. */
 export function SupportNotice({
   children,
   ...about
@@ -24,7 +24,7 @@ export function SupportNotice({
   );
 }
 
-/** Under a transaction: the cases about it, and the way to open one. */
+/** Lists a transaction's support cases, with a link to open a new one. */
 export function ReportProblem({ transactionId }: { transactionId: string }) {
   const { t } = useTranslation();
   const cases = useQuery(useApi().cases.list.queryOptions()).data?.items.filter(

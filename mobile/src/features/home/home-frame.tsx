@@ -16,7 +16,7 @@ import { useAccountName, useMembership, useSwitchAccount } from '../account/use-
 import { LeavingNotice } from '../leaving/leaving-notice';
 import { ResetHoldNotice } from '../security/reset-hold-notice';
 
-/** What every kind of Home has around it. */
+/** The header and layout that the normal Home and the simple view share. */
 export function HomeFrame({ hero, children }: { hero?: ReactNode; children: ReactNode }) {
   const { t } = useTranslation();
   const {

@@ -7,7 +7,7 @@ import { ProgressBar } from '../../ui/progress';
 import { Caption, Text } from '../../ui/text';
 import { useAccount, useMembership } from '../account/use-account';
 
-/** For a member with a limit, what they can spend and until when. For others, the balance if they see it. */
+/** The large figure on Home: what a member with a limit can spend, or otherwise the balance. */
 export function LeadingFigure() {
   const { t } = useTranslation();
   const format = useFormat();
@@ -26,7 +26,7 @@ export function LeadingFigure() {
   );
 }
 
-/** "You can spend" is never more than would be approved. */
+/** Shows "You can spend" only for an amount that would really be approved. */
 function AllowanceFigure({ account: { spending, status } }: { account: Account }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useReader } from '../../ui/reader';
 import { OptionSheet } from '../../ui/select';
 
-/** `children` draws whatever opens it, given the name of the language in use. */
+/**
+ * `children` renders the control that opens the picker, and is given the current language's name.
+ */
 export function LanguagePicker({
   children,
 }: {

@@ -8,7 +8,10 @@ import { ReaderContext } from '../../ui/reader';
 
 const KEY = 'language';
 
-/** The choice is the device's and not the user's, so it holds before sign-in and after sign-out. */
+/**
+ * The language is saved for the device, not the user, so it applies before sign-in and after
+ * sign-out.
+ */
 export function LanguageProvider({ children }: { children: ReactNode }) {
   const { storage, declareLanguage } = useDevice();
   const locales = useLocales();
@@ -26,7 +29,7 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
 
   function choose(wanted = '') {
     setSaved(wanted);
-    // If it cannot be saved, it still lasts until the app closes.
+    // If the choice cannot be saved, it still lasts until the app closes.
     storage.setItem(KEY, wanted).catch(() => {});
   }
 

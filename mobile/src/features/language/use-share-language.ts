@@ -3,7 +3,7 @@ import { useApi } from '../../api/client';
 import { useOnline } from '../../api/connection';
 import { useReader } from '../../ui/reader';
 
-/** Has the server write mail, pushes and documents in the language of the device last opened. */
+/** Tells the server this device's language, for emails, pushes and documents. */
 export function useShareLanguage(): void {
   const api = useApi();
   const online = useOnline();

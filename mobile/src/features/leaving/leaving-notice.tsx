@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/notice';
 import { useMe } from '../account/me';
 
-/** It outlasts the session, so that Sign in can say why that ended. */
+/** Survives sign-out, so that the sign-in screen can explain that the person's data was deleted. */
 export const isLeavingAtom = atom(false);
 
 export function LeavingNotice() {

@@ -77,7 +77,7 @@ function NotificationRow({ notification }: { notification: Notification }) {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenNotification();
-  // It stays marked for this visit, although opening the inbox reads it.
+  // Opening the inbox marks everything as read, but the "New" label stays for this visit.
   const [isNew] = useState(!notification.read);
   const { subject, text } = describeNotice(t, notification);
   return (

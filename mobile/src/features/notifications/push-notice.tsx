@@ -4,13 +4,13 @@ import { useDevice } from '../../device/device';
 import { Notice } from '../../ui/notice';
 import { usePushRegistration } from './use-push';
 
-/** Offers to turn pushes on, where the phone can have them and does not. */
+/** Offers to turn on push notifications, on a phone where they are off. */
 export function PushNotice() {
   const { t } = useTranslation();
   const { push, openSettings } = useDevice();
   const registration = usePushRegistration();
   const turnOn = useWrite(async () => {
-    // Once refused, the system does not ask again.
+    // Once the person has denied permission, the system will not ask again, so open its settings.
     if (await push?.getToken({ ask: true })) await registration.refetch();
     else await openSettings?.();
   });

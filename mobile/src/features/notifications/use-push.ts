@@ -12,7 +12,7 @@ const target = field.group({
   accountId: field.id().optional(),
 });
 
-/** Opens the thing that a notification is about, in the account that it belongs to. */
+/** Opens the screen that a notification is about, after switching to its account. */
 export function useOpenNotification() {
   const switchTo = useSwitchAccount();
   return ({ path, accountId }: { path: string; accountId?: string | null }) => {
@@ -22,7 +22,10 @@ export function useOpenNotification() {
   };
 }
 
-/** Tells the server where to push, if the person allows it. Its data is whether they do. */
+/**
+ * Registers this phone's push token with the server. The query's data is whether pushes are
+ * allowed.
+ */
 export function usePushRegistration() {
   const api = useApi();
   const { push } = useDevice();
@@ -33,7 +36,8 @@ export function usePushRegistration() {
       if (pushToken) await api.notifications.setPushToken.call({ pushToken });
       return Boolean(pushToken);
     },
-    // Again on each return, which may be from the phone's settings.
+    // Runs again on each return to the foreground, in case the permission was changed in the
+    // phone's settings.
     enabled: useInForeground(),
     staleTime: 0,
     meta: { unsaved: true, selfTimed: true },

@@ -21,7 +21,7 @@ async function pickFromLibrary() {
   return assets?.[0];
 }
 
-/** A browser's camera says that it is ready a moment before it has a picture. */
+/** A browser's camera reports being ready a moment before it can take a picture. */
 async function takePicture(
   camera: CameraView | null,
   tries = 15,
@@ -99,7 +99,9 @@ export function CameraScreen() {
   );
 }
 
-/** Asks on opening, and looks again on each return, which may be from the phone's settings. */
+/**
+ * Asks for camera permission on mount, and rechecks it on each return from the phone's settings.
+ */
 function useCameraPermission() {
   const [permission, , lookAgain] = useCameraPermissions({ request: true });
   useEffect(() => {

@@ -8,7 +8,9 @@ import { SentCode } from '../confirmation/sent-code';
 interface ContactSheetProps {
   contact: Contact;
   phone: string;
-  /** With what the partner now wants confirmed, or null once it is content. */
+  /**
+   * Called with the next contact that the partner wants confirmed, or with null when there is none.
+   */
   onNext: (contact: Contact | null) => void;
   onClose: () => void;
 }

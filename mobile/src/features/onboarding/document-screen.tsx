@@ -55,7 +55,7 @@ export function DocumentScreen() {
   const proceedOrAsk = (values: Values) =>
     asksTaxId && !values.taxId ? setWithoutTaxId(values) : proceed(values);
 
-  // Photos are taken on a screen of their own, and come back through the answers.
+  // The camera screen stores photos in the onboarding answers. Copy them into this form.
   useEffect(() => {
     for (const name of photoNames) {
       const photo = document?.[name];

@@ -20,18 +20,21 @@ export type StepName = (typeof onboardingSteps)[number];
 /** What the steps have gathered so far, as it was typed. */
 export interface Answers {
   details?: Partial<PersonalDetails>;
-  /** Remembered even where the tax ID itself is not, so that it is asked for again. */
+  /** Saved even though the tax ID itself is not, so that we know to ask for it again. */
   gaveTaxId?: boolean;
   consent?: boolean;
   document?: Partial<IdentityDocument>;
   pin?: string;
-  /** These very answers were submitted. */
+  /** True if the answers have not been edited since they were submitted. */
   submitted?: boolean;
 }
 
 const NAME = 'onboarding';
 
-/** The tax ID, the ID's number, the photos and the PIN stay in memory. The rest outlives a restart. */
+/**
+ * The part of the answers that is saved to disk: all but the tax ID, the ID number, the photos and
+ * the PIN.
+ */
 function withoutSecrets({ details, gaveTaxId, consent, document }: Answers): Answers {
   const { documentType, issuingCountry } = document ?? {};
   return {
@@ -42,7 +45,7 @@ function withoutSecrets({ details, gaveTaxId, consent, document }: Answers): Ans
   };
 }
 
-/** What the server kept of a submission that was rejected. */
+/** The answers that the server kept from a rejected submission. */
 function lastSubmitted({ application, dob, country, address }: Me): Answers {
   if (!dob || !country || !address) return {};
   const { documentType, issuingCountry, gaveTaxId, ...person } = application ?? {};
@@ -70,13 +73,15 @@ export function useAnswers() {
   }, [me, whole, saved]);
 }
 
-/** The answers, for a screen that is drawn again whenever they change. */
+/** The current answers. The component rerenders whenever they change. */
 export function useCurrentAnswers(): Answers {
   useWatchedDraft(NAME, { secret: true });
   return useAnswers().read();
 }
 
-/** The answers stay in memory after they are submitted, for a second try, until none can be needed. */
+/**
+ * Clears the answers once the person is approved. Until then they stay in memory for a second try.
+ */
 export function useForgetApprovedApplication(): void {
   const isApproved = useMe().kycState === 'approved';
   const forget = useEffectEvent(useAnswers().forget);

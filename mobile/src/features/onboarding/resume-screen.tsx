@@ -8,14 +8,17 @@ import { useMe } from '../account/me';
 import { GivePinButton } from '../confirmation/give-pin-button';
 import { firstOpenStep, useAnswers } from './draft';
 
-/** The photos that a rejection asks for again. For any other reason, the details need another look. */
+/**
+ * The fields to clear after each kind of rejection. After any other kind, the person starts at
+ * their details.
+ */
 const photosToRetake: Partial<Record<RejectionReason, Partial<IdentityDocument>>> = {
   selfie_mismatch: { selfie: undefined },
   document_unreadable: { frontPhoto: undefined, backPhoto: undefined },
   document_expired: { frontPhoto: undefined, backPhoto: undefined, documentNumber: undefined },
 };
 
-/** Leads to the step where the person left off, or to the one that a rejection is about. */
+/** Redirects to the step where the person left off, or to the step that a rejection is about. */
 export function ResumeScreen() {
   const { t } = useTranslation();
   const me = useMe();

@@ -21,7 +21,8 @@ export function Step({ name, children, ...screen }: StepProps) {
   const me = useMe();
   const { hasPin, kycState, kycRejection } = me;
   const { read } = useAnswers();
-  // A reloaded page has lost what is kept only in memory, which may be an earlier step's.
+  // A reload loses the answers that are kept only in memory, so an earlier step may need doing
+  // again.
   const [opened] = useState(() => ({ kycState, firstOpen: firstOpenStep(read(), me) }));
   if (opened.kycState === 'pending') return <Redirect href="/" />;
   if (onboardingSteps.indexOf(opened.firstOpen) < onboardingSteps.indexOf(name))

@@ -115,7 +115,7 @@ function useSubmit(onUnconfirmed: (contact: Contact) => void) {
     const me = await confirm(t('onboarding.summary.purpose'), (confirmation) =>
       api.identity.submit.call({ ...submission, confirmation }),
     ).catch((error: unknown) => {
-      // The first try arrived, and only its reply was lost.
+      // An earlier submission succeeded, and only its reply was lost.
       if (wasRefused(error, 'identity_already_submitted')) return api.identity.me.call();
       if (error instanceof Refused && error.refusal.code === 'contact_unconfirmed') {
         onUnconfirmed(error.refusal.contact);

@@ -11,7 +11,7 @@ import { openSendsOf, reviewPlan, usePlans, useSendsInWords, useUndoSkip } from 
 export const DuePlans = () =>
   usePlans().data?.items.map((plan) => <DuePlan key={plan.id} plan={plan} />);
 
-/** Offers a plan that is due. Skipped from here, it offers to undo that instead. */
+/** Home's banner for a plan that is due. After Skip, it offers to undo the skip. */
 function DuePlan({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
   const api = useApi();

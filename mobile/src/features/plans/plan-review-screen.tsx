@@ -11,7 +11,7 @@ export function PlanReviewScreen() {
   const { t } = useTranslation();
   const { plans } = useApi();
   const { id, occurrenceId } = useLocalSearchParams<{ id: string; occurrenceId: string }>();
-  // An edit on another device brings new quotes at once.
+  // The plan's version is in the query key, so an edit on another device fetches new quotes.
   const version = useAddressedPlan().plan?.version;
   const live = useLiveQuotes(
     { occurrenceId, version },

@@ -99,7 +99,7 @@ function OnePlan({ plan }: { plan: Plan }) {
       <History plan={plan} />
       {dueOn && (
         <AskFirstButton
-          // If another device settles this occurrence, the question must not be left open for the next one.
+          // The key closes the dialog if another device sends or skips this occurrence first.
           key={plan.occurrenceId}
           kind="second"
           label={t(state === 'due' ? 'plans.skip' : 'plans.skipNext')}

@@ -15,7 +15,7 @@ export function ScheduleFields({ draft: { schedule, setSchedule, above } }: { dr
   const seesDeposits = useMay('view_all');
   const { repeat, startsOn } = schedule;
   const chooseDay = (day: string) => setSchedule({ repeat, startsOn: day });
-  // January has every day of the month, and this year's has begun.
+  // A monthly plan stores its day as a date in this January, which has all 31 days.
   const january = `${today().slice(0, 4)}-01`;
 
   return (

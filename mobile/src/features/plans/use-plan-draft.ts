@@ -16,7 +16,7 @@ export interface DraftSend {
   typing: Typing;
 }
 
-/** A plan while it is being made or changed. */
+/** The form state of a plan that is being created or edited. */
 export function usePlanDraft(plan?: Plan) {
   const { locale } = useFormat();
   const [tried, setTried] = useState(false);
@@ -61,7 +61,10 @@ export function usePlanDraft(plan?: Plan) {
         { recipientId: recipient.id, recipient, typing: typingOf(null, locale) },
       ]),
 
-    /** The plan, or else nothing, and from then on the fields say why. */
+    /**
+     * Returns the plan's fields, or undefined if any is invalid. After the first call, the fields
+     * show their errors.
+     */
     read() {
       setTried(true);
       const aboveCents = schedule.repeat === 'payday' ? above.read()?.minor : 0;

@@ -12,7 +12,7 @@ export function usePlans() {
   return useQuery(useApi().plans.list.queryOptions({ input: { accountId: useAccountId() } }));
 }
 
-/** The plan that the screen's address names. */
+/** The plan whose id is in the screen's URL. */
 export function useAddressedPlan() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePlans();

@@ -21,7 +21,9 @@ const grouped: Partial<Record<(typeof fields)[number], (value: string) => string
   clabe: formatClabe,
 };
 
-/** What a payer needs. Numbers are shown in groups, and copied without them, as forms want. */
+/**
+ * The receiving details that a payer needs. Numbers are shown in groups, but copied without spaces.
+ */
 export function detailLines(t: TFunction, detail: ReceivingDetail) {
   const values = {
     ...detail,

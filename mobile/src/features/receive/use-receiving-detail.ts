@@ -7,7 +7,9 @@ import { useAccountId } from '../account/use-account';
 
 const POLL_MS = 3_000;
 
-/** Null if they have never been asked for. */
+/**
+ * The account's receiving details for one rail. The data is null if they have never been requested.
+ */
 export function useReceivingDetail(rail: ReceivingRail) {
   const api = useApi();
   const accountId = useAccountId();
@@ -15,14 +17,14 @@ export function useReceivingDetail(rail: ReceivingRail) {
     api.receiving.list.queryOptions({
       input: { accountId },
       select: ({ items }) => items.find((detail) => detail.rail === rail) ?? null,
-      // In case the socket cannot say so.
+      // Poll while the details are being issued, in case the socket is blocked.
       refetchInterval: ({ state }) =>
         state.data?.items.some((detail) => detail.state === 'issuing') && POLL_MS,
     }),
   );
 }
 
-/** Asks for a rail's details the first time that they are looked at. */
+/** Requests a rail's receiving details the first time that its tab is opened. */
 export function useIssuing(rail: ReceivingRail, detail: ReceivingDetail | null) {
   const api = useApi();
   const accountId = useAccountId();

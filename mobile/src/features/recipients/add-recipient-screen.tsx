@@ -17,10 +17,13 @@ const commonest = {
   country: 'PH',
 } as const;
 
-/** The recipient who was just added for the screen underneath, until that screen takes them. */
+/** Passes a newly added recipient back to the screen that opened the form. */
 const addedAtom = atom<Recipient | null>(null);
 
-/** Returns what opens the form. Once it is saved, the person is back here and `onAdded` is called. */
+/**
+ * Returns a function that opens the recipient form. After saving, the app comes back and calls
+ * `onAdded`.
+ */
 export function useAddRecipient(onAdded: (recipient: Recipient) => void) {
   const [added, setAdded] = useAtom(addedAtom);
   const focused = useIsFocused();
@@ -48,7 +51,7 @@ export function AddRecipientScreen() {
   const { then } = useLocalSearchParams();
   const remember = useRemember();
   const setAdded = useSetAtom(addedAtom);
-  // People leave to look a number up, and find the form as they left it.
+  // The form is saved as a draft, because people leave it to look up a number.
   const draft = useDraft<Partial<RecipientFields>>('recipient');
   const [hasDraft, setHasDraft] = useState(draft.read() !== undefined);
   const [clearings, setClearings] = useState(0);

@@ -16,11 +16,11 @@ interface AlreadySavedProps {
   onChoose?: (recipient: Recipient) => void;
 }
 
-/** Says so as soon as the account being typed is one that the person has saved before. */
+/** Warns as soon as the account being typed matches a recipient who is already saved. */
 export function AlreadySaved({ control, besides, onChoose }: AlreadySavedProps) {
   const { t } = useTranslation();
   const others = useRecipients().data?.items.filter(({ id }) => id !== besides?.id);
-  // Cleaned as saving would clean it, although the rest of the form may still be empty.
+  // Normalise the number as saving would, even though the rest of the form may still be empty.
   const typed = destinationKey(recipientFields.cast(useWatch({ control }), { assert: false }));
   const same = others?.find((other) => destinationKey(other) === typed);
   if (!same) return null;

@@ -28,7 +28,7 @@ const banks = philippineBanks
   }))
   .sort((a, b) => Number(!a.detail) - Number(!b.detail) || a.label.localeCompare(b.label));
 
-/** Where the money lands. What that takes depends on the currency. */
+/** The fields for the recipient's wallet or bank account, which depend on the currency. */
 export function DestinationFields({ control }: Props) {
   const Fields = { PHP: PhilippineFields, MXN: ClabeField, EUR: IbanField }[
     useWatch({ control, name: 'currency' })

@@ -25,11 +25,14 @@ interface RecipientFormProps {
   title: string;
   action?: ReactNode;
   initial: Partial<RecipientFields>;
-  /** The recipient who is being edited, as the server has them now. */
+  /** The saved recipient that is being edited, kept up to date from the server. */
   editing?: Recipient;
   onEdit?: (fields: Partial<RecipientFields>) => void;
   onSave: (fields: RecipientFields) => Promise<void>;
-  /** Called if the person goes on with a recipient whom they have already saved with this account. */
+  /**
+   * Called if the person chooses an existing recipient with the same account, instead of saving a
+   * new one.
+   */
   onChooseSaved?: (recipient: Recipient) => void;
   children?: ReactNode;
 }
@@ -59,7 +62,7 @@ export function RecipientForm({
   });
   const [currency, iban = ''] = useWatch({ control, name: ['currency', 'iban'] });
 
-  // The country follows the account, until the person picks another.
+  // The country is set from the account details, until the person picks another.
   const parsed = parseIban(iban);
   const heldIn = countryOfDestination({ currency, iban: parsed.ok ? parsed.value : compact(iban) });
   const heldInAtFirst =

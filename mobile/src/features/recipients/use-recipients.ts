@@ -12,7 +12,10 @@ export function useRecipient(id: string) {
   );
 }
 
-/** Puts a just-saved recipient in the list, so that the next screen need not wait for it. */
+/**
+ * Adds a just-saved recipient to the cached list, so that the next screen need not wait for a
+ * refetch.
+ */
 export function useRemember() {
   const { api, queryClient } = useClient();
   return (recipient: Recipient) =>

@@ -41,7 +41,10 @@ export function RewardsScreen() {
   );
 }
 
-/** Bars on their sides, newest first, so that each has room for its month and amount in words. */
+/**
+ * A horizontal bar chart, newest month first. Horizontal bars leave room for each month's name and
+ * amount.
+ */
 function Chart({ months }: Pick<Rewards, 'months'>) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -13,7 +13,8 @@ import { useSignOut } from '../account/sign-out';
 
 const queryKey = ['app-lock'];
 
-// Android asks for the passcode on a screen of its own, which sends the app to the background.
+// True during the unlock prompt. Android shows it on a separate screen, which must not count as
+// leaving the app.
 let prompting = false;
 
 function useAppLock() {
@@ -30,7 +31,7 @@ function useAppLock() {
     meta: { unsaved: true, selfTimed: true },
   });
 
-  // A phone that will not say whether the lock is on is taken to be locked.
+  // If we cannot read whether the app lock is on, assume that it is.
   const data = query.isError ? { possible: true, on: true } : query.data;
 
   async function unlock() {
@@ -64,7 +65,9 @@ export function AppLockRow() {
   );
 }
 
-/** Covers the app as it starts, and whenever it is left, until the phone's own lock is passed. */
+/**
+ * Hides the app at start-up and after it has been in the background, until the person unlocks it.
+ */
 export function AppLock() {
   const { known, possible, on, unlock } = useAppLock();
   return known ? <Lock enabled={Boolean(possible && on)} unlock={unlock} /> : <Cover>{null}</Cover>;
@@ -79,7 +82,8 @@ function Lock({ enabled, unlock }: { enabled: boolean; unlock: () => Promise<boo
   const prompt = () => void unlock().then((passed) => passed && setLocked(false));
 
   const follow = useEffectEvent((state: string) => {
-    // iOS takes the app switcher's picture while the app is only inactive.
+    // iOS takes the app switcher's snapshot while the app is `inactive`, before it reaches the
+    // background.
     setGlimpsed(enabled && state === 'inactive');
     if (!enabled || prompting) return;
     if (state === 'background') {

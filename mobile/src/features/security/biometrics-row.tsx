@@ -25,7 +25,7 @@ export function BiometricsRow() {
     const enrolled = await confirm(purpose, (confirmation) =>
       signIn.enrolBiometrics.call({ confirmation }),
     );
-    // If the phone will not keep the secret, the server must not go on expecting it.
+    // If the phone cannot store the secret, remove it from the server too.
     if (enrolled) await biometrics?.keep(enrolled.deviceSecret, purpose).catch(turnOff);
   }
 

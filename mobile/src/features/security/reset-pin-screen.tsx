@@ -23,7 +23,7 @@ export function ResetPinScreen() {
   const { t } = useTranslation();
   const { security } = useApi();
   const { email, kycState, frozenCents, accounts } = useMe();
-  // With nothing to steal, a reset starts no hold.
+  // A PIN reset starts no 24-hour hold for a rejected applicant who has no money or membership.
   const mayBeHeld =
     kycState !== 'rejected' ||
     frozenCents !== null ||

@@ -25,7 +25,8 @@ export function SecurityScreen() {
     setChoosing(false);
     const done = await confirm(t('security.changePinPurpose'), (confirmation) =>
       security.changePin.call({ newPin, confirmation }).catch((error: unknown) => {
-        // Without an answer the person cannot know which PIN they have, so the new one is tried for them.
+        // After a lost reply the person cannot know which PIN is current, so check by trying the
+        // new one.
         if (!(error instanceof NoAnswer)) throw error;
         return signIn.givePin
           .call({ confirmation: { pin: newPin } })

@@ -32,7 +32,7 @@ export function AmountScreen() {
   );
 }
 
-/** Starts afresh if the recipient's currency changes, so that ₱1,000 never becomes €1,000. */
+/** Resets the amount if the recipient's currency changes, so that ₱1,000 never becomes €1,000. */
 function InOneCurrency({ recipient }: { recipient: Recipient }) {
   const [atFirst] = useState(recipient.currency);
   return (

@@ -5,7 +5,7 @@ import { useFormat } from '../../ui/format';
 import { Notice } from '../../ui/notice';
 import { samePrices, sameRecipients } from './use-quotes';
 
-/** Says so when renewed quotes are not the ones that the person first saw here. */
+/** Warns when renewed quotes differ from the ones that the person first saw on this screen. */
 export function ChangeNotice({ quotes }: { quotes: Quote[] }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -11,11 +11,12 @@ import { useFormat } from '../../ui/format';
 import { Notice } from '../../ui/notice';
 import { useMe } from '../account/me';
 
-// A transfer's id is saved before the call that creates it, and stays saved until the transfer has
-// been seen. Every try meanwhile uses that id, so a lost reply or a restart makes one transfer.
+// A transfer's id is its idempotency key. It is saved on the device before the request, and stays
+// saved until the transfer is confirmed to exist. Every retry uses that id, so a lost reply or a
+// restart makes only one transfer.
 
 const lookUpKey = ['unanswered-send'];
-/** Kept in the saved cache until the person has seen it. */
+/** The transfer that a lookup found. It stays in the saved cache until the person dismisses it. */
 const foundKey = ['found-send'];
 
 export function useSavedTransferId() {
@@ -29,9 +30,9 @@ export function useSavedTransferId() {
 }
 
 /**
- * Finds out what became of a send that got no answer. It runs at start-up, so an old send is settled
- * long before a new one could be mistaken for it. An id that the server does not know stays saved,
- * because a request that we gave up on can still land.
+ * Looks up a send whose reply was lost. It runs at start-up, so an old send is resolved before the
+ * person starts a new one. An id that the server does not know stays saved, because a request that
+ * timed out can still arrive.
  */
 export function useSettleUnansweredSend() {
   const { api, queryClient } = useClient();
@@ -39,7 +40,7 @@ export function useSettleUnansweredSend() {
 
   async function lookUp(id: string) {
     const transfer = await api.transfers.get.call({ id });
-    // Its own reply may have come meanwhile.
+    // The original request's reply may have arrived during the lookup.
     if ((await savedId.read()) !== id) return;
     queryClient.setQueryData(foundKey, transfer);
     await savedId.forget();
@@ -55,7 +56,7 @@ export function useSettleUnansweredSend() {
       try {
         if (id) await lookUp(id);
       } catch (error) {
-        // It was made, from an account that the person is no longer on.
+        // The transfer exists, on an account that the person has since left.
         if (wasRefused(error, 'membership_ended')) await savedId.forget();
         else if (!wasRefused(error, 'not_found')) throw error;
       }
@@ -67,7 +68,10 @@ export function useSettleUnansweredSend() {
   return {
     settled: isSuccess && (isFetchedAfterMount || wasReset),
     stillUnknown: isError,
-    /** After a call without an answer, nothing is known until the server has been asked again. */
+    /**
+     * Call this after a request got no reply. It marks the outcome as unknown, and looks the
+     * transfer up.
+     */
     async unsettle() {
       await queryClient.resetQueries({ queryKey: lookUpKey });
       setWasReset(true);
@@ -75,14 +79,17 @@ export function useSettleUnansweredSend() {
   };
 }
 
-/** The transfer that an unanswered send turned out to have made, until it is dismissed. */
+/** The transfer that was found after a lost reply, until the person dismisses it. */
 export function useFoundSend() {
   const queryClient = useQueryClient();
   const { data: found } = useQuery<Transfer | null>({ queryKey: foundKey, queryFn: skipToken });
   return { found, dismiss: () => void queryClient.setQueryData(foundKey, null) };
 }
 
-/** With its date, so that it is never taken for a send that the person is about to make. */
+/**
+ * Tells the person about a transfer that was found after a lost reply. It gives the date, so that
+ * it is not mistaken for a new send.
+ */
 export function FoundSendNotice() {
   const { t } = useTranslation();
   const format = useFormat();

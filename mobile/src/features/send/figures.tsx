@@ -8,7 +8,7 @@ interface FiguresProps {
   of: Figures & { targetCurrency: PayoutCurrency };
 }
 
-/** The figures of a send, under the names that U.S. remittance rules give them. */
+/** A send's amounts, fee and rate, with the labels that U.S. remittance rules require. */
 export function FiguresCard({ of: figures }: FiguresProps) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -28,7 +28,7 @@ export function FiguresCard({ of: figures }: FiguresProps) {
   );
 }
 
-/** What is known before there is an amount. */
+/** The rate and the fee, shown before an amount has been typed. */
 export function PriceCard({ of: figures }: FiguresProps) {
   const { t } = useTranslation();
   return (

@@ -1,7 +1,10 @@
 import type { PayoutCurrency, PreparedSend, StatedAmount, TypedAmount } from '@family/core';
 import { router } from 'expo-router';
 
-/** Review's address names all that the person chose, so none of it can change on the way there. */
+/**
+ * Opens Review. The account, recipient, currency and amount are all in its URL, so none can change
+ * on the way.
+ */
 export const goToReview = (
   chosen: { account: string; recipientId: string; currency: PayoutCurrency },
   amount: TypedAmount,

@@ -23,15 +23,17 @@ interface ReviewProps {
   send: Send;
   label: string;
   disabled?: boolean;
-  /** In place of sending at once. */
+  /**
+   * Called by the main button instead of sending, for a screen that asks another question first.
+   */
   onConfirm?: () => void;
-  /** The way on, when there can be no quote as things stand. */
+  /** A button to offer when no quote can be made, such as one to enter the amount again. */
   wayOut?: ButtonProps;
-  /** Below the figures. */
+  /** Rendered below the figures. */
   children?: ReactNode;
 }
 
-/** The last look before any money leaves, for one send or several. */
+/** The confirmation screen for one send or several. */
 export function Review({
   live,
   send,
@@ -78,7 +80,10 @@ export function Review({
   );
 }
 
-/** While money may have left, that is all it says, so that no two notices contradict each other. */
+/**
+ * The message above the main button. While a send's outcome is unknown it shows nothing else, so
+ * that messages never contradict each other.
+ */
 function Status({ live, send, wayOut }: Pick<ReviewProps, 'live' | 'send' | 'wayOut'>) {
   const { t } = useTranslation();
   const unanswered = send.error instanceof NoAnswer;

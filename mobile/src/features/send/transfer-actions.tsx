@@ -12,7 +12,10 @@ import { openCase } from '../help/ways-to-help';
 import { useRecipient } from '../recipients/use-recipients';
 import { goToReview } from './prepared-sends';
 
-/** The receipt, beside the one next step: cancelling, getting help, correcting the details, or sending again. */
+/**
+ * The Receipt button, beside the most useful next action: cancel, get help, correct the details, or
+ * send again.
+ */
 export function TransferActions({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const { api, queryClient } = useClient();

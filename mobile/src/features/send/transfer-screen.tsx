@@ -50,7 +50,7 @@ export function TransferScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(useApi().transfers.get.queryOptions({ input: { id }, ...unsaved }));
-  // Offline, what Activity has saved of the transfer is all that there is to show.
+  // Offline, fall back to the transfer's cached row from Activity.
   if (!useOnline() && !query.data) return <TransactionScreen />;
   return (
     <Screen

@@ -41,7 +41,7 @@ export function useAmount(recipient: Recipient) {
     isCurrent: quoted.isCurrent && entry === rested && amount !== undefined,
   };
   const [quote] = live.quotes;
-  // Worked out here from the last rate, so that the figures keep up with the typing.
+  // Calculated locally from the last quote's rate, so that the figures update as the person types.
   const figures = quote && amount && { ...quote, ...convert(amount, quote.rate) };
 
   function field(side: Side) {

@@ -31,7 +31,8 @@ export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>) 
   const { data, error, refetch, isFetching, isPlaceholderData } = useQuery({
     queryKey: ['quotes', key],
     async queryFn() {
-      // On a stopwatch started before the request, so the phone's clock plays no part.
+      // Expiry is timed by a monotonic clock from before the request, so a wrong device clock does
+      // not matter.
       const expiry = addSeconds(performance.now(), QUOTE_LIFE_SECONDS).getTime();
       return { quotes: await fetchQuotes(), expiry };
     },
@@ -41,7 +42,7 @@ export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>) 
     gcTime: 0,
     meta: { unsaved: true, selfTimed: true },
   });
-  // When they cannot be renewed, the last ones stay on screen, but cannot be paid.
+  // If renewal fails, the last quotes stay on screen but cannot be paid.
   const quotes = data?.quotes ?? [];
   const expiry = error ? undefined : data?.expiry;
   const refusal = quotes.find((quote) => quote.refusal)?.refusal;
@@ -55,7 +56,7 @@ export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>) 
     return () => clearTimeout(timer);
   }, [enabled, expiry, refetch]);
 
-  // Money that arrives may lift a refusal.
+  // Requote when the spendable amount changes, because a deposit may have removed a refusal.
   const { spendableCents } = useAccount();
   const reconsider = useEffectEvent(() => enabled && refusal && refetch({ cancelRefetch: false }));
   useEffect(() => {
@@ -63,7 +64,7 @@ export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>) 
   }, [spendableCents]);
 
   return {
-    /** While those for a new key are on their way, these are the ones before. */
+    /** While quotes for a new key are loading, these are the previous ones. */
     quotes,
     isCurrent: !isPlaceholderData,
     payable: online && quotes.length > 0 && !isPlaceholderData && !refusal && !error,
@@ -84,7 +85,7 @@ export function useQuote(
 ): LiveQuotes {
   const api = useApi();
   const request = { accountId: useAccountId(), recipientId, targetCurrency: currency, ...amount };
-  // A change to the recipient on another device brings a new quote at once.
+  // The recipient's version is in the query key, so an edit on another device fetches a new quote.
   const version = useRecipient(recipientId).data?.version;
   return useLiveQuotes({ ...request, version }, async () => [
     await api.transfers.quote.call(request),
@@ -111,8 +112,8 @@ export const sameDeals = (these: Deal[], those: Deal[]) =>
   samePrices(these, those) && sameRecipients(these, those);
 
 /**
- * Has the person confirm the quotes on screen, and sends them. If they have lapsed they are renewed,
- * and sent only if nothing changed: otherwise it resolves to undefined, and Review asks again.
+ * Asks the person to confirm the quotes on screen, and sends them. Expired quotes are renewed, and
+ * sent only if nothing changed. Otherwise it resolves to undefined, and Review asks again.
  */
 export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes) {
   const { t } = useTranslation();

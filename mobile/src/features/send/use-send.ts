@@ -11,7 +11,10 @@ import { useFoundSend, useSavedTransferId, useSettleUnansweredSend } from './ear
 import { sameDeals, useConfirmQuotes, type LiveQuotes } from './use-quotes';
 
 interface Sending {
-  /** Makes the transfers, giving the first of them this id. It returns those that the reply holds. */
+  /**
+   * Creates the transfers, giving the first one this id. Returns the transfers from the reply, if
+   * it has any.
+   */
   create: (transferId: string, quotes: Quote[], confirmation: Confirmation) => Promise<Transfer[]>;
   onSent: (transferId: string) => void;
 }
@@ -25,7 +28,7 @@ export function useSend(live: LiveQuotes, { create, onSent }: Sending) {
   const savedId = useSavedTransferId();
   const { unsettle, ...outcome } = useSettleUnansweredSend();
   const { found, dismiss } = useFoundSend();
-  /** The id under which this very screen has tried to send. */
+  /** The transfer id that this screen has already tried to send with. */
   const [triedId, setTriedId] = useState<string>();
 
   async function finish(id: string, transfers: Transfer[]) {
@@ -70,7 +73,7 @@ export function useSend(live: LiveQuotes, { create, onSent }: Sending) {
     if (foundOwn && hasFailed) showFound(foundOwn);
   }, [foundOwn, hasFailed]);
 
-  // A refusal was about the quotes of the time, so it goes when new ones come.
+  // A refusal applies only to the quotes that were refused, so clear it when new ones arrive.
   const clearRefusal = useEffectEvent(() => write.error instanceof Refused && write.clearError());
   useEffect(() => {
     if (live.expiry) clearRefusal();

@@ -60,7 +60,7 @@ export function EmailCodeScreen() {
   const draft = useDraft<string>(DRAFT);
   const [email] = useState(draft.read);
 
-  // It goes by the profile and not by the reply, which can be lost after the change was made.
+  // Success is read from the profile, because the reply can be lost after the change was made.
   const isChanged = useMe().email === email;
   useEffect(() => {
     if (!isChanged) return;

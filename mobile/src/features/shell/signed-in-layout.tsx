@@ -25,7 +25,7 @@ const onboarding = ['index', 'details', 'fees', 'document', 'camera', 'pin', 'su
   (step) => `onboarding/${step}`,
 );
 
-/** The screens that are about one account, each with what the person must be allowed there. */
+/** The screens that show one account, each with the permission that it needs. */
 const accountScreens: Partial<Record<string, Permission>> = {
   ask: 'view_own',
   'challenges/[id]': 'view_own',
@@ -66,7 +66,7 @@ function withinItsAccount({
   );
 }
 
-/** A link from a mail names the account that it is about. */
+/** Switches to the account in the URL's `account` parameter, which links in emails carry. */
 function SwitchToLinkedAccount() {
   const { account } = useGlobalSearchParams<{ account?: string }>();
   const switchTo = useSwitchAccount();
@@ -81,7 +81,7 @@ function BackgroundTasks({ sessionIsLive }: { sessionIsLive: boolean }) {
   useFollowLink(sessionIsLive);
   useSettleUnansweredSend();
   useForgetApprovedApplication();
-  // So that the fees and the disclosures are in the saved cache, and open offline.
+  // Fetched here so that the fees and disclosures are cached, and open offline.
   useTerms();
   return <SwitchToLinkedAccount />;
 }

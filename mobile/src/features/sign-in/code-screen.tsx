@@ -16,7 +16,8 @@ export function CodeScreen() {
   const deviceName = useDevice().name.slice(0, 100);
   const [email = ''] = useState(useAtomValue(signInProgressAtom).email);
   const stopAwaiting = useEffectEvent(useAwaitCode());
-  // Whether by signing in or by going back. A restart runs no clean-up, and so finds the address again.
+  // Forget the saved email address on leaving this screen. A restart skips this clean-up, so the
+  // address survives it.
   useEffect(() => () => stopAwaiting(), []);
   const signIn = async (code: string) =>
     session.begin(await api.signIn.createSession.call({ email, code, deviceName }));

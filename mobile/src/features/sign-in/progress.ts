@@ -6,14 +6,15 @@ import { useClient } from '../../api/client';
 import { sessionAtom, type Store } from '../../api/session';
 import { useDevice, type Storage } from '../../device/device';
 
-// People leave the app to fetch their code, and a phone short of memory restarts it meanwhile.
+// Sign-in progress is saved, because a phone that is low on memory may restart the app while the
+// person fetches their code.
 
 const KEY = 'signing-in';
-/** As long as a code works. After that, a shared computer no longer remembers the address. */
+/** The lifetime of a code. After that, a shared computer no longer remembers the email address. */
 const KEPT_MS = 10 * 60_000;
 
 interface Progress {
-  /** Where a code was sent. */
+  /** The email address that a code was sent to. */
   email?: string;
   /** The path to open once signed in. */
   link?: string;
@@ -31,7 +32,9 @@ export async function resumeSignIn(store: Store, storage: Storage): Promise<void
   else await storage.removeItem(KEY);
 }
 
-/** Records where a code was sent or, given nothing, that none is awaited any more. */
+/**
+ * Returns a function that saves the address that a code was sent to, or clears it if given none.
+ */
 export function useAwaitCode() {
   const { storage } = useDevice();
   const { store } = useClient();
@@ -41,7 +44,7 @@ export function useAwaitCode() {
     const saving = email
       ? storage.setItem(KEY, JSON.stringify({ email, link, savedAt: Date.now() }))
       : storage.removeItem(KEY);
-    // If it cannot be saved, it still lasts until the app closes.
+    // If the address cannot be saved, it still lasts until the app closes.
     saving.catch(() => {});
   };
 }

@@ -31,7 +31,7 @@ export function WelcomeScreen() {
   const { link, email: awaited } = useAtomValue(signInProgressAtom);
   const invited = link?.startsWith('/invitations/');
   const setSentTo = useAwaitCode();
-  // After a restart, the person is back where they were, with this screen behind them.
+  // After a restart, reopen the code screen if a code was awaited.
   const resume = useEffectEvent(() => awaited && router.push('/sign-in/code'));
   useEffect(() => void resume(), []);
   function askForCode({ email }: { email: string }) {

@@ -13,8 +13,9 @@ const setbacks = { 409: 'over', 423: 'locked', 429: 'locked' } as const;
 const quoteCodeSent: CodeSent = { step: null };
 
 /**
- * A quote takes one code or several. Grid accepts none without a login, which lasts for months and
- * takes a code of its own. While that one is awaited, `step` is its id.
+ * Handles Grid's texted codes. A quote can need one code or several. Before Grid accepts any, the
+ * customer must be logged in to Grid, which takes a separate code and lasts for months. While that
+ * login code is awaited, `step` holds its id.
  */
 export function gridChallenger({
   grid,
@@ -38,7 +39,10 @@ export function gridChallenger({
   const resendQuoteCode = (quoteId: string, signal: AbortSignal) =>
     grid.send(`POST /quotes/${quoteId}/authorize/resend`, { signal }).then(() => quoteCodeSent);
 
-  /** A quote is still unstarted if Grid would not even execute it without a login. */
+  /**
+   * The quote counts as waiting even if it is unstarted, because Grid may refuse to execute it
+   * without a login.
+   */
   async function waitingQuote({ movementId }: PartnerChallenge, signal: AbortSignal) {
     const movement = await movements.find(movementId, signal);
     return movement?.state === 'challenged' || movement?.state === 'unstarted' ? movement : null;
@@ -61,7 +65,7 @@ export function gridChallenger({
         const { state } = await movements.start(waiting, signal);
         return state === 'challenged' ? quoteCodeSent : 'passed';
       }
-      // Again, so that the code to enter is always the newest text.
+      // Resend the quote's code, so that the code to enter is always the newest text message.
       return resendQuoteCode(waiting.quoteId, signal).catch(onError({ 429: quoteCodeSent }));
     }
 

@@ -24,11 +24,11 @@ const errorReply = object({
   details: object({ externalAccountId: string() }).optional(),
 });
 
-/** It leaves out Grid's own explanation, which can quote a name or a number. */
+/** An error from Grid. It omits Grid's message, which can quote a name or an account number. */
 export class GridError extends Error {
   readonly status: number;
   readonly code: string;
-  /** The account that a duplicate collided with. */
+  /** For a duplicate-account error, the id of the account that already exists. */
   readonly externalAccountId?: string;
 
   constructor(route: Route, status: number, reply: unknown) {
@@ -41,7 +41,10 @@ export class GridError extends Error {
   }
 }
 
-/** For a `catch`: gives the outcome listed under the error's code, or else its status, and rethrows the rest. */
+/**
+ * A `catch` handler that returns the value listed for the error's code or HTTP status, and rethrows
+ * other errors.
+ */
 export const onError =
   <const Outcome>(outcomes: Record<string, Outcome>) =>
   (error: unknown): Outcome => {
@@ -51,7 +54,10 @@ export const onError =
     return outcome;
   };
 
-/** It never retries: its callers' work is durable, and comes again with back-off. */
+/**
+ * An HTTP client for Grid. It never retries, because its callers store their work and retry with
+ * backoff.
+ */
 export function gridClient({ baseUrl, clientId, clientSecret }: GridAccess) {
   const root = new URL(baseUrl).href.replace(/\/$/, '');
   const authorization = `Basic ${Buffer.from(`${clientId}:${clientSecret}`).toString('base64')}`;

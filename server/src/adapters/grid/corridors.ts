@@ -24,7 +24,10 @@ const exchangeRates = object({
   ).required(),
 }).required();
 
-/** Grid's rate is ours upside down. It is read back into its digits before any arithmetic. */
+/**
+ * Grid gives dollars per unit, the inverse of our rates. It is parsed as decimal text to avoid
+ * floating-point error.
+ */
 const rateOf = (dollarsPerUnit: number) =>
   rateBetween(Number(dollarsPerUnit.toFixed(PLACES).replace('.', '')), 10 ** PLACES);
 
@@ -39,7 +42,7 @@ export function gridCorridors(grid: GridClient, cacheSeconds: number) {
     const rails = open.length > 0 ? open : all;
     return {
       isOpen: open.length > 0,
-      // Grid picks the rail, so we quote the dearest.
+      // Grid chooses the rail, so we quote the most expensive one.
       rate: rateOf(Math.max(...rails.map((rail) => rail.exchangeRate))),
       minCents: Math.min(...rails.map((rail) => rail.minSendingAmount)),
       maxCents: Math.max(...rails.map((rail) => rail.maxSendingAmount)),

@@ -42,7 +42,8 @@ export function gridCustomers(
         return (await grid.call('POST /customers', identified, { signal, body })).id;
       }
 
-      // This is a retry, perhaps with corrections. Grid takes each new contact in a call of its own.
+      // The customer already exists, so this is a retry that may have corrections. Grid needs a
+      // separate call for each changed contact.
       const update = (changes: object) =>
         grid.send(`PATCH /customers/${known.id}`, { signal, body: { customerType, ...changes } });
       await update(details);
@@ -61,7 +62,8 @@ function personOf(customer: Customer) {
     fullName: legalNameOf(customer),
     birthDate: dob,
     nationality,
-    // Grid refuses an address without a postal code. Left out, the check itself asks for it.
+    // Grid rejects an address without a postal code. If we omit the address, its identity check
+    // asks for one.
     ...(postalCode && { address: { line1, line2, city, state: region, postalCode, country } }),
     ...taxIdOf(customer),
   };

@@ -50,11 +50,17 @@ export function depositEventOf(payment: Transaction, sentAt: string): PartnerEve
   };
 }
 
-/** Whatever comes out of another of the platform's accounts has been counted once already. */
+/**
+ * Whether we made this payment between our own accounts at Grid. Its money has already been
+ * counted.
+ */
 const isOurOwn = ({ platformTransactionId, source, destination }: Transaction) =>
   platformTransactionId !== undefined ||
   (source?.accountId?.startsWith('InternalAccount:') && source.accountId !== destination.accountId);
 
-/** Grid does not number its changes. Of two at the same instant, the later state is the newer. */
+/**
+ * Grid gives no revision number, so we derive one from the time of the change, with the state
+ * breaking ties.
+ */
 const revisionOf = (changedAt: string, state: DepositState) =>
   Date.parse(changedAt) * depositStates.length + depositStates.indexOf(state);

@@ -20,7 +20,10 @@ interface Image {
   ifRefused: RejectionReason;
 }
 
-/** Returns what to fix if Grid turns a picture away on sight, and otherwise null. */
+/**
+ * Uploads the ID photos and the selfie. Returns a reason if Grid rejects one immediately, and
+ * otherwise null.
+ */
 export async function uploadDocuments(
   grid: GridClient,
   check: IdentityCheck,
@@ -50,7 +53,7 @@ function imagesOf(check: IdentityCheck): Image[] {
       documentType: documentTypes[documentType],
       documentNumber,
       country,
-      // Few people could name the agency, and the picture shows it.
+      // We send the country as the issuing authority, because few people could name the agency.
       issuingAuthority: countryNames.of(country) ?? country,
       ...(side && { side }),
     },

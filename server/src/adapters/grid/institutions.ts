@@ -10,8 +10,9 @@ const discoveries = object({
 export type FindBankName = (to: Destination, signal: AbortSignal) => Promise<string | undefined>;
 
 /**
- * Grid knows Philippine institutions by name alone. The same number at a similar bank is a
- * stranger's, so a name must match one listed institution exactly, spelling aside.
+ * Finds Grid's name for a Philippine bank or wallet, which is how Grid identifies them. A near
+ * match could pay a stranger at another bank, so the name must match exactly one, ignoring case and
+ * punctuation.
  */
 export function gridInstitutions(
   grid: GridClient,
@@ -44,7 +45,9 @@ function ourNamesFor({ walletProvider, bankCode }: Destination): string[] {
   return [bank?.name, bank?.shortName].filter((name) => name !== undefined);
 }
 
-/** `Bank of the Philippine Islands (BPI)` goes by the whole, and by each part. */
+/**
+ * `Bank of the Philippine Islands (BPI)` matches by its whole name, and by each of its two parts.
+ */
 const readingsOf = (name: string) => [name, ...name.split(/[()]/)].map(bare);
 
 const bare = (name: string) =>

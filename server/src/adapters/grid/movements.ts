@@ -12,7 +12,7 @@ export const quoteReply = identified.shape({
 
 interface Order {
   movementId: string;
-  /** The sender of record, whosever account the money comes from. */
+  /** The customer who is recorded as the sender, whichever account funds the payment. */
   customerId: string;
   from: string;
   to: string;
@@ -31,8 +31,8 @@ export interface Movement extends Pick<PayoutStatus, 'state' | 'reason'> {
 }
 
 /**
- * Grid moves money by a quote that is then executed. It allows one quote for each id of ours, and
- * executes a quote once, so all of this can be repeated after a timeout.
+ * Grid moves money by creating a quote and then executing it. It allows one quote for each of our
+ * ids, and executes a quote only once, so every call here is safe to retry after a timeout.
  */
 export function gridMovements(grid: GridClient) {
   async function find(movementId: string, signal: AbortSignal): Promise<Movement | undefined> {
@@ -64,7 +64,7 @@ export function gridMovements(grid: GridClient) {
     );
   }
 
-  /** Executes a movement that is yet to start, and leaves any other as it is. */
+  /** Executes a payout or sweep that has not started. Does nothing if it already has. */
   async function start(movement: Movement, signal: AbortSignal): Promise<Movement> {
     const { state, quoteId } = movement;
     if (state !== 'unstarted') return movement;
@@ -74,7 +74,8 @@ export function gridMovements(grid: GridClient) {
         .then(movementOf, onError({ SCA_SESSION_REQUIRED: 'logged_out' }));
 
     const first = await execute(`execute:${quoteId}`);
-    // The key replays that refusal even once the customer has logged in.
+    // Grid replays a `logged_out` error for the same idempotency key even after a login, so retry
+    // with another key.
     const outcome = first === 'logged_out' ? await execute() : first;
     return outcome === 'logged_out' ? { ...movement, state: 'challenged' } : outcome;
   }

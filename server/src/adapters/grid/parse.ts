@@ -1,6 +1,6 @@
 import { number, object, string, ValidationError, type Schema } from 'yup';
 
-/** Such as `Quote:0195…`. Ids go into paths, so nothing else passes for one. */
+/** A Grid id, such as `Quote:0195…`. The pattern is strict because ids are put into URL paths. */
 export const gridId = () =>
   string()
     .required()
@@ -12,7 +12,10 @@ export const instant = () => string().datetime({ allowOffset: true });
 
 export const identified = object({ id: gridId() }).required();
 
-/** Its error names the field alone, because yup's own carries the whole value. */
+/**
+ * Validates a reply from Grid. The error names only the field, because yup's error would include
+ * personal data.
+ */
 export function parse<Value>(shape: Schema<Value>, value: unknown, what: string): Value {
   const result = attempt(() => shape.validateSync(value, { strict: true }));
   if ('value' in result) return result.value;
@@ -20,7 +23,10 @@ export function parse<Value>(shape: Schema<Value>, value: unknown, what: string)
   throw new Error(`Grid's ${what} has an unexpected ${path || 'body'}`);
 }
 
-/** Undefined for what is not JSON, because the parser's error quotes the text. Null counts as absent. */
+/**
+ * Parses JSON, dropping nulls. Returns undefined for invalid JSON, because the parser's error would
+ * quote the text.
+ */
 export function jsonIn(text: string): unknown {
   const result = attempt((): unknown =>
     JSON.parse(text, (_key, value: unknown) => value ?? undefined),

@@ -15,21 +15,24 @@ import { gridRecipients } from './recipients';
 import { gridWebhooks } from './webhooks';
 
 export interface GridSettings extends GridAccess {
-  /** In PEM. Grid signs its webhooks with the other half. */
+  /** The public key, in PEM, that verifies Grid's webhook signatures. */
   webhookPublicKey: string;
   /** Our own dollar account, `InternalAccount:…`, which pools deposits and funds payouts. */
   platformAccountId: string;
-  /** What each customer can be paid in. A rail in any other currency is not offered. */
+  /** The currencies in which customers can be paid. Rails in other currencies are not offered. */
   currencies?: readonly string[];
   /** The types of Grid's agreements that people accept at onboarding. */
   agreements?: readonly string[];
   /** Grid's `bankName`, by our bank code or wallet, where the two names differ too much to be matched. */
   bankNames?: Record<string, string>;
-  /** How long rates and the list of institutions are remembered. */
+  /** How long rates and the list of institutions are cached. */
   cacheSeconds?: number;
 }
 
-/** Lightspark Grid. It posts all its webhooks to one address, so each `readWebhook` reads them all. */
+/**
+ * The adapter for Lightspark Grid. Grid posts all its webhooks to one URL, so each `readWebhook`
+ * handles every kind.
+ */
 export function gridPartner(settings: GridSettings): {
   bankRails: BankRails & WebhookSource;
   verification: Verification;

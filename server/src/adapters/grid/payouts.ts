@@ -6,7 +6,7 @@ import type { Recipients } from './recipients';
 
 const failed = (reason: FailureReason): PayoutStatus => ({ state: 'failed', reason });
 
-/** The refusals that asking again will not change. */
+/** Grid's errors that a retry will not fix, each with the failure reason that we record. */
 const finalRefusals = {
   INVALID_BANK_ACCOUNT: failed('account_not_found'),
   INVALID_RECEIVER: failed('account_not_found'),
@@ -55,12 +55,13 @@ export function gridPayouts(
     async preparePayout(payout, recipient, signal) {
       const known = await movements.find(payout.transferId, signal);
       if (known) return payoutStatusOf(known);
-      // Only here is a refusal a failure, since nothing can have been executed yet.
+      // An error here can safely fail the transfer, because nothing has been executed yet.
       return quoteAfresh(payout, recipient, signal).catch(onError(finalRefusals));
     },
 
     async createPayout(payout, recipient, signal) {
-      // Should Grid not list the quote yet, asking for it again brings the same one.
+      // If Grid does not list the quote yet, creating it again with the same key returns the same
+      // quote.
       async function quoteAgain() {
         const account = await recipients.register(payout.customerId, recipient, signal);
         return quoteTo(account.id, payout, signal);

@@ -34,7 +34,8 @@ const rails: Record<ReceivingRail, Rail> = {
   ach_wire: {
     currency: 'USD',
     accountType: 'USD_ACCOUNT',
-    // The account number is the customer's alone, so its reference would only puzzle a payroll clerk.
+    // The account number is unique to the customer, so we leave out Grid's reference, which would
+    // only confuse payers.
     detailsOf: ({ accountNumber, routingNumber, bankName, bankAddress, bankAccountType }) => ({
       accountNumber,
       routingNumber,
@@ -60,7 +61,10 @@ const rails: Record<ReceivingRail, Rail> = {
   },
 };
 
-/** Only its owner's device can move money out of any other kind, such as an embedded wallet. */
+/**
+ * The kinds of account that we can move money out of. Others, such as embedded wallets, need the
+ * customer's device.
+ */
 const sweepable = new Set(['INTERNAL_FIAT', 'INTERNAL_CRYPTO']);
 
 export const gridReceiving = (

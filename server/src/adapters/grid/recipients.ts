@@ -7,7 +7,7 @@ import { identified } from './parse';
 
 const externalAccount = identified.shape({ beneficiaryVerificationStatus: string() });
 
-/** A wallet's account number is its mobile number, as dialled at home. */
+/** A wallet's account number is its mobile number in national format. */
 const philippineNumberOf = ({ mobile, accountNumber }: RecipientDetails) =>
   mobile?.replace('+63', '0') ?? accountNumber ?? '';
 
@@ -28,7 +28,7 @@ export function gridRecipients(grid: GridClient, findBankName: FindBankName) {
         : { code: 'account_number_unpayable' };
     },
 
-    /** One account at Grid for each sender and set of details, however often they are paid. */
+    /** Creates the recipient's account at Grid, once for each sender and set of details. */
     async register(customerId: string, recipient: RecipientDetails, signal: AbortSignal) {
       const { currency, name, country } = recipient;
       const accountInfo = {

@@ -1,4 +1,4 @@
-/** Keeps each answer for a while, since a quote is asked for as its amount is typed. */
+/** Caches each result for a while, because the app requests quotes as the amount is typed. */
 export function remembered<Value>(
   seconds: number,
   load: (key: string, signal: AbortSignal) => Promise<Value>,

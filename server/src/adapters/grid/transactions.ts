@@ -42,7 +42,7 @@ export const transaction = identified.shape({
 
 export type Transaction = InferType<typeof transaction>;
 
-// Quotes and transactions share these. To Grid, PENDING is a quote that nobody has executed.
+// Grid's statuses for quotes and transactions. PENDING means a quote that has not been executed.
 const states: Record<string, PayoutStatus['state']> = {
   CREATED: 'unstarted',
   PENDING: 'unstarted',
@@ -63,7 +63,9 @@ const reasons: Record<string, FailureReason> = {
   SCA_NOT_COMPLETED: 'not_authorized',
 };
 
-/** A status that we do not know is an unknown outcome, and throws. */
+/**
+ * Translates Grid's status. An unknown status throws, so that the outcome is treated as unknown.
+ */
 export function statusOf({
   status,
   failureReason = '',

@@ -16,7 +16,7 @@ export const verification = object({
   updatedAt: instant(),
 }).required();
 
-// Sanctions and suspected fraud fall under `other`: a person is never told of those.
+// Sanctions and suspected fraud map to `other`, because a person must not be told of those.
 const rejections: Record<string, RejectionReason> = {
   MISSING_FIELD: 'details_missing',
   INVALID_FIELD: 'details_mismatch',
@@ -33,7 +33,10 @@ const reasonOf = ({
 }: InferType<typeof verificationError>): RejectionReason | undefined =>
   acceptedDocumentTypes?.includes('SELFIE') ? 'selfie_mismatch' : rejections[type];
 
-/** Some verdicts name only the customer, so that is the attempt's id, and Grid's clock orders them. */
+/**
+ * Some of Grid's verdicts name only the customer, so the customer's id is our attempt id. Grid's
+ * timestamps order the verdicts.
+ */
 export function attemptOf(check: InferType<typeof verification>): IdentityAttempt {
   const { customerId, verificationStatus: status, errors, createdAt, updatedAt } = check;
   const attempt = { attemptId: customerId, revision: Date.parse(updatedAt ?? createdAt) };

@@ -14,7 +14,10 @@ const envelope = identified.shape({
   data: mixed(),
 });
 
-/** Grid retries for a week, so age proves nothing. A replay is harmless by its id and its revision. */
+/**
+ * Verifies and translates Grid's webhooks. Old ones are accepted, because Grid retries for a week.
+ * Event ids and revisions make a replay harmless.
+ */
 export function gridWebhooks(settings: {
   webhookPublicKey: string;
   platformAccountId: string;
@@ -31,7 +34,10 @@ export function gridWebhooks(settings: {
   };
 }
 
-/** Grid's published example wraps the base64 in JSON, and its OpenAPI file has it bare. */
+/**
+ * Accepts both forms of the signature: Grid's example wraps the base64 in JSON, and its OpenAPI
+ * file does not.
+ */
 function signatureIn(header: string): Buffer {
   const wrapped = jsonIn(header);
   const isWrapped = signatureHeader.isValidSync(wrapped, { strict: true });
@@ -63,7 +69,8 @@ function eventOf(
   if (subject !== 'INCOMING_PAYMENT' && subject !== 'OUTGOING_PAYMENT') return undefined;
 
   const payment = parse(transaction, data, type);
-  // A sweep, or the operator topping up. Neither is any customer's money arriving or leaving.
+  // A payment into our own account is a sweep or an operator's top-up, not a customer's deposit or
+  // payout.
   if (payment.destination.accountId === platformAccountId) return undefined;
   if (type.endsWith('.REFUND_FAILED')) {
     return { type: 'anomaly', what: 'refund_failed', partnerTransactionId: payment.id };

@@ -8,7 +8,7 @@ export function addressOf({ country, address }: PersonalDetails): Lithic.Address
     address1: line1,
     address2: line2,
     city,
-    // @ts-expect-error The API needs a state in eight countries, and the SDK's type in all.
+    // @ts-expect-error The API requires a state in only eight countries, but the SDK's type always does.
     state:
       region && needsState(country)
         ? (stateCodeOf(country, region) ?? region.toUpperCase())

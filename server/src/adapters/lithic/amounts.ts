@@ -1,2 +1,5 @@
-/** Lithic signs some amounts and not others, so a sign never decides which way money moves. */
+/**
+ * An amount without its sign. Lithic signs only some amounts, so the sign cannot give the
+ * direction.
+ */
 export const sizeOf = (money: { amount: number } | null) => Math.abs(money?.amount ?? 0);

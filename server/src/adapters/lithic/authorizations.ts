@@ -15,7 +15,7 @@ export function authorizationRequestOf(
 ): AuthorizationRequest | 'refund' {
   const { status, amounts } = request;
   if (credits.has(status)) return 'refund';
-  // At a pump or a restaurant, Lithic may hold more than the merchant asked for.
+  // At a fuel pump or a restaurant, Lithic may hold more than the merchant asked for.
   const heldCents = Math.max(sizeOf(amounts.cardholder), sizeOf(amounts.hold));
   return {
     purchaseId: request.token,
@@ -33,11 +33,14 @@ const results: Record<DeclineReason, string> = {
   frozen: 'CARD_PAUSED',
   limit: 'VELOCITY_EXCEEDED',
   balance: 'INSUFFICIENT_FUNDS',
-  // Lithic lists no plain decline, and this one at least accuses the holder of nothing.
+  // Lithic has no generic decline code. This one at least does not blame the cardholder.
   network: 'UNAUTHORIZED_MERCHANT',
 };
 
-/** It states no balance, even to an inquiry, since not every member may see one. */
+/**
+ * Our reply to Lithic. It never includes a balance, even for a balance inquiry, because some
+ * members may not see it.
+ */
 export const answerAuthorization = (reason: DeclineReason | null) => ({
   result: reason ? results[reason] : 'APPROVED',
 });

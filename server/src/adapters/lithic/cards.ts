@@ -11,7 +11,8 @@ export const cardCalls = ({ call }: LithicClient, pinKey: KeyObject) =>
     async createCard({ cardHolderId, cardId }, signal) {
       const { token, last_four } = await call(({ cards }) =>
         cards.create(
-          // The key goes among the parameters. The SDK's `idempotencyKey` option sends nothing.
+          // The idempotency key goes in the parameters, because the SDK's `idempotencyKey` option
+          // sends nothing.
           {
             type: 'VIRTUAL',
             state: 'OPEN',
@@ -28,7 +29,8 @@ export const cardCalls = ({ call }: LithicClient, pinKey: KeyObject) =>
       const state = states[wanted];
       await call(({ cards }) =>
         cards.update(card, { state }, { signal }).catch(async (error: unknown) => {
-          // A closed card may refuse every change, even the repeat of a closing whose reply was lost.
+          // Lithic may reject closing a card that is already closed, as on a retry. That counts as
+          // success.
           if ((await cards.retrieve(card, { signal })).state !== state) throw error;
         }),
       );

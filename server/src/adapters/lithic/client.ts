@@ -6,17 +6,21 @@ export type LithicClient = ReturnType<typeof lithicClient>;
 
 const neededHeaders = new Set(['accept', 'content-type', 'idempotency-key', 'user-agent']);
 
-/** The SDK, with the environment kept out of it and personal data kept out of its errors. */
+/**
+ * Creates Lithic's SDK client, set up to ignore environment variables and to keep personal data out
+ * of errors.
+ */
 export function lithicClient({ baseUrl, apiKey }: { baseUrl: string; apiKey: string }) {
   const sdk = new Lithic({
-    // Parsed, because the SDK takes an empty address to mean production.
+    // Parsed to reject an empty URL, which the SDK would replace with its production address.
     baseURL: new URL(baseUrl).href,
     apiKey,
     webhookSecret: null,
     logLevel: 'off',
-    // Its retries would register a holder twice, and sleep through our time limit.
+    // The SDK's retries could register a cardholder twice, and would outlast our timeout.
     maxRetries: 0,
-    // It adds whatever LITHIC_CUSTOM_HEADERS holds, another key included, and no option stops that.
+    // The SDK always adds the headers in LITHIC_CUSTOM_HEADERS, which could replace our API key. So
+    // we set the headers here.
     fetch(url, request) {
       const headers = [...new Headers(request?.headers)].filter(([name]) =>
         neededHeaders.has(name),
@@ -31,7 +35,10 @@ export function lithicClient({ baseUrl, apiKey }: { baseUrl: string; apiKey: str
         throw new Error(describe(error));
       }),
 
-    /** Null unless `secret` signed it within the last five minutes. */
+    /**
+     * Returns the webhook's content, or null unless `secret` signed it within the last five
+     * minutes.
+     */
     verify({ headers, body }: Webhook, secret: string) {
       const text = body.toString();
       try {
@@ -46,7 +53,7 @@ export function lithicClient({ baseUrl, apiKey }: { baseUrl: string; apiKey: str
 
 const traceable = object({ debugging_request_id: string().uuid().required() }).required();
 
-/** Lithic's own words can quote what we sent, and a parser's can quote a card, so neither is kept. */
+/** Describes an error without its message, which could quote personal data or a card number. */
 function describe(error: unknown): string {
   if (error instanceof APIUserAbortError) return 'Lithic did not answer in time';
   if (!(error instanceof APIError)) return "Lithic's reply could not be read";

@@ -4,8 +4,8 @@ import { addressOf } from './address';
 import type { LithicClient } from './client';
 
 /**
- * Returns the token of the holder's account, which is what cards belong to. Creating a holder takes
- * no idempotency key, so one whose reply we never got has to be looked for first.
+ * Returns the token of the cardholder's account at Lithic. Creating a holder has no idempotency
+ * key, so we first look for one that an earlier attempt created.
  */
 export async function registerHolder(
   client: LithicClient,
@@ -29,7 +29,7 @@ async function findHolder(lithic: Lithic, userId: string, signal: AbortSignal) {
       { external_id: userId, starting_after: after },
       { signal },
     );
-    // Someone who was rejected applies afresh, with their details corrected.
+    // Skip a holder that was rejected, so that the person can apply again with corrected details.
     const found = page.data.find(
       (holder) =>
         holder.external_id === userId && holder.verification_application?.status !== 'REJECTED',
@@ -43,7 +43,7 @@ function applicationOf(customer: Customer): Lithic.AccountHolderCreateParams {
   const { userId, givenName, familyName, country, dob, taxId, consent } = customer;
   const person = {
     first_name: givenName,
-    // Lithic insists on two names.
+    // Lithic requires both a first and a last name.
     last_name: familyName ?? givenName,
     email: customer.email,
     phone_number: customer.phone,
@@ -58,7 +58,8 @@ function applicationOf(customer: Customer): Lithic.AccountHolderCreateParams {
       ...person,
     };
   return {
-    // KYC_BYO would attest to a check that our own partner has yet to make.
+    // Not KYC_BYO, which would attest to an identity check that our own partner has not finished
+    // yet.
     workflow: 'KYC_BASIC',
     external_id: userId,
     individual: { ...person, dob, government_id: taxId },

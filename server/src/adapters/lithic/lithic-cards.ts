@@ -10,15 +10,17 @@ import { purchaseEventOf } from './transactions';
 export interface LithicSettings {
   baseUrl: string;
   apiKey: string;
-  /** Signs the events of the subscription that points at `/webhooks/payments`. */
+  /** The secret that verifies events sent to `/webhooks/payments`. */
   webhookSecret: string;
-  /** Signs the requests to `/webhooks/authorizations`. */
+  /** The secret that verifies requests sent to `/webhooks/authorizations`. */
   authorizationSecret: string;
   /** Lithic's RSA key for PIN blocks, as PEM. */
   pinPublicKey: string;
 }
 
-/** Standard Webhooks, which Lithic signs by, keeps this the same when a message is sent again. */
+/**
+ * The webhook's id. Under the Standard Webhooks scheme that Lithic uses, a retry keeps the same id.
+ */
 const messageIdOf = ({ headers }: Webhook) => String(headers['webhook-id']);
 
 export function lithicCards(settings: LithicSettings): CardIssuer & WebhookSource {

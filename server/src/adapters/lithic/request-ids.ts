@@ -2,9 +2,9 @@ import type { Lithic } from 'lithic';
 import type { Transaction } from 'lithic/resources/transactions';
 import { sizeOf } from './amounts';
 
-// A request has to be recognised among its transaction's events, or its money stays held. Only a
-// programme in Lithic's beta is told the event's token. For any other, the amount at the till is
-// all that the two share, so two requests of one purchase can have the same id.
+// Each authorization request must be matched with an event in Lithic's later reports, or its money
+// stays held. Lithic sends the event's token only to programmes in its beta. Without the token we
+// match by the merchant's amount, so two requests of one purchase can get the same id.
 
 const byAmount = (till: { amount: number }) => `for-${sizeOf(till)}`;
 

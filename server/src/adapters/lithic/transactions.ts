@@ -6,7 +6,8 @@ import { requestIdsIn } from './request-ids';
 export function purchaseEventOf(transaction: Transaction): PurchaseEvent {
   const { token, events = [] } = transaction;
   const [opening] = events;
-  // Unacknowledged, it is sent again. Read as worth nothing, it would give the money back.
+  // Throwing makes Lithic send the webhook again. Treating it as zero would wrongly release the
+  // money.
   if (!opening) throw new Error(`Lithic reported transaction ${token} without its events`);
 
   const approved = events.filter(({ result }) => result === 'APPROVED');
@@ -17,7 +18,7 @@ export function purchaseEventOf(transaction: Transaction): PurchaseEvent {
     type: 'purchase.updated',
     purchaseId: token,
     cardId: transaction.card_token,
-    // Two changes can share a timestamp, and neither term ever shrinks.
+    // Two changes can share a timestamp, so the number of events is added. Both values only grow.
     revision: Date.parse(transaction.updated) + events.length,
     requestIds: requestIdsIn(events),
     merchant: transaction.merchant.descriptor,
@@ -37,12 +38,12 @@ const total = (events: Transaction.Event[], side: 'merchant' | 'settlement') =>
   events.reduce((minor, { amounts }) => minor + sizeOf(amounts[side]), 0);
 
 function heldCentsOf({ status, amounts, events }: Transaction): number {
-  // A refund that is only promised is a hold to Lithic, and nothing yet to us.
+  // Lithic shows a pending refund as a hold. We ignore it until it settles.
   if (events?.some(({ type }) => type.startsWith('CREDIT_AUTHORIZATION'))) return 0;
   return status === 'PENDING' || status === 'SETTLED' ? sizeOf(amounts.hold) : 0;
 }
 
-/** Lithic totals a hold only in dollars. */
+/** The amount still held, in the merchant's currency. Lithic gives that total only in dollars. */
 const pendingAtTill = (approved: Transaction.Event[]) =>
   approved.reduce((minor, { type, amounts }) => {
     const size = sizeOf(amounts.merchant);

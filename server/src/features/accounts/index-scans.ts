@@ -2,9 +2,9 @@ import type { TransactionQuery } from '@family/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/database';
 
-// A filter never reads rows that it does not match, however rare its matches are. It is split into
-// keys (each person and type, each matching label, or each amount), and an index gives the rows of
-// each key newest first.
+// A filtered list reads only the rows that match, however rare they are. The filter is split into
+// keys, such as each person and type, or each matching search label. An index gives each key's rows
+// newest first.
 
 export type Rows = ReturnType<typeof rowsWithin>;
 
@@ -24,7 +24,10 @@ export function rowsWithin(db: Database, { id, from, before, cursor }: Transacti
   return rows;
 }
 
-/** The newest rows of each key. Only the `count` keys with the newest first rows can be on the page. */
+/**
+ * Selects the newest rows of each key. Only the `count` keys with the most recent rows can reach
+ * the page, so only those are read.
+ */
 export const scanEachKey = (keys: RawBuilder<unknown>, rowsOfKey: Rows, count: number) => sql`
   select newest.* from (
     select keys.* from (${keys}) as keys, lateral ${rowsOfKey.limit(1)} as head

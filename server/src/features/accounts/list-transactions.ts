@@ -11,7 +11,9 @@ import { showTransaction, transactionRows } from './transaction-rows';
 
 const PAGE_SIZE = 30;
 
-/** Pages by key, so a page costs the same however deep it is, and new rows never shift it. */
+/**
+ * Uses keyset pagination, so a deep page costs the same as the first, and new rows never shift it.
+ */
 export async function listTransactions({ db }: Services, actor: Actor, query: TransactionQuery) {
   const asksForOthers = query.userId !== undefined && query.userId !== actor.userId;
   const member = await requireAccess(db, actor, query.id, asksForOthers ? 'view_all' : 'view_own');
@@ -35,7 +37,10 @@ export async function listTransactions({ db }: Services, actor: Actor, query: Tr
   };
 }
 
-/** A posted row is shown differently only after a later row follows from it, or a name changes. */
+/**
+ * A value that changes whenever an old row could look different: when a later row relates to it, or
+ * a name changes.
+ */
 async function readHistoryVersion(
   db: Database,
   reader: { accountId: string; userId: string },

@@ -5,7 +5,7 @@ import { rowsWithin, scanEachKey } from './index-scans';
 import { searchScans } from './search-scans';
 import type { TagFinder } from './search-tags';
 
-/** The query for the ids of an account's newest `count` rows that match. */
+/** The query for the ids of an account's newest `count` rows that match the filters. */
 export function newestIds(
   db: Database,
   query: TransactionQuery & { readerId: string; tagsNamedBy: TagFinder },

@@ -4,7 +4,8 @@ import { findReference } from '../../ledger/reference';
 import { scanEachKey, type Rows } from './index-scans';
 import type { TagFinder } from './search-tags';
 
-// Search goes through `labels`, which hold each distinct set of names, notes and tags once.
+// Search uses the `labels` table, which stores each distinct combination of names, notes and tags
+// once per account. Each transaction points to its label.
 
 interface Search {
   accountId: string;
@@ -12,20 +13,28 @@ interface Search {
   search: string;
   tagsNamedBy: TagFinder;
   types: RawBuilder<unknown>;
-  /** Keeps to the person and the types, in transactions and in labels alike. */
+  /**
+   * The SQL condition for the member and type filters. It applies to both transactions and labels.
+   */
   filtered: RawBuilder<boolean>;
 }
 
 const RECENT_ROWS = 2_000;
 
-/** One query for each way to read a search: as words, as an amount beside words, or as a reference. */
+/**
+ * One query for each way to interpret a search: as words, as an amount with words, or as a
+ * reference.
+ */
 export const searchScans = (rows: Rows, search: Search, count: number) => [
   byWords(rows, search, count),
   ...byAmount(rows, search, count),
   ...byReference(rows, search, count),
 ];
 
-/** Words that many labels have will mostly fill a page from the recent rows, with no scan of each label. */
+/**
+ * Searches by words. It tries recent rows first, because common words usually fill a page from
+ * those without a scan for each label.
+ */
 function byWords(rows: Rows, search: Search, count: number) {
   const { accountId, filtered } = search;
   const words = searchWords(search.search);
@@ -45,10 +54,10 @@ function byWords(rows: Rows, search: Search, count: number) {
   )`;
 }
 
-/** Whether a label has every one of the words, in its text or as the name of one of its tags. */
+/** The SQL condition that a label matches every word, in its text or by one of its tags. */
 function labelHas(words: string[], { readerId, tagsNamedBy }: Search) {
   const tests = words.map((word) => {
-    // Folded text has no character that `like` treats specially.
+    // Normalised words contain no `%` or `_`, so they need no escaping.
     const pattern = `%${word}%`;
     return sql`(words like ${pattern} or tags && ${tagsNamedBy(word)}
       or (private_words like ${pattern} and labels.user_id = ${readerId}))`;

@@ -10,12 +10,15 @@ import { recipientTagOf } from '../../ledger/post';
 import type { Database } from '../../platform/database';
 import { wordsFor, type Words } from '../../platform/words';
 
-// Activity shows words that no row stores, such as "Rewards", "GCash" or a member's name. Each row
-// has tags for these facts instead, and a search word is turned into the tags that it names.
+// Activity shows words that no row stores, such as "Rewards", "GCash" or a member's name. Rows have
+// tags for these facts instead, and each search word is translated into the tags that it matches.
 
 export type TagFinder = (word: string) => string[];
 
-/** A shorter word must match whole, or the start of "Carlos" would find every card purchase. */
+/**
+ * A shorter search word must match a whole word, or typing "Car" for Carlos would find every card
+ * purchase.
+ */
 const SHORTEST_PREFIX = 4;
 
 function phrasesByTag({ t, day }: Words): [tag: string, ...phrases: string[]][] {
@@ -52,12 +55,18 @@ function phrasesByTag({ t, day }: Words): [tag: string, ...phrases: string[]][] 
   ];
 }
 
-/** In every language, since people search in the one that they think in. */
+/**
+ * The words for each tag in all our languages, because people do not always search in the app's
+ * language.
+ */
 const vocabulary = languages
   .flatMap((language) => phrasesByTag(wordsFor({ language, locale: language })))
   .map(([tag, ...phrases]) => ({ tag, words: phrases.flatMap(searchWords) }));
 
-/** Reads the names that can change: those of the reader's recipients, and of the account's other people. */
+/**
+ * Builds the function that finds a word's tags, using the current names of the reader's recipients
+ * and the other members.
+ */
 export async function readTagFinder(
   db: Database,
   { accountId, userId }: { accountId: string; userId: string },

@@ -10,14 +10,17 @@ import type { Database } from '../../platform/database';
 import type { Actor } from '../../services';
 import { memberName } from '../membership/members';
 
-// Also of someone since removed, whose history stays.
+// The name of the member who made the transaction, even if they have since been removed.
 const whose = sql<string>`(
   select ${memberName} from memberships join users on users.id = memberships.user_id
   where memberships.account_id = "row".account_id and memberships.user_id = "row".user_id
   order by memberships.created_at desc limit 1
 )`;
 
-/** Today's nickname, unless the saved recipient has since been edited into someone else. */
+/**
+ * The recipient's current nickname, unless the saved recipient has since been renamed to someone
+ * else.
+ */
 const nickname = sql<string | null>`case
   when recipients.name = transfers.recipient ->> 'name' then recipients.nickname
   else transfers.recipient ->> 'nickname' end`;
@@ -30,9 +33,9 @@ const purchaseAmounts = sql<(PurchaseAmounts & { creditedCents: number }) | null
 )`;
 
 /**
- * Transactions, each with the transfer, purchase or deposit behind it, and with the earlier row that
- * it follows from. Activity and statements both read these, so they tell the same story. A credit
- * from support belongs to whatever its case was about.
+ * Joins each transaction with its transfer, purchase or deposit, and with the earlier row that it
+ * relates to. A credit from support relates to its case's transaction. Activity and statements both
+ * use this query, so they agree.
  */
 export const transactionsWithContext = (db: Database) => {
   const subjectId = sql<string>`coalesce(cases.ref_id, "row".ref_id)`;
@@ -89,7 +92,7 @@ export function showTransaction(row: TransactionRow, actor: Actor): Transaction 
   };
 }
 
-/** What has come back of the money that a row took out. */
+/** How much of a debit row's money has been returned, and how. */
 function undoingOf(row: TransactionRow): Transaction['undone'] {
   const { type, state, amountCents, transferState, purchase } = row;
   if (type === 'card' && state !== 'declined' && purchase) {
@@ -99,7 +102,7 @@ function undoingOf(row: TransactionRow): Transaction['undone'] {
   }
   if (!transferState || type === 'reversal') return null;
   if (isReversed(transferState)) return refundOf(-amountCents, -amountCents);
-  // A credit pays back the amount that was sent first, and the fee with what is left over.
+  // A credit from support counts toward the amount sent first, and then toward the fee.
   const forTheSend = type === 'fee' ? -(row.originalCents ?? 0) : 0;
   return refundOf((row.creditedCents ?? 0) - forTheSend, -amountCents);
 }

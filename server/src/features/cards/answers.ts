@@ -2,11 +2,12 @@ import type { PurchaseAnswer } from '@family/core';
 import type { AuthorizationRequest, PurchaseEvent } from '../../ports/partner-events';
 import type { Purchase } from './purchases';
 
-// Matches the card issuer's requests with our answers, and with the issuer's later reports.
+// Matches the card issuer's authorization requests with our answers, and with the issuer's later
+// reports.
 
 const countOf = (requestId: string, ids: string[]) => ids.filter((id) => id === requestId).length;
 
-/** Our earlier answer, if this is the same request again. */
+/** Our earlier answer, if this request is a retry. */
 export const earlierAnswerTo = (
   { requestId, messageId }: AuthorizationRequest,
   purchase?: Purchase,
@@ -15,7 +16,7 @@ export const earlierAnswerTo = (
     (answer) => answer.requestId === requestId && answer.messageId === messageId,
   );
 
-/** Which of a purchase's requests with this id a new request is, counting from one. */
+/** A new request's position, counting from one, among the purchase's requests that share its id. */
 export function ordinalOf(
   { requestId }: AuthorizationRequest,
   { answers, reportedRequests }: Purchase,
@@ -28,10 +29,10 @@ export function ordinalOf(
 export const isReported = ({ requestId, ordinal = 1 }: PurchaseAnswer, reportedIds: string[]) =>
   ordinal <= countOf(requestId, reportedIds);
 
-/** What we approved that a report does not yet account for, and that therefore stays held. */
+/** The approved amount that the issuer's latest report does not cover yet. It stays held. */
 export function unreportedCents(answers: PurchaseAnswer[], report: PurchaseEvent): number {
-  // A second request with the same id may only have been a retry, which no report will ever list.
-  // So its hold ends with the purchase's.
+  // A second request with the same id may have been only a retry, which no report will ever list.
+  // So its hold is released when the purchase's hold ends.
   const mayStillCome = ({ ordinal = 1 }: PurchaseAnswer) => ordinal === 1 || report.heldCents > 0;
   return answers
     .filter(

@@ -12,9 +12,9 @@ import { holderNotice, purchaseNotices } from './purchase-notices';
 import { declinedRow, movePurchase, newPurchase, savePurchases } from './purchases';
 
 /**
- * Posts the difference between what a purchase now amounts to and what it has been charged. It
- * asks no rule: what the network has cleared is owed, whatever the card, limit or balance.
- * Returns whether it found the card.
+ * Applies the issuer's report of a purchase, by posting the difference from what was already
+ * charged. No limit or balance is checked, because a cleared purchase is owed regardless. Returns
+ * false if the card is unknown.
  */
 export async function applyPurchaseEvent(
   tx: Tx,
@@ -57,7 +57,7 @@ export async function applyPurchaseEvent(
     { ...event, heldCents },
     { key: `purchase:${id}:${event.revision}`, now },
   );
-  // A decline of our own already has its row.
+  // Record a decline only if the issuer made it. Our own declines already have a row.
   const declined =
     !known && event.declined
       ? [declinedRow(context, event.declined.amountCents, event.declined.reason)]
@@ -70,7 +70,7 @@ export async function applyPurchaseEvent(
     await post(tx, now, postings, declined);
 
     const refundCents = purchase.refundedCents - context.purchase.refundedCents;
-    // One that we approved was announced then.
+    // Announce only a purchase that we never approved. An approved one was announced at the time.
     const isNews = purchase.firstRow && !context.purchase.firstRow;
     const notices = isNews
       ? purchaseNotices(context, { at: now, cents: heldCents + event.clearedCents })

@@ -9,8 +9,9 @@ import { savePurchases } from './purchases';
 import { lockFreeAccounts, readCardPositions } from './read-card-positions';
 
 /**
- * Decides a list of requests in one transaction, and answers in their order. One whose account is
- * locked elsewhere is `busy`, to be asked again, so that it never holds up the others.
+ * Decides a batch of authorization requests in one transaction, and returns the answers in order. A
+ * request whose account is locked by another transaction gets `busy` and is retried, so it never
+ * delays the rest.
  */
 export function authorize(pipeline: Pipeline, clock: Clock, requests: AuthorizationRequest[]) {
   return pipeline.transaction(async (send) => {
@@ -37,7 +38,7 @@ function statementsOf(writes: Writes, now: Date) {
     savePurchases([...writes.purchases.values()]),
     postStatement(now, writes.postings, writes.declinedRows),
     ...(writes.limitRequests.length > 0 ? [raiseLimitRequests(writes.limitRequests)] : []),
-    // A job for every batch would take a quarter of a busy server's time.
+    // Busy batches share delivery jobs, because one job for each batch is a large part of its cost.
     notifyStatement(writes.changes, { pooled: writes.purchases.size > 1 }),
   ];
 }

@@ -6,10 +6,13 @@ import type { Decision } from './decide-in-turn';
 
 const LARGEST_BATCH = 200;
 const BUSY_RETRY_MS = 5;
-/** With several batches under way, we and PostgreSQL work at once. */
+/** Several batches run at once, so that this process and PostgreSQL work in parallel. */
 const MOST_LANES = 3;
 const WORTH_A_LANE = 10;
-/** A batch that takes longer is waiting for a lock, and even one request is let past it. */
+/**
+ * A batch that takes longer is probably waiting for a lock, so another batch may start even with
+ * one request.
+ */
 const SLOW_BATCH_MS = 50;
 
 interface Waiting {
@@ -19,9 +22,9 @@ interface Waiting {
 }
 
 /**
- * Group commit: requests that arrive while one batch is being decided form the next, so a busy
- * server shares each commit among many and an idle one adds no wait. A request that is not decided
- * by its deadline resolves to null.
+ * Batches card decisions. Requests that arrive while one batch is being decided form the next, so a
+ * busy server shares each commit among many and an idle one adds no delay. A request that misses
+ * its deadline resolves to null.
  */
 export function createAuthorizer({ clock, log, settings }: Services, databaseUrl: string) {
   const pipeline = openPipeline(databaseUrl, log, MOST_LANES);
@@ -36,7 +39,7 @@ export function createAuthorizer({ clock, log, settings }: Services, databaseUrl
 
   async function decideNext(least = batches > 0 ? WORTH_A_LANE : 1) {
     if (batches === MOST_LANES) return;
-    // A card that is in one batch would only find its account locked in another.
+    // Skip cards that are already in a running batch, since their accounts are locked.
     const batch = [...queue]
       .filter(({ request }) => !cardsUnderWay.has(request.cardId))
       .slice(0, LARGEST_BATCH);
@@ -70,7 +73,7 @@ export function createAuthorizer({ clock, log, settings }: Services, databaseUrl
       if (busy.length > 0) setTimeout(enqueue, BUSY_RETRY_MS, ...busy);
     } catch (error) {
       if (batch.length > 1) {
-        // Halving finds the one bad request, and lets the rest through.
+        // Split the batch in half and retry, until the request that fails is alone.
         await decide(batch.splice(0, batch.length / 2));
         return decide(batch);
       }

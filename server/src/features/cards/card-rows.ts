@@ -24,7 +24,10 @@ export const currentCardOf = (db: Database, membershipId: string) =>
     .where('cards.state', '<>', 'cancelled')
     .executeTakeFirst();
 
-/** Changes a card that the actor can see, under its account's lock. Returns its holder's current card. */
+/**
+ * Changes a card that the actor may see, under its account's lock. Returns the holder's current
+ * card.
+ */
 export function changeCard(
   { db, clock }: Services,
   actor: Actor,
@@ -55,7 +58,10 @@ function stateOf(card: CardRow): CardState {
   return card.frozenByHolder || card.frozenByOwner ? 'frozen' : 'active';
 }
 
-/** Stores a locked card in the state that follows from its facts, and has the issuer told. */
+/**
+ * Saves a card with the state derived from its other fields, and schedules a sync with the issuer.
+ * The account must be locked.
+ */
 export async function saveCard(tx: Tx, card: CardRow, now: Date): Promise<void> {
   const { id, userId, accountId, partnerCardId, last4, frozenByHolder, walletProvisioned } = card;
   await tx

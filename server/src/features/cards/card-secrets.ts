@@ -3,7 +3,8 @@ import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { cardById, changeCard, saveCard, type CardRow } from './card-rows';
 
-// These calls are made within the request, because what they carry is never stored.
+// These call the card issuer during the request, not from a job, because card secrets are never
+// stored.
 
 export const revealCard = (services: Services, actor: Actor, { id }: { id: string }) =>
   askIssuer(services, actor, id, (card, signal) => services.payments.revealCard(card, signal));
@@ -32,7 +33,10 @@ export const markProvisioned = (services: Services, actor: Actor, { id }: { id: 
     return saveCard(tx, { ...card, walletProvisioned: true }, now);
   });
 
-/** For the card's holder alone, and not even the owner. Returns the issuer's id for it. */
+/**
+ * Refuses unless the actor is the card's holder and the card is usable. Returns the issuer's id for
+ * the card.
+ */
 function requireInHand(card: CardRow, actor: Actor): string {
   if (card.userId !== actor.userId) refuse('not_allowed');
   if (card.state === 'cancelled') refuse('card_cancelled');

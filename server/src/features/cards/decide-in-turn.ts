@@ -24,7 +24,7 @@ import type { CardPosition, CardPositions } from './read-card-positions';
 import { shortfallRequestFor } from './shortfall-request';
 
 export interface Decision {
-  /** Null is approved. */
+  /** Why the purchase is declined, or null if it is approved. */
   reason: DeclineReason | null;
 }
 
@@ -32,12 +32,15 @@ type Deciding = PurchaseContext & { holder: CardPosition; facts: AuthorizationRe
 
 export type Writes = ReturnType<typeof decideInTurn>['writes'];
 
-/** Decides requests one after another, in memory, each seeing what those before it have spent. */
+/**
+ * Decides a batch's requests one after another in memory, so that each sees what the earlier ones
+ * spent. It collects the writes for the caller to make.
+ */
 export function decideInTurn(read: CardPositions, now: Date) {
   const known = new Map(read.purchases.map((purchase) => [purchase.partnerPurchaseId, purchase]));
   const zones = new Set(read.cards.map(({ timeZone }) => timeZone));
   const monthIn = new Map(Array.from(zones, (zone) => [zone, monthOf(now, zone)]));
-  /** What this batch has approved so far, by account. */
+  /** The total that this batch has approved so far, by account id. */
   const approvedCents = new Map<string, number>();
   const writes = {
     purchases: new Map<string, Purchase>(),
@@ -51,7 +54,7 @@ export function decideInTurn(read: CardPositions, now: Date) {
     const { purchaseId } = request;
     const before = writes.purchases.get(purchaseId) ?? known.get(purchaseId);
     if (before && before.cardId !== card.cardId) return { reason: 'network' };
-    // Holding less than nothing would add money. A refund counts only once the issuer reports it.
+    // A negative hold would add money. A refund counts only once the issuer reports it.
     if (request.amountCents < 0) return { reason: 'network' };
 
     return earlierAnswerTo(request, before) ?? decideAnew(request, card, before);
@@ -63,7 +66,7 @@ export function decideInTurn(read: CardPositions, now: Date) {
     before?: Purchase,
   ): Decision {
     const { purchaseId, requestId, messageId, amountCents } = request;
-    // A hold that grows counts in the month that it began in, which is the one its release frees.
+    // An increase to a hold counts toward the limit of the month in which the purchase began.
     const allowance = allowanceOf(card, now, before?.month ?? monthIn.get(card.timeZone));
     const position = {
       cardState: card.cardState,
@@ -84,7 +87,7 @@ export function decideInTurn(read: CardPositions, now: Date) {
     };
     purchase.answers.push(answer);
     writes.purchases.set(purchaseId, purchase);
-    // The issuer's report of this very request came first, and has already settled its money.
+    // The issuer's report of this request arrived first, and has already posted its money.
     if (isReported(answer, purchase.reportedRequests)) return { reason };
 
     const context = { purchase, holder: card, facts: request };
@@ -111,7 +114,8 @@ export function decideInTurn(read: CardPositions, now: Date) {
     writes.declinedRows.push({ id, ...declinedRow(context, amountCents, reason) });
     writes.changes.push({ about: 'purchase', id, userId, accountId, notices });
 
-    // The owner can add only to this month.
+    // Ask the owner to cover it only if it is over this month's limit. Earlier months cannot be
+    // raised.
     if (reason !== 'limit' || purchase.month !== monthIn.get(timeZone)) return;
     const { limitRequest, change } = shortfallRequestFor(context, { amountCents, shortCents, now });
     writes.limitRequests.push(limitRequest);
@@ -132,7 +136,7 @@ export function decideInTurn(read: CardPositions, now: Date) {
       { key, now, limitCents },
     );
     writes.purchases.set(purchaseId, held.purchase);
-    // A check that the card works is for no money, and has no posting.
+    // A zero-amount request only verifies the card, and has no posting.
     const [posting] = held.postings;
     if (!posting) return;
 
@@ -140,7 +144,8 @@ export function decideInTurn(read: CardPositions, now: Date) {
     const notices = purchaseNotices(context, { cents: amountCents, at: now });
     writes.changes.push({ about: 'purchase', id: purchase.id, userId, accountId, notices });
     approvedCents.set(accountId, (approvedCents.get(accountId) ?? 0) + amountCents);
-    // A member has only one card that works, so the rest of the batch sees this through the same `card`.
+    // Add the spending to `card`, so that the member's later requests in this batch see it. A
+    // member has only one working card.
     (card.months ??= []).push({
       month: purchase.month,
       spentCents: amountCents,

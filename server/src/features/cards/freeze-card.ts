@@ -5,7 +5,7 @@ import { ownerOf } from '../membership/members';
 import { notify } from '../notifications/notify';
 import { changeCard, currentCardOf, saveCard } from './card-rows';
 
-/** The holder and the owner each have a freeze of their own, and the card works only with neither. */
+/** The holder and the owner each have a separate freeze. The card works only when neither is on. */
 const setFrozen =
   (frozen: boolean) =>
   (services: Services, actor: Actor, { id }: { id: string }) =>
@@ -37,7 +37,7 @@ const setFrozen =
           notices: [notice],
         });
       }
-      // It may have been replaced since the owner last looked.
+      // The card may have been replaced since the owner last loaded it.
       const current = await currentCardOf(tx, card.membershipId);
       if (current) await saveCard(tx, current, now);
     });

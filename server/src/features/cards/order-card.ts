@@ -21,7 +21,7 @@ export function orderCard(
   });
 }
 
-/** Asked again for the same lost card, it returns the replacement that was already ordered. */
+/** Cancels a card and orders another. A retry returns the replacement that was already ordered. */
 export function replaceCard(services: Services, actor: Actor, { id }: { id: string }) {
   return changeCard(services, actor, id, async (tx, card, now) => {
     if (card.userId !== actor.userId) refuse('not_allowed');

@@ -3,7 +3,10 @@ import { localRateOf } from '../membership/recent-rates';
 import type { Notice } from '../notifications/notify';
 import type { PurchaseContext } from './purchases';
 
-/** A notice to the card's holder. A purchase in their own currency is told in that currency. */
+/**
+ * A notification for the card's holder. A purchase in the holder's own currency is shown in that
+ * currency.
+ */
 export function holderNotice(
   { purchase, holder, facts }: PurchaseContext,
   { kind, cents, at }: { kind: NoticeKind; cents: number; at: Date },
@@ -17,7 +20,7 @@ export function holderNotice(
   return { ...notice, minor, currency: local.currency };
 }
 
-/** A notice to the owner whose money it is, unless they are the holder. */
+/** A notification for the account's owner, unless the owner is the card's holder. */
 export function ownerNotices(
   { holder: { userId, ownerId, name }, facts: { merchant } }: PurchaseContext,
   notice: { kind: NoticeKind; cents: number; at: Date },

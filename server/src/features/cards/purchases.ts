@@ -18,7 +18,7 @@ import { localRateOf, type RecentRates } from '../membership/recent-rates';
 
 export type Purchase = Selectable<Purchases>;
 
-/** Whose card it is, and the account that it spends from. */
+/** A card's holder, and the account that the card spends from. */
 export interface Holder {
   cardId: string;
   membershipId: string;
@@ -32,7 +32,7 @@ export interface Holder {
   lastPostedAt: Date | null;
 }
 
-/** A stored purchase, with the card's holder and what the issuer has just said about it. */
+/** A stored purchase, its cardholder, and the issuer's latest message about it. */
 export interface PurchaseContext {
   purchase: Purchase;
   holder: Holder;
@@ -92,7 +92,10 @@ export const declinedRow = (
   ...(!context.purchase.firstRow && merchantAmount(context.facts)),
 });
 
-/** The purchase once it amounts to `after`, and the posting of the difference, if there is any. */
+/**
+ * Applies new amounts to a purchase. Returns the updated purchase, and a posting for any
+ * difference.
+ */
 export function movePurchase(
   context: PurchaseContext,
   { heldCents, clearedCents, refundedCents }: PurchaseAmounts,
@@ -118,7 +121,7 @@ export function movePurchase(
   const laterRows = later.map(({ type, cents }) => ({
     ...rowOf(context, cents, 'posted'),
     type,
-    // All of it came back, so it is the same amount in the merchant's currency too.
+    // The whole charge is returned, so the merchant's original amount applies to this row too.
     ...(cents === chargedCents(before) && merchantAmount(facts)),
   }));
 
@@ -149,7 +152,10 @@ const spendBetween = (before: Purchase, after: Purchase) => ({
   roundingMicros: after.roundingMicros - before.roundingMicros,
 });
 
-/** What the purchase's first row amounted to when its month ended, if that month has ended. */
+/**
+ * The purchase's amount at the end of the month when it began. Undefined while that month is still
+ * open.
+ */
 function centsOnClosedStatement(
   { timeline }: Purchase,
   now: Date,
@@ -162,7 +168,10 @@ function centsOnClosedStatement(
   return last && last.month !== monthOf(now, zone) ? last.cents : undefined;
 }
 
-/** Records a credit from support, and returns what it frees of the month's limit. The account must be locked. */
+/**
+ * Records a credit from support on a purchase, and returns the change to the member's monthly
+ * spending. The account must be locked.
+ */
 export async function creditPurchase(tx: Tx, id: string, cents: number): Promise<Posting['spend']> {
   const before = await tx
     .selectFrom('purchases')

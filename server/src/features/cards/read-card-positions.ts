@@ -9,9 +9,13 @@ import { memberName } from '../membership/members';
 import { recentRates } from '../membership/recent-rates';
 import { purchaseColumns, type Holder, type Purchase } from './purchases';
 
-// These run for every purchase, so they are plain SQL: the query builder would cost more than they do.
+// These queries run for every purchase, so they are plain SQL. Building them with the query builder
+// would take longer than running them.
 
-/** Locks the cards' accounts, except any that someone else has locked. Returns those that it got. */
+/**
+ * Locks the cards' accounts, skipping any that are already locked. Returns the ids of those that it
+ * locked.
+ */
 export async function lockFreeAccounts(
   send: Send,
   requests: AuthorizationRequest[],
@@ -32,7 +36,10 @@ export interface CardPosition extends Holder, AllowanceFacts {
   balanceCents: number;
 }
 
-/** All that deciding a batch needs to know. When every purchase is new, that is one statement. */
+/**
+ * Reads the cards, limits and balances that a batch needs. It takes one statement unless a purchase
+ * is already known.
+ */
 export async function readCardPositions(send: Send, requests: AuthorizationRequest[], now: Date) {
   const isAsked = sql<boolean>`partner_purchase_id = any(${requests.map(({ purchaseId }) => purchaseId)})`;
   const readCards = (known: Purchase[]) =>

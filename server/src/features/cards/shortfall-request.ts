@@ -3,7 +3,10 @@ import type { Change } from '../notifications/notify';
 import { ownerNotices } from './purchase-notices';
 import type { PurchaseContext } from './purchases';
 
-/** What lets the owner add the shortfall of a purchase that was declined for the limit. */
+/**
+ * The limit request and notification that let the owner cover a purchase that was declined for the
+ * limit.
+ */
 export function shortfallRequestFor(
   context: PurchaseContext,
   { amountCents, shortCents, now }: { amountCents: number; shortCents: number; now: Date },

@@ -4,7 +4,7 @@ import { backOff, forEachDue } from '../../platform/due-work';
 import type { Services } from '../../services';
 import { cardById, saveCard, type CardRow } from './card-rows';
 
-/** Has the issuer make the cards that were ordered, and tells it of each change of state. */
+/** Creates newly ordered cards at the issuer, and sends it each change of state. */
 export const syncDueCards = (services: Services, now: Date) =>
   forEachDue(services, { table: 'cards', now }, async (id) => {
     const { db, clock, log } = services;
@@ -29,7 +29,7 @@ async function sync(services: Services, card: CardRow): Promise<void> {
   await payments.setCardState(card.partnerCardId, card.state, timeLimit());
   await db
     .updateTable('cards')
-    // It is due again if it changed while we were calling.
+    // The card is synced again if it changed during the call.
     .set({
       attempts: 0,
       dueAt: sql`case when state <> ${card.state} then ${clock.now()}::timestamptz end`,

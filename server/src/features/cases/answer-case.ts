@@ -13,7 +13,10 @@ export interface CaseAnswer {
   creditCents?: number;
 }
 
-/** Support can write any number of times, but a command that is repeated neither writes nor pays twice. */
+/**
+ * Adds support's message to a case, with an optional credit. Repeating the same answer, or a second
+ * credit, is refused.
+ */
 export async function answerCase(
   tx: Tx,
   clock: Clock,

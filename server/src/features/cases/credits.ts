@@ -9,16 +9,19 @@ import { ownerOf } from '../membership/members';
 import { notify } from '../notifications/notify';
 import { creditTransfer } from '../transfers/credit-transfer';
 
-/** For a case about no payment that left the account. */
+/** The largest credit for a case that is not about money leaving the account. */
 const MOST_GOODWILL_CENTS = 100_00;
 
-/** What a case's payment still costs its account, after its refunds and every credit given for it. */
+/** The net cost of a case's payment to its account, after refunds and earlier credits. */
 const stillCosts = sql<number>`(
   select -coalesce(sum(moved.amount_cents), 0) from transactions as moved
   where moved.ref_id = cases.ref_id and posting_id is not null
 )::bigint - (select sum(credit_cents) from cases as other where other.ref_id = cases.ref_id)::bigint`;
 
-/** Nothing for a refund, or for what may yet be refunded. The account must be locked. */
+/**
+ * The most that support may credit for a case. It is zero for a refund, or for a payment that is
+ * still pending. The account must be locked.
+ */
 export async function mostCreditCents(tx: Tx, caseId: string): Promise<number> {
   const { amountCents, cents, dueAt, state, type } = await tx
     .selectFrom('cases')
@@ -31,7 +34,7 @@ export async function mostCreditCents(tx: Tx, caseId: string): Promise<number> {
   return amountCents !== null && amountCents < 0 ? Math.max(cents, 0) : MOST_GOODWILL_CENTS;
 }
 
-/** Cases that we credited, whose payment then came back by itself too. */
+/** Cases that support credited, and whose payment was later refunded as well. */
 export const doubleCredits = (db: Database) =>
   db
     .selectFrom('cases')
@@ -60,7 +63,7 @@ export async function credit(tx: Tx, caseId: string, cents: number, now: Date): 
     .where('id', '=', caseId)
     .returningAll()
     .executeTakeFirstOrThrow();
-  // The credit belongs with the payment that it undoes, whoever reported that.
+  // The credit is recorded under the member who made the payment, whoever opened the case.
   const subject = await tx
     .selectFrom('transactions')
     .select('userId')
@@ -90,7 +93,7 @@ export async function credit(tx: Tx, caseId: string, cents: number, now: Date): 
     },
   ]);
 
-  // Whoever opened the case hears through the case itself.
+  // Notify the payer and the owner. Whoever opened the case is notified of the answer instead.
   const others = new Set(
     [userId, (await ownerOf(tx, accountId)).id].filter((person) => person !== opener),
   );

@@ -54,7 +54,7 @@ export async function openCase(
 
   return db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
-    // The very same report again, as after a lost reply, returns the first.
+    // An identical open case means that this is a retry, so return it.
     const open = await casesOf(tx, actor)
       .where('accountId', '=', accountId)
       .where('answeredAt', 'is', null)
@@ -74,7 +74,7 @@ export async function openCase(
         refId: subject?.refId,
         counterparty: subject?.counterparty,
         amountCents: subject?.amountCents,
-        // What can still be stopped is stopped now, not when support gets to it.
+        // A pending transfer is cancelled now, without waiting for support.
         cancelledTransfer:
           subject !== null &&
           mayCancel &&
@@ -114,7 +114,7 @@ export async function replyToCase(
       );
       await tx
         .updateTable('cases')
-        // A question from support never puts off a deadline that is still to come.
+        // A reply keeps a deadline that is still in the future.
         .set({
           answeredAt: null,
           dueOn: sql`case when answered_at is null or due_on > ${openedOn} then due_on else ${anew} end`,

@@ -15,7 +15,7 @@ export const messagesOf = (db: Database, caseIds: string[]) =>
     .where('caseId', '=', sql<string>`any(${caseIds})`)
     .orderBy('seq');
 
-/** To select beside `cases`. */
+/** A case's latest message, as a column for a query on `cases`. */
 export const latestMessage = sql<string | null>`(
   select text from case_messages where case_id = cases.id order by seq desc limit 1
 )`.as('message');

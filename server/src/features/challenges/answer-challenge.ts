@@ -38,7 +38,8 @@ export async function sendChallengeCode(services: Services, actor: Actor, { id }
 
   if (outcome === 'locked') refuse('codes_locked');
   if (outcome !== 'over') return keepStep(services, id, outcome);
-  // Woken, a sweep starts afresh and so brings a new code. A transfer has only its refund left.
+  // The code has expired. Rechecking now restarts a deposit's sweep with a new code, or refunds a
+  // transfer.
   await wake(services, challenge);
   if (challenge.about === 'transfer') refuse('challenge_over');
 }
@@ -52,7 +53,10 @@ async function keepStep({ db }: Services, id: string, { step }: CodeSent): Promi
   await db.updateTable('challenges').set({ step }).where('id', '=', id).execute();
 }
 
-/** Has the partner asked about the money now, and not when its back-off ends. */
+/**
+ * Makes the transfer or sweep due now, so that we ask the partner about it without waiting for its
+ * backoff.
+ */
 async function wake({ db, clock }: Services, { id, about }: Challenge): Promise<void> {
   const due = { dueAt: clock.now(), attempts: 0 };
   await (

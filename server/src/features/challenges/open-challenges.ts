@@ -6,7 +6,7 @@ import type { Clock } from '../../ports/clock';
 import { ownerKycState } from '../membership/access';
 import { notify } from '../notifications/notify';
 
-/** Records that the partner wants a code, and tells the person the first time. */
+/** Records that the partner is waiting for a code, and notifies the person the first time. */
 export async function openChallenge(
   tx: Tx,
   clock: Clock,
@@ -29,7 +29,10 @@ export async function openChallenge(
 export const closeChallenge = (db: Database, id: string) =>
   db.deleteFrom('challenges').where('id', '=', id).execute();
 
-/** A code releases money, so none is taken for a send that was cancelled, or from a frozen account. */
+/**
+ * The codes that a person can enter now. A code releases money, so cancelled transfers and frozen
+ * accounts are left out.
+ */
 export async function openChallengesOf(db: Database, userId: string) {
   const challenges = await db
     .selectFrom('challenges')

@@ -1,9 +1,9 @@
 import PdfKit from 'pdfkit';
 import { interFile, notoFile, splitByScript } from './typefaces';
 
-// Shaping takes five sixths of a receipt's time, during which no purchase can be decided. Names are
-// stored composed, so they need none.
-// @ts-expect-error The types lack the object form, which alone can turn a feature off.
+// Text shaping takes five sixths of a receipt's time, and blocks card decisions meanwhile. Latin
+// names are stored in composed form, so they do not need it.
+// @ts-expect-error The types lack the object form, which is the only way to turn a feature off.
 const features: PDFKit.Mixins.OpenTypeFeatures[] = Object.fromEntries(
   ['kern', 'mark', 'mkmk', 'calt', 'ccmp', 'locl', 'liga', 'frac', 'numr', 'dnom'].map((tag) => [
     tag,
@@ -28,7 +28,7 @@ const styles = {
 type Style = keyof typeof styles;
 
 export interface Column {
-  /** In hundredths of the line. */
+  /** The column's width, as a percentage of the line. */
   share: number;
   align?: 'right';
 }
@@ -36,7 +36,7 @@ export interface Column {
 /** A cell's text, and a line in small print to go under it. */
 export type Cell = string | [string, string];
 
-/** Without emoji, which the font would draw as boxes. */
+/** A cell's texts without emoji, which the font would draw as boxes. */
 const textsOf = (cell: Cell = '') =>
   [cell].flat().map((text) => text.replace(/\p{Emoji_Presentation}/gu, '').trim());
 
@@ -48,7 +48,7 @@ const boxOf = ({ share, align }: Column) => ({
 
 const factColumns: Column[] = [{ share: 45 }, { share: 55, align: 'right' }];
 
-/** Letter-size pages, written top to bottom. */
+/** Starts a PDF of letter-size pages, which is written from top to bottom. */
 export function newPaper(about: {
   title: string;
   language: string;
@@ -61,7 +61,8 @@ export function newPaper(about: {
     lang: about.language,
     displayTitle: true,
     info: { Title: about.title, CreationDate: about.dated },
-    // It sets type four times as fast, and would keep every word of a long statement.
+    // The layout cache makes writing four times as fast, but would hold every word of a long
+    // statement in memory.
     fontLayoutCache: !about.mayBeLong,
   });
   // The fonts built into PDF have no ₱.
@@ -135,13 +136,13 @@ export function newPaper(about: {
       draw(style, words, [MARGIN, pdf.y + GAP], { width: WIDTH, lineGap: 1.5 }),
     skip: () => void (pdf.y += 2 * GAP),
     newPage: () => void pdf.addPage(),
-    // Measuring is as slow as writing, and no row takes a third of a page.
+    // Measuring is slow, so skip it in the top two thirds of the page, where any row fits.
     hasRoomFor: (columns: Column[], cells: Cell[]) =>
       pdf.y < (pdf.page.maxY() * 2) / 3 ||
       columns.every((column, place) => fits(column, cells[place])),
-    /** What has been written since the last time. */
+    /** Returns the bytes that were written since the last call. */
     take: (): Buffer => pdf.read() ?? Buffer.alloc(0),
-    /** The rest of the file. */
+    /** Ends the document, and returns its remaining bytes. */
     finish(): AsyncIterable<Buffer | string> {
       pdf.end();
       return pdf;

@@ -6,8 +6,8 @@ import { dayOf, startOf } from '../../platform/days';
 import { inPages } from '../../platform/in-pages';
 import { transactionsWithContext } from '../accounts/transaction-rows';
 
-// A statement's lines are Activity's rows that have moved money, and its balances are the ledger's.
-// The two agree because a row's amount never changes once its month has ended.
+// A statement's lines are the Activity rows that moved money, and its balances come from the
+// ledger. The two agree because a row's amount never changes once its month has ended.
 
 /** An account's balance and all its fees so far, just before a moment. */
 export async function totalsBefore(db: Database, accountId: string, moment: Date) {
@@ -46,7 +46,8 @@ export async function readStatement(db: Database, accountId: string, period: str
       closing: await totalsBefore(tx, accountId, end),
       snapshot: await snapshotOfRows(tx, accountId),
     }));
-  // A long statement is read a page at a time. What changes meanwhile is taken as it was at the start.
+  // A long statement is read page by page. Rows that change meanwhile keep their values from the
+  // start.
   const rows = statementRows(db, accountId)
     .where('row.occurredAt', '>=', start)
     .where('row.occurredAt', '<', end)
@@ -86,7 +87,10 @@ export async function readStatement(db: Database, accountId: string, period: str
   };
 }
 
-/** The account's last posting so far, and the rows that can still change: its open card holds. */
+/**
+ * The id of the account's latest posting, and the current amounts of its open card holds, which can
+ * still change.
+ */
 async function snapshotOfRows(tx: Tx, accountId: string) {
   const { lastPostingId } = await tx
     .selectFrom('entries')

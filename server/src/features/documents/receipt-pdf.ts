@@ -16,7 +16,7 @@ interface Receipt {
   settings: Settings;
 }
 
-/** A page in the reader's language, and one in English if that is another. */
+/** Writes a receipt: one page in the reader's language, and a second in English if that differs. */
 export async function* receiptPdf(receipt: Receipt, words: Words) {
   const { reference, createdAt } = receipt.transfer;
   const paper = newPaper({

@@ -20,12 +20,15 @@ const columns = [
 ] as const;
 const yearColumns = [...columns, 'byCard', 'byTransfer'] as const;
 
-/** Text is kept from being taken for a formula. A figure is not, since it may begin with a minus. */
+/**
+ * Text cells are escaped so that spreadsheets do not run them as formulas. Amounts are not, because
+ * they may begin with a minus.
+ */
 type CsvRow = Partial<Record<(typeof yearColumns)[number], string | { figure: string } | null>>;
 
 /**
- * Uses the reader's own number marks, so that their spreadsheet opens the amounts as numbers. Unlike
- * the PDF, which is for handing to others, it has the reader's private notes.
+ * Writes a statement as CSV, with the reader's decimal mark so that their spreadsheet sees numbers.
+ * Unlike the PDF, which is meant for sharing, it includes the reader's own private notes.
  */
 export async function* statementCsv(statement: Statement, words: Words, reader: Actor) {
   const { t, locale } = words;

@@ -3,7 +3,7 @@ import { dayOf } from '../../platform/days';
 import type { Words } from '../../platform/words';
 import type { Statement, StatementRow } from './read-statement';
 
-/** A row in words, for either format. */
+/** Turns a row into the text of a statement line, for both the PDF and the CSV. */
 export function lineOf(row: StatementRow, timeZone: string, { t, day }: Words) {
   const { amountCents, balanceCents, originalMinor, originalCurrency, originalAt, rail, type } =
     row;

@@ -71,7 +71,7 @@ export async function* statementPdf(statement: Statement, words: Words, settings
       }
       relatives.count(row, line);
       paper.row(lineColumns, cells);
-      // Setting type is slow, and a card may be waiting at a till.
+      // Yield to the event loop, because PDF layout is slow and a card decision may be waiting.
       await nextTurn();
     }
   }

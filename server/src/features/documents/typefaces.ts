@@ -1,6 +1,9 @@
 import { createRequire } from 'node:module';
 
-/** Inter draws Latin, Greek and Cyrillic. A name in one of these scripts is drawn in that Noto Sans. */
+/**
+ * Our main font, Inter, covers Latin, Greek and Cyrillic. These other scripts use the Noto Sans of
+ * that name.
+ */
 const notoScripts = {
   SC: String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Bopomofo}\u3001-\u303F\u30FB\u30FC\uFF61-\uFF9F`,
   KR: String.raw`\p{sc=Hangul}`,

@@ -30,7 +30,8 @@ export function acceptInvitation(
     const invitation = await lockInvitation(tx, userId, id);
     const { accountId, monthlyLimit } = invitation;
     const now = clock.now();
-    // Someone who is a member already can have taken on the address that was invited.
+    // An existing member may have changed their email to the invited address, and must not join
+    // twice.
     if (hasExpired(invitation, now) || joined.some((member) => member.accountId === accountId))
       refuse('invitation_expired');
 
@@ -40,7 +41,8 @@ export function acceptInvitation(
         state: 'active',
         userId,
         timeZone,
-        // Due at once if a month has begun there since they were invited.
+        // The limit is converted again at once if a new month has begun for the member since the
+        // invitation.
         dueAt: nextConversion({ monthlyLimit, timeZone }, invitation.createdAt),
       })
       .where('id', '=', id)
@@ -86,7 +88,10 @@ export function declineInvitation(
   });
 }
 
-/** An invitation works only for the address that was invited. To anyone else there is none. */
+/**
+ * Locks and returns an invitation to this user's email address. Any other invitation is
+ * `not_found`.
+ */
 async function lockInvitation(tx: Tx, userId: string, id: string) {
   const read = async () =>
     (await invitationsTo(tx, userId).selectAll().where('id', '=', id).executeTakeFirst()) ??

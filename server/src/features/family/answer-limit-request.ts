@@ -9,7 +9,10 @@ import { notify } from '../notifications/notify';
 import { withManagedMember } from './managed-member';
 import { readLimitRequests } from './read-limit-requests';
 
-/** With `amountCents`, which is what the owner saw and confirmed, it is granted. Without, declined. */
+/**
+ * Grants a limit request for `amountCents`, the amount that the owner confirmed. Without an amount,
+ * declines it.
+ */
 export async function answerLimitRequest(
   services: Services,
   actor: Actor,
@@ -69,7 +72,8 @@ async function addExtra(
   const granted =
     local &&
     (asShown ?? { minor: targetMinorFor(amountCents, local.rate), currency: local.currency });
-  // A shortfall is a difference of rounded amounts, so it can be out by more than one price can.
+  // A decline's shortfall is a difference of rounded amounts, so its rounding error can exceed a
+  // single price's.
   const roundingMicros =
     local && granted && shown?.kind === 'decline'
       ? microsAbove(amountCents, granted.minor, local.rate)

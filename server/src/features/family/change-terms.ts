@@ -17,7 +17,7 @@ const changeTerms =
     const { monthlyLimit, canSend, visibility, nickname = null } = terms;
     const seen = await memberById(services.db, id, services.clock.now());
     await requireAccess(services.db, actor, seen.accountId, 'manage');
-    // An unchanged limit keeps its dollars, and needs no rate.
+    // An unchanged limit keeps its dollar value, so no exchange rate is needed.
     const monthlyLimitCents = isDeepStrictEqual(monthlyLimit, seen.monthlyLimit)
       ? seen.monthlyLimitCents
       : monthlyLimit && (await centsOf(services, monthlyLimit, seen.country));
@@ -29,14 +29,15 @@ const changeTerms =
         wanted: versionOfTerms(terms),
       });
       if (!confirmed && widens(member, terms)) refuse('confirmation_required');
-      // Fewer pesos can be more dollars at a new rate, which without the PIN they may not become.
+      // Fewer pesos can be more dollars at a new rate. Without the PIN, the dollar limit must not
+      // rise.
       const mostCents = confirmed ? Infinity : (member.monthlyLimitCents ?? Infinity);
       const newLimit = {
         monthlyLimit,
         monthlyLimitCents: monthlyLimitCents && Math.min(monthlyLimitCents, mostCents),
         dueAt: nextConversion({ ...member, monthlyLimit }, now),
       };
-      // An unchanged limit may have a conversion under way or overdue.
+      // Leave an unchanged limit alone, because its monthly conversion may be running or overdue.
       if (!isDeepStrictEqual(monthlyLimit, member.monthlyLimit))
         await changeLimit(tx, member, newLimit, now);
       await tx
@@ -44,7 +45,7 @@ const changeTerms =
         .set({ nickname, ...(member.role === 'member' && { canSend, visibility }) })
         .where('id', '=', id)
         .execute();
-      // A plan that waits for pay would go on telling them of deposits.
+      // Delete the member's payday plans, which would reveal deposits that they may no longer see.
       if (member.role === 'member' && visibility !== 'everything') {
         await tx
           .deleteFrom('plans')
@@ -75,7 +76,8 @@ async function changeLimit(
   const { id, userId, accountId } = member;
   await tx.updateTable('memberships').set(limit).where('id', '=', id).execute();
 
-  // A lower limit is meant at once: what was added for this month goes, with its grants and old declines.
+  // Lowering a limit also removes this month's extra, with the granted requests and the old
+  // declines.
   if (lowersLimit(member, limit)) {
     await tx
       .updateTable('memberMonths')

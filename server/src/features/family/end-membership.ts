@@ -27,7 +27,10 @@ export function leaveAccount(
   });
 }
 
-/** Access ends with the commit. Their holds settle as they will, and their history stays. */
+/**
+ * Ends a membership: access stops when this commits. Open card holds still settle, and the history
+ * stays.
+ */
 export async function endMembership(
   tx: Tx,
   member: MemberRow,

@@ -36,7 +36,7 @@ export async function inviteMember(services: Services, actor: Actor, invitation:
     await lockAccount(tx, accountId);
     await refuseIfDeletionRequested(tx, actor.userId);
     const now = clock.now();
-    // The very same invitation again, as after a lost reply, returns the first.
+    // An identical recent invitation means that this is a retry, so return it.
     const twin = await memberRows(tx, now)
       .where((eb) => eb.and({ accountId, invitedEmail: email, state: 'invited' }))
       .where('memberships.createdAt', '>', subMinutes(now, RETRY_MINUTES))
@@ -77,7 +77,8 @@ export async function resendInvitation(services: Services, actor: Actor, { id }:
   await limitRate(services, 'invitationsPerUser', actor.userId);
   await withManagedMember(services, actor, id, async (tx, member, now) => {
     if (member.state !== 'invited') refuse('not_found');
-    // An expired one gave up its place.
+    // An expired invitation no longer counts toward the member limit, so check that there is room
+    // again.
     await requirePlace(tx, member, now);
     await tx
       .updateTable('memberships')
@@ -121,7 +122,7 @@ async function send(tx: Tx, invitation: MemberRow, at: Date) {
   ]);
 }
 
-/** The owner's screens, and the invitee's if they already use the app. */
+/** Notifies the owner, and the invitee if they already have a sign-in. */
 async function tellBothSides(
   tx: Tx,
   ownerId: string,
@@ -140,7 +141,10 @@ async function tellBothSides(
   );
 }
 
-/** An address that never answered is not ours to keep. */
+/**
+ * Deletes long-expired invitations, so that we do not keep the addresses of people who never
+ * answered.
+ */
 export async function forgetOldInvitations({ db }: Services, now: Date): Promise<void> {
   await db
     .deleteFrom('memberships')

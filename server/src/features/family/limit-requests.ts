@@ -25,7 +25,8 @@ export async function listLimitRequests(
     .execute();
   const requests = await readLimitRequests(db, members, now);
 
-  // A decline cannot be refused for being one too many. The largest are shown, and the rest wait their turn.
+  // Declined purchases can exceed the cap on open requests. Show the largest, and the rest as those
+  // are answered.
   const open = requests.filter(({ state }) => state === 'open');
   const shown = members.flatMap(({ userId }) =>
     open.filter((request) => request.userId === userId).slice(0, MOST_OPEN_REQUESTS),
@@ -52,7 +53,7 @@ export async function askForMore(services: Services, actor: Actor, asking: Askin
     const requests = await readLimitRequests(tx, [await memberById(tx, membershipId, now)], now);
     const open = requests.filter(({ state }) => state === 'open');
     const replaced = open.find((request) => request.kind === 'ask' && request.reason === reason);
-    // The very same request again, as after a lost reply, changes nothing.
+    // An identical open request means that this is a retry.
     if (replaced?.originalMinor === minor && replaced.originalCurrency === currency) return;
     if (!replaced && open.length >= MOST_OPEN_REQUESTS)
       refuse({ code: 'too_many_open_requests', most: MOST_OPEN_REQUESTS });
@@ -93,7 +94,7 @@ export function dismissLimitRequest({ db }: Services, actor: Actor, { id }: { id
   });
 }
 
-/** A request matters only in its own month. */
+/** Deletes old limit requests, which apply only to the month when they were made. */
 export async function forgetOldLimitRequests({ db }: Services, now: Date): Promise<void> {
   await db.deleteFrom('limitRequests').where('updatedAt', '<', subDays(now, 62)).execute();
 }

@@ -28,7 +28,7 @@ export async function mailInvitation(
     .select('id')
     .where('email', '=', invitation.invitedEmail)
     .executeTakeFirst();
-  // Someone new most likely reads what their relative reads.
+  // Write in the invitee's language if we know it, and otherwise in the owner's.
   const { t } = await wordsForDevice(db, { userId: invitee?.id ?? ownerId });
   await mail.send({
     to: invitation.invitedEmail,

@@ -5,7 +5,7 @@ import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { memberById, type MemberRow } from '../membership/members';
 
-/** Has the owner act on one of their members or invitations, under the account's lock. */
+/** Runs an owner's action on one of their members or invitations, under the account's lock. */
 export function withManagedMember<Result>(
   { db, clock }: Services,
   actor: Actor,

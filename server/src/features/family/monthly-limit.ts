@@ -6,7 +6,10 @@ import type { Services } from '../../services';
 import { nextMonthStart } from '../membership/allowance';
 import { notify } from '../notifications/notify';
 
-/** At the live rate, so call it before taking any lock. */
+/**
+ * Converts an amount to cents at the live rate. It calls the partner, so use it before taking any
+ * lock.
+ */
 export async function centsOf(
   { rates, timeLimit }: Services,
   { minor, currency }: StatedAmount,
@@ -30,7 +33,10 @@ export function nextConversion(
   return isLocal ? new Date(nextMonthStart(now, member.timeZone)) : null;
 }
 
-/** While rates are down, last month's dollars stand, and it is tried again. */
+/**
+ * Converts limits in pesos or euros to dollars at the start of each month. While rates are
+ * unavailable, last month's dollar limit stays and we retry.
+ */
 export function convertDueLimits(services: Services, now: Date): Promise<void> {
   const { db } = services;
   return forEachDue(services, { table: 'memberships', now }, async (id) => {
@@ -53,7 +59,7 @@ export function convertDueLimits(services: Services, now: Date): Promise<void> {
         .updateTable('memberships')
         .set({ monthlyLimitCents, dueAt: nextConversion(member, now) })
         .where('id', '=', id)
-        // Unless the owner changed it while we were getting the rate.
+        // Skip the update if the owner changed the limit while we were fetching the rate.
         .where('monthlyLimit', '=', monthlyLimit)
         .where('state', '<>', 'removed')
         .execute();

@@ -15,7 +15,7 @@ import type { MemberRow } from '../membership/members';
 
 const ANSWER_SHOWN_HOURS = 24;
 
-/** Whether the member has since paid at least that much at that merchant. */
+/** Whether the member has paid at least that amount at that merchant since the decline. */
 const wasRetried = sql<boolean>`kind = 'decline' and exists (
   select from transactions
   where account_id = memberships.account_id and user_id = memberships.user_id and type = 'card'
@@ -28,7 +28,7 @@ const wasRetried = sql<boolean>`kind = 'decline' and exists (
     )
 )`.as('wasRetried');
 
-/** The requests of these members that still matter this month, with what each would cost the owner now. */
+/** These members' current limit requests, each with the amount that it would cost the owner now. */
 export async function readLimitRequests(
   db: Database,
   members: MemberRow[],
@@ -76,7 +76,8 @@ function showRequests(member: MemberRow, rows: RequestRow[], now: Date): LimitRe
   const { userId, name, balanceCents } = member;
   const allowance = allowanceOf(member, now);
   if (!userId || allowance.limitCents === null) return [];
-  // What was added for one declined purchase is kept for that purchase, so it covers no other.
+  // Money granted for one declined purchase is reserved for it, and does not reduce another's
+  // shortfall.
   const reserved = rows.filter(({ kind, state }) => kind === 'decline' && state === 'granted');
 
   return rows.flatMap((row) => {
@@ -84,7 +85,7 @@ function showRequests(member: MemberRow, rows: RequestRow[], now: Date): LimitRe
     const { cents, minor } = amountOf(row, others, allowance);
     const local =
       allowance.local && minor !== undefined ? { minor, currency: allowance.local.currency } : null;
-    // The purchase would be approved by now.
+    // Drop a decline whose purchase would now fit within the limit.
     if (cents <= 0 || (local && local.minor <= 0)) return [];
     return {
       ...row,
@@ -99,7 +100,10 @@ function showRequests(member: MemberRow, rows: RequestRow[], now: Date): LimitRe
   });
 }
 
-/** What was granted, or asked for, or a decline's shortfall as it is now: in cents, and in the member's currency. */
+/**
+ * A request's amount, in cents and in the member's currency: the amount granted or asked for, or a
+ * decline's current shortfall.
+ */
 function amountOf(
   row: RequestRow,
   reserved: RequestRow[],

@@ -6,7 +6,10 @@ import { freezeNoticeFor, memberById, memberChanged, ownerOf } from '../membersh
 import { notify } from '../notifications/notify';
 import { sql } from 'kysely';
 
-/** Returns whether the event matched an attempt of ours. A verdict stands until a newer one. */
+/**
+ * Applies the partner's verdict on an identity check, unless we have a newer one. Returns false if
+ * it matches no attempt.
+ */
 export async function applyIdentityEvent(
   tx: Tx,
   clock: Clock,
@@ -24,7 +27,7 @@ export async function applyIdentityEvent(
   if (!isNews) return true;
 
   const kycState = rejection ? 'rejected' : 'approved';
-  // The partner follows a rejection that gives its reason with one that does not.
+  // The partner can follow a specific rejection with a generic one. Keep the specific reason.
   const repeatsRejection = user.kycState === 'rejected' && rejection === 'other';
   const kycRejection = repeatsRejection ? user.kycRejection : rejection;
   await tx
@@ -50,7 +53,10 @@ export async function applyIdentityEvent(
   return true;
 }
 
-/** An owner's verdict stops or restarts every member's card. A member's rejection is news to the owner. */
+/**
+ * Notifies the members when their owner's verdict freezes or unfreezes the account, and the owner
+ * when a member is rejected.
+ */
 async function tellTheFamily(
   tx: Tx,
   { membershipId }: { membershipId: string },

@@ -22,7 +22,7 @@ export async function confirmContact(
   return confirmed ? askForNextContact(services, applicant) : refuse('code_wrong');
 }
 
-/** Has a code sent to whichever contact the partner still wants confirmed. */
+/** Asks the partner to send a code to the email address or phone that is still unconfirmed. */
 export async function askForNextContact(
   services: Services,
   { userId, customerId }: { userId: string; customerId: string },

@@ -56,7 +56,8 @@ export async function getMe(services: Services, actor: Actor): Promise<Me> {
     knewOldPin,
     ...shown
   } = user ?? refuse('session_expired');
-  // Only someone who has to correct them is given back the answers that help to reset the PIN.
+  // The date of birth helps to reset the PIN, so it is returned only to someone who may need to
+  // correct it.
   const mayCorrect = knowsPin && shown.kycState === 'rejected';
   return {
     ...shown,

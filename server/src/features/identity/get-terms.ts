@@ -1,7 +1,9 @@
 import type { Terms } from '@family/core';
 import type { Services } from '../../services';
 
-/** The send fee here is the setting that prices quotes, so the table cannot say anything else. */
+/**
+ * The provider's details and the fee table. The send fee is the same setting that prices quotes.
+ */
 export const getTerms = ({ settings }: Services): Terms => ({
   providerName: settings.providerName,
   partnerBank: settings.partnerBank,

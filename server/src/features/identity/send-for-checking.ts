@@ -5,7 +5,10 @@ import { askForNextContact } from './confirm-contacts';
 
 const unavailable = refuseAs('verification_unavailable');
 
-/** Within the request, because the photos, the phone number and the tax ID are never stored. */
+/**
+ * Submits an identity to the partners during the request, because the photos and the tax ID are
+ * never stored.
+ */
 export async function sendForChecking(
   services: Services,
   applicant: Pick<Customer, 'userId' | 'email' | 'consent'>,
@@ -32,7 +35,8 @@ export async function sendForChecking(
   const customerId = await payments.registerCustomer(customer, timeLimit()).catch(unavailable);
   await db
     .updateTable('users')
-    // With no attempt on record, a verdict that outruns our commit is kept and tried again.
+    // Clear the attempt id. A verdict that arrives before we commit the new one then matches
+    // nothing, and is retried.
     .set({ customerId, kycAttemptId: null })
     .where('id', '=', userId)
     .where('kycState', 'in', ['none', 'rejected'])

@@ -10,7 +10,10 @@ const MOST_AT_ONCE = 16;
 const MOST_PER_USER = 2;
 const PARTNER_CALLS = 4;
 
-/** Photos are held in memory until answered, so before any is read its sender needs a session and a place. */
+/**
+ * Limits concurrent photo uploads, which are held in memory. The session is checked before the body
+ * is read.
+ */
 export function createUploadGate(services: Services) {
   const underWay = new Set<Actor>();
 
@@ -26,7 +29,8 @@ export function createUploadGate(services: Services) {
     underWay.add(actor);
     const free = () => underWay.delete(actor);
     finished(reply.raw, (hungUp) => {
-      // Photos that arrived whole go on to the partners, whether or not their sender waits.
+      // A complete upload still goes to the partners if its sender disconnects, so it keeps its
+      // slot.
       if (hungUp && raw.complete)
         setTimeout(free, PARTNER_CALLS * services.settings.partnerTimeLimitMs).unref();
       else free();

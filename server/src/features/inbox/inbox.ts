@@ -38,7 +38,7 @@ export async function markRead(
   const newest = sql`(select coalesce(max(id), 0) from notifications where user_id = ${userId})`;
   await db
     .updateTable('users')
-    // No further than what exists, or notices yet to come would arrive already read.
+    // Cap the position at the newest notification, or future ones would arrive already read.
     .set({
       inboxReadThrough: sql`greatest(inbox_read_through, least(${through}::bigint, ${newest}))`,
     })

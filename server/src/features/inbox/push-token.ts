@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 import type { Actor, Services } from '../../services';
 
-/** A token belongs to a phone, so it leaves any earlier session there, which may be someone else's. */
+/**
+ * Registers a push token, and removes it from any earlier session on that phone, which may be
+ * someone else's.
+ */
 export async function setPushToken(
   { db }: Services,
   { sessionId }: Actor,

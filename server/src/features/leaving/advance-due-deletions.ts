@@ -12,7 +12,10 @@ import { purge } from './purge';
 import { lockEverythingOf } from './withdraw-from-everything';
 
 const LOOK_AGAIN_SECONDS = 15;
-/** For the last notices to go out, and for the person to see that the account has closed. */
+/**
+ * The wait between closing and erasure, for the last notifications to go out and the person to see
+ * the result.
+ */
 const FAREWELL_SECONDS = 60;
 
 type Request = Selectable<DeletionRequests>;
@@ -22,7 +25,10 @@ type Account = Pick<Selectable<Accounts>, 'id' | 'balanceCents' | 'status'>;
 const read = (tx: Tx, id: string) =>
   tx.selectFrom('deletionRequests').selectAll().where('id', '=', id).executeTakeFirst();
 
-/** Takes each request a step on: the account closes, the person is erased, and years later purged. */
+/**
+ * Moves each due deletion request to its next stage: closing the account, erasing the person, and
+ * years later purging their records.
+ */
 export function advanceDueDeletions(services: Services, due: Date): Promise<void> {
   const { db, clock, settings } = services;
 
@@ -39,7 +45,7 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
       return { state: 'done', retainedIdentity: await erase(tx, userId), purgeAt, dueAt: purgeAt };
     }
 
-    // A trigger makes the request due whenever the balance of its closed account changes.
+    // A database trigger makes the request due whenever its closed account's balance changes.
     const announcedCents = account?.balanceCents ?? 0;
     if (announcedCents > Math.max(request.announcedCents, 0))
       await enqueue(tx, 'mailClosedAccountBalance', {
@@ -47,7 +53,8 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
         cents: announcedCents,
       });
     if (request.purgeAt && now < request.purgeAt) return { announcedCents, dueAt: request.purgeAt };
-    // An operator needs to know whose money it is that we still hold.
+    // Postpone the purge while we still hold their money, because an operator needs to know whose
+    // it is.
     if (account && (await isFlagged(tx, account.id)))
       return { announcedCents, dueAt: addDays(now, 30) };
     await purge(tx, userId);
@@ -59,7 +66,7 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
       const claimed = await read(tx, id);
       if (claimed) await lockEverythingOf(tx, claimed.userId);
       const request = await read(tx, id);
-      // It may have been withdrawn, or taken a step on by another server.
+      // The request may have been withdrawn, or advanced by another server.
       if (!request || request.state !== claimed?.state) return;
       await tx
         .updateTable('deletionRequests')
@@ -70,7 +77,10 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
   );
 }
 
-/** Money that moves before the erasure opens the account again, for its owner to withdraw. */
+/**
+ * Keeps the request waiting. If money moved after the account closed, this reopens it so that the
+ * owner can withdraw.
+ */
 async function wait(
   tx: Tx,
   { id, userId, askedToWithdraw }: Request,
@@ -89,7 +99,8 @@ async function wait(
   return {
     state: 'requested',
     askedToWithdraw: holdsMoney,
-    // Withdrawing wakes the request, and its owner may take months to.
+    // Check less often while money remains. The owner may take months, and withdrawing makes the
+    // request due at once.
     dueAt: holdsMoney ? addHours(now, 1) : addSeconds(now, LOOK_AGAIN_SECONDS),
   };
 }

@@ -9,7 +9,7 @@ import { closingRewards } from '../rewards/pay-rewards';
 import { corridorOf } from '../transfers/corridor';
 import { transferRows } from '../transfers/transfer-rows';
 
-/** The person's own account if they have one, and what is left in it with its accrued rewards. */
+/** The person's own account, if any. `leftCents` is its balance plus unpaid rewards. */
 export async function ownAccountOf(db: Database, userId: string, now: Date) {
   const account = await db
     .selectFrom('accounts')
@@ -21,7 +21,7 @@ export async function ownAccountOf(db: Database, userId: string, now: Date) {
   return { ...account, rewards, leftCents: account.balanceCents + rewards.cents };
 }
 
-/** From this amount up, the partner can pay in whichever currency the person has a recipient for. */
+/** The smallest amount that the partner can pay out in every currency. */
 export async function alwaysPayableCents(services: Services): Promise<number> {
   const corridors = await Promise.all(
     payoutCurrencies.map((currency) => corridorOf(services, currency)),

@@ -27,8 +27,8 @@ export const ownAccount = (tx: Tx, userId: string) =>
   tx.selectFrom('accounts').select('id').where('ownerId', '=', userId);
 
 /**
- * Erases all that the law does not make us keep. Money records stay where they are, and the
- * identity record is returned, for keeping out of reach.
+ * Erases everything about a person that the law does not require us to keep. Money records stay.
+ * Returns the identity details to retain.
  */
 export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
   const { email, language, documentNumberHash, legalName, dob, country, address } = await tx
@@ -40,7 +40,7 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
   await tx.deleteFrom('sessions').where('userId', '=', userId).execute();
   await tx.deleteFrom('challenges').where('userId', '=', userId).execute();
   await tx.deleteFrom('signInCodes').where('email', '=', email).execute();
-  // The others keep the notice that explains why this person, or their account, has gone.
+  // Other people keep the notifications that explain this person's leaving, without the name.
   for (const [named, nameless] of namelessNotices) {
     await tx
       .updateTable('notifications')
@@ -89,7 +89,7 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     .where('accountId', 'in', accountsOf(tx, userId))
     .where('userId', '=', userId)
     .execute();
-  // A dispute about a transaction is a money record.
+  // Cases about a transaction are money records, so they are kept.
   await tx
     .deleteFrom('cases')
     .where('userId', '=', userId)
@@ -102,7 +102,7 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     .execute();
   await tx
     .updateTable('users')
-    // No address has this shape, so the real one is free to sign up afresh.
+    // The user's id replaces the email address, which is then free to sign up again.
     .set({
       erased: true,
       email: userId,

@@ -8,7 +8,9 @@ import { casesOf, showCases } from '../cases/own-cases';
 import { plansOf } from '../plans/plan-rows';
 import { savedBy } from '../recipients/saved-recipients';
 
-/** The person's own data, and nobody else's: from a shared account, only what they did themselves. */
+/**
+ * Exports the person's own data as JSON. From a shared account it includes only their own activity.
+ */
 export const exportData = ({ db }: Services, actor: Actor) =>
   fileReply({ name: 'my-data.json', type: 'application/json', content: write(db, actor) });
 

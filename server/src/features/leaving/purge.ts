@@ -2,7 +2,10 @@ import { sql } from 'kysely';
 import type { Tx } from '../../platform/database';
 import { accountsOf, noRecipient, ownAccount } from './erase';
 
-/** At the retention date the money records lose every name and number. Their amounts stay. */
+/**
+ * Removes every name and account number from a person's money records, once the retention period
+ * ends. The amounts stay.
+ */
 export async function purge(tx: Tx, userId: string): Promise<void> {
   await tx.deleteFrom('cases').where('userId', '=', userId).execute();
   await tx

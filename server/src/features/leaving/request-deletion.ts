@@ -27,8 +27,8 @@ export async function quoteClosingPayout(
 }
 
 /**
- * Empties the person's account as they ask, and starts the deletion, all or nothing. It can be
- * called again if money comes back before the account has closed.
+ * Empties the person's account and requests deletion, in one transaction. It can be called again if
+ * money arrives before the account closes.
  */
 export async function requestDeletion(
   services: Services,
@@ -88,7 +88,7 @@ async function requireWholeBalance(tx: Tx, which: { id: string; userId: string }
   if (quote?.sourceCents !== cents) refuse(quote ? 'quote_expired' : 'not_found');
 }
 
-/** The person changes their mind. Their closing payout is cancelled too, unless it has already left. */
+/** Withdraws a deletion request, and cancels the closing payout if it is still pending. */
 export function keepAccount({ db, clock }: Services, { userId }: Actor) {
   return db.transaction().execute(async (tx) => {
     await lockEverythingOf(tx, userId);
@@ -102,7 +102,10 @@ export function keepAccount({ db, clock }: Services, { userId }: Actor) {
   });
 }
 
-/** It stays the customer's, in a book that an operator pays out by other means. */
+/**
+ * Moves money from an account to the `owed_to_customers` book, for an operator to pay out by other
+ * means.
+ */
 export function setAside(
   tx: Tx,
   { cents, now, ...whose }: { accountId: string; userId: string; cents: number; now: Date },

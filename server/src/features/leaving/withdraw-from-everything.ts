@@ -15,7 +15,10 @@ export async function lockEverythingOf(tx: Tx, userId: string): Promise<void> {
   for (const { accountId } of accounts) await lockAccount(tx, accountId);
 }
 
-/** They leave other people's accounts, and their own loses its members, invitations and cards. */
+/**
+ * Removes a person from other people's accounts, and ends the members, invitations and cards of
+ * their own.
+ */
 export async function withdrawFromEverything(tx: Tx, userId: string, now: Date): Promise<void> {
   await tx.deleteFrom('plans').where('userId', '=', userId).execute();
   for (const { membershipId, accountId, role } of await membershipsOf(tx, userId)) {

@@ -6,7 +6,10 @@ import type { Change } from '../notifications/notify';
 
 const movesMoney = new Set<LiveSubject>(['deposit', 'transfer', 'purchase', 'reward']);
 
-/** Of other people's doings a member hears no more than that the balance or the family changed. */
+/**
+ * The socket message that a member gets about a change. If they may not see it, they learn at most
+ * that the balance or the members changed.
+ */
 function heardBy(
   member: Standing & { userId: string },
   { about, id, userId, accountId }: Change,
@@ -17,8 +20,8 @@ function heardBy(
 }
 
 /**
- * The sessions that may hear of a change, and what each hears. It is worked out afresh each time,
- * so a sign-out, an expiry or a removal silences a socket at once, on every server.
+ * Finds the sessions to tell about each change, and the message for each. Nothing is cached, so a
+ * sign-out, an expiry or a removal takes effect at once on every server.
  */
 export async function audienceOf({ db, clock }: Services, changes: Change[]) {
   const accountIds = changes.flatMap(({ accountId }) => accountId ?? []);
@@ -46,7 +49,7 @@ export async function audienceOf({ db, clock }: Services, changes: Change[]) {
 
   return changes.flatMap((change) =>
     sessions.flatMap(({ id: sessionId, userId }) => {
-      // A sign-in is news to every device but its own.
+      // A new sign-in is announced to every device except the one that signed in.
       const hears = sessionId !== change.id && messageFor(userId, change);
       return hears ? [{ sessionId, hears }] : [];
     }),

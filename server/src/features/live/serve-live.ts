@@ -21,7 +21,10 @@ const POLICY_CLOSE = 1008;
 
 const greeting = field.group({ token: field.text().required() }).json();
 
-/** Forwards each committed change, from whichever server, to the sockets here that may hear of it. */
+/**
+ * Serves the WebSocket. Forwards each change committed by any server to this server's sockets that
+ * may see it.
+ */
 export async function serveLive(http: FastifyInstance, services: Services, databaseUrl: string) {
   const socketsBySession = new Map<string, Set<WebSocket>>();
 
@@ -63,7 +66,7 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
     }
   }
 
-  /** Apps cannot see ping frames, so a message tells them that the socket still lives. */
+  /** Apps cannot see WebSocket ping frames, so the heartbeat is an ordinary message. */
   async function beat() {
     await closeEnded();
     tell(socketsBySession.keys(), { about: 'heartbeat' });
@@ -72,7 +75,10 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
   const report = (error: unknown) => services.log.error({ err: error }, 'A live update failed');
 
   let catchingUp: NodeJS.Timeout | undefined;
-  /** Nobody knows whom a lost change was for, so all are told, once for a burst of failures. */
+  /**
+   * If a change could not be delivered, tell every socket to refetch. A burst of failures does this
+   * once.
+   */
   function makeUpForLoss(error: unknown) {
     report(error);
     catchingUp ??= setTimeout(() => {
@@ -81,7 +87,7 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
     }, CATCH_UP_DELAY_MS).unref();
   }
 
-  // A socket has no session until it has greeted us.
+  // A new socket has no session until it sends its token, so it is rate-limited by IP address.
   const onRequest = (request: FastifyRequest) => admitAnyone(services, request);
 
   http.get(LIVE_PATH, { websocket: true, onRequest }, (socket) => {
@@ -99,7 +105,7 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
     databaseUrl,
     {
       onMessage: (message) => void forward(message).catch(makeUpForLoss),
-      // `ready` has the app fetch everything again.
+      // `ready` makes the app refetch everything.
       onGap: () => tell(socketsBySession.keys(), { about: 'ready' }),
     },
     services.log,

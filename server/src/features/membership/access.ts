@@ -4,7 +4,7 @@ import type { Database } from '../../platform/database';
 import type { KycState } from '../../platform/tables';
 import type { Actor } from '../../services';
 
-// Every route about an account decides access here, from the session's user and their Membership.
+// Every route about an account checks access here, from the session's user and their membership.
 
 export const activeMembers = (db: Database) =>
   db
@@ -14,7 +14,10 @@ export const activeMembers = (db: Database) =>
     .select(['users.kycState', 'role', 'canSend', 'visibility'])
     .where('state', '=', 'active');
 
-/** Their membership, verified or not. To a stranger the account is as if it did not exist. */
+/**
+ * Returns the actor's membership, whether or not their identity is approved. A stranger gets
+ * `not_found`.
+ */
 export async function requireMembership(
   db: Database,
   actor: Pick<Actor, 'userId'>,
@@ -47,7 +50,9 @@ export async function requireAccess(
 export const maySeeActivityOf = (member: Standing & { userId: string }, userId: string) =>
   may(member, member.userId === userId ? 'view_own' : 'view_all');
 
-/** Returns one person's transaction or transfer, if there is one and the actor may see it. */
+/**
+ * Returns a transaction, transfer or card if it exists and the actor may see it. Refuses otherwise.
+ */
 export async function requireVisible<Thing extends { accountId: string; userId: string }>(
   db: Database,
   actor: Actor,
@@ -58,7 +63,7 @@ export async function requireVisible<Thing extends { accountId: string; userId: 
   return maySeeActivityOf(member, thing.userId) ? thing : refuse('not_found');
 }
 
-/** To select beside `accounts`, for `accountStatusFor`. */
+/** The state of the owner's identity check, as a column for a query on `accounts`. */
 export const ownerKycState =
   sql<KycState>`(select kyc_state from users as owner where owner.id = accounts.owner_id)`.as(
     'ownerKycState',

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { dayOf } from '../../platform/days';
 import { localRateOf, type RecentRates } from './recent-rates';
 
-/** `YYYY-MM`, where the member is. */
+/** The month at that moment in that time zone, as `YYYY-MM`. */
 export const monthOf = (now: Date, timeZone: string) => dayOf(now, timeZone).slice(0, 7);
 
 export function nextMonthStart(now: Date, timeZone: string): TZDate {
@@ -15,7 +15,7 @@ export function nextMonthStart(now: Date, timeZone: string): TZDate {
 
 type MonthTotals = Omit<MonthSoFar, 'monthlyLimit' | 'monthlyLimitCents'>;
 
-/** What a member's allowance is worked out from. */
+/** The data that `allowanceOf` needs about a member. */
 export interface AllowanceFacts {
   monthlyLimit: StatedAmount | null;
   monthlyLimitCents: number | null;
@@ -26,9 +26,9 @@ export interface AllowanceFacts {
 }
 
 /**
- * To select beside `memberships`: the totals of the one or two months that it is now somewhere on
- * Earth, and of any `others`. What the person spent under an earlier membership of the same account
- * counts too, so that a new invitation does not reset the limit.
+ * A member's monthly totals, as a column for a query on `memberships`. It covers the current month
+ * in every time zone, and the months in `others`. Spending under an earlier membership of the same
+ * account is included, so that a new invitation does not reset the limit.
  */
 export const currentMonths = (now: Date, others: { month: string }[] = []) =>
   sql<AllowanceFacts['months']>`(

@@ -9,12 +9,18 @@ export const deletionRequestOf = (db: Database, userId: string) =>
     .where('userId', '=', userId)
     .executeTakeFirst();
 
-/** Nothing new begins for someone who has asked for deletion. The user or their account must be locked. */
+/**
+ * Stops someone who has requested deletion from starting anything new. The user or their account
+ * must be locked.
+ */
 export async function refuseIfDeletionRequested(tx: Tx, userId: string): Promise<void> {
   if (await deletionRequestOf(tx, userId)) refuse('leaving');
 }
 
-/** Does nothing once the person has been erased. Their account must be locked. */
+/**
+ * Withdraws a deletion request and reopens the account, unless the person is already erased. The
+ * account must be locked.
+ */
 export async function withdrawDeletionRequest(tx: Tx, userId: string, now: Date): Promise<void> {
   const request = await tx
     .deleteFrom('deletionRequests')

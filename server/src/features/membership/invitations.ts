@@ -14,7 +14,7 @@ export const invitationsTo = (db: Database, userId: string) =>
 export const openInvitationsTo = (db: Database, userId: string, now: Date) =>
   invitationsTo(db, userId).where('invitationExpiresAt', '>', now);
 
-/** Takes a person's invitations along to their new address. Call it before their address changes. */
+/** Moves a person's invitations to their new email address. Call it before the address changes. */
 export async function readdressInvitations(tx: Tx, userId: string, email: string): Promise<void> {
   await tx
     .updateTable('memberships')

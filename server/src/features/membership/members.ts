@@ -8,10 +8,10 @@ import { ownerKycState } from './access';
 import { allowanceOf, currentMonths } from './allowance';
 import { recentRates } from './recent-rates';
 
-/** What the family calls a member, given `memberships` joined with `users`. */
+/** A member's display name, for a query that joins `memberships` with `users`. */
 export const memberName = sql<string>`coalesce(memberships.nickname, users.legal_name, memberships.invited_email, '')`;
 
-/** Memberships in any state, each with all that is shown of it. */
+/** Selects memberships in any state, with their limits, spending and card. */
 export const memberRows = (db: Database, now: Date) =>
   db
     .selectFrom('memberships')
@@ -99,7 +99,7 @@ export const memberChanged = (member: {
   accountId: member.accountId,
 });
 
-/** Tells one person that no money can leave their account, or that it can again. */
+/** The notification that tells a member that the account has been frozen or unfrozen. */
 export const freezeNoticeFor = (
   { userId, accountId }: { userId: string; accountId: string },
   { frozen, at }: { frozen: boolean; at: Date },

@@ -27,7 +27,10 @@ export function openOwnAccount(
   });
 }
 
-/** A member or an invitee gets an account of their own only by asking. The user must be locked. */
+/**
+ * Opens an account for someone who is neither a member of one nor invited to one. The user must be
+ * locked.
+ */
 export async function openAccountIfAlone(tx: Tx, opening: Opening): Promise<void> {
   const { ownerId, createdAt } = opening;
   const belongs =
@@ -36,7 +39,9 @@ export async function openAccountIfAlone(tx: Tx, opening: Opening): Promise<void
   if (!belongs) await open(tx, opening);
 }
 
-/** Opens none for someone who has yet to give their details and accept the fees. */
+/**
+ * Opens the account, unless the person has not yet submitted their details and accepted the fees.
+ */
 async function open(tx: Tx, opening: Opening) {
   const { ownerId: userId, timeZone, createdAt } = opening;
   const existing = await tx

@@ -4,8 +4,8 @@ import type { LimitRequests } from '../../platform/tables';
 export type NewLimitRequest = Omit<Insertable<LimitRequests>, 'id' | 'state'>;
 
 /**
- * Upserts one open request for each member and merchant, or reason given. The id changes with each
- * update, so an owner cannot grant an amount that they have not seen.
+ * Upserts limit requests. A member has one open request for each merchant or stated reason. The id
+ * changes with each update, so an owner cannot grant an amount that they have not seen.
  */
 export function raiseLimitRequests(requests: NewLimitRequest[]) {
   const latest = new Map(

@@ -25,7 +25,10 @@ export function localRateOf({
   return currency && rate ? { currency, rate } : null;
 }
 
-/** Keeps the rates at which allowances are shown. While the source is down, the last ones stay. */
+/**
+ * Refreshes the cached exchange rates that allowances are shown in. If the partner is down, the old
+ * rates stay.
+ */
 export function refreshDueRates(services: Services, now: Date): Promise<void> {
   const { db, log, rates, timeLimit } = services;
   return forEachDue(services, { table: 'recentRates', now }, async (currency) => {

@@ -16,10 +16,13 @@ declare global {
   }
 }
 
-/** How long the push service may take to know what became of a message. */
+/** How long the push service can take to report whether a message was delivered. */
 const RECEIPT_DELAY_MINUTES = 15;
 
-/** Declines less than an hour apart are one run, and a run is mailed once. */
+/**
+ * Whether the same member had a decline of this kind in the previous hour. Only the first of a
+ * series is emailed.
+ */
 const continuesRunOfDeclines = sql<boolean>`notifications.kind = any(${declineNotices}) and exists (
   select from (
     select * from notifications as earlier
@@ -53,7 +56,10 @@ const read = (db: Database, keys: NoticeKey[]) =>
 
 type StoredNotice = InferResult<ReturnType<typeof read>>[number];
 
-/** Each channel marks what it has sent, so an outage of one neither holds up nor repeats the other. */
+/**
+ * Sends notifications by push and email. Each channel records its own progress, so an outage of one
+ * neither delays nor repeats the other.
+ */
 export async function deliverNotices(
   services: Services,
   { notices }: { notices: NoticeKey[] },
@@ -73,7 +79,7 @@ async function mailAll({ db, mail, settings }: Services, notices: StoredNotice[]
     if (notice.mailed || notice.isRepeat || !goesBy('email', notice.kind, notice.noticeChoices))
       continue;
     const { subject, text } = describeNotice(wordsFor(notice).t, notice);
-    // Someone who is on several accounts has to land in the right one.
+    // The link names the account, for people who are on several.
     const query = notice.accountId ? `?account=${notice.accountId}` : '';
     const link = settings.appUrl + screenOfNotice(notice.kind, notice.aboutId) + query;
     try {
@@ -85,7 +91,7 @@ async function mailAll({ db, mail, settings }: Services, notices: StoredNotice[]
         .where(among([notice]))
         .execute();
     } catch (error) {
-      // One bad address must not keep the others from their mail.
+      // Keep going, so that one bad address does not block other people's email.
       failures.push(error);
     }
   }

@@ -7,33 +7,39 @@ import type { Services } from '../../services';
 export interface Notice extends NoticeValues {
   kind: NoticeKind;
   at: Date;
-  /** The user it is for, if not the one whose change it is. */
+  /** The user to notify. It defaults to the change's `userId`. */
   to?: string;
-  /** The user whose `name` it carries, if not the one whose change it is. */
+  /**
+   * The user whose `name` the text includes, so that it can be erased with them. It defaults to the
+   * change's `userId`.
+   */
   names?: string;
-  /** The account that a tap opens, where the change itself is not for its members to hear. */
+  /** The account to open on a tap, for a change that has no `accountId` because it is private. */
   opens?: string;
 }
 
 export interface Change {
   about: LiveSubject;
   id: string;
-  /** Whose it is. */
+  /** The user whose data changed. */
   userId: string;
-  /** With this, it also reaches the members who may see that person's activity. */
+  /** If set, the change also reaches the account's members who may see that user's activity. */
   accountId?: string;
   notices?: Notice[];
 }
 
 /**
- * The one way to tell anyone anything. Open screens hear of each change, and its notices go to an
- * inbox and then out by a job. All of it happens exactly if `tx` commits, and none can hold that up.
+ * Publishes changes to open apps, and stores their notifications for the inbox, push and email.
+ * Everything takes effect only if `tx` commits, and no outside service is called before then.
  */
 export async function notify(tx: Tx, ...changes: Change[]): Promise<void> {
   await notifyStatement(changes).execute(tx);
 }
 
-/** `pooled` notices wait a moment for others to share a job with. */
+/**
+ * The SQL for `notify`. With `pooled`, the notifications wait briefly so that many can share one
+ * delivery job.
+ */
 export function notifyStatement(changes: Change[], { pooled = false } = {}) {
   const notices = changes.flatMap(({ id, userId, accountId, notices: own = [] }) =>
     own.map(({ kind, at, to = userId, names = userId, opens = accountId, ...values }) => ({
@@ -75,7 +81,7 @@ export function notifyStatement(changes: Change[], { pooled = false } = {}) {
 const deliveryJob = (notices: RawBuilder<unknown>) =>
   sql`graphile_worker.add_job('deliverNotices', json_build_object('notices', ${notices}))`;
 
-/** As many as the push service takes in one call. */
+/** The most messages that the push service accepts in one call. */
 const NOTICES_PER_JOB = 100;
 
 export async function enqueuePooledNotices({ db }: Services): Promise<void> {

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Services } from '../../services';
 import { onTheRecord, type Operator } from './on-the-record';
 
-/** By email address, user or account id, or legal name. */
+/** Finds users by email address, user id, account id or legal name. */
 export async function findUsers(services: Services, by: Operator, text: string) {
   const { db } = services;
   const email = parseEmail(text);

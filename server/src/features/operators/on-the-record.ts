@@ -6,7 +6,7 @@ export interface Operator {
   reason: string;
 }
 
-/** The act and its line in the log commit together, or neither does. */
+/** Runs an operator's command and writes its log line in the same transaction. */
 export function onTheRecord<Result>(
   { db, clock }: Services,
   by: Operator,

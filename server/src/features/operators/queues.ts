@@ -6,7 +6,10 @@ import { latestMessage } from '../cases/own-cases';
 
 const STUCK_AFTER_MINUTES = 15;
 
-/** What waits for an operator. The tool lists each, and the metrics count it. */
+/**
+ * The queries for work that needs an operator. The operator's tool lists each queue, and the
+ * metrics count it.
+ */
 export const queuesOf = ({ db, clock }: Services) => ({
   stuck_transfers: db
     .selectFrom('transfers')
@@ -14,7 +17,7 @@ export const queuesOf = ({ db, clock }: Services) => ({
     .select(['transfers.id', 'reference', 'state', 'rail', 'sourceCents', 'attempts', 'createdAt'])
     .where('dueAt', 'is not', null)
     .where('createdAt', '<', subMinutes(clock.now(), STUCK_AFTER_MINUTES))
-    // A large closing payout waits on purpose.
+    // Leave out a large closing payout that is still in its 48-hour wait.
     .where((eb) =>
       eb.or([eb('attempts', '>', 0), eb('dueAt', '<=', clock.now()), eb('closing', '=', false)]),
     )

@@ -20,7 +20,7 @@ const agreeing: Record<TransferState, PayoutStatus['state'][]> = {
 
 /**
  * Asks the partner about each dispatched transfer that is open or changed in the last `days`, and
- * applies its word as if by an event. Returns those that differed.
+ * applies the answer as a webhook would. Returns the transfers that differed.
  */
 export async function reconcile(services: Services, by: Operator, days: number) {
   const { db, clock, payments, timeLimit } = services;

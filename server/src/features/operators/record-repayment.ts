@@ -6,7 +6,10 @@ import type { Services } from '../../services';
 import { setAside } from '../leaving/request-deletion';
 import { onTheRecord, type Operator } from './on-the-record';
 
-/** Records that all we held for a closed account was paid to its owner by other means. Returns how much. */
+/**
+ * Records that an operator has paid a closed account's money to its owner by other means. Returns
+ * the amount.
+ */
 export function recordRepayment(services: Services, by: Operator, accountId: string) {
   return onTheRecord(services, by, { act: 'record-repayment', subject: accountId }, async (tx) => {
     await lockAccount(tx, accountId);

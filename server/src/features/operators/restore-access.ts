@@ -9,8 +9,9 @@ import { storePin } from '../sign-in/pin';
 import { onTheRecord, type Operator } from './on-the-record';
 
 /**
- * For someone whose identity the operator has checked by other means. Every device is signed out, and
- * the hold of a PIN reset begins, in case it was an impostor who called. Returns the new PIN, if any.
+ * Restores access for someone whose identity the operator has checked. In case the caller was an
+ * impostor, every device is signed out and the 24-hour reset hold begins. Returns the new PIN, if
+ * any.
  */
 export function restoreAccess(
   services: Services,

@@ -2,7 +2,7 @@ import { refuse } from '@family/core';
 import type { Services } from '../../services';
 import { onTheRecord, type Operator } from './on-the-record';
 
-/** Has a running server ask the partner again at once. */
+/** Makes a transfer due now, so that a running server asks the partner about it again. */
 export function retryTransfer(services: Services, by: Operator, id: string) {
   return onTheRecord(services, by, { act: 'retry-transfer', subject: id }, async (tx) => {
     const { numUpdatedRows } = await tx
@@ -10,14 +10,14 @@ export function retryTransfer(services: Services, by: Operator, id: string) {
       .set({ attempts: 0, dueAt: services.clock.now() })
       .where('id', '=', id)
       .where('dueAt', 'is not', null)
-      // One that was never tried is in the wait that lets its sender cancel.
+      // A transfer with no attempts is still in the wait during which its sender can cancel.
       .where('attempts', '>', 0)
       .executeTakeFirst();
     if (numUpdatedRows === 0n) refuse('not_in_that_state');
   });
 }
 
-/** Has a running server try an event again, or drops one that will never match. */
+/** Makes an unmatched event due for a retry, or dismisses it. */
 export function decideEvent(
   services: Services,
   by: Operator,

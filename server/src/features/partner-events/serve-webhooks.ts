@@ -7,7 +7,10 @@ import { takeEvent } from './take-event';
 
 const LARGEST_WEBHOOK = 256 * 1024;
 
-/** Plain routes, outside the contract: they need the raw body, and all the speed there is. */
+/**
+ * Serves the partners' webhooks. They are outside the contract, because signatures need the raw
+ * body and card decisions need speed.
+ */
 export async function serveWebhooks(
   http: FastifyInstance,
   services: Services,
@@ -26,7 +29,7 @@ export async function serveWebhooks(
         async ({ headers, body }) => {
           const read = body ? services[source].readWebhook({ headers, body }) : 'forged';
           if (read === 'forged') refuse('bad_signature');
-          // Acknowledged only after the commit. Until then the partner keeps sending it.
+          // Reply only after the event is committed. Until then the partner keeps retrying.
           if (read.event) await takeEvent(services, `${source}:${read.id}`, read.event);
           return {};
         },
@@ -41,10 +44,11 @@ export async function serveWebhooks(
       async ({ headers, body }, reply) => {
         const request = body ? services.payments.readAuthorization({ headers, body }) : 'forged';
         if (request === 'forged') refuse('bad_signature');
-        // Money coming back is welcome, above all to an account that is overdrawn.
+        // A refund is always approved, even for an overdrawn account.
         if (request === 'refund') return services.payments.answerAuthorization(null);
         const decision = await authorizer.ask({ ...request, merchant: storable(request.merchant) });
-        // Only a committed decision is answered. Should one commit too late, the issuer's event undoes it.
+        // We answer only with a committed decision. If one commits after the deadline, the issuer's
+        // report releases its hold.
         return decision
           ? services.payments.answerAuthorization(decision.reason)
           : reply.status(503).send({ code: 'undecided' });

@@ -12,12 +12,13 @@ import { applyDepositEvent } from '../receiving/apply-deposit-event';
 import { applyLandedDeposit } from '../receiving/apply-landed-deposit';
 import { applyPayoutReport } from '../transfers/apply-payout-report';
 
-/** With back-off, about a day's worth. */
+/** With backoff, this many attempts take about a day. */
 const MOST_ATTEMPTS = 32;
 
-/** Stores an event and applies it, in one transaction. One that we have seen changes nothing. */
+/** Stores a partner's event and applies it, in one transaction. A duplicate event is ignored. */
 export function takeEvent(services: Services, id: string, event: PartnerEvent): Promise<void> {
-  // A signed event is true whatever a payer typed into it, so its text is cleaned, never refused.
+  // Text in an event is cleaned rather than rejected, because the money moved whatever the payer
+  // typed.
   const cleaned = JSON.stringify(event, (_key, value: unknown) =>
     typeof value === 'string' ? storable(value) : value,
   );
@@ -33,7 +34,7 @@ export function takeEvent(services: Services, id: string, event: PartnerEvent): 
   });
 }
 
-/** An event can outrun the commit that it is about, so one that matched nothing is tried again. */
+/** Retries events that matched no record, since an event can arrive before our own commit. */
 export function retryDueEvents(services: Services, now: Date): Promise<void> {
   return forEachDue(services, { table: 'partnerEvents', now }, (id) =>
     services.db.transaction().execute(async (tx) => {

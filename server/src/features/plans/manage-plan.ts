@@ -37,7 +37,7 @@ export const undoSkip = (services: Services, actor: Actor, { id, occurrenceId }:
 
     await tx.deleteFrom('planOccurrences').where('id', '=', occurrenceId).execute();
     const restored = await findPlan(tx, plan, now);
-    // A repeat of undelivered sends is open again as soon as its skip is gone.
+    // A skipped retry of undelivered sends reopens as soon as the skip is deleted.
     if (skipped.replaces.includes(occurrenceId)) return updatePlan(tx, restored, {}, now);
     const dueOn = openDayInPeriodOf(restored, skipped.dueOn, now);
     const isEarlier = dueOn !== null && (plan.dueOn === null || dueOn < plan.dueOn);

@@ -3,35 +3,38 @@ import type { Selectable } from 'kysely';
 import { dayOf, startOf } from '../../platform/days';
 import type { PlanOccurrences, Plans } from '../../platform/tables';
 
-// Works out which occurrence of a plan is open, from its schedule and its recorded past. Nothing
-// here changes that past, so no edit or pause can bring back a period that was sent or skipped.
+// Works out which occurrence of a plan is next, from its schedule and its recorded history. Nothing
+// here changes the history, so no edit or pause can bring back a period that was sent or skipped.
 
 const REMINDER_HOUR = 9;
 
 export interface PastOccurrence extends Selectable<PlanOccurrences> {
-  /** Its transfers that were cancelled, failed or came back. */
+  /** The occurrence's transfers that were cancelled, failed or returned. */
   undelivered: { id: string; recipientId: string }[];
 }
 
 export interface PlanRecord extends Selectable<Plans> {
-  /** In the order that they were recorded. */
+  /** Past occurrences, in the order that they were recorded. */
   history: PastOccurrence[];
-  /** For a payday plan, when the latest pay that still stands arrived, if any has since its last occurrence. */
+  /**
+   * For a payday plan, when the latest qualifying deposit arrived. Null if there has been none
+   * since the last occurrence, or it was reversed.
+   */
   paidAt: Date | null;
 }
 
 export interface OpenOccurrence {
   id: string;
-  /** Null while a payday plan waits. */
+  /** Null while a payday plan is waiting for a deposit. */
   dueOn: string | null;
   isDue: boolean;
-  /** Set when it repeats sends that were not delivered: their recipients. */
+  /** If this occurrence retries undelivered sends, the ids of their recipients. */
   onlyTo?: string[];
 }
 
 const reminderOn = (day: string, { timeZone }: PlanRecord) => startOf(day, timeZone, REMINDER_HOUR);
 
-/** The first scheduled day, `from` or later, whose period is still open. */
+/** The first scheduled day, `from` or later, in a period that has not been sent or skipped. */
 function firstOpenDay(plan: PlanRecord, from: string, now: Date): string | null {
   const day = nextDueDay(plan, laterDay(from, dayOf(plan.createdAt, plan.timeZone)));
   if (!day) return null;
@@ -61,7 +64,10 @@ function storedDay(plan: PlanRecord, now: Date): string | null {
   return isSettled ? openDayAfter(plan, dueOn, now) : dueOn;
 }
 
-/** Steps from the plan's stored day to each next one while `isPassed`, and lists the days left behind. */
+/**
+ * Advances from the plan's stored day through its schedule while `isPassed` is true. Returns the
+ * day reached, and the days missed.
+ */
 function advance(plan: PlanRecord, now: Date, isPassed: (day: string, next: string) => boolean) {
   const missed: string[] = [];
   let dueOn = storedDay(plan, now);
@@ -73,11 +79,17 @@ function advance(plan: PlanRecord, now: Date, isPassed: (day: string, next: stri
   }
 }
 
-/** Days that come during a pause do not fall due. One that was due before the pause stays due. */
+/**
+ * Whether days that pass during the pause are dropped. They are, unless the plan was already due
+ * when it was paused.
+ */
 const passesOverPause = (plan: PlanRecord) =>
   plan.pausedAt !== null && (!plan.dueOn || reminderOn(plan.dueOn, plan) > plan.pausedAt);
 
-/** The scheduled day that is open now. When the next one comes, an unsent one is missed, so they never pile up. */
+/**
+ * The plan's current scheduled day. An unsent day is missed once the next one arrives, so they
+ * never pile up.
+ */
 export function scheduledDay(plan: PlanRecord, now: Date) {
   const thisPeriod = periodStartOf(plan.repeat, dayOf(now, plan.timeZone));
   return advance(plan, now, (day, next) =>
@@ -85,13 +97,16 @@ export function scheduledDay(plan: PlanRecord, now: Date) {
   );
 }
 
-/** The scheduled day that is open once a paused plan is resumed. */
+/** The scheduled day that a paused plan has when it is resumed. */
 export const resumedDay = (plan: PlanRecord, now: Date) =>
   passesOverPause(plan)
     ? advance(plan, now, (day) => day < dayOf(now, plan.timeZone))
     : scheduledDay(plan, now);
 
-/** The undelivered transfers that nothing has replaced yet, oldest first, each with the day that it is owed for. */
+/**
+ * The undelivered transfers that have not been sent again or skipped, oldest first, each with its
+ * scheduled day.
+ */
 export function owedSends(plan: PlanRecord) {
   const replaced = new Set(plan.history.flatMap(({ replaces }) => replaces));
   return plan.history
@@ -119,20 +134,23 @@ export function openOccurrence(plan: PlanRecord, now: Date): OpenOccurrence {
   const owed = owedSends(plan);
   const [first] = owed;
   if (!first || regular.isDue || (dueOn && dueOn < first.dueOn)) return regular;
-  // The repeat takes the id of the transfer that it replaces, so it is stable without being stored.
+  // The retry occurrence uses the failed transfer's id, so it has a stable id without being stored.
   const onlyTo = owed
     .filter((send) => send.dueOn === first.dueOn)
     .map(({ recipientId }) => recipientId);
   return { id: first.id, dueOn: first.dueOn, isDue: hasCome(first.dueOn), onlyTo };
 }
 
-/** When to look at the plan next: at the reminder hour of its next scheduled day, `from` or later. */
+/**
+ * When the scheduler should next check the plan: at the reminder hour of its next scheduled day,
+ * `from` or later.
+ */
 export function nextLookAt(plan: PlanRecord, from: string): Date | null {
   const day = plan.pausedAt ? null : nextDueDay(plan, from);
   return day ? reminderOn(day, plan) : null;
 }
 
-/** The last thing done to the plan, if that was a skip and nothing has fallen due since. */
+/** The latest occurrence, if it was skipped and nothing has fallen due since. */
 export function undoableSkip(plan: PlanRecord, now: Date): PastOccurrence | undefined {
   const last = plan.history.at(-1);
   return last?.outcome === 'skipped' && !openOccurrence(plan, now).isDue ? last : undefined;

@@ -9,7 +9,7 @@ import { notify } from '../notifications/notify';
 import { nextLookAt, scheduledDay } from './occurrences';
 import { readPlans, recordMissed, updatePlan } from './plan-rows';
 
-// A plan that falls due is only ever offered. No money moves until the person confirms.
+// A plan that falls due only sends a reminder. No money moves until the person confirms.
 
 export function offerDuePlans(services: Services, due: Date): Promise<void> {
   const { db, clock } = services;
@@ -23,7 +23,7 @@ export function offerDuePlans(services: Services, due: Date): Promise<void> {
       if (claimed) await lockAccount(tx, claimed.accountId);
       const now = clock.now();
       const [plan] = await readPlans(tx, { id }, now);
-      // It may have been deleted or paused since it was claimed.
+      // The plan may have been deleted or paused since the scheduler claimed it.
       if (!plan || plan.pausedAt) return;
 
       const { dueOn, missed } = scheduledDay(plan, now);
@@ -36,7 +36,7 @@ export function offerDuePlans(services: Services, due: Date): Promise<void> {
   );
 }
 
-/** For a deposit that has just been credited for the first time. Its account is locked. */
+/** Makes payday plans due after a deposit is first credited. The account must be locked. */
 export async function offerPaydayPlans(
   tx: Tx,
   deposit: { id: string; accountId: string; cents: number; now: Date },

@@ -21,7 +21,7 @@ import {
   type PlanRecord,
 } from './occurrences';
 
-/** Older occurrences affect nothing that is still open, and are not read. */
+/** How many days of history are read. Older occurrences cannot affect the current one. */
 const HISTORY_DAYS = 100;
 
 /** A plan is private to the person who made it, as their recipients are. */
@@ -79,7 +79,7 @@ export async function findPlan(
   return plan ?? refuse('not_found');
 }
 
-/** Under its user's lock and then its account's, as a send takes them. */
+/** Runs `act` on a plan with its user and then its account locked, the same order as for a send. */
 export function withLockedPlan<Result>(
   { db, clock }: Services,
   { userId }: Actor,
@@ -97,7 +97,10 @@ export function withLockedPlan<Result>(
   });
 }
 
-/** Stores changes to a locked plan. Unless they say otherwise, it is next looked at on its next scheduled day. */
+/**
+ * Saves changes to a locked plan. Unless they set `dueAt`, the scheduler next checks it on its next
+ * scheduled day.
+ */
 export async function updatePlan(
   tx: Tx,
   plan: PlanRecord,
@@ -168,7 +171,8 @@ export const versionOfPlan = (
   ]);
 
 export function showPlan(plan: PlanRecord, saved: Selectable<Recipients>[], now: Date): Plan {
-  // An amount in pesos must never turn into as many euros.
+  // Leave out a send whose recipient has changed currency, so that pesos never become as many
+  // euros.
   const sends = plan.sends.flatMap((send) => {
     const recipient = saved.find(
       ({ id, currency }) => id === send.recipientId && currency === send.currency,

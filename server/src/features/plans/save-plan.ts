@@ -34,7 +34,7 @@ export function savePlan({ db, clock }: Services, actor: Actor, fields: PlanFiel
     await lockAccount(tx, accountId);
     const member = await requireAccess(tx, actor, accountId, 'send');
     await refuseIfDeletionRequested(tx, userId);
-    // It would tell them of deposits that they may not see.
+    // A payday plan would reveal deposits that this member may not see.
     if (repeat === 'payday' && !may(member, 'view_all')) refuse('not_allowed');
 
     const now = clock.now();
@@ -57,7 +57,7 @@ export function savePlan({ db, clock }: Services, actor: Actor, fields: PlanFiel
     if (known?.repeat === repeat && known.startsOn === startsOn && known.timeZone === timeZone)
       return updatePlan(tx, plan, { ...chosen, dueAt: plan.dueAt }, now);
 
-    // A new schedule begins with this period, or with an earlier one that is still unsent.
+    // The new schedule starts from the current period, or from an earlier one that is overdue.
     const { dueOn, missed } = scheduledDay(plan, now);
     const from = dueOn && dueOn < today ? dueOn : today;
     const movedTo = openDayInPeriodOf({ ...plan, ...chosen }, from, now);

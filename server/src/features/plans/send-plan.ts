@@ -30,7 +30,7 @@ export async function quotePlan(
   return { items: await createQuotes(services, actor, { accountId: plan.accountId, sends }) };
 }
 
-/** One transaction, so a refusal of any send undoes those before it. */
+/** Sends a plan's occurrence in one transaction, so that either all its sends are made or none. */
 export function sendPlan(
   services: Services,
   actor: Actor,

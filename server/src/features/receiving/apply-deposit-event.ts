@@ -83,7 +83,7 @@ export async function moveDeposit(
     revision: event.revision,
     state: event.state,
     creditedCents: neverCredited ? null : worthCents,
-    // Once credited it is on a statement, which never changes.
+    // The memo is fixed once the deposit is credited, because it is then on a statement.
     memo: creditedBefore === null ? event.memo : undefined,
     network: event.network,
     timeline: timelineWith(known?.timeline ?? [], event.state, now),
@@ -110,7 +110,10 @@ export async function moveDeposit(
     await offerPaydayPlans(tx, { ...holder, id, cents, now });
 }
 
-/** The row that follows the deposit until it is first credited, and from then on never changes. */
+/**
+ * The deposit's main Activity row. It is updated until the deposit is first credited, and never
+ * afterwards.
+ */
 function firstRow(event: Report, ids: { id: string; accountId: string; userId: string }): Row {
   const { rail, originalMinor, originalCurrency } = event;
   return {
@@ -127,7 +130,7 @@ function firstRow(event: Report, ids: { id: string; accountId: string; userId: s
   };
 }
 
-/** Takes a credited deposit out of the balance again, puts it back, or corrects its amount. */
+/** An extra Activity row that reverses a credited deposit, restores it, or corrects its amount. */
 function laterRow(first: Row, amountCents: number): Row {
   const isWhole = Math.abs(amountCents) === first.amountCents;
   return {

@@ -4,7 +4,10 @@ import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import { moveDeposit } from './apply-deposit-event';
 
-/** An operator's word on a held deposit. It stands until the partner says something newer. */
+/**
+ * Applies an operator's decision to release or return a held deposit. A newer report from the
+ * partner overrides it.
+ */
 export async function decideHeldDeposit(
   tx: Tx,
   clock: Clock,

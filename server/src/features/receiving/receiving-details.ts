@@ -15,7 +15,10 @@ export async function listDetails(
   return { items: await detailsOf(db, accountId).orderBy('rail').execute() };
 }
 
-/** Records the wish. Asking again changes nothing, unless issuing has failed. */
+/**
+ * Records a request for receiving details, which a scheduled task then issues. Asking again has no
+ * effect unless issuing failed.
+ */
 export async function requestDetails(
   { db, clock }: Services,
   actor: Actor,

@@ -9,7 +9,7 @@ import { closeChallenge, openChallenge } from '../challenges/open-challenges';
 import { applyDepositEvent } from './apply-deposit-event';
 import { promisedCentsOf, standingOf, sweepsIn, type SweepRow } from './sweep-rows';
 
-/** Pools landed deposits in our own account at the partner, from which all payouts are funded. */
+/** Moves deposits from customers' accounts at the partner into our own, which funds all payouts. */
 export const sweepDueDeposits = (services: Services, now: Date) =>
   forEachDue(services, { table: 'sweeps', now }, (id) => advance(services, id));
 
@@ -44,7 +44,10 @@ async function advance(services: Services, id: string): Promise<void> {
   });
 }
 
-/** No answer is an unknown outcome, so the next try asks after the same movement. */
+/**
+ * Starts the sweep, or gets its status. After a timeout the next attempt uses the same idempotency
+ * key.
+ */
 function askPartner({ payments, timeLimit, log }: Services, sweep: SweepRow) {
   const { id, customerId, partnerAccountId, minor, currency } = sweep;
   const movementId = movementIdOf(sweep);
@@ -56,7 +59,7 @@ function askPartner({ payments, timeLimit, log }: Services, sweep: SweepRow) {
     });
 }
 
-/** Acts on the partner's word, and returns what it changes of the sweep. */
+/** Applies the partner's status, and returns the changes to save on the sweep. */
 async function follow(tx: Tx, clock: Clock, sweep: SweepRow, status: SweepStatus | null) {
   const { id, userId, round, attempts } = sweep;
   if (!status) return {};
@@ -70,7 +73,8 @@ async function follow(tx: Tx, clock: Clock, sweep: SweepRow, status: SweepStatus
     return {};
   }
   if (status.state === 'failed') {
-    // Each round texts a code, so after one that went unanswered we wait to be asked for the next.
+    // Each new round texts the customer a code. If the last went unanswered, wait until they ask
+    // for another.
     const unanswered = status.reason === 'not_authorized' && attempts > 0;
     return { round: round + 1, ...(unanswered && { dueAt: null }) };
   }

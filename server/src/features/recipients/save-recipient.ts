@@ -20,7 +20,7 @@ import { findRecipient, savedBy, showRecipient, versionOfRecipient } from './sav
 
 const MOST_RECIPIENTS = 200;
 
-/** Saving the very same recipient again, as after a lost reply, returns the first. */
+/** Saves a recipient. If an identical one exists, as after a retry, returns that one. */
 export function addRecipient(services: Services, actor: Actor, fields: RecipientFields) {
   const details = detailsFrom(services, fields);
   return services.db.transaction().execute(async (tx) => {
@@ -106,7 +106,10 @@ const deviceWithoutPin = (tx: Tx, { sessionId }: Actor) =>
     .where('pinHash', 'is not', null)
     .executeTakeFirst();
 
-/** Someone who has only the mailbox could swap a recipient for their own, so their changes get a notice. */
+/**
+ * Publishes a change to a recipient. If the session has never given the PIN, the person is also
+ * notified, because a thief could have swapped in their own account.
+ */
 async function announce(
   tx: Tx,
   actor: Actor,

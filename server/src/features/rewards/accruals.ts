@@ -39,7 +39,10 @@ const accrualsOn = (day: string, accounts: RawBuilder<boolean>) => sql<
   ) as closing
   where cents > 0`;
 
-/** One transaction moves the calendar on and accrues for every account, so a second server finds the day gone. */
+/**
+ * Records one day's rewards for every account. The calendar advances in the same transaction, so
+ * two servers cannot accrue the same day.
+ */
 export const accrue = (db: Database, day: string) =>
   db.transaction().execute(async (tx) => {
     const { numUpdatedRows } = await tx
@@ -54,7 +57,7 @@ export const accrue = (db: Database, day: string) =>
     );
   });
 
-/** For one account, the days that have ended and that the calendar has yet to reach. */
+/** One account's accruals for days that have ended but that the daily task has not recorded yet. */
 export async function accrualsToCome(db: Database, accountId: string, now: Date) {
   const accruals = [];
   let { day } = await readCalendar(db);

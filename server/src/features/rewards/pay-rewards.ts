@@ -8,20 +8,25 @@ import { accrualsToCome } from './accruals';
 
 interface Payout {
   accountIds: string[];
-  /** The `YYYY-MM` that they were earned in. Accruals from before it have all been paid. */
+  /**
+   * The month that the rewards were earned in, as `YYYY-MM`. All earlier accruals have been paid.
+   */
   month: string;
-  /** The first day not to pay, if there is one. */
+  /** Only accruals for days before this one are paid. */
   before?: string;
-  /** Makes the postings' keys. */
+  /** Part of each posting's key, which makes the payment idempotent. */
   occasion: string;
   now: Date;
-  /** When it fell due. It earns from then, so that a late run pays the same as a punctual one. */
+  /**
+   * When the payment was due. It earns from then, so that a late run pays the same as a punctual
+   * one.
+   */
   earnsFrom?: Date;
-  /** Whether each owner gets a notice. */
+  /** Whether each owner is notified. */
   announced?: boolean;
 }
 
-/** Pays locked accounts all that they have accrued, rounded down to cents. */
+/** Pays each account its accrued rewards, rounded down to cents. The accounts must be locked. */
 export async function payRewards(
   tx: Tx,
   { accountIds, month, before = 'infinity', occasion, now, earnsFrom, announced }: Payout,
@@ -71,7 +76,7 @@ export async function payRewards(
   );
 }
 
-/** What an account has accrued and not been paid, and the month that this began in. */
+/** An account's unpaid accruals, and the month of the earliest. */
 export async function unpaidRewards(db: Database, accountId: string) {
   const { micros, month } = await db
     .selectFrom('rewardAccruals')
@@ -88,7 +93,10 @@ export async function unpaidRewards(db: Database, accountId: string) {
   return { micros, month };
 }
 
-/** All that an account has earned and not been paid, up to the last midnight, for when it closes. */
+/**
+ * An account's unpaid rewards up to the last midnight, with a function that pays them when it
+ * closes.
+ */
 export async function closingRewards(db: Database, accountId: string, now: Date) {
   const unpaid = await unpaidRewards(db, accountId);
   const toCome = await accrualsToCome(db, accountId, now);

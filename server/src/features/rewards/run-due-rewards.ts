@@ -5,15 +5,18 @@ import type { Services } from '../../services';
 import { accrue, readCalendar } from './accruals';
 import { payRewards } from './pay-rewards';
 
-// Days and months are UTC. A day closes an hour after it ends, by when every posting dated in it
-// has committed, and a month is paid at noon on the 1st.
+// Days and months are in UTC. A day is accrued an hour after it ends, when all its postings have
+// committed. A month is paid at noon on the 1st.
 const CLOSES_AFTER_HOURS = 25;
 export const PAID_AFTER_HOURS = 12;
 
-/** Few enough that a purchase never waits long for its account. */
+/** Batches are small, so that a card purchase never waits long for its account's lock. */
 const ACCOUNTS_PER_BATCH = 200;
 
-/** Catches up in date order, since each month's payout earns in the days after it. */
+/**
+ * Accrues and pays rewards up to now, in date order, because each month's payment earns rewards
+ * itself.
+ */
 export async function runDueRewards(services: Services, now: Date): Promise<void> {
   for (;;) {
     const { day, paidBefore } = await readCalendar(services.db);
@@ -33,7 +36,7 @@ async function payMonthBefore({ db, clock }: Services, first: string): Promise<v
   const month = plusMonths(first.slice(0, 7), -1);
   const earnsFrom = addHours(new Date(first), PAID_AFTER_HOURS);
 
-  /** Pays the next accounts after `cursor`, and returns the last of them. */
+  /** Pays the next batch of accounts after `cursor`, and returns the last account's id. */
   const payBatch = (cursor: string, busyOnes: 'skip' | 'wait') =>
     db.transaction().execute(async (tx) => {
       const unpaid = tx

@@ -26,17 +26,18 @@ export async function changeEmail(
   { email, code }: { email: string; code: string },
 ) {
   const { userId } = actor;
-  // The same request again, after a lost reply, finds its code used and its work done.
+  // The address is already changed, so this is a retry whose code has been used.
   if ((await emailOf(services.db, userId)) === email) return;
   await redeemCode(services, actor, { email, code, purpose: 'email_change' });
   await services.db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
-    // That it is taken is said only now, to someone who has shown that the mailbox is theirs.
+    // Whether the address is taken is revealed only now, to someone who has proved that it is
+    // theirs.
     await moveToEmail(tx, userId, email, services.clock.now());
   });
 }
 
-/** The user must be locked. */
+/** Changes a user's email address, and moves their invitations to it. The user must be locked. */
 export async function moveToEmail(tx: Tx, userId: string, email: string, at: Date): Promise<void> {
   if (await tx.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())
     refuse('email_taken');

@@ -58,7 +58,7 @@ export async function resetPin(
   // The refusal is the same for both facts, so that neither can be guessed alone.
   if (mayHaveTypo ? !matches.includes(true) : matches.includes(false)) refuse('proof_wrong');
 
-  // The same request again, after a lost reply, finds its code used and its work done.
+  // The new PIN is already set and the code is used, so this is a retry.
   const isCurrentPin = sameHash(hashPin(services, userId, proof.newPin), user.pinHash);
   if (isCurrentPin && (await sessionOf(db, actor)).knowsPin && !(await hasLiveCode(db, user.email)))
     return;
@@ -89,7 +89,10 @@ const hasLiveCode = (db: Database, email: string) =>
     .where((eb) => eb.and({ email, purpose: 'pin_reset' }))
     .executeTakeFirst();
 
-/** What an impostor could reach. A rejected newcomer has never had money in an account of their own. */
+/**
+ * What an impostor could reach by resetting this PIN. A rejected newcomer is one whose own account
+ * has never held money.
+ */
 async function exposureOf(db: Database, { id, kycState }: { id: string; kycState: KycState }) {
   const accounts = await activeMembers(db)
     .innerJoin('accounts', 'accounts.id', 'accountId')
@@ -103,7 +106,10 @@ async function exposureOf(db: Database, { id, kycState }: { id: string; kycState
   };
 }
 
-/** A second reset within the hold leaves this as it was, or a thief could undo to a PIN of their own. */
+/**
+ * Saves the current PIN so that the reset can be undone. A second reset during the hold does not
+ * overwrite it, or a thief could undo to their own PIN.
+ */
 async function rememberOldPin(tx: Tx, { userId, sessionId }: Actor, now: Date): Promise<void> {
   if (await resetHoldOf(tx, userId, now)) return;
   await tx
@@ -130,8 +136,9 @@ export async function undoReset(services: Services, actor: Actor, { oldPin }: { 
   const { db, clock } = services;
   const { userId, sessionId } = actor;
   if (!(await resetHoldOf(db, userId, clock.now()))) refuse('not_found');
-  // Guesses are counted apart from those at the new PIN, whose count the one who reset it can clear.
-  // A device that knew the old PIN has a count of its own, which no other device can use up.
+  // Guesses at the old PIN have their own rate limit, because whoever reset the PIN can clear the
+  // usual count. A device that knew the old PIN has a separate allowance, which a thief cannot use
+  // up.
   const guesser = (await sessionOf(db, actor)).knewOldPin ? sessionId : userId;
   const triesLeft = await limitRate(services, 'oldPinGuesses', guesser);
 

@@ -4,17 +4,22 @@ import { authenticate } from './sessions';
 
 export interface Credentials extends Caller {
   authorization: string | undefined;
-  /** The same for every call of one batch, which then share one look at the session. */
+  /**
+   * Identifies the HTTP request, so that all the calls in one batch share a single session lookup.
+   */
   request?: object;
 }
 
 const lookUps = new WeakMap<object, Promise<Actor | undefined>>();
 
-/** Without a session, a request counts against the address that it came from. */
+/** Applies the rate limit for requests without a session, which is counted per IP address. */
 export const admitAnyone = ({ meter, settings }: Services, { ip }: Caller) =>
   meter(`address ${ip}`, settings.requestsPerMinute.address);
 
-/** With one it counts against the person, so that nobody on their network can shut them out. */
+/**
+ * Authenticates a request, and applies the rate limit per user, so that others on the same network
+ * cannot lock them out.
+ */
 export async function admitUser(services: Services, credentials: Credentials): Promise<Actor> {
   const [, token] = /^Bearer (.+)$/i.exec(credentials.authorization ?? '') ?? [];
   const { request = {} } = credentials;

@@ -2,8 +2,8 @@ import { refuse } from '@family/core';
 import { randomToken, sameHash } from '../../platform/secrets';
 import type { Actor, Services } from '../../services';
 
-// The phone keeps a secret in its keystore and releases it only to a face or a finger. The server
-// checks that secret in the PIN's place, so the app's word that it looked is never enough.
+// The phone keeps a secret in its keystore, and unlocks it only with a face or a fingerprint. The
+// server checks that secret in place of the PIN, so it never has to trust the app's own check.
 
 export async function enrolBiometrics(services: Services, actor: Actor) {
   const deviceSecret = randomToken();

@@ -15,7 +15,10 @@ interface Addressed {
   purpose: CodePurpose;
 }
 
-/** Mails a code to any address. It never looks at who is known, so its reply cannot reveal that. */
+/**
+ * Emails a code to any address. It never checks whether the address has an account, so the reply
+ * cannot reveal that.
+ */
 export async function sendCode(
   services: Services,
   caller: Caller,
@@ -28,7 +31,7 @@ export async function sendCode(
 
   const code = randomText('0123456789', 6);
   const subject = t(`mail.code.${purpose}`, { code });
-  // Sent here and now, because a job would have to store the code.
+  // Sent during the request, because a job would have to store the code.
   await mail
     .send({
       to: email,
@@ -40,7 +43,7 @@ export async function sendCode(
       refuse('mail_unavailable', { cause });
     });
 
-  // Only now does it replace the code that may already be in their inbox.
+  // The new code replaces the previous one only after it has been sent.
   const fresh = {
     codeHash: hash('code', email, code),
     attempts: 0,
@@ -53,7 +56,10 @@ export async function sendCode(
     .execute();
 }
 
-/** Uses the code up, or refuses. It takes no transaction, so that a refusal still costs an attempt. */
+/**
+ * Checks a code and deletes it, or refuses. It runs outside any transaction, so that a refusal
+ * still counts as an attempt.
+ */
 export async function redeemCode(
   services: Services,
   caller: Caller,
@@ -80,6 +86,6 @@ export async function redeemCode(
     .where((eb) => eb.and({ email, purpose }))
     .where('codeHash', '=', given)
     .executeTakeFirst();
-  // Of two requests with the right code, one deletes it.
+  // If two requests race with the right code, only the one that deletes it succeeds.
   if (numDeletedRows === 0n) refuse('code_wrong');
 }

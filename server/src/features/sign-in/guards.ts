@@ -19,7 +19,10 @@ export const unguarded = routes.use(async ({ context, procedure, next }) => {
   return next({ context: { who } });
 });
 
-/** For all other routes. It checks the session, and the confirmation where the contract asks. */
+/**
+ * For implementing all other routes. It checks the session, and the PIN or biometrics where the
+ * contract requires them.
+ */
 export const guarded = routes.use(async ({ context, procedure, next }, input) => {
   const { services } = context;
   const actor = await admitUser(services, context);
@@ -45,7 +48,7 @@ function confirm(services: Services, actor: Actor, input: unknown) {
   return refuse('confirmation_required');
 }
 
-/** Makes a route's handler of a use case. */
+/** Turns a use case into a route handler. */
 export const by =
   <Who, Input, Reply>(useCase: (services: Services, who: Who, input: Input) => Reply) =>
   ({ context, input }: { context: { services: Services; who: Who }; input: Input }) =>

@@ -15,7 +15,7 @@ export const storePin = (services: Services, tx: Tx, userId: string, pin: string
     .where('id', '=', userId)
     .execute();
 
-/** The session that chooses a PIN knows it. Every other has to give it anew, biometrics or not. */
+/** Sets a new PIN. Every other session loses its biometrics, and must give the new PIN. */
 export async function setPin(services: Services, tx: Tx, actor: Actor, pin: string): Promise<void> {
   await storePin(services, tx, actor.userId, pin);
   await tx
@@ -36,7 +36,9 @@ export async function hasPin(db: Database, { userId }: Actor): Promise<boolean> 
   return pinHash !== null;
 }
 
-/** The refusal that guarded acts meet in the day after a reset. */
+/**
+ * The refusal for PIN-guarded actions during the 24 hours after a PIN reset, or null outside them.
+ */
 export async function resetHoldOf(
   db: Database,
   userId: string,
@@ -51,7 +53,7 @@ export async function resetHoldOf(
 }
 
 export async function checkPin(services: Services, actor: Actor, pin: string): Promise<void> {
-  // The refusal waits for the commit, or it would roll back the miss that it reports.
+  // The refusal is thrown after the commit, or it would roll back the count of wrong PINs.
   const refusal = await services.db.transaction().execute(async (tx): Promise<Refusal | null> => {
     await lockUser(tx, actor.userId);
     const now = services.clock.now();
@@ -84,7 +86,10 @@ const markKnowsPin = (tx: Tx, actor: Actor) =>
 
 const locked = (until: Date): Refusal => ({ code: 'pin_locked', until: until.toISOString() });
 
-/** The session's own count if it has ever given the PIN, and otherwise the one that all others share. */
+/**
+ * The count of wrong PINs that applies. A session that has given the PIN has its own, and all other
+ * sessions share one.
+ */
 async function readCount(tx: Tx, actor: Actor) {
   const { knowsPin, pinHash } =
     (await tx

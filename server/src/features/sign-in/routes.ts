@@ -8,7 +8,7 @@ export const signInRoutes = {
   createSession: unguarded.signIn.createSession.handler(by(signIn)),
   signOut: guarded.signIn.signOut.handler(by(signOut)),
   signOutByKey: unguarded.signIn.signOutByKey.handler(by(signOutByKey)),
-  // The guard does all of it: a session that gives the right PIN is marked as knowing it.
+  // No handler is needed, because the guard marks a session that gives the right PIN.
   givePin: guarded.signIn.givePin.handler(() => {}),
   enrolBiometrics: guarded.signIn.enrolBiometrics.handler(by(enrolBiometrics)),
   removeBiometrics: guarded.signIn.removeBiometrics.handler(by(removeBiometrics)),

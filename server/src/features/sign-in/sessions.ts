@@ -58,7 +58,10 @@ export function startSession({ db, clock, hash }: Services, email: string, devic
   });
 }
 
-/** Those that never gave the PIN end first, so a stolen mailbox cannot push the owner's devices out. */
+/**
+ * Ends sessions beyond the limit. Those that never gave the PIN go first, so a stolen mailbox
+ * cannot push out the owner's devices.
+ */
 async function makeRoomForSession(tx: Tx, userId: string): Promise<void> {
   const surplus = tx
     .selectFrom('sessions')
@@ -71,7 +74,7 @@ async function makeRoomForSession(tx: Tx, userId: string): Promise<void> {
   await tx.deleteFrom('sessions').where('id', 'in', surplus).execute();
 }
 
-/** Whose token this is, if it is a live one. */
+/** Returns the user and session of a token, unless it is unknown or expired. */
 export async function authenticate(
   { db, clock, hash }: Services,
   token: string,
@@ -85,7 +88,7 @@ export async function authenticate(
     .executeTakeFirst();
   if (!session) return undefined;
 
-  // At most once a minute, so that a read stays a read.
+  // Update the last-seen time at most once a minute, so that most requests write nothing.
   if (differenceInMinutes(now, session.lastSeenAt) >= 1) {
     await db
       .updateTable('sessions')
@@ -96,7 +99,7 @@ export async function authenticate(
   return { userId: session.userId, sessionId: session.id };
 }
 
-/** Returns whether there was such a session. Its other browser tabs hear of it through their sockets. */
+/** Ends a session and closes its sockets. Returns false if there was no such session. */
 export function endSession(db: Database, which: { id: string; userId?: string }): Promise<boolean> {
   return db.transaction().execute(async (tx) => {
     const ended = await tx

@@ -11,7 +11,9 @@ import { applyPayoutReport } from './apply-payout-report';
 import { isOverdue } from './arrival';
 import { lockTransfer, transferById, type TransferRow } from './transfer-rows';
 
-/** Dispatches transfers whose wait is over, and asks after those that are still open. */
+/**
+ * Dispatches transfers whose wait is over, and polls the partner about those that are still open.
+ */
 export const advanceDueTransfers = (services: Services, now: Date) =>
   forEachDue(services, { table: 'transfers', now }, (id) => advance(services, id));
 
@@ -24,7 +26,7 @@ async function advance(services: Services, id: string): Promise<void> {
     .executeTakeFirstOrThrow();
   if (!isOpen(transfer.state)) return;
 
-  // No answer is an unknown outcome, never a failure: the transfer stays as it is.
+  // A timeout is an unknown outcome, not a failure, so the transfer keeps its state.
   const status = await askPartner(services, transfer).catch(
     warnOf(log, 'No answer about a payout', { transferId: id }),
   );
@@ -82,7 +84,7 @@ async function askPartner(
   if (status.state !== 'unstarted') return status;
 
   const costCents = transfer.costCents ?? status.costCents ?? sourceCents;
-  // Only before dispatch is it certain that nothing has been paid.
+  // A transfer can be failed for its price only before dispatch, when nothing can have been paid.
   if (!transfer.dispatchedAt && !isBearable({ sourceCents, costCents }, settings)) {
     return { state: 'failed', reason: 'price_moved' };
   }
@@ -90,7 +92,7 @@ async function askPartner(
   return payments.createPayout(quote, recipient, timeLimit());
 }
 
-/** Under the lock that Cancel takes too, so exactly one of the two comes first. */
+/** Marks a transfer as dispatched. Cancel takes the same lock, so exactly one of the two wins. */
 function commitToDispatch(
   { db, clock }: Services,
   transfer: TransferRow,
@@ -99,7 +101,8 @@ function commitToDispatch(
   return db.transaction().execute(async (tx) => {
     const { state, cancelRequested, dispatchedAt } = await lockTransfer(tx, transfer);
     const status = accountStatusFor(await memberById(tx, transfer.membershipId, clock.now()));
-    // A payout that we never start runs out at the partner, whose word then brings the refund.
+    // If we do not start the payout, it expires at the partner, and that report triggers the
+    // refund.
     if (state !== 'pending' || cancelRequested || status === 'frozen') return false;
     await tx
       .updateTable('transfers')

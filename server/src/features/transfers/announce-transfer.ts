@@ -7,11 +7,13 @@ import type { TransferRow } from './transfer-rows';
 interface Announcement {
   at: Date;
   toSender?: NoticeKind;
-  /** Sent only if the sender is not the owner. */
+  /**
+   * The notification for the account's owner. It is sent only if someone else made the transfer.
+   */
   toOwner?: NoticeKind;
 }
 
-/** Tells open screens that a transfer has changed, and sends the notices that go with the change. */
+/** Publishes a transfer's change to open apps, with any notifications for it. */
 export async function announceTransfer(
   tx: Tx,
   transfer: TransferRow,

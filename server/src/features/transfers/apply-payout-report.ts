@@ -5,8 +5,8 @@ import { moveTransfer } from './move-transfer';
 import { lockTransfer, transferById } from './transfer-rows';
 
 /**
- * Applies the partner's word, whether it came as an event or as a reply. Returns false when it
- * matches no transfer or contradicts its outcome, which an operator then has to look at.
+ * Applies the partner's report on a payout, from a webhook or a poll. Returns false if it matches
+ * no transfer or contradicts the recorded outcome, which an operator must then check.
  */
 export async function applyPayoutReport(
   tx: Tx,

@@ -20,7 +20,7 @@ export async function cancelTransfer(services: Services, actor: Actor, { id }: {
   return getTransfer(services, actor, { id });
 }
 
-/** For when a membership ends. The account must be locked. */
+/** Cancels a member's pending transfers when their membership ends. The account must be locked. */
 export async function cancelPendingSends(tx: Tx, membershipId: string, now: Date): Promise<void> {
   const pending = await tx
     .selectFrom('transfers')
@@ -32,7 +32,7 @@ export async function cancelPendingSends(tx: Tx, membershipId: string, now: Date
   for (const transfer of pending) await stopIfPending(tx, transfer, now);
 }
 
-/** Returns whether this cancelled the transfer there and then. */
+/** Cancels a transfer if it is pending. Returns true only if it was refunded immediately. */
 export async function stopIfPending(
   tx: Tx,
   which: Pick<TransferRow, 'id' | 'accountId'>,
@@ -46,7 +46,7 @@ export async function stopIfPending(
 
 async function stop(tx: Tx, transfer: TransferRow, now: Date): Promise<void> {
   if (!transfer.dispatchedAt) return moveTransfer(tx, transfer, { state: 'cancelled', now });
-  // The money may already be moving. We stop asking for it to, and wait for the partner's word.
+  // The partner may already be paying it. Stop retrying, and wait for the partner's report.
   const { id, accountId, userId } = transfer;
   await tx.updateTable('transfers').set({ cancelRequested: true }).where('id', '=', id).execute();
   await notify(tx, { about: 'transfer', id, accountId, userId });

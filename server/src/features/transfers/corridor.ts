@@ -7,7 +7,9 @@ import {
 } from '@family/core';
 import type { Services } from '../../services';
 
-/** The rate to a currency now, and the fewest cents that the partner will pay out in it. */
+/**
+ * The live rate to a currency, and the smallest payout that the partner accepts in it, in cents.
+ */
 export async function corridorOf(
   { rates, payments, timeLimit }: Services,
   currency: PayoutCurrency,

@@ -33,7 +33,10 @@ export async function createQuote(
   return quote ?? refuse('not_found');
 }
 
-/** Prices sends that go together. A quote that cannot be paid is still given, with the reason. */
+/**
+ * Creates quotes for sends that must go together. A quote that cannot be paid is still returned,
+ * with the reason.
+ */
 export async function createQuotes(
   services: Services,
   actor: Actor,
@@ -48,7 +51,8 @@ export async function createQuotes(
   const position = asSeenBySender(
     await readSendingPosition(db, actor, { ...terms, now: clock.now() }),
   );
-  // The rewards that a closing payout includes join the balance only as it is sent.
+  // A closing payout includes unpaid rewards, which are not in the balance yet, so skip the balance
+  // check.
   if (closing) position.balanceCents = Infinity;
 
   const quotes: QuotedSend[] = [];
@@ -114,7 +118,10 @@ export function typedAmount({
   return refuse({ code: 'invalid_input', fields: { sourceCents: 'one_amount' } });
 }
 
-/** An open screen makes two quotes a minute. Unused ones are kept a day, to be called expired. */
+/**
+ * Deletes unused quotes, since an open screen makes two a minute. They are kept for a day, so that
+ * a late confirmation gets `quote_expired`.
+ */
 export async function discardUnusedQuotes({ db }: Services, now: Date): Promise<void> {
   await db
     .deleteFrom('quotes')

@@ -20,13 +20,13 @@ import { showTransfer, transferById, type TransferRow } from './transfer-rows';
 declare global {
   namespace GraphileWorker {
     interface Tasks {
-      /** It is written in the language of the session that sent the transfer. */
+      /** The receipt is written in the language of the session that sent the transfer. */
       mailReceipt: { id: string; sessionId?: string };
     }
   }
 }
 
-/** One send of an order. Its `id` becomes the transfer's. */
+/** One send to make. `id` becomes the transfer's id. */
 interface OrderLine {
   id: string;
   quoteId: string;
@@ -45,7 +45,8 @@ export function createTransfer(
   { id, quoteId, note }: OrderLine,
 ): Promise<Transfer> {
   return db.transaction().execute(async (tx) => {
-    // The daily cap spans accounts, so the user is locked too. That also covers their quotes.
+    // The user is locked because the daily cap spans all their accounts. This also protects their
+    // quotes.
     await lockUser(tx, actor.userId);
     const known = await findOwnTransfer(tx, actor, id);
     if (known) return showTransfer(await requireVisible(tx, actor, known));
@@ -152,7 +153,7 @@ async function insertTransfer(
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
     .executeTakeFirst();
-  // The caller chose the id, and it may not be that of anything else that rows refer to.
+  // The caller chose the id, so check that no transaction or case already uses it.
   const taken = await tx
     .selectFrom('transactions')
     .select('id')

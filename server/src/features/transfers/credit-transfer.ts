@@ -3,7 +3,10 @@ import type { Tx } from '../../platform/database';
 import { countedCentsOf } from './postings';
 import { transferById } from './transfer-rows';
 
-/** Records a credit from support, and returns what it frees of the month's limit. The account must be locked. */
+/**
+ * Records a credit from support on a transfer, and returns the change to the member's monthly
+ * spending. The account must be locked.
+ */
 export async function creditTransfer(tx: Tx, id: string, cents: number): Promise<Posting['spend']> {
   const transfer = await transferById(tx, id).executeTakeFirst();
   if (!transfer) return undefined;

@@ -20,7 +20,7 @@ export async function readDestinationHistory(
     quote.destinationKey,
   );
   const dayAgo = subHours(now, 24);
-  // The month matters only to Philippine wallets, which count it in their own time.
+  // The monthly total matters only for Philippine wallets, whose limits follow Manila time.
   const monthStart = new Date(startOfMonth(now, { in: tz('Asia/Manila') }));
 
   const [lastAttempt, lastPaid, recent] = await Promise.all([
@@ -58,7 +58,10 @@ export async function readDestinationHistory(
   };
 }
 
-/** In the day after a PIN reset, money goes only where this person's money has arrived before. */
+/**
+ * For 24 hours after a PIN reset, refuses a send to any destination that this person has not paid
+ * before.
+ */
 export async function resetHoldFor(
   db: Database,
   { userId, destinationKey }: Selectable<Quotes>,

@@ -2,7 +2,9 @@ import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { showTransfer, transferById } from './transfer-rows';
 
-/** Others on the account see who was paid. The rest of a recipient, like the note, is the sender's own. */
+/**
+ * Other members see the recipient's name. The note and the other details are private to the sender.
+ */
 const privateToSender = {
   nickname: null,
   accountNumber: null,

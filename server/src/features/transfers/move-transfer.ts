@@ -20,7 +20,9 @@ const noticeKinds: Partial<Record<TransferState, NoticeKind>> = {
   returned: 'transfer_undelivered',
 };
 
-/** Takes a locked transfer to its next state, with the money and the news that go with it. */
+/**
+ * Moves a locked transfer to a new state, with the posting and the notifications for that state.
+ */
 export async function moveTransfer(
   tx: Tx,
   transfer: TransferRow,

@@ -21,11 +21,13 @@ function rowOf(transfer: TransferRow, type: Row['type'], amountCents: number): R
   };
 }
 
-/** What a transfer takes from its month's limit, once support has paid back `creditedCents` of it. */
+/**
+ * How much of the monthly limit a transfer uses, after support has credited `creditedCents` of it.
+ */
 export const countedCentsOf = (transfer: TransferRow, creditedCents = transfer.creditedCents) =>
   isReversed(transfer.state) ? 0 : Math.max(totalCentsOf(transfer) - creditedCents, 0);
 
-/** Takes the transfer from its month's limit (1), or gives it back (-1). */
+/** Adds the transfer to the member's monthly spending (1), or subtracts it (-1). */
 function spendOf(transfer: TransferRow, sign: 1 | -1) {
   const { membershipId, month, sourceCents, targetMinor, rate } = transfer;
   return {
@@ -46,14 +48,14 @@ export function debit(transfer: TransferRow, limitCents: number | null): Posting
   };
   return {
     key: `send:${id}`,
-    // Activity lists the newest first, so the fee goes in first to stand under its send.
+    // Activity lists the newest row first, so the fee is written first to appear below its send.
     rows: feeCents > 0 ? [rowOf(transfer, 'fee', -feeCents), send] : [send],
     books: { payouts_in_flight: sourceCents, fees: feeCents },
     spend: { ...spendOf(transfer, 1), limitCents },
   };
 }
 
-/** What our quote left us after the partner's price. A loss is negative. */
+/** Our quoted price minus the partner's. A loss is negative. */
 const marginOf = ({ sourceCents, costCents }: TransferRow) =>
   costCents === null ? 0 : sourceCents - costCents;
 

@@ -21,7 +21,7 @@ export async function listRecentSends({ db }: Services, actor: Actor) {
 
   return {
     items: rows.flatMap((sent) => {
-      // One account can be saved under two names. The tile keeps the name that was paid.
+      // One account can be saved under two names. Prefer the recipient who was actually paid.
       const there = saved.filter((each) => destinationKey(each) === sent.key);
       const recipient = there.find(({ id }) => id === sent.recipientId) ?? there[0];
       return recipient ? [{ recipientId: recipient.id, recipient, ...typedAmountOf(sent) }] : [];

@@ -26,7 +26,10 @@ interface Sending {
   now: Date;
 }
 
-/** Reads what the send rule needs, having refused whoever may not send from this account. */
+/**
+ * Reads the balance and limits that decide a send. Refuses anyone who may not send from this
+ * account.
+ */
 export async function readSendingPosition(
   db: Database,
   actor: Actor,
@@ -70,7 +73,10 @@ export async function refusalsOf(
   return sendRefusals(sends, position);
 }
 
-/** Quotes cost nothing to try, so to someone who may not see the balance they must not betray it. */
+/**
+ * Leaves the balance out of the check for a member who may not see it, because they could find it
+ * by trying quotes.
+ */
 export const asSeenBySender = (
   position: SendingPosition & { member: Standing },
 ): SendingPosition =>

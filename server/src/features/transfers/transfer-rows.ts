@@ -7,13 +7,13 @@ import { dateAvailable, leavesAt } from './arrival';
 const withQuotes = (db: Database) =>
   db.selectFrom('transfers').innerJoin('quotes', 'quotes.id', 'quoteId');
 
-/** What a person has sent and not had back. */
+/** Selects a person's transfers that have not been refunded. */
 export const standingSends = (db: Database, userId: string) =>
   withQuotes(db)
     .where('transfers.userId', '=', userId)
     .where('state', 'not in', reversedTransferStates);
 
-/** Transfers, each with its quote's figures. */
+/** Selects transfers, each with the amounts and rate from its quote. */
 export const transferRows = (db: Database) =>
   withQuotes(db)
     .selectAll('transfers')
@@ -33,7 +33,7 @@ export const transferById = (db: Database, id: string) =>
 
 export type TransferRow = InferResult<ReturnType<typeof transferById>>[number];
 
-/** Takes its account's lock, and then reads the transfer as it stands. */
+/** Locks a transfer's account, and then reads the transfer. */
 export async function lockTransfer(
   tx: Tx,
   { id, accountId }: Pick<TransferRow, 'id' | 'accountId'>,
