@@ -1,23 +1,52 @@
-/** Server features, lowest first. Each may use only those in the rows above its own. */
-const serverLayers = [
-  ['notifications'],
-  ['sign-in', 'membership'],
-  ['challenges'],
-  ['live', 'identity', 'accounts', 'recipients', 'inbox', 'security'],
-  ['transfers', 'cards', 'rewards'],
-  ['plans', 'documents', 'cases'],
-  ['receiving'],
-  ['family', 'partner-events'],
-  ['leaving'],
-  ['operators'],
-];
+/** The features of the server and of the app. A feature may import only from the rows above its own. */
+const featureOrder = {
+  server: [
+    ['notifications'],
+    ['membership', 'recipients'],
+    ['sign-in', 'activity', 'rewards'],
+    ['partner-codes', 'allowances', 'live'],
+    ['identity', 'transfers', 'cards'],
+    ['plans', 'documents', 'cases'],
+    ['receiving', 'family'],
+    ['partner-events', 'leaving'],
+    ['operators'],
+  ],
+  mobile: [
+    ['connection', 'language'],
+    ['confirmation'],
+    ['membership', 'recipients', 'partner-codes'],
+    ['sign-in', 'notifications', 'allowances', 'receiving', 'rewards', 'documents', 'cases'],
+    ['identity', 'activity', 'cards', 'settings'],
+    ['transfers', 'family'],
+    ['plans', 'leaving'],
+    ['home', 'shell'],
+  ],
+};
 
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
-const features = (names) => `^server/src/features/(${names.join('|')})/`;
+
+function featureRules([workspace, rows]) {
+  const folder = `^${workspace}/src/features/`;
+  const features = (names) => `${folder}(${names.join('|')})/`;
+  return [
+    forbid(
+      `every-${workspace}-feature-is-ordered`,
+      { path: folder, pathNot: features(rows.flat()) },
+      {},
+    ),
+    ...rows.map((row, index) =>
+      forbid(
+        `${workspace}-features-import-in-order-${index}`,
+        { path: features(row) },
+        { path: folder, pathNot: features(['$1', ...rows.slice(0, index).flat()]) },
+      ),
+    ),
+  ];
+}
 
 export default {
   forbidden: [
-    forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    forbid('no-cycles', {}, { circular: true }),
     forbid('no-unresolved-imports', {}, { couldNotResolve: true }),
 
     forbid('core-stands-alone', { path: '^core/' }, { path: '^(server|mobile|dev|test)/' }),
@@ -47,25 +76,11 @@ export default {
     ),
     forbid('the-kit-calls-no-server', { path: '^mobile/src/ui/' }, { path: '^mobile/src/api/' }),
 
-    forbid(
-      'every-feature-has-a-layer',
-      { path: '^server/src/features/', pathNot: features(serverLayers.flat()) },
-      {},
-    ),
-    ...serverLayers.map((layer, height) =>
-      forbid(
-        `features-depend-one-way-${height}`,
-        { path: features(layer) },
-        {
-          path: '^server/src/features/',
-          pathNot: features(['$1', ...serverLayers.slice(0, height).flat()]),
-        },
-      ),
-    ),
+    ...Object.entries(featureOrder).flatMap(featureRules),
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^mobile/dist/' },
+    exclude: { path: '^(mobile|server)/dist/' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

@@ -4,10 +4,11 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { buildServer } from './build-server';
 import { expo } from './expo';
 
-// Exports the production app for iOS, Android and the web into mobile/dist. The source maps list
-// every module in each bundle, which is how a test shows that no stand-in is among them.
+// Builds the server into server/dist, and the app for iOS, Android and the web into mobile/dist. The
+// app's source maps list every module in each bundle, which is how a test shows that no stand-in is among them.
 
 const { values: flags } = parseArgs({
   options: { 'web-only': { type: 'boolean' }, 'no-bytecode': { type: 'boolean' } },
@@ -30,6 +31,7 @@ async function exportTo(folder: string, args: string[], env = {}): Promise<boole
 const treeShaking = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 const unfinished = flags['no-bytecode'] ? ['--no-bytecode', '--no-minify'] : [];
 
+await buildServer();
 const exported = await Promise.all([
   exportTo('web', ['-p', 'web'], treeShaking),
   flags['web-only'] ?? exportTo('phones', ['-p', 'ios', '-p', 'android', ...unfinished]),
@@ -60,4 +62,4 @@ for (const name of await readdir(dist, { recursive: true })) {
     );
 }
 
-console.log('Exported the app to mobile/dist.');
+console.log('Built server/dist and mobile/dist.');

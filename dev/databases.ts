@@ -43,6 +43,10 @@ export async function ensureDatabase(url: string): Promise<void> {
 export const createDatabase = (url: string, template = 'template1') =>
   administer(url, (name) => `create database ${name} template ${escapeIdentifier(template)}`);
 
+/** For a throwaway database: commits no longer wait for the disk. */
+export const skipDiskSync = (url: string) =>
+  administer(url, (name) => `alter database ${name} set synchronous_commit = off`);
+
 export const dropDatabase = (url: string) =>
   administer(url, (name) => `drop database if exists ${name} with (force)`);
 

@@ -1,5 +1,11 @@
 export { findChromium } from './chromium';
-export { createDatabase, databaseUrlFor, dropDatabase, ensureDatabase } from './databases';
+export {
+  createDatabase,
+  databaseUrlFor,
+  dropDatabase,
+  ensureDatabase,
+  skipDiskSync,
+} from './databases';
 export { serveDevRoutes } from './dev-routes';
 export { longRun, NotSetUp } from './long-run';
 export { approvedPerson, deposit, SAMPLE_PIN, sampleIdentity } from './people';
@@ -9,7 +15,7 @@ export { normalBehaviour } from './stand-ins/behaviour';
 export { partnerCardIdOf } from './stand-ins/card-issuer';
 export { waiveContactChecks } from './stand-ins/contacts';
 export { customerIdOf } from './stand-ins/customers';
-export { landDeposit } from './stand-ins/deposits';
+export { payIn } from './stand-ins/deposits';
 export { returnPayout, settleDuePayouts } from './stand-ins/payouts';
 export { decideIdentity } from './stand-ins/verification';
 export { deliverEvents, sign, verified } from './stand-ins/webhooks';

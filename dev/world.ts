@@ -2,6 +2,7 @@ import {
   createScheduler,
   createServer,
   defaultSettings,
+  sweepDueDeposits,
   type Ports,
   type Settings,
 } from '@family/server';
@@ -123,8 +124,11 @@ export async function createWorld({
     /** Leaves the queue to other servers. */
     stopJobs: () => jobs.stop(),
 
-    /** Has the partners send what they have to say. */
-    deliverEvents: partners.runDue,
+    /** Has the partners send their webhooks, and sweeps any deposit that they report. */
+    deliverEvents: async () => {
+      await partners.runDue();
+      await sweepDueDeposits(services, clock.now());
+    },
 
     /** Moves the clock in doubling steps, so that what one step sets off is finished by the next. */
     async advance(seconds: number) {

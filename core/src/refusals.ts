@@ -1,4 +1,4 @@
-import type { Contact } from './contract/identity';
+import type { Contact } from './rules/eligibility';
 
 /** Every refusal code, with its HTTP status. The messages are in the translations. */
 export const refusalStatus = {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  centsForMicros,
+  fixedCentsOf,
   sourceCentsFor,
   type Currency,
   type DepositRail,
@@ -42,7 +42,7 @@ export async function payIn(
     eventId = randomUUID(),
   } = payment;
   const event: DepositEvent = {
-    type: 'deposit.updated',
+    type: 'deposit.landed',
     depositId: `deposit-${eventId}`,
     revision: 1,
     customerId,
@@ -50,7 +50,7 @@ export async function payIn(
     rail,
     originalMinor: amountMinor,
     originalCurrency: currencyOf[rail],
-    amountCents: dollarsFor(amountMinor, currencyOf[rail]),
+    partnerAccountId: `${rail}-${customerId}`,
     sender,
     memo,
     ...(rail === 'usdc' && { network: state === 'held' ? 'Tron' : 'Base' }),
@@ -58,25 +58,6 @@ export async function payIn(
   await report(outside, event, eventId);
   return event.depositId;
 }
-
-/** A payment that stays in the customer's own account, as it would at a partner that leaves sweeping to us. */
-export const landDeposit = (
-  { store }: Surroundings,
-  customerId: string,
-  { rail, amountMinor, sender = 'Sample Payer' }: Payment,
-) =>
-  emit(store, 'payments', {
-    type: 'deposit.landed',
-    depositId: `deposit-${randomUUID()}`,
-    revision: 1,
-    customerId,
-    partnerAccountId: `${rail}-${customerId}`,
-    state: 'completed',
-    rail,
-    originalMinor: amountMinor,
-    originalCurrency: currencyOf[rail],
-    sender,
-  });
 
 export async function changeDeposit(
   outside: Surroundings,
@@ -119,5 +100,5 @@ function report({ store, clock }: Surroundings, event: DepositEvent, eventId?: s
 export function dollarsFor(minor: number, currency: Currency): number {
   if (currency === 'EUR' || currency === 'MXN')
     return sourceCentsFor(minor, bundledRateTable[currency]);
-  return currency === 'USDC' ? centsForMicros(minor) : minor;
+  return fixedCentsOf(minor, currency) ?? 0;
 }

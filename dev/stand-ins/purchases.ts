@@ -4,18 +4,16 @@ import {
   field,
   sourceCentsFor,
   targetMinorFor,
-  type PayoutCurrency,
   type PurchaseAmounts,
 } from '@family/core';
-import { bundledRateTable, type PurchaseEvent } from '@family/server';
+import { bundledRateTable } from '@family/server';
 import { addHours } from 'date-fns';
 import { partnerCardIdOf } from './card-issuer';
+import type { Purchase } from './store';
 import type { Surroundings } from './surroundings';
 import { emit, sign, type PostWebhook } from './webhooks';
 
 // The card network. It asks us about every purchase, and reports each change to one.
-
-export type Purchase = PurchaseEvent & { merchantCurrency: 'USD' | PayoutCurrency };
 
 export interface Swipe {
   cardId: string;

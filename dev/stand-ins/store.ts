@@ -6,12 +6,13 @@ import {
   type MailMessage,
   type PartnerEvent,
   type PayoutStatus,
+  type PurchaseEvent,
   type PushMessage,
 } from '@family/server';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql, type Generated, type Kysely } from 'kysely';
 import type { Behaviour } from './behaviour';
-import type { Purchase } from './purchases';
+export type Purchase = PurchaseEvent & { merchantCurrency: 'USD' | PayoutCurrency };
 
 export type Source = 'payments' | 'verification';
 

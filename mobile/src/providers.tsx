@@ -8,7 +8,7 @@ import { LanguageProvider } from './features/language/language-provider';
 import { resumeSignIn } from './features/sign-in/progress';
 import { fonts } from './ui/text';
 
-export interface Surroundings {
+export interface AppEnvironment {
   apiUrl: string;
   device: Device;
 }
@@ -19,7 +19,7 @@ void SplashScreen.preventAutoHideAsync();
  * Keeps the splash screen up until the fonts, the session and its cache have loaded. It needs no
  * network.
  */
-export function Providers({ apiUrl, device, children }: Surroundings & { children: ReactNode }) {
+export function Providers({ apiUrl, device, children }: AppEnvironment & { children: ReactNode }) {
   const [client] = useState(() => createClient(apiUrl, device));
   const [ready, setReady] = useState(false);
 

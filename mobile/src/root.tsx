@@ -1,9 +1,9 @@
 import { ExpoRoot } from 'expo-router';
-import { Providers, type Surroundings } from './providers';
+import { Providers, type AppEnvironment } from './providers';
 
 const routes = require.context('./app');
 
-export const Root = (surroundings: Surroundings) => (
+export const Root = (surroundings: AppEnvironment) => (
   <Providers {...surroundings}>
     <ExpoRoot context={routes} />
   </Providers>

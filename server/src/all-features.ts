@@ -1,36 +1,38 @@
 import type { TaskList } from 'graphile-worker';
-import { accountRoutes } from './features/accounts/routes';
+import { activityRoutes } from './features/activity/routes';
+import { deleteOldLimitRequests } from './features/allowances/limit-requests';
+import { convertDueLimits } from './features/allowances/monthly-limit';
+import { limitRequestRoutes } from './features/allowances/routes';
 import { cardRoutes } from './features/cards/routes';
 import { syncDueCards } from './features/cards/sync-due-cards';
 import { caseRoutes } from './features/cases/routes';
-import { challengeRoutes } from './features/challenges/routes';
 import { mailReceipt } from './features/documents/receipts';
 import { documentRoutes } from './features/documents/routes';
-import { forgetOldInvitations } from './features/family/invite';
-import { forgetOldLimitRequests } from './features/family/limit-requests';
-import { mailInvitation } from './features/family/mail-invitation';
-import { convertDueLimits } from './features/family/monthly-limit';
-import { familyRoutes, limitRequestRoutes } from './features/family/routes';
+import { deleteOldInvitations, mailInvitation } from './features/family/invite';
+import { familyRoutes } from './features/family/routes';
 import { identityRoutes } from './features/identity/routes';
-import { notificationRoutes } from './features/inbox/routes';
-import { advanceDueDeletions } from './features/leaving/advance-due-deletions';
-import { mailClosedAccountBalance } from './features/leaving/mail-closed-account-balance';
+import {
+  advanceDueDeletions,
+  mailClosedAccountBalance,
+} from './features/leaving/advance-due-deletions';
 import { leavingRoutes } from './features/leaving/routes';
 import { refreshDueRates } from './features/membership/recent-rates';
+import { accountRoutes } from './features/membership/routes';
 import { deliverNotices, forgetGoneDevices } from './features/notifications/deliver-notices';
 import { enqueuePooledNotices } from './features/notifications/notify';
-import { retryDueEvents } from './features/partner-events/take-event';
+import { notificationRoutes } from './features/notifications/routes';
+import { challengeRoutes } from './features/partner-codes/routes';
+import { retryDueEvents } from './features/partner-events/receive-event';
 import { offerDuePlans } from './features/plans/offer-plans';
 import { planRoutes } from './features/plans/routes';
-import { issueDueDetails } from './features/receiving/issue-due-details';
+import { issueDueDetails } from './features/receiving/receiving-details';
 import { receivingRoutes } from './features/receiving/routes';
 import { sweepDueDeposits } from './features/receiving/sweep-due-deposits';
 import { recipientRoutes } from './features/recipients/routes';
 import { rewardRoutes } from './features/rewards/routes';
 import { runDueRewards } from './features/rewards/run-due-rewards';
-import { securityRoutes } from './features/security/routes';
-import { forgetExpired } from './features/sign-in/forget-expired';
-import { signInRoutes } from './features/sign-in/routes';
+import { securityRoutes, signInRoutes } from './features/sign-in/routes';
+import { deleteExpired } from './features/sign-in/sign-in';
 import { advanceDueTransfers } from './features/transfers/advance-due-transfers';
 import { discardUnusedQuotes } from './features/transfers/create-quote';
 import { transferRoutes } from './features/transfers/routes';
@@ -39,7 +41,7 @@ import type { Services } from './services';
 export const router = {
   signIn: signInRoutes,
   identity: identityRoutes,
-  accounts: accountRoutes,
+  accounts: { ...accountRoutes, ...activityRoutes },
   receiving: receivingRoutes,
   recipients: recipientRoutes,
   transfers: transferRoutes,
@@ -72,9 +74,9 @@ export const dueWork = [
   retryDueEvents,
   enqueuePooledNotices,
   discardUnusedQuotes,
-  forgetExpired,
-  forgetOldInvitations,
-  forgetOldLimitRequests,
+  deleteExpired,
+  deleteOldInvitations,
+  deleteOldLimitRequests,
 ];
 
 export const jobsOf = (services: Services): TaskList => ({

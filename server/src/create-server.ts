@@ -9,7 +9,6 @@ import { createScheduler } from './platform/due-work';
 import { createHttp, type Tls } from './platform/http';
 import { startJobs } from './platform/jobs';
 import { migrate } from './platform/migrate';
-import { requestMeter } from './platform/request-meter';
 import { keyedHash } from './platform/secrets';
 import { serveApi } from './platform/serve-api';
 import type { Ports, Services, Settings } from './services';
@@ -23,15 +22,13 @@ interface ServerOptions {
 
 export function createServices({ databaseUrl, ports, settings, log }: ServerOptions) {
   const pool = openPool(databaseUrl, log, settings.databaseConnections);
-  const db = queryBuilder(pool);
-  const hash = keyedHash(settings.secret);
+
   const services: Services = {
     ...ports,
-    db,
+    db: queryBuilder(pool),
     settings,
     log,
-    hash,
-    meter: requestMeter(db, ports.clock, hash),
+    hash: keyedHash(settings.secret),
     timeLimit: () => AbortSignal.timeout(settings.partnerTimeLimitMs),
   };
   return { services, pool };

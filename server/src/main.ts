@@ -2,11 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { createServer } from './create-server';
 import { createLog } from './platform/log';
 import { BadSettings, readEnvironment, type Environment } from './production/environment';
-import { insistOnTls } from './production/insist-on-tls';
 import { createMonitor } from './production/metrics';
+import { requireHttps } from './production/require-https';
 import { serveAppLinks } from './production/serve-app-links';
 import { serveWebApp } from './production/serve-web-app';
-import { realSurroundings } from './production/surroundings';
+import { serverOptionsFrom } from './production/server-options';
+import { warmUp } from './warm-up';
 
 // The production server: `npm start`.
 
@@ -17,11 +18,12 @@ async function start(env: Environment) {
     env.TLS_CERT_FILE && env.TLS_KEY_FILE
       ? { cert: await readFile(env.TLS_CERT_FILE), key: await readFile(env.TLS_KEY_FILE) }
       : undefined;
-  const { http, services, scheduler } = await createServer({ ...realSurroundings(env, log), tls });
+  const { http, services, scheduler } = await createServer({ ...serverOptionsFrom(env, log), tls });
   const monitor = createMonitor(http, services);
-  insistOnTls(http);
+  requireHttps(http);
   serveAppLinks(http, env);
   await serveWebApp(http);
+  await warmUp(services.clock.now());
 
   const monitorUrl = await monitor.listen({ host: env.METRICS_HOST, port: env.METRICS_PORT });
   const url = await http.listen({ host: env.HOST, port: env.PORT });

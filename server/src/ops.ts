@@ -3,11 +3,12 @@ import { describeRefusal, Refused } from '@family/core';
 import { CommanderError } from 'commander';
 import { createServices } from './create-server';
 import { createLog } from './platform/log';
+import { t } from './platform/words';
 import { BadSettings, readEnvironment } from './production/environment';
 import { operatorProgram } from './production/operator-program';
-import { realSurroundings } from './production/surroundings';
+import { serverOptionsFrom } from './production/server-options';
 import type { Services } from './services';
-import { t } from './platform/words';
+
 // The operator's tool: `npm run ops`.
 
 let services: Services | undefined;
@@ -17,7 +18,7 @@ const program = operatorProgram({
   // Connect only when a command runs, so that --help needs no settings.
   connect: () =>
     (services ??= createServices(
-      realSurroundings(readEnvironment(process.env), createLog('error')),
+      serverOptionsFrom(readEnvironment(process.env), createLog('error')),
     ).services),
   print: (text) => console.log(text),
 });

@@ -1,6 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './platform/database';
-import type { RequestMeter } from './platform/request-meter';
 import type { KeyedHash } from './platform/secrets';
 import type { Clock } from './ports/clock';
 import type { Mail } from './ports/mail';
@@ -64,7 +63,7 @@ export interface Services extends Ports {
   settings: Settings;
   log: FastifyBaseLogger;
   hash: KeyedHash;
-  meter: RequestMeter;
+
   /** Creates the timeout signal for one call to a partner. */
   timeLimit: () => AbortSignal;
 }

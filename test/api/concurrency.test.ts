@@ -100,10 +100,13 @@ test('a cancel racing a dispatch never both pays and refunds', async () => {
     await world.outside.clock.moveBy(10_000);
     // Each side is held back by some round trips, so that the cancel lands at every stage.
     const after = (trips) => inTurn(trips, () => partnerPayout(world, id));
-    await Promise.all([
-      after(8 - round).then(world.runDue),
-      after(round - 8).then(() => maria.try('POST', `/v1/transfers/${id}/cancel`)),
-    ]);
+    const dispatch = () => after(8 - round).then(world.runDue);
+    const cancel = () =>
+      after(round - 8).then(() => maria.try('POST', `/v1/transfers/${id}/cancel`));
+    // In the first and last rounds one side has finished before the other starts.
+    if (round === 0) await cancel().then(dispatch);
+    else if (round === 19) await dispatch().then(cancel);
+    else await Promise.all([dispatch(), cancel()]);
     return id;
   });
   await world.advance(600);
@@ -114,7 +117,28 @@ test('a cancel racing a dispatch never both pays and refunds', async () => {
     expect((await maria.get(`/v1/transfers/${id}`)).state).toBe(paid ? 'completed' : 'cancelled');
     paidCount += Number(paid);
   }
+  expect(paidCount).toBeGreaterThan(0);
+  expect(paidCount).toBeLessThan(ids.length);
   expect(await maria.balance()).toBe(1_000_00 - paidCount * 11_99);
+});
+
+test('a cancel that lands while the partner is starting the payout is too late, and refunds nothing', async () => {
+  const maria = await person({ balanceCents: 500_00 });
+  const { id } = await maria.send({ sourceCents: 100_00 });
+  const { payments } = world.services;
+  const standIn = { ...payments };
+  payments.createPayout = async (...call) => {
+    Object.assign(payments, standIn);
+    await maria.post(`/v1/transfers/${id}/cancel`);
+    return standIn.createPayout(...call);
+  };
+  await world.advance(60);
+
+  expect(await maria.get(`/v1/transfers/${id}`)).toMatchObject({
+    state: 'completed',
+    cancelRequested: true,
+  });
+  expect(await maria.balance()).toBe(398_01);
 });
 
 test('a cancel that lands while the partner is preparing the payout stops it', async () => {

@@ -31,7 +31,7 @@ test.each(['123', '132', '213', '231', '312', '321'])(
     const stories = [
       { event: depositEvent(maria), states: ['pending', 'completed', 'reversed'] },
       {
-        event: depositEvent(maria, { amountCents: 7_00 }),
+        event: depositEvent(maria, { originalMinor: 7_00 }),
         states: ['completed', 'reversed', 'completed'],
       },
     ];
@@ -48,7 +48,7 @@ test('a corrected amount posts only the difference', async () => {
   const maria = await person();
   const event = depositEvent(maria);
   await postEvent(url, event);
-  await postEvent(url, { ...event, revision: 2, amountCents: 97_50 });
+  await postEvent(url, { ...event, revision: 2, originalMinor: 97_50 });
   expect(await movements(maria)).toEqual([
     ['reversal', -2_50],
     ['receive', 100_00],

@@ -53,8 +53,9 @@ function modelOfPlan(day) {
       pause = pause ? null : { since: today(), wasDue: hasCome(month) };
     },
     expected: () => ({
-      state: pause ? 'paused' : hasCome(month) ? 'due' : 'waiting',
-      dueOn: pause ? null : dateOf(month, day),
+      state: hasCome(month) ? 'due' : 'waiting',
+      dueOn: dateOf(month, day),
+      ...(pause && { state: 'paused', dueOn: null }),
       past: [...settled.values()],
     }),
   };

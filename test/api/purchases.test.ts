@@ -12,7 +12,7 @@ const { url, anyone, family, goTo } = await startApi();
 
 const change = ({ purchaseId }, act, amountCents?) =>
   anyone.post('/dev/purchases/change', { purchaseId, act, amountCents });
-const standing = async (who) => ({
+const access = async (who) => ({
   balance: await who.balance(),
   spent: (await who.spending()).spentCents,
 });
@@ -94,7 +94,7 @@ test.each([
   const purchase = await nanay.buy(40_00);
   for (const [act, cents] of acts) await change(purchase, act, cents);
   expect(await story(nanay)).toEqual(rows);
-  expect(await standing(nanay)).toEqual({ balance, spent });
+  expect(await access(nanay)).toEqual({ balance, spent });
 });
 
 test("a row keeps its id, and follows the merchant's own amount", async () => {
@@ -115,7 +115,7 @@ test('a forced clearing passes the freeze, the limit and the balance, and then n
   await nanay.post(`/v1/cards/${nanay.cardId}/freeze`);
   await nanay.buy(520_00, { forced: true });
   expect(await story(nanay)).toEqual([charged(520_00)]);
-  expect(await standing(nanay)).toEqual({ balance: -20_00, spent: 520_00 });
+  expect(await access(nanay)).toEqual({ balance: -20_00, spent: 520_00 });
   expect(verdict(await maria.buy(1))).toBe('balance');
 });
 
@@ -127,7 +127,7 @@ test('a refund that matches no purchase is credited, and frees none of the limit
     purchaseEvent(authorizationRequest(nanay, 15_00), { requestIds: [], refundedCents: 15_00 }),
   );
   expect(await story(nanay)).toEqual([pending(40_00), givenBack(15_00)]);
-  expect(await standing(nanay)).toEqual({ balance: 475_00, spent: 40_00 });
+  expect(await access(nanay)).toEqual({ balance: 475_00, spent: 40_00 });
 });
 
 test('an approval that the network then declines is given back', async () => {
@@ -139,7 +139,7 @@ test('an approval that the network then declines is given back', async () => {
     purchaseEvent(request, { declined: { reason: 'network', amountCents: 40_00 } }),
   );
   expect(await story(nanay)).toEqual([charged(40_00), givenBack(40_00)]);
-  expect(await standing(nanay)).toEqual({ balance: 500_00, spent: 0 });
+  expect(await access(nanay)).toEqual({ balance: 500_00, spent: 0 });
 });
 
 test("what happens to last month's purchases counts in last month", async () => {
@@ -158,5 +158,5 @@ test("what happens to last month's purchases counts in last month", async () => 
   await change(refunded, 'refund');
   await change(expired, 'expire');
   expect(verdict(await change(grown, 'increment', 120_00))).toBe('approved');
-  expect(await standing(nanay)).toEqual({ balance: 270_00, spent: 30_00 });
+  expect(await access(nanay)).toEqual({ balance: 270_00, spent: 30_00 });
 });

@@ -5,7 +5,7 @@ import { NEW_PIN, tryPin } from '../support/security';
 import { inbox, mailedCode, newEmail, signIn } from '../support/signing-in';
 import { twoServers } from './support/two-servers';
 
-const { world, url, alternately } = await twoServers();
+const { url, alternately } = await twoServers();
 
 const tryCode = (turn, email, code) =>
   alternately(turn).try('POST', '/v1/sessions', { email, code });

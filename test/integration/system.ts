@@ -1,6 +1,6 @@
-import { createLog, readEnvironment } from '@family/server';
 import { randomUUID } from 'node:crypto';
-import { realSurroundings } from '../../server/src/production/surroundings';
+import { createLog, readEnvironment } from '@family/server';
+import { serverOptionsFrom } from '../../server/src/production/server-options';
 import { confirmation, peopleOnGrid } from '../partners/grid/people';
 import { serveOnGrid } from '../partners/grid/server-on-grid';
 import { checkLithicAfterEach } from '../partners/lithic/lithic-test';
@@ -17,7 +17,7 @@ import { jobsTried } from '../support/notices';
 export async function startSystem() {
   const { settings, ca, grid, lithic, expo, mail, run } = await startDeployment({ migrated: true });
   const SMTP_URL = `${settings.SMTP_URL}?tls.ca=${encodeURIComponent(ca)}`;
-  const surroundings = realSurroundings(
+  const surroundings = serverOptionsFrom(
     readEnvironment({ ...settings, SMTP_URL }),
     createLog('error'),
   );

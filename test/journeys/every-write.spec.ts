@@ -77,6 +77,8 @@ const removal = {
   says: /no longer on this account|aren't on any account/,
 };
 
+const twice = (control) => control.last().dblclick({ delay: 10 });
+
 async function expectAtRest(phone) {
   await expect(phone.page.getByRole('heading').first()).toBeAttached();
   await expect(phone.page.locator('[aria-busy=true]:visible')).toHaveCount(0);
@@ -112,7 +114,6 @@ async function startWrite({ route, byMember, given, at, act, effect }, phone, wo
   );
   await phone.openAs(phoneSession, typeof at === 'function' ? at(scene) : at);
 
-  const twice = (control) => control.last().dblclick({ delay: 10 });
   const impatient = {
     ...phone,
     tap: (name) => twice(phone.button(name)),

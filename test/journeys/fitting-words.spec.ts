@@ -59,7 +59,6 @@ test('a purchase offers Something else, until it is too old to report', async ({
 });
 
 test('at large text, a long balance and a wallet address each keep to one line', async ({
-  page,
   phone,
   signedIn,
 }) => {

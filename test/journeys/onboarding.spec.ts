@@ -46,18 +46,19 @@ test('a skipped field above the visible area is brought into view', async ({ pho
   await expect(phone.text('Enter a real date')).toBeInViewport();
 });
 
+/** From the ID step to approval. Returns what was submitted. */
+async function submitAgain(phone) {
+  await phone.tap('Continue');
+  await phone.sees('Ending in 6789');
+  const uploading = phone.page.waitForRequest('**/v1/identity');
+  await phone.tap('Submit');
+  await phone.type('PIN', '739154');
+  await phone.sees("You're approved");
+  return (await uploading).postDataJSON();
+}
+
 test.describe('rejected for the selfie', () => {
   const sameAnswers = { givenName: 'Niño', familyName: 'Peña Cruz', taxId: '123456789' };
-
-  async function submitAgain(phone) {
-    await phone.tap('Continue');
-    await phone.sees('Ending in 6789');
-    const uploading = phone.page.waitForRequest('**/v1/identity');
-    await phone.tap('Submit');
-    await phone.type('PIN', '739154');
-    await phone.sees("You're approved");
-    return (await uploading).postDataJSON();
-  }
 
   test.beforeEach(async ({ page, phone, world, outside }) => {
     await world.behave({ identity: 'wait' });

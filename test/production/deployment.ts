@@ -71,9 +71,13 @@ export async function startDeployment({ migrated = false } = {}) {
   /** Runs `main` or `ops` as its npm script does. */
   function run(entry, args, env) {
     const inherited = Object.entries(process.env).filter(([name]) => /^(PG|PATH$)/.test(name));
-    const child = spawn(process.execPath, ['--import', 'tsx', `server/src/${entry}.ts`, ...args], {
-      env: { ...Object.fromEntries(inherited), ...env },
-    });
+    const child = spawn(
+      process.execPath,
+      ['--enable-source-maps', `server/dist/${entry}.js`, ...args],
+      {
+        env: { ...Object.fromEntries(inherited), ...env },
+      },
+    );
     children.push(child);
     const lines = [];
     for (const input of [child.stdout, child.stderr])

@@ -1,9 +1,9 @@
-import { sampleIdentity } from '@family/dev';
-import { readEnvironment } from '@family/server';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { Agent, request } from 'node:https';
-import { expect, test, vi } from 'vitest';
+import { sampleIdentity } from '@family/dev';
+import { readEnvironment } from '@family/server';
+import { expect, test } from 'vitest';
 import { gcash } from '../support/callers';
 import { patiently } from '../support/live-socket';
 import { startDeployment } from './deployment';
@@ -59,12 +59,7 @@ test('a person signs in, is paid, sends pesos and pays by card, and the log keep
 
   await call('POST', `${account}/cards`, { confirmation });
   await soon(account).toMatchObject({ spending: { card: { state: 'active' } } });
-  // Production has a second to decide, which a cold server on a busy machine can miss.
-  const purchase = await vi.waitFor(async () => {
-    const swipe = await lithic.swipe({ card: lithic.cards.at(-1).token, amountCents: 20_00 });
-    expect(swipe.answer).toBeDefined();
-    return swipe;
-  }, patiently);
+  const purchase = await lithic.swipe({ card: lithic.cards.at(-1).token, amountCents: 20_00 });
   expect(purchase.approved).toBe(true);
   await lithic.clear(purchase.purchaseId);
   await soon(`${account}/transactions?type=card&search=20`).toMatchObject({

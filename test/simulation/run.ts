@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
-import { createLog, openPool } from '@family/server';
+import { chanceFrom } from '../support/chance';
 import { createTally } from '../support/long-runs';
 import { testWorld } from '../support/test-world';
-import { chanceFrom } from '../support/chance';
 import { payoutLine } from './payout-line';
 
 /** Near a month's end, so that even a short run sees rewards paid and limits reset. */
@@ -26,6 +25,7 @@ export async function startRun(seed, databaseUrl) {
     finished: [],
     unconfirmed: [],
     credited: [],
+    unswept: new Set(),
     inTransit: [],
     arrived: new Set(),
 
@@ -41,7 +41,7 @@ export async function startRun(seed, databaseUrl) {
       run.trace.update(`${run.now()} ${operation} ${outcome} ${account.balanceCents}\n`);
     },
   };
-  await commitWithoutDisk(databaseUrl);
+
   run.world = await testWorld({
     databaseUrl,
     stoppedAt: START,
@@ -55,11 +55,4 @@ export async function startRun(seed, databaseUrl) {
   // The run carries every event itself.
   await run.world.behave({ events: 'hold' });
   return run;
-}
-
-async function commitWithoutDisk(databaseUrl) {
-  const pool = openPool(databaseUrl, createLog('error'), 2);
-  const name = new URL(databaseUrl).pathname.slice(1);
-  await pool.query(`alter database ${name} set synchronous_commit = off`);
-  await pool.end();
 }

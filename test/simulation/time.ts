@@ -2,6 +2,7 @@ import { agree, checkBalances } from './checks';
 import { collectPayoutEvents } from './events';
 import { isEmpty } from './model/accounts';
 import { earn } from './model/rewards';
+import { sweep } from './model/deposits';
 
 export const HOUR = 60 * 60;
 
@@ -10,6 +11,9 @@ export async function passSeconds(run, seconds) {
   const from = run.now();
   await run.world.outside.clock.moveBy(seconds * 1_000);
   for (const account of run.accounts) run.rewardsPaid += earn(account, from, run.now());
+
+  for (const deposit of run.unswept) sweep(deposit);
+  run.unswept.clear();
 
   await run.world.runDue();
   await collectPayoutEvents(run);

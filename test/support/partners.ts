@@ -16,7 +16,7 @@ export const postEvent = (url, event, id = randomUUID()) =>
 
 /** A new $100 by ACH, unless `changes` say otherwise. */
 export const depositEvent = ({ userId }, changes = {}) => ({
-  type: 'deposit.updated',
+  type: 'deposit.landed',
   depositId: randomUUID(),
   revision: 1,
   customerId: customerIdOf(userId),
@@ -24,7 +24,7 @@ export const depositEvent = ({ userId }, changes = {}) => ({
   rail: 'ach',
   originalMinor: 100_00,
   originalCurrency: 'USD',
-  amountCents: 100_00,
+  partnerAccountId: 'checking',
   sender: 'Harbor Clinic',
   ...changes,
 });

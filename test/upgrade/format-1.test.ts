@@ -9,6 +9,7 @@ import { plansOf, sendPlan } from '../support/plans';
 import { tryPin } from '../support/security';
 import { testWorld } from '../support/test-world';
 import { recordingOf, releasedDatabase } from './released-database';
+import { operatorOf } from '../support/operator';
 
 // Today's server opens a database that the first release made. The tests run in order: the last
 // ones move the clock on.
@@ -32,6 +33,7 @@ afterAll(async () => {
   await database.drop();
 });
 
+const cents = (list) => list.map(({ amountCents }) => amountCents);
 const accountOf = ({ accountId }) => `/v1/accounts/${accountId}`;
 const activityOf = async (who, query = '') =>
   (await who.get(`${accountOf(who)}/transactions?${query}`)).items;
@@ -67,7 +69,6 @@ test('purchases that changed keep their balances, and Activity now agrees with e
   ]) {
     const lines = rowsOf(await statementOf(url, rosa, month, 'csv')).slice(1, -1);
     const rows = (await activityOf(rosa, query)).toReversed();
-    const cents = (list) => list.map(({ amountCents }) => amountCents);
 
     expect(cents(rows.filter(({ type }) => type === 'card'))).toEqual(purchases);
     expect(lines.map((line) => Number(line.Amount.replace('.', '')))).toEqual(cents(rows));
@@ -111,6 +112,16 @@ test('a month that the release sent or skipped does not come back when the day i
     });
     expect(moved.dueOn).toBe('2027-03-20');
   }
+});
+
+test('an operator can release a held deposit that the partner does not hold, once', async () => {
+  const { id } = (await activityOf(maria, 'type=receive')).find(({ state }) => state === 'held');
+  const release = () => operatorOf(world).act('release-deposit', id);
+  expect([await release(), await release()]).toEqual(['Done.', 'Failed: not_in_that_state']);
+  expect(await maria.get(`/v1/transactions/${id}`)).toMatchObject({
+    state: 'posted',
+    amountCents: 5_00,
+  });
 });
 
 test('the work that the release left open is finished', async () => {

@@ -1,4 +1,4 @@
 /** The route that takes several reads in one request, in oRPC's batch format. */
 export const BATCH_PATH = '/v1/batch';
 
-export const MOST_BATCHED = 20;
+export const MAX_BATCHED = 20;

@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { caseKinds } from '../rules/help';
+import { caseKinds } from '../rules/cases';
 import { choice, group, id, paragraphs } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';

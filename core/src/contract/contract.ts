@@ -1,26 +1,29 @@
-import { accounts } from './accounts';
+import { activity } from './activity';
+import { limitRequests } from './allowances';
 import { cards } from './cards';
 import { cases } from './cases';
 import { documents } from './documents';
-import { challenges } from './challenges';
 import { family } from './family';
 import { identity } from './identity';
 import { leaving } from './leaving';
-import { limitRequests } from './limit-requests';
+import { accounts } from './membership';
 import { notifications } from './notifications';
+import { challenges } from './partner-codes';
 import { plans } from './plans';
 import { receiving } from './receiving';
 import { recipients } from './recipients';
 import { rewards } from './rewards';
-import { security } from './security';
-import { signIn } from './sign-in';
+import { security, signIn } from './sign-in';
 import { transfers } from './transfers';
 
-/** The whole API. The server implements it, the app calls it, and OpenAPI is generated from it. */
+/**
+ * The whole API. The server implements it, the app calls it, and OpenAPI is generated from it. Its
+ * keys are public: they make the OpenAPI operation ids, and the keys of the app's saved cache.
+ */
 export const contract = {
   signIn,
   identity,
-  accounts,
+  accounts: { ...accounts, ...activity },
   receiving,
   recipients,
   transfers,

@@ -11,13 +11,13 @@ import { choice, country, flag, group, line, text, timeZone, typed } from './fie
 export const documentTypes = ['passport', 'drivers_license', 'national_id'] as const;
 
 /** The length in base64 of a 1.5 MB JPEG. */
-export const LONGEST_PHOTO = 2_000_000;
+export const MAX_PHOTO_LENGTH = 2_000_000;
 
 export const hasBackSide = (documentType: unknown) => documentType !== 'passport';
 
 const photo = () =>
   text()
-    .max(LONGEST_PHOTO, 'photo_too_large')
+    .max(MAX_PHOTO_LENGTH, 'photo_too_large')
     .matches(/^\/9j\/[A-Za-z\d+/]+={0,2}$/, 'photo_not_jpeg');
 
 const postalCode = () =>

@@ -8,10 +8,7 @@ import * as reply from './reply-fields';
 import { route } from './route';
 import { checked, nothing, stripped } from './schema';
 import { terms } from './terms';
-
-const contacts = ['email', 'phone'] as const;
-
-export type Contact = (typeof contacts)[number];
+import { contacts } from '../rules/eligibility';
 
 /**
  * Whether the partner has just sent a code to the email address or the phone. Null once both are

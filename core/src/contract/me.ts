@@ -1,8 +1,8 @@
 import type { InferType } from 'yup';
 import { kycStates, visibilities } from '../rules/access';
 import { countryCodes } from '../translations/countries';
-import { challenge } from './challenges';
 import { documentTypes } from './identity-submission';
+import { challenge } from './partner-codes';
 import * as reply from './reply-fields';
 import { statedLimit } from './stated-amounts';
 

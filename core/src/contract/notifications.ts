@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { noticeChannels, noticeKinds, noticeTopics } from '../rules/notices';
+import { noticeChannels, noticeKinds, noticeTopics } from '../rules/notifications';
 import { choice, flag, group, line, matching } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';

@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
 import { parseDay } from '../input/identity';
 import { payoutCurrencies } from '../money/currency';
-import { MOST_PLAN_SENDS, planRepeats } from '../rules/plan';
+import { MAX_PLAN_SENDS, planRepeats } from '../rules/plan';
 import {
   choice,
   confirmation,
@@ -31,7 +31,7 @@ const planFields = group({
   /** Chosen by the caller as an idempotency key, so that saving twice makes one plan. */
   id: id(),
   accountId: id(),
-  sends: list(plannedSend, MOST_PLAN_SENDS),
+  sends: list(plannedSend, MAX_PLAN_SENDS),
   repeat: choice(planRepeats).required(),
   /** Today, if not given. */
   startsOn: typed(parseDay),
@@ -123,7 +123,7 @@ export const plans = {
     .input(
       checked(
         occurrence.shape({
-          quoteIds: list(id(), MOST_PLAN_SENDS),
+          quoteIds: list(id(), MAX_PLAN_SENDS),
           /** The first transfer's id, made by the caller so that it can be looked up after a lost reply. */
           transferId: id().optional(),
           confirmation,

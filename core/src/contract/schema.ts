@@ -1,8 +1,14 @@
 import type { Schema } from '@orpc/contract';
-import { object, string, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import {
+  object,
+  string,
+  ValidationError,
+  type AnyObjectSchema,
+  type InferType,
+  type SchemaFieldDescription,
+} from 'yup';
 import { isFieldProblem, type FieldProblem } from '../translations/field-problem';
 import { confirmation, group, id } from './fields';
-import { namedKeysOf } from './named-keys';
 
 type Wrapped<Shape extends AnyObjectSchema> = Schema<InferType<Shape>, InferType<Shape>> & {
   /** For the OpenAPI document. */
@@ -51,8 +57,8 @@ export function checked<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<Sh
  */
 export function stripped<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<Shape> {
   // Built on first use, because the app loads every route but never strips a reply.
-  let strip: ReturnType<typeof namedKeysOf> | undefined;
-  return wrap(shape, (reply) => ({ value: (strip ??= namedKeysOf(shape.describe()))(reply) }));
+  let strip: ReturnType<typeof knownKeysPicker> | undefined;
+  return wrap(shape, (reply) => ({ value: (strip ??= knownKeysPicker(shape.describe()))(reply) }));
 }
 
 /** The reply of a route that returns no data: `{}`, so that every reply is JSON. */
@@ -73,4 +79,33 @@ function wrap<Shape extends AnyObjectSchema>(
   validate: Wrapped<Shape>['~standard']['validate'],
 ): Wrapped<Shape> {
   return { shape, '~standard': { version: 1, vendor: 'family', validate } };
+}
+
+type Copier = (value: unknown) => unknown;
+
+/**
+ * Builds a function that copies a value with only the keys that the schema names, at every depth.
+ * yup's `cast` does the same, but on a page of transactions it is slower than the database query.
+ */
+export function knownKeysPicker(shape: SchemaFieldDescription): Copier {
+  if ('fields' in shape) {
+    const fields = Object.entries(shape.fields).map(([key, field]) => ({
+      key,
+      copy: knownKeysPicker(field),
+    }));
+    return (value) => {
+      if (typeof value !== 'object' || value === null) return value;
+      const kept: Record<string, unknown> = {};
+      for (const { key, copy } of fields) {
+        const inner: unknown = Reflect.get(value, key);
+        if (inner !== undefined) kept[key] = copy(inner);
+      }
+      return kept;
+    };
+  }
+  if ('innerType' in shape && shape.innerType && !Array.isArray(shape.innerType)) {
+    const copy = knownKeysPicker(shape.innerType);
+    return (value) => (Array.isArray(value) ? value.map(copy) : copy(value));
+  }
+  return (value) => value;
 }

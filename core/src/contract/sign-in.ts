@@ -1,9 +1,11 @@
-import { parseEmail, parseSixDigits } from '../input/credentials';
+import type { InferType } from 'yup';
+import { parseEmail, parseSixDigits, parseNewPin } from '../input/credentials';
+import { parseDay, parseOfficialNumber } from '../input/identity';
 import { languages } from '../translations/languages';
 import { choice, confirmation, group, line, typed } from './fields';
 import * as reply from './reply-fields';
 import { route } from './route';
-import { checked, nothing, stripped } from './schema';
+import { checked, nothing, stripped, byIdConfirmed } from './schema';
 
 export const codeRequest = group({ email: typed(parseEmail).required() });
 
@@ -51,4 +53,64 @@ export const signIn = {
     'session',
     'Revoke the device secret',
   ).output(nothing),
+};
+
+const code = typed(parseSixDigits).required();
+const newPin = typed(parseNewPin).required();
+
+export const proofOfIdentity = group({
+  code,
+  dob: typed(parseDay).required(),
+  documentNumber: typed(parseOfficialNumber).required(),
+});
+
+export type ProofOfIdentity = InferType<typeof proofOfIdentity>;
+
+const device = reply.record({
+  id: reply.id(),
+  deviceName: reply.text().nullable(),
+  current: reply.flag(),
+  lastSeenAt: reply.instant(),
+});
+
+export const security = {
+  devices: route('GET', '/v1/sessions', 'session', 'The devices that are signed in').output(
+    stripped(reply.record({ items: reply.list(device) })),
+  ),
+
+  signOutDevice: route('POST', '/v1/sessions/{id}/sign-out', 'pin', 'Sign another device out')
+    .input(byIdConfirmed)
+    .output(nothing),
+
+  changePin: route('PUT', '/v1/me/pin', 'pin', 'Change the PIN')
+    .input(checked(group({ newPin, confirmation })))
+    .output(nothing),
+
+  requestResetCode: route(
+    'POST',
+    '/v1/me/pin-reset/codes',
+    'session',
+    'Email a code for resetting the PIN',
+  ).output(nothing),
+
+  resetPin: route(
+    'POST',
+    '/v1/me/pin-reset',
+    'session',
+    'Replace a forgotten PIN, which starts a 24-hour hold',
+  )
+    .input(checked(proofOfIdentity.shape({ newPin })))
+    .output(nothing),
+
+  undoReset: route('DELETE', '/v1/me/pin-reset', 'session', 'Undo a reset, by giving the old PIN')
+    .input(checked(group({ oldPin: typed(parseSixDigits).required() })))
+    .output(nothing),
+
+  requestEmailCode: route('POST', '/v1/me/email/codes', 'session', 'Email a code to a new address')
+    .input(checked(codeRequest))
+    .output(nothing),
+
+  changeEmail: route('PUT', '/v1/me/email', 'pin', 'Sign in with the new address from now on')
+    .input(checked(codeRequest.shape({ code, confirmation })))
+    .output(nothing),
 };

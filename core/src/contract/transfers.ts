@@ -2,7 +2,7 @@ import { mixed, type InferType } from 'yup';
 import { payoutCurrencies } from '../money/currency';
 import { isRefusal } from '../refusals';
 import { payoutRails, sendWarnings } from '../rules/quote';
-import { LONGEST_NOTE } from '../rules/send';
+import { MAX_NOTE_LENGTH } from '../rules/send';
 import { failureReasons, transferStates } from '../rules/transfer-states';
 import { choice, confirmation, group, id, line, minorUnits } from './fields';
 import { recipientDetails } from './recipients';
@@ -115,7 +115,7 @@ export const transfers = {
     'Send a quote. An id sent again returns its transfer',
   )
     .meta({ guard: 'pin', decidesResetHold: true })
-    .input(checked(group({ id: id(), quoteId: id(), note: line(LONGEST_NOTE), confirmation })))
+    .input(checked(group({ id: id(), quoteId: id(), note: line(MAX_NOTE_LENGTH), confirmation })))
     .output(stripped(transfer)),
 
   get: route('GET', '/v1/transfers/{id}', 'session', 'One transfer')

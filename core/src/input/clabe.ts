@@ -23,7 +23,7 @@ function parseLoneClabe(text: string): Parsed<'clabe_length' | 'clabe_invalid'> 
 export function withClabeCheckDigit(digits: string): string {
   const sum = digits
     .split('')
-    .reduce((total, digit, place) => total + Number(digit) * Number('371'[place % 3]), 0);
+    .reduce((total, digit, index) => total + Number(digit) * Number('371'[index % 3]), 0);
   return `${digits}${(10 - (sum % 10)) % 10}`;
 }
 

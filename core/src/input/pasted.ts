@@ -2,7 +2,7 @@ import { reject, type Parsed } from './parsed';
 import { cleanParagraphs, withLatinDigits } from './text';
 
 /** Longer than any chat message that someone would paste an account number from. */
-const LONGEST_PASTE = 1_000;
+const MAX_PASTE_LENGTH = 1_000;
 
 // A word that contains a digit counts as part of the number, so a letter O typed for a zero is
 // reported, not cut off.
@@ -22,7 +22,7 @@ export function parsePasted<Reason extends string>(
   { parse, candidatesIn }: NumberReader<Reason>,
 ): Parsed<Reason | 'several_numbers'> {
   const whole = parse(text);
-  if (whole.ok || text.length > LONGEST_PASTE) return whole;
+  if (whole.ok || text.length > MAX_PASTE_LENGTH) return whole;
 
   const lines = withLatinDigits(cleanParagraphs(text))
     .replaceAll('_', '*')

@@ -2,17 +2,17 @@ import { payoutCurrencies } from '../money/currency';
 import { parseAmount } from './amount';
 import { cleanNumber, withLatinDigits } from './text';
 
-/** Splits a search into words, each normalised by `fold`. */
+/** Splits a search into words, each normalised by `normalizeForSearch`. */
 export const searchWords = (query: string) =>
   query
     // "Nanay's card" should find Nanay.
     .replace(/['’]s\b/giu, '')
     .split(/[\s\p{Pd}]+/u)
-    .map(fold)
+    .map(normalizeForSearch)
     .filter(Boolean);
 
 export function matchesSearch(text: string, query: string): boolean {
-  const haystack = fold(text);
+  const haystack = normalizeForSearch(text);
   return searchWords(query).every((word) => haystack.includes(word));
 }
 
@@ -23,7 +23,7 @@ const plainLetters: Record<string, string> = {
 };
 
 /** Normalises text for searching, by removing case, accents, spaces and punctuation. */
-export function fold(text: string): string {
+export function normalizeForSearch(text: string): string {
   return withLatinDigits(text)
     .normalize('NFKD')
     .replace(/[^\p{L}\p{N}]|ʼ/gu, '')
@@ -37,8 +37,8 @@ export function fold(text: string): string {
  */
 export function amountSearches(search: string): { amounts: number[]; words: string[] }[] {
   const parts = cleanNumber(search).split(' ');
-  const splits = parts.flatMap((_, place) => {
-    const [head, tail] = [parts.slice(0, place).join(' '), parts.slice(place).join(' ')];
+  const splits = parts.flatMap((_, index) => {
+    const [head, tail] = [parts.slice(0, index).join(' '), parts.slice(index).join(' ')];
     return [
       { amounts: amountsMeantBy(tail), words: searchWords(head) },
       { amounts: amountsMeantBy(head), words: searchWords(tail) },

@@ -1,4 +1,4 @@
-import { fold } from '../input/search';
+import { normalizeForSearch } from '../input/search';
 
 /**
  * The countries where the card issuer requires a state. Where no state names are listed, the person
@@ -54,6 +54,6 @@ export const needsState = (country: string) => Object.hasOwn(stateCodes, country
 /** The code of a state that was typed as its name or as its code, if it is listed. */
 export function stateCodeOf(country: string, typed: string): string | undefined {
   return Object.entries(stateCodes[country] ?? {}).find((spellings) =>
-    spellings.map(fold).includes(fold(typed)),
+    spellings.map(normalizeForSearch).includes(normalizeForSearch(typed)),
   )?.[1];
 }

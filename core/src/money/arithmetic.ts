@@ -41,6 +41,10 @@ export function centsForMicros(micros: number): number {
   return toSafeInteger(BigInt(micros) / MICROS_PER_CENT);
 }
 
+/** Multiplies cents by a rate, giving millionths of a dollar, rounded down. */
+export const microsAtRate = (cents: number, rate: Rate): bigint =>
+  (BigInt(cents) * MICROS_PER_CENT * millionthsOf(rate)) / MILLION;
+
 /** The rate as people see it, to four places. */
 export function tenThousandthsOf(rate: Rate): number {
   return toSafeInteger(divideHalfEven(millionthsOf(rate), 100n));

@@ -12,8 +12,8 @@ test.each([
   [{ role: 'member', canSend: false, visibility: 'balance' }, ['view_own', 'view_balance']],
   [{ role: 'member', canSend: true, visibility: 'allowance' }, ['view_own', 'send']],
 ])('%j may %j', (membership, granted) => {
-  const standing = { ...membership, kycState: 'approved' };
-  expect(permissions.filter((act) => may(standing, act))).toEqual(granted);
+  const access = { ...membership, kycState: 'approved' };
+  expect(permissions.filter((act) => may(access, act))).toEqual(granted);
 });
 
 test.each([

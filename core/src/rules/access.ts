@@ -13,17 +13,23 @@ export type Visibility = (typeof visibilities)[number];
 export type Permission = 'view_own' | 'view_balance' | 'view_all' | 'send' | 'manage';
 
 /** The facts about an active member that decide what they may do on an account. */
-export interface Standing {
+export interface MemberAccess {
   kycState: KycState;
   role: 'owner' | 'member';
   canSend: boolean;
   visibility: Visibility;
 }
 
-export function accessRefusal(standing: Standing, permission: Permission): Refusal | null {
-  const { kycState, role, canSend, visibility } = standing;
+/** Nobody sees or moves money until their identity is approved. */
+export const isVerified = (kycState: KycState | null) => kycState === 'approved';
+
+/** The states in which a person may submit their identity. */
+export const submittableKycStates = ['none', 'rejected'] as const;
+
+export function accessRefusal(access: MemberAccess, permission: Permission): Refusal | null {
+  const { kycState, role, canSend, visibility } = access;
   if (kycState === 'pending') return { code: 'verification_pending' };
-  if (kycState !== 'approved') return { code: 'verification_required' };
+  if (!isVerified(kycState)) return { code: 'verification_required' };
 
   const granted: Record<Permission, boolean> = {
     view_own: true,
@@ -35,8 +41,8 @@ export function accessRefusal(standing: Standing, permission: Permission): Refus
   return role === 'owner' || granted[permission] ? null : { code: 'not_allowed' };
 }
 
-export const may = (standing: Standing, permission: Permission) =>
-  accessRefusal(standing, permission) === null;
+export const may = (access: MemberAccess, permission: Permission) =>
+  accessRefusal(access, permission) === null;
 
 export const accountStatuses = ['active', 'frozen', 'closed'] as const;
 export type AccountStatus = (typeof accountStatuses)[number];
@@ -47,6 +53,6 @@ export function accountStatusFor(person: {
   kycState: KycState | null;
   ownerKycState: KycState;
 }): AccountStatus {
-  const verified = person.kycState === 'approved' && person.ownerKycState === 'approved';
+  const verified = isVerified(person.kycState) && isVerified(person.ownerKycState);
   return person.accountStatus === 'active' && !verified ? 'frozen' : person.accountStatus;
 }

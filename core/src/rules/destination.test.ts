@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import {
-  destinationDoubt,
+  destinationWarning,
   destinationKey,
   formatDestinationNumber,
   institutionOf,
@@ -25,5 +25,5 @@ test.each([
   [{ ...bank, accountNumber: '00005520861' }, 'unusual_length'],
   [{ clabe: '999180000000000015' }, 'unlisted_bank'],
 ])('the doubt about %j is %s', (to, doubt) => {
-  expect(destinationDoubt(to)).toBe(doubt);
+  expect(destinationWarning(to)).toBe(doubt);
 });

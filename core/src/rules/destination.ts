@@ -56,12 +56,12 @@ export function formatDestinationNumber(to: Destination): string {
  * A warning about a valid but unusual destination. Our bank lists are unofficial, so it is never a
  * refusal.
  */
-export function destinationDoubt(to: Destination): 'unlisted_bank' | 'unusual_length' | null {
+export function destinationWarning(to: Destination): 'unlisted_bank' | 'unusual_length' | null {
   if (to.clabe && !bankOfClabe(to.clabe)) return 'unlisted_bank';
   const lengths = philippineBank(to.bankCode)?.accountLengths;
   const unusual = to.accountNumber && lengths && !lengths.includes(to.accountNumber.length);
   return unusual ? 'unusual_length' : null;
 }
 
-export const everydayName = ({ nickname, name }: { nickname: string | null; name: string }) =>
+export const displayName = ({ nickname, name }: { nickname: string | null; name: string }) =>
   nickname ?? name;

@@ -16,3 +16,8 @@ export function eligibilityProblems(person: { dob: string; country: string }, te
   if (terms.unsupportedCountries.includes(person.country)) problems.country = 'country_unsupported';
   return problems;
 }
+
+/** What the partner can ask a person to confirm with a code. */
+export const contacts = ['email', 'phone'] as const;
+
+export type Contact = (typeof contacts)[number];

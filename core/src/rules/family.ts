@@ -2,7 +2,7 @@ import type { PayoutCurrency } from '../money/currency';
 import { visibilities, type Visibility } from './access';
 
 /** The most members of one account, counting the owner and open invitations. */
-export const MOST_MEMBERS = 5;
+export const MAX_MEMBERS = 5;
 
 const euroCountries = new Set(
   `AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MT NL PT SI SK

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isBearable } from './partner-price';
+import { isWithinPriceTolerance } from './partner-price';
 
 const tolerance = { priceToleranceCents: 2_00, priceToleranceBasisPoints: 100 };
 
@@ -10,5 +10,5 @@ test.each([
   [1_50, 3_51, true],
   [1_50, 3_52, false],
 ])('having quoted %i cents, we bear a cost of %i: %s', (sourceCents, costCents, borne) => {
-  expect(isBearable({ sourceCents, costCents }, tolerance)).toBe(borne);
+  expect(isWithinPriceTolerance({ sourceCents, costCents }, tolerance)).toBe(borne);
 });

@@ -9,7 +9,7 @@ export interface PriceTolerance {
  * Whether we still honour our quote of `sourceCents`, given that the partner will charge us
  * `costCents`.
  */
-export function isBearable(
+export function isWithinPriceTolerance(
   { sourceCents, costCents }: { sourceCents: number; costCents: number },
   { priceToleranceCents, priceToleranceBasisPoints }: PriceTolerance,
 ): boolean {

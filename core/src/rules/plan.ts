@@ -13,7 +13,7 @@ export const planRepeats = [
 ] as const;
 export type PlanRepeat = (typeof planRepeats)[number];
 
-export const MOST_PLAN_SENDS = 10;
+export const MAX_PLAN_SENDS = 10;
 
 /** One send of a stored plan, with the currency that its recipient had when the plan was saved. */
 export type PlannedSend = TypedAmount & { recipientId: string; currency: PayoutCurrency };

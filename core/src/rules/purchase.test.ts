@@ -19,7 +19,7 @@ test.each([
   [1, { cardState: 'cancelled' }, 'frozen'],
   [1, { accountStatus: 'frozen' }, 'frozen'],
 ])('for %i cents given %j, the reason to decline is %s', (cents, changes, reason) => {
-  const position = {
+  const context = {
     cardState: 'active',
     accountStatus: 'active',
     balanceCents: 500_00,
@@ -27,7 +27,7 @@ test.each([
     spentCents: 150_00,
     ...changes,
   };
-  expect(declineReasonFor(cents, position)).toBe(reason);
+  expect(declineReasonFor(cents, context)).toBe(reason);
 });
 
 test('a refund gives back no more of a limit than its purchase took', () => {

@@ -1,5 +1,5 @@
 import type { AccountStatus } from './access';
-import { roomCents, type Allowance } from './allowance';
+import { remainingLimitCents, type Allowance } from './allowances';
 
 export const cardStates = ['ordered', 'active', 'frozen', 'cancelled'] as const;
 export type CardState = (typeof cardStates)[number];
@@ -8,20 +8,17 @@ export type CardState = (typeof cardStates)[number];
 export const declineReasons = ['frozen', 'limit', 'balance', 'network'] as const;
 export type DeclineReason = (typeof declineReasons)[number];
 
-interface CardPosition extends Allowance {
+interface CardContext extends Allowance {
   cardState: CardState;
   accountStatus: AccountStatus;
   balanceCents: number;
 }
 
 /** The first reason to decline a purchase, or null to approve it. */
-export function declineReasonFor(
-  amountCents: number,
-  position: CardPosition,
-): DeclineReason | null {
-  if (position.cardState !== 'active' || position.accountStatus !== 'active') return 'frozen';
-  if (amountCents > roomCents(position)) return 'limit';
-  return amountCents > position.balanceCents ? 'balance' : null;
+export function declineReasonFor(amountCents: number, context: CardContext): DeclineReason | null {
+  if (context.cardState !== 'active' || context.accountStatus !== 'active') return 'frozen';
+  if (amountCents > remainingLimitCents(context)) return 'limit';
+  return amountCents > context.balanceCents ? 'balance' : null;
 }
 
 export interface PurchaseAmounts {

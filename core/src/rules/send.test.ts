@@ -4,7 +4,7 @@ import { maxSourceCents, sendRefusal } from './send';
 
 const freesAt = '2027-03-11T12:00:00.000Z';
 const spentOf200 = (spentCents) => ({ allowance: { limitCents: 200_00, spentCents } });
-const position = (changes) => ({
+const context = (changes) => ({
   status: 'active',
   allowance: { limitCents: null, spentCents: 0 },
   balanceCents: 20_000_00,
@@ -20,7 +20,7 @@ test.each([
   [5_000_00, { sentCents: 5_000_00 }],
   [498_01, { balanceCents: 500_00 }],
 ])('%i cents may go given %j', (cents, changes) => {
-  expect(sendRefusal(cents, position(changes))).toBeNull();
+  expect(sendRefusal(cents, context(changes))).toBeNull();
 });
 
 test.each([
@@ -33,7 +33,7 @@ test.each([
   [1_00, spentOf200(230_00), { code: 'monthly_limit', leftCents: 0 }],
   [1_00, { status: 'frozen' }, { code: 'account_frozen' }],
 ])('%i cents may not go given %j', (cents, changes, refusal) => {
-  expect(sendRefusal(cents, position(changes))).toEqual(refusal);
+  expect(sendRefusal(cents, context(changes))).toEqual(refusal);
 });
 
 test.each([
@@ -45,7 +45,7 @@ test.each([
   [{ balanceCents: 2_98 }, null],
   [{ status: 'frozen' }, null],
 ])('given %j the maximum is %s', (changes, cents) => {
-  expect(maxSourceCents(position(changes))).toBe(cents);
+  expect(maxSourceCents(context(changes))).toBe(cents);
 });
 
 test('one cent more than the maximum never goes', () => {
@@ -54,7 +54,7 @@ test('one cent more than the maximum never goes', () => {
     sentCents: fc.integer({ min: 0, max: 10_000_00 }),
   });
   fc.assert(
-    fc.property(positions.map(position), (given) => {
+    fc.property(positions.map(context), (given) => {
       expect(sendRefusal((maxSourceCents(given) ?? 99) + 1, given)).not.toBeNull();
     }),
     { seed: 20_270_313, numRuns: 1_000 },

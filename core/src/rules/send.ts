@@ -1,12 +1,12 @@
 import type { Refusal } from '../refusals';
 import type { AccountStatus } from './access';
-import { roomCents, type Allowance } from './allowance';
+import { remainingLimitCents, type Allowance } from './allowances';
 
 export const MIN_SEND_CENTS = 1_00;
 export const MAX_SEND_CENTS = 5_000_00;
 export const DAILY_CAP_CENTS = 10_000_00;
 export const DAILY_CAP_HOURS = 24;
-export const LONGEST_NOTE = 140;
+export const MAX_NOTE_LENGTH = 140;
 
 /**
  * A closing payout above the usual maximum waits this long, so that the owner can cancel a
@@ -15,7 +15,7 @@ export const LONGEST_NOTE = 140;
 export const LARGE_CLOSING_WAIT_HOURS = 48;
 
 /** Everything that decides how much one person can send from one account now. */
-export interface SendingPosition {
+export interface SendContext {
   status: AccountStatus;
   allowance: Allowance;
   balanceCents: number;
@@ -36,7 +36,7 @@ export interface SendingPosition {
 
 export function sizeRefusal(
   sourceCents: number,
-  { minCents = MIN_SEND_CENTS, closing }: Pick<SendingPosition, 'minCents' | 'closing'> = {},
+  { minCents = MIN_SEND_CENTS, closing }: Pick<SendContext, 'minCents' | 'closing'> = {},
 ): Refusal | null {
   if (sourceCents < minCents) return { code: 'amount_too_small', minCents };
   return sourceCents > MAX_SEND_CENTS && !closing
@@ -56,24 +56,24 @@ interface Send {
  * Checks sends that must all go together, and gives a refusal or null for each. A refusal about one
  * send names its recipient. A refusal about the total is put on the last send.
  */
-export function sendRefusals(sends: Send[], position: SendingPosition): (Refusal | null)[] {
-  return sends.map(({ sourceCents, minCents, obstacle, recipientName }, place) => {
-    if (!obstacle && position.status !== 'active') return { code: 'account_frozen' };
-    const own = obstacle ?? sizeRefusal(sourceCents, { minCents, closing: position.closing });
+export function sendRefusals(sends: Send[], context: SendContext): (Refusal | null)[] {
+  return sends.map(({ sourceCents, minCents, obstacle, recipientName }, index) => {
+    if (!obstacle && context.status !== 'active') return { code: 'account_frozen' };
+    const own = obstacle ?? sizeRefusal(sourceCents, { minCents, closing: context.closing });
     if (own) return sends.length > 1 ? { ...own, recipientName } : own;
-    return place === sends.length - 1 ? totalRefusal(sends, position) : null;
+    return index === sends.length - 1 ? totalRefusal(sends, context) : null;
   });
 }
 
 /** Why this send may not go, or null when it may. */
-export const sendRefusal = (sourceCents: number, position: SendingPosition) =>
-  sendRefusals([{ sourceCents, minCents: position.minCents }], position)[0] ?? null;
+export const sendRefusal = (sourceCents: number, context: SendContext) =>
+  sendRefusals([{ sourceCents, minCents: context.minCents }], context)[0] ?? null;
 
-function totalRefusal(sends: Send[], position: SendingPosition): Refusal | null {
-  const { closing, balanceCents, sentCents, freesAt } = position;
+function totalRefusal(sends: Send[], context: SendContext): Refusal | null {
+  const { closing, balanceCents, sentCents, freesAt } = context;
   const sourceCents = sends.reduce((cents, send) => cents + send.sourceCents, 0);
-  const feeCents = position.feeCents * sends.length;
-  const room = closing ? Infinity : roomCents(position.allowance);
+  const feeCents = context.feeCents * sends.length;
+  const room = closing ? Infinity : remainingLimitCents(context.allowance);
   const leftCents = closing ? Infinity : DAILY_CAP_CENTS - sentCents;
 
   if (sourceCents + feeCents > room) return { code: 'monthly_limit', leftCents: Math.max(room, 0) };
@@ -84,11 +84,11 @@ function totalRefusal(sends: Send[], position: SendingPosition): Refusal | null 
 }
 
 /** The most that may go in one send, or null when nothing may. */
-export function maxSourceCents(position: SendingPosition): number | null {
-  const { balanceCents, feeCents, sentCents } = position;
-  const spendable = Math.min(balanceCents, roomCents(position.allowance));
+export function maxSourceCents(context: SendContext): number | null {
+  const { balanceCents, feeCents, sentCents } = context;
+  const spendable = Math.min(balanceCents, remainingLimitCents(context.allowance));
   const most = Math.min(MAX_SEND_CENTS, spendable - feeCents, DAILY_CAP_CENTS - sentCents);
-  return sendRefusal(most, position) ? null : most;
+  return sendRefusal(most, context) ? null : most;
 }
 
 export const isLargeClosingPayout = (send: { closing: boolean; sourceCents: number }) =>

@@ -23,7 +23,7 @@ export const failureReasons = [
 export type FailureReason = (typeof failureReasons)[number];
 
 /** Whether sending again would fail the same way until the recipient's details are corrected. */
-export const isAboutDetails = (reason: FailureReason | null) =>
+export const isCausedByWrongDetails = (reason: FailureReason | null) =>
   reason === 'account_not_found' || reason === 'account_closed' || reason === 'name_mismatch';
 
 export const isOpen = (state: TransferState) => openTransferStates.some((open) => open === state);

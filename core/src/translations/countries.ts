@@ -13,6 +13,6 @@ export const countryCodes = Object.keys(countries).filter(isCountry);
 export function countriesNamed(names: string): Record<Country, string> {
   const named: Record<Country, string> = { ...countries };
   const inOrder = names.split('|');
-  for (const [place, code] of countryCodes.entries()) named[code] = inOrder[place] ?? '';
+  for (const [index, code] of countryCodes.entries()) named[code] = inOrder[index] ?? '';
   return named;
 }

@@ -1,7 +1,7 @@
 import { createInstance, type i18n, type TFunction } from 'i18next';
 import { formatMoney } from '../money/format';
 import type { Refusal } from '../refusals';
-import type { NoticeKind, NoticeValues } from '../rules/notices';
+import type { NoticeKind, NoticeValues } from '../rules/notifications';
 import * as en from './en';
 import * as es from './es';
 import { isFieldProblem } from './field-problem';
@@ -87,7 +87,7 @@ export function describeNotice(
 }
 
 /** The name shown for a transaction with us, such as a reward or a credit from support. */
-export function nameOfOurOwn(
+export function internalCounterpartyName(
   t: TFunction,
   { rail, counterparty }: { rail: string; counterparty: string },
 ): string | undefined {

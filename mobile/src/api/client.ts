@@ -34,7 +34,7 @@ export function createClient(apiUrl: string, device: Device) {
   const api = createTanstackQueryUtils(calls);
   feedBalances(store, queryClient, api.accounts.get.key());
   dropDataOnAccessChange(queryClient, api.identity.me.queryKey());
-  queryClient.setQueryDefaults(secretDraftsKey, { meta: { unsaved: true } });
+  queryClient.setQueryDefaults(secretDraftsKey, { meta: { notPersisted: true } });
 
   /** Refetches the data on screen. Quotes are left out, because they renew on their own timer. */
   async function refresh({ cancelRefetch = true } = {}) {

@@ -1,4 +1,4 @@
-import { BATCH_PATH, contract, isRefusal, MOST_BATCHED, Refused } from '@family/core';
+import { BATCH_PATH, contract, isRefusal, MAX_BATCHED, Refused } from '@family/core';
 import { createORPCClient, ORPCError } from '@orpc/client';
 import { BatchLinkPlugin } from '@orpc/client/plugins';
 import type { ContractRouterClient } from '@orpc/contract';
@@ -13,7 +13,7 @@ const CALL_LIMIT_MS = 12_000;
 const FILE_LIMIT_MS = 90_000;
 
 /** Proxies commonly limit a URL to 8 KB. */
-const LONGEST_URL = 6_000;
+const MAX_URL_LENGTH = 6_000;
 
 /** Whether our server answered the last request. The device's own network status is often wrong. */
 const onlineAtom = atom(true);
@@ -69,8 +69,8 @@ export function connect(apiUrl: string, store: Store, onSessionExpired: () => vo
           },
         ],
         mode: 'buffered',
-        maxSize: MOST_BATCHED,
-        maxUrlLength: LONGEST_URL,
+        maxSize: MAX_BATCHED,
+        maxUrlLength: MAX_URL_LENGTH,
       }),
     ],
     headers() {

@@ -33,5 +33,5 @@ export function useHasDrafts() {
     queryClient
       .getQueryCache()
       .findAll({ queryKey: ['draft'] })
-      .some(({ state, meta }) => state.data && !meta?.unsaved);
+      .some(({ state, meta }) => state.data && !meta?.notPersisted);
 }

@@ -9,7 +9,7 @@ const VERSION = 2;
 const KEY = 'cache';
 
 /** Spread into a query's options to keep its data off the disk. */
-export const unsaved = { meta: { unsaved: true }, gcTime: 0 };
+export const notPersisted = { meta: { notPersisted: true }, gcTime: 0 };
 
 /**
  * Loads one user's cache and keeps saving it. Resolves to a function that stops saving and wipes
@@ -35,7 +35,7 @@ export async function persistCache(queryClient: QueryClient, storage: Storage, u
     }),
     dehydrateOptions: {
       // Data is saved even after a failed refresh, because that is when it is needed most.
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.unsaved,
+      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.notPersisted,
       serializeData: firstPageOnly,
     },
   });

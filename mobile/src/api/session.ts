@@ -11,6 +11,9 @@ export const sessionAtom = atom<Session | null>(null);
 /** Whether the server ended the last session. The sign-in screen then says so. */
 export const sessionExpiredAtom = atom(false);
 
+/** Survives sign-out, so that the sign-in screen can explain that the person's data was deleted. */
+export const isLeavingAtom = atom(false);
+
 export function sessionControls(store: Store, queryClient: QueryClient, device: Device) {
   let wipeCache: (() => Promise<void>) | undefined;
 

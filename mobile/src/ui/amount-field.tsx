@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { FieldError, useFieldStyles, type InputProps } from './field';
 import { useFormat } from './format';
-import { useKindThatFits } from './large-amount';
+import { useTextStyleThatFits } from './large-amount';
 import { Row } from './layout';
 import { Caption, LARGE_TYPE_SCALE, Text, useType } from './text';
 import { radius, size, space, themedStyles, useColours } from './theme';
@@ -39,7 +39,10 @@ export function AmountField({ label, currency, problem, children, ...input }: Am
       ? input.value
       : formatMoney(parsed.minor, { locale, currency }).replace(/^\D+/, '');
   const sign = currencySignOf({ currency, locale }) ?? '';
-  const kind = useKindThatFits(sign + value, { largest: 'amount', roomBeside: ROOM_BESIDE_DIGITS });
+  const kind = useTextStyleThatFits(sign + value, {
+    largest: 'amount',
+    roomBeside: ROOM_BESIDE_DIGITS,
+  });
   return (
     <View style={[styles.card, focused && styles.focused, error !== undefined && styles.invalid]}>
       <Caption>{label}</Caption>

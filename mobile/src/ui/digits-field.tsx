@@ -56,12 +56,12 @@ export function DigitsField({
     <Field {...field}>
       <View>
         <View aria-hidden style={[styles.boxes, busy && styles.busy]}>
-          {Array.from({ length }, (_, place) => (
+          {Array.from({ length }, (_, index) => (
             <View
-              key={place}
-              style={[boxes.box, styles.box, focused && place === digits.length && boxes.focused]}
+              key={index}
+              style={[boxes.box, styles.box, focused && index === digits.length && boxes.focused]}
             >
-              <Text kind="title">{secret && digits[place] ? '•' : digits[place]}</Text>
+              <Text kind="title">{secret && digits[index] ? '•' : digits[index]}</Text>
             </View>
           ))}
         </View>

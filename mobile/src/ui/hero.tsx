@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
 import { Icon, type IconName } from './icon';
-import { useKindThatFits } from './large-amount';
+import { useTextStyleThatFits } from './large-amount';
 import { LARGE_TYPE_SCALE, Text, type } from './text';
 import { radius, space, themedStyles, useColours } from './theme';
 import { Touchable } from './touchable';
@@ -45,7 +45,7 @@ export function Sun({ centre = { right: 10, top: 10 }, radius: core = 80 }) {
 /** A large amount, as large as fits. Its cents are smaller, so that the dollars are read first. */
 export function HeroAmount({ giant, children: amount }: { giant?: boolean; children: string }) {
   const [whole, cents] = amount.split(/(?=[.,]\d\d$)/);
-  const kind = useKindThatFits(amount, { largest: giant ? 'giant' : 'balance' });
+  const kind = useTextStyleThatFits(amount, { largest: giant ? 'giant' : 'balance' });
   return (
     <Text kind={kind} colour="onHero" figures maxFontSizeMultiplier={LARGE_TYPE_SCALE}>
       {whole}

@@ -14,7 +14,7 @@ function emsOf(character: string) {
  * The largest text style that keeps an amount on one line. A wrapped amount can be misread as a
  * smaller one.
  */
-export function useKindThatFits(
+export function useTextStyleThatFits(
   amount: string,
   { largest, roomBeside = 0 }: { largest: (typeof largestFirst)[number]; roomBeside?: number },
 ) {
@@ -26,7 +26,7 @@ export function useKindThatFits(
 }
 
 export function LargeAmount({ struck, children }: { struck?: boolean; children: string }) {
-  const kind = useKindThatFits(children, { largest: 'amount' });
+  const kind = useTextStyleThatFits(children, { largest: 'amount' });
   return (
     <Text
       kind={kind}

@@ -16,24 +16,24 @@ interface PaymentCardProps {
   /** The label that screen readers announce in place of the picture. */
   label: string;
   /** A label for why the card cannot be used now, such as "Frozen". */
-  standstill?: string;
+  statusLabel?: string;
 }
 
-export function PaymentCard({ brand, last4, caption, label, standstill }: PaymentCardProps) {
+export function PaymentCard({ brand, last4, caption, label, statusLabel }: PaymentCardProps) {
   const styles = useStyles();
   return (
     <View
       accessible
       role="img"
-      aria-label={[label, standstill].join(' ').trim()}
+      aria-label={[label, statusLabel].join(' ').trim()}
       style={styles.card}
     >
-      {!standstill && <Sun />}
+      {!statusLabel && <Sun />}
       <Row spread>
         <Text kind="heading" colour="onHero" {...printed}>
           {brand}
         </Text>
-        {standstill && <Pill tone="brand">{standstill}</Pill>}
+        {statusLabel && <Pill tone="brand">{statusLabel}</Pill>}
       </Row>
       <View>
         <Text kind="heading" colour="onHero" figures {...printed}>

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
 import { AddError, useRevealErrors } from './reveal-errors';
-import { MostTextScale, Title } from './text';
+import { MaxTextScale, Title } from './text';
 import { size, space, themedStyles } from './theme';
 import { footerHeightAtom } from './toasts';
 import { AfterPress } from './touchable';
@@ -25,7 +25,7 @@ interface FrameProps {
   children?: ReactNode;
 }
 
-const inHeader = (action: ReactNode) => <MostTextScale value={1}>{action}</MostTextScale>;
+const inHeader = (action: ReactNode) => <MaxTextScale value={1}>{action}</MaxTextScale>;
 
 /** A screen of the stack. With a `title` it has the platform's own header. */
 export function Screen({

@@ -24,7 +24,7 @@ export interface Choosing<Value> {
   onChange: (value: Value) => void;
 }
 
-const MOST_WITHOUT_SEARCH = 12;
+const MAX_WITHOUT_SEARCH = 12;
 
 export function SelectField<Value extends string>({
   label,
@@ -72,7 +72,7 @@ export function OptionSheet<Value extends string>({
     <Sheet
       title={title}
       onClose={onClose}
-      pinned={options.length > MOST_WITHOUT_SEARCH ? search : undefined}
+      pinned={options.length > MAX_WITHOUT_SEARCH ? search : undefined}
     >
       {found.length === 0 && <Message icon="search" title={t('actions.noMatch', { query })} />}
       <CardList>

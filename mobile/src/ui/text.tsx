@@ -33,7 +33,7 @@ export const LARGE_TYPE_SCALE = 1.3;
 const largeKinds = new Set(['giant', 'large', 'balance', 'amount', 'title']);
 
 /** The most that text may be enlarged inside something that cannot grow, such as a header. */
-export const MostTextScale = createContext<number | undefined>(undefined);
+export const MaxTextScale = createContext<number | undefined>(undefined);
 
 /** A text style at the reader's size. Phones scale text themselves, but in a browser we have to. */
 export function useType(kind: keyof typeof type, mostScale = Infinity) {
@@ -67,7 +67,7 @@ export function Text({
   maxFontSizeMultiplier,
   ...rest
 }: TextProps) {
-  const usualMost = use(MostTextScale) ?? (largeKinds.has(kind) ? LARGE_TYPE_SCALE : undefined);
+  const usualMost = use(MaxTextScale) ?? (largeKinds.has(kind) ? LARGE_TYPE_SCALE : undefined);
   const mostScale = maxFontSizeMultiplier ?? usualMost;
   const sized = useType(kind, mostScale);
   const look = { color: useColours()[colour], textAlign: align };

@@ -1,6 +1,6 @@
 import { DAILY_CAP_CENTS, DAILY_CAP_HOURS } from '@family/core';
 import { sql, type RawBuilder } from 'kysely';
-import { allowScans, type Database } from '../platform/database';
+import type { Database } from '../platform/database';
 
 const capWindow = sql`make_interval(hours => ${DAILY_CAP_HOURS})`;
 
@@ -149,7 +149,6 @@ export function audit(db: Database): Promise<string[]> {
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (tx) => {
-      await allowScans(tx);
       const found = [];
       for (const [fault, query] of Object.entries(faults)) {
         const { rows } = await sql<{

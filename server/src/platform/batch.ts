@@ -1,4 +1,4 @@
-import { BATCH_PATH, MOST_BATCHED, refuse } from '@family/core';
+import { BATCH_PATH, MAX_BATCHED, refuse } from '@family/core';
 import { BatchHandlerPlugin } from '@orpc/server/plugins';
 import type { FastifyRequest } from 'fastify';
 
@@ -10,7 +10,7 @@ const MODE_HEADER = 'x-orpc-batch';
  */
 export const batchedReads = () =>
   new BatchHandlerPlugin({
-    maxSize: MOST_BATCHED,
+    maxSize: MAX_BATCHED,
     mapRequestItem: (read) => ({ ...read, method: 'GET', headers: {}, body: undefined }),
   });
 
@@ -38,7 +38,7 @@ function problemOf({
   const reads = readsIn(url);
   if (!Array.isArray(reads) || !reads.every(hasUrl)) return { batch: 'invalid' };
   if (reads.length === 0) return { batch: 'required' };
-  return reads.length > MOST_BATCHED ? { batch: 'too_many' } : null;
+  return reads.length > MAX_BATCHED ? { batch: 'too_many' } : null;
 }
 
 function readsIn(url: string): unknown {

@@ -13,7 +13,7 @@ const RECONNECT_MS = 1_000;
 const ITEMS_PER_MESSAGE = 40;
 
 /** The query that sends items, as JSON lists, when its transaction commits. */
-export function publishing(items: object[]) {
+export function publishStatement(items: object[]) {
   const messages = [];
   for (let from = 0; from < items.length; from += ITEMS_PER_MESSAGE)
     messages.push(JSON.stringify(items.slice(from, from + ITEMS_PER_MESSAGE)));

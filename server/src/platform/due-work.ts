@@ -49,6 +49,10 @@ export async function forEachDue<Table extends DueTable>(
   }
 }
 
+/** The update that makes a row due at once, and restarts its backoff. */
+export const retryNow = (db: Database, table: 'transfers' | 'sweeps', id: string, now: Date) =>
+  db.updateTable(table).set({ dueAt: now, attempts: 0 }).where('id', '=', id);
+
 /** When to try again: 5 seconds after the first attempt, doubling up to an hour. */
 export const backOff = (now: Date, attempts: number) =>
   addSeconds(now, Math.min(5 * 2 ** (attempts - 1), LONGEST_WAIT_SECONDS));

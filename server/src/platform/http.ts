@@ -13,7 +13,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import { refusalReply } from './refusal-reply';
 
-export const LARGEST_BODY = 16 * 1024;
+export const MAX_BODY_BYTES = 16 * 1024;
 const LARGEST_SOCKET_MESSAGE = 1024;
 
 declare module 'fastify' {
@@ -43,7 +43,7 @@ export async function createHttp(
     // Fastify's request log would include the caller's IP address and the query, which may contain
     // a name.
     logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: LARGEST_BODY,
+    bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 120_000,
     trustProxy: trustedProxies,
     // A URL that cannot be decoded gets `not_found`.

@@ -74,13 +74,13 @@ function startRunner(pgPool: Pool, tasks: TaskList, log: FastifyBaseLogger) {
   });
   // The queue stores and logs a job's error, which may quote an email address. So throw a generic
   // one.
-  function discreetly(error: unknown): never {
+  function rethrowWithoutDetails(error: unknown): never {
     log.warn({ err: error }, 'A job failed');
     throw new Error('See the log');
   }
   const taskList: TaskList = {};
   for (const [name, task] of Object.entries(tasks))
-    taskList[name] = async (...job) => Promise.resolve(task?.(...job)).catch(discreetly);
+    taskList[name] = async (...job) => Promise.resolve(task?.(...job)).catch(rethrowWithoutDetails);
 
   return run({
     pgPool,

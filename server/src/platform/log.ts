@@ -1,8 +1,7 @@
-import { fileURLToPath } from 'node:url';
 import type { FastifyBaseLogger } from 'fastify';
 import { pino, type DestinationStream, type Level } from 'pino';
+import { sourceFolder } from '../paths';
 
-const OUR_SOURCE = fileURLToPath(new URL('..', import.meta.url));
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
 /**
@@ -13,7 +12,7 @@ function withoutDetails(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const causes: unknown[] = error instanceof AggregateError ? error.errors : [error.cause];
   const frames = (error.stack ?? '').split('\n').filter((line) => line.startsWith('    at '));
-  const ourWords = frames[0]?.includes(OUR_SOURCE) ? error.message : undefined;
+  const ourWords = frames[0]?.includes(sourceFolder) ? error.message : undefined;
   return {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,

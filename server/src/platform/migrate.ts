@@ -1,8 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { Migrator, sql, type Migration } from 'kysely';
+import { migrationsFolder } from '../paths';
 import type { Database } from './database';
-
-const folder = new URL('../../migrations/', import.meta.url);
 
 /** Applies what is new in `migrations/`, under a lock, so servers can start together. */
 export async function migrate(db: Database): Promise<void> {
@@ -13,11 +12,11 @@ export async function migrate(db: Database): Promise<void> {
 
 async function getMigrations() {
   const migrations: Record<string, Migration> = {};
-  for (const file of await readdir(folder)) {
+  for (const file of await readdir(migrationsFolder)) {
     if (!file.endsWith('.sql')) continue;
     migrations[file] = {
       async up(db) {
-        await sql.raw(await readFile(new URL(file, folder), 'utf8')).execute(db);
+        await sql.raw(await readFile(migrationsFolder + file, 'utf8')).execute(db);
       },
     };
   }

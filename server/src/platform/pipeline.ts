@@ -4,26 +4,29 @@ import { randomUUID } from 'node:crypto';
 import type { PoolClient, QueryResult } from 'pg';
 import { camelCase, openPool, queryBuilder } from './database';
 
-/** Sends a statement at once, behind those not yet answered. PostgreSQL runs them in that order. */
+/** Sends a statement without waiting for earlier ones to finish. PostgreSQL runs them in order. */
 export type Send = <Row>(statement: RawBuilder<Row>) => Promise<Row[]>;
 
 export type Pipeline = ReturnType<typeof openPipeline>;
 
 const STATEMENT_TIME_LIMIT_MS = 10_000;
 
-/** Connections of their own, for transactions that wait for PostgreSQL twice: to read, and to commit. */
+/**
+ * A separate pool for card decisions, in the driver's pipeline mode. A transaction on it takes two
+ * round trips: one for its reads, and one for its writes and the commit.
+ */
 export function openPipeline(url: string, log: FastifyBaseLogger, connections: number) {
   const pool = openPool(url, log, connections, {
     pipeline: true,
     min: 1,
     statement_timeout: STATEMENT_TIME_LIMIT_MS,
-    // For a PostgreSQL that has vanished without a word. The driver then drops the connection.
+    // If PostgreSQL stops responding altogether, the driver times out and drops the connection.
     query_timeout: STATEMENT_TIME_LIMIT_MS + 1_000,
   });
   const db = queryBuilder(pool);
 
   return {
-    /** `decide` reads what it needs. The writes that it returns go out together with the commit. */
+    /** `decide` does the reads, and returns the writes to send together with the commit. */
     async transaction<Result>(
       decide: (send: Send) => Promise<{ result: Result; writes: RawBuilder<unknown>[] }>,
     ): Promise<Result> {
@@ -32,8 +35,8 @@ export function openPipeline(url: string, log: FastifyBaseLogger, connections: n
       try {
         const [, { result, writes }] = await Promise.all([send(sql`begin`), decide(send)]);
         const ending = [...writes, sql`commit`].map((statement) => statement.compile(db));
-        // After a write that fails, PostgreSQL takes the commit for a rollback. But of a write
-        // whose values the driver cannot serialise, it would never hear.
+        // A write that fails in PostgreSQL turns the commit into a rollback. But a write with a
+        // parameter that `pg` cannot serialise is never sent, so the others would commit without it.
         if (!ending.every(({ parameters }) => parameters.every(isPlain)))
           throw new TypeError('A pipelined write takes only plain values');
         await Promise.all(ending.map((query) => sendOn(client, query)));
@@ -67,10 +70,6 @@ function nameOf(text: string): string {
 }
 
 async function sendOn(client: PoolClient, query: CompiledQuery): Promise<QueryResult['rows']> {
-  // What is sent together leaves in one write, which is most of a statement's cost to us.
-  const { stream } = client.connection;
-  stream.cork();
-  queueMicrotask(() => stream.uncork());
   const result = await client.query({
     name: nameOf(query.sql),
     text: query.sql,

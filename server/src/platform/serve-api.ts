@@ -1,9 +1,9 @@
-import { BATCH_PATH, contract, LONGEST_PHOTO, refuse, Refused } from '@family/core';
+import { BATCH_PATH, contract, MAX_PHOTO_LENGTH, refuse, Refused } from '@family/core';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { ORPCError, ValidationError, type Context, type Router } from '@orpc/server';
 import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { batchedReads, refuseMalformedBatch } from './batch';
-import { LARGEST_BODY } from './http';
+import { MAX_BODY_BYTES } from './http';
 import { openApiDocument } from './openapi';
 import { refusalReply } from './refusal-reply';
 
@@ -47,7 +47,7 @@ export function serveApi<RequestContext extends Context>(
   http.all('/v1/*', handler);
   http.post(
     '/v1/identity',
-    { bodyLimit: 3 * LONGEST_PHOTO + LARGEST_BODY, onRequest: beforePhotos },
+    { bodyLimit: 3 * MAX_PHOTO_LENGTH + MAX_BODY_BYTES, onRequest: beforePhotos },
     handler,
   );
   http.get(BATCH_PATH, handler);

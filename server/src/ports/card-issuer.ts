@@ -5,8 +5,8 @@ import type {
   WalletChallenge,
   WalletPass,
 } from '@family/core';
+import type { Customer } from './customer';
 import type { AuthorizationRequest, Webhook } from './partner-events';
-import type { Customer } from './payments';
 
 /**
  * The card issuer's API. A `card` is the issuer's id for a card. A rejected promise means an

@@ -10,7 +10,7 @@ export interface PartnerChallenge {
 export type CodeSent = Pick<PartnerChallenge, 'step'>;
 
 /** `over` means that the partner is not waiting for a code. `locked` means too many attempts. */
-export type ChallengeSetback = 'over' | 'locked';
+export type ChallengeError = 'over' | 'locked';
 
 export interface Challenger {
   /**
@@ -20,10 +20,10 @@ export interface Challenger {
     challenge: PartnerChallenge,
     answer: { code: string; ip: string },
     signal: AbortSignal,
-  ): Promise<'passed' | 'wrong' | CodeSent | ChallengeSetback>;
+  ): Promise<'passed' | 'wrong' | CodeSent | ChallengeError>;
 
   resendChallenge(
     challenge: PartnerChallenge,
     signal: AbortSignal,
-  ): Promise<CodeSent | ChallengeSetback>;
+  ): Promise<CodeSent | ChallengeError>;
 }

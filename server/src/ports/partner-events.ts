@@ -17,9 +17,12 @@ interface PayoutEvent {
   reason?: FailureReason;
 }
 
-/** The whole of a deposit as it now stands. */
+/**
+ * A deposit's complete current state. The money lands in the customer's own account at the partner,
+ * and we then sweep it into ours.
+ */
 export interface DepositEvent {
-  type: 'deposit.updated';
+  type: 'deposit.landed';
   depositId: string;
   /** Increases with each change to the deposit, so that an outdated event can be ignored. */
   revision: number;
@@ -28,16 +31,10 @@ export interface DepositEvent {
   rail: DepositRail;
   originalMinor: number;
   originalCurrency: Currency;
-  amountCents: number;
+  partnerAccountId: string;
   sender: string;
   memo?: string;
   network?: string;
-}
-
-/** A deposit that is in its customer's own account at the partner, and is ours to sweep. */
-export interface LandedDepositEvent extends Omit<DepositEvent, 'type' | 'amountCents'> {
-  type: 'deposit.landed';
-  partnerAccountId: string;
 }
 
 /** Money has moved at the partner in a way that we cannot record. An operator must look at it. */
@@ -93,7 +90,7 @@ export interface PurchaseEvent extends PurchaseFacts, PurchaseAmounts {
 }
 
 export type PartnerEvent =
-  PayoutEvent | DepositEvent | LandedDepositEvent | IdentityEvent | PurchaseEvent | AnomalyEvent;
+  PayoutEvent | DepositEvent | IdentityEvent | PurchaseEvent | AnomalyEvent;
 
 export interface Webhook {
   headers: Record<string, string | string[] | undefined>;

@@ -3,7 +3,6 @@ import type {
   FailureReason,
   PayoutCurrency,
   PayoutState,
-  PersonalDetails,
   ReceivingDetail,
   ReceivingRail,
   RecipientDetails,
@@ -12,14 +11,8 @@ import type {
 } from '@family/core';
 import type { CardIssuer } from './card-issuer';
 import type { Challenger } from './challenger';
+import type { Customer } from './customer';
 import type { WebhookSource } from './partner-events';
-
-export interface Customer extends PersonalDetails {
-  userId: string;
-  email: string;
-  /** When, and from which IP address, they accepted the terms. */
-  consent: { at: Date; ip: string };
-}
 
 /** Receiving details from the partner. `holderName` defaults to the account owner's name. */
 export type IssuedDetails = Partial<Omit<ReceivingDetail, 'id' | 'accountId' | 'rail' | 'state'>>;

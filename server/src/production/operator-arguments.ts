@@ -13,25 +13,25 @@ function invalid(why: string): never {
   throw new InvalidArgumentError(why);
 }
 
-export const someWords = (text: string) => cleanText(text) || invalid('It cannot be blank.');
+export const textArgument = (text: string) => cleanText(text) || invalid('It cannot be blank.');
 
-export const someParagraphs = (text: string) =>
+export const paragraphsArgument = (text: string) =>
   cleanParagraphs(text) || invalid('It cannot be blank.');
 
-export const anId = (text: string) =>
+export const idArgument = (text: string) =>
   field.id().isValidSync(text)
     ? text
     : invalid('Give an id, as `find` or one of the lists shows it.');
 
-export const aCount = (text: string) =>
+export const countArgument = (text: string) =>
   /^[1-9]\d{0,4}$/.test(text) ? Number(text) : invalid('Give a whole number.');
 
-export function anEmail(text: string): string {
+export function emailArgument(text: string): string {
   const email = parseEmail(text);
   return email.ok ? email.value : invalid(describeProblem(t, email.reason));
 }
 
-export function someDollars(text: string): number {
+export function dollarsArgument(text: string): number {
   const amount = parseAmount(text, { locale: 'en-US', currency: 'USD' });
   return amount.ok ? amount.minor : invalid(describeProblem(t, amount.reason));
 }

@@ -1,8 +1,8 @@
 import { CommanderError } from 'commander';
-import type { Operator } from '../features/operators/on-the-record';
+import type { Operator } from '../features/operators/operator-log';
 import { reconcile } from '../features/operators/reconcile';
 import { audit } from '../ledger/audit';
-import { aCount } from './operator-arguments';
+import { countArgument } from './operator-arguments';
 import type { CommandParts } from './operator-terminal';
 
 export function addCheckCommands({ program, connect, print, show, act }: CommandParts) {
@@ -16,16 +16,16 @@ export function addCheckCommands({ program, connect, print, show, act }: Command
       if (faults.length > 0) fail();
     });
   act('reconcile', "Compare open and recent transfers with the partner's, and mend ours")
-    .option('--days <days>', 'how recent', aCount, 60)
-    .action(async (by: Operator & { days: number }) => {
-      const differences = await reconcile(connect(), by, by.days);
+    .option('--days <days>', 'how recent', countArgument, 60)
+    .action(async (operator: Operator & { days: number }) => {
+      const differences = await reconcile(connect(), operator, operator.days);
       show(differences);
       if (differences.some(({ mended }) => !mended)) fail();
     });
   program
     .command('log')
     .description('What operators have done, newest first')
-    .option('--last <count>', 'how many lines', aCount, 50)
+    .option('--last <count>', 'how many lines', countArgument, 50)
     .action(async ({ last }: { last: number }) =>
       show(
         await connect()

@@ -1,33 +1,43 @@
+import { setAccountFrozen } from '../features/membership/account-status';
 import { findUsers } from '../features/operators/find-user';
-import { setAccountFrozen } from '../features/operators/freeze-account';
-import type { Operator } from '../features/operators/on-the-record';
-import { restoreAccess } from '../features/operators/restore-access';
-import { anEmail, anId } from './operator-arguments';
+import { withOperatorLog, type Operator } from '../features/operators/operator-log';
+import { restoreAccess } from '../features/sign-in/restore-access';
+import { emailArgument, idArgument } from './operator-arguments';
 import type { CommandParts } from './operator-terminal';
 
-export function addPeopleCommands({ program, connect, print, show, sayDone, act }: CommandParts) {
+export function addPeopleCommands({ program, connect, print, show, act, onId }: CommandParts) {
   program.commandsGroup('People and accounts:');
   act('find', 'Find a user')
     .argument('<who>', 'an email address, a user or account id, or a legal name')
-    .action(async (who: string, by: Operator) => show(await findUsers(connect(), by, who)));
+    .action(async (who: string, operator: Operator) =>
+      show(await findUsers(connect(), operator, who)),
+    );
   act('restore-access', 'After a lost mailbox or PIN. Signs every device out')
-    .argument('<user>', 'its id', anId)
-    .option('--email <address>', 'the address to sign in with from now on', anEmail)
+    .argument('<user>', 'its id', idArgument)
+    .option('--email <address>', 'the address to sign in with from now on', emailArgument)
     .option('--new-pin', 'make a PIN for you to read out to them')
-    .action(async (userId: string, by: Operator & { email?: string; newPin?: boolean }) => {
-      const pin = await restoreAccess(connect(), by, {
-        userId,
-        email: by.email,
-        newPin: by.newPin,
-      });
+    .action(async (userId: string, operator: Operator & { email?: string; newPin?: boolean }) => {
+      const subject = [userId, operator.email && 'email', operator.newPin && 'pin']
+        .filter(Boolean)
+        .join(' ');
+      const pin = await withOperatorLog(
+        connect(),
+        operator,
+        { act: 'restore-access', subject },
+        (tx) => restoreAccess(tx, connect(), { ...operator, userId }),
+      );
       print(
         pin ? `Their PIN is ${pin}. They should change it once the 24-hour hold ends.` : 'Done.',
       );
     });
   act('freeze', 'Let nothing leave an account')
-    .argument('<account>', 'its id', anId)
-    .action((id: string, by: Operator) => setAccountFrozen(connect(), by, id, true).then(sayDone));
+    .argument('<account>', 'its id', idArgument)
+    .action(
+      onId((tx, clock, accountId) => setAccountFrozen(tx, clock, { accountId, frozen: true })),
+    );
   act('unfreeze', 'Lift a freeze')
-    .argument('<account>', 'its id', anId)
-    .action((id: string, by: Operator) => setAccountFrozen(connect(), by, id, false).then(sayDone));
+    .argument('<account>', 'its id', idArgument)
+    .action(
+      onId((tx, clock, accountId) => setAccountFrozen(tx, clock, { accountId, frozen: false })),
+    );
 }

@@ -1,16 +1,26 @@
 import { formatMoney } from '@family/core';
+import type { Command } from 'commander';
 import { answerCase } from '../features/cases/answer-case';
 import { takeBackCredit } from '../features/cases/credits';
 import { messagesOf } from '../features/cases/own-cases';
-import { onTheRecord, type Operator } from '../features/operators/on-the-record';
+import type { Operator } from '../features/operators/operator-log';
 import { queuesOf } from '../features/operators/queues';
 import { recordRepayment } from '../features/operators/record-repayment';
-import { decideEvent, retryTransfer } from '../features/operators/retry';
+import { decideEvent } from '../features/partner-events/receive-event';
 import { decideHeldDeposit } from '../features/receiving/decide-held-deposit';
-import { anId, someDollars, someParagraphs } from './operator-arguments';
+import { retryTransfer } from '../features/transfers/advance-due-transfers';
+import { idArgument, dollarsArgument, paragraphsArgument } from './operator-arguments';
 import type { CommandParts } from './operator-terminal';
 
-export function addQueueCommands({ program, connect, print, show, sayDone, act }: CommandParts) {
+export function addQueueCommands({
+  program,
+  connect,
+  print,
+  show,
+  act,
+  perform,
+  onId,
+}: CommandParts) {
   program.commandsGroup('What is waiting:');
   const queues = [
     ['open_cases', 'Cases, by deadline'],
@@ -31,56 +41,49 @@ export function addQueueCommands({ program, connect, print, show, sayDone, act }
   program
     .command('read-case')
     .description("A case's whole conversation")
-    .argument('<case>', 'its id', anId)
+    .argument('<case>', 'its id', idArgument)
     .action(async (id: string) => show(await messagesOf(connect().db, [id]).execute()));
 
   program.commandsGroup('Dealing with it:');
   act('answer-case', 'Answer a case, with a credit where due')
-    .argument('<case>', 'its id', anId)
-    .requiredOption('--answer <text>', 'what the person reads', someParagraphs)
-    .option('--credit <dollars>', 'to add to their balance', someDollars)
-    .action((caseId: string, by: Operator & { answer: string; credit?: number }) =>
-      onTheRecord(
-        connect(),
-        by,
-        { act: 'answer-case', subject: `${caseId} ${by.credit ?? 0} cents` },
-        (tx) =>
-          answerCase(tx, connect().clock, { caseId, answer: by.answer, creditCents: by.credit }),
-      ).then(sayDone),
+    .argument('<case>', 'its id', idArgument)
+    .requiredOption('--answer <text>', 'what the person reads', paragraphsArgument)
+    .option('--credit <dollars>', 'to add to their balance', dollarsArgument)
+    .action(
+      (
+        caseId: string,
+        { answer, credit = 0 }: { answer: string; credit?: number },
+        command: Command,
+      ) =>
+        perform(command, `${caseId} ${credit} cents`, (tx, clock) =>
+          answerCase(tx, clock, { caseId, answer, creditCents: credit }),
+        ),
     );
   act('take-back-credit', 'Take back what was credited twice')
-    .argument('<case>', 'its id', anId)
-    .action((id: string, by: Operator) =>
-      onTheRecord(connect(), by, { act: 'take-back-credit', subject: id }, (tx) =>
-        takeBackCredit(tx, connect().clock, id),
-      ).then(sayDone),
-    );
+    .argument('<case>', 'its id', idArgument)
+    .action(onId(takeBackCredit));
   for (const [name, state, about] of [
     ['release-deposit', 'completed', 'Add a held deposit to the balance'],
     ['return-deposit', 'reversed', 'Record that a held deposit went back to its sender'],
   ] as const) {
     act(name, about)
-      .argument('<deposit>', 'its id', anId)
-      .action((id: string, by: Operator) =>
-        onTheRecord(connect(), by, { act: name, subject: id }, (tx) =>
-          decideHeldDeposit(tx, connect().clock, { id, state }),
-        ).then(sayDone),
-      );
+      .argument('<deposit>', 'its id', idArgument)
+      .action(onId((tx, clock, id) => decideHeldDeposit(tx, clock, { id, state })));
   }
   act('retry-transfer', 'Ask the partner about a stuck transfer now')
-    .argument('<transfer>', 'its id', anId)
-    .action((id: string, by: Operator) => retryTransfer(connect(), by, id).then(sayDone));
+    .argument('<transfer>', 'its id', idArgument)
+    .action(onId(retryTransfer));
   act('retry-event', 'Try an unmatched event again')
     .argument('<event>', 'its id')
-    .action((id: string, by: Operator) => decideEvent(connect(), by, id, 'retry').then(sayDone));
+    .action(onId((tx, clock, id) => decideEvent(tx, clock, id, 'retry')));
   act('dismiss-event', 'Drop an event that will never match')
     .argument('<event>', 'its id')
-    .action((id: string, by: Operator) => decideEvent(connect(), by, id, 'dismiss').then(sayDone));
+    .action(onId((tx, clock, id) => decideEvent(tx, clock, id, 'dismiss')));
   act('record-repayment', "Record that you paid a closed account's money to its owner")
-    .argument('<account>', 'its id', anId)
-    .action(async (id: string, by: Operator) =>
+    .argument('<account>', 'its id', idArgument)
+    .action(async (id: string, operator: Operator) =>
       print(
-        `Recorded ${formatMoney((await recordRepayment(connect(), by, id)) ?? 0, { currency: 'USD', locale: 'en-US' })}.`,
+        `Recorded ${formatMoney((await recordRepayment(connect(), operator, id)) ?? 0, { currency: 'USD', locale: 'en-US' })}.`,
       ),
     );
 }

@@ -1,7 +1,10 @@
-import { Option, type Command } from 'commander';
 import { inspect } from 'node:util';
+import { Option, type Command } from 'commander';
+import { withOperatorLog, type Operator } from '../features/operators/operator-log';
+import type { Tx } from '../platform/database';
+import type { Clock } from '../ports/clock';
 import type { Services } from '../services';
-import { someWords } from './operator-arguments';
+import { textArgument } from './operator-arguments';
 
 export interface Terminal {
   operator: string;
@@ -16,7 +19,21 @@ export function commandParts(program: Command, { operator, connect, print }: Ter
   // Users' text is quoted and escaped, so that it cannot inject terminal control codes.
   const show = (found: unknown[]) =>
     print(found.length > 0 ? inspect(found, { depth: null, maxArrayLength: null }) : 'None.');
-  const sayDone = () => print('Done.');
+  /** Runs a command's work in one transaction with its log line, and prints "Done." */
+  const perform = (
+    command: Command,
+    subject: string,
+    work: (tx: Tx, clock: Clock) => Promise<void>,
+  ) =>
+    withOperatorLog(connect(), command.opts<Operator>(), { act: command.name(), subject }, (tx) =>
+      work(tx, connect().clock),
+    ).then(() => print('Done.'));
+
+  /** The action of a command whose only argument is the id that it acts on. */
+  const onId =
+    (work: (tx: Tx, clock: Clock, id: string) => Promise<void>) =>
+    (id: string, _options: Operator, command: Command) =>
+      perform(command, id, (tx, clock) => work(tx, clock, id));
   const act = (name: string, about: string) =>
     program
       .command(name)
@@ -24,15 +41,15 @@ export function commandParts(program: Command, { operator, connect, print }: Ter
       .requiredOption(
         '--reason <text>',
         'why, for the log. It is kept for ever, so name a ticket and no person',
-        someWords,
+        textArgument,
       )
       .addOption(
         new Option('--operator <name>', 'who you are, on a shared login')
           .default(operator)
-          .argParser((who) => `${someWords(who)} as ${operator}`),
+          .argParser((who) => `${textArgument(who)} as ${operator}`),
       );
 
-  return { program, connect, print, show, sayDone, act };
+  return { program, connect, print, show, act, perform, onId };
 }
 
 export type CommandParts = ReturnType<typeof commandParts>;

@@ -1,12 +1,10 @@
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { refuse } from '@family/core';
 import helmet from '@fastify/helmet';
 import serveFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { createHash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
-
-const root = fileURLToPath(new URL('../../../mobile/dist/web/', import.meta.url));
+import { webAppFolder as root } from '../paths';
 
 const notTheApps = /^\/(v1|dev|webhooks|metrics|\.well-known|_expo|assets)(\/|\?|$)/;
 

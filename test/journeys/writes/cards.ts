@@ -37,7 +37,7 @@ export const cardWrites = {
   },
   'POST /v1/cards/{id}/unfreeze': {
     ...onHerCard,
-    given: async ({ nanay }) => void (await nanay.post(`/v1/cards/${nanay.cardId}/freeze`)),
+    given: async ({ nanay }) => ({ card: await nanay.post(`/v1/cards/${nanay.cardId}/freeze`) }),
     act: steps(toggle('Freeze card'), pin),
     effect: cardState,
     changes: ['frozen', 'active'],

@@ -97,8 +97,9 @@ export const settingsWrites = {
     changes: ['pin_wrong', 'reset_hold'],
   },
   'DELETE /v1/me/pin-reset': {
-    given: async ({ world, maria }) =>
-      void (await resetByApi(world.url, await signIn(world.url, maria.email))),
+    given: async ({ world, maria }) => ({
+      reset: await resetByApi(world.url, await signIn(world.url, maria.email)),
+    }),
     act: steps("That wasn't me: undo it", pin),
     effect: ({ phoneSession }) => tryPin(phoneSession, phoneSession.pin),
     changes: ['pin_wrong', 'ok'],

@@ -48,7 +48,9 @@ test('the closing payout is confirmed with the PIN, and deletion waits for it', 
   await phone.tap('Withdraw $500.00');
   await phone.tap(/^Nanay/);
   await phone.tap('Send it and delete my data');
+  await phone.sees('Delete everything?');
+  await phone.tap('Send it and delete my data');
   await phone.sees('Send ₱28,200.00 to Nanay for $500.00');
   await phone.type('PIN', pin);
-  expect(await phone.sees("We're waiting for transfers")).toHaveLength(1);
+  expect(await phone.sees('A transfer to be delivered')).toHaveLength(1);
 });

@@ -43,17 +43,27 @@ test("an invitation, a member's page and a request for more ask before typing is
   await expectGuarded(['Ask for more'], 'What is it for?', 'Medicine');
 });
 
-test('the forms of Settings ask before typing is lost', async () => {
+test('a PIN reset asks before typing is lost', async () => {
   await signedIn();
-  await tapThrough('Settings', 'Help');
-  await expectGuarded(['Contact support'], 'How can we help?', 'Where is my money?');
-  await phone.goBack();
-  await phone.tap('Security');
-  await expectGuarded(['Forgot your PIN?', 'Email me a code'], 'ID number', 'P1234567');
-  await phone.goBack();
-  await phone.tap(/^Profile/);
-  expect(await expectGuarded(['Change email'], 'New email', 'new@example.com')).toBeEnabled();
+  await tapThrough('Settings', 'Security');
+  const way = ['Forgot your PIN?', 'Email me a code'];
+  expect(await expectGuarded(way, 'ID number', 'P1234567')).toBeEnabled();
 });
+
+test.each([
+  ['Help', 'Contact support', 'How can we help?', 'Where is my money?'],
+  [/^Profile/, 'Change email', 'New email', 'new@example.com'],
+])(
+  'under %s, what was typed for %s is still there on return',
+  async (section, form, label, typed) => {
+    await signedIn();
+    await tapThrough('Settings', section, form);
+    await phone.type(label, typed);
+    await phone.goBack();
+    await phone.tap(form);
+    expect(await phone.field(label)).toHaveDisplayValue(typed);
+  },
+);
 
 test('a changed recipient asks before it is left, but not once it is saved or deleted', async () => {
   await signedIn();
@@ -103,10 +113,12 @@ test('a note on Review asks before it is lost, and does not hold up the send', a
   expect(await phone.findTab('Home')).toBeSelected();
 });
 
-test('a half-filled form does not hold up signing out', async () => {
+test('signing out with a half-filled form asks first', async () => {
   await phone.open();
   await signInByCode(`${randomUUID()}@example.com`);
   await phone.type('First and middle names', 'Niño');
+  await phone.tap('Sign out');
+  await phone.sees('Sign out and lose what you typed?');
   await phone.tap('Sign out');
   expect(await phone.field('Email')).toBeOnTheScreen();
 });

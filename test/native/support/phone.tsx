@@ -53,8 +53,8 @@ const findTab = (name) =>
   });
 
 const field = (label) => waitFor(() => inReach().getByLabelText(label));
-const press = async (role, name) =>
-  fireEventAsync.press(await control(role, name, { disabled: false }), { nativeEvent: {} });
+const touch = (view) => fireEventAsync.press(view, { nativeEvent: {} });
+const press = async (role, name) => touch(await control(role, name, { disabled: false }));
 const measure = (view, height) =>
   fireEventAsync(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
 
@@ -69,7 +69,7 @@ export const phone = {
   press,
   tap: (name) => press('button', name),
   findTab,
-  tab: async (name) => fireEventAsync.press(await findTab(name)),
+  tab: async (name) => touch(await findTab(name)),
   type: async (label, text) => fireEventAsync.changeText(await field(label), text),
   sees: (words) => screen.findAllByText(words, { exact: false }),
   doesNotSee: (words) => expect(screen.queryAllByText(words, { exact: false })).toHaveLength(0),
@@ -89,7 +89,7 @@ export const phone = {
 
   async pick(label, option) {
     await phone.tap(new RegExp(`^${label}: `));
-    await fireEventAsync.press(await screen.findByText(option), { nativeEvent: {} });
+    await touch(await screen.findByText(option));
   },
 
   pullToRefresh: () => fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh'),

@@ -1,10 +1,4 @@
-import {
-  decideIdentity,
-  deliverEvents,
-  landDeposit,
-  returnPayout,
-  settleDuePayouts,
-} from '@family/dev';
+import { decideIdentity, deliverEvents, payIn, returnPayout, settleDuePayouts } from '@family/dev';
 import { gridPartner } from '@family/server';
 import { testWorld, throwawayDatabase } from '../../support/test-world';
 import { startFakeGrid } from './fake-grid';
@@ -47,7 +41,7 @@ export async function standIns() {
     violations: [],
     approve: ({ customerId }) => decideIdentity(outside, customerId, null),
     rejectAsExpired: ({ customerId }) => decideIdentity(outside, customerId, 'document_expired'),
-    payIn: ({ customerId }, payment) => landDeposit(outside, customerId, payment),
+    payIn: ({ customerId }, payment) => payIn(outside, customerId, payment),
     completePayout: () => wait(3),
     returnPayout: (transferId) => returnPayout(outside, transferId),
     letTimeRunOut: () => wait(600),

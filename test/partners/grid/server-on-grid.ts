@@ -16,7 +16,7 @@ export async function serveOnGrid(grid, { databaseUrl, settings, ports }, time) 
   const { http, services, scheduler } = await createServer({
     databaseUrl,
     log: pino({ level: 'warn' }, { write: (line) => logged.push(line) }),
-    settings: { ...settings, partnerTimeLimitMs: 30_000, authorizationDeadlineMs: 60_000 },
+    settings: { ...settings, partnerTimeLimitMs: 30_000 },
     ports: { ...ports, clock: { now: () => new Date(time() + offsetMs) } },
   });
   const url = await http.listen({ host: '127.0.0.1', port: 0 });

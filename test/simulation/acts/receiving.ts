@@ -23,14 +23,14 @@ export function receive(run) {
 export function payIn(run, account, { rail, cents, state }) {
   const [originalCurrency, perCent] = rails[rail];
   const said = {
-    type: 'deposit.updated',
+    type: 'deposit.landed',
     depositId: run.chance.uuid(),
     revision: 0,
     customerId: customerIdOf(account.members[0].userId),
     rail,
     originalMinor: cents * perCent + run.chance.between(0, perCent - 1),
     originalCurrency,
-    amountCents: cents,
+    partnerAccountId: rail,
     sender: 'Harbor Clinic',
   };
   report(run, { account, said }, state);
@@ -53,5 +53,8 @@ function report(run, deposit, state) {
   deposit.said = event;
   if (state === 'completed') run.credited.push(deposit);
   else if (state !== 'reversed') run.unconfirmed.push(deposit);
-  emit(run, deposit, event, () => hearOfDeposit(deposit, event));
+  emit(run, deposit, event, () => {
+    hearOfDeposit(deposit, event);
+    run.unswept.add(deposit);
+  });
 }

@@ -1,11 +1,24 @@
-function worthCents(report) {
-  if (report?.state !== 'completed') return 0;
-  return report.rail === 'usdc' ? Math.floor(report.originalMinor / 10_000) : report.amountCents;
+import { exchange } from './exchange';
+
+/** Euros and pesos are worth nothing until the sweep has converted them. */
+function worthCents({ heard, swept }) {
+  if (heard?.state !== 'completed') return 0;
+  const { originalMinor, originalCurrency } = heard;
+  if (originalCurrency === 'USD') return originalMinor;
+  if (originalCurrency === 'USDC') return Math.floor(originalMinor / 10_000);
+  return swept ? exchange('work', originalCurrency).centsFor(originalMinor) : 0;
 }
 
-/** A deposit is worth what the newest report that has reached us says. */
+function change(deposit, changes) {
+  deposit.account.balanceCents += worthCents({ ...deposit, ...changes }) - worthCents(deposit);
+  Object.assign(deposit, changes);
+}
+
+/** Only the newest report that has reached us counts. */
 export function hearOfDeposit(deposit, report) {
-  if (report.revision <= (deposit.heard?.revision ?? 0)) return;
-  deposit.account.balanceCents += worthCents(report) - worthCents(deposit.heard);
-  deposit.heard = report;
+  if (report.revision > (deposit.heard?.revision ?? 0)) change(deposit, { heard: report });
+}
+
+export function sweep(deposit) {
+  if (deposit.heard.state === 'completed') change(deposit, { swept: true });
 }

@@ -1,4 +1,4 @@
-import type { NoticeKind } from '../../rules/notices';
+import type { NoticeKind } from '../../rules/notifications';
 
 export const mail = {
   code: {

@@ -1,1 +1,1 @@
-export { AskScreen as default } from '../../features/family/ask-screen';
+export { AskScreen as default } from '../../features/allowances/ask-screen';

@@ -1,1 +1,1 @@
-export { ReceiveScreen as default } from '../../features/receive/receive-screen';
+export { ReceiveScreen as default } from '../../features/receiving/receive-screen';

@@ -1,1 +1,1 @@
-export { StatementsScreen as default } from '../../features/statements/statements-screen';
+export { StatementsScreen as default } from '../../features/documents/statements-screen';

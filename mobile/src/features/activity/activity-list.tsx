@@ -11,8 +11,8 @@ import { useFormat } from '../../ui/format';
 import { CardSlice, Column } from '../../ui/layout';
 import { Spinner } from '../../ui/placeholders';
 import { Heading } from '../../ui/text';
-import { useMay, useMembership } from '../account/use-account';
-import { FeeTotals } from '../statements/fee-totals';
+import { FeeTotals } from '../documents/fee-totals';
+import { useMay, useMembership } from '../membership/use-account';
 import { TransactionRow } from './transaction-row';
 import type { Activity } from './use-activity';
 

@@ -1,6 +1,6 @@
 import type { Transaction } from '@family/core';
 import { expect, test } from 'vitest';
-import { heldPage, pageAfter, type Page } from './activity-pages';
+import { cachedPage, pageAfter, type Page } from './activity-pages';
 
 const row = (id: string, more?: Partial<Transaction>): Transaction => ({
   id,
@@ -34,7 +34,7 @@ const page = (items: Transaction[], historyVersion = '1'): Page => ({
 /** The second page, after a new row has arrived above two cached pages. */
 function secondPage(third: Transaction, historyVersion?: string) {
   const next = pageAfter(page([row('new'), row('a')], historyVersion));
-  return next && heldPage([page([row('a'), row('b')]), page([third, row('d')])], next);
+  return next && cachedPage([page([row('a'), row('b')]), page([third, row('d')])], next);
 }
 
 test('a settled page is kept, and takes in the rows that were pushed down', () => {

@@ -18,7 +18,7 @@ export const pageAfter = ({ items, nextCursor, historyVersion }: Page) =>
 /**
  * Rebuilds the requested page from the cached ones. Undefined if any of its rows may have changed.
  */
-export function heldPage(held: Page[], { afterId, historyVersion }: NonNullable<NextPage>) {
+export function cachedPage(held: Page[], { afterId, historyVersion }: NonNullable<NextPage>) {
   const place = held.findIndex(({ items }) => items.some(({ id }) => id === afterId));
   const [above, page] = [held[place], held[place + 1]];
   if (!above || page?.historyVersion !== historyVersion) return undefined;

@@ -6,11 +6,11 @@ import { Button, IconButton } from '../../ui/button';
 import { SearchField } from '../../ui/field';
 import { Message } from '../../ui/placeholders';
 import { TabScreen, TabTitle } from '../../ui/screen';
-import { useRested } from '../../ui/use-rested';
-import { AccountTab } from '../account/account-tab';
-import { useMay, useMembership } from '../account/use-account';
+import { useDebounced } from '../../ui/use-debounced';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
+import { AccountTab } from '../membership/account-tab';
+import { useMay, useMembership } from '../membership/use-account';
 import { ActivityList } from './activity-list';
 import { Filters } from './filters';
 import { NoActivity } from './no-activity';
@@ -30,7 +30,7 @@ function Activity() {
   const seesAll = useMay('view_all');
   const [chips, setChips] = useState<Filter>({});
   const [typed, setTyped] = useState<string>();
-  const filter = { ...chips, search: useRested(typed?.trim() || undefined) };
+  const filter = { ...chips, search: useDebounced(typed?.trim() || undefined) };
   const activity = useActivity(filter);
 
   const nothing = Object.values(filter).some(Boolean) ? (

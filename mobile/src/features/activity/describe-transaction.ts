@@ -1,4 +1,4 @@
-import { isReversed, nameOfOurOwn, type Transaction } from '@family/core';
+import { isReversed, internalCounterpartyName, type Transaction } from '@family/core';
 import type { TFunction } from 'i18next';
 import type { IconName } from '../../ui/icon';
 import type { Tone } from '../../ui/theme';
@@ -36,7 +36,7 @@ export function describeTransaction(t: TFunction, row: Transaction): Description
 
 function describeByKind(t: TFunction, transaction: Transaction): Description {
   const { rail, transfer, original } = transaction;
-  const title = nameOfOurOwn(t, transaction) ?? '';
+  const title = internalCounterpartyName(t, transaction) ?? '';
   if (rail === 'card') return describePurchase(t, transaction);
   if (rail === 'rewards')
     return { icon: 'rewards', tone: 'good', title, notes: [t('rewards.title')] };

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Chip, Chips } from '../../ui/chips';
 import { useFormat } from '../../ui/format';
 import { OptionSheet, type Option } from '../../ui/select';
-import { useAccount, useMay } from '../account/use-account';
-import { useMembers } from '../family/use-members';
+import { useAccount, useMay } from '../membership/use-account';
+import { useMembers } from '../membership/use-members';
 import { useLatestActivity, type Filter } from './use-activity';
 
 const types = ['card', 'send', 'receive', 'reward', 'fee'] as const;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Message } from '../../ui/placeholders';
-import { useMay } from '../account/use-account';
+import { useMay } from '../membership/use-account';
 
 export function AddMoneyButton() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/list-row';
 import { Caption, Text } from '../../ui/text';
-import { useMembership } from '../account/use-account';
+import { useMembership } from '../membership/use-account';
 import { describeTransaction } from './describe-transaction';
 
 /** Set `dated` in a list that has no day headings, so that the row shows its own date. */

@@ -1,5 +1,5 @@
 import {
-  nameOfOurOwn,
+  internalCounterpartyName,
   purchaseChangeOf,
   type Transaction,
   type TransactionDetail,
@@ -10,7 +10,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useOnline } from '../../api/connection';
-import { unsaved } from '../../api/persisted-cache';
+import { notPersisted } from '../../api/persisted-cache';
 import { Button } from '../../ui/button';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
@@ -20,16 +20,18 @@ import { LinkRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Timeline, type Step } from '../../ui/timeline';
+import { ReportProblem, SupportNotice } from '../cases/support-links';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
-import { ReportProblem, SupportNotice } from '../help/ways-to-help';
 import { describeTransaction } from './describe-transaction';
 import { useListedTransaction } from './use-activity';
 
 export function TransactionScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useQuery(useApi().accounts.transaction.queryOptions({ input: { id }, ...unsaved }));
+  const query = useQuery(
+    useApi().accounts.transaction.queryOptions({ input: { id }, ...notPersisted }),
+  );
   const listed = useListedTransaction(id);
   const online = useOnline();
   const transferId = query.data?.transfer && query.data.refId;
@@ -119,7 +121,7 @@ function Facts({ transaction, title }: { transaction: Known; title: string }) {
   const otherParty = isPurchase ? 'activity.merchant' : 'transfer.recipient';
   return (
     <Card>
-      {!nameOfOurOwn(t, transaction) && (
+      {!internalCounterpartyName(t, transaction) && (
         <Fact
           label={t(depositState ? 'activity.from' : otherParty)}
           value={counterparty || title}
@@ -155,8 +157,8 @@ function stepsOf(
     }));
   }
   if (purchaseSteps.length > 0) {
-    return purchaseSteps.map((step, place) => {
-      const { change, cents } = purchaseChangeOf(step, purchaseSteps[place - 1]);
+    return purchaseSteps.map((step, index) => {
+      const { change, cents } = purchaseChangeOf(step, purchaseSteps[index - 1]);
       return { label: t(`activity.purchaseSteps.${change}`, { cents }), at: step.at };
     });
   }

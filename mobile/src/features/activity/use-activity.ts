@@ -8,10 +8,10 @@ import {
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { useApi, useClient } from '../../api/client';
-import { unsaved } from '../../api/persisted-cache';
-import { useMe } from '../account/me';
-import { useAccountId, useMembership } from '../account/use-account';
-import { heldPage, pageAfter, type NextPage, type Page } from './activity-pages';
+import { useMe } from '../../api/me';
+import { notPersisted } from '../../api/persisted-cache';
+import { useAccountId, useMembership } from '../membership/use-account';
+import { cachedPage, pageAfter, type NextPage, type Page } from './activity-pages';
 
 export interface Filter {
   type?: Transaction['type'];
@@ -48,13 +48,13 @@ export function useActivity({ type, month, userId, search }: Filter) {
     async queryFn({ client, queryKey, pageParam: next }: QueryFunctionContext<QueryKey, NextPage>) {
       const held = client.getQueryData<InfiniteData<Page>>(queryKey)?.pages ?? [];
       const page =
-        (next && heldPage(held, next)) ??
+        (next && cachedPage(held, next)) ??
         (await transactions.call({ ...input, cursor: next?.cursor }));
       return { ...page, historyVersion: next?.historyVersion ?? page.historyVersion };
     },
     initialPageParam: null,
     getNextPageParam: pageAfter,
-    ...((type ?? month ?? userId ?? search) && unsaved),
+    ...((type ?? month ?? userId ?? search) && notPersisted),
   });
 }
 

@@ -2,8 +2,8 @@ import type { Confirmation } from '@family/core';
 import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useApi } from '../../api/client';
 import { wasRefused } from '../../api/failures';
+import { useMe } from '../../api/me';
 import { useDevice } from '../../device/device';
-import { useMe } from '../account/me';
 import { PinSheet, type PinRequest } from './pin-sheet';
 
 const AskForPin = createContext<(request: PinRequest | null) => void>(() => {});

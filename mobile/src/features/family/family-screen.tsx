@@ -1,4 +1,4 @@
-import { MOST_MEMBERS } from '@family/core';
+import { MAX_MEMBERS } from '@family/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
@@ -7,14 +7,14 @@ import { Button } from '../../ui/button';
 import { Message } from '../../ui/placeholders';
 import { TabScreen, TabTitle } from '../../ui/screen';
 import { Caption, Heading } from '../../ui/text';
-import { AccountTab } from '../account/account-tab';
-import { useAccountId, useMay } from '../account/use-account';
+import { LimitRequests } from '../allowances/limit-requests';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
-import { LimitRequests } from './limit-requests';
+import { AccountTab } from '../membership/account-tab';
+import { useAccountId, useMay } from '../membership/use-account';
+import { useMembers } from '../membership/use-members';
 import { MemberCard } from './member-card';
-import { useMembers } from './use-members';
 
 export function FamilyScreen() {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ function Family() {
       top={<TabTitle>{t('family.title')}</TabTitle>}
       footer={
         isOwner &&
-        taken < MOST_MEMBERS && (
+        taken < MAX_MEMBERS && (
           <Button
             icon="invite"
             label={t('family.invite')}
@@ -55,7 +55,7 @@ function Family() {
       <Loaded query={members}>
         {({ items }) => (
           <>
-            <Heading>{t('family.count', { taken, most: MOST_MEMBERS })}</Heading>
+            <Heading>{t('family.count', { taken, most: MAX_MEMBERS })}</Heading>
             {items.map((member) => (
               <MemberCard
                 key={member.id}
@@ -63,7 +63,7 @@ function Family() {
                 onPress={isOwner ? () => router.push(`/members/${member.id}`) : undefined}
               />
             ))}
-            {isOwner && taken >= MOST_MEMBERS && <Caption>{t('family.full')}</Caption>}
+            {isOwner && taken >= MAX_MEMBERS && <Caption>{t('family.full')}</Caption>}
             {items.length === 1 && (
               <Message icon="people" title={t('family.empty')} text={t('family.emptyText')} />
             )}

@@ -11,10 +11,10 @@ import { CardList } from '../../ui/layout';
 import { ToggleRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
-import { useAccountId } from '../account/use-account';
 import { useConfirm } from '../confirmation/confirmation';
-import { useTypingGuard } from '../confirmation/use-typing-guard';
+import { useUnsavedChangesGuard } from '../confirmation/use-unsaved-changes-guard';
 import { WriteButton } from '../connection/notices';
+import { useAccountId } from '../membership/use-account';
 import { useDescribeTerms } from './describe-terms';
 import { LimitFields, PermissionFields, useTermsDraft } from './terms-fields';
 
@@ -30,7 +30,7 @@ export function InviteScreen() {
   const { control } = form;
   const typed = useWatch({ control });
   const draft = useTermsDraft(typed.country);
-  const guard = useTypingGuard([typed, draft.edits, simpleView]);
+  const guard = useUnsavedChangesGuard([typed, draft.edits, simpleView]);
 
   async function send(invitation: Invitation) {
     const granted = describeTerms(invitation, ['monthlyLimit', 'canSend', 'visibility']);

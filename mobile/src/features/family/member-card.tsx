@@ -6,8 +6,8 @@ import { CardSlice, Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress';
 import { Caption } from '../../ui/text';
-import { useTicking } from '../../ui/use-ticking';
-import { useAllowanceInWords, WhatIsLeft } from './what-is-left';
+import { usePolledValue } from '../../ui/use-polled-value';
+import { useAllowanceInWords, WhatIsLeft } from '../allowances/what-is-left';
 
 const statusTones = {
   expired: 'trouble',
@@ -38,7 +38,7 @@ function statusOf({
 export function MemberCard({ member, onPress }: { member: Member; onPress?: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const now = new Date(useTicking(Date.now, 20_000));
+  const now = new Date(usePolledValue(Date.now, 20_000));
   const { name, role, state, country, timeZone, spending } = member;
   const status = statusOf(member);
   const timeThere = format.timeIn(timeZone, now);

@@ -11,17 +11,17 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { useEdits } from '../../ui/use-edits';
-import { useMay } from '../account/use-account';
-import { FreezeRow } from '../card/freeze-row';
+import { FreezeRow } from '../cards/freeze-row';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
-import { useTypingGuard } from '../confirmation/use-typing-guard';
-import { AbsentScreen } from '../connection/absent-screen';
+import { useUnsavedChangesGuard } from '../confirmation/use-unsaved-changes-guard';
+import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { FailureNotice, WriteButton } from '../connection/notices';
+import { useMay } from '../membership/use-account';
+import { useMembers } from '../membership/use-members';
 import { useDescribeLowering, useDescribeTerms } from './describe-terms';
 import { MemberCard } from './member-card';
 import { LimitFields, PermissionFields, useTermsDraft } from './terms-fields';
-import { useMembers } from './use-members';
 
 export function MemberScreen() {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function MemberScreen() {
   return useMay('manage') && member?.spending ? (
     <ManageMember member={member} spending={member.spending} />
   ) : (
-    <AbsentScreen title={t('family.title')} query={members} />
+    <MissingRecordScreen title={t('family.title')} query={members} />
   );
 }
 
@@ -45,7 +45,7 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
     edits,
     edit,
   } = useEdits({ nickname: member.nickname ?? '' });
-  const guard = useTypingGuard([draft.edits, edits]);
+  const guard = useUnsavedChangesGuard([draft.edits, edits]);
   const describeTerms = useDescribeTerms();
   const lowering = useDescribeLowering(
     member.name,

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/notice';
-import { useAccount, useMay, useMembership } from '../account/use-account';
-import { ChallengeNotices } from '../challenges/challenge-notices';
+import { LimitRequests } from '../allowances/limit-requests';
+import { SupportNotice } from '../cases/support-links';
 import { OfflineNotice } from '../connection/notices';
-import { LimitRequests } from '../family/limit-requests';
-import { SupportNotice } from '../help/ways-to-help';
+import { useAccount, useMay, useMembership } from '../membership/use-account';
+import { ChallengeNotices } from '../partner-codes/challenge-notices';
 import { DuePlans } from '../plans/due-plans';
-import { FoundSendNotice } from '../send/earlier-send';
+import { FoundSendNotice } from '../transfers/earlier-send';
 
 /** Whatever needs the person's attention, above the rest of Home. */
 export function AccountNotices() {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../api/client';
+import { useMe } from '../../api/me';
 import { IconButton } from '../../ui/button';
 import { Hero } from '../../ui/hero';
 import { Icon } from '../../ui/icon';
@@ -11,10 +12,9 @@ import { TabScreen } from '../../ui/screen';
 import { OptionSheet } from '../../ui/select';
 import { Title } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
-import { useMe } from '../account/me';
-import { useAccountName, useMembership, useSwitchAccount } from '../account/use-account';
 import { LeavingNotice } from '../leaving/leaving-notice';
-import { ResetHoldNotice } from '../security/reset-hold-notice';
+import { useAccountName, useMembership, useSwitchAccount } from '../membership/use-account';
+import { ResetHoldNotice } from '../sign-in/reset-hold-notice';
 
 /** The header and layout that the normal Home and the simple view share. */
 export function HomeFrame({ hero, children }: { hero?: ReactNode; children: ReactNode }) {

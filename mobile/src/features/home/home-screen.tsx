@@ -5,17 +5,17 @@ import { Button } from '../../ui/button';
 import { ButtonBar } from '../../ui/button-row';
 import { CardList, Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
-import { NoAccess } from '../account/account-tab';
-import { useAccount, useMay, useMayAsk, useMembership } from '../account/use-account';
 import { AddMoneyButton, NoActivity } from '../activity/no-activity';
 import { TransactionRow } from '../activity/transaction-row';
 import { useLatestActivity } from '../activity/use-activity';
 import { Loaded } from '../connection/loaded';
+import { NoAccess } from '../membership/account-tab';
+import { useAccount, useMay, useMayAsk, useMembership } from '../membership/use-account';
 import { RewardsChip } from '../rewards/rewards-chip';
-import { SendAgain } from '../send/send-again';
+import { SendAgain } from '../transfers/send-again';
 import { AccountNotices } from './account-notices';
 import { HomeFrame } from './home-frame';
-import { LeadingFigure } from './leading-figure';
+import { MainFigure } from './main-figure';
 import { SimpleHome } from './simple-home';
 
 export function HomeScreen() {
@@ -32,7 +32,7 @@ const FullHome = () => (
   <HomeFrame
     hero={
       <>
-        <LeadingFigure />
+        <MainFigure />
         {useMay('view_all') && <RewardsChip />}
         <QuickActions />
       </>

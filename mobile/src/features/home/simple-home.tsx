@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { BigAction } from '../../ui/action-tiles';
 import { CardList } from '../../ui/layout';
 import { Heading } from '../../ui/text';
-import { useMayAsk } from '../account/use-account';
 import { TransactionRow } from '../activity/transaction-row';
 import { useActivity } from '../activity/use-activity';
+import { useMayAsk } from '../membership/use-account';
 import { AccountNotices } from './account-notices';
 import { HomeFrame } from './home-frame';
-import { LeadingFigure } from './leading-figure';
+import { MainFigure } from './main-figure';
 
 export function SimpleHome() {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function SimpleHome() {
       type === 'card' && state !== 'declined' && !original && undone?.how !== 'not_charged',
   );
   return (
-    <HomeFrame hero={<LeadingFigure />}>
+    <HomeFrame hero={<MainFigure />}>
       <AccountNotices />
       <BigAction icon="card" label={t('home.myCard')} onPress={() => router.navigate('/card')} />
       {useMayAsk() && (

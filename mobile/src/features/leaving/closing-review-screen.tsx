@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { AskFirstSheet } from '../confirmation/ask-first';
-import { Review } from '../send/review';
-import { useLiveQuotes } from '../send/use-quotes';
-import { useSend } from '../send/use-send';
+import { Review } from '../transfers/review';
+import { useLiveQuotes } from '../transfers/use-quotes';
+import { useSend } from '../transfers/use-send';
 
 export function ClosingReviewScreen() {
   const { t } = useTranslation();

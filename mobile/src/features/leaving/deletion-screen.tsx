@@ -3,7 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
-import { unsaved } from '../../api/persisted-cache';
+import { useMe } from '../../api/me';
+import { notPersisted } from '../../api/persisted-cache';
 import { useDownload } from '../../api/use-download';
 import { useWrite } from '../../api/use-write';
 import { Bullets } from '../../ui/bullets';
@@ -16,7 +17,6 @@ import { Screen } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 import { Timeline } from '../../ui/timeline';
 import { toast } from '../../ui/toasts';
-import { useMe } from '../account/me';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
@@ -29,7 +29,7 @@ export function DeletionScreen() {
   const confirm = useConfirm();
   const download = useDownload();
   const about = useWhatDeletionDoes();
-  const query = useQuery(leaving.status.queryOptions(unsaved));
+  const query = useQuery(leaving.status.queryOptions(notPersisted));
   const exportData = useWrite(() =>
     download((options) =>
       confirm(t('leaving.download'), (confirmation) =>
@@ -95,10 +95,10 @@ function Progress({
 }: Pick<Deletion, 'waitingFor'> & { state: (typeof states)[number] }) {
   const { t } = useTranslation();
   const steps = states.map(
-    (each, place) =>
+    (each, index) =>
       ({
         label: t(`leaving.states.${each}`),
-        at: place <= states.indexOf(state) || undefined,
+        at: index <= states.indexOf(state) || undefined,
       }) as const,
   );
   return (

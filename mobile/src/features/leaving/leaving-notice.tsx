@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
-import { atom, useSetAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
+import { isLeavingAtom } from '../../api/session';
 import { Notice } from '../../ui/notice';
-import { useMe } from '../account/me';
-
-/** Survives sign-out, so that the sign-in screen can explain that the person's data was deleted. */
-export const isLeavingAtom = atom(false);
 
 export function LeavingNotice() {
   const { t } = useTranslation();

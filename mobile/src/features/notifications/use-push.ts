@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useApi } from '../../api/client';
 import { useDevice } from '../../device/device';
 import { useInForeground } from '../../ui/use-in-foreground';
-import { useSwitchAccount } from '../account/use-account';
+import { useSwitchAccount } from '../membership/use-account';
 
 const target = field.group({
   path: field.matching(/^\/(?!\/)/).required(),
@@ -40,7 +40,7 @@ export function usePushRegistration() {
     // phone's settings.
     enabled: useInForeground(),
     staleTime: 0,
-    meta: { unsaved: true, selfTimed: true },
+    meta: { notPersisted: true, selfTimed: true },
   });
 }
 

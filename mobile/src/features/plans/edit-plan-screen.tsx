@@ -1,4 +1,4 @@
-import { everydayName, MOST_PLAN_SENDS, type Plan } from '@family/core';
+import { displayName, MAX_PLAN_SENDS, type Plan } from '@family/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,25 +16,29 @@ import { Sheet } from '../../ui/sheet';
 import { StatedAmountField } from '../../ui/stated-amount-field';
 import { Caption, Heading } from '../../ui/text';
 import { toast } from '../../ui/toasts';
-import { useAccountId } from '../account/use-account';
 import { useConfirm } from '../confirmation/confirmation';
-import { useTypingGuard } from '../confirmation/use-typing-guard';
-import { AbsentScreen } from '../connection/absent-screen';
+import { useUnsavedChangesGuard } from '../confirmation/use-unsaved-changes-guard';
+import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { WriteButton } from '../connection/notices';
+import { useAccountId } from '../membership/use-account';
 import { useAddRecipient } from '../recipients/add-recipient-screen';
 import { RecipientRow } from '../recipients/recipient-row';
 import { useRecipients } from '../recipients/use-recipients';
-import { typedAmountFrom } from '../send/prepared-sends';
+import { typedAmountFrom } from '../transfers/prepared-sends';
 import { ScheduleFields } from './schedule-fields';
 import { usePlanDraft, type PlanDraft } from './use-plan-draft';
-import { useAddressedPlan, useSendsInWords } from './use-plans';
+import { usePlanInUrl, useSendsInWords } from './use-plans';
 
 export const NewPlanScreen = () => <PlanForm />;
 
 export function EditPlanScreen() {
-  const { query, plan } = useAddressedPlan();
+  const { query, plan } = usePlanInUrl();
   const { t } = useTranslation();
-  return plan ? <PlanForm plan={plan} /> : <AbsentScreen title={t('plans.edit')} query={query} />;
+  return plan ? (
+    <PlanForm plan={plan} />
+  ) : (
+    <MissingRecordScreen title={t('plans.edit')} query={query} />
+  );
 }
 
 function PlanForm({ plan }: { plan?: Plan }) {
@@ -44,7 +48,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
   const accountId = useAccountId();
   const draft = usePlanDraft(plan);
   const [id] = useState(() => plan?.id ?? newId());
-  const guard = useTypingGuard(draft.edits);
+  const guard = useUnsavedChangesGuard(draft.edits);
   const typed = draft.sends.flatMap(({ recipientId, recipient, amount: { stated } }) =>
     stated ? { recipientId, recipient, ...typedAmountFrom(stated) } : [],
   );
@@ -86,7 +90,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
     >
       <Heading>{t('plans.who')}</Heading>
       {draft.sends.map(({ recipientId, recipient, amount, remove }) => {
-        const name = everydayName(recipient);
+        const name = displayName(recipient);
         return (
           <Column key={recipientId} gap="tight">
             <RecipientRow
@@ -130,7 +134,7 @@ function AddSomeone({ draft: { sends, add } }: { draft: PlanDraft }) {
 
   return (
     <>
-      {sends.length < MOST_PLAN_SENDS && (
+      {sends.length < MAX_PLAN_SENDS && (
         <Button
           kind="second"
           icon="add"

@@ -2,17 +2,17 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { toast } from '../../ui/toasts';
-import { Review } from '../send/review';
-import { useLiveQuotes } from '../send/use-quotes';
-import { useSend } from '../send/use-send';
-import { useAddressedPlan } from './use-plans';
+import { Review } from '../transfers/review';
+import { useLiveQuotes } from '../transfers/use-quotes';
+import { useSend } from '../transfers/use-send';
+import { usePlanInUrl } from './use-plans';
 
 export function PlanReviewScreen() {
   const { t } = useTranslation();
   const { plans } = useApi();
   const { id, occurrenceId } = useLocalSearchParams<{ id: string; occurrenceId: string }>();
   // The plan's version is in the query key, so an edit on another device fetches new quotes.
-  const version = useAddressedPlan().plan?.version;
+  const version = usePlanInUrl().plan?.version;
   const live = useLiveQuotes(
     { occurrenceId, version },
     async () => (await plans.quote.call({ id, occurrenceId })).items,
@@ -34,12 +34,12 @@ export function PlanReviewScreen() {
     onSent: () => router.dismissTo('/'),
   });
 
-  const wayOut = { label: t('plans.see'), onPress: () => router.dismissTo(`/plans/${id}`) };
+  const fallbackAction = { label: t('plans.see'), onPress: () => router.dismissTo(`/plans/${id}`) };
   return (
     <Review
       live={live}
       send={send}
-      wayOut={wayOut}
+      fallbackAction={fallbackAction}
       label={t(live.quotes.length > 1 ? 'plans.sendAll' : 'send.confirm')}
     />
   );

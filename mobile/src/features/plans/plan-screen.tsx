@@ -11,22 +11,20 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Caption, Heading, Text } from '../../ui/text';
 import { AskFirstButton } from '../confirmation/ask-first';
-import { AbsentScreen } from '../connection/absent-screen';
+import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { FailureNotice, OfflineNotice, WriteToggle } from '../connection/notices';
 import { RecipientRow } from '../recipients/recipient-row';
-import { statedAmountOf } from '../send/prepared-sends';
-import {
-  openSendsOf,
-  reviewPlan,
-  useAddressedPlan,
-  useSendsInWords,
-  useUndoSkip,
-} from './use-plans';
+import { statedAmountOf } from '../transfers/prepared-sends';
+import { openSendsOf, reviewPlan, usePlanInUrl, useSendsInWords, useUndoSkip } from './use-plans';
 
 export function PlanScreen() {
-  const { query, plan } = useAddressedPlan();
+  const { query, plan } = usePlanInUrl();
   const { t } = useTranslation();
-  return plan ? <OnePlan plan={plan} /> : <AbsentScreen title={t('plans.plan')} query={query} />;
+  return plan ? (
+    <OnePlan plan={plan} />
+  ) : (
+    <MissingRecordScreen title={t('plans.plan')} query={query} />
+  );
 }
 
 function OnePlan({ plan }: { plan: Plan }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { today, useFormat } from '../../ui/format';
 import { SelectField } from '../../ui/select';
 import { StatedAmountField } from '../../ui/stated-amount-field';
-import { useMay } from '../account/use-account';
+import { useMay } from '../membership/use-account';
 import type { PlanDraft } from './use-plan-draft';
 
 const daysFrom = (first: string, length: number) =>
@@ -46,9 +46,9 @@ export function ScheduleFields({ draft: { schedule, setSchedule, above } }: { dr
         <SelectField
           label={t('plans.dayOfMonth')}
           hint={startsOn.slice(8) > '28' ? t('plans.shortMonths') : undefined}
-          options={daysFrom(`${january}-01`, 31).map((value, place) => ({
+          options={daysFrom(`${january}-01`, 31).map((value, index) => ({
             value,
-            label: String(place + 1),
+            label: String(index + 1),
           }))}
           value={january + startsOn.slice(7)}
           onChange={chooseDay}

@@ -8,7 +8,7 @@ import {
   type Typing,
 } from '../../ui/stated-amount-field';
 import { useEdits } from '../../ui/use-edits';
-import { statedAmountOf, typedAmountFrom } from '../send/prepared-sends';
+import { statedAmountOf, typedAmountFrom } from '../transfers/prepared-sends';
 
 export interface DraftSend {
   recipientId: string;

@@ -1,19 +1,19 @@
-import { everydayName, type Plan } from '@family/core';
+import { displayName, type Plan } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
 import { useFormat } from '../../ui/format';
-import { useAccountId } from '../account/use-account';
-import { statedAmountOf } from '../send/prepared-sends';
+import { useAccountId } from '../membership/use-account';
+import { statedAmountOf } from '../transfers/prepared-sends';
 
 export function usePlans() {
   return useQuery(useApi().plans.list.queryOptions({ input: { accountId: useAccountId() } }));
 }
 
 /** The plan whose id is in the screen's URL. */
-export function useAddressedPlan() {
+export function usePlanInUrl() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePlans();
   return { query, plan: query.data?.items.find((plan) => plan.id === id) };
@@ -44,7 +44,7 @@ export function useSendsInWords(sends: Plan['sends']): string {
     const { minor, currency } = statedAmountOf(send);
     return t('send.amountTo', {
       amount: format.money(minor, currency),
-      name: everydayName(send.recipient),
+      name: displayName(send.recipient),
     });
   });
   return lines.join('\n') || t('plans.plan');

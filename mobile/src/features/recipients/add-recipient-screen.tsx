@@ -8,7 +8,7 @@ import { useDraft } from '../../api/drafts';
 import { Button } from '../../ui/button';
 import { toast } from '../../ui/toasts';
 import { RecipientForm } from './recipient-form';
-import { useRemember } from './use-recipients';
+import { useCacheRecipient } from './use-recipients';
 
 const commonest = {
   currency: 'PHP',
@@ -49,7 +49,7 @@ export function AddRecipientScreen() {
   const { t } = useTranslation();
   const api = useApi();
   const { then } = useLocalSearchParams();
-  const remember = useRemember();
+  const remember = useCacheRecipient();
   const setAdded = useSetAtom(addedAtom);
   // The form is saved as a draft, because people leave it to look up a number.
   const draft = useDraft<Partial<RecipientFields>>('recipient');

@@ -1,6 +1,6 @@
 import {
   destinationKey,
-  everydayName,
+  displayName,
   recipientFields,
   type Recipient,
   type RecipientFields,
@@ -25,7 +25,7 @@ export function AlreadySaved({ control, besides, onChoose }: AlreadySavedProps) 
   const same = others?.find((other) => destinationKey(other) === typed);
   if (!same) return null;
 
-  const name = everydayName(same);
+  const name = displayName(same);
   const choose = onChoose && {
     label: t('recipients.useSaved', { name }),
     onPress: () => onChoose(same),

@@ -10,10 +10,10 @@ import {
 } from '@family/core';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Segmented } from '../../ui/segmented';
 import { Field } from '../../ui/field';
 import { FormSelect, FormText } from '../../ui/form';
-import { Doubt } from './doubt';
+import { Segmented } from '../../ui/segmented';
+import { DestinationWarning } from './destination-warning';
 
 type Props = { control: Control<RecipientFields> };
 
@@ -90,7 +90,7 @@ function BankFields({ control }: Props) {
         inputMode="numeric"
         autoComplete="off"
       />
-      {number.ok && <Doubt about={{ bankCode, accountNumber: number.value }} />}
+      {number.ok && <DestinationWarning about={{ bankCode, accountNumber: number.value }} />}
     </>
   );
 }
@@ -110,7 +110,7 @@ function ClabeField({ control }: Props) {
         inputMode="numeric"
         autoComplete="off"
       />
-      {clabe.ok && <Doubt about={{ clabe: clabe.value }} />}
+      {clabe.ok && <DestinationWarning about={{ clabe: clabe.value }} />}
     </>
   );
 }

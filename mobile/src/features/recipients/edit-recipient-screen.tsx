@@ -1,6 +1,6 @@
 import {
   destinationKey,
-  everydayName,
+  displayName,
   formatDestinationNumber,
   institutionOf,
   recipientFields,
@@ -15,10 +15,10 @@ import { useApi } from '../../api/client';
 import { toast } from '../../ui/toasts';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
-import { useTypingGuard } from '../confirmation/use-typing-guard';
-import { AbsentScreen } from '../connection/absent-screen';
+import { useUnsavedChangesGuard } from '../confirmation/use-unsaved-changes-guard';
+import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { RecipientForm } from './recipient-form';
-import { useRecipient, useRemember } from './use-recipients';
+import { useRecipient, useCacheRecipient } from './use-recipients';
 
 export function EditRecipientScreen() {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function EditRecipientScreen() {
   return query.data ? (
     <EditRecipient recipient={query.data} />
   ) : (
-    <AbsentScreen title={t('recipients.edit')} query={query} />
+    <MissingRecordScreen title={t('recipients.edit')} query={query} />
   );
 }
 
@@ -34,11 +34,11 @@ function EditRecipient({ recipient }: { recipient: Recipient }) {
   const { t } = useTranslation();
   const { recipients } = useApi();
   const confirm = useConfirm();
-  const remember = useRemember();
+  const remember = useCacheRecipient();
   const { id, version, planCount } = recipient;
-  const name = everydayName(recipient);
+  const name = displayName(recipient);
   const [isEdited, setIsEdited] = useState(false);
-  const guard = useTypingGuard(isEdited);
+  const guard = useUnsavedChangesGuard(isEdited);
   const fields = recipientFields.cast(recipient);
   const noteEdit = (typed: Partial<RecipientFields>) =>
     setIsEdited(hashKey([recipientFields.cast(typed, { assert: false })]) !== hashKey([fields]));

@@ -1,5 +1,5 @@
 import {
-  everydayName,
+  displayName,
   formatDestinationNumber,
   institutionOf,
   type RecipientDetails,
@@ -17,7 +17,7 @@ interface RecipientRowProps {
 
 export function RecipientRow({ recipient, ...row }: RecipientRowProps) {
   const { t } = useTranslation();
-  const name = everydayName(recipient);
+  const name = displayName(recipient);
   const where = institutionOf(recipient) ?? t(`recipients.currencies.${recipient.currency}`);
   const lastDigits = formatDestinationNumber(recipient).replaceAll(' ', '').slice(-4);
   return (

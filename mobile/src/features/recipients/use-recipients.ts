@@ -16,7 +16,7 @@ export function useRecipient(id: string) {
  * Adds a just-saved recipient to the cached list, so that the next screen need not wait for a
  * refetch.
  */
-export function useRemember() {
+export function useCacheRecipient() {
   const { api, queryClient } = useClient();
   return (recipient: Recipient) =>
     queryClient.setQueryData(api.recipients.list.queryKey(), (list) => ({

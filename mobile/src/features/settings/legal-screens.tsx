@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
-import { FeeTable } from '../account/fee-table';
-import { useTerms } from '../account/use-terms';
 import { Loaded } from '../connection/loaded';
+import { FeeTable } from '../membership/fee-table';
+import { useTerms } from '../membership/use-terms';
 
 export function FeeScheduleScreen() {
   const { t } = useTranslation();

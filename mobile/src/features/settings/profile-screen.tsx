@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
 import { Button } from '../../ui/button';
 import { LargeFact } from '../../ui/facts';
 import { CardList } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
-import { AddressFact } from '../account/address-fact';
-import { useMe } from '../account/me';
 import { GivePinButton } from '../confirmation/give-pin-button';
+import { AddressFact } from '../membership/address-fact';
 
 export function ProfileScreen() {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
 import { CardList } from '../../ui/layout';
 import { LinkRow, ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useMe } from '../account/me';
-import { SignOutButton } from '../account/sign-out';
-import { useMay, useMembership } from '../account/use-account';
 import { OfflineNotice } from '../connection/notices';
 import { LanguagePicker } from '../language/language-picker';
+import { SignOutButton } from '../membership/sign-out';
+import { useMay, useMembership } from '../membership/use-account';
 import { SimpleViewRow } from './simple-view-row';
 
 export function SettingsScreen() {

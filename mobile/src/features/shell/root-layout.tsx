@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { sessionAtom } from '../../api/session';
 import { AppFrame, stackOptions } from '../../ui/navigation';
-import { useFinishSignOuts } from '../account/sign-out';
+import { useFinishSignOuts } from '../membership/sign-out';
 import { useRememberLink } from '../sign-in/progress';
 
 export function RootLayout() {

@@ -1,25 +1,25 @@
-import type { Permission } from '@family/core';
+import { isVerified, type Permission } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { Stack, useGlobalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
+import { MeContext } from '../../api/me';
 import { useLive } from '../../api/use-live';
 import { stackOptions } from '../../ui/navigation';
 import { TabScreen, TabTitle } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
-import { AccountScreen } from '../account/account-screen';
-import { MeContext } from '../account/me';
-import { useSwitchAccount } from '../account/use-account';
-import { useTerms } from '../account/use-terms';
 import { ConfirmationProvider } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
+import { useForgetApprovedApplication } from '../identity/draft';
 import { useShareLanguage } from '../language/use-share-language';
+import { AccountScreen } from '../membership/account-screen';
+import { useSwitchAccount } from '../membership/use-account';
+import { useTerms } from '../membership/use-terms';
 import { usePush } from '../notifications/use-push';
-import { useForgetApprovedApplication } from '../onboarding/draft';
-import { AppLock } from '../security/app-lock';
-import { useSettleUnansweredSend } from '../send/earlier-send';
+import { AppLock } from '../sign-in/app-lock';
 import { useFollowLink } from '../sign-in/progress';
+import { useSettleUnansweredSend } from '../transfers/earlier-send';
 
 const onboarding = ['index', 'details', 'fees', 'document', 'camera', 'pin', 'summary'].map(
   (step) => `onboarding/${step}`,
@@ -111,10 +111,8 @@ export function SignedInLayout() {
       <ConfirmationProvider>
         <Stack screenOptions={stackOptions} screenLayout={withinItsAccount}>
           <Stack.Screen name="(tabs)" />
-          <Stack.Protected guard={me.kycState !== 'approved'}>
-            {screens(onboarding)}
-          </Stack.Protected>
-          <Stack.Protected guard={me.kycState === 'approved' && me.accounts.length > 0}>
+          <Stack.Protected guard={!isVerified(me.kycState)}>{screens(onboarding)}</Stack.Protected>
+          <Stack.Protected guard={isVerified(me.kycState) && me.accounts.length > 0}>
             {screens(Object.keys(accountScreens))}
           </Stack.Protected>
         </Stack>

@@ -1,11 +1,11 @@
 import { Redirect, router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
 import { Button } from '../../ui/button';
 import { BottomBar, TabBar, tabScreenLayout } from '../../ui/tabs';
-import { useRememberAccount } from '../account/account-screen';
-import { useMe } from '../account/me';
-import { useMembership } from '../account/use-account';
+import { useRememberAccount } from '../membership/account-screen';
+import { useMembership } from '../membership/use-account';
 
 export function TabsLayout() {
   const { t } = useTranslation();

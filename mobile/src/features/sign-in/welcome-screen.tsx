@@ -4,7 +4,7 @@ import { useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
-import { sessionExpiredAtom } from '../../api/session';
+import { isLeavingAtom, sessionExpiredAtom } from '../../api/session';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { FormText, useCheckedForm } from '../../ui/form';
@@ -17,7 +17,6 @@ import { Screen } from '../../ui/screen';
 import { Caption, Text, Title } from '../../ui/text';
 import { FailureNotice } from '../connection/notices';
 import { LanguagePicker } from '../language/language-picker';
-import { isLeavingAtom } from '../leaving/leaving-notice';
 import { signInProgressAtom, useAwaitCode } from './progress';
 
 const promises = ['receive', 'rewards', 'send', 'card'] as const;

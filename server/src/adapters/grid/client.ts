@@ -1,5 +1,5 @@
 import { array, boolean, object, string, type Schema } from 'yup';
-import { jsonIn, parse } from './parse';
+import { parseJson, parse } from './parse';
 
 export interface GridAccess {
   /** With the API's version, as in `https://…/grid/2025-10-13`. */
@@ -78,7 +78,7 @@ export function gridClient({ baseUrl, clientId, clientSecret }: GridAccess) {
       },
       body: isForm ? body : JSON.stringify(body),
     });
-    const reply = jsonIn(await response.text());
+    const reply = parseJson(await response.text());
     if (!response.ok) throw new GridError(route, response.status, reply);
     return reply;
   }

@@ -6,9 +6,9 @@ import {
   type Refusal,
 } from '@family/core';
 import { array, number, object, string } from 'yup';
+import { cached } from './cached';
 import type { GridClient } from './client';
 import { minorUnits } from './parse';
-import { remembered } from './remembered';
 
 const PLACES = 12;
 
@@ -32,7 +32,7 @@ const rateOf = (dollarsPerUnit: number) =>
   rateBetween(Number(dollarsPerUnit.toFixed(PLACES).replace('.', '')), 10 ** PLACES);
 
 export function gridCorridors(grid: GridClient, cacheSeconds: number) {
-  const corridorTo = remembered(cacheSeconds, async (currency, signal) => {
+  const corridorTo = cached(cacheSeconds, async (currency, signal) => {
     const query = { sourceCurrency: 'USD', destinationCurrency: currency };
     const { data } = await grid.call('GET /exchange-rates', exchangeRates, { signal, query });
     const all = data.filter(({ destinationCurrency }) => destinationCurrency.code === currency);

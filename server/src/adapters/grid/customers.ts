@@ -1,6 +1,7 @@
 import { legalNameOf } from '@family/core';
 import { array, object, string } from 'yup';
-import type { BankRails, Customer } from '../../ports/payments';
+import type { Customer } from '../../ports/customer';
+import type { BankRails } from '../../ports/payments';
 import type { GridClient } from './client';
 import { identified } from './parse';
 

@@ -1,7 +1,7 @@
 import { philippineBank, walletNames, type Destination } from '@family/core';
 import { array, object, string } from 'yup';
+import { cached } from './cached';
 import type { GridClient } from './client';
-import { remembered } from './remembered';
 
 const discoveries = object({
   data: array(object({ bankName: string().required(), displayName: string().required() })),
@@ -18,7 +18,7 @@ export function gridInstitutions(
   grid: GridClient,
   { bankNames, cacheSeconds }: { bankNames: Record<string, string>; cacheSeconds: number },
 ): FindBankName {
-  const listedIn = remembered(cacheSeconds, async (currency, signal) => {
+  const listedIn = cached(cacheSeconds, async (currency, signal) => {
     const query = { country: 'PH', currency };
     const { data = [] } = await grid.call('GET /discoveries', discoveries, { signal, query });
     return data.map(({ bankName, displayName }) => ({

@@ -27,7 +27,7 @@ export function parse<Value>(shape: Schema<Value>, value: unknown, what: string)
  * Parses JSON, dropping nulls. Returns undefined for invalid JSON, because the parser's error would
  * quote the text.
  */
-export function jsonIn(text: string): unknown {
+export function parseJson(text: string): unknown {
   const result = attempt((): unknown =>
     JSON.parse(text, (_key, value: unknown) => value ?? undefined),
   );

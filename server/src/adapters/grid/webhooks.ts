@@ -2,7 +2,7 @@ import { createPublicKey, verify } from 'node:crypto';
 import { mixed, object, string, type InferType } from 'yup';
 import type { PartnerEvent, WebhookSource } from '../../ports/partner-events';
 import { depositEventOf } from './deposits';
-import { identified, instant, jsonIn, parse } from './parse';
+import { identified, instant, parseJson, parse } from './parse';
 import { statusOf, transaction, type Transaction } from './transactions';
 import { attemptOf, verification } from './verdicts';
 
@@ -28,7 +28,7 @@ export function gridWebhooks(settings: {
       const header = headers['x-grid-signature'];
       if (typeof header !== 'string' || !verify('sha256', body, key, signatureIn(header)))
         return 'forged';
-      const webhook = parse(envelope, jsonIn(body.toString()), 'webhook');
+      const webhook = parse(envelope, parseJson(body.toString()), 'webhook');
       return { id: webhook.id, event: eventOf(webhook, settings.platformAccountId) };
     },
   };
@@ -39,7 +39,7 @@ export function gridWebhooks(settings: {
  * file does not.
  */
 function signatureIn(header: string): Buffer {
-  const wrapped = jsonIn(header);
+  const wrapped = parseJson(header);
   const isWrapped = signatureHeader.isValidSync(wrapped, { strict: true });
   return Buffer.from(isWrapped ? wrapped.s : header, 'base64');
 }

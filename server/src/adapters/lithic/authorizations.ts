@@ -1,7 +1,7 @@
 import type { DeclineReason } from '@family/core';
 import type { Lithic } from 'lithic';
 import type { AuthorizationRequest } from '../../ports/partner-events';
-import { sizeOf } from './amounts';
+import { absoluteAmountOf } from './amounts';
 import { requestIdOf } from './request-ids';
 
 const credits = new Set<Lithic.CardAuthorization['status']>([
@@ -16,7 +16,7 @@ export function authorizationRequestOf(
   const { status, amounts } = request;
   if (credits.has(status)) return 'refund';
   // At a fuel pump or a restaurant, Lithic may hold more than the merchant asked for.
-  const heldCents = Math.max(sizeOf(amounts.cardholder), sizeOf(amounts.hold));
+  const heldCents = Math.max(absoluteAmountOf(amounts.cardholder), absoluteAmountOf(amounts.hold));
   return {
     purchaseId: request.token,
     requestId: requestIdOf(request),
@@ -24,7 +24,7 @@ export function authorizationRequestOf(
     cardId: request.card.token,
     amountCents: status === 'BALANCE_INQUIRY' ? 0 : heldCents,
     merchant: request.merchant.descriptor,
-    merchantMinor: sizeOf(amounts.merchant),
+    merchantMinor: absoluteAmountOf(amounts.merchant),
     merchantCurrency: amounts.merchant.currency,
   };
 }

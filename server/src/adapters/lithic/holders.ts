@@ -1,5 +1,5 @@
 import type { Lithic } from 'lithic';
-import type { Customer } from '../../ports/payments';
+import type { Customer } from '../../ports/customer';
 import { addressOf } from './address';
 import type { LithicClient } from './client';
 

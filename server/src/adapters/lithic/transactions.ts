@@ -1,6 +1,6 @@
 import type { Transaction } from 'lithic/resources/transactions';
 import type { PurchaseEvent } from '../../ports/partner-events';
-import { sizeOf } from './amounts';
+import { absoluteAmountOf } from './amounts';
 import { requestIdsIn } from './request-ids';
 
 export function purchaseEventOf(transaction: Transaction): PurchaseEvent {
@@ -23,7 +23,9 @@ export function purchaseEventOf(transaction: Transaction): PurchaseEvent {
     requestIds: requestIdsIn(events),
     merchant: transaction.merchant.descriptor,
     merchantMinor:
-      total(charges, 'merchant') || pendingAtTill(approved) || sizeOf(opening.amounts.merchant),
+      total(charges, 'merchant') ||
+      pendingAtTill(approved) ||
+      absoluteAmountOf(opening.amounts.merchant),
     merchantCurrency: opening.amounts.merchant.currency,
     heldCents: heldCentsOf(transaction),
     clearedCents: total(charges, 'settlement'),
@@ -35,18 +37,18 @@ export function purchaseEventOf(transaction: Transaction): PurchaseEvent {
 const isDebit = (event: Transaction.Event) => event.effective_polarity === 'DEBIT';
 
 const total = (events: Transaction.Event[], side: 'merchant' | 'settlement') =>
-  events.reduce((minor, { amounts }) => minor + sizeOf(amounts[side]), 0);
+  events.reduce((minor, { amounts }) => minor + absoluteAmountOf(amounts[side]), 0);
 
 function heldCentsOf({ status, amounts, events }: Transaction): number {
   // Lithic shows a pending refund as a hold. We ignore it until it settles.
   if (events?.some(({ type }) => type.startsWith('CREDIT_AUTHORIZATION'))) return 0;
-  return status === 'PENDING' || status === 'SETTLED' ? sizeOf(amounts.hold) : 0;
+  return status === 'PENDING' || status === 'SETTLED' ? absoluteAmountOf(amounts.hold) : 0;
 }
 
 /** The amount still held, in the merchant's currency. Lithic gives that total only in dollars. */
 const pendingAtTill = (approved: Transaction.Event[]) =>
   approved.reduce((minor, { type, amounts }) => {
-    const size = sizeOf(amounts.merchant);
+    const size = absoluteAmountOf(amounts.merchant);
     if (type === 'AUTHORIZATION') return minor + size;
     if (type === 'AUTHORIZATION_REVERSAL') return Math.max(minor - size, 0);
     return type === 'AUTHORIZATION_ADVICE' ? size : minor;
@@ -54,7 +56,7 @@ const pendingAtTill = (approved: Transaction.Event[]) =>
 
 function declineOf(opening: Transaction.Event): PurchaseEvent['declined'] {
   const { result, amounts } = opening;
-  const amountCents = sizeOf(amounts.cardholder);
+  const amountCents = absoluteAmountOf(amounts.cardholder);
   if (result === 'APPROVED' || !isDebit(opening) || amountCents === 0) return undefined;
   // Lithic declines a paused or closed card without asking us.
   const isFrozen = result === 'CARD_PAUSED' || result === 'CARD_CLOSED';

@@ -1,12 +1,39 @@
-import { postStatement } from '../../ledger/post';
+import {
+  accountStatusFor,
+  declineReasonFor,
+  limitCentsFor,
+  remainingLimitCents,
+  type DeclineReason,
+} from '@family/core';
+import { postStatement, newRowId, type Posting, type Row } from '../../ledger/post';
 import type { Pipeline } from '../../platform/pipeline';
 import type { Clock } from '../../ports/clock';
 import type { AuthorizationRequest } from '../../ports/partner-events';
-import { raiseLimitRequests } from '../membership/raise-limit-requests';
-import { notifyStatement } from '../notifications/notify';
-import { decideInTurn, type Decision, type Writes } from './decide-in-turn';
-import { savePurchases } from './purchases';
-import { lockFreeAccounts, readCardPositions } from './read-card-positions';
+import { upsertLimitRequests, type NewLimitRequest } from '../allowances/limit-requests';
+import { allowanceOf, monthOf } from '../membership/monthly-spending';
+import { notifyStatement, type Change } from '../notifications/notify';
+import { earlierAnswerTo, isReported, ordinalOf } from './answers';
+import {
+  holderNotice,
+  ownerNotices,
+  purchaseNotices,
+  shortfallRequestFor,
+} from './purchase-notices';
+import {
+  savePurchases,
+  declinedRow,
+  movePurchase,
+  newPurchase,
+  priceOf,
+  type Purchase,
+  type PurchaseContext,
+} from './purchases';
+import {
+  lockFreeAccounts,
+  readCardContexts,
+  type CardContext,
+  type CardContexts,
+} from './read-card-contexts';
 
 /**
  * Decides a batch of authorization requests in one transaction, and returns the answers in order. A
@@ -17,28 +44,171 @@ export function authorize(pipeline: Pipeline, clock: Clock, requests: Authorizat
   return pipeline.transaction(async (send) => {
     const [locked, read] = await Promise.all([
       lockFreeAccounts(send, requests),
-      readCardPositions(send, requests, clock.now()),
+      readCardContexts(send, requests, clock.now()),
     ]);
     const now = clock.now();
 
     const cards = new Map(read.cards.map((card) => [card.partnerCardId, card]));
-    const { decide, writes } = decideInTurn(read, now);
+    const { decide, writes } = createBatchDecider(read, now);
     const result = requests.map((request): Decision | 'busy' => {
       const card = cards.get(request.cardId);
       if (!card) return { reason: 'frozen' };
       return locked.has(card.accountId) ? decide(request, card) : 'busy';
     });
-    return { result, writes: statementsOf(writes, now) };
+    return { result, writes: writes.purchases.size > 0 ? statementsOf(writes, now) : [] };
   });
 }
 
+/** Runs every statement of a batch with no rows, so that the first real batch finds them prepared. */
+export const prepareStatements = (pipeline: Pipeline, now: Date) =>
+  pipeline.transaction(async (send) => {
+    await lockFreeAccounts(send, []);
+    const { writes } = createBatchDecider(await readCardContexts(send, [], now), now);
+    return { result: null, writes: statementsOf(writes, now) };
+  });
+
 function statementsOf(writes: Writes, now: Date) {
-  if (writes.purchases.size === 0) return [];
   return [
     savePurchases([...writes.purchases.values()]),
     postStatement(now, writes.postings, writes.declinedRows),
-    ...(writes.limitRequests.length > 0 ? [raiseLimitRequests(writes.limitRequests)] : []),
+    ...(writes.limitRequests.length > 0 ? [upsertLimitRequests(writes.limitRequests)] : []),
     // Busy batches share delivery jobs, because one job for each batch is a large part of its cost.
     notifyStatement(writes.changes, { pooled: writes.purchases.size > 1 }),
   ];
+}
+
+export interface Decision {
+  /** Why the purchase is declined, or null if it is approved. */
+  reason: DeclineReason | null;
+}
+
+type Deciding = PurchaseContext & { holder: CardContext; facts: AuthorizationRequest };
+
+export type Writes = ReturnType<typeof createBatchDecider>['writes'];
+
+/**
+ * Decides a batch's requests one after another in memory, so that each sees what the earlier ones
+ * spent. It collects the writes for the caller to make.
+ */
+export function createBatchDecider(read: CardContexts, now: Date) {
+  const known = new Map(read.purchases.map((purchase) => [purchase.partnerPurchaseId, purchase]));
+  const zones = new Set(read.cards.map(({ timeZone }) => timeZone));
+  const monthIn = new Map(Array.from(zones, (zone) => [zone, monthOf(now, zone)]));
+  /** The total that this batch has approved so far, by account id. */
+  const approvedCents = new Map<string, number>();
+  const writes = {
+    purchases: new Map<string, Purchase>(),
+    postings: [] as Posting[],
+    declinedRows: [] as Row[],
+    limitRequests: [] as NewLimitRequest[],
+    changes: [] as Change[],
+  };
+
+  function decide(request: AuthorizationRequest, card: CardContext): Decision {
+    const { purchaseId } = request;
+    const before = writes.purchases.get(purchaseId) ?? known.get(purchaseId);
+    if (before && before.cardId !== card.cardId) return { reason: 'network' };
+    // A negative hold would add money. A refund counts only once the issuer reports it.
+    if (request.amountCents < 0) return { reason: 'network' };
+
+    return earlierAnswerTo(request, before) ?? decideNewRequest(request, card, before);
+  }
+
+  function decideNewRequest(
+    request: AuthorizationRequest,
+    card: CardContext,
+    before?: Purchase,
+  ): Decision {
+    const { purchaseId, requestId, messageId, amountCents } = request;
+    // An increase to a hold counts toward the limit of the month in which the purchase began.
+    const allowance = allowanceOf(card, now, before?.month ?? monthIn.get(card.timeZone));
+    const position = {
+      cardState: card.cardState,
+      accountStatus: accountStatusFor(card),
+      limitCents: limitCentsFor(priceOf(request, amountCents), allowance),
+      spentCents: allowance.spentCents,
+      balanceCents: card.balanceCents - (approvedCents.get(card.accountId) ?? 0),
+    };
+    const reason = declineReasonFor(amountCents, position);
+
+    const purchase = before ?? newPurchase(request, card, allowance.month);
+    const answer = {
+      requestId,
+      messageId,
+      ordinal: ordinalOf(request, purchase),
+      amountCents,
+      reason,
+    };
+    purchase.answers.push(answer);
+    writes.purchases.set(purchaseId, purchase);
+    // The issuer's report of this request arrived first, and has already posted its money.
+    if (isReported(answer, purchase.reportedRequests)) return { reason };
+
+    const context = { purchase, holder: card, facts: request };
+    if (reason)
+      decline(context, { reason, shortCents: amountCents - remainingLimitCents(position) });
+    else hold(context, position.limitCents);
+    return { reason };
+  }
+
+  function decline(
+    context: Deciding,
+    { reason, shortCents }: { reason: DeclineReason; shortCents: number },
+  ) {
+    const {
+      purchase,
+      holder: { userId, accountId, timeZone },
+      facts: { amountCents },
+    } = context;
+    const id = newRowId();
+    const told = { cents: amountCents, at: now };
+    const notices = [
+      holderNotice(context, { kind: 'purchase_declined', ...told }),
+      ...(reason === 'balance' ? ownerNotices(context, { kind: 'balance_too_low', ...told }) : []),
+    ];
+    writes.declinedRows.push({ id, ...declinedRow(context, amountCents, reason) });
+    writes.changes.push({ about: 'purchase', id, userId, accountId, notices });
+
+    // Ask the owner to cover it only if it is over this month's limit. Earlier months cannot be
+    // raised.
+    if (reason !== 'limit' || purchase.month !== monthIn.get(timeZone)) return;
+    const { limitRequest, change } = shortfallRequestFor(context, { amountCents, shortCents, now });
+    writes.limitRequests.push(limitRequest);
+    writes.changes.push(change);
+  }
+
+  function hold(context: Deciding, limitCents: number | null) {
+    const {
+      purchase,
+      holder: card,
+      facts: { purchaseId, requestId, messageId, amountCents },
+    } = context;
+    const { userId, accountId } = card;
+    const key = `hold:${purchaseId}:${messageId ?? requestId}`;
+    const held = movePurchase(
+      context,
+      { ...purchase, heldCents: purchase.heldCents + amountCents },
+      { key, now, limitCents },
+    );
+    writes.purchases.set(purchaseId, held.purchase);
+    // A zero-amount request only verifies the card, and has no posting.
+    const [posting] = held.postings;
+    if (!posting) return;
+
+    writes.postings.push(posting);
+    const notices = purchaseNotices(context, { cents: amountCents, at: now });
+    writes.changes.push({ about: 'purchase', id: purchase.id, userId, accountId, notices });
+    approvedCents.set(accountId, (approvedCents.get(accountId) ?? 0) + amountCents);
+    // Add the spending to `card`, so that the member's later requests in this batch see it. A
+    // member has only one working card.
+    (card.months ??= []).push({
+      month: purchase.month,
+      spentCents: amountCents,
+      spentRoundingMicros: posting.spend?.roundingMicros ?? 0,
+      extraCents: 0,
+      extraRoundingMicros: 0,
+    });
+  }
+
+  return { decide, writes };
 }

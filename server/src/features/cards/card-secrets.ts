@@ -29,7 +29,7 @@ export const provisionWallet = (
 
 export const markProvisioned = (services: Services, actor: Actor, { id }: { id: string }) =>
   changeCard(services, actor, id, (tx, card, now) => {
-    requireInHand(card, actor);
+    requireUsableByHolder(card, actor);
     return saveCard(tx, { ...card, walletProvisioned: true }, now);
   });
 
@@ -37,7 +37,7 @@ export const markProvisioned = (services: Services, actor: Actor, { id }: { id: 
  * Refuses unless the actor is the card's holder and the card is usable. Returns the issuer's id for
  * the card.
  */
-function requireInHand(card: CardRow, actor: Actor): string {
+function requireUsableByHolder(card: CardRow, actor: Actor): string {
   if (card.userId !== actor.userId) refuse('not_allowed');
   if (card.state === 'cancelled') refuse('card_cancelled');
   return card.partnerCardId ?? refuse('card_not_ready');
@@ -50,6 +50,6 @@ async function askIssuer<Answer>(
   ask: (card: string, signal: AbortSignal) => Promise<Answer>,
 ) {
   const card = await requireVisible(db, actor, await cardById(db, id).executeTakeFirst());
-  const partnerCardId = requireInHand(card, actor);
+  const partnerCardId = requireUsableByHolder(card, actor);
   return ask(partnerCardId, timeLimit()).catch(refuseAs('issuer_unavailable'));
 }

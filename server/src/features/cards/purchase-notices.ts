@@ -1,6 +1,7 @@
 import { chargedCents, targetMinorFor, type NoticeKind } from '@family/core';
+import type { NewLimitRequest } from '../allowances/limit-requests';
 import { localRateOf } from '../membership/recent-rates';
-import type { Notice } from '../notifications/notify';
+import type { Notice, Change } from '../notifications/notify';
 import type { PurchaseContext } from './purchases';
 
 /**
@@ -32,3 +33,32 @@ export const purchaseNotices = (context: PurchaseContext, told: { cents: number;
   holderNotice(context, { kind: 'purchase_made', ...told }),
   ...ownerNotices(context, { kind: 'member_purchase', ...told }),
 ];
+
+/**
+ * The limit request and notification that let the owner cover a purchase that was declined for the
+ * limit.
+ */
+export function shortfallRequestFor(
+  context: PurchaseContext,
+  { amountCents, shortCents, now }: { amountCents: number; shortCents: number; now: Date },
+): { limitRequest: NewLimitRequest; change: Change } {
+  const {
+    purchase,
+    holder: { membershipId, userId, accountId },
+    facts,
+  } = context;
+  const notices = ownerNotices(context, { kind: 'limit_reached', cents: shortCents, at: now });
+  return {
+    limitRequest: {
+      membershipId,
+      kind: 'decline',
+      month: purchase.month,
+      amountCents,
+      originalMinor: facts.merchantMinor,
+      originalCurrency: facts.merchantCurrency,
+      reason: facts.merchant,
+      updatedAt: now,
+    },
+    change: { about: 'member', id: membershipId, userId, accountId, notices },
+  };
+}

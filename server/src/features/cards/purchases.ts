@@ -13,7 +13,7 @@ import { newRowId, type Posting, type Row } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import type { Purchases } from '../../platform/tables';
 import type { PurchaseFacts } from '../../ports/partner-events';
-import { monthOf } from '../membership/allowance';
+import { monthOf } from '../membership/monthly-spending';
 import { localRateOf, type RecentRates } from '../membership/recent-rates';
 
 export type Purchase = Selectable<Purchases>;

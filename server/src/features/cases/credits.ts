@@ -7,13 +7,13 @@ import type { Clock } from '../../ports/clock';
 import { creditPurchase } from '../cards/purchases';
 import { ownerOf } from '../membership/members';
 import { notify } from '../notifications/notify';
-import { creditTransfer } from '../transfers/credit-transfer';
+import { creditTransfer } from '../transfers/postings';
 
 /** The largest credit for a case that is not about money leaving the account. */
-const MOST_GOODWILL_CENTS = 100_00;
+const MAX_GOODWILL_CENTS = 100_00;
 
 /** The net cost of a case's payment to its account, after refunds and earlier credits. */
-const stillCosts = sql<number>`(
+const netCostCents = sql<number>`(
   select -coalesce(sum(moved.amount_cents), 0) from transactions as moved
   where moved.ref_id = cases.ref_id and posting_id is not null
 )::bigint - (select sum(credit_cents) from cases as other where other.ref_id = cases.ref_id)::bigint`;
@@ -27,11 +27,11 @@ export async function mostCreditCents(tx: Tx, caseId: string): Promise<number> {
     .selectFrom('cases')
     .leftJoin('transfers', 'transfers.id', 'cases.refId')
     .leftJoin('transactions', 'transactions.id', 'transactionId')
-    .select(['cases.amountCents', 'dueAt', 'transactions.state', 'type', stillCosts.as('cents')])
+    .select(['cases.amountCents', 'dueAt', 'transactions.state', 'type', netCostCents.as('cents')])
     .where('cases.id', '=', caseId)
     .executeTakeFirstOrThrow();
   if (dueAt || state === 'pending' || type === 'reversal') return 0;
-  return amountCents !== null && amountCents < 0 ? Math.max(cents, 0) : MOST_GOODWILL_CENTS;
+  return amountCents !== null && amountCents < 0 ? Math.max(cents, 0) : MAX_GOODWILL_CENTS;
 }
 
 /** Cases that support credited, and whose payment was later refunded as well. */
@@ -42,11 +42,11 @@ export const doubleCredits = (db: Database) =>
       'id',
       'userId',
       'accountId',
-      sql<number>`least(credit_cents, -(${stillCosts}))`.as('excessCents'),
+      sql<number>`least(credit_cents, -(${netCostCents}))`.as('excessCents'),
     ])
     .where('creditCents', '>', sql.lit(0))
     .where('amountCents', '<', 0)
-    .where(stillCosts, '<', 0);
+    .where(netCostCents, '<', 0);
 
 /** Adds to a case's credit, or with negative cents takes some back. The account must be locked. */
 export async function credit(tx: Tx, caseId: string, cents: number, now: Date): Promise<void> {

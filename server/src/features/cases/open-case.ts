@@ -15,7 +15,7 @@ import type { Tx } from '../../platform/database';
 import { dayOf } from '../../platform/days';
 import type { CaseMessages } from '../../platform/tables';
 import type { Actor, Services } from '../../services';
-import { getTransaction } from '../accounts/get-transaction';
+import { getTransaction } from '../activity/get-transaction';
 import { requireMembership } from '../membership/access';
 import { memberById } from '../membership/members';
 import { notify } from '../notifications/notify';
@@ -59,10 +59,10 @@ export async function openCase(
       .where('accountId', '=', accountId)
       .where('answeredAt', 'is', null)
       .execute();
-    const twin = (await showCases(tx, open)).find((other) =>
+    const duplicate = (await showCases(tx, open)).find((other) =>
       isDeepStrictEqual({ ...other, transactionId, kind, message }, other),
     );
-    if (twin) return twin;
+    if (duplicate) return duplicate;
 
     const { id } = await tx
       .insertInto('cases')

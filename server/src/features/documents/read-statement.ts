@@ -4,7 +4,7 @@ import { sql, type InferResult, type NotNull } from 'kysely';
 import type { Database, Tx } from '../../platform/database';
 import { dayOf, startOf } from '../../platform/days';
 import { inPages } from '../../platform/in-pages';
-import { transactionsWithContext } from '../accounts/transaction-rows';
+import { transactionsWithContext } from '../activity/transaction-rows';
 
 // A statement's lines are the Activity rows that moved money, and its balances come from the
 // ledger. The two agree because a row's amount never changes once its month has ended.
@@ -58,7 +58,6 @@ export async function readStatement(db: Database, accountId: string, period: str
   async function* pages() {
     let { balanceCents } = opening;
     for await (const page of inPages(
-      db,
       rows,
       (last) => sql`("row".occurred_at, "row".seq) > (${last.occurredAt}, ${last.seq})`,
     )) {

@@ -8,7 +8,7 @@ import {
 } from '@family/core';
 import { wordsFor, type Words } from '../../platform/words';
 import type { Settings } from '../../services';
-import { newPaper, type Paper } from './paper';
+import { createPdfWriter, type PdfWriter } from './pdf-writer';
 
 interface Receipt {
   transfer: Transfer;
@@ -19,61 +19,61 @@ interface Receipt {
 /** Writes a receipt: one page in the reader's language, and a second in English if that differs. */
 export async function* receiptPdf(receipt: Receipt, words: Words) {
   const { reference, createdAt } = receipt.transfer;
-  const paper = newPaper({
+  const pdf = createPdfWriter({
     title: `${words.t('receipt.title')} ${reference}`,
     language: words.language,
     dated: new Date(createdAt),
   });
-  writePage(paper, receipt, words);
+  writePage(pdf, receipt, words);
   if (words.language !== 'en') {
-    paper.newPage();
-    writePage(paper, receipt, wordsFor({ language: 'en', locale: 'en-US' }));
+    pdf.newPage();
+    writePage(pdf, receipt, wordsFor({ language: 'en', locale: 'en-US' }));
   }
-  yield* paper.finish();
+  yield* pdf.finish();
 }
 
 function writePage(
-  paper: Paper,
+  pdf: PdfWriter,
   { transfer, sender, settings }: Receipt,
   { t, money, day, locale }: Words,
 ) {
   const { recipient, targetCurrency: currency } = transfer;
-  paper.write('strong', settings.providerName);
-  paper.write('title', t('receipt.title'));
+  pdf.write('strong', settings.providerName);
+  pdf.write('title', t('receipt.title'));
   const cameBack = isReversed(transfer.state);
-  paper.write('heading', t(`receipt.states.${transfer.state}`));
-  if (cameBack) paper.write('strong', t('transfer.refunded', { cents: totalCentsOf(transfer) }));
-  if (transfer.delayed) paper.write('strong', t('transfer.delayed'));
-  paper.skip();
+  pdf.write('heading', t(`receipt.states.${transfer.state}`));
+  if (cameBack) pdf.write('strong', t('transfer.refunded', { cents: totalCentsOf(transfer) }));
+  if (transfer.delayed) pdf.write('strong', t('transfer.delayed'));
+  pdf.skip();
 
-  paper.fact(t('send.figures.amount'), money(transfer.sourceCents));
-  paper.fact(t('send.figures.fees'), money(transfer.feeCents));
-  paper.fact(t('send.figures.total'), money(totalCentsOf(transfer)), 'strong');
-  paper.fact(
+  pdf.fact(t('send.figures.amount'), money(transfer.sourceCents));
+  pdf.fact(t('send.figures.fees'), money(transfer.feeCents));
+  pdf.fact(t('send.figures.total'), money(totalCentsOf(transfer)), 'strong');
+  pdf.fact(
     t('send.figures.rate'),
     t('send.figures.rateValue', { rate: formatRate(transfer.rate, locale), currency }),
   );
-  paper.fact(t('send.figures.toRecipient'), money(transfer.targetMinor, currency), 'heading');
-  paper.skip();
+  pdf.fact(t('send.figures.toRecipient'), money(transfer.targetMinor, currency), 'heading');
+  pdf.skip();
 
-  paper.fact(t('transfer.recipient'), `${recipient.name}, ${t(`countries.${recipient.country}`)}`);
-  paper.fact(
+  pdf.fact(t('transfer.recipient'), `${recipient.name}, ${t(`countries.${recipient.country}`)}`);
+  pdf.fact(
     institutionOf(recipient) ?? t('recipients.accountNumber'),
     formatDestinationNumber(recipient),
   );
   if (!cameBack && !transfer.delayed)
-    paper.fact(t('transfer.dateAvailable'), day(transfer.dateAvailable));
-  paper.fact(t('receipt.sender'), sender.legalName ?? t('activity.formerMember'));
-  paper.fact(
+    pdf.fact(t('transfer.dateAvailable'), day(transfer.dateAvailable));
+  pdf.fact(t('receipt.sender'), sender.legalName ?? t('activity.formerMember'));
+  pdf.fact(
     t('receipt.sentAt'),
     day(transfer.createdAt, { dateStyle: 'long', timeStyle: 'long', timeZone: sender.timeZone }),
   );
-  paper.fact(t('activity.reference'), transfer.reference);
+  pdf.fact(t('activity.reference'), transfer.reference);
 
-  paper.skip();
+  pdf.skip();
 
-  paper.write('heading', t('receipt.rights'));
-  paper.write('body', t('receipt.errors', settings));
-  paper.write('body', t('receipt.cancelling'));
-  paper.write('body', t('receipt.complaints', settings));
+  pdf.write('heading', t('receipt.rights'));
+  pdf.write('body', t('receipt.errors', settings));
+  pdf.write('body', t('receipt.cancelling'));
+  pdf.write('body', t('receipt.complaints', settings));
 }

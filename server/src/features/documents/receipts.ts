@@ -1,4 +1,4 @@
-import { everydayName, type Transfer } from '@family/core';
+import { displayName, type Transfer } from '@family/core';
 import { fileReply } from '../../platform/file-reply';
 import { wordsForDevice, type Words } from '../../platform/words';
 import type { Actor, Services } from '../../services';
@@ -41,7 +41,7 @@ export async function mailReceipt(
   const file = await receiptOf(services, showTransfer(row), words);
   const sent = {
     amount: words.money(row.targetMinor, row.targetCurrency),
-    name: everydayName(row.recipient),
+    name: displayName(row.recipient),
     reference: row.reference,
   };
   await services.mail.send({

@@ -1,9 +1,9 @@
-import { by, guarded } from '../sign-in/guards';
+import { fromUseCase, guarded } from '../../guards';
 import { getReceipt } from './receipts';
 import { getStatement, listStatements } from './statements';
 
 export const documentRoutes = {
-  statements: guarded.documents.statements.handler(by(listStatements)),
-  statement: guarded.documents.statement.handler(by(getStatement)),
-  receipt: guarded.documents.receipt.handler(by(getReceipt)),
+  statements: guarded.documents.statements.handler(fromUseCase(listStatements)),
+  statement: guarded.documents.statement.handler(fromUseCase(getStatement)),
+  receipt: guarded.documents.receipt.handler(fromUseCase(getReceipt)),
 };

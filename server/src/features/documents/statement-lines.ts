@@ -1,4 +1,10 @@
-import { decimalsOf, fold, nameOfOurOwn, rateBetween } from '@family/core';
+import {
+  decimalsOf,
+  fixedRateOf,
+  normalizeForSearch,
+  internalCounterpartyName,
+  rateBetween,
+} from '@family/core';
 import { dayOf } from '../../platform/days';
 import type { Words } from '../../platform/words';
 import type { Statement, StatementRow } from './read-statement';
@@ -17,9 +23,9 @@ export function lineOf(row: StatementRow, timeZone: string, { t, day }: Words) {
         day: day(dayOf(originalAt, timeZone), { month: 'short', day: 'numeric' }),
       })
     : t(`statement.types.${type}`);
-  const ours = nameOfOurOwn(t, row);
-  // USDC is credited one for one, whatever was lost in rounding it down to cents.
-  const knownRate = originalCurrency === 'USDC' ? '1.000000' : row.rate;
+  const ours = internalCounterpartyName(t, row);
+  // A fixed rate is shown as it is, whatever was lost in rounding down to cents.
+  const knownRate = (original && fixedRateOf(original.currency)) ?? row.rate;
   const isBankRail =
     rail !== 'card' && rail !== 'rewards' && rail !== 'remainder' && rail !== 'support';
   return {
@@ -48,8 +54,12 @@ export function tallyRelatives({ ownerId }: Statement) {
   const relatives = new Map<string, { name: string; cardCents: number; transferCents: number }>();
 
   function named(name: string) {
-    const relative = relatives.get(fold(name)) ?? { name, cardCents: 0, transferCents: 0 };
-    relatives.set(fold(name), relative);
+    const relative = relatives.get(normalizeForSearch(name)) ?? {
+      name,
+      cardCents: 0,
+      transferCents: 0,
+    };
+    relatives.set(normalizeForSearch(name), relative);
     return relative;
   }
 

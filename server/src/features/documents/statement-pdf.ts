@@ -1,8 +1,8 @@
-import { formatRate } from '@family/core';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { formatRate } from '@family/core';
 import type { Words } from '../../platform/words';
 import type { Settings } from '../../services';
-import { newPaper, type Cell, type Column } from './paper';
+import { createPdfWriter, type Cell, type Column } from './pdf-writer';
 import type { Statement } from './read-statement';
 import { lineOf, tallyRelatives, type Line } from './statement-lines';
 
@@ -26,22 +26,22 @@ export async function* statementPdf(statement: Statement, words: Words, settings
     ...(!statement.isYear && { month: 'long' }),
   });
   const title = t('statement.titleFor', { period });
-  const paper = newPaper({ title, language, dated: statement.dated, mayBeLong: true });
-  const headings = (columns: Column[], cells: Cell[]) => paper.row(columns, cells, 'small');
+  const pdf = createPdfWriter({ title, language, dated: statement.dated, mayBeLong: true });
+  const headings = (columns: Column[], cells: Cell[]) => pdf.row(columns, cells, 'small');
   const lineHeadings = (['date', 'counterparty', 'amount', 'balance'] as const).map((key) =>
     t(`statement.columns.${key}`),
   );
   let pageNumber = 1;
   function turnPage() {
     pageNumber += 1;
-    paper.newPage();
-    paper.fact(title, String(pageNumber), 'strong');
+    pdf.newPage();
+    pdf.fact(title, String(pageNumber), 'strong');
   }
 
-  paper.write('strong', settings.providerName);
-  paper.write('title', title);
-  paper.write('strong', statement.holder);
-  paper.write(
+  pdf.write('strong', settings.providerName);
+  pdf.write('title', title);
+  pdf.write('strong', statement.holder);
+  pdf.write(
     'small',
     t('statement.covers', {
       from: day(statement.firstDay),
@@ -49,14 +49,14 @@ export async function* statementPdf(statement: Statement, words: Words, settings
       zone: statement.timeZone.replaceAll('_', ' '),
     }),
   );
-  if (statement.isOpen) paper.write('small', t('statement.stillOpen'));
-  paper.skip();
-  paper.fact(t('statement.opening'), money(statement.openingCents));
-  paper.fact(t('statement.closing'), money(statement.closingCents), 'heading');
-  if (!statement.isYear) paper.fact(t('statement.monthFees'), money(statement.feeCents));
-  paper.fact(t('statement.yearFees'), money(statement.yearFeeCents));
-  paper.write('small', t('statement.whereToAsk', settings));
-  paper.skip();
+  if (statement.isOpen) pdf.write('small', t('statement.stillOpen'));
+  pdf.skip();
+  pdf.fact(t('statement.opening'), money(statement.openingCents));
+  pdf.fact(t('statement.closing'), money(statement.closingCents), 'heading');
+  if (!statement.isYear) pdf.fact(t('statement.monthFees'), money(statement.feeCents));
+  pdf.fact(t('statement.yearFees'), money(statement.yearFeeCents));
+  pdf.write('small', t('statement.whereToAsk', settings));
+  pdf.skip();
   headings(lineColumns, lineHeadings);
 
   const relatives = tallyRelatives(statement);
@@ -64,25 +64,25 @@ export async function* statementPdf(statement: Statement, words: Words, settings
     for (const row of page) {
       const line = lineOf(row, statement.timeZone, words);
       const cells = cellsOf(line, words);
-      if (!paper.hasRoomFor(lineColumns, cells)) {
+      if (!pdf.hasRoomFor(lineColumns, cells)) {
         turnPage();
         headings(lineColumns, lineHeadings);
-        yield paper.take();
+        yield pdf.take();
       }
       relatives.count(row, line);
-      paper.row(lineColumns, cells);
+      pdf.row(lineColumns, cells);
       // Yield to the event loop, because PDF layout is slow and a card decision may be waiting.
       await nextTurn();
     }
   }
 
   const totals = statement.isYear ? relatives.totals() : [];
-  for (const [place, { name, cardCents, transferCents }] of totals.entries()) {
+  for (const [index, { name, cardCents, transferCents }] of totals.entries()) {
     const cells = [name, money(cardCents), money(transferCents), money(cardCents + transferCents)];
-    if (place === 0 || !paper.hasRoomFor(relativeColumns, cells)) {
+    if (index === 0 || !pdf.hasRoomFor(relativeColumns, cells)) {
       turnPage();
-      paper.skip();
-      paper.write('heading', t('statement.toEachRelative'));
+      pdf.skip();
+      pdf.write('heading', t('statement.toEachRelative'));
       headings(relativeColumns, [
         '',
         t('statement.columns.byCard'),
@@ -90,9 +90,9 @@ export async function* statementPdf(statement: Statement, words: Words, settings
         t('send.figures.total'),
       ]);
     }
-    paper.row(relativeColumns, cells);
+    pdf.row(relativeColumns, cells);
   }
-  yield* paper.finish();
+  yield* pdf.finish();
 }
 
 function cellsOf(line: Line, { t, money, day, locale }: Words): Cell[] {

@@ -4,7 +4,7 @@ import { fileReply } from '../../platform/file-reply';
 import { wordsForDevice } from '../../platform/words';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
-import { monthOf } from '../membership/allowance';
+import { monthOf } from '../membership/monthly-spending';
 import { limitRate } from '../sign-in/limit-rate';
 import { readStatement, totalsBefore } from './read-statement';
 import { statementCsv } from './statement-csv';

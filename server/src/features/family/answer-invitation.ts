@@ -2,6 +2,7 @@ import { refuse } from '@family/core';
 import { lockAccount, lockUser } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
+import { nextConversion } from '../allowances/monthly-limit';
 import { activeMembers } from '../membership/access';
 import { refuseIfDeletionRequested } from '../membership/deletion-requests';
 import { invitationsTo } from '../membership/invitations';
@@ -9,7 +10,6 @@ import { memberById, ownerOf } from '../membership/members';
 import { openAccountIfAlone } from '../membership/open-account';
 import { notify } from '../notifications/notify';
 import { hasExpired } from './list-members';
-import { nextConversion } from './monthly-limit';
 
 interface Answer {
   id: string;

@@ -1,15 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import { lowersLimit, refuse, widens, type TermsChange } from '@family/core';
-import type { Tx } from '../../platform/database';
+import { refuse, widens, type TermsChange } from '@family/core';
 import { refuseIfStale } from '../../platform/version';
 import type { Actor, Services } from '../../services';
+import { centsOf, changeLimit, nextConversion } from '../allowances/monthly-limit';
 import { requireAccess } from '../membership/access';
-import { monthOf } from '../membership/allowance';
-import { memberById, ownerOf, versionOfTerms, type MemberRow } from '../membership/members';
+import { memberById, versionOfTerms, withManagedMember } from '../membership/members';
 import { notify } from '../notifications/notify';
+import { deletePlansOf } from '../plans/manage-plan';
 import { showMember } from './list-members';
-import { withManagedMember } from './managed-member';
-import { centsOf, nextConversion } from './monthly-limit';
 
 const changeTerms =
   ({ confirmed }: { confirmed: boolean }) =>
@@ -46,14 +44,12 @@ const changeTerms =
         .where('id', '=', id)
         .execute();
       // Delete the member's payday plans, which would reveal deposits that they may no longer see.
-      if (member.role === 'member' && visibility !== 'everything') {
-        await tx
-          .deleteFrom('plans')
-          .where('userId', '=', member.userId)
-          .where('accountId', '=', member.accountId)
-          .where('repeat', '=', 'payday')
-          .execute();
-      }
+      if (member.userId && member.role === 'member' && visibility !== 'everything')
+        await deletePlansOf(tx, {
+          userId: member.userId,
+          accountId: member.accountId,
+          repeat: 'payday',
+        });
       await notify(tx, {
         about: 'member',
         id,
@@ -66,39 +62,3 @@ const changeTerms =
 
 export const setTerms = changeTerms({ confirmed: true });
 export const narrowTerms = changeTerms({ confirmed: false });
-
-async function changeLimit(
-  tx: Tx,
-  member: MemberRow,
-  limit: Pick<MemberRow, 'monthlyLimit' | 'monthlyLimitCents' | 'dueAt'>,
-  now: Date,
-) {
-  const { id, userId, accountId } = member;
-  await tx.updateTable('memberships').set(limit).where('id', '=', id).execute();
-
-  // Lowering a limit also removes this month's extra, with the granted requests and the old
-  // declines.
-  if (lowersLimit(member, limit)) {
-    await tx
-      .updateTable('memberMonths')
-      .set({ extraCents: 0, extraRoundingMicros: 0 })
-      .where('membershipId', '=', id)
-      .where('month', '=', monthOf(now, member.timeZone))
-      .execute();
-    await tx
-      .deleteFrom('limitRequests')
-      .where('membershipId', '=', id)
-      .where((eb) => eb.or({ kind: 'decline', state: 'granted' }))
-      .execute();
-  }
-
-  if (!userId || member.role === 'owner') return;
-  const owner = await ownerOf(tx, accountId);
-  await notify(tx, {
-    about: 'member',
-    id,
-    userId,
-    accountId,
-    notices: [{ kind: 'limit_changed', name: owner.name, names: owner.id, at: now }],
-  });
-}

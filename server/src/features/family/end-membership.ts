@@ -2,12 +2,13 @@ import { refuse } from '@family/core';
 import { lockAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
+import { deleteLimitRequestsOf } from '../allowances/limit-requests';
 import { cancelCardOf } from '../cards/order-card';
 import { requireMembership } from '../membership/access';
-import { memberById, ownerOf, type MemberRow } from '../membership/members';
+import { memberById, ownerOf, withManagedMember, type MemberRow } from '../membership/members';
 import { notify } from '../notifications/notify';
+import { deletePlansOf } from '../plans/manage-plan';
 import { cancelPendingSends } from '../transfers/cancel-transfer';
-import { withManagedMember } from './managed-member';
 
 export const removeMember = (services: Services, actor: Actor, { id }: { id: string }) =>
   withManagedMember(services, actor, id, (tx, member, now) =>
@@ -45,11 +46,8 @@ export async function endMembership(
     .set({ state: 'removed', dueAt: null })
     .where('id', '=', id)
     .execute();
-  await tx.deleteFrom('limitRequests').where('membershipId', '=', id).execute();
-  await tx
-    .deleteFrom('plans')
-    .where((eb) => eb.and({ userId, accountId }))
-    .execute();
+  await deleteLimitRequestsOf(tx, id);
+  await deletePlansOf(tx, { userId, accountId });
   await cancelCardOf(tx, id, now);
   await cancelPendingSends(tx, id, now);
 

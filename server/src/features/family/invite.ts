@@ -1,10 +1,12 @@
-import { MOST_MEMBERS, refuse, type Invitation } from '@family/core';
+import { MAX_MEMBERS, refuse, type Invitation } from '@family/core';
 import { addHours, subDays, subMinutes } from 'date-fns';
 import { sql } from 'kysely';
 import { lockAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
+import { wordsForDevice } from '../../platform/words';
 import type { Actor, Services } from '../../services';
+import { centsOf, nextConversion } from '../allowances/monthly-limit';
 import { requireAccess } from '../membership/access';
 import { refuseIfDeletionRequested } from '../membership/deletion-requests';
 import {
@@ -12,13 +14,12 @@ import {
   memberRows,
   ownerOf,
   versionOfTerms,
+  withManagedMember,
   type MemberRow,
 } from '../membership/members';
 import { notify, type Notice } from '../notifications/notify';
 import { limitRate } from '../sign-in/limit-rate';
 import { hasExpired, showMember } from './list-members';
-import { withManagedMember } from './managed-member';
-import { centsOf, nextConversion } from './monthly-limit';
 
 const RETRY_MINUTES = 10;
 
@@ -37,12 +38,13 @@ export async function inviteMember(services: Services, actor: Actor, invitation:
     await refuseIfDeletionRequested(tx, actor.userId);
     const now = clock.now();
     // An identical recent invitation means that this is a retry, so return it.
-    const twin = await memberRows(tx, now)
+    const duplicate = await memberRows(tx, now)
       .where((eb) => eb.and({ accountId, invitedEmail: email, state: 'invited' }))
       .where('memberships.createdAt', '>', subMinutes(now, RETRY_MINUTES))
       .executeTakeFirst();
-    if (twin && versionOfTerms(twin) === versionOfTerms(invitation)) return showMember(twin, now);
-    await requirePlace(tx, { accountId, invitedEmail: email }, now);
+    if (duplicate && versionOfTerms(duplicate) === versionOfTerms(invitation))
+      return showMember(duplicate, now);
+    await requireRoomForMember(tx, { accountId, invitedEmail: email }, now);
 
     const { timeZone } = await tx
       .selectFrom('accounts')
@@ -79,7 +81,7 @@ export async function resendInvitation(services: Services, actor: Actor, { id }:
     if (member.state !== 'invited') refuse('not_found');
     // An expired invitation no longer counts toward the member limit, so check that there is room
     // again.
-    await requirePlace(tx, member, now);
+    await requireRoomForMember(tx, member, now);
     await tx
       .updateTable('memberships')
       .set({ invitationExpiresAt: expiryFrom(now) })
@@ -93,10 +95,10 @@ export const revokeInvitation = (services: Services, actor: Actor, { id }: { id:
   withManagedMember(services, actor, id, async (tx, member) => {
     if (member.state !== 'invited') refuse('not_found');
     await tx.deleteFrom('memberships').where('id', '=', id).execute();
-    await tellBothSides(tx, actor.userId, member);
+    await notifyOwnerAndInvitee(tx, actor.userId, member);
   });
 
-async function requirePlace(
+async function requireRoomForMember(
   tx: Tx,
   wanted: { id?: string; accountId: string; invitedEmail: string | null },
   now: Date,
@@ -110,20 +112,20 @@ async function requirePlace(
   if (others.some(({ email, invitedEmail }) => (email ?? invitedEmail) === wanted.invitedEmail)) {
     refuse({ code: 'invalid_input', fields: { email: 'already_member' } });
   }
-  if (others.filter((other) => !hasExpired(other, now)).length >= MOST_MEMBERS)
+  if (others.filter((other) => !hasExpired(other, now)).length >= MAX_MEMBERS)
     refuse('family_full');
 }
 
 async function send(tx: Tx, invitation: MemberRow, at: Date) {
   const owner = await ownerOf(tx, invitation.accountId);
   await enqueue(tx, 'mailInvitation', { id: invitation.id });
-  await tellBothSides(tx, owner.id, invitation, [
+  await notifyOwnerAndInvitee(tx, owner.id, invitation, [
     { kind: 'invited', name: owner.name, names: owner.id, at },
   ]);
 }
 
 /** Notifies the owner, and the invitee if they already have a sign-in. */
-async function tellBothSides(
+async function notifyOwnerAndInvitee(
   tx: Tx,
   ownerId: string,
   { id, invitedEmail }: MemberRow,
@@ -145,10 +147,51 @@ async function tellBothSides(
  * Deletes long-expired invitations, so that we do not keep the addresses of people who never
  * answered.
  */
-export async function forgetOldInvitations({ db }: Services, now: Date): Promise<void> {
+export async function deleteOldInvitations({ db }: Services, now: Date): Promise<void> {
   await db
     .deleteFrom('memberships')
     .where('state', '=', sql.lit('invited'))
     .where('invitationExpiresAt', '<', subDays(now, 30))
     .execute();
+}
+
+export const deleteInvitationsOf = (tx: Tx, accountId: string) =>
+  tx
+    .deleteFrom('memberships')
+    .where((eb) => eb.and({ accountId, state: 'invited' }))
+    .execute();
+
+declare global {
+  namespace GraphileWorker {
+    interface Tasks {
+      mailInvitation: { id: string };
+    }
+  }
+}
+
+export async function mailInvitation(
+  { db, mail, settings }: Services,
+  { id }: { id: string },
+): Promise<void> {
+  const invitation = await db
+    .selectFrom('memberships')
+    .select(['invitedEmail', 'accountId'])
+    .where('id', '=', id)
+    .where('state', '=', 'invited')
+    .executeTakeFirst();
+  if (!invitation?.invitedEmail) return;
+
+  const { id: ownerId, name } = await ownerOf(db, invitation.accountId);
+  const invitee = await db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', invitation.invitedEmail)
+    .executeTakeFirst();
+  // Write in the invitee's language if we know it, and otherwise in the owner's.
+  const { t } = await wordsForDevice(db, { userId: invitee?.id ?? ownerId });
+  await mail.send({
+    to: invitation.invitedEmail,
+    subject: t('mail.invitation.subject', { name }),
+    text: t('mail.invitation.text', { name, link: `${settings.appUrl}/invitations/${id}` }),
+  });
 }

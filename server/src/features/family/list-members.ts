@@ -1,4 +1,4 @@
-import { may, type Member } from '@family/core';
+import { isVerified, may, type Member } from '@family/core';
 import type { Database } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
@@ -48,7 +48,7 @@ export const hasExpired = (row: Pick<MemberRow, 'state' | 'invitationExpiresAt'>
 
 export const showMember = (row: MemberRow, now: Date): Member => ({
   ...row,
-  verified: row.kycState === 'approved',
+  verified: isVerified(row.kycState),
   invitedEmail: row.state === 'invited' ? row.invitedEmail : null,
   invitationExpired: hasExpired(row, now),
   spending: spendingOf(row, now),

@@ -1,10 +1,11 @@
+import { isVerified } from '@family/core';
+import { sql } from 'kysely';
 import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import type { IdentityEvent } from '../../ports/partner-events';
 import { activeMembers } from '../membership/access';
 import { freezeNoticeFor, memberById, memberChanged, ownerOf } from '../membership/members';
 import { notify } from '../notifications/notify';
-import { sql } from 'kysely';
 
 /**
  * Applies the partner's verdict on an identity check, unless we have a newer one. Returns false if
@@ -49,7 +50,7 @@ export async function applyIdentityEvent(
     },
     ...memberships.map(memberChanged),
   );
-  for (const membership of memberships) await tellTheFamily(tx, membership, clock.now());
+  for (const membership of memberships) await notifyFamily(tx, membership, clock.now());
   return true;
 }
 
@@ -57,7 +58,7 @@ export async function applyIdentityEvent(
  * Notifies the members when their owner's verdict freezes or unfreezes the account, and the owner
  * when a member is rejected.
  */
-async function tellTheFamily(
+async function notifyFamily(
   tx: Tx,
   { membershipId }: { membershipId: string },
   at: Date,
@@ -67,7 +68,7 @@ async function tellTheFamily(
     membershipId,
     at,
   );
-  const isApproved = kycState === 'approved';
+  const isApproved = isVerified(kycState);
   if (role === 'member' && userId && !isApproved) {
     const owner = await ownerOf(tx, accountId);
     await notify(tx, {

@@ -1,9 +1,9 @@
 import { refuse, type Me } from '@family/core';
 import { sql } from 'kysely';
 import type { Actor, Services } from '../../services';
-import { openChallengesOf } from '../challenges/open-challenges';
 import { activeMembers } from '../membership/access';
 import { openInvitationsTo } from '../membership/invitations';
+import { openChallengesOf } from '../partner-codes/open-challenges';
 import { signOutKeyOf } from '../sign-in/sessions';
 
 const ownerName = sql<string>`(

@@ -2,20 +2,24 @@ import {
   eligibilityProblems,
   legalNameOf,
   refuse,
+  submittableKycStates,
+  refuseAs,
+  withTerritoryAsState,
   type Application,
   type IdentitySubmission,
 } from '@family/core';
 import { lockUser } from '../../ledger/locks';
 import type { Database } from '../../platform/database';
 import { dayOf } from '../../platform/days';
+import type { Customer } from '../../ports/customer';
 import type { Actor, Caller, Services } from '../../services';
 import { openAccountIfAlone } from '../membership/open-account';
 import { notify } from '../notifications/notify';
 import { limitRate } from '../sign-in/limit-rate';
 import { setPin } from '../sign-in/pin';
 import { applyIdentityEvent } from './apply-identity-event';
+import { askForNextContact } from './confirm-contacts';
 import { getMe } from './get-me';
-import { sendForChecking } from './send-for-checking';
 
 export async function submitIdentity(
   services: Services,
@@ -39,7 +43,7 @@ export async function submitIdentity(
   await limitRate(services, 'identityChecksPerUser', userId);
 
   const applicant = { userId, email: user.email, consent: { at: clock.now(), ip } };
-  const { customerId, cardHolderId, attempt } = await sendForChecking(
+  const { customerId, cardHolderId, attempt } = await submitToPartners(
     services,
     applicant,
     submission,
@@ -92,7 +96,56 @@ async function unverifiedUser(db: Database, userId: string) {
     .selectFrom('users')
     .select(['email', 'pinHash'])
     .where('id', '=', userId)
-    .where('kycState', 'in', ['none', 'rejected'])
+    .where('kycState', 'in', submittableKycStates)
     .executeTakeFirst();
   return user ?? refuse('identity_already_submitted');
+}
+
+const unavailable = refuseAs('verification_unavailable');
+
+/**
+ * Submits an identity to the partners during the request, because the photos and the tax ID are
+ * never stored.
+ */
+export async function submitToPartners(
+  services: Services,
+  applicant: Pick<Customer, 'userId' | 'email' | 'consent'>,
+  submission: IdentitySubmission,
+) {
+  const { db, payments, verification, timeLimit } = services;
+  const { userId } = applicant;
+  const { givenName, familyName, dob, nationality, country, address, phone, taxId } = submission;
+  const { documentType, documentNumber, issuingCountry, frontPhoto, backPhoto, selfie } =
+    submission;
+  const details = withTerritoryAsState({
+    givenName,
+    familyName,
+    dob,
+    nationality,
+    country,
+    address,
+    phone,
+    taxId,
+  });
+  const document = { documentType, documentNumber, issuingCountry, frontPhoto, backPhoto, selfie };
+  const customer = { ...applicant, ...details };
+
+  const customerId = await payments.registerCustomer(customer, timeLimit()).catch(unavailable);
+  await db
+    .updateTable('users')
+    // Clear the attempt id. A verdict that arrives before we commit the new one then matches
+    // nothing, and is retried.
+    .set({ customerId, kycAttemptId: null })
+    .where('id', '=', userId)
+    .where('kycState', 'in', submittableKycStates)
+    .execute();
+
+  const { contact } = await askForNextContact(services, { userId, customerId });
+  if (contact) refuse({ code: 'contact_unconfirmed', contact });
+
+  const cardHolderId = await payments.registerCardHolder(customer, timeLimit()).catch(unavailable);
+  const attempt = await verification
+    .submit({ customerId, ...details, ...document }, timeLimit())
+    .catch(unavailable);
+  return { customerId, cardHolderId, attempt };
 }

@@ -1,13 +1,13 @@
+import { finished } from 'node:stream';
 import { refuse } from '@family/core';
 import { addMinutes } from 'date-fns';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { finished } from 'node:stream';
-import { LARGEST_BODY } from '../../platform/http';
+import { MAX_BODY_BYTES } from '../../platform/http';
 import type { Actor, Services } from '../../services';
-import { admitUser } from '../sign-in/admit-request';
+import { authenticateRequest } from '../sign-in/authenticate-request';
 
-const MOST_AT_ONCE = 16;
-const MOST_PER_USER = 2;
+const MAX_AT_ONCE = 16;
+const MAX_PER_USER = 2;
 const PARTNER_CALLS = 4;
 
 /**
@@ -18,10 +18,10 @@ export function createUploadGate(services: Services) {
   const underWay = new Set<Actor>();
 
   return async ({ ip, headers, raw }: FastifyRequest, reply: FastifyReply): Promise<void> => {
-    if (Number(headers['content-length']) <= LARGEST_BODY) return;
-    const actor = await admitUser(services, { ip, authorization: headers.authorization });
+    if (Number(headers['content-length']) <= MAX_BODY_BYTES) return;
+    const actor = await authenticateRequest(services, { ip, authorization: headers.authorization });
     const own = [...underWay].filter(({ userId }) => userId === actor.userId);
-    if (underWay.size >= MOST_AT_ONCE || own.length >= MOST_PER_USER)
+    if (underWay.size >= MAX_AT_ONCE || own.length >= MAX_PER_USER)
       refuse({
         code: 'too_many_requests',
         until: addMinutes(services.clock.now(), 1).toISOString(),

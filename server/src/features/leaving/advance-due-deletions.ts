@@ -4,19 +4,20 @@ import type { Tx } from '../../platform/database';
 import { forEachDue } from '../../platform/due-work';
 import { enqueue } from '../../platform/jobs';
 import type { Accounts, DeletionRequests } from '../../platform/tables';
+import { wordsFor } from '../../platform/words';
 import type { Services } from '../../services';
+import { setAccountClosed } from '../membership/account-status';
 import { notify } from '../notifications/notify';
 import { openWorkOf } from './deletion-status';
-import { erase, ownAccount } from './erase';
-import { purge } from './purge';
-import { lockEverythingOf } from './withdraw-from-everything';
+import { erase, ownAccountId, purge } from './erase';
+import { lockUserAndAccounts } from './request-deletion';
 
 const LOOK_AGAIN_SECONDS = 15;
 /**
  * The wait between closing and erasure, for the last notifications to go out and the person to see
  * the result.
  */
-const FAREWELL_SECONDS = 60;
+const ERASURE_DELAY_SECONDS = 60;
 
 type Request = Selectable<DeletionRequests>;
 type Next = Updateable<DeletionRequests>;
@@ -34,7 +35,7 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
 
   async function step(tx: Tx, request: Request, now: Date): Promise<Next> {
     const { state, userId } = request;
-    const account = await ownAccount(tx, userId)
+    const account = await ownAccountId(tx, userId)
       .select(['balanceCents', 'status'])
       .executeTakeFirst();
     if (state !== 'done' && account && !(await isSettled(tx, account, now)))
@@ -64,7 +65,7 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
   return forEachDue(services, { table: 'deletionRequests', now: due }, (id) =>
     db.transaction().execute(async (tx) => {
       const claimed = await read(tx, id);
-      if (claimed) await lockEverythingOf(tx, claimed.userId);
+      if (claimed) await lockUserAndAccounts(tx, claimed.userId);
       const request = await read(tx, id);
       // The request may have been withdrawn, or advanced by another server.
       if (!request || request.state !== claimed?.state) return;
@@ -87,7 +88,7 @@ async function wait(
   account: Account,
   now: Date,
 ): Promise<Next> {
-  if (account.status === 'closed') await setStatus(tx, userId, 'active');
+  if (account.status === 'closed') await setAccountClosed(tx, userId, false);
   const holdsMoney = account.balanceCents !== 0;
   if (holdsMoney && !askedToWithdraw)
     await notify(tx, {
@@ -106,16 +107,42 @@ async function wait(
 }
 
 async function close(tx: Tx, { id, userId }: Request, now: Date): Promise<Next> {
-  await setStatus(tx, userId, 'closed');
+  await setAccountClosed(tx, userId, true);
   await notify(tx, { about: 'identity', id, userId });
-  return { state: 'processing', dueAt: addSeconds(now, FAREWELL_SECONDS) };
+  return { state: 'processing', dueAt: addSeconds(now, ERASURE_DELAY_SECONDS) };
 }
-
-const setStatus = (tx: Tx, ownerId: string, status: Account['status']) =>
-  tx.updateTable('accounts').set({ status }).where('ownerId', '=', ownerId).execute();
 
 const isFlagged = (tx: Tx, accountId: string) =>
   tx.selectFrom('operatorFlags').select('flag').where('id', '=', accountId).executeTakeFirst();
 
 const isSettled = async (tx: Tx, { id, balanceCents, status }: Account, now: Date) =>
   balanceCents === 0 && status !== 'frozen' && (await openWorkOf(tx, id, now)).length === 0;
+
+declare global {
+  namespace GraphileWorker {
+    interface Tasks {
+      mailClosedAccountBalance: { requestId: string; cents: number };
+    }
+  }
+}
+
+/** Tells someone who has left that their closed account holds money, and how to claim it. */
+export async function mailClosedAccountBalance(
+  { db, mail, settings }: Services,
+  { requestId, cents }: GraphileWorker.Tasks['mailClosedAccountBalance'],
+): Promise<void> {
+  const { retainedIdentity } = await db
+    .selectFrom('deletionRequests')
+    .select('retainedIdentity')
+    .where('id', '=', requestId)
+    .executeTakeFirstOrThrow();
+  const { email, language = 'en' } = retainedIdentity ?? {};
+  if (!email) return;
+  const { t } = wordsFor({ language, locale: 'en-US' });
+  const words = { ...settings, cents };
+  await mail.send({
+    to: email,
+    subject: t('mail.closedAccount.subject', words),
+    text: t('mail.closedAccount.text', words),
+  });
+}

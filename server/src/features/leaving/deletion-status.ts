@@ -6,7 +6,7 @@ import { warnOf } from '../../platform/log';
 import type { Actor, Services } from '../../services';
 import { deletionRequestOf } from '../membership/deletion-requests';
 import { closingRewards } from '../rewards/pay-rewards';
-import { corridorOf } from '../transfers/corridor';
+import { corridorOf } from '../transfers/create-quote';
 import { transferRows } from '../transfers/transfer-rows';
 
 /** The person's own account, if any. `leftCents` is its balance plus unpaid rewards. */
@@ -22,7 +22,7 @@ export async function ownAccountOf(db: Database, userId: string, now: Date) {
 }
 
 /** The smallest amount that the partner can pay out in every currency. */
-export async function alwaysPayableCents(services: Services): Promise<number> {
+export async function highestPayoutMinimumCents(services: Services): Promise<number> {
   const corridors = await Promise.all(
     payoutCurrencies.map((currency) => corridorOf(services, currency)),
   );
@@ -65,7 +65,7 @@ export async function getDeletion(services: Services, { userId }: Actor): Promis
   const leftCents = account?.leftCents ?? 0;
   const payableCents =
     leftCents > 0
-      ? await alwaysPayableCents(services).catch(
+      ? await highestPayoutMinimumCents(services).catch(
           warnOf(log, "Could not read the partner's minimums"),
         )
       : null;

@@ -23,7 +23,7 @@ const namelessNotices = [
 export const accountsOf = (tx: Tx, userId: string) =>
   tx.selectFrom('memberships').select('accountId').where('userId', '=', userId);
 
-export const ownAccount = (tx: Tx, userId: string) =>
+export const ownAccountId = (tx: Tx, userId: string) =>
   tx.selectFrom('accounts').select('id').where('ownerId', '=', userId);
 
 /**
@@ -59,7 +59,7 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     .execute();
   await tx
     .deleteFrom('receivingDetails')
-    .where('accountId', 'in', ownAccount(tx, userId))
+    .where('accountId', 'in', ownAccountId(tx, userId))
     .execute();
   await tx
     .deleteFrom('limitRequests')
@@ -133,4 +133,49 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     address,
     documentNumberHash: documentNumberHash?.toString('hex'),
   };
+}
+
+/**
+ * Removes every name and account number from a person's money records, once the retention period
+ * ends. The amounts stay.
+ */
+export async function purge(tx: Tx, userId: string): Promise<void> {
+  await tx.deleteFrom('cases').where('userId', '=', userId).execute();
+  await tx
+    .updateTable('transactions')
+    .set({ counterparty: '', label: 0 })
+    .where('accountId', 'in', accountsOf(tx, userId))
+    .where('userId', '=', userId)
+    .execute();
+  await tx
+    .updateTable('transfers')
+    .set({ recipient: sql`recipient || ${noRecipient}::jsonb`, destinationKey: '' })
+    .where('userId', '=', userId)
+    .execute();
+  await tx
+    .updateTable('quotes')
+    .set({ destinationKey: '' })
+    .where('id', 'in', tx.selectFrom('transfers').select('quoteId').where('userId', '=', userId))
+    .execute();
+  await tx
+    .updateTable('deposits')
+    .set({ memo: null })
+    .where('accountId', 'in', ownAccountId(tx, userId))
+    .execute();
+  await tx
+    .updateTable('sweeps')
+    .set({ partnerAccountId: '' })
+    .where(
+      'id',
+      'in',
+      tx.selectFrom('deposits').select('id').where('accountId', 'in', ownAccountId(tx, userId)),
+    )
+    .execute();
+  await tx.updateTable('cards').set({ last4: null }).where('userId', '=', userId).execute();
+  await tx.updateTable('accounts').set({ timeZone: 'UTC' }).where('ownerId', '=', userId).execute();
+  await tx
+    .updateTable('users')
+    .set({ customerId: null, cardHolderId: null, kycAttemptId: null })
+    .where('id', '=', userId)
+    .execute();
 }

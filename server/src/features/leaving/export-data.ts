@@ -6,7 +6,7 @@ import { inPages } from '../../platform/in-pages';
 import type { Actor, Services } from '../../services';
 import { casesOf, showCases } from '../cases/own-cases';
 import { plansOf } from '../plans/plan-rows';
-import { savedBy } from '../recipients/saved-recipients';
+import { recipientsOf } from '../recipients/saved-recipients';
 
 /**
  * Exports the person's own data as JSON. From a shared account it includes only their own activity.
@@ -83,7 +83,7 @@ async function* write(db: Database, actor: Actor) {
       .where('memberships.state', '=', 'active')
       .execute(),
     cases: await showCases(db, await casesOf(db, actor).execute()),
-    recipients: (await savedBy(db, actor).execute()).map(detailsOfRecipient),
+    recipients: (await recipientsOf(db, actor).execute()).map(detailsOfRecipient),
   };
   yield JSON.stringify(small, null, 2).replace(/\n}$/, '');
   yield* list(
@@ -127,13 +127,12 @@ async function* transactionsOf(db: Database, userId: string, accountIds: Set<str
       .where('row.userId', '=', userId)
       .orderBy('occurredAt')
       .orderBy('seq');
-    yield* inPages(db, rows, (last) => sql`(occurred_at, seq) > (${last.occurredAt}, ${last.seq})`);
+    yield* inPages(rows, (last) => sql`(occurred_at, seq) > (${last.occurredAt}, ${last.seq})`);
   }
 }
 
 const notificationsOf = (db: Database, userId: string) =>
   inPages(
-    db,
     db
       .selectFrom('notifications')
       .select(['id', 'kind', 'values', 'createdAt'])

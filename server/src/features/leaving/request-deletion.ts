@@ -1,15 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { refuse, type DeletionRequest } from '@family/core';
+import { lockAccount, lockUser } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
+import { cancelCardOf } from '../cards/order-card';
+import { endMembership } from '../family/end-membership';
+import { deleteInvitationsOf } from '../family/invite';
+import { activeMembers } from '../membership/access';
 import { deletionRequestOf, withdrawDeletionRequest } from '../membership/deletion-requests';
+import { memberById, memberRows } from '../membership/members';
 import { notify } from '../notifications/notify';
+import { deletePlansOf } from '../plans/manage-plan';
 import { stopIfPending } from '../transfers/cancel-transfer';
 import { createQuote } from '../transfers/create-quote';
 import { findOwnTransfer, sendQuotes } from '../transfers/create-transfer';
-import { alwaysPayableCents, openClosingPayoutOf, ownAccountOf } from './deletion-status';
-import { lockEverythingOf, withdrawFromEverything } from './withdraw-from-everything';
+import { highestPayoutMinimumCents, openClosingPayoutOf, ownAccountOf } from './deletion-status';
+import { accountsOf } from './erase';
 
 export async function quoteClosingPayout(
   services: Services,
@@ -36,10 +43,10 @@ export async function requestDeletion(
   { quoteId, transferId = randomUUID(), leaveRemainder }: DeletionRequest,
 ) {
   const { userId } = actor;
-  const payableCents = leaveRemainder ? await alwaysPayableCents(services) : 0;
+  const payableCents = leaveRemainder ? await highestPayoutMinimumCents(services) : 0;
 
   await services.db.transaction().execute(async (tx) => {
-    await lockEverythingOf(tx, userId);
+    await lockUserAndAccounts(tx, userId);
     if (await findOwnTransfer(tx, actor, transferId)) return;
     const isRepeat = await deletionRequestOf(tx, userId);
     const now = services.clock.now();
@@ -60,7 +67,7 @@ export async function requestDeletion(
       }
     }
 
-    await withdrawFromEverything(tx, userId, now);
+    await endAllMemberships(tx, userId, now);
     const { id } = await tx
       .insertInto('deletionRequests')
       .values({ userId, state: 'requested', requestedAt: now, dueAt: now })
@@ -91,7 +98,7 @@ async function requireWholeBalance(tx: Tx, which: { id: string; userId: string }
 /** Withdraws a deletion request, and cancels the closing payout if it is still pending. */
 export function keepAccount({ db, clock }: Services, { userId }: Actor) {
   return db.transaction().execute(async (tx) => {
-    await lockEverythingOf(tx, userId);
+    await lockUserAndAccounts(tx, userId);
     const request = await deletionRequestOf(tx, userId);
     if (!request) return;
     if (request.state !== 'requested') refuse('already_closed');
@@ -128,4 +135,35 @@ export function setAside(
       books: { owed_to_customers: cents },
     },
   ]);
+}
+
+const membershipsOf = (tx: Tx, userId: string) =>
+  activeMembers(tx).where('userId', '=', userId).orderBy('accountId').execute();
+
+export async function lockUserAndAccounts(tx: Tx, userId: string): Promise<void> {
+  await lockUser(tx, userId);
+  const accounts = await accountsOf(tx, userId).distinct().orderBy('accountId').execute();
+  for (const { accountId } of accounts) await lockAccount(tx, accountId);
+}
+
+/**
+ * Removes a person from other people's accounts, and ends the members, invitations and cards of
+ * their own.
+ */
+export async function endAllMemberships(tx: Tx, userId: string, now: Date): Promise<void> {
+  await deletePlansOf(tx, { userId });
+  for (const { membershipId, accountId, role } of await membershipsOf(tx, userId)) {
+    if (role === 'member') {
+      await endMembership(tx, await memberById(tx, membershipId, now), { why: 'member_left', now });
+      continue;
+    }
+    const members = await memberRows(tx, now)
+      .where('accountId', '=', accountId)
+      .where('role', '=', 'member')
+      .where('state', '=', 'active')
+      .execute();
+    for (const member of members) await endMembership(tx, member, { why: 'account_closing', now });
+    await deleteInvitationsOf(tx, accountId);
+    await cancelCardOf(tx, membershipId, now);
+  }
 }

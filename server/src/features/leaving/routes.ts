@@ -1,12 +1,12 @@
-import { by, guarded } from '../sign-in/guards';
+import { fromUseCase, guarded } from '../../guards';
 import { getDeletion } from './deletion-status';
 import { exportData } from './export-data';
 import { keepAccount, quoteClosingPayout, requestDeletion } from './request-deletion';
 
 export const leavingRoutes = {
-  status: guarded.leaving.status.handler(by(getDeletion)),
-  quote: guarded.leaving.quote.handler(by(quoteClosingPayout)),
-  request: guarded.leaving.request.handler(by(requestDeletion)),
-  withdrawRequest: guarded.leaving.withdrawRequest.handler(by(keepAccount)),
-  exportData: guarded.leaving.exportData.handler(by(exportData)),
+  status: guarded.leaving.status.handler(fromUseCase(getDeletion)),
+  quote: guarded.leaving.quote.handler(fromUseCase(quoteClosingPayout)),
+  request: guarded.leaving.request.handler(fromUseCase(requestDeletion)),
+  withdrawRequest: guarded.leaving.withdrawRequest.handler(fromUseCase(keepAccount)),
+  exportData: guarded.leaving.exportData.handler(fromUseCase(exportData)),
 };

@@ -1,4 +1,4 @@
-import { may, type LiveMessage, type LiveSubject, type Standing } from '@family/core';
+import { may, type LiveMessage, type LiveSubject, type MemberAccess } from '@family/core';
 import { sql } from 'kysely';
 import type { Services } from '../../services';
 import { activeMembers, maySeeActivityOf } from '../membership/access';
@@ -10,8 +10,8 @@ const movesMoney = new Set<LiveSubject>(['deposit', 'transfer', 'purchase', 'rew
  * The socket message that a member gets about a change. If they may not see it, they learn at most
  * that the balance or the members changed.
  */
-function heardBy(
-  member: Standing & { userId: string },
+function messageForMember(
+  member: MemberAccess & { userId: string },
   { about, id, userId, accountId }: Change,
 ): LiveMessage | undefined {
   if (maySeeActivityOf(member, userId)) return { about, id, accountId };
@@ -44,7 +44,7 @@ export async function audienceOf({ db, clock }: Services, changes: Change[]) {
     const member = members.find(
       (each) => each.userId === userId && each.accountId === change.accountId,
     );
-    return member && heardBy(member, change);
+    return member && messageForMember(member, change);
   }
 
   return changes.flatMap((change) =>

@@ -10,13 +10,13 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { subscribe } from '../../platform/channel';
 import type { Services } from '../../services';
 import type { Change } from '../notifications/notify';
-import { admitAnyone } from '../sign-in/admit-request';
-import { authenticate, stillLive } from '../sign-in/sessions';
+import { limitAnonymousRequest } from '../sign-in/authenticate-request';
+import { authenticate, unexpiredSessionIds } from '../sign-in/sessions';
 import { audienceOf } from './audience';
 
 const GREETING_TIME_LIMIT_MS = 5_000;
 const CATCH_UP_DELAY_MS = 2_000;
-const MOST_SOCKETS_PER_SESSION = 10;
+const MAX_SOCKETS_PER_SESSION = 10;
 const POLICY_CLOSE = 1008;
 
 const greeting = field.group({ token: field.text().required() }).json();
@@ -40,7 +40,7 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
     if (socket.readyState !== socket.OPEN) return;
 
     const sockets = socketsBySession.get(actor.sessionId) ?? new Set();
-    if (sockets.size >= MOST_SOCKETS_PER_SESSION) return socket.close(POLICY_CLOSE);
+    if (sockets.size >= MAX_SOCKETS_PER_SESSION) return socket.close(POLICY_CLOSE);
     socketsBySession.set(actor.sessionId, sockets.add(socket));
     socket.once('close', () => {
       sockets.delete(socket);
@@ -60,7 +60,7 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
   async function closeEnded() {
     const connected = [...socketsBySession.keys()];
     if (connected.length === 0) return;
-    const live = await stillLive(services, connected);
+    const live = await unexpiredSessionIds(services, connected);
     for (const id of connected.filter((each) => !live.has(each))) {
       for (const socket of socketsBySession.get(id) ?? []) socket.close(SESSION_EXPIRED_CLOSE);
     }
@@ -79,7 +79,7 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
    * If a change could not be delivered, tell every socket to refetch. A burst of failures does this
    * once.
    */
-  function makeUpForLoss(error: unknown) {
+  function requestRefetchFromAll(error: unknown) {
     report(error);
     catchingUp ??= setTimeout(() => {
       catchingUp = undefined;
@@ -88,7 +88,7 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
   }
 
   // A new socket has no session until it sends its token, so it is rate-limited by IP address.
-  const onRequest = (request: FastifyRequest) => admitAnyone(services, request);
+  const onRequest = (request: FastifyRequest) => limitAnonymousRequest(services, request);
 
   http.get(LIVE_PATH, { websocket: true, onRequest }, (socket) => {
     const silence = setTimeout(() => socket.close(POLICY_CLOSE), GREETING_TIME_LIMIT_MS).unref();
@@ -104,7 +104,7 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
   const unsubscribe = await subscribe(
     databaseUrl,
     {
-      onMessage: (message) => void forward(message).catch(makeUpForLoss),
+      onMessage: (message) => void forward(message).catch(requestRefetchFromAll),
       // `ready` makes the app refetch everything.
       onGap: () => tell(socketsBySession.keys(), { about: 'ready' }),
     },

@@ -1,4 +1,4 @@
-import { accessRefusal, may, refuse, type Permission, type Standing } from '@family/core';
+import { accessRefusal, may, refuse, type Permission, type MemberAccess } from '@family/core';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 import type { KycState } from '../../platform/tables';
@@ -47,7 +47,7 @@ export async function requireAccess(
   return refusal ? refuse(refusal) : member;
 }
 
-export const maySeeActivityOf = (member: Standing & { userId: string }, userId: string) =>
+export const maySeeActivityOf = (member: MemberAccess & { userId: string }, userId: string) =>
   may(member, member.userId === userId ? 'view_own' : 'view_all');
 
 /**

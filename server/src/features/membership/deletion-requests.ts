@@ -1,6 +1,7 @@
 import { refuse } from '@family/core';
 import type { Database, Tx } from '../../platform/database';
 import { notify } from '../notifications/notify';
+import { setAccountClosed } from './account-status';
 
 export const deletionRequestOf = (db: Database, userId: string) =>
   db
@@ -29,11 +30,7 @@ export async function withdrawDeletionRequest(tx: Tx, userId: string, now: Date)
     .returning('id')
     .executeTakeFirst();
   if (!request) return;
-  await tx
-    .updateTable('accounts')
-    .set({ status: 'active' })
-    .where((eb) => eb.and({ ownerId: userId, status: 'closed' }))
-    .execute();
+  await setAccountClosed(tx, userId, false);
   await notify(tx, {
     about: 'identity',
     id: request.id,

@@ -1,11 +1,19 @@
-import { plusMonths, refuse, roomCents, type MemberTerms, type Spending } from '@family/core';
+import {
+  plusMonths,
+  refuse,
+  remainingLimitCents,
+  type MemberTerms,
+  type Spending,
+} from '@family/core';
 import { sql, type InferResult, type NotNull } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import type { Database } from '../../platform/database';
+import { lockAccount } from '../../ledger/locks';
+import type { Database, Tx } from '../../platform/database';
 import { versionOf } from '../../platform/version';
+import type { Actor, Services } from '../../services';
 import type { Change } from '../notifications/notify';
-import { ownerKycState } from './access';
-import { allowanceOf, currentMonths } from './allowance';
+import { ownerKycState, requireAccess } from './access';
+import { allowanceOf, currentMonths } from './monthly-spending';
 import { recentRates } from './recent-rates';
 
 /** A member's display name, for a query that joins `memberships` with `users`. */
@@ -54,7 +62,8 @@ export function spendingOf(member: MemberRow, now: Date): Spending {
     ...allowance,
     resetsOn: `${plusMonths(allowance.month, 1)}-01`,
     balanceIsLow:
-      allowance.limitCents !== null && Math.max(member.balanceCents, 0) < roomCents(allowance),
+      allowance.limitCents !== null &&
+      Math.max(member.balanceCents, 0) < remainingLimitCents(allowance),
     version: versionOfTerms(member),
     card:
       card && userId
@@ -109,3 +118,20 @@ export const freezeNoticeFor = (
   userId,
   notices: [{ kind: frozen ? 'account_frozen' : 'account_unfrozen', opens: accountId, at }],
 });
+
+/** Runs an owner's action on one of their members or invitations, under the account's lock. */
+export function withManagedMember<Result>(
+  { db, clock }: Services,
+  actor: Actor,
+  id: string,
+  act: (tx: Tx, member: MemberRow, now: Date) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (tx) => {
+    const { accountId } = await memberById(tx, id, clock.now());
+    await requireAccess(tx, actor, accountId, 'manage');
+    await lockAccount(tx, accountId);
+    const now = clock.now();
+    const member = await memberById(tx, id, now);
+    return member.state === 'removed' ? refuse('not_found') : act(tx, member, now);
+  });
+}

@@ -1,4 +1,4 @@
-import { declineNotices, describeNotice, goesBy, screenOfNotice } from '@family/core';
+import { declineNotices, describeNotice, isSentBy, screenOfNotice } from '@family/core';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
@@ -76,7 +76,7 @@ export async function deliverNotices(
 async function mailAll({ db, mail, settings }: Services, notices: StoredNotice[]) {
   const failures = [];
   for (const notice of notices) {
-    if (notice.mailed || notice.isRepeat || !goesBy('email', notice.kind, notice.noticeChoices))
+    if (notice.mailed || notice.isRepeat || !isSentBy('email', notice.kind, notice.noticeChoices))
       continue;
     const { subject, text } = describeNotice(wordsFor(notice).t, notice);
     // The link names the account, for people who are on several.
@@ -100,7 +100,7 @@ async function mailAll({ db, mail, settings }: Services, notices: StoredNotice[]
 
 async function pushAll({ db, push }: Services, notices: StoredNotice[]) {
   const wanted = notices
-    .filter(({ pushed, kind, noticeChoices }) => !pushed && goesBy('push', kind, noticeChoices))
+    .filter(({ pushed, kind, noticeChoices }) => !pushed && isSentBy('push', kind, noticeChoices))
     .flatMap((notice) => notice.phones?.map((phone) => ({ ...notice, ...phone })) ?? []);
   if (wanted.length === 0) return;
 
@@ -117,8 +117,8 @@ async function pushAll({ db, push }: Services, notices: StoredNotice[]) {
 
   const sessionByTicket: Record<string, string> = {};
   const gone: string[] = [];
-  for (const [place, { sessionId }] of wanted.entries()) {
-    const outcome = outcomes[place];
+  for (const [index, { sessionId }] of wanted.entries()) {
+    const outcome = outcomes[index];
     if (outcome === 'gone') gone.push(sessionId);
     if (typeof outcome === 'object') sessionByTicket[outcome.ticket] = sessionId;
   }

@@ -1,6 +1,6 @@
 import { topicOfNotice, type LiveSubject, type NoticeKind, type NoticeValues } from '@family/core';
 import { sql, type RawBuilder } from 'kysely';
-import { publishing } from '../../platform/channel';
+import { publishStatement } from '../../platform/channel';
 import type { Tx } from '../../platform/database';
 import type { Services } from '../../services';
 
@@ -53,7 +53,7 @@ export function notifyStatement(changes: Change[], { pooled = false } = {}) {
       at,
     })),
   );
-  const published = publishing(
+  const published = publishStatement(
     changes.map(({ about, id, userId, accountId }) => ({ about, id, userId, accountId })),
   );
   if (notices.length === 0) return published;

@@ -1,11 +1,11 @@
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { cleanText, field, parseEmail } from '@family/core';
 import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Services } from '../../services';
-import { onTheRecord, type Operator } from './on-the-record';
+import { withOperatorLog, type Operator } from './operator-log';
 
 /** Finds users by email address, user id, account id or legal name. */
-export async function findUsers(services: Services, by: Operator, text: string) {
+export async function findUsers(services: Services, operator: Operator, text: string) {
   const { db } = services;
   const email = parseEmail(text);
   const id = field.id().isValidSync(text) ? text : null;
@@ -42,6 +42,9 @@ export async function findUsers(services: Services, by: Operator, text: string) 
     })
     .limit(20)
     .execute();
-  await onTheRecord(services, by, { act: 'find', subject: users.map((user) => user.id).join(' ') });
+  await withOperatorLog(services, operator, {
+    act: 'find',
+    subject: users.map((user) => user.id).join(' '),
+  });
   return users;
 }

@@ -5,9 +5,9 @@ import { inPages } from '../../platform/in-pages';
 import { warnOf } from '../../platform/log';
 import type { PayoutStatus } from '../../ports/payments';
 import type { Services } from '../../services';
-import { applyPayoutReport } from '../transfers/apply-payout-report';
+import { applyPayoutReport } from '../transfers/move-transfer';
 import { transferById } from '../transfers/transfer-rows';
-import { onTheRecord, type Operator } from './on-the-record';
+import { withOperatorLog, type Operator } from './operator-log';
 
 const agreeing: Record<TransferState, PayoutStatus['state'][]> = {
   pending: ['unstarted', 'challenged'],
@@ -22,9 +22,9 @@ const agreeing: Record<TransferState, PayoutStatus['state'][]> = {
  * Asks the partner about each dispatched transfer that is open or changed in the last `days`, and
  * applies the answer as a webhook would. Returns the transfers that differed.
  */
-export async function reconcile(services: Services, by: Operator, days: number) {
+export async function reconcile(services: Services, operator: Operator, days: number) {
   const { db, clock, payments, timeLimit } = services;
-  await onTheRecord(services, by, { act: 'reconcile', subject: '' });
+  await withOperatorLog(services, operator, { act: 'reconcile', subject: '' });
   const transfers = db
     .selectFrom('transfers')
     .select(['id', 'state'])
@@ -35,7 +35,7 @@ export async function reconcile(services: Services, by: Operator, days: number) 
     .orderBy('id');
 
   const differences = [];
-  for await (const page of inPages(db, transfers, (last) => sql`id > ${last.id}`)) {
+  for await (const page of inPages(transfers, (last) => sql`id > ${last.id}`)) {
     for (const { id, state: ours } of page) {
       const status = await payments
         .getPayout(id, timeLimit())
@@ -43,7 +43,7 @@ export async function reconcile(services: Services, by: Operator, days: number) 
       if (status && agreeing[ours].includes(status.state)) continue;
       if (status && status.state !== 'unstarted' && status.state !== 'challenged') {
         const report = { ...status, state: status.state, transferId: id };
-        await onTheRecord(services, by, { act: 'reconcile', subject: id }, (tx) =>
+        await withOperatorLog(services, operator, { act: 'reconcile', subject: id }, (tx) =>
           applyPayoutReport(tx, clock, report),
         );
       }

@@ -4,41 +4,51 @@ import { lockAccount } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Services } from '../../services';
 import { setAside } from '../leaving/request-deletion';
-import { onTheRecord, type Operator } from './on-the-record';
+import { withOperatorLog, type Operator } from './operator-log';
 
 /**
  * Records that an operator has paid a closed account's money to its owner by other means. Returns
  * the amount.
  */
-export function recordRepayment(services: Services, by: Operator, accountId: string) {
-  return onTheRecord(services, by, { act: 'record-repayment', subject: accountId }, async (tx) => {
-    await lockAccount(tx, accountId);
-    const now = services.clock.now();
-    const account = await tx
-      .selectFrom('accounts')
-      .selectAll()
-      .where('id', '=', accountId)
-      .executeTakeFirst();
-    if (account?.status !== 'closed') refuse('not_in_that_state');
-    if (account.balanceCents > 0)
-      await setAside(tx, { accountId, userId: account.ownerId, cents: account.balanceCents, now });
+export function recordRepayment(services: Services, operator: Operator, accountId: string) {
+  return withOperatorLog(
+    services,
+    operator,
+    { act: 'record-repayment', subject: accountId },
+    async (tx) => {
+      await lockAccount(tx, accountId);
+      const now = services.clock.now();
+      const account = await tx
+        .selectFrom('accounts')
+        .selectAll()
+        .where('id', '=', accountId)
+        .executeTakeFirst();
+      if (account?.status !== 'closed') refuse('not_in_that_state');
+      if (account.balanceCents > 0)
+        await setAside(tx, {
+          accountId,
+          userId: account.ownerId,
+          cents: account.balanceCents,
+          now,
+        });
 
-    const owed = await tx
-      .selectFrom('transactions')
-      .select(['refId', 'amountCents'])
-      .where('accountId', '=', accountId)
-      .where('rail', '=', sql.lit('remainder'))
-      .where(sql<boolean>`not exists (select from postings where key = 'repaid:' || ref_id)`)
-      .execute();
-    await post(
-      tx,
-      now,
-      owed.map(({ refId, amountCents }) => ({
-        key: `repaid:${refId}`,
-        rows: [],
-        books: { owed_to_customers: amountCents, bank_partner: -amountCents },
-      })),
-    );
-    return owed.reduce((cents, { amountCents }) => cents - amountCents, 0);
-  });
+      const owed = await tx
+        .selectFrom('transactions')
+        .select(['refId', 'amountCents'])
+        .where('accountId', '=', accountId)
+        .where('rail', '=', sql.lit('remainder'))
+        .where(sql<boolean>`not exists (select from postings where key = 'repaid:' || ref_id)`)
+        .execute();
+      await post(
+        tx,
+        now,
+        owed.map(({ refId, amountCents }) => ({
+          key: `repaid:${refId}`,
+          rows: [],
+          books: { owed_to_customers: amountCents, bank_partner: -amountCents },
+        })),
+      );
+      return owed.reduce((cents, { amountCents }) => cents - amountCents, 0);
+    },
+  );
 }

@@ -1,4 +1,6 @@
 import { refuse, type Occurrence } from '@family/core';
+import type { Tx } from '../../platform/database';
+import type { PlanRepeat } from '../../platform/tables';
 import type { Actor, Services } from '../../services';
 import { notify } from '../notifications/notify';
 import { openDayInPeriodOf, openOccurrence, resumedDay, undoableSkip } from './occurrences';
@@ -54,3 +56,12 @@ export const deletePlan = (services: Services, actor: Actor, { id }: { id: strin
     await tx.deleteFrom('plans').where('id', '=', id).execute();
     await notify(tx, { about: 'plan', id, userId: actor.userId });
   });
+
+export const deletePlansOf = (
+  tx: Tx,
+  which: { userId: string; accountId?: string; repeat?: PlanRepeat },
+) =>
+  tx
+    .deleteFrom('plans')
+    .where((eb) => eb.and(which))
+    .execute();

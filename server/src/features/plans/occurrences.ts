@@ -145,7 +145,7 @@ export function openOccurrence(plan: PlanRecord, now: Date): OpenOccurrence {
  * When the scheduler should next check the plan: at the reminder hour of its next scheduled day,
  * `from` or later.
  */
-export function nextLookAt(plan: PlanRecord, from: string): Date | null {
+export function nextCheckAt(plan: PlanRecord, from: string): Date | null {
   const day = plan.pausedAt ? null : nextDueDay(plan, from);
   return day ? reminderOn(day, plan) : null;
 }

@@ -1,4 +1,4 @@
-import { everydayName, may, plusDays, type Plan } from '@family/core';
+import { displayName, may, plusDays, type Plan } from '@family/core';
 import { lockAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { dayOf } from '../../platform/days';
@@ -6,7 +6,7 @@ import { forEachDue } from '../../platform/due-work';
 import type { Services } from '../../services';
 import { requireMembership } from '../membership/access';
 import { notify } from '../notifications/notify';
-import { nextLookAt, scheduledDay } from './occurrences';
+import { nextCheckAt, scheduledDay } from './occurrences';
 import { readPlans, recordMissed, updatePlan } from './plan-rows';
 
 // A plan that falls due only sends a reminder. No money moves until the person confirms.
@@ -29,8 +29,8 @@ export function offerDuePlans(services: Services, due: Date): Promise<void> {
       const { dueOn, missed } = scheduledDay(plan, now);
       await recordMissed(tx, plan, missed);
       const today = dayOf(now, plan.timeZone);
-      const soonest = nextLookAt(plan, today);
-      const dueAt = soonest && soonest > now ? soonest : nextLookAt(plan, plusDays(today, 1));
+      const soonest = nextCheckAt(plan, today);
+      const dueAt = soonest && soonest > now ? soonest : nextCheckAt(plan, plusDays(today, 1));
       await remindIfDue(tx, plan.userId, await updatePlan(tx, plan, { dueOn, dueAt }, now), now);
     }),
   );
@@ -52,7 +52,7 @@ export async function offerPaydayPlans(
 async function remindIfDue(tx: Tx, userId: string, plan: Plan, now: Date): Promise<void> {
   const { id, accountId, state, sends, lostRecipient } = plan;
   if (state !== 'due' || !may(await requireMembership(tx, { userId }, accountId), 'send')) return;
-  const name = sends.map(({ recipient }) => everydayName(recipient)).join(', ');
+  const name = sends.map(({ recipient }) => displayName(recipient)).join(', ');
   const kind = lostRecipient ? 'plan_needs_mending' : 'plan_due';
   await notify(tx, {
     about: 'plan',

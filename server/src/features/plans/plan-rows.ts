@@ -9,9 +9,9 @@ import { versionOf } from '../../platform/version';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { notify } from '../notifications/notify';
-import { savedBy } from '../recipients/saved-recipients';
+import { recipientsOf } from '../recipients/saved-recipients';
 import {
-  nextLookAt,
+  nextCheckAt,
   openDayAfter,
   openOccurrence,
   owedSends,
@@ -112,14 +112,14 @@ export async function updatePlan(
   await tx
     .updateTable('plans')
     .set({
-      dueAt: nextLookAt(changed, dayOf(now, changed.timeZone)),
+      dueAt: nextCheckAt(changed, dayOf(now, changed.timeZone)),
       ...changes,
       sends: JSON.stringify(sends),
     })
     .where('id', '=', id)
     .execute();
   await notify(tx, { about: 'plan', id, userId });
-  return showPlan(await findPlan(tx, plan, now), await savedBy(tx, plan).execute(), now);
+  return showPlan(await findPlan(tx, plan, now), await recipientsOf(tx, plan).execute(), now);
 }
 
 export async function recordMissed(tx: Tx, plan: PlanRecord, days: string[]): Promise<void> {
@@ -207,6 +207,6 @@ export async function listPlans(
   await requireAccess(db, actor, accountId, 'send');
   const now = clock.now();
   const plans = await readPlans(db, { userId: actor.userId, accountId }, now);
-  const saved = plans.length > 0 ? await savedBy(db, actor).execute() : [];
+  const saved = plans.length > 0 ? await recipientsOf(db, actor).execute() : [];
   return { items: plans.map((plan) => showPlan(plan, saved, now)) };
 }

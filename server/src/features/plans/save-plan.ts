@@ -1,6 +1,6 @@
 import {
   convert,
-  everydayName,
+  displayName,
   isSamePeriod,
   may,
   planRefusal,
@@ -19,12 +19,12 @@ import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { refuseIfDeletionRequested } from '../membership/deletion-requests';
 import { recentRates } from '../membership/recent-rates';
-import { savedBy } from '../recipients/saved-recipients';
+import { recipientsOf } from '../recipients/saved-recipients';
 import { typedAmount } from '../transfers/create-quote';
 import { openDayInPeriodOf, scheduledDay, type PlanRecord } from './occurrences';
 import { plansOf, readPlans, recordMissed, updatePlan, versionOfPlan } from './plan-rows';
 
-const MOST_PLANS = 20;
+const MAX_PLANS = 20;
 
 export function savePlan({ db, clock }: Services, actor: Actor, fields: PlanFields): Promise<Plan> {
   const { id, accountId, repeat, timeZone, aboveCents = null, version } = fields;
@@ -71,8 +71,8 @@ async function insertPlan(
   tx: Tx,
   plan: Omit<Insertable<Plans>, 'sends'> & Pick<PlanRecord, 'sends'>,
 ): Promise<PlanRecord> {
-  if ((await plansOf(tx, plan).execute()).length >= MOST_PLANS)
-    refuse({ code: 'too_many_plans', most: MOST_PLANS });
+  if ((await plansOf(tx, plan).execute()).length >= MAX_PLANS)
+    refuse({ code: 'too_many_plans', most: MAX_PLANS });
   const inserted = await tx
     .insertInto('plans')
     .values({ ...plan, sends: JSON.stringify(plan.sends) })
@@ -84,13 +84,13 @@ async function insertPlan(
 }
 
 async function checkedSends(tx: Tx, actor: Actor, { sends }: PlanFields): Promise<PlannedSend[]> {
-  const saved = await savedBy(tx, actor).execute();
+  const saved = await recipientsOf(tx, actor).execute();
   if (new Set(sends.map(({ recipientId }) => recipientId)).size < sends.length)
     refuse({ code: 'invalid_input', fields: { sends: 'recipient_twice' } });
 
   const lines = sends.map(({ recipientId, targetCurrency, ...amount }) => {
     const recipient = saved.find(({ id }) => id === recipientId) ?? refuse('not_found');
-    const recipientName = everydayName(recipient);
+    const recipientName = displayName(recipient);
     if (targetCurrency && targetCurrency !== recipient.currency)
       refuse({ code: 'currency_changed', recipientName });
     return {

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { refuse, typedAmountOf, type Occurrence } from '@family/core';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
-import { savedBy } from '../recipients/saved-recipients';
+import { recipientsOf } from '../recipients/saved-recipients';
 import { createQuotes } from '../transfers/create-quote';
 import { sendQuotes } from '../transfers/create-transfer';
 import { showTransfer, transferRows } from '../transfers/transfer-rows';
@@ -24,7 +24,8 @@ export async function quotePlan(
   const plan = await findPlan(db, { id, userId: actor.userId }, now);
   const open = openOccurrence(plan, now);
   if (open.id !== occurrenceId) refuse('occurrence_over');
-  if (showPlan(plan, await savedBy(db, actor).execute(), now).lostRecipient) refuse('plan_changed');
+  if (showPlan(plan, await recipientsOf(db, actor).execute(), now).lostRecipient)
+    refuse('plan_changed');
 
   const sends = sendsOf(plan, open).map((send) => ({ ...send, targetCurrency: send.currency }));
   return { items: await createQuotes(services, actor, { accountId: plan.accountId, sends }) };
@@ -63,8 +64,8 @@ export function sendPlan(
     )
       refuse('plan_changed');
 
-    const lines = quoteIds.map((quoteId, place) => ({
-      id: place === 0 ? transferId : randomUUID(),
+    const lines = quoteIds.map((quoteId, index) => ({
+      id: index === 0 ? transferId : randomUUID(),
       quoteId,
     }));
     const items = await sendQuotes(tx, services.clock, actor, { lines, occurrenceId });

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { centsForMicros } from '@family/core';
 import type { Selectable } from 'kysely';
 import { lockAccount } from '../../ledger/locks';
 import { post, type Row } from '../../ledger/post';
@@ -10,9 +9,14 @@ import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
 import type { DepositEvent } from '../../ports/partner-events';
 import { notify, type Notice } from '../notifications/notify';
+import { closeChallenge } from '../partner-codes/open-challenges';
 import { offerPaydayPlans } from '../plans/offer-plans';
+import { depositValueOf, sweepRows } from './sweep-rows';
 
-type Report = Omit<DepositEvent, 'type' | 'customerId'>;
+/** A deposit's state for its customer, and its value in dollars. */
+type Report = Omit<DepositEvent, 'type' | 'customerId' | 'partnerAccountId' | 'revision'> & {
+  amountCents: number;
+};
 
 interface Circumstances {
   known: Selectable<Deposits> | undefined;
@@ -28,8 +32,8 @@ const stateOfFirstRow = {
 } as const;
 
 /**
- * Posts the difference between what a deposit now amounts to and what it has been credited, so
- * its events can come in any order and any number of times. Returns whether it found the account.
+ * Records the partner's report of a deposit, and schedules its sweep in the same transaction.
+ * Reports can come in any order and any number of times. Returns false if the account is unknown.
  */
 export async function applyDepositEvent(
   tx: Tx,
@@ -46,25 +50,54 @@ export async function applyDepositEvent(
 
   await lockAccount(tx, holder.accountId);
   const now = clock.now();
-  const known = await tx
-    .selectFrom('deposits')
-    .selectAll()
+  const known = await findDeposit(tx, event.depositId);
+  if (known && known.accountId !== holder.accountId) return false;
+  const earlier = await sweepRows(tx)
     .where('partnerDepositId', '=', event.depositId)
     .executeTakeFirst();
-  if (known && known.accountId !== holder.accountId) return false;
-  if (known && known.revision >= event.revision) return true;
+  if (earlier && earlier.reportedRevision >= event.revision) return true;
 
-  await moveDeposit(tx, event, { known, holder, now });
+  const pooledCents = earlier?.pooledCents ?? null;
+  const needsSweep = event.state === 'completed' && pooledCents === null;
+  const sweep = {
+    partnerAccountId: event.partnerAccountId,
+    minor: event.originalMinor,
+    currency: event.originalCurrency,
+    rail: event.rail,
+    reportedState: event.state,
+    reportedRevision: event.revision,
+    dueAt: needsSweep ? (earlier?.dueAt ?? now) : null,
+  };
+  const value = await depositValueOf(tx, { ...sweep, pooledCents });
+  const id = await moveDeposit(tx, { ...event, ...value }, { known, holder, now });
+  await tx
+    .insertInto('sweeps')
+    .values({ id, ...sweep })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(sweep))
+    .execute();
+  if (earlier && !needsSweep) await closeChallenge(tx, id);
   return true;
 }
 
-/** Its account must be locked. */
+export const findDeposit = (tx: Tx, partnerDepositId: string) =>
+  tx
+    .selectFrom('deposits')
+    .selectAll()
+    .where('partnerDepositId', '=', partnerDepositId)
+    .executeTakeFirst();
+
+/**
+ * Saves a deposit's new state, and posts the difference from what it was already credited. Returns
+ * the deposit's id. The account must be locked.
+ */
 export async function moveDeposit(
   tx: Tx,
   event: Report,
   { known, holder, now }: Circumstances,
-): Promise<void> {
+): Promise<string> {
   const id = known?.id ?? randomUUID();
+  // We number the changes ourselves, because sweeps and operators make some of them.
+  const revision = (known?.revision ?? 0) + 1;
   const row = firstRow(event, { ...holder, id });
   const creditedBefore = known?.creditedCents ?? null;
   const neverCredited = creditedBefore === null && event.state !== 'completed';
@@ -72,7 +105,7 @@ export async function moveDeposit(
   const cents = worthCents - (creditedBefore ?? 0);
 
   const posting = {
-    key: `deposit:${id}:${event.revision}:${event.state}`,
+    key: `deposit:${id}:${revision}:${event.state}`,
     books: { bank_partner: -cents },
   };
   if (neverCredited) await post(tx, now, [], [row]);
@@ -80,7 +113,7 @@ export async function moveDeposit(
   else if (cents !== 0) await post(tx, now, [{ ...posting, rows: [laterRow(row, cents)] }]);
 
   const latest = {
-    revision: event.revision,
+    revision,
     state: event.state,
     creditedCents: neverCredited ? null : worthCents,
     // The memo is fixed once the deposit is credited, because it is then on a statement.
@@ -108,6 +141,7 @@ export async function moveDeposit(
   });
   if (creditedBefore === null && cents > 0)
     await offerPaydayPlans(tx, { ...holder, id, cents, now });
+  return id;
 }
 
 /**
@@ -121,8 +155,7 @@ function firstRow(event: Report, ids: { id: string; accountId: string; userId: s
     refId: ids.id,
     type: 'receive',
     state: stateOfFirstRow[event.state],
-    // One for one is our own promise, whatever the partner got for the coins.
-    amountCents: originalCurrency === 'USDC' ? centsForMicros(originalMinor) : event.amountCents,
+    amountCents: event.amountCents,
     ...(originalCurrency !== 'USD' && { originalMinor, originalCurrency }),
     counterparty: event.sender,
     alsoKnownAs: [event.memo],

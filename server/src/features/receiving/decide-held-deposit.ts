@@ -21,7 +21,7 @@ export async function decideHeldDeposit(
   const rail = depositRails.find((each) => each === row.rail);
   if (known?.state !== 'held' || !rail) refuse('not_in_that_state');
 
-  // One that waits to be swept is held by the partner, so the money is not ours to release.
+  // A deposit that has a sweep is held by the partner, so we cannot release it.
   if (
     state === 'completed' &&
     (await tx.selectFrom('sweeps').select('id').where('id', '=', id).executeTakeFirst())
@@ -30,7 +30,7 @@ export async function decideHeldDeposit(
 
   const report = {
     depositId: known.partnerDepositId,
-    revision: known.revision,
+
     state,
     rail,
     amountCents: row.amountCents,

@@ -1,7 +1,7 @@
-import { by, guarded } from '../sign-in/guards';
+import { fromUseCase, guarded } from '../../guards';
 import { listDetails, requestDetails } from './receiving-details';
 
 export const receivingRoutes = {
-  list: guarded.receiving.list.handler(by(listDetails)),
-  request: guarded.receiving.request.handler(by(requestDetails)),
+  list: guarded.receiving.list.handler(fromUseCase(listDetails)),
+  request: guarded.receiving.request.handler(fromUseCase(requestDetails)),
 };

@@ -1,3 +1,4 @@
+import { fixedCentsOf } from '@family/core';
 import { lockAccount } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Database, Tx } from '../../platform/database';
@@ -5,16 +6,16 @@ import { backOff, forEachDue } from '../../platform/due-work';
 import type { Clock } from '../../ports/clock';
 import type { SweepStatus } from '../../ports/payments';
 import type { Services } from '../../services';
-import { closeChallenge, openChallenge } from '../challenges/open-challenges';
-import { applyDepositEvent } from './apply-deposit-event';
-import { promisedCentsOf, standingOf, sweepsIn, type SweepRow } from './sweep-rows';
+import { closeChallenge, openChallenge } from '../partner-codes/open-challenges';
+import { findDeposit, moveDeposit } from './apply-deposit-event';
+import { depositValueOf, sweepRows, type SweepRow } from './sweep-rows';
 
 /** Moves deposits from customers' accounts at the partner into our own, which funds all payouts. */
 export const sweepDueDeposits = (services: Services, now: Date) =>
   forEachDue(services, { table: 'sweeps', now }, (id) => advance(services, id));
 
 const sweepById = (db: Database, id: string) =>
-  sweepsIn(db).where('sweeps.id', '=', id).executeTakeFirstOrThrow();
+  sweepRows(db).where('sweeps.id', '=', id).executeTakeFirstOrThrow();
 
 const movementIdOf = ({ id, round }: SweepRow) => `sweep:${id}:${round}`;
 
@@ -85,17 +86,21 @@ async function follow(tx: Tx, clock: Clock, sweep: SweepRow, status: SweepStatus
   return { pooledCents: status.pooledCents, dueAt: null };
 }
 
+/** Credits euros or pesos at what the sweep brought in. For dollars and USDC, any difference is ours. */
 async function book(tx: Tx, clock: Clock, sweep: SweepRow, pooledCents: number): Promise<void> {
-  const promisedCents = promisedCentsOf(sweep);
+  const promisedCents = fixedCentsOf(sweep.minor, sweep.currency);
   if (promisedCents === null) {
-    await applyDepositEvent(tx, clock, {
+    const report = {
       ...sweep,
-      ...(await standingOf(tx, { ...sweep, pooledCents })),
-      type: 'deposit.updated',
+      ...(await depositValueOf(tx, { ...sweep, pooledCents })),
       depositId: sweep.partnerDepositId,
-      revision: sweep.revision + 1,
       originalMinor: sweep.minor,
       originalCurrency: sweep.currency,
+    };
+    await moveDeposit(tx, report, {
+      known: await findDeposit(tx, sweep.partnerDepositId),
+      holder: { accountId: sweep.accountId, userId: sweep.userId },
+      now: clock.now(),
     });
   } else if (pooledCents !== promisedCents) {
     const exchange = pooledCents - promisedCents;

@@ -1,9 +1,9 @@
-import { centsForMicros, payoutCurrencies, sourceCentsFor } from '@family/core';
+import { fixedCentsOf, payoutCurrencies, sourceCentsFor } from '@family/core';
 import type { InferResult, NotNull } from 'kysely';
 import type { Database } from '../../platform/database';
-import type { DepositEvent } from '../../ports/partner-events';
+import type { DepositState } from '../../platform/tables';
 
-export const sweepsIn = (db: Database) =>
+export const sweepRows = (db: Database) =>
   db
     .selectFrom('sweeps')
     .innerJoin('deposits', 'deposits.id', 'sweeps.id')
@@ -14,21 +14,18 @@ export const sweepsIn = (db: Database) =>
     .select(['userId', 'customerId', 'counterparty as sender'])
     .$narrowType<{ customerId: NotNull }>();
 
-export type SweepRow = InferResult<ReturnType<typeof sweepsIn>>[number];
+export type SweepRow = InferResult<ReturnType<typeof sweepRows>>[number];
 
-/** What we credit whatever the sweep brings in. Euros and pesos are worth only what they fetch. */
-export function promisedCentsOf({ minor, currency }: Pick<SweepRow, 'minor' | 'currency'>) {
-  if (currency === 'USDC') return centsForMicros(minor);
-  return currency === 'USD' ? minor : null;
-}
-
-/** How a landed deposit stands for its customer: pending, at an estimate, until its dollars are known. */
-export async function standingOf(
+/**
+ * A deposit's state and dollar amount, as its customer sees them. Euros and pesos stay pending, at
+ * an estimate, until the sweep has converted them.
+ */
+export async function depositValueOf(
   db: Database,
   sweep: Pick<SweepRow, 'minor' | 'currency' | 'reportedState' | 'pooledCents'>,
-): Promise<Pick<DepositEvent, 'state' | 'amountCents'>> {
+): Promise<{ state: DepositState; amountCents: number }> {
   const { reportedState: state } = sweep;
-  const amountCents = promisedCentsOf(sweep) ?? sweep.pooledCents;
+  const amountCents = fixedCentsOf(sweep.minor, sweep.currency) ?? sweep.pooledCents;
   if (amountCents !== null) return { state, amountCents };
 
   const currency = payoutCurrencies.find((each) => each === sweep.currency);

@@ -1,11 +1,11 @@
-import { by, guarded } from '../sign-in/guards';
+import { fromUseCase, guarded } from '../../guards';
 import { addRecipient, deleteRecipient, renameRecipient, replaceRecipient } from './save-recipient';
 import { listRecipients } from './saved-recipients';
 
 export const recipientRoutes = {
-  list: guarded.recipients.list.handler(by(listRecipients)),
-  create: guarded.recipients.create.handler(by(addRecipient)),
-  rename: guarded.recipients.rename.handler(by(renameRecipient)),
-  replace: guarded.recipients.replace.handler(by(replaceRecipient)),
-  remove: guarded.recipients.remove.handler(by(deleteRecipient)),
+  list: guarded.recipients.list.handler(fromUseCase(listRecipients)),
+  create: guarded.recipients.create.handler(fromUseCase(addRecipient)),
+  rename: guarded.recipients.rename.handler(fromUseCase(renameRecipient)),
+  replace: guarded.recipients.replace.handler(fromUseCase(replaceRecipient)),
+  remove: guarded.recipients.remove.handler(fromUseCase(deleteRecipient)),
 };

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   countryOfDestination,
   detailsOfRecipient,
-  everydayName,
+  displayName,
   refuse,
   type Country,
   type RecipientDetails,
@@ -16,20 +16,20 @@ import type { Recipients } from '../../platform/tables';
 import { refuseIfStale } from '../../platform/version';
 import type { Actor, Services } from '../../services';
 import { notify, type Notice } from '../notifications/notify';
-import { findRecipient, savedBy, showRecipient, versionOfRecipient } from './saved-recipients';
+import { findRecipient, recipientsOf, showRecipient, versionOfRecipient } from './saved-recipients';
 
-const MOST_RECIPIENTS = 200;
+const MAX_RECIPIENTS = 200;
 
 /** Saves a recipient. If an identical one exists, as after a retry, returns that one. */
 export function addRecipient(services: Services, actor: Actor, fields: RecipientFields) {
   const details = detailsFrom(services, fields);
   return services.db.transaction().execute(async (tx) => {
     await lockUser(tx, actor.userId);
-    const saved = await savedBy(tx, actor).execute();
-    const twin = saved.find((other) => isDeepStrictEqual(detailsOfRecipient(other), details));
-    if (twin) return showRecipient(await findRecipient(tx, actor, twin.id));
-    if (saved.length >= MOST_RECIPIENTS)
-      refuse({ code: 'too_many_recipients', most: MOST_RECIPIENTS });
+    const saved = await recipientsOf(tx, actor).execute();
+    const duplicate = saved.find((other) => isDeepStrictEqual(detailsOfRecipient(other), details));
+    if (duplicate) return showRecipient(await findRecipient(tx, actor, duplicate.id));
+    if (saved.length >= MAX_RECIPIENTS)
+      refuse({ code: 'too_many_recipients', most: MAX_RECIPIENTS });
 
     const now = services.clock.now();
     const device = await deviceWithoutPin(tx, actor);
@@ -117,7 +117,7 @@ async function announce(
   notice: Notice,
 ): Promise<void> {
   const notices = (await deviceWithoutPin(tx, actor))
-    ? [{ ...notice, name: everydayName(recipient) }]
+    ? [{ ...notice, name: displayName(recipient) }]
     : [];
   await notify(tx, { about: 'recipient', id: recipient.id, userId: actor.userId, notices });
 }

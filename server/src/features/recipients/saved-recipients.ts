@@ -11,7 +11,7 @@ const planCount = sql<number>`(
 )`.as('planCount');
 
 /** Recipients are private to the person who saved them, whatever accounts they share. */
-export const savedBy = (db: Database, actor: Pick<Actor, 'userId'>) =>
+export const recipientsOf = (db: Database, actor: Pick<Actor, 'userId'>) =>
   db
     .selectFrom('recipients')
     .selectAll()
@@ -19,12 +19,15 @@ export const savedBy = (db: Database, actor: Pick<Actor, 'userId'>) =>
     .where('deletedAt', 'is', null);
 
 export async function findRecipient(db: Database, actor: Actor, id: string) {
-  const found = await savedBy(db, actor).select(planCount).where('id', '=', id).executeTakeFirst();
+  const found = await recipientsOf(db, actor)
+    .select(planCount)
+    .where('id', '=', id)
+    .executeTakeFirst();
   return found ?? refuse('not_found');
 }
 
 export async function listRecipients({ db }: Services, actor: Actor) {
-  const rows = await savedBy(db, actor)
+  const rows = await recipientsOf(db, actor)
     .select(planCount)
     .orderBy('createdAt')
     .orderBy('id')

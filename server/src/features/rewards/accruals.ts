@@ -1,8 +1,7 @@
-import { plusDays } from '@family/core';
+import { dailyRewardMicros, plusDays, type Rate } from '@family/core';
 import { addHours } from 'date-fns';
-import { sql, type RawBuilder, type Selectable } from 'kysely';
-import { allowScans, type Database } from '../../platform/database';
-import type { RewardAccruals } from '../../platform/tables';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database, Tx } from '../../platform/database';
 
 export const readCalendar = (db: Database) =>
   db
@@ -19,15 +18,21 @@ export const readCalendar = (db: Database) =>
 
 const endOf = (day: string) => addHours(new Date(day), 24);
 
+/** Few enough that the event loop is never blocked for long. */
+const ACCOUNTS_PER_FETCH = 5_000;
+
+interface ClosingBalance {
+  accountId: string;
+  balanceCents: number;
+  rewardRate: Rate;
+}
+
 /**
- * What a day accrues, rounded down to micros. The balance at its end is today's, less what has been
- * posted since. An account earns until it is closed.
+ * The positive balances of open accounts at the end of a day: today's balance, less what has been
+ * posted since.
  */
-const accrualsOn = (day: string, accounts: RawBuilder<boolean>) => sql<
-  Omit<Selectable<RewardAccruals>, 'paid'>
->`
-  select id as account_id, ${day}::date as date, cents as balance_cents,
-    div(cents * 10000 * reward_rate, 365)::bigint as accrued_micros
+const closingBalancesOn = (day: string, accounts: RawBuilder<boolean>) => sql<ClosingBalance>`
+  select id as account_id, cents as balance_cents, reward_rate
   from (
     select id, reward_rate, balance_cents - coalesce(since.cents, 0) as cents
     from accounts left join (
@@ -38,6 +43,21 @@ const accrualsOn = (day: string, accounts: RawBuilder<boolean>) => sql<
     where ${accounts} and status <> 'closed' and coalesce(rewards_paid_through < ${day}, true)
   ) as closing
   where cents > 0`;
+
+const accrualsFor = (date: string, balances: ClosingBalance[]) =>
+  balances.map(({ accountId, balanceCents, rewardRate }) => ({
+    accountId,
+    date,
+    balanceCents,
+    accruedMicros: dailyRewardMicros(balanceCents, rewardRate),
+  }));
+
+export const saveAccruals = (tx: Tx, accruals: ReturnType<typeof accrualsFor>) =>
+  sql`
+    insert into reward_accruals (account_id, date, balance_cents, accrued_micros)
+    select * from json_to_recordset(${JSON.stringify(accruals)})
+      as ("accountId" uuid, date date, "balanceCents" bigint, "accruedMicros" bigint)
+    on conflict do nothing`.execute(tx);
 
 /**
  * Records one day's rewards for every account. The calendar advances in the same transaction, so
@@ -51,18 +71,22 @@ export const accrue = (db: Database, day: string) =>
       .where(sql<boolean>`coalesce(next_day = ${day}, true)`)
       .executeTakeFirst();
     if (numUpdatedRows === 0n) return;
-    await allowScans(tx);
-    await sql`insert into reward_accruals (account_id, date, balance_cents, accrued_micros) ${accrualsOn(day, sql`true`)}`.execute(
-      tx,
-    );
+    await sql`declare balances cursor for ${closingBalancesOn(day, sql`true`)}`.execute(tx);
+    const fetch = sql<ClosingBalance>`fetch ${sql.lit(ACCOUNTS_PER_FETCH)} from balances`;
+    for (;;) {
+      const { rows } = await fetch.execute(tx);
+      if (rows.length === 0) return;
+      await saveAccruals(tx, accrualsFor(day, rows));
+    }
   });
 
 /** One account's accruals for days that have ended but that the daily task has not recorded yet. */
-export async function accrualsToCome(db: Database, accountId: string, now: Date) {
+export async function unrecordedAccruals(db: Database, accountId: string, now: Date) {
   const accruals = [];
   let { day } = await readCalendar(db);
   for (; day && endOf(day) <= now; day = plusDays(day, 1)) {
-    accruals.push(...(await accrualsOn(day, sql`id = ${accountId}`).execute(db)).rows);
+    const { rows } = await closingBalancesOn(day, sql`id = ${accountId}`).execute(db);
+    accruals.push(...accrualsFor(day, rows));
   }
   return accruals;
 }

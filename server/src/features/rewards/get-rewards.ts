@@ -3,8 +3,8 @@ import { subHours } from 'date-fns';
 import { sql } from 'kysely';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
-import { monthOf } from '../membership/allowance';
 import { memberById } from '../membership/members';
+import { monthOf } from '../membership/monthly-spending';
 import { unpaidRewards } from './pay-rewards';
 import { PAID_AFTER_HOURS } from './run-due-rewards';
 

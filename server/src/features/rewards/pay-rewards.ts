@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { newRowId, post, type Posting } from '../../ledger/post';
 import type { Database, Tx } from '../../platform/database';
 import { notify, type Change } from '../notifications/notify';
-import { accrualsToCome } from './accruals';
+import { unrecordedAccruals, saveAccruals } from './accruals';
 
 interface Payout {
   accountIds: string[];
@@ -99,20 +99,16 @@ export async function unpaidRewards(db: Database, accountId: string) {
  */
 export async function closingRewards(db: Database, accountId: string, now: Date) {
   const unpaid = await unpaidRewards(db, accountId);
-  const toCome = await accrualsToCome(db, accountId, now);
-  const month = unpaid.month ?? toCome[0]?.date.slice(0, 7);
+  const unrecorded = await unrecordedAccruals(db, accountId, now);
+  const month = unpaid.month ?? unrecorded[0]?.date.slice(0, 7);
   return {
     cents: centsForMicros(
-      toCome.reduce((micros, day) => micros + day.accruedMicros, unpaid.micros),
+      unrecorded.reduce((micros, day) => micros + day.accruedMicros, unpaid.micros),
     ),
     async pay(tx: Tx) {
-      const last = toCome.at(-1);
+      const last = unrecorded.at(-1);
       if (last) {
-        await tx
-          .insertInto('rewardAccruals')
-          .values(toCome)
-          .onConflict((conflict) => conflict.doNothing())
-          .execute();
+        await saveAccruals(tx, unrecorded);
         await tx
           .updateTable('accounts')
           .set({ rewardsPaidThrough: last.date })

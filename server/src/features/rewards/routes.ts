@@ -1,6 +1,6 @@
-import { by, guarded } from '../sign-in/guards';
+import { fromUseCase, guarded } from '../../guards';
 import { getRewards } from './get-rewards';
 
 export const rewardRoutes = {
-  get: guarded.rewards.get.handler(by(getRewards)),
+  get: guarded.rewards.get.handler(fromUseCase(getRewards)),
 };

@@ -4,7 +4,7 @@ import { randomText, sameHash } from '../../platform/secrets';
 import type { CodePurpose } from '../../platform/tables';
 import type { Words } from '../../platform/words';
 import type { Caller, Services } from '../../services';
-import { limitRate, returnUse } from './limit-rate';
+import { limitRate, refundRateLimit } from './limit-rate';
 
 const LIFE_MINUTES = 10;
 const ATTEMPTS = 5;
@@ -39,7 +39,7 @@ export async function sendCode(
       text: t('mail.code.text', { subject, minutes: LIFE_MINUTES }),
     })
     .catch(async (cause: unknown) => {
-      for (const limit of perAddress) await returnUse(services, limit, email);
+      for (const limit of perAddress) await refundRateLimit(services, limit, email);
       refuse('mail_unavailable', { cause });
     });
 

@@ -1,9 +1,11 @@
 import { PIN_TRIES, refuse } from '@family/core';
 import { addMinutes } from 'date-fns';
 import { sql } from 'kysely';
-import type { Services } from '../../services';
+import type { Services, Settings } from '../../services';
 
-const limits = {
+const limitsWith = ({ requestsPerMinute }: Settings) => ({
+  requestsPerUser: { uses: requestsPerMinute.user, minutes: 1 },
+  requestsPerCaller: { uses: requestsPerMinute.address, minutes: 1 },
   codesPerAddress: { uses: 5, minutes: 15 },
   codesPerAddressDaily: { uses: 20, minutes: 24 * 60 },
   codesPerCaller: { uses: 60, minutes: 15 },
@@ -18,22 +20,25 @@ const limits = {
   casesPerUser: { uses: 20, minutes: 24 * 60 },
   documentsPerUser: { uses: 120, minutes: 60 },
   guessesPerCaller: { uses: 300, minutes: 15 },
-};
+});
+
+type LimitName = keyof ReturnType<typeof limitsWith>;
 
 /** Counts one use and returns how many are left, or refuses past the limit. The count is in PostgreSQL. */
 export async function limitRate(
-  { db, clock, hash }: Services,
-  limit: keyof typeof limits,
+  { db, clock, hash, settings }: Services,
+  name: LimitName,
   subject: string,
 ) {
+  const limit = limitsWith(settings)[name];
   const now = clock.now();
   const lapsed = sql`rate_limits.expires_at <= ${now}`;
   const { uses, expiresAt } = await db
     .insertInto('rateLimits')
     .values({
-      key: hash(limit, subject),
+      key: hash(name, subject),
       uses: 1,
-      expiresAt: addMinutes(now, limits[limit].minutes),
+      expiresAt: addMinutes(now, limit.minutes),
     })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
@@ -43,20 +48,15 @@ export async function limitRate(
     )
     .returning(['uses', 'expiresAt'])
     .executeTakeFirstOrThrow();
-  if (uses > limits[limit].uses)
-    refuse({ code: 'too_many_requests', until: expiresAt.toISOString() });
-  return limits[limit].uses - uses;
+  if (uses > limit.uses) refuse({ code: 'too_many_requests', until: expiresAt.toISOString() });
+  return limit.uses - uses;
 }
 
-/** For a use that failed through our fault. */
-export async function returnUse(
-  { db, hash }: Services,
-  limit: keyof typeof limits,
-  subject: string,
-) {
+/** Gives back one use, when the attempt should not count against the person. */
+export async function refundRateLimit({ db, hash }: Services, name: LimitName, subject: string) {
   await db
     .updateTable('rateLimits')
     .set({ uses: sql`uses - 1` })
-    .where('key', '=', hash(limit, subject))
+    .where('key', '=', hash(name, subject))
     .execute();
 }

@@ -4,6 +4,7 @@ import { lockUser } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import { sameHash } from '../../platform/secrets';
 import type { Actor, Services } from '../../services';
+import { notify } from '../notifications/notify';
 
 export const hashPin = ({ hash }: Services, userId: string, pin: string) =>
   hash('pin', userId, pin);
@@ -109,4 +110,18 @@ async function readCount(tx: Tx, actor: Actor) {
   const save = (next: typeof count) =>
     tx.updateTable(table).set(next).where('id', '=', id).execute();
   return { ...count, knowsPin, pinHash, save };
+}
+
+export function changePin(services: Services, actor: Actor, { newPin }: { newPin: string }) {
+  const { userId } = actor;
+  return services.db.transaction().execute(async (tx) => {
+    await lockUser(tx, userId);
+    await setPin(services, tx, actor, newPin);
+    await notify(tx, {
+      about: 'identity',
+      id: userId,
+      userId,
+      notices: [{ kind: 'pin_changed', at: services.clock.now() }],
+    });
+  });
 }

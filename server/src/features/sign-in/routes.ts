@@ -1,15 +1,29 @@
+import { fromUseCase, guarded, unguarded } from '../../guards';
 import { enrolBiometrics, removeBiometrics } from './biometrics';
-import { by, guarded, unguarded } from './guards';
-import { signOut, signOutByKey } from './sessions';
+import { changeEmail, requestEmailCode } from './change-email';
+import { changePin } from './pin';
+import { requestResetCode, resetPin, undoReset } from './reset-pin';
+import { signOut, signOutByKey, listDevices, signOutDevice } from './sessions';
 import { requestSignInCode, signIn } from './sign-in';
 
 export const signInRoutes = {
-  requestCode: unguarded.signIn.requestCode.handler(by(requestSignInCode)),
-  createSession: unguarded.signIn.createSession.handler(by(signIn)),
-  signOut: guarded.signIn.signOut.handler(by(signOut)),
-  signOutByKey: unguarded.signIn.signOutByKey.handler(by(signOutByKey)),
+  requestCode: unguarded.signIn.requestCode.handler(fromUseCase(requestSignInCode)),
+  createSession: unguarded.signIn.createSession.handler(fromUseCase(signIn)),
+  signOut: guarded.signIn.signOut.handler(fromUseCase(signOut)),
+  signOutByKey: unguarded.signIn.signOutByKey.handler(fromUseCase(signOutByKey)),
   // No handler is needed, because the guard marks a session that gives the right PIN.
   givePin: guarded.signIn.givePin.handler(() => {}),
-  enrolBiometrics: guarded.signIn.enrolBiometrics.handler(by(enrolBiometrics)),
-  removeBiometrics: guarded.signIn.removeBiometrics.handler(by(removeBiometrics)),
+  enrolBiometrics: guarded.signIn.enrolBiometrics.handler(fromUseCase(enrolBiometrics)),
+  removeBiometrics: guarded.signIn.removeBiometrics.handler(fromUseCase(removeBiometrics)),
+};
+
+export const securityRoutes = {
+  devices: guarded.security.devices.handler(fromUseCase(listDevices)),
+  signOutDevice: guarded.security.signOutDevice.handler(fromUseCase(signOutDevice)),
+  changePin: guarded.security.changePin.handler(fromUseCase(changePin)),
+  requestResetCode: guarded.security.requestResetCode.handler(fromUseCase(requestResetCode)),
+  resetPin: guarded.security.resetPin.handler(fromUseCase(resetPin)),
+  undoReset: guarded.security.undoReset.handler(fromUseCase(undoReset)),
+  requestEmailCode: guarded.security.requestEmailCode.handler(fromUseCase(requestEmailCode)),
+  changeEmail: guarded.security.changeEmail.handler(fromUseCase(changeEmail)),
 };

@@ -1,3 +1,4 @@
+import { refuse } from '@family/core';
 import { addHours, differenceInMinutes, min } from 'date-fns';
 import { sql } from 'kysely';
 import { lockUser } from '../../ledger/locks';
@@ -8,7 +9,7 @@ import { notify } from '../notifications/notify';
 
 const IDLE_DAYS = 30;
 const LONGEST_DAYS = 90;
-const MOST_SESSIONS = 20;
+const MAX_SESSIONS = 20;
 
 const seen = (createdAt: Date, now: Date) => ({
   lastSeenAt: now,
@@ -70,7 +71,7 @@ async function makeRoomForSession(tx: Tx, userId: string): Promise<void> {
     .orderBy('knewOldPin', 'desc')
     .orderBy('knowsPin', 'desc')
     .orderBy('lastSeenAt', 'desc')
-    .offset(MOST_SESSIONS - 1);
+    .offset(MAX_SESSIONS - 1);
   await tx.deleteFrom('sessions').where('id', 'in', surplus).execute();
 }
 
@@ -125,7 +126,10 @@ export async function signOutByKey(services: Services, _caller: Caller, { key }:
     await endSession(db, { id });
 }
 
-export async function stillLive({ db, clock }: Services, ids: string[]): Promise<Set<string>> {
+export async function unexpiredSessionIds(
+  { db, clock }: Services,
+  ids: string[],
+): Promise<Set<string>> {
   const live = await db
     .selectFrom('sessions')
     .select('id')
@@ -133,4 +137,25 @@ export async function stillLive({ db, clock }: Services, ids: string[]): Promise
     .where('expiresAt', '>', clock.now())
     .execute();
   return new Set(live.map(({ id }) => id));
+}
+
+export async function listDevices({ db, clock }: Services, actor: Actor) {
+  const sessions = await db
+    .selectFrom('sessions')
+    .select(['id', 'deviceName', 'lastSeenAt'])
+    .where('userId', '=', actor.userId)
+    .where('expiresAt', '>', clock.now())
+    .orderBy('lastSeenAt', 'desc')
+    .execute();
+  return {
+    items: sessions.map((session) => ({
+      ...session,
+      current: session.id === actor.sessionId,
+      lastSeenAt: session.lastSeenAt.toISOString(),
+    })),
+  };
+}
+
+export async function signOutDevice({ db }: Services, { userId }: Actor, { id }: { id: string }) {
+  if (!(await endSession(db, { id, userId }))) refuse('not_found');
 }

@@ -24,3 +24,9 @@ export async function signIn(
   await redeemCode(services, caller, { ...given, purpose: 'sign_in' });
   return startSession(services, given.email, given.deviceName);
 }
+
+export async function deleteExpired({ db }: Services, now: Date): Promise<void> {
+  for (const table of ['signInCodes', 'sessions', 'rateLimits'] as const) {
+    await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
+  }
+}

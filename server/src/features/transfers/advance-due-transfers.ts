@@ -1,14 +1,21 @@
-import { accountStatusFor, isBearable, isOpen, openTransferStates } from '@family/core';
+import {
+  accountStatusFor,
+  isWithinPriceTolerance,
+  isOpen,
+  openTransferStates,
+  refuse,
+} from '@family/core';
 import type { NotNull } from 'kysely';
-import { backOff, forEachDue } from '../../platform/due-work';
+import type { Tx } from '../../platform/database';
+import { backOff, forEachDue, retryNow } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
+import type { Clock } from '../../ports/clock';
 import type { PayoutStatus } from '../../ports/payments';
 import type { Services } from '../../services';
-import { openChallenge } from '../challenges/open-challenges';
 import { memberById } from '../membership/members';
-import { announceTransfer } from './announce-transfer';
-import { applyPayoutReport } from './apply-payout-report';
+import { openChallenge } from '../partner-codes/open-challenges';
 import { isOverdue } from './arrival';
+import { announceTransfer, applyPayoutReport } from './move-transfer';
 import { lockTransfer, transferById, type TransferRow } from './transfer-rows';
 
 /**
@@ -85,7 +92,7 @@ async function askPartner(
 
   const costCents = transfer.costCents ?? status.costCents ?? sourceCents;
   // A transfer can be failed for its price only before dispatch, when nothing can have been paid.
-  if (!transfer.dispatchedAt && !isBearable({ sourceCents, costCents }, settings)) {
+  if (!transfer.dispatchedAt && !isWithinPriceTolerance({ sourceCents, costCents }, settings)) {
     return { state: 'failed', reason: 'price_moved' };
   }
   if (!(await commitToDispatch(services, transfer, costCents))) return status;
@@ -111,4 +118,14 @@ function commitToDispatch(
       .execute();
     return true;
   });
+}
+
+/** For an operator: has a running server ask the partner about an open transfer now. */
+export async function retryTransfer(tx: Tx, clock: Clock, id: string): Promise<void> {
+  const { numUpdatedRows } = await retryNow(tx, 'transfers', id, clock.now())
+    .where('dueAt', 'is not', null)
+    // A transfer with no attempts is still in the wait during which its sender can cancel.
+    .where('attempts', '>', 0)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) refuse('not_in_that_state');
 }

@@ -6,21 +6,20 @@ import {
   QUOTE_LIFE_SECONDS,
   refuse,
   warningsFor,
+  refuseAs,
+  sourceCentsFor,
+  targetMinorFor,
   type Quote,
   type QuoteRequest,
   type TypedAmount,
+  type PayoutCurrency,
+  type RecipientDetails,
 } from '@family/core';
 import { addSeconds, subHours } from 'date-fns';
 import type { Actor, Services } from '../../services';
 import { findRecipient, versionOfRecipient } from '../recipients/saved-recipients';
-import { corridorOf, obstacleTo } from './corridor';
 import { readDestinationHistory } from './destination-history';
-import {
-  asSeenBySender,
-  readSendingPosition,
-  refusalsOf,
-  type QuotedSend,
-} from './sending-position';
+import { withoutHiddenBalance, readSendContext, refusalsOf, type QuotedSend } from './send-context';
 
 type SendRequest = Omit<QuoteRequest, 'accountId'>;
 
@@ -48,25 +47,25 @@ export async function createQuotes(
 ): Promise<Quote[]> {
   const { db, clock, settings } = services;
   const terms = { accountId, closing, feeCents: closing ? 0 : settings.sendFeeCents };
-  const position = asSeenBySender(
-    await readSendingPosition(db, actor, { ...terms, now: clock.now() }),
+  const context = withoutHiddenBalance(
+    await readSendContext(db, actor, { ...terms, now: clock.now() }),
   );
   // A closing payout includes unpaid rewards, which are not in the balance yet, so skip the balance
   // check.
-  if (closing) position.balanceCents = Infinity;
+  if (closing) context.balanceCents = Infinity;
 
   const quotes: QuotedSend[] = [];
   for (const send of sends) quotes.push(await storeQuote(services, actor, send, terms));
   const now = clock.now();
-  const refusals = await refusalsOf(db, quotes, position, now);
+  const refusals = await refusalsOf(db, quotes, context, now);
 
   return Promise.all(
-    quotes.map(async (quote, place) => {
+    quotes.map(async (quote, index) => {
       const history = await readDestinationHistory(db, actor, quote, now);
       return {
         ...quote,
         expiresAt: quote.expiresAt.toISOString(),
-        refusal: refusals[place] ?? null,
+        refusal: refusals[index] ?? null,
         warnings: warningsFor(quote.recipient, quote.targetMinor, history),
         addedOnDevice: history.addedElsewhere ? quote.recipient.addedOnDevice : null,
       };
@@ -102,7 +101,7 @@ async function storeQuote(
       minCents: terms.closing ? minCents : Math.max(minCents, MIN_SEND_CENTS),
       rail: payoutRailFor(recipient, targetMinor),
       expiresAt: addSeconds(services.clock.now(), QUOTE_LIFE_SECONDS),
-      obstacle: await obstacleTo(services, recipient, sourceCents),
+      obstacle: await findPayoutObstacle(services, recipient, sourceCents),
     })
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -129,3 +128,25 @@ export async function discardUnusedQuotes({ db }: Services, now: Date): Promise<
     .where('expiresAt', '<', subHours(now, 24))
     .execute();
 }
+
+/**
+ * The live rate to a currency, and the smallest payout that the partner accepts in it, in cents.
+ */
+export async function corridorOf(
+  { rates, payments, timeLimit }: Services,
+  currency: PayoutCurrency,
+) {
+  const [rate, { minMinor }] = await Promise.all([
+    rates.getRate('USD', currency, timeLimit()),
+    payments.getPayoutLimits(currency, timeLimit()),
+  ]).catch(refuseAs('rates_unavailable'));
+  const nearest = sourceCentsFor(minMinor, rate);
+  return { rate, minCents: targetMinorFor(nearest, rate) < minMinor ? nearest + 1 : nearest };
+}
+
+export const findPayoutObstacle = (
+  { payments, timeLimit }: Services,
+  recipient: RecipientDetails,
+  sourceCents: number,
+) =>
+  payments.findObstacle(recipient, sourceCents, timeLimit()).catch(refuseAs('rates_unavailable'));

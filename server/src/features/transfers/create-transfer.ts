@@ -10,11 +10,11 @@ import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
 import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
-import { savedBy, versionOfRecipient } from '../recipients/saved-recipients';
-import { announceTransfer } from './announce-transfer';
+import { recipientsOf, versionOfRecipient } from '../recipients/saved-recipients';
 import { leavesAt } from './arrival';
+import { announceTransfer } from './move-transfer';
 import { debit } from './postings';
-import { readSendingPosition, refusalsOf, type QuotedSend } from './sending-position';
+import { readSendContext, refusalsOf, type QuotedSend } from './send-context';
 import { showTransfer, transferById, type TransferRow } from './transfer-rows';
 
 declare global {
@@ -75,11 +75,11 @@ export async function sendQuotes(
   const { accountId, feeCents } = quotes[0] ?? refuse('not_found');
 
   const now = clock.now();
-  const position = await readSendingPosition(tx, actor, { accountId, feeCents, closing, now });
-  const refusal = (await refusalsOf(tx, quotes, position, now)).find(Boolean);
+  const context = await readSendContext(tx, actor, { accountId, feeCents, closing, now });
+  const refusal = (await refusalsOf(tx, quotes, context, now)).find(Boolean);
   if (refusal) refuse(refusal);
 
-  const { member, allowance } = position;
+  const { member, allowance } = context;
 
   const transfers = [];
   for (const { id, note, quote } of sends) {
@@ -119,7 +119,9 @@ async function lockQuote(
   await lockAccount(tx, quote.accountId);
   if (quote.used) refuse('quote_used');
   if (clock.now() > quote.expiresAt) refuse('quote_expired');
-  const recipient = await savedBy(tx, actor).where('id', '=', quote.recipientId).executeTakeFirst();
+  const recipient = await recipientsOf(tx, actor)
+    .where('id', '=', quote.recipientId)
+    .executeTakeFirst();
   if (!recipient || versionOfRecipient(recipient) !== quote.recipientVersion)
     refuse('recipient_changed');
   return { ...quote, recipient };

@@ -1,12 +1,12 @@
 import { tz } from '@date-fns/tz';
-import { isAboutDetails, type DestinationHistory } from '@family/core';
+import { isCausedByWrongDetails, type DestinationHistory } from '@family/core';
 import { min, startOfMonth, subHours } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database';
 import type { Quotes, Recipients } from '../../platform/tables';
 import type { Actor } from '../../services';
 import { resetHoldOf } from '../sign-in/pin';
-import { standingSends } from './transfer-rows';
+import { unrefundedTransfersOf } from './transfer-rows';
 
 export async function readDestinationHistory(
   db: Database,
@@ -14,7 +14,7 @@ export async function readDestinationHistory(
   quote: Selectable<Quotes> & { recipient: Selectable<Recipients> },
   now: Date,
 ): Promise<DestinationHistory> {
-  const sends = standingSends(db, quote.userId).where(
+  const sends = unrefundedTransfersOf(db, quote.userId).where(
     'transfers.destinationKey',
     '=',
     quote.destinationKey,
@@ -52,7 +52,7 @@ export async function readDestinationHistory(
   return {
     ...recent,
     everSent: lastPaid !== undefined,
-    lastSendBounced: isAboutDetails(failure) && !nameWasCorrected,
+    lastSendBounced: isCausedByWrongDetails(failure) && !nameWasCorrected,
     addedElsewhere:
       addedBySession !== null && addedBySession !== actor.sessionId && lastPaid?.recipientId !== id,
   };
@@ -68,7 +68,7 @@ export async function resetHoldFor(
   now: Date,
 ) {
   const hold = await resetHoldOf(db, userId, now);
-  const paidBefore = standingSends(db, userId)
+  const paidBefore = unrefundedTransfersOf(db, userId)
     .select('state')
     .where('transfers.destinationKey', '=', destinationKey)
     .where('state', '=', 'completed')

@@ -1,18 +1,25 @@
 import {
   isOpen,
   isReversed,
+  field,
+  stateAfterReport,
+  displayName,
+  totalCentsOf,
   type FailureReason,
   type NoticeKind,
   type TransferState,
+  type PayoutState,
 } from '@family/core';
 import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import { timelineWith } from '../../platform/timeline';
-import { closeChallenge } from '../challenges/open-challenges';
+import type { Clock } from '../../ports/clock';
 import { withdrawDeletionRequest } from '../membership/deletion-requests';
-import { announceTransfer } from './announce-transfer';
+import { memberById } from '../membership/members';
+import { notify, type Notice } from '../notifications/notify';
+import { closeChallenge } from '../partner-codes/open-challenges';
 import { delivery, reversal } from './postings';
-import type { TransferRow } from './transfer-rows';
+import { lockTransfer, transferById, type TransferRow } from './transfer-rows';
 
 const noticeKinds: Partial<Record<TransferState, NoticeKind>> = {
   completed: 'transfer_completed',
@@ -52,4 +59,61 @@ export async function moveTransfer(
   });
   if (transfer.closing && isReversed(state))
     await withdrawDeletionRequest(tx, transfer.userId, now);
+}
+
+/**
+ * Applies the partner's report on a payout, from a webhook or a poll. Returns false if it matches
+ * no transfer or contradicts the recorded outcome, which an operator must then check.
+ */
+export async function applyPayoutReport(
+  tx: Tx,
+  clock: Clock,
+  report: { transferId: string; state: PayoutState; reason?: FailureReason },
+): Promise<boolean> {
+  const found =
+    field.id().isValidSync(report.transferId) &&
+    (await transferById(tx, report.transferId).executeTakeFirst());
+  if (!found) return false;
+
+  const transfer = await lockTransfer(tx, found);
+  const state = stateAfterReport(transfer, report.state);
+  if (state === 'conflict') return false;
+  if (state !== 'stale')
+    await moveTransfer(tx, transfer, { state, reason: report.reason, now: clock.now() });
+  return true;
+}
+
+interface Announcement {
+  at: Date;
+  toSender?: NoticeKind;
+  /**
+   * The notification for the account's owner. It is sent only if someone else made the transfer.
+   */
+  toOwner?: NoticeKind;
+}
+
+/** Publishes a transfer's change to open apps, with any notifications for it. */
+export async function announceTransfer(
+  tx: Tx,
+  transfer: TransferRow,
+  { at, toSender, toOwner }: Announcement,
+): Promise<void> {
+  const { id, accountId, userId, membershipId, recipient } = transfer;
+  const cents = totalCentsOf(transfer);
+  const notices: Notice[] = toSender
+    ? [{ kind: toSender, name: displayName(recipient), cents, at }]
+    : [];
+  const sender = toOwner && (await memberById(tx, membershipId, at));
+  if (toOwner && sender?.role === 'member') {
+    // The owner sees who was paid, but not the sender's nickname for them.
+    notices.push({
+      kind: toOwner,
+      to: sender.ownerId,
+      name: sender.name,
+      recipient: recipient.name,
+      cents,
+      at,
+    });
+  }
+  await notify(tx, { about: 'transfer', id, accountId, userId, notices });
 }

@@ -1,6 +1,7 @@
 import { institutionCodeOf, isReversed, microsAbove, totalCentsOf } from '@family/core';
 import { recipientTagOf, type Posting, type Row } from '../../ledger/post';
-import type { TransferRow } from './transfer-rows';
+import type { Tx } from '../../platform/database';
+import { transferById, type TransferRow } from './transfer-rows';
 
 function rowOf(transfer: TransferRow, type: Row['type'], amountCents: number): Row {
   const { id, accountId, userId, recipientId, recipient, rail, note } = transfer;
@@ -81,5 +82,22 @@ export function reversal(transfer: TransferRow): Posting {
     rows: [rowOf(transfer, 'reversal', totalCentsOf(transfer))],
     books: { ...fromWhereItIs, fees: -transfer.feeCents },
     spend: spendOf(transfer, -1),
+  };
+}
+
+/**
+ * Records a credit from support on a transfer, and returns the change to the member's monthly
+ * spending. The account must be locked.
+ */
+export async function creditTransfer(tx: Tx, id: string, cents: number): Promise<Posting['spend']> {
+  const transfer = await transferById(tx, id).executeTakeFirst();
+  if (!transfer) return undefined;
+  const creditedCents = transfer.creditedCents + cents;
+  await tx.updateTable('transfers').set({ creditedCents }).where('id', '=', id).execute();
+  const { membershipId, month } = transfer;
+  return {
+    membershipId,
+    month,
+    spentCents: countedCentsOf(transfer, creditedCents) - countedCentsOf(transfer),
   };
 }

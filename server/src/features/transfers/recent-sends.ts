@@ -1,16 +1,16 @@
 import { destinationKey, typedAmountOf } from '@family/core';
 import { sql, type InferResult } from 'kysely';
 import type { Actor, Services } from '../../services';
-import { savedBy } from '../recipients/saved-recipients';
-import { standingSends } from './transfer-rows';
+import { recipientsOf } from '../recipients/saved-recipients';
+import { unrefundedTransfersOf } from './transfer-rows';
 
 const SHOWN = 4;
 
 /** The last send to each saved recipient, as it was typed, for sending again. */
 export async function listRecentSends({ db }: Services, actor: Actor) {
-  const saved = await savedBy(db, actor).execute();
+  const saved = await recipientsOf(db, actor).execute();
   const destinations = [...new Set(saved.map(destinationKey))];
-  const latest = standingSends(db, actor.userId)
+  const latest = unrefundedTransfersOf(db, actor.userId)
     .select(['transfers.recipientId', 'typedSide', 'sourceCents', 'targetMinor', 'createdAt'])
     .where(sql<boolean>`transfers.destination_key = key`)
     .orderBy('createdAt', 'desc')

@@ -8,7 +8,7 @@ const withQuotes = (db: Database) =>
   db.selectFrom('transfers').innerJoin('quotes', 'quotes.id', 'quoteId');
 
 /** Selects a person's transfers that have not been refunded. */
-export const standingSends = (db: Database, userId: string) =>
+export const unrefundedTransfersOf = (db: Database, userId: string) =>
   withQuotes(db)
     .where('transfers.userId', '=', userId)
     .where('state', 'not in', reversedTransferStates);

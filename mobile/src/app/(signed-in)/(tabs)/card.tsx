@@ -1,1 +1,1 @@
-export { CardScreen as default } from '../../../features/card/card-screen';
+export { CardScreen as default } from '../../../features/cards/card-screen';

@@ -1,1 +1,1 @@
-export { ChooseRecipientScreen as default } from '../../../features/send/choose-recipient-screen';
+export { ChooseRecipientScreen as default } from '../../../features/transfers/choose-recipient-screen';

@@ -1,1 +1,1 @@
-export { ChallengeScreen as default } from '../../../features/challenges/challenge-screen';
+export { ChallengeScreen as default } from '../../../features/partner-codes/challenge-screen';

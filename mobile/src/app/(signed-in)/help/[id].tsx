@@ -1,1 +1,1 @@
-export { CaseScreen as default } from '../../../features/help/case-screen';
+export { CaseScreen as default } from '../../../features/cases/case-screen';

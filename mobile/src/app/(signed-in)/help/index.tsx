@@ -1,1 +1,1 @@
-export { HelpScreen as default } from '../../../features/help/help-screen';
+export { HelpScreen as default } from '../../../features/cases/help-screen';

@@ -1,1 +1,1 @@
-export { NewCaseScreen as default } from '../../../features/help/new-case-screen';
+export { ReportScreen as default } from '../../../features/activity/report-screen';

@@ -1,1 +1,1 @@
-export { CameraScreen as default } from '../../../features/onboarding/camera-screen';
+export { CameraScreen as default } from '../../../features/identity/camera-screen';

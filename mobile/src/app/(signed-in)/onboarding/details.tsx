@@ -1,1 +1,1 @@
-export { DetailsScreen as default } from '../../../features/onboarding/details-screen';
+export { DetailsScreen as default } from '../../../features/identity/details-screen';

@@ -1,1 +1,1 @@
-export { DocumentScreen as default } from '../../../features/onboarding/document-screen';
+export { DocumentScreen as default } from '../../../features/identity/document-screen';

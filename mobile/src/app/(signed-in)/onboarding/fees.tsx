@@ -1,1 +1,1 @@
-export { FeesScreen as default } from '../../../features/onboarding/fees-screen';
+export { FeesScreen as default } from '../../../features/identity/fees-screen';

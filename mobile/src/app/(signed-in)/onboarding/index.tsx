@@ -1,1 +1,1 @@
-export { ResumeScreen as default } from '../../../features/onboarding/resume-screen';
+export { ResumeScreen as default } from '../../../features/identity/resume-screen';

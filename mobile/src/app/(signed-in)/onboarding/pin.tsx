@@ -1,1 +1,1 @@
-export { PinScreen as default } from '../../../features/onboarding/pin-screen';
+export { PinScreen as default } from '../../../features/identity/pin-screen';

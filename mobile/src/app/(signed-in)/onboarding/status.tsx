@@ -1,1 +1,1 @@
-export { StatusScreen as default } from '../../../features/onboarding/status-screen';
+export { StatusScreen as default } from '../../../features/identity/status-screen';

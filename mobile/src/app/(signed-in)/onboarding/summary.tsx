@@ -1,1 +1,1 @@
-export { SummaryScreen as default } from '../../../features/onboarding/summary-screen';
+export { SummaryScreen as default } from '../../../features/identity/summary-screen';

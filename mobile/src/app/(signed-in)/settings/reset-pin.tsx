@@ -1,1 +1,1 @@
-export { ResetPinScreen as default } from '../../../features/security/reset-pin-screen';
+export { ResetPinScreen as default } from '../../../features/sign-in/reset-pin-screen';

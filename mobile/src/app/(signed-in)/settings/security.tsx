@@ -1,1 +1,1 @@
-export { SecurityScreen as default } from '../../../features/security/security-screen';
+export { SecurityScreen as default } from '../../../features/sign-in/security-screen';

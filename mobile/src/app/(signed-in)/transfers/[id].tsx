@@ -1,1 +1,1 @@
-export { TransferScreen as default } from '../../../features/send/transfer-screen';
+export { TransferScreen as default } from '../../../features/transfers/transfer-screen';

@@ -1,1 +1,1 @@
-export { AmountScreen as default } from '../../../../features/send/amount-screen';
+export { AmountScreen as default } from '../../../../features/transfers/amount-screen';

@@ -1,1 +1,1 @@
-export { ReviewScreen as default } from '../../../../features/send/review-screen';
+export { ReviewScreen as default } from '../../../../features/transfers/review-screen';

@@ -1,0 +1,123 @@
+import type { InferType } from 'yup';
+import { declineReasons } from '../rules/purchase';
+import { payoutRails } from '../rules/quote';
+import { transferStates } from '../rules/transfer-states';
+import { choice, group, id, instant, line, matching } from './fields';
+import { depositRails, depositStates } from './receiving';
+import * as reply from './reply-fields';
+import { route } from './route';
+import { byId, checked, stripped } from './schema';
+
+export const transactionTypes = ['card', 'send', 'receive', 'reward', 'fee', 'reversal'] as const;
+
+const transaction = reply.record({
+  id: reply.id(),
+  accountId: reply.id(),
+  userId: reply.id(),
+  type: reply.oneOf(transactionTypes),
+  amountCents: reply.integer(),
+  /** The amount that was sent or received, if it was not in dollars. */
+  originalMinor: reply.integer().nullable(),
+  originalCurrency: reply.text().nullable(),
+  counterparty: reply.text(),
+  rail: reply.oneOf([...depositRails, ...payoutRails, 'card', 'rewards', 'remainder', 'support']),
+  /** The id of the transfer, deposit or purchase that this row belongs to. */
+  refId: reply.id(),
+  state: reply.oneOf(['pending', 'posted', 'declined', 'held']),
+  declineReason: reply.oneOf(declineReasons).nullable(),
+  /** The member who made the transaction. Null if that is the caller. */
+  memberName: reply.text().nullable(),
+  occurredAt: reply.instant(),
+  /** Set when a later row has returned some or all of this row's money. */
+  undone: reply
+    .record({
+      how: reply.oneOf(['not_charged', 'refunded', 'partly_refunded']),
+      cents: reply.integer(),
+    })
+    .nullable(),
+  /**
+   * The earlier row that this one relates to: the refunded or changed payment, or a fee's transfer.
+   */
+  original: reply
+    .record({ id: reply.id(), counterparty: reply.text(), occurredAt: reply.instant() })
+    .nullable(),
+  /** For a deposit's row, the current state of the deposit. */
+  depositState: reply.oneOf(depositStates).nullable(),
+  reference: reply.text(),
+  transfer: reply
+    .record({
+      state: reply.oneOf(transferStates),
+      nickname: reply.text().nullable(),
+      institution: reply.text().nullable(),
+    })
+    .nullable(),
+});
+
+const transactionDetail = transaction.shape({
+  /** False once the transaction is too old for a problem with it to be reported. */
+  reportable: reply.flag(),
+  /**
+   * For a credit from support, the support case behind it. Null if someone else opened the case.
+   */
+  caseId: reply.id().nullable(),
+  /** For a card purchase, its amounts after each change, oldest first. */
+  purchaseSteps: reply.list(
+    reply.record({
+      at: reply.instant(),
+      heldCents: reply.integer(),
+      clearedCents: reply.integer(),
+      refundedCents: reply.integer(),
+    }),
+  ),
+  deposit: reply
+    .record({
+      state: reply.oneOf(depositStates),
+      /** The message or invoice number that the payer sent with the money. */
+      memo: reply.text().nullable(),
+      network: reply.text().nullable(),
+      timeline: reply.timeline(depositStates),
+    })
+    .nullable(),
+});
+
+const transactionQuery = group({
+  id: id(),
+  cursor: matching(/^\d{1,14}_\d{1,15}$/),
+  /** 1 to 100. */
+  limit: matching(/^([1-9]\d?|100)$/),
+  type: choice(transactionTypes),
+  userId: id().optional(),
+  /**
+   * Text to search for: a name, a note, a reference, an amount, or other words that Activity shows.
+   */
+  search: line(60),
+  from: instant(),
+  before: instant(),
+});
+
+export type Transaction = InferType<typeof transaction>;
+export type TransactionRail = Transaction['rail'];
+export type TransactionDetail = InferType<typeof transactionDetail>;
+export type TransactionQuery = InferType<typeof transactionQuery>;
+
+export const activity = {
+  transactions: route('GET', '/v1/accounts/{id}/transactions', 'session', 'Activity, newest first')
+    .input(checked(transactionQuery))
+    .output(
+      stripped(
+        reply.record({
+          items: reply.list(transaction),
+          nextCursor: reply.text().nullable(),
+          /**
+           * Set on the first page only. While it stays the same, no posted row on a later page has
+           * changed.
+           */
+          historyVersion: reply.text().nullable(),
+        }),
+      ),
+    ),
+
+  transaction: route('GET', '/v1/transactions/{id}', 'session', 'One transaction')
+    .input(byId)
+    .output(stripped(transactionDetail)),
+};

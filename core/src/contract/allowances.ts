@@ -1,0 +1,81 @@
+import type { InferType } from 'yup';
+import { payoutCurrencies } from '../money/currency';
+import { confirmation, group, id, line, minorUnits } from './fields';
+import * as reply from './reply-fields';
+import { route } from './route';
+import { byAccount, byId, checked, nothing, stripped } from './schema';
+import { statedAmount } from './stated-amounts';
+
+const limitRequest = reply.record({
+  id: reply.id(),
+  userId: reply.id(),
+  name: reply.text(),
+  /** `decline` was created by a purchase that went over the limit. `ask` was made by the member. */
+  kind: reply.oneOf(['decline', 'ask']),
+  state: reply.oneOf(['open', 'granted', 'declined']),
+  /**
+   * The amount that would cover the declined purchase, or was asked for. Once granted, the amount
+   * granted.
+   */
+  amountCents: reply.integer(),
+  /** The same amount in the member's own currency, if they have one. */
+  local: reply
+    .record({ minor: reply.integer(), currency: reply.oneOf(payoutCurrencies) })
+    .nullable(),
+  /** The full amount of the purchase or the request, in its original currency. */
+  originalMinor: reply.integer(),
+  originalCurrency: reply.text(),
+  /** True if the balance is also too low for it. Always false unless the caller is the owner. */
+  balanceIsShort: reply.flag(),
+  /** True if the member was over the limit even before this purchase. */
+  wasAlreadyOver: reply.flag(),
+  /** The merchant, or the member's reason. */
+  reason: reply.text(),
+});
+
+const asking = statedAmount.shape({ accountId: id(), reason: line(140).required() });
+
+export type LimitRequest = InferType<typeof limitRequest>;
+export type LimitRequestInput = InferType<typeof asking>;
+
+export const limitRequests = {
+  list: route(
+    'GET',
+    '/v1/accounts/{accountId}/limit-requests',
+    'session',
+    'For the owner the open ones, for a member their own',
+  )
+    .input(byAccount)
+    .output(stripped(reply.record({ items: reply.list(limitRequest) }))),
+
+  ask: route(
+    'POST',
+    '/v1/accounts/{accountId}/limit-requests',
+    'session',
+    'Ask for more this month',
+  )
+    .input(checked(asking))
+    .output(nothing),
+
+  grant: route(
+    'POST',
+    '/v1/limit-requests/{id}/grant',
+    'pin',
+    'Add to their limit, for this month only',
+  )
+    .input(checked(group({ id: id(), amountCents: minorUnits().required(), confirmation })))
+    .output(nothing),
+
+  decline: route('POST', '/v1/limit-requests/{id}/decline', 'session', 'Say no')
+    .input(byId)
+    .output(nothing),
+
+  dismiss: route(
+    'DELETE',
+    '/v1/limit-requests/{id}',
+    'session',
+    'Withdraw your own, or put its answer away',
+  )
+    .input(byId)
+    .output(nothing),
+};

@@ -1,0 +1,101 @@
+import { microsAbove, sourceCentsFor, targetMinorFor, type Rate } from '../money/arithmetic';
+import type { Currency, PayoutCurrency } from '../money/currency';
+import type { StatedAmount } from './family';
+
+/**
+ * How many limit requests, declined purchases included, one member can have waiting for the owner.
+ */
+export const MAX_OPEN_REQUESTS = 5;
+
+/** A member's limit and spending for one month. The limit covers purchases, sends and fees. */
+export interface Allowance {
+  /** Includes any extra that was added for this month only. Null means no limit. */
+  limitCents: number | null;
+  spentCents: number;
+}
+
+/**
+ * What is left of the limit. It can be negative after the limit is lowered, or a purchase clears
+ * above its hold.
+ */
+export const remainingLimitCents = ({ limitCents, spentCents }: Allowance) =>
+  limitCents === null ? Infinity : limitCents - spentCents;
+
+/** A member's own currency, and a recent rate from dollars to it. */
+export interface LocalRate {
+  currency: PayoutCurrency;
+  rate: Rate;
+}
+
+/** An amount in its original currency, together with its cost in cents. */
+export interface Price {
+  cents: number;
+  minor: number;
+  currency: Currency;
+}
+
+const isAtRate = ({ cents, minor, currency }: Price, local: LocalRate) =>
+  currency === local.currency && sourceCentsFor(minor, local.rate) === cents;
+
+/**
+ * A price in the member's currency. It is exact if it was charged in that currency at our rate, and
+ * converted otherwise.
+ */
+export const localMinorOf = (price: Price, local: LocalRate) =>
+  isAtRate(price, local) ? price.minor : targetMinorFor(price.cents, local.rate);
+
+/**
+ * How much rounding to cents added to a price, in millionths of a dollar. Two purchases of ₱500
+ * cost a cent more than ₱1,000 does. Tracking that difference lets both fit a ₱1,000 limit.
+ */
+export const roundingMicrosOf = (price: Price, local: LocalRate | null) =>
+  local && isAtRate(price, local) ? microsAbove(price.cents, price.minor, local.rate) : 0;
+
+export interface MonthSoFar {
+  monthlyLimit: StatedAmount | null;
+  monthlyLimitCents: number | null;
+  extraCents: number;
+  extraRoundingMicros: number;
+  spentCents: number;
+  spentRoundingMicros: number;
+}
+
+/**
+ * A member's limit and spending in their own currency. They are exact if the limit was set in that
+ * currency.
+ */
+export function localAllowanceOf(month: MonthSoFar, local: LocalRate) {
+  const { monthlyLimit, monthlyLimitCents: cents } = month;
+  const isStated = monthlyLimit?.currency === local.currency;
+  const inLocal = (dollars: number, roundingMicros: number) =>
+    targetMinorFor(dollars, local.rate, isStated ? roundingMicros : 0);
+
+  const spentMinor = inLocal(month.spentCents, month.spentRoundingMicros);
+  const extraMinor = inLocal(month.extraCents, month.extraRoundingMicros);
+  const limitMinor =
+    monthlyLimit && cents !== null
+      ? localMinorOf({ ...monthlyLimit, cents }, local) + extraMinor
+      : null;
+  return { ...local, isStated, limitMinor, spentMinor, extraMinor };
+}
+
+export type LocalAllowance = ReturnType<typeof localAllowanceOf>;
+
+export const remainingLimitMinor = ({
+  limitMinor,
+  spentMinor,
+}: Pick<LocalAllowance, 'limitMinor' | 'spentMinor'>) =>
+  limitMinor === null ? Infinity : limitMinor - spentMinor;
+
+/**
+ * The dollar limit to check one purchase against. If the purchase fits a limit that was set in
+ * pesos or euros, the dollar limit is raised enough to absorb rounding.
+ */
+export function limitCentsFor(
+  price: Price,
+  { limitCents, spentCents, local }: Allowance & { local: LocalAllowance | null },
+): number | null {
+  const fits =
+    local?.isStated && isAtRate(price, local) && price.minor <= remainingLimitMinor(local);
+  return fits && limitCents !== null ? Math.max(limitCents, spentCents + price.cents) : limitCents;
+}

@@ -1,0 +1,43 @@
+import type { Transaction } from '../contract/activity';
+import { plusBusinessDays, plusDays, type IsHoliday } from './days';
+
+export const caseKinds = [
+  'not_received',
+  'wrong_amount',
+  'not_mine',
+  'stop',
+  'held_deposit',
+  'frozen_account',
+  'other',
+] as const;
+export type CaseKind = (typeof caseKinds)[number];
+
+type Subject = Pick<Transaction, 'rail' | 'depositState' | 'transfer'>;
+
+/**
+ * The kinds of case that can be opened about a transaction, or about the account if `subject` is
+ * null.
+ */
+export function caseKindsFor(subject: Subject | null): CaseKind[] {
+  if (!subject) return ['frozen_account', 'other'];
+  return subject.depositState === 'held'
+    ? ['held_deposit']
+    : ['not_received', 'wrong_amount', 'not_mine', 'stop', 'other'];
+}
+
+/** For how many days after a transaction a problem with it can be reported. */
+export function reportDaysFor({ rail, transfer }: Subject): number {
+  if (transfer) return 180;
+  return rail === 'card' ? 120 : Infinity;
+}
+
+/** The deadline for support's answer to a case. */
+export function caseDeadline(
+  { kind, aboutTransfer, openedOn }: { kind: CaseKind; aboutTransfer: boolean; openedOn: string },
+  isHoliday: IsHoliday,
+): string {
+  if (kind === 'stop') return plusBusinessDays(openedOn, 3, isHoliday);
+  return aboutTransfer && (kind === 'not_received' || kind === 'wrong_amount')
+    ? plusDays(openedOn, 90)
+    : plusBusinessDays(openedOn, 10, isHoliday);
+}

@@ -1,0 +1,126 @@
+/** The notification topics that a person can switch off. Security notifications are always sent. */
+export const noticeTopics = ['money', 'transfers', 'purchases', 'family', 'identity'] as const;
+export const noticeChannels = ['push', 'email'] as const;
+
+export type NoticeTopic = (typeof noticeTopics)[number];
+export type NoticeChannel = (typeof noticeChannels)[number];
+
+/** A person's notification settings. Only those that they have changed are stored. */
+export type NoticeChoices = Partial<Record<`${NoticeTopic}.${NoticeChannel}`, boolean>>;
+
+/**
+ * Each kind of notification, with its topic and the screen that a tap opens. `:id` is replaced by
+ * its subject's id.
+ */
+const notices = {
+  money_arrived: ['money', '/transactions/:id'],
+  credit_given: ['money', '/transactions/:id'],
+  credit_withdrawn: ['money', '/transactions/:id'],
+  deposit_reversed: ['money', '/transactions/:id'],
+  deposit_held: ['money', '/transactions/:id'],
+  reward_paid: ['money', '/rewards'],
+  transfer_delayed: ['transfers', '/transfers/:id'],
+  member_sent: ['transfers', '/transfers/:id'],
+  member_send_undone: ['transfers', '/transfers/:id'],
+  transfer_completed: ['transfers', '/transfers/:id'],
+  transfer_undelivered: ['transfers', '/transfers/:id'],
+  plan_due: ['transfers', '/plans/:id'],
+  plan_needs_mending: ['transfers', '/plans/:id'],
+  purchase_made: ['purchases', '/transactions/:id'],
+  purchase_declined: ['purchases', '/transactions/:id'],
+  purchase_refunded: ['purchases', '/activity'],
+  member_purchase: ['purchases', '/transactions/:id'],
+  limit_reached: ['family', '/family'],
+  balance_too_low: ['family', '/transactions/:id'],
+  member_not_verified: ['family', '/family'],
+  more_asked: ['family', '/family'],
+  more_granted: ['family', '/'],
+  more_declined: ['family', '/'],
+  card_frozen: ['family', '/card'],
+  card_unfrozen: ['family', '/card'],
+  limit_changed: ['family', '/'],
+  invited: ['family', '/invitation'],
+  invitation_accepted: ['family', '/family'],
+  invitation_declined: ['family', '/family'],
+  member_left: ['family', '/family'],
+  member_removed: ['family', '/'],
+  account_closing: ['family', '/'],
+  // These replace the three kinds above once the person named in them has been erased.
+  former_member_left: ['family', '/family'],
+  shared_account_closed: ['family', '/'],
+  identity_approved: ['identity', '/onboarding/status'],
+  identity_rejected: ['identity', '/onboarding/status'],
+  code_needed: ['security', '/challenges/:id'],
+  new_sign_in: ['security', '/settings/security'],
+  pin_changed: ['security', '/settings/security'],
+  pin_reset: ['security', '/settings/security'],
+  pin_reset_undone: ['security', '/settings/security'],
+  email_changed: ['security', '/settings/profile'],
+  recipient_added: ['security', '/settings/security'],
+  recipient_renamed: ['security', '/settings/security'],
+  recipient_deleted: ['security', '/settings/security'],
+  access_restored: ['security', '/settings/security'],
+  account_frozen: ['security', '/'],
+  account_unfrozen: ['security', '/'],
+  credit_taken_back: ['security', '/help/:id'],
+  case_answered: ['security', '/help/:id'],
+  deletion_requested: ['security', '/settings/deletion'],
+  deletion_withdrawn: ['security', '/'],
+  closing_payout_waiting: ['security', '/transfers/:id'],
+  withdraw_again: ['security', '/settings/deletion'],
+} as const satisfies Record<string, [NoticeTopic | 'security', string]>;
+
+export type NoticeKind = keyof typeof notices;
+
+export const noticeKinds = Object.keys(notices).filter(
+  (kind): kind is NoticeKind => kind in notices,
+);
+
+export const topicOfNotice = (kind: NoticeKind) => notices[kind][0];
+
+export const screenOfNotice = (kind: NoticeKind, id: string) => notices[kind][1].replace(':id', id);
+
+/** Whether a topic is on for a channel. By default all are, except email for purchases. */
+export const isChosen = (choices: NoticeChoices, topic: NoticeTopic, channel: NoticeChannel) =>
+  choices[`${topic}.${channel}`] ?? !(topic === 'purchases' && channel === 'email');
+
+/**
+ * The topics that have every channel switched off. Their notifications arrive in the inbox as read.
+ */
+export const mutedTopicsOf = (choices: NoticeChoices) =>
+  noticeTopics.filter(
+    (topic) => !noticeChannels.some((channel) => isChosen(choices, topic, channel)),
+  );
+
+/**
+ * People retry a declined card several times, so only the first of a series of these is emailed.
+ */
+export const declineNotices: NoticeKind[] = [
+  'limit_reached',
+  'balance_too_low',
+  'purchase_declined',
+];
+
+export function isSentBy(
+  channel: NoticeChannel,
+  kind: NoticeKind,
+  choices: NoticeChoices,
+): boolean {
+  // An invitation already has its own email, which contains its link.
+  if (kind === 'invited' && channel === 'email') return false;
+  const topic = topicOfNotice(kind);
+  return topic === 'security' || isChosen(choices, topic, channel);
+}
+
+/** The values that are substituted into a notification's text. */
+export interface NoticeValues {
+  cents?: number;
+  /** The amount in the reader's own currency. If set, the text shows this instead of dollars. */
+  minor?: number;
+  currency?: string;
+  name?: string;
+  merchant?: string;
+  recipient?: string;
+  /** The person's previous email address, which also gets the email. */
+  formerEmail?: string;
+}

@@ -1,0 +1,29 @@
+import { remainingLimitCents, remainingLimitMinor, type Spending } from '@family/core';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../ui/format';
+import { Caption } from '../../ui/text';
+
+/** A month's limit and spending, in the currency that the limit was stated in. */
+export function useAllowanceInWords({ local, monthlyLimit, limitCents, spentCents }: Spending) {
+  const { money } = useFormat();
+  if (local && local.limitMinor !== null && monthlyLimit?.currency === local.currency)
+    return {
+      limit: money(local.limitMinor, local.currency),
+      spent: money(local.spentMinor, local.currency),
+    };
+  return { limit: limitCents === null ? undefined : money(limitCents), spent: money(spentCents) };
+}
+
+/** Shows what is left of a monthly limit, in the member's own currency if they have one. */
+export function WhatIsLeft({ spending, spending: { local } }: { spending: Spending }) {
+  const { t } = useTranslation();
+  const left = useFormat().money(
+    Math.max(local ? remainingLimitMinor(local) : remainingLimitCents(spending), 0),
+    local?.currency,
+  );
+  return (
+    <Caption figures kind="label" colour="text">
+      {t('family.left', { left })}
+    </Caption>
+  );
+}

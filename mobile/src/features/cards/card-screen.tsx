@@ -1,0 +1,134 @@
+import type { Card, Spending } from '@family/core';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useWrite } from '../../api/use-write';
+import { Button } from '../../ui/button';
+import { Fact } from '../../ui/facts';
+import { useFormat } from '../../ui/format';
+import { Card as Panel, CardList, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { PaymentCard } from '../../ui/payment-card';
+import { Spinner } from '../../ui/placeholders';
+import { ProgressBar } from '../../ui/progress';
+import { TabScreen, TabTitle } from '../../ui/screen';
+import { Caption, Text } from '../../ui/text';
+import { useAllowanceInWords, WhatIsLeft } from '../allowances/what-is-left';
+import { useConfirm } from '../confirmation/confirmation';
+import { Loaded } from '../connection/loaded';
+import { OfflineNotice, WriteButton } from '../connection/notices';
+import { PayingAccount } from '../membership/account-screen';
+import { AccountTab } from '../membership/account-tab';
+import { useAccount, useAccountId, useAccountName, useMembership } from '../membership/use-account';
+import { AddToWallet } from './add-to-wallet';
+import { CardActions } from './card-actions';
+import { FreezeRow } from './freeze-row';
+
+export function CardScreen() {
+  const { t } = useTranslation();
+  return (
+    <AccountTab title={t('card.title')}>
+      <OwnCard />
+    </AccountTab>
+  );
+}
+
+function OwnCard() {
+  const { t } = useTranslation();
+  const { query } = useAccount();
+  const hasNone = query.data?.spending.card === null;
+  return (
+    <TabScreen top={<TabTitle>{t('card.title')}</TabTitle>} footer={hasNone && <OrderButton />}>
+      {!hasNone && <OfflineNotice updatedAt={query.dataUpdatedAt} />}
+      <Loaded query={query}>
+        {({ spending, spending: { card } }) => (
+          <>
+            <Picture card={card} />
+            <PayingAccount />
+            {!card && <Text colour="soft">{t('card.pitch')}</Text>}
+            {card?.state === 'ordered' && <Spinner>{t('card.beingMade')}</Spinner>}
+            {card?.last4 && (
+              <>
+                <CardActions key={card.id} card={card} />
+                <CardList>
+                  <FreezeRow card={card} />
+                </CardList>
+                <MonthlyLimit spending={spending} />
+                <AddToWallet card={card} last4={card.last4} />
+              </>
+            )}
+          </>
+        )}
+      </Loaded>
+    </TabScreen>
+  );
+}
+
+function Picture({ card }: { card: Card | null }) {
+  const { t } = useTranslation();
+  const last4 = card?.last4 ?? null;
+  return (
+    <PaymentCard
+      brand={t('appName')}
+      last4={last4}
+      caption={t('card.kind')}
+      label={last4 ? t('card.endingIn', { last4 }) : t('card.kind')}
+      statusLabel={card?.state === 'frozen' ? t('card.frozen') : undefined}
+    />
+  );
+}
+
+function OrderButton() {
+  const { t } = useTranslation();
+  const api = useApi();
+  const accountId = useAccountId();
+  const confirm = useConfirm();
+  const account = useAccountName()(accountId);
+  const order = useWrite(() =>
+    confirm(account ? t('card.orderFor', { account }) : t('card.order'), (confirmation) =>
+      api.cards.order.call({ accountId, confirmation }),
+    ),
+  );
+  return <WriteButton write={order} label={t('card.order')} onPress={order.run} />;
+}
+
+function MonthlyLimit({
+  spending,
+  spending: { limitCents, spentCents, resetsOn },
+}: {
+  spending: Spending;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const membership = useMembership();
+  const { limit, spent } = useAllowanceInWords(spending);
+  return (
+    <Panel>
+      <Fact strong label={t('terms.limit')} value={limit ?? t('terms.noLimit')} />
+      {limitCents !== null && (
+        <>
+          <ProgressBar done={spentCents} of={limitCents} />
+          <WhatIsLeft spending={spending} />
+        </>
+      )}
+      <Row spread>
+        <Caption figures>{t('card.spent', { amount: spent })}</Caption>
+        {limitCents !== null && (
+          <Caption>{t('card.resets', { day: format.dayOfYear(resetsOn) })}</Caption>
+        )}
+        {membership?.role === 'owner' && (
+          <Button
+            kind="inline"
+            label={t('card.changeLimit')}
+            onPress={() => router.push(`/members/${membership.membershipId}`)}
+          />
+        )}
+      </Row>
+      {membership?.role === 'member' && spending.balanceIsLow && (
+        <Notice title={t('home.balanceIsLow')}>
+          {t('home.balanceIsLowText', { name: membership.ownerName })}
+        </Notice>
+      )}
+    </Panel>
+  );
+}

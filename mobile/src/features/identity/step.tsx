@@ -1,0 +1,46 @@
+import { Redirect } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { ProgressBar } from '../../ui/progress';
+import { Screen } from '../../ui/screen';
+import { Caption, Text } from '../../ui/text';
+import { firstOpenStep, onboardingSteps, useAnswers, type StepName } from './draft';
+
+interface StepProps {
+  name: StepName;
+  action?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Step({ name, children, ...screen }: StepProps) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { hasPin, kycState, kycRejection } = me;
+  const { read } = useAnswers();
+  // A reload loses the answers that are kept only in memory, so an earlier step may need doing
+  // again.
+  const [opened] = useState(() => ({ kycState, firstOpen: firstOpenStep(read(), me) }));
+  if (opened.kycState === 'pending') return <Redirect href="/" />;
+  if (onboardingSteps.indexOf(opened.firstOpen) < onboardingSteps.indexOf(name))
+    return <Redirect href={`/onboarding/${opened.firstOpen}`} />;
+
+  const steps = onboardingSteps.filter((step) => step !== 'pin' || !hasPin);
+  const place = { step: steps.indexOf(name) + 1, steps: steps.length };
+  return (
+    <Screen title={t(`onboarding.${name}.title`)} {...screen}>
+      <Column gap="tight">
+        <Caption>{t('onboarding.step', place)}</Caption>
+        <ProgressBar done={place.step} of={place.steps} />
+      </Column>
+      <Text colour="soft">{t(`onboarding.${name}.why`)}</Text>
+      {kycRejection && (name === 'details' || name === 'document') && (
+        <Notice>{t(`verification.fix.${kycRejection}`)}</Notice>
+      )}
+      {children}
+    </Screen>
+  );
+}

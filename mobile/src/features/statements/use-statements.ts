@@ -1,9 +1,0 @@
-import { useQuery } from '@tanstack/react-query';
-import { useApi } from '../../api/client';
-import { useAccountId } from '../account/use-account';
-
-export function useStatements() {
-  return useQuery(
-    useApi().documents.statements.queryOptions({ input: { accountId: useAccountId() } }),
-  );
-}

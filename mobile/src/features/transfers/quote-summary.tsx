@@ -1,0 +1,57 @@
+import {
+  displayName,
+  formatDestinationNumber,
+  institutionOf,
+  isLargeClosingPayout,
+  type Quote,
+} from '@family/core';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { LargeFact } from '../../ui/facts';
+import { useFormat } from '../../ui/format';
+import { LargeAmount } from '../../ui/large-amount';
+import { CardList, Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { DestinationWarning } from '../recipients/destination-warning';
+import { FiguresCard } from './figures';
+import { Arrival } from './quote-status';
+
+export function QuoteSummary({ quote }: { quote: Quote }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { recipient } = quote;
+  const name = displayName(recipient);
+  const correct = {
+    label: t('recipients.correct'),
+    onPress: () => router.push(`/recipients/${quote.recipientId}`),
+  };
+  return (
+    <Column>
+      <Column centred gap="hair">
+        <Text colour="soft" align="center">
+          {t('send.gets', { name })}
+        </Text>
+        <LargeAmount>{format.money(quote.targetMinor, quote.targetCurrency)}</LargeAmount>
+        {!isLargeClosingPayout(quote) && <Arrival rail={quote.rail} />}
+      </Column>
+      {isLargeClosingPayout(quote) && <Notice icon="clock">{t('leaving.waits')}</Notice>}
+      {quote.warnings.map((warning) => (
+        <Notice key={warning} action={warning === 'failed_before' ? correct : undefined}>
+          {t(`send.warnings.${warning}`, {
+            device: quote.addedOnDevice ?? t('security.unnamedDevice'),
+          })}
+        </Notice>
+      ))}
+      <DestinationWarning about={recipient} />
+      <CardList>
+        <LargeFact label={t('recipients.name')} value={recipient.name} />
+        <LargeFact
+          label={institutionOf(recipient) ?? t('recipients.accountNumber')}
+          value={formatDestinationNumber(recipient)}
+        />
+      </CardList>
+      <FiguresCard of={quote} />
+    </Column>
+  );
+}

@@ -1,0 +1,67 @@
+import { cleanText, MAX_NOTE_LENGTH, type PayoutCurrency, type TypedAmount } from '@family/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { wasRefused } from '../../api/failures';
+import { TextField } from '../../ui/field';
+import { useUnsavedChangesGuard } from '../confirmation/use-unsaved-changes-guard';
+import { Review } from './review';
+import { useQuote } from './use-quotes';
+import { useSend } from './use-send';
+
+export function ReviewScreen() {
+  const { t } = useTranslation();
+  const api = useApi();
+  const { recipientId, currency, sourceCents, targetMinor } = useLocalSearchParams<{
+    recipientId: string;
+    currency?: PayoutCurrency;
+    sourceCents?: string;
+    targetMinor?: string;
+  }>();
+  const amount: TypedAmount = sourceCents
+    ? { sourceCents: Number(sourceCents) }
+    : { targetMinor: Number(targetMinor) };
+  const live = useQuote({ recipientId, currency }, amount);
+
+  const [note, setNote] = useState('');
+  const tooLong = cleanText(note).length > MAX_NOTE_LENGTH;
+  const guard = useUnsavedChangesGuard(note);
+  const send = useSend(live, {
+    create: (id, quotes, confirmation) =>
+      Promise.all(
+        quotes.map((quote) =>
+          api.transfers.create.call({ id, quoteId: quote.id, note, confirmation }),
+        ),
+      ),
+    onSent(id) {
+      guard.release();
+      router.dismissTo('/');
+      router.push(`/transfers/${id}`);
+    },
+  });
+
+  const retype = {
+    label: t('send.enterAgain'),
+    onPress: () => router.dismissTo(`/send/${recipientId}`),
+  };
+  return (
+    <Review
+      live={live}
+      send={send}
+      label={t('send.confirm')}
+      disabled={tooLong}
+      fallbackAction={wasRefused(live.error, 'currency_changed') ? retype : undefined}
+    >
+      <TextField
+        label={t('send.note')}
+        hint={t('send.noteHint')}
+        error={tooLong ? t('problems.too_long') : undefined}
+        value={note}
+        onChangeText={setNote}
+        autoCorrect
+      />
+      {guard.question}
+    </Review>
+  );
+}

@@ -1,0 +1,113 @@
+import { sumOfTotals } from '@family/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeFailure, NoAnswer } from '../../api/failures';
+import { Button, type ButtonProps } from '../../ui/button';
+import { Fact } from '../../ui/facts';
+import { useFormat } from '../../ui/format';
+import { Column, Divider } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Skeleton } from '../../ui/placeholders';
+import { Screen } from '../../ui/screen';
+import { Caption } from '../../ui/text';
+import { PayingAccount } from '../membership/account-screen';
+import { ChangeNotice } from './change-notice';
+import { FoundSendNotice } from './earlier-send';
+import { Countdown, Obstacle } from './quote-status';
+import { QuoteSummary } from './quote-summary';
+import type { LiveQuotes } from './use-quotes';
+import type { Send } from './use-send';
+
+interface ReviewProps {
+  live: LiveQuotes;
+  send: Send;
+  label: string;
+  disabled?: boolean;
+  /**
+   * Called by the main button instead of sending, for a screen that asks another question first.
+   */
+  onConfirm?: () => void;
+  /** A button to offer when no quote can be made, such as one to enter the amount again. */
+  fallbackAction?: ButtonProps;
+  /** Rendered below the figures. */
+  children?: ReactNode;
+}
+
+/** The confirmation screen for one send or several. */
+export function Review({
+  live,
+  send,
+  label,
+  disabled,
+  onConfirm = send.run,
+  fallbackAction,
+  children,
+}: ReviewProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { quotes } = live;
+  return (
+    <Screen
+      title={t('send.review')}
+      footer={
+        <>
+          <Status live={live} send={send} fallbackAction={fallbackAction} />
+          {quotes[0] && <PayingAccount accountId={quotes[0].accountId} />}
+          {quotes.length > 1 && (
+            <Fact strong label={t('send.allTogether')} value={format.money(sumOfTotals(quotes))} />
+          )}
+          <Button
+            label={label}
+            disabled={!live.payable || !send.settled || disabled}
+            busy={send.busy}
+            onPress={onConfirm}
+          />
+        </>
+      }
+    >
+      {send.foundAnother && <FoundSendNotice />}
+      {quotes.length === 0 && live.renewing && <Skeleton />}
+      {quotes.map((quote, index) => (
+        <Column key={quote.recipientId} gap="gutter">
+          {index > 0 && <Divider />}
+          <QuoteSummary quote={quote} />
+        </Column>
+      ))}
+      <Countdown until={live.expiry} />
+      {children}
+      <Caption>{t('send.rights')}</Caption>
+    </Screen>
+  );
+}
+
+/**
+ * The message above the main button. While a send's outcome is unknown it shows nothing else, so
+ * that messages never contradict each other.
+ */
+function Status({
+  live,
+  send,
+  fallbackAction,
+}: Pick<ReviewProps, 'live' | 'send' | 'fallbackAction'>) {
+  const { t } = useTranslation();
+  const unanswered = send.error instanceof NoAnswer;
+  const isUnknown = send.stillUnknown || (unanswered && !send.settled);
+  const isBlocked = Boolean(live.refusal ?? live.error);
+  const failure = !isUnknown && !isBlocked && send.error;
+  return (
+    <>
+      {live.quotes.length > 0 && <ChangeNotice quotes={live.quotes} />}
+      {isUnknown ? (
+        <Notice icon="clock">{t('send.unknownOutcome')}</Notice>
+      ) : (
+        <Obstacle live={live} fallbackAction={fallbackAction} />
+      )}
+      {failure && unanswered && <Notice icon="clock">{t('send.safeToRetry')}</Notice>}
+      {failure && !unanswered && (
+        <Notice tone="trouble" title={t('send.notSent')}>
+          {describeFailure(t, failure)}
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  destinationKey,
+  isCausedByWrongDetails,
+  isOpen,
+  typedAmountOf,
+  type Transfer,
+} from '@family/core';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '../../api/client';
+import { useMe } from '../../api/me';
+import { useDownload } from '../../api/use-download';
+import { useWrite } from '../../api/use-write';
+import { Button, type ButtonProps } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
+import { openCase } from '../cases/support-links';
+import { FailureNotice, OfflineNotice } from '../connection/notices';
+import { useRecipient } from '../recipients/use-recipients';
+import { goToReview } from './prepared-sends';
+
+/**
+ * The Receipt button, beside the most useful next action: cancel, get help, correct the details, or
+ * send again.
+ */
+export function TransferActions({ transfer }: { transfer: Transfer }) {
+  const { t } = useTranslation();
+  const { api, queryClient } = useClient();
+  const download = useDownload();
+  const { id, state, userId, accountId } = transfer;
+  const me = useMe();
+  const membership = me.accounts.find((account) => account.id === accountId);
+  const mayCancel = state === 'pending' && (userId === me.id || membership?.role === 'owner');
+  const next = useNextStep(transfer, Boolean(membership?.canSend));
+
+  const receipt = useWrite(() =>
+    download((options) => api.documents.receipt.call({ id }, options)),
+  );
+  const cancel = useWrite(async () =>
+    queryClient.setQueryData(
+      api.transfers.get.queryKey({ input: { id } }),
+      await api.transfers.cancel.call({ id }),
+    ),
+  );
+  const cancelling = cancel.busy || transfer.cancelRequested;
+  const disabled = cancel.offline;
+
+  return (
+    <>
+      <OfflineNotice />
+      <FailureNotice error={cancel.error ?? receipt.error} />
+      <ButtonRow>
+        {mayCancel && (
+          <Button
+            kind="danger"
+            label={t(cancelling ? 'transfer.cancelling' : 'transfer.cancel')}
+            busy={cancelling}
+            disabled={disabled}
+            onPress={cancel.run}
+          />
+        )}
+        {!mayCancel && next && <Button {...next} disabled={disabled} />}
+        <Button
+          kind="second"
+          icon="share"
+          label={t('receipt.title')}
+          busy={receipt.busy}
+          disabled={disabled}
+          onPress={receipt.run}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+function useNextStep(transfer: Transfer, maySend: boolean): ButtonProps | undefined {
+  const { t } = useTranslation();
+  const { id, state, delayed, accountId, recipientId, recipient, failureReason } = transfer;
+  const saved = useRecipient(recipientId).data;
+
+  if (delayed)
+    return {
+      label: t('transfer.getHelp'),
+      onPress: () => openCase({ transactionId: id, kind: 'not_received' }),
+    };
+  if (isOpen(state) || transfer.closing || !maySend || saved?.currency !== recipient.currency)
+    return undefined;
+
+  const samePlace = destinationKey(saved) === destinationKey(recipient);
+  const isUncorrected =
+    samePlace && (failureReason !== 'name_mismatch' || saved.name === recipient.name);
+  if (isCausedByWrongDetails(failureReason) && isUncorrected)
+    return {
+      label: t('recipients.correct'),
+      onPress: () => router.push(`/recipients/${recipientId}`),
+    };
+  if (!samePlace && !isCausedByWrongDetails(failureReason)) return undefined;
+  const chosen = { account: accountId, recipientId, currency: recipient.currency };
+  return { label: t('send.again'), onPress: () => goToReview(chosen, typedAmountOf(transfer)) };
+}

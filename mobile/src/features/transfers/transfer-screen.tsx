@@ -1,0 +1,143 @@
+import {
+  displayName,
+  formatDestinationNumber,
+  institutionOf,
+  isLargeClosingPayout,
+  isOpen,
+  isReversed,
+  totalCentsOf,
+  type Transfer,
+  type TransferState,
+} from '@family/core';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useOnline } from '../../api/connection';
+import { notPersisted } from '../../api/persisted-cache';
+import { Fact } from '../../ui/facts';
+import { useFormat } from '../../ui/format';
+import { Headline } from '../../ui/headline';
+import type { IconName } from '../../ui/icon';
+import { Card, Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import type { Tone } from '../../ui/theme';
+import { Timeline } from '../../ui/timeline';
+import { TransactionScreen } from '../activity/transaction-screen';
+import { ReportProblem, SupportNotice } from '../cases/support-links';
+import { Loaded } from '../connection/loaded';
+import { ChallengeForm } from '../partner-codes/challenge-form';
+import { FiguresCard } from './figures';
+import { Arrival } from './quote-status';
+import { TransferActions } from './transfer-actions';
+
+const marks: Record<TransferState, { icon: IconName; tone: Tone }> = {
+  pending: { icon: 'clock', tone: 'notice' },
+  processing: { icon: 'send', tone: 'brand' },
+  completed: { icon: 'check', tone: 'good' },
+  failed: { icon: 'alert', tone: 'trouble' },
+  cancelled: { icon: 'undo', tone: 'brand' },
+  returned: { icon: 'undo', tone: 'trouble' },
+};
+
+const stillToCome: Partial<Record<TransferState, TransferState[]>> = {
+  pending: ['processing', 'completed'],
+  processing: ['completed'],
+};
+
+export function TransferScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery(useApi().transfers.get.queryOptions({ input: { id }, ...notPersisted }));
+  // Offline, fall back to the transfer's cached row from Activity.
+  if (!useOnline() && !query.data) return <TransactionScreen />;
+  return (
+    <Screen
+      title={t('transfer.title')}
+      footer={query.data && <TransferActions transfer={query.data} />}
+    >
+      <Loaded query={query}>{(transfer) => <Detail transfer={transfer} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Detail({ transfer }: { transfer: Transfer }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { state, recipient, failureReason, delayed } = transfer;
+  const steps = [
+    ...transfer.timeline.map((step) => ({
+      label: t(`transfer.steps.${step.state}`),
+      at: step.at,
+      stopped: isReversed(step.state),
+    })),
+    ...(stillToCome[state] ?? []).map((step) => ({ label: t(`transfer.steps.${step}`) })),
+  ];
+
+  return (
+    <>
+      <Headline
+        {...marks[state]}
+        amount={format.money(transfer.targetMinor, transfer.targetCurrency)}
+        struck={isReversed(state)}
+      >
+        {t(`transfer.headlines.${state}`, { name: displayName(recipient) })}
+      </Headline>
+      <ChallengeForm id={transfer.id} />
+      {state === 'pending' && isLargeClosingPayout(transfer) && !delayed && (
+        <Notice icon="clock">
+          {t('leaving.leavesAt', { when: format.moment(transfer.leavesAt) })}
+        </Notice>
+      )}
+      {delayed && (
+        <Notice icon="clock" title={t('transfer.delayed')}>
+          {t('transfer.delayedText')}
+        </Notice>
+      )}
+      {isOpen(state) && !delayed && transfer.rail === 'pesonet' && (
+        <Column centred>
+          <Arrival rail={transfer.rail} />
+        </Column>
+      )}
+      {state === 'pending' && transfer.cancelRequested && (
+        <Notice>{t('transfer.cancellingText')}</Notice>
+      )}
+      {(state === 'processing' || state === 'completed') && transfer.cancelRequested && (
+        <Notice>{t('transfer.tooLateToCancel')}</Notice>
+      )}
+      {failureReason && <Notice tone="trouble">{t(`transfer.failures.${failureReason}`)}</Notice>}
+      {isReversed(state) && (
+        <Notice tone="good" icon="check">
+          {t('transfer.refunded', { cents: totalCentsOf(transfer) })}
+        </Notice>
+      )}
+      {state === 'processing' && (delayed || transfer.rail === 'pesonet') && (
+        <SupportNotice kind="stop" transactionId={transfer.id}>
+          {t(delayed ? 'transfer.stopWhenDelayed' : 'transfer.stopThroughSupport')}
+        </SupportNotice>
+      )}
+      <Timeline steps={steps} />
+      <FiguresCard of={transfer} />
+      <Card>
+        <Fact label={t('transfer.recipient')} value={recipient.name} />
+        {formatDestinationNumber(recipient) !== '' && (
+          <Fact
+            label={institutionOf(recipient) ?? t('recipients.accountNumber')}
+            value={formatDestinationNumber(recipient)}
+          />
+        )}
+        <Fact label={t('activity.date')} value={format.date(transfer.createdAt)} />
+        {!isReversed(state) && !delayed && (
+          <Fact
+            label={t('transfer.dateAvailable')}
+            value={format.date(`${transfer.dateAvailable}T12:00`)}
+          />
+        )}
+        <Fact label={t('activity.reference')} value={transfer.reference} />
+        {transfer.note && <Fact label={t('transfer.note')} value={transfer.note} />}
+      </Card>
+      <ReportProblem transactionId={transfer.id} />
+    </>
+  );
+}

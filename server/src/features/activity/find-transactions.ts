@@ -1,0 +1,154 @@
+import { transactionTypes, amountSearches, searchWords, type TransactionQuery } from '@family/core';
+import { sql, type RawBuilder } from 'kysely';
+import { findReference } from '../../ledger/reference';
+import type { Database } from '../../platform/database';
+import type { TagFinder } from './search-tags';
+
+// A filtered list reads only the rows that match, however rare they are. The filter is split into
+// keys, such as each person and type, or each matching search label. An index gives each key's rows
+// newest first.
+
+export type Rows = ReturnType<typeof rowsWithin>;
+
+export function rowsWithin(db: Database, { id, from, before, cursor }: TransactionQuery) {
+  let rows = db
+    .selectFrom('transactions')
+    .select(['transactions.id', 'occurredAt', 'seq'])
+    .where('accountId', '=', id)
+    .orderBy('occurredAt', 'desc')
+    .orderBy('seq', 'desc');
+  if (from) rows = rows.where('occurredAt', '>=', new Date(from));
+  if (before) rows = rows.where('occurredAt', '<', new Date(before));
+  if (cursor) {
+    const [time, seq] = cursor.split('_');
+    rows = rows.where(sql<boolean>`(occurred_at, seq) < (${new Date(Number(time))}, ${seq})`);
+  }
+  return rows;
+}
+
+/**
+ * Selects the newest rows of each key. Only the `count` keys with the most recent rows can reach
+ * the page, so only those are read.
+ */
+export const scanEachKey = (keys: RawBuilder<unknown>, rowsOfKey: Rows, count: number) => sql`
+  select newest.* from (
+    select keys.* from (${keys}) as keys, lateral ${rowsOfKey.limit(1)} as head
+    order by occurred_at desc, seq desc limit ${count}
+  ) as keys, lateral ${rowsOfKey.limit(count)} as newest`;
+
+/** The query for the ids of an account's newest `count` rows that match the filters. */
+export function newestIds(
+  db: Database,
+  query: TransactionQuery & { readerId: string; tagsNamedBy: TagFinder },
+  count: number,
+) {
+  const { id, userId, type, search } = query;
+  const rows = rowsWithin(db, query);
+  if (!userId && !type && !search) return sql`select id from ${rows.limit(count)} as page`;
+
+  const people = userId
+    ? sql`select ${userId}::uuid`
+    : sql`select distinct user_id from memberships where account_id = ${id}`;
+  const types = sql`${type ? [type] : transactionTypes}::transaction_type[]`;
+  const filtered = sql<boolean>`(${userId ?? null}::uuid is null or user_id = ${userId ?? null})
+    and type = any(${types})`;
+
+  const scans = search
+    ? searchScans(rows, { ...query, accountId: id, search, types, filtered }, count)
+    : [
+        scanEachKey(
+          sql`select * from (${people}) as people (person), unnest(${types}) as kind`,
+          rows.where(sql<boolean>`user_id = person and type = kind`),
+          count,
+        ),
+      ];
+  return sql`select id from (${sql.join(scans, sql` union `)}) as found
+    order by occurred_at desc, seq desc limit ${count}`;
+}
+
+// Search uses the `labels` table, which stores each distinct combination of names, notes and tags
+// once per account. Each transaction points to its label.
+
+interface Search {
+  accountId: string;
+  readerId: string;
+  search: string;
+  tagsNamedBy: TagFinder;
+  types: RawBuilder<unknown>;
+  /**
+   * The SQL condition for the member and type filters. It applies to both transactions and labels.
+   */
+  filtered: RawBuilder<boolean>;
+}
+
+const RECENT_ROWS = 2_000;
+
+/**
+ * One query for each way to interpret a search: as words, as an amount with words, or as a
+ * reference.
+ */
+export const searchScans = (rows: Rows, search: Search, count: number) => [
+  byWords(rows, search, count),
+  ...byAmount(rows, search, count),
+  ...byReference(rows, search, count),
+];
+
+/**
+ * Searches by words. It tries recent rows first, because common words usually fill a page from
+ * those without a scan for each label.
+ */
+function byWords(rows: Rows, search: Search, count: number) {
+  const { accountId, filtered } = search;
+  const words = searchWords(search.search);
+  const matches = sql`${words.length > 0} and ${filtered} and ${labelHas(words, search)}`;
+  const unlessFilled = sql`select * from matching where (select count(*) from recent) < ${count}`;
+  return sql`(
+    with matching as materialized (
+      select label as wanted from labels where account_id = ${accountId} and ${matches}
+    ), recent as materialized (
+      select id, occurred_at, seq from ${rows.select('label').limit(RECENT_ROWS)} as walked
+      where exists (table matching offset ${count})
+        and (select ${matches} from labels where account_id = ${accountId} and label = walked.label)
+      order by occurred_at desc, seq desc limit ${count}
+    )
+    table recent
+    union ${scanEachKey(unlessFilled, rows.where(sql<boolean>`label = wanted and ${filtered}`), count)}
+  )`;
+}
+
+/** The SQL condition that a label matches every word, in its text or by one of its tags. */
+function labelHas(words: string[], { readerId, tagsNamedBy }: Search) {
+  const tests = words.map((word) => {
+    // Normalised words contain no `%` or `_`, so they need no escaping.
+    const pattern = `%${word}%`;
+    return sql`(words like ${pattern} or tags && ${tagsNamedBy(word)}
+      or (private_words like ${pattern} and labels.user_id = ${readerId}))`;
+  });
+  return sql.join([sql`true`, ...tests], sql` and `);
+}
+
+function byAmount(rows: Rows, search: Search, count: number) {
+  const { accountId, types, filtered } = search;
+  return amountSearches(search.search).flatMap(({ amounts, words }) => {
+    const hasWords = sql`(${words.length === 0} or (
+      select ${labelHas(words, search)} from labels
+      where labels.account_id = ${accountId} and labels.label = transactions.label
+    ))`;
+    return [sql`abs(amount_cents)`, sql`original_minor`].map((amount) =>
+      scanEachKey(
+        sql`select * from unnest(${amounts}::bigint[]) as wanted, unnest(${types}) as kind`,
+        rows.where(
+          sql<boolean>`${amount} = wanted and type = kind and ${filtered} and ${hasWords}`,
+        ),
+        count,
+      ),
+    );
+  });
+}
+
+function byReference(rows: Rows, { search, filtered }: Search, count: number) {
+  const reference = findReference(search);
+  return reference
+    ? [sql`${rows.where('reference', '=', reference).where(filtered).limit(count)}`]
+    : [];
+}

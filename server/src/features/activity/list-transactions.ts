@@ -1,0 +1,61 @@
+import { may, type TransactionQuery } from '@family/core';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database';
+import { versionOf } from '../../platform/version';
+import type { Actor, Services } from '../../services';
+import { requireAccess } from '../membership/access';
+import { memberName } from '../membership/members';
+import { newestIds } from './find-transactions';
+import { readTagFinder } from './search-tags';
+import { showTransaction, transactionRows } from './transaction-rows';
+
+const PAGE_SIZE = 30;
+
+/**
+ * Uses keyset pagination, so a deep page costs the same as the first, and new rows never shift it.
+ */
+export async function listTransactions({ db }: Services, actor: Actor, query: TransactionQuery) {
+  const asksForOthers = query.userId !== undefined && query.userId !== actor.userId;
+  const member = await requireAccess(db, actor, query.id, asksForOthers ? 'view_all' : 'view_own');
+  const userId = may(member, 'view_all') ? query.userId : actor.userId;
+  const size = Number(query.limit ?? PAGE_SIZE);
+  const tagsNamedBy = query.search ? await readTagFinder(db, member) : () => [];
+  const ids = newestIds(db, { ...query, userId, tagsNamedBy, readerId: actor.userId }, size + 1);
+  // Read before the rows, so that a change between the two reads shows as a new version next time.
+  const historyVersion = query.cursor ? null : await readHistoryVersion(db, member, userId);
+
+  const rows = await transactionRows(db)
+    .where(sql<boolean>`"row".id = any(array(${ids}))`)
+    .orderBy('row.occurredAt', 'desc')
+    .orderBy('row.seq', 'desc')
+    .execute();
+  const last = rows.length > size ? rows[size - 1] : undefined;
+  return {
+    items: rows.slice(0, size).map((row) => showTransaction(row, actor)),
+    nextCursor: last ? `${last.occurredAt.getTime()}_${last.seq}` : null,
+    historyVersion,
+  };
+}
+
+/**
+ * A value that changes whenever an old row could look different: when a later row relates to it, or
+ * a name changes.
+ */
+async function readHistoryVersion(
+  db: Database,
+  reader: { accountId: string; userId: string },
+  onlyOf: string | null = null,
+): Promise<string> {
+  const { rows } = await sql`
+    select ${memberName} as name, (
+      select max(seq) from transactions
+      where account_id = memberships.account_id and user_id = users.id
+        and id <> ref_id and state = 'posted' and type <> 'fee'
+    ) as last_follow_up
+    from memberships join users on users.id = user_id
+    where account_id = ${reader.accountId} and user_id = coalesce(${onlyOf}, user_id)
+    union all
+    select concat(id, name, nickname), null from recipients where owner_id = ${reader.userId} and deleted_at is null
+    order by 1, 2`.execute(db);
+  return versionOf(rows);
+}

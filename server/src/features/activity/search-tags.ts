@@ -1,0 +1,111 @@
+import {
+  depositRails,
+  normalizeForSearch,
+  institutionNames,
+  languages,
+  payoutRails,
+  searchWords,
+} from '@family/core';
+import { recipientTagOf } from '../../ledger/post';
+import type { Database } from '../../platform/database';
+import { wordsFor, type Words } from '../../platform/words';
+
+// Activity shows words that no row stores, such as "Rewards", "GCash" or a member's name. Rows have
+// tags for these facts instead, and each search word is translated into the tags that it matches.
+
+export type TagFinder = (word: string) => string[];
+
+/**
+ * A shorter search word must match a whole word, or typing "Car" for Carlos would find every card
+ * purchase.
+ */
+const SHORTEST_PREFIX = 4;
+
+function phrasesByTag({ t, day }: Words): [tag: string, ...phrases: string[]][] {
+  const months = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'));
+  return [
+    ['rail:card', t('card.title')],
+    ['rail:rewards', t('rewards.title'), t('statement.types.reward')],
+    ['rail:support', t('help.credit')],
+    ['rail:remainder', t('leaving.setAside')],
+    ['type:card', t('statement.types.card')],
+    ['type:send', t('activity.types.send'), t('statement.types.send'), t('transfer.title')],
+    ['type:receive', t('activity.types.receive'), t('statement.types.receive')],
+    ['type:fee', t('activity.fee')],
+    [
+      'type:reversal',
+      t('statement.types.reversal'),
+      t('activity.moneyBack'),
+      t('activity.undone.refunded'),
+    ],
+    ['state:declined', t('activity.declined')],
+    ['state:held', t('activity.depositStates.held')],
+    ...[...depositRails, ...payoutRails].map((rail): [string, string] => [
+      `rail:${rail}`,
+      t(`rails.${rail}`),
+    ]),
+    ...months.map((month): [string, string] => [
+      `month:${month}`,
+      day(`2000-${month}-01`, { month: 'long' }),
+    ]),
+    ...Array.from(institutionNames, ([code, name]): [string, string] => [
+      `institution:${code}`,
+      name,
+    ]),
+  ];
+}
+
+/**
+ * The words for each tag in all our languages, because people do not always search in the app's
+ * language.
+ */
+const vocabulary = languages
+  .flatMap((language) => phrasesByTag(wordsFor({ language, locale: language })))
+  .map(([tag, ...phrases]) => ({ tag, words: phrases.flatMap(searchWords) }));
+
+/**
+ * Builds the function that finds a word's tags, using the current names of the reader's recipients
+ * and the other members.
+ */
+export async function readTagFinder(
+  db: Database,
+  { accountId, userId }: { accountId: string; userId: string },
+): Promise<TagFinder> {
+  const [others, recipients] = await Promise.all([
+    db
+      .selectFrom('memberships')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['userId', 'nickname', 'legalName'])
+      .where('accountId', '=', accountId)
+      .where('userId', '<>', userId)
+      .execute(),
+    db
+      .selectFrom('recipients')
+      .select(['id', 'name', 'nickname'])
+      .where('ownerId', '=', userId)
+      .where('nickname', 'is not', null)
+      .execute(),
+  ]);
+  const names = [
+    ...others.map((other) => ({
+      tag: `user:${other.userId}`,
+      texts: [other.nickname, other.legalName],
+    })),
+    ...recipients.map((recipient) => ({
+      tag: recipientTagOf(recipient),
+      texts: [recipient.nickname],
+    })),
+  ];
+
+  return (word) => {
+    const isNamedBy = (known: string) =>
+      word.length < SHORTEST_PREFIX ? known === word : known.startsWith(word);
+    const found = [
+      ...vocabulary.filter(({ words }) => words.some(isNamedBy)),
+      ...names.filter(({ texts }) =>
+        texts.some((text) => normalizeForSearch(text ?? '').includes(word)),
+      ),
+    ];
+    return [...new Set(found.map(({ tag }) => tag))];
+  };
+}

@@ -1,0 +1,97 @@
+import { microsAbove, refuse, roundingMicrosOf, targetMinorFor } from '@family/core';
+import { sql } from 'kysely';
+import type { Tx } from '../../platform/database';
+import type { Actor, Services } from '../../services';
+import { ownerOf, withManagedMember, type MemberRow } from '../membership/members';
+import { monthOf } from '../membership/monthly-spending';
+import { localRateOf } from '../membership/recent-rates';
+import { notify } from '../notifications/notify';
+import { readLimitRequests } from './read-limit-requests';
+
+/**
+ * Grants a limit request for `amountCents`, the amount that the owner confirmed. Without an amount,
+ * declines it.
+ */
+export async function answerLimitRequest(
+  services: Services,
+  actor: Actor,
+  { id, amountCents }: { id: string; amountCents?: number },
+) {
+  const found = await services.db
+    .selectFrom('limitRequests')
+    .select('membershipId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const { membershipId } = found ?? refuse('not_found');
+  const state = amountCents ? 'granted' : 'declined';
+
+  await withManagedMember(services, actor, membershipId, async (tx, member, now) => {
+    const { userId, accountId, timeZone } = member;
+    const request = await tx
+      .selectFrom('limitRequests')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (request?.state === state) return;
+    const month = monthOf(now, timeZone);
+    if (request?.state !== 'open' || request.month !== month || !userId) refuse('request_answered');
+
+    const granted = amountCents
+      ? await addExtra(tx, member, { id, amountCents, month, now })
+      : undefined;
+    await tx
+      .updateTable('limitRequests')
+      .set({ state, grantedCents: amountCents, grantedMinor: granted?.minor, updatedAt: now })
+      .where('id', '=', id)
+      .execute();
+
+    const { name } = await ownerOf(tx, accountId);
+    const notice = {
+      kind: `more_${state}`,
+      name,
+      names: actor.userId,
+      cents: amountCents,
+      ...granted,
+      at: now,
+    } as const;
+    const notices = userId === actor.userId ? [] : [notice];
+    await notify(tx, { about: 'member', id: membershipId, userId, accountId, notices });
+  });
+}
+
+/** Adds to a member's limit for one month. Returns the amount in their own currency, if they have one. */
+async function addExtra(
+  tx: Tx,
+  member: MemberRow,
+  { id, amountCents, month, now }: { id: string; amountCents: number; month: string; now: Date },
+) {
+  const local = localRateOf(member);
+  const shown = (await readLimitRequests(tx, [member], now)).find((request) => request.id === id);
+  const asShown = shown?.amountCents === amountCents ? shown.local : null;
+  const granted =
+    local &&
+    (asShown ?? { minor: targetMinorFor(amountCents, local.rate), currency: local.currency });
+  // A decline's shortfall is a difference of rounded amounts, so its rounding error can exceed a
+  // single price's.
+  const roundingMicros =
+    local && granted && shown?.kind === 'decline'
+      ? microsAbove(amountCents, granted.minor, local.rate)
+      : granted && roundingMicrosOf({ cents: amountCents, ...granted }, local);
+
+  await tx
+    .insertInto('memberMonths')
+    .values({
+      membershipId: member.id,
+      month,
+      extraCents: amountCents,
+      extraRoundingMicros: roundingMicros ?? 0,
+    })
+    .onConflict((conflict) =>
+      conflict.columns(['membershipId', 'month']).doUpdateSet({
+        extraCents: sql`member_months.extra_cents + excluded.extra_cents`,
+        extraRoundingMicros: sql`member_months.extra_rounding_micros + excluded.extra_rounding_micros`,
+      }),
+    )
+    .execute();
+  return granted;
+}

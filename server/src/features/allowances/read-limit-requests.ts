@@ -1,0 +1,131 @@
+import {
+  localMinorOf,
+  remainingLimitCents,
+  remainingLimitMinor,
+  targetMinorFor,
+  type LimitRequest,
+  type Price,
+} from '@family/core';
+import { subHours } from 'date-fns';
+import { sql, type Selectable } from 'kysely';
+import type { Database } from '../../platform/database';
+import type { LimitRequests } from '../../platform/tables';
+import type { MemberRow } from '../membership/members';
+import { allowanceOf, monthOf, type MonthlyAllowance } from '../membership/monthly-spending';
+
+const ANSWER_SHOWN_HOURS = 24;
+
+/** Whether the member has paid at least that amount at that merchant since the decline. */
+const wasRetried = sql<boolean>`kind = 'decline' and exists (
+  select from transactions
+  where account_id = memberships.account_id and user_id = memberships.user_id and type = 'card'
+    and occurred_at >= updated_at and amount_cents <= -limit_requests.amount_cents
+    and counterparty = reason and transactions.state <> 'declined'
+    and seq > (
+      select coalesce(max(seq), 0) from transactions as declined
+      where account_id = memberships.account_id and user_id = memberships.user_id and type = 'card'
+        and occurred_at = updated_at and counterparty = reason and declined.state = 'declined'
+    )
+)`.as('wasRetried');
+
+/** These members' current limit requests, each with the amount that it would cost the owner now. */
+export async function readLimitRequests(
+  db: Database,
+  members: MemberRow[],
+  now: Date,
+): Promise<LimitRequest[]> {
+  const rows = await db
+    .selectFrom('limitRequests')
+    .innerJoin('memberships', 'memberships.id', 'membershipId')
+    .selectAll('limitRequests')
+    .select(wasRetried)
+    .where((eb) =>
+      eb.or(
+        members.map(({ id, timeZone }) =>
+          eb.and({ membershipId: id, month: monthOf(now, timeZone) }),
+        ),
+      ),
+    )
+    .where((eb) =>
+      eb.or([
+        eb('limitRequests.state', '=', 'open'),
+        eb('updatedAt', '>', subHours(now, ANSWER_SHOWN_HOURS)),
+      ]),
+    )
+    .orderBy('amountCents', 'desc')
+    .orderBy('reason')
+    .execute();
+  return members.flatMap((member) =>
+    showRequests(
+      member,
+      rows.filter((row) => row.membershipId === member.id && !row.wasRetried),
+      now,
+    ),
+  );
+}
+
+type RequestRow = Selectable<LimitRequests>;
+
+const priceOfRequest = (row: RequestRow): Price => ({
+  cents: row.amountCents,
+  minor: row.originalMinor,
+  currency: row.originalCurrency,
+});
+
+function showRequests(member: MemberRow, rows: RequestRow[], now: Date): LimitRequest[] {
+  const { userId, name, balanceCents } = member;
+  const allowance = allowanceOf(member, now);
+  if (!userId || allowance.limitCents === null) return [];
+  // Money granted for one declined purchase is reserved for it, and does not reduce another's
+  // shortfall.
+  const reserved = rows.filter(({ kind, state }) => kind === 'decline' && state === 'granted');
+
+  return rows.flatMap((row) => {
+    const others = reserved.filter(({ reason }) => reason !== row.reason);
+    const { cents, minor } = amountOf(row, others, allowance);
+    const local =
+      allowance.local && minor !== undefined ? { minor, currency: allowance.local.currency } : null;
+    // Drop a decline whose purchase would now fit within the limit.
+    if (cents <= 0 || (local && local.minor <= 0)) return [];
+    return {
+      ...row,
+      userId,
+      name,
+      amountCents: cents,
+      local,
+      balanceIsShort: row.amountCents > balanceCents,
+      wasAlreadyOver:
+        remainingLimitCents(allowance) < 0 &&
+        (!allowance.local || remainingLimitMinor(allowance.local) < 0),
+    };
+  });
+}
+
+/**
+ * A request's amount, in cents and in the member's currency: the amount granted or asked for, or a
+ * decline's current shortfall.
+ */
+function amountOf(
+  row: RequestRow,
+  reserved: RequestRow[],
+  allowance: MonthlyAllowance,
+): { cents: number; minor?: number } {
+  const { local } = allowance;
+  const converted = (cents: number) => (local ? targetMinorFor(cents, local.rate) : undefined);
+  if (row.grantedCents !== null)
+    return { cents: row.grantedCents, minor: row.grantedMinor ?? converted(row.grantedCents) };
+  if (row.kind === 'ask' || row.state === 'declined') {
+    const isLocal = row.originalCurrency === local?.currency;
+    return {
+      cents: row.amountCents,
+      minor: isLocal ? row.originalMinor : converted(row.amountCents),
+    };
+  }
+  const prices = [row, ...reserved].map(priceOfRequest);
+  return {
+    cents: prices.reduce((sum, price) => sum + price.cents, -remainingLimitCents(allowance)),
+    minor: local
+      ? prices.reduce((sum, price) => sum + localMinorOf(price, local), -remainingLimitMinor(local))
+      : undefined,
+  };
+}

@@ -1,0 +1,68 @@
+import type { CardState } from '@family/core';
+import { sql } from 'kysely';
+import type { Send } from '../../platform/pipeline';
+import type { AccountStatus, KycState } from '../../platform/tables';
+import type { AuthorizationRequest } from '../../ports/partner-events';
+import { ownerKycState } from '../membership/access';
+import { memberName } from '../membership/members';
+import { currentMonths, type AllowanceFacts } from '../membership/monthly-spending';
+import { recentRates } from '../membership/recent-rates';
+import { purchaseColumns, type Holder, type Purchase } from './purchases';
+
+// These queries run for every purchase, so they are plain SQL. Building them with the query builder
+// would take longer than running them.
+
+/**
+ * Locks the cards' accounts, skipping any that are already locked. Returns the ids of those that it
+ * locked.
+ */
+export async function lockFreeAccounts(
+  send: Send,
+  requests: AuthorizationRequest[],
+): Promise<Set<string>> {
+  const rows = await send(sql<{ id: string }>`
+    select id from accounts
+    where id = any(array(select account_id from cards where partner_card_id = any(${requests.map(({ cardId }) => cardId)})))
+    for no key update skip locked`);
+  return new Set(rows.map(({ id }) => id));
+}
+
+export interface CardContext extends Holder, AllowanceFacts {
+  partnerCardId: string;
+  cardState: CardState;
+  kycState: KycState;
+  ownerKycState: KycState;
+  accountStatus: AccountStatus;
+  balanceCents: number;
+}
+
+/**
+ * Reads the cards, limits and balances that a batch needs. It takes one statement unless a purchase
+ * is already known.
+ */
+export async function readCardContexts(send: Send, requests: AuthorizationRequest[], now: Date) {
+  const isAsked = sql<boolean>`partner_purchase_id = any(${requests.map(({ purchaseId }) => purchaseId)})`;
+  const readCards = (known: Purchase[]) =>
+    send(sql<CardContext & { anyKnown: boolean }>`
+      select cards.id as card_id, partner_card_id, cards.state as card_state, cards.membership_id,
+        cards.user_id, ${memberName} as name, kyc_state, memberships.country, memberships.time_zone,
+        monthly_limit, monthly_limit_cents, ${currentMonths(now, known)}, ${recentRates},
+        cards.account_id, owner_id, ${ownerKycState}, balance_cents, last_posted_at,
+        accounts.status as account_status, accounts.time_zone as statement_zone,
+        exists (select from purchases where ${isAsked}) as any_known
+      from cards
+        join memberships on memberships.id = cards.membership_id
+        join accounts on accounts.id = cards.account_id
+        join users on users.id = cards.user_id
+      where partner_card_id = any(${requests.map(({ cardId }) => cardId)})`);
+
+  const cards = await readCards([]);
+  if (!cards[0]?.anyKnown) return { cards, purchases: [] };
+
+  const purchases = await send(
+    sql<Purchase>`select ${purchaseColumns} from purchases where ${isAsked}`,
+  );
+  return { cards: await readCards(purchases), purchases };
+}
+
+export type CardContexts = Awaited<ReturnType<typeof readCardContexts>>;

@@ -1,0 +1,24 @@
+import { accountStatusFor, may, type Account } from '@family/core';
+import type { Actor, Services } from '../../services';
+import { requireAccess } from './access';
+import { memberById, spendingOf } from './members';
+
+export async function getAccount(
+  { db, clock }: Services,
+  actor: Actor,
+  { id }: { id: string },
+): Promise<Account> {
+  const access = await requireAccess(db, actor, id, 'view_own');
+  const now = clock.now();
+  const [account, member] = await Promise.all([
+    db.selectFrom('accounts').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
+    memberById(db, access.membershipId, now),
+  ]);
+  return {
+    ...account,
+    status: accountStatusFor(member),
+    balanceCents: may(access, 'view_balance') ? account.balanceCents : null,
+    createdAt: account.createdAt.toISOString(),
+    spending: spendingOf(member, now),
+  };
+}

@@ -1,0 +1,96 @@
+import {
+  accountStatusFor,
+  DAILY_CAP_HOURS,
+  displayName,
+  maxSourceCents,
+  may,
+  sendRefusals,
+  type SendContext,
+  type MemberAccess,
+} from '@family/core';
+import { addHours, subHours } from 'date-fns';
+import { sql, type Selectable } from 'kysely';
+import type { Database } from '../../platform/database';
+import type { Quotes, Recipients } from '../../platform/tables';
+import type { Actor, Services } from '../../services';
+import { requireAccess } from '../membership/access';
+import { memberById } from '../membership/members';
+import { allowanceOf } from '../membership/monthly-spending';
+import { resetHoldFor } from './destination-history';
+import { unrefundedTransfersOf } from './transfer-rows';
+
+interface Sending {
+  accountId: string;
+  feeCents: number;
+  closing?: boolean;
+  now: Date;
+}
+
+/**
+ * Reads the balance and limits that decide a send. Refuses anyone who may not send from this
+ * account.
+ */
+export async function readSendContext(
+  db: Database,
+  actor: Actor,
+  { accountId, feeCents, closing, now }: Sending,
+) {
+  const access = await requireAccess(db, actor, accountId, 'send');
+  const member = await memberById(db, access.membershipId, now);
+  const { sentCents, oldest } = await unrefundedTransfersOf(db, actor.userId)
+    .select(sql<number>`coalesce(sum(source_cents), 0)::bigint`.as('sentCents'))
+    .select(sql<Date | null>`min(created_at)`.as('oldest'))
+    .where('createdAt', '>', subHours(now, DAILY_CAP_HOURS))
+    .where('closing', '=', false)
+    .executeTakeFirstOrThrow();
+  return {
+    status: accountStatusFor(member),
+    balanceCents: member.balanceCents,
+    member: access,
+    allowance: allowanceOf(member, now),
+    feeCents,
+    closing,
+    sentCents,
+    freesAt: addHours(oldest ?? now, DAILY_CAP_HOURS),
+  };
+}
+
+/** A quote, with the saved recipient that it is for. */
+export type QuotedSend = Selectable<Quotes> & { recipient: Selectable<Recipients> };
+
+/** Why each of these quotes cannot be paid together with the others, or null where it can. */
+export async function refusalsOf(
+  db: Database,
+  quotes: QuotedSend[],
+  context: SendContext,
+  now: Date,
+) {
+  const sends = [];
+  for (const quote of quotes) {
+    const obstacle = quote.obstacle ?? (await resetHoldFor(db, quote, now));
+    sends.push({ ...quote, obstacle, recipientName: displayName(quote.recipient) });
+  }
+  return sendRefusals(sends, context);
+}
+
+/**
+ * Leaves the balance out of the check for a member who may not see it, because they could find it
+ * by trying quotes.
+ */
+export const withoutHiddenBalance = (
+  context: SendContext & { member: MemberAccess },
+): SendContext =>
+  may(context.member, 'view_balance') ? context : { ...context, balanceCents: Infinity };
+
+export async function getMaximumSend(
+  { db, clock, settings }: Services,
+  actor: Actor,
+  { accountId }: { accountId: string },
+) {
+  const context = await readSendContext(db, actor, {
+    accountId,
+    feeCents: settings.sendFeeCents,
+    now: clock.now(),
+  });
+  return { sourceCents: maxSourceCents(withoutHiddenBalance(context)) };
+}

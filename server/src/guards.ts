@@ -1,0 +1,59 @@
+import { check, contract, field, refuse } from '@family/core';
+import { implement } from '@orpc/server';
+import {
+  limitAnonymousRequest,
+  authenticateRequest,
+  type Credentials,
+} from './features/sign-in/authenticate-request';
+import { checkDeviceSecret } from './features/sign-in/biometrics';
+import { checkPin, hasPin, resetHoldOf } from './features/sign-in/pin';
+import type { Actor, Caller, Services } from './services';
+
+interface RequestContext extends Credentials {
+  services: Services;
+}
+
+const routes = implement(contract).$context<RequestContext>();
+
+/** For implementing the routes that the contract declares public, and no others. */
+export const unguarded = routes.use(async ({ context, procedure, next }) => {
+  if (procedure['~orpc'].meta.guard !== 'public') throw new Error('This route needs its guard');
+  const who: Caller = { ip: context.ip };
+  await limitAnonymousRequest(context.services, who);
+  return next({ context: { who } });
+});
+
+/**
+ * For implementing all other routes. It checks the session, and the PIN or biometrics where the
+ * contract requires them.
+ */
+export const guarded = routes.use(async ({ context, procedure, next }, input) => {
+  const { services } = context;
+  const actor = await authenticateRequest(services, context);
+  const { guard, decidesResetHold } = procedure['~orpc'].meta;
+  if (guard === 'pin' || (guard === 'pin_if_set' && (await hasPin(services.db, actor)))) {
+    await confirm(services, actor, input);
+    const hold = decidesResetHold
+      ? null
+      : await resetHoldOf(services.db, actor.userId, services.clock.now());
+    if (hold) refuse(hold);
+  }
+  return next({ context: { who: { ...actor, ip: context.ip } } });
+});
+
+const confirmed = field.group({ confirmation: field.confirmation });
+
+function confirm(services: Services, actor: Actor, input: unknown) {
+  const checked = check(confirmed, input);
+  if ('problems' in checked) refuse({ code: 'invalid_input', fields: checked.problems });
+  const { pin, deviceSecret } = checked.value.confirmation;
+  if (pin) return checkPin(services, actor, pin);
+  if (deviceSecret) return checkDeviceSecret(services, actor, deviceSecret);
+  return refuse('confirmation_required');
+}
+
+/** Turns a use case into a route handler. */
+export const fromUseCase =
+  <Who, Input, Reply>(useCase: (services: Services, who: Who, input: Input) => Reply) =>
+  ({ context, input }: { context: { services: Services; who: Who }; input: Input }) =>
+    useCase(context.services, context.who, input);

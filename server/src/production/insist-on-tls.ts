@@ -1,9 +1,0 @@
-import { Refused } from '@family/core';
-import type { FastifyInstance } from 'fastify';
-
-/** Refuses any request that did not come over HTTPS, directly or through a trusted proxy. */
-export function insistOnTls(http: FastifyInstance): void {
-  http.addHook('onRequest', ({ protocol }, _reply, done) =>
-    done(protocol === 'https' ? undefined : new Refused({ code: 'https_required' })),
-  );
-}

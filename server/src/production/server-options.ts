@@ -1,0 +1,70 @@
+import { readFileSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import type { FastifyBaseLogger } from 'fastify';
+import { expoPush } from '../adapters/expo-push';
+import { gridPartner } from '../adapters/grid/partner';
+import { lithicCards } from '../adapters/lithic/lithic-cards';
+import { smtpMail } from '../adapters/smtp-mail';
+import { defaultSettings, type Ports, type Settings } from '../services';
+import { isLoopback, type Environment } from './environment';
+
+/** Builds the real adapters and the server's settings from the environment. */
+export function serverOptionsFrom(env: Environment, log: FastifyBaseLogger) {
+  const { bankRails, verification, rates } = gridPartner({
+    baseUrl: env.GRID_URL,
+    clientId: env.GRID_CLIENT_ID,
+    clientSecret: env.GRID_CLIENT_SECRET,
+    webhookPublicKey: readFileSync(env.GRID_WEBHOOK_KEY_FILE, 'utf8'),
+    platformAccountId: env.GRID_PLATFORM_ACCOUNT,
+    currencies: env.GRID_CURRENCIES,
+    agreements: env.GRID_AGREEMENTS,
+    bankNames: Object.fromEntries(new URLSearchParams(env.GRID_BANK_NAMES)),
+  });
+  const cardIssuer = lithicCards({
+    baseUrl: env.LITHIC_URL,
+    apiKey: env.LITHIC_API_KEY,
+    webhookSecret: env.LITHIC_WEBHOOK_SECRET,
+    authorizationSecret: env.LITHIC_AUTHORIZATION_SECRET,
+    pinPublicKey: readFileSync(env.LITHIC_PIN_KEY_FILE, 'utf8'),
+  });
+  const ports: Ports = {
+    clock: { now: () => new Date() },
+    mail: smtpMail({ url: env.SMTP_URL, from: env.MAIL_FROM }),
+    // Lithic's webhooks come by the payments route, and all of Grid's by the verification route.
+    payments: { ...bankRails, ...cardIssuer },
+    verification,
+    rates,
+    push: expoPush(log, env.EXPO_ACCESS_TOKEN),
+  };
+  return { databaseUrl: databaseUrlOf(env), settings: settingsOf(env), ports, log };
+}
+
+/** A database on another machine is reached over verified TLS, unless its address chooses an `sslmode`. */
+export function databaseUrlOf({ DATABASE_URL }: Pick<Environment, 'DATABASE_URL'>): string {
+  const url = new URL(DATABASE_URL);
+  const host = url.searchParams.get('host') ?? decodeURIComponent(url.hostname);
+  // Default to the operating system's user, as psql does. `pg` would use $USER, which can be unset.
+  if (!url.username && !url.searchParams.has('user'))
+    url.searchParams.set('user', userInfo().username);
+  const isLocal = host === '' || host.startsWith('/') || isLoopback(host);
+  if (!isLocal && !url.searchParams.has('sslmode')) url.searchParams.set('sslmode', 'verify-full');
+  return url.href;
+}
+
+const settingsOf = (env: Environment): Settings => ({
+  ...defaultSettings,
+  secret: env.SECRET,
+  appUrl: new URL(env.APP_URL).origin,
+  trustedProxies: env.TRUSTED_PROXIES,
+  providerName: env.PROVIDER_NAME,
+  partnerBank: env.PARTNER_BANK,
+  supportEmail: env.SUPPORT_EMAIL,
+  supportPhone: env.SUPPORT_PHONE,
+  regulator: env.REGULATOR,
+  sendFeeCents: env.SEND_FEE_CENTS,
+  partnerTermsUrl: env.GRID_TERMS_URL,
+  priceToleranceCents: env.PRICE_TOLERANCE_CENTS,
+  priceToleranceBasisPoints: env.PRICE_TOLERANCE_BASIS_POINTS,
+  retentionYears: env.RETENTION_YEARS,
+  unsupportedCountries: env.UNSUPPORTED_COUNTRIES,
+});
