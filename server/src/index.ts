@@ -18,7 +18,7 @@ export { openPool, queryBuilder, type Tx } from './platform/database';
 export { createScheduler } from './platform/due-work';
 export { createHttp } from './platform/http';
 export { createLog } from './platform/log';
-export { openPipeline } from './platform/pipeline';
+export { openPreparedPool } from './platform/prepared-pool';
 export type * from './ports/card-issuer';
 export type * from './ports/challenger';
 export type * from './ports/clock';

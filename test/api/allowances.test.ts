@@ -51,6 +51,24 @@ test('a decline at the hospital can still be covered after one at the bakery', a
   expect(verdict(await nanay.buyInPesos(50_00, 'Bakery'))).toBe('approved');
 });
 
+test('a shortfall matches its price to the cent, and a grant is shown only until it is used up', async () => {
+  const { maria, nanay } = await withAllowance(1_000_00);
+  await inTurn(2, () => nanay.buyInPesos(500_00));
+  await nanay.buyInPesos(5_000_00, 'Lipa Hospital');
+  const [request] = await maria.limitRequests();
+  expect(request.amountCents).toBe(88_65);
+
+  await grant(maria, request);
+  await nanay.buyInPesos(50_00, 'Bakery');
+  await nanay.buyInPesos(5_000_00, 'Lipa Hospital');
+  expect(await nanay.limitRequests()).toMatchObject([{ state: 'open', local: pesos(50_00) }]);
+
+  await ask(nanay, 50_00, 'The rest');
+  await grant(maria, (await maria.limitRequests()).at(-1));
+  expect(verdict(await nanay.buyInPesos(5_000_00, 'Lipa Hospital'))).toBe('approved');
+  expect(await nanay.limitRequests()).toEqual([]);
+});
+
 test('up to five requests stay open, each answered on its own', async () => {
   const { maria, nanay } = await withAllowance(1_000_00);
   const asked = await inTurn(6, (index) => ask(nanay, 500_00, `Reason ${index}`));

@@ -72,4 +72,5 @@ test('a stalled transfer is marked as delayed, and its sender is told once', asy
     delayed: true,
   });
   expect((await maria.noticeKinds()).filter((kind) => kind === 'transfer_delayed')).toHaveLength(1);
+  expect((await maria.quote({ sourceCents: 20_00 })).warnings).toEqual(['earlier_send_delayed']);
 });

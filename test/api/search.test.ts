@@ -172,3 +172,13 @@ test('a removed member stays among those whom Activity can be filtered by', asyn
   const { former } = await rosa.get(`/v1/accounts/${rosa.accountId}/members`);
   expect(former).toEqual([{ userId: abuela.userId, name: 'Abuela' }]);
 });
+
+test('money that came back or was held is found by the word that Activity shows for it', async () => {
+  const rosa = await person({ balanceCents: 100_00 });
+  await rosa.post(`/v1/transfers/${(await rosa.send({ sourceCents: 30_00 })).id}/cancel`);
+  expect(await find(rosa, 'cancelled')).toEqual([['reversal', 31_99]]);
+
+  const deposit = await rosa.receive({ rail: 'ach', amountMinor: 9_00 });
+  await rosa.post('/dev/deposits/change', { ...deposit, state: 'held' });
+  expect(await find(rosa, 'held')).toEqual([['reversal', -9_00]]);
+});

@@ -55,6 +55,7 @@ export function payoutRailFor(to: Destination, targetMinor: number): PayoutRail 
 export const arrivalBy = (rail: PayoutRail) => (rail === 'pesonet' ? 'business_day' : 'instant');
 
 export const sendWarnings = [
+  'earlier_send_delayed',
   'failed_before',
   'added_elsewhere',
   'first_send',
@@ -72,6 +73,7 @@ export interface DestinationHistory {
    * A device that never gave the PIN added this recipient, and nothing has been sent to them yet.
    */
   addedElsewhere?: boolean;
+  lastSendDelayed?: boolean;
   everSent: boolean;
   sameAmountWithinADay: boolean;
   thisMonthMinor: number;
@@ -80,6 +82,7 @@ export interface DestinationHistory {
 export function warningsFor(to: Destination, targetMinor: number, history: DestinationHistory) {
   const monthMinor = history.thisMonthMinor + targetMinor;
   const applies = {
+    earlier_send_delayed: history.lastSendDelayed,
     failed_before: history.lastSendBounced,
     added_elsewhere: history.addedElsewhere,
     first_send: !history.everSent && !history.lastSendBounced,

@@ -167,7 +167,7 @@ export const ask = {
       declined: "{{owner}} can't add more for {{reason}} just now.",
     },
     ask: {
-      open: 'You asked {{owner}} for {{amount}} more.',
+      open: 'You asked {{owner}} for {{amount}} more: "{{reason}}"',
       granted: '{{owner}} said yes, and added {{added}} for this month.',
       declined: "{{owner}} can't add {{amount}} just now.",
     },

@@ -71,7 +71,7 @@ export const notices = {
     text: 'A purchase was {{cents, usd}} over their monthly limit. Open the app to add that for this month, and to see any later tries.',
   },
   more_asked: {
-    subject: '{{name}} asks for {{cents, usd}} more',
+    subject: '{{name}} asks for {{amount, money}} more',
     text: 'You can add it to their limit for this month, or say no.',
   },
   more_granted: {

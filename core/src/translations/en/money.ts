@@ -70,6 +70,8 @@ export const activity = {
     pending: 'This payment is on its way. It joins your balance once the network confirms it.',
     held: "This payment is not in your balance. It came by a network that we don't support, or needs a check.",
     reversed: "This payment went back to the sender's bank, so it is not in your balance.",
+    heldByBank: 'This payment is not in your balance, because it needs a check.',
+    undone: '{{cents, usd}} of this is back in the balance.',
   },
 
   transaction: 'Transaction',

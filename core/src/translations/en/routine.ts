@@ -56,6 +56,8 @@ export const plans = {
     missed: 'Not sent',
     settled: 'Sent or skipped',
   },
+  skipRetry: "Don't send it again",
+  dueOn: 'Due {{day}}',
 } as const;
 
 export const help = {

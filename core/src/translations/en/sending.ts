@@ -84,6 +84,8 @@ export const send = {
       'Your last send to this account came back, because the account was closed or its details were wrong. It is likely to come back again.',
     added_elsewhere:
       "This recipient was added on another device ({{device}}), without your PIN. If that wasn't you, don't send.",
+    earlier_send_delayed:
+      'Your last send to this account is delayed, and may still arrive. If you send now, they could get both.',
   },
   rights:
     'You can cancel for a full refund within 30 minutes, unless the money has been delivered, which usually takes seconds. If the account number is wrong, you could lose the money.',
@@ -106,6 +108,7 @@ export const send = {
   foundText: 'It is the one of {{when}}: {{amount}} to {{name}}.',
   enterAgain: 'Enter the amount',
   amountChanged: 'The amount changed. Nothing was sent.',
+  thisIsAnother: 'An earlier transfer was sent. The one below is new.',
 } as const;
 
 const laterStates = {

@@ -167,7 +167,7 @@ export const ask = {
       declined: '{{owner}} no puede sumar más para {{reason}} por ahora.',
     },
     ask: {
-      open: 'Le pediste {{amount}} más a {{owner}}.',
+      open: 'Le pediste {{amount}} más a {{owner}}: "{{reason}}"',
       granted: '{{owner}} dijo que sí y sumó {{added}} para este mes.',
       declined: '{{owner}} no puede sumar {{amount}} por ahora.',
     },

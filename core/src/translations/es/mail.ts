@@ -62,7 +62,7 @@ export const notices = {
     text: 'Una compra superó su límite mensual por {{cents, usd}}. Abre la app para sumarlo este mes y ver si hubo más intentos.',
   },
   more_asked: {
-    subject: '{{name}} pide {{cents, usd}} más',
+    subject: '{{name}} pide {{amount, money}} más',
     text: 'Puedes sumarlo a su límite de este mes, o decir que no.',
   },
   more_granted: {

@@ -78,6 +78,8 @@ export const activity = {
     pending: 'Este pago está en camino. Se suma a tu saldo cuando la red lo confirme.',
     held: 'Este pago no está en tu saldo. Llegó por una red que no aceptamos, o necesita una revisión.',
     reversed: 'Este pago volvió al banco de quien lo envió, así que no está en tu saldo.',
+    heldByBank: 'Este pago no está en tu saldo porque necesita una revisión.',
+    undone: 'De esto, {{cents, usd}} ya volvió al saldo.',
   },
 
   transaction: 'Movimiento',

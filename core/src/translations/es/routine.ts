@@ -57,6 +57,8 @@ export const plans = {
     missed: 'No se envió',
     settled: 'Enviado u omitido',
   },
+  skipRetry: 'No enviarlo de nuevo',
+  dueOn: 'Para el {{day}}',
 };
 
 export const help = {

@@ -88,6 +88,8 @@ export const send = {
       'Tu último envío a esta cuenta se devolvió porque estaba cerrada o sus datos eran incorrectos. Es probable que se devuelva otra vez.',
     added_elsewhere:
       'Este destinatario se agregó en otro dispositivo ({{device}}), sin tu PIN. Si no fuiste tú, no envíes.',
+    earlier_send_delayed:
+      'Tu último envío a esta cuenta está retrasado y aún puede llegar. Si envías ahora, podría recibir los dos.',
   },
   rights:
     'Tienes 30 minutos para cancelar con reembolso total, a menos que el dinero ya se haya entregado, lo que suele tardar segundos. Si el número de cuenta está mal, podrías perder el dinero.',
@@ -110,6 +112,7 @@ export const send = {
   foundText: 'Es el del {{when}}: {{amount}} para {{name}}.',
   enterAgain: 'Escribir la cantidad',
   amountChanged: 'La cantidad cambió. No se envió nada.',
+  thisIsAnother: 'Un envío anterior sí salió. El de abajo es nuevo.',
 };
 
 const laterStates = {

@@ -173,7 +173,7 @@ export const ask = {
       declined: 'Hindi muna makakapagdagdag si {{owner}} para sa {{reason}}.',
     },
     ask: {
-      open: 'Humingi ka kay {{owner}} ng dagdag na {{amount}}.',
+      open: 'Humingi ka kay {{owner}} ng dagdag na {{amount}}: "{{reason}}"',
       granted: 'Pumayag si {{owner}}, at nagdagdag ng {{added}} ngayong buwan.',
       declined: 'Hindi muna makakapagdagdag si {{owner}} ng {{amount}}.',
     },

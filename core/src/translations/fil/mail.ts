@@ -65,7 +65,7 @@ export const notices = {
     text: 'May biling lumampas nang {{cents, usd}} sa buwanang limit niya. Buksan ang app para idagdag iyon ngayong buwan, at makita ang iba pang subok.',
   },
   more_asked: {
-    subject: 'Humihingi si {{name}} ng dagdag na {{cents, usd}}',
+    subject: 'Humihingi si {{name}} ng dagdag na {{amount, money}}',
     text: 'Puwede mo itong idagdag sa limit niya ngayong buwan, o tumanggi.',
   },
   more_granted: {

@@ -75,6 +75,8 @@ export const activity = {
     pending: 'Parating na ang bayad na ito. Papasok ito sa balance mo kapag na-confirm ng network.',
     held: 'Wala sa balance mo ang bayad na ito. Dumaan ito sa network na hindi namin suportado, o kailangan pang suriin.',
     reversed: 'Bumalik sa bangko ng nagpadala ang bayad na ito, kaya wala ito sa balance mo.',
+    heldByBank: 'Wala sa balance mo ang bayad na ito dahil kailangan pa itong suriin.',
+    undone: 'Naibalik na sa balance ang {{cents, usd}} nito.',
   },
 
   transaction: 'Transaksyon',

@@ -57,6 +57,8 @@ export const plans = {
     missed: 'Hindi naipadala',
     settled: 'Naipadala o na-skip',
   },
+  skipRetry: 'Huwag nang ipadala ulit',
+  dueOn: 'Para sa {{day}}',
 };
 
 export const help = {

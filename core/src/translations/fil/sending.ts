@@ -88,6 +88,8 @@ export const send = {
       'Bumalik ang huli mong padala sa account na ito, dahil sarado ito o mali ang detalye. Malamang na bumalik ulit ito.',
     added_elsewhere:
       'Na-add ang recipient na ito sa ibang device ({{device}}), nang walang PIN mo. Kung hindi ikaw iyon, huwag magpadala.',
+    earlier_send_delayed:
+      'Naantala ang huli mong padala sa account na ito, at baka dumating pa. Kung magpapadala ka ngayon, baka pareho niyang matanggap.',
   },
   rights:
     'Puwede kang mag-cancel at makuha ang buong refund sa loob ng 30 minuto, maliban kung natanggap na ang pera, na kadalasang ilang segundo lang. Kung mali ang account number, puwedeng mawala ang pera mo.',
@@ -109,6 +111,7 @@ export const send = {
   foundText: 'Ito ang noong {{when}}: {{amount}} kay {{name}}.',
   enterAgain: 'Ilagay ang halaga',
   amountChanged: 'Nagbago ang halaga. Walang naipadala.',
+  thisIsAnother: 'Naipadala ang naunang transfer. Bago ang nasa ibaba.',
 };
 
 const laterStates = {

@@ -94,8 +94,10 @@ function describeDeposit(
       ...saying(t('activity.notReceived')),
     };
 
-  // Every row of a deposit shows the deposit's current state.
-  const undone = type === 'receive' && state === 'posted';
+  if (type === 'reversal')
+    return { icon: 'undo', tone: 'brand', ...saying(t('activity.takenOut')) };
+  // A row that brought money in shows the deposit's current state.
+  const undone = state === 'posted';
   const current = depositState ?? state;
   if (current === 'pending')
     return {
@@ -113,8 +115,7 @@ function describeDeposit(
       undone,
       ...saying(t('activity.depositStates.reversed')),
     };
-  if (type === 'reversal')
-    return { icon: 'undo', tone: 'brand', ...saying(t('activity.takenOut')) };
+
   return {
     icon: 'received',
     tone: 'good',

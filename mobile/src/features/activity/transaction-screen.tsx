@@ -74,11 +74,16 @@ function Detail({ transaction }: { transaction: Known }) {
       </Headline>
       {depositState === 'held' && (
         <SupportNotice transactionId={id} kind="held_deposit">
-          {t('activity.why.held')}
+          {t(rail === 'usdc' ? 'activity.why.held' : 'activity.why.heldByBank')}
         </SupportNotice>
       )}
       {(depositState === 'pending' || depositState === 'reversed') && (
         <Notice>{t(`activity.why.${depositState}`)}</Notice>
+      )}
+      {transaction.undone && (
+        <Notice tone="good" icon="check">
+          {t('activity.why.undone', { cents: transaction.undone.cents })}
+        </Notice>
       )}
       {declineReason && <Notice>{t(`activity.declines.${declineReason}.why`)}</Notice>}
       {rail === 'card' && state === 'pending' && <Notice>{t('activity.why.hold')}</Notice>}

@@ -34,6 +34,8 @@ function OnePlan({ plan }: { plan: Plan }) {
   const { id, state, dueOn, aboveCents, lostRecipient } = plan;
 
   const owed = useSendsInWords(openSendsOf(plan));
+  const isRetry = plan.undelivered.length > 0;
+  const skipLabel = t(state === 'due' ? 'plans.skip' : 'plans.skipNext');
   const pause = useWrite((on: boolean) => plans.pause.call({ id, on }));
 
   return (
@@ -50,7 +52,7 @@ function OnePlan({ plan }: { plan: Plan }) {
         <>
           <OfflineNotice />
           <Button
-            label={t(state === 'due' ? 'plans.review' : 'plans.sendNow')}
+            label={t(state === 'due' || isRetry ? 'plans.review' : 'plans.sendNow')}
             disabled={pause.offline || lostRecipient}
             onPress={() => reviewPlan(plan)}
           />
@@ -58,7 +60,7 @@ function OnePlan({ plan }: { plan: Plan }) {
       }
     >
       {lostRecipient && <Notice>{t('plans.lostRecipient')}</Notice>}
-      {plan.undelivered.length > 0 && <Notice title={t('plans.undelivered')}>{owed}</Notice>}
+      {isRetry && <Notice title={t('plans.undelivered')}>{owed}</Notice>}
       <CardList>
         {plan.sends.map((send) => {
           const { minor, currency } = statedAmountOf(send);
@@ -78,7 +80,7 @@ function OnePlan({ plan }: { plan: Plan }) {
       <Card>
         <Fact label={t('plans.when')} value={t(`plans.repeats.${plan.repeat}`)} />
         {aboveCents !== null && <Fact label={t('plans.above')} value={format.money(aboveCents)} />}
-        {dueOn && (
+        {dueOn && !isRetry && (
           <Fact
             label={t(state === 'due' ? 'plans.states.due' : 'plans.next')}
             value={format.weekday(dueOn)}
@@ -100,7 +102,7 @@ function OnePlan({ plan }: { plan: Plan }) {
           // The key closes the dialog if another device sends or skips this occurrence first.
           key={plan.occurrenceId}
           kind="second"
-          label={t(state === 'due' ? 'plans.skip' : 'plans.skipNext')}
+          label={isRetry ? t('plans.skipRetry') : skipLabel}
           question={t('plans.skipQuestion', { day: format.dayOfYear(dueOn) })}
           consequence={t('plans.skipConsequence')}
           act={() => plans.skip.call({ id, occurrenceId: plan.occurrenceId })}
@@ -128,7 +130,11 @@ function History({ plan }: { plan: Plan }) {
     <Card>
       <Heading>{t('plans.history')}</Heading>
       {plan.history.slice(0, SHOWN_OCCURRENCES).map(({ id, dueOn, outcome }) => (
-        <Fact key={id} label={format.dayOfYear(dueOn)} value={t(`plans.outcomes.${outcome}`)} />
+        <Fact
+          key={id}
+          label={t('plans.dueOn', { day: format.dayOfYear(dueOn) })}
+          value={t(`plans.outcomes.${outcome}`)}
+        />
       ))}
       <FailureNotice error={undo.error} />
       {skipped && (

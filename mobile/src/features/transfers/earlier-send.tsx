@@ -72,7 +72,7 @@ export function useSettleUnansweredSend() {
      * Call this after a request got no reply. It marks the outcome as unknown, and looks the
      * transfer up.
      */
-    async unsettle() {
+    unsettle: async () => {
       await queryClient.resetQueries({ queryKey: lookUpKey });
       setWasReset(true);
     },
@@ -90,7 +90,7 @@ export function useFoundSend() {
  * Tells the person about a transfer that was found after a lost reply. It gives the date, so that
  * it is not mistaken for a new send.
  */
-export function FoundSendNotice() {
+export function FoundSendNotice({ aboveNewSend = false }: { aboveNewSend?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { found, dismiss } = useFoundSend();
@@ -102,7 +102,8 @@ export function FoundSendNotice() {
     name: displayName(recipient),
     when: format.moment(createdAt),
   };
-  const went = occurrenceId ? 'plans.wentThrough' : 'send.wentThrough';
+  const wentThrough = occurrenceId ? 'plans.wentThrough' : 'send.wentThrough';
+  const went = aboveNewSend ? 'send.thisIsAnother' : wentThrough;
   function open() {
     dismiss();
     router.push(`/transfers/${id}`);

@@ -65,7 +65,7 @@ export function Review({
         </>
       }
     >
-      {send.foundAnother && <FoundSendNotice />}
+      {send.foundAnother && <FoundSendNotice aboveNewSend />}
       {quotes.length === 0 && live.renewing && <Skeleton />}
       {quotes.map((quote, index) => (
         <Column key={quote.recipientId} gap="gutter">

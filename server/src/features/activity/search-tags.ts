@@ -1,9 +1,10 @@
 import {
   depositRails,
-  normalizeForSearch,
   institutionNames,
   languages,
+  normalizeForSearch,
   payoutRails,
+  reversedTransferStates,
   searchWords,
 } from '@family/core';
 import { recipientTagOf } from '../../ledger/post';
@@ -37,6 +38,8 @@ function phrasesByTag({ t, day }: Words): [tag: string, ...phrases: string[]][] 
       t('statement.types.reversal'),
       t('activity.moneyBack'),
       t('activity.undone.refunded'),
+      t('activity.depositStates.reversed'),
+      ...reversedTransferStates.map((state) => t(`transfer.states.${state}`)),
     ],
     ['state:declined', t('activity.declined')],
     ['state:held', t('activity.depositStates.held')],

@@ -79,7 +79,7 @@ export async function askForMore(
     const owner = await ownerOf(tx, accountId);
     await notify(tx, {
       ...memberChanged(member),
-      notices: [{ kind: 'more_asked', to: owner.id, name, cents, at: now }],
+      notices: [{ kind: 'more_asked', to: owner.id, name, cents, minor, currency, at: now }],
     });
   });
 }

@@ -80,7 +80,17 @@ function showRequests(member: MemberRow, rows: RequestRow[], now: Date): LimitRe
   // shortfall.
   const reserved = rows.filter(({ kind, state }) => kind === 'decline' && state === 'granted');
 
+  const left = allowance.local
+    ? remainingLimitMinor(allowance.local)
+    : remainingLimitCents(allowance);
+  // A grant is old news once its money is spent, or the same purchase has been declined again.
+  const isOutdated = ({ state, kind, reason }: RequestRow) =>
+    state === 'granted' &&
+    (left <= 0 ||
+      rows.some((row) => row.state === 'open' && row.kind === kind && row.reason === reason));
+
   return rows.flatMap((row) => {
+    if (isOutdated(row)) return [];
     const others = reserved.filter(({ reason }) => reason !== row.reason);
     const { cents, minor } = amountOf(row, others, allowance);
     const local =
@@ -94,9 +104,7 @@ function showRequests(member: MemberRow, rows: RequestRow[], now: Date): LimitRe
       amountCents: cents,
       local,
       balanceIsShort: row.amountCents > balanceCents,
-      wasAlreadyOver:
-        remainingLimitCents(allowance) < 0 &&
-        (!allowance.local || remainingLimitMinor(allowance.local) < 0),
+      wasAlreadyOver: remainingLimitCents(allowance) < 0 && left < 0,
     };
   });
 }
@@ -122,10 +130,14 @@ function amountOf(
     };
   }
   const prices = [row, ...reserved].map(priceOfRequest);
-  return {
-    cents: prices.reduce((sum, price) => sum + price.cents, -remainingLimitCents(allowance)),
-    minor: local
-      ? prices.reduce((sum, price) => sum + localMinorOf(price, local), -remainingLimitMinor(local))
-      : undefined,
-  };
+  const cents = prices.reduce((sum, price) => sum + price.cents, -remainingLimitCents(allowance));
+  if (!local) return { cents };
+  const minor = prices.reduce(
+    (sum, price) => sum + localMinorOf(price, local),
+    -remainingLimitMinor(local),
+  );
+  // Rounding must not make a shortfall of the whole price differ from that price by a cent.
+  const isWholePrice =
+    local.isStated && row.originalCurrency === local.currency && minor === row.originalMinor;
+  return { cents: isWholePrice ? row.amountCents : cents, minor };
 }

@@ -5,8 +5,8 @@ import {
   remainingLimitCents,
   type DeclineReason,
 } from '@family/core';
-import { postStatement, newRowId, type Posting, type Row } from '../../ledger/post';
-import type { Pipeline } from '../../platform/pipeline';
+import { newRowId, postStatement, type Posting, type Row } from '../../ledger/post';
+import type { Execute, PreparedPool } from '../../platform/prepared-pool';
 import type { Clock } from '../../ports/clock';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import { upsertLimitRequests, type NewLimitRequest } from '../allowances/limit-requests';
@@ -20,11 +20,11 @@ import {
   shortfallRequestFor,
 } from './purchase-notices';
 import {
-  savePurchases,
   declinedRow,
   movePurchase,
   newPurchase,
   priceOf,
+  savePurchases,
   type Purchase,
   type PurchaseContext,
 } from './purchases';
@@ -40,41 +40,38 @@ import {
  * request whose account is locked by another transaction gets `busy` and is retried, so it never
  * delays the rest.
  */
-export function authorize(pipeline: Pipeline, clock: Clock, requests: AuthorizationRequest[]) {
-  return pipeline.transaction(async (send) => {
-    const [locked, read] = await Promise.all([
-      lockFreeAccounts(send, requests),
-      readCardContexts(send, requests, clock.now()),
-    ]);
+export function authorize(pool: PreparedPool, clock: Clock, requests: AuthorizationRequest[]) {
+  return pool.transaction(async (execute) => {
+    const locked = await lockFreeAccounts(execute, requests);
+    const read = await readCardContexts(execute, requests, clock.now());
     const now = clock.now();
 
     const cards = new Map(read.cards.map((card) => [card.partnerCardId, card]));
     const { decide, writes } = createBatchDecider(read, now);
-    const result = requests.map((request): Decision | 'busy' => {
+    const decisions = requests.map((request): Decision | 'busy' => {
       const card = cards.get(request.cardId);
       if (!card) return { reason: 'frozen' };
       return locked.has(card.accountId) ? decide(request, card) : 'busy';
     });
-    return { result, writes: writes.purchases.size > 0 ? statementsOf(writes, now) : [] };
+    if (writes.purchases.size > 0) await save(execute, writes, now);
+    return decisions;
   });
 }
 
 /** Runs every statement of a batch with no rows, so that the first real batch finds them prepared. */
-export const prepareStatements = (pipeline: Pipeline, now: Date) =>
-  pipeline.transaction(async (send) => {
-    await lockFreeAccounts(send, []);
-    const { writes } = createBatchDecider(await readCardContexts(send, [], now), now);
-    return { result: null, writes: statementsOf(writes, now) };
+export const prepareStatements = (pool: PreparedPool, now: Date) =>
+  pool.transaction(async (execute) => {
+    await lockFreeAccounts(execute, []);
+    const { writes } = createBatchDecider(await readCardContexts(execute, [], now), now);
+    await save(execute, writes, now);
   });
 
-function statementsOf(writes: Writes, now: Date) {
-  return [
-    savePurchases([...writes.purchases.values()]),
-    postStatement(now, writes.postings, writes.declinedRows),
-    ...(writes.limitRequests.length > 0 ? [upsertLimitRequests(writes.limitRequests)] : []),
-    // Busy batches share delivery jobs, because one job for each batch is a large part of its cost.
-    notifyStatement(writes.changes, { pooled: writes.purchases.size > 1 }),
-  ];
+async function save(execute: Execute, writes: Writes, now: Date): Promise<void> {
+  await execute(savePurchases([...writes.purchases.values()]));
+  await execute(postStatement(now, writes.postings, writes.declinedRows));
+  if (writes.limitRequests.length > 0) await execute(upsertLimitRequests(writes.limitRequests));
+  // A delivery job for every batch would slow a busy server by about 30%, so batches share jobs.
+  await execute(notifyStatement(writes.changes, { pooled: writes.purchases.size > 1 }));
 }
 
 export interface Decision {

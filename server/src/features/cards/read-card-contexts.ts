@@ -1,6 +1,6 @@
 import type { CardState } from '@family/core';
 import { sql } from 'kysely';
-import type { Send } from '../../platform/pipeline';
+import type { Execute } from '../../platform/prepared-pool';
 import type { AccountStatus, KycState } from '../../platform/tables';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import { ownerKycState } from '../membership/access';
@@ -17,10 +17,10 @@ import { purchaseColumns, type Holder, type Purchase } from './purchases';
  * locked.
  */
 export async function lockFreeAccounts(
-  send: Send,
+  execute: Execute,
   requests: AuthorizationRequest[],
 ): Promise<Set<string>> {
-  const rows = await send(sql<{ id: string }>`
+  const rows = await execute(sql<{ id: string }>`
     select id from accounts
     where id = any(array(select account_id from cards where partner_card_id = any(${requests.map(({ cardId }) => cardId)})))
     for no key update skip locked`);
@@ -40,10 +40,14 @@ export interface CardContext extends Holder, AllowanceFacts {
  * Reads the cards, limits and balances that a batch needs. It takes one statement unless a purchase
  * is already known.
  */
-export async function readCardContexts(send: Send, requests: AuthorizationRequest[], now: Date) {
+export async function readCardContexts(
+  execute: Execute,
+  requests: AuthorizationRequest[],
+  now: Date,
+) {
   const isAsked = sql<boolean>`partner_purchase_id = any(${requests.map(({ purchaseId }) => purchaseId)})`;
   const readCards = (known: Purchase[]) =>
-    send(sql<CardContext & { anyKnown: boolean }>`
+    execute(sql<CardContext & { anyKnown: boolean }>`
       select cards.id as card_id, partner_card_id, cards.state as card_state, cards.membership_id,
         cards.user_id, ${memberName} as name, kyc_state, memberships.country, memberships.time_zone,
         monthly_limit, monthly_limit_cents, ${currentMonths(now, known)}, ${recentRates},
@@ -59,7 +63,7 @@ export async function readCardContexts(send: Send, requests: AuthorizationReques
   const cards = await readCards([]);
   if (!cards[0]?.anyKnown) return { cards, purchases: [] };
 
-  const purchases = await send(
+  const purchases = await execute(
     sql<Purchase>`select ${purchaseColumns} from purchases where ${isAsked}`,
   );
   return { cards: await readCards(purchases), purchases };

@@ -9,14 +9,14 @@ export interface Operator {
 /** Runs an operator's command and writes its log line in the same transaction. */
 export function withOperatorLog<Result>(
   { db, clock }: Services,
-  operator: Operator,
+  { operator, reason }: Operator,
   what: { act: string; subject: string },
   act?: (tx: Tx) => Promise<Result>,
 ) {
   return db.transaction().execute(async (tx) => {
     await tx
       .insertInto('operatorLog')
-      .values({ operator: operator.operator, reason: operator.reason, ...what, at: clock.now() })
+      .values({ operator, reason, ...what, at: clock.now() })
       .execute();
     return act?.(tx);
   });

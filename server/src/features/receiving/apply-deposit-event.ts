@@ -172,6 +172,7 @@ function laterRow(first: Row, amountCents: number): Row {
     type: amountCents < 0 ? 'reversal' : 'receive',
     state: 'posted',
     amountCents,
+    tags: first.state === 'held' ? ['state:held'] : [],
     ...(!isWhole && { originalMinor: null, originalCurrency: null }),
   };
 }

@@ -26,7 +26,7 @@ export async function readDestinationHistory(
   const [lastAttempt, lastPaid, recent] = await Promise.all([
     db
       .selectFrom('transfers')
-      .select(['failureReason', 'recipient'])
+      .select(['failureReason', 'recipient', 'delayed'])
       .where((eb) => eb.and({ userId: quote.userId, destinationKey: quote.destinationKey }))
       .where('state', '<>', 'cancelled')
       .orderBy('createdAt', 'desc')
@@ -52,6 +52,7 @@ export async function readDestinationHistory(
   return {
     ...recent,
     everSent: lastPaid !== undefined,
+    lastSendDelayed: lastAttempt?.delayed,
     lastSendBounced: isCausedByWrongDetails(failure) && !nameWasCorrected,
     addedElsewhere:
       addedBySession !== null && addedBySession !== actor.sessionId && lastPaid?.recipientId !== id,

@@ -1,16 +1,19 @@
-import { createLog, openPipeline } from '@family/server';
+import { createLog, openPreparedPool } from '@family/server';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { throwawayDatabase } from '../support/test-world';
 
 const database = await throwawayDatabase({ empty: true });
-const pipeline = openPipeline(database.url, createLog('error'), 1);
-afterAll(() => pipeline.end().then(database.drop));
+const pool = openPreparedPool(database.url, createLog('error'), 1);
+afterAll(() => pool.end().then(database.drop));
 
-const write = (...writes) => pipeline.transaction(async () => ({ result: 'done', writes }));
+const write = (...writes) =>
+  pool.transaction(async (execute) => {
+    for (const statement of writes) await execute(statement);
+    return 'done';
+  });
 const insert = (note) => sql`insert into notes values (${note})`;
-const stored = () =>
-  pipeline.transaction(async (send) => ({ result: await send(sql`table notes`), writes: [] }));
+const stored = () => pool.transaction((execute) => execute(sql`table notes`));
 
 beforeEach(async () => {
   await write(sql`drop table if exists notes`, sql`create table notes (note text unique)`);
@@ -19,7 +22,7 @@ beforeEach(async () => {
 test.each([
   ['breaks a constraint', insert('first'), 'duplicate key'],
   ['cannot be parsed', sql`insert into nowhere values (${'second'})`, 'does not exist'],
-  ['has a value that cannot be sent', insert({ cents: 1n }), 'plain values'],
+  ['has a value that cannot be sent', insert({ cents: 1n }), 'BigInt'],
   [
     'loses its connection',
     sql`select pg_terminate_backend(pg_backend_pid())`,
