@@ -60,8 +60,7 @@ export const refusalStatus = {
   insufficient_balance: 422,
   daily_cap: 422,
   monthly_limit: 422,
-  // These outages are 4xx because the request definitely had no effect. A 5xx means an unknown
-  // outcome.
+  // These outages are 4xx because the request had no effect. A 5xx means an unknown outcome.
   rates_unavailable: 424,
   corridor_paused: 424,
   partner_unavailable: 424,

@@ -15,10 +15,7 @@ export interface AppEnvironment {
 
 void SplashScreen.preventAutoHideAsync();
 
-/**
- * Keeps the splash screen up until the fonts, the session and its cache have loaded. It needs no
- * network.
- */
+/** Shows the splash screen until the fonts, session and cache load. It needs no network. */
 export function Providers({ apiUrl, device, children }: AppEnvironment & { children: ReactNode }) {
   const [client] = useState(() => createClient(apiUrl, device));
   const [ready, setReady] = useState(false);

@@ -58,9 +58,7 @@ export const router = {
   leaving: leavingRoutes,
 };
 
-/**
- * The scheduled tasks. Each is safe to repeat, to run late, and to run on several servers at once.
- */
+/** The scheduled tasks. Each is safe to repeat, run late, or run on several servers at once. */
 export const dueWork = [
   advanceDueTransfers,
   issueDueDetails,

@@ -23,10 +23,7 @@ export const unguarded = routes.use(async ({ context, procedure, next }) => {
   return next({ context: { who } });
 });
 
-/**
- * For implementing all other routes. It checks the session, and the PIN or biometrics where the
- * contract requires them.
- */
+/** The base of all other routes. It checks the session, and the PIN if the contract says so. */
 export const guarded = routes.use(async ({ context, procedure, next }, input) => {
   const { services } = context;
   const actor = await authenticateRequest(services, context);

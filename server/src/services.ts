@@ -19,10 +19,7 @@ export interface Ports {
 
 export const defaultSettings = {
   sendFeeCents: 199,
-  /**
-   * A transfer is refunded if the partner's price exceeds our quote by more than these two
-   * tolerances together.
-   */
+  /** A transfer is refunded if the partner's price exceeds our quote by both tolerances. */
   priceToleranceCents: 2_00,
   priceToleranceBasisPoints: 100,
   unsupportedCountries: ['CU', 'IR', 'KP'],
@@ -50,10 +47,7 @@ export type Settings = typeof defaultSettings & {
   regulator: string;
   /** The web app's origin, which links in mail lead to. */
   appUrl: string;
-  /**
-   * The addresses or ranges of our reverse proxies. If a proxy is not listed, all its callers share
-   * one rate limit.
-   */
+  /** Our reverse proxies' addresses. Callers behind an unlisted proxy share one rate limit. */
   trustedProxies?: string[];
 };
 

@@ -35,9 +35,7 @@ const transaction = reply.record({
       cents: reply.integer(),
     })
     .nullable(),
-  /**
-   * The earlier row that this one relates to: the refunded or changed payment, or a fee's transfer.
-   */
+  /** The related earlier row: the refunded or changed payment, or a fee's transfer. */
   original: reply
     .record({ id: reply.id(), counterparty: reply.text(), occurredAt: reply.instant() })
     .nullable(),
@@ -56,9 +54,7 @@ const transaction = reply.record({
 const transactionDetail = transaction.shape({
   /** False once the transaction is too old for a problem with it to be reported. */
   reportable: reply.flag(),
-  /**
-   * For a credit from support, the support case behind it. Null if someone else opened the case.
-   */
+  /** The support case behind a credit. Null if someone else opened the case. */
   caseId: reply.id().nullable(),
   /** For a card purchase, its amounts after each change, oldest first. */
   purchaseSteps: reply.list(
@@ -87,9 +83,7 @@ const transactionQuery = group({
   limit: matching(/^([1-9]\d?|100)$/),
   type: choice(transactionTypes),
   userId: id().optional(),
-  /**
-   * Text to search for: a name, a note, a reference, an amount, or other words that Activity shows.
-   */
+  /** Text to find: a name, a note, a reference, an amount, or a word that Activity shows. */
   search: line(60),
   from: instant(),
   before: instant(),
@@ -108,10 +102,7 @@ export const activity = {
         reply.record({
           items: reply.list(transaction),
           nextCursor: reply.text().nullable(),
-          /**
-           * Set on the first page only. While it stays the same, no posted row on a later page has
-           * changed.
-           */
+          /** First page only. It changes whenever a posted row on a later page changes. */
           historyVersion: reply.text().nullable(),
         }),
       ),

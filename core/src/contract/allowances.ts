@@ -13,10 +13,7 @@ const limitRequest = reply.record({
   /** `decline` was created by a purchase that went over the limit. `ask` was made by the member. */
   kind: reply.oneOf(['decline', 'ask']),
   state: reply.oneOf(['open', 'granted', 'declined']),
-  /**
-   * The amount that would cover the declined purchase, or was asked for. Once granted, the amount
-   * granted.
-   */
+  /** The amount needed or asked for. Once the request is granted, the amount granted. */
   amountCents: reply.integer(),
   /** The same amount in the member's own currency, if they have one. */
   local: reply

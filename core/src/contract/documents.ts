@@ -14,10 +14,7 @@ const statementRequest = group({
 export type StatementRequest = InferType<typeof statementRequest>;
 
 const statementIndex = reply.record({
-  /**
-   * Each month since the account opened, as `YYYY-MM`, newest first. The first is the current
-   * month.
-   */
+  /** Every month since the account opened, as `YYYY-MM`, from the current one backwards. */
   months: reply.list(reply.text()),
   previousMonth: reply.text(),
   previousMonthFeeCents: reply.integer(),

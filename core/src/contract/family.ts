@@ -67,9 +67,7 @@ export const spending = reply.record({
     .nullable(),
   /** True if the account's balance is less than what is left of the member's limit. */
   balanceIsLow: reply.flag(),
-  /**
-   * The version of the member's terms. Send it back with an edit, to detect a concurrent change.
-   */
+  /** The version of the member's terms. Send it with an edit, to detect a concurrent change. */
   version: reply.text(),
   canSend: reply.flag(),
   visibility: reply.oneOf(visibilities),
@@ -79,9 +77,7 @@ export const spending = reply.record({
 const member = reply.record({
   id: reply.id(),
   userId: reply.id().nullable(),
-  /**
-   * The member's nickname, or else their legal name, or else the email address that was invited.
-   */
+  /** The member's nickname, or else their legal name, or else the invited email address. */
   name: reply.text(),
   nickname: reply.text().nullable(),
   role: reply.oneOf(['owner', 'member']),

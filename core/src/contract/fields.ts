@@ -18,10 +18,7 @@ const uncoerced = <Fresh extends yup.Schema>(fresh: Fresh) =>
 
 export const text = () => uncoerced(yup.string()).typeError('invalid');
 
-/**
- * An object schema that drops unknown keys first, because a key named `constructor` makes yup
- * throw.
- */
+/** An object schema that drops unknown keys first, since a `constructor` key makes yup throw. */
 export const group = <Shape extends yup.ObjectShape>(shape: Shape) =>
   yup
     .object(shape)
@@ -58,10 +55,7 @@ export const line = cleanedBy(cleanText);
 
 export const paragraphs = cleanedBy(cleanParagraphs);
 
-/**
- * The version of the record that an edit started from. The edit is refused if the record has
- * changed since.
- */
+/** The record's version when an edit began. The edit is refused if it has changed since. */
 export const version = () => line(40);
 
 /** One of `values`, matched without regard to upper or lower case. */
@@ -105,10 +99,7 @@ export const minorUnits = () =>
 export const list = <Item>(item: yup.ISchema<Item>, most: number) =>
   yup.array(item).typeError('invalid').required().min(1, 'required').max(most, 'too_many');
 
-/**
- * What PIN-guarded routes require: the PIN, or the device secret that the phone's biometrics
- * unlock.
- */
+/** The input of a PIN-guarded route: the PIN, or the device secret that biometrics unlock. */
 export const confirmation = group({ pin: typed(parseSixDigits), deviceSecret: line(100) });
 
 export type Confirmation = yup.InferType<typeof confirmation>;

@@ -10,10 +10,7 @@ import { checked, nothing, stripped } from './schema';
 import { terms } from './terms';
 import { contacts } from '../rules/eligibility';
 
-/**
- * Whether the partner has just sent a code to the email address or the phone. Null once both are
- * confirmed.
- */
+/** Where the partner has just sent a code: email or phone. Null once both are confirmed. */
 const awaitedContact = stripped(reply.record({ contact: reply.oneOf(contacts).nullable() }));
 
 export const identity = {

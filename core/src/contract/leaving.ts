@@ -11,15 +11,9 @@ import { quote } from './transfers';
 const deletion = reply.record({
   /** Null until the person has requested deletion. */
   state: reply.oneOf(['requested', 'processing', 'done']).nullable(),
-  /**
-   * The balance of the person's own account, plus unpaid rewards. It must be zero before the
-   * account closes.
-   */
+  /** Their own account's balance plus unpaid rewards. It must be zero before closing. */
   leftCents: reply.integer(),
-  /**
-   * True if `leftCents` is below the partner's minimum payout in some currency, so it may be left
-   * behind.
-   */
+  /** True if `leftCents` may be left behind, being below the minimum payout in some currency. */
   mayLeaveRemainder: reply.flag(),
   /** What has to finish before the account can close. */
   waitingFor: reply.list(reply.oneOf(['transfer', 'hold', 'deposit', 'dispute'] as const)),
@@ -36,10 +30,7 @@ const request = group({
   leaveRemainder: flag(),
 });
 
-/**
- * The identity details that the law requires us to keep after a person is erased. No route returns
- * them.
- */
+/** The identity details that the law makes us keep after erasure. No route returns them. */
 export interface RetainedIdentity {
   legalName: string | null;
   dob: string | null;

@@ -1,7 +1,4 @@
-/**
- * The WebSocket's path. The client sends `{ "token": … }` once, and after that only the server
- * sends.
- */
+/** The WebSocket's path. The client sends `{ "token": … }` once, and then only listens. */
 export const LIVE_PATH = '/v1/live';
 
 export const HEARTBEAT_SECONDS = 25;
@@ -31,9 +28,7 @@ export const liveSubjects = [
 
 export type LiveSubject = (typeof liveSubjects)[number];
 
-/**
- * Names what changed, but carries no data. The app refetches through the API, which checks access.
- */
+/** Names what changed, without data. The app refetches through the API, which checks access. */
 export interface LiveMessage {
   about: LiveSubject;
   id?: string;

@@ -23,10 +23,7 @@ export const me = reply.record({
   kycState: reply.oneOf(kycStates),
   kycRejection: reply.oneOf(rejectionReasons).nullable(),
   legalName: reply.text().nullable(),
-  /**
-   * Returned only after a rejection. Like `address` and `application`, it needs a session that has
-   * given the PIN.
-   */
+  /** Returned only after a rejection, and only to a session that has given the PIN. */
   dob: reply.text().nullable(),
   country: reply.oneOf(countryCodes).nullable(),
   address: reply
@@ -50,19 +47,14 @@ export const me = reply.record({
       gaveTaxId: reply.flag(),
     })
     .nullable(),
-  /**
-   * The balance of the person's own account, if it is not zero and their identity is not approved.
-   */
+  /** Their own account's balance, if it is not zero and their identity is not approved. */
   frozenCents: reply.integer().nullable(),
   /** Ends this session at `POST /v1/sign-outs`, and can do nothing else. */
   signOutKey: reply.text(),
   hasPin: reply.flag(),
   /** Whether this session has a device secret. */
   hasBiometrics: reply.flag(),
-  /**
-   * Set for 24 hours after a PIN reset: when the restrictions end, and whether this session can
-   * undo the reset.
-   */
+  /** Set for 24 hours after a PIN reset: when its limits end, and if this session can undo it. */
   pinReset: reply.record({ until: reply.instant(), canUndo: reply.flag() }).nullable(),
   hasUnread: reply.flag(),
   isLeaving: reply.flag(),

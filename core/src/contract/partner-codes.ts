@@ -5,10 +5,7 @@ import * as reply from './reply-fields';
 import { route } from './route';
 import { byId, checked, nothing, stripped } from './schema';
 
-/**
- * A transfer or deposit that the partner moves only after the customer enters a texted code, as EU
- * law requires.
- */
+/** A transfer or deposit that waits for the customer to enter a texted code, under EU law. */
 export const challenge = reply.record({
   /** The id of the transfer or the deposit. */
   id: reply.id(),

@@ -47,10 +47,7 @@ const plan = reply.record({
   id: reply.id(),
   accountId: reply.id(),
   sends: reply.list(preparedSend),
-  /**
-   * True if a recipient was deleted or changed currency, and so is missing from `sends`. Saving the
-   * plan clears it.
-   */
+  /** True if a deleted or changed recipient was dropped from `sends`. Saving clears it. */
   lostRecipient: reply.flag(),
   repeat: reply.oneOf(planRepeats),
   startsOn: reply.text(),
@@ -59,10 +56,7 @@ const plan = reply.record({
   /** The occurrence that is due, or else the next one. `dueOn` is its day, if it has one. */
   occurrenceId: reply.id(),
   dueOn: reply.text().nullable(),
-  /**
-   * If this occurrence retries sends that were not delivered, the ids of their recipients. Only
-   * they are paid.
-   */
+  /** Set when this occurrence retries undelivered sends: the ids of the recipients to pay. */
   undelivered: reply.list(reply.id()),
   /** The occurrences of about the last three months, and any that were settled early. Newest first. */
   history: reply.list(

@@ -14,10 +14,7 @@ import { byId, checked, nothing, stripped } from './schema';
 
 export const payoutTypes = ['wallet', 'bank'] as const;
 
-/**
- * Makes a field required for one kind of destination, such as `PHP bank`, and drops it for the
- * others.
- */
+/** Requires a field for one kind of destination, such as `PHP bank`, and drops it otherwise. */
 function onlyFor<Field extends StringSchema>(kind: string, field: Field): Field {
   return field.when(['currency', 'payoutType'], (chosen: unknown[]) =>
     kind.split(' ').every((part, index) => chosen[index] === part)
@@ -72,9 +69,7 @@ export type RecipientFields = InferType<typeof recipientFields>;
 export type RecipientDetails = InferType<typeof recipientDetails>;
 export type Recipient = InferType<typeof recipient>;
 
-/**
- * Picks the recipient's name and account details, without the ids and dates of the saved record.
- */
+/** Picks a saved recipient's name and account details, leaving out ids and dates. */
 export const detailsOfRecipient = (saved: RecipientDetails): RecipientDetails =>
   recipientDetails.cast(saved, { stripUnknown: true });
 

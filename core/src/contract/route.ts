@@ -10,10 +10,7 @@ export type Guard = 'public' | 'session' | 'pin' | 'pin_if_set';
 
 interface RouteRules {
   guard: Guard;
-  /**
-   * PIN-guarded routes are refused for 24 hours after a PIN reset. With this set, the use case
-   * decides instead.
-   */
+  /** If set, the use case decides whether to refuse in the 24 hours after a PIN reset. */
   decidesResetHold?: boolean;
 }
 

@@ -17,9 +17,7 @@ type Wrapped<Shape extends AnyObjectSchema> = Schema<InferType<Shape>, InferType
 
 type Checked<Value> = { value: Value } | { problems: Record<string, FieldProblem> };
 
-/**
- * Validates input. Returns the cleaned value without unknown keys, or the problem with each field.
- */
+/** Validates input. Returns the cleaned value without unknown keys, or each field's problem. */
 export function check<Shape extends AnyObjectSchema>(
   shape: Shape,
   input: unknown,
@@ -38,10 +36,7 @@ function problemOf({ message, type = '' }: ValidationError): FieldProblem {
   return ['required', 'optionality', 'nullable'].includes(type) ? 'required' : 'invalid';
 }
 
-/**
- * Wraps `check` as a Standard Schema, the interface that both oRPC routes and the app's forms
- * accept.
- */
+/** Wraps `check` as a Standard Schema, which both oRPC routes and the app's forms accept. */
 export function checked<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<Shape> {
   return wrap(shape, (input) => {
     const result = check(shape, input);
@@ -51,10 +46,7 @@ export function checked<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<Sh
   });
 }
 
-/**
- * Removes from a reply every key that its schema does not name, so that a column such as a hash
- * cannot leak.
- */
+/** Removes every key that a reply's schema does not name, so that a secret column cannot leak. */
 export function stripped<Shape extends AnyObjectSchema>(shape: Shape): Wrapped<Shape> {
   // Built on first use, because the app loads every route but never strips a reply.
   let strip: ReturnType<typeof knownKeysPicker> | undefined;

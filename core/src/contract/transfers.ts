@@ -65,10 +65,7 @@ export const transfer = priced.shape({
   dateAvailable: reply.text(),
   state: reply.oneOf(transferStates),
   failureReason: reply.oneOf(failureReasons).nullable(),
-  /**
-   * True if the sender cancelled after the transfer went to the partner, which now decides the
-   * outcome.
-   */
+  /** True if the sender cancelled after dispatch. The partner then decides the outcome. */
   cancelRequested: reply.flag(),
   timeline: reply.timeline(transferStates),
   createdAt: reply.instant(),

@@ -48,8 +48,7 @@ export function parseAmount(
   if (/^[\p{Pd}−(]|[\p{Pd}−]$/u.test(figure)) return reject('negative');
   if (anyCurrency.test(figure)) return reject('other_currency');
   if (/\dE[+-]?\d/.test(figure)) return reject('exponent');
-  // An Arabic keypad has a decimal mark (٫), a thousands mark (٬), and a comma (،) that could be
-  // either.
+  // An Arabic keypad has a decimal mark (٫), a thousands mark (٬), and an ambiguous comma (،).
   if (/٫\d{3}/.test(figure)) return reject('too_many_decimals');
   return readFigure(figure.replace(/['’٬]/g, ' ').replace(/٫/g, '.').replace(/،/g, ','), locale);
 }

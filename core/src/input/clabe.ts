@@ -16,10 +16,7 @@ function parseLoneClabe(text: string): Parsed<'clabe_length' | 'clabe_invalid'> 
     : reject('clabe_invalid');
 }
 
-/**
- * Appends a CLABE's check digit. With weights 3, 7, 1 repeating, all 18 digits sum to a multiple of
- * ten.
- */
+/** Appends a CLABE's check digit, which makes the 3-7-1 weighted sum a multiple of ten. */
 export function withClabeCheckDigit(digits: string): string {
   const sum = digits
     .split('')

@@ -7,10 +7,7 @@ import { compact } from './text';
 export const parseIban = (text: string) =>
   parsePasted(text, { parse: parseLoneIban, candidatesIn: possibleIbansIn });
 
-/**
- * Finds IBAN candidates in a line: each starts at a country code and runs to that country's IBAN
- * length.
- */
+/** Finds possible IBANs in a line. Each runs from a country code to that country's length. */
 function possibleIbansIn(line: string): string[] {
   return Array.from(line.matchAll(/\b([A-Z]{2}) ?\d\d/g), ({ 1: country = '', index }) => {
     const length = countrySpecs[country]?.chars ?? 0;

@@ -4,8 +4,7 @@ import { cleanParagraphs, withLatinDigits } from './text';
 /** Longer than any chat message that someone would paste an account number from. */
 const MAX_PASTE_LENGTH = 1_000;
 
-// A word that contains a digit counts as part of the number, so a letter O typed for a zero is
-// reported, not cut off.
+// Any word with a digit is part of the number, so an O typed for a zero is reported, not cut.
 const digitGroups = /\+?\(?\b[A-Z]*\d[A-Z\d]*(?:[ .\p{Pd}()]{1,3}[A-Z]*\d[A-Z\d]*)*/gu;
 
 export const digitGroupsIn = (line: string): string[] => line.match(digitGroups) ?? [];
@@ -34,7 +33,6 @@ export function parsePasted<Reason extends string>(
     .map(parse);
   const valid = readings.filter((reading) => reading.ok);
   if (new Set(valid.map(({ value }) => value)).size > 1) return reject('several_numbers');
-  // If no candidate is valid, report the longest one's error, since it is most likely the intended
-  // number.
+  // If no candidate is valid, report the error of the longest, which is the likeliest one.
   return valid[0] ?? readings[0] ?? whole;
 }

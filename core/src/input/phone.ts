@@ -3,9 +3,7 @@ import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-j
 import { accept, reject, type Parsed } from './parsed';
 import { cleanNumber } from './text';
 
-/**
- * Parses a mobile number into E.164 form. A number without a country code is taken to be in `home`.
- */
+/** Parses a mobile number into E.164 form. `home` is the country to assume if none is typed. */
 export function parsePhone(text: string, home = ''): Parsed<'phone_invalid'> {
   const dialled = cleanNumber(text)
     // People type 00 as the international prefix out of habit, even in countries that use another.

@@ -47,10 +47,7 @@ export function amountSearches(search: string): { amounts: number[]; words: stri
   return splits.filter(({ amounts }) => amounts.length > 0);
 }
 
-/**
- * Every amount that a search could mean, in any currency and with either decimal mark. `177` also
- * finds 177.30.
- */
+/** Every amount that a search could mean, in any currency or format. `177` also finds 177.30. */
 export function amountsMeantBy(search: string): number[] {
   // An amount copied from Activity comes with its plus or minus sign.
   const unsigned = search.replace(/^[+\p{Pd}−]/u, '');

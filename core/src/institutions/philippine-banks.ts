@@ -5,9 +5,7 @@ export interface PhilippineBank {
   shortName?: string;
   /** Without InstaPay, money comes by PESONet, which runs on business days. */
   instaPay: boolean;
-  /**
-   * The usual lengths of an account number. The source is unofficial, so use it only for a warning.
-   */
+  /** The usual lengths of an account number. The source is unofficial, so only warn. */
   accountLengths?: readonly number[];
 }
 

@@ -5,8 +5,7 @@ import { MAX_MINOR } from './currency';
 
 const seeded = { seed: 20_270_310, numRuns: 2_000 };
 const amounts = fc.integer({ min: 0, max: MAX_MINOR });
-// Rates in quarters often give an exact half cent, which tests rounding. Arbitrary rates almost
-// never do.
+// Rates in quarters often give an exact half cent, which tests rounding. Other rates rarely do.
 const millionths = fc.oneof(
   fc.integer({ min: 1_000, max: 999_999_999 }),
   fc.integer({ min: 1, max: 400 }).map((quarters) => quarters * 250_000),

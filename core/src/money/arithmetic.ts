@@ -4,10 +4,7 @@ export type Rate = string;
 const MILLION = 1_000_000n;
 const MICROS_PER_CENT = 10_000n;
 
-/**
- * Converts cents to another currency's minor units, after subtracting `lessMicros` millionths of a
- * dollar.
- */
+/** Subtracts `lessMicros` millionths of a dollar, then converts to the target's minor units. */
 export function targetMinorFor(sourceCents: number, rate: Rate, lessMicros = 0): number {
   const micros = BigInt(sourceCents) * MICROS_PER_CENT - BigInt(lessMicros);
   return toSafeInteger(divideHalfEven(micros * millionthsOf(rate), MILLION * MICROS_PER_CENT));
@@ -33,10 +30,7 @@ export function rateBetween(sourceCents: number, targetMinor: number, targetDeci
   return `${millionths / MILLION}.${String(millionths % MILLION).padStart(6, '0')}`;
 }
 
-/**
- * Rounds millionths of a dollar down to cents. Reward accruals and USDC are both counted in
- * millionths.
- */
+/** Rounds millionths of a dollar, the unit of reward accruals and USDC, down to cents. */
 export function centsForMicros(micros: number): number {
   return toSafeInteger(BigInt(micros) / MICROS_PER_CENT);
 }

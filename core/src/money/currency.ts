@@ -5,10 +5,7 @@ export type PayoutCurrency = (typeof payoutCurrencies)[number];
 /** Any ISO 4217 code, because a card can be charged in any currency, or `USDC`. */
 export type Currency = string;
 
-/**
- * The largest amount that we accept as input. Converted at any real rate, it is still a safe
- * integer.
- */
+/** The largest amount accepted as input. Converted at any real rate, it stays a safe integer. */
 export const MAX_MINOR = 999_999_999_99;
 
 const unusualDecimals: [number, string][] = [

@@ -5,10 +5,7 @@ interface NumberMarks {
 
 const marksByLocale = new Map<string, NumberMarks>();
 
-/**
- * A locale's thousands and decimal marks. They are read from a sample number, because iPhones lack
- * `formatToParts`.
- */
+/** A locale's thousands and decimal marks, read from a sample, as iOS lacks `formatToParts`. */
 export function numberMarksOf(locale: string): NumberMarks {
   const known = marksByLocale.get(locale);
   if (known) return known;

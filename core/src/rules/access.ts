@@ -3,10 +3,7 @@ import type { Refusal } from '../refusals';
 export const kycStates = ['none', 'pending', 'approved', 'rejected'] as const;
 export type KycState = (typeof kycStates)[number];
 
-/**
- * The levels of what a member may see, lowest first. Each includes their own allowance and
- * activity.
- */
+/** How much a member may see, lowest first. Every level includes their own activity. */
 export const visibilities = ['allowance', 'balance', 'everything'] as const;
 export type Visibility = (typeof visibilities)[number];
 

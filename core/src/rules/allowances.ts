@@ -2,9 +2,7 @@ import { microsAbove, sourceCentsFor, targetMinorFor, type Rate } from '../money
 import type { Currency, PayoutCurrency } from '../money/currency';
 import type { StatedAmount } from './family';
 
-/**
- * How many limit requests, declined purchases included, one member can have waiting for the owner.
- */
+/** The most limit requests, declined purchases included, that one member can have open. */
 export const MAX_OPEN_REQUESTS = 5;
 
 /** A member's limit and spending for one month. The limit covers purchases, sends and fees. */
@@ -14,10 +12,7 @@ export interface Allowance {
   spentCents: number;
 }
 
-/**
- * What is left of the limit. It can be negative after the limit is lowered, or a purchase clears
- * above its hold.
- */
+/** What is left of the limit. It can be negative, for example after the limit is lowered. */
 export const remainingLimitCents = ({ limitCents, spentCents }: Allowance) =>
   limitCents === null ? Infinity : limitCents - spentCents;
 
@@ -37,10 +32,7 @@ export interface Price {
 const isAtRate = ({ cents, minor, currency }: Price, local: LocalRate) =>
   currency === local.currency && sourceCentsFor(minor, local.rate) === cents;
 
-/**
- * A price in the member's currency. It is exact if it was charged in that currency at our rate, and
- * converted otherwise.
- */
+/** A price in the member's currency: exact if it was charged in it, and otherwise converted. */
 export const localMinorOf = (price: Price, local: LocalRate) =>
   isAtRate(price, local) ? price.minor : targetMinorFor(price.cents, local.rate);
 
@@ -60,10 +52,7 @@ export interface MonthSoFar {
   spentRoundingMicros: number;
 }
 
-/**
- * A member's limit and spending in their own currency. They are exact if the limit was set in that
- * currency.
- */
+/** A member's limit and spending in their own currency. Exact if the limit was set in it. */
 export function localAllowanceOf(month: MonthSoFar, local: LocalRate) {
   const { monthlyLimit, monthlyLimitCents: cents } = month;
   const isStated = monthlyLimit?.currency === local.currency;

@@ -14,10 +14,7 @@ export type CaseKind = (typeof caseKinds)[number];
 
 type Subject = Pick<Transaction, 'rail' | 'depositState' | 'transfer'>;
 
-/**
- * The kinds of case that can be opened about a transaction, or about the account if `subject` is
- * null.
- */
+/** The kinds of support case allowed for a transaction, or for the account if given null. */
 export function caseKindsFor(subject: Subject | null): CaseKind[] {
   if (!subject) return ['frozen_account', 'other'];
   return subject.depositState === 'held'

@@ -52,10 +52,7 @@ export function formatDestinationNumber(to: Destination): string {
   return to.accountNumber ?? '';
 }
 
-/**
- * A warning about a valid but unusual destination. Our bank lists are unofficial, so it is never a
- * refusal.
- */
+/** A warning about an unusual destination. Our bank lists are unofficial, so we never refuse. */
 export function destinationWarning(to: Destination): 'unlisted_bank' | 'unusual_length' | null {
   if (to.clabe && !bankOfClabe(to.clabe)) return 'unlisted_bank';
   const lengths = philippineBank(to.bankCode)?.accountLengths;

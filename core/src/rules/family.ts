@@ -46,10 +46,7 @@ export const widens = (before: MemberTerms, after: MemberTerms) =>
 
 type Limit = Pick<MemberTerms, 'monthlyLimit'> & { monthlyLimitCents: number | null };
 
-/**
- * Whether a change lowers the limit. Limits in the same currency are compared directly, ignoring
- * the rate.
- */
+/** Whether a change lowers the limit. Limits in one currency are compared without the rate. */
 export function lowersLimit(before: Limit, after: Limit): boolean {
   const [was, is] = [before.monthlyLimit, after.monthlyLimit];
   if (was && is?.currency === was.currency) return is.minor < was.minor;

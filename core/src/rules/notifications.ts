@@ -8,10 +8,7 @@ export type NoticeChannel = (typeof noticeChannels)[number];
 /** A person's notification settings. Only those that they have changed are stored. */
 export type NoticeChoices = Partial<Record<`${NoticeTopic}.${NoticeChannel}`, boolean>>;
 
-/**
- * Each kind of notification, with its topic and the screen that a tap opens. `:id` is replaced by
- * its subject's id.
- */
+/** Each kind of notification, with its topic and the screen it opens. `:id` is its subject. */
 const notices = {
   money_arrived: ['money', '/transactions/:id'],
   credit_given: ['money', '/transactions/:id'],
@@ -84,17 +81,13 @@ export const screenOfNotice = (kind: NoticeKind, id: string) => notices[kind][1]
 export const isChosen = (choices: NoticeChoices, topic: NoticeTopic, channel: NoticeChannel) =>
   choices[`${topic}.${channel}`] ?? !(topic === 'purchases' && channel === 'email');
 
-/**
- * The topics that have every channel switched off. Their notifications arrive in the inbox as read.
- */
+/** The topics with every channel switched off. Their notifications reach the inbox as read. */
 export const mutedTopicsOf = (choices: NoticeChoices) =>
   noticeTopics.filter(
     (topic) => !noticeChannels.some((channel) => isChosen(choices, topic, channel)),
   );
 
-/**
- * People retry a declined card several times, so only the first of a series of these is emailed.
- */
+/** People retry a declined card, so only the first in a series of these is emailed. */
 export const declineNotices: NoticeKind[] = [
   'limit_reached',
   'balance_too_low',

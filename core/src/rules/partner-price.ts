@@ -5,10 +5,7 @@ export interface PriceTolerance {
   priceToleranceBasisPoints: number;
 }
 
-/**
- * Whether we still honour our quote of `sourceCents`, given that the partner will charge us
- * `costCents`.
- */
+/** Whether we honour our quote of `sourceCents` when the partner will charge us `costCents`. */
 export function isWithinPriceTolerance(
   { sourceCents, costCents }: { sourceCents: number; costCents: number },
   { priceToleranceCents, priceToleranceBasisPoints }: PriceTolerance,

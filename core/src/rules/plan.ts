@@ -36,10 +36,7 @@ const fallsOn: Record<Exclude<PlanRepeat, 'payday'>, (day: string, startsOn: str
     (endsItsMonth(day) && dayOfMonth(day) < dayOfMonth(startsOn)),
 };
 
-/**
- * The first day, `from` or later, on which a plan falls due. Null for a payday plan, which has no
- * fixed days.
- */
+/** A plan's first due day, `from` or later. Null for a payday plan, which has no fixed days. */
 export function nextDueDay({ repeat, startsOn }: Schedule, from: string): string | null {
   if (repeat === 'payday') return null;
   let day = laterDay(from, startsOn);

@@ -37,10 +37,7 @@ export interface PurchaseAnswer {
   requestId: string;
   amountCents: number;
   reason: DeclineReason | null;
-  /**
-   * Set when several requests share a `requestId`: this request's webhook id, and its position
-   * among them.
-   */
+  /** Set when several requests share a `requestId`: this request's own webhook id. */
   messageId?: string;
   ordinal?: number;
 }
@@ -49,16 +46,11 @@ export interface PurchaseAnswer {
 export const chargedCents = ({ heldCents, clearedCents }: PurchaseAmounts) =>
   heldCents + clearedCents;
 
-/**
- * How much of the monthly limit a purchase uses. Refunds and credits can bring it to zero, but no
- * lower.
- */
+/** How much of the monthly limit a purchase uses. Refunds and credits never take it below 0. */
 export const countedCents = (purchase: PurchaseAmounts & { creditedCents?: number }) =>
   Math.max(0, chargedCents(purchase) - purchase.refundedCents - (purchase.creditedCents ?? 0));
 
-/**
- * The state of a purchase's main row in Activity. Null until any money has been held or charged.
- */
+/** The state of a purchase's main row in Activity. Null until money is held or charged. */
 export type FirstRowState = 'pending' | 'posted' | null;
 
 /**

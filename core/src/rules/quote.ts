@@ -65,13 +65,9 @@ export const sendWarnings = [
 
 /** This person's earlier sends to one destination, without those that were refunded. */
 export interface DestinationHistory {
-  /**
-   * The last send there failed because the details were wrong, and they have not been corrected.
-   */
+  /** The last send failed because the details were wrong, and they are still unchanged. */
   lastSendBounced?: boolean;
-  /**
-   * A device that never gave the PIN added this recipient, and nothing has been sent to them yet.
-   */
+  /** Added from a device that never gave the PIN, and not yet sent any money. */
   addedElsewhere?: boolean;
   lastSendDelayed?: boolean;
   everSent: boolean;

@@ -8,10 +8,7 @@ export const DAILY_CAP_CENTS = 10_000_00;
 export const DAILY_CAP_HOURS = 24;
 export const MAX_NOTE_LENGTH = 140;
 
-/**
- * A closing payout above the usual maximum waits this long, so that the owner can cancel a
- * fraudulent one.
- */
+/** How long an unusually large closing payout waits, so the owner can cancel a fraudulent one. */
 export const LARGE_CLOSING_WAIT_HOURS = 48;
 
 /** Everything that decides how much one person can send from one account now. */
@@ -25,10 +22,7 @@ export interface SendContext {
   closing?: boolean;
   /** The minimum, if it is not $1: the partner's may be higher, and a closing payout's lower. */
   minCents?: number;
-  /**
-   * The total sent from all the person's accounts in the last 24 hours, without fees and refunded
-   * sends.
-   */
+  /** The total sent from all their accounts in the last 24 hours, less fees and refunds. */
   sentCents: number;
   /** When the oldest of those sends stops counting toward the daily cap. */
   freesAt: Date;

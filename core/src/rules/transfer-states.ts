@@ -34,10 +34,7 @@ export const isReversed = (state: TransferState) =>
 /** The states that the payout partner can report for a payout. */
 export type PayoutState = 'pending' | 'completed' | 'failed' | 'returned';
 
-/**
- * `stale` is a report that arrived late or twice, and is ignored. `conflict` contradicts our
- * records, and needs an operator.
- */
+/** A `stale` report came late or twice, and is ignored. A `conflict` needs an operator. */
 type Next = Exclude<TransferState, 'pending'> | 'stale' | 'conflict';
 
 // prettier-ignore

@@ -8,9 +8,7 @@ export const languageNames: Record<Language, string> = {
   fil: 'Filipino',
 };
 
-/**
- * How to write for one person: `language` chooses the words, and `locale` the format of numbers.
- */
+/** How to write for one person: `language` sets the words, and `locale` the number format. */
 export interface Reader {
   language: Language;
   locale: string;
@@ -22,9 +20,7 @@ export function languageAmong(tags: string[]): Language {
   return spoken.find((code): code is Language => Object.hasOwn(languageNames, code)) ?? 'en';
 }
 
-/**
- * The locale for dates: month names in the reader's language, in the order used in their region.
- */
+/** The locale for dates: month names in the reader's language, in their region's order. */
 export const dateLocaleOf = ({ language, locale }: Reader) =>
   language + (/-([A-Z]{2}|\d{3})\b/.exec(locale)?.[0] ?? '');
 

@@ -41,8 +41,7 @@ export function createTranslator({ language, locale, timeZone, isToday }: Settin
     interpolation: { escapeValue: false },
   });
 
-  // A retry time is rounded up to the minute, so that someone who returns then is not refused
-  // again.
+  // Round a retry time up to the minute, so that someone who returns then is not refused again.
   translator.services.formatter?.add('moment', (at: string) => {
     const moment = new Date(Math.ceil(Date.parse(at) / MINUTE_MS) * MINUTE_MS);
     return moment.toLocaleString(dateLocale, {

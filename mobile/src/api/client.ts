@@ -45,10 +45,7 @@ export function createClient(apiUrl: string, device: Device) {
     await queryClient.invalidateQueries(shown, { cancelRefetch });
   }
 
-  /**
-   * Like `refresh`, for when nothing is known to have changed. It lets reads in flight finish
-   * first.
-   */
+  /** Like `refresh`, but lets reads in flight finish. Use it when no change is known. */
   async function catchUp() {
     await queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
     await refresh();

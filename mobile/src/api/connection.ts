@@ -35,10 +35,7 @@ export interface CallContext {
   onFile?: (file: SavedFile) => void;
 }
 
-/**
- * Creates the typed API client. Every call gives a reply, or throws `Refused`, `Offline` or
- * `NoAnswer`.
- */
+/** Creates the typed API client. A failed call throws `Refused`, `Offline` or `NoAnswer`. */
 export function connect(apiUrl: string, store: Store, onSessionExpired: () => void) {
   async function probe(): Promise<boolean> {
     const answer = await withTimeLimit(PROBE_LIMIT_MS, (signal) =>
@@ -78,8 +75,7 @@ export function connect(apiUrl: string, store: Store, onSessionExpired: () => vo
       return session ? { authorization: `Bearer ${session.token}` } : {};
     },
     async fetch(request, _init, { context }) {
-      // Every write is checked for connectivity here. A write is never queued: it is sent now or
-      // not at all.
+      // A write is never queued for later: while offline, it fails at once.
       if (request.method !== 'GET' && !store.get(onlineAtom) && !(await probe()))
         throw new Offline();
       const response = await fetch(request);

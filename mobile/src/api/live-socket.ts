@@ -32,8 +32,7 @@ export function keepSocketOpen(apiUrl: string, token: string, listener: Listener
   function lost() {
     close();
     listener.onLost();
-    // Exponential backoff with jitter, so that phones do not all reconnect at once after a server
-    // restart.
+    // Back off with jitter, so that phones do not all reconnect at once after a restart.
     after(Math.min(1_000 * 2 ** failures++, LONGEST_WAIT_MS) * (0.5 + Math.random() / 2), open);
   }
 

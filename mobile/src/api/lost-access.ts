@@ -2,8 +2,7 @@ import type { Me } from '@family/core';
 import { hashKey, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { wasRefused } from './failures';
 
-// Data that was fetched under one level of access is dropped when that access changes, on screen
-// and on disk.
+// When a person's access changes, data fetched under the old access is dropped from the cache.
 
 /** Route groups that are about the person alone, whatever accounts they are on. */
 const personal = new Set<unknown>(['identity', 'recipients', 'cases', 'security', 'leaving']);
@@ -28,10 +27,7 @@ export function dropDataOnAccessChange(queryClient: QueryClient, meKey: QueryKey
   });
 }
 
-/**
- * Whether a failed read means that the person may no longer see its data. Other failures keep the
- * cached data.
- */
+/** Whether a failed read means that access was lost. Other failures keep the cached data. */
 export const meansLostAccess = (error: unknown) =>
   wasRefused(
     error,

@@ -11,10 +11,7 @@ const KEY = 'cache';
 /** Spread into a query's options to keep its data off the disk. */
 export const notPersisted = { meta: { notPersisted: true }, gcTime: 0 };
 
-/**
- * Loads one user's cache and keeps saving it. Resolves to a function that stops saving and wipes
- * it.
- */
+/** Loads a user's cache and keeps saving it. Resolves to a function that stops and wipes it. */
 export async function persistCache(queryClient: QueryClient, storage: Storage, userId: string) {
   let wiped = false;
   const [stop, restored] = persistQueryClient({

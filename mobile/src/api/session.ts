@@ -43,10 +43,7 @@ export function sessionControls(store: Store, queryClient: QueryClient, device: 
       await saveSession(device, session);
       await enter(session);
     },
-    /**
-     * Signs this browser tab out when another tab signs out. Returns a function that stops
-     * listening.
-     */
+    /** Signs this browser tab out when another tab does. Returns a function to unsubscribe. */
     followOtherTabs: () => device.watchErasures?.(() => void endIfErased()),
   };
 }

@@ -15,10 +15,7 @@ function upgradeSpending(spending: Spending): Spending {
   return { ...spending, extraCents, local, balanceIsLow: false, version };
 }
 
-/**
- * The fields that version 2 added to each kind of record. Each key is a field that identifies that
- * kind.
- */
+/** The fields that version 2 added to each kind of record, keyed by a field unique to it. */
 const addedFields = Object.entries({
   hasUnread: { application: null, frozenCents: null, signOutKey: '' },
   invitationExpired: { kycState: null },

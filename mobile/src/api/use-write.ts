@@ -3,10 +3,7 @@ import { useRef } from 'react';
 import { useClient } from './client';
 import { useOnline } from './connection';
 
-/**
- * Runs a request that changes data, ignores repeats while it is running, and then refreshes the
- * screen.
- */
+/** Runs a request that changes data, ignoring repeats meanwhile, then refreshes the screen. */
 export function useWrite<Input = void>(work: (input: Input) => Promise<unknown>) {
   const { refresh } = useClient();
   const online = useOnline();

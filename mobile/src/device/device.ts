@@ -11,10 +11,7 @@ export interface Storage {
 interface Biometrics {
   isAvailable(): Promise<boolean>;
   keep(secret: string, prompt: string): Promise<void>;
-  /**
-   * Null if the secret is gone, as after a new fingerprint is added. Rejects if the person cancels
-   * or is not recognised.
-   */
+  /** Null if the secret is gone, as after adding a fingerprint. Rejects if unlocking fails. */
   release(prompt: string): Promise<string | null>;
   forget(): Promise<void>;
 }
@@ -50,10 +47,7 @@ export interface SavedFile {
   bytes: ArrayBuffer;
 }
 
-/**
- * What the app needs from the phone or browser. A device leaves out the optional parts that it
- * lacks.
- */
+/** What the app needs from the phone or browser. A device omits optional parts that it lacks. */
 export interface Device {
   /** The device's name, as shown in the list of signed-in devices. */
   name: string;
@@ -74,15 +68,9 @@ export interface Device {
   share?: (text: string) => Promise<unknown>;
   openSettings?: () => Promise<void>;
   signalSuccess?: () => void;
-  /**
-   * Cancels the browser's Back whenever `stops` returns true for the destination. Returns a
-   * function that stops listening.
-   */
+  /** Blocks the browser's Back if `stops(path)` is true. Returns a function to unsubscribe. */
   watchBack?: (stops: (path: string) => boolean) => () => void;
-  /**
-   * Calls `listener` when another browser tab removes something from storage. Returns a function
-   * that stops listening.
-   */
+  /** Calls `listener` when another tab erases stored data. Returns a function to unsubscribe. */
   watchErasures?: (listener: () => void) => () => void;
   /** Tells screen readers which language to speak. */
   declareLanguage?: (language: string) => void;

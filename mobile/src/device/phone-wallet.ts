@@ -43,8 +43,7 @@ function addToApple(card: Card, answer: Answer) {
       const pass = await answer({ wallet: 'apple', certificate, nonce, nonceSignature }).catch(
         reject,
       );
-      // An empty pass closes Apple's sheet. Rejecting would leave the sheet open, covering our
-      // error message.
+      // An empty pass closes Apple's sheet. Rejecting would leave it covering our error.
       return {
         encryptedPassData: pass?.payload ?? '',
         activationData: pass?.activationData ?? '',

@@ -32,8 +32,7 @@ export const phone: Device = {
     // Android's keystore accepts only strong biometrics, not face unlock by an ordinary camera.
     isAvailable: async () => (await getEnrolledLevelAsync()) === SecurityLevel.BIOMETRIC_STRONG,
     async keep(secret, authenticationPrompt) {
-      // Delete first, because overwriting a secret left from before a reinstall would require
-      // unlocking it.
+      // Delete first: overwriting a secret left by an earlier install would need unlocking.
       await SecureStore.deleteItemAsync(DEVICE_SECRET, guarded);
       await SecureStore.setItemAsync(DEVICE_SECRET, secret, { ...guarded, authenticationPrompt });
     },

@@ -15,10 +15,7 @@ export function ButtonRow({ children }: { children: ReactNode }) {
   );
 }
 
-/**
- * A letter's approximate width in ems. Counting letters is not enough: "m" is three times as wide
- * as "i".
- */
+/** A letter's approximate width in ems. For example, "m" is three times as wide as "i". */
 function emsOf(letter: string) {
   if (/[fijlrt ]/.test(letter)) return 0.31;
   return /[mw]/i.test(letter) ? 0.93 : 0.62;

@@ -18,10 +18,7 @@ interface DigitsFieldProps extends FieldProps {
   onComplete: (digits: string) => void;
 }
 
-/**
- * One box for each digit, drawn over a single real input so that pasting, autofill and screen
- * readers work.
- */
+/** One box per digit, drawn over one real input so paste, autofill and screen readers work. */
 export function DigitsField({
   length = 6,
   secret,
@@ -37,8 +34,7 @@ export function DigitsField({
   const [typed, setTyped] = useState('');
   const digits = typed.length === length && !busy && !kept ? '' : typed;
 
-  // On Android, `autoFocus` fires before a sheet has its window, and no keyboard appears. So focus
-  // later.
+  // Focus later: on Android, `autoFocus` fires before a sheet opens, and shows no keyboard.
   useEffect(() => {
     const timer = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
     return () => clearTimeout(timer);

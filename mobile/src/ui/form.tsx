@@ -24,10 +24,7 @@ interface FormOptions<Values> {
   problems?: Record<string, string>;
 }
 
-/**
- * A form that is validated by the same schema that the server uses. `submit` passes on the cleaned
- * values.
- */
+/** A form validated by the same schema as on the server. `submit` gives the cleaned values. */
 export function useCheckedForm<Shape extends AnyObjectSchema>(
   shape: Shape,
   { initial, saved, onEdit, problems }: FormOptions<InferType<Shape>> = {},

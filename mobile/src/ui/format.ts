@@ -17,9 +17,7 @@ const FORMAT_LIFE_MS = 10_000;
 
 const dateFormats = new Map<string, { format: Intl.DateTimeFormat; expiry: number }>();
 
-/**
- * Caches date formatters, because creating one is slow and every row of a list needs the same one.
- */
+/** Caches date formatters, because creating one is slow and each row of a list needs one. */
 function dateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
   const key = JSON.stringify([locale, options]);
   const kept = dateFormats.get(key);

@@ -10,10 +10,7 @@ function emsOf(character: string) {
   return /[A-Z]/.test(character) ? ems.letter : ems.digit;
 }
 
-/**
- * The largest text style that keeps an amount on one line. A wrapped amount can be misread as a
- * smaller one.
- */
+/** The largest text style that fits an amount on one line, since a wrapped one is misread. */
 export function useTextStyleThatFits(
   amount: string,
   { largest, roomBeside = 0 }: { largest: (typeof largestFirst)[number]; roomBeside?: number },

@@ -36,10 +36,7 @@ export function Column({
   );
 }
 
-/**
- * A horizontal layout. `spread` pushes its children to both ends, and stacks them when they no
- * longer fit.
- */
+/** A horizontal layout. `spread` pushes children apart, and stacks them if they do not fit. */
 export function Row({
   gap = 'close',
   fill,

@@ -47,9 +47,7 @@ export function Notice({
   );
 }
 
-/**
- * Has a phone's screen reader announce a message. Browsers do this themselves for the `alert` role.
- */
+/** Makes a phone's screen reader announce a message. Browsers do so for the `alert` role. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);

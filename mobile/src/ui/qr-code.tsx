@@ -4,10 +4,7 @@ import { encode } from 'uqr';
 
 const WIDTH = 185;
 
-/**
- * Black on white in both themes, with the standard quiet zone around it, so that any scanner can
- * read it.
- */
+/** A QR code. It is black on white with a margin in both themes, so any scanner can read it. */
 export function QrCode({ value, label }: { value: string; label: string }) {
   const { data, size } = encode(value, { ecc: 'M', border: 4 });
   const squares = data.flatMap((row, y) =>

@@ -14,9 +14,7 @@ const boxOf = (view: View) =>
     view.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height })),
   );
 
-/**
- * Scrolls a screen to its topmost error, so that a failed submit never looks like a dead button.
- */
+/** Scrolls a screen to its topmost error, so that the person sees why submitting failed. */
 export function useRevealErrors() {
   const scroller = useRef<ScrollView>(null);
   const viewport = useRef<View>(null);

@@ -13,10 +13,7 @@ import { Toasts } from './toasts';
 interface SheetProps {
   title: string;
   onClose: () => void;
-  /**
-   * Stays fixed above the scrolling content. It also gives the sheet a fixed height, so that it
-   * does not jump.
-   */
+  /** Content fixed above the scrolling part. With it, the sheet keeps a constant height. */
   pinned?: ReactNode;
   children: ReactNode;
 }

@@ -7,10 +7,7 @@ import { Segmented } from './segmented';
 import { Caption } from './text';
 import { useEdits } from './use-edits';
 
-/**
- * The text typed for each currency is kept separately, so that 10,000 pesos never become 10,000
- * dollars.
- */
+/** The text typed in each currency, kept apart so that 10,000 pesos never become $10,000. */
 export interface Typing {
   inDollars: boolean;
   texts: Partial<Record<string, string>>;
@@ -62,10 +59,7 @@ export function useStatedAmount(local: PayoutCurrency | null, saved?: StatedAmou
   return {
     ...amount,
     edits,
-    /**
-     * Returns the amount, or undefined if it is invalid. After the first call, the field shows its
-     * error.
-     */
+    /** Returns the amount. If it is invalid, shows the error and returns undefined. */
     read() {
       setTried(true);
       return amount.stated;

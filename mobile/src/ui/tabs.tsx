@@ -55,10 +55,7 @@ export function BottomBar({ children }: { children: ReactNode }) {
   );
 }
 
-/**
- * Hides inactive tabs. A browser keeps them in the page, where the Tab key and screen readers would
- * reach them.
- */
+/** Hides inactive tabs, which the Tab key and screen readers could still reach in a browser. */
 function HiddenUnlessFocused({ children }: { children: ReactNode }) {
   const hidden = !useIsFocused() && Platform.OS === 'web';
   return <View style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>{children}</View>;

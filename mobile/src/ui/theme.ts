@@ -69,9 +69,7 @@ export const useDark = () => useColorScheme() === 'dark';
 
 export const useColours = () => (useDark() ? dark : light);
 
-/**
- * Returns a hook that gives a style sheet for the current theme. Each theme's sheet is built once.
- */
+/** Returns a hook that gives the current theme's style sheet. Each sheet is built once. */
 export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
   build: (colours: Colours) => Sheet,
 ) {

@@ -1,9 +1,6 @@
 import { useState } from 'react';
 
-/**
- * A form over a saved record. Only what the person edits is kept here, so every other value follows
- * the record, and a change made on another device is never undone by saving.
- */
+/** Form state that stores only the edited fields, so saving never undoes another device's edit. */
 export function useEdits<Values extends object>(saved: Values) {
   const [edits, setEdits] = useState<Partial<Values>>({});
   const values: Values = { ...saved, ...edits };

@@ -6,8 +6,6 @@ function onChange(listener: () => void) {
   return () => subscription.remove();
 }
 
-/**
- * Whether the app is in the foreground. `inactive` counts, because a biometric prompt causes it.
- */
+/** Whether the app is in the foreground. `inactive` counts, as a biometric prompt causes it. */
 export const useInForeground = () =>
   useSyncExternalStore(onChange, () => AppState.currentState !== 'background');

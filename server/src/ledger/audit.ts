@@ -4,10 +4,7 @@ import type { Database } from '../platform/database';
 
 const capWindow = sql`make_interval(hours => ${DAILY_CAP_HOURS})`;
 
-/**
- * The ledger's invariants. Each key describes a violation, and its query lists the rows that have
- * it.
- */
+/** The ledger's invariants. Each key names a violation, and its query lists the bad rows. */
 const faults: Record<string, RawBuilder<unknown>> = {
   'A posting does not sum to zero': sql`
     select posting_id as id from entries group by 1 having sum(amount_cents) <> 0`,
@@ -140,10 +137,7 @@ const faults: Record<string, RawBuilder<unknown>> = {
     )`,
 };
 
-/**
- * Checks the ledger, and returns a line for each violation. It reads one snapshot, so it can run
- * beside live traffic.
- */
+/** Returns a line for each ledger violation. It reads one snapshot, so it is safe to run live. */
 export function audit(db: Database): Promise<string[]> {
   return db
     .transaction()

@@ -25,19 +25,13 @@ export type Row = Omit<
 export const newRowId = () => timeOrderedId();
 
 export interface Posting {
-  /**
-   * An idempotency key, such as `send:<transfer id>`. PostgreSQL refuses a second posting with the
-   * same key.
-   */
+  /** An idempotency key, such as `send:<transfer id>`. PostgreSQL refuses a duplicate. */
   key: string;
   /** The customers' side: each row moves its account's balance by its amount. */
   rows: Row[];
   /** The amounts for our own internal accounts. Together with the rows they must sum to zero. */
   books: Partial<Record<Exclude<Book, 'customer'>, number>>;
-  /**
-   * The change to a member's monthly spending. An approval also records the limit that applied, for
-   * the audit.
-   */
+  /** The change to a member's monthly spending. An approval adds its limit, for the audit. */
   spend?: {
     membershipId: string;
     month: string;
@@ -106,17 +100,11 @@ function searchLabelOf(row: Row) {
   };
 }
 
-/**
- * The search tag for a recipient. It includes the name, so that a recipient who is renamed to
- * someone else no longer matches old transfers.
- */
+/** A recipient's search tag. It includes the name, so old transfers do not match a new name. */
 export const recipientTagOf = ({ id, name }: { id: string; name: string }) =>
   `recipient:${id}:${normalizeForSearch(name)}`;
 
-/**
- * The SQL statement that `post` runs. It updates balances and monthly totals, and inserts the
- * entries and Activity rows.
- */
+/** The SQL that `post` runs: it updates balances and totals, and adds entries and Activity rows. */
 export const writeLedger = (
   at: Date,
   given: { heads: object[]; entries: object[]; rows: object[] },

@@ -3,10 +3,7 @@ import { createHash } from 'node:crypto';
 // No 0, 1, I, L or O, which are misread over the phone, and no vowels to spell a word with.
 const ALPHABET = '23456789BCDFGHJKMNPQRSTVWXZ';
 
-/**
- * The short reference that people quote to support for a transfer, deposit or purchase:
- * `K7QM-42XD`.
- */
+/** The short reference, such as `K7QM-42XD`, that people give support to identify a payment. */
 export function referenceOf(id: string): string {
   const bytes = createHash('sha256').update(id).digest().subarray(0, 8);
   const letters = Array.from(bytes, (byte) => ALPHABET.charAt(byte % ALPHABET.length)).join('');

@@ -4,20 +4,14 @@ import type { FastifyRequest } from 'fastify';
 
 const MODE_HEADER = 'x-orpc-batch';
 
-/**
- * The plugin for batched requests. Each call passes its own guard. Only reads are allowed, so a
- * batch cannot carry many guesses at a PIN.
- */
+/** The plugin for batched requests. It allows only reads, so a batch cannot guess many PINs. */
 export const batchedReads = () =>
   new BatchHandlerPlugin({
     maxSize: MAX_BATCHED,
     mapRequestItem: (read) => ({ ...read, method: 'GET', headers: {}, body: undefined }),
   });
 
-/**
- * Validates a batch before the plugin sees it. The plugin's errors have no refusal code, and it
- * hangs on an empty batch.
- */
+/** Validates a batch first, as the plugin hangs on an empty one and gives no refusal codes. */
 export function refuseMalformedBatch(request: FastifyRequest): void {
   const fields = problemOf(request);
   if (fields) refuse({ code: 'invalid_input', fields });

@@ -35,8 +35,7 @@ export function openPool(
 
     ...more,
   });
-  // Without an error listener, a dropped connection would crash the process. Its query fails, and
-  // the pool reconnects.
+  // Without this listener, a dropped connection would crash the process. The pool reconnects.
   const report = (error: Error) => log.warn({ err: error }, 'Lost a database connection');
   return pool.on('error', () => {}).on('connect', (client) => client.on('error', report));
 }

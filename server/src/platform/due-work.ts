@@ -57,9 +57,7 @@ export const retryNow = (db: Database, table: 'transfers' | 'sweeps', id: string
 export const backOff = (now: Date, attempts: number) =>
   addSeconds(now, Math.min(5 * 2 ** (attempts - 1), LONGEST_WAIT_SECONDS));
 
-/**
- * Runs tasks repeatedly. A task never overlaps itself, and a slow task does not delay the others.
- */
+/** Runs tasks repeatedly. A task never overlaps itself, and a slow one does not delay others. */
 export function createScheduler(tasks: (() => Promise<void>)[], log: FastifyBaseLogger) {
   const lanes = tasks.map((task) => ({ task, last: Promise.resolve(), waiting: 0 }));
   let timer: NodeJS.Timeout | undefined;

@@ -40,8 +40,7 @@ export async function createHttp(
     https: tls ?? null,
     loggerInstance: log,
     genReqId: () => randomUUID(),
-    // Fastify's request log would include the caller's IP address and the query, which may contain
-    // a name.
+    // Fastify's own request log would include the IP address, and any name in the query.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 120_000,
@@ -54,8 +53,7 @@ export async function createHttp(
       { route: routeOf(request), status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
       'Answered',
     );
-    // During shutdown, close idle connections so that the server need not wait for callers to
-    // disconnect.
+    // During shutdown, close idle connections instead of waiting for callers to do so.
     if (!http.server.listening) http.server.closeIdleConnections();
     done();
   });

@@ -2,10 +2,7 @@ import type { RawBuilder, SelectQueryBuilder, Simplify } from 'kysely';
 
 const ROWS_AT_A_TIME = 1_000;
 
-/**
- * Reads an ordered query page by page. Unlike a database cursor, it holds no connection between
- * pages.
- */
+/** Reads an ordered query page by page. Unlike a cursor, it holds no connection in between. */
 export async function* inPages<Tables, From extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, From, Row>,
   after: (last: Simplify<Row>) => RawBuilder<boolean>,

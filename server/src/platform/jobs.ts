@@ -20,10 +20,7 @@ export async function enqueue<Task extends keyof GraphileWorker.Tasks>(
   )`.execute(tx);
 }
 
-/**
- * Runs queued jobs until stopped. It recovers from lost connections, and frees the jobs of dead
- * servers.
- */
+/** Runs queued jobs until stopped. It survives lost connections, and frees dead servers' jobs. */
 export async function startJobs(
   pool: Pool,
   tasks: TaskList,
@@ -56,10 +53,7 @@ export async function startJobs(
   };
 }
 
-/**
- * Unlocks jobs that have run past the time limit, assuming that their worker died. The library
- * would wait four hours.
- */
+/** Unlocks jobs past the time limit, whose worker has died. The library would wait four hours. */
 const freeAbandonedJobs = (pool: Pool, timeLimitMs: number) =>
   pool.query(
     `select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
@@ -72,8 +66,7 @@ function startRunner(pgPool: Pool, tasks: TaskList, log: FastifyBaseLogger) {
   const logger = new Logger(() => (level: string, message: string) => {
     if (level === 'error' || level === 'warning') log.warn(message.split('\n')[0]);
   });
-  // The queue stores and logs a job's error, which may quote an email address. So throw a generic
-  // one.
+  // The queue stores a job's error, which may quote an email address, so throw a generic one.
   function rethrowWithoutDetails(error: unknown): never {
     log.warn({ err: error }, 'A job failed');
     throw new Error('See the log');

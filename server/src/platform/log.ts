@@ -29,10 +29,7 @@ function withoutDetails(error: unknown): object {
 export const createLog = (level: Level, destination?: DestinationStream) =>
   pino({ level, serializers: { err: withoutDetails } }, destination);
 
-/**
- * A `catch` handler for a failure that the caller can work around. It logs a warning, and returns
- * null.
- */
+/** A `catch` handler for a failure that can be tolerated. It logs a warning and returns null. */
 export const warnOf =
   (log: FastifyBaseLogger, message: string, ids?: object) => (error: unknown) => {
     log.warn({ err: error, ...ids }, message);

@@ -5,10 +5,7 @@ import { refuse } from '@family/core';
 export const versionOf = (values: unknown[]) =>
   createHash('sha256').update(JSON.stringify(values)).digest('base64url').slice(0, 22);
 
-/**
- * Refuses an edit that started from an outdated version. An edit that would change nothing is
- * allowed, so that a retry succeeds.
- */
+/** Refuses an edit of an outdated version, unless it changes nothing, as on a retry. */
 export function refuseIfStale(versions: { seen?: string; stored: string; wanted: string }): void {
   const { seen, stored, wanted } = versions;
   if (seen !== undefined && seen !== stored && wanted !== stored) refuse('changed_elsewhere');

@@ -25,9 +25,7 @@ const newWords = ({ language, locale }: Reader) => ({
 
 export type Words = ReturnType<typeof newWords>;
 
-/**
- * `wordsFor` the language of the given session, or else of the person's most recently used device.
- */
+/** `wordsFor` the language of the given session, or else of the person's last used device. */
 export const wordsForDevice = (
   db: Database,
   { userId, sessionId }: { userId: string; sessionId?: string },

@@ -8,10 +8,7 @@ import type {
 import type { Customer } from './customer';
 import type { AuthorizationRequest, Webhook } from './partner-events';
 
-/**
- * The card issuer's API. A `card` is the issuer's id for a card. A rejected promise means an
- * unknown outcome.
- */
+/** The card issuer's API. `card` is the issuer's card id. A rejection means an unknown outcome. */
 export interface CardIssuer {
   /** Returns the issuer's id for the person: the same one each time for one `userId`. */
   registerCardHolder(customer: Customer, signal: AbortSignal): Promise<string>;
@@ -37,10 +34,7 @@ export interface CardIssuer {
     signal: AbortSignal,
   ): Promise<WalletPass>;
 
-  /**
-   * Verifies and parses an authorization request. It gives `refund` when a merchant asks before
-   * sending a refund.
-   */
+  /** Verifies and parses an authorization request. Gives `refund` if it is for a refund. */
   readAuthorization(webhook: Webhook): AuthorizationRequest | 'refund' | 'forged';
 
   /** Builds the reply that approves (null) or declines, in the issuer's format. */

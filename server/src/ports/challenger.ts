@@ -13,9 +13,7 @@ export type CodeSent = Pick<PartnerChallenge, 'step'>;
 export type ChallengeError = 'over' | 'locked';
 
 export interface Challenger {
-  /**
-   * Submits a code. A correct one either starts the payment, or causes the next code to be sent.
-   */
+  /** Submits a code. A correct one starts the payment, or causes the next code to be sent. */
   answerChallenge(
     challenge: PartnerChallenge,
     answer: { code: string; ip: string },

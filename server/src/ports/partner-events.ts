@@ -17,10 +17,7 @@ interface PayoutEvent {
   reason?: FailureReason;
 }
 
-/**
- * A deposit's complete current state. The money lands in the customer's own account at the partner,
- * and we then sweep it into ours.
- */
+/** A deposit's full current state. It lands in the customer's partner account, to be swept. */
 export interface DepositEvent {
   type: 'deposit.landed';
   depositId: string;
@@ -63,17 +60,11 @@ export interface PurchaseFacts {
   merchantCurrency: Currency;
 }
 
-/**
- * The issuer asks whether to hold `amountCents` for a new purchase, or to add that much to a hold.
- * It waits for our answer.
- */
+/** The issuer's request to hold `amountCents`, for a new purchase or in addition to a hold. */
 export interface AuthorizationRequest extends PurchaseFacts {
   requestId: string;
   amountCents: number;
-  /**
-   * The webhook's id, given when other requests of the purchase may share `requestId`. It tells a
-   * retry from a new request.
-   */
+  /** The webhook's id, to tell a retry from a new request when `requestId` may be shared. */
   messageId?: string;
 }
 

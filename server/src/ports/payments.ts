@@ -17,10 +17,7 @@ import type { WebhookSource } from './partner-events';
 /** Receiving details from the partner. `holderName` defaults to the account owner's name. */
 export type IssuedDetails = Partial<Omit<ReceivingDetail, 'id' | 'accountId' | 'rail' | 'state'>>;
 
-/**
- * A quote that the sender has confirmed. `transferId` is the idempotency key of every call about
- * it.
- */
+/** A quote that the sender confirmed. `transferId` is the idempotency key of all its calls. */
 export interface PayoutQuote extends Pick<
   Transfer,
   'sourceCents' | 'targetCurrency' | 'targetMinor' | 'rail' | 'reference'
@@ -36,16 +33,11 @@ export interface PayoutStatus {
    */
   state: PayoutState | 'unstarted' | 'challenged';
   reason?: FailureReason;
-  /**
-   * What the partner charges us for the payout, fees included. It is known once the payout is
-   * prepared.
-   */
+  /** What the partner charges us for the payout, with fees. Known once it is prepared. */
   costCents?: number;
 }
 
-/**
- * A request to move one deposit from the customer's account at the partner into ours, as dollars.
- */
+/** A request to move a deposit from the customer's partner account into ours, as dollars. */
 export interface Sweep {
   /** The idempotency key. A sweep that has failed needs a new one. */
   movementId: string;
@@ -60,18 +52,12 @@ export type SweepStatus =
   | { state: 'completed'; pooledCents: number }
   | { state: 'failed'; reason?: FailureReason };
 
-/**
- * The payment partner's API. A call rejects when its signal aborts. A rejection means an unknown
- * outcome, not a failure.
- */
+/** The payment partner's API. A rejection, as after an abort, means an unknown outcome. */
 export interface BankRails extends Challenger {
   /** Returns the partner's id for the person: the same one each time for one `userId`. */
   registerCustomer(customer: Customer, signal: AbortSignal): Promise<string>;
 
-  /**
-   * Issues receiving details, the same ones each time for a rail and customer, unless the partner
-   * lacks the rail.
-   */
+  /** Issues receiving details, if the partner has the rail. A repeat gives the same ones. */
   issueDetails(
     rail: ReceivingRail,
     customerId: string,

@@ -6,10 +6,7 @@ export interface PushMessage {
   data: { path: string; accountId: string | null };
 }
 
-/**
- * The result for one message: a ticket for checking delivery later, `gone` for an unregistered
- * device, or `refused`.
- */
+/** A push's result: a ticket to check later, `gone` for an unregistered device, or `refused`. */
 export type PushOutcome = { ticket: string } | 'gone' | 'refused';
 
 export interface Push {

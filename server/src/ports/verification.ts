@@ -6,16 +6,10 @@ export interface IdentityCheck extends PersonalDetails, IdentityDocument {
 }
 
 export interface IdentityAttempt {
-  /**
-   * The id that the `identity.decided` event will carry. A partner may use one id for all of a
-   * person's attempts.
-   */
+  /** The id that `identity.decided` will carry. A partner may reuse it for later attempts. */
   attemptId: string;
   revision: number;
-  /**
-   * Present if the partner decided immediately: the reason for a rejection, or null for an
-   * approval.
-   */
+  /** Set if the partner decided at once: the reason for a rejection, or null for approval. */
   rejection?: RejectionReason | null;
 }
 

@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 import { readEnvironment } from './environment';
 
-// The other settings are missing, so every call throws. The tests check only what is said about
-// GRID_URL.
+// Every call throws, as other settings are missing. The tests check only the GRID_URL message.
 
 test.each([
   'http://grid.example',

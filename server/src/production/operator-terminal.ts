@@ -12,9 +12,7 @@ export interface Terminal {
   print: (text: string) => void;
 }
 
-/**
- * Shared helpers for defining commands. `act` defines a command that needs a reason and is logged.
- */
+/** Helpers for defining commands. `act` defines one that needs a reason and is logged. */
 export function commandParts(program: Command, { operator, connect, print }: Terminal) {
   // Users' text is quoted and escaped, so that it cannot inject terminal control codes.
   const show = (found: unknown[]) =>

@@ -8,9 +8,7 @@ import { webAppFolder as root } from '../paths';
 
 const notTheApps = /^\/(v1|dev|webhooks|metrics|\.well-known|_expo|assets)(\/|\?|$)/;
 
-/**
- * Serves the built web app, with a content security policy that allows nothing from other origins.
- */
+/** Serves the built web app, with a content security policy that blocks other origins. */
 export async function serveWebApp(http: FastifyInstance): Promise<void> {
   const page = await readFile(`${root}index.html`, 'utf8').catch((cause: unknown) => {
     throw new Error('The web app is not built. Run `npm run build` first.', { cause });

@@ -1,5 +1,4 @@
-// Spanish, with "tú", for Mexico and the U.S.
-// Model-written, and not yet reviewed by a native speaker.
+// Spanish ("tú") for Mexico and the U.S. Model-written, and not yet reviewed by a native speaker.
 export * from './countries';
 export * from './everywhere';
 export * from './family';

@@ -1,5 +1,4 @@
-// `moment` gives "3:45 p.m." or "viernes, 3:45 p.m.". No Spanish article fits both, so it goes in
-// brackets.
+// No Spanish article fits both "3:45 p.m." and "viernes, 3:45 p.m.", so `moment` is in brackets.
 export const refusals = {
   invalid_input: 'Hay que corregir algunos datos.',
   not_json: 'La solicitud debe ser JSON.',

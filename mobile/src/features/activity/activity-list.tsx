@@ -49,10 +49,7 @@ export function ActivityList({ activity }: { activity: Activity }) {
   );
 }
 
-/**
- * The list fires `onEndReached` only once. This remembers the request, in case a refresh interrupts
- * it.
- */
+/** Remembers `onEndReached`, which fires only once, in case a refresh interrupts the load. */
 function useLoadMore(activity: Activity) {
   const { isFetching, isError, fetchNextPage } = activity;
   const next = activity.data?.pages.at(-1)?.nextCursor;

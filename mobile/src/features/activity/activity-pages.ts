@@ -15,9 +15,7 @@ export type NextPage = ReturnType<typeof pageAfter>;
 export const pageAfter = ({ items, nextCursor, historyVersion }: Page) =>
   nextCursor ? { cursor: nextCursor, afterId: items.at(-1)?.id, historyVersion } : null;
 
-/**
- * Rebuilds the requested page from the cached ones. Undefined if any of its rows may have changed.
- */
+/** Rebuilds a page from the cached pages. Undefined if any of its rows may have changed. */
 export function cachedPage(held: Page[], { afterId, historyVersion }: NonNullable<NextPage>) {
   const place = held.findIndex(({ items }) => items.some(({ id }) => id === afterId));
   const [above, page] = [held[place], held[place + 1]];

@@ -21,10 +21,7 @@ export interface Filter {
   search?: string;
 }
 
-/**
- * The first rows of Activity. It shares Activity's query, so opening Home also caches Activity for
- * offline use.
- */
+/** The first rows of Activity. It shares Activity's query, so Home caches that for offline. */
 export function useLatestActivity() {
   const all = useActivity({});
   return { ...all, data: all.data && { items: all.data.pages[0]?.items.slice(0, 10) ?? [] } };

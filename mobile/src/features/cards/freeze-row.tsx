@@ -6,10 +6,7 @@ import { useWrite } from '../../api/use-write';
 import { WriteToggle } from '../connection/notices';
 import { useConfirmForCard } from './use-confirm-for-card';
 
-/**
- * The switch that freezes a card, for its holder or the account's owner. Only unfreezing asks for
- * the PIN.
- */
+/** The switch that freezes a card, for its holder or the owner. Unfreezing asks for the PIN. */
 export function FreezeRow({ card }: { card: Card }) {
   const { t } = useTranslation();
   const { cards } = useApi();

@@ -33,8 +33,7 @@ export function RevealedDetails({
     return () => void shieldScreen?.(false);
   }, [shieldScreen]);
 
-  // Hidden but still mounted, so screenshots stay blocked and the details return after a visit to
-  // another app.
+  // Stay mounted while hidden, so screenshots stay blocked and the details return with the app.
   if (!foreground) return null;
   return (
     <>

@@ -98,10 +98,7 @@ function Conversation({ helpCase }: { helpCase: Case }) {
   );
 }
 
-/**
- * The message's id is saved with its draft as an idempotency key, so that retries send it only
- * once.
- */
+/** The message's id is saved with its draft, so that a retry cannot send it twice. */
 function useReply(id: string) {
   const api = useApi();
   const draft = useDraft<{ messageId: string; text: string }>(`reply ${id}`);

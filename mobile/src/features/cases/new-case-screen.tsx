@@ -70,10 +70,7 @@ function TooLate({ days }: { days: number }) {
   );
 }
 
-/**
- * The form for a new case. It asks what went wrong, unless the `given` kind applies to the
- * transaction.
- */
+/** The form for a new support case. It asks what went wrong, unless `given` already says. */
 function CaseForm({
   accountId,
   subject,

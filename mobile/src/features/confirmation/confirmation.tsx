@@ -18,10 +18,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/**
- * Shows the PIN sheet until `attempt` succeeds. The sheet closes if the screen that opened it
- * unmounts.
- */
+/** Shows the PIN sheet until `attempt` succeeds, or the screen that opened it unmounts. */
 export function useAskForPin() {
   const show = use(AskForPin);
   const backOut = useRef<() => void>(undefined);
@@ -34,8 +31,7 @@ export function useAskForPin() {
     new Promise<Result | undefined>((resolve, reject) => {
       const onClose = () => resolve(undefined);
       async function tryPin(pin: string) {
-        // While the request is in flight, unmounting must not cancel: its success may be what
-        // unmounts the screen.
+        // Do not cancel on unmount now: the request's success may be what unmounts us.
         backOut.current = undefined;
         await attempt(pin)
           .then(resolve)

@@ -5,10 +5,7 @@ import type { ButtonProps } from '../../ui/button';
 import { WriteButton } from '../connection/notices';
 import { useConfirm } from './confirmation';
 
-/**
- * Asks for the PIN once, after which the server shows this device the person's address and other
- * details.
- */
+/** Asks for the PIN once, so that the server shows this device the person's private details. */
 export function GivePinButton(button: Pick<ButtonProps, 'label' | 'kind'>) {
   const { t } = useTranslation();
   const api = useApi();

@@ -11,10 +11,7 @@ function filledIn(values: unknown): unknown[] {
   return typeof values === 'object' ? Object.values(values).flatMap(filledIn) : [values];
 }
 
-/**
- * Asks for confirmation before leaving the screen, if a form's `values` have changed since it
- * opened.
- */
+/** Asks before leaving the screen, if a form's `values` have changed since it opened. */
 export function useUnsavedChangesGuard(values: unknown) {
   const { t } = useTranslation();
   const { watchBack } = useDevice();

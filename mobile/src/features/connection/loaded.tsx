@@ -9,9 +9,7 @@ interface LoadedProps<Data> {
   children?: (data: Data) => ReactNode;
 }
 
-/**
- * Renders a query's data, even if it is stale. Without data, shows the error or a loading skeleton.
- */
+/** Renders a query's data, even if stale. Without data, shows the error or a skeleton. */
 export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
   const { t } = useTranslation();
   if (query.data !== undefined) return children?.(query.data);

@@ -24,10 +24,7 @@ export function useDescribeTerms() {
   };
 }
 
-/**
- * Says what a member will have left if their limit is lowered to `wanted`. Gives nothing if it is
- * not lower.
- */
+/** Says what a member would have left under the `wanted` limit, if that limit is lower. */
 export function useDescribeLowering(name: string, spending: Spending) {
   const { t } = useTranslation();
   const { money } = useFormat();

@@ -32,8 +32,7 @@ export function InvitationScreen() {
   const signOut = useSignOut(() => linked && returnAfterSignIn(`/invitations/${linked}`));
   const invitation = invitations.find(({ id }) => id === linked) ?? invitations[0];
 
-  // An accepted invitation's id becomes the membership's id. People reuse the emailed link to open
-  // the app.
+  // People reuse an accepted invitation's link to open the app. Its id is now the membership's.
   const joined = accounts.find(({ membershipId }) => membershipId === linked)?.id;
   useFocusEffect(
     useCallback(() => {

@@ -7,9 +7,7 @@ import { SelectField } from '../../ui/select';
 import { StatedAmountField, useStatedAmount } from '../../ui/stated-amount-field';
 import { useEdits } from '../../ui/use-edits';
 
-/**
- * The form state for a member's limit and permissions. A new member starts with the default terms.
- */
+/** The form state for a member's limit and permissions. A new member gets the defaults. */
 export function useTermsDraft(country: string | undefined, saved?: MemberTerms) {
   const amount = useStatedAmount(localCurrencyOf(country), saved?.monthlyLimit);
   const {

@@ -99,9 +99,7 @@ export function CameraScreen() {
   );
 }
 
-/**
- * Asks for camera permission on mount, and rechecks it on each return from the phone's settings.
- */
+/** Asks for camera permission on mount, and rechecks it on return from the phone's settings. */
 function useCameraPermission() {
   const [permission, , lookAgain] = useCameraPermissions({ request: true });
   useEffect(() => {

@@ -8,9 +8,7 @@ import { SentCode } from '../confirmation/sent-code';
 interface ContactSheetProps {
   contact: Contact;
   phone: string;
-  /**
-   * Called with the next contact that the partner wants confirmed, or with null when there is none.
-   */
+  /** Called with the next contact that the partner wants confirmed, or null if there is none. */
   onNext: (contact: Contact | null) => void;
   onClose: () => void;
 }

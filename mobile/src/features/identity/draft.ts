@@ -32,10 +32,7 @@ export interface Answers {
 
 const NAME = 'onboarding';
 
-/**
- * The part of the answers that is saved to disk: all but the tax ID, the ID number, the photos and
- * the PIN.
- */
+/** The answers that may be saved to disk: all but the tax ID, ID number, photos and PIN. */
 function withoutSecrets({ details, gaveTaxId, consent, document }: Answers): Answers {
   const { documentType, issuingCountry } = document ?? {};
   return {
@@ -80,9 +77,7 @@ export function useCurrentAnswers(): Answers {
   return useAnswers().read();
 }
 
-/**
- * Clears the answers once the person is approved. Until then they stay in memory for a second try.
- */
+/** Clears the answers once the person is approved. Until then they are kept for a second try. */
 export function useForgetApprovedApplication(): void {
   const isApproved = isVerified(useMe().kycState);
   const forget = useEffectEvent(useAnswers().forget);

@@ -2,10 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const LONGEST_SIDE = 1600;
 
-/**
- * Draws a picture afresh as a JPEG of modest size, and returns its base64. Drawing turns it
- * upright, and leaves its metadata, location included, behind.
- */
+/** Re-encodes a photo as a smaller, upright JPEG without its metadata. Returns base64. */
 export async function preparePhoto(uri: string): Promise<string> {
   const drawing = ImageManipulator.manipulate(uri);
   const original = await drawing.renderAsync();

@@ -8,10 +8,7 @@ import { Text } from '../../ui/text';
 import { GivePinButton } from '../confirmation/give-pin-button';
 import { firstOpenStep, useAnswers } from './draft';
 
-/**
- * The fields to clear after each kind of rejection. After any other kind, the person starts at
- * their details.
- */
+/** The photos to retake after each kind of rejection. Other kinds restart at the details. */
 const photosToRetake: Partial<Record<RejectionReason, Partial<IdentityDocument>>> = {
   selfie_mismatch: { selfie: undefined },
   document_unreadable: { frontPhoto: undefined, backPhoto: undefined },

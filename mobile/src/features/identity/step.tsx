@@ -21,8 +21,7 @@ export function Step({ name, children, ...screen }: StepProps) {
   const me = useMe();
   const { hasPin, kycState, kycRejection } = me;
   const { read } = useAnswers();
-  // A reload loses the answers that are kept only in memory, so an earlier step may need doing
-  // again.
+  // A reload loses the answers that are kept only in memory, so an earlier step may be due again.
   const [opened] = useState(() => ({ kycState, firstOpen: firstOpenStep(read(), me) }));
   if (opened.kycState === 'pending') return <Redirect href="/" />;
   if (onboardingSteps.indexOf(opened.firstOpen) < onboardingSteps.indexOf(name))

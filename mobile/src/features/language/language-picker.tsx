@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useReader } from '../../ui/reader';
 import { OptionSheet } from '../../ui/select';
 
-/**
- * `children` renders the control that opens the picker, and is given the current language's name.
- */
+/** `children` renders the control that opens the picker, given the current language's name. */
 export function LanguagePicker({
   children,
 }: {

@@ -8,10 +8,7 @@ import { ReaderContext } from '../../ui/reader';
 
 const KEY = 'language';
 
-/**
- * The language is saved for the device, not the user, so it applies before sign-in and after
- * sign-out.
- */
+/** The language is saved per device, not per user, so it also applies while signed out. */
 export function LanguageProvider({ children }: { children: ReactNode }) {
   const { storage, declareLanguage } = useDevice();
   const locales = useLocales();

@@ -62,10 +62,7 @@ const NotAllowed = memo(function NotAllowed({ needs }: { needs: Permission }) {
   );
 });
 
-/**
- * Makes the focused screen's account the current one, so that screens opened from it use the same
- * account.
- */
+/** Makes the focused screen's account the current one, so that the next screen uses it too. */
 export function useRememberAccount(): void {
   const id = useMembership()?.id;
   const switchTo = useSwitchAccount();

@@ -7,8 +7,7 @@ import { balancesAtom } from '../../api/balances';
 import { useApi } from '../../api/client';
 import { useMe } from '../../api/me';
 
-// The chosen account is kept in the query cache, which is saved for each user and wiped at
-// sign-out.
+// The chosen account is kept in the query cache, which is saved per user and wiped at sign-out.
 const chosenKey = ['chosen-account'];
 
 /** Provided by `AccountScreen`: the id of the screen's account, and a function to change it. */
@@ -30,10 +29,7 @@ export function useSwitchAccount() {
 export const useChosenAccountId = () =>
   useQuery<string>({ queryKey: chosenKey, queryFn: skipToken }).data;
 
-/**
- * The person's membership of the account on screen. If it has ended, only the tabs fall back to
- * another account.
- */
+/** The membership of the account on screen. If it ends, only tabs switch to another account. */
 export function useMembership() {
   const { accounts } = useMe();
   const chosen = useChosenAccountId();
@@ -74,8 +70,7 @@ export function useAccount() {
   const query = useQuery(
     useApi().accounts.get.queryOptions({
       input: { id },
-      // A member who may not see the balance gets no socket message about it, so poll to learn when
-      // it is low.
+      // A member who cannot see the balance is not told of changes, so poll to see if it is low.
       refetchInterval: ({ state }) => state.data?.balanceCents === null && HIDDEN_BALANCE_POLL_MS,
     }),
   );

@@ -22,10 +22,7 @@ export function useOpenNotification() {
   };
 }
 
-/**
- * Registers this phone's push token with the server. The query's data is whether pushes are
- * allowed.
- */
+/** Registers this phone's push token. The query's data says whether pushes are allowed. */
 export function usePushRegistration() {
   const api = useApi();
   const { push } = useDevice();
@@ -36,8 +33,7 @@ export function usePushRegistration() {
       if (pushToken) await api.notifications.setPushToken.call({ pushToken });
       return Boolean(pushToken);
     },
-    // Runs again on each return to the foreground, in case the permission was changed in the
-    // phone's settings.
+    // Reruns on each return to the foreground, in case the permission changed meanwhile.
     enabled: useInForeground(),
     staleTime: 0,
     meta: { notPersisted: true, selfTimed: true },

@@ -9,10 +9,7 @@ import { SentCode } from '../confirmation/sent-code';
 
 export const useChallenge = (id: string) => useMe().challenges.find((each) => each.id === id);
 
-/**
- * Asks for the partner's code that this transfer or deposit is waiting for. Renders nothing if it
- * needs none.
- */
+/** Asks for the partner's code, if this transfer or deposit is waiting for one. */
 export function ChallengeForm({ id, onPassed }: { id: string; onPassed?: () => void }) {
   const { t } = useTranslation();
   const api = useApi();

@@ -61,10 +61,7 @@ export function usePlanDraft(plan?: Plan) {
         { recipientId: recipient.id, recipient, typing: typingOf(null, locale) },
       ]),
 
-    /**
-     * Returns the plan's fields, or undefined if any is invalid. After the first call, the fields
-     * show their errors.
-     */
+    /** Returns the plan's fields. If any is invalid, shows its error and returns undefined. */
     read() {
       setTried(true);
       const aboveCents = schedule.repeat === 'payday' ? above.read()?.minor : 0;

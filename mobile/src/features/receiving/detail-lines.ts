@@ -21,9 +21,7 @@ const grouped: Partial<Record<(typeof fields)[number], (value: string) => string
   clabe: formatClabe,
 };
 
-/**
- * The receiving details that a payer needs. Numbers are shown in groups, but copied without spaces.
- */
+/** The details that a payer needs. Numbers are shown in groups, but copied without spaces. */
 export function detailLines(t: TFunction, detail: ReceivingDetail) {
   const values = {
     ...detail,

@@ -7,9 +7,7 @@ import { useAccountId } from '../membership/use-account';
 
 const POLL_MS = 3_000;
 
-/**
- * The account's receiving details for one rail. The data is null if they have never been requested.
- */
+/** The account's receiving details for one rail, or null if they were never requested. */
 export function useReceivingDetail(rail: ReceivingRail) {
   const api = useApi();
   const accountId = useAccountId();

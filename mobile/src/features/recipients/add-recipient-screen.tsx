@@ -20,10 +20,7 @@ const commonest = {
 /** Passes a newly added recipient back to the screen that opened the form. */
 const addedAtom = atom<Recipient | null>(null);
 
-/**
- * Returns a function that opens the recipient form. After saving, the app comes back and calls
- * `onAdded`.
- */
+/** Returns a function that opens the recipient form. `onAdded` is called after it is saved. */
 export function useAddRecipient(onAdded: (recipient: Recipient) => void) {
   const [added, setAdded] = useAtom(addedAtom);
   const focused = useIsFocused();

@@ -29,10 +29,7 @@ interface RecipientFormProps {
   editing?: Recipient;
   onEdit?: (fields: Partial<RecipientFields>) => void;
   onSave: (fields: RecipientFields) => Promise<void>;
-  /**
-   * Called if the person chooses an existing recipient with the same account, instead of saving a
-   * new one.
-   */
+  /** Called if the person picks an existing recipient with the same account instead. */
   onChooseSaved?: (recipient: Recipient) => void;
   children?: ReactNode;
 }

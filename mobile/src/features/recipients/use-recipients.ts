@@ -12,10 +12,7 @@ export function useRecipient(id: string) {
   );
 }
 
-/**
- * Adds a just-saved recipient to the cached list, so that the next screen need not wait for a
- * refetch.
- */
+/** Adds a just-saved recipient to the cached list, so the next screen needs no refetch. */
 export function useCacheRecipient() {
   const { api, queryClient } = useClient();
   return (recipient: Recipient) =>

@@ -41,10 +41,7 @@ export function RewardsScreen() {
   );
 }
 
-/**
- * A horizontal bar chart, newest month first. Horizontal bars leave room for each month's name and
- * amount.
- */
+/** A bar chart, newest month first. The bars are horizontal, to leave room for labels. */
 function Chart({ months }: Pick<Rewards, 'months'>) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -13,8 +13,7 @@ import { useSignOut } from '../membership/sign-out';
 
 const queryKey = ['app-lock'];
 
-// True during the unlock prompt. Android shows it on a separate screen, which must not count as
-// leaving the app.
+// True during the unlock prompt, which Android reports as if the person had left the app.
 let prompting = false;
 
 function useAppLock() {
@@ -65,9 +64,7 @@ export function AppLockRow() {
   );
 }
 
-/**
- * Hides the app at start-up and after it has been in the background, until the person unlocks it.
- */
+/** Hides the app at start-up and after time in the background, until the person unlocks it. */
 export function AppLock() {
   const { known, possible, on, unlock } = useAppLock();
   return known ? <Lock enabled={Boolean(possible && on)} unlock={unlock} /> : <Cover>{null}</Cover>;
@@ -82,8 +79,7 @@ function Lock({ enabled, unlock }: { enabled: boolean; unlock: () => Promise<boo
   const prompt = () => void unlock().then((passed) => passed && setLocked(false));
 
   const follow = useEffectEvent((state: string) => {
-    // iOS takes the app switcher's snapshot while the app is `inactive`, before it reaches the
-    // background.
+    // iOS takes the app switcher's snapshot in the `inactive` state, before `background`.
     setGlimpsed(enabled && state === 'inactive');
     if (!enabled || prompting) return;
     if (state === 'background') {

@@ -16,8 +16,7 @@ export function CodeScreen() {
   const deviceName = useDevice().name.slice(0, 100);
   const [email = ''] = useState(useAtomValue(signInProgressAtom).email);
   const stopAwaiting = useEffectEvent(useAwaitCode());
-  // Forget the saved email address on leaving this screen. A restart skips this clean-up, so the
-  // address survives it.
+  // Forget the saved email address on leaving. A restart skips this, so the address survives it.
   useEffect(() => () => stopAwaiting(), []);
   const signIn = async (code: string) =>
     session.begin(await api.signIn.createSession.call({ email, code, deviceName }));

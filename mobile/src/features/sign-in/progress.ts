@@ -32,9 +32,7 @@ export async function resumeSignIn(store: Store, storage: Storage): Promise<void
   else await storage.removeItem(KEY);
 }
 
-/**
- * Returns a function that saves the address that a code was sent to, or clears it if given none.
- */
+/** Returns a function that saves the address that a code was sent to, or clears it. */
 export function useAwaitCode() {
   const { storage } = useDevice();
   const { store } = useClient();

@@ -25,8 +25,7 @@ export function SecurityScreen() {
     setChoosing(false);
     const done = await confirm(t('security.changePinPurpose'), (confirmation) =>
       security.changePin.call({ newPin, confirmation }).catch((error: unknown) => {
-        // After a lost reply the person cannot know which PIN is current, so check by trying the
-        // new one.
+        // After a lost reply, find out whether the PIN changed by trying the new one.
         if (!(error instanceof NoAnswer)) throw error;
         return signIn.givePin
           .call({ confirmation: { pin: newPin } })

@@ -68,10 +68,7 @@ export function useSettleUnansweredSend() {
   return {
     settled: isSuccess && (isFetchedAfterMount || wasReset),
     stillUnknown: isError,
-    /**
-     * Call this after a request got no reply. It marks the outcome as unknown, and looks the
-     * transfer up.
-     */
+    /** Call after a lost reply. It marks the outcome as unknown, and looks the transfer up. */
     unsettle: async () => {
       await queryClient.resetQueries({ queryKey: lookUpKey });
       setWasReset(true);
@@ -86,10 +83,7 @@ export function useFoundSend() {
   return { found, dismiss: () => void queryClient.setQueryData(foundKey, null) };
 }
 
-/**
- * Tells the person about a transfer that was found after a lost reply. It gives the date, so that
- * it is not mistaken for a new send.
- */
+/** Reports a transfer found after a lost reply, with its date so it is not taken for new. */
 export function FoundSendNotice({ aboveNewSend = false }: { aboveNewSend?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();

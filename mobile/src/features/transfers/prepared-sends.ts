@@ -1,10 +1,7 @@
 import type { PayoutCurrency, PreparedSend, StatedAmount, TypedAmount } from '@family/core';
 import { router } from 'expo-router';
 
-/**
- * Opens Review. The account, recipient, currency and amount are all in its URL, so none can change
- * on the way.
- */
+/** Opens Review with the account, recipient, currency and amount fixed in its URL. */
 export const goToReview = (
   chosen: { account: string; recipientId: string; currency: PayoutCurrency },
   amount: TypedAmount,

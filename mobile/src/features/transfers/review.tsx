@@ -23,9 +23,7 @@ interface ReviewProps {
   send: Send;
   label: string;
   disabled?: boolean;
-  /**
-   * Called by the main button instead of sending, for a screen that asks another question first.
-   */
+  /** If given, the main button calls this instead of sending, to ask another question first. */
   onConfirm?: () => void;
   /** A button to offer when no quote can be made, such as one to enter the amount again. */
   fallbackAction?: ButtonProps;
@@ -80,10 +78,7 @@ export function Review({
   );
 }
 
-/**
- * The message above the main button. While a send's outcome is unknown it shows nothing else, so
- * that messages never contradict each other.
- */
+/** The message above the main button. An unknown outcome hides every other message. */
 function Status({
   live,
   send,

@@ -18,10 +18,7 @@ import { FailureNotice, OfflineNotice } from '../connection/notices';
 import { useRecipient } from '../recipients/use-recipients';
 import { goToReview } from './prepared-sends';
 
-/**
- * The Receipt button, beside the most useful next action: cancel, get help, correct the details, or
- * send again.
- */
+/** The Receipt button, and the best next action: cancel, get help, fix details or send again. */
 export function TransferActions({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const { api, queryClient } = useClient();

@@ -31,8 +31,7 @@ export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>) 
   const { data, error, refetch, isFetching, isPlaceholderData } = useQuery({
     queryKey: ['quotes', key],
     async queryFn() {
-      // Expiry is timed by a monotonic clock from before the request, so a wrong device clock does
-      // not matter.
+      // Time the expiry with a monotonic clock, so that a wrong device clock does not matter.
       const expiry = addSeconds(performance.now(), QUOTE_LIFE_SECONDS).getTime();
       return { quotes: await fetchQuotes(), expiry };
     },

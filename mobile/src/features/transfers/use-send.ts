@@ -11,10 +11,7 @@ import { useFoundSend, useSavedTransferId, useSettleUnansweredSend } from './ear
 import { sameDeals, useConfirmQuotes, type LiveQuotes } from './use-quotes';
 
 interface Sending {
-  /**
-   * Creates the transfers, giving the first one this id. Returns the transfers from the reply, if
-   * it has any.
-   */
+  /** Creates the transfers, the first with this id. Returns any that the reply includes. */
   create: (transferId: string, quotes: Quote[], confirmation: Confirmation) => Promise<Transfer[]>;
   onSent: (transferId: string) => void;
 }

@@ -39,10 +39,7 @@ export function gridChallenger({
   const resendQuoteCode = (quoteId: string, signal: AbortSignal) =>
     grid.send(`POST /quotes/${quoteId}/authorize/resend`, { signal }).then(() => quoteCodeSent);
 
-  /**
-   * The quote counts as waiting even if it is unstarted, because Grid may refuse to execute it
-   * without a login.
-   */
+  /** An unstarted quote also counts as waiting, as Grid may not execute it without a login. */
   async function waitingQuote({ movementId }: PartnerChallenge, signal: AbortSignal) {
     const movement = await movements.find(movementId, signal);
     return movement?.state === 'challenged' || movement?.state === 'unstarted' ? movement : null;

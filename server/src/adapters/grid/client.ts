@@ -41,10 +41,7 @@ export class GridError extends Error {
   }
 }
 
-/**
- * A `catch` handler that returns the value listed for the error's code or HTTP status, and rethrows
- * other errors.
- */
+/** A `catch` handler that maps listed error codes or statuses to values, and rethrows others. */
 export const onError =
   <const Outcome>(outcomes: Record<string, Outcome>) =>
   (error: unknown): Outcome => {
@@ -54,10 +51,7 @@ export const onError =
     return outcome;
   };
 
-/**
- * An HTTP client for Grid. It never retries, because its callers store their work and retry with
- * backoff.
- */
+/** An HTTP client for Grid. It never retries, because its callers do so, with backoff. */
 export function gridClient({ baseUrl, clientId, clientSecret }: GridAccess) {
   const root = new URL(baseUrl).href.replace(/\/$/, '');
   const authorization = `Basic ${Buffer.from(`${clientId}:${clientSecret}`).toString('base64')}`;

@@ -24,10 +24,7 @@ const exchangeRates = object({
   ).required(),
 }).required();
 
-/**
- * Grid gives dollars per unit, the inverse of our rates. It is parsed as decimal text to avoid
- * floating-point error.
- */
+/** Inverts Grid's rate, which is dollars per unit. Decimal text avoids floating-point error. */
 const rateOf = (dollarsPerUnit: number) =>
   rateBetween(Number(dollarsPerUnit.toFixed(PLACES).replace('.', '')), 10 ** PLACES);
 

@@ -63,8 +63,7 @@ function personOf(customer: Customer) {
     fullName: legalNameOf(customer),
     birthDate: dob,
     nationality,
-    // Grid rejects an address without a postal code. If we omit the address, its identity check
-    // asks for one.
+    // Grid rejects an address without a postal code. If omitted, Grid asks for it later.
     ...(postalCode && { address: { line1, line2, city, state: region, postalCode, country } }),
     ...taxIdOf(customer),
   };

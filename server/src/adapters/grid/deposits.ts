@@ -50,17 +50,11 @@ export function depositEventOf(payment: Transaction, sentAt: string): PartnerEve
   };
 }
 
-/**
- * Whether we made this payment between our own accounts at Grid. Its money has already been
- * counted.
- */
+/** Whether this is a payment between our own Grid accounts, which we have already counted. */
 const isOurOwn = ({ platformTransactionId, source, destination }: Transaction) =>
   platformTransactionId !== undefined ||
   (source?.accountId?.startsWith('InternalAccount:') && source.accountId !== destination.accountId);
 
-/**
- * Grid gives no revision number, so we derive one from the time of the change, with the state
- * breaking ties.
- */
+/** Derives a revision number, which Grid lacks, from the time of the change and the state. */
 const revisionOf = (changedAt: string, state: DepositState) =>
   Date.parse(changedAt) * depositStates.length + depositStates.indexOf(state);

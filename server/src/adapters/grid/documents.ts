@@ -20,10 +20,7 @@ interface Image {
   ifRefused: RejectionReason;
 }
 
-/**
- * Uploads the ID photos and the selfie. Returns a reason if Grid rejects one immediately, and
- * otherwise null.
- */
+/** Uploads the ID photos and the selfie. Returns Grid's reason if it rejects one, or null. */
 export async function uploadDocuments(
   grid: GridClient,
   check: IdentityCheck,

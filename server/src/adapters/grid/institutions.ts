@@ -45,9 +45,7 @@ function ourNamesFor({ walletProvider, bankCode }: Destination): string[] {
   return [bank?.name, bank?.shortName].filter((name) => name !== undefined);
 }
 
-/**
- * `Bank of the Philippine Islands (BPI)` matches by its whole name, and by each of its two parts.
- */
+/** The names that match a bank such as `Name (ABC)`: the whole, `Name` alone and `ABC` alone. */
 const readingsOf = (name: string) => [name, ...name.split(/[()]/)].map(bare);
 
 const bare = (name: string) =>

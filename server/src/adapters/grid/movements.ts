@@ -74,8 +74,7 @@ export function gridMovements(grid: GridClient) {
         .then(movementOf, onError({ SCA_SESSION_REQUIRED: 'logged_out' }));
 
     const first = await execute(`execute:${quoteId}`);
-    // Grid replays a `logged_out` error for the same idempotency key even after a login, so retry
-    // with another key.
+    // Grid replays `logged_out` for the same idempotency key after a login, so use a new key.
     const outcome = first === 'logged_out' ? await execute() : first;
     return outcome === 'logged_out' ? { ...movement, state: 'challenged' } : outcome;
   }

@@ -12,10 +12,7 @@ export const instant = () => string().datetime({ allowOffset: true });
 
 export const identified = object({ id: gridId() }).required();
 
-/**
- * Validates a reply from Grid. The error names only the field, because yup's error would include
- * personal data.
- */
+/** Validates Grid's reply. The error names only the field, as yup's may hold personal data. */
 export function parse<Value>(shape: Schema<Value>, value: unknown, what: string): Value {
   const result = attempt(() => shape.validateSync(value, { strict: true }));
   if ('value' in result) return result.value;
@@ -23,10 +20,7 @@ export function parse<Value>(shape: Schema<Value>, value: unknown, what: string)
   throw new Error(`Grid's ${what} has an unexpected ${path || 'body'}`);
 }
 
-/**
- * Parses JSON, dropping nulls. Returns undefined for invalid JSON, because the parser's error would
- * quote the text.
- */
+/** Parses JSON, dropping nulls. Invalid JSON gives undefined, as the error would quote it. */
 export function parseJson(text: string): unknown {
   const result = attempt((): unknown =>
     JSON.parse(text, (_key, value: unknown) => value ?? undefined),

@@ -29,10 +29,7 @@ export interface GridSettings extends GridAccess {
   cacheSeconds?: number;
 }
 
-/**
- * The adapter for Lightspark Grid. Grid posts all its webhooks to one URL, so each `readWebhook`
- * handles every kind.
- */
+/** The Lightspark Grid adapter. All its webhooks come to one URL, and share one reader. */
 export function gridPartner(settings: GridSettings): {
   bankRails: BankRails & WebhookSource;
   verification: Verification;

@@ -60,8 +60,7 @@ export function gridPayouts(
     },
 
     async createPayout(payout, recipient, signal) {
-      // If Grid does not list the quote yet, creating it again with the same key returns the same
-      // quote.
+      // If Grid does not list the quote yet, creating it with the same key returns it.
       async function quoteAgain() {
         const account = await recipients.register(payout.customerId, recipient, signal);
         return quoteTo(account.id, payout, signal);

@@ -34,8 +34,7 @@ const rails: Record<ReceivingRail, Rail> = {
   ach_wire: {
     currency: 'USD',
     accountType: 'USD_ACCOUNT',
-    // The account number is unique to the customer, so we leave out Grid's reference, which would
-    // only confuse payers.
+    // The account number is unique to the customer, so payers do not need Grid's reference.
     detailsOf: ({ accountNumber, routingNumber, bankName, bankAddress, bankAccountType }) => ({
       accountNumber,
       routingNumber,
@@ -61,10 +60,7 @@ const rails: Record<ReceivingRail, Rail> = {
   },
 };
 
-/**
- * The kinds of account that we can move money out of. Others, such as embedded wallets, need the
- * customer's device.
- */
+/** The kinds of account that we can move money out of without the customer's device. */
 const sweepable = new Set(['INTERNAL_FIAT', 'INTERNAL_CRYPTO']);
 
 export const gridReceiving = (

@@ -63,9 +63,7 @@ const reasons: Record<string, FailureReason> = {
   SCA_NOT_COMPLETED: 'not_authorized',
 };
 
-/**
- * Translates Grid's status. An unknown status throws, so that the outcome is treated as unknown.
- */
+/** Translates Grid's status. An unknown one throws, so the outcome is treated as unknown. */
 export function statusOf({
   status,
   failureReason = '',

@@ -34,10 +34,7 @@ export function gridWebhooks(settings: {
   };
 }
 
-/**
- * Accepts both forms of the signature: Grid's example wraps the base64 in JSON, and its OpenAPI
- * file does not.
- */
+/** Accepts the signature as bare base64 or wrapped in JSON, since Grid documents both. */
 function signatureIn(header: string): Buffer {
   const wrapped = parseJson(header);
   const isWrapped = signatureHeader.isValidSync(wrapped, { strict: true });
@@ -69,8 +66,7 @@ function eventOf(
   if (subject !== 'INCOMING_PAYMENT' && subject !== 'OUTGOING_PAYMENT') return undefined;
 
   const payment = parse(transaction, data, type);
-  // A payment into our own account is a sweep or an operator's top-up, not a customer's deposit or
-  // payout.
+  // A payment into our own account is a sweep or a top-up, not a customer's deposit or payout.
   if (payment.destination.accountId === platformAccountId) return undefined;
   if (type.endsWith('.REFUND_FAILED')) {
     return { type: 'anomaly', what: 'refund_failed', partnerTransactionId: payment.id };

@@ -1,5 +1,2 @@
-/**
- * An amount without its sign. Lithic signs only some amounts, so the sign cannot give the
- * direction.
- */
+/** An amount without its sign. Lithic signs only some amounts, so the sign means nothing. */
 export const absoluteAmountOf = (money: { amount: number } | null) => Math.abs(money?.amount ?? 0);

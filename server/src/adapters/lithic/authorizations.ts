@@ -37,10 +37,7 @@ const results: Record<DeclineReason, string> = {
   network: 'UNAUTHORIZED_MERCHANT',
 };
 
-/**
- * Our reply to Lithic. It never includes a balance, even for a balance inquiry, because some
- * members may not see it.
- */
+/** Our reply to Lithic. It never includes a balance, because some members may not see it. */
 export const answerAuthorization = (reason: DeclineReason | null) => ({
   result: reason ? results[reason] : 'APPROVED',
 });

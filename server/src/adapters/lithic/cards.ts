@@ -11,8 +11,7 @@ export const cardCalls = ({ call }: LithicClient, pinKey: KeyObject) =>
     async createCard({ cardHolderId, cardId }, signal) {
       const { token, last_four } = await call(({ cards }) =>
         cards.create(
-          // The idempotency key goes in the parameters, because the SDK's `idempotencyKey` option
-          // sends nothing.
+          // The key goes in the parameters, as the SDK ignores its `idempotencyKey` option.
           {
             type: 'VIRTUAL',
             state: 'OPEN',
@@ -29,8 +28,7 @@ export const cardCalls = ({ call }: LithicClient, pinKey: KeyObject) =>
       const state = states[wanted];
       await call(({ cards }) =>
         cards.update(card, { state }, { signal }).catch(async (error: unknown) => {
-          // Lithic may reject closing a card that is already closed, as on a retry. That counts as
-          // success.
+          // On a retry, Lithic may refuse to close an already closed card. That is success.
           if ((await cards.retrieve(card, { signal })).state !== state) throw error;
         }),
       );

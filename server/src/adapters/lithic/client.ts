@@ -6,10 +6,7 @@ export type LithicClient = ReturnType<typeof lithicClient>;
 
 const neededHeaders = new Set(['accept', 'content-type', 'idempotency-key', 'user-agent']);
 
-/**
- * Creates Lithic's SDK client, set up to ignore environment variables and to keep personal data out
- * of errors.
- */
+/** Creates Lithic's client, which ignores the environment and keeps personal data from errors. */
 export function lithicClient({ baseUrl, apiKey }: { baseUrl: string; apiKey: string }) {
   const sdk = new Lithic({
     // Parsed to reject an empty URL, which the SDK would replace with its production address.
@@ -35,10 +32,7 @@ export function lithicClient({ baseUrl, apiKey }: { baseUrl: string; apiKey: str
         throw new Error(describe(error));
       }),
 
-    /**
-     * Returns the webhook's content, or null unless `secret` signed it within the last five
-     * minutes.
-     */
+    /** Returns the content, or null unless `secret` signed it in the last five minutes. */
     verify({ headers, body }: Webhook, secret: string) {
       const text = body.toString();
       try {

@@ -58,8 +58,7 @@ function applicationOf(customer: Customer): Lithic.AccountHolderCreateParams {
       ...person,
     };
   return {
-    // Not KYC_BYO, which would attest to an identity check that our own partner has not finished
-    // yet.
+    // Not KYC_BYO, which would attest to an identity check that is not finished yet.
     workflow: 'KYC_BASIC',
     external_id: userId,
     individual: { ...person, dob, government_id: taxId },

@@ -18,9 +18,7 @@ export interface LithicSettings {
   pinPublicKey: string;
 }
 
-/**
- * The webhook's id. Under the Standard Webhooks scheme that Lithic uses, a retry keeps the same id.
- */
+/** The webhook's id. Lithic follows Standard Webhooks, so a retry keeps the same id. */
 const messageIdOf = ({ headers }: Webhook) => String(headers['webhook-id']);
 
 export function lithicCards(settings: LithicSettings): CardIssuer & WebhookSource {

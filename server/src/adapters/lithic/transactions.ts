@@ -6,8 +6,7 @@ import { requestIdsIn } from './request-ids';
 export function purchaseEventOf(transaction: Transaction): PurchaseEvent {
   const { token, events = [] } = transaction;
   const [opening] = events;
-  // Throwing makes Lithic send the webhook again. Treating it as zero would wrongly release the
-  // money.
+  // Throw, so that Lithic resends the webhook. Assuming zero would wrongly release the money.
   if (!opening) throw new Error(`Lithic reported transaction ${token} without its events`);
 
   const approved = events.filter(({ result }) => result === 'APPROVED');

@@ -75,28 +75,20 @@ interface Search {
   search: string;
   tagsNamedBy: TagFinder;
   types: RawBuilder<unknown>;
-  /**
-   * The SQL condition for the member and type filters. It applies to both transactions and labels.
-   */
+  /** The SQL condition for the member and type filters, valid on transactions and on labels. */
   filtered: RawBuilder<boolean>;
 }
 
 const RECENT_ROWS = 2_000;
 
-/**
- * One query for each way to interpret a search: as words, as an amount with words, or as a
- * reference.
- */
+/** One query for each way to read a search: as words, an amount with words, or a reference. */
 export const searchScans = (rows: Rows, search: Search, count: number) => [
   byWords(rows, search, count),
   ...byAmount(rows, search, count),
   ...byReference(rows, search, count),
 ];
 
-/**
- * Searches by words. It tries recent rows first, because common words usually fill a page from
- * those without a scan for each label.
- */
+/** Searches by words. It tries recent rows first, since a common word fills a page from them. */
 function byWords(rows: Rows, search: Search, count: number) {
   const { accountId, filtered } = search;
   const words = searchWords(search.search);

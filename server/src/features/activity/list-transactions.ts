@@ -11,9 +11,7 @@ import { showTransaction, transactionRows } from './transaction-rows';
 
 const PAGE_SIZE = 30;
 
-/**
- * Uses keyset pagination, so a deep page costs the same as the first, and new rows never shift it.
- */
+/** Uses keyset pagination, so every page costs the same, and new rows never shift a page. */
 export async function listTransactions({ db }: Services, actor: Actor, query: TransactionQuery) {
   const asksForOthers = query.userId !== undefined && query.userId !== actor.userId;
   const member = await requireAccess(db, actor, query.id, asksForOthers ? 'view_all' : 'view_own');
@@ -37,10 +35,7 @@ export async function listTransactions({ db }: Services, actor: Actor, query: Tr
   };
 }
 
-/**
- * A value that changes whenever an old row could look different: when a later row relates to it, or
- * a name changes.
- */
+/** A value that changes when an old row could look different, as after a refund or a rename. */
 async function readHistoryVersion(
   db: Database,
   reader: { accountId: string; userId: string },

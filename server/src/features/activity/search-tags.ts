@@ -16,10 +16,7 @@ import { wordsFor, type Words } from '../../platform/words';
 
 export type TagFinder = (word: string) => string[];
 
-/**
- * A shorter search word must match a whole word, or typing "Car" for Carlos would find every card
- * purchase.
- */
+/** Shorter search words must match exactly, or "Car" for Carlos would find card purchases. */
 const SHORTEST_PREFIX = 4;
 
 function phrasesByTag({ t, day }: Words): [tag: string, ...phrases: string[]][] {
@@ -58,18 +55,12 @@ function phrasesByTag({ t, day }: Words): [tag: string, ...phrases: string[]][] 
   ];
 }
 
-/**
- * The words for each tag in all our languages, because people do not always search in the app's
- * language.
- */
+/** Each tag's words in all our languages, as people may search in any of them. */
 const vocabulary = languages
   .flatMap((language) => phrasesByTag(wordsFor({ language, locale: language })))
   .map(([tag, ...phrases]) => ({ tag, words: phrases.flatMap(searchWords) }));
 
-/**
- * Builds the function that finds a word's tags, using the current names of the reader's recipients
- * and the other members.
- */
+/** Builds a function that finds a word's tags, using current recipient and member names. */
 export async function readTagFinder(
   db: Database,
   { accountId, userId }: { accountId: string; userId: string },

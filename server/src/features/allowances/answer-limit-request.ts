@@ -8,10 +8,7 @@ import { localRateOf } from '../membership/recent-rates';
 import { notify } from '../notifications/notify';
 import { readLimitRequests } from './read-limit-requests';
 
-/**
- * Grants a limit request for `amountCents`, the amount that the owner confirmed. Without an amount,
- * declines it.
- */
+/** Grants a limit request for the `amountCents` that the owner saw, or declines if absent. */
 export async function answerLimitRequest(
   services: Services,
   actor: Actor,
@@ -71,8 +68,7 @@ async function addExtra(
   const granted =
     local &&
     (asShown ?? { minor: targetMinorFor(amountCents, local.rate), currency: local.currency });
-  // A decline's shortfall is a difference of rounded amounts, so its rounding error can exceed a
-  // single price's.
+  // A shortfall is a difference of rounded amounts, so it can be further off than one price.
   const roundingMicros =
     local && granted && shown?.kind === 'decline'
       ? microsAbove(amountCents, granted.minor, local.rate)

@@ -27,8 +27,7 @@ export async function listLimitRequests(
     .execute();
   const requests = await readLimitRequests(db, members, now);
 
-  // Declined purchases can exceed the cap on open requests. Show the largest, and the rest as those
-  // are answered.
+  // Declines can exceed the cap on open requests. Show the largest first, and the others later.
   const open = requests.filter(({ state }) => state === 'open');
   const shown = members.flatMap(({ userId }) =>
     open.filter((request) => request.userId === userId).slice(0, MAX_OPEN_REQUESTS),

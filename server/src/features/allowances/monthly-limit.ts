@@ -15,10 +15,7 @@ import { ownerOf, type MemberRow } from '../membership/members';
 import { monthOf, nextMonthStart } from '../membership/monthly-spending';
 import { notify } from '../notifications/notify';
 
-/**
- * Converts an amount to cents at the live rate. It calls the partner, so use it before taking any
- * lock.
- */
+/** Converts an amount to cents at the live rate. It calls the partner, so hold no lock. */
 export async function centsOf(
   { rates, timeLimit }: Services,
   { minor, currency }: StatedAmount,
@@ -42,10 +39,7 @@ export function nextConversion(
   return isLocal ? new Date(nextMonthStart(now, member.timeZone)) : null;
 }
 
-/**
- * Converts limits in pesos or euros to dollars at the start of each month. While rates are
- * unavailable, last month's dollar limit stays and we retry.
- */
+/** Converts peso and euro limits to dollars each month. Without a rate, it retries later. */
 export function convertDueLimits(services: Services, now: Date): Promise<void> {
   const { db } = services;
   return forEachDue(services, { table: 'memberships', now }, async (id) => {
@@ -87,8 +81,7 @@ export async function changeLimit(
   const { id, userId, accountId } = member;
   await tx.updateTable('memberships').set(limit).where('id', '=', id).execute();
 
-  // Lowering a limit also removes this month's extra, with the granted requests and the old
-  // declines.
+  // Lowering a limit also removes this month's extra, granted requests and old declines.
   if (lowersLimit(member, limit)) {
     await tx
       .updateTable('memberMonths')

@@ -76,8 +76,7 @@ function showRequests(member: MemberRow, rows: RequestRow[], now: Date): LimitRe
   const { userId, name, balanceCents } = member;
   const allowance = allowanceOf(member, now);
   if (!userId || allowance.limitCents === null) return [];
-  // Money granted for one declined purchase is reserved for it, and does not reduce another's
-  // shortfall.
+  // Money granted for one declined purchase is reserved, and does not reduce other shortfalls.
   const reserved = rows.filter(({ kind, state }) => kind === 'decline' && state === 'granted');
 
   const left = allowance.local
@@ -109,10 +108,7 @@ function showRequests(member: MemberRow, rows: RequestRow[], now: Date): LimitRe
   });
 }
 
-/**
- * A request's amount, in cents and in the member's currency: the amount granted or asked for, or a
- * decline's current shortfall.
- */
+/** The amount granted, requested or still missing, in cents and in the member's currency. */
 function amountOf(
   row: RequestRow,
   reserved: RequestRow[],

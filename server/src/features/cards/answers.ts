@@ -2,8 +2,7 @@ import type { PurchaseAnswer } from '@family/core';
 import type { AuthorizationRequest, PurchaseEvent } from '../../ports/partner-events';
 import type { Purchase } from './purchases';
 
-// Matches the card issuer's authorization requests with our answers, and with the issuer's later
-// reports.
+// Matches the card issuer's authorization requests with our answers and with its later reports.
 
 const countOf = (requestId: string, ids: string[]) => ids.filter((id) => id === requestId).length;
 

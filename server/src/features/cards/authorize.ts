@@ -166,8 +166,7 @@ export function createBatchDecider(read: CardContexts, now: Date) {
     writes.declinedRows.push({ id, ...declinedRow(context, amountCents, reason) });
     writes.changes.push({ about: 'purchase', id, userId, accountId, notices });
 
-    // Ask the owner to cover it only if it is over this month's limit. Earlier months cannot be
-    // raised.
+    // Ask the owner only about this month's limit, since earlier months cannot be raised.
     if (reason !== 'limit' || purchase.month !== monthIn.get(timeZone)) return;
     const { limitRequest, change } = shortfallRequestFor(context, { amountCents, shortCents, now });
     writes.limitRequests.push(limitRequest);

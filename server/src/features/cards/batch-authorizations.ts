@@ -8,10 +8,7 @@ const BUSY_RETRY_MS = 5;
 /** Several batches run at once, so that this process and PostgreSQL work in parallel. It gains about a quarter. */
 const MAX_CONCURRENT_BATCHES = 3;
 const MIN_CONCURRENT_BATCH_SIZE = 10;
-/**
- * A batch that takes longer is probably waiting for a lock, so another batch may start even with
- * one request.
- */
+/** A batch slower than this is probably waiting for a lock, so another may start beside it. */
 const SLOW_BATCH_MS = 50;
 
 interface Waiting {

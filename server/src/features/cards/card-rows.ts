@@ -24,10 +24,7 @@ export const currentCardOf = (db: Database, membershipId: string) =>
     .where('cards.state', '<>', 'cancelled')
     .executeTakeFirst();
 
-/**
- * Changes a card that the actor may see, under its account's lock. Returns the holder's current
- * card.
- */
+/** Changes a card that the actor may see, with its account locked. Returns the current card. */
 export function changeCard(
   { db, clock }: Services,
   actor: Actor,
@@ -58,10 +55,7 @@ function stateOf(card: CardRow): CardState {
   return card.frozenByHolder || card.frozenByOwner ? 'frozen' : 'active';
 }
 
-/**
- * Saves a card with the state derived from its other fields, and schedules a sync with the issuer.
- * The account must be locked.
- */
+/** Saves a card with its derived state, and schedules an issuer sync. Lock the account first. */
 export async function saveCard(tx: Tx, card: CardRow, now: Date): Promise<void> {
   const { id, userId, accountId, partnerCardId, last4, frozenByHolder, walletProvisioned } = card;
   await tx

@@ -3,8 +3,7 @@ import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { cardById, changeCard, saveCard, type CardRow } from './card-rows';
 
-// These call the card issuer during the request, not from a job, because card secrets are never
-// stored.
+// These call the card issuer during the request, not in a job, as card secrets are never stored.
 
 export const revealCard = (services: Services, actor: Actor, { id }: { id: string }) =>
   askIssuer(services, actor, id, (card, signal) => services.payments.revealCard(card, signal));
@@ -33,10 +32,7 @@ export const markProvisioned = (services: Services, actor: Actor, { id }: { id: 
     return saveCard(tx, { ...card, walletProvisioned: true }, now);
   });
 
-/**
- * Refuses unless the actor is the card's holder and the card is usable. Returns the issuer's id for
- * the card.
- */
+/** Returns the issuer's id for a card. Refuses unless it is usable and the actor holds it. */
 function requireUsableByHolder(card: CardRow, actor: Actor): string {
   if (card.userId !== actor.userId) refuse('not_allowed');
   if (card.state === 'cancelled') refuse('card_cancelled');

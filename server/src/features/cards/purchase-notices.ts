@@ -4,10 +4,7 @@ import { localRateOf } from '../membership/recent-rates';
 import type { Notice, Change } from '../notifications/notify';
 import type { PurchaseContext } from './purchases';
 
-/**
- * A notification for the card's holder. A purchase in the holder's own currency is shown in that
- * currency.
- */
+/** A notification for the cardholder, in their own currency if the purchase was made in it. */
 export function holderNotice(
   { purchase, holder, facts }: PurchaseContext,
   { kind, cents, at }: { kind: NoticeKind; cents: number; at: Date },
@@ -34,10 +31,7 @@ export const purchaseNotices = (context: PurchaseContext, told: { cents: number;
   ...ownerNotices(context, { kind: 'member_purchase', ...told }),
 ];
 
-/**
- * The limit request and notification that let the owner cover a purchase that was declined for the
- * limit.
- */
+/** The limit request and notification that ask the owner to cover an over-limit purchase. */
 export function shortfallRequestFor(
   context: PurchaseContext,
   { amountCents, shortCents, now }: { amountCents: number; shortCents: number; now: Date },

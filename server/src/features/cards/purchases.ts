@@ -92,10 +92,7 @@ export const declinedRow = (
   ...(!context.purchase.firstRow && merchantAmount(context.facts)),
 });
 
-/**
- * Applies new amounts to a purchase. Returns the updated purchase, and a posting for any
- * difference.
- */
+/** Applies new amounts to a purchase. Returns it updated, with a posting for any difference. */
 export function movePurchase(
   context: PurchaseContext,
   { heldCents, clearedCents, refundedCents }: PurchaseAmounts,
@@ -152,10 +149,7 @@ const spendBetween = (before: Purchase, after: Purchase) => ({
   roundingMicros: after.roundingMicros - before.roundingMicros,
 });
 
-/**
- * The purchase's amount at the end of the month when it began. Undefined while that month is still
- * open.
- */
+/** The purchase's amount at the end of its first month. Undefined until that month ends. */
 function centsOnClosedStatement(
   { timeline }: Purchase,
   now: Date,
@@ -168,10 +162,7 @@ function centsOnClosedStatement(
   return last && last.month !== monthOf(now, zone) ? last.cents : undefined;
 }
 
-/**
- * Records a credit from support on a purchase, and returns the change to the member's monthly
- * spending. The account must be locked.
- */
+/** Records support's credit, and returns the change to monthly spending. Lock the account first. */
 export async function creditPurchase(tx: Tx, id: string, cents: number): Promise<Posting['spend']> {
   const before = await tx
     .selectFrom('purchases')

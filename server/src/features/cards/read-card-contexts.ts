@@ -9,13 +9,9 @@ import { currentMonths, type AllowanceFacts } from '../membership/monthly-spendi
 import { recentRates } from '../membership/recent-rates';
 import { purchaseColumns, type Holder, type Purchase } from './purchases';
 
-// These queries run for every purchase, so they are plain SQL. Building them with the query builder
-// would take longer than running them.
+// These queries run for every purchase, so they skip the query builder, which is slower than them.
 
-/**
- * Locks the cards' accounts, skipping any that are already locked. Returns the ids of those that it
- * locked.
- */
+/** Locks the cards' accounts, skipping those already locked. Returns the ids that it locked. */
 export async function lockFreeAccounts(
   execute: Execute,
   requests: AuthorizationRequest[],
@@ -36,10 +32,7 @@ export interface CardContext extends Holder, AllowanceFacts {
   balanceCents: number;
 }
 
-/**
- * Reads the cards, limits and balances that a batch needs. It takes one statement unless a purchase
- * is already known.
- */
+/** Reads the cards, limits and balances that a batch needs, usually in one statement. */
 export async function readCardContexts(
   execute: Execute,
   requests: AuthorizationRequest[],

@@ -13,10 +13,7 @@ export interface CaseAnswer {
   creditCents?: number;
 }
 
-/**
- * Adds support's message to a case, with an optional credit. Repeating the same answer, or a second
- * credit, is refused.
- */
+/** Adds support's message and any credit to a case. Refuses a repeat, or a second credit. */
 export async function answerCase(
   tx: Tx,
   clock: Clock,

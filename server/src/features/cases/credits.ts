@@ -18,10 +18,7 @@ const netCostCents = sql<number>`(
   where moved.ref_id = cases.ref_id and posting_id is not null
 )::bigint - (select sum(credit_cents) from cases as other where other.ref_id = cases.ref_id)::bigint`;
 
-/**
- * The most that support may credit for a case. It is zero for a refund, or for a payment that is
- * still pending. The account must be locked.
- */
+/** The most that support may credit: 0 for a refund or pending payment. Lock the account first. */
 export async function mostCreditCents(tx: Tx, caseId: string): Promise<number> {
   const { amountCents, cents, dueAt, state, type } = await tx
     .selectFrom('cases')

@@ -61,8 +61,7 @@ export function createPdfWriter(about: {
     lang: about.language,
     displayTitle: true,
     info: { Title: about.title, CreationDate: about.dated },
-    // The layout cache makes writing four times as fast, but would hold every word of a long
-    // statement in memory.
+    // The layout cache is four times as fast, but holds every word of a statement in memory.
     fontLayoutCache: !about.mayBeLong,
   });
   // The fonts built into PDF have no ₱.

@@ -46,8 +46,7 @@ export async function readStatement(db: Database, accountId: string, period: str
       closing: await totalsBefore(tx, accountId, end),
       snapshot: await snapshotOfRows(tx, accountId),
     }));
-  // A long statement is read page by page. Rows that change meanwhile keep their values from the
-  // start.
+  // A long statement is read page by page. Rows that change meanwhile keep their first values.
   const rows = statementRows(db, accountId)
     .where('row.occurredAt', '>=', start)
     .where('row.occurredAt', '<', end)
@@ -86,10 +85,7 @@ export async function readStatement(db: Database, accountId: string, period: str
   };
 }
 
-/**
- * The id of the account's latest posting, and the current amounts of its open card holds, which can
- * still change.
- */
+/** The account's latest posting id, and the amounts of its open card holds, which can change. */
 async function snapshotOfRows(tx: Tx, accountId: string) {
   const { lastPostingId } = await tx
     .selectFrom('entries')

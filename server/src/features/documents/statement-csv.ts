@@ -20,10 +20,7 @@ const columns = [
 ] as const;
 const yearColumns = [...columns, 'byCard', 'byTransfer'] as const;
 
-/**
- * Text cells are escaped so that spreadsheets do not run them as formulas. Amounts are not, because
- * they may begin with a minus.
- */
+/** Text cells are escaped so spreadsheets cannot run them. Amounts are not, to keep a minus. */
 type CsvRow = Partial<Record<(typeof yearColumns)[number], string | { figure: string } | null>>;
 
 /**

@@ -1,9 +1,6 @@
 import { createRequire } from 'node:module';
 
-/**
- * Our main font, Inter, covers Latin, Greek and Cyrillic. These other scripts use the Noto Sans of
- * that name.
- */
+/** The scripts that our main font, Inter, lacks. Each uses the Noto Sans font of that name. */
 const notoScripts = {
   SC: String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Bopomofo}\u3001-\u303F\u30FB\u30FC\uFF61-\uFF9F`,
   KR: String.raw`\p{sc=Hangul}`,

@@ -30,8 +30,7 @@ export function acceptInvitation(
     const invitation = await lockInvitation(tx, userId, id);
     const { accountId, monthlyLimit } = invitation;
     const now = clock.now();
-    // An existing member may have changed their email to the invited address, and must not join
-    // twice.
+    // A member may have changed their email to the invited address, and must not join twice.
     if (hasExpired(invitation, now) || joined.some((member) => member.accountId === accountId))
       refuse('invitation_expired');
 
@@ -41,8 +40,7 @@ export function acceptInvitation(
         state: 'active',
         userId,
         timeZone,
-        // The limit is converted again at once if a new month has begun for the member since the
-        // invitation.
+        // The limit is converted again at once if a new month began since the invitation.
         dueAt: nextConversion({ monthlyLimit, timeZone }, invitation.createdAt),
       })
       .where('id', '=', id)
@@ -88,10 +86,7 @@ export function declineInvitation(
   });
 }
 
-/**
- * Locks and returns an invitation to this user's email address. Any other invitation is
- * `not_found`.
- */
+/** Locks and returns an invitation to this user's email address. Any other is `not_found`. */
 async function lockInvitation(tx: Tx, userId: string, id: string) {
   const read = async () =>
     (await invitationsTo(tx, userId).selectAll().where('id', '=', id).executeTakeFirst()) ??

@@ -27,8 +27,7 @@ const changeTerms =
         wanted: versionOfTerms(terms),
       });
       if (!confirmed && widens(member, terms)) refuse('confirmation_required');
-      // Fewer pesos can be more dollars at a new rate. Without the PIN, the dollar limit must not
-      // rise.
+      // At a new rate, fewer pesos can be more dollars. Without the PIN, dollars must not rise.
       const mostCents = confirmed ? Infinity : (member.monthlyLimitCents ?? Infinity);
       const newLimit = {
         monthlyLimit,

@@ -28,10 +28,7 @@ export function leaveAccount(
   });
 }
 
-/**
- * Ends a membership: access stops when this commits. Open card holds still settle, and the history
- * stays.
- */
+/** Ends a membership and its access. Open card holds still settle, and the history stays. */
 export async function endMembership(
   tx: Tx,
   member: MemberRow,

@@ -79,8 +79,7 @@ export async function resendInvitation(services: Services, actor: Actor, { id }:
   await limitRate(services, 'invitationsPerUser', actor.userId);
   await withManagedMember(services, actor, id, async (tx, member, now) => {
     if (member.state !== 'invited') refuse('not_found');
-    // An expired invitation no longer counts toward the member limit, so check that there is room
-    // again.
+    // An expired invitation gave up its place, so check the member limit again.
     await requireRoomForMember(tx, member, now);
     await tx
       .updateTable('memberships')
@@ -143,10 +142,7 @@ async function notifyOwnerAndInvitee(
   );
 }
 
-/**
- * Deletes long-expired invitations, so that we do not keep the addresses of people who never
- * answered.
- */
+/** Deletes long-expired invitations, so we do not keep addresses of people who never joined. */
 export async function deleteOldInvitations({ db }: Services, now: Date): Promise<void> {
   await db
     .deleteFrom('memberships')

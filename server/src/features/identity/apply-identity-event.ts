@@ -7,10 +7,7 @@ import { activeMembers } from '../membership/access';
 import { freezeNoticeFor, memberById, memberChanged, ownerOf } from '../membership/members';
 import { notify } from '../notifications/notify';
 
-/**
- * Applies the partner's verdict on an identity check, unless we have a newer one. Returns false if
- * it matches no attempt.
- */
+/** Applies an identity verdict, unless we have a newer one. False if it matches no attempt. */
 export async function applyIdentityEvent(
   tx: Tx,
   clock: Clock,
@@ -54,10 +51,7 @@ export async function applyIdentityEvent(
   return true;
 }
 
-/**
- * Notifies the members when their owner's verdict freezes or unfreezes the account, and the owner
- * when a member is rejected.
- */
+/** Tells members if the verdict freezes or unfreezes the account, or the owner of a rejection. */
 async function notifyFamily(
   tx: Tx,
   { membershipId }: { membershipId: string },

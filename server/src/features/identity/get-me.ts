@@ -56,8 +56,7 @@ export async function getMe(services: Services, actor: Actor): Promise<Me> {
     knewOldPin,
     ...shown
   } = user ?? refuse('session_expired');
-  // The date of birth helps to reset the PIN, so it is returned only to someone who may need to
-  // correct it.
+  // The date of birth helps to reset the PIN, so return it only when it may need correcting.
   const mayCorrect = knowsPin && shown.kycState === 'rejected';
   return {
     ...shown,

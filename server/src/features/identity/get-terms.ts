@@ -1,9 +1,7 @@
 import type { Terms } from '@family/core';
 import type { Services } from '../../services';
 
-/**
- * The provider's details and the fee table. The send fee is the same setting that prices quotes.
- */
+/** The provider's details and the fee table. Its send fee is the setting that quotes use. */
 export const getTerms = ({ settings }: Services): Terms => ({
   providerName: settings.providerName,
   partnerBank: settings.partnerBank,

@@ -103,10 +103,7 @@ async function unverifiedUser(db: Database, userId: string) {
 
 const unavailable = refuseAs('verification_unavailable');
 
-/**
- * Submits an identity to the partners during the request, because the photos and the tax ID are
- * never stored.
- */
+/** Submits an identity during the request, because the photos and tax ID are never stored. */
 export async function submitToPartners(
   services: Services,
   applicant: Pick<Customer, 'userId' | 'email' | 'consent'>,
@@ -133,8 +130,7 @@ export async function submitToPartners(
   const customerId = await payments.registerCustomer(customer, timeLimit()).catch(unavailable);
   await db
     .updateTable('users')
-    // Clear the attempt id. A verdict that arrives before we commit the new one then matches
-    // nothing, and is retried.
+    // Clear the attempt id, so that a verdict that arrives before the new id is retried.
     .set({ customerId, kycAttemptId: null })
     .where('id', '=', userId)
     .where('kycState', 'in', submittableKycStates)

@@ -10,10 +10,7 @@ const MAX_AT_ONCE = 16;
 const MAX_PER_USER = 2;
 const PARTNER_CALLS = 4;
 
-/**
- * Limits concurrent photo uploads, which are held in memory. The session is checked before the body
- * is read.
- */
+/** Limits concurrent photo uploads, which use memory. It checks the session before reading. */
 export function createUploadGate(services: Services) {
   const underWay = new Set<Actor>();
 
@@ -29,8 +26,7 @@ export function createUploadGate(services: Services) {
     underWay.add(actor);
     const free = () => underWay.delete(actor);
     finished(reply.raw, (hungUp) => {
-      // A complete upload still goes to the partners if its sender disconnects, so it keeps its
-      // slot.
+      // A complete upload is still submitted if its sender disconnects, so it keeps its slot.
       if (hungUp && raw.complete)
         setTimeout(free, PARTNER_CALLS * services.settings.partnerTimeLimitMs).unref();
       else free();

@@ -13,10 +13,7 @@ import { erase, ownAccountId, purge } from './erase';
 import { lockUserAndAccounts } from './request-deletion';
 
 const LOOK_AGAIN_SECONDS = 15;
-/**
- * The wait between closing and erasure, for the last notifications to go out and the person to see
- * the result.
- */
+/** The wait between closing and erasure, so that the last notifications can be delivered. */
 const ERASURE_DELAY_SECONDS = 60;
 
 type Request = Selectable<DeletionRequests>;
@@ -26,10 +23,7 @@ type Account = Pick<Selectable<Accounts>, 'id' | 'balanceCents' | 'status'>;
 const read = (tx: Tx, id: string) =>
   tx.selectFrom('deletionRequests').selectAll().where('id', '=', id).executeTakeFirst();
 
-/**
- * Moves each due deletion request to its next stage: closing the account, erasing the person, and
- * years later purging their records.
- */
+/** Moves each due deletion request to its next stage: close, erase, and years later purge. */
 export function advanceDueDeletions(services: Services, due: Date): Promise<void> {
   const { db, clock, settings } = services;
 
@@ -54,8 +48,7 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
         cents: announcedCents,
       });
     if (request.purgeAt && now < request.purgeAt) return { announcedCents, dueAt: request.purgeAt };
-    // Postpone the purge while we still hold their money, because an operator needs to know whose
-    // it is.
+    // Postpone the purge while we hold their money, as an operator must know whose it is.
     if (account && (await isFlagged(tx, account.id)))
       return { announcedCents, dueAt: addDays(now, 30) };
     await purge(tx, userId);
@@ -78,10 +71,7 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
   );
 }
 
-/**
- * Keeps the request waiting. If money moved after the account closed, this reopens it so that the
- * owner can withdraw.
- */
+/** Keeps the request waiting. Reopens a closed account if money moved, so it can be withdrawn. */
 async function wait(
   tx: Tx,
   { id, userId, askedToWithdraw }: Request,
@@ -100,8 +90,7 @@ async function wait(
   return {
     state: 'requested',
     askedToWithdraw: holdsMoney,
-    // Check less often while money remains. The owner may take months, and withdrawing makes the
-    // request due at once.
+    // Check less often while money remains. Withdrawing it makes the request due at once.
     dueAt: holdsMoney ? addHours(now, 1) : addSeconds(now, LOOK_AGAIN_SECONDS),
   };
 }

@@ -26,10 +26,7 @@ export const accountsOf = (tx: Tx, userId: string) =>
 export const ownAccountId = (tx: Tx, userId: string) =>
   tx.selectFrom('accounts').select('id').where('ownerId', '=', userId);
 
-/**
- * Erases everything about a person that the law does not require us to keep. Money records stay.
- * Returns the identity details to retain.
- */
+/** Erases what the law lets us, keeping money records. Returns the identity details to retain. */
 export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
   const { email, language, documentNumberHash, legalName, dob, country, address } = await tx
     .selectFrom('users')
@@ -135,10 +132,7 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
   };
 }
 
-/**
- * Removes every name and account number from a person's money records, once the retention period
- * ends. The amounts stay.
- */
+/** After the retention period, removes names and account numbers from a person's records. */
 export async function purge(tx: Tx, userId: string): Promise<void> {
   await tx.deleteFrom('cases').where('userId', '=', userId).execute();
   await tx

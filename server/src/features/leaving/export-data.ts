@@ -8,9 +8,7 @@ import { casesOf, showCases } from '../cases/own-cases';
 import { plansOf } from '../plans/plan-rows';
 import { recipientsOf } from '../recipients/saved-recipients';
 
-/**
- * Exports the person's own data as JSON. From a shared account it includes only their own activity.
- */
+/** Exports the person's own data as JSON. In a shared account, that is only their activity. */
 export const exportData = ({ db }: Services, actor: Actor) =>
   fileReply({ name: 'my-data.json', type: 'application/json', content: write(db, actor) });
 

@@ -33,10 +33,7 @@ export async function quoteClosingPayout(
   });
 }
 
-/**
- * Empties the person's account and requests deletion, in one transaction. It can be called again if
- * money arrives before the account closes.
- */
+/** Empties the account and requests deletion atomically. Call it again if more money arrives. */
 export async function requestDeletion(
   services: Services,
   actor: Actor,
@@ -109,10 +106,7 @@ export function keepAccount({ db, clock }: Services, { userId }: Actor) {
   });
 }
 
-/**
- * Moves money from an account to the `owed_to_customers` book, for an operator to pay out by other
- * means.
- */
+/** Moves an account's money to `owed_to_customers`, for an operator to pay out another way. */
 export function setAside(
   tx: Tx,
   { cents, now, ...whose }: { accountId: string; userId: string; cents: number; now: Date },
@@ -146,10 +140,7 @@ export async function lockUserAndAccounts(tx: Tx, userId: string): Promise<void>
   for (const { accountId } of accounts) await lockAccount(tx, accountId);
 }
 
-/**
- * Removes a person from other people's accounts, and ends the members, invitations and cards of
- * their own.
- */
+/** Ends a person's memberships, and the members, invitations and cards of their own account. */
 export async function endAllMemberships(tx: Tx, userId: string, now: Date): Promise<void> {
   await deletePlansOf(tx, { userId });
   for (const { membershipId, accountId, role } of await membershipsOf(tx, userId)) {

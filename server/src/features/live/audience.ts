@@ -6,10 +6,7 @@ import type { Change } from '../notifications/notify';
 
 const movesMoney = new Set<LiveSubject>(['deposit', 'transfer', 'purchase', 'reward']);
 
-/**
- * The socket message that a member gets about a change. If they may not see it, they learn at most
- * that the balance or the members changed.
- */
+/** The socket message that a member gets about a change, limited to what they may see. */
 function messageForMember(
   member: MemberAccess & { userId: string },
   { about, id, userId, accountId }: Change,

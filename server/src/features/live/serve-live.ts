@@ -21,10 +21,7 @@ const POLICY_CLOSE = 1008;
 
 const greeting = field.group({ token: field.text().required() }).json();
 
-/**
- * Serves the WebSocket. Forwards each change committed by any server to this server's sockets that
- * may see it.
- */
+/** Serves the WebSocket. Forwards changes from every server to the sockets that may see them. */
 export async function serveLive(http: FastifyInstance, services: Services, databaseUrl: string) {
   const socketsBySession = new Map<string, Set<WebSocket>>();
 
@@ -75,10 +72,7 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
   const report = (error: unknown) => services.log.error({ err: error }, 'A live update failed');
 
   let catchingUp: NodeJS.Timeout | undefined;
-  /**
-   * If a change could not be delivered, tell every socket to refetch. A burst of failures does this
-   * once.
-   */
+  /** After a failed delivery, tells every socket to refetch, once per burst of failures. */
   function requestRefetchFromAll(error: unknown) {
     report(error);
     catchingUp ??= setTimeout(() => {

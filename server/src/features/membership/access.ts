@@ -14,10 +14,7 @@ export const activeMembers = (db: Database) =>
     .select(['users.kycState', 'role', 'canSend', 'visibility'])
     .where('state', '=', 'active');
 
-/**
- * Returns the actor's membership, whether or not their identity is approved. A stranger gets
- * `not_found`.
- */
+/** Returns the actor's membership, even if they are unverified. A stranger gets `not_found`. */
 export async function requireMembership(
   db: Database,
   actor: Pick<Actor, 'userId'>,
@@ -50,9 +47,7 @@ export async function requireAccess(
 export const maySeeActivityOf = (member: MemberAccess & { userId: string }, userId: string) =>
   may(member, member.userId === userId ? 'view_own' : 'view_all');
 
-/**
- * Returns a transaction, transfer or card if it exists and the actor may see it. Refuses otherwise.
- */
+/** Returns a transaction, transfer or card. Refuses unless it exists and the actor may see it. */
 export async function requireVisible<Thing extends { accountId: string; userId: string }>(
   db: Database,
   actor: Actor,

@@ -10,18 +10,12 @@ export const deletionRequestOf = (db: Database, userId: string) =>
     .where('userId', '=', userId)
     .executeTakeFirst();
 
-/**
- * Stops someone who has requested deletion from starting anything new. The user or their account
- * must be locked.
- */
+/** Stops someone who requested deletion from starting anything. Lock the user or account first. */
 export async function refuseIfDeletionRequested(tx: Tx, userId: string): Promise<void> {
   if (await deletionRequestOf(tx, userId)) refuse('leaving');
 }
 
-/**
- * Withdraws a deletion request and reopens the account, unless the person is already erased. The
- * account must be locked.
- */
+/** Withdraws a deletion request and reopens the account, unless erased. Lock the account first. */
 export async function withdrawDeletionRequest(tx: Tx, userId: string, now: Date): Promise<void> {
   const request = await tx
     .deleteFrom('deletionRequests')

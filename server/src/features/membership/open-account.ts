@@ -27,10 +27,7 @@ export function openOwnAccount(
   });
 }
 
-/**
- * Opens an account for someone who is neither a member of one nor invited to one. The user must be
- * locked.
- */
+/** Opens an account for someone with no membership or invitation. The user must be locked. */
 export async function openAccountIfAlone(tx: Tx, opening: Opening): Promise<void> {
   const { ownerId, createdAt } = opening;
   const belongs =
@@ -39,9 +36,7 @@ export async function openAccountIfAlone(tx: Tx, opening: Opening): Promise<void
   if (!belongs) await open(tx, opening);
 }
 
-/**
- * Opens the account, unless the person has not yet submitted their details and accepted the fees.
- */
+/** Opens the account, if the person has submitted their details and accepted the fees. */
 async function open(tx: Tx, opening: Opening) {
   const { ownerId: userId, timeZone, createdAt } = opening;
   const existing = await tx

@@ -25,10 +25,7 @@ export function localRateOf({
   return currency && rate ? { currency, rate } : null;
 }
 
-/**
- * Refreshes the cached exchange rates that allowances are shown in. If the partner is down, the old
- * rates stay.
- */
+/** Refreshes the cached rates used to show allowances. If the partner is down, they stay. */
 export function refreshDueRates(services: Services, now: Date): Promise<void> {
   const { db, log, rates, timeLimit } = services;
   return forEachDue(services, { table: 'recentRates', now }, async (currency) => {

@@ -48,10 +48,7 @@ export async function choose(
   });
 }
 
-/**
- * Registers a push token, and removes it from any earlier session on that phone, which may be
- * someone else's.
- */
+/** Registers a push token, and removes it from earlier sessions, which may be someone else's. */
 export async function setPushToken(
   { db }: Services,
   { sessionId }: Actor,

@@ -19,10 +19,7 @@ declare global {
 /** How long the push service can take to report whether a message was delivered. */
 const RECEIPT_DELAY_MINUTES = 15;
 
-/**
- * Whether the same member had a decline of this kind in the previous hour. Only the first of a
- * series is emailed.
- */
+/** Whether the member had a decline of this kind in the last hour. If so, we send no email. */
 const continuesRunOfDeclines = sql<boolean>`notifications.kind = any(${declineNotices}) and exists (
   select from (
     select * from notifications as earlier
@@ -56,10 +53,7 @@ const read = (db: Database, keys: NoticeKey[]) =>
 
 type StoredNotice = InferResult<ReturnType<typeof read>>[number];
 
-/**
- * Sends notifications by push and email. Each channel records its own progress, so an outage of one
- * neither delays nor repeats the other.
- */
+/** Sends notifications by push and email. Each is tracked apart, so one can fail on its own. */
 export async function deliverNotices(
   services: Services,
   { notices }: { notices: NoticeKey[] },

@@ -9,10 +9,7 @@ export interface Notice extends NoticeValues {
   at: Date;
   /** The user to notify. It defaults to the change's `userId`. */
   to?: string;
-  /**
-   * The user whose `name` the text includes, so that it can be erased with them. It defaults to the
-   * change's `userId`.
-   */
+  /** The user named in the text, so it is erased with them. By default, the change's `userId`. */
   names?: string;
   /** The account to open on a tap, for a change that has no `accountId` because it is private. */
   opens?: string;
@@ -36,10 +33,7 @@ export async function notify(tx: Tx, ...changes: Change[]): Promise<void> {
   await notifyStatement(changes).execute(tx);
 }
 
-/**
- * The SQL for `notify`. With `pooled`, the notifications wait briefly so that many can share one
- * delivery job.
- */
+/** The SQL for `notify`. With `pooled`, notifications wait briefly to share one delivery job. */
 export function notifyStatement(changes: Change[], { pooled = false } = {}) {
   const notices = changes.flatMap(({ id, userId, accountId, notices: own = [] }) =>
     own.map(({ kind, at, to = userId, names = userId, opens = accountId, ...values }) => ({

@@ -6,10 +6,7 @@ import { latestMessage } from '../cases/own-cases';
 
 const STUCK_AFTER_MINUTES = 15;
 
-/**
- * The queries for work that needs an operator. The operator's tool lists each queue, and the
- * metrics count it.
- */
+/** The queries for work that needs an operator. Their tool lists it, and the metrics count it. */
 export const queuesOf = ({ db, clock }: Services) => ({
   stuck_transfers: db
     .selectFrom('transfers')

@@ -6,10 +6,7 @@ import type { Services } from '../../services';
 import { setAside } from '../leaving/request-deletion';
 import { withOperatorLog, type Operator } from './operator-log';
 
-/**
- * Records that an operator has paid a closed account's money to its owner by other means. Returns
- * the amount.
- */
+/** Records that an operator has repaid a closed account's owner directly. Returns the amount. */
 export function recordRepayment(services: Services, operator: Operator, accountId: string) {
   return withOperatorLog(
     services,

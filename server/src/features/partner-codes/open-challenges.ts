@@ -29,10 +29,7 @@ export async function openChallenge(
 export const closeChallenge = (db: Database, id: string) =>
   db.deleteFrom('challenges').where('id', '=', id).execute();
 
-/**
- * The codes that a person can enter now. A code releases money, so cancelled transfers and frozen
- * accounts are left out.
- */
+/** The codes that a person can enter now. Cancelled transfers and frozen accounts have none. */
 export async function openChallengesOf(db: Database, userId: string) {
   const challenges = await db
     .selectFrom('challenges')

@@ -16,8 +16,7 @@ const MAX_ATTEMPTS = 32;
 
 /** Stores a partner's event and applies it, in one transaction. A duplicate event is ignored. */
 export function receiveEvent(services: Services, id: string, event: PartnerEvent): Promise<void> {
-  // Text in an event is cleaned rather than rejected, because the money moved whatever the payer
-  // typed.
+  // Clean an event's text instead of rejecting it, as the money moved whatever the payer typed.
   const cleaned = JSON.stringify(event, (_key, value: unknown) =>
     typeof value === 'string' ? cleanPartnerText(value) : value,
   );

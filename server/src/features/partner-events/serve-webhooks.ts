@@ -7,10 +7,7 @@ import { receiveEvent } from './receive-event';
 
 const MAX_WEBHOOK_BYTES = 256 * 1024;
 
-/**
- * Serves the partners' webhooks. They are outside the contract, because signatures need the raw
- * body and card decisions need speed.
- */
+/** Serves partners' webhooks, outside the contract because signatures need the raw body. */
 export async function serveWebhooks(
   http: FastifyInstance,
   services: Services,

@@ -16,10 +16,7 @@ export interface PastOccurrence extends Selectable<PlanOccurrences> {
 export interface PlanRecord extends Selectable<Plans> {
   /** Past occurrences, in the order that they were recorded. */
   history: PastOccurrence[];
-  /**
-   * For a payday plan, when the latest qualifying deposit arrived. Null if there has been none
-   * since the last occurrence, or it was reversed.
-   */
+  /** When a payday plan's latest deposit arrived. Null if none has since the last occurrence. */
   paidAt: Date | null;
 }
 
@@ -64,10 +61,7 @@ function storedDay(plan: PlanRecord, now: Date): string | null {
   return isSettled ? openDayAfter(plan, dueOn, now) : dueOn;
 }
 
-/**
- * Advances from the plan's stored day through its schedule while `isPassed` is true. Returns the
- * day reached, and the days missed.
- */
+/** Steps through a plan's schedule while `isPassed`. Returns the day reached and days missed. */
 function advance(plan: PlanRecord, now: Date, isPassed: (day: string, next: string) => boolean) {
   const missed: string[] = [];
   let dueOn = storedDay(plan, now);
@@ -79,17 +73,11 @@ function advance(plan: PlanRecord, now: Date, isPassed: (day: string, next: stri
   }
 }
 
-/**
- * Whether days that pass during the pause are dropped. They are, unless the plan was already due
- * when it was paused.
- */
+/** Whether days that pass during the pause are dropped: true unless it was due when paused. */
 const passesOverPause = (plan: PlanRecord) =>
   plan.pausedAt !== null && (!plan.dueOn || reminderOn(plan.dueOn, plan) > plan.pausedAt);
 
-/**
- * The plan's current scheduled day. An unsent day is missed once the next one arrives, so they
- * never pile up.
- */
+/** The plan's current scheduled day. An unsent day counts as missed once the next arrives. */
 export function scheduledDay(plan: PlanRecord, now: Date) {
   const thisPeriod = periodStartOf(plan.repeat, dayOf(now, plan.timeZone));
   return advance(plan, now, (day, next) =>
@@ -103,10 +91,7 @@ export const resumedDay = (plan: PlanRecord, now: Date) =>
     ? advance(plan, now, (day) => day < dayOf(now, plan.timeZone))
     : scheduledDay(plan, now);
 
-/**
- * The undelivered transfers that have not been sent again or skipped, oldest first, each with its
- * scheduled day.
- */
+/** The undelivered transfers not yet resent or skipped, oldest first, with their due days. */
 export function owedSends(plan: PlanRecord) {
   const replaced = new Set(plan.history.flatMap(({ replaces }) => replaces));
   return plan.history
@@ -141,10 +126,7 @@ export function openOccurrence(plan: PlanRecord, now: Date): OpenOccurrence {
   return { id: first.id, dueOn: first.dueOn, isDue: hasCome(first.dueOn), onlyTo };
 }
 
-/**
- * When the scheduler should next check the plan: at the reminder hour of its next scheduled day,
- * `from` or later.
- */
+/** When to check the plan next: the reminder hour of its next scheduled day, `from` or later. */
 export function nextCheckAt(plan: PlanRecord, from: string): Date | null {
   const day = plan.pausedAt ? null : nextDueDay(plan, from);
   return day ? reminderOn(day, plan) : null;

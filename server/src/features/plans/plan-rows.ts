@@ -97,10 +97,7 @@ export function withLockedPlan<Result>(
   });
 }
 
-/**
- * Saves changes to a locked plan. Unless they set `dueAt`, the scheduler next checks it on its next
- * scheduled day.
- */
+/** Saves changes to a locked plan. Unless they set `dueAt`, it is next due on its schedule. */
 export async function updatePlan(
   tx: Tx,
   plan: PlanRecord,
@@ -171,8 +168,7 @@ export const versionOfPlan = (
   ]);
 
 export function showPlan(plan: PlanRecord, saved: Selectable<Recipients>[], now: Date): Plan {
-  // Leave out a send whose recipient has changed currency, so that pesos never become as many
-  // euros.
+  // Omit a send whose recipient changed currency, so that pesos never become as many euros.
   const sends = plan.sends.flatMap((send) => {
     const recipient = saved.find(
       ({ id, currency }) => id === send.recipientId && currency === send.currency,

@@ -86,10 +86,7 @@ export const findDeposit = (tx: Tx, partnerDepositId: string) =>
     .where('partnerDepositId', '=', partnerDepositId)
     .executeTakeFirst();
 
-/**
- * Saves a deposit's new state, and posts the difference from what it was already credited. Returns
- * the deposit's id. The account must be locked.
- */
+/** Saves a deposit's state, posts any difference, and returns its id. Lock the account first. */
 export async function moveDeposit(
   tx: Tx,
   event: Report,
@@ -144,10 +141,7 @@ export async function moveDeposit(
   return id;
 }
 
-/**
- * The deposit's main Activity row. It is updated until the deposit is first credited, and never
- * afterwards.
- */
+/** The deposit's main Activity row. It stops changing once the deposit is first credited. */
 function firstRow(event: Report, ids: { id: string; accountId: string; userId: string }): Row {
   const { rail, originalMinor, originalCurrency } = event;
   return {

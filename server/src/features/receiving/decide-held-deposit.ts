@@ -4,10 +4,7 @@ import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import { moveDeposit } from './apply-deposit-event';
 
-/**
- * Applies an operator's decision to release or return a held deposit. A newer report from the
- * partner overrides it.
- */
+/** Releases or returns a held deposit for an operator. A newer partner report overrides this. */
 export async function decideHeldDeposit(
   tx: Tx,
   clock: Clock,

@@ -19,10 +19,7 @@ export async function listDetails(
   return { items: await detailsOf(db, accountId).orderBy('rail').execute() };
 }
 
-/**
- * Records a request for receiving details, which a scheduled task then issues. Asking again has no
- * effect unless issuing failed.
- */
+/** Requests receiving details, for a scheduled task to issue. A repeat only retries a failure. */
 export async function requestDetails(
   { db, clock }: Services,
   actor: Actor,

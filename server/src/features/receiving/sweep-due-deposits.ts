@@ -45,10 +45,7 @@ async function advance(services: Services, id: string): Promise<void> {
   });
 }
 
-/**
- * Starts the sweep, or gets its status. After a timeout the next attempt uses the same idempotency
- * key.
- */
+/** Starts the sweep, or gets its status. A retry after a timeout reuses the idempotency key. */
 function askPartner({ payments, timeLimit, log }: Services, sweep: SweepRow) {
   const { id, customerId, partnerAccountId, minor, currency } = sweep;
   const movementId = movementIdOf(sweep);
@@ -74,8 +71,7 @@ async function follow(tx: Tx, clock: Clock, sweep: SweepRow, status: SweepStatus
     return {};
   }
   if (status.state === 'failed') {
-    // Each new round texts the customer a code. If the last went unanswered, wait until they ask
-    // for another.
+    // Each round texts the customer a code. If the last went unanswered, wait until they ask.
     const unanswered = status.reason === 'not_authorized' && attempts > 0;
     return { round: round + 1, ...(unanswered && { dueAt: null }) };
   }

@@ -16,10 +16,7 @@ export const sweepRows = (db: Database) =>
 
 export type SweepRow = InferResult<ReturnType<typeof sweepRows>>[number];
 
-/**
- * A deposit's state and dollar amount, as its customer sees them. Euros and pesos stay pending, at
- * an estimate, until the sweep has converted them.
- */
+/** A deposit's state and dollar amount. Euros and pesos are a pending estimate until swept. */
 export async function depositValueOf(
   db: Database,
   sweep: Pick<SweepRow, 'minor' | 'currency' | 'reportedState' | 'pooledCents'>,

@@ -27,10 +27,7 @@ interface ClosingBalance {
   rewardRate: Rate;
 }
 
-/**
- * The positive balances of open accounts at the end of a day: today's balance, less what has been
- * posted since.
- */
+/** Open accounts' positive balances at the end of a day: today's, less what was posted since. */
 const closingBalancesOn = (day: string, accounts: RawBuilder<boolean>) => sql<ClosingBalance>`
   select id as account_id, cents as balance_cents, reward_rate
   from (
@@ -59,10 +56,7 @@ export const saveAccruals = (tx: Tx, accruals: ReturnType<typeof accrualsFor>) =
       as ("accountId" uuid, date date, "balanceCents" bigint, "accruedMicros" bigint)
     on conflict do nothing`.execute(tx);
 
-/**
- * Records one day's rewards for every account. The calendar advances in the same transaction, so
- * two servers cannot accrue the same day.
- */
+/** Records one day's rewards and advances the calendar atomically, so no day accrues twice. */
 export const accrue = (db: Database, day: string) =>
   db.transaction().execute(async (tx) => {
     const { numUpdatedRows } = await tx

@@ -8,19 +8,14 @@ import { unrecordedAccruals, saveAccruals } from './accruals';
 
 interface Payout {
   accountIds: string[];
-  /**
-   * The month that the rewards were earned in, as `YYYY-MM`. All earlier accruals have been paid.
-   */
+  /** The month when the rewards were earned, as `YYYY-MM`. Earlier months are already paid. */
   month: string;
   /** Only accruals for days before this one are paid. */
   before?: string;
   /** Part of each posting's key, which makes the payment idempotent. */
   occasion: string;
   now: Date;
-  /**
-   * When the payment was due. It earns from then, so that a late run pays the same as a punctual
-   * one.
-   */
+  /** When the payment was due. It earns from then, so running late costs the owner nothing. */
   earnsFrom?: Date;
   /** Whether each owner is notified. */
   announced?: boolean;
@@ -93,10 +88,7 @@ export async function unpaidRewards(db: Database, accountId: string) {
   return { micros, month };
 }
 
-/**
- * An account's unpaid rewards up to the last midnight, with a function that pays them when it
- * closes.
- */
+/** An account's unpaid rewards up to last midnight, with a function to pay them on closing. */
 export async function closingRewards(db: Database, accountId: string, now: Date) {
   const unpaid = await unpaidRewards(db, accountId);
   const unrecorded = await unrecordedAccruals(db, accountId, now);

@@ -13,10 +13,7 @@ export const PAID_AFTER_HOURS = 12;
 /** Batches are small, so that a card purchase never waits long for its account's lock. */
 const ACCOUNTS_PER_BATCH = 200;
 
-/**
- * Accrues and pays rewards up to now, in date order, because each month's payment earns rewards
- * itself.
- */
+/** Accrues and pays rewards up to now, in date order, because paid rewards also earn. */
 export async function runDueRewards(services: Services, now: Date): Promise<void> {
   for (;;) {
     const { day, paidBefore } = await readCalendar(services.db);

@@ -16,10 +16,7 @@ export async function limitAnonymousRequest(services: Services, { ip }: Caller):
   await limitRate(services, 'requestsPerCaller', ip);
 }
 
-/**
- * Authenticates a request, and applies the rate limit per user, so that others on the same network
- * cannot lock them out.
- */
+/** Authenticates a request, and rate-limits per user so that a shared network locks nobody out. */
 export function authenticateRequest(services: Services, credentials: Credentials): Promise<Actor> {
   const { request = {} } = credentials;
   const actor = actorsByRequest.get(request) ?? findActor(services, credentials);

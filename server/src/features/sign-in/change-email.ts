@@ -31,8 +31,7 @@ export async function changeEmail(
   await redeemCode(services, actor, { email, code, purpose: 'email_change' });
   await services.db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
-    // Whether the address is taken is revealed only now, to someone who has proved that it is
-    // theirs.
+    // Reveal that the address is taken only now, to someone who has proved that they own it.
     await moveToEmail(tx, userId, email, services.clock.now());
   });
 }

@@ -15,10 +15,7 @@ interface Addressed {
   purpose: CodePurpose;
 }
 
-/**
- * Emails a code to any address. It never checks whether the address has an account, so the reply
- * cannot reveal that.
- */
+/** Emails a code to any address, so that the reply cannot reveal who has an account. */
 export async function sendCode(
   services: Services,
   caller: Caller,
@@ -56,10 +53,7 @@ export async function sendCode(
     .execute();
 }
 
-/**
- * Checks a code and deletes it, or refuses. It runs outside any transaction, so that a refusal
- * still counts as an attempt.
- */
+/** Uses up a code, or refuses. It runs outside a transaction, so a wrong attempt still counts. */
 export async function redeemCode(
   services: Services,
   caller: Caller,

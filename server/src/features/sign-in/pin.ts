@@ -37,9 +37,7 @@ export async function hasPin(db: Database, { userId }: Actor): Promise<boolean> 
   return pinHash !== null;
 }
 
-/**
- * The refusal for PIN-guarded actions during the 24 hours after a PIN reset, or null outside them.
- */
+/** The refusal for PIN-guarded actions in the 24 hours after a PIN reset, and otherwise null. */
 export async function resetHoldOf(
   db: Database,
   userId: string,
@@ -87,10 +85,7 @@ const markKnowsPin = (tx: Tx, actor: Actor) =>
 
 const locked = (until: Date): Refusal => ({ code: 'pin_locked', until: until.toISOString() });
 
-/**
- * The count of wrong PINs that applies. A session that has given the PIN has its own, and all other
- * sessions share one.
- */
+/** The count of wrong PINs. Sessions that gave the PIN each have one, and the rest share one. */
 async function readCount(tx: Tx, actor: Actor) {
   const { knowsPin, pinHash } =
     (await tx

@@ -59,10 +59,7 @@ export function startSession({ db, clock, hash }: Services, email: string, devic
   });
 }
 
-/**
- * Ends sessions beyond the limit. Those that never gave the PIN go first, so a stolen mailbox
- * cannot push out the owner's devices.
- */
+/** Ends sessions over the limit, starting with those that never gave the PIN. */
 async function makeRoomForSession(tx: Tx, userId: string): Promise<void> {
   const surplus = tx
     .selectFrom('sessions')

@@ -18,9 +18,7 @@ import { isOverdue } from './arrival';
 import { announceTransfer, applyPayoutReport } from './move-transfer';
 import { lockTransfer, transferById, type TransferRow } from './transfer-rows';
 
-/**
- * Dispatches transfers whose wait is over, and polls the partner about those that are still open.
- */
+/** Dispatches transfers whose wait is over, and polls the partner about open ones. */
 export const advanceDueTransfers = (services: Services, now: Date) =>
   forEachDue(services, { table: 'transfers', now }, (id) => advance(services, id));
 
@@ -108,8 +106,7 @@ function commitToDispatch(
   return db.transaction().execute(async (tx) => {
     const { state, cancelRequested, dispatchedAt } = await lockTransfer(tx, transfer);
     const status = accountStatusFor(await memberById(tx, transfer.membershipId, clock.now()));
-    // If we do not start the payout, it expires at the partner, and that report triggers the
-    // refund.
+    // A payout that we do not start expires at the partner, whose report triggers the refund.
     if (state !== 'pending' || cancelRequested || status === 'frozen') return false;
     await tx
       .updateTable('transfers')

@@ -32,10 +32,7 @@ export async function createQuote(
   return quote ?? refuse('not_found');
 }
 
-/**
- * Creates quotes for sends that must go together. A quote that cannot be paid is still returned,
- * with the reason.
- */
+/** Creates quotes for sends that go together. One that cannot be paid includes the reason. */
 export async function createQuotes(
   services: Services,
   actor: Actor,
@@ -50,8 +47,7 @@ export async function createQuotes(
   const context = withoutHiddenBalance(
     await readSendContext(db, actor, { ...terms, now: clock.now() }),
   );
-  // A closing payout includes unpaid rewards, which are not in the balance yet, so skip the balance
-  // check.
+  // Skip the balance check: a closing payout includes rewards that are not yet in the balance.
   if (closing) context.balanceCents = Infinity;
 
   const quotes: QuotedSend[] = [];
@@ -117,10 +113,7 @@ export function typedAmount({
   return refuse({ code: 'invalid_input', fields: { sourceCents: 'one_amount' } });
 }
 
-/**
- * Deletes unused quotes, since an open screen makes two a minute. They are kept for a day, so that
- * a late confirmation gets `quote_expired`.
- */
+/** Deletes unused quotes after a day. Until then, a late confirmation gets `quote_expired`. */
 export async function discardUnusedQuotes({ db }: Services, now: Date): Promise<void> {
   await db
     .deleteFrom('quotes')
@@ -129,9 +122,7 @@ export async function discardUnusedQuotes({ db }: Services, now: Date): Promise<
     .execute();
 }
 
-/**
- * The live rate to a currency, and the smallest payout that the partner accepts in it, in cents.
- */
+/** The live rate to a currency, and the partner's smallest payout in it, in cents. */
 export async function corridorOf(
   { rates, payments, timeLimit }: Services,
   currency: PayoutCurrency,

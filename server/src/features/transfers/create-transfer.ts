@@ -45,8 +45,7 @@ export function createTransfer(
   { id, quoteId, note }: OrderLine,
 ): Promise<Transfer> {
   return db.transaction().execute(async (tx) => {
-    // The user is locked because the daily cap spans all their accounts. This also protects their
-    // quotes.
+    // Lock the user, as the daily cap spans all their accounts. This also guards their quotes.
     await lockUser(tx, actor.userId);
     const known = await findOwnTransfer(tx, actor, id);
     if (known) return showTransfer(await requireVisible(tx, actor, known));

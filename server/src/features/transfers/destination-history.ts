@@ -59,10 +59,7 @@ export async function readDestinationHistory(
   };
 }
 
-/**
- * For 24 hours after a PIN reset, refuses a send to any destination that this person has not paid
- * before.
- */
+/** For 24 hours after a PIN reset, refuses a send to any destination not paid before. */
 export async function resetHoldFor(
   db: Database,
   { userId, destinationKey }: Selectable<Quotes>,

@@ -2,9 +2,7 @@ import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { showTransfer, transferById } from './transfer-rows';
 
-/**
- * Other members see the recipient's name. The note and the other details are private to the sender.
- */
+/** Other members see only the recipient's name. The note and details are the sender's alone. */
 const privateToSender = {
   nickname: null,
   accountNumber: null,

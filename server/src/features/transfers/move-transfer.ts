@@ -27,9 +27,7 @@ const noticeKinds: Partial<Record<TransferState, NoticeKind>> = {
   returned: 'transfer_undelivered',
 };
 
-/**
- * Moves a locked transfer to a new state, with the posting and the notifications for that state.
- */
+/** Moves a locked transfer to a new state, with that state's posting and notifications. */
 export async function moveTransfer(
   tx: Tx,
   transfer: TransferRow,
@@ -86,9 +84,7 @@ export async function applyPayoutReport(
 interface Announcement {
   at: Date;
   toSender?: NoticeKind;
-  /**
-   * The notification for the account's owner. It is sent only if someone else made the transfer.
-   */
+  /** The notification for the account's owner, if someone else made the transfer. */
   toOwner?: NoticeKind;
 }
 

@@ -22,9 +22,7 @@ function rowOf(transfer: TransferRow, type: Row['type'], amountCents: number): R
   };
 }
 
-/**
- * How much of the monthly limit a transfer uses, after support has credited `creditedCents` of it.
- */
+/** How much of the monthly limit a transfer uses, once support has credited `creditedCents`. */
 export const countedCentsOf = (transfer: TransferRow, creditedCents = transfer.creditedCents) =>
   isReversed(transfer.state) ? 0 : Math.max(totalCentsOf(transfer) - creditedCents, 0);
 
@@ -85,10 +83,7 @@ export function reversal(transfer: TransferRow): Posting {
   };
 }
 
-/**
- * Records a credit from support on a transfer, and returns the change to the member's monthly
- * spending. The account must be locked.
- */
+/** Records support's credit, and returns the change to monthly spending. Lock the account first. */
 export async function creditTransfer(tx: Tx, id: string, cents: number): Promise<Posting['spend']> {
   const transfer = await transferById(tx, id).executeTakeFirst();
   if (!transfer) return undefined;

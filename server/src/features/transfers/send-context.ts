@@ -26,10 +26,7 @@ interface Sending {
   now: Date;
 }
 
-/**
- * Reads the balance and limits that decide a send. Refuses anyone who may not send from this
- * account.
- */
+/** Reads the balance and limits that decide a send. Refuses anyone who may not send. */
 export async function readSendContext(
   db: Database,
   actor: Actor,
@@ -73,10 +70,7 @@ export async function refusalsOf(
   return sendRefusals(sends, context);
 }
 
-/**
- * Leaves the balance out of the check for a member who may not see it, because they could find it
- * by trying quotes.
- */
+/** Skips the balance check for a member who may not see it, as quotes would reveal it. */
 export const withoutHiddenBalance = (
   context: SendContext & { member: MemberAccess },
 ): SendContext =>
