@@ -50,6 +50,10 @@ test('a case shows what was reported, its deadline, and then its answer', async 
     state: 'answered',
     answer: 'You were right.',
     answeredAt: '2027-03-10T20:01:00.000Z',
+    messages: [
+      ...opened.messages,
+      expect.objectContaining({ fromSupport: true, text: 'You were right.' }),
+    ],
   });
   expect(await maria.balance()).toBe(378_01);
 });

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { startApi } from '../support/api-test';
+import { forBursts, startApi } from '../support/api-test';
 import { inTurn, outcome, verdict } from '../support/outcomes';
 import { authorizationRequest, postAuthorization } from '../support/partners';
 
-const { url, person, member } = await startApi();
+const { url, person, member } = await startApi(undefined, forBursts);
 
 /** Each spender tries seven purchases and three sends, all at once, and each costs $10. */
 async function rush(spenders) {

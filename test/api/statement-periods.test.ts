@@ -1,6 +1,6 @@
 import { approvedPerson, sign } from '@family/dev';
 import { expect, test } from 'vitest';
-import { startApi } from '../support/api-test';
+import { forBursts, startApi } from '../support/api-test';
 import { gcash } from '../support/callers';
 import { pagesOf, rowsOf, statementOf } from '../support/documents';
 import { atOnce, inTurn } from '../support/outcomes';
@@ -8,7 +8,7 @@ import { authorizationRequest } from '../support/partners';
 import { bbva, bdo } from '../support/recipients';
 
 // The accounts are in Los Angeles.
-const { world, url, anyone, person, member, goTo } = await startApi();
+const { world, url, anyone, person, member, goTo } = await startApi(undefined, forBursts);
 
 const csv = async (who, period) => rowsOf(await statementOf(url, who, period, 'csv'));
 const lines = async (who, period) =>

@@ -9,23 +9,24 @@ const { world, url, person, anyone } = await startApi();
 const { db } = world.services;
 const { look, act } = operatorOf(world);
 
-test('a held deposit is released once, or returned', async () => {
+test('a deposit that the partner holds can be returned once, but not released', async () => {
   const maria = await person();
   for (const amountMinor of [25_000_000, 40_000_000])
     await maria.receive({ rail: 'usdc', amountMinor, state: 'held' });
-  const [returned, released] = await maria.activity();
-  expect(await look('held-deposits')).toContain(released.id);
+  const [returned, held] = await maria.activity();
 
   expect([
-    await act('release-deposit', released.id),
-    await act('release-deposit', released.id),
+    await act('release-deposit', held.id),
     await act('return-deposit', returned.id),
-  ]).toEqual(['Done.', 'Failed: not_in_that_state', 'Done.']);
+    await act('return-deposit', returned.id),
+  ]).toEqual(['Failed: held_by_partner', 'Done.', 'Failed: not_in_that_state']);
   expect(await story(maria)).toEqual([
-    ['receive', 25_00, 'posted'],
+    ['receive', 25_00, 'pending'],
     ['receive', 40_00, 'declined'],
   ]);
-  expect(await look('held-deposits')).toBe('None.');
+  const queue = await look('held-deposits');
+  expect(queue).toContain(held.id);
+  expect(queue).not.toContain(returned.id);
 });
 
 test('a case is answered, and credited, once', async () => {

@@ -5,14 +5,21 @@ import { caller, member, person } from './callers';
 import { testWorld, throwawayDatabase } from './test-world';
 
 /**
+ * For tests that send dozens of purchases at once. The stand-in issuer shares the server's process,
+ * so such a burst would mostly measure the stand-in against the one-second deadline.
+ */
+export const forBursts = { authorizationDeadlineMs: 30_000 };
+
+/**
  * A server and database for one test file, on a clock that moves only when told to. After every
  * test the books must pass the audit, and the server must have logged no error.
  */
-export async function startApi(stoppedAt = '2027-03-10T12:00:00Z') {
+export async function startApi(stoppedAt = '2027-03-10T12:00:00Z', settings = {}) {
   const database = await throwawayDatabase();
   const world = await testWorld({
     databaseUrl: database.url,
     stoppedAt: new Date(stoppedAt),
+    settings: { partnerTimeLimitMs: 150, ...settings },
   });
   const url = await world.listen();
 

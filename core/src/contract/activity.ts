@@ -39,7 +39,6 @@ const transaction = reply.record({
   original: reply
     .record({ id: reply.id(), counterparty: reply.text(), occurredAt: reply.instant() })
     .nullable(),
-  /** For a deposit's row, the current state of the deposit. */
   depositState: reply.oneOf(depositStates).nullable(),
   reference: reply.text(),
   transfer: reply

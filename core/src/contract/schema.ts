@@ -79,7 +79,7 @@ type Copier = (value: unknown) => unknown;
  * Builds a function that copies a value with only the keys that the schema names, at every depth.
  * yup's `cast` does the same, but on a page of transactions it is slower than the database query.
  */
-export function knownKeysPicker(shape: SchemaFieldDescription): Copier {
+function knownKeysPicker(shape: SchemaFieldDescription): Copier {
   if ('fields' in shape) {
     const fields = Object.entries(shape.fields).map(([key, field]) => ({
       key,

@@ -16,7 +16,6 @@ export function microsAbove(sourceCents: number, targetMinor: number, rate: Rate
   return toSafeInteger(BigInt(sourceCents) * MICROS_PER_CENT - exact);
 }
 
-/** Converts another currency's minor units to cents. */
 export function sourceCentsFor(targetMinor: number, rate: Rate): number {
   return toSafeInteger(divideHalfEven(BigInt(targetMinor) * MILLION, millionthsOf(rate)));
 }

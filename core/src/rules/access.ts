@@ -20,7 +20,6 @@ export interface MemberAccess {
 /** Nobody sees or moves money until their identity is approved. */
 export const isVerified = (kycState: KycState | null) => kycState === 'approved';
 
-/** The states in which a person may submit their identity. */
 export const submittableKycStates = ['none', 'rejected'] as const;
 
 export function accessRefusal(access: MemberAccess, permission: Permission): Refusal | null {

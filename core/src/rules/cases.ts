@@ -28,7 +28,6 @@ export function reportDaysFor({ rail, transfer }: Subject): number {
   return rail === 'card' ? 120 : Infinity;
 }
 
-/** The deadline for support's answer to a case. */
 export function caseDeadline(
   { kind, aboutTransfer, openedOn }: { kind: CaseKind; aboutTransfer: boolean; openedOn: string },
   isHoliday: IsHoliday,

@@ -19,7 +19,6 @@ export function monthsThrough(first: string, last: string): string[] {
 export const daysBetween = (from: string, to: string) =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
-/** Whether one country's banks are shut on a day. */
 export type IsHoliday = (day: string) => boolean;
 
 /** Adds business days: Monday to Friday, except holidays. */

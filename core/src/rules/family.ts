@@ -22,7 +22,6 @@ export interface StatedAmount {
   currency: 'USD' | PayoutCurrency;
 }
 
-/** What the owner lets a member do. */
 export interface MemberTerms {
   /** Null means no limit. */
   monthlyLimit: StatedAmount | null;

@@ -105,7 +105,6 @@ export function isSentBy(
   return topic === 'security' || isChosen(choices, topic, channel);
 }
 
-/** The values that are substituted into a notification's text. */
 export interface NoticeValues {
   cents?: number;
   /** The amount in the reader's own currency. If set, the text shows this instead of dollars. */

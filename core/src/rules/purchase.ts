@@ -27,12 +27,10 @@ export interface PurchaseAmounts {
   refundedCents: number;
 }
 
-/** A purchase's amounts after one change. */
 export interface PurchaseStep extends PurchaseAmounts {
   at: string;
 }
 
-/** Our answer to one of the card issuer's authorization requests. */
 export interface PurchaseAnswer {
   requestId: string;
   amountCents: number;

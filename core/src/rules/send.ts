@@ -16,7 +16,6 @@ export interface SendContext {
   status: AccountStatus;
   allowance: Allowance;
   balanceCents: number;
-  /** The fee for each send. */
   feeCents: number;
   /** A closing payout has no maximum, and neither the monthly limit nor the daily cap applies. */
   closing?: boolean;

@@ -31,7 +31,6 @@ export const isOpen = (state: TransferState) => openTransferStates.some((open) =
 export const isReversed = (state: TransferState) =>
   reversedTransferStates.some((reversed) => reversed === state);
 
-/** The states that the payout partner can report for a payout. */
 export type PayoutState = 'pending' | 'completed' | 'failed' | 'returned';
 
 /** A `stale` report came late or twice, and is ignored. A `conflict` needs an operator. */
@@ -47,7 +46,6 @@ const onReport: Record<TransferState, Record<PayoutState, Next>> = {
   cancelled:  { pending: 'stale',      completed: 'conflict',  failed: 'stale',    returned: 'stale' },
 };
 
-/** The state that a transfer moves to when the partner reports on it. */
 export function stateAfterReport(
   transfer: { state: TransferState; cancelRequested: boolean },
   report: PayoutState,

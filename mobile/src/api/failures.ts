@@ -12,7 +12,6 @@ export const wasRefused = (error: unknown, ...codes: RefusalCode[]) =>
 
 const noProblems: Record<string, string> = {};
 
-/** Each field that the server found wrong, with its problem. */
 export const fieldProblemsOf = (error: unknown) =>
   error instanceof Refused && error.refusal.code === 'invalid_input'
     ? error.refusal.fields

@@ -49,7 +49,6 @@ export interface SavedFile {
 
 /** What the app needs from the phone or browser. A device omits optional parts that it lacks. */
 export interface Device {
-  /** The device's name, as shown in the list of signed-in devices. */
   name: string;
   /** Storage for data that is not secret. Uninstalling the app wipes it. */
   storage: Storage;

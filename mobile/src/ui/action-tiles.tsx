@@ -36,7 +36,6 @@ export function RoundActions({ actions, disabled }: { actions: Action[]; disable
   );
 }
 
-/** A very large button, for the simple view. */
 export function BigAction({ icon, label, tone, onPress }: Action & { tone?: Tone }) {
   return (
     <Touchable onPress={() => onPress()} style={useStyles().big}>

@@ -9,7 +9,6 @@ export type BadgeProps = { tone?: Tone; size?: keyof typeof widths } & (
   { icon: IconName } | { initialOf: string }
 );
 
-/** A circle that holds an icon or a person's initial. */
 export function Badge({ tone = 'brand', size = 'base', ...mark }: BadgeProps) {
   const { ground, ink } = tones[tone];
   const width = widths[size];
@@ -37,7 +36,6 @@ export function Badge({ tone = 'brand', size = 'base', ...mark }: BadgeProps) {
   );
 }
 
-/** A small coloured label for a status. */
 export function Pill({ tone, children }: { tone: Tone; children: string }) {
   const { ground, ink } = tones[tone];
   const backgroundColor = useColours()[ground];

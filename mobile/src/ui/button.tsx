@@ -56,7 +56,6 @@ export function Button({ label, onPress, kind = 'main', icon, busy, disabled }: 
 }
 
 interface IconButtonProps {
-  /** The label that screen readers announce. */
   label: string;
   icon: IconName;
   onPress: () => void;

@@ -15,7 +15,6 @@ export interface FieldProps {
   error?: string;
 }
 
-/** A control with its label above, and its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
   return (
     <Column gap="tight">

@@ -66,7 +66,6 @@ export interface Bound<Values extends FieldValues> extends Omit<FieldProps, 'err
   name: FieldPath<Values>;
 }
 
-/** A form field's value and handlers, with its error translated. */
 export function useBoundField<Values extends FieldValues>({
   control,
   name,

@@ -56,7 +56,6 @@ function formatsFor({ language, locale }: Reader) {
   };
 }
 
-/** Amounts and dates in the device's own region and time zone. */
 export const useFormat = () => formatsFor(useReader());
 
 /** The device's time zone, or UTC if it reports none or an invalid one. */

@@ -14,7 +14,6 @@ interface HeadlineProps {
   children: string;
 }
 
-/** The top of a detail screen: an icon, the amount and its status. */
 export function Headline({ icon, tone, amount, struck, children }: HeadlineProps) {
   return (
     <Column centred gap="tight" role="status">

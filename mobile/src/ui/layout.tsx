@@ -4,12 +4,10 @@ import { radius, size, space, themedStyles } from './theme';
 
 interface LayoutProps extends Omit<ViewProps, 'style'> {
   gap?: keyof typeof space;
-  /** Grows to fill the remaining space. */
   fill?: boolean;
   centred?: boolean;
 }
 
-/** The width of the screen without its side margins. */
 export const useContentWidth = () =>
   Math.min(useWindowDimensions().width, size.column) - 2 * space.gutter;
 
@@ -53,7 +51,6 @@ export function Card({ children }: { children: ReactNode }) {
   return <View style={useStyles().card}>{children}</View>;
 }
 
-/** A card of rows, with a line between them. */
 export function CardList({ children }: { children: ReactNode }) {
   const rows = Children.toArray(children);
   return (

@@ -16,7 +16,6 @@ interface ListRowProps {
   subtitleColour?: Colour;
   /** Shown at the end of the row, or under the text when there is no room. */
   value?: ReactNode;
-  /** An extra line under the subtitle, such as a time and a status. */
   below?: ReactNode;
   /** A separate control at the end of the row, such as a switch or a button. */
   control?: ReactNode;
@@ -56,12 +55,10 @@ export function ListRow({
   );
 }
 
-/** A row that leads to another screen. */
 export const LinkRow = ({ to, ...row }: ListRowProps & { to: Href }) => (
   <ListRow {...row} value={<Icon name="next" colour="soft" />} onPress={() => router.push(to)} />
 );
 
-/** A row whose control is a switch, named by the row's title. */
 export function ToggleRow({
   on,
   onChange,

@@ -13,9 +13,7 @@ interface PaymentCardProps {
   brand: string;
   last4: string | null;
   caption: string;
-  /** The label that screen readers announce in place of the picture. */
   label: string;
-  /** A label for why the card cannot be used now, such as "Frozen". */
   statusLabel?: string;
 }
 

@@ -8,7 +8,6 @@ import { Text } from './text';
 import { useEnlarged } from './text-scale';
 import { radius, space, themedStyles, useColours, type Tone } from './theme';
 
-/** A placeholder for a list that is loading. */
 export function Skeleton() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -49,11 +48,9 @@ interface MessageProps {
   tone?: Tone;
   title: string;
   text?: string;
-  /** A button or link for what to do next. */
   children?: ReactNode;
 }
 
-/** A centred message with an icon, for an empty state, an error or a result. */
 export function Message({ icon, tone, title, text, children }: MessageProps) {
   const styles = useStyles();
   return (

@@ -18,7 +18,6 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is mounted. */
 export function Sheet({ title, onClose, pinned, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -51,7 +51,6 @@ const dark: typeof light = {
 export type Colours = typeof light;
 export type Colour = keyof Colours;
 
-/** Pairs of a background colour and a text colour that is readable on it. */
 export const tones = {
   brand: { ground: 'brandTint', ink: 'brand' },
   notice: { ground: 'notice', ink: 'text' },

@@ -20,7 +20,6 @@ const styles = StyleSheet.create({
 /** React Native gives `tab` no trait on iOS, so VoiceOver would not say that it can be pressed. */
 export const tabRole = Platform.OS === 'ios' ? 'button' : 'tab';
 
-/** Called after every press of anything inside it. */
 export const AfterPress = createContext(() => {});
 
 /** The base of every tappable control. It is large enough for a thumb, and dims while pressed. */

@@ -105,7 +105,7 @@ export const recipientTagOf = ({ id, name }: { id: string; name: string }) =>
   `recipient:${id}:${normalizeForSearch(name)}`;
 
 /** The SQL that `post` runs: it updates balances and totals, and adds entries and Activity rows. */
-export const writeLedger = (
+const writeLedger = (
   at: Date,
   given: { heads: object[]; entries: object[]; rows: object[] },
 ) => sql`

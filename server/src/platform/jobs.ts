@@ -8,7 +8,6 @@ import { createScheduler } from './due-work';
 // The job queue is for background work such as email. It uses the database's clock, and a killed
 // worker keeps its job for minutes, so money movements never depend on it.
 
-/** Adds a job to the queue, as part of the transaction. */
 export async function enqueue<Task extends keyof GraphileWorker.Tasks>(
   tx: Tx,
   task: Task,
@@ -62,7 +61,22 @@ const freeAbandonedJobs = (pool: Pool, timeLimitMs: number) =>
     [timeLimitMs],
   );
 
-function startRunner(pgPool: Pool, tasks: TaskList, log: FastifyBaseLogger) {
+/**
+ * If the runner stops while its LISTEN is failing, it releases that connection twice, and the pool's
+ * error would crash the process. So the runner gets a `connect` that ignores the second release.
+ */
+function toleratingDoubleRelease(pool: Pool): Pool {
+  function connect(use?: Parameters<Pool['connect']>[0]) {
+    if (!use) return pool.connect();
+    let releases = 0;
+    return pool.connect((error, client, done) => use(error, client, () => releases++ || done()));
+  }
+  return new Proxy(pool, {
+    get: (_, key) => (key === 'connect' ? connect : Reflect.get(pool, key)),
+  });
+}
+
+function startRunner(pool: Pool, tasks: TaskList, log: FastifyBaseLogger) {
   const logger = new Logger(() => (level: string, message: string) => {
     if (level === 'error' || level === 'warning') log.warn(message.split('\n')[0]);
   });
@@ -76,7 +90,7 @@ function startRunner(pgPool: Pool, tasks: TaskList, log: FastifyBaseLogger) {
     taskList[name] = async (...job) => Promise.resolve(task?.(...job)).catch(rethrowWithoutDetails);
 
   return run({
-    pgPool,
+    pgPool: toleratingDoubleRelease(pool),
     taskList,
     logger,
     concurrency: 4,

@@ -25,7 +25,6 @@ function withoutDetails(error: unknown): object {
   };
 }
 
-/** Creates a logger that writes lines of JSON, without personal data. */
 export const createLog = (level: Level, destination?: DestinationStream) =>
   pino({ level, serializers: { err: withoutDetails } }, destination);
 

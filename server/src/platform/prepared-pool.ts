@@ -35,10 +35,8 @@ export function openPreparedPool(url: string, log: FastifyBaseLogger, connection
         client.release();
         return result;
       } catch (error) {
-        await execute(sql`rollback`).then(
-          () => client.release(),
-          () => client.release(true),
-        );
+        // Closing the connection rolls back, and discards any statement that failed to prepare.
+        client.release(true);
         throw error;
       }
     },

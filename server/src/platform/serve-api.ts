@@ -7,7 +7,6 @@ import { MAX_BODY_BYTES } from './http';
 import { openApiDocument } from './openapi';
 import { refusalReply } from './refusal-reply';
 
-/** Serves the contract's routes, and its OpenAPI document. */
 export function serveApi<RequestContext extends Context>(
   http: FastifyInstance,
   router: Router<typeof contract, RequestContext>,

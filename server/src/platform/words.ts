@@ -1,7 +1,6 @@
 import { createTranslator, dateLocaleOf, formatMoney, type Reader } from '@family/core';
 import type { Database } from './database';
 
-/** The English translator, for the messages that accompany refusal codes. */
 export const { t } = createTranslator({ language: 'en', locale: 'en-US', timeZone: 'UTC' });
 
 const known = new Map<string, Words>();

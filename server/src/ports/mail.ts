@@ -2,7 +2,6 @@ export interface MailMessage {
   to: string;
   subject: string;
   text: string;
-  /** The attachment's content is streamed. */
   attachment?: { name: string; type: string; content: AsyncIterable<Buffer | string> };
 }
 

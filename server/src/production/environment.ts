@@ -4,7 +4,6 @@ import { isIP } from 'node:net';
 import { array, number, object, string, ValidationError, type InferType } from 'yup';
 import { defaultSettings } from '../services';
 
-/** Thrown for invalid settings. The message lists every setting that is wrong. */
 export class BadSettings extends Error {}
 
 const MISSING = '${path} is missing';
@@ -122,7 +121,7 @@ export function readEnvironment(variables: Record<string, string | undefined>): 
     if (!ValidationError.isError(error)) throw error;
     throw new BadSettings(
       [
-        'These settings need mending. docs/deployment.md describes each.',
+        'These settings are missing or invalid. See docs/deployment.md.',
         ...error.errors.toSorted(),
       ].join('\n  '),
     );

@@ -27,7 +27,6 @@ export function commandParts(program: Command, { operator, connect, print }: Ter
       work(tx, connect().clock),
     ).then(() => print('Done.'));
 
-  /** The action of a command whose only argument is the id that it acts on. */
   const onId =
     (work: (tx: Tx, clock: Clock, id: string) => Promise<void>) =>
     (id: string, _options: Operator, command: Command) =>

@@ -8,7 +8,6 @@ import { smtpMail } from '../adapters/smtp-mail';
 import { defaultSettings, type Ports, type Settings } from '../services';
 import { isLoopback, type Environment } from './environment';
 
-/** Builds the real adapters and the server's settings from the environment. */
 export function serverOptionsFrom(env: Environment, log: FastifyBaseLogger) {
   const { bankRails, verification, rates } = gridPartner({
     baseUrl: env.GRID_URL,

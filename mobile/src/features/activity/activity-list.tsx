@@ -19,7 +19,6 @@ import type { Activity } from './use-activity';
 // In a browser the list passes unknown props to a plain <div>, so these are for phones only.
 const phoneOnly = Platform.OS !== 'web' && ({ keyboardShouldPersistTaps: 'handled' } as const);
 
-/** Transactions by day. Older ones are fetched as the end comes near. */
 export function ActivityList({ activity }: { activity: Activity }) {
   const { t } = useTranslation();
   const rows = useMemo(

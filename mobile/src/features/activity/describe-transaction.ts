@@ -15,7 +15,6 @@ interface Description {
   undone?: boolean;
 }
 
-/** The text and icon for a transaction, used by its row and by its detail screen. */
 export function describeTransaction(t: TFunction, row: Transaction): Description {
   // Someone whose data was erased has no name.
   const description = describeByKind(

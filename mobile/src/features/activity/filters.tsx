@@ -62,7 +62,6 @@ export function Filters({
 
 interface ChoiceChipProps {
   title: string;
-  /** The label of the option that clears the filter. */
   any: string;
   options: Option<string>[];
   value?: string;

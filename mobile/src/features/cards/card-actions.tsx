@@ -1,16 +1,20 @@
 import type { Card, CardDetails } from '@family/core';
-import { useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useState, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
+import { useDevice } from '../../device/device';
 import { RoundActions } from '../../ui/action-tiles';
+import { CopyableFact } from '../../ui/copy';
+import { CardList } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
+import { Text, Caption } from '../../ui/text';
 import { toast } from '../../ui/toasts';
+import { useInForeground } from '../../ui/use-in-foreground';
 import { AskFirstSheet } from '../confirmation/ask-first';
 import { NewPinField } from '../confirmation/new-pin-field';
 import { FailureNotice } from '../connection/notices';
-import { RevealedDetails } from './revealed-details';
 import { useConfirmForCard } from './use-confirm-for-card';
 
 export function CardActions({ card: { id, last4 } }: { card: Card }) {
@@ -69,6 +73,49 @@ export function CardActions({ card: { id, last4 } }: { card: Card }) {
           onClose={close}
         />
       )}
+    </>
+  );
+}
+
+const SHOWN_MS = 30_000;
+
+function RevealedDetails({
+  details: { number, expiry, cvv },
+  onHide,
+}: {
+  details: CardDetails;
+  onHide: () => void;
+}) {
+  const { t } = useTranslation();
+  const { shieldScreen } = useDevice();
+  const focused = useIsFocused();
+  const foreground = useInForeground();
+  const hide = useEffectEvent(onHide);
+
+  useEffect(() => {
+    const timer = setTimeout(() => hide(), focused ? SHOWN_MS : 0);
+    return () => clearTimeout(timer);
+  }, [focused]);
+
+  useEffect(() => {
+    void shieldScreen?.(true);
+    return () => void shieldScreen?.(false);
+  }, [shieldScreen]);
+
+  // Stay mounted while hidden, so screenshots stay blocked and the details return with the app.
+  if (!foreground) return null;
+  return (
+    <>
+      <CardList>
+        <CopyableFact
+          label={t('card.number')}
+          value={number}
+          shown={number.replace(/\d{4}(?=\d)/g, '$& ')}
+        />
+        <CopyableFact label={t('card.expiry')} value={expiry} shown={expiry} />
+        <CopyableFact label={t('card.cvv')} value={cvv} shown={cvv} />
+      </CardList>
+      <Caption align="center">{t('card.hidesSoon')}</Caption>
     </>
   );
 }

@@ -98,11 +98,7 @@ function CaseForm({
     (useMay('manage') || isOwn) && kind === 'stop' && subject?.transfer?.state === 'pending';
 
   const open = useWrite(async (fields: Pick<CaseRequest, 'kind' | 'message'>) => {
-    const opened = await api.cases.open.call({
-      ...fields,
-      accountId,
-      transactionId: subject?.id,
-    });
+    const opened = await api.cases.open.call({ ...fields, accountId, transactionId: subject?.id });
     draft.clear();
     router.replace(`/help/${opened.id}`);
   });

@@ -24,7 +24,6 @@ export function SupportNotice({
   );
 }
 
-/** Lists a transaction's support cases, with a link to open a new one. */
 export function ReportProblem({ transactionId }: { transactionId: string }) {
   const { t } = useTranslation();
   const cases = useQuery(useApi().cases.list.queryOptions()).data?.items.filter(

@@ -8,11 +8,9 @@ import { Text } from '../../ui/text';
 import { FailureNotice } from '../connection/notices';
 
 interface Question {
-  /** The label of the button that confirms. */
   label: string;
   question: string;
   consequence: string;
-  /** The label of the button that cancels. */
   declining?: string;
 }
 

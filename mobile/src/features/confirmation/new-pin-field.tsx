@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DigitsField } from '../../ui/digits-field';
 
-/** Asks for a new PIN, and then for the same again. */
 export function NewPinField({
   forCard,
   onChosen,

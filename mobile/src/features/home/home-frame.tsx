@@ -16,7 +16,6 @@ import { LeavingNotice } from '../leaving/leaving-notice';
 import { useAccountName, useMembership, useSwitchAccount } from '../membership/use-account';
 import { ResetHoldNotice } from '../sign-in/reset-hold-notice';
 
-/** The header and layout that the normal Home and the simple view share. */
 export function HomeFrame({ hero, children }: { hero?: ReactNode; children: ReactNode }) {
   const { t } = useTranslation();
   const {

@@ -52,10 +52,7 @@ function AllowanceFigure({ account: { spending, status } }: { account: Account }
         balanceIsLow
           ? targetMinorFor(spendableCents, local.rate)
           : Math.max(remainingLimitMinor(local), 0),
-        {
-          currency: local.currency,
-          locale: format.locale,
-        },
+        { currency: local.currency, locale: format.locale },
       )
     : format.money(spendableCents);
   const canSpend = local ? 'home.canSpendAbout' : 'home.canSpend';

@@ -18,7 +18,6 @@ export type PhotoName = (typeof photoNames)[number];
 export const onboardingSteps = ['details', 'fees', 'document', 'pin', 'summary'] as const;
 export type StepName = (typeof onboardingSteps)[number];
 
-/** What the steps have gathered so far, as it was typed. */
 export interface Answers {
   details?: Partial<PersonalDetails>;
   /** Saved even though the tax ID itself is not, so that we know to ask for it again. */
@@ -43,7 +42,6 @@ function withoutSecrets({ details, gaveTaxId, consent, document }: Answers): Ans
   };
 }
 
-/** The answers that the server kept from a rejected submission. */
 function lastSubmitted({ application, dob, country, address }: Me): Answers {
   if (!dob || !country || !address) return {};
   const { documentType, issuingCountry, gaveTaxId, ...person } = application ?? {};

@@ -12,18 +12,20 @@ import { Redirect, router, useNavigation } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient } from '../../api/client';
+import { useClient, useApi } from '../../api/client';
 import { fieldProblemsOf, wasRefused } from '../../api/failures';
+import { useMe } from '../../api/me';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { LargeFact } from '../../ui/facts';
 import { FieldError } from '../../ui/field';
 import { deviceTimeZone, useFormat } from '../../ui/format';
 import { CardList } from '../../ui/layout';
+import { Sheet } from '../../ui/sheet';
 import { useConfirm } from '../confirmation/confirmation';
+import { SentCode } from '../confirmation/sent-code';
 import { WriteButton } from '../connection/notices';
 import { AddressFact } from '../membership/address-fact';
-import { ContactSheet } from './contact-sheet';
 import { useAnswers, useCurrentAnswers } from './draft';
 import { Step } from './step';
 
@@ -130,4 +132,30 @@ function useSubmit(onUnconfirmed: (contact: Contact) => void) {
     );
     amend({ pin: undefined, submitted: true });
   });
+}
+
+interface ContactSheetProps {
+  contact: Contact;
+  phone: string;
+  /** Called with the next contact that the partner wants confirmed, or null if there is none. */
+  onNext: (contact: Contact | null) => void;
+  onClose: () => void;
+}
+
+function ContactSheet({ contact, phone, onNext, onClose }: ContactSheetProps) {
+  const { t } = useTranslation();
+  const { identity } = useApi();
+  const address = { email: useMe().email, phone: formatPhone(phone) }[contact];
+  const proceed = (awaited: { contact: Contact | null }) => onNext(awaited.contact);
+  return (
+    <Sheet title={t(`contacts.${contact}.title`)} onClose={onClose}>
+      <SentCode
+        key={contact}
+        onCode={(code) => identity.confirmContact.call({ contact, code }).then(proceed)}
+        onResend={() => identity.sendContactCode.call().then(proceed)}
+      >
+        {t(`contacts.${contact}.sentTo`, { address })}
+      </SentCode>
+    </Sheet>
+  );
 }

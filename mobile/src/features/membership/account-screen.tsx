@@ -73,7 +73,6 @@ export function useRememberAccount(): void {
   );
 }
 
-/** Says which account pays, to someone who is on several. */
 export function PayingAccount({ accountId }: { accountId?: string }) {
   const { t } = useTranslation();
   const showing = useMembership()?.id;

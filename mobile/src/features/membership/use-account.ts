@@ -25,7 +25,6 @@ export function useSwitchAccount() {
   );
 }
 
-/** The account that the person last had on screen. They may have lost it since. */
 export const useChosenAccountId = () =>
   useQuery<string>({ queryKey: chosenKey, queryFn: skipToken }).data;
 

@@ -12,7 +12,6 @@ const target = field.group({
   accountId: field.id().optional(),
 });
 
-/** Opens the screen that a notification is about, after switching to its account. */
 export function useOpenNotification() {
   const switchTo = useSwitchAccount();
   return ({ path, accountId }: { path: string; accountId?: string | null }) => {

@@ -11,7 +11,6 @@ import { openSendsOf, reviewPlan, usePlans, useSendsInWords, useUndoSkip } from 
 export const DuePlans = () =>
   usePlans().data?.items.map((plan) => <DuePlan key={plan.id} plan={plan} />);
 
-/** Home's banner for a plan that is due. After Skip, it offers to undo the skip. */
 function DuePlan({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
   const api = useApi();

@@ -16,7 +16,6 @@ export interface DraftSend {
   typing: Typing;
 }
 
-/** The form state of a plan that is being created or edited. */
 export function usePlanDraft(plan?: Plan) {
   const { locale } = useFormat();
   const [tried, setTried] = useState(false);

@@ -12,7 +12,6 @@ export function usePlans() {
   return useQuery(useApi().plans.list.queryOptions({ input: { accountId: useAccountId() } }));
 }
 
-/** The plan whose id is in the screen's URL. */
 export function usePlanInUrl() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePlans();
@@ -36,7 +35,6 @@ export function useUndoSkip({ id, history }: Plan) {
 export const openSendsOf = ({ sends, undelivered }: Plan) =>
   sends.filter(({ recipientId }) => undelivered.length === 0 || undelivered.includes(recipientId));
 
-/** A line for each send, such as "₱10,000.00 to Nanay". */
 export function useSendsInWords(sends: Plan['sends']): string {
   const { t } = useTranslation();
   const format = useFormat();

@@ -4,22 +4,25 @@ import {
   parseIban,
   payoutCurrencies,
   recipientFields,
+  destinationKey,
+  displayName,
   type PayoutCurrency,
   type Recipient,
   type RecipientFields,
 } from '@family/core';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { fieldProblemsOf } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
 import { Field } from '../../ui/field';
 import { FormCountry, FormText, useCheckedForm } from '../../ui/form';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { WriteButton } from '../connection/notices';
-import { AlreadySaved } from './already-saved';
 import { DestinationFields } from './destination-fields';
+import { useRecipients } from './use-recipients';
 
 interface RecipientFormProps {
   title: string;
@@ -116,4 +119,27 @@ export function RecipientForm({
       {children}
     </Screen>
   );
+}
+
+interface AlreadySavedProps {
+  control: Control<RecipientFields>;
+  besides?: Recipient;
+  onChoose?: (recipient: Recipient) => void;
+}
+
+/** Warns as soon as the account being typed matches a recipient who is already saved. */
+function AlreadySaved({ control, besides, onChoose }: AlreadySavedProps) {
+  const { t } = useTranslation();
+  const others = useRecipients().data?.items.filter(({ id }) => id !== besides?.id);
+  // Normalise the number as saving would, even though the rest of the form may still be empty.
+  const typed = destinationKey(recipientFields.cast(useWatch({ control }), { assert: false }));
+  const same = others?.find((other) => destinationKey(other) === typed);
+  if (!same) return null;
+
+  const name = displayName(same);
+  const choose = onChoose && {
+    label: t('recipients.useSaved', { name }),
+    onPress: () => onChoose(same),
+  };
+  return <Notice action={choose}>{t('recipients.alreadySaved', { name })}</Notice>;
 }

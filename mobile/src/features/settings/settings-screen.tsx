@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
 import { useMe } from '../../api/me';
+import { useWrite } from '../../api/use-write';
 import { CardList } from '../../ui/layout';
 import { LinkRow, ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { OfflineNotice } from '../connection/notices';
+import { OfflineNotice, WriteToggle } from '../connection/notices';
 import { LanguagePicker } from '../language/language-picker';
 import { SignOutButton } from '../membership/sign-out';
 import { useMay, useMembership } from '../membership/use-account';
-import { SimpleViewRow } from './simple-view-row';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -68,5 +69,22 @@ export function SettingsScreen() {
       </CardList>
       <SignOutButton kind="second" icon="signOut" />
     </Screen>
+  );
+}
+
+function SimpleViewRow({ accountId, on }: { accountId: string; on: boolean }) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const change = useWrite((wanted: boolean) =>
+    api.family.setSimpleView.call({ accountId, on: wanted }),
+  );
+  return (
+    <WriteToggle
+      write={change}
+      on={on}
+      badge={{ icon: 'simple' }}
+      title={t('settings.simpleView')}
+      subtitle={t('settings.simpleViewText')}
+    />
   );
 }

@@ -14,9 +14,7 @@ const KEY = 'signing-in';
 const KEPT_MS = 10 * 60_000;
 
 interface Progress {
-  /** The email address that a code was sent to. */
   email?: string;
-  /** The path to open once signed in. */
   link?: string;
   /** The token of the session that already opened `link`, if there was one. */
   openedAs?: string;

@@ -76,7 +76,6 @@ export function useSettleUnansweredSend() {
   };
 }
 
-/** The transfer that was found after a lost reply, until the person dismisses it. */
 export function useFoundSend() {
   const queryClient = useQueryClient();
   const { data: found } = useQuery<Transfer | null>({ queryKey: foundKey, queryFn: skipToken });

@@ -7,7 +7,6 @@ export const goToReview = (
   amount: TypedAmount,
 ) => router.push({ pathname: '/send/[recipientId]/review', params: { ...chosen, ...amount } });
 
-/** The amount that was typed, in the currency that it was typed in. */
 export const statedAmountOf = ({
   recipient,
   sourceCents = 0,

@@ -1,5 +1,5 @@
-import { sumOfTotals } from '@family/core';
-import type { ReactNode } from 'react';
+import { sumOfTotals, typedAmountOf, type Quote } from '@family/core';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure, NoAnswer } from '../../api/failures';
 import { Button, type ButtonProps } from '../../ui/button';
@@ -11,11 +11,10 @@ import { Skeleton } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 import { PayingAccount } from '../membership/account-screen';
-import { ChangeNotice } from './change-notice';
 import { FoundSendNotice } from './earlier-send';
 import { Countdown, Obstacle } from './quote-status';
 import { QuoteSummary } from './quote-summary';
-import type { LiveQuotes } from './use-quotes';
+import { samePrices, sameRecipients, type LiveQuotes } from './use-quotes';
 import type { Send } from './use-send';
 
 interface ReviewProps {
@@ -27,11 +26,9 @@ interface ReviewProps {
   onConfirm?: () => void;
   /** A button to offer when no quote can be made, such as one to enter the amount again. */
   fallbackAction?: ButtonProps;
-  /** Rendered below the figures. */
   children?: ReactNode;
 }
 
-/** The confirmation screen for one send or several. */
 export function Review({
   live,
   send,
@@ -101,6 +98,34 @@ function Status({
       {failure && !unanswered && (
         <Notice tone="trouble" title={t('send.notSent')}>
           {describeFailure(t, failure)}
+        </Notice>
+      )}
+    </>
+  );
+}
+
+/** Warns when renewed quotes differ from the ones that the person first saw on this screen. */
+function ChangeNotice({ quotes }: { quotes: Quote[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [first] = useState(quotes);
+
+  const sameAmounts =
+    JSON.stringify(first.map(typedAmountOf)) === JSON.stringify(quotes.map(typedAmountOf));
+  const [was = '', is = ''] = [first, quotes].map((some) =>
+    t('send.deal', {
+      amount: some
+        .map((quote) => format.money(quote.targetMinor, quote.targetCurrency))
+        .join(' + '),
+      cents: sumOfTotals(some),
+    }),
+  );
+  return (
+    <>
+      {!sameRecipients(first, quotes) && <Notice>{t('refusals.recipient_changed')}</Notice>}
+      {!samePrices(first, quotes) && (
+        <Notice title={t(sameAmounts ? 'send.priceChanged' : 'send.amountChanged')}>
+          {t('send.wasAndIs', { was, is })}
         </Notice>
       )}
     </>

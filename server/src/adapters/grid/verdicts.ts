@@ -42,8 +42,5 @@ export function attemptOf(check: InferType<typeof verification>): IdentityAttemp
   const attempt = { attemptId: customerId, revision: Date.parse(updatedAt ?? createdAt) };
   if (status === 'APPROVED') return { ...attempt, rejection: null };
   if (status !== 'REJECTED' && status !== 'RESOLVE_ERRORS') return attempt;
-  return {
-    ...attempt,
-    rejection: errors.map(reasonOf).find(Boolean) ?? 'other',
-  };
+  return { ...attempt, rejection: errors.map(reasonOf).find(Boolean) ?? 'other' };
 }

@@ -30,7 +30,7 @@ export function rowsWithin(db: Database, { id, from, before, cursor }: Transacti
  * Selects the newest rows of each key. Only the `count` keys with the most recent rows can reach
  * the page, so only those are read.
  */
-export const scanEachKey = (keys: RawBuilder<unknown>, rowsOfKey: Rows, count: number) => sql`
+const scanEachKey = (keys: RawBuilder<unknown>, rowsOfKey: Rows, count: number) => sql`
   select newest.* from (
     select keys.* from (${keys}) as keys, lateral ${rowsOfKey.limit(1)} as head
     order by occurred_at desc, seq desc limit ${count}
@@ -82,7 +82,7 @@ interface Search {
 const RECENT_ROWS = 2_000;
 
 /** One query for each way to read a search: as words, an amount with words, or a reference. */
-export const searchScans = (rows: Rows, search: Search, count: number) => [
+const searchScans = (rows: Rows, search: Search, count: number) => [
   byWords(rows, search, count),
   ...byAmount(rows, search, count),
   ...byReference(rows, search, count),

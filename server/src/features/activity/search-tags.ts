@@ -55,7 +55,6 @@ function phrasesByTag({ t, day }: Words): [tag: string, ...phrases: string[]][] 
   ];
 }
 
-/** Each tag's words in all our languages, as people may search in any of them. */
 const vocabulary = languages
   .flatMap((language) => phrasesByTag(wordsFor({ language, locale: language })))
   .map(([tag, ...phrases]) => ({ tag, words: phrases.flatMap(searchWords) }));

@@ -89,7 +89,6 @@ export function showTransaction(row: TransactionRow, actor: Actor): Transaction 
   };
 }
 
-/** How much of a debit row's money has been returned, and how. */
 function returnedMoneyOf(row: TransactionRow): Transaction['undone'] {
   const { type, state, amountCents, transferState, purchase } = row;
   if (type === 'card' && state !== 'declined' && purchase) {

@@ -99,7 +99,6 @@ export function dismissLimitRequest({ db }: Services, actor: Actor, { id }: { id
   });
 }
 
-/** Deletes old limit requests, which apply only to the month when they were made. */
 export async function deleteOldLimitRequests({ db }: Services, now: Date): Promise<void> {
   await db.deleteFrom('limitRequests').where('updatedAt', '<', subDays(now, 62)).execute();
 }

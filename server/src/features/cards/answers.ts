@@ -6,7 +6,6 @@ import type { Purchase } from './purchases';
 
 const countOf = (requestId: string, ids: string[]) => ids.filter((id) => id === requestId).length;
 
-/** Our earlier answer, if this request is a retry. */
 export const earlierAnswerTo = (
   { requestId, messageId }: AuthorizationRequest,
   purchase?: Purchase,

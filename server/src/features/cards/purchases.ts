@@ -18,7 +18,6 @@ import { localRateOf, type RecentRates } from '../membership/recent-rates';
 
 export type Purchase = Selectable<Purchases>;
 
-/** A card's holder, and the account that the card spends from. */
 export interface Holder {
   cardId: string;
   membershipId: string;

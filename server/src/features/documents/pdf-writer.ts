@@ -141,7 +141,6 @@ export function createPdfWriter(about: {
       columns.every((column, index) => fits(column, cells[index])),
     /** Returns the bytes that were written since the last call. */
     take: (): Buffer => pdf.read() ?? Buffer.alloc(0),
-    /** Ends the document, and returns its remaining bytes. */
     finish(): AsyncIterable<Buffer | string> {
       pdf.end();
       return pdf;

@@ -123,7 +123,6 @@ async function send(tx: Tx, invitation: MemberRow, at: Date) {
   ]);
 }
 
-/** Notifies the owner, and the invitee if they already have a sign-in. */
 async function notifyOwnerAndInvitee(
   tx: Tx,
   ownerId: string,

@@ -104,7 +104,7 @@ async function unverifiedUser(db: Database, userId: string) {
 const unavailable = refuseAs('verification_unavailable');
 
 /** Submits an identity during the request, because the photos and tax ID are never stored. */
-export async function submitToPartners(
+async function submitToPartners(
   services: Services,
   applicant: Pick<Customer, 'userId' | 'email' | 'consent'>,
   submission: IdentitySubmission,

@@ -32,7 +32,6 @@ export async function highestPayoutMinimumCents(services: Services): Promise<num
 /** Support's answer may be a question, so a dispute that it has not credited stays open for a reply. */
 const DAYS_TO_REPLY = 14;
 
-/** What has to finish before an account can close. */
 export async function openWorkOf(db: Database, accountId: string, now: Date) {
   const { rows } = await sql<{ kind: Deletion['waitingFor'][number] }>`
     select 'transfer' as kind from transfers where account_id = ${accountId} and due_at is not null

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Tx } from '../../platform/database';
 import { notify } from '../notifications/notify';
 
-export const noRecipient = {
+const noRecipient = {
   name: '',
   nickname: null,
   bankCode: null,

@@ -141,7 +141,7 @@ export async function lockUserAndAccounts(tx: Tx, userId: string): Promise<void>
 }
 
 /** Ends a person's memberships, and the members, invitations and cards of their own account. */
-export async function endAllMemberships(tx: Tx, userId: string, now: Date): Promise<void> {
+async function endAllMemberships(tx: Tx, userId: string, now: Date): Promise<void> {
   await deletePlansOf(tx, { userId });
   for (const { membershipId, accountId, role } of await membershipsOf(tx, userId)) {
     if (role === 'member') {

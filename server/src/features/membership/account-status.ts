@@ -5,7 +5,6 @@ import { notify } from '../notifications/notify';
 import { activeMembers } from './access';
 import { freezeNoticeFor } from './members';
 
-/** Freezes or unfreezes an account, and notifies its members. */
 export async function setAccountFrozen(
   tx: Tx,
   clock: Clock,

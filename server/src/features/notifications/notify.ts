@@ -18,7 +18,6 @@ export interface Notice extends NoticeValues {
 export interface Change {
   about: LiveSubject;
   id: string;
-  /** The user whose data changed. */
   userId: string;
   /** If set, the change also reaches the account's members who may see that user's activity. */
   accountId?: string;

@@ -4,7 +4,6 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Services } from '../../services';
 import { withOperatorLog, type Operator } from './operator-log';
 
-/** Finds users by email address, user id, account id or legal name. */
 export async function findUsers(services: Services, operator: Operator, text: string) {
   const { db } = services;
   const email = parseEmail(text);

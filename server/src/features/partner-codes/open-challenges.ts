@@ -45,11 +45,7 @@ export async function openChallengesOf(db: Database, userId: string) {
     .where((eb) =>
       eb.or([
         eb('transactions.id', '=', eb.ref('challenges.id')).and('about', '=', 'deposit'),
-        eb.and({
-          type: 'send',
-          'transfers.state': 'pending',
-          cancelRequested: false,
-        }),
+        eb.and({ type: 'send', 'transfers.state': 'pending', cancelRequested: false }),
       ]),
     )
     .orderBy('seq')

@@ -85,7 +85,6 @@ export function scheduledDay(plan: PlanRecord, now: Date) {
   );
 }
 
-/** The scheduled day that a paused plan has when it is resumed. */
 export const resumedDay = (plan: PlanRecord, now: Date) =>
   passesOverPause(plan)
     ? advance(plan, now, (day) => day < dayOf(now, plan.timeZone))

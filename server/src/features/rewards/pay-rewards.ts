@@ -71,7 +71,6 @@ export async function payRewards(
   );
 }
 
-/** An account's unpaid accruals, and the month of the earliest. */
 export async function unpaidRewards(db: Database, accountId: string) {
   const { micros, month } = await db
     .selectFrom('rewardAccruals')

@@ -35,11 +35,7 @@ export async function limitRate(
   const lapsed = sql`rate_limits.expires_at <= ${now}`;
   const { uses, expiresAt } = await db
     .insertInto('rateLimits')
-    .values({
-      key: hash(name, subject),
-      uses: 1,
-      expiresAt: addMinutes(now, limit.minutes),
-    })
+    .values({ key: hash(name, subject), uses: 1, expiresAt: addMinutes(now, limit.minutes) })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
         uses: sql`case when ${lapsed} then 1 else rate_limits.uses + 1 end`,

@@ -72,7 +72,6 @@ async function makeRoomForSession(tx: Tx, userId: string): Promise<void> {
   await tx.deleteFrom('sessions').where('id', 'in', surplus).execute();
 }
 
-/** Returns the user and session of a token, unless it is unknown or expired. */
 export async function authenticate(
   { db, clock, hash }: Services,
   token: string,
@@ -98,7 +97,7 @@ export async function authenticate(
 }
 
 /** Ends a session and closes its sockets. Returns false if there was no such session. */
-export function endSession(db: Database, which: { id: string; userId?: string }): Promise<boolean> {
+function endSession(db: Database, which: { id: string; userId?: string }): Promise<boolean> {
   return db.transaction().execute(async (tx) => {
     const ended = await tx
       .deleteFrom('sessions')

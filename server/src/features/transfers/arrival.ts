@@ -23,7 +23,6 @@ interface Sent {
 
 type Addressed = Sent & { rail: PayoutRail; recipient: RecipientDetails };
 
-/** When a transfer's wait ends, and it goes to the partner. */
 export const leavesAt = (transfer: Sent) =>
   isLargeClosingPayout(transfer)
     ? addHours(transfer.createdAt, LARGE_CLOSING_WAIT_HOURS)
@@ -45,7 +44,6 @@ function promisedDay(transfer: Addressed): string {
 export const dateAvailable = (transfer: Addressed & { state: TransferState; updatedAt: Date }) =>
   transfer.state === 'completed' ? dayThere(transfer, transfer.updatedAt) : promisedDay(transfer);
 
-/** Whether a transfer that is still open should have arrived by now. */
 export const isOverdue = (transfer: Addressed, now: Date) =>
   arrivalBy(transfer.rail) === 'instant'
     ? now > addMinutes(leavesAt(transfer), INSTANT_IS_LATE_AFTER_MINUTES)

@@ -135,7 +135,7 @@ export async function corridorOf(
   return { rate, minCents: targetMinorFor(nearest, rate) < minMinor ? nearest + 1 : nearest };
 }
 
-export const findPayoutObstacle = (
+const findPayoutObstacle = (
   { payments, timeLimit }: Services,
   recipient: RecipientDetails,
   sourceCents: number,

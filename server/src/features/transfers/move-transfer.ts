@@ -88,7 +88,6 @@ interface Announcement {
   toOwner?: NoticeKind;
 }
 
-/** Publishes a transfer's change to open apps, with any notifications for it. */
 export async function announceTransfer(
   tx: Tx,
   transfer: TransferRow,

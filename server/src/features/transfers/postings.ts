@@ -23,7 +23,7 @@ function rowOf(transfer: TransferRow, type: Row['type'], amountCents: number): R
 }
 
 /** How much of the monthly limit a transfer uses, once support has credited `creditedCents`. */
-export const countedCentsOf = (transfer: TransferRow, creditedCents = transfer.creditedCents) =>
+const countedCentsOf = (transfer: TransferRow, creditedCents = transfer.creditedCents) =>
   isReversed(transfer.state) ? 0 : Math.max(totalCentsOf(transfer) - creditedCents, 0);
 
 /** Adds the transfer to the member's monthly spending (1), or subtracts it (-1). */

@@ -52,7 +52,6 @@ export async function readSendContext(
   };
 }
 
-/** A quote, with the saved recipient that it is for. */
 export type QuotedSend = Selectable<Quotes> & { recipient: Selectable<Recipients> };
 
 /** Why each of these quotes cannot be paid together with the others, or null where it can. */

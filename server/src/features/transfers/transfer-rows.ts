@@ -7,13 +7,11 @@ import { dateAvailable, leavesAt } from './arrival';
 const withQuotes = (db: Database) =>
   db.selectFrom('transfers').innerJoin('quotes', 'quotes.id', 'quoteId');
 
-/** Selects a person's transfers that have not been refunded. */
 export const unrefundedTransfersOf = (db: Database, userId: string) =>
   withQuotes(db)
     .where('transfers.userId', '=', userId)
     .where('state', 'not in', reversedTransferStates);
 
-/** Selects transfers, each with the amounts and rate from its quote. */
 export const transferRows = (db: Database) =>
   withQuotes(db)
     .selectAll('transfers')
@@ -33,7 +31,6 @@ export const transferById = (db: Database, id: string) =>
 
 export type TransferRow = InferResult<ReturnType<typeof transferById>>[number];
 
-/** Locks a transfer's account, and then reads the transfer. */
 export async function lockTransfer(
   tx: Tx,
   { id, accountId }: Pick<TransferRow, 'id' | 'accountId'>,
