@@ -34,10 +34,7 @@ export function createServices({ databaseUrl, ports, settings, log }: ServerOpti
   return { services, pool };
 }
 
-/**
- * Migrates the database and assembles the server. The entry point then starts `scheduler` and has
- * `http` listen. Closing `http` stops everything.
- */
+/** Migrates the database and assembles the server. The caller starts `scheduler` and `http`. */
 export async function createServer({ tls, ...options }: ServerOptions & { tls?: Tls }) {
   const { databaseUrl, ports, settings, log } = options;
   const { services, pool } = createServices(options);

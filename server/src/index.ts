@@ -34,5 +34,4 @@ export { operatorProgram } from './production/operator-program';
 export { serveWebApp } from './production/serve-web-app';
 export { databaseUrlOf } from './production/server-options';
 export { defaultSettings, type Ports, type Settings } from './services';
-
 export { warmUp } from './warm-up';

@@ -31,10 +31,7 @@ export function normalizeForSearch(text: string): string {
     .replace(/[^a-z]/g, (letter) => plainLetters[letter] ?? letter);
 }
 
-/**
- * Lists the ways to split a search into an amount and words. The amount comes first or last: "nanay
- * 1,000 pesos" is ₱1,000 with the word "nanay".
- */
+/** Splits a search into an amount and words: "nanay 1,000 pesos" is ₱1,000 and "nanay". */
 export function amountSearches(search: string): { amounts: number[]; words: string[] }[] {
   const parts = cleanNumber(search).split(' ');
   const splits = parts.flatMap((_, index) => {

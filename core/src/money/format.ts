@@ -38,10 +38,7 @@ export function formatWholeMoney(minor: number, format: Format): string {
   return formatMoney(minor, format).replace(/\D\d\d$/, '');
 }
 
-/**
- * Formats an amount for an input field: `1200.75`. A thousands mark is left out, because it could
- * be read as a decimal mark once digits are deleted.
- */
+/** Formats an amount for editing: `1200.75`. A thousands mark could turn into a decimal mark. */
 export function formatFigure(minor: number, { currency, locale }: Format): string {
   return formatFixed(minor, decimalsOf(currency), locale).replaceAll(
     numberMarksOf(locale).group,

@@ -6,10 +6,7 @@ export const isCountry = (code: string): code is Country => Object.hasOwn(countr
 
 export const countryCodes = Object.keys(countries).filter(isCountry);
 
-/**
- * Builds a table of country names from `|`-separated names, listed in the order of `countryCodes`.
- * That keeps the app's bundle smaller than a table for each language would.
- */
+/** Builds a table from `|`-separated names in `countryCodes` order, to keep the bundle small. */
 export function countriesNamed(names: string): Record<Country, string> {
   const named: Record<Country, string> = { ...countries };
   const inOrder = names.split('|');

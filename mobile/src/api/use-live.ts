@@ -9,10 +9,7 @@ import { sessionAtom } from './session';
 
 const PROBE_EVERY_MS = 3_000;
 
-/**
- * Keeps the screens up to date. It refetches on every reconnection and return to the foreground, so
- * a lost socket message is harmless.
- */
+/** Keeps screens current. It refetches on reconnecting, so a lost message is harmless. */
 export function useLive(onNews: (about: string) => void): void {
   const { apiUrl, probe, refresh, catchUp, session } = useClient();
   const token = useAtomValue(sessionAtom)?.token;

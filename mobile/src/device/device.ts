@@ -18,10 +18,7 @@ interface Biometrics {
 
 interface Wallet {
   isAvailable(): Promise<boolean>;
-  /**
-   * Shows the wallet's sheet for adding a card. `answer` passes the wallet's data to the card
-   * issuer. False if the person closed the sheet.
-   */
+  /** Shows the wallet sheet, passing its data to `answer`. False if the person closes it. */
   add(
     card: { last4: string; holderName: string },
     answer: (challenge: WalletChallenge) => Promise<WalletPass>,

@@ -66,7 +66,7 @@ const faults: Record<string, RawBuilder<unknown>> = {
       left join postings as refund on refund.key = 'reversal:' || transfers.id
       where not closing
     ), suspect as (
-      -- Refunds aside, and a day to each side in case two servers' clocks disagreed.
+      -- A cheap first pass. It ignores refunds, and looks a day each way in case clocks disagreed.
       select * from (
         select *, sum(source_cents) over (
           partition by user_id order by created_at range between ${capWindow} preceding and ${capWindow} following
@@ -117,7 +117,7 @@ const faults: Record<string, RawBuilder<unknown>> = {
     ) as accrued full join (
       select account_id, sum(amount_cents) as cents from transactions where type = 'reward' group by 1
     ) as paid using (account_id)
-    -- Each payout that is made early, for a closing, is rounded on its own.
+    -- Rewards that are paid early, when an account closes, are rounded separately.
     left join (
       select split_part(key, ':', 2)::uuid as account_id, count(*) from postings
       where key like 'reward:%:closing:%' group by 1

@@ -8,10 +8,7 @@ import { OwnAccountOffer } from './own-account-offer';
 import { useMay, useMembership } from './use-account';
 import { VerificationBanner } from './verification-banner';
 
-/**
- * Wraps a tab that shows an account. The tab is reset when the account or the access level changes.
- * Someone who may not use it sees why.
- */
+/** Wraps a tab: resets it when the account or access changes, and explains a refusal. */
 export function AccountTab({
   title,
   needs = 'view_own',

@@ -26,10 +26,7 @@ export function rowsWithin(db: Database, { id, from, before, cursor }: Transacti
   return rows;
 }
 
-/**
- * Selects the newest rows of each key. Only the `count` keys with the most recent rows can reach
- * the page, so only those are read.
- */
+/** Selects the newest rows of each key, reading only the `count` most recently used keys. */
 const scanEachKey = (keys: RawBuilder<unknown>, rowsOfKey: Rows, count: number) => sql`
   select newest.* from (
     select keys.* from (${keys}) as keys, lateral ${rowsOfKey.limit(1)} as head

@@ -81,13 +81,13 @@ export interface Decision {
 
 type Deciding = PurchaseContext & { holder: CardContext; facts: AuthorizationRequest };
 
-export type Writes = ReturnType<typeof createBatchDecider>['writes'];
+type Writes = ReturnType<typeof createBatchDecider>['writes'];
 
 /**
  * Decides a batch's requests one after another in memory, so that each sees what the earlier ones
  * spent. It collects the writes for the caller to make.
  */
-export function createBatchDecider(read: CardContexts, now: Date) {
+function createBatchDecider(read: CardContexts, now: Date) {
   const known = new Map(read.purchases.map((purchase) => [purchase.partnerPurchaseId, purchase]));
   const zones = new Set(read.cards.map(({ timeZone }) => timeZone));
   const monthIn = new Map(Array.from(zones, (zone) => [zone, monthOf(now, zone)]));
@@ -129,34 +129,23 @@ export function createBatchDecider(read: CardContexts, now: Date) {
     const reason = declineReasonFor(amountCents, position);
 
     const purchase = before ?? newPurchase(request, card, allowance.month);
-    const answer = {
-      requestId,
-      messageId,
-      ordinal: ordinalOf(request, purchase),
-      amountCents,
-      reason,
-    };
+    const ordinal = ordinalOf(request, purchase);
+    const answer = { requestId, messageId, ordinal, amountCents, reason };
     purchase.answers.push(answer);
     writes.purchases.set(purchaseId, purchase);
     // The issuer's report of this request arrived first, and has already posted its money.
     if (isReported(answer, purchase.reportedRequests)) return { reason };
 
     const context = { purchase, holder: card, facts: request };
-    if (reason)
-      decline(context, { reason, shortCents: amountCents - remainingLimitCents(position) });
+    if (reason) decline(context, reason, amountCents - remainingLimitCents(position));
     else hold(context, position.limitCents);
     return { reason };
   }
 
-  function decline(
-    context: Deciding,
-    { reason, shortCents }: { reason: DeclineReason; shortCents: number },
-  ) {
-    const {
-      purchase,
-      holder: { userId, accountId, timeZone },
-      facts: { amountCents },
-    } = context;
+  function decline(context: Deciding, reason: DeclineReason, shortCents: number) {
+    const { purchase, holder, facts } = context;
+    const { userId, accountId, timeZone } = holder;
+    const { amountCents } = facts;
     const id = newRowId();
     const told = { cents: amountCents, at: now };
     const notices = [
@@ -174,11 +163,8 @@ export function createBatchDecider(read: CardContexts, now: Date) {
   }
 
   function hold(context: Deciding, limitCents: number | null) {
-    const {
-      purchase,
-      holder: card,
-      facts: { purchaseId, requestId, messageId, amountCents },
-    } = context;
+    const { purchase, holder: card, facts } = context;
+    const { purchaseId, requestId, messageId, amountCents } = facts;
     const { userId, accountId } = card;
     const key = `hold:${purchaseId}:${messageId ?? requestId}`;
     const held = movePurchase(
@@ -195,8 +181,7 @@ export function createBatchDecider(read: CardContexts, now: Date) {
     const notices = purchaseNotices(context, { cents: amountCents, at: now });
     writes.changes.push({ about: 'purchase', id: purchase.id, userId, accountId, notices });
     approvedCents.set(accountId, (approvedCents.get(accountId) ?? 0) + amountCents);
-    // Add the spending to `card`, so that the member's later requests in this batch see it. A
-    // member has only one working card.
+    // Later requests in this batch must see this spending. A member has only one working card.
     (card.months ??= []).push({
       month: purchase.month,
       spentCents: amountCents,

@@ -16,10 +16,7 @@ function messageForMember(
   return about === 'family' && may(member, 'view_own') ? { about, accountId } : undefined;
 }
 
-/**
- * Finds the sessions to tell about each change, and the message for each. Nothing is cached, so a
- * sign-out, an expiry or a removal takes effect at once on every server.
- */
+/** Finds who to tell about each change. It is uncached, so lost access applies at once. */
 export async function audienceOf({ db, clock }: Services, changes: Change[]) {
   const accountIds = changes.flatMap(({ accountId }) => accountId ?? []);
   const members =

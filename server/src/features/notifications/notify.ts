@@ -62,7 +62,7 @@ export function notifyStatement(changes: Change[], { pooled = false } = {}) {
         "to" uuid, kind text, topic text, "values" jsonb, id uuid, "accountId" uuid, names uuid, at timestamptz
       )
       join users on users.id = "to"
-      -- A notice about an account goes only to someone who is still on it.
+      -- A notification about an account goes only to its current members.
       where not erased and ("accountId" is null or (
         select true from memberships where user_id = "to" and account_id = "accountId" and state = 'active'
       ))

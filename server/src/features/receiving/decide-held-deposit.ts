@@ -27,7 +27,6 @@ export async function decideHeldDeposit(
 
   const report = {
     depositId: known.partnerDepositId,
-
     state,
     rail,
     amountCents: row.amountCents,
