@@ -39,6 +39,8 @@ export default defineConfig({
       ...findChromium(),
       args: [
         '--use-fake-device-for-media-stream',
+        // The headless shell has no camera prompt, and refuses the camera without this.
+        '--use-fake-ui-for-media-stream',
         '--ignore-certificate-errors',
         `--disable-features=${disabledFeatures.join(',')}`,
       ],
