@@ -6,6 +6,7 @@ export {
   ensureDatabase,
   skipDiskSync,
 } from './databases';
+export { buildServer } from './build-server';
 export { serveDevRoutes } from './dev-routes';
 export { longRun, NotSetUp } from './long-run';
 export { approvedPerson, deposit, SAMPLE_PIN, sampleIdentity } from './people';

@@ -23,7 +23,7 @@ export const me = reply.record({
   kycState: reply.oneOf(kycStates),
   kycRejection: reply.oneOf(rejectionReasons).nullable(),
   legalName: reply.text().nullable(),
-  /** Returned only after a rejection, and only to a session that has given the PIN. */
+  /** Only after a rejection. It, `address` and `application` need a session that gave the PIN. */
   dob: reply.text().nullable(),
   country: reply.oneOf(countryCodes).nullable(),
   address: reply

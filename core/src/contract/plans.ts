@@ -47,7 +47,7 @@ const plan = reply.record({
   id: reply.id(),
   accountId: reply.id(),
   sends: reply.list(preparedSend),
-  /** True if a deleted or changed recipient was dropped from `sends`. Saving clears it. */
+  /** True if a recipient was deleted or changed currency. Saving the plan clears it. */
   lostRecipient: reply.flag(),
   repeat: reply.oneOf(planRepeats),
   startsOn: reply.text(),

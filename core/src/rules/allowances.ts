@@ -32,7 +32,7 @@ export interface Price {
 const isAtRate = ({ cents, minor, currency }: Price, local: LocalRate) =>
   currency === local.currency && sourceCentsFor(minor, local.rate) === cents;
 
-/** A price in the member's currency: exact if it was charged in it, and otherwise converted. */
+/** A price in the member's currency: exact if charged in it at our rate, or else converted. */
 export const localMinorOf = (price: Price, local: LocalRate) =>
   isAtRate(price, local) ? price.minor : targetMinorFor(price.cents, local.rate);
 

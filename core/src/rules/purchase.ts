@@ -37,6 +37,7 @@ export interface PurchaseAnswer {
   reason: DeclineReason | null;
   /** Set when several requests share a `requestId`: this request's own webhook id. */
   messageId?: string;
+  /** Its position among the requests that share its `requestId`. */
   ordinal?: number;
 }
 

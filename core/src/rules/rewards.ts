@@ -1,6 +1,6 @@
 import { microsAtRate, type Rate } from '../money/arithmetic';
 
-/** Leap years too. */
+/** A leap year also counts as 365 days. */
 const DAYS_A_YEAR = 365n;
 
 /** One day's reward on its closing balance, in millionths of a dollar, rounded down. */

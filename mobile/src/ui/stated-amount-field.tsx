@@ -13,7 +13,10 @@ export interface Typing {
   texts: Partial<Record<string, string>>;
 }
 
-export const typingOf = (amount: StatedAmount | null | undefined, locale: string): Typing => ({
+export const amountFieldValueOf = (
+  amount: StatedAmount | null | undefined,
+  locale: string,
+): Typing => ({
   inDollars: amount?.currency === 'USD',
   texts: amount ? { [amount.currency]: formatFigure(amount.minor, { ...amount, locale }) } : {},
 });
@@ -49,7 +52,7 @@ export function statedAmountFor(
 
 export function useStatedAmount(local: PayoutCurrency | null, saved?: StatedAmount | null) {
   const { locale } = useFormat();
-  const { values, edits, edit } = useEdits({ typing: typingOf(saved, locale) });
+  const { values, edits, edit } = useEdits({ typing: amountFieldValueOf(saved, locale) });
   const [tried, setTried] = useState(false);
   const amount = statedAmountFor(values.typing, (typing) => edit({ typing }), {
     local,

@@ -31,7 +31,7 @@ export interface Posting {
   rows: Row[];
   /** The amounts for our own internal accounts. Together with the rows they must sum to zero. */
   books: Partial<Record<Exclude<Book, 'customer'>, number>>;
-  /** The change to a member's monthly spending. An approval adds its limit, for the audit. */
+  /** The change to a member's monthly spending, and the limit that applied, for the audit. */
   spend?: {
     membershipId: string;
     month: string;

@@ -32,7 +32,6 @@ export function openPool(
     ...keepAlive,
     // So that a server that vanishes does not keep an account locked.
     idle_in_transaction_session_timeout: 30_000,
-
     ...more,
   });
   // Without this listener, a dropped connection would crash the process. The pool reconnects.

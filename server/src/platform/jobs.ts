@@ -62,8 +62,8 @@ const freeAbandonedJobs = (pool: Pool, timeLimitMs: number) =>
   );
 
 /**
- * If the runner stops while its LISTEN is failing, it releases that connection twice, and the pool's
- * error would crash the process. So the runner gets a `connect` that ignores the second release.
+ * If graphile-worker 0.17 stops while its LISTEN is failing, it releases that connection twice, and
+ * the pool's error would crash the process. So it gets a `connect` that ignores the second release.
  */
 function toleratingDoubleRelease(pool: Pool): Pool {
   function connect(use?: Parameters<Pool['connect']>[0]) {

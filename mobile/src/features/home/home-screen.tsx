@@ -10,7 +10,7 @@ import { TransactionRow } from '../activity/transaction-row';
 import { useLatestActivity } from '../activity/use-activity';
 import { Loaded } from '../connection/loaded';
 import { NoAccess } from '../membership/account-tab';
-import { useAccount, useMay, useMayAsk, useMembership } from '../membership/use-account';
+import { useAccount, useMay, useMayAskForMore, useMembership } from '../membership/use-account';
 import { RewardsChip } from '../rewards/rewards-chip';
 import { SendAgain } from '../transfers/send-again';
 import { AccountNotices } from './account-notices';
@@ -48,7 +48,7 @@ function QuickActions() {
   const { t } = useTranslation();
   const online = useOnline();
   const maySend = useMay('send');
-  const mayAsk = useMayAsk();
+  const mayAsk = useMayAskForMore();
   return (
     <ButtonBar
       buttons={[

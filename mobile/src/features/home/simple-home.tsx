@@ -5,7 +5,7 @@ import { CardList } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { TransactionRow } from '../activity/transaction-row';
 import { useActivity } from '../activity/use-activity';
-import { useMayAsk } from '../membership/use-account';
+import { useMayAskForMore } from '../membership/use-account';
 import { AccountNotices } from './account-notices';
 import { HomeFrame } from './home-frame';
 import { MainFigure } from './main-figure';
@@ -20,7 +20,7 @@ export function SimpleHome() {
     <HomeFrame hero={<MainFigure />}>
       <AccountNotices />
       <BigAction icon="card" label={t('home.myCard')} onPress={() => router.navigate('/card')} />
-      {useMayAsk() && (
+      {useMayAskForMore() && (
         <BigAction
           icon="ask"
           tone="notice"

@@ -88,7 +88,7 @@ export function useAccount() {
   };
 }
 
-export function useMayAsk(): boolean {
+export function useMayAskForMore(): boolean {
   const hasLimit = Boolean(useAccount().query.data?.spending.monthlyLimit);
   return useMembership()?.role === 'member' && hasLimit;
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { today, useFormat } from '../../ui/format';
 import {
   statedAmountFor,
-  typingOf,
+  amountFieldValueOf,
   useStatedAmount,
   type Typing,
 } from '../../ui/stated-amount-field';
@@ -29,7 +29,7 @@ export function usePlanDraft(plan?: Plan) {
     schedule: { repeat: plan?.repeat ?? 'monthly', startsOn: plan?.startsOn ?? today() },
     sends: (plan?.sends ?? []).map((send): DraftSend => ({
       ...send,
-      typing: typingOf(statedAmountOf(send), locale),
+      typing: amountFieldValueOf(statedAmountOf(send), locale),
     })),
   });
   // An edit replaces the whole list or schedule, so it also keeps the version that it started from.
@@ -57,7 +57,7 @@ export function usePlanDraft(plan?: Plan) {
     add: (recipient: Recipient) =>
       setSends([
         ...sends,
-        { recipientId: recipient.id, recipient, typing: typingOf(null, locale) },
+        { recipientId: recipient.id, recipient, typing: amountFieldValueOf(null, locale) },
       ]),
 
     /** Returns the plan's fields. If any is invalid, shows its error and returns undefined. */

@@ -76,7 +76,7 @@ export function useSettleUnansweredSend() {
   };
 }
 
-export function useFoundSend() {
+export function useRecoveredTransfer() {
   const queryClient = useQueryClient();
   const { data: found } = useQuery<Transfer | null>({ queryKey: foundKey, queryFn: skipToken });
   return { found, dismiss: () => void queryClient.setQueryData(foundKey, null) };
@@ -86,7 +86,7 @@ export function useFoundSend() {
 export function FoundSendNotice({ aboveNewSend = false }: { aboveNewSend?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { found, dismiss } = useFoundSend();
+  const { found, dismiss } = useRecoveredTransfer();
   if (!found) return null;
 
   const { id, state, occurrenceId, recipient, targetMinor, targetCurrency, createdAt } = found;

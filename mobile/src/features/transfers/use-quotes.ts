@@ -24,9 +24,9 @@ import { useAccount, useAccountId, useAccountName } from '../membership/use-acco
 import { useRecipient } from '../recipients/use-recipients';
 
 /** Quotes that are replaced as they expire. Screens that give the same `key` share them. */
-export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>) {
+export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>, ready = true) {
   const online = useOnline();
-  const enabled = useIsFocused() && online;
+  const enabled = useIsFocused() && online && ready;
 
   const { data, error, refetch, isFetching, isPlaceholderData } = useQuery({
     queryKey: ['quotes', key],
@@ -85,10 +85,9 @@ export function useQuote(
   const api = useApi();
   const request = { accountId: useAccountId(), recipientId, targetCurrency: currency, ...amount };
   // The recipient's version is in the query key, so an edit on another device fetches a new quote.
-  const version = useRecipient(recipientId).data?.version;
-  return useLiveQuotes({ ...request, version }, async () => [
-    await api.transfers.quote.call(request),
-  ]);
+  const { data, isLoading } = useRecipient(recipientId);
+  const fetchQuotes = async () => [await api.transfers.quote.call(request)];
+  return useLiveQuotes({ ...request, version: data?.version }, fetchQuotes, !isLoading);
 }
 
 type Deal = Figures & Pick<Quote, 'recipient'>;
@@ -107,7 +106,7 @@ export const sameRecipients = pairwise(
     one.name === other.name && destinationKey(one) === destinationKey(other),
 );
 
-export const sameDeals = (these: Deal[], those: Deal[]) =>
+export const samePricesAndRecipients = (these: Deal[], those: Deal[]) =>
   samePrices(these, those) && sameRecipients(these, those);
 
 /**
@@ -139,7 +138,7 @@ export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes) {
       } catch (error) {
         if (!wasRefused(error, 'quote_expired', 'recipient_changed')) throw error;
         const fresh = (await renew({ throwOnError: true })).data?.quotes ?? [];
-        return sameDeals(fresh, agreed) ? send(fresh, confirmation) : undefined;
+        return samePricesAndRecipients(fresh, agreed) ? send(fresh, confirmation) : undefined;
       }
     });
 }

@@ -7,8 +7,8 @@ import { newId } from '../../api/new-id';
 import { useWrite } from '../../api/use-write';
 import { useDevice } from '../../device/device';
 import { toast } from '../../ui/toasts';
-import { useFoundSend, useSavedTransferId, useSettleUnansweredSend } from './earlier-send';
-import { sameDeals, useConfirmQuotes, type LiveQuotes } from './use-quotes';
+import { useRecoveredTransfer, useSavedTransferId, useSettleUnansweredSend } from './earlier-send';
+import { samePricesAndRecipients, useConfirmQuotes, type LiveQuotes } from './use-quotes';
 
 interface Sending {
   /** Creates the transfers, the first with this id. Returns any that the reply includes. */
@@ -24,7 +24,7 @@ export function useSend(live: LiveQuotes, { create, onSent }: Sending) {
   const confirmQuotes = useConfirmQuotes(live);
   const savedId = useSavedTransferId();
   const { unsettle, ...outcome } = useSettleUnansweredSend();
-  const { found, dismiss } = useFoundSend();
+  const { found, dismiss } = useRecoveredTransfer();
   /** The transfer id that this screen has already tried to send with. */
   const [triedId, setTriedId] = useState<string>();
 
@@ -55,7 +55,8 @@ export function useSend(live: LiveQuotes, { create, onSent }: Sending) {
       }
     });
     if (!transfers) return;
-    if (transfers.length === 0 || sameDeals(transfers, live.quotes)) signalSuccess?.();
+    if (transfers.length === 0 || samePricesAndRecipients(transfers, live.quotes))
+      signalSuccess?.();
     else toast(t('send.earlierInstead'), 'info');
     await finish(id, transfers);
   });

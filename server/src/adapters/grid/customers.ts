@@ -3,11 +3,11 @@ import { array, object, string } from 'yup';
 import type { Customer } from '../../ports/customer';
 import type { BankRails } from '../../ports/payments';
 import type { GridClient } from './client';
-import { identified } from './parse';
+import { objectWithId } from './parse';
 
 const customerType = 'INDIVIDUAL';
 
-const registered = identified.shape({ email: string(), phoneNumber: string() });
+const registered = objectWithId.shape({ email: string(), phoneNumber: string() });
 
 const catalogue = object({
   data: array(object({ type: string().required(), version: string().required() })).required(),
@@ -40,7 +40,7 @@ export function gridCustomers(
       const details = { ...personOf(customer), agreementConsents };
       if (!known) {
         const body = { ...details, platformCustomerId, email, phoneNumber, currencies };
-        return (await grid.call('POST /customers', identified, { signal, body })).id;
+        return (await grid.call('POST /customers', objectWithId, { signal, body })).id;
       }
 
       // The customer already exists, so this is a retry that may have corrections. Grid needs a

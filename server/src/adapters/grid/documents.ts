@@ -2,7 +2,7 @@ import type { RejectionReason } from '@family/core';
 import { string } from 'yup';
 import type { IdentityCheck } from '../../ports/verification';
 import { onError, type GridClient } from './client';
-import { identified } from './parse';
+import { objectWithId } from './parse';
 
 const documentTypes = {
   passport: 'PASSPORT',
@@ -10,7 +10,7 @@ const documentTypes = {
   national_id: 'NATIONAL_ID',
 } as const;
 
-const uploaded = identified.shape({ documentType: string().required(), side: string() });
+const uploaded = objectWithId.shape({ documentType: string().required(), side: string() });
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 

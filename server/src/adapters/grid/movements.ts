@@ -1,10 +1,10 @@
 import { string, type InferType } from 'yup';
 import type { PayoutStatus } from '../../ports/payments';
 import { onError, type GridClient } from './client';
-import { identified, minorUnits } from './parse';
+import { objectWithId, minorUnits } from './parse';
 import { statusOf, transaction } from './transactions';
 
-export const quoteReply = identified.shape({
+export const quoteReply = objectWithId.shape({
   status: string().required(),
   totalSendingAmount: minorUnits(),
   totalReceivingAmount: minorUnits(),

@@ -10,7 +10,7 @@ export const minorUnits = () => number().required().integer().min(0).max(Number.
 
 export const instant = () => string().datetime({ allowOffset: true });
 
-export const identified = object({ id: gridId() }).required();
+export const objectWithId = object({ id: gridId() }).required();
 
 /** Validates Grid's reply. The error names only the field, as yup's may hold personal data. */
 export function parse<Value>(shape: Schema<Value>, value: unknown, what: string): Value {

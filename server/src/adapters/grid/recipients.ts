@@ -3,9 +3,9 @@ import type { RecipientDetails, Refusal } from '@family/core';
 import { string } from 'yup';
 import { GridError, type GridClient } from './client';
 import type { FindBankName } from './institutions';
-import { identified } from './parse';
+import { objectWithId } from './parse';
 
-const externalAccount = identified.shape({ beneficiaryVerificationStatus: string() });
+const externalAccount = objectWithId.shape({ beneficiaryVerificationStatus: string() });
 
 /** A wallet's account number is its mobile number in national format. */
 const philippineNumberOf = ({ mobile, accountNumber }: RecipientDetails) =>

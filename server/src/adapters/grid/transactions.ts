@@ -1,7 +1,7 @@
 import type { FailureReason } from '@family/core';
 import { object, string, type InferType } from 'yup';
 import type { PayoutStatus } from '../../ports/payments';
-import { gridId, identified, instant, minorUnits } from './parse';
+import { gridId, objectWithId, instant, minorUnits } from './parse';
 
 const amount = object({
   amount: minorUnits(),
@@ -18,7 +18,7 @@ const railDetails = object({
   sourceAddress: string(),
 }).optional();
 
-export const transaction = identified.shape({
+export const transaction = objectWithId.shape({
   type: string().required(),
   status: string().required(),
   direction: string().required(),

@@ -2,13 +2,13 @@ import { createPublicKey, verify } from 'node:crypto';
 import { mixed, object, string, type InferType } from 'yup';
 import type { PartnerEvent, WebhookSource } from '../../ports/partner-events';
 import { depositEventOf } from './deposits';
-import { identified, instant, parseJson, parse } from './parse';
+import { objectWithId, instant, parseJson, parse } from './parse';
 import { statusOf, transaction, type Transaction } from './transactions';
 import { attemptOf, verification } from './verdicts';
 
 const signatureHeader = object({ s: string().required() }).required();
 
-const envelope = identified.shape({
+const envelope = objectWithId.shape({
   type: string().required(),
   timestamp: instant().required(),
   data: mixed(),
@@ -58,7 +58,7 @@ function eventOf(
   if (type === 'CUSTOMER.KYC_APPROVED' || type === 'CUSTOMER.KYC_REJECTED') {
     return {
       type: 'identity.decided',
-      attemptId: parse(identified, data, type).id,
+      attemptId: parse(objectWithId, data, type).id,
       revision: Date.parse(timestamp),
       rejection: type === 'CUSTOMER.KYC_APPROVED' ? null : 'other',
     };

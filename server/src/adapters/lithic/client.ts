@@ -6,7 +6,7 @@ export type LithicClient = ReturnType<typeof lithicClient>;
 
 const neededHeaders = new Set(['accept', 'content-type', 'idempotency-key', 'user-agent']);
 
-/** Creates Lithic's client, which ignores the environment and keeps personal data from errors. */
+/** Lithic's client, set up to ignore the environment and keep personal data out of errors. */
 export function lithicClient({ baseUrl, apiKey }: { baseUrl: string; apiKey: string }) {
   const sdk = new Lithic({
     // Parsed to reject an empty URL, which the SDK would replace with its production address.

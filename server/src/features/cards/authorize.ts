@@ -58,7 +58,7 @@ export function authorize(pool: PreparedPool, clock: Clock, requests: Authorizat
   });
 }
 
-/** Runs every statement of a batch with no rows, so that the first real batch finds them prepared. */
+/** Prepares the usual statements on one connection, so that the first real batch is fast. */
 export const prepareStatements = (pool: PreparedPool, now: Date) =>
   pool.transaction(async (execute) => {
     await lockFreeAccounts(execute, []);

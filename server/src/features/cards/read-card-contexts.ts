@@ -9,7 +9,7 @@ import { currentMonths, type AllowanceFacts } from '../membership/monthly-spendi
 import { recentRates } from '../membership/recent-rates';
 import { purchaseColumns, type Holder, type Purchase } from './purchases';
 
-// These queries run for every purchase, so they skip the query builder, which is slower than them.
+// These queries are plain SQL, because building them would take longer than running them.
 
 /** Locks the cards' accounts, skipping those already locked. Returns the ids that it locked. */
 export async function lockFreeAccounts(

@@ -51,7 +51,7 @@ export async function applyIdentityEvent(
   return true;
 }
 
-/** Tells members if the verdict freezes or unfreezes the account, or the owner of a rejection. */
+/** Tells members if their account freezes or unfreezes, and the owner if a member is rejected. */
 async function notifyFamily(
   tx: Tx,
   { membershipId }: { membershipId: string },

@@ -8,7 +8,7 @@ import { wordsFor } from '../../platform/words';
 import type { Services } from '../../services';
 import { setAccountClosed } from '../membership/account-status';
 import { notify } from '../notifications/notify';
-import { openWorkOf } from './deletion-status';
+import { closingBlockersOf } from './deletion-status';
 import { erase, ownAccountId, purge } from './erase';
 import { lockUserAndAccounts } from './request-deletion';
 
@@ -105,7 +105,7 @@ const isFlagged = (tx: Tx, accountId: string) =>
   tx.selectFrom('operatorFlags').select('flag').where('id', '=', accountId).executeTakeFirst();
 
 const isSettled = async (tx: Tx, { id, balanceCents, status }: Account, now: Date) =>
-  balanceCents === 0 && status !== 'frozen' && (await openWorkOf(tx, id, now)).length === 0;
+  balanceCents === 0 && status !== 'frozen' && (await closingBlockersOf(tx, id, now)).length === 0;
 
 declare global {
   namespace GraphileWorker {

@@ -32,7 +32,7 @@ export async function highestPayoutMinimumCents(services: Services): Promise<num
 /** Support's answer may be a question, so a dispute that it has not credited stays open for a reply. */
 const DAYS_TO_REPLY = 14;
 
-export async function openWorkOf(db: Database, accountId: string, now: Date) {
+export async function closingBlockersOf(db: Database, accountId: string, now: Date) {
   const { rows } = await sql<{ kind: Deletion['waitingFor'][number] }>`
     select 'transfer' as kind from transfers where account_id = ${accountId} and due_at is not null
     union
@@ -72,7 +72,7 @@ export async function getDeletion(services: Services, { userId }: Actor): Promis
     state: request?.state ?? null,
     leftCents,
     mayLeaveRemainder: payableCents !== null && leftCents < payableCents,
-    waitingFor: account ? await openWorkOf(db, account.id, clock.now()) : [],
+    waitingFor: account ? await closingBlockersOf(db, account.id, clock.now()) : [],
     payoutId: (await openClosingPayoutOf(db, userId))?.id ?? null,
     keptUntil: addYears(clock.now(), settings.retentionYears).toISOString().slice(0, 10),
   };

@@ -16,7 +16,7 @@ export interface PastOccurrence extends Selectable<PlanOccurrences> {
 export interface PlanRecord extends Selectable<Plans> {
   /** Past occurrences, in the order that they were recorded. */
   history: PastOccurrence[];
-  /** When a payday plan's latest deposit arrived. Null if none has since the last occurrence. */
+  /** When the deposit that makes a payday plan due arrived. Null if none, or if it was reversed. */
   paidAt: Date | null;
 }
 
@@ -48,7 +48,7 @@ function firstOpenDay(plan: PlanRecord, from: string, now: Date): string | null 
 export const openDayInPeriodOf = (plan: PlanRecord, day: string, now: Date) =>
   firstOpenDay(plan, periodStartOf(plan.repeat, day), now);
 
-export const openDayAfter = (plan: PlanRecord, day: string, now: Date) =>
+export const nextUnsentDayAfter = (plan: PlanRecord, day: string, now: Date) =>
   firstOpenDay(plan, plusDays(day, 1), now);
 
 function storedDay(plan: PlanRecord, now: Date): string | null {
@@ -58,7 +58,7 @@ function storedDay(plan: PlanRecord, now: Date): string | null {
   const isSettled = history.some(
     (past) => past.outcome === 'settled' && isSamePeriod(repeat, past.dueOn, dueOn),
   );
-  return isSettled ? openDayAfter(plan, dueOn, now) : dueOn;
+  return isSettled ? nextUnsentDayAfter(plan, dueOn, now) : dueOn;
 }
 
 /** Steps through a plan's schedule while `isPassed`. Returns the day reached and days missed. */
@@ -66,7 +66,7 @@ function advance(plan: PlanRecord, now: Date, isPassed: (day: string, next: stri
   const missed: string[] = [];
   let dueOn = storedDay(plan, now);
   for (;;) {
-    const next = dueOn && openDayAfter(plan, dueOn, now);
+    const next = dueOn && nextUnsentDayAfter(plan, dueOn, now);
     if (!dueOn || !next || !isPassed(dueOn, next)) return { dueOn, missed };
     missed.push(dueOn);
     dueOn = next;

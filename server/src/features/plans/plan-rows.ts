@@ -12,7 +12,7 @@ import { notify } from '../notifications/notify';
 import { recipientsOf } from '../recipients/saved-recipients';
 import {
   nextCheckAt,
-  openDayAfter,
+  nextUnsentDayAfter,
   openOccurrence,
   owedSends,
   scheduledDay,
@@ -149,7 +149,7 @@ export async function settleOccurrence(
   const settled = await findPlan(tx, plan, now);
   const next = {
     occurrenceId: randomUUID(),
-    dueOn: openDayAfter(settled, dueOn, now),
+    dueOn: nextUnsentDayAfter(settled, dueOn, now),
     depositIds: [],
   };
   return updatePlan(tx, settled, isRegular ? next : {}, now);

@@ -166,6 +166,7 @@ function laterRow(first: Row, amountCents: number): Row {
     type: amountCents < 0 ? 'reversal' : 'receive',
     state: 'posted',
     amountCents,
+    // So that a search for "held" finds a deposit that was held after it was credited.
     tags: first.state === 'held' ? ['state:held'] : [],
     ...(!isWhole && { originalMinor: null, originalCurrency: null }),
   };

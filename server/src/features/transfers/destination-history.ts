@@ -60,7 +60,7 @@ export async function readDestinationHistory(
 }
 
 /** For 24 hours after a PIN reset, refuses a send to any destination not paid before. */
-export async function resetHoldFor(
+export async function resetHoldForDestination(
   db: Database,
   { userId, destinationKey }: Selectable<Quotes>,
   now: Date,

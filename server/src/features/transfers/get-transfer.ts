@@ -2,7 +2,7 @@ import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { showTransfer, transferById } from './transfer-rows';
 
-/** Other members see only the recipient's name. The note and details are the sender's alone. */
+/** The recipient's fields that only the sender sees. */
 const privateToSender = {
   nickname: null,
   accountNumber: null,

@@ -16,7 +16,7 @@ import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { memberById } from '../membership/members';
 import { allowanceOf } from '../membership/monthly-spending';
-import { resetHoldFor } from './destination-history';
+import { resetHoldForDestination } from './destination-history';
 import { unrefundedTransfersOf } from './transfer-rows';
 
 interface Sending {
@@ -63,7 +63,7 @@ export async function refusalsOf(
 ) {
   const sends = [];
   for (const quote of quotes) {
-    const obstacle = quote.obstacle ?? (await resetHoldFor(db, quote, now));
+    const obstacle = quote.obstacle ?? (await resetHoldForDestination(db, quote, now));
     sends.push({ ...quote, obstacle, recipientName: displayName(quote.recipient) });
   }
   return sendRefusals(sends, context);
