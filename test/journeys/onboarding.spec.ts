@@ -125,43 +125,51 @@ async function sidewaysPhoto(page) {
   ]);
 }
 
+const withoutCamera = test.extend({
+  launchOptions: ({ launchOptions }, provide) =>
+    provide({
+      ...launchOptions,
+      args: [...launchOptions.args, '--use-fake-ui-for-media-stream=deny'],
+    }),
+});
+
 test.describe('with the camera denied', () => {
   test.use({ permissions: [] });
 
-  test('the library gives an upright, modest JPEG without its metadata', async ({
-    page,
-    phone,
-  }) => {
-    async function choose(name, buffer) {
-      const choosing = page.waitForEvent('filechooser');
-      await phone.tap('Choose from library');
-      await (await choosing).setFiles({ name, mimeType: `image/${name.split('.')[1]}`, buffer });
-    }
-    const photo = await sidewaysPhoto(page);
-    await reachDocumentStep(phone);
-    await phone.tap(/^Front of your ID/);
-    await phone.tap('Open settings');
-    await phone.sees('open its site settings');
-    await phone.tap('Close');
+  withoutCamera(
+    'the library gives an upright, modest JPEG without its metadata',
+    async ({ page, phone }) => {
+      async function choose(name, buffer) {
+        const choosing = page.waitForEvent('filechooser');
+        await phone.tap('Choose from library');
+        await (await choosing).setFiles({ name, mimeType: `image/${name.split('.')[1]}`, buffer });
+      }
+      const photo = await sidewaysPhoto(page);
+      await reachDocumentStep(phone);
+      await phone.tap(/^Front of your ID/);
+      await phone.tap('Open settings');
+      await phone.sees('open its site settings');
+      await phone.tap('Close');
 
-    await choose('broken.heic', Buffer.from('not a picture'));
-    await phone.sees("couldn't open that picture");
-    await choose('id.jpeg', photo);
-    await phone.tap(/^Selfie/);
-    await choose('me.jpeg', photo);
-    await phone.tap('Continue');
-    await choosePin(phone, '739154');
+      await choose('broken.heic', Buffer.from('not a picture'));
+      await phone.sees("couldn't open that picture");
+      await choose('id.jpeg', photo);
+      await phone.tap(/^Selfie/);
+      await choose('me.jpeg', photo);
+      await phone.tap('Continue');
+      await choosePin(phone, '739154');
 
-    const uploading = page.waitForRequest('**/v1/identity');
-    await phone.tap('Submit');
-    const { frontPhoto } = (await uploading).postDataJSON();
-    expect(atob(frontPhoto)).not.toMatch(/Exif|Quezon City/);
-    const size = await page.evaluate(async (jpeg) => {
-      const { width, height } = await createImageBitmap(
-        new Blob([Uint8Array.from(atob(jpeg), (byte) => byte.charCodeAt(0))]),
-      );
-      return [width, height];
-    }, frontPhoto);
-    expect(size).toEqual([1200, 1600]);
-  });
+      const uploading = page.waitForRequest('**/v1/identity');
+      await phone.tap('Submit');
+      const { frontPhoto } = (await uploading).postDataJSON();
+      expect(atob(frontPhoto)).not.toMatch(/Exif|Quezon City/);
+      const size = await page.evaluate(async (jpeg) => {
+        const { width, height } = await createImageBitmap(
+          new Blob([Uint8Array.from(atob(jpeg), (byte) => byte.charCodeAt(0))]),
+        );
+        return [width, height];
+      }, frontPhoto);
+      expect(size).toEqual([1200, 1600]);
+    },
+  );
 });

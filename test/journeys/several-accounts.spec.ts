@@ -68,7 +68,8 @@ test('once she may see less, nothing that she saw before is on screen or saved',
 
   await narrowTerms(maria, ate, { visibility: 'allowance' });
   await phone.sees("hasn't allowed this for you");
-  await phone.tap('Back');
+  await phone.tap('Go to Home');
+  await phone.tab('Activity');
   await phone.sees('What you spend will show here');
   await expect(page.getByText('Vintage Wines')).toHaveCount(0);
   await expect.poll(saved).not.toContain('Vintage Wines');

@@ -11,7 +11,7 @@ const { device, people, stoppedAt } = recordingOf('format-1');
 test.use({ releasedFormat: 'format-1', stoppedAt: new Date(stoppedAt) });
 
 test('what it saved is shown before the server answers', async ({ page, phone }) => {
-  await page.route('**/v1/**', (call) => call.abort());
+  await page.route('**/v1/**', () => {});
   await phone.openWith(device);
 
   await phone.sees('$6,714.46');

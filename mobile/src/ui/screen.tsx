@@ -62,7 +62,7 @@ export function TabTitle({ children, actions }: { children: string; actions?: Re
   );
 }
 
-function Frame({
+export function Frame({
   top,
   hero,
   footer,

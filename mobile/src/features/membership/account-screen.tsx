@@ -1,11 +1,11 @@
 import type { Permission } from '@family/core';
 import { router, useFocusEffect } from 'expo-router';
-import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Fact } from '../../ui/facts';
 import { Message } from '../../ui/placeholders';
-import { Screen } from '../../ui/screen';
+import { Frame, TabTitle } from '../../ui/screen';
 import {
   PinnedAccount,
   useAccountName,
@@ -42,14 +42,13 @@ function IfAllowed({ needs, children }: AccountScreenProps) {
   return useMay(needs) ? children : <NotAllowed needs={needs} />;
 }
 
-// `Screen` sets its header options on every render, which makes the navigator rerender this
-// wrapper. `memo` breaks that loop.
-const NotAllowed = memo(function NotAllowed({ needs }: { needs: Permission }) {
+/** This renders outside the route, so it cannot set the route's header, and draws its own title. */
+function NotAllowed({ needs }: { needs: Permission }) {
   const { t } = useTranslation();
   const membership = useMembership();
   return (
-    <Screen
-      title={t('appName')}
+    <Frame
+      top={<TabTitle>{t('appName')}</TabTitle>}
       footer={<Button label={t('verification.goHome')} onPress={() => router.dismissTo('/')} />}
     >
       <Message
@@ -58,9 +57,9 @@ const NotAllowed = memo(function NotAllowed({ needs }: { needs: Permission }) {
         title={t(membership ? 'refusals.not_allowed' : 'refusals.membership_ended')}
         text={needs === 'send' ? t('account.nothingMoreSent') : undefined}
       />
-    </Screen>
+    </Frame>
   );
-});
+}
 
 /** Makes the focused screen's account the current one, so that the next screen uses it too. */
 export function useRememberAccount(): void {
