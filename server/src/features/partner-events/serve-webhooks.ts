@@ -34,7 +34,7 @@ export async function serveWebhooks(
     }
 
     const authorizer = createAuthorizer(services, databaseUrl);
-    scope.addHook('onReady', async () => void (await authorizer.warmUp()));
+    scope.addHook('onReady', authorizer.warmUp);
     scope.addHook('onClose', authorizer.close);
     scope.post<{ Body?: Buffer }>(
       '/webhooks/authorizations',
