@@ -43,6 +43,12 @@ export async function ensureDatabase(url: string): Promise<void> {
 export const createDatabase = (url: string, template = 'template1') =>
   administer(url, (name) => `create database ${name} template ${escapeIdentifier(template)}`);
 
+export function sandboxDatabaseUrl(): string {
+  // `pg` takes its default user from $USER, which can be unset.
+  process.env.PGUSER ??= userInfo().username;
+  return process.env.DATABASE_URL || databaseUrlFor('family_dev');
+}
+
 /** For a throwaway database: commits no longer wait for the disk. */
 export const skipDiskSync = (url: string) =>
   administer(url, (name) => `alter database ${name} set synchronous_commit = off`);

@@ -1,10 +1,10 @@
 import { smtpMail, type Mail } from '@family/server';
-import { networkInterfaces, userInfo } from 'node:os';
+import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { pino } from 'pino';
 import pretty from 'pino-pretty';
 import { renderUnicodeCompact } from 'uqr';
-import { databaseUrlFor, ensureDatabase } from './databases';
+import { ensureDatabase, sandboxDatabaseUrl } from './databases';
 import { serveDevRoutes } from './dev-routes';
 import { expo } from './expo';
 import { NotSetUp } from './long-run';
@@ -15,11 +15,9 @@ import { createWorld } from './world';
 const { values: flags } = parseArgs({
   options: { lan: { type: 'boolean' }, 'server-only': { type: 'boolean' } },
 });
-const { DATABASE_URL, PORT, SMTP_URL } = process.env;
+const { PORT, SMTP_URL } = process.env;
 
-// `pg` takes its default user from $USER, which can be unset.
-process.env.PGUSER ??= userInfo().username;
-const databaseUrl = DATABASE_URL || databaseUrlFor('family_dev');
+const databaseUrl = sandboxDatabaseUrl();
 const port = Number(PORT || 4000);
 const host = flags.lan ? lanAddress() : 'localhost';
 const apiUrl = `http://${host}:${port}`;

@@ -8,20 +8,15 @@ import {
 } from '@family/server';
 import { createRouterClient } from '@orpc/server';
 import type { Logger } from 'pino';
-import { normalBehaviour, type Behaviour } from './stand-ins/behaviour';
-import { movableClock } from './stand-ins/clock';
+import { openStandIns } from './stand-ins/all-stand-ins';
+import type { Behaviour } from './stand-ins/behaviour';
 import { confirmDueDeposits } from './stand-ins/deposits';
-import { mailStandIn } from './stand-ins/mail';
-import { paymentsStandIn } from './stand-ins/payments';
 import { settleDuePayouts } from './stand-ins/payouts';
 import { clearDuePurchases } from './stand-ins/purchases';
-import { pushStandIn } from './stand-ins/push';
-import { ratesStandIn } from './stand-ins/rates';
-import { openStore } from './stand-ins/store';
-import { decideDueIdentities, verificationStandIn } from './stand-ins/verification';
+import { decideDueIdentities } from './stand-ins/verification';
 import { deliverEvents, type PostWebhook } from './stand-ins/webhooks';
 
-const sampleSettings: Settings = {
+export const sampleSettings: Settings = {
   ...defaultSettings,
   secret: 'a secret for development only',
   providerName: 'Sample Provider, Inc.',
@@ -62,22 +57,8 @@ export async function createWorld({
   time = () => stoppedAt?.getTime() ?? Date.now(),
   ports,
 }: WorldOptions) {
-  const store = await openStore(databaseUrl, log);
-  const clock = await movableClock(store, time);
-  const saved = await store
-    .selectFrom('outside.world')
-    .select('behaviour')
-    .executeTakeFirstOrThrow();
-  const outside = { store, clock, behaviour: { ...normalBehaviour, ...saved.behaviour } };
-
-  const standIns: Ports = {
-    clock,
-    mail: mailStandIn(outside),
-    payments: paymentsStandIn(outside),
-    push: pushStandIn(outside),
-    rates: ratesStandIn(outside),
-    verification: verificationStandIn(outside),
-  };
+  const { outside, standIns } = await openStandIns(databaseUrl, log, time);
+  const { store, clock } = outside;
   const { http, router, services, scheduler, jobs } = await createServer({
     databaseUrl,
     log,

@@ -41,6 +41,7 @@ export const refusalStatus = {
   plan_changed: 409,
   case_answered: 409,
   case_credited: 409,
+  needs_second_operator: 409,
   already_closed: 409,
   not_in_that_state: 409,
   held_by_partner: 409,

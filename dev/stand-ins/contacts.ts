@@ -11,7 +11,9 @@ const CODE_LIFETIME_MS = 10 * 60_000;
 const purposeOf = (customerId: string, address: string) => `${customerId} ${address}`;
 
 /** Customers in the EU confirm their email and then their phone. */
-export function contactCalls(outside: Surroundings): Omit<Verification, 'submit' | 'readWebhook'> {
+export function contactCalls(
+  outside: Surroundings,
+): Omit<Verification, 'submit' | 'verifyWebhook' | 'readEvent'> {
   /** In memory, so a restart also expires a code. */
   const expiryMsByPurpose = new Map<string, number>();
 

@@ -7,13 +7,13 @@ import { dollarsFor } from './deposits';
 import { payoutCalls } from './payouts';
 import { sampleDetails } from './receiving-details';
 import type { Surroundings } from './surroundings';
-import { verified } from './webhooks';
+import { webhookSource } from './webhooks';
 
 /** Zambales Rural Bank, so that an unlisted bank can be tried. */
 const UNLISTED_BANK = 'ZARUPHM1XXX';
 
 export const paymentsStandIn = (outside: Surroundings): Payments => ({
-  readWebhook: verified,
+  ...webhookSource,
   registerCustomer: (customer) => registerCustomer(outside, customer),
   async issueDetails(rail, customerId, signal) {
     await misbehave(outside.behaviour.details, signal);

@@ -5,10 +5,10 @@ import { addSeconds } from 'date-fns';
 import { misbehave } from './behaviour';
 import { contactCalls } from './contacts';
 import { DELAY_SECONDS, type Surroundings } from './surroundings';
-import { emit, verified } from './webhooks';
+import { emit, webhookSource } from './webhooks';
 
 export const verificationStandIn = (outside: Surroundings): Verification => ({
-  readWebhook: verified,
+  ...webhookSource,
   ...contactCalls(outside),
   async submit({ customerId }, signal) {
     const { store, clock, behaviour } = outside;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { PartnerEvent, Webhook } from '@family/server';
+import type { PartnerEvent, Webhook, WebhookSource } from '@family/server';
 import { Webhook as Signer } from 'standardwebhooks';
 import type { Source, Store } from './store';
 import type { Surroundings } from './surroundings';
@@ -40,6 +40,14 @@ export function verified({ headers, body }: Webhook) {
     return 'forged';
   }
 }
+
+export const webhookSource: WebhookSource = {
+  verifyWebhook(webhook) {
+    const content = verified(webhook);
+    return content === 'forged' ? content : { id: content.id, body: webhook.body };
+  },
+  readEvent: (body) => JSON.parse(body.toString()).event,
+};
 
 export async function emit(
   store: Store,

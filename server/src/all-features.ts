@@ -22,7 +22,7 @@ import { deliverNotices, forgetGoneDevices } from './features/notifications/deli
 import { enqueuePooledNotices } from './features/notifications/notify';
 import { notificationRoutes } from './features/notifications/routes';
 import { challengeRoutes } from './features/partner-codes/routes';
-import { retryDueEvents } from './features/partner-events/receive-event';
+import { retryDueEvents } from './features/partner-events/webhook-inbox';
 import { offerDuePlans } from './features/plans/offer-plans';
 import { planRoutes } from './features/plans/routes';
 import { issueDueDetails } from './features/receiving/receiving-details';

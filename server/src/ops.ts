@@ -1,11 +1,8 @@
 import { userInfo } from 'node:os';
-import { describeRefusal, Refused } from '@family/core';
-import { CommanderError } from 'commander';
 import { createServices } from './create-server';
 import { createLog } from './platform/log';
-import { t } from './platform/words';
-import { BadSettings, readEnvironment } from './production/environment';
-import { operatorProgram } from './production/operator-program';
+import { readEnvironment } from './production/environment';
+import { runOperatorTool } from './production/operator-program';
 import { serverOptionsFrom } from './production/server-options';
 import type { Services } from './services';
 
@@ -13,7 +10,7 @@ import type { Services } from './services';
 
 let services: Services | undefined;
 
-const program = operatorProgram({
+await runOperatorTool({
   operator: userInfo().username,
   // Connect only when a command runs, so that --help needs no settings.
   connect: () =>
@@ -21,15 +18,4 @@ const program = operatorProgram({
       serverOptionsFrom(readEnvironment(process.env), createLog('error')),
     ).services),
   print: (text) => console.log(text),
-});
-
-try {
-  await program.parseAsync();
-} catch (error) {
-  process.exitCode = error instanceof CommanderError ? error.exitCode : 1;
-  if (error instanceof Refused) console.error(describeRefusal(t, error.refusal));
-  else if (error instanceof BadSettings) console.error(error.message);
-  else if (!(error instanceof CommanderError)) throw error;
-} finally {
-  await services?.db.destroy();
-}
+}).finally(() => services?.db.destroy());

@@ -74,7 +74,7 @@ describe.each(Object.entries(cardIssuers))('%s', async (_name, start) => {
   test('believes nothing that is unsigned', () => {
     const webhook = { headers: {}, body: Buffer.from('{}') };
     expect(issuer.readAuthorization(webhook)).toBe('forged');
-    expect(issuer.readWebhook(webhook)).toBe('forged');
+    expect(issuer.verifyWebhook(webhook)).toBe('forged');
   });
 
   test('holds a purchase in pesos, and posts it when it clears', async () => {

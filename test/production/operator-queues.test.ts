@@ -62,11 +62,10 @@ test('no payment is made good twice', async () => {
   expect(await answer(first, '401.99')).toBe('Failed: credit_too_large');
 
   await world.advance(20);
-  expect([
-    await answer(first, '402'),
-    await answer(first, '401.99'),
-    await answer(second, '0.01'),
-  ]).toEqual(['Failed: credit_too_large', 'Done.', 'Failed: credit_too_large']);
+  expect(await answer(first, '402')).toBe('Failed: credit_too_large');
+  const proposalId = (await answer(first, '401.99')).split(' ').at(-1);
+  expect(await operatorOf(world, 'ana').act('approve-credit', proposalId)).toBe('Done.');
+  expect(await answer(second, '0.01')).toBe('Failed: credit_too_large');
 
   await anyone.post('/dev/payouts/return', { transferId: transactionId });
   expect(await look('double-credits')).toContain('excessCents: 40199');

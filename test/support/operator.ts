@@ -1,11 +1,11 @@
 import { operatorProgram } from '@family/server';
 
 /** The operator's tool. `look` gives what a command prints, and `act` adds a reason to it. */
-export function operatorOf(world) {
+export function operatorOf(world, operator = 'sam') {
   async function look(...args) {
     const printed = [];
     const program = operatorProgram({
-      operator: 'sam',
+      operator,
       connect: () => world.services,
       print: (line) => printed.push(line),
     });

@@ -41,6 +41,12 @@ interface AnomalyEvent {
   partnerTransactionId: string;
 }
 
+/** A type of webhook that we do not know. It may concern money, so an operator must look at it. */
+interface UnknownEvent {
+  type: 'unknown';
+  partnerType: string;
+}
+
 export interface IdentityEvent {
   type: 'identity.decided';
   attemptId: string;
@@ -81,7 +87,7 @@ export interface PurchaseEvent extends PurchaseFacts, PurchaseAmounts {
 }
 
 export type PartnerEvent =
-  PayoutEvent | DepositEvent | IdentityEvent | PurchaseEvent | AnomalyEvent;
+  PayoutEvent | DepositEvent | IdentityEvent | PurchaseEvent | AnomalyEvent | UnknownEvent;
 
 export interface Webhook {
   headers: Record<string, string | string[] | undefined>;
@@ -90,6 +96,8 @@ export interface Webhook {
 }
 
 export interface WebhookSource {
-  /** Verifies and parses a webhook. `event` is absent if the webhook is of no interest to us. */
-  readWebhook(webhook: Webhook): { id: string; event?: PartnerEvent } | 'forged';
+  /** Checks the signature. Returns the webhook's id and the body to store, and never throws. */
+  verifyWebhook(webhook: Webhook): { id: string; body: Buffer } | 'forged';
+  /** Translates a stored body, or throws. Undefined means that the webhook needs no action. */
+  readEvent(body: Buffer): PartnerEvent | undefined;
 }

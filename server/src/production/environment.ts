@@ -92,6 +92,7 @@ const environment = object({
   SEND_FEE_CENTS: whole(defaultSettings.sendFeeCents),
   PRICE_TOLERANCE_CENTS: whole(defaultSettings.priceToleranceCents),
   PRICE_TOLERANCE_BASIS_POINTS: whole(defaultSettings.priceToleranceBasisPoints),
+  APPROVAL_ABOVE_CENTS: whole(defaultSettings.approvalAboveCents),
   RETENTION_YEARS: whole(defaultSettings.retentionYears),
   // The sanctioned countries, and those where Lithic issues no cards.
   UNSUPPORTED_COUNTRIES: list()

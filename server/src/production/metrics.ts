@@ -1,7 +1,8 @@
+import { differenceInSeconds } from 'date-fns';
 import { fastify, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
-import { queuesOf } from '../features/operators/queues';
+import { oldestUnfinished, queuesOf } from '../features/operators/queues';
 import { routeOf } from '../platform/http';
 import type { Services } from '../services';
 
@@ -44,6 +45,20 @@ export function createMonitor(http: FastifyInstance, services: Services): Fastif
     }
   }
 
+  const oldest = new Gauge({
+    name: 'oldest_unfinished_seconds',
+    help: 'The age of the oldest unapplied partner event or open transfer, or 0 if there is none',
+    labelNames: ['kind'],
+    registers,
+  });
+  async function measureAges() {
+    const now = services.clock.now();
+    for (const [kind, query] of Object.entries(oldestUnfinished(services))) {
+      const { since } = await query.executeTakeFirstOrThrow();
+      oldest.set({ kind }, differenceInSeconds(now, since ?? now));
+    }
+  }
+
   const monitor = fastify();
   monitor.get('/live', () => ({ live: true }));
   monitor.get('/ready', async (_request, reply) => {
@@ -57,10 +72,13 @@ export function createMonitor(http: FastifyInstance, services: Services): Fastif
   });
   monitor.get('/metrics', async (_request, reply) => {
     // Serve the other metrics even if the database is down, which is when they matter most.
-    await countQueues().catch((error: unknown) => {
-      services.log.warn({ err: error }, "Could not count the operators' queues");
-      waiting.reset();
-    });
+    await countQueues()
+      .then(measureAges)
+      .catch((error: unknown) => {
+        services.log.warn({ err: error }, "Could not count the operators' queues");
+        waiting.reset();
+        oldest.reset();
+      });
     return reply.type(register.contentType).send(await register.metrics());
   });
   return monitor;

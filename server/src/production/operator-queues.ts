@@ -1,33 +1,23 @@
 import { formatMoney } from '@family/core';
-import type { Command } from 'commander';
-import { answerCase } from '../features/cases/answer-case';
-import { takeBackCredit } from '../features/cases/credits';
-import { messagesOf } from '../features/cases/own-cases';
-import type { Operator } from '../features/operators/operator-log';
+
+import { withOperatorLog, type Operator } from '../features/operators/operator-log';
 import { queuesOf } from '../features/operators/queues';
 import { recordRepayment } from '../features/operators/record-repayment';
-import { decideEvent } from '../features/partner-events/receive-event';
+import { decideEvent, readEventBody } from '../features/partner-events/webhook-inbox';
 import { decideHeldDeposit } from '../features/receiving/decide-held-deposit';
 import { retryTransfer } from '../features/transfers/advance-due-transfers';
-import { idArgument, dollarsArgument, paragraphsArgument } from './operator-arguments';
+import { idArgument } from './operator-arguments';
 import type { CommandParts } from './operator-terminal';
 
-export function addQueueCommands({
-  program,
-  connect,
-  print,
-  show,
-  act,
-  perform,
-  onId,
-}: CommandParts) {
+export function addQueueCommands({ program, connect, print, show, act, onId }: CommandParts) {
   program.commandsGroup('What is waiting:');
   const queues = [
     ['open_cases', 'Cases, by deadline'],
+    ['proposed_credits', 'Large credits that wait for a second operator'],
     ['double_credits', 'Credits for a payment that then came back by itself'],
     ['held_deposits', 'Deposits that wait for a decision'],
     ['stuck_transfers', 'Transfers still open after 15 minutes'],
-    ['unmatched_events', 'Partner events that match nothing, or contradict our books'],
+    ['unmatched_events', 'Partner events that could not be applied'],
     ['stuck_sweeps', 'Deposits that could not be pooled, or were taken back afterwards'],
     ['money_owed', 'Money of people who have left'],
   ] as const;
@@ -38,30 +28,7 @@ export function addQueueCommands({
       .action(async () => show(await queuesOf(connect())[queue].execute()));
   }
 
-  program
-    .command('read-case')
-    .description("A case's whole conversation")
-    .argument('<case>', 'its id', idArgument)
-    .action(async (id: string) => show(await messagesOf(connect().db, [id]).execute()));
-
   program.commandsGroup('Dealing with it:');
-  act('answer-case', 'Answer a case, with a credit where due')
-    .argument('<case>', 'its id', idArgument)
-    .requiredOption('--answer <text>', 'what the person reads', paragraphsArgument)
-    .option('--credit <dollars>', 'to add to their balance', dollarsArgument)
-    .action(
-      (
-        caseId: string,
-        { answer, credit = 0 }: { answer: string; credit?: number },
-        command: Command,
-      ) =>
-        perform(command, `${caseId} ${credit} cents`, (tx, clock) =>
-          answerCase(tx, clock, { caseId, answer, creditCents: credit }),
-        ),
-    );
-  act('take-back-credit', 'Take back what was credited twice')
-    .argument('<case>', 'its id', idArgument)
-    .action(onId(takeBackCredit));
   for (const [name, state, about] of [
     ['release-deposit', 'completed', 'Add a held deposit to the balance'],
     ['return-deposit', 'reversed', 'Record that a held deposit went back to its sender'],
@@ -73,7 +40,16 @@ export function addQueueCommands({
   act('retry-transfer', 'Ask the partner about a stuck transfer now')
     .argument('<transfer>', 'its id', idArgument)
     .action(onId(retryTransfer));
-  act('retry-event', 'Try an unmatched event again')
+  act('read-event', 'Show an unapplied event as the partner sent it')
+    .argument('<event>', 'its id')
+    .action(async (id: string, operator: Operator) =>
+      show([
+        await withOperatorLog(connect(), operator, { act: 'read-event', subject: id }, (tx) =>
+          readEventBody(tx, id),
+        ),
+      ]),
+    );
+  act('retry-event', 'Read and apply an unapplied event again')
     .argument('<event>', 'its id')
     .action(onId((tx, clock, id) => decideEvent(tx, clock, id, 'retry')));
   act('dismiss-event', 'Drop an event that will never match')

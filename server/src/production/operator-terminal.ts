@@ -16,16 +16,20 @@ export interface Terminal {
 export function commandParts(program: Command, { operator, connect, print }: Terminal) {
   // Users' text is quoted and escaped, so that it cannot inject terminal control codes.
   const show = (found: unknown[]) =>
-    print(found.length > 0 ? inspect(found, { depth: null, maxArrayLength: null }) : 'None.');
-  /** Runs a command's work in one transaction with its log line, and prints "Done." */
+    print(
+      found.length > 0
+        ? inspect(found, { depth: null, maxArrayLength: null, maxStringLength: null })
+        : 'None.',
+    );
+  /** Runs a command's work in one transaction with its log line, and prints its message or "Done." */
   const perform = (
     command: Command,
     subject: string,
-    work: (tx: Tx, clock: Clock) => Promise<void>,
+    work: (tx: Tx, clock: Clock) => Promise<string | void>,
   ) =>
     withOperatorLog(connect(), command.opts<Operator>(), { act: command.name(), subject }, (tx) =>
       work(tx, connect().clock),
-    ).then(() => print('Done.'));
+    ).then((message) => print(message ?? 'Done.'));
 
   const onId =
     (work: (tx: Tx, clock: Clock, id: string) => Promise<void>) =>
@@ -46,7 +50,7 @@ export function commandParts(program: Command, { operator, connect, print }: Ter
           .argParser((who) => `${textArgument(who)} as ${operator}`),
       );
 
-  return { program, connect, print, show, act, perform, onId };
+  return { program, login: operator, connect, print, show, act, perform, onId };
 }
 
 export type CommandParts = ReturnType<typeof commandParts>;

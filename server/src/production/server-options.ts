@@ -64,6 +64,7 @@ const settingsOf = (env: Environment): Settings => ({
   partnerTermsUrl: env.GRID_TERMS_URL,
   priceToleranceCents: env.PRICE_TOLERANCE_CENTS,
   priceToleranceBasisPoints: env.PRICE_TOLERANCE_BASIS_POINTS,
+  approvalAboveCents: env.APPROVAL_ABOVE_CENTS,
   retentionYears: env.RETENTION_YEARS,
   unsupportedCountries: env.UNSUPPORTED_COUNTRIES,
 });

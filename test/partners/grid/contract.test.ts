@@ -21,7 +21,9 @@ describe.each([
   afterAll(() => partner.close());
 
   const events = async () =>
-    (await partner.takeWebhooks()).flatMap((webhook) => bankRails.readWebhook(webhook).event ?? []);
+    (await partner.takeWebhooks()).flatMap(
+      (webhook) => bankRails.readEvent(bankRails.verifyWebhook(webhook).body) ?? [],
+    );
 
   const unconfirmed = ({ customerId }) =>
     verification.findUnconfirmedContact(customerId, patiently());
@@ -173,8 +175,8 @@ describe.each([
     const [{ headers, body }] = await partner.takeWebhooks();
     const altered = Buffer.from(String(body).replace(':10000', ':90000'));
     for (const port of [bankRails, verification]) {
-      expect(port.readWebhook({ headers, body: altered })).toBe('forged');
-      expect(port.readWebhook({ headers: {}, body })).toBe('forged');
+      expect(port.verifyWebhook({ headers, body: altered })).toBe('forged');
+      expect(port.verifyWebhook({ headers: {}, body })).toBe('forged');
     }
   });
 

@@ -30,10 +30,11 @@ export async function startApiOnLithic() {
   services.payments = {
     ...bank,
     ...issuer,
-    readWebhook(webhook) {
-      const read = issuer.readWebhook(webhook);
-      return read === 'forged' ? bank.readWebhook(webhook) : read;
+    verifyWebhook(webhook) {
+      const verified = issuer.verifyWebhook(webhook);
+      return verified === 'forged' ? bank.verifyWebhook(webhook) : verified;
     },
+    readEvent: (body) => bank.readEvent(body) ?? issuer.readEvent(body),
   };
   lithic.webhooks.sendTo(api.url);
 

@@ -71,11 +71,16 @@ test('a request is for the hold where that exceeds the price', async () => {
 test.each([40_00, -40_00])('a hold reported as %i is a debit', async (amount) => {
   const { held } = await unreportedPurchase();
   held.amounts.hold.amount = amount;
-  expect(issuer.readWebhook(signed(held, webhookSecret)).event.heldCents).toBe(40_00);
+  expect(issuer.readEvent(signed(held, webhookSecret).body).heldCents).toBe(40_00);
 });
 
 test('a report without its events is not read as a purchase for nothing', async () => {
   const { cleared } = await unreportedPurchase();
   const bare = signed({ ...cleared, events: undefined }, webhookSecret);
-  expect(() => issuer.readWebhook(bare)).toThrow('without its events');
+  expect(() => issuer.readEvent(bare.body)).toThrow('without its events');
+});
+
+test('an event of a type that we did not subscribe to is reported as unknown', () => {
+  const { body } = issuer.verifyWebhook(signed({ event_type: 'dispute.updated' }, webhookSecret));
+  expect(issuer.readEvent(body)).toEqual({ type: 'unknown', partnerType: 'dispute.updated' });
 });

@@ -70,6 +70,7 @@ export const refusals: Record<RefusalCode, string> = {
     'This was just changed on another device, so nothing was saved. Check it, and try again.',
   currency_changed:
     'This recipient now receives another currency. Nothing was sent. Enter the amount again.',
+  needs_second_operator: 'Another operator must approve this, from their own login.',
   case_credited: 'This case already has a credit.',
   already_closed: 'Your account has already closed.',
   too_many_open_requests:

@@ -69,6 +69,7 @@ export const refusals = {
     'Esto se acaba de cambiar en otro dispositivo, así que no se guardó nada. Revísalo e inténtalo de nuevo.',
   currency_changed:
     'Este destinatario ahora recibe otra moneda. No se envió nada. Escribe la cantidad otra vez.',
+  needs_second_operator: 'Otro operador debe aprobar esto, con su propio usuario.',
   case_credited: 'Este caso ya tiene un abono.',
   already_closed: 'Tu cuenta ya se cerró.',
   too_many_open_requests: 'Ya tienes {{most}} solicitudes sin respuesta. Primero retira una.',

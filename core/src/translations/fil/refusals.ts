@@ -73,6 +73,8 @@ export const refusals = {
     'Kababago lang nito sa ibang device, kaya walang na-save. I-check ito at subukan ulit.',
   currency_changed:
     'Iba na ang currency na natatanggap ng recipient na ito. Walang naipadala. Ilagay ulit ang halaga.',
+  needs_second_operator:
+    'Ibang operator ang dapat mag-approve nito, gamit ang sarili niyang login.',
   case_credited: 'May credit na ang case na ito.',
   already_closed: 'Sarado na ang account mo.',
   too_many_open_requests: 'May {{most}} request ka nang naghihintay ng sagot. Bawiin muna ang isa.',

@@ -3,12 +3,13 @@ import type { Verification } from '../../ports/verification';
 import { onError, type GridClient } from './client';
 import { uploadDocuments } from './documents';
 import { attemptOf, verification } from './verdicts';
+import type { WebhookSource } from '../../ports/partner-events';
 
 const contactChecks = object({
   contactVerification: object({ email: string(), phone: string() }).optional(),
 }).required();
 
-export const gridIdentity = (grid: GridClient): Omit<Verification, 'readWebhook'> => ({
+export const gridIdentity = (grid: GridClient): Omit<Verification, keyof WebhookSource> => ({
   async findUnconfirmedContact(customerId, signal) {
     const { contactVerification: checks } = await grid.call(
       `GET /customers/${customerId}`,

@@ -1,4 +1,4 @@
-import { createPublicKey, verify } from 'node:crypto';
+import { createHash, createPublicKey, verify } from 'node:crypto';
 import { mixed, object, string, type InferType } from 'yup';
 import type { PartnerEvent, WebhookSource } from '../../ports/partner-events';
 import { depositEventOf } from './deposits';
@@ -14,6 +14,15 @@ const envelope = objectWithId.shape({
   data: mixed(),
 });
 
+const customerType = string().matches(/^CUSTOMER\./);
+const aboutCustomer = object({
+  type: customerType.required(),
+  data: object({ id: mixed() }).required(),
+}).required();
+
+/** Grid sends these about our own calls, or as a side effect of a payment that it also reports. */
+const ignoredSubjects = new Set(['CUSTOMER', 'EXTERNAL_ACCOUNT', 'INTERNAL_ACCOUNT', 'TEST']);
+
 /**
  * Verifies and translates Grid's webhooks. Old ones are accepted, because Grid retries for a week.
  * Event ids and revisions make a replay harmless.
@@ -24,13 +33,20 @@ export function gridWebhooks(settings: {
 }): WebhookSource {
   const key = createPublicKey(settings.webhookPublicKey);
   return {
-    readWebhook({ headers, body }) {
+    verifyWebhook({ headers, body }) {
       const header = headers['x-grid-signature'];
       if (typeof header !== 'string' || !verify('sha256', body, key, signatureIn(header)))
         return 'forged';
-      const webhook = parse(envelope, parseJson(body.toString()), 'webhook');
-      return { id: webhook.id, event: eventOf(webhook, settings.platformAccountId) };
+      const webhook = parseJson(body.toString());
+      const hasId = objectWithId.isValidSync(webhook, { strict: true });
+      const id = hasId ? webhook.id : createHash('sha256').update(body).digest('hex');
+      if (!aboutCustomer.isValidSync(webhook, { strict: true })) return { id, body };
+      // A customer's record can include their tax ID, which we never store. We need only its id.
+      const kept = { ...webhook, data: { id: webhook.data.id } };
+      return { id, body: Buffer.from(JSON.stringify(kept)) };
     },
+    readEvent: (body) =>
+      eventOf(parse(envelope, parseJson(body.toString()), 'webhook'), settings.platformAccountId),
   };
 }
 
@@ -45,7 +61,7 @@ function eventOf(
   { type, timestamp, data }: InferType<typeof envelope>,
   platformAccountId: string,
 ): PartnerEvent | undefined {
-  const [subject] = type.split('.');
+  const [subject = ''] = type.split('.');
   if (subject === 'VERIFICATION') {
     const { rejection, ...attempt } = attemptOf({
       updatedAt: timestamp,
@@ -63,7 +79,9 @@ function eventOf(
       rejection: type === 'CUSTOMER.KYC_APPROVED' ? null : 'other',
     };
   }
-  if (subject !== 'INCOMING_PAYMENT' && subject !== 'OUTGOING_PAYMENT') return undefined;
+  if (ignoredSubjects.has(subject)) return undefined;
+  if (subject !== 'INCOMING_PAYMENT' && subject !== 'OUTGOING_PAYMENT')
+    return { type: 'unknown', partnerType: type };
 
   const payment = parse(transaction, data, type);
   // A payment into our own account is a sweep or a top-up, not a customer's deposit or payout.

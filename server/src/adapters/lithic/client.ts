@@ -32,16 +32,17 @@ export function lithicClient({ baseUrl, apiKey }: { baseUrl: string; apiKey: str
         throw new Error(describe(error));
       }),
 
-    /** Returns the content, or null unless `secret` signed it in the last five minutes. */
-    verify({ headers, body }: Webhook, secret: string) {
-      const text = body.toString();
+    /** Whether `secret` signed the webhook in the last five minutes. */
+    isSigned({ headers, body }: Webhook, secret: string): boolean {
       try {
-        sdk.webhooks.verifySignature(text, headers, secret);
-        return sdk.webhooks.parseUnsafe(text);
+        sdk.webhooks.verifySignature(body.toString(), headers, secret);
+        return true;
       } catch {
-        return null;
+        return false;
       }
     },
+
+    parseWebhook: (body: Buffer) => sdk.webhooks.parseUnsafe(body.toString()),
   };
 }
 

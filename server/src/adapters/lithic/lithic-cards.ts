@@ -28,20 +28,24 @@ export function lithicCards(settings: LithicSettings): CardIssuer & WebhookSourc
     ...cardCalls(client, createPublicKey(settings.pinPublicKey)),
 
     readAuthorization(webhook) {
-      const message = client.verify(webhook, settings.authorizationSecret);
-      return message?.event_type === 'card_authorization.approval_request'
+      if (!client.isSigned(webhook, settings.authorizationSecret)) return 'forged';
+      const message = client.parseWebhook(webhook.body);
+      return message.event_type === 'card_authorization.approval_request'
         ? authorizationRequestOf(message, messageIdOf(webhook))
         : 'forged';
     },
     answerAuthorization,
 
-    readWebhook(webhook) {
-      const message = client.verify(webhook, settings.webhookSecret);
-      if (!message) return 'forged';
-      const id = messageIdOf(webhook);
+    verifyWebhook: (webhook) =>
+      client.isSigned(webhook, settings.webhookSecret)
+        ? { id: messageIdOf(webhook), body: webhook.body }
+        : 'forged',
+
+    readEvent(body) {
+      const message = client.parseWebhook(body);
       return message.event_type === 'card_transaction.updated'
-        ? { id, event: purchaseEventOf(message) }
-        : { id };
+        ? purchaseEventOf(message)
+        : { type: 'unknown', partnerType: String(message.event_type) };
     },
   };
 }

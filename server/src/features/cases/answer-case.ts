@@ -13,29 +13,35 @@ export interface CaseAnswer {
   creditCents?: number;
 }
 
-/** Adds support's message and any credit to a case. Refuses a repeat, or a second credit. */
-export async function answerCase(
+/** Locks the case's account, and refuses a repeated answer or a credit that is not allowed. */
+export async function lockAndCheckAnswer(
   tx: Tx,
-  clock: Clock,
   { caseId: id, answer, creditCents = 0 }: CaseAnswer,
-): Promise<void> {
+) {
   const read = async () =>
     (await tx.selectFrom('cases').selectAll().where('id', '=', id).executeTakeFirst()) ??
     refuse('not_found');
   await lockAccount(tx, (await read()).accountId);
-  const { userId, creditCents: creditedBefore } = await read();
-  const now = clock.now();
+  const locked = await read();
 
   const last = (await messagesOf(tx, [id]).execute()).at(-1);
   if (last?.fromSupport && last.text === answer) refuse('case_answered');
-  if (creditCents > 0 && creditedBefore > 0) refuse('case_credited');
-  await addMessage(tx, { caseId: id, fromSupport: true, text: answer, sentAt: now });
-  await tx.updateTable('cases').set({ answeredAt: now }).where('id', '=', id).execute();
-
   if (creditCents > 0) {
+    if (locked.creditCents > 0) refuse('case_credited');
     const maxCents = await mostCreditCents(tx, id);
     if (creditCents > maxCents) refuse({ code: 'credit_too_large', maxCents });
-    await credit(tx, id, creditCents, now);
   }
+  return locked;
+}
+
+/** Adds support's message and any credit to a case, and tells the person. */
+export async function answerCase(tx: Tx, clock: Clock, given: CaseAnswer): Promise<void> {
+  const { caseId: id, answer, creditCents = 0 } = given;
+  const { userId } = await lockAndCheckAnswer(tx, given);
+  const now = clock.now();
+
+  await addMessage(tx, { caseId: id, fromSupport: true, text: answer, sentAt: now });
+  await tx.updateTable('cases').set({ answeredAt: now }).where('id', '=', id).execute();
+  if (creditCents > 0) await credit(tx, id, creditCents, now);
   await notify(tx, { about: 'case', id, userId, notices: [{ kind: 'case_answered', at: now }] });
 }

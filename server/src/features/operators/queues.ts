@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Services } from '../../services';
 import { doubleCredits } from '../cases/credits';
 import { latestMessage } from '../cases/own-cases';
+import { waitingEvents } from '../partner-events/webhook-inbox';
 
 const STUCK_AFTER_MINUTES = 15;
 
@@ -20,10 +21,8 @@ export const queuesOf = ({ db, clock }: Services) => ({
     )
     .orderBy('createdAt'),
 
-  unmatched_events: db
-    .selectFrom('partnerEvents')
-    .select(['id', 'receivedAt', 'attempts', 'event'])
-    .where('event', 'is not', null)
+  unmatched_events: waitingEvents(db)
+    .select(['id', 'receivedAt', 'attempts', 'failed', 'event'])
     .orderBy('receivedAt'),
 
   held_deposits: db
@@ -63,6 +62,8 @@ export const queuesOf = ({ db, clock }: Services) => ({
     .where('answeredAt', 'is', null)
     .orderBy('dueOn'),
 
+  proposed_credits: db.selectFrom('proposedCredits').selectAll().orderBy('proposedAt'),
+
   double_credits: doubleCredits(db),
 
   stuck_sweeps: db
@@ -75,4 +76,13 @@ export const queuesOf = ({ db, clock }: Services) => ({
     .select(['id as accountId', 'flag', 'cents'])
     .where('flag', 'in', ['money_in_closed_account', 'owed_to_customer'])
     .orderBy('id'),
+});
+
+/** The queries for when the oldest unfinished item of each kind began. */
+export const oldestUnfinished = ({ db }: Services) => ({
+  partner_event: waitingEvents(db).select(sql<Date | null>`min(received_at)`.as('since')),
+  transfer: db
+    .selectFrom('transfers')
+    .select(sql<Date | null>`min(created_at)`.as('since'))
+    .where('dueAt', 'is not', null),
 });

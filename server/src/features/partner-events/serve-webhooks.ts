@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { cleanPartnerText } from '../../platform/partner-text';
 import type { Services } from '../../services';
 import { createAuthorizer } from '../cards/batch-authorizations';
-import { receiveEvent } from './receive-event';
+import { receiveWebhook, webhookSources } from './webhook-inbox';
 
 const MAX_WEBHOOK_BYTES = 256 * 1024;
 
@@ -19,15 +19,15 @@ export async function serveWebhooks(
       parsed(null, body),
     );
 
-    for (const source of ['payments', 'verification'] as const) {
+    for (const source of webhookSources) {
       scope.post<{ Body?: Buffer }>(
         `/webhooks/${source}`,
         { bodyLimit: MAX_WEBHOOK_BYTES },
         async ({ headers, body }) => {
-          const read = body ? services[source].readWebhook({ headers, body }) : 'forged';
-          if (read === 'forged') refuse('bad_signature');
-          // Reply only after the event is committed. Until then the partner keeps retrying.
-          if (read.event) await receiveEvent(services, `${source}:${read.id}`, read.event);
+          const webhook = body ? services[source].verifyWebhook({ headers, body }) : 'forged';
+          if (webhook === 'forged') refuse('bad_signature');
+          // Reply only after the webhook is stored. Until then the partner keeps retrying.
+          await receiveWebhook(services, source, webhook);
           return {};
         },
       );

@@ -1,0 +1,23 @@
+import type { Tx } from '../../platform/database';
+import type { Clock } from '../../ports/clock';
+import type { PartnerEvent } from '../../ports/partner-events';
+import { applyPurchaseEvent } from '../cards/apply-purchase-event';
+import { applyIdentityEvent } from '../identity/apply-identity-event';
+import { applyDepositEvent } from '../receiving/apply-deposit-event';
+import { applyPayoutReport } from '../transfers/move-transfer';
+
+const payoutStates = {
+  'payout.pending': 'pending',
+  'payout.completed': 'completed',
+  'payout.failed': 'failed',
+  'payout.returned': 'returned',
+} as const;
+
+/** Passes an event to the feature that it concerns. Returns false if it could not be applied. */
+export async function applyEvent(tx: Tx, clock: Clock, event: PartnerEvent): Promise<boolean> {
+  if (event.type === 'anomaly' || event.type === 'unknown') return false;
+  if (event.type === 'identity.decided') return applyIdentityEvent(tx, clock, event);
+  if (event.type === 'deposit.landed') return applyDepositEvent(tx, clock, event);
+  if (event.type === 'purchase.updated') return applyPurchaseEvent(tx, clock, event);
+  return applyPayoutReport(tx, clock, { ...event, state: payoutStates[event.type] });
+}
