@@ -50,6 +50,16 @@ export const cardIssuerStandIn = ({ store, behaviour }: Surroundings): CardIssue
     };
   },
 
+  async findPurchase(id, signal) {
+    await misbehave(behaviour.cards, signal);
+    const found = await store
+      .selectFrom('outside.purchases')
+      .select('event')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    return found?.event ?? null;
+  },
+
   readAuthorization: verified,
   answerAuthorization: (reason) => (reason ? { approved: false, reason } : { approved: true }),
 });

@@ -37,6 +37,7 @@ import { advanceDueTransfers } from './features/transfers/advance-due-transfers'
 import { discardUnusedQuotes } from './features/transfers/create-quote';
 import { transferRoutes } from './features/transfers/routes';
 import type { Services } from './services';
+import { checkDueHolds } from './features/cards/check-due-holds';
 
 export const router = {
   signIn: signInRoutes,
@@ -64,6 +65,7 @@ export const dueWork = [
   issueDueDetails,
   sweepDueDeposits,
   syncDueCards,
+  checkDueHolds,
   refreshDueRates,
   convertDueLimits,
   offerDuePlans,

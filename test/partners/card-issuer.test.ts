@@ -88,6 +88,20 @@ describe.each(Object.entries(cardIssuers))('%s', async (_name, start) => {
     expect(await maria.balance()).toBe(490_00);
   });
 
+  test("gives a purchase's current state when asked, and none for an unknown id", async () => {
+    const maria = await person({ balanceCents: 500_00 });
+    const { purchaseId } = await swipe(maria, { amountCents: 10_00, merchant: 'Botika' });
+    const find = (id) => issuer.findPurchase(id, patiently());
+    expect(await find(purchaseId)).toMatchObject({ purchaseId, heldCents: 10_00, clearedCents: 0 });
+    await change(purchaseId, 'clear');
+    expect(await find(purchaseId)).toMatchObject({ heldCents: 0, clearedCents: 10_00 });
+    expect(await find(randomUUID())).toBeNull();
+
+    await behave({ cards: 'fail' });
+    await expect(find(purchaseId)).rejects.toThrow(/told to fail|Lithic answered 5/);
+    await behave({ cards: 'work' });
+  });
+
   test('carries each of our declines to the till, and leaves one row for it', async () => {
     const { maria, nanay } = await family();
     expect(await swipe(nanay, { amountCents: 200_01 })).toMatchObject({ approved: false });

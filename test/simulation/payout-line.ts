@@ -27,6 +27,8 @@ export function payoutLine(run, partner) {
 
   return {
     ...partner,
+    // The simulation plays the card issuer itself, and tells the server of purchases only by webhook.
+    findPurchase: () => Promise.reject(new Error('The issuer does not answer')),
     preparePayout: (quote, ...rest) => call('preparePayout', quote.transferId, quote, ...rest),
     createPayout: (quote, ...rest) => call('createPayout', quote.transferId, quote, ...rest),
     getPayout: (id, ...rest) => call('getPayout', id, id, ...rest),

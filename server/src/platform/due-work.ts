@@ -19,6 +19,7 @@ type DueTable =
   | 'sweeps'
   | 'partnerEvents'
   | 'cards'
+  | 'purchases'
   | 'memberships'
   | 'plans'
   | 'recentRates'

@@ -6,7 +6,7 @@ import type {
   WalletPass,
 } from '@family/core';
 import type { Customer } from './customer';
-import type { AuthorizationRequest, Webhook } from './partner-events';
+import type { AuthorizationRequest, PurchaseEvent, Webhook } from './partner-events';
 
 /** The card issuer's API. `card` is the issuer's card id. A rejection means an unknown outcome. */
 export interface CardIssuer {
@@ -33,6 +33,9 @@ export interface CardIssuer {
     challenge: WalletChallenge,
     signal: AbortSignal,
   ): Promise<WalletPass>;
+
+  /** A purchase's current state, or null if the issuer has no record of it. */
+  findPurchase(purchaseId: string, signal: AbortSignal): Promise<PurchaseEvent | null>;
 
   /** Verifies and parses an authorization request. Gives `refund` if it is for a refund. */
   readAuthorization(webhook: Webhook): AuthorizationRequest | 'refund' | 'forged';

@@ -50,6 +50,13 @@ export function cardNetwork(cards, behaviour, webhooks) {
   };
 
   return {
+    /** A transaction as the API returns it, if there is one. */
+    transactionOf(token) {
+      if (!purchases.has(token)) return undefined;
+      const { event_type: _type, ...transaction } = transactionUpdated(purchases.get(token));
+      return transaction;
+    },
+
     /** Takes `{ card, amountCents }`, and perhaps `merchant`, `currency`, `merchantMinor` and `type`. */
     swipe: (wanted) => authorize(begin(wanted), wanted.type ?? 'AUTHORIZATION', wanted.amountCents),
 

@@ -34,6 +34,7 @@ export async function startFakeLithic() {
   };
   const { answer, holders, cards } = fakeApi(behaviour, pinKeys.privateKey);
   const webhooks = webhookSender(spec, behaviour, secrets);
+  const network = cardNetwork(cards, behaviour, webhooks);
   const requests = [];
 
   function replyTo(request) {
@@ -41,7 +42,8 @@ export async function startFakeLithic() {
     // It quotes what it was sent, which is the worst that an error could do.
     if (typeof behaviour.api === 'number')
       return refusal(behaviour.api, `Cannot take ${JSON.stringify(request.body)}`);
-    return answer(request);
+    const transaction = network.transactionOf(request.path.replace('/v1/transactions/', ''));
+    return transaction ? { status: 200, body: transaction } : answer(request);
   }
 
   async function serve(incoming, outgoing) {
@@ -78,7 +80,7 @@ export async function startFakeLithic() {
     requests,
     violations: spec.violations,
     webhooks,
-    ...cardNetwork(cards, behaviour, webhooks),
+    ...network,
     behave: (changes) => void Object.assign(behaviour, changes),
     behaveNormally: () => void Object.assign(behaviour, normalBehaviour),
     async close() {

@@ -5,7 +5,7 @@ import { answerAuthorization, authorizationRequestOf } from './authorizations';
 import { cardCalls } from './cards';
 import { lithicClient } from './client';
 import { registerHolder } from './holders';
-import { purchaseEventOf } from './transactions';
+import { findPurchase, purchaseEventOf } from './transactions';
 
 export interface LithicSettings {
   baseUrl: string;
@@ -26,6 +26,7 @@ export function lithicCards(settings: LithicSettings): CardIssuer & WebhookSourc
   return {
     registerCardHolder: (customer, signal) => registerHolder(client, customer, signal),
     ...cardCalls(client, createPublicKey(settings.pinPublicKey)),
+    findPurchase: (purchaseId, signal) => findPurchase(client, purchaseId, signal),
 
     readAuthorization(webhook) {
       if (!client.isSigned(webhook, settings.authorizationSecret)) return 'forged';

@@ -1,12 +1,24 @@
+import { NotFoundError } from 'lithic';
 import type { Transaction } from 'lithic/resources/transactions';
 import type { PurchaseEvent } from '../../ports/partner-events';
 import { absoluteAmountOf } from './amounts';
+import type { LithicClient } from './client';
 import { requestIdsIn } from './request-ids';
+
+export async function findPurchase({ call }: LithicClient, token: string, signal: AbortSignal) {
+  const transaction = await call(({ transactions }) =>
+    transactions.retrieve(token, { signal }).catch((error: unknown) => {
+      if (error instanceof NotFoundError) return null;
+      throw error;
+    }),
+  );
+  return transaction && purchaseEventOf(transaction);
+}
 
 export function purchaseEventOf(transaction: Transaction): PurchaseEvent {
   const { token, events = [] } = transaction;
   const [opening] = events;
-  // Throw, so that Lithic resends the webhook. Assuming zero would wrongly release the money.
+  // Without events the amounts are unknown. Assuming zero would wrongly release the money.
   if (!opening) throw new Error(`Lithic reported transaction ${token} without its events`);
 
   const approved = events.filter(({ result }) => result === 'APPROVED');

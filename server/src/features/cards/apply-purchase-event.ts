@@ -11,6 +11,24 @@ import { unreportedCents } from './answers';
 import { holderNotice, purchaseNotices } from './purchase-notices';
 import { declinedRow, movePurchase, newPurchase, savePurchases } from './purchases';
 
+/** Locks a card's account, and then reads its holder. Undefined if the card is unknown. */
+export async function lockHolder(tx: Tx, partnerCardId: string) {
+  const holderQuery = tx
+    .selectFrom('cards')
+    .innerJoin('memberships', 'memberships.id', 'membershipId')
+    .innerJoin('accounts', 'accounts.id', 'cards.accountId')
+    .innerJoin('users', 'users.id', 'cards.userId')
+    .select(['cards.id as cardId', 'membershipId', 'cards.userId', 'cards.accountId'])
+    .select(['memberships.timeZone', 'memberships.country', recentRates, memberName.as('name')])
+    .select(['ownerId', 'lastPostedAt', 'accounts.timeZone as statementZone'])
+    .where('partnerCardId', '=', partnerCardId);
+  const card = await holderQuery.clearSelect().select('cards.accountId').executeTakeFirst();
+  if (!card) return undefined;
+
+  await lockAccount(tx, card.accountId);
+  return holderQuery.executeTakeFirstOrThrow();
+}
+
 /**
  * Applies the issuer's report of a purchase, by posting the difference from what was already
  * charged. No limit or balance is checked, because a cleared purchase is owed regardless. Returns
@@ -21,20 +39,8 @@ export async function applyPurchaseEvent(
   clock: Clock,
   event: PurchaseEvent,
 ): Promise<boolean> {
-  const holderQuery = tx
-    .selectFrom('cards')
-    .innerJoin('memberships', 'memberships.id', 'membershipId')
-    .innerJoin('accounts', 'accounts.id', 'cards.accountId')
-    .innerJoin('users', 'users.id', 'cards.userId')
-    .select(['cards.id as cardId', 'membershipId', 'cards.userId', 'cards.accountId'])
-    .select(['memberships.timeZone', 'memberships.country', recentRates, memberName.as('name')])
-    .select(['ownerId', 'lastPostedAt', 'accounts.timeZone as statementZone'])
-    .where('partnerCardId', '=', event.cardId);
-  const card = await holderQuery.clearSelect().select('cards.accountId').executeTakeFirst();
-  if (!card) return false;
-
-  await lockAccount(tx, card.accountId);
-  const holder = await holderQuery.executeTakeFirstOrThrow();
+  const holder = await lockHolder(tx, event.cardId);
+  if (!holder) return false;
   const now = clock.now();
   const known = await tx
     .selectFrom('purchases')

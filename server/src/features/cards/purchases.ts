@@ -16,7 +16,7 @@ import type { PurchaseFacts } from '../../ports/partner-events';
 import { monthOf } from '../membership/monthly-spending';
 import { localRateOf, type RecentRates } from '../membership/recent-rates';
 
-export type Purchase = Selectable<Purchases>;
+export type Purchase = Omit<Selectable<Purchases>, 'dueAt' | 'shortChecks'>;
 
 export interface Holder {
   cardId: string;
@@ -180,9 +180,11 @@ export const purchaseColumns = sql`
   partner_purchase_id, id, card_id, month, first_row, held_cents, cleared_cents, refunded_cents,
   credited_cents, rounding_micros, revision, reported_requests, answers, timeline`;
 
+/** Saves purchases. One that holds money is due for a check a day after its last change. */
 export const savePurchases = (purchases: Purchase[]) => sql`
-  insert into purchases (${purchaseColumns})
-  select * from json_to_recordset(${JSON.stringify(purchases)}) as (
+  insert into purchases (${purchaseColumns}, due_at)
+  select *, case when "heldCents" > 0 then (timeline -> -1 ->> 'at')::timestamptz + interval '24 hours' end
+  from json_to_recordset(${JSON.stringify(purchases)}) as (
     "partnerPurchaseId" text, id uuid, "cardId" uuid, month text, "firstRow" first_row_state,
     "heldCents" bigint, "clearedCents" bigint, "refundedCents" bigint, "creditedCents" bigint,
     "roundingMicros" bigint, revision bigint, "reportedRequests" text[], answers json, timeline json
@@ -192,4 +194,4 @@ export const savePurchases = (purchases: Purchase[]) => sql`
     cleared_cents = excluded.cleared_cents, refunded_cents = excluded.refunded_cents,
     credited_cents = excluded.credited_cents, rounding_micros = excluded.rounding_micros,
     revision = excluded.revision, reported_requests = excluded.reported_requests,
-    answers = excluded.answers, timeline = excluded.timeline`;
+    answers = excluded.answers, timeline = excluded.timeline, due_at = excluded.due_at, short_checks = 0`;
