@@ -49,7 +49,7 @@ groups:
 
       - alert: MoneyWaitsForOperator
         expr: >-
-          max by (queue) (operator_queue_length{queue=~"proposed_credits|double_credits|held_deposits|stuck_sweeps"}) > 0
+          max by (queue) (operator_queue_length{queue=~"proposed_credits|double_credits|held_deposits|old_holds|stuck_sweeps"}) > 0
         for: 1h
         labels: { severity: ticket }
         annotations: { summary: 'The {{ $labels.queue }} queue has had work for an hour.' }

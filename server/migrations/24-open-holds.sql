@@ -4,5 +4,5 @@ alter table purchases
   -- How many of those checks in a row found that the issuer holds less than we do.
   add column short_checks integer not null default 0;
 
-update purchases set due_at = now() where held_cents > 0;
+update purchases set due_at = 'epoch' where held_cents > 0;
 create index on purchases (due_at) where due_at is not null;

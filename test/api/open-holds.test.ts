@@ -6,6 +6,7 @@ import {
   postEvent,
   purchaseEvent,
 } from '../support/partners';
+import { operatorOf } from '../support/operator';
 
 const { world, url, person, family } = await startApi();
 
@@ -64,10 +65,13 @@ test('a forgotten increase is released, and a later refund does not hold it agai
   expect(await maria.balance()).toBe(100_00);
 });
 
-test('a hold is never released while the issuer does not answer', async () => {
+test('a hold is never released while the issuer does not answer, and is listed for an operator', async () => {
   const maria = await person({ balanceCents: 100_00 });
-  await forgottenApproval(maria, 100_00);
+  const { purchaseId } = await forgottenApproval(maria, 100_00);
   await world.behave({ cards: 'fail' });
-  await daysPass(8);
+  await daysPass(35);
+  expect(await operatorOf(world).look('old-holds')).toBe('None.');
+  await daysPass(1);
+  expect(await operatorOf(world).look('old-holds')).toContain(purchaseId);
   expect(await maria.balance()).toBe(0);
 });

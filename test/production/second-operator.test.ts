@@ -31,6 +31,20 @@ test('one operator can credit $100', async () => {
   expect(await maria.balance()).toBe(198_01);
 });
 
+test('credits on several cases about one payment count together', async () => {
+  const { maria, transferId, credit } = await disputedSend();
+  await credit('60');
+  const { id } = await maria.post('/v1/cases', {
+    accountId: maria.accountId,
+    transactionId: transferId,
+    kind: 'wrong_amount',
+  });
+  expect(await sam.act('answer-case', id, '--answer', 'Sorry.', '--credit', '60')).toContain(
+    'approve-credit',
+  );
+  expect(await maria.balance()).toBe(158_01);
+});
+
 test('a cent more waits, unseen by the person, until another login approves it', async () => {
   const { maria, propose, readCase } = await disputedSend();
   const id = await propose('100.01');
@@ -70,6 +84,15 @@ test('a proposal that was changed or rejected cannot be approved', async () => {
   expect(await ana.act('approve-credit', seen)).toBe('Failed: not_found');
   expect(await ana.act('reject-credit', changed)).toBe('Done.');
   expect(await lee.act('approve-credit', changed)).toBe('Failed: not_found');
+  expect(await maria.balance()).toBe(98_01);
+});
+
+test('a later answer withdraws the proposal', async () => {
+  const { maria, propose, readCase } = await disputedSend();
+  const id = await propose('333');
+  expect(await lee.look('open-cases')).toContain('proposedCents: 33300');
+  await lee.act('answer-case', (await readCase()).id, '--answer', 'It did arrive.');
+  expect(await ana.act('approve-credit', id)).toBe('Failed: not_found');
   expect(await maria.balance()).toBe(98_01);
 });
 

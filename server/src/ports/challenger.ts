@@ -3,7 +3,7 @@ export interface PartnerChallenge {
   /** The `transferId` of the payout, or the `movementId` of the sweep. */
   movementId: string;
   customerId: string;
-  /** The `step` from the last `CodeSent`. Null at first. */
+  /** Which code is awaited, if the partner needs several. We only store it, and pass it back. */
   step: string | null;
 }
 

@@ -1,11 +1,10 @@
 import type { Command } from 'commander';
-import { answerCase } from '../features/cases/answer-case';
 import { takeBackCredit } from '../features/cases/credits';
 import { messagesOf } from '../features/cases/own-cases';
 import {
+  answerOrPropose,
   approveCredit,
   deleteProposal,
-  proposeCredit,
   readProposal,
 } from '../features/cases/proposed-credits';
 import { dollarsArgument, idArgument, paragraphsArgument } from './operator-arguments';
@@ -44,10 +43,11 @@ export function addCaseCommands({
     .option('--credit <dollars>', 'to add to their balance', dollarsArgument)
     .action((caseId: string, { answer, credit = 0 }: AnswerOptions, command: Command) =>
       perform(command, `${caseId} ${credit} cents`, async (tx, clock) => {
-        const given = { caseId, answer, creditCents: credit };
-        if (credit <= connect().settings.approvalAboveCents) return answerCase(tx, clock, given);
-        const id = await proposeCredit(tx, clock, { ...given, proposedBy: login });
-        return `Nothing is sent or credited until another operator runs: approve-credit ${id}`;
+        const given = { caseId, answer, creditCents: credit, proposedBy: login };
+        const id = await answerOrPropose(tx, clock, given, connect().settings.approvalAboveCents);
+        return id
+          ? `Nothing is sent or credited until another operator runs: approve-credit ${id}`
+          : 'Done.';
       }),
     );
   act('approve-credit', "Give another operator's proposed credit, and send their answer")

@@ -12,7 +12,7 @@ export function operatorProgram(terminal: Terminal): Command {
   const program = new Command('npm run ops --')
     .description("The operator's tool. It takes the server's settings.")
     .exitOverride()
-    .showHelpAfterError();
+    .showHelpAfterError('Add --help to see the commands and their options.');
   const parts = commandParts(program, terminal);
   addPeopleCommands(parts);
   addQueueCommands(parts);

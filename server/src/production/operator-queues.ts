@@ -16,6 +16,7 @@ export function addQueueCommands({ program, connect, print, show, act, onId }: C
     ['proposed_credits', 'Large credits that wait for a second operator'],
     ['double_credits', 'Credits for a payment that then came back by itself'],
     ['held_deposits', 'Deposits that wait for a decision'],
+    ['old_holds', 'Card holds that have not changed for 35 days'],
     ['stuck_transfers', 'Transfers still open after 15 minutes'],
     ['unmatched_events', 'Partner events that could not be applied'],
     ['stuck_sweeps', 'Deposits that could not be pooled, or were taken back afterwards'],

@@ -71,6 +71,12 @@ test("of a customer's record, only the id is stored", () => {
   expect(reader.readEvent(body)).toMatchObject({ attemptId: 'Customer:7', rejection: null });
 });
 
+test("a payer's tax ID is not stored", () => {
+  const data = { id: 'Transaction:7', counterpartyInformation: { TAX_ID: '123-45-6789' } };
+  const { body } = reader.verifyWebhook(sign({ ...ping, type: 'INCOMING_PAYMENT.PENDING', data }));
+  expect(JSON.parse(body).data).toEqual({ id: 'Transaction:7' });
+});
+
 test('a true webhook without an id gets the same one each time that it is sent', () => {
   const [first, again, other] = [1, 1, 2].map((n) => reader.verifyWebhook(sign({ n })).id);
   expect(again).toBe(first);

@@ -40,14 +40,27 @@ export function gridWebhooks(settings: {
       const webhook = parseJson(body.toString());
       const hasId = objectWithId.isValidSync(webhook, { strict: true });
       const id = hasId ? webhook.id : createHash('sha256').update(body).digest('hex');
-      if (!aboutCustomer.isValidSync(webhook, { strict: true })) return { id, body };
-      // A customer's record can include their tax ID, which we never store. We need only its id.
-      const kept = { ...webhook, data: { id: webhook.data.id } };
-      return { id, body: Buffer.from(JSON.stringify(kept)) };
+      return { id, body: webhook === undefined ? body : withoutIdentityDetails(webhook) };
     },
     readEvent: (body) =>
       eventOf(parse(envelope, parseJson(body.toString()), 'webhook'), settings.platformAccountId),
   };
+}
+
+const identityFields = new Set([
+  'counterpartyInformation',
+  'documentNumber',
+  'identifier',
+  'taxId',
+]);
+
+/** Removes tax IDs and the like, which we never store. Of a customer's record it keeps the id. */
+function withoutIdentityDetails(webhook: unknown): Buffer {
+  const isCustomer = aboutCustomer.isValidSync(webhook, { strict: true });
+  const kept = isCustomer ? { ...webhook, data: { id: webhook.data.id } } : webhook;
+  return Buffer.from(
+    JSON.stringify(kept, (key, value: unknown) => (identityFields.has(key) ? undefined : value)),
+  );
 }
 
 /** Accepts the signature as bare base64 or wrapped in JSON, since Grid documents both. */

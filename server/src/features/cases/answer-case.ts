@@ -42,6 +42,8 @@ export async function answerCase(tx: Tx, clock: Clock, given: CaseAnswer): Promi
 
   await addMessage(tx, { caseId: id, fromSupport: true, text: answer, sentAt: now });
   await tx.updateTable('cases').set({ answeredAt: now }).where('id', '=', id).execute();
+  // An earlier answer that still waits for approval must not arrive after this one.
+  await tx.deleteFrom('proposedCredits').where('caseId', '=', id).execute();
   if (creditCents > 0) await credit(tx, id, creditCents, now);
   await notify(tx, { about: 'case', id, userId, notices: [{ kind: 'case_answered', at: now }] });
 }

@@ -7,13 +7,28 @@ import { answerCase, lockAndCheckAnswer, type CaseAnswer } from './answer-case';
 // A large credit needs two operators: one proposes it, and another approves it. Until then the
 // person sees neither the credit nor the answer that goes with it.
 
-/** Replaces the case's earlier proposal. The id is new, so nobody approves what they have not seen. */
-export async function proposeCredit(
+/**
+ * Answers a case at once, unless the credits for its payment would then exceed `limitCents`. In that
+ * event it returns the id of a new proposal, which replaces any earlier one.
+ */
+export async function answerOrPropose(
   tx: Tx,
   clock: Clock,
   proposal: Required<CaseAnswer> & { proposedBy: string },
-): Promise<string> {
-  await lockAndCheckAnswer(tx, proposal);
+  limitCents: number,
+): Promise<string | null> {
+  const { refId } = await lockAndCheckAnswer(tx, proposal);
+  const cases = await tx
+    .selectFrom('cases')
+    .select('creditCents')
+    .where('refId', '=', refId)
+    .execute();
+  const totalCents = cases.reduce((cents, each) => cents + each.creditCents, proposal.creditCents);
+  if (proposal.creditCents === 0 || totalCents <= limitCents) {
+    await answerCase(tx, clock, proposal);
+    return null;
+  }
+
   const row = { ...proposal, id: randomUUID(), proposedAt: clock.now() };
   await tx
     .insertInto('proposedCredits')
@@ -36,8 +51,10 @@ export async function approveCredit(
 ): Promise<void> {
   const proposal = await readProposal(tx, id);
   if (proposal.proposedBy === approvedBy) refuse('needs_second_operator');
-  await answerCase(tx, clock, proposal);
+  await lockAndCheckAnswer(tx, proposal);
+  // This refuses if the proposal was replaced while we waited for the lock.
   await deleteProposal(tx, id);
+  await answerCase(tx, clock, proposal);
 }
 
 export async function deleteProposal(tx: Tx, id: string): Promise<void> {

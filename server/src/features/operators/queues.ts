@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subDays, subMinutes } from 'date-fns';
 import { sql } from 'kysely';
 import type { Services } from '../../services';
 import { doubleCredits } from '../cases/credits';
@@ -6,6 +6,7 @@ import { latestMessage } from '../cases/own-cases';
 import { waitingEvents } from '../partner-events/webhook-inbox';
 
 const STUCK_AFTER_MINUTES = 15;
+const OLD_HOLD_DAYS = 35;
 
 /** The queries for work that needs an operator. Their tool lists it, and the metrics count it. */
 export const queuesOf = ({ db, clock }: Services) => ({
@@ -24,6 +25,16 @@ export const queuesOf = ({ db, clock }: Services) => ({
   unmatched_events: waitingEvents(db)
     .select(['id', 'receivedAt', 'attempts', 'failed', 'event'])
     .orderBy('receivedAt'),
+
+  old_holds: db
+    .selectFrom('purchases')
+    .select(['id', 'partnerPurchaseId', 'heldCents'])
+    .where('dueAt', 'is not', null)
+    .where(
+      sql<Date>`(timeline -> -1 ->> 'at')::timestamptz`,
+      '<',
+      subDays(clock.now(), OLD_HOLD_DAYS),
+    ),
 
   held_deposits: db
     .selectFrom('deposits')
@@ -44,6 +55,7 @@ export const queuesOf = ({ db, clock }: Services) => ({
   open_cases: db
     .selectFrom('cases')
     .leftJoin('transfers', 'transfers.id', 'refId')
+    .leftJoin('proposedCredits', 'caseId', 'cases.id')
     .select([
       'cases.id',
       'kind',
@@ -57,6 +69,7 @@ export const queuesOf = ({ db, clock }: Services) => ({
       'reference as transfer',
       'state as transferState',
       'createdAt as sentAt',
+      'proposedCredits.creditCents as proposedCents',
       latestMessage,
     ])
     .where('answeredAt', 'is', null)
