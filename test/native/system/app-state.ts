@@ -12,9 +12,15 @@ export function resetAppState() {
   };
 }
 
+/**
+ * For a change that the app itself causes, which already happens during a test's step. A second `act`
+ * would end that step's `act` early, and React would then warn about any update.
+ */
+export function changeAppState(state) {
+  AppState.currentState = state;
+  for (const listener of listeners) listener(state);
+}
+
 export function appBecomes(state) {
-  act(() => {
-    AppState.currentState = state;
-    for (const listener of listeners) listener(state);
-  });
+  act(() => changeAppState(state));
 }

@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
-import { appBecomes } from './app-state';
+import { appBecomes, changeAppState } from './app-state';
 
 // The native halves of expo-secure-store and expo-local-authentication.
 
@@ -42,8 +42,8 @@ async function authenticate({ authenticationPrompt }) {
   if (openPrompt) throw new Error('Authentication is already in progress');
   keystore.prompts.push(authenticationPrompt);
   // Android has no `inactive`: its prompt leaves the app active, and its passcode takes the screen.
-  if (ios) appBecomes('inactive');
-  else if (keystore.enrolled === 'passcode') appBecomes('background');
+  if (ios) changeAppState('inactive');
+  else if (keystore.enrolled === 'passcode') changeAppState('background');
   const accepted = await new Promise((resolve) => (openPrompt = resolve));
   if (!accepted) throw new Error('User canceled the operation.');
 }

@@ -1,5 +1,3 @@
-import { act } from 'react';
-
 const started = [];
 const start = globalThis.setTimeout;
 
@@ -8,11 +6,6 @@ globalThis.setTimeout = (...details) => {
   started.push(timer);
   return timer;
 };
-
-// The app's countdowns tick in real time. A tick can fall just after an `act` has ended, so it gets its own.
-const repeat = globalThis.setInterval;
-globalThis.setInterval = (tick, ...details) =>
-  repeat(() => (globalThis.IS_REACT_ACT_ENVIRONMENT ? act(() => void tick()) : tick()), ...details);
 
 /** A closed app's timers die with it. Here the cache's throttled save would reach the next test. */
 export function endTimers() {
