@@ -67,7 +67,7 @@ export const spending = reply.record({
     .nullable(),
   /** True if the account's balance is less than what is left of the member's limit. */
   balanceIsLow: reply.flag(),
-  /** The version of the member's terms. Send it with an edit, to detect a concurrent change. */
+  /** The version of the member's limit and permissions. An edit sends it, to detect conflicts. */
   version: reply.text(),
   canSend: reply.flag(),
   visibility: reply.oneOf(visibilities),

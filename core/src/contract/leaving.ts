@@ -13,7 +13,7 @@ const deletion = reply.record({
   state: reply.oneOf(['requested', 'processing', 'done']).nullable(),
   /** Their own account's balance plus unpaid rewards. It must be zero before closing. */
   leftCents: reply.integer(),
-  /** True if `leftCents` may be left behind, being below the minimum payout in some currency. */
+  /** True if `leftCents` is too small for the partner to pay out, so closing may go ahead. */
   mayLeaveRemainder: reply.flag(),
   /** What has to finish before the account can close. */
   waitingFor: reply.list(reply.oneOf(['transfer', 'hold', 'deposit', 'dispute'] as const)),

@@ -23,7 +23,10 @@ export const me = reply.record({
   kycState: reply.oneOf(kycStates),
   kycRejection: reply.oneOf(rejectionReasons).nullable(),
   legalName: reply.text().nullable(),
-  /** Only after a rejection. It, `address` and `application` need a session that gave the PIN. */
+  /**
+   * Given only after a rejection. It is null, as are `address` and `application`, until the session
+   * has given the PIN.
+   */
   dob: reply.text().nullable(),
   country: reply.oneOf(countryCodes).nullable(),
   address: reply
@@ -54,7 +57,7 @@ export const me = reply.record({
   hasPin: reply.flag(),
   /** Whether this session has a device secret. */
   hasBiometrics: reply.flag(),
-  /** Set for 24 hours after a PIN reset: when its limits end, and if this session can undo it. */
+  /** Set for 24 hours after a PIN reset, while sensitive actions are blocked. */
   pinReset: reply.record({ until: reply.instant(), canUndo: reply.flag() }).nullable(),
   hasUnread: reply.flag(),
   isLeaving: reply.flag(),

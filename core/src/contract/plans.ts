@@ -58,7 +58,7 @@ const plan = reply.record({
   dueOn: reply.text().nullable(),
   /** Set when this occurrence retries undelivered sends: the ids of the recipients to pay. */
   undelivered: reply.list(reply.id()),
-  /** The occurrences of about the last three months, and any that were settled early. Newest first. */
+  /** About three months of past occurrences, and any sent or skipped early. Newest first. */
   history: reply.list(
     reply.record({
       id: reply.id(),

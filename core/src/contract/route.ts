@@ -10,7 +10,7 @@ export type Guard = 'public' | 'session' | 'pin' | 'pin_if_set';
 
 interface RouteRules {
   guard: Guard;
-  /** If set, the use case decides whether to refuse in the 24 hours after a PIN reset. */
+  /** If set, the route is not refused automatically in the 24 hours after a PIN reset. */
   decidesResetHold?: boolean;
 }
 

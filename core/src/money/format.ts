@@ -38,7 +38,10 @@ export function formatWholeMoney(minor: number, format: Format): string {
   return formatMoney(minor, format).replace(/\D\d\d$/, '');
 }
 
-/** Formats an amount for editing: `1200.75`. A thousands mark could turn into a decimal mark. */
+/**
+ * Formats an amount for editing, without thousands marks: `1200.75`. Otherwise deleting a digit
+ * from `1,200` would leave `1,20`, which reads as a decimal.
+ */
 export function formatFigure(minor: number, { currency, locale }: Format): string {
   return formatFixed(minor, decimalsOf(currency), locale).replaceAll(
     numberMarksOf(locale).group,

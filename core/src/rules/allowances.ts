@@ -32,7 +32,10 @@ export interface Price {
 const isAtRate = ({ cents, minor, currency }: Price, local: LocalRate) =>
   currency === local.currency && sourceCentsFor(minor, local.rate) === cents;
 
-/** A price in the member's currency: exact if charged in it at our rate, or else converted. */
+/**
+ * A price in the member's currency. We convert it from cents, unless the merchant charged in that
+ * currency and the two amounts agree with our rate.
+ */
 export const localMinorOf = (price: Price, local: LocalRate) =>
   isAtRate(price, local) ? price.minor : targetMinorFor(price.cents, local.rate);
 

@@ -29,7 +29,7 @@ export function serverOptionsFrom(env: Environment, log: FastifyBaseLogger) {
   const ports: Ports = {
     clock: { now: () => new Date() },
     mail: smtpMail({ url: env.SMTP_URL, from: env.MAIL_FROM }),
-    // Lithic's webhooks come by the payments route, and all of Grid's by the verification route.
+    // Lithic posts to /webhooks/payments, and Grid posts everything to /webhooks/verification.
     payments: { ...bankRails, ...cardIssuer },
     verification,
     rates,

@@ -11,7 +11,7 @@ function failingOnce(call) {
   };
 }
 
-const callsNobody = /^read|^answerAuthorization/;
+const callsNobody = /^read|^answerAuthorization|^verifyWebhook/;
 
 /** Each of its calls fails the first time, with an error that repeats all that it was given. */
 export const indiscreet = (port) =>

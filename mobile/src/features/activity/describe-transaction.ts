@@ -95,7 +95,7 @@ function describeDeposit(
 
   if (type === 'reversal')
     return { icon: 'undo', tone: 'brand', ...saying(t('activity.takenOut')) };
-  // A row that brought money in shows the deposit's current state.
+  // For a deposit that was credited and then held or reversed, show its current state.
   const undone = state === 'posted';
   const current = depositState ?? state;
   if (current === 'pending')

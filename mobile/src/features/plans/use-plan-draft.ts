@@ -32,7 +32,7 @@ export function usePlanDraft(plan?: Plan) {
       typing: amountFieldValueOf(statedAmountOf(send), locale),
     })),
   });
-  // An edit replaces the whole list or schedule, so it also keeps the version that it started from.
+  // An edit records the plan's version, so that the server can detect a concurrent change.
   const setSends = (changed: DraftSend[]) => edit({ sends: changed, version });
   const above = useStatedAmount(null, { minor: plan?.aboveCents ?? 100_00, currency: 'USD' });
 

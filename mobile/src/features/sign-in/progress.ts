@@ -67,7 +67,7 @@ export function useRememberLink(): void {
   }, [url, store]);
 }
 
-/** Once the server has accepted the session, opens the remembered link unless that session already has. */
+/** After sign-in, opens the link that the person arrived by. It does so once per session. */
 export function useFollowLink(sessionIsLive: boolean): void {
   const { store } = useClient();
   const { link, openedAs } = useAtomValue(signInProgressAtom);

@@ -44,7 +44,7 @@ export function gridCustomers(
       }
 
       // The customer already exists, so this is a retry that may have corrections. Grid needs a
-      // separate call for each changed contact.
+      // separate call to change the email address or the phone number.
       const update = (changes: object) =>
         grid.send(`PATCH /customers/${known.id}`, { signal, body: { customerType, ...changes } });
       await update(details);

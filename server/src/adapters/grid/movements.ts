@@ -74,7 +74,7 @@ export function gridMovements(grid: GridClient) {
         .then(movementOf, onError({ SCA_SESSION_REQUIRED: 'logged_out' }));
 
     const first = await execute(`execute:${quoteId}`);
-    // Grid replays `logged_out` for the same idempotency key after a login, so use a new key.
+    // After a login, Grid still repeats its `logged_out` error for the old key, so use a new one.
     const outcome = first === 'logged_out' ? await execute() : first;
     return outcome === 'logged_out' ? { ...movement, state: 'challenged' } : outcome;
   }

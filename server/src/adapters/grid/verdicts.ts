@@ -34,8 +34,8 @@ const reasonOf = ({
   acceptedDocumentTypes?.includes('SELFIE') ? 'selfie_mismatch' : rejections[type];
 
 /**
- * Some of Grid's verdicts name only the customer, so the customer's id is our attempt id. Grid's
- * timestamps order the verdicts.
+ * Some of Grid's identity results name only the customer, so we use the customer's id for every
+ * identity check of theirs, and order the results by their timestamps.
  */
 export function attemptOf(check: InferType<typeof verification>): IdentityAttempt {
   const { customerId, verificationStatus: status, errors, createdAt, updatedAt } = check;

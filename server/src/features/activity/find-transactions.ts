@@ -26,7 +26,7 @@ export function rowsWithin(db: Database, { id, from, before, cursor }: Transacti
   return rows;
 }
 
-/** Selects the newest rows of each key, reading only the `count` most recently used keys. */
+/** Selects the newest rows for each key, from only the `count` keys with the newest rows. */
 const scanEachKey = (keys: RawBuilder<unknown>, rowsOfKey: Rows, count: number) => sql`
   select newest.* from (
     select keys.* from (${keys}) as keys, lateral ${rowsOfKey.limit(1)} as head

@@ -17,7 +17,7 @@ const whose = sql<string>`(
   order by memberships.created_at desc limit 1
 )`;
 
-/** The recipient's current nickname, unless the record has since been given to someone else. */
+/** The recipient's current nickname, unless their full name has changed since the transfer. */
 const nickname = sql<string | null>`case
   when recipients.name = transfers.recipient ->> 'name' then recipients.nickname
   else transfers.recipient ->> 'nickname' end`;

@@ -68,7 +68,7 @@ async function addExtra(
   const granted =
     local &&
     (asShown ?? { minor: targetMinorFor(amountCents, local.rate), currency: local.currency });
-  // A shortfall is a difference of rounded amounts, so it can be further off than one price.
+  // A shortfall is worked out from several rounded amounts, so its rounding can exceed a cent.
   const roundingMicros =
     local && granted && shown?.kind === 'decline'
       ? microsAbove(amountCents, granted.minor, local.rate)

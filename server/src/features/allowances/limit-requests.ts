@@ -27,7 +27,7 @@ export async function listLimitRequests(
     .execute();
   const requests = await readLimitRequests(db, members, now);
 
-  // Declines can exceed the cap on open requests. Show the largest first, and the others later.
+  // Declines can open more requests than we show at once, so show only the largest.
   const open = requests.filter(({ state }) => state === 'open');
   const shown = members.flatMap(({ userId }) =>
     open.filter((request) => request.userId === userId).slice(0, MAX_OPEN_REQUESTS),

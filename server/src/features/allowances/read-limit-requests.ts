@@ -132,7 +132,7 @@ function amountOf(
     (sum, price) => sum + localMinorOf(price, local),
     -remainingLimitMinor(local),
   );
-  // Rounding must not make a shortfall of the whole price differ from that price by a cent.
+  // If the whole price is missing, use its exact cents. Converting could be a cent off.
   const isWholePrice =
     local.isStated && row.originalCurrency === local.currency && minor === row.originalMinor;
   return { cents: isWholePrice ? row.amountCents : cents, minor };

@@ -30,7 +30,7 @@ export const isReported = ({ requestId, ordinal = 1 }: PurchaseAnswer, reportedI
 /** The approved amount that the issuer's latest report does not cover yet. It stays held. */
 export function unreportedCents(answers: PurchaseAnswer[], report: PurchaseEvent): number {
   // A second request with the same id may have been only a retry, which no report will ever list.
-  // So its hold is released when the purchase's hold ends.
+  // So we stop holding its amount once the issuer holds nothing for the purchase.
   const mayStillCome = ({ ordinal = 1 }: PurchaseAnswer) => ordinal === 1 || report.heldCents > 0;
   return answers
     .filter(

@@ -13,7 +13,7 @@ import { movePurchase, savePurchases, type PurchaseContext } from './purchases';
 // A hold must end even if its webhook is lost, or if the issuer never recorded our approval. So we
 // ask the issuer about every open hold once a day.
 
-/** The issuer must hold less than we do on this many days in a row before we release the difference. */
+/** We release money after this many daily checks in a row show no such hold at the issuer. */
 const CHECKS_BEFORE_RELEASE = 7;
 
 export const checkDueHolds = (services: Services, now: Date) =>

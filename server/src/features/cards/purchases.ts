@@ -87,7 +87,7 @@ export const declinedRow = (
 ): Row => ({
   declineReason,
   ...rowOf(context, -cents, 'declined'),
-  // The merchant's amount is that of the whole purchase, so it would be wrong for a declined increment.
+  // The local price is the purchase's total, so omit it when only an increase was declined.
   ...(!context.purchase.firstRow && merchantAmount(context.facts)),
 });
 

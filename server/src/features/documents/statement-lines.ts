@@ -49,7 +49,7 @@ export function lineOf(row: StatementRow, timeZone: string, { t, day }: Words) {
 
 export type Line = ReturnType<typeof lineOf>;
 
-/** Adds up what went to each relative, less what came back. A member who is also a recipient is one person. */
+/** Adds up what each member spent and each recipient was sent, less refunds. Equal names merge. */
 export function tallyRelatives({ ownerId }: Statement) {
   const relatives = new Map<string, { name: string; cardCents: number; transferCents: number }>();
 

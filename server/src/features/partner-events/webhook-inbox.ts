@@ -19,7 +19,7 @@ type Outcome = 'applied' | 'unmatched' | 'failed';
 /** With backoff, this many attempts take about a day. */
 const MAX_ATTEMPTS = 32;
 
-/** An event that the first release stored has no `body`. */
+/** An event that an older server stored has `event` but no `body`. */
 const isWaiting = sql<boolean>`(body is not null or event is not null)`;
 const finished = { body: null, event: null, dueAt: null };
 

@@ -39,7 +39,7 @@ export const undoSkip = (services: Services, actor: Actor, { id, occurrenceId }:
 
     await tx.deleteFrom('planOccurrences').where('id', '=', occurrenceId).execute();
     const restored = await findPlan(tx, plan, now);
-    // A skipped retry of undelivered sends reopens as soon as the skip is deleted.
+    // If the skip was of an offer to resend failed transfers, deleting it restores that offer.
     if (skipped.replaces.includes(occurrenceId)) return updatePlan(tx, restored, {}, now);
     const dueOn = openDayInPeriodOf(restored, skipped.dueOn, now);
     const isEarlier = dueOn !== null && (plan.dueOn === null || dueOn < plan.dueOn);

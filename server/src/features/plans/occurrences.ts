@@ -37,14 +37,14 @@ function firstOpenDay(plan: PlanRecord, from: string, now: Date): string | null 
   if (!day) return null;
   const isTaken = plan.history.some(
     ({ dueOn, outcome }) =>
-      // A period that was missed can still be sent, if the plan is moved to a day that is yet to come.
+      // A missed week or month can still be sent, if the plan is moved to a later day within it.
       isSamePeriod(plan.repeat, dueOn, day) &&
       (outcome !== 'missed' || day < dayOf(now, plan.timeZone)),
   );
   return isTaken ? firstOpenDay(plan, plusDays(day, 1), now) : day;
 }
 
-/** The first open day in the period of `day`, or in a later one. */
+/** The first scheduled day not yet sent or skipped, in the period of `day` or later. */
 export const openDayInPeriodOf = (plan: PlanRecord, day: string, now: Date) =>
   firstOpenDay(plan, periodStartOf(plan.repeat, day), now);
 
@@ -54,7 +54,7 @@ export const nextUnsentDayAfter = (plan: PlanRecord, day: string, now: Date) =>
 function storedDay(plan: PlanRecord, now: Date): string | null {
   const { dueOn, history, repeat, timeZone } = plan;
   if (!dueOn) return firstOpenDay(plan, dayOf(now, timeZone), now);
-  // Storage format 1 can hold a day in a period that was already sent or skipped.
+  // A plan saved by an older server can be due in a period that was already sent or skipped.
   const isSettled = history.some(
     (past) => past.outcome === 'settled' && isSamePeriod(repeat, past.dueOn, dueOn),
   );
@@ -73,7 +73,7 @@ function advance(plan: PlanRecord, now: Date, isPassed: (day: string, next: stri
   }
 }
 
-/** Whether days that pass during the pause are dropped: true unless it was due when paused. */
+/** A paused plan skips its scheduled days, unless a send was already due when it was paused. */
 const passesOverPause = (plan: PlanRecord) =>
   plan.pausedAt !== null && (!plan.dueOn || reminderOn(plan.dueOn, plan) > plan.pausedAt);
 

@@ -18,7 +18,7 @@ export async function decideHeldDeposit(
   const rail = depositRails.find((each) => each === row.rail);
   if (known?.state !== 'held' || !rail) refuse('not_in_that_state');
 
-  // A deposit that has a sweep is held by the partner, so we cannot release it.
+  // If the deposit has a sweep, it is the partner that is withholding the money, not us.
   if (
     state === 'completed' &&
     (await tx.selectFrom('sweeps').select('id').where('id', '=', id).executeTakeFirst())

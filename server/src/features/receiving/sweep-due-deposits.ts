@@ -71,7 +71,7 @@ async function follow(tx: Tx, clock: Clock, sweep: SweepRow, status: SweepStatus
     return {};
   }
   if (status.state === 'failed') {
-    // Each round texts the customer a code. If the last went unanswered, wait until they ask.
+    // Each retry texts the customer a code. If they ignored the last, wait until they ask for one.
     const unanswered = status.reason === 'not_authorized' && attempts > 0;
     return { round: round + 1, ...(unanswered && { dueAt: null }) };
   }
@@ -82,7 +82,10 @@ async function follow(tx: Tx, clock: Clock, sweep: SweepRow, status: SweepStatus
   return { pooledCents: status.pooledCents, dueAt: null };
 }
 
-/** Credits euros or pesos at what the sweep brought in. For dollars and USDC, any difference is ours. */
+/**
+ * Credits a euro or peso deposit with the dollars that it converted to. A dollar or USDC deposit
+ * was credited in full earlier, so we bear any difference.
+ */
 async function book(tx: Tx, clock: Clock, sweep: SweepRow, pooledCents: number): Promise<void> {
   const promisedCents = fixedCentsOf(sweep.minor, sweep.currency);
   if (promisedCents === null) {

@@ -56,7 +56,7 @@ export const saveAccruals = (tx: Tx, accruals: ReturnType<typeof accrualsFor>) =
       as ("accountId" uuid, date date, "balanceCents" bigint, "accruedMicros" bigint)
     on conflict do nothing`.execute(tx);
 
-/** Records one day's rewards and advances the calendar atomically, so no day accrues twice. */
+/** Records one day's rewards and marks the day done in one transaction, so it accrues once. */
 export const accrue = (db: Database, day: string) =>
   db.transaction().execute(async (tx) => {
     const { numUpdatedRows } = await tx

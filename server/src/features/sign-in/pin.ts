@@ -85,7 +85,7 @@ const markKnowsPin = (tx: Tx, actor: Actor) =>
 
 const locked = (until: Date): Refusal => ({ code: 'pin_locked', until: until.toISOString() });
 
-/** The count of wrong PINs. Sessions that gave the PIN each have one, and the rest share one. */
+/** Counts wrong PINs: separately for a session that has given the PIN, together for all others. */
 async function readCount(tx: Tx, actor: Actor) {
   const { knowsPin, pinHash } =
     (await tx

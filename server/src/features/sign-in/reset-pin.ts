@@ -53,9 +53,9 @@ export async function resetPin(
     sameHash(hash('document', userId, proof.documentNumber), user.documentNumberHash),
   ];
   const { isRejectedNewcomer, isMemberElsewhere } = await impostorReachOf(db, user);
-  // Unless a photo was at fault, the rejection may be for a typo, which the person cannot be asked to repeat.
+  // The rejection may be for a mistyped birth date or ID number, so then one match is enough.
   const mayHaveTypo = isRejectedNewcomer && !photoRejections.has(user.kycRejection);
-  // The refusal is the same for both facts, so that neither can be guessed alone.
+  // The refusal does not say whether the birth date or the ID number was wrong, to stop guessing.
   if (mayHaveTypo ? !matches.includes(true) : matches.includes(false)) refuse('proof_wrong');
 
   // The new PIN is already set and the code is used, so this is a retry.
@@ -90,8 +90,8 @@ const hasLiveCode = (db: Database, email: string) =>
     .executeTakeFirst();
 
 /**
- * What an impostor could reach by resetting this PIN. A rejected newcomer is one whose own account
- * has never held money.
+ * What is at risk if an impostor resets this PIN. A rejected newcomer is someone whose identity was
+ * rejected, and whose own account has never held money.
  */
 async function impostorReachOf(db: Database, { id, kycState }: { id: string; kycState: KycState }) {
   const accounts = await activeMembers(db)
@@ -137,8 +137,8 @@ export async function undoReset(services: Services, actor: Actor, { oldPin }: { 
   const { userId, sessionId } = actor;
   if (!(await resetHoldOf(db, userId, clock.now()))) refuse('not_found');
   // Guesses at the old PIN have their own rate limit, because whoever reset the PIN can clear the
-  // usual count. A device that knew the old PIN has a separate allowance, which a thief cannot use
-  // up.
+  // count of wrong PINs. A device that knew the old PIN is limited separately, so that a thief
+  // cannot use up its attempts.
   const guesser = (await sessionOf(db, actor)).knewOldPin ? sessionId : userId;
   const triesLeft = await limitRate(services, 'oldPinGuesses', guesser);
 

@@ -89,7 +89,7 @@ async function askPartner(
   if (status.state !== 'unstarted') return status;
 
   const costCents = transfer.costCents ?? status.costCents ?? sourceCents;
-  // A transfer can be failed for its price only before dispatch, when nothing can have been paid.
+  // If the partner's price has risen too far, fail the transfer, but only before dispatch.
   if (!transfer.dispatchedAt && !isWithinPriceTolerance({ sourceCents, costCents }, settings)) {
     return { state: 'failed', reason: 'price_moved' };
   }
