@@ -17,7 +17,7 @@ interface PayoutEvent {
   reason?: FailureReason;
 }
 
-/** A deposit's full current state. It lands in the customer's partner account, to be swept. */
+/** A deposit's full current state. It lands in the customer's own account at the partner. */
 export interface DepositEvent {
   type: 'deposit.landed';
   depositId: string;

@@ -89,7 +89,7 @@ export interface BankRails extends Challenger {
 
   getPayout(transferId: string, signal: AbortSignal): Promise<PayoutStatus>;
 
-  /** Starts a sweep, unless it has already started, and returns its status. */
+  /** Starts moving a deposit into our account, if not yet started, and returns the status. */
   sweepDeposit(sweep: Sweep, signal: AbortSignal): Promise<SweepStatus>;
 }
 

@@ -64,7 +64,7 @@ export function gridMovements(grid: GridClient) {
     );
   }
 
-  /** Executes a payout or sweep that has not started. Does nothing if it already has. */
+  /** Starts a movement of money by executing its quote. Does nothing if it already started. */
   async function start(movement: Movement, signal: AbortSignal): Promise<Movement> {
     const { state, quoteId } = movement;
     if (state !== 'unstarted') return movement;

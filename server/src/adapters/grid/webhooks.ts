@@ -97,7 +97,7 @@ function eventOf(
     return { type: 'unknown', partnerType: type };
 
   const payment = parse(transaction, data, type);
-  // A payment into our own account is a sweep or a top-up, not a customer's deposit or payout.
+  // Money that moves into our own account is not a customer's deposit or payout.
   if (payment.destination.accountId === platformAccountId) return undefined;
   if (type.endsWith('.REFUND_FAILED')) {
     return { type: 'anomaly', what: 'refund_failed', partnerTransactionId: payment.id };

@@ -39,7 +39,7 @@ export async function sendChallengeCode(services: Services, actor: Actor, { id }
 
   if (outcome === 'locked') refuse('codes_locked');
   if (outcome !== 'over') return keepStep(services, id, outcome);
-  // The code has expired. A recheck restarts a deposit's sweep, or refunds a transfer.
+  // The code has expired. A recheck gets a new code for a deposit, or refunds a transfer.
   await recheckNow(services, challenge);
   if (challenge.about === 'transfer') refuse('challenge_over');
 }
@@ -53,7 +53,7 @@ async function keepStep({ db }: Services, id: string, { step }: CodeSent): Promi
   await db.updateTable('challenges').set({ step }).where('id', '=', id).execute();
 }
 
-/** Makes the transfer or sweep due now, so that we ask the partner about it without delay. */
+/** Makes the transfer or deposit due now, so that we ask the partner about it without delay. */
 async function recheckNow({ db, clock }: Services, { id, about }: Challenge): Promise<void> {
   const retry =
     about === 'deposit'

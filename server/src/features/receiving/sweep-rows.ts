@@ -16,7 +16,7 @@ export const sweepRows = (db: Database) =>
 
 export type SweepRow = InferResult<ReturnType<typeof sweepRows>>[number];
 
-/** A deposit's state and dollar amount. Euros and pesos are a pending estimate until swept. */
+/** A deposit's state and dollar amount. Euros and pesos are an estimate until converted. */
 export async function depositValueOf(
   db: Database,
   sweep: Pick<SweepRow, 'minor' | 'currency' | 'reportedState' | 'pooledCents'>,
