@@ -22,8 +22,9 @@ const { services } = createServices({
   settings: sampleSettings,
 });
 
-await runOperatorTool({
+process.exitCode = await runOperatorTool({
   operator: process.env.OPERATOR || userInfo().username,
   connect: () => services,
   print: (text) => console.log(text),
+  printError: (text) => console.error(text),
 }).finally(() => Promise.all([services.db.destroy(), outside.store.destroy()]));

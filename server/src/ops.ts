@@ -10,7 +10,7 @@ import type { Services } from './services';
 
 let services: Services | undefined;
 
-await runOperatorTool({
+process.exitCode = await runOperatorTool({
   operator: userInfo().username,
   // Connect only when a command runs, so that --help needs no settings.
   connect: () =>
@@ -18,4 +18,5 @@ await runOperatorTool({
       serverOptionsFrom(readEnvironment(process.env), createLog('error')),
     ).services),
   print: (text) => console.log(text),
+  printError: (text) => console.error(text),
 }).finally(() => services?.db.destroy());

@@ -7,6 +7,7 @@ import { cardIssuers } from './card-issuers';
 describe.each(Object.entries(cardIssuers))('%s', async (_name, start) => {
   const { world, person, family, behave, recordOf, swipe, force, change, deliver } = await start();
   const issuer = world.services.payments;
+  const find = (id) => issuer.findPurchase(id, patiently());
 
   test('gives each person one holder id', async () => {
     const maria = applicant();
@@ -91,7 +92,7 @@ describe.each(Object.entries(cardIssuers))('%s', async (_name, start) => {
   test("gives a purchase's current state when asked, and none for an unknown id", async () => {
     const maria = await person({ balanceCents: 500_00 });
     const { purchaseId } = await swipe(maria, { amountCents: 10_00, merchant: 'Botika' });
-    const find = (id) => issuer.findPurchase(id, patiently());
+
     expect(await find(purchaseId)).toMatchObject({ purchaseId, heldCents: 10_00, clearedCents: 0 });
     await change(purchaseId, 'clear');
     expect(await find(purchaseId)).toMatchObject({ heldCents: 0, clearedCents: 10_00 });

@@ -21,14 +21,18 @@ export function operatorProgram(terminal: Terminal): Command {
   return program;
 }
 
-/** Runs the command in the process's arguments. A failure is printed, and sets the exit code. */
-export async function runOperatorTool(terminal: Terminal): Promise<void> {
+/** Runs the command in the process's arguments, and returns its exit code. */
+export async function runOperatorTool(
+  terminal: Terminal & { printError: (text: string) => void },
+): Promise<number> {
   try {
     await operatorProgram(terminal).parseAsync();
+    return 0;
   } catch (error) {
-    process.exitCode = error instanceof CommanderError ? error.exitCode : 1;
-    if (error instanceof Refused) console.error(describeRefusal(t, error.refusal));
-    else if (error instanceof BadSettings) console.error(error.message);
-    else if (!(error instanceof CommanderError)) throw error;
+    if (error instanceof CommanderError) return error.exitCode;
+    if (error instanceof Refused) terminal.printError(describeRefusal(t, error.refusal));
+    else if (error instanceof BadSettings) terminal.printError(error.message);
+    else throw error;
+    return 1;
   }
 }
