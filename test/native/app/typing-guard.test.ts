@@ -96,6 +96,8 @@ test('a plan asks before it is left, but not once it is saved', async () => {
   await phone.goBack();
   await tapThrough('Keep editing', 'Save plan');
   await phone.type('PIN', pin);
+  // The PIN sheet shows the same words, so wait for the list of plans first.
+  await phone.control('button', 'New plan');
   expect(await phone.sees('₱1,000.00 to Nanay')).toHaveLength(1);
 });
 
