@@ -4,7 +4,7 @@ import type { SandboxState } from '../sandbox-state';
 import { minorOf, money } from './amounts';
 import { Action, Panel, tell } from './controls';
 
-function depositValueOf({ heldCents, clearedCents, refundedCents, declined }: PurchaseEvent) {
+function describePurchase({ heldCents, clearedCents, refundedCents, declined }: PurchaseEvent) {
   if (heldCents > 0) return { word: 'held', acts: { Clear: 'clear', Expire: 'expire' } };
   if (refundedCents > 0) return { word: 'refunded', acts: {} };
   if (clearedCents > 0) return { word: 'cleared', acts: { Refund: 'refund' } };
@@ -38,7 +38,7 @@ export function CardPanel({ state: { person, purchases } }: { state: SandboxStat
       {!cardId && <p className="soft">This person has no card yet.</p>}
       <ul>
         {purchases.map(({ event, event: { purchaseId } }) => {
-          const { word, acts } = depositValueOf(event);
+          const { word, acts } = describePurchase(event);
           return (
             <li key={purchaseId}>
               <span>

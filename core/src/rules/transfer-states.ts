@@ -54,3 +54,9 @@ export function stateAfterReport(
   const asWished = next === 'failed' && transfer.state === 'pending' && transfer.cancelRequested;
   return asWished ? 'cancelled' : next;
 }
+
+/** Whether a send failed for wrong details, and a new one to the same account would fail too. */
+export const needsCorrection = (
+  reason: FailureReason | null,
+  { nameChanged }: { nameChanged: boolean },
+) => isCausedByWrongDetails(reason) && !(reason === 'name_mismatch' && nameChanged);

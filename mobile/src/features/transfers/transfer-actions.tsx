@@ -2,6 +2,7 @@ import {
   destinationKey,
   isCausedByWrongDetails,
   isOpen,
+  needsCorrection,
   typedAmountOf,
   type Transfer,
 } from '@family/core';
@@ -83,9 +84,7 @@ function useNextStep(transfer: Transfer, maySend: boolean): ButtonProps | undefi
     return undefined;
 
   const samePlace = destinationKey(saved) === destinationKey(recipient);
-  const isUncorrected =
-    samePlace && (failureReason !== 'name_mismatch' || saved.name === recipient.name);
-  if (isCausedByWrongDetails(failureReason) && isUncorrected)
+  if (samePlace && needsCorrection(failureReason, { nameChanged: saved.name !== recipient.name }))
     return {
       label: t('recipients.correct'),
       onPress: () => router.push(`/recipients/${recipientId}`),

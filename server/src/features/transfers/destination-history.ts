@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { isCausedByWrongDetails, type DestinationHistory } from '@family/core';
+import { needsCorrection, type DestinationHistory } from '@family/core';
 import { min, startOfMonth, subHours } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database';
@@ -48,12 +48,12 @@ export async function readDestinationHistory(
   ]);
   const { id, name, addedBySession } = quote.recipient;
   const failure = lastAttempt?.failureReason ?? null;
-  const nameWasCorrected = failure === 'name_mismatch' && lastAttempt?.recipient.name !== name;
+  const nameChanged = lastAttempt?.recipient.name !== name;
   return {
     ...recent,
     everSent: lastPaid !== undefined,
     lastSendDelayed: lastAttempt?.delayed,
-    lastSendBounced: isCausedByWrongDetails(failure) && !nameWasCorrected,
+    lastSendBounced: needsCorrection(failure, { nameChanged }),
     addedElsewhere:
       addedBySession !== null && addedBySession !== actor.sessionId && lastPaid?.recipientId !== id,
   };
