@@ -3,8 +3,8 @@ const featureOrder = {
   server: [
     ['notifications'],
     ['membership', 'recipients'],
-    ['sign-in', 'activity', 'rewards'],
-    ['partner-codes', 'allowances', 'live'],
+    ['sign-in', 'activity'],
+    ['rewards', 'partner-codes', 'allowances', 'live'],
     ['identity', 'transfers', 'cards'],
     ['plans', 'documents', 'cases'],
     ['receiving', 'family'],

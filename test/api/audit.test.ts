@@ -41,7 +41,11 @@ const restate = (table, id, state) =>
   [state, 'completed'].map((each) => `update ${table} set state = '${each}' where id = '${id}'`);
 
 test.each([
-  ['A posting does not sum to zero', '2', shift('entries', 'amount_cents', `book = 'fees'`, 1)],
+  [
+    'A posting does not sum to zero',
+    '2',
+    shift('entries', 'amount_cents', `ledger_account = 'fees'`, 1),
+  ],
   [
     'A balance differs from its entries',
     maria.accountId,
@@ -80,7 +84,7 @@ test.each([
   [
     'Payouts in flight differ from the open transfers',
     'payouts_in_flight',
-    shift('entries', 'amount_cents', `book = 'payouts_in_flight'`, 1),
+    shift('entries', 'amount_cents', `ledger_account = 'payouts_in_flight'`, 1),
   ],
   [
     'Something we approved overdrew its account',
@@ -105,7 +109,7 @@ test.each([
   [
     'Card holds differ from the open purchases',
     'card_holds',
-    shift('entries', 'amount_cents', `book = 'card_holds'`, 1),
+    shift('entries', 'amount_cents', `ledger_account = 'card_holds'`, 1),
   ],
 ])('the audit finds it when: %s', async (fault, id, [corrupt, repair]) => {
   expect(await audit(db)).toEqual([]);

@@ -23,7 +23,7 @@ const faults = {
     select 'bank_partner' as id
     where (select coalesce(sum(cost_cents), 0) from outside.payouts where state = 'completed') <> (
       select coalesce(sum(amount_cents), 0) from entries join postings on postings.id = posting_id
-      where book = 'bank_partner' and key ~ '^(payout|reversal):'
+      where ledger_account = 'platform_cash' and key ~ '^(payout|reversal):'
     )`,
 
   'An event was never applied': sql`select id from partner_events where applied_at is null`,

@@ -10,13 +10,18 @@ const faults: Record<string, RawBuilder<unknown>> = {
     select posting_id as id from entries group by 1 having sum(amount_cents) <> 0`,
 
   'A balance differs from its entries': sql`
-    select accounts.id from accounts left join entries on account_id = accounts.id
-    group by 1 having accounts.balance_cents <> coalesce(sum(amount_cents), 0)`,
+    select account_id as id from (
+      select account_id, ledger_account, jar_id, -amount_cents as cents from entries where account_id is not null
+      union all select id, 'spendable', null, balance_cents from accounts
+      union all select account_id, ledger_account, jar_id, cents from balances
+    ) as both_sides
+    group by account_id, ledger_account, jar_id having sum(cents) <> 0`,
 
   'An entry records the wrong balance': sql`
     select account_id as id from (
-      select account_id, balance_cents, sum(amount_cents) over (partition by account_id order by posted_at, seq)
-      from entries where book = 'customer'
+      select account_id, balance_cents,
+        sum(amount_cents) over (partition by account_id, ledger_account, jar_id order by posted_at, seq)
+      from entries where account_id is not null
     ) as running
     where balance_cents <> sum`,
 
@@ -25,23 +30,25 @@ const faults: Record<string, RawBuilder<unknown>> = {
     left join transactions on account_id = accounts.id and posting_id is not null
     group by 1 having accounts.balance_cents <> coalesce(sum(amount_cents), 0)`,
 
-  "A transaction changed after its month's statement had closed": sql`
-    with zones as materialized (select name from pg_timezone_names)
-    select transactions.id from entries
-    join transactions on transactions.id = transaction_id
-    join accounts on accounts.id = entries.account_id
-    where case when status <> 'closed' and entries.amount_cents <> 0 and posted_at > occurred_at + '1 minute'
-      then exists (
-        select from zones where name = time_zone
-          and date_trunc('month', posted_at at time zone name) <> date_trunc('month', occurred_at at time zone name)
-      ) end`,
+  "A month's transactions differ from its entries": sql`
+    with zones as materialized (select name from pg_timezone_names), unmatched as (
+      select account_id, at, sum(cents) as cents from (
+        select account_id, posted_at as at, amount_cents as cents from entries where ledger_account = 'spendable'
+        union all
+        select account_id, occurred_at, -amount_cents from transactions where posting_id is not null
+      ) as both_sides group by 1, 2 having sum(cents) <> 0
+    )
+    select account_id as id from unmatched join accounts on accounts.id = account_id
+    where status <> 'closed'
+    group by account_id, (select date_trunc('month', at at time zone name) from zones where name = time_zone)
+    having sum(cents) <> 0`,
 
   'Something we approved overdrew its account': sql`
     select key as id from postings join (
       select posting_id, sum(amount_cents) over (partition by account_id order by posting_id) as left_cents
-      from entries where book = 'customer'
+      from entries where ledger_account = 'spendable'
     ) as running on posting_id = postings.id
-    where key ~ '^(send|hold):' and left_cents < 0`,
+    where kind in ('send', 'hold') and left_cents < 0`,
 
   'Something we approved passed a monthly limit': sql`
     select key as id from (
@@ -126,12 +133,12 @@ const faults: Record<string, RawBuilder<unknown>> = {
 
   'Card holds differ from the open purchases': sql`
     select 'card_holds' as id
-    where (select coalesce(sum(amount_cents), 0) from entries where book = 'card_holds')
+    where (select coalesce(sum(amount_cents), 0) from entries where ledger_account = 'card_holds')
       <> (select coalesce(sum(held_cents), 0) from purchases)`,
 
   'Payouts in flight differ from the open transfers': sql`
     select 'payouts_in_flight' as id
-    where (select coalesce(sum(amount_cents), 0) from entries where book = 'payouts_in_flight') <> (
+    where (select coalesce(sum(amount_cents), 0) from entries where ledger_account = 'payouts_in_flight') <> (
       select coalesce(sum(source_cents), 0) from transfers join quotes on quotes.id = quote_id
       where state in ('pending', 'processing')
     )`,

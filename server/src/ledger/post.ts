@@ -1,36 +1,20 @@
-import { normalizeForSearch } from '@family/core';
-import { sql, type Insertable } from 'kysely';
-import { v7 as timeOrderedId } from 'uuid';
+import { sql } from 'kysely';
 import type { Tx } from '../platform/database';
-import type { Book, Transactions } from '../platform/tables';
-import { referenceOf } from './reference';
-
-/** A row for Activity. If `id` is that of a row that is not yet posted, it replaces that row. */
-export type Row = Omit<
-  Insertable<Transactions>,
-  'id' | 'seq' | 'label' | 'reference' | 'postingId' | 'occurredAt'
-> & {
-  id?: string;
-  /** The amount by which the replaced row has already changed the balance, as a card hold has. */
-  alreadyCents?: number;
-  /** Other text that finds this row in a search, besides its counterparty. */
-  alsoKnownAs?: (string | null | undefined)[];
-  /** Text that finds this row only in its own user's searches, such as a private note. */
-  privatelyKnownAs?: (string | null)[];
-  /** Extra search tags. Tags for the row's user, type, rail and state are added automatically. */
-  tags?: string[];
-};
-
-/** Time-ordered ids are added at the end of the index, which speeds card decisions by 11%. */
-export const newRowId = () => timeOrderedId();
+import { rowsOf, type Execute } from '../platform/prepared-pool';
+import type { LedgerAccount, PostingKind } from '../platform/tables';
+import { chartOfAccounts, ledgerAccounts } from './chart';
+import type { LockedAccount } from './locks';
 
 export interface Posting {
+  kind: PostingKind;
   /** An idempotency key, such as `send:<transfer id>`. PostgreSQL refuses a duplicate. */
   key: string;
-  /** The customers' side: each row moves its account's balance by its amount. */
-  rows: Row[];
-  /** The amounts for our own internal accounts. Together with the rows they must sum to zero. */
-  books: Partial<Record<Exclude<Book, 'customer'>, number>>;
+  /** The family whose balances the entries change, or null if they change only shared ones. */
+  account: LockedAccount | null;
+  /** Cents for each ledger account: credits positive, debits negative. They must sum to zero. */
+  entries: Partial<Record<LedgerAccount, number>>;
+  /** Which of the family's jars a `jar` entry is for. */
+  jarId?: string;
   /** The change to a member's monthly spending, and the limit that applied, for the audit. */
   spend?: {
     membershipId: string;
@@ -44,79 +28,78 @@ export interface Posting {
 }
 
 /**
- * The only code that changes a balance. It writes any number of postings in one statement.
- * `unposted` rows are declined, held or unconfirmed, and move no money. The caller must hold each
- * account's lock, and read `at` from the clock after taking it.
+ * The only code that changes a balance. It writes any number of postings in one statement, and
+ * returns their ids and dates. Read `at` from the clock after locking their accounts.
  */
-export async function post(tx: Tx, ...given: Parameters<typeof postStatement>): Promise<void> {
-  await postStatement(...given).execute(tx);
+export function post(tx: Tx | Execute, at: Date, postings: Posting[]) {
+  return rowsOf(tx, writeLedger(at, postings.map(headOf), postings.flatMap(entriesOf)));
 }
 
-export function postStatement(at: Date, postings: Posting[], unposted: Row[] = []) {
-  const heads = postings.map(({ key, spend }) => ({ key, ...spend }));
-  const entries: object[] = [];
-  // Keyed by id, because a hold can grow within one batch and only its last version is written.
-  const shown = new Map<string, object>();
+const headOf = ({ key, kind, account, spend }: Posting) => ({
+  key,
+  kind,
+  accountId: account?.id,
+  ...spend,
+});
 
-  function show({ id = newRowId(), ...row }: Row, key?: string): string {
-    shown.set(id, { id, key, ...row, reference: referenceOf(row.refId), ...searchLabelOf(row) });
-    return id;
-  }
-
-  for (const { key, rows, books, earnsFrom } of postings) {
-    for (const [index, row] of rows.entries()) {
-      const { accountId, amountCents, alreadyCents = 0 } = row;
-      entries.push({
+function entriesOf({ key, account, entries, jarId, earnsFrom }: Posting) {
+  return (
+    ledgerAccounts
+      // A spendable entry of zero is kept, so that a statement can find the account's last posting.
+      .filter((name) => (name === 'spendable' ? name in entries : entries[name]))
+      .map((name) => ({
         key,
-        book: 'customer',
-        id: show(row, key),
-        accountId,
-        earnsFrom,
-        cents: amountCents - alreadyCents,
-        fee: index === 0 ? (books.fees ?? 0) : 0,
-      });
-    }
-    for (const [book, cents] of Object.entries(books))
-      if (cents) entries.push({ key, book, cents });
-  }
-  for (const row of unposted) show(row);
-
-  return writeLedger(at, { heads, entries, rows: [...shown.values()] });
+        ledgerAccount: name,
+        cents: entries[name],
+        ...(chartOfAccounts[name].perFamily && { accountId: account?.id, earnsFrom }),
+        ...(name === 'spendable' && { fee: entries.fees ?? 0 }),
+        ...(name === 'jar' && { jarId }),
+      }))
+  );
 }
 
-const folded = (texts: (string | null | undefined)[]) =>
-  texts.map((text) => normalizeForSearch(text ?? '')).join(' ');
-
-function searchLabelOf(row: Row) {
-  const { userId, type, rail, state, counterparty, alsoKnownAs = [], privatelyKnownAs = [] } = row;
-  const tags = [`user:${userId}`, `type:${type}`, `rail:${rail}`, ...(row.tags ?? [])];
-  if (state === 'declined' || state === 'held') tags.push(`state:${state}`);
-  // A reward's counterparty is its month, as `YYYY-MM`, which Activity shows by name.
-  if (rail === 'rewards') tags.push(`month:${counterparty.slice(5)}`);
-  return {
-    words: rail === 'rewards' ? '' : folded([counterparty, ...alsoKnownAs]),
-    privateWords: folded(privatelyKnownAs),
-    tags,
-  };
-}
-
-/** A recipient's search tag. It includes the name, so old transfers do not match a new name. */
-export const recipientTagOf = ({ id, name }: { id: string; name: string }) =>
-  `recipient:${id}:${normalizeForSearch(name)}`;
-
-/** The SQL that `post` runs: it updates balances and totals, and adds entries and Activity rows. */
-const writeLedger = (
-  at: Date,
-  given: { heads: object[]; entries: object[]; rows: object[] },
-) => sql`
+/**
+ * Each entry for a family records the balance after it: the final balance, less the later entries in
+ * the list. A posting is never dated before its account's last one, even if our clock is behind.
+ */
+const writeLedger = (at: Date, heads: object[], entries: object[]) => sql<{
+  key: string;
+  postingId: number;
+  postedAt: Date;
+}>`
   with head as (
-    select * from json_to_recordset(${JSON.stringify(given.heads)}) as (
-      key text, "membershipId" uuid, month text, "spentCents" bigint, "limitCents" bigint, "roundingMicros" bigint
-    )
-  ), posting as (
-    insert into postings (key, membership_id, month, spent_cents, limit_cents, posted_at)
-    select key, "membershipId", month, "spentCents", "limitCents", ${at} from head
-    returning id, key
+    select * from rows from (
+      json_to_recordset(${JSON.stringify(heads)}) as (
+        key text, kind posting_kind, "accountId" uuid, "membershipId" uuid, month text,
+        "spentCents" bigint, "limitCents" bigint, "roundingMicros" bigint
+      )
+    ) with ordinality
+  ), movement as (
+    select *, sum(cents) over from_last - cents as later_cents, sum(fee) over from_last - fee as later_fees
+    from rows from (
+      json_to_recordset(${JSON.stringify(entries)}) as (
+        key text, "ledgerAccount" ledger_account, "accountId" uuid, "jarId" uuid, cents bigint, fee bigint,
+        "earnsFrom" timestamptz
+      )
+    ) with ordinality
+    window from_last as (partition by "accountId", "ledgerAccount", "jarId" order by ordinality desc)
+  ), account as (
+    update accounts set
+      balance_cents = balance_cents + coalesce(moved.cents, 0),
+      fees_cents = fees_cents + coalesce(moved.fees, 0),
+      last_posted_at = greatest(last_posted_at, ${at})
+    from (
+      select "accountId", sum(cents) filter (where "ledgerAccount" = 'spendable') as cents, sum(fee) as fees
+      from movement group by 1
+    ) as moved
+    where id = "accountId"
+    returning "accountId", balance_cents, fees_cents, last_posted_at
+  ), other as (
+    insert into balances (account_id, ledger_account, jar_id, cents)
+    select "accountId", "ledgerAccount", "jarId", sum(cents) from movement
+    where "accountId" is not null and "ledgerAccount" <> 'spendable' group by 1, 2, 3
+    on conflict (account_id, ledger_account, jar_id) do update set cents = balances.cents + excluded.cents
+    returning account_id, ledger_account, jar_id, cents
   ), spent as (
     insert into member_months (membership_id, month, spent_cents, spent_rounding_micros)
     select "membershipId", month, sum("spentCents"), coalesce(sum("roundingMicros"), 0)
@@ -124,64 +107,22 @@ const writeLedger = (
     on conflict (membership_id, month) do update set
       spent_cents = member_months.spent_cents + excluded.spent_cents,
       spent_rounding_micros = member_months.spent_rounding_micros + excluded.spent_rounding_micros
-  ), movement as (
-    select *, sum(cents) over so_far as cents_so_far, sum(fee) over so_far as fees_so_far
-    from rows from (
-      json_to_recordset(${JSON.stringify(given.entries)}) as (
-        key text, book book, "accountId" uuid, cents bigint, fee bigint, id uuid, "earnsFrom" timestamptz
-      )
-    ) with ordinality
-    window so_far as (partition by "accountId" order by ordinality)
-  ), account as (
-    update accounts set
-      balance_cents = balance_cents + moved.cents,
-      fees_cents = fees_cents + moved.fees,
-      last_posted_at = greatest(last_posted_at, ${at})
-    from (select "accountId", sum(cents) as cents, sum(fee) as fees from movement group by 1) as moved
-    where id = "accountId"
-    returning "accountId", balance_cents - moved.cents as cents, fees_cents - moved.fees as fees, last_posted_at
+  ), posting as (
+    insert into postings (key, kind, membership_id, month, spent_cents, limit_cents, posted_at)
+    select key, kind, "membershipId", month, "spentCents", "limitCents", coalesce(last_posted_at, ${at})
+    from head left join account using ("accountId") order by ordinality
+    returning id, key, posted_at
   ), entry as (
     insert into entries (
-      posting_id, book, account_id, amount_cents, balance_cents, fees_cents,
-      transaction_id, earns_from, posted_at
+      posting_id, ledger_account, account_id, jar_id, amount_cents, balance_cents, fees_cents,
+      earns_from, posted_at
     )
-    select posting.id, book, "accountId", movement.cents, account.cents + cents_so_far,
-      account.fees + fees_so_far, movement.id, "earnsFrom", coalesce(last_posted_at, ${at})
-    from movement join posting using (key) left join account using ("accountId")
+    select posting.id, "ledgerAccount", "accountId", "jarId", movement.cents,
+      coalesce(other.cents, balance_cents) - later_cents, fees_cents - later_fees, "earnsFrom", posted_at
+    from movement join posting using (key)
+    left join account using ("accountId")
+    left join other on account_id = "accountId" and ledger_account = "ledgerAccount"
+      and jar_id is not distinct from "jarId"
     order by ordinality
-  ), shown as (
-    -- A label is a hash of the row's search text, cut to 52 bits to fit a JavaScript number.
-    select *, hashtextextended(concat(words, '/', "privateWords", '/', tags), 0) >> 12 as label from rows from (
-      json_to_recordset(${JSON.stringify(given.rows)}) as (
-        key text, id uuid, "accountId" uuid, "userId" uuid, type transaction_type, "amountCents" bigint,
-        "originalMinor" bigint, "originalCurrency" text, counterparty text, words text, "privateWords" text,
-        rail text, "refId" uuid, state transaction_state, "declineReason" decline_reason,
-        tags text[], reference text
-      )
-    ) with ordinality
-  ), labelled as (
-    insert into labels (account_id, label, user_id, type, words, private_words, tags)
-    select "accountId", label, "userId", type, words, "privateWords", tags from shown
-    where not (select erased from users where users.id = "userId")
-    on conflict do nothing
   )
-  insert into transactions (
-    id, account_id, user_id, type, amount_cents, original_minor, original_currency, counterparty,
-    label, rail, ref_id, reference, state, decline_reason, posting_id, occurred_at
-  )
-  select shown.id, "accountId", "userId", type, "amountCents", "originalMinor", "originalCurrency",
-    counterparty, label, rail, "refId", reference, state, "declineReason", posting.id,
-    coalesce(last_posted_at, ${at})
-  from shown left join posting using (key) left join account using ("accountId")
-  order by ordinality
-  on conflict (id) do update set
-    state = excluded.state,
-    amount_cents = excluded.amount_cents,
-    original_minor = coalesce(excluded.original_minor, transactions.original_minor),
-    posting_id = excluded.posting_id,
-    -- Once a row has moved the balance it is on a statement, so its name and date stay.
-    (counterparty, label, occurred_at) = (
-      select excluded.counterparty, excluded.label, excluded.occurred_at where transactions.posting_id is null
-      union all
-      select transactions.counterparty, transactions.label, transactions.occurred_at where transactions.posting_id is not null
-    )`;
+  select key, id as posting_id, posted_at from posting`;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { PoolClient, QueryResult } from 'pg';
-import { camelCase, openPool, queryBuilder } from './database';
+import { camelCase, openPool, queryBuilder, type Tx } from './database';
 
 // Card decisions have a pool of their own, so that other work never makes them wait for a connection.
 // Its statements are prepared: each connection parses and plans one only once, which makes decisions
@@ -12,6 +12,10 @@ import { camelCase, openPool, queryBuilder } from './database';
 export type Execute = <Row>(statement: RawBuilder<Row>) => Promise<Row[]>;
 
 export type PreparedPool = ReturnType<typeof openPreparedPool>;
+
+/** Runs a statement in an ordinary transaction, or in one from this pool. */
+export const rowsOf = async <Row>(tx: Tx | Execute, statement: RawBuilder<Row>) =>
+  typeof tx === 'function' ? tx(statement) : (await statement.execute(tx)).rows;
 
 const STATEMENT_TIME_LIMIT_MS = 10_000;
 

@@ -75,14 +75,14 @@ export async function startServerOnGrid() {
     const entries = await services.db
       .selectFrom('entries')
       .select('amountCents')
-      .where('book', '=', name)
+      .where('ledgerAccount', '=', name)
       .execute();
     return entries.reduce((sum, { amountCents }) => sum + amountCents, 0);
   }
 
   const readBooks = async () => [
     grid.pooledCents(),
-    await book('bank_partner'),
+    await book('platform_cash'),
     await book('exchange'),
   ];
 

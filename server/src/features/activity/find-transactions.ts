@@ -1,7 +1,7 @@
 import { transactionTypes, amountSearches, searchWords, type TransactionQuery } from '@family/core';
 import { sql, type RawBuilder } from 'kysely';
-import { findReference } from '../../ledger/reference';
 import type { Database } from '../../platform/database';
+import { findReference } from './reference';
 import type { TagFinder } from './search-tags';
 
 // A filtered list reads only the rows that match, however rare they are. The filter is split into

@@ -7,9 +7,9 @@ import {
   reversedTransferStates,
   searchWords,
 } from '@family/core';
-import { recipientTagOf } from '../../ledger/post';
 import type { Database } from '../../platform/database';
 import { wordsFor, type Words } from '../../platform/words';
+import { recipientTagOf } from './search-label';
 
 // Activity shows words that no row stores, such as "Rewards", "GCash" or a member's name. Rows have
 // tags for these facts instead, and each search word is translated into the tags that it matches.

@@ -6,7 +6,7 @@ import {
   sourceCentsFor,
   type StatedAmount,
 } from '@family/core';
-import { lockAccount } from '../../ledger/locks';
+import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { forEachDue } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
@@ -71,10 +71,10 @@ export function convertDueLimits(services: Services, now: Date): Promise<void> {
   });
 }
 
-/** Saves a member's new limit, and notifies them. The account must be locked. */
+/** Saves a member's new limit, and notifies them. */
 export async function changeLimit(
   tx: Tx,
-  member: MemberRow,
+  member: Locked<MemberRow>,
   limit: Pick<MemberRow, 'monthlyLimit' | 'monthlyLimitCents' | 'dueAt'>,
   now: Date,
 ) {

@@ -1,8 +1,8 @@
 import { lockAccount } from '../../ledger/locks';
-import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import type { PurchaseEvent } from '../../ports/partner-events';
+import { postTransactions } from '../activity/post-transactions';
 import { memberName } from '../membership/members';
 import { monthOf } from '../membership/monthly-spending';
 import { recentRates } from '../membership/recent-rates';
@@ -25,8 +25,8 @@ export async function lockHolder(tx: Tx, partnerCardId: string) {
   const card = await holderQuery.clearSelect().select('cards.accountId').executeTakeFirst();
   if (!card) return undefined;
 
-  await lockAccount(tx, card.accountId);
-  return holderQuery.executeTakeFirstOrThrow();
+  const account = await lockAccount(tx, card.accountId);
+  return { ...(await holderQuery.executeTakeFirstOrThrow()), account };
 }
 
 /**
@@ -61,7 +61,7 @@ export async function applyPurchaseEvent(
   const { purchase, postings } = movePurchase(
     context,
     { ...event, heldCents },
-    { key: `purchase:${id}:${event.revision}`, now },
+    { kind: 'purchase', key: `purchase:${id}:${event.revision}`, now },
   );
   // Record a decline only if the issuer made it. Our own declines already have a row.
   const declined =
@@ -73,7 +73,7 @@ export async function applyPurchaseEvent(
     { ...purchase, revision: event.revision, reportedRequests: event.requestIds },
   ]).execute(tx);
   if (postings.length + declined.length > 0) {
-    await post(tx, now, postings, declined);
+    await postTransactions(tx, now, postings, declined);
 
     const refundCents = purchase.refundedCents - context.purchase.refundedCents;
     // Announce only a purchase that we never approved. An approved one was announced at the time.

@@ -5,10 +5,16 @@ import {
   remainingLimitCents,
   type DeclineReason,
 } from '@family/core';
-import { newRowId, postStatement, type Posting, type Row } from '../../ledger/post';
+import type { Locked } from '../../ledger/locks';
 import type { Execute, PreparedPool } from '../../platform/prepared-pool';
 import type { Clock } from '../../ports/clock';
 import type { AuthorizationRequest } from '../../ports/partner-events';
+import {
+  newRowId,
+  postTransactions,
+  type PostingWithRows,
+  type Row,
+} from '../activity/post-transactions';
 import { upsertLimitRequests, type NewLimitRequest } from '../allowances/limit-requests';
 import { allowanceOf, monthOf } from '../membership/monthly-spending';
 import { notifyStatement, type Change } from '../notifications/notify';
@@ -51,7 +57,9 @@ export function authorize(pool: PreparedPool, clock: Clock, requests: Authorizat
     const decisions = requests.map((request): Decision | 'busy' => {
       const card = cards.get(request.cardId);
       if (!card) return { reason: 'frozen' };
-      return locked.has(card.accountId) ? decide(request, card) : 'busy';
+      const account = locked.get(card.accountId);
+      // The card is not copied, because the batch adds each approval to its spending.
+      return account ? decide(request, Object.assign(card, { account })) : 'busy';
     });
     if (writes.purchases.size > 0) await save(execute, writes, now);
     return decisions;
@@ -68,7 +76,7 @@ export const prepareStatements = (pool: PreparedPool, now: Date) =>
 
 async function save(execute: Execute, writes: Writes, now: Date): Promise<void> {
   await execute(savePurchases([...writes.purchases.values()]));
-  await execute(postStatement(now, writes.postings, writes.declinedRows));
+  await postTransactions(execute, now, writes.postings, writes.declinedRows);
   if (writes.limitRequests.length > 0) await execute(upsertLimitRequests(writes.limitRequests));
   // A delivery job for every batch would slow a busy server by about 30%, so batches share jobs.
   await execute(notifyStatement(writes.changes, { pooled: writes.purchases.size > 1 }));
@@ -95,13 +103,13 @@ function createBatchDecider(read: CardContexts, now: Date) {
   const approvedCents = new Map<string, number>();
   const writes = {
     purchases: new Map<string, Purchase>(),
-    postings: [] as Posting[],
+    postings: [] as PostingWithRows[],
     declinedRows: [] as Row[],
     limitRequests: [] as NewLimitRequest[],
     changes: [] as Change[],
   };
 
-  function decide(request: AuthorizationRequest, card: CardContext): Decision {
+  function decide(request: AuthorizationRequest, card: Locked<CardContext>): Decision {
     const { purchaseId } = request;
     const before = writes.purchases.get(purchaseId) ?? known.get(purchaseId);
     if (before && before.cardId !== card.cardId) return { reason: 'network' };
@@ -113,7 +121,7 @@ function createBatchDecider(read: CardContexts, now: Date) {
 
   function decideNewRequest(
     request: AuthorizationRequest,
-    card: CardContext,
+    card: Locked<CardContext>,
     before?: Purchase,
   ): Decision {
     const { purchaseId, requestId, messageId, amountCents } = request;
@@ -170,7 +178,7 @@ function createBatchDecider(read: CardContexts, now: Date) {
     const held = movePurchase(
       context,
       { ...purchase, heldCents: purchase.heldCents + amountCents },
-      { key, now, limitCents },
+      { kind: 'hold', key, now, limitCents },
     );
     writes.purchases.set(purchaseId, held.purchase);
     // A zero-amount request only verifies the card, and has no posting.

@@ -1,6 +1,6 @@
 import { refuse, type Card, type CardState } from '@family/core';
 import type { InferResult } from 'kysely';
-import { lockAccount } from '../../ledger/locks';
+import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
@@ -29,14 +29,14 @@ export function changeCard(
   { db, clock }: Services,
   actor: Actor,
   id: string,
-  change: (tx: Tx, card: CardRow, now: Date) => Promise<void>,
+  change: (tx: Tx, card: Locked<CardRow>, now: Date) => Promise<void>,
 ) {
   return db.transaction().execute(async (tx) => {
     const { accountId } = (await cardById(tx, id).executeTakeFirst()) ?? refuse('not_found');
-    await lockAccount(tx, accountId);
+    const account = await lockAccount(tx, accountId);
     const card = await requireVisible(tx, actor, await cardById(tx, id).executeTakeFirst());
     const now = clock.now();
-    await change(tx, card, now);
+    await change(tx, { ...card, account }, now);
     return showCurrentCard(tx, card.membershipId, now);
   });
 }
@@ -55,8 +55,8 @@ function stateOf(card: CardRow): CardState {
   return card.frozenByHolder || card.frozenByOwner ? 'frozen' : 'active';
 }
 
-/** Saves a card with its derived state, and schedules an issuer sync. Lock the account first. */
-export async function saveCard(tx: Tx, card: CardRow, now: Date): Promise<void> {
+/** Saves a card with its derived state, and schedules an issuer sync. */
+export async function saveCard(tx: Tx, card: Locked<CardRow>, now: Date): Promise<void> {
   const { id, userId, accountId, partnerCardId, last4, frozenByHolder, walletProvisioned } = card;
   await tx
     .updateTable('cards')

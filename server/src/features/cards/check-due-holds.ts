@@ -1,10 +1,10 @@
 import { addHours } from 'date-fns';
-import { post } from '../../ledger/post';
 import type { Database, Tx } from '../../platform/database';
 import { forEachDue } from '../../platform/due-work';
 import { cleanPartnerText } from '../../platform/partner-text';
 import type { PurchaseFacts } from '../../ports/partner-events';
 import type { Services } from '../../services';
+import { postTransactions } from '../activity/post-transactions';
 import { notify } from '../notifications/notify';
 import { isReported } from './answers';
 import { applyPurchaseEvent, lockHolder } from './apply-purchase-event';
@@ -92,11 +92,11 @@ async function reduceHold(tx: Tx, context: PurchaseContext, heldCents: number, n
   const { purchase, postings } = movePurchase(
     context,
     { ...context.purchase, heldCents },
-    { key: `release:${id}:${timeline.length}`, now },
+    { kind: 'purchase', key: `release:${id}:${timeline.length}`, now },
   );
   // Forget the approvals that were released, or the issuer's next report would hold them again.
   const kept = answers.filter((answer) => answer.reason || isReported(answer, reportedRequests));
   await savePurchases([{ ...purchase, answers: kept }]).execute(tx);
-  await post(tx, now, postings);
+  await postTransactions(tx, now, postings);
   await notify(tx, { about: 'purchase', id, userId, accountId });
 }

@@ -39,7 +39,7 @@ const setFrozen =
       }
       // The card may have been replaced since the owner last loaded it.
       const current = await currentCardOf(tx, card.membershipId);
-      if (current) await saveCard(tx, current, now);
+      if (current) await saveCard(tx, { ...current, account: card.account }, now);
     });
 
 export const freezeCard = setFrozen(true);

@@ -1,5 +1,5 @@
 import { refuse } from '@family/core';
-import { lockAccount } from '../../ledger/locks';
+import { lockAccount, type LockedAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
@@ -26,14 +26,19 @@ export function replaceCard(services: Services, actor: Actor, { id }: { id: stri
   return changeCard(services, actor, id, async (tx, card, now) => {
     if (card.userId !== actor.userId) refuse('not_allowed');
     if (card.state === 'cancelled') return;
-    await cancelCardOf(tx, card.membershipId, now);
+    await cancelCardOf(tx, card.account, card.membershipId, now);
     await order(tx, card, now);
   });
 }
 
-export async function cancelCardOf(tx: Tx, membershipId: string, now: Date): Promise<void> {
+export async function cancelCardOf(
+  tx: Tx,
+  account: LockedAccount,
+  membershipId: string,
+  now: Date,
+): Promise<void> {
   const card = await currentCardOf(tx, membershipId);
-  if (card) await saveCard(tx, { ...card, state: 'cancelled' }, now);
+  if (card) await saveCard(tx, { ...card, account, state: 'cancelled' }, now);
 }
 
 async function order(

@@ -9,10 +9,12 @@ import {
 } from '@family/core';
 import { max } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
-import { newRowId, type Posting, type Row } from '../../ledger/post';
+import type { Locked, LockedAccount } from '../../ledger/locks';
+import type { Posting } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import type { Purchases } from '../../platform/tables';
 import type { PurchaseFacts } from '../../ports/partner-events';
+import { newRowId, type PostingWithRows, type Row } from '../activity/post-transactions';
 import { monthOf } from '../membership/monthly-spending';
 import { localRateOf, type RecentRates } from '../membership/recent-rates';
 
@@ -34,7 +36,7 @@ export interface Holder {
 /** A stored purchase, its cardholder, and the issuer's latest message about it. */
 export interface PurchaseContext {
   purchase: Purchase;
-  holder: Holder;
+  holder: Locked<Holder>;
   facts: PurchaseFacts;
 }
 
@@ -95,7 +97,7 @@ export const declinedRow = (
 export function movePurchase(
   context: PurchaseContext,
   { heldCents, clearedCents, refundedCents }: PurchaseAmounts,
-  cause: { key: string; now: Date; limitCents?: number | null },
+  cause: { kind: 'hold' | 'purchase'; key: string; now: Date; limitCents?: number | null },
 ) {
   const { purchase: before, holder, facts } = context;
   const held = heldCents - before.heldCents;
@@ -129,10 +131,12 @@ export function movePurchase(
     roundingMicros: roundingMicrosOf(priceOf(facts, counted), localRateOf(holder)),
     timeline: [...before.timeline, { at: at.toISOString(), ...after }],
   };
-  const posting: Posting = {
+  const posting: PostingWithRows = {
+    kind: cause.kind,
     key: cause.key,
+    account: holder.account,
     rows: firstRow ? [firstRow, ...laterRows] : laterRows,
-    books: { card_holds: held, card_partner: cleared - refunded },
+    entries: { card_holds: held, owed_to_issuer: cleared - refunded },
     spend: {
       ...spendBetween(before, purchase),
       membershipId: holder.membershipId,
@@ -161,14 +165,20 @@ function centsOnClosedStatement(
   return last && last.month !== monthOf(now, zone) ? last.cents : undefined;
 }
 
-/** Records support's credit, and returns the change to monthly spending. Lock the account first. */
-export async function creditPurchase(tx: Tx, id: string, cents: number): Promise<Posting['spend']> {
+/** Records support's credit, and returns the change to monthly spending. */
+export async function creditPurchase(
+  tx: Tx,
+  account: LockedAccount,
+  id: string,
+  cents: number,
+): Promise<Posting['spend']> {
   const before = await tx
     .selectFrom('purchases')
     .innerJoin('cards', 'cards.id', 'cardId')
     .selectAll('purchases')
     .select('membershipId')
     .where('purchases.id', '=', id)
+    .where('accountId', '=', account.id)
     .executeTakeFirst();
   if (!before) return undefined;
   const after = { ...before, creditedCents: before.creditedCents + cents, roundingMicros: 0 };

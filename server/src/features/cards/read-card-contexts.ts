@@ -1,5 +1,6 @@
 import type { CardState } from '@family/core';
 import { sql } from 'kysely';
+import { lockAccounts } from '../../ledger/locks';
 import type { Execute } from '../../platform/prepared-pool';
 import type { AccountStatus, KycState } from '../../platform/tables';
 import type { AuthorizationRequest } from '../../ports/partner-events';
@@ -11,16 +12,15 @@ import { purchaseColumns, type Holder, type Purchase } from './purchases';
 
 // These queries are plain SQL, because building them would take longer than running them.
 
-/** Locks the cards' accounts, skipping those already locked. Returns the ids that it locked. */
-export async function lockFreeAccounts(
-  execute: Execute,
-  requests: AuthorizationRequest[],
-): Promise<Set<string>> {
-  const rows = await execute(sql<{ id: string }>`
-    select id from accounts
-    where id = any(array(select account_id from cards where partner_card_id = any(${requests.map(({ cardId }) => cardId)})))
-    for no key update skip locked`);
-  return new Set(rows.map(({ id }) => id));
+/** Locks the cards' accounts, skipping those already locked. Returns the rest by id. */
+export async function lockFreeAccounts(execute: Execute, requests: AuthorizationRequest[]) {
+  const cardIds = requests.map(({ cardId }) => cardId);
+  const accounts = await lockAccounts(
+    execute,
+    sql`id = any(array(select account_id from cards where partner_card_id = any(${cardIds})))`,
+    { skipBusy: true },
+  );
+  return new Map(accounts.map((account) => [account.id, account]));
 }
 
 export interface CardContext extends Holder, AllowanceFacts {

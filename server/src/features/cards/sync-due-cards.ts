@@ -51,10 +51,10 @@ async function issue(
   const issued = await payments.createCard({ cardHolderId, cardId: id }, timeLimit());
 
   await db.transaction().execute(async (tx) => {
-    await lockAccount(tx, accountId);
+    const account = await lockAccount(tx, accountId);
     await saveCard(
       tx,
-      { ...(await cardById(tx, id).executeTakeFirstOrThrow()), ...issued },
+      { ...(await cardById(tx, id).executeTakeFirstOrThrow()), ...issued, account },
       clock.now(),
     );
   });

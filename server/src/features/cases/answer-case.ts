@@ -21,14 +21,14 @@ export async function lockAndCheckAnswer(
   const read = async () =>
     (await tx.selectFrom('cases').selectAll().where('id', '=', id).executeTakeFirst()) ??
     refuse('not_found');
-  await lockAccount(tx, (await read()).accountId);
-  const locked = await read();
+  const account = await lockAccount(tx, (await read()).accountId);
+  const locked = { ...(await read()), account };
 
   const last = (await messagesOf(tx, [id]).execute()).at(-1);
   if (last?.fromSupport && last.text === answer) refuse('case_answered');
   if (creditCents > 0) {
     if (locked.creditCents > 0) refuse('case_credited');
-    const maxCents = await mostCreditCents(tx, id);
+    const maxCents = await mostCreditCents(tx, locked);
     if (creditCents > maxCents) refuse({ code: 'credit_too_large', maxCents });
   }
   return locked;
@@ -37,13 +37,13 @@ export async function lockAndCheckAnswer(
 /** Adds support's message and any credit to a case, and tells the person. */
 export async function answerCase(tx: Tx, clock: Clock, given: CaseAnswer): Promise<void> {
   const { caseId: id, answer, creditCents = 0 } = given;
-  const { userId } = await lockAndCheckAnswer(tx, given);
+  const { userId, account } = await lockAndCheckAnswer(tx, given);
   const now = clock.now();
 
   await addMessage(tx, { caseId: id, fromSupport: true, text: answer, sentAt: now });
   await tx.updateTable('cases').set({ answeredAt: now }).where('id', '=', id).execute();
   // An earlier answer that still waits for approval must not arrive after this one.
   await tx.deleteFrom('proposedCredits').where('caseId', '=', id).execute();
-  if (creditCents > 0) await credit(tx, id, creditCents, now);
+  if (creditCents > 0) await credit(tx, { id, account }, creditCents, now);
   await notify(tx, { about: 'case', id, userId, notices: [{ kind: 'case_answered', at: now }] });
 }

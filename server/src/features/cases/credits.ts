@@ -1,9 +1,9 @@
 import { refuse } from '@family/core';
 import { sql } from 'kysely';
-import { lockAccount } from '../../ledger/locks';
-import { newRowId, post } from '../../ledger/post';
+import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
+import { newRowId, postTransactions } from '../activity/post-transactions';
 import { creditPurchase } from '../cards/purchases';
 import { ownerOf } from '../membership/members';
 import { notify } from '../notifications/notify';
@@ -18,8 +18,10 @@ const netCostCents = sql<number>`(
   where moved.ref_id = cases.ref_id and posting_id is not null
 )::bigint - (select sum(credit_cents) from cases as other where other.ref_id = cases.ref_id)::bigint`;
 
-/** The most that support may credit: 0 for a refund or pending payment. Lock the account first. */
-export async function mostCreditCents(tx: Tx, caseId: string): Promise<number> {
+type LockedCase = Locked<{ id: string }>;
+
+/** The most that support may credit: 0 for a refund or pending payment. */
+export async function mostCreditCents(tx: Tx, { id: caseId }: LockedCase): Promise<number> {
   const { amountCents, cents, dueAt, state, type } = await tx
     .selectFrom('cases')
     .leftJoin('transfers', 'transfers.id', 'cases.refId')
@@ -45,8 +47,13 @@ export const doubleCredits = (db: Database) =>
     .where('amountCents', '<', 0)
     .where(netCostCents, '<', 0);
 
-/** Adds to a case's credit, or with negative cents takes some back. The account must be locked. */
-export async function credit(tx: Tx, caseId: string, cents: number, now: Date): Promise<void> {
+/** Adds to a case's credit, or with negative cents takes some back. */
+export async function credit(
+  tx: Tx,
+  { id: caseId, account }: LockedCase,
+  cents: number,
+  now: Date,
+): Promise<void> {
   const {
     creditCents,
     accountId,
@@ -68,7 +75,8 @@ export async function credit(tx: Tx, caseId: string, cents: number, now: Date): 
     .executeTakeFirst();
   const userId = subject?.userId ?? opener;
   const spend = refId
-    ? ((await creditPurchase(tx, refId, cents)) ?? (await creditTransfer(tx, refId, cents)))
+    ? ((await creditPurchase(tx, account, refId, cents)) ??
+      (await creditTransfer(tx, account, refId, cents)))
     : undefined;
 
   const id = newRowId();
@@ -81,11 +89,13 @@ export async function credit(tx: Tx, caseId: string, cents: number, now: Date): 
     alsoKnownAs: [counterparty],
     amountCents: cents,
   };
-  await post(tx, now, [
+  await postTransactions(tx, now, [
     {
+      kind: 'credit',
+      account,
       key: `case:${caseId}:${creditCents}`,
       rows: [{ ...row, type: 'reversal', rail: 'support', state: 'posted' }],
-      books: { support_credits: -cents },
+      entries: { credits_and_losses: -cents },
       spend,
     },
   ]);
@@ -108,9 +118,9 @@ export async function takeBackCredit(tx: Tx, clock: Clock, caseId: string): Prom
   const read = async () =>
     (await doubleCredits(tx).where('id', '=', caseId).executeTakeFirst()) ??
     refuse('not_in_that_state');
-  await lockAccount(tx, (await read()).accountId);
+  const account = await lockAccount(tx, (await read()).accountId);
   const { excessCents: cents, ...which } = await read();
-  await credit(tx, caseId, -cents, clock.now());
+  await credit(tx, { id: caseId, account }, -cents, clock.now());
   await notify(tx, {
     about: 'case',
     id: caseId,

@@ -1,9 +1,9 @@
 import { refuse, type Case } from '@family/core';
 import { sql, type Selectable } from 'kysely';
-import { referenceOf } from '../../ledger/reference';
 import type { Database } from '../../platform/database';
 import type { Cases } from '../../platform/tables';
 import type { Actor, Services } from '../../services';
+import { referenceOf } from '../activity/reference';
 
 export const casesOf = (db: Database, { userId }: Actor) =>
   db.selectFrom('cases').selectAll().where('userId', '=', userId);

@@ -15,6 +15,7 @@ export async function totalsBefore(db: Database, accountId: string, moment: Date
     .selectFrom('entries')
     .select(['balanceCents', 'feesCents'])
     .where('accountId', '=', accountId)
+    .where('ledgerAccount', '=', 'spendable')
     .where('postedAt', '<', moment)
     .orderBy('postedAt', 'desc')
     .orderBy('seq', 'desc')

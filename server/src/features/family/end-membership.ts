@@ -1,5 +1,5 @@
 import { refuse } from '@family/core';
-import { lockAccount } from '../../ledger/locks';
+import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { deleteLimitRequestsOf } from '../allowances/limit-requests';
@@ -21,20 +21,21 @@ export function leaveAccount(
   { accountId }: { accountId: string },
 ) {
   return db.transaction().execute(async (tx) => {
-    await lockAccount(tx, accountId);
+    const account = await lockAccount(tx, accountId);
     const { membershipId } = await requireMembership(tx, actor, accountId);
     const now = clock.now();
-    await endMembership(tx, await memberById(tx, membershipId, now), { why: 'member_left', now });
+    const member = await memberById(tx, membershipId, now);
+    await endMembership(tx, { ...member, account }, { why: 'member_left', now });
   });
 }
 
 /** Ends a membership and its access. Open card holds still settle, and the history stays. */
 export async function endMembership(
   tx: Tx,
-  member: MemberRow,
+  member: Locked<MemberRow>,
   { why, now }: { why: 'member_removed' | 'member_left' | 'account_closing'; now: Date },
 ) {
-  const { id, userId, accountId } = member;
+  const { id, userId, accountId, account } = member;
   if (member.role === 'owner') refuse('owner_stays');
   if (!userId) refuse('not_found');
 
@@ -45,8 +46,8 @@ export async function endMembership(
     .execute();
   await deleteLimitRequestsOf(tx, id);
   await deletePlansOf(tx, { userId, accountId });
-  await cancelCardOf(tx, id, now);
-  await cancelPendingSends(tx, id, now);
+  await cancelCardOf(tx, account, id, now);
+  await cancelPendingSends(tx, account, id, now);
 
   const owner = await ownerOf(tx, accountId);
   const notice =

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { refuse, type DeletionRequest } from '@family/core';
-import { lockAccount, lockUser } from '../../ledger/locks';
-import { post } from '../../ledger/post';
+import { sql } from 'kysely';
+import { lockAccount, lockAccounts, lockUser, type LockedAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
+import { postTransactions } from '../activity/post-transactions';
 import { cancelCardOf } from '../cards/order-card';
 import { endMembership } from '../family/end-membership';
 import { deleteInvitationsOf } from '../family/invite';
-import { activeMembers } from '../membership/access';
 import { deletionRequestOf, withdrawDeletionRequest } from '../membership/deletion-requests';
-import { memberById, memberRows } from '../membership/members';
+import { memberRows } from '../membership/members';
 import { notify } from '../notifications/notify';
 import { deletePlansOf } from '../plans/manage-plan';
 import { stopIfPending } from '../transfers/cancel-transfer';
@@ -43,7 +43,7 @@ export async function requestDeletion(
   const payableCents = leaveRemainder ? await highestPayoutMinimumCents(services) : 0;
 
   await services.db.transaction().execute(async (tx) => {
-    await lockUserAndAccounts(tx, userId);
+    const accounts = await lockUserAndAccounts(tx, userId);
     if (await findOwnTransfer(tx, actor, transferId)) return;
     const isRepeat = await deletionRequestOf(tx, userId);
     const now = services.clock.now();
@@ -60,11 +60,12 @@ export async function requestDeletion(
         await sendQuotes(tx, services.clock, actor, order);
       } else if (leftCents > 0) {
         if (leftCents >= payableCents) refuse({ code: 'withdraw_first', leftCents });
-        await setAside(tx, { accountId, userId, cents: leftCents, now });
+        await setAside(tx, await lockAccount(tx, accountId), { userId, cents: leftCents, now });
       }
     }
 
-    await endAllMemberships(tx, userId, now);
+    await deletePlansOf(tx, { userId });
+    for (const each of accounts) await withdrawFrom(tx, each, userId, now);
     const { id } = await tx
       .insertInto('deletionRequests')
       .values({ userId, state: 'requested', requestedAt: now, dueAt: now })
@@ -106,18 +107,22 @@ export function keepAccount({ db, clock }: Services, { userId }: Actor) {
   });
 }
 
-/** Moves an account's money to `owed_to_customers`, for an operator to pay out another way. */
+/** Moves an account's money to `owed_to_former_customers`, for an operator to pay out. */
 export function setAside(
   tx: Tx,
-  { cents, now, ...whose }: { accountId: string; userId: string; cents: number; now: Date },
+  account: LockedAccount,
+  { userId, cents, now }: { userId: string; cents: number; now: Date },
 ) {
   const refId = randomUUID();
-  return post(tx, now, [
+  return postTransactions(tx, now, [
     {
+      kind: 'remainder',
       key: `remainder:${refId}`,
+      account,
       rows: [
         {
-          ...whose,
+          accountId: account.id,
+          userId,
           refId,
           type: 'send',
           rail: 'remainder',
@@ -126,35 +131,31 @@ export function setAside(
           state: 'posted',
         },
       ],
-      books: { owed_to_customers: cents },
+      entries: { owed_to_former_customers: cents },
     },
   ]);
 }
 
-const membershipsOf = (tx: Tx, userId: string) =>
-  activeMembers(tx).where('userId', '=', userId).orderBy('accountId').execute();
-
-export async function lockUserAndAccounts(tx: Tx, userId: string): Promise<void> {
+/** Locks a user, and every account that they belong to or once belonged to. */
+export async function lockUserAndAccounts(tx: Tx, userId: string): Promise<LockedAccount[]> {
   await lockUser(tx, userId);
-  const accounts = await accountsOf(tx, userId).distinct().orderBy('accountId').execute();
-  for (const { accountId } of accounts) await lockAccount(tx, accountId);
+  return lockAccounts(tx, sql`id in ${accountsOf(tx, userId)}`);
 }
 
-/** Ends a person's memberships, and the members, invitations and cards of their own account. */
-async function endAllMemberships(tx: Tx, userId: string, now: Date): Promise<void> {
-  await deletePlansOf(tx, { userId });
-  for (const { membershipId, accountId, role } of await membershipsOf(tx, userId)) {
-    if (role === 'member') {
-      await endMembership(tx, await memberById(tx, membershipId, now), { why: 'member_left', now });
-      continue;
-    }
-    const members = await memberRows(tx, now)
-      .where('accountId', '=', accountId)
-      .where('role', '=', 'member')
-      .where('state', '=', 'active')
-      .execute();
-    for (const member of members) await endMembership(tx, member, { why: 'account_closing', now });
-    await deleteInvitationsOf(tx, accountId);
-    await cancelCardOf(tx, membershipId, now);
-  }
+/** Ends a person's membership of an account. For its owner, ends its members, invitations and cards. */
+async function withdrawFrom(tx: Tx, account: LockedAccount, userId: string, now: Date) {
+  const members = await memberRows(tx, now)
+    .where('accountId', '=', account.id)
+    .where('state', '=', 'active')
+    .execute();
+  const own = members.find((member) => member.userId === userId);
+  if (!own) return;
+  if (own.role === 'member')
+    return endMembership(tx, { ...own, account }, { why: 'member_left', now });
+
+  for (const member of members)
+    if (member !== own)
+      await endMembership(tx, { ...member, account }, { why: 'account_closing', now });
+  await deleteInvitationsOf(tx, account.id);
+  await cancelCardOf(tx, account, own.id, now);
 }

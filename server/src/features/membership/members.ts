@@ -7,7 +7,7 @@ import {
 } from '@family/core';
 import { sql, type InferResult, type NotNull } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { lockAccount } from '../../ledger/locks';
+import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import { versionOf } from '../../platform/version';
 import type { Actor, Services } from '../../services';
@@ -124,14 +124,14 @@ export function withManagedMember<Result>(
   { db, clock }: Services,
   actor: Actor,
   id: string,
-  act: (tx: Tx, member: MemberRow, now: Date) => Promise<Result>,
+  act: (tx: Tx, member: Locked<MemberRow>, now: Date) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (tx) => {
     const { accountId } = await memberById(tx, id, clock.now());
     await requireAccess(tx, actor, accountId, 'manage');
-    await lockAccount(tx, accountId);
+    const account = await lockAccount(tx, accountId);
     const now = clock.now();
     const member = await memberById(tx, id, now);
-    return member.state === 'removed' ? refuse('not_found') : act(tx, member, now);
+    return member.state === 'removed' ? refuse('not_found') : act(tx, { ...member, account }, now);
   });
 }

@@ -13,7 +13,7 @@ export function recordRepayment(services: Services, operator: Operator, accountI
     operator,
     { act: 'record-repayment', subject: accountId },
     async (tx) => {
-      await lockAccount(tx, accountId);
+      const locked = await lockAccount(tx, accountId);
       const now = services.clock.now();
       const account = await tx
         .selectFrom('accounts')
@@ -22,8 +22,7 @@ export function recordRepayment(services: Services, operator: Operator, accountI
         .executeTakeFirst();
       if (account?.status !== 'closed') refuse('not_in_that_state');
       if (account.balanceCents > 0)
-        await setAside(tx, {
-          accountId,
+        await setAside(tx, locked, {
           userId: account.ownerId,
           cents: account.balanceCents,
           now,
@@ -40,9 +39,10 @@ export function recordRepayment(services: Services, operator: Operator, accountI
         tx,
         now,
         owed.map(({ refId, amountCents }) => ({
+          kind: 'repayment',
           key: `repaid:${refId}`,
-          rows: [],
-          books: { owed_to_customers: amountCents, bank_partner: -amountCents },
+          account: null,
+          entries: { owed_to_former_customers: amountCents, platform_cash: -amountCents },
         })),
       );
       return owed.reduce((cents, { amountCents }) => cents - amountCents, 0);

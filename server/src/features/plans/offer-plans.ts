@@ -1,5 +1,5 @@
 import { displayName, may, plusDays, type Plan } from '@family/core';
-import { lockAccount } from '../../ledger/locks';
+import { lockAccount, type LockedAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { dayOf } from '../../platform/days';
 import { forEachDue } from '../../platform/due-work';
@@ -36,13 +36,14 @@ export function offerDuePlans(services: Services, due: Date): Promise<void> {
   );
 }
 
-/** Makes payday plans due after a deposit is first credited. The account must be locked. */
+/** Makes payday plans due after a deposit is first credited. */
 export async function offerPaydayPlans(
   tx: Tx,
-  deposit: { id: string; accountId: string; cents: number; now: Date },
+  account: LockedAccount,
+  deposit: { id: string; cents: number; now: Date },
 ): Promise<void> {
-  const { id, accountId, cents, now } = deposit;
-  for (const plan of await readPlans(tx, { accountId }, now)) {
+  const { id, cents, now } = deposit;
+  for (const plan of await readPlans(tx, { accountId: account.id }, now)) {
     if (plan.aboveCents === null || plan.aboveCents >= cents || plan.pausedAt) continue;
     const offered = await updatePlan(tx, plan, { depositIds: [...plan.depositIds, id] }, now);
     await remindIfDue(tx, plan.userId, offered, now);

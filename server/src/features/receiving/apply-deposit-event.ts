@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Selectable } from 'kysely';
-import { lockAccount } from '../../ledger/locks';
-import { post, type Row } from '../../ledger/post';
-import { referenceOf } from '../../ledger/reference';
+import { lockAccount, type LockedAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Deposits, DepositState } from '../../platform/tables';
 import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
 import type { DepositEvent } from '../../ports/partner-events';
+import { postTransactions, type Row } from '../activity/post-transactions';
+import { referenceOf } from '../activity/reference';
 import { notify, type Notice } from '../notifications/notify';
 import { closeChallenge } from '../partner-codes/open-challenges';
 import { offerPaydayPlans } from '../plans/offer-plans';
@@ -21,6 +21,7 @@ type Report = Omit<DepositEvent, 'type' | 'customerId' | 'partnerAccountId' | 'r
 interface Circumstances {
   known: Selectable<Deposits> | undefined;
   holder: { accountId: string; userId: string };
+  account: LockedAccount;
   now: Date;
 }
 
@@ -48,7 +49,7 @@ export async function applyDepositEvent(
     .executeTakeFirst();
   if (!holder) return false;
 
-  await lockAccount(tx, holder.accountId);
+  const account = await lockAccount(tx, holder.accountId);
   const now = clock.now();
   const known = await findDeposit(tx, event.depositId);
   if (known && known.accountId !== holder.accountId) return false;
@@ -69,7 +70,7 @@ export async function applyDepositEvent(
     dueAt: needsSweep ? (earlier?.dueAt ?? now) : null,
   };
   const value = await depositValueOf(tx, { ...sweep, pooledCents });
-  const id = await moveDeposit(tx, { ...event, ...value }, { known, holder, now });
+  const id = await moveDeposit(tx, { ...event, ...value }, { known, holder, account, now });
   await tx
     .insertInto('sweeps')
     .values({ id, ...sweep })
@@ -90,7 +91,7 @@ export const findDeposit = (tx: Tx, partnerDepositId: string) =>
 export async function moveDeposit(
   tx: Tx,
   event: Report,
-  { known, holder, now }: Circumstances,
+  { known, holder, account, now }: Circumstances,
 ): Promise<string> {
   const id = known?.id ?? randomUUID();
   // We number the changes ourselves, because sweeps and operators make some of them.
@@ -103,11 +104,14 @@ export async function moveDeposit(
 
   const posting = {
     key: `deposit:${id}:${revision}:${event.state}`,
-    books: { bank_partner: -cents },
+    kind: 'deposit' as const,
+    account,
+    entries: { platform_cash: -cents },
   };
-  if (neverCredited) await post(tx, now, [], [row]);
-  else if (creditedBefore === null) await post(tx, now, [{ ...posting, rows: [row] }]);
-  else if (cents !== 0) await post(tx, now, [{ ...posting, rows: [laterRow(row, cents)] }]);
+  if (neverCredited) await postTransactions(tx, now, [], [row]);
+  else if (creditedBefore === null) await postTransactions(tx, now, [{ ...posting, rows: [row] }]);
+  else if (cents !== 0)
+    await postTransactions(tx, now, [{ ...posting, rows: [laterRow(row, cents)] }]);
 
   const latest = {
     revision,
@@ -136,8 +140,7 @@ export async function moveDeposit(
     ...holder,
     notices: noticesOf({ was: known?.state, is: event.state, cents, row }, now),
   });
-  if (creditedBefore === null && cents > 0)
-    await offerPaydayPlans(tx, { ...holder, id, cents, now });
+  if (creditedBefore === null && cents > 0) await offerPaydayPlans(tx, account, { id, cents, now });
   return id;
 }
 

@@ -13,7 +13,7 @@ export async function decideHeldDeposit(
   const row =
     (await tx.selectFrom('transactions').selectAll().where('id', '=', id).executeTakeFirst()) ??
     refuse('not_found');
-  await lockAccount(tx, row.accountId);
+  const account = await lockAccount(tx, row.accountId);
   const known = await tx.selectFrom('deposits').selectAll().where('id', '=', id).executeTakeFirst();
   const rail = depositRails.find((each) => each === row.rail);
   if (known?.state !== 'held' || !rail) refuse('not_in_that_state');
@@ -38,6 +38,7 @@ export async function decideHeldDeposit(
   await moveDeposit(tx, report, {
     known,
     holder: { accountId: row.accountId, userId: row.userId },
+    account,
     now: clock.now(),
   });
 }

@@ -1,5 +1,5 @@
 import { fixedCentsOf } from '@family/core';
-import { lockAccount } from '../../ledger/locks';
+import { lockAccount, type Locked } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Database, Tx } from '../../platform/database';
 import { backOff, forEachDue } from '../../platform/due-work';
@@ -28,8 +28,8 @@ async function advance(services: Services, id: string): Promise<void> {
   const status = isOutstanding(asked) ? await askPartner(services, asked) : null;
 
   await db.transaction().execute(async (tx) => {
-    await lockAccount(tx, asked.accountId);
-    const sweep = await sweepById(tx, id);
+    const account = await lockAccount(tx, asked.accountId);
+    const sweep = { ...(await sweepById(tx, id)), account };
     const overtaken = sweep.round !== asked.round || sweep.pooledCents !== null;
     const next = await follow(tx, clock, sweep, overtaken ? null : status);
     const attempts = sweep.attempts + 1;
@@ -58,7 +58,7 @@ function askPartner({ payments, timeLimit, log }: Services, sweep: SweepRow) {
 }
 
 /** Applies the partner's status, and returns the changes to save on the sweep. */
-async function follow(tx: Tx, clock: Clock, sweep: SweepRow, status: SweepStatus | null) {
+async function follow(tx: Tx, clock: Clock, sweep: Locked<SweepRow>, status: SweepStatus | null) {
   const { id, userId, round, attempts } = sweep;
   if (!status) return {};
   if (status.state === 'challenged') {
@@ -86,7 +86,12 @@ async function follow(tx: Tx, clock: Clock, sweep: SweepRow, status: SweepStatus
  * Credits a euro or peso deposit with the dollars that it converted to. A dollar or USDC deposit
  * was credited in full earlier, so we bear any difference.
  */
-async function book(tx: Tx, clock: Clock, sweep: SweepRow, pooledCents: number): Promise<void> {
+async function book(
+  tx: Tx,
+  clock: Clock,
+  sweep: Locked<SweepRow>,
+  pooledCents: number,
+): Promise<void> {
   const promisedCents = fixedCentsOf(sweep.minor, sweep.currency);
   if (promisedCents === null) {
     const report = {
@@ -99,11 +104,14 @@ async function book(tx: Tx, clock: Clock, sweep: SweepRow, pooledCents: number):
     await moveDeposit(tx, report, {
       known: await findDeposit(tx, sweep.partnerDepositId),
       holder: { accountId: sweep.accountId, userId: sweep.userId },
+      account: sweep.account,
       now: clock.now(),
     });
   } else if (pooledCents !== promisedCents) {
     const exchange = pooledCents - promisedCents;
-    const books = { bank_partner: -exchange, exchange };
-    await post(tx, clock.now(), [{ key: `sweep:${sweep.id}`, rows: [], books }]);
+    const entries = { platform_cash: -exchange, exchange };
+    await post(tx, clock.now(), [
+      { kind: 'conversion', key: `sweep:${sweep.id}`, account: null, entries },
+    ]);
   }
 }

@@ -10,7 +10,7 @@ export const readCalendar = (db: Database) =>
     .select(
       sql<
         string | null
-      >`coalesce(next_day, (select (posted_at at time zone 'UTC')::date from postings order by id limit 1))`.as(
+      >`coalesce(next_day, (select (min(created_at) at time zone 'UTC')::date from accounts))`.as(
         'day',
       ),
     )
@@ -34,7 +34,7 @@ const closingBalancesOn = (day: string, accounts: RawBuilder<boolean>) => sql<Cl
     select id, reward_rate, balance_cents - coalesce(since.cents, 0) as cents
     from accounts left join (
       select account_id as id, sum(amount_cents)::bigint as cents from entries
-      where posted_at >= ${endOf(day)} and coalesce(earns_from, posted_at) >= ${endOf(day)} and book = 'customer'
+      where posted_at >= ${endOf(day)} and coalesce(earns_from, posted_at) >= ${endOf(day)} and ledger_account = 'spendable'
       group by 1
     ) as since using (id)
     where ${accounts} and status <> 'closed' and coalesce(rewards_paid_through < ${day}, true)

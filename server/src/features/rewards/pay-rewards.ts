@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { centsForMicros } from '@family/core';
 import { sql } from 'kysely';
-import { newRowId, post, type Posting } from '../../ledger/post';
+import { lockAccount, type LockedAccount } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
+import { newRowId, postTransactions, type PostingWithRows } from '../activity/post-transactions';
 import { notify, type Change } from '../notifications/notify';
 import { unrecordedAccruals, saveAccruals } from './accruals';
 
 interface Payout {
-  accountIds: string[];
+  accounts: LockedAccount[];
   /** The month when the rewards were earned, as `YYYY-MM`. Earlier months are already paid. */
   month: string;
   /** Only accruals for days before this one are paid. */
@@ -21,30 +22,33 @@ interface Payout {
   announced?: boolean;
 }
 
-/** Pays each account its accrued rewards, rounded down to cents. The accounts must be locked. */
+/** Pays each account its accrued rewards, rounded down to cents. */
 export async function payRewards(
   tx: Tx,
-  { accountIds, month, before = 'infinity', occasion, now, earnsFrom, announced }: Payout,
+  { accounts, month, before = 'infinity', occasion, now, earnsFrom, announced }: Payout,
 ): Promise<void> {
   const { rows } = await sql<{ accountId: string; userId: string; micros: number }>`
     with settled as (
       update reward_accruals set paid = true
-      where account_id = any(${accountIds}) and date >= ${`${month}-01`} and date < ${before} and not paid
+      where account_id = any(${accounts.map(({ id }) => id)}) and date >= ${`${month}-01`} and date < ${before} and not paid
       returning account_id, accrued_micros
     )
     select account_id, (select owner_id from accounts where id = account_id) as user_id,
       sum(accrued_micros)::bigint as micros
     from settled group by account_id`.execute(tx);
 
-  const earned = rows
-    .map(({ micros, ...whose }) => ({
-      id: newRowId(),
-      amountCents: centsForMicros(micros),
-      ...whose,
-    }))
-    .filter(({ amountCents }) => amountCents > 0);
-  const postings = earned.map((reward): Posting => ({
-    key: `reward:${reward.accountId}:${occasion}`,
+  const accrued = new Map(rows.map((row) => [row.accountId, row]));
+  const earned = accounts.flatMap((account) => {
+    const { micros = 0, userId } = accrued.get(account.id) ?? {};
+    const amountCents = centsForMicros(micros);
+    if (!userId || amountCents === 0) return [];
+    return { id: newRowId(), account, accountId: account.id, userId, amountCents };
+  });
+
+  const postings = earned.map(({ account, ...reward }): PostingWithRows => ({
+    kind: 'reward',
+    key: `reward:${account.id}:${occasion}`,
+    account,
     rows: [
       {
         type: 'reward',
@@ -55,10 +59,10 @@ export async function payRewards(
         ...reward,
       },
     ],
-    books: { rewards: -reward.amountCents },
+    entries: { rewards: -reward.amountCents },
     earnsFrom,
   }));
-  await post(tx, now, postings);
+  await postTransactions(tx, now, postings);
   await notify(
     tx,
     ...earned.map(({ id, userId, accountId, amountCents: cents }): Change => ({
@@ -108,7 +112,7 @@ export async function closingRewards(db: Database, accountId: string, now: Date)
       }
       if (month)
         await payRewards(tx, {
-          accountIds: [accountId],
+          accounts: [await lockAccount(tx, accountId)],
           month,
           occasion: `closing:${randomUUID()}`,
           now,

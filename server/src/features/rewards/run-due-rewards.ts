@@ -1,6 +1,7 @@
 import { plusMonths } from '@family/core';
 import { addHours } from 'date-fns';
 import { sql } from 'kysely';
+import { lockAccounts } from '../../ledger/locks';
 import type { Services } from '../../services';
 import { accrue, readCalendar } from './accruals';
 import { payRewards } from './pay-rewards';
@@ -36,24 +37,17 @@ async function payMonthBefore({ db, clock }: Services, first: string): Promise<v
   /** Pays the next batch of accounts after `cursor`, and returns the last account's id. */
   const payBatch = (cursor: string, busyOnes: 'skip' | 'wait') =>
     db.transaction().execute(async (tx) => {
-      const unpaid = tx
-        .selectFrom('accounts')
-        .select('id')
-        .where('id', '>', cursor)
-        .where(
-          sql<boolean>`(
-          select true from reward_accruals
-          where account_id = accounts.id and date >= ${`${month}-01`} and date < ${first} and not paid limit 1
-        )`,
-        )
-        .orderBy('id')
-        .forNoKeyUpdate();
-      const locked = await (
-        busyOnes === 'skip' ? unpaid.skipLocked().limit(ACCOUNTS_PER_BATCH) : unpaid.limit(1)
-      ).execute();
-      const accountIds = locked.map(({ id }) => id);
+      const isUnpaid = sql`id > ${cursor} and (
+        select true from reward_accruals
+        where account_id = accounts.id and date >= ${`${month}-01`} and date < ${first} and not paid limit 1
+      )`;
+      const skipBusy = busyOnes === 'skip';
+      const accounts = await lockAccounts(tx, isUnpaid, {
+        skipBusy,
+        limit: skipBusy ? ACCOUNTS_PER_BATCH : 1,
+      });
       await payRewards(tx, {
-        accountIds,
+        accounts,
         month,
         before: first,
         occasion: month,
@@ -61,7 +55,7 @@ async function payMonthBefore({ db, clock }: Services, first: string): Promise<v
         earnsFrom,
         now: clock.now(),
       });
-      return accountIds.at(-1);
+      return accounts.at(-1)?.id;
     });
 
   for (const busyOnes of ['skip', 'wait'] as const) {

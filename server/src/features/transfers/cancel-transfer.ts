@@ -1,11 +1,12 @@
 import { refuse } from '@family/core';
+import type { Locked, LockedAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { notify } from '../notifications/notify';
 import { getTransfer } from './get-transfer';
 import { moveTransfer } from './move-transfer';
-import { lockTransfer, type TransferRow } from './transfer-rows';
+import { lockTransfer, transferRows, type TransferRow } from './transfer-rows';
 
 export async function cancelTransfer(services: Services, actor: Actor, { id }: { id: string }) {
   const { accountId, userId } = await getTransfer(services, actor, { id });
@@ -20,16 +21,20 @@ export async function cancelTransfer(services: Services, actor: Actor, { id }: {
   return getTransfer(services, actor, { id });
 }
 
-/** Cancels a member's pending transfers when their membership ends. The account must be locked. */
-export async function cancelPendingSends(tx: Tx, membershipId: string, now: Date): Promise<void> {
-  const pending = await tx
-    .selectFrom('transfers')
-    .select(['id', 'accountId'])
+/** Cancels a member's pending transfers when their membership ends. */
+export async function cancelPendingSends(
+  tx: Tx,
+  account: LockedAccount,
+  membershipId: string,
+  now: Date,
+): Promise<void> {
+  const pending = await transferRows(tx)
+    .where('transfers.accountId', '=', account.id)
     .where('dueAt', 'is not', null)
     .where('membershipId', '=', membershipId)
     .where('state', '=', 'pending')
     .execute();
-  for (const transfer of pending) await stopIfPending(tx, transfer, now);
+  for (const transfer of pending) await stop(tx, { ...transfer, account }, now);
 }
 
 /** Cancels a transfer if it is pending. Returns true only if it was refunded immediately. */
@@ -44,7 +49,7 @@ export async function stopIfPending(
   return transfer.dispatchedAt === null;
 }
 
-async function stop(tx: Tx, transfer: TransferRow, now: Date): Promise<void> {
+async function stop(tx: Tx, transfer: Locked<TransferRow>, now: Date): Promise<void> {
   if (!transfer.dispatchedAt) return moveTransfer(tx, transfer, { state: 'cancelled', now });
   // The partner may already be paying it. Stop retrying, and wait for the partner's report.
   const { id, accountId, userId } = transfer;

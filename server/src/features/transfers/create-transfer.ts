@@ -1,14 +1,14 @@
 import { detailsOfRecipient, isLargeClosingPayout, refuse, type Transfer } from '@family/core';
 import type { Insertable } from 'kysely';
-import { lockAccount, lockUser } from '../../ledger/locks';
-import { post } from '../../ledger/post';
-import { referenceOf } from '../../ledger/reference';
+import { lockAccount, lockUser, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
 import type { Transfers } from '../../platform/tables';
 import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
 import type { Actor, Services } from '../../services';
+import { postTransactions } from '../activity/post-transactions';
+import { referenceOf } from '../activity/reference';
 import { requireVisible } from '../membership/access';
 import { recipientsOf, versionOfRecipient } from '../recipients/saved-recipients';
 import { leavesAt } from './arrival';
@@ -90,7 +90,8 @@ export async function sendQuotes(
       ...counted,
       createdAt: now,
     });
-    await post(tx, now, [debit(transfer, closing ? null : allowance.limitCents)]);
+    const limitCents = closing ? null : allowance.limitCents;
+    await postTransactions(tx, now, [debit({ ...transfer, account: quote.account }, limitCents)]);
     await enqueue(tx, 'mailReceipt', { id, sessionId: actor.sessionId });
     await announceTransfer(tx, transfer, {
       at: now,
@@ -108,14 +109,14 @@ async function lockQuote(
   clock: Clock,
   actor: Actor,
   which: { id: string; closing: boolean },
-): Promise<QuotedSend> {
+): Promise<Locked<QuotedSend>> {
   const quote =
     (await tx
       .selectFrom('quotes')
       .selectAll()
       .where((eb) => eb.and({ ...which, userId: actor.userId }))
       .executeTakeFirst()) ?? refuse('not_found');
-  await lockAccount(tx, quote.accountId);
+  const account = await lockAccount(tx, quote.accountId);
   if (quote.used) refuse('quote_used');
   if (clock.now() > quote.expiresAt) refuse('quote_expired');
   const recipient = await recipientsOf(tx, actor)
@@ -123,7 +124,7 @@ async function lockQuote(
     .executeTakeFirst();
   if (!recipient || versionOfRecipient(recipient) !== quote.recipientVersion)
     refuse('recipient_changed');
-  return { ...quote, recipient };
+  return { ...quote, recipient, account };
 }
 
 async function insertTransfer(

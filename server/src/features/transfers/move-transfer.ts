@@ -10,10 +10,12 @@ import {
   type TransferState,
   type PayoutState,
 } from '@family/core';
+import type { Locked } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
+import { postTransactions } from '../activity/post-transactions';
 import { withdrawDeletionRequest } from '../membership/deletion-requests';
 import { memberById } from '../membership/members';
 import { notify, type Notice } from '../notifications/notify';
@@ -27,15 +29,15 @@ const noticeKinds: Partial<Record<TransferState, NoticeKind>> = {
   returned: 'transfer_undelivered',
 };
 
-/** Moves a locked transfer to a new state, with that state's posting and notifications. */
+/** Moves a transfer to a new state, with that state's posting and notifications. */
 export async function moveTransfer(
   tx: Tx,
-  transfer: TransferRow,
+  transfer: Locked<TransferRow>,
   { state, now, reason = 'other' }: { state: TransferState; now: Date; reason?: FailureReason },
 ): Promise<void> {
   const { id } = transfer;
   if (state === 'completed') await post(tx, now, [delivery(transfer)]);
-  if (isReversed(state)) await post(tx, now, [reversal(transfer)]);
+  if (isReversed(state)) await postTransactions(tx, now, [reversal(transfer)]);
   if (transfer.state === 'pending') await closeChallenge(tx, id);
 
   await tx

@@ -1,6 +1,9 @@
 import { institutionCodeOf, isReversed, microsAbove, totalCentsOf } from '@family/core';
-import { recipientTagOf, type Posting, type Row } from '../../ledger/post';
+import type { Locked, LockedAccount } from '../../ledger/locks';
+import type { Posting } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
+import type { PostingWithRows, Row } from '../activity/post-transactions';
+import { recipientTagOf } from '../activity/search-label';
 import { transferById, type TransferRow } from './transfer-rows';
 
 function rowOf(transfer: TransferRow, type: Row['type'], amountCents: number): Row {
@@ -37,8 +40,8 @@ function spendOf(transfer: TransferRow, sign: 1 | -1) {
   };
 }
 
-export function debit(transfer: TransferRow, limitCents: number | null): Posting {
-  const { id, sourceCents, feeCents, targetMinor, targetCurrency } = transfer;
+export function debit(transfer: Locked<TransferRow>, limitCents: number | null): PostingWithRows {
+  const { id, account, sourceCents, feeCents, targetMinor, targetCurrency } = transfer;
   const send = {
     ...rowOf(transfer, 'send', -sourceCents),
     id,
@@ -46,10 +49,12 @@ export function debit(transfer: TransferRow, limitCents: number | null): Posting
     originalCurrency: targetCurrency,
   };
   return {
+    kind: 'send',
     key: `send:${id}`,
+    account,
     // Activity lists the newest row first, so the fee is written first to appear below its send.
     rows: feeCents > 0 ? [rowOf(transfer, 'fee', -feeCents), send] : [send],
-    books: { payouts_in_flight: sourceCents, fees: feeCents },
+    entries: { payouts_in_flight: sourceCents, fees: feeCents },
     spend: { ...spendOf(transfer, 1), limitCents },
   };
 }
@@ -58,34 +63,44 @@ export function debit(transfer: TransferRow, limitCents: number | null): Posting
 const marginOf = ({ sourceCents, costCents }: TransferRow) =>
   costCents === null ? 0 : sourceCents - costCents;
 
-export function delivery(transfer: TransferRow): Posting {
-  const { id, sourceCents } = transfer;
+export function delivery(transfer: Locked<TransferRow>): Posting {
+  const { id, account, sourceCents } = transfer;
   const exchange = marginOf(transfer);
   return {
+    kind: 'payout',
     key: `payout:${id}`,
-    rows: [],
-    books: { payouts_in_flight: -sourceCents, bank_partner: sourceCents - exchange, exchange },
+    account,
+    entries: { payouts_in_flight: -sourceCents, platform_cash: sourceCents - exchange, exchange },
   };
 }
 
-export function reversal(transfer: TransferRow): Posting {
-  const { state, sourceCents } = transfer;
+export function reversal(transfer: Locked<TransferRow>): PostingWithRows {
+  const { account, state, sourceCents } = transfer;
   const margin = marginOf(transfer);
   const fromWhereItIs =
     state === 'completed'
-      ? { bank_partner: margin - sourceCents, exchange: -margin }
+      ? { platform_cash: margin - sourceCents, exchange: -margin }
       : { payouts_in_flight: -sourceCents };
   return {
+    kind: 'refund',
     key: `reversal:${transfer.id}`,
+    account,
     rows: [rowOf(transfer, 'reversal', totalCentsOf(transfer))],
-    books: { ...fromWhereItIs, fees: -transfer.feeCents },
+    entries: { ...fromWhereItIs, fees: -transfer.feeCents },
     spend: spendOf(transfer, -1),
   };
 }
 
-/** Records support's credit, and returns the change to monthly spending. Lock the account first. */
-export async function creditTransfer(tx: Tx, id: string, cents: number): Promise<Posting['spend']> {
-  const transfer = await transferById(tx, id).executeTakeFirst();
+/** Records support's credit, and returns the change to monthly spending. */
+export async function creditTransfer(
+  tx: Tx,
+  account: LockedAccount,
+  id: string,
+  cents: number,
+): Promise<Posting['spend']> {
+  const transfer = await transferById(tx, id)
+    .where('transfers.accountId', '=', account.id)
+    .executeTakeFirst();
   if (!transfer) return undefined;
   const creditedCents = transfer.creditedCents + cents;
   await tx.updateTable('transfers').set({ creditedCents }).where('id', '=', id).execute();

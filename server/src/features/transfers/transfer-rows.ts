@@ -1,6 +1,6 @@
 import { reversedTransferStates, type Transfer } from '@family/core';
 import type { InferResult } from 'kysely';
-import { lockAccount } from '../../ledger/locks';
+import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import { dateAvailable, leavesAt } from './arrival';
 
@@ -34,9 +34,9 @@ export type TransferRow = InferResult<ReturnType<typeof transferById>>[number];
 export async function lockTransfer(
   tx: Tx,
   { id, accountId }: Pick<TransferRow, 'id' | 'accountId'>,
-) {
-  await lockAccount(tx, accountId);
-  return transferById(tx, id).executeTakeFirstOrThrow();
+): Promise<Locked<TransferRow>> {
+  const account = await lockAccount(tx, accountId);
+  return { ...(await transferById(tx, id).executeTakeFirstOrThrow()), account };
 }
 
 export const showTransfer = (row: TransferRow): Transfer => ({
