@@ -3,12 +3,13 @@ const featureOrder = {
   server: [
     ['notifications'],
     ['membership', 'recipients'],
-    ['sign-in', 'activity'],
+    ['sign-in', 'activity', 'settlement'],
     ['rewards', 'partner-codes', 'allowances', 'live'],
     ['identity', 'transfers', 'cards'],
-    ['plans', 'documents', 'cases'],
+    ['plans', 'documents', 'cases', 'books'],
     ['receiving', 'family'],
     ['partner-events', 'leaving'],
+    ['reconciliation'],
     ['operators'],
   ],
   mobile: [

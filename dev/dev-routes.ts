@@ -9,13 +9,15 @@ import {
   rejectionReasons,
   visibilities,
 } from '@family/core';
-import { answerCase } from '@family/server';
+import { answerCase, reconcileNow } from '@family/server';
 import { number, type AnyObjectSchema, type InferType } from 'yup';
-import { approvedPerson, deposit } from './people';
+import { fundIssuer, payInCapital } from './funding';
+import { approvedPerson, deposit, ownerIdOf } from './people';
 import { readSandboxState } from './sandbox-state';
 import { modes } from './stand-ins/behaviour';
-import { changeDeposit } from './stand-ins/deposits';
+import { moveCash } from './stand-ins/cash';
 import { customerIdOf } from './stand-ins/customers';
+import { changeDeposit } from './stand-ins/deposits';
 import { returnPayout } from './stand-ins/payouts';
 import { changePurchase, purchaseActs, swipe } from './stand-ins/purchases';
 import { decideIdentity } from './stand-ins/verification';
@@ -71,12 +73,20 @@ const bodies = {
     answer: field.paragraphs(1_000).required(),
     creditCents: minorUnits().min(0, 'negative'),
   }),
+  funding: group({ amountCents: minorUnits().required().min(1, 'negative') }),
+  plant: group({
+    cashAccount: line(100).required(),
+    amountCents: number().strict().required().integer().min(-1e12).max(1e12),
+    reference: line(100),
+  }),
   payoutReturn: group({ transferId: id() }),
   clock: group({ advanceSeconds: number().strict().required().min(0).max(TEN_YEARS_IN_SECONDS) }),
   behaviour: group(
     Object.fromEntries(Object.entries(modes).map(([part, list]) => [part, choice(list)])),
   ),
 };
+
+const sharedCash = group({ cashAccount: choice(['platform', 'issuer']).required() });
 
 function read<Shape extends AnyObjectSchema>(shape: Shape, input: unknown): InferType<Shape> {
   const checked = check(shape, input);
@@ -124,6 +134,18 @@ export function serveDevRoutes(world: World): void {
   control('cases/answer', bodies.caseAnswer, (answer) =>
     world.services.db.transaction().execute((tx) => answerCase(tx, outside.clock, answer)),
   );
+  control('cash/capital', bodies.funding, ({ amountCents }) => payInCapital(world, amountCents));
+  control('cash/issuer-funding', bodies.funding, ({ amountCents }) =>
+    fundIssuer(world, amountCents),
+  );
+  control('cash/plant', bodies.plant, async ({ cashAccount, amountCents: cents, reference }) => {
+    const isFamily = id().isValidSync(cashAccount);
+    const account = isFamily
+      ? customerIdOf(await ownerIdOf(world, cashAccount))
+      : read(sharedCash, { cashAccount }).cashAccount;
+    await moveCash(outside.store, { account, cents, reference: reference ?? null });
+  });
+  http.post('/dev/reconcile', async () => ({ differences: await reconcileNow(world.services) }));
   control('clock', bodies.clock, ({ advanceSeconds }) => world.advance(advanceSeconds));
   control('behaviour', bodies.behaviour, (changes) => world.behave(changes));
 

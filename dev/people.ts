@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { refuse, type IdentitySubmission, type Invitation } from '@family/core';
 import { inviteMember, orderCard, startSession } from '@family/server';
 import { waiveContactChecks } from './stand-ins/contacts';
-import { payIn, type Payment } from './stand-ins/deposits';
 import { customerIdOf } from './stand-ins/customers';
+import { depositById, payIn, type Payment } from './stand-ins/deposits';
 import { decideIdentity } from './stand-ins/verification';
+import { sign } from './stand-ins/webhooks';
 import type { World } from './world';
 
 export const SAMPLE_PIN = '482916';
@@ -76,8 +77,15 @@ export async function approvedPerson(world: World, wanted: PersonWanted = {}) {
     memberOf?.accountId ?? (me.accounts[0] ?? (await api.accounts.open(identity))).id;
   const card = await orderCard(world.services, actingAs(userId), { accountId });
   await world.runDue();
-  if (balanceCents) await deposit(world, accountId, { rail: 'ach', amountMinor: balanceCents });
+  if (balanceCents) await openingDeposit(world, accountId, balanceCents);
   return { token, pin: SAMPLE_PIN, userId, accountId, cardId: card.id, email };
+}
+
+/** Its webhook arrives even while others are being lost. */
+async function openingDeposit(world: World, accountId: string, amountMinor: number) {
+  const id = await deposit(world, accountId, { rail: 'ach', amountMinor });
+  if (world.outside.behaviour.events === 'lose')
+    await world.postWebhook('payments', sign({ id, event: await depositById(world.outside, id) }));
 }
 
 /** For calling a use case past its guard, since someone who signed up by hand has a PIN of their own. */
@@ -96,7 +104,7 @@ async function invite(
   });
 }
 
-async function ownerIdOf({ services }: World, accountId: string): Promise<string> {
+export async function ownerIdOf({ services }: World, accountId: string): Promise<string> {
   const account = await services.db
     .selectFrom('accounts')
     .select('ownerId')

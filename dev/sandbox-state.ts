@@ -1,5 +1,5 @@
 import { localCurrencyOf } from '@family/core';
-import { latestMessage } from '@family/server';
+import { differences, latestMessage, readTrialBalance } from '@family/server';
 import { sql } from 'kysely';
 import { SAMPLE_PIN } from './people';
 import { sampleEmails } from './sample-month';
@@ -47,6 +47,8 @@ export async function readSandboxState({ services: { db }, outside }: World, use
       ...place,
       currency: localCurrencyOf(person.country) ?? ('USD' as const),
     },
+    trialBalance: await readTrialBalance(db),
+    differences: await differences(db).limit(10).execute(),
     mail: await store
       .selectFrom('outside.mail')
       .select(['id', 'to', 'subject', 'text', sql<boolean>`pdf is not null`.as('hasPdf')])

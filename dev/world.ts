@@ -1,16 +1,18 @@
 import {
+  convertNewDeposits,
   createScheduler,
   createServer,
   defaultSettings,
-  sweepDueDeposits,
   type Ports,
   type Settings,
 } from '@family/server';
 import { createRouterClient } from '@orpc/server';
 import type { Logger } from 'pino';
+import { openBooks } from './funding';
 import { openStandIns } from './stand-ins/all-stand-ins';
 import type { Behaviour } from './stand-ins/behaviour';
 import { confirmDueDeposits } from './stand-ins/deposits';
+import { collectIfDue } from './stand-ins/issuer-cash';
 import { settleDuePayouts } from './stand-ins/payouts';
 import { clearDuePurchases } from './stand-ins/purchases';
 import { decideDueIdentities } from './stand-ins/verification';
@@ -44,6 +46,8 @@ interface WorldOptions {
   stoppedAt?: Date;
   /** Milliseconds since 1970, for a clock that runs at another pace than the real one. */
   time?: () => number;
+  /** Set to false to leave the ledger empty, without the sandbox's opening capital. */
+  funded?: boolean;
   /** Gives ports to use instead of the stand-ins, or in front of them as a network is. */
   ports?: (standIns: Ports) => Partial<Ports>;
 }
@@ -55,6 +59,7 @@ export async function createWorld({
   settings,
   stoppedAt,
   time = () => stoppedAt?.getTime() ?? Date.now(),
+  funded = true,
   ports,
 }: WorldOptions) {
   const { outside, standIns } = await openStandIns(databaseUrl, log, time);
@@ -65,6 +70,8 @@ export async function createWorld({
     settings: { ...sampleSettings, ...settings },
     ports: { ...standIns, ...ports?.(standIns) },
   });
+
+  if (funded) await openBooks({ outside, services });
 
   const postWebhook: PostWebhook = async (source, { headers, body }) => {
     const reply = await http.inject({
@@ -80,6 +87,7 @@ export async function createWorld({
     await confirmDueDeposits(outside);
     await settleDuePayouts(outside);
     await clearDuePurchases(outside);
+    await collectIfDue(outside);
     await deliverEvents(outside, postWebhook);
   }
   const partners = createScheduler([partnersAct], log);
@@ -105,10 +113,10 @@ export async function createWorld({
     /** Leaves the queue to other servers. */
     stopJobs: () => jobs.stop(),
 
-    /** Has the partners send their webhooks, and sweeps any deposit that they report. */
+    /** Has the partners send their webhooks, and converts any deposit that they report. */
     deliverEvents: async () => {
       await partners.runDue();
-      await sweepDueDeposits(services, clock.now());
+      await convertNewDeposits(services);
     },
 
     /** Moves the clock in doubling steps, so that what one step sets off is finished by the next. */

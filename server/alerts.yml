@@ -41,6 +41,37 @@ groups:
         labels: { severity: ticket }
         annotations: { summary: A transfer has been open for four days. }
 
+      - alert: TransferLacksCash
+        expr: max(operator_queue_length{queue="unfunded_transfers"}) > 0
+        labels: { severity: page }
+        annotations:
+          { summary: A transfer is delayed because there is too little cash at the partner. }
+
+      - alert: IssuerFundingLow
+        expr: min(funding_days_left{account="issuer"}) < 5
+        for: 15m
+        labels: { severity: page }
+        annotations: { summary: Our cash at the card issuer will run out within five days. }
+
+      - alert: PlatformFundingLow
+        expr: min(funding_days_left{account="platform"}) < 45
+        for: 1h
+        labels: { severity: ticket }
+        annotations: { summary: The platform's cash may not cover the next payment of rewards. }
+
+      - alert: BooksDifferFromPartner
+        expr: max(operator_queue_length{queue="differences"}) > 0
+        for: 1h
+        labels: { severity: ticket }
+        annotations: { summary: Reconciliation found a difference that it could not repair. }
+
+      - alert: DailyTaskOverdue
+        expr: max(oldest_unfinished_seconds{kind="daily_task"}) > 27 * 60 * 60
+        for: 1h
+        labels: { severity: ticket }
+        annotations:
+          { summary: Reconciliation or another daily task has not finished for over a day. }
+
       - alert: JobsFailing
         expr: max(operator_queue_length{queue="failing_jobs"}) > 0
         for: 30m
@@ -49,7 +80,7 @@ groups:
 
       - alert: MoneyWaitsForOperator
         expr: >-
-          max by (queue) (operator_queue_length{queue=~"proposed_credits|double_credits|held_deposits|old_holds|stuck_sweeps"}) > 0
+          max by (queue) (operator_queue_length{queue=~"proposed_credits|double_credits|held_deposits|stuck_deposits|late_payouts|stuck_settlements|proposed_adjustments"}) > 0
         for: 1h
         labels: { severity: ticket }
         annotations: { summary: 'The {{ $labels.queue }} queue has had work for an hour.' }

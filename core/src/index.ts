@@ -62,6 +62,7 @@ export * from './rules/quote';
 export * from './rules/receiving';
 export * from './rules/rewards';
 export * from './rules/send';
+export * from './rules/settlement';
 export * from './rules/transfer-states';
 
 export * from './translations/countries';

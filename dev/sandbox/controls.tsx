@@ -68,7 +68,13 @@ const wording: { [Part in keyof Behaviour]: [string, Record<Behaviour[Part], str
   cards: ['Card issuer', { work: 'Works', fail: 'Fails', hang: 'Hangs' }],
   events: [
     'Partner events',
-    { deliver: 'Arrive', repeat: 'Arrive twice', reorder: 'Arrive backwards', hold: 'Are held up' },
+    {
+      deliver: 'Arrive',
+      repeat: 'Arrive twice',
+      reorder: 'Arrive backwards',
+      hold: 'Are held up',
+      lose: 'Are lost',
+    },
   ],
   push: ['Push', { work: 'Works', fail: 'Fails' }],
   mail: ['Mail', { work: 'Works', fail: 'Fails' }],

@@ -190,6 +190,30 @@ mark {
   user-select: all;
 }
 
+table {
+  border-collapse: collapse;
+  font-size: 12px;
+  font-variant-numeric: tabular-nums;
+}
+th,
+td {
+  padding: 4px 0 4px 8px;
+  text-align: right;
+}
+tr > :first-child {
+  padding-left: 0;
+  text-align: left;
+}
+tbody th {
+  font-weight: 400;
+}
+:is(tbody, tfoot) tr {
+  border-top: 1px solid var(--line);
+}
+tfoot {
+  font-weight: 700;
+}
+
 .push {
   position: absolute;
   inset: 10px 10px auto;

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { SandboxState } from '../sandbox-state';
+import { BooksPanel } from './books-panel';
 import { CardPanel } from './card-panel';
 import { Action, Options, Panel, tell } from './controls';
 import { DepositsPanel } from './deposits-panel';
@@ -81,6 +82,7 @@ export function Sandbox() {
             <IdentityPanel state={state} />
             <SupportPanel state={state} />
             <FaultsPanel state={state} />
+            <BooksPanel state={state} />
           </div>
         )}
       </div>

@@ -7,7 +7,7 @@ export const modes = {
   payouts: ['deliver', 'refuse', 'stall', 'hang_before', 'hang_after', 'fail'],
   details: ['work', 'fail', 'hang'],
   cards: ['work', 'fail', 'hang'],
-  events: ['deliver', 'repeat', 'reorder', 'hold'],
+  events: ['deliver', 'repeat', 'reorder', 'hold', 'lose'],
   mail: ['work', 'fail'],
   push: ['work', 'fail'],
 } as const;

@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import type { CardIssuer } from '@family/server';
 import { misbehave } from './behaviour';
+import { readStatement } from './cash';
+import { collectionEventOf } from './issuer-cash';
 import type { Surroundings } from './surroundings';
 import { verified } from './webhooks';
 
@@ -58,6 +60,25 @@ export const cardIssuerStandIn = ({ store, behaviour }: Surroundings): CardIssue
       .where('id', '=', id)
       .executeTakeFirst();
     return found?.event ?? null;
+  },
+
+  async *listCardEvents({ since }, timeLimit) {
+    await misbehave(behaviour.cards, timeLimit());
+    const purchases = store
+      .selectFrom('outside.purchases')
+      .select('event')
+      .where('changedAt', '>=', since);
+    for (const { event } of await purchases.orderBy('seq').execute()) yield event;
+    const collections = store
+      .selectFrom('outside.collections')
+      .selectAll()
+      .where('createdAt', '>=', since);
+    yield* (await collections.execute()).map(collectionEventOf);
+  },
+
+  async readIssuerStatement(request, timeLimit) {
+    await misbehave(behaviour.cards, timeLimit());
+    return readStatement(store, 'issuer', request);
   },
 
   readAuthorization: verified,

@@ -8,6 +8,8 @@ import {
 } from '@family/core';
 import { bundledRateTable, type DepositEvent } from '@family/server';
 import { addSeconds } from 'date-fns';
+import { lockCash, moveCash } from './cash';
+import type { Store } from './store';
 import type { Surroundings } from './surroundings';
 import { emit } from './webhooks';
 
@@ -53,22 +55,30 @@ export async function payIn(
     partnerAccountId: `${rail}-${customerId}`,
     sender,
     memo,
-    ...(rail === 'usdc' && { network: state === 'held' ? 'Tron' : 'Base' }),
+    ...(rail === 'usdc' && {
+      network: state === 'held' ? 'Tron' : 'Base',
+      convertedCents: dollarsFor(amountMinor, 'USDC'),
+    }),
   };
   await report(outside, event, eventId);
   return event.depositId;
 }
+
+export const depositById = async ({ store }: Surroundings, id: string) =>
+  (
+    await store
+      .selectFrom('outside.deposits')
+      .select('event')
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow()
+  ).event;
 
 export async function changeDeposit(
   outside: Surroundings,
   id: string,
   state: DepositState,
 ): Promise<void> {
-  const { event } = await outside.store
-    .selectFrom('outside.deposits')
-    .select('event')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+  const event = await depositById(outside, id);
   await report(outside, { ...event, state, revision: event.revision + 1 });
 }
 
@@ -82,19 +92,44 @@ export async function confirmDueDeposits(outside: Surroundings): Promise<void> {
 }
 
 function report({ store, clock }: Surroundings, event: DepositEvent, eventId?: string) {
-  const dueAt = event.state === 'pending' ? addSeconds(clock.now(), CONFIRMATION_SECONDS) : null;
+  const changedAt = clock.now();
+  const dueAt = event.state === 'pending' ? addSeconds(changedAt, CONFIRMATION_SECONDS) : null;
   return store.transaction().execute(async (tx) => {
-    await tx
-      .insertInto('outside.deposits')
-      .values({ id: event.depositId, event, dueAt })
-      .onConflict((conflict) =>
-        event.revision === 1
-          ? conflict.doNothing()
-          : conflict.column('id').doUpdateSet({ event, dueAt }),
-      )
-      .execute();
+    await recordDeposit(tx, { event, changedAt, dueAt });
     await emit(tx, 'payments', event, eventId);
   });
+}
+
+/** What a deposit has put into the customer's dollar account. */
+const landedCents = ({
+  state,
+  originalCurrency,
+  originalMinor,
+  convertedCents = 0,
+}: DepositEvent) =>
+  Number(state === 'completed') * (originalCurrency === 'USD' ? originalMinor : convertedCents);
+
+/** Saves a deposit's new state and moves its cash, without sending a webhook. */
+export async function recordDeposit(
+  tx: Store,
+  row: { event: DepositEvent; changedAt: Date; dueAt?: Date | null },
+): Promise<void> {
+  const { depositId: id, customerId: account, revision } = row.event;
+  await lockCash(tx, account);
+  const before = await tx
+    .selectFrom('outside.deposits')
+    .select('event')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (before && before.event.revision >= revision) return;
+
+  await tx
+    .insertInto('outside.deposits')
+    .values({ id, ...row })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .execute();
+  const cents = landedCents(row.event) - (before ? landedCents(before.event) : 0);
+  await moveCash(tx, { account, reference: id, cents });
 }
 
 export function dollarsFor(minor: number, currency: Currency): number {

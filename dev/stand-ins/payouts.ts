@@ -7,6 +7,7 @@ import {
 import type { BankRails, PayoutStatus } from '@family/server';
 import { addSeconds } from 'date-fns';
 import { misbehave } from './behaviour';
+import { lockCash, moveCash } from './cash';
 import { sendCode } from './codes';
 import { customerById } from './customers';
 import { DELAY_SECONDS, type Surroundings } from './surroundings';
@@ -22,7 +23,7 @@ export function payoutCalls(
 
   return {
     async preparePayout(
-      { transferId, sourceCents, targetCurrency, targetMinor },
+      { transferId, customerId, sourceCents, targetCurrency, targetMinor },
       recipient,
       signal,
     ) {
@@ -32,6 +33,8 @@ export function payoutCalls(
         .insertInto('outside.payouts')
         .values({
           transferId,
+          account: customerId,
+          changedAt: clock.now(),
           paidTo: paidTo.filter(Boolean).join(' · '),
           currency: targetCurrency,
           amountMinor: targetMinor,
@@ -49,7 +52,8 @@ export function payoutCalls(
       await misbehave(mode === 'hang_before' ? 'hang' : mode, signal);
       const { inEu, phone } = await customerById(outside, customerId);
       if (inEu) await challenge(outside, transferId, phone);
-      else await movePayout(outside, transferId, { from: 'unstarted', to: 'pending' });
+      else if (!(await movePayout(outside, transferId, { from: 'unstarted', to: 'pending' })))
+        return { state: 'unfunded' };
       if (mode === 'hang_after') await misbehave('hang', signal);
       return statusOfPayout(outside, transferId);
     },
@@ -65,12 +69,17 @@ export async function statusOfPayout(
   { store }: Surroundings,
   transferId: string,
 ): Promise<PayoutStatus> {
-  const { state, reason, costCents } = await store
+  const { state, reason, costCents, dueAt } = await store
     .selectFrom('outside.payouts')
     .selectAll()
     .where('transferId', '=', transferId)
     .executeTakeFirstOrThrow();
-  return { state, reason: reason ?? undefined, costCents };
+  return {
+    state,
+    reason: reason ?? undefined,
+    costCents,
+    ...(state === 'unstarted' && dueAt && { expiresAt: dueAt }),
+  };
 }
 
 async function challenge(outside: Surroundings, transferId: string, phone: string): Promise<void> {
@@ -103,25 +112,48 @@ export async function settleDuePayouts(outside: Surroundings): Promise<void> {
 }
 
 /** The recipient's bank sends a delivered payout back. */
-export const returnPayout = (outside: Surroundings, transferId: string) =>
-  movePayout(outside, transferId, { from: 'completed', to: 'returned', reason: 'account_closed' });
+export async function returnPayout(outside: Surroundings, transferId: string): Promise<void> {
+  await movePayout(outside, transferId, {
+    from: 'completed',
+    to: 'returned',
+    reason: 'account_closed',
+  });
+}
 
+const takesCash = (state: PayoutStatus['state']) =>
+  Number(state === 'pending' || state === 'completed');
+
+/** Moves a payout that is in the state `from`. Returns false if there is too little cash to start it. */
 export function movePayout(
   { store, clock }: Surroundings,
   transferId: string,
   { from, to, reason }: { from: PayoutStatus['state']; to: PayoutState; reason?: FailureReason },
 ) {
   return store.transaction().execute(async (tx) => {
-    const { numUpdatedRows } = await tx
+    const payout = await tx
+      .selectFrom('outside.payouts')
+      .selectAll()
+      .where('transferId', '=', transferId)
+      .forUpdate()
+      .executeTakeFirst();
+    if (payout?.state !== from) return true;
+    const { account, costCents } = payout;
+    const cents = (takesCash(from) - takesCash(to)) * costCents;
+    if (to === 'pending' && (await lockCash(tx, account)) < costCents) return false;
+
+    await moveCash(tx, { account, reference: transferId, cents });
+    const changedAt = clock.now();
+    await tx
       .updateTable('outside.payouts')
       .set({
         state: to,
         reason,
-        dueAt: to === 'pending' ? addSeconds(clock.now(), DELAY_SECONDS) : null,
+        changedAt,
+        dueAt: to === 'pending' ? addSeconds(changedAt, DELAY_SECONDS) : null,
       })
       .where('transferId', '=', transferId)
-      .where('state', '=', from)
-      .executeTakeFirst();
-    if (numUpdatedRows) await emit(tx, 'payments', { type: `payout.${to}`, transferId, reason });
+      .execute();
+    await emit(tx, 'payments', { type: `payout.${to}`, transferId, reason });
+    return true;
   });
 }

@@ -9,6 +9,7 @@ import {
 import { bundledRateTable } from '@family/server';
 import { addHours } from 'date-fns';
 import { partnerCardIdOf } from './card-issuer';
+import { availableCents, recordPurchase } from './issuer-cash';
 import type { Purchase } from './store';
 import type { Surroundings } from './surroundings';
 import { emit, sign, type PostWebhook } from './webhooks';
@@ -122,10 +123,18 @@ async function ask(
 ) {
   const { purchaseId, cardId, merchant, merchantMinor, merchantCurrency } = purchase;
   const requestId = randomUUID();
-  const reply = await post(
-    'authorizations',
-    sign({ purchaseId, cardId, merchant, merchantMinor, merchantCurrency, requestId, amountCents }),
-  );
+  const request = {
+    purchaseId,
+    cardId,
+    merchant,
+    merchantMinor,
+    merchantCurrency,
+    requestId,
+    amountCents,
+  };
+  // The issuer declines, without asking us, what our cash there does not cover.
+  const isCovered = amountCents <= (await availableCents(outside.store));
+  const reply = isCovered ? await post('authorizations', sign(request)) : null;
   const reason = reply === null ? 'network' : answer.cast(reply).reason;
   await report(outside, {
     ...purchase,
@@ -142,11 +151,7 @@ function report({ store, clock }: Surroundings, purchase: Purchase) {
   // Left alone, a hold clears the next day.
   const dueAt = event.heldCents > 0 ? addHours(clock.now(), 24) : null;
   return store.transaction().execute(async (tx) => {
-    await tx
-      .insertInto('outside.purchases')
-      .values({ id: event.purchaseId, event, dueAt })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet({ event, dueAt }))
-      .execute();
+    await recordPurchase(tx, { event, dueAt, changedAt: clock.now() });
     await emit(tx, 'payments', event);
   });
 }

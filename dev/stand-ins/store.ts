@@ -16,6 +16,14 @@ export type Purchase = PurchaseEvent & { merchantCurrency: 'USD' | PayoutCurrenc
 
 export type Source = 'payments' | 'verification';
 
+/** A row for something that the partner can be asked about later. */
+interface Tracked {
+  seq: Generated<number>;
+  /** When the partner next acts on it by itself. */
+  dueAt: Date | null;
+  changedAt: Date;
+}
+
 interface Tables {
   'outside.world': { clockOffsetMs: number; behaviour: Partial<Behaviour> };
   'outside.mail': Omit<MailMessage, 'attachment'> & { id: Generated<number>; pdf: Buffer | null };
@@ -28,29 +36,58 @@ interface Tables {
     revision: Generated<number>;
     dueAt: Date | null;
   };
-  'outside.deposits': {
-    seq: Generated<number>;
-    id: string;
-    event: DepositEvent;
-    dueAt: Date | null;
-  };
-  'outside.payouts': {
-    seq: Generated<number>;
+  'outside.deposits': Tracked & { id: string; event: DepositEvent };
+  'outside.payouts': Tracked & {
     transferId: string;
+    /** The cash account that pays for it. */
+    account: string;
     paidTo: string;
     currency: PayoutCurrency;
     amountMinor: number;
     costCents: number;
     state: PayoutStatus['state'];
     reason: FailureReason | null;
-    dueAt: Date | null;
   };
   'outside.cards': { id: string; state: CardState; pin: string | null };
-  'outside.purchases': { seq: Generated<number>; id: string; event: Purchase; dueAt: Date | null };
+  'outside.purchases': Tracked & { id: string; event: Purchase };
+  'outside.collections': { day: string; cents: number; lastLine: number; createdAt: Date };
+  'outside.cash': { account: string; cents: number };
+  'outside.cashLines': {
+    seq: Generated<number>;
+    account: string;
+    reference: string | null;
+    cents: number;
+  };
   'outside.outbox': { seq: Generated<number>; id: string; source: Source; event: PartnerEvent };
 }
 
 export type Store = Kysely<Tables>;
+
+/** Creates the cash tables. The first release's sandbox had none, and kept all its cash in one pool. */
+const addCash = sql`
+  do $$ begin if to_regclass('outside.cash') is null then
+    alter table outside.deposits add changed_at timestamptz not null default 'epoch';
+    alter table outside.purchases add changed_at timestamptz not null default 'epoch';
+    alter table outside.payouts add changed_at timestamptz not null default 'epoch', add account text default 'platform';
+    create index on outside.deposits (changed_at);
+    create index on outside.deposits (due_at);
+    create index on outside.purchases (changed_at);
+    create index on outside.payouts (changed_at);
+    create index on outside.payouts (due_at);
+    update outside.deposits set event = event::jsonb - 'amountCents'
+      || jsonb_build_object('type', 'deposit.landed', 'partnerAccountId', '', 'convertedCents', event -> 'amountCents');
+
+    create table outside.cash_lines (seq bigserial, account text, reference text, cents bigint, primary key (account, seq));
+    create index on outside.cash_lines (reference);
+    insert into outside.cash_lines (account, reference, cents)
+      select 'platform', id, (event ->> 'convertedCents')::bigint from outside.deposits where event ->> 'state' = 'completed'
+      union all
+      select 'platform', transfer_id, -cost_cents from outside.payouts where state in ('pending', 'completed')
+      union all
+      select 'issuer', id, (event ->> 'refundedCents')::bigint - (event ->> 'clearedCents')::bigint from outside.purchases;
+    create table outside.cash (account text primary key, cents bigint);
+    insert into outside.cash select account, coalesce(sum(cents), 0) from outside.cash_lines group by 1;
+  end if; end $$`;
 
 /** What the outside world remembers, in a schema of its own, so that it survives a restart. */
 export async function openStore(databaseUrl: string, log: FastifyBaseLogger): Promise<Store> {
@@ -76,6 +113,8 @@ export async function openStore(databaseUrl: string, log: FastifyBaseLogger): Pr
     create table if not exists outside.purchases (seq bigserial, id text primary key, event json, due_at timestamptz);
     create index if not exists purchases_due on outside.purchases (due_at);
     create table if not exists outside.outbox (seq bigserial primary key, id text, source text, event json);
+    create table if not exists outside.collections (day date primary key, cents bigint, last_line bigint, created_at timestamptz);
+    ${addCash}
   `.execute(store);
   return store;
 }

@@ -58,8 +58,13 @@ export async function emit(
   await store.insertInto('outside.outbox').values({ id, source, event }).execute();
 }
 
-/** Sends all that is waiting. What the server does not acknowledge stays for the next time. */
+/**
+ * Sends all that is waiting. What the server does not acknowledge stays for the next time. Only
+ * events about money can be lost, so that people can still be approved meanwhile.
+ */
 export async function deliverEvents({ store, behaviour }: Surroundings, post: PostWebhook) {
+  if (behaviour.events === 'lose')
+    await store.deleteFrom('outside.outbox').where('source', '=', 'payments').execute();
   if (behaviour.events === 'hold') return;
   const waiting = await store
     .selectFrom('outside.outbox')

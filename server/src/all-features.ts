@@ -3,6 +3,8 @@ import { activityRoutes } from './features/activity/routes';
 import { deleteOldLimitRequests } from './features/allowances/limit-requests';
 import { convertDueLimits } from './features/allowances/monthly-limit';
 import { limitRequestRoutes } from './features/allowances/routes';
+import { totalLedgerIfDue } from './features/books/reports';
+import { checkDueHolds } from './features/cards/check-due-holds';
 import { cardRoutes } from './features/cards/routes';
 import { syncDueCards } from './features/cards/sync-due-cards';
 import { caseRoutes } from './features/cases/routes';
@@ -25,19 +27,20 @@ import { challengeRoutes } from './features/partner-codes/routes';
 import { retryDueEvents } from './features/partner-events/webhook-inbox';
 import { offerDuePlans } from './features/plans/offer-plans';
 import { planRoutes } from './features/plans/routes';
+import { advanceDueDeposits } from './features/receiving/advance-due-deposits';
 import { issueDueDetails } from './features/receiving/receiving-details';
 import { receivingRoutes } from './features/receiving/routes';
-import { sweepDueDeposits } from './features/receiving/sweep-due-deposits';
 import { recipientRoutes } from './features/recipients/routes';
+import { reconcileBankIfDue, reconcileIssuerIfDue } from './features/reconciliation/reconcile';
 import { rewardRoutes } from './features/rewards/routes';
 import { runDueRewards } from './features/rewards/run-due-rewards';
+import { settleDueAccounts } from './features/settlement/settle';
 import { securityRoutes, signInRoutes } from './features/sign-in/routes';
 import { deleteExpired } from './features/sign-in/sign-in';
 import { advanceDueTransfers } from './features/transfers/advance-due-transfers';
 import { discardUnusedQuotes } from './features/transfers/create-quote';
 import { transferRoutes } from './features/transfers/routes';
 import type { Services } from './services';
-import { checkDueHolds } from './features/cards/check-due-holds';
 
 export const router = {
   signIn: signInRoutes,
@@ -63,7 +66,7 @@ export const router = {
 export const dueWork = [
   advanceDueTransfers,
   issueDueDetails,
-  sweepDueDeposits,
+  advanceDueDeposits,
   syncDueCards,
   checkDueHolds,
   refreshDueRates,
@@ -72,6 +75,10 @@ export const dueWork = [
   runDueRewards,
   advanceDueDeletions,
   retryDueEvents,
+  reconcileBankIfDue,
+  reconcileIssuerIfDue,
+  settleDueAccounts,
+  totalLedgerIfDue,
   enqueuePooledNotices,
   discardUnusedQuotes,
   deleteExpired,

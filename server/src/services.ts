@@ -22,7 +22,7 @@ export const defaultSettings = {
   /** A transfer is refunded if the partner's price exceeds our quote by both tolerances. */
   priceToleranceCents: 2_00,
   priceToleranceBasisPoints: 100,
-  /** A credit above this amount needs a second operator's approval. */
+  /** A credit or adjustment above this amount needs a second operator's approval. */
   approvalAboveCents: 100_00,
   unsupportedCountries: ['CU', 'IR', 'KP'],
   retentionYears: 5,

@@ -40,10 +40,37 @@ const shift = (table, column, where, by) =>
 const restate = (table, id, state) =>
   [state, 'completed'].map((each) => `update ${table} set state = '${each}' where id = '${id}'`);
 
+// Postings 1 and 2 fund the sandbox. Posting 3 is Maria's deposit, and 4 is her first send.
 test.each([
+  ['A balance differs from its entries', maria.accountId, shift('balances', 'cents', 'true', 1)],
+  [
+    'An entry records the wrong balance',
+    maria.accountId,
+    shift('entries', 'balance_cents', `ledger_account = 'family_cash'`, 1),
+  ],
+  [
+    "A month's transactions differ from its entries",
+    maria.accountId,
+    ['+', '-'].map(
+      (sign) =>
+        `update transactions set occurred_at = occurred_at ${sign} interval '30 days' where type = 'fee'`,
+    ),
+  ],
+  ...['platform', 'issuer', maria.accountId].map((cashAccount) => [
+    "A cash account differs from its partner's balance by more than the unmatched movements",
+    cashAccount,
+    [1, -1].map(
+      (cents) => `insert into unmatched_cash values ('${cashAccount}', 'stray${cents}', ${cents})`,
+    ),
+  ]),
+  [
+    'The latest daily total differs from its entries',
+    'capital',
+    shift('ledger_totals', 'credit_cents', 'true', 1),
+  ],
   [
     'A posting does not sum to zero',
-    '2',
+    '4',
     shift('entries', 'amount_cents', `ledger_account = 'fees'`, 1),
   ],
   [
@@ -59,7 +86,7 @@ test.each([
   [
     'Something we approved overdrew its account',
     `send:${open.id}`,
-    shift('entries', 'amount_cents', 'posting_id = 1', -1),
+    shift('entries', 'amount_cents', 'posting_id = 3', -1),
   ],
   [
     'A send passed the daily cap',

@@ -21,6 +21,7 @@ test('a failure that the server works around is logged, with its cause', async (
       'No answer about a card',
       'Could not convert a limit',
       'Could not refresh a rate',
+      'A daily task failed, and will be retried',
     ]),
   );
 });

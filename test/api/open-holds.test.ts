@@ -6,7 +6,6 @@ import {
   postEvent,
   purchaseEvent,
 } from '../support/partners';
-import { operatorOf } from '../support/operator';
 
 const { world, url, person, family } = await startApi();
 
@@ -65,14 +64,15 @@ test('a forgotten increase is released, and a later refund does not hold it agai
   expect(await maria.balance()).toBe(100_00);
 });
 
-test('a hold is never released while the issuer does not answer, and is listed for an operator', async () => {
+test('while the issuer does not answer, a hold is released only once it is 30 days old', async () => {
   const maria = await person({ balanceCents: 100_00 });
-  const { purchaseId } = await forgottenApproval(maria, 100_00);
+  await forgottenApproval(maria, 100_00);
   await world.behave({ cards: 'fail' });
-  await daysPass(8);
+  await daysPass(29);
   expect(await maria.balance()).toBe(0);
-  await daysPass(27);
-  expect(await operatorOf(world).look('old-holds')).toBe('None.');
+  expect((await maria.get('/v1/me/deletion')).waitingFor).toEqual(['hold']);
+
   await daysPass(1);
-  expect(await operatorOf(world).look('old-holds')).toContain(purchaseId);
+  expect(await maria.balance()).toBe(100_00);
+  expect((await maria.get('/v1/me/deletion')).waitingFor).toEqual([]);
 });

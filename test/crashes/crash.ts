@@ -4,7 +4,7 @@ import { audit, createLog, openPool, queryBuilder } from '@family/server';
 import { cutConnections } from '../support/cut-connections';
 import { createTally, requireNone } from '../support/long-runs';
 import { inTurn } from '../support/outcomes';
-import { payoutFaults } from '../support/payout-faults';
+import { partnerFaults } from '../support/partner-faults';
 import { throwawayDatabase } from '../support/test-world';
 import { oneOf, untilNone } from './calls';
 import { brokenPromises, unfinishedWork } from './checks';
@@ -35,7 +35,7 @@ export async function crash({ kills, onKill = (_count) => {} }) {
 
     await untilNone(trial, () => unfinishedWork(db));
     const promises = await inTurn(FAMILIES, (index) => brokenPromises(db, families[index]));
-    requireNone([await audit(db), await payoutFaults(db), ...promises].flat());
+    requireNone([await audit(db), await partnerFaults(db), ...promises].flat());
     await checkSocketsResume(trial, families[0].owner);
     return trial.tally;
   } finally {

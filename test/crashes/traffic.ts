@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { recordDeposit, recordPurchase } from '@family/dev';
 import { caller, gcash, member, person } from '../support/callers';
 import { atOnce, outcome, verdict } from '../support/outcomes';
 import {
@@ -26,11 +27,22 @@ export async function newFamily(url) {
 
 /** Money comes in, and then everyone goes for it at once. There is never enough for all. */
 export async function spendPayday(trial, family) {
-  await tell(trial, depositEvent(family.owner));
+  const deposit = depositEvent(family.owner);
+  await recordAtPartner(trial, recordDeposit, deposit);
+  await tell(trial, deposit);
   family.depositedCents += 100_00;
   trial.tally.count('deposit: ok');
   await atOnce(6, () => oneOf([send, buy])(trial, family, oneOf(family.people)));
 }
+
+/** The test's own connections are cut too, so it repeats the write, which is idempotent. */
+const recordAtPartner = ({ db }, record, event) =>
+  db
+    .transaction()
+    .execute((tx) => record(tx, { event, changedAt: new Date(0) }))
+    .catch((error) =>
+      /^(2|42)/.test(error.code) ? Promise.reject(error) : recordAtPartner({ db }, record, event),
+    );
 
 /** As a partner does: until it is acknowledged, and sometimes to both servers at once. */
 async function tell(trial, event) {
@@ -78,6 +90,7 @@ async function buy(trial, family, who) {
   // Half of the answers get no report, which would mend an approval that had been lost.
   if (!reply || percent(50)) {
     const reports = [{ heldCents: cents }, { revision: 2, clearedCents: cents }];
+    await recordAtPartner(trial, recordPurchase, purchaseEvent(request, reports[1]));
     await Promise.all(reports.map((report) => tell(trial, purchaseEvent(request, report))));
   }
   family.purchases.push({ id: request.purchaseId, cents });

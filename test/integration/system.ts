@@ -22,8 +22,13 @@ export async function startSystem() {
     createLog('error'),
   );
   surroundings.ports.push = expoPushAt(expo.url).push;
-  const { url, services, advance } = await serveOnGrid(grid, surroundings, Date.now);
+  const { url, webhookUrl, services, now, advance, reconcile } = await serveOnGrid(
+    grid,
+    surroundings,
+    Date.now,
+  );
   lithic.webhooks.sendTo(url);
+  lithic.useClock(now);
   checkLithicAfterEach(lithic);
 
   const receivedBy = (email) => mail.filter(({ to }) => to.includes(email)).map(readMail);
@@ -67,7 +72,7 @@ export async function startSystem() {
 
   const people = peopleOnGrid(grid, url, signIn);
 
-  /** An approved owner, whose balance came by ACH and has been pooled. */
+  /** An approved owner, whose balance came by ACH. */
   async function personWith(balanceCents) {
     const who = await people.person();
     await who.receive({ amountMinor: balanceCents });
@@ -81,6 +86,9 @@ export async function startSystem() {
     lithic,
     anyone: caller(url),
     advance,
+    reconcile,
+    services,
+    webhookUrl,
     signIn,
     personWith,
     orderCard,

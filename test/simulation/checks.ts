@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { audit } from '@family/server';
+import { audit, reconcileNow } from '@family/server';
 import { requireNone } from '../support/long-runs';
-import { payoutFaults } from '../support/payout-faults';
+import { partnerFaults } from '../support/partner-faults';
 
 export function agree(about, product, model) {
   const [found, predicted] = [JSON.stringify(product), JSON.stringify(model)];
@@ -24,10 +24,24 @@ export async function checkBalances({ world, accounts }) {
     agree(`The balance of account ${number}`, balances.get(id), balanceCents);
 }
 
+/** Settlement must have left each family's money in its own account at the partner. */
+async function checkCash({ world, accounts }) {
+  const rows = await world.outside.store.selectFrom('outside.cash').selectAll().execute();
+  const cash = new Map(rows.map(({ account, cents }) => [account, cents]));
+  for (const [number, { customerId, balanceCents, heldCents }] of accounts.entries())
+    agree(
+      `The cash of account ${number}`,
+      cash.get(customerId) ?? 0,
+      Math.max(balanceCents + heldCents, 0),
+    );
+  agree('What reconciliation finds', await reconcileNow(world.services), []);
+}
+
 export async function checkSettled(run) {
   const { db } = run.world.services;
-  requireNone([...(await audit(db)), ...(await payoutFaults(db))]);
+  requireNone([...(await audit(db)), ...(await partnerFaults(db))]);
   await checkBalances(run);
+  await checkCash(run);
 
   const events = await db
     .selectFrom('partnerEvents')

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { chanceFrom } from '../support/chance';
 import { createTally } from '../support/long-runs';
 import { testWorld } from '../support/test-world';
-import { payoutLine } from './payout-line';
+import { partnerCalls } from './partner-calls';
 
 /** Near a month's end, so that even a short run sees rewards paid and limits reset. */
 const START = new Date('2027-01-29T12:00:00Z');
@@ -25,7 +25,10 @@ export async function startRun(seed, databaseUrl) {
     finished: [],
     unconfirmed: [],
     credited: [],
-    unswept: new Set(),
+    depositsById: new Map(),
+    purchasesById: new Map(),
+    unconverted: new Set(),
+    checkedHolds: new Set(),
     inTransit: [],
     arrived: new Set(),
 
@@ -49,7 +52,7 @@ export async function startRun(seed, databaseUrl) {
     settings: { partnerTimeLimitMs: 60_000, authorizationDeadlineMs: 60_000 },
     ports: ({ payments }) => ({
       mail: { send: async () => {} },
-      payments: payoutLine(run, payments),
+      payments: partnerCalls(run, payments),
     }),
   });
   // The run carries every event itself.

@@ -56,7 +56,7 @@ async function step(run) {
 async function calmDown(run) {
   run.faulty = false;
   await run.world.behave({ ...normalBehaviour, events: 'hold' });
-  for (const hours of [1, 1, 21 * 24, 1]) {
+  for (const hours of [1, 1, 21 * 24, 1, 24]) {
     await passSeconds(run, hours * HOUR);
     while (await deliverOne(run));
   }

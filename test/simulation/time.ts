@@ -1,8 +1,10 @@
+import { convertNewDeposits } from '@family/server';
 import { agree, checkBalances } from './checks';
-import { collectPayoutEvents } from './events';
+import { collectEvents } from './events';
 import { isEmpty } from './model/accounts';
+import { convert } from './model/deposits';
+import { releaseIfTooOld } from './model/purchases';
 import { earn } from './model/rewards';
-import { sweep } from './model/deposits';
 
 export const HOUR = 60 * 60;
 
@@ -12,11 +14,14 @@ export async function passSeconds(run, seconds) {
   await run.world.outside.clock.moveBy(seconds * 1_000);
   for (const account of run.accounts) run.rewardsPaid += earn(account, from, run.now());
 
-  for (const deposit of run.unswept) sweep(deposit);
-  run.unswept.clear();
-
   await run.world.runDue();
-  await collectPayoutEvents(run);
+  // A poll can find a deposit that needs converting, which the next run would do.
+  await convertNewDeposits(run.world.services);
+  for (const deposit of run.unconverted) convert(deposit);
+  for (const purchase of run.checkedHolds) releaseIfTooOld(purchase, run.now());
+  run.unconverted.clear();
+  run.checkedHolds.clear();
+  await collectEvents(run);
   await checkBalances(run);
   await followClosures(run);
 }

@@ -78,3 +78,14 @@ export const partnerCard = (world, cardId) =>
     .selectAll()
     .where('id', '=', partnerCardIdOf(cardId))
     .executeTakeFirst();
+
+/** What the stand-ins hold in a person's dollar account, or in `platform` or `issuer`. */
+export async function cashOf(world, whose) {
+  const account = whose.userId ? customerIdOf(whose.userId) : whose;
+  const held = await world.outside.store
+    .selectFrom('outside.cash')
+    .select('cents')
+    .where('account', '=', account)
+    .executeTakeFirst();
+  return held?.cents ?? 0;
+}

@@ -4,12 +4,12 @@ import { actingAs } from '../support/callers';
 import { rowsOf, statementOf } from '../support/documents';
 import { stateOf } from '../support/leaving';
 import { byId, outcome } from '../support/outcomes';
-import { payoutFaults } from '../support/payout-faults';
+import { partnerFaults } from '../support/partner-faults';
+import { cashOf } from '../support/partners';
 import { plansOf, sendPlan } from '../support/plans';
 import { tryPin } from '../support/security';
 import { testWorld } from '../support/test-world';
 import { recordingOf, releasedDatabase } from './released-database';
-import { operatorOf } from '../support/operator';
 
 // Today's server opens a database that the first release made. The tests run in order: the last
 // ones move the clock on.
@@ -114,10 +114,14 @@ test('a month that the release sent or skipped does not come back when the day i
   }
 });
 
-test('an operator can release a held deposit that the partner does not hold, once', async () => {
+test('a held deposit is credited when the partner releases it, even without a webhook', async () => {
   const { id } = (await activityOf(maria, 'type=receive')).find(({ state }) => state === 'held');
-  const release = () => operatorOf(world).act('release-deposit', id);
-  expect([await release(), await release()]).toEqual(['Done.', 'Failed: not_in_that_state']);
+  const { deposits } = await maria.get(`/dev/state?userId=${maria.userId}`);
+  const { depositId } = deposits.find(({ event }) => event.state === 'held').event;
+  await world.behave({ events: 'lose' });
+  await maria.post('/dev/deposits/change', { depositId, state: 'completed' });
+  await world.behave({ events: 'deliver' });
+  await world.runDue();
   expect(await maria.get(`/v1/transactions/${id}`)).toMatchObject({
     state: 'posted',
     amountCents: 5_00,
@@ -147,5 +151,11 @@ test('the work that the release left open is finished', async () => {
     { counterparty: 'Town Pharmacy', state: 'posted' },
   ]);
   expect(await stateOf(lito)).toBe('session_expired');
-  expect(await payoutFaults(world.services.db)).toEqual([]);
+  expect(await partnerFaults(world.services.db)).toEqual([]);
+});
+
+test("the pooled cash has moved to each family's own account, and all of history reconciles", async () => {
+  await world.advance(24 * 60 * 60);
+  for (const who of [maria, rosa]) expect(await cashOf(world, who)).toBe(await who.balance());
+  expect(await maria.post('/dev/reconcile')).toEqual({ differences: [] });
 });

@@ -4,9 +4,9 @@ import { payoutRails } from '../rules/quote';
 import { transferStates } from '../rules/transfer-states';
 import { choice, group, id, instant, line, matching } from './fields';
 import { depositRails, depositStates } from './receiving';
-import * as reply from './reply-fields';
 import { route } from './route';
 import { byId, checked, stripped } from './schema';
+import * as reply from './reply-fields';
 
 export const transactionTypes = ['card', 'send', 'receive', 'reward', 'fee', 'reversal'] as const;
 
@@ -20,7 +20,15 @@ const transaction = reply.record({
   originalMinor: reply.integer().nullable(),
   originalCurrency: reply.text().nullable(),
   counterparty: reply.text(),
-  rail: reply.oneOf([...depositRails, ...payoutRails, 'card', 'rewards', 'remainder', 'support']),
+  rail: reply.oneOf([
+    ...depositRails,
+    ...payoutRails,
+    'card',
+    'rewards',
+    'remainder',
+    'support',
+    'correction',
+  ]),
   /** The id of the transfer, deposit or purchase that this row belongs to. */
   refId: reply.id(),
   state: reply.oneOf(['pending', 'posted', 'declined', 'held']),

@@ -6,9 +6,9 @@ import { MAX_NOTE_LENGTH } from '../rules/send';
 import { failureReasons, transferStates } from '../rules/transfer-states';
 import { choice, confirmation, group, id, line, minorUnits } from './fields';
 import { recipientDetails } from './recipients';
-import * as reply from './reply-fields';
 import { route } from './route';
 import { byAccount, byId, checked, stripped } from './schema';
+import * as reply from './reply-fields';
 
 const quoteRequest = group({
   accountId: id(),
@@ -67,6 +67,10 @@ export const transfer = priced.shape({
   failureReason: reply.oneOf(failureReasons).nullable(),
   /** True if the sender cancelled after dispatch. The partner then decides the outcome. */
   cancelRequested: reply.flag(),
+  /** True if a member's transfer is waiting for the account's owner to enter the partner's code. */
+  awaitsOwnersCode: reply.flag(),
+  /** True if the partner delivered the money after we had refunded the transfer. */
+  deliveredAfterRefund: reply.flag(),
   timeline: reply.timeline(transferStates),
   createdAt: reply.instant(),
   updatedAt: reply.instant(),

@@ -5,11 +5,17 @@ export interface PriceTolerance {
   priceToleranceBasisPoints: number;
 }
 
-/** Whether we honour our quote of `sourceCents` when the partner will charge us `costCents`. */
-export function isWithinPriceTolerance(
-  { sourceCents, costCents }: { sourceCents: number; costCents: number },
+/** The most that we pay the partner for a payout that we quoted at `sourceCents`. */
+export const mostPayoutCostCents = (
+  sourceCents: number,
   { priceToleranceCents, priceToleranceBasisPoints }: PriceTolerance,
-): boolean {
-  const excessCents = BigInt(costCents - sourceCents - priceToleranceCents);
-  return excessCents * 10_000n <= BigInt(sourceCents) * BigInt(priceToleranceBasisPoints);
-}
+) =>
+  sourceCents +
+  priceToleranceCents +
+  Number((BigInt(sourceCents) * BigInt(priceToleranceBasisPoints)) / 10_000n);
+
+/** Whether we honour our quote of `sourceCents` when the partner will charge us `costCents`. */
+export const isWithinPriceTolerance = (
+  { sourceCents, costCents }: { sourceCents: number; costCents: number },
+  tolerance: PriceTolerance,
+) => costCents <= mostPayoutCostCents(sourceCents, tolerance);

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { isReversed, stateAfterReport } from './transfer-states';
+import { isReversed, stateAfterReport, transferStates } from './transfer-states';
 
 test.each([
   ['pending', 'pending', 'processing'],
@@ -10,8 +10,8 @@ test.each([
   ['completed', 'failed', 'conflict'],
   ['completed', 'returned', 'returned'],
   ['returned', 'completed', 'stale'],
-  ['cancelled', 'completed', 'conflict'],
-  ['failed', 'completed', 'conflict'],
+  ['cancelled', 'completed', 'paid_late'],
+  ['failed', 'completed', 'paid_late'],
 ])('a %s transfer reported %s is %s', (state, report, next) => {
   expect(stateAfterReport({ state, cancelRequested: false }, report)).toBe(next);
 });
@@ -29,7 +29,7 @@ test('no order of reports repeats a state or moves a refunded transfer', () => {
       const states = ['pending'];
       for (const report of sequence) {
         const next = stateAfterReport({ state: states.at(-1), cancelRequested }, report);
-        if (next !== 'stale' && next !== 'conflict') states.push(next);
+        if (transferStates.includes(next)) states.push(next);
       }
       expect([...new Set(states)]).toEqual(states);
       expect(states.slice(0, -1).filter(isReversed)).toEqual([]);

@@ -31,10 +31,14 @@ export const isOpen = (state: TransferState) => openTransferStates.some((open) =
 export const isReversed = (state: TransferState) =>
   reversedTransferStates.some((reversed) => reversed === state);
 
-export type PayoutState = 'pending' | 'completed' | 'failed' | 'returned';
+export const payoutStates = ['pending', 'completed', 'failed', 'returned'] as const;
+export type PayoutState = (typeof payoutStates)[number];
 
-/** A `stale` report came late or twice, and is ignored. A `conflict` needs an operator. */
-type Next = Exclude<TransferState, 'pending'> | 'stale' | 'conflict';
+/**
+ * A `stale` report came late or twice, and is ignored. A `conflict` needs an operator. `paid_late`
+ * means that the partner delivered a transfer that we had already refunded.
+ */
+type Next = Exclude<TransferState, 'pending'> | 'stale' | 'conflict' | 'paid_late';
 
 // prettier-ignore
 const onReport: Record<TransferState, Record<PayoutState, Next>> = {
@@ -42,8 +46,8 @@ const onReport: Record<TransferState, Record<PayoutState, Next>> = {
   processing: { pending: 'stale',      completed: 'completed', failed: 'failed',   returned: 'returned' },
   completed:  { pending: 'stale',      completed: 'stale',     failed: 'conflict', returned: 'returned' },
   returned:   { pending: 'stale',      completed: 'stale',     failed: 'stale',    returned: 'stale' },
-  failed:     { pending: 'stale',      completed: 'conflict',  failed: 'stale',    returned: 'stale' },
-  cancelled:  { pending: 'stale',      completed: 'conflict',  failed: 'stale',    returned: 'stale' },
+  failed:     { pending: 'stale',      completed: 'paid_late', failed: 'stale',    returned: 'stale' },
+  cancelled:  { pending: 'stale',      completed: 'paid_late', failed: 'stale',    returned: 'stale' },
 };
 
 export function stateAfterReport(

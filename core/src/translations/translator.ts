@@ -2,11 +2,11 @@ import { createInstance, type i18n, type TFunction } from 'i18next';
 import { formatMoney } from '../money/format';
 import type { Refusal } from '../refusals';
 import type { NoticeKind, NoticeValues } from '../rules/notifications';
+import { isFieldProblem } from './field-problem';
+import { dateLocaleOf, type Language, type Reader, type Translation } from './languages';
 import * as en from './en';
 import * as es from './es';
-import { isFieldProblem } from './field-problem';
 import * as fil from './fil';
-import { dateLocaleOf, type Language, type Reader, type Translation } from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -92,6 +92,7 @@ export function internalCounterpartyName(
 ): string | undefined {
   if (rail === 'rewards')
     return counterparty ? t('rewards.ofMonth', { month: counterparty }) : t('rewards.title');
+  if (rail === 'correction') return t('activity.correction');
   if (rail === 'remainder') return t('leaving.setAside');
   return rail === 'support' ? t('help.credit') : undefined;
 }

@@ -131,6 +131,24 @@ const faults: Record<string, RawBuilder<unknown>> = {
     ) as early using (account_id)
     where abs(coalesce(accrued.cents, 0) - coalesce(paid.cents, 0)) > coalesce(early.count, 0)`,
 
+  "A cash account differs from its partner's balance by more than the unmatched movements": sql`
+    select id from (
+      select coalesce(account_id::text, case ledger_account when 'platform_cash' then 'platform' else 'issuer' end) as id,
+        amount_cents as cents
+      from entries where ledger_account in ('family_cash', 'platform_cash', 'issuer_cash', 'owed_to_issuer')
+      union all select cash_account, closing_cents from cash_statements
+      union all select cash_account, ours_cents - theirs_cents from unmatched_cash
+    ) as both_sides group by 1 having sum(cents) <> 0`,
+
+  'The latest daily total differs from its entries': sql`
+    select ledger_account as id from (
+      select ledger_account, amount_cents as cents from entries
+      where posted_at < (select max(before) from ledger_totals)
+      union all
+      select ledger_account, debit_cents - credit_cents from ledger_totals
+      where before = (select max(before) from ledger_totals)
+    ) as both_sides group by 1 having sum(cents) <> 0`,
+
   'Card holds differ from the open purchases': sql`
     select 'card_holds' as id
     where (select coalesce(sum(amount_cents), 0) from entries where ledger_account = 'card_holds')

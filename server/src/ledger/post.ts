@@ -1,38 +1,34 @@
 import { sql } from 'kysely';
 import type { Tx } from '../platform/database';
 import { rowsOf, type Execute } from '../platform/prepared-pool';
-import type { LedgerAccount, PostingKind } from '../platform/tables';
+import { listForMatching } from './cash-accounts';
 import { chartOfAccounts, ledgerAccounts } from './chart';
-import type { LockedAccount } from './locks';
-
-export interface Posting {
-  kind: PostingKind;
-  /** An idempotency key, such as `send:<transfer id>`. PostgreSQL refuses a duplicate. */
-  key: string;
-  /** The family whose balances the entries change, or null if they change only shared ones. */
-  account: LockedAccount | null;
-  /** Cents for each ledger account: credits positive, debits negative. They must sum to zero. */
-  entries: Partial<Record<LedgerAccount, number>>;
-  /** Which of the family's jars a `jar` entry is for. */
-  jarId?: string;
-  /** The change to a member's monthly spending, and the limit that applied, for the audit. */
-  spend?: {
-    membershipId: string;
-    month: string;
-    spentCents: number;
-    roundingMicros?: number;
-    limitCents?: number | null;
-  };
-  /** When the money starts to earn rewards, if that is earlier than the posting. */
-  earnsFrom?: Date;
-}
+import type { Posting } from './posting';
 
 /**
  * The only code that changes a balance. It writes any number of postings in one statement, and
  * returns their ids and dates. Read `at` from the clock after locking their accounts.
  */
-export function post(tx: Tx | Execute, at: Date, postings: Posting[]) {
-  return rowsOf(tx, writeLedger(at, postings.map(headOf), postings.flatMap(entriesOf)));
+export async function post(tx: Tx | Execute, at: Date, postings: Posting[]) {
+  const written = await rowsOf(
+    tx,
+    writeLedger(at, postings.map(headOf), postings.flatMap(entriesOf)),
+  );
+  await listForMatching(tx, at, postings);
+  return written;
+}
+
+/** Posts unless the key has been used, and returns whether it did. */
+export async function postOnce(tx: Tx, at: Date, posting: Posting): Promise<boolean> {
+  // A posting to shared ledger accounts has no row to lock, so we lock its key.
+  await sql`select pg_advisory_xact_lock(hashtextextended(${posting.key}, 0))`.execute(tx);
+  const earlier = await tx
+    .selectFrom('postings')
+    .select('id')
+    .where('key', '=', posting.key)
+    .executeTakeFirst();
+  if (!earlier) await post(tx, at, [posting]);
+  return !earlier;
 }
 
 const headOf = ({ key, kind, account, spend }: Posting) => ({

@@ -16,7 +16,8 @@ const LONGEST_WAIT_SECONDS = 60 * 60;
 type DueTable =
   | 'transfers'
   | 'receivingDetails'
-  | 'sweeps'
+  | 'deposits'
+  | 'settlements'
   | 'partnerEvents'
   | 'cards'
   | 'purchases'
@@ -51,7 +52,7 @@ export async function forEachDue<Table extends DueTable>(
 }
 
 /** The update that makes a row due at once, and restarts its backoff. */
-export const retryNow = (db: Database, table: 'transfers' | 'sweeps', id: string, now: Date) =>
+export const retryNow = (db: Database, table: 'transfers' | 'deposits', id: string, now: Date) =>
   db.updateTable(table).set({ dueAt: now, attempts: 0 }).where('id', '=', id);
 
 /** When to try again: 5 seconds after the first attempt, doubling up to an hour. */
@@ -73,8 +74,10 @@ export function createScheduler(tasks: (() => Promise<void>)[], log: FastifyBase
   }
 
   return {
-    /** Runs every task once more, and resolves when they have all finished. */
-    runDue: () => Promise.all(lanes.map(run)),
+    /** Runs every task once more, in order, so that the outcome is repeatable. */
+    async runDue() {
+      for (const lane of lanes) await run(lane);
+    },
     start() {
       timer = setInterval(() => {
         for (const lane of lanes) if (lane.waiting === 0) void run(lane);

@@ -6,7 +6,8 @@ import type {
   WalletPass,
 } from '@family/core';
 import type { Customer } from './customer';
-import type { AuthorizationRequest, PurchaseEvent, Webhook } from './partner-events';
+import type { AuthorizationRequest, PartnerEvent, PurchaseEvent, Webhook } from './partner-events';
+import type { CashStatement, Period, StatementRequest, TimeLimit } from './statements';
 
 /** The card issuer's API. `card` is the issuer's card id. A rejection means an unknown outcome. */
 export interface CardIssuer {
@@ -36,6 +37,10 @@ export interface CardIssuer {
 
   /** A purchase's current state, or null if the issuer has no record of it. */
   findPurchase(purchaseId: string, signal: AbortSignal): Promise<PurchaseEvent | null>;
+  /** An event for each purchase that changed in the period, and for each collection. */
+  listCardEvents(period: Period, timeLimit: TimeLimit): AsyncIterable<PartnerEvent>;
+  /** The statement of our money at the issuer. Its lines are purchases' clearings and refunds. */
+  readIssuerStatement(request: StatementRequest, timeLimit: TimeLimit): Promise<CashStatement>;
 
   /** Verifies and parses an authorization request. Gives `refund` if it is for a refund. */
   readAuthorization(webhook: Webhook): AuthorizationRequest | 'refund' | 'forged';

@@ -1,6 +1,6 @@
-/** The partner's request for a texted code, before it sends a payout or moves a deposit. */
+/** The partner's request for a texted code, before it sends a payout or converts a deposit. */
 export interface PartnerChallenge {
-  /** The `transferId` of the payout, or the `movementId` of the deposit being moved. */
+  /** The `transferId` of the payout, or the `movementId` of the conversion. */
   movementId: string;
   customerId: string;
   /** Which code is awaited, if the partner needs several. We only store it, and pass it back. */

@@ -15,6 +15,8 @@ interface PayoutEvent {
   type: `payout.${PayoutState}`;
   transferId: string;
   reason?: FailureReason;
+  /** What the partner charges us for the payout, with fees. */
+  costCents?: number;
 }
 
 /** A deposit's full current state. It lands in the customer's own account at the partner. */
@@ -29,6 +31,8 @@ export interface DepositEvent {
   originalMinor: number;
   originalCurrency: Currency;
   partnerAccountId: string;
+  /** The dollars that it came to, if the partner converts it on arrival. Otherwise we must. */
+  convertedCents?: number;
   sender: string;
   memo?: string;
   network?: string;
@@ -37,7 +41,7 @@ export interface DepositEvent {
 /** Money has moved at the partner in a way that we cannot record. An operator must look at it. */
 interface AnomalyEvent {
   type: 'anomaly';
-  what: 'account_debited' | 'unknown_rail' | 'refund_failed';
+  what: 'account_debited' | 'unknown_rail' | 'refund_failed' | 'unreadable';
   partnerTransactionId: string;
 }
 
@@ -86,8 +90,21 @@ export interface PurchaseEvent extends PurchaseFacts, PurchaseAmounts {
   declined?: { reason: DeclineReason; amountCents: number };
 }
 
+/** The card issuer has taken payment for cleared purchases, less refunds, from our cash there. */
+export interface CollectionEvent {
+  type: 'issuer.collected';
+  collectionId: string;
+  cents: number;
+}
+
 export type PartnerEvent =
-  PayoutEvent | DepositEvent | IdentityEvent | PurchaseEvent | AnomalyEvent | UnknownEvent;
+  | CollectionEvent
+  | PayoutEvent
+  | DepositEvent
+  | IdentityEvent
+  | PurchaseEvent
+  | AnomalyEvent
+  | UnknownEvent;
 
 export interface Webhook {
   headers: Record<string, string | string[] | undefined>;

@@ -12,10 +12,19 @@ import type {
 import type { CardIssuer } from './card-issuer';
 import type { Challenger } from './challenger';
 import type { Customer } from './customer';
-import type { WebhookSource } from './partner-events';
+import type { PartnerEvent, WebhookSource } from './partner-events';
+import type { CashStatement, Period, StatementRequest, TimeLimit } from './statements';
 
 /** Receiving details from the partner. `holderName` defaults to the account owner's name. */
-export type IssuedDetails = Partial<Omit<ReceivingDetail, 'id' | 'accountId' | 'rail' | 'state'>>;
+export type IssuedDetails = Partial<
+  Omit<ReceivingDetail, 'id' | 'accountId' | 'rail' | 'state'>
+> & {
+  /**
+   * Set if the details lead to an account that forwards each payment to the customer's dollar
+   * account. The forwarding is then the deposit, and the arrival in this account is not.
+   */
+  forwardingAccountId?: string;
+};
 
 /** A quote that the sender confirmed. `transferId` is the idempotency key of all its calls. */
 export interface PayoutQuote extends Pick<
@@ -23,34 +32,51 @@ export interface PayoutQuote extends Pick<
   'sourceCents' | 'targetCurrency' | 'targetMinor' | 'rail' | 'reference'
 > {
   transferId: string;
+  /** The account's owner, whose cash pays for it and who is the sender of record. */
   customerId: string;
 }
 
 export interface PayoutStatus {
   /**
    * `unstarted` can still be started. `challenged` is waiting for the customer's code. A payout
-   * that expired before starting has `failed`.
+   * that expired before starting has `failed`. `unfunded` means that the call was refused, and did
+   * nothing, because the customer's account holds too little cash.
    */
-  state: PayoutState | 'unstarted' | 'challenged';
+  state: PayoutState | 'unstarted' | 'challenged' | 'unfunded';
   reason?: FailureReason;
   /** What the partner charges us for the payout, with fees. Known once it is prepared. */
   costCents?: number;
+  /** Given for a prepared payout that has not started: after this time, it never can. */
+  expiresAt?: Date;
 }
 
-/** A request to move a deposit from the customer's partner account into ours, as dollars. */
-export interface Sweep {
-  /** The idempotency key. A sweep that has failed needs a new one. */
+/** A movement of money between two accounts at the partner. */
+interface InternalMovement {
+  /** The idempotency key. A movement that has failed or was unfunded needs a new one. */
   movementId: string;
   customerId: string;
-  partnerAccountId: string;
+}
+
+/** Moves a deposit from the customer's account in its currency to their dollar account. */
+export interface Conversion extends InternalMovement {
   minor: number;
   currency: Currency;
 }
 
-export type SweepStatus =
-  | { state: 'pending' | 'challenged' }
-  | { state: 'completed'; pooledCents: number }
-  | { state: 'failed'; reason?: FailureReason };
+/** Moves dollars from the platform's account to the customer's, or with negative cents, back. */
+export interface Settlement extends InternalMovement {
+  cents: number;
+}
+
+export type MovementStatus =
+  | { state: 'pending' | 'challenged' | 'unfunded' | 'failed' }
+  | { state: 'completed'; sentMinor: number; receivedCents: number };
+
+/** A customer's transaction at the partner, with its event if it is a deposit or our payout. */
+export interface BankChange {
+  customerId?: string;
+  event?: PartnerEvent;
+}
 
 /** The payment partner's API. A rejection, as after an abort, means an unknown outcome. */
 export interface BankRails extends Challenger {
@@ -89,8 +115,20 @@ export interface BankRails extends Challenger {
 
   getPayout(transferId: string, signal: AbortSignal): Promise<PayoutStatus>;
 
-  /** Starts moving a deposit into our account, if not yet started, and returns the status. */
-  sweepDeposit(sweep: Sweep, signal: AbortSignal): Promise<SweepStatus>;
+  // Each of these two starts its movement, if it has not yet started, and returns the status.
+  convertDeposit(conversion: Conversion, signal: AbortSignal): Promise<MovementStatus>;
+  settle(settlement: Settlement, signal: AbortSignal): Promise<MovementStatus>;
+
+  /** The current state of a deposit or payout, by its reference on a statement. Null if unknown. */
+  findPayment(reference: string, signal: AbortSignal): Promise<PartnerEvent | null>;
+  /** The transactions that began in the period, and older ones that failed or came back in it. */
+  listBankChanges(period: Period, timeLimit: TimeLimit): AsyncIterable<BankChange>;
+  /** The statement of a customer's dollar account, or with null, of the platform's. */
+  readBankStatement(
+    customerId: string | null,
+    request: StatementRequest,
+    timeLimit: TimeLimit,
+  ): Promise<CashStatement>;
 }
 
 export type Payments = CardIssuer & BankRails & WebhookSource;

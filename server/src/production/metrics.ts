@@ -2,7 +2,9 @@ import { differenceInSeconds } from 'date-fns';
 import { fastify, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { daysOfFunding } from '../features/books/reports';
 import { oldestUnfinished, queuesOf } from '../features/operators/queues';
+import { cashDifferences } from '../features/reconciliation/differences';
 import { routeOf } from '../platform/http';
 import type { Services } from '../services';
 
@@ -47,7 +49,7 @@ export function createMonitor(http: FastifyInstance, services: Services): Fastif
 
   const oldest = new Gauge({
     name: 'oldest_unfinished_seconds',
-    help: 'The age of the oldest unapplied partner event or open transfer, or 0 if there is none',
+    help: 'The age of the oldest unapplied event or open transfer, or the longest that a daily task has not finished',
     labelNames: ['kind'],
     registers,
   });
@@ -57,6 +59,28 @@ export function createMonitor(http: FastifyInstance, services: Services): Fastif
       const { since } = await query.executeTakeFirstOrThrow();
       oldest.set({ kind }, differenceInSeconds(now, since ?? now));
     }
+  }
+
+  const funding = new Gauge({
+    name: 'funding_days_left',
+    help: "How long the platform's cash, or our cash at the card issuer, would last at its recent rate of use",
+    labelNames: ['account'],
+    registers,
+  });
+  const differing = new Gauge({
+    name: 'cash_difference_cents',
+    help: "The sum of the differences between our books and the partners' statements, ignoring their signs",
+    registers,
+  });
+  async function measureCash() {
+    const { db, clock } = services;
+    for (const { cashAccount: account, days } of await daysOfFunding(db, clock.now()))
+      funding.set({ account }, days);
+    const { cents } = await cashDifferences(db)
+      .clearSelect()
+      .select(sql<number>`coalesce(sum(abs(ours_cents - theirs_cents)), 0)::bigint`.as('cents'))
+      .executeTakeFirstOrThrow();
+    differing.set(cents);
   }
 
   const monitor = fastify();
@@ -74,10 +98,10 @@ export function createMonitor(http: FastifyInstance, services: Services): Fastif
     // Serve the other metrics even if the database is down, which is when they matter most.
     await countQueues()
       .then(measureAges)
+      .then(measureCash)
       .catch((error: unknown) => {
         services.log.warn({ err: error }, "Could not count the operators' queues");
-        waiting.reset();
-        oldest.reset();
+        for (const gauge of [waiting, oldest, funding]) gauge.reset();
       });
     return reply.type(register.contentType).send(await register.metrics());
   });

@@ -3,6 +3,7 @@ import {
   cleanText,
   describeProblem,
   field,
+  formatMoney,
   parseAmount,
   parseEmail,
 } from '@family/core';
@@ -30,6 +31,11 @@ export function emailArgument(text: string): string {
   const email = parseEmail(text);
   return email.ok ? email.value : invalid(describeProblem(t, email.reason));
 }
+
+export const dollars = (cents: number) => formatMoney(cents, { currency: 'USD', locale: 'en-US' });
+
+export const positiveDollarsArgument = (text: string) =>
+  dollarsArgument(text) || invalid('It cannot be zero.');
 
 export function dollarsArgument(text: string): number {
   const amount = parseAmount(text, { locale: 'en-US', currency: 'USD' });

@@ -1,9 +1,8 @@
-import { CommanderError } from 'commander';
-import type { Operator } from '../features/operators/operator-log';
-import { reconcile } from '../features/operators/reconcile';
+import { withOperatorLog, type Operator } from '../features/operators/operator-log';
+import { reconcileNow } from '../features/reconciliation/reconcile';
 import { audit } from '../ledger/audit';
 import { countArgument } from './operator-arguments';
-import type { CommandParts } from './operator-terminal';
+import { fail, type CommandParts } from './operator-terminal';
 
 export function addCheckCommands({ program, connect, print, show, act }: CommandParts) {
   program.commandsGroup('Checks:');
@@ -15,13 +14,15 @@ export function addCheckCommands({ program, connect, print, show, act }: Command
       print(faults.join('\n') || 'The books are clean.');
       if (faults.length > 0) fail();
     });
-  act('reconcile', "Compare open and recent transfers with the partner's, and mend ours")
-    .option('--days <days>', 'how recent', countArgument, 60)
-    .action(async (operator: Operator & { days: number }) => {
-      const differences = await reconcile(connect(), operator, operator.days);
-      show(differences);
-      if (differences.some(({ mended }) => !mended)) fail();
-    });
+  act(
+    'reconcile',
+    "Compare our books with the partners' records now, and apply missed events",
+  ).action(async (operator: Operator) => {
+    await withOperatorLog(connect(), operator, { act: 'reconcile', subject: '' });
+    const found = await reconcileNow(connect());
+    show(found);
+    if (found.length > 0) fail();
+  });
   program
     .command('log')
     .description('What operators have done, newest first')
@@ -36,8 +37,4 @@ export function addCheckCommands({ program, connect, print, show, act }: Command
           .execute(),
       ),
     );
-}
-
-function fail(): never {
-  throw new CommanderError(1, 'check_failed', 'A check failed');
 }

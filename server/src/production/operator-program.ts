@@ -1,7 +1,9 @@
 import { describeRefusal, Refused } from '@family/core';
 import { Command, CommanderError } from 'commander';
+import { DatabaseError } from 'pg';
 import { t } from '../platform/words';
 import { BadSettings } from './environment';
+import { addBookCommands } from './operator-books';
 import { addCaseCommands } from './operator-cases';
 import { addCheckCommands } from './operator-checks';
 import { addPeopleCommands } from './operator-people';
@@ -17,9 +19,13 @@ export function operatorProgram(terminal: Terminal): Command {
   addPeopleCommands(parts);
   addQueueCommands(parts);
   addCaseCommands(parts);
+  addBookCommands(parts);
   addCheckCommands(parts);
   return program;
 }
+
+/** PostgreSQL's error codes. */
+const unknownTableOrColumn: unknown[] = ['42P01', '42703'];
 
 /** Runs the command in the process's arguments, and returns its exit code. */
 export async function runOperatorTool(
@@ -32,6 +38,8 @@ export async function runOperatorTool(
     if (error instanceof CommanderError) return error.exitCode;
     if (error instanceof Refused) terminal.printError(describeRefusal(t, error.refusal));
     else if (error instanceof BadSettings) terminal.printError(error.message);
+    else if (error instanceof DatabaseError && unknownTableOrColumn.includes(error.code))
+      terminal.printError('The database is not up to date. Start the server once, to migrate it.');
     else throw error;
     return 1;
   }

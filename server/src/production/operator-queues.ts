@@ -1,12 +1,10 @@
-import { formatMoney } from '@family/core';
-
 import { withOperatorLog, type Operator } from '../features/operators/operator-log';
-import { queuesOf } from '../features/operators/queues';
+import { markReviewed, queuesOf } from '../features/operators/queues';
 import { recordRepayment } from '../features/operators/record-repayment';
 import { decideEvent, readEventBody } from '../features/partner-events/webhook-inbox';
-import { decideHeldDeposit } from '../features/receiving/decide-held-deposit';
+import { returnDeposit } from '../features/receiving/return-deposit';
 import { retryTransfer } from '../features/transfers/advance-due-transfers';
-import { idArgument } from './operator-arguments';
+import { dollars, idArgument, textArgument } from './operator-arguments';
 import type { CommandParts } from './operator-terminal';
 
 export function addQueueCommands({ program, connect, print, show, act, onId }: CommandParts) {
@@ -16,10 +14,14 @@ export function addQueueCommands({ program, connect, print, show, act, onId }: C
     ['proposed_credits', 'Large credits that wait for a second operator'],
     ['double_credits', 'Credits for a payment that then came back by itself'],
     ['held_deposits', 'Deposits that wait for a decision'],
-    ['old_holds', 'Card holds that have not changed for 35 days'],
+    ['stuck_deposits', 'Deposits that are late or unconverted, or were reversed after conversion'],
     ['stuck_transfers', 'Transfers still open after 15 minutes'],
     ['unmatched_events', 'Partner events that could not be applied'],
-    ['stuck_sweeps', 'Deposits that could not be pooled, or were taken back afterwards'],
+    ['unfunded_transfers', 'Transfers that wait because there is too little cash at the partner'],
+    ['late_payouts', 'Transfers that the partner paid after we refunded them'],
+    ['stuck_settlements', "Families whose cash could not be settled with the platform's"],
+    ['differences', 'What reconciliation found and could not repair'],
+    ['proposed_adjustments', 'Large adjustments that wait for a second operator'],
     ['money_owed', 'Money of people who have left'],
   ] as const;
   for (const [queue, about] of queues) {
@@ -30,14 +32,12 @@ export function addQueueCommands({ program, connect, print, show, act, onId }: C
   }
 
   program.commandsGroup('Dealing with it:');
-  for (const [name, state, about] of [
-    ['release-deposit', 'completed', 'Add a held deposit to the balance'],
-    ['return-deposit', 'reversed', 'Record that a held deposit went back to its sender'],
-  ] as const) {
-    act(name, about)
-      .argument('<deposit>', 'its id', idArgument)
-      .action(onId((tx, clock, id) => decideHeldDeposit(tx, clock, { id, state })));
-  }
+  act('return-deposit', 'Record that a held or pending deposit went back to its sender')
+    .argument('<deposit>', 'its id', idArgument)
+    .action(onId(returnDeposit));
+  act('mark-reviewed', 'Take a late payout or a reversed deposit off its list')
+    .argument('<id>', "the transfer's or the deposit's", idArgument)
+    .action(onId((tx, _clock, id) => markReviewed(tx, id)));
   act('retry-transfer', 'Ask the partner about a stuck transfer now')
     .argument('<transfer>', 'its id', idArgument)
     .action(onId(retryTransfer));
@@ -58,9 +58,12 @@ export function addQueueCommands({ program, connect, print, show, act, onId }: C
     .action(onId((tx, clock, id) => decideEvent(tx, clock, id, 'dismiss')));
   act('record-repayment', "Record that you paid a closed account's money to its owner")
     .argument('<account>', 'its id', idArgument)
-    .action(async (id: string, operator: Operator) =>
-      print(
-        `Recorded ${formatMoney((await recordRepayment(connect(), operator, id)) ?? 0, { currency: 'USD', locale: 'en-US' })}.`,
-      ),
+    .option(
+      '--reference <id>',
+      "the bank partner's id for the payment, if it left the platform's account",
+      textArgument,
+    )
+    .action(async (id: string, options: Operator & { reference?: string }) =>
+      print(`Recorded ${dollars((await recordRepayment(connect(), options, id)) ?? 0)}.`),
     );
 }

@@ -1,5 +1,5 @@
 import { inspect } from 'node:util';
-import { Option, type Command } from 'commander';
+import { CommanderError, Option, type Command } from 'commander';
 import { withOperatorLog, type Operator } from '../features/operators/operator-log';
 import type { Tx } from '../platform/database';
 import type { Clock } from '../ports/clock';
@@ -54,3 +54,8 @@ export function commandParts(program: Command, { operator, connect, print }: Ter
 }
 
 export type CommandParts = ReturnType<typeof commandParts>;
+
+/** Ends a command with status 1, after it has printed what is wrong. */
+export function fail(): never {
+  throw new CommanderError(1, 'check_failed', 'A check failed');
+}

@@ -76,8 +76,8 @@ export const sendingRows = [
   ['GET /v1/transfers/{id}/receipt', viewersOf('owner'), ownersTransfer],
   ['POST /v1/transfers/{id}/cancel', ownerAnd('owner'), ownersTransfer],
   ['POST /v1/transfers/{id}/cancel', ownerAnd('allowance'), membersTransfer],
-  ['POST /v1/challenges/{id}/codes', privateTo('everything'), ({ challenge: { id } }) => ({ id })],
-  ['POST /v1/challenges/{id}/answers', privateTo('everything'), ({ challenge }) => challenge],
+  ['POST /v1/challenges/{id}/codes', owners, ({ challenge: { id } }) => ({ id })],
+  ['POST /v1/challenges/{id}/answers', owners, ({ challenge }) => challenge],
 
   ['GET /v1/accounts/{accountId}/plans', senders, account],
   ['PUT /v1/plans/{id}', withPin(senders), newPlan],

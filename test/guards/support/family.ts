@@ -12,7 +12,11 @@ const monthlyLimitCents = 200_00;
 /** One family with one of everything that a request can name, and each kind of caller. */
 export async function oneFamily(api) {
   const { url, person, member } = api;
-  const owner = await person({ balanceCents: 900_00 });
+  // In the EU, so that a send waits for the owner's code.
+  const { email } = await approvedPerson(api.world, {
+    identity: { country: 'ES', phone: SPANISH_PHONE },
+  });
+  const owner = await person({ email, balanceCents: 900_00 });
   const removed = await member(owner, trusted);
   await owner.confirm(`/v1/members/${removed.memberId}/remove`);
   const invitee = await person();
@@ -37,10 +41,7 @@ export async function oneFamily(api) {
 }
 
 async function members(api, owner) {
-  const identity = { country: 'ES', phone: SPANISH_PHONE } as const;
-  const memberOf = { accountId: owner.accountId, monthlyLimitCents, ...trusted };
-  const { email } = await approvedPerson(api.world, { identity, memberOf });
-  const everything = await api.member(owner, { email });
+  const everything = await api.member(owner, { monthlyLimitCents, ...trusted });
   // A session's first right PIN is recorded, which would look like a change by a refused call.
   await everything.confirm('/v1/me/export');
   return {

@@ -11,13 +11,22 @@ function failingOnce(call) {
   };
 }
 
-const callsNobody = /^read|^answerAuthorization|^verifyWebhook/;
+function failingListOnce(list) {
+  const start = failingOnce(list);
+  return async function* (...given) {
+    yield* await start(...given);
+  };
+}
+
+const callsNobody = /^read(Event|Authorization)|^answerAuthorization|^verifyWebhook/;
 
 /** Each of its calls fails the first time, with an error that repeats all that it was given. */
 export const indiscreet = (port) =>
   Object.fromEntries(
     Object.entries(port).map(([name, call]) => [
       name,
-      callsNobody.test(name) ? call : failingOnce(call),
+      callsNobody.test(name)
+        ? call
+        : (name.startsWith('list') ? failingListOnce : failingOnce)(call),
     ]),
   );

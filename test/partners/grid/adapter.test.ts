@@ -1,10 +1,10 @@
 import { inspect } from 'node:util';
 import { gridPartner } from '@family/server';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { patiently } from '../time-limit';
 import { startFakeGrid } from './fake-grid';
 import { BLURRED_PHOTO } from './fake/customers';
 import { newCustomer, newPayout, recipients } from './samples';
-import { patiently } from '../time-limit';
 
 let grid, bankRails, verification, rates, maria;
 
@@ -14,6 +14,7 @@ beforeEach(async () => {
   maria = newCustomer();
   maria.customerId = await bankRails.registerCustomer(maria, patiently());
   await grid.approveIdentity(maria.userId);
+  await grid.payIn(maria.userId, { amountMinor: 500_00 });
 });
 afterEach(async () => {
   await grid.close();
@@ -68,15 +69,16 @@ test('details are found on a later page, and on the right network', async () => 
   expect(await bankRails.issueDetails('usdc', maria.customerId, patiently())).toEqual({
     walletAddress: `0x${'b2'.repeat(20)}`,
     network: 'Base',
+    forwardingAccountId: expect.stringMatching(/^InternalAccount:/),
   });
 });
 
-test('a payout comes from our account, in the name of its sender, with the received amount locked', async () => {
+test("a payout comes from the customer's own account, with the received amount locked", async () => {
   await pay(newPayout(maria.customerId));
   await pay(newPayout(maria.customerId));
   const [first, second] = sentTo('POST /quotes');
+  expect([grid.cashCents(maria.userId), grid.cashCents()]).toEqual([300_00, 0]);
   expect(first).toMatchObject({
-    source: { accountId: grid.settings.platformAccountId, customerId: maria.customerId },
     destination: second.destination,
     lockedCurrencySide: 'RECEIVING',
     lockedCurrencyAmount: 5_640_00,
@@ -103,7 +105,7 @@ test.each(onEachRoute([429, 500, 503]))(
     grid.failNext(route, fault);
     await expect(pay(payout)).rejects.toThrow(`with ${fault}`);
     expect(await pay(payout)).toMatchObject({ state: 'pending' });
-    expect(grid.pooledCents()).toBe(9_900_00);
+    expect(grid.cashCents(maria.userId)).toBe(400_00);
   },
 );
 
@@ -119,14 +121,14 @@ test.each(onEachRoute(['hang', 'hang_after']))(
     expect(await outcome).toBe('AbortError');
 
     expect(await pay(payout)).toMatchObject({ state: 'pending' });
-    expect(grid.pooledCents()).toBe(9_900_00);
+    expect(grid.cashCents(maria.userId)).toBe(400_00);
   },
 );
 
 test('a payout goes once even if Grid lists no quote until it is executed', async () => {
   grid.conditions.listsUnexecuted = false;
   expect(await pay(newPayout(maria.customerId))).toMatchObject({ state: 'pending' });
-  expect(grid.pooledCents()).toBe(9_900_00);
+  expect(grid.cashCents(maria.userId)).toBe(400_00);
 });
 
 test.each([

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { inTurn } from '../../support/outcomes';
+import { patiently } from '../time-limit';
 import { gridAdapter, standIns } from './partners';
 import { inSpain, newCustomer, newPayout, recipients } from './samples';
-import { patiently } from '../time-limit';
 
 describe.each([
   ['the stand-ins', standIns],
@@ -49,8 +50,11 @@ describe.each([
     return person;
   }
 
-  async function prepared({ sender, recipient = recipients.wallet } = {}) {
-    const payout = newPayout((await approved(sender)).customerId, recipient);
+  async function prepared({ sender, recipient = recipients.wallet, cashCents = 100_00 } = {}) {
+    const person = await approved(sender);
+    await partner.payIn(person, { rail: 'ach', amountMinor: cashCents });
+    await events();
+    const payout = newPayout(person.customerId, recipient);
     const prepare = () => bankRails.preparePayout(payout, recipient, patiently());
     await prepare();
     return {
@@ -60,6 +64,14 @@ describe.each([
       create: () => bankRails.createPayout(payout, recipient, patiently()),
       get: () => bankRails.getPayout(payout.transferId, patiently()),
     };
+  }
+
+  const settle = ({ customerId }, cents, movementId = randomUUID()) =>
+    bankRails.settle({ movementId, customerId, cents }, patiently());
+
+  async function statementOf({ customerId }, cursor = null) {
+    await partner.letTimeRunOut();
+    return bankRails.readBankStatement(customerId, { cursor, now: partner.now() }, patiently);
   }
 
   test('registering someone again gives the same id', async () => {
@@ -139,10 +151,11 @@ describe.each([
     ['spei', 1_725_00, 'MXN', 100_00],
     ['usdc', 85_250_000, 'USDC', 85_25],
   ])(
-    'a deposit by %s lands and is swept once, and the sweep is no deposit',
-    async (rail, minor, currency, pooledCents) => {
+    'a deposit by %s reaches the dollar account once, and its conversion is no deposit',
+    async (rail, minor, currency, cents) => {
       const person = await approved();
       const { customerId } = person;
+      if (rail === 'usdc') await bankRails.issueDetails(rail, customerId, patiently());
       await partner.payIn(person, { rail, amountMinor: minor, sender: 'Harbor Clinic' });
       const [landed] = await events();
       expect(landed).toMatchObject({
@@ -157,18 +170,53 @@ describe.each([
         sender: 'Harbor Clinic',
       });
 
-      const sweep = { ...landed, movementId: randomUUID(), minor, currency };
-      expect(await bankRails.sweepDeposit(sweep, patiently())).toEqual({
-        state: 'completed',
-        pooledCents,
-      });
-      expect(await bankRails.sweepDeposit(sweep, patiently())).toEqual({
-        state: 'completed',
-        pooledCents,
-      });
+      if (rail === 'sepa' || rail === 'spei') {
+        const conversion = { movementId: randomUUID(), customerId, minor, currency };
+        const converted = { state: 'completed', sentMinor: minor, receivedCents: cents };
+        expect(await inTurn(2, () => bankRails.convertDeposit(conversion, patiently()))).toEqual([
+          converted,
+          converted,
+        ]);
+      }
       expect(await events()).toEqual([]);
+      expect(await bankRails.findPayment(landed.depositId, patiently())).toEqual(landed);
+      expect(await statementOf(person)).toMatchObject({ lines: [{ cents }], closingCents: cents });
     },
   );
+
+  test('a settlement moves cash once in either direction, and never more than the account holds', async () => {
+    const person = await approved();
+    const [paidIn, takenOut] = [randomUUID(), randomUUID()];
+    const moved = { state: 'completed', sentMinor: 30_00, receivedCents: 30_00 };
+    expect(await inTurn(2, () => settle(person, 30_00, paidIn))).toEqual([moved, moved]);
+    const first = await statementOf(person);
+    expect(first).toMatchObject({
+      lines: [{ reference: paidIn, cents: 30_00 }],
+      closingCents: 30_00,
+    });
+
+    expect(await settle(person, -30_01)).toEqual({ state: 'unfunded' });
+    expect(await settle(person, 1_000_000_000_00)).toEqual({ state: 'unfunded' });
+    expect(await settle(person, -30_00, takenOut)).toEqual(moved);
+    expect(await statementOf(person, first.cursor)).toMatchObject({
+      lines: [{ reference: takenOut, cents: -30_00 }],
+      closingCents: 0,
+    });
+    expect(await events()).toEqual([]);
+  });
+
+  test('a payout that the cash does not cover is refused, and can start once it does', async () => {
+    const payout = await prepared({ cashCents: 99_99 });
+    expect(await payout.create()).toEqual({ state: 'unfunded' });
+    expect(await payout.get()).toMatchObject({ state: 'unstarted' });
+
+    await settle(payout, 1);
+    expect(await payout.create()).toMatchObject({ state: 'pending' });
+    expect((await statementOf(payout)).lines).toContainEqual({
+      reference: payout.transferId,
+      cents: -100_00,
+    });
+  });
 
   test('a webhook that was altered, or is unsigned, is forged', async () => {
     await partner.payIn(await approved(), { rail: 'ach', amountMinor: 100_00 });
@@ -201,7 +249,11 @@ describe.each([
     async (_kind, recipient) => {
       expect(await bankRails.findObstacle(recipient, 100_00, patiently())).toBeNull();
       const { transferId, prepare, create, get } = await prepared({ recipient });
-      expect(await prepare()).toEqual({ state: 'unstarted', costCents: 100_00 });
+      expect(await prepare()).toEqual({
+        state: 'unstarted',
+        costCents: 100_00,
+        expiresAt: expect.any(Date),
+      });
       expect(await events()).toEqual([]);
 
       expect([await create(), await create()]).toMatchObject([
@@ -228,7 +280,9 @@ describe.each([
     const { transferId, create } = await prepared();
     await partner.letTimeRunOut();
     expect(await create()).toMatchObject({ state: 'failed', reason: 'not_started' });
-    expect(await events()).toEqual([{ type: 'payout.failed', transferId, reason: 'not_started' }]);
+    expect(await events()).toMatchObject([
+      { type: 'payout.failed', transferId, reason: 'not_started' },
+    ]);
   });
 
   test('in the EU a payout waits until every texted code is given', async () => {

@@ -1,21 +1,29 @@
 import { expect, test } from 'vitest';
+import { operatorOf } from '../../support/operator';
 import { newSigner } from './fake/webhooks';
 import { startServerOnGrid } from './server-on-grid';
 
 const { grid, services, advance, person, watchBooks, post } = await startServerOnGrid();
 
-const flags = () => services.db.selectFrom('operatorFlags').select(['flag', 'cents']).execute();
+const stuckDeposits = () => operatorOf({ services }).look('stuck-deposits');
 
-test('dollars are credited at once, and then pooled', async () => {
+async function withUsdcAddress() {
   const maria = await person();
-  const moved = await watchBooks();
+  await maria.post(`/v1/accounts/${maria.accountId}/receiving-details`, { rail: 'usdc' });
+  await advance();
+  return maria;
+}
+
+test("dollars are credited at once, and stay in the owner's account", async () => {
+  const maria = await person();
+  const moved = await watchBooks(maria);
   await maria.receive({ amountMinor: 740_00, sender: 'Harbor Clinic' });
   expect(await maria.balance()).toBe(740_00);
   await advance();
   expect(await maria.activity()).toMatchObject([
     { amountCents: 740_00, counterparty: 'Harbor Clinic' },
   ]);
-  expect(await moved()).toEqual({ atGrid: 740_00, bankPartner: -740_00, exchange: 0 });
+  expect(await moved()).toEqual({ atGrid: 740_00, inBooks: 740_00, exchange: 0 });
 });
 
 test('euros are pending until converted, and are then worth what they fetched', async () => {
@@ -35,29 +43,46 @@ test('euros are pending until converted, and are then worth what they fetched', 
   expect(await maria.balance()).toBe(107_00);
 });
 
-test('USDC is credited one for one, and what it fetches less is our loss', async () => {
-  const maria = await person();
-  const moved = await watchBooks();
-  grid.conditions.minorPerCent.USDC = 10_010;
-  await maria.receive({ rail: 'usdc', amountMinor: 100_000_000 });
+test.each([
+  ['a rule-based account converts it', {}],
+  ['Grid also reports its arrival in the rule-based account', { reportsArrivalToo: true }],
+  ['we must convert it', { hasRuleBasedAccounts: false }],
+])(
+  'when %s, USDC is credited one for one, and what it fetches less is our loss',
+  async (_how, conditions) => {
+    Object.assign(grid.conditions, conditions);
+    const maria = await withUsdcAddress();
+    const moved = await watchBooks(maria);
+    grid.conditions.minorPerCent.USDC = 10_010;
+    await maria.receive({ rail: 'usdc', amountMinor: 100_000_000 });
+    await advance();
+    expect(await maria.balance()).toBe(100_00);
+    expect(await moved()).toEqual({ atGrid: 99_90, inBooks: 99_90, exchange: -10 });
+  },
+);
+
+test('USDC that the rule-based account cannot forward is still credited, and we convert it', async () => {
+  const maria = await withUsdcAddress();
+  const moved = await watchBooks(maria);
+  await maria.receive({ rail: 'usdc', amountMinor: 750_000 });
+  expect(await maria.balance()).toBe(75);
   await advance();
-  expect(await maria.balance()).toBe(100_00);
-  expect(await moved()).toEqual({ atGrid: 99_90, bankPartner: -99_90, exchange: -10 });
+  expect(await moved()).toEqual({ atGrid: 75, inBooks: 75, exchange: 0 });
 });
 
-test('a sweep whose answer is lost happens once', async () => {
+test('a conversion whose answer is lost happens once', async () => {
   const maria = await person();
-  const moved = await watchBooks();
+  const moved = await watchBooks(maria);
   await maria.receive({ rail: 'sepa', amountMinor: 100_00 });
   grid.failNext('POST /quotes/:id/execute', 'drop_after');
   await advance();
   expect(await maria.balance()).toBe(0);
   await advance(5);
   expect(await maria.balance()).toBe(108_00);
-  expect(await moved()).toEqual({ atGrid: 108_00, bankPartner: -108_00, exchange: 0 });
+  expect(await moved()).toEqual({ atGrid: 108_00, inBooks: 108_00, exchange: 0 });
 });
 
-test('a sweep whose quote ran out is quoted afresh', async () => {
+test('a conversion whose quote ran out is quoted afresh', async () => {
   const maria = await person();
   await maria.receive({ rail: 'sepa', amountMinor: 100_00 });
   grid.failNext('POST /quotes/:id/execute', 500);
@@ -68,9 +93,9 @@ test('a sweep whose quote ran out is quoted afresh', async () => {
   expect(await maria.balance()).toBe(108_00);
 });
 
-test('a deposit under review is held, outside the balance and the pool', async () => {
+test('a deposit under review is held, outside the balance and the cash', async () => {
   const maria = await person();
-  const moved = await watchBooks();
+  const moved = await watchBooks(maria);
   await maria.receive({
     amountMinor: 50_00,
     status: 'PENDING',
@@ -78,23 +103,34 @@ test('a deposit under review is held, outside the balance and the pool', async (
   });
   await advance();
   expect(await maria.activity()).toMatchObject([{ state: 'held' }]);
-  expect(await moved()).toEqual({ atGrid: 0, bankPartner: 0, exchange: 0 });
+  expect(await moved()).toEqual({ atGrid: 0, inBooks: 0, exchange: 0 });
 });
 
-test('a return after pooling is debited and flagged, and reinstating it pools nothing more', async () => {
+test('a return after conversion is debited and listed, and reinstating it converts nothing more', async () => {
   const maria = await person();
-  const moved = await watchBooks();
-  const id = await maria.receive({ amountMinor: 100_00 });
+  const moved = await watchBooks(maria);
+  const id = await maria.receive({ rail: 'sepa', amountMinor: 100_00 });
   await advance();
+
   await grid.changeDeposit(id, 'FAILED');
   expect(await maria.balance()).toBe(0);
-  expect(await flags()).toEqual([{ flag: 'reversed_after_sweep', cents: 100_00 }]);
+  expect(await stuckDeposits()).toContain(id);
 
   await grid.changeDeposit(id, 'COMPLETED');
   await advance();
+  expect(await maria.balance()).toBe(108_00);
+  expect(await moved()).toEqual({ atGrid: 108_00, inBooks: 108_00, exchange: 0 });
+  expect(await stuckDeposits()).toBe('None.');
+});
+
+test('a pending deposit whose confirmation is lost is found by polling', async () => {
+  const maria = await person();
+  const id = await maria.receive({ amountMinor: 100_00, status: 'PENDING' });
+  grid.webhooks.postTo(undefined);
+  await advance(5);
+  await grid.changeDeposit(id, 'COMPLETED');
+  await advance(10);
   expect(await maria.balance()).toBe(100_00);
-  expect(await moved()).toEqual({ atGrid: 100_00, bankPartner: -100_00, exchange: 0 });
-  expect(await flags()).toEqual([]);
 });
 
 test.each([

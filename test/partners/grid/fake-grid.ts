@@ -16,7 +16,9 @@ export const usualConditions = () => ({
   banks: ['BDO Network Bank', 'BDO Unibank, Inc.', 'Bank of the Philippine Islands (BPI)', 'GCash'],
   nameCheck: 'MATCHED',
   largestPage: 100,
-  // Grid's OpenAPI file leaves these three open, so they are tried both ways.
+  hasRuleBasedAccounts: true,
+  // Grid's OpenAPI file leaves these open, so they are tried both ways.
+  reportsArrivalToo: false,
   listsUnexecuted: true,
   loginComesFirst: false,
   furtherChallenges: 0,
@@ -29,17 +31,23 @@ export const usualConditions = () => ({
 export async function startFakeGrid({ webhookUrl } = {}) {
   const spec = specification('grid');
   let lastMs = 0;
-  const now = () => new Date((lastMs = Math.max(lastMs + 1, Date.now()))).toISOString();
+  let time = Date.now;
+  const now = () => new Date((lastMs = Math.max(lastMs + 1, time()))).toISOString();
   const webhooks = createOutbox({ spec, now, webhookUrl });
   const conditions = usualConditions();
-  const { routes: accountRoutes, pool, ...accounts } = fakeAccounts({ now, conditions });
+  const customers = new Map();
+  const {
+    routes: accountRoutes,
+    platform,
+    ...accounts
+  } = fakeAccounts({ now, conditions, customers });
   const state = {
     ...accounts,
     now,
     conditions,
     emit: webhooks.emit,
     codes: oneTimeCodes(),
-    customers: new Map(),
+    customers,
     transactions: new Map(),
   };
 
@@ -58,6 +66,8 @@ export async function startFakeGrid({ webhookUrl } = {}) {
 
   const customerOf = (userId) =>
     [...state.customers.values()].find((each) => each.platformCustomerId === userId);
+  const dollarAccountOf = (userId) =>
+    userId ? state.accountOf(customerOf(userId), 'USD') : platform;
   const control =
     (act) =>
     async (...given) => {
@@ -74,14 +84,25 @@ export async function startFakeGrid({ webhookUrl } = {}) {
       clientId: 'sample-id',
       clientSecret: 'sample-secret',
       webhookPublicKey: webhooks.publicKey,
-      platformAccountId: pool.id,
+      platformAccountId: platform.id,
     },
     violations: spec.violations,
     conditions,
     webhooks,
     customerOf,
-    /** The platform's account, which starts with $10,000. */
-    pooledCents: () => pool.minor,
+    /** Takes a function that gives the time in milliseconds, for a test that moves its clock. */
+    useClock: (clock) => void (time = clock),
+    /** The balance of a person's dollar account, or without one, of the platform's. */
+    cashCents: (userId?) => dollarAccountOf(userId).minor,
+    /** Changes that balance with no transaction and no webhook. */
+    plantCents: (cents, userId?) => state.adjust(dollarAccountOf(userId), cents),
+    /** Pays into the platform's account, and gives the transaction's id. */
+    payInCapital: control((amountMinor) =>
+      deposits.payIn(
+        { id: 'Platform:ours', platformCustomerId: 'platform' },
+        { rail: 'wire', amountMinor, to: platform },
+      ),
+    ),
     /** To an email address or a phone number, oldest first. */
     codesSentTo: state.codes.sentTo,
     /** Expires every code sent so far. Grid answers an expired code as it does a wrong code. */

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { outcome } from '../../support/outcomes';
+import { confirmation } from './people';
 import { inSpain } from './samples';
 import { startServerOnGrid } from './server-on-grid';
 
-const { grid, services, advance, person } = await startServerOnGrid();
+const { grid, services, advance, applicant, approve, person } = await startServerOnGrid();
 
 const texts = () => grid.codesSentTo(inSpain.phone);
 const answer = (who, id, code = texts().at(-1)) =>
@@ -106,4 +107,27 @@ test('no code releases a send from a frozen account', async () => {
     state: 'failed',
     failureReason: 'not_authorized',
   });
+});
+
+test("a member's send waits for the owner's code, because it leaves from the owner's account", async () => {
+  const jose = await paidInEuros();
+  await pass(jose);
+  const nanay = await applicant();
+  const invitation = await jose.post(`/v1/accounts/${jose.accountId}/members`, {
+    email: nanay.email,
+    country: 'US',
+    monthlyLimit: null,
+    canSend: true,
+    visibility: 'balance',
+    confirmation,
+  });
+  await nanay.post(`/v1/invitations/${invitation.id}/accept`, { timeZone: 'America/Los_Angeles' });
+  const member = await approve(nanay);
+
+  const id = await member.send({ sourceCents: 50_00 });
+  await advance(10);
+  expect(await member.transfer(id)).toMatchObject({ state: 'pending', awaitsOwnersCode: true });
+  expect(outcome(await answer(member, id))).toBe('not_found');
+  await pass(jose);
+  expect(await member.transfer(id)).toMatchObject({ state: 'processing', awaitsOwnersCode: false });
 });

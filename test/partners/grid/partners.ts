@@ -7,6 +7,9 @@ import { startFakeGrid } from './fake-grid';
 
 export async function gridAdapter() {
   const grid = await startFakeGrid();
+  let offsetMs = 0;
+  grid.useClock(() => Date.now() + offsetMs);
+  await grid.payInCapital(10_000_00);
   return {
     ...gridPartner({ ...grid.settings, currencies: ['USD', 'EUR', 'MXN', 'USDC'] }),
     violations: grid.violations,
@@ -15,7 +18,9 @@ export async function gridAdapter() {
     payIn: ({ userId }, payment) => grid.payIn(userId, payment),
     completePayout: grid.completePayout,
     returnPayout: grid.returnPayout,
+    now: () => new Date(Date.now() + offsetMs),
     letTimeRunOut() {
+      offsetMs += 600_000;
       grid.expireCodes();
       return grid.expireQuotes();
     },
@@ -44,6 +49,7 @@ export async function standIns() {
     payIn: ({ customerId }, payment) => payIn(outside, customerId, payment),
     completePayout: () => wait(3),
     returnPayout: (transferId) => returnPayout(outside, transferId),
+    now: outside.clock.now,
     letTimeRunOut: () => wait(600),
     async lastCodeTo(address) {
       const inbox = await world.http.inject(`/dev/mail?to=${encodeURIComponent(address)}`);

@@ -22,31 +22,31 @@ test.each([
   'given %j, we keep to our quote and book the difference, until a return undoes it',
   async (conditions, cost, exchange) => {
     const maria = await withFiveHundred();
-    const moved = await watchBooks();
+    const moved = await watchBooks(maria);
     const id = await maria.send(tenThousandPesos);
     Object.assign(grid.conditions, conditions);
     await advance(10);
     await grid.completePayout(id);
     expect(await maria.transfer(id)).toMatchObject({ state: 'completed' });
     expect(await maria.balance()).toBe(320_71);
-    expect(await moved()).toEqual({ atGrid: -cost, bankPartner: cost, exchange });
+    expect(await moved()).toEqual({ atGrid: -cost, inBooks: -cost, exchange });
 
     await grid.returnPayout(id);
     expect(await maria.balance()).toBe(500_00);
-    expect(await moved()).toEqual({ atGrid: 0, bankPartner: 0, exchange: 0 });
+    expect(await moved()).toEqual({ atGrid: 0, inBooks: 0, exchange: 0 });
   },
 );
 
 test('a cent past the tolerance, the transfer fails and is refunded', async () => {
   const maria = await withFiveHundred();
-  const moved = await watchBooks();
+  const moved = await watchBooks(maria);
   const id = await maria.send(tenThousandPesos);
   grid.conditions.feeCents = 3_78;
   await advance(10);
   await grid.expireQuotes();
   expect(await maria.transfer(id)).toMatchObject({ state: 'failed', failureReason: 'price_moved' });
   expect(await maria.balance()).toBe(500_00);
-  expect(await moved()).toEqual({ atGrid: 0, bankPartner: 0, exchange: 0 });
+  expect(await moved()).toEqual({ atGrid: 0, inBooks: 0, exchange: 0 });
 });
 
 test.each([
@@ -64,7 +64,7 @@ test.each([
 
 test('with the answer lost and no webhook, nothing is refunded, and asking finds it delivered', async () => {
   const maria = await withFiveHundred();
-  const moved = await watchBooks();
+  const moved = await watchBooks(maria);
   const id = await maria.send(tenThousandPesos);
   grid.webhooks.postTo(undefined);
   grid.failNext('POST /quotes/:id/execute', 'drop_after');
@@ -74,7 +74,7 @@ test('with the answer lost and no webhook, nothing is refunded, and asking finds
   await grid.completePayout(id);
   await advance(5);
   expect(await maria.transfer(id)).toMatchObject({ state: 'completed' });
-  expect(await moved()).toEqual({ atGrid: -177_30, bankPartner: 177_30, exchange: 0 });
+  expect(await moved()).toEqual({ atGrid: -177_30, inBooks: -177_30, exchange: 0 });
 });
 
 test("the recipient's bank's refusal brings a refund, with its reason", async () => {
@@ -101,4 +101,31 @@ test('a payout whose webhooks come backwards, and twice, is refunded once', asyn
     expect(await post(webhook)).toBe(200);
   expect(await maria.transfer(id)).toMatchObject({ state: 'returned' });
   expect(await maria.balance()).toBe(500_00);
+});
+
+test('a cancel after dispatch ends when the quote has expired, even if Grid never lists that quote', async () => {
+  const maria = await withFiveHundred();
+  const id = await maria.send(tenThousandPesos);
+  grid.conditions.listsUnexecuted = false;
+  grid.failNext('POST /quotes/:id/execute', 500);
+  await advance(10);
+  await maria.post(`/v1/transfers/${id}/cancel`);
+
+  // The quote lasts five minutes, and we allow ten more.
+  await advance(15 * 60 - 5);
+  expect(await maria.transfer(id)).toMatchObject({ state: 'pending', cancelRequested: true });
+  await advance(10);
+  expect(await maria.transfer(id)).toMatchObject({ state: 'cancelled' });
+  expect([await maria.balance(), grid.cashCents(maria.userId)]).toEqual([500_00, 500_00]);
+});
+
+test("the whole balance can be sent at a price above ours, because the platform first adds to the family's cash", async () => {
+  const maria = await withFiveHundred();
+  const id = await maria.send({ sourceCents: 498_01 });
+  grid.conditions.feeCents = 5_00;
+  await advance(10);
+  await grid.completePayout(id);
+  expect(await maria.transfer(id)).toMatchObject({ state: 'completed' });
+  await advance(24 * 60 * 60);
+  expect(grid.cashCents(maria.userId)).toBe(0);
 });

@@ -1,4 +1,13 @@
-import { audit, createServer, defaultSettings, gridPartner, startSession } from '@family/server';
+import {
+  audit,
+  createServer,
+  defaultSettings,
+  gridPartner,
+  reconcileNow,
+  recordCapital,
+  startSession,
+} from '@family/server';
+import { sql } from 'kysely';
 import { pino } from 'pino';
 import { afterAll, afterEach, expect } from 'vitest';
 import { throwawayDatabase } from '../../support/test-world';
@@ -12,12 +21,14 @@ import { peopleOnGrid } from './people';
 export async function serveOnGrid(grid, { databaseUrl, settings, ports }, time) {
   const logged = [];
   let offsetMs = 0;
+  const now = () => time() + offsetMs;
+  grid.useClock(now);
 
   const { http, services, scheduler } = await createServer({
     databaseUrl,
     log: pino({ level: 'warn' }, { write: (line) => logged.push(line) }),
     settings: { ...settings, partnerTimeLimitMs: 30_000 },
-    ports: { ...ports, clock: { now: () => new Date(time() + offsetMs) } },
+    ports: { ...ports, clock: { now: () => new Date(now()) } },
   });
   const url = await http.listen({ host: '127.0.0.1', port: 0 });
   // Grid has one address for all its webhooks, and the card issuer has the other.
@@ -31,6 +42,8 @@ export async function serveOnGrid(grid, { databaseUrl, settings, ports }, time) 
     await scheduler.runDue();
     await grid.webhooks.deliver();
   }
+  const capital = { cents: 10_000_00, reference: await grid.payInCapital(10_000_00) };
+  await services.db.transaction().execute((tx) => recordCapital(tx, services.clock, capital));
   await advance();
 
   afterEach(async () => {
@@ -42,8 +55,20 @@ export async function serveOnGrid(grid, { databaseUrl, settings, ports }, time) 
     expect(await audit(services.db)).toEqual([]);
   });
   afterAll(() => http.close());
-  return { url, webhookUrl, services, advance };
+  /** Lets the partners' statements become final, reconciles, and gives the differences. */
+  async function reconcile() {
+    offsetMs += 10 * 60_000;
+    return reconcileNow(services);
+  }
+
+  return { url, webhookUrl, services, now, advance, reconcile };
 }
+
+const withoutCards = {
+  registerCardHolder: async ({ userId }) => userId,
+  listCardEvents: () => [],
+  readIssuerStatement: async ({ now }) => ({ lines: [], closingCents: 0, cursor: '', asOf: now }),
+};
 
 /** The real server with Grid's adapter alone, on a clock that moves only when told to. */
 export async function startServerOnGrid() {
@@ -61,42 +86,36 @@ export async function startServerOnGrid() {
     ports: {
       mail: { send: async () => {} },
       push: { send: async () => [], findGone: async () => [] },
-      payments: { ...bankRails, registerCardHolder: async ({ userId }) => userId },
+      payments: { ...bankRails, ...withoutCards },
       verification,
       rates,
     },
   };
-  const { url, webhookUrl, services, advance } = await serveOnGrid(grid, surroundings, () =>
-    Date.parse('2027-03-10T12:00:00Z'),
+  const { url, webhookUrl, services, advance, reconcile } = await serveOnGrid(
+    grid,
+    surroundings,
+    () => Date.parse('2027-03-10T12:00:00Z'),
   );
-  const { applicant, person } = peopleOnGrid(grid, url, (email) => startSession(services, email));
+  const people = peopleOnGrid(grid, url, (email) => startSession(services, email));
 
-  async function book(name) {
-    const entries = await services.db
-      .selectFrom('entries')
-      .select('amountCents')
-      .where('ledgerAccount', '=', name)
-      .execute();
-    return entries.reduce((sum, { amountCents }) => sum + amountCents, 0);
-  }
-
-  const readBooks = async () => [
-    grid.pooledCents(),
-    await book('platform_cash'),
-    await book('exchange'),
-  ];
-
-  /** Gives a function that says how far our account at Grid, and our books, have moved since. */
-  async function watchBooks() {
-    const before = await readBooks();
-    return async () => {
-      const [atGrid, bankPartner, exchange] = (await readBooks()).map(
-        (cents, place) => cents - before[place],
+  /** Gives a function that says how far a family's cash, at Grid and in our books, has moved since. */
+  async function watchBooks({ userId, accountId }) {
+    async function read() {
+      const {
+        rows: [booked],
+      } = await sql`
+        select coalesce(-sum(amount_cents) filter (where ledger_account = 'family_cash' and account_id = ${accountId}), 0)::bigint as in_books,
+          coalesce(sum(amount_cents) filter (where ledger_account = 'exchange'), 0)::bigint as exchange
+        from entries`.execute(services.db);
+      return { atGrid: grid.cashCents(userId), ...booked };
+    }
+    const before = await read();
+    return async () =>
+      Object.fromEntries(
+        Object.entries(await read()).map(([name, cents]) => [name, cents - before[name]]),
       );
-      return { atGrid, bankPartner, exchange };
-    };
   }
 
   const post = async (webhook) => (await fetch(webhookUrl, { method: 'POST', ...webhook })).status;
-  return { grid, services, advance, applicant, person, watchBooks, post };
+  return { grid, services, advance, reconcile, ...people, watchBooks, post };
 }

@@ -1,40 +1,43 @@
 import { randomUUID } from 'node:crypto';
-import { approvalRequest, transactionUpdated } from './messages';
+import { approvalRequest } from './messages';
 
 /** Where an event's result is not the very word that we answered. */
 const recordedAs = { VELOCITY_EXCEEDED: 'USER_TRANSACTION_LIMIT' };
 
 /** Tills and merchants. Each act resolves once our server has been told of it. */
-export function cardNetwork(cards, behaviour, webhooks) {
-  const purchases = new Map();
+export function cardNetwork({ cards, behaviour, webhooks, records, now }) {
+  const { purchases } = records;
 
   function begin({ card, amountCents, merchant = 'Corner Market', ...till }) {
-    const purchase = {
+    return {
       token: randomUUID(),
       card: cards.find(({ token }) => token === card),
       merchant,
       currency: till.currency ?? 'USD',
       minorPerCent: till.merchantMinor ? till.merchantMinor / amountCents : 1,
-      created: new Date().toISOString(),
+      created: now(),
       heldCents: 0,
       events: [],
     };
-    purchases.set(purchase.token, purchase);
-    return purchase;
   }
 
   function report(purchase, event, heldCents = purchase.heldCents) {
-    purchase.events.push({ token: randomUUID(), result: 'APPROVED', ...event });
+    purchase.events.push({ token: randomUUID(), result: 'APPROVED', created: now(), ...event });
     purchase.heldCents = heldCents;
-    return webhooks.emit(transactionUpdated(purchase));
+    return records.save(purchase);
+  }
+
+  /** Lithic itself declines for a card that is not open, and when the programme's cash is too low. */
+  function answerTo(purchase, event) {
+    if (purchase.card.state !== 'OPEN') return `CARD_${purchase.card.state}`;
+    if (!event.type.includes('CREDIT') && event.cents > records.availableCents())
+      return 'INSUFFICIENT_FUNDS';
+    return webhooks.ask(approvalRequest(purchase, event, behaviour));
   }
 
   async function authorize(purchase, type, cents) {
     const event = { token: randomUUID(), type, cents };
-    const answer =
-      purchase.card.state === 'OPEN'
-        ? await webhooks.ask(approvalRequest(purchase, event, behaviour))
-        : `CARD_${purchase.card.state}`;
+    const answer = await answerTo(purchase, event);
     const approved = answer === 'APPROVED';
     const holds = approved && !type.startsWith('FINANCIAL');
     const result = recordedAs[answer] ?? answer ?? 'DECLINED';
@@ -50,13 +53,6 @@ export function cardNetwork(cards, behaviour, webhooks) {
   };
 
   return {
-    /** A transaction as the API returns it, if there is one. */
-    transactionOf(token) {
-      if (!purchases.has(token)) return undefined;
-      const { event_type: _type, ...transaction } = transactionUpdated(purchases.get(token));
-      return transaction;
-    },
-
     /** Takes `{ card, amountCents }`, and perhaps `merchant`, `currency`, `merchantMinor` and `type`. */
     swipe: (wanted) => authorize(begin(wanted), wanted.type ?? 'AUTHORIZATION', wanted.amountCents),
 

@@ -5,6 +5,7 @@ import { text } from 'node:stream/consumers';
 import { specification } from '../specification';
 import { fakeApi, refusal } from './api';
 import { cardNetwork } from './card-network';
+import { fakeRecords } from './records';
 import { webhookSender } from './webhooks';
 
 const normalBehaviour = {
@@ -20,6 +21,8 @@ const normalBehaviour = {
   pciCompliant: true,
 };
 
+export const OPENING_CENTS = 100_000_00;
+
 const newSecret = () => `whsec_${randomBytes(24).toString('base64')}`;
 
 /** Lithic's API and card network, on loopback. `settings` are those that its adapter takes. */
@@ -34,7 +37,11 @@ export async function startFakeLithic() {
   };
   const { answer, holders, cards } = fakeApi(behaviour, pinKeys.privateKey);
   const webhooks = webhookSender(spec, behaviour, secrets);
-  const network = cardNetwork(cards, behaviour, webhooks);
+  let time = Date.now;
+  const now = () => new Date(time()).toISOString();
+  const records = fakeRecords(now, webhooks);
+  records.controls.addCash(OPENING_CENTS);
+  const network = cardNetwork({ cards, behaviour, webhooks, records, now });
   const requests = [];
 
   function replyTo(request) {
@@ -42,8 +49,8 @@ export async function startFakeLithic() {
     // It quotes what it was sent, which is the worst that an error could do.
     if (typeof behaviour.api === 'number')
       return refusal(behaviour.api, `Cannot take ${JSON.stringify(request.body)}`);
-    const transaction = network.transactionOf(request.path.replace('/v1/transactions/', ''));
-    return transaction ? { status: 200, body: transaction } : answer(request);
+    const body = records.read(request);
+    return body ? { status: 200, body } : answer(request);
   }
 
   async function serve(incoming, outgoing) {
@@ -81,6 +88,9 @@ export async function startFakeLithic() {
     violations: spec.violations,
     webhooks,
     ...network,
+    ...records.controls,
+    /** Takes a function that gives the time in milliseconds, for a test that moves its clock. */
+    useClock: (clock) => void (time = clock),
     behave: (changes) => void Object.assign(behaviour, changes),
     behaveNormally: () => void Object.assign(behaviour, normalBehaviour),
     async close() {

@@ -37,6 +37,7 @@ export async function startApiOnLithic() {
     readEvent: (body) => bank.readEvent(body) ?? issuer.readEvent(body),
   };
   lithic.webhooks.sendTo(api.url);
+  lithic.useClock(() => services.clock.now().getTime());
 
   /** Lithic's token for a person's card. */
   const cardOf = ({ cardId }) => lithic.cardFor(cardId).token;

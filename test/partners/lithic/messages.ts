@@ -5,6 +5,9 @@ const settles = ({ type }) => /^(CLEARING|FINANCIAL|RETURN)/.test(type);
 const isCredit = ({ type }) => /CREDIT|^RETURN$|^AUTHORIZATION_(REVERSAL|EXPIRY)/.test(type);
 const signedCents = (event) => (isCredit(event) ? -event.cents : event.cents);
 
+export const settledCentsOf = (event) =>
+  event.result === 'APPROVED' && settles(event) ? signedCents(event) : 0;
+
 const dollars = (amount) => ({ amount, currency: 'USD' });
 
 const billed = ({ minorPerCent }, cents) => ({
@@ -111,7 +114,7 @@ const eventOf = (purchase, event) => ({
   token: event.token,
   type: event.type,
   result: event.result,
-  created: purchase.created,
+  created: event.created,
   effective_polarity: isCredit(event) ? 'CREDIT' : 'DEBIT',
   amount: signedCents(event),
   amounts: {

@@ -18,7 +18,8 @@ export async function finishClosing(run) {
   const account = run.chance.oneOf(run.closing.filter(({ balanceCents }) => balanceCents !== 0));
   if (!account) return;
   if (account.balanceCents > 0) await withdrawAll(run, account, 'withdraw again');
-  else payIn(run, account, { rail: 'wire', cents: -account.balanceCents, state: 'completed' });
+  else
+    await payIn(run, account, { rail: 'wire', cents: -account.balanceCents, state: 'completed' });
 }
 
 async function withdrawAll(run, account, operation) {

@@ -1,3 +1,4 @@
+import { customerIdOf } from '@family/dev';
 import { agree, outcomeOf } from '../checks';
 import { monthOf, newAccount, newMember, spentIn } from '../model/accounts';
 import { endMembership } from '../model/leaving';
@@ -18,7 +19,7 @@ const stated = ({ limitCents, canSend }) => ({
 export async function openAccount(run) {
   const person = newPerson(run);
   const { accounts } = await verify(run, person);
-  const account = newAccount(accounts[0].id);
+  const account = { ...newAccount(accounts[0].id), customerId: customerIdOf(person.userId) };
   run.accounts.push(account);
   run.open.push(account);
   const { items } = await person.api.family.list({ accountId: account.id });

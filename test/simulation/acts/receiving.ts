@@ -1,6 +1,5 @@
-import { customerIdOf } from '@family/dev';
+import { recordDeposit } from '@family/dev';
 import { emit } from '../events';
-import { hearOfDeposit } from '../model/deposits';
 
 /** Each rail's currency, and about how many of its minor units make a cent. */
 const rails = {
@@ -13,7 +12,7 @@ const rails = {
 
 export function receive(run) {
   const { chance } = run;
-  payIn(run, chance.oneOf(run.open), {
+  return payIn(run, chance.oneOf(run.open), {
     rail: chance.oneOf(Object.keys(rails)),
     cents: chance.between(1, chance.percent(93) ? 1_200_00 : 15_000_00),
     state: chance.percent(80) ? 'completed' : chance.oneOf(['pending', 'held']),
@@ -26,35 +25,35 @@ export function payIn(run, account, { rail, cents, state }) {
     type: 'deposit.landed',
     depositId: run.chance.uuid(),
     revision: 0,
-    customerId: customerIdOf(account.members[0].userId),
+    customerId: account.customerId,
     rail,
     originalMinor: cents * perCent + run.chance.between(0, perCent - 1),
     originalCurrency,
     partnerAccountId: rail,
     sender: 'Harbor Clinic',
   };
-  report(run, { account, said }, state);
+  const deposit = { account, said };
+  run.depositsById.set(said.depositId, deposit);
+  return report(run, deposit, state);
 }
 
-export function decideDeposit(run) {
+export async function decideDeposit(run) {
   const deposit = run.chance.takeFrom(run.unconfirmed);
-  if (deposit) report(run, deposit, run.chance.percent(85) ? 'completed' : 'reversed');
+  if (deposit) await report(run, deposit, run.chance.percent(85) ? 'completed' : 'reversed');
 }
 
-export function reverseDeposit(run) {
+export async function reverseDeposit(run) {
   const deposit = run.chance.takeFrom(run.credited);
   if (!deposit) return;
   run.faults.count('deposit reversed after completing');
-  report(run, deposit, 'reversed');
+  await report(run, deposit, 'reversed');
 }
 
-function report(run, deposit, state) {
+async function report(run, deposit, state) {
   const event = { ...deposit.said, state, revision: deposit.said.revision + 1 };
   deposit.said = event;
   if (state === 'completed') run.credited.push(deposit);
   else if (state !== 'reversed') run.unconfirmed.push(deposit);
-  emit(run, deposit, event, () => {
-    hearOfDeposit(deposit, event);
-    run.unswept.add(deposit);
-  });
+  await recordDeposit(run.world.outside.store, { event, changedAt: new Date(run.now()) });
+  emit(run, deposit, event);
 }

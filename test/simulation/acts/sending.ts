@@ -1,7 +1,7 @@
 import { returnPayout } from '@family/dev';
 import { chanceFrom } from '../../support/chance';
 import { agree, outcomeOf } from '../checks';
-import { collectPayoutEvents } from '../events';
+import { collectEvents } from '../events';
 import { exchange } from '../model/exchange';
 import { cancel, debit, FEE_CENTS, outcomeOfSend } from '../model/sends';
 import { passSeconds } from '../time';
@@ -89,5 +89,5 @@ export async function returnSend(run) {
   const paid = run.chance.oneOf(run.sends.slice(-200).filter(({ state }) => state === 'completed'));
   if (!paid) return;
   await returnPayout(run.world.outside, paid.id);
-  await collectPayoutEvents(run);
+  await collectEvents(run);
 }

@@ -1,10 +1,10 @@
-import { partnerCardIdOf, sign } from '@family/dev';
+import { partnerCardIdOf, recordPurchase, sign } from '@family/dev';
 import { agree } from '../checks';
 import { emit } from '../events';
-import { authorize, hearOfPurchase, newPurchase } from '../model/purchases';
+import { authorize, newPurchase } from '../model/purchases';
 import { amountFor, anyMember } from './people';
 
-// The card network. A purchase's `said` is its own record, which we learn only from its events.
+// The card network. A purchase's `said` is its own record, which the stand-in also keeps.
 
 function atTheTill(
   run,
@@ -60,14 +60,14 @@ export async function swipeTogether(run) {
       authorize(purchase, request, run.now()),
     );
     run.record(purchase.account, 'swipe together', answer);
-    reportAnswer(run, purchase, request, answer);
+    await reportAnswer(run, purchase, request, answer);
   }
 }
 
 export function clearUnasked(run) {
   const { purchase, cents } = atTheTill(run);
   run.faults.count('purchase cleared without asking');
-  report(run, purchase, { clearedCents: cents });
+  return report(run, purchase, { clearedCents: cents });
 }
 
 export async function growHold(run) {
@@ -83,21 +83,22 @@ const endings = [
 ];
 
 /** It clears, for that amount or another, or shrinks, or expires. */
-export function settleHold(run) {
+export async function settleHold(run) {
   const { chance } = run;
   const purchase = chance.takeFrom(run.holds);
-  if (purchase) report(run, purchase, chance.weighted(endings)(purchase.said.heldCents, chance));
+  if (purchase)
+    await report(run, purchase, chance.weighted(endings)(purchase.said.heldCents, chance));
 }
 
 /** One that has cleared is refunded, and one that came to nothing clears after all. */
-export function reopenPurchase(run) {
+export async function reopenPurchase(run) {
   const purchase = run.chance.takeFrom(run.finished);
   if (!purchase) return;
   const { clearedCents, refundedCents } = purchase.said;
   run.faults.count(clearedCents ? 'purchase refunded' : 'purchase cleared late');
   if (clearedCents)
-    report(run, purchase, { refundedCents: run.chance.between(refundedCents, clearedCents) });
-  else report(run, purchase, { clearedCents: purchase.facts.merchantMinor });
+    await report(run, purchase, { refundedCents: run.chance.between(refundedCents, clearedCents) });
+  else await report(run, purchase, { clearedCents: purchase.facts.merchantMinor });
 }
 
 async function answerTo({ world }, request) {
@@ -116,12 +117,12 @@ async function ask(run, purchase, amountCents, operation) {
   for (let asked = 0; asked < (asksAgain ? 2 : 1); asked += 1)
     agree(`A purchase of ${amountCents} cents`, await answerTo(run, request), verdict);
   run.record(purchase.account, operation, verdict);
-  reportAnswer(run, purchase, request, answerLost ? 'network' : verdict);
+  await reportAnswer(run, purchase, request, answerLost ? 'network' : verdict);
 }
 
 function reportAnswer(run, purchase, { requestId, amountCents }, reason) {
   const { requestIds, heldCents } = purchase.said;
-  report(run, purchase, {
+  return report(run, purchase, {
     requestIds: [...requestIds, requestId],
     ...(reason === 'approved'
       ? { heldCents: heldCents + amountCents }
@@ -129,7 +130,7 @@ function reportAnswer(run, purchase, { requestId, amountCents }, reason) {
   });
 }
 
-function report(run, purchase, changes) {
+async function report(run, purchase, changes) {
   const { facts, said } = purchase;
   const event = {
     type: 'purchase.updated',
@@ -140,5 +141,7 @@ function report(run, purchase, changes) {
   };
   purchase.said = event;
   (event.heldCents > 0 ? run.holds : run.finished).push(purchase);
-  emit(run, purchase, event, () => hearOfPurchase(purchase, event, run.now()));
+  run.purchasesById.set(facts.purchaseId, purchase);
+  await recordPurchase(run.world.outside.store, { event, changedAt: new Date(run.now()) });
+  emit(run, purchase, event);
 }

@@ -1,12 +1,12 @@
 import { exchange } from './exchange';
 
-/** Euros and pesos are worth nothing until the sweep has converted them. */
-function worthCents({ heard, swept }) {
+/** Euros and pesos are worth nothing until they are converted. */
+function worthCents({ heard, converted }) {
   if (heard?.state !== 'completed') return 0;
   const { originalMinor, originalCurrency } = heard;
   if (originalCurrency === 'USD') return originalMinor;
   if (originalCurrency === 'USDC') return Math.floor(originalMinor / 10_000);
-  return swept ? exchange('work', originalCurrency).centsFor(originalMinor) : 0;
+  return converted ? exchange('work', originalCurrency).centsFor(originalMinor) : 0;
 }
 
 function change(deposit, changes) {
@@ -19,6 +19,6 @@ export function hearOfDeposit(deposit, report) {
   if (report.revision > (deposit.heard?.revision ?? 0)) change(deposit, { heard: report });
 }
 
-export function sweep(deposit) {
-  if (deposit.heard.state === 'completed') change(deposit, { swept: true });
+export function convert(deposit) {
+  if (deposit.heard.state === 'completed') change(deposit, { converted: true });
 }

@@ -190,6 +190,18 @@ export const notices = {
     subject: 'Support took back a credit of {{cents, usd}}',
     text: 'The payment that it was for has now come back by itself, so the account had it twice.',
   },
+  balance_corrected_up: {
+    subject: 'We added {{cents, usd}} to your balance',
+    text: 'This corrects a mistake in our records. You do not need to do anything.',
+  },
+  balance_corrected_down: {
+    subject: 'We took {{cents, usd}} from your balance',
+    text: 'This corrects a mistake in our records. If you want to know more, or think that it is wrong, open it and tap Report a problem.',
+  },
+  transfer_delivered_late: {
+    subject: '{{name}} got your transfer after all',
+    text: "Our payment partner delivered it after we had given you {{cents, usd}} back, so don't send it again. We have not charged you for it, and will tell you if we do.",
+  },
   transfer_delayed: {
     subject: 'Your transfer to {{name}} is delayed',
     text: "We are following it up, so don't send it again. If it isn't delivered, you get all {{cents, usd}} back.",

@@ -54,6 +54,8 @@ export const activity = {
   sentBy: 'Sent by {{name}}',
   cardOf: "{{name}}'s card",
   unknownMerchant: 'Card purchase',
+  correction: 'Correction',
+  correctionWhy: 'We changed your balance to correct a mistake in our records.',
   moneyBack: 'Money back',
   declined: 'Declined',
   declines: {

@@ -151,6 +151,10 @@ export const transfer = {
   cancellingText:
     "We had already passed this on. It may still be delivered. If it isn't, you get it all back.",
   stopThroughSupport: 'To cancel it now, tell support within 30 minutes of sending.',
+  deliveredAfterRefund:
+    "Our payment partner delivered this after we had refunded you {{cents, usd}}. Don't send it again.",
+  awaitsOwnersCode:
+    "This is waiting for the account's owner to enter a security code. We have told them. If they don't within a few minutes, the money goes back.",
   tooLateToCancel: 'It had already left when you cancelled.',
   delayed: 'This is taking longer than it should.',
   getHelp: 'Get help',

@@ -185,6 +185,18 @@ export const notices = {
     subject: 'Soporte retiró un abono de {{cents, usd}}',
     text: 'El pago al que correspondía ya se devolvió, así que la cuenta lo tenía dos veces.',
   },
+  balance_corrected_up: {
+    subject: 'Sumamos {{cents, usd}} a tu saldo',
+    text: 'Esto corrige un error en nuestros registros. No tienes que hacer nada.',
+  },
+  balance_corrected_down: {
+    subject: 'Restamos {{cents, usd}} de tu saldo',
+    text: 'Esto corrige un error en nuestros registros. Si quieres saber más o crees que está mal, ábrelo y toca Reportar un problema.',
+  },
+  transfer_delivered_late: {
+    subject: '{{name}} sí recibió tu envío',
+    text: 'Nuestro socio de pagos lo entregó después de que te devolvimos {{cents, usd}}, así que no lo envíes de nuevo. No te lo hemos cobrado, y te avisaremos si lo hacemos.',
+  },
   transfer_delayed: {
     subject: 'Tu envío a {{name}} está retrasado',
     text: 'Le estamos dando seguimiento, así que no lo envíes de nuevo. Si no se entrega, te devolvemos los {{cents, usd}}.',

@@ -59,6 +59,8 @@ export const activity = {
   sentBy: 'Enviado por {{name}}',
   cardOf: 'Tarjeta de {{name}}',
   unknownMerchant: 'Compra con tarjeta',
+  correction: 'Corrección',
+  correctionWhy: 'Cambiamos tu saldo para corregir un error en nuestros registros.',
   moneyBack: 'Reembolso',
   declined: 'Rechazada',
   declines: {

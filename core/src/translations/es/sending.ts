@@ -157,6 +157,10 @@ export const transfer = {
     'Ya lo habíamos mandado y aún podría entregarse. Si no se entrega, te devolvemos todo.',
   stopThroughSupport:
     'Para cancelarlo ahora, avisa a soporte en los 30 minutos siguientes al envío.',
+  deliveredAfterRefund:
+    'Nuestro socio de pagos lo entregó después de que te devolvimos {{cents, usd}}. No lo envíes de nuevo.',
+  awaitsOwnersCode:
+    'Falta que la persona titular de la cuenta escriba un código de seguridad. Ya le avisamos. Si no lo hace en unos minutos, el dinero se devuelve.',
   tooLateToCancel: 'Ya había salido cuando lo cancelaste.',
   delayed: 'Esto está tardando más de lo debido.',
   getHelp: 'Pedir ayuda',

@@ -188,6 +188,18 @@ export const notices = {
     subject: 'Binawi ng support ang credit na {{cents, usd}}',
     text: 'Bumalik na ang bayad na pinag-ukulan nito, kaya nadoble ito sa account.',
   },
+  balance_corrected_up: {
+    subject: 'Nagdagdag kami ng {{cents, usd}} sa balance mo',
+    text: 'Itinatama nito ang isang mali sa records namin. Wala kang kailangang gawin.',
+  },
+  balance_corrected_down: {
+    subject: 'Nagbawas kami ng {{cents, usd}} sa balance mo',
+    text: 'Itinatama nito ang isang mali sa records namin. Kung may tanong ka o sa tingin mo ay mali ito, buksan ito at i-tap ang I-report ang problema.',
+  },
+  transfer_delivered_late: {
+    subject: 'Natanggap pala ni {{name}} ang padala mo',
+    text: 'Naihatid ito ng payment partner namin matapos naming ibalik sa iyo ang {{cents, usd}}, kaya huwag mo itong ipadala ulit. Hindi ka pa namin sinisingil para dito, at sasabihan ka namin kung sisingilin ka.',
+  },
   transfer_delayed: {
     subject: 'Na-delay ang padala mo kay {{name}}',
     text: 'Sinusundan namin ito, kaya huwag mo itong ipadala ulit. Kung hindi ito makarating, ibabalik sa iyo ang buong {{cents, usd}}.',

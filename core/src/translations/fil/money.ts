@@ -59,6 +59,8 @@ export const activity = {
   sentBy: 'Padala ni {{name}}',
   cardOf: 'Card ni {{name}}',
   unknownMerchant: 'Binili gamit ang card',
+  correction: 'Pagtatama',
+  correctionWhy: 'Binago namin ang balance mo para itama ang isang mali sa records namin.',
   moneyBack: 'Refund',
   declined: 'Na-decline',
   declines: {

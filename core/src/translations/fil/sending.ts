@@ -156,6 +156,10 @@ export const transfer = {
     'Naipasa na namin ito, kaya baka makarating pa rin. Kung hindi, ibabalik sa iyo ang lahat.',
   stopThroughSupport:
     'Para ma-cancel ito, sabihin sa support sa loob ng 30 minuto mula nang ipadala.',
+  deliveredAfterRefund:
+    'Naihatid ito ng payment partner namin matapos naming ibalik sa iyo ang {{cents, usd}}. Huwag itong ipadala ulit.',
+  awaitsOwnersCode:
+    'Hinihintay nitong maglagay ng security code ang may-ari ng account. Nasabihan na namin siya. Kung hindi niya ito magawa sa loob ng ilang minuto, ibabalik ang pera.',
   tooLateToCancel: 'Nakaalis na ito nang mag-cancel ka.',
   delayed: 'Mas matagal ito kaysa dapat.',
   getHelp: 'Humingi ng tulong',

@@ -46,6 +46,7 @@ function describeByKind(t: TFunction, transaction: Transaction): Description {
       title,
       notes: [original?.counterparty || t('help.title')],
     };
+  if (rail === 'correction') return { icon: 'edit', tone: 'brand', title, notes: [] };
   if (rail === 'remainder') return { icon: 'wallet', tone: 'brand', title, notes: [] };
   const railName = t(`rails.${rail}`);
   return transfer

@@ -86,6 +86,7 @@ function Detail({ transaction }: { transaction: Known }) {
         </Notice>
       )}
       {declineReason && <Notice>{t(`activity.declines.${declineReason}.why`)}</Notice>}
+      {rail === 'correction' && <Notice>{t('activity.correctionWhy')}</Notice>}
       {rail === 'card' && state === 'pending' && <Notice>{t('activity.why.hold')}</Notice>}
       <Timeline steps={stepsOf(t, transaction)} />
       <Facts transaction={transaction} title={title} />

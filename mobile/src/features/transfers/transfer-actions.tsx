@@ -80,6 +80,7 @@ function useNextStep(transfer: Transfer, maySend: boolean): ButtonProps | undefi
       label: t('transfer.getHelp'),
       onPress: () => openCase({ transactionId: id, kind: 'not_received' }),
     };
+  if (transfer.deliveredAfterRefund) return undefined;
   if (isOpen(state) || transfer.closing || !maySend || saved?.currency !== recipient.currency)
     return undefined;
 

@@ -14,6 +14,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useOnline } from '../../api/connection';
+import { useMe } from '../../api/me';
 import { notPersisted } from '../../api/persisted-cache';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
@@ -65,7 +66,9 @@ export function TransferScreen() {
 function Detail({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { state, recipient, failureReason, delayed } = transfer;
+  const { state, recipient, failureReason, delayed, deliveredAfterRefund } = transfer;
+  const outcome = deliveredAfterRefund ? 'completed' : state;
+  const isSender = useMe().id === transfer.userId;
   const steps = [
     ...transfer.timeline.map((step) => ({
       label: t(`transfer.steps.${step.state}`),
@@ -78,13 +81,16 @@ function Detail({ transfer }: { transfer: Transfer }) {
   return (
     <>
       <Headline
-        {...marks[state]}
+        {...marks[outcome]}
         amount={format.money(transfer.targetMinor, transfer.targetCurrency)}
-        struck={isReversed(state)}
+        struck={isReversed(outcome)}
       >
-        {t(`transfer.headlines.${state}`, { name: displayName(recipient) })}
+        {t(`transfer.headlines.${outcome}`, { name: displayName(recipient) })}
       </Headline>
       <ChallengeForm id={transfer.id} />
+      {transfer.awaitsOwnersCode && isSender && !transfer.cancelRequested && (
+        <Notice icon="clock">{t('transfer.awaitsOwnersCode')}</Notice>
+      )}
       {state === 'pending' && isLargeClosingPayout(transfer) && !delayed && (
         <Notice icon="clock">
           {t('leaving.leavesAt', { when: format.moment(transfer.leavesAt) })}
@@ -106,8 +112,13 @@ function Detail({ transfer }: { transfer: Transfer }) {
       {(state === 'processing' || state === 'completed') && transfer.cancelRequested && (
         <Notice>{t('transfer.tooLateToCancel')}</Notice>
       )}
-      {failureReason && <Notice tone="trouble">{t(`transfer.failures.${failureReason}`)}</Notice>}
-      {isReversed(state) && (
+      {deliveredAfterRefund && (
+        <Notice>{t('transfer.deliveredAfterRefund', { cents: totalCentsOf(transfer) })}</Notice>
+      )}
+      {failureReason && !deliveredAfterRefund && (
+        <Notice tone="trouble">{t(`transfer.failures.${failureReason}`)}</Notice>
+      )}
+      {isReversed(outcome) && (
         <Notice tone="good" icon="check">
           {t('transfer.refunded', { cents: totalCentsOf(transfer) })}
         </Notice>

@@ -1,4 +1,5 @@
-import { array, boolean, object, string, type Schema } from 'yup';
+import { array, boolean, object, string, type InferType, type Schema } from 'yup';
+import type { TimeLimit } from '../../ports/statements';
 import { parseJson, parse } from './parse';
 
 export interface GridAccess {
@@ -17,7 +18,15 @@ interface Call {
   idempotencyKey?: string;
 }
 
+interface PagedCall {
+  query?: Record<string, string>;
+  timeLimit: TimeLimit;
+}
+
 const PAGE_SIZE = '100';
+
+export const paging = object({ hasMore: boolean(), nextCursor: string() }).required();
+type Paging = InferType<typeof paging>;
 
 const errorReply = object({
   code: string().matches(/^[A-Z_]+$/),
@@ -80,26 +89,39 @@ export function gridClient({ baseUrl, clientId, clientSecret }: GridAccess) {
   const call = async <Reply>(route: Route, shape: Schema<Reply>, options: Call) =>
     parse(shape, await send(route, options), `reply to ${route}`);
 
-  async function list<Item>(route: Route, item: Schema<Item>, { signal, query }: Call) {
-    const page = object({
-      data: array(item).required(),
-      hasMore: boolean(),
-      nextCursor: string(),
-    }).required();
-    const items: Item[] = [];
+  /** Reads a list page by page, with a time limit for each. */
+  async function* pages<Page extends Paging>(
+    route: Route,
+    shape: Schema<Page>,
+    { query, timeLimit }: PagedCall,
+  ) {
     let cursor: string | undefined;
     do {
-      const { data, hasMore, nextCursor } = await call(route, page, {
-        signal,
+      const page: Page = await call(route, shape, {
+        signal: timeLimit(),
         query: { ...query, limit: PAGE_SIZE, ...(cursor && { cursor }) },
       });
-      items.push(...data);
-      cursor = hasMore ? nextCursor : undefined;
+      // Stopping here would look like the end of the list.
+      if (page.hasMore && !page.nextCursor) throw new Error(`Grid gave no cursor for ${route}`);
+      yield page;
+      cursor = page.hasMore ? page.nextCursor : undefined;
     } while (cursor);
+  }
+
+  async function* each<Item>(route: Route, item: Schema<Item>, options: PagedCall) {
+    const shape = paging.shape({ data: array(item).required() });
+    for await (const { data } of pages(route, shape, options)) yield* data;
+  }
+
+  /** Reads the whole of a short list, within one time limit. */
+  async function list<Item>(route: Route, item: Schema<Item>, { signal, query }: Call) {
+    const items: Item[] = [];
+    for await (const found of each(route, item, { query, timeLimit: () => signal }))
+      items.push(found);
     return items;
   }
 
-  return { send, call, list };
+  return { send, call, pages, each, list };
 }
 
 export type GridClient = ReturnType<typeof gridClient>;

@@ -12,19 +12,31 @@ const settledStates: Record<string, DepositState> = {
   EXPIRED: 'reversed',
 };
 
+/** After these failures, a rule-based account leaves the payment in the customer's USDC account. */
+const failuresToForward = [
+  'SWEEP_AMOUNT_OUT_OF_RANGE',
+  'SWEEP_QUOTE_FAILED',
+  'QUOTE_EXECUTION_FAILED',
+];
+
 export function depositEventOf(payment: Transaction, sentAt: string): PartnerEvent | undefined {
-  const { id, customerId, source, destination, receivedAmount } = payment;
-  if (isOurOwn(payment)) return undefined;
+  const { id, customerId, source, destination, receivedAmount, failureReason = '' } = payment;
+  const isForwarded = payment.ruleBasedAccountId !== undefined;
+  const leftUnconverted = isForwarded && failuresToForward.includes(failureReason);
+  if (isOurOwn(payment) && !leftUnconverted) return undefined;
   if (payment.direction === 'DEBIT') {
     return { type: 'anomaly', what: 'account_debited', partnerTransactionId: id };
   }
-  const rail = receivedAmount && rails[receivedAmount.currency.code];
+
+  const paid = isForwarded ? payment.sentAmount : receivedAmount;
+  const rail = paid && rails[paid.currency.code];
   if (!rail || !destination.accountId) {
     return { type: 'anomaly', what: 'unknown_rail', partnerTransactionId: id };
   }
 
   const details = source?.railDetails;
-  const state = settledStates[payment.status] ?? (payment.pendingReason ? 'held' : 'pending');
+  const unsettled = payment.pendingReason ? 'held' : 'pending';
+  const state = leftUnconverted ? 'completed' : (settledStates[payment.status] ?? unsettled);
   const wired = ['WIRE', 'SWIFT'].includes(details?.paymentRail ?? source?.paymentRail ?? '');
   return {
     type: 'deposit.landed',
@@ -34,8 +46,9 @@ export function depositEventOf(payment: Transaction, sentAt: string): PartnerEve
     partnerAccountId: destination.accountId,
     state,
     rail: wired ? 'wire' : rail,
-    originalMinor: receivedAmount.amount,
-    originalCurrency: receivedAmount.currency.code,
+    originalMinor: paid.amount,
+    originalCurrency: paid.currency.code,
+    ...(isForwarded && !leftUnconverted && { convertedCents: receivedAmount?.amount }),
     sender:
       details?.bankAccount?.accountHolderName ??
       source?.accountHolderName ??
@@ -51,9 +64,17 @@ export function depositEventOf(payment: Transaction, sentAt: string): PartnerEve
 }
 
 /** Whether this is a payment between our own Grid accounts, which we have already counted. */
-const isOurOwn = ({ platformTransactionId, source, destination }: Transaction) =>
-  platformTransactionId !== undefined ||
-  (source?.accountId?.startsWith('InternalAccount:') && source.accountId !== destination.accountId);
+function isOurOwn(payment: Transaction): boolean {
+  const { platformTransactionId, ruleBasedAccountId, source, destination, receivedAmount } =
+    payment;
+  // Forwarding to the dollar account is a deposit. Setting a payment aside as USDC is not another.
+  if (ruleBasedAccountId) return receivedAmount?.currency.code === 'USDC';
+  const from = source?.accountId ?? '';
+  return (
+    platformTransactionId !== undefined ||
+    (from.startsWith('InternalAccount:') && from !== destination.accountId)
+  );
+}
 
 /** Derives a revision number, which Grid lacks, from the time of the change and the state. */
 const revisionOf = (changedAt: string, state: DepositState) =>

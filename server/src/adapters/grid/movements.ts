@@ -1,19 +1,35 @@
 import { string, type InferType } from 'yup';
 import type { PayoutStatus } from '../../ports/payments';
-import { onError, type GridClient } from './client';
-import { objectWithId, minorUnits } from './parse';
+import { GridError, onError, type GridClient } from './client';
+import { instant, minorUnits, objectWithId } from './parse';
 import { statusOf, transaction } from './transactions';
 
 export const quoteReply = objectWithId.shape({
   status: string().required(),
   totalSendingAmount: minorUnits(),
   totalReceivingAmount: minorUnits(),
+  expiresAt: instant().required(),
 });
 
-interface Order {
+/** Grid's OpenAPI file has the first of these codes, and its guide has the second. */
+export const tooLittleCash = {
+  INSUFFICIENT_FUNDS: { state: 'unfunded' },
+  INSUFFICIENT_BALANCE: { state: 'unfunded' },
+} as const;
+
+/** Refusals that can stop being true. Grid repeats even these for a key that it has seen. */
+const passingRefusals = ['SCA_SESSION_REQUIRED', ...Object.keys(tooLittleCash)];
+
+/** Makes a call with its idempotency key, and after a passing refusal, once more without it. */
+const withKey = <Reply>(key: string, call: (idempotencyKey?: string) => Promise<Reply>) =>
+  call(key).catch((error: unknown) => {
+    if (error instanceof GridError && passingRefusals.includes(error.code)) return call();
+    throw error;
+  });
+
+export interface Order {
   movementId: string;
-  /** The customer who is recorded as the sender, whichever account funds the payment. */
-  customerId: string;
+
   from: string;
   to: string;
   terms: {
@@ -24,7 +40,7 @@ interface Order {
   };
 }
 
-export interface Movement extends Pick<PayoutStatus, 'state' | 'reason'> {
+export interface Movement extends Pick<PayoutStatus, 'state' | 'reason' | 'expiresAt'> {
   quoteId: string;
   sentMinor: number;
   receivedMinor?: number;
@@ -51,35 +67,37 @@ export function gridMovements(grid: GridClient) {
     };
   }
 
-  async function quote({ movementId, customerId, from, to, terms }: Order, signal: AbortSignal) {
+  function quote({ movementId, from, to, terms }: Order, signal: AbortSignal) {
     const body = {
-      source: { sourceType: 'ACCOUNT', accountId: from, customerId },
+      source: { sourceType: 'ACCOUNT', accountId: from },
       destination: { destinationType: 'ACCOUNT', accountId: to },
       platformTransactionId: movementId,
       ...terms,
     };
-    const idempotencyKey = `quote:${movementId}`;
-    return movementOf(
-      await grid.call('POST /quotes', quoteReply, { signal, body, idempotencyKey }),
+    return withKey(`quote:${movementId}`, (idempotencyKey) =>
+      grid.call('POST /quotes', quoteReply, { signal, body, idempotencyKey }).then(movementOf),
     );
   }
+
+  const reread = ({ quoteId }: Movement, signal: AbortSignal) =>
+    grid.call(`GET /quotes/${quoteId}`, quoteReply, { signal }).then(movementOf);
 
   /** Starts a movement of money by executing its quote. Does nothing if it already started. */
   async function start(movement: Movement, signal: AbortSignal): Promise<Movement> {
     const { state, quoteId } = movement;
     if (state !== 'unstarted') return movement;
-    const execute = (idempotencyKey?: string) =>
-      grid
-        .call(`POST /quotes/${quoteId}/execute`, quoteReply, { signal, idempotencyKey })
-        .then(movementOf, onError({ SCA_SESSION_REQUIRED: 'logged_out' }));
-
-    const first = await execute(`execute:${quoteId}`);
-    // After a login, Grid still repeats its `logged_out` error for the old key, so use a new one.
-    const outcome = first === 'logged_out' ? await execute() : first;
-    return outcome === 'logged_out' ? { ...movement, state: 'challenged' } : outcome;
+    const outcome = await withKey(`execute:${quoteId}`, (idempotencyKey) =>
+      grid.call(`POST /quotes/${quoteId}/execute`, quoteReply, { signal, idempotencyKey }),
+    ).then(
+      movementOf,
+      onError({ SCA_SESSION_REQUIRED: 'logged_out', QUOTE_EXPIRED: 'over', 409: 'over' }),
+    );
+    if (outcome === 'logged_out') return { ...movement, state: 'challenged' };
+    // The quote has expired, or another request has executed it.
+    return outcome === 'over' ? reread(movement, signal) : outcome;
   }
 
-  return { find, quote, start };
+  return { find, quote, reread, start };
 }
 
 export type Movements = ReturnType<typeof gridMovements>;
@@ -89,4 +107,5 @@ const movementOf = (quote: InferType<typeof quoteReply>): Movement => ({
   quoteId: quote.id,
   sentMinor: quote.totalSendingAmount,
   receivedMinor: quote.totalReceivingAmount,
+  expiresAt: new Date(quote.expiresAt),
 });

@@ -1,7 +1,8 @@
 import type { FailureReason, RecipientDetails } from '@family/core';
 import type { BankRails, PayoutQuote, PayoutStatus } from '../../ports/payments';
+import type { Accounts } from './accounts';
 import { onError } from './client';
-import type { Movement, Movements } from './movements';
+import { tooLittleCash, type Movement, type Movements } from './movements';
 import type { Recipients } from './recipients';
 
 const failed = (reason: FailureReason): PayoutStatus => ({ state: 'failed', reason });
@@ -19,16 +20,20 @@ const finalRefusals = {
   SANCTION_BLOCKED: failed('other'),
 };
 
-export function gridPayouts(
-  { movements, recipients }: { movements: Movements; recipients: Recipients },
-  platformAccountId: string,
-): Pick<BankRails, `${'prepare' | 'create' | 'get'}Payout`> {
-  const quoteTo = (to: string, payout: PayoutQuote, signal: AbortSignal) =>
+export function gridPayouts({
+  accounts,
+  movements,
+  recipients,
+}: {
+  accounts: Accounts;
+  movements: Movements;
+  recipients: Recipients;
+}): Pick<BankRails, `${'prepare' | 'create' | 'get'}Payout`> {
+  const quoteTo = async (to: string, payout: PayoutQuote, signal: AbortSignal) =>
     movements.quote(
       {
         movementId: payout.transferId,
-        customerId: payout.customerId,
-        from: platformAccountId,
+        from: (await accounts.holding(payout.customerId, 'USD', signal)).id,
         to,
         terms: {
           lockedCurrencySide: 'RECEIVING',
@@ -54,9 +59,15 @@ export function gridPayouts(
   return {
     async preparePayout(payout, recipient, signal) {
       const known = await movements.find(payout.transferId, signal);
-      if (known) return payoutStatusOf(known);
+      // Only the quote says when it expires.
+      if (known)
+        return payoutStatusOf(
+          known.state === 'unstarted' ? await movements.reread(known, signal) : known,
+        );
       // An error here can safely fail the transfer, because nothing has been executed yet.
-      return quoteAfresh(payout, recipient, signal).catch(onError(finalRefusals));
+      return quoteAfresh(payout, recipient, signal).catch(
+        onError({ ...finalRefusals, ...tooLittleCash }),
+      );
     },
 
     async createPayout(payout, recipient, signal) {
@@ -66,7 +77,7 @@ export function gridPayouts(
         return quoteTo(account.id, payout, signal);
       }
       const prepared = (await movements.find(payout.transferId, signal)) ?? (await quoteAgain());
-      return payoutStatusOf(await movements.start(prepared, signal));
+      return movements.start(prepared, signal).then(payoutStatusOf, onError(tooLittleCash));
     },
 
     async getPayout(transferId, signal) {
@@ -76,8 +87,9 @@ export function gridPayouts(
   };
 }
 
-const payoutStatusOf = ({ state, reason, sentMinor }: Movement): PayoutStatus => ({
+const payoutStatusOf = ({ state, reason, sentMinor, expiresAt }: Movement): PayoutStatus => ({
   state,
   reason,
   costCents: sentMinor,
+  ...(state === 'unstarted' && { expiresAt }),
 });

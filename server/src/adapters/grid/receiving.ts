@@ -1,28 +1,8 @@
 import type { ReceivingRail } from '@family/core';
-import { array, object, string, type InferType } from 'yup';
+import type { InferType } from 'yup';
 import type { BankRails, IssuedDetails } from '../../ports/payments';
-import type { GridClient } from './client';
-import type { Movements } from './movements';
-
-const instructions = object({
-  accountType: string().required(),
-  accountNumber: string(),
-  routingNumber: string(),
-  bankAccountType: string(),
-  bankName: string(),
-  bankAddress: string(),
-  iban: string(),
-  swiftCode: string(),
-  clabeNumber: string(),
-  reference: string(),
-  address: string(),
-}).required();
-
-const internalAccount = object({
-  type: string().required(),
-  status: string().required(),
-  fundingPaymentInstructions: array(object({ accountOrWalletInfo: instructions })).required(),
-}).required();
+import { instructions, internalAccount, type Accounts } from './accounts';
+import { onError, type GridClient } from './client';
 
 interface Rail {
   currency: string;
@@ -60,43 +40,48 @@ const rails: Record<ReceivingRail, Rail> = {
   },
 };
 
-/** The kinds of account that we can move money out of without the customer's device. */
-const sweepable = new Set(['INTERNAL_FIAT', 'INTERNAL_CRYPTO']);
+export function gridReceiving(
+  { grid, accounts }: { grid: GridClient; accounts: Accounts },
+  currencies: readonly string[],
+): Pick<BankRails, 'issueDetails'> {
+  /**
+   * The customer's rule-based account, which converts each USDC payment into their dollar account.
+   * Null if Grid refuses one, as it does in the EU and for a platform without the feature.
+   */
+  async function forwardingAccountOf(customerId: string, signal: AbortSignal) {
+    const existing = await accounts.inCurrency(customerId, 'USDC', signal);
+    const known = existing.find(({ type }) => type === 'RULE_BASED');
+    if (known) return known;
 
-export const gridReceiving = (
-  { grid, movements }: { grid: GridClient; movements: Movements },
-  { currencies, platformAccountId }: { currencies: readonly string[]; platformAccountId: string },
-): Pick<BankRails, 'issueDetails' | 'sweepDeposit'> => ({
-  async issueDetails(rail, customerId, signal) {
-    const { currency, accountType, detailsOf } = rails[rail];
-    if (!currencies.includes(currency)) return 'unavailable';
-    const accounts = await grid.list('GET /customers/internal-accounts', internalAccount, {
-      signal,
-      query: { customerId, currency },
-    });
-    const found = accounts
-      .filter(({ type, status }) => sweepable.has(type) && status === 'ACTIVE')
-      .flatMap((account) => account.fundingPaymentInstructions)
-      .find(({ accountOrWalletInfo }) => accountOrWalletInfo.accountType === accountType);
-    if (!found) throw new Error(`Grid has no ${accountType} details for this customer yet`);
-    return detailsOf(found.accountOrWalletInfo);
-  },
-
-  async sweepDeposit({ movementId, customerId, partnerAccountId, minor }, signal) {
-    const order = {
-      movementId,
+    const { id: accountId } = await accounts.holding(customerId, 'USD', signal);
+    const body = {
       customerId,
-      from: partnerAccountId,
-      to: platformAccountId,
-      terms: { lockedCurrencySide: 'SENDING', lockedCurrencyAmount: minor },
-    } as const;
-    const quoted =
-      (await movements.find(movementId, signal)) ?? (await movements.quote(order, signal));
-    const { state, reason, receivedMinor } = await movements.start(quoted, signal);
+      type: 'RULE_BASED',
+      currency: 'USDC',
+      sweepRule: { destination: { accountId } },
+    };
+    return grid
+      .call('POST /internal-accounts', internalAccount, {
+        signal,
+        body,
+        idempotencyKey: `usdc:${customerId}`,
+      })
+      .catch(onError({ 400: null, 403: null, SCA_SESSION_REQUIRED: null }));
+  }
 
-    if (state === 'failed' || state === 'returned') return { state: 'failed', reason };
-    if (state !== 'completed') return { state: state === 'challenged' ? state : 'pending' };
-    if (receivedMinor === undefined) throw new Error('Grid has not said what a sweep brought in');
-    return { state, pooledCents: receivedMinor };
-  },
-});
+  return {
+    async issueDetails(rail, customerId, signal) {
+      const { currency, accountType, detailsOf } = rails[rail];
+      if (!currencies.includes(currency)) return 'unavailable';
+
+      const forwarding = rail === 'usdc' ? await forwardingAccountOf(customerId, signal) : null;
+      const account = forwarding ?? (await accounts.holding(customerId, currency, signal));
+      const found = account.fundingPaymentInstructions.find(
+        ({ accountOrWalletInfo }) => accountOrWalletInfo.accountType === accountType,
+      );
+      if (!found || account.status !== 'ACTIVE')
+        throw new Error(`Grid has no ${accountType} details for this customer yet`);
+      return { ...detailsOf(found.accountOrWalletInfo), forwardingAccountId: forwarding?.id };
+    },
+  };
+}

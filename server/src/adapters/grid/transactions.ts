@@ -25,6 +25,7 @@ export const transaction = objectWithId.shape({
   customerId: string().required(),
   platformTransactionId: string(),
   quoteId: gridId().optional(),
+  ruleBasedAccountId: string(),
   source: object({
     accountId: string(),
     paymentRail: string(),

@@ -1,9 +1,9 @@
 import { createHash, createPublicKey, verify } from 'node:crypto';
 import { mixed, object, string, type InferType } from 'yup';
 import type { PartnerEvent, WebhookSource } from '../../ports/partner-events';
-import { depositEventOf } from './deposits';
 import { objectWithId, instant, parseJson, parse } from './parse';
-import { statusOf, transaction, type Transaction } from './transactions';
+import { paymentEventOf } from './payment-events';
+import { transaction } from './transactions';
 import { attemptOf, verification } from './verdicts';
 
 const signatureHeader = object({ s: string().required() }).required();
@@ -97,19 +97,7 @@ function eventOf(
     return { type: 'unknown', partnerType: type };
 
   const payment = parse(transaction, data, type);
-  // Money that moves into our own account is not a customer's deposit or payout.
-  if (payment.destination.accountId === platformAccountId) return undefined;
-  if (type.endsWith('.REFUND_FAILED')) {
-    return { type: 'anomaly', what: 'refund_failed', partnerTransactionId: payment.id };
-  }
-  return subject === 'INCOMING_PAYMENT'
-    ? depositEventOf(payment, timestamp)
-    : payoutEventOf(payment);
-}
-
-function payoutEventOf(payment: Transaction): PartnerEvent | undefined {
-  const transferId = payment.platformTransactionId;
-  const { state, reason } = statusOf(payment);
-  if (!transferId || state === 'unstarted' || state === 'challenged') return undefined;
-  return { type: `payout.${state}`, transferId, reason };
+  return type.endsWith('.REFUND_FAILED')
+    ? { type: 'anomaly', what: 'refund_failed', partnerTransactionId: payment.id }
+    : paymentEventOf(payment, { platformAccountId, sentAt: timestamp });
 }

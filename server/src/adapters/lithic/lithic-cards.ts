@@ -4,6 +4,7 @@ import type { Webhook, WebhookSource } from '../../ports/partner-events';
 import { answerAuthorization, authorizationRequestOf } from './authorizations';
 import { cardCalls } from './cards';
 import { lithicClient } from './client';
+import { collectionEventOf, lithicHistory } from './history';
 import { registerHolder } from './holders';
 import { findPurchase, purchaseEventOf } from './transactions';
 
@@ -26,6 +27,7 @@ export function lithicCards(settings: LithicSettings): CardIssuer & WebhookSourc
   return {
     registerCardHolder: (customer, signal) => registerHolder(client, customer, signal),
     ...cardCalls(client, createPublicKey(settings.pinPublicKey)),
+    ...lithicHistory(client),
     findPurchase: (purchaseId, signal) => findPurchase(client, purchaseId, signal),
 
     readAuthorization(webhook) {
@@ -44,6 +46,7 @@ export function lithicCards(settings: LithicSettings): CardIssuer & WebhookSourc
 
     readEvent(body) {
       const message = client.parseWebhook(body);
+      if (message.event_type === 'funding_event.created') return collectionEventOf(message);
       return message.event_type === 'card_transaction.updated'
         ? purchaseEventOf(message)
         : { type: 'unknown', partnerType: String(message.event_type) };

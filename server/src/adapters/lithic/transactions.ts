@@ -47,6 +47,12 @@ export function purchaseEventOf(transaction: Transaction): PurchaseEvent {
 
 const isDebit = (event: Transaction.Event) => event.effective_polarity === 'DEBIT';
 
+/** What an event did to our balance at Lithic: negative for a clearing, and positive for a refund. */
+export const settledCentsOf = (event: Transaction.Event) =>
+  event.result === 'APPROVED'
+    ? absoluteAmountOf(event.amounts.settlement) * (isDebit(event) ? -1 : 1)
+    : 0;
+
 const total = (events: Transaction.Event[], side: 'merchant' | 'settlement') =>
   events.reduce((minor, { amounts }) => minor + absoluteAmountOf(amounts[side]), 0);
 

@@ -1,7 +1,8 @@
 import { sql, type Insertable } from 'kysely';
 import { v7 as timeOrderedId } from 'uuid';
 import type { LockedAccount } from '../../ledger/locks';
-import { post, type Posting } from '../../ledger/post';
+import { post } from '../../ledger/post';
+import type { Posting } from '../../ledger/posting';
 import type { Tx } from '../../platform/database';
 import { rowsOf, type Execute } from '../../platform/prepared-pool';
 import type { Transactions } from '../../platform/tables';

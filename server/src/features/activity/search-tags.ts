@@ -25,6 +25,7 @@ function phrasesByTag({ t, day }: Words): [tag: string, ...phrases: string[]][] 
     ['rail:card', t('card.title')],
     ['rail:rewards', t('rewards.title'), t('statement.types.reward')],
     ['rail:support', t('help.credit')],
+    ['rail:correction', t('activity.correction')],
     ['rail:remainder', t('leaving.setAside')],
     ['type:card', t('statement.types.card')],
     ['type:send', t('activity.types.send'), t('statement.types.send'), t('transfer.title')],

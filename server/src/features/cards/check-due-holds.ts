@@ -1,7 +1,10 @@
-import { addHours } from 'date-fns';
+import { addHours, differenceInHours } from 'date-fns';
+import type { Updateable } from 'kysely';
 import type { Database, Tx } from '../../platform/database';
 import { forEachDue } from '../../platform/due-work';
-import { cleanPartnerText } from '../../platform/partner-text';
+import { warnOf } from '../../platform/log';
+import { cleanPartnerEvent } from '../../platform/partner-text';
+import type { Purchases } from '../../platform/tables';
 import type { PurchaseFacts } from '../../ports/partner-events';
 import type { Services } from '../../services';
 import { postTransactions } from '../activity/post-transactions';
@@ -15,6 +18,8 @@ import { movePurchase, savePurchases, type PurchaseContext } from './purchases';
 
 /** We release money after this many daily checks in a row show no such hold at the issuer. */
 const CHECKS_BEFORE_RELEASE = 7;
+/** A hold that has not changed for this long is released, whatever the issuer says. */
+const LONGEST_HOLD_DAYS = 30;
 
 export const checkDueHolds = (services: Services, now: Date) =>
   forEachDue(services, { table: 'purchases', now }, (id) => checkHold(services, id));
@@ -28,7 +33,7 @@ const readPurchase = (db: Database, id: string) =>
     .where('purchases.id', '=', id)
     .executeTakeFirstOrThrow();
 
-const updateOpenHold = (db: Database, id: string, changes: { dueAt: Date; shortChecks?: number }) =>
+const updateOpenHold = (db: Database, id: string, changes: Updateable<Purchases>) =>
   db
     .updateTable('purchases')
     .set(changes)
@@ -41,29 +46,34 @@ async function checkHold(
   id: string,
 ): Promise<void> {
   const { partnerPurchaseId: purchaseId, partnerCardId: cardId } = await readPurchase(db, id);
-  const found = await payments.findPurchase(purchaseId, timeLimit()).catch((error: unknown) => {
-    log.warn({ err: error, id }, 'Could not ask the card issuer about a hold');
-    return 'no_answer' as const;
-  });
-  if (found === 'no_answer') {
-    await updateOpenHold(db, id, { dueAt: addHours(clock.now(), 1) });
-    return;
-  }
+  const found = await payments
+    .findPurchase(purchaseId, timeLimit())
+    .then(
+      (event) => ({ report: event && cleanPartnerEvent(event) }),
+      warnOf(log, 'Could not ask the card issuer about a hold', { id }),
+    );
+  const report = found?.report;
 
-  const report = found && { ...found, merchant: cleanPartnerText(found.merchant) };
   await db.transaction().execute(async (tx) => {
-    const holder = await lockHolder(tx, cardId);
     if (report) await applyPurchaseEvent(tx, clock, report);
+    const holder = await lockHolder(tx, cardId);
     const purchase = await readPurchase(tx, id);
-    const now = clock.now();
+    if (!holder || purchase.heldCents === 0) return;
 
+    const now = clock.now();
     const heldCents = report?.heldCents ?? 0;
     const shortChecks = heldCents < purchase.heldCents ? purchase.shortChecks + 1 : 0;
-    if (holder && shortChecks >= CHECKS_BEFORE_RELEASE) {
+    const isTooOld =
+      differenceInHours(now, purchase.timeline.at(-1)?.at ?? now) >= LONGEST_HOLD_DAYS * 24;
+    if (isTooOld || (found && shortChecks >= CHECKS_BEFORE_RELEASE)) {
       const facts = report ?? { purchaseId, cardId, ...(await recordedMerchant(tx, id)) };
-      await reduceHold(tx, { purchase, holder, facts }, heldCents, now);
+      await reduceHold(tx, { purchase, holder, facts }, isTooOld ? 0 : heldCents, now);
     } else {
-      await updateOpenHold(tx, id, { dueAt: addHours(now, 24), shortChecks });
+      await updateOpenHold(
+        tx,
+        id,
+        found ? { dueAt: addHours(now, 24), shortChecks } : { dueAt: addHours(now, 1) },
+      );
     }
   });
 }

@@ -10,7 +10,7 @@ import {
 import { max } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
 import type { Locked, LockedAccount } from '../../ledger/locks';
-import type { Posting } from '../../ledger/post';
+import type { Posting } from '../../ledger/posting';
 import type { Tx } from '../../platform/database';
 import type { Purchases } from '../../platform/tables';
 import type { PurchaseFacts } from '../../ports/partner-events';
@@ -137,6 +137,7 @@ export function movePurchase(
     account: holder.account,
     rows: firstRow ? [firstRow, ...laterRows] : laterRows,
     entries: { card_holds: held, owed_to_issuer: cleared - refunded },
+    cashReference: before.partnerPurchaseId,
     spend: {
       ...spendBetween(before, purchase),
       membershipId: holder.membershipId,

@@ -22,12 +22,16 @@ export function lineOf(row: StatementRow, timeZone: string, { t, day }: Words) {
     ? t('activity.changeTo', {
         day: day(dayOf(originalAt, timeZone), { month: 'short', day: 'numeric' }),
       })
-    : t(`statement.types.${type}`);
+    : t(rail === 'correction' ? 'activity.correction' : `statement.types.${type}`);
   const ours = internalCounterpartyName(t, row);
   // A fixed rate is shown as it is, whatever was lost in rounding down to cents.
   const knownRate = (original && fixedRateOf(original.currency)) ?? row.rate;
   const isBankRail =
-    rail !== 'card' && rail !== 'rewards' && rail !== 'remainder' && rail !== 'support';
+    rail !== 'card' &&
+    rail !== 'rewards' &&
+    rail !== 'remainder' &&
+    rail !== 'support' &&
+    rail !== 'correction';
   return {
     day: dayOf(row.occurredAt, timeZone),
     type: isBankRail ? `${kind} (${t(`rails.${rail}`)})` : kind,

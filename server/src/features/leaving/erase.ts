@@ -157,13 +157,9 @@ export async function purge(tx: Tx, userId: string): Promise<void> {
     .where('accountId', 'in', ownAccountId(tx, userId))
     .execute();
   await tx
-    .updateTable('sweeps')
-    .set({ partnerAccountId: '' })
-    .where(
-      'id',
-      'in',
-      tx.selectFrom('deposits').select('id').where('accountId', 'in', ownAccountId(tx, userId)),
-    )
+    .deleteFrom('cashStatements')
+    .where('cashAccount', '=', sql<string>`${ownAccountId(tx, userId)}::text`)
+    .where('closingCents', '=', 0)
     .execute();
   await tx.updateTable('cards').set({ last4: null }).where('userId', '=', userId).execute();
   await tx.updateTable('accounts').set({ timeZone: 'UTC' }).where('ownerId', '=', userId).execute();

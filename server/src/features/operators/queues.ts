@@ -1,12 +1,19 @@
+import { refuse } from '@family/core';
 import { subDays, subMinutes } from 'date-fns';
 import { sql } from 'kysely';
+import type { Tx } from '../../platform/database';
 import type { Services } from '../../services';
+import { proposedAdjustments } from '../books/adjustments';
 import { doubleCredits } from '../cases/credits';
 import { latestMessage } from '../cases/own-cases';
 import { waitingEvents } from '../partner-events/webhook-inbox';
+import { differences } from '../reconciliation/differences';
+import { transferRows } from '../transfers/transfer-rows';
 
 const STUCK_AFTER_MINUTES = 15;
-const OLD_HOLD_DAYS = 35;
+/** With backoff, this many attempts take over an hour. */
+const STUCK_AFTER_ATTEMPTS = 10;
+const DEPOSIT_IS_LATE_AFTER_DAYS = 5;
 
 /** The queries for work that needs an operator. Their tool lists it, and the metrics count it. */
 export const queuesOf = ({ db, clock }: Services) => ({
@@ -26,15 +33,27 @@ export const queuesOf = ({ db, clock }: Services) => ({
     .select(['id', 'receivedAt', 'attempts', 'failed', 'event'])
     .orderBy('receivedAt'),
 
-  old_holds: db
-    .selectFrom('purchases')
-    .select(['id', 'partnerPurchaseId', 'heldCents'])
+  unfunded_transfers: transferRows(db)
+    .clearSelect()
+    .select(['transfers.id', 'reference', 'transfers.accountId', 'sourceCents', 'createdAt'])
     .where('dueAt', 'is not', null)
-    .where(
-      sql<Date>`(timeline -> -1 ->> 'at')::timestamptz`,
-      '<',
-      subDays(clock.now(), OLD_HOLD_DAYS),
-    ),
+    .where('unfunded', '=', true)
+    .orderBy('createdAt'),
+
+  late_payouts: db
+    .selectFrom('transfers')
+    .select(['id', 'reference', 'accountId', 'state', 'latePayoutCents', 'createdAt'])
+    .where('needsReview', '=', true)
+    .orderBy('createdAt'),
+
+  stuck_settlements: db
+    .selectFrom('settlements')
+    .select(['id as accountId', 'movementId', 'cents', 'attempts'])
+    .where('attempts', '>', STUCK_AFTER_ATTEMPTS),
+
+  differences: differences(db),
+
+  proposed_adjustments: proposedAdjustments(db),
 
   held_deposits: db
     .selectFrom('deposits')
@@ -44,7 +63,7 @@ export const queuesOf = ({ db, clock }: Services) => ({
       'deposits.reference',
       'deposits.accountId',
       'amountCents',
-      'rail',
+      'deposits.rail',
       'network',
       'counterparty',
       'occurredAt',
@@ -79,15 +98,28 @@ export const queuesOf = ({ db, clock }: Services) => ({
 
   double_credits: doubleCredits(db),
 
-  stuck_sweeps: db
-    .selectFrom('operatorFlags')
-    .select(['id as depositId', 'flag', 'cents'])
-    .where('flag', 'in', ['stuck_sweep', 'reversed_after_sweep']),
+  stuck_deposits: db
+    .selectFrom('deposits')
+    .select([
+      'id',
+      'partnerDepositId',
+      'accountId',
+      'minor',
+      'currency',
+      'reportedState',
+      'convertedCents',
+    ])
+    .where(
+      sql<boolean>`needs_review or (state = 'pending' or due_at is not null) and case reported_state
+        when 'completed' then due_at is null or attempts > ${STUCK_AFTER_ATTEMPTS}
+        when 'pending' then (timeline -> -1 ->> 'at')::timestamptz < ${subDays(clock.now(), DEPOSIT_IS_LATE_AFTER_DAYS)}
+      end`,
+    ),
 
   money_owed: db
     .selectFrom('operatorFlags')
     .select(['id as accountId', 'flag', 'cents'])
-    .where('flag', 'in', ['money_in_closed_account', 'owed_to_customer'])
+
     .orderBy('id'),
 });
 
@@ -98,4 +130,19 @@ export const oldestUnfinished = ({ db }: Services) => ({
     .selectFrom('transfers')
     .select(sql<Date | null>`min(created_at)`.as('since'))
     .where('dueAt', 'is not', null),
+  daily_task: db.selectFrom('dailyTasks').select(sql<Date | null>`min(done_through)`.as('since')),
 });
+
+/** Takes a late payout, or a deposit that was reversed after its conversion, off its queue. */
+export async function markReviewed(tx: Tx, id: string): Promise<void> {
+  for (const table of ['transfers', 'deposits'] as const) {
+    const { numUpdatedRows } = await tx
+      .updateTable(table)
+      .set({ needsReview: false })
+      .where('id', '=', id)
+      .where('needsReview', '=', true)
+      .executeTakeFirst();
+    if (numUpdatedRows > 0n) return;
+  }
+  refuse('not_in_that_state');
+}

@@ -6,8 +6,15 @@ import type { Services } from '../../services';
 import { setAside } from '../leaving/request-deletion';
 import { withOperatorLog, type Operator } from './operator-log';
 
-/** Records that an operator has repaid a closed account's owner directly. Returns the amount. */
-export function recordRepayment(services: Services, operator: Operator, accountId: string) {
+/**
+ * Records that an operator has repaid a closed account's owner, and returns the amount. `reference`
+ * names the payment from the platform's account. Without it, the company paid from its own money.
+ */
+export function recordRepayment(
+  services: Services,
+  { reference, ...operator }: Operator & { reference?: string },
+  accountId: string,
+) {
   return withOperatorLog(
     services,
     operator,
@@ -42,7 +49,11 @@ export function recordRepayment(services: Services, operator: Operator, accountI
           kind: 'repayment',
           key: `repaid:${refId}`,
           account: null,
-          entries: { owed_to_former_customers: amountCents, platform_cash: -amountCents },
+          entries: {
+            owed_to_former_customers: amountCents,
+            [reference ? 'platform_cash' : 'capital']: -amountCents,
+          },
+          cashReference: reference,
         })),
       );
       return owed.reduce((cents, { amountCents }) => cents - amountCents, 0);

@@ -1,4 +1,5 @@
 import { refuse, refuseAs, type Challenge } from '@family/core';
+import { sql } from 'kysely';
 import { retryNow } from '../../platform/due-work';
 import type { CodeSent } from '../../ports/challenger';
 import type { Actor, Caller, Services } from '../../services';
@@ -57,7 +58,9 @@ async function keepStep({ db }: Services, id: string, { step }: CodeSent): Promi
 async function recheckNow({ db, clock }: Services, { id, about }: Challenge): Promise<void> {
   const retry =
     about === 'deposit'
-      ? retryNow(db, 'sweeps', id, clock.now())
+      ? retryNow(db, 'deposits', id, clock.now()).where(
+          sql<boolean>`converted_cents is null and reported_state = 'completed'`,
+        )
       : retryNow(db, 'transfers', id, clock.now()).where('dueAt', 'is not', null);
   await retry.execute();
 }

@@ -1,10 +1,11 @@
 import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import type { PartnerEvent } from '../../ports/partner-events';
+import { applyCollection } from '../cards/apply-collection';
 import { applyPurchaseEvent } from '../cards/apply-purchase-event';
 import { applyIdentityEvent } from '../identity/apply-identity-event';
 import { applyDepositEvent } from '../receiving/apply-deposit-event';
-import { applyPayoutReport } from '../transfers/move-transfer';
+import { applyPayoutReport } from '../transfers/apply-payout-report';
 
 const payoutStates = {
   'payout.pending': 'pending',
@@ -18,6 +19,7 @@ export async function applyEvent(tx: Tx, clock: Clock, event: PartnerEvent): Pro
   if (event.type === 'anomaly' || event.type === 'unknown') return false;
   if (event.type === 'identity.decided') return applyIdentityEvent(tx, clock, event);
   if (event.type === 'deposit.landed') return applyDepositEvent(tx, clock, event);
+  if (event.type === 'issuer.collected') return applyCollection(tx, clock, event);
   if (event.type === 'purchase.updated') return applyPurchaseEvent(tx, clock, event);
   return applyPayoutReport(tx, clock, { ...event, state: payoutStates[event.type] });
 }

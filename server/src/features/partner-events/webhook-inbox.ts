@@ -1,10 +1,13 @@
+import { createHash } from 'node:crypto';
 import { cleanText, refuse } from '@family/core';
 import { sql, type Selectable } from 'kysely';
 import type { Database, Tx } from '../../platform/database';
 import { backOff, forEachDue } from '../../platform/due-work';
-import { cleanPartnerText } from '../../platform/partner-text';
+import { warnOf } from '../../platform/log';
+import { cleanPartnerEvent } from '../../platform/partner-text';
 import type { PartnerEvents } from '../../platform/tables';
 import type { Clock } from '../../ports/clock';
+import type { PartnerEvent } from '../../ports/partner-events';
 import type { Services } from '../../services';
 import { applyEvent } from './apply-event';
 
@@ -19,7 +22,7 @@ type Outcome = 'applied' | 'unmatched' | 'failed';
 /** With backoff, this many attempts take about a day. */
 const MAX_ATTEMPTS = 32;
 
-/** An event that an older server stored has `event` but no `body`. */
+/** An event that reconciliation found, or that an older server stored, has `event` but no `body`. */
 const isWaiting = sql<boolean>`(body is not null or event is not null)`;
 const finished = { body: null, event: null, dueAt: null };
 
@@ -39,6 +42,27 @@ export async function receiveWebhook(
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await attempt(services, id, { onlyIfUntried: true });
+}
+
+/** Applies an event that reconciliation found. If that fails, it waits here as a webhook would. */
+export async function applyFoundEvent(
+  { db, clock, log }: Services,
+  found: PartnerEvent,
+): Promise<void> {
+  const event = cleanPartnerEvent(found);
+  const applied = await db
+    .transaction()
+    .execute((tx) => applyEvent(tx, clock, event))
+    .catch(warnOf(log, 'A missed event could not be applied'));
+  if (applied) return;
+
+  const id = `reconciliation:${createHash('sha256').update(JSON.stringify(event)).digest('hex').slice(0, 32)}`;
+  const now = clock.now();
+  await db
+    .insertInto('partnerEvents')
+    .values({ id, event, receivedAt: now, dueAt: backOff(now, 1) })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /** Retries waiting events. One can fail at first just because it arrived before our own commit. */
@@ -75,17 +99,9 @@ async function translate(services: Services, tx: Tx, { id, body, event }: Stored
   const read = services[source].readEvent(body);
   if (!read) return null;
 
-  // Clean an event's text instead of rejecting it, as the money moved whatever the payer typed.
-  const cleaned = JSON.stringify(read, (_key, value: unknown) =>
-    typeof value === 'string' ? cleanPartnerText(value) : value,
-  );
-  const saved = await tx
-    .updateTable('partnerEvents')
-    .set({ event: sql`${cleaned}` })
-    .where('id', '=', id)
-    .returning('event')
-    .executeTakeFirstOrThrow();
-  return saved.event;
+  const cleaned = cleanPartnerEvent(read);
+  await tx.updateTable('partnerEvents').set({ event: cleaned }).where('id', '=', id).execute();
+  return cleaned;
 }
 
 async function recordOutcome(

@@ -1,4 +1,4 @@
-import type { ReceivingRail } from '@family/core';
+import type { ReceivingDetail, ReceivingRail } from '@family/core';
 import type { NotNull } from 'kysely';
 import type { Database } from '../../platform/database';
 import { forEachDue } from '../../platform/due-work';
@@ -60,10 +60,17 @@ async function issue({ db, payments, timeLimit, log }: Services, id: string): Pr
       return 'failed' as const;
     });
 
+  const { forwardingAccountId, ...outcome } = outcomeOf(issued);
   await db.transaction().execute(async (tx) => {
+    if (forwardingAccountId)
+      await tx
+        .insertInto('forwardingAccounts')
+        .values({ id: forwardingAccountId })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
     await tx
       .updateTable('receivingDetails')
-      .set({ holderName: legalName, ...outcomeOf(issued), dueAt: null })
+      .set({ holderName: legalName, ...outcome, dueAt: null })
       .where('id', '=', id)
       .where('state', '=', 'issuing')
       .execute();
@@ -71,5 +78,7 @@ async function issue({ db, payments, timeLimit, log }: Services, id: string): Pr
   });
 }
 
-const outcomeOf = (issued: IssuedDetails | 'unavailable' | 'failed') =>
-  typeof issued === 'string' ? { state: issued } : { ...issued, state: 'active' as const };
+const outcomeOf = (
+  issued: IssuedDetails | 'unavailable' | 'failed',
+): IssuedDetails & Pick<ReceivingDetail, 'state'> =>
+  typeof issued === 'string' ? { state: issued } : { ...issued, state: 'active' };

@@ -1,22 +1,16 @@
-import {
-  accountStatusFor,
-  isWithinPriceTolerance,
-  isOpen,
-  openTransferStates,
-  refuse,
-} from '@family/core';
+import { isOpen, openTransferStates, payoutStates, refuse } from '@family/core';
 import type { NotNull } from 'kysely';
-import type { Tx } from '../../platform/database';
+import type { Database, Tx } from '../../platform/database';
 import { backOff, forEachDue, retryNow } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
 import type { Clock } from '../../ports/clock';
-import type { PayoutStatus } from '../../ports/payments';
 import type { Services } from '../../services';
-import { memberById } from '../membership/members';
 import { openChallenge } from '../partner-codes/open-challenges';
+import { applyPayoutReport } from './apply-payout-report';
 import { isOverdue } from './arrival';
-import { announceTransfer, applyPayoutReport } from './move-transfer';
-import { lockTransfer, transferById, type TransferRow } from './transfer-rows';
+import { dispatchOrPoll } from './dispatch-payout';
+import { announceTransfer } from './move-transfer';
+import { lockTransfer, transferById } from './transfer-rows';
 
 /** Dispatches transfers whose wait is over, and polls the partner about open ones. */
 export const advanceDueTransfers = (services: Services, now: Date) =>
@@ -25,97 +19,57 @@ export const advanceDueTransfers = (services: Services, now: Date) =>
 async function advance(services: Services, id: string): Promise<void> {
   const { db, clock, log } = services;
   const transfer = await transferById(db, id)
-    .innerJoin('users', 'users.id', 'transfers.userId')
-    .select('customerId')
+    .innerJoin('accounts', 'accounts.id', 'transfers.accountId')
+    .innerJoin('users', 'users.id', 'ownerId')
+    .select(['ownerId', 'customerId'])
     .$narrowType<{ customerId: NotNull }>()
     .executeTakeFirstOrThrow();
   if (!isOpen(transfer.state)) return;
 
   // A timeout is an unknown outcome, not a failure, so the transfer keeps its state.
-  const status = await askPartner(services, transfer).catch(
+  const status = await dispatchOrPoll(services, transfer).catch(
     warnOf(log, 'No answer about a payout', { transferId: id }),
   );
 
   await db.transaction().execute(async (tx) => {
-    if (status?.state === 'challenged') {
+    const { state: stateNow, delayed: wasDelayed } = await lockTransfer(tx, transfer);
+    if (status?.state === 'challenged' && stateNow === 'pending') {
+      // The partner texts the owner, whose cash it is, even about a member's send.
       await openChallenge(tx, clock, {
         id,
         about: 'transfer',
-        userId: transfer.userId,
+        userId: transfer.ownerId,
         movementId: id,
       });
-    } else if (status && status.state !== 'unstarted') {
-      await applyPayoutReport(tx, clock, {
-        transferId: id,
-        state: status.state,
-        reason: status.reason,
-      });
+      await announceTransfer(tx, transfer, { at: clock.now() });
     }
+    const state = payoutStates.find((each) => each === status?.state);
+    if (state) await applyPayoutReport(tx, clock, { ...status, transferId: id, state });
+
     const attempts = transfer.attempts + 1;
     const now = clock.now();
-    const delayed = isOverdue(transfer, now);
+    const unfunded = status ? status.state === 'unfunded' : transfer.unfunded;
+    const delayed = wasDelayed || unfunded || isOverdue(transfer, now);
     const stillOpen = await tx
       .updateTable('transfers')
-      .set({ attempts, delayed, dueAt: backOff(now, attempts) })
+      .set({ attempts, delayed, unfunded, dueAt: backOff(now, attempts) })
       .where('id', '=', id)
       .where('state', 'in', openTransferStates)
       .returning('id')
       .executeTakeFirst();
-    if (stillOpen && delayed && !transfer.delayed)
+    if (stillOpen && delayed && !wasDelayed)
       await announceTransfer(tx, transfer, { at: now, toSender: 'transfer_delayed' });
   });
 }
 
-async function askPartner(
-  services: Services,
-  transfer: TransferRow & { customerId: string },
-): Promise<PayoutStatus> {
-  const { payments, settings, timeLimit } = services;
-  const { id, customerId, sourceCents, targetCurrency, targetMinor, rail, reference, recipient } =
-    transfer;
-  const quote = {
-    transferId: id,
-    customerId,
-    sourceCents,
-    targetCurrency,
-    targetMinor,
-    rail,
-    reference,
-  };
-
-  const status = transfer.dispatchedAt
-    ? await payments.getPayout(id, timeLimit())
-    : await payments.preparePayout(quote, recipient, timeLimit());
-  if (status.state !== 'unstarted') return status;
-
-  const costCents = transfer.costCents ?? status.costCents ?? sourceCents;
-  // If the partner's price has risen too far, fail the transfer, but only before dispatch.
-  if (!transfer.dispatchedAt && !isWithinPriceTolerance({ sourceCents, costCents }, settings)) {
-    return { state: 'failed', reason: 'price_moved' };
-  }
-  if (!(await commitToDispatch(services, transfer, costCents))) return status;
-  return payments.createPayout(quote, recipient, timeLimit());
-}
-
-/** Marks a transfer as dispatched. Cancel takes the same lock, so exactly one of the two wins. */
-function commitToDispatch(
-  { db, clock }: Services,
-  transfer: TransferRow,
-  costCents: number,
-): Promise<boolean> {
-  return db.transaction().execute(async (tx) => {
-    const { state, cancelRequested, dispatchedAt } = await lockTransfer(tx, transfer);
-    const status = accountStatusFor(await memberById(tx, transfer.membershipId, clock.now()));
-    // A payout that we do not start expires at the partner, whose report triggers the refund.
-    if (state !== 'pending' || cancelRequested || status === 'frozen') return false;
-    await tx
-      .updateTable('transfers')
-      .set({ dispatchedAt: dispatchedAt ?? clock.now(), costCents })
-      .where('id', '=', transfer.id)
-      .execute();
-    return true;
-  });
-}
+/** Makes the transfers that lacked cash due at once, for when more has come. */
+export const retryUnfundedTransfers = (db: Database, now: Date) =>
+  db
+    .updateTable('transfers')
+    .set({ dueAt: now })
+    .where('dueAt', 'is not', null)
+    .where('unfunded', '=', true)
+    .execute();
 
 /** For an operator: has a running server ask the partner about an open transfer now. */
 export async function retryTransfer(tx: Tx, clock: Clock, id: string): Promise<void> {

@@ -1,27 +1,23 @@
 import {
   isOpen,
   isReversed,
-  field,
-  stateAfterReport,
   displayName,
   totalCentsOf,
   type FailureReason,
   type NoticeKind,
   type TransferState,
-  type PayoutState,
 } from '@family/core';
 import type { Locked } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import { timelineWith } from '../../platform/timeline';
-import type { Clock } from '../../ports/clock';
 import { postTransactions } from '../activity/post-transactions';
 import { withdrawDeletionRequest } from '../membership/deletion-requests';
 import { memberById } from '../membership/members';
 import { notify, type Notice } from '../notifications/notify';
 import { closeChallenge } from '../partner-codes/open-challenges';
 import { delivery, reversal } from './postings';
-import { lockTransfer, transferById, type TransferRow } from './transfer-rows';
+import type { TransferRow } from './transfer-rows';
 
 const noticeKinds: Partial<Record<TransferState, NoticeKind>> = {
   completed: 'transfer_completed',
@@ -59,28 +55,6 @@ export async function moveTransfer(
   });
   if (transfer.closing && isReversed(state))
     await withdrawDeletionRequest(tx, transfer.userId, now);
-}
-
-/**
- * Applies the partner's report on a payout, from a webhook or a poll. Returns false if it matches
- * no transfer or contradicts the recorded outcome, which an operator must then check.
- */
-export async function applyPayoutReport(
-  tx: Tx,
-  clock: Clock,
-  report: { transferId: string; state: PayoutState; reason?: FailureReason },
-): Promise<boolean> {
-  const found =
-    field.id().isValidSync(report.transferId) &&
-    (await transferById(tx, report.transferId).executeTakeFirst());
-  if (!found) return false;
-
-  const transfer = await lockTransfer(tx, found);
-  const state = stateAfterReport(transfer, report.state);
-  if (state === 'conflict') return false;
-  if (state !== 'stale')
-    await moveTransfer(tx, transfer, { state, reason: report.reason, now: clock.now() });
-  return true;
 }
 
 interface Announcement {

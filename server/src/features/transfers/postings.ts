@@ -1,6 +1,6 @@
 import { institutionCodeOf, isReversed, microsAbove, totalCentsOf } from '@family/core';
 import type { Locked, LockedAccount } from '../../ledger/locks';
-import type { Posting } from '../../ledger/post';
+import type { Posting } from '../../ledger/posting';
 import type { Tx } from '../../platform/database';
 import type { PostingWithRows, Row } from '../activity/post-transactions';
 import { recipientTagOf } from '../activity/search-label';
@@ -63,6 +63,9 @@ export function debit(transfer: Locked<TransferRow>, limitCents: number | null):
 const marginOf = ({ sourceCents, costCents }: TransferRow) =>
   costCents === null ? 0 : sourceCents - costCents;
 
+const cashOf = ({ paidByPlatform }: TransferRow) =>
+  paidByPlatform ? 'platform_cash' : 'family_cash';
+
 export function delivery(transfer: Locked<TransferRow>): Posting {
   const { id, account, sourceCents } = transfer;
   const exchange = marginOf(transfer);
@@ -70,16 +73,30 @@ export function delivery(transfer: Locked<TransferRow>): Posting {
     kind: 'payout',
     key: `payout:${id}`,
     account,
-    entries: { payouts_in_flight: -sourceCents, platform_cash: sourceCents - exchange, exchange },
+    entries: {
+      payouts_in_flight: -sourceCents,
+      [cashOf(transfer)]: sourceCents - exchange,
+      exchange,
+    },
+    cashReference: id,
   };
 }
+
+/** A payout that was made after we refunded its transfer. Negative cents are its return. */
+export const latePayout = (transfer: Locked<TransferRow>, cents: number): Posting => ({
+  kind: 'late_payout',
+  key: `${cents > 0 ? 'late-payout' : 'late-return'}:${transfer.id}`,
+  account: transfer.account,
+  entries: { [cashOf(transfer)]: cents, credits_and_losses: -cents },
+  cashReference: transfer.id,
+});
 
 export function reversal(transfer: Locked<TransferRow>): PostingWithRows {
   const { account, state, sourceCents } = transfer;
   const margin = marginOf(transfer);
   const fromWhereItIs =
     state === 'completed'
-      ? { platform_cash: margin - sourceCents, exchange: -margin }
+      ? { [cashOf(transfer)]: margin - sourceCents, exchange: -margin }
       : { payouts_in_flight: -sourceCents };
   return {
     kind: 'refund',
@@ -87,6 +104,7 @@ export function reversal(transfer: Locked<TransferRow>): PostingWithRows {
     account,
     rows: [rowOf(transfer, 'reversal', totalCentsOf(transfer))],
     entries: { ...fromWhereItIs, fees: -transfer.feeCents },
+    cashReference: transfer.id,
     spend: spendOf(transfer, -1),
   };
 }

@@ -1,5 +1,5 @@
 import { reversedTransferStates, type Transfer } from '@family/core';
-import type { InferResult } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import { dateAvailable, leavesAt } from './arrival';
@@ -24,6 +24,9 @@ export const transferRows = (db: Database) =>
       'rail',
       'typedSide',
       'closing',
+      sql<boolean>`exists (
+        select from challenges where challenges.id = transfers.id and challenges.user_id <> transfers.user_id
+      )`.as('awaitsOwnersCode'),
     ]);
 
 export const transferById = (db: Database, id: string) =>
@@ -41,6 +44,7 @@ export async function lockTransfer(
 
 export const showTransfer = (row: TransferRow): Transfer => ({
   ...row,
+  deliveredAfterRefund: Boolean(row.latePayoutCents),
   dateAvailable: dateAvailable(row),
   leavesAt: leavesAt(row).toISOString(),
   createdAt: row.createdAt.toISOString(),

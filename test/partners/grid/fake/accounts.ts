@@ -17,15 +17,29 @@ const fundingDetails = {
 
 const minSendingAmounts = { PHP: 1_78, MXN: 64, EUR: 21_60 };
 
-export function fakeAccounts({ now, conditions }) {
+export function fakeAccounts({ now, conditions, customers }) {
   /** Internal and external alike, each with the `minor` units that it holds or has been paid. */
   const accounts = new Map();
 
   function open(kind, fields) {
-    const account = { id: newId(kind), status: 'ACTIVE', minor: 0, ...fields };
+    const account = { id: newId(kind), status: 'ACTIVE', minor: 0, changes: [], ...fields };
     accounts.set(account.id, account);
     return account;
   }
+
+  /** Changes a balance. Without a transaction, it is one of Grid's own adjustments. */
+  function adjust(account, minor, transactionId?) {
+    if (minor === 0) return;
+    account.minor += minor;
+    const amount = amountOf(minor, account.currency);
+    account.changes.push({ id: newId('BalanceChange'), transactionId, amount, effectiveAt: now() });
+  }
+
+  const accountOf = (customer, currency, types = /^INTERNAL/) =>
+    [...accounts.values()].find(
+      (each) =>
+        each.customerId === customer.id && each.currency === currency && types.test(each.type),
+    );
 
   function openAccounts({ id: customerId, currencies }) {
     open('InternalAccount', { customerId, currency: 'USDC', type: 'EMBEDDED_WALLET' });
@@ -35,7 +49,7 @@ export function fakeAccounts({ now, conditions }) {
     }
   }
 
-  const internal = ({ minor, currency, ...account }) => ({
+  const internal = ({ minor, currency, changes: _history, ...account }) => ({
     ...account,
     balance: amountOf(minor, currency),
     totalBalance: amountOf(minor, currency),
@@ -47,7 +61,7 @@ export function fakeAccounts({ now, conditions }) {
     updatedAt: now(),
   });
 
-  const external = ({ minor: _paid, accountInfo, ...account }) => ({
+  const external = ({ minor: _paid, changes: _history, accountInfo, ...account }) => ({
     ...account,
     accountInfo: { ...accountInfo, paymentRails: ['BANK_TRANSFER'] },
     beneficiaryVerificationStatus: conditions.nameCheck,
@@ -61,6 +75,45 @@ export function fakeAccounts({ now, conditions }) {
       );
       return page(found.map(internal), query, conditions.largestPage);
     },
+    'POST /internal-accounts': ({ body }) => {
+      if (!conditions.hasRuleBasedAccounts) return refusal(403, 'FORBIDDEN');
+      // In the EU, a rule cannot forward to another internal account.
+      if (customers.get(body.customerId).contactVerification) return refusal(400, 'INVALID_INPUT');
+      return [201, internal(open('InternalAccount', body))];
+    },
+
+    'GET /internal-accounts/:id/balance-changes': ({
+      id,
+      query,
+      query: { startDate, endDate },
+    }) => {
+      if (startDate >= endDate || endDate > now()) return refusal(400, 'INVALID_INPUT');
+      if (Date.parse(now()) - Date.parse(endDate) < 60_000)
+        return refusal(409, 'NOT_YET_AVAILABLE');
+      const { changes, currency } = accounts.get(id);
+      const before = (moment) => changes.filter(({ effectiveAt }) => effectiveAt < moment);
+      const balanceAt = (moment) =>
+        amountOf(
+          before(moment).reduce((minor, { amount }) => minor + amount.amount, 0),
+          currency,
+        );
+      const [, listed] = page(
+        before(endDate).slice(before(startDate).length),
+        query,
+        conditions.largestPage,
+      );
+      return [
+        200,
+        {
+          ...listed,
+          startDate,
+          endDate,
+          openingBalance: balanceAt(startDate),
+          closingBalance: balanceAt(endDate),
+        },
+      ];
+    },
+
     'POST /customers/external-accounts': ({ body }) => {
       const { platformAccountId, currency, accountInfo } = body;
       const known = [...accounts.values()].find(
@@ -94,10 +147,6 @@ export function fakeAccounts({ now, conditions }) {
     },
   };
 
-  const pool = open('InternalAccount', {
-    currency: 'USD',
-    type: 'INTERNAL_FIAT',
-    minor: 10_000_00,
-  });
-  return { routes, accounts, pool, openAccounts };
+  const platform = open('InternalAccount', { currency: 'USD', type: 'INTERNAL_FIAT' });
+  return { routes, accounts, platform, openAccounts, accountOf, adjust };
 }

@@ -1,9 +1,10 @@
 import { newId, refusal } from './http';
-import { expiresAt } from './quotes';
 
 /** Executing a quote, and the codes that this takes in the EU. */
 export function executingRoutes({ codes, conditions, customers, accounts, quotes, move }) {
   const loggedIn = new Set();
+  const expiresAt = '2100-01-01T00:00:00Z';
+  const payerOf = (quote) => customers.get(accounts.get(quote.source.accountId).customerId);
 
   function challenge(quote) {
     const factor = 'SMS_OTP';
@@ -13,27 +14,29 @@ export function executingRoutes({ codes, conditions, customers, accounts, quotes
       factor,
       availableFactors: [factor],
     };
-    codes.send(quote.id, customers.get(quote.source.customerId).phoneNumber);
+    codes.send(quote.id, payerOf(quote).phoneNumber);
   }
 
   return {
     'POST /quotes/:id/execute': ({ id }) => {
       const quote = quotes.get(id);
-      const { accountId, customerId } = quote.source;
+      const [from, to] = [quote.source, quote.destination].map(({ accountId }) =>
+        accounts.get(accountId),
+      );
       if (quote.status !== 'PENDING') return refusal(409, 'INVALID_STATE_TRANSITION');
-      if (accounts.get(accountId).minor < quote.totalSendingAmount)
-        return refusal(400, 'INSUFFICIENT_FUNDS');
-      const inEu = Boolean(customers.get(customerId).contactVerification);
-      if (inEu && conditions.loginComesFirst && !loggedIn.has(customerId))
+      if (from.minor < quote.totalSendingAmount) return refusal(400, 'INSUFFICIENT_FUNDS');
+      const isSettlement = from.currency === 'USD' && to.type === 'INTERNAL_FIAT';
+      const needsCode = !isSettlement && Boolean(payerOf(quote).contactVerification);
+      if (needsCode && conditions.loginComesFirst && !loggedIn.has(from.customerId))
         return refusal(409, 'SCA_SESSION_REQUIRED');
-      move(quote, inEu ? 'PENDING_AUTHORIZATION' : 'PROCESSING');
-      if (inEu) challenge(quote);
+      move(quote, needsCode ? 'PENDING_AUTHORIZATION' : 'PROCESSING');
+      if (needsCode) challenge(quote);
       return [200, quote];
     },
 
     'POST /quotes/:id/authorize': ({ id, body }) => {
       const quote = quotes.get(id);
-      if (!loggedIn.has(quote.source.customerId)) return refusal(409, 'SCA_SESSION_REQUIRED');
+      if (!loggedIn.has(payerOf(quote).id)) return refusal(409, 'SCA_SESSION_REQUIRED');
       if (!quote.scaChallenge) return refusal(409, 'INVALID_STATE_TRANSITION');
       if (!codes.isRight(id, body.code)) return refusal(400, 'INVALID_INPUT');
       if (conditions.furtherChallenges-- > 0) challenge(quote);

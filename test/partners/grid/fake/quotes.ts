@@ -1,10 +1,10 @@
 import { amountOf } from './accounts';
 import { newId, page, refusal } from './http';
 
-/** Nothing here runs out by itself: a test says when. */
-export const expiresAt = '2100-01-01T00:00:00Z';
+/** A quote says that it lasts this long, but it expires only when a test says so. */
+const QUOTE_MS = 5 * 60_000;
 
-export function fakeQuotes({ now, emit, conditions, customers, accounts, transactions }) {
+export function fakeQuotes({ now, emit, conditions, customers, accounts, adjust, transactions }) {
   const quotes = new Map();
 
   function price({ lockedCurrencySide, lockedCurrencyAmount: locked }, from, to) {
@@ -20,29 +20,45 @@ export function fakeQuotes({ now, emit, conditions, customers, accounts, transac
       accounts.get(accountId),
     );
     const change = (...statuses) => statuses.includes(status) - statuses.includes(quote.status);
-    from.minor -= change('PROCESSING', 'COMPLETED') * quote.totalSendingAmount;
-    to.minor += change('COMPLETED') * quote.totalReceivingAmount;
-
+    adjust(from, -change('PROCESSING', 'COMPLETED') * quote.totalSendingAmount, transaction.id);
+    adjust(to, change('COMPLETED') * quote.totalReceivingAmount, transaction.id);
     Object.assign(quote, { status, scaChallenge: undefined });
-    emit(
-      `OUTGOING_PAYMENT.${status}`,
-      Object.assign(transaction, { status, failureReason, updatedAt: now() }),
-    );
-    if (status === 'PROCESSING' && to.type) {
-      move(quote, 'COMPLETED');
-      emit('INCOMING_PAYMENT.COMPLETED', { ...transaction, type: 'INCOMING', direction: 'CREDIT' });
-    }
+    // An incoming transaction has its own list of reasons, with none for an unanswered code.
+    Object.assign(transaction, { status, updatedAt: now() }, !to.type && { failureReason });
+    if (isListed(transaction)) emit(`${transaction.type}_PAYMENT.${status}`, transaction);
+    if (status === 'PROCESSING' && to.type) move(quote, 'COMPLETED');
   }
+
+  const isListed = ({ quoteId, status }) =>
+    !quoteId || conditions.listsUnexecuted || !['PENDING', 'EXPIRED'].includes(status);
+
+  const filters = {
+    platformTransactionId: (each, id) => each.platformTransactionId === id,
+    status: (each, status) => each.status === status,
+    accountIdentifier: (each, id) =>
+      [each.source.accountId, each.destination.accountId].includes(id),
+    startDate: (each, moment) => each.createdAt >= moment,
+    endDate: (each, moment) => each.createdAt <= moment,
+  };
 
   const routes = {
     'GET /transactions': ({ query }) => {
-      const found = [...transactions.values()].filter(
-        ({ platformTransactionId, status }) =>
-          platformTransactionId === query.platformTransactionId &&
-          (conditions.listsUnexecuted || status !== 'PENDING'),
+      const found = [...transactions.values()]
+        .filter(isListed)
+        .filter((each) =>
+          Object.entries(query).every(([name, value]) => filters[name]?.(each, value) ?? true),
+        );
+      return page(
+        query.sortOrder === 'asc' ? found : found.toReversed(),
+        query,
+        conditions.largestPage,
       );
-      return page(found, query, conditions.largestPage);
     },
+
+    'GET /transactions/:id': ({ id }) =>
+      transactions.has(id) ? [200, transactions.get(id)] : refusal(404, 'TRANSACTION_NOT_FOUND'),
+
+    'GET /quotes/:id': ({ id }) => [200, quotes.get(id)],
 
     'POST /quotes': ({ body }) => {
       const { source, destination, platformTransactionId } = body;
@@ -58,7 +74,12 @@ export function fakeQuotes({ now, emit, conditions, customers, accounts, transac
         exchangeRate: sent / received,
         createdAt: now(),
       };
-      const { id: customerId, platformCustomerId } = customers.get(source.customerId);
+      const { id: customerId, platformCustomerId } = customers.get(
+        from.customerId ?? to.customerId,
+      );
+      const expiresAt = new Date(Date.parse(shared.createdAt) + QUOTE_MS).toISOString();
+      // The destination decides a transaction's type, so a move between internal accounts is incoming.
+      const [type, direction] = to.type ? ['INCOMING', 'CREDIT'] : ['OUTGOING', 'DEBIT'];
       // prettier-ignore
       quotes.set(quoteId, {
         ...shared, id: quoteId, transactionId, expiresAt, feesIncluded: conditions.feeCents,
@@ -67,7 +88,7 @@ export function fakeQuotes({ now, emit, conditions, customers, accounts, transac
       });
       // prettier-ignore
       transactions.set(transactionId, {
-        ...shared, id: transactionId, quoteId, type: 'OUTGOING', direction: 'DEBIT',
+        ...shared, id: transactionId, quoteId, type, direction,
         customerId, platformCustomerId, platformTransactionId,
         sentAmount: amountOf(sent, from.currency), receivedAmount: amountOf(received, to.currency),
       });

@@ -45,6 +45,8 @@ export function createOutbox({ spec, now, webhookUrl }) {
   return {
     ...signer,
     emit: (type, data) => {
+      // Grid has no webhook for this.
+      if (type === 'INCOMING_PAYMENT.EXPIRED') return;
       const webhook = signer.sign({ id: newId('Webhook'), type, timestamp: now(), data });
       spec.checkWebhook(namesInSpecification[type.split('.')[0]], JSON.parse(webhook.body));
       waiting.push(webhook);

@@ -19,18 +19,23 @@ const faults = {
     join outside.payouts on transfer_id = transfers.id::text
     where (amount_minor, currency) <> (target_minor, target_currency::text)`,
 
-  'The partner paid out another total than our books say': sql`
-    select 'bank_partner' as id
-    where (select coalesce(sum(cost_cents), 0) from outside.payouts where state = 'completed') <> (
-      select coalesce(sum(amount_cents), 0) from entries join postings on postings.id = posting_id
-      where ledger_account = 'platform_cash' and key ~ '^(payout|reversal):'
-    )`,
+  'A partner holds another amount than our books say': sql`
+    select account as id from (
+      select coalesce(customer_id, case ledger_account when 'platform_cash' then 'platform' else 'issuer' end) as account,
+        amount_cents as cents
+      from entries
+      left join accounts on accounts.id = account_id
+      left join users on users.id = owner_id
+      where ledger_account in ('family_cash', 'platform_cash', 'issuer_cash', 'owed_to_issuer')
+      union all
+      select account, cents from outside.cash
+    ) as both_sides group by 1 having sum(cents) <> 0`,
 
   'An event was never applied': sql`select id from partner_events where applied_at is null`,
 };
 
-/** Holds our books against the partner's own record of what it paid. Empty means that they agree. */
-export async function payoutFaults(db) {
+/** Holds our books against the partners' own records of payouts and cash. Empty means that they agree. */
+export async function partnerFaults(db) {
   const found = [];
   for (const [fault, query] of Object.entries(faults))
     for (const { id } of (await query.execute(db)).rows) found.push(`${fault}: ${id}`);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { customerIdOf } from '@family/dev';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
-import { payoutFaults } from '../support/payout-faults';
+import { partnerFaults } from '../support/partner-faults';
 
 const { world, person } = await startApi();
 const { db, payments, timeLimit } = world.services;
@@ -19,14 +19,14 @@ test('a payout that is made twice shows', async () => {
   const maria = await person({ balanceCents: 500_00 });
   const transfer = await maria.send({ sourceCents: 100_00 });
   await world.advance(20);
-  expect(await payoutFaults(db)).toEqual([]);
+  expect(await partnerFaults(db)).toEqual([]);
 
   const newKey = randomUUID();
   await payUnderKey(newKey, transfer);
-  expect(await payoutFaults(db)).toEqual(
+  expect(await partnerFaults(db)).toEqual(
     expect.arrayContaining([
       `The partner made a payout that no transfer accounts for: ${newKey}`,
-      'The partner paid out another total than our books say: bank_partner',
+      `A partner holds another amount than our books say: ${customerIdOf(maria.userId)}`,
     ]),
   );
 });
@@ -37,7 +37,7 @@ test('a send that is both refunded and paid shows', async () => {
   await maria.post(`/v1/transfers/${transfer.id}/cancel`);
 
   await payUnderKey(transfer.id, transfer);
-  expect(await payoutFaults(db)).toContain(
+  expect(await partnerFaults(db)).toContain(
     `We and the partner disagree on whether a transfer was paid: ${transfer.id}`,
   );
 });

@@ -1,0 +1,19 @@
+import { payoutStates } from '@family/core';
+import type { PartnerEvent } from '../../ports/partner-events';
+import { depositEventOf } from './deposits';
+import { statusOf, type Transaction } from './transactions';
+
+/** The event for a transaction's current state. Undefined unless it is a deposit or our payout. */
+export function paymentEventOf(
+  payment: Transaction,
+  { platformAccountId, sentAt }: { platformAccountId: string; sentAt: string },
+): PartnerEvent | undefined {
+  if (payment.destination.accountId === platformAccountId) return undefined;
+  if (payment.type === 'INCOMING') return depositEventOf(payment, sentAt);
+
+  const transferId = payment.platformTransactionId;
+  const { state: status, reason } = statusOf(payment);
+  const state = payoutStates.find((each) => each === status);
+  if (!transferId || !state) return undefined;
+  return { type: `payout.${state}`, transferId, reason, costCents: payment.sentAmount?.amount };
+}

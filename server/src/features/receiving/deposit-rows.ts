@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { refuse } from '@family/core';
+import type { InferResult, NotNull } from 'kysely';
+import { lockAccount, type Locked } from '../../ledger/locks';
+import type { Database, Tx } from '../../platform/database';
+
+export const depositRows = (db: Database) =>
+  db
+    .selectFrom('deposits')
+    .innerJoin('transactions', 'transactions.id', 'deposits.id')
+    .innerJoin('users', 'users.id', 'transactions.userId')
+    .selectAll('deposits')
+    .select(['userId', 'customerId', 'counterparty as sender'])
+    .$narrowType<{ customerId: NotNull }>();
+
+export type DepositRow = InferResult<ReturnType<typeof depositRows>>[number];
+
+export const depositById = async (db: Database, id: string) =>
+  (await depositRows(db).where('deposits.id', '=', id).executeTakeFirst()) ?? refuse('not_found');
+
+export async function lockDeposit(
+  tx: Tx,
+  { id, accountId }: DepositRow,
+): Promise<Locked<DepositRow>> {
+  const account = await lockAccount(tx, accountId);
+  return { ...(await depositById(tx, id)), account };
+}
+
+/** Whether a deposit has arrived in another currency, and is not yet in the dollar account. */
+export const awaitsConversion = (
+  deposit: Pick<DepositRow, 'reportedState' | 'landedCents' | 'convertedCents'>,
+) =>
+  deposit.reportedState === 'completed' &&
+  deposit.landedCents === null &&
+  deposit.convertedCents === null;
+
+export const isUnconfirmed = ({ reportedState }: Pick<DepositRow, 'reportedState'>) =>
+  reportedState === 'pending' || reportedState === 'held';
+
+export const newConversionId = () => `conversion:${randomUUID()}`;

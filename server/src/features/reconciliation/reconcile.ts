@@ -1,0 +1,137 @@
+import { Readable } from 'node:stream';
+import { refuse } from '@family/core';
+import { sql } from 'kysely';
+import { isFamilyCash, UNITEMISED } from '../../ledger/cash-accounts';
+import { runDaily, runSinceLast } from '../../platform/daily-tasks';
+import type { Database } from '../../platform/database';
+import { warnOf } from '../../platform/log';
+import type { PartnerEvent } from '../../ports/partner-events';
+import type { Period } from '../../ports/statements';
+import type { Services } from '../../services';
+import { applyFoundEvent } from '../partner-events/webhook-inbox';
+import { convertNewDeposits } from '../receiving/advance-due-deposits';
+import { cashDifferences, differences, type Difference } from './differences';
+import { importStatement } from './import-statement';
+
+// Reconciling with a partner has three steps:
+// 1. Apply an event for everything that has changed there, in case its webhook was lost.
+// 2. Match the partner's statements with the movements of cash that we have posted.
+// 3. Ask about each movement that is still unmatched, and apply the answer.
+// Whatever remains is a difference, for an operator.
+
+/** Each run also reads as many idle accounts as active ones, and at least this many. */
+const FEWEST_IDLE_ACCOUNTS = 25;
+const STATEMENTS_AT_ONCE = 4;
+
+export const reconcileBankIfDue = (services: Services, now: Date) =>
+  runDaily(services, { task: 'bank_reconciliation', now }, (period) =>
+    reconcileBank(services, period),
+  );
+
+export const reconcileIssuerIfDue = (services: Services, now: Date) =>
+  runDaily(services, { task: 'issuer_reconciliation', now }, (period) =>
+    reconcileIssuer(services, period),
+  );
+
+/** Reconciles with both partners, and returns the differences. Refuses if either does not answer. */
+export async function reconcileNow(services: Services): Promise<Difference[]> {
+  const { db, clock, log } = services;
+  const now = clock.now();
+  const outcomes = await Promise.all(
+    [
+      runSinceLast(db, { task: 'bank_reconciliation', now }, (period) =>
+        reconcileBank(services, period),
+      ),
+      runSinceLast(db, { task: 'issuer_reconciliation', now }, (period) =>
+        reconcileIssuer(services, period),
+      ),
+    ].map((run) => run.catch(warnOf(log, 'Could not reconcile'))),
+  );
+  if (outcomes.includes(null)) refuse('partner_unavailable');
+  return differences(db).execute();
+}
+
+async function reconcileBank(services: Services, period: Period): Promise<void> {
+  const { db, payments, timeLimit } = services;
+  const customerIds = new Set<string>();
+  for await (const { customerId, event } of payments.listBankChanges(period, timeLimit)) {
+    if (customerId) customerIds.add(customerId);
+    if (event) await applyFoundEvent(services, event);
+  }
+
+  await convertNewDeposits(services);
+
+  const importFor = ({ id, customerId }: { id: string; customerId: string | null }) =>
+    importStatement(services, id, (request) =>
+      payments.readBankStatement(customerId, request, timeLimit),
+    );
+  await importFor({ id: 'platform', customerId: null });
+  const families = await familiesToRead(db, [...customerIds]);
+  await Readable.from(families).forEach(importFor, { concurrency: STATEMENTS_AT_ONCE });
+
+  const unmatched = await cashDifferences(db)
+    .where('unmatchedCash.cashAccount', '<>', 'issuer')
+    .execute();
+  await askAbout(services, unmatched, (reference) => payments.findPayment(reference, timeLimit()));
+}
+
+async function reconcileIssuer(services: Services, period: Period): Promise<void> {
+  const { db, payments, timeLimit } = services;
+  for await (const event of payments.listCardEvents(period, timeLimit))
+    await applyFoundEvent(services, event);
+
+  await importStatement(services, 'issuer', (request) =>
+    payments.readIssuerStatement(request, timeLimit),
+  );
+
+  const unmatched = await cashDifferences(db)
+    .where('unmatchedCash.cashAccount', '=', 'issuer')
+    .execute();
+  await askAbout(services, unmatched, (reference) => payments.findPurchase(reference, timeLimit()));
+}
+
+async function askAbout(
+  services: Services,
+  unmatched: { reference: string }[],
+  find: (reference: string) => Promise<PartnerEvent | null>,
+): Promise<void> {
+  for (const { reference } of unmatched) {
+    if (reference === UNITEMISED) continue;
+    const event = await find(reference).catch(warnOf(services.log, 'No answer about a difference'));
+    if (event) await applyFoundEvent(services, event);
+  }
+}
+
+/**
+ * The families whose cash has moved, according to either side. A partner can also change a balance
+ * without any transaction, so idle families are read in turn, starting with the least recently read.
+ */
+async function familiesToRead(db: Database, customerIds: string[]) {
+  const families = db
+    .selectFrom('accounts')
+    .innerJoin('users', 'users.id', 'ownerId')
+    .select(['accounts.id', 'customerId'])
+    .where('customerId', 'is not', null);
+  const withCashAccounts = (rows: { cashAccount: string }[]) => {
+    const ids = rows.map(({ cashAccount }) => cashAccount).filter(isFamilyCash);
+    return families.where('accounts.id', '=', sql<string>`any(${ids})`).execute();
+  };
+  const statements = db.selectFrom('cashStatements').select('cashAccount');
+
+  const unfinished = await statements
+    .where('failed', '=', true)
+    .union(db.selectFrom('unmatchedCash').select('cashAccount'))
+    .execute();
+  const active = [
+    ...(await withCashAccounts(unfinished)),
+    ...(await families.where('customerId', '=', sql<string>`any(${customerIds})`).execute()),
+  ];
+  const chosen = new Map(active.map((family) => [family.id, family]));
+
+  const inTurn = await statements
+    .orderBy('triedAt')
+    .limit(Math.max(chosen.size, FEWEST_IDLE_ACCOUNTS))
+    .execute();
+  for (const family of await withCashAccounts(inTurn)) chosen.set(family.id, family);
+  return [...chosen.values()];
+}

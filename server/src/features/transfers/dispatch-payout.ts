@@ -1,0 +1,90 @@
+import { accountStatusFor, isWithinPriceTolerance } from '@family/core';
+import { addDays, addMinutes } from 'date-fns';
+import type { PayoutQuote, PayoutStatus } from '../../ports/payments';
+import type { Services } from '../../services';
+import { memberById } from '../membership/members';
+import { coverPayouts } from '../settlement/cover-payouts';
+import { leavesAt } from './arrival';
+import { lockTransfer, type TransferRow } from './transfer-rows';
+
+/** Allows for a slow request, and for a partner whose lists or clock are behind. */
+const EXPIRY_MARGIN_MINUTES = 10;
+/** A send that has lacked cash for this long is refunded. */
+const UNFUNDED_DAYS = 3;
+
+const neverStarted: PayoutStatus = { state: 'failed', reason: 'not_started' };
+
+/** `customerId` is that of the account's owner. */
+type Payout = TransferRow & { customerId: string };
+
+/** Takes an open transfer's next step with the partner, and returns the payout's status. */
+export async function dispatchOrPoll(services: Services, transfer: Payout): Promise<PayoutStatus> {
+  const { clock, payments, settings, timeLimit } = services;
+  const { id, accountId, sourceCents, recipient, dispatchedAt, partnerQuoteExpiresAt } = transfer;
+
+  if (!dispatchedAt) {
+    const cover = await coverPayouts(services, accountId);
+    if (cover === 'waiting') return { state: 'unstarted' };
+    const status: PayoutStatus =
+      cover === 'unfunded'
+        ? { state: cover }
+        : await payments.preparePayout(quoteOf(transfer), recipient, timeLimit());
+    const waitedTooLong = clock.now() > addDays(leavesAt(transfer), UNFUNDED_DAYS);
+    if (status.state === 'unfunded' && waitedTooLong) return neverStarted;
+    if (status.state !== 'unstarted') return status;
+    const costCents = status.costCents ?? sourceCents;
+    return isWithinPriceTolerance({ sourceCents, costCents }, settings)
+      ? start(services, transfer, { ...status, costCents })
+      : { state: 'failed', reason: 'price_moved' };
+  }
+
+  const hasExpired =
+    partnerQuoteExpiresAt && clock.now() > addMinutes(partnerQuoteExpiresAt, EXPIRY_MARGIN_MINUTES);
+  const status = await payments.getPayout(id, timeLimit());
+  if (status.state !== 'unstarted') return status;
+  // A partner need not report a quote that was never used, so we end the transfer ourselves.
+  if (hasExpired) return neverStarted;
+  if (transfer.unfunded) await coverPayouts(services, accountId);
+  return start(services, transfer, status);
+}
+
+function quoteOf(transfer: Payout): PayoutQuote {
+  const {
+    id: transferId,
+    customerId,
+    sourceCents,
+    targetCurrency,
+    targetMinor,
+    rail,
+    reference,
+  } = transfer;
+  return { transferId, customerId, sourceCents, targetCurrency, targetMinor, rail, reference };
+}
+
+async function start(services: Services, transfer: Payout, prepared: PayoutStatus) {
+  const { payments, timeLimit } = services;
+  return (await commitToDispatch(services, transfer, prepared))
+    ? payments.createPayout(quoteOf(transfer), transfer.recipient, timeLimit())
+    : prepared;
+}
+
+/** Marks a transfer as dispatched. Cancel takes the same lock, so exactly one of the two wins. */
+function commitToDispatch(
+  { db, clock }: Services,
+  transfer: TransferRow,
+  { costCents, expiresAt }: PayoutStatus,
+): Promise<boolean> {
+  return db.transaction().execute(async (tx) => {
+    const { state, cancelRequested, dispatchedAt } = await lockTransfer(tx, transfer);
+    const status = accountStatusFor(await memberById(tx, transfer.membershipId, clock.now()));
+    // A payout that we do not start is refunded once the partner's quote has expired.
+    if (state !== 'pending' || cancelRequested || status === 'frozen') return false;
+    if (!dispatchedAt)
+      await tx
+        .updateTable('transfers')
+        .set({ dispatchedAt: clock.now(), costCents, partnerQuoteExpiresAt: expiresAt })
+        .where('id', '=', transfer.id)
+        .execute();
+    return true;
+  });
+}
