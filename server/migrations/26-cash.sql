@@ -23,6 +23,7 @@ create table cash_statements (
 );
 create index on cash_statements (tried_at);
 create index on cash_statements (cash_account) where failed;
+create index on accounts (created_at);
 
 -- Accounts that are waiting to be settled.
 create table settlements (

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { customerIdOf } from '@family/dev';
+import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { operatorOf } from '../support/operator';
@@ -199,4 +200,24 @@ test('a statement that cannot be read is reported, and does not stop the others'
     expect.objectContaining({ kind: 'balance_differs', cashAccount: jose.accountId }),
   );
   expect(await differencesOf(maria.accountId)).toEqual([]);
+});
+
+test('idle families are read in turn, even those that have never had money', async () => {
+  const { rows: idle } = await sql`
+    with opened as (
+      insert into users (id, email, customer_id, created_at)
+      select id, id, ${customerIdOf('')} || id, ${world.outside.clock.now()}
+      from (select gen_random_uuid() as id from generate_series(1, 60)) as made returning id, created_at
+    )
+    insert into accounts (owner_id, time_zone, created_at) select id, 'UTC', created_at from opened returning id`.execute(
+    db,
+  );
+  for (const { id } of idle) await plant(id, 3);
+
+  const counts = await inTurn(3, async () => {
+    await world.outside.clock.moveBy(1_000);
+    return (await reconcile()).filter(({ theirsCents }) => theirsCents === 3).length;
+  });
+  expect(counts[0]).toBeLessThanOrEqual(25);
+  expect(counts[2]).toBe(60);
 });

@@ -41,7 +41,12 @@ export interface DepositEvent {
 /** Money has moved at the partner in a way that we cannot record. An operator must look at it. */
 interface AnomalyEvent {
   type: 'anomaly';
-  what: 'account_debited' | 'unknown_rail' | 'refund_failed' | 'unreadable';
+  what:
+    | 'account_debited'
+    | 'unknown_rail'
+    | 'refund_failed'
+    | 'returned_after_conversion'
+    | 'unreadable';
   partnerTransactionId: string;
 }
 

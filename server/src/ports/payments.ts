@@ -52,7 +52,7 @@ export interface PayoutStatus {
 
 /** A movement of money between two accounts at the partner. */
 interface InternalMovement {
-  /** The idempotency key. A movement that has failed or was unfunded needs a new one. */
+  /** The idempotency key. Once a movement can never happen, another try needs a new one. */
   movementId: string;
   customerId: string;
 }
@@ -69,8 +69,13 @@ export interface Settlement extends InternalMovement {
 }
 
 export type MovementStatus =
-  | { state: 'pending' | 'challenged' | 'unfunded' | 'failed' }
+  | { state: 'pending' | 'challenged' | 'failed' }
+  // If the partner has quoted it, it can still be started once there is cash, until that expires.
+  | { state: 'unfunded'; isQuoted?: boolean }
   | { state: 'completed'; sentMinor: number; receivedCents: number };
+
+export const canNeverMove = (status: MovementStatus | null) =>
+  status?.state === 'failed' || (status?.state === 'unfunded' && !status.isQuoted);
 
 /** A customer's transaction at the partner, with its event if it is a deposit or our payout. */
 export interface BankChange {

@@ -195,8 +195,8 @@ describe.each([
       closingCents: 30_00,
     });
 
-    expect(await settle(person, -30_01)).toEqual({ state: 'unfunded' });
-    expect(await settle(person, 1_000_000_000_00)).toEqual({ state: 'unfunded' });
+    expect(await settle(person, -30_01)).toMatchObject({ state: 'unfunded' });
+    expect(await settle(person, 1_000_000_000_00)).toMatchObject({ state: 'unfunded' });
     expect(await settle(person, -30_00, takenOut)).toEqual(moved);
     expect(await statementOf(person, first.cursor)).toMatchObject({
       lines: [{ reference: takenOut, cents: -30_00 }],

@@ -123,6 +123,18 @@ test('a return after conversion is debited and listed, and reinstating it conver
   expect(await stuckDeposits()).toBe('None.');
 });
 
+test('a return that is undone without a webhook is found by polling', async () => {
+  const maria = await person();
+  const id = await maria.receive({ amountMinor: 100_00 });
+  await grid.changeDeposit(id, 'FAILED');
+  await services.db.updateTable('dailyTasks').set({ dueAt: 'infinity' }).execute();
+  grid.webhooks.postTo(undefined);
+  await advance(5 * 86_400);
+  await grid.changeDeposit(id, 'COMPLETED');
+  await advance(86_400);
+  expect(await maria.balance()).toBe(100_00);
+});
+
 test('a pending deposit whose confirmation is lost is found by polling', async () => {
   const maria = await person();
   const id = await maria.receive({ amountMinor: 100_00, status: 'PENDING' });
@@ -195,4 +207,16 @@ test('a rail that Grid does not give us is said to be unavailable', async () => 
     },
     { state: 'unavailable' },
   ]);
+});
+
+test('a return that Grid leaves as completed is kept for an operator', async () => {
+  const maria = await person();
+  const id = await maria.receive({ amountMinor: 100_00 });
+  const railDetails = { paymentRail: 'ACH', status: 'RETURNED' };
+  await grid.changeDeposit(id, 'COMPLETED', {
+    source: { sourceType: 'REALTIME_FUNDING', currency: 'USD', railDetails },
+  });
+  expect(await operatorOf({ services }).look('unmatched-events')).toContain(
+    'returned_after_conversion',
+  );
 });

@@ -118,6 +118,9 @@ export async function startFakeGrid({ webhookUrl } = {}) {
     changeDeposit: control(deposits.change),
     completePayout: control((transferId) => move(quoteFor(transferId), 'COMPLETED')),
     returnPayout: control((transferId) => move(quoteFor(transferId), 'FAILED', 'PAYOUT_RETURNED')),
+    /** Leaves an executed payout's transaction as PENDING, as while Grid reviews it. */
+    reviewPayout: (transferId) =>
+      void (state.transactions.get(quoteFor(transferId).transactionId).status = 'PENDING'),
     failPayout: control((transferId, reason) => move(quoteFor(transferId), 'FAILED', reason)),
     /** Ends every quote that is waiting to be executed or authorised. */
     expireQuotes: control(() => {

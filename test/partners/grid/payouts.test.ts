@@ -129,3 +129,14 @@ test("the whole balance can be sent at a price above ours, because the platform 
   await advance(24 * 60 * 60);
   expect(grid.cashCents(maria.userId)).toBe(0);
 });
+
+test('an executed payout that Grid keeps as pending is not refunded when its quote would have expired', async () => {
+  const maria = await withFiveHundred();
+  const id = await maria.send(tenThousandPesos);
+  grid.webhooks.postTo(undefined);
+  grid.failNext('POST /quotes/:id/execute', 'drop_after');
+  await advance(10);
+  grid.reviewPayout(id);
+  await advance(3_600);
+  expect(await maria.transfer(id)).toMatchObject({ state: 'processing' });
+});

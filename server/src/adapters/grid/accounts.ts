@@ -33,16 +33,20 @@ export function gridAccounts(grid: GridClient) {
       query: { customerId, currency },
     });
 
-  /** The account that holds a customer's money in one currency. */
-  async function holding(customerId: string, currency: string, signal: AbortSignal) {
+  /** The account that holds a customer's money in one currency. Grid opens it on approving them. */
+  async function findHolding(customerId: string, currency: string, signal: AbortSignal) {
     const accounts = await inCurrency(customerId, currency, signal);
     const candidates = accounts.filter(({ type }) => holdingTypes.includes(type));
-    const found = candidates.find(({ status }) => status === 'ACTIVE') ?? candidates[0];
+    return candidates.find(({ status }) => status === 'ACTIVE') ?? candidates[0];
+  }
+
+  async function holding(customerId: string, currency: string, signal: AbortSignal) {
+    const found = await findHolding(customerId, currency, signal);
     if (!found) throw new Error(`Grid has no ${currency} account for this customer yet`);
     return found;
   }
 
-  return { inCurrency, holding };
+  return { inCurrency, findHolding, holding };
 }
 
 export type Accounts = ReturnType<typeof gridAccounts>;

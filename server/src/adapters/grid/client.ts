@@ -1,3 +1,4 @@
+import pRetry from 'p-retry';
 import { array, boolean, object, string, type InferType, type Schema } from 'yup';
 import type { TimeLimit } from '../../ports/statements';
 import { parseJson, parse } from './parse';
@@ -21,6 +22,8 @@ interface Call {
 interface PagedCall {
   query?: Record<string, string>;
   timeLimit: TimeLimit;
+  /** How often to retry a page, so that one failure does not restart a long list. */
+  retries?: number;
 }
 
 const PAGE_SIZE = '100';
@@ -60,7 +63,7 @@ export const onError =
     return outcome;
   };
 
-/** An HTTP client for Grid. It never retries, because its callers do so, with backoff. */
+/** An HTTP client for Grid. It retries only a long list's pages. Callers retry the rest. */
 export function gridClient({ baseUrl, clientId, clientSecret }: GridAccess) {
   const root = new URL(baseUrl).href.replace(/\/$/, '');
   const authorization = `Basic ${Buffer.from(`${clientId}:${clientSecret}`).toString('base64')}`;
@@ -93,14 +96,15 @@ export function gridClient({ baseUrl, clientId, clientSecret }: GridAccess) {
   async function* pages<Page extends Paging>(
     route: Route,
     shape: Schema<Page>,
-    { query, timeLimit }: PagedCall,
+    { query, timeLimit, retries = 3 }: PagedCall,
   ) {
     let cursor: string | undefined;
     do {
-      const page: Page = await call(route, shape, {
-        signal: timeLimit(),
-        query: { ...query, limit: PAGE_SIZE, ...(cursor && { cursor }) },
-      });
+      const ofPage = { ...query, limit: PAGE_SIZE, ...(cursor && { cursor }) };
+      const page: Page = await pRetry(
+        () => call(route, shape, { signal: timeLimit(), query: ofPage }),
+        { retries },
+      );
       // Stopping here would look like the end of the list.
       if (page.hasMore && !page.nextCursor) throw new Error(`Grid gave no cursor for ${route}`);
       yield page;
@@ -116,7 +120,7 @@ export function gridClient({ baseUrl, clientId, clientSecret }: GridAccess) {
   /** Reads the whole of a short list, within one time limit. */
   async function list<Item>(route: Route, item: Schema<Item>, { signal, query }: Call) {
     const items: Item[] = [];
-    for await (const found of each(route, item, { query, timeLimit: () => signal }))
+    for await (const found of each(route, item, { query, timeLimit: () => signal, retries: 0 }))
       items.push(found);
     return items;
   }

@@ -35,6 +35,11 @@ export function depositEventOf(payment: Transaction, sentAt: string): PartnerEve
   }
 
   const details = source?.railDetails;
+  // Grid leaves a returned deposit as COMPLETED if a conversion has already used the money.
+  if (payment.status === 'COMPLETED' && details?.status === 'RETURNED') {
+    return { type: 'anomaly', what: 'returned_after_conversion', partnerTransactionId: id };
+  }
+
   const unsettled = payment.pendingReason ? 'held' : 'pending';
   const state = leftUnconverted ? 'completed' : (settledStates[payment.status] ?? unsettled);
   const wired = ['WIRE', 'SWIFT'].includes(details?.paymentRail ?? source?.paymentRail ?? '');

@@ -12,11 +12,6 @@ const RETURN_WINDOW_DAYS = 70;
 
 const listed = objectWithId.shape({ customerId: string(), updatedAt: instant() });
 
-const changeOf = (found: InferType<typeof listed>) => ({
-  customerId: found.customerId,
-  event: eventOf(found),
-});
-
 /** Reads transactions from Grid's records, for when their webhooks have not come. */
 export function gridHistory(
   grid: GridClient,
@@ -35,6 +30,11 @@ export function gridHistory(
       return { type: 'anomaly', what: 'unreadable', partnerTransactionId: found.id };
     }
   }
+
+  const changeOf = (found: InferType<typeof listed>) => ({
+    customerId: found.customerId,
+    event: eventOf(found),
+  });
 
   async function find(reference: string, signal: AbortSignal) {
     if (/^Transaction:[\w-]+$/.test(reference))

@@ -3,6 +3,8 @@ import type { Accounts } from './accounts';
 import { onError } from './client';
 import { tooLittleCash, type Movements, type Order } from './movements';
 
+const refused = { state: 'failed' } as const;
+
 /** Moves money between two accounts at Grid, by a quote like any other payment's. */
 export function gridInternalTransfers(
   { accounts, movements }: { accounts: Accounts; movements: Movements },
@@ -10,8 +12,15 @@ export function gridInternalTransfers(
 ): Pick<BankRails, 'convertDeposit' | 'settle'> {
   async function move(order: Order, signal: AbortSignal): Promise<MovementStatus> {
     const quoted =
-      (await movements.find(order.movementId, signal)) ?? (await movements.quote(order, signal));
-    const { state, sentMinor, receivedMinor } = await movements.start(quoted, signal);
+      (await movements.find(order.movementId, signal)) ??
+      (await movements
+        .quote(order, signal)
+        .catch(onError<MovementStatus>({ ...tooLittleCash, 400: refused, 403: refused })));
+    if (!('quoteId' in quoted)) return quoted;
+
+    const started = await movements.start(quoted, signal).catch(onError(tooLittleCash));
+    if (started.state === 'unfunded') return { state: 'unfunded', isQuoted: true };
+    const { state, sentMinor, receivedMinor } = started;
     if (state === 'failed' || state === 'returned') return { state: 'failed' };
     if (state !== 'completed') return { state: state === 'challenged' ? state : 'pending' };
     if (receivedMinor === undefined)
@@ -26,7 +35,7 @@ export function gridInternalTransfers(
         accounts.holding(customerId, 'USD', signal),
       ]);
       const terms = { lockedCurrencySide: 'SENDING', lockedCurrencyAmount: minor } as const;
-      return move({ movementId, from, to, terms }, signal).catch(onError(tooLittleCash));
+      return move({ movementId, from, to, terms }, signal);
     },
 
     async settle({ movementId, customerId, cents }, signal) {
@@ -37,7 +46,7 @@ export function gridInternalTransfers(
           ? ([platformAccountId, id, 'RECEIVING'] as const)
           : ([id, platformAccountId, 'SENDING'] as const);
       const terms = { lockedCurrencySide, lockedCurrencyAmount: Math.abs(cents) };
-      return move({ movementId, from, to, terms }, signal).catch(onError(tooLittleCash));
+      return move({ movementId, from, to, terms }, signal);
     },
   };
 }

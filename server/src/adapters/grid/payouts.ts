@@ -56,14 +56,19 @@ export function gridPayouts({
     return payoutStatusOf(await quoteTo(account.id, payout, signal));
   }
 
+  /** A transaction can still be PENDING after it was executed. Only its quote tells the two apart. */
+  async function findPayout(transferId: string, signal: AbortSignal) {
+    const known = await movements.find(transferId, signal);
+    return (
+      known &&
+      payoutStatusOf(known.state === 'unstarted' ? await movements.reread(known, signal) : known)
+    );
+  }
+
   return {
     async preparePayout(payout, recipient, signal) {
-      const known = await movements.find(payout.transferId, signal);
-      // Only the quote says when it expires.
-      if (known)
-        return payoutStatusOf(
-          known.state === 'unstarted' ? await movements.reread(known, signal) : known,
-        );
+      const known = await findPayout(payout.transferId, signal);
+      if (known) return known;
       // An error here can safely fail the transfer, because nothing has been executed yet.
       return quoteAfresh(payout, recipient, signal).catch(
         onError({ ...finalRefusals, ...tooLittleCash }),
@@ -80,10 +85,8 @@ export function gridPayouts({
       return movements.start(prepared, signal).then(payoutStatusOf, onError(tooLittleCash));
     },
 
-    async getPayout(transferId, signal) {
-      const known = await movements.find(transferId, signal);
-      return known ? payoutStatusOf(known) : { state: 'unstarted' };
-    },
+    getPayout: async (transferId, signal) =>
+      (await findPayout(transferId, signal)) ?? { state: 'unstarted' },
   };
 }
 

@@ -22,9 +22,10 @@ export function gridStatements(
   return {
     async readBankStatement(customerId, request, timeLimit) {
       const accountId = customerId
-        ? (await accounts.holding(customerId, 'USD', timeLimit())).id
+        ? (await accounts.findHolding(customerId, 'USD', timeLimit()))?.id
         : platformAccountId;
       const { start, end, cursor, asOf } = statementWindow(request);
+      if (!accountId) return { lines: [], closingCents: 0, cursor, asOf };
       const query = { startDate: start.toISOString(), endDate: end.toISOString() };
 
       const centsById = new Map<string, number>();

@@ -9,6 +9,7 @@ const amount = object({
 }).optional();
 
 const railDetails = object({
+  status: string(),
   paymentRail: string(),
   bankAccount: object({ accountHolderName: string() }).optional(),
   addenda: string(),

@@ -1,5 +1,6 @@
 import type Lithic from 'lithic';
 import type { CursorPage } from 'lithic/core/pagination';
+import pRetry from 'p-retry';
 import type { CardIssuer } from '../../ports/card-issuer';
 import type { CollectionEvent } from '../../ports/partner-events';
 import type { CashStatement, TimeLimit } from '../../ports/statements';
@@ -24,8 +25,10 @@ async function* each<Item extends { token: string }>(
   let last: string | undefined;
   do {
     const paging = { page_size: PAGE_SIZE, starting_after: last };
-    const { data, has_more } = await call((lithic) =>
-      read(lithic, paging, { signal: timeLimit() }),
+    const { data, has_more } = await pRetry(
+      () => call((lithic) => read(lithic, paging, { signal: timeLimit() })),
+      // So that one failure does not restart a long list.
+      { retries: 3 },
     );
     yield* data;
     last = has_more ? data.at(-1)?.token : undefined;

@@ -5,6 +5,7 @@ import type { Tx } from '../../platform/database';
 import { backOff, forEachDue } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
 import { cleanPartnerEvent } from '../../platform/partner-text';
+import { canNeverMove } from '../../ports/payments';
 import type { Services } from '../../services';
 import { openChallenge } from '../partner-codes/open-challenges';
 import { applyDepositEvent } from './apply-deposit-event';
@@ -12,9 +13,9 @@ import {
   awaitsConversion,
   depositById,
   depositRows,
-  isUnconfirmed,
   lockDeposit,
   newConversionId,
+  nextPollAt,
   type DepositRow,
 } from './deposit-rows';
 import { moveDeposit } from './move-deposit';
@@ -46,7 +47,7 @@ async function poll({ db, clock, log, payments, timeLimit }: Services, deposit: 
   const attempts = deposit.attempts + 1;
   await db
     .updateTable('deposits')
-    .set({ attempts, dueAt: isUnconfirmed(deposit) ? backOff(clock.now(), attempts) : null })
+    .set({ attempts, dueAt: nextPollAt(deposit, attempts, clock.now()) })
     // A change of state has already set the next due time.
     .where((eb) => eb.and({ id, reportedState }))
     .execute();
@@ -70,7 +71,7 @@ async function convert({ db, clock, log, payments, timeLimit }: Services, asked:
     if (status?.state === 'challenged')
       await openChallenge(tx, clock, { id, about: 'deposit', userId, movementId });
     const attempts = deposit.attempts + 1;
-    const isOver = status?.state === 'failed' || status?.state === 'unfunded';
+    const isOver = canNeverMove(status);
     // Each retry texts the customer a code. If they ignored the last, wait until they ask for one.
     const askedForCode = await tx
       .selectFrom('challenges')

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { refuse } from '@family/core';
+import { addHours } from 'date-fns';
 import type { InferResult, NotNull } from 'kysely';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
+import { backOff } from '../../platform/due-work';
 
 export const depositRows = (db: Database) =>
   db
@@ -34,7 +36,18 @@ export const awaitsConversion = (
   deposit.landedCents === null &&
   deposit.convertedCents === null;
 
-export const isUnconfirmed = ({ reportedState }: Pick<DepositRow, 'reportedState'>) =>
-  reportedState === 'pending' || reportedState === 'held';
+/** The sender's bank has five banking days to dispute a return, which reinstates the deposit. */
+const DAYS_TO_POLL_A_RETURN = 14;
+
+/** When to ask the partner about a deposit again. Null once it is not expected to change. */
+export function nextPollAt(
+  { reportedState }: Pick<DepositRow, 'reportedState'>,
+  attempts: number,
+  now: Date,
+) {
+  if (reportedState === 'reversed')
+    return attempts <= DAYS_TO_POLL_A_RETURN ? addHours(now, 24) : null;
+  return reportedState === 'completed' ? null : backOff(now, attempts);
+}
 
 export const newConversionId = () => `conversion:${randomUUID()}`;

@@ -4,14 +4,13 @@ import { sql } from 'kysely';
 import type { Locked } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Database, Tx } from '../../platform/database';
-import { backOff } from '../../platform/due-work';
 import { timelineWith } from '../../platform/timeline';
 import { postTransactions, type Row } from '../activity/post-transactions';
 import { referenceOf } from '../activity/reference';
 import { notify, type Notice } from '../notifications/notify';
 import { closeChallenge } from '../partner-codes/open-challenges';
 import { offerPaydayPlans } from '../plans/offer-plans';
-import { awaitsConversion, isUnconfirmed, newConversionId, type DepositRow } from './deposit-rows';
+import { awaitsConversion, newConversionId, nextPollAt, type DepositRow } from './deposit-rows';
 
 /** What is known about a deposit, from the partner's newest report and from its conversion. */
 type Facts = Locked<
@@ -161,7 +160,7 @@ function nextStepOf(facts: Facts, known: DepositRow | undefined, now: Date) {
     // The partner takes a reversal from the account in the deposit's currency, which is then short.
     needsReview:
       facts.reportedState === 'reversed' && (wasConverting || facts.convertedCents !== null),
-    dueAt: isUnconfirmed(facts) ? backOff(now, 1) : null,
+    dueAt: nextPollAt(facts, 1, now),
   };
 }
 

@@ -15,7 +15,10 @@ const isInTransit = sql<boolean>`(
       and (due_at is not null or updated_at > as_of)
   )
   or exists (select from settlements where movement_id = unmatched_cash.reference)
-  or exists (select from deposits where conversion_id = unmatched_cash.reference and due_at is not null)
+  or exists (
+    select from deposits
+    where conversion_id = unmatched_cash.reference and reported_state = 'completed' and due_at is not null
+  )
 )`;
 
 const unmatched = (db: Database) =>

@@ -66,6 +66,7 @@ async function reconcileBank(services: Services, period: Period): Promise<void> 
       payments.readBankStatement(customerId, request, timeLimit),
     );
   await importFor({ id: 'platform', customerId: null });
+  await addToRotation(db, period.since);
   const families = await familiesToRead(db, [...customerIds]);
   await Readable.from(families).forEach(importFor, { concurrency: STATEMENTS_AT_ONCE });
 
@@ -101,6 +102,13 @@ async function askAbout(
     if (event) await applyFoundEvent(services, event);
   }
 }
+
+/** Gives each new account its turn to be read, even if it never has any activity. */
+const addToRotation = (db: Database, since: Date) =>
+  sql`
+    insert into cash_statements (cash_account, tried_at)
+    select id, created_at from accounts where created_at >= ${since} order by 1
+    on conflict do nothing`.execute(db);
 
 /**
  * The families whose cash has moved, according to either side. A partner can also change a balance

@@ -9,11 +9,12 @@ const MOST_SETTLEMENTS = 2;
 
 /**
  * Makes sure that a family's cash covers its open payouts, by settling the account if it does not.
- * With `waiting`, the partner has not answered yet.
+ * If the partner has not finished that settlement, the result is `waiting` only if `mayWait` is set.
  */
 export async function coverPayouts(
   services: Services,
   accountId: string,
+  { mayWait }: { mayWait: boolean },
 ): Promise<'covered' | 'unfunded' | 'waiting'> {
   async function isCovered(tolerance: PriceTolerance) {
     const position = await readCashPosition(services.db, accountId);
@@ -23,9 +24,9 @@ export async function coverPayouts(
 
   for (let settled = 0; !(await isCovered(services.settings)); settled += 1) {
     const outcome = settled < MOST_SETTLEMENTS ? await settle(services, accountId) : 'waiting';
-    if (outcome === 'waiting') return outcome;
+    if (outcome === 'waiting' && mayWait) return outcome;
     // Without the platform's help, the payouts can still go if the partner's price is close to ours.
-    if (outcome === 'refused') return (await isCovered(atOurOwnPrice)) ? 'covered' : 'unfunded';
+    if (outcome !== 'settled') return (await isCovered(atOurOwnPrice)) ? 'covered' : 'unfunded';
   }
   return 'covered';
 }

@@ -7,7 +7,7 @@ import { runDaily } from '../../platform/daily-tasks';
 import type { Database, Tx } from '../../platform/database';
 import { backOff, forEachDue } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
-import type { Settlement } from '../../ports/payments';
+import { canNeverMove, type Settlement } from '../../ports/payments';
 import type { Services } from '../../services';
 import { readCashPosition } from './cash-position';
 
@@ -48,9 +48,8 @@ export async function settle(services: Services, accountId: string): Promise<Out
       await book(tx, { ...settlement, account }, status, now);
       return 'settled';
     }
-    const refused = status?.state === 'failed' || status?.state === 'unfunded';
-    await retryLater(tx, settlement, { refused, now });
-    return refused ? 'refused' : 'waiting';
+    await retryLater(tx, settlement, { hasEnded: canNeverMove(status), now });
+    return status?.state === 'failed' || status?.state === 'unfunded' ? 'refused' : 'waiting';
   });
 }
 
@@ -101,7 +100,7 @@ async function book(
 async function retryLater(
   tx: Tx,
   { movementId }: Settlement,
-  { refused, now }: { refused: boolean; now: Date },
+  { hasEnded, now }: { hasEnded: boolean; now: Date },
 ) {
   const open = await tx
     .selectFrom('settlements')
@@ -115,7 +114,7 @@ async function retryLater(
     .set({
       attempts,
       dueAt: backOff(now, attempts),
-      ...(refused && { movementId: null, cents: 0 }),
+      ...(hasEnded && { movementId: null, cents: 0 }),
     })
     .where('movementId', '=', movementId)
     .execute();
@@ -126,6 +125,6 @@ export const retryRefusedSettlements = (db: Database, now: Date) =>
   db
     .updateTable('settlements')
     .set({ dueAt: now })
-    .where('movementId', 'is', null)
+
     .where('attempts', '>', 0)
     .execute();

@@ -11,6 +11,8 @@ import { lockTransfer, type TransferRow } from './transfer-rows';
 const EXPIRY_MARGIN_MINUTES = 10;
 /** A send that has lacked cash for this long is refunded. */
 const UNFUNDED_DAYS = 3;
+/** For this many attempts, a send waits for a settlement that it probably does not need. */
+const PATIENT_ATTEMPTS = 3;
 
 const neverStarted: PayoutStatus = { state: 'failed', reason: 'not_started' };
 
@@ -23,13 +25,15 @@ export async function dispatchOrPoll(services: Services, transfer: Payout): Prom
   const { id, accountId, sourceCents, recipient, dispatchedAt, partnerQuoteExpiresAt } = transfer;
 
   if (!dispatchedAt) {
-    const cover = await coverPayouts(services, accountId);
+    const cover = await coverPayouts(services, accountId, {
+      mayWait: transfer.attempts < PATIENT_ATTEMPTS,
+    });
+    const waitedTooLong = clock.now() > addDays(leavesAt(transfer), UNFUNDED_DAYS);
     if (cover === 'waiting') return { state: 'unstarted' };
     const status: PayoutStatus =
       cover === 'unfunded'
         ? { state: cover }
         : await payments.preparePayout(quoteOf(transfer), recipient, timeLimit());
-    const waitedTooLong = clock.now() > addDays(leavesAt(transfer), UNFUNDED_DAYS);
     if (status.state === 'unfunded' && waitedTooLong) return neverStarted;
     if (status.state !== 'unstarted') return status;
     const costCents = status.costCents ?? sourceCents;
@@ -41,10 +45,10 @@ export async function dispatchOrPoll(services: Services, transfer: Payout): Prom
   const hasExpired =
     partnerQuoteExpiresAt && clock.now() > addMinutes(partnerQuoteExpiresAt, EXPIRY_MARGIN_MINUTES);
   const status = await payments.getPayout(id, timeLimit());
-  if (status.state !== 'unstarted') return status;
+  if (status.state !== 'unstarted' || transfer.state !== 'pending') return status;
   // A partner need not report a quote that was never used, so we end the transfer ourselves.
   if (hasExpired) return neverStarted;
-  if (transfer.unfunded) await coverPayouts(services, accountId);
+  if (transfer.unfunded) await coverPayouts(services, accountId, { mayWait: false });
   return start(services, transfer, status);
 }
 
