@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { refuse, Refused } from '@family/core';
-import { recordCapital, recordIssuerFunding, type Database } from '@family/server';
+import { refuse } from '@family/core';
+import { OperatorMistake, recordCapital, recordIssuerFunding, type Database } from '@family/server';
 import { moveCashOnce } from './stand-ins/cash';
 import type { Surroundings } from './stand-ins/surroundings';
 
@@ -36,7 +36,7 @@ export async function fundIssuer(
 }
 
 function ignoreRepeat(error: unknown) {
-  if (!(error instanceof Refused && error.refusal.code === 'already_recorded')) throw error;
+  if (!(error instanceof OperatorMistake)) throw error;
 }
 
 /** Gives a new sandbox $20 million, and half of it to the card issuer, before any other history. */

@@ -44,7 +44,7 @@ export const refusalStatus = {
   needs_second_operator: 409,
   already_closed: 409,
   not_in_that_state: 409,
-  already_recorded: 409,
+
   withdraw_first: 409,
   balance_owed: 409,
   too_large: 413,

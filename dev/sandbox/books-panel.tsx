@@ -51,6 +51,7 @@ export function BooksPanel({ state: { trialBalance, differences } }: { state: Sa
         </tfoot>
       </table>
 
+      <h3>Differences</h3>
       {differences.length === 0 && (
         <p className="soft">The last reconciliation found no differences.</p>
       )}
@@ -70,6 +71,10 @@ export function BooksPanel({ state: { trialBalance, differences } }: { state: Sa
         <Action
           label="Plant a cent at the bank"
           act={() => tell('cash/plant', { cashAccount: 'platform', amountCents: 1 })}
+        />
+        <Action
+          label="Take a cent back"
+          act={() => tell('cash/plant', { cashAccount: 'platform', amountCents: -1 })}
         />
         <Action
           label="Pay in $10,000 of capital"

@@ -72,6 +72,11 @@ main {
 h1 {
   font-size: 22px;
 }
+h3 {
+  margin: 0;
+  font-size: inherit;
+}
+
 h2 {
   font-size: 15px;
 }

@@ -8,6 +8,8 @@ create table unmatched_cash (
   theirs_cents bigint not null default 0,
   -- When our side last changed.
   posted_at timestamptz,
+  -- When either side first had it.
+  since timestamptz not null default now(),
   primary key (cash_account, reference)
 );
 
@@ -33,6 +35,8 @@ create table settlements (
   cents bigint not null default 0,
   due_at timestamptz not null,
   attempts integer not null default 0,
+  -- The amount of the last transfer that the partner refused.
+  refused_cents bigint,
   check ((movement_id is null) = (cents = 0))
 );
 create index on settlements (due_at);
@@ -62,6 +66,8 @@ create table adjustments (
   cents bigint not null check (cents > 0),
   account_id uuid references accounts,
   reference text,
+  -- Set if it charges for a transfer that was delivered after its refund.
+  transfer_id uuid unique references transfers,
   -- The operator's login.
   proposed_by text not null,
   proposed_at timestamptz not null,

@@ -26,6 +26,7 @@ export { openPool, queryBuilder, type Database, type Tx } from './platform/datab
 export { createScheduler } from './platform/due-work';
 export { createHttp } from './platform/http';
 export { createLog } from './platform/log';
+export { OperatorMistake } from './platform/operator-mistake';
 export { openPreparedPool } from './platform/prepared-pool';
 export type * from './ports/card-issuer';
 export type * from './ports/challenger';

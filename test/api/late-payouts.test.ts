@@ -26,7 +26,11 @@ test('a payout that completes after its refund is booked once, as our loss, and 
   expect(await maria.get(`/v1/transfers/${id}`)).toMatchObject({
     state: 'failed',
     deliveredAfterRefund: true,
+    timeline: ['pending', 'processing', 'failed', 'completed'].map((state) => ({ state })),
   });
+  expect(await maria.activity('?type=send')).toMatchObject([
+    { transfer: { deliveredAfterRefund: true } },
+  ]);
   expect((await maria.noticeKinds()).slice(0, 2)).toEqual([
     'transfer_delivered_late',
     'transfer_undelivered',
@@ -42,16 +46,16 @@ test('it waits for an operator, who can charge the sender', async () => {
   const { maria, id } = await paidAfterRefund();
   expect(await look('late-payouts')).toContain(id);
 
-  await act(
-    'adjust',
-    '60',
-    '--debit',
-    'spendable',
-    '--credit',
-    'credits_and_losses',
-    '--account',
-    maria.accountId,
-  );
+  expect(await inTurn(2, () => act('charge-late-payout', id))).toEqual([
+    "Done. The family's balance is now $40.00.",
+    expect.stringContaining('already been made'),
+  ]);
+  expect((await maria.activity())[0]).toMatchObject({
+    rail: 'correction',
+    amountCents: -60_00,
+    original: { id, counterparty: 'Luzviminda Santos' },
+  });
+  expect((await maria.noticeKinds())[0]).toBe('late_transfer_charged');
   expect(await inTurn(2, () => act('mark-reviewed', id))).toEqual([
     'Done.',
     'Failed: not_in_that_state',

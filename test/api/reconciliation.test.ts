@@ -110,6 +110,7 @@ test.for([
       reference: 'unitemised',
       oursCents: 0,
       theirsCents: 1,
+      since: expect.any(String),
     };
     expect(await inTurn(2, reconcile)).toEqual([[cent], [cent]]);
     expect(
@@ -122,7 +123,7 @@ test.for([
         'credits_and_losses',
         ...whose,
       ),
-    ).toBe('Done.');
+    ).toMatch(/^Done\./);
     expect(await reconcile()).toEqual([]);
   },
 );
@@ -137,6 +138,7 @@ test('a transaction that only the bank has is reported', async () => {
       reference: 'gym-direct-debit',
       oursCents: 0,
       theirsCents: -12_00,
+      since: world.outside.clock.now().toISOString(),
     },
   ]);
 });

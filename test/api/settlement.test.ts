@@ -103,7 +103,7 @@ test('a settlement whose answer is lost is made once, even with two servers', as
   await other.runDue();
   await other.close();
   expect(await anyone.post('/dev/reconcile')).toEqual({ differences: [] });
-  expect(await look('in-transit')).toContain('theirsCents: -6000');
+  expect(await look('in-transit')).toContain("theirs: '−$60.00'");
 
   await world.advance(DAY + 60);
   expect(await settlementsOf(maria)).toEqual([60_00]);
@@ -141,7 +141,7 @@ test('a send that lacks cash can be cancelled at once, and is refunded after thr
   await world.advance(2 * 3_600);
   expect(await transferOf(maria, left)).toMatchObject({
     state: 'failed',
-    failureReason: 'not_started',
+    failureReason: 'our_fault',
   });
   expect(await maria.balance()).toBe(60_00);
 });

@@ -20,7 +20,9 @@ const claimMail = (dollars) => ({
 });
 
 const owedTo = ({ accountId }, cents) =>
-  new RegExp(`'${accountId}',\\s+flag: 'money_in_closed_account',\\s+cents: ${cents}\\b`);
+  new RegExp(
+    `'${accountId}',\\s+flag: 'money_in_closed_account',\\s+amount: '\\$${(cents / 100).toFixed(2)}'`,
+  );
 
 test('a closing payout returned after erasure is announced to the former owner, and listed until it is repaid', async () => {
   const maria = await personWith(200_00);

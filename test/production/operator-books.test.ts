@@ -29,6 +29,7 @@ test('the trial balance and the daily report show where every dollar is', async 
   await maria.buy(30_00, { forced: true });
   await world.advance(86_400);
   await maria.buy(20_00);
+  await anyone.post('/dev/reconcile');
 
   expect(cellsOf(await sam.look('trial-balance')).filter((cells) => cells.length > 1)).toEqual([
     ['Debit', 'Credit'],
@@ -41,7 +42,7 @@ test('the trial balance and the daily report show where every dollar is', async 
     ['Fees (fees)', '$1.99'],
     ['Total', '$20,000,370.00', '$20,000,370.00'],
   ]);
-  expect(cellsOf(await sam.look('daily-report')).slice(1)).toEqual([
+  expect(cellsOf(await sam.look('daily-report', '--days', '2')).slice(1)).toEqual([
     ['2027-03-09', '$0.00', '$0.00', '$10,000,000.00', '$10,000,000.00', '$20,000,000.00'],
     ['2027-03-10', '$368.01', '$400.00', '$10,000,000.00', '$9,999,970.00', '$20,000,001.99'],
     ['Now', '$368.01', '$368.01', '$10,000,031.99', '$9,999,970.00', '$20,000,001.99'],
@@ -55,17 +56,22 @@ test('capital and issuer funding are recorded once each, and then match the stat
   await plant('platform', -20_000_00, 'wire-2');
   await plant('issuer', 20_000_00);
   expect((await anyone.post('/dev/reconcile')).differences).toHaveLength(3);
+  expect(await sam.look('differences')).toMatch(/theirs: '\$50,000\.00',\s+since: 2027-03-11T/);
+  expect(await sam.look('daily-report')).toMatch(/partners' records: 3\..*Failed/s);
+  expect(await sam.act('record-issuer-funding', '20,000,000', '--reference', 'wire-2')).toContain(
+    'more than',
+  );
 
   expect(
     await inTurn(2, () => sam.act('record-capital', '$50,000', '--reference', ' wire-1 ')),
-  ).toEqual(['Done.', 'Failed: already_recorded']);
+  ).toEqual(['Done.', 'Failed: Money with that reference has already been recorded.']);
   expect(await sam.act('record-issuer-funding', '20000.00', '--reference', 'wire-2')).toBe('Done.');
   expect(await sam.act('reconcile')).toBe('None.');
 });
 
 test('an adjustment of $100 takes effect at once, and shows in Activity, the inbox and the statement', async () => {
   const maria = await person();
-  expect(await credit(maria, '100')).toBe('Done.');
+  expect(await credit(maria, '100')).toBe("Done. The family's balance is now $100.00.");
 
   expect(await maria.activity('?search=correction')).toMatchObject([
     { rail: 'correction', amountCents: 100_00 },
@@ -88,7 +94,10 @@ test('a cent more waits until another login approves it, and two approvals post 
   expect(await maria.activity()).toEqual([]);
 
   const outcomes = await Promise.all([ana, lee].map((each) => each.act('approve-adjustment', id)));
-  expect(outcomes.toSorted()).toEqual(['Done.', 'Failed: not_found']);
+  expect(outcomes.toSorted()).toEqual([
+    'Done.',
+    expect.stringContaining('approved or rejected already'),
+  ]);
   expect(await maria.balance()).toBe(100_01);
 });
 
@@ -97,7 +106,7 @@ test("a day's adjustments to one account count together, and a rejected one cann
   await credit(maria, '60');
   const id = idIn(await credit(maria, '60'));
   expect(await ana.act('reject-adjustment', id)).toBe('Done.');
-  expect(await lee.act('approve-adjustment', id)).toBe('Failed: not_found');
+  expect(await lee.act('approve-adjustment', id)).toContain('approved or rejected already');
   expect(await maria.balance()).toBe(60_00);
 });
 
@@ -105,7 +114,10 @@ test.each([
   [['5', '--debit', 'fees', '--credit', 'fees'], 'must differ'],
   [['5', '--debit', 'fees', '--credit', 'spendable'], 'give --account'],
   [['5', '--debit', 'fees', '--credit', 'capital', '--account', randomUUID()], 'give --account'],
-  [['5', '--debit', 'fees', '--credit', 'spendable', '--account', randomUUID()], 'not_found'],
+  [
+    ['5', '--debit', 'fees', '--credit', 'spendable', '--account', randomUUID()],
+    "No family's account",
+  ],
   [['5', '--debit', 'card_holds', '--credit', 'capital'], 'Allowed choices'],
   [['0', '--debit', 'fees', '--credit', 'capital'], 'zero'],
 ])('a faulty adjustment is refused (%#)', async (args, message) => {
@@ -120,4 +132,13 @@ test('the daily report fails when the cash is less than what we owe, not countin
     .slice(-1);
   await ana.act('approve-adjustment', idIn(await credit(maria, surplus)));
   expect(await sam.look('daily-report')).toMatch(/The cash is \$10\.00 short.*Failed/s);
+});
+
+test('the daily report has every day, even those on which no server ran', async () => {
+  await world.outside.clock.moveBy(3 * 86_400_000);
+  await world.runDue();
+  const days = cellsOf(await sam.look('daily-report', '--days', '5')).map(([day]) => day);
+  expect(days.filter((day) => day.startsWith('2027'))).toEqual(
+    ['09', '10', '11', '12', '13'].map((day) => `2027-03-${day}`),
+  );
 });

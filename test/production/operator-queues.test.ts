@@ -67,7 +67,7 @@ test('no payment is made good twice', async () => {
   expect(await answer(second, '0.01')).toBe('Failed: credit_too_large');
 
   await anyone.post('/dev/payouts/return', { transferId: transactionId });
-  expect(await look('double-credits')).toContain('excessCents: 40199');
+  expect(await look('double-credits')).toContain("excess: '$401.99'");
   await act('take-back-credit', first.id);
   expect(await maria.balance()).toBe(500_00);
   expect(await look('double-credits')).toBe('None.');
@@ -106,10 +106,7 @@ test('money owed to someone who left is listed until its repayment is recorded',
   await maria.confirm('/v1/me/deletion', { leaveRemainder: true });
   await world.advance(300);
   await maria.receive({ rail: 'ach', amountMinor: 5_00 });
-  expect((await look('money-owed')).match(/cents: \d+/g).toSorted()).toEqual([
-    'cents: 30',
-    'cents: 500',
-  ]);
+  expect((await look('money-owed')).match(/\$[\d.]+/g).toSorted()).toEqual(['$0.30', '$5.00']);
 
   expect(await act('record-repayment', maria.accountId)).toBe('Recorded $5.30.');
   expect(await look('money-owed')).toBe('None.');

@@ -90,7 +90,7 @@ test('a proposal that was changed or rejected cannot be approved', async () => {
 test('a later answer withdraws the proposal', async () => {
   const { maria, propose, readCase } = await disputedSend();
   const id = await propose('333');
-  expect(await lee.look('open-cases')).toContain('proposedCents: 33300');
+  expect(await lee.look('open-cases')).toContain("proposed: '$333.00'");
   await lee.act('answer-case', (await readCase()).id, '--answer', 'It did arrive.');
   expect(await ana.act('approve-credit', id)).toBe('Failed: not_found');
   expect(await maria.balance()).toBe(98_01);

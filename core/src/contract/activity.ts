@@ -52,6 +52,8 @@ const transaction = reply.record({
   transfer: reply
     .record({
       state: reply.oneOf(transferStates),
+      delayed: reply.flag(),
+      deliveredAfterRefund: reply.flag(),
       nickname: reply.text().nullable(),
       institution: reply.text().nullable(),
     })

@@ -1,9 +1,9 @@
 import type { InferType } from 'yup';
 import { parseSixDigits } from '../input/credentials';
 import { group, id, typed } from './fields';
-import * as reply from './reply-fields';
 import { route } from './route';
 import { byId, checked, nothing, stripped } from './schema';
+import * as reply from './reply-fields';
 
 /** A transfer or deposit that waits for the customer to enter a texted code, under EU law. */
 export const challenge = reply.record({
@@ -13,6 +13,8 @@ export const challenge = reply.record({
   minor: reply.integer(),
   currency: reply.text(),
   counterparty: reply.text(),
+  /** Set for a transfer that a member made: who they are, and what it costs with the fee. */
+  sentBy: reply.record({ name: reply.text(), cents: reply.integer() }).nullable(),
 });
 
 export type Challenge = InferType<typeof challenge>;

@@ -61,6 +61,8 @@ export const transfer = priced.shape({
   leavesAt: reply.instant(),
   /** True if the transfer is still open and has taken longer than promised. */
   delayed: reply.flag(),
+  /** Set while a problem on our side delays the transfer: when it will be refunded at the latest. */
+  heldByUsUntil: reply.instant().nullable(),
   /** The day by which the recipient has the money, in their own time zone. */
   dateAvailable: reply.text(),
   state: reply.oneOf(transferStates),

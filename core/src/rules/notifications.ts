@@ -62,6 +62,7 @@ const notices = {
   balance_corrected_up: ['security', '/transactions/:id'],
   balance_corrected_down: ['security', '/transactions/:id'],
   transfer_delivered_late: ['security', '/transfers/:id'],
+  late_transfer_charged: ['security', '/transactions/:id'],
   credit_taken_back: ['security', '/help/:id'],
   case_answered: ['security', '/help/:id'],
   deletion_requested: ['security', '/settings/deletion'],

@@ -15,6 +15,7 @@ export const failureReasons = [
   'name_mismatch',
   'recipient_limit',
   'not_started',
+  'our_fault',
   'not_authorized',
   'price_moved',
   'other',

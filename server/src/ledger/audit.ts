@@ -96,7 +96,7 @@ const faults: Record<string, RawBuilder<unknown>> = {
 
   'A transfer was not refunded as its state says': sql`
     select transfers.id from transfers join quotes on quotes.id = quote_id
-    left join transactions on ref_id = transfers.id and type = 'reversal'
+    left join transactions on ref_id = transfers.id and type = 'reversal' and transactions.rail <> 'correction'
     group by transfers.id, quotes.id
     having array_remove(array_agg(amount_cents), null) <> case
       when transfers.state in ('cancelled', 'failed', 'returned') then array[source_cents + fee_cents]

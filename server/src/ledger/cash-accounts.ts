@@ -43,8 +43,8 @@ export async function listForMatching(
   await rowsOf(
     tx,
     sql`
-      insert into unmatched_cash (cash_account, reference, ours_cents, posted_at)
-      select "cashAccount", reference, sum(cents), ${at}::timestamptz
+      insert into unmatched_cash (cash_account, reference, ours_cents, posted_at, since)
+      select "cashAccount", reference, sum(cents), ${at}::timestamptz, ${at}::timestamptz
       from json_to_recordset(${JSON.stringify(movements)}) as ("cashAccount" text, reference text, cents bigint)
       group by 1, 2 having sum(cents) <> 0 order by 1, 2
       on conflict (cash_account, reference) do update set

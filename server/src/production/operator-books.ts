@@ -1,38 +1,22 @@
-import { Option, type Command } from 'commander';
-import {
-  adjustableAccounts,
-  adjustOrPropose,
-  approveAdjustment,
-  rejectAdjustment,
-} from '../features/books/adjustments';
+import type { Command } from 'commander';
 import { recordCapital, recordIssuerFunding } from '../features/books/funding';
 import { dailyReport } from '../features/books/reports';
-import type { Operator } from '../features/operators/operator-log';
-import { cashInTransit } from '../features/reconciliation/differences';
-import { chartOfAccounts } from '../ledger/chart';
+import { cashInTransit, differences } from '../features/reconciliation/differences';
 import { readTrialBalance } from '../ledger/trial-balance';
-import type { LedgerAccount } from '../platform/tables';
+import { addAdjustmentCommands } from './operator-adjustments';
 import {
   countArgument,
   dollars,
-  idArgument,
   positiveDollarsArgument,
   textArgument,
 } from './operator-arguments';
 import { fail, type CommandParts } from './operator-terminal';
 
-interface AdjustOptions extends Operator {
-  debit: LedgerAccount;
-  credit: LedgerAccount;
-  account?: string;
-  reference?: string;
-}
-
 export function addBookCommands(parts: CommandParts) {
   parts.program.commandsGroup('The books:');
   addReports(parts);
   addFunding(parts);
-  addAdjustments(parts);
+  addAdjustmentCommands(parts);
 }
 
 /** Lines up rows of text: the first column on the left, and the others on the right. */
@@ -101,8 +85,19 @@ function addReports({ program, connect, print, show }: CommandParts) {
         print(
           `\nOverdrawn accounts owe us ${dollars(overdrawnCents)}. Without that, the surplus is ${dollars(leftCents)}.`,
         );
-      if (leftCents >= 0) return;
-      print(`\nThe cash is ${dollars(-leftCents)} short of what we owe customers. Pay in capital.`);
+      const open = await differences(connect().db).execute();
+      const problems = [
+        leftCents < 0 &&
+          `The cash is ${dollars(-leftCents)} short of what we owe customers. Pay in capital.`,
+        present.platformCents < 0 &&
+          "The platform's cash is below zero. Look for capital that was not recorded.",
+        present.issuerCents < 0 &&
+          'The cash at the issuer is below zero. Send it money, and record that.',
+        open.length > 0 &&
+          `Differences from the partners' records: ${open.length}. Run \`differences\`.`,
+      ].filter(Boolean);
+      if (problems.length === 0) return;
+      print(`\n${problems.join('\n')}`);
       fail();
     });
 
@@ -134,58 +129,4 @@ function addFunding({ act, perform }: CommandParts) {
         ),
       );
   }
-}
-
-const side = (name: string, effect: string) =>
-  new Option(`--${name} <ledger account>`, effect)
-    .choices(adjustableAccounts)
-    .makeOptionMandatory();
-
-function addAdjustments({ login, connect, act, perform, onId }: CommandParts) {
-  act('adjust', 'Make an adjusting posting. A large one waits for a second operator.')
-    .argument('<dollars>', 'the amount', positiveDollarsArgument)
-    .addOption(side('debit', 'raises cash or a cost, and lowers what we owe'))
-    .addOption(side('credit', 'lowers cash, and raises income or what we owe'))
-    .option('--account <id>', "the family's account, for `spendable` or `family_cash`", idArgument)
-    .option('--reference <id>', 'of the difference that this clears', textArgument)
-    .action(
-      (
-        cents: number,
-        { debit, credit, account, reference, reason }: AdjustOptions,
-        command: Command,
-      ) => {
-        const needsAccount = [debit, credit].some((name) => chartOfAccounts[name].perFamily);
-        if (debit === credit) command.error('error: --debit and --credit must differ');
-        if (needsAccount !== Boolean(account))
-          command.error(
-            'error: give --account with `spendable` or `family_cash`, and only with those',
-          );
-
-        const given = {
-          cents,
-          debit,
-          credit,
-          reason,
-          accountId: account ?? null,
-          reference: reference ?? null,
-          proposedBy: login,
-        };
-        const subject = [`${cents} cents debit ${debit} credit ${credit}`, account, reference]
-          .filter(Boolean)
-          .join(' ');
-        return perform(command, subject, async (tx, clock) => {
-          const id = await adjustOrPropose(tx, clock, given, connect().settings.approvalAboveCents);
-          return id
-            ? `Nothing is posted until another operator runs: approve-adjustment ${id}`
-            : 'Done.';
-        });
-      },
-    );
-
-  act('approve-adjustment', "Post another operator's proposed adjustment")
-    .argument('<adjustment>', 'its id', idArgument)
-    .action(onId((tx, clock, id) => approveAdjustment(tx, clock, id, login)));
-  act('reject-adjustment', 'Drop a proposed adjustment')
-    .argument('<adjustment>', 'its id', idArgument)
-    .action(onId((tx, _clock, id) => rejectAdjustment(tx, id)));
 }

@@ -1,6 +1,7 @@
 import { describeRefusal, Refused } from '@family/core';
 import { Command, CommanderError } from 'commander';
 import { DatabaseError } from 'pg';
+import { OperatorMistake } from '../platform/operator-mistake';
 import { t } from '../platform/words';
 import { BadSettings } from './environment';
 import { addBookCommands } from './operator-books';
@@ -37,7 +38,8 @@ export async function runOperatorTool(
   } catch (error) {
     if (error instanceof CommanderError) return error.exitCode;
     if (error instanceof Refused) terminal.printError(describeRefusal(t, error.refusal));
-    else if (error instanceof BadSettings) terminal.printError(error.message);
+    else if (error instanceof BadSettings || error instanceof OperatorMistake)
+      terminal.printError(error.message);
     else if (error instanceof DatabaseError && unknownTableOrColumn.includes(error.code))
       terminal.printError('The database is not up to date. Start the server once, to migrate it.');
     else throw error;

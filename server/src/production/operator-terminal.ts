@@ -4,7 +4,7 @@ import { withOperatorLog, type Operator } from '../features/operators/operator-l
 import type { Tx } from '../platform/database';
 import type { Clock } from '../ports/clock';
 import type { Services } from '../services';
-import { textArgument } from './operator-arguments';
+import { dollars, textArgument } from './operator-arguments';
 
 export interface Terminal {
   operator: string;
@@ -12,13 +12,29 @@ export interface Terminal {
   print: (text: string) => void;
 }
 
+/** Shows a record's amounts as commands take them: `amountCents: 1250` becomes `amount: '$12.50'`. */
+const inDollars = (record: unknown) =>
+  typeof record === 'object' && record
+    ? Object.fromEntries(
+        Object.entries(record).map(([key, value]) =>
+          /cents$/i.test(key)
+            ? [key.slice(0, -5) || 'amount', value === null ? null : dollars(value)]
+            : [key, value],
+        ),
+      )
+    : record;
+
 /** Helpers for defining commands. `act` defines one that needs a reason and is logged. */
 export function commandParts(program: Command, { operator, connect, print }: Terminal) {
   // Users' text is quoted and escaped, so that it cannot inject terminal control codes.
   const show = (found: unknown[]) =>
     print(
       found.length > 0
-        ? inspect(found, { depth: null, maxArrayLength: null, maxStringLength: null })
+        ? inspect(found.map(inDollars), {
+            depth: null,
+            maxArrayLength: null,
+            maxStringLength: null,
+          })
         : 'None.',
     );
   /** Runs a command's work in one transaction with its log line, and prints its message or "Done." */

@@ -36,7 +36,7 @@ export const notices = {
   },
   code_needed: {
     subject: 'Your money is waiting for a code',
-    text: 'Open the app, and enter the code that our payment partner texts you. Never give it to anyone.',
+    text: 'Open the app in the next few minutes, and enter the code that our payment partner texts you. Never give it to anyone.',
   },
   money_arrived: {
     subject: 'You received {{cents, usd}}',
@@ -249,5 +249,9 @@ export const notices = {
   closing_payout_waiting: {
     subject: '{{cents, usd}} goes to {{name}} in 48 hours',
     text: "It is all that your account holds, and the account then closes. If you didn't ask for this, open it and cancel it now.",
+  },
+  late_transfer_charged: {
+    subject: 'We charged {{cents, usd}} for the transfer to {{name}}',
+    text: 'They got the money after we had refunded it to you, so we took it from your balance again. There is no fee.',
   },
 } satisfies Record<NoticeKind, object>;

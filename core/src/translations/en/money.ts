@@ -112,6 +112,8 @@ export const activity = {
     refunded: '{{cents, usd}} refunded',
     refund_undone: 'Refund of {{cents, usd}} taken back',
   },
+  lateChargeWhy:
+    'This transfer was delivered after we had refunded it, so we charged for it again, without the fee.',
 } as const;
 
 export const receive = {

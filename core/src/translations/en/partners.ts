@@ -29,6 +29,8 @@ export const challenge = {
   another: 'That code was right. One more is needed, and has just been texted to you.',
   accepted: 'Code accepted',
   overText: 'If it ran out of time, any money that you were sending is back in your balance.',
+  sentByMember:
+    '{{name}} is sending this, for {{cents, usd}} from your balance. It needs your code in the next few minutes.',
 } as const;
 
 export const railUnavailable = {

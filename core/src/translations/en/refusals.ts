@@ -63,7 +63,6 @@ export const refusals: Record<RefusalCode, string> = {
   mail_unavailable: "We couldn't send the email. Try again in a moment.",
   verification_unavailable: "We couldn't send your details for checking. Try again in a moment.",
   too_many_requests: 'Too many tries. Try again after {{until, moment}}.',
-  already_recorded: 'Money with that reference has already been recorded.',
   credit_too_large: 'The most that this case can be credited now is {{maxCents, usd}}.',
   membership_ended: 'You are no longer on this account.',
   changed_elsewhere:

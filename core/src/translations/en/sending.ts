@@ -124,7 +124,7 @@ export const transfer = {
   recipient: 'Recipient',
   note: 'Note',
   dateAvailable: 'Date Available',
-  states: { pending: 'Pending', ...laterStates },
+  states: { pending: 'Pending', ...laterStates, delayed: 'Delayed' },
   steps: { pending: 'Confirmed', ...laterStates },
   headlines: {
     pending: 'Pending, for {{name}}',
@@ -142,8 +142,10 @@ export const transfer = {
     recipient_limit: "Their account can't take this much right now. Try less, or another account.",
     not_started: "Our payment partner didn't answer in time. You can send it again.",
     price_moved: 'The exchange rate jumped before this could leave. You can send it again.',
-    not_authorized: "The texted code wasn't entered in time. You can send it again.",
+    not_authorized:
+      "The code that was texted to the account's owner wasn't entered in time. You can send it again.",
     other: "Their bank or wallet didn't accept it. Check the details with them.",
+    our_fault: 'A problem on our side kept this from leaving. We are sorry. You can send it again.',
   },
   refunded: '{{cents, usd}}, fee included, is back in your balance.',
   cancel: 'Cancel transfer',
@@ -162,4 +164,6 @@ export const transfer = {
     "Our payment partner hasn't delivered it yet, and we keep asking. Don't send it again. If it isn't delivered, you get it all back, fee included.",
   stopWhenDelayed:
     'To cancel it, ask support. It has already left us, so they have to ask for it back.',
+  delayedByUs:
+    "The problem is on our side, and we are working on it. If this hasn't left by {{until, moment}}, you get it all back, fee included. You can also cancel it now.",
 } as const;

@@ -151,7 +151,7 @@ export const notices = {
   },
   code_needed: {
     subject: 'Tu dinero espera un código',
-    text: 'Abre la app y escribe el código que nuestro socio de pagos te envía por SMS. No se lo des a nadie.',
+    text: 'Abre la app en los próximos minutos y escribe el código que nuestro socio de pagos te envía por SMS. No se lo des a nadie.',
   },
   access_restored: {
     subject: 'Soporte restableció tu acceso',
@@ -244,5 +244,9 @@ export const notices = {
   closing_payout_waiting: {
     subject: '{{cents, usd}} irán a {{name}} en 48 horas',
     text: 'Es todo lo que hay en tu cuenta, que después se cierra. Si no lo pediste, ábrelo y cancélalo ahora.',
+  },
+  late_transfer_charged: {
+    subject: 'Cobramos {{cents, usd}} por el envío a {{name}}',
+    text: 'El dinero llegó después de que te lo reembolsamos, así que lo descontamos otra vez de tu saldo. No hay comisión.',
   },
 };

@@ -120,6 +120,8 @@ export const activity = {
     refunded: '{{cents, usd}} reembolsados',
     refund_undone: 'Se retiró un reembolso de {{cents, usd}}',
   },
+  lateChargeWhy:
+    'Este envío se entregó después de que lo reembolsamos, así que lo cobramos de nuevo, sin la comisión.',
 };
 
 export const receive = {

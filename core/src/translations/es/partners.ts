@@ -32,6 +32,8 @@ export const challenge = {
   another: 'Ese código era correcto. Falta uno más, que acaban de enviarte por SMS.',
   accepted: 'Código aceptado',
   overText: 'Si se acabó el tiempo, el dinero que ibas a enviar ya volvió a tu saldo.',
+  sentByMember:
+    '{{name}} hace este envío, por {{cents, usd}} de tu saldo. Necesita tu código en los próximos minutos.',
 };
 
 export const railUnavailable = {

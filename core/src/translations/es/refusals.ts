@@ -62,7 +62,6 @@ export const refusals = {
     'No podemos enviar a un número de cuenta de este largo. Confírmalo con la persona.',
   corridor_paused: 'Los envíos en esta moneda están en pausa. Inténtalo más tarde.',
   partner_unavailable: 'No pudimos contactar a nuestro socio de pagos. Inténtalo en un momento.',
-  already_recorded: 'Ya se registró dinero con esa referencia.',
   credit_too_large: 'Lo máximo que se puede abonar ahora en este caso es {{maxCents, usd}}.',
   membership_ended: 'Ya no formas parte de esta cuenta.',
   changed_elsewhere:

@@ -128,7 +128,7 @@ export const transfer = {
   recipient: 'Destinatario',
   note: 'Nota',
   dateAvailable: 'Fecha Disponible',
-  states: { pending: 'Pendiente', ...laterStates },
+  states: { pending: 'Pendiente', ...laterStates, delayed: 'Con retraso' },
   steps: { pending: 'Confirmado', ...laterStates },
   headlines: {
     pending: 'Pendiente, para {{name}}',
@@ -148,7 +148,9 @@ export const transfer = {
     not_started: 'Nuestro socio de pagos no respondió a tiempo. Puedes enviarlo otra vez.',
     other: 'Su banco o billetera no lo aceptó. Confirma los datos con esa persona.',
     price_moved: 'El tipo de cambio se movió mucho antes de que saliera. Puedes enviarlo de nuevo.',
-    not_authorized: 'El código del SMS no se escribió a tiempo. Puedes enviarlo de nuevo.',
+    not_authorized:
+      'No se escribió a tiempo el código enviado por SMS al titular de la cuenta. Puedes enviarlo de nuevo.',
+    our_fault: 'Un problema nuestro impidió que saliera. Lo sentimos. Puedes enviarlo de nuevo.',
   },
   refunded: 'Devolvimos {{cents, usd}} a tu saldo, con el cargo incluido.',
   cancel: 'Cancelar envío',
@@ -168,4 +170,6 @@ export const transfer = {
     'Nuestro socio de pagos aún no lo entrega y le seguimos preguntando. No lo envíes de nuevo. Si no se entrega, te devolvemos todo, con el cargo.',
   stopWhenDelayed:
     'Para cancelarlo, pídeselo a soporte. Ya salió de nuestras manos, así que tienen que solicitar su devolución.',
+  delayedByUs:
+    'El problema es nuestro y lo estamos resolviendo. Si no sale a tiempo (límite: {{until, moment}}), te devolvemos todo, con la comisión. También puedes cancelarlo ahora.',
 };

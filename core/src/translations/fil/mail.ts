@@ -154,7 +154,7 @@ export const notices = {
   },
   code_needed: {
     subject: 'Naghihintay ng code ang pera mo',
-    text: 'Buksan ang app at ilagay ang code na ite-text ng payment partner namin. Huwag itong ibigay kahit kanino.',
+    text: 'Buksan ang app sa loob ng ilang minuto, at ilagay ang code na ite-text ng payment partner namin. Huwag itong ibigay kahit kanino.',
   },
   access_restored: {
     subject: 'Ibinalik ng support ang access mo',
@@ -247,5 +247,9 @@ export const notices = {
   closing_payout_waiting: {
     subject: 'Mapupunta ang {{cents, usd}} kay {{name}} sa loob ng 48 oras',
     text: 'Iyon ang buong laman ng account mo, at magsasara ito pagkatapos. Kung hindi ikaw ang humiling, buksan at i-cancel ito ngayon.',
+  },
+  late_transfer_charged: {
+    subject: 'Siningil namin ang {{cents, usd}} para sa padala kay {{name}}',
+    text: 'Natanggap nila ang pera matapos namin itong i-refund sa iyo, kaya ibinawas ulit namin ito sa balance mo. Walang fee.',
   },
 };

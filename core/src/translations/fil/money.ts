@@ -117,6 +117,8 @@ export const activity = {
     refunded: 'Na-refund ang {{cents, usd}}',
     refund_undone: 'Binawi ang refund na {{cents, usd}}',
   },
+  lateChargeWhy:
+    'Naihatid ang padalang ito matapos namin itong i-refund, kaya siningil ulit namin ito, nang walang fee.',
 };
 
 export const receive = {

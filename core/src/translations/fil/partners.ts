@@ -32,6 +32,8 @@ export const challenge = {
   another: 'Tama ang code. Kailangan pa ng isa, at kaka-text lang nito sa iyo.',
   accepted: 'Tinanggap ang code',
   overText: 'Kung naubos ang oras, bumalik na sa balance mo ang perang ipapadala mo sana.',
+  sentByMember:
+    'Si {{name}} ang nagpapadala nito, sa halagang {{cents, usd}} mula sa balance mo. Kailangan ang code mo sa loob ng ilang minuto.',
 };
 
 export const railUnavailable = {

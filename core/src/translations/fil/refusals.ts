@@ -66,7 +66,6 @@ export const refusals = {
     'Hindi kami makapagpadala sa account number na ganito kahaba. I-check ito sa kanya.',
   corridor_paused: 'Naka-pause muna ang padala sa currency na ito. Subukan ulit mamaya.',
   partner_unavailable: 'Hindi namin makontak ang payment partner namin. Subukan ulit maya-maya.',
-  already_recorded: 'May naitala nang pera na may ganyang reference.',
   credit_too_large: 'Hanggang {{maxCents, usd}} lang ang puwedeng i-credit ngayon sa case na ito.',
   membership_ended: 'Wala ka na sa account na ito.',
   changed_elsewhere:

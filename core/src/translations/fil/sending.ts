@@ -127,7 +127,7 @@ export const transfer = {
   recipient: 'Tatanggap',
   note: 'Note',
   dateAvailable: 'Petsang Makukuha',
-  states: { pending: 'Pending', ...laterStates },
+  states: { pending: 'Pending', ...laterStates, delayed: 'Naantala' },
   steps: { pending: 'Na-confirm', ...laterStates },
   headlines: {
     pending: 'Pending, para kay {{name}}',
@@ -147,7 +147,10 @@ export const transfer = {
     not_started: 'Hindi nakasagot sa oras ang payment partner namin. Puwede mo itong ipadala ulit.',
     other: 'Hindi ito tinanggap ng bangko o e-wallet niya. I-check sa kanya ang detalye.',
     price_moved: 'Biglang nagbago ang palitan bago ito makaalis. Puwede mo itong ipadala ulit.',
-    not_authorized: 'Hindi nailagay sa oras ang code na na-text. Puwede mo itong ipadala ulit.',
+    not_authorized:
+      'Hindi nailagay sa oras ang code na na-text sa may-ari ng account. Puwede mo itong ipadala ulit.',
+    our_fault:
+      'Hindi ito naipadala dahil sa problema sa panig namin. Pasensya na. Puwede mo itong ipadala ulit.',
   },
   refunded: 'Naibalik sa balance mo ang {{cents, usd}}, kasama ang fee.',
   cancel: 'I-cancel ang padala',
@@ -167,4 +170,6 @@ export const transfer = {
     'Hindi pa ito naihahatid ng payment partner namin, at patuloy kaming nagtatanong. Huwag itong ipadala ulit. Kung hindi makarating, ibabalik sa iyo ang lahat, kasama ang fee.',
   stopWhenDelayed:
     'Para ma-cancel ito, magsabi sa support. Naipasa na namin ito, kaya kailangan nila itong ipabalik.',
+  delayedByUs:
+    'Nasa panig namin ang problema, at inaayos na namin ito. Kung hindi pa ito naipapadala pagdating ng {{until, moment}}, ibabalik ang lahat, kasama ang fee. Puwede mo rin itong i-cancel ngayon.',
 };

@@ -46,7 +46,13 @@ function describeByKind(t: TFunction, transaction: Transaction): Description {
       title,
       notes: [original?.counterparty || t('help.title')],
     };
-  if (rail === 'correction') return { icon: 'edit', tone: 'brand', title, notes: [] };
+  if (rail === 'correction')
+    return {
+      icon: 'edit',
+      tone: 'brand',
+      title,
+      notes: original ? [t('activity.sendTo', { name: original.counterparty })] : [],
+    };
   if (rail === 'remainder') return { icon: 'wallet', tone: 'brand', title, notes: [] };
   const railName = t(`rails.${rail}`);
   return transfer
@@ -64,13 +70,14 @@ function describeTransfer(
   if (type === 'fee') return { icon: 'fee', tone: 'brand', title: t('activity.fee'), notes: about };
   if (type === 'reversal')
     return { icon: 'undo', tone: 'good', title: t('activity.refund'), notes: about };
+  const outcome = transfer.deliveredAfterRefund ? 'completed' : transfer.state;
   const notes = [
     memberName ? t('activity.sentBy', { name: memberName }) : (transfer.institution ?? rail),
-    t(`transfer.states.${transfer.state}`),
+    t(`transfer.states.${transfer.delayed ? 'delayed' : outcome}`),
   ];
   return {
     icon: 'send',
-    tone: isReversed(transfer.state) ? 'trouble' : 'notice',
+    tone: isReversed(outcome) ? 'trouble' : 'notice',
     title: name,
     notes,
   };

@@ -22,7 +22,7 @@ export function TransactionRow({
     transaction;
   const { icon, tone, title, notes, struck, undone } = describeTransaction(t, transaction);
   const when =
-    dated && notes.length === 1
+    dated && notes.length <= 1
       ? [(isToday(occurredAt) ? format.time : format.day)(occurredAt)]
       : [];
   const isTransfer = type === 'send' && transaction.transfer !== null;

@@ -86,7 +86,9 @@ function Detail({ transaction }: { transaction: Known }) {
         </Notice>
       )}
       {declineReason && <Notice>{t(`activity.declines.${declineReason}.why`)}</Notice>}
-      {rail === 'correction' && <Notice>{t('activity.correctionWhy')}</Notice>}
+      {rail === 'correction' && (
+        <Notice>{t(original ? 'activity.lateChargeWhy' : 'activity.correctionWhy')}</Notice>
+      )}
       {rail === 'card' && state === 'pending' && <Notice>{t('activity.why.hold')}</Notice>}
       <Timeline steps={stepsOf(t, transaction)} />
       <Facts transaction={transaction} title={title} />

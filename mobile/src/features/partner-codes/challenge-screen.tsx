@@ -1,11 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { useFormat } from '../../ui/format';
 import { Headline } from '../../ui/headline';
+import { Notice } from '../../ui/notice';
 import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
-import { OfflineNotice } from '../connection/notices';
+import { FailureNotice, OfflineNotice } from '../connection/notices';
 import { ChallengeForm, useChallenge } from './challenge-form';
 
 export function ChallengeScreen() {
@@ -23,7 +26,7 @@ export function ChallengeScreen() {
       </Screen>
     );
   }
-  const { about, minor, currency, counterparty } = challenge;
+  const { about, minor, currency, counterparty, sentBy } = challenge;
   const showMoney = () =>
     router.replace(about === 'transfer' ? `/transfers/${id}` : `/transactions/${id}`);
   return (
@@ -32,7 +35,27 @@ export function ChallengeScreen() {
       <Headline icon="clock" tone="notice" amount={format.money(minor, currency)}>
         {t(`challenge.headline.${about}`, { name: counterparty })}
       </Headline>
+      {sentBy && <Notice>{t('challenge.sentByMember', sentBy)}</Notice>}
       <ChallengeForm id={id} onPassed={showMoney} />
+      {about === 'transfer' && <DeclineButton id={id} onDeclined={showMoney} />}
     </Screen>
+  );
+}
+
+function DeclineButton({ id, onDeclined }: { id: string; onDeclined: () => void }) {
+  const { t } = useTranslation();
+  const { transfers } = useApi();
+  const cancel = useWrite(() => transfers.cancel.call({ id }).then(onDeclined));
+  return (
+    <>
+      <FailureNotice error={cancel.error} />
+      <Button
+        kind="danger"
+        label={t('transfer.cancel')}
+        busy={cancel.busy}
+        disabled={cancel.offline}
+        onPress={cancel.run}
+      />
+    </>
   );
 }

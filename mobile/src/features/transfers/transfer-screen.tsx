@@ -98,7 +98,9 @@ function Detail({ transfer }: { transfer: Transfer }) {
       )}
       {delayed && (
         <Notice icon="clock" title={t('transfer.delayed')}>
-          {t('transfer.delayedText')}
+          {transfer.heldByUsUntil
+            ? t('transfer.delayedByUs', { until: transfer.heldByUsUntil })
+            : t('transfer.delayedText')}
         </Notice>
       )}
       {isOpen(state) && !delayed && transfer.rail === 'pesonet' && (

@@ -51,6 +51,9 @@ async function readHistoryVersion(
     where account_id = ${reader.accountId} and user_id = coalesce(${onlyOf}, user_id)
     union all
     select concat(id, name, nickname), null from recipients where owner_id = ${reader.userId} and deleted_at is null
+    union all
+    select concat(id, late_payout_cents), null from transfers
+    where needs_review and account_id = ${reader.accountId} and user_id = coalesce(${onlyOf}, user_id)
     order by 1, 2`.execute(db);
   return versionOf(rows);
 }

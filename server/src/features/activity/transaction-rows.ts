@@ -57,7 +57,13 @@ export const transactionsWithContext = (db: Database) => {
 export const transactionRows = (db: Database) =>
   transactionsWithContext(db)
     .leftJoin('recipients', 'recipients.id', 'transfers.recipientId')
-    .select(['transfers.state as transferState', 'transfers.recipient', 'transfers.creditedCents'])
+    .select([
+      'transfers.state as transferState',
+      'transfers.recipient',
+      'transfers.creditedCents',
+      'transfers.delayed',
+      'latePayoutCents',
+    ])
     .select([whose.as('memberName'), nickname.as('nickname'), purchaseAmounts.as('purchase')]);
 
 type TransactionRow = InferResult<ReturnType<typeof transactionRows>>[number];
@@ -79,9 +85,11 @@ export function showTransaction(row: TransactionRow, actor: Actor): Transaction 
           }
         : null,
     transfer:
-      transferState && recipient && row.rail !== 'support'
+      transferState && recipient && row.rail !== 'support' && row.rail !== 'correction'
         ? {
             state: transferState,
+            delayed: Boolean(row.delayed),
+            deliveredAfterRefund: Boolean(row.latePayoutCents),
             nickname: own ? row.nickname : null,
             institution: institutionOf(recipient) ?? null,
           }

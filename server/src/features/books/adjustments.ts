@@ -7,11 +7,13 @@ import { lockAccount, lockAccounts } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Posting } from '../../ledger/posting';
 import type { Database, Tx } from '../../platform/database';
+import { rejectCommand } from '../../platform/operator-mistake';
 import type { Adjustments, LedgerAccount } from '../../platform/tables';
 import type { Clock } from '../../ports/clock';
 import { postTransactions, type Row } from '../activity/post-transactions';
 import { ownerOf } from '../membership/members';
-import { notify } from '../notifications/notify';
+import { notify, type Notice } from '../notifications/notify';
+import { transferById } from '../transfers/transfer-rows';
 
 // An adjustment is a posting that an operator makes by hand. A large one needs two operators: one
 // proposes it, and another approves it.
@@ -24,6 +26,9 @@ const fixed: LedgerAccount[] = [
   'owed_to_former_customers',
 ];
 export const adjustableAccounts = ledgerAccounts.filter((name) => !fixed.includes(name));
+
+const NOT_WAITING =
+  'No adjustment with that id is waiting. It may have been approved or rejected already.';
 
 type Adjustment = Omit<Selectable<Adjustments>, 'posted'>;
 
@@ -38,7 +43,8 @@ export async function adjustOrPropose(
   limitCents: number,
 ): Promise<string | null> {
   const { accountId, reference } = given;
-  if (accountId && !(await lockAccounts(tx, sql`id = ${accountId}`))[0]) refuse('not_found');
+  if (accountId && !(await lockAccounts(tx, sql`id = ${accountId}`))[0])
+    rejectCommand("No family's account has that id. `find` shows a person's accounts.");
   const adjustment = { ...given, id: randomUUID(), proposedAt: clock.now() };
   const recent = await tx
     .selectFrom('adjustments')
@@ -56,6 +62,26 @@ export async function adjustOrPropose(
   return null;
 }
 
+/** The adjustment that charges a family, without the fee, for a transfer delivered after its refund. */
+export async function chargeForLatePayout(tx: Tx, transferId: string) {
+  const { accountId, sourceCents } =
+    (await transferById(tx, transferId)
+      .where('latePayoutCents', '>', 0)
+      .where(sql<boolean>`not exists (select from adjustments where transfer_id = transfers.id)`)
+      .executeTakeFirst()) ??
+    rejectCommand(
+      'That is not a late payout, or a charge for it has already been made or proposed.',
+    );
+  return {
+    debit: 'spendable',
+    credit: 'credits_and_losses',
+    cents: sourceCents,
+    accountId,
+    transferId,
+    reference: null,
+  } as const;
+}
+
 export const proposedAdjustments = (db: Database) =>
   db
     .selectFrom('adjustments')
@@ -66,6 +92,7 @@ export const proposedAdjustments = (db: Database) =>
       'cents',
       'accountId',
       'reference',
+      'transferId',
       'reason',
       'proposedBy',
       'proposedAt',
@@ -81,7 +108,7 @@ export async function approveAdjustment(
 ): Promise<void> {
   const adjustment =
     (await proposedAdjustments(tx).where('id', '=', id).forNoKeyUpdate().executeTakeFirst()) ??
-    refuse('not_found');
+    rejectCommand(NOT_WAITING);
   if (adjustment.proposedBy === approvedBy) refuse('needs_second_operator');
   await postAdjustment(tx, clock, adjustment);
 }
@@ -91,11 +118,11 @@ export async function rejectAdjustment(tx: Tx, id: string): Promise<void> {
     .deleteFrom('adjustments')
     .where((eb) => eb.and({ id, posted: false }))
     .executeTakeFirst();
-  if (numDeletedRows === 0n) refuse('not_found');
+  if (numDeletedRows === 0n) rejectCommand(NOT_WAITING);
 }
 
 async function postAdjustment(tx: Tx, clock: Clock, adjustment: Adjustment): Promise<void> {
-  const { id, debit, credit, cents, accountId, reference } = adjustment;
+  const { id, debit, credit, cents, accountId, reference, transferId } = adjustment;
   const account = accountId ? await lockAccount(tx, accountId) : null;
   const now = clock.now();
   await tx.updateTable('adjustments').set({ posted: true }).where('id', '=', id).execute();
@@ -113,11 +140,14 @@ async function postAdjustment(tx: Tx, clock: Clock, adjustment: Adjustment): Pro
   }
 
   // A change to a family's balance shows in Activity, and its owner is told.
+  const transfer = transferId
+    ? await transferById(tx, transferId).executeTakeFirstOrThrow()
+    : undefined;
   const whose = { accountId: account.id, userId: (await ownerOf(tx, account.id)).id };
   const row: Row = {
     ...whose,
     id,
-    refId: id,
+    refId: transferId ?? id,
     type: 'reversal',
     rail: 'correction',
     state: 'posted',
@@ -125,6 +155,8 @@ async function postAdjustment(tx: Tx, clock: Clock, adjustment: Adjustment): Pro
     amountCents: spendable,
   };
   await postTransactions(tx, now, [{ ...posting, account, rows: [row] }]);
-  const kind = spendable > 0 ? 'balance_corrected_up' : 'balance_corrected_down';
-  await notify(tx, { about: 'deposit', id, ...whose, notices: [{ kind, cents, at: now }] });
+  const notice: Omit<Notice, 'at'> = transfer
+    ? { kind: 'late_transfer_charged', name: transfer.recipient.name }
+    : { kind: spendable > 0 ? 'balance_corrected_up' : 'balance_corrected_down' };
+  await notify(tx, { about: 'deposit', id, ...whose, notices: [{ ...notice, cents, at: now }] });
 }

@@ -21,7 +21,7 @@ const balanceOf = (lines: TrialBalance, ...names: LedgerAccount[]) =>
 /** As `balanceOf`, but positive for an asset or a cost. */
 const debitOf = (...given: Parameters<typeof balanceOf>) => 0 - balanceOf(...given);
 
-function coverageOf(lines: TrialBalance) {
+export function coverageOf(lines: TrialBalance) {
   const owedCents = balanceOf(
     lines,
     'spendable',
@@ -61,6 +61,9 @@ export async function dailyReport(db: Database, now: Date, days: number) {
   };
 }
 
+/** Long enough that the period always includes a reward day. */
+const PLATFORM_AVERAGE_DAYS = 35;
+
 interface Fund {
   /** Over how many days its use is averaged. */
   days: number;
@@ -69,9 +72,9 @@ interface Fund {
 }
 
 const funds: Record<string, Fund> = {
-  // The platform's cash pays our costs, less our income. The period always includes a reward day.
+  // The platform's cash pays our costs, less our income.
   platform: {
-    days: 35,
+    days: PLATFORM_AVERAGE_DAYS,
     leftCents: (lines) => debitOf(lines, 'platform_cash'),
     usedCents: (lines) => debitOf(lines, 'fees', 'rewards', 'exchange', 'credits_and_losses'),
   },
@@ -100,5 +103,13 @@ export async function daysOfFunding(db: Database, now: Date) {
   );
 }
 
+/** Saves the totals at each midnight since the last run, as far back as the metrics look. */
 export const totalLedgerIfDue = (services: Services, now: Date) =>
-  runDaily(services, { task: 'ledger_totals', now }, () => saveDailyTotals(services.db, now));
+  runDaily(services, { task: 'ledger_totals', now }, async ({ since }) => {
+    const missedDays = Math.min(
+      Math.floor(differenceInHours(now, since) / 24),
+      PLATFORM_AVERAGE_DAYS,
+    );
+    for (let daysAgo = missedDays; daysAgo >= 0; daysAgo -= 1)
+      await saveDailyTotals(services.db, subHours(now, 24 * daysAgo));
+  });

@@ -48,7 +48,7 @@ export const queuesOf = ({ db, clock }: Services) => ({
 
   stuck_settlements: db
     .selectFrom('settlements')
-    .select(['id as accountId', 'movementId', 'cents', 'attempts'])
+    .select(['id as accountId', 'movementId', 'cents as movingCents', 'refusedCents', 'attempts'])
     .where('attempts', '>', STUCK_AFTER_ATTEMPTS),
 
   differences: differences(db),

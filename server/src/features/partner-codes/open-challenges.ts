@@ -1,9 +1,10 @@
-import { accountStatusFor } from '@family/core';
+import { accountStatusFor, type Challenge } from '@family/core';
 import { sql, type Insertable, type NotNull } from 'kysely';
 import type { Database, Tx } from '../../platform/database';
 import type { Challenges } from '../../platform/tables';
 import type { Clock } from '../../ports/clock';
 import { ownerKycState } from '../membership/access';
+import { memberName } from '../membership/members';
 import { notify } from '../notifications/notify';
 
 /** Records that the partner is waiting for a code, and notifies the person the first time. */
@@ -29,6 +30,12 @@ export async function openChallenge(
 export const closeChallenge = (db: Database, id: string) =>
   db.deleteFrom('challenges').where('id', '=', id).execute();
 
+const sentByMember = sql<Challenge['sentBy']>`(
+  select json_build_object('name', ${memberName}, 'cents', source_cents + fee_cents)
+  from memberships join users on users.id = memberships.user_id, quotes
+  where memberships.id = transfers.membership_id and role = 'member' and quotes.id = transfers.quote_id
+)`.as('sentBy');
+
 /** The codes that a person can enter now. Cancelled transfers and frozen accounts have none. */
 export async function openChallengesOf(db: Database, userId: string) {
   const challenges = await db
@@ -41,6 +48,7 @@ export async function openChallengesOf(db: Database, userId: string) {
     .select(['status as accountStatus', 'kycState', ownerKycState])
     .select(sql<number>`coalesce(original_minor, amount_cents)`.as('minor'))
     .select(sql<string>`coalesce(original_currency, 'USD')`.as('currency'))
+    .select(sentByMember)
     .where('challenges.userId', '=', userId)
     .where((eb) =>
       eb.or([

@@ -25,7 +25,7 @@ const unmatched = (db: Database) =>
   db
     .selectFrom('unmatchedCash')
     .leftJoin('cashStatements', 'cashStatements.cashAccount', 'unmatchedCash.cashAccount')
-    .select(['unmatchedCash.cashAccount', 'reference', 'oursCents', 'theirsCents'])
+    .select(['unmatchedCash.cashAccount', 'reference', 'oursCents', 'theirsCents', 'since'])
     .whereRef('oursCents', '<>', 'theirsCents');
 
 export const cashInTransit = (db: Database) =>
@@ -47,6 +47,7 @@ export interface Difference {
   reference: string | null;
   oursCents: number | null;
   theirsCents: number | null;
+  since: Date | null;
 }
 
 /** Everything that reconciliation has found and could not repair. */
@@ -61,9 +62,10 @@ export const differences = (db: Database) =>
           else 'amounts_differ'
         end as kind, * from ${cashDifferences(db)} as movements
         union all
-        select 'statement_unread', cash_account, null, null, null from cash_statements where failed
+        select 'statement_unread', cash_account, null, null, null, as_of from cash_statements where failed
         union all
-        select 'event_unapplied', null, id, null, null from ${waitingEvents(db).select('id')} as events
+        select 'event_unapplied', null, id, null, null, received_at
+        from ${waitingEvents(db).select(['id', 'receivedAt'])} as events
         where id like 'reconciliation:%'
       )`.as('differences'),
     )

@@ -59,8 +59,8 @@ async function match(
   );
   const movements = [...lines, { reference: UNITEMISED, cents: unexplainedCents }];
   await sql`
-    insert into unmatched_cash (cash_account, reference, theirs_cents)
-    select ${cashAccount}, reference, sum(cents)
+    insert into unmatched_cash (cash_account, reference, theirs_cents, since)
+    select ${cashAccount}, reference, sum(cents), ${asOf}::timestamptz
     from json_to_recordset(${JSON.stringify(movements)}) as (reference text, cents bigint)
     group by 2 having sum(cents) <> 0 order by 2
     on conflict (cash_account, reference) do update set

@@ -37,16 +37,17 @@ export const reconcileIssuerIfDue = (services: Services, now: Date) =>
 export async function reconcileNow(services: Services): Promise<Difference[]> {
   const { db, clock, log } = services;
   const now = clock.now();
-  const outcomes = await Promise.all(
-    [
-      runSinceLast(db, { task: 'bank_reconciliation', now }, (period) =>
-        reconcileBank(services, period),
-      ),
-      runSinceLast(db, { task: 'issuer_reconciliation', now }, (period) =>
-        reconcileIssuer(services, period),
-      ),
-    ].map((run) => run.catch(warnOf(log, 'Could not reconcile'))),
-  );
+  const run = (
+    task: 'bank_reconciliation' | 'issuer_reconciliation',
+    reconcile: typeof reconcileBank,
+  ) =>
+    runSinceLast(db, { task, now }, (period) => reconcile(services, period)).catch(
+      warnOf(log, 'Could not reconcile', { task }),
+    );
+  const outcomes = await Promise.all([
+    run('bank_reconciliation', reconcileBank),
+    run('issuer_reconciliation', reconcileIssuer),
+  ]);
   if (outcomes.includes(null)) refuse('partner_unavailable');
   return differences(db).execute();
 }

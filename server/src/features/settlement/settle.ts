@@ -99,7 +99,7 @@ async function book(
 
 async function retryLater(
   tx: Tx,
-  { movementId }: Settlement,
+  { movementId, cents }: Settlement,
   { hasEnded, now }: { hasEnded: boolean; now: Date },
 ) {
   const open = await tx
@@ -114,7 +114,7 @@ async function retryLater(
     .set({
       attempts,
       dueAt: backOff(now, attempts),
-      ...(hasEnded && { movementId: null, cents: 0 }),
+      ...(hasEnded && { movementId: null, cents: 0, refusedCents: cents }),
     })
     .where('movementId', '=', movementId)
     .execute();

@@ -2,6 +2,7 @@ import { field, stateAfterReport, type PayoutState } from '@family/core';
 import type { Locked } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
+import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
 import type { PayoutStatus } from '../../ports/payments';
 import { announceTransfer, moveTransfer } from './move-transfer';
@@ -60,7 +61,12 @@ async function bookLatePayout(
   await post(tx, now, [latePayout(transfer, cents - (transfer.latePayoutCents ?? 0))]);
   await tx
     .updateTable('transfers')
-    .set({ latePayoutCents: cents, needsReview: true })
+    .set({
+      latePayoutCents: cents,
+      needsReview: true,
+      timeline: timelineWith(transfer.timeline, cents > 0 ? 'completed' : 'returned', now),
+      updatedAt: now,
+    })
     .where('id', '=', transfer.id)
     .execute();
   await announceTransfer(tx, transfer, {

@@ -28,6 +28,9 @@ export const leavesAt = (transfer: Sent) =>
     ? addHours(transfer.createdAt, LARGE_CLOSING_WAIT_HOURS)
     : addSeconds(transfer.createdAt, DISPATCH_DELAY_SECONDS);
 
+/** When a transfer is refunded, if a problem on our side has kept it from leaving until then. */
+export const givenUpAt = (transfer: Sent) => addHours(leavesAt(transfer), 3 * 24);
+
 const countryOf = ({ recipient }: Addressed) =>
   countryOfDestination(recipient) ?? recipient.country;
 

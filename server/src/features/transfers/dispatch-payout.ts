@@ -1,20 +1,17 @@
 import { accountStatusFor, isWithinPriceTolerance } from '@family/core';
-import { addDays, addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns';
 import type { PayoutQuote, PayoutStatus } from '../../ports/payments';
 import type { Services } from '../../services';
 import { memberById } from '../membership/members';
 import { coverPayouts } from '../settlement/cover-payouts';
-import { leavesAt } from './arrival';
+import { givenUpAt } from './arrival';
 import { lockTransfer, type TransferRow } from './transfer-rows';
 
 /** Allows for a slow request, and for a partner whose lists or clock are behind. */
 const EXPIRY_MARGIN_MINUTES = 10;
-/** A send that has lacked cash for this long is refunded. */
-const UNFUNDED_DAYS = 3;
+
 /** For this many attempts, a send waits for a settlement that it probably does not need. */
 const PATIENT_ATTEMPTS = 3;
-
-const neverStarted: PayoutStatus = { state: 'failed', reason: 'not_started' };
 
 /** `customerId` is that of the account's owner. */
 type Payout = TransferRow & { customerId: string };
@@ -28,13 +25,14 @@ export async function dispatchOrPoll(services: Services, transfer: Payout): Prom
     const cover = await coverPayouts(services, accountId, {
       mayWait: transfer.attempts < PATIENT_ATTEMPTS,
     });
-    const waitedTooLong = clock.now() > addDays(leavesAt(transfer), UNFUNDED_DAYS);
+    const waitedTooLong = clock.now() > givenUpAt(transfer);
     if (cover === 'waiting') return { state: 'unstarted' };
     const status: PayoutStatus =
       cover === 'unfunded'
         ? { state: cover }
         : await payments.preparePayout(quoteOf(transfer), recipient, timeLimit());
-    if (status.state === 'unfunded' && waitedTooLong) return neverStarted;
+    if (status.state === 'unfunded' && waitedTooLong)
+      return { state: 'failed', reason: 'our_fault' };
     if (status.state !== 'unstarted') return status;
     const costCents = status.costCents ?? sourceCents;
     return isWithinPriceTolerance({ sourceCents, costCents }, settings)
@@ -47,7 +45,8 @@ export async function dispatchOrPoll(services: Services, transfer: Payout): Prom
   const status = await payments.getPayout(id, timeLimit());
   if (status.state !== 'unstarted' || transfer.state !== 'pending') return status;
   // A partner need not report a quote that was never used, so we end the transfer ourselves.
-  if (hasExpired) return neverStarted;
+  if (hasExpired)
+    return { state: 'failed', reason: transfer.unfunded ? 'our_fault' : 'not_started' };
   if (transfer.unfunded) await coverPayouts(services, accountId, { mayWait: false });
   return start(services, transfer, status);
 }

@@ -2,7 +2,7 @@ import { reversedTransferStates, type Transfer } from '@family/core';
 import { sql, type InferResult } from 'kysely';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
-import { dateAvailable, leavesAt } from './arrival';
+import { dateAvailable, givenUpAt, leavesAt } from './arrival';
 
 const withQuotes = (db: Database) =>
   db.selectFrom('transfers').innerJoin('quotes', 'quotes.id', 'quoteId');
@@ -46,6 +46,7 @@ export const showTransfer = (row: TransferRow): Transfer => ({
   ...row,
   deliveredAfterRefund: Boolean(row.latePayoutCents),
   dateAvailable: dateAvailable(row),
+  heldByUsUntil: row.unfunded && row.state === 'pending' ? givenUpAt(row).toISOString() : null,
   leavesAt: leavesAt(row).toISOString(),
   createdAt: row.createdAt.toISOString(),
   updatedAt: row.updatedAt.toISOString(),
