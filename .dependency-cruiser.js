@@ -2,6 +2,7 @@
 const featureOrder = {
   server: [
     ['notifications'],
+    ['customers'],
     ['membership', 'recipients'],
     ['sign-in', 'activity', 'settlement'],
     ['rewards', 'partner-codes', 'allowances', 'live'],

@@ -1,9 +1,11 @@
 import {
   check,
   codeRequest,
+  depositNeeds,
   depositRails,
   depositStates,
   field,
+  identityNeeds,
   payoutCurrencies,
   refuse,
   rejectionReasons,
@@ -61,13 +63,18 @@ const bodies = {
     sender: text(),
     memo: text(),
     state: choice(depositStates),
+    needs: choice(depositNeeds),
     eventId: line(100),
   }),
   depositChange: group({
     depositId: line(200).required(),
     state: choice(depositStates).required(),
   }),
-  identity: group({ userId: id(), rejection: choice(rejectionReasons) }),
+  identity: group({
+    userId: id(),
+    rejection: choice(rejectionReasons),
+    needs: field.list(choice(identityNeeds).required(), identityNeeds.length).optional(),
+  }),
   caseAnswer: group({
     caseId: id(),
     answer: field.paragraphs(1_000).required(),
@@ -121,8 +128,8 @@ export function serveDevRoutes(world: World): void {
   control('deposits/change', bodies.depositChange, ({ depositId, state }) =>
     changeDeposit(outside, depositId, state),
   );
-  control('identity', bodies.identity, ({ userId, rejection }) =>
-    decideIdentity(outside, customerIdOf(userId), rejection ?? null),
+  control('identity', bodies.identity, ({ userId, rejection, needs }) =>
+    decideIdentity(outside, customerIdOf(userId), rejection ?? null, needs),
   );
   control('payouts/return', bodies.payoutReturn, ({ transferId }) =>
     returnPayout(outside, transferId),

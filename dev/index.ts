@@ -23,4 +23,4 @@ export { swipe } from './stand-ins/purchases';
 export { decideIdentity } from './stand-ins/verification';
 export { deliverEvents, sign, verified } from './stand-ins/webhooks';
 export { behindTls, certificate } from './tls';
-export { createWorld, type World } from './world';
+export { createWorld, sampleSettings, type World } from './world';

@@ -67,6 +67,7 @@ export async function approvedPerson(world: World, wanted: PersonWanted = {}) {
     const { id } = await invite(world, { email, country: identity.country, ...memberOf });
     await api.family.accept({ id, timeZone: identity.timeZone });
   }
+  await api.agreements.accept(await api.agreements.list());
   await waiveContactChecks(world.outside, customerIdOf(userId), [me.email, identity.phone]);
   if (['none', 'rejected'].includes(me.kycState))
     me = await api.identity.submit({ ...identity, confirmation: { pin: SAMPLE_PIN } });

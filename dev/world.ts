@@ -27,6 +27,9 @@ export const sampleSettings: Settings = {
   supportPhone: '800-555-0100',
   regulator: 'Sample State Regulator, 800-555-0199, regulator.example',
   appUrl: 'https://app.sample-provider.example',
+  termsUrl: 'https://sample-provider.example/terms',
+  privacyUrl: 'https://sample-provider.example/privacy',
+  cardholderAgreementUrl: 'https://sample-provider.example/cardholder-agreement',
   partnerTimeLimitMs: 2_000,
   // Tests run several servers at once, and PostgreSQL allows 100 connections by default.
   databaseConnections: 7,

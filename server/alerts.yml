@@ -59,6 +59,11 @@ groups:
         labels: { severity: ticket }
         annotations: { summary: The platform's cash may not cover the next payment of rewards. }
 
+      - alert: PartnerNeedsOperator
+        expr: max(operator_queue_length{queue="partner_problems"}) > 0
+        labels: { severity: page }
+        annotations: { summary: 'A partner has given an error that only an operator can fix.' }
+
       - alert: BooksDifferFromPartner
         expr: max(operator_queue_length{queue="differences"}) > 0
         for: 1h
@@ -80,7 +85,7 @@ groups:
 
       - alert: MoneyWaitsForOperator
         expr: >-
-          max by (queue) (operator_queue_length{queue=~"proposed_credits|double_credits|held_deposits|stuck_deposits|late_payouts|stuck_settlements|proposed_adjustments"}) > 0
+          max by (queue) (operator_queue_length{queue=~"proposed_credits|double_credits|held_deposits|stuck_deposits|late_payouts|stuck_settlements|proposed_adjustments|stuck_customer_updates|stuck_cards"}) > 0
         for: 1h
         labels: { severity: ticket }
         annotations: { summary: 'The {{ $labels.queue }} queue has had work for an hour.' }

@@ -17,6 +17,9 @@ export const refusalStatus = {
   verification_required: 403,
   account_frozen: 403,
   frozen_by_owner: 403,
+  agreements_needed: 403,
+  identity_refused: 403,
+  card_refused: 403,
   reset_hold: 403,
   not_found: 404,
   membership_ended: 404,
@@ -25,6 +28,9 @@ export const refusalStatus = {
   identity_already_submitted: 409,
   contact_unconfirmed: 409,
   challenge_over: 409,
+  agreements_changed: 409,
+  name_unconfirmed: 409,
+  name_check_pending: 409,
   quote_expired: 409,
   quote_used: 409,
   recipient_changed: 409,
@@ -58,6 +64,10 @@ export const refusalStatus = {
   amount_too_large: 422,
   institution_unlisted: 422,
   account_number_unpayable: 422,
+  account_invalid: 422,
+  details_refused: 422,
+  partner_refused: 422,
+  amount_out_of_range: 422,
   insufficient_balance: 422,
   daily_cap: 422,
   monthly_limit: 422,
@@ -65,6 +75,7 @@ export const refusalStatus = {
   rates_unavailable: 424,
   corridor_paused: 424,
   partner_unavailable: 424,
+  problem_on_our_side: 424,
   mail_unavailable: 424,
   verification_unavailable: 424,
   issuer_unavailable: 424,
@@ -79,6 +90,8 @@ interface Details {
   invalid_input: { fields: Record<string, string> };
   pin_wrong: { triesLeft: number };
   contact_unconfirmed: { contact: Contact };
+  /** Give `checkId` to `POST /v1/recipients/{recipientId}/accepted-name`, and then quote again. */
+  name_unconfirmed: { recipientId: string; checkId: string; nameAtBank: string | null };
   withdraw_first: { leftCents: number };
   balance_owed: { owedCents: number };
   reset_hold: { until: string };

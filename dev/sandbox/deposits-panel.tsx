@@ -16,6 +16,14 @@ const ways = [
     sender: 'TQn9…bLSE',
     state: 'held',
   },
+  {
+    label: 'USDC, from an undeclared wallet',
+    rail: 'usdc',
+    typedIn: 'USD',
+    sender: '0x5b1d…07aa',
+    state: 'held',
+    needs: 'declaration',
+  },
 ] as const;
 
 const nextStep = {

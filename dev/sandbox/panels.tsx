@@ -1,3 +1,4 @@
+import { identityNeeds } from '@family/core';
 import type { SandboxState } from '../sandbox-state';
 import { money } from './amounts';
 import { Action, Mode, Options, Panel, tell } from './controls';
@@ -43,6 +44,7 @@ const rejections = {
   document_expired: 'Expired ID',
   selfie_mismatch: 'Wrong face',
   details_mismatch: 'Wrong details',
+  refused: 'Refused for good',
 };
 
 export function IdentityPanel({ state, state: { person } }: Props) {
@@ -66,6 +68,22 @@ export function IdentityPanel({ state, state: { person } }: Props) {
             </select>
           </label>
         </Action>
+        <Action
+          label="Ask for more"
+          disabled={disabled}
+          act={(form) =>
+            tell('identity', { userId, rejection: 'details_missing', needs: form.getAll('needs') })
+          }
+        >
+          <label>
+            Missing
+            <select name="needs">
+              {identityNeeds.map((need) => (
+                <option key={need}>{need}</option>
+              ))}
+            </select>
+          </label>
+        </Action>
       </div>
     </Panel>
   );
@@ -73,7 +91,10 @@ export function IdentityPanel({ state, state: { person } }: Props) {
 
 export const PayoutsPanel = ({ state }: Props) => (
   <Panel title="Payouts">
-    <Mode part="payouts" behaviour={state.behaviour} />
+    <div className="row">
+      <Mode part="payouts" behaviour={state.behaviour} />
+      <Mode part="names" behaviour={state.behaviour} />
+    </div>
     <ul>
       {state.payouts.map(({ transferId, amountMinor, currency, ...payout }) => (
         <li key={transferId}>

@@ -2,6 +2,7 @@ import { payoutStates, type FailureReason } from '@family/core';
 import type { BankRails, PartnerEvent, PayoutStatus } from '@family/server';
 import { misbehave } from './behaviour';
 import { readStatement } from './cash';
+import { payoutIdOf } from './payouts';
 import type { Surroundings } from './surroundings';
 
 /** The bank partner's answers about its past transactions and its balances. */
@@ -52,6 +53,7 @@ function payoutEventOf(
     state && {
       type: `payout.${state}`,
       transferId: payout.transferId,
+      partnerTransactionId: payoutIdOf(payout.transferId),
       reason: payout.reason ?? undefined,
     }
   );

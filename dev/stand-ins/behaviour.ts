@@ -1,12 +1,14 @@
 import { once } from 'node:events';
+import { nameChecks } from '@family/core';
 
 /** How each stand-in can be told to behave. The first is how it starts. */
 export const modes = {
-  identity: ['approve', 'reject', 'wait', 'fail'],
+  identity: ['approve', 'reject', 'ask', 'refuse', 'wait', 'fail'],
   rates: ['work', 'moved', 'fail', 'hang'],
   payouts: ['deliver', 'refuse', 'stall', 'hang_before', 'hang_after', 'fail'],
-  details: ['work', 'fail', 'hang'],
-  cards: ['work', 'fail', 'hang'],
+  names: nameChecks,
+  details: ['work', 'per_payment', 'fail', 'hang'],
+  cards: ['work', 'refuse', 'fail', 'hang'],
   events: ['deliver', 'repeat', 'reorder', 'hold', 'lose'],
   mail: ['work', 'fail'],
   push: ['work', 'fail'],
@@ -18,6 +20,7 @@ export const normalBehaviour: Behaviour = {
   identity: 'approve',
   rates: 'work',
   payouts: 'deliver',
+  names: 'match',
   details: 'work',
   cards: 'work',
   events: 'deliver',

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
-import type { CardIssuer } from '@family/server';
+import { PartnerError, type CardIssuer } from '@family/server';
 import { misbehave } from './behaviour';
 import { readStatement } from './cash';
 import { collectionEventOf } from './issuer-cash';
-import type { Surroundings } from './surroundings';
+import { standInFinding, type Surroundings } from './surroundings';
 import { verified } from './webhooks';
 
 export const partnerCardIdOf = (cardId: string) => `card-${cardId}`;
@@ -15,7 +15,15 @@ function detailsOf(card: string) {
 }
 
 export const cardIssuerStandIn = ({ store, behaviour }: Surroundings): CardIssuer => ({
-  registerCardHolder: ({ userId }) => Promise.resolve(`holder-${userId}`),
+  async registerCardHolder({ userId }, signal) {
+    await misbehave(behaviour.cards, signal);
+    if (behaviour.cards === 'refuse')
+      throw new PartnerError('The stand-in was told to refuse', { kind: 'final' });
+    return `holder-${userId}`;
+  },
+
+  updateCardHolder: (_holder, signal) => misbehave(behaviour.cards, signal),
+  checkIssuer: () => Promise.resolve([standInFinding]),
 
   async createCard({ cardId }, signal) {
     await misbehave(behaviour.cards, signal);

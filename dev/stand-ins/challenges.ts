@@ -1,9 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import type { Challenger } from '@family/server';
+import { addDays } from 'date-fns';
 import { misbehave } from './behaviour';
-import { giveCode, sendCode } from './codes';
+import { giveCode, sendCode, waiveCode } from './codes';
 import { customerById } from './customers';
 import { movePayout, statusOfPayout } from './payouts';
 import type { Surroundings } from './surroundings';
+
+const LOGIN_DAYS = 180;
+
+export const loginPurposeOf = (customerId: string) => `${customerId} login`;
 
 export function challengeCalls(outside: Surroundings): Challenger {
   async function isWaiting(transferId: string, signal: AbortSignal) {
@@ -12,6 +18,22 @@ export function challengeCalls(outside: Surroundings): Challenger {
   }
 
   return {
+    async startLogin(customerId) {
+      const { inEu, phone } = await customerById(outside, customerId);
+      if (!inEu) return 'over';
+      const step = randomUUID();
+      await sendCode(outside, step, phone);
+      return { step };
+    },
+
+    async finishLogin({ customerId, step }, { code }) {
+      if (!(await giveCode(outside, step, code))) return 'wrong';
+      await waiveCode(outside, loginPurposeOf(customerId));
+      return { loggedInUntil: addDays(outside.clock.now(), LOGIN_DAYS) };
+    },
+
+    reportSecurityEvent: () => Promise.resolve(),
+
     async answerChallenge({ movementId }, { code }, signal) {
       if (!(await isWaiting(movementId, signal))) return 'over';
       if (!(await giveCode(outside, movementId, code))) return 'wrong';

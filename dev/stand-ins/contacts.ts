@@ -13,7 +13,7 @@ const purposeOf = (customerId: string, address: string) => `${customerId} ${addr
 /** Customers in the EU confirm their email and then their phone. */
 export function contactCalls(
   outside: Surroundings,
-): Omit<Verification, 'submit' | 'verifyWebhook' | 'readEvent'> {
+): Pick<Verification, 'findUnconfirmedContact' | 'sendContactCode' | 'confirmContact'> {
   /** In memory, so a restart also expires a code. */
   const expiryMsByPurpose = new Map<string, number>();
 

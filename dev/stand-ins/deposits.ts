@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import {
   fixedCentsOf,
   sourceCentsFor,
   type Currency,
+  type DepositNeed,
   type DepositRail,
   type DepositState,
 } from '@family/core';
@@ -25,6 +26,8 @@ export interface Payment {
   memo?: string;
   /** A `pending` one confirms by itself. A `held` USDC payment came by the wrong network. */
   state?: DepositState;
+  /** What a `held` payment waits for, if it is something that the customer can give. */
+  needs?: DepositNeed;
   /** The same id again is the same payment again. */
   eventId?: string;
 }
@@ -56,7 +59,9 @@ export async function payIn(
     sender,
     memo,
     ...(rail === 'usdc' && {
-      network: state === 'held' ? 'Tron' : 'Base',
+      network: state === 'held' && !payment.needs ? 'Tron' : 'Base',
+      needs: payment.needs,
+      transactionHash: `0x${createHash('sha256').update(eventId).digest('hex')}`,
       convertedCents: dollarsFor(amountMinor, 'USDC'),
     }),
   };

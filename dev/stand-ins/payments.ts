@@ -1,14 +1,16 @@
+import { namesDiffer } from '@family/core';
 import type { Payments } from '@family/server';
 import { bankRecords } from './bank-records';
 import { misbehave } from './behaviour';
 import { cardIssuerStandIn } from './card-issuer';
 import { moveCashOnce } from './cash';
 import { challengeCalls } from './challenges';
-import { registerCustomer } from './customers';
+import { customerCalls } from './customers';
+import { deliveryRecords } from './delivery-records';
 import { dollarsFor } from './deposits';
 import { payoutCalls } from './payouts';
-import { sampleDetails } from './receiving-details';
-import type { Surroundings } from './surroundings';
+import { receivingCalls } from './receiving-details';
+import { standInFinding, type Surroundings } from './surroundings';
 import { webhookSource } from './webhooks';
 
 /** Zambales Rural Bank, so that an unlisted bank can be tried. */
@@ -16,20 +18,40 @@ const UNLISTED_BANK = 'ZARUPHM1XXX';
 
 export const paymentsStandIn = (outside: Surroundings): Payments => ({
   ...webhookSource,
-  registerCustomer: (customer) => registerCustomer(outside, customer),
-  async issueDetails(rail, customerId, signal) {
-    await misbehave(outside.behaviour.details, signal);
-    return sampleDetails(rail, customerId);
+  ...customerCalls(outside),
+  ...receivingCalls(outside),
+  ...deliveryRecords,
+  checkBank: () => Promise.resolve([standInFinding]),
+
+  getCorridor: (currency) =>
+    Promise.resolve({
+      minMinor: { PHP: 20_00, MXN: 11_00, EUR: 50 }[currency],
+      fixedCents: 0,
+      shareMillionths: 0,
+    }),
+
+  checkRecipient(_customerId, { name }) {
+    const nameCheck = outside.behaviour.names;
+    const nameAtBank =
+      nameCheck === 'close' ? name.replace(' ', ' D. ').toUpperCase() : 'SAMPLE STRANGER';
+    return Promise.resolve({
+      nameCheck,
+      takesInstant: true,
+      ...(namesDiffer({ nameCheck }) && { nameAtBank }),
+    });
   },
-  getPayoutLimits: (currency) =>
-    Promise.resolve({ minMinor: { PHP: 20_00, MXN: 11_00, EUR: 50 }[currency] }),
   findObstacle: ({ bankCode }) =>
     Promise.resolve(bankCode === UNLISTED_BANK ? { code: 'institution_unlisted' } : null),
   async convertDeposit({ movementId: reference, customerId, minor, currency }, signal) {
     await misbehave(outside.behaviour.payouts, signal);
     const cents = dollarsFor(minor, currency);
     await moveCashOnce(outside.store, { account: customerId, reference, cents });
-    return { state: 'completed', sentMinor: minor, receivedCents: cents };
+    return {
+      state: 'completed',
+      sentMinor: minor,
+      receivedCents: cents,
+      partnerTransactionId: reference,
+    };
   },
 
   async settle({ movementId: reference, customerId, cents }, signal) {
@@ -40,7 +62,12 @@ export const paymentsStandIn = (outside: Surroundings): Payments => ({
       { account: 'platform', reference, cents: -cents },
     );
     return moved
-      ? { state: 'completed', sentMinor: Math.abs(cents), receivedCents: Math.abs(cents) }
+      ? {
+          state: 'completed',
+          sentMinor: Math.abs(cents),
+          receivedCents: Math.abs(cents),
+          partnerTransactionId: reference,
+        }
       : { state: 'unfunded' };
   },
 

@@ -16,6 +16,8 @@ import { emit } from './webhooks';
 const PARTNER_QUOTE_SECONDS = 120;
 const CHALLENGE_SECONDS = 300;
 
+export const payoutIdOf = (transferId: string) => `payout-${transferId}`;
+
 export function payoutCalls(
   outside: Surroundings,
 ): Pick<BankRails, `${'prepare' | 'create' | 'get'}Payout`> {
@@ -77,6 +79,7 @@ export async function statusOfPayout(
   return {
     state,
     reason: reason ?? undefined,
+    partnerTransactionId: payoutIdOf(transferId),
     costCents,
     ...(state === 'unstarted' && dueAt && { expiresAt: dueAt }),
   };
@@ -153,7 +156,12 @@ export function movePayout(
       })
       .where('transferId', '=', transferId)
       .execute();
-    await emit(tx, 'payments', { type: `payout.${to}`, transferId, reason });
+    await emit(tx, 'payments', {
+      type: `payout.${to}`,
+      transferId,
+      reason,
+      partnerTransactionId: payoutIdOf(transferId),
+    });
     return true;
   });
 }

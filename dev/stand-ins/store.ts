@@ -3,6 +3,7 @@ import {
   openPool,
   queryBuilder,
   type DepositEvent,
+  type IdentityEvent,
   type MailMessage,
   type PartnerEvent,
   type PayoutStatus,
@@ -34,6 +35,7 @@ interface Tables {
     attemptId: string;
     customerId: string;
     revision: Generated<number>;
+    verdict: Pick<IdentityEvent, 'rejection' | 'needs'> | null;
     dueAt: Date | null;
   };
   'outside.deposits': Tracked & { id: string; event: DepositEvent };
@@ -103,7 +105,7 @@ export async function openStore(databaseUrl: string, log: FastifyBaseLogger): Pr
     create table if not exists outside.codes (purpose text, code text, given boolean);
     create index if not exists codes_purpose on outside.codes (purpose);
     create table if not exists outside.checks (attempt_id text primary key, customer_id text, due_at timestamptz);
-    alter table outside.checks add if not exists revision integer not null default 0;
+    alter table outside.checks add if not exists revision integer not null default 0, add if not exists verdict json;
     create table if not exists outside.deposits (seq bigserial, id text primary key, event json, due_at timestamptz);
     create table if not exists outside.payouts (
       seq bigserial, transfer_id text primary key, paid_to text, currency text, amount_minor bigint,

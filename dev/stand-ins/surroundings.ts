@@ -1,4 +1,4 @@
-import type { Clock } from '@family/server';
+import type { Clock, Finding } from '@family/server';
 import type { Behaviour } from './behaviour';
 import type { Store } from './store';
 
@@ -11,3 +11,9 @@ export interface Surroundings {
 
 /** How long a partner takes over its work. */
 export const DELAY_SECONDS = 3;
+
+export const standInFinding: Finding = {
+  point: 'Credentials',
+  outcome: 'unsettled',
+  detail: 'This is a stand-in, which has none.',
+};

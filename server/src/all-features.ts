@@ -8,10 +8,17 @@ import { checkDueHolds } from './features/cards/check-due-holds';
 import { cardRoutes } from './features/cards/routes';
 import { syncDueCards } from './features/cards/sync-due-cards';
 import { caseRoutes } from './features/cases/routes';
-import { mailReceipt } from './features/documents/receipts';
+import { refreshAgreementsIfDue } from './features/customers/agreements';
+import { remindOfDueLogins, reportSecurityEvent } from './features/customers/partner-logins';
+import { agreementRoutes } from './features/customers/routes';
+import { sendDueCustomerUpdates } from './features/customers/send-due-updates';
+import { mailDepositReceipt } from './features/documents/deposit-receipts';
+import { mailStatement, scheduleStatementsIfDue } from './features/documents/mail-statements';
+import { mailFinalReceipt, mailReceipt } from './features/documents/receipts';
 import { documentRoutes } from './features/documents/routes';
 import { deleteOldInvitations, mailInvitation } from './features/family/invite';
 import { familyRoutes } from './features/family/routes';
+import { pollDueIdentities } from './features/identity/attempts';
 import { identityRoutes } from './features/identity/routes';
 import {
   advanceDueDeletions,
@@ -29,7 +36,7 @@ import { offerDuePlans } from './features/plans/offer-plans';
 import { planRoutes } from './features/plans/routes';
 import { advanceDueDeposits } from './features/receiving/advance-due-deposits';
 import { issueDueDetails } from './features/receiving/receiving-details';
-import { receivingRoutes } from './features/receiving/routes';
+import { partnerLoginRoutes, receivingRoutes } from './features/receiving/routes';
 import { recipientRoutes } from './features/recipients/routes';
 import { reconcileBankIfDue, reconcileIssuerIfDue } from './features/reconciliation/reconcile';
 import { rewardRoutes } from './features/rewards/routes';
@@ -44,6 +51,7 @@ import type { Services } from './services';
 
 export const router = {
   signIn: signInRoutes,
+  agreements: agreementRoutes,
   identity: identityRoutes,
   accounts: { ...accountRoutes, ...activityRoutes },
   receiving: receivingRoutes,
@@ -52,7 +60,7 @@ export const router = {
   plans: planRoutes,
   documents: documentRoutes,
   cases: caseRoutes,
-  challenges: challengeRoutes,
+  challenges: { ...challengeRoutes, ...partnerLoginRoutes },
   cards: cardRoutes,
   family: familyRoutes,
   limitRequests: limitRequestRoutes,
@@ -67,6 +75,9 @@ export const dueWork = [
   advanceDueTransfers,
   issueDueDetails,
   advanceDueDeposits,
+  pollDueIdentities,
+  sendDueCustomerUpdates,
+  remindOfDueLogins,
   syncDueCards,
   checkDueHolds,
   refreshDueRates,
@@ -79,6 +90,8 @@ export const dueWork = [
   reconcileIssuerIfDue,
   settleDueAccounts,
   totalLedgerIfDue,
+  refreshAgreementsIfDue,
+  scheduleStatementsIfDue,
   enqueuePooledNotices,
   discardUnusedQuotes,
   deleteExpired,
@@ -90,6 +103,10 @@ export const jobsOf = (services: Services): TaskList => ({
   deliverNotices: (job) => deliverNotices(services, job),
   forgetGoneDevices: (job) => forgetGoneDevices(services, job),
   mailReceipt: (job) => mailReceipt(services, job),
+  mailFinalReceipt: (job) => mailFinalReceipt(services, job),
+  mailDepositReceipt: (job) => mailDepositReceipt(services, job),
+  mailStatement: (job) => mailStatement(services, job),
+  reportSecurityEvent: (job) => reportSecurityEvent(services, job),
   mailClosedAccountBalance: (job) => mailClosedAccountBalance(services, job),
   mailInvitation: (job) => mailInvitation(services, job),
 });

@@ -4,11 +4,12 @@ import { dueWork, jobsOf, router } from './all-features';
 import { createUploadGate } from './features/identity/upload-gate';
 import { serveLive } from './features/live/serve-live';
 import { serveWebhooks } from './features/partner-events/serve-webhooks';
-import { openPool, queryBuilder } from './platform/database';
+import { openPool, queryBuilder, type Database } from './platform/database';
 import { createScheduler } from './platform/due-work';
 import { createHttp, type Tls } from './platform/http';
 import { startJobs } from './platform/jobs';
 import { migrate } from './platform/migrate';
+import { listingProblems } from './platform/partner-problems';
 import { keyedHash } from './platform/secrets';
 import { serveApi } from './platform/serve-api';
 import type { Ports, Services, Settings } from './services';
@@ -23,9 +24,12 @@ interface ServerOptions {
 export function createServices({ databaseUrl, ports, settings, log }: ServerOptions) {
   const pool = openPool(databaseUrl, log, settings.databaseConnections);
 
+  const db: Database = queryBuilder(pool);
   const services: Services = {
     ...ports,
-    db: queryBuilder(pool),
+    payments: listingProblems(ports.payments, { ...ports, db }),
+    verification: listingProblems(ports.verification, { ...ports, db }),
+    db,
     settings,
     log,
     hash: keyedHash(settings.secret),

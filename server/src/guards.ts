@@ -26,7 +26,7 @@ export const unguarded = routes.use(async ({ context, procedure, next }) => {
 /** The base of all other routes. It checks the session, and the PIN if the contract says so. */
 export const guarded = routes.use(async ({ context, procedure, next }, input) => {
   const { services } = context;
-  const actor = await authenticateRequest(services, context);
+  const actor = { ...(await authenticateRequest(services, context)), ip: context.ip };
   const { guard, decidesResetHold } = procedure['~orpc'].meta;
   if (guard === 'pin' || (guard === 'pin_if_set' && (await hasPin(services.db, actor)))) {
     await confirm(services, actor, input);
@@ -35,12 +35,12 @@ export const guarded = routes.use(async ({ context, procedure, next }, input) =>
       : await resetHoldOf(services.db, actor.userId, services.clock.now());
     if (hold) refuse(hold);
   }
-  return next({ context: { who: { ...actor, ip: context.ip } } });
+  return next({ context: { who: actor } });
 });
 
 const confirmed = field.group({ confirmation: field.confirmation });
 
-function confirm(services: Services, actor: Actor, input: unknown) {
+function confirm(services: Services, actor: Actor & Caller, input: unknown) {
   const checked = check(confirmed, input);
   if ('problems' in checked) refuse({ code: 'invalid_input', fields: checked.problems });
   const { pin, deviceSecret } = checked.value.confirmation;

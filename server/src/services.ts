@@ -41,8 +41,10 @@ export type Settings = typeof defaultSettings & {
   secret: string;
   providerName: string;
   partnerBank: string;
-  /** The payment partner's agreements, which people accept with our fees. */
-  partnerTermsUrl?: string;
+  /** Our own agreements. A new address counts as a new version, which everyone is asked to accept. */
+  termsUrl: string;
+  privacyUrl: string;
+  cardholderAgreementUrl: string;
   supportEmail: string;
   supportPhone: string;
   /** The state regulator's name, phone and website, for receipts. */

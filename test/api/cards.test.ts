@@ -9,6 +9,7 @@ const { world, url, family } = await startApi();
 
 async function newcomer() {
   const lola = await signIn(url);
+  await lola.post('/v1/consents', await lola.get('/v1/agreements'));
   const { accounts } = await lola.post('/v1/identity', sampleIdentity);
   const account = `/v1/accounts/${accounts[0].id}`;
   return {

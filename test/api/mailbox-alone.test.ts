@@ -66,6 +66,9 @@ async function greedyBody(fresh, { accountId, occurrenceId }) {
   const email = newEmail();
   await fresh.post('/v1/me/email/codes', { email });
   return {
+    items: [{ id: 'sample-0', version: '1' }],
+    amountMinor: 500_00,
+    checkId: 'a-guess',
     ...sampleIdentity,
     ...bdo,
     minor: 20_000_00,

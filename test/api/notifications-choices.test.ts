@@ -27,18 +27,25 @@ test('everything is on at first, except a mail for each purchase', async () => {
   ]);
 });
 
+// A deposit's email is its receipt, which is always sent. A held deposit has no receipt.
 test.each([
-  ['money', ['push'], { inApp: 1, push: 0, email: 1 }],
-  ['money', ['email'], { inApp: 1, push: 1, email: 0 }],
-  ['money', ['push', 'email'], { inApp: 1, push: 0, email: 0 }],
-  ['transfers', ['push', 'email'], { inApp: 1, push: 1, email: 1 }],
-])('with %s turned off for %j, a deposit is told by %j', async (topic, channels, expected) => {
-  const maria = await person();
-  const hers = await watchNotices(api, maria);
-  await Promise.all(channels.map((channel) => maria.patch(CHOICES, { topic, channel, on: false })));
-  await pay(maria);
-  expect(counts(await hers())).toEqual(expected);
-});
+  ['money', ['push'], 'held', { inApp: 1, push: 0, email: 1 }],
+  ['money', ['email'], 'held', { inApp: 1, push: 1, email: 0 }],
+  ['money', ['push', 'email'], 'held', { inApp: 1, push: 0, email: 0 }],
+  ['money', ['push', 'email'], 'completed', { inApp: 1, push: 0, email: 1 }],
+  ['transfers', ['push', 'email'], 'completed', { inApp: 1, push: 1, email: 1 }],
+])(
+  'with %s turned off for %j, a %s deposit is told by %j',
+  async (topic, channels, state, expected) => {
+    const maria = await person();
+    const hers = await watchNotices(api, maria);
+    await Promise.all(
+      channels.map((channel) => maria.patch(CHOICES, { topic, channel, on: false })),
+    );
+    await maria.receive({ rail: 'ach', amountMinor: 5_00, state });
+    expect(counts(await hers())).toEqual(expected);
+  },
+);
 
 test('a mail for each purchase can be turned on', async () => {
   const maria = await person({ balanceCents: 50_00 });

@@ -22,7 +22,7 @@ test('a receipt is one page with the figures, the recipient, the rights and the 
     name: `receipt-${transfer.reference}.pdf`,
   });
   expect(more).toEqual([]);
-  expect(lines.slice(0, 15)).toEqual([
+  expect(lines.slice(0, 16)).toEqual([
     'Sample Provider, Inc.',
     'Receipt',
     'Pending. Not delivered yet.',
@@ -36,6 +36,7 @@ test('a receipt is one page with the figures, the recipient, the rights and the 
     'Date Available March 12, 2027',
     'Sender Maria Santos Reyes',
     'Sent March 11, 2027 at 12:00:00 PM PST',
+    'Type Transfer abroad',
     `Reference ${transfer.reference}`,
 
     'Your rights',
@@ -102,5 +103,5 @@ test("another person's receipt takes the level of everything, and leaves out the
 
   await expect(receiptOf(url, nanay, transfer)).rejects.toThrow('not_found');
   expect(await linesOf(maria, transfer)).toContain('GCash 0917 555 4567');
-  expect(await linesOf(kuya, transfer)).toContain('GCash');
+  expect(await linesOf(kuya, transfer)).toContain('GCash ••••');
 });

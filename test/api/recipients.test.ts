@@ -50,6 +50,7 @@ test.each([
       ownerId: maria.userId,
       version: expect.any(String),
       planCount: 0,
+      purpose: 'family_support',
       createdAt: '2027-03-10T12:00:00.000Z',
     });
     expect(await list(maria)).toEqual([saved]);

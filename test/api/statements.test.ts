@@ -56,6 +56,7 @@ test('the PDF reads back with the same lines, the fee totals and where to ask', 
       'Sample Provider, Inc.',
       'Statement for March 2027',
       'Maria Santos Reyes',
+      `Consumer prepaid account ending in ${maria.accountId.slice(-4).toUpperCase()}`,
       'March 1, 2027 to March 10, 2027, in U.S. dollars. Time zone: America/Los Angeles.',
       'This period has not ended, so more may be added.',
       'Opening balance $0.00',
@@ -63,6 +64,11 @@ test('the PDF reads back with the same lines, the fee totals and where to ask', 
       'Total fees this month $1.99',
       'Total fees for the year to date $1.99',
       'Questions or errors? Tap Report a problem in the app, write to support@sample-provider.example, or call 800-555-0100.',
+      'In case of errors or questions about your electronic transfers, telephone 800-555-0150 or write to 200 Sample Street, Los Angeles, CA 90012 as soon as you can.',
+      'We must hear from you within 60 days of sending the first statement that showed the problem.',
+      'Give your name and account number, the transfer, its dollar amount, and why you think that it is wrong.',
+      'We will investigate and correct any error promptly. If that takes more than 10 business days, we will credit you the amount meanwhile.',
+      'This sample account is held at Sample Partner Bank.',
       'Date From or to Amount Balance',
       `Mar 10 ${pay} Harbor Clinic Received (ACH) · Maria Santos Reyes Pay $2,000.00 $2,000.00`,
       `Mar 10 ${gift} Jürgen Weiß Received (SEPA) · €100.00 at 0.9259 · Maria Santos Reyes $108.00 $2,108.00`,
@@ -85,9 +91,9 @@ test('a line with the longest name and memo stays on one page with its amounts',
 
   const pages = (await pagesOf(await march(maria))).map((lines) => lines.join(' '));
   expect(pages.map((text) => [text.match(/Ŵ/g).length, text.match(/\$7\.00 /g).length])).toEqual([
-    [800, 2],
-    [1_200, 3],
     [400, 1],
+    [1_200, 3],
+    [800, 2],
   ]);
   expect(pages[2]).toMatch(/^Statement for March 2027 3 Date/);
 });

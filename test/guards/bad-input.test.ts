@@ -33,7 +33,8 @@ function spoiled(route, input, path, json) {
 }
 
 const rows = matrix.map(({ name, route, expected, inputFor }, index) => {
-  const who = family.callers[Object.keys(expected).findLast((kind) => expected[kind] === 'ok')];
+  const who =
+    family.callers[Object.keys(expected).findLast((kind) => expected[kind] === 'ok') ?? 'owner'];
   return {
     name,
     route,

@@ -64,6 +64,7 @@ test('no log line holds a secret or a personal detail, from signing up to leavin
   const call = insisting(caller(url, token));
 
   await call('PUT', '/v1/sessions/current/push-token', { pushToken: 'ExponentPushToken[zq]' });
+  await call('POST', '/v1/consents', await call('GET', '/v1/agreements'));
   const [{ id: accountId }] = (await call('POST', '/v1/identity', identity)).accounts;
   await caller(url).post('/dev/identity', { userId });
   await caller(url).post('/dev/deposits', { accountId, rail: 'ach', amountMinor: 90_00 });

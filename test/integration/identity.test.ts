@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { BLURRED_PHOTO } from '../partners/grid/fake/customers';
+import { BLURRED_PHOTO } from '../partners/grid/fake/verifications';
 import { confirmation } from '../partners/grid/people';
 import { invitation } from '../support/invitations';
 import { startSystem } from './system';
@@ -29,9 +29,9 @@ test.each([
     'after review',
     async (who) => {
       await who.submit();
-      await grid.rejectIdentity(who.userId, 'INVALID_DOCUMENT', {
-        acceptedDocumentTypes: ['SELFIE'],
-      });
+      await grid.askForMore(who.userId, [
+        { type: 'INVALID_DOCUMENT', acceptedDocumentTypes: ['SELFIE'] },
+      ]);
     },
   ],
 ])(
@@ -42,6 +42,7 @@ test.each([
     expect(await maria.me()).toMatchObject({
       kycState: 'rejected',
       kycRejection: 'selfie_mismatch',
+      kycNeeds: ['selfie'],
     });
     expect(await subjectsTo(maria)).toContain(REJECTED);
 
@@ -69,7 +70,7 @@ test("an owner's rejection after approval stops every card on the account, until
   expect(await ownersCard.swipe(10_00)).toMatchObject({ answer: 'CARD_PAUSED' });
   expect(await maria.me()).toMatchObject({
     kycState: 'rejected',
-    kycRejection: 'other',
+    kycRejection: 'refused',
     frozenCents: 90_00,
   });
   expect(await subjectsTo(maria)).toContain(REJECTED);

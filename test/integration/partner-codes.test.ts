@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { inSpain } from '../partners/grid/samples';
-import { inTurn, outcome } from '../support/outcomes';
+import { outcome } from '../support/outcomes';
 import { startSystem } from './system';
 
 const { grid, advance, applicant, person, mailTo } = await startSystem();
@@ -14,11 +14,12 @@ const answer = (who, id, code) => who.try('POST', `/v1/challenges/${id}/answers`
 /** An EU customer who had $108, and whose send of $50 now waits for a code. */
 async function challengedSend() {
   const jose = await person(inSpain);
+  await jose.logIn();
   await jose.receive({ rail: 'sepa', amountMinor: 100_00 });
   await advance();
-  // A first deposit takes three codes, because Grid also asks for a login.
+
   const [deposit] = (await jose.me()).challenges;
-  await inTurn(3, () => answer(jose, deposit.id, lastText()));
+  await answer(jose, deposit.id, lastText());
   await advance();
 
   const id = await jose.send({ sourceCents: 50_00 });

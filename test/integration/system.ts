@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createLog, readEnvironment } from '@family/server';
+import { createLog, gridPartner, readEnvironment } from '@family/server';
 import { serverOptionsFrom } from '../../server/src/production/server-options';
 import { confirmation, peopleOnGrid } from '../partners/grid/people';
 import { serveOnGrid } from '../partners/grid/server-on-grid';
 import { checkLithicAfterEach } from '../partners/lithic/lithic-test';
-import { startDeployment } from '../production/deployment';
+import { startDeployment } from '../production/start-deployment';
 import { caller } from '../support/callers';
 import { expoPushAt } from '../support/fake-expo';
 import { readMail } from '../support/mail-server';
@@ -21,6 +21,14 @@ export async function startSystem() {
     readEnvironment({ ...settings, SMTP_URL }),
     createLog('error'),
   );
+  // Production caches Grid's prices for half a minute, and tests change them sooner.
+  const { bankRails, rates } = gridPartner({ ...grid.settings, cacheSeconds: 0 });
+  Object.assign(surroundings.ports, { rates });
+  Object.assign(surroundings.ports.payments, {
+    getCorridor: bankRails.getCorridor,
+    findObstacle: bankRails.findObstacle,
+    checkBank: bankRails.checkBank,
+  });
   surroundings.ports.push = expoPushAt(expo.url).push;
   const { url, webhookUrl, services, now, advance, reconcile } = await serveOnGrid(
     grid,

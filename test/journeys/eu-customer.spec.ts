@@ -1,6 +1,7 @@
 import { caller, gcash } from '../support/callers';
 import { expect, test } from './support/journey';
 import {
+  acceptAgreements,
   choosePin,
   confirmWithPin,
   fillDetails,
@@ -35,8 +36,7 @@ test('someone in the EU confirms both contacts, and gives a texted code to send'
   await phone.pick('Country', 'Spain');
   await phone.type('Mobile number', '612 34 56 78');
   await phone.tap('Continue');
-  await phone.control('checkbox', /I accept these fees/).click();
-  await phone.tap('Continue');
+  await acceptAgreements(phone);
   await phone.pick('Kind of ID', 'Passport');
   await phone.type('ID number', 'P1234567');
   await takePhotos(phone);

@@ -173,3 +173,36 @@ test.describe('with the camera denied', () => {
     },
   );
 });
+
+test('both boxes start unticked and are needed, and each agreement opens its own page', async ({
+  page,
+  phone,
+}) => {
+  await fillDetails(phone);
+  await phone.tap('Continue');
+  await phone.sees('Monthly fee');
+  await phone.tap('Continue');
+  await expect(page.getByRole('checkbox', { checked: false })).toHaveCount(2);
+
+  await page
+    .context()
+    .route('https://*.example/**', (call) => call.fulfill({ body: 'An agreement' }));
+  const [opened] = await Promise.all([
+    page.context().waitForEvent('page'),
+    phone.tap(/^Accountholder Agreement/),
+  ]);
+  await expect(opened).toHaveURL('https://sample-partner.example/agreements/4');
+
+  await phone.control('checkbox', /^I accept the fees/).click();
+  await phone.tap('Continue');
+  await expect(phone.text('Tick this box to go on.')).toBeInViewport();
+});
+
+test('a final refusal offers support, and no second try', async ({ page, phone, world }) => {
+  await world.behave({ identity: 'refuse' });
+  await onboard(phone, '739154');
+  await phone.sees("trying again won't change that");
+  await page.goto('/onboarding/details');
+  await phone.tap('Contact support');
+  await expect(page).toHaveURL(/help\/new/);
+});

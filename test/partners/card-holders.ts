@@ -7,7 +7,8 @@ export const applicant = (changes = {}) => ({
   ...sampleIdentity,
   userId: randomUUID(),
   email: 'maria@example.com',
-  consent: { at: new Date('2027-03-10T12:00:00Z'), ip: '127.0.0.1' },
+  consentedAt: new Date('2027-03-10T12:00:00Z'),
+  consents: [],
   ...changes,
 });
 

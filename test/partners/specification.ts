@@ -24,6 +24,9 @@ export function specification(partner: keyof typeof files) {
 
   return {
     violations,
+    /** Undefined without the file. */
+    schemas: file?.at(['components', 'schemas']).value,
+
     checkRequest(request) {
       collect(`${request.method} ${request.path}`, () => requestProblems(file, request));
     },

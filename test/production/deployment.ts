@@ -1,4 +1,3 @@
-import { certificate } from '@family/dev';
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -8,7 +7,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { afterAll, vi } from 'vitest';
+import { setTimeout as wait } from 'node:timers/promises';
+import { certificate } from '@family/dev';
 import { startFakeGrid } from '../partners/grid/fake-grid';
 import { startFakeLithic } from '../partners/lithic/fake-lithic';
 import { startFakeExpo } from '../support/fake-expo';
@@ -16,7 +16,7 @@ import { startMailServer } from '../support/mail-server';
 import { throwawayDatabase } from '../support/test-world';
 
 /** All that a deployment needs around it, on loopback, and the settings that lead there. */
-export async function startDeployment({ migrated = false } = {}) {
+export async function openDeployment({ migrated = false } = {}) {
   const tls = await certificate();
   const database = await throwawayDatabase({ empty: !migrated });
   const [grid, lithic] = [await startFakeGrid(), await startFakeLithic()];
@@ -54,7 +54,9 @@ export async function startDeployment({ migrated = false } = {}) {
     GRID_CLIENT_SECRET: grid.settings.clientSecret,
     GRID_WEBHOOK_KEY_FILE: await file('grid.pem', grid.settings.webhookPublicKey),
     GRID_PLATFORM_ACCOUNT: grid.settings.platformAccountId,
-    GRID_TERMS_URL: 'https://example.com/terms',
+    TERMS_URL: 'https://example.com/terms',
+    PRIVACY_URL: 'https://example.com/privacy',
+    CARDHOLDER_AGREEMENT_URL: 'https://example.com/cardholder-agreement',
     APPLE_APP_ID: 'TEAM123.com.example.family',
     ANDROID_PACKAGE: 'com.example.family',
     ANDROID_CERT_SHA256: 'AB:CD',
@@ -62,11 +64,11 @@ export async function startDeployment({ migrated = false } = {}) {
   };
 
   const children = [];
-  afterAll(async () => {
+  async function close() {
     for (const child of children) child.kill('SIGKILL');
     await Promise.all([grid.close(), lithic.close(), smtp.close(), expo.close()]);
     await Promise.all([database.drop(), rm(folder, { recursive: true })]);
-  });
+  }
 
   /** Runs `main` or `ops` as its npm script does. */
   function run(entry, args, env) {
@@ -89,7 +91,7 @@ export async function startDeployment({ migrated = false } = {}) {
   async function start(changes = {}) {
     const server = run('main', [], { ...settings, ...changes });
     const ready = () => server.lines.find((line) => line.includes('"Ready"'));
-    await vi.waitUntil(() => ready() ?? server.child.exitCode !== null, 120_000);
+    while (!ready() && server.child.exitCode === null) await wait(50);
     if (!ready()) throw new Error((await server.ended).output);
     const { url, monitorUrl } = JSON.parse(ready());
 
@@ -103,5 +105,5 @@ export async function startDeployment({ migrated = false } = {}) {
     return { ...server, url, monitorUrl, send, stop: () => server.child.kill() && server.ended };
   }
 
-  return { settings, ca: tls.cert, grid, lithic, expo, mail: smtp.received, run, start };
+  return { settings, ca: tls.cert, grid, lithic, expo, mail: smtp.received, run, start, close };
 }

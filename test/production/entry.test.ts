@@ -6,7 +6,7 @@ import { readEnvironment } from '@family/server';
 import { expect, test } from 'vitest';
 import { gcash } from '../support/callers';
 import { patiently } from '../support/live-socket';
-import { startDeployment } from './deployment';
+import { startDeployment } from './start-deployment';
 
 const { settings, ca, grid, lithic, mail, run, start } = await startDeployment();
 
@@ -39,6 +39,7 @@ test('a person signs in, is paid, sends pesos and pays by card, and the log keep
   const [, code] = /code is (\d{6})/.exec(mail[0].raw);
   ({ token } = await call('POST', '/v1/sessions', { email, code }));
 
+  await call('POST', '/v1/consents', await call('GET', '/v1/agreements'));
   const {
     id: userId,
     accounts: [{ id: accountId }],
@@ -168,7 +169,7 @@ test('with no settings, the server names them all and stops, and the tool still 
     run('ops', ['--help'], {}).ended,
   ]);
   expect(refused.code).toBe(1);
-  expect(refused.output.match(/ is missing/g)).toHaveLength(23);
+  expect(refused.output.match(/ is missing/g)).toHaveLength(25);
   expect(help).toEqual({ code: 0, output: expect.stringContaining('restore-access') });
 });
 

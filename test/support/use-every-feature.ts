@@ -106,10 +106,13 @@ async function send(her, { world, erased, retained }) {
   await world.advance(15);
   await her.post('/dev/payouts/return', { transferId: returned.id });
 
+  await world.behave({ names: 'close' });
+  erased('XOCHITL D. BARRAGAN');
   await her.quote(
     { sourceCents: 10_00 },
     { ...bbva, name: erased('Xochitl Barragan'), clabe: erased(bbva.clabe) },
   );
+  await world.behave({ names: 'match' });
   const { id } = await her.post('/v1/recipients', {
     ...spanishBank,
     name: erased('Iker Zubizarreta'),

@@ -3,7 +3,7 @@ import { declineReasons } from '../rules/purchase';
 import { payoutRails } from '../rules/quote';
 import { transferStates } from '../rules/transfer-states';
 import { choice, group, id, instant, line, matching } from './fields';
-import { depositRails, depositStates } from './receiving';
+import { depositNeeds, depositRails, depositStates } from './receiving';
 import { route } from './route';
 import { byId, checked, stripped } from './schema';
 import * as reply from './reply-fields';
@@ -80,6 +80,7 @@ const transactionDetail = transaction.shape({
       /** The message or invoice number that the payer sent with the money. */
       memo: reply.text().nullable(),
       network: reply.text().nullable(),
+      needs: reply.oneOf(depositNeeds).nullable(),
       timeline: reply.timeline(depositStates),
     })
     .nullable(),

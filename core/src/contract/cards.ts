@@ -2,9 +2,10 @@ import type { InferType } from 'yup';
 import { parseCardPin } from '../input/credentials';
 import { cardStates } from '../rules/purchase';
 import { choice, confirmation, group, id, line, typed } from './fields';
-import * as reply from './reply-fields';
+import { taxIdIn } from './identity-submission';
 import { route } from './route';
 import { byId, byIdConfirmed, checked, nothing, stripped } from './schema';
+import * as reply from './reply-fields';
 
 export const card = reply.record({
   id: reply.id(),
@@ -53,7 +54,7 @@ export const cards = {
     'pin',
     'Order your card, unless you have one',
   )
-    .input(checked(group({ accountId: id(), confirmation })))
+    .input(checked(group({ accountId: id(), taxId: taxIdIn('US').optional(), confirmation })))
     .output(stripped(card)),
 
   replace: route('POST', '/v1/cards/{id}/replace', 'pin', 'Cancel a lost card, and order another')

@@ -1,4 +1,5 @@
 import { activity } from './activity';
+import { agreements } from './agreements';
 import { limitRequests } from './allowances';
 import { cards } from './cards';
 import { cases } from './cases';
@@ -22,6 +23,7 @@ import { transfers } from './transfers';
  */
 export const contract = {
   signIn,
+  agreements,
   identity,
   accounts: { ...accounts, ...activity },
   receiving,

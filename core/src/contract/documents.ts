@@ -1,8 +1,8 @@
 import type { InferType } from 'yup';
 import { choice, group, id, matching } from './fields';
-import * as reply from './reply-fields';
 import { fileRoute, route } from './route';
 import { byAccount, byId, checked, stripped } from './schema';
+import * as reply from './reply-fields';
 
 const statementRequest = group({
   id: id(),
@@ -41,5 +41,12 @@ export const documents = {
     '/v1/transfers/{id}/receipt',
     'session',
     "A transfer's receipt, as a PDF",
+  ).input(byId),
+
+  depositReceipt: fileRoute(
+    'GET',
+    '/v1/deposits/{id}/receipt',
+    'session',
+    "A deposit's receipt, as a PDF",
   ).input(byId),
 };

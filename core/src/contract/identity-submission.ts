@@ -15,7 +15,7 @@ export const MAX_PHOTO_LENGTH = 2_000_000;
 
 export const hasBackSide = (documentType: unknown) => documentType !== 'passport';
 
-const photo = () =>
+export const photo = () =>
   text()
     .max(MAX_PHOTO_LENGTH, 'photo_too_large')
     .matches(/^\/9j\/[A-Za-z\d+/]+={0,2}$/, 'photo_not_jpeg');
@@ -28,13 +28,25 @@ function parseUsState(state: string): Parsed<'state_invalid'> {
   return code ? accept(code) : reject('state_invalid');
 }
 
-/** An SSN or ITIN is required in the U.S. Elsewhere a tax ID is optional. */
-export function taxIdIn(where: string) {
+/** The U.S. requires an SSN or ITIN. Elsewhere it can be left out, and the check then asks for it. */
+export function taxIdIn(where: string, { hasUsTaxId = false } = {}) {
   const taxId = typed(parseOfficialNumber);
-  return isInUs(where)
+  return isInUs(where) || hasUsTaxId
     ? taxId.required().test('ssn', 'ssn_invalid', (value) => !value || isSsnOrItin(value))
     : taxId;
 }
+
+const POST_OFFICE_BOX = /\b(p\.? ?o\.? ?box|post office box|apartado (postal|de correos))/i;
+const streetLine = () =>
+  line(100).test('home', 'post_office_box', (street = '') => !POST_OFFICE_BOX.test(street));
+
+const address = group({
+  line1: streetLine().required(),
+  line2: streetLine(),
+  city: line(60).required(),
+  region: line(60),
+  postalCode: postalCode(),
+});
 
 const addressRulesIn = (where: string) => ({
   ...(needsState(where) && { region: line(60).required() }),
@@ -47,20 +59,10 @@ const addressRulesIn = (where: string) => ({
   }),
 });
 
-export const personalDetails = group({
-  givenName: typed(parseName).required(),
-  /** Absent for someone who has one name. */
-  familyName: typed(parseName),
-  dob: typed(parseDay).required(),
-  nationality: country().required(),
+/** An address and a phone number are read by the rules of `country`. */
+export const contactDetails = group({
   country: country().required(),
-  address: group({
-    line1: line(100).required(),
-    line2: line(100),
-    city: line(60).required(),
-    region: line(60),
-    postalCode: postalCode(),
-  }).when('country', ([where]: unknown[], address) =>
+  address: address.when('country', ([where]: unknown[]) =>
     typeof where === 'string' ? address.shape(addressRulesIn(where)) : address,
   ),
   phone: text()
@@ -68,7 +70,19 @@ export const personalDetails = group({
     .when('country', ([where]: unknown[]) =>
       typed((phone) => parsePhone(phone, typeof where === 'string' ? where : undefined)).required(),
     ),
-  taxId: typed(parseOfficialNumber).when('country', ([where]) => taxIdIn(where)),
+});
+
+export const personalDetails = contactDetails.shape({
+  givenName: typed(parseName).required(),
+  /** Absent for someone who has one name. */
+  familyName: typed(parseName),
+  dob: typed(parseDay).required(),
+  nationality: country().required(),
+  /** For someone abroad: whether `taxId` is an SSN or ITIN, instead of their own country's tax ID. */
+  hasUsTaxId: flag(),
+  taxId: typed(parseOfficialNumber).when(['country', 'hasUsTaxId'], ([where, hasUsTaxId]) =>
+    taxIdIn(where, { hasUsTaxId }),
+  ),
 });
 
 export const identityDocument = group({
@@ -83,13 +97,14 @@ export const identityDocument = group({
 });
 
 export const identitySubmission = personalDetails.concat(identityDocument).shape({
-  /** Consent to the fee table, and to receiving documents electronically. */
+  /** Consent to the fee table. The agreements are accepted beforehand, at `POST /v1/consents`. */
   consent: flag().required().isTrue('consent_required'),
   timeZone: timeZone(),
   /** Required on the first submission. A later submission keeps the PIN that was already chosen. */
   pin: typed(parseNewPin),
 });
 
+export type ContactDetails = InferType<typeof contactDetails>;
 export type PersonalDetails = InferType<typeof personalDetails>;
 export type IdentityDocument = InferType<typeof identityDocument>;
 export type IdentitySubmission = InferType<typeof identitySubmission>;
@@ -99,11 +114,7 @@ export type Address = PersonalDetails['address'];
 export type Application = Pick<
   IdentitySubmission,
   'givenName' | 'familyName' | 'nationality' | 'documentType' | 'issuingCountry'
-> & {
-  /** Erased once the person is approved. */
-  phone?: string;
-  gaveTaxId: boolean;
-};
+> & { gaveTaxId: boolean };
 
 export const legalNameOf = ({
   givenName,
@@ -112,7 +123,9 @@ export const legalNameOf = ({
   familyName ? `${givenName} ${familyName}` : givenName;
 
 /** Our partners know Puerto Rico and the other territories only as states of the U.S. */
-export const withTerritoryAsState = (details: PersonalDetails): PersonalDetails =>
+export const withTerritoryAsState = <Details extends Omit<ContactDetails, 'phone'>>(
+  details: Details,
+): Details =>
   isUsTerritory(details.country)
     ? { ...details, country: 'US', address: { ...details.address, region: details.country } }
     : details;

@@ -1,14 +1,15 @@
 import { parseSixDigits } from '../input/credentials';
 import { parseLocale } from '../input/identity';
+import { contacts } from '../rules/eligibility';
 import { languages } from '../translations/languages';
 import { choice, confirmation, group, typed } from './fields';
-import { identitySubmission } from './identity-submission';
+import { identityAdditions } from './identity-additions';
+import { contactDetails, identitySubmission } from './identity-submission';
 import { me } from './me';
-import * as reply from './reply-fields';
 import { route } from './route';
 import { checked, nothing, stripped } from './schema';
 import { terms } from './terms';
-import { contacts } from '../rules/eligibility';
+import * as reply from './reply-fields';
 
 /** Where the partner has just sent a code: email or phone. Null once both are confirmed. */
 const awaitedContact = stripped(reply.record({ contact: reply.oneOf(contacts).nullable() }));
@@ -43,6 +44,24 @@ export const identity = {
     )
     .output(stripped(me)),
 
+  add: route(
+    'POST',
+    '/v1/identity/additions',
+    'pin',
+    'Give what the identity check has asked for in `kycNeeds`',
+  )
+    .input(checked(identityAdditions.shape({ confirmation })))
+    .output(stripped(me)),
+
+  changeContactDetails: route(
+    'PUT',
+    '/v1/me/contact-details',
+    'pin',
+    'Change your phone number, or your address within the same country',
+  )
+    .input(checked(contactDetails.shape({ confirmation })))
+    .output(stripped(me)),
+
   sendContactCode: route(
     'POST',
     '/v1/identity/contact-codes',
@@ -54,7 +73,7 @@ export const identity = {
     'POST',
     '/v1/identity/contacts',
     'session',
-    "Give the partner's code, after a submission was refused for want of it",
+    "Give the partner's code for an email address or phone number",
   )
     .input(
       checked(

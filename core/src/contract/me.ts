@@ -1,10 +1,12 @@
 import type { InferType } from 'yup';
 import { kycStates, visibilities } from '../rules/access';
+import { contacts } from '../rules/eligibility';
 import { countryCodes } from '../translations/countries';
+import { identityNeeds } from './identity-additions';
 import { documentTypes } from './identity-submission';
 import { challenge } from './partner-codes';
-import * as reply from './reply-fields';
 import { statedLimit } from './stated-amounts';
+import * as reply from './reply-fields';
 
 export const rejectionReasons = [
   'document_unreadable',
@@ -12,6 +14,8 @@ export const rejectionReasons = [
   'selfie_mismatch',
   'details_mismatch',
   'details_missing',
+  // The partner's final answer. The person cannot try again.
+  'refused',
   'other',
 ] as const;
 
@@ -22,10 +26,15 @@ export const me = reply.record({
   email: reply.text(),
   kycState: reply.oneOf(kycStates),
   kycRejection: reply.oneOf(rejectionReasons).nullable(),
+  /** What the check needs before it can go on. If there is nothing, a rejection takes a whole new submission. */
+  kycNeeds: reply.list(reply.oneOf(identityNeeds)),
+  /** A reviewer's comment on the rejection, in the reviewer's own language. */
+  kycComment: reply.text().nullable(),
   legalName: reply.text().nullable(),
+  phone: reply.text().nullable(),
   /**
-   * Given only after a rejection. It is null, as are `address` and `application`, until the session
-   * has given the PIN.
+   * Given only after a rejection. It is null, as are `address`, `phone`, `application` and
+   * `kycComment`, until the session has given the PIN.
    */
   dob: reply.text().nullable(),
   country: reply.oneOf(countryCodes).nullable(),
@@ -44,7 +53,7 @@ export const me = reply.record({
       givenName: reply.text(),
       familyName: reply.text().optional(),
       nationality: reply.oneOf(countryCodes),
-      phone: reply.text().optional(),
+
       documentType: reply.oneOf(documentTypes),
       issuingCountry: reply.oneOf(countryCodes),
       gaveTaxId: reply.flag(),
@@ -61,6 +70,14 @@ export const me = reply.record({
   pinReset: reply.record({ until: reply.instant(), canUndo: reply.flag() }).nullable(),
   hasUnread: reply.flag(),
   isLeaving: reply.flag(),
+  /** True if an agreement that applies to this person has changed since they accepted it. */
+  hasNewAgreements: reply.flag(),
+  /** A changed email address or phone number that the partner wants confirmed with a code. */
+  unconfirmedContact: reply.oneOf(contacts).nullable(),
+  /** True if the partner wants a texted code before it goes on taking euros or USDC for this person. */
+  needsPartnerLogin: reply.flag(),
+  /** True if ordering a card takes an SSN or ITIN, because the issuer has not yet accepted this person. */
+  cardNeedsTaxId: reply.flag(),
   challenges: reply.list(challenge),
   accounts: reply.list(
     reply.record({

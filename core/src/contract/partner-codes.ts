@@ -20,6 +20,17 @@ export const challenge = reply.record({
 export type Challenge = InferType<typeof challenge>;
 
 export const challenges = {
+  sendLoginCode: route(
+    'POST',
+    '/v1/partner-login/codes',
+    'session',
+    'Have the code texted that opens an EU account to euros and USDC',
+  ).output(nothing),
+
+  logIn: route('POST', '/v1/partner-login', 'session', 'Give that code')
+    .input(checked(group({ code: typed(parseSixDigits).required() })))
+    .output(nothing),
+
   sendCode: route('POST', '/v1/challenges/{id}/codes', 'session', 'Have a new code texted')
     .input(byId)
     .output(nothing),

@@ -6,11 +6,12 @@ import { parsePhilippineAccountNumber, parsePhilippineMobile } from '../input/ph
 import { philippineBanks } from '../institutions/philippine-banks';
 import { walletProviders } from '../institutions/philippine-wallets';
 import { payoutCurrencies } from '../money/currency';
+import { purposes } from '../rules/purpose';
 import { countryCodes } from '../translations/countries';
 import { choice, confirmation, country, group, id, line, typed, version } from './fields';
-import * as reply from './reply-fields';
 import { route } from './route';
 import { byId, checked, nothing, stripped } from './schema';
+import * as reply from './reply-fields';
 
 export const payoutTypes = ['wallet', 'bank'] as const;
 
@@ -23,7 +24,12 @@ function onlyFor<Field extends StringSchema>(kind: string, field: Field): Field 
   );
 }
 
-const names = group({ name: typed(parseName).required(), nickname: line(40), country: country() });
+const names = group({
+  name: typed(parseName).required(),
+  nickname: line(40),
+  country: country(),
+  purpose: choice(purposes),
+});
 
 export const recipientFields = names.shape({
   currency: choice(payoutCurrencies).required(),
@@ -57,6 +63,7 @@ export const recipientDetails = reply.record({
 const recipient = recipientDetails.shape({
   id: reply.id(),
   ownerId: reply.id(),
+  purpose: reply.oneOf(purposes),
   /** Send this back with an edit, to detect a concurrent change. */
   version: reply.text(),
   /** How many of the caller's plans pay this recipient. */
@@ -82,13 +89,27 @@ export const recipients = {
     .input(checked(recipientFields))
     .output(stripped(recipient)),
 
-  rename: route('PATCH', '/v1/recipients/{id}', 'session', 'Change the names or the country')
+  rename: route(
+    'PATCH',
+    '/v1/recipients/{id}',
+    'session',
+    'Change the names, the country or the purpose',
+  )
     .input(checked(names.shape({ id: id(), version: version() })))
     .output(stripped(recipient)),
 
   replace: route('PUT', '/v1/recipients/{id}', 'pin', 'Change where the money lands')
     .input(checked(recipientFields.shape({ id: id(), version: version(), confirmation })))
     .output(stripped(recipient)),
+
+  acceptName: route(
+    'POST',
+    '/v1/recipients/{id}/accepted-name',
+    'session',
+    'Say that this is the right person, though their bank has another name',
+  )
+    .input(checked(group({ id: id(), checkId: version().required() })))
+    .output(nothing),
 
   remove: route('DELETE', '/v1/recipients/{id}', 'session', 'Delete a recipient')
     .input(byId)

@@ -16,7 +16,7 @@ const feeSchedule = reply.record({
 export const terms = reply.record({
   providerName: reply.text(),
   partnerBank: reply.text(),
-  partnerTermsUrl: reply.text().nullable(),
+
   supportEmail: reply.text(),
   supportPhone: reply.text(),
   feesCents: feeSchedule,

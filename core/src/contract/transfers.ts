@@ -1,7 +1,9 @@
 import { mixed, type InferType } from 'yup';
 import { payoutCurrencies } from '../money/currency';
 import { isRefusal } from '../refusals';
+import { purposes } from '../rules/purpose';
 import { payoutRails, sendWarnings } from '../rules/quote';
+import { nameChecks } from '../rules/recipient-check';
 import { MAX_NOTE_LENGTH } from '../rules/send';
 import { failureReasons, transferStates } from '../rules/transfer-states';
 import { choice, confirmation, group, id, line, minorUnits } from './fields';
@@ -33,6 +35,7 @@ const priced = reply.record({
   /** Which of the two amounts the person typed. The other was derived from it. */
   typedSide: reply.oneOf(['source', 'target']),
   rail: reply.oneOf(payoutRails),
+  purpose: reply.oneOf(purposes),
   /** True for the payout that empties an account before it closes. */
   closing: reply.flag(),
 });
@@ -44,6 +47,11 @@ export const quote = priced.shape({
     .defined()
     .nullable()
     .meta({ jsonSchema: { type: ['object', 'null'] } }),
+  nameCheck: reply.oneOf(nameChecks),
+  /** The name that the bank holds, if it differs and the bank reveals it. */
+  nameAtBank: reply.text().nullable(),
+  /** False if the recipient's bank takes no instant payment of any size. */
+  takesInstant: reply.flag(),
   warnings: reply.list(reply.oneOf(sendWarnings)),
   /** With the warning `added_elsewhere`, the name of the device that added the recipient. */
   addedOnDevice: reply.text().nullable(),

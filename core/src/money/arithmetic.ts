@@ -26,8 +26,15 @@ export function rateBetween(sourceCents: number, targetMinor: number, targetDeci
     BigInt(targetMinor) * 100n * MILLION,
     BigInt(sourceCents) * 10n ** BigInt(targetDecimals),
   );
-  return `${millionths / MILLION}.${String(millionths % MILLION).padStart(6, '0')}`;
+  return rateOf(millionths);
 }
+
+/** A rate multiplied by `part / whole`, rounded down. */
+export const shareOfRate = (rate: Rate, part: number, whole: number): Rate =>
+  rateOf((millionthsOf(rate) * BigInt(part)) / BigInt(whole));
+
+const rateOf = (millionths: bigint): Rate =>
+  `${millionths / MILLION}.${String(millionths % MILLION).padStart(6, '0')}`;
 
 /** Rounds millionths of a dollar, the unit of reward accruals and USDC, down to cents. */
 export function centsForMicros(micros: number): number {

@@ -23,6 +23,7 @@ test.each([
       'transfer_delayed',
       'member_sent',
       'member_send_undone',
+      'member_send_completed',
     ],
   ],
   ['purchases', ['purchase_made', 'purchase_declined', 'purchase_refunded', 'member_purchase']],
@@ -48,7 +49,7 @@ test.each([
       'shared_account_closed',
     ],
   ],
-  ['identity', ['identity_approved', 'identity_rejected']],
+  ['identity', ['identity_approved', 'identity_rejected', 'identity_incomplete']],
   ['security', []],
 ])('turning off %s silences only %j', (topic, kinds) => {
   const choices = { [`${topic}.push`]: false };

@@ -18,6 +18,7 @@ const notices = {
   reward_paid: ['money', '/rewards'],
   transfer_delayed: ['transfers', '/transfers/:id'],
   member_sent: ['transfers', '/transfers/:id'],
+  member_send_completed: ['transfers', '/transfers/:id'],
   member_send_undone: ['transfers', '/transfers/:id'],
   transfer_completed: ['transfers', '/transfers/:id'],
   transfer_undelivered: ['transfers', '/transfers/:id'],
@@ -46,8 +47,13 @@ const notices = {
   former_member_left: ['family', '/family'],
   shared_account_closed: ['family', '/'],
   identity_approved: ['identity', '/onboarding/status'],
+  identity_incomplete: ['identity', '/onboarding/status'],
   identity_rejected: ['identity', '/onboarding/status'],
   code_needed: ['security', '/challenges/:id'],
+  partner_login_needed: ['security', '/partner-login'],
+  deposit_needs_answer: ['security', '/transactions/:id'],
+  card_not_issued: ['security', '/card'],
+  contact_details_changed: ['security', '/settings/profile'],
   new_sign_in: ['security', '/settings/security'],
   pin_changed: ['security', '/settings/security'],
   pin_reset: ['security', '/settings/security'],
@@ -98,13 +104,15 @@ export const declineNotices: NoticeKind[] = [
   'purchase_declined',
 ];
 
+/** These are not emailed as notifications, because an invitation or a receipt says the same. */
+const haveOwnEmail = new Set<NoticeKind>(['invited', 'money_arrived', 'transfer_completed']);
+
 export function isSentBy(
   channel: NoticeChannel,
   kind: NoticeKind,
   choices: NoticeChoices,
 ): boolean {
-  // An invitation already has its own email, which contains its link.
-  if (kind === 'invited' && channel === 'email') return false;
+  if (haveOwnEmail.has(kind) && channel === 'email') return false;
   const topic = topicOfNotice(kind);
   return topic === 'security' || isChosen(choices, topic, channel);
 }

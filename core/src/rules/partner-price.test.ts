@@ -9,6 +9,6 @@ test.each([
   [100_00, 103_01, false],
   [1_50, 3_51, true],
   [1_50, 3_52, false],
-])('having quoted %i cents, we bear a cost of %i: %s', (sourceCents, costCents, borne) => {
-  expect(isWithinPriceTolerance({ sourceCents, costCents }, tolerance)).toBe(borne);
+])('having quoted %i cents, we bear a cost of %i: %s', (expectedCents, costCents, borne) => {
+  expect(isWithinPriceTolerance({ expectedCents, costCents }, tolerance)).toBe(borne);
 });

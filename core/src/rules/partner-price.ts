@@ -1,21 +1,53 @@
+import { shareOfRate, sourceCentsFor, type Rate } from '../money/arithmetic';
+import type { TypedAmount } from './quote';
+
+/** The partner takes its fixed fee from what we send, then its share of the rest, and converts what is left. */
+export interface PartnerFees {
+  fixedCents: number;
+  shareMillionths: number;
+}
+
+/**
+ * The rate at which a send pays for the partner's fees. Our own fee of `ourFeeCents` goes toward the
+ * fixed one, so the rate depends on the amount only if that is not enough.
+ */
+export function rateAfterFees(
+  marketRate: Rate,
+  typed: TypedAmount,
+  { fixedCents, shareMillionths, ourFeeCents }: PartnerFees & { ourFeeCents: number },
+): Rate {
+  const rate = shareOfRate(marketRate, 1_000_000 - shareMillionths, 1_000_000);
+  const unpaidCents = fixedCents - ourFeeCents;
+  if (unpaidCents <= 0) return rate;
+
+  const convertedCents =
+    'sourceCents' in typed
+      ? typed.sourceCents - unpaidCents
+      : sourceCentsFor(typed.targetMinor, rate);
+  // An amount that the fee would swallow is below the minimum, and is refused.
+  return convertedCents > 0
+    ? shareOfRate(rate, convertedCents, convertedCents + unpaidCents)
+    : rate;
+}
+
 export interface PriceTolerance {
-  /** Allows for the partner's fixed fees, which matter most on a small send. */
+  /** Allows for a fixed fee that the partner did not list with its rate. */
   priceToleranceCents: number;
-  /** Allows for the partner's percentage fee, and for the market moving after our quote. */
+  /** Allows for the market moving after our quote. */
   priceToleranceBasisPoints: number;
 }
 
-/** The most that we pay the partner for a payout that we quoted at `sourceCents`. */
+/** The most that we pay the partner for a payout that we expected to cost `expectedCents`. */
 export const mostPayoutCostCents = (
-  sourceCents: number,
+  expectedCents: number,
   { priceToleranceCents, priceToleranceBasisPoints }: PriceTolerance,
 ) =>
-  sourceCents +
+  expectedCents +
   priceToleranceCents +
-  Number((BigInt(sourceCents) * BigInt(priceToleranceBasisPoints)) / 10_000n);
+  Number((BigInt(expectedCents) * BigInt(priceToleranceBasisPoints)) / 10_000n);
 
-/** Whether we honour our quote of `sourceCents` when the partner will charge us `costCents`. */
+/** Whether we honour our quote when the partner will charge us `costCents`. */
 export const isWithinPriceTolerance = (
-  { sourceCents, costCents }: { sourceCents: number; costCents: number },
+  { expectedCents, costCents }: { expectedCents: number; costCents: number },
   tolerance: PriceTolerance,
-) => costCents <= mostPayoutCostCents(sourceCents, tolerance);
+) => costCents <= mostPayoutCostCents(expectedCents, tolerance);

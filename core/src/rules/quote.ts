@@ -42,17 +42,24 @@ export const typedAmountOf = ({
 export const sameFigures = (a: Figures, b: Figures) =>
   (['sourceCents', 'targetMinor', 'rate', 'feeCents'] as const).every((key) => a[key] === b[key]);
 
-export const payoutRails = ['instapay', 'pesonet', 'spei', 'sepa'] as const;
+export const payoutRails = ['instapay', 'pesonet', 'spei', 'sepa', 'sepa_standard'] as const;
 export type PayoutRail = (typeof payoutRails)[number];
 
-export function payoutRailFor(to: Destination, targetMinor: number): PayoutRail {
-  if (to.iban) return 'sepa';
+export function payoutRailFor(
+  to: Destination,
+  targetMinor: number,
+  takesInstant = true,
+): PayoutRail {
+  if (to.iban) return takesInstant ? 'sepa' : 'sepa_standard';
   if (to.clabe) return 'spei';
   const onInstaPay = to.walletProvider ? true : philippineBank(to.bankCode)?.instaPay;
-  return onInstaPay && targetMinor <= INSTAPAY_CEILING_MINOR ? 'instapay' : 'pesonet';
+  return takesInstant && onInstaPay && targetMinor <= INSTAPAY_CEILING_MINOR
+    ? 'instapay'
+    : 'pesonet';
 }
 
-export const arrivalBy = (rail: PayoutRail) => (rail === 'pesonet' ? 'business_day' : 'instant');
+export const arrivalBy = (rail: PayoutRail) =>
+  rail === 'pesonet' || rail === 'sepa_standard' ? 'business_day' : 'instant';
 
 export const sendWarnings = [
   'earlier_send_delayed',

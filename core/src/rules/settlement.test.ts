@@ -13,14 +13,14 @@ test.each([
     "a priced payout keeps the partner's price",
     500_00,
     398_01,
-    [{ sourceCents: 100_00, costCents: 100_40 }],
+    [{ expectedCents: 100_00, costCents: 100_40 }],
     -1_59,
   ],
   [
     'an unpriced payout keeps the most that it can cost',
     100_00,
     0,
-    [{ sourceCents: 100_00, costCents: null }],
+    [{ expectedCents: 100_00, costCents: null }],
     3_00,
   ],
 ])('%s', (_name, cashCents, owedCents, payouts, cents) => {

@@ -6,14 +6,14 @@ export interface CashPosition {
   /** What we owe the family: its balances, and what is held for open card purchases. */
   owedCents: number;
   /** Open payouts, which our books take from the cash only on delivery. */
-  payouts: { sourceCents: number; costCents: number | null }[];
+  payouts: { expectedCents: number; costCents: number | null }[];
 }
 
 /** The most that the open payouts can take. One that the partner has not priced may cost more than we quoted. */
 export const payoutReserveCents = ({ payouts }: CashPosition, tolerance: PriceTolerance) =>
   payouts.reduce(
-    (cents, { sourceCents, costCents }) =>
-      cents + (costCents ?? mostPayoutCostCents(sourceCents, tolerance)),
+    (cents, { expectedCents, costCents }) =>
+      cents + (costCents ?? mostPayoutCostCents(expectedCents, tolerance)),
     0,
   );
 

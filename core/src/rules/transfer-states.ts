@@ -18,6 +18,9 @@ export const failureReasons = [
   'our_fault',
   'not_authorized',
   'price_moved',
+  'declined',
+  'agreements_needed',
+  'sender_unverified',
   'other',
 ] as const;
 

@@ -90,7 +90,7 @@ export function connect(apiUrl: string, store: Store, onSessionExpired: () => vo
       async (call) => {
         const session = store.get(sessionAtom);
         const limit =
-          call.context.onFile || call.path.join('.') === 'identity.submit'
+          call.context.onFile || ['identity.submit', 'identity.add'].includes(call.path.join('.'))
             ? FILE_LIMIT_MS
             : CALL_LIMIT_MS;
         try {

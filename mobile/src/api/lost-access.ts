@@ -5,7 +5,14 @@ import { wasRefused } from './failures';
 // When a person's access changes, data fetched under the old access is dropped from the cache.
 
 /** Route groups that are about the person alone, whatever accounts they are on. */
-const personal = new Set<unknown>(['identity', 'recipients', 'cases', 'security', 'leaving']);
+const personal = new Set<unknown>([
+  'agreements',
+  'identity',
+  'recipients',
+  'cases',
+  'security',
+  'leaving',
+]);
 
 const isAboutAnAccount = ({ queryKey: [route] }: Query) =>
   Array.isArray(route) && !personal.has(route[0]);

@@ -5,7 +5,7 @@ import type { Storage } from '../device/device';
 import { upgradeSavedCache } from './upgrade-saved-cache';
 
 /** Raise this when a saved reply changes shape, and have `upgradeSavedCache` convert the old shape. */
-const VERSION = 2;
+const VERSION = 3;
 const KEY = 'cache';
 
 /** Spread into a query's options to keep its data off the disk. */

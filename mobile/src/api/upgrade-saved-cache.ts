@@ -1,4 +1,4 @@
-import { localAllowanceOf, type Spending } from '@family/core';
+import { DEFAULT_PURPOSE, localAllowanceOf, type Spending } from '@family/core';
 import { hashKey } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
@@ -15,12 +15,12 @@ function upgradeSpending(spending: Spending): Spending {
   return { ...spending, extraCents, local, balanceIsLow: false, version };
 }
 
-/** The fields that version 2 added to each kind of record, keyed by a field unique to it. */
+/** The fields added since version 1 to each kind of record, keyed by a field unique to it. */
 const addedFields = Object.entries({
-  hasUnread: { application: null, frozenCents: null, signOutKey: '' },
+  hasUnread: { application: null, frozenCents: null, signOutKey: '', kycNeeds: [] },
   invitationExpired: { kycState: null },
   declineReason: { undone: null, original: null, depositState: null, reference: '' },
-  payoutType: { version, planCount: 0 },
+  payoutType: { version, planCount: 0, purpose: DEFAULT_PURPOSE },
   lostRecipient: { version, undelivered: [], history: [] },
   balanceIsShort: { local: null },
   answeredAt: { messages: [], cancelledTransfer: false },
@@ -42,5 +42,5 @@ export function upgradeSavedCache(text: string): PersistedClient {
     query.queryKey = ['draft', 'recipient'];
     query.queryHash = hashKey(query.queryKey);
   }
-  return { ...upgraded, buster: saved.buster.replace('1:', '2:') };
+  return { ...upgraded, buster: saved.buster.replace('1:', '3:') };
 }

@@ -66,6 +66,12 @@ export interface Bound<Values extends FieldValues> extends Omit<FieldProps, 'err
   name: FieldPath<Values>;
 }
 
+/** The props of a set of fields that one form has at its top level, and another inside a group. */
+export interface NestedFields<Values extends FieldValues, Name> {
+  control: Control<Values>;
+  pathOf: (name: Name) => FieldPath<Values>;
+}
+
 export function useBoundField<Values extends FieldValues>({
   control,
   name,

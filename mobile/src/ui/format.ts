@@ -40,6 +40,7 @@ function formatsFor({ language, locale }: Reader) {
     percent: (rate: Rate) => formatPercent(rate, locale),
     rate: (rate: Rate) => formatRate(rate, locale),
     time: dates({ hour: 'numeric', minute: '2-digit' }),
+    timeWithZone: dates({ hour: 'numeric', minute: '2-digit', timeZoneName: 'short' }),
     exactTime: dates({ hour: 'numeric', minute: '2-digit', second: '2-digit' }),
     day: dates({ month: 'short', day: 'numeric' }),
     date: dates({ month: 'short', day: 'numeric', year: 'numeric' }),

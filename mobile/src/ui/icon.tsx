@@ -16,6 +16,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -77,6 +78,7 @@ const icons = {
   document: FileText,
   download: Download,
   edit: Pencil,
+  external: ExternalLink,
   fee: Receipt,
   freeze: Snowflake,
   help: LifeBuoy,

@@ -3,7 +3,13 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './database';
 import { dayOf } from './days';
 
-type DailyTask = 'ledger_totals' | 'settlement' | 'bank_reconciliation' | 'issuer_reconciliation';
+type DailyTask =
+  | 'ledger_totals'
+  | 'settlement'
+  | 'bank_reconciliation'
+  | 'issuer_reconciliation'
+  | 'agreements'
+  | 'statements';
 type Work = (period: { since: Date; now: Date }) => Promise<unknown>;
 
 const RUNS_AT_UTC_HOUR = 1;

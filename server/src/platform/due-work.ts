@@ -14,6 +14,9 @@ const TICK_MS = 500;
 const LONGEST_WAIT_SECONDS = 60 * 60;
 
 type DueTable =
+  | 'identityPolls'
+  | 'customerUpdates'
+  | 'partnerLogins'
   | 'transfers'
   | 'receivingDetails'
   | 'deposits'

@@ -44,11 +44,15 @@ export function serveApi<RequestContext extends Context>(
   }
 
   http.all('/v1/*', handler);
-  http.post(
-    '/v1/identity',
-    { bodyLimit: 3 * MAX_PHOTO_LENGTH + MAX_BODY_BYTES, onRequest: beforePhotos },
-    handler,
-  );
+  for (const [path, photos] of [
+    ['/v1/identity', 3],
+    ['/v1/identity/additions', 4],
+  ] as const)
+    http.post(
+      path,
+      { bodyLimit: photos * MAX_PHOTO_LENGTH + MAX_BODY_BYTES, onRequest: beforePhotos },
+      handler,
+    );
   http.get(BATCH_PATH, handler);
 
   let document: ReturnType<typeof openApiDocument> | undefined;

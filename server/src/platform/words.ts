@@ -20,6 +20,12 @@ const newWords = ({ language, locale }: Reader) => ({
   money: (minor: number, currency = 'USD') => formatMoney(minor, { currency, locale }),
   day: (day: string, style: Intl.DateTimeFormatOptions = { dateStyle: 'long' }) =>
     new Date(day).toLocaleString(dateLocaleOf({ language, locale }), { timeZone: 'UTC', ...style }),
+  moment: (at: string, timeZone: string) =>
+    new Date(at).toLocaleString(dateLocaleOf({ language, locale }), {
+      timeZone,
+      dateStyle: 'long',
+      timeStyle: 'long',
+    }),
 });
 
 export type Words = ReturnType<typeof newWords>;

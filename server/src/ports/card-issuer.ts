@@ -1,11 +1,13 @@
 import type {
+  AccountStatus,
   CardDetails,
   CardState,
   DeclineReason,
   WalletChallenge,
   WalletPass,
 } from '@family/core';
-import type { Customer } from './customer';
+import type { Customer, CustomerUpdate } from './customer';
+import type { Finding } from './findings';
 import type { AuthorizationRequest, PartnerEvent, PurchaseEvent, Webhook } from './partner-events';
 import type { CashStatement, Period, StatementRequest, TimeLimit } from './statements';
 
@@ -13,6 +15,17 @@ import type { CashStatement, Period, StatementRequest, TimeLimit } from './state
 export interface CardIssuer {
   /** Returns the issuer's id for the person: the same one each time for one `userId`. */
   registerCardHolder(customer: Customer, signal: AbortSignal): Promise<string>;
+
+  /** Brings the issuer's record of a cardholder up to date. `closed` cannot be undone. */
+  updateCardHolder(
+    holder: {
+      userId: string;
+      cardHolderId: string;
+      status: AccountStatus;
+      details?: CustomerUpdate;
+    },
+    signal: AbortSignal,
+  ): Promise<void>;
 
   /** Creates an active card. `cardId` is the idempotency key. */
   createCard(
@@ -41,6 +54,8 @@ export interface CardIssuer {
   listCardEvents(period: Period, timeLimit: TimeLimit): AsyncIterable<PartnerEvent>;
   /** The statement of our money at the issuer. Its lines are purchases' clearings and refunds. */
   readIssuerStatement(request: StatementRequest, timeLimit: TimeLimit): Promise<CashStatement>;
+
+  checkIssuer(appUrl: string, timeLimit: TimeLimit): Promise<Finding[]>;
 
   /** Verifies and parses an authorization request. Gives `refund` if it is for a refund. */
   readAuthorization(webhook: Webhook): AuthorizationRequest | 'refund' | 'forged';

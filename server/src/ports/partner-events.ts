@@ -1,9 +1,11 @@
 import type {
   Currency,
   DeclineReason,
+  DepositNeed,
   DepositRail,
   DepositState,
   FailureReason,
+  IdentityNeed,
   PayoutState,
   PurchaseAmounts,
   RejectionReason,
@@ -17,6 +19,7 @@ interface PayoutEvent {
   reason?: FailureReason;
   /** What the partner charges us for the payout, with fees. */
   costCents?: number;
+  partnerTransactionId?: string;
 }
 
 /** A deposit's full current state. It lands in the customer's own account at the partner. */
@@ -36,6 +39,9 @@ export interface DepositEvent {
   sender: string;
   memo?: string;
   network?: string;
+  transactionHash?: string;
+  /** For a held deposit, what the customer must do to have it released. */
+  needs?: DepositNeed;
 }
 
 /** Money has moved at the partner in a way that we cannot record. An operator must look at it. */
@@ -63,6 +69,9 @@ export interface IdentityEvent {
   revision: number;
   /** Null when approved. */
   rejection: RejectionReason | null;
+  /** What would let a rejected check go on, if the partner says. */
+  needs?: IdentityNeed[];
+  comment?: string;
 }
 
 /** The fields that every message from the issuer has about a purchase. The ids are the issuer's. */

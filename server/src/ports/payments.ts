@@ -1,23 +1,28 @@
 import type {
   Currency,
   FailureReason,
+  PartnerFees,
   PayoutCurrency,
   PayoutState,
   ReceivingDetail,
   ReceivingRail,
+  RecipientCheck,
   RecipientDetails,
   Refusal,
   Transfer,
+  WalletDeclaration,
 } from '@family/core';
 import type { CardIssuer } from './card-issuer';
 import type { Challenger } from './challenger';
-import type { Customer } from './customer';
+import type { Customers } from './customer';
+import type { Finding } from './findings';
 import type { PartnerEvent, WebhookSource } from './partner-events';
+import type { DeliveryRecords } from './records';
 import type { CashStatement, Period, StatementRequest, TimeLimit } from './statements';
 
 /** Receiving details from the partner. `holderName` defaults to the account owner's name. */
 export type IssuedDetails = Partial<
-  Omit<ReceivingDetail, 'id' | 'accountId' | 'rail' | 'state'>
+  Omit<ReceivingDetail, 'id' | 'accountId' | 'rail' | 'state' | 'payment'>
 > & {
   /**
    * Set if the details lead to an account that forwards each payment to the customer's dollar
@@ -29,11 +34,13 @@ export type IssuedDetails = Partial<
 /** A quote that the sender confirmed. `transferId` is the idempotency key of all its calls. */
 export interface PayoutQuote extends Pick<
   Transfer,
-  'sourceCents' | 'targetCurrency' | 'targetMinor' | 'rail' | 'reference'
+  'sourceCents' | 'targetCurrency' | 'targetMinor' | 'rail' | 'reference' | 'purpose'
 > {
   transferId: string;
   /** The account's owner, whose cash pays for it and who is the sender of record. */
   customerId: string;
+  /** Whether to pay even if the recipient's bank holds another name. */
+  nameAccepted: boolean;
 }
 
 export interface PayoutStatus {
@@ -43,7 +50,9 @@ export interface PayoutStatus {
    * nothing, because the customer's account holds too little cash.
    */
   state: PayoutState | 'unstarted' | 'challenged' | 'unfunded';
+  /** Why it failed. For an `unstarted` payout, why the partner refused to start it. */
   reason?: FailureReason;
+  partnerTransactionId?: string;
   /** What the partner charges us for the payout, with fees. Known once it is prepared. */
   costCents?: number;
   /** Given for a prepared payout that has not started: after this time, it never can. */
@@ -72,7 +81,7 @@ export type MovementStatus =
   | { state: 'pending' | 'challenged' | 'failed' }
   // If the partner has quoted it, it can still be started once there is cash, until that expires.
   | { state: 'unfunded'; isQuoted?: boolean }
-  | { state: 'completed'; sentMinor: number; receivedCents: number };
+  | { state: 'completed'; sentMinor: number; receivedCents: number; partnerTransactionId: string };
 
 export const canNeverMove = (status: MovementStatus | null) =>
   status?.state === 'failed' || (status?.state === 'unfunded' && !status.isQuoted);
@@ -84,18 +93,34 @@ export interface BankChange {
 }
 
 /** The payment partner's API. A rejection, as after an abort, means an unknown outcome. */
-export interface BankRails extends Challenger {
-  /** Returns the partner's id for the person: the same one each time for one `userId`. */
-  registerCustomer(customer: Customer, signal: AbortSignal): Promise<string>;
-
+export interface BankRails extends Customers, Challenger, DeliveryRecords {
   /** Issues receiving details, if the partner has the rail. A repeat gives the same ones. */
   issueDetails(
     rail: ReceivingRail,
     customerId: string,
     signal: AbortSignal,
-  ): Promise<IssuedDetails | 'unavailable'>;
+  ): Promise<IssuedDetails | 'unavailable' | 'needs_login' | 'per_payment'>;
+  /** Issues a CLABE for one payment of `minor` centavos, which will be credited as `cents`. */
+  issueDetailsForPayment(
+    payment: { customerId: string; minor: number },
+    signal: AbortSignal,
+  ): Promise<{ details: IssuedDetails; cents: number; expiresAt: Date }>;
+  /** Says whose wallet an address is. Returns a page on which to prove it, if the partner wants that. */
+  declareWallet(
+    wallet: WalletDeclaration & { customerId: string; address: string; network: string },
+    signal: AbortSignal,
+  ): Promise<string | null>;
 
-  getPayoutLimits(currency: PayoutCurrency, signal: AbortSignal): Promise<{ minMinor: number }>;
+  getCorridor(
+    currency: PayoutCurrency,
+    signal: AbortSignal,
+  ): Promise<PartnerFees & { minMinor: number }>;
+  /** Asks the recipient's bank about their account. It moves no money, and is safe to repeat. */
+  checkRecipient(
+    customerId: string,
+    recipient: RecipientDetails,
+    signal: AbortSignal,
+  ): Promise<RecipientCheck>;
 
   /** Why the partner cannot make this payout, apart from its minimum amount. Null if it can. */
   findObstacle(
@@ -134,6 +159,8 @@ export interface BankRails extends Challenger {
     request: StatementRequest,
     timeLimit: TimeLimit,
   ): Promise<CashStatement>;
+
+  checkBank(appUrl: string, timeLimit: TimeLimit): Promise<Finding[]>;
 }
 
 export type Payments = CardIssuer & BankRails & WebhookSource;

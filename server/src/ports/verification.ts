@@ -1,11 +1,18 @@
-import type { Contact, IdentityDocument, PersonalDetails, RejectionReason } from '@family/core';
-import type { WebhookSource } from './partner-events';
+import type {
+  Contact,
+  Country,
+  IdentityAdditions,
+  IdentityDocument,
+  PersonalDetails,
+  RejectionReason,
+} from '@family/core';
+import type { IdentityEvent, WebhookSource } from './partner-events';
 
 export interface IdentityCheck extends PersonalDetails, IdentityDocument {
   customerId: string;
 }
 
-export interface IdentityAttempt {
+export interface IdentityAttempt extends Pick<IdentityEvent, 'needs' | 'comment'> {
   /** The id that `identity.decided` will carry. A partner may reuse it for later attempts. */
   attemptId: string;
   revision: number;
@@ -27,4 +34,12 @@ export interface Verification extends WebhookSource {
   ): Promise<boolean>;
 
   submit(check: IdentityCheck, signal: AbortSignal): Promise<IdentityAttempt>;
+  /** Gives the partner what it asked for, and has it check again. */
+  add(
+    person: { customerId: string; country: Country },
+    additions: IdentityAdditions,
+    signal: AbortSignal,
+  ): Promise<IdentityAttempt>;
+  /** The partner's latest verdict, for when its webhook has not come. Null while there is none. */
+  findVerdict(customerId: string, signal: AbortSignal): Promise<IdentityEvent | null>;
 }

@@ -1,6 +1,6 @@
-import { isCountry } from '@family/core';
 import { existsSync } from 'node:fs';
 import { isIP } from 'node:net';
+import { isCountry } from '@family/core';
 import { array, number, object, string, ValidationError, type InferType } from 'yup';
 import { defaultSettings } from '../services';
 
@@ -79,9 +79,9 @@ const environment = object({
   GRID_CLIENT_SECRET: required(),
   GRID_WEBHOOK_KEY_FILE: file().required(MISSING),
   GRID_PLATFORM_ACCOUNT: required(),
-  GRID_TERMS_URL: address('https'),
+
   GRID_CURRENCIES: list(),
-  GRID_AGREEMENTS: list(),
+
   GRID_BANK_NAMES: optional(),
 
   PROVIDER_NAME: required(),
@@ -89,6 +89,9 @@ const environment = object({
   SUPPORT_EMAIL: required().email(),
   SUPPORT_PHONE: required(),
   REGULATOR: required(),
+  TERMS_URL: address('https'),
+  PRIVACY_URL: address('https'),
+  CARDHOLDER_AGREEMENT_URL: address('https'),
   SEND_FEE_CENTS: whole(defaultSettings.sendFeeCents),
   PRICE_TOLERANCE_CENTS: whole(defaultSettings.priceToleranceCents),
   PRICE_TOLERANCE_BASIS_POINTS: whole(defaultSettings.priceToleranceBasisPoints),

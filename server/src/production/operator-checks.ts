@@ -1,7 +1,9 @@
+import { cleanText } from '@family/core';
 import { withOperatorLog, type Operator } from '../features/operators/operator-log';
 import { reconcileNow } from '../features/reconciliation/reconcile';
+import { settle } from '../features/settlement/settle';
 import { audit } from '../ledger/audit';
-import { countArgument } from './operator-arguments';
+import { countArgument, idArgument } from './operator-arguments';
 import { fail, type CommandParts } from './operator-terminal';
 
 export function addCheckCommands({ program, connect, print, show, act }: CommandParts) {
@@ -23,6 +25,46 @@ export function addCheckCommands({ program, connect, print, show, act }: Command
     show(found);
     if (found.length > 0) fail();
   });
+  act('settle', "Settle a family's cash with the platform's now")
+    .argument('<account>', 'its id', idArgument)
+    .action(async (accountId: string, operator: Operator) => {
+      await withOperatorLog(connect(), operator, { act: 'settle', subject: accountId });
+      const outcome = await settle(connect(), accountId);
+      print(
+        {
+          settled: 'Settled.',
+          waiting: 'The partner has not finished. A running server follows it up.',
+          refused: 'The partner refused.',
+        }[outcome],
+      );
+      if (outcome === 'refused') fail();
+    });
+
+  program
+    .command('check-partners')
+    .description(
+      "Try the partners' credentials and our assumptions, with calls that change nothing",
+    )
+    .action(async () => {
+      const { payments, settings, timeLimit } = connect();
+      const found = {
+        'The payment partner': await payments.checkBank(settings.appUrl, timeLimit),
+        'The card issuer': await payments.checkIssuer(settings.appUrl, timeLimit),
+      };
+      for (const [partner, findings] of Object.entries(found)) {
+        print(partner);
+        for (const { outcome, point, detail } of findings)
+          print(`  ${outcome.padEnd(9)}  ${point}: ${cleanText(detail)}`);
+      }
+      print('\nNo read-only call can settle the other points in docs/partners.md.');
+      if (
+        Object.values(found)
+          .flat()
+          .some(({ outcome }) => outcome === 'problem')
+      )
+        fail();
+    });
+
   program
     .command('log')
     .description('What operators have done, newest first')

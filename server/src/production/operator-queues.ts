@@ -20,13 +20,16 @@ export function addQueueCommands({ program, connect, print, show, act, onId }: C
     ['unfunded_transfers', 'Transfers that wait because there is too little cash at the partner'],
     ['late_payouts', 'Transfers that the partner paid after we refunded them'],
     ['stuck_settlements', "Families whose cash could not be settled with the platform's"],
+    ['partner_problems', "Partners' errors that only an operator can fix"],
+    ['stuck_customer_updates', 'People whose changed details a partner has not taken'],
+    ['stuck_cards', 'Cards that the issuer has not made or changed after an hour'],
     ['differences', 'What reconciliation found and could not repair'],
     ['proposed_adjustments', 'Large adjustments that wait for a second operator'],
     ['money_owed', 'Money of people who have left'],
   ] as const;
   for (const [queue, about] of queues) {
     program
-      .command(queue.replace('_', '-'))
+      .command(queue.replaceAll('_', '-'))
       .description(about)
       .action(async () => show(await queuesOf(connect())[queue].execute()));
   }
@@ -35,8 +38,11 @@ export function addQueueCommands({ program, connect, print, show, act, onId }: C
   act('return-deposit', 'Record that a held or pending deposit went back to its sender')
     .argument('<deposit>', 'its id', idArgument)
     .action(onId(returnDeposit));
-  act('mark-reviewed', 'Take a late payout or a reversed deposit off its list')
-    .argument('<id>', "the transfer's or the deposit's", idArgument)
+  act(
+    'mark-reviewed',
+    'Take a late payout, reversed deposit, partner problem or customer update off its list',
+  )
+    .argument('<id>', 'as the list shows it', idArgument)
     .action(onId((tx, _clock, id) => markReviewed(tx, id)));
   act('retry-transfer', 'Ask the partner about a stuck transfer now')
     .argument('<transfer>', 'its id', idArgument)

@@ -16,7 +16,7 @@ export function serverOptionsFrom(env: Environment, log: FastifyBaseLogger) {
     webhookPublicKey: readFileSync(env.GRID_WEBHOOK_KEY_FILE, 'utf8'),
     platformAccountId: env.GRID_PLATFORM_ACCOUNT,
     currencies: env.GRID_CURRENCIES,
-    agreements: env.GRID_AGREEMENTS,
+
     bankNames: Object.fromEntries(new URLSearchParams(env.GRID_BANK_NAMES)),
   });
   const cardIssuer = lithicCards({
@@ -61,7 +61,9 @@ const settingsOf = (env: Environment): Settings => ({
   supportPhone: env.SUPPORT_PHONE,
   regulator: env.REGULATOR,
   sendFeeCents: env.SEND_FEE_CENTS,
-  partnerTermsUrl: env.GRID_TERMS_URL,
+  termsUrl: env.TERMS_URL,
+  privacyUrl: env.PRIVACY_URL,
+  cardholderAgreementUrl: env.CARDHOLDER_AGREEMENT_URL,
   priceToleranceCents: env.PRICE_TOLERANCE_CENTS,
   priceToleranceBasisPoints: env.PRICE_TOLERANCE_BASIS_POINTS,
   approvalAboveCents: env.APPROVAL_ABOVE_CENTS,

@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { members, privateTo, signedIn, thoseWhoSeeAll, viewersOf } from './audiences';
+import {
+  members,
+  ownerAnd,
+  privateTo,
+  signedIn,
+  thoseWhoSeeAll,
+  viewersOf,
+  withPin,
+} from './audiences';
 
 const account = ({ accountId }) => ({ accountId });
 const question = ({ accountId }) => ({ accountId, kind: 'other', message: 'Where is my card?' });
@@ -38,6 +46,18 @@ export const accountRows = [
     thoseWhoSeeAll,
     ({ accountId }) => ({ accountId, rail: 'sepa' }),
   ],
+  // The stand-in gives this family a permanent CLABE.
+  [
+    'POST /v1/accounts/{accountId}/receiving-details/payments',
+    { ...thoseWhoSeeAll, everything: 'not_in_that_state', owner: 'not_in_that_state' },
+    ({ accountId }) => ({ accountId, amountMinor: 500_00 }),
+  ],
+  [
+    'POST /v1/deposits/{id}/declaration',
+    withPin(ownerAnd('owner')),
+    ({ deposit }) => ({ id: deposit.id, origin: 'someone_else', name: 'Ana Ruiz', country: 'ES' }),
+  ],
+  ['GET /v1/deposits/{id}/receipt', viewersOf('owner'), ({ deposit }) => ({ id: deposit.id })],
   ['GET /v1/accounts/{accountId}/statements', thoseWhoSeeAll, account],
   [
     'GET /v1/accounts/{id}/statements/{period}',

@@ -1,6 +1,7 @@
 import { sampleIdentity } from '@family/dev';
 import { NEW_PIN, resetPin } from '../../support/security';
-import { latestCode, mailedCode, newEmail, signIn } from '../../support/signing-in';
+import { inbox, latestCode, mailedCode, newEmail, signIn } from '../../support/signing-in';
+import { SPANISH_PHONE } from '../support/family';
 import { anyone, privateTo, signedIn, withPin } from './audiences';
 
 /** The code that `path` mails, or any code for someone whom it turns away. */
@@ -30,6 +31,12 @@ async function afterOwnersReset({ url, callers: { owner } }) {
   return { oldPin: owner.pin };
 }
 
+async function loginCode({ url, callers: { owner } }, who) {
+  if (who === owner) await owner.post('/v1/partner-login/codes');
+  return { code: (await inbox(url, SPANISH_PHONE))[0].subject.slice(-6) };
+}
+
+const euOwners = { ...signedIn('challenge_over'), owner: 'ok' };
 const applicants = { ...signedIn(), newcomer: 'verification_required' };
 
 export const personRows = [
@@ -60,6 +67,25 @@ export const personRows = [
     { ...signedIn('identity_already_submitted'), newcomer: 'ok' },
     () => sampleIdentity,
   ],
+  [
+    'POST /v1/identity/additions',
+    withPin(signedIn('identity_already_submitted')),
+    () => ({ sourceOfFunds: 'salary' }),
+  ],
+  // Only the owner lives in Spain.
+  [
+    'PUT /v1/me/contact-details',
+    withPin({ ...signedIn('invalid_input'), unverified: 'verification_required', owner: 'ok' }),
+    () => ({
+      country: 'ES',
+      phone: SPANISH_PHONE,
+      address: { line1: 'Calle Nueva 9', city: 'Sevilla', postalCode: '41001' },
+    }),
+  ],
+  ['GET /v1/agreements', signedIn()],
+  ['POST /v1/consents', signedIn(), () => ({ items: [{ id: 'sample-0', version: '1' }] })],
+  ['POST /v1/partner-login/codes', euOwners],
+  ['POST /v1/partner-login', euOwners, loginCode],
   ['POST /v1/identity/contact-codes', applicants],
   // The partner has confirmed the contacts of everyone who is approved, and sent no code to the rest.
   [

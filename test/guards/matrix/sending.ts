@@ -47,6 +47,11 @@ export const sendingRows = [
     ({ recipientId: id }) => ({ id, name: 'Luz', country: 'PH' }),
   ],
   ['PUT /v1/recipients/{id}', withPin(owners), ({ recipientId: id }) => ({ id, ...bbva })],
+  [
+    'POST /v1/recipients/{id}/accepted-name',
+    { ...owners, owner: 'recipient_changed' },
+    ({ recipientId: id }) => ({ id, checkId: 'of-another-name' }),
+  ],
   ['DELETE /v1/recipients/{id}', owners, ({ recipientId: id }) => ({ id })],
 
   ['GET /v1/recent-sends', signedIn()],

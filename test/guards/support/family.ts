@@ -4,7 +4,7 @@ import { caller } from '../../support/callers';
 import { dollars, invite } from '../../support/invitations';
 import { inbox, signIn } from '../../support/signing-in';
 
-const SPANISH_PHONE = '+34612345678';
+export const SPANISH_PHONE = '+34612345678';
 const timeZone = 'Asia/Manila';
 const trusted = { visibility: 'everything', canSend: true } as const;
 const monthlyLimitCents = 200_00;
@@ -100,6 +100,7 @@ async function thingsOf({ owner, allowance, balance }) {
     recipientId,
     transfer,
     transaction: (await owner.activity('?type=send')).find(({ refId }) => refId === transfer.id),
+    deposit: (await owner.activity('?type=receive'))[0],
     membersTransfer: await allowance.send({ sourceCents: 5_00 }),
     quote: await owner.quote({ sourceCents: 5_00 }),
     occurrence: { id: plan.id, occurrenceId: plan.occurrenceId },

@@ -28,13 +28,22 @@ export async function fillDetails(phone) {
   await phone.type('SSN or ITIN', '123-45-6789');
 }
 
+/** From the fees to the ID step. */
+export async function acceptAgreements(phone, pause = noPause) {
+  await phone.sees('Monthly fee');
+  await pause('fees');
+  await phone.tap('Continue');
+  await phone.control('checkbox', /^I consent to receive/).click();
+  await phone.control('checkbox', /^I accept the fees/).click();
+  await pause('agreements');
+  await phone.tap('Continue');
+}
+
 export async function reachDocumentStep(phone, pause = noPause) {
   await fillDetails(phone);
   await pause('details');
   await phone.tap('Continue');
-  await phone.control('checkbox', /I accept these fees/).click();
-  await pause('fees');
-  await phone.tap('Continue');
+  await acceptAgreements(phone, pause);
   await phone.pick('Kind of ID', 'Passport');
   await phone.type('ID number', 'p 123-4567');
 }

@@ -1,6 +1,7 @@
 import { family } from './family';
 import { history } from './history';
 import { joining } from './joining';
+import { partnerRequests } from './partner-requests';
 import { plans } from './plans';
 import { sending } from './sending';
 import { settings } from './settings';
@@ -9,4 +10,4 @@ import { settings } from './settings';
 // new to see. `visit` opens a path, waits for some words, and looks. `screens` names the files of
 // mobile/src/app that the tour has to reach.
 
-export const tours = { joining, history, sending, plans, family, settings };
+export const tours = { joining, history, sending, plans, family, settings, partnerRequests };

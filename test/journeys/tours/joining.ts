@@ -8,6 +8,7 @@ export const joining = {
     'sign-in/code',
     'onboarding/details',
     'onboarding/fees',
+    'onboarding/agreements',
     'onboarding/document',
     'onboarding/camera',
     'onboarding/pin',

@@ -11,6 +11,8 @@ export const settings = {
     'settings/reset-pin',
     'settings/notifications',
     'settings/fees',
+    'settings/agreements',
+    'settings/contact-details',
     'settings/disclosures',
     'settings/deletion',
     'settings/closing-payout',
@@ -30,6 +32,8 @@ export const settings = {
     await visit('/settings/security', 'This device');
     await visit('/settings/reset-pin', 'Email me a code');
     await visit('/settings/notifications', 'Money arriving');
+    await visit('/settings/contact-details', 'ZIP code');
+    await visit('/settings/agreements', 'Cardholder Agreement');
     await visit('/settings/fees', 'Monthly fee');
     await visit('/settings/disclosures', 'What we collect');
     await visit('/settings/deletion', 'Withdraw first');

@@ -1,6 +1,7 @@
 import { cardWrites } from './cards';
 import { familyWrites } from './family';
 import { joiningWrites } from './joining';
+import { partnerRequestWrites } from './partner-requests';
 import { planWrites } from './plans';
 import { sendingWrites } from './sending';
 import { settingsWrites } from './settings';
@@ -21,4 +22,5 @@ export const writes = {
   ...cardWrites,
   ...familyWrites,
   ...settingsWrites,
+  ...partnerRequestWrites,
 };

@@ -14,7 +14,7 @@ const endsTheSession = {
 const signedOut = (phone) => phone.openWith({}, '/sign-in');
 
 let mobiles = 0;
-const newSpanishMobile = () => `+346123456${String((mobiles += 1)).padStart(2, '0')}`;
+export const newSpanishMobile = () => `+346123456${String((mobiles += 1)).padStart(2, '0')}`;
 
 const newcomer = async ({ world }) => ({
   maria: actingAs(world.url, await signIn(world.url)),
@@ -29,7 +29,7 @@ const onboardInSpain = (phone, { mobile }) =>
     await phone.type('Mobile number', mobile);
   });
 
-const partnerCodeCount = async ({ world }, address) =>
+export const partnerCodeCount = async ({ world }, address) =>
   (await inbox(world.url, address)).filter(({ subject }) => subject.includes('Sample Partner'))
     .length;
 

@@ -55,7 +55,7 @@ export const settingsWrites = {
   'POST /v1/sessions/current/pin': {
     given: async ({ world, maria }) => ({ maria: await signIn(world.url, maria.email) }),
     at: '/settings/profile',
-    act: steps('Show my address', pin),
+    act: steps('Show my address and phone', pin),
     effect: async ({ phoneSession }) =>
       (await phoneSession.try('GET', '/v1/me')).body.address?.city,
     changes: [undefined, 'Los Angeles'],

@@ -49,7 +49,10 @@ export async function signInByCode(email) {
 export async function reachDocumentStep() {
   await fillDetails(phone);
   await phone.tap('Continue');
-  await phone.press('checkbox', /I accept these fees/);
+  await phone.sees('Monthly fee');
+  await phone.tap('Continue');
+  await phone.press('checkbox', /^I consent to receive/);
+  await phone.press('checkbox', /^I accept the fees/);
   await phone.tap('Continue');
   await phone.pick('Kind of ID', 'Passport');
   await phone.type('ID number', 'P1234567');

@@ -172,7 +172,12 @@ describe.each([
 
       if (rail === 'sepa' || rail === 'spei') {
         const conversion = { movementId: randomUUID(), customerId, minor, currency };
-        const converted = { state: 'completed', sentMinor: minor, receivedCents: cents };
+        const converted = {
+          state: 'completed',
+          sentMinor: minor,
+          receivedCents: cents,
+          partnerTransactionId: expect.any(String),
+        };
         expect(await inTurn(2, () => bankRails.convertDeposit(conversion, patiently()))).toEqual([
           converted,
           converted,
@@ -187,7 +192,12 @@ describe.each([
   test('a settlement moves cash once in either direction, and never more than the account holds', async () => {
     const person = await approved();
     const [paidIn, takenOut] = [randomUUID(), randomUUID()];
-    const moved = { state: 'completed', sentMinor: 30_00, receivedCents: 30_00 };
+    const moved = {
+      state: 'completed',
+      sentMinor: 30_00,
+      receivedCents: 30_00,
+      partnerTransactionId: expect.any(String),
+    };
     expect(await inTurn(2, () => settle(person, 30_00, paidIn))).toEqual([moved, moved]);
     const first = await statementOf(person);
     expect(first).toMatchObject({
@@ -234,7 +244,7 @@ describe.each([
     ['EUR', '0.925926'],
   ])('%s has a rate of six places, and a minimum', async (currency, rate) => {
     expect(await partner.rates.getRate('USD', currency, patiently())).toBe(rate);
-    expect((await bankRails.getPayoutLimits(currency, patiently())).minMinor).toBeGreaterThan(0);
+    expect((await bankRails.getCorridor(currency, patiently())).minMinor).toBeGreaterThan(0);
   });
 
   test('an unlisted bank is an obstacle', async () => {
@@ -253,6 +263,7 @@ describe.each([
         state: 'unstarted',
         costCents: 100_00,
         expiresAt: expect.any(Date),
+        partnerTransactionId: expect.any(String),
       });
       expect(await events()).toEqual([]);
 

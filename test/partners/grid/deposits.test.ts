@@ -194,6 +194,7 @@ test("a biller's debit is no deposit, and is kept for an operator", async () => 
 });
 
 test('a rail that Grid does not give us is said to be unavailable', async () => {
+  grid.conditions.currencies = ['USD'];
   const maria = await person();
   const path = `/v1/accounts/${maria.accountId}/receiving-details`;
   for (const rail of ['ach_wire', 'spei']) await maria.post(path, { rail });

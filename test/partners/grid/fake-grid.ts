@@ -4,17 +4,38 @@ import { fakeAccounts } from './fake/accounts';
 import { fakeCustomers } from './fake/customers';
 import { fakeDeposits } from './fake/deposits';
 import { executingRoutes } from './fake/executing';
+import { fakeExternalAccounts } from './fake/external-accounts';
 import { serve } from './fake/http';
+import { loginRoutes } from './fake/logins';
+import { rateRoutes } from './fake/prices';
 import { fakeQuotes } from './fake/quotes';
+import { fakeRecords } from './fake/records';
+import { fakeVerifications } from './fake/verifications';
 import { createOutbox } from './fake/webhooks';
 
 export const usualConditions = () => ({
   minorPerCent: { USD: 1, USDC: 10_000, PHP: 56.4, MXN: 17.25, EUR: 1 / 1.08 },
   feeCents: 0,
+  feeShare: 0,
+  currencies: ['USD', 'EUR', 'MXN', 'USDC'],
+  /** Currencies that the platform has, but that no customer can hold beside dollars. */
+  needOwnCustomer: ['MXN'],
+  unservedPlaces: ['NY', 'VE'],
+  agreementVersion: 'v7',
+  furtherFields: [],
+  wantsProofOfAddress: false,
+  webhookEndpoint: 'https://app.example.com/webhooks/verification',
+  paymentRails: { PHP: ['BANK_TRANSFER'], MXN: ['SPEI'], EUR: ['SEPA', 'SEPA_INSTANT'] },
   maxSendingAmount: 100_000_00,
   corridorStatus: 'OPEN',
-  banks: ['BDO Network Bank', 'BDO Unibank, Inc.', 'Bank of the Philippine Islands (BPI)', 'GCash'],
-  nameCheck: 'MATCHED',
+  banks: [
+    'BDO Network Bank',
+    'BDO Unibank, Inc.',
+    'Bank of the Philippine Islands (BPI)',
+    'GCash',
+    'Maya',
+  ],
+
   largestPage: 100,
   hasRuleBasedAccounts: true,
   // Grid's OpenAPI file leaves these open, so they are tried both ways.
@@ -25,7 +46,7 @@ export const usualConditions = () => ({
 });
 
 /**
- * Grid on loopback, written from its OpenAPI file. Its controls take our own ids for people and
+ * Grid on loopback, written from its OpenAPI file and guides. Its controls take our own ids for people and
  * transfers, and resolve once their webhooks have been posted to `webhookUrl`.
  */
 export async function startFakeGrid({ webhookUrl } = {}) {
@@ -51,23 +72,39 @@ export async function startFakeGrid({ webhookUrl } = {}) {
     transactions: new Map(),
   };
 
-  const people = fakeCustomers(state);
+  const checks = fakeVerifications(state);
+  const records = fakeRecords(state);
   const deposits = fakeDeposits(state);
-  const { routes: quoteRoutes, quotes, quoteFor, move } = fakeQuotes(state);
+  const { routes: quoteRoutes, quotes, quoteFor, move, refund } = fakeQuotes(state);
   const { baseUrl, ...http } = await serve(
     {
       ...accountRoutes,
-      ...people.routes,
+      ...fakeCustomers(state),
+      ...checks.routes,
+      ...records.routes,
+      ...rateRoutes(state),
+      ...loginRoutes(state),
+      ...fakeExternalAccounts({ ...state, ...deposits }),
       ...quoteRoutes,
-      ...executingRoutes({ ...state, quotes, move }),
+      ...executingRoutes({ ...state, quotes, move, refund }),
     },
     { spec, credentials: 'sample-id:sample-secret', afterReply: webhooks.deliver },
   );
 
   const customerOf = (userId) =>
     [...state.customers.values()].find((each) => each.platformCustomerId === userId);
+  const externalAccountsOf = (userId) =>
+    [...state.accounts.values()].filter(
+      (each) => !each.type && each.customerId === customerOf(userId).id,
+    );
   const dollarAccountOf = (userId) =>
     userId ? state.accountOf(customerOf(userId), 'USD') : platform;
+  const wirePlatform = (wire) =>
+    deposits.payIn(
+      { id: 'Platform:ours', platformCustomerId: 'platform' },
+      { rail: 'wire', to: platform, ...wire },
+    );
+
   const control =
     (act) =>
     async (...given) => {
@@ -96,23 +133,48 @@ export async function startFakeGrid({ webhookUrl } = {}) {
     cashCents: (userId?) => dollarAccountOf(userId).minor,
     /** Changes that balance with no transaction and no webhook. */
     plantCents: (cents, userId?) => state.adjust(dollarAccountOf(userId), cents),
-    /** Pays into the platform's account, and gives the transaction's id. */
-    payInCapital: control((amountMinor) =>
-      deposits.payIn(
-        { id: 'Platform:ours', platformCustomerId: 'platform' },
-        { rail: 'wire', amountMinor, to: platform },
-      ),
-    ),
+    /** These pay into and out of the platform's account, and give the transaction's id. */
+    payInCapital: control((amountMinor) => wirePlatform({ amountMinor })),
+    payOutCapital: control((amountMinor) => wirePlatform({ amountMinor, direction: 'DEBIT' })),
     /** To an email address or a phone number, oldest first. */
     codesSentTo: state.codes.sentTo,
     /** Expires every code sent so far. Grid answers an expired code as it does a wrong code. */
     expireCodes: state.codes.expire,
 
-    approveIdentity: control((userId) => people.decide(customerOf(userId))),
-    /** `details` are further fields of Grid's `VerificationError`. */
-    rejectIdentity: control((userId, type, details?) =>
-      people.decide(customerOf(userId), { type, ...details }),
+    approveIdentity: control((userId) => checks.decide(customerOf(userId), 'APPROVED')),
+    /** A rejection is final. */
+    rejectIdentity: control((userId, type) =>
+      checks.decide(customerOf(userId), 'REJECTED', [{ type }]),
     ),
+    /** Sends a check back for corrections. Takes a list of Grid's `VerificationError`. */
+    askForMore: control((userId, errors, comment?) =>
+      checks.sendBack(customerOf(userId), errors, comment),
+    ),
+
+    finishNameChecks(userId, nameCheck) {
+      for (const account of externalAccountsOf(userId)) account.nameCheck = nameCheck;
+    },
+    proveWallets: control((userId) => {
+      for (const wallet of externalAccountsOf(userId))
+        deposits.onWalletChanged(Object.assign(wallet, { status: 'ACTIVE' }));
+    }),
+    transactionsOf: (userId) =>
+      [...state.transactions.values()].filter((each) => each.platformCustomerId === userId),
+    statementsOf: (userId) => records.statementsOf(customerOf(userId)),
+
+    /** Someone pays the CLABE of the person's newest quote. */
+    payQuote: control((userId) =>
+      move(
+        [...quotes.values()].findLast(({ source }) => source.customerId === customerOf(userId).id),
+        'PROCESSING',
+      ),
+    ),
+    refundDeposit: control(deposits.refund),
+    /** Grid's staff cancel a payout: it is refunded, and then ends as COMPLETED. */
+    cancelPayoutByHand: control((transferId) => {
+      refund(quoteFor(transferId), 'COMPLETED', 'USER_CANCELLATION');
+      move(quoteFor(transferId), 'COMPLETED');
+    }),
     /** Takes `{ amountMinor, rail?, sender?, memo?, status? }`, and gives the deposit's id. */
     payIn: control((userId, payment) => deposits.payIn(customerOf(userId), payment)),
     changeDeposit: control(deposits.change),
@@ -137,7 +199,7 @@ function oneTimeCodes() {
   const validByPurpose = new Map();
   return {
     send(purpose, to) {
-      const code = String(randomInt(100_000, 1_000_000));
+      const code = String(randomInt(200_000, 1_000_000));
       sent.push({ to, code });
       validByPurpose.set(purpose, code);
     },

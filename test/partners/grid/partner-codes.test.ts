@@ -21,6 +21,7 @@ async function pass(who) {
 
 async function paidInEuros() {
   const jose = await person(inSpain);
+  await jose.logIn();
   await jose.receive({ rail: 'sepa', amountMinor: 100_00, sender: 'Clínica del Mar' });
   await advance();
   return jose;
@@ -34,23 +35,30 @@ async function sending() {
   return { jose, id };
 }
 
-test("an EU customer's deposit waits for codes, the first time with a login among them", async () => {
+test("an EU customer's deposit waits for a code", async () => {
   const jose = await paidInEuros();
   expect(await challengesOf(jose)).toMatchObject([
     { about: 'deposit', minor: 100_00, currency: 'EUR', counterparty: 'Clínica del Mar' },
   ]);
-  expect(await pass(jose)).toBe(3);
+  expect(await pass(jose)).toBe(1);
   expect(await jose.balance()).toBe(108_00);
   expect(await challengesOf(jose)).toEqual([]);
 });
 
-test('the login can also be demanded before a quote is executed', async () => {
-  grid.conditions.loginComesFirst = true;
+test.each([
+  ['after', false, 3],
+  ['before', true, 2],
+])('a lapsed login is renewed %s a send is executed', async (_when, loginComesFirst, codes) => {
   const jose = await paidInEuros();
-  const [{ id }] = await challengesOf(jose);
+  await pass(jose);
+  grid.conditions.loginComesFirst = loginComesFirst;
+  grid.customerOf(jose.userId).login.isLive = false;
+  const id = await jose.send({ sourceCents: 50_00 });
+  await advance(10);
+
   await jose.post(`/v1/challenges/${id}/codes`);
-  expect(await pass(jose)).toBe(2);
-  expect(await jose.balance()).toBe(108_00);
+  expect(await pass(jose)).toBe(codes);
+  expect(await jose.transfer(id)).toMatchObject({ state: 'processing' });
 });
 
 test('after an unanswered code for a deposit, no more are texted until one is asked for', async () => {
@@ -71,7 +79,14 @@ test('after an unanswered code for a deposit, no more are texted until one is as
 test('a send goes only with its own sender, and every one of its codes', async () => {
   const { jose, id } = await sending();
   expect(await challengesOf(jose)).toEqual([
-    { id, about: 'transfer', minor: 2_820_00, currency: 'PHP', counterparty: 'Luzviminda Santos' },
+    {
+      id,
+      about: 'transfer',
+      minor: 2_820_00,
+      currency: 'PHP',
+      counterparty: 'Luzviminda Santos',
+      sentBy: null,
+    },
   ]);
   expect(outcome(await answer(await person(), id))).toBe('not_found');
   expect(outcome(await answer(jose, id, '000000'))).toBe('code_wrong');
@@ -127,6 +142,9 @@ test("a member's send waits for the owner's code, because it leaves from the own
   const id = await member.send({ sourceCents: 50_00 });
   await advance(10);
   expect(await member.transfer(id)).toMatchObject({ state: 'pending', awaitsOwnersCode: true });
+  expect(await challengesOf(jose)).toMatchObject([
+    { sentBy: { name: 'Maria Santos Reyes', cents: 51_99 } },
+  ]);
   expect(outcome(await answer(member, id))).toBe('not_found');
   await pass(jose);
   expect(await member.transfer(id)).toMatchObject({ state: 'processing', awaitsOwnersCode: false });

@@ -7,14 +7,15 @@ import { startFakeGrid } from './fake-grid';
 
 export async function gridAdapter() {
   const grid = await startFakeGrid();
+  grid.conditions.needOwnCustomer = [];
   let offsetMs = 0;
   grid.useClock(() => Date.now() + offsetMs);
   await grid.payInCapital(10_000_00);
   return {
-    ...gridPartner({ ...grid.settings, currencies: ['USD', 'EUR', 'MXN', 'USDC'] }),
+    ...gridPartner(grid.settings),
     violations: grid.violations,
     approve: ({ userId }) => grid.approveIdentity(userId),
-    rejectAsExpired: ({ userId }) => grid.rejectIdentity(userId, 'EXPIRED_DOCUMENT'),
+    rejectAsExpired: ({ userId }) => grid.askForMore(userId, [{ type: 'EXPIRED_DOCUMENT' }]),
     payIn: ({ userId }, payment) => grid.payIn(userId, payment),
     completePayout: grid.completePayout,
     returnPayout: grid.returnPayout,

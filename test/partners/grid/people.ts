@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SAMPLE_PIN, sampleIdentity } from '@family/dev';
 import { caller, gcash } from '../../support/callers';
+import { outcome } from '../../support/outcomes';
 
 export const confirmation = { pin: SAMPLE_PIN };
 
@@ -10,6 +11,8 @@ export function peopleOnGrid(grid, url, signIn) {
     const email = `${randomUUID()}@example.com`;
     const { token, userId } = await signIn(email);
     const api = caller(url, token);
+    const acceptAgreements = async () => api.post('/v1/consents', await api.get('/v1/agreements'));
+    await acceptAgreements();
     const submit = (changes?) =>
       api.try('POST', '/v1/identity', { ...sampleIdentity, ...identity, ...changes, confirmation });
     const confirmContact = (contact) =>
@@ -17,7 +20,15 @@ export function peopleOnGrid(grid, url, signIn) {
         contact,
         code: grid.codesSentTo({ email, ...identity }[contact]).at(-1),
       });
-    return { ...api, userId, email, submit, confirmContact, me: () => api.get('/v1/me') };
+    return {
+      ...api,
+      userId,
+      email,
+      acceptAgreements,
+      submit,
+      confirmContact,
+      me: () => api.get('/v1/me'),
+    };
   }
 
   /** Takes an applicant through the identity check. */
@@ -40,8 +51,14 @@ export function peopleOnGrid(grid, url, signIn) {
       accountId,
       quote,
       confirm,
-      send: async (amount) => (await confirm(await quote(amount))).body.id,
+      send: async (amount, recipient?) => (await confirm(await quote(amount, recipient))).body.id,
       transfer: (id) => who.get(`/v1/transfers/${id}`),
+      /** Gives the texted code that opens an EU owner's euro and USDC accounts. */
+      async logIn() {
+        await who.post('/v1/partner-login/codes');
+        const code = grid.codesSentTo(grid.customerOf(who.userId).phoneNumber).at(-1);
+        return outcome(await who.try('POST', '/v1/partner-login', { code }));
+      },
       receive: (payment) => grid.payIn(who.userId, payment),
       balance: async () => (await who.get(`/v1/accounts/${accountId}`)).balanceCents,
       activity: async () => (await who.get(`/v1/accounts/${accountId}/transactions`)).items,

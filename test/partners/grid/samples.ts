@@ -8,11 +8,16 @@ export const inSpain = {
   taxId: 'X1234567L',
 };
 
+const acceptedAt = new Date('2026-12-01T10:00:00Z');
+
 export const newCustomer = (changes = {}) => ({
   ...sampleIdentity,
   userId: randomUUID(),
   email: `${randomUUID()}@example.com`,
-  consent: { at: new Date('2026-12-01T10:00:00Z'), ip: '203.0.113.7' },
+  consentedAt: acceptedAt,
+  consents: ['LIGHTSPARK_END_USER_TERMS', 'LEAD_ACCOUNTHOLDER_CONSUMER_AGREEMENT'].map(
+    (agreementId) => ({ agreementId, version: 'v7', acceptedAt, ip: '203.0.113.7' }),
+  ),
   ...changes,
 });
 
@@ -46,4 +51,6 @@ export const newPayout = (customerId, { currency } = recipients.wallet) => ({
   targetMinor: { PHP: 5_640_00, MXN: 1_725_00, EUR: 92_59 }[currency],
   rail: { PHP: 'instapay', MXN: 'spei', EUR: 'sepa' }[currency],
   reference: 'FA7K2M9Q',
+  purpose: 'family_support',
+  nameAccepted: false,
 });

@@ -1,7 +1,7 @@
+import { sampleSettings } from '@family/dev';
 import {
   audit,
   createServer,
-  defaultSettings,
   gridPartner,
   reconcileNow,
   recordCapital,
@@ -66,6 +66,7 @@ export async function serveOnGrid(grid, { databaseUrl, settings, ports }, time) 
 
 const withoutCards = {
   registerCardHolder: async ({ userId }) => userId,
+  updateCardHolder: async () => {},
   listCardEvents: () => [],
   readIssuerStatement: async ({ now }) => ({ lines: [], closingCents: 0, cursor: '', asOf: now }),
 };
@@ -82,7 +83,7 @@ export async function startServerOnGrid() {
   const { bankRails, verification, rates } = gridPartner({ ...grid.settings, cacheSeconds: 0 });
   const surroundings = {
     databaseUrl: database.url,
-    settings: { ...defaultSettings, secret: 'for tests', appUrl: 'https://app.example' },
+    settings: sampleSettings,
     ports: {
       mail: { send: async () => {} },
       push: { send: async () => [], findGone: async () => [] },

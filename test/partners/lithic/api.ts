@@ -12,6 +12,7 @@ export const refusal = (status, message) => ({
 /** The routes that our adapter calls, and what they remember. */
 export function fakeApi(behaviour, pinKey) {
   const holders = [];
+  const accounts = [];
   const cards = [];
 
   const show = ({ pan, cvv, pinBlock: _pin, idempotencyKey: _key, ...card }) =>
@@ -27,16 +28,77 @@ export function fakeApi(behaviour, pinKey) {
         status: behaviour.holders,
         status_reasons: [],
       };
-      holders.push({ ...holder, verification_application: { status: holder.status } });
+      const { government_id: _writeOnly, ...person } = body.individual ?? body;
+      const { address, email, phone_number, first_name, last_name, dob = '1990-01-01' } = person;
+      holders.push({
+        ...holder,
+        verification_application: { status: holder.status },
+        exemption_type: body.kyc_exemption_type,
+        individual: {
+          address,
+          email,
+          phone_number,
+          first_name,
+          last_name,
+          dob,
+          entity_token: randomUUID(),
+        },
+      });
+      accounts.push({
+        token: holder.account_token,
+        state: 'ACTIVE',
+        created: holder.created,
+        spend_limit: { daily: 0, monthly: 0, lifetime: 0 },
+      });
       return ok(holder);
     },
 
     'GET /v1/account_holders'({ query }) {
       const rest = holders
         .slice(holders.findIndex(({ token }) => token === query.starting_after) + 1)
-        .filter(({ external_id }) => behaviour.looseSearch || external_id === query.external_id);
-      return ok({ data: rest.slice(0, PAGE_SIZE), has_more: rest.length > PAGE_SIZE });
+        .filter(
+          ({ external_id }) =>
+            behaviour.looseSearch || !query.external_id || external_id === query.external_id,
+        );
+      return ok({
+        data: rest.slice(0, query.limit ?? PAGE_SIZE),
+        has_more: rest.length > (query.limit ?? PAGE_SIZE),
+      });
     },
+
+    'PATCH /v1/account_holders/{token}'({ body }, holder) {
+      // Lithic takes a bare address only for holders whom it does not check.
+      const { address, ...contacts } = body;
+      Object.assign(
+        holder.individual,
+        body.individual ?? contacts,
+        holder.exemption_type && address && { address },
+      );
+      return ok({ token: holder.token, email: holder.individual.email });
+    },
+
+    'GET /v1/accounts': () => ok({ data: accounts.slice(0, 1), has_more: accounts.length > 1 }),
+    'GET /v1/accounts/{token}': (_request, account) => ok(account),
+    'PATCH /v1/accounts/{token}': ({ body }, account) =>
+      account.state === 'CLOSED'
+        ? refusal(422, 'The account is closed')
+        : ok(Object.assign(account, { substatus: undefined }, body)),
+
+    'GET /v1/responder_endpoints': () =>
+      ok({ enrolled: true, url: `${behaviour.appUrl}/webhooks/authorizations` }),
+    'GET /v1/event_subscriptions': () =>
+      ok({
+        data: [
+          {
+            token: 'ep_1',
+            description: '',
+            disabled: false,
+            url: `${behaviour.appUrl}/webhooks/payments`,
+            event_types: behaviour.subscribedTo,
+          },
+        ],
+        has_more: false,
+      }),
 
     'POST /v1/cards'({ body, headers }) {
       const holder = holders.find(({ account_token }) => account_token === body.account_token);
@@ -74,13 +136,13 @@ export function fakeApi(behaviour, pinKey) {
   };
 
   function answer(request) {
-    const [, token] = /^\/v1\/cards\/([^/]+)/.exec(request.path) ?? [];
-    const card = cards.find((each) => each.token === token);
-    const path = card ? request.path.replace(token, '{token}') : request.path;
-    return routes[`${request.method} ${path}`]?.(request, card) ?? refusal(404, 'Not found');
+    const [, token] = /^\/v1\/\w+\/([^/]+)/.exec(request.path) ?? [];
+    const subject = [...cards, ...holders, ...accounts].find((each) => each.token === token);
+    const path = subject ? request.path.replace(token, '{token}') : request.path;
+    return routes[`${request.method} ${path}`]?.(request, subject) ?? refusal(404, 'Not found');
   }
 
-  return { answer, holders, cards };
+  return { answer, holders, accounts, cards };
 }
 
 function newCard() {

@@ -19,6 +19,8 @@ const normalBehaviour = {
   looseSearch: false,
   holders: 'ACCEPTED',
   pciCompliant: true,
+  appUrl: 'https://app.example.com',
+  subscribedTo: ['card_transaction.updated', 'funding_event.created'],
 };
 
 export const OPENING_CENTS = 100_000_00;
@@ -35,7 +37,7 @@ export async function startFakeLithic() {
     webhookSecret: newSecret(),
     authorizationSecret: newSecret(),
   };
-  const { answer, holders, cards } = fakeApi(behaviour, pinKeys.privateKey);
+  const { answer, holders, accounts, cards } = fakeApi(behaviour, pinKeys.privateKey);
   const webhooks = webhookSender(spec, behaviour, secrets);
   let time = Date.now;
   const now = () => new Date(time()).toISOString();
@@ -61,8 +63,11 @@ export async function startFakeLithic() {
 
     const reply = replyTo(request);
     if (behaviour.api === 'hang_after' && request.method !== 'GET') return;
-    // The specification describes no outage.
-    if (reply.status < 500) spec.checkReply(request, reply);
+    // The specification describes no outage. It also wants a changed holder to match only one of two
+    // schemas, and every holder matches both.
+    const isChangedHolder =
+      request.method === 'PATCH' && request.path.startsWith('/v1/account_holders');
+    if (reply.status < 500 && !isChangedHolder) spec.checkReply(request, reply);
     outgoing.writeHead(reply.status, { 'content-type': 'application/json' });
     outgoing.end(JSON.stringify(reply.body));
   }
@@ -82,6 +87,11 @@ export async function startFakeLithic() {
     },
     holders,
     cards,
+    /** A person's details and account, by our own id for them. */
+    holderFor(userId) {
+      const { individual, account_token } = holders.findLast((each) => each.external_id === userId);
+      return { ...individual, account: accounts.find(({ token }) => token === account_token) };
+    },
     /** By our own id for the card. */
     cardFor: (cardId) => cards.find((card) => card.idempotencyKey === cardId),
     requests,

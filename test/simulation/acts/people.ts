@@ -36,6 +36,7 @@ export async function verify(run, person) {
   const api = await apiOf(run, person);
   const customerId = customerIdOf(person.userId);
   await waiveContactChecks(outside, customerId, [person.email, sampleIdentity.phone]);
+  await api.agreements.accept(await api.agreements.list());
   const me = await api.identity.submit({
     ...sampleIdentity,
     timeZone: person.timeZone,

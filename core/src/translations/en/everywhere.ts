@@ -75,4 +75,5 @@ export const rails = {
   usdc: 'USDC',
   instapay: 'InstaPay',
   pesonet: 'PESONet',
+  sepa_standard: 'SEPA',
 } as const;

@@ -40,6 +40,7 @@ export const card = {
   byHandText:
     "This device can't add it for you.\n\n1. Open Apple Wallet or Google Wallet on your phone.\n2. Choose to add a debit card, and to enter its details yourself.\n3. Tap Show details here, and type or copy them in.",
   orderFor: 'Order a card for: {{account}}',
+  taxIdHint: "The card's bank does a check of its own. We don't keep this.",
 } as const;
 
 export const family = {

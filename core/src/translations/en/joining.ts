@@ -47,15 +47,22 @@ export const onboarding = {
     zip: 'ZIP code',
     postalCode: 'Postal code',
     ssn: 'SSN or ITIN',
-    taxId: 'Tax ID (optional)',
+    taxId: 'Tax ID',
     taxIdHint: "It goes to the identity check. We don't keep it.",
+    localTaxId: 'Tax ID ({{name}})',
+    useSsn: 'Use my U.S. SSN or ITIN instead',
+    withoutTaxId: {
+      label: 'Go on without it',
+      question: 'Leave out your tax ID?',
+      consequence:
+        'The identity check will probably ask for it before your account can open. You can add it then.',
+    },
   },
   fees: {
     title: 'What it costs',
     why: 'These are all our fees. Receiving money is free.',
     howMoneyLeaves:
       'Your balance is held in U.S. dollars. Money leaves it by card, or as pesos or euros that you send. {{providerName}} is not a bank.',
-    consent: 'I accept these fees, and agree to get documents electronically.',
   },
   document: {
     title: 'Your ID',
@@ -71,11 +78,6 @@ export const onboarding = {
     take: 'Tap to take',
     retake: 'Tap to retake',
     taxIdAgain: "We don't keep this, so please enter it again.",
-    withoutTaxId: {
-      label: 'Go on without it',
-      question: 'Leave out your tax ID?',
-      consequence: 'You gave one before. Without it, the check may ask you for more.',
-    },
   },
   photos: {
     frontPhoto: {
@@ -86,6 +88,10 @@ export const onboarding = {
     selfie: {
       title: 'Selfie',
       how: 'Look at the camera in good light, without a hat or dark glasses.',
+    },
+    proofPhoto: {
+      title: 'Photo of the document',
+      how: 'Show the whole page, with your name, your address and its date.',
     },
   },
   camera: {
@@ -111,10 +117,10 @@ export const onboarding = {
     change: 'Change something',
     submit: 'Submit',
     notGiven: 'Not given',
-    taxId: 'Tax ID',
     endingIn: 'Ending in {{last4}}',
     purpose: 'Send these details for the identity check',
   },
+  agreements: { title: 'Agreements', why: 'Tap any of these to read it. They stay in Settings.' },
 } as const;
 
 export const verification = {
@@ -135,11 +141,26 @@ export const verification = {
       "Your selfie didn't match your ID. Take it again in good light, without a hat or dark glasses.",
     details_mismatch:
       "Your details didn't match your ID. Check your name, date of birth and ID number.",
-    details_missing: 'The check needs more from you. Add your postal code and your tax ID.',
+    details_missing: 'Something is missing, or needs another look, before the check can finish.',
     other: 'Check that your details match your ID, or try another kind of ID.',
+    refused:
+      "Our payment partner can't offer you an account, and trying again won't change that. If you think that this is a mistake, contact support.",
   },
   moneyTitle: 'Your balance of {{cents, usd}} is still yours',
   moneyText:
     'Until your identity is confirmed, nobody on your account can spend or send it. Support can help you with the check, or with getting your money.',
   pinFirst: "Enter your PIN, and we'll fill in what you told us last time.",
+  incomplete: 'We need a little more',
+  reviewerSays: 'The reviewer wrote',
+  more: {
+    title: 'A little more',
+    proofKind: 'Proof of address',
+    proofHint: 'It must be in your name, and from the last 3 months.',
+    proofs: {
+      utility_bill: 'Power, water or phone bill',
+      bank_statement: 'Bank statement',
+      lease: 'Lease',
+      tax_return: 'Tax return',
+    },
+  },
 } as const;

@@ -19,6 +19,10 @@ export const mail = {
     subject: 'We are holding {{cents, usd}} for you',
     text: 'Money reached your Family Account after you closed it. It now holds {{cents, usd}} in U.S. dollars, which is yours.\n\nTo claim it, write to {{supportEmail}} from this address, or call {{supportPhone}}. We will check who you are, and pay it to an account that you choose.\n\nIf your pay still goes to the closed account, give your employer your new details.',
   },
+  statement: {
+    subject: 'Your {{month, month}} statement',
+    text: "Your statement for {{month, month}} is attached. Its closing balance is {{cents, usd}}.\n\nIt covers the month in U.S. Central time, as our bank requires. The statements in the app use your own time zone, so a payment near midnight at the month's end can fall in another month there.",
+  },
 };
 
 export const notices = {
@@ -253,5 +257,29 @@ export const notices = {
   late_transfer_charged: {
     subject: 'We charged {{cents, usd}} for the transfer to {{name}}',
     text: 'They got the money after we had refunded it to you, so we took it from your balance again. There is no fee.',
+  },
+  identity_incomplete: {
+    subject: 'We need a little more to open your account',
+    text: "Open the app to see what is missing. You don't have to start again.",
+  },
+  partner_login_needed: {
+    subject: 'Confirm a code to keep receiving euros',
+    text: 'European rules ask for a texted code about every six months. Open the app to get yours.',
+  },
+  deposit_needs_answer: {
+    subject: '{{cents, usd}} is waiting for your answer',
+    text: 'We have a question about the wallet that sent it. Open it, and answer in the app.',
+  },
+  card_not_issued: {
+    subject: "Your card couldn't be made",
+    text: "The card's bank didn't accept the order. The rest of your account works as before. Support can tell you more.",
+  },
+  contact_details_changed: {
+    subject: 'Your address or phone number was changed',
+    text: "If that wasn't you, contact us at once.",
+  },
+  member_send_completed: {
+    subject: 'A transfer from your account reached {{name}}',
+    text: 'A member of your family sent it. It cost {{cents, usd}} in all.',
   },
 } satisfies Record<NoticeKind, object>;

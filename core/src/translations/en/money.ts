@@ -172,6 +172,16 @@ export const receive = {
   details: 'Details',
   ownersDetails:
     "These are {{name}}'s details. Money sent here belongs to their account, so don't use them for your own pay.",
+  onePayment: {
+    amount: 'They will send',
+    how: 'You get a CLABE for this one payment. It lasts only a few minutes, so ask for it when the payer is ready.',
+    get: 'Get a CLABE',
+    terms:
+      'Send exactly {{amount}} by {{time}}, with the reference. A late payment, or another amount, goes back to the payer.',
+    youGet: 'You get',
+    another: 'Get one for another amount',
+    expired: 'That CLABE has expired, so tell the payer not to use it. You can get a new one.',
+  },
 } as const;
 
 export const rewards = {

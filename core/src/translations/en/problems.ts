@@ -37,7 +37,7 @@ export const problems = {
   photo_required: 'Add this photo.',
   photo_too_large: 'This photo is over 1.5 MB. Take it again.',
   photo_not_jpeg: "This isn't a JPEG photo. Take it again.",
-  consent_required: 'Agree to this to open your account.',
+  consent_required: 'Tick this box to go on.',
 
   banks_only: 'This currency can only be sent to a bank account.',
   iban_invalid: 'Invalid IBAN.',
@@ -50,4 +50,12 @@ export const problems = {
   several_numbers: 'There is more than one number here. Keep only the one for this account.',
   state_invalid: 'Enter a U.S. state by its name or its two letters, like CA.',
   date_in_future: 'This date is in the future. Check the year.',
+  post_office_box: "Enter the address where you live. A P.O. box isn't accepted.",
+  state_unsupported: "We can't serve this state or province yet.",
+  postal_code_refused: "This postal code wasn't accepted. Check it.",
+  tax_id_refused: "This tax ID wasn't accepted. Check each digit.",
+  phone_refused: "Our payment partner can't use this mobile number. Check it, or contact support.",
+  two_names_needed:
+    'Our payment partner needs a first and a last name. If your ID shows only one, contact support.',
+  country_changed: 'If you have moved to another country, contact support.',
 } as const;

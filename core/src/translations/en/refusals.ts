@@ -20,7 +20,8 @@ export const refusals: Record<RefusalCode, string> = {
   identity_already_submitted: 'We already have your details.',
   contact_unconfirmed: 'Enter the code from our payment partner first.',
   challenge_over: 'This is no longer waiting for a code.',
-  codes_locked: 'Too many codes were tried or asked for. Try again later.',
+  codes_locked:
+    'Too many codes were tried or asked for. Try again later. If this goes on, reset your PIN.',
   quote_expired: 'That rate has expired. Nothing was sent.',
   quote_used: 'That quote was already sent.',
   recipient_changed: "This recipient's details have changed. Nothing was sent.",
@@ -76,4 +77,19 @@ export const refusals: Record<RefusalCode, string> = {
     'You already have {{most}} requests waiting for an answer. Withdraw one first.',
   plan_over_daily_cap:
     'This plan could never be sent, because the most you can send in a day is {{maxCents, usd}}.',
+  agreements_needed: 'Accept the agreements first. You can find them in Settings.',
+  agreements_changed: 'An agreement has just changed. Read it, and accept again.',
+  identity_refused:
+    "Our payment partner can't offer you an account. Contact support if you think that this is a mistake.",
+  details_refused:
+    "Our payment partner can't accept these details. It doesn't serve every country and state. If they are right, contact support.",
+  card_refused:
+    "The card's bank couldn't approve you for a card. The rest of your account works as before. Check your address in Settings, or contact support.",
+  name_unconfirmed:
+    "Their bank has another name for this account. Check that it's the right person.",
+  name_check_pending: 'We are checking the name with their bank. You can send once it answers.',
+  account_invalid: "Their bank or wallet doesn't know this account. Check the number with them.",
+  partner_refused: "Our payment partner can't do this. Contact support.",
+  amount_out_of_range: 'That amount is too small or too large for this way of paying.',
+  problem_on_our_side: 'Something is wrong on our side, and we have been alerted. Try again later.',
 };

@@ -123,6 +123,14 @@ export const receipt = {
     cancelled: 'Cancelled. Not delivered.',
     returned: 'Returned. The recipient does not have this money.',
   },
+  type: 'Type',
+  types: { send: 'Transfer abroad', receive: 'Received by {{rail}}' },
+  transactionId: 'Transaction ID',
+  conversionId: 'Conversion ID',
+  transactionHash: 'Transaction hash',
+  transmitter: 'Money transmitter',
+  fraud: 'To report fraud, or suspected fraud, call {{phone}} toll-free.',
+  refundPolicy: 'Refund policy: {{url}}',
 } as const;
 
 export const statement = {
@@ -167,4 +175,8 @@ export const statement = {
     byCard: 'By card',
     byTransfer: 'By transfer',
   },
+  account: 'Consumer prepaid account ending in {{last4}}',
+  issuedOn: 'Issued on {{day}}',
+  errorNotice:
+    'In case of errors or questions about your electronic transfers, telephone {{phone}} or write to {{address}} as soon as you can. We must hear from you within 60 days of sending the first statement that showed the problem. Give your name and account number, the transfer, its dollar amount, and why you think that it is wrong. We will investigate and correct any error promptly. If that takes more than 10 business days, we will credit you the amount meanwhile.',
 } as const;

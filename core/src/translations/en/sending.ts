@@ -49,6 +49,7 @@ export const recipients = {
   useSaved: 'Use {{name}}',
   deleteStopsPlans:
     "{{name}} is in one or more of your plans, which can't be sent until you edit them.",
+  purpose: "What it's for",
 } as const;
 
 export const send = {
@@ -109,6 +110,8 @@ export const send = {
   enterAgain: 'Enter the amount',
   amountChanged: 'The amount changed. Nothing was sent.',
   thisIsAnother: 'An earlier transfer was sent. The one below is new.',
+  mayGetLess:
+    "Recipient may receive less due to fees charged by the recipient's bank and foreign taxes.",
 } as const;
 
 const laterStates = {
@@ -146,6 +149,12 @@ export const transfer = {
       "The code that was texted to the account's owner wasn't entered in time. You can send it again.",
     other: "Their bank or wallet didn't accept it. Check the details with them.",
     our_fault: 'A problem on our side kept this from leaving. We are sorry. You can send it again.',
+    declined:
+      "Our payment partner or their bank declined this transfer. Sending it again won't help, so contact support.",
+    agreements_needed:
+      "The account's owner has to accept our payment partner's new terms first, in Settings, under Agreements.",
+    sender_unverified:
+      "Our payment partner has to check the account owner's identity again first. Contact support to get that done.",
   },
   refunded: '{{cents, usd}}, fee included, is back in your balance.',
   cancel: 'Cancel transfer',
@@ -166,4 +175,21 @@ export const transfer = {
     'To cancel it, ask support. It has already left us, so they have to ask for it back.',
   delayedByUs:
     "The problem is on our side, and we are working on it. If this hasn't left by {{until, moment}}, you get it all back, fee included. You can also cancel it now.",
+} as const;
+
+export const purposes = {
+  family_support: 'Family support',
+  self: 'My own account',
+  goods_or_services: 'Goods or services',
+  bills: 'Household bills',
+  education: 'School or tuition',
+  medical: 'Medical costs',
+  gift: 'A gift',
+  loan: 'A loan payment',
+  property: 'Buying a home or land',
+  tax: 'Taxes',
+  travel: 'Travel',
+  salary: 'Wages',
+  donation: 'A donation',
+  other: 'Something else',
 } as const;

@@ -10,7 +10,7 @@ export const settings = {
   profile: 'Profile',
   language: 'Language',
   deviceLanguage: 'Same as this device',
-  profileText: 'Your name and address are as on your ID. To change them, contact support.',
+  profileText: 'Your name is as on your ID. To change it, contact support.',
   changeEmail: 'Change email',
   newEmail: 'New email',
   newEmailHint: "We'll send a code there, to be sure that it's yours.",
@@ -21,9 +21,13 @@ export const settings = {
   signOut: 'Sign out',
   signOutQuestion: 'Sign out and lose what you typed?',
   signOutLosesDraft: "You have a form that isn't finished. Signing out erases it from this device.",
-  showAddress: 'Show my address',
+  showAddress: 'Show my address and phone',
   showDetailsPurpose: 'Show your personal details on this device',
   changeEmailTo: 'Sign in with {{email}} from now on',
+  contactDetails: 'Address and phone',
+  changeContactDetails: 'Change address or phone',
+  saveContactDetails: 'Save',
+  contactDetailsSaved: 'Details saved',
 } as const;
 
 export const disclosures = {
@@ -89,7 +93,7 @@ export const inbox = {
   },
   channels: { push: 'Push', email: 'Email' },
   always:
-    'Security notices, such as a new sign-in or a changed PIN, are always sent. So is the receipt for each transfer, by email, because the law requires it. A topic with both switches off still reaches the inbox, already read.',
+    'Security notices, such as a new sign-in or a changed PIN, are always sent. So are your statements and the receipt for each transfer and deposit, by email, because the law requires it. A topic with both switches off still reaches the inbox, already read.',
   pushOff: 'This phone is not getting notifications.',
   turnOn: 'Turn on notifications',
   noPush: 'Push goes to the phone app. Here you get the inbox and email.',

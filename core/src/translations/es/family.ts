@@ -41,6 +41,7 @@ export const card = {
   byHandText:
     'Este dispositivo no puede agregarla por ti.\n\n1. Abre Apple Wallet o Google Wallet en tu teléfono.\n2. Elige agregar una tarjeta de débito y escribir sus datos a mano.\n3. Toca Ver datos aquí, y escríbelos o cópialos.',
   orderFor: 'Pedir una tarjeta para: {{account}}',
+  taxIdHint: 'El banco de la tarjeta hace su propia verificación. No guardamos este dato.',
 };
 
 export const family = {

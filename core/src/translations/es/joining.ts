@@ -45,20 +45,27 @@ export const onboarding = {
     zip: 'Código postal',
     postalCode: 'Código postal',
     ssn: 'SSN o ITIN',
-    taxId: 'Número fiscal (opcional)',
+    taxId: 'Número fiscal',
     taxIdHint: 'Se usa para verificar tu identidad. No lo guardamos.',
     givenName: 'Nombres',
     familyName: 'Apellidos',
     familyNameHint: 'Déjalo vacío solo si tu identificación no tiene apellidos.',
     nationality: 'Nacionalidad',
     phone: 'Número de celular',
+    localTaxId: 'Número fiscal ({{name}})',
+    useSsn: 'Usar mi SSN o ITIN de EE. UU.',
+    withoutTaxId: {
+      label: 'Seguir sin él',
+      question: '¿Omitir tu número fiscal?',
+      consequence:
+        'Es probable que la verificación lo pida antes de abrir tu cuenta. Podrás agregarlo entonces.',
+    },
   },
   fees: {
     title: 'Cuánto cuesta',
     why: 'Estos son todos nuestros cargos. Recibir dinero es gratis.',
     howMoneyLeaves:
       'Tu saldo se guarda en dólares de EE.\u00a0UU. El dinero sale con la tarjeta, o en los pesos o euros que envíes. {{providerName}} no es un banco.',
-    consent: 'Acepto estos cargos y recibir los documentos por medios electrónicos.',
   },
   document: {
     title: 'Tu identificación',
@@ -74,11 +81,6 @@ export const onboarding = {
     retake: 'Toca para repetirla',
     issuingCountry: 'País que la emitió',
     taxIdAgain: 'No lo guardamos, así que escríbelo otra vez.',
-    withoutTaxId: {
-      label: 'Seguir sin él',
-      question: '¿Omitir tu número fiscal?',
-      consequence: 'Antes nos diste uno. Sin él, la verificación podría pedirte más datos.',
-    },
   },
   photos: {
     frontPhoto: {
@@ -92,6 +94,10 @@ export const onboarding = {
     selfie: {
       title: 'Selfie',
       how: 'Mira a la cámara con buena luz, sin gorra ni lentes oscuros.',
+    },
+    proofPhoto: {
+      title: 'Foto del documento',
+      how: 'Muestra toda la página, con tu nombre, tu dirección y la fecha.',
     },
   },
   camera: {
@@ -117,10 +123,10 @@ export const onboarding = {
     change: 'Cambiar algo',
     submit: 'Enviar',
     notGiven: 'No se indicó',
-    taxId: 'Número fiscal',
     endingIn: 'Termina en {{last4}}',
     purpose: 'Enviar estos datos a la verificación de identidad',
   },
+  agreements: { title: 'Acuerdos', why: 'Toca cualquiera para leerlo. Quedan en Ajustes.' },
 };
 
 export const verification = {
@@ -142,11 +148,25 @@ export const verification = {
     details_mismatch:
       'Tus datos no coinciden con tu identificación. Revisa el nombre, la fecha de nacimiento y el número.',
     other: 'Revisa que tus datos coincidan con tu identificación, o prueba con otro documento.',
-    details_missing:
-      'Faltan datos para la verificación. Agrega tu código postal y tu número fiscal.',
+    details_missing: 'Falta algo, o hay que revisarlo, para terminar la verificación.',
+    refused:
+      'Nuestro socio de pagos no puede ofrecerte una cuenta, e intentarlo de nuevo no lo cambiará. Si crees que es un error, contacta a soporte.',
   },
   moneyTitle: 'Tu saldo de {{cents, usd}} sigue siendo tuyo',
   moneyText:
     'Hasta que se confirme tu identidad, nadie en tu cuenta puede gastarlo ni enviarlo. Soporte puede ayudarte con la verificación o a recuperar tu dinero.',
   pinFirst: 'Escribe tu PIN y llenaremos lo que nos dijiste la vez pasada.',
+  incomplete: 'Necesitamos algo más',
+  reviewerSays: 'Quien lo revisó escribió',
+  more: {
+    title: 'Algo más',
+    proofKind: 'Comprobante de domicilio',
+    proofHint: 'Debe estar a tu nombre y ser de los últimos 3 meses.',
+    proofs: {
+      utility_bill: 'Recibo de luz, agua o teléfono',
+      bank_statement: 'Estado de cuenta bancario',
+      lease: 'Contrato de alquiler',
+      tax_return: 'Declaración de impuestos',
+    },
+  },
 };

@@ -17,6 +17,10 @@ export const mail = {
     subject: 'Tenemos {{cents, usd}} a tu nombre',
     text: 'Llegó dinero a tu Family Account después de que la cerraste. Ahora tiene {{cents, usd}} en dólares de EE. UU., que son tuyos.\n\nPara reclamarlos, escribe a {{supportEmail}} desde este correo o llama al {{supportPhone}}. Confirmaremos quién eres y te los pagaremos a la cuenta que elijas.\n\nSi tu sueldo aún llega a la cuenta cerrada, dale tus nuevos datos a tu empleador.',
   },
+  statement: {
+    subject: 'Tu estado de cuenta de {{month, month}}',
+    text: 'Adjuntamos tu estado de cuenta de {{month, month}}. Su saldo final es de {{cents, usd}}.\n\nCubre el mes en la hora central de EE. UU., como exige nuestro banco. Los de la app usan tu zona horaria, así que allí un pago cerca de la medianoche de fin de mes puede caer en otro mes.',
+  },
 };
 
 export const notices = {
@@ -248,5 +252,29 @@ export const notices = {
   late_transfer_charged: {
     subject: 'Cobramos {{cents, usd}} por el envío a {{name}}',
     text: 'El dinero llegó después de que te lo reembolsamos, así que lo descontamos otra vez de tu saldo. No hay comisión.',
+  },
+  identity_incomplete: {
+    subject: 'Necesitamos algo más para abrir tu cuenta',
+    text: 'Abre la app para ver qué falta. No tienes que empezar de nuevo.',
+  },
+  partner_login_needed: {
+    subject: 'Confirma un código para seguir recibiendo euros',
+    text: 'Las normas europeas piden un código por SMS cada seis meses, más o menos. Abre la app para recibir el tuyo.',
+  },
+  deposit_needs_answer: {
+    subject: 'Un pago de {{cents, usd}} espera tu respuesta',
+    text: 'Tenemos una pregunta sobre la billetera que lo envió. Ábrelo y responde en la app.',
+  },
+  card_not_issued: {
+    subject: 'No se pudo emitir tu tarjeta',
+    text: 'El banco de la tarjeta no aceptó el pedido. El resto de tu cuenta funciona igual. Soporte puede decirte más.',
+  },
+  contact_details_changed: {
+    subject: 'Se cambió tu dirección o tu celular',
+    text: 'Si no fuiste tú, contáctanos de inmediato.',
+  },
+  member_send_completed: {
+    subject: 'Un envío de tu cuenta le llegó a {{name}}',
+    text: 'Lo hizo un miembro de tu familia. Costó {{cents, usd}} en total.',
   },
 };

@@ -180,6 +180,16 @@ export const receive = {
   details: 'Datos',
   ownersDetails:
     'Estos son los datos de {{name}}. El dinero que se envíe aquí es de su cuenta, así que no los uses para tu sueldo.',
+  onePayment: {
+    amount: 'Te enviarán',
+    how: 'Recibes una CLABE para este único pago. Dura solo unos minutos, así que pídela cuando quien paga esté listo.',
+    get: 'Obtener una CLABE',
+    terms:
+      'Envía exactamente {{amount}} con la referencia. Hora límite: {{time}}. Un pago tardío, o por otro monto, se devuelve a quien pagó.',
+    youGet: 'Recibes',
+    another: 'Obtener una para otro monto',
+    expired: 'Esa CLABE venció, así que avisa a quien paga que no la use. Puedes obtener otra.',
+  },
 };
 
 export const rewards = {

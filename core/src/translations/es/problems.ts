@@ -36,7 +36,7 @@ export const problems = {
   photo_required: 'Agrega esta foto.',
   photo_too_large: 'Esta foto pesa más de 1.5 MB. Tómala otra vez.',
   photo_not_jpeg: 'Esta foto no es JPEG. Tómala otra vez.',
-  consent_required: 'Acepta esto para abrir tu cuenta.',
+  consent_required: 'Marca esta casilla para seguir.',
 
   banks_only: 'Esta moneda solo se puede enviar a una cuenta bancaria.',
   iban_invalid: 'IBAN no válido.',
@@ -51,4 +51,13 @@ export const problems = {
   several_numbers: 'Aquí hay más de un número. Deja solo el de esta cuenta.',
   state_invalid: 'Escribe un estado de EE. UU. con su nombre o sus dos letras, como CA.',
   date_in_future: 'Esta fecha está en el futuro. Revisa el año.',
+  post_office_box: 'Escribe la dirección donde vives. No se acepta un apartado postal.',
+  state_unsupported: 'Aún no operamos en este estado o provincia.',
+  postal_code_refused: 'No se aceptó este código postal. Revísalo.',
+  tax_id_refused: 'No se aceptó este número fiscal. Revisa cada dígito.',
+  phone_refused:
+    'Nuestro socio de pagos no puede usar este celular. Revísalo o contacta a soporte.',
+  two_names_needed:
+    'Nuestro socio de pagos necesita nombre y apellido. Si tu identificación muestra solo uno, contacta a soporte.',
+  country_changed: 'Si te mudaste a otro país, contacta a soporte.',
 };

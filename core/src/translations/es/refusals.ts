@@ -56,7 +56,8 @@ export const refusals = {
   not_in_that_state: 'Nada tiene ese id, o su estado no lo permite.',
   contact_unconfirmed: 'Primero escribe el código de nuestro socio de pagos.',
   challenge_over: 'Esto ya no espera un código.',
-  codes_locked: 'Se probaron o pidieron demasiados códigos. Inténtalo más tarde.',
+  codes_locked:
+    'Se probaron o pidieron demasiados códigos. Inténtalo más tarde. Si sigue así, restablece tu PIN.',
   institution_unlisted: 'Aún no podemos enviar a este banco o billetera. Pídele otra cuenta.',
   account_number_unpayable:
     'No podemos enviar a un número de cuenta de este largo. Confírmalo con la persona.',
@@ -74,4 +75,21 @@ export const refusals = {
   too_many_open_requests: 'Ya tienes {{most}} solicitudes sin respuesta. Primero retira una.',
   plan_over_daily_cap:
     'Este plan nunca podría enviarse, porque lo máximo que puedes enviar en un día es {{maxCents, usd}}.',
+  agreements_needed: 'Primero acepta los acuerdos. Están en Ajustes.',
+  agreements_changed: 'Un acuerdo acaba de cambiar. Léelo y acéptalo de nuevo.',
+  identity_refused:
+    'Nuestro socio de pagos no puede ofrecerte una cuenta. Contacta a soporte si crees que es un error.',
+  details_refused:
+    'Nuestro socio de pagos no puede aceptar estos datos. No opera en todos los países y estados. Si son correctos, contacta a soporte.',
+  card_refused:
+    'El banco de la tarjeta no pudo aprobarte una. El resto de tu cuenta funciona igual. Revisa tu dirección en Ajustes o contacta a soporte.',
+  name_unconfirmed:
+    'Su banco tiene otro nombre en esta cuenta. Comprueba que es la persona correcta.',
+  name_check_pending: 'Estamos comprobando el nombre con su banco. Podrás enviar cuando responda.',
+  account_invalid:
+    'Su banco o billetera no reconoce esta cuenta. Confirma el número con esa persona.',
+  partner_refused: 'Nuestro socio de pagos no puede hacer esto. Contacta a soporte.',
+  amount_out_of_range: 'Ese monto es muy bajo o muy alto para esta forma de pago.',
+  problem_on_our_side:
+    'Hay un problema de nuestro lado y ya tenemos el aviso. Inténtalo más tarde.',
 };

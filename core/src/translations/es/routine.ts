@@ -124,6 +124,14 @@ export const receipt = {
     cancelled: 'Cancelado. No se entregó.',
     returned: 'Devuelto. El destinatario no tiene este dinero.',
   },
+  type: 'Tipo',
+  types: { send: 'Envío al extranjero', receive: 'Recibido por {{rail}}' },
+  transactionId: 'ID de la operación',
+  conversionId: 'ID de la conversión',
+  transactionHash: 'Hash de la operación',
+  transmitter: 'Transmisor de dinero',
+  fraud: 'Para reportar un fraude, o una sospecha de fraude, llama gratis al {{phone}}.',
+  refundPolicy: 'Política de reembolsos: {{url}}',
 };
 
 export const statement = {
@@ -168,4 +176,8 @@ export const statement = {
     byCard: 'Con tarjeta',
     byTransfer: 'Por envío',
   },
+  account: 'Cuenta prepagada personal terminada en {{last4}}',
+  issuedOn: 'Emitido el {{day}}',
+  errorNotice:
+    'En caso de errores o dudas sobre tus transferencias electrónicas, llama al {{phone}} o escribe a {{address}} lo antes posible. Debes avisarnos dentro de los 60 días desde que enviamos el primer estado de cuenta con el problema. Indica tu nombre y número de cuenta, la transferencia, su monto en dólares y por qué crees que está mal. Investigaremos y corregiremos pronto cualquier error. Si tardamos más de 10 días hábiles, te abonaremos el monto mientras tanto.',
 };

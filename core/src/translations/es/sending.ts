@@ -49,6 +49,7 @@ export const recipients = {
   useSaved: 'Usar a {{name}}',
   deleteStopsPlans:
     '{{name}} está en uno o más de tus planes, que no se podrán enviar hasta que los edites.',
+  purpose: 'Para qué es',
 };
 
 export const send = {
@@ -113,6 +114,8 @@ export const send = {
   enterAgain: 'Escribir la cantidad',
   amountChanged: 'La cantidad cambió. No se envió nada.',
   thisIsAnother: 'Un envío anterior sí salió. El de abajo es nuevo.',
+  mayGetLess:
+    'El destinatario podría recibir menos por comisiones de su banco e impuestos extranjeros.',
 };
 
 const laterStates = {
@@ -151,6 +154,12 @@ export const transfer = {
     not_authorized:
       'No se escribió a tiempo el código enviado por SMS al titular de la cuenta. Puedes enviarlo de nuevo.',
     our_fault: 'Un problema nuestro impidió que saliera. Lo sentimos. Puedes enviarlo de nuevo.',
+    declined:
+      'Nuestro socio de pagos o su banco rechazó este envío. Repetirlo no servirá, así que contacta a soporte.',
+    agreements_needed:
+      'El titular de la cuenta debe aceptar antes los nuevos términos de nuestro socio de pagos, en Ajustes, en Acuerdos.',
+    sender_unverified:
+      'Nuestro socio de pagos debe volver a verificar antes la identidad del titular. Contacta a soporte para hacerlo.',
   },
   refunded: 'Devolvimos {{cents, usd}} a tu saldo, con el cargo incluido.',
   cancel: 'Cancelar envío',
@@ -172,4 +181,21 @@ export const transfer = {
     'Para cancelarlo, pídeselo a soporte. Ya salió de nuestras manos, así que tienen que solicitar su devolución.',
   delayedByUs:
     'El problema es nuestro y lo estamos resolviendo. Si no sale a tiempo (límite: {{until, moment}}), te devolvemos todo, con la comisión. También puedes cancelarlo ahora.',
+};
+
+export const purposes = {
+  family_support: 'Apoyo familiar',
+  self: 'Mi propia cuenta',
+  goods_or_services: 'Bienes o servicios',
+  bills: 'Facturas del hogar',
+  education: 'Estudios',
+  medical: 'Gastos médicos',
+  gift: 'Un regalo',
+  loan: 'Pago de un préstamo',
+  property: 'Compra de vivienda o terreno',
+  tax: 'Impuestos',
+  travel: 'Viajes',
+  salary: 'Un sueldo',
+  donation: 'Una donación',
+  other: 'Otro motivo',
 };

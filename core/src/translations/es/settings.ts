@@ -10,8 +10,7 @@ export const settings = {
   profile: 'Perfil',
   language: 'Idioma',
   deviceLanguage: 'El de este dispositivo',
-  profileText:
-    'Tu nombre y domicilio son los de tu identificación. Para cambiarlos, contacta a soporte.',
+  profileText: 'Tu nombre es el de tu identificación. Para cambiarlo, contacta a soporte.',
   changeEmail: 'Cambiar correo',
   newEmail: 'Nuevo correo',
   newEmailHint: 'Enviaremos un código allí para confirmar que es tuyo.',
@@ -23,9 +22,13 @@ export const settings = {
   signOutQuestion: '¿Cerrar sesión y perder lo que escribiste?',
   signOutLosesDraft:
     'Tienes un formulario sin terminar. Al cerrar sesión se borra de este dispositivo.',
-  showAddress: 'Ver mi dirección',
+  showAddress: 'Mostrar mi dirección y celular',
   showDetailsPurpose: 'Ver tus datos personales en este dispositivo',
   changeEmailTo: 'Entrar con {{email}} de ahora en adelante',
+  contactDetails: 'Dirección y celular',
+  changeContactDetails: 'Cambiar dirección o celular',
+  saveContactDetails: 'Guardar',
+  contactDetailsSaved: 'Datos guardados',
 };
 
 export const disclosures = {
@@ -92,7 +95,7 @@ export const inbox = {
   },
   channels: { push: 'En el teléfono', email: 'Correo' },
   always:
-    'Los avisos de seguridad, como un nuevo inicio de sesión o un cambio de PIN, siempre se envían. También el recibo de cada envío, por correo, porque la ley lo exige. Un tema con ambas opciones apagadas llega a la bandeja como leído.',
+    'Los avisos de seguridad, como un nuevo inicio de sesión o un cambio de PIN, siempre se envían. También tus estados de cuenta y el recibo de cada envío y depósito, por correo, porque lo exige la ley. Un tema con ambas opciones apagadas llega igual a la bandeja, ya leído.',
   pushOff: 'Este teléfono no está recibiendo avisos.',
   turnOn: 'Activar avisos',
   noPush: 'Estos llegan a la app del teléfono. Aquí los recibes en Avisos y por correo.',

@@ -41,6 +41,7 @@ export const card = {
   byHandText:
     'Hindi ito maia-add ng device na ito para sa iyo.\n\n1. Buksan ang Apple Wallet o Google Wallet sa phone mo.\n2. Piliing mag-add ng debit card at ikaw ang maglalagay ng detalye.\n3. I-tap dito ang Ipakita ang detalye, at i-type o kopyahin ang mga ito.',
   orderFor: 'Kumuha ng card para sa: {{account}}',
+  taxIdHint: 'May sariling check ang bangko ng card. Hindi namin ito itinatago.',
 };
 
 export const family = {

@@ -3,6 +3,7 @@
 export * from './countries';
 export * from './everywhere';
 export * from './family';
+export * from './identity-questions';
 export * from './joining';
 export * from './mail';
 export * from './money';

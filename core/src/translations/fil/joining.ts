@@ -46,20 +46,27 @@ export const onboarding = {
     zip: 'ZIP code',
     postalCode: 'Postal code',
     ssn: 'SSN o ITIN',
-    taxId: 'Tax ID o TIN (opsyonal)',
+    taxId: 'Tax ID',
     taxIdHint: 'Para ito sa verification. Hindi namin ito itinatabi.',
     givenName: 'Pangalan at middle name',
     familyName: 'Apelyido',
     familyNameHint: 'Iwanang blangko lang kung iisa ang pangalan sa ID mo.',
     nationality: 'Nasyonalidad',
     phone: 'Mobile number',
+    localTaxId: 'Tax ID ({{name}})',
+    useSsn: 'Gamitin na lang ang U.S. SSN o ITIN ko',
+    withoutTaxId: {
+      label: 'Magpatuloy nang wala ito',
+      question: 'Huwag ilagay ang tax ID mo?',
+      consequence:
+        'Malamang na hihingin ito ng identity check bago mabuksan ang account mo. Puwede mo itong idagdag sa oras na iyon.',
+    },
   },
   fees: {
     title: 'Magkano ang bayad',
     why: 'Ito na ang lahat ng fee namin. Libre ang pagtanggap ng pera.',
     howMoneyLeaves:
       'Nasa U.S. dollars ang balance mo. Lumalabas ang pera sa card, o bilang piso o euro na ipinapadala mo. Ang {{providerName}} ay hindi bangko.',
-    consent: 'Tinatanggap ko ang mga fee na ito, at payag akong electronic ang mga dokumento.',
   },
   document: {
     title: 'Ang ID mo',
@@ -75,11 +82,6 @@ export const onboarding = {
     retake: 'I-tap para ulitin',
     issuingCountry: 'Bansang nag-isyu',
     taxIdAgain: 'Hindi namin ito itinatago, kaya pakilagay ulit.',
-    withoutTaxId: {
-      label: 'Magpatuloy nang wala ito',
-      question: 'Huwag isama ang tax ID mo?',
-      consequence: 'Nagbigay ka nito dati. Kung wala ito, baka humingi pa ng iba ang verification.',
-    },
   },
   photos: {
     frontPhoto: {
@@ -90,6 +92,10 @@ export const onboarding = {
     selfie: {
       title: 'Selfie',
       how: 'Tumingin sa camera sa maliwanag na lugar, nang walang sumbrero o shades.',
+    },
+    proofPhoto: {
+      title: 'Litrato ng dokumento',
+      how: 'Ipakita ang buong pahina, kasama ang pangalan mo, address at petsa.',
     },
   },
   camera: {
@@ -115,9 +121,12 @@ export const onboarding = {
     change: 'May babaguhin',
     submit: 'I-submit',
     notGiven: 'Hindi ibinigay',
-    taxId: 'Tax ID',
     endingIn: 'Nagtatapos sa {{last4}}',
     purpose: 'Ipadala ang mga detalyeng ito para sa identity check',
+  },
+  agreements: {
+    title: 'Mga kasunduan',
+    why: 'I-tap ang alinman para basahin. Makikita pa rin ang mga ito sa Settings.',
   },
 };
 
@@ -140,10 +149,25 @@ export const verification = {
     details_mismatch:
       'Hindi tugma ang detalye mo sa ID. I-check ang pangalan, petsa ng kapanganakan at ID number.',
     other: 'I-check kung tugma ang detalye mo sa ID, o sumubok ng ibang ID.',
-    details_missing: 'May kulang pa para sa check. Idagdag ang postal code at tax ID mo.',
+    details_missing: 'May kulang o kailangang tingnan ulit bago matapos ang check.',
+    refused:
+      'Hindi ka mabibigyan ng account ng payment partner namin, at hindi ito magbabago kahit ulitin. Kung sa tingin mo ay mali ito, kontakin ang support.',
   },
   moneyTitle: 'Sa iyo pa rin ang balance mong {{cents, usd}}',
   moneyText:
     "Hangga't hindi ka nave-verify, walang sinuman sa account mo ang makakagastos o makakapagpadala nito. Matutulungan ka ng support sa verification, o sa pagkuha ng pera mo.",
   pinFirst: 'Ilagay ang PIN mo, at ilalagay namin ang mga sinagot mo dati.',
+  incomplete: 'May kailangan pa kami',
+  reviewerSays: 'Sabi ng nag-review',
+  more: {
+    title: 'Kaunti pa',
+    proofKind: 'Patunay ng address',
+    proofHint: 'Dapat nakapangalan sa iyo, at mula sa nakaraang 3 buwan.',
+    proofs: {
+      utility_bill: 'Bill sa kuryente, tubig o telepono',
+      bank_statement: 'Bank statement',
+      lease: 'Kontrata sa upa',
+      tax_return: 'Tax return',
+    },
+  },
 };

@@ -17,6 +17,10 @@ export const mail = {
     subject: 'May {{cents, usd}} kaming hawak para sa iyo',
     text: 'May perang pumasok sa Family Account mo matapos mo itong isara. May {{cents, usd}} na ito sa U.S. dollars, at sa iyo iyon.\n\nPara makuha ito, sumulat sa {{supportEmail}} gamit ang email na ito, o tumawag sa {{supportPhone}}. Ive-verify ka namin, at ibabayad ito sa account na pipiliin mo.\n\nKung sa saradong account pa rin napupunta ang sahod mo, ibigay sa employer mo ang bago mong detalye.',
   },
+  statement: {
+    subject: 'Ang statement mo para sa {{month, month}}',
+    text: 'Naka-attach ang statement mo para sa {{month, month}}. Ang closing balance nito ay {{cents, usd}}.\n\nSakop nito ang buwan ayon sa U.S. Central time, gaya ng hinihingi ng bangko namin. Sarili mong time zone ang gamit ng mga statement sa app, kaya puwedeng mapunta sa ibang buwan doon ang bayad sa dulo ng buwan.',
+  },
 };
 
 export const notices = {
@@ -251,5 +255,29 @@ export const notices = {
   late_transfer_charged: {
     subject: 'Siningil namin ang {{cents, usd}} para sa padala kay {{name}}',
     text: 'Natanggap nila ang pera matapos namin itong i-refund sa iyo, kaya ibinawas ulit namin ito sa balance mo. Walang fee.',
+  },
+  identity_incomplete: {
+    subject: 'May kailangan pa kami para mabuksan ang account mo',
+    text: 'Buksan ang app para makita ang kulang. Hindi mo kailangang magsimula ulit.',
+  },
+  partner_login_needed: {
+    subject: 'Mag-confirm ng code para patuloy na makatanggap ng euro',
+    text: 'Humihingi ang mga patakaran sa Europe ng na-text na code tuwing mga anim na buwan. Buksan ang app para makuha ang sa iyo.',
+  },
+  deposit_needs_answer: {
+    subject: 'Hinihintay ng {{cents, usd}} ang sagot mo',
+    text: 'May tanong kami tungkol sa wallet na nagpadala nito. Buksan ito at sumagot sa app.',
+  },
+  card_not_issued: {
+    subject: 'Hindi nagawa ang card mo',
+    text: 'Hindi tinanggap ng bangko ng card ang order. Gumagana pa rin ang iba sa account mo. Makakapagpaliwanag ang support.',
+  },
+  contact_details_changed: {
+    subject: 'Pinalitan ang address o number mo',
+    text: 'Kung hindi ikaw iyon, kontakin kami agad.',
+  },
+  member_send_completed: {
+    subject: 'Nakarating kay {{name}} ang padala mula sa account mo',
+    text: 'Miyembro ng pamilya mo ang nagpadala. {{cents, usd}} ang kabuuang halaga.',
   },
 };

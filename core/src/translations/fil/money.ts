@@ -178,6 +178,17 @@ export const receive = {
   details: 'Detalye',
   ownersDetails:
     'Kay {{name}} ang mga detalyeng ito. Sa account niya mapupunta ang perang ipapadala rito, kaya huwag itong gamitin para sa sahod mo.',
+  onePayment: {
+    amount: 'Ipapadala nila',
+    how: 'Makakakuha ka ng CLABE para sa bayad na ito lang. Ilang minuto lang ito tatagal, kaya kunin ito kapag handa na ang magbabayad.',
+    get: 'Kumuha ng CLABE',
+    terms:
+      'Magpadala ng eksaktong {{amount}} bago mag-{{time}}, kasama ang reference. Ibabalik sa nagbayad ang huli o ibang halaga.',
+    youGet: 'Matatanggap mo',
+    another: 'Kumuha para sa ibang halaga',
+    expired:
+      'Expired na ang CLABE na iyon, kaya sabihan ang magbabayad na huwag itong gamitin. Puwede kang kumuha ng bago.',
+  },
 };
 
 export const rewards = {

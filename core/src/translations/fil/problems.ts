@@ -36,7 +36,7 @@ export const problems = {
   photo_required: 'Idagdag ang litratong ito.',
   photo_too_large: 'Lampas 1.5 MB ang litratong ito. Kunan ulit.',
   photo_not_jpeg: 'Hindi JPEG ang litratong ito. Kunan ulit.',
-  consent_required: 'Sumang-ayon dito para mabuksan ang account mo.',
+  consent_required: 'I-check ito para magpatuloy.',
 
   banks_only: 'Sa bank account lang maipapadala ang currency na ito.',
   iban_invalid: 'Hindi valid ang IBAN.',
@@ -52,4 +52,13 @@ export const problems = {
   several_numbers: 'Higit sa isa ang number dito. Iwan lang ang para sa account na ito.',
   state_invalid: 'Ilagay ang pangalan o dalawang letra ng state sa U.S., gaya ng CA.',
   date_in_future: 'Nasa hinaharap pa ang petsang ito. I-check ang taon.',
+  post_office_box: 'Ilagay ang address na tinitirhan mo. Hindi tinatanggap ang P.O. box.',
+  state_unsupported: 'Hindi pa namin sakop ang state o probinsiyang ito.',
+  postal_code_refused: 'Hindi tinanggap ang postal code na ito. I-check ito.',
+  tax_id_refused: 'Hindi tinanggap ang tax ID na ito. I-check ang bawat digit.',
+  phone_refused:
+    'Hindi magamit ng payment partner namin ang number na ito. I-check ito, o kontakin ang support.',
+  two_names_needed:
+    'Kailangan ng payment partner namin ang pangalan at apelyido. Kung isa lang ang nasa ID mo, kontakin ang support.',
+  country_changed: 'Kung lumipat ka sa ibang bansa, kontakin ang support.',
 };

@@ -59,7 +59,8 @@ export const refusals = {
   not_in_that_state: 'Walang may ganyang id, o hindi ito puwede sa kalagayan nito.',
   contact_unconfirmed: 'Ilagay muna ang code mula sa payment partner namin.',
   challenge_over: 'Hindi na ito naghihintay ng code.',
-  codes_locked: 'Masyado nang maraming code ang sinubukan o hiningi. Subukan ulit mamaya.',
+  codes_locked:
+    'Masyadong maraming code ang sinubukan o hiningi. Subukan ulit mamaya. Kung magpatuloy ito, i-reset ang PIN mo.',
   institution_unlisted:
     'Hindi pa kami makapagpadala sa bangko o wallet na ito. Humingi sa kanya ng ibang account.',
   account_number_unpayable:
@@ -79,4 +80,20 @@ export const refusals = {
   too_many_open_requests: 'May {{most}} request ka nang naghihintay ng sagot. Bawiin muna ang isa.',
   plan_over_daily_cap:
     'Hindi maipapadala ang planong ito, dahil hanggang {{maxCents, usd}} lang ang puwede mong ipadala sa isang araw.',
+  agreements_needed: 'Tanggapin muna ang mga kasunduan. Nasa Settings ang mga ito.',
+  agreements_changed: 'Kababago lang ng isang kasunduan. Basahin ito at tanggapin ulit.',
+  identity_refused:
+    'Hindi ka mabibigyan ng account ng payment partner namin. Kontakin ang support kung sa tingin mo ay mali ito.',
+  details_refused:
+    'Hindi matanggap ng payment partner namin ang mga detalyeng ito. Hindi lahat ng bansa at state ay sakop nito. Kung tama ang mga ito, kontakin ang support.',
+  card_refused:
+    'Hindi ka naaprubahan ng bangko ng card. Gumagana pa rin ang iba sa account mo. I-check ang address mo sa Settings, o kontakin ang support.',
+  name_unconfirmed: 'Iba ang pangalan ng account na ito sa bangko nila. Tiyaking tamang tao ito.',
+  name_check_pending:
+    'Chine-check namin ang pangalan sa bangko nila. Makakapagpadala ka kapag sumagot na ito.',
+  account_invalid:
+    'Hindi kilala ng bangko o wallet nila ang account na ito. I-check ang number sa kanila.',
+  partner_refused: 'Hindi ito magagawa ng payment partner namin. Kontakin ang support.',
+  amount_out_of_range: 'Masyadong maliit o malaki ang halagang iyon para sa ganitong pagbabayad.',
+  problem_on_our_side: 'May problema sa panig namin, at naabisuhan na kami. Subukan ulit mamaya.',
 };

@@ -125,6 +125,14 @@ export const receipt = {
     cancelled: 'Na-cancel. Hindi natanggap.',
     returned: 'Ibinalik. Wala sa tatanggap ang perang ito.',
   },
+  type: 'Uri',
+  types: { send: 'Padala sa ibang bansa', receive: 'Natanggap sa {{rail}}' },
+  transactionId: 'Transaction ID',
+  conversionId: 'Conversion ID',
+  transactionHash: 'Transaction hash',
+  transmitter: 'Money transmitter',
+  fraud: 'Para mag-report ng panloloko o hinihinalang panloloko, tumawag nang libre sa {{phone}}.',
+  refundPolicy: 'Patakaran sa refund: {{url}}',
 };
 
 export const statement = {
@@ -170,4 +178,8 @@ export const statement = {
     byCard: 'Sa card',
     byTransfer: 'Sa padala',
   },
+  account: 'Personal na prepaid account na nagtatapos sa {{last4}}',
+  issuedOn: 'Inilabas noong {{day}}',
+  errorNotice:
+    'Kung may mali o tanong tungkol sa mga electronic transfer mo, tumawag agad sa {{phone}} o sumulat sa {{address}}. Dapat kang magsabi sa loob ng 60 araw mula nang ipadala namin ang unang statement na may problema. Ibigay ang pangalan at account number mo, ang transfer, ang halaga nito sa dolyar, at kung bakit sa tingin mo ay mali ito. Iimbestigahan namin ito at itatama agad ang anumang mali. Kung aabot ito nang higit sa 10 business day, ike-credit muna namin sa iyo ang halaga.',
 };

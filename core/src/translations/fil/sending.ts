@@ -50,6 +50,7 @@ export const recipients = {
   useSaved: 'Gamitin si {{name}}',
   deleteStopsPlans:
     "Kasama si {{name}} sa plano mo, na hindi maipapadala hangga't hindi mo ine-edit.",
+  purpose: 'Para saan',
 };
 
 export const send = {
@@ -112,6 +113,8 @@ export const send = {
   enterAgain: 'Ilagay ang halaga',
   amountChanged: 'Nagbago ang halaga. Walang naipadala.',
   thisIsAnother: 'Naipadala ang naunang transfer. Bago ang nasa ibaba.',
+  mayGetLess:
+    'Maaaring mas kaunti ang matanggap dahil sa mga fee ng bangko ng tatanggap at mga buwis sa ibang bansa.',
 };
 
 const laterStates = {
@@ -151,6 +154,12 @@ export const transfer = {
       'Hindi nailagay sa oras ang code na na-text sa may-ari ng account. Puwede mo itong ipadala ulit.',
     our_fault:
       'Hindi ito naipadala dahil sa problema sa panig namin. Pasensya na. Puwede mo itong ipadala ulit.',
+    declined:
+      'Tinanggihan ng payment partner namin o ng bangko nila ang padalang ito. Hindi makakatulong kung uulitin, kaya kontakin ang support.',
+    agreements_needed:
+      'Kailangan munang tanggapin ng may-ari ng account ang bagong terms ng payment partner namin, sa Settings, sa Mga kasunduan.',
+    sender_unverified:
+      'Kailangan munang i-check ulit ng payment partner namin ang pagkakakilanlan ng may-ari ng account. Kontakin ang support para dito.',
   },
   refunded: 'Naibalik sa balance mo ang {{cents, usd}}, kasama ang fee.',
   cancel: 'I-cancel ang padala',
@@ -172,4 +181,21 @@ export const transfer = {
     'Para ma-cancel ito, magsabi sa support. Naipasa na namin ito, kaya kailangan nila itong ipabalik.',
   delayedByUs:
     'Nasa panig namin ang problema, at inaayos na namin ito. Kung hindi pa ito naipapadala pagdating ng {{until, moment}}, ibabalik ang lahat, kasama ang fee. Puwede mo rin itong i-cancel ngayon.',
+};
+
+export const purposes = {
+  family_support: 'Suporta sa pamilya',
+  self: 'Sarili kong account',
+  goods_or_services: 'Produkto o serbisyo',
+  bills: 'Mga bayarin sa bahay',
+  education: 'Pag-aaral o tuition',
+  medical: 'Gastos sa pagpapagamot',
+  gift: 'Regalo',
+  loan: 'Bayad sa utang',
+  property: 'Pagbili ng bahay o lupa',
+  tax: 'Buwis',
+  travel: 'Biyahe',
+  salary: 'Suweldo',
+  donation: 'Donasyon',
+  other: 'Iba pa',
 };

@@ -10,7 +10,7 @@ export const settings = {
   profile: 'Profile',
   language: 'Wika',
   deviceLanguage: 'Kapareho ng device',
-  profileText: 'Ayon sa ID mo ang pangalan at address mo. Para baguhin, kontakin ang support.',
+  profileText: 'Ang pangalan mo ay ayon sa ID mo. Para palitan ito, kontakin ang support.',
   changeEmail: 'Palitan ang email',
   newEmail: 'Bagong email',
   newEmailHint: 'Magpapadala kami roon ng code para masigurong sa iyo ito.',
@@ -22,9 +22,13 @@ export const settings = {
   signOutQuestion: 'Mag-sign out at mawala ang na-type mo?',
   signOutLosesDraft:
     'May form kang hindi pa tapos. Mabubura ito sa device na ito kapag nag-sign out ka.',
-  showAddress: 'Ipakita ang address ko',
+  showAddress: 'Ipakita ang address at number ko',
   showDetailsPurpose: 'Ipakita sa device na ito ang personal mong detalye',
   changeEmailTo: 'Gamitin ang {{email}} sa pag-sign in mula ngayon',
+  contactDetails: 'Address at number',
+  changeContactDetails: 'Palitan ang address o number',
+  saveContactDetails: 'I-save',
+  contactDetailsSaved: 'Na-save ang mga detalye',
 };
 
 export const disclosures = {
@@ -90,7 +94,7 @@ export const inbox = {
   },
   channels: { push: 'Push', email: 'Email' },
   always:
-    'Laging ipinapadala ang mga abiso sa seguridad, gaya ng bagong sign-in o binagong PIN. Ganoon din ang resibo ng bawat padala, sa email, dahil utos ito ng batas. Ang paksang parehong naka-off ay darating pa rin sa inbox bilang nabasa na.',
+    'Laging ipinapadala ang mga security notice, gaya ng bagong sign-in o pinalitang PIN. Ganoon din ang mga statement mo at ang resibo ng bawat padala at deposito, sa email, dahil utos ito ng batas. Kahit naka-off ang parehong switch, napupunta pa rin sa inbox ang topic, na nakamarkang nabasa na.',
   pushOff: 'Hindi nakakatanggap ng abiso ang phone na ito.',
   turnOn: 'I-on ang mga abiso',
   noPush: 'Sa phone app napupunta ang push. Dito, inbox at email ang matatanggap mo.',

@@ -23,6 +23,9 @@ import { Timeline, type Step } from '../../ui/timeline';
 import { ReportProblem, SupportNotice } from '../cases/support-links';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
+import { DepositReceiptButton } from '../documents/deposit-receipt-button';
+import { useMay } from '../membership/use-account';
+import { WalletDeclarationForm } from '../receiving/wallet-declaration';
 import { describeTransaction } from './describe-transaction';
 import { useListedTransaction } from './use-activity';
 
@@ -39,12 +42,16 @@ export function TransactionScreen() {
     <Screen
       title={t('activity.transaction')}
       footer={
-        transferId && (
-          <Button
-            kind="second"
-            label={t('activity.seeTransfer')}
-            onPress={() => router.push(`/transfers/${transferId}`)}
-          />
+        query.data?.depositState === 'completed' ? (
+          <DepositReceiptButton id={query.data.refId} />
+        ) : (
+          transferId && (
+            <Button
+              kind="second"
+              label={t('activity.seeTransfer')}
+              onPress={() => router.push(`/transfers/${transferId}`)}
+            />
+          )
         )
       }
     >
@@ -67,12 +74,14 @@ function Detail({ transaction }: { transaction: Known }) {
   const { id, amountCents, state, rail, depositState, declineReason, original, caseId } =
     transaction;
   const { icon, tone, title, notes, struck } = describeTransaction(t, transaction);
+  const needs = useMay('manage') && transaction.deposit?.needs;
   return (
     <>
       <Headline icon={icon} tone={tone} amount={format.signed(amountCents)} struck={struck}>
         {[title, ...notes].join(' · ')}
       </Headline>
-      {depositState === 'held' && (
+      {needs && <WalletDeclarationForm id={transaction.refId} needs={needs} />}
+      {depositState === 'held' && !needs && (
         <SupportNotice transactionId={id} kind="held_deposit">
           {t(rail === 'usdc' ? 'activity.why.held' : 'activity.why.heldByBank')}
         </SupportNotice>

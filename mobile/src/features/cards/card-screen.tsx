@@ -1,8 +1,6 @@
 import type { Card, Spending } from '@family/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../api/client';
-import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
@@ -14,15 +12,15 @@ import { ProgressBar } from '../../ui/progress';
 import { TabScreen, TabTitle } from '../../ui/screen';
 import { Caption, Text } from '../../ui/text';
 import { useAllowanceInWords, WhatIsLeft } from '../allowances/what-is-left';
-import { useConfirm } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
-import { OfflineNotice, WriteButton } from '../connection/notices';
+import { OfflineNotice } from '../connection/notices';
 import { PayingAccount } from '../membership/account-screen';
 import { AccountTab } from '../membership/account-tab';
-import { useAccount, useAccountId, useAccountName, useMembership } from '../membership/use-account';
+import { useAccount, useMembership } from '../membership/use-account';
 import { AddToWallet } from './add-to-wallet';
 import { CardActions } from './card-actions';
 import { FreezeRow } from './freeze-row';
+import { useCardOrder } from './use-card-order';
 
 export function CardScreen() {
   const { t } = useTranslation();
@@ -36,16 +34,17 @@ export function CardScreen() {
 function OwnCard() {
   const { t } = useTranslation();
   const { query } = useAccount();
-  const hasNone = query.data?.spending.card === null;
+  if (query.data?.spending.card === null) return <NoCardYet />;
+
   return (
-    <TabScreen top={<TabTitle>{t('card.title')}</TabTitle>} footer={hasNone && <OrderButton />}>
-      {!hasNone && <OfflineNotice updatedAt={query.dataUpdatedAt} />}
+    <TabScreen top={<TabTitle>{t('card.title')}</TabTitle>}>
+      <OfflineNotice updatedAt={query.dataUpdatedAt} />
       <Loaded query={query}>
         {({ spending, spending: { card } }) => (
           <>
             <Picture card={card} />
             <PayingAccount />
-            {!card && <Text colour="soft">{t('card.pitch')}</Text>}
+
             {card?.state === 'ordered' && <Spinner>{t('card.beingMade')}</Spinner>}
             {card?.last4 && (
               <>
@@ -78,18 +77,17 @@ function Picture({ card }: { card: Card | null }) {
   );
 }
 
-function OrderButton() {
+function NoCardYet() {
   const { t } = useTranslation();
-  const api = useApi();
-  const accountId = useAccountId();
-  const confirm = useConfirm();
-  const account = useAccountName()(accountId);
-  const order = useWrite(() =>
-    confirm(account ? t('card.orderFor', { account }) : t('card.order'), (confirmation) =>
-      api.cards.order.call({ accountId, confirmation }),
-    ),
+  const { fields, button } = useCardOrder();
+  return (
+    <TabScreen top={<TabTitle>{t('card.title')}</TabTitle>} footer={button}>
+      <Picture card={null} />
+      <PayingAccount />
+      <Text colour="soft">{t('card.pitch')}</Text>
+      {fields}
+    </TabScreen>
   );
-  return <WriteButton write={order} label={t('card.order')} onPress={order.run} />;
 }
 
 function MonthlyLimit({

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
 import { Notice } from '../../ui/notice';
 import { LimitRequests } from '../allowances/limit-requests';
 import { SupportNotice } from '../cases/support-links';
 import { OfflineNotice } from '../connection/notices';
 import { useAccount, useMay, useMembership } from '../membership/use-account';
 import { ChallengeNotices } from '../partner-codes/challenge-notices';
+import { UnconfirmedContactNotice } from '../partner-codes/contact-sheet';
 import { DuePlans } from '../plans/due-plans';
 import { FoundSendNotice } from '../transfers/earlier-send';
 
@@ -14,6 +16,7 @@ export function AccountNotices() {
   const { t } = useTranslation();
   const { query, balanceCents = 0 } = useAccount();
   const isMember = useMembership()?.role === 'member';
+  const { hasNewAgreements, needsPartnerLogin } = useMe();
   const card = query.data?.spending.card;
   return (
     <>
@@ -38,6 +41,26 @@ export function AccountNotices() {
       )}
       <FoundSendNotice />
       <ChallengeNotices />
+      <UnconfirmedContactNotice />
+      {needsPartnerLogin && (
+        <Notice
+          icon="shield"
+          action={{ label: t('actions.continue'), onPress: () => router.push('/partner-login') }}
+        >
+          {t('partnerLogin.due')}
+        </Notice>
+      )}
+      {hasNewAgreements && (
+        <Notice
+          icon="document"
+          action={{
+            label: t('agreements.review'),
+            onPress: () => router.push('/settings/agreements'),
+          }}
+        >
+          {t('agreements.changed')}
+        </Notice>
+      )}
       <LimitRequests />
       {useMay('send') && <DuePlans />}
     </>

@@ -5,6 +5,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { useMe } from '../../api/me';
 import { useDevice } from '../../device/device';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
@@ -40,6 +41,7 @@ export function CameraScreen() {
   const { photo } = useLocalSearchParams();
   const name = photoNames.find((known) => known === photo) ?? 'frontPhoto';
   const { read, amend } = useAnswers();
+  const isAddition = useMe().kycNeeds.length > 0;
   const permission = useCameraPermission();
   const camera = useRef<CameraView>(null);
   const [lens, setLens] = useState<'starting' | 'ready' | 'broken'>('starting');
@@ -51,7 +53,7 @@ export function CameraScreen() {
       if (!picture) return;
       const jpeg = await preparePhoto(picture.uri);
       amend({ document: { ...read().document, [name]: jpeg } });
-      router.dismissTo('/onboarding/document');
+      router.dismissTo(isAddition ? '/onboarding/more' : '/onboarding/document');
     },
   });
 

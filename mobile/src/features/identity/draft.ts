@@ -12,10 +12,17 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useDraft, useWatchedDraft } from '../../api/drafts';
 import { useMe } from '../../api/me';
 
-export const photoNames = ['frontPhoto', 'backPhoto', 'selfie'] as const;
+export const photoNames = ['frontPhoto', 'backPhoto', 'selfie', 'proofPhoto'] as const;
 export type PhotoName = (typeof photoNames)[number];
 
-export const onboardingSteps = ['details', 'fees', 'document', 'pin', 'summary'] as const;
+export const onboardingSteps = [
+  'details',
+  'fees',
+  'agreements',
+  'document',
+  'pin',
+  'summary',
+] as const;
 export type StepName = (typeof onboardingSteps)[number];
 
 export interface Answers {
@@ -23,7 +30,7 @@ export interface Answers {
   /** Saved even though the tax ID itself is not, so that we know to ask for it again. */
   gaveTaxId?: boolean;
   consent?: boolean;
-  document?: Partial<IdentityDocument>;
+  document?: Partial<IdentityDocument> & { proofPhoto?: string };
   pin?: string;
   /** True if the answers have not been edited since they were submitted. */
   submitted?: boolean;
@@ -42,11 +49,11 @@ function withoutSecrets({ details, gaveTaxId, consent, document }: Answers): Ans
   };
 }
 
-function lastSubmitted({ application, dob, country, address }: Me): Answers {
+function lastSubmitted({ application, dob, country, address, phone }: Me): Answers {
   if (!dob || !country || !address) return {};
   const { documentType, issuingCountry, gaveTaxId, ...person } = application ?? {};
   return {
-    details: { ...person, dob, country, address },
+    details: { ...person, dob, country, address, phone: phone ?? undefined },
     gaveTaxId,
     consent: true,
     document: { documentType, issuingCountry },
@@ -90,9 +97,9 @@ export const lacksTaxId = ({ details, gaveTaxId }: Answers) =>
 
 const detailsBesidesTaxId = personalDetails.omit(['taxId']);
 
-export function firstOpenStep(answers: Answers, { hasPin }: Me): StepName {
+export function firstOpenStep(answers: Answers, { hasPin, hasNewAgreements }: Me): StepName {
   if ('problems' in check(detailsBesidesTaxId, answers.details)) return 'details';
-  if (!answers.consent) return 'fees';
+  if (!answers.consent || hasNewAgreements) return 'agreements';
   if (lacksTaxId(answers) || 'problems' in check(identityDocument, answers.document))
     return 'document';
   return hasPin || answers.pin ? 'summary' : 'pin';

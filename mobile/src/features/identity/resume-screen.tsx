@@ -27,6 +27,12 @@ export function ResumeScreen() {
     useCallback(() => {
       if (needsPin) return;
       const { submitted, document, consent } = read();
+      if (me.kycRejection === 'refused') return router.replace('/onboarding/status');
+      if (me.kycNeeds.length > 0) {
+        if (submitted) amend({ document: {} });
+        return router.replace('/onboarding/more');
+      }
+
       const retake = submitted && me.kycRejection && photosToRetake[me.kycRejection];
       if (retake) amend({ document: { ...document, ...retake } });
       const isPastDetails = submitted ? retake : consent;

@@ -4,22 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { OfflineNotice } from '../connection/notices';
 import { useMembership } from '../membership/use-account';
-import { VerificationBanner } from '../membership/verification-banner';
+import { useRejection, VerificationBanner } from '../membership/verification-banner';
 import { PushNotice } from '../notifications/push-notice';
 
 export function StatusScreen() {
   const { t } = useTranslation();
-  const { kycState, kycRejection } = useMe();
+  const { kycState, kycComment } = useMe();
+  const { action, ...rejection } = useRejection();
   const approved = isVerified(kycState);
   const membership = useMembership();
 
   const footer =
     kycState === 'rejected' ? (
-      <Button label={t('actions.tryAgain')} onPress={() => router.replace('/onboarding')} />
+      <Button {...action} />
     ) : (
       <Button
         kind={approved ? 'main' : 'second'}
@@ -52,15 +54,9 @@ export function StatusScreen() {
             text={t('verification.pendingText')}
           />
         )}
-        {kycState === 'rejected' && (
-          <Message
-            icon="alert"
-            tone="trouble"
-            title={t('verification.rejected')}
-            text={t(`verification.fix.${kycRejection ?? 'other'}`)}
-          />
-        )}
+        {kycState === 'rejected' && <Message icon="alert" {...rejection} />}
       </Column>
+      {kycComment && <Notice title={t('verification.reviewerSays')}>{kycComment}</Notice>}
     </Screen>
   );
 }

@@ -22,8 +22,13 @@ export function Step({ name, children, ...screen }: StepProps) {
   const { hasPin, kycState, kycRejection } = me;
   const { read } = useAnswers();
   // A reload loses the answers that are kept only in memory, so an earlier step may be due again.
-  const [opened] = useState(() => ({ kycState, firstOpen: firstOpenStep(read(), me) }));
+  const [opened] = useState(() => ({
+    kycState,
+    firstOpen: firstOpenStep(read(), me),
+    needsResuming: me.kycNeeds.length > 0 || kycRejection === 'refused',
+  }));
   if (opened.kycState === 'pending') return <Redirect href="/" />;
+  if (opened.needsResuming) return <Redirect href="/onboarding" />;
   if (onboardingSteps.indexOf(opened.firstOpen) < onboardingSteps.indexOf(name))
     return <Redirect href={`/onboarding/${opened.firstOpen}`} />;
 

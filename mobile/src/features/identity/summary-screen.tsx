@@ -1,33 +1,28 @@
 import {
   check,
-  describeProblem,
   formatPhone,
   identitySubmission,
-  isInUs,
   Refused,
   type Contact,
   type IdentitySubmission,
 } from '@family/core';
-import { Redirect, router, useNavigation } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
+import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient, useApi } from '../../api/client';
-import { fieldProblemsOf, wasRefused } from '../../api/failures';
-import { useMe } from '../../api/me';
+import { useApi } from '../../api/client';
+import { wasRefused } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { LargeFact } from '../../ui/facts';
-import { FieldError } from '../../ui/field';
 import { deviceTimeZone, useFormat } from '../../ui/format';
 import { CardList } from '../../ui/layout';
-import { Sheet } from '../../ui/sheet';
-import { useConfirm } from '../confirmation/confirmation';
-import { SentCode } from '../confirmation/sent-code';
 import { WriteButton } from '../connection/notices';
 import { AddressFact } from '../membership/address-fact';
-import { useAnswers, useCurrentAnswers } from './draft';
+import { ContactSheet } from '../partner-codes/contact-sheet';
+import { useCurrentAnswers } from './draft';
+import { taxIdLabel } from './person-fields';
 import { Step } from './step';
+import { FieldProblems, useSubmitForCheck } from './submitting';
 
 export function SummaryScreen() {
   const { t } = useTranslation();
@@ -57,9 +52,7 @@ export function SummaryScreen() {
       name="summary"
       footer={
         <>
-          {Object.entries(fieldProblemsOf(submit.error)).map(([name, problem]) => (
-            <FieldError key={name}>{describeProblem(t, problem)}</FieldError>
-          ))}
+          <FieldProblems of={submit.error} />
           <WriteButton write={submit} label={t('onboarding.summary.submit')} onPress={send} />
         </>
       }
@@ -78,7 +71,7 @@ export function SummaryScreen() {
         <AddressFact {...details} />
         <LargeFact label={t('onboarding.details.phone')} value={formatPhone(details.phone)} />
         <LargeFact
-          label={t(isInUs(details.country) ? 'onboarding.details.ssn' : 'onboarding.summary.taxId')}
+          label={taxIdLabel(t, details)}
           value={
             details.taxId
               ? t('onboarding.summary.endingIn', { last4: details.taxId.slice(-4) })
@@ -108,54 +101,16 @@ export function SummaryScreen() {
 }
 
 function useSubmit(onUnconfirmed: (contact: Contact) => void) {
-  const { api, queryClient } = useClient();
-  const navigation = useNavigation();
-  const { amend } = useAnswers();
-  const { t } = useTranslation();
-  const confirm = useConfirm();
-  return useWrite(async (submission: IdentitySubmission) => {
-    const me = await confirm(t('onboarding.summary.purpose'), (confirmation) =>
+  const api = useApi();
+  const submitForCheck = useSubmitForCheck();
+  return useWrite((submission: IdentitySubmission) =>
+    submitForCheck((confirmation) =>
       api.identity.submit.call({ ...submission, confirmation }),
     ).catch((error: unknown) => {
-      // An earlier submission succeeded, and only its reply was lost.
-      if (wasRefused(error, 'identity_already_submitted')) return api.identity.me.call();
-      if (error instanceof Refused && error.refusal.code === 'contact_unconfirmed') {
+      if (error instanceof Refused && error.refusal.code === 'contact_unconfirmed')
         onUnconfirmed(error.refusal.contact);
-        return undefined;
-      }
-      throw error;
-    });
-    if (!me) return;
-    queryClient.setQueryData(api.identity.me.queryKey(), me);
-    navigation.dispatch(
-      CommonActions.reset({ routes: [{ name: '(tabs)' }, { name: 'onboarding/status' }] }),
-    );
-    amend({ pin: undefined, submitted: true });
-  });
-}
-
-interface ContactSheetProps {
-  contact: Contact;
-  phone: string;
-  /** Called with the next contact that the partner wants confirmed, or null if there is none. */
-  onNext: (contact: Contact | null) => void;
-  onClose: () => void;
-}
-
-function ContactSheet({ contact, phone, onNext, onClose }: ContactSheetProps) {
-  const { t } = useTranslation();
-  const { identity } = useApi();
-  const address = { email: useMe().email, phone: formatPhone(phone) }[contact];
-  const proceed = (awaited: { contact: Contact | null }) => onNext(awaited.contact);
-  return (
-    <Sheet title={t(`contacts.${contact}.title`)} onClose={onClose}>
-      <SentCode
-        key={contact}
-        onCode={(code) => identity.confirmContact.call({ contact, code }).then(proceed)}
-        onResend={() => identity.sendContactCode.call().then(proceed)}
-      >
-        {t(`contacts.${contact}.sentTo`, { address })}
-      </SentCode>
-    </Sheet>
+      else if (wasRefused(error, 'agreements_needed')) router.dismissTo('/onboarding/agreements');
+      else throw error;
+    }),
   );
 }

@@ -1,4 +1,4 @@
-import type { Recipient, RecipientFields } from '@family/core';
+import { DEFAULT_PURPOSE, type Recipient, type RecipientFields } from '@family/core';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { atom, useAtom, useSetAtom } from 'jotai';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -82,7 +82,7 @@ export function AddRecipientScreen() {
       key={clearings}
       title={t('recipients.add')}
       action={hasDraft && <Button kind="link" label={t('recipients.clear')} onPress={clear} />}
-      initial={draft.read() ?? commonest}
+      initial={{ purpose: DEFAULT_PURPOSE, ...(draft.read() ?? commonest) }}
       onEdit={keep}
       onSave={add}
       onChooseSaved={proceedWith}

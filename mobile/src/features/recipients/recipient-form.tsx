@@ -1,11 +1,12 @@
 import {
   compact,
   countryOfDestination,
-  parseIban,
-  payoutCurrencies,
-  recipientFields,
   destinationKey,
   displayName,
+  parseIban,
+  payoutCurrencies,
+  purposesFor,
+  recipientFields,
   type PayoutCurrency,
   type Recipient,
   type RecipientFields,
@@ -16,7 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { fieldProblemsOf } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
 import { Field } from '../../ui/field';
-import { FormCountry, FormText, useCheckedForm } from '../../ui/form';
+import { FormCountry, FormSelect, FormText, useCheckedForm } from '../../ui/form';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
@@ -116,6 +117,12 @@ export function RecipientForm({
         autoComplete="off"
       />
       <FormCountry control={control} name="country" label={t('recipients.country')} />
+      <FormSelect
+        control={control}
+        name="purpose"
+        label={t('recipients.purpose')}
+        options={purposesFor(currency).map((value) => ({ value, label: t(`purposes.${value}`) }))}
+      />
       {children}
     </Screen>
   );

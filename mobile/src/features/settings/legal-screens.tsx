@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
+import { useWrite } from '../../api/use-write';
 import { Card } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 import { Loaded } from '../connection/loaded';
+import { WriteButton } from '../connection/notices';
+import { AgreementLinks, useAgreements, useConsent } from '../membership/agreements';
 import { FeeTable } from '../membership/fee-table';
 import { useTerms } from '../membership/use-terms';
 
@@ -31,6 +35,41 @@ export function DisclosuresScreen() {
             </Card>
           ))
         }
+      </Loaded>
+    </Screen>
+  );
+}
+
+export function AgreementsScreen() {
+  const { t } = useTranslation();
+  const query = useAgreements();
+  const { hasNewAgreements, kycState } = useMe();
+  const all = query.data?.items ?? [];
+  const changed =
+    hasNewAgreements && kycState !== 'none' ? all.filter(({ acceptedAt }) => !acceptedAt) : [];
+  const others = all.filter((agreement) => !changed.includes(agreement));
+  const consent = useConsent(changed);
+  const accept = useWrite(() => consent.record());
+
+  return (
+    <Screen
+      title={t('agreements.title')}
+      footer={
+        changed.length > 0 && (
+          <WriteButton write={accept} label={t('agreements.accept')} onPress={accept.run} />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {() => (
+          <>
+            {consent.fields}
+            {changed.length > 0 && others.length > 0 && (
+              <Heading>{t('agreements.unchanged')}</Heading>
+            )}
+            {others.length > 0 && <AgreementLinks items={others} />}
+          </>
+        )}
       </Loaded>
     </Screen>
   );

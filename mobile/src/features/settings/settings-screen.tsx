@@ -57,8 +57,13 @@ export function SettingsScreen() {
         )}
         <LinkRow to="/settings/fees" badge={{ icon: 'fee' }} title={t('settings.fees')} />
         <LinkRow
-          to="/settings/disclosures"
+          to="/settings/agreements"
           badge={{ icon: 'document' }}
+          title={t('agreements.title')}
+        />
+        <LinkRow
+          to="/settings/disclosures"
+          badge={{ icon: 'info' }}
           title={t('settings.disclosures')}
         />
         <LinkRow

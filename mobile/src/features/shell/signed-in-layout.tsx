@@ -21,9 +21,17 @@ import { AppLock } from '../sign-in/app-lock';
 import { useFollowLink } from '../sign-in/progress';
 import { useSettleUnansweredSend } from '../transfers/earlier-send';
 
-const onboarding = ['index', 'details', 'fees', 'document', 'camera', 'pin', 'summary'].map(
-  (step) => `onboarding/${step}`,
-);
+const onboarding = [
+  'index',
+  'details',
+  'fees',
+  'agreements',
+  'document',
+  'camera',
+  'pin',
+  'summary',
+  'more',
+].map((step) => `onboarding/${step}`);
 
 /** The screens that show one account, each with the permission that it needs. */
 const accountScreens: Partial<Record<string, Permission>> = {

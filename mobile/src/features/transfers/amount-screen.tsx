@@ -99,7 +99,7 @@ function Amount({
         onSubmitEditing={review}
         {...field('targetMinor')}
       >
-        <Arrival rail={payoutRailFor(recipient, figures?.targetMinor ?? 0)} />
+        <Arrival rail={payoutRailFor(recipient, figures?.targetMinor ?? 0, quote?.takesInstant)} />
       </AmountField>
 
       {figures ? <FiguresCard of={figures} /> : quote && <PriceCard of={quote} />}

@@ -10,11 +10,12 @@ import { Notice } from '../../ui/notice';
 import { Caption } from '../../ui/text';
 import { usePolledValue } from '../../ui/use-polled-value';
 import { OfflineNotice } from '../connection/notices';
+import { NameQuestion } from './name-question';
 import type { LiveQuotes } from './use-quotes';
 
 /** Why the quote cannot be sent, if it cannot. */
 export function Obstacle({
-  live: { refusal, isCurrent, error, renew, renewing },
+  live: { quotes, refusal, isCurrent, error, renew, renewing },
   fallbackAction,
 }: {
   live: LiveQuotes;
@@ -30,6 +31,11 @@ export function Obstacle({
       </Notice>
     );
   }
+  // These two are about the recipient, so they show even before an amount is typed.
+  if (refusal?.code === 'name_unconfirmed')
+    return <NameQuestion refusal={refusal} quotes={quotes} onAccepted={renew} />;
+  if (refusal?.code === 'name_check_pending')
+    return <Notice icon="clock">{describeRefusal(t, refusal)}</Notice>;
   return isCurrent && refusal && <Notice tone="trouble">{describeRefusal(t, refusal)}</Notice>;
 }
 

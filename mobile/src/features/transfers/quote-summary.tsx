@@ -9,10 +9,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { LargeFact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
+import { Icon } from '../../ui/icon';
 import { LargeAmount } from '../../ui/large-amount';
-import { CardList, Column } from '../../ui/layout';
+import { CardList, Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { Text } from '../../ui/text';
+import { Caption, Text } from '../../ui/text';
 import { DestinationWarning } from '../recipients/destination-warning';
 import { FiguresCard } from './figures';
 import { Arrival } from './quote-status';
@@ -45,7 +46,12 @@ export function QuoteSummary({ quote }: { quote: Quote }) {
       ))}
       <DestinationWarning about={recipient} />
       <CardList>
-        <LargeFact label={t('recipients.name')} value={recipient.name} />
+        <LargeFact
+          label={t('recipients.name')}
+          value={recipient.name}
+          control={quote.nameCheck === 'match' && <NameMatches />}
+        />
+        {quote.nameAtBank && <LargeFact label={t('nameCheck.atBank')} value={quote.nameAtBank} />}
         <LargeFact
           label={institutionOf(recipient) ?? t('recipients.accountNumber')}
           value={formatDestinationNumber(recipient)}
@@ -53,5 +59,14 @@ export function QuoteSummary({ quote }: { quote: Quote }) {
       </CardList>
       <FiguresCard of={quote} />
     </Column>
+  );
+}
+
+function NameMatches() {
+  return (
+    <Row gap="hair">
+      <Icon name="check" colour="good" size="small" />
+      <Caption colour="good">{useTranslation().t('nameCheck.match')}</Caption>
+    </Row>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  arrivalBy,
   displayName,
   formatDestinationNumber,
   institutionOf,
@@ -68,6 +69,7 @@ function Detail({ transfer }: { transfer: Transfer }) {
   const format = useFormat();
   const { state, recipient, failureReason, delayed, deliveredAfterRefund } = transfer;
   const outcome = deliveredAfterRefund ? 'completed' : state;
+  const isSlow = arrivalBy(transfer.rail) === 'business_day';
   const isSender = useMe().id === transfer.userId;
   const steps = [
     ...transfer.timeline.map((step) => ({
@@ -103,7 +105,7 @@ function Detail({ transfer }: { transfer: Transfer }) {
             : t('transfer.delayedText')}
         </Notice>
       )}
-      {isOpen(state) && !delayed && transfer.rail === 'pesonet' && (
+      {isOpen(state) && !delayed && isSlow && (
         <Column centred>
           <Arrival rail={transfer.rail} />
         </Column>
@@ -125,7 +127,7 @@ function Detail({ transfer }: { transfer: Transfer }) {
           {t('transfer.refunded', { cents: totalCentsOf(transfer) })}
         </Notice>
       )}
-      {state === 'processing' && (delayed || transfer.rail === 'pesonet') && (
+      {state === 'processing' && (delayed || isSlow) && (
         <SupportNotice kind="stop" transactionId={transfer.id}>
           {t(delayed ? 'transfer.stopWhenDelayed' : 'transfer.stopThroughSupport')}
         </SupportNotice>
@@ -147,6 +149,7 @@ function Detail({ transfer }: { transfer: Transfer }) {
             value={format.date(`${transfer.dateAvailable}T12:00`)}
           />
         )}
+        <Fact label={t('recipients.purpose')} value={t(`purposes.${transfer.purpose}`)} />
         <Fact label={t('activity.reference')} value={transfer.reference} />
         {transfer.note && <Fact label={t('transfer.note')} value={transfer.note} />}
       </Card>

@@ -23,6 +23,8 @@ import { useConfirm } from '../confirmation/confirmation';
 import { useAccount, useAccountId, useAccountName } from '../membership/use-account';
 import { useRecipient } from '../recipients/use-recipients';
 
+const NAME_CHECK_POLL_MS = 3_000;
+
 /** Quotes that are replaced as they expire. Screens that give the same `key` share them. */
 export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>, ready = true) {
   const online = useOnline();
@@ -36,6 +38,8 @@ export function useLiveQuotes(key: object, fetchQuotes: () => Promise<Quote[]>, 
       return { quotes: await fetchQuotes(), expiry };
     },
     enabled,
+    refetchInterval: ({ state }) =>
+      state.data?.quotes.some(({ nameCheck }) => nameCheck === 'pending') && NAME_CHECK_POLL_MS,
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 0,

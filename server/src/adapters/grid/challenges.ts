@@ -1,15 +1,22 @@
+import { addDays } from 'date-fns';
 import { object, string } from 'yup';
 import type { Challenger, CodeSent, PartnerChallenge } from '../../ports/challenger';
 import { onError, type GridClient } from './client';
 import { quoteReply, type Movements } from './movements';
+import { instant } from './parse';
 
 const factor = 'SMS_OTP';
 
 const loginStarted = object({ challengeId: string().required() }).required();
-const loginEnded = object({ status: string().required() }).required();
+const loginEnded = object({ status: string().required(), sessionExpiresAt: instant() }).required();
 
 const setbacks = { 409: 'over', 423: 'locked', 429: 'locked' } as const;
 
+const LOGIN_DAYS = 180;
+const eventTypes = {
+  failed_sign_in: 'FAILED_LOGIN_ATTEMPT',
+  pin_reset: 'RESET_PASSWORD_COMPLETED',
+};
 const quoteCodeSent: CodeSent = { step: null };
 
 /**
@@ -24,10 +31,7 @@ export function gridChallenger({
   grid: GridClient;
   movements: Movements;
 }): Challenger {
-  async function startLogin(
-    { customerId }: PartnerChallenge,
-    signal: AbortSignal,
-  ): Promise<CodeSent> {
+  async function startLogin(customerId: string, signal: AbortSignal): Promise<CodeSent> {
     const { challengeId } = await grid.call('POST /sca/login/start', loginStarted, {
       signal,
       query: { customerId },
@@ -35,6 +39,21 @@ export function gridChallenger({
     });
     return { step: challengeId };
   }
+
+  const finishLogin: Challenger['finishLogin'] = async (
+    { customerId, step },
+    { code, ip },
+    signal,
+  ) => {
+    const { status, sessionExpiresAt } = await grid.call('POST /sca/login/complete', loginEnded, {
+      signal,
+      query: { customerId },
+      body: { code, endUserIpAddress: ip, factor, challengeId: step },
+    });
+    return status === 'SUCCESS'
+      ? { loggedInUntil: new Date(sessionExpiresAt ?? addDays(new Date(), LOGIN_DAYS)) }
+      : 'wrong';
+  };
 
   const resendQuoteCode = (quoteId: string, signal: AbortSignal) =>
     grid.send(`POST /quotes/${quoteId}/authorize/resend`, { signal }).then(() => quoteCodeSent);
@@ -52,28 +71,39 @@ export function gridChallenger({
     const proof = { code, endUserIpAddress: ip };
 
     if (step) {
-      const { status } = await grid.call('POST /sca/login/complete', loginEnded, {
-        signal,
-        query: { customerId },
-        body: { ...proof, factor, challengeId: step },
-      });
-      if (status !== 'SUCCESS') return 'wrong';
-      if (waiting.state === 'unstarted') {
-        const { state } = await movements.start(waiting, signal);
-        return state === 'challenged' ? quoteCodeSent : 'passed';
+      const login = await finishLogin({ customerId, step }, { code, ip }, signal);
+      if (typeof login === 'string') return login;
+      if (waiting.state === 'challenged') {
+        // Resend the quote's code, so that the code to enter is always the newest text message.
+        await resendQuoteCode(waiting.quoteId, signal).catch(onError({ 429: null }));
+      } else if ((await movements.start(waiting, signal)).state !== 'challenged') {
+        return 'passed';
       }
-      // Resend the quote's code, so that the code to enter is always the newest text message.
-      return resendQuoteCode(waiting.quoteId, signal).catch(onError({ 429: quoteCodeSent }));
+      return { ...quoteCodeSent, ...login };
     }
 
     const quote = await grid
       .call(`POST /quotes/${waiting.quoteId}/authorize`, quoteReply, { signal, body: proof })
       .catch(onError({ SCA_SESSION_REQUIRED: 'logged_out' }));
-    if (quote === 'logged_out') return startLogin(challenge, signal);
+    if (quote === 'logged_out') return startLogin(customerId, signal);
     return quote.status === 'PENDING_AUTHORIZATION' ? quoteCodeSent : 'passed';
   };
 
   return {
+    startLogin: (...call) => startLogin(...call).catch(onError(setbacks)),
+    finishLogin: (...call) => finishLogin(...call).catch(onError({ ...setbacks, 400: 'wrong' })),
+
+    async reportSecurityEvent({ customerId, event, ip }, signal) {
+      await grid
+        .send('POST /sca/record-event', {
+          signal,
+          query: { customerId },
+          body: { eventType: eventTypes[event], endUserIpAddress: ip },
+        })
+        // The customer is outside the EU, or is already locked out.
+        .catch(onError({ 409: null, 423: null }));
+    },
+
     answerChallenge: (...call) => answer(...call).catch(onError({ ...setbacks, 400: 'wrong' })),
 
     async resendChallenge(challenge, signal) {
@@ -81,7 +111,7 @@ export function gridChallenger({
       if (!waiting) return 'over';
       const needsLogin = challenge.step !== null || waiting.state === 'unstarted';
       const sending = needsLogin
-        ? startLogin(challenge, signal)
+        ? startLogin(challenge.customerId, signal)
         : resendQuoteCode(waiting.quoteId, signal);
       return sending.catch(onError(setbacks));
     },

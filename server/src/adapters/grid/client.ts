@@ -1,6 +1,8 @@
 import pRetry from 'p-retry';
 import { array, boolean, object, string, type InferType, type Schema } from 'yup';
+import { PartnerError } from '../../ports/partner-error';
 import type { TimeLimit } from '../../ports/statements';
+import { meaningOfError } from './errors';
 import { parseJson, parse } from './parse';
 
 export interface GridAccess {
@@ -10,7 +12,7 @@ export interface GridAccess {
   clientSecret: string;
 }
 
-type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH'} /${string}`;
+type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
 interface Call {
   signal: AbortSignal;
@@ -33,11 +35,14 @@ type Paging = InferType<typeof paging>;
 
 const errorReply = object({
   code: string().matches(/^[A-Z_]+$/),
-  details: object({ externalAccountId: string() }).optional(),
+  details: object({
+    externalAccountId: string(),
+    errors: array(object({ field: string().required() })),
+  }).optional(),
 });
 
 /** An error from Grid. It omits Grid's message, which can quote a name or an account number. */
-export class GridError extends Error {
+export class GridError extends PartnerError {
   readonly status: number;
   readonly code: string;
   /** For a duplicate-account error, the id of the account that already exists. */
@@ -46,7 +51,12 @@ export class GridError extends Error {
   constructor(route: Route, status: number, reply: unknown) {
     const { code = 'UNKNOWN', details } =
       errorReply.isValidSync(reply, { strict: true }) && reply ? reply : {};
-    super(`Grid answered ${route} with ${status} ${code}`);
+    const fields = details?.errors?.map(({ field }) => field) ?? [];
+    // Without its ids, the message is the same for every call that fails in the same way.
+    super(
+      `Grid answered ${route.replace(/\w+:[\w-]+/g, '{id}')} with ${status} ${code}`,
+      meaningOfError(status, code, fields),
+    );
     this.status = status;
     this.code = code;
     this.externalAccountId = details?.externalAccountId;

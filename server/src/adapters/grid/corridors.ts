@@ -11,6 +11,8 @@ import type { GridClient } from './client';
 import { minorUnits } from './parse';
 
 const PLACES = 12;
+/** Grid states its fees for one amount. This one is large enough to show the percentage exactly. */
+const SAMPLE_CENTS = 5_000_00;
 
 const exchangeRates = object({
   data: array(
@@ -20,6 +22,9 @@ const exchangeRates = object({
       minSendingAmount: minorUnits(),
       maxSendingAmount: minorUnits(),
       corridorStatus: string().required(),
+      destinationPaymentRail: string().required(),
+      sendingAmount: minorUnits().positive(),
+      fees: object({ fixed: minorUnits().optional(), total: minorUnits().optional() }).required(),
     }),
   ).required(),
 }).required();
@@ -28,18 +33,37 @@ const exchangeRates = object({
 const rateOf = (dollarsPerUnit: number) =>
   rateBetween(Number(dollarsPerUnit.toFixed(PLACES).replace('.', '')), 10 ** PLACES);
 
+/** Grid's price on each rail to a currency, apart from SWIFT, which we never use. */
+export async function readRails(grid: GridClient, currency: string, signal: AbortSignal) {
+  const query = {
+    sourceCurrency: 'USD',
+    destinationCurrency: currency,
+    sendingAmount: String(SAMPLE_CENTS),
+  };
+  const { data } = await grid.call('GET /exchange-rates', exchangeRates, { signal, query });
+  return data
+    .filter(
+      (rail) =>
+        rail.destinationCurrency.code === currency && rail.destinationPaymentRail !== 'SWIFT',
+    )
+    .map(({ fees: { fixed = 0, total = fixed }, ...rail }) => ({
+      ...rail,
+      fixedCents: fixed,
+      shareMillionths: Math.ceil(((total - fixed) * 1_000_000) / (rail.sendingAmount - fixed)),
+    }));
+}
+
 export function gridCorridors(grid: GridClient, cacheSeconds: number) {
   const corridorTo = cached(cacheSeconds, async (currency, signal) => {
-    const query = { sourceCurrency: 'USD', destinationCurrency: currency };
-    const { data } = await grid.call('GET /exchange-rates', exchangeRates, { signal, query });
-    const all = data.filter(({ destinationCurrency }) => destinationCurrency.code === currency);
+    const all = await readRails(grid, currency, signal);
     if (all.length === 0) throw new Error(`Grid has no rate to ${currency}`);
-
     const open = all.filter(({ corridorStatus }) => corridorStatus === 'OPEN');
     const rails = open.length > 0 ? open : all;
     return {
       isOpen: open.length > 0,
-      // Grid chooses the rail, so we quote the most expensive one.
+      // The rail depends on the recipient's bank, so we quote the most expensive one.
+      fixedCents: Math.max(...rails.map((rail) => rail.fixedCents)),
+      shareMillionths: Math.max(...rails.map((rail) => rail.shareMillionths)),
       rate: rateOf(Math.max(...rails.map((rail) => rail.exchangeRate))),
       minCents: Math.min(...rails.map((rail) => rail.minSendingAmount)),
       maxCents: Math.max(...rails.map((rail) => rail.maxSendingAmount)),
@@ -50,9 +74,9 @@ export function gridCorridors(grid: GridClient, cacheSeconds: number) {
     getRate: async (_from: 'USD', to: PayoutCurrency, signal: AbortSignal) =>
       (await corridorTo(to, signal)).rate,
 
-    getPayoutLimits: async (currency: PayoutCurrency, signal: AbortSignal) => {
-      const { minCents, rate } = await corridorTo(currency, signal);
-      return { minMinor: targetMinorFor(minCents, rate) };
+    getCorridor: async (currency: PayoutCurrency, signal: AbortSignal) => {
+      const { minCents, rate, fixedCents, shareMillionths } = await corridorTo(currency, signal);
+      return { minMinor: targetMinorFor(minCents, rate), fixedCents, shareMillionths };
     },
 
     findCorridorObstacle: async (

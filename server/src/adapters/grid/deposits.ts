@@ -1,6 +1,6 @@
-import { depositStates, type DepositRail, type DepositState } from '@family/core';
+import { depositStates, type DepositNeed, type DepositRail, type DepositState } from '@family/core';
 import type { PartnerEvent } from '../../ports/partner-events';
-import type { Transaction } from './transactions';
+import { isPaidInByQuote, type Transaction } from './transactions';
 
 const rails: Record<string, DepositRail> = { USD: 'ach', EUR: 'sepa', MXN: 'spei', USDC: 'usdc' };
 
@@ -19,16 +19,35 @@ const failuresToForward = [
   'QUOTE_EXECUTION_FAILED',
 ];
 
+const needs: Record<string, DepositNeed> = {
+  COUNTERPARTY_DECLARATION_REQUIRED: 'declaration',
+  WALLET_VERIFICATION_REQUIRED: 'wallet_proof',
+};
+
+/** A refund is tracked apart from the status, which can stay COMPLETED. */
+function stateOf({ status, pendingReason, refund }: Transaction): DepositState {
+  if (refund && refund.status !== 'FAILED') return 'reversed';
+  return settledStates[status] ?? (pendingReason ? 'held' : 'pending');
+}
+
+/** A quote has a transaction from the start, even if nobody ever pays it. */
+const isUnpaidQuote = (payment: Transaction) =>
+  isPaidInByQuote(payment) &&
+  ['CREATED', 'PENDING', 'EXPIRED'].includes(payment.status) &&
+  !payment.pendingReason &&
+  !payment.refund;
+
 export function depositEventOf(payment: Transaction, sentAt: string): PartnerEvent | undefined {
   const { id, customerId, source, destination, receivedAmount, failureReason = '' } = payment;
   const isForwarded = payment.ruleBasedAccountId !== undefined;
   const leftUnconverted = isForwarded && failuresToForward.includes(failureReason);
-  if (isOurOwn(payment) && !leftUnconverted) return undefined;
-  if (payment.direction === 'DEBIT') {
+  if ((isOurOwn(payment) && !leftUnconverted) || isUnpaidQuote(payment)) return undefined;
+  const isConverted = isForwarded || isPaidInByQuote(payment);
+  if (payment.direction === 'DEBIT' && !isPaidInByQuote(payment)) {
     return { type: 'anomaly', what: 'account_debited', partnerTransactionId: id };
   }
 
-  const paid = isForwarded ? payment.sentAmount : receivedAmount;
+  const paid = isConverted ? payment.sentAmount : receivedAmount;
   const rail = paid && rails[paid.currency.code];
   if (!rail || !destination.accountId) {
     return { type: 'anomaly', what: 'unknown_rail', partnerTransactionId: id };
@@ -40,8 +59,7 @@ export function depositEventOf(payment: Transaction, sentAt: string): PartnerEve
     return { type: 'anomaly', what: 'returned_after_conversion', partnerTransactionId: id };
   }
 
-  const unsettled = payment.pendingReason ? 'held' : 'pending';
-  const state = leftUnconverted ? 'completed' : (settledStates[payment.status] ?? unsettled);
+  const state = leftUnconverted && !payment.refund ? 'completed' : stateOf(payment);
   const wired = ['WIRE', 'SWIFT'].includes(details?.paymentRail ?? source?.paymentRail ?? '');
   return {
     type: 'deposit.landed',
@@ -53,7 +71,7 @@ export function depositEventOf(payment: Transaction, sentAt: string): PartnerEve
     rail: wired ? 'wire' : rail,
     originalMinor: paid.amount,
     originalCurrency: paid.currency.code,
-    ...(isForwarded && !leftUnconverted && { convertedCents: receivedAmount?.amount }),
+    ...(isConverted && !leftUnconverted && { convertedCents: receivedAmount?.amount }),
     sender:
       details?.bankAccount?.accountHolderName ??
       source?.accountHolderName ??
@@ -65,6 +83,8 @@ export function depositEventOf(payment: Transaction, sentAt: string): PartnerEve
       details?.remittanceInformation ??
       source?.remittanceInformation,
     network: details?.network?.replace(/\B.+/, (rest) => rest.toLowerCase()),
+    transactionHash: details?.transactionHash,
+    needs: needs[payment.pendingReason ?? ''],
   };
 }
 

@@ -1,50 +1,80 @@
-import type { RejectionReason } from '@family/core';
+import type { IdentityAdditions, IdentityDocument } from '@family/core';
 import { string } from 'yup';
-import type { IdentityCheck } from '../../ports/verification';
 import { onError, type GridClient } from './client';
 import { objectWithId } from './parse';
+import { rejectionFor, type Shortfall } from './verdicts';
 
 const documentTypes = {
   passport: 'PASSPORT',
   drivers_license: 'DRIVERS_LICENSE',
   national_id: 'NATIONAL_ID',
+  utility_bill: 'UTILITY_BILL',
+  bank_statement: 'BANK_STATEMENT',
+  lease: 'RENT_OR_LEASE_AGREEMENT',
+  tax_return: 'TAX_RETURN',
+} as const;
+
+const rejectionByCode = {
+  DOCUMENT_REJECTED: 'document_unreadable',
+  LOW_QUALITY: 'document_unreadable',
+  INCOMPLETE: 'document_unreadable',
+  UNSUITABLE_DOCUMENT: 'other',
+  DATA_MISMATCH: 'details_mismatch',
+  EXPIRED: 'document_expired',
 } as const;
 
 const uploaded = objectWithId.shape({ documentType: string().required(), side: string() });
-
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
+type Upload = Pick<IdentityAdditions, Image['need']> & { customerId: string; country: string };
+
 interface Image {
+  need: 'document' | 'selfie' | 'proofOfAddress';
   jpeg: string;
   fields: Record<string, string>;
-  ifRefused: RejectionReason;
 }
 
-/** Uploads the ID photos and the selfie. Returns Grid's reason if it rejects one, or null. */
-export async function uploadDocuments(
-  grid: GridClient,
-  check: IdentityCheck,
-  signal: AbortSignal,
-): Promise<RejectionReason | null> {
-  const holder = { documentHolder: check.customerId };
+/** Uploads the photos. If Grid rejects any, returns why and which are needed again. */
+export async function uploadDocuments(grid: GridClient, given: Upload, signal: AbortSignal) {
+  const holder = { documentHolder: given.customerId };
   const earlier = await grid.list('GET /documents', uploaded, { signal, query: holder });
 
-  function upload({ jpeg, fields, ifRefused }: Image) {
+  async function upload({ need, jpeg, fields }: Image): Promise<Shortfall[]> {
     const replaced = earlier.find(
       ({ documentType, side }) => documentType === fields.documentType && side === fields.side,
     );
     const sending = replaced
       ? grid.send(`PUT /documents/${replaced.id}`, { signal, body: formOf(jpeg, fields) })
       : grid.send('POST /documents', { signal, body: formOf(jpeg, { ...fields, ...holder }) });
-    return sending.then(() => null, onError({ DOCUMENT_REJECTED: ifRefused }));
+    const rejection = await sending.then(() => null, onError(rejectionByCode));
+    return rejection ? [{ rejection, need }] : [];
   }
-  const rejections = await Promise.all(imagesOf(check).map(upload));
-  return rejections.find(Boolean) ?? null;
+
+  const shortfalls = (await Promise.all(imagesOf(given).map(upload))).flat();
+  return shortfalls.length > 0 ? rejectionFor(shortfalls) : null;
 }
 
-function imagesOf(check: IdentityCheck): Image[] {
-  const { documentType, documentNumber, issuingCountry: country, frontPhoto, backPhoto } = check;
-  const ofId = (jpeg: string, side?: 'FRONT' | 'BACK'): Image => ({
+function imagesOf({ document, selfie, proofOfAddress: proof, country }: Upload): Image[] {
+  const images = document ? sidesOf(document) : [];
+  if (selfie)
+    images.push({
+      need: 'selfie',
+      jpeg: selfie,
+      fields: { documentType: 'SELFIE', country: document?.issuingCountry ?? country },
+    });
+  if (proof)
+    images.push({
+      need: 'proofOfAddress',
+      jpeg: proof.photo,
+      fields: { documentType: documentTypes[proof.kind], country },
+    });
+  return images;
+}
+
+function sidesOf(document: Omit<IdentityDocument, 'selfie'>): Image[] {
+  const { documentType, documentNumber, issuingCountry: country, frontPhoto, backPhoto } = document;
+  const image = (jpeg: string, side?: 'FRONT' | 'BACK'): Image => ({
+    need: 'document',
     jpeg,
     fields: {
       documentType: documentTypes[documentType],
@@ -54,18 +84,10 @@ function imagesOf(check: IdentityCheck): Image[] {
       issuingAuthority: countryNames.of(country) ?? country,
       ...(side && { side }),
     },
-    ifRefused: 'document_unreadable',
   });
   // Grid takes a Brazilian licence as one picture.
   const twoSided = backPhoto && !(documentType === 'drivers_license' && country === 'BR');
-  return [
-    ...(twoSided ? [ofId(frontPhoto, 'FRONT'), ofId(backPhoto, 'BACK')] : [ofId(frontPhoto)]),
-    {
-      jpeg: check.selfie,
-      fields: { documentType: 'SELFIE', country },
-      ifRefused: 'selfie_mismatch',
-    },
-  ];
+  return twoSided ? [image(frontPhoto, 'FRONT'), image(backPhoto, 'BACK')] : [image(frontPhoto)];
 }
 
 function formOf(jpeg: string, fields: Record<string, string>): FormData {

@@ -1,38 +1,60 @@
-import { object, string } from 'yup';
+import { contacts } from '@family/core';
+import type { WebhookSource } from '../../ports/partner-events';
 import type { Verification } from '../../ports/verification';
 import { onError, type GridClient } from './client';
+import { addedFieldsOf } from './customer-fields';
+import { patchCustomer, readCustomer } from './customers';
 import { uploadDocuments } from './documents';
-import { attemptOf, verification } from './verdicts';
-import type { WebhookSource } from '../../ports/partner-events';
+import { attemptOf, identityEventOf, verification } from './verdicts';
 
-const contactChecks = object({
-  contactVerification: object({ email: string(), phone: string() }).optional(),
-}).required();
-
-export const gridIdentity = (grid: GridClient): Omit<Verification, keyof WebhookSource> => ({
-  async findUnconfirmedContact(customerId, signal) {
-    const { contactVerification: checks } = await grid.call(
-      `GET /customers/${customerId}`,
-      contactChecks,
-      { signal },
+export function gridIdentity(grid: GridClient): Omit<Verification, keyof WebhookSource> {
+  const verify: Verification['add'] = async (person, images, signal) => {
+    const { customerId } = person;
+    const refused = await uploadDocuments(grid, { ...person, ...images }, signal);
+    if (refused) return { attemptId: customerId, revision: 0, ...refused };
+    return attemptOf(
+      await grid.call('POST /verifications', verification, { signal, body: { customerId } }),
     );
-    return (['email', 'phone'] as const).find((contact) => checks?.[contact] === 'PENDING') ?? null;
-  },
+  };
 
-  async sendContactCode(customerId, contact, signal) {
-    await grid.send(`POST /customers/${customerId}/verify-${contact}`, { signal });
-  },
+  return {
+    async findUnconfirmedContact(customerId, signal) {
+      const { contactVerification: checks } = await readCustomer(grid, customerId, signal);
+      return contacts.find((contact) => checks?.[contact] === 'PENDING') ?? null;
+    },
 
-  confirmContact: (customerId, { contact, code }, signal) =>
-    grid
-      .send(`POST /customers/${customerId}/verify-${contact}/confirm`, { signal, body: { code } })
-      .then(() => true, onError({ 400: false })),
+    async sendContactCode(customerId, contact, signal) {
+      await grid.send(`POST /customers/${customerId}/verify-${contact}`, { signal });
+    },
 
-  async submit(check, signal) {
-    const { customerId } = check;
-    const rejection = await uploadDocuments(grid, check, signal);
-    if (rejection) return { attemptId: customerId, revision: 0, rejection };
-    const body = { customerId };
-    return attemptOf(await grid.call('POST /verifications', verification, { signal, body }));
-  },
-});
+    confirmContact: (customerId, { contact, code }, signal) =>
+      grid
+        .send(`POST /customers/${customerId}/verify-${contact}/confirm`, { signal, body: { code } })
+        .then(() => true, onError({ 400: false })),
+
+    submit: ({ customerId, country, selfie, ...document }, signal) =>
+      verify({ customerId, country }, { document, selfie }, signal),
+
+    async add(person, additions, signal) {
+      const changes = { ...addedFieldsOf(additions), phoneNumber: additions.contactDetails?.phone };
+      await patchCustomer(
+        grid,
+        await readCustomer(grid, person.customerId, signal),
+        changes,
+        signal,
+      );
+      return verify(person, additions, signal);
+    },
+
+    async findVerdict(customerId, signal) {
+      const checks = await grid.list('GET /verifications', verification, {
+        signal,
+        query: { customerId },
+      });
+      const [latest] = checks
+        .map(attemptOf)
+        .toSorted((one, other) => other.revision - one.revision);
+      return (latest && identityEventOf(latest)) ?? null;
+    },
+  };
+}

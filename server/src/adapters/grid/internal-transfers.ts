@@ -1,9 +1,13 @@
+import { meaningOf } from '../../ports/partner-error';
 import type { BankRails, MovementStatus } from '../../ports/payments';
 import type { Accounts } from './accounts';
 import { onError } from './client';
 import { tooLittleCash, type Movements, type Order } from './movements';
 
-const refused = { state: 'failed' } as const;
+/** A quote that Grid refused was never made, so another attempt can safely use a new id. */
+function statusAfterRefusal(error: unknown): MovementStatus {
+  return meaningOf(error).kind === 'final' ? { state: 'failed' } : onError(tooLittleCash)(error);
+}
 
 /** Moves money between two accounts at Grid, by a quote like any other payment's. */
 export function gridInternalTransfers(
@@ -13,19 +17,17 @@ export function gridInternalTransfers(
   async function move(order: Order, signal: AbortSignal): Promise<MovementStatus> {
     const quoted =
       (await movements.find(order.movementId, signal)) ??
-      (await movements
-        .quote(order, signal)
-        .catch(onError<MovementStatus>({ ...tooLittleCash, 400: refused, 403: refused })));
+      (await movements.quote(order, signal).catch(statusAfterRefusal));
     if (!('quoteId' in quoted)) return quoted;
 
     const started = await movements.start(quoted, signal).catch(onError(tooLittleCash));
     if (started.state === 'unfunded') return { state: 'unfunded', isQuoted: true };
-    const { state, sentMinor, receivedMinor } = started;
+    const { state, sentMinor, receivedMinor, partnerTransactionId } = started;
     if (state === 'failed' || state === 'returned') return { state: 'failed' };
     if (state !== 'completed') return { state: state === 'challenged' ? state : 'pending' };
     if (receivedMinor === undefined)
       throw new Error('Grid has not said what a transfer brought in');
-    return { state, sentMinor, receivedCents: receivedMinor };
+    return { state, sentMinor, receivedCents: receivedMinor, partnerTransactionId };
   }
 
   return {

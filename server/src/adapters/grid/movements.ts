@@ -1,11 +1,12 @@
 import { string, type InferType } from 'yup';
 import type { PayoutStatus } from '../../ports/payments';
 import { GridError, onError, type GridClient } from './client';
-import { instant, minorUnits, objectWithId } from './parse';
+import { gridId, instant, minorUnits, objectWithId } from './parse';
 import { statusOf, transaction } from './transactions';
 
 export const quoteReply = objectWithId.shape({
   status: string().required(),
+  transactionId: gridId(),
   totalSendingAmount: minorUnits(),
   totalReceivingAmount: minorUnits(),
   expiresAt: instant().required(),
@@ -18,12 +19,15 @@ export const tooLittleCash = {
 } as const;
 
 /** Refusals that can stop being true. Grid repeats even these for a key that it has seen. */
-const passingRefusals = ['SCA_SESSION_REQUIRED', ...Object.keys(tooLittleCash)];
+const isPassingRefusal = (error: unknown) =>
+  error instanceof GridError &&
+  error.meaning.kind !== 'final' &&
+  (error.meaning.kind !== 'retry' || [400, 403].includes(error.status));
 
 /** Makes a call with its idempotency key, and after a passing refusal, once more without it. */
 const withKey = <Reply>(key: string, call: (idempotencyKey?: string) => Promise<Reply>) =>
   call(key).catch((error: unknown) => {
-    if (error instanceof GridError && passingRefusals.includes(error.code)) return call();
+    if (isPassingRefusal(error)) return call();
     throw error;
   });
 
@@ -32,6 +36,7 @@ export interface Order {
 
   from: string;
   to: string;
+  paymentRail?: string;
   terms: {
     lockedCurrencySide: 'SENDING' | 'RECEIVING';
     lockedCurrencyAmount: number;
@@ -42,6 +47,7 @@ export interface Order {
 
 export interface Movement extends Pick<PayoutStatus, 'state' | 'reason' | 'expiresAt'> {
   quoteId: string;
+  partnerTransactionId: string;
   sentMinor: number;
   receivedMinor?: number;
 }
@@ -62,15 +68,16 @@ export function gridMovements(grid: GridClient) {
     return {
       ...statusOf(found),
       quoteId,
+      partnerTransactionId: found.id,
       sentMinor: sentAmount.amount,
       receivedMinor: receivedAmount?.amount,
     };
   }
 
-  function quote({ movementId, from, to, terms }: Order, signal: AbortSignal) {
+  function quote({ movementId, from, to, paymentRail, terms }: Order, signal: AbortSignal) {
     const body = {
       source: { sourceType: 'ACCOUNT', accountId: from },
-      destination: { destinationType: 'ACCOUNT', accountId: to },
+      destination: { destinationType: 'ACCOUNT', accountId: to, paymentRail },
       platformTransactionId: movementId,
       ...terms,
     };
@@ -105,6 +112,7 @@ export type Movements = ReturnType<typeof gridMovements>;
 const movementOf = (quote: InferType<typeof quoteReply>): Movement => ({
   ...statusOf(quote),
   quoteId: quote.id,
+  partnerTransactionId: quote.transactionId,
   sentMinor: quote.totalSendingAmount,
   receivedMinor: quote.totalReceivingAmount,
   expiresAt: new Date(quote.expiresAt),

@@ -10,6 +10,12 @@ export const minorUnits = () => number().required().integer().min(0).max(Number.
 
 export const instant = () => string().datetime({ allowOffset: true });
 
+/** A link that the app will open. */
+export const webPage = () =>
+  string()
+    .required()
+    .matches(/^https:\/\//);
+
 export const objectWithId = object({ id: gridId() }).required();
 
 /** Validates Grid's reply. The error names only the field, as yup's may hold personal data. */

@@ -4,7 +4,9 @@ import type { Rates } from '../../ports/rates';
 import type { Verification } from '../../ports/verification';
 import { gridAccounts } from './accounts';
 import { gridChallenger } from './challenges';
+import { gridChecks } from './checks';
 import { gridClient, type GridAccess } from './client';
+import { depositCurrencies, gridCurrencies } from './configuration';
 import { gridCorridors } from './corridors';
 import { gridCustomers } from './customers';
 import { gridHistory } from './history';
@@ -14,8 +16,10 @@ import { gridInternalTransfers } from './internal-transfers';
 import { gridMovements } from './movements';
 import { gridPayouts } from './payouts';
 import { gridReceiving } from './receiving';
-import { gridRecipients } from './recipients';
+import { checkOf, gridRecipients } from './recipients';
+import { gridRecords } from './records';
 import { gridStatements } from './statements';
+import { gridWallets } from './wallets';
 import { gridWebhooks } from './webhooks';
 
 export interface GridSettings extends GridAccess {
@@ -23,10 +27,9 @@ export interface GridSettings extends GridAccess {
   webhookPublicKey: string;
   /** Our own dollar account, `InternalAccount:…`, with which each family's cash is settled. */
   platformAccountId: string;
-  /** The currencies in which customers can be paid. Rails in other currencies are not offered. */
+  /** Limits the currencies in which customers can be paid. By default, they are all that Grid has enabled. */
   currencies?: readonly string[];
-  /** The types of Grid's agreements that people accept at onboarding. */
-  agreements?: readonly string[];
+
   /** Grid's `bankName`, by our bank code or wallet, where the two names differ too much to be matched. */
   bankNames?: Record<string, string>;
   /** How long rates and the list of institutions are cached. */
@@ -41,29 +44,34 @@ export function gridPartner(settings: GridSettings): {
 } {
   const {
     platformAccountId,
-    currencies = ['USD', 'EUR', 'USDC'],
-    agreements = ['LIGHTSPARK_END_USER_TERMS'],
+    currencies = depositCurrencies,
     bankNames = {},
     cacheSeconds = 30,
   } = settings;
   const grid = gridClient(settings);
   const accounts = gridAccounts(grid);
   const movements = gridMovements(grid);
-  const { getRate, getPayoutLimits, findCorridorObstacle } = gridCorridors(grid, cacheSeconds);
-  const recipients = gridRecipients(grid, gridInstitutions(grid, { bankNames, cacheSeconds }));
+  const { getRate, getCorridor, findCorridorObstacle } = gridCorridors(grid, cacheSeconds);
+  const findBankName = gridInstitutions(grid, { bankNames, cacheSeconds });
+  const recipients = gridRecipients(grid, findBankName);
+  const offeredCurrencies = gridCurrencies(grid, currencies);
   const webhooks = gridWebhooks(settings);
 
   return {
     bankRails: {
       ...webhooks,
-      ...gridCustomers(grid, { currencies, agreements }),
-      ...gridReceiving({ grid, accounts }, currencies),
+      ...gridCustomers(grid, offeredCurrencies),
+      ...gridReceiving({ grid, accounts }, offeredCurrencies),
+      ...gridWallets(grid),
+      ...gridRecords({ grid, accounts }),
+      ...gridChecks({ grid, findBankName, platformAccountId }),
       ...gridPayouts({ accounts, movements, recipients }),
       ...gridInternalTransfers({ accounts, movements }, platformAccountId),
       ...gridHistory(grid, platformAccountId),
       ...gridStatements({ grid, accounts }, platformAccountId),
       ...gridChallenger({ grid, movements }),
-      getPayoutLimits,
+      getCorridor,
+      checkRecipient: (...call) => recipients.register(...call).then(checkOf),
       findObstacle: async (recipient, sourceCents, signal) =>
         (await recipients.findObstacle(recipient, signal)) ??
         findCorridorObstacle(recipient.currency, sourceCents, signal),

@@ -1,7 +1,7 @@
 import { payoutStates } from '@family/core';
 import type { PartnerEvent } from '../../ports/partner-events';
 import { depositEventOf } from './deposits';
-import { statusOf, type Transaction } from './transactions';
+import { isPaidInByQuote, statusOf, type Transaction } from './transactions';
 
 /** The event for a transaction's current state. Undefined unless it is a deposit or our payout. */
 export function paymentEventOf(
@@ -9,11 +9,18 @@ export function paymentEventOf(
   { platformAccountId, sentAt }: { platformAccountId: string; sentAt: string },
 ): PartnerEvent | undefined {
   if (payment.destination.accountId === platformAccountId) return undefined;
-  if (payment.type === 'INCOMING') return depositEventOf(payment, sentAt);
+  if (payment.type === 'INCOMING' || isPaidInByQuote(payment))
+    return depositEventOf(payment, sentAt);
 
   const transferId = payment.platformTransactionId;
   const { state: status, reason } = statusOf(payment);
   const state = payoutStates.find((each) => each === status);
   if (!transferId || !state) return undefined;
-  return { type: `payout.${state}`, transferId, reason, costCents: payment.sentAmount?.amount };
+  return {
+    type: `payout.${state}`,
+    transferId,
+    reason,
+    costCents: payment.sentAmount?.amount,
+    partnerTransactionId: payment.id,
+  };
 }

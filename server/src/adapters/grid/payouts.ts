@@ -1,24 +1,37 @@
-import type { FailureReason, RecipientDetails } from '@family/core';
+import { namesDiffer, type FailureReason, type Purpose, type RecipientDetails } from '@family/core';
+import { isRefusedForGood, meaningOf } from '../../ports/partner-error';
 import type { BankRails, PayoutQuote, PayoutStatus } from '../../ports/payments';
 import type { Accounts } from './accounts';
 import { onError } from './client';
 import { tooLittleCash, type Movement, type Movements } from './movements';
-import type { Recipients } from './recipients';
+import { checkOf, paymentRailOf, type Recipients } from './recipients';
+
+const gridPurposes: Record<Purpose, string> = {
+  family_support: 'FAMILY_SUPPORT',
+  self: 'SELF',
+  goods_or_services: 'GOODS_OR_SERVICES',
+  bills: 'UTILITY_BILL',
+  education: 'EDUCATION',
+  medical: 'HEALTH_OR_MEDICAL',
+  gift: 'GIFT',
+  loan: 'LOAN_PAYMENT',
+  property: 'REAL_ESTATE_PURCHASE',
+  tax: 'TAX_PAYMENT',
+  travel: 'TRAVEL',
+  salary: 'SALARY_PAYMENT',
+  donation: 'DONATION',
+  other: 'OTHER',
+};
 
 const failed = (reason: FailureReason): PayoutStatus => ({ state: 'failed', reason });
 
-/** Grid's errors that a retry will not fix, each with the failure reason that we record. */
-const finalRefusals = {
-  INVALID_BANK_ACCOUNT: failed('account_not_found'),
-  INVALID_RECEIVER: failed('account_not_found'),
-  VELOCITY_LIMIT_EXCEEDED: failed('recipient_limit'),
-  TRANSACTION_SIZE_LIMIT_EXCEEDED: failed('recipient_limit'),
-  AMOUNT_OUT_OF_RANGE: failed('other'),
-  INVALID_INPUT: failed('other'),
-  MISSING_MANDATORY_USER_INFO: failed('other'),
-  COUNTERPARTY_NOT_ALLOWED: failed('other'),
-  SANCTION_BLOCKED: failed('other'),
-};
+/** A `catch` handler for a refusal that leaves the payout in `state`. Other errors are thrown. */
+const refusedAs =
+  (state: 'failed' | 'unstarted') =>
+  (error: unknown): PayoutStatus =>
+    isRefusedForGood(error)
+      ? { state, reason: meaningOf(error).reason }
+      : onError(tooLittleCash)(error);
 
 export function gridPayouts({
   accounts,
@@ -29,16 +42,21 @@ export function gridPayouts({
   movements: Movements;
   recipients: Recipients;
 }): Pick<BankRails, `${'prepare' | 'create' | 'get'}Payout`> {
-  const quoteTo = async (to: string, payout: PayoutQuote, signal: AbortSignal) =>
+  const quoteTo = async (
+    to: Parameters<typeof checkOf>[0],
+    payout: PayoutQuote,
+    signal: AbortSignal,
+  ) =>
     movements.quote(
       {
         movementId: payout.transferId,
         from: (await accounts.holding(payout.customerId, 'USD', signal)).id,
-        to,
+        to: to.id,
+        paymentRail: paymentRailOf(to, payout.rail),
         terms: {
           lockedCurrencySide: 'RECEIVING',
           lockedCurrencyAmount: payout.targetMinor,
-          purposeOfPayment: 'FAMILY_SUPPORT',
+          purposeOfPayment: gridPurposes[payout.purpose],
           remittanceInformation: payout.reference,
         },
       },
@@ -52,8 +70,11 @@ export function gridPayouts({
   ) {
     if (await recipients.findObstacle(recipient, signal)) return failed('other');
     const account = await recipients.register(payout.customerId, recipient, signal);
-    if (account.beneficiaryVerificationStatus === 'NOT_MATCHED') return failed('name_mismatch');
-    return payoutStatusOf(await quoteTo(account.id, payout, signal));
+    const check = checkOf(account);
+    if (check.nameCheck === 'pending')
+      throw new Error("Grid is still checking the recipient's name");
+    if (namesDiffer(check) && !payout.nameAccepted) return failed('name_mismatch');
+    return payoutStatusOf(await quoteTo(account, payout, signal));
   }
 
   /** A transaction can still be PENDING after it was executed. Only its quote tells the two apart. */
@@ -70,19 +91,23 @@ export function gridPayouts({
       const known = await findPayout(payout.transferId, signal);
       if (known) return known;
       // An error here can safely fail the transfer, because nothing has been executed yet.
-      return quoteAfresh(payout, recipient, signal).catch(
-        onError({ ...finalRefusals, ...tooLittleCash }),
-      );
+      return quoteAfresh(payout, recipient, signal).catch(refusedAs('failed'));
     },
 
     async createPayout(payout, recipient, signal) {
       // If Grid does not list the quote yet, creating it with the same key returns it.
       async function quoteAgain() {
         const account = await recipients.register(payout.customerId, recipient, signal);
-        return quoteTo(account.id, payout, signal);
+        return quoteTo(account, payout, signal);
       }
       const prepared = (await movements.find(payout.transferId, signal)) ?? (await quoteAgain());
-      return movements.start(prepared, signal).then(payoutStatusOf, onError(tooLittleCash));
+      const status = await movements
+        .start(prepared, signal)
+        .then(payoutStatusOf, refusedAs('unstarted'));
+      // A quote does not say why it failed, but its transaction does.
+      return status.state === 'failed'
+        ? ((await findPayout(payout.transferId, signal)) ?? status)
+        : status;
     },
 
     getPayout: async (transferId, signal) =>
@@ -90,7 +115,14 @@ export function gridPayouts({
   };
 }
 
-const payoutStatusOf = ({ state, reason, sentMinor, expiresAt }: Movement): PayoutStatus => ({
+const payoutStatusOf = ({
+  state,
+  reason,
+  sentMinor,
+  expiresAt,
+  partnerTransactionId,
+}: Movement): PayoutStatus => ({
+  partnerTransactionId,
   state,
   reason,
   costCents: sentMinor,

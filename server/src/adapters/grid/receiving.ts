@@ -1,8 +1,12 @@
 import type { ReceivingRail } from '@family/core';
-import type { InferType } from 'yup';
+import { array, object, type InferType } from 'yup';
+import { PartnerError } from '../../ports/partner-error';
 import type { BankRails, IssuedDetails } from '../../ports/payments';
 import { instructions, internalAccount, type Accounts } from './accounts';
 import { onError, type GridClient } from './client';
+import type { OfferedCurrencies } from './configuration';
+import { readCustomer } from './customers';
+import { quoteReply } from './movements';
 
 interface Rail {
   currency: string;
@@ -40,10 +44,24 @@ const rails: Record<ReceivingRail, Rail> = {
   },
 };
 
+const fundingQuote = quoteReply.shape({
+  paymentInstructions: array(object({ accountOrWalletInfo: instructions })).required(),
+});
+
+function detailsIn(
+  listed: InferType<typeof fundingQuote>['paymentInstructions'],
+  { accountType, detailsOf }: Rail,
+) {
+  const found = listed.find(
+    ({ accountOrWalletInfo }) => accountOrWalletInfo.accountType === accountType,
+  );
+  return found && detailsOf(found.accountOrWalletInfo);
+}
+
 export function gridReceiving(
   { grid, accounts }: { grid: GridClient; accounts: Accounts },
-  currencies: readonly string[],
-): Pick<BankRails, 'issueDetails'> {
+  offeredCurrencies: OfferedCurrencies,
+): Pick<BankRails, 'issueDetails' | 'issueDetailsForPayment'> {
   /**
    * The customer's rule-based account, which converts each USDC payment into their dollar account.
    * Null if Grid refuses one, as it does in the EU and for a platform without the feature.
@@ -69,19 +87,47 @@ export function gridReceiving(
       .catch(onError({ 400: null, 403: null, SCA_SESSION_REQUIRED: null }));
   }
 
-  return {
-    async issueDetails(rail, customerId, signal) {
-      const { currency, accountType, detailsOf } = rails[rail];
-      if (!currencies.includes(currency)) return 'unavailable';
+  const issue: BankRails['issueDetails'] = async (rail, customerId, signal) => {
+    const { currency } = rails[rail];
+    const [offered, customer] = await Promise.all([
+      offeredCurrencies(signal),
+      readCustomer(grid, customerId, signal),
+    ]);
+    if (!offered.includes(currency)) return 'unavailable';
+    const holdsCurrency = (customer.currencies ?? offered).includes(currency);
+    if (!holdsCurrency) return rail === 'spei' ? 'per_payment' : 'unavailable';
 
-      const forwarding = rail === 'usdc' ? await forwardingAccountOf(customerId, signal) : null;
-      const account = forwarding ?? (await accounts.holding(customerId, currency, signal));
-      const found = account.fundingPaymentInstructions.find(
-        ({ accountOrWalletInfo }) => accountOrWalletInfo.accountType === accountType,
-      );
-      if (!found || account.status !== 'ACTIVE')
-        throw new Error(`Grid has no ${accountType} details for this customer yet`);
-      return { ...detailsOf(found.accountOrWalletInfo), forwardingAccountId: forwarding?.id };
+    const forwarding = rail === 'usdc' ? await forwardingAccountOf(customerId, signal) : null;
+    const account = forwarding ?? (await accounts.findHolding(customerId, currency, signal));
+    const details =
+      account?.status === 'ACTIVE' && detailsIn(account.fundingPaymentInstructions, rails[rail]);
+    if (details) return { ...details, forwardingAccountId: forwarding?.id };
+
+    if (rail === 'spei' && account?.status !== 'PENDING') return 'per_payment';
+    // Grid opens an EU customer's euro and USDC accounts at their first login.
+    if (!account && currency !== 'USD' && customer.contactVerification) return 'needs_login';
+    throw new Error(`Grid has no ${currency} details for this customer yet`);
+  };
+
+  return {
+    issueDetails: (...call) =>
+      issue(...call).catch(onError({ SCA_SESSION_REQUIRED: 'needs_login' })),
+
+    async issueDetailsForPayment({ customerId, minor }, signal) {
+      const { id: accountId } = await accounts.holding(customerId, 'USD', signal);
+      const body = {
+        source: { sourceType: 'REALTIME_FUNDING', customerId, currency: rails.spei.currency },
+        destination: { destinationType: 'ACCOUNT', accountId },
+        lockedCurrencySide: 'SENDING',
+        lockedCurrencyAmount: minor,
+      };
+      const quote = await grid.call('POST /quotes', fundingQuote, { signal, body });
+      const details = detailsIn(quote.paymentInstructions, rails.spei);
+      if (!details)
+        throw new PartnerError('Grid quoted a payment in pesos without a CLABE', {
+          kind: 'needs_operator',
+        });
+      return { details, cents: quote.totalReceivingAmount, expiresAt: new Date(quote.expiresAt) };
     },
   };
 }

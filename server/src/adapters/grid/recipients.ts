@@ -1,11 +1,68 @@
 import { createHash } from 'node:crypto';
-import type { RecipientDetails, Refusal } from '@family/core';
-import { string } from 'yup';
+import type { PayoutRail, RecipientCheck, RecipientDetails, Refusal } from '@family/core';
+import { array, object, string, type InferType } from 'yup';
 import { GridError, type GridClient } from './client';
 import type { FindBankName } from './institutions';
 import { objectWithId } from './parse';
 
-const externalAccount = objectWithId.shape({ beneficiaryVerificationStatus: string() });
+const externalAccount = objectWithId.shape({
+  status: string(),
+  beneficiaryVerificationStatus: string(),
+  beneficiaryVerifiedData: object({ fullName: string() }).optional(),
+  accountInfo: object({ paymentRails: array(string().required()) }).required(),
+});
+type ExternalAccount = InferType<typeof externalAccount>;
+
+const nameChecks: Record<string, RecipientCheck['nameCheck']> = {
+  MATCHED: 'match',
+  PARTIAL_MATCH: 'close',
+  NOT_MATCHED: 'different',
+  PENDING: 'pending',
+};
+
+const gridRails: Record<PayoutRail, string> = {
+  instapay: 'INSTAPAY',
+  pesonet: 'PESONET',
+  spei: 'SPEI',
+  sepa: 'SEPA_INSTANT',
+  sepa_standard: 'SEPA',
+};
+const slowRails = new Set(['PESONET', 'SEPA', 'SWIFT']);
+
+export const checkOf = ({
+  beneficiaryVerificationStatus = '',
+  beneficiaryVerifiedData,
+  accountInfo,
+}: ExternalAccount): RecipientCheck => ({
+  nameCheck: nameChecks[beneficiaryVerificationStatus] ?? 'none',
+  nameAtBank: beneficiaryVerifiedData?.fullName,
+  takesInstant: accountInfo.paymentRails?.some((rail) => !slowRails.has(rail)) ?? true,
+});
+
+/** Grid takes only a rail that the account lists. If it lists just BANK_TRANSFER, Grid chooses. */
+export const paymentRailOf = ({ accountInfo }: ExternalAccount, rail: PayoutRail) =>
+  accountInfo.paymentRails?.find((listed) => listed === gridRails[rail]);
+
+/** Creates an external account, once for each customer and set of details, and returns its current state. */
+export function saveExternalAccount(
+  grid: GridClient,
+  account: { customerId: string; currency: string; ownershipType?: string; accountInfo: object },
+  signal: AbortSignal,
+) {
+  const platformAccountId = createHash('sha256')
+    .update(JSON.stringify([account.customerId, account.accountInfo]))
+    .digest('hex');
+  return grid
+    .call('POST /customers/external-accounts', externalAccount, {
+      signal,
+      body: { ...account, platformAccountId },
+    })
+    .catch((error: unknown) => {
+      const id = error instanceof GridError && error.status === 409 && error.externalAccountId;
+      if (!id) throw error;
+      return grid.call(`GET /customers/external-accounts/${id}`, externalAccount, { signal });
+    });
+}
 
 /** A wallet's account number is its mobile number in national format. */
 const philippineNumberOf = ({ mobile, accountNumber }: RecipientDetails) =>
@@ -28,7 +85,6 @@ export function gridRecipients(grid: GridClient, findBankName: FindBankName) {
         : { code: 'account_number_unpayable' };
     },
 
-    /** Creates the recipient's account at Grid, once for each sender and set of details. */
     async register(customerId: string, recipient: RecipientDetails, signal: AbortSignal) {
       const { currency, name, country } = recipient;
       const accountInfo = {
@@ -36,18 +92,7 @@ export function gridRecipients(grid: GridClient, findBankName: FindBankName) {
         ...(await destinationOf(recipient, signal)),
         beneficiary: { beneficiaryType: 'INDIVIDUAL', fullName: name, countryOfResidence: country },
       };
-      const platformAccountId = createHash('sha256')
-        .update(JSON.stringify([customerId, accountInfo]))
-        .digest('hex');
-      const body = { customerId, currency, platformAccountId, accountInfo };
-
-      return grid
-        .call('POST /customers/external-accounts', externalAccount, { signal, body })
-        .catch((error: unknown) => {
-          const id = error instanceof GridError && error.status === 409 && error.externalAccountId;
-          if (!id) throw error;
-          return grid.call(`GET /customers/external-accounts/${id}`, externalAccount, { signal });
-        });
+      return saveExternalAccount(grid, { customerId, currency, accountInfo }, signal);
     },
   };
 }

@@ -17,6 +17,7 @@ const railDetails = object({
   remittanceInformation: string(),
   network: string(),
   sourceAddress: string(),
+  transactionHash: string(),
 }).optional();
 
 export const transaction = objectWithId.shape({
@@ -28,6 +29,7 @@ export const transaction = objectWithId.shape({
   quoteId: gridId().optional(),
   ruleBasedAccountId: string(),
   source: object({
+    sourceType: string(),
     accountId: string(),
     paymentRail: string(),
     accountHolderName: string(),
@@ -40,9 +42,18 @@ export const transaction = objectWithId.shape({
   pendingReason: string(),
   failureReason: string(),
   updatedAt: instant(),
+  refund: object({
+    status: string().required(),
+    initiatedAt: instant(),
+    settledAt: instant(),
+  }).optional(),
 });
 
 export type Transaction = InferType<typeof transaction>;
+
+/** Whether someone outside Grid pays for this quote, as with a CLABE for one payment. */
+export const isPaidInByQuote = ({ quoteId, source, ruleBasedAccountId }: Transaction) =>
+  quoteId !== undefined && source?.sourceType === 'REALTIME_FUNDING' && !ruleBasedAccountId;
 
 // Grid's statuses for quotes and transactions. PENDING means a quote that has not been executed.
 const states: Record<string, PayoutStatus['state']> = {
@@ -59,6 +70,10 @@ const states: Record<string, PayoutStatus['state']> = {
 const reasons: Record<string, FailureReason> = {
   ACCOUNT_INVALID: 'account_not_found',
   LIMIT_EXCEEDED: 'recipient_limit',
+  COMPLIANCE_REJECTED: 'declined',
+  CANCELED: 'declined',
+  INSUFFICIENT_FUNDS: 'our_fault',
+  TRY_AGAIN_LATER: 'not_started',
   QUOTE_EXPIRED: 'not_started',
   QUOTE_EXECUTION_FAILED: 'not_started',
   QUOTE_RATE_UNAVAILABLE: 'price_moved',
@@ -69,7 +84,11 @@ const reasons: Record<string, FailureReason> = {
 export function statusOf({
   status,
   failureReason = '',
-}: Pick<Transaction, 'status' | 'failureReason'>): PayoutStatus {
+  refund,
+}: Pick<Transaction, 'status' | 'failureReason' | 'refund'>): PayoutStatus {
+  // A payment that Grid's staff cancel is refunded, and then ends as COMPLETED without ever failing.
+  if (refund?.status === 'COMPLETED' && states[status] !== 'failed')
+    return { state: 'returned', reason: 'declined' };
   if (status === 'EXPIRED')
     return { state: 'failed', reason: reasons[failureReason] ?? 'not_started' };
   const state = states[status];

@@ -4,7 +4,7 @@ import type { PartnerEvent, WebhookSource } from '../../ports/partner-events';
 import { objectWithId, instant, parseJson, parse } from './parse';
 import { paymentEventOf } from './payment-events';
 import { transaction } from './transactions';
-import { attemptOf, verification } from './verdicts';
+import { attemptOf, identityEventOf, verification } from './verdicts';
 
 const signatureHeader = object({ s: string().required() }).required();
 
@@ -75,21 +75,14 @@ function eventOf(
   platformAccountId: string,
 ): PartnerEvent | undefined {
   const [subject = ''] = type.split('.');
-  if (subject === 'VERIFICATION') {
-    const { rejection, ...attempt } = attemptOf({
-      updatedAt: timestamp,
-      ...parse(verification, data, type),
-    });
-    return rejection === undefined
-      ? undefined
-      : { type: 'identity.decided', ...attempt, rejection };
-  }
+  if (subject === 'VERIFICATION')
+    return identityEventOf(attemptOf({ updatedAt: timestamp, ...parse(verification, data, type) }));
   if (type === 'CUSTOMER.KYC_APPROVED' || type === 'CUSTOMER.KYC_REJECTED') {
     return {
       type: 'identity.decided',
       attemptId: parse(objectWithId, data, type).id,
       revision: Date.parse(timestamp),
-      rejection: type === 'CUSTOMER.KYC_APPROVED' ? null : 'other',
+      rejection: type === 'CUSTOMER.KYC_APPROVED' ? null : 'refused',
     };
   }
   if (ignoredSubjects.has(subject)) return undefined;

@@ -1,6 +1,8 @@
 import { APIError, APIUserAbortError, Lithic } from 'lithic';
 import { object, string } from 'yup';
+import { PartnerError } from '../../ports/partner-error';
 import type { Webhook } from '../../ports/partner-events';
+import { kindOfStatus } from './errors';
 
 export type LithicClient = ReturnType<typeof lithicClient>;
 
@@ -29,7 +31,9 @@ export function lithicClient({ baseUrl, apiKey }: { baseUrl: string; apiKey: str
   return {
     call: <Reply>(request: (lithic: Lithic) => Promise<Reply>) =>
       request(sdk).catch((error: unknown) => {
-        throw new Error(describe(error));
+        const kind =
+          error instanceof APIError && error.status ? kindOfStatus(error.status) : 'retry';
+        throw new PartnerError(describe(error), { kind });
       }),
 
     /** Whether `secret` signed the webhook in the last five minutes. */

@@ -1,6 +1,8 @@
-import { needsState, stateCodeOf, type PersonalDetails } from '@family/core';
+import { needsState, stateCodeOf } from '@family/core';
 import type { Lithic } from 'lithic';
-import type { Customer } from '../../ports/customer';
+import type { CardIssuer } from '../../ports/card-issuer';
+import type { Customer, CustomerUpdate } from '../../ports/customer';
+import { PartnerError } from '../../ports/partner-error';
 import type { LithicClient } from './client';
 import { threeLetterCodes } from './iso-3166';
 
@@ -19,8 +21,54 @@ export async function registerHolder(
       lithic.accountHolders.create(applicationOf(customer), { signal }),
   );
   if (holder.status === 'REJECTED' || !holder.account_token)
-    throw new Error(`Lithic did not accept holder ${holder.token}`);
+    throw new PartnerError(`Lithic did not accept holder ${holder.token}`, { kind: 'final' });
   return holder.account_token;
+}
+
+const accountStates = {
+  active: { state: 'ACTIVE' },
+  frozen: { state: 'PAUSED', substatus: 'INTERNAL_REVIEW' },
+  closed: { state: 'CLOSED', substatus: 'END_USER_REQUEST' },
+} as const;
+
+export const updateHolder = (
+  { call }: LithicClient,
+  ...[{ userId, cardHolderId, status, details }, signal]: Parameters<CardIssuer['updateCardHolder']>
+) =>
+  call(async (lithic) => {
+    const { state, substatus } = await lithic.accounts.retrieve(cardHolderId, { signal });
+    if (state === 'CLOSED') return;
+    // A pause with any other reason is Lithic's own, and not ours to lift.
+    const mayChange =
+      state === 'ACTIVE' || substatus === accountStates.frozen.substatus || status === 'closed';
+    if (mayChange && state !== accountStates[status].state)
+      await lithic.accounts.update(cardHolderId, accountStates[status], { signal });
+
+    const holder = details && (await findHolder(lithic, userId, signal));
+    if (holder) await updateDetails(lithic, holder, details, signal);
+  });
+
+async function updateDetails(
+  { accountHolders }: Lithic,
+  { token, individual, exemption_type }: Lithic.AccountHolder,
+  details: CustomerUpdate,
+  signal: AbortSignal,
+) {
+  await accountHolders.update(
+    token,
+    { email: details.email, phone_number: details.phone },
+    { signal },
+  );
+
+  // A new address makes Lithic check the person again, so an unchanged one is not sent.
+  const address = addressOf(details);
+  const parts = ['address1', 'address2', 'city', 'state', 'postal_code'] as const;
+  if (parts.every((part) => (address[part] ?? '') === (individual?.address?.[part] ?? ''))) return;
+  const changes =
+    exemption_type || !individual
+      ? { address }
+      : { individual: { entity_token: individual.entity_token, address } };
+  await accountHolders.update(token, changes, { signal });
 }
 
 async function findHolder(lithic: Lithic, userId: string, signal: AbortSignal) {
@@ -41,7 +89,7 @@ async function findHolder(lithic: Lithic, userId: string, signal: AbortSignal) {
 }
 
 function applicationOf(customer: Customer): Lithic.AccountHolderCreateParams {
-  const { userId, givenName, familyName, country, dob, taxId, consent } = customer;
+  const { userId, givenName, familyName, country, dob, taxId, consentedAt } = customer;
   const person = {
     first_name: givenName,
     // Lithic requires both a first and a last name.
@@ -63,11 +111,11 @@ function applicationOf(customer: Customer): Lithic.AccountHolderCreateParams {
     workflow: 'KYC_BASIC',
     external_id: userId,
     individual: { ...person, dob, government_id: taxId },
-    tos_timestamp: consent.at.toISOString(),
+    tos_timestamp: consentedAt.toISOString(),
   };
 }
 
-function addressOf({ country, address }: PersonalDetails): Lithic.Address {
+function addressOf({ country, address }: CustomerUpdate): Lithic.Address {
   const { line1, line2, city, region, postalCode } = address;
   return {
     address1: line1,

@@ -3,9 +3,10 @@ import type { CardIssuer } from '../../ports/card-issuer';
 import type { Webhook, WebhookSource } from '../../ports/partner-events';
 import { answerAuthorization, authorizationRequestOf } from './authorizations';
 import { cardCalls } from './cards';
+import { lithicChecks } from './checks';
 import { lithicClient } from './client';
 import { collectionEventOf, lithicHistory } from './history';
-import { registerHolder } from './holders';
+import { registerHolder, updateHolder } from './holders';
 import { findPurchase, purchaseEventOf } from './transactions';
 
 export interface LithicSettings {
@@ -26,8 +27,10 @@ export function lithicCards(settings: LithicSettings): CardIssuer & WebhookSourc
   const client = lithicClient(settings);
   return {
     registerCardHolder: (customer, signal) => registerHolder(client, customer, signal),
+    updateCardHolder: (holder, signal) => updateHolder(client, holder, signal),
     ...cardCalls(client, createPublicKey(settings.pinPublicKey)),
     ...lithicHistory(client),
+    ...lithicChecks(client),
     findPurchase: (purchaseId, signal) => findPurchase(client, purchaseId, signal),
 
     readAuthorization(webhook) {

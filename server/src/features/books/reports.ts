@@ -1,4 +1,4 @@
-import { differenceInHours, subHours } from 'date-fns';
+import { differenceInDays, differenceInHours, subHours } from 'date-fns';
 import { sql } from 'kysely';
 import {
   dailyTrialBalances,
@@ -106,10 +106,10 @@ export async function daysOfFunding(db: Database, now: Date) {
 /** Saves the totals at each midnight since the last run, as far back as the metrics look. */
 export const totalLedgerIfDue = (services: Services, now: Date) =>
   runDaily(services, { task: 'ledger_totals', now }, async ({ since }) => {
-    const missedDays = Math.min(
-      Math.floor(differenceInHours(now, since) / 24),
-      PLATFORM_AVERAGE_DAYS,
-    );
+    const isFirstRun = since.getTime() <= 0;
+    const missedDays = isFirstRun
+      ? 0
+      : Math.min(differenceInDays(now, since), PLATFORM_AVERAGE_DAYS);
     for (let daysAgo = missedDays; daysAgo >= 0; daysAgo -= 1)
       await saveDailyTotals(services.db, subHours(now, 24 * daysAgo));
   });

@@ -1,4 +1,5 @@
-import { refuse, refuseAs, type WalletChallenge } from '@family/core';
+import { refuse, type WalletChallenge } from '@family/core';
+import { refuseForPartner } from '../../ports/partner-error';
 import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { cardById, changeCard, saveCard, type CardRow } from './card-rows';
@@ -47,5 +48,5 @@ async function askIssuer<Answer>(
 ) {
   const card = await requireVisible(db, actor, await cardById(db, id).executeTakeFirst());
   const partnerCardId = requireUsableByHolder(card, actor);
-  return ask(partnerCardId, timeLimit()).catch(refuseAs('issuer_unavailable'));
+  return ask(partnerCardId, timeLimit()).catch(refuseForPartner('issuer_unavailable'));
 }

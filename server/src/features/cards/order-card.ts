@@ -2,16 +2,26 @@ import { refuse } from '@family/core';
 import { lockAccount, type LockedAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
+import { requireCardholderAgreement } from '../customers/agreements';
+import { scheduleCustomerUpdates } from '../customers/schedule-updates';
 import { requireAccess } from '../membership/access';
 import { refuseIfDeletionRequested } from '../membership/deletion-requests';
 import { notify } from '../notifications/notify';
+import { requireCardHolder } from './card-holder';
 import { changeCard, currentCardOf, saveCard, showCurrentCard, type CardRow } from './card-rows';
 
-export function orderCard(
-  { db, clock }: Services,
+export async function orderCard(
+  services: Services,
   actor: Actor,
-  { accountId }: { accountId: string },
+  { accountId, taxId }: { accountId: string; taxId?: string },
 ) {
+  const { db, clock } = services;
+  const { membershipId } = await requireAccess(db, actor, accountId, 'view_own');
+  if (!(await currentCardOf(db, membershipId))) {
+    await requireCardholderAgreement(services, actor.userId);
+    await requireCardHolder(services, actor, taxId);
+  }
+
   return db.transaction().execute(async (tx) => {
     await lockAccount(tx, accountId);
     const member = await requireAccess(tx, actor, accountId, 'view_own');
@@ -52,5 +62,13 @@ async function order(
     .values({ membershipId, userId, accountId, state: 'ordered', dueAt: now, createdAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
+  // The issuer may have paused this person because another account of theirs is frozen.
+  const hasOthers = await tx
+    .selectFrom('memberships')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('id', '<>', membershipId)
+    .executeTakeFirst();
+  if (hasOthers) await scheduleCustomerUpdates(tx, [userId], now);
   await notify(tx, { about: 'card', id, userId, accountId });
 }

@@ -1,8 +1,14 @@
+import { addDays } from 'date-fns';
 import { sql, type NotNull } from 'kysely';
 import { lockAccount } from '../../ledger/locks';
 import { backOff, forEachDue } from '../../platform/due-work';
+import { isRefusedForGood } from '../../ports/partner-error';
 import type { Services } from '../../services';
+import { notify, type Notice } from '../notifications/notify';
 import { cardById, saveCard, type CardRow } from './card-rows';
+
+/** The issuer refuses cards while it reviews their holder, so a refusal is final only after this long. */
+const REVIEW_DAYS = 3;
 
 /** Creates newly ordered cards at the issuer, and sends it each change of state. */
 export const syncDueCards = (services: Services, now: Date) =>
@@ -13,6 +19,12 @@ export const syncDueCards = (services: Services, now: Date) =>
       await sync(services, card);
     } catch (error) {
       log.warn({ err: error, cardId: id }, 'No answer about a card');
+      if (
+        isRefusedForGood(error) &&
+        clock.now() > addDays(card.createdAt, REVIEW_DAYS) &&
+        !card.partnerCardId
+      )
+        return giveUp(services, card);
       const attempts = card.attempts + 1;
       await db
         .updateTable('cards')
@@ -21,6 +33,21 @@ export const syncDueCards = (services: Services, now: Date) =>
         .execute();
     }
   });
+
+/** Cancels an order that the issuer will not fill, and tells the person. */
+function giveUp({ db, clock }: Services, { id, userId, accountId, state }: CardRow) {
+  return db.transaction().execute(async (tx) => {
+    await lockAccount(tx, accountId);
+    await tx
+      .updateTable('cards')
+      .set({ state: 'cancelled', dueAt: null })
+      .where('id', '=', id)
+      .execute();
+    const notices: Notice[] =
+      state === 'ordered' ? [{ kind: 'card_not_issued', at: clock.now() }] : [];
+    await notify(tx, { about: 'card', id, userId, accountId, notices });
+  });
+}
 
 async function sync(services: Services, card: CardRow): Promise<void> {
   const { db, clock, payments, timeLimit } = services;

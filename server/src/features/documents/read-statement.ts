@@ -25,14 +25,22 @@ export async function totalsBefore(db: Database, accountId: string, moment: Date
   return last ?? { balanceCents: 0, feesCents: 0 };
 }
 
-/** `period` is `YYYY-MM` or `YYYY`, in the zone that the account was opened in. */
-export async function readStatement(db: Database, accountId: string, period: string, now: Date) {
-  const { timeZone, legalName, ownerId } = await db
+/** `period` is `YYYY-MM` or `YYYY`, by default in the zone that the account was opened in. */
+export async function readStatement(
+  db: Database,
+  { accountId, period, zone }: { accountId: string; period: string; zone?: string },
+  now: Date,
+) {
+  const { legalName, ownerId, accountNumber, ...account } = await db
     .selectFrom('accounts')
     .innerJoin('users', 'users.id', 'ownerId')
-    .select(['timeZone', 'legalName', 'ownerId'])
+    .leftJoin('receivingDetails', (join) =>
+      join.onRef('accountId', '=', 'accounts.id').on('rail', '=', 'ach_wire'),
+    )
+    .select(['timeZone', 'legalName', 'ownerId', 'accountNumber'])
     .where('accounts.id', '=', accountId)
     .executeTakeFirstOrThrow();
+  const timeZone = zone ?? account.timeZone;
   const [year, month] = period.split('-');
   const firstDay = `${year}-${month ?? '01'}-01`;
   const dayAfter = `${plusDays(firstDay, month ? 31 : 366).slice(0, 7)}-01`;
@@ -71,6 +79,8 @@ export async function readStatement(db: Database, accountId: string, period: str
 
   return {
     holder: legalName ?? '',
+    // An account has no number until its U.S. details are first asked for, so its id stands in.
+    last4: (accountNumber ?? accountId).slice(-4).toUpperCase(),
     ownerId,
     timeZone,
     isYear: !month,

@@ -1,25 +1,29 @@
-import { displayName, type Transfer } from '@family/core';
+import { displayName, totalCentsOf, type Transfer } from '@family/core';
 import { fileReply } from '../../platform/file-reply';
 import { wordsForDevice, type Words } from '../../platform/words';
 import type { Actor, Services } from '../../services';
+import { ownerOf } from '../membership/members';
 import { limitRate } from '../sign-in/limit-rate';
-import { getTransfer } from '../transfers/get-transfer';
+import { asSeenBy, getTransfer } from '../transfers/get-transfer';
 import { showTransfer, transferById } from '../transfers/transfer-rows';
-import { receiptPdf } from './receipt-pdf';
-async function receiptOf({ db, settings }: Services, transfer: Transfer, words: Words) {
-  const sender = await db
+import { deliverReceipt } from './deliveries';
+import { inBothLanguages, receiptFile } from './receipt-layout';
+import { transferReceipt } from './transfer-receipt';
+async function receiptsOf(services: Services, transfer: Transfer, reader: Words) {
+  const facts = await services.db
     .selectFrom('transfers')
     .innerJoin('memberships', 'memberships.id', 'membershipId')
     .innerJoin('users', 'users.id', 'transfers.userId')
-    .select(['legalName', 'timeZone'])
+    .select(['legalName', 'timeZone', 'partnerTransactionId'])
     .where('transfers.id', '=', transfer.id)
     .executeTakeFirstOrThrow();
-  return {
-    name: `receipt-${transfer.reference}.pdf`,
-    type: 'application/pdf',
-    content: receiptPdf({ transfer, sender, settings }, words),
-  };
+  return inBothLanguages(reader, (words) =>
+    transferReceipt(services, { ...facts, transfer }, words),
+  );
 }
+
+const receiptOf = async (services: Services, transfer: Transfer, words: Words) =>
+  receiptFile(await receiptsOf(services, transfer, words), words.language);
 
 export async function getReceipt(services: Services, actor: Actor, { id }: { id: string }) {
   const transfer = await getTransfer(services, actor, { id });
@@ -27,6 +31,7 @@ export async function getReceipt(services: Services, actor: Actor, { id }: { id:
   return fileReply(await receiptOf(services, transfer, await wordsForDevice(services.db, actor)));
 }
 
+/** Mails the receipt that U.S. remittance rules require when the sender pays. */
 export async function mailReceipt(
   services: Services,
   { id, sessionId }: GraphileWorker.Tasks['mailReceipt'],
@@ -50,4 +55,30 @@ export async function mailReceipt(
     text: words.t('mail.receipt.text', sent),
     attachment: file,
   });
+}
+
+/** Mails the receipt that the transmitter requires on delivery. A member's also goes to the owner, who is its customer. */
+export async function mailFinalReceipt(
+  services: Services,
+  { id }: GraphileWorker.Tasks['mailFinalReceipt'],
+): Promise<void> {
+  const { db } = services;
+  const row = await transferById(db, id).executeTakeFirstOrThrow();
+
+  for (const userId of new Set([row.userId, (await ownerOf(db, row.accountId)).id])) {
+    const transfer = asSeenBy(userId, showTransfer(row));
+    const values = { name: displayName(transfer.recipient), cents: totalCentsOf(transfer) };
+    await deliverReceipt(services, {
+      key: `transfer:${id}:${userId}`,
+      userId,
+      notice: {
+        kind: userId === row.userId ? 'transfer_completed' : 'member_send_completed',
+        values,
+        aboutId: id,
+        accountId: row.accountId,
+      },
+      receiptsIn: (words) => receiptsOf(services, transfer, words),
+      partnerTransactionIds: [row.partnerTransactionId],
+    });
+  }
 }

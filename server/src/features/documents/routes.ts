@@ -1,4 +1,5 @@
 import { fromUseCase, guarded } from '../../guards';
+import { getDepositReceipt } from './deposit-receipts';
 import { getReceipt } from './receipts';
 import { getStatement, listStatements } from './statements';
 
@@ -6,4 +7,5 @@ export const documentRoutes = {
   statements: guarded.documents.statements.handler(fromUseCase(listStatements)),
   statement: guarded.documents.statement.handler(fromUseCase(getStatement)),
   receipt: guarded.documents.receipt.handler(fromUseCase(getReceipt)),
+  depositReceipt: guarded.documents.depositReceipt.handler(fromUseCase(getDepositReceipt)),
 };

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { formatRate } from '@family/core';
 import type { Words } from '../../platform/words';
-import type { Settings } from '../../services';
+import type { Services } from '../../services';
 import { createPdfWriter, type Cell, type Column } from './pdf-writer';
 import type { Statement } from './read-statement';
 import { lineOf, tallyRelatives, type Line } from './statement-lines';
@@ -19,7 +19,11 @@ const relativeColumns: Column[] = [
   { share: 20, align: 'right' },
 ];
 
-export async function* statementPdf(statement: Statement, words: Words, settings: Settings) {
+export async function* statementPdf(
+  statement: Statement & { issuedOn?: string },
+  words: Words,
+  { settings, payments: { disclosures } }: Services,
+) {
   const { t, money, day, language } = words;
   const period = day(statement.firstDay, {
     year: 'numeric',
@@ -41,6 +45,9 @@ export async function* statementPdf(statement: Statement, words: Words, settings
   pdf.write('strong', settings.providerName);
   pdf.write('title', title);
   pdf.write('strong', statement.holder);
+  pdf.write('small', t('statement.account', { last4: statement.last4 }));
+  if (statement.issuedOn)
+    pdf.write('small', t('statement.issuedOn', { day: day(statement.issuedOn) }));
   pdf.write(
     'small',
     t('statement.covers', {
@@ -56,6 +63,11 @@ export async function* statementPdf(statement: Statement, words: Words, settings
   if (!statement.isYear) pdf.fact(t('statement.monthFees'), money(statement.feeCents));
   pdf.fact(t('statement.yearFees'), money(statement.yearFeeCents));
   pdf.write('small', t('statement.whereToAsk', settings));
+  pdf.write(
+    'small',
+    t('statement.errorNotice', { phone: disclosures.phone, address: disclosures.address }),
+  );
+  pdf.write('small', disclosures.accountNotice);
   pdf.skip();
   headings(lineColumns, lineHeadings);
 

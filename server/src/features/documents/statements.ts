@@ -15,10 +15,10 @@ export async function getStatement(
   actor: Actor,
   { id, period, format = 'pdf' }: StatementRequest,
 ) {
-  const { db, clock, settings } = services;
+  const { db, clock } = services;
   await requireAccess(db, actor, id, 'view_all');
   await limitRate(services, 'documentsPerUser', actor.userId);
-  const statement = await readStatement(db, id, period, clock.now());
+  const statement = await readStatement(db, { accountId: id, period }, clock.now());
   const words = await wordsForDevice(db, actor);
 
   const name = `statement-${period}.${format}`;
@@ -31,7 +31,7 @@ export async function getStatement(
     : fileReply({
         name,
         type: 'application/pdf',
-        content: statementPdf(statement, words, settings),
+        content: statementPdf(statement, words, services),
       });
 }
 

@@ -1,8 +1,8 @@
 import { isVerified } from '@family/core';
-import { sql } from 'kysely';
 import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import type { IdentityEvent } from '../../ports/partner-events';
+import { scheduleCustomerUpdates } from '../customers/schedule-updates';
 import { activeMembers } from '../membership/access';
 import { freezeNoticeFor, memberById, memberChanged, ownerOf } from '../membership/members';
 import { notify } from '../notifications/notify';
@@ -11,7 +11,7 @@ import { notify } from '../notifications/notify';
 export async function applyIdentityEvent(
   tx: Tx,
   clock: Clock,
-  { attemptId, revision, rejection }: Omit<IdentityEvent, 'type'>,
+  { attemptId, revision, rejection, needs = [], comment }: Omit<IdentityEvent, 'type'>,
 ): Promise<boolean> {
   const user = await tx
     .selectFrom('users')
@@ -25,16 +25,21 @@ export async function applyIdentityEvent(
   if (!isNews) return true;
 
   const kycState = rejection ? 'rejected' : 'approved';
-  // The partner can follow a specific rejection with a generic one. Keep the specific reason.
-  const repeatsRejection = user.kycState === 'rejected' && rejection === 'other';
-  const kycRejection = repeatsRejection ? user.kycRejection : rejection;
   await tx
     .updateTable('users')
-    .set({ kycState, kycRejection, kycRevision: revision })
-    .$if(!rejection, (update) => update.set({ application: sql`application - 'phone'` }))
+    .set({
+      kycState,
+      kycRejection: rejection,
+      kycRevision: revision,
+      kycNeeds: needs,
+      kycComment: comment ?? null,
+    })
     .where('id', '=', user.id)
     .execute();
-  if (kycState === user.kycState) return true;
+  if (kycState === user.kycState && rejection === user.kycRejection) {
+    await notify(tx, { about: 'identity', id: user.id, userId: user.id });
+    return true;
+  }
 
   const memberships = await activeMembers(tx).where('userId', '=', user.id).execute();
   await notify(
@@ -43,12 +48,37 @@ export async function applyIdentityEvent(
       about: 'identity',
       id: user.id,
       userId: user.id,
-      notices: [{ kind: `identity_${kycState}`, at: clock.now() }],
+      notices: [
+        {
+          kind: rejection === 'details_missing' ? 'identity_incomplete' : `identity_${kycState}`,
+          at: clock.now(),
+        },
+      ],
     },
     ...memberships.map(memberChanged),
   );
+  if (kycState === user.kycState) return true;
+
+  await scheduleForCardHolders(tx, user.id, clock.now());
   for (const membership of memberships) await notifyFamily(tx, membership, clock.now());
   return true;
+}
+
+/** A verdict freezes or unfreezes the person's own cards, and those on the account that they own. */
+async function scheduleForCardHolders(tx: Tx, userId: string, now: Date): Promise<void> {
+  const affected = await tx
+    .selectFrom('memberships as own')
+    .innerJoin('memberships as other', 'other.accountId', 'own.accountId')
+    .innerJoin('cards', 'cards.membershipId', 'other.id')
+    .select('cards.userId')
+    .where('own.userId', '=', userId)
+    .where((eb) => eb.or({ 'own.role': 'owner', 'other.userId': userId }))
+    .execute();
+  await scheduleCustomerUpdates(
+    tx,
+    affected.map((card) => card.userId),
+    now,
+  );
 }
 
 /** Tells members if their account freezes or unfreezes, and the owner if a member is rejected. */

@@ -1,8 +1,10 @@
-import { refuse, refuseAs, type Contact } from '@family/core';
+import { refuse, type Contact } from '@family/core';
+import { refuseForPartner } from '../../ports/partner-error';
 import type { Actor, Services } from '../../services';
+import { saveUnconfirmedContact } from '../customers/send-due-updates';
 import { limitRate } from '../sign-in/limit-rate';
 
-const unavailable = refuseAs('partner_unavailable');
+const unavailable = refuseForPartner('partner_unavailable');
 
 export async function sendContactCode(services: Services, actor: Actor) {
   return askForNextContact(services, await applicantOf(services, actor));
@@ -31,6 +33,7 @@ export async function askForNextContact(
   const contact = await verification
     .findUnconfirmedContact(customerId, timeLimit())
     .catch(unavailable);
+  await saveUnconfirmedContact(services.db, userId, contact);
   if (contact) {
     await limitRate(services, 'partnerCodesPerUser', userId);
     await verification.sendContactCode(customerId, contact, timeLimit()).catch(unavailable);

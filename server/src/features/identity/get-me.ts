@@ -1,6 +1,8 @@
-import { refuse, type Me } from '@family/core';
+import { isInUs, refuse, type Me } from '@family/core';
 import { sql } from 'kysely';
+import type { Database } from '../../platform/database';
 import type { Actor, Services } from '../../services';
+import { agreementsOf } from '../customers/agreements';
 import { activeMembers } from '../membership/access';
 import { openInvitationsTo } from '../membership/invitations';
 import { openChallengesOf } from '../partner-codes/open-challenges';
@@ -10,6 +12,14 @@ const ownerName = sql<string>`(
   select legal_name from accounts join users as owner on owner.id = owner_id
   where accounts.id = memberships.account_id
 )`.as('ownerName');
+
+/** The cardholder agreement applies only to someone who has had a card. */
+const hasNewAgreements = (db: Database, userId: string) => sql<boolean>`exists (
+  select from ${agreementsOf(db, userId)} as current
+  where accepted_at is null and (kind <> 'card' or exists (
+    select from memberships join cards on membership_id = memberships.id where memberships.user_id = ${userId}
+  ))
+)`;
 
 export async function getMe(services: Services, actor: Actor): Promise<Me> {
   const { db, clock } = services;
@@ -32,6 +42,12 @@ export async function getMe(services: Services, actor: Actor): Promise<Me> {
       .select(
         sql<boolean>`exists (select from deletion_requests where user_id = users.id)`.as(
           'isLeaving',
+        ),
+      )
+      .select(hasNewAgreements(db, actor.userId).as('hasNewAgreements'))
+      .select(
+        sql<boolean>`exists (select from partner_logins where id = users.id and needed)`.as(
+          'needsPartnerLogin',
         ),
       )
       .where('sessions.id', '=', actor.sessionId)
@@ -61,6 +77,9 @@ export async function getMe(services: Services, actor: Actor): Promise<Me> {
   return {
     ...shown,
     address: knowsPin ? shown.address : null,
+    phone: knowsPin ? shown.phone : null,
+    kycComment: mayCorrect ? shown.kycComment : null,
+    cardNeedsTaxId: shown.cardHolderId === null && isInUs(shown.country ?? ''),
     dob: mayCorrect ? shown.dob : null,
     application: mayCorrect ? shown.application : null,
     signOutKey: signOutKeyOf(services, actor.sessionId),

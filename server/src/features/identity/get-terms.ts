@@ -5,7 +5,7 @@ import type { Services } from '../../services';
 export const getTerms = ({ settings }: Services): Terms => ({
   providerName: settings.providerName,
   partnerBank: settings.partnerBank,
-  partnerTermsUrl: settings.partnerTermsUrl ?? null,
+
   supportEmail: settings.supportEmail,
   supportPhone: settings.supportPhone,
   unsupportedCountries: settings.unsupportedCountries,

@@ -1,4 +1,6 @@
 import { fromUseCase, guarded, unguarded } from '../../guards';
+import { addToIdentity } from './add-to-identity';
+import { changeContactDetails } from './change-contact-details';
 import { confirmContact, sendContactCode } from './confirm-contacts';
 import { getMe } from './get-me';
 import { getTerms } from './get-terms';
@@ -10,6 +12,10 @@ export const identityRoutes = {
   setLanguage: guarded.identity.setLanguage.handler(fromUseCase(setLanguage)),
   terms: unguarded.identity.terms.handler(fromUseCase(getTerms)),
   submit: guarded.identity.submit.handler(fromUseCase(submitIdentity)),
+  add: guarded.identity.add.handler(fromUseCase(addToIdentity)),
+  changeContactDetails: guarded.identity.changeContactDetails.handler(
+    fromUseCase(changeContactDetails),
+  ),
   sendContactCode: guarded.identity.sendContactCode.handler(fromUseCase(sendContactCode)),
   confirmContact: guarded.identity.confirmContact.handler(fromUseCase(confirmContact)),
 };

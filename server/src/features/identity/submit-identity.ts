@@ -2,33 +2,31 @@ import {
   eligibilityProblems,
   legalNameOf,
   refuse,
-  submittableKycStates,
-  refuseAs,
   withTerritoryAsState,
   type Application,
   type IdentitySubmission,
 } from '@family/core';
 import { lockUser } from '../../ledger/locks';
-import type { Database } from '../../platform/database';
 import { dayOf } from '../../platform/days';
+import { warnOf } from '../../platform/log';
 import type { Customer } from '../../ports/customer';
-import type { Actor, Caller, Services } from '../../services';
+import type { Actor, Services } from '../../services';
+import { consentsOf } from '../customers/agreements';
 import { openAccountIfAlone } from '../membership/open-account';
-import { notify } from '../notifications/notify';
 import { limitRate } from '../sign-in/limit-rate';
 import { setPin } from '../sign-in/pin';
-import { applyIdentityEvent } from './apply-identity-event';
+import { prepareAttempt, recordAttempt, refuseIdentity, unverifiedUser } from './attempts';
 import { askForNextContact } from './confirm-contacts';
 import { getMe } from './get-me';
 
 export async function submitIdentity(
   services: Services,
-  actor: Actor & Caller,
+  actor: Actor,
   submission: IdentitySubmission,
 ) {
   const { db, clock, hash, settings } = services;
-  const { userId, ip } = actor;
-  const { dob, country, address, documentNumber, timeZone, pin } = submission;
+  const { userId } = actor;
+  const { dob, country, address, phone, documentNumber, timeZone, pin } = submission;
 
   const user = await unverifiedUser(db, userId);
   const today = dayOf(clock.now(), timeZone);
@@ -42,13 +40,17 @@ export async function submitIdentity(
   if (Object.keys(fields).length > 0) refuse({ code: 'invalid_input', fields });
   await limitRate(services, 'identityChecksPerUser', userId);
 
-  const applicant = { userId, email: user.email, consent: { at: clock.now(), ip } };
+  const applicant = {
+    userId,
+    email: user.email,
+    consentedAt: clock.now(),
+    consents: await consentsOf(db, userId),
+  };
   const { customerId, cardHolderId, attempt } = await submitToPartners(
     services,
     applicant,
     submission,
   );
-  const { attemptId, revision, rejection } = attempt;
 
   await db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
@@ -61,57 +63,42 @@ export async function submitIdentity(
         dob,
         country,
         address,
+        phone,
         application: applicationOf(submission),
       })
-      .set({ customerId, cardHolderId, consentedAt: applicant.consent.at })
-      .set({ kycAttemptId: attemptId, kycRevision: revision })
-      .set({ kycState: 'pending', kycRejection: null })
+      .set({ customerId, cardHolderId, consentedAt: applicant.consentedAt })
       .set({ documentNumberHash: hash('document', userId, documentNumber) })
       .where('id', '=', userId)
       .execute();
     if (pin && !pinHash) await setPin(services, tx, actor, pin);
     await openAccountIfAlone(tx, { ownerId: userId, timeZone, createdAt: now });
-    await notify(tx, { about: 'identity', id: userId, userId });
-    if (rejection !== undefined) await applyIdentityEvent(tx, clock, { ...attempt, rejection });
+    await recordAttempt(tx, clock, userId, attempt);
   });
   return getMe(services, actor);
 }
 
 function applicationOf(submission: IdentitySubmission): Application {
-  const { givenName, familyName, nationality, phone, documentType, issuingCountry, taxId } =
-    submission;
+  const { givenName, familyName, nationality, documentType, issuingCountry, taxId } = submission;
   return {
     givenName,
     familyName,
     nationality,
-    phone,
     documentType,
     issuingCountry,
     gaveTaxId: taxId !== undefined,
   };
 }
 
-async function unverifiedUser(db: Database, userId: string) {
-  const user = await db
-    .selectFrom('users')
-    .select(['email', 'pinHash'])
-    .where('id', '=', userId)
-    .where('kycState', 'in', submittableKycStates)
-    .executeTakeFirst();
-  return user ?? refuse('identity_already_submitted');
-}
-
-const unavailable = refuseAs('verification_unavailable');
-
 /** Submits an identity during the request, because the photos and tax ID are never stored. */
 async function submitToPartners(
   services: Services,
-  applicant: Pick<Customer, 'userId' | 'email' | 'consent'>,
+  applicant: Pick<Customer, 'userId' | 'email' | 'consentedAt' | 'consents'>,
   submission: IdentitySubmission,
 ) {
-  const { db, payments, verification, timeLimit } = services;
+  const { db, log, payments, verification, timeLimit } = services;
   const { userId } = applicant;
-  const { givenName, familyName, dob, nationality, country, address, phone, taxId } = submission;
+  const { givenName, familyName, dob, nationality, country, address, phone, taxId, hasUsTaxId } =
+    submission;
   const { documentType, documentNumber, issuingCountry, frontPhoto, backPhoto, selfie } =
     submission;
   const details = withTerritoryAsState({
@@ -123,25 +110,23 @@ async function submitToPartners(
     address,
     phone,
     taxId,
+    hasUsTaxId,
   });
   const document = { documentType, documentNumber, issuingCountry, frontPhoto, backPhoto, selfie };
   const customer = { ...applicant, ...details };
 
-  const customerId = await payments.registerCustomer(customer, timeLimit()).catch(unavailable);
-  await db
-    .updateTable('users')
-    // Clear the attempt id, so that a verdict that arrives before the new id is retried.
-    .set({ customerId, kycAttemptId: null })
-    .where('id', '=', userId)
-    .where('kycState', 'in', submittableKycStates)
-    .execute();
+  const customerId = await payments.registerCustomer(customer, timeLimit()).catch(refuseIdentity);
+  await prepareAttempt(db, { userId, customerId });
 
   const { contact } = await askForNextContact(services, { userId, customerId });
   if (contact) refuse({ code: 'contact_unconfirmed', contact });
 
-  const cardHolderId = await payments.registerCardHolder(customer, timeLimit()).catch(unavailable);
+  // The account does not depend on the issuer. Ordering a card asks it again.
+  const cardHolderId = await payments
+    .registerCardHolder(customer, timeLimit())
+    .catch(warnOf(log, 'Could not register a cardholder', { userId }));
   const attempt = await verification
     .submit({ customerId, ...details, ...document }, timeLimit())
-    .catch(unavailable);
+    .catch(refuseIdentity);
   return { customerId, cardHolderId, attempt };
 }

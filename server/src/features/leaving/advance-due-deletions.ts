@@ -6,6 +6,7 @@ import { enqueue } from '../../platform/jobs';
 import type { Accounts, DeletionRequests } from '../../platform/tables';
 import { wordsFor } from '../../platform/words';
 import type { Services } from '../../services';
+import { scheduleCustomerUpdates } from '../customers/schedule-updates';
 import { setAccountClosed } from '../membership/account-status';
 import { notify } from '../notifications/notify';
 import { closingBlockersOf } from './deletion-status';
@@ -36,6 +37,7 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
       return wait(tx, request, account, now);
     if (state === 'requested') return close(tx, request, now);
     if (state === 'processing') {
+      await scheduleCustomerUpdates(tx, [userId], now);
       const purgeAt = addYears(now, settings.retentionYears);
       return { state: 'done', retainedIdentity: await erase(tx, userId), purgeAt, dueAt: purgeAt };
     }

@@ -36,6 +36,7 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
 
   await tx.deleteFrom('sessions').where('userId', '=', userId).execute();
   await tx.deleteFrom('challenges').where('userId', '=', userId).execute();
+  await tx.deleteFrom('partnerLogins').where('id', '=', userId).execute();
   await tx.deleteFrom('signInCodes').where('email', '=', email).execute();
   // Other people keep the notifications that explain this person's leaving, without the name.
   for (const [named, nameless] of namelessNotices) {
@@ -94,7 +95,7 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     .execute();
   await tx
     .updateTable('recipients')
-    .set({ ...noRecipient, addedOnDevice: null })
+    .set({ ...noRecipient, addedOnDevice: null, lastCheck: null })
     .where('ownerId', '=', userId)
     .execute();
   await tx
@@ -115,6 +116,9 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
       address: null,
       application: null,
       kycRejection: null,
+      phone: null,
+      kycNeeds: [],
+      kycComment: null,
     })
     .set({ documentNumberHash: null, pinHash: null, previousPinHash: null })
     .where('id', '=', userId)
@@ -135,6 +139,7 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
 /** After the retention period, removes names and account numbers from a person's records. */
 export async function purge(tx: Tx, userId: string): Promise<void> {
   await tx.deleteFrom('cases').where('userId', '=', userId).execute();
+  await tx.deleteFrom('consents').where('userId', '=', userId).execute();
   await tx
     .updateTable('transactions')
     .set({ counterparty: '', label: 0 })
@@ -153,7 +158,7 @@ export async function purge(tx: Tx, userId: string): Promise<void> {
     .execute();
   await tx
     .updateTable('deposits')
-    .set({ memo: null })
+    .set({ memo: null, transactionHash: null })
     .where('accountId', 'in', ownAccountId(tx, userId))
     .execute();
   await tx

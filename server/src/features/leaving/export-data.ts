@@ -5,6 +5,7 @@ import { fileReply } from '../../platform/file-reply';
 import { inPages } from '../../platform/in-pages';
 import type { Actor, Services } from '../../services';
 import { casesOf, showCases } from '../cases/own-cases';
+import { consentsOf } from '../customers/agreements';
 import { plansOf } from '../plans/plan-rows';
 import { recipientsOf } from '../recipients/saved-recipients';
 
@@ -37,8 +38,10 @@ async function* write(db: Database, actor: Actor) {
         'dob',
         'country',
         'address',
+        'phone',
         'application',
         'kycState',
+        'kycComment',
         'consentedAt',
         'language',
         'noticeChoices',
@@ -46,6 +49,7 @@ async function* write(db: Database, actor: Actor) {
       ])
       .where('id', '=', userId)
       .executeTakeFirst(),
+    consents: await consentsOf(db, userId),
     memberships,
     devices: await db
       .selectFrom('sessions')
@@ -81,7 +85,11 @@ async function* write(db: Database, actor: Actor) {
       .where('memberships.state', '=', 'active')
       .execute(),
     cases: await showCases(db, await casesOf(db, actor).execute()),
-    recipients: (await recipientsOf(db, actor).execute()).map(detailsOfRecipient),
+    recipients: (await recipientsOf(db, actor).execute()).map((saved) => ({
+      ...detailsOfRecipient(saved),
+      purpose: saved.purpose,
+      nameAtBank: saved.lastCheck?.nameAtBank,
+    })),
   };
   yield JSON.stringify(small, null, 2).replace(/\n}$/, '');
   yield* list(

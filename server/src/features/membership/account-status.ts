@@ -1,6 +1,7 @@
 import { refuse } from '@family/core';
 import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
+import { scheduleCustomerUpdates } from '../customers/schedule-updates';
 import { notify } from '../notifications/notify';
 import { activeMembers } from './access';
 import { freezeNoticeFor } from './members';
@@ -19,6 +20,11 @@ export async function setAccountFrozen(
   if (numUpdatedRows === 0n) refuse('not_in_that_state');
 
   const members = await activeMembers(tx).where('accountId', '=', accountId).execute();
+  await scheduleCustomerUpdates(
+    tx,
+    members.map(({ userId }) => userId),
+    clock.now(),
+  );
   await notify(
     tx,
     ...members.map((member) => freezeNoticeFor(member, { frozen, at: clock.now() })),

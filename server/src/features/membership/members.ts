@@ -92,9 +92,9 @@ export const ownerOf = (db: Database, accountId: string) =>
   db
     .selectFrom('accounts')
     .innerJoin('users', 'users.id', 'ownerId')
-    .select(['users.id', 'legalName as name'])
+    .select(['users.id', 'legalName as name', 'customerId'])
     .where('accounts.id', '=', accountId)
-    .$narrowType<{ name: NotNull }>()
+    .$narrowType<{ name: NotNull; customerId: NotNull }>()
     .executeTakeFirstOrThrow();
 
 export const memberChanged = (member: {

@@ -2,7 +2,7 @@ import { declineNotices, describeNotice, isSentBy, screenOfNotice } from '@famil
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
-import { wordsFor } from '../../platform/words';
+import { wordsFor, type Words } from '../../platform/words';
 import type { Services } from '../../services';
 
 type NoticeKey = { userId: string; id: number };
@@ -67,18 +67,27 @@ export async function deliverNotices(
   }
 }
 
+export type NoticeToMail = Pick<StoredNotice, 'kind' | 'values' | 'aboutId' | 'accountId'>;
+
+export function noticeAsMail(notice: NoticeToMail, { t }: Words, appUrl: string) {
+  const { subject, text } = describeNotice(t, notice);
+  // The link names the account, for people who are on several.
+  const query = notice.accountId ? `?account=${notice.accountId}` : '';
+  return {
+    subject,
+    text: `${text}\n\n${appUrl}${screenOfNotice(notice.kind, notice.aboutId)}${query}`,
+  };
+}
+
 async function mailAll({ db, mail, settings }: Services, notices: StoredNotice[]) {
   const failures = [];
   for (const notice of notices) {
     if (notice.mailed || notice.isRepeat || !isSentBy('email', notice.kind, notice.noticeChoices))
       continue;
-    const { subject, text } = describeNotice(wordsFor(notice).t, notice);
-    // The link names the account, for people who are on several.
-    const query = notice.accountId ? `?account=${notice.accountId}` : '';
-    const link = settings.appUrl + screenOfNotice(notice.kind, notice.aboutId) + query;
+    const message = noticeAsMail(notice, wordsFor(notice), settings.appUrl);
     try {
       for (const to of [notice.values.formerEmail ?? [], notice.email].flat())
-        await mail.send({ to, subject, text: `${text}\n\n${link}` });
+        await mail.send({ to, ...message });
       await db
         .updateTable('notifications')
         .set({ mailed: true })

@@ -51,6 +51,22 @@ export const queuesOf = ({ db, clock }: Services) => ({
     .select(['id as accountId', 'movementId', 'cents as movingCents', 'refusedCents', 'attempts'])
     .where('attempts', '>', STUCK_AFTER_ATTEMPTS),
 
+  partner_problems: db.selectFrom('partnerProblems').selectAll().orderBy('firstAt'),
+
+  stuck_customer_updates: db
+    .selectFrom('customerUpdates')
+    .innerJoin('users', 'users.id', 'customerUpdates.id')
+    .select(['users.id as userId', 'customerId', 'cardHolderId', 'attempts'])
+    .where((eb) =>
+      eb.or([eb('customerUpdates.dueAt', 'is', null), eb('attempts', '>', STUCK_AFTER_ATTEMPTS)]),
+    ),
+
+  stuck_cards: db
+    .selectFrom('cards')
+    .select(['id', 'userId', 'partnerCardId', 'state', 'attempts'])
+    .where('dueAt', 'is not', null)
+    .where('attempts', '>', STUCK_AFTER_ATTEMPTS),
+
   differences: differences(db),
 
   proposed_adjustments: proposedAdjustments(db),
@@ -133,7 +149,7 @@ export const oldestUnfinished = ({ db }: Services) => ({
   daily_task: db.selectFrom('dailyTasks').select(sql<Date | null>`min(done_through)`.as('since')),
 });
 
-/** Takes a late payout, or a deposit that was reversed after its conversion, off its queue. */
+/** Takes a late payout, a reversed deposit, a partner's error or a customer's update off its queue. */
 export async function markReviewed(tx: Tx, id: string): Promise<void> {
   for (const table of ['transfers', 'deposits'] as const) {
     const { numUpdatedRows } = await tx
@@ -143,6 +159,10 @@ export async function markReviewed(tx: Tx, id: string): Promise<void> {
       .where('needsReview', '=', true)
       .executeTakeFirst();
     if (numUpdatedRows > 0n) return;
+  }
+  for (const table of ['partnerProblems', 'customerUpdates'] as const) {
+    const { numDeletedRows } = await tx.deleteFrom(table).where('id', '=', id).executeTakeFirst();
+    if (numDeletedRows > 0n) return;
   }
   refuse('not_in_that_state');
 }

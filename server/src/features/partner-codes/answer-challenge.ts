@@ -1,14 +1,16 @@
-import { refuse, refuseAs, type Challenge } from '@family/core';
+import { refuse, type Challenge } from '@family/core';
 import { sql } from 'kysely';
 import { retryNow } from '../../platform/due-work';
 import type { CodeSent } from '../../ports/challenger';
+import { refuseForPartner } from '../../ports/partner-error';
 import type { Actor, Caller, Services } from '../../services';
+import { markLoggedIn } from '../customers/partner-logins';
 import { limitRate } from '../sign-in/limit-rate';
 import { closeChallenge, openChallengesOf } from './open-challenges';
 
 const refusals = { wrong: 'code_wrong', over: 'code_wrong', locked: 'codes_locked' } as const;
 
-const unavailable = refuseAs('partner_unavailable');
+const unavailable = refuseForPartner('partner_unavailable');
 
 export async function answerChallenge(
   services: Services,
@@ -24,6 +26,7 @@ export async function answerChallenge(
 
   if (typeof outcome === 'object') {
     await keepStep(services, id, outcome);
+    if (outcome.loggedInUntil) await markLoggedIn(db, actor.userId, outcome.loggedInUntil);
     return { passed: false };
   }
   if (outcome !== 'passed') refuse(refusals[outcome]);

@@ -5,8 +5,10 @@ import type { Tx } from '../../platform/database';
 import { backOff, forEachDue } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
 import { cleanPartnerEvent } from '../../platform/partner-text';
+import { meaningOf } from '../../ports/partner-error';
 import { canNeverMove } from '../../ports/payments';
 import type { Services } from '../../services';
+import { askToLogIn } from '../customers/partner-logins';
 import { openChallenge } from '../partner-codes/open-challenges';
 import { applyDepositEvent } from './apply-deposit-event';
 import {
@@ -59,7 +61,11 @@ async function convert({ db, clock, log, payments, timeLimit }: Services, asked:
   if (!movementId) throw new Error(`Deposit ${id} has no conversion id`);
   const status = await payments
     .convertDeposit({ movementId, customerId, minor, currency }, timeLimit())
-    .catch(warnOf(log, 'No answer about a conversion', { depositId: id }));
+    .catch(async (error: unknown) => {
+      if (meaningOf(error).reason === 'not_authorized')
+        await db.transaction().execute((tx) => askToLogIn(tx, userId, clock.now()));
+      return warnOf(log, 'No answer about a conversion', { depositId: id })(error);
+    });
 
   await db.transaction().execute(async (tx) => {
     const deposit = await lockDeposit(tx, asked);
@@ -98,11 +104,20 @@ async function convert({ db, clock, log, payments, timeLimit }: Services, asked:
 async function book(
   tx: Tx,
   known: Locked<DepositRow>,
-  { movementId, receivedCents }: { movementId: string; receivedCents: number },
+  {
+    movementId,
+    receivedCents,
+    partnerTransactionId,
+  }: { movementId: string; receivedCents: number; partnerTransactionId: string },
   now: Date,
 ): Promise<void> {
   const valueCents = fixedCentsOf(known.minor, known.currency) ?? receivedCents;
   await moveDeposit(tx, { ...known, convertedCents: receivedCents }, { known, now });
+  await tx
+    .updateTable('deposits')
+    .set({ partnerConversionId: partnerTransactionId })
+    .where('id', '=', known.id)
+    .execute();
   await post(tx, now, [
     {
       kind: 'conversion',

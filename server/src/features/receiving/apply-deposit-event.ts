@@ -4,6 +4,7 @@ import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import type { DepositEvent } from '../../ports/partner-events';
 import { depositRows } from './deposit-rows';
+import { markPaid } from './expect-payment';
 import { moveDeposit } from './move-deposit';
 
 /**
@@ -55,11 +56,14 @@ export async function applyDepositEvent(
     sender,
     memo,
     network,
+    transactionHash: event.transactionHash ?? null,
+    needs: event.needs ?? null,
     reportedState: event.state,
     reportedRevision: event.revision,
     landedCents: currency === 'USD' ? minor : (event.convertedCents ?? null),
     convertedCents: known?.convertedCents ?? null,
   };
+  if (!known && rail === 'spei') await markPaid(tx, account, minor);
   await moveDeposit(tx, facts, { known, now: clock.now() });
   return true;
 }

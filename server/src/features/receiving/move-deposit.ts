@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Locked } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Database, Tx } from '../../platform/database';
+import { enqueue } from '../../platform/jobs';
 import { timelineWith } from '../../platform/timeline';
 import { postTransactions, type Row } from '../activity/post-transactions';
 import { referenceOf } from '../activity/reference';
@@ -24,6 +25,8 @@ type Facts = Locked<
     | 'sender'
     | 'memo'
     | 'network'
+    | 'transactionHash'
+    | 'needs'
     | 'reportedState'
     | 'reportedRevision'
     | 'landedCents'
@@ -70,6 +73,8 @@ export async function moveDeposit(
     // The memo is fixed once the deposit is credited, because it is then on a statement.
     memo: creditedBefore === null ? (facts.memo ?? undefined) : undefined,
     network: network ?? undefined,
+    transactionHash: facts.transactionHash ?? undefined,
+    needs: state === 'held' ? facts.needs : null,
     timeline: timelineWith(known?.timeline ?? [], state, now),
     ...nextStepOf(facts, known, now),
   };
@@ -93,7 +98,9 @@ export async function moveDeposit(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(latest))
     .execute();
   if (known?.conversionId && !awaitsConversion(facts)) await closeChallenge(tx, id);
-  const notices = noticesOf({ was: known?.state, is: state, cents, row }, now);
+  if (cents > 0) await enqueue(tx, 'mailDepositReceipt', { id, revision, cents });
+  const isNewNeed = latest.needs !== null && latest.needs !== known?.needs;
+  const notices = noticesOf({ was: known?.state, is: state, cents, row, isNewNeed }, now);
   await notify(tx, { about: 'deposit', id, accountId: account.id, userId, notices });
   if (creditedBefore === null && cents > 0) await offerPaydayPlans(tx, account, { id, cents, now });
 }
@@ -196,11 +203,18 @@ function laterRow(first: Row, amountCents: number): Row {
 }
 
 function noticesOf(
-  { was, is, cents, row }: { was?: DepositState; is: DepositState; cents: number; row: Row },
+  {
+    was,
+    is,
+    cents,
+    row,
+    isNewNeed,
+  }: { isNewNeed: boolean; was?: DepositState; is: DepositState; cents: number; row: Row },
   at: Date,
 ): Notice[] {
   const told = { cents: Math.abs(cents) || row.amountCents, name: row.counterparty, at };
   if (cents > 0) return [{ kind: 'money_arrived', ...told }];
+  if (isNewNeed) return [{ kind: 'deposit_needs_answer', ...told }];
   if (is === 'held' ? was !== 'held' : is === 'pending' && cents < 0)
     return [{ kind: 'deposit_held', ...told }];
   return cents < 0 || (is === 'reversed' && was === 'held')

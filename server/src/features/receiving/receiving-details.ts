@@ -1,7 +1,9 @@
 import type { ReceivingDetail, ReceivingRail } from '@family/core';
-import type { NotNull } from 'kysely';
+import { differenceInSeconds } from 'date-fns';
+import type { NotNull, Selectable } from 'kysely';
 import type { Database } from '../../platform/database';
 import { forEachDue } from '../../platform/due-work';
+import type { ReceivingDetails } from '../../platform/tables';
 import type { IssuedDetails } from '../../ports/payments';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
@@ -10,16 +12,36 @@ import { notify } from '../notifications/notify';
 const detailsOf = (db: Database, accountId: string) =>
   db.selectFrom('receivingDetails').selectAll().where('accountId', '=', accountId);
 
+/** Details for one payment are shown only until their deadline. */
+export function showDetail(
+  { paymentMinor: minor, paymentCents: cents, expiresAt, ...detail }: Selectable<ReceivingDetails>,
+  now: Date,
+): ReceivingDetail {
+  if (detail.state !== 'per_payment') return { ...detail, payment: null };
+  if (!minor || cents === null || !expiresAt || expiresAt <= now)
+    return { ...detail, clabe: null, reference: null, payment: null };
+  return {
+    ...detail,
+    payment: {
+      minor,
+      cents,
+      expiresAt: expiresAt.toISOString(),
+      secondsLeft: differenceInSeconds(expiresAt, now),
+    },
+  };
+}
+
 export async function listDetails(
-  { db }: Services,
+  { db, clock }: Services,
   actor: Actor,
   { accountId }: { accountId: string },
 ) {
   await requireAccess(db, actor, accountId, 'view_all');
-  return { items: await detailsOf(db, accountId).orderBy('rail').execute() };
+  const details = await detailsOf(db, accountId).orderBy('rail').execute();
+  return { items: details.map((detail) => showDetail(detail, clock.now())) };
 }
 
-/** Requests receiving details, for a scheduled task to issue. A repeat only retries a failure. */
+/** Requests receiving details, for a scheduled task to issue. A repeat asks again if there were none. */
 export async function requestDetails(
   { db, clock }: Services,
   actor: Actor,
@@ -34,10 +56,13 @@ export async function requestDetails(
       conflict
         .columns(['accountId', 'rail'])
         .doUpdateSet(issuing)
-        .where('receivingDetails.state', '=', 'failed'),
+        .where('receivingDetails.state', 'in', ['failed', 'unavailable', 'needs_login']),
     )
     .execute();
-  return detailsOf(db, accountId).where('rail', '=', rail).executeTakeFirstOrThrow();
+  return showDetail(
+    await detailsOf(db, accountId).where('rail', '=', rail).executeTakeFirstOrThrow(),
+    clock.now(),
+  );
 }
 
 export const issueDueDetails = (services: Services, now: Date) =>
@@ -79,6 +104,6 @@ async function issue({ db, payments, timeLimit, log }: Services, id: string): Pr
 }
 
 const outcomeOf = (
-  issued: IssuedDetails | 'unavailable' | 'failed',
+  issued: IssuedDetails | ReceivingDetail['state'],
 ): IssuedDetails & Pick<ReceivingDetail, 'state'> =>
   typeof issued === 'string' ? { state: issued } : { ...issued, state: 'active' };

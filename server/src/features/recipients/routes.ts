@@ -1,4 +1,5 @@
 import { fromUseCase, guarded } from '../../guards';
+import { acceptName } from './name-checks';
 import { addRecipient, deleteRecipient, renameRecipient, replaceRecipient } from './save-recipient';
 import { listRecipients } from './saved-recipients';
 
@@ -7,5 +8,6 @@ export const recipientRoutes = {
   create: guarded.recipients.create.handler(fromUseCase(addRecipient)),
   rename: guarded.recipients.rename.handler(fromUseCase(renameRecipient)),
   replace: guarded.recipients.replace.handler(fromUseCase(replaceRecipient)),
+  acceptName: guarded.recipients.acceptName.handler(fromUseCase(acceptName)),
   remove: guarded.recipients.remove.handler(fromUseCase(deleteRecipient)),
 };

@@ -1,10 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   countryOfDestination,
+  DEFAULT_PURPOSE,
   detailsOfRecipient,
   displayName,
+  purposesFor,
   refuse,
   type Country,
+  type Purpose,
   type RecipientDetails,
   type RecipientFields,
   type RecipientNames,
@@ -23,10 +26,13 @@ const MAX_RECIPIENTS = 200;
 /** Saves a recipient. If an identical one exists, as after a retry, returns that one. */
 export function addRecipient(services: Services, actor: Actor, fields: RecipientFields) {
   const details = detailsFrom(services, fields);
+  const purpose = acceptedPurpose(details.currency, fields.purpose ?? DEFAULT_PURPOSE);
   return services.db.transaction().execute(async (tx) => {
     await lockUser(tx, actor.userId);
     const saved = await recipientsOf(tx, actor).execute();
-    const duplicate = saved.find((other) => isDeepStrictEqual(detailsOfRecipient(other), details));
+    const duplicate = saved.find(
+      (other) => other.purpose === purpose && isDeepStrictEqual(detailsOfRecipient(other), details),
+    );
     if (duplicate) return showRecipient(await findRecipient(tx, actor, duplicate.id));
     if (saved.length >= MAX_RECIPIENTS)
       refuse({ code: 'too_many_recipients', most: MAX_RECIPIENTS });
@@ -37,6 +43,7 @@ export function addRecipient(services: Services, actor: Actor, fields: Recipient
       .insertInto('recipients')
       .values({
         ...details,
+        purpose,
         ownerId: actor.userId,
         addedBySession: device?.id,
         addedOnDevice: device?.deviceName,
@@ -52,6 +59,8 @@ export function addRecipient(services: Services, actor: Actor, fields: Recipient
 interface Edit {
   id: string;
   version?: string;
+  /** If left out, the purpose stays as it was. */
+  purpose?: Purpose;
 }
 
 export function renameRecipient(services: Services, actor: Actor, edit: RecipientNames & Edit) {
@@ -69,12 +78,16 @@ export const replaceRecipient = (services: Services, actor: Actor, edit: Recipie
 function update(
   { db, clock }: Services,
   actor: Actor,
-  { id, version }: Edit,
-  changes: Partial<RecipientDetails>,
+  { id, version, purpose }: Edit,
+  details: Partial<RecipientDetails>,
 ) {
   return db.transaction().execute(async (tx) => {
     await lockUser(tx, actor.userId);
     const stored = await findRecipient(tx, actor, id);
+    const changes = {
+      ...details,
+      purpose: acceptedPurpose(details.currency ?? stored.currency, purpose ?? stored.purpose),
+    };
     const edited = showRecipient({ ...stored, ...changes });
     refuseIfStale({ seen: version, stored: versionOfRecipient(stored), wanted: edited.version });
     if (edited.version === versionOfRecipient(stored)) return edited;
@@ -137,6 +150,11 @@ function detailsFrom(services: Services, fields: RecipientFields): RecipientDeta
     iban: fields.iban ?? null,
   };
 }
+
+const acceptedPurpose = (currency: string, purpose: Purpose) =>
+  purposesFor(currency).includes(purpose)
+    ? purpose
+    : refuse({ code: 'invalid_input', fields: { purpose: 'not_a_choice' } });
 
 function served({ settings }: Services, country: Country | undefined): Country {
   if (country && !settings.unsupportedCountries.includes(country)) return country;

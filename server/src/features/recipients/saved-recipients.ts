@@ -1,4 +1,10 @@
-import { destinationKey, refuse, type Recipient, type RecipientDetails } from '@family/core';
+import {
+  destinationKey,
+  refuse,
+  type Purpose,
+  type Recipient,
+  type RecipientDetails,
+} from '@family/core';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database';
 import type { Recipients } from '../../platform/tables';
@@ -35,8 +41,11 @@ export async function listRecipients({ db }: Services, actor: Actor) {
   return { items: rows.map(showRecipient) };
 }
 
-export const versionOfRecipient = (details: RecipientDetails) =>
-  versionOf([details.name, details.nickname, details.country, destinationKey(details)]);
+export const versionOfRecipient = ({
+  purpose,
+  ...details
+}: RecipientDetails & { purpose: Purpose }) =>
+  versionOf([details.name, details.nickname, details.country, destinationKey(details), purpose]);
 
 export const showRecipient = (row: Selectable<Recipients> & { planCount: number }): Recipient => ({
   ...row,

@@ -67,7 +67,7 @@ async function reconcileBank(services: Services, period: Period): Promise<void> 
       payments.readBankStatement(customerId, request, timeLimit),
     );
   await importFor({ id: 'platform', customerId: null });
-  await addToRotation(db, period.since);
+  await updateRotation(db, period.since);
   const families = await familiesToRead(db, [...customerIds]);
   await Readable.from(families).forEach(importFor, { concurrency: STATEMENTS_AT_ONCE });
 
@@ -104,9 +104,13 @@ async function askAbout(
   }
 }
 
-/** Gives each new account its turn to be read, even if it never has any activity. */
-const addToRotation = (db: Database, since: Date) =>
+/** Gives each new account its turn to be read, even if it never has any activity, and drops closed ones. */
+const updateRotation = (db: Database, since: Date) =>
   sql`
+    with closed as (
+      delete from cash_statements using accounts join users on users.id = owner_id
+      where customer_closed and cash_account = accounts.id::text
+    )
     insert into cash_statements (cash_account, tried_at)
     select id, created_at from accounts where created_at >= ${since} order by 1
     on conflict do nothing`.execute(db);
@@ -120,7 +124,8 @@ async function familiesToRead(db: Database, customerIds: string[]) {
     .selectFrom('accounts')
     .innerJoin('users', 'users.id', 'ownerId')
     .select(['accounts.id', 'customerId'])
-    .where('customerId', 'is not', null);
+    .where('customerId', 'is not', null)
+    .where('customerClosed', '=', false);
   const withCashAccounts = (rows: { cashAccount: string }[]) => {
     const ids = rows.map(({ cashAccount }) => cashAccount).filter(isFamilyCash);
     return families.where('accounts.id', '=', sql<string>`any(${ids})`).execute();

@@ -4,7 +4,7 @@ import type { Database } from '../../platform/database';
 import type { LedgerAccount } from '../../platform/tables';
 
 interface Position extends CashPosition {
-  /** The owner's id at the partner. Null once their records have been purged. */
+  /** The owner's id at the partner. Null once they have left, and their account there is closed. */
   customerId: string | null;
   /** The settlement that is under way, if any. */
   movementId: string | null;
@@ -17,7 +17,8 @@ const balanceOf = (name: LedgerAccount) =>
 /** Reads what decides a family's settlement. It is one statement, so the figures are consistent. */
 export async function readCashPosition(db: Database, accountId: string): Promise<Position> {
   const { rows } = await sql<Position>`
-    select customer_id, movement_id, coalesce(settlements.cents, 0) as moving_cents,
+    select case when not customer_closed then customer_id end as customer_id,
+      movement_id, coalesce(settlements.cents, 0) as moving_cents,
       -${balanceOf('family_cash')}::bigint as cash_cents,
       (balance_cents + ${balanceOf('jar')} + (
         select coalesce(sum(held_cents), 0) from memberships
@@ -26,7 +27,7 @@ export async function readCashPosition(db: Database, accountId: string): Promise
         where memberships.account_id = accounts.id
       ))::bigint as owed_cents,
       (
-        select coalesce(json_agg(json_build_object('sourceCents', source_cents, 'costCents', cost_cents)), '[]')
+        select coalesce(json_agg(json_build_object('expectedCents', source_cents + partner_fee_cents, 'costCents', cost_cents)), '[]')
         from transfers join quotes on quotes.id = quote_id
         where transfers.account_id = accounts.id and transfers.due_at is not null and not paid_by_platform
       ) as payouts

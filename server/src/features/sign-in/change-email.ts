@@ -3,6 +3,7 @@ import { lockUser } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import { wordsForDevice } from '../../platform/words';
 import type { Actor, Caller, Services } from '../../services';
+import { scheduleCustomerUpdates } from '../customers/schedule-updates';
 import { readdressInvitations } from '../membership/invitations';
 import { notify } from '../notifications/notify';
 import { redeemCode, sendCode } from './email-codes';
@@ -43,6 +44,7 @@ export async function moveToEmail(tx: Tx, userId: string, email: string, at: Dat
   const formerEmail = await emailOf(tx, userId);
   await readdressInvitations(tx, userId, email);
   await tx.updateTable('users').set({ email }).where('id', '=', userId).execute();
+  await scheduleCustomerUpdates(tx, [userId], at);
   await notify(tx, {
     about: 'identity',
     id: userId,

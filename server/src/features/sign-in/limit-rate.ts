@@ -12,6 +12,9 @@ const limitsWith = ({ requestsPerMinute }: Settings) => ({
   partnerCodesPerUser: { uses: 10, minutes: 60 },
   partnerGuessesPerUser: { uses: 30, minutes: 60 },
   identityChecksPerUser: { uses: 10, minutes: 60 },
+  // A name check reveals who holds an account, so it must not serve as a directory.
+  nameChecksPerUser: { uses: 250, minutes: 24 * 60 },
+  paymentDetailsPerUser: { uses: 30, minutes: 60 },
   invitationsPerUser: { uses: 20, minutes: 24 * 60 },
   pinResetsPerUser: { uses: 5, minutes: 24 * 60 },
   oldPinGuesses: { uses: PIN_TRIES, minutes: 24 * 60 },

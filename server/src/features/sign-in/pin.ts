@@ -2,8 +2,9 @@ import { PIN_TRIES, pinLockMinutes, refuse, type Refusal } from '@family/core';
 import { addMinutes } from 'date-fns';
 import { lockUser } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
+import { enqueue } from '../../platform/jobs';
 import { sameHash } from '../../platform/secrets';
-import type { Actor, Services } from '../../services';
+import type { Actor, Caller, Services } from '../../services';
 import { notify } from '../notifications/notify';
 
 export const hashPin = ({ hash }: Services, userId: string, pin: string) =>
@@ -51,7 +52,11 @@ export async function resetHoldOf(
   return until && until > now ? { code: 'reset_hold', until: until.toISOString() } : null;
 }
 
-export async function checkPin(services: Services, actor: Actor, pin: string): Promise<void> {
+export async function checkPin(
+  services: Services,
+  actor: Actor & Caller,
+  pin: string,
+): Promise<void> {
   // The refusal is thrown after the commit, or it would roll back the count of wrong PINs.
   const refusal = await services.db.transaction().execute(async (tx): Promise<Refusal | null> => {
     await lockUser(tx, actor.userId);
@@ -69,6 +74,12 @@ export async function checkPin(services: Services, actor: Actor, pin: string): P
     const minutes = pinLockMinutes(pinMisses);
     const pinLockedUntil = minutes > 0 ? addMinutes(now, minutes) : null;
     await count.save({ pinMisses, pinLockedUntil });
+    if (!count.knowsPin)
+      await enqueue(tx, 'reportSecurityEvent', {
+        userId: actor.userId,
+        ip: actor.ip,
+        event: 'failed_sign_in',
+      });
     return pinLockedUntil
       ? locked(pinLockedUntil)
       : { code: 'pin_wrong', triesLeft: PIN_TRIES - pinMisses };

@@ -3,6 +3,7 @@ import { addHours } from 'date-fns';
 import { sql } from 'kysely';
 import { lockUser } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
+import { enqueue } from '../../platform/jobs';
 import { sameHash } from '../../platform/secrets';
 import type { KycState } from '../../platform/tables';
 import { wordsForDevice } from '../../platform/words';
@@ -73,6 +74,7 @@ export async function resetPin(
       await startResetHold(tx, userId, now);
     }
     await setPin(services, tx, actor, proof.newPin);
+    await enqueue(tx, 'reportSecurityEvent', { userId, ip: actor.ip, event: 'pin_reset' });
     await notify(tx, {
       about: 'identity',
       id: userId,

@@ -5,6 +5,7 @@ import { backOff, forEachDue, retryNow } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
 import type { Clock } from '../../ports/clock';
 import type { Services } from '../../services';
+import { askToLogIn } from '../customers/partner-logins';
 import { openChallenge } from '../partner-codes/open-challenges';
 import { applyPayoutReport } from './apply-payout-report';
 import { isOverdue } from './arrival';
@@ -43,6 +44,8 @@ async function advance(services: Services, id: string): Promise<void> {
       });
       await announceTransfer(tx, transfer, { at: clock.now() });
     }
+    if (status?.reason === 'not_authorized' && !transfer.dispatchedAt)
+      await askToLogIn(tx, transfer.ownerId, clock.now());
     const state = payoutStates.find((each) => each === status?.state);
     if (state) await applyPayoutReport(tx, clock, { ...status, transferId: id, state });
 
@@ -52,7 +55,13 @@ async function advance(services: Services, id: string): Promise<void> {
     const delayed = wasDelayed || unfunded || isOverdue(transfer, now);
     const stillOpen = await tx
       .updateTable('transfers')
-      .set({ attempts, delayed, unfunded, dueAt: backOff(now, attempts) })
+      .set({
+        attempts,
+        delayed,
+        unfunded,
+        refusedFor: status?.state === 'unstarted' ? status.reason : undefined,
+        dueAt: backOff(now, attempts),
+      })
       .where('id', '=', id)
       .where('state', 'in', openTransferStates)
       .returning('id')

@@ -9,7 +9,7 @@ import { announceTransfer, moveTransfer } from './move-transfer';
 import { latePayout } from './postings';
 import { lockTransfer, transferById, type TransferRow } from './transfer-rows';
 
-interface PayoutReport extends Pick<PayoutStatus, 'reason' | 'costCents'> {
+interface PayoutReport extends Pick<PayoutStatus, 'reason' | 'costCents' | 'partnerTransactionId'> {
   transferId: string;
   state: PayoutState;
 }
@@ -41,7 +41,7 @@ export async function applyPayoutReport(
       now,
     );
   } else if (state !== 'stale') {
-    await moveTransfer(tx, transfer, { state, reason: report.reason, now });
+    await moveTransfer(tx, transfer, { ...report, state, now });
   } else if (report.state === 'returned' && transfer.latePayoutCents) {
     await bookLatePayout(tx, transfer, 0, now);
   }

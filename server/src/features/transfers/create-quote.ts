@@ -4,22 +4,23 @@ import {
   MIN_SEND_CENTS,
   payoutRailFor,
   QUOTE_LIFE_SECONDS,
+  rateAfterFees,
   refuse,
-  warningsFor,
   refuseAs,
   sourceCentsFor,
   targetMinorFor,
+  warningsFor,
+  type PayoutCurrency,
   type Quote,
   type QuoteRequest,
   type TypedAmount,
-  type PayoutCurrency,
-  type RecipientDetails,
 } from '@family/core';
 import { addSeconds, subHours } from 'date-fns';
 import type { Actor, Services } from '../../services';
 import { findRecipient, versionOfRecipient } from '../recipients/saved-recipients';
+import { checkRecipient } from './check-recipient';
 import { readDestinationHistory } from './destination-history';
-import { withoutHiddenBalance, readSendContext, refusalsOf, type QuotedSend } from './send-context';
+import { withoutHiddenBalance, readSendContext, refusalsOf } from './send-context';
 
 type SendRequest = Omit<QuoteRequest, 'accountId'>;
 
@@ -50,7 +51,7 @@ export async function createQuotes(
   // Skip the balance check: a closing payout includes rewards that are not yet in the balance.
   if (closing) context.balanceCents = Infinity;
 
-  const quotes: QuotedSend[] = [];
+  const quotes = [];
   for (const send of sends) quotes.push(await storeQuote(services, actor, send, terms));
   const now = clock.now();
   const refusals = await refusalsOf(db, quotes, context, now);
@@ -74,12 +75,20 @@ async function storeQuote(
   actor: Actor,
   send: SendRequest,
   terms: { accountId: string; closing: boolean; feeCents: number },
-): Promise<QuotedSend> {
+) {
   const typed = typedAmount(send);
   const recipient = await findRecipient(services.db, actor, send.recipientId);
   if (send.targetCurrency && send.targetCurrency !== recipient.currency) refuse('currency_changed');
-  const { rate, minCents } = await corridorOf(services, recipient.currency);
+  const { marketRate, fees, minCents } = await corridorOf(services, recipient.currency);
+  const rate = rateAfterFees(marketRate, typed, fees);
   const { sourceCents, targetMinor } = convert(typed, rate);
+  const {
+    nameCheck,
+    nameAtBank = null,
+    takesInstant,
+    accepted,
+    obstacle,
+  } = await checkRecipient(services, recipient, { ...terms, sourceCents });
 
   const quote = await services.db
     .insertInto('quotes')
@@ -95,13 +104,16 @@ async function storeQuote(
       typedSide: 'sourceCents' in typed ? 'source' : 'target',
       rate,
       minCents: terms.closing ? minCents : Math.max(minCents, MIN_SEND_CENTS),
-      rail: payoutRailFor(recipient, targetMinor),
+      rail: payoutRailFor(recipient, targetMinor, takesInstant),
+      purpose: recipient.purpose,
+      nameAccepted: accepted,
+      partnerFeeCents: Math.min(fees.fixedCents, fees.ourFeeCents),
       expiresAt: addSeconds(services.clock.now(), QUOTE_LIFE_SECONDS),
-      obstacle: await findPayoutObstacle(services, recipient, sourceCents),
+      obstacle,
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { ...quote, recipient };
+  return { ...quote, recipient, nameCheck, nameAtBank, takesInstant };
 }
 
 export function typedAmount({
@@ -122,22 +134,21 @@ export async function discardUnusedQuotes({ db }: Services, now: Date): Promise<
     .execute();
 }
 
-/** The live rate to a currency, and the partner's smallest payout in it, in cents. */
+/** The live rate to a currency, the fees for sending it, and the partner's smallest payout, in cents. */
 export async function corridorOf(
-  { rates, payments, timeLimit }: Services,
+  { rates, payments, settings, timeLimit }: Services,
   currency: PayoutCurrency,
 ) {
-  const [rate, { minMinor }] = await Promise.all([
+  const [marketRate, { minMinor, ...partnerFees }] = await Promise.all([
     rates.getRate('USD', currency, timeLimit()),
-    payments.getPayoutLimits(currency, timeLimit()),
+    payments.getCorridor(currency, timeLimit()),
   ]).catch(refuseAs('rates_unavailable'));
+  const fees = { ...partnerFees, ourFeeCents: settings.sendFeeCents };
+  const rate = rateAfterFees(marketRate, { targetMinor: minMinor }, fees);
   const nearest = sourceCentsFor(minMinor, rate);
-  return { rate, minCents: targetMinorFor(nearest, rate) < minMinor ? nearest + 1 : nearest };
+  return {
+    marketRate,
+    fees,
+    minCents: targetMinorFor(nearest, rate) < minMinor ? nearest + 1 : nearest,
+  };
 }
-
-const findPayoutObstacle = (
-  { payments, timeLimit }: Services,
-  recipient: RecipientDetails,
-  sourceCents: number,
-) =>
-  payments.findObstacle(recipient, sourceCents, timeLimit()).catch(refuseAs('rates_unavailable'));

@@ -17,36 +17,37 @@ const PATIENT_ATTEMPTS = 3;
 type Payout = TransferRow & { customerId: string };
 
 /** Takes an open transfer's next step with the partner, and returns the payout's status. */
-export async function dispatchOrPoll(services: Services, transfer: Payout): Promise<PayoutStatus> {
+export const dispatchOrPoll = (services: Services, transfer: Payout): Promise<PayoutStatus> =>
+  transfer.dispatchedAt ? poll(services, transfer) : dispatch(services, transfer);
+
+async function dispatch(services: Services, transfer: Payout): Promise<PayoutStatus> {
   const { clock, payments, settings, timeLimit } = services;
-  const { id, accountId, sourceCents, recipient, dispatchedAt, partnerQuoteExpiresAt } = transfer;
+  const { accountId, recipient, attempts, delayed } = transfer;
+  // The partner has not been told to pay, so it is safe to refund.
+  if (delayed && clock.now() > givenUpAt(transfer)) return { state: 'failed', reason: 'our_fault' };
 
-  if (!dispatchedAt) {
-    const cover = await coverPayouts(services, accountId, {
-      mayWait: transfer.attempts < PATIENT_ATTEMPTS,
-    });
-    const waitedTooLong = clock.now() > givenUpAt(transfer);
-    if (cover === 'waiting') return { state: 'unstarted' };
-    const status: PayoutStatus =
-      cover === 'unfunded'
-        ? { state: cover }
-        : await payments.preparePayout(quoteOf(transfer), recipient, timeLimit());
-    if (status.state === 'unfunded' && waitedTooLong)
-      return { state: 'failed', reason: 'our_fault' };
-    if (status.state !== 'unstarted') return status;
-    const costCents = status.costCents ?? sourceCents;
-    return isWithinPriceTolerance({ sourceCents, costCents }, settings)
-      ? start(services, transfer, { ...status, costCents })
-      : { state: 'failed', reason: 'price_moved' };
-  }
+  const cover = await coverPayouts(services, accountId, { mayWait: attempts < PATIENT_ATTEMPTS });
+  if (cover !== 'covered') return { state: cover === 'waiting' ? 'unstarted' : cover };
 
+  const status = await payments.preparePayout(quoteOf(transfer), recipient, timeLimit());
+  if (status.state !== 'unstarted') return status;
+  const expectedCents = transfer.sourceCents + transfer.partnerFeeCents;
+  const costCents = status.costCents ?? expectedCents;
+  return isWithinPriceTolerance({ expectedCents, costCents }, settings)
+    ? start(services, transfer, { ...status, costCents })
+    : { state: 'failed', reason: 'price_moved' };
+}
+
+async function poll(services: Services, transfer: Payout): Promise<PayoutStatus> {
+  const { clock, payments, timeLimit } = services;
+  const { id, accountId, partnerQuoteExpiresAt } = transfer;
   const hasExpired =
     partnerQuoteExpiresAt && clock.now() > addMinutes(partnerQuoteExpiresAt, EXPIRY_MARGIN_MINUTES);
   const status = await payments.getPayout(id, timeLimit());
   if (status.state !== 'unstarted' || transfer.state !== 'pending') return status;
   // A partner need not report a quote that was never used, so we end the transfer ourselves.
-  if (hasExpired)
-    return { state: 'failed', reason: transfer.unfunded ? 'our_fault' : 'not_started' };
+  if (hasExpired) return { state: 'failed', reason: 'not_started' };
+  if (transfer.refusedFor) return status;
   if (transfer.unfunded) await coverPayouts(services, accountId, { mayWait: false });
   return start(services, transfer, status);
 }
@@ -60,8 +61,20 @@ function quoteOf(transfer: Payout): PayoutQuote {
     targetMinor,
     rail,
     reference,
+    purpose,
+    nameAccepted,
   } = transfer;
-  return { transferId, customerId, sourceCents, targetCurrency, targetMinor, rail, reference };
+  return {
+    transferId,
+    customerId,
+    sourceCents,
+    targetCurrency,
+    targetMinor,
+    rail,
+    reference,
+    purpose,
+    nameAccepted,
+  };
 }
 
 async function start(services: Services, transfer: Payout, prepared: PayoutStatus) {

@@ -1,3 +1,4 @@
+import type { Transfer } from '@family/core';
 import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { showTransfer, transferById } from './transfer-rows';
@@ -13,7 +14,10 @@ const privateToSender = {
 
 export async function getTransfer({ db }: Services, actor: Actor, { id }: { id: string }) {
   const found = await transferById(db, id).executeTakeFirst();
-  const transfer = showTransfer(await requireVisible(db, actor, found));
-  if (transfer.userId === actor.userId) return transfer;
+  return asSeenBy(actor.userId, showTransfer(await requireVisible(db, actor, found)));
+}
+
+export function asSeenBy(userId: string, transfer: Transfer): Transfer {
+  if (transfer.userId === userId) return transfer;
   return { ...transfer, note: null, recipient: { ...transfer.recipient, ...privateToSender } };
 }

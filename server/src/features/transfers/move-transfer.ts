@@ -10,7 +10,9 @@ import {
 import type { Locked } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
+import { enqueue } from '../../platform/jobs';
 import { timelineWith } from '../../platform/timeline';
+import type { PayoutStatus } from '../../ports/payments';
 import { postTransactions } from '../activity/post-transactions';
 import { withdrawDeletionRequest } from '../membership/deletion-requests';
 import { memberById } from '../membership/members';
@@ -18,6 +20,14 @@ import { notify, type Notice } from '../notifications/notify';
 import { closeChallenge } from '../partner-codes/open-challenges';
 import { delivery, reversal } from './postings';
 import type { TransferRow } from './transfer-rows';
+
+declare global {
+  namespace GraphileWorker {
+    interface Tasks {
+      mailFinalReceipt: { id: string };
+    }
+  }
+}
 
 const noticeKinds: Partial<Record<TransferState, NoticeKind>> = {
   completed: 'transfer_completed',
@@ -29,10 +39,18 @@ const noticeKinds: Partial<Record<TransferState, NoticeKind>> = {
 export async function moveTransfer(
   tx: Tx,
   transfer: Locked<TransferRow>,
-  { state, now, reason = 'other' }: { state: TransferState; now: Date; reason?: FailureReason },
+  {
+    state,
+    now,
+    reason = 'other',
+    partnerTransactionId,
+  }: { state: TransferState; now: Date } & Pick<PayoutStatus, 'reason' | 'partnerTransactionId'>,
 ): Promise<void> {
   const { id } = transfer;
-  if (state === 'completed') await post(tx, now, [delivery(transfer)]);
+  if (state === 'completed') {
+    await post(tx, now, [delivery(transfer)]);
+    await enqueue(tx, 'mailFinalReceipt', { id });
+  }
   if (isReversed(state)) await postTransactions(tx, now, [reversal(transfer)]);
   if (transfer.state === 'pending') await closeChallenge(tx, id);
 
@@ -40,7 +58,9 @@ export async function moveTransfer(
     .updateTable('transfers')
     .set({
       state,
-      failureReason: state === 'failed' || state === 'returned' ? reason : null,
+      failureReason:
+        state === 'failed' || state === 'returned' ? underlying(reason, transfer) : null,
+      partnerTransactionId,
       timeline: timelineWith(transfer.timeline, state, now),
       updatedAt: now,
       ...(!isOpen(state) && { dueAt: null, delayed: false }),
@@ -55,6 +75,12 @@ export async function moveTransfer(
   });
   if (transfer.closing && isReversed(state))
     await withdrawDeletionRequest(tx, transfer.userId, now);
+}
+
+/** The partner reports only that a quote expired unused. We may know why it was not used. */
+function underlying(reason: FailureReason, { refusedFor, unfunded }: TransferRow): FailureReason {
+  if (reason !== 'not_started') return reason;
+  return refusedFor ?? (unfunded ? 'our_fault' : reason);
 }
 
 interface Announcement {

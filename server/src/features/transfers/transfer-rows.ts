@@ -24,6 +24,9 @@ export const transferRows = (db: Database) =>
       'rail',
       'typedSide',
       'closing',
+      'purpose',
+      'nameAccepted',
+      'partnerFeeCents',
       sql<boolean>`exists (
         select from challenges where challenges.id = transfers.id and challenges.user_id <> transfers.user_id
       )`.as('awaitsOwnersCode'),
@@ -46,7 +49,10 @@ export const showTransfer = (row: TransferRow): Transfer => ({
   ...row,
   deliveredAfterRefund: Boolean(row.latePayoutCents),
   dateAvailable: dateAvailable(row),
-  heldByUsUntil: row.unfunded && row.state === 'pending' ? givenUpAt(row).toISOString() : null,
+  heldByUsUntil:
+    row.state === 'pending' && row.delayed && (row.unfunded || !row.dispatchedAt)
+      ? givenUpAt(row).toISOString()
+      : null,
   leavesAt: leavesAt(row).toISOString(),
   createdAt: row.createdAt.toISOString(),
   updatedAt: row.updatedAt.toISOString(),

@@ -5,7 +5,7 @@ export const amountOf = (amount, code) => ({ amount, currency: { code } });
 const reference = 'GRID4821';
 
 // prettier-ignore
-const fundingDetails = {
+export const fundingDetails = {
   USD: [{ accountType: 'USD_ACCOUNT', paymentRails: ['ACH', 'WIRE'], accountNumber: '400012345678', routingNumber: '990000013', bankName: 'Sample Partner Bank', reference }],
   EUR: [{ accountType: 'EUR_ACCOUNT', paymentRails: ['SEPA'], iban: 'ES8999990001410000007310', swiftCode: 'SMPLESM0XXX', reference }],
   MXN: [{ accountType: 'MXN_ACCOUNT', paymentRails: ['SPEI'], clabeNumber: '012180000000048213', reference }],
@@ -14,8 +14,6 @@ const fundingDetails = {
     { accountType: 'BASE_WALLET', address: `0x${'b2'.repeat(20)}`, assetType: 'USDC' },
   ],
 };
-
-const minSendingAmounts = { PHP: 1_78, MXN: 64, EUR: 21_60 };
 
 export function fakeAccounts({ now, conditions, customers }) {
   /** Internal and external alike, each with the `minor` units that it holds or has been paid. */
@@ -41,9 +39,17 @@ export function fakeAccounts({ now, conditions, customers }) {
         each.customerId === customer.id && each.currency === currency && types.test(each.type),
     );
 
-  function openAccounts({ id: customerId, currencies }) {
-    open('InternalAccount', { customerId, currency: 'USDC', type: 'EMBEDDED_WALLET' });
+  /** An EU customer gets only a dollar account until their first login. */
+  function openAccounts(customer) {
+    const { id: customerId, currencies, login } = customer;
+    if (!accountOf(customer, 'USD') && !login)
+      open('InternalAccount', { customerId, currency: 'USDC', type: 'EMBEDDED_WALLET' });
     for (const currency of currencies) {
+      if (
+        accountOf(customer, currency) ||
+        (login?.isLive === false && ['EUR', 'USDC'].includes(currency))
+      )
+        continue;
       const type = currency === 'USDC' ? 'INTERNAL_CRYPTO' : 'INTERNAL_FIAT';
       open('InternalAccount', { customerId, currency, type });
     }
@@ -61,18 +67,17 @@ export function fakeAccounts({ now, conditions, customers }) {
     updatedAt: now(),
   });
 
-  const external = ({ minor: _paid, changes: _history, accountInfo, ...account }) => ({
-    ...account,
-    accountInfo: { ...accountInfo, paymentRails: ['BANK_TRANSFER'] },
-    beneficiaryVerificationStatus: conditions.nameCheck,
-  });
-
   const routes = {
+    'GET /platform/internal-accounts': () => [200, { data: [internal(platform)] }],
+
     'GET /customers/internal-accounts': ({ query }) => {
       const found = [...accounts.values()].filter(
         ({ type, customerId, currency }) =>
-          type && customerId === query.customerId && currency === query.currency,
+          type && customerId === (query.customerId ?? customerId) && currency === query.currency,
       );
+      const isLoggedOut = customers.get(query.customerId)?.login?.isLive === false;
+      if (isLoggedOut && found.length > 0 && ['EUR', 'USDC'].includes(query.currency))
+        return refusal(409, 'SCA_SESSION_REQUIRED');
       return page(found.map(internal), query, conditions.largestPage);
     },
     'POST /internal-accounts': ({ body }) => {
@@ -113,40 +118,8 @@ export function fakeAccounts({ now, conditions, customers }) {
         },
       ];
     },
-
-    'POST /customers/external-accounts': ({ body }) => {
-      const { platformAccountId, currency, accountInfo } = body;
-      const known = [...accounts.values()].find(
-        (each) => each.platformAccountId === platformAccountId,
-      );
-      if (known) return refusal(409, 'DUPLICATE_EXTERNAL_ACCOUNT', { externalAccountId: known.id });
-      if (currency === 'PHP' && !conditions.banks.includes(accountInfo.bankName))
-        return refusal(400, 'INVALID_BANK_ACCOUNT');
-      return [201, external(open('ExternalAccount', body))];
-    },
-    'GET /customers/external-accounts/:id': ({ id }) => [200, external(accounts.get(id))],
-    'GET /discoveries': ({ query }) => [
-      200,
-      { data: conditions.banks.map((bankName) => ({ bankName, displayName: bankName, ...query })) },
-    ],
-    'GET /exchange-rates': ({ query: { destinationCurrency: code } }) => {
-      const rate = {
-        sourceCurrency: { code: 'USD' },
-        destinationCurrency: { code },
-        destinationPaymentRail: 'BANK_TRANSFER',
-        sendingAmount: 100_00,
-        receivingAmount: Math.round(100_00 * conditions.minorPerCent[code]),
-        exchangeRate: 1 / conditions.minorPerCent[code],
-        minSendingAmount: minSendingAmounts[code],
-        maxSendingAmount: conditions.maxSendingAmount,
-        fees: { total: conditions.feeCents },
-        corridorStatus: conditions.corridorStatus,
-        updatedAt: now(),
-      };
-      return [200, { data: [rate] }];
-    },
   };
 
   const platform = open('InternalAccount', { currency: 'USD', type: 'INTERNAL_FIAT' });
-  return { routes, accounts, platform, openAccounts, accountOf, adjust };
+  return { routes, accounts, platform, open, openAccounts, accountOf, adjust };
 }

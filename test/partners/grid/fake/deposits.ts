@@ -65,6 +65,31 @@ export function fakeDeposits({ now, emit, conditions, accounts, accountOf, adjus
     return id;
   }
 
+  /** In the EU, what happens to USDC depends on what the customer has said about the wallet that sent it. */
+  function screen(id) {
+    const { customerId, source, receivedAmount } = transactions.get(id);
+    const wallet = [...accounts.values()].find(
+      (each) =>
+        each.customerId === customerId &&
+        each.accountInfo?.address === source.railDetails.sourceAddress,
+    );
+    if (!wallet)
+      return change(id, 'PENDING', { pendingReason: 'COUNTERPARTY_DECLARATION_REQUIRED' });
+    if (wallet.accountInfo.vaspName || receivedAmount.amount < 5_000_000)
+      return change(id, 'COMPLETED');
+    if (wallet.ownershipType === 'THIRD_PARTY')
+      return change(id, 'FAILED', { failureReason: 'COMPLIANCE_REJECTED' });
+    return wallet.status === 'ACTIVE'
+      ? change(id, 'COMPLETED')
+      : change(id, 'PENDING', { pendingReason: 'WALLET_VERIFICATION_REQUIRED' });
+  }
+
+  function onWalletChanged({ customerId }) {
+    for (const each of transactions.values())
+      if (each.customerId === customerId && each.pendingReason?.endsWith('_REQUIRED'))
+        screen(each.id);
+  }
+
   function payIn(customer, payment) {
     const {
       rail = 'ach',
@@ -84,9 +109,21 @@ export function fakeDeposits({ now, emit, conditions, accounts, accountOf, adjus
       source,
       receivedAmount: amountOf(amountMinor, currency),
     });
-    change(id, status, more);
+    if (rail === 'usdc' && customer.login) screen(id);
+    else change(id, status, more);
     return id;
   }
 
-  return { payIn, change };
+  /** Sends a deposit back to its payer. Its status stays as it was. */
+  function refund(id) {
+    const deposit = transactions.get(id);
+    adjust(accounts.get(deposit.destination.accountId), -deposit.receivedAmount.amount, id);
+    Object.assign(deposit, {
+      refund: { reference: 'REFUND-1', initiatedAt: now(), status: 'COMPLETED' },
+      updatedAt: now(),
+    });
+    emit('INCOMING_PAYMENT.REFUND_COMPLETED', deposit);
+  }
+
+  return { payIn, change, refund, onWalletChanged };
 }

@@ -1,10 +1,30 @@
+import { endingOf } from './external-accounts';
 import { newId, refusal } from './http';
 
+const failuresByEnding = {
+  '002': 'QUOTE_EXECUTION_FAILED',
+  '004': 'COUNTERPARTY_POST_TX_FAILED',
+  '005': 'PAYOUT_RETURNED',
+  '007': 'COUNTERPARTY_POST_TX_FAILED',
+  '010': 'COMPLIANCE_REJECTED',
+  '011': 'ACCOUNT_INVALID',
+  '012': 'ACCOUNT_CANNOT_RECEIVE',
+  '013': 'LIMIT_EXCEEDED',
+};
+
 /** Executing a quote, and the codes that this takes in the EU. */
-export function executingRoutes({ codes, conditions, customers, accounts, quotes, move }) {
-  const loggedIn = new Set();
+export function executingRoutes({ codes, conditions, customers, accounts, quotes, move, refund }) {
   const expiresAt = '2100-01-01T00:00:00Z';
   const payerOf = (quote) => customers.get(accounts.get(quote.source.accountId).customerId);
+
+  function start(quote) {
+    const ending = endingOf(accounts.get(quote.destination.accountId));
+    move(quote, 'PROCESSING');
+    if (ending === '005') move(quote, 'COMPLETED');
+    if (!failuresByEnding[ending]) return;
+    move(quote, 'FAILED', failuresByEnding[ending]);
+    refund(quote, ending === '007' ? 'FAILED' : 'COMPLETED');
+  }
 
   function challenge(quote) {
     const factor = 'SMS_OTP';
@@ -27,35 +47,30 @@ export function executingRoutes({ codes, conditions, customers, accounts, quotes
       if (from.minor < quote.totalSendingAmount) return refusal(400, 'INSUFFICIENT_FUNDS');
       const isSettlement = from.currency === 'USD' && to.type === 'INTERNAL_FIAT';
       const needsCode = !isSettlement && Boolean(payerOf(quote).contactVerification);
-      if (needsCode && conditions.loginComesFirst && !loggedIn.has(from.customerId))
+      if (needsCode && conditions.loginComesFirst && !payerOf(quote).login.isLive)
         return refusal(409, 'SCA_SESSION_REQUIRED');
-      move(quote, needsCode ? 'PENDING_AUTHORIZATION' : 'PROCESSING');
-      if (needsCode) challenge(quote);
+      if (needsCode) {
+        move(quote, 'PENDING_AUTHORIZATION');
+        challenge(quote);
+      } else {
+        start(quote);
+      }
       return [200, quote];
     },
 
     'POST /quotes/:id/authorize': ({ id, body }) => {
       const quote = quotes.get(id);
-      if (!loggedIn.has(payerOf(quote).id)) return refusal(409, 'SCA_SESSION_REQUIRED');
+      if (!payerOf(quote).login.isLive) return refusal(409, 'SCA_SESSION_REQUIRED');
       if (!quote.scaChallenge) return refusal(409, 'INVALID_STATE_TRANSITION');
+      if (body.code === '111111') move(quote, 'FAILED', 'SCA_NOT_COMPLETED');
       if (!codes.isRight(id, body.code)) return refusal(400, 'INVALID_INPUT');
       if (conditions.furtherChallenges-- > 0) challenge(quote);
-      else move(quote, 'PROCESSING');
+      else start(quote);
       return [200, quote];
     },
     'POST /quotes/:id/authorize/resend': ({ id }) => {
       challenge(quotes.get(id));
       return [204];
-    },
-    'POST /sca/login/start': ({ query, body: { factor } }) => {
-      const challengeId = newId('ScaChallenge');
-      codes.send(challengeId, customers.get(query.customerId).phoneNumber);
-      return [200, { factor, challengeId, expiresAt, passkeyOptions: null }];
-    },
-    'POST /sca/login/complete': ({ query, body }) => {
-      if (!codes.isRight(body.challengeId, body.code)) return refusal(400, 'INVALID_INPUT');
-      loggedIn.add(query.customerId);
-      return [200, { status: 'SUCCESS', sessionExpiresAt: expiresAt }];
     },
   };
 }

@@ -55,11 +55,15 @@ export async function serve(routes, { credentials, spec, afterReply }) {
     if (fault > 500) return void response.writeHead(fault).end('<h1>The gateway is down</h1>');
 
     const [status, body] = fault
-      ? refusal(fault, fault === 429 ? 'RATE_LIMITED' : 'INTERNAL_ERROR')
+      ? refusal(
+          fault.status ?? fault,
+          fault.code ?? (fault === 429 ? 'RATE_LIMITED' : 'INTERNAL_ERROR'),
+        )
       : answer(request);
     const text = JSON.stringify(body);
-    // Any call can be throttled, though the OpenAPI file lists that for only some.
-    if (fault !== 429) spec.checkReply(request, { status, body: text && JSON.parse(text) });
+    // The guides give these two for any call, though the OpenAPI file lists them for only some.
+    if (!['RATE_LIMITED', 'SCA_SESSION_REQUIRED'].includes(body?.code))
+      spec.checkReply(request, { status, body: text && JSON.parse(text) });
     response.writeHead(status, { 'content-type': 'application/json' }).end(text);
     afterReply();
   }
@@ -73,7 +77,7 @@ export async function serve(routes, { credentials, spec, afterReply }) {
   return {
     baseUrl: `http://127.0.0.1:${server.address().port}${BASE_PATH}`,
     requests,
-    /** The next call to `route` gets this status, or will `hang`, or does its work and will then `hang_after` or `drop_after`. */
+    /** The next call to `route` gets this status or `{ status, code }`, or will `hang`, or does its work and will then `hang_after` or `drop_after`. */
     failNext: (route, fault) => void faults.push({ route, fault }),
     close() {
       server.closeAllConnections();

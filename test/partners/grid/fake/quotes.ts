@@ -1,5 +1,8 @@
-import { amountOf } from './accounts';
+import { amountOf, fundingDetails } from './accounts';
+import { missingAgreement } from './agreements';
+import { endingOf } from './external-accounts';
 import { newId, page, refusal } from './http';
+import { priceOf } from './prices';
 
 /** A quote says that it lasts this long, but it expires only when a test says so. */
 const QUOTE_MS = 5 * 60_000;
@@ -7,18 +10,45 @@ const QUOTE_MS = 5 * 60_000;
 export function fakeQuotes({ now, emit, conditions, customers, accounts, adjust, transactions }) {
   const quotes = new Map();
 
-  function price({ lockedCurrencySide, lockedCurrencyAmount: locked }, from, to) {
-    const { minorPerCent, feeCents } = conditions;
-    return lockedCurrencySide === 'SENDING'
-      ? [locked, Math.round(locked / minorPerCent[from.currency])]
-      : [Math.round(locked / minorPerCent[to.currency]) + feeCents, locked];
+  /** A quote that is paid from outside has no account to take the money from. */
+  const accountAt = ({ accountId, customerId, currency }) =>
+    accounts.get(accountId) ?? { customerId, currency, minor: 0, changes: [] };
+
+  function refusalToQuote({ platformTransactionId, purposeOfPayment, destination }, from, to) {
+    if (platformTransactionId && quoteFor(platformTransactionId))
+      return refusal(409, 'DUPLICATE_PLATFORM_TRANSACTION_ID');
+    if (endingOf(to) === '014') return refusal(403, 'CORRIDOR_UNDER_MAINTENANCE');
+    if (conditions.corridorStatus !== 'OPEN' || endingOf(to) === '015')
+      return refusal(403, 'CORRIDOR_UNDER_OUTAGE');
+    if (to.type) return undefined;
+
+    const hasRail =
+      !destination.paymentRail ||
+      conditions.paymentRails[to.currency].includes(destination.paymentRail);
+    const hasPurpose =
+      to.currency === 'PHP'
+        ? purposeOfPayment && purposeOfPayment !== 'DONATION'
+        : purposeOfPayment || to.currency === 'MXN';
+    return hasRail && hasPurpose
+      ? missingAgreement(customers.get(from.customerId), conditions)
+      : refusal(400, 'INVALID_INPUT');
+  }
+
+  /** A refund has its own state. `move` has already put a failed payout's money back, so a failed refund takes it out again. */
+  function refund(quote, status, reason = 'TRANSACTION_FAILED') {
+    const transaction = transactions.get(quote.transactionId);
+    const direction = (status === 'COMPLETED') - (quote.status === 'FAILED');
+    adjust(accountAt(quote.source), direction * quote.totalSendingAmount, transaction.id);
+    Object.assign(transaction, {
+      refund: { reference: 'REFUND-1', initiatedAt: now(), status, reason },
+      updatedAt: now(),
+    });
+    emit(`OUTGOING_PAYMENT.REFUND_${status}`, transaction);
   }
 
   function move(quote, status, failureReason?) {
     const transaction = transactions.get(quote.transactionId);
-    const [from, to] = [quote.source, quote.destination].map(({ accountId }) =>
-      accounts.get(accountId),
-    );
+    const [from, to] = [quote.source, quote.destination].map(accountAt);
     const change = (...statuses) => statuses.includes(status) - statuses.includes(quote.status);
     adjust(from, -change('PROCESSING', 'COMPLETED') * quote.totalSendingAmount, transaction.id);
     adjust(to, change('COMPLETED') * quote.totalReceivingAmount, transaction.id);
@@ -62,10 +92,12 @@ export function fakeQuotes({ now, emit, conditions, customers, accounts, adjust,
 
     'POST /quotes': ({ body }) => {
       const { source, destination, platformTransactionId } = body;
-      if (quoteFor(platformTransactionId)) return refusal(409, 'DUPLICATE_PLATFORM_TRANSACTION_ID');
-      if (conditions.corridorStatus !== 'OPEN') return refusal(403, 'CORRIDOR_UNDER_OUTAGE');
-      const [from, to] = [source, destination].map(({ accountId }) => accounts.get(accountId));
-      const [sent, received] = price(body, from, to);
+      const [from, to] = [source, destination].map(accountAt);
+      const refused = refusalToQuote(body, from, to);
+      if (refused) return refused;
+
+      const [sent, received] = priceOf(body, from.currency, to.currency, conditions);
+      if (received === 0) return refusal(400, 'AMOUNT_OUT_OF_RANGE');
       const [quoteId, transactionId] = [newId('Quote'), newId('Transaction')];
       const shared = {
         source,
@@ -83,6 +115,7 @@ export function fakeQuotes({ now, emit, conditions, customers, accounts, adjust,
       // prettier-ignore
       quotes.set(quoteId, {
         ...shared, id: quoteId, transactionId, expiresAt, feesIncluded: conditions.feeCents,
+        ...(!source.accountId && { paymentInstructions: fundingDetails[from.currency].map((accountOrWalletInfo) => ({ accountOrWalletInfo })) }),
         sendingCurrency: { code: from.currency }, totalSendingAmount: sent,
         receivingCurrency: { code: to.currency }, totalReceivingAmount: received,
       });
@@ -102,5 +135,5 @@ export function fakeQuotes({ now, emit, conditions, customers, accounts, adjust,
       ({ transactionId }) => transactions.get(transactionId).platformTransactionId === ourId,
     );
 
-  return { routes, quotes, quoteFor, move };
+  return { routes, quotes, quoteFor, move, refund };
 }

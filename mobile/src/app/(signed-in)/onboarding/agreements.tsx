@@ -1,0 +1,1 @@
+export { AgreementsStep as default } from '../../../features/identity/agreements-screen';

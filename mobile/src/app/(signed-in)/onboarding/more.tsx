@@ -1,0 +1,1 @@
+export { AdditionsScreen as default } from '../../../features/identity/additions-screen';

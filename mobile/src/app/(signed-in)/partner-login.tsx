@@ -1,0 +1,1 @@
+export { PartnerLoginScreen as default } from '../../features/partner-codes/partner-login';

@@ -1,0 +1,1 @@
+export { ContactDetailsScreen as default } from '../../../features/settings/contact-details-screen';

@@ -1,0 +1,87 @@
+import { subDays } from 'date-fns';
+import type { Updateable } from 'kysely';
+import type { Database, Tx } from '../../platform/database';
+import { forEachDue } from '../../platform/due-work';
+import { warnOf } from '../../platform/log';
+import type { PartnerLogins } from '../../platform/tables';
+import type { SecurityEvent } from '../../ports/challenger';
+import type { Services } from '../../services';
+import { notify } from '../notifications/notify';
+
+// In the EU, the bank partner holds euros and USDC for a customer only while they are logged in
+// there. A login takes a texted code, and lasts for months.
+
+const REMIND_DAYS_BEFORE = 14;
+
+export const savePartnerLogin = (
+  db: Database,
+  userId: string,
+  login: Omit<Updateable<PartnerLogins>, 'id'>,
+) =>
+  db
+    .insertInto('partnerLogins')
+    .values({ id: userId, ...login })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(login))
+    .execute();
+
+export const markLoggedIn = (db: Database, userId: string, until: Date) =>
+  savePartnerLogin(db, userId, {
+    step: null,
+    needed: false,
+    dueAt: subDays(until, REMIND_DAYS_BEFORE),
+  });
+
+/** Asks a person to log in, unless they have been asked already. */
+export async function askToLogIn(tx: Tx, userId: string, at: Date): Promise<void> {
+  const known = await tx
+    .selectFrom('partnerLogins')
+    .select('needed')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  await savePartnerLogin(tx, userId, { needed: true, dueAt: null });
+  if (!known?.needed)
+    await notify(tx, {
+      about: 'identity',
+      id: userId,
+      userId,
+      notices: [{ kind: 'partner_login_needed', at }],
+    });
+}
+
+export const remindOfDueLogins = (services: Services, now: Date) =>
+  forEachDue(services, { table: 'partnerLogins', now }, (userId) =>
+    services.db.transaction().execute((tx) => askToLogIn(tx, userId, now)),
+  );
+
+declare global {
+  namespace GraphileWorker {
+    interface Tasks {
+      reportSecurityEvent: { userId: string; event: SecurityEvent; ip: string };
+    }
+  }
+}
+
+export async function reportSecurityEvent(
+  { db, clock, log, payments, timeLimit }: Services,
+  { userId, ...report }: GraphileWorker.Tasks['reportSecurityEvent'],
+): Promise<void> {
+  const { customerId } = await db
+    .selectFrom('users')
+    .select('customerId')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (!customerId) return;
+
+  const reporting = payments.reportSecurityEvent({ customerId, ...report }, timeLimit());
+  // The partner counts failures toward a lockout, so a report that may have arrived is not repeated.
+  if (report.event === 'failed_sign_in')
+    return void (await reporting.catch(warnOf(log, 'Could not report a failed sign-in')));
+
+  await reporting;
+  await db
+    .updateTable('partnerLogins')
+    .set({ dueAt: clock.now() })
+    .where('id', '=', userId)
+    .execute();
+}

@@ -1,0 +1,35 @@
+const minSendingAmounts = { PHP: 1_78, MXN: 64, EUR: 21_60 };
+
+/** What is sent and what is received. Grid takes its fixed fee first, and its percentage from the rest. */
+export function priceOf(
+  { lockedCurrencySide, lockedCurrencyAmount: locked },
+  from,
+  to,
+  { minorPerCent, feeCents, feeShare },
+) {
+  const share = from === to ? 0 : feeShare;
+  return lockedCurrencySide === 'SENDING'
+    ? [locked, Math.round(locked / minorPerCent[from])]
+    : [Math.round(locked / minorPerCent[to] / (1 - share)) + feeCents, locked];
+}
+
+export const rateRoutes = ({ now, conditions }) => ({
+  'GET /exchange-rates': ({ query: { destinationCurrency: code, sendingAmount = 100_00 } }) => {
+    const { feeCents: fixed, feeShare, minorPerCent } = conditions;
+    const total = fixed + Math.round((sendingAmount - fixed) * feeShare);
+    const rateBy = (destinationPaymentRail) => ({
+      sourceCurrency: { code: 'USD' },
+      destinationCurrency: { code },
+      destinationPaymentRail,
+      sendingAmount: Number(sendingAmount),
+      receivingAmount: Math.round((sendingAmount - total) * minorPerCent[code]),
+      exchangeRate: 1 / minorPerCent[code],
+      minSendingAmount: minSendingAmounts[code],
+      maxSendingAmount: conditions.maxSendingAmount,
+      fees: destinationPaymentRail === 'SWIFT' ? { fixed: 25_00, total: 25_00 } : { fixed, total },
+      corridorStatus: conditions.corridorStatus,
+      updatedAt: now(),
+    });
+    return [200, { data: [...conditions.paymentRails[code], 'SWIFT'].map(rateBy) }];
+  },
+});
