@@ -90,7 +90,8 @@ test('someone in the U.S. joins, is paid on each rail, sends and spends, and the
   await onboard(phone, pin);
   const userId = await proveAddress(phone, production);
 
-  await page.goto('/receive');
+  await phone.tap('Go to Home');
+  await phone.tap('Receive');
   for (const [tab, detail] of [
     ['U.S.', '400012345678'],
     ['EUR', 'SMPLESM0XXX'],
@@ -151,7 +152,8 @@ test('someone in Spain does the same, with the codes and the declaration that th
   await typeCode('Confirm your mobile number');
   const userId = await proveAddress(phone, production);
 
-  await page.goto('/receive');
+  await phone.tap('Go to Home');
+  await phone.tap('Receive');
   await phone.tab('EUR');
   await phone.tap('Text me a code');
   await typeCode('has texted a code');

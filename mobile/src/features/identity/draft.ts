@@ -97,9 +97,9 @@ export const lacksTaxId = ({ details, gaveTaxId }: Answers) =>
 
 const detailsBesidesTaxId = personalDetails.omit(['taxId']);
 
-export function firstOpenStep(answers: Answers, { hasPin, hasNewAgreements }: Me): StepName {
+export function firstOpenStep(answers: Answers, { hasPin }: Me): StepName {
   if ('problems' in check(detailsBesidesTaxId, answers.details)) return 'details';
-  if (!answers.consent || hasNewAgreements) return 'agreements';
+  if (!answers.consent) return 'agreements';
   if (lacksTaxId(answers) || 'problems' in check(identityDocument, answers.document))
     return 'document';
   return hasPin || answers.pin ? 'summary' : 'pin';

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useApi, useClient } from '../../api/client';
+import { useApi } from '../../api/client';
 import { Checkbox } from '../../ui/checkbox';
 import { FieldError } from '../../ui/field';
 import { useFormat } from '../../ui/format';
@@ -46,7 +46,7 @@ const boxOf = ({ kind }: Agreement) => {
  */
 export function useConsent(items: Agreement[]) {
   const { t } = useTranslation();
-  const { api, queryClient } = useClient();
+  const api = useApi();
   const [ticked, setTicked] = useState<Partial<Record<(typeof boxes)[number], boolean>>>({});
   const [tried, setTried] = useState(false);
   const groups = boxes.flatMap((box) => {
@@ -73,10 +73,7 @@ export function useConsent(items: Agreement[]) {
     async record(): Promise<boolean> {
       setTried(true);
       if (!groups.every(({ on }) => on)) return false;
-      if (items.some(({ acceptedAt }) => !acceptedAt)) {
-        await api.agreements.accept.call({ items });
-        await queryClient.refetchQueries({ queryKey: api.identity.me.queryKey() });
-      }
+      if (items.some(({ acceptedAt }) => !acceptedAt)) await api.agreements.accept.call({ items });
       return true;
     },
   };
