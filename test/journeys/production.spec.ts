@@ -52,6 +52,7 @@ async function sendDespiteName(phone) {
   await phone.tap('Review');
   await confirmWithPin(phone, pin);
   await phone.sees('Pending, for Luz Santos');
+  await phone.page.waitForURL('**/transfers/*');
   return phone.page.url().split('/').at(-1);
 }
 
