@@ -40,3 +40,5 @@ insert into daily_tasks (id, done_through) values ('statements', now());
 
 -- SPEI was never offered before, so the app asks for it afresh.
 delete from receiving_details where rail = 'spei' and state = 'unavailable';
+
+create index on memberships (user_id);

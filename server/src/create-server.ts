@@ -9,7 +9,7 @@ import { createScheduler } from './platform/due-work';
 import { createHttp, type Tls } from './platform/http';
 import { startJobs } from './platform/jobs';
 import { migrate } from './platform/migrate';
-import { listingProblems } from './platform/partner-problems';
+import { withOperatorErrorsRecorded } from './platform/partner-problems';
 import { keyedHash } from './platform/secrets';
 import { serveApi } from './platform/serve-api';
 import type { Ports, Services, Settings } from './services';
@@ -27,8 +27,8 @@ export function createServices({ databaseUrl, ports, settings, log }: ServerOpti
   const db: Database = queryBuilder(pool);
   const services: Services = {
     ...ports,
-    payments: listingProblems(ports.payments, { ...ports, db }),
-    verification: listingProblems(ports.verification, { ...ports, db }),
+    payments: withOperatorErrorsRecorded(ports.payments, { ...ports, db }),
+    verification: withOperatorErrorsRecorded(ports.verification, { ...ports, db }),
     db,
     settings,
     log,

@@ -108,14 +108,16 @@ test("a freeze pauses the cardholder at Lithic, and lifting it leaves a pause of
   expect([await stateAfter('freeze'), await stateAfter('unfreeze')]).toEqual(['PAUSED', 'PAUSED']);
 });
 
-test('someone who leaves is closed at Lithic at once, and at Grid two weeks later', async () => {
+test('someone who leaves is closed at Lithic at once, and at Grid after their last statement', async () => {
   const maria = await personWith(30);
   await maria.post('/v1/me/deletion', { leaveRemainder: true, confirmation });
   await inTurn(3, () => advance(61));
   expect(lithic.holderFor(maria.userId).account.state).toBe('CLOSED');
 
   await advance(86_400);
-  await advance(13 * 86_400);
+  await advance(38 * 86_400);
+  expect((await system.subjectsTo(maria)).at(-1)).toMatch(/statement/);
+  expect(grid.statementsOf(maria.userId)).toHaveLength(1);
   expect(grid.customerOf(maria.userId).isDeleted).toBeUndefined();
   await advance(2 * 86_400);
   expect(grid.customerOf(maria.userId).isDeleted).toBe(true);

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, beforeEach } from 'vitest';
 import { inSpain } from '../partners/grid/samples';
 import { outcome } from '../support/outcomes';
 import { startSystem } from './system';
@@ -27,6 +27,10 @@ async function challengedSend() {
   expect((await jose.me()).challenges).toMatchObject([{ id, about: 'transfer' }]);
   return { jose, id };
 }
+
+beforeEach(() => {
+  grid.conditions.challengesPayouts = true;
+});
 
 test('wrong and expired contact codes are refused, and resent codes lead to an approved account', async () => {
   const jose = await applicant(inSpain);

@@ -87,12 +87,13 @@ test('if Grid does not answer, the confirmation is retried and the receipt is no
   expect(confirmedOf(maria)).toEqual([id]);
 });
 
+const monthsOf = async ({ userId }) =>
+  jobsTried(system).then(() => grid.statementsOf(userId).map((each) => each.statementMonth));
+
 test("statements go out on the 4th in Chicago: monthly if money moved, and at a quarter's end if not", async () => {
   const year = services.clock.now().getUTCFullYear() + 1;
   await goTo(`${year}-02-10T12:00:00Z`);
   const [active, idle] = [await personWith(10), await person()];
-  const monthsOf = async ({ userId }) =>
-    jobsTried(system).then(() => grid.statementsOf(userId).map((each) => each.statementMonth));
 
   await goTo(`${year}-03-04T01:00:01Z`);
   expect(await monthsOf(active)).toEqual([]);

@@ -168,20 +168,20 @@ describe('a refund', () => {
   });
 });
 
-describe("Grid's errors", () => {
-  /** Her cash needs no settlement first, so the next quote at Grid is the payout's. */
-  async function sendDespite(route, status, code) {
-    const maria = await personWith(100_00);
-    await advance(86_400);
-    await maria.send({ sourceCents: 5_00 });
-    await advance(11);
-    const id = await maria.send({ sourceCents: 5_00 });
-    await act('settle', maria.accountId);
-    for (const _ of status === 400 ? [1] : [1, 2]) grid.failNext(route, { status, code });
-    await advance(11);
-    return () => maria.transfer(id);
-  }
+/** Her cash needs no settlement first, so the next quote at Grid is the payout's. */
+async function sendDespite(route, status, code) {
+  const maria = await personWith(100_00);
+  await advance(86_400);
+  await maria.send({ sourceCents: 5_00 });
+  await advance(11);
+  const id = await maria.send({ sourceCents: 5_00 });
+  await act('settle', maria.accountId);
+  for (const _ of status === 400 ? [1] : [1, 2]) grid.failNext(route, { status, code });
+  await advance(11);
+  return () => maria.transfer(id);
+}
 
+describe("Grid's errors", () => {
   test.each([
     [400, 'SENDER_NOT_ACCEPTED', 'declined'],
     [403, 'CUSTOMER_NOT_VERIFIED', 'sender_unverified'],

@@ -24,11 +24,8 @@ export async function startSystem() {
   // Production caches Grid's prices for half a minute, and tests change them sooner.
   const { bankRails, rates } = gridPartner({ ...grid.settings, cacheSeconds: 0 });
   Object.assign(surroundings.ports, { rates });
-  Object.assign(surroundings.ports.payments, {
-    getCorridor: bankRails.getCorridor,
-    findObstacle: bankRails.findObstacle,
-    checkBank: bankRails.checkBank,
-  });
+  for (const call of ['getCorridor', 'findObstacle', 'checkBank'])
+    surroundings.ports.payments[call] = bankRails[call];
   surroundings.ports.push = expoPushAt(expo.url).push;
   const { url, webhookUrl, services, now, advance, reconcile } = await serveOnGrid(
     grid,

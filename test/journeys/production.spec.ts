@@ -161,8 +161,8 @@ test('someone in Spain does the same, with the codes and the declaration that th
   await phone.sees('SMPLESM0XXX');
   await phone.tab('USDC');
   await phone.sees('Wallet address');
-  await receiveBySpei(phone, production, userId);
-  for (const [rail, amountMinor] of Object.entries({ ach: 500_00, wire: 200_00, sepa: 100_00 }))
+
+  for (const [rail, amountMinor] of Object.entries({ ach: 600_00, wire: 200_00, sepa: 100_00 }))
     await grid.payIn(userId, { rail, amountMinor });
   await releaseFromHome('€100.00 from Sample Payer is waiting', /^Received$/);
 
@@ -177,13 +177,14 @@ test('someone in Spain does the same, with the codes and the declaration that th
   await phone.type('Name of the exchange', 'Kraken');
   await phone.tap('Continue');
   await phone.type('PIN', pin);
-  await phone.sees(/^Received$/);
+  await phone.sees(/^Pending$/);
   await releaseFromHome(/USDC.* is waiting for your code/, /^Received$/);
 
   await page.goto('/');
   const transferId = await sendDespiteName(phone);
   await spendByCard(phone, production);
-  await releaseFromHome('for Luz Santos is waiting', 'On its way to Luz Santos');
+  await page.goto(`/transfers/${transferId}`);
+  await phone.sees('On its way to Luz Santos');
   await grid.completePayout(transferId);
   await expect(phone.text('Delivered to Luz Santos')).toBeVisible();
 

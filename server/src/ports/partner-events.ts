@@ -20,6 +20,16 @@ interface PayoutEvent {
   /** What the partner charges us for the payout, with fees. */
   costCents?: number;
   partnerTransactionId?: string;
+  /** Set once the partner has put the money back. */
+  isRefunded?: boolean;
+}
+
+/** The partner has changed a customer's receiving details, or the status of their dollar account. */
+export interface AccountEvent {
+  type: 'account.changed';
+  customerId: string;
+  /** True if the partner has frozen or closed the account. */
+  isBlocked: boolean;
 }
 
 /** A deposit's full current state. It lands in the customer's own account at the partner. */
@@ -112,6 +122,7 @@ export interface CollectionEvent {
 }
 
 export type PartnerEvent =
+  | AccountEvent
   | CollectionEvent
   | PayoutEvent
   | DepositEvent

@@ -25,13 +25,14 @@ export const test = base.extend({
     const server = await deployment.start();
 
     // The fakes do not trust the server's own certificate, so their webhooks go through this.
-    const relay = createServer(async (request, response) => {
+    async function forward(request, response) {
       const reply = await server.send('POST', request.url, {
         headers: request.headers,
         body: await buffer(request),
       });
       response.writeHead(reply.status, { 'content-type': 'application/json' }).end(reply.text);
-    });
+    }
+    const relay = createServer((request, response) => void forward(request, response));
     await once(relay.listen(0, '127.0.0.1'), 'listening');
     const relayUrl = `http://127.0.0.1:${relay.address().port}`;
     grid.webhooks.postTo(`${relayUrl}/webhooks/verification`);

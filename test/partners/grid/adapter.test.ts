@@ -57,7 +57,12 @@ test('a retry replaces every picture, on whichever page it is listed', async () 
 });
 
 test('a picture that Grid turns away is a rejection on the spot', async () => {
-  const attempt = await verification.submit({ ...maria, frontPhoto: BLURRED_PHOTO }, patiently());
+  const applicant = newCustomer();
+  const customerId = await bankRails.registerCustomer(applicant, patiently());
+  const attempt = await verification.submit(
+    { ...applicant, customerId, frontPhoto: BLURRED_PHOTO },
+    patiently(),
+  );
   expect(attempt.rejection).toBe('document_unreadable');
 });
 

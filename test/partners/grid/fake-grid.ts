@@ -42,6 +42,7 @@ export const usualConditions = () => ({
   reportsArrivalToo: false,
   listsUnexecuted: true,
   loginComesFirst: false,
+  challengesPayouts: false,
   furtherChallenges: 0,
 });
 
@@ -154,6 +155,16 @@ export async function startFakeGrid({ webhookUrl } = {}) {
     finishNameChecks(userId, nameCheck) {
       for (const account of externalAccountsOf(userId)) account.nameCheck = nameCheck;
     },
+    /** Takes `STATUS` or `FUNDING_INSTRUCTIONS`, and the changes to the person's dollar account. */
+    changeAccount: control((userId, what, changes) =>
+      webhooks.emit(
+        `INTERNAL_ACCOUNT.${what}_UPDATED`,
+        state.internal(Object.assign(dollarAccountOf(userId), changes)),
+      ),
+    ),
+    setRecipientStatus(userId, status) {
+      for (const account of externalAccountsOf(userId)) account.status = status;
+    },
     proveWallets: control((userId) => {
       for (const wallet of externalAccountsOf(userId))
         deposits.onWalletChanged(Object.assign(wallet, { status: 'ACTIVE' }));
@@ -170,6 +181,7 @@ export async function startFakeGrid({ webhookUrl } = {}) {
       ),
     ),
     refundDeposit: control(deposits.refund),
+    refundPayout: control((transferId) => refund(quoteFor(transferId), 'COMPLETED')),
     /** Grid's staff cancel a payout: it is refunded, and then ends as COMPLETED. */
     cancelPayoutByHand: control((transferId) => {
       refund(quoteFor(transferId), 'COMPLETED', 'USER_CANCELLATION');

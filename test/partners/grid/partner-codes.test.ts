@@ -1,10 +1,14 @@
-import { expect, test } from 'vitest';
+import { expect, test, beforeEach } from 'vitest';
 import { outcome } from '../../support/outcomes';
 import { confirmation } from './people';
 import { inSpain } from './samples';
 import { startServerOnGrid } from './server-on-grid';
 
 const { grid, services, advance, applicant, approve, person } = await startServerOnGrid();
+
+beforeEach(() => {
+  grid.conditions.challengesPayouts = true;
+});
 
 const texts = () => grid.codesSentTo(inSpain.phone);
 const answer = (who, id, code = texts().at(-1)) =>

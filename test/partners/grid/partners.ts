@@ -7,7 +7,7 @@ import { startFakeGrid } from './fake-grid';
 
 export async function gridAdapter() {
   const grid = await startFakeGrid();
-  grid.conditions.needOwnCustomer = [];
+  Object.assign(grid.conditions, { needOwnCustomer: [], challengesPayouts: true });
   let offsetMs = 0;
   grid.useClock(() => Date.now() + offsetMs);
   await grid.payInCapital(10_000_00);

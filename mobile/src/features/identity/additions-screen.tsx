@@ -14,7 +14,6 @@ import { useWatch, type Control, type DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useMe } from '../../api/me';
-import { useWrite } from '../../api/use-write';
 import { BirthDateField } from '../../ui/birth-date-field';
 import { FormCountry, FormSelect, FormText, useCheckedForm } from '../../ui/form';
 import { CardList } from '../../ui/layout';
@@ -25,7 +24,7 @@ import { WriteButton } from '../connection/notices';
 import { AddressFields, PhoneField } from '../membership/address-fields';
 import { DocumentFields, PhotoRow } from './document-fields';
 import { NameFields, TaxIdField } from './person-fields';
-import { FieldProblems, useSubmitForCheck } from './submitting';
+import { FieldProblems, useSubmitForCheck, useSubmitWithCodes } from './submitting';
 
 /** Asks for just what the identity check says is missing. */
 export function AdditionsScreen() {
@@ -35,8 +34,10 @@ export function AdditionsScreen() {
   const submitForCheck = useSubmitForCheck();
   const [{ kycNeeds, kycRejection, kycComment }] = useState(me);
 
-  const send = useWrite((additions: IdentityAdditions) =>
-    submitForCheck((confirmation) => api.identity.add.call({ ...additions, confirmation })),
+  const send = useSubmitWithCodes(
+    (additions: IdentityAdditions) =>
+      submitForCheck((confirmation) => api.identity.add.call({ ...additions, confirmation })),
+    (additions) => additions.contactDetails?.phone,
   );
   const shape = useMemo(() => additionsFor(kycNeeds), [kycNeeds]);
   const { control, submit } = useCheckedForm(shape, { initial: knownAnswers(me) });
@@ -63,6 +64,7 @@ export function AdditionsScreen() {
         .map((need) => (
           <Addition key={need} need={need} control={control} />
         ))}
+      {send.sheet}
     </Screen>
   );
 }
@@ -161,7 +163,13 @@ function Addition({ need, control }: { need: IdentityNeed; control: Control<Iden
       return (
         <FormText control={control} name={need} label={t('identityQuestions.accountPurpose')} />
       );
-    default:
+    case 'sourceOfFunds':
+    case 'sourceOfWealth':
+    case 'paymentsPerMonth':
+    case 'dollarsPerMonth':
+    case 'yearlyIncome':
+    case 'netWorth':
+    case 'publicOffice':
       return (
         <FormSelect
           control={control}

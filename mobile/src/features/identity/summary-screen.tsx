@@ -1,35 +1,24 @@
-import {
-  check,
-  formatPhone,
-  identitySubmission,
-  Refused,
-  type Contact,
-  type IdentitySubmission,
-} from '@family/core';
+import { check, formatPhone, identitySubmission, type IdentitySubmission } from '@family/core';
 import { Redirect, router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { wasRefused } from '../../api/failures';
-import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { LargeFact } from '../../ui/facts';
 import { deviceTimeZone, useFormat } from '../../ui/format';
 import { CardList } from '../../ui/layout';
 import { WriteButton } from '../connection/notices';
 import { AddressFact } from '../membership/address-fact';
-import { ContactSheet } from '../partner-codes/contact-sheet';
 import { useCurrentAnswers } from './draft';
 import { taxIdLabel } from './person-fields';
 import { Step } from './step';
-import { FieldProblems, useSubmitForCheck } from './submitting';
+import { FieldProblems, useSubmitForCheck, useSubmitWithCodes } from './submitting';
 
 export function SummaryScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const answers = useCurrentAnswers();
-  const [contact, setContact] = useState<Contact | null>(null);
-  const submit = useSubmit(setContact);
+  const submit = useSubmit();
   const { consent, pin } = answers;
   const whole = check(identitySubmission, {
     ...answers.details,
@@ -42,10 +31,6 @@ export function SummaryScreen() {
   const details = whole.value;
 
   const send = () => submit.run(details);
-  function proceedTo(next: Contact | null) {
-    setContact(next);
-    if (!next) send();
-  }
 
   return (
     <Step
@@ -88,29 +73,22 @@ export function SummaryScreen() {
         label={t('onboarding.summary.change')}
         onPress={() => router.dismissTo('/onboarding/details')}
       />
-      {contact && (
-        <ContactSheet
-          contact={contact}
-          phone={details.phone}
-          onNext={proceedTo}
-          onClose={() => setContact(null)}
-        />
-      )}
+      {submit.sheet}
     </Step>
   );
 }
 
-function useSubmit(onUnconfirmed: (contact: Contact) => void) {
+function useSubmit() {
   const api = useApi();
   const submitForCheck = useSubmitForCheck();
-  return useWrite((submission: IdentitySubmission) =>
-    submitForCheck((confirmation) =>
-      api.identity.submit.call({ ...submission, confirmation }),
-    ).catch((error: unknown) => {
-      if (error instanceof Refused && error.refusal.code === 'contact_unconfirmed')
-        onUnconfirmed(error.refusal.contact);
-      else if (wasRefused(error, 'agreements_needed')) router.dismissTo('/onboarding/agreements');
-      else throw error;
-    }),
+  return useSubmitWithCodes(
+    (submission: IdentitySubmission) =>
+      submitForCheck((confirmation) =>
+        api.identity.submit.call({ ...submission, confirmation }),
+      ).catch((error: unknown) => {
+        if (!wasRefused(error, 'agreements_needed')) throw error;
+        router.dismissTo('/onboarding/agreements');
+      }),
+    ({ phone }) => phone,
   );
 }

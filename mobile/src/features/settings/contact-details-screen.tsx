@@ -1,6 +1,6 @@
 import { contactDetails, formatPhone, type ContactDetails } from '@family/core';
 import { Redirect, router } from 'expo-router';
-import { useWatch } from 'react-hook-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../api/client';
 import { fieldProblemsOf } from '../../api/failures';
@@ -21,6 +21,8 @@ export function ContactDetailsScreen() {
   const confirm = useConfirm();
   const { country, address, phone } = useMe();
 
+  const [isEdited, setIsEdited] = useState(false);
+  const guard = useUnsavedChangesGuard(isEdited);
   const save = useWrite(async (details: ContactDetails) => {
     const me = await confirm(t('settings.changeContactDetails'), (confirmation) =>
       api.identity.changeContactDetails.call({ ...details, confirmation }),
@@ -37,9 +39,9 @@ export function ContactDetailsScreen() {
       address: address ?? undefined,
       phone: phone ? formatPhone(phone) : undefined,
     },
+    onEdit: () => setIsEdited(true),
     problems: fieldProblemsOf(save.error),
   });
-  const guard = useUnsavedChangesGuard(useWatch({ control }));
 
   if (!country || !address) return <Redirect href="/settings/profile" />;
   return (

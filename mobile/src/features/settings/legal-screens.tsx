@@ -45,8 +45,11 @@ export function AgreementsScreen() {
   const query = useAgreements();
   const { hasNewAgreements, kycState } = useMe();
   const all = query.data?.items ?? [];
-  const changed =
+  const unaccepted =
     hasNewAgreements && kycState !== 'none' ? all.filter(({ acceptedAt }) => !acceptedAt) : [];
+  // The cardholder agreement is asked for last, and only if the server still wants a consent.
+  const general = unaccepted.filter(({ kind }) => kind !== 'card');
+  const changed = general.length > 0 ? general : unaccepted;
   const others = all.filter((agreement) => !changed.includes(agreement));
   const consent = useConsent(changed);
   const accept = useWrite(() => consent.record());

@@ -70,7 +70,7 @@ export function Review({
       ))}
       <Countdown until={live.expiry} />
       {children}
-      <Caption>{`${t('send.rights')} ${t('send.mayGetLess')}`}</Caption>
+      <Caption>{[t('send.rights'), t('send.mayGetLess')].join(' ')}</Caption>
     </Screen>
   );
 }

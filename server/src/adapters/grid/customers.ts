@@ -9,6 +9,8 @@ import { addressOf, customerType, taxIdOf } from './customer-fields';
 import { instant, objectWithId } from './parse';
 
 const customerReply = objectWithId.shape({
+  fullName: string(),
+  birthDate: string(),
   email: string(),
   phoneNumber: string(),
   address: object({
@@ -42,6 +44,12 @@ export async function patchCustomer(
 ): Promise<void> {
   const patch = (changes: object) =>
     grid.send(`PATCH /customers/${known.id}`, { signal, body: { customerType, ...changes } });
+  const changesIdentity = (['fullName', 'birthDate'] as const).some(
+    (field) => others[field] && others[field] !== known[field],
+  );
+  if (known.kycStatus === 'APPROVED' && changesIdentity)
+    throw new PartnerError('Grid has approved this customer with other details', { kind: 'final' });
+
   if (Object.values(others).some(Boolean)) await patch(others);
   if (known.phoneNumber !== phoneNumber) await patch({ phoneNumber });
   if (known.email !== email) await patch({ email });
@@ -122,15 +130,13 @@ export function gridCustomers(grid: GridClient, offeredCurrencies: OfferedCurren
       const hasMoved = (['line1', 'line2', 'city', 'state', 'postalCode'] as const).some(
         (part) => address?.[part] !== known.address?.[part],
       );
+      // Consents go first and alone, so that a refused address cannot hold them back.
+      if (consents.length > 0)
+        await patchCustomer(grid, known, { agreementConsents: consents }, signal);
       await patchCustomer(
         grid,
         known,
-        {
-          email: update.email,
-          phoneNumber: update.phone,
-          ...(hasMoved && { address }),
-          ...(consents.length > 0 && { agreementConsents: consents }),
-        },
+        { email: update.email, phoneNumber: update.phone, ...(hasMoved && { address }) },
         signal,
       );
     },

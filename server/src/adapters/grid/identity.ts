@@ -8,8 +8,21 @@ import { uploadDocuments } from './documents';
 import { attemptOf, identityEventOf, verification } from './verdicts';
 
 export function gridIdentity(grid: GridClient): Omit<Verification, keyof WebhookSource> {
+  const findVerdict: Verification['findVerdict'] = async (customerId, signal) => {
+    const checks = await grid.list('GET /verifications', verification, {
+      signal,
+      query: { customerId },
+    });
+    const [latest] = checks.map(attemptOf).toSorted((one, other) => other.revision - one.revision);
+    return (latest && identityEventOf(latest)) ?? null;
+  };
+
   const verify: Verification['add'] = async (person, images, signal) => {
     const { customerId } = person;
+    // If the reply to an earlier submission was lost, Grid may have decided, and would refuse another.
+    const verdict = await findVerdict(customerId, signal);
+    if (verdict && (verdict.rejection === null || verdict.rejection === 'refused')) return verdict;
+
     const refused = await uploadDocuments(grid, { ...person, ...images }, signal);
     if (refused) return { attemptId: customerId, revision: 0, ...refused };
     return attemptOf(
@@ -46,15 +59,6 @@ export function gridIdentity(grid: GridClient): Omit<Verification, keyof Webhook
       return verify(person, additions, signal);
     },
 
-    async findVerdict(customerId, signal) {
-      const checks = await grid.list('GET /verifications', verification, {
-        signal,
-        query: { customerId },
-      });
-      const [latest] = checks
-        .map(attemptOf)
-        .toSorted((one, other) => other.revision - one.revision);
-      return (latest && identityEventOf(latest)) ?? null;
-    },
+    findVerdict,
   };
 }

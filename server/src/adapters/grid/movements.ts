@@ -19,15 +19,15 @@ export const tooLittleCash = {
 } as const;
 
 /** Refusals that can stop being true. Grid repeats even these for a key that it has seen. */
-const isPassingRefusal = (error: unknown) =>
+const isTemporaryRefusal = (error: unknown) =>
   error instanceof GridError &&
   error.meaning.kind !== 'final' &&
   (error.meaning.kind !== 'retry' || [400, 403].includes(error.status));
 
-/** Makes a call with its idempotency key, and after a passing refusal, once more without it. */
+/** Makes a call with its idempotency key, and after a temporary refusal, once more without it. */
 const withKey = <Reply>(key: string, call: (idempotencyKey?: string) => Promise<Reply>) =>
   call(key).catch((error: unknown) => {
-    if (isPassingRefusal(error)) return call();
+    if (isTemporaryRefusal(error)) return call();
     throw error;
   });
 

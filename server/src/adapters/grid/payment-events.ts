@@ -21,6 +21,7 @@ export function paymentEventOf(
     transferId,
     reason,
     costCents: payment.sentAmount?.amount,
+    ...(payment.refund?.status === 'COMPLETED' && { isRefunded: true }),
     partnerTransactionId: payment.id,
   };
 }

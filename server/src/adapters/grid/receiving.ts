@@ -95,7 +95,10 @@ export function gridReceiving(
     ]);
     if (!offered.includes(currency)) return 'unavailable';
     const holdsCurrency = (customer.currencies ?? offered).includes(currency);
-    if (!holdsCurrency) return rail === 'spei' ? 'per_payment' : 'unavailable';
+    // Grid makes no quotes for one payment for customers in the EU.
+    const withoutAccount =
+      rail === 'spei' && !customer.contactVerification ? 'per_payment' : 'unavailable';
+    if (!holdsCurrency) return withoutAccount;
 
     const forwarding = rail === 'usdc' ? await forwardingAccountOf(customerId, signal) : null;
     const account = forwarding ?? (await accounts.findHolding(customerId, currency, signal));
@@ -103,7 +106,7 @@ export function gridReceiving(
       account?.status === 'ACTIVE' && detailsIn(account.fundingPaymentInstructions, rails[rail]);
     if (details) return { ...details, forwardingAccountId: forwarding?.id };
 
-    if (rail === 'spei' && account?.status !== 'PENDING') return 'per_payment';
+    if (rail === 'spei' && account?.status !== 'PENDING') return withoutAccount;
     // Grid opens an EU customer's euro and USDC accounts at their first login.
     if (!account && currency !== 'USD' && customer.contactVerification) return 'needs_login';
     throw new Error(`Grid has no ${currency} details for this customer yet`);

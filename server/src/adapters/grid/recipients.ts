@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { PayoutRail, RecipientCheck, RecipientDetails, Refusal } from '@family/core';
 import { array, object, string, type InferType } from 'yup';
+import { PartnerError } from '../../ports/partner-error';
 import { GridError, type GridClient } from './client';
 import type { FindBankName } from './institutions';
 import { objectWithId } from './parse';
@@ -29,15 +30,26 @@ const gridRails: Record<PayoutRail, string> = {
 };
 const slowRails = new Set(['PESONET', 'SEPA', 'SWIFT']);
 
-export const checkOf = ({
+export function checkOf({
+  status,
   beneficiaryVerificationStatus = '',
   beneficiaryVerifiedData,
   accountInfo,
-}: ExternalAccount): RecipientCheck => ({
-  nameCheck: nameChecks[beneficiaryVerificationStatus] ?? 'none',
-  nameAtBank: beneficiaryVerifiedData?.fullName,
-  takesInstant: accountInfo.paymentRails?.some((rail) => !slowRails.has(rail)) ?? true,
-});
+}: ExternalAccount): RecipientCheck {
+  if (status === 'INACTIVE')
+    throw new PartnerError('Grid has disabled this account', {
+      kind: 'final',
+      reason: 'declined',
+      refusal: { code: 'account_invalid' },
+    });
+  // Grid pays no account that it is still reviewing.
+  const isInReview = status === 'PENDING' || status === 'UNDER_REVIEW';
+  return {
+    nameCheck: isInReview ? 'pending' : (nameChecks[beneficiaryVerificationStatus] ?? 'none'),
+    nameAtBank: beneficiaryVerifiedData?.fullName,
+    takesInstant: accountInfo.paymentRails?.some((rail) => !slowRails.has(rail)) ?? true,
+  };
+}
 
 /** Grid takes only a rail that the account lists. If it lists just BANK_TRANSFER, Grid chooses. */
 export const paymentRailOf = ({ accountInfo }: ExternalAccount, rail: PayoutRail) =>

@@ -19,7 +19,10 @@ export const verification = object({
   updatedAt: instant(),
 }).required();
 
-// Suspected fraud is left to `other`, because a person must not be told of it.
+/** These cannot be fixed by submitting again. The person must not be told of suspected fraud. */
+const isFinal = ({ type }: { type: string }) =>
+  type.startsWith('APPLICANT_') || type === 'SUSPECTED_FRAUD_DOCUMENT';
+
 const rejections: Record<string, RejectionReason> = {
   MISSING_FIELD: 'details_missing',
   MISSING_IDENTITY_DOCUMENT: 'details_missing',
@@ -28,6 +31,9 @@ const rejections: Record<string, RejectionReason> = {
   POOR_QUALITY_DOCUMENT: 'document_unreadable',
   INCOMPLETE_DOCUMENT: 'document_unreadable',
   UNREADABLE_DOCUMENT: 'document_unreadable',
+  INVALID_DOCUMENT: 'other',
+  WRONG_DOCUMENT_TYPE: 'other',
+  DOCUMENT_VERIFICATION_FAILED: 'other',
 };
 
 const needByField: Record<string, IdentityNeed> = {
@@ -95,8 +101,7 @@ export function attemptOf(check: InferType<typeof verification>): IdentityAttemp
   const { customerId, verificationStatus: status, errors, createdAt, updatedAt } = check;
   const attempt = { attemptId: customerId, revision: Date.parse(updatedAt ?? createdAt) };
   if (status === 'APPROVED') return { ...attempt, rejection: null };
-  if (status === 'REJECTED' || errors.some(({ type }) => type.startsWith('APPLICANT_')))
-    return { ...attempt, rejection: 'refused' };
+  if (status === 'REJECTED' || errors.some(isFinal)) return { ...attempt, rejection: 'refused' };
   if (status !== 'RESOLVE_ERRORS') return attempt;
   return {
     ...attempt,

@@ -20,6 +20,12 @@ const aboutCustomer = object({
   data: object({ id: mixed() }).required(),
 }).required();
 
+const changedAccount = object({
+  customerId: string(),
+  status: string().required(),
+  balance: object({ currency: object({ code: string().required() }).required() }).required(),
+}).required();
+
 /** Grid sends these about our own calls, or as a side effect of a payment that it also reports. */
 const ignoredSubjects = new Set(['CUSTOMER', 'EXTERNAL_ACCOUNT', 'INTERNAL_ACCOUNT', 'TEST']);
 
@@ -84,6 +90,13 @@ function eventOf(
       revision: Date.parse(timestamp),
       rejection: type === 'CUSTOMER.KYC_APPROVED' ? null : 'refused',
     };
+  }
+  if (/^INTERNAL_ACCOUNT\.(STATUS|FUNDING_INSTRUCTIONS)_UPDATED$/.test(type)) {
+    const { customerId, status, balance } = parse(changedAccount, data, type);
+    const isBlocked = balance.currency.code === 'USD' && ['FROZEN', 'CLOSED'].includes(status);
+    if (customerId) return { type: 'account.changed', customerId, isBlocked };
+    // An operator must know if the platform's own account is blocked.
+    return isBlocked ? { type: 'unknown', partnerType: type } : undefined;
   }
   if (ignoredSubjects.has(subject)) return undefined;
   if (subject !== 'INCOMING_PAYMENT' && subject !== 'OUTGOING_PAYMENT')

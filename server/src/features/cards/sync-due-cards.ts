@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns';
 import { sql, type NotNull } from 'kysely';
-import { lockAccount } from '../../ledger/locks';
+import { lockAccount, lockUser } from '../../ledger/locks';
 import { backOff, forEachDue } from '../../platform/due-work';
 import { isRefusedForGood } from '../../ports/partner-error';
 import type { Services } from '../../services';
@@ -37,7 +37,21 @@ export const syncDueCards = (services: Services, now: Date) =>
 /** Cancels an order that the issuer will not fill, and tells the person. */
 function giveUp({ db, clock }: Services, { id, userId, accountId, state }: CardRow) {
   return db.transaction().execute(async (tx) => {
+    await lockUser(tx, userId);
     await lockAccount(tx, accountId);
+    // If the issuer has never given them a card, their next order registers them afresh.
+    const issued = tx
+      .selectFrom('memberships')
+      .innerJoin('cards', 'membershipId', 'memberships.id')
+      .select('cards.id')
+      .where('memberships.userId', '=', userId)
+      .where('partnerCardId', 'is not', null);
+    await tx
+      .updateTable('users')
+      .set({ cardHolderId: null })
+      .where('id', '=', userId)
+      .where((eb) => eb.not(eb.exists(issued)))
+      .execute();
     await tx
       .updateTable('cards')
       .set({ state: 'cancelled', dueAt: null })

@@ -24,6 +24,11 @@ export const savePartnerLogin = (
     .onConflict((conflict) => conflict.column('id').doUpdateSet(login))
     .execute();
 
+export const usesPartnerCodes = async (db: Database, userId: string) =>
+  Boolean(
+    await db.selectFrom('partnerLogins').select('id').where('id', '=', userId).executeTakeFirst(),
+  );
+
 export const markLoggedIn = (db: Database, userId: string, until: Date) =>
   savePartnerLogin(db, userId, {
     step: null,
@@ -75,8 +80,10 @@ export async function reportSecurityEvent(
 
   const reporting = payments.reportSecurityEvent({ customerId, ...report }, timeLimit());
   // The partner counts failures toward a lockout, so a report that may have arrived is not repeated.
-  if (report.event === 'failed_sign_in')
-    return void (await reporting.catch(warnOf(log, 'Could not report a failed sign-in')));
+  if (report.event === 'failed_sign_in') {
+    await reporting.catch(warnOf(log, 'Could not report a failed sign-in'));
+    return;
+  }
 
   await reporting;
   await db

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Tx } from '../../platform/database';
 
-/** Has these people's current details and standing passed on to both partners. */
+/** Queues an update of these users' details and status at both partners. */
 export async function scheduleCustomerUpdates(tx: Tx, userIds: string[], now: Date): Promise<void> {
   await sql`
     insert into customer_updates (id, due_at)

@@ -16,8 +16,8 @@ import type { Services } from '../../services';
 import { notify } from '../notifications/notify';
 import { consentsOf } from './agreements';
 
-/** Someone who has left keeps their account at the bank for this long, so that a payout can still come back. */
-const DAYS_BEFORE_CLOSING = 14;
+/** Someone who has left keeps their account at the bank for this long, for returned payouts and the last statement. */
+const DAYS_BEFORE_CLOSING = 40;
 
 type Person = Awaited<ReturnType<typeof readPerson>>;
 

@@ -6,22 +6,36 @@ import { receiptText, type Receipt } from './receipt-layout';
 
 /**
  * Mails a document, unless one with this key has been mailed, and returns when it was. So a job that is
- * retried because the partner did not answer does not mail it again. Null if the person has been erased.
+ * retried because the partner did not answer does not mail it again. Null if the person has left, unless
+ * `evenAfterLeaving` sends it to the address that is kept with their records.
  */
 export async function mailOnce(
   { db, clock, mail }: Services,
-  { key, userId }: { key: string; userId: string },
-  write: (words: Words) => Promise<Omit<MailMessage, 'to'>>,
+  { key, userId, evenAfterLeaving }: { key: string; userId: string; evenAfterLeaving?: boolean },
+  write: (words: Words, legalName: string | null) => Promise<Omit<MailMessage, 'to'>>,
 ): Promise<Date | null> {
   const user = await db
     .selectFrom('users')
     .leftJoin('deliveries', (join) => join.on('deliveries.id', '=', key))
-    .select(['email', 'erased', 'language', 'locale', 'deliveredAt'])
+    .leftJoin('deletionRequests', 'userId', 'users.id')
+    .select([
+      'email',
+      'legalName',
+      'erased',
+      'language',
+      'locale',
+      'deliveredAt',
+      'retainedIdentity',
+    ])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow();
-  if (user.deliveredAt || user.erased) return user.deliveredAt;
+  const reader = user.erased ? evenAfterLeaving && user.retainedIdentity : user;
+  if (user.deliveredAt || !reader || !reader.email) return user.deliveredAt;
 
-  await mail.send({ to: user.email, ...(await write(wordsFor(user))) });
+  await mail.send({
+    to: reader.email,
+    ...(await write(wordsFor({ ...user, ...reader }), reader.legalName)),
+  });
   const deliveredAt = clock.now();
   await db
     .insertInto('deliveries')

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { runDaily } from '../../platform/daily-tasks';
 import type { Database } from '../../platform/database';
 import { dayOf, startOf } from '../../platform/days';
+import { warnOf } from '../../platform/log';
 import type { Services } from '../../services';
 import { ownerOf } from '../membership/members';
 import { mailOnce } from './deliveries';
@@ -47,7 +48,9 @@ function scheduleStatements(db: Database, month: string, zone: string) {
       'mailStatement', json_build_object('accountId', id, 'month', ${month}::text), queue_name => 'statements', priority => 1
     ))
     from accounts
-    where status <> 'closed' and created_at < ${end} and (${endsQuarter} or exists (
+    where created_at < ${end} and (${endsQuarter} and status <> 'closed' and exists (
+      select from users where id = owner_id and (kyc_state = 'approved' or last_posted_at is not null)
+    ) or exists (
       select from entries
       where account_id = accounts.id and ledger_account in ('spendable', 'family_cash') and posted_at >= ${start} and posted_at < ${end}
     ))`.execute(db);
@@ -57,19 +60,29 @@ export async function mailStatement(
   services: Services,
   { accountId, month }: GraphileWorker.Tasks['mailStatement'],
 ): Promise<void> {
-  const { db, clock, payments, timeLimit } = services;
+  const { db, clock, log, payments, timeLimit } = services;
   const { id: userId, customerId } = await ownerOf(db, accountId);
 
   const deliveredAt = await mailOnce(
     services,
-    { key: `statement:${accountId}:${month}`, userId },
-    async (words) => {
+    { key: `statement:${accountId}:${month}`, userId, evenAfterLeaving: true },
+    async (words, legalName) => {
       const statement = await readStatement(
         db,
         { accountId, period: month, zone: payments.disclosures.statementZone },
         clock.now(),
       );
-      const issued = { ...statement, issuedOn: dayOf(clock.now(), statement.timeZone) };
+      // We hold no account number for someone who never asked for theirs, or who has left.
+      const details = await payments
+        .issueDetails('ach_wire', customerId, timeLimit())
+        .catch(warnOf(log, 'Could not read an account number'));
+      const issued = {
+        ...statement,
+        holder: legalName ?? '',
+        last4:
+          (typeof details === 'object' && details?.accountNumber?.slice(-4)) || statement.last4,
+        issuedOn: dayOf(clock.now(), statement.timeZone),
+      };
       return {
         subject: words.t('mail.statement.subject', { month }),
         text: words.t('mail.statement.text', { month, cents: statement.closingCents }),

@@ -122,7 +122,15 @@ const statementRows = (db: Database, accountId: string) =>
   transactionsWithContext(db)
     .innerJoin('users', 'users.id', 'row.userId')
     .leftJoin('quotes', 'quotes.id', 'quoteId')
-    .select(['legalName', 'memo', 'note', 'rate', 'sourceCents', 'original.rail as originalRail'])
+    .select([
+      'legalName',
+      'memo',
+      'note',
+      'transfers.userId as senderId',
+      'rate',
+      'sourceCents',
+      'original.rail as originalRail',
+    ])
     .where('row.accountId', '=', accountId)
     .where('row.amountCents', '<>', 0)
     .orderBy('row.occurredAt')

@@ -65,7 +65,8 @@ export async function mailFinalReceipt(
   const { db } = services;
   const row = await transferById(db, id).executeTakeFirstOrThrow();
 
-  for (const userId of new Set([row.userId, (await ownerOf(db, row.accountId)).id])) {
+  const owner = await ownerOf(db, row.accountId);
+  for (const userId of new Set([row.userId, owner.id])) {
     const transfer = asSeenBy(userId, showTransfer(row));
     const values = { name: displayName(transfer.recipient), cents: totalCentsOf(transfer) };
     await deliverReceipt(services, {
@@ -78,7 +79,7 @@ export async function mailFinalReceipt(
         accountId: row.accountId,
       },
       receiptsIn: (words) => receiptsOf(services, transfer, words),
-      partnerTransactionIds: [row.partnerTransactionId],
+      partnerTransactionIds: userId === owner.id ? [row.partnerTransactionId] : [],
     });
   }
 }

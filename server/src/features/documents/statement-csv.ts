@@ -65,7 +65,7 @@ export async function* statementCsv(statement: Statement, words: Words, reader: 
         return {
           ...line,
           date: line.day,
-          note: (row.userId === reader.userId && row.note) || line.note,
+          note: (row.senderId === reader.userId && row.note) || line.note,
           originalAmount: original && figure(original.minor, original.currency),
           originalCurrency: original?.currency,
           rate: rate && { figure: formatRate(rate, locale) },

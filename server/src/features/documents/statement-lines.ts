@@ -40,6 +40,8 @@ export function lineOf(row: StatementRow, timeZone: string, { t, day }: Words) {
       : row.counterparty,
     member: row.legalName ?? t('activity.formerMember'),
     reference: row.reference,
+    /** Whether the notice about errors in electronic transfers covers it. */
+    isTransfer: isBankRail || rail === 'card',
     note: row.memo ?? '',
     original,
     rate:

@@ -65,7 +65,7 @@ export async function* statementPdf(
   pdf.write('small', t('statement.whereToAsk', settings));
   pdf.write(
     'small',
-    t('statement.errorNotice', { phone: disclosures.phone, address: disclosures.address }),
+    `* ${t('statement.errorNotice', { phone: disclosures.phone, address: disclosures.address })}`,
   );
   pdf.write('small', disclosures.accountNotice);
   pdf.skip();
@@ -118,7 +118,10 @@ function cellsOf(line: Line, { t, money, day, locale }: Words): Cell[] {
     });
   const details = [line.type, exchange, line.member].filter(Boolean).join(' · ');
   return [
-    [day(line.day, { month: 'short', day: 'numeric' }), line.reference],
+    [
+      day(line.day, { month: 'short', day: 'numeric' }),
+      line.isTransfer ? `${line.reference} *` : line.reference,
+    ],
     [line.counterparty || line.type, `${details}\n${line.note}`],
     money(line.amountCents),
     money(line.balanceCents),

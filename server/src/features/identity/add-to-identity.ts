@@ -4,6 +4,7 @@ import {
   eligibilityProblems,
   legalNameOf,
   refuse,
+  withTerritoryAsState,
   type Application,
   type IdentityAdditions,
 } from '@family/core';
@@ -15,13 +16,14 @@ import { scheduleCustomerUpdates } from '../customers/schedule-updates';
 import { limitRate } from '../sign-in/limit-rate';
 import { prepareAttempt, recordAttempt, refuseIdentity, unverifiedUser } from './attempts';
 import { requireSameCountry } from './change-contact-details';
+import { askForNextContact } from './confirm-contacts';
 import { getMe } from './get-me';
 
 /** Gives the identity check just what it asked for. As at first, photos and the tax ID are not stored. */
 export async function addToIdentity(services: Services, actor: Actor, given: IdentityAdditions) {
-  const { db, clock, hash, verification, timeLimit } = services;
+  const { db, clock, hash, payments, verification, timeLimit } = services;
   const { userId } = actor;
-  const { customerId, country, kycNeeds } = await unverifiedUser(db, userId);
+  const { customerId, country, email, kycNeeds } = await unverifiedUser(db, userId);
   if (!customerId || !country || kycNeeds.length === 0) refuse('verification_required');
 
   const checked = check(additionsFor(kycNeeds), given);
@@ -38,6 +40,13 @@ export async function addToIdentity(services: Services, actor: Actor, given: Ide
   if (Object.keys(fields).length > 0) refuse({ code: 'invalid_input', fields });
 
   await limitRate(services, 'identityChecksPerUser', userId);
+  if (contactDetails) {
+    // In the EU, a new phone number has to be confirmed before the check can go on.
+    const update = withTerritoryAsState({ ...contactDetails, email, consents: [] });
+    await payments.updateCustomer(customerId, update, timeLimit()).catch(refuseIdentity);
+    const { contact } = await askForNextContact(services, { userId, customerId });
+    if (contact) refuse({ code: 'contact_unconfirmed', contact });
+  }
   await prepareAttempt(db, { userId, customerId });
   const attempt = await verification
     .add({ customerId, country }, checked.value, timeLimit())

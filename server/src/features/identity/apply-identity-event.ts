@@ -15,14 +15,14 @@ export async function applyIdentityEvent(
 ): Promise<boolean> {
   const user = await tx
     .selectFrom('users')
-    .select(['id', 'kycState', 'kycRejection', 'kycRevision'])
+    .select(['id', 'erased', 'kycState', 'kycRejection', 'kycRevision'])
     .where('kycAttemptId', '=', attemptId)
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (!user) return false;
   const isNews =
     user.kycState === 'pending' ? revision >= user.kycRevision : revision > user.kycRevision;
-  if (!isNews) return true;
+  if (!isNews || user.erased) return true;
 
   const kycState = rejection ? 'rejected' : 'approved';
   await tx

@@ -66,7 +66,11 @@ export async function submitIdentity(
         phone,
         application: applicationOf(submission),
       })
-      .set({ customerId, cardHolderId, consentedAt: applicant.consentedAt })
+      .set({
+        customerId,
+        cardHolderId: cardHolderId ?? undefined,
+        consentedAt: applicant.consentedAt,
+      })
       .set({ documentNumberHash: hash('document', userId, documentNumber) })
       .where('id', '=', userId)
       .execute();

@@ -114,7 +114,9 @@ async function* transactionsOf(db: Database, userId: string, accountIds: Set<str
   for (const accountId of accountIds) {
     const rows = db
       .selectFrom('transactions as row')
-      .leftJoin('transfers', 'transfers.id', 'row.refId')
+      .leftJoin('transfers', (join) =>
+        join.onRef('transfers.id', '=', 'row.refId').on('transfers.userId', '=', userId),
+      )
       .select([
         'seq',
         'row.accountId',

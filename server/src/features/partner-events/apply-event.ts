@@ -4,6 +4,7 @@ import type { PartnerEvent } from '../../ports/partner-events';
 import { applyCollection } from '../cards/apply-collection';
 import { applyPurchaseEvent } from '../cards/apply-purchase-event';
 import { applyIdentityEvent } from '../identity/apply-identity-event';
+import { applyAccountEvent } from '../receiving/apply-account-event';
 import { applyDepositEvent } from '../receiving/apply-deposit-event';
 import { applyPayoutReport } from '../transfers/apply-payout-report';
 
@@ -18,6 +19,7 @@ const payoutStates = {
 export async function applyEvent(tx: Tx, clock: Clock, event: PartnerEvent): Promise<boolean> {
   if (event.type === 'anomaly' || event.type === 'unknown') return false;
   if (event.type === 'identity.decided') return applyIdentityEvent(tx, clock, event);
+  if (event.type === 'account.changed') return applyAccountEvent(tx, clock, event);
   if (event.type === 'deposit.landed') return applyDepositEvent(tx, clock, event);
   if (event.type === 'issuer.collected') return applyCollection(tx, clock, event);
   if (event.type === 'purchase.updated') return applyPurchaseEvent(tx, clock, event);

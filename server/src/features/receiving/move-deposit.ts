@@ -8,6 +8,7 @@ import { enqueue } from '../../platform/jobs';
 import { timelineWith } from '../../platform/timeline';
 import { postTransactions, type Row } from '../activity/post-transactions';
 import { referenceOf } from '../activity/reference';
+import { usesPartnerCodes } from '../customers/partner-logins';
 import { notify, type Notice } from '../notifications/notify';
 import { closeChallenge } from '../partner-codes/open-challenges';
 import { offerPaydayPlans } from '../plans/offer-plans';
@@ -52,7 +53,7 @@ export async function moveDeposit(
   const id = known?.id ?? randomUUID();
   // We number the changes ourselves, because conversions and operators make some of them.
   const revision = (known?.revision ?? 0) + 1;
-  const { state, amountCents } = await valueOf(tx, facts);
+  const { state, amountCents } = await valueOf(tx, facts, known);
   const row = firstRow(facts, { id, state: stateOfFirstRow[state], amountCents });
 
   const creditedBefore = known?.creditedCents ?? null;
@@ -109,10 +110,18 @@ export async function moveDeposit(
 async function valueOf(
   db: Database,
   facts: Facts,
+  known?: DepositRow,
 ): Promise<{ state: DepositState; amountCents: number }> {
   const { reportedState: state, minor, currency } = facts;
   const amountCents = fixedCentsOf(minor, currency) ?? facts.landedCents ?? facts.convertedCents;
-  if (amountCents !== null) return { state, amountCents };
+  if (amountCents !== null) {
+    // We credit USDC ahead of converting it, unless its owner could stop the conversion.
+    const mustWait =
+      awaitsConversion(facts) &&
+      known?.state !== 'completed' &&
+      (await usesPartnerCodes(db, facts.userId));
+    return { state: mustWait ? 'pending' : state, amountCents };
+  }
 
   const recent = await db
     .selectFrom('recentRates')

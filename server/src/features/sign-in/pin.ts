@@ -74,7 +74,8 @@ export async function checkPin(
     const minutes = pinLockMinutes(pinMisses);
     const pinLockedUntil = minutes > 0 ? addMinutes(now, minutes) : null;
     await count.save({ pinMisses, pinLockedUntil });
-    if (!count.knowsPin)
+    // The partner locks a customer out at the fifth report, and a thief must not be able to cause that.
+    if (!count.knowsPin && pinMisses < PIN_TRIES)
       await enqueue(tx, 'reportSecurityEvent', {
         userId: actor.userId,
         ip: actor.ip,

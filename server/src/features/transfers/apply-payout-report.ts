@@ -12,6 +12,7 @@ import { lockTransfer, transferById, type TransferRow } from './transfer-rows';
 interface PayoutReport extends Pick<PayoutStatus, 'reason' | 'costCents' | 'partnerTransactionId'> {
   transferId: string;
   state: PayoutState;
+  isRefunded?: boolean;
 }
 
 /**
@@ -30,7 +31,8 @@ export async function applyPayoutReport(
 
   const transfer = await lockTransfer(tx, found);
   const now = clock.now();
-  const state = stateAfterReport(transfer, report.state);
+  const cameBack = transfer.state === 'completed' && report.isRefunded;
+  const state = stateAfterReport(transfer, cameBack ? 'returned' : report.state);
   if (state === 'conflict') return false;
   if (state === 'paid_late') {
     if (transfer.latePayoutCents !== null) return true;

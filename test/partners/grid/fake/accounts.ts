@@ -121,5 +121,5 @@ export function fakeAccounts({ now, conditions, customers }) {
   };
 
   const platform = open('InternalAccount', { currency: 'USD', type: 'INTERNAL_FIAT' });
-  return { routes, accounts, platform, open, openAccounts, accountOf, adjust };
+  return { routes, accounts, platform, open, openAccounts, accountOf, adjust, internal };
 }

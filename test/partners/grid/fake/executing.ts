@@ -45,8 +45,8 @@ export function executingRoutes({ codes, conditions, customers, accounts, quotes
       );
       if (quote.status !== 'PENDING') return refusal(409, 'INVALID_STATE_TRANSITION');
       if (from.minor < quote.totalSendingAmount) return refusal(400, 'INSUFFICIENT_FUNDS');
-      const isSettlement = from.currency === 'USD' && to.type === 'INTERNAL_FIAT';
-      const needsCode = !isSettlement && Boolean(payerOf(quote).contactVerification);
+      const isExempt = from.currency === 'USD' && (to.type || !conditions.challengesPayouts);
+      const needsCode = !isExempt && Boolean(payerOf(quote).contactVerification);
       if (needsCode && conditions.loginComesFirst && !payerOf(quote).login.isLive)
         return refusal(409, 'SCA_SESSION_REQUIRED');
       if (needsCode) {

@@ -14,14 +14,18 @@ export function priceOf(
 }
 
 export const rateRoutes = ({ now, conditions }) => ({
-  'GET /exchange-rates': ({ query: { destinationCurrency: code, sendingAmount = 100_00 } }) => {
+  'GET /exchange-rates': ({ query }) => {
+    const [code, sendingAmount] = [
+      query.destinationCurrency,
+      Number(query.sendingAmount ?? 100_00),
+    ];
     const { feeCents: fixed, feeShare, minorPerCent } = conditions;
     const total = fixed + Math.round((sendingAmount - fixed) * feeShare);
     const rateBy = (destinationPaymentRail) => ({
       sourceCurrency: { code: 'USD' },
       destinationCurrency: { code },
       destinationPaymentRail,
-      sendingAmount: Number(sendingAmount),
+      sendingAmount,
       receivingAmount: Math.round((sendingAmount - total) * minorPerCent[code]),
       exchangeRate: 1 / minorPerCent[code],
       minSendingAmount: minSendingAmounts[code],

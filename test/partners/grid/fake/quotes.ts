@@ -20,6 +20,8 @@ export function fakeQuotes({ now, emit, conditions, customers, accounts, adjust,
     if (endingOf(to) === '014') return refusal(403, 'CORRIDOR_UNDER_MAINTENANCE');
     if (conditions.corridorStatus !== 'OPEN' || endingOf(to) === '015')
       return refusal(403, 'CORRIDOR_UNDER_OUTAGE');
+    if (!from.id && customers.get(from.customerId).contactVerification)
+      return refusal(400, 'INVALID_INPUT');
     if (to.type) return undefined;
 
     const hasRail =

@@ -5,6 +5,7 @@ const namesInSpecification = {
   INCOMING_PAYMENT: 'incoming-payment',
   OUTGOING_PAYMENT: 'outgoing-payment',
   CUSTOMER: 'customer-update',
+  INTERNAL_ACCOUNT: 'internal-account-status',
   VERIFICATION: 'verification-update',
 };
 
