@@ -80,7 +80,10 @@ async function heldUsdc() {
   const [{ id }] = await jose.activity();
   return {
     jose,
-    read: async () => (await jose.get(`/v1/transactions/${id}`)).deposit,
+    read: () =>
+      jose
+        .get(`/v1/transactions/${id}`)
+        .then(({ depositState: state, depositNeeds: needs }) => ({ state, needs })),
     declare: async (declaration) => {
       const reply = await jose.post(`/v1/deposits/${id}/declaration`, {
         ...declaration,

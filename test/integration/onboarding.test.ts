@@ -49,7 +49,7 @@ test('a missing tax ID is asked for alone, and goes to Grid as a foreign one', a
     kycRejection: 'details_missing',
     kycNeeds: ['tax'],
   });
-  expect(await subjectsTo(luz)).toContain('We need a little more to open your account');
+  expect(await subjectsTo(luz)).toContain('We need a little more to confirm your identity');
   expect((await add(luz, {})).body.data.fields).toEqual({ tax: 'required' });
 
   const added = await add(luz, {

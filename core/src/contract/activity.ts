@@ -48,6 +48,8 @@ const transaction = reply.record({
     .record({ id: reply.id(), counterparty: reply.text(), occurredAt: reply.instant() })
     .nullable(),
   depositState: reply.oneOf(depositStates).nullable(),
+  /** What the owner must do to have a held deposit released, if it is up to them. */
+  depositNeeds: reply.oneOf(depositNeeds).nullable(),
   reference: reply.text(),
   transfer: reply
     .record({
@@ -80,7 +82,6 @@ const transactionDetail = transaction.shape({
       /** The message or invoice number that the payer sent with the money. */
       memo: reply.text().nullable(),
       network: reply.text().nullable(),
-      needs: reply.oneOf(depositNeeds).nullable(),
       timeline: reply.timeline(depositStates),
     })
     .nullable(),

@@ -53,6 +53,10 @@ export function formatRate(rate: Rate, locale: string): string {
   return formatFixed(tenThousandthsOf(rate), 4, locale);
 }
 
+/** All six places, for a receipt whose amounts a reader may check against it. */
+export const formatExactRate = (rate: Rate, locale: string) =>
+  formatFixed(Number(rate.replace('.', '')), 6, locale);
+
 /** `3%` for `0.030000`. */
 export function formatPercent(rate: Rate, locale: string): string {
   return `${formatFixed(tenThousandthsOf(rate), 2, locale).replace(/\D00$/, '')}%`;

@@ -148,7 +148,7 @@ export const verification = {
   },
   moneyTitle: 'Your balance of {{cents, usd}} is still yours',
   moneyText:
-    'Until your identity is confirmed, nobody on your account can spend or send it. Support can help you with the check, or with getting your money.',
+    'For now, nobody on your account can spend or send it. Support can help you with the check, or with getting your money.',
   pinFirst: "Enter your PIN, and we'll fill in what you told us last time.",
   incomplete: 'We need a little more',
   reviewerSays: 'The reviewer wrote',
@@ -162,5 +162,6 @@ export const verification = {
       lease: 'Lease',
       tax_return: 'Tax return',
     },
+    cannot: "I don't have this",
   },
 } as const;

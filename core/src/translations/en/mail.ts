@@ -36,7 +36,7 @@ export const notices = {
   },
   identity_rejected: {
     subject: "We couldn't confirm your identity",
-    text: 'Open the app to see what to fix, and try again.',
+    text: 'Open the app to see what you can do next.',
   },
   code_needed: {
     subject: 'Your money is waiting for a code',
@@ -224,7 +224,7 @@ export const notices = {
   },
   member_not_verified: {
     subject: "We couldn't confirm {{name}}'s identity",
-    text: "They can't use the account until we do. Their app says what to fix, and they can try again.",
+    text: "They can't use the account for now. Their app tells them what they can do next.",
   },
   former_member_left: {
     subject: 'A member left your account',
@@ -259,8 +259,8 @@ export const notices = {
     text: 'They got the money after we had refunded it to you, so we took it from your balance again. There is no fee.',
   },
   identity_incomplete: {
-    subject: 'We need a little more to open your account',
-    text: "Open the app to see what is missing. You don't have to start again.",
+    subject: 'We need a little more to confirm your identity',
+    text: "Open the app to see what is missing. You don't have to start again. Until it is done, no money can be spent or sent.",
   },
   partner_login_needed: {
     subject: 'Confirm a code to keep receiving euros',

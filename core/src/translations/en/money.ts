@@ -114,6 +114,7 @@ export const activity = {
   },
   lateChargeWhy:
     'This transfer was delivered after we had refunded it, so we charged for it again, without the fee.',
+  needsAnswer: 'Needs your answer',
 } as const;
 
 export const receive = {
@@ -181,6 +182,7 @@ export const receive = {
     youGet: 'You get',
     another: 'Get one for another amount',
     expired: 'That CLABE has expired, so tell the payer not to use it. You can get a new one.',
+    back: 'Show the last CLABE, which still works',
   },
 } as const;
 

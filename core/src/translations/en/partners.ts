@@ -99,4 +99,5 @@ export const nameCheck = {
     "Their bank doesn't have it as {{name}}, and won't tell us the name. Money sent to the wrong person may be lost.",
   accept: "It's the right person",
   atBank: 'Name that their bank has',
+  acceptNamed: "It's the right account for {{name}}",
 } as const;

@@ -154,7 +154,7 @@ export const verification = {
   },
   moneyTitle: 'Tu saldo de {{cents, usd}} sigue siendo tuyo',
   moneyText:
-    'Hasta que se confirme tu identidad, nadie en tu cuenta puede gastarlo ni enviarlo. Soporte puede ayudarte con la verificación o a recuperar tu dinero.',
+    'Por ahora, nadie en tu cuenta puede gastarlo ni enviarlo. Soporte puede ayudarte con la verificación o a recuperar tu dinero.',
   pinFirst: 'Escribe tu PIN y llenaremos lo que nos dijiste la vez pasada.',
   incomplete: 'Necesitamos algo más',
   reviewerSays: 'Quien lo revisó escribió',
@@ -168,5 +168,6 @@ export const verification = {
       lease: 'Contrato de alquiler',
       tax_return: 'Declaración de impuestos',
     },
+    cannot: 'No tengo esto',
   },
 };

@@ -34,7 +34,7 @@ export const notices = {
   },
   identity_rejected: {
     subject: 'No pudimos confirmar tu identidad',
-    text: 'Abre la app para ver qué corregir e inténtalo de nuevo.',
+    text: 'Abre la app para ver qué puedes hacer ahora.',
   },
   money_arrived: {
     subject: 'Recibiste {{cents, usd}}',
@@ -219,7 +219,7 @@ export const notices = {
   },
   member_not_verified: {
     subject: 'No pudimos confirmar la identidad de {{name}}',
-    text: 'No puede usar la cuenta hasta que lo hagamos. Su app le dice qué corregir y puede intentarlo de nuevo.',
+    text: 'Por ahora no puede usar la cuenta. Su app le dice qué puede hacer.',
   },
   former_member_left: {
     subject: 'Un miembro dejó tu cuenta',
@@ -254,8 +254,8 @@ export const notices = {
     text: 'El dinero llegó después de que te lo reembolsamos, así que lo descontamos otra vez de tu saldo. No hay comisión.',
   },
   identity_incomplete: {
-    subject: 'Necesitamos algo más para abrir tu cuenta',
-    text: 'Abre la app para ver qué falta. No tienes que empezar de nuevo.',
+    subject: 'Necesitamos un poco más para confirmar tu identidad',
+    text: 'Abre la app para ver qué falta. No tienes que empezar de nuevo. Mientras tanto, no se puede gastar ni enviar dinero.',
   },
   partner_login_needed: {
     subject: 'Confirma un código para seguir recibiendo euros',

@@ -122,6 +122,7 @@ export const activity = {
   },
   lateChargeWhy:
     'Este envío se entregó después de que lo reembolsamos, así que lo cobramos de nuevo, sin la comisión.',
+  needsAnswer: 'Necesita tu respuesta',
 };
 
 export const receive = {
@@ -189,6 +190,7 @@ export const receive = {
     youGet: 'Recibes',
     another: 'Obtener una para otro monto',
     expired: 'Esa CLABE venció, así que avisa a quien paga que no la use. Puedes obtener otra.',
+    back: 'Ver la última CLABE, que aún sirve',
   },
 };
 

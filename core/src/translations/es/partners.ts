@@ -103,4 +103,5 @@ export const nameCheck = {
     'Su banco no la tiene a nombre de {{name}}, y no nos dice el nombre. El dinero enviado a otra persona puede perderse.',
   accept: 'Es la persona correcta',
   atBank: 'Nombre que tiene su banco',
+  acceptNamed: 'Es la cuenta correcta de {{name}}',
 };

@@ -155,7 +155,7 @@ export const verification = {
   },
   moneyTitle: 'Sa iyo pa rin ang balance mong {{cents, usd}}',
   moneyText:
-    "Hangga't hindi ka nave-verify, walang sinuman sa account mo ang makakagastos o makakapagpadala nito. Matutulungan ka ng support sa verification, o sa pagkuha ng pera mo.",
+    'Sa ngayon, walang sinuman sa account mo ang makakagastos o makakapagpadala nito. Matutulungan ka ng support sa check, o sa pagkuha ng pera mo.',
   pinFirst: 'Ilagay ang PIN mo, at ilalagay namin ang mga sinagot mo dati.',
   incomplete: 'May kailangan pa kami',
   reviewerSays: 'Sabi ng nag-review',
@@ -169,5 +169,6 @@ export const verification = {
       lease: 'Kontrata sa upa',
       tax_return: 'Tax return',
     },
+    cannot: 'Wala ako nito',
   },
 };

@@ -34,7 +34,7 @@ export const notices = {
   },
   identity_rejected: {
     subject: 'Hindi ka namin ma-verify',
-    text: 'Buksan ang app para makita ang dapat ayusin, at subukan ulit.',
+    text: 'Buksan ang app para makita ang susunod mong magagawa.',
   },
   money_arrived: {
     subject: 'Nakatanggap ka ng {{cents, usd}}',
@@ -222,7 +222,7 @@ export const notices = {
   },
   member_not_verified: {
     subject: 'Hindi namin ma-verify si {{name}}',
-    text: 'Hindi pa niya magagamit ang account. Nakasaad sa app niya ang dapat ayusin, at puwede siyang sumubok ulit.',
+    text: 'Hindi muna niya magagamit ang account. Sinasabi ng app niya ang susunod niyang magagawa.',
   },
   former_member_left: {
     subject: 'May miyembrong umalis sa account mo',
@@ -257,8 +257,8 @@ export const notices = {
     text: 'Natanggap nila ang pera matapos namin itong i-refund sa iyo, kaya ibinawas ulit namin ito sa balance mo. Walang fee.',
   },
   identity_incomplete: {
-    subject: 'May kailangan pa kami para mabuksan ang account mo',
-    text: 'Buksan ang app para makita ang kulang. Hindi mo kailangang magsimula ulit.',
+    subject: 'May kaunti pa kaming kailangan para makumpirma ang pagkakakilanlan mo',
+    text: 'Buksan ang app para makita kung ano ang kulang. Hindi mo kailangang magsimula ulit. Habang hindi pa tapos, walang perang magagastos o maipapadala.',
   },
   partner_login_needed: {
     subject: 'Mag-confirm ng code para patuloy na makatanggap ng euro',

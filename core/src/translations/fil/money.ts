@@ -119,6 +119,7 @@ export const activity = {
   },
   lateChargeWhy:
     'Naihatid ang padalang ito matapos namin itong i-refund, kaya siningil ulit namin ito, nang walang fee.',
+  needsAnswer: 'Kailangan ng sagot mo',
 };
 
 export const receive = {
@@ -188,6 +189,7 @@ export const receive = {
     another: 'Kumuha para sa ibang halaga',
     expired:
       'Expired na ang CLABE na iyon, kaya sabihan ang magbabayad na huwag itong gamitin. Puwede kang kumuha ng bago.',
+    back: 'Ipakita ang huling CLABE, na gumagana pa',
   },
 };
 

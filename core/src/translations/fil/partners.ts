@@ -104,4 +104,5 @@ export const nameCheck = {
     'Hindi {{name}} ang pangalan sa bangko nila, at hindi nito sinasabi ang tama. Puwedeng mawala ang perang naipadala sa maling tao.',
   accept: 'Siya nga ito',
   atBank: 'Pangalan sa bangko nila',
+  acceptNamed: 'Ito ang tamang account ni {{name}}',
 };

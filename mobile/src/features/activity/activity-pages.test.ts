@@ -20,6 +20,7 @@ const row = (id: string, more?: Partial<Transaction>): Transaction => ({
   occurredAt: '',
   transfer: null,
   depositState: null,
+  depositNeeds: null,
   undone: null,
   original: null,
   ...more,

@@ -88,7 +88,7 @@ const shortened = (sender: string) => sender.replace(/^(\w{6})\w{16,}(\w{4})$/, 
 
 function describeDeposit(
   t: TFunction,
-  { type, state, depositState, counterparty, original }: Transaction,
+  { type, state, depositState, depositNeeds, counterparty, original }: Transaction,
   rail: string,
 ): Description {
   const title = shortened(counterparty) || t('activity.unknownSender');
@@ -113,6 +113,7 @@ function describeDeposit(
       undone,
       ...saying(t('activity.depositStates.pending')),
     };
+  if (depositNeeds) return { icon: 'alert', tone: 'notice', ...saying(t('activity.needsAnswer')) };
   if (current === 'held')
     return { icon: 'alert', tone: 'trouble', undone, ...saying(t('activity.held')) };
   if (current === 'reversed')

@@ -74,7 +74,7 @@ function Detail({ transaction }: { transaction: Known }) {
   const { id, amountCents, state, rail, depositState, declineReason, original, caseId } =
     transaction;
   const { icon, tone, title, notes, struck } = describeTransaction(t, transaction);
-  const needs = useMay('manage') && transaction.deposit?.needs;
+  const needs = useMay('manage') && transaction.depositNeeds;
   return (
     <>
       <Headline icon={icon} tone={tone} amount={format.signed(amountCents)} struck={struck}>

@@ -15,11 +15,14 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useMe } from '../../api/me';
 import { BirthDateField } from '../../ui/birth-date-field';
+import { Button } from '../../ui/button';
 import { FormCountry, FormSelect, FormText, useCheckedForm } from '../../ui/form';
 import { CardList } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { openCase } from '../cases/support-links';
+import { useUnsavedChangesGuard } from '../confirmation/use-unsaved-changes-guard';
 import { WriteButton } from '../connection/notices';
 import { AddressFields, PhoneField } from '../membership/address-fields';
 import { DocumentFields, PhotoRow } from './document-fields';
@@ -34,13 +37,21 @@ export function AdditionsScreen() {
   const submitForCheck = useSubmitForCheck();
   const [{ kycNeeds, kycRejection, kycComment }] = useState(me);
 
+  const [isEdited, setIsEdited] = useState(false);
+  const guard = useUnsavedChangesGuard(isEdited);
   const send = useSubmitWithCodes(
     (additions: IdentityAdditions) =>
-      submitForCheck((confirmation) => api.identity.add.call({ ...additions, confirmation })),
+      submitForCheck((confirmation) => {
+        guard.release();
+        return api.identity.add.call({ ...additions, confirmation });
+      }),
     (additions) => additions.contactDetails?.phone,
   );
   const shape = useMemo(() => additionsFor(kycNeeds), [kycNeeds]);
-  const { control, submit } = useCheckedForm(shape, { initial: knownAnswers(me) });
+  const { control, submit } = useCheckedForm(shape, {
+    initial: knownAnswers(me),
+    onEdit: () => setIsEdited(true),
+  });
 
   if (kycNeeds.length === 0) return <Redirect href="/onboarding/status" />;
   return (
@@ -64,6 +75,8 @@ export function AdditionsScreen() {
         .map((need) => (
           <Addition key={need} need={need} control={control} />
         ))}
+      <Button kind="link" label={t('verification.more.cannot')} onPress={() => openCase({})} />
+      {guard.question}
       {send.sheet}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { atom, useAtom } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useMe } from '../../api/me';
@@ -13,11 +13,14 @@ import { toast } from '../../ui/toasts';
 import { SentCode } from '../confirmation/sent-code';
 import { WriteButton } from '../connection/notices';
 
+/** Kept outside the component, so that the code field is still there after a look at another tab. */
+const isSentAtom = atom(false);
+
 /** The texted code that EU rules require before an account can take euros or USDC. */
 export function PartnerLogin() {
   const { t } = useTranslation();
   const { challenges } = useApi();
-  const [isSent, setIsSent] = useState(false);
+  const [isSent, setIsSent] = useAtom(isSentAtom);
   const sendCode = () => challenges.sendLoginCode.call().then(() => setIsSent(true));
   const start = useWrite(sendCode);
 
@@ -27,7 +30,10 @@ export function PartnerLogin() {
       {isSent ? (
         <SentCode
           onCode={(code) =>
-            challenges.logIn.call({ code }).then(() => toast(t('challenge.accepted')))
+            challenges.logIn.call({ code }).then(() => {
+              toast(t('challenge.accepted'));
+              setIsSent(false);
+            })
           }
           onResend={sendCode}
         >

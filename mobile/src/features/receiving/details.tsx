@@ -1,4 +1,4 @@
-import type { ReceivingDetail } from '@family/core';
+import { formatMoney, type ReceivingDetail } from '@family/core';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device';
 import { Button } from '../../ui/button';
@@ -43,7 +43,8 @@ function useCaution({ network, reference, payment }: ReceivingDetail) {
   const format = useFormat();
   if (payment)
     return t('receive.onePayment.terms', {
-      amount: format.money(payment.minor, 'MXN'),
+      // The payer copies this into a Mexican bank's app, so it is written as in Mexico.
+      amount: formatMoney(payment.minor, { currency: 'MXN', locale: 'es-MX' }),
       time: format.timeWithZone(payment.expiresAt),
     });
   if (network) return t('receive.onlyThisNetwork', { network });

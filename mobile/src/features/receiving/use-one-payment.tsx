@@ -78,6 +78,13 @@ export function useOnePayment(detail: ReceivingDetail | null | undefined, fetche
           problem={problem}
         />
         <Caption>{t('receive.onePayment.how')}</Caption>
+        {payment && !ended?.ranOut && (
+          <Button
+            kind="link"
+            label={t('receive.onePayment.back')}
+            onPress={() => setEnded(undefined)}
+          />
+        )}
       </>
     ),
   };

@@ -1,6 +1,6 @@
 import { contactDetails, formatPhone, type ContactDetails } from '@family/core';
 import { Redirect, router } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../api/client';
 import { fieldProblemsOf } from '../../api/failures';
@@ -33,12 +33,14 @@ export function ContactDetailsScreen() {
     toast(t('settings.contactDetailsSaved'));
     router.dismissTo('/settings/profile');
   });
+  // Fields that are not edited here follow a change made on another device.
+  const saved = useMemo(
+    () => (country && address ? { country, address, phone: formatPhone(phone ?? '') } : undefined),
+    [country, address, phone],
+  );
   const { control, submit } = useCheckedForm(contactDetails, {
-    initial: {
-      country: country ?? undefined,
-      address: address ?? undefined,
-      phone: phone ? formatPhone(phone) : undefined,
-    },
+    initial: saved,
+    saved,
     onEdit: () => setIsEdited(true),
     problems: fieldProblemsOf(save.error),
   });

@@ -1,4 +1,4 @@
-import type { Quote, Refusal } from '@family/core';
+import { displayName, type Quote, type Refusal } from '@family/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
@@ -23,6 +23,9 @@ export function NameQuestion({
   const quote = quotes.find(({ recipientId }) => recipientId === id);
   const isClose = quote?.nameCheck === 'close';
   const name = quote?.recipient.name ?? '';
+  const title = t(isClose ? 'nameCheck.close' : 'nameCheck.different');
+  // A plan asks about its recipients one after another, so each question says whom it is about.
+  const about = quote && quotes.length > 1 && displayName(quote.recipient);
   const accept = useWrite(() =>
     api.recipients.acceptName.call({ id, checkId }).finally(onAccepted),
   );
@@ -31,12 +34,16 @@ export function NameQuestion({
     <>
       <Notice
         tone={isClose ? 'notice' : 'trouble'}
-        title={t(isClose ? 'nameCheck.close' : 'nameCheck.different')}
+        title={about ? t('send.refusedFor', { name: about, reason: title }) : title}
         mainAction={{
           label: t('recipients.correct'),
           onPress: () => router.push(`/recipients/${id}`),
         }}
-        action={{ label: t('nameCheck.accept'), busy: accept.busy, onPress: accept.run }}
+        action={{
+          label: about ? t('nameCheck.acceptNamed', { name: about }) : t('nameCheck.accept'),
+          busy: accept.busy,
+          onPress: accept.run,
+        }}
       >
         {nameAtBank
           ? t('nameCheck.heldBy', { nameAtBank, name })

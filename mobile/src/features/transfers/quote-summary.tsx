@@ -1,4 +1,5 @@
 import {
+  DEFAULT_PURPOSE,
   displayName,
   formatDestinationNumber,
   institutionOf,
@@ -56,6 +57,9 @@ export function QuoteSummary({ quote }: { quote: Quote }) {
           label={institutionOf(recipient) ?? t('recipients.accountNumber')}
           value={formatDestinationNumber(recipient)}
         />
+        {quote.purpose !== DEFAULT_PURPOSE && (
+          <LargeFact label={t('recipients.purpose')} value={t(`purposes.${quote.purpose}`)} />
+        )}
       </CardList>
       <FiguresCard of={quote} />
     </Column>

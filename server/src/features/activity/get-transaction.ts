@@ -12,17 +12,17 @@ export async function getTransaction(
   const found = await transactionRows(db)
     .leftJoin('purchases', 'purchases.id', 'row.refId')
     .select(['cases.userId as caseOpener', 'purchases.timeline as purchaseSteps'])
-    .select(['memo', 'network', 'needs', 'deposits.timeline as depositSteps'])
+    .select(['memo', 'network', 'deposits.timeline as depositSteps'])
     .where('row.id', '=', id)
     .executeTakeFirst();
   const row = await requireVisible(db, actor, found);
-  const { depositState: state, depositSteps: timeline, memo, network, needs } = row;
+  const { depositState: state, depositSteps: timeline, memo, network } = row;
   const shown = showTransaction(row, actor);
   return {
     ...shown,
     reportable: differenceInDays(clock.now(), row.occurredAt) <= reportDaysFor(shown),
     caseId: row.caseOpener === actor.userId ? row.refId : null,
     purchaseSteps: (row.state !== 'declined' && row.purchaseSteps) || [],
-    deposit: state && timeline && { state, timeline, memo, network, needs },
+    deposit: state && timeline && { state, timeline, memo, network },
   };
 }

@@ -63,6 +63,7 @@ export const transactionRows = (db: Database) =>
       'transfers.creditedCents',
       'transfers.delayed',
       'latePayoutCents',
+      'deposits.needs as depositNeeds',
     ])
     .select([whose.as('memberName'), nickname.as('nickname'), purchaseAmounts.as('purchase')]);
 

@@ -1,4 +1,4 @@
-import { decimalsOf, fixedRateOf, formatRate, rateBetween } from '@family/core';
+import { decimalsOf, fixedRateOf, formatExactRate, rateBetween } from '@family/core';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../platform/database';
 import { fileReply } from '../../platform/file-reply';
@@ -60,7 +60,7 @@ function depositReceipt(
           t('send.figures.rate'),
           currency === 'USD'
             ? null
-            : t('send.figures.rateValue', { rate: formatRate(rate, locale), currency }),
+            : t('send.figures.rateValue', { rate: formatExactRate(rate, locale), currency }),
         ],
         [t('send.figures.toRecipient'), money(amountCents), 'heading'],
       ],

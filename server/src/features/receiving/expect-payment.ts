@@ -1,4 +1,4 @@
-import { refuse } from '@family/core';
+import { MIN_SEND_CENTS, refuse } from '@family/core';
 import type { LockedAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { refuseForPartner } from '../../ports/partner-error';
@@ -29,6 +29,8 @@ export async function expectPayment(
   const { details, cents, expiresAt } = await payments
     .issueDetailsForPayment({ customerId: owner.customerId, minor: amountMinor }, timeLimit())
     .catch(refuseForPartner('partner_unavailable'));
+
+  if (cents < MIN_SEND_CENTS) refuse({ code: 'amount_too_small', minCents: MIN_SEND_CENTS });
 
   return db.transaction().execute(async (tx) => {
     const saved = await tx
