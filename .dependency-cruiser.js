@@ -9,7 +9,7 @@ const featureOrder = {
     ['identity', 'transfers', 'cards'],
     ['plans', 'documents', 'cases', 'books'],
     ['receiving', 'family'],
-    ['partner-events', 'leaving'],
+    ['partner-events', 'banks', 'leaving'],
     ['reconciliation'],
     ['operators'],
   ],
@@ -20,7 +20,7 @@ const featureOrder = {
     ['sign-in', 'notifications', 'allowances', 'receiving', 'rewards', 'documents', 'cases'],
     ['identity', 'activity', 'cards', 'settings'],
     ['transfers', 'family'],
-    ['plans', 'leaving'],
+    ['plans', 'banks', 'leaving'],
     ['home', 'shell'],
   ],
 };

@@ -1,6 +1,7 @@
 import {
   check,
   codeRequest,
+  debitReturnReasons,
   depositNeeds,
   depositRails,
   depositStates,
@@ -47,7 +48,7 @@ const bodies = {
     cardId: id(),
     amountCents: minorUnits().min(0, 'negative'),
     merchant: text().defined(),
-    currency: choice(['USD', ...payoutCurrencies]),
+    currency: choice(payoutCurrencies),
     merchantMinor: minorUnits(),
     forced: flag(),
   }),
@@ -69,6 +70,7 @@ const bodies = {
   depositChange: group({
     depositId: line(200).required(),
     state: choice(depositStates).required(),
+    returnReason: choice(debitReturnReasons),
   }),
   identity: group({
     userId: id(),
@@ -125,8 +127,8 @@ export function serveDevRoutes(world: World): void {
       rail: rail === 'ach_wire' ? 'ach' : rail,
     }),
   }));
-  control('deposits/change', bodies.depositChange, ({ depositId, state }) =>
-    changeDeposit(outside, depositId, state),
+  control('deposits/change', bodies.depositChange, ({ depositId, state, returnReason }) =>
+    changeDeposit(outside, depositId, state, returnReason),
   );
   control('identity', bodies.identity, ({ userId, rejection, needs }) =>
     decideIdentity(outside, customerIdOf(userId), rejection ?? null, needs),

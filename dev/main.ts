@@ -1,6 +1,6 @@
-import { smtpMail, type Mail } from '@family/server';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
+import { smtpMail, type Mail } from '@family/server';
 import { pino } from 'pino';
 import pretty from 'pino-pretty';
 import { renderUnicodeCompact } from 'uqr';
@@ -33,7 +33,7 @@ const world = await createWorld({
   databaseUrl,
   // Without a line per request, which would bury the sign-in codes.
   log: log.child({}, { level: 'warn' }),
-  settings: { appUrl },
+  settings: { appUrl, serverUrl: apiUrl },
   ports: ({ mail }) => ({
     mail: SMTP_URL
       ? smtpMail({ url: SMTP_URL, from: 'no-reply@sample-provider.example' })

@@ -1,8 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { proofCodeOf } from '@family/server';
 import { eachMonthOfInterval, subDays, subMonths } from 'date-fns';
 import { pino } from 'pino';
 import { approvedPerson, deposit } from './people';
-import { happeningsIn, relativesOf, sampleEmails, type Happening } from './sample-month';
+import {
+  happeningsIn,
+  landlord,
+  mariasBank,
+  relativesOf,
+  sampleEmails,
+  type Happening,
+} from './sample-month';
 import { swipe } from './stand-ins/purchases';
 import { createWorld, type World } from './world';
 
@@ -34,10 +42,19 @@ export async function seedSampleFamily(databaseUrl: string): Promise<void> {
         await live(world, family, happening);
       }
     }
+    await addBankAndRecipients(world);
   }
   // Also after a seeding that was interrupted.
   if (clock.now() < new Date()) await goTo(new Date());
   await world.close();
+}
+
+async function addBankAndRecipients(world: World): Promise<void> {
+  const { token, pin, accountId } = await approvedPerson(world, { email: sampleEmails.maria });
+  const api = world.apiFor(token);
+  const { id } = await api.banks.link({ ...mariasBank, accountId, confirmation: { pin } });
+  await api.banks.prove({ id, code: proofCodeOf(world.services, id) });
+  await api.recipients.create(landlord);
 }
 
 async function signInFamily(world: World) {

@@ -68,10 +68,28 @@ const nino = {
   accountNumber: '0000552086',
 } as const;
 
+export const mariasBank = {
+  name: 'Harbor Credit Union',
+  routingNumber: '990000039',
+  accountNumber: '000482913',
+  accountType: 'checking',
+} as const;
+
+export const landlord = {
+  name: 'Walter Okafor',
+  nickname: 'Landlord',
+  currency: 'USD',
+  payoutType: 'bank',
+  purpose: 'bills',
+  routingNumber: '990000042',
+  accountNumber: '771204586',
+  accountType: 'checking',
+} as const;
+
 export type Happening = { day: number; hour: number } & (
   | { paid: Payment }
   | { to: RecipientFields; sends: TypedAmount }
-  | { by: keyof typeof sampleEmails; at: string; minor: number; currency: 'USD' | PayoutCurrency }
+  | { by: keyof typeof sampleEmails; at: string; minor: number; currency: PayoutCurrency }
 );
 
 const payroll: Payment = { rail: 'ach', amountMinor: 740_00, sender: 'Harbor Clinic Payroll' };

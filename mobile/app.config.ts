@@ -76,7 +76,8 @@ export default {
     [
       'expo-camera',
       {
-        cameraPermission: 'The camera takes the photos of you and your ID for the identity check.',
+        cameraPermission:
+          'The camera takes the photos of you and your ID for the identity check, and reads QR codes.',
         microphonePermission: false,
         recordAudioAndroid: false,
       },

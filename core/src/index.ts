@@ -22,25 +22,39 @@ export type * from './contract/plans';
 export * from './contract/receiving';
 export * from './contract/recipients';
 export type * from './contract/rewards';
+export * from './contract/banks';
 export * from './contract/sign-in';
 export { check, checked } from './contract/schema';
 export type { Terms } from './contract/terms';
 export type * from './contract/transfers';
+
+export * from './corridors/corridors';
+export * from './corridors/describe-destination';
+export * from './corridors/destination';
+export {
+  bankAccountTypes,
+  destinationFields,
+  noDestination,
+  type DestinationField,
+  type DestinationValues,
+  type FieldRule,
+} from './corridors/fields';
+export * from './corridors/pasted-details';
+export * from './corridors/rails';
 
 export * from './input/amount';
 export * from './input/clabe';
 export * from './input/credentials';
 export * from './input/iban';
 export { parseTimeZone } from './input/identity';
-export * from './input/philippine-numbers';
+export { withCheckDigit } from './input/account-numbers';
 export * from './input/phone';
 export * from './input/search';
-export { cleanNumber, cleanParagraphs, cleanText, compact } from './input/text';
+export { cleanNumber, cleanParagraphs, cleanText, compact, withPlainLetters } from './input/text';
 
 export { isInUs } from './institutions/addresses';
 export * from './institutions/states';
-export * from './institutions/philippine-banks';
-export * from './institutions/philippine-wallets';
+export type { Institution } from './institutions/institution';
 
 export * from './institutions/tax-ids';
 export * from './money/arithmetic';
@@ -51,8 +65,9 @@ export * from './refusals';
 
 export * from './rules/access';
 export * from './rules/allowances';
+export * from './rules/bank-debit';
 export * from './rules/days';
-export * from './rules/destination';
+
 export * from './rules/eligibility';
 export * from './rules/family';
 export * from './rules/cases';
@@ -64,6 +79,7 @@ export * from './rules/purchase';
 export * from './rules/purpose';
 export * from './rules/quote';
 export * from './rules/receiving';
+export * from './rules/receiving-lines';
 export * from './rules/recipient-check';
 export * from './rules/rewards';
 export * from './rules/send';

@@ -6,6 +6,7 @@ export const refusalStatus = {
   not_json: 400,
   code_wrong: 400,
   proof_wrong: 400,
+  bank_code_wrong: 400,
   bad_signature: 401,
   session_expired: 401,
   confirmation_required: 403,
@@ -20,6 +21,7 @@ export const refusalStatus = {
   agreements_needed: 403,
   identity_refused: 403,
   card_refused: 403,
+  debits_stopped: 403,
   reset_hold: 403,
   not_found: 404,
   membership_ended: 404,
@@ -35,6 +37,8 @@ export const refusalStatus = {
   quote_used: 409,
   recipient_changed: 409,
   not_cancellable: 409,
+  bank_not_proved: 409,
+  debit_sent: 409,
   card_not_ready: 409,
   card_cancelled: 409,
   family_full: 409,
@@ -56,12 +60,15 @@ export const refusalStatus = {
   too_large: 413,
   too_many_recipients: 422,
   too_many_plans: 422,
+  too_many_banks: 422,
+  debit_limit: 422,
   too_many_open_requests: 422,
   plan_over_daily_cap: 422,
   credit_too_large: 422,
   too_late_to_report: 422,
   amount_too_small: 422,
   amount_too_large: 422,
+  corridor_off: 422,
   institution_unlisted: 422,
   account_number_unpayable: 422,
   account_invalid: 422,
@@ -99,6 +106,9 @@ interface Details {
   too_many_requests: { until: string };
   too_many_recipients: { most: number };
   too_many_plans: { most: number };
+  too_many_banks: { most: number };
+  bank_code_wrong: { triesLeft: number };
+  debit_limit: { leftCents: number; dailyLimitCents: number };
   too_many_open_requests: { most: number };
   plan_over_daily_cap: { maxCents: number };
   credit_too_large: { maxCents: number };

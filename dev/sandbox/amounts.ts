@@ -11,7 +11,7 @@ const { t } = createTranslator({ language: 'en', locale });
 
 export const money = (minor: number, currency: string) => formatMoney(minor, { currency, locale });
 
-export function minorOf(text: string, currency: 'USD' | PayoutCurrency): number {
+export function minorOf(text: string, currency: PayoutCurrency): number {
   const parsed = parseAmount(text, { locale, currency });
   if (!parsed.ok) throw new Error(describeProblem(t, parsed.reason));
   return parsed.minor;

@@ -33,6 +33,8 @@ const nextStep = {
   reversed: ['Reinstate', 'completed'],
 } as const;
 
+const returns = { insufficient_funds: 'No funds', unauthorized: 'Dispute' };
+
 export function DepositsPanel({ state }: { state: SandboxState }) {
   const accountId = state.person?.kycState === 'approved' ? state.person.accountId : undefined;
   const [way, setWay] = useState<(typeof ways)[number]>(ways[0]);
@@ -85,6 +87,17 @@ export function DepositsPanel({ state }: { state: SandboxState }) {
                   label={label}
                   act={() => tell('deposits/change', { depositId, state: next })}
                 />
+                {deposit.rail === 'bank_debit' &&
+                  deposit.state !== 'reversed' &&
+                  Object.entries(returns).map(([returnReason, words]) => (
+                    <Action
+                      key={returnReason}
+                      label={words}
+                      act={() =>
+                        tell('deposits/change', { depositId, state: 'reversed', returnReason })
+                      }
+                    />
+                  ))}
               </li>
             );
           },

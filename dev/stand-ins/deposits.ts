@@ -1,8 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
 import {
   fixedCentsOf,
+  plusBusinessDays,
   sourceCentsFor,
   type Currency,
+  type DebitReturnReason,
   type DepositNeed,
   type DepositRail,
   type DepositState,
@@ -16,7 +18,14 @@ import { emit } from './webhooks';
 
 const CONFIRMATION_SECONDS = 8;
 
-const currencyOf = { ach: 'USD', wire: 'USD', sepa: 'EUR', spei: 'MXN', usdc: 'USDC' } as const;
+const currencyOf = {
+  ach: 'USD',
+  wire: 'USD',
+  sepa: 'EUR',
+  spei: 'MXN',
+  usdc: 'USDC',
+  bank_debit: 'USD',
+} as const;
 
 export interface Payment {
   rail: DepositRail;
@@ -82,9 +91,10 @@ export async function changeDeposit(
   outside: Surroundings,
   id: string,
   state: DepositState,
+  returnReason?: DebitReturnReason,
 ): Promise<void> {
   const event = await depositById(outside, id);
-  await report(outside, { ...event, state, revision: event.revision + 1 });
+  await report(outside, { ...event, state, returnReason, revision: event.revision + 1 });
 }
 
 export async function confirmDueDeposits(outside: Surroundings): Promise<void> {
@@ -96,9 +106,15 @@ export async function confirmDueDeposits(outside: Surroundings): Promise<void> {
   for (const { id } of due) await changeDeposit(outside, id, 'completed');
 }
 
-function report({ store, clock }: Surroundings, event: DepositEvent, eventId?: string) {
+/** A bank debit is held for two business days. Anything else that is pending confirms in seconds. */
+const releaseOf = ({ rail }: DepositEvent, at: Date) =>
+  rail === 'bank_debit'
+    ? new Date(`${plusBusinessDays(at.toISOString().slice(0, 10), 2, () => false)}T22:00Z`)
+    : addSeconds(at, CONFIRMATION_SECONDS);
+
+export function report({ store, clock }: Surroundings, event: DepositEvent, eventId?: string) {
   const changedAt = clock.now();
-  const dueAt = event.state === 'pending' ? addSeconds(changedAt, CONFIRMATION_SECONDS) : null;
+  const dueAt = event.state === 'pending' ? releaseOf(event, changedAt) : null;
   return store.transaction().execute(async (tx) => {
     await recordDeposit(tx, { event, changedAt, dueAt });
     await emit(tx, 'payments', event, eventId);
@@ -139,6 +155,6 @@ export async function recordDeposit(
 
 export function dollarsFor(minor: number, currency: Currency): number {
   if (currency === 'EUR' || currency === 'MXN')
-    return sourceCentsFor(minor, bundledRateTable[currency]);
+    return sourceCentsFor(minor, { currency, rate: bundledRateTable[currency] });
   return fixedCentsOf(minor, currency) ?? 0;
 }

@@ -1,5 +1,6 @@
-import { namesDiffer } from '@family/core';
+import { fixedRateOf, namesDiffer } from '@family/core';
 import type { Payments } from '@family/server';
+import { bankDebitCalls } from './bank-debits';
 import { bankRecords } from './bank-records';
 import { misbehave } from './behaviour';
 import { cardIssuerStandIn } from './card-issuer';
@@ -16,6 +17,9 @@ import { webhookSource } from './webhooks';
 /** Zambales Rural Bank, so that an unlisted bank can be tried. */
 const UNLISTED_BANK = 'ZARUPHM1XXX';
 
+/** A made-up routing number, so that a U.S. bank without instant payments can be tried. */
+const BANK_WITHOUT_INSTANT = '990000026';
+
 export const paymentsStandIn = (outside: Surroundings): Payments => ({
   ...webhookSource,
   ...customerCalls(outside),
@@ -23,20 +27,16 @@ export const paymentsStandIn = (outside: Surroundings): Payments => ({
   ...deliveryRecords,
   checkBank: () => Promise.resolve([standInFinding]),
 
-  getCorridor: (currency) =>
-    Promise.resolve({
-      minMinor: { PHP: 20_00, MXN: 11_00, EUR: 50 }[currency],
-      fixedCents: 0,
-      shareMillionths: 0,
-    }),
+  getCorridor: () => Promise.resolve({ minMinor: 0, fixedCents: 0, shareMillionths: 0 }),
 
-  checkRecipient(_customerId, { name }) {
-    const nameCheck = outside.behaviour.names;
+  checkRecipient(_customerId, { name, currency, routingNumber }) {
+    // U.S. banks and blockchains have no name check.
+    const nameCheck = fixedRateOf(currency) ? 'none' : outside.behaviour.names;
     const nameAtBank =
       nameCheck === 'close' ? name.replace(' ', ' D. ').toUpperCase() : 'SAMPLE STRANGER';
     return Promise.resolve({
       nameCheck,
-      takesInstant: true,
+      takesInstant: routingNumber !== BANK_WITHOUT_INSTANT,
       ...(namesDiffer({ nameCheck }) && { nameAtBank }),
     });
   },
@@ -72,6 +72,7 @@ export const paymentsStandIn = (outside: Surroundings): Payments => ({
   },
 
   ...bankRecords(outside),
+  ...bankDebitCalls(outside),
   ...payoutCalls(outside),
   ...challengeCalls(outside),
   ...cardIssuerStandIn(outside),

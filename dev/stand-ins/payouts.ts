@@ -18,6 +18,11 @@ const CHALLENGE_SECONDS = 300;
 
 export const payoutIdOf = (transferId: string) => `payout-${transferId}`;
 
+const bankReferenceOf = (transferId: string, state: PayoutStatus['state']) =>
+  state === 'completed'
+    ? `SAMPLE${transferId.replaceAll('-', '').slice(-14).toUpperCase()}`
+    : undefined;
+
 export function payoutCalls(
   outside: Surroundings,
 ): Pick<BankRails, `${'prepare' | 'create' | 'get'}Payout`> {
@@ -25,12 +30,17 @@ export function payoutCalls(
 
   return {
     async preparePayout(
-      { transferId, customerId, sourceCents, targetCurrency, targetMinor },
+      { transferId, customerId, sourceCents, targetCurrency, targetMinor, reference },
       recipient,
       signal,
     ) {
       await misbehave(behaviour.payouts, signal);
-      const paidTo = [recipient.name, institutionOf(recipient), formatDestinationNumber(recipient)];
+      const paidTo = [
+        recipient.name,
+        institutionOf(recipient),
+        formatDestinationNumber(recipient),
+        reference,
+      ];
       await store
         .insertInto('outside.payouts')
         .values({
@@ -81,6 +91,7 @@ export async function statusOfPayout(
     reason: reason ?? undefined,
     partnerTransactionId: payoutIdOf(transferId),
     costCents,
+    bankReference: bankReferenceOf(transferId, state),
     ...(state === 'unstarted' && dueAt && { expiresAt: dueAt }),
   };
 }
@@ -161,6 +172,7 @@ export function movePayout(
       transferId,
       reason,
       partnerTransactionId: payoutIdOf(transferId),
+      bankReference: bankReferenceOf(transferId, to),
     });
     return true;
   });

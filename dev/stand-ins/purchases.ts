@@ -4,6 +4,7 @@ import {
   field,
   sourceCentsFor,
   targetMinorFor,
+  type PayoutCurrency,
   type PurchaseAmounts,
 } from '@family/core';
 import { bundledRateTable } from '@family/server';
@@ -27,13 +28,13 @@ export interface Swipe {
   forced?: boolean;
 }
 
-const rates = { ...bundledRateTable, USD: '1.000000' };
+const rateTo = (currency: PayoutCurrency) => ({ currency, rate: bundledRateTable[currency] });
 
 export async function swipe(outside: Surroundings, post: PostWebhook, wanted: Swipe) {
   const { merchant, currency = 'USD' } = wanted;
   const amountCents =
-    wanted.amountCents ?? sourceCentsFor(wanted.merchantMinor ?? 0, rates[currency]);
-  const merchantMinor = wanted.merchantMinor ?? targetMinorFor(amountCents, rates[currency]);
+    wanted.amountCents ?? sourceCentsFor(wanted.merchantMinor ?? 0, rateTo(currency));
+  const merchantMinor = wanted.merchantMinor ?? targetMinorFor(amountCents, rateTo(currency));
   const purchase: Purchase = {
     type: 'purchase.updated',
     purchaseId: `purchase-${randomUUID()}`,
@@ -86,7 +87,7 @@ export async function changePurchase(
     ...event,
     merchantMinor:
       cents && cents !== total
-        ? targetMinorFor(cents, rates[event.merchantCurrency])
+        ? targetMinorFor(cents, rateTo(event.merchantCurrency))
         : event.merchantMinor,
   });
   if (act === 'increment')

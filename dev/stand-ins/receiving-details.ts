@@ -1,5 +1,5 @@
 import { createHash, randomInt, randomUUID } from 'node:crypto';
-import { withClabeCheckDigit, type ReceivingRail } from '@family/core';
+import { withCheckDigit, type ReceivingRail } from '@family/core';
 import type { BankRails, DepositEvent, IssuedDetails } from '@family/server';
 import { addMinutes } from 'date-fns';
 import { composeIBAN } from 'ibantools';
@@ -68,7 +68,7 @@ function sampleDetails(rail: ReceivingRail, customerId: string): IssuedDetails {
       bankName: 'Sample Bank Europe',
       bankAddress: 'Musterstraße 1, 10115 Berlin, Germany',
     },
-    spei: { clabe: withClabeCheckDigit(`999180${digits(11)}`), bankName: 'Banco de Muestra' },
+    spei: { clabe: withCheckDigit(`999180${digits(11)}`), bankName: 'Banco de Muestra' },
     usdc: { walletAddress: `0x${hex.slice(0, 40)}`, network: 'Base' },
   };
   return details[rail];

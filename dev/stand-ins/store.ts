@@ -13,7 +13,7 @@ import {
 import type { FastifyBaseLogger } from 'fastify';
 import { sql, type Generated, type Kysely } from 'kysely';
 import type { Behaviour } from './behaviour';
-export type Purchase = PurchaseEvent & { merchantCurrency: 'USD' | PayoutCurrency };
+export type Purchase = PurchaseEvent & { merchantCurrency: PayoutCurrency };
 
 export type Source = 'payments' | 'verification';
 

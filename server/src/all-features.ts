@@ -3,6 +3,10 @@ import { activityRoutes } from './features/activity/routes';
 import { deleteOldLimitRequests } from './features/allowances/limit-requests';
 import { convertDueLimits } from './features/allowances/monthly-limit';
 import { limitRequestRoutes } from './features/allowances/routes';
+import { mailAuthorization } from './features/banks/authorize-debit';
+import { dispatchDueDebits } from './features/banks/dispatch-debits';
+import { payDueProofs } from './features/banks/pay-proofs';
+import { bankRoutes } from './features/banks/routes';
 import { totalLedgerIfDue } from './features/books/reports';
 import { checkDueHolds } from './features/cards/check-due-holds';
 import { cardRoutes } from './features/cards/routes';
@@ -55,6 +59,7 @@ export const router = {
   identity: identityRoutes,
   accounts: { ...accountRoutes, ...activityRoutes },
   receiving: receivingRoutes,
+  banks: bankRoutes,
   recipients: recipientRoutes,
   transfers: transferRoutes,
   plans: planRoutes,
@@ -74,6 +79,8 @@ export const router = {
 export const dueWork = [
   advanceDueTransfers,
   issueDueDetails,
+  payDueProofs,
+  dispatchDueDebits,
   advanceDueDeposits,
   pollDueIdentities,
   sendDueCustomerUpdates,
@@ -105,6 +112,7 @@ export const jobsOf = (services: Services): TaskList => ({
   mailReceipt: (job) => mailReceipt(services, job),
   mailFinalReceipt: (job) => mailFinalReceipt(services, job),
   mailDepositReceipt: (job) => mailDepositReceipt(services, job),
+  mailAuthorization: (job) => mailAuthorization(services, job),
   mailStatement: (job) => mailStatement(services, job),
   reportSecurityEvent: (job) => reportSecurityEvent(services, job),
   mailClosedAccountBalance: (job) => mailClosedAccountBalance(services, job),

@@ -3,7 +3,9 @@ import { sql } from 'kysely';
 import { dueWork, jobsOf, router } from './all-features';
 import { createUploadGate } from './features/identity/upload-gate';
 import { serveLive } from './features/live/serve-live';
+import { addMissingRates } from './features/membership/recent-rates';
 import { serveWebhooks } from './features/partner-events/serve-webhooks';
+import { serveTrackingPages } from './features/transfers/tracking-page';
 import { openPool, queryBuilder, type Database } from './platform/database';
 import { createScheduler } from './platform/due-work';
 import { createHttp, type Tls } from './platform/http';
@@ -45,6 +47,7 @@ export async function createServer({ tls, ...options }: ServerOptions & { tls?: 
   const { db } = services;
 
   await migrate(db);
+  await addMissingRates(db);
   const jobs = await startJobs(pool, jobsOf(services), {
     log,
     timeLimitMs: settings.jobTimeLimitMs,
@@ -69,6 +72,7 @@ export async function createServer({ tls, ...options }: ServerOptions & { tls?: 
     ({ ip, headers }) => ({ services, ip, authorization: headers.authorization }),
     createUploadGate(services),
   );
+  serveTrackingPages(http, services);
   await serveWebhooks(http, services, databaseUrl);
   await serveLive(http, services, databaseUrl);
 

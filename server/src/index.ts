@@ -51,3 +51,5 @@ export { serveWebApp } from './production/serve-web-app';
 export { databaseUrlOf } from './production/server-options';
 export { defaultSettings, type Ports, type Settings } from './services';
 export { warmUp } from './warm-up';
+
+export { proofCodeOf } from './features/banks/pay-proofs';

@@ -1,3 +1,4 @@
+import { payoutCurrencies, type PayoutCurrency } from '@family/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './platform/database';
 import type { KeyedHash } from './platform/secrets';
@@ -17,8 +18,15 @@ export interface Ports {
   verification: Verification;
 }
 
+const corridorFeesCents: Partial<Record<PayoutCurrency, number>> = { USD: 0 };
+const corridorsOff: string[] = [];
+
 export const defaultSettings = {
   sendFeeCents: 199,
+  /** The currencies whose fee is not `sendFeeCents`. */
+  corridorFeesCents,
+  /** The currencies that cannot be sent. */
+  corridorsOff,
   /** A transfer is refunded if the partner's price exceeds our quote by both tolerances. */
   priceToleranceCents: 2_00,
   priceToleranceBasisPoints: 100,
@@ -26,6 +34,9 @@ export const defaultSettings = {
   approvalAboveCents: 100_00,
   unsupportedCountries: ['CU', 'IR', 'KP'],
   retentionYears: 5,
+  /** The most that can be added from a bank in 24 hours: at first, and once a debit is too old to be disputed. */
+  firstDebitLimitCents: 1_000_00,
+  debitLimitCents: 5_000_00,
   databaseConnections: 10,
   partnerTimeLimitMs: 8_000,
   /** Issuers wait a few seconds for a card decision, and ask once more after a failure. */
@@ -51,9 +62,17 @@ export type Settings = typeof defaultSettings & {
   regulator: string;
   /** The web app's origin, which links in mail lead to. */
   appUrl: string;
+  /** This server's own origin, which tracking links lead to, if it does not also serve the web app. */
+  serverUrl?: string;
   /** Our reverse proxies' addresses. Callers behind an unlisted proxy share one rate limit. */
   trustedProxies?: string[];
 };
+
+export const sendFeeCentsOf = (settings: Settings, currency: PayoutCurrency) =>
+  settings.corridorFeesCents[currency] ?? settings.sendFeeCents;
+
+export const offeredCurrenciesOf = ({ corridorsOff }: Settings) =>
+  payoutCurrencies.filter((currency) => !corridorsOff.includes(currency));
 
 /** The dependencies that every use case receives. */
 export interface Services extends Ports {

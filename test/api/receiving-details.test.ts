@@ -1,7 +1,8 @@
 import { parseClabe, parseIban } from '@family/core';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
-import { atOnce } from '../support/outcomes';
+import { pagesOf } from '../support/documents';
+import { atOnce, outcome } from '../support/outcomes';
 
 const { world, person } = await startApi();
 
@@ -62,3 +63,26 @@ test.each(['fail', 'hang'])(
     expect(await list(maria)).toMatchObject([{ id, state: 'active' }]);
   },
 );
+
+test('the letter for an employer has the details and a form, and the one for SPEI is in Spanish too', async () => {
+  const maria = await person();
+  const path = `/v1/accounts/${maria.accountId}/receiving-details`;
+  expect(outcome(await maria.try('GET', `${path}/ach_wire/letter`))).toBe('not_in_that_state');
+  for (const rail of ['ach_wire', 'spei']) await maria.post(path, { rail });
+  await world.runDue();
+  const [{ accountNumber, routingNumber }, { clabe }] = (await maria.get(path)).items;
+
+  expect(await pagesOf(await maria.get(`${path}/ach_wire/letter`))).toEqual([
+    expect.arrayContaining([
+      `Account number ${accountNumber}`,
+      `Routing number ${routingNumber}`,
+      'Account type Checking',
+      'Account holder Maria Santos Reyes',
+      'Signature',
+    ]),
+  ]);
+  expect(await pagesOf(await maria.get(`${path}/spei/letter`))).toEqual([
+    expect.arrayContaining(['Confirmation of account details', `CLABE ${clabe}`]),
+    expect.arrayContaining(['Constancia de datos de la cuenta', `CLABE ${clabe}`]),
+  ]);
+});

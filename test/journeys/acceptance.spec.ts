@@ -62,7 +62,7 @@ test('acceptance check 5: an IBAN with a wrong checksum cannot be saved', async 
   const maria = await signedIn();
   await phone.tab('Send');
   await phone.tap('Add recipient');
-  await phone.control('radio', 'EUR').click();
+  await phone.tap(/^Spain/);
   await phone.type('IBAN', 'ES88 9999 0001 4100 0000 7310');
   await phone.type('Full name on the account', 'Jose Santos');
   await phone.tap('Save recipient');

@@ -46,6 +46,7 @@ test('a new address signs up, is paid, and sends ₱10,000 to a GCash wallet', a
   await phone.sees('Add someone you send money to.');
   await check();
   await phone.tap('Add recipient');
+  await phone.tap(/^Philippines/);
   await phone.type('Mobile number', '0917 555 4567');
   await phone.type('Full name on the account', 'Luzviminda Santos');
   await phone.type('Nickname (optional)', 'Nanay');

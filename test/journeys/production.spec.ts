@@ -42,6 +42,7 @@ async function receiveBySpei(phone, { grid }, userId) {
 async function sendDespiteName(phone) {
   await phone.tab('Send');
   await phone.tap('Add recipient');
+  await phone.tap(/^Philippines/);
   await phone.type('Mobile number', '0917 555 4103');
   await phone.type('Full name on the account', 'Luz Santos');
   await phone.pick("What it's for", 'Medical costs');

@@ -1,7 +1,7 @@
 import { gcash } from '../support/callers';
 import { expect, test } from './support/journey';
 
-test('bank recipients in all three currencies are saved as pasted, and found by search', async ({
+test('bank recipients in three currencies are saved as pasted, and found by search', async ({
   phone,
   signedIn,
 }) => {
@@ -15,6 +15,7 @@ test('bank recipients in all three currencies are saved as pasted, and found by 
   }
   await phone.tab('Send');
   await add('Nin\u0303o Pen\u0303a', async () => {
+    await phone.tap(/^Philippines/);
     await phone.control('radio', 'Bank').click();
     await phone.pick('Bank', 'BPI');
     await phone.type('Account number', '0000-5520-8');
@@ -22,15 +23,16 @@ test('bank recipients in all three currencies are saved as pasted, and found by 
     await phone.type('Account number', '0000-5520-86');
   });
   await add('Lupe', async () => {
-    await phone.control('radio', 'MXN').click();
+    await phone.tap(/^Mexico/);
     await phone.type('CLABE', '012');
     await phone.sees('Bank: BBVA Mexico');
     await phone.type('CLABE', '012-180-00000004821-3');
   });
   await add("Jose O'Neil", async () => {
-    await phone.control('radio', 'EUR').click();
+    await phone.type('Search countries', 'spa');
+    await phone.tap(/^Spain/);
     await phone.type('IBAN', 'IBAN: es89 9999 0001 4100 0000 7310');
-    await expect(phone.button('Country: Spain')).toBeVisible();
+    await expect(phone.button('Send to: Spain')).toBeVisible();
   });
 
   expect((await maria.get('/v1/recipients')).items).toMatchObject([
@@ -81,10 +83,12 @@ test('a number that is already saved is named, and a draft can be cleared', asyn
   await phone.tab('Send');
   await phone.sees('Nanay');
   await phone.tap('Add recipient');
+  await phone.tap(/^Philippines/);
   await phone.type('Mobile number', '+63 917 555 4567');
   await phone.sees('You already have this account as Nanay.');
 
   await phone.tap('Clear');
+  await phone.tap(/^Philippines/);
   await expect(phone.field('Mobile number')).toHaveValue('');
 });
 
@@ -95,7 +99,8 @@ test('someone new joins the plan, whose loss is mentioned when they are deleted'
 }) => {
   const { pin } = await signedIn();
   await page.goto('/plans');
-  for (const button of ['New plan', 'Add someone', /^Someone new/]) await phone.tap(button);
+  for (const button of ['New plan', 'Add someone', /^Someone new/, /^Philippines/])
+    await phone.tap(button);
   await phone.type('Mobile number', gcash.mobile);
   await phone.type('Full name on the account', 'Luz Santos');
   await phone.tap('Save recipient');
@@ -111,4 +116,26 @@ test('someone new joins the plan, whose loss is mentioned when they are deleted'
   await phone.tap('Delete recipient');
   await phone.sees('Add someone you send money to.');
   await expect(phone.button(/^Plans/)).toBeVisible();
+});
+
+test('a whole chat message fills the form, from the clipboard or in a field', async ({
+  page,
+  context,
+  phone,
+  signedIn,
+}) => {
+  await signedIn();
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/recipients/new');
+  await phone.tap(/^Philippines/);
+  await phone.type('Mobile number', 'BDO 0012 3456 7890 Maria Cruz');
+  await expect(phone.button('Bank: BDO')).toBeVisible();
+  await expect(phone.field('Account number')).toHaveValue('001234567890');
+  await expect(phone.field('Full name on the account')).toHaveValue('Maria Cruz');
+
+  await page.evaluate(() => navigator.clipboard.writeText('Mi CLABE es 012180000000048213'));
+  await phone.tap('Paste their message');
+  await expect(phone.button('Send to: Mexico')).toBeVisible();
+  await page.reload();
+  await expect(phone.field('CLABE')).toHaveValue('012180000000048213');
 });

@@ -39,6 +39,15 @@ export function partnerCalls(run, partner) {
     return status;
   }
 
+  // The run itself reports what becomes of a debit.
+  async function startDebit({ movementId }) {
+    const debit = run.depositsById.get(movementId);
+    if (run.faulty && debit.chance.percent(15)) timeOut(run, 'startDebit', 'before');
+    debit.started = true;
+    if (run.faulty && debit.chance.percent(15)) timeOut(run, 'startDebit', 'after');
+    return 'started';
+  }
+
   const heard = (event) => {
     if (event) hear(run, event);
     return event;
@@ -47,6 +56,7 @@ export function partnerCalls(run, partner) {
   return {
     ...partner,
     settle,
+    startDebit,
     preparePayout: (quote, ...rest) =>
       aboutPayout('preparePayout', quote.transferId, quote, ...rest),
     createPayout: (quote, ...rest) => aboutPayout('createPayout', quote.transferId, quote, ...rest),

@@ -25,6 +25,7 @@ export async function startRun(seed, databaseUrl) {
     finished: [],
     unconfirmed: [],
     credited: [],
+    debits: [],
     depositsById: new Map(),
     purchasesById: new Map(),
     unconverted: new Set(),

@@ -1,5 +1,6 @@
 import { normalBehaviour } from '@family/dev';
 import { throwawayDatabase } from '../support/test-world';
+import { debitBank, endDebitHold, spendThenReturnDebit } from './acts/bank-debits';
 import { freezeCard, replaceCard, unfreezeCard } from './acts/cards';
 import { closeAccount, finishClosing } from './acts/closing';
 import { changeLimit, invite, lookAtAccount, openAccount, removeMember } from './acts/family';
@@ -31,6 +32,9 @@ const acts = [
   [60, receive],
   [15, decideDeposit],
   [4, reverseDeposit],
+  [16, debitBank],
+  [20, endDebitHold],
+  [6, spendThenReturnDebit],
   [80, send],
   [3, sendSavings],
   [20, cancelSend],

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sampleIdentity } from '@family/dev';
 import { expect } from 'vitest';
+import { addMoney, linkBank, provedBank } from './banks';
 import { dollars, invite } from './invitations';
 import { jobsTried } from './notices';
 import { outcome, verdict } from './outcomes';
@@ -15,6 +16,7 @@ import { mailedCode, signIn } from './signing-in';
 const steps = [
   // First, because the weeks that it takes would sweep away the quotes and codes of the others.
   earnRewards,
+  addFromBank,
   receive,
   send,
   useCard,
@@ -72,6 +74,16 @@ async function earnRewards(her, { goTo }) {
   expect(await her.activity('?type=reward')).toHaveLength(1);
 }
 
+async function addFromBank(her, { world, goTo, erased, retained }) {
+  await linkBank(her, { name: erased('Osprey Savings'), accountNumber: erased('61550917342') });
+  const bank = await provedBank(world, her, {
+    name: retained('Kingfisher Trust', 'bank_debits', 'linked_banks', 'transactions'),
+    accountNumber: retained('48802213775', 'linked_banks'),
+  });
+  await succeeds(addMoney(her, bank, 25_00));
+  for (const day of ['04', '07']) await goTo(`2027-04-${day}T12:00:00Z`);
+}
+
 async function receive(her, { world, erased, retained }) {
   const path = `/v1/accounts/${her.accountId}/receiving-details`;
   for (const rail of ['ach_wire', 'sepa', 'spei', 'usdc']) await her.post(path, { rail });
@@ -98,6 +110,12 @@ async function send(her, { world, erased, retained }) {
     accountNumber: retained('0047718265', 'quotes', 'transfers'),
   };
   await her.send({ sourceCents: 40_00, note: erased('Dialysis copay') }, paid);
+  const order = her.order(await her.quote({ sourceCents: 5_00 }, paid));
+  const shared = await her.post('/v1/transfers', {
+    ...order,
+    message: retained('Ward 7 bed 12', 'transfers'),
+  });
+  erased((await her.post(`/v1/transfers/${shared.id}/tracking-link`)).url.split('/').at(-1));
   // As search keeps them.
   for (const label of ['teofilomacaraeg', 'titopilo', 'dialysiscopay']) erased(label);
   const returned = await her.send({ sourceCents: 30_00 }, paid);

@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
+import { payoutRails } from '../corridors/rails';
+import { debitReturnReasons } from '../rules/bank-debit';
 import { declineReasons } from '../rules/purchase';
-import { payoutRails } from '../rules/quote';
 import { transferStates } from '../rules/transfer-states';
 import { choice, group, id, instant, line, matching } from './fields';
 import { depositNeeds, depositRails, depositStates } from './receiving';
@@ -82,6 +83,10 @@ const transactionDetail = transaction.shape({
       /** The message or invoice number that the payer sent with the money. */
       memo: reply.text().nullable(),
       network: reply.text().nullable(),
+      /** For a bank debit: when its money should be available, and why it came back, if it did. */
+      expectedOn: reply.text().nullable(),
+      returnReason: reply.oneOf(debitReturnReasons).nullable(),
+      cancellable: reply.flag(),
       timeline: reply.timeline(depositStates),
     })
     .nullable(),

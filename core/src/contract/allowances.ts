@@ -1,10 +1,10 @@
 import type { InferType } from 'yup';
-import { payoutCurrencies } from '../money/currency';
+import { payoutCurrencies } from '../corridors/corridors';
 import { confirmation, group, id, line, minorUnits } from './fields';
-import * as reply from './reply-fields';
 import { route } from './route';
 import { byAccount, byId, checked, nothing, stripped } from './schema';
 import { statedAmount } from './stated-amounts';
+import * as reply from './reply-fields';
 
 const limitRequest = reply.record({
   id: reply.id(),

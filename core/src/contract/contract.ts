@@ -1,6 +1,7 @@
 import { activity } from './activity';
 import { agreements } from './agreements';
 import { limitRequests } from './allowances';
+import { banks } from './banks';
 import { cards } from './cards';
 import { cases } from './cases';
 import { documents } from './documents';
@@ -27,6 +28,7 @@ export const contract = {
   identity,
   accounts: { ...accounts, ...activity },
   receiving,
+  banks,
   recipients,
   transfers,
   plans,

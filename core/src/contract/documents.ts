@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 import { choice, group, id, matching } from './fields';
+import { receivingRails } from './receiving';
 import { fileRoute, route } from './route';
 import { byAccount, byId, checked, stripped } from './schema';
 import * as reply from './reply-fields';
@@ -42,6 +43,13 @@ export const documents = {
     'session',
     "A transfer's receipt, as a PDF",
   ).input(byId),
+
+  accountLetter: fileRoute(
+    'GET',
+    '/v1/accounts/{accountId}/receiving-details/{rail}/letter',
+    'session',
+    "A rail's receiving details, as a PDF for an employer or a client",
+  ).input(checked(group({ accountId: id(), rail: choice(receivingRails).required() }))),
 
   depositReceipt: fileRoute(
     'GET',

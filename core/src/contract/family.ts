@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
+import { payoutCurrencies } from '../corridors/corridors';
 import { parseEmail } from '../input/credentials';
-import { payoutCurrencies } from '../money/currency';
 import { kycStates, visibilities } from '../rules/access';
 import { countryCodes } from '../translations/countries';
 import { card } from './cards';
@@ -17,10 +17,10 @@ import {
   typed,
   version,
 } from './fields';
-import * as reply from './reply-fields';
 import { route } from './route';
 import { byAccount, byId, byIdConfirmed, checked, nothing, stripped } from './schema';
 import { statedAmount, statedLimit } from './stated-amounts';
+import * as reply from './reply-fields';
 
 const terms = group({
   nickname: line(40),

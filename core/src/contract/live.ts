@@ -15,6 +15,7 @@ export const liveSubjects = [
   'recipient',
   'receiving_detail',
   'deposit',
+  'bank',
   'transfer',
   'purchase',
   'reward',

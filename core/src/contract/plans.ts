@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
+import { payoutCurrencies } from '../corridors/corridors';
 import { parseDay } from '../input/identity';
-import { payoutCurrencies } from '../money/currency';
 import { MAX_PLAN_SENDS, planRepeats } from '../rules/plan';
 import {
   choice,
@@ -14,10 +14,10 @@ import {
   typed,
   version,
 } from './fields';
-import * as reply from './reply-fields';
 import { route } from './route';
 import { byAccount, byId, checked, nothing, stripped } from './schema';
 import { preparedSend, quote, transfer } from './transfers';
+import * as reply from './reply-fields';
 
 const plannedSend = group({
   recipientId: id(),

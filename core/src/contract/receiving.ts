@@ -6,7 +6,7 @@ import { byAccount, checked, stripped } from './schema';
 import * as reply from './reply-fields';
 
 export const receivingRails = ['ach_wire', 'sepa', 'spei', 'usdc'] as const;
-export const depositRails = ['ach', 'wire', 'sepa', 'spei', 'usdc'] as const;
+export const depositRails = ['ach', 'wire', 'sepa', 'spei', 'usdc', 'bank_debit'] as const;
 export const depositStates = ['pending', 'held', 'completed', 'reversed'] as const;
 
 /** EU rules can make the owner say whose wallet sent USDC, or prove that it is their own. */

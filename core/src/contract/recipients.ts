@@ -1,27 +1,43 @@
-import type { InferType, StringSchema } from 'yup';
-import { parseClabe } from '../input/clabe';
-import { parseIban } from '../input/iban';
+import type { InferType } from 'yup';
+import {
+  corridors,
+  isPayoutCurrency,
+  payoutCurrencies,
+  payoutTypes,
+  payoutTypesOf,
+} from '../corridors/corridors';
+import { destinationFields, type DestinationField } from '../corridors/fields';
 import { parseName } from '../input/identity';
-import { parsePhilippineAccountNumber, parsePhilippineMobile } from '../input/philippine-numbers';
-import { philippineBanks } from '../institutions/philippine-banks';
-import { walletProviders } from '../institutions/philippine-wallets';
-import { payoutCurrencies } from '../money/currency';
 import { purposes } from '../rules/purpose';
 import { countryCodes } from '../translations/countries';
-import { choice, confirmation, country, group, id, line, typed, version } from './fields';
+import { choice, confirmation, country, group, id, line, text, typed, version } from './fields';
 import { route } from './route';
 import { byId, checked, nothing, stripped } from './schema';
 import * as reply from './reply-fields';
 
-export const payoutTypes = ['wallet', 'bank'] as const;
-
-/** Requires a field for one kind of destination, such as `PHP bank`, and drops it otherwise. */
-function onlyFor<Field extends StringSchema>(kind: string, field: Field): Field {
-  return field.when(['currency', 'payoutType'], (chosen: unknown[]) =>
-    kind.split(' ').every((part, index) => chosen[index] === part)
-      ? field.required()
-      : field.strip(),
+/** A field that is required by the payout methods that have it, and dropped otherwise. */
+function destinationField(name: DestinationField) {
+  const dependsOn = ['currency', 'payoutType', ...(name === 'walletAddress' ? ['network'] : [])];
+  return text().when(
+    dependsOn,
+    ([currency, payoutType, network]: (string | undefined)[], unused) => {
+      const type = payoutTypes.find((each) => each === payoutType);
+      const rule =
+        isPayoutCurrency(currency) && type && corridors[currency].methods[type]?.fields[name];
+      if (!rule) return unused.strip();
+      if ('parse' in rule) return typed((value) => rule.parse(value, { network })).required();
+      return choice(
+        'choices' in rule ? rule.choices : rule.institutions.map(({ code }) => code),
+      ).required();
+    },
   );
+}
+
+/** Builds an object with one entry for each destination field. */
+function perDestinationField<Value>(valueOf: (name: DestinationField) => Value) {
+  const entries = destinationFields.map((name) => [name, valueOf(name)]);
+  const built: Record<DestinationField, Value> = Object.fromEntries(entries);
+  return built;
 }
 
 const names = group({
@@ -35,15 +51,14 @@ export const recipientFields = names.shape({
   currency: choice(payoutCurrencies).required(),
   payoutType: choice(payoutTypes)
     .required()
-    .when('currency', ([currency], type) =>
-      currency === 'PHP' ? type : type.notOneOf(['wallet'], 'banks_only'),
-    ),
-  bankCode: onlyFor('PHP bank', choice(philippineBanks.map((bank) => bank.code))),
-  accountNumber: onlyFor('PHP bank', typed(parsePhilippineAccountNumber)),
-  walletProvider: onlyFor('PHP wallet', choice(walletProviders)),
-  mobile: onlyFor('PHP wallet', typed(parsePhilippineMobile)),
-  clabe: onlyFor('MXN bank', typed(parseClabe)),
-  iban: onlyFor('EUR bank', typed(parseIban)),
+    .when('currency', ([currency], type) => {
+      const [only, other] = isPayoutCurrency(currency) ? payoutTypesOf(currency) : [];
+      if (!only || other) return type;
+      return only === 'bank'
+        ? type.notOneOf(['wallet'], 'banks_only')
+        : type.notOneOf(['bank'], 'wallets_only');
+    }),
+  ...perDestinationField(destinationField),
 });
 
 export const recipientDetails = reply.record({
@@ -52,18 +67,15 @@ export const recipientDetails = reply.record({
   country: reply.oneOf(countryCodes),
   currency: reply.oneOf(payoutCurrencies),
   payoutType: reply.oneOf(payoutTypes),
-  bankCode: reply.text().nullable(),
-  accountNumber: reply.text().nullable(),
-  walletProvider: reply.oneOf(walletProviders).nullable(),
-  mobile: reply.text().nullable(),
-  clabe: reply.text().nullable(),
-  iban: reply.text().nullable(),
+  ...perDestinationField(() => reply.text().nullable()),
 });
 
 const recipient = recipientDetails.shape({
   id: reply.id(),
   ownerId: reply.id(),
   purpose: reply.oneOf(purposes),
+  /** The message that went with the last send. It goes with the next too, unless that gives another. */
+  message: reply.text().nullable(),
   /** Send this back with an edit, to detect a concurrent change. */
   version: reply.text(),
   /** How many of the caller's plans pay this recipient. */
@@ -80,7 +92,24 @@ export type Recipient = InferType<typeof recipient>;
 export const detailsOfRecipient = (saved: RecipientDetails): RecipientDetails =>
   recipientDetails.cast(saved, { stripUnknown: true });
 
+const institution = reply.record({
+  /** The value for `bankCode`, `walletProvider` or `network`. */
+  code: reply.text(),
+  name: reply.text(),
+  shortName: reply.text().nullable(),
+  payoutType: reply.oneOf(payoutTypes),
+});
+
 export const recipients = {
+  institutions: route(
+    'GET',
+    '/v1/institutions',
+    'public',
+    'The banks, wallets or networks to pick from for a currency',
+  )
+    .input(checked(group({ currency: choice(payoutCurrencies).required() })))
+    .output(stripped(reply.record({ items: reply.list(institution) }))),
+
   list: route('GET', '/v1/recipients', 'session', 'Saved recipients').output(
     stripped(reply.record({ items: reply.list(recipient) })),
   ),

@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { payoutCurrencies } from '../corridors/corridors';
 import * as reply from './reply-fields';
 
 /** Fees in cents. Null means that the account does not offer that service. */
@@ -10,6 +11,7 @@ const feeSchedule = reply.record({
   balanceInquiry: reply.integer(),
   customerService: reply.integer(),
   inactivity: reply.integer(),
+  /** The usual fee. `corridors` has each currency's. */
   send: reply.integer(),
 });
 
@@ -20,6 +22,10 @@ export const terms = reply.record({
   supportEmail: reply.text(),
   supportPhone: reply.text(),
   feesCents: feeSchedule,
+  /** The currencies that can be sent, each with its fee. */
+  corridors: reply.list(
+    reply.record({ currency: reply.oneOf(payoutCurrencies), feeCents: reply.integer() }),
+  ),
   unsupportedCountries: reply.list(reply.text()),
 });
 

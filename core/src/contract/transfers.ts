@@ -1,15 +1,16 @@
 import { mixed, type InferType } from 'yup';
-import { payoutCurrencies } from '../money/currency';
+import { payoutCurrencies } from '../corridors/corridors';
+import { payoutRails } from '../corridors/rails';
 import { isRefusal } from '../refusals';
 import { purposes } from '../rules/purpose';
-import { payoutRails, sendWarnings } from '../rules/quote';
+import { sendWarnings } from '../rules/quote';
 import { nameChecks } from '../rules/recipient-check';
 import { MAX_NOTE_LENGTH } from '../rules/send';
 import { failureReasons, transferStates } from '../rules/transfer-states';
-import { choice, confirmation, group, id, line, minorUnits } from './fields';
+import { choice, confirmation, group, id, line, matching, minorUnits, text } from './fields';
 import { recipientDetails } from './recipients';
 import { route } from './route';
-import { byAccount, byId, checked, stripped } from './schema';
+import { byId, checked, nothing, stripped } from './schema';
 import * as reply from './reply-fields';
 
 const quoteRequest = group({
@@ -21,17 +22,30 @@ const quoteRequest = group({
   targetCurrency: choice(payoutCurrencies),
 });
 
-const priced = reply.record({
-  id: reply.id(),
-  accountId: reply.id(),
-  recipientId: reply.id(),
-  /** A copy of the recipient's details. Later edits to the saved recipient do not change it. */
-  recipient: recipientDetails,
+const amountInQuery = () => matching(/^[1-9]\d{0,10}$/);
+
+const priceRequest = group({
+  currency: choice(payoutCurrencies).required(),
+  sourceCents: amountInQuery(),
+  targetMinor: amountInQuery(),
+});
+
+const figures = reply.record({
   sourceCents: reply.integer(),
   targetCurrency: reply.oneOf(payoutCurrencies),
   targetMinor: reply.integer(),
   rate: reply.text(),
   feeCents: reply.integer(),
+});
+
+const priced = figures.shape({
+  id: reply.id(),
+  accountId: reply.id(),
+  recipientId: reply.id(),
+  /** A copy of the recipient's details. Later edits to the saved recipient do not change it. */
+  recipient: recipientDetails,
+  /** Goes with the money, to the recipient's statement. In a quote, it is the one that was sent last time. */
+  message: reply.text().nullable(),
   /** Which of the two amounts the person typed. The other was derived from it. */
   typedSide: reply.oneOf(['source', 'target']),
   rail: reply.oneOf(payoutRails),
@@ -61,6 +75,10 @@ export const transfer = priced.shape({
   userId: reply.id(),
   quoteId: reply.id(),
   reference: reply.text(),
+  /** The number by which the recipient's bank can trace the payment, if the partner gives one. */
+  bankReference: reply.text().nullable(),
+  /** When the tracking link stops working. Null if none was made, or it was switched off. */
+  trackingExpiresAt: reply.instant().nullable(),
   /** The sender's private note. Null for everyone else. */
   note: reply.text().nullable(),
   /** The plan occurrence that this transfer was sent for, if any. */
@@ -95,18 +113,28 @@ export const preparedSend = reply.record({
 });
 
 export type PreparedSend = InferType<typeof preparedSend>;
+export type PriceRequest = InferType<typeof priceRequest>;
 export type QuoteRequest = InferType<typeof quoteRequest>;
 export type Quote = InferType<typeof quote>;
 export type Transfer = InferType<typeof transfer>;
 
 export const transfers = {
+  price: route(
+    'GET',
+    '/v1/price',
+    'public',
+    "Today's price for a send, given exactly one of its amounts. It is not held.",
+  )
+    .input(checked(priceRequest))
+    .output(stripped(figures.shape({ minCents: reply.integer() }))),
+
   maximum: route(
     'GET',
     '/v1/accounts/{accountId}/maximum-send',
     'session',
-    'The most one send can be',
+    "The most one send can be, with the given recipient's fee or the usual one",
   )
-    .input(byAccount)
+    .input(checked(group({ accountId: id(), recipientId: id().optional() })))
     .output(stripped(reply.record({ sourceCents: reply.integer().nullable() }))),
 
   recent: route(
@@ -126,12 +154,41 @@ export const transfers = {
     'Send a quote. An id sent again returns its transfer',
   )
     .meta({ guard: 'pin', decidesResetHold: true })
-    .input(checked(group({ id: id(), quoteId: id(), note: line(MAX_NOTE_LENGTH), confirmation })))
+    .input(
+      checked(
+        group({
+          id: id(),
+          quoteId: id(),
+          note: line(MAX_NOTE_LENGTH),
+          /** If left out, the last message to this recipient is used. Empty text sends none. */
+          message: text(),
+          confirmation,
+        }),
+      ),
+    )
     .output(stripped(transfer)),
 
   get: route('GET', '/v1/transfers/{id}', 'session', 'One transfer')
     .input(byId)
     .output(stripped(transfer)),
+
+  track: route(
+    'POST',
+    '/v1/transfers/{id}/tracking-link',
+    'session',
+    'A link at which the recipient can follow a transfer',
+  )
+    .input(byId)
+    .output(stripped(reply.record({ url: reply.text(), expiresAt: reply.instant() }))),
+
+  untrack: route(
+    'DELETE',
+    '/v1/transfers/{id}/tracking-link',
+    'session',
+    'Switch the tracking link off',
+  )
+    .input(byId)
+    .output(nothing),
 
   cancel: route('POST', '/v1/transfers/{id}/cancel', 'session', 'Cancel a pending transfer')
     .input(byId)

@@ -98,3 +98,24 @@ test('whatever is accepted keeps every digit that was typed, in order', () => {
     seeded,
   );
 });
+
+test.each([
+  ['INR', 'en-US', '1,00,000', 100_000_00],
+  ['INR', 'es-ES', 'Rs. 12,34,567.50/-', 1_234_567_50],
+  ['INR', 'es-ES', '₹5,000', 5_000_00],
+  ['USD', 'en-US', '1,00,000', 'not_a_number'],
+  ['COP', 'en-US', '$ 2.500.000', 2_500_000_00],
+  ['COP', 'en-US', "2'500.000,50", 2_500_000_50],
+  ['COP', 'en-US', '50.000', 50_000_00],
+  ['GTQ', 'es-GT', 'Q.1,250.75', 1_250_75],
+  ['GBP', 'en-GB', '£80', 80_00],
+  ['USD', 'en-US', 'Q500', 'other_currency'],
+  ['USD', 'en-US', '5 USDC', 'other_currency'],
+  ['USDC', 'en-US', '12.345678 USDC', 12_345_678],
+  ['USDC', 'en-US', '1.250', 1_250_000],
+  ['USDC', 'en-US', '1,250', 1_250_000_000],
+  ['USDC', 'en-US', '1.2345678', 'six_decimals'],
+])('in %s and %s, %j gives %s', (currency, locale, typed, result) => {
+  const { minor, reason } = parseAmount(typed, { locale, currency });
+  expect(minor ?? reason).toBe(result);
+});

@@ -1,9 +1,8 @@
-import { MAX_MINOR, type PayoutCurrency } from '../money/currency';
+import { corridors, payoutCurrencies, type PayoutCurrency } from '../corridors/corridors';
+import { decimalsOf, MAX_MINOR } from '../money/currency';
 import { numberMarksOf } from '../money/number-marks';
 import { reject } from './parsed';
 import { cleanNumber } from './text';
-
-type TypedCurrency = 'USD' | PayoutCurrency;
 
 export type AmountProblem =
   | 'empty'
@@ -12,58 +11,94 @@ export type AmountProblem =
   | 'exponent'
   | 'other_currency'
   | 'too_many_decimals'
+  | 'no_decimals'
+  | 'six_decimals'
   | 'ambiguous_separator'
   | 'too_large';
 
 type ParsedAmount = { ok: true; minor: number } | { ok: false; reason: AmountProblem };
 
-const onEitherSide = (sign: string) => ({
-  leading: new RegExp(`^((${sign}) ?)+`),
-  // A sign after a letter is part of another currency's sign, like the $ of MX$ or the P of GBP.
-  trailing: new RegExp(`([^A-Z ])( ?(${sign}))+$`),
-});
+interface Typing {
+  locale: string;
+  currency: PayoutCurrency;
+}
 
-const signs = {
-  USD: onEitherSide('US\\$|USD|DOLLARS?|\\$'),
-  PHP: onEitherSide('PHP|PESOS?|₱|P'),
-  // Mexicans write their peso with a bare dollar sign.
-  MXN: onEitherSide('ME?X\\$|MXN|PESOS?|\\$'),
-  EUR: onEitherSide('EUROS?|EUR|€'),
-};
+function withoutSigns(typed: string, currency: PayoutCurrency): string {
+  const sign = [`${currency}(?![A-Z])`, corridors[currency].writtenAs].join('|');
+  return (
+    typed
+      .replace(new RegExp(`^((${sign}) ?)+`), '')
+      // A sign after a letter is part of another currency's sign, like the $ of MX$ or the P of GBP.
+      .replace(new RegExp(`([^A-Z ])( ?(${sign}))+$`), '$1')
+  );
+}
 
-const anyCurrency = /\p{Sc}|USD|PHP|MXN|EUR|GBP|CAD|DOLLAR|PESO|^P ?\d/u;
+const anyCurrency = new RegExp(
+  `\\p{Sc}|${payoutCurrencies.join('|')}|CAD|DOLLAR|PESO|^(P|Q|RS)\\.? ?\\d`,
+  'u',
+);
 const LONGEST_AMOUNT = 40;
 
 /** Parses an amount as people type or paste it. Ambiguous input is rejected, never guessed at. */
-export function parseAmount(
-  text: string,
-  { locale, currency }: { locale: string; currency: TypedCurrency },
-): ParsedAmount {
+export function parseAmount(text: string, typing: Typing): ParsedAmount {
   const typed = cleanNumber(text).toUpperCase();
   if (typed.length > LONGEST_AMOUNT) return reject('too_large');
 
-  const { leading, trailing } = signs[currency];
-  const figure = typed.replace(leading, '').replace(trailing, '$1');
+  const figure = withoutSigns(typed, typing.currency);
   if (figure === '') return reject('empty');
   if (/^[\p{Pd}−(]|[\p{Pd}−]$/u.test(figure)) return reject('negative');
   if (anyCurrency.test(figure)) return reject('other_currency');
   if (/\dE[+-]?\d/.test(figure)) return reject('exponent');
   // An Arabic keypad has a decimal mark (٫), a thousands mark (٬), and an ambiguous comma (،).
-  if (/٫\d{3}/.test(figure)) return reject('too_many_decimals');
-  return readFigure(figure.replace(/['’٬]/g, ' ').replace(/٫/g, '.').replace(/،/g, ','), locale);
+  const decimals = decimalsOf(typing.currency);
+  if ((/٫(\d*)/.exec(figure)?.[1]?.length ?? 0) > decimals) return tooPrecise(decimals);
+
+  // Colombians mark millions with an apostrophe, and thousands with a dot: 2'500.000.
+  const apostrophe = corridors[typing.currency].grouping === 'dots' ? '.' : ' ';
+  return readFigure(
+    figure.replace(/['’٬]/g, apostrophe).replace(/٫/g, '.').replace(/،/g, ','),
+    typing,
+  );
 }
 
-function readFigure(figure: string, locale: string): ParsedAmount {
-  const loneMark = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(figure)?.[1];
-  if (loneMark && loneMark !== numberMarksOf(locale).group) return reject('ambiguous_separator');
+function tooPrecise(decimals: number): ParsedAmount {
+  if (decimals === 2) return reject('too_many_decimals');
+  return reject(decimals === 0 ? 'no_decimals' : 'six_decimals');
+}
+
+/** Whether the mark in a figure like `1.200` separates thousands or decimals. Null if that is unclear. */
+function meaningOfLoneMark(mark: string, { locale, currency }: Typing) {
+  const { group, decimal } = numberMarksOf(locale);
+  const { grouping } = corridors[currency];
+  const localMark = grouping && { dots: '.', lakhs: ',' }[grouping];
+  if (mark === group || mark === localMark || decimalsOf(currency) === 0) return 'thousands';
+  return mark === decimal && decimalsOf(currency) > 2 ? 'decimals' : null;
+}
+
+function readFigure(typed: string, typing: Typing): ParsedAmount {
+  const loneMark = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(typed)?.[1];
+  const meaning = loneMark && meaningOfLoneMark(loneMark, typing);
+  if (meaning === null) return reject('ambiguous_separator');
+
+  const isInLakhs =
+    corridors[typing.currency].grouping === 'lakhs' &&
+    /^[1-9]\d?(,\d\d)+,\d{3}(\.\d*)?$/.test(typed);
+  // A fourth digit shows that the three before it are decimals.
+  const figure =
+    (isInLakhs ? typed.replaceAll(',', '') : typed) + (meaning === 'decimals' ? '0' : '');
 
   // The whole part is grouped in threes by one mark, or not at all. Any other mark is the decimal.
   const parts = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*|\d*)(?:([.,])(\d*))?$/.exec(figure);
-  const [, whole = '', groupMark, decimalMark, fraction = ''] = parts ?? [];
-  if (whole + fraction === '') return reject('not_a_number');
+  const [, whole = '', groupMark, decimalMark, typedFraction = ''] = parts ?? [];
+  if (whole + typedFraction === '') return reject('not_a_number');
   if (groupMark && groupMark === decimalMark) return reject('not_a_number');
-  if (fraction.length > 2) return reject('too_many_decimals');
 
-  const minor = BigInt(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));
+  const decimals = decimalsOf(typing.currency);
+  // Banks print `,00` even after a currency that has no decimals.
+  const fraction =
+    decimals === 0 && typedFraction === '00' && whole.length > 3 ? '' : typedFraction;
+  if (fraction.length > decimals) return tooPrecise(decimals);
+
+  const minor = BigInt(whole.replace(/\D/g, '') + fraction.padEnd(decimals, '0'));
   return minor > MAX_MINOR ? reject('too_large') : { ok: true, minor: Number(minor) };
 }

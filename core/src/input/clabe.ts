@@ -1,4 +1,5 @@
 import { mexicanBanks } from '../institutions/mexican-banks';
+import { withCheckDigit } from './account-numbers';
 import { accept, reject, type Parsed } from './parsed';
 import { digitGroupsIn, parsePasted } from './pasted';
 import { compact } from './text';
@@ -11,17 +12,7 @@ const digitsOf = (text: string) => compact(text).replace(/^(CUENTA)?CLABE(INTERB
 function parseLoneClabe(text: string): Parsed<'clabe_length' | 'clabe_invalid'> {
   const clabe = digitsOf(text);
   if (!/^\d{18}$/.test(clabe)) return reject('clabe_length');
-  return withClabeCheckDigit(clabe.slice(0, 17)) === clabe
-    ? accept(clabe)
-    : reject('clabe_invalid');
-}
-
-/** Appends a CLABE's check digit, which makes the 3-7-1 weighted sum a multiple of ten. */
-export function withClabeCheckDigit(digits: string): string {
-  const sum = digits
-    .split('')
-    .reduce((total, digit, index) => total + Number(digit) * Number('371'[index % 3]), 0);
-  return `${digits}${(10 - (sum % 10)) % 10}`;
+  return withCheckDigit(clabe.slice(0, 17)) === clabe ? accept(clabe) : reject('clabe_invalid');
 }
 
 /** The bank that a CLABE's first three digits name, so that it can show while the rest is typed. */

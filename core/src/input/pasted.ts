@@ -2,7 +2,7 @@ import { reject, type Parsed } from './parsed';
 import { cleanParagraphs, withLatinDigits } from './text';
 
 /** Longer than any chat message that someone would paste an account number from. */
-const MAX_PASTE_LENGTH = 1_000;
+export const MAX_PASTE_LENGTH = 1_000;
 
 // Any word with a digit is part of the number, so an O typed for a zero is reported, not cut.
 const digitGroups = /\+?\(?\b[A-Z]*\d[A-Z\d]*(?:[ .\p{Pd}()]{1,3}[A-Z]*\d[A-Z\d]*)*/gu;

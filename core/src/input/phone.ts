@@ -14,6 +14,10 @@ export function parsePhone(text: string, home = ''): Parsed<'phone_invalid'> {
   return number?.isValid() && !number.ext ? accept(number.number) : reject('phone_invalid');
 }
 
+/** `0917 123 4567`, as people write a number within its own country. */
+export const formatLocalPhone = (phone: string) =>
+  parsePhoneNumberFromString(phone)?.formatNational() ?? phone;
+
 /** Formats a phone number in groups, with non-breaking spaces so that it stays on one line. */
 export const formatPhone = (phone: string) =>
   parsePhoneNumberFromString(phone)?.formatInternational().replaceAll(' ', '\u00a0') ?? phone;

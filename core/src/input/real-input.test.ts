@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { personalDetails, withTerritoryAsState } from '../contract/identity-submission';
 import { check } from '../contract/schema';
+import { corridors } from '../corridors/corridors';
 import { formatMoney } from '../money/format';
 import { eligibilityProblems } from '../rules/eligibility';
 import { parseAmount } from './amount';
@@ -9,8 +10,9 @@ import { parseCardPin, parseSixDigits } from './credentials';
 import { parseIban } from './iban';
 import { parseDay } from './identity';
 import type { Parsed } from './parsed';
-import { parsePhilippineAccountNumber, parsePhilippineMobile } from './philippine-numbers';
 import { parsePhone } from './phone';
+
+const { wallet, bank } = corridors.PHP.methods;
 
 const resultOf = (parsed: Parsed<string>) => (parsed.ok ? parsed.value : parsed.reason);
 
@@ -30,8 +32,8 @@ describe('digits from another script', () => {
     [parseSixDigits, '٤٨٢٩١٥', '482915'],
     [parseCardPin, '০৯১২', '0912'],
     [parseDay, '١٩٩٠-03-١', '1990-03-01'],
-    [parsePhilippineMobile, '٠٩١٧ ٥٥٥ ٤٥٦٧', '+639175554567'],
-    [parsePhilippineAccountNumber, '𝟎𝟎𝟏𝟐𝟯𝟰𝟵', '0012349'],
+    [wallet.fields.mobile.parse, '٠٩١٧ ٥٥٥ ٤٥٦٧', '+639175554567'],
+    [bank.fields.accountNumber.parse, '𝟎𝟎𝟏𝟐𝟯𝟰𝟵', '0012349'],
   ])('%o reads %s', (parse, text, value) => {
     expect(resultOf(parse(text))).toBe(value);
   });
@@ -67,11 +69,11 @@ describe('a number pasted from a chat', () => {
     ['O012 3456 7890', 'account_number_invalid'],
     ['BDO 0012 3456 7890, GCash 0917 555 4567', 'several_numbers'],
   ])('account number: %j', (text, result) => {
-    expect(resultOf(parsePhilippineAccountNumber(text))).toBe(result);
+    expect(resultOf(bank.fields.accountNumber.parse(text))).toBe(result);
   });
 
   test('a wallet, and the bank of a CLABE, are found among words too', () => {
-    expect(resultOf(parsePhilippineMobile('GCash ko: *0917 555 4567* (Luz), 2k lang'))).toBe(
+    expect(resultOf(wallet.fields.mobile.parse('GCash ko: *0917 555 4567* (Luz), 2k lang'))).toBe(
       '+639175554567',
     );
     expect(bankOfClabe('Mi CLABE es 012180000000048213')).toBe(bankOfClabe('012'));

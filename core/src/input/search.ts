@@ -1,6 +1,7 @@
-import { payoutCurrencies } from '../money/currency';
+import { payoutCurrencies } from '../corridors/corridors';
+import { decimalsOf } from '../money/currency';
 import { parseAmount } from './amount';
-import { cleanNumber, withLatinDigits } from './text';
+import { cleanNumber, withLatinDigits, withPlainLetters } from './text';
 
 /** Splits a search into words, each normalised by `normalizeForSearch`. */
 export const searchWords = (query: string) =>
@@ -16,44 +17,44 @@ export function matchesSearch(text: string, query: string): boolean {
   return searchWords(query).every((word) => haystack.includes(word));
 }
 
-// Letters such as ø, whose marks Unicode decomposition does not separate.
-// prettier-ignore
-const plainLetters: Record<string, string> = {
-  ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', ı: 'i',
-};
-
 /** Normalises text for searching, by removing case, accents, spaces and punctuation. */
 export function normalizeForSearch(text: string): string {
-  return withLatinDigits(text)
-    .normalize('NFKD')
+  return withPlainLetters(withLatinDigits(text))
     .replace(/[^\p{L}\p{N}]|ʼ/gu, '')
-    .toLowerCase()
-    .replace(/[^a-z]/g, (letter) => plainLetters[letter] ?? letter);
+    .toLowerCase();
 }
 
 /** Splits a search into an amount and words: "nanay 1,000 pesos" is ₱1,000 and "nanay". */
-export function amountSearches(search: string): { amounts: number[]; words: string[] }[] {
+export function amountSearches(
+  search: string,
+  decimals = 2,
+): { amounts: number[]; words: string[] }[] {
   const parts = cleanNumber(search).split(' ');
   const splits = parts.flatMap((_, index) => {
     const [head, tail] = [parts.slice(0, index).join(' '), parts.slice(index).join(' ')];
     return [
-      { amounts: amountsMeantBy(tail), words: searchWords(head) },
-      { amounts: amountsMeantBy(head), words: searchWords(tail) },
+      { amounts: amountsMeantBy(tail, decimals), words: searchWords(head) },
+      { amounts: amountsMeantBy(head, decimals), words: searchWords(tail) },
     ];
   });
   return splits.filter(({ amounts }) => amounts.length > 0);
 }
 
-/** Every amount that a search could mean, in any currency or format. `177` also finds 177.30. */
-export function amountsMeantBy(search: string): number[] {
+/** Every amount that a search could mean in a currency with this many decimals. `177` also finds 177.30. */
+export function amountsMeantBy(search: string, decimals = 2): number[] {
   // An amount copied from Activity comes with its plus or minus sign.
   const unsigned = search.replace(/^[+\p{Pd}−]/u, '');
-  const readings = (['USD', ...payoutCurrencies] as const).flatMap((currency) =>
-    ['en', 'de'].map((locale) => parseAmount(unsigned, { locale, currency })),
-  );
+  const readings = payoutCurrencies
+    .filter((currency) => decimalsOf(currency) === decimals)
+    .flatMap((currency) =>
+      ['en', 'de'].map((locale) => parseAmount(unsigned, { locale, currency })),
+    );
   const meant = new Set(readings.flatMap((reading) => (reading.ok ? reading.minor : [])));
-  const decimals = /[.,](\d\d?)\D*$/.exec(search)?.[1]?.length ?? 0;
+  const typedDecimals = /[.,](\d\d?)\D*$/.exec(search)?.[1]?.length ?? 0;
   return [...meant].flatMap((minor) =>
-    Array.from({ length: 10 ** (2 - decimals) }, (_, more) => minor + more),
+    Array.from(
+      { length: decimals === 2 ? 10 ** (2 - typedDecimals) : 1 },
+      (_, more) => minor + more,
+    ),
   );
 }

@@ -45,3 +45,20 @@ export function compact(text: string): string {
     .replace(/[ .\p{Pd}−]/gu, '')
     .toUpperCase();
 }
+
+// Letters such as ø, whose marks Unicode decomposition does not separate.
+// prettier-ignore
+const plainLetters: Record<string, string> = {
+  ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', ı: 'i',
+};
+
+/** Removes accents, and spells other Latin letters with a to z. */
+export const withPlainLetters = (text: string) =>
+  text
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .replace(
+      /[^ -~]/g,
+      (letter) =>
+        plainLetters[letter] ?? plainLetters[letter.toLowerCase()]?.toUpperCase() ?? letter,
+    );

@@ -1,12 +1,9 @@
-export const walletProviders = ['gcash', 'maya', 'grabpay', 'shopeepay', 'palawanpay'] as const;
+import type { Institution } from './institution';
 
-export type WalletProvider = (typeof walletProviders)[number];
-
-/** Philippine mobile wallets. Each is paid by mobile number, over InstaPay. */
-export const walletNames: Record<WalletProvider, string> = {
-  gcash: 'GCash',
-  maya: 'Maya',
-  grabpay: 'GrabPay',
-  shopeepay: 'ShopeePay',
-  palawanpay: 'PalawanPay',
-};
+export const philippineWallets: readonly Institution[] = [
+  { code: 'gcash', name: 'GCash' },
+  { code: 'maya', name: 'Maya', isAlsoAName: true },
+  { code: 'grabpay', name: 'GrabPay' },
+  { code: 'shopeepay', name: 'ShopeePay' },
+  { code: 'palawanpay', name: 'PalawanPay' },
+];

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { centsForMicros, sourceCentsFor, targetMinorFor } from './arithmetic';
+import { centsForMicros, microsAbove, sourceCentsFor, targetMinorFor } from './arithmetic';
 import { MAX_MINOR } from './currency';
 
 const seeded = { seed: 20_270_310, numRuns: 2_000 };
@@ -14,6 +14,8 @@ const rateOf = (units) =>
   String(units)
     .padStart(7, '0')
     .replace(/\d{6}$/, '.$&');
+
+const at = (rate, currency = 'PHP') => ({ currency, rate });
 
 /** A slow reference for rounding half to even: the closest integer, or the even one in a tie. */
 function nearest(dividend, divisor) {
@@ -33,7 +35,7 @@ test.each([
   [-1_06, '17.250000', -18_28],
   [0, '56.400000', 0],
 ])('%i cents at %s buy %i, a half going to the even side', (cents, rate, minor) => {
-  expect(targetMinorFor(cents, rate)).toBe(minor);
+  expect(targetMinorFor(cents, at(rate))).toBe(minor);
 });
 
 test.each([
@@ -42,23 +44,50 @@ test.each([
   [141, '56.400000', 2],
   [423, '56.400000', 8],
 ])('%i minor units at %s cost %i cents', (minor, rate, cents) => {
-  expect(sourceCentsFor(minor, rate)).toBe(cents);
+  expect(sourceCentsFor(minor, at(rate))).toBe(cents);
 });
 
-test('either direction gives the nearest whole unit, and the even one on a tie', () => {
-  fc.assert(
-    fc.property(amounts, millionths, (amount, units) => {
-      const [exact, rate] = [BigInt(amount), BigInt(units)];
-      expect(targetMinorFor(amount, rateOf(units))).toBe(nearest(exact * rate, 1_000_000n));
-      expect(sourceCentsFor(amount, rateOf(units))).toBe(nearest(exact * 1_000_000n, rate));
-    }),
-    seeded,
-  );
+test.each([
+  ['VND', '25400.000000', 2_540_000],
+  ['COP', '4100.000000', 410_000_00],
+  ['USDC', '1.000000', 100_000_000],
+])('$100 in %s at %s is %i minor units, and back', (currency, rate, minor) => {
+  expect(targetMinorFor(100_00, at(rate, currency))).toBe(minor);
+  expect(sourceCentsFor(minor, at(rate, currency))).toBe(100_00);
+  expect(microsAbove(100_01, minor, at(rate, currency))).toBe(10_000);
 });
 
-test('dollars turned into pesos and back are the same dollars', () => {
+// The largest amounts keep each result within the integers that a double holds exactly.
+test.each([
+  ['VND', 1n, 10 ** 10],
+  ['PHP', 100n, MAX_MINOR],
+  ['USDC', 1_000_000n, 10 ** 8],
+])(
+  'in %s, either direction gives the nearest whole unit, and the even one on a tie',
+  (currency, perUnit, max) => {
+    fc.assert(
+      fc.property(fc.integer({ min: 0, max }), millionths, (amount, units) => {
+        const [exact, perDollar, rate] = [
+          BigInt(amount),
+          BigInt(units) * perUnit,
+          at(rateOf(units), currency),
+        ];
+        expect(targetMinorFor(amount, rate)).toBe(nearest(exact * perDollar, 100_000_000n));
+        expect(sourceCentsFor(amount, rate)).toBe(nearest(exact * 100_000_000n, perDollar));
+      }),
+      seeded,
+    );
+  },
+);
+
+test.each([
+  at('56.400000'),
+  at('17.250000', 'MXN'),
+  at('25400.000000', 'VND'),
+  at('1.000000', 'USDC'),
+])('dollars turned into $currency and back are the same dollars', (rate) => {
   fc.assert(
-    fc.property(amounts, fc.constantFrom('56.400000', '17.250000'), (cents, rate) => {
+    fc.property(amounts, (cents) => {
       expect(sourceCentsFor(targetMinorFor(cents, rate), rate)).toBe(cents);
     }),
     seeded,
@@ -70,10 +99,10 @@ test('USDC rounds down to whole cents', () => {
 });
 
 test.each(['0.000000', '56.4', '-1.000000', '1e3', ''])('"%s" is not a rate', (rate) => {
-  expect(() => targetMinorFor(1_00, rate)).toThrow('Not a positive rate');
+  expect(() => targetMinorFor(1_00, at(rate))).toThrow('Not a positive rate');
 });
 
 test('a fraction of a cent, or a result past the safe integers, throws', () => {
-  expect(() => targetMinorFor(1.5, '56.400000')).toThrow(RangeError);
-  expect(() => targetMinorFor(Number.MAX_SAFE_INTEGER, '56.400000')).toThrow('too large');
+  expect(() => targetMinorFor(1.5, at('56.400000'))).toThrow(RangeError);
+  expect(() => targetMinorFor(Number.MAX_SAFE_INTEGER, at('56.400000'))).toThrow('too large');
 });

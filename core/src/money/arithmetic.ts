@@ -1,23 +1,34 @@
+import { decimalsOf, type Currency } from './currency';
+
 /** Units of another currency per dollar, as an exact decimal with six places: `56.400000`. */
 export type Rate = string;
+
+export interface ExchangeRate {
+  currency: Currency;
+  rate: Rate;
+}
 
 const MILLION = 1_000_000n;
 const MICROS_PER_CENT = 10_000n;
 
+/** Millionths of the currency's minor unit that one dollar buys. */
+const minorMillionthsOf = ({ currency, rate }: ExchangeRate) =>
+  millionthsOf(rate) * 10n ** BigInt(decimalsOf(currency));
+
 /** Subtracts `lessMicros` millionths of a dollar, then converts to the target's minor units. */
-export function targetMinorFor(sourceCents: number, rate: Rate, lessMicros = 0): number {
+export function targetMinorFor(sourceCents: number, to: ExchangeRate, lessMicros = 0): number {
   const micros = BigInt(sourceCents) * MICROS_PER_CENT - BigInt(lessMicros);
-  return toSafeInteger(divideHalfEven(micros * millionthsOf(rate), MILLION * MICROS_PER_CENT));
+  return toSafeInteger(divideHalfEven(micros * minorMillionthsOf(to), MILLION * MILLION));
 }
 
 /** By how many millionths of a dollar `sourceCents` exceed the exact cost of `targetMinor`. */
-export function microsAbove(sourceCents: number, targetMinor: number, rate: Rate): number {
-  const exact = divideHalfEven(BigInt(targetMinor) * MILLION * MICROS_PER_CENT, millionthsOf(rate));
+export function microsAbove(sourceCents: number, targetMinor: number, to: ExchangeRate): number {
+  const exact = divideHalfEven(BigInt(targetMinor) * MILLION * MILLION, minorMillionthsOf(to));
   return toSafeInteger(BigInt(sourceCents) * MICROS_PER_CENT - exact);
 }
 
-export function sourceCentsFor(targetMinor: number, rate: Rate): number {
-  return toSafeInteger(divideHalfEven(BigInt(targetMinor) * MILLION, millionthsOf(rate)));
+export function sourceCentsFor(targetMinor: number, to: ExchangeRate): number {
+  return toSafeInteger(divideHalfEven(BigInt(targetMinor) * 100n * MILLION, minorMillionthsOf(to)));
 }
 
 /** The rate at which `sourceCents` buy `targetMinor`. */

@@ -1,7 +1,3 @@
-export const payoutCurrencies = ['PHP', 'MXN', 'EUR'] as const;
-
-export type PayoutCurrency = (typeof payoutCurrencies)[number];
-
 /** Any ISO 4217 code, because a card can be charged in any currency, or `USDC`. */
 export type Currency = string;
 

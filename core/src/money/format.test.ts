@@ -16,7 +16,7 @@ test.each([
   [0, 'JPY', 'en-US', '0 JPY'],
   [1_234_500, 'KWD', 'de-DE', '1.234,500 KWD'],
   [5, 'KWD', 'en-US', '0.005 KWD'],
-  [-12_50, 'GBP', 'en-GB', '−12.50 GBP'],
+  [-12_50, 'CHF', 'en-GB', '−12.50 CHF'],
 ])('%i of %s in %s reads %s', (minor, currency, locale, shown) => {
   expect(formatMoney(minor, { currency, locale })).toBe(shown);
 });

@@ -1,13 +1,7 @@
+import { corridors, isPayoutCurrency } from '../corridors/corridors';
 import { tenThousandthsOf, type Rate } from './arithmetic';
 import { decimalsOf, type Currency } from './currency';
 import { numberMarksOf } from './number-marks';
-
-const currencySigns: Partial<Record<Currency, string>> = {
-  USD: '$',
-  PHP: '₱',
-  MXN: 'MX$',
-  EUR: '€',
-};
 
 interface Format {
   currency: Currency;
@@ -19,23 +13,30 @@ const otherDollarRegion =
   /-(419|AG|AR|AU|BB|BM|BN|BS|BZ|CA|CL|CO|CU|DM|DO|FJ|GD|GY|HK|JM|KN|KY|LC|LR|MO|MX|NA|NI|NZ|SB|SG|SR|TT|TW|UY|VC)\b/;
 
 /** In Mexico a bare `$` means pesos, so there U.S. dollars are `US$`. */
-export const currencySignOf = ({ currency, locale }: Format) =>
-  currency === 'USD' && otherDollarRegion.test(locale) ? 'US$' : currencySigns[currency];
+export function currencySignOf({ currency, locale }: Format): string | undefined {
+  if (currency === 'USD' && otherDollarRegion.test(locale)) return 'US$';
+  return isPayoutCurrency(currency) ? corridors[currency].sign : undefined;
+}
 
 /** `$1,200.75`, `−₱50.00`, `12.345678 USDC`. With `signed`, money coming in gets a plus. */
 export function formatMoney(minor: number, format: Format & { signed?: boolean }): string {
   const plus = format.signed && minor > 0 ? '+' : '';
   const sign = minor < 0 ? '−' : plus;
-  const figure = formatFixed(Math.abs(minor), decimalsOf(format.currency), format.locale);
+  const figure = formatGrouped(Math.abs(minor), format);
   const symbol = currencySignOf(format);
   if (symbol) return `${sign}${symbol}${figure}`;
-  const trimmed = format.currency === 'USDC' ? figure.replace(/0{1,4}$/, '') : figure;
-  return `${sign}${trimmed} ${format.currency}`;
+  return `${sign}${figure} ${format.currency}`;
+}
+
+/** An amount without its currency: `1,200.75`. USDC shows more than two decimals only if it has them. */
+export function formatGrouped(minor: number, { currency, locale }: Format): string {
+  const figure = formatFixed(minor, decimalsOf(currency), locale);
+  return currency === 'USDC' ? figure.replace(/0{1,4}$/, '') : figure;
 }
 
 /** Formats an approximate amount without decimals, rounded down: `₱2,820`. */
 export function formatWholeMoney(minor: number, format: Format): string {
-  return formatMoney(minor, format).replace(/\D\d\d$/, '');
+  return formatMoney(minor, format).replace(/(\d)\D\d\d$/, '$1');
 }
 
 /**
@@ -43,10 +44,7 @@ export function formatWholeMoney(minor: number, format: Format): string {
  * from `1,200` would leave `1,20`, which reads as a decimal.
  */
 export function formatFigure(minor: number, { currency, locale }: Format): string {
-  return formatFixed(minor, decimalsOf(currency), locale).replaceAll(
-    numberMarksOf(locale).group,
-    '',
-  );
+  return formatGrouped(minor, { currency, locale }).replaceAll(numberMarksOf(locale).group, '');
 }
 
 export function formatRate(rate: Rate, locale: string): string {

@@ -1,5 +1,6 @@
+import type { PayoutCurrency } from '../corridors/corridors';
 import { microsAbove, sourceCentsFor, targetMinorFor, type Rate } from '../money/arithmetic';
-import type { Currency, PayoutCurrency } from '../money/currency';
+import type { Currency } from '../money/currency';
 import type { StatedAmount } from './family';
 
 /** The most limit requests, declined purchases included, that one member can have open. */
@@ -30,21 +31,21 @@ export interface Price {
 }
 
 const isAtRate = ({ cents, minor, currency }: Price, local: LocalRate) =>
-  currency === local.currency && sourceCentsFor(minor, local.rate) === cents;
+  currency === local.currency && sourceCentsFor(minor, local) === cents;
 
 /**
  * A price in the member's currency. We convert it from cents, unless the merchant charged in that
  * currency and the two amounts agree with our rate.
  */
 export const localMinorOf = (price: Price, local: LocalRate) =>
-  isAtRate(price, local) ? price.minor : targetMinorFor(price.cents, local.rate);
+  isAtRate(price, local) ? price.minor : targetMinorFor(price.cents, local);
 
 /**
  * How much rounding to cents added to a price, in millionths of a dollar. Two purchases of ₱500
  * cost a cent more than ₱1,000 does. Tracking that difference lets both fit a ₱1,000 limit.
  */
 export const roundingMicrosOf = (price: Price, local: LocalRate | null) =>
-  local && isAtRate(price, local) ? microsAbove(price.cents, price.minor, local.rate) : 0;
+  local && isAtRate(price, local) ? microsAbove(price.cents, price.minor, local) : 0;
 
 export interface MonthSoFar {
   monthlyLimit: StatedAmount | null;
@@ -60,7 +61,7 @@ export function localAllowanceOf(month: MonthSoFar, local: LocalRate) {
   const { monthlyLimit, monthlyLimitCents: cents } = month;
   const isStated = monthlyLimit?.currency === local.currency;
   const inLocal = (dollars: number, roundingMicros: number) =>
-    targetMinorFor(dollars, local.rate, isStated ? roundingMicros : 0);
+    targetMinorFor(dollars, local, isStated ? roundingMicros : 0);
 
   const spentMinor = inLocal(month.spentCents, month.spentRoundingMicros);
   const extraMinor = inLocal(month.extraCents, month.extraRoundingMicros);
@@ -81,7 +82,7 @@ export const remainingLimitMinor = ({
 
 /**
  * The dollar limit to check one purchase against. If the purchase fits a limit that was set in
- * pesos or euros, the dollar limit is raised enough to absorb rounding.
+ * the member's currency, the dollar limit is raised enough to absorb rounding.
  */
 export function limitCentsFor(
   price: Price,

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { localCurrencyOf, widens } from './family';
+import { localCurrencyOf } from '../corridors/corridors';
+import { widens } from './family';
 
 const limit = (minor, currency = 'USD') => ({ monthlyLimit: { minor, currency } });
 const terms = (changes) => ({

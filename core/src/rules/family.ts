@@ -1,25 +1,13 @@
-import type { PayoutCurrency } from '../money/currency';
+import type { PayoutCurrency } from '../corridors/corridors';
 import { visibilities, type Visibility } from './access';
 
 /** The most members of one account, counting the owner and open invitations. */
 export const MAX_MEMBERS = 5;
 
-const euroCountries = new Set(
-  `AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MT NL PT SI SK
-   AD MC ME SM VA XK AX BL GF GP MF MQ PM RE YT`.split(/\s+/),
-);
-
-/** The currency of a member's country, if we have an exchange rate for it. */
-export function localCurrencyOf(country: string | null | undefined): PayoutCurrency | null {
-  if (country === 'PH') return 'PHP';
-  if (country === 'MX') return 'MXN';
-  return euroCountries.has(country ?? '') ? 'EUR' : null;
-}
-
 /** An amount as someone stated it: in dollars, or in the member's own currency. */
 export interface StatedAmount {
   minor: number;
-  currency: 'USD' | PayoutCurrency;
+  currency: PayoutCurrency;
 }
 
 export interface MemberTerms {

@@ -1,4 +1,4 @@
-import type { PayoutCurrency } from '../money/currency';
+import type { PayoutCurrency } from '../corridors/corridors';
 import type { Refusal } from '../refusals';
 import { daysBetween, laterDay, plusDays } from './days';
 import type { TypedAmount } from './quote';

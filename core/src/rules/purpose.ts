@@ -18,7 +18,3 @@ export const purposes = [
 export type Purpose = (typeof purposes)[number];
 
 export const DEFAULT_PURPOSE = 'family_support';
-
-/** The partner takes no donations to the Philippines. */
-export const purposesFor = (currency: string) =>
-  purposes.filter((purpose) => !(purpose === 'donation' && currency === 'PHP'));

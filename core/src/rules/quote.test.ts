@@ -1,16 +1,29 @@
 import { expect, test } from 'vitest';
-import { arrivalBy, convert, payoutRailFor, sameFigures, warningsFor } from './quote';
+import { payoutRailFor } from '../corridors/destination';
+import { arrivalBy } from '../corridors/rails';
+import { convert, sameFigures, warningsFor } from './quote';
 
-const wallet = { walletProvider: 'gcash', mobile: '+639175550142' };
-const bank = { bankCode: 'BNORPHMMXXX', accountNumber: '0000552086' };
+const wallet = {
+  currency: 'PHP',
+  payoutType: 'wallet',
+  walletProvider: 'gcash',
+  mobile: '+639175550142',
+};
+const pesos = { currency: 'PHP', rate: '56.400000' };
+const bank = {
+  currency: 'PHP',
+  payoutType: 'bank',
+  bankCode: 'BNORPHMMXXX',
+  accountNumber: '0000552086',
+};
 const ruralBank = { ...bank, bankCode: 'AGBUPHM1XXX' };
 
 test('the typed side stays exact', () => {
-  expect(convert({ targetMinor: 10_000_00 }, '56.400000')).toEqual({
+  expect(convert({ targetMinor: 10_000_00 }, pesos)).toEqual({
     sourceCents: 177_30,
     targetMinor: 10_000_00,
   });
-  expect(convert({ sourceCents: 177_30 }, '56.400000')).toEqual({
+  expect(convert({ sourceCents: 177_30 }, pesos)).toEqual({
     sourceCents: 177_30,
     targetMinor: 9_999_72,
   });
@@ -30,8 +43,18 @@ test.each([
   [50_000_00, bank, 'instapay', 'instant'],
   [50_000_01, bank, 'pesonet', 'business_day'],
   [100_00, ruralBank, 'pesonet', 'business_day'],
-  [80_000_00, { clabe: '012180000000048213' }, 'spei', 'instant'],
-  [100_00, { iban: 'ES8999990001410000007310' }, 'sepa', 'instant'],
+  [
+    80_000_00,
+    { currency: 'MXN', payoutType: 'bank', clabe: '012180000000048213' },
+    'spei',
+    'instant',
+  ],
+  [
+    100_00,
+    { currency: 'EUR', payoutType: 'bank', iban: 'ES8999990001410000007310' },
+    'sepa',
+    'instant',
+  ],
 ])('%i to %j goes by %s', (minor, to, rail, arrival) => {
   expect(payoutRailFor(to, minor)).toBe(rail);
   expect(arrivalBy(rail)).toBe(arrival);

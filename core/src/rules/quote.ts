@@ -1,11 +1,7 @@
-import { philippineBank } from '../institutions/philippine-banks';
-import { sourceCentsFor, targetMinorFor, type Rate } from '../money/arithmetic';
-import type { Destination } from './destination';
+import { methodOf, type Destination } from '../corridors/destination';
+import { sourceCentsFor, targetMinorFor, type ExchangeRate, type Rate } from '../money/arithmetic';
 
 export const QUOTE_LIFE_SECONDS = 30;
-
-const INSTAPAY_CEILING_MINOR = 50_000_00;
-const WALLET_MONTHLY_CEILING_MINOR = 100_000_00;
 
 export type TypedAmount = { sourceCents: number } | { targetMinor: number };
 
@@ -17,7 +13,7 @@ export interface Figures {
 }
 
 /** Gives both amounts of a send. The typed amount stays exact, and the other is derived from it. */
-export function convert(typed: TypedAmount, rate: Rate) {
+export function convert(typed: TypedAmount, rate: ExchangeRate) {
   return 'sourceCents' in typed
     ? { sourceCents: typed.sourceCents, targetMinor: targetMinorFor(typed.sourceCents, rate) }
     : { sourceCents: sourceCentsFor(typed.targetMinor, rate), targetMinor: typed.targetMinor };
@@ -41,25 +37,6 @@ export const typedAmountOf = ({
 
 export const sameFigures = (a: Figures, b: Figures) =>
   (['sourceCents', 'targetMinor', 'rate', 'feeCents'] as const).every((key) => a[key] === b[key]);
-
-export const payoutRails = ['instapay', 'pesonet', 'spei', 'sepa', 'sepa_standard'] as const;
-export type PayoutRail = (typeof payoutRails)[number];
-
-export function payoutRailFor(
-  to: Destination,
-  targetMinor: number,
-  takesInstant = true,
-): PayoutRail {
-  if (to.iban) return takesInstant ? 'sepa' : 'sepa_standard';
-  if (to.clabe) return 'spei';
-  const onInstaPay = to.walletProvider ? true : philippineBank(to.bankCode)?.instaPay;
-  return takesInstant && onInstaPay && targetMinor <= INSTAPAY_CEILING_MINOR
-    ? 'instapay'
-    : 'pesonet';
-}
-
-export const arrivalBy = (rail: PayoutRail) =>
-  rail === 'pesonet' || rail === 'sepa_standard' ? 'business_day' : 'instant';
 
 export const sendWarnings = [
   'earlier_send_delayed',
@@ -90,7 +67,7 @@ export function warningsFor(to: Destination, targetMinor: number, history: Desti
     added_elsewhere: history.addedElsewhere,
     first_send: !history.everSent && !history.lastSendBounced,
     repeat_send: history.sameAmountWithinADay,
-    wallet_ceiling: Boolean(to.walletProvider) && monthMinor > WALLET_MONTHLY_CEILING_MINOR,
+    wallet_ceiling: monthMinor > (methodOf(to).monthlyCeilingMinor ?? Infinity),
   };
   return sendWarnings.filter((warning) => applies[warning]);
 }

@@ -1,7 +1,7 @@
 import type { Rate } from '../money/arithmetic';
 import { decimalsOf, type Currency } from '../money/currency';
 
-/** Dollars and USDC are credited one for one, whatever the partner gets for them. Other currencies float. */
+/** Dollars and USDC go one for one, whatever the partner's price is. Other currencies float. */
 export const fixedRateOf = (currency: Currency): Rate | null =>
   currency === 'USD' || currency === 'USDC' ? '1.000000' : null;
 

@@ -20,3 +20,6 @@ export interface SavedRecipientCheck extends RecipientCheck {
 
 export const namesDiffer = ({ nameCheck }: Pick<RecipientCheck, 'nameCheck'>) =>
   nameCheck === 'close' || nameCheck === 'different';
+
+export const displayName = ({ nickname, name }: { nickname: string | null; name: string }) =>
+  nickname ?? name;

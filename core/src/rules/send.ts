@@ -16,11 +16,9 @@ export interface SendContext {
   status: AccountStatus;
   allowance: Allowance;
   balanceCents: number;
-  feeCents: number;
   /** A closing payout has no maximum, and neither the monthly limit nor the daily cap applies. */
   closing?: boolean;
-  /** The minimum, if it is not $1: the partner's may be higher, and a closing payout's lower. */
-  minCents?: number;
+
   /** The total sent from all their accounts in the last 24 hours, less fees and refunds. */
   sentCents: number;
   /** When the oldest of those sends stops counting toward the daily cap. */
@@ -29,7 +27,7 @@ export interface SendContext {
 
 export function sizeRefusal(
   sourceCents: number,
-  { minCents = MIN_SEND_CENTS, closing }: Pick<SendContext, 'minCents' | 'closing'> = {},
+  { minCents = MIN_SEND_CENTS, closing }: { minCents?: number; closing?: boolean } = {},
 ): Refusal | null {
   if (sourceCents < minCents) return { code: 'amount_too_small', minCents };
   return sourceCents > MAX_SEND_CENTS && !closing
@@ -39,6 +37,8 @@ export function sizeRefusal(
 
 interface Send {
   sourceCents: number;
+  feeCents: number;
+  /** The minimum, if it is not $1: the corridor's may be higher, and a closing payout's lower. */
   minCents?: number;
   /** A refusal that was decided elsewhere, such as for a bank that the partner cannot pay. */
   obstacle?: Refusal | null;
@@ -59,13 +59,13 @@ export function sendRefusals(sends: Send[], context: SendContext): (Refusal | nu
 }
 
 /** Why this send may not go, or null when it may. */
-export const sendRefusal = (sourceCents: number, context: SendContext) =>
-  sendRefusals([{ sourceCents, minCents: context.minCents }], context)[0] ?? null;
+export const sendRefusal = (sourceCents: number, context: SendContext & { feeCents: number }) =>
+  sendRefusals([{ sourceCents, feeCents: context.feeCents }], context)[0] ?? null;
 
 function totalRefusal(sends: Send[], context: SendContext): Refusal | null {
   const { closing, balanceCents, sentCents, freesAt } = context;
   const sourceCents = sends.reduce((cents, send) => cents + send.sourceCents, 0);
-  const feeCents = context.feeCents * sends.length;
+  const feeCents = sends.reduce((cents, send) => cents + send.feeCents, 0);
   const room = closing ? Infinity : remainingLimitCents(context.allowance);
   const leftCents = closing ? Infinity : DAILY_CAP_CENTS - sentCents;
 
@@ -77,10 +77,17 @@ function totalRefusal(sends: Send[], context: SendContext): Refusal | null {
 }
 
 /** The most that may go in one send, or null when nothing may. */
-export function maxSourceCents(context: SendContext): number | null {
-  const { balanceCents, feeCents, sentCents } = context;
+export function maxSourceCents(
+  context: SendContext & { feeCents: number; maxCents?: number },
+): number | null {
+  const { balanceCents, feeCents, sentCents, maxCents = Infinity } = context;
   const spendable = Math.min(balanceCents, remainingLimitCents(context.allowance));
-  const most = Math.min(MAX_SEND_CENTS, spendable - feeCents, DAILY_CAP_CENTS - sentCents);
+  const most = Math.min(
+    MAX_SEND_CENTS,
+    maxCents,
+    spendable - feeCents,
+    DAILY_CAP_CENTS - sentCents,
+  );
   return sendRefusal(most, context) ? null : most;
 }
 

@@ -22,6 +22,7 @@ const addedFields = Object.entries({
   declineReason: { undone: null, original: null, depositState: null, reference: '' },
   payoutType: { version, planCount: 0, purpose: DEFAULT_PURPOSE },
   lostRecipient: { version, undelivered: [], history: [] },
+  feesCents: { corridors: [] },
   balanceIsShort: { local: null },
   answeredAt: { messages: [], cancelledTransfer: false },
   items: { former: [], historyVersion: null },

@@ -8,6 +8,8 @@ export const browser = (): Device => ({
   storage: AsyncStorage,
   secrets: AsyncStorage,
   // expo-font would write a <style>, which the content security policy forbids.
+  // Without the browser's own reader, expo-camera would download one from another site.
+  scansCodes: 'BarcodeDetector' in globalThis,
   loadFonts: (assets) =>
     Promise.all(
       Object.entries(assets).map(async ([family, asset]) =>

@@ -54,6 +54,8 @@ export interface Device {
   wallet?: Wallet;
   push?: Push;
   screenLock?: ScreenLock;
+  /** Whether the camera can read QR codes. */
+  scansCodes?: boolean;
   loadFonts: (assets: Record<string, number>) => Promise<unknown>;
   /** Called at sign-out. Deletes downloaded files, and unregisters from push notifications. */
   forgetUser?: () => Promise<void>;

@@ -2,15 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { Directory, File, Paths } from 'expo-file-system';
 import { loadAsync } from 'expo-font';
-import * as Haptics from 'expo-haptics';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
-import * as ScreenCapture from 'expo-screen-capture';
-import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform, Share } from 'react-native';
 import type { Device } from './device';
 import { push, stopPushes } from './phone-push';
 import { phoneWallet } from './phone-wallet';
+import * as Haptics from 'expo-haptics';
+import * as ScreenCapture from 'expo-screen-capture';
+import * as SecureStore from 'expo-secure-store';
 
 const thisPhoneOnly = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
@@ -46,6 +46,7 @@ export const phone: Device = {
     isSet: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
     unlock: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
   },
+  scansCodes: true,
   loadFonts: (assets) => loadAsync(assets),
   async forgetUser() {
     if (handedOver().exists) handedOver().delete();

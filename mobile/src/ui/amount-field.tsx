@@ -1,7 +1,7 @@
 import {
   currencySignOf,
   describeProblem,
-  formatMoney,
+  formatGrouped,
   parseAmount,
   type PayoutCurrency,
 } from '@family/core';
@@ -17,7 +17,7 @@ import { radius, size, space, themedStyles, useColours } from './theme';
 
 interface AmountFieldProps extends InputProps {
   label: string;
-  currency: 'USD' | PayoutCurrency;
+  currency: PayoutCurrency;
   value: string;
   problem?: string;
   /** A line under the amount. */
@@ -35,9 +35,7 @@ export function AmountField({ label, currency, problem, children, ...input }: Am
   const parsed = parseAmount(input.value, { locale, currency });
   // While not focused, the amount shows thousands marks, so that an extra zero stands out.
   const value =
-    focused || !parsed.ok
-      ? input.value
-      : formatMoney(parsed.minor, { locale, currency }).replace(/^\D+/, '');
+    focused || !parsed.ok ? input.value : formatGrouped(parsed.minor, { locale, currency });
   const sign = currencySignOf({ currency, locale }) ?? '';
   const kind = useTextStyleThatFits(sign + value, {
     largest: 'amount',

@@ -1,12 +1,15 @@
+import type { Country } from '@family/core';
 import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { radius, tones, useColours, type Tone } from './theme';
+import * as flags from 'country-flag-icons/string/1x1';
 
 const widths = { small: 36, base: 42, medium: 54, large: 68 };
 
 export type BadgeProps = { tone?: Tone; size?: keyof typeof widths } & (
-  { icon: IconName } | { initialOf: string }
+  { icon: IconName } | { initialOf: string } | { flagOf: Country | 'EU' }
 );
 
 export function Badge({ tone = 'brand', size = 'base', ...mark }: BadgeProps) {
@@ -19,15 +22,16 @@ export function Badge({ tone = 'brand', size = 'base', ...mark }: BadgeProps) {
       style={{
         width,
         height: width,
+        overflow: 'hidden',
         borderRadius: radius.round,
         backgroundColor,
         alignItems: 'center',
         justifyContent: 'center',
       }}
     >
-      {'icon' in mark ? (
-        <Icon name={mark.icon} colour={ink} size={size} />
-      ) : (
+      {'icon' in mark && <Icon name={mark.icon} colour={ink} size={size} />}
+      {'flagOf' in mark && <SvgXml xml={flags[mark.flagOf]} width={width} height={width} />}
+      {'initialOf' in mark && (
         <Text kind="strong" colour={ink} maxFontSizeMultiplier={1}>
           {/[\p{L}\p{N}]/u.exec(mark.initialOf)?.[0].toUpperCase()}
         </Text>

@@ -16,6 +16,7 @@ const looks = {
   link: { ink: 'brand' },
   /** A link within a line of small text. Its touch target is taller than the line. */
   inline: { ink: 'brand' },
+  inlineOnHero: { ink: 'accent' },
 } satisfies Record<string, Look>;
 
 export interface ButtonProps {
@@ -31,6 +32,7 @@ export function Button({ label, onPress, kind = 'main', icon, busy, disabled }: 
   const colours = useColours();
   const enlarged = useEnlarged();
   const { ground, ink }: Look = looks[kind];
+  const isInline = kind === 'inline' || kind === 'inlineOnHero';
   return (
     <Touchable
       onPress={() => onPress()}
@@ -39,7 +41,7 @@ export function Button({ label, onPress, kind = 'main', icon, busy, disabled }: 
       style={[
         styles.button,
         ground && [styles.filled, { backgroundColor: colours[ground] }],
-        kind === 'inline' && !enlarged && styles.inline,
+        isInline && !enlarged && styles.inline,
         disabled && styles.disabled,
       ]}
     >
@@ -48,7 +50,7 @@ export function Button({ label, onPress, kind = 'main', icon, busy, disabled }: 
       ) : (
         icon && !enlarged && <Icon name={icon} colour={ink} />
       )}
-      <Text kind={kind === 'inline' ? 'label' : 'strong'} colour={ink} align={ground && 'center'}>
+      <Text kind={isInline ? 'label' : 'strong'} colour={ink} align={ground && 'center'}>
         {label}
       </Text>
     </Touchable>

@@ -1,5 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../device/device';
 import { IconButton } from './button';
 import { LargeFact } from './facts';
 import { toast } from './toasts';
@@ -10,6 +11,14 @@ export function useCopy() {
     if (await setStringAsync(text)) toast(t('actions.copied', { label }));
     else toast(t('actions.notCopied'), 'error');
   };
+}
+
+/** Opens the share sheet. Where there is none, or it fails, the text is copied, and a toast says so. */
+export function useShare() {
+  const { share } = useDevice();
+  const copy = useCopy();
+  return (label: string, text: string) =>
+    share?.(text).catch(() => copy(label, text)) ?? copy(label, text);
 }
 
 export function CopyableFact({

@@ -110,7 +110,7 @@ export function FormSelect<Values extends FieldValues>({
   return <SelectField value={value} onChange={onChange} error={error} {...props} />;
 }
 
-const otherNames: Partial<Record<string, string>> = {
+export const otherCountryNames: Partial<Record<string, string>> = {
   US: 'USA America',
   GB: 'UK Britain England',
   AE: 'UAE Dubai',
@@ -128,7 +128,7 @@ export function FormCountry<Values extends FieldValues>(props: Bound<Values>) {
       .map((code) => ({
         value: code,
         label: t(`countries.${code}`),
-        alsoKnownAs: otherNames[code],
+        alsoKnownAs: otherCountryNames[code],
       }))
       .sort((a, b) => rank(a.value) - rank(b.value) || alphabet.compare(a.label, b.label));
   }, [t]);

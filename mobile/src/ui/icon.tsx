@@ -26,6 +26,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Languages from 'lucide-react-native/icons/languages';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import List from 'lucide-react-native/icons/list';
@@ -65,6 +66,7 @@ const icons = {
   alert: CircleAlert,
   ask: HandCoins,
   back: ArrowLeft,
+  bank: Landmark,
   bell: Bell,
   biometrics: ScanFace,
   camera: Camera,

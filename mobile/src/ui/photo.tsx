@@ -3,13 +3,14 @@ import type { Ref } from 'react';
 import { Image, View } from 'react-native';
 import { radius, themedStyles } from './theme';
 
-/** The camera, with an outline to put an ID or a face in. */
-export function Viewfinder(camera: CameraViewProps & { ref: Ref<CameraView> }) {
+/** The camera, with an outline to put an ID, a face or a QR code in. */
+export function Viewfinder(camera: CameraViewProps & { ref?: Ref<CameraView> }) {
   const styles = useStyles();
+  const subject = camera.facing === 'front' ? styles.face : styles.document;
   return (
     <View style={styles.viewfinder}>
       <CameraView style={styles.camera} {...camera} />
-      <View style={[styles.outline, camera.facing === 'front' ? styles.face : styles.document]} />
+      <View style={[styles.outline, camera.onBarcodeScanned ? styles.code : subject]} />
     </View>
   );
 }
@@ -38,5 +39,6 @@ const useStyles = themedStyles((colours) => ({
   outline: { borderWidth: 3, borderColor: colours.onHero },
   document: { width: '86%', aspectRatio: 1.586, borderRadius: radius.button },
   face: { height: '70%', maxHeight: 320, aspectRatio: 0.75, borderRadius: radius.round },
+  code: { width: 200, height: 200, margin: 48, borderRadius: radius.button },
   thumbnail: { width: 64, height: 42, borderRadius: 8 },
 }));

@@ -1,6 +1,7 @@
 import { matchesSearch } from '@family/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge, type BadgeProps } from './badge';
 import { Field, SearchField, useFieldStyles, type FieldProps } from './field';
 import { Icon } from './icon';
 import { CardList, Column } from './layout';
@@ -14,6 +15,7 @@ export interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;
+  badge?: BadgeProps;
   /** Other words that match this option in a search. */
   alsoKnownAs?: string;
 }
@@ -26,6 +28,11 @@ export interface Choosing<Value> {
 
 const MAX_WITHOUT_SEARCH = 12;
 
+export const isOptionFound = (
+  { label, detail = '', alsoKnownAs = '' }: Option<string>,
+  query: string,
+) => [label, detail, alsoKnownAs].some((words) => matchesSearch(words, query));
+
 export function SelectField<Value extends string>({
   label,
   hint,
@@ -35,7 +42,8 @@ export function SelectField<Value extends string>({
   const { t } = useTranslation();
   const styles = useFieldStyles();
   const [open, setOpen] = useState(false);
-  const chosen = choosing.options.find(({ value }) => value === choosing.value)?.label;
+  const { label: chosen, badge } =
+    choosing.options.find(({ value }) => value === choosing.value) ?? {};
   return (
     <Field label={label} hint={hint} error={error}>
       <Touchable
@@ -43,6 +51,7 @@ export function SelectField<Value extends string>({
         onPress={() => setOpen(true)}
         style={[styles.box, error !== undefined && styles.invalid]}
       >
+        {badge && <Badge size="small" {...badge} />}
         <Column fill>
           <Text kind="input" colour={chosen ? 'text' : 'soft'}>
             {chosen ?? t('actions.choose')}
@@ -64,9 +73,7 @@ export function OptionSheet<Value extends string>({
 }: Choosing<Value> & { title: string; onClose: () => void }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const found = options.filter(({ label, detail = '', alsoKnownAs = '' }) =>
-    [label, detail, alsoKnownAs].some((words) => matchesSearch(words, query)),
-  );
+  const found = options.filter((option) => isOptionFound(option, query));
   const search = <SearchField label={t('actions.search')} value={query} onChangeText={setQuery} />;
   return (
     <Sheet
@@ -79,6 +86,7 @@ export function OptionSheet<Value extends string>({
         {found.map((option) => (
           <ListRow
             key={option.value}
+            badge={option.badge}
             title={option.label}
             subtitle={option.detail}
             value={option.value === value && <Icon name="check" colour="brand" />}

@@ -92,12 +92,12 @@ export function StatedAmountField({
       >
         {hint && <Caption>{hint}</Caption>}
       </AmountField>
-      {local && (
+      {local && local !== 'USD' && (
         <Segmented
           label={t('terms.currency')}
           options={[local, 'USD' as const].map((value) => ({
             value,
-            label: t(`terms.in.${value}`),
+            label: t(`currencies.${value}.in`),
           }))}
           value={currency}
           onChange={setCurrency}

@@ -5,6 +5,12 @@ export const bundledRateTable: Record<PayoutCurrency, Rate> = {
   PHP: '56.400000',
   MXN: '17.250000',
   EUR: '0.925926',
+  USD: '1.000000',
+  USDC: '1.000000',
+  INR: '83.500000',
+  GTQ: '7.750000',
+  COP: '4100.000000',
+  GBP: '0.790000',
 };
 
 export const bundledRates: Rates = {

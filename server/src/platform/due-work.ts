@@ -20,6 +20,8 @@ type DueTable =
   | 'transfers'
   | 'receivingDetails'
   | 'deposits'
+  | 'linkedBanks'
+  | 'bankDebits'
   | 'settlements'
   | 'partnerEvents'
   | 'cards'

@@ -1,5 +1,6 @@
 import type {
   Currency,
+  DebitReturnReason,
   DeclineReason,
   DepositNeed,
   DepositRail,
@@ -20,6 +21,7 @@ interface PayoutEvent {
   /** What the partner charges us for the payout, with fees. */
   costCents?: number;
   partnerTransactionId?: string;
+  bankReference?: string;
   /** Set once the partner has put the money back. */
   isRefunded?: boolean;
 }
@@ -52,6 +54,9 @@ export interface DepositEvent {
   transactionHash?: string;
   /** For a held deposit, what the customer must do to have it released. */
   needs?: DepositNeed;
+  /** For a bank debit, `depositId` is our own `movementId`, and this is the partner's id. */
+  partnerTransactionId?: string;
+  returnReason?: DebitReturnReason;
 }
 
 /** Money has moved at the partner in a way that we cannot record. An operator must look at it. */

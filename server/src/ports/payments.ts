@@ -1,5 +1,6 @@
 import type {
   Currency,
+  DebitReturnReason,
   FailureReason,
   PartnerFees,
   PayoutCurrency,
@@ -34,8 +35,10 @@ export type IssuedDetails = Partial<
 /** A quote that the sender confirmed. `transferId` is the idempotency key of all its calls. */
 export interface PayoutQuote extends Pick<
   Transfer,
-  'sourceCents' | 'targetCurrency' | 'targetMinor' | 'rail' | 'reference' | 'purpose'
+  'sourceCents' | 'targetCurrency' | 'targetMinor' | 'rail' | 'purpose'
 > {
+  /** Shown on the recipient's statement: the sender's message, or else our own reference. */
+  reference: string;
   transferId: string;
   /** The account's owner, whose cash pays for it and who is the sender of record. */
   customerId: string;
@@ -53,13 +56,14 @@ export interface PayoutStatus {
   /** Why it failed. For an `unstarted` payout, why the partner refused to start it. */
   reason?: FailureReason;
   partnerTransactionId?: string;
+  /** The number by which the recipient's bank can trace the payment. */
+  bankReference?: string;
   /** What the partner charges us for the payout, with fees. Known once it is prepared. */
   costCents?: number;
   /** Given for a prepared payout that has not started: after this time, it never can. */
   expiresAt?: Date;
 }
 
-/** A movement of money between two accounts at the partner. */
 interface InternalMovement {
   /** The idempotency key. Once a movement can never happen, another try needs a new one. */
   movementId: string;
@@ -75,6 +79,14 @@ export interface Conversion extends InternalMovement {
 /** Moves dollars from the platform's account to the customer's, or with negative cents, back. */
 export interface Settlement extends InternalMovement {
   cents: number;
+}
+
+/** A payment to or from a customer's own U.S. bank account. */
+export interface BankMovement extends InternalMovement {
+  bank: RecipientDetails;
+  cents: number;
+  /** Up to 10 characters, which the bank shows on its statement. */
+  description: string;
 }
 
 export type MovementStatus =
@@ -149,6 +161,16 @@ export interface BankRails extends Customers, Challenger, DeliveryRecords {
   convertDeposit(conversion: Conversion, signal: AbortSignal): Promise<MovementStatus>;
   settle(settlement: Settlement, signal: AbortSignal): Promise<MovementStatus>;
 
+  /** Pays a bank account by ACH from the platform's cash, unless that has been done, and returns the status. */
+  payFromPlatform(payment: BankMovement, signal: AbortSignal): Promise<PayoutStatus>;
+  /**
+   * Starts an ACH debit, unless it has started. It is then reported as a deposit. `not_yet` means that nothing
+   * was started, as while the partner checks the account.
+   */
+  startDebit(
+    debit: BankMovement,
+    signal: AbortSignal,
+  ): Promise<'started' | 'not_yet' | DebitReturnReason>;
   /** The current state of a deposit or payout, by its reference on a statement. Null if unknown. */
   findPayment(reference: string, signal: AbortSignal): Promise<PartnerEvent | null>;
   /** The transactions that began in the period, and older ones that failed or came back in it. */

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { isIP } from 'node:net';
-import { isCountry } from '@family/core';
+import { isCountry, isPayoutCurrency } from '@family/core';
 import { array, number, object, string, ValidationError, type InferType } from 'yup';
 import { defaultSettings } from '../services';
 
@@ -93,10 +93,22 @@ const environment = object({
   PRIVACY_URL: address('https'),
   CARDHOLDER_AGREEMENT_URL: address('https'),
   SEND_FEE_CENTS: whole(defaultSettings.sendFeeCents),
+  CORRIDOR_FEES_CENTS: list()
+    .default([])
+    .test('fees', '${path} must list currencies with their fees, such as INR=299', (fees) =>
+      fees.every((fee) => /^[A-Z]+=\d+$/.test(fee) && isPayoutCurrency(fee.split('=')[0])),
+    ),
+  CORRIDORS_OFF: list()
+    .default([])
+    .test('currencies', '${path} must list currencies that the app sends, such as COP', (codes) =>
+      codes.every(isPayoutCurrency),
+    ),
   PRICE_TOLERANCE_CENTS: whole(defaultSettings.priceToleranceCents),
   PRICE_TOLERANCE_BASIS_POINTS: whole(defaultSettings.priceToleranceBasisPoints),
   APPROVAL_ABOVE_CENTS: whole(defaultSettings.approvalAboveCents),
   RETENTION_YEARS: whole(defaultSettings.retentionYears),
+  FIRST_DEBIT_LIMIT_CENTS: whole(defaultSettings.firstDebitLimitCents),
+  DEBIT_LIMIT_CENTS: whole(defaultSettings.debitLimitCents),
   // The sanctioned countries, and those where Lithic issues no cards.
   UNSUPPORTED_COUNTRIES: list()
     .default([...defaultSettings.unsupportedCountries, 'BY', 'RU', 'SD', 'SY', 'UA'])

@@ -1,3 +1,4 @@
+import { allowDebits, findAuthorization } from '../features/banks/authorize-debit';
 import { setAccountFrozen } from '../features/membership/account-status';
 import { findUsers } from '../features/operators/find-user';
 import { withOperatorLog, type Operator } from '../features/operators/operator-log';
@@ -30,6 +31,17 @@ export function addPeopleCommands({ program, connect, print, show, act, onId }: 
         pin ? `Their PIN is ${pin}. They should change it once the 24-hour hold ends.` : 'Done.',
       );
     });
+  act('debit-authorization', 'Show the authorization of a bank debit')
+    .argument('<debit>', "the partner's transaction id, or our deposit's")
+    .action(async (id: string, operator: Operator) => {
+      await withOperatorLog(connect(), operator, { act: 'debit-authorization', subject: id });
+      show(await findAuthorization(connect().db, id).execute());
+    });
+
+  act('allow-debits', 'Let an account add money again after a return as unauthorized')
+    .argument('<account>', 'its id', idArgument)
+    .action(onId((tx, _clock, accountId) => allowDebits(tx, accountId)));
+
   act('freeze', 'Let nothing leave an account')
     .argument('<account>', 'its id', idArgument)
     .action(

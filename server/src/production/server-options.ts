@@ -61,6 +61,16 @@ const settingsOf = (env: Environment): Settings => ({
   supportPhone: env.SUPPORT_PHONE,
   regulator: env.REGULATOR,
   sendFeeCents: env.SEND_FEE_CENTS,
+  corridorFeesCents: {
+    ...defaultSettings.corridorFeesCents,
+    ...Object.fromEntries(
+      env.CORRIDOR_FEES_CENTS.map((fee) => fee.split('=')).map(([currency, cents]) => [
+        currency,
+        Number(cents),
+      ]),
+    ),
+  },
+  corridorsOff: env.CORRIDORS_OFF,
   termsUrl: env.TERMS_URL,
   privacyUrl: env.PRIVACY_URL,
   cardholderAgreementUrl: env.CARDHOLDER_AGREEMENT_URL,
@@ -68,5 +78,7 @@ const settingsOf = (env: Environment): Settings => ({
   priceToleranceBasisPoints: env.PRICE_TOLERANCE_BASIS_POINTS,
   approvalAboveCents: env.APPROVAL_ABOVE_CENTS,
   retentionYears: env.RETENTION_YEARS,
+  firstDebitLimitCents: env.FIRST_DEBIT_LIMIT_CENTS,
+  debitLimitCents: env.DEBIT_LIMIT_CENTS,
   unsupportedCountries: env.UNSUPPORTED_COUNTRIES,
 });

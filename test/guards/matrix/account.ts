@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { ownBank } from '../../support/banks';
 import {
   members,
   ownerAnd,
   privateTo,
   signedIn,
+  theOwner,
   thoseWhoSeeAll,
   viewersOf,
   withPin,
@@ -56,6 +58,29 @@ export const accountRows = [
     'POST /v1/deposits/{id}/declaration',
     withPin(ownerAnd('owner')),
     ({ deposit }) => ({ id: deposit.id, origin: 'someone_else', name: 'Ana Ruiz', country: 'ES' }),
+  ],
+  [
+    'GET /v1/accounts/{accountId}/receiving-details/{rail}/letter',
+    thoseWhoSeeAll,
+    ({ accountId }) => ({ accountId, rail: 'ach_wire' }),
+  ],
+  ['GET /v1/accounts/{accountId}/banks', theOwner, account],
+  [
+    'POST /v1/accounts/{accountId}/banks',
+    withPin(theOwner),
+    ({ accountId }) => ({ ...ownBank, accountNumber: '5551234', accountId }),
+  ],
+  ['POST /v1/banks/{id}/proof', theOwner, ({ bank }) => ({ id: bank.id, code: '123456' })],
+  ['DELETE /v1/banks/{id}', theOwner, ({ bank }) => ({ id: bank.id })],
+  [
+    'POST /v1/bank-debits',
+    withPin(theOwner),
+    ({ bank }) => ({ id: randomUUID(), bankId: bank.id, amountCents: 5_00 }),
+  ],
+  [
+    'POST /v1/deposits/{id}/cancel',
+    ownerAnd('owner'),
+    ({ debit }) => ({ id: debit.transactionId }),
   ],
   ['GET /v1/deposits/{id}/receipt', viewersOf('owner'), ({ deposit }) => ({ id: deposit.id })],
   ['GET /v1/accounts/{accountId}/statements', thoseWhoSeeAll, account],

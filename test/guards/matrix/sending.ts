@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { gcash } from '../../support/callers';
-import { bbva, bdo, spanishBank } from '../../support/recipients';
+import { bbva, bdo, spanishBank, usBank, usdcWallet } from '../../support/recipients';
 import {
+  anyone,
   ownerAnd,
   privateTo,
   senders,
@@ -36,7 +37,9 @@ async function quotedPlan({ callers, occurrence }) {
 
 export const sendingRows = [
   ['GET /v1/recipients', signedIn()],
-  ...[gcash, bdo, spanishBank].map((recipient) => [
+  ['GET /v1/institutions', anyone, () => ({ currency: 'PHP' })],
+  ['GET /v1/price', anyone, () => ({ currency: 'PHP', sourceCents: '500' })],
+  ...[gcash, bdo, spanishBank, usBank, usdcWallet].map((recipient) => [
     'POST /v1/recipients',
     signedIn(),
     () => recipient,
@@ -79,6 +82,8 @@ export const sendingRows = [
   ['GET /v1/transfers/{id}', viewersOf('owner'), ownersTransfer],
   ['GET /v1/transfers/{id}', viewersOf('allowance'), membersTransfer],
   ['GET /v1/transfers/{id}/receipt', viewersOf('owner'), ownersTransfer],
+  ['POST /v1/transfers/{id}/tracking-link', privateTo('allowance'), membersTransfer],
+  ['DELETE /v1/transfers/{id}/tracking-link', owners, ownersTransfer],
   ['POST /v1/transfers/{id}/cancel', ownerAnd('owner'), ownersTransfer],
   ['POST /v1/transfers/{id}/cancel', ownerAnd('allowance'), membersTransfer],
   ['POST /v1/challenges/{id}/codes', owners, ({ challenge: { id } }) => ({ id })],

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { approvedPerson, sampleIdentity } from '@family/dev';
+import { addMoney, provedBank } from '../../support/banks';
 import { caller } from '../../support/callers';
 import { dollars, invite } from '../../support/invitations';
 import { inbox, signIn } from '../../support/signing-in';
@@ -34,10 +35,13 @@ export async function oneFamily(api) {
     ...joined,
     owner,
   };
+  const bank = await provedBank(api.world, owner);
+  await owner.post(`/v1/accounts/${owner.accountId}/receiving-details`, { rail: 'ach_wire' });
   const challenge = await challengedSend(api, callers.everything);
   const things = await thingsOf(callers);
+  const { body: debit } = await addMoney(owner, bank, 5_00);
   const expired = await expiredSession(api, owner);
-  return { url, callers: { ...callers, expired }, invitation, challenge, ...things };
+  return { url, callers: { ...callers, expired }, invitation, challenge, bank, debit, ...things };
 }
 
 async function members(api, owner) {

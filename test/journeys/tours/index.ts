@@ -1,3 +1,4 @@
+import { banks } from './banks';
 import { family } from './family';
 import { history } from './history';
 import { joining } from './joining';
@@ -10,4 +11,4 @@ import { settings } from './settings';
 // new to see. `visit` opens a path, waits for some words, and looks. `screens` names the files of
 // mobile/src/app that the tour has to reach.
 
-export const tours = { joining, history, sending, plans, family, settings, partnerRequests };
+export const tours = { joining, history, sending, banks, plans, family, settings, partnerRequests };

@@ -9,6 +9,7 @@ export const sending = {
     'send/[recipientId]/index',
     'send/[recipientId]/review',
     'transfers/[id]',
+    'price',
     'recipients/new',
     'recipients/[id]',
     'help/index',
@@ -61,6 +62,13 @@ export const sending = {
     await visit(`/recipients/${recipient.id}`, 'Delete recipient');
     await phone.tap('Delete recipient');
     await look('asking first');
-    await visit('/recipients/new', 'They receive');
+    await visit('/recipients/new', 'Where are you sending to?');
+    await phone.tap(/^Colombia/);
+    await phone.control('radio', 'Bank').click();
+    await look('new recipient');
+    await phone.page.goto('/price?currency=COP');
+    await phone.type('You send (USD)', '4500');
+    await phone.sees('Total to Recipient');
+    await look('price');
   },
 };

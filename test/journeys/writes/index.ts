@@ -1,3 +1,4 @@
+import { bankWrites } from './banks';
 import { cardWrites } from './cards';
 import { familyWrites } from './family';
 import { joiningWrites } from './joining';
@@ -18,6 +19,7 @@ import { settingsWrites } from './settings';
 export const writes = {
   ...joiningWrites,
   ...sendingWrites,
+  ...bankWrites,
   ...planWrites,
   ...cardWrites,
   ...familyWrites,

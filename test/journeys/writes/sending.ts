@@ -29,6 +29,13 @@ const onReview = {
   elsewhere: { act: replaceWith(spanishBank), says: 'Enter the amount again' },
 };
 
+const onATransfer = {
+  given: async ({ maria }) => ({ transfer: await maria.send({ sourceCents: 40_00 }) }),
+  at: ({ transfer }) => `/transfers/${transfer.id}`,
+  effect: async ({ maria, transfer }) =>
+    (await maria.get(`/v1/transfers/${transfer.id}`)).trackingExpiresAt !== null,
+};
+
 export const sendingWrites = {
   'POST /v1/accounts/{accountId}/receiving-details': {
     at: '/receive',
@@ -39,6 +46,7 @@ export const sendingWrites = {
   'POST /v1/recipients': {
     at: '/recipients/new',
     act: steps(
+      (phone) => phone.button(/^Philippines/).click(),
       type('Mobile number', gcash.mobile),
       type('Full name on the account', gcash.name),
       'Save recipient',
@@ -80,6 +88,21 @@ export const sendingWrites = {
     act: steps('Cancel transfer'),
     effect: balance,
     changes: [458_01, 500_00],
+  },
+  'POST /v1/transfers/{id}/tracking-link': {
+    ...onATransfer,
+    act: steps(/^Share a tracking link/),
+    changes: [false, true],
+  },
+  'DELETE /v1/transfers/{id}/tracking-link': {
+    ...onATransfer,
+    async given(scene) {
+      const { transfer } = await onATransfer.given(scene);
+      await scene.maria.post(`/v1/transfers/${transfer.id}/tracking-link`);
+      return { transfer };
+    },
+    act: steps('Switch the link off'),
+    changes: [true, false],
   },
   'POST /v1/cases': {
     at: '/help/new',

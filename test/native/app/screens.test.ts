@@ -32,6 +32,7 @@ test('a new recipient is saved, and the amount is asked for in their currency', 
   await signedIn();
   await phone.tab('Send');
   await phone.tap('Add recipient');
+  await phone.tap(/^Philippines/);
   await phone.type('Mobile number', '0917 555 1234');
   await phone.type('Full name on the account', 'Ramon Santos');
   await phone.tap('Save recipient');

@@ -8,13 +8,24 @@ import { fakeExternalAccounts } from './fake/external-accounts';
 import { serve } from './fake/http';
 import { loginRoutes } from './fake/logins';
 import { rateRoutes } from './fake/prices';
+import { endPull } from './fake/pulls';
 import { fakeQuotes } from './fake/quotes';
 import { fakeRecords } from './fake/records';
 import { fakeVerifications } from './fake/verifications';
 import { createOutbox } from './fake/webhooks';
 
 export const usualConditions = () => ({
-  minorPerCent: { USD: 1, USDC: 10_000, PHP: 56.4, MXN: 17.25, EUR: 1 / 1.08 },
+  minorPerCent: {
+    USD: 1,
+    USDC: 10_000,
+    PHP: 56.4,
+    MXN: 17.25,
+    EUR: 1 / 1.08,
+    INR: 83.5,
+    GTQ: 7.75,
+    COP: 4_100,
+    GBP: 0.79,
+  },
   feeCents: 0,
   feeShare: 0,
   currencies: ['USD', 'EUR', 'MXN', 'USDC'],
@@ -25,7 +36,18 @@ export const usualConditions = () => ({
   furtherFields: [],
   wantsProofOfAddress: false,
   webhookEndpoint: 'https://app.example.com/webhooks/verification',
-  paymentRails: { PHP: ['BANK_TRANSFER'], MXN: ['SPEI'], EUR: ['SEPA', 'SEPA_INSTANT'] },
+  paymentRails: {
+    PHP: ['BANK_TRANSFER'],
+    MXN: ['SPEI'],
+    EUR: ['SEPA', 'SEPA_INSTANT'],
+    USD: ['ACH', 'ACH_SAME_DAY', 'WIRE', 'RTP', 'FEDNOW'],
+    USDC: ['BANK_TRANSFER'],
+    INR: ['BANK_TRANSFER'],
+    GTQ: ['BANK_TRANSFER'],
+    COP: ['BANK_TRANSFER', 'MOBILE_MONEY'],
+    GBP: ['FASTER_PAYMENTS'],
+  },
+  isValidatingBanks: false,
   maxSendingAmount: 100_000_00,
   corridorStatus: 'OPEN',
   banks: [
@@ -34,6 +56,9 @@ export const usualConditions = () => ({
     'Bank of the Philippine Islands (BPI)',
     'GCash',
     'Maya',
+    'Banrural',
+    'Bancolombia S.A.',
+    'Nequi',
   ],
 
   largestPage: 100,
@@ -179,6 +204,10 @@ export async function startFakeGrid({ webhookUrl } = {}) {
         [...quotes.values()].findLast(({ source }) => source.customerId === customerOf(userId).id),
         'PROCESSING',
       ),
+    ),
+    /** Ends an ACH pull's hold, or with a return code, sends the pull back. */
+    endDebit: control((debitId, returnCode?) =>
+      endPull({ ...state, move }, quoteFor(`debit:${debitId}`), returnCode),
     ),
     refundDeposit: control(deposits.refund),
     refundPayout: control((transferId) => refund(quoteFor(transferId), 'COMPLETED')),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sampleIdentity } from '@family/dev';
+import { everyMethod } from '../../support/recipients';
 
 export const inSpain = {
   country: 'ES',
@@ -28,6 +29,7 @@ export const recipients = {
     name,
     country: 'PH',
     currency: 'PHP',
+    payoutType: 'wallet',
     walletProvider: 'gcash',
     mobile: '+639175554567',
   },
@@ -43,13 +45,12 @@ export const recipients = {
 };
 
 /** Our quote for $100, at the bundled rates. */
-export const newPayout = (customerId, { currency } = recipients.wallet) => ({
+export const newPayout = (customerId, { currency, payoutType = 'bank' } = recipients.wallet) => ({
   transferId: randomUUID(),
   customerId,
   sourceCents: 100_00,
   targetCurrency: currency,
-  targetMinor: { PHP: 5_640_00, MXN: 1_725_00, EUR: 92_59 }[currency],
-  rail: { PHP: 'instapay', MXN: 'spei', EUR: 'sepa' }[currency],
+  ...everyMethod.find(({ method }) => method === `${currency} ${payoutType}`),
   reference: 'FA7K2M9Q',
   purpose: 'family_support',
   nameAccepted: false,

@@ -49,7 +49,7 @@ export async function reverseDeposit(run) {
   await report(run, deposit, 'reversed');
 }
 
-async function report(run, deposit, state) {
+export async function report(run, deposit, state) {
   const event = { ...deposit.said, state, revision: deposit.said.revision + 1 };
   deposit.said = event;
   if (state === 'completed') run.credited.push(deposit);

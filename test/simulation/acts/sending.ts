@@ -30,7 +30,7 @@ export async function sendSavings(run) {
     run.record(account, 'send', await quoteAndConfirm(run, account.members[0], cents));
 }
 
-async function quoteAndConfirm(run, member, wantedCents) {
+export async function quoteAndConfirm(run, member, wantedCents) {
   const { chance, world } = run;
   const { transfers } = await apiOf(run, member);
   const market = world.outside.behaviour.rates;

@@ -22,3 +22,17 @@ export function hearOfDeposit(deposit, report) {
 export function convert(deposit) {
   if (deposit.heard.state === 'completed') change(deposit, { converted: true });
 }
+
+const DAY_MS = 24 * 60 * 60 * 1_000;
+
+export function outcomeOfDebit(earlier, cents, now) {
+  if (earlier.some(({ heard }) => heard?.returnReason === 'unauthorized')) return 'debits_stopped';
+  const isEstablished = earlier.some(
+    ({ at, heard }) => heard?.state === 'completed' && at <= now - 60 * DAY_MS,
+  );
+  const todayCents = earlier.reduce(
+    (sum, { at, said }) => sum + (at > now - DAY_MS ? said.originalMinor : 0),
+    0,
+  );
+  return todayCents + cents > (isEstablished ? 5_000_00 : 1_000_00) ? 'debit_limit' : 'ok';
+}

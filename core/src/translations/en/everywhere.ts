@@ -65,6 +65,8 @@ export const fees = {
   inactivity: 'Inactivity',
   send: 'Each send abroad',
   notOffered: 'N/A',
+  sendInUs: 'Each send to a U.S. bank',
+  sendIn: 'Each send in {{currency}}',
 } as const;
 
 export const rails = {
@@ -76,4 +78,11 @@ export const rails = {
   instapay: 'InstaPay',
   pesonet: 'PESONet',
   sepa_standard: 'SEPA',
+  us_instant: 'Instant transfer',
+  faster_payments: 'Faster Payments',
+  upi: 'UPI',
+  neft: 'NEFT',
+  mobile_money: 'Mobile wallet',
+  bank_transfer: 'Bank transfer',
+  bank_debit: 'Bank debit',
 } as const;

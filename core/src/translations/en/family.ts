@@ -101,7 +101,6 @@ export const terms = {
   noLimit: 'No limit',
   unlimited: 'No limit: the whole balance can be spent',
   currency: 'Currency',
-  in: { USD: 'In dollars', PHP: 'In pesos', MXN: 'In pesos', EUR: 'In euros' },
   canSend: 'Can send money',
   canSendText: 'The one limit covers purchases, sends and fees',
   sees: 'What they see',

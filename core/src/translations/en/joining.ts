@@ -7,7 +7,7 @@ export const signIn = {
       title: 'Get paid in U.S. dollars',
       text: 'By ACH, wire, SEPA, SPEI or USDC, for free',
     },
-    send: { title: 'Send pesos and euros home', text: 'To wallets and banks, usually in seconds' },
+    send: { title: 'Send money home', text: 'To wallets and banks, usually in seconds' },
   },
   notABank: 'Family Account is not a bank. Fees may apply.',
   email: 'Email',

@@ -23,6 +23,10 @@ export const mail = {
     subject: 'Your {{month, month}} statement',
     text: "Your statement for {{month, month}} is attached. Its closing balance is {{cents, usd}}.\n\nIt covers the month in U.S. Central time, as our bank requires. The statements in the app use your own time zone, so a payment near midnight at the month's end can fall in another month there.",
   },
+  authorization: {
+    subject: 'Your authorization to add {{cents, usd}} from your bank',
+    text: 'You gave this authorization on {{when}}. Keep this copy.',
+  },
 };
 
 export const notices = {
@@ -281,5 +285,17 @@ export const notices = {
   member_send_completed: {
     subject: 'A transfer from your account reached {{name}}',
     text: 'A member of your family sent it. It cost {{cents, usd}} in all.',
+  },
+  bank_added: {
+    subject: 'You linked {{name}}',
+    text: "Within two business days, a small payment with a code will show at that bank. Type the code in the app. If this wasn't you, change your PIN.",
+  },
+  bank_failed: {
+    subject: "We couldn't reach {{name}}",
+    text: "Our payment with your code didn't arrive. Check the numbers, and link the bank again.",
+  },
+  debit_returned: {
+    subject: '{{cents, usd}} from {{name}} is not in your balance',
+    text: "The debit was not paid, or your bank took it back. Open the app to see why. We won't try again unless you ask.",
   },
 } satisfies Record<NoticeKind, object>;

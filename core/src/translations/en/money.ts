@@ -198,3 +198,60 @@ export const rewards = {
   soFar: '{{month}}, so far',
   note: 'Rewards accrue daily on your balance, and are paid monthly, on the 1st.',
 } as const;
+
+export const bank = {
+  title: 'Add or withdraw',
+  add: 'Add money from my bank',
+  addText: 'Free. It takes about 3 business days.',
+  withdraw: 'Withdraw',
+  withdrawText: 'To your U.S. bank. Free, and instant where the bank allows.',
+  getPaid: 'Get paid',
+  getPaidText: 'Your details, for an employer or a client',
+  yours: 'Your banks',
+  states: { proving: 'Waiting for your code', proved: 'Ready to use', failed: "Can't be used" },
+  link: 'Link a bank',
+  linkFirst: 'First link a U.S. bank account, and show that it is yours. You do this only once.',
+  linkText:
+    'Use a U.S. account in your own name. We send it {{cents, usd}} with a code, which you then type here. The money is yours to keep.',
+  linkPurpose: 'Link {{bank}}',
+  name: 'Name of the bank',
+  routingHint: '9 digits. If your bank has two, use the one for ACH, not wires.',
+  proofTitle: 'Look for {{cents, usd}} at your bank',
+  proofText:
+    'It should show by {{day}}. Its description has the word CODE and six digits. You can leave, and come back then.',
+  code: 'The six digits',
+  prove: 'Confirm my bank',
+  tooManyCodes: 'There were too many wrong codes. Link the bank again to get a new one.',
+  failedText: "We couldn't reach this account. It may be closed, or a number may be wrong.",
+  remove: 'Remove bank',
+  removeQuestion: 'Remove {{bank}}?',
+  removeText:
+    'A debit that we have not yet sent to the bank is cancelled. You can link three banks a year.',
+  youAdd: 'You add',
+  upTo: 'Up to {{cents, usd}} today',
+  expectedBy: 'Available by',
+  authorization:
+    'I, {{name}}, authorize {{providerName}} to debit {{cents, usd}} once, by ACH, from my account {{bank}}, on or after {{day}}. I can revoke this in the app, or by calling {{supportPhone}}, until the debit has been sent to my bank, which is usually five minutes from now. My PIN or biometrics are my signature.',
+  agree: 'Agree and add',
+  addPurpose: 'Add {{cents, usd}} from {{bank}}',
+  pending: 'This should join your balance by {{day}}. Keep enough in your bank until then.',
+  cancel: 'Cancel it',
+  returns: {
+    insufficient_funds:
+      "Your bank sent this back, because the account didn't have enough. We won't try again unless you ask.",
+    account_closed:
+      'Your bank sent this back, because the account is closed. Link another to add money.',
+    account_invalid:
+      "Your bank couldn't find this account, or allows no debits from it. Link another to add money.",
+    stopped: 'Your bank sent this back, because it had an order to stop the payment.',
+    unauthorized:
+      "Your bank took this back, and says that you didn't authorize it. You can't add money from a bank until support has looked into it.",
+    cancelled: 'You cancelled this. Nothing was taken from your bank.',
+    not_started:
+      "We couldn't send this to your bank, so nothing was taken from it. Try again later, or contact support.",
+    other: "Your bank didn't pay this. Ask them why before you try again.",
+  },
+  caseMessage:
+    "Your bank took this money back, and says that you didn't authorize the debit. If you did authorize it, tell us here. If you didn't, change your PIN and sign out your other devices.",
+  anotherAccount: 'Add an account to withdraw to',
+} as const;

@@ -92,4 +92,14 @@ export const refusals: Record<RefusalCode, string> = {
   partner_refused: "Our payment partner can't do this. Contact support.",
   amount_out_of_range: 'That amount is too small or too large for this way of paying.',
   problem_on_our_side: 'Something is wrong on our side, and we have been alerted. Try again later.',
+  corridor_off: "We don't send this currency at the moment.",
+  bank_code_wrong: "That isn't the code. Tries left: {{triesLeft}}.",
+  debits_stopped:
+    "Adding money from a bank is stopped, because your bank says that a debit wasn't authorized.",
+  bank_not_proved: 'This bank is not ready to use.',
+  debit_sent: 'This has already gone to your bank. Once it arrives, you can withdraw it for free.',
+  too_many_banks:
+    'You can link {{most}} banks a year. Your bank can still send money to your details under Receive.',
+  debit_limit:
+    'You can add {{dailyLimitCents, usd}} in 24 hours, and have {{leftCents, usd}} left.',
 };

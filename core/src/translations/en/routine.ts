@@ -124,7 +124,11 @@ export const receipt = {
     returned: 'Returned. The recipient does not have this money.',
   },
   type: 'Type',
-  types: { send: 'Transfer abroad', receive: 'Received by {{rail}}' },
+  types: {
+    send: 'Transfer abroad',
+    receive: 'Received by {{rail}}',
+    domestic: 'Transfer to a U.S. bank account',
+  },
   transactionId: 'Transaction ID',
   conversionId: 'Conversion ID',
   transactionHash: 'Transaction hash',
@@ -179,4 +183,27 @@ export const statement = {
   issuedOn: 'Issued on {{day}}',
   errorNotice:
     'In case of errors or questions about your electronic transfers, telephone {{phone}} or write to {{address}} as soon as you can. We must hear from you within 60 days of sending the first statement that showed the problem. Give your name and account number, the transfer, its dollar amount, and why you think that it is wrong. We will investigate and correct any error promptly. If that takes more than 10 business days, we will credit you the amount meanwhile.',
+} as const;
+
+export const letter = {
+  download: 'PDF for an employer or client',
+  title: 'Confirmation of account details',
+  confirms: 'We confirm that {{name}} holds an account with {{provider}}',
+  payBy: {
+    ach_wire:
+      'It takes direct deposits, other ACH payments and wires in U.S. dollars, with these details. This letter can be used in place of a voided check.',
+    sepa: 'It takes payments in euros by SEPA, with these details.',
+    spei: 'It takes payments in Mexican pesos by SPEI, with these details.',
+    usdc: 'It takes payments in USDC, with these details.',
+  },
+  form: {
+    title: 'Direct deposit authorization',
+    authorize:
+      'I authorize my employer to deposit my pay into the account above, and to reverse a deposit made in error. This stays in effect until I cancel it in writing.',
+    employer: 'Employer',
+    amount: 'All of my net pay, or this amount',
+    signature: 'Signature',
+    date: 'Date',
+  },
+  verify: 'Questions about this letter: {{supportEmail}} or {{supportPhone}}',
 } as const;

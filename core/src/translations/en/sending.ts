@@ -4,31 +4,16 @@ export const recipients = {
   editNamed: 'Edit {{name}}',
   search: 'Search recipients',
   empty: 'Add someone you send money to.',
-  emptyText: 'Pesos to the Philippines or Mexico, or euros to Europe.',
+  emptyText: 'To a bank or wallet abroad, or to any U.S. bank account.',
 
   currency: 'They receive',
-  currencies: { PHP: 'Philippine pesos', MXN: 'Mexican pesos', EUR: 'Euros' },
-  paidTo: {
-    PHP: 'Philippine pesos, to a wallet or a bank account',
-    MXN: 'Mexican pesos, to a bank account',
-    EUR: 'Euros, to a bank account',
-  },
   payoutType: 'Send to their',
   payoutTypes: { wallet: 'Wallet', bank: 'Bank' },
-  wallet: 'Wallet',
-  mobile: 'Mobile number',
-  mobileHint: 'The number that their wallet is registered to',
-  bank: 'Bank',
-  accountNumber: 'Account number',
-  clabe: 'CLABE',
-  clabeHint: "18 digits. It's in their bank's app, and is not the card's number.",
   clabeBank: 'Bank: {{bank}}',
-  iban: 'IBAN',
-  ibanHint: 'It starts with two letters for the country.',
   name: 'Full name on the account',
   nameHint: 'Banks check it, so spell it as they have it.',
   nickname: 'Nickname (optional)',
-  country: 'Country',
+  country: 'Where they live',
   doubts: {
     unlisted_bank: "We don't know this CLABE's bank. Check its first three digits.",
     unusual_length:
@@ -50,6 +35,53 @@ export const recipients = {
   deleteStopsPlans:
     "{{name}} is in one or more of your plans, which can't be sent until you edit them.",
   purpose: "What it's for",
+  whereTo: 'Where are you sending to?',
+  searchCountries: 'Search countries',
+  notServed: 'We can\'t send to "{{query}}" yet',
+  cryptoWallet: 'Crypto wallet',
+  sendTo: 'Send to',
+  theyReceive: 'They receive: {{currency}}',
+  paste: 'Paste their message',
+  nothingPasted:
+    'We found no account in what you copied. Copy the message with their details, or type them in.',
+  scan: 'Scan a QR code',
+  noCamera: "We can't use the camera. Allow it in your settings, or paste the address instead.",
+  fields: {
+    bankCode: 'Bank',
+    routingNumber: 'Routing number',
+    sortCode: 'Sort code',
+    ifsc: 'IFSC',
+    accountNumber: 'Account number',
+    accountType: 'Account type',
+    walletProvider: 'Wallet',
+    mobile: 'Mobile number',
+    clabe: 'CLABE',
+    iban: 'IBAN',
+    upiId: 'UPI ID',
+    network: 'Network',
+    walletAddress: 'Wallet address',
+    documentType: 'Their ID',
+    documentNumber: 'ID number',
+  },
+  hints: {
+    routingNumber: '9 digits. If their bank has two, use the one for ACH, not wires.',
+    ifsc: '11 letters and digits, from their passbook or bank app',
+    mobile: 'The number that their account is registered to',
+    clabe: "18 digits. It's in their bank's app, and is not the card's number.",
+    iban: 'It starts with two letters for the country.',
+    upiId: 'It looks like name@bank.',
+    network: 'Ask them which one. On the wrong network, the money can be lost.',
+    documentNumber: 'Colombian banks check it against the account.',
+  },
+  choices: {
+    checking: 'Checking',
+    savings: 'Savings',
+    CC: "Citizen's ID (cédula)",
+    CE: "Foreigner's ID",
+    TI: "Minor's ID",
+    NIT: 'Tax number (NIT)',
+    PP: 'Passport',
+  },
 } as const;
 
 export const send = {
@@ -62,7 +94,12 @@ export const send = {
   theyGet: 'They get',
   available: '{{cents, usd}} available',
   maximum: 'Send the maximum',
-  arrival: { instant: 'Arrives in seconds', business_day: 'Arrives the same or next business day' },
+  arrival: {
+    instant: 'Arrives in seconds',
+    business_day: 'Arrives the same or next business day',
+    minutes: 'Arrives within minutes',
+    two_business_days: 'Arrives within 2 business days',
+  },
   figures: {
     amount: 'Transfer Amount',
     fees: 'Transfer Fees',
@@ -112,6 +149,13 @@ export const send = {
   thisIsAnother: 'An earlier transfer was sent. The one below is new.',
   mayGetLess:
     "Recipient may receive less due to fees charged by the recipient's bank and foreign taxes.",
+  message: 'Message',
+  messageField: 'Reference for them (optional)',
+  messageHint: 'It goes with the money, as for rent or a bill. Up to {{longest}} characters.',
+  plainMessageHint:
+    'It goes with the money. Up to {{longest}} letters and digits. Banks drop spaces and punctuation.',
+  cannotBeUndone: "This can't be undone. Check the address, and that it takes USDC on {{network}}.",
+  checkNumber: 'If the details are wrong, you could lose the money.',
 } as const;
 
 const laterStates = {
@@ -175,6 +219,8 @@ export const transfer = {
     'To cancel it, ask support. It has already left us, so they have to ask for it back.',
   delayedByUs:
     "The problem is on our side, and we are working on it. If this hasn't left by {{until, moment}}, you get it all back, fee included. You can also cancel it now.",
+  bankReference: "Bank's tracking number",
+  speiKey: 'Tracking key (clave de rastreo)',
 } as const;
 
 export const purposes = {
@@ -192,4 +238,49 @@ export const purposes = {
   salary: 'Wages',
   donation: 'A donation',
   other: 'Something else',
+} as const;
+
+export const currencies = {
+  PHP: { name: 'Philippine pesos', in: 'In pesos' },
+  MXN: { name: 'Mexican pesos', in: 'In pesos' },
+  EUR: { name: 'Euros', in: 'In euros' },
+  USD: { name: 'U.S. dollars', in: 'In dollars' },
+  USDC: { name: 'USDC', in: 'In USDC' },
+  INR: { name: 'Indian rupees', in: 'In rupees' },
+  GTQ: { name: 'Quetzales', in: 'In quetzales' },
+  COP: { name: 'Colombian pesos', in: 'In pesos' },
+  GBP: { name: 'Pounds', in: 'In pounds' },
+} as const;
+
+export const price = {
+  title: "Today's price",
+  note: 'We charge nothing else. Rates change during the day, and you see the exact price before you send.',
+} as const;
+
+export const tracking = {
+  share: 'Share a tracking link',
+  shareText: '{{name}} can follow it without the app',
+  link: 'Link',
+  switchOff: 'Switch the link off',
+  switchedOff: 'The link no longer works',
+  title: 'Follow a transfer',
+  from: '{{name}} sent you',
+  states: {
+    pending: 'Being sent',
+    processing: 'On its way',
+    delayed: 'Delayed',
+    completed: 'Delivered',
+    failed: 'Not delivered',
+    cancelled: 'Cancelled',
+    returned: 'Sent back',
+  },
+  toAccount: 'To the account ending in {{lastFour}}',
+  expectedBy: 'Expected by {{day}}',
+  arrivedOn: 'Arrived on {{day}}',
+  delayedText: 'It is taking longer than it should. {{name}} has been told.',
+  wentBack: 'The money went back to {{name}}.',
+  checkAgain: 'Check again',
+  gone: 'This link no longer works',
+  goneText: 'Ask the sender for a new one.',
+  neverAsk: 'You never have to pay, or give a code, to receive this money.',
 } as const;

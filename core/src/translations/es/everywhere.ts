@@ -1,4 +1,4 @@
-export { appName, rails } from '../en/everywhere';
+export { appName } from '../en/everywhere';
 
 export const actions = {
   back: 'Atrás',
@@ -65,4 +65,6 @@ export const fees = {
   inactivity: 'Inactividad',
   send: 'Cada envío al extranjero',
   notOffered: 'N/A',
+  sendInUs: 'Cada envío a un banco de EE. UU.',
+  sendIn: 'Cada envío en {{currency}}',
 };

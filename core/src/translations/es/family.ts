@@ -102,7 +102,6 @@ export const terms = {
   noLimit: 'Sin límite',
   unlimited: 'Sin límite: se puede gastar todo el saldo',
   currency: 'Moneda',
-  in: { USD: 'En dólares', PHP: 'En pesos', MXN: 'En pesos', EUR: 'En euros' },
   canSend: 'Puede enviar dinero',
   canSendText: 'El mismo límite incluye compras, envíos y cargos',
   sees: 'Qué puede ver',

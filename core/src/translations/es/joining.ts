@@ -8,7 +8,7 @@ export const signIn = {
     },
     receive: { title: 'Cobra en dólares', text: 'Por ACH, wire, SEPA, SPEI o USDC, gratis' },
     send: {
-      title: 'Envía pesos y euros a casa',
+      title: 'Envía dinero a casa',
       text: 'A billeteras y bancos, casi siempre en segundos',
     },
   },

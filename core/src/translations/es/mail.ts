@@ -21,6 +21,10 @@ export const mail = {
     subject: 'Tu estado de cuenta de {{month, month}}',
     text: 'Adjuntamos tu estado de cuenta de {{month, month}}. Su saldo final es de {{cents, usd}}.\n\nCubre el mes en la hora central de EE. UU., como exige nuestro banco. Los de la app usan tu zona horaria, así que allí un pago cerca de la medianoche de fin de mes puede caer en otro mes.',
   },
+  authorization: {
+    subject: 'Tu autorización para agregar {{cents, usd}} desde tu banco',
+    text: 'Diste esta autorización el {{when}}. Guarda esta copia.',
+  },
 };
 
 export const notices = {
@@ -276,5 +280,17 @@ export const notices = {
   member_send_completed: {
     subject: 'Un envío de tu cuenta le llegó a {{name}}',
     text: 'Lo hizo un miembro de tu familia. Costó {{cents, usd}} en total.',
+  },
+  bank_added: {
+    subject: 'Vinculaste {{name}}',
+    text: 'En dos días hábiles o menos aparecerá en ese banco un pago pequeño con un código. Escribe el código en la app. Si no fuiste tú, cambia tu PIN.',
+  },
+  bank_failed: {
+    subject: 'No pudimos llegar a {{name}}',
+    text: 'Nuestro pago con tu código no llegó. Revisa los números y vuelve a vincular el banco.',
+  },
+  debit_returned: {
+    subject: '{{cents, usd}} de {{name}} no están en tu saldo',
+    text: 'El cargo no se pagó, o tu banco lo recuperó. Abre la app para ver por qué. No lo intentaremos de nuevo si no lo pides.',
   },
 };

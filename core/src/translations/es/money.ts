@@ -206,3 +206,64 @@ export const rewards = {
   soFar: '{{month}}, hasta hoy',
   note: 'Las recompensas se acumulan cada día sobre tu saldo y se pagan el día 1 de cada mes.',
 };
+
+export const bank = {
+  title: 'Agregar o retirar',
+  add: 'Agregar dinero desde mi banco',
+  addText: 'Gratis. Tarda unos 3 días hábiles.',
+  withdraw: 'Retirar',
+  withdrawText: 'A tu banco de EE. UU. Gratis, y al instante si el banco lo permite.',
+  getPaid: 'Recibir pagos',
+  getPaidText: 'Tus datos, para un empleador o un cliente',
+  yours: 'Tus bancos',
+  states: { proving: 'Esperando tu código', proved: 'Listo para usar', failed: 'No se puede usar' },
+  link: 'Vincular un banco',
+  linkFirst:
+    'Primero vincula una cuenta bancaria de EE. UU. y demuestra que es tuya. Solo lo haces una vez.',
+  linkText:
+    'Usa una cuenta de EE. UU. a tu nombre. Le enviamos {{cents, usd}} con un código, que luego escribes aquí. El dinero es para ti.',
+  linkPurpose: 'Vincular {{bank}}',
+  name: 'Nombre del banco',
+  routingHint: '9 dígitos. Si tu banco tiene dos, usa el de ACH, no el de transferencias wire.',
+  proofTitle: 'Busca {{cents, usd}} en tu banco',
+  proofText:
+    'Debe aparecer a más tardar el {{day}}. Su descripción tiene la palabra CODE y seis dígitos. Puedes salir y volver entonces.',
+  code: 'Los seis dígitos',
+  prove: 'Confirmar mi banco',
+  tooManyCodes:
+    'Hubo demasiados códigos incorrectos. Vuelve a vincular el banco para recibir uno nuevo.',
+  failedText:
+    'No pudimos llegar a esta cuenta. Puede estar cerrada, o algún número puede estar mal.',
+  remove: 'Quitar banco',
+  removeQuestion: '¿Quitar {{bank}}?',
+  removeText:
+    'Se cancela cualquier cargo que aún no hayamos enviado al banco. Puedes vincular tres bancos al año.',
+  youAdd: 'Agregas',
+  upTo: 'Hasta {{cents, usd}} hoy',
+  expectedBy: 'Disponible a más tardar el',
+  authorization:
+    'Yo, {{name}}, autorizo a {{providerName}} a cargar {{cents, usd}} una sola vez, por ACH, a mi cuenta {{bank}}, a partir del {{day}}. Puedo revocarlo en la app o llamando al {{supportPhone}} hasta que el cargo se envíe a mi banco, normalmente dentro de cinco minutos. Mi PIN o mis datos biométricos son mi firma.',
+  agree: 'Aceptar y agregar',
+  addPurpose: 'Agregar {{cents, usd}} desde {{bank}}',
+  pending:
+    'Esto debe sumarse a tu saldo a más tardar el {{day}}. Hasta entonces, deja suficiente en tu banco.',
+  cancel: 'Cancelarlo',
+  returns: {
+    insufficient_funds:
+      'Tu banco lo devolvió porque la cuenta no tenía suficiente. No lo intentaremos de nuevo si no lo pides.',
+    account_closed:
+      'Tu banco lo devolvió porque la cuenta está cerrada. Vincula otra para agregar dinero.',
+    account_invalid:
+      'Tu banco no encontró esta cuenta, o no permite cargos en ella. Vincula otra para agregar dinero.',
+    stopped: 'Tu banco lo devolvió porque tenía una orden de suspender el pago.',
+    unauthorized:
+      'Tu banco lo recuperó y dice que no lo autorizaste. No puedes agregar dinero desde un banco hasta que soporte lo revise.',
+    cancelled: 'Lo cancelaste. No se tomó nada de tu banco.',
+    not_started:
+      'No pudimos enviarlo a tu banco, así que no se tomó nada. Inténtalo más tarde o contacta a soporte.',
+    other: 'Tu banco no lo pagó. Pregúntale por qué antes de volver a intentarlo.',
+  },
+  caseMessage:
+    'Tu banco recuperó este dinero y dice que no autorizaste el cargo. Si sí lo autorizaste, dínoslo aquí. Si no, cambia tu PIN y cierra la sesión en tus otros dispositivos.',
+  anotherAccount: 'Agregar una cuenta para retirar',
+};

@@ -92,4 +92,14 @@ export const refusals = {
   amount_out_of_range: 'Ese monto es muy bajo o muy alto para esta forma de pago.',
   problem_on_our_side:
     'Hay un problema de nuestro lado y ya tenemos el aviso. Inténtalo más tarde.',
+  corridor_off: 'Por ahora no enviamos esta moneda.',
+  bank_code_wrong: 'Ese no es el código. Intentos restantes: {{triesLeft}}.',
+  debits_stopped:
+    'Ya no puedes agregar dinero desde un banco, porque tu banco dice que un cargo no fue autorizado.',
+  bank_not_proved: 'Este banco no está listo para usarse.',
+  debit_sent: 'Esto ya se envió a tu banco. Cuando llegue, puedes retirarlo gratis.',
+  too_many_banks:
+    'Puedes vincular {{most}} bancos al año. Tu banco aún puede enviar dinero a tus datos de Recibir.',
+  debit_limit:
+    'Puedes agregar {{dailyLimitCents, usd}} en 24 horas, y te quedan {{leftCents, usd}}.',
 };

@@ -1,3 +1,5 @@
+import { rails as englishRails } from '../en/everywhere';
+
 export const plans = {
   title: 'Planes',
   add: 'Nuevo plan',
@@ -125,7 +127,11 @@ export const receipt = {
     returned: 'Devuelto. El destinatario no tiene este dinero.',
   },
   type: 'Tipo',
-  types: { send: 'Envío al extranjero', receive: 'Recibido por {{rail}}' },
+  types: {
+    send: 'Envío al extranjero',
+    receive: 'Recibido por {{rail}}',
+    domestic: 'Transferencia a una cuenta bancaria de EE. UU.',
+  },
   transactionId: 'ID de la operación',
   conversionId: 'ID de la conversión',
   transactionHash: 'Hash de la operación',
@@ -180,4 +186,38 @@ export const statement = {
   issuedOn: 'Emitido el {{day}}',
   errorNotice:
     'En caso de errores o dudas sobre tus transferencias electrónicas, llama al {{phone}} o escribe a {{address}} lo antes posible. Debes avisarnos dentro de los 60 días desde que enviamos el primer estado de cuenta con el problema. Indica tu nombre y número de cuenta, la transferencia, su monto en dólares y por qué crees que está mal. Investigaremos y corregiremos pronto cualquier error. Si tardamos más de 10 días hábiles, te abonaremos el monto mientras tanto.',
+};
+
+export const letter = {
+  download: 'PDF para un empleador o cliente',
+  title: 'Constancia de datos de la cuenta',
+  confirms: 'Confirmamos que {{name}} tiene una cuenta con {{provider}}',
+  payBy: {
+    ach_wire:
+      'Recibe depósitos directos, otros pagos ACH y transferencias wire en dólares, con estos datos. Esta carta sirve en lugar de un cheque anulado.',
+    sepa: 'Recibe pagos en euros por SEPA, con estos datos.',
+    spei: 'Recibe pagos en pesos mexicanos por SPEI, con estos datos.',
+    usdc: 'Recibe pagos en USDC, con estos datos.',
+  },
+  form: {
+    title: 'Autorización de depósito directo',
+    authorize:
+      'Autorizo a mi empleador a depositar mi sueldo en la cuenta indicada, y a revertir un depósito hecho por error. Esto sigue vigente hasta que lo cancele por escrito.',
+    employer: 'Empleador',
+    amount: 'Todo mi sueldo neto, o esta cantidad',
+    signature: 'Firma',
+    date: 'Fecha',
+  },
+  verify: 'Dudas sobre esta carta: {{supportEmail}} o {{supportPhone}}',
+};
+
+export const rails = {
+  ...englishRails,
+  us_instant: 'Transferencia inmediata',
+  faster_payments: 'Faster Payments',
+  upi: 'UPI',
+  neft: 'NEFT',
+  mobile_money: 'Billetera móvil',
+  bank_transfer: 'Transferencia bancaria',
+  bank_debit: 'Cargo bancario',
 };

@@ -4,31 +4,17 @@ export const recipients = {
   editNamed: 'Editar a {{name}}',
   search: 'Buscar destinatarios',
   empty: 'Agrega a alguien a quien le envías dinero.',
-  emptyText: 'Pesos a Filipinas o México, o euros a Europa.',
+  emptyText:
+    'A un banco o una billetera en el extranjero, o a cualquier cuenta bancaria de EE. UU.',
 
   currency: 'Recibe',
-  currencies: { PHP: 'Pesos filipinos', MXN: 'Pesos mexicanos', EUR: 'Euros' },
-  paidTo: {
-    PHP: 'Pesos filipinos, a una billetera o cuenta bancaria',
-    MXN: 'Pesos mexicanos, a una cuenta bancaria',
-    EUR: 'Euros, a una cuenta bancaria',
-  },
   payoutType: 'Enviar a su',
   payoutTypes: { wallet: 'Billetera', bank: 'Banco' },
-  wallet: 'Billetera',
-  mobile: 'Número de celular',
-  mobileHint: 'El número con el que registró su billetera',
-  bank: 'Banco',
-  accountNumber: 'Número de cuenta',
-  clabe: 'CLABE',
-  clabeHint: '18 dígitos. Está en la app de su banco y no es el número de la tarjeta.',
   clabeBank: 'Banco: {{bank}}',
-  iban: 'IBAN',
-  ibanHint: 'Empieza con las dos letras del país.',
   name: 'Nombre completo en la cuenta',
   nameHint: 'Los bancos lo revisan, así que escríbelo tal como lo tienen.',
   nickname: 'Apodo (opcional)',
-  country: 'País',
+  country: 'Dónde vive',
   doubts: {
     unlisted_bank: 'No conocemos el banco de esta CLABE. Revisa los tres primeros dígitos.',
     unusual_length:
@@ -50,6 +36,53 @@ export const recipients = {
   deleteStopsPlans:
     '{{name}} está en uno o más de tus planes, que no se podrán enviar hasta que los edites.',
   purpose: 'Para qué es',
+  whereTo: '¿A dónde envías?',
+  searchCountries: 'Buscar países',
+  notServed: 'Aún no podemos enviar a "{{query}}"',
+  cryptoWallet: 'Billetera cripto',
+  sendTo: 'Enviar a',
+  theyReceive: 'Recibe: {{currency}}',
+  paste: 'Pegar su mensaje',
+  nothingPasted:
+    'No encontramos una cuenta en lo que copiaste. Copia el mensaje con sus datos o escríbelos.',
+  scan: 'Escanear un código QR',
+  noCamera: 'No podemos usar la cámara. Permítela en tus ajustes o pega la dirección.',
+  fields: {
+    bankCode: 'Banco',
+    routingNumber: 'Número de ruta',
+    sortCode: 'Sort code',
+    ifsc: 'IFSC',
+    accountNumber: 'Número de cuenta',
+    accountType: 'Tipo de cuenta',
+    walletProvider: 'Billetera',
+    mobile: 'Número de celular',
+    clabe: 'CLABE',
+    iban: 'IBAN',
+    upiId: 'ID de UPI',
+    network: 'Red',
+    walletAddress: 'Dirección de la billetera',
+    documentType: 'Su documento',
+    documentNumber: 'Número de documento',
+  },
+  hints: {
+    routingNumber: '9 dígitos. Si su banco tiene dos, usa el de ACH, no el de transferencias wire.',
+    ifsc: '11 letras y dígitos, de su libreta o de la app de su banco',
+    mobile: 'El número con el que está registrada su cuenta',
+    clabe: '18 dígitos. Está en la app de su banco, y no es el número de la tarjeta.',
+    iban: 'Empieza con las dos letras del país.',
+    upiId: 'Se parece a nombre@banco.',
+    network: 'Pregúntale cuál es. En la red equivocada, el dinero se puede perder.',
+    documentNumber: 'Los bancos de Colombia lo comparan con el de la cuenta.',
+  },
+  choices: {
+    checking: 'Corriente o monetaria',
+    savings: 'Ahorros',
+    CC: 'Cédula de ciudadanía',
+    CE: 'Cédula de extranjería',
+    TI: 'Tarjeta de identidad',
+    NIT: 'NIT',
+    PP: 'Pasaporte',
+  },
 };
 
 export const send = {
@@ -65,6 +98,8 @@ export const send = {
   arrival: {
     instant: 'Llega en segundos',
     business_day: 'Llega el mismo día hábil o el siguiente',
+    minutes: 'Llega en minutos',
+    two_business_days: 'Llega en 2 días hábiles o menos',
   },
   // Regulated labels, worded after the CFPB's Spanish model forms for remittances.
   figures: {
@@ -116,6 +151,15 @@ export const send = {
   thisIsAnother: 'Un envío anterior sí salió. El de abajo es nuevo.',
   mayGetLess:
     'El destinatario podría recibir menos por comisiones de su banco e impuestos extranjeros.',
+  message: 'Mensaje',
+  messageField: 'Referencia para quien recibe (opcional)',
+  messageHint:
+    'Viaja con el dinero, por ejemplo para la renta o una factura. Hasta {{longest}} caracteres.',
+  plainMessageHint:
+    'Viaja con el dinero. Hasta {{longest}} letras y dígitos. Los bancos quitan los espacios y los signos.',
+  cannotBeUndone:
+    'Esto no se puede deshacer. Revisa la dirección y que acepte USDC en {{network}}.',
+  checkNumber: 'Si los datos están mal, podrías perder el dinero.',
 };
 
 const laterStates = {
@@ -181,6 +225,8 @@ export const transfer = {
     'Para cancelarlo, pídeselo a soporte. Ya salió de nuestras manos, así que tienen que solicitar su devolución.',
   delayedByUs:
     'El problema es nuestro y lo estamos resolviendo. Si no sale a tiempo (límite: {{until, moment}}), te devolvemos todo, con la comisión. También puedes cancelarlo ahora.',
+  bankReference: 'Número de rastreo del banco',
+  speiKey: 'Clave de rastreo',
 };
 
 export const purposes = {
@@ -198,4 +244,49 @@ export const purposes = {
   salary: 'Un sueldo',
   donation: 'Una donación',
   other: 'Otro motivo',
+};
+
+export const currencies = {
+  PHP: { name: 'Pesos filipinos', in: 'En pesos' },
+  MXN: { name: 'Pesos mexicanos', in: 'En pesos' },
+  EUR: { name: 'Euros', in: 'En euros' },
+  USD: { name: 'Dólares de EE. UU.', in: 'En dólares' },
+  USDC: { name: 'USDC', in: 'En USDC' },
+  INR: { name: 'Rupias indias', in: 'En rupias' },
+  GTQ: { name: 'Quetzales', in: 'En quetzales' },
+  COP: { name: 'Pesos colombianos', in: 'En pesos' },
+  GBP: { name: 'Libras', in: 'En libras' },
+};
+
+export const price = {
+  title: 'Precio de hoy',
+  note: 'No cobramos nada más. El tipo de cambio varía durante el día, y ves el precio exacto antes de enviar.',
+};
+
+export const tracking = {
+  share: 'Compartir un enlace de rastreo',
+  shareText: '{{name}} puede seguirlo sin la app',
+  link: 'Enlace',
+  switchOff: 'Desactivar el enlace',
+  switchedOff: 'El enlace ya no funciona',
+  title: 'Sigue un envío',
+  from: '{{name}} te envió',
+  states: {
+    pending: 'Se está enviando',
+    processing: 'En camino',
+    delayed: 'Demorado',
+    completed: 'Entregado',
+    failed: 'No se entregó',
+    cancelled: 'Cancelado',
+    returned: 'Devuelto',
+  },
+  toAccount: 'A la cuenta que termina en {{lastFour}}',
+  expectedBy: 'Debe llegar a más tardar el {{day}}',
+  arrivedOn: 'Llegó el {{day}}',
+  delayedText: 'Está tardando más de lo normal. Ya le avisamos a {{name}}.',
+  wentBack: 'El dinero volvió a {{name}}.',
+  checkAgain: 'Volver a consultar',
+  gone: 'Este enlace ya no funciona',
+  goneText: 'Pide uno nuevo a quien te lo envió.',
+  neverAsk: 'Nunca tienes que pagar ni dar un código para recibir este dinero.',
 };

@@ -1,4 +1,4 @@
-export { appName, rails } from '../en/everywhere';
+export { appName } from '../en/everywhere';
 
 export const actions = {
   back: 'Bumalik',
@@ -64,4 +64,6 @@ export const fees = {
   inactivity: 'Hindi paggamit',
   send: 'Bawat padala sa ibang bansa',
   notOffered: 'N/A',
+  sendInUs: 'Bawat padala sa bangko sa U.S.',
+  sendIn: 'Bawat padala sa {{currency}}',
 };

@@ -102,7 +102,6 @@ export const terms = {
   noLimit: 'Walang limit',
   unlimited: 'Walang limit: puwedeng gastusin ang buong balance',
   currency: 'Currency',
-  in: { USD: 'Sa dolyar', PHP: 'Sa piso', MXN: 'Sa peso', EUR: 'Sa euro' },
   canSend: 'Puwedeng magpadala',
   canSendText: 'Iisang limit para sa mga bili, padala at fee',
   sees: 'Ang makikita niya',

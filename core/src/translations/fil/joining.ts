@@ -8,7 +8,7 @@ export const signIn = {
     },
     receive: { title: 'Sumahod sa U.S. dollars', text: 'Sa ACH, wire, SEPA, SPEI o USDC, libre' },
     send: {
-      title: 'Magpadala ng piso at euro',
+      title: 'Magpadala ng pera sa pamilya',
       text: 'Sa e-wallet at bangko, kadalasan ilang segundo lang',
     },
   },

@@ -21,6 +21,10 @@ export const mail = {
     subject: 'Ang statement mo para sa {{month, month}}',
     text: 'Naka-attach ang statement mo para sa {{month, month}}. Ang closing balance nito ay {{cents, usd}}.\n\nSakop nito ang buwan ayon sa U.S. Central time, gaya ng hinihingi ng bangko namin. Sarili mong time zone ang gamit ng mga statement sa app, kaya puwedeng mapunta sa ibang buwan doon ang bayad sa dulo ng buwan.',
   },
+  authorization: {
+    subject: 'Ang pahintulot mong magdagdag ng {{cents, usd}} mula sa bangko mo',
+    text: 'Ibinigay mo ang pahintulot na ito noong {{when}}. Itabi ang kopyang ito.',
+  },
 };
 
 export const notices = {
@@ -279,5 +283,17 @@ export const notices = {
   member_send_completed: {
     subject: 'Nakarating kay {{name}} ang padala mula sa account mo',
     text: 'Miyembro ng pamilya mo ang nagpadala. {{cents, usd}} ang kabuuang halaga.',
+  },
+  bank_added: {
+    subject: 'Na-link mo ang {{name}}',
+    text: 'Sa loob ng dalawang business day, may lalabas sa bangkong iyon na maliit na bayad na may code. I-type ang code sa app. Kung hindi ikaw ito, palitan ang PIN mo.',
+  },
+  bank_failed: {
+    subject: 'Hindi namin maabot ang {{name}}',
+    text: 'Hindi dumating ang bayad naming may code mo. Suriin ang mga numero, at i-link ulit ang bangko.',
+  },
+  debit_returned: {
+    subject: 'Wala sa balance mo ang {{cents, usd}} mula sa {{name}}',
+    text: 'Hindi nabayaran ang debit, o binawi ito ng bangko mo. Buksan ang app para makita kung bakit. Hindi namin ito uulitin maliban kung hilingin mo.',
   },
 };

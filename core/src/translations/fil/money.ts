@@ -205,3 +205,66 @@ export const rewards = {
   soFar: '{{month}}, sa ngayon',
   note: 'Araw-araw naiipon ang rewards sa balance mo, at ibinibigay tuwing a-uno ng buwan.',
 };
+
+export const bank = {
+  title: 'Magdagdag o mag-withdraw',
+  add: 'Magdagdag mula sa bangko ko',
+  addText: 'Libre. Mga 3 business day ang aabutin.',
+  withdraw: 'Mag-withdraw',
+  withdrawText: 'Sa bangko mo sa U.S. Libre, at instant kung pinapayagan ng bangko.',
+  getPaid: 'Tumanggap ng bayad',
+  getPaidText: 'Ang mga detalye mo, para sa employer o kliyente',
+  yours: 'Mga bangko mo',
+  states: {
+    proving: 'Hinihintay ang code mo',
+    proved: 'Handa nang gamitin',
+    failed: 'Hindi magagamit',
+  },
+  link: 'Mag-link ng bangko',
+  linkFirst:
+    'Mag-link muna ng bank account sa U.S., at patunayang sa iyo ito. Isang beses mo lang ito gagawin.',
+  linkText:
+    'Gumamit ng account sa U.S. na nakapangalan sa iyo. Padadalhan namin ito ng {{cents, usd}} na may code, na ita-type mo rito. Sa iyo na ang pera.',
+  linkPurpose: 'I-link ang {{bank}}',
+  name: 'Pangalan ng bangko',
+  routingHint: '9 na digit. Kung dalawa ang sa bangko mo, gamitin ang para sa ACH, hindi sa wire.',
+  proofTitle: 'Hanapin ang {{cents, usd}} sa bangko mo',
+  proofText:
+    'Dapat itong lumabas pagsapit ng {{day}}. May salitang CODE at anim na digit sa description nito. Puwede kang umalis at bumalik pagdating nito.',
+  code: 'Ang anim na digit',
+  prove: 'Kumpirmahin ang bangko ko',
+  tooManyCodes: 'Masyadong maraming maling code. I-link ulit ang bangko para makakuha ng bago.',
+  failedText: 'Hindi namin maabot ang account na ito. Baka sarado na ito, o may maling numero.',
+  remove: 'Alisin ang bangko',
+  removeQuestion: 'Alisin ang {{bank}}?',
+  removeText:
+    'Makakansela ang debit na hindi pa namin naipapadala sa bangko. Tatlong bangko ang puwede mong i-link bawat taon.',
+  youAdd: 'Idadagdag mo',
+  upTo: 'Hanggang {{cents, usd}} ngayong araw',
+  expectedBy: 'Magagamit pagsapit ng',
+  authorization:
+    "Ako, si {{name}}, ay nagpapahintulot sa {{providerName}} na mag-debit ng {{cents, usd}} nang isang beses, sa ACH, mula sa account kong {{bank}}, simula {{day}}. Mababawi ko ito sa app, o sa pagtawag sa {{supportPhone}}, hangga't hindi pa naipapadala ang debit sa bangko ko, na karaniwang limang minuto mula ngayon. Ang PIN o biometrics ko ang aking lagda.",
+  agree: 'Sumang-ayon at idagdag',
+  addPurpose: 'Magdagdag ng {{cents, usd}} mula sa {{bank}}',
+  pending:
+    'Dapat itong madagdag sa balance mo pagsapit ng {{day}}. Mag-iwan ng sapat sa bangko mo hanggang noon.',
+  cancel: 'Kanselahin ito',
+  returns: {
+    insufficient_funds:
+      'Ibinalik ito ng bangko mo dahil kulang ang laman ng account. Hindi namin ito uulitin maliban kung hilingin mo.',
+    account_closed:
+      'Ibinalik ito ng bangko mo dahil sarado na ang account. Mag-link ng iba para makapagdagdag ng pera.',
+    account_invalid:
+      'Hindi makita ng bangko mo ang account na ito, o bawal ang debit dito. Mag-link ng iba para makapagdagdag ng pera.',
+    stopped: 'Ibinalik ito ng bangko mo dahil may utos na ihinto ang bayad.',
+    unauthorized:
+      "Binawi ito ng bangko mo, at sinasabing hindi mo ito pinahintulutan. Hindi ka makakapagdagdag mula sa bangko hangga't hindi ito nasusuri ng support.",
+    cancelled: 'Kinansela mo ito. Walang kinuha sa bangko mo.',
+    not_started:
+      'Hindi namin ito naipadala sa bangko mo, kaya walang kinuha rito. Subukan ulit mamaya, o kontakin ang support.',
+    other: 'Hindi ito binayaran ng bangko mo. Itanong sa kanila kung bakit bago ka sumubok ulit.',
+  },
+  caseMessage:
+    'Binawi ng bangko mo ang perang ito, at sinasabing hindi mo pinahintulutan ang debit. Kung pinahintulutan mo ito, sabihin dito. Kung hindi, palitan ang PIN mo at i-sign out ang iba mong device.',
+  anotherAccount: 'Magdagdag ng account na pagwi-withdraw-han',
+};

@@ -96,4 +96,15 @@ export const refusals = {
   partner_refused: 'Hindi ito magagawa ng payment partner namin. Kontakin ang support.',
   amount_out_of_range: 'Masyadong maliit o malaki ang halagang iyon para sa ganitong pagbabayad.',
   problem_on_our_side: 'May problema sa panig namin, at naabisuhan na kami. Subukan ulit mamaya.',
+  corridor_off: 'Hindi muna kami nagpapadala ng currency na ito.',
+  bank_code_wrong: 'Hindi iyan ang code. Natitirang subok: {{triesLeft}}.',
+  debits_stopped:
+    'Nakahinto ang pagdaragdag mula sa bangko, dahil sinasabi ng bangko mo na may debit na hindi pinahintulutan.',
+  bank_not_proved: 'Hindi pa magagamit ang bangkong ito.',
+  debit_sent:
+    'Naipadala na ito sa bangko mo. Pagdating nito, puwede mo itong i-withdraw nang libre.',
+  too_many_banks:
+    '{{most}} bangko ang puwede mong i-link bawat taon. Makakapagpadala pa rin ang bangko mo sa mga detalye mo sa Tumanggap.',
+  debit_limit:
+    'Hanggang {{dailyLimitCents, usd}} ang maidadagdag mo sa loob ng 24 na oras, at {{leftCents, usd}} ang natitira.',
 };

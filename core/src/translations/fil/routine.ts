@@ -1,3 +1,5 @@
+import { rails as englishRails } from '../en/everywhere';
+
 export const plans = {
   title: 'Mga plano',
   add: 'Bagong plano',
@@ -126,7 +128,11 @@ export const receipt = {
     returned: 'Ibinalik. Wala sa tatanggap ang perang ito.',
   },
   type: 'Uri',
-  types: { send: 'Padala sa ibang bansa', receive: 'Natanggap sa {{rail}}' },
+  types: {
+    send: 'Padala sa ibang bansa',
+    receive: 'Natanggap sa {{rail}}',
+    domestic: 'Transfer sa bank account sa U.S.',
+  },
   transactionId: 'Transaction ID',
   conversionId: 'Conversion ID',
   transactionHash: 'Transaction hash',
@@ -182,4 +188,38 @@ export const statement = {
   issuedOn: 'Inilabas noong {{day}}',
   errorNotice:
     'Kung may mali o tanong tungkol sa mga electronic transfer mo, tumawag agad sa {{phone}} o sumulat sa {{address}}. Dapat kang magsabi sa loob ng 60 araw mula nang ipadala namin ang unang statement na may problema. Ibigay ang pangalan at account number mo, ang transfer, ang halaga nito sa dolyar, at kung bakit sa tingin mo ay mali ito. Iimbestigahan namin ito at itatama agad ang anumang mali. Kung aabot ito nang higit sa 10 business day, ike-credit muna namin sa iyo ang halaga.',
+};
+
+export const letter = {
+  download: 'PDF para sa employer o kliyente',
+  title: 'Kumpirmasyon ng detalye ng account',
+  confirms: 'Kinukumpirma naming may account si {{name}} sa {{provider}}',
+  payBy: {
+    ach_wire:
+      'Tumatanggap ito ng direct deposit, ibang ACH payment at wire sa dolyar, gamit ang mga detalyeng ito. Magagamit ang sulat na ito kapalit ng voided check.',
+    sepa: 'Tumatanggap ito ng bayad sa euro sa pamamagitan ng SEPA, gamit ang mga detalyeng ito.',
+    spei: 'Tumatanggap ito ng bayad sa peso ng Mexico sa pamamagitan ng SPEI, gamit ang mga detalyeng ito.',
+    usdc: 'Tumatanggap ito ng bayad sa USDC, gamit ang mga detalyeng ito.',
+  },
+  form: {
+    title: 'Awtorisasyon sa direct deposit',
+    authorize:
+      'Pinahihintulutan ko ang employer ko na ideposito ang sahod ko sa account sa itaas, at bawiin ang maling deposito. May bisa ito hanggang kanselahin ko nang nakasulat.',
+    employer: 'Employer',
+    amount: 'Buong netong sahod ko, o ang halagang ito',
+    signature: 'Lagda',
+    date: 'Petsa',
+  },
+  verify: 'Mga tanong tungkol sa sulat na ito: {{supportEmail}} o {{supportPhone}}',
+};
+
+export const rails = {
+  ...englishRails,
+  us_instant: 'Instant transfer',
+  faster_payments: 'Faster Payments',
+  upi: 'UPI',
+  neft: 'NEFT',
+  mobile_money: 'Mobile wallet',
+  bank_transfer: 'Bank transfer',
+  bank_debit: 'Bank debit',
 };

@@ -4,31 +4,16 @@ export const recipients = {
   editNamed: 'I-edit si {{name}}',
   search: 'Maghanap ng recipient',
   empty: 'I-add ang pinapadalhan mo ng pera.',
-  emptyText: 'Piso sa Pilipinas o Mexico, o euro sa Europe.',
+  emptyText: 'Sa bangko o wallet sa ibang bansa, o sa anumang bank account sa U.S.',
 
   currency: 'Matatanggap niya',
-  currencies: { PHP: 'Philippine peso', MXN: 'Mexican peso', EUR: 'Euro' },
-  paidTo: {
-    PHP: 'Philippine peso, sa e-wallet o bank account',
-    MXN: 'Mexican peso, sa bank account',
-    EUR: 'Euro, sa bank account',
-  },
   payoutType: 'Ipadala sa kanyang',
   payoutTypes: { wallet: 'E-wallet', bank: 'Bangko' },
-  wallet: 'E-wallet',
-  mobile: 'Mobile number',
-  mobileHint: 'Ang number kung saan naka-register ang e-wallet niya',
-  bank: 'Bangko',
-  accountNumber: 'Account number',
-  clabe: 'CLABE',
-  clabeHint: '18 digit. Nasa app ito ng bangko niya, at hindi ito ang card number.',
   clabeBank: 'Bangko: {{bank}}',
-  iban: 'IBAN',
-  ibanHint: 'Nagsisimula ito sa dalawang letra ng bansa.',
   name: 'Buong pangalan sa account',
   nameHint: 'Tinitingnan ito ng bangko, kaya sundin ang spelling nila.',
   nickname: 'Palayaw (opsyonal)',
-  country: 'Bansa',
+  country: 'Kung saan siya nakatira',
   doubts: {
     unlisted_bank:
       'Hindi namin kilala ang bangko ng CLABE na ito. I-check ang unang tatlong digit.',
@@ -51,6 +36,55 @@ export const recipients = {
   deleteStopsPlans:
     "Kasama si {{name}} sa plano mo, na hindi maipapadala hangga't hindi mo ine-edit.",
   purpose: 'Para saan',
+  whereTo: 'Saan ka magpapadala?',
+  searchCountries: 'Maghanap ng bansa',
+  notServed: 'Hindi pa kami makakapagpadala sa "{{query}}"',
+  cryptoWallet: 'Crypto wallet',
+  sendTo: 'Ipadala sa',
+  theyReceive: 'Matatanggap niya: {{currency}}',
+  paste: 'I-paste ang mensahe niya',
+  nothingPasted:
+    'Wala kaming nakitang account sa kinopya mo. Kopyahin ang mensaheng may detalye niya, o i-type ang mga ito.',
+  scan: 'Mag-scan ng QR code',
+  noCamera:
+    'Hindi namin magamit ang camera. Payagan ito sa settings mo, o i-paste na lang ang address.',
+  fields: {
+    bankCode: 'Bangko',
+    routingNumber: 'Routing number',
+    sortCode: 'Sort code',
+    ifsc: 'IFSC',
+    accountNumber: 'Account number',
+    accountType: 'Uri ng account',
+    walletProvider: 'Wallet',
+    mobile: 'Mobile number',
+    clabe: 'CLABE',
+    iban: 'IBAN',
+    upiId: 'UPI ID',
+    network: 'Network',
+    walletAddress: 'Wallet address',
+    documentType: 'ID niya',
+    documentNumber: 'Numero ng ID',
+  },
+  hints: {
+    routingNumber:
+      '9 na digit. Kung dalawa ang sa bangko niya, gamitin ang para sa ACH, hindi sa wire.',
+    ifsc: '11 letra at digit, mula sa passbook o bank app niya',
+    mobile: 'Ang numerong nakarehistro sa account niya',
+    clabe: '18 digit. Nasa app ng bangko niya ito, at hindi ito ang numero ng card.',
+    iban: 'Nagsisimula ito sa dalawang letra ng bansa.',
+    upiId: 'Ganito ang itsura: pangalan@bangko.',
+    network: 'Itanong sa kanya kung alin. Sa maling network, puwedeng mawala ang pera.',
+    documentNumber: 'Itinutugma ito ng mga bangko sa Colombia sa account.',
+  },
+  choices: {
+    checking: 'Checking',
+    savings: 'Savings',
+    CC: 'ID ng mamamayan (cédula)',
+    CE: 'ID ng dayuhan',
+    TI: 'ID ng menor de edad',
+    NIT: 'Numero sa buwis (NIT)',
+    PP: 'Pasaporte',
+  },
 };
 
 export const send = {
@@ -66,6 +100,8 @@ export const send = {
   arrival: {
     instant: 'Darating sa ilang segundo',
     business_day: 'Darating ngayon o sa susunod na banking day',
+    minutes: 'Darating sa loob ng ilang minuto',
+    two_business_days: 'Darating sa loob ng 2 business day',
   },
   figures: {
     amount: 'Halaga ng Padala',
@@ -115,6 +151,14 @@ export const send = {
   thisIsAnother: 'Naipadala ang naunang transfer. Bago ang nasa ibaba.',
   mayGetLess:
     'Maaaring mas kaunti ang matanggap dahil sa mga fee ng bangko ng tatanggap at mga buwis sa ibang bansa.',
+  message: 'Mensahe',
+  messageField: 'Reference para sa kanya (opsyonal)',
+  messageHint: 'Kasama ito ng pera, gaya ng para sa upa o bill. Hanggang {{longest}} character.',
+  plainMessageHint:
+    'Kasama ito ng pera. Hanggang {{longest}} letra at digit. Tinatanggal ng mga bangko ang espasyo at bantas.',
+  cannotBeUndone:
+    'Hindi na ito mababawi. Suriin ang address, at kung tumatanggap ito ng USDC sa {{network}}.',
+  checkNumber: 'Kung mali ang mga detalye, puwedeng mawala ang pera mo.',
 };
 
 const laterStates = {
@@ -181,6 +225,8 @@ export const transfer = {
     'Para ma-cancel ito, magsabi sa support. Naipasa na namin ito, kaya kailangan nila itong ipabalik.',
   delayedByUs:
     'Nasa panig namin ang problema, at inaayos na namin ito. Kung hindi pa ito naipapadala pagdating ng {{until, moment}}, ibabalik ang lahat, kasama ang fee. Puwede mo rin itong i-cancel ngayon.',
+  bankReference: 'Tracking number ng bangko',
+  speiKey: 'Pang-track (clave de rastreo)',
 };
 
 export const purposes = {
@@ -198,4 +244,49 @@ export const purposes = {
   salary: 'Suweldo',
   donation: 'Donasyon',
   other: 'Iba pa',
+};
+
+export const currencies = {
+  PHP: { name: 'Piso ng Pilipinas', in: 'Sa piso' },
+  MXN: { name: 'Peso ng Mexico', in: 'Sa peso' },
+  EUR: { name: 'Euro', in: 'Sa euro' },
+  USD: { name: 'Dolyar ng U.S.', in: 'Sa dolyar' },
+  USDC: { name: 'USDC', in: 'Sa USDC' },
+  INR: { name: 'Rupee ng India', in: 'Sa rupee' },
+  GTQ: { name: 'Quetzal', in: 'Sa quetzal' },
+  COP: { name: 'Peso ng Colombia', in: 'Sa peso' },
+  GBP: { name: 'Pound', in: 'Sa pound' },
+};
+
+export const price = {
+  title: 'Presyo ngayon',
+  note: 'Wala na kaming ibang singil. Nagbabago ang rate sa maghapon, at makikita mo ang eksaktong presyo bago ka magpadala.',
+};
+
+export const tracking = {
+  share: 'Mag-share ng tracking link',
+  shareText: 'Masusubaybayan ito ni {{name}} kahit walang app',
+  link: 'Link',
+  switchOff: 'I-off ang link',
+  switchedOff: 'Hindi na gumagana ang link',
+  title: 'Subaybayan ang padala',
+  from: 'Nagpadala sa iyo si {{name}} ng',
+  states: {
+    pending: 'Ipinapadala na',
+    processing: 'Papunta na',
+    delayed: 'Naantala',
+    completed: 'Naihatid na',
+    failed: 'Hindi naihatid',
+    cancelled: 'Kinansela',
+    returned: 'Ibinalik',
+  },
+  toAccount: 'Sa account na nagtatapos sa {{lastFour}}',
+  expectedBy: 'Inaasahan pagsapit ng {{day}}',
+  arrivedOn: 'Dumating noong {{day}}',
+  delayedText: 'Mas matagal ito kaysa dapat. Nasabihan na si {{name}}.',
+  wentBack: 'Bumalik ang pera kay {{name}}.',
+  checkAgain: 'Tingnan ulit',
+  gone: 'Hindi na gumagana ang link na ito',
+  goneText: 'Humingi ng bago sa nagpadala.',
+  neverAsk: 'Hindi mo kailangang magbayad o magbigay ng code para matanggap ang perang ito.',
 };

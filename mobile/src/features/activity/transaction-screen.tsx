@@ -26,6 +26,7 @@ import { OfflineNotice } from '../connection/notices';
 import { DepositReceiptButton } from '../documents/deposit-receipt-button';
 import { useMay } from '../membership/use-account';
 import { WalletDeclarationForm } from '../receiving/wallet-declaration';
+import { DebitNotice } from './debit-notice';
 import { describeTransaction } from './describe-transaction';
 import { useListedTransaction } from './use-activity';
 
@@ -86,7 +87,10 @@ function Detail({ transaction }: { transaction: Known }) {
           {t(rail === 'usdc' ? 'activity.why.held' : 'activity.why.heldByBank')}
         </SupportNotice>
       )}
-      {(depositState === 'pending' || depositState === 'reversed') && (
+      {rail === 'bank_debit' && transaction.deposit && (
+        <DebitNotice id={transaction.refId} deposit={transaction.deposit} />
+      )}
+      {rail !== 'bank_debit' && (depositState === 'pending' || depositState === 'reversed') && (
         <Notice>{t(`activity.why.${depositState}`)}</Notice>
       )}
       {transaction.undone && (

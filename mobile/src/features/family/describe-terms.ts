@@ -33,7 +33,7 @@ export function useDescribeLowering(name: string, spending: Spending) {
   return (wanted: StatedAmount | null) => {
     if (!wanted) return undefined;
     const inLocal = wanted.currency === local?.currency ? local : undefined;
-    const monthlyLimitCents = inLocal ? sourceCentsFor(wanted.minor, inLocal.rate) : wanted.minor;
+    const monthlyLimitCents = inLocal ? sourceCentsFor(wanted.minor, inLocal) : wanted.minor;
     if (!lowersLimit(spending, { monthlyLimit: wanted, monthlyLimitCents })) return undefined;
 
     const left = money(

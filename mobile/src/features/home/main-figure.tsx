@@ -1,8 +1,10 @@
 import { formatWholeMoney, remainingLimitMinor, targetMinorFor, type Account } from '@family/core';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
 import { useFormat } from '../../ui/format';
 import { HeroAmount } from '../../ui/hero';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress';
 import { Caption, Text } from '../../ui/text';
 import { useAccount, useMembership } from '../membership/use-account';
@@ -13,14 +15,26 @@ export function MainFigure() {
   const format = useFormat();
   const { query, balanceCents } = useAccount();
   const spending = query.data?.spending;
-  if (useMembership()?.role === 'member' && query.data && spending?.limitCents !== null)
+  const role = useMembership()?.role;
+  if (role === 'member' && query.data && spending?.limitCents !== null)
     return <AllowanceFigure account={query.data} />;
 
   const onlySpent = query.data?.balanceCents === null;
   const cents = onlySpent ? spending?.spentCents : balanceCents;
   return (
-    <Column gap="none" accessible>
-      <Caption colour="onHeroSoft">{t(onlySpent ? 'home.spentThisMonth' : 'home.balance')}</Caption>
+    <Column gap="none">
+      <Row spread>
+        <Caption colour="onHeroSoft">
+          {t(onlySpent ? 'home.spentThisMonth' : 'home.balance')}
+        </Caption>
+        {role === 'owner' && (
+          <Button
+            kind="inlineOnHero"
+            label={t('bank.title')}
+            onPress={() => router.push('/bank')}
+          />
+        )}
+      </Row>
       <HeroAmount>{cents === undefined ? '…' : format.money(cents)}</HeroAmount>
     </Column>
   );
@@ -50,7 +64,7 @@ function AllowanceFigure({ account: { spending, status } }: { account: Account }
   const amount = local
     ? formatWholeMoney(
         balanceIsLow
-          ? targetMinorFor(spendableCents, local.rate)
+          ? targetMinorFor(spendableCents, local)
           : Math.max(remainingLimitMinor(local), 0),
         { currency: local.currency, locale: format.locale },
       )

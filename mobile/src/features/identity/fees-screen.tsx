@@ -23,10 +23,10 @@ export function FeesScreen() {
       }
     >
       <Loaded query={terms}>
-        {({ feesCents, providerName }) => (
+        {(loaded) => (
           <>
-            <FeeTable feesCents={feesCents} />
-            <Caption>{t('onboarding.fees.howMoneyLeaves', { providerName })}</Caption>
+            <FeeTable terms={loaded} />
+            <Caption>{t('onboarding.fees.howMoneyLeaves', loaded)}</Caption>
           </>
         )}
       </Loaded>

@@ -1,4 +1,4 @@
-import type { Terms } from '@family/core';
+import { isDomestic, type Terms } from '@family/core';
 import { useTranslation } from 'react-i18next';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
@@ -15,7 +15,7 @@ const standardFees = [
   'inactivity',
 ] as const;
 
-export function FeeTable({ feesCents }: Pick<Terms, 'feesCents'>) {
+export function FeeTable({ terms: { feesCents, corridors: offered } }: { terms: Terms }) {
   const { t } = useTranslation();
   const format = useFormat();
   const price = (cents: number | null) =>
@@ -23,6 +23,16 @@ export function FeeTable({ feesCents }: Pick<Terms, 'feesCents'>) {
   return (
     <Card>
       <Fact strong label={t('fees.send')} value={price(feesCents.send)} />
+      {offered
+        .filter(({ feeCents }) => feeCents !== feesCents.send)
+        .map(({ currency, feeCents }) => (
+          <Fact
+            key={currency}
+            strong
+            label={isDomestic(currency) ? t('fees.sendInUs') : t('fees.sendIn', { currency })}
+            value={price(feeCents)}
+          />
+        ))}
       <Divider />
       {standardFees.map((fee) => (
         <Fact key={fee} label={t(`fees.${fee}`)} value={price(feesCents[fee])} />

@@ -1,14 +1,16 @@
-import { formatMoney, type ReceivingDetail } from '@family/core';
+import { detailLines, formatMoney, type ReceivingDetail } from '@family/core';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/device';
+import { useApi } from '../../api/client';
+import { useDownload } from '../../api/use-download';
+import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
-import { CopyableFact, useCopy } from '../../ui/copy';
+import { CopyableFact, useShare } from '../../ui/copy';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
 import { Card, CardList } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { QrCode } from '../../ui/qr-code';
-import { detailLines } from './detail-lines';
+import { FailureNotice } from '../connection/notices';
 
 export function Details({ detail }: { detail: ReceivingDetail }) {
   const { t } = useTranslation();
@@ -23,6 +25,7 @@ export function Details({ detail }: { detail: ReceivingDetail }) {
           <CopyableFact key={line.label} {...line} />
         ))}
       </CardList>
+      {!detail.payment && <LetterRow detail={detail} />}
       <Card>
         {detail.payment && (
           <Fact
@@ -34,6 +37,28 @@ export function Details({ detail }: { detail: ReceivingDetail }) {
         <Fact label={t('receive.arrives')} value={t(`receive.rails.${detail.rail}.arrives`)} />
         <Fact label={t('receive.fee')} value={t('receive.free')} />
       </Card>
+    </>
+  );
+}
+
+function LetterRow({ detail: { accountId, rail } }: { detail: ReceivingDetail }) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const download = useDownload();
+  const letter = useWrite(() =>
+    download((options) => api.documents.accountLetter.call({ accountId, rail }, options)),
+  );
+  return (
+    <>
+      <Button
+        kind="second"
+        icon="download"
+        label={t('letter.download')}
+        busy={letter.busy}
+        disabled={letter.offline}
+        onPress={letter.run}
+      />
+      <FailureNotice error={letter.error} />
     </>
   );
 }
@@ -53,20 +78,17 @@ function useCaution({ network, reference, payment }: ReceivingDetail) {
 
 export function ShareButton({ detail }: { detail: ReceivingDetail }) {
   const { t } = useTranslation();
-  const { share } = useDevice();
-  const copy = useCopy();
+  const share = useShare();
   const lines = detailLines(t, detail).map(({ label, value }) => `${label}: ${value}`);
   const text = [t(`receive.rails.${detail.rail}.shared`), ...lines, useCaution(detail)]
     .join('\n')
     .trim();
-  const copyAll = () => copy(t('receive.details'), text);
 
   return (
     <Button
       icon="share"
       label={t('receive.share')}
-      // Where there is no share sheet, or it fails, the details are copied, and a toast says so.
-      onPress={() => void (share?.(text).catch(copyAll) ?? copyAll())}
+      onPress={() => void share(t('receive.details'), text)}
     />
   );
 }

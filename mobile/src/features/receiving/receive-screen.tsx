@@ -2,6 +2,8 @@ import { receivingRails, type ReceivingDetail, type ReceivingRail } from '@famil
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
+import { CardList } from '../../ui/layout';
+import { LinkRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Message, Spinner } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
@@ -56,6 +58,16 @@ function Receive() {
           )
         }
       </Loaded>
+      {membership?.role === 'owner' && rail === 'ach_wire' && (
+        <CardList>
+          <LinkRow
+            to="/bank/add"
+            badge={{ icon: 'bank' }}
+            title={t('bank.add')}
+            subtitle={t('bank.addText')}
+          />
+        </CardList>
+      )}
       {membership?.role === 'member' && <OwnAccountOffer title={t('receive.onlyOwn')} />}
     </Screen>
   );

@@ -1,4 +1,11 @@
-import { DEFAULT_PURPOSE, type Recipient, type RecipientFields } from '@family/core';
+import {
+  DEFAULT_PURPOSE,
+  destinationKey,
+  recipientFields,
+  type Recipient,
+  type RecipientFields,
+} from '@family/core';
+import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { atom, useAtom, useSetAtom } from 'jotai';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -7,15 +14,10 @@ import { useApi } from '../../api/client';
 import { useDraft } from '../../api/drafts';
 import { Button } from '../../ui/button';
 import { toast } from '../../ui/toasts';
+import { ChoosePlace } from './choose-place';
+import { blankDestination, type Place } from './places';
 import { RecipientForm } from './recipient-form';
 import { useCacheRecipient } from './use-recipients';
-
-const commonest = {
-  currency: 'PHP',
-  payoutType: 'wallet',
-  walletProvider: 'gcash',
-  country: 'PH',
-} as const;
 
 /** Passes a newly added recipient back to the screen that opened the form. */
 const addedAtom = atom<Recipient | null>(null);
@@ -34,24 +36,34 @@ export function useAddRecipient(onAdded: (recipient: Recipient) => void) {
 }
 
 const hasText = ({
-  name,
-  nickname,
-  mobile,
-  accountNumber,
-  clabe,
-  iban,
-}: Partial<RecipientFields>) => [name, nickname, mobile, accountNumber, clabe, iban].some(Boolean);
+  walletProvider: _wallet,
+  documentType: _document,
+  ...typed
+}: Partial<RecipientFields>) => Boolean(typed.name || typed.nickname || destinationKey(typed));
+
+const fieldsFor = ({
+  currency,
+  country,
+}: Pick<Place, 'currency' | 'country'>): Partial<RecipientFields> => ({
+  ...recipientFields.cast(blankDestination(currency), { assert: false }),
+  country,
+});
 
 export function AddRecipientScreen() {
   const { t } = useTranslation();
   const api = useApi();
-  const { then } = useLocalSearchParams();
+  const { then, own } = useLocalSearchParams();
   const remember = useCacheRecipient();
+  const name = useQuery(api.identity.me.queryOptions()).data?.legalName ?? undefined;
   const setAdded = useSetAtom(addedAtom);
   // The form is saved as a draft, because people leave it to look up a number.
   const draft = useDraft<Partial<RecipientFields>>('recipient');
   const [hasDraft, setHasDraft] = useState(draft.read() !== undefined);
-  const [clearings, setClearings] = useState(0);
+  const [initial, setInitial] = useState<Partial<RecipientFields> | undefined>(
+    own && draft.read()?.purpose !== 'self'
+      ? { ...fieldsFor({ currency: 'USD', country: 'US' }), name, purpose: 'self' }
+      : draft.read(),
+  );
 
   function keep(fields: Partial<RecipientFields>) {
     draft.write(hasText(fields) ? fields : null);
@@ -60,7 +72,7 @@ export function AddRecipientScreen() {
 
   function clear() {
     keep({});
-    setClearings(clearings + 1);
+    setInitial(undefined);
   }
 
   function proceedWith(recipient: Recipient) {
@@ -77,12 +89,12 @@ export function AddRecipientScreen() {
     proceedWith(recipient);
   }
 
+  if (!initial) return <ChoosePlace onChoose={(place) => setInitial(fieldsFor(place))} />;
   return (
     <RecipientForm
-      key={clearings}
       title={t('recipients.add')}
       action={hasDraft && <Button kind="link" label={t('recipients.clear')} onPress={clear} />}
-      initial={{ purpose: DEFAULT_PURPOSE, ...(draft.read() ?? commonest) }}
+      initial={{ purpose: DEFAULT_PURPOSE, ...initial }}
       onEdit={keep}
       onSave={add}
       onChooseSaved={proceedWith}

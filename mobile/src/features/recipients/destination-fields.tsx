@@ -1,130 +1,113 @@
 import {
   bankOfClabe,
-  parseClabe,
-  parsePhilippineAccountNumber,
-  payoutTypes,
-  philippineBanks,
-  walletNames,
-  walletProviders,
+  fieldsOf,
+  type DestinationField,
+  type FieldRule,
+  type Institution,
   type RecipientFields,
 } from '@family/core';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Field } from '../../ui/field';
-import { FormSelect, FormText } from '../../ui/form';
-import { Segmented } from '../../ui/segmented';
+import { TextField } from '../../ui/field';
+import { useBoundField } from '../../ui/form';
+import { SelectField } from '../../ui/select';
 import { DestinationWarning } from './destination-warning';
+import { ScanButton } from './scan-button';
 
-type Props = { control: Control<RecipientFields> };
+interface Props {
+  control: Control<RecipientFields>;
+  /** Tries to fill the form from a pasted message or a scanned code. Returns whether it could. */
+  onPaste: (text: string) => boolean;
+}
 
-const wallets = walletProviders.map((value) => ({ value, label: walletNames[value] }));
+/** The fields for the recipient's wallet or bank account, as the corridor table lists them. */
+export function DestinationFields({ control, onPaste }: Props) {
+  const typed = useWatch({ control });
+  const [currency, payoutType] = useWatch({ control, name: ['currency', 'payoutType'] });
+  const fields = fieldsOf({ currency, payoutType });
+  const valid = fields.flatMap(([name, rule]) => {
+    const parsed = 'parse' in rule ? rule.parse(typed[name] ?? '', typed) : undefined;
+    return parsed && !parsed.ok ? [] : [[name, parsed?.value ?? typed[name]]];
+  });
 
-// The banks that most people use have short names, and come first.
-const banks = philippineBanks
-  .map(({ code, name, shortName }) => ({
+  return (
+    <>
+      {fields.map(([name, rule]) => (
+        <DestinationInput
+          key={`${currency} ${name}`}
+          control={control}
+          name={name}
+          rule={rule}
+          onPaste={onPaste}
+        />
+      ))}
+      <DestinationWarning about={Object.fromEntries(valid)} />
+    </>
+  );
+}
+
+/** The best-known banks come first. A short list keeps its own order. */
+const optionsOf = (institutions: readonly Institution[]) =>
+  [
+    ...institutions.filter(({ shortName }) => shortName),
+    ...institutions.filter(({ shortName }) => !shortName),
+  ].map(({ code, name, shortName = name }) => ({
     value: code,
-    label: shortName ?? name,
-    detail: shortName && name,
-  }))
-  .sort((a, b) => Number(!a.detail) - Number(!b.detail) || a.label.localeCompare(b.label));
-
-/** The fields for the recipient's wallet or bank account, which depend on the currency. */
-export function DestinationFields({ control }: Props) {
-  const Fields = { PHP: PhilippineFields, MXN: ClabeField, EUR: IbanField }[
-    useWatch({ control, name: 'currency' })
-  ];
-  return <Fields control={control} />;
-}
-
-function PhilippineFields({ control }: Props) {
-  const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'payoutType' }).field;
-  const label = t('recipients.payoutType');
-  const options = payoutTypes.map((type) => ({
-    value: type,
-    label: t(`recipients.payoutTypes.${type}`),
+    label: shortName,
+    detail: shortName === name ? undefined : name,
   }));
-  return (
-    <>
-      <Field label={label}>
-        <Segmented label={label} options={options} value={value} onChange={onChange} />
-      </Field>
-      {value === 'wallet' ? <WalletFields control={control} /> : <BankFields control={control} />}
-    </>
-  );
-}
 
-function WalletFields({ control }: Props) {
+/** Nobody types this many characters at once. */
+const SHORTEST_PASTE = 12;
+
+function DestinationInput({
+  control,
+  name,
+  rule,
+  onPaste,
+}: Props & { name: DestinationField; rule: FieldRule }) {
   const { t } = useTranslation();
+  const { ref, value, onChange, onBlur, error } = useBoundField({ control, name });
+  const hints: Partial<Record<DestinationField, string>> = t('recipients.hints', {
+    returnObjects: true,
+  });
+  const bank = name === 'clabe' && bankOfClabe(value);
+  const field = {
+    label: t(`recipients.fields.${name}`),
+    hint: bank ? t('recipients.clabeBank', { bank }) : hints[name],
+    value,
+    error,
+  };
+
+  if ('institutions' in rule)
+    return <SelectField {...field} options={optionsOf(rule.institutions)} onChange={onChange} />;
+  if ('choices' in rule) {
+    const options = rule.choices.map((choice) => ({
+      value: choice,
+      label: t(`recipients.choices.${choice}`),
+    }));
+    return <SelectField<string> {...field} options={options} onChange={onChange} />;
+  }
+
+  function edit(text: string) {
+    const isMessage =
+      text.length - value.length >= SHORTEST_PASTE && /[a-z]{2}.*[\s:]|\s.*[a-z]{2}/i.test(text);
+    if (!isMessage || !onPaste(text)) onChange(text);
+  }
   return (
     <>
-      <FormSelect
-        control={control}
-        name="walletProvider"
-        label={t('recipients.wallet')}
-        options={wallets}
-      />
-      <FormText
-        control={control}
-        name="mobile"
-        label={t('recipients.mobile')}
-        hint={t('recipients.mobileHint')}
-        inputMode="tel"
+      <TextField
+        {...field}
+        ref={ref}
+        onChangeText={edit}
+        onBlur={onBlur}
+        inputMode={rule.keypad}
+        autoCapitalize="none"
         autoComplete="off"
       />
+      {name === 'walletAddress' && (
+        <ScanButton onScanned={(text) => onPaste(text) || onChange(text)} />
+      )}
     </>
-  );
-}
-
-function BankFields({ control }: Props) {
-  const { t } = useTranslation();
-  const [bankCode, typed = ''] = useWatch({ control, name: ['bankCode', 'accountNumber'] });
-  const number = parsePhilippineAccountNumber(typed);
-  return (
-    <>
-      <FormSelect control={control} name="bankCode" label={t('recipients.bank')} options={banks} />
-      <FormText
-        control={control}
-        name="accountNumber"
-        label={t('recipients.accountNumber')}
-        inputMode="numeric"
-        autoComplete="off"
-      />
-      {number.ok && <DestinationWarning about={{ bankCode, accountNumber: number.value }} />}
-    </>
-  );
-}
-
-function ClabeField({ control }: Props) {
-  const { t } = useTranslation();
-  const typed = useWatch({ control, name: 'clabe' }) ?? '';
-  const bank = bankOfClabe(typed);
-  const clabe = parseClabe(typed);
-  return (
-    <>
-      <FormText
-        control={control}
-        name="clabe"
-        label={t('recipients.clabe')}
-        hint={bank ? t('recipients.clabeBank', { bank }) : t('recipients.clabeHint')}
-        inputMode="numeric"
-        autoComplete="off"
-      />
-      {clabe.ok && <DestinationWarning about={{ clabe: clabe.value }} />}
-    </>
-  );
-}
-
-function IbanField({ control }: Props) {
-  const { t } = useTranslation();
-  return (
-    <FormText
-      control={control}
-      name="iban"
-      label={t('recipients.iban')}
-      hint={t('recipients.ibanHint')}
-      autoCapitalize="characters"
-      autoComplete="off"
-    />
   );
 }

@@ -1,28 +1,34 @@
 import {
-  compact,
+  corridors,
   countryOfDestination,
+  DEFAULT_PURPOSE,
+  destinationFields,
   destinationKey,
+  destinationValuesOf,
   displayName,
-  parseIban,
-  payoutCurrencies,
+  payoutTypesOf,
   purposesFor,
+  readPastedDetails,
   recipientFields,
-  type PayoutCurrency,
+  type Destination,
   type Recipient,
   type RecipientFields,
 } from '@family/core';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { getStringAsync } from 'expo-clipboard';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { fieldProblemsOf } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
-import { Field } from '../../ui/field';
+import { Button } from '../../ui/button';
 import { FormCountry, FormSelect, FormText, useCheckedForm } from '../../ui/form';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
+import { SelectField } from '../../ui/select';
 import { WriteButton } from '../connection/notices';
 import { DestinationFields } from './destination-fields';
+import { blankDestination, usePlaces } from './places';
 import { useRecipients } from './use-recipients';
 
 interface RecipientFormProps {
@@ -37,8 +43,6 @@ interface RecipientFormProps {
   onChooseSaved?: (recipient: Recipient) => void;
   children?: ReactNode;
 }
-
-const currencies = payoutCurrencies.map((value) => ({ value, label: value }));
 
 export function RecipientForm({
   title,
@@ -55,29 +59,69 @@ export function RecipientForm({
   const saved = useMemo(() => editing && recipientFields.cast(editing), [editing]);
   const initial = saved ?? opened;
   const save = useWrite(onSave);
-  const { control, submit, setValue, clearErrors } = useCheckedForm(recipientFields, {
+  const { control, submit, setValue, getValues, clearErrors } = useCheckedForm(recipientFields, {
     initial,
     saved,
     onEdit,
     problems: fieldProblemsOf(save.error),
   });
-  const [currency, iban = ''] = useWatch({ control, name: ['currency', 'iban'] });
+  const [currency, payoutType, country, iban, purpose] = useWatch({
+    control,
+    name: ['currency', 'payoutType', 'country', 'iban', 'purpose'],
+  });
+  const places = usePlaces();
+  const placeIn = (where?: string) =>
+    places.find((each) => each.currency === currency && each.country === where);
+  const place = placeIn(country) ?? placeIn(countryOfDestination({ currency, iban }));
+  const isInNoCountry = corridors[currency].countries.length === 0;
+  const [pasteFailed, setPasteFailed] = useState(false);
 
-  // The country is set from the account details, until the person picks another.
-  const parsed = parseIban(iban);
-  const heldIn = countryOfDestination({ currency, iban: parsed.ok ? parsed.value : compact(iban) });
-  const heldInAtFirst =
-    initial.currency && countryOfDestination({ ...initial, currency: initial.currency });
-  const likelyCountry = heldIn === heldInAtFirst ? initial.country : heldIn;
-  useEffect(() => setValue('country', likelyCountry), [likelyCountry, setValue]);
-
-  function chooseCurrency(chosen: PayoutCurrency) {
-    setValue('currency', chosen, { shouldDirty: true });
-    setValue('payoutType', chosen === 'PHP' && initial.payoutType ? initial.payoutType : 'bank', {
-      shouldDirty: true,
-    });
+  /** Moves the form to another destination. Numbers typed for another currency are cleared. */
+  function fill(to: Destination & { name?: string }, where = countryOfDestination(to)) {
+    const edited = { shouldDirty: true };
+    const isElsewhere = to.currency !== currency;
+    const values = {
+      ...blankDestination(to.currency),
+      ...(!isElsewhere && destinationValuesOf(getValues())),
+      ...to,
+    };
+    for (const name of destinationFields) setValue(name, values[name] ?? '', edited);
+    setValue('currency', to.currency, edited);
+    setValue('payoutType', to.payoutType, edited);
+    if (to.name) setValue('name', to.name, edited);
+    if (isElsewhere) setValue('country', where, edited);
+    if (purpose && !purposesFor(to.currency).includes(purpose))
+      setValue('purpose', DEFAULT_PURPOSE, edited);
     clearErrors();
   }
+
+  function choosePlace(value: string) {
+    const chosen = places.find((each) => each.value === value);
+    if (chosen && chosen.currency !== currency)
+      fill(blankDestination(chosen.currency), chosen.country);
+    else if (chosen?.country) setValue('country', chosen.country, { shouldDirty: true });
+  }
+
+  function paste(text: string): boolean {
+    const found = readPastedDetails(text, { currency, payoutType });
+    const isOffered = found !== null && places.some((each) => each.currency === found.currency);
+    if (isOffered) fill(found);
+    return isOffered;
+  }
+
+  const pasteFromClipboard = () =>
+    getStringAsync().then(
+      (text) => setPasteFailed(!paste(text)),
+      () => setPasteFailed(true),
+    );
+
+  const types = payoutTypesOf(currency).map((value) => ({
+    value,
+    label:
+      corridors[currency].methods[value]?.rail === 'upi'
+        ? t('rails.upi')
+        : t(`recipients.payoutTypes.${value}`),
+  }));
 
   return (
     <Screen
@@ -92,20 +136,34 @@ export function RecipientForm({
         </>
       }
     >
-      <Field label={t('recipients.currency')} hint={t(`recipients.paidTo.${currency}`)}>
+      <SelectField
+        label={t('recipients.sendTo')}
+        hint={t('recipients.theyReceive', { currency: t(`currencies.${currency}.name`) })}
+        options={places}
+        value={place?.value}
+        onChange={choosePlace}
+      />
+      <Button
+        kind="second"
+        icon="copy"
+        label={t('recipients.paste')}
+        onPress={() => void pasteFromClipboard()}
+      />
+      {pasteFailed && <Notice>{t('recipients.nothingPasted')}</Notice>}
+      {types.length > 1 && (
         <Segmented
-          label={t('recipients.currency')}
-          options={currencies}
-          value={currency}
-          onChange={chooseCurrency}
+          label={t('recipients.payoutType')}
+          options={types}
+          value={payoutType}
+          onChange={(chosen) => fill({ currency, payoutType: chosen })}
         />
-      </Field>
-      <DestinationFields control={control} />
+      )}
+      <DestinationFields control={control} onPaste={paste} />
       <FormText
         control={control}
         name="name"
         label={t('recipients.name')}
-        hint={t('recipients.nameHint')}
+        hint={isInNoCountry ? undefined : t('recipients.nameHint')}
         autoCapitalize="words"
         autoComplete="off"
       />
@@ -116,7 +174,9 @@ export function RecipientForm({
         autoCapitalize="words"
         autoComplete="off"
       />
-      <FormCountry control={control} name="country" label={t('recipients.country')} />
+      {isInNoCountry && (
+        <FormCountry control={control} name="country" label={t('recipients.country')} />
+      )}
       <FormSelect
         control={control}
         name="purpose"

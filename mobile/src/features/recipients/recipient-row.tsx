@@ -1,9 +1,4 @@
-import {
-  displayName,
-  formatDestinationNumber,
-  institutionOf,
-  type RecipientDetails,
-} from '@family/core';
+import { displayName, institutionOf, lastFourOf, type RecipientDetails } from '@family/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../ui/list-row';
@@ -18,13 +13,12 @@ interface RecipientRowProps {
 export function RecipientRow({ recipient, ...row }: RecipientRowProps) {
   const { t } = useTranslation();
   const name = displayName(recipient);
-  const where = institutionOf(recipient) ?? t(`recipients.currencies.${recipient.currency}`);
-  const lastDigits = formatDestinationNumber(recipient).replaceAll(' ', '').slice(-4);
+  const where = institutionOf(recipient) ?? t(`currencies.${recipient.currency}.name`);
   return (
     <ListRow
       badge={{ initialOf: name, tone: 'notice' }}
       title={name}
-      subtitle={`${where} · ••••\u00A0${lastDigits}`}
+      subtitle={`${where} · ••••\u00A0${lastFourOf(recipient)}`}
       {...row}
     />
   );

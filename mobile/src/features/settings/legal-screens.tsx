@@ -15,7 +15,7 @@ export function FeeScheduleScreen() {
   return (
     <Screen title={t('settings.fees')}>
       <Text colour="soft">{t('onboarding.fees.why')}</Text>
-      <Loaded query={useTerms()}>{({ feesCents }) => <FeeTable feesCents={feesCents} />}</Loaded>
+      <Loaded query={useTerms()}>{(terms) => <FeeTable terms={terms} />}</Loaded>
     </Screen>
   );
 }

@@ -53,6 +53,11 @@ const accountScreens: Partial<Record<string, Permission>> = {
   'plans/[id]/review': 'send',
   'send/[recipientId]/index': 'send',
   'send/[recipientId]/review': 'send',
+  'bank/index': 'manage',
+  'bank/add': 'manage',
+  'bank/link': 'manage',
+  'bank/withdraw': 'manage',
+  'bank/[id]': 'manage',
   'members/invite': 'manage',
   'members/[id]': 'manage',
 };

@@ -17,6 +17,7 @@ import { Screen } from '../../ui/screen';
 import { Caption, Text, Title } from '../../ui/text';
 import { FailureNotice } from '../connection/notices';
 import { LanguagePicker } from '../language/language-picker';
+import { PriceLink } from '../recipients/price-link';
 import { signInProgressAtom, useAwaitCode } from './progress';
 
 const promises = ['receive', 'rewards', 'send', 'card'] as const;
@@ -106,6 +107,7 @@ export function WelcomeScreen() {
           />
         ))}
       </Column>
+      <PriceLink />
       <Caption>{t('signIn.notABank')}</Caption>
     </Screen>
   );

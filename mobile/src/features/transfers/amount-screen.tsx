@@ -1,4 +1,4 @@
-import { displayName, payoutRailFor, type Recipient } from '@family/core';
+import { displayName, isDomestic, payoutRailFor, type Recipient } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -7,7 +7,7 @@ import { useApi } from '../../api/client';
 import { notPersisted } from '../../api/persisted-cache';
 import { AmountField } from '../../ui/amount-field';
 import { Button } from '../../ui/button';
-import { CardList, Row } from '../../ui/layout';
+import { CardList, Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Skeleton } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
@@ -56,6 +56,10 @@ function Amount({
   const { amount, figures, live, field, setDollars } = useAmount(recipient);
   const [quote] = live.quotes;
   const ready = live.isCurrent && live.payable;
+  const hasOneAmount = isDomestic(recipient.currency);
+  const arrival = (
+    <Arrival rail={payoutRailFor(recipient, figures?.targetMinor ?? 0, quote?.takesInstant)} />
+  );
   const review = () =>
     ready &&
     amount &&
@@ -91,28 +95,38 @@ function Amount({
         onSubmitEditing={review}
         {...field('sourceCents')}
       >
-        <Available onMaximum={setDollars} />
+        <Available recipientId={recipient.id} onMaximum={setDollars} />
       </AmountField>
-      <AmountField
-        label={t('send.theyGet')}
-        currency={recipient.currency}
-        onSubmitEditing={review}
-        {...field('targetMinor')}
-      >
-        <Arrival rail={payoutRailFor(recipient, figures?.targetMinor ?? 0, quote?.takesInstant)} />
-      </AmountField>
+      {hasOneAmount ? (
+        quote && <Column centred>{arrival}</Column>
+      ) : (
+        <AmountField
+          label={t('send.theyGet')}
+          currency={recipient.currency}
+          onSubmitEditing={review}
+          {...field('targetMinor')}
+        >
+          {arrival}
+        </AmountField>
+      )}
 
       {figures ? <FiguresCard of={figures} /> : quote && <PriceCard of={quote} />}
-      {figures && <Countdown until={live.expiry} />}
+      {figures && <Countdown live={live} />}
       {!quote && live.renewing && <Skeleton />}
     </Screen>
   );
 }
 
-function Available({ onMaximum }: { onMaximum: (cents: number) => void }) {
+function Available({
+  recipientId,
+  onMaximum,
+}: {
+  recipientId: string;
+  onMaximum: (cents: number) => void;
+}) {
   const { t } = useTranslation();
   const { spendableCents } = useAccount();
-  const input = { accountId: useAccountId() };
+  const input = { accountId: useAccountId(), recipientId };
   const most = useQuery(useApi().transfers.maximum.queryOptions({ input, ...notPersisted })).data
     ?.sourceCents;
   return (

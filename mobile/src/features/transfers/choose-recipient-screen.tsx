@@ -22,6 +22,7 @@ import { OfflineNotice } from '../connection/notices';
 import { PayingAccount } from '../membership/account-screen';
 import { AccountTab } from '../membership/account-tab';
 import { useAccountId } from '../membership/use-account';
+import { PriceLink } from '../recipients/price-link';
 import { RecipientRow } from '../recipients/recipient-row';
 import { useRecipients } from '../recipients/use-recipients';
 import { FoundSendNotice } from './earlier-send';
@@ -72,7 +73,9 @@ function ChooseRecipient() {
           items.length > 0 ? (
             <SearchableList recipients={items} />
           ) : (
-            <Message icon="people" title={t('recipients.empty')} text={t('recipients.emptyText')} />
+            <Message icon="people" title={t('recipients.empty')} text={t('recipients.emptyText')}>
+              <PriceLink />
+            </Message>
           )
         }
       </Loaded>

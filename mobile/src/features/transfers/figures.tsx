@@ -1,4 +1,4 @@
-import { totalCentsOf, type Figures, type PayoutCurrency } from '@family/core';
+import { isDomestic, totalCentsOf, type Figures, type PayoutCurrency } from '@family/core';
 import { useTranslation } from 'react-i18next';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
@@ -17,13 +17,17 @@ export function FiguresCard({ of: figures }: FiguresProps) {
       <Fact label={t('send.figures.amount')} value={format.money(figures.sourceCents)} />
       <Fact label={t('send.figures.fees')} value={format.money(figures.feeCents)} />
       <Fact strong label={t('send.figures.total')} value={format.money(totalCentsOf(figures))} />
-      <Divider />
-      <RateFact of={figures} />
-      <Fact
-        strong
-        label={t('send.figures.toRecipient')}
-        value={format.money(figures.targetMinor, figures.targetCurrency)}
-      />
+      {!isDomestic(figures.targetCurrency) && (
+        <>
+          <Divider />
+          <RateFact of={figures} />
+          <Fact
+            strong
+            label={t('send.figures.toRecipient')}
+            value={format.money(figures.targetMinor, figures.targetCurrency)}
+          />
+        </>
+      )}
     </Card>
   );
 }
@@ -33,7 +37,7 @@ export function PriceCard({ of: figures }: FiguresProps) {
   const { t } = useTranslation();
   return (
     <Card>
-      <RateFact of={figures} />
+      {!isDomestic(figures.targetCurrency) && <RateFact of={figures} />}
       <Fact label={t('send.figures.fees')} value={useFormat().money(figures.feeCents)} />
     </Card>
   );

@@ -1,4 +1,10 @@
-import { arrivalBy, describeRefusal, QUOTE_LIFE_SECONDS, type PayoutRail } from '@family/core';
+import {
+  arrivalBy,
+  describeRefusal,
+  fixedRateOf,
+  QUOTE_LIFE_SECONDS,
+  type PayoutRail,
+} from '@family/core';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../api/connection';
@@ -41,10 +47,11 @@ export function Obstacle({
 
 const stopwatch = () => performance.now();
 
-export function Countdown({ until }: { until?: number }) {
+export function Countdown({ live: { expiry: until, quotes } }: { live: LiveQuotes }) {
   const { t } = useTranslation();
   const now = usePolledValue(stopwatch, 500);
-  if (until === undefined) return null;
+  if (until === undefined || quotes.every(({ targetCurrency }) => fixedRateOf(targetCurrency)))
+    return null;
   const seconds = Math.min(
     differenceInSeconds(until, now, { roundingMethod: 'ceil' }),
     QUOTE_LIFE_SECONDS,

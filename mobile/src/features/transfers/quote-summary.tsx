@@ -1,7 +1,7 @@
 import {
   DEFAULT_PURPOSE,
+  describeDestination,
   displayName,
-  formatDestinationNumber,
   institutionOf,
   isLargeClosingPayout,
   type Quote,
@@ -19,7 +19,7 @@ import { DestinationWarning } from '../recipients/destination-warning';
 import { FiguresCard } from './figures';
 import { Arrival } from './quote-status';
 
-export function QuoteSummary({ quote }: { quote: Quote }) {
+export function QuoteSummary({ quote, showsMessage }: { quote: Quote; showsMessage: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { recipient } = quote;
@@ -46,6 +46,11 @@ export function QuoteSummary({ quote }: { quote: Quote }) {
         </Notice>
       ))}
       <DestinationWarning about={recipient} />
+      {recipient.network && (
+        <Notice icon="alert">
+          {t('send.cannotBeUndone', { network: institutionOf(recipient) ?? '' })}
+        </Notice>
+      )}
       <CardList>
         <LargeFact
           label={t('recipients.name')}
@@ -53,10 +58,12 @@ export function QuoteSummary({ quote }: { quote: Quote }) {
           control={quote.nameCheck === 'match' && <NameMatches />}
         />
         {quote.nameAtBank && <LargeFact label={t('nameCheck.atBank')} value={quote.nameAtBank} />}
-        <LargeFact
-          label={institutionOf(recipient) ?? t('recipients.accountNumber')}
-          value={formatDestinationNumber(recipient)}
-        />
+        {describeDestination(t, recipient).map((line) => (
+          <LargeFact key={line.label} {...line} />
+        ))}
+        {showsMessage && quote.message && (
+          <LargeFact label={t('send.message')} value={quote.message} />
+        )}
         {quote.purpose !== DEFAULT_PURPOSE && (
           <LargeFact label={t('recipients.purpose')} value={t(`purposes.${quote.purpose}`)} />
         )}

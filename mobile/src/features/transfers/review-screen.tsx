@@ -1,4 +1,11 @@
-import { cleanText, MAX_NOTE_LENGTH, type PayoutCurrency, type TypedAmount } from '@family/core';
+import {
+  cleanText,
+  corridors,
+  MAX_NOTE_LENGTH,
+  parseMessage,
+  type PayoutCurrency,
+  type TypedAmount,
+} from '@family/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,12 +33,17 @@ export function ReviewScreen() {
 
   const [note, setNote] = useState('');
   const tooLong = cleanText(note).length > MAX_NOTE_LENGTH;
-  const guard = useUnsavedChangesGuard(note);
+  const [typedMessage, setMessage] = useState<string>();
+  const [quoted] = live.quotes;
+  const message = typedMessage ?? quoted?.message ?? '';
+  const parsed = quoted && parseMessage(message, quoted.targetCurrency);
+  const longest = quoted ? corridors[quoted.targetCurrency].messageLength : 0;
+  const guard = useUnsavedChangesGuard([note, typedMessage]);
   const send = useSend(live, {
     create: (id, quotes, confirmation) =>
       Promise.all(
         quotes.map((quote) =>
-          api.transfers.create.call({ id, quoteId: quote.id, note, confirmation }),
+          api.transfers.create.call({ id, quoteId: quote.id, note, message, confirmation }),
         ),
       ),
     onSent(id) {
@@ -50,9 +62,22 @@ export function ReviewScreen() {
       live={live}
       send={send}
       label={t('send.confirm')}
-      disabled={tooLong}
+      disabled={tooLong || parsed?.ok === false}
+      asksForMessage
       fallbackAction={wasRefused(live.error, 'currency_changed') ? retype : undefined}
     >
+      {longest > 0 && (
+        <TextField
+          label={t('send.messageField')}
+          hint={t(quoted?.targetCurrency === 'EUR' ? 'send.plainMessageHint' : 'send.messageHint', {
+            longest,
+          })}
+          error={parsed?.ok === false ? t(`problems.${parsed.reason}`) : undefined}
+          value={message}
+          onChangeText={setMessage}
+          autoComplete="off"
+        />
+      )}
       <TextField
         label={t('send.note')}
         hint={t('send.noteHint')}

@@ -1,4 +1,4 @@
-import { sumOfTotals, typedAmountOf, type Quote } from '@family/core';
+import { fixedRateOf, sumOfTotals, typedAmountOf, type Quote } from '@family/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure, NoAnswer } from '../../api/failures';
@@ -26,6 +26,8 @@ interface ReviewProps {
   onConfirm?: () => void;
   /** A button to offer when no quote can be made, such as one to enter the amount again. */
   fallbackAction?: ButtonProps;
+  /** True if `children` has the field for the message. Otherwise the recipient's last one is shown. */
+  asksForMessage?: boolean;
   children?: ReactNode;
 }
 
@@ -36,6 +38,7 @@ export function Review({
   disabled,
   onConfirm = send.run,
   fallbackAction,
+  asksForMessage,
   children,
 }: ReviewProps) {
   const { t } = useTranslation();
@@ -65,12 +68,16 @@ export function Review({
       {quotes.map((quote, index) => (
         <Column key={quote.recipientId} gap="gutter">
           {index > 0 && <Divider />}
-          <QuoteSummary quote={quote} />
+          <QuoteSummary quote={quote} showsMessage={!asksForMessage} />
         </Column>
       ))}
-      <Countdown until={live.expiry} />
+      <Countdown live={live} />
       {children}
-      <Caption>{[t('send.rights'), t('send.mayGetLess')].join(' ')}</Caption>
+      <Caption>
+        {quotes.every(({ targetCurrency }) => fixedRateOf(targetCurrency))
+          ? t('send.checkNumber')
+          : [t('send.rights'), t('send.mayGetLess')].join(' ')}
+      </Caption>
     </Screen>
   );
 }

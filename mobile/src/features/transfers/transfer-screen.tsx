@@ -1,8 +1,9 @@
 import {
-  arrivalBy,
+  bankReferenceLabel,
+  businessDaysOf,
+  describeDestination,
   displayName,
-  formatDestinationNumber,
-  institutionOf,
+  isDomestic,
   isLargeClosingPayout,
   isOpen,
   isReversed,
@@ -32,6 +33,7 @@ import { Loaded } from '../connection/loaded';
 import { ChallengeForm } from '../partner-codes/challenge-form';
 import { FiguresCard } from './figures';
 import { Arrival } from './quote-status';
+import { TrackingLink } from './tracking-link';
 import { TransferActions } from './transfer-actions';
 
 const marks: Record<TransferState, { icon: IconName; tone: Tone }> = {
@@ -69,7 +71,7 @@ function Detail({ transfer }: { transfer: Transfer }) {
   const format = useFormat();
   const { state, recipient, failureReason, delayed, deliveredAfterRefund } = transfer;
   const outcome = deliveredAfterRefund ? 'completed' : state;
-  const isSlow = arrivalBy(transfer.rail) === 'business_day';
+  const isSlow = businessDaysOf(transfer.rail) > 0;
   const isSender = useMe().id === transfer.userId;
   const steps = [
     ...transfer.timeline.map((step) => ({
@@ -127,21 +129,20 @@ function Detail({ transfer }: { transfer: Transfer }) {
           {t('transfer.refunded', { cents: totalCentsOf(transfer) })}
         </Notice>
       )}
-      {state === 'processing' && (delayed || isSlow) && (
+      {state === 'processing' && (delayed || (isSlow && !isDomestic(transfer.targetCurrency))) && (
         <SupportNotice kind="stop" transactionId={transfer.id}>
           {t(delayed ? 'transfer.stopWhenDelayed' : 'transfer.stopThroughSupport')}
         </SupportNotice>
       )}
       <Timeline steps={steps} />
+      {isSender && <TrackingLink transfer={transfer} />}
       <FiguresCard of={transfer} />
       <Card>
         <Fact label={t('transfer.recipient')} value={recipient.name} />
-        {formatDestinationNumber(recipient) !== '' && (
-          <Fact
-            label={institutionOf(recipient) ?? t('recipients.accountNumber')}
-            value={formatDestinationNumber(recipient)}
-          />
-        )}
+        {describeDestination(t, recipient).map((line) => (
+          <Fact key={line.label} {...line} />
+        ))}
+        {transfer.message && <Fact label={t('send.message')} value={transfer.message} />}
         <Fact label={t('activity.date')} value={format.date(transfer.createdAt)} />
         {!isReversed(state) && !delayed && (
           <Fact
@@ -151,6 +152,9 @@ function Detail({ transfer }: { transfer: Transfer }) {
         )}
         <Fact label={t('recipients.purpose')} value={t(`purposes.${transfer.purpose}`)} />
         <Fact label={t('activity.reference')} value={transfer.reference} />
+        {transfer.bankReference && (
+          <Fact label={bankReferenceLabel(t, transfer.rail)} value={transfer.bankReference} />
+        )}
         {transfer.note && <Fact label={t('transfer.note')} value={transfer.note} />}
       </Card>
       <ReportProblem transactionId={transfer.id} />

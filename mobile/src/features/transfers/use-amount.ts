@@ -1,4 +1,12 @@
-import { convert, formatFigure, parseAmount, type Recipient, type TypedAmount } from '@family/core';
+import {
+  convert,
+  formatFigure,
+  parseAmount,
+  type Figures,
+  type PayoutCurrency,
+  type Recipient,
+  type TypedAmount,
+} from '@family/core';
 import { useState } from 'react';
 import { useFormat } from '../../ui/format';
 import { useDebounced } from '../../ui/use-debounced';
@@ -6,20 +14,19 @@ import { useQuote } from './use-quotes';
 
 type Side = 'sourceCents' | 'targetMinor';
 
-/** Quoted while the fields are empty, so that the rate and the fee show from the start. */
+/** Priced while the fields are empty, so that the rate and the fee show from the start. */
 const SAMPLE_AMOUNT = { sourceCents: 100_00 };
 
 /** The two amount fields. The one that was typed in stays as typed, and the other follows it. */
-export function useAmount(recipient: Recipient) {
+export function useAmountEntry(currency: PayoutCurrency) {
   const { locale } = useFormat();
   const [entry, setEntry] = useState<{ side: Side; text: string }>({
     side: 'sourceCents',
     text: '',
   });
   const rested = useDebounced(entry);
-
   const formatOf = (side: Side) =>
-    ({ locale, currency: side === 'sourceCents' ? 'USD' : recipient.currency }) as const;
+    ({ locale, currency: side === 'sourceCents' ? 'USD' : currency }) as const;
 
   function read({ side, text }: typeof entry): { amount?: TypedAmount; problem?: string } {
     const parsed = parseAmount(text, formatOf(side));
@@ -30,31 +37,40 @@ export function useAmount(recipient: Recipient) {
         side === 'sourceCents' ? { sourceCents: parsed.minor } : { targetMinor: parsed.minor },
     };
   }
-
   const { amount, problem } = read(entry);
-  const quoted = useQuote(
-    { recipientId: recipient.id, currency: recipient.currency },
-    read(rested).amount ?? SAMPLE_AMOUNT,
-  );
-  const live = {
-    ...quoted,
-    isCurrent: quoted.isCurrent && entry === rested && amount !== undefined,
-  };
-  const [quote] = live.quotes;
-  // Calculated locally from the last quote's rate, so that the figures update as the person types.
-  const figures = quote && amount && { ...quote, ...convert(amount, quote.rate) };
 
-  function field(side: Side) {
-    const derived = figures ? formatFigure(figures[side], formatOf(side)) : '';
-    return {
-      value: side === entry.side ? entry.text : derived,
-      problem: side === entry.side && entry === rested ? problem : undefined,
-      onChangeText: (text: string) => setEntry({ side, text }),
-    };
+  /** Calculates from the last known rate, so that the figures update as the person types. */
+  function pricedAt<Known extends Figures>(price: Known | undefined) {
+    const figures = price &&
+      amount && { ...price, ...convert(amount, { currency, rate: price.rate }) };
+    function field(side: Side) {
+      const derived = figures ? formatFigure(figures[side], formatOf(side)) : '';
+      return {
+        value: side === entry.side ? entry.text : derived,
+        problem: side === entry.side && entry === rested ? problem : undefined,
+        onChangeText: (text: string) => setEntry({ side, text }),
+      };
+    }
+    return { figures, field };
   }
 
-  const setDollars = (cents: number) =>
-    setEntry({ side: 'sourceCents', text: formatFigure(cents, formatOf('sourceCents')) });
+  return {
+    amount,
+    restedAmount: read(rested).amount ?? SAMPLE_AMOUNT,
+    isAtRest: entry === rested,
+    pricedAt,
+    setDollars: (cents?: number) =>
+      setEntry({
+        side: 'sourceCents',
+        text: cents ? formatFigure(cents, formatOf('sourceCents')) : '',
+      }),
+  };
+}
 
-  return { amount, figures, live, field, setDollars };
+/** The amount of a send to one recipient, with its live quote. */
+export function useAmount({ id: recipientId, currency }: Recipient) {
+  const { amount, restedAmount, isAtRest, pricedAt, setDollars } = useAmountEntry(currency);
+  const quoted = useQuote({ recipientId, currency }, restedAmount);
+  const live = { ...quoted, isCurrent: quoted.isCurrent && isAtRest && amount !== undefined };
+  return { amount, live, setDollars, ...pricedAt(live.quotes[0]) };
 }

@@ -1,7 +1,7 @@
 /** Caches each result for a while, because the app requests quotes as the amount is typed. */
-export function cached<Value>(
+export function cached<Value, Key extends string = string>(
   seconds: number,
-  load: (key: string, signal: AbortSignal) => Promise<Value>,
+  load: (key: Key, signal: AbortSignal) => Promise<Value>,
 ): typeof load {
   const answers = new Map<string, { value: Value; until: number }>();
   return async (key, signal) => {

@@ -93,7 +93,13 @@ export const gridChecks = ({
       async 'GCash and Maya'() {
         const unlisted = [];
         for (const walletProvider of ['gcash', 'maya'] as const)
-          if (!(await findBankName({ walletProvider }, timeLimit()))) unlisted.push(walletProvider);
+          if (
+            !(await findBankName(
+              { currency: 'PHP', payoutType: 'wallet', walletProvider },
+              timeLimit(),
+            ))
+          )
+            unlisted.push(walletProvider);
         return answerThat(
           unlisted.length === 0,
           unlisted.length === 0

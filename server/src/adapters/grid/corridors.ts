@@ -1,4 +1,5 @@
 import {
+  isDomestic,
   MAX_SEND_CENTS,
   rateBetween,
   targetMinorFor,
@@ -6,6 +7,7 @@ import {
   type Refusal,
 } from '@family/core';
 import { array, number, object, string } from 'yup';
+import { PartnerError } from '../../ports/partner-error';
 import { cached } from './cached';
 import type { GridClient } from './client';
 import { minorUnits } from './parse';
@@ -33,7 +35,7 @@ const exchangeRates = object({
 const rateOf = (dollarsPerUnit: number) =>
   rateBetween(Number(dollarsPerUnit.toFixed(PLACES).replace('.', '')), 10 ** PLACES);
 
-/** Grid's price on each rail to a currency, apart from SWIFT, which we never use. */
+/** Grid's price on each rail to a currency, apart from SWIFT and wires, which we never use. */
 export async function readRails(grid: GridClient, currency: string, signal: AbortSignal) {
   const query = {
     sourceCurrency: 'USD',
@@ -44,7 +46,8 @@ export async function readRails(grid: GridClient, currency: string, signal: Abor
   return data
     .filter(
       (rail) =>
-        rail.destinationCurrency.code === currency && rail.destinationPaymentRail !== 'SWIFT',
+        rail.destinationCurrency.code === currency &&
+        !['SWIFT', 'WIRE'].includes(rail.destinationPaymentRail),
     )
     .map(({ fees: { fixed = 0, total = fixed }, ...rail }) => ({
       ...rail,
@@ -56,7 +59,21 @@ export async function readRails(grid: GridClient, currency: string, signal: Abor
 export function gridCorridors(grid: GridClient, cacheSeconds: number) {
   const corridorTo = cached(cacheSeconds, async (currency, signal) => {
     const all = await readRails(grid, currency, signal);
-    if (all.length === 0) throw new Error(`Grid has no rate to ${currency}`);
+    // Dollars need no exchange, so Grid may list no rate for them.
+    if (all.length === 0 && isDomestic(currency))
+      return {
+        isOpen: true,
+        fixedCents: 0,
+        shareMillionths: 0,
+        rate: rateOf(1),
+        minCents: 0,
+        maxCents: Infinity,
+      };
+    if (all.length === 0)
+      throw new PartnerError(`Grid has no rate to ${currency}`, {
+        kind: 'final',
+        refusal: { code: 'corridor_off' },
+      });
     const open = all.filter(({ corridorStatus }) => corridorStatus === 'OPEN');
     const rails = open.length > 0 ? open : all;
     return {
@@ -76,7 +93,11 @@ export function gridCorridors(grid: GridClient, cacheSeconds: number) {
 
     getCorridor: async (currency: PayoutCurrency, signal: AbortSignal) => {
       const { minCents, rate, fixedCents, shareMillionths } = await corridorTo(currency, signal);
-      return { minMinor: targetMinorFor(minCents, rate), fixedCents, shareMillionths };
+      return {
+        minMinor: targetMinorFor(minCents, { currency, rate }),
+        fixedCents,
+        shareMillionths,
+      };
     },
 
     findCorridorObstacle: async (

@@ -1,6 +1,12 @@
-import { depositStates, type DepositNeed, type DepositRail, type DepositState } from '@family/core';
+import {
+  depositStates,
+  type DebitReturnReason,
+  type DepositNeed,
+  type DepositRail,
+  type DepositState,
+} from '@family/core';
 import type { PartnerEvent } from '../../ports/partner-events';
-import { isPaidInByQuote, type Transaction } from './transactions';
+import { isBankDebit, isPaidInByQuote, type Transaction } from './transactions';
 
 const rails: Record<string, DepositRail> = { USD: 'ach', EUR: 'sepa', MXN: 'spei', USDC: 'usdc' };
 
@@ -37,7 +43,47 @@ const isUnpaidQuote = (payment: Transaction) =>
   !payment.pendingReason &&
   !payment.refund;
 
+/** Nacha's return codes, apart from those that Grid itself classes as unauthorized. */
+const returnReasons: Record<string, DebitReturnReason> = {
+  R01: 'insufficient_funds',
+  R09: 'insufficient_funds',
+  R02: 'account_closed',
+  R03: 'account_invalid',
+  R04: 'account_invalid',
+  R08: 'stopped',
+};
+
+function returnReasonOf({ source }: Transaction): DebitReturnReason {
+  const { status, returnCode = '', returnCategory } = source?.railDetails ?? {};
+  if (returnCategory === 'UNAUTHORIZED') return 'unauthorized';
+  return (
+    returnReasons[returnCode] ??
+    (status === 'RETURNED' || status === 'FAILED' ? 'other' : 'not_started')
+  );
+}
+
+function debitEventOf(payment: Transaction, sentAt: string): PartnerEvent {
+  const { id, platformTransactionId = id, customerId, destination, receivedAmount } = payment;
+  if (!receivedAmount) return { type: 'anomaly', what: 'unreadable', partnerTransactionId: id };
+  const state = stateOf(payment);
+  return {
+    type: 'deposit.landed',
+    depositId: platformTransactionId,
+    partnerTransactionId: id,
+    revision: revisionOf(payment.updatedAt ?? sentAt, state),
+    customerId,
+    partnerAccountId: destination.accountId ?? '',
+    state,
+    rail: 'bank_debit',
+    originalMinor: receivedAmount.amount,
+    originalCurrency: 'USD',
+    sender: '',
+    ...(state === 'reversed' && { returnReason: returnReasonOf(payment) }),
+  };
+}
+
 export function depositEventOf(payment: Transaction, sentAt: string): PartnerEvent | undefined {
+  if (isBankDebit(payment)) return debitEventOf(payment, sentAt);
   const { id, customerId, source, destination, receivedAmount, failureReason = '' } = payment;
   const isForwarded = payment.ruleBasedAccountId !== undefined;
   const leftUnconverted = isForwarded && failuresToForward.includes(failureReason);

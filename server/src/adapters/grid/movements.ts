@@ -2,7 +2,7 @@ import { string, type InferType } from 'yup';
 import type { PayoutStatus } from '../../ports/payments';
 import { GridError, onError, type GridClient } from './client';
 import { gridId, instant, minorUnits, objectWithId } from './parse';
-import { statusOf, transaction } from './transactions';
+import { bankReferenceOf, isBankDebit, statusOf, transaction } from './transactions';
 
 export const quoteReply = objectWithId.shape({
   status: string().required(),
@@ -22,7 +22,9 @@ export const tooLittleCash = {
 const isTemporaryRefusal = (error: unknown) =>
   error instanceof GridError &&
   error.meaning.kind !== 'final' &&
-  (error.meaning.kind !== 'retry' || [400, 403].includes(error.status));
+  (error.meaning.kind !== 'retry' ||
+    [400, 403].includes(error.status) ||
+    error.code === 'BANK_ACCOUNT_VALIDATION_PENDING');
 
 /** Makes a call with its idempotency key, and after a temporary refusal, once more without it. */
 const withKey = <Reply>(key: string, call: (idempotencyKey?: string) => Promise<Reply>) =>
@@ -42,10 +44,14 @@ export interface Order {
     lockedCurrencyAmount: number;
     purposeOfPayment?: string;
     remittanceInformation?: string;
+    statementDescriptor?: string;
   };
 }
 
-export interface Movement extends Pick<PayoutStatus, 'state' | 'reason' | 'expiresAt'> {
+export interface Movement extends Pick<
+  PayoutStatus,
+  'state' | 'reason' | 'expiresAt' | 'bankReference'
+> {
   quoteId: string;
   partnerTransactionId: string;
   sentMinor: number;
@@ -63,12 +69,18 @@ export function gridMovements(grid: GridClient) {
     const sides = listed.filter((side) => side.platformTransactionId === movementId);
     const found = sides.find(({ type }) => type === 'OUTGOING') ?? sides[0];
     if (!found) return undefined;
-    const { quoteId, sentAmount, receivedAmount } = found;
+    // A bank debit states only what was received.
+    const {
+      quoteId,
+      receivedAmount,
+      sentAmount = isBankDebit(found) ? receivedAmount : undefined,
+    } = found;
     if (!quoteId || !sentAmount) throw new Error('Grid lists a payment of ours without its quote');
     return {
       ...statusOf(found),
       quoteId,
       partnerTransactionId: found.id,
+      bankReference: bankReferenceOf(found),
       sentMinor: sentAmount.amount,
       receivedMinor: receivedAmount?.amount,
     };

@@ -3,6 +3,7 @@ import type { BankRails } from '../../ports/payments';
 import type { Rates } from '../../ports/rates';
 import type { Verification } from '../../ports/verification';
 import { gridAccounts } from './accounts';
+import { gridBankDebits } from './bank-debits';
 import { gridChallenger } from './challenges';
 import { gridChecks } from './checks';
 import { gridClient, type GridAccess } from './client';
@@ -67,6 +68,7 @@ export function gridPartner(settings: GridSettings): {
       ...gridChecks({ grid, findBankName, platformAccountId }),
       ...gridPayouts({ accounts, movements, recipients }),
       ...gridInternalTransfers({ accounts, movements }, platformAccountId),
+      ...gridBankDebits({ accounts, movements, recipients }, platformAccountId),
       ...gridHistory(grid, platformAccountId),
       ...gridStatements({ grid, accounts }, platformAccountId),
       ...gridChallenger({ grid, movements }),

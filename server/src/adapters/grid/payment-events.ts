@@ -1,7 +1,7 @@
 import { payoutStates } from '@family/core';
 import type { PartnerEvent } from '../../ports/partner-events';
 import { depositEventOf } from './deposits';
-import { isPaidInByQuote, statusOf, type Transaction } from './transactions';
+import { bankReferenceOf, isPaidInByQuote, statusOf, type Transaction } from './transactions';
 
 /** The event for a transaction's current state. Undefined unless it is a deposit or our payout. */
 export function paymentEventOf(
@@ -11,6 +11,9 @@ export function paymentEventOf(
   if (payment.destination.accountId === platformAccountId) return undefined;
   if (payment.type === 'INCOMING' || isPaidInByQuote(payment))
     return depositEventOf(payment, sentAt);
+
+  // A payment that proves a bank account is polled instead.
+  if (payment.source?.accountId === platformAccountId) return undefined;
 
   const transferId = payment.platformTransactionId;
   const { state: status, reason } = statusOf(payment);
@@ -23,5 +26,6 @@ export function paymentEventOf(
     costCents: payment.sentAmount?.amount,
     ...(payment.refund?.status === 'COMPLETED' && { isRefunded: true }),
     partnerTransactionId: payment.id,
+    bankReference: bankReferenceOf(payment),
   };
 }

@@ -1,4 +1,10 @@
-import { namesDiffer, type FailureReason, type Purpose, type RecipientDetails } from '@family/core';
+import {
+  corridors,
+  namesDiffer,
+  type FailureReason,
+  type Purpose,
+  type RecipientDetails,
+} from '@family/core';
 import { isRefusedForGood, meaningOf } from '../../ports/partner-error';
 import type { BankRails, PayoutQuote, PayoutStatus } from '../../ports/payments';
 import type { Accounts } from './accounts';
@@ -26,7 +32,7 @@ const gridPurposes: Record<Purpose, string> = {
 const failed = (reason: FailureReason): PayoutStatus => ({ state: 'failed', reason });
 
 /** A `catch` handler for a refusal that leaves the payout in `state`. Other errors are thrown. */
-const refusedAs =
+export const refusedAs =
   (state: 'failed' | 'unstarted') =>
   (error: unknown): PayoutStatus =>
     isRefusedForGood(error)
@@ -57,7 +63,9 @@ export function gridPayouts({
           lockedCurrencySide: 'RECEIVING',
           lockedCurrencyAmount: payout.targetMinor,
           purposeOfPayment: gridPurposes[payout.purpose],
-          remittanceInformation: payout.reference,
+          ...(corridors[payout.targetCurrency].messageLength > 0 && {
+            remittanceInformation: payout.reference,
+          }),
         },
       },
       signal,
@@ -115,13 +123,15 @@ export function gridPayouts({
   };
 }
 
-const payoutStatusOf = ({
+export const payoutStatusOf = ({
   state,
   reason,
   sentMinor,
   expiresAt,
   partnerTransactionId,
+  bankReference,
 }: Movement): PayoutStatus => ({
+  bankReference,
   partnerTransactionId,
   state,
   reason,

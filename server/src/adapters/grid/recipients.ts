@@ -3,6 +3,7 @@ import type { PayoutRail, RecipientCheck, RecipientDetails, Refusal } from '@fam
 import { array, object, string, type InferType } from 'yup';
 import { PartnerError } from '../../ports/partner-error';
 import { GridError, type GridClient } from './client';
+import { accountInfoOf, gridRails } from './destinations';
 import type { FindBankName } from './institutions';
 import { objectWithId } from './parse';
 
@@ -21,14 +22,7 @@ const nameChecks: Record<string, RecipientCheck['nameCheck']> = {
   PENDING: 'pending',
 };
 
-const gridRails: Record<PayoutRail, string> = {
-  instapay: 'INSTAPAY',
-  pesonet: 'PESONET',
-  spei: 'SPEI',
-  sepa: 'SEPA_INSTANT',
-  sepa_standard: 'SEPA',
-};
-const slowRails = new Set(['PESONET', 'SEPA', 'SWIFT']);
+const slowRails = new Set(['PESONET', 'SEPA', 'SWIFT', 'ACH', 'ACH_SAME_DAY', 'WIRE']);
 
 export function checkOf({
   status,
@@ -53,7 +47,7 @@ export function checkOf({
 
 /** Grid takes only a rail that the account lists. If it lists just BANK_TRANSFER, Grid chooses. */
 export const paymentRailOf = ({ accountInfo }: ExternalAccount, rail: PayoutRail) =>
-  accountInfo.paymentRails?.find((listed) => listed === gridRails[rail]);
+  gridRails[rail].find((name) => accountInfo.paymentRails?.includes(name));
 
 /** Creates an external account, once for each customer and set of details, and returns its current state. */
 export function saveExternalAccount(
@@ -76,35 +70,31 @@ export function saveExternalAccount(
     });
 }
 
-/** A wallet's account number is its mobile number in national format. */
-const philippineNumberOf = ({ mobile, accountNumber }: RecipientDetails) =>
-  mobile?.replace('+63', '0') ?? accountNumber ?? '';
-
 export function gridRecipients(grid: GridClient, findBankName: FindBankName) {
-  async function destinationOf(recipient: RecipientDetails, signal: AbortSignal) {
-    if (recipient.currency === 'EUR') return { iban: recipient.iban };
-    if (recipient.currency === 'MXN') return { clabeNumber: recipient.clabe };
-    const bankName = await findBankName(recipient, signal);
-    return { bankName, accountNumber: philippineNumberOf(recipient) };
-  }
+  const needsBankName = ({ bankCode, walletProvider }: RecipientDetails) =>
+    Boolean(bankCode ?? walletProvider);
 
   return {
     async findObstacle(recipient: RecipientDetails, signal: AbortSignal): Promise<Refusal | null> {
-      if (recipient.currency !== 'PHP') return null;
-      if (!(await findBankName(recipient, signal))) return { code: 'institution_unlisted' };
-      return /^\d{8,16}$/.test(philippineNumberOf(recipient))
-        ? null
-        : { code: 'account_number_unpayable' };
+      if (needsBankName(recipient) && !(await findBankName(recipient, signal)))
+        return { code: 'institution_unlisted' };
+      const isPayable =
+        recipient.currency !== 'PHP' ||
+        /^\d{8,16}$/.test(accountInfoOf(recipient).accountNumber ?? '');
+      return isPayable ? null : { code: 'account_number_unpayable' };
     },
 
     async register(customerId: string, recipient: RecipientDetails, signal: AbortSignal) {
-      const { currency, name, country } = recipient;
-      const accountInfo = {
-        accountType: `${currency}_ACCOUNT`,
-        ...(await destinationOf(recipient, signal)),
-        beneficiary: { beneficiaryType: 'INDIVIDUAL', fullName: name, countryOfResidence: country },
-      };
-      return saveExternalAccount(grid, { customerId, currency, accountInfo }, signal);
+      const bankName = needsBankName(recipient) ? await findBankName(recipient, signal) : undefined;
+      return saveExternalAccount(
+        grid,
+        {
+          customerId,
+          currency: recipient.currency,
+          accountInfo: accountInfoOf(recipient, bankName),
+        },
+        signal,
+      );
     },
   };
 }

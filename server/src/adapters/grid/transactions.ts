@@ -18,6 +18,11 @@ const railDetails = object({
   network: string(),
   sourceAddress: string(),
   transactionHash: string(),
+  traceNumber: string(),
+  transactionId: string(),
+  endToEndId: string(),
+  returnCode: string(),
+  returnCategory: string(),
 }).optional();
 
 export const transaction = objectWithId.shape({
@@ -36,7 +41,7 @@ export const transaction = objectWithId.shape({
     remittanceInformation: string(),
     railDetails,
   }).optional(),
-  destination: object({ accountId: string() }).required(),
+  destination: object({ accountId: string(), railDetails }).required(),
   sentAmount: amount,
   receivedAmount: amount,
   pendingReason: string(),
@@ -54,6 +59,14 @@ export type Transaction = InferType<typeof transaction>;
 /** Whether someone outside Grid pays for this quote, as with a CLABE for one payment. */
 export const isPaidInByQuote = ({ quoteId, source, ruleBasedAccountId }: Transaction) =>
   quoteId !== undefined && source?.sourceType === 'REALTIME_FUNDING' && !ruleBasedAccountId;
+
+export const isBankDebit = ({ platformTransactionId, source }: Transaction) =>
+  platformTransactionId !== undefined && source?.accountId?.startsWith('ExternalAccount:') === true;
+
+/** The number by which the recipient can trace a payout. Grid gives one only on U.S. rails and blockchains. */
+export function bankReferenceOf({ destination: { railDetails: leg } }: Transaction) {
+  return leg?.traceNumber ?? leg?.transactionId ?? leg?.endToEndId ?? leg?.transactionHash;
+}
 
 // Grid's statuses for quotes and transactions. PENDING means a quote that has not been executed.
 const states: Record<string, PayoutStatus['state']> = {

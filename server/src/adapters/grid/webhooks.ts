@@ -98,7 +98,8 @@ function eventOf(
     // An operator must know if the platform's own account is blocked.
     return isBlocked ? { type: 'unknown', partnerType: type } : undefined;
   }
-  if (ignoredSubjects.has(subject)) return undefined;
+  // The other return rate events are warnings, which go to an operator as unknown events do.
+  if (ignoredSubjects.has(subject) || type === 'ACH_RETURN_RATE.NORMAL') return undefined;
   if (subject !== 'INCOMING_PAYMENT' && subject !== 'OUTGOING_PAYMENT')
     return { type: 'unknown', partnerType: type };
 

@@ -1,4 +1,11 @@
-import { transactionTypes, amountSearches, searchWords, type TransactionQuery } from '@family/core';
+import {
+  amountSearches,
+  decimalsOf,
+  payoutCurrencies,
+  searchWords,
+  transactionTypes,
+  type TransactionQuery,
+} from '@family/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/database';
 import { findReference } from './reference';
@@ -116,23 +123,35 @@ function labelHas(words: string[], { readerId, tagsNamedBy }: Search) {
   return sql.join([sql`true`, ...tests], sql` and `);
 }
 
+/** Where to look for an amount. The same number of minor units means something else in dong than in pesos. */
+const unusualCurrencies = payoutCurrencies.filter((currency) => decimalsOf(currency) !== 2);
+const amountColumns = [
+  { decimals: 2, matches: sql`abs(amount_cents) = wanted` },
+  {
+    decimals: 2,
+    matches: sql`original_minor = wanted and original_currency <> all(${unusualCurrencies})`,
+  },
+  ...unusualCurrencies.map((currency) => ({
+    decimals: decimalsOf(currency),
+    matches: sql`original_minor = wanted and original_currency = ${currency}`,
+  })),
+];
+
 function byAmount(rows: Rows, search: Search, count: number) {
   const { accountId, types, filtered } = search;
-  return amountSearches(search.search).flatMap(({ amounts, words }) => {
-    const hasWords = sql`(${words.length === 0} or (
-      select ${labelHas(words, search)} from labels
-      where labels.account_id = ${accountId} and labels.label = transactions.label
-    ))`;
-    return [sql`abs(amount_cents)`, sql`original_minor`].map((amount) =>
-      scanEachKey(
+  return amountColumns.flatMap(({ decimals, matches }) =>
+    amountSearches(search.search, decimals).map(({ amounts, words }) => {
+      const hasWords = sql`(${words.length === 0} or (
+        select ${labelHas(words, search)} from labels
+        where labels.account_id = ${accountId} and labels.label = transactions.label
+      ))`;
+      return scanEachKey(
         sql`select * from unnest(${amounts}::bigint[]) as wanted, unnest(${types}) as kind`,
-        rows.where(
-          sql<boolean>`${amount} = wanted and type = kind and ${filtered} and ${hasWords}`,
-        ),
+        rows.where(sql<boolean>`${matches} and type = kind and ${filtered} and ${hasWords}`),
         count,
-      ),
-    );
-  });
+      );
+    }),
+  );
 }
 
 function byReference(rows: Rows, { search, filtered }: Search, count: number) {

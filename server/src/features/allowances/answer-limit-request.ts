@@ -66,12 +66,11 @@ async function addExtra(
   const shown = (await readLimitRequests(tx, [member], now)).find((request) => request.id === id);
   const asShown = shown?.amountCents === amountCents ? shown.local : null;
   const granted =
-    local &&
-    (asShown ?? { minor: targetMinorFor(amountCents, local.rate), currency: local.currency });
+    local && (asShown ?? { minor: targetMinorFor(amountCents, local), currency: local.currency });
   // A shortfall is worked out from several rounded amounts, so its rounding can exceed a cent.
   const roundingMicros =
     local && granted && shown?.kind === 'decline'
-      ? microsAbove(amountCents, granted.minor, local.rate)
+      ? microsAbove(amountCents, granted.minor, local)
       : granted && roundingMicrosOf({ cents: amountCents, ...granted }, local);
 
   await tx

@@ -27,10 +27,10 @@ export async function centsOf(
   const rate = await rates
     .getRate('USD', currency, timeLimit())
     .catch(refuseAs('rates_unavailable'));
-  return sourceCentsFor(minor, rate);
+  return sourceCentsFor(minor, { currency, rate });
 }
 
-/** A limit in pesos or euros is converted again when the member's next month begins. */
+/** A limit in another currency is converted again when the member's next month begins. */
 export function nextConversion(
   member: { monthlyLimit: StatedAmount | null; timeZone: string },
   now: Date,
@@ -39,7 +39,7 @@ export function nextConversion(
   return isLocal ? new Date(nextMonthStart(now, member.timeZone)) : null;
 }
 
-/** Converts peso and euro limits to dollars each month. Without a rate, it retries later. */
+/** Converts limits in other currencies to dollars each month. Without a rate, it retries later. */
 export function convertDueLimits(services: Services, now: Date): Promise<void> {
   const { db } = services;
   return forEachDue(services, { table: 'memberships', now }, async (id) => {

@@ -115,7 +115,7 @@ function amountOf(
   allowance: MonthlyAllowance,
 ): { cents: number; minor?: number } {
   const { local } = allowance;
-  const converted = (cents: number) => (local ? targetMinorFor(cents, local.rate) : undefined);
+  const converted = (cents: number) => (local ? targetMinorFor(cents, local) : undefined);
   if (row.grantedCents !== null)
     return { cents: row.grantedCents, minor: row.grantedMinor ?? converted(row.grantedCents) };
   if (row.kind === 'ask' || row.state === 'declined') {

@@ -14,7 +14,7 @@ export function holderNotice(
   if (local?.currency !== facts.merchantCurrency) return notice;
   const isWholePurchase =
     !purchase.firstRow || (kind === 'purchase_refunded' && cents === chargedCents(purchase));
-  const minor = isWholePurchase ? facts.merchantMinor : targetMinorFor(cents, local.rate);
+  const minor = isWholePurchase ? facts.merchantMinor : targetMinorFor(cents, local);
   return { ...notice, minor, currency: local.currency };
 }
 

@@ -7,6 +7,7 @@ import {
   reportDaysFor,
   type Case,
   type CaseRequest,
+  type Transaction,
 } from '@family/core';
 import { sql, type Insertable } from 'kysely';
 import { lockUser } from '../../ledger/locks';
@@ -14,6 +15,7 @@ import { bankHolidaysOf } from '../../platform/bank-holidays';
 import type { Tx } from '../../platform/database';
 import { dayOf } from '../../platform/days';
 import type { CaseMessages } from '../../platform/tables';
+import { wordsForDevice } from '../../platform/words';
 import type { Actor, Services } from '../../services';
 import { getTransaction } from '../activity/get-transaction';
 import { requireMembership } from '../membership/access';
@@ -92,6 +94,49 @@ export async function openCase(
     await notify(tx, { about: 'case', id, userId });
     return getCase({ db: tx }, actor, { id });
   });
+}
+
+/** Opens a case for support, because the owner's bank says that they never authorized a debit. */
+export async function openUnauthorizedDebitCase(
+  tx: Tx,
+  {
+    id: refId,
+    accountId,
+    userId,
+    counterparty,
+    amountCents,
+  }: Pick<Transaction, 'id' | 'accountId' | 'userId' | 'counterparty' | 'amountCents'>,
+  now: Date,
+): Promise<void> {
+  const kind = 'not_mine';
+  const dueOn = caseDeadline(
+    { kind, aboutTransfer: false, openedOn: dayOf(now, 'UTC') },
+    isSupportHoliday,
+  );
+  const { id } = await tx
+    .insertInto('cases')
+    .values({
+      accountId,
+      userId,
+      kind,
+      transactionId: refId,
+      refId,
+      counterparty,
+      amountCents,
+      cancelledTransfer: false,
+      openedAt: now,
+      dueOn,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const words = await wordsForDevice(tx, { userId });
+  await addMessage(tx, {
+    caseId: id,
+    fromSupport: true,
+    text: words.t('bank.caseMessage'),
+    sentAt: now,
+  });
+  await notify(tx, { about: 'case', id, userId });
 }
 
 /** The person writes again, which reopens a case that was answered. */

@@ -74,7 +74,7 @@ function depositReceipt(
         [t('receive.fields.walletAddress'), rail === 'usdc' ? deposit.walletAddress : null],
         [t('receipt.transactionHash'), deposit.transactionHash],
         [t('activity.reference'), reference],
-        [t('receipt.transactionId'), deposit.partnerDepositId],
+        [t('receipt.transactionId'), deposit.partnerTransactionId ?? deposit.partnerDepositId],
         [t('receipt.conversionId'), deposit.partnerConversionId],
       ],
     ],
@@ -115,6 +115,9 @@ export async function mailDepositReceipt(
       inBothLanguages(reader, (words) =>
         depositReceipt(services, { ...deposit, state: 'completed' }, words),
       ),
-    partnerTransactionIds: [deposit.partnerDepositId, deposit.partnerConversionId],
+    partnerTransactionIds: [
+      deposit.partnerTransactionId ?? deposit.partnerDepositId,
+      deposit.partnerConversionId,
+    ],
   });
 }

@@ -1,7 +1,9 @@
 import {
-  formatDestinationNumber,
+  bankReferenceLabel,
+  describeDestination,
   formatRate,
   institutionOf,
+  isDomestic,
   isReversed,
   totalCentsOf,
   type Transfer,
@@ -25,6 +27,7 @@ export function transferReceipt(
   const { t, money, day, moment, locale } = words;
   const { state, delayed, recipient, reference, targetCurrency: currency } = transfer;
   const cameBack = isReversed(state);
+  const account = describeDestination(t, recipient);
   const delivered = transfer.timeline.find((step) => step.state === 'completed');
   return {
     issuer: settings.providerName,
@@ -43,33 +46,44 @@ export function transferReceipt(
         [t('send.figures.total'), money(totalCentsOf(transfer)), 'strong'],
         [
           t('send.figures.rate'),
-          t('send.figures.rateValue', { rate: formatRate(transfer.rate, locale), currency }),
+          isDomestic(currency)
+            ? null
+            : t('send.figures.rateValue', { rate: formatRate(transfer.rate, locale), currency }),
         ],
         [t('send.figures.toRecipient'), money(transfer.targetMinor, currency), 'heading'],
       ],
       [
         [t('transfer.recipient'), `${recipient.name}, ${t(`countries.${recipient.country}`)}`],
+        ...account.map(({ label, value }): [string, string] => [label, value]),
+        // Only the sender is shown the numbers.
         [
-          institutionOf(recipient) ?? t('recipients.accountNumber'),
-          formatDestinationNumber(recipient) || '••••',
+          institutionOf(recipient) ?? t('recipients.fields.accountNumber'),
+          account.length === 0 ? '••••' : null,
         ],
+        [t('send.message'), transfer.message],
         [t('transfer.dateAvailable'), cameBack || delayed ? null : day(transfer.dateAvailable)],
         [t('receipt.sender'), legalName ?? t('activity.formerMember')],
         [t('receipt.sentAt'), moment(transfer.createdAt, timeZone)],
         [t('transfer.states.completed'), delivered && moment(delivered.at, timeZone)],
-        [t('receipt.type'), t('receipt.types.send')],
+        [
+          t('receipt.type'),
+          t(isDomestic(currency) ? 'receipt.types.domestic' : 'receipt.types.send'),
+        ],
         [t('activity.reference'), reference],
+        [bankReferenceLabel(t, transfer.rail), transfer.bankReference],
         [t('receipt.transactionId'), partnerTransactionId],
       ],
     ],
     sections: [
       {
         heading: t('receipt.rights'),
-        paragraphs: [
-          t('receipt.errors', settings),
-          `${t('receipt.cancelling')} ${t('send.mayGetLess')}`,
-          t('receipt.complaints', settings),
-        ],
+        paragraphs: isDomestic(currency)
+          ? [t('statement.whereToAsk', settings), t('receipt.complaints', settings)]
+          : [
+              t('receipt.errors', settings),
+              `${t('receipt.cancelling')} ${t('send.mayGetLess')}`,
+              t('receipt.complaints', settings),
+            ],
       },
       transmitterSection(payments.disclosures, words),
     ],

@@ -1,7 +1,7 @@
 import type { Terms } from '@family/core';
-import type { Services } from '../../services';
+import { offeredCurrenciesOf, sendFeeCentsOf, type Services } from '../../services';
 
-/** The provider's details and the fee table. Its send fee is the setting that quotes use. */
+/** The provider's details and the fee table. Its send fees are the settings that quotes use. */
 export const getTerms = ({ settings }: Services): Terms => ({
   providerName: settings.providerName,
   partnerBank: settings.partnerBank,
@@ -9,6 +9,10 @@ export const getTerms = ({ settings }: Services): Terms => ({
   supportEmail: settings.supportEmail,
   supportPhone: settings.supportPhone,
   unsupportedCountries: settings.unsupportedCountries,
+  corridors: offeredCurrenciesOf(settings).map((currency) => ({
+    currency,
+    feeCents: sendFeeCentsOf(settings, currency),
+  })),
   feesCents: {
     monthly: 0,
     perPurchase: 0,

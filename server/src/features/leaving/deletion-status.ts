@@ -1,12 +1,12 @@
-import { payoutCurrencies, type Deletion } from '@family/core';
+import { Refused, type Deletion } from '@family/core';
 import { addYears, subDays } from 'date-fns';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 import { warnOf } from '../../platform/log';
-import type { Actor, Services } from '../../services';
+import { offeredCurrenciesOf, type Actor, type Services } from '../../services';
 import { deletionRequestOf } from '../membership/deletion-requests';
 import { closingRewards } from '../rewards/pay-rewards';
-import { corridorOf } from '../transfers/create-quote';
+import { pricingOf } from '../transfers/prices';
 import { transferRows } from '../transfers/transfer-rows';
 
 /** The person's own account, if any. `leftCents` is its balance plus unpaid rewards. */
@@ -23,10 +23,16 @@ export async function ownAccountOf(db: Database, userId: string, now: Date) {
 
 /** The smallest amount that the partner can pay out in every currency. */
 export async function highestPayoutMinimumCents(services: Services): Promise<number> {
-  const corridors = await Promise.all(
-    payoutCurrencies.map((currency) => corridorOf(services, currency)),
+  const minimums = offeredCurrenciesOf(services.settings).map((currency) =>
+    pricingOf(services, currency).then(
+      ({ minCents }) => minCents,
+      (error: unknown) => {
+        if (error instanceof Refused && error.refusal.code === 'corridor_off') return 0;
+        throw error;
+      },
+    ),
   );
-  return Math.max(...corridors.map(({ minCents }) => minCents));
+  return Math.max(...(await Promise.all(minimums)));
 }
 
 /** Support's answer may be a question, so a dispute that it has not credited stays open for a reply. */

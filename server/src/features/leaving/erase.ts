@@ -1,18 +1,9 @@
-import type { RetainedIdentity } from '@family/core';
+import { noDestination, type RetainedIdentity } from '@family/core';
 import { sql } from 'kysely';
-import type { Tx } from '../../platform/database';
+import type { Database, Tx } from '../../platform/database';
 import { notify } from '../notifications/notify';
 
-const noRecipient = {
-  name: '',
-  nickname: null,
-  bankCode: null,
-  accountNumber: null,
-  walletProvider: null,
-  mobile: null,
-  clabe: null,
-  iban: null,
-};
+const noName = { name: '', nickname: null };
 
 const namelessNotices = [
   ['member_left', 'former_member_left'],
@@ -23,8 +14,8 @@ const namelessNotices = [
 export const accountsOf = (tx: Tx, userId: string) =>
   tx.selectFrom('memberships').select('accountId').where('userId', '=', userId);
 
-export const ownAccountId = (tx: Tx, userId: string) =>
-  tx.selectFrom('accounts').select('id').where('ownerId', '=', userId);
+export const ownAccountId = (db: Database, userId: string) =>
+  db.selectFrom('accounts').select('id').where('ownerId', '=', userId);
 
 /** Erases what the law lets us, keeping money records. Returns the identity details to retain. */
 export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
@@ -79,13 +70,29 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     .execute();
   await tx
     .updateTable('transfers')
-    .set({ note: null, recipient: sql`recipient || '{"nickname": null}'` })
+    .set({
+      note: null,
+      trackingToken: null,
+      trackingExpiresAt: null,
+      recipient: sql`recipient || '{"nickname": null}'`,
+    })
     .where('userId', '=', userId)
     .execute();
   await tx
     .deleteFrom('labels')
     .where('accountId', 'in', accountsOf(tx, userId))
     .where('userId', '=', userId)
+    .execute();
+  // A bank that was debited is kept, as part of the record of that authorization.
+  await tx
+    .updateTable('linkedBanks')
+    .set({
+      name: '',
+      destination: sql`destination || '{"routingNumber": "", "accountNumber": ""}'`,
+      state: 'removed',
+    })
+    .where('accountId', 'in', ownAccountId(tx, userId))
+    .where(sql<boolean>`not exists (select from bank_debits where bank_id = linked_banks.id)`)
     .execute();
   // Cases about a transaction are money records, so they are kept.
   await tx
@@ -95,7 +102,7 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     .execute();
   await tx
     .updateTable('recipients')
-    .set({ ...noRecipient, addedOnDevice: null, lastCheck: null })
+    .set({ ...noName, destination: {}, message: null, addedOnDevice: null, lastCheck: null })
     .where('ownerId', '=', userId)
     .execute();
   await tx
@@ -139,6 +146,8 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
 /** After the retention period, removes names and account numbers from a person's records. */
 export async function purge(tx: Tx, userId: string): Promise<void> {
   await tx.deleteFrom('cases').where('userId', '=', userId).execute();
+  for (const table of ['bankDebits', 'linkedBanks'] as const)
+    await tx.deleteFrom(table).where('accountId', 'in', ownAccountId(tx, userId)).execute();
   await tx.deleteFrom('consents').where('userId', '=', userId).execute();
   await tx
     .updateTable('transactions')
@@ -148,7 +157,12 @@ export async function purge(tx: Tx, userId: string): Promise<void> {
     .execute();
   await tx
     .updateTable('transfers')
-    .set({ recipient: sql`recipient || ${noRecipient}::jsonb`, destinationKey: '' })
+    .set({
+      recipient: sql`recipient || ${{ ...noName, ...noDestination }}::jsonb`,
+      destinationKey: '',
+      message: null,
+      bankReference: null,
+    })
     .where('userId', '=', userId)
     .execute();
   await tx

@@ -8,6 +8,7 @@ import { casesOf, showCases } from '../cases/own-cases';
 import { consentsOf } from '../customers/agreements';
 import { plansOf } from '../plans/plan-rows';
 import { recipientsOf } from '../recipients/saved-recipients';
+import { ownAccountId } from './erase';
 
 /** Exports the person's own data as JSON. In a shared account, that is only their activity. */
 export const exportData = ({ db }: Services, actor: Actor) =>
@@ -61,6 +62,16 @@ async function* write(db: Database, actor: Actor) {
       .select(['accountId', 'last4', 'state', 'createdAt'])
       .where('userId', '=', userId)
       .execute(),
+    banks: await db
+      .selectFrom('linkedBanks')
+      .select(['name', 'destination', 'state', 'createdAt'])
+      .where('accountId', 'in', ownAccountId(db, userId))
+      .execute(),
+    bankDebits: await db
+      .selectFrom('bankDebits')
+      .select(['amountCents', 'authorizationText', 'authorizedAt', 'ip'])
+      .where('accountId', 'in', ownAccountId(db, userId))
+      .execute(),
     plans: await plansOf(db, actor).execute(),
     planOccurrences: await db
       .selectFrom('planOccurrences')
@@ -85,9 +96,10 @@ async function* write(db: Database, actor: Actor) {
       .where('memberships.state', '=', 'active')
       .execute(),
     cases: await showCases(db, await casesOf(db, actor).execute()),
-    recipients: (await recipientsOf(db, actor).execute()).map((saved) => ({
+    recipients: (await recipientsOf(db, actor)).map((saved) => ({
       ...detailsOfRecipient(saved),
       purpose: saved.purpose,
+      message: saved.message,
       nameAtBank: saved.lastCheck?.nameAtBank,
     })),
   };
@@ -130,6 +142,8 @@ async function* transactionsOf(db: Database, userId: string, accountIds: Set<str
         'rail',
         'recipient',
         'note',
+        'message',
+        'bankReference',
       ])
       .where('row.accountId', '=', accountId)
       .where('row.userId', '=', userId)

@@ -1,14 +1,22 @@
-import { localCurrencyOf, type LocalRate, type Rate } from '@family/core';
+import {
+  fixedRateOf,
+  localCurrencyOf,
+  payoutCurrencies,
+  type LocalRate,
+  type PayoutCurrency,
+  type Rate,
+} from '@family/core';
 import { addMinutes } from 'date-fns';
 import { sql } from 'kysely';
+import type { Database } from '../../platform/database';
 import { forEachDue } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
-import type { PayoutCurrency } from '../../platform/tables';
+import { isRefusedForGood } from '../../ports/partner-error';
 import type { Services } from '../../services';
 
 const FRESH_MINUTES = 15;
 
-export type RecentRates = Record<PayoutCurrency, Rate | null>;
+export type RecentRates = Partial<Record<PayoutCurrency, Rate | null>>;
 
 export const recentRates =
   sql<RecentRates>`(select json_object_agg(id, rate::text) from recent_rates)`.as('rates');
@@ -25,14 +33,25 @@ export function localRateOf({
   return currency && rate ? { currency, rate } : null;
 }
 
+/** Gives each currency in the corridor table its row, which is then due for a rate. */
+export const addMissingRates = (db: Database) =>
+  db
+    .insertInto('recentRates')
+    .values(payoutCurrencies.filter((id) => !fixedRateOf(id)).map((id) => ({ id })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
 /** Refreshes the cached rates used to show allowances. If the partner is down, they stay. */
 export function refreshDueRates(services: Services, now: Date): Promise<void> {
   const { db, log, rates, timeLimit } = services;
   return forEachDue(services, { table: 'recentRates', now }, async (currency) => {
     const rate = await rates
       .getRate('USD', currency, timeLimit())
-      .catch(warnOf(log, 'Could not refresh a rate'));
-    if (!rate) return;
+      // A currency that the partner does not offer is no outage, so it is not logged or retried early.
+      .catch((error: unknown) =>
+        isRefusedForGood(error) ? undefined : warnOf(log, 'Could not refresh a rate')(error),
+      );
+    if (rate === null) return;
     await db
       .updateTable('recentRates')
       .set({ rate, dueAt: addMinutes(now, FRESH_MINUTES) })

@@ -1,4 +1,4 @@
-import { refuse } from '@family/core';
+import { businessDaysOf, payoutRails, refuse } from '@family/core';
 import { subDays, subMinutes } from 'date-fns';
 import { sql } from 'kysely';
 import type { Tx } from '../../platform/database';
@@ -23,6 +23,14 @@ export const queuesOf = ({ db, clock }: Services) => ({
     .select(['transfers.id', 'reference', 'state', 'rail', 'sourceCents', 'attempts', 'createdAt'])
     .where('dueAt', 'is not', null)
     .where('createdAt', '<', subMinutes(clock.now(), STUCK_AFTER_MINUTES))
+    // A payout on a slow rail is not stuck until its promised day has passed.
+    .where((eb) =>
+      eb.or([
+        eb('state', '=', 'pending'),
+        eb('delayed', '=', true),
+        eb('rail', 'not in', payoutRails.filter(businessDaysOf)),
+      ]),
+    )
     // Leave out a large closing payout that is still in its 48-hour wait.
     .where((eb) =>
       eb.or([eb('attempts', '>', 0), eb('dueAt', '<=', clock.now()), eb('closing', '=', false)]),
@@ -128,7 +136,7 @@ export const queuesOf = ({ db, clock }: Services) => ({
     .where(
       sql<boolean>`needs_review or (state = 'pending' or due_at is not null) and case reported_state
         when 'completed' then due_at is null or attempts > ${STUCK_AFTER_ATTEMPTS}
-        when 'pending' then (timeline -> -1 ->> 'at')::timestamptz < ${subDays(clock.now(), DEPOSIT_IS_LATE_AFTER_DAYS)}
+        when 'pending' then greatest((timeline -> -1 ->> 'at')::timestamptz, expected_on) < ${subDays(clock.now(), DEPOSIT_IS_LATE_AFTER_DAYS)}
       end`,
     ),
 

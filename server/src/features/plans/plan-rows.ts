@@ -4,12 +4,12 @@ import { sql, type Selectable } from 'kysely';
 import { lockAccount, lockUser } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import { dayOf } from '../../platform/days';
-import type { Plans, Recipients } from '../../platform/tables';
+import type { Plans } from '../../platform/tables';
 import { versionOf } from '../../platform/version';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { notify } from '../notifications/notify';
-import { recipientsOf } from '../recipients/saved-recipients';
+import { recipientsOf, type SavedRecipient } from '../recipients/saved-recipients';
 import {
   nextCheckAt,
   nextUnsentDayAfter,
@@ -116,7 +116,7 @@ export async function updatePlan(
     .where('id', '=', id)
     .execute();
   await notify(tx, { about: 'plan', id, userId });
-  return showPlan(await findPlan(tx, plan, now), await recipientsOf(tx, plan).execute(), now);
+  return showPlan(await findPlan(tx, plan, now), await recipientsOf(tx, plan), now);
 }
 
 export async function recordMissed(tx: Tx, plan: PlanRecord, days: string[]): Promise<void> {
@@ -167,7 +167,7 @@ export const versionOfPlan = (
     ),
   ]);
 
-export function showPlan(plan: PlanRecord, saved: Selectable<Recipients>[], now: Date): Plan {
+export function showPlan(plan: PlanRecord, saved: SavedRecipient[], now: Date): Plan {
   // Omit a send whose recipient changed currency, so that pesos never become as many euros.
   const sends = plan.sends.flatMap((send) => {
     const recipient = saved.find(
@@ -203,6 +203,6 @@ export async function listPlans(
   await requireAccess(db, actor, accountId, 'send');
   const now = clock.now();
   const plans = await readPlans(db, { userId: actor.userId, accountId }, now);
-  const saved = plans.length > 0 ? await recipientsOf(db, actor).execute() : [];
+  const saved = plans.length > 0 ? await recipientsOf(db, actor) : [];
   return { items: plans.map((plan) => showPlan(plan, saved, now)) };
 }

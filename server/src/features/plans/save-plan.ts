@@ -1,6 +1,7 @@
 import {
   convert,
   displayName,
+  fixedRateOf,
   isSamePeriod,
   may,
   planRefusal,
@@ -20,7 +21,7 @@ import { requireAccess } from '../membership/access';
 import { refuseIfDeletionRequested } from '../membership/deletion-requests';
 import { recentRates } from '../membership/recent-rates';
 import { recipientsOf } from '../recipients/saved-recipients';
-import { typedAmount } from '../transfers/create-quote';
+import { typedAmount } from '../transfers/prices';
 import { openDayInPeriodOf, scheduledDay, type PlanRecord } from './occurrences';
 import { plansOf, readPlans, recordMissed, updatePlan, versionOfPlan } from './plan-rows';
 
@@ -84,7 +85,7 @@ async function insertPlan(
 }
 
 async function checkedSends(tx: Tx, actor: Actor, { sends }: PlanFields): Promise<PlannedSend[]> {
-  const saved = await recipientsOf(tx, actor).execute();
+  const saved = await recipientsOf(tx, actor);
   if (new Set(sends.map(({ recipientId }) => recipientId)).size < sends.length)
     refuse({ code: 'invalid_input', fields: { sends: 'recipient_twice' } });
 
@@ -101,9 +102,9 @@ async function checkedSends(tx: Tx, actor: Actor, { sends }: PlanFields): Promis
 
   const { rates } = await tx.selectNoFrom(recentRates).executeTakeFirstOrThrow();
   const priced = lines.flatMap(({ recipientName, send }) => {
-    const rate = rates[send.currency];
+    const rate = fixedRateOf(send.currency) ?? rates[send.currency];
     if ('sourceCents' in send) return { recipientName, ...send };
-    return rate ? { recipientName, ...convert(send, rate) } : [];
+    return rate ? { recipientName, ...convert(send, { ...send, rate }) } : [];
   });
   const refusal = planRefusal(priced);
   return refusal ? refuse(refusal) : lines.map(({ send }) => send);

@@ -24,8 +24,7 @@ export async function quotePlan(
   const plan = await findPlan(db, { id, userId: actor.userId }, now);
   const open = openOccurrence(plan, now);
   if (open.id !== occurrenceId) refuse('occurrence_over');
-  if (showPlan(plan, await recipientsOf(db, actor).execute(), now).lostRecipient)
-    refuse('plan_changed');
+  if (showPlan(plan, await recipientsOf(db, actor), now).lostRecipient) refuse('plan_changed');
 
   const sends = sendsOf(plan, open).map((send) => ({ ...send, targetCurrency: send.currency }));
   return { items: await createQuotes(services, actor, { accountId: plan.accountId, sends }) };

@@ -53,7 +53,10 @@ export async function applyDepositEvent(
     rail,
     minor,
     currency,
-    sender,
+    // We name a bank debit ourselves, after the owner's name for the bank.
+    sender: rail === 'bank_debit' && known ? known.sender : sender,
+    partnerTransactionId: event.partnerTransactionId ?? null,
+    returnReason: event.returnReason ?? null,
     memo,
     network,
     transactionHash: event.transactionHash ?? null,

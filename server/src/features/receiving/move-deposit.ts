@@ -8,6 +8,7 @@ import { enqueue } from '../../platform/jobs';
 import { timelineWith } from '../../platform/timeline';
 import { postTransactions, type Row } from '../activity/post-transactions';
 import { referenceOf } from '../activity/reference';
+import { openUnauthorizedDebitCase } from '../cases/open-case';
 import { usesPartnerCodes } from '../customers/partner-logins';
 import { notify, type Notice } from '../notifications/notify';
 import { closeChallenge } from '../partner-codes/open-challenges';
@@ -28,6 +29,8 @@ type Facts = Locked<
     | 'network'
     | 'transactionHash'
     | 'needs'
+    | 'partnerTransactionId'
+    | 'returnReason'
     | 'reportedState'
     | 'reportedRevision'
     | 'landedCents'
@@ -42,12 +45,12 @@ const stateOfFirstRow = {
   reversed: 'declined',
 } as const;
 
-/** Saves a deposit's new facts, posts any difference, and schedules its next step. */
+/** Saves a deposit's new facts, posts any difference, and schedules its next step. Returns its id. */
 export async function moveDeposit(
   tx: Tx,
   facts: Facts,
   { known, now }: { known?: DepositRow; now: Date },
-): Promise<void> {
+): Promise<string> {
   const { account, userId, partnerDepositId, rail, minor, currency, network } = facts;
   const { reportedState, reportedRevision, landedCents, convertedCents } = facts;
   const id = known?.id ?? randomUUID();
@@ -76,6 +79,9 @@ export async function moveDeposit(
     network: network ?? undefined,
     transactionHash: facts.transactionHash ?? undefined,
     needs: state === 'held' ? facts.needs : null,
+    partnerTransactionId: facts.partnerTransactionId ?? undefined,
+    returnReason:
+      state === 'reversed' && rail === 'bank_debit' ? (facts.returnReason ?? 'other') : null,
     timeline: timelineWith(known?.timeline ?? [], state, now),
     ...nextStepOf(facts, known, now),
   };
@@ -101,9 +107,18 @@ export async function moveDeposit(
   if (known?.conversionId && !awaitsConversion(facts)) await closeChallenge(tx, id);
   if (cents > 0) await enqueue(tx, 'mailDepositReceipt', { id, revision, cents });
   const isNewNeed = latest.needs !== null && latest.needs !== known?.needs;
-  const notices = noticesOf({ was: known?.state, is: state, cents, row, isNewNeed }, now);
+  const { returnReason } = latest;
+  const notices = noticesOf(
+    { was: known?.state, is: state, cents, row, isNewNeed, returnReason },
+    now,
+  );
   await notify(tx, { about: 'deposit', id, accountId: account.id, userId, notices });
-  if (creditedBefore === null && cents > 0) await offerPaydayPlans(tx, account, { id, cents, now });
+  if (returnReason === 'unauthorized' && known?.returnReason !== returnReason)
+    await openUnauthorizedDebitCase(tx, { ...row, id }, now);
+  // Moving one's own money is not a payday.
+  if (creditedBefore === null && cents > 0 && rail !== 'bank_debit')
+    await offerPaydayPlans(tx, account, { id, cents, now });
+  return id;
 }
 
 /** A deposit's state and dollar amount. Euros and pesos are an estimate until converted. */
@@ -130,7 +145,7 @@ async function valueOf(
     .executeTakeFirst();
   return {
     state: state === 'completed' ? 'pending' : state,
-    amountCents: recent?.rate ? sourceCentsFor(minor, recent.rate) : 0,
+    amountCents: recent?.rate ? sourceCentsFor(minor, { currency, rate: recent.rate }) : 0,
   };
 }
 
@@ -218,11 +233,20 @@ function noticesOf(
     cents,
     row,
     isNewNeed,
-  }: { isNewNeed: boolean; was?: DepositState; is: DepositState; cents: number; row: Row },
+    returnReason,
+  }: Pick<Facts, 'returnReason'> & {
+    isNewNeed: boolean;
+    was?: DepositState;
+    is: DepositState;
+    cents: number;
+    row: Row;
+  },
   at: Date,
 ): Notice[] {
   const told = { cents: Math.abs(cents) || row.amountCents, name: row.counterparty, at };
   if (cents > 0) return [{ kind: 'money_arrived', ...told }];
+  if (returnReason)
+    return was === is || returnReason === 'cancelled' ? [] : [{ kind: 'debit_returned', ...told }];
   if (isNewNeed) return [{ kind: 'deposit_needs_answer', ...told }];
   if (is === 'held' ? was !== 'held' : is === 'pending' && cents < 0)
     return [{ kind: 'deposit_held', ...told }];

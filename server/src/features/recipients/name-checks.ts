@@ -7,19 +7,15 @@ import {
   type SavedRecipientCheck,
 } from '@family/core';
 import { addDays } from 'date-fns';
-import type { Selectable } from 'kysely';
 import { lockUser } from '../../ledger/locks';
 import type { Database } from '../../platform/database';
 import { cleanPartnerText } from '../../platform/partner-text';
-import type { Recipients } from '../../platform/tables';
 import { versionOf } from '../../platform/version';
 import type { Actor, Services } from '../../services';
-import { findRecipient } from './saved-recipients';
+import { findRecipient, type SavedRecipient } from './saved-recipients';
 
 /** Accounts are closed and renamed, so an answer is not kept for ever. */
 const DAYS_KEPT = 30;
-
-type SavedRecipient = Selectable<Recipients>;
 
 const subjectOf = (recipient: RecipientDetails) =>
   versionOf([recipient.name, destinationKey(recipient)]);

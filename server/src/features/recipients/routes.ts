@@ -1,9 +1,12 @@
-import { fromUseCase, guarded } from '../../guards';
+import { fromUseCase, guarded, unguarded } from '../../guards';
 import { acceptName } from './name-checks';
 import { addRecipient, deleteRecipient, renameRecipient, replaceRecipient } from './save-recipient';
-import { listRecipients } from './saved-recipients';
+import { listInstitutions, listRecipients } from './saved-recipients';
 
 export const recipientRoutes = {
+  institutions: unguarded.recipients.institutions.handler(({ input }) =>
+    listInstitutions(input.currency),
+  ),
   list: guarded.recipients.list.handler(fromUseCase(listRecipients)),
   create: guarded.recipients.create.handler(fromUseCase(addRecipient)),
   rename: guarded.recipients.rename.handler(fromUseCase(renameRecipient)),

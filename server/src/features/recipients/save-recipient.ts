@@ -2,13 +2,14 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   countryOfDestination,
   DEFAULT_PURPOSE,
-  detailsOfRecipient,
+  destinationValuesOf,
   displayName,
+  parseMessage,
   purposesFor,
   refuse,
   type Country,
+  type PayoutCurrency,
   type Purpose,
-  type RecipientDetails,
   type RecipientFields,
   type RecipientNames,
 } from '@family/core';
@@ -19,19 +20,26 @@ import type { Recipients } from '../../platform/tables';
 import { refuseIfStale } from '../../platform/version';
 import type { Actor, Services } from '../../services';
 import { notify, type Notice } from '../notifications/notify';
-import { findRecipient, recipientsOf, showRecipient, versionOfRecipient } from './saved-recipients';
+import {
+  findRecipient,
+  recipientsOf,
+  showRecipient,
+  versionOfRecipient,
+  withDestination,
+  type SavedRecipient,
+} from './saved-recipients';
 
 const MAX_RECIPIENTS = 200;
 
 /** Saves a recipient. If an identical one exists, as after a retry, returns that one. */
-export function addRecipient(services: Services, actor: Actor, fields: RecipientFields) {
-  const details = detailsFrom(services, fields);
+export async function addRecipient(services: Services, actor: Actor, fields: RecipientFields) {
+  const details = await detailsFrom(services, actor, fields);
   const purpose = acceptedPurpose(details.currency, fields.purpose ?? DEFAULT_PURPOSE);
   return services.db.transaction().execute(async (tx) => {
     await lockUser(tx, actor.userId);
-    const saved = await recipientsOf(tx, actor).execute();
+    const saved = await recipientsOf(tx, actor);
     const duplicate = saved.find(
-      (other) => other.purpose === purpose && isDeepStrictEqual(detailsOfRecipient(other), details),
+      (other) => other.purpose === purpose && isDeepStrictEqual({ ...other, ...details }, other),
     );
     if (duplicate) return showRecipient(await findRecipient(tx, actor, duplicate.id));
     if (saved.length >= MAX_RECIPIENTS)
@@ -52,7 +60,7 @@ export function addRecipient(services: Services, actor: Actor, fields: Recipient
       .returningAll()
       .executeTakeFirstOrThrow();
     await announce(tx, actor, row, { kind: 'recipient_added', at: now });
-    return showRecipient({ ...row, planCount: 0 });
+    return showRecipient({ ...withDestination(row), planCount: 0 });
   });
 }
 
@@ -72,14 +80,19 @@ export function renameRecipient(services: Services, actor: Actor, edit: Recipien
   });
 }
 
-export const replaceRecipient = (services: Services, actor: Actor, edit: RecipientFields & Edit) =>
-  update(services, actor, edit, detailsFrom(services, edit));
+// The message was meant for the old account, so it is forgotten.
+export const replaceRecipient = async (
+  services: Services,
+  actor: Actor,
+  edit: RecipientFields & Edit,
+) =>
+  update(services, actor, edit, { ...(await detailsFrom(services, actor, edit)), message: null });
 
 function update(
   { db, clock }: Services,
   actor: Actor,
   { id, version, purpose }: Edit,
-  details: Partial<RecipientDetails>,
+  details: Partial<Selectable<Recipients>>,
 ) {
   return db.transaction().execute(async (tx) => {
     await lockUser(tx, actor.userId);
@@ -88,7 +101,7 @@ function update(
       ...details,
       purpose: acceptedPurpose(details.currency ?? stored.currency, purpose ?? stored.purpose),
     };
-    const edited = showRecipient({ ...stored, ...changes });
+    const edited = showRecipient(withDestination({ ...stored, ...changes }));
     refuseIfStale({ seen: version, stored: versionOfRecipient(stored), wanted: edited.version });
     if (edited.version === versionOfRecipient(stored)) return edited;
 
@@ -96,6 +109,20 @@ function update(
     await announce(tx, actor, stored, { kind: 'recipient_renamed', at: clock.now() });
     return edited;
   });
+}
+
+/** Checks a transfer's message against the recipient's corridor, and keeps it for the next send. */
+export async function rememberMessage(
+  tx: Tx,
+  { id, currency, message: last }: SavedRecipient,
+  typed: string,
+) {
+  const parsed = parseMessage(typed, currency);
+  if (!parsed.ok) refuse({ code: 'invalid_input', fields: { message: parsed.reason } });
+  const message = parsed.value || null;
+  if (message !== last)
+    await tx.updateTable('recipients').set({ message }).where('id', '=', id).execute();
+  return message;
 }
 
 export function deleteRecipient({ db, clock }: Services, actor: Actor, { id }: { id: string }) {
@@ -135,28 +162,32 @@ async function announce(
   await notify(tx, { about: 'recipient', id: recipient.id, userId: actor.userId, notices });
 }
 
-function detailsFrom(services: Services, fields: RecipientFields): RecipientDetails {
+async function detailsFrom(services: Services, { userId }: Actor, fields: RecipientFields) {
+  const { name, nickname = null, currency, payoutType } = fields;
+  if (services.settings.corridorsOff.includes(currency)) refuse('corridor_off');
+  // A USDC wallet is in no country, so its owner is taken to live where the sender does.
+  const sender = services.db.selectFrom('users').select('country').where('id', '=', userId);
+  const country =
+    fields.country ??
+    countryOfDestination(fields) ??
+    (await sender.executeTakeFirstOrThrow()).country;
+  if (!country) refuse({ code: 'invalid_input', fields: { country: 'required' } });
   return {
-    name: fields.name,
-    nickname: fields.nickname ?? null,
-    country: served(services, fields.country ?? countryOfDestination(fields)),
-    currency: fields.currency,
-    payoutType: fields.payoutType,
-    bankCode: fields.bankCode ?? null,
-    accountNumber: fields.accountNumber ?? null,
-    walletProvider: fields.walletProvider ?? null,
-    mobile: fields.mobile ?? null,
-    clabe: fields.clabe ?? null,
-    iban: fields.iban ?? null,
+    name,
+    nickname,
+    country: served(services, country),
+    currency,
+    payoutType,
+    destination: destinationValuesOf(fields),
   };
 }
 
-const acceptedPurpose = (currency: string, purpose: Purpose) =>
+const acceptedPurpose = (currency: PayoutCurrency, purpose: Purpose) =>
   purposesFor(currency).includes(purpose)
     ? purpose
     : refuse({ code: 'invalid_input', fields: { purpose: 'not_a_choice' } });
 
-function served({ settings }: Services, country: Country | undefined): Country {
-  if (country && !settings.unsupportedCountries.includes(country)) return country;
+function served({ settings }: Services, country: Country): Country {
+  if (!settings.unsupportedCountries.includes(country)) return country;
   return refuse({ code: 'invalid_input', fields: { country: 'country_unsupported' } });
 }

@@ -1,6 +1,10 @@
 import {
   destinationKey,
+  institutionsOf,
+  noDestination,
   refuse,
+  type DestinationValues,
+  type PayoutCurrency,
   type Purpose,
   type Recipient,
   type RecipientDetails,
@@ -17,29 +21,56 @@ const planCount = sql<number>`(
 )`.as('planCount');
 
 /** Recipients are private to the person who saved them, whatever accounts they share. */
-export const recipientsOf = (db: Database, actor: Pick<Actor, 'userId'>) =>
+const recipientRows = (db: Database, actor: Pick<Actor, 'userId'>) =>
   db
     .selectFrom('recipients')
     .selectAll()
     .where('ownerId', '=', actor.userId)
     .where('deletedAt', 'is', null);
 
+/** Spreads the stored destination into the fields that the API and the rules use. */
+export const withDestination = <Row extends Selectable<Recipients>>(row: Row) => ({
+  ...row,
+  ...detailsWith(row.destination),
+});
+
+export const detailsWith = (destination: DestinationValues): Required<DestinationValues> => ({
+  ...noDestination,
+  ...destination,
+});
+
+export type SavedRecipient = Selectable<Recipients> & RecipientDetails;
+
+export const recipientsOf = async (db: Database, actor: Pick<Actor, 'userId'>) =>
+  (await recipientRows(db, actor).execute()).map(withDestination);
+
+export async function recipientById(db: Database, actor: Actor, id: string) {
+  const found = await recipientRows(db, actor).where('id', '=', id).executeTakeFirst();
+  return found && withDestination(found);
+}
+
 export async function findRecipient(db: Database, actor: Actor, id: string) {
-  const found = await recipientsOf(db, actor)
+  const found = await recipientRows(db, actor)
     .select(planCount)
     .where('id', '=', id)
     .executeTakeFirst();
-  return found ?? refuse('not_found');
+  return withDestination(found ?? refuse('not_found'));
 }
 
 export async function listRecipients({ db }: Services, actor: Actor) {
-  const rows = await recipientsOf(db, actor)
+  const rows = await recipientRows(db, actor)
     .select(planCount)
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
-  return { items: rows.map(showRecipient) };
+  return { items: rows.map(withDestination).map(showRecipient) };
 }
+
+export const listInstitutions = (currency: PayoutCurrency) => ({
+  items: institutionsOf(currency)
+    .map(({ shortName = null, ...institution }) => ({ ...institution, shortName }))
+    .toSorted((one, other) => one.payoutType.localeCompare(other.payoutType)),
+});
 
 export const versionOfRecipient = ({
   purpose,
@@ -47,7 +78,7 @@ export const versionOfRecipient = ({
 }: RecipientDetails & { purpose: Purpose }) =>
   versionOf([details.name, details.nickname, details.country, destinationKey(details), purpose]);
 
-export const showRecipient = (row: Selectable<Recipients> & { planCount: number }): Recipient => ({
+export const showRecipient = (row: SavedRecipient & { planCount: number }): Recipient => ({
   ...row,
   version: versionOfRecipient(row),
   createdAt: row.createdAt.toISOString(),

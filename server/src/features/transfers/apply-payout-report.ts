@@ -9,7 +9,10 @@ import { announceTransfer, moveTransfer } from './move-transfer';
 import { latePayout } from './postings';
 import { lockTransfer, transferById, type TransferRow } from './transfer-rows';
 
-interface PayoutReport extends Pick<PayoutStatus, 'reason' | 'costCents' | 'partnerTransactionId'> {
+interface PayoutReport extends Pick<
+  PayoutStatus,
+  'reason' | 'costCents' | 'partnerTransactionId' | 'bankReference'
+> {
   transferId: string;
   state: PayoutState;
   isRefunded?: boolean;

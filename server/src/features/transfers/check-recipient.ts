@@ -1,10 +1,9 @@
 import { namesDiffer, refuseAs, type Refusal, type SavedRecipientCheck } from '@family/core';
-import type { Selectable } from 'kysely';
-import type { Recipients } from '../../platform/tables';
 import { meaningOf, refuseForPartner } from '../../ports/partner-error';
 import type { Services } from '../../services';
 import { ownerOf } from '../membership/members';
 import { checkIdOf, currentCheckOf, saveCheck, wasEverChecked } from '../recipients/name-checks';
+import type { SavedRecipient } from '../recipients/saved-recipients';
 import { limitRate } from '../sign-in/limit-rate';
 
 const unchecked = {
@@ -17,7 +16,7 @@ const unchecked = {
 /** What the partner knows about a recipient's account, and any reason why it cannot be paid now. */
 export async function checkRecipient(
   services: Services,
-  recipient: Selectable<Recipients>,
+  recipient: SavedRecipient,
   { accountId, sourceCents }: { accountId: string; sourceCents: number },
 ) {
   const { clock, payments, timeLimit } = services;
@@ -35,7 +34,7 @@ export async function checkRecipient(
 
 async function askPartner(
   services: Services,
-  recipient: Selectable<Recipients>,
+  recipient: SavedRecipient,
   accountId: string,
 ): Promise<SavedRecipientCheck | Refusal> {
   const { db, clock, payments, timeLimit } = services;

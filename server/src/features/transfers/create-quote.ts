@@ -1,25 +1,21 @@
 import {
-  convert,
   destinationKey,
+  MAX_SEND_CENTS,
+  methodOf,
   MIN_SEND_CENTS,
   payoutRailFor,
   QUOTE_LIFE_SECONDS,
-  rateAfterFees,
   refuse,
-  refuseAs,
-  sourceCentsFor,
-  targetMinorFor,
   warningsFor,
-  type PayoutCurrency,
   type Quote,
   type QuoteRequest,
-  type TypedAmount,
 } from '@family/core';
 import { addSeconds, subHours } from 'date-fns';
 import type { Actor, Services } from '../../services';
 import { findRecipient, versionOfRecipient } from '../recipients/saved-recipients';
 import { checkRecipient } from './check-recipient';
 import { readDestinationHistory } from './destination-history';
+import { pricingOf, typedAmount } from './prices';
 import { withoutHiddenBalance, readSendContext, refusalsOf } from './send-context';
 
 type SendRequest = Omit<QuoteRequest, 'accountId'>;
@@ -43,8 +39,8 @@ export async function createQuotes(
     closing = false,
   }: { accountId: string; sends: SendRequest[]; closing?: boolean },
 ): Promise<Quote[]> {
-  const { db, clock, settings } = services;
-  const terms = { accountId, closing, feeCents: closing ? 0 : settings.sendFeeCents };
+  const { db, clock } = services;
+  const terms = { accountId, closing };
   const context = withoutHiddenBalance(
     await readSendContext(db, actor, { ...terms, now: clock.now() }),
   );
@@ -74,14 +70,24 @@ async function storeQuote(
   services: Services,
   actor: Actor,
   send: SendRequest,
-  terms: { accountId: string; closing: boolean; feeCents: number },
+  terms: { accountId: string; closing: boolean },
 ) {
   const typed = typedAmount(send);
   const recipient = await findRecipient(services.db, actor, send.recipientId);
   if (send.targetCurrency && send.targetCurrency !== recipient.currency) refuse('currency_changed');
-  const { marketRate, fees, minCents } = await corridorOf(services, recipient.currency);
-  const rate = rateAfterFees(marketRate, typed, fees);
-  const { sourceCents, targetMinor } = convert(typed, rate);
+  const pricing = await pricingOf(services, recipient.currency);
+  const price = pricing.price(typed);
+  const { sourceCents, targetMinor } = price;
+  // Amounts on both sides of the corridor's minimum can round to the same cents, so the target decides.
+  const minCents =
+    targetMinor >= pricing.minMinor
+      ? Math.min(pricing.minCents, sourceCents)
+      : Math.max(pricing.minCents, sourceCents + 1);
+  const isTooLarge = targetMinor > (methodOf(recipient).maxMinor ?? Infinity);
+  const maxCents = Math.min(
+    pricing.maxCentsTo(recipient),
+    terms.closing ? Infinity : MAX_SEND_CENTS,
+  );
   const {
     nameCheck,
     nameAtBank = null,
@@ -98,31 +104,21 @@ async function storeQuote(
       recipientId: recipient.id,
       recipientVersion: versionOfRecipient(recipient),
       destinationKey: destinationKey(recipient),
-      sourceCents,
+      ...price,
+      feeCents: terms.closing ? 0 : pricing.feeCents,
       targetCurrency: recipient.currency,
-      targetMinor,
       typedSide: 'sourceCents' in typed ? 'source' : 'target',
-      rate,
       minCents: terms.closing ? minCents : Math.max(minCents, MIN_SEND_CENTS),
       rail: payoutRailFor(recipient, targetMinor, takesInstant),
       purpose: recipient.purpose,
       nameAccepted: accepted,
-      partnerFeeCents: Math.min(fees.fixedCents, fees.ourFeeCents),
+
       expiresAt: addSeconds(services.clock.now(), QUOTE_LIFE_SECONDS),
-      obstacle,
+      obstacle: obstacle ?? (isTooLarge ? { code: 'amount_too_large', maxCents } : null),
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { ...quote, recipient, nameCheck, nameAtBank, takesInstant };
-}
-
-export function typedAmount({
-  sourceCents,
-  targetMinor,
-}: Pick<QuoteRequest, 'sourceCents' | 'targetMinor'>): TypedAmount {
-  if (sourceCents && !targetMinor) return { sourceCents };
-  if (targetMinor && !sourceCents) return { targetMinor };
-  return refuse({ code: 'invalid_input', fields: { sourceCents: 'one_amount' } });
+  return { ...quote, recipient, message: recipient.message, nameCheck, nameAtBank, takesInstant };
 }
 
 /** Deletes unused quotes after a day. Until then, a late confirmation gets `quote_expired`. */
@@ -132,23 +128,4 @@ export async function discardUnusedQuotes({ db }: Services, now: Date): Promise<
     .where((eb) => eb.not(eb.ref('used')))
     .where('expiresAt', '<', subHours(now, 24))
     .execute();
-}
-
-/** The live rate to a currency, the fees for sending it, and the partner's smallest payout, in cents. */
-export async function corridorOf(
-  { rates, payments, settings, timeLimit }: Services,
-  currency: PayoutCurrency,
-) {
-  const [marketRate, { minMinor, ...partnerFees }] = await Promise.all([
-    rates.getRate('USD', currency, timeLimit()),
-    payments.getCorridor(currency, timeLimit()),
-  ]).catch(refuseAs('rates_unavailable'));
-  const fees = { ...partnerFees, ourFeeCents: settings.sendFeeCents };
-  const rate = rateAfterFees(marketRate, { targetMinor: minMinor }, fees);
-  const nearest = sourceCentsFor(minMinor, rate);
-  return {
-    marketRate,
-    fees,
-    minCents: targetMinorFor(nearest, rate) < minMinor ? nearest + 1 : nearest,
-  };
 }

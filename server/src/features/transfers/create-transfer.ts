@@ -10,7 +10,8 @@ import type { Actor, Services } from '../../services';
 import { postTransactions } from '../activity/post-transactions';
 import { referenceOf } from '../activity/reference';
 import { requireVisible } from '../membership/access';
-import { recipientsOf, versionOfRecipient } from '../recipients/saved-recipients';
+import { rememberMessage } from '../recipients/save-recipient';
+import { recipientById, versionOfRecipient } from '../recipients/saved-recipients';
 import { leavesAt } from './arrival';
 import { announceTransfer } from './move-transfer';
 import { debit } from './postings';
@@ -31,6 +32,8 @@ interface OrderLine {
   id: string;
   quoteId: string;
   note?: string;
+  /** If left out, the recipient's last message is sent again. */
+  message?: string;
 }
 
 interface Order {
@@ -42,14 +45,14 @@ interface Order {
 export function createTransfer(
   { db, clock }: Services,
   actor: Actor,
-  { id, quoteId, note }: OrderLine,
+  line: OrderLine,
 ): Promise<Transfer> {
   return db.transaction().execute(async (tx) => {
     // Lock the user, as the daily cap spans all their accounts. This also guards their quotes.
     await lockUser(tx, actor.userId);
-    const known = await findOwnTransfer(tx, actor, id);
+    const known = await findOwnTransfer(tx, actor, line.id);
     if (known) return showTransfer(await requireVisible(tx, actor, known));
-    const [transfer] = await sendQuotes(tx, clock, actor, { lines: [{ id, quoteId, note }] });
+    const [transfer] = await sendQuotes(tx, clock, actor, { lines: [line] });
     return transfer ?? refuse('not_found');
   });
 }
@@ -71,21 +74,25 @@ export async function sendQuotes(
       quote: await lockQuote(tx, clock, actor, { id: line.quoteId, closing }),
     });
   const quotes = sends.map(({ quote }) => quote);
-  const { accountId, feeCents } = quotes[0] ?? refuse('not_found');
+  const { accountId } = quotes[0] ?? refuse('not_found');
 
   const now = clock.now();
-  const context = await readSendContext(tx, actor, { accountId, feeCents, closing, now });
+  const context = await readSendContext(tx, actor, { accountId, closing, now });
   const refusal = (await refusalsOf(tx, quotes, context, now)).find(Boolean);
   if (refusal) refuse(refusal);
 
   const { member, allowance } = context;
 
   const transfers = [];
-  for (const { id, note, quote } of sends) {
+  for (const { id, note, message, quote } of sends) {
     const counted = { membershipId: member.membershipId, month: allowance.month };
     const transfer = await insertTransfer(tx, quote, {
       id,
       note,
+      message:
+        message === undefined
+          ? quote.recipient.message
+          : await rememberMessage(tx, quote.recipient, message),
       occurrenceId,
       ...counted,
       createdAt: now,
@@ -119,9 +126,7 @@ async function lockQuote(
   const account = await lockAccount(tx, quote.accountId);
   if (quote.used) refuse('quote_used');
   if (clock.now() > quote.expiresAt) refuse('quote_expired');
-  const recipient = await recipientsOf(tx, actor)
-    .where('id', '=', quote.recipientId)
-    .executeTakeFirst();
+  const recipient = await recipientById(tx, actor, quote.recipientId);
   if (!recipient || versionOfRecipient(recipient) !== quote.recipientVersion)
     refuse('recipient_changed');
   return { ...quote, recipient, account };
@@ -132,7 +137,7 @@ async function insertTransfer(
   quote: QuotedSend,
   own: Pick<
     Insertable<Transfers>,
-    'id' | 'note' | 'occurrenceId' | 'membershipId' | 'month' | 'createdAt'
+    'id' | 'note' | 'message' | 'occurrenceId' | 'membershipId' | 'month' | 'createdAt'
   >,
 ): Promise<TransferRow> {
   const { id, createdAt } = own;

@@ -1,17 +1,18 @@
 import { tz } from '@date-fns/tz';
-import { needsCorrection, type DestinationHistory } from '@family/core';
+import { corridors, needsCorrection, type DestinationHistory } from '@family/core';
 import { min, startOfMonth, subHours } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database';
-import type { Quotes, Recipients } from '../../platform/tables';
+import type { Quotes } from '../../platform/tables';
 import type { Actor } from '../../services';
+import type { SavedRecipient } from '../recipients/saved-recipients';
 import { resetHoldOf } from '../sign-in/pin';
 import { unrefundedTransfersOf } from './transfer-rows';
 
 export async function readDestinationHistory(
   db: Database,
   actor: Actor,
-  quote: Selectable<Quotes> & { recipient: Selectable<Recipients> },
+  quote: Selectable<Quotes> & { recipient: SavedRecipient },
   now: Date,
 ): Promise<DestinationHistory> {
   const sends = unrefundedTransfersOf(db, quote.userId).where(
@@ -20,8 +21,10 @@ export async function readDestinationHistory(
     quote.destinationKey,
   );
   const dayAgo = subHours(now, 24);
-  // The monthly total matters only for Philippine wallets, whose limits follow Manila time.
-  const monthStart = new Date(startOfMonth(now, { in: tz('Asia/Manila') }));
+
+  const monthStart = new Date(
+    startOfMonth(now, { in: tz(corridors[quote.targetCurrency].timeZone) }),
+  );
 
   const [lastAttempt, lastPaid, recent] = await Promise.all([
     db

@@ -61,6 +61,7 @@ function quoteOf(transfer: Payout): PayoutQuote {
     targetMinor,
     rail,
     reference,
+    message,
     purpose,
     nameAccepted,
   } = transfer;
@@ -71,7 +72,7 @@ function quoteOf(transfer: Payout): PayoutQuote {
     targetCurrency,
     targetMinor,
     rail,
-    reference,
+    reference: message ?? reference,
     purpose,
     nameAccepted,
   };

@@ -1,16 +1,7 @@
-import type { Transfer } from '@family/core';
+import { noDestination, type Transfer } from '@family/core';
 import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { showTransfer, transferById } from './transfer-rows';
-
-/** The recipient's fields that only the sender sees. */
-const privateToSender = {
-  nickname: null,
-  accountNumber: null,
-  mobile: null,
-  clabe: null,
-  iban: null,
-};
 
 export async function getTransfer({ db }: Services, actor: Actor, { id }: { id: string }) {
   const found = await transferById(db, id).executeTakeFirst();
@@ -19,5 +10,20 @@ export async function getTransfer({ db }: Services, actor: Actor, { id }: { id: 
 
 export function asSeenBy(userId: string, transfer: Transfer): Transfer {
   if (transfer.userId === userId) return transfer;
-  return { ...transfer, note: null, recipient: { ...transfer.recipient, ...privateToSender } };
+  // Others see who was paid and at which bank, but no numbers. A blockchain's hash would reveal the wallet.
+  const { bankCode, walletProvider, network } = transfer.recipient;
+  return {
+    ...transfer,
+    note: null,
+    message: null,
+    bankReference: network ? null : transfer.bankReference,
+    recipient: {
+      ...transfer.recipient,
+      ...noDestination,
+      nickname: null,
+      bankCode,
+      walletProvider,
+      network,
+    },
+  };
 }

@@ -1,4 +1,4 @@
-import { institutionCodeOf, isReversed, microsAbove, totalCentsOf } from '@family/core';
+import { institutionCodeOf, isDomestic, isReversed, microsAbove, totalCentsOf } from '@family/core';
 import type { Locked, LockedAccount } from '../../ledger/locks';
 import type { Posting } from '../../ledger/posting';
 import type { Tx } from '../../platform/database';
@@ -14,7 +14,7 @@ function rowOf(transfer: TransferRow, type: Row['type'], amountCents: number): R
     type,
     amountCents,
     counterparty: recipient.name,
-    privatelyKnownAs: [note, recipient.nickname],
+    privatelyKnownAs: [note, transfer.message, recipient.nickname],
     tags: [
       recipientTagOf({ id: recipientId, name: recipient.name }),
       `institution:${institutionCodeOf(recipient) ?? ''}`,
@@ -31,12 +31,19 @@ const countedCentsOf = (transfer: TransferRow, creditedCents = transfer.credited
 
 /** Adds the transfer to the member's monthly spending (1), or subtracts it (-1). */
 function spendOf(transfer: TransferRow, sign: 1 | -1) {
-  const { membershipId, month, sourceCents, targetMinor, rate } = transfer;
+  const {
+    membershipId,
+    month,
+    sourceCents,
+    targetMinor,
+    targetCurrency: currency,
+    rate,
+  } = transfer;
   return {
     membershipId,
     month,
     spentCents: sign * countedCentsOf(transfer),
-    roundingMicros: sign * microsAbove(sourceCents, targetMinor, rate),
+    roundingMicros: sign * microsAbove(sourceCents, targetMinor, { currency, rate }),
   };
 }
 
@@ -45,8 +52,10 @@ export function debit(transfer: Locked<TransferRow>, limitCents: number | null):
   const send = {
     ...rowOf(transfer, 'send', -sourceCents),
     id,
-    originalMinor: targetMinor,
-    originalCurrency: targetCurrency,
+    ...(!isDomestic(targetCurrency) && {
+      originalMinor: targetMinor,
+      originalCurrency: targetCurrency,
+    }),
   };
   return {
     kind: 'send',

@@ -8,7 +8,7 @@ const SHOWN = 4;
 
 /** The last send to each saved recipient, as it was typed, for sending again. */
 export async function listRecentSends({ db }: Services, actor: Actor) {
-  const saved = await recipientsOf(db, actor).execute();
+  const saved = await recipientsOf(db, actor);
   const destinations = [...new Set(saved.map(destinationKey))];
   const latest = unrefundedTransfersOf(db, actor.userId)
     .select(['transfers.recipientId', 'typedSide', 'sourceCents', 'targetMinor', 'createdAt'])

@@ -11,17 +11,19 @@ import {
 import { addHours, subHours } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database';
-import type { Quotes, Recipients } from '../../platform/tables';
+import type { Quotes } from '../../platform/tables';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { memberById } from '../membership/members';
 import { allowanceOf } from '../membership/monthly-spending';
+import { findRecipient, type SavedRecipient } from '../recipients/saved-recipients';
 import { resetHoldForDestination } from './destination-history';
+import { pricingOf } from './prices';
 import { unrefundedTransfersOf } from './transfer-rows';
 
 interface Sending {
   accountId: string;
-  feeCents: number;
+
   closing?: boolean;
   now: Date;
 }
@@ -30,7 +32,7 @@ interface Sending {
 export async function readSendContext(
   db: Database,
   actor: Actor,
-  { accountId, feeCents, closing, now }: Sending,
+  { accountId, closing, now }: Sending,
 ) {
   const access = await requireAccess(db, actor, accountId, 'send');
   const member = await memberById(db, access.membershipId, now);
@@ -45,14 +47,13 @@ export async function readSendContext(
     balanceCents: member.balanceCents,
     member: access,
     allowance: allowanceOf(member, now),
-    feeCents,
     closing,
     sentCents,
     freesAt: addHours(oldest ?? now, DAILY_CAP_HOURS),
   };
 }
 
-export type QuotedSend = Selectable<Quotes> & { recipient: Selectable<Recipients> };
+export type QuotedSend = Selectable<Quotes> & { recipient: SavedRecipient };
 
 /** Why each of these quotes cannot be paid together with the others, or null where it can. */
 export async function refusalsOf(
@@ -76,14 +77,24 @@ export const withoutHiddenBalance = (
   may(context.member, 'view_balance') ? context : { ...context, balanceCents: Infinity };
 
 export async function getMaximumSend(
-  { db, clock, settings }: Services,
+  services: Services,
   actor: Actor,
-  { accountId }: { accountId: string },
+  { accountId, recipientId }: { accountId: string; recipientId?: string },
 ) {
-  const context = await readSendContext(db, actor, {
-    accountId,
-    feeCents: settings.sendFeeCents,
-    now: clock.now(),
-  });
-  return { sourceCents: maxSourceCents(withoutHiddenBalance(context)) };
+  const { db, clock, settings } = services;
+  const context = withoutHiddenBalance(
+    await readSendContext(db, actor, { accountId, now: clock.now() }),
+  );
+  if (!recipientId)
+    return { sourceCents: maxSourceCents({ ...context, feeCents: settings.sendFeeCents }) };
+
+  const recipient = await findRecipient(db, actor, recipientId);
+  const pricing = await pricingOf(services, recipient.currency);
+  return {
+    sourceCents: maxSourceCents({
+      ...context,
+      feeCents: pricing.feeCents,
+      maxCents: pricing.maxCentsTo(recipient),
+    }),
+  };
 }

@@ -1,4 +1,4 @@
-import { reversedTransferStates, type Transfer } from '@family/core';
+import { noDestination, reversedTransferStates, type Transfer } from '@family/core';
 import { sql, type InferResult } from 'kysely';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
@@ -47,6 +47,8 @@ export async function lockTransfer(
 
 export const showTransfer = (row: TransferRow): Transfer => ({
   ...row,
+  recipient: { ...noDestination, ...row.recipient },
+  trackingExpiresAt: row.trackingExpiresAt?.toISOString() ?? null,
   deliveredAfterRefund: Boolean(row.latePayoutCents),
   dateAvailable: dateAvailable(row),
   heldByUsUntil:

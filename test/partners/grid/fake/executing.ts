@@ -1,5 +1,6 @@
 import { endingOf } from './external-accounts';
 import { newId, refusal } from './http';
+import { isPull } from './pulls';
 
 const failuresByEnding = {
   '002': 'QUOTE_EXECUTION_FAILED',
@@ -44,8 +45,10 @@ export function executingRoutes({ codes, conditions, customers, accounts, quotes
         accounts.get(accountId),
       );
       if (quote.status !== 'PENDING') return refusal(409, 'INVALID_STATE_TRANSITION');
-      if (from.minor < quote.totalSendingAmount) return refusal(400, 'INSUFFICIENT_FUNDS');
-      const isExempt = from.currency === 'USD' && (to.type || !conditions.challengesPayouts);
+      if (!isPull(quote) && from.minor < quote.totalSendingAmount)
+        return refusal(400, 'INSUFFICIENT_FUNDS');
+      const isExempt =
+        from.currency === 'USD' && (to.type || !from.customerId || !conditions.challengesPayouts);
       const needsCode = !isExempt && Boolean(payerOf(quote).contactVerification);
       if (needsCode && conditions.loginComesFirst && !payerOf(quote).login.isLive)
         return refusal(409, 'SCA_SESSION_REQUIRED');

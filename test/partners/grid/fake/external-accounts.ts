@@ -34,7 +34,7 @@ export function fakeExternalAccounts({ now, conditions, accounts, open, onWallet
       if (known) return refusal(409, 'DUPLICATE_EXTERNAL_ACCOUNT', { externalAccountId: known.id });
       if (
         endingOf(body) === '105' ||
-        (currency === 'PHP' && !conditions.banks.includes(accountInfo.bankName))
+        (accountInfo.bankName && !conditions.banks.includes(accountInfo.bankName))
       )
         return refusal(400, 'INVALID_BANK_ACCOUNT');
 

@@ -1,3 +1,5 @@
+import { decimalsOf } from '@family/core';
+
 const minSendingAmounts = { PHP: 1_78, MXN: 64, EUR: 21_60 };
 
 /** What is sent and what is received. Grid takes its fixed fee first, and its percentage from the rest. */
@@ -27,10 +29,12 @@ export const rateRoutes = ({ now, conditions }) => ({
       destinationPaymentRail,
       sendingAmount,
       receivingAmount: Math.round((sendingAmount - total) * minorPerCent[code]),
-      exchangeRate: 1 / minorPerCent[code],
-      minSendingAmount: minSendingAmounts[code],
+      exchangeRate: 10 ** (decimalsOf(code) - 2) / minorPerCent[code],
+      minSendingAmount: minSendingAmounts[code] ?? 1_00,
       maxSendingAmount: conditions.maxSendingAmount,
-      fees: destinationPaymentRail === 'SWIFT' ? { fixed: 25_00, total: 25_00 } : { fixed, total },
+      fees: ['SWIFT', 'WIRE'].includes(destinationPaymentRail)
+        ? { fixed: 25_00, total: 25_00 }
+        : { fixed, total },
       corridorStatus: conditions.corridorStatus,
       updatedAt: now(),
     });

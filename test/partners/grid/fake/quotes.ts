@@ -3,6 +3,16 @@ import { missingAgreement } from './agreements';
 import { endingOf } from './external-accounts';
 import { newId, page, refusal } from './http';
 import { priceOf } from './prices';
+import { isPull } from './pulls';
+
+/** From Grid's table of corridors. Each of these needs a purpose, and refuses the ones listed. */
+const refusedPurposes = {
+  PHP: ['DONATION'],
+  EUR: [],
+  GBP: ['DONATION'],
+  INR: ['EDUCATION', 'HEALTH_OR_MEDICAL', 'TAX_PAYMENT', 'LOAN_PAYMENT', 'DONATION'],
+  VND: ['DONATION'],
+};
 
 /** A quote says that it lasts this long, but it expires only when a test says so. */
 const QUOTE_MS = 5 * 60_000;
@@ -14,7 +24,12 @@ export function fakeQuotes({ now, emit, conditions, customers, accounts, adjust,
   const accountAt = ({ accountId, customerId, currency }) =>
     accounts.get(accountId) ?? { customerId, currency, minor: 0, changes: [] };
 
-  function refusalToQuote({ platformTransactionId, purposeOfPayment, destination }, from, to) {
+  function refusalToQuote(request, from, to) {
+    const { platformTransactionId, purposeOfPayment, destination, statementDescriptor } = request;
+    if (isPull(request) && conditions.isValidatingBanks)
+      return refusal(409, 'BANK_ACCOUNT_VALIDATION_PENDING');
+    if (statementDescriptor && !isPull(request) && destination.paymentRail !== 'ACH')
+      return refusal(400, 'INVALID_INPUT');
     if (platformTransactionId && quoteFor(platformTransactionId))
       return refusal(409, 'DUPLICATE_PLATFORM_TRANSACTION_ID');
     if (endingOf(to) === '014') return refusal(403, 'CORRIDOR_UNDER_MAINTENANCE');
@@ -27,12 +42,10 @@ export function fakeQuotes({ now, emit, conditions, customers, accounts, adjust,
     const hasRail =
       !destination.paymentRail ||
       conditions.paymentRails[to.currency].includes(destination.paymentRail);
-    const hasPurpose =
-      to.currency === 'PHP'
-        ? purposeOfPayment && purposeOfPayment !== 'DONATION'
-        : purposeOfPayment || to.currency === 'MXN';
+    const refused = refusedPurposes[to.currency];
+    const hasPurpose = !refused || (purposeOfPayment && !refused.includes(purposeOfPayment));
     return hasRail && hasPurpose
-      ? missingAgreement(customers.get(from.customerId), conditions)
+      ? missingAgreement(customers.get(to.customerId), conditions)
       : refusal(400, 'INVALID_INPUT');
   }
 
@@ -58,7 +71,7 @@ export function fakeQuotes({ now, emit, conditions, customers, accounts, adjust,
     // An incoming transaction has its own list of reasons, with none for an unanswered code.
     Object.assign(transaction, { status, updatedAt: now() }, !to.type && { failureReason });
     if (isListed(transaction)) emit(`${transaction.type}_PAYMENT.${status}`, transaction);
-    if (status === 'PROCESSING' && to.type) move(quote, 'COMPLETED');
+    if (status === 'PROCESSING' && to.type && !isPull(quote)) move(quote, 'COMPLETED');
   }
 
   const isListed = ({ quoteId, status }) =>
@@ -113,7 +126,12 @@ export function fakeQuotes({ now, emit, conditions, customers, accounts, adjust,
       );
       const expiresAt = new Date(Date.parse(shared.createdAt) + QUOTE_MS).toISOString();
       // The destination decides a transaction's type, so a move between internal accounts is incoming.
-      const [type, direction] = to.type ? ['INCOMING', 'CREDIT'] : ['OUTGOING', 'DEBIT'];
+      const type = to.type ? 'INCOMING' : 'OUTGOING';
+      const direction = to.type && !isPull(body) ? 'CREDIT' : 'DEBIT';
+      const railDetails =
+        destination.paymentRail === 'RTP'
+          ? { paymentRail: 'RTP', status: 'SETTLED', transactionId: 'RTP20270310' }
+          : undefined;
       // prettier-ignore
       quotes.set(quoteId, {
         ...shared, id: quoteId, transactionId, expiresAt, feesIncluded: conditions.feeCents,
@@ -123,9 +141,9 @@ export function fakeQuotes({ now, emit, conditions, customers, accounts, adjust,
       });
       // prettier-ignore
       transactions.set(transactionId, {
-        ...shared, id: transactionId, quoteId, type, direction,
+        ...shared, id: transactionId, quoteId, type, direction, destination: { ...destination, railDetails },
         customerId, platformCustomerId, platformTransactionId,
-        sentAmount: amountOf(sent, from.currency), receivedAmount: amountOf(received, to.currency),
+        sentAmount: isPull(body) ? undefined : amountOf(sent, from.currency), receivedAmount: amountOf(received, to.currency),
       });
       move(quotes.get(quoteId), 'PENDING');
       return [200, quotes.get(quoteId)];

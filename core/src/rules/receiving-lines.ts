@@ -1,5 +1,7 @@
-import { formatClabe, formatIban, type ReceivingDetail } from '@family/core';
 import type { TFunction } from 'i18next';
+import type { ReceivingDetail } from '../contract/receiving';
+import { formatClabe } from '../input/clabe';
+import { formatIban } from '../input/iban';
 
 const fields = [
   'walletAddress',
@@ -22,7 +24,7 @@ const grouped: Partial<Record<(typeof fields)[number], (value: string) => string
 };
 
 /** The details that a payer needs. Numbers are shown in groups, but copied without spaces. */
-export function detailLines(t: TFunction, detail: ReceivingDetail) {
+export function detailLines(t: TFunction, detail: Pick<ReceivingDetail, (typeof fields)[number]>) {
   const values = {
     ...detail,
     accountType: detail.accountType && t(`receive.accountTypes.${detail.accountType}`),

@@ -1,5 +1,26 @@
 import { expect, test } from 'vitest';
-import { parsePhilippineAccountNumber, parsePhilippineMobile } from './philippine-numbers';
+import { corridors } from '../corridors/corridors';
+import { parseIfsc, parseRoutingNumber, parseUpiId } from './account-numbers';
+
+const parsePhilippineMobile = corridors.PHP.methods.wallet.fields.mobile.parse;
+const parsePhilippineAccountNumber = corridors.PHP.methods.bank.fields.accountNumber.parse;
+
+test.each([
+  [parseRoutingNumber, '021 000 021', '021000021'],
+  [parseRoutingNumber, 'Routing: 021000021, account 1234567', '021000021'],
+  [parseRoutingNumber, '021000022', 'routing_invalid'],
+  [parseRoutingNumber, '000000000', 'routing_invalid'],
+  [parseRoutingNumber, '21000021', 'routing_length'],
+  [parseIfsc, 'sbin0001234', 'SBIN0001234'],
+  [parseIfsc, 'IFSC code: HDFCO000123', 'HDFC0000123'],
+  [parseIfsc, 'INFORMATION', 'ifsc_invalid'],
+  [parseUpiId, ' Priya_S@OkAxis ', 'priya_s@okaxis'],
+  [parseUpiId, 'UPI is *98765_43210@ybl* thanks', '98765_43210@ybl'],
+  [parseUpiId, 'priya@gmail.com', 'upi_invalid'],
+])('account details are read as typed (%#)', (parse, typed, result) => {
+  const { value, reason } = parse(typed);
+  expect(value ?? reason).toBe(result);
+});
 
 test.each([
   ['0917 555 0142', '+639175550142'],

@@ -1,0 +1,1 @@
+export { LinkedBankScreen as default } from '../../../features/banks/linked-bank-screen';

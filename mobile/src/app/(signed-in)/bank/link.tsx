@@ -1,0 +1,1 @@
+export { LinkBankScreen as default } from '../../../features/banks/link-bank-screen';

@@ -1,0 +1,110 @@
+import { expect, test } from 'vitest';
+import { startServerOnGrid } from '../partners/grid/server-on-grid';
+import { addMoney, banksOf, linkBank } from '../support/banks';
+import { inTurn } from '../support/outcomes';
+import { usBank } from '../support/recipients';
+
+const { grid, person, advance, reconcile } = await startServerOnGrid();
+
+const lastQuote = () => grid.requests.findLast(({ route }) => route === 'POST /quotes').body;
+
+async function withBank() {
+  const maria = await person();
+  const { body: bank } = await linkBank(maria);
+  await advance();
+  await maria.post(`/v1/banks/${bank.id}/proof`, { code: lastQuote().statementDescriptor });
+  await grid.completePayout(`proof:${bank.id}`);
+  const { body: debit } = await addMoney(maria, bank, 500_00);
+  return {
+    maria,
+    debit,
+    read: async () => (await maria.get(`/v1/transactions/${debit.transactionId}`)).deposit,
+  };
+}
+
+test('a pull waits for Grid to check the account, is held, and then reconciles', async () => {
+  const { maria, debit, read } = await withBank();
+  grid.conditions.isValidatingBanks = true;
+  await advance(300);
+  expect(await read()).toMatchObject({ state: 'pending', cancellable: true });
+
+  grid.conditions.isValidatingBanks = false;
+  await advance(60);
+  expect(lastQuote()).toMatchObject({
+    lockedCurrencyAmount: 500_00,
+    statementDescriptor: 'SAMPLEPROV',
+  });
+  expect([await read(), await maria.balance()]).toMatchObject([
+    { state: 'pending', cancellable: false },
+    0,
+  ]);
+
+  await grid.endDebit(debit.id);
+  expect([await maria.balance(), (await maria.activity()).length]).toEqual([500_00, 1]);
+  expect(await reconcile()).toEqual([]);
+});
+
+test.each([
+  ['R01', 'insufficient_funds'],
+  ['R02', 'account_closed'],
+  ['R04', 'account_invalid'],
+  ['R08', 'stopped'],
+  ['R10', 'unauthorized'],
+  ['R16', 'other'],
+])('a pull that comes back with %s is taken back as %s', async (code, returnReason) => {
+  const { maria, debit, read } = await withBank();
+  await advance(300);
+  await grid.endDebit(debit.id);
+  await grid.endDebit(debit.id, code);
+  expect([await read(), await maria.balance()]).toMatchObject([
+    { state: 'reversed', returnReason },
+    0,
+  ]);
+});
+
+test('where Grid has not enabled pulls, a debit ends without taking anything', async () => {
+  const { read } = await withBank();
+  for (const _ of [1, 2]) grid.failNext('POST /quotes', { status: 501, code: 'NOT_IMPLEMENTED' });
+  await advance(300);
+  expect(await read()).toMatchObject({ state: 'reversed', returnReason: 'not_started' });
+});
+
+test('a proof that comes back fails its bank, and the dollar is booked back', async () => {
+  const maria = await person();
+  const { body: bank } = await linkBank(maria);
+  await advance();
+  await grid.returnPayout(`proof:${bank.id}`);
+  await advance(6 * 3_600);
+  expect((await banksOf(maria)).items).toMatchObject([{ state: 'failed' }]);
+  expect(await reconcile()).toEqual([]);
+});
+
+test.each([
+  [['ACH', 'WIRE', 'FEDNOW', 'RTP'], 'RTP', 'us_instant', 'RTP20270310'],
+  [['ACH', 'ACH_SAME_DAY', 'WIRE'], 'ACH_SAME_DAY', 'ach', null],
+])(
+  "to a bank that takes %j, dollars go by %s, and we pay Grid's fee",
+  async (rails, paymentRail, rail, bankReference) => {
+    const maria = await person();
+    await maria.receive({ amountMinor: 100_00 });
+    Object.assign(grid.conditions, {
+      feeCents: 3_50,
+      paymentRails: { ...grid.conditions.paymentRails, USD: rails },
+    });
+    const id = await maria.send({ sourceCents: 100_00 }, usBank);
+    await inTurn(2, () => advance(10));
+    await grid.completePayout(id);
+
+    expect(lastQuote()).toMatchObject({
+      destination: { paymentRail },
+      lockedCurrencyAmount: 100_00,
+    });
+    expect(await maria.transfer(id)).toMatchObject({
+      state: 'completed',
+      rail,
+      targetMinor: 100_00,
+      feeCents: 0,
+      bankReference,
+    });
+  },
+);
