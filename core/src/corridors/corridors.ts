@@ -4,6 +4,7 @@ import { philippineBanks } from '../institutions/philippine-banks';
 import { philippineWallets } from '../institutions/philippine-wallets';
 import { euroCountries, sepaCountries } from '../institutions/sepa-countries';
 import { usdcNetworks } from '../institutions/usdc-networks';
+import { vietnameseBanks } from '../institutions/vietnamese-banks';
 import { purposes, type Purpose } from '../rules/purpose';
 import type { PayoutRail } from './rails';
 import * as field from './fields';
@@ -175,6 +176,26 @@ const rows = {
         },
         rail: 'bank_transfer',
         maxMinor: 50_000_000_00,
+      },
+    },
+  },
+  VND: {
+    sign: '₫',
+    writtenAs: '₫|VNĐ|ĐỒNG|DONG|Đ',
+    grouping: 'dots',
+    countries: ['VN'],
+    timeZone: 'Asia/Ho_Chi_Minh',
+    minMinor: 10_000,
+    messageLength: 18,
+    refusedPurposes: ['donation'],
+    methods: {
+      bank: {
+        fields: {
+          bankCode: { institutions: vietnameseBanks },
+          accountNumber: field.accountNumber(),
+        },
+        rail: 'bank_transfer',
+        maxMinor: 499_999_999,
       },
     },
   },

@@ -11,6 +11,7 @@ export const bundledRateTable: Record<PayoutCurrency, Rate> = {
   GTQ: '7.750000',
   COP: '4100.000000',
   GBP: '0.790000',
+  VND: '25400.000000',
 };
 
 export const bundledRates: Rates = {

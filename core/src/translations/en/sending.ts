@@ -250,6 +250,7 @@ export const currencies = {
   GTQ: { name: 'Quetzales', in: 'In quetzales' },
   COP: { name: 'Colombian pesos', in: 'In pesos' },
   GBP: { name: 'Pounds', in: 'In pounds' },
+  VND: { name: 'Vietnamese dong', in: 'In dong' },
 } as const;
 
 export const price = {

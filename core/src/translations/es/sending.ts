@@ -256,6 +256,7 @@ export const currencies = {
   GTQ: { name: 'Quetzales', in: 'En quetzales' },
   COP: { name: 'Pesos colombianos', in: 'En pesos' },
   GBP: { name: 'Libras', in: 'En libras' },
+  VND: { name: 'Dongs vietnamitas', in: 'En dongs' },
 };
 
 export const price = {

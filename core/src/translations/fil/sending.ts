@@ -256,6 +256,7 @@ export const currencies = {
   GTQ: { name: 'Quetzal', in: 'Sa quetzal' },
   COP: { name: 'Peso ng Colombia', in: 'Sa peso' },
   GBP: { name: 'Pound', in: 'Sa pound' },
+  VND: { name: 'Dong ng Vietnam', in: 'Sa dong' },
 };
 
 export const price = {

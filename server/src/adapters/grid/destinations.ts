@@ -21,6 +21,9 @@ const mappings: Record<PayoutCurrency, (to: RecipientDetails, bankName?: string)
   }),
   GBP: ({ sortCode, accountNumber }) => ({ account: { sortCode, accountNumber } }),
   INR: ({ upiId, ifsc, accountNumber }) => ({ account: { vpa: upiId, ifsc, accountNumber } }),
+  VND: ({ bankCode, accountNumber }, bankName) => ({
+    account: { bankName, accountNumber, swiftCode: bankCode },
+  }),
   GTQ: (to, bankName) => ({
     account: { ...numberAndTypeOf(to), bankName },
     beneficiary: { phoneNumber: to.mobile },
