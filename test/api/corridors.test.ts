@@ -6,7 +6,7 @@ import { pagesOf, receiptOf } from '../support/documents';
 import { invite } from '../support/invitations';
 import { outcome } from '../support/outcomes';
 import { makePlan, sendPlan } from '../support/plans';
-import { bbva, everyMethod, upi, usBank, usdcWallet } from '../support/recipients';
+import { bbva, everyMethod, upi, usBank, usdcWallet, vietcombank } from '../support/recipients';
 
 // A Thursday. Monday the 22nd is a holiday in Colombia.
 const { world, url, anyone, person, member } = await startApi('2027-03-18T16:00:00Z');
@@ -87,6 +87,13 @@ test("a corridor's own limits hold, and the maximum uses its fee", async () => {
   expect([await maximumTo(usBank), await maximumTo(gcash), await maximumTo(upi)]).toEqual([
     3_000_00, 2_998_01, 2_395_20,
   ]);
+});
+
+test('a search for an amount knows which currencies have decimals', async () => {
+  const maria = await person({ balanceCents: 500_00 });
+  await maria.send({ targetMinor: 2_500_000 }, vietcombank);
+  const found = async (search) => (await maria.activity(`?search=${search}`)).length;
+  expect([await found('2.500.000'), await found('25,000')]).toEqual([1, 0]);
 });
 
 test('a plan charges each send its own fee', async () => {

@@ -1,6 +1,7 @@
 import { addMoney, codeAtBank, provedBank } from '../support/banks';
 import { usBank, usdcWallet } from '../support/recipients';
 import { expect, test } from './support/journey';
+import { phoneOf } from './support/phone';
 import { confirmWithPin } from './support/steps';
 
 const DAY = 86_400;
@@ -129,4 +130,41 @@ test("a newcomer sees today's price before signing in", async ({ page, phone }) 
   await phone.sees('$1,199.59');
   await phone.tap('Back');
   await expect(phone.field('Email')).toBeVisible();
+});
+
+test('a send in dong is followed through its tracking link, with scripts off', async ({
+  page,
+  browser,
+  phone,
+  world,
+  signedIn,
+}) => {
+  const maria = await signedIn({ balanceCents: 500_00 });
+  await page.goto('/recipients/new');
+  await phone.tap(/^Vietnam/);
+  await phone.type('Account number', 'Vietcombank 0071001234567 Nguyễn Thị Hương');
+  await phone.tap('Save recipient');
+  await phone.type('They get (VND)', '2.500.000');
+  await expect(phone.field('You send (USD)')).toHaveValue('98.43');
+  await phone.tap('Review');
+  await phone.type('Reference for them (optional)', 'Học phí');
+  await confirmWithPin(phone, maria.pin);
+  await phone.sees('Hoc phi');
+  await phone.tap(/^Share a tracking link/);
+  await phone.sees('Link copied');
+
+  const link =
+    world.url + new URL(await page.evaluate(() => navigator.clipboard.readText())).pathname;
+  const hers = phoneOf(await (await browser.newContext({ javaScriptEnabled: false })).newPage());
+  await hers.page.goto(link);
+  await hers.sees('Maria sent you ₫2,500,000');
+  await world.advance(15);
+  await hers.control('link', 'Check again').click();
+  await hers.sees('Delivered');
+
+  await phone.tap('Switch the link off');
+  await phone.sees('The link no longer works');
+  await page.goto(new URL(link).pathname);
+  await phone.sees('Ask the sender for a new one.');
+  await phone.isAccessible();
 });

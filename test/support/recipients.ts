@@ -39,6 +39,14 @@ export const usdcWallet = {
 };
 export const upi = { ...toWallet, currency: 'INR', upiId: 'priya@okaxis' };
 
+export const vietcombank = {
+  name: 'Nguyễn Thị Hương',
+  currency: 'VND',
+  payoutType: 'bank',
+  bankCode: 'BFTVVNVX',
+  accountNumber: '0071001234567',
+};
+
 /** A recipient for each payout method, with what $100 buys at the bundled rate, and the rail that it goes by. */
 // prettier-ignore
 export const everyMethod = [
@@ -54,4 +62,5 @@ export const everyMethod = [
   [{ ...toWallet, currency: 'COP', walletProvider: 'nequi', mobile: '+573001234567' }, 410_000_00, 'mobile_money'],
   [{ ...toBank, currency: 'COP', bankCode: '1007', accountNumber: '91234567801', accountType: 'savings', documentType: 'CC', documentNumber: '1020304050' }, 410_000_00, 'bank_transfer'],
   [{ ...toBank, currency: 'GBP', sortCode: '200000', accountNumber: '55779911' }, 79_00, 'faster_payments'],
+  [vietcombank, 2_540_000, 'bank_transfer'],
 ].map(([recipient, targetMinor, rail]) => ({ method: `${recipient.currency} ${recipient.payoutType}`, recipient, targetMinor, rail }));

@@ -25,6 +25,7 @@ export const usualConditions = () => ({
     GTQ: 7.75,
     COP: 4_100,
     GBP: 0.79,
+    VND: 254,
   },
   feeCents: 0,
   feeShare: 0,
@@ -46,6 +47,7 @@ export const usualConditions = () => ({
     GTQ: ['BANK_TRANSFER'],
     COP: ['BANK_TRANSFER', 'MOBILE_MONEY'],
     GBP: ['FASTER_PAYMENTS'],
+    VND: ['BANK_TRANSFER'],
   },
   isValidatingBanks: false,
   maxSendingAmount: 100_000_00,
@@ -59,6 +61,7 @@ export const usualConditions = () => ({
     'Banrural',
     'Bancolombia S.A.',
     'Nequi',
+    'Vietcombank',
   ],
 
   largestPage: 100,
