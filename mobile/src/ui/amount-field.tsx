@@ -36,7 +36,8 @@ export function AmountField({ label, currency, problem, children, ...input }: Am
   // While not focused, the amount shows thousands marks, so that an extra zero stands out.
   const value =
     focused || !parsed.ok ? input.value : formatGrouped(parsed.minor, { locale, currency });
-  const sign = currencySignOf({ currency, locale }) ?? '';
+  // Millions need the sign's room. The currency's code is beside them anyway.
+  const sign = (value.length < 12 && currencySignOf({ currency, locale })) || '';
   const kind = useTextStyleThatFits(sign + value, {
     largest: 'amount',
     roomBeside: ROOM_BESIDE_DIGITS,

@@ -1,20 +1,28 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from './layout';
-import { Caption, Text } from './text';
+import { Caption, LARGE_TYPE_SCALE, Text } from './text';
 import { useEnlarged } from './text-scale';
 import { space } from './theme';
 
 /** A label and its value on one line. Screen readers announce them together. */
 export function Fact({ label, value, strong }: { label: string; value: string; strong?: boolean }) {
   const kind = strong ? 'strong' : 'body';
+  // An amount in the millions is enlarged less, so that it stays on one line.
+  const mostScale = /\S{15}/.test(value) ? LARGE_TYPE_SCALE : undefined;
   return (
     <Row spread accessible>
       <Text kind={kind} colour={strong ? 'text' : 'soft'}>
         {label}
       </Text>
       <View style={styles.value}>
-        <Text kind={kind} align="right" figures={!value.includes('-')} selectable>
+        <Text
+          kind={kind}
+          align="right"
+          figures={!value.includes('-')}
+          selectable
+          maxFontSizeMultiplier={mostScale}
+        >
           {value}
         </Text>
       </View>

@@ -9,6 +9,7 @@ import { ListRow } from './list-row';
 import { Message } from './placeholders';
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { useEnlarged } from './text-scale';
 import { Touchable } from './touchable';
 
 export interface Option<Value> {
@@ -41,6 +42,7 @@ export function SelectField<Value extends string>({
 }: FieldProps & Choosing<Value>) {
   const { t } = useTranslation();
   const styles = useFieldStyles();
+  const enlarged = useEnlarged();
   const [open, setOpen] = useState(false);
   const { label: chosen, badge } =
     choosing.options.find(({ value }) => value === choosing.value) ?? {};
@@ -51,7 +53,7 @@ export function SelectField<Value extends string>({
         onPress={() => setOpen(true)}
         style={[styles.box, error !== undefined && styles.invalid]}
       >
-        {badge && <Badge size="small" {...badge} />}
+        {badge && !enlarged && <Badge size="small" {...badge} />}
         <Column fill>
           <Text kind="input" colour={chosen ? 'text' : 'soft'}>
             {chosen ?? t('actions.choose')}

@@ -41,6 +41,10 @@ export const partnerRequests = {
       rejection: 'details_missing',
       needs: identityNeeds,
     });
-    await visit('/onboarding/more', 'Tax ID (DNI / NIE)');
+    await phone.page.goto('/');
+    await phone.sees('We need a little more');
+    await phone.tap('Continue');
+    await phone.sees('Tax ID (DNI / NIE)');
+    await look('a request for more');
   },
 };

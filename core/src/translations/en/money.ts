@@ -254,4 +254,5 @@ export const bank = {
   caseMessage:
     "Your bank took this money back, and says that you didn't authorize the debit. If you did authorize it, tell us here. If you didn't, change your PIN and sign out your other devices.",
   anotherAccount: 'Add an account to withdraw to',
+  one: 'Your bank',
 } as const;

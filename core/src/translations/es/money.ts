@@ -266,4 +266,5 @@ export const bank = {
   caseMessage:
     'Tu banco recuperó este dinero y dice que no autorizaste el cargo. Si sí lo autorizaste, dínoslo aquí. Si no, cambia tu PIN y cierra la sesión en tus otros dispositivos.',
   anotherAccount: 'Agregar una cuenta para retirar',
+  one: 'Tu banco',
 };

@@ -42,7 +42,7 @@ export const agreements = {
   title: 'Acuerdos',
   providedBy: 'Cuenta ofrecida por {{partnerBank}}.',
   kinds: {
-    electronic_records: 'Consentimiento electrónico',
+    electronic_records: 'Avisos por vía digital',
     terms: 'Términos del servicio',
     account: 'Contrato de la cuenta',
     privacy: 'Política de privacidad',
@@ -94,7 +94,7 @@ export const walletDeclaration = {
 };
 
 export const nameCheck = {
-  match: 'El nombre coincide',
+  match: 'Coincide',
   close: 'El nombre no es del todo igual',
   different: 'Esta cuenta tiene otro nombre',
   heldBy:

@@ -267,4 +267,5 @@ export const bank = {
   caseMessage:
     'Binawi ng bangko mo ang perang ito, at sinasabing hindi mo pinahintulutan ang debit. Kung pinahintulutan mo ito, sabihin dito. Kung hindi, palitan ang PIN mo at i-sign out ang iba mong device.',
   anotherAccount: 'Magdagdag ng account na pagwi-withdraw-han',
+  one: 'Ang bangko mo',
 };

@@ -38,7 +38,7 @@ export function LinkedBankScreen() {
   return query.data ? (
     <Bank bank={query.data} />
   ) : (
-    <MissingRecordScreen title={t('bank.yours')} query={query} />
+    <MissingRecordScreen title={t('bank.one')} query={query} />
   );
 }
 
@@ -53,7 +53,7 @@ function Bank({ bank }: { bank: LinkedBank }) {
   }
 
   return (
-    <Screen title={label}>
+    <Screen title={t('bank.one')}>
       {bank.state === 'proving' && <Proof bank={bank} />}
       {bank.state === 'proved' && (
         <Message icon="check" tone="good" title={t('bank.states.proved')}>
@@ -74,6 +74,7 @@ function Bank({ bank }: { bank: LinkedBank }) {
         </Message>
       )}
       <Card>
+        <Fact label={t('recipients.fields.bankCode')} value={bank.name} />
         {describeDestination(t, { ...bank, currency: 'USD', payoutType: 'bank' }).map((line) => (
           <Fact key={line.label} {...line} />
         ))}

@@ -18,6 +18,7 @@ import { useAccount, useAccountId } from '../membership/use-account';
 import { RecipientRow } from '../recipients/recipient-row';
 import { useRecipient } from '../recipients/use-recipients';
 import { FiguresCard, PriceCard } from './figures';
+import { NameQuestion } from './name-question';
 import { goToReview } from './prepared-sends';
 import { Arrival, Countdown, Obstacle } from './quote-status';
 import { useAmount } from './use-amount';
@@ -89,6 +90,7 @@ function Amount({
           }
         />
       </CardList>
+      <NameQuestion live={live} />
       <AmountField
         label={t('send.youSend')}
         currency="USD"

@@ -5,6 +5,7 @@ import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
 import { Notice } from '../../ui/notice';
 import { FailureNotice } from '../connection/notices';
+import type { LiveQuotes } from './use-quotes';
 
 interface NameQuestionProps {
   refusal: Extract<Refusal, { code: 'name_unconfirmed' }>;
@@ -12,8 +13,13 @@ interface NameQuestionProps {
   onAccepted: () => Promise<unknown>;
 }
 
-/** Shows the name that the recipient's bank holds, and asks whether this is the right person. */
-export function NameQuestion({
+/** If a recipient's bank holds another name, shows it, and asks whether this is the right person. */
+export const NameQuestion = ({ live: { refusal, quotes, renew } }: { live: LiveQuotes }) =>
+  refusal?.code === 'name_unconfirmed' && (
+    <Question refusal={refusal} quotes={quotes} onAccepted={renew} />
+  );
+
+function Question({
   refusal: { recipientId: id, checkId, nameAtBank },
   quotes,
   onAccepted,

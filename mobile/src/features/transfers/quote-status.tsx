@@ -16,12 +16,11 @@ import { Notice } from '../../ui/notice';
 import { Caption } from '../../ui/text';
 import { usePolledValue } from '../../ui/use-polled-value';
 import { OfflineNotice } from '../connection/notices';
-import { NameQuestion } from './name-question';
 import type { LiveQuotes } from './use-quotes';
 
 /** Why the quote cannot be sent, if it cannot. */
 export function Obstacle({
-  live: { quotes, refusal, isCurrent, error, renew, renewing },
+  live: { refusal, isCurrent, error, renew, renewing },
   fallbackAction,
 }: {
   live: LiveQuotes;
@@ -37,9 +36,9 @@ export function Obstacle({
       </Notice>
     );
   }
-  // These two are about the recipient, so they show even before an amount is typed.
-  if (refusal?.code === 'name_unconfirmed')
-    return <NameQuestion refusal={refusal} quotes={quotes} onAccepted={renew} />;
+  // `NameQuestion` asks about this one, above the amounts.
+  if (refusal?.code === 'name_unconfirmed') return null;
+  // This is about the recipient, so it shows even before an amount is typed.
   if (refusal?.code === 'name_check_pending')
     return <Notice icon="clock">{describeRefusal(t, refusal)}</Notice>;
   return isCurrent && refusal && <Notice tone="trouble">{describeRefusal(t, refusal)}</Notice>;

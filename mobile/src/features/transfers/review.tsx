@@ -12,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 import { PayingAccount } from '../membership/account-screen';
 import { FoundSendNotice } from './earlier-send';
+import { NameQuestion } from './name-question';
 import { Countdown, Obstacle } from './quote-status';
 import { QuoteSummary } from './quote-summary';
 import { samePrices, sameRecipients, type LiveQuotes } from './use-quotes';
@@ -64,6 +65,7 @@ export function Review({
       }
     >
       {send.foundAnother && <FoundSendNotice aboveNewSend />}
+      <NameQuestion live={live} />
       {quotes.length === 0 && live.renewing && <Skeleton />}
       {quotes.map((quote, index) => (
         <Column key={quote.recipientId} gap="gutter">
