@@ -50,7 +50,7 @@ export { parseTimeZone } from './input/identity';
 export { withCheckDigit } from './input/account-numbers';
 export * from './input/phone';
 export * from './input/search';
-export { cleanNumber, cleanParagraphs, cleanText, compact, withPlainLetters } from './input/text';
+export { cleanNumber, cleanParagraphs, cleanText, withPlainLetters } from './input/text';
 
 export { isInUs } from './institutions/addresses';
 export * from './institutions/states';
@@ -90,3 +90,5 @@ export * from './translations/countries';
 export * from './translations/field-problem';
 export * from './translations/languages';
 export * from './translations/translator';
+
+export * from './translations/tracking-in-vietnamese';

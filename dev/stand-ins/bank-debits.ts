@@ -16,7 +16,10 @@ const NO_SUCH_ACCOUNT = '003';
 export const bankDebitCalls = (
   outside: Surroundings,
 ): Pick<BankRails, 'payFromPlatform' | 'startDebit'> => ({
-  async payFromPlatform({ movementId: reference, customerId, bank, cents, description }, signal) {
+  async payFromPlatform(
+    { movementId: reference, customerId, bank, cents, description, mayStart },
+    signal,
+  ) {
     const { store, behaviour } = outside;
     await misbehave(behaviour.payouts, signal);
     if (bank.accountNumber?.endsWith(NO_SUCH_ACCOUNT))
@@ -27,6 +30,7 @@ export const bankDebitCalls = (
       .select('seq')
       .where('reference', '=', reference)
       .executeTakeFirst();
+    if (!earlier && !mayStart) return { state: 'failed', reason: 'not_started' };
     if (!(await moveCashOnce(store, { account: 'platform', reference, cents: -cents })))
       return { state: 'unfunded' };
     // The person's bank statement is an email in the sandbox's inbox.

@@ -18,6 +18,8 @@ create table linked_banks (
   wrong_codes integer not null default 0,
   -- What the payment that carries the code has cost us. Null until it is made, and zero if it came back.
   proof_cost_cents bigint,
+  -- How many tries at that payment have ended without reaching the bank. Each has its own id at the partner.
+  lapsed_proofs integer not null default 0,
   -- When to make that payment, or to ask whether it came back.
   due_at timestamptz,
   attempts integer not null default 0,

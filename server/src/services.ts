@@ -1,4 +1,4 @@
-import { payoutCurrencies, type PayoutCurrency } from '@family/core';
+import type { PayoutCurrency } from '@family/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './platform/database';
 import type { KeyedHash } from './platform/secrets';
@@ -70,9 +70,6 @@ export type Settings = typeof defaultSettings & {
 
 export const sendFeeCentsOf = (settings: Settings, currency: PayoutCurrency) =>
   settings.corridorFeesCents[currency] ?? settings.sendFeeCents;
-
-export const offeredCurrenciesOf = ({ corridorsOff }: Settings) =>
-  payoutCurrencies.filter((currency) => !corridorsOff.includes(currency));
 
 /** The dependencies that every use case receives. */
 export interface Services extends Ports {

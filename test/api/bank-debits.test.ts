@@ -107,7 +107,11 @@ test('the limit is $1,000 a day, also for debits made at once, until one is 60 d
   const maria = await person();
   const bank = await provedBank(world, maria);
   const replies = await Promise.all([1, 2, 3].map(() => addMoney(maria, bank, 400_00)));
-  expect(replies.map(outcome).toSorted()).toEqual(['debit_limit', 'ok', 'ok']);
+  expect(replies.map(outcome).toSorted((a, b) => a.localeCompare(b))).toEqual([
+    'debit_limit',
+    'ok',
+    'ok',
+  ]);
   expect(await banksOf(maria)).toMatchObject({ dailyLimitCents: 1_000_00, leftCents: 200_00 });
 
   await waitOutTheHold();
@@ -124,6 +128,7 @@ test.each([
     ({ maria, debit }) => inTurn(2, () => maria.post(`/v1/deposits/${debit.transactionId}/cancel`)),
   ],
   ['cancelled', ({ maria, bank }) => maria.delete(`/v1/banks/${bank.id}`)],
+  ['cancelled', ({ debit }) => act('cancel-debit', debit.transactionId)],
   ['not_started', ({ maria }) => setStatus(maria, 'frozen')],
 ])(
   'a debit that is revoked in time never reaches the partner (%#)',
@@ -178,7 +183,12 @@ test('a return as unauthorized takes spent money back, opens a case, and stops d
   await waitOutTheHold();
   await maria.send({ sourceCents: 200_00 }, usBank);
   const before = await maria.balance();
+  const { body: waiting } = await addMoney(maria, bank, 5_00);
   await inTurn(2, () => sendBack('unauthorized'));
+  await pass(300);
+  expect((await maria.get(`/v1/transactions/${waiting.transactionId}`)).deposit.returnReason).toBe(
+    'not_started',
+  );
 
   expect(await maria.balance()).toBe(before - 500_00);
   expect((await maria.get('/v1/cases')).items).toMatchObject([

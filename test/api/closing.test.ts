@@ -55,9 +55,9 @@ test('an owner whose $0.50 is too little to pay out leaves it, by consent, for a
 });
 
 test('money that can be paid out has to be withdrawn first, and the refusal changes nothing', async () => {
-  const maria = await person({ balanceCents: 64 });
+  const maria = await person({ balanceCents: 1_00 });
   const { body } = await leave(maria, { leaveRemainder: true });
-  expect(body.data).toEqual({ code: 'withdraw_first', leftCents: 64 });
+  expect(body.data).toEqual({ code: 'withdraw_first', leftCents: 1_00 });
   expect(await maria.get(DELETION)).toMatchObject({ state: null, mayLeaveRemainder: false });
   expect(verdict(await maria.buy(10))).toBe('approved');
 });

@@ -50,10 +50,10 @@ test('of someone who used every feature, only identity and money records outlast
 
   await world.behave({ mail: 'work', push: 'work' });
   await jobsRetried(world);
-  await goTo('2032-04-03T12:00:00Z');
+  await goTo('2032-04-07T12:00:00Z');
   expect(await search(details)).toEqual(details);
 
-  await goTo('2032-04-03T12:05:00Z');
+  await goTo('2032-04-07T12:05:00Z');
   expect(foundNowhere(await search(details))).toEqual(Object.keys(details));
   expect(await audit(world.services.db)).toEqual([]);
 }, 120_000);

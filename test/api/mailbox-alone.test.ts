@@ -45,7 +45,7 @@ async function freshSignInAs(whom) {
     }),
     destination: await world.services.db
       .selectFrom('recipients')
-      .select(['mobile', 'accountNumber'])
+      .select('destination')
       .where('id', '=', sent.recipientId)
       .execute(),
     email: (await holder.get('/v1/me')).email,

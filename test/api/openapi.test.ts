@@ -25,7 +25,9 @@ test('the document describes requests and replies field by field', async () => {
     properties: { sourceCents: { type: 'integer' } },
   });
   expect(responses[200].content['application/json'].schema.properties).toMatchObject({
-    targetCurrency: { enum: ['PHP', 'MXN', 'EUR'] },
+    targetCurrency: {
+      enum: ['PHP', 'MXN', 'USD', 'INR', 'GTQ', 'COP', 'VND', 'GBP', 'USDC', 'EUR'],
+    },
     expiresAt: { format: 'date-time' },
   });
 });

@@ -23,6 +23,8 @@ test('whatever moves money or widens access is guarded, and nothing else', () =>
     'POST /v1/identity/additions',
     'PUT /v1/me/contact-details',
     'POST /v1/deposits/{id}/declaration',
+    'POST /v1/accounts/{accountId}/banks',
+    'POST /v1/bank-debits',
     'PUT /v1/recipients/{id}',
     'POST /v1/transfers',
     'PUT /v1/plans/{id}',

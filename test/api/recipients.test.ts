@@ -1,3 +1,4 @@
+import { noDestination } from '@family/core';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { gcash } from '../support/callers';
@@ -9,12 +10,8 @@ const { person } = await startApi();
 const list = async (who) => (await who.get('/v1/recipients')).items;
 const blank = {
   nickname: null,
-  bankCode: null,
-  accountNumber: null,
-  walletProvider: null,
-  mobile: null,
-  clabe: null,
-  iban: null,
+  message: null,
+  ...noDestination,
 };
 
 test.each([
@@ -66,7 +63,7 @@ test.each([
   [{ mobile: 'mobile_invalid' }, { ...gcash, mobile: '(02) 8555 0142' }],
   [{ bankCode: 'not_a_choice' }, { ...bdo, bankCode: 'NOSUCHBANK' }],
   [{ accountNumber: 'invalid' }, { ...bdo, accountNumber: 552_086 }],
-  [{ currency: 'not_a_choice' }, { ...bdo, currency: 'GBP' }],
+  [{ currency: 'not_a_choice' }, { ...bdo, currency: 'CHF' }],
   [{ country: 'country_unsupported' }, { ...spanishBank, country: 'CU' }],
   [
     { name: 'required', nickname: 'too_long' },

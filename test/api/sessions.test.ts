@@ -15,13 +15,15 @@ async function comeBack(who, afterMs) {
   return outcome(await who.try('GET', '/v1/me'));
 }
 
-test('only signing in, finishing a sign-out and the terms are public', () => {
+test('only signing in, finishing a sign-out, the terms, bank lists and prices are public', () => {
   const open = contractRoutes.filter(({ guard }) => guard === 'public').map(({ name }) => name);
   expect(open).toEqual([
     'POST /v1/sign-in/codes',
     'POST /v1/sessions',
     'POST /v1/sign-outs',
     'GET /v1/terms',
+    'GET /v1/institutions',
+    'GET /v1/price',
   ]);
 });
 

@@ -28,7 +28,7 @@ test('the page shows five facts, needs nothing else to load, and follows the tra
   const { maria, id, open } = await tracked();
   const { response, html, text } = await open();
   expect(text).toBe(
-    'Family Account Maria sent you ₱5,640.00 Being sent To the account ending in 4567 Expected by March 10, 2027 Check again You never have to pay, or give a code, to receive this money. Español Filipino',
+    'Family Account Maria sent you ₱5,640.00 Being sent To the account ending in 4567 Expected by March 10, 2027 Check again You never have to pay, or give a code, to receive this money. Español Filipino Tiếng Việt',
   );
   expect(html).not.toMatch(/<script|src=|https?:/);
   expect(html.length).toBeLessThan(3_000);

@@ -59,7 +59,7 @@ test('a transfer is debited at once, waits ten seconds, and is then paid as quot
     'completed',
   ]);
   expect(await partnerPayout(world, id)).toMatchObject({
-    paidTo: 'Luzviminda Santos · GCash · 0917 555 4567',
+    paidTo: `Luzviminda Santos · GCash · 0917 555 4567 · ${(await transfer()).reference}`,
     currency: 'PHP',
     amountMinor: 5_640_00,
   });

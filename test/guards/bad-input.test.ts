@@ -96,7 +96,9 @@ test.each(rows.filter(({ route }) => route.fields.length > 0))(
 test('every route refuses an oversized body, and changes nothing', async () => {
   const changes = await changesBy(world, async () => {
     for (const { name, route, call } of withBodies) {
-      const padding = 'a'.repeat(route.path === '/v1/identity' ? 6_100_000 : 16 * 1024);
+      const padding = 'a'.repeat(
+        /^\/v1\/identity(\/additions)?$/.test(route.path) ? 6_100_000 : 16 * 1024,
+      );
       const path = route.pathWith(family.accountId);
       const reply = await call({ method: route.method, path, body: JSON.stringify({ padding }) });
       expect([name, outcome(reply)]).toEqual([name, 'too_large']);

@@ -60,7 +60,7 @@ test('a deposit gets a receipt even with its emails switched off, and its conver
       ...requiredWording,
       'Sender: Clínica del Mar',
       'Transfer Amount: €100.00',
-      'Exchange Rate: 1 USD = 0.9259 EUR',
+      'Exchange Rate: 1 USD = 0.925926 EUR',
     ]),
   );
   expect(confirmedOf(maria)).toHaveLength(2);

@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
 import { startServerOnGrid } from '../partners/grid/server-on-grid';
 import { addMoney, banksOf, linkBank } from '../support/banks';
+import { operatorOf } from '../support/operator';
 import { inTurn } from '../support/outcomes';
 import { usBank } from '../support/recipients';
 
-const { grid, person, advance, reconcile } = await startServerOnGrid();
+const { grid, person, advance, reconcile, services } = await startServerOnGrid();
 
 const lastQuote = () => grid.requests.findLast(({ route }) => route === 'POST /quotes').body;
 
@@ -62,11 +63,29 @@ test.each([
   ]);
 });
 
-test('where Grid has not enabled pulls, a debit ends without taking anything', async () => {
+test('where Grid has not enabled pulls, an operator is told, and the debit can still be cancelled', async () => {
   const { read } = await withBank();
-  for (const _ of [1, 2]) grid.failNext('POST /quotes', { status: 501, code: 'NOT_IMPLEMENTED' });
+  grid.failNext('POST /quotes', { status: 501, code: 'NOT_IMPLEMENTED' });
   await advance(300);
-  expect(await read()).toMatchObject({ state: 'reversed', returnReason: 'not_started' });
+  expect(await read()).toMatchObject({ state: 'pending', cancellable: true });
+  expect(await operatorOf({ services }).look('partner-problems')).toContain(
+    'has not enabled ACH pulls',
+  );
+});
+
+test('a proof whose quote expires is paid again, and does not fail its bank', async () => {
+  const maria = await person();
+  await linkBank(maria);
+  for (const _ of [1, 2])
+    grid.failNext('POST /quotes/:id/execute', { status: 400, code: 'INSUFFICIENT_FUNDS' });
+  await advance();
+  await grid.expireQuotes();
+  await inTurn(2, () => advance(60));
+  expect(grid.transactionsOf(maria.userId).map(({ status }) => status)).toEqual([
+    'EXPIRED',
+    'PROCESSING',
+  ]);
+  expect((await banksOf(maria)).items).toMatchObject([{ state: 'proving' }]);
 });
 
 test('a proof that comes back fails its bank, and the dollar is booked back', async () => {

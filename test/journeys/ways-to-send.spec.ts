@@ -125,7 +125,7 @@ test("a newcomer sees today's price before signing in", async ({ page, phone }) 
   await phone.tap("Today's price");
   await phone.type('You send (USD)', '200');
   await expect(phone.field('They get (PHP)')).toHaveValue('11,280.00');
-  await phone.pick('They receive', 'Indian rupees');
+  await phone.pick('Currency', 'Indian rupees');
   await phone.type('They get (INR)', '1,00,000');
   await phone.sees('$1,199.59');
   await phone.tap('Back');
@@ -157,6 +157,8 @@ test('a send in dong is followed through its tracking link, with scripts off', a
     world.url + new URL(await page.evaluate(() => navigator.clipboard.readText())).pathname;
   const hers = phoneOf(await (await browser.newContext({ javaScriptEnabled: false })).newPage());
   await hers.page.goto(link);
+  await hers.sees('Maria đã gửi cho bạn ₫2.500.000');
+  await hers.control('link', 'English').click();
   await hers.sees('Maria sent you ₫2,500,000');
   await world.advance(15);
   await hers.control('link', 'Check again').click();

@@ -13,6 +13,7 @@ const compiled = [
   '@standard-server',
   '@openapi-spec',
   '@legendapp',
+  '@noble',
   'jotai',
   'lucide-react-native',
   'uqr',

@@ -7,7 +7,11 @@ export const contractRoutes = Object.values(contract)
     name: `${route.method} ${route.path}`,
     method: route.method,
     path: route.path,
-    pathWith: (id) => route.path.replace('{period}', '2027').replace(/\{\w+\}/g, id),
+    pathWith: (id) =>
+      route.path
+        .replace('{period}', '2027')
+        .replace('{rail}', 'ach_wire')
+        .replace(/\{\w+\}/g, id),
     guard: meta.guard,
     fields: Object.keys(inputSchema?.shape.fields ?? {}),
   }));

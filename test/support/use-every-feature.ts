@@ -52,7 +52,7 @@ async function signUp({ url, person, erased, retained }) {
   await phone.post('/v1/identity', {
     ...sampleIdentity,
     givenName: 'Zenaida',
-    familyName: identity('Quisumbing'),
+    familyName: retained('Quisumbing', 'bank_debits', 'deletion_requests'),
     dob: identity('1979-11-23'),
     address: {
       line1: identity('77 Jacaranda Terrace'),

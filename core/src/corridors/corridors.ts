@@ -42,6 +42,8 @@ interface Corridor {
   minMinor: number;
   /** How many characters of a message reach the recipient's statement. */
   messageLength: number;
+  /** True if that statement does not say who paid. A send without a message then carries the sender's name. */
+  hidesSender?: boolean;
   refusedPurposes?: readonly Purpose[];
   methods: Partial<Record<PayoutType, PayoutMethod>>;
 }
@@ -86,6 +88,7 @@ const rows = {
     timeZone: 'America/Mexico_City',
     minMinor: 11_00,
     messageLength: 40,
+    hidesSender: true,
     methods: { bank: { fields: { clabe: field.clabe }, rail: 'spei' } },
   },
   USD: {
@@ -239,6 +242,7 @@ const rows = {
     timeZone: 'Europe/Brussels',
     minMinor: 50,
     messageLength: 15,
+    hidesSender: true,
     methods: { bank: { fields: { iban: field.iban }, rail: 'sepa', slowRail: 'sepa_standard' } },
   },
 } satisfies Record<string, Corridor>;

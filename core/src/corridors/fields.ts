@@ -60,6 +60,9 @@ export type FieldChoice = (typeof bankAccountTypes | typeof colombianDocuments)[
 export type FieldRule =
   TypedField | { institutions: readonly Institution[] } | { choices: readonly FieldChoice[] };
 
+export const mobileLabel = 'mobile|phone|cel|celular|tel|telefono';
+export const documentLabel = 'c\\.?c|cedula|nit|documento';
+
 export const accountNumber = (
   pattern = /^\d{6,20}$/,
   problem: FieldProblem = 'account_number_invalid',
@@ -77,7 +80,7 @@ export const mobile = (
   parse: mobileIn(country, prefix, problem),
   mask: formatLocalPhone,
   keypad: 'tel',
-  label: 'mobile|phone|cel|celular|tel|telefono',
+  label: mobileLabel,
 });
 
 export const routingNumber: TypedField = {
@@ -97,7 +100,7 @@ export const sortCode: TypedField = {
 
 export const documentNumber: TypedField = {
   parse: numberMatching(/^(?!CC|CE|TI|NIT)[A-Z]{0,3}\d{4,15}$/, 'official_number_invalid'),
-  label: 'c\\.?c|cedula|nit|documento',
+  label: documentLabel,
 };
 
 export const clabe: TypedField = {

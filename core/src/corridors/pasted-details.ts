@@ -4,7 +4,14 @@ import { readPaymentLink } from '../input/wallet-address';
 import type { Institution } from '../institutions/institution';
 import { payoutCurrencies, payoutTypesOf } from './corridors';
 import { fieldsOf, numberFieldOf, pickedInstitutionOf, type Destination } from './destination';
-import type { DestinationValues, FieldChoice, FieldRule, TypedField } from './fields';
+import {
+  documentLabel,
+  mobileLabel,
+  type DestinationValues,
+  type FieldChoice,
+  type FieldRule,
+  type TypedField,
+} from './fields';
 
 const choiceWords: Record<FieldChoice, string> = {
   checking: 'checking|corriente|monetaria',
@@ -18,6 +25,24 @@ const choiceWords: Record<FieldChoice, string> = {
 
 const wholeWords = (pattern: string, flags = 'i') => new RegExp(`\\b(?:${pattern})\\b`, flags);
 
+/** Amounts of money and partly hidden numbers, which are no account. A spaced dash ends a number. */
+const notAccounts = new RegExp(
+  [
+    `(?<!(?:${documentLabel})\\W*|[\\d.,])\\d{1,3}(?:[.,]\\d{3})+(?:[.,]\\d\\d)?(?![\\d.,-]?\\d)`,
+    '(?:\\p{Sc}|\\b(?:rs|php|usd|vnd|cop)\\b\\.?) ?\\d[\\d.,]*',
+    '\\b\\d[\\d.,]* ?(?:k|pesos?|dollars?|rupees?|dong|vnd|php|usd)\\b',
+    '(?:[*•]{2,}|x{3,}|ending(?: in)?)[ -]?\\d+',
+    ' - ',
+  ].join('|'),
+  'giu',
+);
+
+const numbersAfter = (label: string) =>
+  new RegExp(
+    `\\b(?:${label})\\b(?:\\W+(?:number|numero|num|nro|no|code|de))*[^\\w+]*(\\+?\\d[\\d .-]*)`,
+    'gi',
+  );
+
 /**
  * Reads a recipient from a chat message such as "BDO 0012 3456 7890 Maria Cruz". It gives only what is certain,
  * and null if that includes no account. It leaves the `current` payout method only for one that fits better.
@@ -29,13 +54,12 @@ export function readPastedDetails(
   if (pasted.length > MAX_PASTE_LENGTH) return null;
   const text = withLatinDigits(cleanParagraphs(pasted));
 
+  const plain = withPlainLetters(text).replace(notAccounts, ' ; ');
   const [best, next] = payoutCurrencies
     .flatMap((currency) =>
-      payoutTypesOf(currency).map((payoutType) =>
-        readAs({ currency, payoutType }, withPlainLetters(text)),
-      ),
+      payoutTypesOf(currency).map((payoutType) => readAs({ currency, payoutType }, plain)),
     )
-    .map((found) => ({ found, score: scoreOf(found, current) }))
+    .map((found) => ({ found, score: scoreOf(found, plain, current) }))
     .sort((one, other) => other.score - one.score);
   if (!best?.score || best.score === next?.score) return null;
 
@@ -44,12 +68,13 @@ export function readPastedDetails(
 }
 
 /** A checksum counts for more than a bank's name, which counts for more than a bare number. */
-function scoreOf(found: Destination, current?: Destination): number {
+function scoreOf(found: Destination, text: string, current?: Destination): number {
   const rules = fieldsOf(found).flatMap(([name, rule]) => (found[name] ? [rule] : []));
   const typed = rules.filter((rule) => 'parse' in rule);
-  const proof =
-    4 * typed.filter((rule) => rule.isDistinctive).length +
-    2 * Number(Boolean(pickedInstitutionOf(found)));
+  const namesBank =
+    pickedInstitutionOf(found) ??
+    ((found.sortCode ?? found.routingNumber) && /\b(sort|routing)\b/i.test(text));
+  const proof = 4 * typed.filter((rule) => rule.isDistinctive).length + (namesBank ? 2 : 0);
   if (!found[numberFieldOf(found)]) return 0;
   if (found.currency !== current?.currency) return proof;
   // British and U.S. details often come with an IBAN too, which must not change the currency.
@@ -81,16 +106,12 @@ function valueIn(text: string, rule: FieldRule, others: DestinationValues): stri
 }
 
 function typedValueIn(text: string, { parse, label }: TypedField, others: DestinationValues) {
-  const labelled = label
-    ? text.matchAll(
-        new RegExp(
-          `\\b(?:${label})\\b(?:\\W+(?:number|numero|num|nro|no|code|de))*[^\\w+]*(\\+?\\d[\\d .-]*)`,
-          'gi',
-        ),
-      )
-    : [];
-  const afterLabels = Array.from(labelled, ([, number]) => number).join(',');
-  const parsed = parse(afterLabels || text, others);
+  const labelled = Array.from(
+    label ? text.matchAll(numbersAfter(label)) : [],
+    ([, number]) => number,
+  ).join(',');
+  const otherLabels = [mobileLabel, documentLabel].filter((other) => other !== label).join('|');
+  const parsed = parse(labelled || text.replace(numbersAfter(otherLabels), ' ; '), others);
   return parsed.ok ? parsed.value : undefined;
 }
 
@@ -118,7 +139,7 @@ const fullName =
 const nameLabel =
   /(?<!(?:bank|branch) )\b(?:name|nombre(?: de)?|titular|beneficiari[oa]|beneficiary|pangalan)\b[:\s-]*([^\n,;:\d]*)(?=[\n,;]|$)/iu;
 const bankingWords = wholeWords(
-  `(?:bic|swift)(?: code)?\\W*\\w+|iban|clabe|ifsc|upi|id|account|acct|number|no|routing|sort|code|cuenta|mobile|${Object.values(choiceWords).join('|')}`,
+  `(?:bic|swift)(?: code)?\\W*\\w+|iban|clabe|ifsc|upi|id|account|acct|a/c|number|no|routing|sort|code|cuenta|mobile|${Object.values(choiceWords).join('|')}`,
   'gi',
 );
 const notNames = wholeWords(
@@ -133,6 +154,9 @@ function nameIn(text: string, institution?: Institution): string | undefined {
       .replace(wholeWords(patternOf(institution)), '')
       .replace(bankingWords, '')
       .replace(/\S*\d\S*|[:#,;*_]/g, '');
-  const name = (nameLabel.exec(text)?.[1] ?? leftover)?.replace(/^[\s.-]+|[\s.-]+$/g, '');
+  const name = (nameLabel.exec(text.replace(bankingWords, ','))?.[1] ?? leftover)?.replace(
+    /^[\s.-]+|[\s.-]+$/g,
+    '',
+  );
   return name && fullName.test(name) && !notNames.test(name) ? name : undefined;
 }

@@ -55,6 +55,8 @@ export function parseAmount(text: string, typing: Typing): ParsedAmount {
 
   // Colombians mark millions with an apostrophe, and thousands with a dot: 2'500.000.
   const apostrophe = corridors[typing.currency].grouping === 'dots' ? '.' : ' ';
+  if (apostrophe === '.' && /['’](?!\d{3}\D?\d{3})/.test(figure))
+    return reject('ambiguous_separator');
   return readFigure(
     figure.replace(/['’٬]/g, apostrophe).replace(/٫/g, '.').replace(/،/g, ','),
     typing,

@@ -1,4 +1,5 @@
-import { keccak_256 } from '@noble/hashes/sha3';
+import { keccak_256 } from '@noble/hashes/sha3.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { base58, hex } from '@scure/base';
 import { usdcNetworks } from '../institutions/usdc-networks';
 import { accept, reject, type Parsed } from './parsed';
@@ -49,6 +50,12 @@ export function parseWalletAddress(text: string, network?: string | null): Parse
   if (link?.token && !isUsdcContract(link.token)) return reject('wallet_other_token');
   if (link) return parseLoneAddress(link.address, network);
 
+  // Some wallets put a network's short name before the address, as in `arb1:0x…`.
+  const prefix = /(?:^| )([a-z][a-z\d-]{1,9}):0x/.exec(cleaned)?.[1];
+  const named = usdcNetworks.find(({ prefixes }) => prefix && prefixes?.includes(prefix));
+  if (prefix && (!named || (network && named.code !== network)))
+    return reject('wallet_other_network');
+
   const words = new Set(cleaned.match(/\b\w{26,}\b/g));
   if (words.size > 1) return reject('several_numbers');
   // Wallets show an address in groups, and chat apps break it across lines.
@@ -78,7 +85,7 @@ function parseLoneAddress(address: string, network?: string | null): Parsed<Wall
 
 /** EIP-55 capitalises each letter whose digit in the address's hash is 8 or more. */
 function withChecksum(digits: string): string {
-  const hash = hex.encode(keccak_256(digits));
+  const hash = hex.encode(keccak_256(utf8ToBytes(digits)));
   return digits.replace(/[a-f]/g, (letter, index: number) =>
     hash.charAt(index) >= '8' ? letter.toUpperCase() : letter,
   );

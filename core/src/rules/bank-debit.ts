@@ -5,7 +5,7 @@ import type { AccountStatus } from './access';
 export const PROOF_CENTS = 1_00;
 export const PROOF_TRIES = 5;
 export const MAX_BANKS_A_YEAR = 3;
-export const MIN_DEBIT_CENTS = 1_00;
+const MIN_DEBIT_CENTS = 1_00;
 
 /** A bank can return a debit as unauthorized for this long. */
 export const DEBIT_DISPUTE_DAYS = 60;

@@ -6,6 +6,8 @@ import { Text } from './text';
 import { radius, tones, useColours, type Tone } from './theme';
 import * as flags from 'country-flag-icons/string/1x1';
 
+const flagSvgs: Record<Country | 'EU', string> = flags;
+
 const widths = { small: 36, base: 42, medium: 54, large: 68 };
 
 export type BadgeProps = { tone?: Tone; size?: keyof typeof widths } & (
@@ -30,7 +32,7 @@ export function Badge({ tone = 'brand', size = 'base', ...mark }: BadgeProps) {
       }}
     >
       {'icon' in mark && <Icon name={mark.icon} colour={ink} size={size} />}
-      {'flagOf' in mark && <SvgXml xml={flags[mark.flagOf]} width={width} height={width} />}
+      {'flagOf' in mark && <SvgXml xml={flagSvgs[mark.flagOf]} width={width} height={width} />}
       {'initialOf' in mark && (
         <Text kind="strong" colour={ink} maxFontSizeMultiplier={1}>
           {/[\p{L}\p{N}]/u.exec(mark.initialOf)?.[0].toUpperCase()}

@@ -5,7 +5,7 @@ import { IconButton } from './button';
 import { LargeFact } from './facts';
 import { toast } from './toasts';
 
-export function useCopy() {
+function useCopy() {
   const { t } = useTranslation();
   return async (label: string, text: string) => {
     if (await setStringAsync(text)) toast(t('actions.copied', { label }));

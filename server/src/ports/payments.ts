@@ -37,7 +37,7 @@ export interface PayoutQuote extends Pick<
   Transfer,
   'sourceCents' | 'targetCurrency' | 'targetMinor' | 'rail' | 'purpose'
 > {
-  /** Shown on the recipient's statement: the sender's message, or else our own reference. */
+  /** Shown on the recipient's statement: the sender's message or name, or else our own reference. */
   reference: string;
   transferId: string;
   /** The account's owner, whose cash pays for it and who is the sender of record. */
@@ -161,8 +161,11 @@ export interface BankRails extends Customers, Challenger, DeliveryRecords {
   convertDeposit(conversion: Conversion, signal: AbortSignal): Promise<MovementStatus>;
   settle(settlement: Settlement, signal: AbortSignal): Promise<MovementStatus>;
 
-  /** Pays a bank account by ACH from the platform's cash, unless that has been done, and returns the status. */
-  payFromPlatform(payment: BankMovement, signal: AbortSignal): Promise<PayoutStatus>;
+  /** Pays a bank account by ACH from the platform's cash, once, and returns the status. Without `mayStart`, it only asks. */
+  payFromPlatform(
+    payment: BankMovement & { mayStart: boolean },
+    signal: AbortSignal,
+  ): Promise<PayoutStatus>;
   /**
    * Starts an ACH debit, unless it has started. It is then reported as a deposit. `not_yet` means that nothing
    * was started, as while the partner checks the account.

@@ -1,4 +1,5 @@
 import { allowDebits, findAuthorization } from '../features/banks/authorize-debit';
+import { revokeDebit } from '../features/banks/dispatch-debits';
 import { setAccountFrozen } from '../features/membership/account-status';
 import { findUsers } from '../features/operators/find-user';
 import { withOperatorLog, type Operator } from '../features/operators/operator-log';
@@ -37,6 +38,10 @@ export function addPeopleCommands({ program, connect, print, show, act, onId }: 
       await withOperatorLog(connect(), operator, { act: 'debit-authorization', subject: id });
       show(await findAuthorization(connect().db, id).execute());
     });
+
+  act('cancel-debit', 'Cancel a bank debit that has not been sent')
+    .argument('<deposit>', 'its id', idArgument)
+    .action(onId(revokeDebit));
 
   act('allow-debits', 'Let an account add money again after a return as unauthorized')
     .argument('<account>', 'its id', idArgument)

@@ -18,7 +18,7 @@ function failingListOnce(list) {
   };
 }
 
-const callsNobody = /^read(Event|Authorization)|^answerAuthorization|^verifyWebhook/;
+const callsNobody = /^read(Event|Authorization)|^answerAuthorization|^verifyWebhook|^disclosures/;
 
 /** Each of its calls fails the first time, with an error that repeats all that it was given. */
 export const indiscreet = (port) =>
@@ -27,6 +27,6 @@ export const indiscreet = (port) =>
       name,
       callsNobody.test(name)
         ? call
-        : (name.startsWith('list') ? failingListOnce : failingOnce)(call),
+        : (/^list(BankChanges|CardEvents)/.test(name) ? failingListOnce : failingOnce)(call),
     ]),
   );

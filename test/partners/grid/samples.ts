@@ -37,15 +37,22 @@ export const recipients = {
     name,
     country: 'PH',
     currency: 'PHP',
+    payoutType: 'bank',
     bankCode: 'BNORPHMMXXX',
     accountNumber: '0000552086',
   },
-  clabe: { name, country: 'MX', currency: 'MXN', clabe: '012180000000048213' },
-  iban: { name, country: 'ES', currency: 'EUR', iban: 'ES8999990001410000007310' },
+  clabe: { name, country: 'MX', currency: 'MXN', payoutType: 'bank', clabe: '012180000000048213' },
+  iban: {
+    name,
+    country: 'ES',
+    currency: 'EUR',
+    payoutType: 'bank',
+    iban: 'ES8999990001410000007310',
+  },
 };
 
 /** Our quote for $100, at the bundled rates. */
-export const newPayout = (customerId, { currency, payoutType = 'bank' } = recipients.wallet) => ({
+export const newPayout = (customerId, { currency, payoutType } = recipients.wallet) => ({
   transferId: randomUUID(),
   customerId,
   sourceCents: 100_00,

@@ -255,4 +255,6 @@ export const bank = {
     "Your bank took this money back, and says that you didn't authorize the debit. If you did authorize it, tell us here. If you didn't, change your PIN and sign out your other devices.",
   anotherAccount: 'Add an account to withdraw to',
   one: 'Your bank',
+  unanswered:
+    "Your last request, for {{cents, usd}}, may have gone through. Look in Activity. Asking for the same amount again can't take it twice.",
 } as const;

@@ -5,8 +5,6 @@ export const recipients = {
   search: 'Search recipients',
   empty: 'Add someone you send money to.',
   emptyText: 'To a bank or wallet abroad, or to any U.S. bank account.',
-
-  currency: 'They receive',
   payoutType: 'Send to their',
   payoutTypes: { wallet: 'Wallet', bank: 'Bank' },
   clabeBank: 'Bank: {{bank}}',
@@ -149,13 +147,14 @@ export const send = {
   thisIsAnother: 'An earlier transfer was sent. The one below is new.',
   mayGetLess:
     "Recipient may receive less due to fees charged by the recipient's bank and foreign taxes.",
-  message: 'Message',
+  message: 'Reference for them',
   messageField: 'Reference for them (optional)',
   messageHint: 'It goes with the money, as for rent or a bill. Up to {{longest}} characters.',
   plainMessageHint:
     'It goes with the money. Up to {{longest}} letters and digits. Banks drop spaces and punctuation.',
   cannotBeUndone: "This can't be undone. Check the address, and that it takes USDC on {{network}}.",
   checkNumber: 'If the details are wrong, you could lose the money.',
+  toOwn: 'To your own account, {{name}}',
 } as const;
 
 const laterStates = {

@@ -267,4 +267,6 @@ export const bank = {
     'Tu banco recuperó este dinero y dice que no autorizaste el cargo. Si sí lo autorizaste, dínoslo aquí. Si no, cambia tu PIN y cierra la sesión en tus otros dispositivos.',
   anotherAccount: 'Agregar una cuenta para retirar',
   one: 'Tu banco',
+  unanswered:
+    'Tu última solicitud, de {{cents, usd}}, pudo haberse hecho. Revisa Actividad. Pedir el mismo monto otra vez no lo cobra dos veces.',
 };

@@ -6,8 +6,6 @@ export const recipients = {
   empty: 'Agrega a alguien a quien le envías dinero.',
   emptyText:
     'A un banco o una billetera en el extranjero, o a cualquier cuenta bancaria de EE. UU.',
-
-  currency: 'Recibe',
   payoutType: 'Enviar a su',
   payoutTypes: { wallet: 'Billetera', bank: 'Banco' },
   clabeBank: 'Banco: {{bank}}',
@@ -151,7 +149,7 @@ export const send = {
   thisIsAnother: 'Un envío anterior sí salió. El de abajo es nuevo.',
   mayGetLess:
     'El destinatario podría recibir menos por comisiones de su banco e impuestos extranjeros.',
-  message: 'Mensaje',
+  message: 'Referencia para quien recibe',
   messageField: 'Referencia para quien recibe (opcional)',
   messageHint:
     'Viaja con el dinero, por ejemplo para la renta o una factura. Hasta {{longest}} caracteres.',
@@ -160,6 +158,7 @@ export const send = {
   cannotBeUndone:
     'Esto no se puede deshacer. Revisa la dirección y que acepte USDC en {{network}}.',
   checkNumber: 'Si los datos están mal, podrías perder el dinero.',
+  toOwn: 'A tu propia cuenta, {{name}}',
 };
 
 const laterStates = {

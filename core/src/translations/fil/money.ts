@@ -268,4 +268,6 @@ export const bank = {
     'Binawi ng bangko mo ang perang ito, at sinasabing hindi mo pinahintulutan ang debit. Kung pinahintulutan mo ito, sabihin dito. Kung hindi, palitan ang PIN mo at i-sign out ang iba mong device.',
   anotherAccount: 'Magdagdag ng account na pagwi-withdraw-han',
   one: 'Ang bangko mo',
+  unanswered:
+    'Baka natuloy ang huli mong request na {{cents, usd}}. Tingnan sa Activity. Hindi ito madodoble kung hihilingin mo ulit ang parehong halaga.',
 };

@@ -5,8 +5,6 @@ export const recipients = {
   search: 'Maghanap ng recipient',
   empty: 'I-add ang pinapadalhan mo ng pera.',
   emptyText: 'Sa bangko o wallet sa ibang bansa, o sa anumang bank account sa U.S.',
-
-  currency: 'Matatanggap niya',
   payoutType: 'Ipadala sa kanyang',
   payoutTypes: { wallet: 'E-wallet', bank: 'Bangko' },
   clabeBank: 'Bangko: {{bank}}',
@@ -151,7 +149,7 @@ export const send = {
   thisIsAnother: 'Naipadala ang naunang transfer. Bago ang nasa ibaba.',
   mayGetLess:
     'Maaaring mas kaunti ang matanggap dahil sa mga fee ng bangko ng tatanggap at mga buwis sa ibang bansa.',
-  message: 'Mensahe',
+  message: 'Reference para sa kanya',
   messageField: 'Reference para sa kanya (opsyonal)',
   messageHint: 'Kasama ito ng pera, gaya ng para sa upa o bill. Hanggang {{longest}} character.',
   plainMessageHint:
@@ -159,6 +157,7 @@ export const send = {
   cannotBeUndone:
     'Hindi na ito mababawi. Suriin ang address, at kung tumatanggap ito ng USDC sa {{network}}.',
   checkNumber: 'Kung mali ang mga detalye, puwedeng mawala ang pera mo.',
+  toOwn: 'Sa sarili mong account, {{name}}',
 };
 
 const laterStates = {

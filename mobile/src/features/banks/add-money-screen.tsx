@@ -1,7 +1,9 @@
 import {
   bankLabelOf,
+  daysBetween,
   debitRefusal,
   describeRefusal,
+  Refused,
   type DebitRequest,
   type LinkedBank,
   type LinkedBanks,
@@ -11,7 +13,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
-import { useDraft } from '../../api/drafts';
+import { useDraft, useWatchedDraft } from '../../api/drafts';
 import { useMe } from '../../api/me';
 import { newId } from '../../api/new-id';
 import { useWrite } from '../../api/use-write';
@@ -93,6 +95,9 @@ function AddMoney({ limits, proved, terms }: AddMoneyProps) {
         </>
       }
     >
+      {debit.unansweredCents !== undefined && (
+        <Notice icon="clock">{t('bank.unanswered', { cents: debit.unansweredCents })}</Notice>
+      )}
       <StatedAmountField
         label={t('bank.youAdd')}
         hint={t('bank.upTo', { cents: limits.leftCents })}
@@ -133,13 +138,16 @@ function useDebit(bank: LinkedBank) {
 
   function earlierTry(amountCents?: number) {
     const tried = unanswered.read();
-    return tried?.bankId === bank.id && tried.amountCents === amountCents && tried.day === today
+    return tried?.bankId === bank.id &&
+      tried.amountCents === amountCents &&
+      daysBetween(tried.day, today) <= 1
       ? tried
       : undefined;
   }
 
   const write = useWrite(async (amountCents: number) => {
-    const request = earlierTry(amountCents) ?? {
+    const earlier = earlierTry(amountCents);
+    const request = earlier ?? {
       id: newId(),
       bankId: bank.id,
       amountCents,
@@ -149,7 +157,10 @@ function useDebit(bank: LinkedBank) {
       t('bank.addPurpose', { cents: amountCents, bank: bankLabelOf(bank) }),
       (confirmation) => {
         unanswered.write(request);
-        return api.banks.debit.call({ ...request, confirmation });
+        return api.banks.debit.call({ ...request, confirmation }).catch((error: unknown) => {
+          if (error instanceof Refused && !earlier) unanswered.clear();
+          throw error;
+        });
       },
     );
     if (!debit) return;
@@ -157,5 +168,13 @@ function useDebit(bank: LinkedBank) {
     router.dismissTo('/');
     router.push(`/transactions/${debit.transactionId}`);
   });
-  return { ...write, isRetryOf: (amountCents?: number) => earlierTry(amountCents) !== undefined };
+  useWatchedDraft('debit');
+  const unansweredCents = write.busy
+    ? undefined
+    : earlierTry(unanswered.read()?.amountCents)?.amountCents;
+  return {
+    ...write,
+    unansweredCents,
+    isRetryOf: (amountCents?: number) => earlierTry(amountCents) !== undefined,
+  };
 }

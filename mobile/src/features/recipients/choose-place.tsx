@@ -13,7 +13,12 @@ import { PriceLink } from './price-link';
 export function ChoosePlace({ onChoose }: { onChoose: (place: Place) => void }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const found = usePlaces().filter((place) => isOptionFound(place, query));
+  // A country is listed once, with its own currency. The form also offers euros to the UK.
+  const found = usePlaces().filter(
+    (place, index, all) =>
+      isOptionFound(place, query) &&
+      all.findIndex(({ country }) => country === place.country) === index,
+  );
 
   return (
     <Screen title={t('recipients.add')} action={<PriceLink />}>

@@ -106,7 +106,7 @@ function DestinationInput({
         autoComplete="off"
       />
       {name === 'walletAddress' && (
-        <ScanButton onScanned={(text) => onPaste(text) || onChange(text)} />
+        <ScanButton onScanned={(text) => (text.includes(':') && onPaste(text)) || onChange(text)} />
       )}
     </>
   );

@@ -6,6 +6,7 @@ import {
   destinationKey,
   destinationValuesOf,
   displayName,
+  noDestination,
   payoutTypesOf,
   purposesFor,
   readPastedDetails,
@@ -105,7 +106,8 @@ export function RecipientForm({
   function paste(text: string): boolean {
     const found = readPastedDetails(text, { currency, payoutType });
     const isOffered = found !== null && places.some((each) => each.currency === found.currency);
-    if (isOffered) fill(found);
+    // A bank that was picked before may not be the one in the message, so it has to be picked again.
+    if (isOffered) fill({ ...noDestination, ...found });
     return isOffered;
   }
 

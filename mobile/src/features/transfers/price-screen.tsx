@@ -6,12 +6,13 @@ import {
   type PayoutCurrency,
 } from '@family/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { notPersisted } from '../../api/persisted-cache';
 import { AmountField } from '../../ui/amount-field';
+import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { SelectField } from '../../ui/select';
@@ -57,9 +58,16 @@ export function PriceScreen() {
   }
 
   return (
-    <Screen title={t('price.title')}>
+    <Screen
+      title={t('price.title')}
+      footer={
+        !router.canGoBack() && (
+          <Button label={t('actions.continue')} onPress={() => router.replace('/')} />
+        )
+      }
+    >
       <SelectField
-        label={t('recipients.currency')}
+        label={t('terms.currency')}
         options={options}
         value={currency}
         onChange={choose}

@@ -24,6 +24,11 @@ export function QuoteSummary({ quote, showsMessage }: { quote: Quote; showsMessa
   const format = useFormat();
   const { recipient } = quote;
   const name = displayName(recipient);
+  const isOwn = quote.purpose === 'self';
+  // There is nobody to check one's own number with, and a wallet has a stronger warning of its own.
+  const warnings = quote.warnings.filter(
+    (warning) => warning !== 'first_send' || !(isOwn || recipient.network),
+  );
   const correct = {
     label: t('recipients.correct'),
     onPress: () => router.push(`/recipients/${quote.recipientId}`),
@@ -32,13 +37,13 @@ export function QuoteSummary({ quote, showsMessage }: { quote: Quote; showsMessa
     <Column>
       <Column centred gap="hair">
         <Text colour="soft" align="center">
-          {t('send.gets', { name })}
+          {t(isOwn ? 'send.toOwn' : 'send.gets', { name })}
         </Text>
         <LargeAmount>{format.money(quote.targetMinor, quote.targetCurrency)}</LargeAmount>
         {!isLargeClosingPayout(quote) && <Arrival rail={quote.rail} />}
       </Column>
       {isLargeClosingPayout(quote) && <Notice icon="clock">{t('leaving.waits')}</Notice>}
-      {quote.warnings.map((warning) => (
+      {warnings.map((warning) => (
         <Notice key={warning} action={warning === 'failed_before' ? correct : undefined}>
           {t(`send.warnings.${warning}`, {
             device: quote.addedOnDevice ?? t('security.unnamedDevice'),

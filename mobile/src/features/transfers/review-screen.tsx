@@ -10,6 +10,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
+import { useDraft } from '../../api/drafts';
 import { wasRefused } from '../../api/failures';
 import { TextField } from '../../ui/field';
 import { useUnsavedChangesGuard } from '../confirmation/use-unsaved-changes-guard';
@@ -33,12 +34,14 @@ export function ReviewScreen() {
 
   const [note, setNote] = useState('');
   const tooLong = cleanText(note).length > MAX_NOTE_LENGTH;
-  const [typedMessage, setMessage] = useState<string>();
+  // Rent that is sent without its reference can go astray, so the reference survives a reload.
+  const draft = useDraft<string>(`message ${recipientId}`);
+  const [typedMessage, setMessage] = useState(draft.read);
   const [quoted] = live.quotes;
-  const message = typedMessage ?? quoted?.message ?? '';
-  const parsed = quoted && parseMessage(message, quoted.targetCurrency);
   const longest = quoted ? corridors[quoted.targetCurrency].messageLength : 0;
-  const guard = useUnsavedChangesGuard([note, typedMessage]);
+  const message = longest > 0 ? (typedMessage ?? quoted?.message ?? '') : '';
+  const parsed = quoted && parseMessage(message, quoted.targetCurrency);
+  const guard = useUnsavedChangesGuard(note);
   const send = useSend(live, {
     create: (id, quotes, confirmation) =>
       Promise.all(
@@ -48,6 +51,7 @@ export function ReviewScreen() {
       ),
     onSent(id) {
       guard.release();
+      draft.clear();
       router.dismissTo('/');
       router.push(`/transfers/${id}`);
     },
@@ -74,7 +78,10 @@ export function ReviewScreen() {
           })}
           error={parsed?.ok === false ? t(`problems.${parsed.reason}`) : undefined}
           value={message}
-          onChangeText={setMessage}
+          onChangeText={(text) => {
+            setMessage(text);
+            draft.write(text);
+          }}
           autoComplete="off"
         />
       )}

@@ -1,11 +1,11 @@
 import type { DebitReturnReason } from '@family/core';
-import { isRefusedForGood, meaningOf } from '../../ports/partner-error';
+import { isRefusedForGood, meaningOf, PartnerError } from '../../ports/partner-error';
 import type { BankMovement, BankRails } from '../../ports/payments';
 import type { Accounts } from './accounts';
-import { onError } from './client';
+import { GridError, onError } from './client';
 import type { Movements } from './movements';
 import { payoutStatusOf, refusedAs } from './payouts';
-import type { Recipients } from './recipients';
+import { checkOf, type Recipients } from './recipients';
 
 /** ACH payments to and from a customer's own bank account. Grid calls a debit a pull. */
 export function gridBankDebits(
@@ -22,7 +22,11 @@ export function gridBankDebits(
     signal: AbortSignal,
   ) {
     const { movementId, customerId, cents, description } = payment;
-    const { id: bank } = await recipients.register(customerId, payment.bank, signal);
+    const account = await recipients.register(customerId, payment.bank, signal);
+    if (direction === 'to_bank' && checkOf(account).nameCheck === 'pending')
+      throw new Error('Grid is still reviewing the bank account');
+
+    const bank = account.id;
     const terms = { lockedCurrencyAmount: cents, statementDescriptor: description };
     return movements.quote(
       direction === 'to_bank'
@@ -45,9 +49,10 @@ export function gridBankDebits(
 
   return {
     async payFromPlatform(payment, signal) {
-      const quoted =
-        (await movements.find(payment.movementId, signal)) ??
-        (await quote('to_bank', payment, signal).catch(refusedAs('failed')));
+      const known = await movements.find(payment.movementId, signal);
+      if (!payment.mayStart)
+        return known ? payoutStatusOf(known) : { state: 'failed', reason: 'not_started' };
+      const quoted = known ?? (await quote('to_bank', payment, signal).catch(refusedAs('failed')));
       return 'quoteId' in quoted
         ? movements.start(quoted, signal).then(payoutStatusOf, refusedAs('unstarted'))
         : quoted;
@@ -60,6 +65,7 @@ export function gridBankDebits(
       if (typeof quoted === 'string') return quoted;
       const started = await movements.start(quoted, signal).catch(outcomeOfRefusal);
       if (typeof started === 'string') return started;
+      if (started.state === 'unstarted' || started.state === 'challenged') return 'not_yet';
       // Grid need not report a quote that expired unused. Any other failure has its own report, with the reason.
       return started.state === 'failed' ? 'not_started' : 'started';
     },
@@ -67,10 +73,13 @@ export function gridBankDebits(
 }
 
 function outcomeOfRefusal(error: unknown): 'not_yet' | DebitReturnReason {
+  if (error instanceof GridError && error.status === 501)
+    throw new PartnerError('Grid has not enabled ACH pulls for this platform', {
+      kind: 'needs_operator',
+    });
   if (isRefusedForGood(error))
     return meaningOf(error).reason === 'account_not_found' ? 'account_invalid' : 'not_started';
   return onError({
     BANK_ACCOUNT_VALIDATION_PENDING: 'not_yet',
-    DAILY_VOLUME_LIMIT_EXCEEDED: 'not_yet',
   })(error);
 }

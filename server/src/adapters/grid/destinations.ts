@@ -20,7 +20,9 @@ const mappings: Record<PayoutCurrency, (to: RecipientDetails, bankName?: string)
     account: { accountType: `${to.network?.toUpperCase()}_WALLET`, address: to.walletAddress },
   }),
   GBP: ({ sortCode, accountNumber }) => ({ account: { sortCode, accountNumber } }),
-  INR: ({ upiId, ifsc, accountNumber }) => ({ account: { vpa: upiId, ifsc, accountNumber } }),
+  INR: ({ upiId, ifsc, accountNumber }) => ({
+    account: { vpa: upiId, ifsc, accountNumber, rail: ifsc && 'NEFT' },
+  }),
   VND: ({ bankCode, accountNumber }, bankName) => ({
     account: { bankName, accountNumber, swiftCode: bankCode },
   }),

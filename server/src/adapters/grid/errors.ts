@@ -32,7 +32,7 @@ export const meaningByCode: Record<string, ErrorMeaning> = {
   SENDER_NOT_ACCEPTED: final('declined'),
   ACH_PULL_LIMIT_EXCEEDED: final('declined'),
   ACH_PULL_BLOCKED: final('declined'),
-  ACH_PULL_NOT_ENABLED: final('declined'),
+
   SANCTION_BLOCKED: final('declined'),
   COUNTERPARTY_NOT_ALLOWED: final('declined'),
   SELF_PAYMENT: final('declined'),
@@ -95,6 +95,7 @@ export const meaningByCode: Record<string, ErrorMeaning> = {
   WEBHOOK_ENDPOINT_NOT_SET: needsOperator,
   WEBHOOK_DELIVERY_ERROR: needsOperator,
   DAILY_VOLUME_LIMIT_EXCEEDED: needsOperator,
+  ACH_PULL_NOT_ENABLED: needsOperator,
   INSUFFICIENT_FUNDS: needsOperator,
   INSUFFICIENT_BALANCE: needsOperator,
   NOT_FOUND: needsOperator,

@@ -70,10 +70,10 @@ export function saveExternalAccount(
     });
 }
 
-export function gridRecipients(grid: GridClient, findBankName: FindBankName) {
-  const needsBankName = ({ bankCode, walletProvider }: RecipientDetails) =>
-    Boolean(bankCode ?? walletProvider);
+const needsBankName = ({ bankCode, walletProvider }: RecipientDetails) =>
+  Boolean(bankCode ?? walletProvider);
 
+export function gridRecipients(grid: GridClient, findBankName: FindBankName) {
   return {
     async findObstacle(recipient: RecipientDetails, signal: AbortSignal): Promise<Refusal | null> {
       if (needsBankName(recipient) && !(await findBankName(recipient, signal)))
@@ -91,6 +91,8 @@ export function gridRecipients(grid: GridClient, findBankName: FindBankName) {
         {
           customerId,
           currency: recipient.currency,
+          // EU rules make Grid ask whose a wallet is. The customer's own would have to be proved first.
+          ...(recipient.walletAddress && { ownershipType: 'THIRD_PARTY' }),
           accountInfo: accountInfoOf(recipient, bankName),
         },
         signal,

@@ -23,6 +23,11 @@ const returnsOf = (db: Database, accountId: string) =>
     .where('returnReason', 'not in', unsentDebitReasons)
     .execute();
 
+export const areDebitsStopped = async (db: Database, accountId: string) =>
+  (await returnsOf(db, accountId)).some(
+    ({ returnReason, stopLifted }) => returnReason === 'unauthorized' && !stopLifted,
+  );
+
 /** When the money of a debit that is sent now should be available. */
 export const expectedDayOf = async (db: Database, accountId: string, now: Date) =>
   plusBankingDays(now, bankingDaysToWait((await returnsOf(db, accountId)).length > 0));
@@ -34,7 +39,7 @@ export async function readDebitContext(
   { accountId, now }: { accountId: string; now: Date },
 ) {
   const { membershipId } = await requireAccess(db, actor, accountId, 'manage');
-  const returns = await returnsOf(db, accountId);
+
   const { addedCents } = await debitsOf(db, accountId)
     .select(sql<number>`coalesce(sum(amount_cents), 0)::bigint`.as('addedCents'))
     .where('authorizedAt', '>', subHours(now, 24))
@@ -51,13 +56,11 @@ export async function readDebitContext(
 
   return {
     status: accountStatusFor(await memberById(db, membershipId, now)),
-    isStopped: returns.some(
-      ({ returnReason, stopLifted }) => returnReason === 'unauthorized' && !stopLifted,
-    ),
+    isStopped: await areDebitsStopped(db, accountId),
     isEstablished: beyondDispute !== undefined,
     addedCents,
     today: bankingDayOf(now),
-    expectedOn: plusBankingDays(now, bankingDaysToWait(returns.length > 0)),
+    expectedOn: await expectedDayOf(db, accountId, now),
   };
 }
 

@@ -4,12 +4,14 @@ import { lockAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { backOff, forEachDue } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
+import type { Clock } from '../../ports/clock';
+import { meaningOf } from '../../ports/partner-error';
 import type { Actor, Services } from '../../services';
 import { requireAccess, requireVisible } from '../membership/access';
 import { endDebitDeposit, setExpectedDay } from '../receiving/debit-deposits';
 import { depositById, lockDeposit } from '../receiving/deposit-rows';
-import { bankAtPartner, bankRows } from './bank-rows';
-import { expectedDayOf } from './debit-context';
+import { bankAtPartner, bankRows, showBank } from './bank-rows';
+import { areDebitsStopped, expectedDayOf } from './debit-context';
 
 /** Checking a new account can take the partner three banking days. */
 const DAYS_UNTIL_GIVING_UP = 8;
@@ -37,7 +39,13 @@ export const dispatchDueDebits = (services: Services, now: Date) =>
         { ...bank, movementId: movementIdOf(id), cents: debit.amountCents, description },
         timeLimit(),
       )
-      .catch(warnOf(log, 'No answer about a bank debit', { debitId: id }));
+      .catch((error: unknown) => {
+        warnOf(log, 'No answer about a bank debit', { debitId: id })(error);
+        // A refusal started nothing, but an earlier call that timed out may have.
+        return meaningOf(error).kind === 'needs_operator' && !debit.dispatchedAt
+          ? ('not_yet' as const)
+          : null;
+      });
 
     await db.transaction().execute(async (tx) => {
       await lockAccount(tx, accountId);
@@ -53,7 +61,7 @@ export const dispatchDueDebits = (services: Services, now: Date) =>
         .set({
           attempts,
           dueAt: isOpen ? backOff(at, attempts) : null,
-          ...(result === 'not_yet' && { dispatchedAt: debit.dispatchedAt }),
+          ...(result === 'not_yet' && { dispatchedAt: null }),
         })
         .where('id', '=', id)
         .execute();
@@ -77,10 +85,15 @@ function commitToDispatch({ db, clock }: Services, id: string) {
     await lockAccount(tx, (await read()).accountId);
     const debit = await read();
     if (!debit.dueAt) return null;
-    if (
-      debit.status !== 'active' &&
-      (await cancelUnsentDebits(tx, { id }, clock.now(), 'not_started'))
-    )
+    const bank = showBank(
+      await bankRows(tx).where('id', '=', debit.bankId).executeTakeFirstOrThrow(),
+    );
+    const isWanted =
+      debit.status === 'active' &&
+      bank.state === 'proved' &&
+      !(await areDebitsStopped(tx, debit.accountId)) &&
+      (await depositById(tx, debit.depositId)).state === 'pending';
+    if (!isWanted && (await cancelUnsentDebits(tx, { id }, clock.now(), 'not_started')))
       return null;
 
     await tx
@@ -118,9 +131,12 @@ export function cancelDebit({ db, clock }: Services, actor: Actor, { id }: { id:
       await requireVisible(tx, actor, await depositById(tx, id)),
     );
     await requireAccess(tx, actor, deposit.accountId, 'manage');
-    const isCancelled =
-      deposit.returnReason === 'cancelled' ||
-      (await cancelUnsentDebits(tx, { depositId: id }, clock.now()));
-    if (!isCancelled) refuse('debit_sent');
+    if (deposit.returnReason !== 'cancelled') await revokeDebit(tx, clock, id);
   });
+}
+
+/** Cancels a debit that has not been sent. An operator uses this too, when the owner phones. */
+export async function revokeDebit(tx: Tx, clock: Clock, depositId: string): Promise<void> {
+  await lockDeposit(tx, await depositById(tx, depositId));
+  if (!(await cancelUnsentDebits(tx, { depositId }, clock.now()))) refuse('debit_sent');
 }

@@ -16,6 +16,9 @@ const DAYS_TO_WATCH = 8;
 export const proofCodeOf = ({ hash }: Services, bankId: string) =>
   String(hash('bank-proof', bankId).readUIntBE(0, 6) % 1_000_000).padStart(6, '0');
 
+const movementIdOf = ({ id, lapsedProofs }: BankRow) =>
+  ['proof', id, lapsedProofs].filter(Boolean).join(':');
+
 /** Pays each new bank its $1.00, and watches for that payment coming back. */
 export const payDueProofs = (services: Services, now: Date) =>
   forEachDue(services, { table: 'linkedBanks', now }, async (id) => {
@@ -24,7 +27,8 @@ export const payDueProofs = (services: Services, now: Date) =>
     const asked = await read(db);
     const payment = {
       ...(await bankAtPartner(db, asked)),
-      movementId: `proof:${id}`,
+      movementId: movementIdOf(asked),
+      mayStart: asked.state !== 'removed',
       cents: PROOF_CENTS,
     };
     const status = await payments
@@ -55,22 +59,29 @@ async function record(
     await post(tx, now, [
       {
         kind: 'bank_proof',
-        key: `${cents > 0 ? 'proof' : 'proof-return'}:${id}`,
+        key: `${movementIdOf(bank)}:${cents > 0 ? 'paid' : 'returned'}`,
         account,
         entries: { platform_cash: cents, credits_and_losses: -cents },
-        cashReference: `proof:${id}`,
+        cashReference: movementIdOf(bank),
       },
     ]);
 
   const attempts = bank.attempts + 1;
+  // A payment that lapsed on our side says nothing about the bank, so it is made again.
+  const hasLapsed =
+    hasFailed &&
+    bank.state === 'proving' &&
+    (status.reason === 'not_started' || status.reason === 'our_fault');
   const isOver =
-    hasFailed || (status?.state === 'completed' && now > addDays(bank.createdAt, DAYS_TO_WATCH));
+    (hasFailed && !hasLapsed) ||
+    (status?.state === 'completed' && now > addDays(bank.createdAt, DAYS_TO_WATCH));
   const next = isPaid ? addHours(now, 6) : backOff(now, attempts);
-  const failsProof = hasFailed && bank.state === 'proving';
+  const failsProof = hasFailed && !hasLapsed && bank.state === 'proving';
   await tx
     .updateTable('linkedBanks')
     .set({
-      proofCostCents: costCents,
+      proofCostCents: hasLapsed ? null : costCents,
+      lapsedProofs: bank.lapsedProofs + Number(hasLapsed),
       attempts,
       dueAt: isOver ? null : next,
       state: failsProof ? 'failed' : bank.state,

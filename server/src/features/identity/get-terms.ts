@@ -1,5 +1,5 @@
-import type { Terms } from '@family/core';
-import { offeredCurrenciesOf, sendFeeCentsOf, type Services } from '../../services';
+import { payoutCurrencies, type Terms } from '@family/core';
+import { sendFeeCentsOf, type Services } from '../../services';
 
 /** The provider's details and the fee table. Its send fees are the settings that quotes use. */
 export const getTerms = ({ settings }: Services): Terms => ({
@@ -9,10 +9,12 @@ export const getTerms = ({ settings }: Services): Terms => ({
   supportEmail: settings.supportEmail,
   supportPhone: settings.supportPhone,
   unsupportedCountries: settings.unsupportedCountries,
-  corridors: offeredCurrenciesOf(settings).map((currency) => ({
-    currency,
-    feeCents: sendFeeCentsOf(settings, currency),
-  })),
+  corridors: payoutCurrencies
+    .filter((currency) => !settings.corridorsOff.includes(currency))
+    .map((currency) => ({
+      currency,
+      feeCents: sendFeeCentsOf(settings, currency),
+    })),
   feesCents: {
     monthly: 0,
     perPurchase: 0,

@@ -3,8 +3,9 @@ import { addYears, subDays } from 'date-fns';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 import { warnOf } from '../../platform/log';
-import { offeredCurrenciesOf, type Actor, type Services } from '../../services';
+import type { Actor, Services } from '../../services';
 import { deletionRequestOf } from '../membership/deletion-requests';
+import { recipientsOf } from '../recipients/saved-recipients';
 import { closingRewards } from '../rewards/pay-rewards';
 import { pricingOf } from '../transfers/prices';
 import { transferRows } from '../transfers/transfer-rows';
@@ -21,16 +22,21 @@ export async function ownAccountOf(db: Database, userId: string, now: Date) {
   return { ...account, rewards, leftCents: account.balanceCents + rewards.cents };
 }
 
-/** The smallest amount that the partner can pay out in every currency. */
-export async function highestPayoutMinimumCents(services: Services): Promise<number> {
-  const minimums = offeredCurrenciesOf(services.settings).map((currency) =>
-    pricingOf(services, currency).then(
-      ({ minCents }) => minCents,
-      (error: unknown) => {
-        if (error instanceof Refused && error.refusal.code === 'corridor_off') return 0;
-        throw error;
-      },
-    ),
+/** The smallest amount that the partner can pay out in dollars, and to each of this person's recipients. */
+export async function highestPayoutMinimumCents(
+  services: Services,
+  userId: string,
+): Promise<number> {
+  const saved = await recipientsOf(services.db, { userId });
+  const minimums = [...new Set(['USD' as const, ...saved.map(({ currency }) => currency)])].map(
+    (currency) =>
+      pricingOf(services, currency).then(
+        ({ minCents }) => minCents,
+        (error: unknown) => {
+          if (error instanceof Refused && error.refusal.code === 'corridor_off') return 0;
+          throw error;
+        },
+      ),
   );
   return Math.max(...(await Promise.all(minimums)));
 }
@@ -70,7 +76,7 @@ export async function getDeletion(services: Services, { userId }: Actor): Promis
   const leftCents = account?.leftCents ?? 0;
   const payableCents =
     leftCents > 0
-      ? await highestPayoutMinimumCents(services).catch(
+      ? await highestPayoutMinimumCents(services, userId).catch(
           warnOf(log, "Could not read the partner's minimums"),
         )
       : null;

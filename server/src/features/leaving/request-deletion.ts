@@ -40,7 +40,7 @@ export async function requestDeletion(
   { quoteId, transferId = randomUUID(), leaveRemainder }: DeletionRequest,
 ) {
   const { userId } = actor;
-  const payableCents = leaveRemainder ? await highestPayoutMinimumCents(services) : 0;
+  const payableCents = leaveRemainder ? await highestPayoutMinimumCents(services, userId) : 0;
 
   await services.db.transaction().execute(async (tx) => {
     const accounts = await lockUserAndAccounts(tx, userId);

@@ -34,7 +34,7 @@ export const withDestination = <Row extends Selectable<Recipients>>(row: Row) =>
   ...detailsWith(row.destination),
 });
 
-export const detailsWith = (destination: DestinationValues): Required<DestinationValues> => ({
+const detailsWith = (destination: DestinationValues): Required<DestinationValues> => ({
   ...noDestination,
   ...destination,
 });

@@ -2,6 +2,7 @@ import { field, stateAfterReport, type PayoutState } from '@family/core';
 import type { Locked } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
+import { cleanPartnerText } from '../../platform/partner-text';
 import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
 import type { PayoutStatus } from '../../ports/payments';
@@ -37,6 +38,13 @@ export async function applyPayoutReport(
   const cameBack = transfer.state === 'completed' && report.isRefunded;
   const state = stateAfterReport(transfer, cameBack ? 'returned' : report.state);
   if (state === 'conflict') return false;
+  // The bank's reference can come with any report, even one that changes nothing else.
+  if (report.bankReference && !transfer.bankReference)
+    await tx
+      .updateTable('transfers')
+      .set({ bankReference: cleanPartnerText(report.bankReference) })
+      .where('id', '=', transfer.id)
+      .execute();
   if (state === 'paid_late') {
     if (transfer.latePayoutCents !== null) return true;
     await bookLatePayout(

@@ -1,5 +1,11 @@
-import { accountStatusFor, isWithinPriceTolerance } from '@family/core';
+import {
+  accountStatusFor,
+  corridors,
+  isWithinPriceTolerance,
+  withPlainLetters,
+} from '@family/core';
 import { addMinutes } from 'date-fns';
+import type { Database } from '../../platform/database';
 import type { PayoutQuote, PayoutStatus } from '../../ports/payments';
 import type { Services } from '../../services';
 import { memberById } from '../membership/members';
@@ -29,7 +35,11 @@ async function dispatch(services: Services, transfer: Payout): Promise<PayoutSta
   const cover = await coverPayouts(services, accountId, { mayWait: attempts < PATIENT_ATTEMPTS });
   if (cover !== 'covered') return { state: cover === 'waiting' ? 'unstarted' : cover };
 
-  const status = await payments.preparePayout(quoteOf(transfer), recipient, timeLimit());
+  const status = await payments.preparePayout(
+    await quoteOf(services, transfer),
+    recipient,
+    timeLimit(),
+  );
   if (status.state !== 'unstarted') return status;
   const expectedCents = transfer.sourceCents + transfer.partnerFeeCents;
   const costCents = status.costCents ?? expectedCents;
@@ -52,7 +62,7 @@ async function poll(services: Services, transfer: Payout): Promise<PayoutStatus>
   return start(services, transfer, status);
 }
 
-function quoteOf(transfer: Payout): PayoutQuote {
+async function quoteOf({ db }: Services, transfer: Payout): Promise<PayoutQuote> {
   const {
     id: transferId,
     customerId,
@@ -60,11 +70,10 @@ function quoteOf(transfer: Payout): PayoutQuote {
     targetCurrency,
     targetMinor,
     rail,
-    reference,
-    message,
     purpose,
     nameAccepted,
   } = transfer;
+  const reference = transfer.message ?? ((await senderNameFor(db, transfer)) || transfer.reference);
   return {
     transferId,
     customerId,
@@ -72,16 +81,31 @@ function quoteOf(transfer: Payout): PayoutQuote {
     targetCurrency,
     targetMinor,
     rail,
-    reference: message ?? reference,
+    reference,
     purpose,
     nameAccepted,
   };
 }
 
+/** The sender's name as a bank can carry it, if the recipient would not otherwise see who paid. */
+async function senderNameFor(db: Database, { userId, targetCurrency }: Payout) {
+  const { hidesSender, messageLength } = corridors[targetCurrency];
+  if (!hidesSender) return undefined;
+  const { legalName } = await db
+    .selectFrom('users')
+    .select('legalName')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return withPlainLetters(legalName ?? '')
+    .replace(/[^ -~]/g, '')
+    .slice(0, messageLength)
+    .trim();
+}
+
 async function start(services: Services, transfer: Payout, prepared: PayoutStatus) {
   const { payments, timeLimit } = services;
   return (await commitToDispatch(services, transfer, prepared))
-    ? payments.createPayout(quoteOf(transfer), transfer.recipient, timeLimit())
+    ? payments.createPayout(await quoteOf(services, transfer), transfer.recipient, timeLimit())
     : prepared;
 }
 

@@ -11,7 +11,6 @@ import type { Locked } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
-import { cleanPartnerText } from '../../platform/partner-text';
 import { timelineWith } from '../../platform/timeline';
 import type { PayoutStatus } from '../../ports/payments';
 import { postTransactions } from '../activity/post-transactions';
@@ -45,11 +44,7 @@ export async function moveTransfer(
     now,
     reason = 'other',
     partnerTransactionId,
-    bankReference,
-  }: { state: TransferState; now: Date } & Pick<
-    PayoutStatus,
-    'reason' | 'partnerTransactionId' | 'bankReference'
-  >,
+  }: { state: TransferState; now: Date } & Pick<PayoutStatus, 'reason' | 'partnerTransactionId'>,
 ): Promise<void> {
   const { id } = transfer;
   if (state === 'completed') {
@@ -66,7 +61,7 @@ export async function moveTransfer(
       failureReason:
         state === 'failed' || state === 'returned' ? underlying(reason, transfer) : null,
       partnerTransactionId,
-      bankReference: bankReference && cleanPartnerText(bankReference),
+
       timeline: timelineWith(transfer.timeline, state, now),
       updatedAt: now,
       ...(!isOpen(state) && { dueAt: null, delayed: false }),

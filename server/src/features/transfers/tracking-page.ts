@@ -1,11 +1,17 @@
 import { createHash } from 'node:crypto';
-import { isOpen, languageAmong, languageNames, languages, type Language } from '@family/core';
+import { isOpen } from '@family/core';
 import escapeHtml from 'escape-html';
 import type { FastifyInstance } from 'fastify';
-import { wordsFor, type Words } from '../../platform/words';
 import type { Services } from '../../services';
 import { limitAnonymousRequest } from '../sign-in/authenticate-request';
 import { readTrackedTransfer } from './tracking-links';
+import {
+  likelyLanguage,
+  pageLanguageNames,
+  pageLanguages,
+  pageWordsFor,
+  type PageWords,
+} from './tracking-words';
 
 type Tracked = NonNullable<Awaited<ReturnType<typeof readTrackedTransfer>>>;
 
@@ -33,20 +39,6 @@ const headers = {
   'x-robots-tag': 'noindex',
 };
 
-const languageOfCountry: Partial<Record<string, Language>> = {
-  PH: 'fil',
-  MX: 'es',
-  GT: 'es',
-  CO: 'es',
-  ES: 'es',
-};
-
-/** Many phones are left in English, so in that case the recipient's country decides. */
-function likelyLanguage(accepted = '', country = ''): Language {
-  const ofBrowser = languageAmong(accepted.split(/[,; ]+/));
-  return ofBrowser === 'en' ? (languageOfCountry[country] ?? 'en') : ofBrowser;
-}
-
 /** Serves each tracking link as one small page, with no script, font or image to fetch. */
 export function serveTrackingPages(http: FastifyInstance, services: Services): void {
   http.get<{ Params: { token: string }; Querystring: { language?: unknown } }>(
@@ -55,10 +47,10 @@ export function serveTrackingPages(http: FastifyInstance, services: Services): v
       await limitAnonymousRequest(services, request);
       const tracked = await readTrackedTransfer(services, request.params.token);
 
-      const chosen = languages.find((code) => code === request.query.language);
+      const chosen = pageLanguages.find((code) => code === request.query.language);
       const language =
         chosen ?? likelyLanguage(request.headers['accept-language'], tracked?.country);
-      const words = wordsFor({ language, locale: `${language}-${tracked?.country ?? 'US'}` });
+      const words = pageWordsFor(language, tracked?.country);
       return reply
         .status(tracked ? 200 : 404)
         .headers(headers)
@@ -74,12 +66,13 @@ const markup = (parts: TemplateStringsArray, ...values: (string | string[])[]) =
     ...values.map((value) => (Array.isArray(value) ? value.join('') : escapeHtml(value))),
   );
 
-function pageOf(tracked: Tracked | null, words: Words): string {
+function pageOf(tracked: Tracked | null, words: PageWords): string {
   const { t, language } = words;
-  const otherLanguages = languages
+  const otherLanguages = pageLanguages
     .filter((other) => other !== language)
     .map(
-      (other) => markup`<a lang="${other}" href="?language=${other}">${languageNames[other]}</a>`,
+      (other) =>
+        markup`<a lang="${other}" href="?language=${other}">${pageLanguageNames[other]}</a>`,
     );
   const heading = tracked
     ? markup`${t('tracking.from', { name: tracked.firstName })} <strong>${words.money(tracked.amount.minor, tracked.amount.currency)}</strong>`
@@ -98,7 +91,7 @@ function pageOf(tracked: Tracked | null, words: Words): string {
 </html>`;
 }
 
-function progressOf({ state, lastFour, day, firstName: name }: Tracked, words: Words): string {
+function progressOf({ state, lastFour, day, firstName: name }: Tracked, words: PageWords): string {
   const { t, language } = words;
   const lines = [
     t('tracking.toAccount', { lastFour }),
