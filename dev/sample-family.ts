@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { plusMonths } from '@family/core';
 import { proofCodeOf } from '@family/server';
 import { eachMonthOfInterval, subDays, subMonths } from 'date-fns';
 import { pino } from 'pino';
@@ -42,19 +43,28 @@ export async function seedSampleFamily(databaseUrl: string): Promise<void> {
         await live(world, family, happening);
       }
     }
-    await addBankAndRecipients(world);
+    await addBankAndSavings(world);
   }
   // Also after a seeding that was interrupted.
   if (clock.now() < new Date()) await goTo(new Date());
   await world.close();
 }
 
-async function addBankAndRecipients(world: World): Promise<void> {
+async function addBankAndSavings(world: World): Promise<void> {
   const { token, pin, accountId } = await approvedPerson(world, { email: sampleEmails.maria });
   const api = world.apiFor(token);
   const { id } = await api.banks.link({ ...mariasBank, accountId, confirmation: { pin } });
   await api.banks.prove({ id, code: proofCodeOf(world.services, id) });
   await api.recipients.create(landlord);
+
+  const goalOn = `${plusMonths(new Date().toISOString().slice(0, 7), 5)}-01`;
+  const jar = await api.jars.create({
+    accountId,
+    name: "Niño's tuition",
+    goal: { minor: 60_000_00, currency: 'PHP' },
+    goalOn,
+  });
+  await api.jars.deposit({ id: jar.id, moveId: randomUUID(), amountCents: 300_00 });
 }
 
 async function signInFamily(world: World) {

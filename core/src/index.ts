@@ -23,6 +23,7 @@ export * from './contract/receiving';
 export * from './contract/recipients';
 export type * from './contract/rewards';
 export * from './contract/banks';
+export type * from './contract/jars';
 export * from './contract/sign-in';
 export { check, checked } from './contract/schema';
 export type { Terms } from './contract/terms';
@@ -67,6 +68,7 @@ export * from './rules/access';
 export * from './rules/allowances';
 export * from './rules/bank-debit';
 export * from './rules/days';
+export * from './rules/jars';
 
 export * from './rules/eligibility';
 export * from './rules/family';

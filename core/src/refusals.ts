@@ -39,6 +39,7 @@ export const refusalStatus = {
   not_cancellable: 409,
   bank_not_proved: 409,
   debit_sent: 409,
+  jar_not_empty: 409,
   card_not_ready: 409,
   card_cancelled: 409,
   family_full: 409,
@@ -61,6 +62,8 @@ export const refusalStatus = {
   too_many_recipients: 422,
   too_many_plans: 422,
   too_many_banks: 422,
+  too_many_jars: 422,
+  too_much_to_move: 422,
   debit_limit: 422,
   too_many_open_requests: 422,
   plan_over_daily_cap: 422,
@@ -107,6 +110,8 @@ interface Details {
   too_many_recipients: { most: number };
   too_many_plans: { most: number };
   too_many_banks: { most: number };
+  too_many_jars: { most: number };
+  too_much_to_move: { maxCents: number };
   bank_code_wrong: { triesLeft: number };
   debit_limit: { leftCents: number; dailyLimitCents: number };
   too_many_open_requests: { most: number };

@@ -24,6 +24,7 @@ import { deleteOldInvitations, mailInvitation } from './features/family/invite';
 import { familyRoutes } from './features/family/routes';
 import { pollDueIdentities } from './features/identity/attempts';
 import { identityRoutes } from './features/identity/routes';
+import { jarRoutes } from './features/jars/routes';
 import {
   advanceDueDeletions,
   mailClosedAccountBalance,
@@ -60,6 +61,7 @@ export const router = {
   accounts: { ...accountRoutes, ...activityRoutes },
   receiving: receivingRoutes,
   banks: bankRoutes,
+  jars: jarRoutes,
   recipients: recipientRoutes,
   transfers: transferRoutes,
   plans: planRoutes,

@@ -88,6 +88,7 @@ async function greedyBody(fresh, { accountId, occurrenceId }) {
     newPin: NEW_PIN,
     oldPin: NEW_PIN,
     messageId: randomUUID(),
+    moveId: randomUUID(),
     text: 'Please help.',
     cardPin: '7391',
     challenge: { wallet: 'google' },

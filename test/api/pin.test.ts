@@ -25,6 +25,7 @@ test('whatever moves money or widens access is guarded, and nothing else', () =>
     'POST /v1/deposits/{id}/declaration',
     'POST /v1/accounts/{accountId}/banks',
     'POST /v1/bank-debits',
+    'POST /v1/jars/{id}/withdrawals',
     'PUT /v1/recipients/{id}',
     'POST /v1/transfers',
     'PUT /v1/plans/{id}',

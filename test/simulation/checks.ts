@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { audit, reconcileNow } from '@family/server';
 import { requireNone } from '../support/long-runs';
 import { partnerFaults } from '../support/partner-faults';
+import { savedIn } from './model/accounts';
 
 export function agree(about, product, model) {
   const [found, predicted] = [JSON.stringify(product), JSON.stringify(model)];
@@ -28,11 +29,11 @@ export async function checkBalances({ world, accounts }) {
 async function checkCash({ world, accounts }) {
   const rows = await world.outside.store.selectFrom('outside.cash').selectAll().execute();
   const cash = new Map(rows.map(({ account, cents }) => [account, cents]));
-  for (const [number, { customerId, balanceCents, heldCents }] of accounts.entries())
+  for (const [number, { customerId, balanceCents, heldCents, jars }] of accounts.entries())
     agree(
       `The cash of account ${number}`,
       cash.get(customerId) ?? 0,
-      Math.max(balanceCents + heldCents, 0),
+      Math.max(balanceCents + heldCents + savedIn({ jars }), 0),
     );
   agree('What reconciliation finds', await reconcileNow(world.services), []);
 }

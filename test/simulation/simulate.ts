@@ -4,6 +4,7 @@ import { debitBank, endDebitHold, spendThenReturnDebit } from './acts/bank-debit
 import { freezeCard, replaceCard, unfreezeCard } from './acts/cards';
 import { closeAccount, finishClosing } from './acts/closing';
 import { changeLimit, invite, lookAtAccount, openAccount, removeMember } from './acts/family';
+import { moveSavings } from './acts/jars';
 import { decideDeposit, receive, reverseDeposit } from './acts/receiving';
 import { cancelSend, returnSend, send, sendSavings } from './acts/sending';
 import {
@@ -35,6 +36,7 @@ const acts = [
   [16, debitBank],
   [20, endDebitHold],
   [6, spendThenReturnDebit],
+  [20, moveSavings],
   [80, send],
   [3, sendSavings],
   [20, cancelSend],

@@ -3,6 +3,7 @@ import { sampleIdentity } from '@family/dev';
 import { expect } from 'vitest';
 import { addMoney, linkBank, provedBank } from './banks';
 import { dollars, invite } from './invitations';
+import { jarWith } from './jars';
 import { jobsTried } from './notices';
 import { outcome, verdict } from './outcomes';
 import { makePlan, sendPlan } from './plans';
@@ -20,6 +21,7 @@ const steps = [
   receive,
   send,
   useCard,
+  save,
   plan,
   askForHelp,
   shareAccount,
@@ -155,6 +157,11 @@ async function useCard(her, { erased, retained }) {
   await her.post(`${card}/freeze`);
   await her.buy(3_00, { merchant: retained('Midnight Kiosk', 'transactions') });
   await succeeds(her.confirm(`${card}/replace`));
+}
+
+async function save(her, { erased, retained }) {
+  await jarWith(her, 12_00, { name: retained('Wedding in Vigan', 'transactions') });
+  await jarWith(her, 0, { name: erased('Tricycle for Boyet') });
 }
 
 async function plan(her, { world, erased }) {

@@ -9,7 +9,15 @@ import { route } from './route';
 import { byId, checked, stripped } from './schema';
 import * as reply from './reply-fields';
 
-export const transactionTypes = ['card', 'send', 'receive', 'reward', 'fee', 'reversal'] as const;
+export const transactionTypes = [
+  'card',
+  'send',
+  'receive',
+  'reward',
+  'fee',
+  'reversal',
+  'jar',
+] as const;
 
 const transaction = reply.record({
   id: reply.id(),
@@ -29,6 +37,7 @@ const transaction = reply.record({
     'remainder',
     'support',
     'correction',
+    'jar',
   ]),
   /** The id of the transfer, deposit or purchase that this row belongs to. */
   refId: reply.id(),

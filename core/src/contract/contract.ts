@@ -7,6 +7,7 @@ import { cases } from './cases';
 import { documents } from './documents';
 import { family } from './family';
 import { identity } from './identity';
+import { jars } from './jars';
 import { leaving } from './leaving';
 import { accounts } from './membership';
 import { notifications } from './notifications';
@@ -29,6 +30,7 @@ export const contract = {
   accounts: { ...accounts, ...activity },
   receiving,
   banks,
+  jars,
   recipients,
   transfers,
   plans,

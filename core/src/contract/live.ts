@@ -16,6 +16,7 @@ export const liveSubjects = [
   'receiving_detail',
   'deposit',
   'bank',
+  'jar',
   'transfer',
   'purchase',
   'reward',

@@ -2,15 +2,17 @@ import type { InferType } from 'yup';
 import { accountStatuses } from '../rules/access';
 import { spending } from './family';
 import { group, timeZone } from './fields';
-import * as reply from './reply-fields';
 import { route } from './route';
 import { byId, checked, stripped } from './schema';
+import * as reply from './reply-fields';
 
 const account = reply.record({
   id: reply.id(),
   ownerId: reply.id(),
   /** Null for a member who may see only their allowance. */
   balanceCents: reply.integer().nullable(),
+  /** The money in jars, which is not part of `balanceCents`. Null for a member who does not see everything. */
+  savedCents: reply.integer().nullable(),
   currency: reply.oneOf(['USD']),
   rewardRate: reply.text(),
   status: reply.oneOf(accountStatuses),

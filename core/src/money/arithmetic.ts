@@ -52,6 +52,10 @@ export function centsForMicros(micros: number): number {
   return toSafeInteger(BigInt(micros) / MICROS_PER_CENT);
 }
 
+/** One of `parts` equal shares, rounded up so that together they reach `cents`. */
+export const shareRoundedUp = (cents: number, parts: number) =>
+  toSafeInteger(BigInt(cents + parts - 1) / BigInt(parts));
+
 /** Multiplies cents by a rate, giving millionths of a dollar, rounded down. */
 export const microsAtRate = (cents: number, rate: Rate): bigint =>
   (BigInt(cents) * MICROS_PER_CENT * millionthsOf(rate)) / MILLION;

@@ -34,6 +34,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -90,6 +91,7 @@ const icons = {
   info: Info,
   instant: Zap,
   invite: UserRoundPlus,
+  jar: PiggyBank,
   key: KeyRound,
   language: Languages,
   library: Images,

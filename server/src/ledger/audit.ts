@@ -50,6 +50,13 @@ const faults: Record<string, RawBuilder<unknown>> = {
     ) as running on posting_id = postings.id
     where kind in ('send', 'hold') and left_cents < 0`,
 
+  'A jar holds less than nothing': sql`
+    select jar_id as id from entries where ledger_account = 'jar' and balance_cents < 0`,
+
+  'A jar was filled with money that the balance lacked': sql`
+    select key as id from postings join entries on posting_id = postings.id
+    where kind = 'jar' and ledger_account = 'spendable' and amount_cents < 0 and balance_cents < 0`,
+
   'Something we approved passed a monthly limit': sql`
     select key as id from (
       select key, limit_cents, sum(spent_cents) over (partition by membership_id, month order by id) as spent

@@ -18,15 +18,14 @@ export async function post(tx: Tx | Execute, at: Date, postings: Posting[]) {
   return written;
 }
 
+export const isPosted = async (tx: Tx, key: string) =>
+  Boolean(await tx.selectFrom('postings').select('id').where('key', '=', key).executeTakeFirst());
+
 /** Posts unless the key has been used, and returns whether it did. */
 export async function postOnce(tx: Tx, at: Date, posting: Posting): Promise<boolean> {
   // A posting to shared ledger accounts has no row to lock, so we lock its key.
   await sql`select pg_advisory_xact_lock(hashtextextended(${posting.key}, 0))`.execute(tx);
-  const earlier = await tx
-    .selectFrom('postings')
-    .select('id')
-    .where('key', '=', posting.key)
-    .executeTakeFirst();
+  const earlier = await isPosted(tx, posting.key);
   if (!earlier) await post(tx, at, [posting]);
   return !earlier;
 }

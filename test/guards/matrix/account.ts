@@ -82,6 +82,29 @@ export const accountRows = [
     ownerAnd('owner'),
     ({ debit }) => ({ id: debit.transactionId }),
   ],
+  ['GET /v1/accounts/{accountId}/jars', thoseWhoSeeAll, account],
+  [
+    'POST /v1/accounts/{accountId}/jars',
+    theOwner,
+    ({ accountId }) => ({
+      accountId,
+      name: 'Roof',
+      goal: { minor: 500_00, currency: 'PHP' },
+      goalOn: '2027-06-01',
+    }),
+  ],
+  ['PUT /v1/jars/{id}', theOwner, ({ jar }) => ({ id: jar.id, name: 'Roof' })],
+  [
+    'POST /v1/jars/{id}/deposits',
+    theOwner,
+    ({ jar }) => ({ id: jar.id, moveId: randomUUID(), amountCents: 5_00 }),
+  ],
+  [
+    'POST /v1/jars/{id}/withdrawals',
+    withPin(theOwner),
+    ({ jar }) => ({ id: jar.id, moveId: randomUUID(), amountCents: 5_00 }),
+  ],
+  ['DELETE /v1/jars/{id}', { ...theOwner, owner: 'jar_not_empty' }, ({ jar }) => ({ id: jar.id })],
   ['GET /v1/deposits/{id}/receipt', viewersOf('owner'), ({ deposit }) => ({ id: deposit.id })],
   ['GET /v1/accounts/{accountId}/statements', thoseWhoSeeAll, account],
   [

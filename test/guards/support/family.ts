@@ -3,6 +3,7 @@ import { approvedPerson, sampleIdentity } from '@family/dev';
 import { addMoney, provedBank } from '../../support/banks';
 import { caller } from '../../support/callers';
 import { dollars, invite } from '../../support/invitations';
+import { jarWith } from '../../support/jars';
 import { inbox, signIn } from '../../support/signing-in';
 
 export const SPANISH_PHONE = '+34612345678';
@@ -105,6 +106,7 @@ async function thingsOf({ owner, allowance, balance }) {
     transfer,
     transaction: (await owner.activity('?type=send')).find(({ refId }) => refId === transfer.id),
     deposit: (await owner.activity('?type=receive'))[0],
+    jar: await jarWith(owner, 10_00),
     membersTransfer: await allowance.send({ sourceCents: 5_00 }),
     quote: await owner.quote({ sourceCents: 5_00 }),
     occurrence: { id: plan.id, occurrenceId: plan.occurrenceId },

@@ -1,6 +1,7 @@
 import { banks } from './banks';
 import { family } from './family';
 import { history } from './history';
+import { jars } from './jars';
 import { joining } from './joining';
 import { partnerRequests } from './partner-requests';
 import { plans } from './plans';
@@ -11,4 +12,14 @@ import { settings } from './settings';
 // new to see. `visit` opens a path, waits for some words, and looks. `screens` names the files of
 // mobile/src/app that the tour has to reach.
 
-export const tours = { joining, history, sending, banks, plans, family, settings, partnerRequests };
+export const tours = {
+  joining,
+  history,
+  sending,
+  banks,
+  jars,
+  plans,
+  family,
+  settings,
+  partnerRequests,
+};

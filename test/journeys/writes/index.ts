@@ -1,6 +1,7 @@
 import { bankWrites } from './banks';
 import { cardWrites } from './cards';
 import { familyWrites } from './family';
+import { jarWrites } from './jars';
 import { joiningWrites } from './joining';
 import { partnerRequestWrites } from './partner-requests';
 import { planWrites } from './plans';
@@ -20,6 +21,7 @@ export const writes = {
   ...joiningWrites,
   ...sendingWrites,
   ...bankWrites,
+  ...jarWrites,
   ...planWrites,
   ...cardWrites,
   ...familyWrites,

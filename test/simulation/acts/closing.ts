@@ -1,4 +1,5 @@
 import { agree, outcomeOf } from '../checks';
+import { moveToJar, savedIn } from '../model/accounts';
 import { exchange } from '../model/exchange';
 import { beginClosing } from '../model/leaving';
 import { payRewards, unpaidCents } from '../model/rewards';
@@ -28,7 +29,7 @@ async function withdrawAll(run, account, operation) {
   const [owner] = account.members;
   const { leaving, accounts } = await apiOf(run, owner);
   agree('Whether deletion is requested', (await leaving.status()).state !== null, account.closing);
-  const cents = account.balanceCents + unpaidCents(account);
+  const cents = account.balanceCents + savedIn(account) + unpaidCents(account);
   const paysOut = cents > 0 && exchange(market, owner.recipient.currency).isPayable(cents);
 
   const quote = paysOut && (await leaving.quote({ recipientId: owner.recipient.id }));
@@ -39,6 +40,7 @@ async function withdrawAll(run, account, operation) {
 
   if (outcome === 'ok') {
     payRewards(account);
+    for (const [name, saved] of Object.entries(account.jars)) moveToJar(account, name, -saved);
     if (paysOut) {
       const { items } = await accounts.transactions({ id: account.id, type: 'send', limit: '1' });
       trackSend(run, owner, { id: items[0].refId, cents, feeCents: 0, closing: true });

@@ -1,6 +1,6 @@
 import { customerIdOf } from '@family/dev';
 import { agree, outcomeOf } from '../checks';
-import { monthOf, newAccount, newMember, spentIn } from '../model/accounts';
+import { monthOf, newAccount, newMember, savedIn, spentIn } from '../model/accounts';
 import { endMembership } from '../model/leaving';
 import { anyMember, apiOf, confirmation, newPerson, settleIn, verify } from './people';
 
@@ -79,10 +79,14 @@ export async function changeLimit(run) {
 export async function lookAtAccount(run) {
   const member = anyMember(run);
   const { account } = member;
-  const { balanceCents, spending } = await (
+  const { balanceCents, savedCents, spending } = await (
     await apiOf(run, member)
   ).accounts.get({ id: account.id });
-  agree('The balance shown', balanceCents, account.balanceCents);
+  agree(
+    'The money shown',
+    [balanceCents, savedCents ?? savedIn(account)],
+    [account.balanceCents, savedIn(account)],
+  );
   agree("The month's spending", spending.spentCents, spentIn(member, monthOf(member, run.now())));
   run.record(account, 'look at the account');
 }

@@ -4,6 +4,8 @@ export const newAccount = (id) => ({
   members: [],
   balanceCents: 0,
   heldCents: 0,
+  /** Cents, by the jar's name. */
+  jars: {},
   unpaidMicros: 0,
   openSends: new Set(),
   /** Its owner has asked for deletion. */
@@ -19,6 +21,13 @@ export const newMember = (account, { timeZone, limitCents = null, canSend = true
   spentByMonth: {},
   sends: [],
 });
+
+export const savedIn = ({ jars }) => Object.values(jars).reduce((sum, cents) => sum + cents, 0);
+
+export function moveToJar(account, name, cents) {
+  account.jars[name] = (account.jars[name] ?? 0) + cents;
+  account.balanceCents -= cents;
+}
 
 export const monthOf = (member, now) => member.calendar.format(now);
 

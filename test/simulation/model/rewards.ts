@@ -1,3 +1,5 @@
+import { savedIn } from './accounts';
+
 const HALF_A_DAY = 12 * 60 * 60 * 1_000;
 
 export const unpaidCents = (account) => Math.floor(account.unpaidMicros / 10_000);
@@ -13,9 +15,9 @@ export function earn(account, from, to) {
   for (let time = from - (from % HALF_A_DAY) + HALF_A_DAY; time <= to; time += HALF_A_DAY) {
     const moment = new Date(time);
     if (moment.getUTCHours() === 0) {
+      const cents = account.balanceCents + savedIn(account);
       // 3% of a cent is 300 millionths of a dollar.
-      if (account.balanceCents > 0 && !account.closed)
-        account.unpaidMicros += Math.floor((account.balanceCents * 300) / 365);
+      if (cents > 0 && !account.closed) account.unpaidMicros += Math.floor((cents * 300) / 365);
     } else if (moment.getUTCDate() === 1) {
       if (unpaidCents(account) > 0) paid += 1;
       payRewards(account);

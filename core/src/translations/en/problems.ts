@@ -77,4 +77,5 @@ export const problems = {
   message_characters: 'Banks carry only Latin letters, digits and simple punctuation.',
   message_too_long: 'Their bank would cut this short. Use fewer characters.',
   message_not_carried: 'No message can go with this currency.',
+  jar_name_taken: 'You already have a jar with this name.',
 } as const;

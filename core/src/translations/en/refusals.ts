@@ -102,4 +102,7 @@ export const refusals: Record<RefusalCode, string> = {
     'You can link {{most}} banks a year. Your bank can still send money to your details under Receive.',
   debit_limit:
     'You can add {{dailyLimitCents, usd}} in 24 hours, and have {{leftCents, usd}} left.',
+  jar_not_empty: 'Take its money out before you delete this jar.',
+  too_many_jars: 'You can have up to {{most}} jars.',
+  too_much_to_move: 'There is only {{maxCents, usd}} to move.',
 };

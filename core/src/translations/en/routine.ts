@@ -163,6 +163,7 @@ export const statement = {
     reward: 'Reward',
     fee: 'Fee',
     reversal: 'Reversal',
+    jar: 'Jar',
   },
   columns: {
     date: 'Date',
@@ -183,6 +184,8 @@ export const statement = {
   issuedOn: 'Issued on {{day}}',
   errorNotice:
     'In case of errors or questions about your electronic transfers, telephone {{phone}} or write to {{address}} as soon as you can. We must hear from you within 60 days of sending the first statement that showed the problem. Give your name and account number, the transfer, its dollar amount, and why you think that it is wrong. We will investigate and correct any error promptly. If that takes more than 10 business days, we will credit you the amount meanwhile.',
+  openingSaved: 'In jars at the start',
+  closingSaved: 'In jars at the end',
 } as const;
 
 export const letter = {

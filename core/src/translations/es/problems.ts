@@ -79,4 +79,5 @@ export const problems = {
   message_characters: 'Los bancos solo admiten letras latinas, dígitos y signos sencillos.',
   message_too_long: 'Su banco lo recortaría. Usa menos caracteres.',
   message_not_carried: 'Con esta moneda no puede ir un mensaje.',
+  jar_name_taken: 'Ya tienes una alcancía con este nombre.',
 };

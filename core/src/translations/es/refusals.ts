@@ -102,4 +102,7 @@ export const refusals = {
     'Puedes vincular {{most}} bancos al año. Tu banco aún puede enviar dinero a tus datos de Recibir.',
   debit_limit:
     'Puedes agregar {{dailyLimitCents, usd}} en 24 horas, y te quedan {{leftCents, usd}}.',
+  jar_not_empty: 'Saca su dinero antes de eliminar esta alcancía.',
+  too_many_jars: 'Puedes tener hasta {{most}} alcancías.',
+  too_much_to_move: 'Solo hay {{maxCents, usd}} para mover.',
 };

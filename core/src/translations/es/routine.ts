@@ -166,6 +166,7 @@ export const statement = {
     reward: 'Recompensa',
     fee: 'Cargo',
     reversal: 'Devolución',
+    jar: 'Alcancía',
   },
   columns: {
     date: 'Fecha',
@@ -186,6 +187,8 @@ export const statement = {
   issuedOn: 'Emitido el {{day}}',
   errorNotice:
     'En caso de errores o dudas sobre tus transferencias electrónicas, llama al {{phone}} o escribe a {{address}} lo antes posible. Debes avisarnos dentro de los 60 días desde que enviamos el primer estado de cuenta con el problema. Indica tu nombre y número de cuenta, la transferencia, su monto en dólares y por qué crees que está mal. Investigaremos y corregiremos pronto cualquier error. Si tardamos más de 10 días hábiles, te abonaremos el monto mientras tanto.',
+  openingSaved: 'En alcancías al inicio',
+  closingSaved: 'En alcancías al final',
 };
 
 export const letter = {

@@ -81,4 +81,5 @@ export const problems = {
     'Latin na letra, digit at simpleng bantas lang ang tinatanggap ng mga bangko.',
   message_too_long: 'Puputulin ito ng bangko niya. Paikliin ito.',
   message_not_carried: 'Walang mensaheng maisasama sa currency na ito.',
+  jar_name_taken: 'May alkansya ka nang ganito ang pangalan.',
 };

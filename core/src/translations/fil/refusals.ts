@@ -107,4 +107,7 @@ export const refusals = {
     '{{most}} bangko ang puwede mong i-link bawat taon. Makakapagpadala pa rin ang bangko mo sa mga detalye mo sa Tumanggap.',
   debit_limit:
     'Hanggang {{dailyLimitCents, usd}} ang maidadagdag mo sa loob ng 24 na oras, at {{leftCents, usd}} ang natitira.',
+  jar_not_empty: 'Kunin muna ang laman bago burahin ang alkansyang ito.',
+  too_many_jars: 'Hanggang {{most}} alkansya lang ang puwede.',
+  too_much_to_move: '{{maxCents, usd}} lang ang maililipat.',
 };

@@ -168,6 +168,7 @@ export const statement = {
     reward: 'Reward',
     fee: 'Fee',
     reversal: 'Ibinalik',
+    jar: 'Alkansya',
   },
   columns: {
     date: 'Petsa',
@@ -188,6 +189,8 @@ export const statement = {
   issuedOn: 'Inilabas noong {{day}}',
   errorNotice:
     'Kung may mali o tanong tungkol sa mga electronic transfer mo, tumawag agad sa {{phone}} o sumulat sa {{address}}. Dapat kang magsabi sa loob ng 60 araw mula nang ipadala namin ang unang statement na may problema. Ibigay ang pangalan at account number mo, ang transfer, ang halaga nito sa dolyar, at kung bakit sa tingin mo ay mali ito. Iimbestigahan namin ito at itatama agad ang anumang mali. Kung aabot ito nang higit sa 10 business day, ike-credit muna namin sa iyo ang halaga.',
+  openingSaved: 'Nasa mga alkansya sa simula',
+  closingSaved: 'Nasa mga alkansya sa katapusan',
 };
 
 export const letter = {

@@ -53,6 +53,10 @@ function describeByKind(t: TFunction, transaction: Transaction): Description {
       title,
       notes: original ? [t('activity.sendTo', { name: original.counterparty })] : [],
     };
+  if (rail === 'jar') {
+    const notes = [t(transaction.amountCents < 0 ? 'jars.moved.in' : 'jars.moved.out')];
+    return { icon: 'jar', tone: 'brand', title: transaction.counterparty, notes };
+  }
   if (rail === 'remainder') return { icon: 'wallet', tone: 'brand', title, notes: [] };
   const railName = t(`rails.${rail}`);
   return transfer

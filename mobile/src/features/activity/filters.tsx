@@ -8,7 +8,7 @@ import { useAccount, useMay } from '../membership/use-account';
 import { useMembers } from '../membership/use-members';
 import { useLatestActivity, type Filter } from './use-activity';
 
-const types = ['card', 'send', 'receive', 'reward', 'fee'] as const;
+const types = ['card', 'send', 'receive', 'reward', 'fee', 'jar'] as const;
 
 export function Filters({
   filter,

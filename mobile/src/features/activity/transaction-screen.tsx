@@ -142,7 +142,7 @@ function Facts({ transaction, title }: { transaction: Known; title: string }) {
   const otherParty = isPurchase ? 'activity.merchant' : 'transfer.recipient';
   return (
     <Card>
-      {!internalCounterpartyName(t, transaction) && (
+      {transaction.rail !== 'jar' && !internalCounterpartyName(t, transaction) && (
         <Fact
           label={t(depositState ? 'activity.from' : otherParty)}
           value={counterparty || title}

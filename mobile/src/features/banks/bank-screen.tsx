@@ -26,6 +26,12 @@ export function BankScreen() {
           subtitle={t('bank.withdrawText')}
         />
         <LinkRow
+          to="/jars"
+          badge={{ icon: 'jar' }}
+          title={t('jars.save')}
+          subtitle={t('jars.about')}
+        />
+        <LinkRow
           to="/receive"
           badge={{ icon: 'receive' }}
           title={t('bank.getPaid')}

@@ -5,6 +5,7 @@ import { Notice } from '../../ui/notice';
 import { LimitRequests } from '../allowances/limit-requests';
 import { SupportNotice } from '../cases/support-links';
 import { OfflineNotice } from '../connection/notices';
+import { NegativeBalanceNotice } from '../jars/home-parts';
 import { useAccount, useMay, useMembership } from '../membership/use-account';
 import { ChallengeNotices } from '../partner-codes/challenge-notices';
 import { UnconfirmedContactNotice } from '../partner-codes/contact-sheet';
@@ -24,7 +25,7 @@ export function AccountNotices() {
       {query.data?.status === 'frozen' && (
         <SupportNotice kind="frozen_account">{t('refusals.account_frozen')}</SupportNotice>
       )}
-      {balanceCents < 0 && <Notice>{t('home.negative', { cents: -balanceCents })}</Notice>}
+      {balanceCents < 0 && <NegativeBalanceNotice owedCents={-balanceCents} />}
       {card?.state === 'frozen' && (
         <Notice icon="freeze">
           {t(card.frozenByOwner ? 'refusals.frozen_by_owner' : 'card.isFrozen')}

@@ -9,6 +9,7 @@ import { AddMoneyButton, NoActivity } from '../activity/no-activity';
 import { TransactionRow } from '../activity/transaction-row';
 import { useLatestActivity } from '../activity/use-activity';
 import { Loaded } from '../connection/loaded';
+import { SavingsChip } from '../jars/home-parts';
 import { NoAccess } from '../membership/account-tab';
 import { useAccount, useMay, useMayAskForMore, useMembership } from '../membership/use-account';
 import { RewardsChip } from '../rewards/rewards-chip';
@@ -33,6 +34,7 @@ const FullHome = () => (
     hero={
       <>
         <MainFigure />
+        <SavingsChip />
         {useMay('view_all') && <RewardsChip />}
         <QuickActions />
       </>

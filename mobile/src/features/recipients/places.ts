@@ -1,5 +1,6 @@
 import {
   corridors,
+  countryOfDestination,
   institutionsOf,
   isCountry,
   payoutCurrencies,
@@ -22,16 +23,24 @@ export interface Place extends Option<string> {
   country?: Country;
 }
 
-export const badgeOf = (flagOf?: Country | 'EU'): BadgeProps =>
-  flagOf ? { flagOf } : { icon: 'wallet' };
+const badgeOf = (flagOf?: Country | 'EU'): BadgeProps => (flagOf ? { flagOf } : { icon: 'wallet' });
 
 /** The currencies that can be sent. Until the server has said which are switched off, that is all of them. */
-export function useOfferedCurrencies(): PayoutCurrency[] {
+function useOfferedCurrencies(): PayoutCurrency[] {
   const offered = useQuery(useApi().identity.terms.queryOptions()).data?.corridors;
   return useMemo(
     () => (offered?.length ? offered.map(({ currency }) => currency) : payoutCurrencies),
     [offered],
   );
+}
+
+export function useCurrencyOptions(): Option<PayoutCurrency>[] {
+  const { t } = useTranslation();
+  return useOfferedCurrencies().map((value) => ({
+    value,
+    label: t(`currencies.${value}.name`),
+    badge: badgeOf(value === 'EUR' ? 'EU' : countryOfDestination({ currency: value })),
+  }));
 }
 
 /** Every place, in the corridor table's order, and within a currency by name. */

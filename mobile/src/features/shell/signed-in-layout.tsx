@@ -58,6 +58,11 @@ const accountScreens: Partial<Record<string, Permission>> = {
   'bank/link': 'manage',
   'bank/withdraw': 'manage',
   'bank/[id]': 'manage',
+  'jars/index': 'view_all',
+  'jars/[id]/index': 'view_all',
+  'jars/new': 'manage',
+  'jars/[id]/edit': 'manage',
+  'jars/[id]/move': 'manage',
   'members/invite': 'manage',
   'members/[id]': 'manage',
 };

@@ -1,10 +1,4 @@
-import {
-  countryOfDestination,
-  describeRefusal,
-  isDomestic,
-  sizeRefusal,
-  type PayoutCurrency,
-} from '@family/core';
+import { describeRefusal, isDomestic, sizeRefusal, type PayoutCurrency } from '@family/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -18,7 +12,7 @@ import { Screen } from '../../ui/screen';
 import { SelectField } from '../../ui/select';
 import { Caption } from '../../ui/text';
 import { Loaded } from '../connection/loaded';
-import { badgeOf, useOfferedCurrencies } from '../recipients/places';
+import { useCurrencyOptions } from '../recipients/places';
 import { FiguresCard, PriceCard } from './figures';
 import { useAmountEntry } from './use-amount';
 
@@ -26,14 +20,9 @@ import { useAmountEntry } from './use-amount';
 export function PriceScreen() {
   const { t } = useTranslation();
   const linked = useLocalSearchParams().currency;
-  const offered = useOfferedCurrencies();
+  const options = useCurrencyOptions();
   const [chosen, setChosen] = useState(linked);
-  const currency = offered.find((each) => each === chosen) ?? offered[0] ?? 'USD';
-  const options = offered.map((value) => ({
-    value,
-    label: t(`currencies.${value}.name`),
-    badge: badgeOf(value === 'EUR' ? 'EU' : countryOfDestination({ currency: value })),
-  }));
+  const currency = (options.find(({ value }) => value === chosen) ?? options[0])?.value ?? 'USD';
 
   const entry = useAmountEntry(currency);
   const typed = entry.restedAmount;

@@ -27,6 +27,7 @@ function phrasesByTag({ t, day }: Words): [tag: string, ...phrases: string[]][] 
     ['rail:support', t('help.credit')],
     ['rail:correction', t('activity.correction')],
     ['rail:remainder', t('leaving.setAside')],
+    ['type:jar', t('jars.title'), t('jars.moved.in'), t('jars.moved.out')],
     ['type:card', t('statement.types.card')],
     ['type:send', t('activity.types.send'), t('statement.types.send'), t('transfer.title')],
     ['type:receive', t('activity.types.receive'), t('statement.types.receive')],

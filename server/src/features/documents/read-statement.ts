@@ -1,6 +1,7 @@
 import { plusDays } from '@family/core';
 import { min } from 'date-fns';
 import { sql, type InferResult, type NotNull } from 'kysely';
+import { savedCents } from '../../ledger/saved';
 import type { Database, Tx } from '../../platform/database';
 import { dayOf, startOf } from '../../platform/days';
 import { inPages } from '../../platform/in-pages';
@@ -23,6 +24,21 @@ export async function totalsBefore(db: Database, accountId: string, moment: Date
     .$narrowType<{ balanceCents: NotNull; feesCents: NotNull }>()
     .executeTakeFirst();
   return last ?? { balanceCents: 0, feesCents: 0 };
+}
+
+/** What an account's jars held just before a moment: what they hold now, less the moves since. */
+async function savedBefore(db: Database, accountId: string, moment: Date): Promise<number> {
+  const { cents } = await db
+    .selectFrom('accounts')
+    .select(
+      sql<number>`${savedCents} + (
+        select coalesce(sum(amount_cents), 0)::bigint from transactions
+        where account_id = accounts.id and user_id = owner_id and type = 'jar' and occurred_at >= ${moment}
+      )`.as('cents'),
+    )
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow();
+  return cents;
 }
 
 /** `period` is `YYYY-MM` or `YYYY`, by default in the zone that the account was opened in. */
@@ -48,11 +64,12 @@ export async function readStatement(
 
   const atNewYear = await totalsBefore(db, accountId, startOf(`${year}-01-01`, timeZone));
   const opening = await totalsBefore(db, accountId, start);
-  const { closing, snapshot } = await db
+  const { closing, closingSavedCents, snapshot } = await db
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (tx) => ({
       closing: await totalsBefore(tx, accountId, end),
+      closingSavedCents: await savedBefore(tx, accountId, end),
       snapshot: await snapshotOfRows(tx, accountId),
     }));
   // A long statement is read page by page. Rows that change meanwhile keep their first values.
@@ -90,6 +107,8 @@ export async function readStatement(
     lastDay: now >= start && now < end ? dayOf(now, timeZone) : plusDays(dayAfter, -1),
     openingCents: opening.balanceCents,
     closingCents: closing.balanceCents,
+    openingSavedCents: await savedBefore(db, accountId, start),
+    closingSavedCents,
     feeCents: closing.feesCents - opening.feesCents,
     yearFeeCents: closing.feesCents - atNewYear.feesCents,
     pages: pages(),

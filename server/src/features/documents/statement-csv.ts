@@ -83,6 +83,14 @@ export async function* statementCsv(statement: Statement, words: Words, reader: 
       balance: figure(statement.closingCents),
     },
   ]);
+  if (statement.closingSavedCents)
+    yield csv([
+      {
+        date: statement.lastDay,
+        type: t('statement.closingSaved'),
+        balance: figure(statement.closingSavedCents),
+      },
+    ]);
   if (!statement.isYear) return;
   yield csv(
     relatives.totals().map(({ name, cardCents, transferCents }) => ({

@@ -28,6 +28,7 @@ export function lineOf(row: StatementRow, timeZone: string, { t, day }: Words) {
   const knownRate = (original && fixedRateOf(original.currency)) ?? row.rate;
   const isBankRail =
     rail !== 'card' &&
+    rail !== 'jar' &&
     rail !== 'rewards' &&
     rail !== 'remainder' &&
     rail !== 'support' &&

@@ -60,6 +60,10 @@ export async function* statementPdf(
   pdf.skip();
   pdf.fact(t('statement.opening'), money(statement.openingCents));
   pdf.fact(t('statement.closing'), money(statement.closingCents), 'heading');
+  if (statement.openingSavedCents || statement.closingSavedCents) {
+    pdf.fact(t('statement.openingSaved'), money(statement.openingSavedCents));
+    pdf.fact(t('statement.closingSaved'), money(statement.closingSavedCents));
+  }
   if (!statement.isYear) pdf.fact(t('statement.monthFees'), money(statement.feeCents));
   pdf.fact(t('statement.yearFees'), money(statement.yearFeeCents));
   pdf.write('small', t('statement.whereToAsk', settings));

@@ -1,5 +1,6 @@
 import { isInUs, refuse, type Me } from '@family/core';
 import { sql } from 'kysely';
+import { savedCents } from '../../ledger/saved';
 import type { Database } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { agreementsOf } from '../customers/agreements';
@@ -31,7 +32,7 @@ export async function getMe(services: Services, actor: Actor): Promise<Me> {
       .select(['deviceSecretHash', 'knowsPin', 'knewOldPin'])
       .select(
         sql<number | null>`(
-          select nullif(balance_cents, 0) from accounts where owner_id = users.id and kyc_state <> 'approved'
+          select nullif(balance_cents + ${savedCents}, 0) from accounts where owner_id = users.id and kyc_state <> 'approved'
         )`.as('frozenCents'),
       )
       .select(

@@ -1,6 +1,7 @@
 import { Refused, type Deletion } from '@family/core';
 import { addYears, subDays } from 'date-fns';
 import { sql } from 'kysely';
+import { savedCents } from '../../ledger/saved';
 import type { Database } from '../../platform/database';
 import { warnOf } from '../../platform/log';
 import type { Actor, Services } from '../../services';
@@ -10,16 +11,21 @@ import { closingRewards } from '../rewards/pay-rewards';
 import { pricingOf } from '../transfers/prices';
 import { transferRows } from '../transfers/transfer-rows';
 
-/** The person's own account, if any. `leftCents` is its balance plus unpaid rewards. */
+/** The person's own account, if any. `leftCents` is its balance, its jars and its unpaid rewards. */
 export async function ownAccountOf(db: Database, userId: string, now: Date) {
   const account = await db
     .selectFrom('accounts')
     .selectAll()
+    .select(savedCents.as('savedCents'))
     .where('ownerId', '=', userId)
     .executeTakeFirst();
   if (!account) return undefined;
   const rewards = await closingRewards(db, account.id, now);
-  return { ...account, rewards, leftCents: account.balanceCents + rewards.cents };
+  return {
+    ...account,
+    rewards,
+    leftCents: account.balanceCents + account.savedCents + rewards.cents,
+  };
 }
 
 /** The smallest amount that the partner can pay out in dollars, and to each of this person's recipients. */

@@ -46,10 +46,8 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     .where('userId', '=', userId)
     .where('used', '=', sql.lit(false))
     .execute();
-  await tx
-    .deleteFrom('receivingDetails')
-    .where('accountId', 'in', ownAccountId(tx, userId))
-    .execute();
+  for (const table of ['receivingDetails', 'jars'] as const)
+    await tx.deleteFrom(table).where('accountId', 'in', ownAccountId(tx, userId)).execute();
   await tx
     .deleteFrom('limitRequests')
     .where(

@@ -6,6 +6,7 @@ import { inPages } from '../../platform/in-pages';
 import type { Actor, Services } from '../../services';
 import { casesOf, showCases } from '../cases/own-cases';
 import { consentsOf } from '../customers/agreements';
+import { jarRows } from '../jars/jar-rows';
 import { plansOf } from '../plans/plan-rows';
 import { recipientsOf } from '../recipients/saved-recipients';
 import { ownAccountId } from './erase';
@@ -72,6 +73,9 @@ async function* write(db: Database, actor: Actor) {
       .select(['amountCents', 'authorizationText', 'authorizedAt', 'ip'])
       .where('accountId', 'in', ownAccountId(db, userId))
       .execute(),
+    jars: (await jarRows(db).where('accountId', 'in', ownAccountId(db, userId)).execute()).map(
+      ({ name, balanceCents, goal, goalOn }) => ({ name, balanceCents, goal, goalOn }),
+    ),
     plans: await plansOf(db, actor).execute(),
     planOccurrences: await db
       .selectFrom('planOccurrences')

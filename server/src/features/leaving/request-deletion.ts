@@ -8,6 +8,7 @@ import { postTransactions } from '../activity/post-transactions';
 import { cancelCardOf } from '../cards/order-card';
 import { endMembership } from '../family/end-membership';
 import { deleteInvitationsOf } from '../family/invite';
+import { emptyJars } from '../jars/move-money';
 import { deletionRequestOf, withdrawDeletionRequest } from '../membership/deletion-requests';
 import { memberRows } from '../membership/members';
 import { notify } from '../notifications/notify';
@@ -53,6 +54,7 @@ export async function requestDeletion(
       if (account.status === 'frozen') refuse('account_frozen');
       if (leftCents < 0) refuse({ code: 'balance_owed', owedCents: -leftCents });
       await rewards.pay(tx);
+      await emptyJars(tx, await lockAccount(tx, accountId), { userId, now });
 
       if (leftCents > 0 && quoteId) {
         await requireWholeBalance(tx, { id: quoteId, userId }, leftCents);

@@ -4,7 +4,7 @@ import type { Services } from '../../services';
 import { activeMembers, maySeeActivityOf } from '../membership/access';
 import type { Change } from '../notifications/notify';
 
-const movesMoney = new Set<LiveSubject>(['deposit', 'transfer', 'purchase', 'reward']);
+const movesMoney = new Set<LiveSubject>(['deposit', 'jar', 'transfer', 'purchase', 'reward']);
 
 /** The socket message that a member gets about a change, limited to what they may see. */
 function messageForMember(

@@ -27,14 +27,16 @@ interface ClosingBalance {
   rewardRate: Rate;
 }
 
-/** Open accounts' positive balances at the end of a day: today's, less what was posted since. */
+/** Open accounts' positive balances at the end of a day, jars included: today's, less what was posted since. */
 const closingBalancesOn = (day: string, accounts: RawBuilder<boolean>) => sql<ClosingBalance>`
   select id as account_id, cents as balance_cents, reward_rate
   from (
-    select id, reward_rate, balance_cents - coalesce(since.cents, 0) as cents
+    select id, reward_rate, balance_cents + coalesce(saved.cents, 0) - coalesce(since.cents, 0) as cents
     from accounts left join (
+      select account_id as id, sum(cents)::bigint as cents from balances where ledger_account = 'jar' group by 1
+    ) as saved using (id) left join (
       select account_id as id, sum(amount_cents)::bigint as cents from entries
-      where posted_at >= ${endOf(day)} and coalesce(earns_from, posted_at) >= ${endOf(day)} and ledger_account = 'spendable'
+      where posted_at >= ${endOf(day)} and coalesce(earns_from, posted_at) >= ${endOf(day)} and ledger_account in ('spendable', 'jar')
       group by 1
     ) as since using (id)
     where ${accounts} and status <> 'closed' and coalesce(rewards_paid_through < ${day}, true)

@@ -1,0 +1,1 @@
+export { EditJarScreen as default } from '../../../../features/jars/edit-jar-screen';

@@ -1,0 +1,1 @@
+export { JarScreen as default } from '../../../../features/jars/jar-screen';

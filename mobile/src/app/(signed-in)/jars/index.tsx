@@ -1,0 +1,1 @@
+export { JarsScreen as default } from '../../../features/jars/jars-screen';

@@ -1,0 +1,1 @@
+export { NewJarScreen as default } from '../../../features/jars/edit-jar-screen';

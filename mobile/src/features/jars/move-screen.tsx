@@ -1,0 +1,77 @@
+import { jarMoveRefusal, refuse, type Jar, type JarDirection, type JarMove } from '@family/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { newId } from '../../api/new-id';
+import { useWrite } from '../../api/use-write';
+import { Screen } from '../../ui/screen';
+import { StatedAmountField, useStatedAmount } from '../../ui/stated-amount-field';
+import { Caption } from '../../ui/text';
+import { useConfirm } from '../confirmation/confirmation';
+import { MissingRecordScreen } from '../connection/missing-record-screen';
+import { WriteButton } from '../connection/notices';
+import { useAccount } from '../membership/use-account';
+import { useLinkedJar } from './use-jars';
+
+export function MoveScreen() {
+  const { t } = useTranslation();
+  const query = useLinkedJar();
+  const direction = useLocalSearchParams().direction === 'out' ? 'out' : 'in';
+  return query.data ? (
+    <Move jar={query.data} direction={direction} />
+  ) : (
+    <MissingRecordScreen title={t(`jars.move.${direction}`)} query={query} />
+  );
+}
+
+function Move({ jar, direction }: { jar: Jar; direction: JarDirection }) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const confirm = useConfirm();
+  const { query, balanceCents = 0 } = useAccount();
+  // Taking money out starts from what would bring a negative balance back to zero.
+  const owed =
+    direction === 'out' && balanceCents < 0
+      ? ({ minor: Math.min(-balanceCents, jar.balanceCents), currency: 'USD' } as const)
+      : null;
+  const amount = useStatedAmount(null, owed);
+  /** The last request. A retry of the same amount reuses its id, so a lost reply cannot move it twice. */
+  const [tried, setTried] = useState<JarMove>();
+
+  const move = useWrite(async () => {
+    const amountCents = amount.read()?.minor;
+    if (!amountCents) return;
+    const isRetry = tried?.amountCents === amountCents;
+    const refusal = jarMoveRefusal(
+      { direction, amountCents },
+      { status: query.data?.status ?? 'active', balanceCents, jarCents: jar.balanceCents },
+    );
+    if (refusal && !isRetry) refuse(refusal);
+
+    const request = isRetry ? tried : { id: jar.id, moveId: newId(), amountCents };
+    setTried(request);
+    const moved = await (direction === 'in'
+      ? api.jars.deposit.call(request)
+      : confirm(t('jars.takeOutPurpose', { cents: amountCents, name: jar.name }), (confirmation) =>
+          api.jars.withdraw.call({ ...request, confirmation }),
+        ));
+    if (moved) router.dismissTo(`/jars/${jar.id}`);
+  });
+
+  return (
+    <Screen
+      title={t(`jars.move.${direction}`)}
+      footer={<WriteButton write={move} label={t(`jars.move.${direction}`)} onPress={move.run} />}
+    >
+      <StatedAmountField
+        label={t(`jars.amount.${direction}`, { name: jar.name })}
+        hint={t('send.available', {
+          cents: direction === 'in' ? Math.max(balanceCents, 0) : jar.balanceCents,
+        })}
+        amount={amount}
+      />
+      <Caption>{t(direction === 'in' ? 'jars.about' : 'jars.outText')}</Caption>
+    </Screen>
+  );
+}
