@@ -48,6 +48,8 @@ const wording: { [Part in keyof Behaviour]: [string, Record<Behaviour[Part], str
     {
       approve: 'Are approved',
       reject: 'Are rejected',
+      ask: 'Ask for more',
+      refuse: 'Are refused for good',
       wait: 'Wait for me',
       fail: 'Fail to upload',
     },
@@ -64,8 +66,29 @@ const wording: { [Part in keyof Behaviour]: [string, Record<Behaviour[Part], str
       fail: 'Find the partner down',
     },
   ],
-  details: ['Receiving details', { work: 'Are issued', fail: 'Fail', hang: 'Hang' }],
-  cards: ['Card issuer', { work: 'Works', fail: 'Fails', hang: 'Hangs' }],
+  names: [
+    "Recipients' names",
+    {
+      match: 'Match',
+      close: 'Nearly match',
+      different: 'Differ',
+      pending: 'Are still being checked',
+      none: 'Are not checked',
+    },
+  ],
+  details: [
+    'Receiving details',
+    {
+      work: 'Are issued',
+      per_payment: 'Need a CLABE for each payment',
+      fail: 'Fail',
+      hang: 'Hang',
+    },
+  ],
+  cards: [
+    'Card issuer',
+    { work: 'Works', refuse: 'Refuses new holders', fail: 'Fails', hang: 'Hangs' },
+  ],
   events: [
     'Partner events',
     {

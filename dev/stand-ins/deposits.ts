@@ -136,7 +136,7 @@ export async function recordDeposit(
   row: { event: DepositEvent; changedAt: Date; dueAt?: Date | null },
 ): Promise<void> {
   const { depositId: id, customerId: account, revision } = row.event;
-  await lockCash(tx, account);
+  const heldCents = await lockCash(tx, account);
   const before = await tx
     .selectFrom('outside.deposits')
     .select('event')
@@ -150,7 +150,9 @@ export async function recordDeposit(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
     .execute();
   const cents = landedCents(row.event) - (before ? landedCents(before.event) : 0);
-  await moveCash(tx, { account, reference: id, cents });
+  // A returned bank debit takes the account no lower than zero.
+  const leastCents = row.event.rail === 'bank_debit' ? -Math.max(heldCents, 0) : -Infinity;
+  await moveCash(tx, { account, reference: id, cents: Math.max(cents, leastCents) });
 }
 
 export function dollarsFor(minor: number, currency: Currency): number {

@@ -20,6 +20,8 @@ create table consents (
 
 alter table users
   add phone text,
+  -- The failed sign-ins that we have reported to the bank partner since the last PIN reset.
+  add failures_reported integer not null default 0,
   -- What the identity check has asked for, and its reviewer's comment to the person.
   add kyc_needs text[] not null default '{}',
   add kyc_comment text,

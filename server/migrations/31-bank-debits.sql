@@ -1,4 +1,6 @@
 alter type posting_kind add value 'bank_proof';
+alter type posting_kind add value 'return_shortfall';
+alter type ledger_account add value 'owed_to_bank';
 
 alter table deposits
   -- For a bank debit, `partner_deposit_id` is our own id at the partner, and this is the partner's.

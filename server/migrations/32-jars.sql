@@ -12,3 +12,4 @@ create table jars (
 );
 create index on jars (account_id);
 create index on balances (account_id) where ledger_account = 'jar';
+create index on entries (jar_id, posted_at, seq) where jar_id is not null;

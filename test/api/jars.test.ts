@@ -147,3 +147,19 @@ test('rewards are the same to the cent however the money is split, and a stateme
     ]),
   );
 });
+
+test('a move into a jar can be asked about, but support cannot refund it', async () => {
+  const maria = await person({ balanceCents: 500_00 });
+  await jarWith(maria, 80_00);
+  const [{ id: transactionId }] = await maria.activity('?type=jar');
+  const about = { accountId: maria.accountId, transactionId, message: 'Where did it go?' };
+  expect(outcome(await maria.try('POST', '/v1/cases', { ...about, kind: 'not_mine' }))).toBe(
+    'invalid_input',
+  );
+  const { id: caseId } = await maria.post('/v1/cases', { ...about, kind: 'other' });
+  const answer = { caseId, answer: 'Sorry', creditCents: 80_00 };
+  expect((await maria.try('POST', '/dev/cases/answer', answer)).body).toMatchObject({
+    code: 'credit_too_large',
+    maxCents: 0,
+  });
+});

@@ -63,6 +63,23 @@ test.each([
   ]);
 });
 
+test('a pull that comes back after it was spent leaves Grid at zero, and the rest is booked as owed to Grid', async () => {
+  const { maria, debit } = await withBank();
+  await advance(300);
+  await grid.endDebit(debit.id);
+  const id = await maria.send({ sourceCents: 400_00 }, usBank);
+  await inTurn(2, () => advance(10));
+  await grid.completePayout(id);
+  await grid.endDebit(debit.id, 'R01');
+  await advance(3_600);
+
+  expect([await reconcile(), await reconcile()]).toEqual([[], []]);
+  expect(await maria.balance()).toBe(-400_00);
+  expect(await operatorOf({ services }).look('trial-balance')).toMatch(
+    /Owed to the bank partner\D+400\.00/,
+  );
+});
+
 test('where Grid has not enabled pulls, an operator is told, and the debit can still be cancelled', async () => {
   const { read } = await withBank();
   grid.failNext('POST /quotes', { status: 501, code: 'NOT_IMPLEMENTED' });

@@ -17,6 +17,7 @@ type Subject = Pick<Transaction, 'rail' | 'depositState' | 'transfer'>;
 /** The kinds of support case allowed for a transaction, or for the account if given null. */
 export function caseKindsFor(subject: Subject | null): CaseKind[] {
   if (!subject) return ['frozen_account', 'other'];
+  if (subject.rail === 'jar') return ['other'];
   return subject.depositState === 'held'
     ? ['held_deposit']
     : ['not_received', 'wrong_amount', 'not_mine', 'stop', 'other'];

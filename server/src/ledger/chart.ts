@@ -21,6 +21,7 @@ export const chartOfAccounts: Record<LedgerAccount, ChartLine> = {
   card_holds: { name: 'Card holds', group: 'liability' },
   payouts_in_flight: { name: 'Payouts in flight', group: 'liability' },
   owed_to_issuer: { name: 'Owed to the card issuer', group: 'liability' },
+  owed_to_bank: { name: 'Owed to the bank partner', group: 'liability' },
   owed_to_former_customers: { name: 'Owed to former customers', group: 'liability' },
 
   capital: { name: 'Capital paid in', group: 'equity' },

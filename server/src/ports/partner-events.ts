@@ -48,6 +48,8 @@ export interface DepositEvent {
   partnerAccountId: string;
   /** The dollars that it came to, if the partner converts it on arrival. Otherwise we must. */
   convertedCents?: number;
+  /** The partner has already refused to convert this amount, so it must not be credited in advance. */
+  conversionRefused?: boolean;
   sender: string;
   memo?: string;
   network?: string;

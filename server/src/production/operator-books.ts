@@ -80,6 +80,10 @@ function addReports({ program, connect, print, show }: CommandParts) {
           ]),
         ]),
       );
+      if (present.owedToBankCents > 0)
+        print(
+          `\nWe owe the bank partner ${dollars(present.owedToBankCents)} for returned debits. The surplus allows for that.`,
+        );
       const leftCents = present.surplusCents - overdrawnCents;
       if (overdrawnCents > 0)
         print(

@@ -12,7 +12,7 @@ async function openSettings() {
 test('each page of Settings opens', async () => {
   await openSettings();
   for (const [taps, words] of [
-    [[/^Profile/], 'Your name and address are as on your ID'],
+    [[/^Profile/], 'Your name is as on your ID'],
     [[/^Profile/, 'Change email'], "We'll send a code there"],
     [['Security'], 'This device'],
     [['Security', 'Forgot your PIN?'], 'Email me a code'],

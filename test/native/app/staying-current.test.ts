@@ -3,7 +3,7 @@ import { outside } from '../support/outside';
 import { phone } from '../support/phone';
 import { signedIn } from '../support/steps';
 import { appBecomes } from '../system/app-state';
-import { network } from '../system/network';
+import { holdReplies, network } from '../system/network';
 
 async function homeWithSilentSocket() {
   network.deliversSocketMessages = false;
@@ -25,8 +25,10 @@ test('pulling Home down shows a deposit that the socket could not deliver', asyn
   await phone.settle();
   phone.doesNotSee('$525.00');
 
+  const releaseReplies = holdReplies();
   await phone.pullToRefresh();
   expect(phone.isRefreshing()).toBe(true);
+  releaseReplies();
   await phone.sees('$525.00');
   await waitFor(() => expect(phone.isRefreshing()).toBe(false));
 });

@@ -12,7 +12,17 @@ const unanswered = new Set();
 
 export const requestsUnderWay = () => unanswered.size;
 
+let repliesReleased;
+
+/** Holds back the server's replies, as a slow network would, until the returned function is called. */
+export function holdReplies() {
+  const { promise, resolve } = Promise.withResolvers();
+  repliesReleased = promise;
+  return resolve;
+}
+
 export function resetNetwork() {
+  repliesReleased = undefined;
   network.deliversSocketMessages = true;
   for (const call of unanswered) call.cancel();
 }
@@ -59,6 +69,7 @@ class NativeRequest {
         headers: Object.entries(reply.headers),
         body: await buffer(reply),
       };
+      await repliesReleased;
     } finally {
       unanswered.delete(this);
     }

@@ -61,12 +61,13 @@ test.each([
   },
 );
 
-test('USDC that the rule-based account cannot forward is still credited, and we convert it', async () => {
+test('USDC that the rule-based account finds too small to forward is credited only once we have converted it', async () => {
   const maria = await withUsdcAddress();
   const moved = await watchBooks(maria);
   await maria.receive({ rail: 'usdc', amountMinor: 750_000 });
-  expect(await maria.balance()).toBe(75);
+  expect(await maria.balance()).toBe(0);
   await advance();
+  expect(await maria.balance()).toBe(75);
   expect(await moved()).toEqual({ atGrid: 75, inBooks: 75, exchange: 0 });
 });
 

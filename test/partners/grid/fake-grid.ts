@@ -179,6 +179,7 @@ export async function startFakeGrid({ webhookUrl } = {}) {
     askForMore: control((userId, errors, comment?) =>
       checks.sendBack(customerOf(userId), errors, comment),
     ),
+    documentsOf: (userId) => checks.documentsOf(customerOf(userId)),
 
     finishNameChecks(userId, nameCheck) {
       for (const account of externalAccountsOf(userId)) account.nameCheck = nameCheck;

@@ -1,3 +1,4 @@
+import { sampleIdentity } from '@family/dev';
 import { expect, test } from 'vitest';
 import { inTurn, outcome } from '../../support/outcomes';
 import { inSpain } from './samples';
@@ -20,6 +21,19 @@ test('what Grid finds missing is said at once, and a retry corrects the same cus
     idType: 'NON_US_TAX_ID',
     countryOfIssuance: 'PH',
   });
+});
+
+test('a passport replaces both sides of a rejected licence', async () => {
+  const maria = await applicant();
+  await maria.submit({ documentType: 'drivers_license', backPhoto: sampleIdentity.frontPhoto });
+  await grid.askForMore(maria.userId, [{ type: 'EXPIRED_DOCUMENT' }]);
+  await maria.submit({ documentType: 'passport' });
+  expect(
+    grid
+      .documentsOf(maria.userId)
+      .map(({ documentType }) => documentType)
+      .toSorted(),
+  ).toEqual(['PASSPORT', 'SELFIE']);
 });
 
 test('a late rejection of the first try does not decide the second', async () => {

@@ -252,7 +252,7 @@ export const notices = {
   },
   deletion_withdrawn: {
     subject: 'Your account stays open',
-    text: 'Your request for deletion was withdrawn, or its payout did not go. Nothing was erased. You can order a new card, and invite your family again.',
+    text: 'Your request for deletion was withdrawn, or its payout did not go. Nothing was erased. You can order a new card, and invite your family again. Any money from your jars is now in your balance.',
   },
   closing_payout_waiting: {
     subject: '{{cents, usd}} goes to {{name}} in 48 hours',

@@ -294,4 +294,5 @@ export const jars = {
   amount: { in: 'Into {{name}}', out: 'From {{name}}' },
   outText: "It goes back to the balance, where your family's cards can spend it.",
   takeOutPurpose: 'Take {{cents, usd}} out of {{name}}',
+  goalAmount: 'Goal',
 } as const;

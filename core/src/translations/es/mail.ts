@@ -247,7 +247,7 @@ export const notices = {
   },
   deletion_withdrawn: {
     subject: 'Tu cuenta sigue abierta',
-    text: 'Se retiró tu solicitud de eliminación, o su pago no se realizó. No se borró nada. Puedes pedir otra tarjeta e invitar de nuevo a tu familia.',
+    text: 'Se retiró tu solicitud de eliminación, o su pago no se realizó. No se borró nada. Puedes pedir otra tarjeta e invitar de nuevo a tu familia. El dinero que tuvieras ahorrado está ahora en tu saldo.',
   },
   closing_payout_waiting: {
     subject: '{{cents, usd}} irán a {{name}} en 48 horas',

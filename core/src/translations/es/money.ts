@@ -306,4 +306,5 @@ export const jars = {
   amount: { in: 'Para {{name}}', out: 'De {{name}}' },
   outText: 'Vuelve al saldo, donde las tarjetas de tu familia pueden gastarlo.',
   takeOutPurpose: 'Sacar {{cents, usd}} de {{name}}',
+  goalAmount: 'Meta',
 };

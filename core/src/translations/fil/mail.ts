@@ -250,7 +250,7 @@ export const notices = {
   },
   deletion_withdrawn: {
     subject: 'Mananatiling bukas ang account mo',
-    text: 'Binawi ang request mong magbura, o hindi natuloy ang payout nito. Walang nabura. Puwede kang kumuha ng bagong card at i-invite ulit ang pamilya mo.',
+    text: 'Binawi ang request mong magbura, o hindi natuloy ang payout nito. Walang nabura. Puwede kang kumuha ng bagong card at i-invite ulit ang pamilya mo. Nasa balance mo na ngayon ang anumang naipon mo.',
   },
   closing_payout_waiting: {
     subject: 'Mapupunta ang {{cents, usd}} kay {{name}} sa loob ng 48 oras',

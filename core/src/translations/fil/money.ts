@@ -307,4 +307,5 @@ export const jars = {
   amount: { in: 'Para sa {{name}}', out: 'Mula sa {{name}}' },
   outText: 'Babalik ito sa balance, kung saan magagastos ito ng mga card ng pamilya mo.',
   takeOutPurpose: 'Kumuha ng {{cents, usd}} sa {{name}}',
+  goalAmount: 'Target',
 };

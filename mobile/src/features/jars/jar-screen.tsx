@@ -67,21 +67,25 @@ function JarDetails({ jar }: { jar: Jar }) {
           {t('jars.reached')}
         </Notice>
       )}
-      {goal && progress && (
+      {goal && (
         <>
           <GoalProgress jar={jar} />
           <Card>
-            <Fact label={t('jars.short')} value={format.money(progress.shortCents)} />
+            {progress ? (
+              <Fact label={t('jars.short')} value={format.money(progress.shortCents)} />
+            ) : (
+              <Fact label={t('jars.goalAmount')} value={format.money(goal.minor, goal.currency)} />
+            )}
             {goalOn && <Fact label={t('jars.by')} value={format.calendarMonth(goalOn)} />}
-            {progress.monthlyCents !== null && (
+            {progress?.monthlyCents ? (
               <Fact
                 strong
                 label={t('jars.eachMonth')}
                 value={format.money(progress.monthlyCents)}
               />
-            )}
+            ) : null}
           </Card>
-          {!fixedRateOf(goal.currency) && <Caption>{t('jars.atTodaysRate')}</Caption>}
+          {progress && !fixedRateOf(goal.currency) && <Caption>{t('jars.atTodaysRate')}</Caption>}
         </>
       )}
     </Screen>

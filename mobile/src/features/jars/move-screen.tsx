@@ -1,10 +1,19 @@
-import { jarMoveRefusal, refuse, type Jar, type JarDirection, type JarMove } from '@family/core';
+import {
+  daysBetween,
+  jarMoveRefusal,
+  refuse,
+  Refused,
+  type Jar,
+  type JarDirection,
+  type JarMove,
+} from '@family/core';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
+import { useDraft } from '../../api/drafts';
 import { newId } from '../../api/new-id';
 import { useWrite } from '../../api/use-write';
+import { today } from '../../ui/format';
 import { Screen } from '../../ui/screen';
 import { StatedAmountField, useStatedAmount } from '../../ui/stated-amount-field';
 import { Caption } from '../../ui/text';
@@ -36,27 +45,36 @@ function Move({ jar, direction }: { jar: Jar; direction: JarDirection }) {
       ? ({ minor: Math.min(-balanceCents, jar.balanceCents), currency: 'USD' } as const)
       : null;
   const amount = useStatedAmount(null, owed);
-  /** The last request. A retry of the same amount reuses its id, so a lost reply cannot move it twice. */
-  const [tried, setTried] = useState<JarMove>();
+  // A move is saved before it is sent. After a lost reply, even a restart, the same amount reuses its id.
+  const unanswered = useDraft<JarMove & { day: string }>(`jar:${jar.id}:${direction}`);
 
   const move = useWrite(async () => {
     const amountCents = amount.read()?.minor;
     if (!amountCents) return;
-    const isRetry = tried?.amountCents === amountCents;
+    const tried = unanswered.read();
+    const isRetry = tried?.amountCents === amountCents && daysBetween(tried.day, today()) <= 1;
     const refusal = jarMoveRefusal(
       { direction, amountCents },
       { status: query.data?.status ?? 'active', balanceCents, jarCents: jar.balanceCents },
     );
     if (refusal && !isRetry) refuse(refusal);
 
-    const request = isRetry ? tried : { id: jar.id, moveId: newId(), amountCents };
-    setTried(request);
+    const request = isRetry ? tried : { id: jar.id, moveId: newId(), amountCents, day: today() };
+    function send(call: () => Promise<Jar>) {
+      unanswered.write(request);
+      return call().catch((error: unknown) => {
+        if (error instanceof Refused && !isRetry) unanswered.clear();
+        throw error;
+      });
+    }
     const moved = await (direction === 'in'
-      ? api.jars.deposit.call(request)
+      ? send(() => api.jars.deposit.call(request))
       : confirm(t('jars.takeOutPurpose', { cents: amountCents, name: jar.name }), (confirmation) =>
-          api.jars.withdraw.call({ ...request, confirmation }),
+          send(() => api.jars.withdraw.call({ ...request, confirmation })),
         ));
-    if (moved) router.dismissTo(`/jars/${jar.id}`);
+    if (!moved) return;
+    unanswered.clear();
+    router.dismissTo(`/jars/${jar.id}`);
   });
 
   return (

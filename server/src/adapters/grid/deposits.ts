@@ -118,6 +118,7 @@ export function depositEventOf(payment: Transaction, sentAt: string): PartnerEve
     originalMinor: paid.amount,
     originalCurrency: paid.currency.code,
     ...(isConverted && !leftUnconverted && { convertedCents: receivedAmount?.amount }),
+    ...(failureReason === 'SWEEP_AMOUNT_OUT_OF_RANGE' && { conversionRefused: true }),
     sender:
       details?.bankAccount?.accountHolderName ??
       source?.accountHolderName ??

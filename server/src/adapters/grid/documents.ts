@@ -1,5 +1,5 @@
 import type { IdentityAdditions, IdentityDocument } from '@family/core';
-import { string } from 'yup';
+import { string, type InferType } from 'yup';
 import { onError, type GridClient } from './client';
 import { objectWithId } from './parse';
 import { rejectionFor, type Shortfall } from './verdicts';
@@ -34,15 +34,36 @@ interface Image {
   fields: Record<string, string>;
 }
 
+type Stored = InferType<typeof uploaded>;
+
+const isSameSide = ({ documentType, side }: Stored, { fields }: Image) =>
+  documentType === fields.documentType && side === fields.side;
+
+function needMetBy({ documentType }: Stored): Image['need'] | undefined {
+  if (documentType === 'SELFIE') return 'selfie';
+  if (['PASSPORT', 'DRIVERS_LICENSE', 'NATIONAL_ID'].includes(documentType)) return 'document';
+  return Object.values<string>(documentTypes).includes(documentType) ? 'proofOfAddress' : undefined;
+}
+
 /** Uploads the photos. If Grid rejects any, returns why and which are needed again. */
 export async function uploadDocuments(grid: GridClient, given: Upload, signal: AbortSignal) {
   const holder = { documentHolder: given.customerId };
   const earlier = await grid.list('GET /documents', uploaded, { signal, query: holder });
 
-  async function upload({ need, jpeg, fields }: Image): Promise<Shortfall[]> {
-    const replaced = earlier.find(
-      ({ documentType, side }) => documentType === fields.documentType && side === fields.side,
-    );
+  const images = imagesOf(given);
+  // A rejected file counts against the customer until it is replaced, even by a document of another type.
+  const outdated = earlier.filter(
+    (stored) =>
+      images.some(({ need }) => need === needMetBy(stored)) &&
+      !images.some((image) => isSameSide(stored, image)),
+  );
+
+  async function upload(image: Image): Promise<Shortfall[]> {
+    const { need, jpeg, fields } = image;
+    const spare = outdated.findIndex((stored) => needMetBy(stored) === need);
+    const replaced =
+      earlier.find((stored) => isSameSide(stored, image)) ??
+      (spare < 0 ? undefined : outdated.splice(spare, 1)[0]);
     const sending = replaced
       ? grid.send(`PUT /documents/${replaced.id}`, { signal, body: formOf(jpeg, fields) })
       : grid.send('POST /documents', { signal, body: formOf(jpeg, { ...fields, ...holder }) });
@@ -50,7 +71,10 @@ export async function uploadDocuments(grid: GridClient, given: Upload, signal: A
     return rejection ? [{ rejection, need }] : [];
   }
 
-  const shortfalls = (await Promise.all(imagesOf(given).map(upload))).flat();
+  const shortfalls = (await Promise.all(images.map(upload))).flat();
+  // Grid can refuse to delete a file that it has reviewed.
+  for (const { id } of outdated)
+    await grid.send(`DELETE /documents/${id}`, { signal }).catch(onError({ 404: null, 409: null }));
   return shortfalls.length > 0 ? rejectionFor(shortfalls) : null;
 }
 

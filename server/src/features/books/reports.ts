@@ -1,5 +1,6 @@
 import { differenceInDays, differenceInHours, subHours } from 'date-fns';
 import { sql } from 'kysely';
+import { savedCents } from '../../ledger/saved';
 import {
   dailyTrialBalances,
   readTrialBalance,
@@ -33,12 +34,14 @@ export function coverageOf(lines: TrialBalance) {
   const familyCents = debitOf(lines, 'family_cash', 'unconverted_deposits');
   const platformCents = debitOf(lines, 'platform_cash');
   const issuerCents = debitOf(lines, 'issuer_cash', 'owed_to_issuer');
+  const owedToBankCents = balanceOf(lines, 'owed_to_bank');
   return {
     owedCents,
     familyCents,
     platformCents,
     issuerCents,
-    surplusCents: familyCents + platformCents + issuerCents - owedCents,
+    owedToBankCents,
+    surplusCents: familyCents + platformCents + issuerCents - owedCents - owedToBankCents,
   };
 }
 
@@ -47,7 +50,11 @@ export async function dailyReport(db: Database, now: Date, days: number) {
   const past = await dailyTrialBalances(db, subHours(now, 24 * days));
   const { overdrawnCents } = await db
     .selectFrom('accounts')
-    .select(sql<number>`coalesce(-sum(balance_cents), 0)::bigint`.as('overdrawnCents'))
+    .select(
+      sql<number>`coalesce(-sum(least(balance_cents + ${savedCents}, 0)), 0)::bigint`.as(
+        'overdrawnCents',
+      ),
+    )
     .where('balanceCents', '<', 0)
     .executeTakeFirstOrThrow();
   return {
@@ -56,7 +63,7 @@ export async function dailyReport(db: Database, now: Date, days: number) {
       ...coverageOf(lines),
     })),
     present: coverageOf(await readTrialBalance(db)),
-    /** Negative balances, which reduce what is owed above but may never be repaid. */
+    /** Negative balances that no jar covers. They reduce what is owed above, but may never be repaid. */
     overdrawnCents,
   };
 }

@@ -20,7 +20,7 @@ const netCostCents = sql<number>`(
 
 type LockedCase = Locked<{ id: string }>;
 
-/** The most that support may credit: 0 for a refund or pending payment. */
+/** The most that support may credit: 0 for a refund, a pending payment or a move to or from a jar. */
 export async function mostCreditCents(tx: Tx, { id: caseId }: LockedCase): Promise<number> {
   const { amountCents, cents, dueAt, state, type } = await tx
     .selectFrom('cases')
@@ -29,7 +29,7 @@ export async function mostCreditCents(tx: Tx, { id: caseId }: LockedCase): Promi
     .select(['cases.amountCents', 'dueAt', 'transactions.state', 'type', netCostCents.as('cents')])
     .where('cases.id', '=', caseId)
     .executeTakeFirstOrThrow();
-  if (dueAt || state === 'pending' || type === 'reversal') return 0;
+  if (dueAt || state === 'pending' || type === 'reversal' || type === 'jar') return 0;
   return amountCents !== null && amountCents < 0 ? Math.max(cents, 0) : MAX_GOODWILL_CENTS;
 }
 

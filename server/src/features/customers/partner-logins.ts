@@ -2,10 +2,11 @@ import { subDays } from 'date-fns';
 import type { Updateable } from 'kysely';
 import type { Database, Tx } from '../../platform/database';
 import { forEachDue } from '../../platform/due-work';
+import { enqueue } from '../../platform/jobs';
 import { warnOf } from '../../platform/log';
 import type { PartnerLogins } from '../../platform/tables';
 import type { SecurityEvent } from '../../ports/challenger';
-import type { Services } from '../../services';
+import type { Actor, Caller, Services } from '../../services';
 import { notify } from '../notifications/notify';
 
 // In the EU, the bank partner holds euros and USDC for a customer only while they are logged in
@@ -65,6 +66,26 @@ declare global {
       reportSecurityEvent: { userId: string; event: SecurityEvent; ip: string };
     }
   }
+}
+
+/** The partner locks a customer out at the fifth report, however far apart, and a thief must not be able to cause that. */
+const MOST_FAILURES_REPORTED = 4;
+
+export async function reportFailedSignIn(tx: Tx, { userId, ip }: Actor & Caller): Promise<void> {
+  const { numUpdatedRows } = await tx
+    .updateTable('users')
+    .set((eb) => ({ failuresReported: eb('failuresReported', '+', 1) }))
+    .where('id', '=', userId)
+    .where('failuresReported', '<', MOST_FAILURES_REPORTED)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0n)
+    await enqueue(tx, 'reportSecurityEvent', { userId, ip, event: 'failed_sign_in' });
+}
+
+/** This report also clears the partner's count of failures. */
+export async function reportPinReset(tx: Tx, { userId, ip }: Actor & Caller): Promise<void> {
+  await tx.updateTable('users').set({ failuresReported: 0 }).where('id', '=', userId).execute();
+  await enqueue(tx, 'reportSecurityEvent', { userId, ip, event: 'pin_reset' });
 }
 
 export async function reportSecurityEvent(

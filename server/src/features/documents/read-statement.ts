@@ -1,7 +1,6 @@
 import { plusDays } from '@family/core';
 import { min } from 'date-fns';
 import { sql, type InferResult, type NotNull } from 'kysely';
-import { savedCents } from '../../ledger/saved';
 import type { Database, Tx } from '../../platform/database';
 import { dayOf, startOf } from '../../platform/days';
 import { inPages } from '../../platform/in-pages';
@@ -26,17 +25,18 @@ export async function totalsBefore(db: Database, accountId: string, moment: Date
   return last ?? { balanceCents: 0, feesCents: 0 };
 }
 
-/** What an account's jars held just before a moment: what they hold now, less the moves since. */
+/** What an account's jars, including any since deleted, held just before a moment. */
 async function savedBefore(db: Database, accountId: string, moment: Date): Promise<number> {
   const { cents } = await db
-    .selectFrom('accounts')
+    .selectFrom('balances')
     .select(
-      sql<number>`${savedCents} + (
-        select coalesce(sum(amount_cents), 0)::bigint from transactions
-        where account_id = accounts.id and user_id = owner_id and type = 'jar' and occurred_at >= ${moment}
-      )`.as('cents'),
+      sql<number>`coalesce(sum((
+        select balance_cents from entries where jar_id = balances.jar_id and posted_at < ${moment}
+        order by posted_at desc, seq desc limit 1
+      )), 0)::bigint`.as('cents'),
     )
-    .where('id', '=', accountId)
+    .where('accountId', '=', accountId)
+    .where('ledgerAccount', '=', 'jar')
     .executeTakeFirstOrThrow();
   return cents;
 }

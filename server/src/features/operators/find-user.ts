@@ -1,6 +1,7 @@
 import { cleanText, field, parseEmail } from '@family/core';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { savedCents } from '../../ledger/saved';
 import type { Services } from '../../services';
 import { withOperatorLog, type Operator } from './operator-log';
 
@@ -27,6 +28,7 @@ export async function findUsers(services: Services, operator: Operator, text: st
           .selectFrom('memberships')
           .innerJoin('accounts', 'accounts.id', 'accountId')
           .select(['accounts.id', 'role', 'memberships.state', 'status', 'balanceCents as cents'])
+          .select(savedCents.as('savedCents'))
           .whereRef('memberships.userId', '=', 'users.id'),
       ).as('accounts'),
     )

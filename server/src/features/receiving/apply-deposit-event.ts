@@ -65,6 +65,7 @@ export async function applyDepositEvent(
     reportedRevision: event.revision,
     landedCents: currency === 'USD' ? minor : (event.convertedCents ?? null),
     convertedCents: known?.convertedCents ?? null,
+    conversionRefused: event.conversionRefused,
   };
   if (!known && rail === 'spei') await markPaid(tx, account, minor);
   await moveDeposit(tx, facts, { known, now: clock.now() });

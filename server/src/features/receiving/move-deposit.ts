@@ -6,6 +6,7 @@ import { post } from '../../ledger/post';
 import type { Database, Tx } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
 import { timelineWith } from '../../platform/timeline';
+import type { DepositEvent } from '../../ports/partner-events';
 import { postTransactions, type Row } from '../activity/post-transactions';
 import { referenceOf } from '../activity/reference';
 import { openUnauthorizedDebitCase } from '../cases/open-case';
@@ -35,7 +36,8 @@ type Facts = Locked<
     | 'reportedRevision'
     | 'landedCents'
     | 'convertedCents'
-  >
+  > &
+    Pick<DepositEvent, 'conversionRefused'>
 >;
 
 const stateOfFirstRow = {
@@ -130,11 +132,11 @@ async function valueOf(
   const { reportedState: state, minor, currency } = facts;
   const amountCents = fixedCentsOf(minor, currency) ?? facts.landedCents ?? facts.convertedCents;
   if (amountCents !== null) {
-    // We credit USDC ahead of converting it, unless its owner could stop the conversion.
+    // We credit USDC ahead of converting it, unless the partner or the owner could stop the conversion.
     const mustWait =
       awaitsConversion(facts) &&
       known?.state !== 'completed' &&
-      (await usesPartnerCodes(db, facts.userId));
+      (facts.conversionRefused || (await usesPartnerCodes(db, facts.userId)));
     return { state: mustWait ? 'pending' : state, amountCents };
   }
 

@@ -12,6 +12,7 @@ import { applyFoundEvent } from '../partner-events/webhook-inbox';
 import { convertNewDeposits } from '../receiving/advance-due-deposits';
 import { cashDifferences, differences, type Difference } from './differences';
 import { importStatement } from './import-statement';
+import { bookReturnShortfalls } from './return-shortfalls';
 
 // Reconciling with a partner has three steps:
 // 1. Apply an event for everything that has changed there, in case its webhook was lost.
@@ -75,6 +76,7 @@ async function reconcileBank(services: Services, period: Period): Promise<void> 
     .where('unmatchedCash.cashAccount', '<>', 'issuer')
     .execute();
   await askAbout(services, unmatched, (reference) => payments.findPayment(reference, timeLimit()));
+  await bookReturnShortfalls(services);
 }
 
 async function reconcileIssuer(services: Services, period: Period): Promise<void> {

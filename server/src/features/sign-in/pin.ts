@@ -2,9 +2,9 @@ import { PIN_TRIES, pinLockMinutes, refuse, type Refusal } from '@family/core';
 import { addMinutes } from 'date-fns';
 import { lockUser } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
-import { enqueue } from '../../platform/jobs';
 import { sameHash } from '../../platform/secrets';
 import type { Actor, Caller, Services } from '../../services';
+import { reportFailedSignIn } from '../customers/partner-logins';
 import { notify } from '../notifications/notify';
 
 export const hashPin = ({ hash }: Services, userId: string, pin: string) =>
@@ -74,13 +74,7 @@ export async function checkPin(
     const minutes = pinLockMinutes(pinMisses);
     const pinLockedUntil = minutes > 0 ? addMinutes(now, minutes) : null;
     await count.save({ pinMisses, pinLockedUntil });
-    // The partner locks a customer out at the fifth report, and a thief must not be able to cause that.
-    if (!count.knowsPin && pinMisses < PIN_TRIES)
-      await enqueue(tx, 'reportSecurityEvent', {
-        userId: actor.userId,
-        ip: actor.ip,
-        event: 'failed_sign_in',
-      });
+    if (!count.knowsPin) await reportFailedSignIn(tx, actor);
     return pinLockedUntil
       ? locked(pinLockedUntil)
       : { code: 'pin_wrong', triesLeft: PIN_TRIES - pinMisses };

@@ -3,11 +3,11 @@ import { addHours } from 'date-fns';
 import { sql } from 'kysely';
 import { lockUser } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
-import { enqueue } from '../../platform/jobs';
 import { sameHash } from '../../platform/secrets';
 import type { KycState } from '../../platform/tables';
 import { wordsForDevice } from '../../platform/words';
 import type { Actor, Caller, Services } from '../../services';
+import { reportPinReset } from '../customers/partner-logins';
 import { activeMembers } from '../membership/access';
 import { notify } from '../notifications/notify';
 import { redeemCode, sendCode } from './email-codes';
@@ -74,7 +74,7 @@ export async function resetPin(
       await startResetHold(tx, userId, now);
     }
     await setPin(services, tx, actor, proof.newPin);
-    await enqueue(tx, 'reportSecurityEvent', { userId, ip: actor.ip, event: 'pin_reset' });
+    await reportPinReset(tx, actor);
     await notify(tx, {
       about: 'identity',
       id: userId,

@@ -66,7 +66,9 @@ export function fakeQuotes({ now, emit, conditions, customers, accounts, adjust,
     const [from, to] = [quote.source, quote.destination].map(accountAt);
     const change = (...statuses) => statuses.includes(status) - statuses.includes(quote.status);
     adjust(from, -change('PROCESSING', 'COMPLETED') * quote.totalSendingAmount, transaction.id);
-    adjust(to, change('COMPLETED') * quote.totalReceivingAmount, transaction.id);
+    // A returned pull takes the account no lower than zero.
+    const least = isPull(quote) ? -to.minor : -Infinity;
+    adjust(to, Math.max(change('COMPLETED') * quote.totalReceivingAmount, least), transaction.id);
     Object.assign(quote, { status, scaChallenge: undefined });
     // An incoming transaction has its own list of reasons, with none for an unanswered code.
     Object.assign(transaction, { status, updatedAt: now() }, !to.type && { failureReason });

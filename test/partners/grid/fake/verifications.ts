@@ -97,9 +97,17 @@ export function fakeVerifications({ now, emit, conditions, customers, openAccoun
     'PUT /documents/:id': ({ id, body }) =>
       keepDocument(
         documents.find((each) => each.id === id),
-        body,
+        { side: undefined, ...body },
         200,
       ),
+
+    'DELETE /documents/:id': ({ id }) => {
+      documents.splice(
+        documents.findIndex((each) => each.id === id),
+        1,
+      );
+      return [204];
+    },
 
     'GET /verifications': ({ query }) =>
       page([verifications.get(query.customerId) ?? []].flat(), query, conditions.largestPage),
@@ -121,6 +129,7 @@ export function fakeVerifications({ now, emit, conditions, customers, openAccoun
   return {
     routes,
     decide,
+    documentsOf: ({ id }) => documents.filter(({ documentHolder }) => documentHolder === id),
     sendBack: ({ id }, errors, comment) => setVerification(id, 'RESOLVE_ERRORS', errors, comment),
   };
 }
