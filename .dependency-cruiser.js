@@ -2,7 +2,7 @@
 const featureOrder = {
   server: [
     ['notifications'],
-    ['customers'],
+    ['customers', 'rates'],
     ['membership', 'recipients'],
     ['sign-in', 'activity', 'settlement'],
     ['rewards', 'jars', 'partner-codes', 'allowances', 'live'],
@@ -24,11 +24,12 @@ const featureOrder = {
       'receiving',
       'rewards',
       'jars',
+      'rates',
       'documents',
       'cases',
     ],
     ['identity', 'activity', 'cards', 'settings'],
-    ['transfers', 'family'],
+    ['transfers', 'family', 'overview'],
     ['plans', 'banks', 'leaving'],
     ['home', 'shell'],
   ],

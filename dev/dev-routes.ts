@@ -6,13 +6,15 @@ import {
   depositRails,
   depositStates,
   field,
+  floatingCurrencies,
   identityNeeds,
+  parseRate,
   payoutCurrencies,
   refuse,
   rejectionReasons,
   visibilities,
 } from '@family/core';
-import { answerCase, reconcileNow } from '@family/server';
+import { answerCase, reconcileNow, refreshDueRates } from '@family/server';
 import { number, type AnyObjectSchema, type InferType } from 'yup';
 import { fundIssuer, payInCapital } from './funding';
 import { approvedPerson, deposit, ownerIdOf } from './people';
@@ -88,6 +90,7 @@ const bodies = {
     amountCents: number().strict().required().integer().min(-1e12).max(1e12),
     reference: line(100),
   }),
+  rate: group({ currency: choice(floatingCurrencies).required(), rate: line(20).required() }),
   payoutReturn: group({ transferId: id() }),
   clock: group({ advanceSeconds: number().strict().required().min(0).max(TEN_YEARS_IN_SECONDS) }),
   behaviour: group(
@@ -156,6 +159,19 @@ export function serveDevRoutes(world: World): void {
   });
   http.post('/dev/reconcile', async () => ({ differences: await reconcileNow(world.services) }));
   control('clock', bodies.clock, ({ advanceSeconds }) => world.advance(advanceSeconds));
+  control('rates', bodies.rate, async ({ currency, rate }) => {
+    const parsed = parseRate(rate, { currency, locale: 'en-US' });
+    if (!parsed.ok) refuse({ code: 'invalid_input', fields: { rate: parsed.reason } });
+    await world.behave({
+      chosenRates: { ...outside.behaviour.chosenRates, [currency]: parsed.value },
+    });
+    // The server would otherwise take up to 15 minutes to notice.
+    await world.services.db
+      .updateTable('recentRates')
+      .set({ dueAt: outside.clock.now() })
+      .execute();
+    await refreshDueRates(world.services, outside.clock.now());
+  });
   control('behaviour', bodies.behaviour, (changes) => world.behave(changes));
 
   http.get<{ Querystring: { to?: string } }>('/dev/mail', ({ query }) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { plusMonths } from '@family/core';
+import { plusDays, plusMonths } from '@family/core';
 import { proofCodeOf } from '@family/server';
 import { eachMonthOfInterval, subDays, subMonths } from 'date-fns';
 import { pino } from 'pino';
@@ -65,6 +65,22 @@ async function addBankAndSavings(world: World): Promise<void> {
     goalOn,
   });
   await api.jars.deposit({ id: jar.id, moveId: randomUUID(), amountCents: 300_00 });
+
+  const { items } = await api.recipients.list();
+  await api.plans.save({
+    id: randomUUID(),
+    accountId,
+    sends: items.flatMap(({ id: recipientId, nickname }) =>
+      nickname === 'Nanay' ? { recipientId, targetMinor: 5_000_00 } : [],
+    ),
+    savings: [{ jarId: jar.id, amountCents: 50_00 }],
+    repeat: 'monthly',
+    startsOn: plusDays(new Date().toISOString().slice(0, 10), 5),
+    timeZone: 'America/Los_Angeles',
+    automatic: { maxCents: 150_00 },
+    confirmation: { pin },
+  });
+  await api.rates.addAlert({ currency: 'PHP', rate: '58' });
 }
 
 async function signInFamily(world: World) {

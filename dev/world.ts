@@ -113,6 +113,8 @@ export async function createWorld({
     postWebhook,
     runDue,
 
+    /** Has the stand-ins do what is due, without the server's own tasks. */
+    runPartners: () => partners.runDue(),
     /** Leaves the queue to other servers. */
     stopJobs: () => jobs.stop(),
 

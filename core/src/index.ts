@@ -24,6 +24,8 @@ export * from './contract/recipients';
 export type * from './contract/rewards';
 export * from './contract/banks';
 export type * from './contract/jars';
+export * from './contract/overview';
+export * from './contract/rates';
 export * from './contract/sign-in';
 export { check, checked } from './contract/schema';
 export type { Terms } from './contract/terms';
@@ -53,7 +55,7 @@ export * from './input/phone';
 export * from './input/search';
 export { cleanNumber, cleanParagraphs, cleanText, withPlainLetters } from './input/text';
 
-export { isInUs } from './institutions/addresses';
+export { isInEu, isInUs } from './institutions/addresses';
 export * from './institutions/states';
 export type { Institution } from './institutions/institution';
 
@@ -66,6 +68,7 @@ export * from './refusals';
 
 export * from './rules/access';
 export * from './rules/allowances';
+export * from './rules/automatic-plan';
 export * from './rules/bank-debit';
 export * from './rules/days';
 export * from './rules/jars';

@@ -63,6 +63,9 @@ export const refusalStatus = {
   too_many_plans: 422,
   too_many_banks: 422,
   too_many_jars: 422,
+  too_many_alerts: 422,
+  plan_too_costly: 422,
+  plan_needs_code: 422,
   too_much_to_move: 422,
   debit_limit: 422,
   too_many_open_requests: 422,
@@ -111,6 +114,8 @@ interface Details {
   too_many_plans: { most: number };
   too_many_banks: { most: number };
   too_many_jars: { most: number };
+  too_many_alerts: { most: number };
+  plan_too_costly: { costCents: number; maxCents: number };
   too_much_to_move: { maxCents: number };
   bank_code_wrong: { triesLeft: number };
   debit_limit: { leftCents: number; dailyLimitCents: number };

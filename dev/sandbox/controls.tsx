@@ -1,5 +1,5 @@
 import { useActionState, type ReactNode } from 'react';
-import type { Behaviour } from '../stand-ins/behaviour';
+import type { Modes } from '../stand-ins/behaviour';
 
 /** Calls one of the dev routes. */
 export async function tell(path: string, body: object): Promise<unknown> {
@@ -42,7 +42,7 @@ export function Action({ label, act, main, disabled, children }: ActionProps) {
   );
 }
 
-const wording: { [Part in keyof Behaviour]: [string, Record<Behaviour[Part], string>] } = {
+const wording: { [Part in keyof Modes]: [string, Record<Modes[Part], string>] } = {
   identity: [
     'New identity checks',
     {
@@ -103,7 +103,7 @@ const wording: { [Part in keyof Behaviour]: [string, Record<Behaviour[Part], str
   mail: ['Mail', { work: 'Works', fail: 'Fails' }],
 };
 
-export function Mode({ part, behaviour }: { part: keyof Behaviour; behaviour: Behaviour }) {
+export function Mode({ part, behaviour }: { part: keyof Modes; behaviour: Modes }) {
   const [label, modes] = wording[part];
   return (
     <label>

@@ -1,4 +1,4 @@
-import { identityNeeds } from '@family/core';
+import { floatingCurrencies, identityNeeds } from '@family/core';
 import type { SandboxState } from '../sandbox-state';
 import { money } from './amounts';
 import { Action, Mode, Options, Panel, tell } from './controls';
@@ -142,6 +142,25 @@ export const SupportPanel = ({ state }: Props) => (
         </li>
       ))}
     </ul>
+  </Panel>
+);
+
+export const RatesPanel = () => (
+  <Panel title="Exchange rates">
+    <Action label="Move the rate" act={(form) => tell('rates', Object.fromEntries(form))}>
+      <label>
+        A dollar buys
+        <input name="rate" defaultValue="58" inputMode="decimal" size={8} />
+      </label>
+      <label>
+        Of
+        <select name="currency">
+          {floatingCurrencies.map((currency) => (
+            <option key={currency}>{currency}</option>
+          ))}
+        </select>
+      </label>
+    </Action>
   </Panel>
 );
 

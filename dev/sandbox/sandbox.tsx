@@ -10,6 +10,7 @@ import {
   IdentityPanel,
   MailPanel,
   PayoutsPanel,
+  RatesPanel,
   SupportPanel,
 } from './panels';
 import { Phone, phoneNames, tellPhone, useReadyPhones } from './phone';
@@ -81,6 +82,7 @@ export function Sandbox() {
             <PayoutsPanel state={state} />
             <IdentityPanel state={state} />
             <SupportPanel state={state} />
+            <RatesPanel />
             <FaultsPanel state={state} />
             <BooksPanel state={state} />
           </div>

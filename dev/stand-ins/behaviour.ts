@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { nameChecks } from '@family/core';
+import { nameChecks, type Rate } from '@family/core';
 
 /** How each stand-in can be told to behave. The first is how it starts. */
 export const modes = {
@@ -14,7 +14,12 @@ export const modes = {
   push: ['work', 'fail'],
 } as const;
 
-export type Behaviour = { -readonly [Part in keyof typeof modes]: (typeof modes)[Part][number] };
+export type Modes = { -readonly [Part in keyof typeof modes]: (typeof modes)[Part][number] };
+
+export interface Behaviour extends Modes {
+  /** The rates that have been set by hand, by currency. */
+  chosenRates: Partial<Record<string, Rate>>;
+}
 
 export const normalBehaviour: Behaviour = {
   identity: 'approve',
@@ -26,6 +31,7 @@ export const normalBehaviour: Behaviour = {
   events: 'deliver',
   mail: 'work',
   push: 'work',
+  chosenRates: {},
 };
 
 /** Fails at once, or hangs until the caller gives up, if `mode` says so. */

@@ -1,10 +1,7 @@
+import { isInEu } from '@family/core';
 import type { Customers } from '@family/server';
 import { misbehave } from './behaviour';
 import type { Surroundings } from './surroundings';
-
-const euCountries = new Set(
-  'AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK'.split(' '),
-);
 
 export const customerIdOf = (userId: string) => `customer-${userId}`;
 
@@ -29,7 +26,7 @@ export const customerCalls = ({ store, behaviour }: Surroundings): Customers => 
   listAgreements: () => Promise.resolve(sampleAgreements),
 
   async registerCustomer({ userId, email, phone, country }) {
-    const row = { id: customerIdOf(userId), email, phone, inEu: euCountries.has(country) };
+    const row = { id: customerIdOf(userId), email, phone, inEu: isInEu(country) };
     await store
       .insertInto('outside.customers')
       .values(row)

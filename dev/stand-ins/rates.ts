@@ -12,6 +12,8 @@ const movedRates: Partial<Record<string, Rate>> = {
 export const ratesStandIn = ({ behaviour }: Surroundings): Rates => ({
   async getRate(from, to, signal) {
     await misbehave(behaviour.rates, signal);
+    const chosen = behaviour.chosenRates[to];
+    if (chosen) return chosen;
     const rate = await bundledRates.getRate(from, to, signal);
     return behaviour.rates === 'moved' ? (movedRates[to] ?? shareOfRate(rate, 992, 1_000)) : rate;
   },

@@ -30,15 +30,17 @@ import {
   mailClosedAccountBalance,
 } from './features/leaving/advance-due-deletions';
 import { leavingRoutes } from './features/leaving/routes';
-import { refreshDueRates } from './features/membership/recent-rates';
 import { accountRoutes } from './features/membership/routes';
 import { deliverNotices, forgetGoneDevices } from './features/notifications/deliver-notices';
 import { enqueuePooledNotices } from './features/notifications/notify';
 import { notificationRoutes } from './features/notifications/routes';
 import { challengeRoutes } from './features/partner-codes/routes';
 import { retryDueEvents } from './features/partner-events/webhook-inbox';
-import { offerDuePlans } from './features/plans/offer-plans';
+import { advanceDuePlans } from './features/plans/advance-due-plans';
+import { endOutdatedAuthorizations, mailPlanAuthorization } from './features/plans/authorization';
 import { planRoutes } from './features/plans/routes';
+import { refreshDueRates } from './features/rates/recent-rates';
+import { rateRoutes } from './features/rates/routes';
 import { advanceDueDeposits } from './features/receiving/advance-due-deposits';
 import { issueDueDetails } from './features/receiving/receiving-details';
 import { partnerLoginRoutes, receivingRoutes } from './features/receiving/routes';
@@ -65,6 +67,7 @@ export const router = {
   recipients: recipientRoutes,
   transfers: transferRoutes,
   plans: planRoutes,
+  rates: rateRoutes,
   documents: documentRoutes,
   cases: caseRoutes,
   challenges: { ...challengeRoutes, ...partnerLoginRoutes },
@@ -91,7 +94,7 @@ export const dueWork = [
   checkDueHolds,
   refreshDueRates,
   convertDueLimits,
-  offerDuePlans,
+  advanceDuePlans,
   runDueRewards,
   advanceDueDeletions,
   retryDueEvents,
@@ -115,6 +118,8 @@ export const jobsOf = (services: Services): TaskList => ({
   mailFinalReceipt: (job) => mailFinalReceipt(services, job),
   mailDepositReceipt: (job) => mailDepositReceipt(services, job),
   mailAuthorization: (job) => mailAuthorization(services, job),
+  mailPlanAuthorization: (job) => mailPlanAuthorization(services, job),
+  endOutdatedAuthorizations: (job) => endOutdatedAuthorizations(services, job),
   mailStatement: (job) => mailStatement(services, job),
   reportSecurityEvent: (job) => reportSecurityEvent(services, job),
   mailClosedAccountBalance: (job) => mailClosedAccountBalance(services, job),

@@ -28,25 +28,30 @@ export const guarded = routes.use(async ({ context, procedure, next }, input) =>
   const { services } = context;
   const actor = { ...(await authenticateRequest(services, context)), ip: context.ip };
   const { guard, decidesResetHold } = procedure['~orpc'].meta;
-  if (guard === 'pin' || (guard === 'pin_if_set' && (await hasPin(services.db, actor)))) {
-    await confirm(services, actor, input);
+  const isRequired =
+    guard === 'pin' || (guard === 'pin_if_set' && (await hasPin(services.db, actor)));
+  const isConfirmed =
+    (isRequired || guard === 'session_or_pin') && (await confirm(services, actor, input));
+  if (isRequired && !isConfirmed) refuse('confirmation_required');
+  if (isConfirmed) {
     const hold = decidesResetHold
       ? null
       : await resetHoldOf(services.db, actor.userId, services.clock.now());
     if (hold) refuse(hold);
   }
-  return next({ context: { who: actor } });
+  return next({ context: { who: { ...actor, isConfirmed } } });
 });
 
 const confirmed = field.group({ confirmation: field.confirmation });
 
-function confirm(services: Services, actor: Actor & Caller, input: unknown) {
+/** Returns whether the request has a confirmation, and refuses a wrong one. */
+async function confirm(services: Services, actor: Actor & Caller, input: unknown) {
   const checked = check(confirmed, input);
   if ('problems' in checked) refuse({ code: 'invalid_input', fields: checked.problems });
   const { pin, deviceSecret } = checked.value.confirmation;
-  if (pin) return checkPin(services, actor, pin);
-  if (deviceSecret) return checkDeviceSecret(services, actor, deviceSecret);
-  return refuse('confirmation_required');
+  if (pin) await checkPin(services, actor, pin);
+  else if (deviceSecret) await checkDeviceSecret(services, actor, deviceSecret);
+  return Boolean(pin ?? deviceSecret);
 }
 
 /** Turns a use case into a route handler. */

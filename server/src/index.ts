@@ -53,3 +53,5 @@ export { defaultSettings, type Ports, type Settings } from './services';
 export { warmUp } from './warm-up';
 
 export { proofCodeOf } from './features/banks/pay-proofs';
+export { advanceDuePlans } from './features/plans/advance-due-plans';
+export { refreshDueRates } from './features/rates/recent-rates';

@@ -88,6 +88,12 @@ export interface Actor {
   sessionId: string;
 }
 
+/** An actor on a route whose use case decides whether it needs the PIN. */
+export type ConfirmingActor = Actor & { isConfirmed: boolean };
+
+/** Whoever acts in a person's name: their session, or an automatic plan that they have authorized. */
+export type Principal = Actor | { userId: string; planId: string; sessionId?: undefined };
+
 /** The source of a request, signed in or not. */
 export interface Caller {
   ip: string;

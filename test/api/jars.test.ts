@@ -158,7 +158,7 @@ test('a move into a jar can be asked about, but support cannot refund it', async
   );
   const { id: caseId } = await maria.post('/v1/cases', { ...about, kind: 'other' });
   const answer = { caseId, answer: 'Sorry', creditCents: 80_00 };
-  expect((await maria.try('POST', '/dev/cases/answer', answer)).body).toMatchObject({
+  expect((await maria.try('POST', '/dev/cases/answer', answer)).body.data).toMatchObject({
     code: 'credit_too_large',
     maxCents: 0,
   });

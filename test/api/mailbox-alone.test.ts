@@ -69,6 +69,7 @@ async function greedyBody(fresh, { accountId, occurrenceId }) {
     items: [{ id: 'sample-0', version: '1' }],
     amountMinor: 500_00,
     checkId: 'a-guess',
+    rate: '58',
     ...sampleIdentity,
     ...bdo,
     minor: 20_000_00,
@@ -133,7 +134,9 @@ test.each(['owner', 'member'])(
       const { id: _id, accountId: _accountId, ...unaddressed } = body;
       const given = path.includes('{') ? unaddressed : body;
       for (const each of new Set(ids.map(pathWith))) {
-        const reply = await fresh.try(method, each, method === 'GET' ? undefined : given);
+        const reply = await (method === 'GET'
+          ? fresh.try(method, `${each}?currency=PHP`)
+          : fresh.try(method, each, given));
         replies.push({ name, guard, ...reply });
       }
     }

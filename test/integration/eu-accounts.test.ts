@@ -60,7 +60,7 @@ test('wrong PINs on a new device count as failed sign-ins at Grid, short of its 
   await jose.try('POST', '/v1/sessions/current/pin', wrongPin);
   const newDevice = await signIn(jose.email);
   await inTurn(3, () => newDevice.try('POST', '/v1/sessions/current/pin', wrongPin));
-  await newDevice.post('/v1/sessions/current/pin', { confirmation: { pin: jose.pin } });
+  await newDevice.post('/v1/sessions/current/pin', { confirmation: { pin: sampleIdentity.pin } });
   const another = await signIn(jose.email);
   await inTurn(3, () => another.try('POST', '/v1/sessions/current/pin', wrongPin));
   await jobsTried(system);

@@ -1,6 +1,7 @@
 import { person } from '../support/callers';
 import { expect, test } from './support/journey';
 import { onboard, signInByCode } from './support/steps';
+import { history } from './tours/history';
 
 test('from an invitation, through a decline and its rescue, to an approved purchase', async ({
   phone: maria,
@@ -36,6 +37,7 @@ test('from an invitation, through a decline and its rescue, to an approved purch
   await nanay.tap('Go to Home');
   await nanay.tap('My card');
   await nanay.isAccessible();
+  await nanay.control('checkbox', 'I accept the Cardholder Agreement.').click();
   await nanay.tap('Order card');
   await nanay.type('PIN', '739154');
   await maria.sees(/^₱2,820\.00 left/);

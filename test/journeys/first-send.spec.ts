@@ -80,7 +80,7 @@ test('a new address signs up, is paid, and sends ₱10,000 to a GCash wallet', a
     {
       state: 'completed',
       amountMinor: 10_000_00,
-      paidTo: 'Luzviminda Santos · GCash · 0917 555 4567',
+      paidTo: expect.stringMatching(/^Luzviminda Santos · GCash · 0917 555 4567 · \w{4}-\w{4}$/),
     },
   ]);
   expect(complaints).toEqual([]);

@@ -16,6 +16,7 @@ test.describe('on a phone set to Spain', () => {
     await expect(page.locator('html')).toHaveAttribute('lang', 'es');
     await phone.tab('Enviar');
     await phone.tap('Agregar destinatario');
+    await phone.tap(/^Filipinas/);
     await phone.type('Número de celular', '0917 555 4567');
     await phone.type('Nombre completo en la cuenta', 'Niño Peña');
     await phone.tap('Guardar destinatario');

@@ -46,7 +46,7 @@ test('the inbox marks what is new, and a tap opens the thing itself', async ({
 
   await phone.tap('Settings');
   await phone.tap('Notifications');
-  await phone.sees('So is the receipt for each transfer');
+  await phone.sees('So are your statements and the receipt for each transfer');
   await phone.control('switch', 'Money arriving').last().click();
   await expect(phone.control('switch', 'Money arriving').last()).not.toBeChecked();
   await phone.isAccessible();

@@ -5,6 +5,7 @@ import { freezeCard, replaceCard, unfreezeCard } from './acts/cards';
 import { closeAccount, finishClosing } from './acts/closing';
 import { changeLimit, invite, lookAtAccount, openAccount, removeMember } from './acts/family';
 import { moveSavings } from './acts/jars';
+import { authorizePlan, deletePlan } from './acts/plans';
 import { decideDeposit, receive, reverseDeposit } from './acts/receiving';
 import { cancelSend, returnSend, send, sendSavings } from './acts/sending';
 import {
@@ -37,6 +38,7 @@ const acts = [
   [20, endDebitHold],
   [6, spendThenReturnDebit],
   [20, moveSavings],
+  [8, authorizePlan],
   [80, send],
   [3, sendSavings],
   [20, cancelSend],
@@ -61,6 +63,7 @@ async function step(run) {
 /** The faults stop, and every event and retry gets the time that it needs. */
 async function calmDown(run) {
   run.faulty = false;
+  for (const account of run.open) await deletePlan(run, account);
   await run.world.behave({ ...normalBehaviour, events: 'hold' });
   for (const hours of [1, 1, 21 * 24, 1, 24]) {
     await passSeconds(run, hours * HOUR);

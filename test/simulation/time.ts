@@ -1,10 +1,12 @@
-import { convertNewDeposits } from '@family/server';
+import { convertNewDeposits, advanceDuePlans } from '@family/server';
+import { dueWork } from '../../server/src/all-features';
 import { agree, checkBalances } from './checks';
 import { collectEvents } from './events';
 import { isEmpty } from './model/accounts';
 import { convert } from './model/deposits';
 import { releaseIfTooOld } from './model/purchases';
 import { earn } from './model/rewards';
+import { runPlans } from './plan-runs';
 
 export const HOUR = 60 * 60;
 
@@ -14,13 +16,19 @@ export async function passSeconds(run, seconds) {
   await run.world.outside.clock.moveBy(seconds * 1_000);
   for (const account of run.accounts) run.rewardsPaid += earn(account, from, run.now());
 
-  await run.world.runDue();
+  // Plans run last, once the model has heard of all that the other tasks did.
+  const { services, runPartners } = run.world;
+  await runPartners();
+  for (const work of dueWork)
+    if (work !== advanceDuePlans) await work(services, new Date(run.now()));
+  await runPartners();
   // A poll can find a deposit that needs converting, which the next run would do.
   await convertNewDeposits(run.world.services);
   for (const deposit of run.unconverted) convert(deposit);
   for (const purchase of run.checkedHolds) releaseIfTooOld(purchase, run.now());
   run.unconverted.clear();
   run.checkedHolds.clear();
+  await runPlans(run);
   await collectEvents(run);
   await checkBalances(run);
   await followClosures(run);

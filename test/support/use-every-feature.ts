@@ -107,9 +107,9 @@ async function receive(her, { world, erased, retained }) {
 async function send(her, { world, erased, retained }) {
   const paid = {
     ...bdo,
-    name: retained('Teofilo Macaraeg', 'cases', 'transactions', 'transfers'),
+    name: retained('Teofilo Macaraeg', 'cases', 'plan_authorizations', 'transactions', 'transfers'),
     nickname: erased('Tito Pilo'),
-    accountNumber: retained('0047718265', 'quotes', 'transfers'),
+    accountNumber: retained('0047718265', 'plan_authorizations', 'quotes', 'transfers'),
   };
   await her.send({ sourceCents: 40_00, note: erased('Dialysis copay') }, paid);
   const order = her.order(await her.quote({ sourceCents: 5_00 }, paid));
@@ -177,6 +177,12 @@ async function plan(her, { world, erased }) {
   await succeeds(sendPlan(her, made));
   await world.advance(15);
   erased(made.id);
+  await makePlan(her, {
+    sends: [{ recipientId, sourceCents: 7_00 }],
+    startsOn: '2028-01-01',
+    automatic: { maxCents: 9_00 },
+  });
+  await her.post('/v1/rate-alerts', { currency: 'PHP', rate: erased('61.737373') });
 }
 
 async function askForHelp(her, { erased, retained }) {

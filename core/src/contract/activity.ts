@@ -4,6 +4,7 @@ import { debitReturnReasons } from '../rules/bank-debit';
 import { declineReasons } from '../rules/purchase';
 import { transferStates } from '../rules/transfer-states';
 import { choice, group, id, instant, line, matching } from './fields';
+import { flows } from './overview';
 import { depositNeeds, depositRails, depositStates } from './receiving';
 import { route } from './route';
 import { byId, checked, stripped } from './schema';
@@ -110,6 +111,9 @@ const transactionQuery = group({
   userId: id().optional(),
   /** Text to find: a name, a note, a reference, an amount, or a word that Activity shows. */
   search: line(60),
+  /** The rows behind a figure of the overview. These two need `from` and `before`, at most a year apart. */
+  flow: choice(flows),
+  relative: line(200),
   from: instant(),
   before: instant(),
 });

@@ -11,8 +11,10 @@ import { jars } from './jars';
 import { leaving } from './leaving';
 import { accounts } from './membership';
 import { notifications } from './notifications';
+import { overview } from './overview';
 import { challenges } from './partner-codes';
 import { plans } from './plans';
+import { rates } from './rates';
 import { receiving } from './receiving';
 import { recipients } from './recipients';
 import { rewards } from './rewards';
@@ -27,13 +29,14 @@ export const contract = {
   signIn,
   agreements,
   identity,
-  accounts: { ...accounts, ...activity },
+  accounts: { ...accounts, ...activity, ...overview },
   receiving,
   banks,
   jars,
   recipients,
   transfers,
   plans,
+  rates,
   documents,
   cases,
   challenges,

@@ -25,6 +25,7 @@ export const liveSubjects = [
   'member',
   'family',
   'plan',
+  'rate',
   'case',
 ] as const;
 

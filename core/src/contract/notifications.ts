@@ -1,9 +1,9 @@
 import type { InferType } from 'yup';
 import { noticeChannels, noticeKinds, noticeTopics } from '../rules/notifications';
 import { choice, flag, group, line, matching } from './fields';
-import * as reply from './reply-fields';
 import { route } from './route';
 import { checked, nothing, stripped } from './schema';
+import * as reply from './reply-fields';
 
 const notification = reply.record({
   id: reply.integer(),
@@ -15,6 +15,8 @@ const notification = reply.record({
     name: reply.text().optional(),
     merchant: reply.text().optional(),
     recipient: reply.text().optional(),
+    day: reply.text().optional(),
+    rate: reply.text().optional(),
   }),
   /** The app screen that opens when the notification is tapped. */
   path: reply.text(),

@@ -1,6 +1,8 @@
 import type { InferType } from 'yup';
 import { payoutCurrencies } from '../corridors/corridors';
 import { parseDay } from '../input/identity';
+import { runWaits } from '../rules/automatic-plan';
+import { MAX_JARS } from '../rules/jars';
 import { MAX_PLAN_SENDS, planRepeats } from '../rules/plan';
 import {
   choice,
@@ -13,6 +15,7 @@ import {
   timeZone,
   typed,
   version,
+  text,
 } from './fields';
 import { route } from './route';
 import { byAccount, byId, checked, nothing, stripped } from './schema';
@@ -25,13 +28,21 @@ const plannedSend = group({
   targetMinor: minorUnits(),
   /** The currency that the caller saw. The plan is refused if the recipient now takes another. */
   targetCurrency: choice(payoutCurrencies),
+  /** For the recipient's statement. If left out, the last message to this recipient is used. */
+  message: text(),
 });
 
 const planFields = group({
   /** Chosen by the caller as an idempotency key, so that saving twice makes one plan. */
   id: id(),
   accountId: id(),
-  sends: list(plannedSend, MAX_PLAN_SENDS),
+  /** A plan needs at least one send or saving. */
+  sends: list(plannedSend, MAX_PLAN_SENDS).min(0),
+  savings: list(group({ jarId: id(), amountCents: minorUnits().required() }), MAX_JARS)
+    .min(0)
+    .optional(),
+  /** Lets the plan run by itself. `maxCents` is the most that one run may take, with fees and savings. */
+  automatic: group({ maxCents: minorUnits().required() }).nullable().default(undefined).optional(),
   repeat: choice(planRepeats).required(),
   /** Today, if not given. */
   startsOn: typed(parseDay),
@@ -46,7 +57,19 @@ const planFields = group({
 const plan = reply.record({
   id: reply.id(),
   accountId: reply.id(),
-  sends: reply.list(preparedSend),
+  sends: reply.list(preparedSend.shape({ message: reply.text().optional() })),
+  savings: reply.list(
+    reply.record({ jarId: reply.id(), jarName: reply.text(), amountCents: reply.integer() }),
+  ),
+  automatic: reply.record({ maxCents: reply.integer() }).nullable(),
+  /** Whether the occurrence below will go without a tap. */
+  runsByItself: reply.flag(),
+  /** Set if an automatic run was refused: what it now waits for, why, and until when it is retried. */
+  waiting: reply
+    .record({ for: reply.oneOf(runWaits), refusal: reply.refusal(), until: reply.instant() })
+    .nullable(),
+  /** What the occurrence would take from the balance at recent rates. Null while a rate is unknown. */
+  costCents: reply.integer().nullable(),
   /** True if a recipient was deleted or changed currency. Saving the plan clears it. */
   lostRecipient: reply.flag(),
   repeat: reply.oneOf(planRepeats),
@@ -83,8 +106,15 @@ export const plans = {
   save: route('PUT', '/v1/plans/{id}', 'pin', 'Make a plan, or change it')
     .input(checked(planFields.shape({ confirmation })))
     .output(stripped(plan)),
-  pause: route('PUT', '/v1/plans/{id}/paused', 'session', 'Pause or resume it')
-    .input(checked(group({ id: id(), on: flag().required() })))
+  pause: route(
+    'PUT',
+    '/v1/plans/{id}/paused',
+    'session_or_pin',
+    'Pause or resume it. Resuming an automatic plan needs the PIN',
+  )
+    .input(
+      checked(group({ id: id(), on: flag().required(), confirmation: confirmation.optional() })),
+    )
     .output(stripped(plan)),
   skip: route('POST', '/v1/plans/{id}/skip', 'session', 'Leave one occurrence out')
     .input(checked(occurrence))
@@ -92,10 +122,10 @@ export const plans = {
   undoSkip: route(
     'POST',
     '/v1/plans/{id}/undo-skip',
-    'session',
-    'Bring back the occurrence that was skipped last',
+    'session_or_pin',
+    'Bring back the occurrence that was skipped last. An automatic plan needs the PIN',
   )
-    .input(checked(occurrence))
+    .input(checked(occurrence.shape({ confirmation: confirmation.optional() })))
     .output(stripped(plan)),
 
   remove: route('DELETE', '/v1/plans/{id}', 'session', 'Delete it').input(byId).output(nothing),
@@ -117,7 +147,7 @@ export const plans = {
     .input(
       checked(
         occurrence.shape({
-          quoteIds: list(id(), MAX_PLAN_SENDS),
+          quoteIds: list(id(), MAX_PLAN_SENDS).min(0),
           /** The first transfer's id, made by the caller so that it can be looked up after a lost reply. */
           transferId: id().optional(),
           confirmation,

@@ -1,3 +1,5 @@
+import { isRefusal } from '../refusals';
+
 import * as yup from 'yup';
 
 // The building blocks of reply schemas. Every field is always present; `.nullable()` allows null.
@@ -14,3 +16,5 @@ export const record = <Shape extends yup.ObjectShape>(shape: Shape) => yup.objec
 
 export const timeline = <State extends string>(states: readonly State[]) =>
   list(record({ state: oneOf(states), at: instant() }));
+
+export const refusal = () => yup.mixed(isRefusal).defined();

@@ -4,9 +4,9 @@ import { file } from './schema';
 /**
  * The authentication that a route requires: none, a session, or a session plus the PIN or
  * biometrics. `pin_if_set` also admits someone who has not chosen a PIN yet, and so has no money to
- * lose.
+ * lose. `session_or_pin` checks a confirmation if there is one, and its use case says when it needs one.
  */
-export type Guard = 'public' | 'session' | 'pin' | 'pin_if_set';
+export type Guard = 'public' | 'session' | 'session_or_pin' | 'pin' | 'pin_if_set';
 
 interface RouteRules {
   guard: Guard;

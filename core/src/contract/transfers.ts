@@ -1,7 +1,6 @@
-import { mixed, type InferType } from 'yup';
+import type { InferType } from 'yup';
 import { payoutCurrencies } from '../corridors/corridors';
 import { payoutRails } from '../corridors/rails';
-import { isRefusal } from '../refusals';
 import { purposes } from '../rules/purpose';
 import { sendWarnings } from '../rules/quote';
 import { nameChecks } from '../rules/recipient-check';
@@ -57,7 +56,8 @@ const priced = figures.shape({
 export const quote = priced.shape({
   expiresAt: reply.instant(),
   /** Why the quote cannot be paid now, or null if it can. */
-  refusal: mixed(isRefusal)
+  refusal: reply
+    .refusal()
     .defined()
     .nullable()
     .meta({ jsonSchema: { type: ['object', 'null'] } }),

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MAX_MINOR } from '../money/currency';
 import { formatMoney } from '../money/format';
-import { parseAmount } from './amount';
+import { parseAmount, parseRate } from './amount';
 
 const seeded = { seed: 20_270_311, numRuns: 2_000 };
 const amounts = fc.integer({ min: 0, max: MAX_MINOR });
@@ -124,4 +124,13 @@ test.each([
 ])('in %s and %s, %j gives %s', (currency, locale, typed, result) => {
   const { minor, reason } = parseAmount(typed, { locale, currency });
   expect(minor ?? reason).toBe(result);
+});
+
+test.each([
+  ['₱58', 'PHP', 'en-US', '58.000000'],
+  ['0,9259', 'EUR', 'es-ES', '0.925900'],
+  ['25,400', 'VND', 'es-ES', '25400.000000'],
+  ['4.100,50', 'COP', 'es-CO', '4100.500000'],
+])('the rate %s in %s, typed in %s, is %s', (text, currency, locale, value) => {
+  expect(parseRate(text, { currency, locale })).toEqual({ ok: true, value });
 });

@@ -1,7 +1,8 @@
 import { corridors, payoutCurrencies, type PayoutCurrency } from '../corridors/corridors';
+import { rateOf } from '../money/arithmetic';
 import { decimalsOf, MAX_MINOR } from '../money/currency';
 import { numberMarksOf } from '../money/number-marks';
-import { reject } from './parsed';
+import { accept, reject, type Parsed } from './parsed';
 import { cleanNumber } from './text';
 
 export type AmountProblem =
@@ -21,6 +22,7 @@ type ParsedAmount = { ok: true; minor: number } | { ok: false; reason: AmountPro
 interface Typing {
   locale: string;
   currency: PayoutCurrency;
+  decimals: number;
 }
 
 function withoutSigns(typed: string, currency: PayoutCurrency): string {
@@ -40,7 +42,21 @@ const anyCurrency = new RegExp(
 const LONGEST_AMOUNT = 40;
 
 /** Parses an amount as people type or paste it. Ambiguous input is rejected, never guessed at. */
-export function parseAmount(text: string, typing: Typing): ParsedAmount {
+export const parseAmount = (text: string, typing: Omit<Typing, 'decimals'>) =>
+  parseFigure(text, { ...typing, decimals: decimalsOf(typing.currency) });
+
+/** Parses what one dollar buys, such as `₱58` or `0,9259`. */
+export function parseRate(text: string, typing: Omit<Typing, 'decimals'>): Parsed<AmountProblem> {
+  // Where a dollar buys thousands, the three digits of `25,400` are never decimals.
+  const isInThousands = corridors[typing.currency].grouping === 'dots';
+  const decimals = isInThousands ? decimalsOf(typing.currency) : 6;
+  const parsed = parseFigure(text, { ...typing, decimals });
+  if (!parsed.ok) return parsed;
+  if (parsed.minor === 0) return reject('empty');
+  return accept(rateOf(BigInt(parsed.minor) * 10n ** BigInt(6 - decimals)));
+}
+
+function parseFigure(text: string, typing: Typing): ParsedAmount {
   const typed = cleanNumber(text).toUpperCase();
   if (typed.length > LONGEST_AMOUNT) return reject('too_large');
 
@@ -50,7 +66,7 @@ export function parseAmount(text: string, typing: Typing): ParsedAmount {
   if (anyCurrency.test(figure)) return reject('other_currency');
   if (/\dE[+-]?\d/.test(figure)) return reject('exponent');
   // An Arabic keypad has a decimal mark (٫), a thousands mark (٬), and an ambiguous comma (،).
-  const decimals = decimalsOf(typing.currency);
+  const { decimals } = typing;
   if ((/٫(\d*)/.exec(figure)?.[1]?.length ?? 0) > decimals) return tooPrecise(decimals);
 
   // Colombians mark millions with an apostrophe, and thousands with a dot: 2'500.000.
@@ -69,12 +85,12 @@ function tooPrecise(decimals: number): ParsedAmount {
 }
 
 /** Whether the mark in a figure like `1.200` separates thousands or decimals. Null if that is unclear. */
-function meaningOfLoneMark(mark: string, { locale, currency }: Typing) {
+function meaningOfLoneMark(mark: string, { locale, currency, decimals }: Typing) {
   const { group, decimal } = numberMarksOf(locale);
   const { grouping } = corridors[currency];
   const localMark = grouping && { dots: '.', lakhs: ',' }[grouping];
-  if (mark === group || mark === localMark || decimalsOf(currency) === 0) return 'thousands';
-  return mark === decimal && decimalsOf(currency) > 2 ? 'decimals' : null;
+  if (mark === group || mark === localMark || decimals === 0) return 'thousands';
+  return mark === decimal && decimals > 2 ? 'decimals' : null;
 }
 
 function readFigure(typed: string, typing: Typing): ParsedAmount {
@@ -95,7 +111,7 @@ function readFigure(typed: string, typing: Typing): ParsedAmount {
   if (whole + typedFraction === '') return reject('not_a_number');
   if (groupMark && groupMark === decimalMark) return reject('not_a_number');
 
-  const decimals = decimalsOf(typing.currency);
+  const { decimals } = typing;
   // Banks print `,00` even after a currency that has no decimals.
   const fraction =
     decimals === 0 && typedFraction === '00' && whole.length > 3 ? '' : typedFraction;

@@ -11,3 +11,10 @@ export const needsPostalCode = (country: string) => !withoutPostalCodes.has(coun
 export const isUsTerritory = (country: string) => ['PR', 'GU', 'VI', 'AS', 'MP'].includes(country);
 
 export const isInUs = (country: string) => country === 'US' || isUsTerritory(country);
+
+const euCountries = new Set(
+  'AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK'.split(' '),
+);
+
+/** EU law asks the bank partner to confirm each payment there with a texted code. */
+export const isInEu = (country: string | null) => euCountries.has(country ?? '');

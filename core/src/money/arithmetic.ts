@@ -44,7 +44,10 @@ export function rateBetween(sourceCents: number, targetMinor: number, targetDeci
 export const shareOfRate = (rate: Rate, part: number, whole: number): Rate =>
   rateOf((millionthsOf(rate) * BigInt(part)) / BigInt(whole));
 
-const rateOf = (millionths: bigint): Rate =>
+export const compareRates = (one: Rate, other: Rate) =>
+  Number(millionthsOf(one) - millionthsOf(other));
+
+export const rateOf = (millionths: bigint): Rate =>
   `${millionths / MILLION}.${String(millionths % MILLION).padStart(6, '0')}`;
 
 /** Rounds millionths of a dollar, the unit of reward accruals and USDC, down to cents. */

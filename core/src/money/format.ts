@@ -1,5 +1,5 @@
 import { corridors, isPayoutCurrency } from '../corridors/corridors';
-import { tenThousandthsOf, type Rate } from './arithmetic';
+import { tenThousandthsOf, type ExchangeRate, type Rate } from './arithmetic';
 import { decimalsOf, type Currency } from './currency';
 import { numberMarksOf } from './number-marks';
 
@@ -49,6 +49,12 @@ export function formatFigure(minor: number, { currency, locale }: Format): strin
 
 export function formatRate(rate: Rate, locale: string): string {
   return formatFixed(tenThousandthsOf(rate), 4, locale);
+}
+
+/** What a dollar buys: `₱58.00`, `€0.9259`, `₫25,400`. */
+export function formatRateAsMoney({ rate, currency }: ExchangeRate, locale: string): string {
+  const spareZeros = decimalsOf(currency) === 0 ? /\D0{4}$/ : /00$/;
+  return `${currencySignOf({ currency, locale }) ?? ''}${formatRate(rate, locale).replace(spareZeros, '')}`;
 }
 
 /** All six places, for a receipt whose amounts a reader may check against it. */

@@ -20,6 +20,7 @@ test.each([
       'transfer_undelivered',
       'plan_due',
       'plan_needs_mending',
+      'plan_ran',
       'transfer_delayed',
       'member_sent',
       'member_send_undone',

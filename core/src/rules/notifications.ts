@@ -24,6 +24,17 @@ const notices = {
   transfer_undelivered: ['transfers', '/transfers/:id'],
   plan_due: ['transfers', '/plans/:id'],
   plan_needs_mending: ['transfers', '/plans/:id'],
+  plan_coming: ['security', '/plans/:id'],
+  plan_coming_short: ['security', '/plans/:id'],
+  plan_ran: ['transfers', '/plans/:id'],
+  plan_lacks_money: ['security', '/plans/:id'],
+  plan_balance_low: ['security', '/plans/:id'],
+  plan_delayed: ['security', '/plans/:id'],
+  plan_too_costly: ['security', '/plans/:id'],
+  plan_needs_tap: ['security', '/plans/:id'],
+  plan_authorization_ended: ['security', '/plans/:id'],
+  // Deleting the alert is how to switch this off.
+  rate_reached: ['security', '/rates?alert=:id'],
   purchase_made: ['purchases', '/transactions/:id'],
   purchase_declined: ['purchases', '/transactions/:id'],
   purchase_refunded: ['purchases', '/activity'],
@@ -128,6 +139,10 @@ export interface NoticeValues {
   name?: string;
   merchant?: string;
   recipient?: string;
+  /** `YYYY-MM-DD`. */
+  day?: string;
+  /** What a dollar buys of `currency`. */
+  rate?: string;
   /** The person's previous email address, which also gets the email. */
   formerEmail?: string;
 }

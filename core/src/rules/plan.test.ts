@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { plusDays } from './days';
-import { nextDueDay } from './plan';
+import { nextDueDay, shortfallOf } from './plan';
 
 test.each([
   ['weekly', '2027-12-22', ['2027-12-22', '2027-12-29', '2028-01-05']],
@@ -16,4 +16,20 @@ test.each([
 
 test('a plan that waits for pay has no day', () => {
   expect(nextDueDay({ repeat: 'payday', startsOn: '2027-01-31' }, '2027-02-01')).toBeNull();
+});
+
+test('a shortfall adds up the plans of the next three days, and names the first day that is not covered', () => {
+  const plans = [
+    { dueOn: '2027-03-14', costCents: 900_00 },
+    { dueOn: '2027-03-13', costCents: 30_00 },
+    { dueOn: '2027-03-12', costCents: 50_00 },
+    { dueOn: '2027-03-11', costCents: 60_00 },
+    { dueOn: null, costCents: 70_00 },
+  ];
+  const today = '2027-03-10';
+  expect(shortfallOf(plans, { balanceCents: 100_00, today })).toEqual({
+    cents: 40_00,
+    day: '2027-03-12',
+  });
+  expect(shortfallOf(plans, { balanceCents: 140_00, today })).toBeNull();
 });

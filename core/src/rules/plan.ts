@@ -16,7 +16,19 @@ export type PlanRepeat = (typeof planRepeats)[number];
 export const MAX_PLAN_SENDS = 10;
 
 /** One send of a stored plan, with the currency that its recipient had when the plan was saved. */
-export type PlannedSend = TypedAmount & { recipientId: string; currency: PayoutCurrency };
+export type PlannedSend = TypedAmount & {
+  recipientId: string;
+  currency: PayoutCurrency;
+  message?: string;
+};
+
+export interface PlannedSaving {
+  jarId: string;
+  amountCents: number;
+}
+
+export const sumOfSavings = (savings: { amountCents: number }[]) =>
+  savings.reduce((cents, { amountCents }) => cents + amountCents, 0);
 
 interface Schedule {
   repeat: PlanRepeat;
@@ -56,6 +68,50 @@ export function periodStartOf(repeat: PlanRepeat, day: string): string {
 export function isSamePeriod(repeat: PlanRepeat, one: string, other: string): boolean {
   const daysApart = Math.abs(daysBetween(periodStartOf(repeat, one), periodStartOf(repeat, other)));
   return daysApart <= (repeat === 'every_two_weeks' ? 7 : 0);
+}
+
+/** A plan's days in the coming year, apart from those in a period that was already sent or skipped. */
+export function upcomingDays(
+  plan: Schedule & { history: { dueOn: string; outcome: string }[] },
+  today: string,
+): string[] {
+  const days = [];
+  for (
+    let day = nextDueDay(plan, today);
+    day && daysBetween(today, day) <= 365;
+    day = nextDueDay(plan, plusDays(day, 1))
+  )
+    days.push(day);
+  return days.filter(
+    (day) =>
+      !plan.history.some(
+        ({ dueOn, outcome }) => outcome !== 'missed' && isSamePeriod(plan.repeat, dueOn, day),
+      ),
+  );
+}
+
+/** How many days ahead a run is announced, and checked against the balance. */
+export const PLAN_NOTICE_DAYS = 3;
+
+/** By how much a balance falls short of the plans that are due now or soon, and the first day that it does. */
+export function shortfallOf(
+  plans: { dueOn: string | null; costCents: number | null }[],
+  { balanceCents, today }: { balanceCents: number; today: string },
+) {
+  const soon = plans
+    .flatMap(({ dueOn, costCents }) =>
+      dueOn && costCents && daysBetween(today, dueOn) <= PLAN_NOTICE_DAYS
+        ? { dueOn, costCents }
+        : [],
+    )
+    .sort((one, other) => one.dueOn.localeCompare(other.dueOn));
+  let leftCents = balanceCents;
+  let firstDay: string | undefined;
+  for (const { dueOn, costCents } of soon) {
+    leftCents -= costCents;
+    if (leftCents < 0) firstDay ??= dueOn;
+  }
+  return firstDay ? { cents: -leftCents, day: firstDay } : null;
 }
 
 /** Why a plan could never be sent, whatever the balance, or null if it could. */

@@ -1,5 +1,6 @@
 import { createInstance, type i18n, type TFunction } from 'i18next';
-import { formatMoney } from '../money/format';
+import type { ExchangeRate } from '../money/arithmetic';
+import { formatMoney, formatRateAsMoney } from '../money/format';
 import type { Refusal } from '../refusals';
 import type { NoticeKind, NoticeValues } from '../rules/notifications';
 import { isFieldProblem } from './field-problem';
@@ -11,7 +12,14 @@ import * as fil from './fil';
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
-    interpolationFormatTypeMap: { usd: number; moment: string; month: string; money: Money };
+    interpolationFormatTypeMap: {
+      usd: number;
+      moment: string;
+      month: string;
+      day: string;
+      money: Money;
+      rate: ExchangeRate;
+    };
   }
 }
 
@@ -60,6 +68,17 @@ export function createTranslator({ language, locale, timeZone, isToday }: Settin
   translator.services.formatter?.add('month', (month: string) =>
     new Date(`${month}-01`).toLocaleString(dateLocale, { month: 'long', timeZone: 'UTC' }),
   );
+  translator.services.formatter?.add('day', (day: string) =>
+    new Date(day).toLocaleString(dateLocale, {
+      weekday: 'long',
+      month: 'long',
+      day: 'numeric',
+      timeZone: 'UTC',
+    }),
+  );
+  translator.services.formatter?.add('rate', (buys: ExchangeRate) =>
+    formatRateAsMoney(buys, locale),
+  );
   return translator;
 }
 
@@ -78,7 +97,7 @@ export function describeNotice(
   { kind, values }: { kind: NoticeKind; values: NoticeValues },
 ) {
   const { cents, minor = cents, currency = 'USD' } = values;
-  const replace = { ...values, amount: { minor, currency } };
+  const replace = { ...values, amount: { minor, currency }, buys: { rate: values.rate, currency } };
   return {
     subject: t(`notices.${kind}.subject`, { replace }),
     text: t(`notices.${kind}.text`, { replace }),

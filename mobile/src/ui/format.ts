@@ -3,8 +3,10 @@ import {
   formatMoney,
   formatPercent,
   formatRate,
+  formatRateAsMoney,
   parseTimeZone,
   type Currency,
+  type ExchangeRate,
   type Rate,
   type Reader,
 } from '@family/core';
@@ -39,6 +41,7 @@ function formatsFor({ language, locale }: Reader) {
     signed: (cents: number) => formatMoney(cents, { currency: 'USD', locale, signed: true }),
     percent: (rate: Rate) => formatPercent(rate, locale),
     rate: (rate: Rate) => formatRate(rate, locale),
+    rateAsMoney: (buys: ExchangeRate) => formatRateAsMoney(buys, locale),
     time: dates({ hour: 'numeric', minute: '2-digit' }),
     timeWithZone: dates({ hour: 'numeric', minute: '2-digit', timeZoneName: 'short' }),
     exactTime: dates({ hour: 'numeric', minute: '2-digit', second: '2-digit' }),
@@ -51,6 +54,8 @@ function formatsFor({ language, locale }: Reader) {
       dates({ hour: 'numeric', minute: '2-digit', timeZone })(now),
     /** These take a `YYYY-MM-DD` day or a `YYYY-MM` month, which have no time zone. */
     calendarMonth: titles({ month: 'long', year: 'numeric', timeZone: 'UTC' }),
+    shortMonth: titles({ month: 'short', timeZone: 'UTC' }),
+    shortDay: dates({ month: 'short', day: 'numeric', timeZone: 'UTC' }),
     dayOfYear: dates({ month: 'long', day: 'numeric', timeZone: 'UTC' }),
     weekday: dates({ weekday: 'long', month: 'long', day: 'numeric', timeZone: 'UTC' }),
     calendarDay: dates({ month: 'long', day: 'numeric', year: 'numeric', timeZone: 'UTC' }),

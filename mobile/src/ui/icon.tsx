@@ -8,8 +8,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellDot from 'lucide-react-native/icons/bell-dot';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -50,6 +52,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -72,6 +75,7 @@ const icons = {
   biometrics: ScanFace,
   camera: Camera,
   card: CreditCard,
+  chart: ChartColumn,
   check: Check,
   clock: Clock,
   close: X,
@@ -104,7 +108,9 @@ const icons = {
   person: UserRound,
   phone: Smartphone,
   plan: CalendarClock,
+  previous: ChevronLeft,
   purchase: ShoppingBasket,
+  rate: TrendingUp,
   receive: ArrowDownToLine,
   received: ArrowDownLeft,
   replace: RefreshCw,

@@ -26,6 +26,7 @@ export const type = StyleSheet.create({
   input: { fontFamily: 'Inter_400Regular', fontSize: 16 },
   label: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
+  tiny: { fontFamily: 'Inter_600SemiBold', fontSize: 11, lineHeight: 14, letterSpacing: -0.3 },
 });
 
 /** Large text styles are enlarged less, because they need it less and have less room. */

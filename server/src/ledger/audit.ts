@@ -95,6 +95,12 @@ const faults: Record<string, RawBuilder<unknown>> = {
         and (earlier.refund_id is null or earlier.refund_id > this.debit_id)
     )`,
 
+  'An automatic run took more than was authorized': sql`
+    select plan_occurrences.id from plan_occurrences
+    left join transfers on occurrence_id = plan_occurrences.id left join quotes on quotes.id = quote_id
+    where max_cents is not null
+    group by 1 having saved_cents + coalesce(sum(source_cents + fee_cents), 0) > max_cents`,
+
   'A transfer was not debited exactly once': sql`
     select transfers.id from transfers join quotes on quotes.id = quote_id
     left join transactions on ref_id = transfers.id and type in ('send', 'fee')

@@ -10,6 +10,7 @@ import {
   thoseWhoSeeAll,
   viewersOf,
   withPin,
+  members,
 } from './audiences';
 
 const owners = privateTo('owner');
@@ -36,6 +37,16 @@ async function quotedPlan({ callers, occurrence }) {
 }
 
 export const sendingRows = [
+  ['GET /v1/rates', signedIn(), () => ({ currency: 'PHP' })],
+  ['GET /v1/rate-alerts', signedIn()],
+  ['POST /v1/rate-alerts', signedIn(), () => ({ currency: 'PHP', rate: '59.5' })],
+  ['DELETE /v1/rate-alerts/{id}', owners, ({ rateAlert: { id } }) => ({ id })],
+  [
+    'GET /v1/accounts/{accountId}/overview',
+    members,
+    ({ accountId }) => ({ accountId, month: '2027-03' }),
+  ],
+
   ['GET /v1/recipients', signedIn()],
   ['GET /v1/institutions', anyone, () => ({ currency: 'PHP' })],
   ['GET /v1/price', anyone, () => ({ currency: 'PHP', sourceCents: '500' })],

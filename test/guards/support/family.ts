@@ -107,6 +107,7 @@ async function thingsOf({ owner, allowance, balance }) {
     transaction: (await owner.activity('?type=send')).find(({ refId }) => refId === transfer.id),
     deposit: (await owner.activity('?type=receive'))[0],
     jar: await jarWith(owner, 10_00),
+    rateAlert: await owner.post('/v1/rate-alerts', { currency: 'PHP', rate: '58' }),
     membersTransfer: await allowance.send({ sourceCents: 5_00 }),
     quote: await owner.quote({ sourceCents: 5_00 }),
     occurrence: { id: plan.id, occurrenceId: plan.occurrenceId },

@@ -3,6 +3,7 @@ import { family } from './family';
 import { history } from './history';
 import { jars } from './jars';
 import { joining } from './joining';
+import { month } from './month';
 import { partnerRequests } from './partner-requests';
 import { plans } from './plans';
 import { sending } from './sending';
@@ -18,6 +19,7 @@ export const tours = {
   sending,
   banks,
   jars,
+  month,
   plans,
   family,
   settings,

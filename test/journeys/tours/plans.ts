@@ -9,7 +9,7 @@ export const plans = {
     await phone.openAs(maria);
     await phone.sees('No activity yet');
     await look('empty home');
-    await visit('/plans', 'A plan never sends by itself');
+    await visit('/plans', 'all in one go');
     await phone.tap('New plan');
     await phone.sees('Who gets money');
     await look('new plan');
@@ -55,7 +55,25 @@ export const plans = {
     await phone.tap('Edit plan');
     await phone.sees('Who gets money');
     await look('edit plan');
+    await phone.control('switch', 'Send automatically').click();
+    await phone.sees('Estimate for Nanay');
+    await phone.type('The most it may take each time (USD)', '300');
+    await phone.sees('Raise it to $347.85');
+    await look('automatic plan');
+    await phone.tap('Add a jar');
+    await look('add a jar');
+    await phone.tap('Close');
     await phone.tap('Add someone');
     await look('add someone');
+
+    await plan({
+      repeat: 'weekly',
+      startsOn: new Date(Date.now() + 2 * 86_400_000).toISOString().slice(0, 10),
+      sends: [{ recipientId: lupe.id, sourceCents: 2_200_00 }],
+      automatic: { maxCents: 2_300_00 },
+    });
+    await phone.openAs(maria);
+    await phone.sees('Your balance is $61.99 short');
+    await look('a shortfall');
   },
 };

@@ -12,7 +12,23 @@ const onItsReview = { ...onThePlan, act: steps(/^(Review and send|Send it now)$/
 const thePlan = async ({ maria }) => (await plansOf(maria))[0];
 const outcomes = async (scene) => (await thePlan(scene)).history.map(({ outcome }) => outcome);
 
+const alerts = async ({ maria }) =>
+  (await maria.get('/v1/rate-alerts')).items.map(({ rate }) => rate);
+
 export const planWrites = {
+  'POST /v1/rate-alerts': {
+    at: '/rates?currency=PHP',
+    act: steps(type('Tell me when a dollar buys (PHP)', '₱58'), 'Add alert'),
+    effect: alerts,
+    changes: [[], ['58.000000']],
+  },
+  'DELETE /v1/rate-alerts/{id}': {
+    at: '/rates',
+    given: ({ maria }) => maria.post('/v1/rate-alerts', { currency: 'PHP', rate: '58' }),
+    act: steps('Delete the alert for ₱58.00'),
+    effect: alerts,
+    changes: [['58.000000'], []],
+  },
   'PUT /v1/plans/{id}': {
     ...onThePlan,
     act: steps('Edit plan', type('Amount for Nanay (PHP)', '9,000'), 'Save plan', pin),

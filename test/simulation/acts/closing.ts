@@ -3,9 +3,9 @@ import { moveToJar, savedIn } from '../model/accounts';
 import { exchange } from '../model/exchange';
 import { beginClosing } from '../model/leaving';
 import { payRewards, unpaidCents } from '../model/rewards';
+import { trackSend } from '../track-send';
 import { apiOf, confirmation } from './people';
 import { payIn } from './receiving';
-import { trackSend } from './sending';
 
 /** Mostly the emptiest account, and without waiting for anything that is under way. */
 export function closeAccount(run) {
@@ -40,6 +40,7 @@ async function withdrawAll(run, account, operation) {
 
   if (outcome === 'ok') {
     payRewards(account);
+    account.plan = undefined;
     for (const [name, saved] of Object.entries(account.jars)) moveToJar(account, name, -saved);
     if (paysOut) {
       const { items } = await accounts.transactions({ id: account.id, type: 'send', limit: '1' });

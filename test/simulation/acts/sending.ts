@@ -1,19 +1,11 @@
 import { returnPayout } from '@family/dev';
-import { chanceFrom } from '../../support/chance';
 import { agree, outcomeOf } from '../checks';
 import { collectEvents } from '../events';
 import { exchange } from '../model/exchange';
-import { cancel, debit, FEE_CENTS, outcomeOfSend } from '../model/sends';
+import { cancel, FEE_CENTS, outcomeOfSend } from '../model/sends';
 import { passSeconds } from '../time';
+import { trackSend } from '../track-send';
 import { amountFor, anyMember, apiOf, confirmation } from './people';
-
-export function trackSend(run, member, order) {
-  const number = run.sends.length;
-  const made = debit(member, order, run.now());
-  Object.assign(made, { number, chance: chanceFrom(`${run.seed}:send:${number}`) });
-  run.sends.push(made);
-  run.sendsById.set(made.id, made);
-}
 
 export async function send(run) {
   const member = anyMember(run);

@@ -1,4 +1,5 @@
 import { exchange } from './exchange';
+import { hearOfMoney } from './plans';
 
 /** Euros and pesos are worth nothing until they are converted. */
 function worthCents({ heard, converted }) {
@@ -12,6 +13,9 @@ function worthCents({ heard, converted }) {
 function change(deposit, changes) {
   deposit.account.balanceCents += worthCents({ ...deposit, ...changes }) - worthCents(deposit);
   Object.assign(deposit, changes);
+  if (deposit.wasCredited || worthCents(deposit) === 0) return;
+  deposit.wasCredited = true;
+  hearOfMoney(deposit.account, () => worthCents(deposit));
 }
 
 /** Only the newest report that has reached us counts. */

@@ -27,6 +27,11 @@ export const mail = {
     subject: 'Your authorization to add {{cents, usd}} from your bank',
     text: 'You gave this authorization on {{when}}. Keep this copy.',
   },
+  planAuthorization: {
+    subject: 'Your authorization for an automatic plan',
+    rights:
+      'To stop a payment, skip it or pause the plan in the app before it goes, or contact us at least three business days before, at {{supportPhone}} or {{supportEmail}}.\n\nYou have a right to notice of each payment whose amount varies. You have chosen a maximum instead: a payment above it is not made until you confirm it. You get a receipt for every transfer.',
+  },
 };
 
 export const notices = {
@@ -297,5 +302,45 @@ export const notices = {
   debit_returned: {
     subject: '{{cents, usd}} from {{name}} is not in your balance',
     text: "The debit was not paid, or your bank took it back. Open the app to see why. We won't try again unless you ask.",
+  },
+  plan_coming: {
+    subject: 'Your plan goes on {{day, day}}',
+    text: 'It is for {{name}}, and goes by itself. To stop it this time, open it and skip it.',
+  },
+  plan_coming_short: {
+    subject: 'You are {{cents, usd}} short for your plan',
+    text: 'Your plan for {{name}} goes by itself on {{day, day}}. Add money before then, or skip it.',
+  },
+  plan_ran: {
+    subject: 'Your plan went by itself',
+    text: 'It took {{cents, usd}} from the balance, for {{name}}.',
+  },
+  plan_lacks_money: {
+    subject: 'Your plan is waiting for {{cents, usd}} more',
+    text: 'Nothing has gone to {{name}} yet. For three days from when it was due, we try again each time that a deposit arrives.',
+  },
+  plan_balance_low: {
+    subject: 'Your plan is waiting for money',
+    text: "The family's balance is too low, so nothing has gone to {{name}} yet. For three days from when it was due, we try again when money arrives.",
+  },
+  plan_delayed: {
+    subject: 'Your plan is delayed',
+    text: "Nothing has gone to {{name}} yet, because our payment partner can't take it right now. We keep trying, and will tell you.",
+  },
+  plan_too_costly: {
+    subject: 'Your plan needs your OK',
+    text: 'It now comes to {{cents, usd}}, which is more than you allowed. Nothing goes to {{name}} until you confirm it.',
+  },
+  plan_needs_tap: {
+    subject: "Your plan couldn't go by itself",
+    text: 'Nothing has gone to {{name}}. Open it to see why, and to send it yourself.',
+  },
+  plan_authorization_ended: {
+    subject: 'Your plan is no longer automatic',
+    text: 'A recipient in it was changed or deleted, or you may no longer send from this account. Nothing goes by itself until you authorize it again.',
+  },
+  rate_reached: {
+    subject: 'A dollar now buys {{buys, rate}}',
+    text: 'You asked us to tell you. Rates keep moving, so check the price before you send.',
   },
 } satisfies Record<NoticeKind, object>;

@@ -105,4 +105,9 @@ export const refusals: Record<RefusalCode, string> = {
   jar_not_empty: 'Take its money out before you delete this jar.',
   too_many_jars: 'You can have up to {{most}} jars.',
   too_much_to_move: 'There is only {{maxCents, usd}} to move.',
+  too_many_alerts: 'You can have up to {{most}} rate alerts. Delete one first.',
+  plan_too_costly:
+    'It came to {{costCents, usd}}, which is more than the {{maxCents, usd}} that you allowed.',
+  plan_needs_code:
+    "European rules ask for a texted code for each transfer, so it can't go by itself.",
 };

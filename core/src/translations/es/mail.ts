@@ -25,6 +25,11 @@ export const mail = {
     subject: 'Tu autorización para agregar {{cents, usd}} desde tu banco',
     text: 'Diste esta autorización el {{when}}. Guarda esta copia.',
   },
+  planAuthorization: {
+    subject: 'Tu autorización de un plan automático',
+    rights:
+      'Para detener un pago, omítelo o pausa el plan en la app antes de que salga, o contáctanos al menos tres días hábiles antes, al {{supportPhone}} o en {{supportEmail}}.\n\nTienes derecho a recibir aviso de cada pago cuyo monto varíe. En su lugar elegiste un máximo: un pago mayor no se hace hasta que lo confirmes. Recibes un comprobante de cada envío.',
+  },
 };
 
 export const notices = {
@@ -292,5 +297,45 @@ export const notices = {
   debit_returned: {
     subject: '{{cents, usd}} de {{name}} no están en tu saldo',
     text: 'El cargo no se pagó, o tu banco lo recuperó. Abre la app para ver por qué. No lo intentaremos de nuevo si no lo pides.',
+  },
+  plan_coming: {
+    subject: 'Tu plan sale el {{day, day}}',
+    text: 'Es para {{name}} y se envía solo. Para detenerlo esta vez, ábrelo y omítelo.',
+  },
+  plan_coming_short: {
+    subject: 'Te faltan {{cents, usd}} para tu plan',
+    text: 'Tu plan para {{name}} se envía solo el {{day, day}}. Agrega dinero antes, u omítelo.',
+  },
+  plan_ran: {
+    subject: 'Tu plan se envió solo',
+    text: 'Tomó {{cents, usd}} del saldo, para {{name}}.',
+  },
+  plan_lacks_money: {
+    subject: 'A tu plan le faltan {{cents, usd}}',
+    text: 'Aún no se envía nada a {{name}}. Durante tres días desde su fecha, lo intentamos de nuevo cada vez que llegue un depósito.',
+  },
+  plan_balance_low: {
+    subject: 'Tu plan espera dinero',
+    text: 'El saldo familiar no alcanza, así que aún no se envía nada a {{name}}. Durante tres días desde su fecha, lo intentamos de nuevo cuando llegue dinero.',
+  },
+  plan_delayed: {
+    subject: 'Tu plan está retrasado',
+    text: 'Aún no se envía nada a {{name}}, porque nuestro socio de pagos no puede recibirlo ahora. Seguimos intentando y te avisaremos.',
+  },
+  plan_too_costly: {
+    subject: 'Tu plan necesita tu visto bueno',
+    text: 'Ahora suma {{cents, usd}}, más de lo que permitiste. No se envía nada a {{name}} hasta que lo confirmes.',
+  },
+  plan_needs_tap: {
+    subject: 'Tu plan no pudo enviarse solo',
+    text: 'No se envió nada a {{name}}. Ábrelo para ver por qué y enviarlo tú.',
+  },
+  plan_authorization_ended: {
+    subject: 'Tu plan ya no es automático',
+    text: 'Se cambió o eliminó a un destinatario, o ya no puedes enviar desde esta cuenta. Nada se envía solo hasta que lo autorices de nuevo.',
+  },
+  rate_reached: {
+    subject: 'Un dólar ya compra {{buys, rate}}',
+    text: 'Nos pediste avisarte. El tipo de cambio sigue moviéndose, así que revisa el precio antes de enviar.',
   },
 };

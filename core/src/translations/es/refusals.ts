@@ -105,4 +105,8 @@ export const refusals = {
   jar_not_empty: 'Saca su dinero antes de eliminar esta alcancía.',
   too_many_jars: 'Puedes tener hasta {{most}} alcancías.',
   too_much_to_move: 'Solo hay {{maxCents, usd}} para mover.',
+  too_many_alerts: 'Puedes tener hasta {{most}} alertas. Elimina una primero.',
+  plan_too_costly: 'Sumaba {{costCents, usd}}, más de los {{maxCents, usd}} que permitiste.',
+  plan_needs_code:
+    'Las normas europeas piden un código por mensaje para cada envío, así que no puede salir solo.',
 };

@@ -11,5 +11,6 @@ export * from './partners';
 export * from './problems';
 export * from './refusals';
 export * from './routine';
+export * from './saving';
 export * from './sending';
 export * from './settings';

@@ -25,6 +25,11 @@ export const mail = {
     subject: 'Ang pahintulot mong magdagdag ng {{cents, usd}} mula sa bangko mo',
     text: 'Ibinigay mo ang pahintulot na ito noong {{when}}. Itabi ang kopyang ito.',
   },
+  planAuthorization: {
+    subject: 'Ang pahintulot mo para sa awtomatikong plano',
+    rights:
+      "Para pigilan ang isang bayad, laktawan ito o i-pause ang plano sa app bago ito maipadala, o kontakin kami nang hindi bababa sa tatlong araw ng negosyo bago nito, sa {{supportPhone}} o {{supportEmail}}.\n\nMay karapatan kang maabisuhan sa bawat bayad na nag-iiba ang halaga. Pumili ka ng pinakamataas na halaga sa halip nito: hindi gagawin ang bayad na lampas dito hangga't hindi mo kinukumpirma. May resibo ka sa bawat padala.",
+  },
 };
 
 export const notices = {
@@ -295,5 +300,45 @@ export const notices = {
   debit_returned: {
     subject: 'Wala sa balance mo ang {{cents, usd}} mula sa {{name}}',
     text: 'Hindi nabayaran ang debit, o binawi ito ng bangko mo. Buksan ang app para makita kung bakit. Hindi namin ito uulitin maliban kung hilingin mo.',
+  },
+  plan_coming: {
+    subject: 'Ipapadala ang plano mo sa {{day, day}}',
+    text: 'Para ito kay {{name}}, at kusa itong ipapadala. Para pigilan ito ngayon, buksan at laktawan ito.',
+  },
+  plan_coming_short: {
+    subject: 'Kulang ka ng {{cents, usd}} para sa plano mo',
+    text: 'Kusang ipapadala sa {{day, day}} ang plano mo para kay {{name}}. Magdagdag ng pera bago noon, o laktawan ito.',
+  },
+  plan_ran: {
+    subject: 'Kusang naipadala ang plano mo',
+    text: 'Kumuha ito ng {{cents, usd}} sa balance, para kay {{name}}.',
+  },
+  plan_lacks_money: {
+    subject: 'Kulang pa ng {{cents, usd}} ang plano mo',
+    text: 'Wala pang naipapadala kay {{name}}. Sa loob ng tatlong araw mula sa takdang araw, susubukan namin ulit tuwing may darating na deposito.',
+  },
+  plan_balance_low: {
+    subject: 'Naghihintay ng pera ang plano mo',
+    text: 'Kulang ang balance ng pamilya, kaya wala pang naipapadala kay {{name}}. Sa loob ng tatlong araw mula sa takdang araw, susubukan namin ulit kapag may dumating na pera.',
+  },
+  plan_delayed: {
+    subject: 'Naantala ang plano mo',
+    text: 'Wala pang naipapadala kay {{name}} dahil hindi ito matanggap ngayon ng payment partner namin. Patuloy naming sinusubukan, at sasabihan ka namin.',
+  },
+  plan_too_costly: {
+    subject: 'Kailangan ng OK mo ang plano mo',
+    text: "{{cents, usd}} na ito ngayon, lampas sa pinayagan mo. Walang ipapadala kay {{name}} hangga't hindi mo kinukumpirma.",
+  },
+  plan_needs_tap: {
+    subject: 'Hindi kusang naipadala ang plano mo',
+    text: 'Walang naipadala kay {{name}}. Buksan ito para makita kung bakit, at ikaw na ang magpadala.',
+  },
+  plan_authorization_ended: {
+    subject: 'Hindi na awtomatiko ang plano mo',
+    text: "May tatanggap dito na binago o binura, o hindi ka na puwedeng magpadala mula sa account na ito. Walang kusang ipapadala hangga't hindi mo ito pinapahintulutan ulit.",
+  },
+  rate_reached: {
+    subject: '{{buys, rate}} na ang isang dolyar',
+    text: 'Hiniling mong sabihan ka namin. Pabago-bago ang rate, kaya tingnan ang presyo bago magpadala.',
   },
 };

@@ -110,4 +110,8 @@ export const refusals = {
   jar_not_empty: 'Kunin muna ang laman bago burahin ang alkansyang ito.',
   too_many_jars: 'Hanggang {{most}} alkansya lang ang puwede.',
   too_much_to_move: '{{maxCents, usd}} lang ang maililipat.',
+  too_many_alerts: 'Hanggang {{most}} rate alert lang ang puwede. Magbura muna ng isa.',
+  plan_too_costly: 'Umabot ito sa {{costCents, usd}}, lampas sa {{maxCents, usd}} na pinayagan mo.',
+  plan_needs_code:
+    'Humihingi ng code sa text ang mga patakaran sa Europa sa bawat padala, kaya hindi ito kusang maipapadala.',
 };

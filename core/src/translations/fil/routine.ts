@@ -6,8 +6,6 @@ export const plans = {
   addText: 'Parehong padala tuwing sahod, linggo o buwan',
   edit: 'I-edit ang plano',
   plan: 'Plano',
-  neverByItself:
-    'Hindi kusang nagpapadala ang plano. Paaalalahanan ka namin, at ikaw ang magko-confirm sa palitan sa araw na iyon.',
   who: 'Sino ang padadalhan',
   addSomeone: 'Magdagdag ng tao',
   someoneNew: 'Bagong recipient',
@@ -40,7 +38,7 @@ export const plans = {
   skipNext: 'Laktawan ang susunod',
   skipped: 'Nilaktawan',
   pause: 'I-pause',
-  pauseText: 'Walang paalala hanggang i-off mo ito',
+  pauseText: "Walang paalala o bayad hangga't hindi mo ito ino-off",
   lostRecipient: 'May recipient sa planong ito na nabura o nabago. I-edit ang plano bago ipadala.',
   delete: 'Burahin ang plano',
   deleteQuestion: 'Burahin ang planong ito?',
@@ -61,6 +59,48 @@ export const plans = {
   },
   skipRetry: 'Huwag nang ipadala ulit',
   dueOn: 'Para sa {{day}}',
+  about:
+    'Magpadala sa pamilya, magbayad ng upa at maghulog sa alkansya nang sabay-sabay. Paaalalahanan ka namin, o kami na ang magpapadala.',
+  notByItself: 'Paaalalahanan ka namin, at ikaw ang magkukumpirma sa rate ng araw na iyon.',
+  byItself: 'Ipapadala ito nang hindi ka tinatanong, maliban kung lalampas sa pinayagan mo.',
+  sendAutomatically: 'Kusang ipadala',
+  automatic: 'Awtomatiko',
+  youConfirm: 'Ikaw ang magkukumpirma',
+  most: 'Pinakamalaking puwedeng kunin bawat beses',
+  mostHint: '{{cents, usd}} ito ngayon, kasama ang fee. Maglaan ng sobra kung magbago ang rate.',
+  mostTooLow:
+    'Mas mababa iyan kaysa sa halaga nito ngayon, kaya hihintayin ka nito at hindi kusang ipapadala.',
+  raiseTo: 'Itaas sa {{cents, usd}}',
+  costToday: 'Sa rate ngayon, mga',
+  estimateFor: 'Tantiya para kay {{name}}',
+  estimated: 'Tantiya, sa rate ngayon:',
+  nextDates: 'Mga susunod na petsa ng padala',
+  firstRunToday: 'Ngayong araw ang una: alas-9 ng umaga, o agad-agad kung lampas na.',
+  afterEachPay: 'Ipapadala ito tuwing may darating na deposito na higit sa {{cents, usd}}.',
+  authorization:
+    'Pinapahintulutan mo ang {{providerName}} na gawin ang mga bayad ng planong ito mula sa account mo nang hindi ka tinatanong bawat beses, sa rate ng araw na iyon, hanggang {{cents, usd}} bawat beses, kasama ang fee. Puwede mong laktawan ang isa bago ito maipadala, at i-pause o burahin ang plano anumang oras. Padadalhan ka namin ng kopya sa email.',
+  authorize: 'Pahintulutan at i-save',
+  authorizePurpose: 'Hayaang kusang magpadala ang planong ito, hanggang {{cents, usd}} bawat beses',
+  amountInto: '{{cents, usd}} para sa {{name}}',
+  addJar: 'Magdagdag ng alkansya',
+  detailsBelow: 'Kasama na ang mga fee. Nasa ibaba ang detalye ng bawat padala.',
+  warningsBelow:
+    'Kasama na ang mga fee. Bago magpadala, basahin ang babala sa mga detalye sa ibaba.',
+  notSentYet: 'Hindi pa naipapadala ang plano mo',
+  waitsFor: {
+    money:
+      'Kulang ang balance. Kusa itong ipapadala kung may depositong darating bago ang {{until, moment}}.',
+    partner: 'Hindi ito matanggap ngayon ng payment partner namin. Patuloy naming sinusubukan.',
+  },
+  lackedMoney: 'Tatlong araw na kulang ang balance, kaya ikaw na ang hinihintay nito.',
+  comingUp: 'Paparating',
+  all: 'Lahat ng plano',
+  nextPay: 'Susunod na sahod',
+  shortBy:
+    'Kulang ng {{cents, usd}} ang balance mo para sa mga plano mo. Idagdag ito bago ang {{day, day}}.',
+  shortNow: 'Kulang ng {{cents, usd}} ang balance mo para sa mga plano mo.',
+  addMoney: 'Magdagdag ng pera',
+  skipRun: 'Walang ipapadala para dito. Magpapatuloy ang plano pagkatapos.',
 };
 
 export const help = {

@@ -12,22 +12,20 @@ import { CardSlice, Column } from '../../ui/layout';
 import { Spinner } from '../../ui/placeholders';
 import { Heading } from '../../ui/text';
 import { FeeTotals } from '../documents/fee-totals';
-import { useMay, useMembership } from '../membership/use-account';
 import { TransactionRow } from './transaction-row';
 import type { Activity } from './use-activity';
 
 // In a browser the list passes unknown props to a plain <div>, so these are for phones only.
 const phoneOnly = Platform.OS !== 'web' && ({ keyboardShouldPersistTaps: 'handled' } as const);
 
-export function ActivityList({ activity }: { activity: Activity }) {
+export function ActivityList({ activity, showsFees }: { activity: Activity; showsFees?: boolean }) {
   const { t } = useTranslation();
   const rows = useMemo(
     () => byDay(activity.data?.pages.flatMap(({ items }) => items) ?? []),
     [activity.data],
   );
   const loadMore = useLoadMore(activity);
-  const simple = useMembership()?.simpleView;
-  const showsFees = useMay('view_all') && !simple;
+
   const more = activity.isFetching ? (
     <Spinner />
   ) : (

@@ -28,6 +28,7 @@ export function ActivityScreen() {
 function Activity() {
   const { t } = useTranslation();
   const seesAll = useMay('view_all');
+  const simple = useMembership()?.simpleView;
   const [chips, setChips] = useState<Filter>({});
   const [typed, setTyped] = useState<string>();
   const filter = { ...chips, search: useDebounced(typed?.trim() || undefined) };
@@ -59,6 +60,13 @@ function Activity() {
           onPress={() => setTyped(undefined)}
         />
       )}
+      {!simple && (
+        <IconButton
+          icon="chart"
+          label={t('overview.title')}
+          onPress={() => router.push('/overview')}
+        />
+      )}
       {seesAll && (
         <IconButton
           icon="document"
@@ -81,13 +89,17 @@ function Activity() {
           onChangeText={setTyped}
         />
       )}
-      {!useMembership()?.simpleView && <Filters filter={chips} onChange={setChips} />}
+      {!simple && <Filters filter={chips} onChange={setChips} />}
       <Loaded query={activity}>
         {({ pages }) =>
           pages.every(({ items }) => items.length === 0) ? (
             <ScrollView keyboardShouldPersistTaps="handled">{nothing}</ScrollView>
           ) : (
-            <ActivityList key={JSON.stringify(filter)} activity={activity} />
+            <ActivityList
+              key={JSON.stringify(filter)}
+              activity={activity}
+              showsFees={seesAll && !simple}
+            />
           )
         }
       </Loaded>

@@ -1,4 +1,4 @@
-import type { Transaction } from '@family/core';
+import type { Transaction, TransactionQuery } from '@family/core';
 import {
   useInfiniteQuery,
   type InfiniteData,
@@ -19,6 +19,8 @@ export interface Filter {
   month?: string;
   userId?: string;
   search?: string;
+  /** A figure of the overview, and its month. */
+  behind?: Pick<TransactionQuery, 'flow' | 'relative' | 'from' | 'before'>;
 }
 
 /** The first rows of Activity. It shares Activity's query, so Home caches that for offline. */
@@ -27,7 +29,7 @@ export function useLatestActivity() {
   return { ...all, data: all.data && { items: all.data.pages[0]?.items.slice(0, 10) ?? [] } };
 }
 
-export function useActivity({ type, month, userId, search }: Filter) {
+export function useActivity({ type, month, userId, search, behind }: Filter) {
   const id = useAccountId();
   const during = month && { from: month, before: startOfMonth(addMonths(month, 1)).toISOString() };
   // The simple view is about the member's own spending, whatever else they may see.
@@ -38,6 +40,7 @@ export function useActivity({ type, month, userId, search }: Filter) {
     userId: useMembership()?.simpleView ? ownId : userId,
     search,
     ...during,
+    ...behind,
   };
   const { transactions } = useApi().accounts;
   return useInfiniteQuery({
@@ -51,7 +54,7 @@ export function useActivity({ type, month, userId, search }: Filter) {
     },
     initialPageParam: null,
     getNextPageParam: pageAfter,
-    ...((type ?? month ?? userId ?? search) && notPersisted),
+    ...((type ?? month ?? userId ?? search ?? behind) && notPersisted),
   });
 }
 

@@ -9,6 +9,7 @@ import { NegativeBalanceNotice } from '../jars/home-parts';
 import { useAccount, useMay, useMembership } from '../membership/use-account';
 import { ChallengeNotices } from '../partner-codes/challenge-notices';
 import { UnconfirmedContactNotice } from '../partner-codes/contact-sheet';
+import { ShortfallNotice } from '../plans/coming-up';
 import { DuePlans } from '../plans/due-plans';
 import { FoundSendNotice } from '../transfers/earlier-send';
 
@@ -64,6 +65,7 @@ export function AccountNotices() {
       )}
       <LimitRequests />
       {useMay('send') && <DuePlans />}
+      {useMay('send') && <ShortfallNotice />}
     </>
   );
 }

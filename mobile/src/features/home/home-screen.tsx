@@ -12,6 +12,7 @@ import { Loaded } from '../connection/loaded';
 import { SavingsChip } from '../jars/home-parts';
 import { NoAccess } from '../membership/account-tab';
 import { useAccount, useMay, useMayAskForMore, useMembership } from '../membership/use-account';
+import { ComingUp } from '../plans/coming-up';
 import { RewardsChip } from '../rewards/rewards-chip';
 import { SendAgain } from '../transfers/send-again';
 import { AccountNotices } from './account-notices';
@@ -42,6 +43,7 @@ const FullHome = () => (
   >
     <AccountNotices />
     {useMay('send') && <SendAgain />}
+    {useMay('send') && <ComingUp />}
     <RecentActivity />
   </HomeFrame>
 );

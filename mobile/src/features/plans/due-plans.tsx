@@ -6,7 +6,8 @@ import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
 import { Notice } from '../../ui/notice';
 import { FailureNotice } from '../connection/notices';
-import { openSendsOf, reviewPlan, usePlans, useSendsInWords, useUndoSkip } from './use-plans';
+import { openLinesOf, reviewPlan, useLinesInWords, usePlans, useUndoSkip } from './use-plans';
+import { useWaitingReason } from './waiting-reason';
 
 export const DuePlans = () =>
   usePlans().data?.items.map((plan) => <DuePlan key={plan.id} plan={plan} />);
@@ -15,7 +16,8 @@ function DuePlan({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
   const api = useApi();
   const { id, occurrenceId, lostRecipient } = plan;
-  const sends = useSendsInWords(openSendsOf(plan));
+  const sends = useLinesInWords(openLinesOf(plan));
+  const reason = useWaitingReason(plan);
   const [skippedHere, setSkippedHere] = useState<string>();
   const { skipped, undo } = useUndoSkip(plan);
   const skip = useWrite(() => {
@@ -40,9 +42,10 @@ function DuePlan({ plan }: { plan: Plan }) {
       </>
     );
   }
-  if (plan.state !== 'due') return null;
+  if (plan.state !== 'due' || (plan.runsByItself && !reason)) return null;
 
-  const why = plan.repeat === 'payday' ? 'plans.payArrived' : 'plans.due';
+  const usual = plan.repeat === 'payday' ? 'plans.payArrived' : 'plans.due';
+  const why = reason ? 'plans.notSentYet' : usual;
   const mend = { label: t('plans.edit'), onPress: () => router.push(`/plans/${id}/edit`) };
   return (
     <>
@@ -56,7 +59,7 @@ function DuePlan({ plan }: { plan: Plan }) {
         }
         action={{ label: t('plans.skip'), disabled, onPress: skip.run }}
       >
-        {lostRecipient ? t('plans.lostRecipient') : sends}
+        {lostRecipient ? t('plans.lostRecipient') : [sends, reason].filter(Boolean).join('\n')}
       </Notice>
       <FailureNotice error={skip.error} />
     </>

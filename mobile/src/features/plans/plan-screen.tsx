@@ -7,6 +7,7 @@ import { Button, IconButton } from '../../ui/button';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
 import { Card, CardList } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Caption, Heading, Text } from '../../ui/text';
@@ -15,7 +16,15 @@ import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { FailureNotice, OfflineNotice, WriteToggle } from '../connection/notices';
 import { RecipientRow } from '../recipients/recipient-row';
 import { statedAmountOf } from '../transfers/prepared-sends';
-import { openSendsOf, reviewPlan, usePlanInUrl, useSendsInWords, useUndoSkip } from './use-plans';
+import {
+  openLinesOf,
+  reviewPlan,
+  useLinesInWords,
+  usePlanInUrl,
+  useRestart,
+  useUndoSkip,
+} from './use-plans';
+import { useWaitingReason } from './waiting-reason';
 
 export function PlanScreen() {
   const { query, plan } = usePlanInUrl();
@@ -33,10 +42,16 @@ function OnePlan({ plan }: { plan: Plan }) {
   const { plans } = useApi();
   const { id, state, dueOn, aboveCents, lostRecipient } = plan;
 
-  const owed = useSendsInWords(openSendsOf(plan));
+  const owed = useLinesInWords(openLinesOf(plan));
+  const reason = useWaitingReason(plan);
+  const restart = useRestart(plan);
   const isRetry = plan.undelivered.length > 0;
   const skipLabel = t(state === 'due' ? 'plans.skip' : 'plans.skipNext');
-  const pause = useWrite((on: boolean) => plans.pause.call({ id, on }));
+  const pause = useWrite((on: boolean) =>
+    on
+      ? plans.pause.call({ id, on })
+      : restart((confirmation) => plans.pause.call({ id, on, confirmation })),
+  );
 
   return (
     <Screen
@@ -60,6 +75,7 @@ function OnePlan({ plan }: { plan: Plan }) {
       }
     >
       {lostRecipient && <Notice>{t('plans.lostRecipient')}</Notice>}
+      {reason && <Notice title={t('plans.notSentYet')}>{reason}</Notice>}
       {isRetry && <Notice title={t('plans.undelivered')}>{owed}</Notice>}
       <CardList>
         {plan.sends.map((send) => {
@@ -76,6 +92,19 @@ function OnePlan({ plan }: { plan: Plan }) {
             />
           );
         })}
+        {plan.savings.map(({ jarId, jarName, amountCents }) => (
+          <ListRow
+            key={jarId}
+            badge={{ icon: 'jar' }}
+            title={jarName}
+            subtitle={t('jars.one')}
+            value={
+              <Text kind="strong" figures>
+                {format.money(amountCents)}
+              </Text>
+            }
+          />
+        ))}
       </CardList>
       <Card>
         <Fact label={t('plans.when')} value={t(`plans.repeats.${plan.repeat}`)} />
@@ -86,7 +115,13 @@ function OnePlan({ plan }: { plan: Plan }) {
             value={format.weekday(dueOn)}
           />
         )}
-        <Caption>{t('plans.neverByItself')}</Caption>
+        {plan.costCents !== null && !isRetry && (
+          <Fact label={t('plans.costToday')} value={format.money(plan.costCents)} />
+        )}
+        {plan.automatic && (
+          <Fact label={t('plans.most')} value={format.money(plan.automatic.maxCents)} />
+        )}
+        <Caption>{t(plan.automatic ? 'plans.byItself' : 'plans.notByItself')}</Caption>
       </Card>
       <CardList>
         <WriteToggle
@@ -104,7 +139,7 @@ function OnePlan({ plan }: { plan: Plan }) {
           kind="second"
           label={isRetry ? t('plans.skipRetry') : skipLabel}
           question={t('plans.skipQuestion', { day: format.dayOfYear(dueOn) })}
-          consequence={t('plans.skipConsequence')}
+          consequence={t(plan.automatic ? 'plans.skipRun' : 'plans.skipConsequence')}
           act={() => plans.skip.call({ id, occurrenceId: plan.occurrenceId })}
         />
       )}

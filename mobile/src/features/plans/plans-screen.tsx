@@ -12,7 +12,7 @@ import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
-import { usePlans, useSendsInWords } from './use-plans';
+import { useLinesInWords, usePlans } from './use-plans';
 
 export function PlansScreen() {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function PlansScreen() {
       <Loaded query={plans}>
         {({ items }) =>
           items.length === 0 ? (
-            <Message icon="plan" title={t('plans.addText')} text={t('plans.neverByItself')} />
+            <Message icon="plan" title={t('plans.addText')} text={t('plans.about')} />
           ) : (
             <CardList>
               {items.map((plan) => (
@@ -55,8 +55,11 @@ function PlanRow({ plan }: { plan: Plan }) {
   return (
     <ListRow
       badge={{ icon: 'plan' }}
-      title={useSendsInWords(plan.sends)}
-      subtitle={t(`plans.repeats.${repeat}`)}
+      title={useLinesInWords(plan) || t('plans.plan')}
+      subtitle={[
+        t(`plans.repeats.${repeat}`),
+        t(plan.automatic ? 'plans.automatic' : 'plans.youConfirm'),
+      ].join(' · ')}
       below={
         <Row spread>
           {dueOn && <Caption>{format.dayOfYear(dueOn)}</Caption>}

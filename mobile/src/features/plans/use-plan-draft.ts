@@ -1,4 +1,12 @@
-import type { Plan, Recipient, RecipientDetails } from '@family/core';
+import {
+  DEFAULT_PURPOSE,
+  parseMessage,
+  suggestedMaxCents,
+  type Jar,
+  type Plan,
+  type Recipient,
+  type RecipientDetails,
+} from '@family/core';
 import { useState } from 'react';
 import { today, useFormat } from '../../ui/format';
 import {
@@ -9,18 +17,29 @@ import {
 } from '../../ui/stated-amount-field';
 import { useEdits } from '../../ui/use-edits';
 import { statedAmountOf, typedAmountFrom } from '../transfers/prepared-sends';
+import { useEstimate } from './use-estimate';
 
 export interface DraftSend {
   recipientId: string;
   recipient: RecipientDetails;
+  typing: Typing;
+  message?: string;
+}
+
+interface DraftSaving {
+  jarId: string;
+  jarName: string;
   typing: Typing;
 }
 
 export function usePlanDraft(plan?: Plan) {
   const { locale } = useFormat();
   const [tried, setTried] = useState(false);
+  const inDollars = (minor?: number) =>
+    amountFieldValueOf(minor ? { minor, currency: 'USD' } : null, locale);
+  const dollarsOnly = { local: null, locale, tried, aboveZero: true };
   const {
-    values: { schedule, sends, version },
+    values: { schedule, sends, savings, isAutomatic, most, version },
     edits,
     edit,
     discard,
@@ -31,9 +50,17 @@ export function usePlanDraft(plan?: Plan) {
       ...send,
       typing: amountFieldValueOf(statedAmountOf(send), locale),
     })),
+    savings: (plan?.savings ?? []).map((saving): DraftSaving => ({
+      ...saving,
+      typing: inDollars(saving.amountCents),
+    })),
+    isAutomatic: Boolean(plan?.automatic),
+    /** Until it is typed, it follows the plan's cost. */
+    most: plan?.automatic && inDollars(plan.automatic.maxCents),
   });
   // An edit records the plan's version, so that the server can detect a concurrent change.
   const setSends = (changed: DraftSend[]) => edit({ sends: changed, version });
+  const setSavings = (changed: DraftSaving[]) => edit({ savings: changed, version });
   const above = useStatedAmount(null, { minor: plan?.aboveCents ?? 100_00, currency: 'USD' });
 
   const fields = sends.map((send) => ({
@@ -43,8 +70,45 @@ export function usePlanDraft(plan?: Plan) {
       (typing) => setSends(sends.map((each) => (each === send ? { ...send, typing } : each))),
       { local: send.recipient.currency, locale, tried, aboveZero: true },
     ),
+    setMessage: (message: string) =>
+      setSends(sends.map((each) => (each === send ? { ...send, message } : each))),
     remove: () => setSends(sends.filter((each) => each !== send)),
   }));
+  const savingFields = savings.map((saving) => ({
+    ...saving,
+    amount: statedAmountFor(
+      saving.typing,
+      (typing) =>
+        setSavings(savings.map((each) => (each === saving ? { ...saving, typing } : each))),
+      dollarsOnly,
+    ),
+    remove: () => setSavings(savings.filter((each) => each !== saving)),
+  }));
+
+  /** The lines that have a valid amount. */
+  const lines = {
+    sends: fields.flatMap(({ recipientId, recipient, message, amount: { stated } }) =>
+      stated
+        ? {
+            recipientId,
+            recipient,
+            targetCurrency: recipient.currency,
+            message,
+            ...typedAmountFrom(stated),
+          }
+        : [],
+    ),
+    savings: savingFields.flatMap(({ jarId, jarName, amount: { stated } }) =>
+      stated ? { jarId, jarName, amountCents: stated.minor } : [],
+    ),
+  };
+  const estimate = useEstimate(lines, isAutomatic);
+  const mostField = statedAmountFor(
+    most ?? inDollars(estimate && suggestedMaxCents(estimate.costCents)),
+    (typing) => edit({ most: typing, version }),
+    dollarsOnly,
+  );
+  const lineCount = sends.length + savings.length;
 
   return {
     schedule,
@@ -52,28 +116,50 @@ export function usePlanDraft(plan?: Plan) {
     discard,
     above,
     sends: fields,
+    savings: savingFields,
+    lines,
+    estimate,
+    isAutomatic,
+    setAutomatic: (on: boolean) => edit({ isAutomatic: on, version }),
+    most: mostField,
+    suggestMost: () => edit({ most: null, version }),
     edits: [edits, above.edits],
-    lacksSends: tried && sends.length === 0,
+    lacksLines: tried && lineCount === 0,
+    addJar: ({ id, name }: Jar) =>
+      setSavings([...savings, { jarId: id, jarName: name, typing: inDollars() }]),
     add: (recipient: Recipient) =>
       setSends([
         ...sends,
-        { recipientId: recipient.id, recipient, typing: amountFieldValueOf(null, locale) },
+        {
+          recipientId: recipient.id,
+          recipient,
+          typing: amountFieldValueOf(null, locale),
+          message: firstMessageTo(recipient),
+        },
       ]),
 
     /** Returns the plan's fields. If any is invalid, shows its error and returns undefined. */
     read() {
       setTried(true);
       const aboveCents = schedule.repeat === 'payday' ? above.read()?.minor : 0;
-      const typed = fields.flatMap(({ recipientId, recipient, amount: { stated } }) =>
-        stated
-          ? [{ recipientId, targetCurrency: recipient.currency, ...typedAmountFrom(stated) }]
-          : [],
-      );
+      const automatic = isAutomatic
+        ? mostField.stated && { maxCents: mostField.stated.minor }
+        : null;
       const isWhole =
-        typed.length > 0 && typed.length === fields.length && aboveCents !== undefined;
-      return isWhole ? { ...schedule, aboveCents, sends: typed, version } : undefined;
+        lineCount > 0 &&
+        lines.sends.length + lines.savings.length === lineCount &&
+        lines.sends.every(
+          ({ message = '', targetCurrency }) => parseMessage(message, targetCurrency).ok,
+        ) &&
+        aboveCents !== undefined &&
+        automatic !== undefined;
+      return isWhole ? { ...schedule, ...lines, aboveCents, automatic, version } : undefined;
     },
   };
 }
+
+/** A bill usually needs a reference, so its line gets a field for one. Money for family does not. */
+const firstMessageTo = ({ purpose, message }: Recipient) =>
+  purpose === DEFAULT_PURPOSE ? undefined : (message ?? '');
 
 export type PlanDraft = ReturnType<typeof usePlanDraft>;

@@ -37,6 +37,8 @@ const onboarding = [
 const accountScreens: Partial<Record<string, Permission>> = {
   ask: 'view_own',
   'challenges/[id]': 'view_own',
+  'overview/index': 'view_own',
+  'overview/rows': 'view_own',
   receive: 'view_own',
   'recipients/new': 'view_own',
   'recipients/[id]': 'view_own',

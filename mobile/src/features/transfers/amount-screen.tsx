@@ -15,6 +15,7 @@ import { Caption } from '../../ui/text';
 import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { PayingAccount } from '../membership/account-screen';
 import { useAccount, useAccountId } from '../membership/use-account';
+import { RatesLink } from '../rates/rates-link';
 import { RecipientRow } from '../recipients/recipient-row';
 import { useRecipient } from '../recipients/use-recipients';
 import { FiguresCard, PriceCard } from './figures';
@@ -115,6 +116,7 @@ function Amount({
       {figures ? <FiguresCard of={figures} /> : quote && <PriceCard of={quote} />}
       {figures && <Countdown live={live} />}
       {!quote && live.renewing && <Skeleton />}
+      <RatesLink currency={recipient.currency} />
     </Screen>
   );
 }

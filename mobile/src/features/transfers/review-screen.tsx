@@ -14,6 +14,7 @@ import { useDraft } from '../../api/drafts';
 import { wasRefused } from '../../api/failures';
 import { TextField } from '../../ui/field';
 import { useUnsavedChangesGuard } from '../confirmation/use-unsaved-changes-guard';
+import { MessageField } from './message-field';
 import { Review } from './review';
 import { useQuote } from './use-quotes';
 import { useSend } from './use-send';
@@ -70,19 +71,14 @@ export function ReviewScreen() {
       asksForMessage
       fallbackAction={wasRefused(live.error, 'currency_changed') ? retype : undefined}
     >
-      {longest > 0 && (
-        <TextField
-          label={t('send.messageField')}
-          hint={t(quoted?.targetCurrency === 'EUR' ? 'send.plainMessageHint' : 'send.messageHint', {
-            longest,
-          })}
-          error={parsed?.ok === false ? t(`problems.${parsed.reason}`) : undefined}
+      {quoted && (
+        <MessageField
+          currency={quoted.targetCurrency}
           value={message}
           onChangeText={(text) => {
             setMessage(text);
             draft.write(text);
           }}
-          autoComplete="off"
         />
       )}
       <TextField

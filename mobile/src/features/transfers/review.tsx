@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure, NoAnswer } from '../../api/failures';
 import { Button, type ButtonProps } from '../../ui/button';
-import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
 import { Column, Divider } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -29,6 +28,8 @@ interface ReviewProps {
   fallbackAction?: ButtonProps;
   /** True if `children` has the field for the message. Otherwise the recipient's last one is shown. */
   asksForMessage?: boolean;
+  /** Shown first, above the details of each send. */
+  summary?: ReactNode;
   children?: ReactNode;
 }
 
@@ -40,10 +41,10 @@ export function Review({
   onConfirm = send.run,
   fallbackAction,
   asksForMessage,
+  summary,
   children,
 }: ReviewProps) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { quotes } = live;
   return (
     <Screen
@@ -52,9 +53,7 @@ export function Review({
         <>
           <Status live={live} send={send} fallbackAction={fallbackAction} />
           {quotes[0] && <PayingAccount accountId={quotes[0].accountId} />}
-          {quotes.length > 1 && (
-            <Fact strong label={t('send.allTogether')} value={format.money(sumOfTotals(quotes))} />
-          )}
+
           <Button
             label={label}
             disabled={!live.payable || !send.settled || disabled}
@@ -67,9 +66,10 @@ export function Review({
       {send.foundAnother && <FoundSendNotice aboveNewSend />}
       <NameQuestion live={live} />
       {quotes.length === 0 && live.renewing && <Skeleton />}
-      {quotes.map((quote, index) => (
+      {summary}
+      {quotes.map((quote) => (
         <Column key={quote.recipientId} gap="gutter">
-          {index > 0 && <Divider />}
+          {summary && <Divider />}
           <QuoteSummary quote={quote} showsMessage={!asksForMessage} />
         </Column>
       ))}

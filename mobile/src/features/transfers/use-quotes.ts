@@ -117,7 +117,7 @@ export const samePricesAndRecipients = (these: Deal[], those: Deal[]) =>
  * Asks the person to confirm the quotes on screen, and sends them. Expired quotes are renewed, and
  * sent only if nothing changed. Otherwise it resolves to undefined, and Review asks again.
  */
-export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes) {
+export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes, alongside?: string) {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
@@ -131,6 +131,7 @@ export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes) {
   const account = useAccountName()(agreed[0]?.accountId);
   const purpose = [
     t('send.confirmPurpose', { sends: sends.join(', '), cents: sumOfTotals(agreed) }),
+    alongside,
     account && `${t('account.paysFrom')}: ${account}`,
     agreed[0]?.closing && t('leaving.thenDelete'),
   ];

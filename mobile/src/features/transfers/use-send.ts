@@ -14,14 +14,16 @@ interface Sending {
   /** Creates the transfers, the first with this id. Returns any that the reply includes. */
   create: (transferId: string, quotes: Quote[], confirmation: Confirmation) => Promise<Transfer[]>;
   onSent: (transferId: string) => void;
+  /** What else the same confirmation does. */
+  alongside?: string;
 }
 
 /** Confirms and sends the quotes on screen exactly once, for a single send, a plan or a closing payout. */
-export function useSend(live: LiveQuotes, { create, onSent }: Sending) {
+export function useSend(live: LiveQuotes, { create, onSent, alongside }: Sending) {
   const { t } = useTranslation();
   const { api, queryClient } = useClient();
   const { signalSuccess } = useDevice();
-  const confirmQuotes = useConfirmQuotes(live);
+  const confirmQuotes = useConfirmQuotes(live, alongside);
   const savedId = useSavedTransferId();
   const { unsettle, ...outcome } = useSettleUnansweredSend();
   const { found, dismiss } = useRecoveredTransfer();

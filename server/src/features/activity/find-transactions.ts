@@ -43,11 +43,18 @@ const scanEachKey = (keys: RawBuilder<unknown>, rowsOfKey: Rows, count: number) 
 /** The query for the ids of an account's newest `count` rows that match the filters. */
 export function newestIds(
   db: Database,
-  query: TransactionQuery & { readerId: string; tagsNamedBy: TagFinder },
+  query: TransactionQuery & {
+    readerId: string;
+    tagsNamedBy: TagFinder;
+    conditions: RawBuilder<boolean>[];
+  },
   count: number,
 ) {
   const { id, userId, type, search } = query;
-  const rows = rowsWithin(db, query);
+  const rows = query.conditions.reduce(
+    (some, condition) => some.where(condition),
+    rowsWithin(db, query),
+  );
   if (!userId && !type && !search) return sql`select id from ${rows.limit(count)} as page`;
 
   const people = userId

@@ -1,4 +1,5 @@
-import { may, type TransactionQuery } from '@family/core';
+import { may, refuse, type TransactionQuery } from '@family/core';
+import { differenceInDays } from 'date-fns';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 import { versionOf } from '../../platform/version';
@@ -7,6 +8,7 @@ import { requireAccess } from '../membership/access';
 import { memberName } from '../membership/members';
 import { newestIds } from './find-transactions';
 import { readTagFinder } from './search-tags';
+import { isInFlow, spellingsOf, wentTo } from './totals';
 import { showTransaction, transactionRows } from './transaction-rows';
 
 const PAGE_SIZE = 30;
@@ -18,7 +20,12 @@ export async function listTransactions({ db }: Services, actor: Actor, query: Tr
   const userId = may(member, 'view_all') ? query.userId : actor.userId;
   const size = Number(query.limit ?? PAGE_SIZE);
   const tagsNamedBy = query.search ? await readTagFinder(db, member) : () => [];
-  const ids = newestIds(db, { ...query, userId, tagsNamedBy, readerId: actor.userId }, size + 1);
+  const conditions = await figureConditions(db, { ...query, userId });
+  const ids = newestIds(
+    db,
+    { ...query, userId, tagsNamedBy, conditions, readerId: actor.userId },
+    size + 1,
+  );
   // Read before the rows, so that a change between the two reads shows as a new version next time.
   const historyVersion = query.cursor ? null : await readHistoryVersion(db, member, userId);
 
@@ -33,6 +40,23 @@ export async function listTransactions({ db }: Services, actor: Actor, query: Tr
     nextCursor: last ? `${last.occurredAt.getTime()}_${last.seq}` : null,
     historyVersion,
   };
+}
+
+/** The conditions for the rows behind a figure of the overview. No index covers them, so the period must be short. */
+async function figureConditions(
+  db: Database,
+  { id, userId, flow, relative, from, before }: TransactionQuery,
+) {
+  if (!flow && !relative) return [];
+  if (!from || !before)
+    refuse({ code: 'invalid_input', fields: { [from ? 'before' : 'from']: 'required' } });
+  if (differenceInDays(before, from) > 366)
+    refuse({ code: 'invalid_input', fields: { before: 'too_large' } });
+  const scope = { accountId: id, userId, from: new Date(from), before: new Date(before) };
+  return [
+    flow ? isInFlow(flow) : [],
+    relative ? wentTo(await spellingsOf(db, scope, relative)) : [],
+  ].flat();
 }
 
 /** A value that changes when an old row could look different, as after a refund or a rename. */

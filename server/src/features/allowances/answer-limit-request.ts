@@ -4,8 +4,8 @@ import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { ownerOf, withManagedMember, type MemberRow } from '../membership/members';
 import { monthOf } from '../membership/monthly-spending';
-import { localRateOf } from '../membership/recent-rates';
 import { notify } from '../notifications/notify';
+import { localRateOf } from '../rates/recent-rates';
 import { readLimitRequests } from './read-limit-requests';
 
 /** Grants a limit request for the `amountCents` that the owner saw, or declines if absent. */

@@ -1,7 +1,7 @@
 import { chargedCents, targetMinorFor, type NoticeKind } from '@family/core';
 import type { NewLimitRequest } from '../allowances/limit-requests';
-import { localRateOf } from '../membership/recent-rates';
 import type { Notice, Change } from '../notifications/notify';
+import { localRateOf } from '../rates/recent-rates';
 import type { PurchaseContext } from './purchases';
 
 /** A notification for the cardholder, in their own currency if the purchase was made in it. */

@@ -16,7 +16,7 @@ import type { Purchases } from '../../platform/tables';
 import type { PurchaseFacts } from '../../ports/partner-events';
 import { newRowId, type PostingWithRows, type Row } from '../activity/post-transactions';
 import { monthOf } from '../membership/monthly-spending';
-import { localRateOf, type RecentRates } from '../membership/recent-rates';
+import { localRateOf, type RecentRates } from '../rates/recent-rates';
 
 export type Purchase = Omit<Selectable<Purchases>, 'dueAt' | 'shortChecks'>;
 

@@ -7,7 +7,7 @@ import type { AuthorizationRequest } from '../../ports/partner-events';
 import { ownerKycState } from '../membership/access';
 import { memberName } from '../membership/members';
 import { currentMonths, type AllowanceFacts } from '../membership/monthly-spending';
-import { recentRates } from '../membership/recent-rates';
+import { recentRates } from '../rates/recent-rates';
 import { purchaseColumns, type Holder, type Purchase } from './purchases';
 
 // These queries are plain SQL, because building them would take longer than running them.

@@ -4,6 +4,7 @@ import { sql, type InferResult, type NotNull } from 'kysely';
 import type { Database, Tx } from '../../platform/database';
 import { dayOf, startOf } from '../../platform/days';
 import { inPages } from '../../platform/in-pages';
+import { totalsByRelative } from '../activity/totals';
 import { transactionsWithContext } from '../activity/transaction-rows';
 
 // A statement's lines are the Activity rows that moved money, and its balances come from the
@@ -64,12 +65,13 @@ export async function readStatement(
 
   const atNewYear = await totalsBefore(db, accountId, startOf(`${year}-01-01`, timeZone));
   const opening = await totalsBefore(db, accountId, start);
-  const { closing, closingSavedCents, snapshot } = await db
+  const { closing, closingSavedCents, relatives, snapshot } = await db
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (tx) => ({
       closing: await totalsBefore(tx, accountId, end),
       closingSavedCents: await savedBefore(tx, accountId, end),
+      relatives: month ? [] : await totalsByRelative(tx, { accountId, from: start, before: end }),
       snapshot: await snapshotOfRows(tx, accountId),
     }));
   // A long statement is read page by page. Rows that change meanwhile keep their first values.
@@ -111,6 +113,8 @@ export async function readStatement(
     closingSavedCents,
     feeCents: closing.feesCents - opening.feesCents,
     yearFeeCents: closing.feesCents - atNewYear.feesCents,
+    /** Only a yearly statement has these totals. */
+    relatives: relatives.toSorted((one, other) => one.name.localeCompare(other.name)),
     pages: pages(),
   };
 }
@@ -141,15 +145,7 @@ const statementRows = (db: Database, accountId: string) =>
   transactionsWithContext(db)
     .innerJoin('users', 'users.id', 'row.userId')
     .leftJoin('quotes', 'quotes.id', 'quoteId')
-    .select([
-      'legalName',
-      'memo',
-      'note',
-      'transfers.userId as senderId',
-      'rate',
-      'sourceCents',
-      'original.rail as originalRail',
-    ])
+    .select(['legalName', 'memo', 'note', 'transfers.userId as senderId', 'rate'])
     .where('row.accountId', '=', accountId)
     .where('row.amountCents', '<>', 0)
     .orderBy('row.occurredAt')

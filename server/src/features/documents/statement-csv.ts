@@ -3,7 +3,7 @@ import { stringify } from 'csv-stringify/sync';
 import type { Words } from '../../platform/words';
 import type { Actor } from '../../services';
 import type { Statement } from './read-statement';
-import { lineOf, tallyRelatives } from './statement-lines';
+import { lineOf } from './statement-lines';
 
 const columns = [
   'date',
@@ -55,13 +55,12 @@ export async function* statementCsv(statement: Statement, words: Words, reader: 
     true,
   );
 
-  const relatives = tallyRelatives(statement);
   for await (const page of statement.pages) {
     yield csv(
       page.map((row) => {
         const line = lineOf(row, statement.timeZone, words);
         const { original, rate } = line;
-        relatives.count(row, line);
+
         return {
           ...line,
           date: line.day,
@@ -93,9 +92,9 @@ export async function* statementCsv(statement: Statement, words: Words, reader: 
     ]);
   if (!statement.isYear) return;
   yield csv(
-    relatives.totals().map(({ name, cardCents, transferCents }) => ({
+    statement.relatives.map(({ name, cardCents, transferCents }) => ({
       type: t('statement.toEachRelative'),
-      counterparty: name,
+      counterparty: name || t('activity.formerMember'),
       byCard: figure(cardCents),
       byTransfer: figure(transferCents),
     })),

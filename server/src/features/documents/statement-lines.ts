@@ -1,13 +1,7 @@
-import {
-  decimalsOf,
-  fixedRateOf,
-  normalizeForSearch,
-  internalCounterpartyName,
-  rateBetween,
-} from '@family/core';
+import { decimalsOf, fixedRateOf, internalCounterpartyName, rateBetween } from '@family/core';
 import { dayOf } from '../../platform/days';
 import type { Words } from '../../platform/words';
-import type { Statement, StatementRow } from './read-statement';
+import type { StatementRow } from './read-statement';
 
 /** Turns a row into the text of a statement line, for both the PDF and the CSV. */
 export function lineOf(row: StatementRow, timeZone: string, { t, day }: Words) {
@@ -55,35 +49,3 @@ export function lineOf(row: StatementRow, timeZone: string, { t, day }: Words) {
 }
 
 export type Line = ReturnType<typeof lineOf>;
-
-/** Adds up what each member spent and each recipient was sent, less refunds. Equal names merge. */
-export function tallyRelatives({ ownerId }: Statement) {
-  const relatives = new Map<string, { name: string; cardCents: number; transferCents: number }>();
-
-  function named(name: string) {
-    const relative = relatives.get(normalizeForSearch(name)) ?? {
-      name,
-      cardCents: 0,
-      transferCents: 0,
-    };
-    relatives.set(normalizeForSearch(name), relative);
-    return relative;
-  }
-
-  return {
-    count(row: StatementRow, { member }: Line) {
-      const { userId, type, amountCents, sourceCents } = row;
-      // A credit from support counts against the purchase or transfer that it pays back.
-      if ((row.originalRail ?? row.rail) === 'card' && userId !== ownerId)
-        named(member).cardCents -= amountCents;
-      if (sourceCents && type !== 'fee') {
-        const withoutFee = Math.sign(amountCents) * Math.min(Math.abs(amountCents), sourceCents);
-        named(row.originalCounterparty ?? row.counterparty).transferCents -= withoutFee;
-      }
-    },
-    totals: () =>
-      [...relatives.values()]
-        .filter(({ cardCents, transferCents }) => cardCents || transferCents)
-        .toSorted((a, b) => a.name.localeCompare(b.name)),
-  };
-}

@@ -4,7 +4,7 @@ import type { Words } from '../../platform/words';
 import type { Services } from '../../services';
 import { createPdfWriter, type Cell, type Column } from './pdf-writer';
 import type { Statement } from './read-statement';
-import { lineOf, tallyRelatives, type Line } from './statement-lines';
+import { lineOf, type Line } from './statement-lines';
 
 const lineColumns: Column[] = [
   { share: 15 },
@@ -75,7 +75,6 @@ export async function* statementPdf(
   pdf.skip();
   headings(lineColumns, lineHeadings);
 
-  const relatives = tallyRelatives(statement);
   for await (const page of statement.pages) {
     for (const row of page) {
       const line = lineOf(row, statement.timeZone, words);
@@ -85,16 +84,20 @@ export async function* statementPdf(
         headings(lineColumns, lineHeadings);
         yield pdf.take();
       }
-      relatives.count(row, line);
+
       pdf.row(lineColumns, cells);
       // Yield to the event loop, because PDF layout is slow and a card decision may be waiting.
       await nextTurn();
     }
   }
 
-  const totals = statement.isYear ? relatives.totals() : [];
-  for (const [index, { name, cardCents, transferCents }] of totals.entries()) {
-    const cells = [name, money(cardCents), money(transferCents), money(cardCents + transferCents)];
+  for (const [index, { name, cardCents, transferCents }] of statement.relatives.entries()) {
+    const cells = [
+      name || t('activity.formerMember'),
+      money(cardCents),
+      money(transferCents),
+      money(cardCents + transferCents),
+    ];
     if (index === 0 || !pdf.hasRoomFor(relativeColumns, cells)) {
       turnPage();
       pdf.skip();

@@ -6,6 +6,7 @@ import { centsOf, changeLimit, nextConversion } from '../allowances/monthly-limi
 import { requireAccess } from '../membership/access';
 import { memberById, versionOfTerms, withManagedMember } from '../membership/members';
 import { notify } from '../notifications/notify';
+import { endAuthorizationsOf } from '../plans/authorization';
 import { deletePlansOf } from '../plans/manage-plan';
 import { showMember } from './list-members';
 
@@ -42,6 +43,8 @@ const changeTerms =
         .set({ nickname, ...(member.role === 'member' && { canSend, visibility }) })
         .where('id', '=', id)
         .execute();
+      if (member.userId && member.role === 'member' && !canSend)
+        await endAuthorizationsOf(tx, member.account, member.userId, now);
       // Delete the member's payday plans, which would reveal deposits that they may no longer see.
       if (member.userId && member.role === 'member' && visibility !== 'everything')
         await deletePlansOf(tx, {

@@ -6,8 +6,8 @@ import { dayOf } from '../../platform/days';
 import { versionOf } from '../../platform/version';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
-import { recentRates } from '../membership/recent-rates';
 import { notify } from '../notifications/notify';
+import { recentRates } from '../rates/recent-rates';
 
 export const jarRows = (db: Database) =>
   db

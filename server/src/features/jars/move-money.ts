@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { jarMoveRefusal, refuse, type JarDirection, type JarMove } from '@family/core';
+import {
+  jarMoveRefusal,
+  refuse,
+  type JarDirection,
+  type JarMove,
+  type PlannedSaving,
+} from '@family/core';
 import type { Locked, LockedAccount } from '../../ledger/locks';
 import { isPosted } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
@@ -64,6 +70,21 @@ const moveMoney =
 
 export const moveIntoJar = moveMoney('in');
 export const moveOutOfJar = moveMoney('out');
+
+/** Puts a plan's savings into their jars. The caller has checked that the balance covers them. */
+export async function fillJars(
+  tx: Tx,
+  account: LockedAccount,
+  savings: PlannedSaving[],
+  { userId, occurrenceId, now }: { userId: string; occurrenceId: string; now: Date },
+): Promise<void> {
+  const postings = [];
+  for (const { jarId, amountCents: cents } of savings) {
+    const key = `jar:${account.id}:${occurrenceId}:${jarId}`;
+    postings.push(jarPosting({ ...(await jarById(tx, jarId)), account }, { key, userId, cents }));
+  }
+  await postTransactions(tx, now, postings);
+}
 
 /** Moves all of an account's savings back to its balance, as it closes. */
 export async function emptyJars(

@@ -25,8 +25,8 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
 
-  await tx.deleteFrom('sessions').where('userId', '=', userId).execute();
-  await tx.deleteFrom('challenges').where('userId', '=', userId).execute();
+  for (const table of ['sessions', 'challenges', 'rateAlerts'] as const)
+    await tx.deleteFrom(table).where('userId', '=', userId).execute();
   await tx.deleteFrom('partnerLogins').where('id', '=', userId).execute();
   await tx.deleteFrom('signInCodes').where('email', '=', email).execute();
   // Other people keep the notifications that explain this person's leaving, without the name.
@@ -146,7 +146,8 @@ export async function purge(tx: Tx, userId: string): Promise<void> {
   await tx.deleteFrom('cases').where('userId', '=', userId).execute();
   for (const table of ['bankDebits', 'linkedBanks'] as const)
     await tx.deleteFrom(table).where('accountId', 'in', ownAccountId(tx, userId)).execute();
-  await tx.deleteFrom('consents').where('userId', '=', userId).execute();
+  for (const table of ['consents', 'planAuthorizations'] as const)
+    await tx.deleteFrom(table).where('userId', '=', userId).execute();
   await tx
     .updateTable('transactions')
     .set({ counterparty: '', label: 0 })

@@ -8,6 +8,7 @@ import { casesOf, showCases } from '../cases/own-cases';
 import { consentsOf } from '../customers/agreements';
 import { jarRows } from '../jars/jar-rows';
 import { plansOf } from '../plans/plan-rows';
+import { rateAlertsOf } from '../rates/rate-alerts';
 import { recipientsOf } from '../recipients/saved-recipients';
 import { ownAccountId } from './erase';
 
@@ -83,6 +84,12 @@ async function* write(db: Database, actor: Actor) {
       .where('planId', 'in', plansOf(db, actor).clearSelect().select('id'))
       .orderBy('seq')
       .execute(),
+    planAuthorizations: await db
+      .selectFrom('planAuthorizations')
+      .select(['planId', 'text', 'authorizedAt'])
+      .where('userId', '=', userId)
+      .execute(),
+    rateAlerts: await rateAlertsOf(db, actor),
     limitRequests: await db
       .selectFrom('limitRequests')
       .innerJoin('memberships', 'memberships.id', 'membershipId')

@@ -2,7 +2,7 @@ import { accessRefusal, may, refuse, type Permission, type MemberAccess } from '
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 import type { KycState } from '../../platform/tables';
-import type { Actor } from '../../services';
+import type { Actor, Principal } from '../../services';
 
 // Every route about an account checks access here, from the session's user and their membership.
 
@@ -35,7 +35,7 @@ export async function requireMembership(
 
 export async function requireAccess(
   db: Database,
-  actor: Actor,
+  actor: Principal,
   accountId: string,
   permission: Permission,
 ) {

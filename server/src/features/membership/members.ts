@@ -12,9 +12,9 @@ import type { Database, Tx } from '../../platform/database';
 import { versionOf } from '../../platform/version';
 import type { Actor, Services } from '../../services';
 import type { Change } from '../notifications/notify';
+import { recentRates } from '../rates/recent-rates';
 import { ownerKycState, requireAccess } from './access';
 import { allowanceOf, currentMonths } from './monthly-spending';
-import { recentRates } from './recent-rates';
 
 /** A member's display name, for a query that joins `memberships` with `users`. */
 export const memberName = sql<string>`coalesce(memberships.nickname, users.legal_name, memberships.invited_email, '')`;
@@ -92,7 +92,7 @@ export const ownerOf = (db: Database, accountId: string) =>
   db
     .selectFrom('accounts')
     .innerJoin('users', 'users.id', 'ownerId')
-    .select(['users.id', 'legalName as name', 'customerId'])
+    .select(['users.id', 'legalName as name', 'customerId', 'country'])
     .where('accounts.id', '=', accountId)
     .$narrowType<{ name: NotNull; customerId: NotNull }>()
     .executeTakeFirstOrThrow();

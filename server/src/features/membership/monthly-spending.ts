@@ -3,7 +3,7 @@ import { localAllowanceOf, type MonthSoFar, type StatedAmount } from '@family/co
 import { subHours } from 'date-fns';
 import { sql } from 'kysely';
 import { dayOf } from '../../platform/days';
-import { localRateOf, type RecentRates } from './recent-rates';
+import { localRateOf, type RecentRates } from '../rates/recent-rates';
 
 /** The month at that moment in that time zone, as `YYYY-MM`. */
 export const monthOf = (now: Date, timeZone: string) => dayOf(now, timeZone).slice(0, 7);

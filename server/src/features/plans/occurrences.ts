@@ -1,7 +1,16 @@
-import { isSamePeriod, laterDay, nextDueDay, periodStartOf, plusDays } from '@family/core';
+import {
+  isSamePeriod,
+  laterDay,
+  nextDueDay,
+  periodStartOf,
+  PLAN_NOTICE_DAYS,
+  plusDays,
+} from '@family/core';
 import type { Selectable } from 'kysely';
 import { dayOf, startOf } from '../../platform/days';
 import type { PlanOccurrences, Plans } from '../../platform/tables';
+import type { RecentRates } from '../rates/recent-rates';
+import type { SavedRecipient } from '../recipients/saved-recipients';
 
 // Works out which occurrence of a plan is next, from its schedule and its recorded history. Nothing
 // here changes the history, so no edit or pause can bring back a period that was sent or skipped.
@@ -18,6 +27,10 @@ export interface PlanRecord extends Selectable<Plans> {
   history: PastOccurrence[];
   /** When the deposit that makes a payday plan due arrived. Null if none, or if it was reversed. */
   paidAt: Date | null;
+  /** The recipients and jars in its lines, apart from any that have been deleted. */
+  recipients: SavedRecipient[];
+  jars: { id: string; name: string }[];
+  rates: RecentRates;
 }
 
 export interface OpenOccurrence {
@@ -29,7 +42,8 @@ export interface OpenOccurrence {
   onlyTo?: string[];
 }
 
-const reminderOn = (day: string, { timeZone }: PlanRecord) => startOf(day, timeZone, REMINDER_HOUR);
+export const reminderOn = (day: string, { timeZone }: PlanRecord) =>
+  startOf(day, timeZone, REMINDER_HOUR);
 
 /** The first scheduled day, `from` or later, in a period that has not been sent or skipped. */
 function firstOpenDay(plan: PlanRecord, from: string, now: Date): string | null {
@@ -106,15 +120,22 @@ export function owedSends(plan: PlanRecord) {
     .toSorted((one, other) => one.dueOn.localeCompare(other.dueOn));
 }
 
-export function openOccurrence(plan: PlanRecord, now: Date): OpenOccurrence {
-  const isPayday = plan.repeat === 'payday';
-  const hasCome = (day: string) =>
-    isPayday ? day <= dayOf(now, plan.timeZone) : reminderOn(day, plan) <= now;
-  const dueOn = isPayday
-    ? plan.paidAt && dayOf(plan.paidAt, plan.timeZone)
-    : scheduledDay(plan, now).dueOn;
-  const regular = { id: plan.occurrenceId, dueOn, isDue: dueOn !== null && hasCome(dueOn) };
+const hasCome = (plan: PlanRecord, day: string, now: Date) =>
+  plan.repeat === 'payday' ? day <= dayOf(now, plan.timeZone) : reminderOn(day, plan) <= now;
 
+/** The next occurrence on the plan's schedule, or for its next pay. */
+export function regularOccurrence(plan: PlanRecord, now: Date): OpenOccurrence {
+  const dueOn =
+    plan.repeat === 'payday'
+      ? plan.paidAt && dayOf(plan.paidAt, plan.timeZone)
+      : scheduledDay(plan, now).dueOn;
+  return { id: plan.occurrenceId, dueOn, isDue: dueOn !== null && hasCome(plan, dueOn, now) };
+}
+
+/** The occurrence to offer: the regular one, or until that is due, a retry of undelivered sends. */
+export function openOccurrence(plan: PlanRecord, now: Date): OpenOccurrence {
+  const regular = regularOccurrence(plan, now);
+  const { dueOn } = regular;
   const owed = owedSends(plan);
   const [first] = owed;
   if (!first || regular.isDue || (dueOn && dueOn < first.dueOn)) return regular;
@@ -122,17 +143,29 @@ export function openOccurrence(plan: PlanRecord, now: Date): OpenOccurrence {
   const onlyTo = owed
     .filter((send) => send.dueOn === first.dueOn)
     .map(({ recipientId }) => recipientId);
-  return { id: first.id, dueOn: first.dueOn, isDue: hasCome(first.dueOn), onlyTo };
+  return { id: first.id, dueOn: first.dueOn, isDue: hasCome(plan, first.dueOn, now), onlyTo };
 }
 
-/** When to check the plan next: the reminder hour of its next scheduled day, `from` or later. */
+/**
+ * When to check the plan next, `from` or later: at the reminder hour of its next scheduled day, and for
+ * an automatic plan, also of each of the days of notice before that.
+ */
 export function nextCheckAt(plan: PlanRecord, from: string): Date | null {
   const day = plan.pausedAt ? null : nextDueDay(plan, from);
-  return day ? reminderOn(day, plan) : null;
+  return day
+    ? reminderOn(laterDay(from, plusDays(day, plan.automatic ? -PLAN_NOTICE_DAYS : 0)), plan)
+    : null;
 }
 
 /** The latest occurrence, if it was skipped and nothing has fallen due since. */
 export function undoableSkip(plan: PlanRecord, now: Date): PastOccurrence | undefined {
   const last = plan.history.at(-1);
   return last?.outcome === 'skipped' && !openOccurrence(plan, now).isDue ? last : undefined;
+}
+
+/** The plan's first check that is still to come. */
+export function checkAfter(plan: PlanRecord, now: Date): Date | null {
+  const today = dayOf(now, plan.timeZone);
+  const soonest = nextCheckAt(plan, today);
+  return soonest && soonest > now ? soonest : nextCheckAt(plan, plusDays(today, 1));
 }

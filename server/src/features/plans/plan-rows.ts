@@ -1,25 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import { plusDays, refuse, reversedTransferStates, type Plan } from '@family/core';
+import { plusDays, refuse, reversedTransferStates } from '@family/core';
 import { sql, type Selectable } from 'kysely';
-import { lockAccount, lockUser } from '../../ledger/locks';
+import { lockAccount, lockUser, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import { dayOf } from '../../platform/days';
 import type { Plans } from '../../platform/tables';
 import { versionOf } from '../../platform/version';
 import type { Actor, Services } from '../../services';
-import { requireAccess } from '../membership/access';
-import { notify } from '../notifications/notify';
-import { recipientsOf, type SavedRecipient } from '../recipients/saved-recipients';
+import { notify, type Notice } from '../notifications/notify';
+import { recentRates } from '../rates/recent-rates';
+import { recipientsWithIds } from '../recipients/saved-recipients';
 import {
+  checkAfter,
   nextCheckAt,
   nextUnsentDayAfter,
   openOccurrence,
   owedSends,
   scheduledDay,
-  undoableSkip,
   type PastOccurrence,
   type PlanRecord,
 } from './occurrences';
+import { namesIn } from './plan-lines';
 
 /** How many days of history are read. Older occurrences cannot affect the current one. */
 const HISTORY_DAYS = 100;
@@ -38,6 +39,11 @@ const undelivered = sql<PastOccurrence['undelivered']>`(
   from transfers where occurrence_id = plan_occurrences.id and state = any(${reversedTransferStates})
 )`.as('undelivered');
 
+const jars = sql<PlanRecord['jars']>`(
+  select coalesce(json_agg(json_build_object('id', id, 'name', name)), '[]') from jars
+  where account_id = plans.account_id and plans.savings @> jsonb_build_array(jsonb_build_object('jarId', id))
+)`.as('jars');
+
 export async function readPlans(
   db: Database,
   which: { id?: string; userId?: string; accountId?: string },
@@ -46,7 +52,7 @@ export async function readPlans(
   const plans = await db
     .selectFrom('plans')
     .selectAll()
-    .select(paidAt)
+    .select([paidAt, jars, recentRates])
     .where((eb) => eb.and(which))
     .orderBy('createdAt')
     .orderBy('id')
@@ -64,9 +70,16 @@ export async function readPlans(
     .where('dueOn', '>', plusDays(dayOf(now, 'UTC'), -HISTORY_DAYS))
     .orderBy('seq')
     .execute();
+  const recipients = await recipientsWithIds(
+    db,
+    plans.flatMap(({ sends }) => sends.map(({ recipientId }) => recipientId)),
+  );
   return plans.map((plan) => ({
     ...plan,
     history: history.filter(({ planId }) => planId === plan.id),
+    recipients: recipients.filter(({ id }) =>
+      plan.sends.some(({ recipientId }) => recipientId === id),
+    ),
   }));
 }
 
@@ -79,31 +92,43 @@ export async function findPlan(
   return plan ?? refuse('not_found');
 }
 
-/** Runs `act` on a plan with its user and then its account locked, the same order as for a send. */
-export function withLockedPlan<Result>(
+type PlanAct<Result> = (tx: Tx, plan: Locked<PlanRecord>, now: Date) => Promise<Result>;
+
+/** Runs `act` on a plan, unless it has been deleted. It locks the user and then the account, as a send does. */
+export function withPlanIfKept<Result>(
   { db, clock }: Services,
-  { userId }: Actor,
-  id: string,
-  act: (tx: Tx, plan: PlanRecord, now: Date) => Promise<Result>,
-): Promise<Result> {
+  { id, userId, accountId }: Pick<PlanRecord, 'id' | 'userId' | 'accountId'>,
+  act: PlanAct<Result>,
+): Promise<Result | null> {
   return db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
-    const { accountId } =
-      (await plansOf(tx, { userId }).where('id', '=', id).executeTakeFirst()) ??
-      refuse('not_found');
-    await lockAccount(tx, accountId);
+    const account = await lockAccount(tx, accountId);
     const now = clock.now();
-    return act(tx, await findPlan(tx, { id, userId }, now), now);
+    const [plan] = await readPlans(tx, { id, userId, accountId }, now);
+    return plan ? act(tx, { ...plan, account }, now) : null;
   });
+}
+
+export async function withOwnPlan<Result>(
+  services: Services,
+  actor: Actor,
+  id: string,
+  act: PlanAct<Result>,
+): Promise<Result> {
+  const seen =
+    (await plansOf(services.db, actor).where('id', '=', id).executeTakeFirst()) ??
+    refuse('not_found');
+  const result = await withPlanIfKept(services, seen, act);
+  return result === null ? refuse('not_found') : result;
 }
 
 /** Saves changes to a locked plan. Unless they set `dueAt`, it is next due on its schedule. */
 export async function updatePlan(
   tx: Tx,
   plan: PlanRecord,
-  { sends = plan.sends, ...changes }: Partial<Selectable<Plans>>,
+  { sends, savings, ...changes }: Partial<Selectable<Plans>>,
   now: Date,
-): Promise<Plan> {
+): Promise<void> {
   const { id, userId } = plan;
   const changed = { ...plan, ...changes };
   await tx
@@ -111,13 +136,21 @@ export async function updatePlan(
     .set({
       dueAt: nextCheckAt(changed, dayOf(now, changed.timeZone)),
       ...changes,
-      sends: JSON.stringify(sends),
+      sends: sends && JSON.stringify(sends),
+      savings: savings && JSON.stringify(savings),
     })
     .where('id', '=', id)
     .execute();
   await notify(tx, { about: 'plan', id, userId });
-  return showPlan(await findPlan(tx, plan, now), await recipientsOf(tx, plan), now);
 }
+
+export const tellAbout = (tx: Tx, plan: PlanRecord, notice: Notice) =>
+  notify(tx, {
+    about: 'plan',
+    id: plan.id,
+    userId: plan.userId,
+    notices: [{ name: namesIn(plan), opens: plan.accountId, ...notice }],
+  });
 
 export async function recordMissed(tx: Tx, plan: PlanRecord, days: string[]): Promise<void> {
   const rows = days.map((dueOn) => ({ planId: plan.id, dueOn, outcome: 'missed' as const }));
@@ -128,81 +161,46 @@ export async function recordMissed(tx: Tx, plan: PlanRecord, days: string[]): Pr
 export async function settleOccurrence(
   tx: Tx,
   plan: PlanRecord,
-  outcome: 'sent' | 'skipped',
+  outcome: { outcome: 'sent' | 'skipped'; maxCents?: number; savedCents?: number },
   now: Date,
-): Promise<Plan> {
+): Promise<void> {
   const open = openOccurrence(plan, now);
   const dueOn = open.dueOn ?? dayOf(now, plan.timeZone);
   const isRegular = open.id === plan.occurrenceId;
   if (isRegular) await recordMissed(tx, plan, scheduledDay(plan, now).missed);
-  await tx
+  const recorded = await tx
     .insertInto('planOccurrences')
     .values({
       id: open.id,
       planId: plan.id,
       dueOn,
-      outcome,
+      ...outcome,
       replaces: owedSends(plan).flatMap((send) => (send.dueOn <= dueOn ? send.id : [])),
       depositIds: isRegular ? plan.depositIds : [],
     })
-    .execute();
-  const settled = await findPlan(tx, plan, now);
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const settled = { ...plan, history: [...plan.history, { ...recorded, undelivered: [] }] };
   const next = {
     occurrenceId: randomUUID(),
     dueOn: nextUnsentDayAfter(settled, dueOn, now),
     depositIds: [],
+    ...(plan.automatic && { dueAt: checkAfter(plan, now) }),
   };
   return updatePlan(tx, settled, isRegular ? next : {}, now);
 }
 
 export const versionOfPlan = (
-  plan: Pick<PlanRecord, 'sends' | 'repeat' | 'startsOn' | 'aboveCents'>,
+  plan: Pick<PlanRecord, 'sends' | 'savings' | 'repeat' | 'startsOn' | 'aboveCents'> & {
+    automatic: { maxCents: number } | null;
+  },
 ) =>
   versionOf([
     plan.repeat,
     plan.startsOn,
     plan.aboveCents,
-    plan.sends.map((send) =>
-      Object.entries(send).toSorted(([one], [other]) => one.localeCompare(other)),
+    plan.automatic?.maxCents,
+    [...plan.sends, ...plan.savings].map((line) =>
+      Object.entries(line).toSorted(([one], [other]) => one.localeCompare(other)),
     ),
   ]);
-
-export function showPlan(plan: PlanRecord, saved: SavedRecipient[], now: Date): Plan {
-  // Omit a send whose recipient changed currency, so that pesos never become as many euros.
-  const sends = plan.sends.flatMap((send) => {
-    const recipient = saved.find(
-      ({ id, currency }) => id === send.recipientId && currency === send.currency,
-    );
-    return recipient ? [{ ...send, recipient }] : [];
-  });
-  const open = openOccurrence(plan, now);
-  const state = open.isDue ? 'due' : 'waiting';
-  const undoable = undoableSkip(plan, now);
-  return {
-    ...plan,
-    sends,
-    lostRecipient: sends.length < plan.sends.length,
-    state: plan.pausedAt ? 'paused' : state,
-    occurrenceId: open.id,
-    dueOn: plan.pausedAt ? null : open.dueOn,
-    undelivered: open.onlyTo ?? [],
-    history: plan.history.toReversed().map((past) => ({
-      ...past,
-      outcome: past.undelivered.length > 0 ? 'undelivered' : past.outcome,
-      canUndo: past === undoable,
-    })),
-    version: versionOfPlan(plan),
-  };
-}
-
-export async function listPlans(
-  { db, clock }: Services,
-  actor: Actor,
-  { accountId }: { accountId: string },
-) {
-  await requireAccess(db, actor, accountId, 'send');
-  const now = clock.now();
-  const plans = await readPlans(db, { userId: actor.userId, accountId }, now);
-  const saved = plans.length > 0 ? await recipientsOf(db, actor) : [];
-  return { items: plans.map((plan) => showPlan(plan, saved, now)) };
-}

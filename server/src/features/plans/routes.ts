@@ -1,8 +1,8 @@
 import { fromUseCase, guarded } from '../../guards';
 import { deletePlan, pausePlan, skipOccurrence, undoSkip } from './manage-plan';
-import { listPlans } from './plan-rows';
 import { savePlan } from './save-plan';
 import { quotePlan, sendPlan } from './send-plan';
+import { listPlans } from './show-plan';
 
 export const planRoutes = {
   list: guarded.plans.list.handler(fromUseCase(listPlans)),

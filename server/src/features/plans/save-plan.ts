@@ -6,8 +6,10 @@ import {
   may,
   planRefusal,
   refuse,
+  type MemberAccess,
   type Plan,
   type PlanFields,
+  type PlannedSaving,
   type PlannedSend,
 } from '@family/core';
 import type { Insertable } from 'kysely';
@@ -17,19 +19,36 @@ import { dayOf } from '../../platform/days';
 import type { Plans } from '../../platform/tables';
 import { refuseIfStale } from '../../platform/version';
 import type { Actor, Services } from '../../services';
+import { jarRows } from '../jars/jar-rows';
 import { requireAccess } from '../membership/access';
 import { refuseIfDeletionRequested } from '../membership/deletion-requests';
-import { recentRates } from '../membership/recent-rates';
+import { recentRates } from '../rates/recent-rates';
+import { checkedMessage } from '../recipients/save-recipient';
 import { recipientsOf } from '../recipients/saved-recipients';
 import { typedAmount } from '../transfers/prices';
+import { authorizationOf, authorizePlan } from './authorization';
 import { openDayInPeriodOf, scheduledDay, type PlanRecord } from './occurrences';
-import { plansOf, readPlans, recordMissed, updatePlan, versionOfPlan } from './plan-rows';
+import { findPlan, plansOf, readPlans, recordMissed, updatePlan, versionOfPlan } from './plan-rows';
+import { showPlan } from './show-plan';
 
 const MAX_PLANS = 20;
 
-export function savePlan({ db, clock }: Services, actor: Actor, fields: PlanFields): Promise<Plan> {
-  const { id, accountId, repeat, timeZone, aboveCents = null, version } = fields;
+export function savePlan(services: Services, actor: Actor, fields: PlanFields): Promise<Plan> {
+  const { db, clock, settings } = services;
+  const {
+    id,
+    accountId,
+    repeat,
+    timeZone,
+    aboveCents = null,
+    savings = [],
+    automatic = null,
+    version,
+  } = fields;
   const { userId } = actor;
+  if (fields.sends.length + savings.length === 0)
+    refuse({ code: 'invalid_input', fields: { sends: 'required' } });
+
   return db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
     await lockAccount(tx, accountId);
@@ -38,11 +57,13 @@ export function savePlan({ db, clock }: Services, actor: Actor, fields: PlanFiel
     // A payday plan would reveal deposits that this member may not see.
     if (repeat === 'payday' && !may(member, 'view_all')) refuse('not_allowed');
 
+    if (savings.length > 0) await checkSavings(tx, member, savings);
+
     const now = clock.now();
-    const today = dayOf(now, timeZone);
-    const startsOn = fields.startsOn ?? today;
+    const startsOn = fields.startsOn ?? dayOf(now, timeZone);
     const chosen = {
       sends: await checkedSends(tx, actor, fields),
+      savings,
       repeat,
       startsOn,
       aboveCents,
@@ -54,34 +75,64 @@ export function savePlan({ db, clock }: Services, actor: Actor, fields: PlanFiel
     if (!known && version) refuse('not_found');
     const plan =
       known ?? (await insertPlan(tx, { ...chosen, id, userId, accountId, createdAt: now }));
-    refuseIfStale({ seen: version, stored: versionOfPlan(plan), wanted: versionOfPlan(chosen) });
-    if (known?.repeat === repeat && known.startsOn === startsOn && known.timeZone === timeZone)
-      return updatePlan(tx, plan, { ...chosen, dueAt: plan.dueAt }, now);
+    const [stored, wanted] = [versionOfPlan(plan), versionOfPlan({ ...chosen, automatic })];
+    refuseIfStale({ seen: version, stored, wanted });
 
-    // The new schedule starts from the current period, or from an earlier one that is overdue.
-    const { dueOn, missed } = scheduledDay(plan, now);
-    const from = dueOn && dueOn < today ? dueOn : today;
-    const movedTo = openDayInPeriodOf({ ...plan, ...chosen }, from, now);
-    const isLeftBehind = from < today && !(movedTo && isSamePeriod(repeat, from, movedTo));
-    await recordMissed(tx, plan, isLeftBehind ? [...missed, from] : missed);
-    return updatePlan(tx, plan, { ...chosen, dueOn: movedTo }, now);
+    // A repeated request keeps the authorization that it gave.
+    const kept = stored === wanted ? authorizationOf(plan) : null;
+    const isOnSameDays =
+      known?.repeat === repeat && known.startsOn === startsOn && known.timeZone === timeZone;
+    const timing = isOnSameDays
+      ? { dueAt: plan.dueAt }
+      : { dueOn: await reschedule(tx, plan, { ...plan, ...chosen }, now) };
+    await updatePlan(tx, plan, { ...chosen, ...timing, automatic: kept }, now);
+    if (automatic && !kept)
+      await authorizePlan(tx, services, await findPlan(tx, plan, now), {
+        actor,
+        ...automatic,
+        now,
+      });
+    return showPlan(await findPlan(tx, plan, now), settings, now);
   });
+}
+
+/** Returns the new schedule's first day. It is in the current period, or in an earlier one that is overdue. */
+async function reschedule(tx: Tx, plan: PlanRecord, changed: PlanRecord, now: Date) {
+  const today = dayOf(now, changed.timeZone);
+  const { dueOn, missed } = scheduledDay(plan, now);
+  const from = dueOn && dueOn < today ? dueOn : today;
+  const movedTo = openDayInPeriodOf(changed, from, now);
+  const isLeftBehind = from < today && !(movedTo && isSamePeriod(changed.repeat, from, movedTo));
+  await recordMissed(tx, plan, isLeftBehind ? [...missed, from] : missed);
+  return movedTo;
+}
+
+async function checkSavings(
+  tx: Tx,
+  member: MemberAccess & { accountId: string },
+  savings: PlannedSaving[],
+) {
+  if (!may(member, 'manage')) refuse('not_allowed');
+  const jars = await jarRows(tx).where('accountId', '=', member.accountId).execute();
+  if (!savings.every(({ jarId }) => jars.some(({ id }) => id === jarId))) refuse('not_found');
+  if (new Set(savings.map(({ jarId }) => jarId)).size < savings.length)
+    refuse({ code: 'invalid_input', fields: { savings: 'invalid' } });
 }
 
 async function insertPlan(
   tx: Tx,
-  plan: Omit<Insertable<Plans>, 'sends'> & Pick<PlanRecord, 'sends'>,
+  plan: Omit<Insertable<Plans>, 'sends' | 'savings'> & Pick<PlanRecord, 'sends' | 'savings'>,
 ): Promise<PlanRecord> {
   if ((await plansOf(tx, plan).execute()).length >= MAX_PLANS)
     refuse({ code: 'too_many_plans', most: MAX_PLANS });
   const inserted = await tx
     .insertInto('plans')
-    .values({ ...plan, sends: JSON.stringify(plan.sends) })
+    .values({ ...plan, sends: JSON.stringify(plan.sends), savings: JSON.stringify(plan.savings) })
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
   if (!inserted) refuse({ code: 'invalid_input', fields: { id: 'id_taken' } });
-  return { ...inserted, history: [], paidAt: null };
+  return { ...inserted, history: [], paidAt: null, recipients: [], jars: [], rates: {} };
 }
 
 async function checkedSends(tx: Tx, actor: Actor, { sends }: PlanFields): Promise<PlannedSend[]> {
@@ -89,14 +140,17 @@ async function checkedSends(tx: Tx, actor: Actor, { sends }: PlanFields): Promis
   if (new Set(sends.map(({ recipientId }) => recipientId)).size < sends.length)
     refuse({ code: 'invalid_input', fields: { sends: 'recipient_twice' } });
 
-  const lines = sends.map(({ recipientId, targetCurrency, ...amount }) => {
+  const lines = sends.map(({ recipientId, targetCurrency, message, ...amount }) => {
     const recipient = saved.find(({ id }) => id === recipientId) ?? refuse('not_found');
     const recipientName = displayName(recipient);
     if (targetCurrency && targetCurrency !== recipient.currency)
       refuse({ code: 'currency_changed', recipientName });
+    const ownMessage = message !== undefined && {
+      message: checkedMessage(message, recipient.currency),
+    };
     return {
       recipientName,
-      send: { recipientId, currency: recipient.currency, ...typedAmount(amount) },
+      send: { recipientId, currency: recipient.currency, ...typedAmount(amount), ...ownMessage },
     };
   });
 

@@ -13,7 +13,7 @@ import { openUnauthorizedDebitCase } from '../cases/open-case';
 import { usesPartnerCodes } from '../customers/partner-logins';
 import { notify, type Notice } from '../notifications/notify';
 import { closeChallenge } from '../partner-codes/open-challenges';
-import { offerPaydayPlans } from '../plans/offer-plans';
+import { wakePlansAfterDeposit } from '../plans/advance-due-plans';
 import { awaitsConversion, newConversionId, nextPollAt, type DepositRow } from './deposit-rows';
 
 /** What is known about a deposit, from the partner's newest report and from its conversion. */
@@ -118,8 +118,8 @@ export async function moveDeposit(
   if (returnReason === 'unauthorized' && known?.returnReason !== returnReason)
     await openUnauthorizedDebitCase(tx, { ...row, id }, now);
   // Moving one's own money is not a payday.
-  if (creditedBefore === null && cents > 0 && rail !== 'bank_debit')
-    await offerPaydayPlans(tx, account, { id, cents, now });
+  if (creditedBefore === null && cents > 0)
+    await wakePlansAfterDeposit(tx, account, { id, cents, mayBePay: rail !== 'bank_debit', now });
   return id;
 }
 

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   countryOfDestination,
   DEFAULT_PURPOSE,
+  destinationKey,
   destinationValuesOf,
   displayName,
   parseMessage,
@@ -16,6 +17,7 @@ import {
 import type { Selectable } from 'kysely';
 import { lockUser } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
+import { enqueue } from '../../platform/jobs';
 import type { Recipients } from '../../platform/tables';
 import { refuseIfStale } from '../../platform/version';
 import type { Actor, Services } from '../../services';
@@ -28,6 +30,14 @@ import {
   withDestination,
   type SavedRecipient,
 } from './saved-recipients';
+
+declare global {
+  namespace GraphileWorker {
+    interface Tasks {
+      endOutdatedAuthorizations: { userId: string };
+    }
+  }
+}
 
 const MAX_RECIPIENTS = 200;
 
@@ -105,21 +115,35 @@ function update(
     refuseIfStale({ seen: version, stored: versionOfRecipient(stored), wanted: edited.version });
     if (edited.version === versionOfRecipient(stored)) return edited;
 
-    await tx.updateTable('recipients').set(changes).where('id', '=', id).execute();
+    const hasMoved =
+      destinationKey(withDestination({ ...stored, ...changes })) !== destinationKey(stored);
+    const destinationRevision = stored.destinationRevision + Number(hasMoved);
+    await tx
+      .updateTable('recipients')
+      .set({ ...changes, destinationRevision })
+      .where('id', '=', id)
+      .execute();
+    if (hasMoved) await recheckPlansPaying(tx, stored);
     await announce(tx, actor, stored, { kind: 'recipient_renamed', at: clock.now() });
     return edited;
   });
 }
 
-/** Checks a transfer's message against the recipient's corridor, and keeps it for the next send. */
+/** Cleans a transfer's message, and refuses one that its corridor cannot carry. */
+export function checkedMessage(typed: string, currency: PayoutCurrency): string {
+  const parsed = parseMessage(typed, currency);
+  return parsed.ok
+    ? parsed.value
+    : refuse({ code: 'invalid_input', fields: { message: parsed.reason } });
+}
+
+/** Checks a transfer's message, and keeps it for the next send to this recipient. */
 export async function rememberMessage(
   tx: Tx,
   { id, currency, message: last }: SavedRecipient,
   typed: string,
 ) {
-  const parsed = parseMessage(typed, currency);
-  if (!parsed.ok) refuse({ code: 'invalid_input', fields: { message: parsed.reason } });
-  const message = parsed.value || null;
+  const message = checkedMessage(typed, currency) || null;
   if (message !== last)
     await tx.updateTable('recipients').set({ message }).where('id', '=', id).execute();
   return message;
@@ -131,8 +155,17 @@ export function deleteRecipient({ db, clock }: Services, actor: Actor, { id }: {
     const recipient = await findRecipient(tx, actor, id);
     const now = clock.now();
     await tx.updateTable('recipients').set({ deletedAt: now }).where('id', '=', id).execute();
+    await recheckPlansPaying(tx, recipient);
     await announce(tx, actor, recipient, { kind: 'recipient_deleted', at: now });
   });
+}
+
+/** An automatic plan stops at once when its destination changes. This job records that, and tells its person. */
+async function recheckPlansPaying(
+  tx: Tx,
+  { ownerId, planCount }: { ownerId: string; planCount: number },
+) {
+  if (planCount > 0) await enqueue(tx, 'endOutdatedAuthorizations', { userId: ownerId });
 }
 
 /** The actor's session, if the person has a PIN and this session has never given it. */

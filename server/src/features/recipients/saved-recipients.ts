@@ -13,7 +13,7 @@ import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database';
 import type { Recipients } from '../../platform/tables';
 import { versionOf } from '../../platform/version';
-import type { Actor, Services } from '../../services';
+import type { Actor, Principal, Services } from '../../services';
 
 const planCount = sql<number>`(
   select count(*) from plans
@@ -44,12 +44,22 @@ export type SavedRecipient = Selectable<Recipients> & RecipientDetails;
 export const recipientsOf = async (db: Database, actor: Pick<Actor, 'userId'>) =>
   (await recipientRows(db, actor).execute()).map(withDestination);
 
-export async function recipientById(db: Database, actor: Actor, id: string) {
+export const recipientsWithIds = async (db: Database, ids: string[]) =>
+  (
+    await db
+      .selectFrom('recipients')
+      .selectAll()
+      .where('id', '=', sql<string>`any(${ids})`)
+      .where('deletedAt', 'is', null)
+      .execute()
+  ).map(withDestination);
+
+export async function recipientById(db: Database, actor: Principal, id: string) {
   const found = await recipientRows(db, actor).where('id', '=', id).executeTakeFirst();
   return found && withDestination(found);
 }
 
-export async function findRecipient(db: Database, actor: Actor, id: string) {
+export async function findRecipient(db: Database, actor: Principal, id: string) {
   const found = await recipientRows(db, actor)
     .select(planCount)
     .where('id', '=', id)

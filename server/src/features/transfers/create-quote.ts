@@ -11,7 +11,7 @@ import {
   type QuoteRequest,
 } from '@family/core';
 import { addSeconds, subHours } from 'date-fns';
-import type { Actor, Services } from '../../services';
+import type { Actor, Principal, Services } from '../../services';
 import { findRecipient, versionOfRecipient } from '../recipients/saved-recipients';
 import { checkRecipient } from './check-recipient';
 import { readDestinationHistory } from './destination-history';
@@ -37,7 +37,8 @@ export async function createQuotes(
     accountId,
     sends,
     closing = false,
-  }: { accountId: string; sends: SendRequest[]; closing?: boolean },
+    savingCents = 0,
+  }: { accountId: string; sends: SendRequest[]; closing?: boolean; savingCents?: number },
 ): Promise<Quote[]> {
   const { db, clock } = services;
   const terms = { accountId, closing };
@@ -46,6 +47,7 @@ export async function createQuotes(
   );
   // Skip the balance check: a closing payout includes rewards that are not yet in the balance.
   if (closing) context.balanceCents = Infinity;
+  context.balanceCents -= savingCents;
 
   const quotes = [];
   for (const send of sends) quotes.push(await storeQuote(services, actor, send, terms));
@@ -66,9 +68,9 @@ export async function createQuotes(
   );
 }
 
-async function storeQuote(
+export async function storeQuote(
   services: Services,
-  actor: Actor,
+  actor: Principal,
   send: SendRequest,
   terms: { accountId: string; closing: boolean },
 ) {

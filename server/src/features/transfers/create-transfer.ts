@@ -6,7 +6,7 @@ import { enqueue } from '../../platform/jobs';
 import type { Transfers } from '../../platform/tables';
 import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
-import type { Actor, Services } from '../../services';
+import type { Actor, Principal, Services } from '../../services';
 import { postTransactions } from '../activity/post-transactions';
 import { referenceOf } from '../activity/reference';
 import { requireVisible } from '../membership/access';
@@ -64,7 +64,7 @@ export const findOwnTransfer = (db: Database, { userId }: Actor, id: string) =>
 export async function sendQuotes(
   tx: Tx,
   clock: Clock,
-  actor: Actor,
+  actor: Principal,
   { lines, occurrenceId, closing = false }: Order,
 ): Promise<Transfer[]> {
   const sends = [];
@@ -114,7 +114,7 @@ export async function sendQuotes(
 async function lockQuote(
   tx: Tx,
   clock: Clock,
-  actor: Actor,
+  actor: Principal,
   which: { id: string; closing: boolean },
 ): Promise<Locked<QuotedSend>> {
   const quote =

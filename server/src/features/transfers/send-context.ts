@@ -12,7 +12,7 @@ import { addHours, subHours } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database';
 import type { Quotes } from '../../platform/tables';
-import type { Actor, Services } from '../../services';
+import type { Actor, Principal, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { memberById } from '../membership/members';
 import { allowanceOf } from '../membership/monthly-spending';
@@ -31,7 +31,7 @@ interface Sending {
 /** Reads the balance and limits that decide a send. Refuses anyone who may not send. */
 export async function readSendContext(
   db: Database,
-  actor: Actor,
+  actor: Principal,
   { accountId, closing, now }: Sending,
 ) {
   const access = await requireAccess(db, actor, accountId, 'send');

@@ -13,6 +13,8 @@ import { forEachDue } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
 import { isRefusedForGood } from '../../ports/partner-error';
 import type { Services } from '../../services';
+import { sendRateAlerts } from './rate-alerts';
+import { recordRate } from './rate-history';
 
 const FRESH_MINUTES = 15;
 
@@ -41,7 +43,7 @@ export const addMissingRates = (db: Database) =>
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-/** Refreshes the cached rates used to show allowances. If the partner is down, they stay. */
+/** Refreshes and records the rates that estimates and alerts use. If the partner is down, they stay. */
 export function refreshDueRates(services: Services, now: Date): Promise<void> {
   const { db, log, rates, timeLimit } = services;
   return forEachDue(services, { table: 'recentRates', now }, async (currency) => {
@@ -52,6 +54,10 @@ export function refreshDueRates(services: Services, now: Date): Promise<void> {
         isRefusedForGood(error) ? undefined : warnOf(log, 'Could not refresh a rate')(error),
       );
     if (rate === null) return;
+    if (rate) {
+      await recordRate(db, { currency, rate }, now);
+      await sendRateAlerts(db, { currency, rate }, now);
+    }
     await db
       .updateTable('recentRates')
       .set({ rate, dueAt: addMinutes(now, FRESH_MINUTES) })

@@ -1,0 +1,31 @@
+export const rates = {
+  title: 'Palitan',
+  see: 'Kasaysayan at alert ng rate',
+  today: 'Ang isang dolyar ngayon ay',
+  onDay: 'Noong {{day}}, ang isang dolyar ay',
+  highest: 'Pinakamataas',
+  lowest: 'Pinakamababa',
+  about:
+    'Ang huling rate namin sa bawat araw, hanggang 30 araw. Puwedeng mas mababa nang kaunti ang rate ng maliit na padala.',
+  firstDay:
+    'Rate pa lang ng araw na ito ang mayroon kami. May chart na rito simula sa susunod na araw.',
+  none: 'Wala kaming bagong rate para sa currency na ito.',
+  tellMe: 'Sabihan ako kapag ang isang dolyar ay ({{currency}})',
+  add: 'Magdagdag ng alert',
+  added: 'Naidagdag ang alert',
+  alerts: 'Mga alert mo',
+  watching: 'Sasabihan ka namin tuwing aabot ito rito',
+  reached: 'Abot na ito ng isang dolyar ngayon',
+  delete: 'Burahin ang alert para sa {{rate}}',
+};
+
+export const overview = {
+  title: 'Ang buwan mo',
+  flows: { in: 'Pumasok', sent: 'Naipadala', spent: 'Nagastos', saved: 'Naipon' },
+  about:
+    'Ito ang mga kabuuan sa statement mo. Kasama sa naipadala ang mga fee. Ibinabawas ang mga refund at ang kinuha sa alkansya.',
+  aboutOwn:
+    'Sarili mong mga bayad ito. Kasama sa naipadala ang mga fee, at ibinabawas ang mga refund.',
+  recent: 'Buwan-buwan',
+  nothing: 'Wala sa buwang ito',
+};

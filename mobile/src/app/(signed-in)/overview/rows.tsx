@@ -1,0 +1,1 @@
+export { RowsScreen as default } from '../../../features/overview/rows-screen';

@@ -1,0 +1,86 @@
+import { daysBetween, displayName, shortfallOf, type Plan } from '@family/core';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { today, useFormat } from '../../ui/format';
+import { CardList, Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { Heading, Text } from '../../ui/text';
+import { useAccount, useMay } from '../membership/use-account';
+import { usePlans } from './use-plans';
+
+const DAYS_AHEAD = 7;
+const MOST_SHOWN = 2;
+
+/** Warns when the balance will not cover the plans of the next few days. */
+export function ShortfallNotice() {
+  const { t } = useTranslation();
+  const { balanceCents } = useAccount();
+  const mayAddMoney = useMay('view_all');
+  // A manual plan that was left unsent has its own notice.
+  const plans = usePlans().data?.items.filter(
+    ({ state, runsByItself }) => state === 'waiting' || runsByItself,
+  );
+  const short =
+    plans && balanceCents !== undefined && shortfallOf(plans, { balanceCents, today: today() });
+  if (!short) return null;
+  const add = { label: t('plans.addMoney'), onPress: () => router.push('/receive') };
+  return (
+    <Notice icon="alert" action={mayAddMoney ? add : undefined}>
+      {t(short.day > today() ? 'plans.shortBy' : 'plans.shortNow', short)}
+    </Notice>
+  );
+}
+
+export function ComingUp() {
+  const { t } = useTranslation();
+  const coming = (usePlans().data?.items ?? [])
+    .filter(
+      ({ state, dueOn, runsByItself }) =>
+        state === 'waiting' && (dueOn ? daysBetween(today(), dueOn) <= DAYS_AHEAD : runsByItself),
+    )
+    .sort((one, other) => (one.dueOn ?? 'payday').localeCompare(other.dueOn ?? 'payday'));
+  if (coming.length === 0) return null;
+  return (
+    <Column gap="none">
+      <Row spread>
+        <Heading>{t('plans.comingUp')}</Heading>
+        <Button kind="link" label={t('plans.all')} onPress={() => router.push('/plans')} />
+      </Row>
+      <CardList>
+        {coming.slice(0, MOST_SHOWN).map((plan) => (
+          <ComingRow key={plan.id} plan={plan} />
+        ))}
+      </CardList>
+    </Column>
+  );
+}
+
+function ComingRow({ plan }: { plan: Plan }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, dueOn, costCents, sends, savings } = plan;
+  const names = [
+    ...sends.map(({ recipient }) => displayName(recipient)),
+    ...savings.map(({ jarName }) => jarName),
+  ];
+  return (
+    <ListRow
+      badge={{ icon: 'plan' }}
+      title={names.join(', ') || t('plans.plan')}
+      subtitle={[
+        dueOn ? format.shortDay(dueOn) : t('plans.nextPay'),
+        t(plan.runsByItself ? 'plans.automatic' : 'plans.youConfirm'),
+      ].join(' · ')}
+      value={
+        costCents !== null && (
+          <Text colour="soft" figures>
+            {format.money(costCents)}
+          </Text>
+        )
+      }
+      onPress={() => router.push(`/plans/${id}`)}
+    />
+  );
+}

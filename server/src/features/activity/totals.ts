@@ -1,0 +1,117 @@
+import { normalizeForSearch, reversedTransferStates, type Flow } from '@family/core';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database';
+
+// The overview, the rows behind its figures and the yearly statement all classify rows here, so they agree.
+
+/** A column of the payment that a row belongs to. For a credit from support, that is its case's payment. */
+const ofPayment = <Value>(column: 'rail' | 'type' | 'counterparty' | 'amount_cents') => sql<Value>`(
+  select payment.${sql.ref(column)} from transactions as payment
+  where payment.id = coalesce((select ref_id from cases where id = transactions.ref_id), transactions.ref_id)
+)`;
+
+const flowOfRow = sql<Flow>`case
+  when type = 'jar' then 'saved'
+  when rail = 'card' then 'spent'
+  when type in ('send', 'fee') then 'sent'
+  when type <> 'reversal' then 'in'
+  when ${ofPayment('rail')} = 'card' then 'spent'
+  when ${ofPayment('type')} = 'send' then 'sent'
+  else 'in' end`;
+
+const movedMoney = sql<boolean>`posting_id is not null and amount_cents <> 0`;
+
+export const isInFlow = (flow: Flow) => sql<boolean>`${movedMoney} and ${flowOfRow} = ${flow}`;
+
+/** The recipient of a transfer, or the member who made a purchase. Null for other rows, and for the owner's purchases. */
+const relativeOfRow = sql<string | null>`case ${flowOfRow}
+  when 'sent' then ${ofPayment('counterparty')}
+  when 'spent' then (
+    select coalesce(legal_name, '') from users, accounts
+    where users.id = transactions.user_id and accounts.id = transactions.account_id and owner_id <> users.id
+  ) end`;
+
+interface Scope {
+  accountId: string;
+  from: Date;
+  before: Date;
+  /** If given, only this member's rows count. */
+  userId?: string;
+}
+
+const movements = (db: Database, { from, before, ...whose }: Scope) =>
+  db
+    .selectFrom('transactions')
+    .where((eb) => eb.and({ accountId: whose.accountId, userId: whose.userId }))
+    .where('occurredAt', '>=', from)
+    .where('occurredAt', '<', before)
+    .where(movedMoney);
+
+/** Each flow's total. Money that left the balance is positive. */
+export async function totalsByFlow(db: Database, scope: Scope): Promise<Record<Flow, number>> {
+  const rows = await movements(db, scope)
+    .select([flowOfRow.as('flow'), sql<number>`sum(amount_cents)::bigint`.as('cents')])
+    .groupBy('flow')
+    .execute();
+  const totals = { in: 0, sent: 0, spent: 0, saved: 0 };
+  for (const { flow, cents } of rows) totals[flow] += flow === 'in' ? cents : -cents;
+  return totals;
+}
+
+/** What each member spent and each recipient was sent, without fees and less refunds. Equal names merge. */
+export async function totalsByRelative(db: Database, scope: Scope) {
+  const withoutFee = sql`case type
+    when 'fee' then 0 when 'send' then amount_cents
+    else sign(amount_cents) * least(abs(amount_cents), -${ofPayment('amount_cents')}) end`;
+  const rows = await movements(db, scope)
+    .select([
+      relativeOfRow.as('name'),
+      sql<number>`coalesce(-sum(amount_cents) filter (where ${flowOfRow} = 'spent'), 0)::bigint`.as(
+        'cardCents',
+      ),
+      sql<number>`coalesce(-sum(${withoutFee}) filter (where ${flowOfRow} = 'sent'), 0)::bigint`.as(
+        'transferCents',
+      ),
+    ])
+    .groupBy('name')
+    .orderBy(sql`min(seq)`)
+    .execute();
+
+  const relatives = new Map<
+    string,
+    { name: string; spellings: string[]; cardCents: number; transferCents: number }
+  >();
+  for (const { name, cardCents, transferCents } of rows) {
+    if (name === null) continue;
+    const relative = relatives.get(normalizeForSearch(name)) ?? {
+      name,
+      spellings: [],
+      cardCents: 0,
+      transferCents: 0,
+    };
+    relatives.set(normalizeForSearch(name), relative);
+    relative.spellings.push(name);
+    relative.cardCents += cardCents;
+    relative.transferCents += transferCents;
+  }
+  return [...relatives.values()].filter(
+    ({ cardCents, transferCents }) => cardCents || transferCents,
+  );
+}
+
+/** The ways in which a relative's name is written in a period. */
+export async function spellingsOf(db: Database, scope: Scope, name: string): Promise<string[]> {
+  const relatives = await totalsByRelative(db, scope);
+  return (
+    relatives.find((each) => normalizeForSearch(each.name) === normalizeForSearch(name))
+      ?.spellings ?? []
+  );
+}
+
+/** The rows that add up to a relative's total. A transfer's fee is among them only if it was refunded. */
+export const wentTo = (
+  spellings: string[],
+) => sql<boolean>`${movedMoney} and ${relativeOfRow} = any(${spellings}) and (
+  type <> 'fee' or rail = 'card'
+  or exists (select from transfers where id = transactions.ref_id and state = any(${reversedTransferStates}))
+)`;
