@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { gcash } from '../support/callers';
-import { jarsOf, jarWith } from '../support/jars';
+import { jarsOf, jarWith, takeOut } from '../support/jars';
 import { jobsTried } from '../support/notices';
 import { atOnce, outcome } from '../support/outcomes';
 import { plansOf, reminders, savePlan, sendPlan, skipPlan } from '../support/plans';
@@ -186,9 +186,13 @@ test('a run that would cost a cent too much waits for a tap, even if the rate re
   expect(plan).toMatchObject({
     state: 'due',
     runsByItself: false,
+    nextRunOn: dayIn(3),
     waiting: { for: 'tap', refusal: { code: 'plan_too_costly', costCents: 180_72 } },
   });
-  expect([await sent(maria), await reminders(maria)]).toEqual([[], ['plan_too_costly']]);
+  expect([await sent(maria), await reminders(maria)]).toEqual([
+    [],
+    ['plan_too_costly', 'plan_coming'],
+  ]);
   expect(outcome(await sendPlan(maria, plan))).toBe('ok');
   await passDays(3);
   expect(await sent(maria)).toEqual([177_30, 177_30]);
@@ -220,6 +224,7 @@ test('a member who may not see the balance is told no figure, and loses the auth
   await automatic(nanay);
   await passDays(2);
   await passDays(3);
+  await pay(maria, 5_00);
   const { items } = await nanay.get('/v1/notifications');
   expect(items.flatMap(({ values }) => values.cents ?? [])).toEqual([]);
 
@@ -290,13 +295,13 @@ test('skipping and pausing need no PIN, and undoing either does', async () => {
 
   const setPaused = async (body) => outcome(await maria.try('PUT', `/v1/plans/${id}/paused`, body));
   await setPaused({ on: true });
-  await passDays(7);
+  await passDays(6);
   expect(await setPaused({ on: false })).toBe('confirmation_required');
   expect(await setPaused({ on: false, confirmation: { pin: '135790' } })).toBe('pin_wrong');
   expect(await setPaused({ on: false, confirmation })).toBe('ok');
   await passDays(1);
   expect(await sent(maria)).toEqual([]);
-  await passDays(5);
+  await passDays(6);
   expect(await sent(maria)).toEqual([177_30]);
 });
 
@@ -356,6 +361,42 @@ test("a plan can only fill its owner's jars, and goes on without one that is del
     outcome(await sendPlan(maria, plan, [])),
   ]).toEqual(['ok', 'ok']);
   expect(await maria.balance()).toBe(420_00);
+});
+
+test('a payday plan that was sent or skipped early only asks at the next pay, and runs at the one after', async () => {
+  for (const [settle, early] of [
+    [sendPlan, 1],
+    [skipPlan, 0],
+  ]) {
+    const maria = await person({ balanceCents: 900_00 });
+    await automatic(maria, onPayday);
+    await settle(maria, await planOf(maria));
+    await pay(maria, 500_00);
+    await pay(maria, 500_00);
+    expect([(await sent(maria)).length, await reminders(maria)]).toEqual([
+      early + 1,
+      ['plan_due', 'plan_ran'],
+    ]);
+  }
+});
+
+test('a run that lacks money goes once a jar covers it, or once it has been made smaller', async () => {
+  const [maria, jose] = [
+    await person({ balanceCents: 200_00 }),
+    await person({ balanceCents: 100_00 }),
+  ];
+  const jar = await jarWith(maria, 50_00);
+  await automatic(maria);
+  const fields = await automatic(jose);
+  await passDays(5);
+  await passDays(1);
+  await takeOut(maria, jar, 30_00);
+  await savePlan(jose, {
+    ...fields,
+    sends: [{ recipientId: fields.recipientId, sourceCents: 90_00 }],
+  });
+  await world.advance(600);
+  expect([await sent(maria), await sent(jose)]).toEqual([[177_30], [90_00]]);
 });
 
 test('a payday whose deposit is taken back before the run sends nothing', async () => {

@@ -23,22 +23,23 @@ test('Activity pages to the oldest row, and filters by type', async ({ page, pho
   await phone.sees('Payer 70.');
 });
 
-test("the last evening of a month counts in that month, in the device's time zone", async ({
-  phone,
-  world,
-}) => {
-  const { clock } = world.outside;
-  // 11:30 at night in Los Angeles, and already December in UTC.
-  await clock.moveBy(Date.parse('2026-12-01T07:30:00Z') - clock.now().getTime());
-  const maria = await person(world.url);
-  await maria.receive({ rail: 'ach', amountMinor: 11_00, sender: 'Before midnight' });
-  await world.advance(3_600);
-  await maria.receive({ rail: 'ach', amountMinor: 12_00, sender: 'After midnight' });
+test.describe('at 11:30 at night in Los Angeles, when it is already December in UTC', () => {
+  test.use({ stoppedAt: new Date('2026-12-01T07:30:00Z') });
 
-  await phone.openAs(maria);
-  await phone.tab('Activity');
-  await phone.tap('Month');
-  await phone.tap('November 2026');
-  await expect(phone.button(/midnight/)).toHaveText([/Before midnight/]);
-  await phone.sees('Nov 30, 2026');
+  test("the last evening of a month counts in that month, in the device's time zone", async ({
+    phone,
+    world,
+  }) => {
+    const maria = await person(world.url);
+    await maria.receive({ rail: 'ach', amountMinor: 11_00, sender: 'Before midnight' });
+    await world.advance(3_600);
+    await maria.receive({ rail: 'ach', amountMinor: 12_00, sender: 'After midnight' });
+
+    await phone.openAs(maria);
+    await phone.tab('Activity');
+    await phone.tap('Month');
+    await phone.tap('November 2026');
+    await expect(phone.button(/midnight/)).toHaveText([/Before midnight/]);
+    await phone.sees('Nov 30, 2026');
+  });
 });

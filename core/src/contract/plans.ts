@@ -64,11 +64,13 @@ const plan = reply.record({
   automatic: reply.record({ maxCents: reply.integer() }).nullable(),
   /** Whether the occurrence below will go without a tap. */
   runsByItself: reply.flag(),
+  /** The day of the next automatic run, even if an earlier occurrence is waiting for a tap. */
+  nextRunOn: reply.text().nullable(),
   /** Set if an automatic run was refused: what it now waits for, why, and until when it is retried. */
   waiting: reply
     .record({ for: reply.oneOf(runWaits), refusal: reply.refusal(), until: reply.instant() })
     .nullable(),
-  /** What the occurrence would take from the balance at recent rates. Null while a rate is unknown. */
+  /** What one run would take from the balance at recent rates. Null while a rate is unknown. */
   costCents: reply.integer().nullable(),
   /** True if a recipient was deleted or changed currency. Saving the plan clears it. */
   lostRecipient: reply.flag(),

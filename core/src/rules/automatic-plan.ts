@@ -21,7 +21,9 @@ export interface NextRun {
   key: string;
   /** The last notification about it. */
   told?: NoticeKind;
-  waiting?: { for: RunWait; since: string; tries: number; refusal: Refusal };
+  /** The last announcement of a coming day, as its kind and that day. */
+  announced?: string;
+  waiting?: { for: RunWait; since: string; tries: number; refusal: Refusal; balanceCents: number };
 }
 
 /** For how long a run that lacks money, or finds a partner down, is tried again. */

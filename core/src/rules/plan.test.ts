@@ -25,7 +25,8 @@ test('a shortfall adds up the plans of the next three days, and names the first 
     { dueOn: '2027-03-12', costCents: 50_00 },
     { dueOn: '2027-03-11', costCents: 60_00 },
     { dueOn: null, costCents: 70_00 },
-  ];
+    { dueOn: '2027-03-01', costCents: 800_00, state: 'due' },
+  ].map((plan) => ({ state: 'waiting', nextRunOn: null, ...plan }));
   const today = '2027-03-10';
   expect(shortfallOf(plans, { balanceCents: 100_00, today })).toEqual({
     cents: 40_00,

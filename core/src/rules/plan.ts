@@ -93,12 +93,24 @@ export function upcomingDays(
 /** How many days ahead a run is announced, and checked against the balance. */
 export const PLAN_NOTICE_DAYS = 3;
 
-/** By how much a balance falls short of the plans that are due now or soon, and the first day that it does. */
+interface ComingPlan {
+  dueOn: string | null;
+  state: 'waiting' | 'due' | 'paused';
+  nextRunOn: string | null;
+  costCents: number | null;
+}
+
+/** When a plan is next expected to take money. An occurrence that was left waiting for a tap is not expected to. */
+export const comingDayOf = ({ nextRunOn, state, dueOn }: ComingPlan) =>
+  nextRunOn ?? (state === 'waiting' ? dueOn : null);
+
+/** By how much a balance falls short of the next few days' plans, and the first day that it does. */
 export function shortfallOf(
-  plans: { dueOn: string | null; costCents: number | null }[],
+  plans: ComingPlan[],
   { balanceCents, today }: { balanceCents: number; today: string },
 ) {
   const soon = plans
+    .map((plan) => ({ ...plan, dueOn: comingDayOf(plan) }))
     .flatMap(({ dueOn, costCents }) =>
       dueOn && costCents && daysBetween(today, dueOn) <= PLAN_NOTICE_DAYS
         ? { dueOn, costCents }

@@ -11,7 +11,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -108,7 +107,6 @@ const icons = {
   person: UserRound,
   phone: Smartphone,
   plan: CalendarClock,
-  previous: ChevronLeft,
   purchase: ShoppingBasket,
   rate: TrendingUp,
   receive: ArrowDownToLine,

@@ -23,6 +23,11 @@ export function tryPlan(plan, market, now) {
     plan.due = null;
   const { due } = plan;
   if (!due || due.tryAt > now) return null;
+  const { balanceCents } = plan.member.account;
+  if (due.lacksMoney && now - due.since < PATIENCE && balanceCents <= due.balanceCents) {
+    due.tryAt = now + HOUR / 6;
+    return null;
+  }
 
   const cents =
     market === 'fail'
@@ -40,7 +45,7 @@ export function tryPlan(plan, market, now) {
   const isPatient = now - due.since < PATIENCE;
   due.lacksMoney = isPatient && outcome === 'insufficient_balance';
   due.tryAt = Infinity;
-  if (due.lacksMoney) due.tryAt = due.since + PATIENCE;
+  if (due.lacksMoney) Object.assign(due, { balanceCents, tryAt: now + HOUR / 6 });
   if (isPatient && outcome === 'rates_unavailable')
     due.tryAt = now + Math.min(2_500 * 2 ** due.tries, HOUR);
   return { outcome };

@@ -317,7 +317,7 @@ export const notices = {
   },
   plan_lacks_money: {
     subject: 'Your plan is waiting for {{cents, usd}} more',
-    text: 'Nothing has gone to {{name}} yet. For three days from when it was due, we try again each time that a deposit arrives.',
+    text: 'Nothing has gone to {{name}} yet. For three days from when it was due, we try again each time that money comes.',
   },
   plan_balance_low: {
     subject: 'Your plan is waiting for money',

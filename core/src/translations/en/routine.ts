@@ -87,7 +87,7 @@ export const plans = {
   notSentYet: "Your plan hasn't gone yet",
   waitsFor: {
     money:
-      'The balance is too low. It goes by itself if a deposit arrives before {{until, moment}}.',
+      'The balance is too low. It goes by itself if enough money comes before {{until, moment}}.',
     partner: "Our payment partner can't take it right now. We keep trying.",
   },
   lackedMoney: 'The balance was too low for three days, so it now waits for you.',
@@ -98,6 +98,10 @@ export const plans = {
   shortNow: 'Your balance is {{cents, usd}} short for your plans.',
   addMoney: 'Add money',
   skipRun: 'Nothing is sent for it. The plan goes on afterwards.',
+  asksOnce: 'This time it waits for you to confirm. After that it goes by itself again.',
+  skipPayQuestion: 'Skip it at your next pay?',
+  smallPay:
+    'Any deposit above {{cents, usd}} sends the whole plan again. Set that amount just below your usual pay.',
 } as const;
 
 export const help = {

@@ -26,4 +26,5 @@ export const overview = {
   aboutOwn: 'These are your own payments. Sent includes fees, and refunds are subtracted.',
   recent: 'Month by month',
   nothing: 'Nothing in this month',
+  withoutFees: 'This total leaves out fees. A refund below includes its fee.',
 } as const;

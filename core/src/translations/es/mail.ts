@@ -312,7 +312,7 @@ export const notices = {
   },
   plan_lacks_money: {
     subject: 'A tu plan le faltan {{cents, usd}}',
-    text: 'Aún no se envía nada a {{name}}. Durante tres días desde su fecha, lo intentamos de nuevo cada vez que llegue un depósito.',
+    text: 'Aún no se envía nada a {{name}}. Durante tres días desde su fecha, lo intentamos de nuevo cada vez que llegue dinero.',
   },
   plan_balance_low: {
     subject: 'Tu plan espera dinero',

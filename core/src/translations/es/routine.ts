@@ -87,7 +87,7 @@ export const plans = {
   notSentYet: 'Tu plan aún no se envía',
   waitsFor: {
     money:
-      'El saldo no alcanza. Se enviará solo si llega un depósito a tiempo. Plazo: {{until, moment}}.',
+      'El saldo no alcanza. Se enviará solo si llega dinero suficiente a tiempo. Plazo: {{until, moment}}.',
     partner: 'Nuestro socio de pagos no puede recibirlo ahora. Seguimos intentando.',
   },
   lackedMoney: 'El saldo no alcanzó durante tres días, así que ahora te espera a ti.',
@@ -98,6 +98,10 @@ export const plans = {
   shortNow: 'A tu saldo le faltan {{cents, usd}} para tus planes.',
   addMoney: 'Agregar dinero',
   skipRun: 'No se envía nada esa vez. El plan sigue después.',
+  asksOnce: 'Esta vez espera tu confirmación. Después vuelve a enviarse solo.',
+  skipPayQuestion: '¿Omitirlo en tu próximo pago?',
+  smallPay:
+    'Cualquier depósito de más de {{cents, usd}} envía todo el plan otra vez. Pon ese monto justo debajo de tu pago habitual.',
 };
 
 export const help = {

@@ -26,4 +26,5 @@ export const overview = {
   aboutOwn: 'Son tus propios pagos. Lo enviado incluye comisiones, y se restan los reembolsos.',
   recent: 'Mes a mes',
   nothing: 'Nada en este mes',
+  withoutFees: 'Este total no incluye comisiones. Un reembolso de abajo sí incluye la suya.',
 };

@@ -315,7 +315,7 @@ export const notices = {
   },
   plan_lacks_money: {
     subject: 'Kulang pa ng {{cents, usd}} ang plano mo',
-    text: 'Wala pang naipapadala kay {{name}}. Sa loob ng tatlong araw mula sa takdang araw, susubukan namin ulit tuwing may darating na deposito.',
+    text: 'Wala pang naipapadala kay {{name}}. Sa loob ng tatlong araw mula sa takdang araw, susubukan namin ulit tuwing may darating na pera.',
   },
   plan_balance_low: {
     subject: 'Naghihintay ng pera ang plano mo',

@@ -89,7 +89,7 @@ export const plans = {
   notSentYet: 'Hindi pa naipapadala ang plano mo',
   waitsFor: {
     money:
-      'Kulang ang balance. Kusa itong ipapadala kung may depositong darating bago ang {{until, moment}}.',
+      'Kulang ang balance. Kusa itong ipapadala kung may sapat na perang darating bago ang {{until, moment}}.',
     partner: 'Hindi ito matanggap ngayon ng payment partner namin. Patuloy naming sinusubukan.',
   },
   lackedMoney: 'Tatlong araw na kulang ang balance, kaya ikaw na ang hinihintay nito.',
@@ -101,6 +101,10 @@ export const plans = {
   shortNow: 'Kulang ng {{cents, usd}} ang balance mo para sa mga plano mo.',
   addMoney: 'Magdagdag ng pera',
   skipRun: 'Walang ipapadala para dito. Magpapatuloy ang plano pagkatapos.',
+  asksOnce: 'Hihintayin nito ang kumpirmasyon mo ngayon. Pagkatapos, kusa na ulit itong ipapadala.',
+  skipPayQuestion: 'Laktawan sa susunod mong sahod?',
+  smallPay:
+    'Ipapadala ulit ang buong plano sa anumang depositong higit sa {{cents, usd}}. Itakda ito nang mas mababa lang nang kaunti sa karaniwan mong sahod.',
 };
 
 export const help = {

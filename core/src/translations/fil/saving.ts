@@ -28,4 +28,5 @@ export const overview = {
     'Sarili mong mga bayad ito. Kasama sa naipadala ang mga fee, at ibinabawas ang mga refund.',
   recent: 'Buwan-buwan',
   nothing: 'Wala sa buwang ito',
+  withoutFees: 'Hindi kasama ang mga fee sa kabuuang ito. Kasama ang fee sa refund sa ibaba.',
 };

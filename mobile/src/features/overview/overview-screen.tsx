@@ -104,7 +104,8 @@ function Relatives({ month, relatives }: Overview) {
             )}
             cents={cents}
             of={largest}
-            onPress={() => openRows(month, { flow, relative: name })}
+            // An erased member has no name. Names are matched without their punctuation, so a dash finds them.
+            onPress={() => openRows(month, { flow, relative: name || '-' })}
           />
         ))}
       </CardList>

@@ -5,6 +5,7 @@ import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
 import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
+import { Caption } from '../../ui/text';
 import { ActivityList } from '../activity/activity-list';
 import { useActivity } from '../activity/use-activity';
 import { Loaded } from '../connection/loaded';
@@ -33,7 +34,7 @@ function Rows({ overview, ...figure }: Figure & { overview: Overview; flow: Flow
   const format = useFormat();
   const { month, from, before, relatives } = overview;
   const activity = useActivity({ behind: { ...figure, from, before } });
-  const relative = relatives.find(({ name }) => name === figure.relative);
+  const relative = relatives.find(({ name }) => (name || '-') === figure.relative);
   const cents = figure.relative
     ? relative?.[figure.flow === 'sent' ? 'transferCents' : 'cardCents']
     : overview.cents[figure.flow];
@@ -43,6 +44,7 @@ function Rows({ overview, ...figure }: Figure & { overview: Overview; flow: Flow
   return (
     <>
       <Fact strong label={label} value={format.money(cents ?? 0)} />
+      {relative && figure.flow === 'sent' && <Caption>{t('overview.withoutFees')}</Caption>}
       <Loaded query={activity}>
         {({ pages }) =>
           pages[0]?.items.length ? (

@@ -30,6 +30,7 @@ export function AutomaticFields({
 }) {
   const { t } = useTranslation();
   const { isAutomatic, estimate, most } = draft;
+  const payCents = draft.above.stated?.minor ?? 0;
   const tooLow =
     estimate && most.stated && costRefusal(estimate.costCents, { maxCents: most.stated.minor });
   return (
@@ -58,6 +59,9 @@ export function AutomaticFields({
             >
               {t('plans.mostTooLow')}
             </Notice>
+          )}
+          {estimate && draft.schedule.repeat === 'payday' && payCents < estimate.costCents && (
+            <Notice>{t('plans.smallPay', { cents: payCents })}</Notice>
           )}
           {estimate?.sends
             .filter(({ targetCurrency }) => !isDomestic(targetCurrency))

@@ -1,4 +1,4 @@
-import { daysBetween, displayName, shortfallOf, type Plan } from '@family/core';
+import { comingDayOf, daysBetween, displayName, shortfallOf, type Plan } from '@family/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
@@ -18,10 +18,7 @@ export function ShortfallNotice() {
   const { t } = useTranslation();
   const { balanceCents } = useAccount();
   const mayAddMoney = useMay('view_all');
-  // A manual plan that was left unsent has its own notice.
-  const plans = usePlans().data?.items.filter(
-    ({ state, runsByItself }) => state === 'waiting' || runsByItself,
-  );
+  const plans = usePlans().data?.items;
   const short =
     plans && balanceCents !== undefined && shortfallOf(plans, { balanceCents, today: today() });
   if (!short) return null;
@@ -36,9 +33,11 @@ export function ShortfallNotice() {
 export function ComingUp() {
   const { t } = useTranslation();
   const coming = (usePlans().data?.items ?? [])
-    .filter(
-      ({ state, dueOn, runsByItself }) =>
-        state === 'waiting' && (dueOn ? daysBetween(today(), dueOn) <= DAYS_AHEAD : runsByItself),
+    .map((plan) => ({ ...plan, dueOn: comingDayOf(plan) }))
+    .filter(({ state, dueOn, runsByItself }) =>
+      dueOn
+        ? daysBetween(today(), dueOn) <= DAYS_AHEAD && !(state === 'due' && runsByItself)
+        : runsByItself,
     )
     .sort((one, other) => (one.dueOn ?? 'payday').localeCompare(other.dueOn ?? 'payday'));
   if (coming.length === 0) return null;
@@ -71,7 +70,7 @@ function ComingRow({ plan }: { plan: Plan }) {
       title={names.join(', ') || t('plans.plan')}
       subtitle={[
         dueOn ? format.shortDay(dueOn) : t('plans.nextPay'),
-        t(plan.runsByItself ? 'plans.automatic' : 'plans.youConfirm'),
+        t(plan.automatic ? 'plans.automatic' : 'plans.youConfirm'),
       ].join(' · ')}
       value={
         costCents !== null && (

@@ -46,6 +46,8 @@ function OnePlan({ plan }: { plan: Plan }) {
   const reason = useWaitingReason(plan);
   const restart = useRestart(plan);
   const isRetry = plan.undelivered.length > 0;
+  const automaticText =
+    plan.runsByItself || state === 'paused' ? 'plans.byItself' : 'plans.asksOnce';
   const skipLabel = t(state === 'due' ? 'plans.skip' : 'plans.skipNext');
   const pause = useWrite((on: boolean) =>
     on
@@ -121,7 +123,7 @@ function OnePlan({ plan }: { plan: Plan }) {
         {plan.automatic && (
           <Fact label={t('plans.most')} value={format.money(plan.automatic.maxCents)} />
         )}
-        <Caption>{t(plan.automatic ? 'plans.byItself' : 'plans.notByItself')}</Caption>
+        <Caption>{t(plan.automatic ? automaticText : 'plans.notByItself')}</Caption>
       </Card>
       <CardList>
         <WriteToggle
@@ -132,13 +134,17 @@ function OnePlan({ plan }: { plan: Plan }) {
         />
       </CardList>
       <History plan={plan} />
-      {dueOn && (
+      {(dueOn ?? plan.runsByItself) && (
         <AskFirstButton
           // The key closes the dialog if another device sends or skips this occurrence first.
           key={plan.occurrenceId}
           kind="second"
           label={isRetry ? t('plans.skipRetry') : skipLabel}
-          question={t('plans.skipQuestion', { day: format.dayOfYear(dueOn) })}
+          question={
+            dueOn
+              ? t('plans.skipQuestion', { day: format.dayOfYear(dueOn) })
+              : t('plans.skipPayQuestion')
+          }
           consequence={t(plan.automatic ? 'plans.skipRun' : 'plans.skipConsequence')}
           act={() => plans.skip.call({ id, occurrenceId: plan.occurrenceId })}
         />

@@ -55,7 +55,7 @@ async function figureConditions(
   const scope = { accountId: id, userId, from: new Date(from), before: new Date(before) };
   return [
     flow ? isInFlow(flow) : [],
-    relative ? wentTo(await spellingsOf(db, scope, relative)) : [],
+    relative ? wentTo(await spellingsOf(db, scope, relative), scope) : [],
   ].flat();
 }
 

@@ -1,4 +1,4 @@
-import { normalizeForSearch, reversedTransferStates, type Flow } from '@family/core';
+import { normalizeForSearch, type Flow } from '@family/core';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 
@@ -108,10 +108,13 @@ export async function spellingsOf(db: Database, scope: Scope, name: string): Pro
   );
 }
 
-/** The rows that add up to a relative's total. A transfer's fee is among them only if it was refunded. */
+/** The rows behind a relative's total. A transfer's fee is among them only if it was refunded within the period. */
 export const wentTo = (
   spellings: string[],
+  { before }: Scope,
 ) => sql<boolean>`${movedMoney} and ${relativeOfRow} = any(${spellings}) and (
-  type <> 'fee' or rail = 'card'
-  or exists (select from transfers where id = transactions.ref_id and state = any(${reversedTransferStates}))
+  type <> 'fee' or rail = 'card' or exists (
+    select from transactions as refund
+    where refund.ref_id = transactions.ref_id and refund.type = 'reversal' and refund.occurred_at < ${before}
+  )
 )`;

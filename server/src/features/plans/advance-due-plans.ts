@@ -1,4 +1,4 @@
-import { daysBetween, may, PLAN_NOTICE_DAYS, shortfallOf } from '@family/core';
+import { comingDayOf, daysBetween, may, PLAN_NOTICE_DAYS, shortfallOf } from '@family/core';
 import type { LockedAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { dayOf } from '../../platform/days';
@@ -6,7 +6,7 @@ import { forEachDue } from '../../platform/due-work';
 import type { Services } from '../../services';
 import { requireMembership } from '../membership/access';
 import type { Notice } from '../notifications/notify';
-import { nextRunOf, runsByItself } from './authorization';
+import { nextRunDay, nextRunOf, runsByItself } from './authorization';
 import {
   checkAfter,
   openOccurrence,
@@ -14,9 +14,10 @@ import {
   scheduledDay,
   type PlanRecord,
 } from './occurrences';
-import { estimateOf, needsEditing } from './plan-lines';
+import { needsEditing } from './plan-lines';
 import { readPlans, recordMissed, tellAbout, updatePlan, withPlanIfKept } from './plan-rows';
 import { isDueToRun, readBalanceFor, runPlan } from './run-plan';
+import { showPlan } from './show-plan';
 
 /** Runs the automatic plans that are due, announces those that are coming, and reminds people of the others. */
 export const advanceDuePlans = (services: Services, due: Date) =>
@@ -37,19 +38,17 @@ const check = (services: Services, seen: PlanRecord) =>
     await recordMissed(tx, plan, missed);
     const dueAt = isDueToRun(plan, open) ? now : checkAfter(plan, now);
 
-    const run = nextRunOf(plan, open);
-    const notice = runsByItself(plan, open)
-      ? await announcementOf(tx, services, plan, now)
-      : await reminderOf(tx, plan, now);
+    const nextRun = { ...nextRunOf(plan, open) };
     // An automatic plan is checked on several days in a row, and must not repeat itself.
-    const isNews = notice && !(plan.automatic && (run.waiting || run.told === notice.kind));
-    if (isNews) await tellAbout(tx, plan, { ...notice, at: now });
-    await updatePlan(
-      tx,
-      plan,
-      { dueOn, dueAt, nextRun: isNews ? { ...run, told: notice.kind } : run },
-      now,
-    );
+    const isRemindedOf =
+      !plan.automatic || (open.isDue && !runsByItself(plan, open) && !nextRun.told);
+    const reminder = isRemindedOf ? await reminderOf(tx, plan, now) : null;
+    const announcement = await announcementOf(tx, services, plan, { ...nextRun, now });
+    for (const notice of [reminder, announcement])
+      if (notice) await tellAbout(tx, plan, { ...notice, at: now });
+    if (reminder) nextRun.told = reminder.kind;
+    if (announcement) nextRun.announced = `${announcement.kind} ${announcement.day}`;
+    await updatePlan(tx, plan, { dueOn, dueAt, nextRun }, now);
   });
 
 type Told = Omit<Notice, 'at'> | null;
@@ -58,24 +57,25 @@ async function announcementOf(
   tx: Tx,
   { settings }: Services,
   plan: PlanRecord,
-  now: Date,
+  { announced, now }: { announced?: string; now: Date },
 ): Promise<Told> {
-  const open = regularOccurrence(plan, now);
-  const today = dayOf(now, plan.timeZone);
-  const { dueOn: day } = open;
-  if (!day || open.isDue || daysBetween(today, day) > PLAN_NOTICE_DAYS) return null;
+  const [today, day] = [dayOf(now, plan.timeZone), nextRunDay(plan, now)];
+  if (
+    !day ||
+    day <= today ||
+    daysBetween(today, day) > PLAN_NOTICE_DAYS ||
+    announced === `plan_coming_short ${day}`
+  )
+    return null;
 
   const { balanceCents, isVisible } = await readBalanceFor(tx, plan);
   const { userId, accountId } = plan;
-  const plans = (await readPlans(tx, { userId, accountId }, now)).filter(
-    ({ pausedAt }) => !pausedAt,
-  );
-  const byThen = plans
-    .map((each) => ({ ...regularOccurrence(each, now), ...estimateOf(each, settings) }))
-    .filter(({ dueOn }) => dueOn !== null && dueOn <= day);
+  const byThen = (await readPlans(tx, { userId, accountId }, now))
+    .map((each) => showPlan(each, settings, now))
+    .filter((each) => (comingDayOf(each) ?? day) <= day);
   const short = isVisible && shortfallOf(byThen, { balanceCents, today });
   if (short) return { kind: 'plan_coming_short', cents: short.cents, day };
-  return nextRunOf(plan, open).told ? null : { kind: 'plan_coming', day };
+  return announced === `plan_coming ${day}` ? null : { kind: 'plan_coming', day };
 }
 
 async function reminderOf(tx: Tx, plan: PlanRecord, now: Date): Promise<Told> {

@@ -18,9 +18,10 @@ export function authorizationText(
   plan: PlanRecord & { automatic: StandingAuthorization },
   { t, money, day, moment, locale }: Words,
   settings: Settings,
+  now: Date,
 ): string {
   const {
-    automatic: { maxCents, since },
+    automatic: { maxCents },
     aboveCents,
     timeZone,
   } = plan;
@@ -52,7 +53,7 @@ export function authorizationText(
       ...(facts ?? []).map((fact) => fact.join(': ')),
     ].join('\n');
   });
-  const days = upcomingDays(plan, dayOf(new Date(since), timeZone)).map((each) => day(each));
+  const days = upcomingDays(plan, dayOf(now, timeZone)).map((each) => day(each));
 
   return [
     t('plans.authorization', { ...settings, cents: maxCents }),
@@ -66,6 +67,6 @@ export function authorizationText(
     t('mail.planAuthorization.rights', { ...settings }),
     t('receipt.errors', { ...settings }),
     t('receipt.complaints', { ...settings }),
-    t('mail.authorization.text', { when: moment(since, timeZone) }),
+    t('mail.authorization.text', { when: moment(now.toISOString(), timeZone) }),
   ].join('\n\n');
 }

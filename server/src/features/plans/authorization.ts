@@ -6,7 +6,12 @@ import { enqueue } from '../../platform/jobs';
 import { wordsForDevice } from '../../platform/words';
 import type { Actor, Services } from '../../services';
 import { authorizationText } from './authorization-text';
-import type { OpenOccurrence, PlanRecord } from './occurrences';
+import {
+  nextUnsentDayAfter,
+  regularOccurrence,
+  type OpenOccurrence,
+  type PlanRecord,
+} from './occurrences';
 import { needsEditing } from './plan-lines';
 import { readPlans, tellAbout, updatePlan, withPlanIfKept } from './plan-rows';
 
@@ -47,7 +52,25 @@ export function runsByItself(plan: PlanRecord, open: OpenOccurrence): boolean {
   const wasDueBefore = plan.paidAt
     ? plan.paidAt < since
     : open.dueOn !== null && open.dueOn < dayOf(since, plan.timeZone);
-  return !wasDueBefore && nextRunOf(plan, open).waiting?.for !== 'tap';
+  return (
+    !wasDueBefore && !wasSettledAheadOfPay(plan) && nextRunOf(plan, open).waiting?.for !== 'tap'
+  );
+}
+
+/** Whether a payday plan was sent or skipped before its pay came. That pay must not send it again unasked. */
+function wasSettledAheadOfPay({ repeat, history, depositIds }: PlanRecord): boolean {
+  const last = history.findLast(
+    ({ id, replaces, outcome }) => outcome !== 'missed' && !replaces.includes(id),
+  );
+  return repeat === 'payday' && last?.depositIds.length === 0 && depositIds.length <= 1;
+}
+
+export function nextRunDay(plan: PlanRecord, now: Date): string | null {
+  if (!authorizationOf(plan) || plan.pausedAt || needsEditing(plan)) return null;
+  const regular = regularOccurrence(plan, now);
+  return runsByItself(plan, regular)
+    ? regular.dueOn
+    : regular.dueOn && nextUnsentDayAfter(plan, regular.dueOn, now);
 }
 
 /** Lets a plan run by itself, records what was agreed, and mails the person a copy. The PIN has been given. */
@@ -55,15 +78,25 @@ export async function authorizePlan(
   tx: Tx,
   { settings }: Services,
   plan: PlanRecord,
-  { actor, maxCents, now }: { actor: Actor; maxCents: number; now: Date },
+  {
+    actor,
+    maxCents,
+    now,
+    since = now.toISOString(),
+  }: { actor: Actor; maxCents: number; now: Date; since?: string },
 ): Promise<void> {
   const destinations = Object.fromEntries(
     plan.recipients.map(({ id, destinationRevision }) => [id, destinationRevision]),
   );
-  const automatic = { maxCents, since: now.toISOString(), destinations };
-  await updatePlan(tx, plan, { automatic, nextRun: null }, now);
+  const automatic = { maxCents, since, destinations };
+  await updatePlan(tx, plan, { automatic, nextRun: null, dueAt: now }, now);
 
-  const text = authorizationText({ ...plan, automatic }, await wordsForDevice(tx, actor), settings);
+  const text = authorizationText(
+    { ...plan, automatic },
+    await wordsForDevice(tx, actor),
+    settings,
+    now,
+  );
   const { id } = await tx
     .insertInto('planAuthorizations')
     .values({ userId: plan.userId, planId: plan.id, text, authorizedAt: now })

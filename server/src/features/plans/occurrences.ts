@@ -42,8 +42,7 @@ export interface OpenOccurrence {
   onlyTo?: string[];
 }
 
-export const reminderOn = (day: string, { timeZone }: PlanRecord) =>
-  startOf(day, timeZone, REMINDER_HOUR);
+const reminderOn = (day: string, { timeZone }: PlanRecord) => startOf(day, timeZone, REMINDER_HOUR);
 
 /** The first scheduled day, `from` or later, in a period that has not been sent or skipped. */
 function firstOpenDay(plan: PlanRecord, from: string, now: Date): string | null {
@@ -99,9 +98,12 @@ export function scheduledDay(plan: PlanRecord, now: Date) {
   );
 }
 
+/** The day that a paused plan goes on from. An automatic plan also passes over today's, if its hour has come. */
 export const resumedDay = (plan: PlanRecord, now: Date) =>
   passesOverPause(plan)
-    ? advance(plan, now, (day) => day < dayOf(now, plan.timeZone))
+    ? advance(plan, now, (day) =>
+        plan.automatic ? reminderOn(day, plan) <= now : day < dayOf(now, plan.timeZone),
+      )
     : scheduledDay(plan, now);
 
 /** The undelivered transfers not yet resent or skipped, oldest first, with their due days. */

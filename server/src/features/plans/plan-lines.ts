@@ -28,8 +28,8 @@ export const linesOf = (plan: PlanRecord, { onlyTo }: Pick<OpenOccurrence, 'only
 });
 
 /** What an occurrence would come to at recent rates. The cost is null if a currency has no rate yet. */
-export function estimateOf(plan: PlanRecord, settings: Settings, open?: OpenOccurrence) {
-  const lines = linesOf(plan, open);
+export function estimateOf(plan: PlanRecord, settings: Settings) {
+  const lines = linesOf(plan);
   const sends = lines.sends.flatMap((send) => {
     const rate = fixedRateOf(send.currency) ?? plan.rates[send.currency];
     const feeCents = sendFeeCentsOf(settings, send.currency);

@@ -3,15 +3,15 @@ import {
   may,
   refuse,
   Refused,
-  RUN_RETRY_HOURS,
   sumOfSavings,
   sumOfTotals,
   waitAfter,
   type Figures,
+  type NoticeKind,
   type Refusal,
   type RunWait,
 } from '@family/core';
-import { addHours, differenceInHours, min } from 'date-fns';
+import { addMinutes, differenceInHours, min } from 'date-fns';
 import type { Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import { backOff } from '../../platform/due-work';
@@ -31,6 +31,8 @@ import { quoteRequestOf, sendOccurrence } from './send-plan';
 
 /** A partner's outage is mentioned only once it has lasted this long. */
 const PATIENT_HOURS = 1;
+/** A deposit wakes a run that lacks money at once. Other money, such as a refund, is noticed this often. */
+const BALANCE_CHECK_MINUTES = 10;
 
 export async function runPlan(
   services: Services,
@@ -50,6 +52,13 @@ export async function runPlan(
       if (isDueToRun(plan, current) && nextRunOf(plan, current).key === key)
         await act(tx, plan, now);
     });
+
+  if (await hasNoMoreMoney(services, seen, open)) {
+    await ifStillToRun((tx, plan, now) =>
+      checkAgainAt(tx, plan, addMinutes(now, BALANCE_CHECK_MINUTES)),
+    );
+    return;
+  }
 
   try {
     if (sends.length > 0 && isInEu((await ownerOf(db, accountId)).country))
@@ -82,6 +91,24 @@ export async function runPlan(
 export const isDueToRun = (plan: PlanRecord, open: OpenOccurrence) =>
   open.isDue && runsByItself(plan, open);
 
+async function hasNoMoreMoney(
+  { db, clock }: Services,
+  plan: PlanRecord,
+  open: OpenOccurrence,
+): Promise<boolean> {
+  const { waiting } = nextRunOf(plan, open);
+  if (
+    !waiting ||
+    waitAfter(waiting.refusal, differenceInHours(clock.now(), waiting.since)) !== 'money'
+  )
+    return false;
+  return (await readBalanceFor(db, plan)).balanceCents <= waiting.balanceCents;
+}
+
+async function checkAgainAt(tx: Tx, { id }: PlanRecord, dueAt: Date): Promise<void> {
+  await tx.updateTable('plans').set({ dueAt }).where('id', '=', id).execute();
+}
+
 interface Failure {
   refusal: Refusal;
   costCents: number;
@@ -97,22 +124,25 @@ async function postpone(
   const run = nextRunOf(plan, openOccurrence(plan, now));
   const { since = now.toISOString(), tries = 0 } = run.waiting ?? {};
   const hours = differenceInHours(now, since);
-  const waiting = { for: waitAfter(refusal, hours), since, tries: tries + 1, refusal };
-
   const { balanceCents, isVisible } = await readBalanceFor(tx, plan);
+  const waiting = {
+    for: waitAfter(refusal, hours),
+    since,
+    tries: tries + 1,
+    refusal,
+    balanceCents,
+  };
+
   const shortCents = costCents - balanceCents;
   // Money came between the refusal and this lock.
-  if (waiting.for === 'money' && shortCents <= 0) {
-    await updatePlan(tx, plan, { dueAt: now }, now);
-    return;
-  }
+  if (waiting.for === 'money' && shortCents <= 0) return checkAgainAt(tx, plan, now);
+
+  const once = (kind: NoticeKind) => (run.told === kind ? null : { kind });
 
   const notices: Record<RunWait, Omit<Notice, 'at'> | null> = {
-    money: isVisible
-      ? { kind: 'plan_lacks_money', cents: shortCents }
-      : { kind: 'plan_balance_low' },
-    partner:
-      hours >= PATIENT_HOURS && run.told !== 'plan_delayed' ? { kind: 'plan_delayed' } : null,
+    // A notification for each try would tell a member who may not see the balance when money comes.
+    money: isVisible ? { kind: 'plan_lacks_money', cents: shortCents } : once('plan_balance_low'),
+    partner: hours >= PATIENT_HOURS ? once('plan_delayed') : null,
     tap:
       refusal.code === 'plan_too_costly'
         ? { kind: 'plan_too_costly', cents: costCents }
@@ -121,15 +151,14 @@ async function postpone(
   const notice = notices[waiting.for];
   if (notice) await tellAbout(tx, plan, { ...notice, at: now });
 
-  // A deposit makes a run that lacks money due at once.
   const retryAt = {
-    money: addHours(since, RUN_RETRY_HOURS),
+    money: addMinutes(now, BALANCE_CHECK_MINUTES),
     partner: backOff(now, waiting.tries),
     tap: null,
   }[waiting.for];
   const checks = [retryAt, checkAfter(plan, now)].filter((at) => at !== null);
   const nextRun = { ...run, told: notice?.kind ?? run.told, waiting };
-  await updatePlan(tx, plan, { nextRun, dueAt: checks.length > 0 ? min(checks) : null }, now);
+  return updatePlan(tx, plan, { nextRun, dueAt: checks.length > 0 ? min(checks) : null }, now);
 }
 
 /** The balance that a plan pays from, and whether its person may see it. */

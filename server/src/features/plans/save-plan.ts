@@ -27,8 +27,9 @@ import { checkedMessage } from '../recipients/save-recipient';
 import { recipientsOf } from '../recipients/saved-recipients';
 import { typedAmount } from '../transfers/prices';
 import { authorizationOf, authorizePlan } from './authorization';
-import { openDayInPeriodOf, scheduledDay, type PlanRecord } from './occurrences';
+import { openDayInPeriodOf, openOccurrence, scheduledDay, type PlanRecord } from './occurrences';
 import { findPlan, plansOf, readPlans, recordMissed, updatePlan, versionOfPlan } from './plan-rows';
+import { isDueToRun } from './run-plan';
 import { showPlan } from './show-plan';
 
 const MAX_PLANS = 20;
@@ -86,10 +87,16 @@ export function savePlan(services: Services, actor: Actor, fields: PlanFields): 
       ? { dueAt: plan.dueAt }
       : { dueOn: await reschedule(tx, plan, { ...plan, ...chosen }, now) };
     await updatePlan(tx, plan, { ...chosen, ...timing, automatic: kept }, now);
+    // A run that is being retried carries on, under the new terms.
+    const since =
+      isOnSameDays && isDueToRun(plan, openOccurrence(plan, now))
+        ? plan.automatic?.since
+        : undefined;
     if (automatic && !kept)
       await authorizePlan(tx, services, await findPlan(tx, plan, now), {
         actor,
         ...automatic,
+        since,
         now,
       });
     return showPlan(await findPlan(tx, plan, now), settings, now);

@@ -2,7 +2,7 @@ import { RUN_RETRY_HOURS, type Plan } from '@family/core';
 import { addHours } from 'date-fns';
 import type { Actor, Services, Settings } from '../../services';
 import { requireAccess } from '../membership/access';
-import { authorizationOf, nextRunOf, runsByItself } from './authorization';
+import { authorizationOf, nextRunDay, nextRunOf, runsByItself } from './authorization';
 import { openOccurrence, undoableSkip, type PlanRecord } from './occurrences';
 import { estimateOf, linesOf, needsEditing } from './plan-lines';
 import { readPlans, versionOfPlan } from './plan-rows';
@@ -18,10 +18,11 @@ export function showPlan(plan: PlanRecord, settings: Settings, now: Date): Plan 
     lostRecipient: needsEditing(plan),
     automatic: authorizationOf(plan),
     runsByItself: runsByItself(plan, open),
+    nextRunOn: nextRunDay(plan, now),
     waiting: waiting
       ? { ...waiting, until: addHours(waiting.since, RUN_RETRY_HOURS).toISOString() }
       : null,
-    costCents: estimateOf(plan, settings, open).costCents,
+    costCents: estimateOf(plan, settings).costCents,
     state: plan.pausedAt ? 'paused' : state,
     occurrenceId: open.id,
     dueOn: plan.pausedAt ? null : open.dueOn,
