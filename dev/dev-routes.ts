@@ -2,6 +2,7 @@ import {
   check,
   codeRequest,
   debitReturnReasons,
+  declineReasons,
   depositNeeds,
   depositRails,
   depositStates,
@@ -23,6 +24,9 @@ import { modes } from './stand-ins/behaviour';
 import { moveCash } from './stand-ins/cash';
 import { customerIdOf } from './stand-ins/customers';
 import { changeDeposit } from './stand-ins/deposits';
+import { decideDispute } from './stand-ins/disputes';
+import { serveHostedFields } from './stand-ins/hosted-fields';
+import { askCardholder } from './stand-ins/online-approvals';
 import { returnPayout } from './stand-ins/payouts';
 import { changePurchase, purchaseActs, swipe } from './stand-ins/purchases';
 import { decideIdentity } from './stand-ins/verification';
@@ -53,7 +57,15 @@ const bodies = {
     currency: choice(payoutCurrencies),
     merchantMinor: minorUnits(),
     forced: flag(),
+    mcc: matching(/^\d{4}$/),
+    surchargeCents: minorUnits(),
+    isOnline: flag(),
+    acceptsPartial: flag(),
+    isBalanceInquiry: flag(),
+    needsApproval: flag(),
+    mistake: choice(declineReasons),
   }),
+  dispute: group({ purchaseId: line(100).required(), outcome: choice(['won', 'lost']).required() }),
   purchaseChange: group({
     purchaseId: line(100).required(),
     act: choice(purchaseActs).required(),
@@ -139,7 +151,11 @@ export function serveDevRoutes(world: World): void {
   control('payouts/return', bodies.payoutReturn, ({ transferId }) =>
     returnPayout(outside, transferId),
   );
-  control('purchases', bodies.purchases, (wanted) => swipe(outside, world.postWebhook, wanted));
+  control('purchases', bodies.purchases, ({ needsApproval, ...wanted }) =>
+    needsApproval ? askCardholder(outside, wanted) : swipe(outside, world.postWebhook, wanted),
+  );
+  control('disputes', bodies.dispute, (decision) => decideDispute(outside, decision));
+  serveHostedFields(http, outside);
   control('purchases/change', bodies.purchaseChange, (change) =>
     changePurchase(outside, world.postWebhook, change),
   );

@@ -10,6 +10,7 @@ import {
   mariasBank,
   relativesOf,
   sampleEmails,
+  sampleMerchantCodes,
   type Happening,
 } from './sample-month';
 import { swipe } from './stand-ins/purchases';
@@ -118,6 +119,7 @@ async function live(
       merchant,
       currency,
       merchantMinor: minor,
+      mcc: sampleMerchantCodes[merchant],
     });
   }
 }

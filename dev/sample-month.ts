@@ -92,6 +92,14 @@ export type Happening = { day: number; hour: number } & (
   | { by: keyof typeof sampleEmails; at: string; minor: number; currency: PayoutCurrency }
 );
 
+export const sampleMerchantCodes: Record<string, string> = {
+  'Lipa Supermarket': '5411',
+  'Mercado de la Paz': '5499',
+  'Corner Market': '5331',
+  'Echo Park Grocery': '5411',
+  'Metro de Madrid': '4111',
+};
+
 const payroll: Payment = { rail: 'ach', amountMinor: 740_00, sender: 'Harbor Clinic Payroll' };
 
 // prettier-ignore

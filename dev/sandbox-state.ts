@@ -84,7 +84,8 @@ export async function readSandboxState({ services: { db }, outside }: World, use
       .execute(),
     purchases: await store
       .selectFrom('outside.purchases')
-      .select('event')
+      .leftJoin('outside.disputes', 'outside.disputes.purchaseId', 'outside.purchases.id')
+      .select(['event', 'state as dispute'])
       .where(sql`event ->> 'cardId'`, '=', partnerCardIdOf(place?.cardId ?? ''))
       .orderBy('seq', 'desc')
       .limit(SHOWN)

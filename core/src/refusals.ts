@@ -42,6 +42,7 @@ export const refusalStatus = {
   jar_not_empty: 409,
   card_not_ready: 409,
   card_cancelled: 409,
+  approval_over: 409,
   family_full: 409,
   invitation_expired: 409,
   owner_stays: 409,

@@ -11,12 +11,39 @@ function describePurchase({ heldCents, clearedCents, refundedCents, declined }: 
   return { word: declined ? `declined: ${declined.reason}` : 'released', acts: {} };
 }
 
+const ways = {
+  'At a pharmacy': { mcc: '5912' },
+  'At a market that takes part payment': { mcc: '5411', acceptsPartial: true },
+  'At a cash machine': { mcc: '6011', surchargeCents: 3_00 },
+  Online: { mcc: '5999', isOnline: true },
+  'Online, with approval in the app': { mcc: '5999', needsApproval: true },
+  'At a casino': { mcc: '7995' },
+  'At a money transfer shop': { mcc: '4829' },
+  'With the wrong PIN': { mistake: 'wrong_pin' },
+  'With the wrong security code': { mistake: 'wrong_cvv' },
+};
+
 export function CardPanel({ state: { person, purchases } }: { state: SandboxState }) {
   const { cardId, currency = 'USD' } = person ?? {};
   const [merchant, setMerchant] = useState('Town Pharmacy');
   const [price, setPrice] = useState(currency === 'PHP' ? '3384' : '60');
+  const [way, setWay] = useState('At a pharmacy');
+  const [inquiry, setInquiry] = useState('');
   const swipe = async () =>
-    tell('purchases', { cardId, merchant, currency, merchantMinor: minorOf(price, currency) });
+    tell('purchases', {
+      cardId,
+      merchant,
+      currency,
+      merchantMinor: minorOf(price, currency),
+      ...new Map(Object.entries(ways)).get(way),
+    });
+  const inquire = async () =>
+    setInquiry(
+      JSON.stringify(await tell('purchases', { cardId, merchant, isBalanceInquiry: true }), [
+        'availableCents',
+        'reason',
+      ]),
+    );
 
   return (
     <Panel title="Pay with their card">
@@ -33,11 +60,21 @@ export function CardPanel({ state: { person, purchases } }: { state: SandboxStat
             onChange={(event) => setPrice(event.target.value)}
           />
         </label>
+        <label>
+          How
+          <select value={way} onChange={(event) => setWay(event.target.value)}>
+            {Object.keys(ways).map((name) => (
+              <option key={name}>{name}</option>
+            ))}
+          </select>
+        </label>
         <Action main label="Swipe" act={swipe} disabled={!cardId} />
+        <Action label="Ask a machine for the balance" act={inquire} disabled={!cardId} />
       </div>
+      {inquiry && <p className="soft">{inquiry}</p>}
       {!cardId && <p className="soft">This person has no card yet.</p>}
       <ul>
-        {purchases.map(({ event, event: { purchaseId } }) => {
+        {purchases.map(({ event, event: { purchaseId }, dispute }) => {
           const { word, acts } = describePurchase(event);
           return (
             <li key={purchaseId}>
@@ -52,6 +89,14 @@ export function CardPanel({ state: { person, purchases } }: { state: SandboxStat
                   act={() => tell('purchases/change', { purchaseId, act })}
                 />
               ))}
+              {dispute === 'filed' &&
+                ['won', 'lost'].map((outcome) => (
+                  <Action
+                    key={outcome}
+                    label={`Dispute ${outcome}`}
+                    act={() => tell('disputes', { purchaseId, outcome })}
+                  />
+                ))}
             </li>
           );
         })}

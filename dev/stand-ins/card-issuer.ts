@@ -1,36 +1,73 @@
-import { createHash } from 'node:crypto';
-import { PartnerError, type CardIssuer } from '@family/server';
+import { randomUUID } from 'node:crypto';
+import { plusDays, plusMonths, type DeclineReason } from '@family/core';
+import { PartnerError, type CardIssuer, type CardStatus } from '@family/server';
+import { addHours } from 'date-fns';
 import { misbehave } from './behaviour';
+import { cardAtIssuer, detailsOf, PIN_TRIES } from './card-life';
 import { readStatement } from './cash';
+import { disputeCalls } from './disputes';
+import { hostedFields } from './hosted-fields';
 import { collectionEventOf } from './issuer-cash';
 import { standInFinding, type Surroundings } from './surroundings';
 import { verified } from './webhooks';
 
 export const partnerCardIdOf = (cardId: string) => `card-${cardId}`;
 
-/** It begins with 9999, as no real card does. */
-function detailsOf(card: string) {
-  const digits = String(BigInt(`0x${createHash('sha256').update(card).digest('hex')}`));
-  return { number: `9999${digits.slice(-12)}`, cvv: digits.slice(1, 4), expiry: '08/32' };
+/** The last day of this month, five years on. */
+const expiryFrom = (now: Date) =>
+  plusDays(`${plusMonths(now.toISOString().slice(0, 7), 61)}-01`, -1);
+
+const statusOf = ({
+  expiresOn,
+  pin,
+  wrongPins,
+}: {
+  expiresOn: string;
+  pin: string | null;
+  wrongPins: number;
+}): CardStatus => {
+  const pinState = pin ? 'set' : 'unset';
+  return { expiresOn, pinState: wrongPins >= PIN_TRIES ? 'blocked' : pinState };
+};
+
+/** As on a real network, a till is told less than the cardholder is. */
+const reasonAtTill: Partial<Record<DeclineReason, DeclineReason>> = {
+  cancelled: 'frozen',
+  not_activated: 'frozen',
+  cash_limit: 'limit',
+};
+
+function refuseIfTold({ cards }: Surroundings['behaviour']): void {
+  if (cards === 'refuse')
+    throw new PartnerError('The stand-in was told to refuse', { kind: 'final' });
 }
 
-export const cardIssuerStandIn = ({ store, behaviour }: Surroundings): CardIssuer => ({
+export const cardIssuerStandIn = ({ store, behaviour, clock }: Surroundings): CardIssuer => ({
+  ...disputeCalls({ store, behaviour, clock }),
+  hostedFields,
+
   async registerCardHolder({ userId }, signal) {
     await misbehave(behaviour.cards, signal);
-    if (behaviour.cards === 'refuse')
-      throw new PartnerError('The stand-in was told to refuse', { kind: 'final' });
+    refuseIfTold(behaviour);
     return `holder-${userId}`;
   },
 
   updateCardHolder: (_holder, signal) => misbehave(behaviour.cards, signal),
   checkIssuer: () => Promise.resolve([standInFinding]),
 
-  async createCard({ cardId }, signal) {
+  async createCard({ cardId, cardHolderId: holderId, shipTo }, signal) {
     await misbehave(behaviour.cards, signal);
+    refuseIfTold(behaviour);
     const id = partnerCardIdOf(cardId);
     await store
       .insertInto('outside.cards')
-      .values({ id, state: 'active' })
+      .values({
+        id,
+        holderId,
+        expiresOn: expiryFrom(clock.now()),
+        state: shipTo ? 'ordered' : 'active',
+        shipsAt: shipTo && addHours(clock.now(), 1),
+      })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     return { partnerCardId: id, last4: detailsOf(id).number.slice(-4) };
@@ -41,14 +78,44 @@ export const cardIssuerStandIn = ({ store, behaviour }: Surroundings): CardIssue
     await store.updateTable('outside.cards').set({ state }).where('id', '=', card).execute();
   },
 
-  async revealCard(card, signal) {
+  async getCard(card, signal) {
     await misbehave(behaviour.cards, signal);
-    return detailsOf(card);
+    return statusOf(await cardAtIssuer(store, card).executeTakeFirstOrThrow());
   },
 
-  async setCardPin(card, pin, signal) {
+  async renewCard(card, _shipTo, signal) {
     await misbehave(behaviour.cards, signal);
-    await store.updateTable('outside.cards').set({ pin }).where('id', '=', card).execute();
+    return statusOf(
+      await store
+        .updateTable('outside.cards')
+        .set({ expiresOn: expiryFrom(clock.now()) })
+        .where('id', '=', card)
+        .returningAll()
+        .executeTakeFirstOrThrow(),
+    );
+  },
+
+  async unblockPin(card, signal) {
+    await misbehave(behaviour.cards, signal);
+    await store.updateTable('outside.cards').set({ wrongPins: 0 }).where('id', '=', card).execute();
+  },
+
+  async answerApproval(id, approved, signal) {
+    await misbehave(behaviour.cards, signal);
+    const { numUpdatedRows } = await store
+      .updateTable('outside.approvals')
+      .set({ approved })
+      .where('id', '=', id)
+      .where('approved', 'is', null)
+      .executeTakeFirst();
+    return numUpdatedRows > 0n ? 'taken' : 'over';
+  },
+
+  async openCardSession(card, { purpose }, signal) {
+    await misbehave(behaviour.cards, signal);
+    const id = randomUUID();
+    await store.insertInto('outside.cardSessions').values({ id, card, purpose }).execute();
+    return id;
   },
 
   async provisionWallet(card, { wallet, nonce }, signal) {
@@ -90,5 +157,8 @@ export const cardIssuerStandIn = ({ store, behaviour }: Surroundings): CardIssue
   },
 
   readAuthorization: verified,
-  answerAuthorization: (reason) => (reason ? { approved: false, reason } : { approved: true }),
+  answerAuthorization: ({ reason, ...amounts }) =>
+    reason
+      ? { approved: false, reason: reasonAtTill[reason] ?? reason }
+      : { approved: true, ...amounts },
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   declineReasons,
   field,
+  proportionOf,
   sourceCentsFor,
   targetMinorFor,
   type PayoutCurrency,
@@ -10,28 +11,18 @@ import {
 import { bundledRateTable } from '@family/server';
 import { addHours } from 'date-fns';
 import { partnerCardIdOf } from './card-issuer';
+import { issuersReasonToDecline } from './card-life';
 import { availableCents, recordPurchase } from './issuer-cash';
-import type { Purchase } from './store';
+import type { Purchase, Swipe } from './store';
 import type { Surroundings } from './surroundings';
 import { emit, sign, type PostWebhook } from './webhooks';
 
 // The card network. It asks us about every purchase, and reports each change to one.
 
-export interface Swipe {
-  cardId: string;
-  amountCents?: number;
-  merchant: string;
-  currency?: Purchase['merchantCurrency'];
-  /** The price at the till. Either amount follows from the other, at the bundled rate. */
-  merchantMinor?: number;
-  /** Cleared without asking us, as on a plane. */
-  forced?: boolean;
-}
-
 const rateTo = (currency: PayoutCurrency) => ({ currency, rate: bundledRateTable[currency] });
 
 export async function swipe(outside: Surroundings, post: PostWebhook, wanted: Swipe) {
-  const { merchant, currency = 'USD' } = wanted;
+  const { merchant, mcc, surchargeCents, currency = 'USD' } = wanted;
   const amountCents =
     wanted.amountCents ?? sourceCentsFor(wanted.merchantMinor ?? 0, rateTo(currency));
   const merchantMinor = wanted.merchantMinor ?? targetMinorFor(amountCents, rateTo(currency));
@@ -42,13 +33,15 @@ export async function swipe(outside: Surroundings, post: PostWebhook, wanted: Sw
     merchant,
     merchantMinor,
     merchantCurrency: currency,
+    mcc,
+    surchargeCents,
     revision: 0,
     requestIds: [],
     heldCents: 0,
     clearedCents: 0,
     refundedCents: 0,
   };
-  if (!wanted.forced) return ask(outside, post, purchase, amountCents);
+  if (!wanted.forced) return ask(outside, post, purchase, { ...wanted, amountCents });
   await report(outside, { ...purchase, clearedCents: amountCents });
   return { approved: true, purchaseId: purchase.purchaseId };
 }
@@ -91,7 +84,9 @@ export async function changePurchase(
         : event.merchantMinor,
   });
   if (act === 'increment')
-    return ask(outside, post, pricedAt(total + (amountCents ?? total)), amountCents ?? total);
+    return ask(outside, post, pricedAt(total + (amountCents ?? total)), {
+      amountCents: amountCents ?? total,
+    });
 
   const { heldCents, clearedCents, refundedCents } = {
     ...event,
@@ -114,37 +109,65 @@ export async function clearDuePurchases(outside: Surroundings): Promise<void> {
   for (const { event } of due) await report(outside, { ...event, ...laterActs.clear(event) });
 }
 
-const answer = field.group({ reason: field.choice(declineReasons) }).json();
+const answer = field
+  .group({
+    reason: field.choice(declineReasons),
+    partialCents: field.minorUnits(),
+    availableCents: field.minorUnits(),
+  })
+  .json();
 
 async function ask(
   outside: Surroundings,
   post: PostWebhook,
   purchase: Purchase,
-  amountCents: number,
+  {
+    amountCents,
+    isOnline,
+    acceptsPartial,
+    isBalanceInquiry,
+    mistake,
+  }: Partial<Swipe> & { amountCents: number },
 ) {
-  const { purchaseId, cardId, merchant, merchantMinor, merchantCurrency } = purchase;
-  const requestId = randomUUID();
-  const request = {
+  const { purchaseId, cardId, merchant, merchantMinor, merchantCurrency, mcc, surchargeCents } =
+    purchase;
+  const facts = {
     purchaseId,
     cardId,
     merchant,
     merchantMinor,
     merchantCurrency,
-    requestId,
-    amountCents,
+    mcc,
+    surchargeCents,
   };
-  // The issuer declines, without asking us, what our cash there does not cover.
-  const isCovered = amountCents <= (await availableCents(outside.store));
-  const reply = isCovered ? await post('authorizations', sign(request)) : null;
-  const reason = reply === null ? 'network' : answer.cast(reply).reason;
-  await report(outside, {
-    ...purchase,
-    requestIds: [...purchase.requestIds, requestId],
-    ...(reason
-      ? { declined: { reason, amountCents } }
-      : { heldCents: purchase.heldCents + amountCents }),
-  });
-  return { approved: !reason, reason, purchaseId };
+  const request = {
+    ...facts,
+    requestId: randomUUID(),
+    amountCents,
+    isOnline,
+    acceptsPartial,
+    isBalanceInquiry,
+  };
+
+  // The issuer also declines, without asking us, what our cash there does not cover.
+  const ownReason = await issuersReasonToDecline(outside, cardId, mistake);
+  const isAsked = !ownReason && amountCents <= (await availableCents(outside.store));
+  const reply = isAsked ? await post('authorizations', sign(request)) : null;
+  const decision = answer.cast(reply ?? { reason: ownReason ?? 'network' });
+  const { reason, partialCents } = decision;
+
+  if (!isBalanceInquiry)
+    await report(outside, {
+      ...purchase,
+      requestIds: [...purchase.requestIds, request.requestId],
+      ...(reason
+        ? { declined: { reason, amountCents } }
+        : { heldCents: purchase.heldCents + (partialCents ?? amountCents) }),
+      ...(partialCents && {
+        merchantMinor: proportionOf(merchantMinor, partialCents, amountCents),
+      }),
+    });
+  return { approved: !reason, ...decision, purchaseId };
 }
 
 function report({ store, clock }: Surroundings, purchase: Purchase) {

@@ -1,8 +1,10 @@
-import type { CardState, FailureReason, PayoutCurrency } from '@family/core';
+import type { CardState, DeclineReason, FailureReason, PayoutCurrency } from '@family/core';
 import {
   openPool,
   queryBuilder,
+  type AuthorizationRequest,
   type DepositEvent,
+  type DisputeOutcome,
   type IdentityEvent,
   type MailMessage,
   type PartnerEvent,
@@ -14,6 +16,22 @@ import type { FastifyBaseLogger } from 'fastify';
 import { sql, type Generated, type Kysely } from 'kysely';
 import type { Behaviour } from './behaviour';
 export type Purchase = PurchaseEvent & { merchantCurrency: PayoutCurrency };
+
+export interface Swipe extends Pick<
+  AuthorizationRequest,
+  'mcc' | 'isOnline' | 'acceptsPartial' | 'isBalanceInquiry' | 'surchargeCents'
+> {
+  cardId: string;
+  amountCents?: number;
+  merchant: string;
+  currency?: PayoutCurrency;
+  /** The price at the till. Either amount follows from the other, at the bundled rate. */
+  merchantMinor?: number;
+  /** Cleared without asking us, as on a plane. */
+  forced?: boolean;
+  /** A reason for which the issuer declines it without asking us. */
+  mistake?: DeclineReason;
+}
 
 export type Source = 'payments' | 'verification';
 
@@ -50,7 +68,24 @@ interface Tables {
     state: PayoutStatus['state'];
     reason: FailureReason | null;
   };
-  'outside.cards': { id: string; state: CardState; pin: string | null };
+  'outside.cards': {
+    id: string;
+    state: CardState;
+    pin: string | null;
+    wrongPins: Generated<number>;
+    expiresOn: Generated<string>;
+    holderId: string | null;
+    /** When the plastic goes into the post. */
+    shipsAt: Date | null;
+  };
+  'outside.cardSessions': { id: string; card: string; purpose: string };
+  'outside.approvals': {
+    id: string;
+    swipe: Swipe;
+    approved: boolean | null;
+    isTried: Generated<boolean>;
+  };
+  'outside.disputes': { purchaseId: string; cents: number; state: DisputeOutcome };
   'outside.purchases': Tracked & { id: string; event: Purchase };
   'outside.collections': { day: string; cents: number; lastLine: number; createdAt: Date };
   'outside.cash': { account: string; cents: number };
@@ -112,6 +147,13 @@ export async function openStore(databaseUrl: string, log: FastifyBaseLogger): Pr
       cost_cents bigint, state text, reason text, due_at timestamptz
     );
     create table if not exists outside.cards (id text primary key, state text, pin text);
+    alter table outside.cards
+      add if not exists wrong_pins integer not null default 0, add if not exists expires_on date not null default '2032-08-31',
+      add if not exists holder_id text, add if not exists ships_at timestamptz;
+    create index if not exists cards_shipping on outside.cards (ships_at);
+    create table if not exists outside.card_sessions (id text primary key, card text, purpose text);
+    create table if not exists outside.approvals (id text primary key, swipe json, approved boolean, is_tried boolean default false);
+    create table if not exists outside.disputes (purchase_id text primary key, cents bigint, state text);
     create table if not exists outside.purchases (seq bigserial, id text primary key, event json, due_at timestamptz);
     create index if not exists purchases_due on outside.purchases (due_at);
     create table if not exists outside.outbox (seq bigserial primary key, id text, source text, event json);

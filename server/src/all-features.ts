@@ -9,8 +9,10 @@ import { payDueProofs } from './features/banks/pay-proofs';
 import { bankRoutes } from './features/banks/routes';
 import { totalLedgerIfDue } from './features/books/reports';
 import { checkDueHolds } from './features/cards/check-due-holds';
+import { deleteOldApprovals } from './features/cards/purchase-approvals';
 import { cardRoutes } from './features/cards/routes';
-import { syncDueCards } from './features/cards/sync-due-cards';
+import { scheduleRenewalsIfDue, syncDueCards } from './features/cards/sync-due-cards';
+import { advanceDueDisputes } from './features/cases/advance-due-disputes';
 import { caseRoutes } from './features/cases/routes';
 import { refreshAgreementsIfDue } from './features/customers/agreements';
 import { remindOfDueLogins, reportSecurityEvent } from './features/customers/partner-logins';
@@ -90,8 +92,10 @@ export const dueWork = [
   pollDueIdentities,
   sendDueCustomerUpdates,
   remindOfDueLogins,
+  scheduleRenewalsIfDue,
   syncDueCards,
   checkDueHolds,
+  advanceDueDisputes,
   refreshDueRates,
   convertDueLimits,
   advanceDuePlans,
@@ -109,6 +113,7 @@ export const dueWork = [
   deleteExpired,
   deleteOldInvitations,
   deleteOldLimitRequests,
+  deleteOldApprovals,
 ];
 
 export const jobsOf = (services: Services): TaskList => ({

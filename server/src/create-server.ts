@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import { dueWork, jobsOf, router } from './all-features';
+import { serveCardPages } from './features/cards/card-page';
 import { createUploadGate } from './features/identity/upload-gate';
 import { serveLive } from './features/live/serve-live';
 import { serveWebhooks } from './features/partner-events/serve-webhooks';
@@ -73,6 +74,7 @@ export async function createServer({ tls, ...options }: ServerOptions & { tls?: 
     createUploadGate(services),
   );
   serveTrackingPages(http, services);
+  serveCardPages(http, services);
   await serveWebhooks(http, services, databaseUrl);
   await serveLive(http, services, databaseUrl);
 

@@ -37,6 +37,11 @@ export const defaultSettings = {
   /** The most that can be added from a bank in 24 hours: at first, and once a debit is too old to be disputed. */
   firstDebitLimitCents: 1_000_00,
   debitLimitCents: 5_000_00,
+  plasticCardFeeCents: 5_00,
+  /** The most cash that one card can draw in 24 hours. */
+  dailyCashCents: 500_00,
+  /** An account's open disputes are credited at once up to this total, and otherwise after ten business days. */
+  earlyDisputeCreditCents: 500_00,
   databaseConnections: 10,
   partnerTimeLimitMs: 8_000,
   /** Issuers wait a few seconds for a card decision, and ask once more after a failure. */

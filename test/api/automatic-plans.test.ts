@@ -108,6 +108,14 @@ test('a dated run is announced once, three days ahead, and goes on its day', asy
   expect(await reminders(maria)).toEqual(['plan_coming', 'plan_ran']);
 });
 
+test('a run that already costs too much is not announced as going by itself', async () => {
+  const maria = await person({ balanceCents: 500_00 });
+  await automatic(maria, { automatic: { maxCents: 179_28 } });
+  await passDays(2);
+  await passDays(1);
+  expect(await reminders(maria)).toEqual(['plan_coming_costly']);
+});
+
 test('the person is told by how much the balance has fallen short, before the day', async () => {
   const maria = await person({ balanceCents: 200_00 });
   await automatic(maria);

@@ -1,16 +1,17 @@
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
+import { readCard, setCardPin } from '../support/cards';
 import { everythingStored } from '../support/database-rows';
 import { outcome, tally } from '../support/outcomes';
 import { partnerCard } from '../support/partners';
 
-const { world, person, family } = await startApi();
+const { world, url, person, family } = await startApi();
 
 async function askForSecrets(who, cardId = who.cardId, confirmation = { pin: who.pin }) {
   const card = `/v1/cards/${cardId}`;
   return [
-    await who.try('POST', `${card}/reveal`, { confirmation }),
-    await who.try('PUT', `${card}/pin`, { cardPin: '7391', confirmation }),
+    await who.try('POST', `${card}/page`, { purpose: 'details', confirmation }),
+    await who.try('POST', `${card}/page`, { purpose: 'pin', confirmation }),
     await who.try('POST', `${card}/wallet`, {
       challenge: { wallet: 'apple', nonce: 'once' },
       confirmation,
@@ -19,19 +20,49 @@ async function askForSecrets(who, cardId = who.cardId, confirmation = { pin: who
 }
 const markProvisioned = (who, cardId = who.cardId) => who.try('PUT', `/v1/cards/${cardId}/wallet`);
 
-test('the number, CVV, PIN and wallet pass go through, and are stored nowhere', async () => {
+test('the number, CVV and PIN pass only through the issuer, and no secret is stored', async () => {
   const maria = await person();
   const { last4 } = (await maria.spending()).card;
-  const [{ body: details }, , { body: pass }] = await askForSecrets(maria);
-  expect(details.number).toMatch(new RegExp(`^9999\\d{8}${last4}$`));
+  const [{ body: page }, , { body: pass }] = await askForSecrets(maria);
+  const details = await readCard(maria);
+  await setCardPin(maria, '7391');
+  expect(page).toEqual({
+    path: expect.stringMatching(/^\/card-page\/details\?language=en#[\w-]+$/),
+  });
+  expect(details.number).toMatch(new RegExp(`^9999 \\d{4} \\d{4} ${last4}$`));
   expect(atob(pass.payload)).toBe(`apple ${last4} once`);
   expect((await partnerCard(world, maria.cardId)).pin).toBe('7391');
 
   const stored = await everythingStored(world);
   expect(stored).toContain(`,${last4},`);
-  expect(stored).not.toContain(details.number);
+  expect(stored).not.toContain(details.number.replaceAll(' ', ''));
+  expect(stored).not.toContain(page.path.split('#')[1]);
   expect(stored).not.toContain(pass.payload);
   expect(stored).not.toMatch(new RegExp(`[,("](${details.cvv}|7391)[,)"]`));
+});
+
+test('the page runs only our scripts, frames only the issuer, and can be framed only by the app', async () => {
+  const page = await fetch(`${url}/card-page/pin?language=fil`);
+  expect(page.headers.get('content-security-policy')).toMatch(
+    /^default-src 'none'; script-src 'self';.* frame-ancestors 'self' http\S+$/,
+  );
+  expect(page.headers.get('cache-control')).toBe('no-store');
+  expect(await page.text()).toContain('<html lang="fil">');
+  expect(await (await fetch(`${url}/card-page/pin?language="><script>`)).text()).toContain(
+    '<html lang="en">',
+  );
+  for (const name of ['other', 'constructor', '__proto__'])
+    expect((await fetch(`${url}/card-page/${name}`)).status).toBe(404);
+});
+
+test("a new PIN is noticed even if the issuer's webhook is lost", async () => {
+  const maria = await person();
+  await world.runDue();
+  await world.behave({ events: 'lose' });
+  await setCardPin(maria, '0739');
+  expect((await maria.spending()).card.pinState).toBe('unset');
+  await world.advance(600);
+  expect((await maria.spending()).card.pinState).toBe('set');
 });
 
 test("each needs the holder's PIN, and not even the owner's will do", async () => {

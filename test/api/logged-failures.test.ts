@@ -9,7 +9,7 @@ test('a failure that the server works around is logged, with its cause', async (
   await setTerms(maria, nanay, { monthlyLimit: pesos(10_000_00) });
   await world.behave({ rates: 'fail', cards: 'fail' });
 
-  await maria.confirm(`/v1/cards/${maria.cardId}/reveal`);
+  await maria.confirm(`/v1/cards/${maria.cardId}/page`, { purpose: 'details' });
   await goTo('2027-04-01T12:00:00Z');
 
   const logged = world.warnings

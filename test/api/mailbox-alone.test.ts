@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sampleIdentity } from '@family/dev';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
+import { inBatangas, readCard } from '../support/cards';
 import { contractRoutes } from '../support/contract-routes';
 import { dollars, invite, narrowTerms } from '../support/invitations';
 import { byId, outcome } from '../support/outcomes';
@@ -91,7 +92,8 @@ async function greedyBody(fresh, { accountId, occurrenceId }) {
     messageId: randomUUID(),
     moveId: randomUUID(),
     text: 'Please help.',
-    cardPin: '7391',
+    ...inBatangas,
+    purpose: 'details',
     challenge: { wallet: 'google' },
     monthlyLimit: null,
     canSend: true,
@@ -124,7 +126,7 @@ test.each(['owner', 'member'])(
   "with the %s's mailbox alone, calling every route on everything moves no money and widens no access",
   async (whom) => {
     const { holder, fresh, ids, plan, invitation, stakes } = await freshSignInAs(whom);
-    const { number } = (await holder.confirm(`/v1/cards/${holder.cardId}/reveal`)).body;
+    const { number } = await readCard(holder);
     const before = await stakes();
     const body = await greedyBody(fresh, plan);
 
@@ -148,7 +150,7 @@ test.each(['owner', 'member'])(
     expect(replies.filter((reply) => outcome(reply) === 'invalid_input')).toEqual([]);
     // Nothing gives away the card, or the proof that a reset asks for.
     expect(JSON.stringify(replies)).not.toMatch(
-      new RegExp(`${number}|1988-04-12|1961-09-03|X1234567`),
+      new RegExp(`${number}|card-page|1988-04-12|1961-09-03|X1234567`),
     );
     // The owner's session can revoke an invitation, which only narrows.
     const members = before.members.filter(({ id }) => whom === 'member' || id !== invitation.id);

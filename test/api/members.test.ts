@@ -63,7 +63,7 @@ test("a removed member's token, socket and card stop at once, for that account a
     ),
     ...[
       `${account}/cards`,
-      `/v1/cards/${nanay.cardId}/reveal`,
+      `/v1/cards/${nanay.cardId}/unblock-pin`,
       `/v1/cards/${nanay.cardId}/replace`,
     ].map((path) => nanay.confirm(path)),
   ]);

@@ -75,8 +75,13 @@ test('no log line holds a secret or a personal detail, from signing up to leavin
   await call('POST', '/v1/transfers', { id: crypto.randomUUID(), quoteId: quote.id, confirmation });
   await timePasses();
 
-  const { number } = await call('POST', `/v1/cards/${card.id}/reveal`, { confirmation });
-  await call('PUT', `/v1/cards/${card.id}/pin`, { cardPin: '7391', confirmation });
+  const { path } = await call('POST', `/v1/cards/${card.id}/page`, {
+    purpose: 'details',
+    confirmation,
+  });
+  const [, cardSession] = path.split('#');
+  await call('POST', `/v1/accounts/${accountId}/plastic-cards`, { ...identity, confirmation });
+  await timePasses();
   await call('GET', `/v1/accounts/${accountId}/transactions?search=Luzviminda`);
   await caller(url).try('GET', `/v1/${token}`);
   await (
@@ -92,17 +97,7 @@ test('no log line holds a secret or a personal detail, from signing up to leavin
 
   // Ids and times are left out, since their digits could spell a PIN by chance.
   const logged = lines.join('').replace(/[\da-f-]{36}|"(time|pid|hostname)":[^,]+/g, '');
-  const secrets = [
-    code,
-    resetCode,
-    token,
-    pin,
-    NEW_PIN,
-    '7391',
-    number,
-    taxId,
-    'ExponentPushToken',
-  ];
+  const secrets = [code, resetCode, token, pin, NEW_PIN, cardSession, taxId, 'ExponentPushToken'];
   const details = [
     email,
     dob,

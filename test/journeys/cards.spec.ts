@@ -1,5 +1,6 @@
 import { person } from '../support/callers';
 import { expect, test } from './support/journey';
+import { setCardPin } from './support/steps';
 
 test('acceptance check 9: $60 on top of $150 is declined by a $200 limit', async ({
   phone,
@@ -41,7 +42,7 @@ test('acceptance check 11: a frozen card declines, and shows as frozen', async (
   expect(await swipe()).toMatchObject({ approved: true });
 });
 
-test('revealed details can be copied, are never saved, and hide after 30 seconds', async ({
+test("the card's details never pass through our API, are never saved, and hide after 30 seconds", async ({
   page,
   phone,
   signedIn,
@@ -49,17 +50,21 @@ test('revealed details can be copied, are never saved, and hide after 30 seconds
   await page.clock.install();
   const { pin } = await signedIn();
   await phone.tab('Card');
+  const replies = [];
+  page.on('response', (reply) => reply.url().includes('/v1/cards/') && replies.push(reply.text()));
   await phone.tap('Show details');
   await phone.type('PIN', pin);
-  await phone.tap('Copy Card number');
-  const number = await page.evaluate(() => navigator.clipboard.readText());
-  expect(number).toMatch(/^\d{16}$/);
+  const shown = phone.issuersPage.getByText(/^9999( \d{4}){3}$/);
+  const number = new RegExp((await shown.textContent()).replaceAll(' ', ' ?'));
+  expect(await Promise.all(replies)).toEqual([expect.not.stringMatching(number)]);
 
   await page.clock.fastForward(20_000);
-  await phone.sees('Security code');
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(number);
+  await expect(shown).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
+    /9999 ?\d{4}|card-page/,
+  );
   await page.clock.fastForward(10_000);
-  await phone.doesNotSee('Security code');
+  await expect(page.locator('iframe')).toHaveCount(0);
 });
 
 test('a card gets a PIN, explains the wallet by hand, and is replaced when lost', async ({
@@ -75,11 +80,7 @@ test('a card gets a PIN, explains the wallet by hand, and is replaced when lost'
       .orderBy('state')
       .execute();
   await phone.tab('Card');
-  await phone.tap('Set PIN');
-  await phone.type('New 4-digit PIN', '0473');
-  await phone.type('The same PIN again', '0473');
-  await phone.type('PIN', pin);
-  await phone.sees('Card PIN set');
+  await setCardPin(phone, { pin, cardPin: '0473' });
 
   await phone.tap('Add to phone wallet');
   await phone.sees('Open Apple Wallet or Google Wallet');

@@ -23,7 +23,10 @@ test('a payday that was set up once is done while the app is closed', async ({
   await phone.control('switch', 'Send automatically').click();
   await phone.sees('Today it comes to $1,179.29');
   await expect(phone.field('The most it may take each time (USD)')).toHaveValue('1,238.26');
+  await expect(phone.field('Pay is a deposit above (USD)')).toHaveValue('');
+  await phone.type('Pay is a deposit above (USD)', '2,000');
   await phone.tap('Authorize and save');
+  await phone.sees('each time that a deposit above $2,000.00 arrives');
   await phone.sees('for up to $1,238.26 each time');
   await phone.type('PIN', maria.pin);
   await phone.sees('Plan saved');

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { applicant, cardOrder, issuedCard } from './card-holders';
-import { patiently } from './time-limit';
 import { cardIssuers } from './card-issuers';
+import { patiently } from './time-limit';
 
 describe.each(Object.entries(cardIssuers))('%s', async (_name, start) => {
   const { world, person, family, behave, recordOf, swipe, force, change, deliver } = await start();
@@ -34,17 +34,6 @@ describe.each(Object.entries(cardIssuers))('%s', async (_name, start) => {
     }
   });
 
-  test('reveals a card, and takes a PIN that begins with zero', async () => {
-    const { partnerCardId, last4 } = await issuedCard(issuer);
-    expect(await issuer.revealCard(partnerCardId, patiently())).toEqual({
-      number: expect.stringMatching(new RegExp(`^\\d{12}${last4}$`)),
-      cvv: expect.stringMatching(/^\d{3}$/),
-      expiry: '08/32',
-    });
-    await issuer.setCardPin(partnerCardId, '0739', patiently());
-    expect(await recordOf(partnerCardId)).toMatchObject({ pin: '0739' });
-  });
-
   test.each([
     { wallet: 'apple', certificate: 'bGVhZg==', nonce: 'b25jZQ==', nonceSignature: 'c2lnbmVk' },
     { wallet: 'google', deviceId: 'device', walletAccountId: 'account' },
@@ -62,8 +51,11 @@ describe.each(Object.entries(cardIssuers))('%s', async (_name, start) => {
     const outcomes = await Promise.allSettled([
       issuer.createCard(order, signal),
       issuer.setCardState(card, 'frozen', signal),
-      issuer.revealCard(card, signal),
-      issuer.setCardPin(card, '0739', signal),
+      issuer.getCard(card, signal),
+      issuer.openCardSession(card, { purpose: 'pin', origin: 'https://app.example.com' }, signal),
+      issuer.unblockPin(card, signal),
+      issuer.answerApproval(randomUUID(), true, signal),
+      issuer.withdrawDispute(randomUUID(), signal),
       issuer.provisionWallet(card, { wallet: 'google' }, signal),
     ]);
     expect(outcomes.map(({ status }) => status)).not.toContain('fulfilled');

@@ -1,7 +1,12 @@
 import { startApi } from '../support/api-test';
 import { startApiOnLithic } from './lithic/lithic-test';
 
-const lithicStates = { OPEN: 'active', PAUSED: 'frozen', CLOSED: 'cancelled' };
+const lithicStates = {
+  PENDING_FULFILLMENT: 'ordered',
+  OPEN: 'active',
+  PAUSED: 'frozen',
+  CLOSED: 'cancelled',
+};
 
 /** Each starts the real server on one issuer, and gives the same controls over that issuer's side. */
 export const cardIssuers = {
@@ -16,10 +21,11 @@ export const cardIssuers = {
       force: (who, till) => who.buy(till.amountCents, { ...till, forced: true }),
       change: (purchaseId, act, amountCents?) =>
         anyone.post('/dev/purchases/change', { purchaseId, act, amountCents }),
+      decideDispute: (purchaseId, outcome) => anyone.post('/dev/disputes', { purchaseId, outcome }),
       recordOf: (card) =>
         world.outside.store
           .selectFrom('outside.cards')
-          .select(['state', 'pin'])
+          .select('state')
           .where('id', '=', card)
           .executeTakeFirst(),
     };
@@ -32,13 +38,13 @@ export const cardIssuers = {
       behave: ({ cards = 'work', events = 'deliver' }) =>
         lithic.behave({ api: cards === 'fail' ? 503 : cards, events }),
       deliver: () => lithic.webhooks.deliver(),
-      swipe: (who, till) => lithic.swipe({ card: cardOf(who), ...till }),
+      swipe: (who, till) => lithic.swipe({ card: cardOf({ ...who, ...till }), ...till }),
       force: (who, till) => lithic.force({ card: cardOf(who), ...till }),
       change: (purchaseId, act, amountCents?) => lithic[act](purchaseId, amountCents),
-      recordOf: (card) => {
-        const { state, pinBlock } = lithic.cards.find(({ token }) => token === card);
-        return { state: lithicStates[state], pin: pinBlock?.pin };
-      },
+      decideDispute: lithic.decideDispute,
+      recordOf: (card) => ({
+        state: lithicStates[lithic.cards.find(({ token }) => token === card).state],
+      }),
     };
   },
 };

@@ -55,7 +55,12 @@ test('restored access ends every session, warns the old address, and holds new s
 
   const again = await signIn(url, email);
   const reveal = async () =>
-    outcome(await again.try('POST', `/v1/cards/${maria.cardId}/reveal`, { confirmation: { pin } }));
+    outcome(
+      await again.try('POST', `/v1/cards/${maria.cardId}/page`, {
+        purpose: 'details',
+        confirmation: { pin },
+      }),
+    );
   expect(await reveal()).toBe('reset_hold');
   await world.advance(86_400);
   expect(await reveal()).toBe('ok');

@@ -3,6 +3,7 @@ import { throwawayDatabase } from '../support/test-world';
 import { debitBank, endDebitHold, spendThenReturnDebit } from './acts/bank-debits';
 import { freezeCard, replaceCard, unfreezeCard } from './acts/cards';
 import { closeAccount, finishClosing } from './acts/closing';
+import { disputePurchase, endDispute } from './acts/disputes';
 import { changeLimit, invite, lookAtAccount, openAccount, removeMember } from './acts/family';
 import { moveSavings } from './acts/jars';
 import { authorizePlan, deletePlan } from './acts/plans';
@@ -10,6 +11,7 @@ import { decideDeposit, receive, reverseDeposit } from './acts/receiving';
 import { cancelSend, returnSend, send, sendSavings } from './acts/sending';
 import {
   clearUnasked,
+  drawCash,
   growHold,
   reopenPurchase,
   settleHold,
@@ -27,7 +29,10 @@ const FAMILIES = 6;
 const acts = [
   [220, swipe],
   [20, swipeTogether],
-  [240, settleHold],
+  [15, drawCash],
+  [255, settleHold],
+  [20, disputePurchase],
+  [6, endDispute],
   [15, growHold],
   [15, reopenPurchase],
   [5, clearUnasked],

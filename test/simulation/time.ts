@@ -6,15 +6,18 @@ import { isEmpty } from './model/accounts';
 import { convert } from './model/deposits';
 import { releaseIfTooOld } from './model/purchases';
 import { earn } from './model/rewards';
+import { giveUpIfTooOld } from './model/sends';
 import { runPlans } from './plan-runs';
 
 export const HOUR = 60 * 60;
 
-/** Jumps ahead, as if the server had been down meanwhile, and runs what has fallen due. */
-export async function passSeconds(run, seconds) {
+/** Jumps ahead, as if the server had been down meanwhile, and runs what has fallen due. `onArrival` updates the model first. */
+export async function passSeconds(run, seconds, onArrival = () => {}) {
   const from = run.now();
   await run.world.outside.clock.moveBy(seconds * 1_000);
   for (const account of run.accounts) run.rewardsPaid += earn(account, from, run.now());
+  onArrival();
+  await followDelays(run);
 
   // Plans run last, once the model has heard of all that the other tasks did.
   const { services, runPartners } = run.world;
@@ -32,6 +35,17 @@ export async function passSeconds(run, seconds) {
   await collectEvents(run);
   await checkBalances(run);
   await followClosures(run);
+}
+
+/** The model does not predict which sends the server has called delayed, only what then becomes of them. */
+async function followDelays(run) {
+  const delayed = await run.world.services.db
+    .selectFrom('transfers')
+    .select('id')
+    .where('dueAt', 'is not', null)
+    .where('delayed', '=', true)
+    .execute();
+  for (const { id } of delayed) giveUpIfTooOld(run.sendsById.get(id), run.now());
 }
 
 /** The model does not predict when an account closes, only that it must be empty then. */

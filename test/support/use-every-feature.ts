@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sampleIdentity } from '@family/dev';
 import { expect } from 'vitest';
 import { addMoney, linkBank, provedBank } from './banks';
+import { inBatangas, onlinePurchase, orderPlastic, setCardPin } from './cards';
 import { dollars, invite } from './invitations';
 import { jarWith } from './jars';
 import { jobsTried } from './notices';
@@ -143,8 +144,10 @@ async function send(her, { world, erased, retained }) {
 
 async function useCard(her, { erased, retained }) {
   const card = `/v1/cards/${her.cardId}`;
-  erased((await her.confirm(`${card}/reveal`)).body.number);
-  await her.put(`${card}/pin`, { cardPin: '7391', confirmation: { pin: her.pin } });
+  await setCardPin(her, '7391');
+  const address = { ...inBatangas.address, line1: erased('9 Kalachuchi Lane') };
+  await succeeds(orderPlastic(her, { ...inBatangas, address }));
+  await onlinePurchase(her, 4_00, { merchant: erased('Orchid Web Shop') });
   const challenge = { wallet: 'google', deviceId: erased('wallet-of-the-pixel') };
   await succeeds(her.confirm(`${card}/wallet`, { challenge }));
   await her.put(`${card}/wallet`);

@@ -1,8 +1,10 @@
 import type { InferType } from 'yup';
 import { payoutRails } from '../corridors/rails';
 import { debitReturnReasons } from '../rules/bank-debit';
+import { categories } from '../rules/categories';
 import { declineReasons } from '../rules/purchase';
 import { transferStates } from '../rules/transfer-states';
+import { dispute } from './cases';
 import { choice, group, id, instant, line, matching } from './fields';
 import { flows } from './overview';
 import { depositNeeds, depositRails, depositStates } from './receiving';
@@ -44,6 +46,8 @@ const transaction = reply.record({
   refId: reply.id(),
   state: reply.oneOf(['pending', 'posted', 'declined', 'held']),
   declineReason: reply.oneOf(declineReasons).nullable(),
+  /** Only card purchases have one. */
+  category: reply.oneOf(categories).nullable(),
   /** The member who made the transaction. Null if that is the caller. */
   memberName: reply.text().nullable(),
   occurredAt: reply.instant(),
@@ -78,6 +82,9 @@ const transactionDetail = transaction.shape({
   reportable: reply.flag(),
   /** The support case behind a credit. Null if someone else opened the case. */
   caseId: reply.id().nullable(),
+  /** What a cash machine added. It is part of the amount. */
+  surchargeCents: reply.integer(),
+  dispute: dispute.nullable(),
   /** For a card purchase, its amounts after each change, oldest first. */
   purchaseSteps: reply.list(
     reply.record({
@@ -111,9 +118,10 @@ const transactionQuery = group({
   userId: id().optional(),
   /** Text to find: a name, a note, a reference, an amount, or a word that Activity shows. */
   search: line(60),
-  /** The rows behind a figure of the overview. These two need `from` and `before`, at most a year apart. */
+  /** The rows behind a figure of the overview. These three need `from` and `before`, at most a year apart. */
   flow: choice(flows),
   relative: line(200),
+  category: choice(categories),
   from: instant(),
   before: instant(),
 });

@@ -63,6 +63,15 @@ export const limitRequests = {
     .input(checked(group({ id: id(), amountCents: minorUnits().required(), confirmation })))
     .output(nothing),
 
+  giveExtra: route(
+    'POST',
+    '/v1/members/{id}/extras',
+    'pin',
+    "Add to a member's limit for this month, unasked. An extraId sent again adds nothing",
+  )
+    .input(checked(statedAmount.shape({ id: id(), extraId: id(), confirmation })))
+    .output(nothing),
+
   decline: route('POST', '/v1/limit-requests/{id}/decline', 'session', 'Say no')
     .input(byId)
     .output(nothing),

@@ -1,9 +1,10 @@
 import type { InferType } from 'yup';
 import { caseKinds } from '../rules/cases';
-import { choice, group, id, paragraphs } from './fields';
-import * as reply from './reply-fields';
+import { disputeStates } from '../rules/purchase';
+import { choice, group, id, minorUnits, paragraphs } from './fields';
 import { route } from './route';
 import { byId, checked, stripped } from './schema';
+import * as reply from './reply-fields';
 
 const words = () => paragraphs(1_000);
 
@@ -16,7 +17,22 @@ export const caseFields = group({
   ),
 });
 
-const caseRequest = caseFields.shape({ accountId: id(), transactionId: id().optional() });
+const caseRequest = caseFields.shape({
+  accountId: id(),
+  transactionId: id().optional(),
+  /** For a card purchase: how much of it is disputed. By default, all of it. */
+  disputedCents: minorUnits(),
+});
+
+/** How a dispute with the card's issuer stands. It is `waiting` until the purchase has cleared. */
+export const dispute = reply.record({
+  state: reply.oneOf(disputeStates),
+  creditedCents: reply.integer(),
+  /** When it is credited provisionally, if it is still undecided. */
+  creditAt: reply.instant(),
+  /** When the credit for a lost dispute is taken back. */
+  takeBackAt: reply.instant().nullable(),
+});
 
 const helpCase = reply.record({
   id: reply.id(),
@@ -48,9 +64,11 @@ const helpCase = reply.record({
   answer: reply.text().nullable(),
   creditCents: reply.integer(),
   answeredAt: reply.instant().nullable(),
+  dispute: dispute.nullable(),
 });
 
 export type CaseRequest = InferType<typeof caseRequest>;
+export type Dispute = InferType<typeof dispute>;
 export type Case = InferType<typeof helpCase>;
 
 export const cases = {

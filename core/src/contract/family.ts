@@ -2,8 +2,9 @@ import type { InferType } from 'yup';
 import { payoutCurrencies } from '../corridors/corridors';
 import { parseEmail } from '../input/credentials';
 import { kycStates, visibilities } from '../rules/access';
+import { blockableCategories } from '../rules/categories';
 import { countryCodes } from '../translations/countries';
-import { card } from './cards';
+import { card, plasticCard } from './cards';
 import {
   choice,
   confirmation,
@@ -16,6 +17,7 @@ import {
   timeZone,
   typed,
   version,
+  list,
 } from './fields';
 import { route } from './route';
 import { byAccount, byId, byIdConfirmed, checked, nothing, stripped } from './schema';
@@ -32,6 +34,11 @@ const terms = group({
     .defined(),
   canSend: flag().required(),
   visibility: choice(visibilities).required(),
+  /** The kinds of spending that their cards decline. If left out, they stay as they were. */
+  blockedCategories: list(choice(blockableCategories).required(), blockableCategories.length)
+    .min(0)
+    .optional(),
+  simpleView: flag(),
 });
 
 export const invitee = group({
@@ -42,7 +49,7 @@ export const invitee = group({
 
 const termsChange = terms.shape({ id: id(), version: version() });
 
-const invitation = invitee.concat(terms).shape({ accountId: id(), simpleView: flag() });
+const invitation = invitee.concat(terms).shape({ accountId: id() });
 
 /** One member's monthly limit, spending, permissions and card. */
 export const spending = reply.record({
@@ -71,7 +78,11 @@ export const spending = reply.record({
   version: reply.text(),
   canSend: reply.flag(),
   visibility: reply.oneOf(visibilities),
+  blockedCategories: reply.list(reply.oneOf(blockableCategories)),
+  simpleView: reply.flag(),
+  /** The virtual card. */
   card: card.nullable(),
+  plastic: plasticCard.nullable(),
 });
 
 const member = reply.record({

@@ -72,6 +72,21 @@ export const contactDetails = group({
     ),
 });
 
+/** Where to post a card. The lengths are those that fit the issuer's address label. */
+export const shippingAddress = group({
+  country: country().required(),
+  address: address.when('country', ([where]: unknown[]) =>
+    address.shape({
+      line1: line(40).required(),
+      line2: line(40),
+      city: line(30).required(),
+      region: needsState(String(where)) ? line(24).required() : line(24),
+      postalCode: postalCode().required(),
+      ...(isInUs(String(where)) && addressRulesIn(String(where))),
+    }),
+  ),
+});
+
 export const personalDetails = contactDetails.shape({
   givenName: typed(parseName).required(),
   /** Absent for someone who has one name. */
@@ -105,6 +120,7 @@ export const identitySubmission = personalDetails.concat(identityDocument).shape
 });
 
 export type ContactDetails = InferType<typeof contactDetails>;
+export type ShippingAddress = InferType<typeof shippingAddress>;
 export type PersonalDetails = InferType<typeof personalDetails>;
 export type IdentityDocument = InferType<typeof identityDocument>;
 export type IdentitySubmission = InferType<typeof identitySubmission>;

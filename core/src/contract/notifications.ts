@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 import { noticeChannels, noticeKinds, noticeTopics } from '../rules/notifications';
+import { declineReasons } from '../rules/purchase';
 import { choice, flag, group, line, matching } from './fields';
 import { route } from './route';
 import { checked, nothing, stripped } from './schema';
@@ -15,6 +16,7 @@ const notification = reply.record({
     name: reply.text().optional(),
     merchant: reply.text().optional(),
     recipient: reply.text().optional(),
+    declineReason: reply.oneOf(declineReasons).optional(),
     day: reply.text().optional(),
     rate: reply.text().optional(),
   }),

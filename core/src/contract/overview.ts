@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { categories } from '../rules/categories';
 import { group, id, matching } from './fields';
 import { route } from './route';
 import { checked, stripped } from './schema';
@@ -27,6 +28,10 @@ const monthOverview = month.shape({
   currentMonth: reply.text(),
   /** Up to six months that end with this one, oldest first. */
   recent: reply.list(month),
+  /** `spent`, by category. Largest first. */
+  categories: reply.list(
+    reply.record({ category: reply.oneOf(categories), cents: reply.integer() }),
+  ),
   /** What each member spent and each recipient was sent, without fees and less refunds. Largest first. */
   relatives: reply.list(
     reply.record({

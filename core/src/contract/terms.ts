@@ -11,6 +11,7 @@ const feeSchedule = reply.record({
   balanceInquiry: reply.integer(),
   customerService: reply.integer(),
   inactivity: reply.integer(),
+  plasticCard: reply.integer(),
   /** The usual fee. `corridors` has each currency's. */
   send: reply.integer(),
 });
@@ -22,6 +23,8 @@ export const terms = reply.record({
   supportEmail: reply.text(),
   supportPhone: reply.text(),
   feesCents: feeSchedule,
+  /** The most cash that one card can draw in 24 hours. */
+  dailyCashCents: reply.integer(),
   /** The currencies that can be sent, each with its fee. */
   corridors: reply.list(
     reply.record({ currency: reply.oneOf(payoutCurrencies), feeCents: reply.integer() }),

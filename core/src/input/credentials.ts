@@ -29,7 +29,7 @@ export function parseNewPin(text: string): Parsed<'six_digits' | 'pin_guessable'
   return guessable ? reject('pin_guessable') : pin;
 }
 
-export function parseCardPin(text: string): Parsed<'four_digits'> {
+export function parseFourDigits(text: string): Parsed<'four_digits'> {
   const digits = compact(text);
   return /^\d{4}$/.test(digits) ? accept(digits) : reject('four_digits');
 }

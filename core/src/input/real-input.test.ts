@@ -6,7 +6,7 @@ import { formatMoney } from '../money/format';
 import { eligibilityProblems } from '../rules/eligibility';
 import { parseAmount } from './amount';
 import { bankOfClabe, parseClabe } from './clabe';
-import { parseCardPin, parseSixDigits } from './credentials';
+import { parseFourDigits, parseSixDigits } from './credentials';
 import { parseIban } from './iban';
 import { parseDay } from './identity';
 import type { Parsed } from './parsed';
@@ -30,7 +30,7 @@ describe('digits from another script', () => {
 
   test.each([
     [parseSixDigits, '٤٨٢٩١٥', '482915'],
-    [parseCardPin, '০৯১২', '0912'],
+    [parseFourDigits, '০৯১২', '0912'],
     [parseDay, '١٩٩٠-03-١', '1990-03-01'],
     [wallet.fields.mobile.parse, '٠٩١٧ ٥٥٥ ٤٥٦٧', '+639175554567'],
     [bank.fields.accountNumber.parse, '𝟎𝟎𝟏𝟐𝟯𝟰𝟵', '0012349'],

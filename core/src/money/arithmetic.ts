@@ -55,6 +55,10 @@ export function centsForMicros(micros: number): number {
   return toSafeInteger(BigInt(micros) / MICROS_PER_CENT);
 }
 
+/** `minor` multiplied by `part / whole`. */
+export const proportionOf = (minor: number, part: number, whole: number) =>
+  toSafeInteger(divideHalfEven(BigInt(minor) * BigInt(part), BigInt(whole)));
+
 /** One of `parts` equal shares, rounded up so that together they reach `cents`. */
 export const shareRoundedUp = (cents: number, parts: number) =>
   toSafeInteger(BigInt(cents + parts - 1) / BigInt(parts));

@@ -12,6 +12,10 @@ export const caseKinds = [
 ] as const;
 export type CaseKind = (typeof caseKinds)[number];
 
+/** A case of these kinds about a card purchase becomes a dispute with the card's issuer. */
+export const disputedKinds = ['not_received', 'wrong_amount', 'not_mine'] as const;
+export type DisputedKind = (typeof disputedKinds)[number];
+
 type Subject = Pick<Transaction, 'rail' | 'depositState' | 'transfer'>;
 
 /** The kinds of support case allowed for a transaction, or for the account if given null. */
@@ -38,3 +42,6 @@ export function caseDeadline(
     ? plusDays(openedOn, 90)
     : plusBusinessDays(openedOn, 10, isHoliday);
 }
+
+export const isDisputed = ({ type, state }: Pick<Transaction, 'type' | 'state'>, kind?: CaseKind) =>
+  type === 'card' && state !== 'declined' && disputedKinds.some((each) => each === kind);

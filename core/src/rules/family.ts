@@ -1,5 +1,6 @@
 import type { PayoutCurrency } from '../corridors/corridors';
 import { visibilities, type Visibility } from './access';
+import type { BlockableCategory } from './categories';
 
 /** The most members of one account, counting the owner and open invitations. */
 export const MAX_MEMBERS = 5;
@@ -15,6 +16,8 @@ export interface MemberTerms {
   monthlyLimit: StatedAmount | null;
   canSend: boolean;
   visibility: Visibility;
+  /** If left out of a change, they stay as they were. */
+  blockedCategories?: BlockableCategory[];
 }
 
 /** Lists the terms in which a change gives the member more. Any such change needs the PIN. */
@@ -24,8 +27,13 @@ export function widenedTerms(before: MemberTerms, after: MemberTerms): (keyof Me
     monthlyLimit: was !== null && (is?.currency !== was.currency || is.minor > was.minor),
     canSend: after.canSend && !before.canSend,
     visibility: visibilities.indexOf(after.visibility) > visibilities.indexOf(before.visibility),
+    blockedCategories: before.blockedCategories?.some(
+      (kind) => after.blockedCategories?.includes(kind) === false,
+    ),
   };
-  return (['monthlyLimit', 'canSend', 'visibility'] as const).filter((term) => isWider[term]);
+  return (['monthlyLimit', 'canSend', 'visibility', 'blockedCategories'] as const).filter(
+    (term) => isWider[term],
+  );
 }
 
 export const widens = (before: MemberTerms, after: MemberTerms) =>

@@ -1,3 +1,5 @@
+import type { DeclineReason } from './purchase';
+
 /** The notification topics that a person can switch off. Security notifications are always sent. */
 export const noticeTopics = ['money', 'transfers', 'purchases', 'family', 'identity'] as const;
 export const noticeChannels = ['push', 'email'] as const;
@@ -25,6 +27,7 @@ const notices = {
   plan_due: ['transfers', '/plans/:id'],
   plan_needs_mending: ['transfers', '/plans/:id'],
   plan_coming: ['security', '/plans/:id'],
+  plan_coming_costly: ['security', '/plans/:id'],
   plan_coming_short: ['security', '/plans/:id'],
   plan_ran: ['transfers', '/plans/:id'],
   plan_lacks_money: ['security', '/plans/:id'],
@@ -36,6 +39,18 @@ const notices = {
   // Deleting the alert is how to switch this off.
   rate_reached: ['security', '/rates?alert=:id'],
   purchase_made: ['purchases', '/transactions/:id'],
+  purchase_partly_paid: ['purchases', '/transactions/:id'],
+  purchase_needs_approval: ['security', '/'],
+  dispute_credited: ['security', '/help/:id'],
+  dispute_won: ['security', '/help/:id'],
+  dispute_lost: ['security', '/help/:id'],
+  dispute_credit_ends: ['security', '/help/:id'],
+  dispute_credit_ended: ['security', '/help/:id'],
+  plastic_ordered: ['security', '/card'],
+  plastic_shipped: ['security', '/card'],
+  plastic_renewed: ['security', '/card'],
+  card_renewed: ['security', '/card'],
+  card_pin_blocked: ['security', '/card'],
   purchase_declined: ['purchases', '/transactions/:id'],
   purchase_refunded: ['purchases', '/activity'],
   member_purchase: ['purchases', '/transactions/:id'],
@@ -139,6 +154,7 @@ export interface NoticeValues {
   name?: string;
   merchant?: string;
   recipient?: string;
+  declineReason?: DeclineReason;
   /** `YYYY-MM-DD`. */
   day?: string;
   /** What a dollar buys of `currency`. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { countedCents, declineReasonFor, purchaseRows } from './purchase';
+import { countedCents, declineReasonFor, partialCentsFor, purchaseRows } from './purchase';
 
 const amounts = (heldCents, clearedCents = 0, refundedCents = 0) => ({
   heldCents,
@@ -15,8 +15,10 @@ test.each([
   [500_01, { limitCents: null }, 'balance'],
   [1, { balanceCents: -5_00 }, 'balance'],
   [900_00, { cardState: 'frozen' }, 'frozen'],
-  [1, { cardState: 'ordered' }, 'frozen'],
-  [1, { cardState: 'cancelled' }, 'frozen'],
+  [1, { cardState: 'ordered' }, 'not_activated'],
+  [1, { cardState: 'cancelled' }, 'cancelled'],
+  [900_00, { blockedCategories: ['online'] }, 'blocked'],
+  [1, { blockedCategories: ['cash', 'gambling'], cashLeftCents: -5_00 }, null],
   [1, { accountStatus: 'frozen' }, 'frozen'],
 ])('for %i cents given %j, the reason to decline is %s', (cents, changes, reason) => {
   const context = {
@@ -25,10 +27,26 @@ test.each([
     balanceCents: 500_00,
     limitCents: 200_00,
     spentCents: 150_00,
+    blockedCategories: [],
+    cashLeftCents: 0,
     ...changes,
   };
-  expect(declineReasonFor(cents, context)).toBe(reason);
+  const attempt = { amountCents: cents, cashCents: 0, category: 'shopping', isOnline: true };
+  expect(declineReasonFor(attempt, context)).toBe(reason);
 });
+
+test.each([
+  [{ balanceCents: 500_00, seesBalance: false }, 50_00],
+  [{ balanceCents: 20_00, seesBalance: true }, 20_00],
+  [{ balanceCents: 20_00, seesBalance: false }, 0],
+  [{ balanceCents: 20_00, seesBalance: false, limitCents: null }, 0],
+  [{ balanceCents: -5_00, seesBalance: true }, 0],
+])(
+  'given %j, a partial approval is for %i cents and reveals no hidden balance',
+  (holder, cents) => {
+    expect(partialCentsFor({ limitCents: 200_00, spentCents: 150_00, ...holder })).toBe(cents);
+  },
+);
 
 test('a refund gives back no more of a limit than its purchase took', () => {
   expect(countedCents(amounts(10_00, 40_00, 15_00))).toBe(35_00);

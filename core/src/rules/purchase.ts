@@ -1,25 +1,100 @@
 import type { AccountStatus } from './access';
 import { remainingLimitCents, type Allowance } from './allowances';
+import type { BlockableCategory, Category } from './categories';
 
 export const cardStates = ['ordered', 'active', 'frozen', 'cancelled'] as const;
 export type CardState = (typeof cardStates)[number];
 
-/** `network` means that the card network or the issuer declined, not our own rules. */
-export const declineReasons = ['frozen', 'limit', 'balance', 'network'] as const;
+export const cardPinStates = ['unset', 'set', 'blocked'] as const;
+export type CardPinState = (typeof cardPinStates)[number];
+
+/** Our own reasons to decline, in the order that they are checked. */
+const ownDeclineReasons = [
+  'cancelled',
+  'not_activated',
+  'frozen',
+  'blocked',
+  'cash_limit',
+  'limit',
+  'balance',
+] as const;
+export type OwnDeclineReason = (typeof ownDeclineReasons)[number] | 'network';
+
+/** The issuer declines for the others without asking us. `network` is any reason of its that has no name here. */
+export const declineReasons = [
+  ...ownDeclineReasons,
+  'expired',
+  'wrong_pin',
+  'pin_blocked',
+  'wrong_cvv',
+  'wrong_expiry',
+  'network',
+] as const;
 export type DeclineReason = (typeof declineReasons)[number];
+
+export const CASH_LIMIT_HOURS = 24;
+
+export interface Attempt {
+  amountCents: number;
+  /** The part that is drawn as cash, with the machine's surcharge. */
+  cashCents: number;
+  category: Category;
+  isOnline?: boolean;
+}
 
 interface CardContext extends Allowance {
   cardState: CardState;
   accountStatus: AccountStatus;
   balanceCents: number;
+  blockedCategories: BlockableCategory[];
+  cashLeftCents: number;
+}
+
+/** Why a card cannot be used for anything, or null if it can. */
+export function unusableReasonFor({
+  cardState,
+  accountStatus,
+}: Pick<CardContext, 'cardState' | 'accountStatus'>) {
+  if (cardState === 'cancelled') return 'cancelled';
+  if (cardState === 'ordered') return 'not_activated';
+  return cardState === 'frozen' || accountStatus !== 'active' ? 'frozen' : null;
+}
+
+function isOfKind({ category, cashCents, isOnline }: Attempt, kind: BlockableCategory) {
+  if (kind === 'online') return isOnline;
+  return kind === category || (kind === 'cash' && cashCents > 0);
 }
 
 /** The first reason to decline a purchase, or null to approve it. */
-export function declineReasonFor(amountCents: number, context: CardContext): DeclineReason | null {
-  if (context.cardState !== 'active' || context.accountStatus !== 'active') return 'frozen';
+export function declineReasonFor(attempt: Attempt, context: CardContext): OwnDeclineReason | null {
+  const { amountCents, cashCents } = attempt;
+  const unusable = unusableReasonFor(context);
+  if (unusable) return unusable;
+  if (context.blockedCategories.some((kind) => isOfKind(attempt, kind))) return 'blocked';
+  if (cashCents > Math.max(context.cashLeftCents, 0)) return 'cash_limit';
   if (amountCents > remainingLimitCents(context)) return 'limit';
   return amountCents > context.balanceCents ? 'balance' : null;
 }
+
+type Spender = Allowance & { balanceCents: number; seesBalance: boolean };
+
+/** What a holder may be told that they can spend. Undefined if only a balance that is hidden from them limits it. */
+export function availableCentsFor(holder: Spender): number | undefined {
+  const cents = Math.min(
+    remainingLimitCents(holder),
+    holder.seesBalance ? holder.balanceCents : Infinity,
+  );
+  return cents === Infinity ? undefined : Math.max(cents, 0);
+}
+
+/** How much of a purchase that is too large can still be approved. It is 0 if that would reveal a hidden balance. */
+export function partialCentsFor(holder: Spender): number {
+  const cents = availableCentsFor(holder) ?? 0;
+  return cents <= holder.balanceCents ? cents : 0;
+}
+
+export const disputeStates = ['waiting', 'filed', 'won', 'lost', 'refunded'] as const;
+export type DisputeState = (typeof disputeStates)[number];
 
 export interface PurchaseAmounts {
   heldCents: number;
@@ -34,7 +109,9 @@ export interface PurchaseStep extends PurchaseAmounts {
 export interface PurchaseAnswer {
   requestId: string;
   amountCents: number;
-  reason: DeclineReason | null;
+  reason: OwnDeclineReason | null;
+  /** Set if `amountCents` is only part of what was asked for. */
+  isPartial?: boolean;
   /** Set when several requests share a `requestId`: this request's own webhook id. */
   messageId?: string;
   /** Its position among the requests that share its `requestId`. */

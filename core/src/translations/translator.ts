@@ -96,8 +96,14 @@ export function describeNotice(
   t: TFunction,
   { kind, values }: { kind: NoticeKind; values: NoticeValues },
 ) {
-  const { cents, minor = cents, currency = 'USD' } = values;
-  const replace = { ...values, amount: { minor, currency }, buys: { rate: values.rate, currency } };
+  const { cents, minor = cents, currency = 'USD', declineReason } = values;
+  const why = declineReason ? t(`activity.declines.${declineReason}.why`) : t('activity.seeWhy');
+  const replace = {
+    ...values,
+    why,
+    amount: { minor, currency },
+    buys: { rate: values.rate, currency },
+  };
   return {
     subject: t(`notices.${kind}.subject`, { replace }),
     text: t(`notices.${kind}.text`, { replace }),
@@ -107,8 +113,9 @@ export function describeNotice(
 /** The name shown for a transaction with us, such as a reward or a credit from support. */
 export function internalCounterpartyName(
   t: TFunction,
-  { rail, counterparty }: { rail: string; counterparty: string },
+  { rail, type, counterparty }: { rail: string; type: string; counterparty: string },
 ): string | undefined {
+  if (rail === 'card' && type === 'fee') return t('plastic.title');
   if (rail === 'rewards')
     return counterparty ? t('rewards.ofMonth', { month: counterparty }) : t('rewards.title');
   if (rail === 'correction') return t('activity.correction');

@@ -12,16 +12,37 @@ function upgradeSpending(spending: Spending): Spending {
   const extraCents = (spending.limitCents ?? 0) - (spending.monthlyLimitCents ?? 0);
   const month = { ...spending, extraCents, extraRoundingMicros: 0, spentRoundingMicros: 0 };
   const local = spending.local && localAllowanceOf(month, spending.local);
-  return { ...spending, extraCents, local, balanceIsLow: false, version };
+  return {
+    ...spending,
+    extraCents,
+    local,
+    balanceIsLow: false,
+    version,
+    blockedCategories: [],
+    plastic: null,
+  };
 }
 
 /** The fields added since version 1 to each kind of record, keyed by a field unique to it. */
 const addedFields = Object.entries({
   hasUnread: { application: null, frozenCents: null, signOutKey: '', kycNeeds: [] },
   invitationExpired: { kycState: null },
-  declineReason: { undone: null, original: null, depositState: null, reference: '' },
+  declineReason: {
+    undone: null,
+    original: null,
+    depositState: null,
+    reference: '',
+    category: null,
+  },
   payoutType: { version, planCount: 0, purpose: DEFAULT_PURPOSE },
-  lostRecipient: { version, undelivered: [], history: [] },
+  lostRecipient: {
+    version,
+    undelivered: [],
+    history: [],
+    savings: [],
+    costCents: null,
+    nextRunOn: null,
+  },
   feesCents: { corridors: [] },
   balanceIsShort: { local: null },
   answeredAt: { messages: [], cancelledTransfer: false },

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
+import { createElement } from 'react';
 import type { Device } from './device';
 
 /** A browser has no keystore, so it offers no biometrics and keeps the token in local storage. */
@@ -7,9 +8,10 @@ export const browser = (): Device => ({
   name: `Web · ${navigator.platform}`,
   storage: AsyncStorage,
   secrets: AsyncStorage,
-  // expo-font would write a <style>, which the content security policy forbids.
+
   // Without the browser's own reader, expo-camera would download one from another site.
   scansCodes: 'BarcodeDetector' in globalThis,
+  // expo-font would write a <style>, which the content security policy forbids.
   loadFonts: (assets) =>
     Promise.all(
       Object.entries(assets).map(async ([family, asset]) =>
@@ -18,6 +20,14 @@ export const browser = (): Device => ({
         ),
       ),
     ),
+  WebPage: ({ url: src, title }) =>
+    createElement('iframe', {
+      src,
+      title,
+      allow: 'clipboard-write',
+      style: { flex: 1, border: 0 },
+    }),
+
   saveFile({ name, type, bytes }) {
     const href = URL.createObjectURL(new Blob([bytes], { type }));
     Object.assign(document.createElement('a'), { href, download: name }).click();

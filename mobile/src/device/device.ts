@@ -1,5 +1,5 @@
 import type { WalletChallenge, WalletPass } from '@family/core';
-import { createContext, use } from 'react';
+import { createContext, use, type ComponentType } from 'react';
 
 export interface Storage {
   getItem(key: string): Promise<string | null>;
@@ -57,6 +57,8 @@ export interface Device {
   /** Whether the camera can read QR codes. */
   scansCodes?: boolean;
   loadFonts: (assets: Record<string, number>) => Promise<unknown>;
+  /** Shows a web page inside a screen, filling its parent. */
+  WebPage: ComponentType<{ url: string; title: string }>;
   /** Called at sign-out. Deletes downloaded files, and unregisters from push notifications. */
   forgetUser?: () => Promise<void>;
   /** Hands a file to the person: by the share sheet, or as a download. */

@@ -4,7 +4,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { loadAsync } from 'expo-font';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { shareAsync } from 'expo-sharing';
+import { createElement } from 'react';
 import { Linking, Platform, Share } from 'react-native';
+import { WebView } from 'react-native-webview';
 import type { Device } from './device';
 import { push, stopPushes } from './phone-push';
 import { phoneWallet } from './phone-wallet';
@@ -48,6 +50,9 @@ export const phone: Device = {
   },
   scansCodes: true,
   loadFonts: (assets) => loadAsync(assets),
+  WebPage: ({ url: uri, title }) =>
+    createElement(WebView, { source: { uri }, accessibilityLabel: title, incognito: true }),
+
   async forgetUser() {
     if (handedOver().exists) handedOver().delete();
     await stopPushes();

@@ -21,6 +21,9 @@ export const TextScaleProvider = ({ children }: { children: ReactNode }) => (
   <TextScale value={useSyncExternalStore(watchScale, readScale)}>{children}</TextScale>
 );
 
+/** The least that ordinary text is enlarged, whatever the device's setting. */
+export const LeastTextScale = createContext(1);
+
 /** The reader's text size, as a multiple of the default. */
 export const useTextScale = () => use(TextScale);
 

@@ -8,7 +8,7 @@ import {
   StyleSheet,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { useTextScale } from './text-scale';
+import { LeastTextScale, useTextScale } from './text-scale';
 import { useColours, type Colour } from './theme';
 
 export const fonts = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
@@ -38,8 +38,13 @@ export const MaxTextScale = createContext<number | undefined>(undefined);
 
 /** A text style at the reader's size. Phones scale text themselves, but in a browser we have to. */
 export function useType(kind: keyof typeof type, mostScale = Infinity) {
-  const scale = Math.min(useTextScale(), mostScale);
-  if (Platform.OS !== 'web' || scale <= 1) return type[kind];
+  const devicesScale = Math.min(useTextScale(), mostScale);
+  const wanted = Math.max(
+    devicesScale,
+    Math.min(use(LeastTextScale), largeKinds.has(kind) ? 1 : mostScale),
+  );
+  const scale = Platform.OS === 'web' ? wanted : wanted / Math.max(devicesScale, 1);
+  if (scale <= 1) return type[kind];
   const { fontSize, lineHeight }: { fontSize: number; lineHeight?: number } = type[kind];
   return [type[kind], { fontSize: fontSize * scale, lineHeight: lineHeight && lineHeight * scale }];
 }

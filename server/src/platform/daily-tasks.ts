@@ -9,7 +9,8 @@ type DailyTask =
   | 'bank_reconciliation'
   | 'issuer_reconciliation'
   | 'agreements'
-  | 'statements';
+  | 'statements'
+  | 'card_renewals';
 type Work = (period: { since: Date; now: Date }) => Promise<unknown>;
 
 const RUNS_AT_UTC_HOUR = 1;

@@ -26,6 +26,7 @@ type DueTable =
   | 'partnerEvents'
   | 'cards'
   | 'purchases'
+  | 'disputes'
   | 'memberships'
   | 'plans'
   | 'recentRates'

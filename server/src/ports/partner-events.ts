@@ -99,6 +99,12 @@ export interface PurchaseFacts {
   /** The purchase's current total, in the merchant's currency. */
   merchantMinor: number;
   merchantCurrency: Currency;
+  /** The merchant category code: four digits. */
+  mcc?: string;
+  /** The part that is drawn as cash. If absent, that is all of it at a cash machine, and none elsewhere. */
+  cashCents?: number;
+  /** The part that is a cash machine's own fee. */
+  surchargeCents?: number;
 }
 
 /** The issuer's request to hold `amountCents`, for a new purchase or in addition to a hold. */
@@ -107,6 +113,10 @@ export interface AuthorizationRequest extends PurchaseFacts {
   amountCents: number;
   /** The webhook's id, to tell a retry from a new request when `requestId` may be shared. */
   messageId?: string;
+  isOnline?: boolean;
+  /** Whether the merchant can take less than `amountCents`, and ask for the rest in another way. */
+  acceptsPartial?: boolean;
+  isBalanceInquiry?: boolean;
 }
 
 /** A purchase's complete current state. We may never have been asked to authorize it. */
@@ -128,7 +138,34 @@ export interface CollectionEvent {
   cents: number;
 }
 
+/** Something about a card has changed. We ask the issuer for its state, so the order of these does not matter. */
+export interface CardEvent {
+  type: 'card.changed';
+  cardId: string;
+  shipment?: { trackingNumber: string | null };
+}
+
+/** An online merchant wants the cardholder to approve a purchase (3-D Secure). */
+export interface ApprovalEvent {
+  type: 'approval.requested';
+  approvalId: string;
+  cardId: string;
+  merchant: string;
+  minor: number | null;
+  currency: Currency;
+  expiresAt: string;
+}
+
+/** A purchase's dispute has changed. We ask the issuer how. */
+export interface DisputeEvent {
+  type: 'dispute.changed';
+  purchaseId: string;
+}
+
 export type PartnerEvent =
+  | ApprovalEvent
+  | CardEvent
+  | DisputeEvent
   | AccountEvent
   | CollectionEvent
   | PayoutEvent

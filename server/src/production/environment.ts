@@ -73,7 +73,8 @@ const environment = object({
   LITHIC_API_KEY: required(),
   LITHIC_WEBHOOK_SECRET: required(),
   LITHIC_AUTHORIZATION_SECRET: required(),
-  LITHIC_PIN_KEY_FILE: file().required(MISSING),
+  LITHIC_EMBED_FILE: file().required(MISSING),
+  LITHIC_PLASTIC_PRODUCT_ID: required(),
   GRID_URL: partnerAddress(),
   GRID_CLIENT_ID: required(),
   GRID_CLIENT_SECRET: required(),
@@ -109,6 +110,9 @@ const environment = object({
   RETENTION_YEARS: whole(defaultSettings.retentionYears),
   FIRST_DEBIT_LIMIT_CENTS: whole(defaultSettings.firstDebitLimitCents),
   DEBIT_LIMIT_CENTS: whole(defaultSettings.debitLimitCents),
+  PLASTIC_CARD_FEE_CENTS: whole(defaultSettings.plasticCardFeeCents),
+  DAILY_CASH_CENTS: whole(defaultSettings.dailyCashCents),
+  EARLY_DISPUTE_CREDIT_CENTS: whole(defaultSettings.earlyDisputeCreditCents),
   // The sanctioned countries, and those where Lithic issues no cards.
   UNSUPPORTED_COUNTRIES: list()
     .default([...defaultSettings.unsupportedCountries, 'BY', 'RU', 'SD', 'SY', 'UA'])

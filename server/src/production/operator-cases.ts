@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 import { takeBackCredit } from '../features/cases/credits';
+import { keepDisputeCredit } from '../features/cases/dispute-credits';
 import { messagesOf } from '../features/cases/own-cases';
 import {
   answerOrPropose,
@@ -63,4 +64,7 @@ export function addCaseCommands({
   act('take-back-credit', 'Take back what was credited twice')
     .argument('<case>', 'its id', idArgument)
     .action(onId(takeBackCredit));
+  act('keep-credit', 'Let a person keep the credit for a dispute that the issuer lost')
+    .argument('<case>', 'its id', idArgument)
+    .action(onId((tx, _clock, id) => keepDisputeCredit(tx, id)));
 }

@@ -33,6 +33,7 @@ export async function serveWebApp(http: FastifyInstance): Promise<void> {
         ],
         fontSrc: [self],
         connectSrc: [self],
+        frameSrc: [self],
         // ID photos are previewed from memory before they are uploaded.
         imgSrc: [self, 'data:', 'blob:'],
         baseUri: [none],

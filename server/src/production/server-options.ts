@@ -24,7 +24,8 @@ export function serverOptionsFrom(env: Environment, log: FastifyBaseLogger) {
     apiKey: env.LITHIC_API_KEY,
     webhookSecret: env.LITHIC_WEBHOOK_SECRET,
     authorizationSecret: env.LITHIC_AUTHORIZATION_SECRET,
-    pinPublicKey: readFileSync(env.LITHIC_PIN_KEY_FILE, 'utf8'),
+    embedModule: readFileSync(env.LITHIC_EMBED_FILE, 'utf8'),
+    plasticProductId: env.LITHIC_PLASTIC_PRODUCT_ID,
   });
   const ports: Ports = {
     clock: { now: () => new Date() },
@@ -80,5 +81,8 @@ const settingsOf = (env: Environment): Settings => ({
   retentionYears: env.RETENTION_YEARS,
   firstDebitLimitCents: env.FIRST_DEBIT_LIMIT_CENTS,
   debitLimitCents: env.DEBIT_LIMIT_CENTS,
+  plasticCardFeeCents: env.PLASTIC_CARD_FEE_CENTS,
+  dailyCashCents: env.DAILY_CASH_CENTS,
+  earlyDisputeCreditCents: env.EARLY_DISPUTE_CREDIT_CENTS,
   unsupportedCountries: env.UNSUPPORTED_COUNTRIES,
 });

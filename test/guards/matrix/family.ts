@@ -1,10 +1,21 @@
+import { randomUUID } from 'node:crypto';
+import { inBatangas } from '../../support/cards';
 import { dollars, invitation, terms } from '../../support/invitations';
-import { holderAlone, members, ownerAnd, privateTo, theOwner, withPin } from './audiences';
+import {
+  holderAlone,
+  members,
+  ownerAnd,
+  privateTo,
+  signedIn,
+  theOwner,
+  withPin,
+} from './audiences';
 
 const account = ({ accountId }) => ({ accountId });
 const theInvitation = (family) => ({ id: family.invitation.id });
 const answer = (family) => ({ ...theInvitation(family), timeZone: 'Asia/Manila' });
 const request = ({ limitRequest }) => ({ id: limitRequest.id });
+const theApproval = ({ approval }) => ({ id: approval.id });
 const aMember =
   (more?) =>
   ({ callers }) => ({ id: callers.balance.memberId, ...more });
@@ -27,8 +38,8 @@ function cardRows(holder) {
     ['POST /v1/cards/{id}/freeze', ownerAnd(holder), card()],
     ['POST /v1/cards/{id}/unfreeze', withPin(ownerAnd(holder)), card()],
     ['POST /v1/cards/{id}/replace', withPin(holderAlone(holder)), card()],
-    ['POST /v1/cards/{id}/reveal', withPin(holderAlone(holder)), card()],
-    ['PUT /v1/cards/{id}/pin', withPin(holderAlone(holder)), card({ cardPin: '7391' })],
+    ['POST /v1/cards/{id}/page', withPin(holderAlone(holder)), card({ purpose: 'details' })],
+    ['POST /v1/cards/{id}/unblock-pin', withPin(holderAlone(holder)), card()],
     ['POST /v1/cards/{id}/wallet', withPin(holderAlone(holder)), card({ challenge })],
     ['PUT /v1/cards/{id}/wallet', holderAlone(holder), card()],
   ];
@@ -70,10 +81,25 @@ export const familyRows = [
     withPin(theOwner),
     (family) => ({ ...request(family), amountCents: 5_00 }),
   ],
+  [
+    'POST /v1/members/{id}/extras',
+    withPin(theOwner),
+    aMember({ ...dollars(5_00), extraId: randomUUID() }),
+  ],
   ['POST /v1/limit-requests/{id}/decline', theOwner, request],
   ['DELETE /v1/limit-requests/{id}', privateTo('balance'), request],
 
   ['POST /v1/accounts/{accountId}/cards', withPin(members), account],
   ...cardRows('owner'),
   ...cardRows('balance'),
+  [
+    'POST /v1/accounts/{accountId}/plastic-cards',
+    withPin(members),
+    ({ accountId }) => ({ accountId, ...inBatangas }),
+  ],
+  ['POST /v1/cards/{id}/activate', withPin(holderAlone('balance')), ({ plastic }) => plastic],
+  ['POST /v1/cards/{id}/lost', holderAlone('balance'), ({ plastic: { id } }) => ({ id })],
+  ['GET /v1/purchase-approvals', signedIn()],
+  ['POST /v1/purchase-approvals/{id}/approve', withPin(privateTo('balance')), theApproval],
+  ['POST /v1/purchase-approvals/{id}/refuse', privateTo('balance'), theApproval],
 ];

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { approvedPerson, sampleIdentity } from '@family/dev';
 import { addMoney, provedBank } from '../../support/banks';
 import { caller } from '../../support/callers';
+import { activePlastic, onlinePurchase, printedLast4 } from '../../support/cards';
 import { dollars, invite } from '../../support/invitations';
 import { jarWith } from '../../support/jars';
 import { inbox, signIn } from '../../support/signing-in';
@@ -41,8 +42,21 @@ export async function oneFamily(api) {
   const challenge = await challengedSend(api, callers.everything);
   const things = await thingsOf(callers);
   const { body: debit } = await addMoney(owner, bank, 5_00);
+  const plasticId = await activePlastic(api.world, callers.balance);
+  const plastic = { id: plasticId, last4: await printedLast4(api.world, plasticId) };
+  const approval = await onlinePurchase(callers.balance, 5_00);
   const expired = await expiredSession(api, owner);
-  return { url, callers: { ...callers, expired }, invitation, challenge, bank, debit, ...things };
+  return {
+    url,
+    callers: { ...callers, expired },
+    invitation,
+    challenge,
+    bank,
+    debit,
+    plastic,
+    approval,
+    ...things,
+  };
 }
 
 async function members(api, owner) {

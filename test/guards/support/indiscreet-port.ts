@@ -18,7 +18,8 @@ function failingListOnce(list) {
   };
 }
 
-const callsNobody = /^read(Event|Authorization)|^answerAuthorization|^verifyWebhook|^disclosures/;
+const callsNobody =
+  /^read(Event|Authorization)|^answerAuthorization|^verifyWebhook|^disclosures|^hostedFields/;
 
 /** Each of its calls fails the first time, with an error that repeats all that it was given. */
 export const indiscreet = (port) =>

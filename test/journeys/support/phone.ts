@@ -25,6 +25,7 @@ export function phoneOf(page) {
     button,
     field,
     text,
+    issuersPage: page.frameLocator('iframe:visible'),
     tap: (name) => button(name).last().click(),
     tab: (name) => control('tab', name).click(),
     // An amount drops its separators on focus, so `fill` must select its text after that.

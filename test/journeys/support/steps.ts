@@ -112,3 +112,18 @@ export async function typeNewPin(phone, pin) {
   await phone.type(`New ${pin.length}-digit PIN`, pin);
   await phone.type('The same PIN again', pin);
 }
+
+const cardPinWords = {
+  en: ['Set PIN', 'Save PIN', 'Card PIN set', 'Close'],
+  fil: ['I-set ang PIN', 'I-save ang PIN', 'Na-set na ang PIN ng card', 'Isara'],
+};
+
+export async function setCardPin(phone, { pin, cardPin, language = 'en' }) {
+  const [open, save, saved, close] = cardPinWords[language];
+  await phone.tap(open);
+  await phone.type('PIN', pin);
+  await phone.issuersPage.getByLabel('Card PIN').fill(cardPin);
+  await phone.issuersPage.getByRole('button', { name: save }).click();
+  await phone.issuersPage.getByText(saved).waitFor();
+  await phone.tap(close);
+}

@@ -37,7 +37,7 @@ export const family = {
     await visit('/card', 'Freeze card');
     await phone.tap('Show details');
     await phone.type('PIN', maria.pin);
-    await phone.sees('Security code');
+    await phone.issuersPage.getByText(/^9999 /).waitFor();
     await look('card details');
 
     await phone.openAs(nanay);

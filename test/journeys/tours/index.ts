@@ -6,6 +6,7 @@ import { joining } from './joining';
 import { month } from './month';
 import { partnerRequests } from './partner-requests';
 import { plans } from './plans';
+import { plastic } from './plastic';
 import { sending } from './sending';
 import { settings } from './settings';
 
@@ -21,6 +22,7 @@ export const tours = {
   jars,
   month,
   plans,
+  plastic,
   family,
   settings,
   partnerRequests,

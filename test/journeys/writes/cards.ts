@@ -1,5 +1,5 @@
-import { partnerCard } from '../../support/partners';
-import { typeNewPin } from '../support/steps';
+import { activePlastic, onlinePurchase, orderPlastic, printedLast4 } from '../../support/cards';
+import { inTurn } from '../../support/outcomes';
 import { asOnAPhone, confirmation, movesNoMoney, pin, steps, toggle } from './acts';
 
 const onHerCard = { byMember: true, at: '/card' };
@@ -10,6 +10,22 @@ const walletPath = ({ nanay }) => `/v1/cards/${nanay.cardId}/wallet`;
 const cardCount = async ({ world }, { userId }) =>
   (await world.services.db.selectFrom('cards').select('id').where('userId', '=', userId).execute())
     .length;
+
+const herPlasticState = async ({ world }, { userId }) =>
+  (
+    await world.services.db
+      .selectFrom('cards')
+      .select('state')
+      .where('userId', '=', userId)
+      .where('kind', '=', 'plastic')
+      .execute()
+  ).map(({ state }) => state);
+
+const onAnOnlinePurchase = {
+  given: async ({ maria }) => void (await onlinePurchase(maria, 5_00)),
+  effect: async ({ maria }) => (await maria.get('/v1/purchase-approvals')).items.length,
+  changes: [1, 0],
+};
 
 export const cardWrites = {
   'POST /v1/accounts/{accountId}/cards': {
@@ -46,13 +62,45 @@ export const cardWrites = {
       says: 'only they can unfreeze it',
     },
   },
-  'POST /v1/cards/{id}/reveal': { ...onHerCard, ...movesNoMoney, act: steps('Show details', pin) },
-  'PUT /v1/cards/{id}/pin': {
-    ...onHerCard,
-    act: steps('Set PIN', (phone) => typeNewPin(phone, '0473'), pin),
-    effect: async ({ world, nanay }) => (await partnerCard(world, nanay.cardId)).pin,
-    changes: [null, '0473'],
+  'POST /v1/cards/{id}/page': { ...onHerCard, ...movesNoMoney, act: steps('Show details', pin) },
+  'POST /v1/accounts/{accountId}/plastic-cards': {
+    byMember: true,
+    at: '/plastic/order',
+    act: steps('Order it for $5.00', pin),
+    effect: ({ maria }) => maria.balance(),
+    changes: [500_00, 495_00],
   },
+  'POST /v1/cards/{id}/activate': {
+    byMember: true,
+    at: '/plastic',
+    async given({ world, nanay }) {
+      const { id } = (await orderPlastic(nanay)).body;
+      await world.runDue();
+      return { last4: await printedLast4(world, id) };
+    },
+    act: steps((phone, { last4 }) => phone.type('Last 4 digits', last4), 'Activate the card', pin),
+    effect: (scene) => herPlasticState(scene, scene.nanay),
+    changes: [['ordered'], ['active']],
+  },
+  'POST /v1/cards/{id}/lost': {
+    at: '/plastic',
+    given: async ({ world, maria }) => void (await activePlastic(world, maria)),
+    act: steps('Lost, stolen or broken', 'Lost, stolen or broken'),
+    effect: (scene) => herPlasticState(scene, scene.maria),
+    changes: [['active'], ['cancelled']],
+  },
+  'POST /v1/cards/{id}/unblock-pin': {
+    at: '/card',
+    async given({ world, maria }) {
+      await inTurn(3, () => maria.buy(1_00, { mistake: 'wrong_pin' }));
+      await world.runDue();
+    },
+    act: steps('Unblock the PIN', pin),
+    effect: async ({ maria }) => (await maria.spending()).card.pinState === 'blocked',
+    changes: [true, false],
+  },
+  'POST /v1/purchase-approvals/{id}/approve': { ...onAnOnlinePurchase, act: steps('Approve', pin) },
+  'POST /v1/purchase-approvals/{id}/refuse': { ...onAnOnlinePurchase, act: steps('Refuse') },
   'POST /v1/cards/{id}/wallet': {
     ...onHerCard,
     ...movesNoMoney,

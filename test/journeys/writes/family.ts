@@ -138,6 +138,12 @@ export const familyWrites = {
     effect: herLimit,
     changes: [200_00, 220_00],
   },
+  'POST /v1/members/{id}/extras': {
+    ...onHerForm,
+    act: steps('Give extra', type('Extra for Nanay (PHP)', '1,128'), 'Continue', pin),
+    effect: herLimit,
+    changes: [200_00, 220_00],
+  },
   'POST /v1/limit-requests/{id}/decline': {
     given: withRequest,
     act: steps('Decline'),

@@ -5,7 +5,7 @@ import { appBecomes } from '../system/app-state';
 import { biometricPrompt, keystore } from '../system/keystore';
 import { showsIn } from '../system/screen-capture';
 
-const NUMBER = /^\d{4} \d{4} \d{4} \d{4}$/;
+const PAGE = /^http.*\/card-page\/details\?language=en#[\w-]+$/;
 const SHIELDED = { screenshots: false, appSwitcher: false };
 const UNSHIELDED = { screenshots: true, appSwitcher: true };
 
@@ -19,36 +19,36 @@ async function askForDetails() {
 test("the card's details show after biometrics, and cannot be captured until hidden", async () => {
   await askForDetails();
   await phone.settle();
-  phone.doesNotSee(NUMBER);
+  phone.doesNotSee(PAGE);
   expect(showsIn).toEqual(UNSHIELDED);
 
   await biometricPrompt.accept();
-  await phone.sees(NUMBER);
+  await phone.sees(PAGE);
   expect(keystore.prompts).toEqual([
     expect.stringMatching(/^Show the card's details\nCard ending in \d{4}$/),
   ]);
   expect(showsIn).toEqual(SHIELDED);
 
   await phone.tap('Hide details');
-  phone.doesNotSee(NUMBER);
+  phone.doesNotSee(PAGE);
   expect(showsIn).toEqual(UNSHIELDED);
 });
 
 test('the details hide while the app is left, and for good when the tab is', async () => {
   await askForDetails();
   await biometricPrompt.accept();
-  await phone.sees(NUMBER);
+  await phone.sees(PAGE);
   appBecomes('background');
   await phone.settle();
-  phone.doesNotSee(NUMBER);
+  phone.doesNotSee(PAGE);
   expect(showsIn).toEqual(SHIELDED);
 
   appBecomes('active');
-  await phone.sees(NUMBER);
+  await phone.sees(PAGE);
 
   await phone.tab('Home');
   await waitFor(() => expect(showsIn).toEqual(UNSHIELDED));
   await phone.tab('Card');
   await phone.control('button', 'Show details');
-  phone.doesNotSee(NUMBER);
+  phone.doesNotSee(PAGE);
 });

@@ -17,6 +17,8 @@ jest.mock('expo-camera', () => ({
   CameraView: require('../system/camera').CameraView,
 }));
 
+jest.mock('react-native-webview', () => require('../system/web-view'));
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // React takes a stack for each element that it makes, and Jest's limit of 100 frames makes that slow.

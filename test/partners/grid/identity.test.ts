@@ -32,7 +32,7 @@ test('a passport replaces both sides of a rejected licence', async () => {
     grid
       .documentsOf(maria.userId)
       .map(({ documentType }) => documentType)
-      .toSorted(),
+      .toSorted((a, b) => a.localeCompare(b)),
   ).toEqual(['PASSPORT', 'SELFIE']);
 });
 

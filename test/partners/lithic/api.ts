@@ -1,4 +1,4 @@
-import { privateDecrypt, randomInt, randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 const PAGE_SIZE = 2;
 
@@ -9,16 +9,18 @@ export const refusal = (status, message) => ({
   body: { message, debugging_request_id: randomUUID() },
 });
 
-/** The routes that our adapter calls, and what they remember. */
-export function fakeApi(behaviour, pinKey) {
+/** The routes that our adapter calls, and what they remember. `more` adds routes, and the things that their paths name. */
+export function fakeApi(behaviour, more) {
   const holders = [];
   const accounts = [];
   const cards = [];
 
-  const show = ({ pan, cvv, pinBlock: _pin, idempotencyKey: _key, ...card }) =>
-    ok({ ...card, ...(behaviour.pciCompliant && { pan, cvv }) });
+  const show = ({ wrongPins: _tries, idempotencyKey: _key, shipping_address: _address, ...card }) =>
+    ok(card);
 
   const routes = {
+    ...more.routes,
+
     'POST /v1/account_holders'({ body }) {
       const holder = {
         token: randomUUID(),
@@ -105,21 +107,21 @@ export function fakeApi(behaviour, pinKey) {
       if (holder?.status !== 'ACCEPTED') return refusal(422, 'The account cannot have cards');
       const idempotencyKey = headers['idempotency-key'] ?? randomUUID();
       const made = () => cards.find((card) => card.idempotencyKey === idempotencyKey);
-      if (!made()) cards.push({ ...newCard(), ...body, idempotencyKey });
+      if (!made()) cards.push({ ...newCard(behaviour.expiryYear), ...body, idempotencyKey });
       return show(made());
     },
 
     'GET /v1/cards/{token}': (_request, card) => show(card),
 
-    'PATCH /v1/cards/{token}'({ body: { state, pin } }, card) {
+    'PATCH /v1/cards/{token}'({ body }, card) {
       if (card.state === 'CLOSED') return refusal(422, 'The card is closed');
-      if (state) card.state = state;
-      if (pin) {
-        const block = privateDecrypt({ key: pinKey, oaepHash: 'sha1' }, Buffer.from(pin, 'base64'));
-        card.pinBlock = JSON.parse(block.toString());
-      }
-      return show(card);
+      return show(Object.assign(card, body));
     },
+
+    'POST /v1/cards/{token}/renew': ({ body }, card) =>
+      show(Object.assign(card, body, { exp_year: String(Number(card.exp_year) + 5) })),
+
+    'POST /v1/cards/{token}/embed': () => ok({ session: `session+${randomUUID()}` }),
 
     'POST /v1/cards/{token}/provision'({ body }) {
       if (body.digital_wallet === 'APPLE_PAY') {
@@ -137,7 +139,9 @@ export function fakeApi(behaviour, pinKey) {
 
   function answer(request) {
     const [, token] = /^\/v1\/\w+\/([^/]+)/.exec(request.path) ?? [];
-    const subject = [...cards, ...holders, ...accounts].find((each) => each.token === token);
+    const subject = [...cards, ...holders, ...accounts, ...more.things].find(
+      (each) => each.token === token,
+    );
     const path = subject ? request.path.replace(token, '{token}') : request.path;
     return routes[`${request.method} ${path}`]?.(request, subject) ?? refusal(404, 'Not found');
   }
@@ -145,19 +149,15 @@ export function fakeApi(behaviour, pinKey) {
   return { answer, holders, accounts, cards };
 }
 
-function newCard() {
-  // It begins with 9999, as no real card does.
-  const pan = `9999${randomInt(1e11, 1e12)}`;
+function newCard(expiryYear) {
   return {
     token: randomUUID(),
     card_program_token: randomUUID(),
     created: new Date().toISOString(),
-    state: 'OPEN',
-    pan,
-    last_four: pan.slice(-4),
-    cvv: String(randomInt(100, 1_000)),
+    state: 'PENDING_FULFILLMENT',
+    last_four: String(randomInt(1_000, 10_000)),
     exp_month: '08',
-    exp_year: '2032',
+    exp_year: expiryYear,
     funding: null,
     pin_status: 'NOT_SET',
     spend_limit: 0,

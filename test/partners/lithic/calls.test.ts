@@ -2,8 +2,8 @@ import { inspect } from 'node:util';
 import { lithicCards } from '@family/server';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { applicant, cardOrder, issuedCard } from '../card-holders';
-import { patiently } from '../time-limit';
 import { hasSpecifications } from '../specification';
+import { patiently } from '../time-limit';
 import { startLithic } from './lithic-test';
 
 const { lithic, issuer } = await startLithic();
@@ -47,13 +47,16 @@ test('no holder is made while the search for one fails', async () => {
   expect(lithic.requests.slice(before)).toMatchObject([{ method: 'GET' }]);
 });
 
-test('each PIN block has a nonce of its own', async () => {
+test.each([
+  ['details', { type: 'CARD_EMBED' }],
+  ['pin', { type: 'PIN_SETTING_EMBED', max_pin_length: 4 }],
+])("a session for a card's %s works only on our own site", async (purpose, kind) => {
   const { partnerCardId } = await issuedCard(issuer);
-  await issuer.setCardPin(partnerCardId, '0739', patiently());
-  const { nonce } = lithic.cards.at(-1).pinBlock;
-  await issuer.setCardPin(partnerCardId, '0739', patiently());
-  expect(nonce).toBeGreaterThan(9_999_999);
-  expect(lithic.cards.at(-1).pinBlock.nonce).not.toBe(nonce);
+  const origin = 'https://app.example.com';
+  expect(await issuer.openCardSession(partnerCardId, { purpose, origin }, patiently())).toMatch(
+    /^session\+/,
+  );
+  expect(lithic.requests.at(-1).body).toEqual({ ...kind, target_origin: origin });
 });
 
 test("Apple's pass comes in its three parts", async () => {
@@ -64,12 +67,6 @@ test("Apple's pass comes in its three parts", async () => {
     activationData: btoa('activation'),
     ephemeralPublicKey: btoa('key'),
   });
-});
-
-test('a card is not revealed to a programme that may not see it', async () => {
-  lithic.behave({ pciCompliant: false });
-  const { partnerCardId } = await issuedCard(issuer);
-  await expect(issuer.revealCard(partnerCardId, patiently())).rejects.toThrow('PCI-compliant');
 });
 
 test("the SDK's own environment variables change nothing", async () => {

@@ -4,12 +4,19 @@ import { approvalRequest } from './messages';
 /** Where an event's result is not the very word that we answered. */
 const recordedAs = { VELOCITY_EXCEEDED: 'USER_TRANSACTION_LIMIT' };
 
+const mistakes = {
+  wrong_cvv: 'CARD_SECURITY_CODE_INCORRECT',
+  wrong_expiry: 'CARD_EXPIRY_DATE_INCORRECT',
+  expired: 'CARD_EXPIRED',
+};
+
 /** Tills and merchants. Each act resolves once our server has been told of it. */
 export function cardNetwork({ cards, behaviour, webhooks, records, now }) {
   const { purchases } = records;
 
   function begin({ card, amountCents, merchant = 'Corner Market', ...till }) {
     return {
+      ...till,
       token: randomUUID(),
       card: cards.find(({ token }) => token === card),
       merchant,
@@ -27,22 +34,63 @@ export function cardNetwork({ cards, behaviour, webhooks, records, now }) {
     return records.save(purchase);
   }
 
-  /** Lithic itself declines for a card that is not open, and when the programme's cash is too low. */
+  /** The third wrong PIN blocks it. */
+  async function wrongPin(card) {
+    if (card.pin_status === 'BLOCKED') return { result: 'DECLINED', detail: 'PIN_BLOCKED' };
+    card.wrongPins = (card.wrongPins ?? 0) + 1;
+    if (card.wrongPins === 3) await setPinStatus(card, 'BLOCKED');
+    return { result: 'INCORRECT_PIN', detail: 'CARD_PIN_INCORRECT' };
+  }
+
+  function setPinStatus(card, pin_status) {
+    Object.assign(card, { pin_status, wrongPins: 0 });
+    return webhooks.emit({
+      event_type: 'card.pin_updated',
+      card_token: card.token,
+      pin_status,
+      status_reason: pin_status === 'OK' ? 'PIN_SET' : 'EXCESSIVE_PIN_ATTEMPTS',
+    });
+  }
+
+  /** Lithic itself declines for a mistake, a card that is not open, and when the programme's cash is too low. */
   function answerTo(purchase, event) {
-    if (purchase.card.state !== 'OPEN') return `CARD_${purchase.card.state}`;
+    const { card, mistake } = purchase;
+    if (mistake)
+      return mistake === 'wrong_pin'
+        ? wrongPin(card)
+        : { result: 'DECLINED', detail: mistakes[mistake] };
+    if (card.state.startsWith('PENDING'))
+      return { result: 'DECLINED', detail: 'CARD_NOT_ACTIVATED' };
+    if (card.state !== 'OPEN') return { result: `CARD_${card.state}` };
     if (!event.type.includes('CREDIT') && event.cents > records.availableCents())
-      return 'INSUFFICIENT_FUNDS';
+      return { result: 'INSUFFICIENT_FUNDS' };
     return webhooks.ask(approvalRequest(purchase, event, behaviour));
   }
 
-  async function authorize(purchase, type, cents) {
-    const event = { token: randomUUID(), type, cents };
-    const answer = await answerTo(purchase, event);
+  async function authorize(purchase, type, askedCents) {
+    const event = { token: randomUUID(), type, cents: askedCents };
+    const {
+      result: answer,
+      detail,
+      approved_amount: partialCents,
+      balance,
+    } = (await answerTo(purchase, event)) ?? {};
+    const cents = partialCents ?? askedCents;
     const approved = answer === 'APPROVED';
     const holds = approved && !type.startsWith('FINANCIAL');
     const result = recordedAs[answer] ?? answer ?? 'DECLINED';
-    await report(purchase, { ...event, result }, purchase.heldCents + (holds ? cents : 0));
-    return { approved, answer, purchaseId: purchase.token };
+    await report(
+      purchase,
+      { ...event, cents, result, detail },
+      purchase.heldCents + (holds ? cents : 0),
+    );
+    return {
+      approved,
+      answer,
+      partialCents,
+      availableCents: balance?.available,
+      purchaseId: purchase.token,
+    };
   }
 
   /** Without an amount, the act is for all that is held. */
@@ -61,6 +109,25 @@ export function cardNetwork({ cards, behaviour, webhooks, records, now }) {
       const purchase = begin(wanted);
       await report(purchase, { type: wanted.type ?? 'CLEARING', cents: wanted.amountCents });
       return { purchaseId: purchase.token };
+    },
+
+    /** The cardholder submits a PIN in Lithic's own field. */
+    setPin: (token) =>
+      setPinStatus(
+        cards.find((card) => card.token === token),
+        'OK',
+      ),
+
+    ship(token) {
+      const card = cards.find((each) => each.token === token);
+      if (card.state === 'PENDING_FULFILLMENT') card.state = 'PENDING_ACTIVATION';
+      return webhooks.emit({
+        event_type: 'card.shipped',
+        card_token: token,
+        bulk_order_token: null,
+        shipping_method: 'Ex-US standard with tracking',
+        tracking_number: '9400111899223',
+      });
     },
 
     increment: (purchaseId, cents) => authorize(purchases.get(purchaseId), 'AUTHORIZATION', cents),

@@ -1,10 +1,12 @@
-import { generateKeyPairSync, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { specification } from '../specification';
 import { fakeApi, refusal } from './api';
 import { cardNetwork } from './card-network';
+import { fakeChallenges } from './challenges';
+import { fakeDisputes } from './disputes';
 import { fakeRecords } from './records';
 import { webhookSender } from './webhooks';
 
@@ -18,9 +20,16 @@ const normalBehaviour = {
   /** Whether a search for holders also returns those that it did not ask for. */
   looseSearch: false,
   holders: 'ACCEPTED',
-  pciCompliant: true,
+  expiryYear: '2032',
   appUrl: 'https://app.example.com',
-  subscribedTo: ['card_transaction.updated', 'funding_event.created'],
+  subscribedTo: [
+    'card_transaction.updated',
+    'funding_event.created',
+    'card.shipped',
+    'card.pin_updated',
+    'dispute.updated',
+    'three_ds_authentication.challenge',
+  ],
 };
 
 export const OPENING_CENTS = 100_000_00;
@@ -31,16 +40,22 @@ const newSecret = () => `whsec_${randomBytes(24).toString('base64')}`;
 export async function startFakeLithic() {
   const spec = specification('lithic');
   const behaviour = { ...normalBehaviour };
-  const pinKeys = generateKeyPairSync('rsa', { modulusLength: 2048 });
+
   const secrets = {
     apiKey: randomUUID(),
     webhookSecret: newSecret(),
     authorizationSecret: newSecret(),
   };
-  const { answer, holders, accounts, cards } = fakeApi(behaviour, pinKeys.privateKey);
+
   const webhooks = webhookSender(spec, behaviour, secrets);
   let time = Date.now;
   const now = () => new Date(time()).toISOString();
+  const { disputes, decideDispute, routes: disputeRoutes } = fakeDisputes({ webhooks, now });
+  const { challenge, answers, routes: challengeRoutes } = fakeChallenges({ webhooks, now });
+  const { answer, holders, accounts, cards } = fakeApi(behaviour, {
+    routes: { ...disputeRoutes, ...challengeRoutes },
+    things: disputes,
+  });
   const records = fakeRecords(now, webhooks);
   records.controls.addCash(OPENING_CENTS);
   const network = cardNetwork({ cards, behaviour, webhooks, records, now });
@@ -82,7 +97,8 @@ export async function startFakeLithic() {
   return {
     settings: {
       baseUrl: `http://127.0.0.1:${server.address().port}`,
-      pinPublicKey: pinKeys.publicKey.export({ type: 'spki', format: 'pem' }),
+      embedModule: 'export default class LithicEmbed {}',
+      plasticProductId: 'family-card',
       ...secrets,
     },
     holders,
@@ -97,6 +113,10 @@ export async function startFakeLithic() {
     requests,
     violations: spec.violations,
     webhooks,
+    disputes,
+    decideDispute,
+    challenge,
+    challengeAnswers: answers,
     ...network,
     ...records.controls,
     /** Takes a function that gives the time in milliseconds, for a test that moves its clock. */

@@ -81,6 +81,6 @@ test('a report without its events is not read as a purchase for nothing', async 
 });
 
 test('an event of a type that we did not subscribe to is reported as unknown', () => {
-  const { body } = issuer.verifyWebhook(signed({ event_type: 'dispute.updated' }, webhookSecret));
-  expect(issuer.readEvent(body)).toEqual({ type: 'unknown', partnerType: 'dispute.updated' });
+  const { body } = issuer.verifyWebhook(signed({ event_type: 'card.reissued' }, webhookSecret));
+  expect(issuer.readEvent(body)).toEqual({ type: 'unknown', partnerType: 'card.reissued' });
 });

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import * as http from 'node:http';
-import * as https from 'node:https';
 import { json } from 'node:stream/consumers';
 import { Webhook } from 'standardwebhooks';
+import * as http from 'node:http';
+import * as https from 'node:https';
 
 export function signed(message, secret, { id = randomUUID(), sentAt = new Date() } = {}) {
   const body = JSON.stringify(message);
@@ -51,7 +51,7 @@ export function webhookSender(spec, behaviour, { webhookSecret, authorizationSec
     const reply = first.status >= 500 ? await send() : first;
     if (reply.status !== 200) return undefined;
     spec.checkWebhookReply(message.event_type, reply);
-    return reply.body.result;
+    return reply.body;
   }
 
   return {
@@ -69,7 +69,7 @@ export function webhookSender(spec, behaviour, { webhookSecret, authorizationSec
       return deliver();
     },
 
-    /** Gives our server's `result`, if it reached one. */
+    /** Gives our server's reply, if it reached a decision. */
     ask(message) {
       spec.checkWebhook(message.event_type, message);
       lastRequest = { id: randomUUID(), message };
@@ -77,6 +77,6 @@ export function webhookSender(spec, behaviour, { webhookSecret, authorizationSec
     },
 
     /** Sends the last request again under the same message id, as after a lost reply. */
-    askAgain: () => requestDecision(lastRequest),
+    askAgain: async () => (await requestDecision(lastRequest))?.result,
   };
 }

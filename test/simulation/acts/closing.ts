@@ -41,7 +41,7 @@ async function withdrawAll(run, account, operation) {
   if (outcome === 'ok') {
     payRewards(account);
     account.plan = undefined;
-    for (const [name, saved] of Object.entries(account.jars)) moveToJar(account, name, -saved);
+    for (const name of Object.keys(account.jars)) moveToJar(account, name, -account.jars[name]);
     if (paysOut) {
       const { items } = await accounts.transactions({ id: account.id, type: 'send', limit: '1' });
       trackSend(run, owner, { id: items[0].refId, cents, feeCents: 0, closing: true });

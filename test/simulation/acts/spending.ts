@@ -20,12 +20,27 @@ function atTheTill(
     merchantMinor: cents,
     merchantCurrency: 'USD',
   };
-  return { cents, purchase: { ...purchase, facts, said: purchase.heard } };
+  return { cents, purchase: { ...purchase, madeAt: run.now(), facts, said: purchase.heard } };
 }
 
 export function swipe(run) {
   const { purchase, cents } = atTheTill(run);
-  return ask(run, purchase, cents, 'swipe');
+  return ask(
+    run,
+    purchase,
+    { amountCents: cents, acceptsPartial: run.chance.percent(25) },
+    'swipe',
+  );
+}
+
+/** Often twice running, as someone would whose machine pays out too little at a time. */
+export async function drawCash(run) {
+  const member = anyMember(run);
+  for (let left = run.chance.between(1, 2); left > 0; left -= 1) {
+    const { purchase, cents } = atTheTill(run, member, run.chance.between(20_00, 400_00));
+    const facts = { ...purchase.facts, mcc: '6011', surchargeCents: 4_43 };
+    await ask(run, { ...purchase, facts, isCash: true }, { amountCents: cents }, 'draw cash');
+  }
 }
 
 /**
@@ -72,7 +87,8 @@ export function clearUnasked(run) {
 
 export async function growHold(run) {
   const purchase = run.chance.takeFrom(run.holds);
-  if (purchase) await ask(run, purchase, run.chance.between(1, 60_00), 'grow a hold');
+  if (purchase)
+    await ask(run, purchase, { amountCents: run.chance.between(1, 60_00) }, 'grow a hold');
 }
 
 const endings = [
@@ -103,21 +119,30 @@ export async function reopenPurchase(run) {
 
 async function answerTo({ world }, request) {
   const answer = JSON.parse(await world.postWebhook('authorizations', sign(request)));
-  return answer?.approved ? 'approved' : String(answer?.reason);
+  return answer?.partialCents ?? (answer?.approved ? 'approved' : String(answer?.reason));
 }
 
-async function ask(run, purchase, amountCents, operation) {
+async function ask(run, purchase, asked, operation) {
   const { chance } = run;
-  const request = { ...purchase.facts, requestId: chance.uuid(), amountCents };
+  const request = { ...purchase.facts, requestId: chance.uuid(), ...asked };
   const [asksAgain, answerLost] = [chance.percent(3), chance.percent(3)];
   if (asksAgain) run.faults.count('card request repeated');
   if (answerLost) run.faults.count('card answer lost');
 
   const verdict = authorize(purchase, request, run.now());
-  for (let asked = 0; asked < (asksAgain ? 2 : 1); asked += 1)
-    agree(`A purchase of ${amountCents} cents`, await answerTo(run, request), verdict);
+  const isPartial = verdict === 'approved in part';
+  const answered = isPartial ? purchase.approvals.at(-1) : request;
+  // A till is not told which limit was reached.
+  const reason = isPartial ? 'approved' : verdict.replace('cash_', '');
+  for (let times = asksAgain ? 2 : 1; times > 0; times -= 1)
+    agree(
+      `A purchase of ${asked.amountCents} cents`,
+      await answerTo(run, request),
+      isPartial ? answered.amountCents : reason,
+    );
   run.record(purchase.account, operation, verdict);
-  await reportAnswer(run, purchase, request, answerLost ? 'network' : verdict);
+
+  await reportAnswer(run, purchase, answered, answerLost ? 'network' : reason);
 }
 
 function reportAnswer(run, purchase, { requestId, amountCents }, reason) {

@@ -15,7 +15,10 @@ function change(deposit, changes) {
   Object.assign(deposit, changes);
   if (deposit.wasCredited || worthCents(deposit) === 0) return;
   deposit.wasCredited = true;
-  hearOfMoney(deposit.account, () => worthCents(deposit));
+  // Money from the owner's own bank is not pay.
+  hearOfMoney(deposit.account, () =>
+    deposit.heard.rail === 'bank_debit' ? 0 : worthCents(deposit),
+  );
 }
 
 /** Only the newest report that has reached us counts. */

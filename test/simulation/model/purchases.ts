@@ -10,16 +10,33 @@ export const newPurchase = (member) => ({
   chargedCents: 0,
 });
 
-/** Returns `approved`, or the reason to decline. */
+const DAY_MS = 24 * 60 * 60 * 1_000;
+
+const cashDrawnWith = ({ withdrawals = [] }, now) =>
+  withdrawals
+    .filter(({ drawnAt }) => drawnAt > now - DAY_MS)
+    .reduce((cents, { heldCents, heard }) => cents + heldCents + heard.clearedCents, 0);
+
+/** Returns `approved`, `approved in part`, or the reason to decline. */
 export function authorize(purchase, request, now) {
-  const { member, account, card } = purchase;
+  const { member, account, card, isCash } = purchase;
   purchase.month ??= monthOf(member, now);
   if (card.frozen || card.cancelled) return 'frozen';
-  if (request.amountCents > roomIn(member, purchase.month)) return 'limit';
-  if (request.amountCents > account.balanceCents) return 'balance';
-  purchase.approvals.push(request);
+  if (isCash && cashDrawnWith(card, now) + request.amountCents > 500_00) return 'cash_limit';
+  const room = roomIn(member, purchase.month);
+  const amountCents = Math.min(request.amountCents, room, account.balanceCents);
+  const isPartial = amountCents < request.amountCents;
+  if (isPartial && (isCash || !request.acceptsPartial || amountCents <= 0))
+    return request.amountCents > room ? 'limit' : 'balance';
+  purchase.approvals.push({ ...request, amountCents });
   recharge(purchase, now);
-  return 'approved';
+  return isPartial ? 'approved in part' : 'approved';
+}
+
+/** While a dispute's credit stands, the purchase costs nothing, whatever the merchant refunds. */
+export function setDisputeCredit(purchase, isCredited, now) {
+  purchase.isCredited = isCredited;
+  recharge(purchase, now);
 }
 
 export function hearOfPurchase(purchase, report, now) {
@@ -34,7 +51,13 @@ function recharge(purchase, now) {
   const heldCents = approvals
     .filter(({ requestId }) => !heard.requestIds.includes(requestId))
     .reduce((sum, { amountCents }) => sum + amountCents, heard.heldCents);
-  const chargedCents = heldCents + heard.clearedCents - heard.refundedCents;
+  const chargedCents = purchase.isCredited
+    ? 0
+    : heldCents + heard.clearedCents - heard.refundedCents;
+  if (purchase.isCash && !purchase.drawnAt && heldCents + heard.clearedCents > 0) {
+    purchase.drawnAt = now;
+    (purchase.card.withdrawals ??= []).push(purchase);
+  }
 
   account.balanceCents -= chargedCents - purchase.chargedCents;
   account.heldCents += heldCents - purchase.heldCents;
@@ -46,7 +69,7 @@ function recharge(purchase, now) {
 
 /** A hold that has not changed for 30 days is released when it is next checked. */
 export function releaseIfTooOld(purchase, now) {
-  if (now - purchase.changedAt < 30 * 24 * 60 * 60 * 1_000) return;
+  if (now - purchase.changedAt < 30 * DAY_MS) return;
   purchase.heard = { ...purchase.heard, heldCents: 0 };
   recharge(purchase, now);
 }

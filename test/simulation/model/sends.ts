@@ -38,6 +38,12 @@ export function cancel(send) {
   return send.state;
 }
 
+/** A delayed send that has not left in three days is refunded. */
+export function giveUpIfTooOld(send, now) {
+  const waitMs = send.closing && send.cents > 5_000_00 ? 2 * DAY : 10_000;
+  if (!send.dispatched && now > send.at + waitMs + 3 * DAY) hearOfPayout(send, 'failed');
+}
+
 /** Takes the partner's word, from an event or from an answer that got through. */
 export function hearOfPayout(send, word) {
   if (send.refunded) return;

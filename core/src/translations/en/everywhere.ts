@@ -67,6 +67,7 @@ export const fees = {
   notOffered: 'N/A',
   sendInUs: 'Each send to a U.S. bank',
   sendIn: 'Each send in {{currency}}',
+  plasticCard: 'Each plastic card',
 } as const;
 
 export const rails = {

@@ -23,8 +23,8 @@ export const card = {
   hidesSoon: 'These hide after 30 seconds.',
   setPin: 'Set PIN',
   pinPurpose: "Set the card's PIN",
-  pinText: "These four digits are for paying in shops. They aren't the app's PIN.",
-  pinConfirm: "Now your 6-digit app PIN, to save the card's",
+  pinText: "These four digits are for stores and ATMs. They aren't the app's PIN.",
+  pinConfirm: "Give your 6-digit app PIN first. Then you choose the card's.",
   pinSet: 'Card PIN set',
   replace: 'Replace',
   replaceLost: 'Replace the card',
@@ -41,6 +41,18 @@ export const card = {
     "This device can't add it for you.\n\n1. Open Apple Wallet or Google Wallet on your phone.\n2. Choose to add a debit card, and to enter its details yourself.\n3. Tap Show details here, and type or copy them in.",
   orderFor: 'Order a card for: {{account}}',
   taxIdHint: "The card's bank does a check of its own. We don't keep this.",
+  details: 'Card details',
+  page: {
+    newPin: 'New 4-digit PIN',
+    save: 'Save PIN',
+    refused: "That PIN wasn't saved. Type four digits, or close this and start again.",
+    failed: "The card's bank didn't answer. Close this and try again.",
+  },
+  replaceNotPlastic:
+    'The card in this app stops working for good, and you get a new number at once, for free. If it is your plastic card that is missing, go back and open Plastic card.',
+  unblock: 'Unblock the PIN',
+  pinBlocked:
+    "Your card's PIN is blocked after too many wrong tries. If they weren't yours, freeze the card.",
 } as const;
 
 export const family = {
@@ -112,6 +124,15 @@ export const terms = {
   cannotSend: 'Cannot send money',
   willHaveLeft: '{{name}} will have {{left}} left this month.',
   extraGoes: 'Lowering the limit also takes back the {{extra}} that you added.',
+  block: 'Block on their cards',
+  blocked: 'Blocked',
+  nothing: 'Nothing',
+  blockable: {
+    gambling: 'Gambling',
+    cash: 'Cash',
+    online: 'Online shopping',
+    money_transfer: 'Money transfers and wallet top-ups',
+  },
 } as const;
 
 export const invitation = {

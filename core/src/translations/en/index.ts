@@ -1,3 +1,4 @@
+export * from './cards';
 export * from './countries';
 export * from './everywhere';
 export * from './family';

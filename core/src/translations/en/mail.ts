@@ -145,7 +145,7 @@ export const notices = {
   },
   purchase_declined: {
     subject: 'Your card was declined at {{merchant}}',
-    text: '{{amount, money}} was not paid. Open it to see why.',
+    text: '{{amount, money}} was not paid. {{why}}',
   },
   pin_changed: {
     subject: 'Your PIN was changed',
@@ -184,7 +184,7 @@ export const notices = {
     text: 'Money moved after you asked for deletion, so the balance is no longer zero.',
   },
   credit_taken_back: {
-    subject: 'We took back a credit of {{cents, usd}}',
+    subject: 'We took back a credit of {{amount, money}}',
     text: 'The payment that it was for has now come back to you, so you had it twice.',
   },
   deposit_held: {
@@ -342,5 +342,57 @@ export const notices = {
   rate_reached: {
     subject: 'A dollar now buys {{buys, rate}}',
     text: 'You asked us to tell you. Rates keep moving, so check the price before you send.',
+  },
+  purchase_partly_paid: {
+    subject: 'Only {{amount, money}} was paid at {{merchant}}',
+    text: 'That was all that your card could spend. The shop asks for the rest in another way.',
+  },
+  purchase_needs_approval: {
+    subject: 'Are you paying {{amount, money}} at {{merchant}}?',
+    text: 'Open the app in the next few minutes to approve or refuse it.',
+  },
+  dispute_credited: {
+    subject: '{{amount, money}} is back while we look into it',
+    text: 'This credit for {{merchant}} is provisional. If the charge turns out to be right, we tell you before we take it back.',
+  },
+  dispute_won: {
+    subject: 'You won your dispute with {{merchant}}',
+    text: 'The {{amount, money}} is in the balance, and stays there.',
+  },
+  dispute_lost: {
+    subject: 'The charge at {{merchant}} stands',
+    text: 'The card network did not reverse it. Write to us in your case to see what was relied on, or to add something.',
+  },
+  dispute_credit_ends: {
+    subject: 'The charge at {{merchant}} stands',
+    text: 'We will take back the provisional {{amount, money}} on {{day, day}}. Write to us in your case to see what was relied on, or to add something.',
+  },
+  dispute_credit_ended: {
+    subject: 'We took back the provisional {{amount, money}}',
+    text: 'The charge at {{merchant}} stands, as we told you.',
+  },
+  plastic_ordered: {
+    subject: 'You ordered a plastic card',
+    text: "We tell you when it is in the mail. If this wasn't you, change your PIN and contact us.",
+  },
+  plastic_shipped: {
+    subject: 'Your plastic card is on its way',
+    text: 'When it comes, activate it in the app.',
+  },
+  plastic_renewed: {
+    subject: 'A new plastic card is coming',
+    text: 'Yours expires soon, so we are posting a new one to the address in your profile, for free. When it comes, activate it in the app.',
+  },
+  card_renewed: {
+    subject: 'Your card has a new expiry date',
+    text: 'Its number is the same, but its date and security code are new. Update them where the card is saved.',
+  },
+  card_pin_blocked: {
+    subject: "Your card's PIN is blocked",
+    text: "It was typed wrongly too many times. Unblock it in the app. If that wasn't you, freeze the card.",
+  },
+  plan_coming_costly: {
+    subject: 'Your plan may need your OK on {{day, day}}',
+    text: "At today's rate, your plan for {{name}} costs more than you allow. It goes by itself only if the rate improves or you allow more.",
   },
 } satisfies Record<NoticeKind, object>;

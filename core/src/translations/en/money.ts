@@ -21,11 +21,12 @@ export const home = {
   nothingSpent: 'What you spend will show here',
   addMoney: 'Add money',
   negative:
-    'Your balance is below zero, because a payment was taken back or a purchase cleared late. Nothing can be spent until you add more than {{cents, usd}}.',
+    'Your balance is below zero, because a payment was taken back or a purchase cleared late. Nothing can be spent until you add more than {{amount}}.',
   balanceIsLow: "The family's balance is low",
   balanceIsLowText:
     "It can't cover all of your allowance just now, so your card may be declined until {{name}} adds money.",
   leftWhileFrozen: 'Left of your limit',
+  getHelp: 'Get help',
 } as const;
 
 export const activity = {
@@ -66,12 +67,54 @@ export const activity = {
   moneyBack: 'Money back',
   declined: 'Declined',
   declines: {
-    frozen: { word: 'frozen', why: 'The card was frozen or cancelled. No money moved.' },
-    limit: { word: 'limit', why: 'It was over the monthly limit. No money moved.' },
-    balance: { word: 'balance', why: "There wasn't enough in the balance. No money moved." },
+    frozen: {
+      word: 'frozen',
+      why: 'The card or the account was frozen. It works again once the freeze is lifted.',
+    },
+    limit: { word: 'limit', why: 'It was over the monthly limit.' },
+    balance: {
+      word: 'balance',
+      why: "There wasn't enough in the balance. Try again once money has been added.",
+    },
     network: {
       word: 'card network',
-      why: 'The card network turned it down. No money moved, so it is safe to try again.',
+      why: 'The card network turned it down. It is safe to try again.',
+    },
+    blocked: {
+      word: 'blocked',
+      why: "The account's owner has blocked this kind of spending. Only they can allow it.",
+    },
+    cash_limit: {
+      word: 'cash limit',
+      why: 'It was more cash than the card can draw in 24 hours. Try less, or try tomorrow.',
+    },
+    cancelled: {
+      word: 'old card',
+      why: 'That card has been replaced or cancelled. Use the new one, and update it where it is saved.',
+    },
+    not_activated: {
+      word: 'not activated',
+      why: "The plastic card hasn't been activated. Activate it in the app, and try again.",
+    },
+    expired: {
+      word: 'expired',
+      why: 'That card has expired. Use the new card, or the new expiry date in the app.',
+    },
+    wrong_pin: {
+      word: 'wrong PIN',
+      why: "The card's 4-digit PIN was wrong. If it is forgotten, set a new one in the app.",
+    },
+    pin_blocked: {
+      word: 'PIN blocked',
+      why: "The card's PIN is blocked after too many wrong tries. Unblock it in the app.",
+    },
+    wrong_cvv: {
+      word: 'wrong code',
+      why: "The 3-digit security code was wrong. Check the card's details, and try again.",
+    },
+    wrong_expiry: {
+      word: 'wrong date',
+      why: "The expiry date was wrong. Check the card's details, and try again.",
     },
   },
   why: {
@@ -80,7 +123,7 @@ export const activity = {
     held: "This payment is not in your balance. It came by a network that we don't support, or needs a check.",
     reversed: "This payment went back to the sender's bank, so it is not in your balance.",
     heldByBank: 'This payment is not in your balance, because it needs a check.',
-    undone: '{{cents, usd}} of this is back in the balance.',
+    undone: '{{amount}} of this is back in the balance.',
   },
 
   transaction: 'Transaction',
@@ -104,7 +147,7 @@ export const activity = {
   undone: {
     not_charged: 'Not charged',
     refunded: 'Refunded',
-    partly_refunded: '{{cents, usd}} refunded',
+    partly_refunded: '{{amount}} refunded',
   },
   change: 'Change to an earlier purchase',
   takenOut: 'Taken out of the balance',
@@ -122,6 +165,10 @@ export const activity = {
   lateChargeWhy:
     'This transfer was delivered after we had refunded it, so we charged for it again, without the fee.',
   needsAnswer: 'Needs your answer',
+  seeWhy: 'Open it to see why.',
+  noMoneyMoved: 'No money moved.',
+  surcharge: "Includes the machine's fee",
+  category: 'Kind',
 } as const;
 
 export const receive = {
@@ -295,4 +342,6 @@ export const jars = {
   outText: "It goes back to the balance, where your family's cards can spend it.",
   takeOutPurpose: 'Take {{cents, usd}} out of {{name}}',
   goalAmount: 'Goal',
+  setGoal: 'Set a goal',
+  fillByPlan: 'Fill it every month or payday',
 } as const;

@@ -78,4 +78,6 @@ export const problems = {
   message_too_long: 'Their bank would cut this short. Use fewer characters.',
   message_not_carried: 'No message can go with this currency.',
   jar_name_taken: 'You already have a jar with this name.',
+  last4_wrong: "Those aren't the last four digits of this card's number.",
+  not_less_than_charged: 'Type less than you were charged.',
 } as const;

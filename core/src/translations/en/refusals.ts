@@ -110,4 +110,6 @@ export const refusals: Record<RefusalCode, string> = {
     'It came to {{costCents, usd}}, which is more than the {{maxCents, usd}} that you allowed.',
   plan_needs_code:
     "European rules ask for a texted code for each transfer, so it can't go by itself.",
+  approval_over:
+    "That purchase has already been answered, or its time ran out. Check the shop's page before you pay again.",
 };

@@ -100,8 +100,13 @@ export const plans = {
   skipRun: 'Nothing is sent for it. The plan goes on afterwards.',
   asksOnce: 'This time it waits for you to confirm. After that it goes by itself again.',
   skipPayQuestion: 'Skip it at your next pay?',
-  smallPay:
-    'Any deposit above {{cents, usd}} sends the whole plan again. Set that amount just below your usual pay.',
+  aboveHint: 'Any deposit above this counts, so set it just below your usual pay.',
+  overMost:
+    'Today it comes to more than you allow, so it would wait for you instead of going by itself.',
+  overMostShort: 'Costs more than you allow',
+  changeMost: 'Change what you allow',
+  insteadOf: 'Sending now replaces the one on {{day, day}}.',
+  goesOnceFunded: 'It goes by itself if the money comes before {{until, moment}}.',
 } as const;
 
 export const help = {
@@ -137,7 +142,7 @@ export const help = {
   received: 'We got your message',
   deadline: "We'll answer by {{day}} at the latest, here and by email.",
   answer: 'Our answer',
-  credited: '{{cents, usd}} was added to the balance.',
+  credited: '{{amount}} was added to the balance.',
   opened: 'Opened',
   credit: 'Credit from support',
   somethingElse: 'Something else',

@@ -14,8 +14,9 @@ export const rates = {
   added: 'Alert added',
   alerts: 'Your alerts',
   watching: 'We tell you each time it rises to this',
-  reached: 'A dollar buys this much now',
+  reached: 'A dollar already buys this or more',
   delete: 'Delete the alert for {{rate}}',
+  typeNear: "Type a rate near today's, which is {{rate}}.",
 } as const;
 
 export const overview = {
@@ -27,4 +28,7 @@ export const overview = {
   recent: 'Month by month',
   nothing: 'Nothing in this month',
   withoutFees: 'This total leaves out fees. A refund below includes its fee.',
+  byCategory: 'What the cards paid for',
+  byPerson: 'What went to each person',
+  inAll: '{{cents, usd}} in all',
 } as const;

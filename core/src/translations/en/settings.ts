@@ -6,7 +6,7 @@ export const settings = {
   noBiometrics: 'Not available on this device, so you confirm with your PIN',
   biometricsPurpose: 'Turn on face or fingerprint',
   simpleView: 'Simple view',
-  simpleViewText: 'One large number and three buttons',
+  simpleViewText: 'Large type, few words, and no dollars to convert',
   profile: 'Profile',
   language: 'Language',
   deviceLanguage: 'Same as this device',

@@ -67,4 +67,5 @@ export const fees = {
   notOffered: 'N/A',
   sendInUs: 'Cada envío a un banco de EE. UU.',
   sendIn: 'Cada envío en {{currency}}',
+  plasticCard: 'Cada tarjeta física',
 };

@@ -23,8 +23,8 @@ export const card = {
   hidesSoon: 'Se ocultan a los 30 segundos.',
   setPin: 'Elegir PIN',
   pinPurpose: 'Elegir el PIN de la tarjeta',
-  pinText: 'Estos cuatro dígitos son para pagar en tiendas. No son el PIN de la app.',
-  pinConfirm: 'Ahora el PIN de 6 dígitos de la app, para guardar el de la tarjeta',
+  pinText: 'Estos cuatro dígitos son para tiendas y cajeros. No son el PIN de la app.',
+  pinConfirm: 'Primero escribe el PIN de 6 dígitos de la app. Luego eliges el de la tarjeta.',
   pinSet: 'PIN de la tarjeta guardado',
   replace: 'Reponer',
   replaceLost: 'Reponer la tarjeta',
@@ -42,6 +42,18 @@ export const card = {
     'Este dispositivo no puede agregarla por ti.\n\n1. Abre Apple Wallet o Google Wallet en tu teléfono.\n2. Elige agregar una tarjeta de débito y escribir sus datos a mano.\n3. Toca Ver datos aquí, y escríbelos o cópialos.',
   orderFor: 'Pedir una tarjeta para: {{account}}',
   taxIdHint: 'El banco de la tarjeta hace su propia verificación. No guardamos este dato.',
+  details: 'Datos de la tarjeta',
+  page: {
+    newPin: 'Nuevo PIN de 4 dígitos',
+    save: 'Guardar PIN',
+    refused: 'No se guardó ese PIN. Escribe cuatro dígitos, o cierra y empieza de nuevo.',
+    failed: 'El banco de la tarjeta no respondió. Cierra e inténtalo de nuevo.',
+  },
+  replaceNotPlastic:
+    'La tarjeta de esta app deja de funcionar para siempre, y recibes otro número al instante, gratis. Si lo que perdiste es la tarjeta física, regresa y abre Tarjeta física.',
+  unblock: 'Desbloquear el PIN',
+  pinBlocked:
+    'El PIN de tu tarjeta se bloqueó por demasiados intentos fallidos. Si no fuiste tú, congela la tarjeta.',
 };
 
 export const family = {
@@ -113,6 +125,15 @@ export const terms = {
   cannotSend: 'No puede enviar dinero',
   willHaveLeft: '{{name}}: quedarán {{left}} este mes.',
   extraGoes: 'Bajar el límite también retira los {{extra}} que sumaste.',
+  block: 'Bloquear en sus tarjetas',
+  blocked: 'Bloqueado',
+  nothing: 'Nada',
+  blockable: {
+    gambling: 'Apuestas',
+    cash: 'Efectivo',
+    online: 'Compras en línea',
+    money_transfer: 'Envíos y recargas de billeteras',
+  },
 };
 
 export const invitation = {

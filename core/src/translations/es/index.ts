@@ -1,4 +1,5 @@
 // Spanish ("tú") for Mexico and the U.S. Model-written, and not yet reviewed by a native speaker.
+export * from './cards';
 export * from './countries';
 export * from './everywhere';
 export * from './family';

@@ -136,7 +136,7 @@ export const notices = {
   },
   purchase_declined: {
     subject: 'Se rechazó tu tarjeta en {{merchant}}',
-    text: 'No se hizo el pago de {{amount, money}}. Ábrelo para ver por qué.',
+    text: 'No se pagaron {{amount, money}}. {{why}}',
   },
   pin_changed: {
     subject: 'Se cambió tu PIN',
@@ -179,7 +179,7 @@ export const notices = {
     text: 'Puedes gastar y enviar como antes.',
   },
   credit_taken_back: {
-    subject: 'Retiramos un abono de {{cents, usd}}',
+    subject: 'Retiramos un abono de {{amount, money}}',
     text: 'El pago por el que te lo dimos ya volvió a ti, así que lo tenías dos veces.',
   },
   deposit_held: {
@@ -337,5 +337,57 @@ export const notices = {
   rate_reached: {
     subject: 'Un dólar ya compra {{buys, rate}}',
     text: 'Nos pediste avisarte. El tipo de cambio sigue moviéndose, así que revisa el precio antes de enviar.',
+  },
+  purchase_partly_paid: {
+    subject: 'Solo se pagaron {{amount, money}} en {{merchant}}',
+    text: 'Era todo lo que tu tarjeta podía gastar. La tienda pide el resto de otra forma.',
+  },
+  purchase_needs_approval: {
+    subject: '¿Estás pagando {{amount, money}} en {{merchant}}?',
+    text: 'Abre la app en los próximos minutos para aprobarlo o rechazarlo.',
+  },
+  dispute_credited: {
+    subject: 'Te devolvimos {{amount, money}} mientras lo revisamos',
+    text: 'Este abono por {{merchant}} es provisional. Si el cobro resulta correcto, te avisamos antes de retirarlo.',
+  },
+  dispute_won: {
+    subject: 'Ganaste tu reclamo con {{merchant}}',
+    text: 'Los {{amount, money}} están en el saldo, y ahí se quedan.',
+  },
+  dispute_lost: {
+    subject: 'El cobro de {{merchant}} se mantiene',
+    text: 'La red de tarjetas no lo revirtió. Escríbenos en tu caso para ver en qué se basó, o para agregar algo.',
+  },
+  dispute_credit_ends: {
+    subject: 'El cobro de {{merchant}} se mantiene',
+    text: 'Retiraremos los {{amount, money}} provisionales el {{day, day}}. Escríbenos en tu caso para ver en qué se basó, o para agregar algo.',
+  },
+  dispute_credit_ended: {
+    subject: 'Retiramos los {{amount, money}} provisionales',
+    text: 'El cobro de {{merchant}} se mantiene, como te avisamos.',
+  },
+  plastic_ordered: {
+    subject: 'Pediste una tarjeta física',
+    text: 'Te avisamos cuando vaya en camino. Si no fuiste tú, cambia tu PIN y contáctanos.',
+  },
+  plastic_shipped: {
+    subject: 'Tu tarjeta física va en camino',
+    text: 'Cuando llegue, actívala en la app.',
+  },
+  plastic_renewed: {
+    subject: 'Viene una nueva tarjeta física',
+    text: 'La tuya vence pronto, así que enviamos otra a la dirección de tu perfil, gratis. Cuando llegue, actívala en la app.',
+  },
+  card_renewed: {
+    subject: 'Tu tarjeta tiene nueva fecha de vencimiento',
+    text: 'El número es el mismo, pero la fecha y el código de seguridad son nuevos. Actualízalos donde esté guardada.',
+  },
+  card_pin_blocked: {
+    subject: 'El PIN de tu tarjeta está bloqueado',
+    text: 'Se escribió mal demasiadas veces. Desbloquéalo en la app. Si no fuiste tú, congela la tarjeta.',
+  },
+  plan_coming_costly: {
+    subject: 'Tu plan podría necesitar tu aprobación el {{day, day}}',
+    text: 'Al tipo de cambio de hoy, tu plan para {{name}} cuesta más de lo que permites. Solo se envía solo si el tipo de cambio mejora o si permites más.',
   },
 };

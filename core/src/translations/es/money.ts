@@ -21,11 +21,12 @@ export const home = {
   nothingSpent: 'Aquí verás lo que gastes',
   addMoney: 'Agregar dinero',
   negative:
-    'Tu saldo es negativo porque se revirtió un pago o una compra se cobró tarde. No se puede gastar nada hasta que agregues más de {{cents, usd}}.',
+    'Tu saldo está por debajo de cero, porque se revirtió un pago o una compra se cobró tarde. No se puede gastar nada hasta que agregues más de {{amount}}.',
   balanceIsLow: 'El saldo de la familia está bajo',
   balanceIsLowText:
     'Por ahora no alcanza para todo tu límite, así que tu tarjeta podría ser rechazada hasta que {{name}} agregue dinero.',
   leftWhileFrozen: 'Queda de tu límite',
+  getHelp: 'Pedir ayuda',
 };
 
 export const activity = {
@@ -73,13 +74,52 @@ export const activity = {
   declines: {
     frozen: {
       word: 'congelada',
-      why: 'La tarjeta estaba congelada o cancelada. No se cobró nada.',
+      why: 'La tarjeta o la cuenta estaba congelada. Vuelve a funcionar al descongelarla.',
     },
-    limit: { word: 'límite', why: 'Superaba el límite mensual. No se cobró nada.' },
-    balance: { word: 'saldo', why: 'No había saldo suficiente. No se cobró nada.' },
+    limit: { word: 'límite', why: 'Superaba el límite mensual.' },
+    balance: {
+      word: 'saldo',
+      why: 'No había saldo suficiente. Inténtalo de nuevo cuando se agregue dinero.',
+    },
     network: {
       word: 'red de tarjetas',
-      why: 'La red de tarjetas la rechazó. No se cobró nada, así que puedes intentarlo de nuevo.',
+      why: 'La red de tarjetas la rechazó. Puedes intentarlo de nuevo.',
+    },
+    blocked: {
+      word: 'bloqueo',
+      why: 'Quien administra la cuenta bloqueó este tipo de gasto. Solo esa persona puede permitirlo.',
+    },
+    cash_limit: {
+      word: 'límite de efectivo',
+      why: 'Era más efectivo del que la tarjeta puede sacar en 24 horas. Prueba con menos, o mañana.',
+    },
+    cancelled: {
+      word: 'tarjeta anterior',
+      why: 'Esa tarjeta se reemplazó o canceló. Usa la nueva, y actualízala donde esté guardada.',
+    },
+    not_activated: {
+      word: 'sin activar',
+      why: 'La tarjeta física no está activada. Actívala en la app e inténtalo de nuevo.',
+    },
+    expired: {
+      word: 'vencida',
+      why: 'Esa tarjeta venció. Usa la nueva, o la nueva fecha de vencimiento de la app.',
+    },
+    wrong_pin: {
+      word: 'PIN incorrecto',
+      why: 'El PIN de 4 dígitos era incorrecto. Si se te olvidó, elige otro en la app.',
+    },
+    pin_blocked: {
+      word: 'PIN bloqueado',
+      why: 'El PIN se bloqueó por demasiados intentos fallidos. Desbloquéalo en la app.',
+    },
+    wrong_cvv: {
+      word: 'código incorrecto',
+      why: 'El código de seguridad de 3 dígitos era incorrecto. Revisa los datos e inténtalo de nuevo.',
+    },
+    wrong_expiry: {
+      word: 'fecha incorrecta',
+      why: 'La fecha de vencimiento era incorrecta. Revisa los datos e inténtalo de nuevo.',
     },
   },
   why: {
@@ -88,7 +128,7 @@ export const activity = {
     held: 'Este pago no está en tu saldo. Llegó por una red que no aceptamos, o necesita una revisión.',
     reversed: 'Este pago volvió al banco de quien lo envió, así que no está en tu saldo.',
     heldByBank: 'Este pago no está en tu saldo porque necesita una revisión.',
-    undone: 'De esto, {{cents, usd}} ya volvió al saldo.',
+    undone: '{{amount}} de esto volvieron al saldo.',
   },
 
   transaction: 'Movimiento',
@@ -112,7 +152,7 @@ export const activity = {
   undone: {
     not_charged: 'No se cobró',
     refunded: 'Reembolsado',
-    partly_refunded: '{{cents, usd}} reembolsados',
+    partly_refunded: '{{amount}} reembolsados',
   },
   change: 'Ajuste a una compra anterior',
   takenOut: 'Se retiró del saldo',
@@ -130,6 +170,10 @@ export const activity = {
   lateChargeWhy:
     'Este envío se entregó después de que lo reembolsamos, así que lo cobramos de nuevo, sin la comisión.',
   needsAnswer: 'Necesita tu respuesta',
+  seeWhy: 'Ábrelo para ver por qué.',
+  noMoneyMoved: 'No se cobró nada.',
+  surcharge: 'Incluye la comisión del cajero',
+  category: 'Tipo',
 };
 
 export const receive = {
@@ -307,4 +351,6 @@ export const jars = {
   outText: 'Vuelve al saldo, donde las tarjetas de tu familia pueden gastarlo.',
   takeOutPurpose: 'Sacar {{cents, usd}} de {{name}}',
   goalAmount: 'Meta',
+  setGoal: 'Fijar una meta',
+  fillByPlan: 'Llenarla cada mes o cada pago',
 };

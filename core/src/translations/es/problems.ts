@@ -80,4 +80,6 @@ export const problems = {
   message_too_long: 'Su banco lo recortaría. Usa menos caracteres.',
   message_not_carried: 'Con esta moneda no puede ir un mensaje.',
   jar_name_taken: 'Ya tienes una alcancía con este nombre.',
+  last4_wrong: 'Esos no son los últimos cuatro dígitos de esta tarjeta.',
+  not_less_than_charged: 'Escribe menos de lo que te cobraron.',
 };

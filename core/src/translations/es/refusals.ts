@@ -109,4 +109,6 @@ export const refusals = {
   plan_too_costly: 'Sumaba {{costCents, usd}}, más de los {{maxCents, usd}} que permitiste.',
   plan_needs_code:
     'Las normas europeas piden un código por mensaje para cada envío, así que no puede salir solo.',
+  approval_over:
+    'Esa compra ya tiene respuesta, o se acabó su tiempo. Revisa la página de la tienda antes de pagar otra vez.',
 };

@@ -100,8 +100,13 @@ export const plans = {
   skipRun: 'No se envía nada esa vez. El plan sigue después.',
   asksOnce: 'Esta vez espera tu confirmación. Después vuelve a enviarse solo.',
   skipPayQuestion: '¿Omitirlo en tu próximo pago?',
-  smallPay:
-    'Cualquier depósito de más de {{cents, usd}} envía todo el plan otra vez. Pon ese monto justo debajo de tu pago habitual.',
+  aboveHint:
+    'Cuenta cualquier depósito mayor, así que ponlo un poco por debajo de tu pago habitual.',
+  overMost: 'Hoy cuesta más de lo que permites, así que te esperaría en vez de enviarse solo.',
+  overMostShort: 'Cuesta más de lo que permites',
+  changeMost: 'Cambiar lo que permites',
+  insteadOf: 'Enviarlo ahora reemplaza el del {{day, day}}.',
+  goesOnceFunded: 'Se envía solo si el dinero llega antes de: {{until, moment}}.',
 };
 
 export const help = {
@@ -137,7 +142,7 @@ export const help = {
   received: 'Recibimos tu mensaje',
   deadline: 'Te responderemos a más tardar el {{day}}, aquí y por correo.',
   answer: 'Nuestra respuesta',
-  credited: 'Se sumaron {{cents, usd}} al saldo.',
+  credited: 'Se agregaron {{amount}} al saldo.',
   opened: 'Abierto',
   credit: 'Abono de soporte',
   somethingElse: 'Otra cosa',

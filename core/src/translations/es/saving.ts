@@ -14,8 +14,9 @@ export const rates = {
   added: 'Alerta agregada',
   alerts: 'Tus alertas',
   watching: 'Te avisamos cada vez que suba hasta aquí',
-  reached: 'Un dólar ya compra esto',
+  reached: 'Un dólar ya compra esto o más',
   delete: 'Eliminar la alerta de {{rate}}',
+  typeNear: 'Escribe un tipo de cambio cercano al de hoy, que es {{rate}}.',
 };
 
 export const overview = {
@@ -27,4 +28,7 @@ export const overview = {
   recent: 'Mes a mes',
   nothing: 'Nada en este mes',
   withoutFees: 'Este total no incluye comisiones. Un reembolso de abajo sí incluye la suya.',
+  byCategory: 'En qué se usaron las tarjetas',
+  byPerson: 'Lo que recibió cada persona',
+  inAll: '{{cents, usd}} en total',
 };

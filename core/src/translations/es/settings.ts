@@ -6,7 +6,7 @@ export const settings = {
   noBiometrics: 'No está disponible en este dispositivo, así que confirmas con tu PIN',
   biometricsPurpose: 'Activar rostro o huella',
   simpleView: 'Vista sencilla',
-  simpleViewText: 'Un número grande y tres botones',
+  simpleViewText: 'Letra grande, pocas palabras y sin dólares que convertir',
   profile: 'Perfil',
   language: 'Idioma',
   deviceLanguage: 'El de este dispositivo',

@@ -66,4 +66,5 @@ export const fees = {
   notOffered: 'N/A',
   sendInUs: 'Bawat padala sa bangko sa U.S.',
   sendIn: 'Bawat padala sa {{currency}}',
+  plasticCard: 'Bawat plastic card',
 };

@@ -23,8 +23,8 @@ export const card = {
   hidesSoon: 'Matatago ang mga ito pagkalipas ng 30 segundo.',
   setPin: 'I-set ang PIN',
   pinPurpose: 'I-set ang PIN ng card',
-  pinText: 'Pambayad sa tindahan ang apat na digit na ito. Iba ito sa PIN ng app.',
-  pinConfirm: 'Ngayon, ang 6-digit na PIN mo sa app, para ma-save ang sa card',
+  pinText: 'Para sa tindahan at ATM ang apat na numerong ito. Hindi ito ang PIN ng app.',
+  pinConfirm: 'Ilagay muna ang 6-digit PIN ng app. Pagkatapos, pipili ka ng PIN ng card.',
   pinSet: 'Na-set na ang PIN ng card',
   replace: 'Palitan',
   replaceLost: 'Palitan ang card',
@@ -42,6 +42,18 @@ export const card = {
     'Hindi ito maia-add ng device na ito para sa iyo.\n\n1. Buksan ang Apple Wallet o Google Wallet sa phone mo.\n2. Piliing mag-add ng debit card at ikaw ang maglalagay ng detalye.\n3. I-tap dito ang Ipakita ang detalye, at i-type o kopyahin ang mga ito.',
   orderFor: 'Kumuha ng card para sa: {{account}}',
   taxIdHint: 'May sariling check ang bangko ng card. Hindi namin ito itinatago.',
+  details: 'Detalye ng card',
+  page: {
+    newPin: 'Bagong 4-digit PIN',
+    save: 'I-save ang PIN',
+    refused: 'Hindi na-save ang PIN. Mag-type ng apat na numero, o isara ito at ulitin.',
+    failed: 'Hindi sumagot ang bangko ng card. Isara ito at subukan ulit.',
+  },
+  replaceNotPlastic:
+    'Hindi na gagana ang card sa app na ito, at may bago kang numero agad, nang libre. Kung ang plastic card ang nawawala, bumalik at buksan ang Plastic card.',
+  unblock: 'I-unblock ang PIN',
+  pinBlocked:
+    'Naka-block ang PIN ng card mo dahil sa maraming maling subok. Kung hindi ikaw iyon, i-freeze ang card.',
 };
 
 export const family = {
@@ -113,6 +125,15 @@ export const terms = {
   cannotSend: 'Hindi puwedeng magpadala',
   willHaveLeft: '{{name}}: {{left}} na lang ang matitira ngayong buwan.',
   extraGoes: 'Kapag ibinaba ang limit, mababawi rin ang {{extra}} na idinagdag mo.',
+  block: 'I-block sa mga card niya',
+  blocked: 'Naka-block',
+  nothing: 'Wala',
+  blockable: {
+    gambling: 'Sugal',
+    cash: 'Cash',
+    online: 'Pamimili online',
+    money_transfer: 'Padala at cash-in sa wallet',
+  },
 };
 
 export const invitation = {

@@ -1,5 +1,6 @@
 // Everyday Filipino, with the English words that people use for money.
 // Model-written, and not yet reviewed by a native speaker.
+export * from './cards';
 export * from './countries';
 export * from './everywhere';
 export * from './family';

@@ -139,7 +139,7 @@ export const notices = {
   },
   purchase_declined: {
     subject: 'Na-decline ang card mo sa {{merchant}}',
-    text: 'Hindi nabayaran ang {{amount, money}}. Buksan ito para makita kung bakit.',
+    text: 'Hindi nabayaran ang {{amount, money}}. {{why}}',
   },
   pin_changed: {
     subject: 'Napalitan ang PIN mo',
@@ -182,7 +182,7 @@ export const notices = {
     text: 'Puwede ka na ulit gumastos at magpadala.',
   },
   credit_taken_back: {
-    subject: 'Binawi namin ang credit na {{cents, usd}}',
+    subject: 'Binawi namin ang credit na {{amount, money}}',
     text: 'Bumalik na sa iyo ang bayad na pinalitan nito, kaya nadoble ito.',
   },
   deposit_held: {
@@ -340,5 +340,57 @@ export const notices = {
   rate_reached: {
     subject: '{{buys, rate}} na ang isang dolyar',
     text: 'Hiniling mong sabihan ka namin. Pabago-bago ang rate, kaya tingnan ang presyo bago magpadala.',
+  },
+  purchase_partly_paid: {
+    subject: '{{amount, money}} lang ang nabayaran sa {{merchant}}',
+    text: 'Iyon na lang ang kayang gastusin ng card mo. Sisingilin ng tindahan ang natitira sa ibang paraan.',
+  },
+  purchase_needs_approval: {
+    subject: 'Nagbabayad ka ba ng {{amount, money}} sa {{merchant}}?',
+    text: 'Buksan ang app sa loob ng ilang minuto para aprubahan o tanggihan ito.',
+  },
+  dispute_credited: {
+    subject: 'Ibinalik muna ang {{amount, money}} habang sinusuri namin',
+    text: 'Pansamantala ang credit na ito para sa {{merchant}}. Kung tama pala ang singil, sasabihan ka namin bago ito bawiin.',
+  },
+  dispute_won: {
+    subject: 'Nanalo ka sa reklamo mo sa {{merchant}}',
+    text: 'Nasa balance na ang {{amount, money}}, at hindi na ito babawiin.',
+  },
+  dispute_lost: {
+    subject: 'Mananatili ang singil sa {{merchant}}',
+    text: 'Hindi ito binawi ng card network. Sumulat sa kaso mo para makita ang pinagbatayan, o para may idagdag.',
+  },
+  dispute_credit_ends: {
+    subject: 'Mananatili ang singil sa {{merchant}}',
+    text: 'Babawiin namin ang pansamantalang {{amount, money}} sa {{day, day}}. Sumulat sa kaso mo para makita ang pinagbatayan, o para may idagdag.',
+  },
+  dispute_credit_ended: {
+    subject: 'Binawi na namin ang pansamantalang {{amount, money}}',
+    text: 'Mananatili ang singil sa {{merchant}}, gaya ng sinabi namin.',
+  },
+  plastic_ordered: {
+    subject: 'Nag-order ka ng plastic card',
+    text: 'Sasabihan ka namin kapag naipadala na. Kung hindi ikaw ito, palitan ang PIN mo at kontakin kami.',
+  },
+  plastic_shipped: {
+    subject: 'Parating na ang plastic card mo',
+    text: 'Pagdating nito, i-activate sa app.',
+  },
+  plastic_renewed: {
+    subject: 'May parating na bagong plastic card',
+    text: 'Malapit nang mag-expire ang sa iyo, kaya magpapadala kami ng bago sa address sa profile mo, nang libre. Pagdating nito, i-activate sa app.',
+  },
+  card_renewed: {
+    subject: 'May bagong expiry date ang card mo',
+    text: 'Pareho ang numero, pero bago ang petsa at security code. Palitan ang mga ito kung saan naka-save ang card.',
+  },
+  card_pin_blocked: {
+    subject: 'Naka-block ang PIN ng card mo',
+    text: 'Maraming beses itong na-type nang mali. I-unblock ito sa app. Kung hindi ikaw iyon, i-freeze ang card.',
+  },
+  plan_coming_costly: {
+    subject: 'Baka kailanganin ng plano mo ang OK mo sa {{day, day}}',
+    text: 'Sa rate ngayon, lampas sa pinayagan mo ang plano mo para kay {{name}}. Kusa lang itong maipapadala kung gaganda ang rate o magpapayag ka ng higit.',
   },
 };

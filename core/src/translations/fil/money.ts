@@ -21,11 +21,12 @@ export const home = {
   nothingSpent: 'Dito lalabas ang mga gastos mo',
   addMoney: 'Magdagdag ng pera',
   negative:
-    'Negative ang balance mo dahil may binawing bayad o may biling huli nang nasingil. Hindi makakagastos hanggang magdagdag ka ng higit sa {{cents, usd}}.',
+    'Negative ang balance mo dahil may binawing bayad o may biling huli nang nasingil. Hindi makakagastos hanggang magdagdag ka ng higit sa {{amount}}.',
   balanceIsLow: 'Mababa ang balance ng pamilya',
   balanceIsLowText:
     "Hindi nito kaya ang buong allowance mo ngayon, kaya baka ma-decline ang card mo hangga't hindi nagdadagdag ng pera si {{name}}.",
   leftWhileFrozen: 'Natitira sa limit mo',
+  getHelp: 'Humingi ng tulong',
 };
 
 export const activity = {
@@ -71,12 +72,54 @@ export const activity = {
   moneyBack: 'Refund',
   declined: 'Na-decline',
   declines: {
-    frozen: { word: 'naka-freeze', why: 'Naka-freeze o kanselado ang card. Walang nabawas.' },
-    limit: { word: 'limit', why: 'Lampas ito sa buwanang limit. Walang nabawas.' },
-    balance: { word: 'balance', why: 'Kulang ang balance. Walang nabawas.' },
+    frozen: {
+      word: 'naka-freeze',
+      why: 'Naka-freeze ang card o ang account. Gagana ulit ito kapag inalis ang freeze.',
+    },
+    limit: { word: 'limit', why: 'Lampas ito sa buwanang limit.' },
+    balance: {
+      word: 'balance',
+      why: 'Kulang ang balance. Subukan ulit kapag nadagdagan na ng pera.',
+    },
     network: {
       word: 'card network',
-      why: 'Tinanggihan ito ng card network. Walang nabawas, kaya ligtas na subukan ulit.',
+      why: 'Tinanggihan ito ng card network. Ligtas na subukan ulit.',
+    },
+    blocked: {
+      word: 'naka-block',
+      why: 'Naka-block ng may-ari ng account ang ganitong gastos. Siya lang ang puwedeng pumayag dito.',
+    },
+    cash_limit: {
+      word: 'limit sa cash',
+      why: 'Lampas ito sa cash na puwedeng kunin sa loob ng 24 oras. Subukan ang mas maliit, o bukas na.',
+    },
+    cancelled: {
+      word: 'lumang card',
+      why: 'Napalitan o kanselado na ang card na iyon. Gamitin ang bago, at palitan ito kung saan naka-save.',
+    },
+    not_activated: {
+      word: 'hindi pa aktibo',
+      why: 'Hindi pa aktibo ang plastic card. I-activate ito sa app, at subukan ulit.',
+    },
+    expired: {
+      word: 'expired',
+      why: 'Expired na ang card na iyon. Gamitin ang bagong card, o ang bagong expiry date sa app.',
+    },
+    wrong_pin: {
+      word: 'maling PIN',
+      why: 'Mali ang 4-digit PIN ng card. Kung nakalimutan, mag-set ng bago sa app.',
+    },
+    pin_blocked: {
+      word: 'naka-block ang PIN',
+      why: 'Naka-block ang PIN dahil sa maraming maling subok. I-unblock ito sa app.',
+    },
+    wrong_cvv: {
+      word: 'maling code',
+      why: 'Mali ang 3-digit security code. Tingnan ang detalye ng card, at subukan ulit.',
+    },
+    wrong_expiry: {
+      word: 'maling petsa',
+      why: 'Mali ang expiry date. Tingnan ang detalye ng card, at subukan ulit.',
     },
   },
   why: {
@@ -85,7 +128,7 @@ export const activity = {
     held: 'Wala sa balance mo ang bayad na ito. Dumaan ito sa network na hindi namin suportado, o kailangan pang suriin.',
     reversed: 'Bumalik sa bangko ng nagpadala ang bayad na ito, kaya wala ito sa balance mo.',
     heldByBank: 'Wala sa balance mo ang bayad na ito dahil kailangan pa itong suriin.',
-    undone: 'Naibalik na sa balance ang {{cents, usd}} nito.',
+    undone: 'Bumalik na sa balance ang {{amount}} nito.',
   },
 
   transaction: 'Transaksyon',
@@ -109,7 +152,7 @@ export const activity = {
   undone: {
     not_charged: 'Hindi siningil',
     refunded: 'Na-refund',
-    partly_refunded: 'Na-refund ang {{cents, usd}}',
+    partly_refunded: '{{amount}} ang na-refund',
   },
   change: 'Pagbabago sa naunang bili',
   takenOut: 'Inalis sa balance',
@@ -127,6 +170,10 @@ export const activity = {
   lateChargeWhy:
     'Naihatid ang padalang ito matapos namin itong i-refund, kaya siningil ulit namin ito, nang walang fee.',
   needsAnswer: 'Kailangan ng sagot mo',
+  seeWhy: 'Buksan ito para makita kung bakit.',
+  noMoneyMoved: 'Walang nabawas.',
+  surcharge: 'Kasama ang fee ng ATM',
+  category: 'Uri',
 };
 
 export const receive = {
@@ -214,7 +261,7 @@ export const rewards = {
 };
 
 export const bank = {
-  title: 'Magdagdag o mag-withdraw',
+  title: 'Cash in o out',
   add: 'Magdagdag mula sa bangko ko',
   addText: 'Libre. Mga 3 business day ang aabutin.',
   withdraw: 'Mag-withdraw',
@@ -308,4 +355,6 @@ export const jars = {
   outText: 'Babalik ito sa balance, kung saan magagastos ito ng mga card ng pamilya mo.',
   takeOutPurpose: 'Kumuha ng {{cents, usd}} sa {{name}}',
   goalAmount: 'Target',
+  setGoal: 'Magtakda ng goal',
+  fillByPlan: 'Lagyan tuwing buwan o sahod',
 };

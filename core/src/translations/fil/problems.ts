@@ -82,4 +82,6 @@ export const problems = {
   message_too_long: 'Puputulin ito ng bangko niya. Paikliin ito.',
   message_not_carried: 'Walang mensaheng maisasama sa currency na ito.',
   jar_name_taken: 'May alkansya ka nang ganito ang pangalan.',
+  last4_wrong: 'Hindi iyan ang huling apat na numero ng card na ito.',
+  not_less_than_charged: 'Mag-type ng mas mababa sa siningil sa iyo.',
 };

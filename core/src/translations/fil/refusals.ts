@@ -114,4 +114,6 @@ export const refusals = {
   plan_too_costly: 'Umabot ito sa {{costCents, usd}}, lampas sa {{maxCents, usd}} na pinayagan mo.',
   plan_needs_code:
     'Humihingi ng code sa text ang mga patakaran sa Europa sa bawat padala, kaya hindi ito kusang maipapadala.',
+  approval_over:
+    'Nasagot na ang pagbiling iyon, o naubos na ang oras. Tingnan ang page ng tindahan bago magbayad ulit.',
 };

@@ -103,8 +103,14 @@ export const plans = {
   skipRun: 'Walang ipapadala para dito. Magpapatuloy ang plano pagkatapos.',
   asksOnce: 'Hihintayin nito ang kumpirmasyon mo ngayon. Pagkatapos, kusa na ulit itong ipapadala.',
   skipPayQuestion: 'Laktawan sa susunod mong sahod?',
-  smallPay:
-    'Ipapadala ulit ang buong plano sa anumang depositong higit sa {{cents, usd}}. Itakda ito nang mas mababa lang nang kaunti sa karaniwan mong sahod.',
+  aboveHint:
+    'Bilang ang kahit anong deposito na higit dito, kaya itakda ito nang medyo mababa sa karaniwan mong sahod.',
+  overMost:
+    'Lampas ito ngayon sa pinayagan mo, kaya hihintayin ka nito sa halip na kusang maipadala.',
+  overMostShort: 'Lampas sa pinayagan mo',
+  changeMost: 'Baguhin ang pinapayagan mo',
+  insteadOf: 'Kapag ipinadala ngayon, ito na ang para sa {{day, day}}.',
+  goesOnceFunded: 'Kusa itong maipapadala kung darating ang pera bago ang {{until, moment}}.',
 };
 
 export const help = {
@@ -141,7 +147,7 @@ export const help = {
   received: 'Natanggap namin ang mensahe mo',
   deadline: 'Sasagot kami nang hindi lalampas sa {{day}}, dito at sa email.',
   answer: 'Sagot namin',
-  credited: 'Naidagdag sa balance ang {{cents, usd}}.',
+  credited: 'Naidagdag sa balance ang {{amount}}.',
   opened: 'Binuksan',
   credit: 'Credit mula sa support',
   somethingElse: 'Iba pa',

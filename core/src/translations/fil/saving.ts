@@ -15,8 +15,9 @@ export const rates = {
   added: 'Naidagdag ang alert',
   alerts: 'Mga alert mo',
   watching: 'Sasabihan ka namin tuwing aabot ito rito',
-  reached: 'Abot na ito ng isang dolyar ngayon',
+  reached: 'Ganito na o higit pa ang palit ng dolyar',
   delete: 'Burahin ang alert para sa {{rate}}',
+  typeNear: 'Mag-type ng rate na malapit sa ngayon, na {{rate}}.',
 };
 
 export const overview = {
@@ -29,4 +30,7 @@ export const overview = {
   recent: 'Buwan-buwan',
   nothing: 'Wala sa buwang ito',
   withoutFees: 'Hindi kasama ang mga fee sa kabuuang ito. Kasama ang fee sa refund sa ibaba.',
+  byCategory: 'Saan ginamit ang mga card',
+  byPerson: 'Ang napunta sa bawat tao',
+  inAll: '{{cents, usd}} lahat',
 };

@@ -6,7 +6,7 @@ export const settings = {
   noBiometrics: 'Wala nito sa device na ito, kaya PIN ang pang-confirm mo',
   biometricsPurpose: 'I-on ang mukha o fingerprint',
   simpleView: 'Simpleng view',
-  simpleViewText: 'Isang malaking numero at tatlong button',
+  simpleViewText: 'Malalaking letra, kaunting salita, at walang dolyar na iko-convert',
   profile: 'Profile',
   language: 'Wika',
   deviceLanguage: 'Kapareho ng device',

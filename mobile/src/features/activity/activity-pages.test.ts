@@ -16,6 +16,7 @@ const row = (id: string, more?: Partial<Transaction>): Transaction => ({
   originalCurrency: null,
   counterparty: '',
   declineReason: null,
+  category: null,
   memberName: null,
   occurredAt: '',
   transfer: null,

@@ -2,6 +2,7 @@ import { isReversed, internalCounterpartyName, type Transaction } from '@family/
 import type { TFunction } from 'i18next';
 import type { IconName } from '../../ui/icon';
 import type { Tone } from '../../ui/theme';
+import { categoryIcons } from './category-icons';
 
 interface Description {
   icon: IconName;
@@ -15,7 +16,11 @@ interface Description {
   undone?: boolean;
 }
 
-export function describeTransaction(t: TFunction, row: Transaction): Description {
+export function describeTransaction(
+  t: TFunction,
+  row: Transaction,
+  money: (cents: number) => string,
+): Description {
   // Someone whose data was erased has no name.
   const description = describeByKind(
     t,
@@ -28,7 +33,7 @@ export function describeTransaction(t: TFunction, row: Transaction): Description
     ...description,
     notes: saysSoAlready
       ? description.notes
-      : [...description.notes, t(`activity.undone.${how}`, { cents })],
+      : [...description.notes, t(`activity.undone.${how}`, { amount: money(cents) })],
     undone: how !== 'partly_refunded',
   };
 }
@@ -36,6 +41,13 @@ export function describeTransaction(t: TFunction, row: Transaction): Description
 function describeByKind(t: TFunction, transaction: Transaction): Description {
   const { rail, transfer, original } = transaction;
   const title = internalCounterpartyName(t, transaction) ?? '';
+  if (rail === 'card' && title)
+    return {
+      icon: 'fee',
+      tone: 'brand',
+      title,
+      notes: [t(transaction.amountCents < 0 ? 'statement.types.fee' : 'activity.moneyBack')],
+    };
   if (rail === 'card') return describePurchase(t, transaction);
   if (rail === 'rewards')
     return { icon: 'rewards', tone: 'good', title, notes: [t('rewards.title')] };
@@ -137,7 +149,7 @@ function describeDeposit(
 
 function describePurchase(
   t: TFunction,
-  { type, state, counterparty, memberName, declineReason, original }: Transaction,
+  { type, state, counterparty, memberName, declineReason, original, category }: Transaction,
 ): Description {
   const title = counterparty || t('activity.unknownMerchant');
   const card = memberName ? t('activity.cardOf', { name: memberName }) : t('card.title');
@@ -153,5 +165,5 @@ function describePurchase(
     return { icon: 'undo', tone: 'good', title, notes: [card, t('activity.moneyBack')] };
   if (original) return { icon: 'edit', tone: 'brand', title, notes: [card, t('activity.change')] };
   const notes = state === 'pending' ? [card, t('activity.depositStates.pending')] : [card];
-  return { icon: 'purchase', tone: 'brand', title, notes };
+  return { icon: categoryIcons[category ?? 'other'], tone: 'brand', title, notes };
 }

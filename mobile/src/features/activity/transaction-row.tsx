@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../ui/format';
 import { ListRow } from '../../ui/list-row';
 import { Caption, Text } from '../../ui/text';
-import { useMembership } from '../membership/use-account';
 import { describeTransaction } from './describe-transaction';
+import { useShownAmount } from './use-shown-amount';
 
 /** Set `dated` in a list that has no day headings, so that the row shows its own date. */
 export function TransactionRow({
@@ -18,23 +18,14 @@ export function TransactionRow({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, refId, type, state, amountCents, originalMinor, originalCurrency, occurredAt } =
-    transaction;
-  const { icon, tone, title, notes, struck, undone } = describeTransaction(t, transaction);
+  const { id, refId, type, state, amountCents, occurredAt } = transaction;
+  const { amount, original, money } = useShownAmount(transaction);
+  const { icon, tone, title, notes, struck, undone } = describeTransaction(t, transaction, money);
   const when =
     dated && notes.length <= 1
       ? [(isToday(occurredAt) ? format.time : format.day)(occurredAt)]
       : [];
   const isTransfer = type === 'send' && transaction.transfer !== null;
-  const original =
-    originalMinor !== null && originalCurrency
-      ? format.money(originalMinor, originalCurrency)
-      : undefined;
-  // In the simple view, a purchase leads with the price that the member saw in the shop.
-  const leadsWithPrice = useMembership()?.simpleView && type === 'card' && original;
-  const [first, second] = leadsWithPrice
-    ? [original, format.money(-amountCents)]
-    : [format.signed(amountCents), original];
   const postedColour = amountCents > 0 ? 'good' : 'text';
 
   return (
@@ -52,9 +43,9 @@ export function TransactionRow({
             struck={struck}
             colour={state === 'posted' && !undone ? postedColour : 'soft'}
           >
-            {first}
+            {amount}
           </Text>
-          {second && <Caption figures>{second}</Caption>}
+          {original && <Caption figures>{original}</Caption>}
         </>
       }
     />

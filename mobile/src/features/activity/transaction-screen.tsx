@@ -20,15 +20,19 @@ import { LinkRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Timeline, type Step } from '../../ui/timeline';
+import { DisputeNotice } from '../cases/dispute-notice';
 import { ReportProblem, SupportNotice } from '../cases/support-links';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
 import { DepositReceiptButton } from '../documents/deposit-receipt-button';
-import { useMay } from '../membership/use-account';
+import { useMay, useMembership } from '../membership/use-account';
+import { useOwnCurrency, useOwnMoney } from '../membership/use-own-currency';
 import { WalletDeclarationForm } from '../receiving/wallet-declaration';
 import { DebitNotice } from './debit-notice';
+import { DeclineNotice } from './decline-notice';
 import { describeTransaction } from './describe-transaction';
 import { useListedTransaction } from './use-activity';
+import { useShownAmount } from './use-shown-amount';
 
 export function TransactionScreen() {
   const { t } = useTranslation();
@@ -72,13 +76,14 @@ type Known = Transaction & Partial<TransactionDetail>;
 function Detail({ transaction }: { transaction: Known }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, amountCents, state, rail, depositState, declineReason, original, caseId } =
-    transaction;
-  const { icon, tone, title, notes, struck } = describeTransaction(t, transaction);
+  const { id, state, rail, depositState, original, caseId } = transaction;
+  const { amount, money } = useShownAmount(transaction);
+  const { icon, tone, title, notes, struck } = describeTransaction(t, transaction, money);
+  const isSimple = useMembership()?.simpleView;
   const needs = useMay('manage') && transaction.depositNeeds;
   return (
     <>
-      <Headline icon={icon} tone={tone} amount={format.signed(amountCents)} struck={struck}>
+      <Headline icon={icon} tone={tone} amount={amount} struck={struck}>
         {[title, ...notes].join(' · ')}
       </Headline>
       {needs && <WalletDeclarationForm id={transaction.refId} needs={needs} />}
@@ -93,17 +98,20 @@ function Detail({ transaction }: { transaction: Known }) {
       {rail !== 'bank_debit' && (depositState === 'pending' || depositState === 'reversed') && (
         <Notice>{t(`activity.why.${depositState}`)}</Notice>
       )}
-      {transaction.undone && (
+      {transaction.undone && !transaction.dispute?.creditedCents && (
         <Notice tone="good" icon="check">
-          {t('activity.why.undone', { cents: transaction.undone.cents })}
+          {t('activity.why.undone', { amount: money(transaction.undone.cents) })}
         </Notice>
       )}
-      {declineReason && <Notice>{t(`activity.declines.${declineReason}.why`)}</Notice>}
+      <DeclineNotice transaction={transaction} />
+      {transaction.dispute && <DisputeNotice dispute={transaction.dispute} money={money} />}
       {rail === 'correction' && (
         <Notice>{t(original ? 'activity.lateChargeWhy' : 'activity.correctionWhy')}</Notice>
       )}
-      {rail === 'card' && state === 'pending' && <Notice>{t('activity.why.hold')}</Notice>}
-      <Timeline steps={stepsOf(t, transaction)} />
+      {rail === 'card' && state === 'pending' && !isSimple && (
+        <Notice>{t('activity.why.hold')}</Notice>
+      )}
+      {!isSimple && <Timeline steps={stepsOf(t, transaction)} />}
       <Facts transaction={transaction} title={title} />
       <CardList>
         {original && !transaction.transfer && (
@@ -138,6 +146,9 @@ function Facts({ transaction, title }: { transaction: Known; title: string }) {
     depositState,
     occurredAt,
   } = transaction;
+  const { category, surchargeCents } = transaction;
+  const showsDollars = !useOwnCurrency();
+  const money = useOwnMoney();
   const isPurchase = transaction.rail === 'card';
   const otherParty = isPurchase ? 'activity.merchant' : 'transfer.recipient';
   return (
@@ -155,7 +166,15 @@ function Facts({ transaction, title }: { transaction: Known; title: string }) {
         />
       )}
       {depositState && <Fact label={t('receive.fee')} value={t('receive.free')} />}
-      <Fact strong label={t('activity.inDollars')} value={format.money(Math.abs(amountCents))} />
+      {surchargeCents ? (
+        <Fact label={t('activity.surcharge')} value={money(surchargeCents)} />
+      ) : null}
+      {showsDollars && (
+        <Fact strong label={t('activity.inDollars')} value={format.money(Math.abs(amountCents))} />
+      )}
+      {category && category !== 'other' && (
+        <Fact label={t('activity.category')} value={t(`categories.${category}`)} />
+      )}
       {deposit?.network ? (
         <Fact label={t('receive.fields.network')} value={deposit.network} />
       ) : null}

@@ -20,7 +20,7 @@ export interface Filter {
   userId?: string;
   search?: string;
   /** A figure of the overview, and its month. */
-  behind?: Pick<TransactionQuery, 'flow' | 'relative' | 'from' | 'before'>;
+  behind?: Pick<TransactionQuery, 'flow' | 'relative' | 'category' | 'from' | 'before'>;
 }
 
 /** The first rows of Activity. It shares Activity's query, so Home caches that for offline. */

@@ -17,7 +17,7 @@ export function AskScreen() {
   const { t } = useTranslation();
   const api = useApi();
   const accountId = useAccountId();
-  const name = useMembership()?.ownerName ?? '';
+  const { ownerName: name = '', simpleView: isSimple } = useMembership() ?? {};
   const amount = useStatedAmount(useAccount().query.data?.spending.local?.currency ?? null);
   const [reason, setReason] = useState('');
   const guard = useUnsavedChangesGuard([amount.text, reason]);
@@ -42,7 +42,11 @@ export function AskScreen() {
       <Text colour="soft">{t('ask.text', { name })}</Text>
       <StatedAmountField
         label={t('ask.amount')}
-        amount={{ ...amount, problem: amount.problem ?? problems.minor }}
+        amount={{
+          ...amount,
+          local: isSimple ? null : amount.local,
+          problem: amount.problem ?? problems.minor,
+        }}
       />
       <TextField
         label={t('ask.reason')}

@@ -2,13 +2,15 @@ import { remainingLimitCents, remainingLimitMinor, type Spending } from '@family
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../ui/format';
 import { Caption } from '../../ui/text';
+import { useOwnCurrency } from '../membership/use-own-currency';
 
-/** A month's limit and spending, in the currency that the limit was stated in. */
+/** A month's limit and spending, in the currency that the limit was stated in, or in the simple view, the member's own. */
 export function useAllowanceInWords({ local, monthlyLimit, limitCents, spentCents }: Spending) {
   const { money } = useFormat();
-  if (local && local.limitMinor !== null && monthlyLimit?.currency === local.currency)
+  const currency = useOwnCurrency()?.currency ?? monthlyLimit?.currency;
+  if (local && currency === local.currency)
     return {
-      limit: money(local.limitMinor, local.currency),
+      limit: local.limitMinor === null ? undefined : money(local.limitMinor, local.currency),
       spent: money(local.spentMinor, local.currency),
     };
   return { limit: limitCents === null ? undefined : money(limitCents), spent: money(spentCents) };

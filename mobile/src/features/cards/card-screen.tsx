@@ -1,10 +1,11 @@
-import type { Card, Spending } from '@family/core';
+import type { Card, PlasticCard, Spending } from '@family/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
 import { Card as Panel, CardList, Row } from '../../ui/layout';
+import { LinkRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { PaymentCard } from '../../ui/payment-card';
 import { Spinner } from '../../ui/placeholders';
@@ -19,6 +20,7 @@ import { AccountTab } from '../membership/account-tab';
 import { useAccount, useMembership } from '../membership/use-account';
 import { AddToWallet } from './add-to-wallet';
 import { CardActions } from './card-actions';
+import { BlockedPinNotice } from './card-notices';
 import { FreezeRow } from './freeze-row';
 import { useCardOrder } from './use-card-order';
 
@@ -40,7 +42,7 @@ function OwnCard() {
     <TabScreen top={<TabTitle>{t('card.title')}</TabTitle>}>
       <OfflineNotice updatedAt={query.dataUpdatedAt} />
       <Loaded query={query}>
-        {({ spending, spending: { card } }) => (
+        {({ spending, spending: { card, plastic } }) => (
           <>
             <Picture card={card} />
             <PayingAccount />
@@ -48,9 +50,12 @@ function OwnCard() {
             {card?.state === 'ordered' && <Spinner>{t('card.beingMade')}</Spinner>}
             {card?.last4 && (
               <>
-                <CardActions key={card.id} card={card} />
+                <CardActions key={card.id} card={card} plastic={plastic} />
+                <BlockedPinNotice card={plastic} />
+                <BlockedPinNotice card={card} />
                 <CardList>
                   <FreezeRow card={card} />
+                  <PlasticRow plastic={plastic} />
                 </CardList>
                 <MonthlyLimit spending={spending} />
                 <AddToWallet card={card} last4={card.last4} />
@@ -73,6 +78,30 @@ function Picture({ card }: { card: Card | null }) {
       caption={t('card.kind')}
       label={last4 ? t('card.endingIn', { last4 }) : t('card.kind')}
       statusLabel={card?.state === 'frozen' ? t('card.frozen') : undefined}
+    />
+  );
+}
+
+function PlasticRow({ plastic }: { plastic: PlasticCard | null }) {
+  const { t } = useTranslation();
+  if (!plastic)
+    return (
+      <LinkRow
+        to="/plastic/order"
+        badge={{ icon: 'cash' }}
+        title={t('plastic.get')}
+        subtitle={t('plastic.pitch')}
+      />
+    );
+  const { delivery, last4 } = plastic;
+  return (
+    <LinkRow
+      to="/plastic"
+      badge={{ icon: 'cash' }}
+      title={t('plastic.title')}
+      subtitle={
+        delivery ? t(`plastic.deliveries.${delivery}`) : t('card.endingIn', { last4: last4 ?? '' })
+      }
     />
   );
 }
@@ -122,6 +151,12 @@ function MonthlyLimit({
           />
         )}
       </Row>
+      {spending.blockedCategories.length > 0 && (
+        <Fact
+          label={t('terms.blocked')}
+          value={spending.blockedCategories.map((kind) => t(`terms.blockable.${kind}`)).join(', ')}
+        />
+      )}
       {membership?.role === 'member' && spending.balanceIsLow && (
         <Notice title={t('home.balanceIsLow')}>
           {t('home.balanceIsLowText', { name: membership.ownerName })}

@@ -17,7 +17,9 @@ import { Screen } from '../../ui/screen';
 import { Heading } from '../../ui/text';
 import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { WriteButton } from '../connection/notices';
+import { useOwnMoney } from '../membership/use-own-currency';
 import { nameOfCaseKind } from './case-row';
+import { DisputeNotice } from './dispute-notice';
 
 export function CaseScreen() {
   const { t } = useTranslation();
@@ -44,7 +46,10 @@ function Conversation({ helpCase }: { helpCase: Case }) {
     dueOn,
     creditCents,
     cancelledTransfer,
+    dispute,
   } = helpCase;
+  const money = useOwnMoney();
+  const supportCents = creditCents - (dispute?.creditedCents ?? 0);
   const { control, write, submit } = useReply(helpCase.id);
 
   return (
@@ -62,9 +67,10 @@ function Conversation({ helpCase }: { helpCase: Case }) {
           {t('help.deadline', { day: format.calendarDay(dueOn) })}
         </Notice>
       )}
-      {creditCents > 0 && (
+      {dispute && <DisputeNotice dispute={dispute} />}
+      {supportCents > 0 && (
         <Notice tone="good" icon="check">
-          {t('help.credited', { cents: creditCents })}
+          {t('help.credited', { amount: money(supportCents) })}
         </Notice>
       )}
       <Card>
@@ -72,7 +78,7 @@ function Conversation({ helpCase }: { helpCase: Case }) {
         {amountCents !== null && (
           <Fact
             label={counterparty || t('activity.transaction')}
-            value={format.signed(amountCents)}
+            value={(amountCents > 0 ? '+' : '') + money(amountCents)}
           />
         )}
         <Fact label={t('help.opened')} value={format.date(openedAt)} />

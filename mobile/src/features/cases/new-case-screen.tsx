@@ -1,6 +1,7 @@
 import {
   caseFields,
   caseKindsFor,
+  isDisputed,
   reportDaysFor,
   type CaseRequest,
   type Transaction,
@@ -26,6 +27,7 @@ import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { WriteButton } from '../connection/notices';
 import { useMay, useMembership } from '../membership/use-account';
 import { nameOfCaseKind } from './case-row';
+import { useOvercharge } from './use-overcharge';
 
 /** `rowOf` renders the transaction that is being reported. */
 export function NewCaseScreen({ rowOf }: { rowOf: (transaction: Transaction) => ReactNode }) {
@@ -97,8 +99,19 @@ function CaseForm({
   const cancels =
     (useMay('manage') || isOwn) && kind === 'stop' && subject?.transfer?.state === 'pending';
 
+  const overcharge = useOvercharge(
+    subject && kind === 'wrong_amount' && isDisputed(subject, kind) ? subject : null,
+  );
+
   const open = useWrite(async (fields: Pick<CaseRequest, 'kind' | 'message'>) => {
-    const opened = await api.cases.open.call({ ...fields, accountId, transactionId: subject?.id });
+    const disputedCents = overcharge.read();
+    if (disputedCents === null) return;
+    const opened = await api.cases.open.call({
+      ...fields,
+      accountId,
+      transactionId: subject?.id,
+      disputedCents,
+    });
     draft.clear();
     router.replace(`/help/${opened.id}`);
   });
@@ -128,6 +141,7 @@ function CaseForm({
           }))}
         />
       )}
+      {overcharge.field}
       {(kind === 'not_mine' || kind === 'stop') && (
         <Notice>{t(`help.advice.${cancels ? 'cancels' : kind}`)}</Notice>
       )}

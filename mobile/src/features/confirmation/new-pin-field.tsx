@@ -1,22 +1,16 @@
-import { describeProblem, parseCardPin, parseNewPin, type FieldProblem } from '@family/core';
+import { describeProblem, parseNewPin, type FieldProblem } from '@family/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DigitsField } from '../../ui/digits-field';
 
-export function NewPinField({
-  forCard,
-  onChosen,
-}: {
-  forCard?: boolean;
-  onChosen: (pin: string) => void;
-}) {
+export function NewPinField({ onChosen }: { onChosen: (pin: string) => void }) {
   const { t } = useTranslation();
-  const length = forCard ? 4 : 6;
+
   const [first, setFirst] = useState<string>();
   const [problem, setProblem] = useState<FieldProblem>();
 
   function choose(pin: string) {
-    const parsed = forCard ? parseCardPin(pin) : parseNewPin(pin);
+    const parsed = parseNewPin(pin);
     if (parsed.ok) setFirst(pin);
     else setProblem(parsed.reason);
   }
@@ -30,9 +24,9 @@ export function NewPinField({
   return (
     <DigitsField
       secret
-      length={length}
+
       hint={first && t('confirmation.repeatHint')}
-      label={t(first ? 'confirmation.repeatPin' : 'confirmation.newPin', { length })}
+      label={t(first ? 'confirmation.repeatPin' : 'confirmation.newPin', { length: 6 })}
       error={problem && describeProblem(t, problem)}
       onEdit={() => setProblem(undefined)}
       onComplete={first ? repeat : choose}

@@ -12,11 +12,15 @@ import { useFormat } from '../../ui/format';
 export function useDescribeTerms() {
   const { t } = useTranslation();
   const { money } = useFormat();
-  return ({ monthlyLimit, canSend, visibility }: MemberTerms, which: (keyof MemberTerms)[]) => {
+  return (
+    { monthlyLimit, canSend, visibility, blockedCategories = [] }: MemberTerms,
+    which: (keyof MemberTerms)[],
+  ) => {
     const lines = {
       monthlyLimit: monthlyLimit
         ? `${t('terms.limit')}: ${money(monthlyLimit.minor, monthlyLimit.currency)}`
         : t('terms.unlimited'),
+      blockedCategories: `${t('terms.blocked')}: ${blockedCategories.map((kind) => t(`terms.blockable.${kind}`)).join(', ') || t('terms.nothing')}`,
       canSend: t(canSend ? 'terms.canSend' : 'terms.cannotSend'),
       visibility: `${t('terms.sees')}: ${t(`terms.visibilities.${visibility}`)}`,
     };

@@ -6,11 +6,13 @@ import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { TextField } from '../../ui/field';
 import { CardList } from '../../ui/layout';
+import { ToggleRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { useEdits } from '../../ui/use-edits';
+import { GiveExtraButton } from '../allowances/give-extra';
 import { FreezeRow } from '../cards/freeze-row';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
@@ -21,7 +23,7 @@ import { useMay } from '../membership/use-account';
 import { useMembers } from '../membership/use-members';
 import { useDescribeLowering, useDescribeTerms } from './describe-terms';
 import { MemberCard } from './member-card';
-import { LimitFields, PermissionFields, useTermsDraft } from './terms-fields';
+import { BlockFields, LimitFields, PermissionFields, useTermsDraft } from './terms-fields';
 
 export function MemberScreen() {
   const { t } = useTranslation();
@@ -41,10 +43,10 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
   const confirm = useConfirm();
   const draft = useTermsDraft(member.country, spending);
   const {
-    values: { nickname },
+    values: { nickname, simpleView },
     edits,
     edit,
-  } = useEdits({ nickname: member.nickname ?? '' });
+  } = useEdits({ nickname: member.nickname ?? '', simpleView: spending.simpleView });
   const guard = useUnsavedChangesGuard([draft.edits, edits]);
   const describeTerms = useDescribeTerms();
   const lowering = useDescribeLowering(
@@ -58,7 +60,13 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
   }
 
   const save = useWrite(async (terms: MemberTerms) => {
-    const change = { ...terms, nickname, id: member.id, version: spending.version };
+    const change = {
+      ...terms,
+      nickname,
+      simpleView: edits.simpleView,
+      id: member.id,
+      version: spending.version,
+    };
     const widened = widenedTerms(spending, terms);
     const purpose = `${t('family.widenPurpose', { name: member.name })}\n${describeTerms(terms, widened)}`;
     const saved =
@@ -89,6 +97,9 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
     >
       <MemberCard member={member} />
       {member.state === 'invited' && <Resend member={member} />}
+      {member.role === 'member' && member.verified && spending.monthlyLimit && (
+        <GiveExtraButton member={member} />
+      )}
       {spending.card && (
         <CardList>
           <FreezeRow card={spending.card} />
@@ -98,6 +109,16 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
       {member.role === 'member' && (
         <>
           <PermissionFields draft={draft} />
+          <CardList>
+            <ToggleRow
+              badge={{ icon: 'simple' }}
+              title={t('settings.simpleView')}
+              subtitle={t('settings.simpleViewText')}
+              on={simpleView}
+              onChange={(on) => edit({ simpleView: on })}
+            />
+          </CardList>
+          <BlockFields draft={draft} />
           <TextField
             label={t('recipients.nickname')}
             value={nickname}

@@ -1,10 +1,11 @@
-import { localCurrencyOf, visibilities, type MemberTerms } from '@family/core';
+import { blockableCategories, localCurrencyOf, visibilities, type MemberTerms } from '@family/core';
 import { useTranslation } from 'react-i18next';
 import { Checkbox } from '../../ui/checkbox';
-import { CardList } from '../../ui/layout';
+import { CardList, Column } from '../../ui/layout';
 import { ToggleRow } from '../../ui/list-row';
 import { SelectField } from '../../ui/select';
 import { StatedAmountField, useStatedAmount } from '../../ui/stated-amount-field';
+import { Heading } from '../../ui/text';
 import { useEdits } from '../../ui/use-edits';
 
 /** The form state for a member's limit and permissions. A new member gets the defaults. */
@@ -18,6 +19,7 @@ export function useTermsDraft(country: string | undefined, saved?: MemberTerms) 
     unlimited: saved?.monthlyLimit === null,
     canSend: saved?.canSend ?? false,
     visibility: saved?.visibility ?? 'balance',
+    blockedCategories: saved?.blockedCategories ?? [],
   });
   return {
     ...choices,
@@ -68,5 +70,26 @@ export function PermissionFields({ draft: { canSend, visibility, choose } }: Pro
         />
       </CardList>
     </>
+  );
+}
+
+export function BlockFields({ draft: { blockedCategories: blocked, choose } }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="none">
+      <Heading>{t('terms.block')}</Heading>
+      {blockableCategories.map((kind) => (
+        <Checkbox
+          key={kind}
+          label={t(`terms.blockable.${kind}`)}
+          on={blocked.includes(kind)}
+          onChange={(on) =>
+            choose({
+              blockedCategories: on ? [...blocked, kind] : blocked.filter((each) => each !== kind),
+            })
+          }
+        />
+      ))}
+    </Column>
   );
 }

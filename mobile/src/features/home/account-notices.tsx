@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { Notice } from '../../ui/notice';
 import { LimitRequests } from '../allowances/limit-requests';
+import { BlockedPinNotice, PurchaseApprovals, ShippedCardNotice } from '../cards/card-notices';
 import { SupportNotice } from '../cases/support-links';
 import { OfflineNotice } from '../connection/notices';
 import { NegativeBalanceNotice } from '../jars/home-parts';
@@ -19,10 +20,11 @@ export function AccountNotices() {
   const { query, balanceCents = 0 } = useAccount();
   const isMember = useMembership()?.role === 'member';
   const { hasNewAgreements, needsPartnerLogin } = useMe();
-  const card = query.data?.spending.card;
+  const { card, plastic } = query.data?.spending ?? {};
   return (
     <>
       <OfflineNotice updatedAt={query.dataUpdatedAt} />
+      <PurchaseApprovals />
       {query.data?.status === 'frozen' && (
         <SupportNotice kind="frozen_account">{t('refusals.account_frozen')}</SupportNotice>
       )}
@@ -41,6 +43,8 @@ export function AccountNotices() {
           {t('card.noneYet')}
         </Notice>
       )}
+      <BlockedPinNotice card={plastic} />
+      <ShippedCardNotice plastic={plastic} />
       <FoundSendNotice />
       <ChallengeNotices />
       <UnconfirmedContactNotice />

@@ -8,11 +8,12 @@ import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress';
 import { Caption, Text } from '../../ui/text';
 import { useAccount, useMembership } from '../membership/use-account';
+import { useOwnMoney } from '../membership/use-own-currency';
 
 /** The large figure on Home: what a member with a limit can spend, or otherwise the balance. */
 export function MainFigure() {
   const { t } = useTranslation();
-  const format = useFormat();
+  const money = useOwnMoney();
   const { query, balanceCents } = useAccount();
   const spending = query.data?.spending;
   const role = useMembership()?.role;
@@ -35,7 +36,7 @@ export function MainFigure() {
           />
         )}
       </Row>
-      <HeroAmount>{cents === undefined ? '…' : format.money(cents)}</HeroAmount>
+      <HeroAmount>{cents === undefined ? '…' : money(cents)}</HeroAmount>
     </Column>
   );
 }
@@ -74,11 +75,11 @@ function AllowanceFigure({ account: { spending, status } }: { account: Account }
     <>
       <Column gap="none" accessible>
         <Text kind={kind} colour="onHeroSoft">
-          {t(status !== 'active' || card?.state === 'frozen' ? 'home.leftWhileFrozen' : canSpend)}
+          {t(status !== 'active' || card?.state !== 'active' ? 'home.leftWhileFrozen' : canSpend)}
         </Text>
         <HeroAmount giant={simpleView}>{amount}</HeroAmount>
         <Text kind={kind} colour="onHeroSoft">
-          {t(local ? 'home.untilWithDollars' : 'home.until', until)}
+          {t(local && !simpleView ? 'home.untilWithDollars' : 'home.until', until)}
         </Text>
       </Column>
       <ProgressBar onHero done={spendableCents} of={limitCents ?? spendableCents} />

@@ -1,8 +1,12 @@
+import type { Transaction } from '@family/core';
+import { differenceInHours } from 'date-fns';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { BigAction } from '../../ui/action-tiles';
 import { CardList } from '../../ui/layout';
 import { Heading } from '../../ui/text';
+import { usePolledValue } from '../../ui/use-polled-value';
+import { DeclineNotice } from '../activity/decline-notice';
 import { TransactionRow } from '../activity/transaction-row';
 import { useActivity } from '../activity/use-activity';
 import { useMayAskForMore } from '../membership/use-account';
@@ -12,13 +16,15 @@ import { MainFigure } from './main-figure';
 
 export function SimpleHome() {
   const { t } = useTranslation();
-  const last = useActivity({}).data?.pages[0]?.items.find(
+  const rows = useActivity({}).data?.pages[0]?.items ?? [];
+  const last = rows.find(
     ({ type, state, original, undone }) =>
       type === 'card' && state !== 'declined' && !original && undone?.how !== 'not_charged',
   );
   return (
     <HomeFrame hero={<MainFigure />}>
       <AccountNotices />
+      {rows[0] && <RecentDecline transaction={rows[0]} />}
       <BigAction icon="card" label={t('home.myCard')} onPress={() => router.navigate('/card')} />
       {useMayAskForMore() && (
         <BigAction
@@ -33,6 +39,7 @@ export function SimpleHome() {
         label={t('home.whatISpent')}
         onPress={() => router.navigate('/activity')}
       />
+      <BigAction icon="help" label={t('home.getHelp')} onPress={() => router.push('/help')} />
       {last && (
         <>
           <Heading kind="heading">{t('home.lastPurchase')}</Heading>
@@ -42,5 +49,19 @@ export function SimpleHome() {
         </>
       )}
     </HomeFrame>
+  );
+}
+
+/** Explains a decline of the last hour. One for the limit already shows as a request to the owner. */
+function RecentDecline({ transaction }: { transaction: Transaction }) {
+  const { t } = useTranslation();
+  const now = usePolledValue(Date.now, 60_000);
+  const { declineReason, occurredAt, counterparty: merchant } = transaction;
+  if (declineReason === 'limit' || differenceInHours(now, occurredAt) >= 1) return null;
+  return (
+    <DeclineNotice
+      transaction={transaction}
+      title={t('notices.purchase_declined.subject', { merchant })}
+    />
   );
 }

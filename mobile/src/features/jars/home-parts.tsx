@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { HeroChip } from '../../ui/hero';
 import { Notice } from '../../ui/notice';
 import { useAccount, useMay } from '../membership/use-account';
+import { useOwnMoney } from '../membership/use-own-currency';
 
 export function SavingsChip() {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function NegativeBalanceNotice({ owedCents }: { owedCents: number }) {
   const cover = { label: t('jars.cover'), onPress: () => router.push('/jars') };
   return (
     <Notice action={useMay('manage') && hasSavings ? cover : undefined}>
-      {t('home.negative', { cents: owedCents })}
+      {t('home.negative', { amount: useOwnMoney()(owedCents) })}
     </Notice>
   );
 }

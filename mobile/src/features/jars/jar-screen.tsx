@@ -6,7 +6,8 @@ import { ButtonRow } from '../../ui/button-row';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
 import { Headline } from '../../ui/headline';
-import { Card } from '../../ui/layout';
+import { Card, CardList } from '../../ui/layout';
+import { LinkRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
@@ -88,6 +89,19 @@ function JarDetails({ jar }: { jar: Jar }) {
           {progress && !fixedRateOf(goal.currency) && <Caption>{t('jars.atTodaysRate')}</Caption>}
         </>
       )}
+      {isOwner && (
+        <CardList>
+          {!goal && (
+            <LinkRow to={`/jars/${id}/edit`} badge={{ icon: 'edit' }} title={t('jars.setGoal')} />
+          )}
+          <LinkRow
+            to={`/plans/new?jar=${id}`}
+            badge={{ icon: 'plan' }}
+            title={t('jars.fillByPlan')}
+          />
+        </CardList>
+      )}
+      <Caption>{t('jars.about')}</Caption>
     </Screen>
   );
 }

@@ -1,19 +1,9 @@
-import {
-  daysBetween,
-  jarMoveRefusal,
-  refuse,
-  Refused,
-  type Jar,
-  type JarDirection,
-  type JarMove,
-} from '@family/core';
+import { jarMoveRefusal, refuse, type Jar, type JarDirection } from '@family/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
-import { useDraft } from '../../api/drafts';
-import { newId } from '../../api/new-id';
+import { useOnce } from '../../api/use-once';
 import { useWrite } from '../../api/use-write';
-import { today } from '../../ui/format';
 import { Screen } from '../../ui/screen';
 import { StatedAmountField, useStatedAmount } from '../../ui/stated-amount-field';
 import { Caption } from '../../ui/text';
@@ -45,36 +35,26 @@ function Move({ jar, direction }: { jar: Jar; direction: JarDirection }) {
       ? ({ minor: Math.min(-balanceCents, jar.balanceCents), currency: 'USD' } as const)
       : null;
   const amount = useStatedAmount(null, owed);
-  // A move is saved before it is sent. After a lost reply, even a restart, the same amount reuses its id.
-  const unanswered = useDraft<JarMove & { day: string }>(`jar:${jar.id}:${direction}`);
+  const once = useOnce(`jar:${jar.id}:${direction}`);
 
   const move = useWrite(async () => {
     const amountCents = amount.read()?.minor;
     if (!amountCents) return;
-    const tried = unanswered.read();
-    const isRetry = tried?.amountCents === amountCents && daysBetween(tried.day, today()) <= 1;
+    const request = { id: jar.id, amountCents };
     const refusal = jarMoveRefusal(
       { direction, amountCents },
       { status: query.data?.status ?? 'active', balanceCents, jarCents: jar.balanceCents },
     );
-    if (refusal && !isRetry) refuse(refusal);
+    if (refusal && !once.isRetry(request)) refuse(refusal);
 
-    const request = isRetry ? tried : { id: jar.id, moveId: newId(), amountCents, day: today() };
-    function send(call: () => Promise<Jar>) {
-      unanswered.write(request);
-      return call().catch((error: unknown) => {
-        if (error instanceof Refused && !isRetry) unanswered.clear();
-        throw error;
-      });
-    }
     const moved = await (direction === 'in'
-      ? send(() => api.jars.deposit.call(request))
+      ? once.send(request, (moveId) => api.jars.deposit.call({ ...request, moveId }))
       : confirm(t('jars.takeOutPurpose', { cents: amountCents, name: jar.name }), (confirmation) =>
-          send(() => api.jars.withdraw.call({ ...request, confirmation })),
+          once.send(request, (moveId) =>
+            api.jars.withdraw.call({ ...request, moveId, confirmation }),
+          ),
         ));
-    if (!moved) return;
-    unanswered.clear();
-    router.dismissTo(`/jars/${jar.id}`);
+    if (moved) router.dismissTo(`/jars/${jar.id}`);
   });
 
   return (

@@ -7,8 +7,8 @@ export const useJars = () =>
   useQuery(useApi().jars.list.queryOptions({ input: { accountId: useAccountId() } }));
 
 /** The jar in the screen's address. Its data is null when the account has no such jar. */
-export function useLinkedJar() {
-  const { id } = useLocalSearchParams();
+export function useLinkedJar(parameter = 'id') {
+  const id = useLocalSearchParams()[parameter];
   const input = { accountId: useAccountId() };
   return useQuery(
     useApi().jars.list.queryOptions({

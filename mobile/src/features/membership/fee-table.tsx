@@ -4,7 +4,7 @@ import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
 import { Card, Divider } from '../../ui/layout';
 
-// The fees that U.S. rules require every prepaid account to disclose, in the required order.
+// The fees that U.S. rules require every prepaid account to disclose, in the required order, and then our own.
 const standardFees = [
   'monthly',
   'perPurchase',
@@ -13,12 +13,13 @@ const standardFees = [
   'balanceInquiry',
   'customerService',
   'inactivity',
+  'plasticCard',
 ] as const;
 
 export function FeeTable({ terms: { feesCents, corridors: offered } }: { terms: Terms }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const price = (cents: number | null) =>
+  const price = (cents: number | null = null) =>
     cents === null ? t('fees.notOffered') : format.money(cents);
   return (
     <Card>

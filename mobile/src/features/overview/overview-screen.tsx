@@ -12,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { SelectField } from '../../ui/select';
 import { Caption, Heading, Text } from '../../ui/text';
+import { categoryIcons } from '../activity/category-icons';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
 import { openRows, useOverview } from './use-overview';
@@ -28,6 +29,7 @@ export function OverviewScreen() {
             <MonthField {...overview} />
             <Totals {...overview} />
             <Relatives {...overview} />
+            <Categories {...overview} />
             {overview.recent.length > 1 && <RecentMonths {...overview} />}
           </>
         )}
@@ -81,31 +83,59 @@ function Totals({ month, cents }: Overview) {
 function Relatives({ month, relatives }: Overview) {
   const { t } = useTranslation();
   if (relatives.length === 0) return null;
-  const rows = relatives.flatMap(({ cardCents, transferCents, ...names }) =>
+  const rows = relatives.flatMap((relative) =>
     (
       [
-        { ...names, flow: 'sent', cents: transferCents },
-        { ...names, flow: 'spent', cents: cardCents },
+        { ...relative, flow: 'sent', cents: relative.transferCents },
+        { ...relative, flow: 'spent', cents: relative.cardCents },
       ] as const
     ).filter(({ cents }) => cents !== 0),
   );
   const largest = Math.max(...rows.map(({ cents }) => cents), 1);
   return (
     <>
-      <Heading>{t('statement.toEachRelative')}</Heading>
+      <Heading>{t('overview.byPerson')}</Heading>
       <CardList>
-        {rows.map(({ name, nickname, flow, cents }) => (
+        {rows.map(({ name, nickname, flow, cents, cardCents, transferCents }) => (
           <FigureRow
             key={`${flow} ${name}`}
             icon={icons[flow]}
             title={nickname ?? (name || t('activity.formerMember'))}
-            subtitle={t(
-              flow === 'sent' ? 'statement.columns.byTransfer' : 'statement.columns.byCard',
-            )}
+            subtitle={[
+              t(flow === 'sent' ? 'statement.columns.byTransfer' : 'statement.columns.byCard'),
+              cardCents &&
+                transferCents &&
+                t('overview.inAll', { cents: cardCents + transferCents }),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             cents={cents}
             of={largest}
             // An erased member has no name. Names are matched without their punctuation, so a dash finds them.
             onPress={() => openRows(month, { flow, relative: name || '-' })}
+          />
+        ))}
+      </CardList>
+    </>
+  );
+}
+
+function Categories({ month, categories }: Overview) {
+  const { t } = useTranslation();
+  const [largest] = categories;
+  if (!largest) return null;
+  return (
+    <>
+      <Heading>{t('overview.byCategory')}</Heading>
+      <CardList>
+        {categories.map(({ category, cents }) => (
+          <FigureRow
+            key={category}
+            icon={categoryIcons[category]}
+            title={t(`categories.${category}`)}
+            cents={cents}
+            of={largest.cents}
+            onPress={() => openRows(month, { flow: 'spent', category })}
           />
         ))}
       </CardList>

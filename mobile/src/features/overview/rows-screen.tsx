@@ -1,4 +1,4 @@
-import { flows, type Flow, type Overview } from '@family/core';
+import { categories, flows, type Flow, type Overview } from '@family/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Fact } from '../../ui/facts';
@@ -18,12 +18,20 @@ export function RowsScreen() {
     month?: string;
     flow?: string;
     relative?: string;
+    category?: string;
   }>();
   const flow = flows.find((each) => each === linked.flow) ?? 'spent';
   return (
     <Screen fixed title={t(`overview.flows.${flow}`)}>
       <Loaded query={useOverview(month)}>
-        {(overview) => <Rows overview={overview} flow={flow} relative={relative || undefined} />}
+        {(overview) => (
+          <Rows
+            overview={overview}
+            flow={flow}
+            relative={relative || undefined}
+            category={categories.find((each) => each === linked.category)}
+          />
+        )}
       </Loaded>
     </Screen>
   );
@@ -35,10 +43,15 @@ function Rows({ overview, ...figure }: Figure & { overview: Overview; flow: Flow
   const { month, from, before, relatives } = overview;
   const activity = useActivity({ behind: { ...figure, from, before } });
   const relative = relatives.find(({ name }) => (name || '-') === figure.relative);
-  const cents = figure.relative
-    ? relative?.[figure.flow === 'sent' ? 'transferCents' : 'cardCents']
-    : overview.cents[figure.flow];
-  const label = [relative?.nickname ?? figure.relative, format.calendarMonth(month)]
+  const { flow, category } = figure;
+  let cents = overview.cents[flow] ?? undefined;
+  if (figure.relative) cents = relative?.[flow === 'sent' ? 'transferCents' : 'cardCents'];
+  if (category) cents = overview.categories.find((each) => each.category === category)?.cents;
+  const label = [
+    category && t(`categories.${category}`),
+    relative?.nickname ?? figure.relative,
+    format.calendarMonth(month),
+  ]
     .filter(Boolean)
     .join(' · ');
   return (

@@ -14,7 +14,7 @@ export const useOverview = (month?: string) =>
     }),
   );
 
-export type Figure = Pick<TransactionQuery, 'flow' | 'relative'>;
+export type Figure = Pick<TransactionQuery, 'flow' | 'relative' | 'category'>;
 
 export const openRows = (month: string, figure: Figure) =>
   router.push({ pathname: '/overview/rows', params: { month, ...figure } });

@@ -1,11 +1,4 @@
-import {
-  costRefusal,
-  displayName,
-  isDomestic,
-  suggestedMaxCents,
-  upcomingDays,
-  type Plan,
-} from '@family/core';
+import { displayName, isDomestic, suggestedMaxCents } from '@family/core';
 import { useTranslation } from 'react-i18next';
 import { Fact } from '../../ui/facts';
 import { today, useFormat } from '../../ui/format';
@@ -21,18 +14,10 @@ import type { PlanDraft } from './use-plan-draft';
 const DATES_SHOWN = 3;
 
 /** The choice to let a plan run by itself, with the estimates and terms that its person agrees to. */
-export function AutomaticFields({
-  draft,
-  history = [],
-}: {
-  draft: PlanDraft;
-  history?: Plan['history'];
-}) {
+export function AutomaticFields({ draft }: { draft: PlanDraft }) {
   const { t } = useTranslation();
   const { isAutomatic, estimate, most } = draft;
-  const payCents = draft.above.stated?.minor ?? 0;
-  const tooLow =
-    estimate && most.stated && costRefusal(estimate.costCents, { maxCents: most.stated.minor });
+
   return (
     <>
       <CardList>
@@ -50,7 +35,7 @@ export function AutomaticFields({
             hint={estimate && t('plans.mostHint', { cents: estimate.costCents })}
             amount={most}
           />
-          {tooLow && (
+          {estimate && draft.isMostTooLow && (
             <Notice
               action={{
                 label: t('plans.raiseTo', { cents: suggestedMaxCents(estimate.costCents) }),
@@ -60,9 +45,7 @@ export function AutomaticFields({
               {t('plans.mostTooLow')}
             </Notice>
           )}
-          {estimate && draft.schedule.repeat === 'payday' && payCents < estimate.costCents && (
-            <Notice>{t('plans.smallPay', { cents: payCents })}</Notice>
-          )}
+
           {estimate?.sends
             .filter(({ targetCurrency }) => !isDomestic(targetCurrency))
             .map((send) => (
@@ -71,9 +54,7 @@ export function AutomaticFields({
                 <FiguresCard of={send} />
               </Column>
             ))}
-          <NextDates
-            days={upcomingDays({ ...draft.schedule, history }, today()).slice(0, DATES_SHOWN)}
-          />
+          <NextDates days={draft.days.slice(0, DATES_SHOWN)} />
           {most.stated && <Agreement cents={most.stated.minor} />}
         </>
       )}

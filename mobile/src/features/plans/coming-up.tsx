@@ -8,7 +8,7 @@ import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Heading, Text } from '../../ui/text';
 import { useAccount, useMay } from '../membership/use-account';
-import { usePlans } from './use-plans';
+import { costsTooMuch, usePlans } from './use-plans';
 
 const DAYS_AHEAD = 7;
 const MOST_SHOWN = 2;
@@ -16,16 +16,31 @@ const MOST_SHOWN = 2;
 /** Warns when the balance will not cover the plans of the next few days. */
 export function ShortfallNotice() {
   const { t } = useTranslation();
-  const { balanceCents } = useAccount();
-  const mayAddMoney = useMay('view_all');
+  const { balanceCents, query } = useAccount();
+  const isOwner = useMay('manage');
   const plans = usePlans().data?.items;
+  const waiting = plans?.find((plan) => plan.waiting?.for === 'money');
   const short =
     plans && balanceCents !== undefined && shortfallOf(plans, { balanceCents, today: today() });
   if (!short) return null;
-  const add = { label: t('plans.addMoney'), onPress: () => router.push('/receive') };
+  const add = query.data?.savedCents
+    ? { label: t('jars.cover'), onPress: () => router.push('/jars') }
+    : { label: t('plans.addMoney'), onPress: () => router.push('/bank') };
   return (
-    <Notice icon="alert" action={mayAddMoney ? add : undefined}>
-      {t(short.day > today() ? 'plans.shortBy' : 'plans.shortNow', short)}
+    <Notice
+      icon="alert"
+      title={waiting && t('plans.notSentYet')}
+      mainAction={isOwner ? add : undefined}
+      action={
+        waiting && { label: t('plans.see'), onPress: () => router.push(`/plans/${waiting.id}`) }
+      }
+    >
+      {[
+        t(short.day > today() ? 'plans.shortBy' : 'plans.shortNow', short),
+        waiting?.waiting && t('plans.goesOnceFunded', { until: waiting.waiting.until }),
+      ]
+        .filter(Boolean)
+        .join(' ')}
     </Notice>
   );
 }
@@ -70,7 +85,9 @@ function ComingRow({ plan }: { plan: Plan }) {
       title={names.join(', ') || t('plans.plan')}
       subtitle={[
         dueOn ? format.shortDay(dueOn) : t('plans.nextPay'),
-        t(plan.automatic ? 'plans.automatic' : 'plans.youConfirm'),
+        costsTooMuch(plan)
+          ? t('plans.overMostShort')
+          : t(plan.automatic ? 'plans.automatic' : 'plans.youConfirm'),
       ].join(' · ')}
       value={
         costCents !== null && (

@@ -6,6 +6,7 @@ import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
 import { Notice } from '../../ui/notice';
 import { FailureNotice } from '../connection/notices';
+import { useAccount } from '../membership/use-account';
 import { openLinesOf, reviewPlan, useLinesInWords, usePlans, useUndoSkip } from './use-plans';
 import { useWaitingReason } from './waiting-reason';
 
@@ -25,6 +26,8 @@ function DuePlan({ plan }: { plan: Plan }) {
     return api.plans.skip.call({ id, occurrenceId });
   });
   const disabled = skip.offline;
+  const isShownAsShortfall =
+    useAccount().balanceCents !== undefined && plan.waiting?.for === 'money';
 
   if (skipped && skipped.id === skippedHere) {
     return (
@@ -42,7 +45,7 @@ function DuePlan({ plan }: { plan: Plan }) {
       </>
     );
   }
-  if (plan.state !== 'due' || (plan.runsByItself && !reason)) return null;
+  if (plan.state !== 'due' || isShownAsShortfall || (plan.runsByItself && !reason)) return null;
 
   const usual = plan.repeat === 'payday' ? 'plans.payArrived' : 'plans.due';
   const why = reason ? 'plans.notSentYet' : usual;

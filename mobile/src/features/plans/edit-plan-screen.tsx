@@ -6,7 +6,7 @@ import { useApi } from '../../api/client';
 import { wasRefused } from '../../api/failures';
 import { newId } from '../../api/new-id';
 import { useWrite } from '../../api/use-write';
-import { deviceTimeZone } from '../../ui/format';
+import { deviceTimeZone, today } from '../../ui/format';
 import { Divider } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
@@ -14,6 +14,7 @@ import { useConfirm } from '../confirmation/confirmation';
 import { useUnsavedChangesGuard } from '../confirmation/use-unsaved-changes-guard';
 import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { WriteButton } from '../connection/notices';
+import { useLinkedJar } from '../jars/use-jars';
 import { useAccountId } from '../membership/use-account';
 import { AutomaticFields } from './automatic-fields';
 import { LineFields } from './line-fields';
@@ -38,15 +39,21 @@ function PlanForm({ plan }: { plan?: Plan }) {
   const api = useApi();
   const confirm = useConfirm();
   const accountId = useAccountId();
-  const draft = usePlanDraft(plan);
+  const draft = usePlanDraft(plan, useLinkedJar('jar').data);
   const [id] = useState(() => plan?.id ?? newId());
   const guard = useUnsavedChangesGuard(draft.edits);
   const maxCents = draft.isAutomatic ? draft.most.stated?.minor : undefined;
   const purpose = [
     maxCents ? t('plans.authorizePurpose', { cents: maxCents }) : t('plans.save'),
     useLinesInWords(draft.lines),
-    t(`plans.repeats.${draft.schedule.repeat}`),
-  ].join('\n');
+    maxCents && draft.schedule.repeat === 'payday'
+      ? t('plans.afterEachPay', { cents: draft.above.stated?.minor ?? 0 })
+      : t(`plans.repeats.${draft.schedule.repeat}`),
+    maxCents && draft.days[0] === today() && t('plans.firstRunToday'),
+    maxCents && draft.isMostTooLow && t('plans.overMost'),
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   function showLatestIfStale(error: unknown): never {
     if (wasRefused(error, 'changed_elsewhere')) draft.discard();
@@ -87,7 +94,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
       <LineFields draft={draft} />
       <Divider />
       <ScheduleFields draft={draft} />
-      <AutomaticFields draft={draft} history={plan?.history} />
+      <AutomaticFields draft={draft} />
       {guard.question}
     </Screen>
   );

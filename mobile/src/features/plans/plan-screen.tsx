@@ -17,6 +17,7 @@ import { FailureNotice, OfflineNotice, WriteToggle } from '../connection/notices
 import { RecipientRow } from '../recipients/recipient-row';
 import { statedAmountOf } from '../transfers/prepared-sends';
 import {
+  costsTooMuch,
   openLinesOf,
   reviewPlan,
   useLinesInWords,
@@ -68,6 +69,9 @@ function OnePlan({ plan }: { plan: Plan }) {
       footer={
         <>
           <OfflineNotice />
+          {dueOn && state !== 'due' && !isRetry && (
+            <Caption align="center">{t('plans.insteadOf', { day: dueOn })}</Caption>
+          )}
           <Button
             label={t(state === 'due' || isRetry ? 'plans.review' : 'plans.sendNow')}
             disabled={pause.offline || lostRecipient}
@@ -78,6 +82,13 @@ function OnePlan({ plan }: { plan: Plan }) {
     >
       {lostRecipient && <Notice>{t('plans.lostRecipient')}</Notice>}
       {reason && <Notice title={t('plans.notSentYet')}>{reason}</Notice>}
+      {costsTooMuch(plan) && (
+        <Notice
+          action={{ label: t('plans.changeMost'), onPress: () => router.push(`/plans/${id}/edit`) }}
+        >
+          {t('plans.overMost')}
+        </Notice>
+      )}
       {isRetry && <Notice title={t('plans.undelivered')}>{owed}</Notice>}
       <CardList>
         {plan.sends.map((send) => {

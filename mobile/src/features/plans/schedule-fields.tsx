@@ -30,7 +30,9 @@ export function ScheduleFields({ draft: { schedule, setSchedule, above } }: { dr
           chosen !== repeat && setSchedule({ repeat: chosen, startsOn: today() })
         }
       />
-      {repeat === 'payday' && <StatedAmountField label={t('plans.above')} amount={above} />}
+      {repeat === 'payday' && (
+        <StatedAmountField label={t('plans.above')} hint={t('plans.aboveHint')} amount={above} />
+      )}
       {(repeat === 'weekly' || repeat === 'every_two_weeks') && (
         <SelectField
           label={t('plans.firstDay')}

@@ -1,7 +1,9 @@
 import {
+  costRefusal,
   DEFAULT_PURPOSE,
   parseMessage,
   suggestedMaxCents,
+  upcomingDays,
   type Jar,
   type Plan,
   type Recipient,
@@ -32,7 +34,10 @@ interface DraftSaving {
   typing: Typing;
 }
 
-export function usePlanDraft(plan?: Plan) {
+const USUAL_PAY_ABOVE_CENTS = 100_00;
+
+/** `jar` is one that a new plan starts with. */
+export function usePlanDraft(plan?: Plan, jar?: Jar | null) {
   const { locale } = useFormat();
   const [tried, setTried] = useState(false);
   const inDollars = (minor?: number) =>
@@ -50,7 +55,12 @@ export function usePlanDraft(plan?: Plan) {
       ...send,
       typing: amountFieldValueOf(statedAmountOf(send), locale),
     })),
-    savings: (plan?.savings ?? []).map((saving): DraftSaving => ({
+    savings: (
+      plan?.savings ??
+      (jar
+        ? [{ jarId: jar.id, jarName: jar.name, amountCents: jar.progress?.monthlyCents ?? 0 }]
+        : [])
+    ).map((saving): DraftSaving => ({
       ...saving,
       typing: inDollars(saving.amountCents),
     })),
@@ -59,9 +69,17 @@ export function usePlanDraft(plan?: Plan) {
     most: plan?.automatic && inDollars(plan.automatic.maxCents),
   });
   // An edit records the plan's version, so that the server can detect a concurrent change.
-  const setSends = (changed: DraftSend[]) => edit({ sends: changed, version });
-  const setSavings = (changed: DraftSaving[]) => edit({ savings: changed, version });
-  const above = useStatedAmount(null, { minor: plan?.aboveCents ?? 100_00, currency: 'USD' });
+  const setLines = (changed: { sends?: DraftSend[]; savings?: DraftSaving[] }) =>
+    edit({ ...changed, most: edits.most ?? null, version });
+  const setSends = (changed: DraftSend[]) => setLines({ sends: changed });
+  const setSavings = (changed: DraftSaving[]) => setLines({ savings: changed });
+  // A plan that runs by itself gets no default, because any deposit above this amount sends it all.
+  const payCents = plan?.aboveCents ?? USUAL_PAY_ABOVE_CENTS;
+  const mustChoosePay =
+    isAutomatic &&
+    !(plan?.automatic && plan.aboveCents !== null) &&
+    payCents === USUAL_PAY_ABOVE_CENTS;
+  const above = useStatedAmount(null, mustChoosePay ? null : { minor: payCents, currency: 'USD' });
 
   const fields = sends.map((send) => ({
     ...send,
@@ -122,6 +140,12 @@ export function usePlanDraft(plan?: Plan) {
     isAutomatic,
     setAutomatic: (on: boolean) => edit({ isAutomatic: on, version }),
     most: mostField,
+    isMostTooLow: Boolean(
+      estimate &&
+      mostField.stated &&
+      costRefusal(estimate.costCents, { maxCents: mostField.stated.minor }),
+    ),
+    days: upcomingDays({ ...schedule, history: plan?.history ?? [] }, today()),
     suggestMost: () => edit({ most: null, version }),
     edits: [edits, above.edits],
     lacksLines: tried && lineCount === 0,

@@ -1,4 +1,4 @@
-import { displayName, type Confirmation, type Plan } from '@family/core';
+import { costRefusal, displayName, type Confirmation, type Plan } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -75,3 +75,7 @@ export function useLinesInWords({ sends, savings }: Lines): string {
     ),
   ].join('\n');
 }
+
+/** Whether an automatic plan would wait for a tap at today's rate. */
+export const costsTooMuch = ({ automatic, costCents }: Plan) =>
+  Boolean(automatic && costCents && costRefusal(costCents, automatic));

@@ -1,4 +1,11 @@
-import { describeProblem, parseRate, type PayoutCurrency, type RateAlert } from '@family/core';
+import {
+  describeProblem,
+  parseRate,
+  tenThousandthsOf,
+  type PayoutCurrency,
+  type Rate,
+  type RateAlert,
+} from '@family/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
@@ -12,17 +19,24 @@ import { Heading } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { FailureNotice, WriteButton } from '../connection/notices';
 
-export function NewAlert({ currency }: { currency: PayoutCurrency }) {
+export function NewAlert({ currency, latest }: { currency: PayoutCurrency; latest?: Rate }) {
   const { t } = useTranslation();
   const api = useApi();
-  const { locale } = useFormat();
+  const { locale, rateAsMoney } = useFormat();
   const [text, setText] = useState('');
   const [tried, setTried] = useState(false);
   const parsed = parseRate(text, { locale, currency });
 
+  // A rate twice as high as the latest, or half as high, is a misplaced decimal point.
+  const isFarFrom = (one: Rate, other: Rate) => tenThousandthsOf(one) > 2 * tenThousandthsOf(other);
+  const isSlip =
+    latest && (!parsed.ok || isFarFrom(parsed.value, latest) || isFarFrom(latest, parsed.value));
+  const problem = isSlip
+    ? t('rates.typeNear', { rate: rateAsMoney({ rate: latest, currency }) })
+    : !parsed.ok && describeProblem(t, parsed.reason);
   const add = useWrite(async () => {
-    setTried(!parsed.ok);
-    if (!parsed.ok) return;
+    setTried(Boolean(problem));
+    if (!parsed.ok || isSlip) return;
     await api.rates.addAlert.call({ currency, rate: parsed.value });
     setText('');
     toast(t('rates.added'));
@@ -32,7 +46,7 @@ export function NewAlert({ currency }: { currency: PayoutCurrency }) {
     <>
       <TextField
         label={t('rates.tellMe', { currency })}
-        error={tried && !parsed.ok ? describeProblem(t, parsed.reason) : undefined}
+        error={(tried && problem) || undefined}
         value={text}
         onChangeText={setText}
         onSubmitEditing={() => add.run()}

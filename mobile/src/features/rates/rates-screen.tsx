@@ -43,7 +43,7 @@ export function RatesScreen() {
         onChange={(chosen) => router.setParams({ currency: chosen })}
       />
       <Loaded query={history}>{(loaded) => <History {...loaded} currency={currency} />}</Loaded>
-      <NewAlert key={currency} currency={currency} />
+      <NewAlert key={currency} currency={currency} latest={history.data?.items.at(-1)?.rate} />
       <Loaded query={alerts}>{({ items }) => <Alerts alerts={items} />}</Loaded>
     </Screen>
   );

@@ -8,13 +8,14 @@ import { MeContext } from '../../api/me';
 import { useLive } from '../../api/use-live';
 import { stackOptions } from '../../ui/navigation';
 import { TabScreen, TabTitle } from '../../ui/screen';
+import { LeastTextScale } from '../../ui/text-scale';
 import { toast } from '../../ui/toasts';
 import { ConfirmationProvider } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
 import { useForgetApprovedApplication } from '../identity/draft';
 import { useShareLanguage } from '../language/use-share-language';
 import { AccountScreen } from '../membership/account-screen';
-import { useSwitchAccount } from '../membership/use-account';
+import { useMembership, useSwitchAccount } from '../membership/use-account';
 import { useTerms } from '../membership/use-terms';
 import { usePush } from '../notifications/use-push';
 import { AppLock } from '../sign-in/app-lock';
@@ -39,6 +40,8 @@ const accountScreens: Partial<Record<string, Permission>> = {
   'challenges/[id]': 'view_own',
   'overview/index': 'view_own',
   'overview/rows': 'view_own',
+  'plastic/index': 'view_own',
+  'plastic/order': 'view_own',
   receive: 'view_own',
   'recipients/new': 'view_own',
   'recipients/[id]': 'view_own',
@@ -106,6 +109,10 @@ function BackgroundTasks({ sessionIsLive }: { sessionIsLive: boolean }) {
   return <SwitchToLinkedAccount />;
 }
 
+function LargeTypeIfSimple({ children }: { children: ReactElement }) {
+  return <LeastTextScale value={useMembership()?.simpleView ? 1.2 : 1}>{children}</LeastTextScale>;
+}
+
 const screens = (names: string[]) => names.map((name) => <Stack.Screen key={name} name={name} />);
 
 export function SignedInLayout() {
@@ -128,15 +135,19 @@ export function SignedInLayout() {
   }
   return (
     <MeContext value={me}>
-      <ConfirmationProvider>
-        <Stack screenOptions={stackOptions} screenLayout={withinItsAccount}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Protected guard={!isVerified(me.kycState)}>{screens(onboarding)}</Stack.Protected>
-          <Stack.Protected guard={isVerified(me.kycState) && me.accounts.length > 0}>
-            {screens(Object.keys(accountScreens))}
-          </Stack.Protected>
-        </Stack>
-      </ConfirmationProvider>
+      <LargeTypeIfSimple>
+        <ConfirmationProvider>
+          <Stack screenOptions={stackOptions} screenLayout={withinItsAccount}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Protected guard={!isVerified(me.kycState)}>
+              {screens(onboarding)}
+            </Stack.Protected>
+            <Stack.Protected guard={isVerified(me.kycState) && me.accounts.length > 0}>
+              {screens(Object.keys(accountScreens))}
+            </Stack.Protected>
+          </Stack>
+        </ConfirmationProvider>
+      </LargeTypeIfSimple>
       <BackgroundTasks sessionIsLive={query.isSuccess && query.isFetchedAfterMount} />
       <AppLock />
     </MeContext>

@@ -1,5 +1,6 @@
-import type { DeclineReason } from '@family/core';
+import type { OwnDeclineReason } from '@family/core';
 import type { Lithic } from 'lithic';
+import type { Decision } from '../../ports/card-issuer';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import { absoluteAmountOf } from './amounts';
 import { requestIdOf } from './request-ids';
@@ -13,7 +14,7 @@ export function authorizationRequestOf(
   request: Lithic.CardAuthorization,
   messageId: string,
 ): AuthorizationRequest | 'refund' {
-  const { status, amounts } = request;
+  const { status, amounts, pos } = request;
   if (credits.has(status)) return 'refund';
   // At a fuel pump or a restaurant, Lithic may hold more than the merchant asked for.
   const heldCents = Math.max(absoluteAmountOf(amounts.cardholder), absoluteAmountOf(amounts.hold));
@@ -26,10 +27,22 @@ export function authorizationRequestOf(
     merchant: request.merchant.descriptor,
     merchantMinor: absoluteAmountOf(amounts.merchant),
     merchantCurrency: amounts.merchant.currency,
+    mcc: request.merchant.mcc,
+    cashCents: Math.abs(request.cash_amount),
+    surchargeCents: Math.max(request.acquirer_fee, 0),
+    isOnline: pos?.entry_mode?.card === 'NOT_PRESENT' || pos?.entry_mode?.pan === 'ECOMMERCE',
+    // Lithic can approve no more than the merchant asked for, so a larger hold cannot be met in part.
+    acceptsPartial:
+      pos?.terminal?.partial_approval_capable && heldCents === absoluteAmountOf(amounts.cardholder),
+    isBalanceInquiry: status === 'BALANCE_INQUIRY',
   };
 }
 
-const results: Record<DeclineReason, string> = {
+const results: Record<OwnDeclineReason, string> = {
+  cancelled: 'CARD_PAUSED',
+  not_activated: 'CARD_PAUSED',
+  blocked: 'UNAUTHORIZED_MERCHANT',
+  cash_limit: 'VELOCITY_EXCEEDED',
   frozen: 'CARD_PAUSED',
   limit: 'VELOCITY_EXCEEDED',
   balance: 'INSUFFICIENT_FUNDS',
@@ -37,7 +50,10 @@ const results: Record<DeclineReason, string> = {
   network: 'UNAUTHORIZED_MERCHANT',
 };
 
-/** Our reply to Lithic. It never includes a balance, because some members may not see it. */
-export const answerAuthorization = (reason: DeclineReason | null) => ({
+export const answerAuthorization = ({ reason, partialCents, availableCents }: Decision) => ({
   result: reason ? results[reason] : 'APPROVED',
+  ...(partialCents !== undefined && { approved_amount: partialCents }),
+  ...(availableCents !== undefined && {
+    balance: { amount: availableCents, available: availableCents },
+  }),
 });

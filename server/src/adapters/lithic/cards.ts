@@ -1,20 +1,21 @@
-import { publicEncrypt, randomInt, type KeyObject } from 'node:crypto';
-import type { WalletChallenge } from '@family/core';
+import { plusDays, plusMonths, type WalletChallenge } from '@family/core';
 import type { Lithic } from 'lithic';
-import type { CardIssuer } from '../../ports/card-issuer';
+import type { CardIssuer, CardStatus } from '../../ports/card-issuer';
 import type { LithicClient } from './client';
+import { shippingOf } from './shipping';
 
 const states = { active: 'OPEN', frozen: 'PAUSED', cancelled: 'CLOSED' } as const;
 
-export const cardCalls = ({ call }: LithicClient, pinKey: KeyObject) =>
+export const cardCalls = ({ call }: LithicClient, plasticProductId: string) =>
   ({
-    async createCard({ cardHolderId, cardId }, signal) {
+    async createCard({ cardHolderId, cardId, shipTo }, signal) {
       const { token, last_four } = await call(({ cards }) =>
         cards.create(
           // The key goes in the parameters, as the SDK ignores its `idempotencyKey` option.
           {
-            type: 'VIRTUAL',
-            state: 'OPEN',
+            ...(shipTo
+              ? { type: 'PHYSICAL', ...shippingOf(shipTo, plasticProductId) }
+              : { type: 'VIRTUAL', state: 'OPEN' }),
             account_token: cardHolderId,
             'Idempotency-Key': cardId,
           },
@@ -34,17 +35,33 @@ export const cardCalls = ({ call }: LithicClient, pinKey: KeyObject) =>
       );
     },
 
-    async revealCard(card, signal) {
-      const { pan, cvv, exp_month, exp_year } = await call(({ cards }) =>
-        cards.retrieve(card, { signal }),
+    getCard: (card, signal) => call(({ cards }) => cards.retrieve(card, { signal })).then(statusOf),
+
+    async renewCard(card, shipTo, signal) {
+      return statusOf(
+        await call(({ cards }) =>
+          cards.renew(card, shippingOf(shipTo, plasticProductId), { signal }),
+        ),
       );
-      if (!pan || !cvv || !exp_month || !exp_year)
-        throw new Error('Lithic shows card details only to a PCI-compliant programme');
-      return { number: pan, cvv, expiry: `${exp_month}/${exp_year.slice(-2)}` };
     },
 
-    async setCardPin(card, pin, signal) {
-      await call(({ cards }) => cards.update(card, { pin: pinBlock(pin, pinKey) }, { signal }));
+    async unblockPin(card, signal) {
+      await call(({ cards }) => cards.update(card, { pin_status: 'OK' }, { signal }));
+    },
+
+    async openCardSession(card, { purpose, origin }, signal) {
+      const kind =
+        purpose === 'pin'
+          ? { type: 'PIN_SETTING_EMBED', max_pin_length: 4 }
+          : { type: 'CARD_EMBED' };
+      // The SDK has no method for this route.
+      const { session } = await call((lithic) =>
+        lithic.post<{ session: string }>(`/v1/cards/${card}/embed`, {
+          body: { ...kind, target_origin: origin },
+          signal,
+        }),
+      );
+      return session;
     },
 
     async provisionWallet(card, challenge, signal) {
@@ -58,11 +75,13 @@ export const cardCalls = ({ call }: LithicClient, pinKey: KeyObject) =>
     },
   }) satisfies Partial<CardIssuer>;
 
-/** Lithic's format: RSA-OAEP with SHA-1, over JSON with a fresh nonce of eight digits or more. */
-function pinBlock(pin: string, key: KeyObject): string {
-  const block = JSON.stringify({ nonce: randomInt(1e11, 1e12), pin });
-  return publicEncrypt({ key, oaepHash: 'sha1' }, Buffer.from(block)).toString('base64');
-}
+const pinStates = { NOT_SET: 'unset', OK: 'set', BLOCKED: 'blocked' } as const;
+
+const statusOf = ({ exp_year, exp_month, pin_status }: Lithic.Card): CardStatus => ({
+  expiresOn:
+    exp_year && exp_month ? plusDays(`${plusMonths(`${exp_year}-${exp_month}`, 1)}-01`, -1) : null,
+  pinState: pinStates[pin_status],
+});
 
 const provisioningOf = (challenge: WalletChallenge): Lithic.CardProvisionParams =>
   challenge.wallet === 'apple'

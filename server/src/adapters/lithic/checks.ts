@@ -2,7 +2,14 @@ import type { CardIssuer } from '../../ports/card-issuer';
 import { answerThat, runChecks, unsettled } from '../findings';
 import type { LithicClient } from './client';
 
-const neededEvents = ['card_transaction.updated', 'funding_event.created'] as const;
+const neededEvents = [
+  'card_transaction.updated',
+  'funding_event.created',
+  'card.shipped',
+  'card.pin_updated',
+  'dispute.updated',
+  'three_ds_authentication.challenge',
+];
 
 /** Tests our settings and assumptions with calls that change nothing. Long lists are read for one page. */
 export const lithicChecks = ({ call }: LithicClient): Pick<CardIssuer, 'checkIssuer'> => ({
@@ -31,7 +38,8 @@ export const lithicChecks = ({ call }: LithicClient): Pick<CardIssuer, 'checkIss
         const ours = `${appUrl}/webhooks/payments`;
         const live = data.filter(({ url, disabled }) => url === ours && !disabled);
         const missing = neededEvents.filter(
-          (type) => !live.some(({ event_types }) => event_types?.includes(type) ?? true),
+          (type) =>
+            !live.some(({ event_types }) => event_types?.some((each) => each === type) ?? true),
         );
         return answerThat(
           missing.length === 0,

@@ -115,7 +115,10 @@ function applicationOf(customer: Customer): Lithic.AccountHolderCreateParams {
   };
 }
 
-function addressOf({ country, address }: CustomerUpdate): Lithic.Address {
+export function addressOf({
+  country,
+  address,
+}: Pick<CustomerUpdate, 'country' | 'address'>): Lithic.Address {
   const { line1, line2, city, region, postalCode } = address;
   return {
     address1: line1,

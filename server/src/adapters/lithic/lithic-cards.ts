@@ -1,12 +1,15 @@
-import { createPublicKey } from 'node:crypto';
+import { object, string } from 'yup';
 import type { CardIssuer } from '../../ports/card-issuer';
 import type { Webhook, WebhookSource } from '../../ports/partner-events';
+import { approvalCalls, approvalEventOf } from './approvals';
 import { answerAuthorization, authorizationRequestOf } from './authorizations';
 import { cardCalls } from './cards';
 import { lithicChecks } from './checks';
 import { lithicClient } from './client';
+import { disputeCalls } from './disputes';
 import { collectionEventOf, lithicHistory } from './history';
 import { registerHolder, updateHolder } from './holders';
+import { hostedFieldsOf } from './hosted-fields';
 import { findPurchase, purchaseEventOf } from './transactions';
 
 export interface LithicSettings {
@@ -16,19 +19,29 @@ export interface LithicSettings {
   webhookSecret: string;
   /** The secret that verifies requests sent to `/webhooks/authorizations`. */
   authorizationSecret: string;
-  /** Lithic's RSA key for PIN blocks, as PEM. */
-  pinPublicKey: string;
+  /** The source of Lithic's `lithic-embed` library, as one ES module. */
+  embedModule: string;
+  /** Lithic's id for the design of our plastic card. */
+  plasticProductId: string;
 }
 
 /** The webhook's id. Lithic follows Standard Webhooks, so a retry keeps the same id. */
 const messageIdOf = ({ headers }: Webhook) => String(headers['webhook-id']);
+
+const pinUpdated = object({
+  event_type: string().oneOf(['card.pin_updated']).required(),
+  card_token: string().required(),
+});
 
 export function lithicCards(settings: LithicSettings): CardIssuer & WebhookSource {
   const client = lithicClient(settings);
   return {
     registerCardHolder: (customer, signal) => registerHolder(client, customer, signal),
     updateCardHolder: (holder, signal) => updateHolder(client, holder, signal),
-    ...cardCalls(client, createPublicKey(settings.pinPublicKey)),
+    ...cardCalls(client, settings.plasticProductId),
+    ...approvalCalls(client),
+    ...disputeCalls(client),
+    hostedFields: hostedFieldsOf(settings),
     ...lithicHistory(client),
     ...lithicChecks(client),
     findPurchase: (purchaseId, signal) => findPurchase(client, purchaseId, signal),
@@ -50,6 +63,19 @@ export function lithicCards(settings: LithicSettings): CardIssuer & WebhookSourc
     readEvent(body) {
       const message = client.parseWebhook(body);
       if (message.event_type === 'funding_event.created') return collectionEventOf(message);
+      if (message.event_type === 'three_ds_authentication.challenge')
+        return approvalEventOf(message);
+      if (message.event_type === 'dispute.updated')
+        return { type: 'dispute.changed', purchaseId: message.transaction_token };
+      if (message.event_type === 'card.shipped')
+        return {
+          type: 'card.changed',
+          cardId: message.card_token,
+          shipment: { trackingNumber: message.tracking_number },
+        };
+      const unknownToSdk: unknown = message;
+      if (pinUpdated.isValidSync(unknownToSdk))
+        return { type: 'card.changed', cardId: unknownToSdk.card_token };
       return message.event_type === 'card_transaction.updated'
         ? purchaseEventOf(message)
         : { type: 'unknown', partnerType: String(message.event_type) };

@@ -1,3 +1,4 @@
+import type { DeclineReason } from '@family/core';
 import { NotFoundError } from 'lithic';
 import type { Transaction } from 'lithic/resources/transactions';
 import type { PurchaseEvent } from '../../ports/partner-events';
@@ -38,6 +39,8 @@ export function purchaseEventOf(transaction: Transaction): PurchaseEvent {
       pendingAtTill(approved) ||
       absoluteAmountOf(opening.amounts.merchant),
     merchantCurrency: opening.amounts.merchant.currency,
+    mcc: transaction.merchant.mcc,
+    surchargeCents: Math.max(transaction.acquirer_fee ?? 0, 0),
     heldCents: heldCentsOf(transaction),
     clearedCents: total(charges, 'settlement'),
     refundedCents: total(refunds, 'settlement'),
@@ -71,11 +74,26 @@ const pendingAtTill = (approved: Transaction.Event[]) =>
     return type === 'AUTHORIZATION_ADVICE' ? size : minor;
   }, 0);
 
+/** The results for which Lithic declines without asking us. */
+const declineReasons: Partial<Record<string, DeclineReason>> = {
+  CARD_PAUSED: 'frozen',
+  ACCOUNT_PAUSED: 'frozen',
+  CARD_CLOSED: 'cancelled',
+  CARD_NOT_ACTIVATED: 'not_activated',
+  CARD_EXPIRED: 'expired',
+  CARD_EXPIRY_DATE_INCORRECT: 'wrong_expiry',
+  CARD_SECURITY_CODE_INCORRECT: 'wrong_cvv',
+  CARD_PIN_INCORRECT: 'wrong_pin',
+  INCORRECT_PIN: 'wrong_pin',
+  PIN_BLOCKED: 'pin_blocked',
+};
+
 function declineOf(opening: Transaction.Event): PurchaseEvent['declined'] {
   const { result, amounts } = opening;
   const amountCents = absoluteAmountOf(amounts.cardholder);
   if (result === 'APPROVED' || !isDebit(opening) || amountCents === 0) return undefined;
-  // Lithic declines a paused or closed card without asking us.
-  const isFrozen = result === 'CARD_PAUSED' || result === 'CARD_CLOSED';
-  return { reason: isFrozen ? 'frozen' : 'network', amountCents };
+  const reason = [...opening.detailed_results, result]
+    .map((each) => declineReasons[each])
+    .find(Boolean);
+  return { reason: reason ?? 'network', amountCents };
 }

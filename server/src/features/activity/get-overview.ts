@@ -12,7 +12,7 @@ import { startOf } from '../../platform/days';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { monthOf } from '../membership/monthly-spending';
-import { totalsByFlow, totalsByRelative } from './totals';
+import { totalsByCategory, totalsByFlow, totalsByRelative } from './totals';
 
 const MONTHS_SHOWN = 6;
 
@@ -49,9 +49,10 @@ export async function getOverview(
     laterDay(firstMonth, plusMonths(chosen, 1 - MONTHS_SHOWN)),
     chosen,
   ).slice(0, -1);
-  const [totals, earlier, relatives, nicknames] = await Promise.all([
+  const [totals, earlier, categories, relatives, nicknames] = await Promise.all([
     totalsOf(chosen),
     Promise.all(earlierMonths.map(totalsOf)),
+    totalsByCategory(db, scopeOf(chosen)),
     totalsByRelative(db, scopeOf(chosen)),
     readNicknames(db, actor, seesAll ? accountId : null),
   ]);
@@ -60,6 +61,7 @@ export async function getOverview(
     firstMonth,
     currentMonth,
     recent: [...earlier, totals],
+    categories,
     relatives: relatives
       // A member's own purchases are already their `spent`.
       .map((relative) => ({ ...relative, cardCents: seesAll ? relative.cardCents : 0 }))

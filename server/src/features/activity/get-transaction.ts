@@ -1,9 +1,16 @@
-import { reportDaysFor, type TransactionDetail } from '@family/core';
+import { reportDaysFor, type Dispute, type TransactionDetail } from '@family/core';
 import { differenceInDays } from 'date-fns';
 import { sql } from 'kysely';
 import type { Actor, Services } from '../../services';
 import { requireVisible } from '../membership/access';
 import { showTransaction, transactionRows } from './transaction-rows';
+
+/** The dispute about the purchase whose id is in this column, if it has one. */
+export const disputeAbout = (purchaseId: string) =>
+  sql<Dispute | null>`(
+    select json_build_object('state', state, 'creditedCents', credited_cents, 'creditAt', credit_at, 'takeBackAt', take_back_at)
+    from disputes where purchase_id = ${sql.ref(purchaseId)}
+  )`.as('dispute');
 
 export async function getTransaction(
   { db, clock }: Services,
@@ -12,7 +19,12 @@ export async function getTransaction(
 ): Promise<TransactionDetail> {
   const found = await transactionRows(db)
     .leftJoin('purchases', 'purchases.id', 'row.refId')
-    .select(['cases.userId as caseOpener', 'purchases.timeline as purchaseSteps'])
+    .select([
+      'cases.userId as caseOpener',
+      'purchases.timeline as purchaseSteps',
+      'surchargeCents',
+      disputeAbout('row.refId'),
+    ])
     .select(['memo', 'network', 'expectedOn', 'returnReason', 'deposits.timeline as depositSteps'])
     .select(
       sql<boolean>`exists (
@@ -27,6 +39,8 @@ export async function getTransaction(
   return {
     ...shown,
     reportable: differenceInDays(clock.now(), row.occurredAt) <= reportDaysFor(shown),
+    surchargeCents: row.surchargeCents ?? 0,
+    dispute: row.dispute,
     caseId: row.caseOpener === actor.userId ? row.refId : null,
     purchaseSteps: (row.state !== 'declined' && row.purchaseSteps) || [],
     deposit: state && timeline && { ...row, state, timeline },

@@ -8,7 +8,7 @@ import { requireAccess } from '../membership/access';
 import { memberName } from '../membership/members';
 import { newestIds } from './find-transactions';
 import { readTagFinder } from './search-tags';
-import { isInFlow, spellingsOf, wentTo } from './totals';
+import { isInCategory, isInFlow, spellingsOf, wentTo } from './totals';
 import { showTransaction, transactionRows } from './transaction-rows';
 
 const PAGE_SIZE = 30;
@@ -45,9 +45,9 @@ export async function listTransactions({ db }: Services, actor: Actor, query: Tr
 /** The conditions for the rows behind a figure of the overview. No index covers them, so the period must be short. */
 async function figureConditions(
   db: Database,
-  { id, userId, flow, relative, from, before }: TransactionQuery,
+  { id, userId, flow, relative, category, from, before }: TransactionQuery,
 ) {
-  if (!flow && !relative) return [];
+  if (!flow && !relative && !category) return [];
   if (!from || !before)
     refuse({ code: 'invalid_input', fields: { [from ? 'before' : 'from']: 'required' } });
   if (differenceInDays(before, from) > 366)
@@ -55,6 +55,7 @@ async function figureConditions(
   const scope = { accountId: id, userId, from: new Date(from), before: new Date(before) };
   return [
     flow ? isInFlow(flow) : [],
+    category ? isInCategory(category) : [],
     relative ? wentTo(await spellingsOf(db, scope, relative), scope) : [],
   ].flat();
 }

@@ -77,7 +77,7 @@ const upsertRows = (rows: object[]) => sql`
         id uuid, "accountId" uuid, "userId" uuid, type transaction_type, "amountCents" bigint,
         "originalMinor" bigint, "originalCurrency" text, counterparty text, words text, "privateWords" text,
         rail text, "refId" uuid, state transaction_state, "declineReason" decline_reason,
-        tags text[], reference text, "postingId" bigint, "postedAt" timestamptz
+        category text, tags text[], reference text, "postingId" bigint, "postedAt" timestamptz
       )
     ) with ordinality
   ), labelled as (
@@ -88,10 +88,10 @@ const upsertRows = (rows: object[]) => sql`
   )
   insert into transactions (
     id, account_id, user_id, type, amount_cents, original_minor, original_currency, counterparty,
-    label, rail, ref_id, reference, state, decline_reason, posting_id, occurred_at
+    label, category, rail, ref_id, reference, state, decline_reason, posting_id, occurred_at
   )
   select id, "accountId", "userId", type, "amountCents", "originalMinor", "originalCurrency",
-    counterparty, label, rail, "refId", reference, state, "declineReason", "postingId", "postedAt"
+    counterparty, label, category, rail, "refId", reference, state, "declineReason", "postingId", "postedAt"
   from shown order by ordinality
   on conflict (id) do update set
     state = excluded.state,

@@ -1,4 +1,4 @@
-import { normalizeForSearch } from '@family/core';
+import { normalizeForSearch, type Category } from '@family/core';
 import type { Transactions } from '../../platform/tables';
 
 /** The text and tags by which a search finds a row, besides its counterparty. */
@@ -14,11 +14,15 @@ const folded = (texts: (string | null | undefined)[]) =>
   texts.map((text) => normalizeForSearch(text ?? '')).join(' ');
 
 export function searchLabelOf(
-  row: SearchTerms & Pick<Transactions, 'userId' | 'type' | 'rail' | 'state' | 'counterparty'>,
+  row: SearchTerms &
+    Pick<Transactions, 'userId' | 'type' | 'rail' | 'state' | 'counterparty'> & {
+      category?: Category | null;
+    },
 ) {
   const { userId, type, rail, state, counterparty, alsoKnownAs = [], privatelyKnownAs = [] } = row;
   const tags = [`user:${userId}`, `type:${type}`, `rail:${rail}`, ...(row.tags ?? [])];
   if (state === 'declined' || state === 'held') tags.push(`state:${state}`);
+  if (row.category && row.category !== 'other') tags.push(`category:${row.category}`);
   // A reward's counterparty is its month, as `YYYY-MM`, which Activity shows by name.
   if (rail === 'rewards') tags.push(`month:${counterparty.slice(5)}`);
   return {

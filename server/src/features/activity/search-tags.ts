@@ -1,4 +1,5 @@
 import {
+  categories,
   depositRails,
   institutionNames,
   languages,
@@ -45,6 +46,10 @@ function phrasesByTag({ t, day }: Words): [tag: string, ...phrases: string[]][] 
     ...[...depositRails, ...payoutRails].map((rail): [string, string] => [
       `rail:${rail}`,
       t(`rails.${rail}`),
+    ]),
+    ...categories.map((category): [string, string] => [
+      `category:${category}`,
+      t(`categories.${category}`),
     ]),
     ...months.map((month): [string, string] => [
       `month:${month}`,

@@ -1,11 +1,13 @@
-import { normalizeForSearch, type Flow } from '@family/core';
+import { normalizeForSearch, type Category, type Flow } from '@family/core';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 
 // The overview, the rows behind its figures and the yearly statement all classify rows here, so they agree.
 
 /** A column of the payment that a row belongs to. For a credit from support, that is its case's payment. */
-const ofPayment = <Value>(column: 'rail' | 'type' | 'counterparty' | 'amount_cents') => sql<Value>`(
+const ofPayment = <Value>(
+  column: 'rail' | 'type' | 'category' | 'counterparty' | 'amount_cents',
+) => sql<Value>`(
   select payment.${sql.ref(column)} from transactions as payment
   where payment.id = coalesce((select ref_id from cases where id = transactions.ref_id), transactions.ref_id)
 )`;
@@ -22,6 +24,11 @@ const flowOfRow = sql<Flow>`case
 const movedMoney = sql<boolean>`posting_id is not null and amount_cents <> 0`;
 
 export const isInFlow = (flow: Flow) => sql<boolean>`${movedMoney} and ${flowOfRow} = ${flow}`;
+
+const categoryOfRow = sql<Category>`coalesce(case when id = ref_id then category else ${ofPayment('category')} end, category, 'other')`;
+
+export const isInCategory = (category: Category) =>
+  sql<boolean>`${isInFlow('spent')} and ${categoryOfRow} = ${category}`;
 
 /** The recipient of a transfer, or the member who made a purchase. Null for other rows, and for the owner's purchases. */
 const relativeOfRow = sql<string | null>`case ${flowOfRow}
@@ -57,6 +64,15 @@ export async function totalsByFlow(db: Database, scope: Scope): Promise<Record<F
   for (const { flow, cents } of rows) totals[flow] += flow === 'in' ? cents : -cents;
   return totals;
 }
+
+export const totalsByCategory = (db: Database, scope: Scope) =>
+  movements(db, scope)
+    .select([categoryOfRow.as('category'), sql<number>`-sum(amount_cents)::bigint`.as('cents')])
+    .where(isInFlow('spent'))
+    .groupBy(sql`1`)
+    .having(sql`sum(amount_cents)`, '<>', 0)
+    .orderBy('cents', 'desc')
+    .execute();
 
 /** What each member spent and each recipient was sent, without fees and less refunds. Equal names merge. */
 export async function totalsByRelative(db: Database, scope: Scope) {

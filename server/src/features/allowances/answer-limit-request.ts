@@ -1,11 +1,11 @@
 import { microsAbove, refuse, roundingMicrosOf, targetMinorFor } from '@family/core';
-import { sql } from 'kysely';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { ownerOf, withManagedMember, type MemberRow } from '../membership/members';
 import { monthOf } from '../membership/monthly-spending';
 import { notify } from '../notifications/notify';
 import { localRateOf } from '../rates/recent-rates';
+import { raiseMonth } from './give-extra';
 import { readLimitRequests } from './read-limit-requests';
 
 /** Grants a limit request for the `amountCents` that the owner saw, or declines if absent. */
@@ -73,20 +73,11 @@ async function addExtra(
       ? microsAbove(amountCents, granted.minor, local)
       : granted && roundingMicrosOf({ cents: amountCents, ...granted }, local);
 
-  await tx
-    .insertInto('memberMonths')
-    .values({
-      membershipId: member.id,
-      month,
-      extraCents: amountCents,
-      extraRoundingMicros: roundingMicros ?? 0,
-    })
-    .onConflict((conflict) =>
-      conflict.columns(['membershipId', 'month']).doUpdateSet({
-        extraCents: sql`member_months.extra_cents + excluded.extra_cents`,
-        extraRoundingMicros: sql`member_months.extra_rounding_micros + excluded.extra_rounding_micros`,
-      }),
-    )
-    .execute();
+  await raiseMonth(tx, {
+    membershipId: member.id,
+    month,
+    extraCents: amountCents,
+    extraRoundingMicros: roundingMicros ?? 0,
+  });
   return granted;
 }

@@ -1,5 +1,6 @@
 import { fromUseCase, guarded } from '../../guards';
 import { answerLimitRequest } from './answer-limit-request';
+import { giveExtra } from './give-extra';
 import { askForMore, dismissLimitRequest, listLimitRequests } from './limit-requests';
 
 export const limitRequestRoutes = {
@@ -9,5 +10,6 @@ export const limitRequestRoutes = {
   decline: guarded.limitRequests.decline.handler(
     fromUseCase((services, actor, { id }) => answerLimitRequest(services, actor, { id })),
   ),
+  giveExtra: guarded.limitRequests.giveExtra.handler(fromUseCase(giveExtra)),
   dismiss: guarded.limitRequests.dismiss.handler(fromUseCase(dismissLimitRequest)),
 };

@@ -32,9 +32,10 @@ export function unreportedCents(answers: PurchaseAnswer[], report: PurchaseEvent
   // A second request with the same id may have been only a retry, which no report will ever list.
   // So we stop holding its amount once the issuer holds nothing for the purchase.
   const mayStillCome = ({ ordinal = 1 }: PurchaseAnswer) => ordinal === 1 || report.heldCents > 0;
+  // A partial approval is a purchase's first request, so every report covers it, perhaps under another id.
+  const isCovered = (answer: PurchaseAnswer) =>
+    answer.isPartial || isReported(answer, report.requestIds);
   return answers
-    .filter(
-      (answer) => !answer.reason && !isReported(answer, report.requestIds) && mayStillCome(answer),
-    )
+    .filter((answer) => !answer.reason && !isCovered(answer) && mayStillCome(answer))
     .reduce((cents, answer) => cents + answer.amountCents, 0);
 }

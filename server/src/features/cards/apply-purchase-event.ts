@@ -1,15 +1,22 @@
+import { readableMerchant } from '@family/core';
 import { lockAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import type { PurchaseEvent } from '../../ports/partner-events';
-import { postTransactions } from '../activity/post-transactions';
+import { newRowId, postTransactions } from '../activity/post-transactions';
 import { memberName } from '../membership/members';
 import { monthOf } from '../membership/monthly-spending';
 import { notify } from '../notifications/notify';
 import { recentRates } from '../rates/recent-rates';
 import { unreportedCents } from './answers';
 import { holderNotice, purchaseNotices } from './purchase-notices';
-import { declinedRow, movePurchase, newPurchase, savePurchases } from './purchases';
+import {
+  declinedRow,
+  movePurchase,
+  newPurchase,
+  savePurchases,
+  type PurchaseContext,
+} from './purchases';
 
 /** Locks a card's account, and then reads its holder. Undefined if the card is unknown. */
 export async function lockHolder(tx: Tx, partnerCardId: string) {
@@ -20,7 +27,12 @@ export async function lockHolder(tx: Tx, partnerCardId: string) {
     .innerJoin('users', 'users.id', 'cards.userId')
     .select(['cards.id as cardId', 'membershipId', 'cards.userId', 'cards.accountId'])
     .select(['memberships.timeZone', 'memberships.country', recentRates, memberName.as('name')])
-    .select(['ownerId', 'lastPostedAt', 'accounts.timeZone as statementZone'])
+    .select([
+      'cards.state as cardState',
+      'ownerId',
+      'lastPostedAt',
+      'accounts.timeZone as statementZone',
+    ])
     .where('partnerCardId', '=', partnerCardId);
   const card = await holderQuery.clearSelect().select('cards.accountId').executeTakeFirst();
   if (!card) return undefined;
@@ -55,7 +67,7 @@ export async function applyPurchaseEvent(
   const context = {
     purchase: known ?? newPurchase(event, holder, monthOf(now, holder.timeZone)),
     holder,
-    facts: event,
+    facts: { ...event, merchant: readableMerchant(event.merchant) },
   };
   const { id } = context.purchase;
   const { purchase, postings } = movePurchase(
@@ -64,16 +76,13 @@ export async function applyPurchaseEvent(
     { kind: 'purchase', key: `purchase:${id}:${event.revision}`, now },
   );
   // Record a decline only if the issuer made it. Our own declines already have a row.
-  const declined =
-    !known && event.declined
-      ? [declinedRow(context, event.declined.amountCents, event.declined.reason)]
-      : [];
+  if (!known && event.declined) await recordIssuersDecline(tx, context, event.declined, now);
 
   await savePurchases([
     { ...purchase, revision: event.revision, reportedRequests: event.requestIds },
   ]).execute(tx);
-  if (postings.length + declined.length > 0) {
-    await postTransactions(tx, now, postings, declined);
+  if (postings.length > 0) {
+    await postTransactions(tx, now, postings);
 
     const refundCents = purchase.refundedCents - context.purchase.refundedCents;
     // Announce only a purchase that we never approved. An approved one was announced at the time.
@@ -94,4 +103,23 @@ export async function applyPurchaseEvent(
     });
   }
   return true;
+}
+
+async function recordIssuersDecline(
+  tx: Tx,
+  context: PurchaseContext,
+  { reason: declineReason, amountCents: cents }: NonNullable<PurchaseEvent['declined']>,
+  at: Date,
+): Promise<void> {
+  const { cardId, userId, accountId } = context.holder;
+  const id = newRowId();
+  await postTransactions(tx, at, [], [{ id, ...declinedRow(context, cents, declineReason) }]);
+  const notice = {
+    ...holderNotice(context, { kind: 'purchase_declined', cents, at }),
+    declineReason,
+  };
+  await notify(tx, { about: 'purchase', id, userId, accountId, notices: [notice] });
+  // In case the issuer's webhook about the blocked PIN was lost.
+  if (declineReason === 'pin_blocked')
+    await tx.updateTable('cards').set({ dueAt: at }).where('id', '=', cardId).execute();
 }

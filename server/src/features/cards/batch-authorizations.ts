@@ -1,7 +1,8 @@
 import { openPreparedPool } from '../../platform/prepared-pool';
+import type { Decision } from '../../ports/card-issuer';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import type { Services } from '../../services';
-import { authorize, prepareStatements, type Decision } from './authorize';
+import { authorize, prepareStatements } from './authorize';
 
 const MAX_BATCH_SIZE = 200;
 const BUSY_RETRY_MS = 5;
@@ -60,7 +61,7 @@ export function createAuthorizer({ clock, log, settings }: Services, databaseUrl
     try {
       const answers = await authorize(
         pool,
-        clock,
+        { clock, settings },
         batch.map(({ request }) => request),
       );
       for (const [index, answer] of answers.entries())

@@ -66,7 +66,8 @@ async function checkHold(
     const isTooOld =
       differenceInHours(now, purchase.timeline.at(-1)?.at ?? now) >= LONGEST_HOLD_DAYS * 24;
     if (isTooOld || (found && shortChecks >= CHECKS_BEFORE_RELEASE)) {
-      const facts = report ?? { purchaseId, cardId, ...(await recordedMerchant(tx, id)) };
+      const recorded = await recordedMerchant(tx, id);
+      const facts = { purchaseId, cardId, ...recorded, ...report, merchant: recorded.merchant };
       await reduceHold(tx, { purchase, holder, facts }, isTooOld ? 0 : heldCents, now);
     } else {
       await updateOpenHold(

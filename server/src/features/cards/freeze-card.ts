@@ -3,17 +3,23 @@ import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { ownerOf } from '../membership/members';
 import { notify } from '../notifications/notify';
-import { changeCard, currentCardOf, saveCard } from './card-rows';
+import { changeCard, currentCardsOf, saveCard, virtualCardIn, type CardRow } from './card-rows';
 
-/** The holder and the owner each have a separate freeze. The card works only when neither is on. */
+/** The holder and the owner each have a separate freeze. Each covers both of the holder's cards. */
 const setFrozen =
   (frozen: boolean) =>
   (services: Services, actor: Actor, { id }: { id: string }) =>
     changeCard(services, actor, id, async (tx, card, now) => {
+      // The card may have been replaced since the owner last loaded it.
+      async function saveAll(changes?: Partial<CardRow>) {
+        for (const each of await currentCardsOf(tx, card.membershipId))
+          await saveCard(tx, { ...each, ...changes, account: card.account }, now);
+      }
+
       if (card.userId === actor.userId) {
         if (card.state === 'cancelled') refuse('card_cancelled');
         if (card.frozenByOwner && !frozen) refuse('frozen_by_owner');
-        return saveCard(tx, { ...card, frozenByHolder: frozen }, now);
+        return saveAll({ frozenByHolder: frozen });
       }
       await requireAccess(tx, actor, card.accountId, 'manage');
       await tx
@@ -37,10 +43,8 @@ const setFrozen =
           notices: [notice],
         });
       }
-      // The card may have been replaced since the owner last loaded it.
-      const current = await currentCardOf(tx, card.membershipId);
-      if (current) await saveCard(tx, { ...current, account: card.account }, now);
-    });
+      return saveAll();
+    }).then(virtualCardIn);
 
 export const freezeCard = setFrozen(true);
 export const unfreezeCard = setFrozen(false);

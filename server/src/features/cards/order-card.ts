@@ -1,4 +1,4 @@
-import { refuse } from '@family/core';
+import { refuse, type ShippingAddress } from '@family/core';
 import { lockAccount, type LockedAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
@@ -8,7 +8,15 @@ import { requireAccess } from '../membership/access';
 import { refuseIfDeletionRequested } from '../membership/deletion-requests';
 import { notify } from '../notifications/notify';
 import { requireCardHolder } from './card-holder';
-import { changeCard, currentCardOf, saveCard, showCurrentCard, type CardRow } from './card-rows';
+import {
+  changeCard,
+  currentCardOf,
+  currentCardsOf,
+  saveCard,
+  showCards,
+  virtualCardIn,
+  type CardRow,
+} from './card-rows';
 
 export async function orderCard(
   services: Services,
@@ -17,7 +25,7 @@ export async function orderCard(
 ) {
   const { db, clock } = services;
   const { membershipId } = await requireAccess(db, actor, accountId, 'view_own');
-  if (!(await currentCardOf(db, membershipId))) {
+  if (!(await currentCardOf(db, membershipId, 'virtual'))) {
     await requireCardholderAgreement(services, actor.userId);
     await requireCardHolder(services, actor, taxId);
   }
@@ -26,40 +34,55 @@ export async function orderCard(
     await lockAccount(tx, accountId);
     const member = await requireAccess(tx, actor, accountId, 'view_own');
     const now = clock.now();
-    if (!(await currentCardOf(tx, member.membershipId))) await order(tx, member, now);
-    return showCurrentCard(tx, member.membershipId, now);
+    if (!(await currentCardOf(tx, member.membershipId, 'virtual')))
+      await insertOrder(tx, member, now);
+    return virtualCardIn(await showCards(tx, member.membershipId, now));
   });
 }
 
-/** Cancels a card and orders another. A retry returns the replacement that was already ordered. */
+/** Cancels a virtual card and orders another. A retry returns the replacement that was already ordered. */
 export function replaceCard(services: Services, actor: Actor, { id }: { id: string }) {
   return changeCard(services, actor, id, async (tx, card, now) => {
-    if (card.userId !== actor.userId) refuse('not_allowed');
+    if (card.userId !== actor.userId || card.kind !== 'virtual') refuse('not_allowed');
     if (card.state === 'cancelled') return;
-    await cancelCardOf(tx, card.account, card.membershipId, now);
-    await order(tx, card, now);
-  });
+    await saveCard(tx, { ...card, state: 'cancelled' }, now);
+    await insertOrder(tx, card, now);
+  }).then(virtualCardIn);
 }
 
-export async function cancelCardOf(
+export async function cancelCardsOf(
   tx: Tx,
   account: LockedAccount,
   membershipId: string,
   now: Date,
 ): Promise<void> {
-  const card = await currentCardOf(tx, membershipId);
-  if (card) await saveCard(tx, { ...card, account, state: 'cancelled' }, now);
+  for (const card of await currentCardsOf(tx, membershipId))
+    await saveCard(tx, { ...card, account, state: 'cancelled' }, now);
 }
 
-async function order(
+/** Orders a virtual card or, with `shipTo`, a plastic one. Returns its id. */
+export async function insertOrder(
   tx: Tx,
   { membershipId, userId, accountId }: Pick<CardRow, 'membershipId' | 'userId' | 'accountId'>,
   now: Date,
-) {
+  shipTo?: ShippingAddress,
+): Promise<string> {
   await refuseIfDeletionRequested(tx, userId);
+  const frozenByHolder = (await currentCardsOf(tx, membershipId)).some(
+    (other) => other.frozenByHolder,
+  );
   const { id } = await tx
     .insertInto('cards')
-    .values({ membershipId, userId, accountId, state: 'ordered', dueAt: now, createdAt: now })
+    .values({
+      membershipId,
+      userId,
+      accountId,
+      state: 'ordered',
+      frozenByHolder,
+      dueAt: now,
+      createdAt: now,
+      ...(shipTo && { kind: 'plastic', delivery: 'being_made', shipTo }),
+    })
     .returning('id')
     .executeTakeFirstOrThrow();
   // The issuer may have paused this person because another account of theirs is frozen.
@@ -70,5 +93,12 @@ async function order(
     .where('id', '<>', membershipId)
     .executeTakeFirst();
   if (hasOthers) await scheduleCustomerUpdates(tx, [userId], now);
-  await notify(tx, { about: 'card', id, userId, accountId });
+  await notify(tx, {
+    about: 'card',
+    id,
+    userId,
+    accountId,
+    notices: shipTo ? [{ kind: 'plastic_ordered', at: now }] : [],
+  });
+  return id;
 }

@@ -26,8 +26,12 @@ export function ownerNotices(
   return userId === ownerId ? [] : [{ ...notice, to: ownerId, name, merchant }];
 }
 
-export const purchaseNotices = (context: PurchaseContext, told: { cents: number; at: Date }) => [
-  holderNotice(context, { kind: 'purchase_made', ...told }),
+export const purchaseNotices = (
+  context: PurchaseContext,
+  told: { cents: number; at: Date },
+  isPartial = false,
+) => [
+  holderNotice(context, { kind: isPartial ? 'purchase_partly_paid' : 'purchase_made', ...told }),
   ...ownerNotices(context, { kind: 'member_purchase', ...told }),
 ];
 

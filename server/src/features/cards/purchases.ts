@@ -1,4 +1,5 @@
 import {
+  categoryOf,
   chargedCents,
   countedCents,
   purchaseRows,
@@ -40,6 +41,9 @@ export interface PurchaseContext {
   facts: PurchaseFacts;
 }
 
+export const cashCentsOf = ({ cashCents, mcc }: PurchaseFacts, cents: number) =>
+  categoryOf(mcc) === 'cash' ? cents : (cashCents ?? 0);
+
 export const newPurchase = (facts: PurchaseFacts, { cardId }: Holder, month: string): Purchase => ({
   partnerPurchaseId: facts.purchaseId,
   id: newRowId(),
@@ -50,6 +54,9 @@ export const newPurchase = (facts: PurchaseFacts, { cardId }: Holder, month: str
   clearedCents: 0,
   refundedCents: 0,
   creditedCents: 0,
+  surchargeCents: facts.surchargeCents ?? 0,
+  cashCents: 0,
+  cashAt: null,
   roundingMicros: 0,
   revision: 0,
   reportedRequests: [],
@@ -73,6 +80,7 @@ const rowOf = (
   type: 'card',
   amountCents,
   counterparty: facts.merchant,
+  category: categoryOf(facts.mcc),
   rail: 'card',
   refId: purchase.id,
   state,
@@ -124,9 +132,12 @@ export function movePurchase(
   }));
 
   const counted = countedCents({ ...before, ...after });
+  const cashCents = Math.max(before.cashCents, cashCentsOf(facts, chargedCents(after)));
   const purchase = {
     ...before,
     ...after,
+    cashCents,
+    cashAt: before.cashAt ?? (cashCents > 0 ? at : null),
     firstRow: first?.state ?? before.firstRow,
     roundingMicros: roundingMicrosOf(priceOf(facts, counted), localRateOf(holder)),
     timeline: [...before.timeline, { at: at.toISOString(), ...after }],
@@ -189,7 +200,7 @@ export async function creditPurchase(
 
 export const purchaseColumns = sql`
   partner_purchase_id, id, card_id, month, first_row, held_cents, cleared_cents, refunded_cents,
-  credited_cents, rounding_micros, revision, reported_requests, answers, timeline`;
+  credited_cents, rounding_micros, revision, reported_requests, answers, timeline, surcharge_cents, cash_cents, cash_at`;
 
 /** Saves purchases. One that holds money is due for a check a day after its last change. */
 export const savePurchases = (purchases: Purchase[]) => sql`
@@ -198,11 +209,13 @@ export const savePurchases = (purchases: Purchase[]) => sql`
   from json_to_recordset(${JSON.stringify(purchases)}) as (
     "partnerPurchaseId" text, id uuid, "cardId" uuid, month text, "firstRow" first_row_state,
     "heldCents" bigint, "clearedCents" bigint, "refundedCents" bigint, "creditedCents" bigint,
-    "roundingMicros" bigint, revision bigint, "reportedRequests" text[], answers json, timeline json
+    "roundingMicros" bigint, revision bigint, "reportedRequests" text[], answers json, timeline json,
+    "surchargeCents" bigint, "cashCents" bigint, "cashAt" timestamptz
   )
   on conflict (partner_purchase_id) do update set
     first_row = excluded.first_row, held_cents = excluded.held_cents,
     cleared_cents = excluded.cleared_cents, refunded_cents = excluded.refunded_cents,
     credited_cents = excluded.credited_cents, rounding_micros = excluded.rounding_micros,
     revision = excluded.revision, reported_requests = excluded.reported_requests,
+    cash_cents = excluded.cash_cents, cash_at = excluded.cash_at,
     answers = excluded.answers, timeline = excluded.timeline, due_at = excluded.due_at, short_checks = 0`;

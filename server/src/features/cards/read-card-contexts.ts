@@ -1,4 +1,5 @@
-import type { CardState } from '@family/core';
+import { CASH_LIMIT_HOURS, type BlockableCategory, type CardState } from '@family/core';
+import { subHours } from 'date-fns';
 import { sql } from 'kysely';
 import { lockAccounts } from '../../ledger/locks';
 import type { Execute } from '../../platform/prepared-pool';
@@ -8,7 +9,7 @@ import { ownerKycState } from '../membership/access';
 import { memberName } from '../membership/members';
 import { currentMonths, type AllowanceFacts } from '../membership/monthly-spending';
 import { recentRates } from '../rates/recent-rates';
-import { purchaseColumns, type Holder, type Purchase } from './purchases';
+import { cashCentsOf, purchaseColumns, type Holder, type Purchase } from './purchases';
 
 // These queries are plain SQL, because building them would take longer than running them.
 
@@ -30,6 +31,10 @@ export interface CardContext extends Holder, AllowanceFacts {
   ownerKycState: KycState;
   accountStatus: AccountStatus;
   balanceCents: number;
+  seesBalance: boolean;
+  blockedCategories: BlockableCategory[] | null;
+  /** The cash that the card has drawn lately. It is read only for a batch that asks for cash. */
+  drawnCents?: number;
 }
 
 /** Reads the cards, limits and balances that a batch needs, usually in one statement. */
@@ -39,6 +44,12 @@ export async function readCardContexts(
   now: Date,
 ) {
   const isAsked = sql<boolean>`partner_purchase_id = any(${requests.map(({ purchaseId }) => purchaseId)})`;
+  const drawnCents = requests.some((request) => cashCentsOf(request, request.amountCents) > 0)
+    ? sql`, (
+          select coalesce(sum(least(cash_cents, held_cents + cleared_cents)), 0)::bigint from purchases
+          where card_id = cards.id and cash_at > ${subHours(now, CASH_LIMIT_HOURS)}
+        ) as drawn_cents`
+    : sql``;
   const readCards = (known: Purchase[]) =>
     execute(sql<CardContext & { anyKnown: boolean }>`
       select cards.id as card_id, partner_card_id, cards.state as card_state, cards.membership_id,
@@ -46,7 +57,8 @@ export async function readCardContexts(
         monthly_limit, monthly_limit_cents, ${currentMonths(now, known)}, ${recentRates},
         cards.account_id, owner_id, ${ownerKycState}, balance_cents, last_posted_at,
         accounts.status as account_status, accounts.time_zone as statement_zone,
-        exists (select from purchases where ${isAsked}) as any_known
+        visibility <> 'allowance' as sees_balance, nullif(blocked_categories, '{}') as blocked_categories,
+        exists (select from purchases where ${isAsked}) as any_known ${drawnCents}
       from cards
         join memberships on memberships.id = cards.membership_id
         join accounts on accounts.id = cards.account_id

@@ -1,16 +1,37 @@
 import { addDays } from 'date-fns';
 import { sql, type NotNull } from 'kysely';
 import { lockAccount, lockUser } from '../../ledger/locks';
+import { runDaily } from '../../platform/daily-tasks';
+import type { Database } from '../../platform/database';
+import { dayOf } from '../../platform/days';
 import { backOff, forEachDue } from '../../platform/due-work';
+import type { CardStatus } from '../../ports/card-issuer';
 import { isRefusedForGood } from '../../ports/partner-error';
 import type { Services } from '../../services';
 import { notify, type Notice } from '../notifications/notify';
 import { cardById, saveCard, type CardRow } from './card-rows';
+import { refundCardFee } from './plastic-card';
 
 /** The issuer refuses cards while it reviews their holder, so a refusal is final only after this long. */
 const REVIEW_DAYS = 3;
 
-/** Creates newly ordered cards at the issuer, and sends it each change of state. */
+/** A card is renewed this long before it expires, which leaves time for the post. */
+const RENEWAL_DAYS = 45;
+
+const lastDayToRenew = (now: Date) => dayOf(addDays(now, RENEWAL_DAYS), 'UTC');
+
+export const scheduleRenewalsIfDue = (services: Services, now: Date) =>
+  runDaily(services, { task: 'card_renewals', now }, () =>
+    services.db
+      .updateTable('cards')
+      .set({ dueAt: now })
+      .where('state', '<>', sql.lit('cancelled'))
+      .where('expiresOn', '<=', lastDayToRenew(now))
+      .where('dueAt', 'is', null)
+      .execute(),
+  );
+
+/** Creates newly ordered cards at the issuer, sends it each change of state, and renews those that will expire. */
 export const syncDueCards = (services: Services, now: Date) =>
   forEachDue(services, { table: 'cards', now }, async (id) => {
     const { db, clock, log } = services;
@@ -35,10 +56,11 @@ export const syncDueCards = (services: Services, now: Date) =>
   });
 
 /** Cancels an order that the issuer will not fill, and tells the person. */
-function giveUp({ db, clock }: Services, { id, userId, accountId, state }: CardRow) {
+function giveUp({ db, clock }: Services, card: CardRow) {
+  const { id, userId, accountId, state } = card;
   return db.transaction().execute(async (tx) => {
     await lockUser(tx, userId);
-    await lockAccount(tx, accountId);
+    await refundCardFee(tx, { ...card, account: await lockAccount(tx, accountId) }, clock.now());
     // If the issuer has never given them a card, their next order registers them afresh.
     const issued = tx
       .selectFrom('memberships')
@@ -65,37 +87,80 @@ function giveUp({ db, clock }: Services, { id, userId, accountId, state }: CardR
 
 async function sync(services: Services, card: CardRow): Promise<void> {
   const { db, clock, payments, timeLimit } = services;
-  if (!card.partnerCardId || card.state === 'ordered') return issue(services, card);
+  const { partnerCardId, state, delivery } = card;
+  if (!partnerCardId) return issue(services, card);
 
-  await payments.setCardState(card.partnerCardId, card.state, timeLimit());
-  await db
-    .updateTable('cards')
-    // The card is synced again if it changed during the call.
-    .set({
-      attempts: 0,
-      dueAt: sql`case when state <> ${card.state} then ${clock.now()}::timestamptz end`,
-    })
-    .where('id', '=', card.id)
-    .execute();
+  // Any other state would activate plastic that is still in the post. Our own decisions cover a freeze meanwhile.
+  if (state === 'cancelled' || (state !== 'ordered' && !delivery))
+    await payments.setCardState(partnerCardId, state, timeLimit());
+
+  let status =
+    state === 'cancelled' ? undefined : await payments.getCard(partnerCardId, timeLimit());
+  if (status?.expiresOn && status.expiresOn <= lastDayToRenew(clock.now()) && !delivery)
+    status = await payments.renewCard(
+      partnerCardId,
+      (await readHolder(db, card)).home,
+      timeLimit(),
+    );
+  return recordStatus(services, card, status);
 }
 
-async function issue(
-  { db, clock, payments, timeLimit }: Services,
-  { id, userId, accountId }: CardRow,
-) {
-  const { cardHolderId } = await db
-    .selectFrom('users')
-    .select('cardHolderId')
-    .where('id', '=', userId)
-    .$narrowType<{ cardHolderId: NotNull }>()
-    .executeTakeFirstOrThrow();
-  const issued = await payments.createCard({ cardHolderId, cardId: id }, timeLimit());
+function recordStatus({ db, clock }: Services, synced: CardRow, status?: CardStatus) {
+  const { id, userId, accountId, kind } = synced;
+  return db.transaction().execute(async (tx) => {
+    await lockAccount(tx, accountId);
+    const card = await cardById(tx, id).executeTakeFirstOrThrow();
+    const at = clock.now();
+    const renewBy = lastDayToRenew(at);
+    const isRenewed =
+      card.expiresOn !== null && card.expiresOn <= renewBy && (status?.expiresOn ?? '') > renewBy;
+    const hasChangedSince = card.state !== synced.state || card.delivery !== synced.delivery;
+    await tx
+      .updateTable('cards')
+      .set({
+        ...status,
+        ...(isRenewed && kind === 'plastic' && { delivery: 'being_made' }),
+        attempts: 0,
+        dueAt: hasChangedSince ? at : null,
+      })
+      .where('id', '=', id)
+      .execute();
 
+    const notices: Notice[] = [];
+    if (isRenewed)
+      notices.push({ kind: kind === 'plastic' ? 'plastic_renewed' : 'card_renewed', at });
+    if (status?.pinState === 'blocked' && card.pinState !== 'blocked')
+      notices.push({ kind: 'card_pin_blocked', at });
+    if (isRenewed || (status && status.pinState !== card.pinState))
+      await notify(tx, { about: 'card', id, userId, accountId, notices });
+  });
+}
+
+async function readHolder(db: Database, { userId }: CardRow) {
+  const { cardHolderId, application, country, address } = await db
+    .selectFrom('users')
+    .select(['cardHolderId', 'application', 'country', 'address'])
+    .where('id', '=', userId)
+    .$narrowType<Record<'cardHolderId' | 'application' | 'country' | 'address', NotNull>>()
+    .executeTakeFirstOrThrow();
+  return { cardHolderId, home: { ...application, country, address } };
+}
+
+async function issue({ db, clock, payments, timeLimit }: Services, card: CardRow) {
+  const { id, accountId } = card;
+  const { cardHolderId, home } = await readHolder(db, card);
+  const shipTo = card.shipTo ? { ...home, ...card.shipTo } : undefined;
+  const issued = await payments.createCard({ cardHolderId, cardId: id, shipTo }, timeLimit());
   await db.transaction().execute(async (tx) => {
     const account = await lockAccount(tx, accountId);
     await saveCard(
       tx,
-      { ...(await cardById(tx, id).executeTakeFirstOrThrow()), ...issued, account },
+      {
+        ...(await cardById(tx, id).executeTakeFirstOrThrow()),
+        ...issued,
+        pinState: 'unset',
+        account,
+      },
       clock.now(),
     );
   });

@@ -55,7 +55,6 @@ export async function credit(
   now: Date,
 ): Promise<void> {
   const {
-    creditCents,
     accountId,
     refId,
     transactionId,
@@ -70,7 +69,7 @@ export async function credit(
   // The credit is recorded under the member who made the payment, whoever opened the case.
   const subject = await tx
     .selectFrom('transactions')
-    .select('userId')
+    .select(['userId', 'type', 'amountCents', 'originalMinor', 'originalCurrency'])
     .where('id', '=', transactionId)
     .executeTakeFirst();
   const userId = subject?.userId ?? opener;
@@ -88,12 +87,18 @@ export async function credit(
     counterparty: '',
     alsoKnownAs: [counterparty],
     amountCents: cents,
+    // A whole purchase is credited at the price that the merchant showed.
+    ...(subject?.type === 'card' &&
+      Math.abs(cents) === -subject.amountCents && {
+        originalMinor: subject.originalMinor,
+        originalCurrency: subject.originalCurrency,
+      }),
   };
   await postTransactions(tx, now, [
     {
       kind: 'credit',
       account,
-      key: `case:${caseId}:${creditCents}`,
+      key: `case:${caseId}:${id}`,
       rows: [{ ...row, type: 'reversal', rail: 'support', state: 'posted' }],
       entries: { credits_and_losses: -cents },
       spend,

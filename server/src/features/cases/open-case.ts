@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   caseDeadline,
   caseKindsFor,
+  isDisputed,
   may,
   refuse,
   reportDaysFor,
@@ -13,7 +14,7 @@ import { sql, type Insertable } from 'kysely';
 import { lockUser } from '../../ledger/locks';
 import { bankHolidaysOf } from '../../platform/bank-holidays';
 import type { Tx } from '../../platform/database';
-import { dayOf } from '../../platform/days';
+import { dayOf, startOf } from '../../platform/days';
 import type { CaseMessages } from '../../platform/tables';
 import { wordsForDevice } from '../../platform/words';
 import type { Actor, Services } from '../../services';
@@ -23,6 +24,7 @@ import { memberById } from '../membership/members';
 import { notify } from '../notifications/notify';
 import { limitRate } from '../sign-in/limit-rate';
 import { stopIfPending } from '../transfers/cancel-transfer';
+import { openDispute } from './dispute-rows';
 import { casesOf, getCase, showCases } from './own-cases';
 
 /** Support's deadlines come from U.S. rules, so they count U.S. business days. */
@@ -66,7 +68,7 @@ export async function openCase(
     );
     if (duplicate) return duplicate;
 
-    const { id } = await tx
+    const { id, dueOn } = await tx
       .insertInto('cases')
       .values({
         accountId,
@@ -87,8 +89,16 @@ export async function openCase(
           isSupportHoliday,
         ),
       })
-      .returning('id')
+      .returning(['id', 'dueOn'])
       .executeTakeFirstOrThrow();
+    if (subject && isDisputed(subject, kind))
+      await openDispute(tx, {
+        id,
+        purchaseId: subject.refId,
+        cents: request.disputedCents,
+        creditAt: startOf(dueOn, timeZone),
+        dueAt: now,
+      });
     if (message)
       await addMessage(tx, { caseId: id, fromSupport: false, text: message, sentAt: now });
     await notify(tx, { about: 'case', id, userId });

@@ -1,12 +1,16 @@
 import { refuse, type Case } from '@family/core';
-import { sql, type Selectable } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../platform/database';
-import type { Cases } from '../../platform/tables';
 import type { Actor, Services } from '../../services';
+import { disputeAbout } from '../activity/get-transaction';
 import { referenceOf } from '../activity/reference';
 
 export const casesOf = (db: Database, { userId }: Actor) =>
-  db.selectFrom('cases').selectAll().where('userId', '=', userId);
+  db
+    .selectFrom('cases')
+    .selectAll()
+    .select(disputeAbout('cases.refId'))
+    .where('userId', '=', userId);
 
 export const messagesOf = (db: Database, caseIds: string[]) =>
   db
@@ -34,7 +38,10 @@ export async function getCase(
   return found ?? refuse('not_found');
 }
 
-export async function showCases(db: Database, rows: Selectable<Cases>[]): Promise<Case[]> {
+export async function showCases(
+  db: Database,
+  rows: InferResult<ReturnType<typeof casesOf>>,
+): Promise<Case[]> {
   const all = await messagesOf(
     db,
     rows.map(({ id }) => id),

@@ -22,10 +22,11 @@ const changeTerms =
       : monthlyLimit && (await centsOf(services, monthlyLimit, seen.country));
 
     return withManagedMember(services, actor, id, async (tx, member, now) => {
+      const { simpleView, blockedCategories = member.blockedCategories } = terms;
       refuseIfStale({
         seen: version,
         stored: versionOfTerms(member),
-        wanted: versionOfTerms(terms),
+        wanted: versionOfTerms({ ...terms, blockedCategories }),
       });
       if (!confirmed && widens(member, terms)) refuse('confirmation_required');
       // At a new rate, fewer pesos can be more dollars. Without the PIN, dollars must not rise.
@@ -40,7 +41,10 @@ const changeTerms =
         await changeLimit(tx, member, newLimit, now);
       await tx
         .updateTable('memberships')
-        .set({ nickname, ...(member.role === 'member' && { canSend, visibility }) })
+        .set({
+          nickname,
+          ...(member.role === 'member' && { canSend, visibility, blockedCategories, simpleView }),
+        })
         .where('id', '=', id)
         .execute();
       if (member.userId && member.role === 'member' && !canSend)

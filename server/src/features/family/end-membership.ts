@@ -3,7 +3,7 @@ import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { deleteLimitRequestsOf } from '../allowances/limit-requests';
-import { cancelCardOf } from '../cards/order-card';
+import { cancelCardsOf } from '../cards/order-card';
 import { requireMembership } from '../membership/access';
 import { memberById, ownerOf, withManagedMember, type MemberRow } from '../membership/members';
 import { notify } from '../notifications/notify';
@@ -46,7 +46,7 @@ export async function endMembership(
     .execute();
   await deleteLimitRequestsOf(tx, id);
   await deletePlansOf(tx, { userId, accountId });
-  await cancelCardOf(tx, account, id, now);
+  await cancelCardsOf(tx, account, id, now);
   await cancelPendingSends(tx, account, id, now);
 
   const owner = await ownerOf(tx, accountId);

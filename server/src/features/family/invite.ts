@@ -51,7 +51,15 @@ export async function inviteMember(services: Services, actor: Actor, invitation:
       .select('timeZone')
       .where('id', '=', accountId)
       .executeTakeFirstOrThrow();
-    const terms = { nickname, monthlyLimit, monthlyLimitCents, canSend, visibility, simpleView };
+    const terms = {
+      nickname,
+      monthlyLimit,
+      monthlyLimitCents,
+      canSend,
+      visibility,
+      simpleView,
+      blockedCategories: invitation.blockedCategories,
+    };
     const { id } = await tx
       .insertInto('memberships')
       .values({

@@ -15,10 +15,12 @@ export const getTerms = ({ settings }: Services): Terms => ({
       currency,
       feeCents: sendFeeCentsOf(settings, currency),
     })),
+  dailyCashCents: settings.dailyCashCents,
   feesCents: {
     monthly: 0,
     perPurchase: 0,
-    atmWithdrawal: null,
+    atmWithdrawal: 0,
+    plasticCard: settings.plasticCardFeeCents,
     cashReload: null,
     balanceInquiry: 0,
     customerService: 0,

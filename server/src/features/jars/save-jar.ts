@@ -7,7 +7,7 @@ import { refuseIfDeletionRequested } from '../membership/deletion-requests';
 import { notify } from '../notifications/notify';
 import { jarById, jarRows, showJar, versionOfJar, withOwnJar, type JarRow } from './jar-rows';
 
-const detailsOf = ({ name, goal = null, goalOn }: JarFields) => ({
+const detailsOf = ({ name, goal, goalOn }: JarFields) => ({
   name,
   goal,
   goalOn: (goal && goalOn) ?? null,

@@ -61,6 +61,8 @@ export async function closingBlockersOf(db: Database, accountId: string, now: Da
     join purchases on card_id = cards.id and held_cents > 0
     where memberships.account_id = ${accountId}
     union
+    select 'dispute' from cases join disputes using (id) where account_id = ${accountId} and due_at is not null
+    union
     select 'dispute' from cases
     where account_id = ${accountId} and transaction_id is not null and not cancelled_transfer
       and (answered_at is null or credit_cents = 0 and answered_at > ${subDays(now, DAYS_TO_REPLY)})

@@ -25,9 +25,18 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
 
-  for (const table of ['sessions', 'challenges', 'rateAlerts'] as const)
+  for (const table of ['sessions', 'challenges', 'rateAlerts', 'purchaseApprovals'] as const)
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
   await tx.deleteFrom('partnerLogins').where('id', '=', userId).execute();
+  await tx
+    .updateTable('cards')
+    .set({ shipTo: null, trackingNumber: null })
+    .where(
+      'membershipId',
+      'in',
+      tx.selectFrom('memberships').select('id').where('userId', '=', userId),
+    )
+    .execute();
   await tx.deleteFrom('signInCodes').where('email', '=', email).execute();
   // Other people keep the notifications that explain this person's leaving, without the name.
   for (const [named, nameless] of namelessNotices) {

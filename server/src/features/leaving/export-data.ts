@@ -27,6 +27,7 @@ async function* write(db: Database, actor: Actor) {
       'nickname',
       'monthlyLimit',
       'canSend',
+      'blockedCategories',
       'timeZone',
       'createdAt',
     ])
@@ -61,7 +62,16 @@ async function* write(db: Database, actor: Actor) {
       .execute(),
     cards: await db
       .selectFrom('cards')
-      .select(['accountId', 'last4', 'state', 'createdAt'])
+      .select([
+        'accountId',
+        'kind',
+        'last4',
+        'state',
+        'expiresOn',
+        'shipTo',
+        'trackingNumber',
+        'createdAt',
+      ])
       .where('userId', '=', userId)
       .execute(),
     banks: await db

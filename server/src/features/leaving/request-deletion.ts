@@ -5,7 +5,7 @@ import { lockAccount, lockAccounts, lockUser, type LockedAccount } from '../../l
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { postTransactions } from '../activity/post-transactions';
-import { cancelCardOf } from '../cards/order-card';
+import { cancelCardsOf } from '../cards/order-card';
 import { endMembership } from '../family/end-membership';
 import { deleteInvitationsOf } from '../family/invite';
 import { emptyJars } from '../jars/move-money';
@@ -159,5 +159,5 @@ async function withdrawFrom(tx: Tx, account: LockedAccount, userId: string, now:
     if (member !== own)
       await endMembership(tx, { ...member, account }, { why: 'account_closing', now });
   await deleteInvitationsOf(tx, account.id);
-  await cancelCardOf(tx, account, own.id, now);
+  await cancelCardsOf(tx, account, own.id, now);
 }

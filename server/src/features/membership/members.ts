@@ -6,7 +6,7 @@ import {
   type Spending,
 } from '@family/core';
 import { sql, type InferResult, type NotNull } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import { versionOf } from '../../platform/version';
@@ -35,13 +35,22 @@ export const memberRows = (db: Database, now: Date) =>
       memberName.as('name'),
       currentMonths(now),
       recentRates,
-      jsonObjectFrom(
+      jsonArrayFrom(
         eb
           .selectFrom('cards')
-          .select(['cards.id', 'last4', 'cards.state', 'walletProvisioned as provisioned'])
+          // Keys inside JSON are not converted from snake case, so each is one word.
+          .select([
+            'cards.id',
+            'kind',
+            'last4',
+            'cards.state',
+            'delivery',
+            'walletProvisioned as provisioned',
+          ])
+          .select(['pinState as pin', 'trackingNumber as tracking', 'expiresOn as expiry'])
           .whereRef('membershipId', '=', 'memberships.id')
           .where('cards.state', '<>', sql.lit('cancelled')),
-      ).as('card'),
+      ).as('cards'),
     ]);
 
 export type MemberRow = InferResult<ReturnType<typeof memberRows>>[number];
@@ -54,7 +63,10 @@ export async function memberById(db: Database, id: string, now: Date): Promise<M
 }
 
 export function spendingOf(member: MemberRow, now: Date): Spending {
-  const { userId, accountId, card, frozenByOwner } = member;
+  const { userId, accountId, cards, frozenByOwner } = member;
+  const [card, plastic] = ['virtual', 'plastic'].map((wanted) =>
+    cards.find(({ kind }) => kind === wanted),
+  );
   const allowance = allowanceOf(member, now);
 
   return {
@@ -73,9 +85,19 @@ export function spendingOf(member: MemberRow, now: Date): Spending {
             accountId,
             frozenByOwner,
             walletProvisioned: card.provisioned,
+            pinState: card.pin,
             monthSpentCents: allowance.spentCents,
           }
         : null,
+    plastic: plastic
+      ? {
+          ...plastic,
+          last4: plastic.state === 'ordered' ? null : plastic.last4,
+          pinState: plastic.pin,
+          trackingNumber: plastic.tracking,
+          expiresOn: plastic.expiry,
+        }
+      : null,
   };
 }
 
@@ -86,6 +108,7 @@ export const versionOfTerms = (terms: MemberTerms & { nickname?: string | null }
     terms.monthlyLimit?.currency,
     terms.canSend,
     terms.visibility,
+    terms.blockedCategories?.toSorted(),
   ]);
 
 export const ownerOf = (db: Database, accountId: string) =>

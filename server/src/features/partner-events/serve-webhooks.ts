@@ -1,4 +1,4 @@
-import { refuse } from '@family/core';
+import { readableMerchant, refuse } from '@family/core';
 import type { FastifyInstance } from 'fastify';
 import { cleanPartnerText } from '../../platform/partner-text';
 import type { Services } from '../../services';
@@ -43,15 +43,15 @@ export async function serveWebhooks(
         const request = body ? services.payments.readAuthorization({ headers, body }) : 'forged';
         if (request === 'forged') refuse('bad_signature');
         // A refund is always approved, even for an overdrawn account.
-        if (request === 'refund') return services.payments.answerAuthorization(null);
+        if (request === 'refund') return services.payments.answerAuthorization({ reason: null });
         const decision = await authorizer.ask({
           ...request,
-          merchant: cleanPartnerText(request.merchant),
+          merchant: readableMerchant(cleanPartnerText(request.merchant)),
         });
         // We answer only with a committed decision. If one commits after the deadline, the issuer's
         // report releases its hold.
         return decision
-          ? services.payments.answerAuthorization(decision.reason)
+          ? services.payments.answerAuthorization(decision)
           : reply.status(503).send({ code: 'undecided' });
       },
     );

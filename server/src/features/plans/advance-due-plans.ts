@@ -1,4 +1,11 @@
-import { comingDayOf, daysBetween, may, PLAN_NOTICE_DAYS, shortfallOf } from '@family/core';
+import {
+  comingDayOf,
+  costRefusal,
+  daysBetween,
+  may,
+  PLAN_NOTICE_DAYS,
+  shortfallOf,
+} from '@family/core';
 import type { LockedAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { dayOf } from '../../platform/days';
@@ -75,7 +82,10 @@ async function announcementOf(
     .filter((each) => (comingDayOf(each) ?? day) <= day);
   const short = isVisible && shortfallOf(byThen, { balanceCents, today });
   if (short) return { kind: 'plan_coming_short', cents: short.cents, day };
-  return announced === `plan_coming ${day}` ? null : { kind: 'plan_coming', day };
+  const { costCents } = showPlan(plan, settings, now);
+  const isCostly = plan.automatic && costCents && costRefusal(costCents, plan.automatic);
+  const kind = isCostly ? 'plan_coming_costly' : 'plan_coming';
+  return announced === `${kind} ${day}` ? null : { kind, day };
 }
 
 async function reminderOf(tx: Tx, plan: PlanRecord, now: Date): Promise<Told> {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { isOpen } from '@family/core';
-import escapeHtml from 'escape-html';
 import type { FastifyInstance } from 'fastify';
+import { markup } from '../../platform/markup';
 import type { Services } from '../../services';
 import { limitAnonymousRequest } from '../sign-in/authenticate-request';
 import { readTrackedTransfer } from './tracking-links';
@@ -58,13 +58,6 @@ export function serveTrackingPages(http: FastifyInstance, services: Services): v
     },
   );
 }
-
-/** A template tag that escapes each value. A list is markup that has been escaped already. */
-const markup = (parts: TemplateStringsArray, ...values: (string | string[])[]) =>
-  String.raw(
-    parts,
-    ...values.map((value) => (Array.isArray(value) ? value.join('') : escapeHtml(value))),
-  );
 
 function pageOf(tracked: Tracked | null, words: PageWords): string {
   const { t, language } = words;

@@ -1,0 +1,78 @@
+export const plastic = {
+  title: 'Plastic card',
+  get: 'Get a plastic card',
+  pitch: 'For stores and ATMs',
+  about:
+    'A card to carry, for stores and ATMs. It comes by mail, which can take a few weeks abroad.',
+  none: 'You have no plastic card',
+  where: 'Where should we mail it?',
+  orderFor: 'Order it for {{fee}}',
+  orderPurpose: 'Mail a plastic card to {{street}}, {{city}}, for {{fee}}',
+  deliveries: { being_made: 'Being made', shipped: 'On its way' },
+  meanwhile: 'The card in this app keeps working meanwhile.',
+  oldOneWorks: 'Your old card works until you activate the new one.',
+  tracking: 'Tracking number',
+  itCame: 'It has come',
+  last4: 'Last 4 digits',
+  last4Hint: 'When the card comes, type the end of its long number.',
+  activate: 'Activate the card',
+  ready: 'Your card is active',
+  needsPin: 'Now choose its 4-digit PIN.',
+  dailyCash: 'Most cash in 24 hours',
+  cashText: 'Cash counts toward the monthly limit, and so does any fee that the machine adds.',
+  lost: 'Lost, stolen or broken',
+  lostQuestion: 'Cancel this plastic card?',
+  lostText: 'It stops working at once, for good. You can then order a new one, for the usual fee.',
+} as const;
+
+export const approval = {
+  title: 'Is this you?',
+  purchase: 'Pay {{amount}} online at {{merchant}}',
+  saveCard: 'Let {{merchant}} use your card online',
+  warning: 'Answer by {{time}}. If someone on the phone is telling you to approve it, refuse.',
+  yes: 'Approve',
+  no: 'Refuse',
+  approved: 'Approved. Go back to the shop to finish.',
+  refused: "Refused. If you didn't try to pay, replace your card.",
+} as const;
+
+export const dispute = {
+  states: {
+    waiting: 'We will dispute this once the shop collects it',
+    filed: 'We have disputed this',
+    won: 'You won this dispute',
+    lost: 'The card network did not reverse this',
+    refunded: 'This money has come back',
+  },
+  credited:
+    '{{amount}} is back in the balance until it is decided. If the charge stands, we tell you before we take it back.',
+  creditBy: 'If it is not decided by {{day}}, you get the money back meanwhile.',
+  takenBackOn: 'We take back the provisional {{amount}} on {{day}}.',
+  kept: 'The money is back in the balance, and stays there.',
+  once: 'The dispute is closed. The refund replaces any provisional credit.',
+  stands: 'The charge stands. Write to us if you want to know why.',
+  shouldBe: 'What it should have cost',
+} as const;
+
+export const extra = {
+  give: 'Give extra',
+  amount: 'Extra for {{name}}',
+  hint: 'For this month only',
+  purpose: 'Add {{amount}} for {{name}}, this month only',
+  given: '{{name}} has {{amount}} more this month',
+} as const;
+
+export const categories = {
+  groceries: 'Groceries',
+  health: 'Health',
+  eating_out: 'Eating out',
+  transport: 'Transport',
+  travel: 'Travel',
+  bills: 'Bills',
+  education: 'School',
+  cash: 'Cash',
+  gambling: 'Gambling',
+  money_transfer: 'Money services',
+  shopping: 'Shopping',
+  other: 'Other',
+} as const;

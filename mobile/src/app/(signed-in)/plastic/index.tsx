@@ -1,0 +1,1 @@
+export { PlasticScreen as default } from '../../../features/cards/plastic-screen';

@@ -1,0 +1,1 @@
+export { OrderPlasticScreen as default } from '../../../features/cards/order-plastic-screen';

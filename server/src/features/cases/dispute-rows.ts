@@ -1,0 +1,69 @@
+import { chargedCents, countedCents } from '@family/core';
+import type { InferResult, Updateable } from 'kysely';
+import { lockAccount, type Locked } from '../../ledger/locks';
+import type { Database, Tx } from '../../platform/database';
+import type { Disputes } from '../../platform/tables';
+
+export const disputeRows = (db: Database) =>
+  db
+    .selectFrom('disputes')
+    .innerJoin('cases', 'cases.id', 'disputes.id')
+    .innerJoin('purchases', 'purchases.id', 'purchaseId')
+    .selectAll('disputes')
+    .select(['cases.accountId', 'cases.userId', 'cases.kind', 'counterparty', 'openedAt'])
+    .select([
+      'partnerPurchaseId',
+      'heldCents',
+      'clearedCents',
+      'refundedCents',
+      'cashCents',
+      'purchases.creditedCents as allCreditsCents',
+    ]);
+
+export type DisputeRow = InferResult<ReturnType<typeof disputeRows>>[number];
+
+export const disputeById = (db: Database, id: string) =>
+  disputeRows(db).where('disputes.id', '=', id).executeTakeFirstOrThrow();
+
+export async function lockDispute(
+  tx: Tx,
+  { id, accountId }: Pick<DisputeRow, 'id' | 'accountId'>,
+): Promise<Locked<DisputeRow>> {
+  const account = await lockAccount(tx, accountId);
+  return { ...(await disputeById(tx, id)), account };
+}
+
+export const updateDispute = (db: Database, id: string, changes: Updateable<Disputes>) =>
+  db.updateTable('disputes').set(changes).where('id', '=', id).execute();
+
+/** The disputed amount that has not come back from the merchant or from support. */
+export function unreturnedCentsOf(dispute: DisputeRow): number {
+  const { cents, returnedBeforeCents, refundedCents, allCreditsCents, creditedCents } = dispute;
+  if (dispute.refundId) return 0;
+  const disputedCents = Math.min(cents ?? Infinity, chargedCents(dispute) - returnedBeforeCents);
+  const returnedSinceCents =
+    refundedCents + (allCreditsCents - creditedCents) - returnedBeforeCents;
+  return Math.max(disputedCents - Math.max(returnedSinceCents, 0), 0);
+}
+
+/** Opens a dispute for a case, unless its purchase already has one or has been refunded. */
+export async function openDispute(
+  tx: Tx,
+  opened: { id: string; purchaseId: string; cents?: number; creditAt: Date; dueAt: Date },
+): Promise<void> {
+  const purchase = await tx
+    .selectFrom('purchases')
+    .selectAll()
+    .where('id', '=', opened.purchaseId)
+    .executeTakeFirstOrThrow();
+  if (countedCents(purchase) === 0) return;
+  await tx
+    .insertInto('disputes')
+    .values({
+      ...opened,
+      state: 'waiting',
+      returnedBeforeCents: purchase.refundedCents + purchase.creditedCents,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
