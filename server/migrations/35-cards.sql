@@ -60,16 +60,15 @@ create index on purchase_approvals (user_id);
 create index on purchase_approvals (account_id);
 create index on purchase_approvals (expires_at);
 
-create type dispute_state as enum ('waiting', 'filed', 'won', 'lost', 'refunded');
+create type dispute_state as enum ('waiting', 'filed', 'stalled', 'won', 'lost', 'refunded');
 
 create table disputes (
   id uuid primary key references cases on delete cascade,
   purchase_id uuid not null unique references purchases (id),
   state dispute_state not null,
-  -- Null if the whole purchase is disputed.
-  cents bigint,
-  -- What had already come back when the dispute was opened.
-  returned_before_cents bigint not null,
+  -- The part of the purchase that the person does not dispute.
+  accepted_cents bigint not null,
+  was_filed boolean not null default false,
   -- A refund that the issuer reported apart from the purchase.
   refund_id text unique,
   credited_cents bigint not null default 0,

@@ -49,6 +49,8 @@ test("a send's row carries its transfer's state, names and reference", async () 
     reportable: true,
     caseId: null,
     purchaseSteps: [],
+    surchargeCents: 0,
+    dispute: null,
     deposit: null,
   });
   expect(row).toMatchObject({

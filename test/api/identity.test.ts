@@ -33,6 +33,7 @@ test('nothing can be sent while the check is pending, and approval opens the acc
   expect(await lola.get(`/v1/accounts/${accountId}`)).toEqual({
     id: accountId,
     ownerId: lola.userId,
+    savedCents: 0,
     balanceCents: 0,
     currency: 'USD',
     rewardRate: '0.030000',
@@ -51,6 +52,9 @@ test('nothing can be sent while the check is pending, and approval opens the acc
       canSend: true,
       visibility: 'everything',
       card: null,
+      plastic: null,
+      blockedCategories: [],
+      simpleView: false,
     },
   });
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sampleIdentity } from '@family/dev';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
-import { inBatangas, readCard } from '../support/cards';
+import { readCard } from '../support/cards';
 import { contractRoutes } from '../support/contract-routes';
 import { dollars, invite, narrowTerms } from '../support/invitations';
 import { byId, outcome } from '../support/outcomes';
@@ -92,8 +92,7 @@ async function greedyBody(fresh, { accountId, occurrenceId }) {
     messageId: randomUUID(),
     moveId: randomUUID(),
     text: 'Please help.',
-    ...inBatangas,
-    purpose: 'details',
+
     challenge: { wallet: 'google' },
     monthlyLimit: null,
     canSend: true,

@@ -17,7 +17,7 @@ test("the owner hears of a member's purchase, a member only of their own, and ne
   const [second, first] = (await maria.activity()).map(({ id }) => `/transactions/${id}`);
 
   expect(await heard(members)).toEqual(
-    told([['purchase_made', '$12.00 at Corner Market', first]], { byMail: false }),
+    told([['purchase_made', '₱676.80 at Corner Market', first]], { byMail: false }),
   );
   expect(await heard(owners)).toEqual(
     told(
@@ -42,8 +42,8 @@ test('a purchase cleared without asking is told, as is its refund, and an approv
   expect(await heard(members)).toEqual(
     told(
       [
-        ['purchase_made', '$12.00 at Corner Market', path],
-        ['purchase_refunded', 'Corner Market refunded $4.00', '/activity'],
+        ['purchase_made', '₱676.80 at Corner Market', path],
+        ['purchase_refunded', 'Corner Market refunded ₱225.60', '/activity'],
       ],
       { byMail: false },
     ),

@@ -105,6 +105,18 @@ test('removing a member cancels her plastic card too', async () => {
   expect((await partnerCard(world, id)).state).toBe('cancelled');
 });
 
+test('an order that is cancelled before it reaches the issuer is never made, and its fee comes back', async () => {
+  const maria = await person({ balanceCents: 50_00 });
+  const { id } = (await orderPlastic(maria)).body;
+  await maria.post(`/v1/cards/${id}/lost`);
+  await world.runDue();
+  expect(await partnerCard(world, id)).toBeUndefined();
+  expect(await maria.activity('?type=fee')).toMatchObject([
+    { amountCents: 5_00, original: { id } },
+    { undone: { how: 'refunded' } },
+  ]);
+});
+
 test('the fee comes back if the issuer will not make the card', async () => {
   const { nanay } = await family();
   await world.behave({ cards: 'refuse' });

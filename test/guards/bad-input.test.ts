@@ -97,7 +97,7 @@ test('every route refuses an oversized body, and changes nothing', async () => {
   const changes = await changesBy(world, async () => {
     for (const { name, route, call } of withBodies) {
       const padding = 'a'.repeat(
-        /^\/v1\/identity(\/additions)?$/.test(route.path) ? 6_100_000 : 16 * 1024,
+        { '/v1/identity': 6_100_000, '/v1/identity/additions': 8_100_000 }[route.path] ?? 16 * 1024,
       );
       const path = route.pathWith(family.accountId);
       const reply = await call({ method: route.method, path, body: JSON.stringify({ padding }) });

@@ -131,51 +131,49 @@ describe.each(Object.entries(cardIssuers))('%s', async (_name, start) => {
     expect(await mistype()).toBe('wrong_pin');
   });
 
-  describe('a dispute', () => {
-    async function disputed() {
-      const maria = await person({ balanceCents: 100_00 });
-      const { purchaseId } = await swipe(maria, { amountCents: 40_00 });
-      await change(purchaseId, 'clear');
-      const [{ id }] = await maria.activity();
-      await maria.post('/v1/cases', {
-        accountId: maria.accountId,
-        transactionId: id,
-        kind: 'not_received',
-        message: 'It never came',
-      });
+  async function disputed() {
+    const maria = await person({ balanceCents: 100_00 });
+    const { purchaseId } = await swipe(maria, { amountCents: 40_00 });
+    await change(purchaseId, 'clear');
+    const [{ id }] = await maria.activity();
+    await maria.post('/v1/cases', {
+      accountId: maria.accountId,
+      transactionId: id,
+      kind: 'not_received',
+      message: 'It never came',
+    });
+    await world.runDue();
+    async function standing() {
       await world.runDue();
-      async function standing() {
-        await world.runDue();
-        return [(await maria.get(`/v1/transactions/${id}`)).dispute.state, await maria.balance()];
-      }
-      expect(await standing()).toEqual(['filed', 100_00]);
-      return { purchaseId, standing };
+      return [(await maria.get(`/v1/transactions/${id}`)).dispute.state, await maria.balance()];
     }
+    expect(await standing()).toEqual(['filed', 100_00]);
+    return { purchaseId, standing };
+  }
 
-    test('that is won keeps its credit, and gives it up if the merchant then refunds', async () => {
-      const { purchaseId, standing } = await disputed();
-      await decideDispute(purchaseId, 'won');
-      expect(await standing()).toEqual(['won', 100_00]);
-      await change(purchaseId, 'refund', 40_00);
-      expect(await standing()).toEqual(['won', 100_00]);
-    });
+  test('a dispute that is won keeps its credit, and gives it up if the merchant then refunds', async () => {
+    const { purchaseId, standing } = await disputed();
+    await decideDispute(purchaseId, 'won');
+    expect(await standing()).toEqual(['won', 100_00]);
+    await change(purchaseId, 'refund', 40_00);
+    expect(await standing()).toEqual(['won', 100_00]);
+  });
 
-    test('that is lost gives up its credit after five business days', async () => {
-      const { purchaseId, standing } = await disputed();
-      await decideDispute(purchaseId, 'lost');
-      expect(await standing()).toEqual(['lost', 100_00]);
-      await world.advance(5 * 86_400);
-      expect(await standing()).toEqual(['lost', 100_00]);
-      await world.advance(4 * 86_400);
-      expect(await standing()).toEqual(['lost', 60_00]);
-    });
+  test('a dispute that is lost gives up its credit after five business days', async () => {
+    const { purchaseId, standing } = await disputed();
+    await decideDispute(purchaseId, 'lost');
+    expect(await standing()).toEqual(['lost', 100_00]);
+    await world.advance(5 * 86_400);
+    expect(await standing()).toEqual(['lost', 100_00]);
+    await world.advance(4 * 86_400);
+    expect(await standing()).toEqual(['lost', 60_00]);
+  });
 
-    test('ends when the merchant has refunded all of it, with no double credit on the way', async () => {
-      const { purchaseId, standing } = await disputed();
-      await change(purchaseId, 'refund', 15_00);
-      expect(await standing()).toEqual(['filed', 100_00]);
-      await change(purchaseId, 'refund', 25_00);
-      expect(await standing()).toEqual(['refunded', 100_00]);
-    });
+  test('a dispute ends when the merchant has refunded all of it, with no double credit on the way', async () => {
+    const { purchaseId, standing } = await disputed();
+    await change(purchaseId, 'refund', 15_00);
+    expect(await standing()).toEqual(['filed', 100_00]);
+    await change(purchaseId, 'refund', 25_00);
+    expect(await standing()).toEqual(['refunded', 100_00]);
   });
 });

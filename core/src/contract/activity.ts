@@ -2,14 +2,14 @@ import type { InferType } from 'yup';
 import { payoutRails } from '../corridors/rails';
 import { debitReturnReasons } from '../rules/bank-debit';
 import { categories } from '../rules/categories';
-import { declineReasons } from '../rules/purchase';
+import { declineReasons, disputeStates } from '../rules/purchase';
 import { transferStates } from '../rules/transfer-states';
-import { dispute } from './cases';
 import { choice, group, id, instant, line, matching } from './fields';
 import { flows } from './overview';
 import { depositNeeds, depositRails, depositStates } from './receiving';
 import { route } from './route';
 import { byId, checked, stripped } from './schema';
+
 import * as reply from './reply-fields';
 
 export const transactionTypes = [
@@ -54,7 +54,7 @@ const transaction = reply.record({
   /** Set when a later row has returned some or all of this row's money. */
   undone: reply
     .record({
-      how: reply.oneOf(['not_charged', 'refunded', 'partly_refunded']),
+      how: reply.oneOf(['not_charged', 'disputed', 'refunded', 'partly_refunded']),
       cents: reply.integer(),
     })
     .nullable(),
@@ -76,6 +76,17 @@ const transaction = reply.record({
     })
     .nullable(),
 });
+
+/** How a dispute with the card's issuer stands. It is `waiting` until the purchase has cleared. */
+export const dispute = reply.record({
+  state: reply.oneOf(disputeStates),
+  creditedCents: reply.integer(),
+  /** When it is credited provisionally, if it is still undecided. */
+  creditAt: reply.instant(),
+  /** When the credit for a lost dispute is taken back. */
+  takeBackAt: reply.instant().nullable(),
+});
+export type Dispute = InferType<typeof dispute>;
 
 const transactionDetail = transaction.shape({
   /** False once the transaction is too old for a problem with it to be reported. */

@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
 import { caseKinds } from '../rules/cases';
-import { disputeStates } from '../rules/purchase';
+import { dispute } from './activity';
 import { choice, group, id, minorUnits, paragraphs } from './fields';
 import { route } from './route';
 import { byId, checked, stripped } from './schema';
@@ -22,16 +22,6 @@ const caseRequest = caseFields.shape({
   transactionId: id().optional(),
   /** For a card purchase: how much of it is disputed. By default, all of it. */
   disputedCents: minorUnits(),
-});
-
-/** How a dispute with the card's issuer stands. It is `waiting` until the purchase has cleared. */
-export const dispute = reply.record({
-  state: reply.oneOf(disputeStates),
-  creditedCents: reply.integer(),
-  /** When it is credited provisionally, if it is still undecided. */
-  creditAt: reply.instant(),
-  /** When the credit for a lost dispute is taken back. */
-  takeBackAt: reply.instant().nullable(),
 });
 
 const helpCase = reply.record({
@@ -68,7 +58,7 @@ const helpCase = reply.record({
 });
 
 export type CaseRequest = InferType<typeof caseRequest>;
-export type Dispute = InferType<typeof dispute>;
+
 export type Case = InferType<typeof helpCase>;
 
 export const cases = {

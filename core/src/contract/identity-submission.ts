@@ -72,7 +72,7 @@ export const contactDetails = group({
     ),
 });
 
-/** Where to post a card. The lengths are those that fit the issuer's address label. */
+/** Where to mail a card. The lengths are those that fit the issuer's address label. */
 export const shippingAddress = group({
   country: country().required(),
   address: address.when('country', ([where]: unknown[]) =>
@@ -80,9 +80,9 @@ export const shippingAddress = group({
       line1: line(40).required(),
       line2: line(40),
       city: line(30).required(),
-      region: needsState(String(where)) ? line(24).required() : line(24),
+      region: typeof where === 'string' && needsState(where) ? line(24).required() : line(24),
       postalCode: postalCode().required(),
-      ...(isInUs(String(where)) && addressRulesIn(String(where))),
+      ...(typeof where === 'string' && isInUs(where) && addressRulesIn(where)),
     }),
   ),
 });

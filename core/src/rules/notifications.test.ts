@@ -27,7 +27,16 @@ test.each([
       'member_send_completed',
     ],
   ],
-  ['purchases', ['purchase_made', 'purchase_declined', 'purchase_refunded', 'member_purchase']],
+  [
+    'purchases',
+    [
+      'purchase_made',
+      'purchase_partly_paid',
+      'purchase_declined',
+      'purchase_refunded',
+      'member_purchase',
+    ],
+  ],
   [
     'family',
     [

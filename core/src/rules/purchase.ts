@@ -93,8 +93,11 @@ export function partialCentsFor(holder: Spender): number {
   return cents <= holder.balanceCents ? cents : 0;
 }
 
-export const disputeStates = ['waiting', 'filed', 'won', 'lost', 'refunded'] as const;
+export const disputeStates = ['waiting', 'filed', 'stalled', 'won', 'lost', 'refunded'] as const;
 export type DisputeState = (typeof disputeStates)[number];
+
+export const isUndecided = ({ state }: { state: DisputeState }) =>
+  state === 'waiting' || state === 'filed' || state === 'stalled';
 
 export interface PurchaseAmounts {
   heldCents: number;

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useErrorRef } from './reveal-errors';
 import { useTextScale } from './text-scale';
 import { radius, useColours } from './theme';
 
-/** A card of fixed height for a web page. While `hidden`, the page stays loaded. */
+/** A card of fixed height for a web page, which the screen scrolls to. While `hidden`, the page stays loaded. */
 export function PageFrame({
   height,
   hidden,
@@ -16,6 +17,7 @@ export function PageFrame({
   const backgroundColor = useColours().card;
   return (
     <View
+      ref={useErrorRef()}
       aria-hidden={hidden}
       style={{
         height: height * Math.max(useTextScale(), 1),

@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
+import { denyDispute } from '../features/cases/advance-due-disputes';
 import { takeBackCredit } from '../features/cases/credits';
-import { keepDisputeCredit } from '../features/cases/dispute-credits';
 import { messagesOf } from '../features/cases/own-cases';
 import {
   answerOrPropose,
@@ -64,7 +64,7 @@ export function addCaseCommands({
   act('take-back-credit', 'Take back what was credited twice')
     .argument('<case>', 'its id', idArgument)
     .action(onId(takeBackCredit));
-  act('keep-credit', 'Let a person keep the credit for a dispute that the issuer lost')
+  act('deny-dispute', 'Decide a stalled dispute against the person')
     .argument('<case>', 'its id', idArgument)
-    .action(onId((tx, _clock, id) => keepDisputeCredit(tx, id)));
+    .action(onId(denyDispute));
 }

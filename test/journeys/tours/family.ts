@@ -44,8 +44,8 @@ export const family = {
     await phone.sees('Last purchase');
     await look('simple view');
     await phone.tap('My card');
-    await phone.sees('Monthly limit');
-    await look('card with a limit');
+    await phone.sees('Freeze card');
+    await look('card in the simple view');
     await visit('/ask', 'How much more');
 
     await phone.openAs(kuya);

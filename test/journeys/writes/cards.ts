@@ -22,7 +22,7 @@ const herPlasticState = async ({ world }, { userId }) =>
   ).map(({ state }) => state);
 
 const onAnOnlinePurchase = {
-  given: async ({ maria }) => void (await onlinePurchase(maria, 5_00)),
+  given: async ({ maria }) => ({ approval: await onlinePurchase(maria, 5_00) }),
   effect: async ({ maria }) => (await maria.get('/v1/purchase-approvals')).items.length,
   changes: [1, 0],
 };
@@ -84,7 +84,7 @@ export const cardWrites = {
   },
   'POST /v1/cards/{id}/lost': {
     at: '/plastic',
-    given: async ({ world, maria }) => void (await activePlastic(world, maria)),
+    given: async ({ world, maria }) => ({ plasticId: await activePlastic(world, maria) }),
     act: steps('Lost, stolen or broken', 'Lost, stolen or broken'),
     effect: (scene) => herPlasticState(scene, scene.maria),
     changes: [['active'], ['cancelled']],

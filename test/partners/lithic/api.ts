@@ -9,14 +9,14 @@ export const refusal = (status, message) => ({
   body: { message, debugging_request_id: randomUUID() },
 });
 
+const show = ({ wrongPins: _tries, idempotencyKey: _key, shipping_address: _address, ...card }) =>
+  ok(card);
+
 /** The routes that our adapter calls, and what they remember. `more` adds routes, and the things that their paths name. */
 export function fakeApi(behaviour, more) {
   const holders = [];
   const accounts = [];
   const cards = [];
-
-  const show = ({ wrongPins: _tries, idempotencyKey: _key, shipping_address: _address, ...card }) =>
-    ok(card);
 
   const routes = {
     ...more.routes,

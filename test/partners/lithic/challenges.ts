@@ -13,7 +13,7 @@ export function fakeChallenges({ webhooks, now }) {
         return { status: 200 };
       },
     },
-    async challenge({ card, merchant, minor, currency }) {
+    challenge: async ({ card, merchant, minor, currency }) => {
       const token = randomUUID();
       answers.set(token, null);
       await webhooks.emit({

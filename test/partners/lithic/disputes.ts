@@ -46,7 +46,7 @@ export function fakeDisputes({ webhooks, now }) {
         body: Object.assign(dispute, endings.withdrawn),
       }),
     },
-    decideDispute(purchaseId, outcome) {
+    decideDispute: (purchaseId, outcome) => {
       const dispute = disputes.find((each) => each.transaction_token === purchaseId);
       return webhooks.emit({
         event_type: 'dispute.updated',

@@ -12,8 +12,8 @@ export const newPurchase = (member) => ({
 
 const DAY_MS = 24 * 60 * 60 * 1_000;
 
-const cashDrawnWith = ({ withdrawals = [] }, now) =>
-  withdrawals
+const cashDrawnWith = (card, now) =>
+  (card.withdrawals ?? [])
     .filter(({ drawnAt }) => drawnAt > now - DAY_MS)
     .reduce((cents, { heldCents, heard }) => cents + heldCents + heard.clearedCents, 0);
 

@@ -10,7 +10,7 @@ export const plastic = {
   orderPurpose: 'Mail a plastic card to {{street}}, {{city}}, for {{fee}}',
   deliveries: { being_made: 'Being made', shipped: 'On its way' },
   meanwhile: 'The card in this app keeps working meanwhile.',
-  oldOneWorks: 'Your old card works until you activate the new one.',
+  oldOneWorks: 'Wait until the new card is in your hand. Activating it stops the old one.',
   tracking: 'Tracking number',
   itCame: 'It has come',
   last4: 'Last 4 digits',
@@ -22,7 +22,8 @@ export const plastic = {
   cashText: 'Cash counts toward the monthly limit, and so does any fee that the machine adds.',
   lost: 'Lost, stolen or broken',
   lostQuestion: 'Cancel this plastic card?',
-  lostText: 'It stops working at once, for good. You can then order a new one, for the usual fee.',
+  lostText: 'It stops working at once, for good. A new one costs {{fee}}.',
+  tooDear: 'A plastic card costs {{fee}}, which is more than you can spend now.',
 } as const;
 
 export const approval = {
@@ -43,6 +44,7 @@ export const dispute = {
     won: 'You won this dispute',
     lost: 'The card network did not reverse this',
     refunded: 'This money has come back',
+    stalled: 'We are looking into this ourselves',
   },
   credited:
     '{{amount}} is back in the balance until it is decided. If the charge stands, we tell you before we take it back.',

@@ -196,11 +196,11 @@ export const notices = {
     text: "Last month's rewards are now in your balance.",
   },
   credit_given: {
-    subject: 'Support paid back {{cents, usd}}',
+    subject: 'Support paid back {{amount, money}}',
     text: 'It is in the balance. Open it to see what it was for.',
   },
   credit_withdrawn: {
-    subject: 'Support took back a credit of {{cents, usd}}',
+    subject: 'Support took back a credit of {{amount, money}}',
     text: 'The payment that it was for has now come back by itself, so the account had it twice.',
   },
   balance_corrected_up: {
@@ -394,5 +394,9 @@ export const notices = {
   plan_coming_costly: {
     subject: 'Your plan may need your OK on {{day, day}}',
     text: "At today's rate, your plan for {{name}} costs more than you allow. It goes by itself only if the rate improves or you allow more.",
+  },
+  plastic_cancelled: {
+    subject: 'Your plastic card is cancelled',
+    text: 'Nobody can use it now. You can order a new one in the app.',
   },
 } satisfies Record<NoticeKind, object>;

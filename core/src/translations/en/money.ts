@@ -90,7 +90,7 @@ export const activity = {
     },
     cancelled: {
       word: 'old card',
-      why: 'That card has been replaced or cancelled. Use the new one, and update it where it is saved.',
+      why: 'That card has been replaced or cancelled. See your current card in the app, and update it where it is saved.',
     },
     not_activated: {
       word: 'not activated',
@@ -148,6 +148,7 @@ export const activity = {
     not_charged: 'Not charged',
     refunded: 'Refunded',
     partly_refunded: '{{amount}} refunded',
+    disputed: 'Disputed',
   },
   change: 'Change to an earlier purchase',
   takenOut: 'Taken out of the balance',
@@ -169,6 +170,7 @@ export const activity = {
   noMoneyMoved: 'No money moved.',
   surcharge: "Includes the machine's fee",
   category: 'Kind',
+  creditTakenBack: 'Credit taken back',
 } as const;
 
 export const receive = {

@@ -10,7 +10,8 @@ export const plastic = {
   orderPurpose: 'Enviar una tarjeta física a {{street}}, {{city}}, por {{fee}}',
   deliveries: { being_made: 'En fabricación', shipped: 'En camino' },
   meanwhile: 'Mientras tanto, la tarjeta de esta app sigue funcionando.',
-  oldOneWorks: 'Tu tarjeta anterior funciona hasta que actives la nueva.',
+  oldOneWorks:
+    'Espera a tener la tarjeta nueva en la mano. Al activarla, la anterior deja de funcionar.',
   tracking: 'Número de rastreo',
   itCame: 'Ya llegó',
   last4: 'Últimos 4 dígitos',
@@ -23,8 +24,8 @@ export const plastic = {
     'El efectivo cuenta para el límite mensual, igual que la comisión que agregue el cajero.',
   lost: 'Perdida, robada o dañada',
   lostQuestion: '¿Cancelar esta tarjeta física?',
-  lostText:
-    'Deja de funcionar al instante y para siempre. Luego puedes pedir otra, con la comisión habitual.',
+  lostText: 'Deja de funcionar de inmediato y para siempre. Una nueva cuesta {{fee}}.',
+  tooDear: 'La tarjeta física cuesta {{fee}}, más de lo que puedes gastar ahora.',
 };
 
 export const approval = {
@@ -45,6 +46,7 @@ export const dispute = {
     won: 'Ganaste este reclamo',
     lost: 'La red de tarjetas no lo revirtió',
     refunded: 'Este dinero ya volvió',
+    stalled: 'Lo estamos revisando nosotros',
   },
   credited:
     '{{amount}} volvieron al saldo mientras se decide. Si el cobro se mantiene, te avisamos antes de retirarlos.',

@@ -191,11 +191,11 @@ export const notices = {
     text: 'Las recompensas del mes pasado ya están en tu saldo.',
   },
   credit_given: {
-    subject: 'Soporte devolvió {{cents, usd}}',
+    subject: 'Soporte devolvió {{amount, money}}',
     text: 'Ya está en el saldo. Ábrelo para ver a qué corresponde.',
   },
   credit_withdrawn: {
-    subject: 'Soporte retiró un abono de {{cents, usd}}',
+    subject: 'Soporte retiró un abono de {{amount, money}}',
     text: 'El pago al que correspondía ya se devolvió, así que la cuenta lo tenía dos veces.',
   },
   balance_corrected_up: {
@@ -389,5 +389,9 @@ export const notices = {
   plan_coming_costly: {
     subject: 'Tu plan podría necesitar tu aprobación el {{day, day}}',
     text: 'Al tipo de cambio de hoy, tu plan para {{name}} cuesta más de lo que permites. Solo se envía solo si el tipo de cambio mejora o si permites más.',
+  },
+  plastic_cancelled: {
+    subject: 'Tu tarjeta física está cancelada',
+    text: 'Ya nadie puede usarla. Puedes pedir una nueva en la app.',
   },
 };

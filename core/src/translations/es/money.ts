@@ -95,7 +95,7 @@ export const activity = {
     },
     cancelled: {
       word: 'tarjeta anterior',
-      why: 'Esa tarjeta se reemplazó o canceló. Usa la nueva, y actualízala donde esté guardada.',
+      why: 'Esa tarjeta se reemplazó o se canceló. Mira tu tarjeta actual en la app y actualízala donde la tengas guardada.',
     },
     not_activated: {
       word: 'sin activar',
@@ -153,6 +153,7 @@ export const activity = {
     not_charged: 'No se cobró',
     refunded: 'Reembolsado',
     partly_refunded: '{{amount}} reembolsados',
+    disputed: 'En disputa',
   },
   change: 'Ajuste a una compra anterior',
   takenOut: 'Se retiró del saldo',
@@ -174,6 +175,7 @@ export const activity = {
   noMoneyMoved: 'No se cobró nada.',
   surcharge: 'Incluye la comisión del cajero',
   category: 'Tipo',
+  creditTakenBack: 'Abono retirado',
 };
 
 export const receive = {

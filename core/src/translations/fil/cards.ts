@@ -10,7 +10,7 @@ export const plastic = {
   orderPurpose: 'Magpadala ng plastic card sa {{street}}, {{city}}, sa halagang {{fee}}',
   deliveries: { being_made: 'Ginagawa pa', shipped: 'Parating na' },
   meanwhile: 'Gumagana pa rin ang card sa app habang naghihintay.',
-  oldOneWorks: 'Gagana ang luma mong card hanggang ma-activate mo ang bago.',
+  oldOneWorks: 'Hintaying hawak mo na ang bagong card. Kapag in-activate ito, titigil ang luma.',
   tracking: 'Tracking number',
   itCame: 'Dumating na',
   last4: 'Huling 4 na numero',
@@ -22,7 +22,8 @@ export const plastic = {
   cashText: 'Kasama sa buwanang limit ang cash, pati ang fee na idinadagdag ng ATM.',
   lost: 'Nawala, ninakaw o sira',
   lostQuestion: 'Kanselahin ang plastic card na ito?',
-  lostText: 'Hindi na ito gagana kailanman. Puwede kang mag-order ng bago, sa karaniwang bayad.',
+  lostText: 'Hindi na ito gagana kailanman. {{fee}} ang bago.',
+  tooDear: '{{fee}} ang plastic card, higit sa puwede mong gastusin ngayon.',
 };
 
 export const approval = {
@@ -43,6 +44,7 @@ export const dispute = {
     won: 'Nanalo ka sa reklamong ito',
     lost: 'Hindi ito binawi ng card network',
     refunded: 'Bumalik na ang perang ito',
+    stalled: 'Kami mismo ang nagsusuri nito',
   },
   credited:
     'Nasa balance muna ang {{amount}} habang wala pang desisyon. Kung mananatili ang singil, sasabihan ka namin bago ito bawiin.',

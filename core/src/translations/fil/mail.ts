@@ -194,11 +194,11 @@ export const notices = {
     text: 'Nasa balance mo na ang rewards noong nakaraang buwan.',
   },
   credit_given: {
-    subject: 'Ibinalik ng support ang {{cents, usd}}',
+    subject: 'Ibinalik ng support ang {{amount, money}}',
     text: 'Nasa balance na ito. Buksan para makita kung para saan.',
   },
   credit_withdrawn: {
-    subject: 'Binawi ng support ang credit na {{cents, usd}}',
+    subject: 'Binawi ng support ang credit na {{amount, money}}',
     text: 'Bumalik na ang bayad na pinag-ukulan nito, kaya nadoble ito sa account.',
   },
   balance_corrected_up: {
@@ -392,5 +392,9 @@ export const notices = {
   plan_coming_costly: {
     subject: 'Baka kailanganin ng plano mo ang OK mo sa {{day, day}}',
     text: 'Sa rate ngayon, lampas sa pinayagan mo ang plano mo para kay {{name}}. Kusa lang itong maipapadala kung gaganda ang rate o magpapayag ka ng higit.',
+  },
+  plastic_cancelled: {
+    subject: 'Kanselado na ang plastic card mo',
+    text: 'Wala nang makakagamit nito. Puwede kang mag-order ng bago sa app.',
   },
 };

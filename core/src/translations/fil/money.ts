@@ -95,7 +95,7 @@ export const activity = {
     },
     cancelled: {
       word: 'lumang card',
-      why: 'Napalitan o kanselado na ang card na iyon. Gamitin ang bago, at palitan ito kung saan naka-save.',
+      why: 'Napalitan o nakansela na ang card na iyon. Tingnan ang kasalukuyan mong card sa app, at i-update kung saan ito naka-save.',
     },
     not_activated: {
       word: 'hindi pa aktibo',
@@ -153,6 +153,7 @@ export const activity = {
     not_charged: 'Hindi siningil',
     refunded: 'Na-refund',
     partly_refunded: '{{amount}} ang na-refund',
+    disputed: 'Inireklamo',
   },
   change: 'Pagbabago sa naunang bili',
   takenOut: 'Inalis sa balance',
@@ -174,6 +175,7 @@ export const activity = {
   noMoneyMoved: 'Walang nabawas.',
   surcharge: 'Kasama ang fee ng ATM',
   category: 'Uri',
+  creditTakenBack: 'Binawi ang credit',
 };
 
 export const receive = {

@@ -44,7 +44,7 @@ export function DeclineNotice({
       title={title}
       action={label ? { label, onPress: () => router.navigate(screen) } : undefined}
     >
-      {`${t(`activity.declines.${declineReason}.why`)} ${t('activity.noMoneyMoved')}`}
+      {[t(`activity.declines.${declineReason}.why`), t('activity.noMoneyMoved')].join(' ')}
     </Notice>
   );
 }

@@ -34,7 +34,7 @@ export function describeTransaction(
     notes: saysSoAlready
       ? description.notes
       : [...description.notes, t(`activity.undone.${how}`, { amount: money(cents) })],
-    undone: how !== 'partly_refunded',
+    undone: how === 'refunded' || how === 'not_charged',
   };
 }
 
@@ -54,8 +54,9 @@ function describeByKind(t: TFunction, transaction: Transaction): Description {
   if (rail === 'support')
     return {
       icon: 'help',
-      tone: 'good',
-      title,
+      ...(transaction.amountCents > 0
+        ? { tone: 'good', title }
+        : { tone: 'brand', title: t('activity.creditTakenBack') }),
       notes: [original?.counterparty || t('help.title')],
     };
   if (rail === 'correction')

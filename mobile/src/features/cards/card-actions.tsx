@@ -1,4 +1,5 @@
 import type { Card, PlasticCard } from '@family/core';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
@@ -6,6 +7,7 @@ import { useWrite } from '../../api/use-write';
 import { RoundActions } from '../../ui/action-tiles';
 import { AskFirstSheet } from '../confirmation/ask-first';
 import { FailureNotice } from '../connection/notices';
+import { useMembership } from '../membership/use-account';
 import { CardDetails, PinSheet, useIssuerPage } from './issuer-page';
 import { useConfirmForCard } from './use-confirm-for-card';
 
@@ -20,9 +22,11 @@ export function CardActions({
   const { cards } = useApi();
   const confirm = useConfirmForCard({ last4 });
   const [isReplacing, setIsReplacing] = useState(false);
-  const details = useIssuerPage({ id, last4 }, 'details');
-  // A PIN is typed at a till or a cash machine, so it is the plastic card's once there is one.
-  const pin = useIssuerPage(plastic?.last4 ? plastic : { id, last4 }, 'pin');
+  const inHand = plastic?.last4 ? plastic : null;
+  // The simple view shows one card, which is the plastic once there is one.
+  const isPlasticShown = useMembership()?.simpleView && inHand;
+  const details = useIssuerPage(isPlasticShown ? inHand : { id, last4 }, 'details');
+  const pin = useIssuerPage(inHand ?? { id, last4 }, 'pin');
   const replace = useWrite(() =>
     confirm(t('card.replaceLost'), (confirmation) => cards.replace.call({ id, confirmation })),
   );
@@ -36,7 +40,11 @@ export function CardActions({
             ? { icon: 'hide', label: t('card.hide'), onPress: details.close }
             : { icon: 'reveal', label: t('card.reveal'), onPress: details.open },
           { icon: 'key', label: t('card.setPin'), onPress: pin.open },
-          { icon: 'replace', label: t('card.replace'), onPress: () => setIsReplacing(true) },
+          {
+            icon: 'replace',
+            label: t('card.replace'),
+            onPress: () => (isPlasticShown ? router.push('/plastic') : setIsReplacing(true)),
+          },
         ]}
       />
       <FailureNotice error={details.error ?? pin.error ?? replace.error} />

@@ -10,6 +10,7 @@ import { Notice } from '../../ui/notice';
 import { toast } from '../../ui/toasts';
 import { useConfirm } from '../confirmation/confirmation';
 import { FailureNotice } from '../connection/notices';
+import { useOwnMoney } from '../membership/use-own-currency';
 import { useConfirmForCard } from './use-confirm-for-card';
 
 export function BlockedPinNotice({
@@ -62,10 +63,11 @@ export function PurchaseApprovals() {
   const { cards } = useApi();
   const confirm = useConfirm();
   const approvals = useQuery(cards.approvals.queryOptions(notPersisted)).data?.items ?? [];
+  const ownMoney = useOwnMoney();
   const describe = ({ merchant, minor, currency }: PurchaseApproval) =>
     t(minor ? 'approval.purchase' : 'approval.saveCard', {
       merchant: merchant || t('activity.unknownMerchant'),
-      amount: format.money(minor ?? 0, currency),
+      amount: currency === 'USD' ? ownMoney(minor ?? 0) : format.money(minor ?? 0, currency),
     });
 
   const answer = useWrite(

@@ -20,7 +20,7 @@ import { AccountTab } from '../membership/account-tab';
 import { useAccount, useMembership } from '../membership/use-account';
 import { AddToWallet } from './add-to-wallet';
 import { CardActions } from './card-actions';
-import { BlockedPinNotice } from './card-notices';
+import { BlockedPinNotice, PurchaseApprovals } from './card-notices';
 import { FreezeRow } from './freeze-row';
 import { useCardOrder } from './use-card-order';
 
@@ -36,7 +36,9 @@ export function CardScreen() {
 function OwnCard() {
   const { t } = useTranslation();
   const { query } = useAccount();
-  if (query.data?.spending.card === null) return <NoCardYet />;
+  const isSimple = useMembership()?.simpleView;
+  if (query.data?.spending.card === null)
+    return <NoCardYet plastic={query.data.spending.plastic} />;
 
   return (
     <TabScreen top={<TabTitle>{t('card.title')}</TabTitle>}>
@@ -44,20 +46,22 @@ function OwnCard() {
       <Loaded query={query}>
         {({ spending, spending: { card, plastic } }) => (
           <>
-            <Picture card={card} />
+            <PurchaseApprovals />
+            <Picture card={isSimple && plastic?.last4 ? plastic : card} />
             <PayingAccount />
-
             {card?.state === 'ordered' && <Spinner>{t('card.beingMade')}</Spinner>}
+            {card?.last4 && <CardActions key={card.id} card={card} plastic={plastic} />}
+            <BlockedPinNotice card={plastic} />
+            <BlockedPinNotice card={card} />
+            {card && (card.last4 ?? plastic) && (
+              <CardList>
+                <FreezeRow card={plastic?.last4 ? { ...card, state: plastic.state } : card} />
+                <PlasticRow plastic={plastic} />
+              </CardList>
+            )}
             {card?.last4 && (
               <>
-                <CardActions key={card.id} card={card} plastic={plastic} />
-                <BlockedPinNotice card={plastic} />
-                <BlockedPinNotice card={card} />
-                <CardList>
-                  <FreezeRow card={card} />
-                  <PlasticRow plastic={plastic} />
-                </CardList>
-                <MonthlyLimit spending={spending} />
+                {!isSimple && <MonthlyLimit spending={spending} />}
                 <AddToWallet card={card} last4={card.last4} />
               </>
             )}
@@ -68,7 +72,7 @@ function OwnCard() {
   );
 }
 
-function Picture({ card }: { card: Card | null }) {
+function Picture({ card }: { card: Pick<Card, 'last4' | 'state'> | null }) {
   const { t } = useTranslation();
   const last4 = card?.last4 ?? null;
   return (
@@ -106,7 +110,7 @@ function PlasticRow({ plastic }: { plastic: PlasticCard | null }) {
   );
 }
 
-function NoCardYet() {
+function NoCardYet({ plastic }: { plastic: PlasticCard | null }) {
   const { t } = useTranslation();
   const { fields, button } = useCardOrder();
   return (
@@ -115,6 +119,11 @@ function NoCardYet() {
       <PayingAccount />
       <Text colour="soft">{t('card.pitch')}</Text>
       {fields}
+      {plastic && (
+        <CardList>
+          <PlasticRow plastic={plastic} />
+        </CardList>
+      )}
     </TabScreen>
   );
 }
@@ -134,7 +143,7 @@ function MonthlyLimit({
       <Fact strong label={t('terms.limit')} value={limit ?? t('terms.noLimit')} />
       {limitCents !== null && (
         <>
-          <ProgressBar done={spentCents} of={limitCents} />
+          <ProgressBar done={limitCents - spentCents} of={limitCents} />
           <WhatIsLeft spending={spending} />
         </>
       )}

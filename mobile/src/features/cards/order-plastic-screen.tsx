@@ -8,6 +8,7 @@ import { fieldProblemsOf } from '../../api/failures';
 import { useMe } from '../../api/me';
 import { useWrite } from '../../api/use-write';
 import { FormCountry, useCheckedForm } from '../../ui/form';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 import { useConfirm } from '../confirmation/confirmation';
@@ -16,7 +17,7 @@ import { Loaded } from '../connection/loaded';
 import { WriteButton } from '../connection/notices';
 import { PayingAccount } from '../membership/account-screen';
 import { AddressFields } from '../membership/address-fields';
-import { useAccountId } from '../membership/use-account';
+import { useAccount, useAccountId, useMembership } from '../membership/use-account';
 import { useOwnMoney } from '../membership/use-own-currency';
 import { useTerms } from '../membership/use-terms';
 
@@ -47,17 +48,24 @@ export function OrderPlasticScreen() {
     problems: fieldProblemsOf(order.error),
   });
   const country = useWatch({ control, name: 'country' });
+  const { spendableCents = Infinity } = useAccount();
+  const isTooDear =
+    useMembership()?.simpleView && spendableCents < (terms.data?.feesCents.plasticCard ?? 0);
 
   return (
     <Screen
       title={t('plastic.title')}
       footer={
-        terms.data && (
-          <WriteButton
-            write={order}
-            label={t('plastic.orderFor', { fee })}
-            onPress={() => submit(order.run)}
-          />
+        isTooDear ? (
+          <Notice>{t('plastic.tooDear', { fee })}</Notice>
+        ) : (
+          terms.data && (
+            <WriteButton
+              write={order}
+              label={t('plastic.orderFor', { fee })}
+              onPress={() => submit(order.run)}
+            />
+          )
         )
       }
     >

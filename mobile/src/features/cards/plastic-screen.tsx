@@ -14,6 +14,7 @@ import { Notice } from '../../ui/notice';
 import { Message } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
+import { toast } from '../../ui/toasts';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
@@ -47,12 +48,19 @@ function Plastic({ plastic }: { plastic: PlasticCard }) {
   const { cards } = useApi();
   const { id, last4, delivery, trackingNumber, pinState, expiresOn } = plastic;
   const pin = useIssuerPage(plastic, 'pin');
-  const dailyCashCents = useTerms().data?.dailyCashCents;
+  const terms = useTerms().data;
+  const { query, spendableCents = 0 } = useAccount();
+  const isCashBlocked = query.data?.spending.blockedCategories.includes('cash');
+  const dailyCashCents = isCashBlocked
+    ? 0
+    : Math.min(terms?.dailyCashCents ?? 0, Math.max(spendableCents, 0));
   const money = useOwnMoney();
   const activation = useActivation(id);
 
   return (
     <Screen
+      // The key scrolls back to the top once the card is activated.
+      key={String(!delivery)}
       title={t('plastic.title')}
       footer={
         delivery ? (
@@ -81,7 +89,8 @@ function Plastic({ plastic }: { plastic: PlasticCard }) {
       ) : (
         <>
           <BlockedPinNotice card={plastic} />
-          {pinState === 'unset' && (
+          {plastic.state === 'frozen' && <Notice icon="freeze">{t('card.isFrozen')}</Notice>}
+          {pinState === 'unset' && plastic.state === 'active' && (
             <Notice tone="good" icon="check" title={t('plastic.ready')}>
               {t('plastic.needsPin')}
             </Notice>
@@ -101,8 +110,10 @@ function Plastic({ plastic }: { plastic: PlasticCard }) {
       <AskFirstButton
         label={t('plastic.lost')}
         question={t('plastic.lostQuestion')}
-        consequence={t('plastic.lostText')}
-        act={() => cards.reportLost.call({ id })}
+        consequence={t('plastic.lostText', { fee: money(terms?.feesCents.plasticCard ?? 0) })}
+        act={() =>
+          cards.reportLost.call({ id }).then(() => toast(t('notices.plastic_cancelled.subject')))
+        }
       />
     </Screen>
   );

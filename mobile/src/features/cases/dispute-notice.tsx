@@ -26,6 +26,7 @@ export function DisputeNotice({
   const texts = {
     waiting: undecided,
     filed: undecided,
+    stalled: undecided,
     won: t('dispute.kept'),
     refunded: t('dispute.once'),
     lost: creditedCents > 0 ? afterLoss : t('dispute.stands'),

@@ -1,4 +1,4 @@
-import type { Transaction } from '@family/core';
+import type { DeclineReason, Transaction } from '@family/core';
 import { differenceInHours } from 'date-fns';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -52,12 +52,20 @@ export function SimpleHome() {
   );
 }
 
-/** Explains a decline of the last hour. One for the limit already shows as a request to the owner. */
+/** Home has other notices for these, which go once the cause has. */
+const shownElsewhere = new Set<DeclineReason | null>([
+  'limit',
+  'frozen',
+  'not_activated',
+  'pin_blocked',
+]);
+
+/** Explains a decline of the last hour. */
 function RecentDecline({ transaction }: { transaction: Transaction }) {
   const { t } = useTranslation();
   const now = usePolledValue(Date.now, 60_000);
   const { declineReason, occurredAt, counterparty: merchant } = transaction;
-  if (declineReason === 'limit' || differenceInHours(now, occurredAt) >= 1) return null;
+  if (shownElsewhere.has(declineReason) || differenceInHours(now, occurredAt) >= 1) return null;
   return (
     <DeclineNotice
       transaction={transaction}

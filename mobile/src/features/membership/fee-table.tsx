@@ -1,8 +1,8 @@
 import { isDomestic, type Terms } from '@family/core';
 import { useTranslation } from 'react-i18next';
 import { Fact } from '../../ui/facts';
-import { useFormat } from '../../ui/format';
 import { Card, Divider } from '../../ui/layout';
+import { useOwnMoney } from './use-own-currency';
 
 // The fees that U.S. rules require every prepaid account to disclose, in the required order, and then our own.
 const standardFees = [
@@ -18,9 +18,9 @@ const standardFees = [
 
 export function FeeTable({ terms: { feesCents, corridors: offered } }: { terms: Terms }) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const money = useOwnMoney();
   const price = (cents: number | null = null) =>
-    cents === null ? t('fees.notOffered') : format.money(cents);
+    cents === null ? t('fees.notOffered') : money(cents);
   return (
     <Card>
       <Fact strong label={t('fees.send')} value={price(feesCents.send)} />

@@ -19,6 +19,9 @@ import { Heading } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { FailureNotice, WriteButton } from '../connection/notices';
 
+/** A rate twice as high as the latest, or half as high, has a misplaced decimal point. */
+const isFarFrom = (one: Rate, other: Rate) => tenThousandthsOf(one) > 2 * tenThousandthsOf(other);
+
 export function NewAlert({ currency, latest }: { currency: PayoutCurrency; latest?: Rate }) {
   const { t } = useTranslation();
   const api = useApi();
@@ -27,8 +30,6 @@ export function NewAlert({ currency, latest }: { currency: PayoutCurrency; lates
   const [tried, setTried] = useState(false);
   const parsed = parseRate(text, { locale, currency });
 
-  // A rate twice as high as the latest, or half as high, is a misplaced decimal point.
-  const isFarFrom = (one: Rate, other: Rate) => tenThousandthsOf(one) > 2 * tenThousandthsOf(other);
   const isSlip =
     latest && (!parsed.ok || isFarFrom(parsed.value, latest) || isFarFrom(latest, parsed.value));
   const problem = isSlip

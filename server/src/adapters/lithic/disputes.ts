@@ -1,3 +1,4 @@
+import { isUndecided } from '@family/core';
 import type Lithic from 'lithic';
 import type { CardIssuer, DisputeOutcome } from '../../ports/card-issuer';
 import type { LithicClient } from './client';
@@ -10,6 +11,7 @@ const reasons = {
 
 function outcomeOf({ status, resolution_reason }: Lithic.Dispute): DisputeOutcome {
   if (status === 'CASE_WON') return 'won';
+  if (status === 'PENDING_CUSTOMER') return 'stalled';
   if (status !== 'CASE_CLOSED') return 'filed';
   return resolution_reason?.startsWith('REFUNDED') ? 'refunded' : 'lost';
 }
@@ -42,7 +44,7 @@ export function disputeCalls({
 
     async withdrawDispute(purchaseId, signal) {
       const found = await find(purchaseId, signal);
-      if (found && outcomeOf(found) === 'filed')
+      if (found && isUndecided({ state: outcomeOf(found) }))
         await call(({ disputes }) => disputes.delete(found.token, { signal }));
     },
   };

@@ -22,11 +22,20 @@ const nickname = sql<string | null>`case
   when recipients.name = transfers.recipient ->> 'name' then recipients.nickname
   else transfers.recipient ->> 'nickname' end`;
 
-const purchaseAmounts = sql<(PurchaseAmounts & { creditedCents: number }) | null>`(
+const purchaseAmounts = sql<
+  (PurchaseAmounts & { creditedCents: number; isProvisional: boolean }) | null
+>`(
   select json_build_object(
     'heldCents', held_cents, 'clearedCents', cleared_cents,
-    'refundedCents', refunded_cents, 'creditedCents', purchases.credited_cents
+    'refundedCents', refunded_cents, 'creditedCents', purchases.credited_cents,
+    'isProvisional', purchases.credited_cents > 0 and exists (
+      select from disputes where purchase_id = purchases.id and disputes.credited_cents > 0 and disputes.state <> 'won'
+    )
   ) from purchases where purchases.id = "row".ref_id
+)`;
+
+const isCardFeeReturned = sql<boolean>`"row".type = 'fee' and "row".rail = 'card' and exists (
+  select from postings where key = 'card-fee-refund:' || "row".id
 )`;
 
 /**
@@ -65,7 +74,12 @@ export const transactionRows = (db: Database) =>
       'latePayoutCents',
       'deposits.needs as depositNeeds',
     ])
-    .select([whose.as('memberName'), nickname.as('nickname'), purchaseAmounts.as('purchase')]);
+    .select([
+      whose.as('memberName'),
+      nickname.as('nickname'),
+      purchaseAmounts.as('purchase'),
+      isCardFeeReturned.as('isCardFeeReturned'),
+    ]);
 
 type TransactionRow = InferResult<ReturnType<typeof transactionRows>>[number];
 
@@ -100,7 +114,10 @@ export function showTransaction(row: TransactionRow, actor: Actor): Transaction 
 
 function returnedMoneyOf(row: TransactionRow): Transaction['undone'] {
   const { type, state, amountCents, transferState, purchase } = row;
+  if (row.isCardFeeReturned) return { how: 'refunded', cents: -amountCents };
   if (type === 'card' && state !== 'declined' && purchase) {
+    if (purchase.isProvisional)
+      return { how: 'disputed', cents: purchase.refundedCents + purchase.creditedCents };
     if (chargedCents(purchase) > 0)
       return refundOf(purchase.refundedCents + purchase.creditedCents, chargedCents(purchase));
     return row.id === row.refId ? { how: 'not_charged', cents: -amountCents } : null;

@@ -14,6 +14,7 @@ const style = `
 body{margin:0;padding:16px;background:var(--card);color:var(--text);font:16px/1.4 system-ui,sans-serif}
 h1,p{margin:0 0 4px;font:inherit;color:var(--soft)}
 [role=status]{margin-top:10px;color:var(--text);font-weight:600}
+[hidden]+[role=status]{margin-top:64px;text-align:center;font-size:20px}
 [hidden]{display:none!important}
 .row{display:flex;align-items:center;margin-bottom:10px}
 .slot{height:32px;width:100%}

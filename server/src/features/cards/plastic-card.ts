@@ -2,9 +2,11 @@ import {
   accountStatusFor,
   refuse,
   remainingLimitCents,
+  targetMinorFor,
   type PlasticCard,
   type ShippingAddress,
 } from '@family/core';
+import { sql } from 'kysely';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
@@ -12,6 +14,8 @@ import { postTransactions, type PostingWithRows } from '../activity/post-transac
 import { requireAccess } from '../membership/access';
 import { memberById, spendingOf } from '../membership/members';
 import { allowanceOf } from '../membership/monthly-spending';
+import { notify } from '../notifications/notify';
+import { localRateOf } from '../rates/recent-rates';
 import { changeCard, saveCard, showCards, type CardRow } from './card-rows';
 import { insertOrder } from './order-card';
 
@@ -45,7 +49,10 @@ export async function orderPlasticCard(
     const id = await insertOrder(tx, holder, now, { country, address });
     if (feeCents > 0)
       await postTransactions(tx, now, [
-        feePosting({ ...holder, id, account }, feeCents, allowance),
+        feePosting({ ...holder, id, account }, feeCents, {
+          ...allowance,
+          local: localRateOf(member),
+        }),
       ]);
     return showCards(tx, holder.membershipId, now);
   });
@@ -58,13 +65,22 @@ type OrderedCard = Locked<Pick<CardRow, 'id' | 'membershipId' | 'userId' | 'acco
 const feePosting = (
   { id, membershipId, userId, accountId, account }: OrderedCard,
   cents: number,
-  { month, limitCents }: { month: string; limitCents: number | null },
+  {
+    month,
+    limitCents,
+    local,
+  }: { month: string; limitCents: number | null; local?: ReturnType<typeof localRateOf> },
 ): PostingWithRows => ({
   kind: 'card_fee',
   key: `${cents > 0 ? 'card-fee' : 'card-fee-refund'}:${id}`,
   account,
   rows: [
     {
+      id: cents > 0 ? id : undefined,
+      ...(local && {
+        originalMinor: targetMinorFor(cents, local),
+        originalCurrency: local.currency,
+      }),
       accountId,
       userId,
       type: 'fee',
@@ -79,12 +95,15 @@ const feePosting = (
   spend: { membershipId, month, spentCents: cents, limitCents },
 });
 
-/** Returns the fee for a card that was never made. */
+/** Returns the fee for a card that was never made, unless that has been done. */
 export async function refundCardFee(tx: Tx, card: OrderedCard, now: Date): Promise<void> {
   const paid = await tx
     .selectFrom('postings')
     .select(['month', 'spentCents'])
     .where('key', '=', `card-fee:${card.id}`)
+    .where(
+      sql<boolean>`not exists (select from postings where key = ${`card-fee-refund:${card.id}`})`,
+    )
     .executeTakeFirst();
   if (paid?.month && paid.spentCents)
     await postTransactions(tx, now, [
@@ -117,6 +136,13 @@ export async function reportPlasticCardLost(
 ) {
   await changeCard(services, actor, id, async (tx, card, now) => {
     requireOwnPlastic(card, actor);
-    if (card.state !== 'cancelled') await saveCard(tx, { ...card, state: 'cancelled' }, now);
+    if (card.state === 'cancelled') return;
+    await saveCard(tx, { ...card, state: 'cancelled' }, now);
+    await notify(tx, {
+      about: 'card',
+      id,
+      userId: card.userId,
+      notices: [{ kind: 'plastic_cancelled', at: now }],
+    });
   });
 }

@@ -1,4 +1,4 @@
-import { readableMerchant, refuse } from '@family/core';
+import { readableMerchant, refuse, targetMinorFor } from '@family/core';
 import { subHours } from 'date-fns';
 import type { Database, Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
@@ -6,6 +6,7 @@ import { refuseForPartner } from '../../ports/partner-error';
 import type { ApprovalEvent } from '../../ports/partner-events';
 import type { Actor, Services } from '../../services';
 import { notify } from '../notifications/notify';
+import { localRateOf } from '../rates/recent-rates';
 import { lockHolder } from './apply-purchase-event';
 
 /** Asks a cardholder to approve an online purchase. Returns false if the card is unknown. */
@@ -31,11 +32,13 @@ export async function applyApprovalEvent(
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
+  const local = currency === 'USD' && userId !== holder.ownerId && localRateOf(holder);
   const notice = {
     kind: 'purchase_needs_approval',
     merchant,
     minor: minor ?? 0,
     currency,
+    ...(local && { minor: targetMinorFor(minor ?? 0, local), currency: local.currency }),
     opens: accountId,
     at,
   } as const;

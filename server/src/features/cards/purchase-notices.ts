@@ -4,17 +4,19 @@ import type { Notice, Change } from '../notifications/notify';
 import { localRateOf } from '../rates/recent-rates';
 import type { PurchaseContext } from './purchases';
 
-/** A notification for the cardholder, in their own currency if the purchase was made in it. */
+/** A notification for the cardholder, in their own currency if they are a member or the purchase was made in it. */
 export function holderNotice(
   { purchase, holder, facts }: PurchaseContext,
   { kind, cents, at }: { kind: NoticeKind; cents: number; at: Date },
 ): Notice {
   const notice = { kind, cents, merchant: facts.merchant, at };
   const local = localRateOf(holder);
-  if (local?.currency !== facts.merchantCurrency) return notice;
+  const isPricedLocally = local?.currency === facts.merchantCurrency;
+  if (!local || (!isPricedLocally && holder.userId === holder.ownerId)) return notice;
   const isWholePurchase =
     !purchase.firstRow || (kind === 'purchase_refunded' && cents === chargedCents(purchase));
-  const minor = isWholePurchase ? facts.merchantMinor : targetMinorFor(cents, local);
+  const minor =
+    isPricedLocally && isWholePurchase ? facts.merchantMinor : targetMinorFor(cents, local);
   return { ...notice, minor, currency: local.currency };
 }
 

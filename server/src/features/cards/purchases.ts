@@ -127,8 +127,9 @@ export function movePurchase(
   const laterRows = later.map(({ type, cents }) => ({
     ...rowOf(context, cents, 'posted'),
     type,
-    // The whole charge is returned, so the merchant's original amount applies to this row too.
-    ...(cents === chargedCents(before) && merchantAmount(facts)),
+    // The merchant's amount applies if the whole charge is returned, or if this is only a refund.
+    ...((cents === chargedCents(before) || (!before.firstRow && !first && cents > 0)) &&
+      merchantAmount(facts)),
   }));
 
   const counted = countedCents({ ...before, ...after });

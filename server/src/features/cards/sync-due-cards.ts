@@ -55,7 +55,7 @@ export const syncDueCards = (services: Services, now: Date) =>
     }
   });
 
-/** Cancels an order that the issuer will not fill, and tells the person. */
+/** Cancels an order that will not be filled, and tells the person if they still expect it. */
 function giveUp({ db, clock }: Services, card: CardRow) {
   const { id, userId, accountId, state } = card;
   return db.transaction().execute(async (tx) => {
@@ -86,9 +86,12 @@ function giveUp({ db, clock }: Services, card: CardRow) {
 }
 
 async function sync(services: Services, card: CardRow): Promise<void> {
-  const { db, clock, payments, timeLimit } = services;
+  const { clock, payments, timeLimit } = services;
   const { partnerCardId, state, delivery } = card;
-  if (!partnerCardId) return issue(services, card);
+  if (!partnerCardId)
+    return state === 'cancelled' && card.shipTo && card.attempts === 0
+      ? giveUp(services, card)
+      : issue(services, card);
 
   // Any other state would activate plastic that is still in the post. Our own decisions cover a freeze meanwhile.
   if (state === 'cancelled' || (state !== 'ordered' && !delivery))
@@ -96,13 +99,22 @@ async function sync(services: Services, card: CardRow): Promise<void> {
 
   let status =
     state === 'cancelled' ? undefined : await payments.getCard(partnerCardId, timeLimit());
-  if (status?.expiresOn && status.expiresOn <= lastDayToRenew(clock.now()) && !delivery)
-    status = await payments.renewCard(
-      partnerCardId,
-      (await readHolder(db, card)).home,
-      timeLimit(),
-    );
+  if (status?.expiresOn && status.expiresOn <= lastDayToRenew(clock.now()) && state !== 'ordered')
+    status = await renew(services, card, partnerCardId);
   return recordStatus(services, card, status);
+}
+
+async function renew({ db, payments, timeLimit }: Services, card: CardRow, partnerCardId: string) {
+  // The issuer's state cannot change again until the new plastic is activated, even if this call's reply is lost.
+  if (card.kind === 'plastic' && !card.delivery) {
+    await payments.setCardState(partnerCardId, 'active', timeLimit());
+    await db
+      .updateTable('cards')
+      .set({ delivery: 'being_made' })
+      .where('id', '=', card.id)
+      .execute();
+  }
+  return payments.renewCard(partnerCardId, (await readHolder(db, card)).home, timeLimit());
 }
 
 function recordStatus({ db, clock }: Services, synced: CardRow, status?: CardStatus) {
@@ -119,7 +131,7 @@ function recordStatus({ db, clock }: Services, synced: CardRow, status?: CardSta
       .updateTable('cards')
       .set({
         ...status,
-        ...(isRenewed && kind === 'plastic' && { delivery: 'being_made' }),
+
         attempts: 0,
         dueAt: hasChangedSince ? at : null,
       })
@@ -153,15 +165,8 @@ async function issue({ db, clock, payments, timeLimit }: Services, card: CardRow
   const issued = await payments.createCard({ cardHolderId, cardId: id, shipTo }, timeLimit());
   await db.transaction().execute(async (tx) => {
     const account = await lockAccount(tx, accountId);
-    await saveCard(
-      tx,
-      {
-        ...(await cardById(tx, id).executeTakeFirstOrThrow()),
-        ...issued,
-        pinState: 'unset',
-        account,
-      },
-      clock.now(),
-    );
+    const latest = { ...(await cardById(tx, id).executeTakeFirstOrThrow()), account };
+    if (latest.state === 'cancelled') await refundCardFee(tx, latest, clock.now());
+    await saveCard(tx, { ...latest, ...issued, pinState: 'unset' }, clock.now());
   });
 }

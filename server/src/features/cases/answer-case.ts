@@ -4,6 +4,7 @@ import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import { notify } from '../notifications/notify';
 import { credit, mostCreditCents } from './credits';
+import { provisionalCentsOf, settleDispute } from './dispute-credits';
 import { addMessage } from './open-case';
 import { messagesOf } from './own-cases';
 
@@ -27,8 +28,9 @@ export async function lockAndCheckAnswer(
   const last = (await messagesOf(tx, [id]).execute()).at(-1);
   if (last?.fromSupport && last.text === answer) refuse('case_answered');
   if (creditCents > 0) {
-    if (locked.creditCents > 0) refuse('case_credited');
-    const maxCents = await mostCreditCents(tx, locked);
+    const provisionalCents = await provisionalCentsOf(tx, id);
+    if (locked.creditCents > provisionalCents) refuse('case_credited');
+    const maxCents = (await mostCreditCents(tx, locked)) + provisionalCents;
     if (creditCents > maxCents) refuse({ code: 'credit_too_large', maxCents });
   }
   return locked;
@@ -44,6 +46,7 @@ export async function answerCase(tx: Tx, clock: Clock, given: CaseAnswer): Promi
   await tx.updateTable('cases').set({ answeredAt: now }).where('id', '=', id).execute();
   // An earlier answer that still waits for approval must not arrive after this one.
   await tx.deleteFrom('proposedCredits').where('caseId', '=', id).execute();
-  if (creditCents > 0) await credit(tx, { id, account }, creditCents, now);
+  const addedCents = creditCents && creditCents - (await settleDispute(tx, id));
+  if (addedCents) await credit(tx, { id, account }, addedCents, now);
   await notify(tx, { about: 'case', id, userId, notices: [{ kind: 'case_answered', at: now }] });
 }

@@ -8,6 +8,7 @@ import { creditPurchase } from '../cards/purchases';
 import { ownerOf } from '../membership/members';
 import { notify } from '../notifications/notify';
 import { creditTransfer } from '../transfers/postings';
+import { noticesInOwnCurrency } from './credit-notices';
 
 /** The largest credit for a case that is not about money leaving the account. */
 const MAX_GOODWILL_CENTS = 100_00;
@@ -45,15 +46,19 @@ export const doubleCredits = (db: Database) =>
     ])
     .where('creditCents', '>', sql.lit(0))
     .where('amountCents', '<', 0)
-    .where(netCostCents, '<', 0);
+    .where(netCostCents, '<', 0)
+    // A dispute takes back its own credit.
+    .where(
+      sql<boolean>`not exists (select from disputes where disputes.id = cases.id and credited_cents > 0)`,
+    );
 
 /** Adds to a case's credit, or with negative cents takes some back. */
-export async function credit(
+export async function postCredit(
   tx: Tx,
   { id: caseId, account }: LockedCase,
   cents: number,
   now: Date,
-): Promise<void> {
+) {
   const {
     accountId,
     refId,
@@ -105,18 +110,22 @@ export async function credit(
     },
   ]);
 
-  // Notify the payer and the owner. Whoever opened the case is notified of the answer instead.
-  const others = new Set(
+  return { id, userId, opener, accountId, transactionId };
+}
+
+/** Posts support's credit, and notifies the payer and the owner. Whoever opened the case is notified of the answer instead. */
+export async function credit(tx: Tx, which: LockedCase, cents: number, at: Date): Promise<void> {
+  const { id, userId, opener, accountId, transactionId } = await postCredit(tx, which, cents, at);
+  const people = new Set(
     [userId, (await ownerOf(tx, accountId)).id].filter((person) => person !== opener),
   );
   const kind = cents > 0 ? 'credit_given' : 'credit_withdrawn';
-  await notify(tx, {
-    about: 'deposit',
-    id,
-    userId,
-    accountId,
-    notices: Array.from(others, (to) => ({ kind, to, cents: Math.abs(cents), at: now })),
-  });
+  const notices = await noticesInOwnCurrency(
+    tx,
+    { people, accountId, transactionId },
+    { kind, cents: Math.abs(cents), at },
+  );
+  await notify(tx, { about: 'deposit', id, userId, accountId, notices });
 }
 
 export async function takeBackCredit(tx: Tx, clock: Clock, caseId: string): Promise<void> {

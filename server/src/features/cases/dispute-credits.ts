@@ -1,11 +1,12 @@
-import { chargedCents, readableMerchant, refuse, targetMinorFor } from '@family/core';
+import { chargedCents, isUndecided } from '@family/core';
 import type { Locked } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
 import type { PurchaseEvent } from '../../ports/partner-events';
+import { ownerOf } from '../membership/members';
 import { notify, type Notice } from '../notifications/notify';
-import { localRateOf, recentRates } from '../rates/recent-rates';
-import { credit } from './credits';
+import { noticesInOwnCurrency } from './credit-notices';
+import { postCredit } from './credits';
 import {
   disputeRows,
   lockDispute,
@@ -13,6 +14,7 @@ import {
   updateDispute,
   type DisputeRow,
 } from './dispute-rows';
+import { withSeparateRefund } from './separate-refunds';
 
 /** Posts the difference between what a dispute should have credited by now and what it has. */
 export async function updateDisputeCredit(
@@ -21,7 +23,7 @@ export async function updateDisputeCredit(
   now: Date,
 ): Promise<void> {
   const { id, state, creditAt, takeBackAt, creditedCents } = dispute;
-  const isOwed = state === 'won' || ((state === 'filed' || state === 'waiting') && creditAt <= now);
+  const isOwed = state === 'won' || (isUndecided(dispute) && creditAt <= now);
   const isOver = takeBackAt !== null && takeBackAt <= now;
   const wantedCents = isOver
     ? 0
@@ -29,11 +31,11 @@ export async function updateDisputeCredit(
   const cents = wantedCents - creditedCents;
   if (cents === 0) return;
 
-  await credit(tx, dispute, cents, now);
+  await postCredit(tx, dispute, cents, now);
   await updateDispute(tx, id, { creditedCents: wantedCents });
   if (cents < 0)
     await tellOfDispute(tx, dispute, {
-      kind: isOver ? 'dispute_credit_ended' : 'credit_taken_back',
+      kind: isOver ? 'dispute_credit_ended' : 'credit_withdrawn',
       cents: -cents,
       at: now,
     });
@@ -41,80 +43,56 @@ export async function updateDisputeCredit(
     await tellOfDispute(tx, dispute, { kind: 'dispute_credited', cents, at: now });
 }
 
-/** Notifies the person who opened a dispute, in their own currency. */
-export async function tellOfDispute(
-  tx: Tx,
-  { id, userId, accountId, counterparty, purchaseId }: DisputeRow,
-  notice: Notice,
-): Promise<void> {
-  const member = await tx
-    .selectFrom('memberships')
-    .select(['country', recentRates])
-    .where((eb) => eb.and({ userId, accountId, role: 'member' }))
-    .executeTakeFirst();
-  const local = member && localRateOf(member);
-  const { cents = 0 } = notice;
-  const whole =
-    local &&
-    (await tx
-      .selectFrom('transactions')
-      .select('originalMinor')
-      .where((eb) =>
-        eb.and({ id: purchaseId, amountCents: -cents, originalCurrency: local.currency }),
-      )
-      .executeTakeFirst());
-  const amount = local && {
-    minor: whole?.originalMinor ?? targetMinorFor(cents, local),
-    currency: local.currency,
-  };
-  await notify(tx, {
-    about: 'case',
-    id,
-    userId,
-    notices: [{ ...notice, ...amount, merchant: counterparty ?? '' }],
-  });
+/** Notifies the cardholder, the account's owner and whoever opened the dispute. */
+export async function tellOfDispute(tx: Tx, dispute: DisputeRow, notice: Notice): Promise<void> {
+  const { id, userId, holderId, accountId, counterparty, purchaseId } = dispute;
+  const people = new Set([userId, holderId, (await ownerOf(tx, accountId)).id]);
+  const notices = await noticesInOwnCurrency(
+    tx,
+    { people, accountId, transactionId: purchaseId },
+    { ...notice, merchant: counterparty ?? '' },
+  );
+  await notify(tx, { about: 'purchase', id: purchaseId, userId: holderId, accountId, notices });
+  await notify(tx, { about: 'case', id, userId });
 }
 
 /** After a purchase has changed, has its dispute filed, or takes back any credit that a refund replaces. */
 export async function followPurchase(tx: Tx, clock: Clock, event: PurchaseEvent): Promise<void> {
   const isRefundAlone = event.refundedCents > 0 && chargedCents(event) === 0;
-  const found = isRefundAlone
-    ? await matchRefund(tx, event)
-    : await disputeRows(tx).where('partnerPurchaseId', '=', event.purchaseId).executeTakeFirst();
-  if (!found) return;
-  await updateDisputeCredit(tx, await lockDispute(tx, found), clock.now());
-  await updateDispute(tx, found.id, { dueAt: clock.now() });
-}
-
-/** A refund often names no purchase. It ends one dispute with the same card, merchant and amount. */
-async function matchRefund(
-  tx: Tx,
-  { purchaseId: refundId, cardId, merchant, refundedCents }: PurchaseEvent,
-) {
-  const candidates = await disputeRows(tx)
-    .innerJoin('cards', (join) =>
-      join
-        .onRef('cards.id', '=', 'purchases.cardId')
-        .onRef('cards.accountId', '=', 'cases.accountId'),
+  const affected = await disputeRows(tx)
+    .where((eb) =>
+      eb.and(
+        isRefundAlone ? { partnerCardId: event.cardId } : { partnerPurchaseId: event.purchaseId },
+      ),
     )
-    .where('partnerCardId', '=', cardId)
-    .where('counterparty', '=', readableMerchant(merchant))
+    .whereRef('cards.accountId', '=', 'cases.accountId')
     .orderBy('openedAt')
     .execute();
-  if (candidates.some((dispute) => dispute.refundId === refundId)) return undefined;
-  const match = candidates.find((dispute) => unreturnedCentsOf(dispute) === refundedCents);
-  if (match) await updateDispute(tx, match.id, { refundId });
-  return match;
+  for (const found of affected) {
+    // A hold that was released can still be charged late.
+    const state = found.state === 'refunded' && !found.wasFiled ? 'waiting' : undefined;
+    await updateDispute(tx, found.id, { state, dueAt: clock.now() });
+    await updateDisputeCredit(
+      tx,
+      await withSeparateRefund(tx, await lockDispute(tx, found)),
+      clock.now(),
+    );
+  }
 }
 
-/** For an operator: lets a person keep the credit for a dispute that the issuer lost. */
-export async function keepDisputeCredit(tx: Tx, id: string): Promise<void> {
-  const { numUpdatedRows } = await tx
-    .updateTable('disputes')
-    .set({ takeBackAt: null })
-    .where('id', '=', id)
-    .where('takeBackAt', 'is not', null)
-    .where('creditedCents', '>', 0)
-    .executeTakeFirst();
-  if (numUpdatedRows === 0n) refuse('not_in_that_state');
+/** Ends a case's dispute, because support has given a final credit. Returns the provisional credit that it replaces. */
+export async function settleDispute(tx: Tx, id: string): Promise<number> {
+  const cents = await provisionalCentsOf(tx, id);
+  await updateDispute(tx, id, {
+    state: 'refunded',
+    wasFiled: true,
+    creditedCents: 0,
+    takeBackAt: null,
+    dueAt: null,
+  });
+  return cents;
 }
+
+export const provisionalCentsOf = async (tx: Tx, id: string) =>
+  (await tx.selectFrom('disputes').select('creditedCents').where('id', '=', id).executeTakeFirst())
+    ?.creditedCents ?? 0;

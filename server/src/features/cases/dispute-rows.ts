@@ -9,6 +9,8 @@ export const disputeRows = (db: Database) =>
     .selectFrom('disputes')
     .innerJoin('cases', 'cases.id', 'disputes.id')
     .innerJoin('purchases', 'purchases.id', 'purchaseId')
+    .innerJoin('cards', 'cards.id', 'cardId')
+    .select(['cardId', 'cards.userId as holderId'])
     .selectAll('disputes')
     .select(['cases.accountId', 'cases.userId', 'cases.kind', 'counterparty', 'openedAt'])
     .select([
@@ -38,18 +40,19 @@ export const updateDispute = (db: Database, id: string, changes: Updateable<Disp
 
 /** The disputed amount that has not come back from the merchant or from support. */
 export function unreturnedCentsOf(dispute: DisputeRow): number {
-  const { cents, returnedBeforeCents, refundedCents, allCreditsCents, creditedCents } = dispute;
-  if (dispute.refundId) return 0;
-  const disputedCents = Math.min(cents ?? Infinity, chargedCents(dispute) - returnedBeforeCents);
-  const returnedSinceCents =
-    refundedCents + (allCreditsCents - creditedCents) - returnedBeforeCents;
-  return Math.max(disputedCents - Math.max(returnedSinceCents, 0), 0);
+  const { acceptedCents, refundedCents, allCreditsCents, creditedCents } = dispute;
+  if (dispute.refundId || dispute.state === 'refunded') return 0;
+  const returnedCents = refundedCents + allCreditsCents - creditedCents;
+  return Math.max(chargedCents(dispute) - acceptedCents - returnedCents, 0);
 }
 
 /** Opens a dispute for a case, unless its purchase already has one or has been refunded. */
 export async function openDispute(
   tx: Tx,
-  opened: { id: string; purchaseId: string; cents?: number; creditAt: Date; dueAt: Date },
+  {
+    cents = Infinity,
+    ...opened
+  }: { id: string; purchaseId: string; cents?: number; creditAt: Date; dueAt: Date },
 ): Promise<void> {
   const purchase = await tx
     .selectFrom('purchases')
@@ -62,7 +65,7 @@ export async function openDispute(
     .values({
       ...opened,
       state: 'waiting',
-      returnedBeforeCents: purchase.refundedCents + purchase.creditedCents,
+      acceptedCents: Math.max(countedCents(purchase) - cents, 0),
     })
     .onConflict((conflict) => conflict.doNothing())
     .execute();

@@ -65,7 +65,8 @@ async function* write(db: Database, actor: Actor) {
       .select([
         'accountId',
         'kind',
-        'last4',
+        // These digits activate a card that is still in the mail.
+        sql<string | null>`case when state <> 'ordered' then last4 end`.as('last4'),
         'state',
         'expiresOn',
         'shipTo',

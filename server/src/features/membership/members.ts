@@ -108,7 +108,7 @@ export const versionOfTerms = (terms: MemberTerms & { nickname?: string | null }
     terms.monthlyLimit?.currency,
     terms.canSend,
     terms.visibility,
-    terms.blockedCategories?.toSorted(),
+    (terms.blockedCategories ?? []).toSorted(),
   ]);
 
 export const ownerOf = (db: Database, accountId: string) =>

@@ -98,10 +98,12 @@ export const queuesOf = ({ db, clock }: Services) => ({
   open_cases: db
     .selectFrom('cases')
     .leftJoin('transfers', 'transfers.id', 'refId')
+    .leftJoin('disputes', 'disputes.id', 'cases.id')
     .leftJoin('proposedCredits', 'caseId', 'cases.id')
     .select([
       'cases.id',
       'kind',
+      'disputes.state as dispute',
       'dueOn',
       'openedAt',
       'cases.userId',
@@ -110,7 +112,7 @@ export const queuesOf = ({ db, clock }: Services) => ({
     ])
     .select([
       'reference as transfer',
-      'state as transferState',
+      'transfers.state as transferState',
       'createdAt as sentAt',
       'proposedCredits.creditCents as proposedCents',
       latestMessage,
