@@ -82,6 +82,27 @@ async function addBankAndSavings(world: World): Promise<void> {
     confirmation: { pin },
   });
   await api.rates.addAlert({ currency: 'PHP', rate: '58' });
+
+  for (const { id, nickname, spending } of (await api.family.list({ accountId })).items) {
+    const recipient = items.find((each) => nickname && each.nickname === nickname);
+    const confirmation = { pin };
+    if (recipient)
+      await api.family.link({
+        id,
+        recipientId: recipient.id,
+        maySend: nickname === 'Nanay',
+        confirmation,
+      });
+    if (spending && nickname === 'Kuya')
+      await api.family.setTerms({
+        ...spending,
+        id,
+        nickname,
+        visibility: 'everything',
+        isDeputy: true,
+        confirmation,
+      });
+  }
 }
 
 async function signInFamily(world: World) {

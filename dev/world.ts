@@ -27,6 +27,8 @@ export const sampleSettings: Settings = {
   partnerBank: 'Sample Partner Bank',
   supportEmail: 'support@sample-provider.example',
   supportPhone: '800-555-0100',
+  supportPhoneAbroad: '+14155550100',
+  fundsHolder: 'Sample Payments, LLC',
   regulator: 'Sample State Regulator, 800-555-0199, regulator.example',
   appUrl: 'https://app.sample-provider.example',
   termsUrl: 'https://sample-provider.example/terms',

@@ -41,6 +41,11 @@ groups:
         labels: { severity: ticket }
         annotations: { summary: A transfer has been open for four days. }
 
+      - alert: UrgentCase
+        expr: max(operator_queue_length{queue="urgent_cases"}) > 0
+        labels: { severity: page }
+        annotations: { summary: Someone has asked for urgent help. }
+
       - alert: TransferLacksCash
         expr: max(operator_queue_length{queue="unfunded_transfers"}) > 0
         labels: { severity: page }

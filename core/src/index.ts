@@ -92,6 +92,7 @@ export * from './rules/rewards';
 export * from './rules/send';
 export * from './rules/settlement';
 export * from './rules/transfer-states';
+export * from './rules/year-summary';
 
 export * from './translations/countries';
 export * from './translations/field-problem';

@@ -18,6 +18,7 @@ export const refusalStatus = {
   verification_required: 403,
   account_frozen: 403,
   frozen_by_owner: 403,
+  frozen_by_deputy: 403,
   agreements_needed: 403,
   identity_refused: 403,
   card_refused: 403,
@@ -85,6 +86,9 @@ export const refusalStatus = {
   insufficient_balance: 422,
   daily_cap: 422,
   monthly_limit: 422,
+  over_own_limit: 422,
+  cover_used: 409,
+  recipient_linked: 409,
   // These outages are 4xx because the request had no effect. A 5xx means an unknown outcome.
   rates_unavailable: 424,
   corridor_paused: 424,
@@ -128,6 +132,7 @@ interface Details {
   amount_too_large: { maxCents: number };
   insufficient_balance: { feeCents: number };
   monthly_limit: { leftCents: number };
+  over_own_limit: { leftCents: number };
   daily_cap: { leftCents: number; freesAt: string };
 }
 

@@ -63,6 +63,11 @@ export type Settings = typeof defaultSettings & {
   cardholderAgreementUrl: string;
   supportEmail: string;
   supportPhone: string;
+  supportPhoneAbroad: string;
+  /** The company that holds customers' balances. */
+  fundsHolder: string;
+  insuredAt?: string;
+  estateContact?: string;
   /** The state regulator's name, phone and website, for receipts. */
   regulator: string;
   /** The web app's origin, which links in mail lead to. */

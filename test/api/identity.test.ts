@@ -53,6 +53,8 @@ test('nothing can be sent while the check is pending, and approval opens the acc
       visibility: 'everything',
       card: null,
       plastic: null,
+      isDeputy: false,
+      ownRecipientId: null,
       blockedCategories: [],
       simpleView: false,
     },

@@ -49,7 +49,7 @@ test('before lowering a limit, the owner sees what will be left and that the ext
   await maria.confirm(`/v1/limit-requests/${id}/grant`, { amountCents });
   await nanay.buyInPesos(3_000_00);
 
-  await phone.openAs(maria, `/members/${nanay.memberId}`);
+  await phone.openAs(maria, `/members/${nanay.memberId}/settings`);
   await phone.type('Monthly limit (PHP)', '4,000');
   await expect(phone.text('Nanay will have ₱1,000.00 left')).toContainText(
     'takes back the ₱2,000.00',

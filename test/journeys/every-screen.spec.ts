@@ -51,9 +51,9 @@ for (const [name, tour] of Object.entries(tours)) {
 }
 
 const shows = (screen, path) =>
-  new RegExp(`^/${screen.replace(/^\+|\/?index$/, '').replace(/\[\w+\]/, '[\\w-]{36}')}$`).test(
-    path,
-  );
+  new RegExp(
+    `^/${screen.replace(/^\+|\/?index$/, '').replace(/\[\w+\]/, '([\\w-]{36}|\\d{4})')}$`,
+  ).test(path);
 
 async function inspect(page, sight) {
   await setLanguage(page, 'es');

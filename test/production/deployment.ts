@@ -43,6 +43,8 @@ export async function openDeployment({ migrated = false } = {}) {
     PARTNER_BANK: 'Test Bank',
     SUPPORT_EMAIL: 'support@example.com',
     SUPPORT_PHONE: '800-555-0100',
+    SUPPORT_PHONE_ABROAD: '+14155550100',
+    FUNDS_HOLDER: 'Test Payments',
     REGULATOR: 'Test Regulator',
     LITHIC_URL: lithic.settings.baseUrl,
     LITHIC_API_KEY: lithic.settings.apiKey,

@@ -169,7 +169,7 @@ test('with no settings, the server names them all and stops, and the tool still 
     run('ops', ['--help'], {}).ended,
   ]);
   expect(refused.code).toBe(1);
-  expect(refused.output.match(/ is missing/g)).toHaveLength(26);
+  expect(refused.output.match(/ is missing/g)).toHaveLength(28);
   expect(help).toEqual({ code: 0, output: expect.stringContaining('restore-access') });
 });
 

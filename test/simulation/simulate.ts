@@ -3,6 +3,7 @@ import { throwawayDatabase } from '../support/test-world';
 import { debitBank, endDebitHold, spendThenReturnDebit } from './acts/bank-debits';
 import { freezeCard, replaceCard, unfreezeCard } from './acts/cards';
 import { closeAccount, finishClosing } from './acts/closing';
+import { helpRelative } from './acts/deputies';
 import { disputePurchase, endDispute } from './acts/disputes';
 import { changeLimit, invite, lookAtAccount, openAccount, removeMember } from './acts/family';
 import { moveSavings } from './acts/jars';
@@ -50,6 +51,7 @@ const acts = [
   [5, returnSend],
   [60, lookAtAccount],
   [12, changeLimit],
+  [20, helpRelative],
   [4, freezeCard],
   [10, unfreezeCard],
   [1, replaceCard],

@@ -2,7 +2,7 @@ import { parse } from 'csv-parse/sync';
 import { extractText } from 'unpdf';
 
 /** A file, over real HTTP. It throws unless the reply is 200. */
-async function download(url, { token = '' }, path) {
+export async function download(url, { token = '' }, path) {
   const response = await fetch(url + path, { headers: { authorization: `Bearer ${token}` } });
   if (!response.ok) throw new Error(`GET ${path}: ${await response.text()}`);
   return {

@@ -3,6 +3,7 @@ import { sampleIdentity } from '@family/dev';
 import { expect } from 'vitest';
 import { addMoney, linkBank, provedBank } from './banks';
 import { inBatangas, onlinePurchase, orderPlastic, setCardPin } from './cards';
+import { cover, link } from './deputies';
 import { dollars, invite } from './invitations';
 import { jarWith } from './jars';
 import { jobsTried } from './notices';
@@ -100,6 +101,9 @@ async function receive(her, { world, erased, retained }) {
     sender: retained('Kestrel Hospice', 'transactions'),
     memo: retained('Night shifts in February', 'deposits'),
   });
+  const [{ id }] = await her.activity();
+  await her.put(`/v1/transactions/${id}/payer-name`, { name: erased('The night job') });
+  await her.put(`/v1/transactions/${id}/note`, { note: erased('Short by one shift') });
   const sender = retained('Ottokar Lindqvist', 'transactions');
   const { depositId } = await her.receive({ rail: 'sepa', amountMinor: 20_00, sender });
   await her.post('/dev/deposits/change', { depositId, state: 'reversed' });
@@ -216,6 +220,7 @@ async function askForHelp(her, { erased, retained }) {
 
 async function shareAccount(her, { url, member, erased }) {
   const relative = await member(her, { monthlyLimitCents: 10_00 });
+  await succeeds(link(her, relative, (await her.get('/v1/recipients')).items[0].id));
   await relative.buy(15_00);
   const [{ id }] = await her.limitRequests();
   await succeeds(her.confirm(`/v1/limit-requests/${id}/grant`, { amountCents: 5_00 }));
@@ -246,6 +251,7 @@ async function joinAccount(her, { person, member, erased, retained }) {
   await asMember.buy(8_00, { merchant: retained('Sampaguita Bakery', 'transactions') });
   const merchant = retained('Narra Furniture', 'transactions');
   expect(verdict(await asMember.buy(90_00, { merchant }))).toBe('limit');
+  await succeeds(cover(owner, (await owner.limitRequests())[0]));
   await her.post(`/v1/accounts/${owner.accountId}/limit-requests`, {
     ...dollars(60_00),
     reason: erased('Insulin refill'),

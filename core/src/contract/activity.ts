@@ -3,12 +3,13 @@ import { payoutRails } from '../corridors/rails';
 import { debitReturnReasons } from '../rules/bank-debit';
 import { categories } from '../rules/categories';
 import { declineReasons, disputeStates } from '../rules/purchase';
+import { MAX_NOTE_LENGTH } from '../rules/send';
 import { transferStates } from '../rules/transfer-states';
 import { choice, group, id, instant, line, matching } from './fields';
 import { flows } from './overview';
 import { depositNeeds, depositRails, depositStates } from './receiving';
 import { route } from './route';
-import { byId, checked, stripped } from './schema';
+import { byId, checked, nothing, stripped } from './schema';
 
 import * as reply from './reply-fields';
 
@@ -51,6 +52,11 @@ const transaction = reply.record({
   /** The member who made the transaction. Null if that is the caller. */
   memberName: reply.text().nullable(),
   occurredAt: reply.instant(),
+  /** The caller's own private note on this payment. */
+  note: reply.text().nullable(),
+  /** For a deposit: the sender's reference, and the caller's own name for the sender. */
+  memo: reply.text().nullable(),
+  payerName: reply.text().nullable(),
   /** Set when a later row has returned some or all of this row's money. */
   undone: reply
     .record({
@@ -143,6 +149,24 @@ export type TransactionDetail = InferType<typeof transactionDetail>;
 export type TransactionQuery = InferType<typeof transactionQuery>;
 
 export const activity = {
+  setNote: route(
+    'PUT',
+    '/v1/transactions/{id}/note',
+    'session',
+    'Write your private note on a payment. An empty one deletes it',
+  )
+    .input(checked(group({ id: id(), note: line(MAX_NOTE_LENGTH).nullable() })))
+    .output(nothing),
+
+  namePayer: route(
+    'PUT',
+    '/v1/transactions/{id}/payer-name',
+    'session',
+    "Give a deposit's sender your own name for them. An empty one deletes it",
+  )
+    .input(checked(group({ id: id(), name: line(40).nullable() })))
+    .output(nothing),
+
   transactions: route('GET', '/v1/accounts/{id}/transactions', 'session', 'Activity, newest first')
     .input(checked(transactionQuery))
     .output(

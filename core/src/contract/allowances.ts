@@ -2,7 +2,7 @@ import type { InferType } from 'yup';
 import { payoutCurrencies } from '../corridors/corridors';
 import { confirmation, group, id, line, minorUnits } from './fields';
 import { route } from './route';
-import { byAccount, byId, checked, nothing, stripped } from './schema';
+import { byAccount, byId, byIdConfirmed, checked, nothing, stripped } from './schema';
 import { statedAmount } from './stated-amounts';
 import * as reply from './reply-fields';
 
@@ -12,7 +12,11 @@ const limitRequest = reply.record({
   name: reply.text(),
   /** `decline` was created by a purchase that went over the limit. `ask` was made by the member. */
   kind: reply.oneOf(['decline', 'ask']),
-  state: reply.oneOf(['open', 'granted', 'declined']),
+  state: reply.oneOf(['open', 'granted', 'covered', 'declined']),
+  /** The name of the owner or deputy who answered it. */
+  answeredBy: reply.text().nullable(),
+  /** The whole purchase or request, in dollars. */
+  billCents: reply.integer(),
   /** The amount needed or asked for. Once the request is granted, the amount granted. */
   amountCents: reply.integer(),
   /** The same amount in the member's own currency, if they have one. */
@@ -22,13 +26,33 @@ const limitRequest = reply.record({
   /** The full amount of the purchase or the request, in its original currency. */
   originalMinor: reply.integer(),
   originalCurrency: reply.text(),
-  /** True if the balance is also too low for it. Always false unless the caller is the owner. */
+  /** True if the balance is also too low for it. Always false for the caller's own requests as a member. */
   balanceIsShort: reply.flag(),
   /** True if the member was over the limit even before this purchase. */
   wasAlreadyOver: reply.flag(),
   /** The merchant, or the member's reason. */
   reason: reply.text(),
 });
+
+const gift = reply.record({
+  id: reply.id(),
+  giverId: reply.id(),
+  giverName: reply.text(),
+  cents: reply.integer(),
+  /** The same amount in the member's currency, or the merchant's. */
+  minor: reply.integer().nullable(),
+  currency: reply.text().nullable(),
+  createdAt: reply.instant(),
+  /** Set if it covers one bill. Otherwise it was extra for the month. */
+  cover: reply
+    .record({
+      merchant: reply.text(),
+      state: reply.oneOf(['open', 'used', 'ended']),
+      expiresAt: reply.instant(),
+    })
+    .nullable(),
+});
+export type Gift = InferType<typeof gift>;
 
 const asking = statedAmount.shape({ accountId: id(), reason: line(140).required() });
 
@@ -40,7 +64,7 @@ export const limitRequests = {
     'GET',
     '/v1/accounts/{accountId}/limit-requests',
     'session',
-    'For the owner the open ones, for a member their own',
+    'Your own, and for the owner or a deputy the open ones to answer',
   )
     .input(byAccount)
     .output(stripped(reply.record({ items: reply.list(limitRequest) }))),
@@ -61,6 +85,33 @@ export const limitRequests = {
     'Add to their limit, for this month only',
   )
     .input(checked(group({ id: id(), amountCents: minorUnits().required(), confirmation })))
+    .output(nothing),
+
+  cover: route(
+    'POST',
+    '/v1/limit-requests/{id}/cover',
+    'pin',
+    'Approve the declined purchase once, outside their limit',
+  )
+    .input(byIdConfirmed)
+    .output(nothing),
+
+  gifts: route(
+    'GET',
+    '/v1/members/{id}/gifts',
+    'session',
+    'The latest extras and covers that a member was given',
+  )
+    .input(byId)
+    .output(stripped(reply.record({ items: reply.list(gift) }))),
+
+  withdrawCover: route(
+    'DELETE',
+    '/v1/covers/{id}',
+    'session',
+    'Withdraw a cover that has not been used',
+  )
+    .input(byId)
     .output(nothing),
 
   giveExtra: route(

@@ -16,6 +16,8 @@ export const card = reply.record({
   state: reply.oneOf(cardStates),
   /** If the account's owner froze the card, only the owner can unfreeze it. */
   frozenByOwner: reply.flag(),
+  /** A deputy's freeze is lifted by a deputy or the owner. */
+  frozenByDeputy: reply.flag(),
   walletProvisioned: reply.flag(),
   pinState: reply.oneOf(cardPinStates).nullable(),
   monthSpentCents: reply.integer(),

@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { choice, group, id, matching } from './fields';
+import { choice, group, id, line, matching } from './fields';
 import { receivingRails } from './receiving';
 import { fileRoute, route } from './route';
 import { byAccount, byId, checked, stripped } from './schema';
@@ -22,7 +22,61 @@ const statementIndex = reply.record({
   yearFeeCents: reply.integer(),
 });
 
+const ofYear = group({ accountId: id(), year: matching(/^2\d{3}$/).required() });
+export type YearRequest = InferType<typeof ofYear>;
+
+const named = reply.record({ name: reply.text(), cents: reply.integer() });
+
+/** The opening balance, plus what came in, less what went out, is the closing balance. Lists are largest first. */
+const yearSummary = reply.record({
+  openingCents: reply.integer(),
+  payers: reply.list(named),
+  rewardCents: reply.integer(),
+  /** From the owner's own bank. */
+  addedCents: reply.integer(),
+  /** Credits from support and corrections that belong to none of the other figures. */
+  otherCents: reply.integer(),
+  relatives: reply.list(named),
+  /** Recipients whose purpose is not family support, such as a landlord. */
+  others: reply.list(named),
+  ownCardCents: reply.integer(),
+  feeCents: reply.integer(),
+  savedCents: reply.integer(),
+  closingCents: reply.integer(),
+});
+export type YearSummary = InferType<typeof yearSummary>;
+
 export const documents = {
+  year: route(
+    'GET',
+    '/v1/accounts/{accountId}/years/{year}',
+    'session',
+    "A year's income by payer, and what went to each person",
+  )
+    .input(checked(ofYear))
+    .output(stripped(yearSummary)),
+
+  yearSummary: fileRoute(
+    'GET',
+    '/v1/accounts/{accountId}/years/{year}/summary',
+    'session',
+    'The same on one page, as a PDF',
+  ).input(checked(ofYear)),
+
+  supportRecord: fileRoute(
+    'GET',
+    '/v1/accounts/{accountId}/years/{year}/support',
+    'session',
+    'What went to one relative each month, as a PDF',
+  ).input(checked(ofYear.shape({ name: line(200).required() }))),
+
+  income: fileRoute(
+    'GET',
+    '/v1/accounts/{accountId}/years/{year}/income',
+    'session',
+    "A year's income, as CSV",
+  ).input(checked(ofYear)),
+
   statements: route(
     'GET',
     '/v1/accounts/{accountId}/statements',

@@ -47,7 +47,12 @@ export const invitee = group({
   nickname: line(40),
 });
 
-const termsChange = terms.shape({ id: id(), version: version() });
+const termsChange = terms.shape({
+  id: id(),
+  version: version(),
+  /** A deputy must see everything. If left out, it stays as it was for as long as they do. */
+  isDeputy: flag(),
+});
 
 const invitation = invitee.concat(terms).shape({ accountId: id() });
 
@@ -80,6 +85,9 @@ export const spending = reply.record({
   visibility: reply.oneOf(visibilities),
   blockedCategories: reply.list(reply.oneOf(blockableCategories)),
   simpleView: reply.flag(),
+  isDeputy: reply.flag(),
+  /** The member's own recipient that they may send to, even without `canSend`. */
+  ownRecipientId: reply.id().nullable(),
   /** The virtual card. */
   card: card.nullable(),
   plastic: plasticCard.nullable(),
@@ -100,6 +108,13 @@ const member = reply.record({
   timeZone: reply.text(),
   invitedEmail: reply.text().nullable(),
   invitationExpired: reply.flag(),
+  /** The link in the invitation's email. It works only for someone who signs in with that address. */
+  invitationUrl: reply.text().nullable(),
+  isDeputy: reply.flag(),
+  /** Given only for the owner and deputies, whom a member may need to call. */
+  phone: reply.text().nullable(),
+  /** The owner's recipient who is this same person. Null unless the caller is the owner. */
+  linkedRecipientId: reply.id().nullable(),
   /** Null to anyone who may not see this member's activity. */
   spending: spending.nullable(),
 });
@@ -166,6 +181,21 @@ export const family = {
   setTerms: route('PUT', '/v1/members/{id}', 'pin', "Change a member's terms in any way")
     .input(checked(termsChange.shape({ confirmation })))
     .output(stripped(member)),
+
+  link: route(
+    'PUT',
+    '/v1/members/{id}/recipient',
+    'pin',
+    'Say which of your recipients a member is, and whether they may send there themselves',
+  )
+    .input(
+      checked(group({ id: id(), recipientId: id(), maySend: flag().required(), confirmation })),
+    )
+    .output(nothing),
+
+  unlink: route('DELETE', '/v1/members/{id}/recipient', 'session', 'Undo that')
+    .input(byId)
+    .output(nothing),
 
   remove: route('POST', '/v1/members/{id}/remove', 'pin', 'Remove a member, and cancel their card')
     .input(byIdConfirmed)

@@ -8,7 +8,12 @@ import { isInUs, isUsTerritory, needsPostalCode } from '../institutions/addresse
 import { needsState, stateCodeOf } from '../institutions/states';
 import { choice, country, flag, group, line, text, timeZone, typed } from './fields';
 
-export const documentTypes = ['passport', 'drivers_license', 'national_id'] as const;
+export const documentTypes = [
+  'passport',
+  'drivers_license',
+  'national_id',
+  'residence_permit',
+] as const;
 
 /** The length in base64 of a 1.5 MB JPEG. */
 export const MAX_PHOTO_LENGTH = 2_000_000;

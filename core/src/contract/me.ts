@@ -88,6 +88,7 @@ export const me = reply.record({
       canSend: reply.flag(),
       visibility: reply.oneOf(visibilities),
       simpleView: reply.flag(),
+      isDeputy: reply.flag(),
     }),
   ),
   invitations: reply.list(

@@ -3,9 +3,9 @@ import { parseEmail, parseSixDigits, parseNewPin } from '../input/credentials';
 import { parseDay, parseOfficialNumber } from '../input/identity';
 import { languages } from '../translations/languages';
 import { choice, confirmation, group, line, typed } from './fields';
-import * as reply from './reply-fields';
 import { route } from './route';
 import { checked, nothing, stripped, byIdConfirmed } from './schema';
+import * as reply from './reply-fields';
 
 export const codeRequest = group({ email: typed(parseEmail).required() });
 
@@ -21,6 +21,24 @@ export const signIn = {
 
   createSession: route('POST', '/v1/sessions', 'public', 'Trade the code for a session')
     .input(checked(sessionRequest))
+    .output(stripped(reply.record({ token: reply.text(), userId: reply.id() }))),
+
+  checkRenewal: route(
+    'POST',
+    '/v1/session-renewals/checks',
+    'public',
+    'Whether the PIN can renew an expired session',
+  )
+    .input(checked(group({ token: line(200).required() })))
+    .output(stripped(reply.record({ isRenewable: reply.flag() }))),
+
+  renewSession: route(
+    'POST',
+    '/v1/session-renewals',
+    'public',
+    "Trade an expired session's token and the PIN for a new session",
+  )
+    .input(checked(group({ token: line(200).required(), pin: typed(parseSixDigits).required() })))
     .output(stripped(reply.record({ token: reply.text(), userId: reply.id() }))),
 
   signOut: route('DELETE', '/v1/sessions/current', 'session', 'Sign out').output(nothing),

@@ -22,6 +22,13 @@ export const terms = reply.record({
 
   supportEmail: reply.text(),
   supportPhone: reply.text(),
+  /** In international form, such as `+14155550100`. */
+  supportPhoneAbroad: reply.text(),
+  fundsHolder: reply.text(),
+  /** The FDIC-insured bank at which balances are insured. Null if they are not insured. */
+  insuredAt: reply.text().nullable(),
+  /** Whom a family contacts when an account's owner has died. */
+  estateContact: reply.text(),
   feesCents: feeSchedule,
   /** The most cash that one card can draw in 24 hours. */
   dailyCashCents: reply.integer(),

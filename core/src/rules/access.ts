@@ -7,7 +7,8 @@ export type KycState = (typeof kycStates)[number];
 export const visibilities = ['allowance', 'balance', 'everything'] as const;
 export type Visibility = (typeof visibilities)[number];
 
-export type Permission = 'view_own' | 'view_balance' | 'view_all' | 'send' | 'manage';
+export type Permission =
+  'view_own' | 'view_balance' | 'view_all' | 'send' | 'look_after' | 'manage';
 
 /** The facts about an active member that decide what they may do on an account. */
 export interface MemberAccess {
@@ -15,6 +16,7 @@ export interface MemberAccess {
   role: 'owner' | 'member';
   canSend: boolean;
   visibility: Visibility;
+  isDeputy?: boolean;
 }
 
 /** Nobody sees or moves money until their identity is approved. */
@@ -23,7 +25,7 @@ export const isVerified = (kycState: KycState | null) => kycState === 'approved'
 export const submittableKycStates = ['none', 'rejected'] as const;
 
 export function accessRefusal(access: MemberAccess, permission: Permission): Refusal | null {
-  const { kycState, role, canSend, visibility } = access;
+  const { kycState, role, canSend, visibility, isDeputy = false } = access;
   if (kycState === 'pending') return { code: 'verification_pending' };
   if (!isVerified(kycState)) return { code: 'verification_required' };
 
@@ -32,6 +34,7 @@ export function accessRefusal(access: MemberAccess, permission: Permission): Ref
     view_balance: visibility !== 'allowance',
     view_all: visibility === 'everything',
     send: canSend,
+    look_after: isDeputy,
     manage: false,
   };
   return role === 'owner' || granted[permission] ? null : { code: 'not_allowed' };

@@ -8,6 +8,7 @@ export const caseKinds = [
   'stop',
   'held_deposit',
   'frozen_account',
+  'urgent',
   'other',
 ] as const;
 export type CaseKind = (typeof caseKinds)[number];
@@ -20,7 +21,7 @@ type Subject = Pick<Transaction, 'rail' | 'depositState' | 'transfer'>;
 
 /** The kinds of support case allowed for a transaction, or for the account if given null. */
 export function caseKindsFor(subject: Subject | null): CaseKind[] {
-  if (!subject) return ['frozen_account', 'other'];
+  if (!subject) return ['frozen_account', 'urgent', 'other'];
   if (subject.rail === 'jar') return ['other'];
   return subject.depositState === 'held'
     ? ['held_deposit']
@@ -37,6 +38,7 @@ export function caseDeadline(
   { kind, aboutTransfer, openedOn }: { kind: CaseKind; aboutTransfer: boolean; openedOn: string },
   isHoliday: IsHoliday,
 ): string {
+  if (kind === 'urgent') return openedOn;
   if (kind === 'stop') return plusBusinessDays(openedOn, 3, isHoliday);
   return aboutTransfer && (kind === 'not_received' || kind === 'wrong_amount')
     ? plusDays(openedOn, 90)

@@ -1,4 +1,5 @@
 import type { PayoutCurrency } from '../corridors/corridors';
+import { shareRoundedUp } from '../money/arithmetic';
 import { visibilities, type Visibility } from './access';
 import type { BlockableCategory } from './categories';
 
@@ -16,8 +17,9 @@ export interface MemberTerms {
   monthlyLimit: StatedAmount | null;
   canSend: boolean;
   visibility: Visibility;
-  /** If left out of a change, they stay as they were. */
+  /** If these two are left out of a change, they stay as they were. */
   blockedCategories?: BlockableCategory[];
+  isDeputy?: boolean;
 }
 
 /** Lists the terms in which a change gives the member more. Any such change needs the PIN. */
@@ -26,14 +28,15 @@ export function widenedTerms(before: MemberTerms, after: MemberTerms): (keyof Me
   const isWider = {
     monthlyLimit: was !== null && (is?.currency !== was.currency || is.minor > was.minor),
     canSend: after.canSend && !before.canSend,
+    isDeputy: after.isDeputy && !before.isDeputy,
     visibility: visibilities.indexOf(after.visibility) > visibilities.indexOf(before.visibility),
     blockedCategories: before.blockedCategories?.some(
       (kind) => after.blockedCategories?.includes(kind) === false,
     ),
   };
-  return (['monthlyLimit', 'canSend', 'visibility', 'blockedCategories'] as const).filter(
-    (term) => isWider[term],
-  );
+  return (
+    ['monthlyLimit', 'canSend', 'visibility', 'blockedCategories', 'isDeputy'] as const
+  ).filter((term) => isWider[term]);
 }
 
 export const widens = (before: MemberTerms, after: MemberTerms) =>
@@ -47,3 +50,8 @@ export function lowersLimit(before: Limit, after: Limit): boolean {
   if (was && is?.currency === was.currency) return is.minor < was.minor;
   return (after.monthlyLimitCents ?? Infinity) < (before.monthlyLimitCents ?? Infinity);
 }
+
+export const COVER_HOURS = 48;
+
+/** A bill is covered with 2% to spare, because the exchange rate can move before it is paid. */
+export const coverCentsFor = (billCents: number) => billCents + shareRoundedUp(billCents, 50);

@@ -125,9 +125,17 @@ export interface PurchaseAnswer {
 export const chargedCents = ({ heldCents, clearedCents }: PurchaseAmounts) =>
   heldCents + clearedCents;
 
-/** How much of the monthly limit a purchase uses. Refunds and credits never take it below 0. */
-export const countedCents = (purchase: PurchaseAmounts & { creditedCents?: number }) =>
-  Math.max(0, chargedCents(purchase) - purchase.refundedCents - (purchase.creditedCents ?? 0));
+/** How much of the monthly limit a purchase uses. Refunds, credits and a cover never take it below 0. */
+export const countedCents = (
+  purchase: PurchaseAmounts & { creditedCents?: number; coveredCents?: number },
+) =>
+  Math.max(
+    0,
+    chargedCents(purchase) -
+      purchase.refundedCents -
+      (purchase.creditedCents ?? 0) -
+      (purchase.coveredCents ?? 0),
+  );
 
 /** The state of a purchase's main row in Activity. Null until money is held or charged. */
 export type FirstRowState = 'pending' | 'posted' | null;

@@ -33,3 +33,11 @@ export async function forgetSession({ secrets, storage, biometrics, forgetUser }
     forgetUser?.(),
   ]);
 }
+
+const ENDED_TOKEN = 'ended-token';
+
+export const loadEndedToken = ({ secrets }: Device) =>
+  secrets.getItem(ENDED_TOKEN).catch(() => null);
+
+export const saveEndedToken = ({ secrets }: Device, token: string | null) =>
+  (token ? secrets.setItem(ENDED_TOKEN, token) : secrets.removeItem(ENDED_TOKEN)).catch(() => {});

@@ -33,6 +33,8 @@ const addedFields = Object.entries({
     depositState: null,
     reference: '',
     category: null,
+    note: null,
+    payerName: null,
   },
   payoutType: { version, planCount: 0, purpose: DEFAULT_PURPOSE },
   lostRecipient: {
@@ -44,7 +46,7 @@ const addedFields = Object.entries({
     nextRunOn: null,
   },
   feesCents: { corridors: [] },
-  balanceIsShort: { local: null },
+  balanceIsShort: { local: null, billCents: 0 },
   answeredAt: { messages: [], cancelledTransfer: false },
   items: { former: [], historyVersion: null },
 });

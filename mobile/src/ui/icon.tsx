@@ -39,6 +39,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Pill from 'lucide-react-native/icons/pill';
 import Plane from 'lucide-react-native/icons/plane';
@@ -80,6 +81,7 @@ const icons = {
   bank: Landmark,
   bell: Bell,
   biometrics: ScanFace,
+  call: PhoneCall,
   camera: Camera,
   card: CreditCard,
   cash: Banknote,

@@ -13,6 +13,8 @@ interface NoticeProps {
   children: string;
   mainAction?: ButtonProps;
   action?: ButtonProps;
+  /** Links that come between the main action and `action`. */
+  moreActions?: ButtonProps[];
 }
 
 export function Notice({
@@ -22,7 +24,9 @@ export function Notice({
   children,
   mainAction,
   action,
+  moreActions = [],
 }: NoticeProps) {
+  const links = action ? [...moreActions, action] : moreActions;
   const { ground, ink } = tones[tone];
   const trouble = tone === 'trouble';
   const enlarged = useEnlarged();
@@ -36,10 +40,12 @@ export function Notice({
       <View style={styles.words}>
         {title && <Text kind="strong">{title}</Text>}
         <Text>{children}</Text>
-        {action && (
+        {(mainAction ?? links[0]) && (
           <View style={[styles.actions, mainAction || enlarged ? styles.spaced : styles.tucked]}>
             {mainAction && <Button {...mainAction} />}
-            <Button kind="link" {...action} />
+            {links.map((link) => (
+              <Button key={link.label} kind="link" {...link} />
+            ))}
           </View>
         )}
       </View>

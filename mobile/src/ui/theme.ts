@@ -18,6 +18,9 @@ const light = {
   goodTint: '#E0F2E6',
   trouble: '#B3261E',
   troubleTint: '#FBE6E3',
+  violetTint: '#E6DEF7',
+  skyTint: '#D6E7FB',
+  roseTint: '#FADCE9',
   hero: '#0E4D54',
   heroRaised: '#2B6268',
   onHero: '#FFFFFF',
@@ -43,6 +46,9 @@ const dark: typeof light = {
   goodTint: '#173A28',
   trouble: '#FF9C92',
   troubleTint: '#43211E',
+  violetTint: '#3A2F5C',
+  skyTint: '#1F3A5C',
+  roseTint: '#542A3E',
   hero: '#113C41',
   heroRaised: '#29545A',
   scrim: '#000000B3',
@@ -56,6 +62,10 @@ export const tones = {
   notice: { ground: 'notice', ink: 'text' },
   good: { ground: 'goodTint', ink: 'good' },
   trouble: { ground: 'troubleTint', ink: 'trouble' },
+  // These have no meaning, and only tell people apart.
+  violet: { ground: 'violetTint', ink: 'text' },
+  sky: { ground: 'skyTint', ink: 'text' },
+  rose: { ground: 'roseTint', ink: 'text' },
 } as const;
 
 export type Tone = keyof typeof tones;

@@ -89,6 +89,13 @@ const environment = object({
   PARTNER_BANK: required(),
   SUPPORT_EMAIL: required().email(),
   SUPPORT_PHONE: required(),
+  SUPPORT_PHONE_ABROAD: required().matches(
+    /^\+(?!18(00|33|44|55|66|77|88))\d{7,15}$/,
+    '${path} must be like +14155550100, and not toll-free',
+  ),
+  FUNDS_HOLDER: required(),
+  INSURED_AT: string(),
+  ESTATE_CONTACT: string(),
   REGULATOR: required(),
   TERMS_URL: address('https'),
   PRIVACY_URL: address('https'),

@@ -10,6 +10,7 @@ import type { CommandParts } from './operator-terminal';
 export function addQueueCommands({ program, connect, print, show, act, onId }: CommandParts) {
   program.commandsGroup('What is waiting:');
   const queues = [
+    ['urgent_cases', 'People who need help now'],
     ['open_cases', 'Cases, by deadline'],
     ['proposed_credits', 'Large credits that wait for a second operator'],
     ['double_credits', 'Credits for a payment that then came back by itself'],

@@ -60,6 +60,10 @@ const settingsOf = (env: Environment): Settings => ({
   partnerBank: env.PARTNER_BANK,
   supportEmail: env.SUPPORT_EMAIL,
   supportPhone: env.SUPPORT_PHONE,
+  supportPhoneAbroad: env.SUPPORT_PHONE_ABROAD,
+  fundsHolder: env.FUNDS_HOLDER,
+  insuredAt: env.INSURED_AT,
+  estateContact: env.ESTATE_CONTACT,
   regulator: env.REGULATOR,
   sendFeeCents: env.SEND_FEE_CENTS,
   corridorFeesCents: {

@@ -41,6 +41,25 @@ export const accountRows = [
     ({ accountId, callers }) => ({ id: accountId, userId: callers.owner.userId }),
   ],
   ['GET /v1/transactions/{id}', viewersOf('owner'), ({ transaction }) => ({ id: transaction.id })],
+  [
+    'PUT /v1/transactions/{id}/note',
+    viewersOf('owner'),
+    ({ transaction }) => ({ id: transaction.id, note: 'Roof' }),
+  ],
+  [
+    'PUT /v1/transactions/{id}/payer-name',
+    viewersOf('owner'),
+    ({ deposit }) => ({ id: deposit.id, name: 'Acme' }),
+  ],
+  ...['', '/summary', '/income', '/support'].map((file) => [
+    `GET /v1/accounts/{accountId}/years/{year}${file}`,
+    thoseWhoSeeAll,
+    ({ accountId }) => ({
+      accountId,
+      year: '2027',
+      ...(file === '/support' && { name: 'Luzviminda Santos' }),
+    }),
+  ]),
   ['GET /v1/accounts/{accountId}/rewards', thoseWhoSeeAll, account],
   ['GET /v1/accounts/{accountId}/receiving-details', thoseWhoSeeAll, account],
   [

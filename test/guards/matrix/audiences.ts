@@ -8,6 +8,7 @@
 // removed     could see everything and send
 // unverified  will see everything and send, once their identity is approved
 // allowance, balance and everything are the levels of member. All but balance may send.
+// deputy      gets what `everything` does, unless a row says otherwise
 
 const all = (outcome, ...kinds) => Object.fromEntries(kinds.map((kind) => [kind, outcome]));
 
@@ -23,7 +24,11 @@ export const signedIn = (outcome = 'ok') => ({
 export const anyone = { ...signedIn(), ...all('ok', ...signedOut) };
 
 /** What is one person's own does not exist for anyone else, the account's owner included. */
-export const privateTo = (kind) => ({ ...signedIn('not_found'), [kind]: 'ok' });
+export const privateTo = (kind) => ({
+  ...signedIn('not_found'),
+  deputy: 'not_found',
+  [kind]: 'ok',
+});
 
 export const members = {
   ...signedIn(),
@@ -34,6 +39,8 @@ export const members = {
 export const senders = { ...members, balance: 'not_allowed' };
 export const thoseWhoSeeAll = { ...members, ...all('not_allowed', 'allowance', 'balance') };
 export const theOwner = { ...members, ...all('not_allowed', ...levels) };
+
+export const carers = { ...theOwner, deputy: 'ok' };
 
 /** One person's card, transfer or transaction shows to them and to those who see everything. */
 export const viewersOf = (kind) => ({

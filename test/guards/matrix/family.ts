@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { inBatangas } from '../../support/cards';
 import { dollars, invitation, terms } from '../../support/invitations';
 import {
+  carers,
   holderAlone,
   members,
   ownerAnd,
   privateTo,
   signedIn,
   theOwner,
+  viewersOf,
   withPin,
 } from './audiences';
 
@@ -20,10 +22,10 @@ const aMember =
   (more?) =>
   ({ callers }) => ({ id: callers.balance.memberId, ...more });
 
-/** The family is full, so when the owner's turn comes two members leave. */
+/** The family is full, so when the owner's turn comes three members leave. */
 const withRoom = (input) => async (family, who) => {
-  const { owner, allowance, balance } = family.callers;
-  for (const leaver of who === owner ? [allowance, balance] : [])
+  const { owner, allowance, balance, deputy } = family.callers;
+  for (const leaver of who === owner ? [allowance, balance, deputy] : [])
     await leaver.post(`/v1/accounts/${family.accountId}/leave`);
   return input(family);
 };
@@ -31,12 +33,13 @@ const withRoom = (input) => async (family, who) => {
 const challenge = { wallet: 'google', deviceId: 'pixel', walletAccountId: 'wallet' };
 
 function cardRows(holder) {
+  const freezers = { ...ownerAnd(holder), deputy: holder === 'owner' ? 'not_allowed' : 'ok' };
   const card =
     (more?) =>
     ({ callers }) => ({ id: callers[holder].cardId, ...more });
   return [
-    ['POST /v1/cards/{id}/freeze', ownerAnd(holder), card()],
-    ['POST /v1/cards/{id}/unfreeze', withPin(ownerAnd(holder)), card()],
+    ['POST /v1/cards/{id}/freeze', freezers, card()],
+    ['POST /v1/cards/{id}/unfreeze', withPin(freezers), card()],
     ['POST /v1/cards/{id}/replace', withPin(holderAlone(holder)), card()],
     ['POST /v1/cards/{id}/page', withPin(holderAlone(holder)), card({ purpose: 'details' })],
     ['POST /v1/cards/{id}/unblock-pin', withPin(holderAlone(holder)), card()],
@@ -78,7 +81,7 @@ export const familyRows = [
   ],
   [
     'POST /v1/limit-requests/{id}/grant',
-    withPin(theOwner),
+    withPin(carers),
     (family) => ({ ...request(family), amountCents: 5_00 }),
   ],
   [
@@ -86,7 +89,16 @@ export const familyRows = [
     withPin(theOwner),
     aMember({ ...dollars(5_00), extraId: randomUUID() }),
   ],
-  ['POST /v1/limit-requests/{id}/decline', theOwner, request],
+  ['POST /v1/limit-requests/{id}/decline', carers, request],
+  ['POST /v1/limit-requests/{id}/cover', withPin(carers), ({ bill }) => ({ id: bill.id })],
+  ['DELETE /v1/covers/{id}', carers, ({ covered }) => ({ id: covered.id })],
+  ['GET /v1/members/{id}/gifts', viewersOf('balance'), aMember()],
+  [
+    'PUT /v1/members/{id}/recipient',
+    withPin(theOwner),
+    (family) => aMember({ recipientId: family.recipientId, maySend: true })(family),
+  ],
+  ['DELETE /v1/members/{id}/recipient', theOwner, aMember()],
   ['DELETE /v1/limit-requests/{id}', privateTo('balance'), request],
 
   ['POST /v1/accounts/{accountId}/cards', withPin(members), account],

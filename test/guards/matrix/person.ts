@@ -50,6 +50,17 @@ export const personRows = [
     withPin(privateTo('owner')),
     ({ device }) => ({ id: device.id }),
   ],
+  ['POST /v1/session-renewals/checks', anyone, ({ callers }) => ({ token: callers.expired.token })],
+  // That session never gave the PIN.
+  [
+    'POST /v1/session-renewals',
+    signedIn('session_expired'),
+    ({
+      callers: {
+        expired: { token, pin },
+      },
+    }) => ({ token, pin }),
+  ],
   ['POST /v1/sign-outs', anyone, ({ device }) => ({ key: `${device.id}.a-guess` })],
   ['POST /v1/sessions/current/pin', withPin(signedIn())],
   ['PUT /v1/sessions/current/biometrics', withPin(signedIn())],

@@ -3,6 +3,7 @@ import { approvedPerson, sampleIdentity } from '@family/dev';
 import { addMoney, provedBank } from '../../support/banks';
 import { caller } from '../../support/callers';
 import { activePlastic, onlinePurchase, printedLast4 } from '../../support/cards';
+import { cover, declinedBill, makeDeputy } from '../../support/deputies';
 import { dollars, invite } from '../../support/invitations';
 import { jarWith } from '../../support/jars';
 import { inbox, signIn } from '../../support/signing-in';
@@ -28,6 +29,12 @@ export async function oneFamily(api) {
     invite(owner, { email: invitee.email, ...trusted }),
   );
 
+  const deputy = await whileAway(api, joined.balance, () =>
+    whileAway(api, joined.allowance, () => member(owner)),
+  );
+  await makeDeputy(owner, deputy, { canSend: true });
+  await deputy.confirm('/v1/sessions/current/pin');
+
   const callers = {
     stranger: caller(url),
     newcomer: await signIn(url),
@@ -35,6 +42,7 @@ export async function oneFamily(api) {
     invitee,
     removed,
     ...joined,
+    deputy,
     owner,
   };
   const bank = await provedBank(api.world, owner);
@@ -45,6 +53,9 @@ export async function oneFamily(api) {
   const plasticId = await activePlastic(api.world, callers.balance);
   const plastic = { id: plasticId, last4: await printedLast4(api.world, plasticId) };
   const approval = await onlinePurchase(callers.balance, 5_00);
+  const covered = await declinedBill(owner, callers.allowance, 300_00);
+  await cover(deputy, covered);
+  const bill = await declinedBill(owner, callers.balance, 300_00);
   const expired = await expiredSession(api, owner);
   return {
     url,
@@ -55,6 +66,8 @@ export async function oneFamily(api) {
     debit,
     plastic,
     approval,
+    covered,
+    bill,
     ...things,
   };
 }

@@ -1,8 +1,18 @@
-import { member, person } from '../../support/callers';
+import { gcash, member, person } from '../../support/callers';
+import { link } from '../../support/deputies';
 import { invite, pesos } from '../../support/invitations';
 
 export const family = {
-  screens: ['family', 'members/[id]', 'members/invite', 'card', 'ask', 'invitation'],
+  screens: [
+    'family',
+    'members/[id]/index',
+    'members/[id]/settings',
+    'members/invite',
+    'card',
+    'ask',
+    'move',
+    'invitation',
+  ],
   async walk({ phone, world, look, visit }) {
     const maria = await person(world.url, { balanceCents: 4_286_51 });
     const kuya = await person(world.url);
@@ -25,14 +35,19 @@ export const family = {
       merchantMinor: 14_664_00,
     });
 
+    await link(maria, nanay, (await maria.post('/v1/recipients', gcash)).id, true);
+
     await phone.openAs(maria);
     await phone.tap(/^Town Pharmacy/);
     await phone.sees('It was over the monthly limit');
     await look('declined purchase');
     await visit('/family', '3 of 5 members');
     await phone.tap(/^Nanay/);
-    await phone.sees('Remove from account');
+    await phone.sees('Town Pharmacy');
     await look('member');
+    await phone.tap('Limit and permissions');
+    await phone.sees('Remove from account');
+    await look("a member's settings");
     await visit('/members/invite', 'Their email');
     await visit('/card', 'Freeze card');
     await phone.tap('Show details');
@@ -47,6 +62,7 @@ export const family = {
     await phone.sees('Freeze card');
     await look('card in the simple view');
     await visit('/ask', 'How much more');
+    await visit('/move', 'Move to my GCash');
 
     await phone.openAs(kuya);
     await visit('/invitation', 'Accept');

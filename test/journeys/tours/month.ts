@@ -2,7 +2,7 @@ import { sampleEmails } from '../../../dev/sample-month';
 import { person } from '../../support/callers';
 
 export const month = {
-  screens: ['overview/index', 'overview/rows', 'rates'],
+  screens: ['overview/index', 'overview/rows', 'rates', 'years/[year]', 'settings/your-money'],
   withSampleFamily: true,
 
   async walk({ phone, world, outside, look, visit }) {
@@ -23,6 +23,8 @@ export const month = {
     await phone.tap(/^Nanay By card/);
     await phone.sees('Lipa Supermarket');
     await look('the rows behind a figure');
+    await visit(`/years/${new Date().getFullYear()}`, 'Closing balance');
+    await visit('/settings/your-money', 'It is not insured');
 
     await outside.post('/dev/rates', { currency: 'PHP', rate: '58.25' });
     await visit('/notifications', 'A dollar now buys ₱58.25');

@@ -8,7 +8,7 @@ const openRequests = async ({ maria }) => (await maria.limitRequests()).length;
 
 const onHerForm = {
   given: (scene) => scene.withNanay(),
-  at: ({ nanay }) => `/members/${nanay.memberId}`,
+  at: ({ nanay }) => `/members/${nanay.memberId}/settings`,
 };
 
 const lowersHerLimit = {
@@ -18,7 +18,7 @@ const lowersHerLimit = {
 
 const onAnInvitation = {
   given: async ({ maria }) => ({ invitation: (await invite(maria)).body }),
-  at: ({ invitation }) => `/members/${invitation.id}`,
+  at: ({ invitation }) => `/members/${invitation.id}/settings`,
 };
 
 const invitedByRosa = {

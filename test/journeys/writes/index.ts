@@ -3,6 +3,7 @@ import { cardWrites } from './cards';
 import { familyWrites } from './family';
 import { jarWrites } from './jars';
 import { joiningWrites } from './joining';
+import { lookingAfterWrites } from './looking-after';
 import { partnerRequestWrites } from './partner-requests';
 import { planWrites } from './plans';
 import { sendingWrites } from './sending';
@@ -22,6 +23,7 @@ export const writes = {
   ...sendingWrites,
   ...bankWrites,
   ...jarWrites,
+  ...lookingAfterWrites,
   ...planWrites,
   ...cardWrites,
   ...familyWrites,

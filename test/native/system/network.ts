@@ -16,9 +16,11 @@ let repliesReleased;
 
 /** Holds back the server's replies, as a slow network would, until the returned function is called. */
 export function holdReplies() {
-  const { promise, resolve } = Promise.withResolvers();
-  repliesReleased = promise;
-  return resolve;
+  let release;
+  repliesReleased = new Promise((resolve) => {
+    release = resolve;
+  });
+  return release;
 }
 
 export function resetNetwork() {

@@ -9,7 +9,7 @@ const anyTerms = ({ chance }) => ({
   canSend: chance.percent(85),
 });
 
-const stated = ({ limitCents, canSend }) => ({
+export const stated = ({ limitCents, canSend }) => ({
   monthlyLimit: limitCents === null ? null : { minor: limitCents, currency: 'USD' },
   canSend,
   visibility: 'balance',
@@ -72,6 +72,8 @@ export async function changeLimit(run) {
   const [owner] = member.account.members;
   const terms = anyTerms(run);
   await (await apiOf(run, owner)).family.setTerms({ id: member.id, ...stated(terms) });
+  if ((terms.limitCents ?? Infinity) < (member.limitCents ?? Infinity))
+    member.extraByMonth[monthOf(member, run.now())] = 0;
   Object.assign(member, terms, member === owner && { canSend: true });
   run.record(member.account, 'change a limit');
 }

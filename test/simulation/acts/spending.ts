@@ -6,7 +6,7 @@ import { amountFor, anyMember } from './people';
 
 // The card network. A purchase's `said` is its own record, which the stand-in also keeps.
 
-function atTheTill(
+export function atTheTill(
   run,
   member = (run.chance.percent(1) && run.formerMembers.at(-1)) || anyMember(run),
   cents = amountFor(run, member, { usualCents: 120_00 }),
@@ -122,14 +122,14 @@ async function answerTo({ world }, request) {
   return answer?.partialCents ?? (answer?.approved ? 'approved' : String(answer?.reason));
 }
 
-async function ask(run, purchase, asked, operation) {
+export async function ask(run, purchase, { cover = undefined, ...asked }, operation) {
   const { chance } = run;
   const request = { ...purchase.facts, requestId: chance.uuid(), ...asked };
   const [asksAgain, answerLost] = [chance.percent(3), chance.percent(3)];
   if (asksAgain) run.faults.count('card request repeated');
   if (answerLost) run.faults.count('card answer lost');
 
-  const verdict = authorize(purchase, request, run.now());
+  const verdict = authorize(purchase, { ...request, cover }, run.now());
   const isPartial = verdict === 'approved in part';
   const answered = isPartial ? purchase.approvals.at(-1) : request;
   // A till is not told which limit was reached.
@@ -143,6 +143,7 @@ async function ask(run, purchase, asked, operation) {
   run.record(purchase.account, operation, verdict);
 
   await reportAnswer(run, purchase, answered, answerLost ? 'network' : reason);
+  return verdict;
 }
 
 function reportAnswer(run, purchase, { requestId, amountCents }, reason) {

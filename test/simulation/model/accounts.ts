@@ -19,6 +19,7 @@ export const newMember = (account, { timeZone, limitCents = null, canSend = true
   canSend,
   calendar: new Intl.DateTimeFormat('en', { timeZone, year: 'numeric', month: 'numeric' }),
   spentByMonth: {},
+  extraByMonth: {},
   sends: [],
 });
 
@@ -33,7 +34,8 @@ export const monthOf = (member, now) => member.calendar.format(now);
 
 export const spentIn = (member, month) => member.spentByMonth[month] ?? 0;
 
-export const roomIn = (member, month) => (member.limitCents ?? Infinity) - spentIn(member, month);
+export const roomIn = (member, month) =>
+  (member.limitCents ?? Infinity) + (member.extraByMonth[month] ?? 0) - spentIn(member, month);
 
 export function countAgainst(member, month, cents) {
   member.spentByMonth[month] = spentIn(member, month) + cents;

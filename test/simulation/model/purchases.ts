@@ -23,11 +23,13 @@ export function authorize(purchase, request, now) {
   purchase.month ??= monthOf(member, now);
   if (card.frozen || card.cancelled) return 'frozen';
   if (isCash && cashDrawnWith(card, now) + request.amountCents > 500_00) return 'cash_limit';
-  const room = roomIn(member, purchase.month);
+  const { cover } = request;
+  const room = cover ? Infinity : roomIn(member, purchase.month);
   const amountCents = Math.min(request.amountCents, room, account.balanceCents);
   const isPartial = amountCents < request.amountCents;
   if (isPartial && (isCash || !request.acceptsPartial || amountCents <= 0))
     return request.amountCents > room ? 'limit' : 'balance';
+  purchase.cover ??= cover;
   purchase.approvals.push({ ...request, amountCents });
   recharge(purchase, now);
   return isPartial ? 'approved in part' : 'approved';
@@ -61,7 +63,12 @@ function recharge(purchase, now) {
 
   account.balanceCents -= chargedCents - purchase.chargedCents;
   account.heldCents += heldCents - purchase.heldCents;
-  countAgainst(member, month, Math.max(chargedCents, 0) - Math.max(purchase.chargedCents, 0));
+  // Every cent of a purchase counts against someone: the deputy who covered it, and then the member.
+  const { deputy, deputyMonth, maxCents = 0 } = purchase.cover ?? {};
+  const [was, is] = [purchase.chargedCents, chargedCents].map((cents) => Math.max(cents, 0));
+  const coveredCents = Math.min(is, maxCents) - Math.min(was, maxCents);
+  if (deputy) countAgainst(deputy, deputyMonth, coveredCents);
+  countAgainst(member, month, is - was - coveredCents);
   const amounts = [heldCents, heard.clearedCents, heard.refundedCents].join();
   if (amounts !== purchase.amounts) purchase.changedAt = now;
   Object.assign(purchase, { heldCents, chargedCents, amounts });

@@ -63,21 +63,16 @@ export const family = {
   emptyText: 'Each person gets their own card, with a monthly limit that you set.',
   roles: { owner: 'Owner', member: 'Member' },
   timeThere: '{{time}} there',
-  canSend: 'Can send',
   statuses: {
     invited: 'Invited',
     expired: 'Invitation expired',
     verifying: 'Verifying',
     none: 'No card',
-    ordered: 'Card ordered',
-    active: 'Card active',
     frozen: 'Card frozen',
-    cancelled: 'Card cancelled',
     not_started: 'Yet to verify',
     not_verified: 'Not verified',
+    spent: 'Nothing left',
   },
-  spentOf: '{{spent}} of {{limit}}',
-  spentWithoutLimit: '{{spentCents, usd}} this month · No limit',
   left: '{{left}} left',
 
   invite: 'Invite someone',
@@ -104,6 +99,15 @@ export const family = {
   leave: 'Leave this account',
   leaveQuestion: 'Leave this account?',
   leaveText: 'Your card is cancelled. Only the owner can invite you back.',
+  settings: 'Limit and permissions',
+  boughtAndSent: 'Bought and received',
+  nothingYet: 'Nothing yet.',
+  leftOf: 'left of {{limit}}',
+  spentThisMonth: 'spent this month, with no limit',
+  shareInvitation: 'Share it by chat',
+  invitationLink: 'Invitation',
+  invitationMessage:
+    "I'd like to give you a card on my Family Account. Open this link, and sign in with {{email}}: {{url}}",
 } as const;
 
 export const terms = {

@@ -20,6 +20,9 @@ export const signIn = {
   resent: 'New code sent',
   elsewhere: 'Your account was just signed in to on another device.',
   codeUsedUp: 'That code has had too many wrong tries, and no longer works. Ask for a new one.',
+  welcomeBack: 'Welcome back',
+  renewText: 'It has been a while. Type your 6-digit PIN to go on.',
+  useEmail: 'Sign in by email instead',
 } as const;
 
 export const onboarding = {
@@ -72,12 +75,15 @@ export const onboarding = {
       passport: 'Passport',
       drivers_license: "Driver's license",
       national_id: 'National ID card',
+      residence_permit: 'Residence permit',
     },
     number: 'ID number',
     issuingCountry: 'Issued by',
     take: 'Tap to take',
     retake: 'Tap to retake',
     taxIdAgain: "We don't keep this, so please enter it again.",
+    inPhilippines:
+      "A PhilSys card (PhilID) is a national ID. Our partner doesn't list UMID, senior citizen, postal or voter's IDs among those that it takes.",
   },
   photos: {
     frontPhoto: {

@@ -81,7 +81,7 @@ export const notices = {
   },
   limit_reached: {
     subject: "{{name}}'s card was declined",
-    text: 'A purchase was {{cents, usd}} over their monthly limit. Open the app to add that for this month, and to see any later tries.',
+    text: 'A purchase was {{cents, usd}} over their monthly limit. Open the app to cover it, and to see any later tries.',
   },
   more_asked: {
     subject: '{{name}} asks for {{amount, money}} more',
@@ -398,5 +398,45 @@ export const notices = {
   plastic_cancelled: {
     subject: 'Your plastic card is cancelled',
     text: 'Nobody can use it now. You can order a new one in the app.',
+  },
+  bill_covered: {
+    subject: '{{name}} is covering your bill at {{merchant}}',
+    text: "Pay the {{amount, money}} again with the same card, within 48 hours. It won't use your allowance.",
+  },
+  cover_withdrawn: {
+    subject: 'Your bill at {{merchant}} is no longer covered',
+    text: 'A payment there now counts toward your allowance.',
+  },
+  transfer_arrived: {
+    subject: '{{name}} sent you {{amount, money}}',
+    text: 'It has arrived in your own bank account or wallet.',
+  },
+  made_deputy: {
+    subject: 'You are now a deputy',
+    text: "You will hear of the family's requests and declines, and can answer them. What you give counts toward your own monthly limit.",
+  },
+  deputy_gave: {
+    subject: '{{name}} gave a member {{cents, usd}} more',
+    text: "It is for this month, and counts toward {{name}}'s own limit.",
+  },
+  deputy_covered: {
+    subject: '{{name}} covered a bill of {{cents, usd}}',
+    text: 'Open the app to see whose it is. You can take it back until it is paid.',
+  },
+  deputy_declined: {
+    subject: "{{name}} said no to a member's request",
+    text: 'You can still give extra yourself.',
+  },
+  deputy_withdrew: {
+    subject: '{{name}} is no longer covering a bill of {{cents, usd}}',
+    text: 'Nothing was paid.',
+  },
+  deputy_froze: {
+    subject: "{{name}} froze a member's card",
+    text: 'Open the app to see whose, or to unfreeze it.',
+  },
+  deputy_unfroze: {
+    subject: "{{name}} unfroze a member's card",
+    text: 'Open the app to see whose.',
   },
 } satisfies Record<NoticeKind, object>;

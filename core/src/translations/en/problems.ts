@@ -80,4 +80,5 @@ export const problems = {
   jar_name_taken: 'You already have a jar with this name.',
   last4_wrong: "Those aren't the last four digits of this card's number.",
   not_less_than_charged: 'Type less than you were charged.',
+  deputy_sees_everything: 'A deputy must be a member who sees everything.',
 } as const;

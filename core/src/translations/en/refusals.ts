@@ -112,4 +112,9 @@ export const refusals: Record<RefusalCode, string> = {
     "European rules ask for a texted code for each transfer, so it can't go by itself.",
   approval_over:
     "That purchase has already been answered, or its time ran out. Check the shop's page before you pay again.",
+  frozen_by_deputy: "A deputy froze this card. They or the account's owner can unfreeze it.",
+  over_own_limit:
+    'That is more than the {{leftCents, usd}} left of your own monthly limit. Only the owner can give more.',
+  cover_used: 'That bill has already been paid.',
+  recipient_linked: 'That recipient is already linked to another member.',
 };

@@ -122,6 +122,7 @@ export const help = {
     held_deposit: 'A payment is held',
     frozen_account: 'My account is frozen',
     other: 'A question',
+    urgent: 'I need help now',
   },
   advice: {
     not_mine:
@@ -135,8 +136,6 @@ export const help = {
   send: 'Send to support',
 
   cases: 'Your cases',
-  none: 'No cases yet',
-  noneText: 'For a problem with a payment, open it in Activity and tap Report a problem.',
   reachUs: 'You can also write to {{supportEmail}}, or call {{supportPhone}}.',
   states: { open: 'Open', answered: 'Answered' },
   received: 'We got your message',
@@ -190,7 +189,7 @@ export const statement = {
   title: 'Statements',
   titleFor: 'Statement for {{period}}',
   wholeYear: 'All of {{year}}',
-  wholeYearText: 'With what went to each relative',
+  wholeYearText: 'With what went to each person',
   soFar: 'So far',
   fileKind: 'Kind of file',
   formats: { pdf: 'PDF', csv: 'CSV, for spreadsheets' },
@@ -228,6 +227,11 @@ export const statement = {
     balance: 'Balance',
     byCard: 'By card',
     byTransfer: 'By transfer',
+    payerName: 'Your name for the payer',
+    memo: "Sender's reference",
+    homeAmount: 'Value in home currency',
+    homeCurrency: 'Home currency',
+    homeRate: "That day's rate",
   },
   account: 'Consumer prepaid account ending in {{last4}}',
   issuedOn: 'Issued on {{day}}',

@@ -131,7 +131,7 @@ export const send = {
   confirm: 'Confirm and send',
   amountTo: '{{amount}} to {{name}}',
   allTogether: 'All together',
-  confirmPurpose: 'Send {{sends}} for {{cents, usd}}',
+  confirmPurpose: 'Send {{sends}} for {{total}}',
   notSent: 'Not sent',
   safeToRetry:
     "We have no record of this send so far. It's safe to confirm again. It can't be sent twice.",
@@ -168,7 +168,6 @@ const laterStates = {
 export const transfer = {
   title: 'Transfer',
   recipient: 'Recipient',
-  note: 'Note',
   dateAvailable: 'Date Available',
   states: { pending: 'Pending', ...laterStates, delayed: 'Delayed' },
   steps: { pending: 'Confirmed', ...laterStates },

@@ -64,21 +64,16 @@ export const family = {
   emptyText: 'Cada persona recibe su tarjeta, con el límite mensual que tú elijas.',
   roles: { owner: 'Titular', member: 'Miembro' },
   timeThere: '{{time}} allá',
-  canSend: 'Puede enviar',
   statuses: {
     invited: 'Invitación enviada',
     expired: 'Invitación vencida',
     verifying: 'Verificando',
     none: 'Sin tarjeta',
-    ordered: 'Tarjeta pedida',
-    active: 'Tarjeta activa',
     frozen: 'Tarjeta congelada',
-    cancelled: 'Tarjeta cancelada',
     not_started: 'Falta verificar',
     not_verified: 'No se verificó',
+    spent: 'No le queda nada',
   },
-  spentOf: '{{spent}} de {{limit}}',
-  spentWithoutLimit: '{{spentCents, usd}} este mes · Sin límite',
   left: 'Quedan {{left}}',
 
   invite: 'Invitar a alguien',
@@ -105,6 +100,15 @@ export const family = {
   leave: 'Dejar esta cuenta',
   leaveQuestion: '¿Dejar esta cuenta?',
   leaveText: 'Tu tarjeta se cancela. Solo el titular puede invitarte de nuevo.',
+  settings: 'Límite y permisos',
+  boughtAndSent: 'Compras y envíos recibidos',
+  nothingYet: 'Nada todavía.',
+  leftOf: 'quedan de {{limit}}',
+  spentThisMonth: 'gastados este mes, sin límite',
+  shareInvitation: 'Compartir por chat',
+  invitationLink: 'Invitación',
+  invitationMessage:
+    'Quiero darte una tarjeta de mi cuenta familiar. Abre este enlace e inicia sesión con {{email}}: {{url}}',
 };
 
 export const terms = {

@@ -23,6 +23,9 @@ export const signIn = {
   resent: 'Enviamos otro código',
   elsewhere: 'Se acaba de iniciar sesión en tu cuenta desde otro dispositivo.',
   codeUsedUp: 'Ese código tuvo demasiados intentos fallidos y ya no sirve. Pide uno nuevo.',
+  welcomeBack: 'Hola de nuevo',
+  renewText: 'Ha pasado un tiempo. Escribe tu PIN de 6 dígitos para continuar.',
+  useEmail: 'Iniciar sesión con el correo',
 };
 
 export const onboarding = {
@@ -75,12 +78,15 @@ export const onboarding = {
       passport: 'Pasaporte',
       drivers_license: 'Licencia de conducir',
       national_id: 'Identificación nacional',
+      residence_permit: 'Permiso de residencia',
     },
     number: 'Número de identificación',
     take: 'Toca para tomarla',
     retake: 'Toca para repetirla',
     issuingCountry: 'País que la emitió',
     taxIdAgain: 'No lo guardamos, así que escríbelo otra vez.',
+    inPhilippines:
+      'La tarjeta PhilSys (PhilID) es una identificación nacional. Nuestro socio no incluye la UMID ni las credenciales de adulto mayor, postal o de votante entre las que acepta.',
   },
   photos: {
     frontPhoto: {

@@ -72,7 +72,7 @@ export const notices = {
   case_answered: { subject: 'Soporte te respondió', text: 'Abre tu caso para leer la respuesta.' },
   limit_reached: {
     subject: 'Se rechazó la tarjeta de {{name}}',
-    text: 'Una compra superó su límite mensual por {{cents, usd}}. Abre la app para sumarlo este mes y ver si hubo más intentos.',
+    text: 'Una compra superó su límite mensual por {{cents, usd}}. Abre la app para cubrirla y ver los intentos posteriores.',
   },
   more_asked: {
     subject: '{{name}} pide {{amount, money}} más',
@@ -393,5 +393,45 @@ export const notices = {
   plastic_cancelled: {
     subject: 'Tu tarjeta física está cancelada',
     text: 'Ya nadie puede usarla. Puedes pedir una nueva en la app.',
+  },
+  bill_covered: {
+    subject: '{{name}} cubre tu cuenta en {{merchant}}',
+    text: 'Vuelve a pagar los {{amount, money}} con la misma tarjeta, en menos de 48 horas. No se descuenta de tu límite.',
+  },
+  cover_withdrawn: {
+    subject: 'Tu cuenta en {{merchant}} ya no está cubierta',
+    text: 'Un pago ahí ahora se descuenta de tu límite.',
+  },
+  transfer_arrived: {
+    subject: '{{name}} te envió {{amount, money}}',
+    text: 'Ya llegó a tu propia cuenta o billetera.',
+  },
+  made_deputy: {
+    subject: 'Ahora eres suplente',
+    text: 'Te avisaremos de las solicitudes y los rechazos de la familia, y podrás responderlos. Lo que des cuenta para tu propio límite mensual.',
+  },
+  deputy_gave: {
+    subject: '{{name}} le dio {{cents, usd}} más a un miembro',
+    text: 'Es para este mes, y cuenta para el límite de {{name}}.',
+  },
+  deputy_covered: {
+    subject: '{{name}} cubrió una cuenta de {{cents, usd}}',
+    text: 'Abre la app para ver de quién es. Puedes retirarla mientras no se pague.',
+  },
+  deputy_declined: {
+    subject: '{{name}} rechazó la solicitud de un miembro',
+    text: 'Aún puedes dar un extra.',
+  },
+  deputy_withdrew: {
+    subject: '{{name}} ya no cubre una cuenta de {{cents, usd}}',
+    text: 'No se pagó nada.',
+  },
+  deputy_froze: {
+    subject: '{{name}} congeló la tarjeta de un miembro',
+    text: 'Abre la app para ver de quién es o para descongelarla.',
+  },
+  deputy_unfroze: {
+    subject: '{{name}} descongeló la tarjeta de un miembro',
+    text: 'Abre la app para ver de quién es.',
   },
 };

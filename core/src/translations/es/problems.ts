@@ -82,4 +82,5 @@ export const problems = {
   jar_name_taken: 'Ya tienes una alcancía con este nombre.',
   last4_wrong: 'Esos no son los últimos cuatro dígitos de esta tarjeta.',
   not_less_than_charged: 'Escribe menos de lo que te cobraron.',
+  deputy_sees_everything: 'Un suplente debe ser un miembro que ve todo.',
 };

@@ -111,4 +111,10 @@ export const refusals = {
     'Las normas europeas piden un código por mensaje para cada envío, así que no puede salir solo.',
   approval_over:
     'Esa compra ya tiene respuesta, o se acabó su tiempo. Revisa la página de la tienda antes de pagar otra vez.',
+  frozen_by_deputy:
+    'Un suplente congeló esta tarjeta. Puede descongelarla esa persona o el titular.',
+  over_own_limit:
+    'Es más que los {{leftCents, usd}} que quedan de tu propio límite mensual. Solo el titular puede dar más.',
+  cover_used: 'Esa cuenta ya se pagó.',
+  recipient_linked: 'Ese destinatario ya está vinculado a otro miembro.',
 };

@@ -122,6 +122,7 @@ export const help = {
     held_deposit: 'Un pago está retenido',
     frozen_account: 'Mi cuenta está congelada',
     other: 'Una pregunta',
+    urgent: 'Necesito ayuda ya',
   },
   advice: {
     not_mine:
@@ -135,8 +136,6 @@ export const help = {
   send: 'Enviar a soporte',
 
   cases: 'Tus casos',
-  none: 'Aún no tienes casos',
-  noneText: 'Si hay un problema con un pago, ábrelo en Actividad y toca Reportar un problema.',
   reachUs: 'También puedes escribir a {{supportEmail}} o llamar al {{supportPhone}}.',
   states: { open: 'Abierto', answered: 'Respondido' },
   received: 'Recibimos tu mensaje',
@@ -190,7 +189,7 @@ export const statement = {
   title: 'Estados de cuenta',
   titleFor: 'Estado de cuenta de {{period}}',
   wholeYear: 'Todo {{year}}',
-  wholeYearText: 'Con lo que recibió cada familiar',
+  wholeYearText: 'Con lo que recibió cada persona',
   soFar: 'Hasta hoy',
   fileKind: 'Tipo de archivo',
   formats: { pdf: 'PDF', csv: 'CSV (hoja de cálculo)' },
@@ -228,6 +227,11 @@ export const statement = {
     balance: 'Saldo',
     byCard: 'Con tarjeta',
     byTransfer: 'Por envío',
+    payerName: 'Tu nombre para quien paga',
+    memo: 'Referencia del remitente',
+    homeAmount: 'Valor en moneda local',
+    homeCurrency: 'Moneda local',
+    homeRate: 'Tipo de cambio del día',
   },
   account: 'Cuenta prepagada personal terminada en {{last4}}',
   issuedOn: 'Emitido el {{day}}',

@@ -133,7 +133,7 @@ export const send = {
   confirm: 'Confirmar y enviar',
   amountTo: '{{amount}} a {{name}}',
   allTogether: 'Todo junto',
-  confirmPurpose: 'Enviar {{sends}} por {{cents, usd}}',
+  confirmPurpose: 'Enviar {{sends}} por {{total}}',
   notSent: 'No se envió',
   safeToRetry:
     'Por ahora no tenemos registro de este envío. Puedes confirmar otra vez sin riesgo: no se puede enviar dos veces.',
@@ -172,7 +172,6 @@ const laterStates = {
 export const transfer = {
   title: 'Envío',
   recipient: 'Destinatario',
-  note: 'Nota',
   dateAvailable: 'Fecha Disponible',
   states: { pending: 'Pendiente', ...laterStates, delayed: 'Con retraso' },
   steps: { pending: 'Confirmado', ...laterStates },

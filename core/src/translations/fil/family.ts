@@ -64,21 +64,16 @@ export const family = {
   emptyText: 'May sariling card ang bawat isa, at ikaw ang magtatakda ng buwanang limit.',
   roles: { owner: 'May-ari', member: 'Miyembro' },
   timeThere: '{{time}} doon',
-  canSend: 'Puwedeng magpadala',
   statuses: {
     invited: 'Na-invite',
     expired: 'Expired ang invite',
     verifying: 'Vine-verify',
     none: 'Walang card',
-    ordered: 'Na-order ang card',
-    active: 'Active ang card',
     frozen: 'Naka-freeze',
-    cancelled: 'Kanselado ang card',
     not_started: 'Magve-verify pa',
     not_verified: 'Hindi na-verify',
+    spent: 'Wala nang natitira',
   },
-  spentOf: '{{spent}} sa {{limit}}',
-  spentWithoutLimit: '{{spentCents, usd}} ngayong buwan · Walang limit',
   left: '{{left}} pa',
 
   invite: 'Mag-invite',
@@ -105,6 +100,15 @@ export const family = {
   leave: 'Umalis sa account',
   leaveQuestion: 'Umalis sa account na ito?',
   leaveText: 'Makakansela ang card mo. May-ari lang ang makakapag-invite ulit sa iyo.',
+  settings: 'Limit at mga pahintulot',
+  boughtAndSent: 'Mga binili at natanggap',
+  nothingYet: 'Wala pa.',
+  leftOf: 'ang natitira sa {{limit}}',
+  spentThisMonth: 'ang nagastos ngayong buwan, walang limit',
+  shareInvitation: 'I-share sa chat',
+  invitationLink: 'Imbitasyon',
+  invitationMessage:
+    'Gusto kitang bigyan ng card sa Family Account ko. Buksan ang link na ito, at mag-sign in gamit ang {{email}}: {{url}}',
 };
 
 export const terms = {

@@ -24,6 +24,9 @@ export const signIn = {
   elsewhere: 'May kaka-sign in lang sa account mo sa ibang device.',
   codeUsedUp:
     'Sobra na ang maling subok sa code na iyan, kaya hindi na ito gagana. Humingi ng bago.',
+  welcomeBack: 'Maligayang pagbabalik',
+  renewText: 'Medyo matagal na. I-type ang 6-digit PIN mo para magpatuloy.',
+  useEmail: 'Mag-sign in na lang sa email',
 };
 
 export const onboarding = {
@@ -76,12 +79,15 @@ export const onboarding = {
       passport: 'Passport',
       drivers_license: "Driver's license",
       national_id: 'National ID',
+      residence_permit: 'Residence permit',
     },
     number: 'ID number',
     take: 'I-tap para kunan',
     retake: 'I-tap para ulitin',
     issuingCountry: 'Bansang nag-isyu',
     taxIdAgain: 'Hindi namin ito itinatago, kaya pakilagay ulit.',
+    inPhilippines:
+      "National ID ang PhilSys card (PhilID). Wala sa listahan ng partner namin ang UMID, senior citizen, postal o voter's ID.",
   },
   photos: {
     frontPhoto: {

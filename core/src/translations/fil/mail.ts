@@ -75,7 +75,7 @@ export const notices = {
   },
   limit_reached: {
     subject: 'Na-decline ang card ni {{name}}',
-    text: 'May biling lumampas nang {{cents, usd}} sa buwanang limit niya. Buksan ang app para idagdag iyon ngayong buwan, at makita ang iba pang subok.',
+    text: 'Lampas ng {{cents, usd}} sa buwanang limit niya ang isang bili. Buksan ang app para sagutin ito, at makita ang mga sumunod na subok.',
   },
   more_asked: {
     subject: 'Humihingi si {{name}} ng dagdag na {{amount, money}}',
@@ -396,5 +396,45 @@ export const notices = {
   plastic_cancelled: {
     subject: 'Kanselado na ang plastic card mo',
     text: 'Wala nang makakagamit nito. Puwede kang mag-order ng bago sa app.',
+  },
+  bill_covered: {
+    subject: 'Sagot ni {{name}} ang bill mo sa {{merchant}}',
+    text: 'Bayaran ulit ang {{amount, money}} gamit ang parehong card, sa loob ng 48 oras. Hindi ito ibabawas sa allowance mo.',
+  },
+  cover_withdrawn: {
+    subject: 'Hindi na sagot ang bill mo sa {{merchant}}',
+    text: 'Ibabawas na sa allowance mo ang bayad doon.',
+  },
+  transfer_arrived: {
+    subject: 'Nagpadala si {{name}} ng {{amount, money}}',
+    text: 'Nasa sarili mong bank account o wallet na ito.',
+  },
+  made_deputy: {
+    subject: 'Kahalili ka na',
+    text: 'Sasabihan ka tungkol sa mga request at decline ng pamilya, at puwede mong sagutin ang mga ito. Ibabawas sa sarili mong buwanang limit ang ibibigay mo.',
+  },
+  deputy_gave: {
+    subject: 'Nagdagdag si {{name}} ng {{cents, usd}} sa isang miyembro',
+    text: 'Para ito sa buwang ito, at ibabawas sa limit ni {{name}}.',
+  },
+  deputy_covered: {
+    subject: 'Sinagot ni {{name}} ang bill na {{cents, usd}}',
+    text: "Buksan ang app para makita kung kanino. Mababawi mo ito hangga't hindi pa bayad.",
+  },
+  deputy_declined: {
+    subject: 'Tinanggihan ni {{name}} ang request ng isang miyembro',
+    text: 'Puwede ka pa ring magbigay ng dagdag.',
+  },
+  deputy_withdrew: {
+    subject: 'Hindi na sagot ni {{name}} ang bill na {{cents, usd}}',
+    text: 'Walang nabayaran.',
+  },
+  deputy_froze: {
+    subject: 'Ni-freeze ni {{name}} ang card ng isang miyembro',
+    text: 'Buksan ang app para makita kung kanino, o para i-unfreeze.',
+  },
+  deputy_unfroze: {
+    subject: 'In-unfreeze ni {{name}} ang card ng isang miyembro',
+    text: 'Buksan ang app para makita kung kanino.',
   },
 };

@@ -84,4 +84,5 @@ export const problems = {
   jar_name_taken: 'May alkansya ka nang ganito ang pangalan.',
   last4_wrong: 'Hindi iyan ang huling apat na numero ng card na ito.',
   not_less_than_charged: 'Mag-type ng mas mababa sa siningil sa iyo.',
+  deputy_sees_everything: 'Ang kahalili ay dapat miyembrong nakakakita ng lahat.',
 };

@@ -116,4 +116,10 @@ export const refusals = {
     'Humihingi ng code sa text ang mga patakaran sa Europa sa bawat padala, kaya hindi ito kusang maipapadala.',
   approval_over:
     'Nasagot na ang pagbiling iyon, o naubos na ang oras. Tingnan ang page ng tindahan bago magbayad ulit.',
+  frozen_by_deputy:
+    'Ni-freeze ng kahalili ang card na ito. Siya o ang may-ari ng account ang makakapag-unfreeze.',
+  over_own_limit:
+    'Higit iyan sa {{leftCents, usd}} na natitira sa sarili mong buwanang limit. Ang may-ari lang ang makakapagbigay ng higit.',
+  cover_used: 'Bayad na ang bill na iyon.',
+  recipient_linked: 'Naka-link na ang recipient na iyon sa ibang miyembro.',
 };

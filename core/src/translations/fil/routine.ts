@@ -126,6 +126,7 @@ export const help = {
     held_deposit: 'May bayad na naka-hold',
     frozen_account: 'Naka-freeze ang account ko',
     other: 'May tanong ako',
+    urgent: 'Kailangan ko ng tulong ngayon',
   },
   advice: {
     not_mine:
@@ -139,9 +140,6 @@ export const help = {
   send: 'Ipadala sa support',
 
   cases: 'Mga ticket mo',
-  none: 'Wala pang ticket',
-  noneText:
-    'Kung may problema sa bayad, buksan ito sa Activity at i-tap ang I-report ang problema.',
   reachUs: 'Puwede ka ring mag-email sa {{supportEmail}}, o tumawag sa {{supportPhone}}.',
   states: { open: 'Bukas pa', answered: 'Nasagot na' },
   received: 'Natanggap namin ang mensahe mo',
@@ -195,7 +193,7 @@ export const statement = {
   title: 'Mga statement',
   titleFor: 'Statement para sa {{period}}',
   wholeYear: 'Buong {{year}}',
-  wholeYearText: 'Kasama ang napunta sa bawat kapamilya',
+  wholeYearText: 'Kasama ang napunta sa bawat tao',
   soFar: 'Sa ngayon',
   fileKind: 'Uri ng file',
   formats: { pdf: 'PDF', csv: 'CSV (spreadsheet)' },
@@ -234,6 +232,11 @@ export const statement = {
     balance: 'Balance',
     byCard: 'Sa card',
     byTransfer: 'Sa padala',
+    payerName: 'Tawag mo sa nagbayad',
+    memo: 'Reference ng nagpadala',
+    homeAmount: 'Halaga sa sariling pera',
+    homeCurrency: 'Sariling pera',
+    homeRate: 'Palitan sa araw na iyon',
   },
   account: 'Personal na prepaid account na nagtatapos sa {{last4}}',
   issuedOn: 'Inilabas noong {{day}}',

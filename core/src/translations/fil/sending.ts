@@ -134,7 +134,7 @@ export const send = {
   confirm: 'I-confirm at ipadala',
   amountTo: '{{amount}} kay {{name}}',
   allTogether: 'Lahat-lahat',
-  confirmPurpose: 'Ipadala ang {{sends}} sa halagang {{cents, usd}}',
+  confirmPurpose: 'Ipadala ang {{sends}} sa halagang {{total}}',
   notSent: 'Hindi naipadala',
   safeToRetry:
     'Wala pa kaming record ng padalang ito. Ligtas na mag-confirm ulit. Hindi ito madodoble.',
@@ -171,7 +171,6 @@ const laterStates = {
 export const transfer = {
   title: 'Padala',
   recipient: 'Tatanggap',
-  note: 'Note',
   dateAvailable: 'Petsang Makukuha',
   states: { pending: 'Pending', ...laterStates, delayed: 'Naantala' },
   steps: { pending: 'Na-confirm', ...laterStates },

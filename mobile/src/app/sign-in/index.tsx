@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from '../../features/sign-in/welcome-screen';
+export { SignInScreen as default } from '../../features/sign-in/sign-in-screen';

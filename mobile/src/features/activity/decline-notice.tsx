@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/notice';
 import { useMay, useMayAskForMore } from '../membership/use-account';
+import { useCallActions } from '../membership/use-call-actions';
 
 /** The screen on which a cardholder can fix each reason for a decline. */
 const remedies = {
@@ -36,12 +37,14 @@ export function DeclineNotice({
     '/ask': useMayAskForMore() && t('ask.title'),
     '/receive': useMay('view_all') && t('home.addMoney'),
   };
+  const calls = useCallActions();
   if (!declineReason) return null;
   const screen = memberName === null && remedies[declineReason];
   const label = screen && labels[screen];
   return (
     <Notice
       title={title}
+      moreActions={memberName === null ? calls : []}
       action={label ? { label, onPress: () => router.navigate(screen) } : undefined}
     >
       {[t(`activity.declines.${declineReason}.why`), t('activity.noMoneyMoved')].join(' ')}

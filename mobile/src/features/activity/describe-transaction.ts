@@ -105,10 +105,10 @@ const shortened = (sender: string) => sender.replace(/^(\w{6})\w{16,}(\w{4})$/, 
 
 function describeDeposit(
   t: TFunction,
-  { type, state, depositState, depositNeeds, counterparty, original }: Transaction,
+  { type, state, depositState, depositNeeds, counterparty, payerName, original }: Transaction,
   rail: string,
 ): Description {
-  const title = shortened(counterparty) || t('activity.unknownSender');
+  const title = (payerName ?? shortened(counterparty)) || t('activity.unknownSender');
   const saying = (note: string) => ({ title, notes: [rail, note] });
   if (state === 'declined')
     return {

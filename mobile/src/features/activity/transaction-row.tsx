@@ -32,7 +32,12 @@ export function TransactionRow({
     <ListRow
       badge={isTransfer ? { initialOf: title, tone } : { icon, tone }}
       title={title}
-      subtitle={[...notes, ...when].join(' · ')}
+      subtitle={[
+        [...notes, ...when].join(' · '),
+        ...(type === 'fee' ? [] : [transaction.memo, transaction.note]),
+      ]
+        .filter(Boolean)
+        .join('\n')}
       subtitleColour={tone === 'trouble' ? 'trouble' : 'soft'}
       onPress={() => router.push(isTransfer ? `/transfers/${refId}` : `/transactions/${id}`)}
       value={

@@ -31,6 +31,7 @@ import { WalletDeclarationForm } from '../receiving/wallet-declaration';
 import { DebitNotice } from './debit-notice';
 import { DeclineNotice } from './decline-notice';
 import { describeTransaction } from './describe-transaction';
+import { OwnWords } from './own-words';
 import { useListedTransaction } from './use-activity';
 import { useShownAmount } from './use-shown-amount';
 
@@ -113,6 +114,7 @@ function Detail({ transaction }: { transaction: Known }) {
       )}
       {!isSimple && <Timeline steps={stepsOf(t, transaction)} />}
       <Facts transaction={transaction} title={title} />
+      <OwnWords id={id} />
       <CardList>
         {original && !transaction.transfer && (
           <LinkRow

@@ -1,4 +1,4 @@
-import type { LimitRequest } from '@family/core';
+import { coverCentsFor, type LimitRequest } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
@@ -10,13 +10,17 @@ import { toast } from '../../ui/toasts';
 import { useConfirm } from '../confirmation/confirmation';
 import { FailureNotice } from '../connection/notices';
 import { useAccountId, useMay, useMembership } from '../membership/use-account';
+import { useCallActions } from '../membership/use-call-actions';
 
-/** Shows the owner the limit requests to answer, and shows a member the state of their own. */
+/** Shows the owner and deputies the limit requests to answer, and shows a member the state of their own. */
 export function LimitRequests() {
   const input = { accountId: useAccountId() };
   const requests = useQuery(useApi().limitRequests.list.queryOptions({ input })).data?.items ?? [];
-  const Request = useMay('manage') ? RequestToAnswer : OwnRequest;
-  return requests.map((request) => <Request key={request.id} request={request} />);
+  const [isOwner, { id: ownId }] = [useMay('manage'), useMe()];
+  return requests.map((request) => {
+    const Request = isOwner || request.userId !== ownId ? RequestToAnswer : OwnRequest;
+    return <Request key={request.id} request={request} />;
+  });
 }
 
 function useWordsOf({
@@ -26,12 +30,15 @@ function useWordsOf({
   local,
   originalMinor,
   originalCurrency,
+  answeredBy,
+  billCents,
 }: LimitRequest) {
   const { money } = useFormat();
   const owner = useMembership()?.ownerName ?? '';
   return {
     name,
-    owner,
+    owner: answeredBy ?? owner,
+    mostCents: coverCentsFor(billCents),
     reason,
     cents: amountCents,
     amount: money(originalMinor, originalCurrency),
@@ -47,28 +54,33 @@ function RequestToAnswer({ request }: { request: LimitRequest }) {
   const { id, amountCents } = request;
   const kind = useMe().id === request.userId ? 'ownDecline' : request.kind;
 
-  const answer = useWrite(async (yes: boolean) => {
-    if (!yes) return limitRequests.decline.call({ id });
-    const granted = await confirm(t('ask.grantPurpose', words), (confirmation) =>
-      limitRequests.grant.call({ id, amountCents, confirmation }),
-    );
-    if (granted) toast(t('ask.granted', words));
+  const answer = useWrite(async (how: 'cover' | 'grant' | 'decline') => {
+    if (how === 'decline') return limitRequests.decline.call({ id });
+    const given = await (how === 'cover'
+      ? confirm(t('cover.purpose', words), (confirmation) =>
+          limitRequests.cover.call({ id, confirmation }),
+        )
+      : confirm(t('ask.grantPurpose', words), (confirmation) =>
+          limitRequests.grant.call({ id, amountCents, confirmation }),
+        ));
+    if (given) toast(t(how === 'cover' ? 'cover.done' : 'ask.granted', words));
   });
+  const disabled = answer.offline;
+  const grant = { label: t('ask.grant', words), disabled, onPress: () => answer.run('grant') };
+  const cover = { label: t('cover.offer'), disabled, onPress: () => answer.run('cover') };
+  const isDeputy = !useMay('manage');
 
   return (
     <>
       <Notice
         icon={request.kind === 'ask' ? 'ask' : 'card'}
         title={t(`ask.toOwner.${kind}.title`, words)}
-        mainAction={{
-          label: t('ask.grant', words),
-          disabled: answer.offline,
-          onPress: () => answer.run(true),
-        }}
+        mainAction={kind === 'decline' ? cover : grant}
+        moreActions={kind === 'decline' ? [grant] : []}
         action={{
           label: t(`ask.toOwner.${kind}.no`),
-          disabled: answer.offline,
-          onPress: () => answer.run(false),
+          disabled,
+          onPress: () => answer.run('decline'),
         }}
       >
         {[
@@ -78,6 +90,8 @@ function RequestToAnswer({ request }: { request: LimitRequest }) {
               : `ask.toOwner.${kind}.text`,
             words,
           ),
+          kind === 'decline' ? t('cover.about') : [],
+          isDeputy ? t('deputy.countsForYou') : [],
           request.balanceIsShort ? t('ask.balanceIsShort') : [],
         ]
           .flat()
@@ -92,17 +106,26 @@ function OwnRequest({ request }: { request: LimitRequest }) {
   const { t } = useTranslation();
   const { limitRequests } = useApi();
   const { id, kind, state } = request;
+  const words = useWordsOf(request);
+  const calls = useCallActions();
   const dismiss = useWrite(() => limitRequests.dismiss.call({ id }));
   const look = {
     open: { icon: 'clock' },
     granted: { icon: 'check', tone: 'good' },
+    covered: { icon: 'check', tone: 'good' },
     declined: { icon: 'info' },
   } as const;
   const label = t(state === 'open' ? 'ask.withdraw' : 'actions.ok');
   return (
     <>
-      <Notice {...look[state]} action={{ label, disabled: dismiss.offline, onPress: dismiss.run }}>
-        {t(`ask.toMember.${kind}.${state}`, useWordsOf(request))}
+      <Notice
+        {...look[state]}
+        moreActions={state === 'open' ? calls : []}
+        action={{ label, disabled: dismiss.offline, onPress: dismiss.run }}
+      >
+        {state === 'covered'
+          ? t('cover.toMember', words)
+          : t(`ask.toMember.${kind}.${state}`, words)}
       </Notice>
       <FailureNotice error={dismiss.error} />
     </>

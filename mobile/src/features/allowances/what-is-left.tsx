@@ -16,13 +16,16 @@ export function useAllowanceInWords({ local, monthlyLimit, limitCents, spentCent
   return { limit: limitCents === null ? undefined : money(limitCents), spent: money(spentCents) };
 }
 
-/** Shows what is left of a monthly limit, in the member's own currency if they have one. */
-export function WhatIsLeft({ spending, spending: { local } }: { spending: Spending }) {
+/** What is left of a monthly limit, in the member's own currency if they have one. */
+export const leftOf = ({ local, ...allowance }: Spending) => ({
+  minor: Math.max(local ? remainingLimitMinor(local) : remainingLimitCents(allowance), 0),
+  currency: local?.currency,
+});
+
+export function WhatIsLeft({ spending }: { spending: Spending }) {
   const { t } = useTranslation();
-  const left = useFormat().money(
-    Math.max(local ? remainingLimitMinor(local) : remainingLimitCents(spending), 0),
-    local?.currency,
-  );
+  const { minor, currency } = leftOf(spending);
+  const left = useFormat().money(minor, currency);
   return (
     <Caption figures kind="label" colour="text">
       {t('family.left', { left })}

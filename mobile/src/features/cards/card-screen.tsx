@@ -156,7 +156,7 @@ function MonthlyLimit({
           <Button
             kind="inline"
             label={t('card.changeLimit')}
-            onPress={() => router.push(`/members/${membership.membershipId}`)}
+            onPress={() => router.push(`/members/${membership.membershipId}/settings`)}
           />
         )}
       </Row>

@@ -4,14 +4,16 @@ import { useApi } from '../../api/client';
 import { useMe } from '../../api/me';
 import { useWrite } from '../../api/use-write';
 import { WriteToggle } from '../connection/notices';
+import { useMay } from '../membership/use-account';
 import { useConfirmForCard } from './use-confirm-for-card';
 
-/** The switch that freezes a card, for its holder or the owner. Unfreezing asks for the PIN. */
+/** The switch that freezes a card, for its holder, a deputy or the owner. Unfreezing asks for the PIN. */
 export function FreezeRow({ card }: { card: Card }) {
   const { t } = useTranslation();
   const { cards } = useApi();
   const confirm = useConfirmForCard(card);
-  const { id, frozenByOwner } = card;
+  const { id, frozenByOwner, frozenByDeputy } = card;
+  const frozenByCarer = frozenByOwner || frozenByDeputy;
   const change = useWrite((on: boolean) =>
     on
       ? cards.freeze.call({ id })
@@ -20,16 +22,18 @@ export function FreezeRow({ card }: { card: Card }) {
 
   const own = useMe().id === card.userId;
   const frozen = card.state === 'frozen';
-  const byTheOther = frozen && own === frozenByOwner;
-  const whoElse = own ? t('refusals.frozen_by_owner') : t('card.frozenByHolder');
+  const isOwner = useMay('manage');
+  const isLocked = own ? frozenByCarer : frozenByOwner && !isOwner;
+  const lockedBy = frozenByOwner ? 'refusals.frozen_by_owner' : 'refusals.frozen_by_deputy';
+  const text = frozen && !own && !frozenByCarer ? 'card.frozenByHolder' : 'card.freezeText';
   return (
     <WriteToggle
       write={change}
-      on={own ? frozen : frozenByOwner}
-      disabled={own && frozenByOwner}
+      on={own ? frozen : frozenByCarer}
+      disabled={isLocked}
       badge={{ icon: 'freeze' }}
       title={t('card.freeze')}
-      subtitle={byTheOther ? whoElse : t('card.freezeText')}
+      subtitle={t(isLocked ? lockedBy : text)}
     />
   );
 }

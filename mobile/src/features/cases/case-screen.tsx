@@ -11,7 +11,7 @@ import { Bubble } from '../../ui/bubble';
 import { Fact } from '../../ui/facts';
 import { FormText, useCheckedForm } from '../../ui/form';
 import { useFormat } from '../../ui/format';
-import { Card } from '../../ui/layout';
+import { Card, CardList } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Heading } from '../../ui/text';
@@ -20,6 +20,7 @@ import { WriteButton } from '../connection/notices';
 import { useOwnMoney } from '../membership/use-own-currency';
 import { nameOfCaseKind } from './case-row';
 import { DisputeNotice } from './dispute-notice';
+import { CallSupportRow } from './support-links';
 
 export function CaseScreen() {
   const { t } = useTranslation();
@@ -64,8 +65,15 @@ function Conversation({ helpCase }: { helpCase: Case }) {
       )}
       {state === 'open' && (
         <Notice tone="good" icon="check" title={t('help.received')}>
-          {t('help.deadline', { day: format.calendarDay(dueOn) })}
+          {kind === 'urgent'
+            ? t('urgent.alerted')
+            : t('help.deadline', { day: format.calendarDay(dueOn) })}
         </Notice>
+      )}
+      {state === 'open' && kind === 'urgent' && (
+        <CardList>
+          <CallSupportRow />
+        </CardList>
       )}
       {dispute && <DisputeNotice dispute={dispute} />}
       {supportCents > 0 && (

@@ -142,6 +142,7 @@ function CaseForm({
         />
       )}
       {overcharge.field}
+      {kind === 'urgent' && <Notice>{t('urgent.advice')}</Notice>}
       {(kind === 'not_mine' || kind === 'stop') && (
         <Notice>{t(`help.advice.${cancels ? 'cancels' : kind}`)}</Notice>
       )}

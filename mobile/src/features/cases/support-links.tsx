@@ -4,8 +4,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { CardList } from '../../ui/layout';
-import { LinkRow } from '../../ui/list-row';
+import { LinkRow, ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
+import { dial } from '../membership/use-call-actions';
+import { useTerms } from '../membership/use-terms';
 import { CaseRow } from './case-row';
 
 export const openCase = (params: { transactionId?: string; kind?: CaseKind }) =>
@@ -41,4 +43,17 @@ export function ReportProblem({ transactionId }: { transactionId: string }) {
       />
     </CardList>
   );
+}
+
+export function CallSupportRow() {
+  const { t } = useTranslation();
+  const phone = useTerms().data?.supportPhoneAbroad;
+  return phone ? (
+    <ListRow
+      badge={{ icon: 'call' }}
+      title={t('urgent.callUs')}
+      subtitle={phone}
+      onPress={() => dial(phone)}
+    />
+  ) : null;
 }

@@ -6,7 +6,7 @@ import { useWrite } from '../../api/use-write';
 import { useFormat } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { CardList } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
+import { LinkRow, ListRow } from '../../ui/list-row';
 import { Spinner } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
@@ -57,6 +57,12 @@ export function StatementsScreen() {
         {({ months }) =>
           [...new Set(months.map((month) => month.slice(0, 4)))].map((year) => (
             <CardList key={year}>
+              <LinkRow
+                to={`/years/${year}`}
+                badge={{ icon: 'chart' }}
+                title={t('year.summaryOf', { year })}
+                subtitle={t('year.about')}
+              />
               <ListRow
                 badge={{ icon: 'document' }}
                 title={t('statement.wholeYear', { year })}

@@ -21,6 +21,7 @@ export function useDescribeTerms() {
         ? `${t('terms.limit')}: ${money(monthlyLimit.minor, monthlyLimit.currency)}`
         : t('terms.unlimited'),
       blockedCategories: `${t('terms.blocked')}: ${blockedCategories.map((kind) => t(`terms.blockable.${kind}`)).join(', ') || t('terms.nothing')}`,
+      isDeputy: `${t('deputy.title')}: ${t('deputy.text')}`,
       canSend: t(canSend ? 'terms.canSend' : 'terms.cannotSend'),
       visibility: `${t('terms.sees')}: ${t(`terms.visibilities.${visibility}`)}`,
     };

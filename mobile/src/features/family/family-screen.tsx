@@ -32,6 +32,7 @@ function Family() {
   const accountId = useAccountId();
   const isOwner = useMay('manage');
   const members = useMembers();
+  const [isCarer, seesAll] = [useMay('look_after'), useMay('view_all')];
   const taken =
     members.data?.items.filter(({ invitationExpired }) => !invitationExpired).length ?? 0;
 
@@ -51,7 +52,7 @@ function Family() {
       }
     >
       <OfflineNotice updatedAt={members.dataUpdatedAt} />
-      {isOwner && <LimitRequests />}
+      {isCarer && <LimitRequests />}
       <Loaded query={members}>
         {({ items }) => (
           <>
@@ -60,7 +61,11 @@ function Family() {
               <MemberCard
                 key={member.id}
                 member={member}
-                onPress={isOwner ? () => router.push(`/members/${member.id}`) : undefined}
+                onPress={
+                  seesAll
+                    ? () => router.push(`/members/${member.id}${member.userId ? '' : '/settings'}`)
+                    : undefined
+                }
               />
             ))}
             {isOwner && taken >= MAX_MEMBERS && <Caption>{t('family.full')}</Caption>}

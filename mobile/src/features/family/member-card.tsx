@@ -5,84 +5,100 @@ import { useFormat } from '../../ui/format';
 import { CardSlice, Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress';
-import { Caption } from '../../ui/text';
+import { Caption, Text } from '../../ui/text';
 import { usePolledValue } from '../../ui/use-polled-value';
-import { useAllowanceInWords, WhatIsLeft } from '../allowances/what-is-left';
+import { leftOf, useAllowanceInWords } from '../allowances/what-is-left';
+import { useMembers } from '../membership/use-members';
 
-const statusTones = {
+const alertTones = {
   expired: 'trouble',
   invited: 'notice',
   verifying: 'notice',
   not_started: 'notice',
   not_verified: 'trouble',
-  none: 'brand',
-  ordered: 'notice',
-  active: 'good',
-  frozen: 'brand',
-  cancelled: 'brand',
+  none: 'notice',
+  frozen: 'notice',
+  spent: 'trouble',
 } as const;
 
-function statusOf({
+function alertOf({
   state,
+  role,
   invitationExpired,
   verified,
   kycState,
   spending,
-}: Member): keyof typeof statusTones {
+}: Member): keyof typeof alertTones | undefined {
+  if (!spending) return undefined;
   if (state === 'invited') return invitationExpired ? 'expired' : 'invited';
   if (kycState === 'rejected') return 'not_verified';
-  if (kycState === 'none') return 'not_started';
-  return verified ? (spending?.card?.state ?? 'none') : 'verifying';
+  if (!verified) return kycState === 'none' ? 'not_started' : 'verifying';
+  if (spending.card?.state === 'frozen') return 'frozen';
+  if (!spending.card && role === 'member') return 'none';
+  return leftOf(spending).minor === 0 ? 'spent' : undefined;
 }
+
+/** Each person's colour, in the order that they joined. */
+const personTones = ['brand', 'violet', 'sky', 'rose', 'notice'] as const;
 
 export function MemberCard({ member, onPress }: { member: Member; onPress?: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = new Date(usePolledValue(Date.now, 20_000));
-  const { name, role, state, country, timeZone, spending } = member;
-  const status = statusOf(member);
+  const { id, name, role, isDeputy, state, country, timeZone, spending } = member;
+  const place = useMembers().data?.items.findIndex((each) => each.id === id) ?? 0;
+  const alert = alertOf(member);
   const timeThere = format.timeIn(timeZone, now);
   const notes = [
-    t(`family.roles.${role}`),
+    role === 'owner' && t('family.roles.owner'),
+    isDeputy && t('deputy.title'),
     t(`countries.${country}`),
     state === 'active' &&
       timeThere !== format.time(now) &&
       t('family.timeThere', { time: timeThere }).replaceAll(' ', '\u00A0'),
-    role === 'member' && spending?.canSend && t('family.canSend'),
   ];
+
   return (
     <CardSlice first last>
       <ListRow
-        badge={{ initialOf: name, tone: role === 'owner' ? 'brand' : 'notice' }}
+        badge={{ initialOf: name, tone: personTones[place % personTones.length] }}
         title={name}
         subtitle={notes.filter(Boolean).join(' · ')}
-        value={spending && <Pill tone={statusTones[status]}>{t(`family.statuses.${status}`)}</Pill>}
         onPress={onPress}
+        below={
+          spending && (
+            <Column gap="tight">
+              {state === 'active' && <ThisMonth spending={spending} />}
+              {alert && (
+                <Row>
+                  <Pill tone={alertTones[alert]}>{t(`family.statuses.${alert}`)}</Pill>
+                </Row>
+              )}
+            </Column>
+          )
+        }
       />
-      {spending && <MonthSoFar spending={spending} />}
     </CardSlice>
   );
 }
 
-function MonthSoFar({ spending }: { spending: Spending }) {
+/** What is left, with a bar that empties as it does on the member's own Home. Without a limit, what was spent. */
+function ThisMonth({ spending, spending: { limitCents, spentCents } }: { spending: Spending }) {
   const { t } = useTranslation();
-  const { limitCents, spentCents } = spending;
+  const format = useFormat();
   const { limit = '', spent } = useAllowanceInWords(spending);
-  if (limitCents === null) {
-    return (
-      <Column footed>
-        <Caption figures>{t('family.spentWithoutLimit', { spentCents })}</Caption>
-      </Column>
-    );
-  }
-
+  const { minor, currency } = leftOf(spending);
   return (
-    <Column footed gap="tight">
-      <ProgressBar done={spentCents} of={limitCents} />
-      <Row spread>
-        <Caption figures>{t('family.spentOf', { spent, limit })}</Caption>
-        <WhatIsLeft spending={spending} />
-      </Row>
-    </Column>
+    <>
+      <Column gap="none">
+        <Text kind="large" figures>
+          {limitCents === null ? spent : format.money(minor, currency)}
+        </Text>
+        <Caption figures>
+          {limitCents === null ? t('family.spentThisMonth') : t('family.leftOf', { limit })}
+        </Caption>
+      </Column>
+      {limitCents !== null && <ProgressBar done={limitCents - spentCents} of={limitCents} />}
+    </>
   );
 }

@@ -1,188 +1,98 @@
-import { widenedTerms, type Member, type MemberTerms, type Spending } from '@family/core';
+import type { Member, Spending } from '@family/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../api/client';
-import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
-import { TextField } from '../../ui/field';
 import { CardList } from '../../ui/layout';
-import { ToggleRow } from '../../ui/list-row';
-import { Notice } from '../../ui/notice';
+import { LinkRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { toast } from '../../ui/toasts';
-import { useEdits } from '../../ui/use-edits';
+import { Caption, Heading } from '../../ui/text';
+import { TransactionRow } from '../activity/transaction-row';
+import { useActivity } from '../activity/use-activity';
+import { Gifts } from '../allowances/gifts';
 import { GiveExtraButton } from '../allowances/give-extra';
 import { FreezeRow } from '../cards/freeze-row';
-import { AskFirstButton } from '../confirmation/ask-first';
-import { useConfirm } from '../confirmation/confirmation';
-import { useUnsavedChangesGuard } from '../confirmation/use-unsaved-changes-guard';
+import { Loaded } from '../connection/loaded';
 import { MissingRecordScreen } from '../connection/missing-record-screen';
-import { FailureNotice, WriteButton } from '../connection/notices';
 import { useMay } from '../membership/use-account';
 import { useMembers } from '../membership/use-members';
-import { useDescribeLowering, useDescribeTerms } from './describe-terms';
+import { useRecipients } from '../recipients/use-recipients';
 import { MemberCard } from './member-card';
-import { BlockFields, LimitFields, PermissionFields, useTermsDraft } from './terms-fields';
+
+const SHOWN_ROWS = 10;
 
 export function MemberScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const members = useMembers();
   const member = members.data?.items.find((each) => each.id === id);
-  return useMay('manage') && member?.spending ? (
-    <ManageMember member={member} spending={member.spending} />
+  return member?.userId && member.spending ? (
+    <AboutMember member={member} userId={member.userId} spending={member.spending} />
   ) : (
     <MissingRecordScreen title={t('family.title')} query={members} />
   );
 }
 
-function ManageMember({ member, spending }: { member: Member; spending: Spending }) {
-  const { t } = useTranslation();
-  const { family } = useApi();
-  const confirm = useConfirm();
-  const draft = useTermsDraft(member.country, spending);
-  const {
-    values: { nickname, simpleView },
-    edits,
-    edit,
-  } = useEdits({ nickname: member.nickname ?? '', simpleView: spending.simpleView });
-  const guard = useUnsavedChangesGuard([draft.edits, edits]);
-  const describeTerms = useDescribeTerms();
-  const lowering = useDescribeLowering(
-    member.name,
-    spending,
-  )(draft.unlimited ? null : (draft.amount.stated ?? null));
-
-  function leave() {
-    guard.release();
-    router.back();
-  }
-
-  const save = useWrite(async (terms: MemberTerms) => {
-    const change = {
-      ...terms,
-      nickname,
-      simpleView: edits.simpleView,
-      id: member.id,
-      version: spending.version,
-    };
-    const widened = widenedTerms(spending, terms);
-    const purpose = `${t('family.widenPurpose', { name: member.name })}\n${describeTerms(terms, widened)}`;
-    const saved =
-      widened.length > 0
-        ? await confirm(purpose, (confirmation) =>
-            family.setTerms.call({ ...change, confirmation }),
-          )
-        : await family.narrowTerms.call(change);
-    if (!saved) return;
-    toast(t('actions.saved'));
-    leave();
-  });
-
-  function submit() {
-    const terms = draft.read();
-    if (terms) save.run(terms);
-  }
-
-  return (
-    <Screen
-      title={member.name}
-      footer={
-        <>
-          {lowering && <Notice>{lowering}</Notice>}
-          <WriteButton write={save} label={t('actions.save')} onPress={submit} />
-        </>
-      }
-    >
-      <MemberCard member={member} />
-      {member.state === 'invited' && <Resend member={member} />}
-      {member.role === 'member' && member.verified && spending.monthlyLimit && (
-        <GiveExtraButton member={member} />
-      )}
-      {spending.card && (
-        <CardList>
-          <FreezeRow card={spending.card} />
-        </CardList>
-      )}
-      <LimitFields draft={draft} />
-      {member.role === 'member' && (
-        <>
-          <PermissionFields draft={draft} />
-          <CardList>
-            <ToggleRow
-              badge={{ icon: 'simple' }}
-              title={t('settings.simpleView')}
-              subtitle={t('settings.simpleViewText')}
-              on={simpleView}
-              onChange={(on) => edit({ simpleView: on })}
-            />
-          </CardList>
-          <BlockFields draft={draft} />
-          <TextField
-            label={t('recipients.nickname')}
-            value={nickname}
-            onChangeText={(typed) => edit({ nickname: typed })}
-            maxLength={40}
-            autoCapitalize="words"
-          />
-          <Remove member={member} onRemoved={leave} />
-        </>
-      )}
-      {guard.question}
-    </Screen>
-  );
-}
-
-function Resend({ member: { id, invitedEmail } }: { member: Member }) {
-  const { t } = useTranslation();
-  const { family } = useApi();
-  const confirm = useConfirm();
-  const resend = useWrite(async () => {
-    if (
-      await confirm(`${t('family.resend')}\n${invitedEmail}`, (confirmation) =>
-        family.resend.call({ id, confirmation }),
-      )
-    )
-      toast(t('family.invited'));
-  });
-  return (
-    <>
-      <Text colour="soft">{t('family.invitedAt', { email: invitedEmail ?? '' })}</Text>
-      <FailureNotice error={resend.error} />
-      <Button
-        kind="second"
-        icon="mail"
-        label={t('family.resend')}
-        busy={resend.busy}
-        disabled={resend.offline}
-        onPress={resend.run}
-      />
-    </>
-  );
-}
-
-function Remove({
-  member: { id, name, state },
-  onRemoved,
+function AboutMember({
+  member,
+  userId,
+  spending,
 }: {
   member: Member;
-  onRemoved: () => void;
+  userId: string;
+  spending: Spending;
 }) {
   const { t } = useTranslation();
-  const { family } = useApi();
-  const confirm = useConfirm();
-  const words = t(state === 'invited' ? 'family.revoke' : 'family.remove', {
-    returnObjects: true,
-    name,
-  });
+  const { id, name, role, linkedRecipientId } = member;
+  const isOwner = useMay('manage');
+  const mayFreeze = useMay('look_after') && (isOwner || role === 'member');
+  const recipient = useRecipients().data?.items.find((each) => each.id === linkedRecipientId);
+  const mayGive = isOwner && role === 'member' && member.verified && spending.monthlyLimit;
 
-  async function act() {
-    const done =
-      state === 'invited'
-        ? await family.revoke.call({ id })
-        : await confirm(words.question, (confirmation) => family.remove.call({ id, confirmation }));
-    if (done) onRemoved();
-  }
-  return <AskFirstButton {...words} act={act} />;
+  return (
+    <Screen title={name}>
+      <MemberCard member={member} />
+      {recipient && (
+        <Button
+          icon="send"
+          label={t('activity.sendTo', { name })}
+          onPress={() => router.push(`/send/${recipient.id}`)}
+        />
+      )}
+      {mayGive && <GiveExtraButton member={member} />}
+      {mayFreeze && (
+        <CardList>
+          {spending.card && <FreezeRow card={spending.card} />}
+          {isOwner && (
+            <LinkRow
+              to={`/members/${id}/settings`}
+              badge={{ icon: 'settings' }}
+              title={t('family.settings')}
+            />
+          )}
+        </CardList>
+      )}
+      <Gifts member={member} />
+      <Heading>{t(recipient ? 'family.boughtAndSent' : 'home.recent')}</Heading>
+      <Loaded query={useActivity({ userId })}>
+        {({ pages }) =>
+          pages[0]?.items.length ? (
+            <CardList>
+              {pages[0].items.slice(0, SHOWN_ROWS).map((row) => (
+                <TransactionRow
+                  key={row.id}
+                  transaction={{
+                    ...row,
+                    memberName: row.userId === userId ? null : row.memberName,
+                  }}
+                  dated
+                />
+              ))}
+            </CardList>
+          ) : (
+            <Caption>{t('family.nothingYet')}</Caption>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

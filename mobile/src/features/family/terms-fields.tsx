@@ -20,6 +20,7 @@ export function useTermsDraft(country: string | undefined, saved?: MemberTerms) 
     canSend: saved?.canSend ?? false,
     visibility: saved?.visibility ?? 'balance',
     blockedCategories: saved?.blockedCategories ?? [],
+    isDeputy: saved?.isDeputy ?? false,
   });
   return {
     ...choices,
@@ -58,7 +59,9 @@ export function PermissionFields({ draft: { canSend, visibility, choose } }: Pro
         label={t('terms.sees')}
         options={visibilities.map((value) => ({ value, label: t(`terms.visibilities.${value}`) }))}
         value={visibility}
-        onChange={(chosen) => choose({ visibility: chosen })}
+        onChange={(chosen) =>
+          choose({ visibility: chosen, ...(chosen !== 'everything' && { isDeputy: false }) })
+        }
       />
       <CardList>
         <ToggleRow

@@ -8,6 +8,7 @@ import { SupportNotice } from '../cases/support-links';
 import { OfflineNotice } from '../connection/notices';
 import { NegativeBalanceNotice } from '../jars/home-parts';
 import { useAccount, useMay, useMembership } from '../membership/use-account';
+import { useCallActions } from '../membership/use-call-actions';
 import { ChallengeNotices } from '../partner-codes/challenge-notices';
 import { UnconfirmedContactNotice } from '../partner-codes/contact-sheet';
 import { ShortfallNotice } from '../plans/coming-up';
@@ -20,6 +21,7 @@ export function AccountNotices() {
   const { query, balanceCents = 0 } = useAccount();
   const isMember = useMembership()?.role === 'member';
   const { hasNewAgreements, needsPartnerLogin } = useMe();
+  const calls = useCallActions();
   const { card, plastic } = query.data?.spending ?? {};
   return (
     <>
@@ -30,8 +32,10 @@ export function AccountNotices() {
       )}
       {balanceCents < 0 && <NegativeBalanceNotice owedCents={-balanceCents} />}
       {card?.state === 'frozen' && (
-        <Notice icon="freeze">
-          {t(card.frozenByOwner ? 'refusals.frozen_by_owner' : 'card.isFrozen')}
+        <Notice icon="freeze" moreActions={card.frozenByOwner || card.frozenByDeputy ? calls : []}>
+          {card.frozenByOwner
+            ? t('refusals.frozen_by_owner')
+            : t(card.frozenByDeputy ? 'refusals.frozen_by_deputy' : 'card.isFrozen')}
         </Notice>
       )}
       {isMember && card === null && (

@@ -14,6 +14,7 @@ import { NoAccess } from '../membership/account-tab';
 import { useAccount, useMay, useMayAskForMore, useMembership } from '../membership/use-account';
 import { ComingUp } from '../plans/coming-up';
 import { RewardsChip } from '../rewards/rewards-chip';
+import { MoveAction } from '../transfers/own-destination-screen';
 import { SendAgain } from '../transfers/send-again';
 import { AccountNotices } from './account-notices';
 import { HomeFrame } from './home-frame';
@@ -42,7 +43,7 @@ const FullHome = () => (
     }
   >
     <AccountNotices />
-    {useMay('send') && <SendAgain />}
+    {useMay('send') ? <SendAgain /> : <MoveAction />}
     {useMay('send') && <ComingUp />}
     <RecentActivity />
   </HomeFrame>

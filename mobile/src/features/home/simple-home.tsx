@@ -10,6 +10,7 @@ import { DeclineNotice } from '../activity/decline-notice';
 import { TransactionRow } from '../activity/transaction-row';
 import { useActivity } from '../activity/use-activity';
 import { useMayAskForMore } from '../membership/use-account';
+import { MoveAction } from '../transfers/own-destination-screen';
 import { AccountNotices } from './account-notices';
 import { HomeFrame } from './home-frame';
 import { MainFigure } from './main-figure';
@@ -34,6 +35,7 @@ export function SimpleHome() {
           onPress={() => router.push('/ask')}
         />
       )}
+      <MoveAction />
       <BigAction
         icon="activity"
         label={t('home.whatISpent')}

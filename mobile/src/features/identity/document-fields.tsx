@@ -1,7 +1,7 @@
 import { documentTypes } from '@family/core';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   FormCountry,
@@ -13,6 +13,7 @@ import {
 } from '../../ui/form';
 import { ListRow } from '../../ui/list-row';
 import { Thumbnail } from '../../ui/photo';
+import { Caption } from '../../ui/text';
 import { useCurrentAnswers, type PhotoName } from './draft';
 
 export function DocumentFields<Values extends FieldValues>({
@@ -20,6 +21,7 @@ export function DocumentFields<Values extends FieldValues>({
   pathOf,
 }: NestedFields<Values, 'documentType' | 'documentNumber' | 'issuingCountry'>) {
   const { t } = useTranslation();
+  const country: unknown = useWatch({ control, name: pathOf('issuingCountry') });
   return (
     <>
       <FormSelect
@@ -31,6 +33,7 @@ export function DocumentFields<Values extends FieldValues>({
           label: t(`onboarding.document.types.${value}`),
         }))}
       />
+      {country === 'PH' && <Caption>{t('onboarding.document.inPhilippines')}</Caption>}
       <FormText
         control={control}
         name={pathOf('documentNumber')}

@@ -77,3 +77,23 @@ export function AgreementsScreen() {
     </Screen>
   );
 }
+
+export function YourMoneyScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('yourMoney.title')}>
+      <Loaded query={useTerms()}>
+        {(terms) =>
+          (['holder', terms.insuredAt ? 'insured' : 'uninsured', 'death'] as const).map((topic) => (
+            <Card key={topic}>
+              <Heading>{t(`yourMoney.${topic}.title`)}</Heading>
+              <Text colour="soft" selectable>
+                {t(`yourMoney.${topic}.text`, { ...terms, insuredAt: terms.insuredAt ?? '' })}
+              </Text>
+            </Card>
+          ))
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -61,6 +61,7 @@ export function SettingsScreen() {
           badge={{ icon: 'document' }}
           title={t('agreements.title')}
         />
+        <LinkRow to="/settings/your-money" badge={{ icon: 'bank' }} title={t('yourMoney.title')} />
         <LinkRow
           to="/settings/disclosures"
           badge={{ icon: 'info' }}

@@ -69,7 +69,10 @@ const accountScreens: Partial<Record<string, Permission>> = {
   'jars/[id]/edit': 'manage',
   'jars/[id]/move': 'manage',
   'members/invite': 'manage',
-  'members/[id]': 'manage',
+  'members/[id]/index': 'view_all',
+  'members/[id]/settings': 'manage',
+  'years/[year]': 'view_all',
+  move: 'view_own',
 };
 
 function withinItsAccount({

@@ -51,7 +51,8 @@ export function Review({
       title={t('send.review')}
       footer={
         <>
-          <Status live={live} send={send} fallbackAction={fallbackAction} />
+          {quotes.length > 0 && <ChangeNotice quotes={quotes} />}
+          <SendStatus live={live} send={send} fallbackAction={fallbackAction} />
           {quotes[0] && <PayingAccount accountId={quotes[0].accountId} />}
 
           <Button
@@ -85,7 +86,7 @@ export function Review({
 }
 
 /** The message above the main button. An unknown outcome hides every other message. */
-function Status({
+export function SendStatus({
   live,
   send,
   fallbackAction,
@@ -97,7 +98,6 @@ function Status({
   const failure = !isUnknown && !isBlocked && send.error;
   return (
     <>
-      {live.quotes.length > 0 && <ChangeNotice quotes={live.quotes} />}
       {isUnknown ? (
         <Notice icon="clock">{t('send.unknownOutcome')}</Notice>
       ) : (

@@ -27,9 +27,11 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import type { Tone } from '../../ui/theme';
 import { Timeline } from '../../ui/timeline';
+import { OwnWords } from '../activity/own-words';
 import { TransactionScreen } from '../activity/transaction-screen';
 import { ReportProblem, SupportNotice } from '../cases/support-links';
 import { Loaded } from '../connection/loaded';
+import { useOwnCurrency } from '../membership/use-own-currency';
 import { ChallengeForm } from '../partner-codes/challenge-form';
 import { FiguresCard } from './figures';
 import { Arrival } from './quote-status';
@@ -136,7 +138,7 @@ function Detail({ transfer }: { transfer: Transfer }) {
       )}
       <Timeline steps={steps} />
       {isSender && <TrackingLink transfer={transfer} />}
-      <FiguresCard of={transfer} />
+      {!useOwnCurrency() && <FiguresCard of={transfer} />}
       <Card>
         <Fact label={t('transfer.recipient')} value={recipient.name} />
         {describeDestination(t, recipient).map((line) => (
@@ -155,8 +157,8 @@ function Detail({ transfer }: { transfer: Transfer }) {
         {transfer.bankReference && (
           <Fact label={bankReferenceLabel(t, transfer.rail)} value={transfer.bankReference} />
         )}
-        {transfer.note && <Fact label={t('transfer.note')} value={transfer.note} />}
       </Card>
+      <OwnWords id={transfer.id} />
       <ReportProblem transactionId={transfer.id} />
     </>
   );

@@ -21,6 +21,7 @@ import { wasRefused } from '../../api/failures';
 import { useFormat } from '../../ui/format';
 import { useConfirm } from '../confirmation/confirmation';
 import { useAccount, useAccountId, useAccountName } from '../membership/use-account';
+import { useOwnMoney } from '../membership/use-own-currency';
 import { useRecipient } from '../recipients/use-recipients';
 
 const NAME_CHECK_POLL_MS = 3_000;
@@ -121,6 +122,7 @@ export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes, alongsid
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
+  const money = useOwnMoney();
   const sends = agreed.map((quote) =>
     t('send.amountTo', {
       amount: format.money(quote.targetMinor, quote.targetCurrency),
@@ -130,7 +132,7 @@ export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes, alongsid
 
   const account = useAccountName()(agreed[0]?.accountId);
   const purpose = [
-    t('send.confirmPurpose', { sends: sends.join(', '), cents: sumOfTotals(agreed) }),
+    t('send.confirmPurpose', { sends: sends.join(', '), total: money(sumOfTotals(agreed)) }),
     alongside,
     account && `${t('account.paysFrom')}: ${account}`,
     agreed[0]?.closing && t('leaving.thenDelete'),

@@ -8,6 +8,7 @@ const documentTypes = {
   passport: 'PASSPORT',
   drivers_license: 'DRIVERS_LICENSE',
   national_id: 'NATIONAL_ID',
+  residence_permit: 'RESIDENCE_PERMIT',
   utility_bill: 'UTILITY_BILL',
   bank_statement: 'BANK_STATEMENT',
   lease: 'RENT_OR_LEASE_AGREEMENT',
@@ -41,7 +42,8 @@ const isSameSide = ({ documentType, side }: Stored, { fields }: Image) =>
 
 function needMetBy({ documentType }: Stored): Image['need'] | undefined {
   if (documentType === 'SELFIE') return 'selfie';
-  if (['PASSPORT', 'DRIVERS_LICENSE', 'NATIONAL_ID'].includes(documentType)) return 'document';
+  if (['PASSPORT', 'DRIVERS_LICENSE', 'NATIONAL_ID', 'RESIDENCE_PERMIT'].includes(documentType))
+    return 'document';
   return Object.values<string>(documentTypes).includes(documentType) ? 'proofOfAddress' : undefined;
 }
 

@@ -9,7 +9,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/database';
 import { findReference } from './reference';
-import type { TagFinder } from './search-tags';
+import type { MeaningFinder } from './search-tags';
 
 // A filtered list reads only the rows that match, however rare they are. The filter is split into
 // keys, such as each person and type, or each matching search label. An index gives each key's rows
@@ -45,12 +45,14 @@ export function newestIds(
   db: Database,
   query: TransactionQuery & {
     readerId: string;
-    tagsNamedBy: TagFinder;
+    meaningsOf: MeaningFinder;
+    /** With `userId`: the rows with this tag count as that member's too. */
+    sentTag?: string;
     conditions: RawBuilder<boolean>[];
   },
   count: number,
 ) {
-  const { id, userId, type, search } = query;
+  const { id, userId, sentTag, type, search } = query;
   const rows = query.conditions.reduce(
     (some, condition) => some.where(condition),
     rowsWithin(db, query),
@@ -61,7 +63,9 @@ export function newestIds(
     ? sql`select ${userId}::uuid`
     : sql`select distinct user_id from memberships where account_id = ${id}`;
   const types = sql`${type ? [type] : transactionTypes}::transaction_type[]`;
-  const filtered = sql<boolean>`(${userId ?? null}::uuid is null or user_id = ${userId ?? null})
+  const sentLabels = sql`select label as wanted from labels where account_id = ${id} and tags @> ${[sentTag]}`;
+  const orSentToThem = sentTag ? sql`or label = any(array(${sentLabels}))` : sql``;
+  const filtered = sql<boolean>`(${userId ?? null}::uuid is null or user_id = ${userId ?? null} ${orSentToThem})
     and type = any(${types})`;
 
   const scans = search
@@ -72,19 +76,28 @@ export function newestIds(
           rows.where(sql<boolean>`user_id = person and type = kind`),
           count,
         ),
+        ...(sentTag
+          ? [
+              scanEachKey(
+                sql`${sentLabels} and type = any(${types})`,
+                rows.where(sql<boolean>`label = wanted`),
+                count,
+              ),
+            ]
+          : []),
       ];
   return sql`select id from (${sql.join(scans, sql` union `)}) as found
     order by occurred_at desc, seq desc limit ${count}`;
 }
 
-// Search uses the `labels` table, which stores each distinct combination of names, notes and tags
+// Search uses the `labels` table, which stores each distinct combination of names and tags
 // once per account. Each transaction points to its label.
 
 interface Search {
   accountId: string;
   readerId: string;
   search: string;
-  tagsNamedBy: TagFinder;
+  meaningsOf: MeaningFinder;
   types: RawBuilder<unknown>;
   /** The SQL condition for the member and type filters, valid on transactions and on labels. */
   filtered: RawBuilder<boolean>;
@@ -95,6 +108,7 @@ const RECENT_ROWS = 2_000;
 /** One query for each way to read a search: as words, an amount with words, or a reference. */
 const searchScans = (rows: Rows, search: Search, count: number) => [
   byWords(rows, search, count),
+  ...byNote(rows, search, count),
   ...byAmount(rows, search, count),
   ...byReference(rows, search, count),
 ];
@@ -119,15 +133,54 @@ function byWords(rows: Rows, search: Search, count: number) {
   )`;
 }
 
-/** The SQL condition that a label matches every word, in its text or by one of its tags. */
-function labelHas(words: string[], { readerId, tagsNamedBy }: Search) {
+/** The SQL condition that a label matches every word, in its text or by one of the word's meanings. */
+function labelHas(words: string[], { readerId, meaningsOf }: Search) {
   const tests = words.map((word) => {
+    const { tags, senders } = meaningsOf(word);
     // Normalised words contain no `%` or `_`, so they need no escaping.
-    const pattern = `%${word}%`;
-    return sql`(words like ${pattern} or tags && ${tagsNamedBy(word)}
-      or (private_words like ${pattern} and labels.user_id = ${readerId}))`;
+    const patterns = [`%${word}%`, ...senders.map((sender) => `${sender} %`)];
+    return sql`(${sql.join(
+      patterns.map((pattern) => sql`words like ${pattern}`),
+      sql` or `,
+    )} or tags && ${tags}
+      or (private_words like ${`%${word}%`} and labels.user_id = ${readerId}))`;
   });
   return sql.join([sql`true`, ...tests], sql` and `);
+}
+
+/** The SQL condition that every word is in a transaction's label, or in the reader's note on it. */
+function rowHas(words: string[], search: Search) {
+  const tests = words.map(
+    (word) => sql`((
+      select ${labelHas([word], search)} from labels
+      where labels.account_id = ${search.accountId} and labels.label = transactions.label
+    ) or (
+      select note_words like ${`%${word}%`} from notes where payment_id = ref_id and notes.user_id = ${search.readerId}
+    ))`,
+  );
+  return sql.join([sql`true`, ...tests], sql` and `);
+}
+
+/** Searches the payments whose note has any of the words. */
+function byNote(rows: Rows, search: Search, count: number) {
+  const words = searchWords(search.search);
+  if (words.length === 0) return [];
+  const hasAny = sql.join(
+    words.map((word) => sql`note_words like ${`%${word}%`}`),
+    sql` or `,
+  );
+  const ofPayment = rows
+    .clearOrderBy()
+    .where(
+      sql<boolean>`ref_id = noted.payment_id and ${search.filtered} and ${rowHas(words, search)}`,
+    );
+  return [
+    sql`(
+      select found.* from notes as noted, lateral ${ofPayment.offset(0)} as found
+      where noted.user_id = ${search.readerId} and (${hasAny})
+      order by occurred_at desc, seq desc limit ${count}
+    )`,
+  ];
 }
 
 /** Where to look for an amount. The same number of minor units means something else in dong than in pesos. */
@@ -145,19 +198,17 @@ const amountColumns = [
 ];
 
 function byAmount(rows: Rows, search: Search, count: number) {
-  const { accountId, types, filtered } = search;
+  const { types, filtered } = search;
   return amountColumns.flatMap(({ decimals, matches }) =>
-    amountSearches(search.search, decimals).map(({ amounts, words }) => {
-      const hasWords = sql`(${words.length === 0} or (
-        select ${labelHas(words, search)} from labels
-        where labels.account_id = ${accountId} and labels.label = transactions.label
-      ))`;
-      return scanEachKey(
+    amountSearches(search.search, decimals).map(({ amounts, words }) =>
+      scanEachKey(
         sql`select * from unnest(${amounts}::bigint[]) as wanted, unnest(${types}) as kind`,
-        rows.where(sql<boolean>`${matches} and type = kind and ${filtered} and ${hasWords}`),
+        rows.where(
+          sql<boolean>`${matches} and type = kind and ${filtered} and ${rowHas(words, search)}`,
+        ),
         count,
-      );
-    }),
+      ),
+    ),
   );
 }
 

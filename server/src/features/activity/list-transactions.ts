@@ -7,7 +7,7 @@ import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { memberName } from '../membership/members';
 import { newestIds } from './find-transactions';
-import { readTagFinder } from './search-tags';
+import { readMeanings, tagOfLinkedRecipient } from './search-tags';
 import { isInCategory, isInFlow, spellingsOf, wentTo } from './totals';
 import { showTransaction, transactionRows } from './transaction-rows';
 
@@ -19,17 +19,23 @@ export async function listTransactions({ db }: Services, actor: Actor, query: Tr
   const member = await requireAccess(db, actor, query.id, asksForOthers ? 'view_all' : 'view_own');
   const userId = may(member, 'view_all') ? query.userId : actor.userId;
   const size = Number(query.limit ?? PAGE_SIZE);
-  const tagsNamedBy = query.search ? await readTagFinder(db, member) : () => [];
+  const meaningsOf = query.search
+    ? await readMeanings(db, member)
+    : () => ({ tags: [], senders: [] });
+  const sentTag =
+    asksForOthers && userId
+      ? await tagOfLinkedRecipient(db, { accountId: query.id, userId })
+      : undefined;
   const conditions = await figureConditions(db, { ...query, userId });
   const ids = newestIds(
     db,
-    { ...query, userId, tagsNamedBy, conditions, readerId: actor.userId },
+    { ...query, userId, sentTag, meaningsOf, conditions, readerId: actor.userId },
     size + 1,
   );
   // Read before the rows, so that a change between the two reads shows as a new version next time.
   const historyVersion = query.cursor ? null : await readHistoryVersion(db, member, userId);
 
-  const rows = await transactionRows(db)
+  const rows = await transactionRows(db, actor)
     .where(sql<boolean>`"row".id = any(array(${ids}))`)
     .orderBy('row.occurredAt', 'desc')
     .orderBy('row.seq', 'desc')
@@ -76,6 +82,8 @@ async function readHistoryVersion(
     where account_id = ${reader.accountId} and user_id = coalesce(${onlyOf}, user_id)
     union all
     select concat(id, name, nickname), null from recipients where owner_id = ${reader.userId} and deleted_at is null
+    union all
+    select notes_revision::text, null from users where id = ${reader.userId}
     union all
     select concat(id, late_payout_cents), null from transfers
     where needs_review and account_id = ${reader.accountId} and user_id = coalesce(${onlyOf}, user_id)

@@ -4,7 +4,7 @@ import type { Transactions } from '../../platform/tables';
 /** The text and tags by which a search finds a row, besides its counterparty. */
 export interface SearchTerms {
   alsoKnownAs?: (string | null | undefined)[];
-  /** Text that finds the row only in its own user's searches, such as a private note. */
+  /** Text that finds the row only in its own user's searches, such as a recipient's nickname. */
   privatelyKnownAs?: (string | null)[];
   /** Extra tags. Tags for the row's user, type, rail and state are added automatically. */
   tags?: string[];

@@ -10,12 +10,14 @@ import {
 } from '@family/core';
 import type { Database } from '../../platform/database';
 import { wordsFor, type Words } from '../../platform/words';
+import { payerNamesOf } from './notes';
 import { recipientTagOf } from './search-label';
 
 // Activity shows words that no row stores, such as "Rewards", "GCash" or a member's name. Rows have
 // tags for these facts instead, and each search word is translated into the tags that it matches.
 
-export type TagFinder = (word: string) => string[];
+/** The tags that a search word matches, and the senders that the reader has given that name. */
+export type MeaningFinder = (word: string) => { tags: string[]; senders: string[] };
 
 /** Shorter search words must match exactly, or "Car" for Carlos would find card purchases. */
 const SHORTEST_PREFIX = 4;
@@ -66,12 +68,28 @@ const vocabulary = languages
   .flatMap((language) => phrasesByTag(wordsFor({ language, locale: language })))
   .map(([tag, ...phrases]) => ({ tag, words: phrases.flatMap(searchWords) }));
 
-/** Builds a function that finds a word's tags, using current recipient and member names. */
-export async function readTagFinder(
+/** The tag of the transfers to a member, if the owner has linked a recipient to her. */
+export async function tagOfLinkedRecipient(
+  db: Database,
+  member: { accountId: string; userId: string },
+) {
+  const recipient = await db
+    .selectFrom('memberships')
+    .innerJoin('recipients', 'recipients.id', 'linkedRecipientId')
+    .select(['recipients.id', 'name'])
+    .where((eb) => eb.and(member))
+    .orderBy('memberships.createdAt', 'desc')
+    .executeTakeFirst();
+  return recipient && recipientTagOf(recipient);
+}
+
+/** Builds a function that finds a word's meanings, using the current names of recipients, members and payers. */
+export async function readMeanings(
   db: Database,
   { accountId, userId }: { accountId: string; userId: string },
-): Promise<TagFinder> {
-  const [others, recipients] = await Promise.all([
+): Promise<MeaningFinder> {
+  const [payers, others, recipients] = await Promise.all([
+    payerNamesOf(db, userId),
     db
       .selectFrom('memberships')
       .innerJoin('users', 'users.id', 'userId')
@@ -106,6 +124,11 @@ export async function readTagFinder(
         texts.some((text) => normalizeForSearch(text ?? '').includes(word)),
       ),
     ];
-    return [...new Set(found.map(({ tag }) => tag))];
+    return {
+      tags: [...new Set(found.map(({ tag }) => tag))],
+      senders: payers
+        .filter(({ name }) => normalizeForSearch(name).includes(word))
+        .map(({ sender }) => normalizeForSearch(sender)),
+    };
   };
 }

@@ -1,6 +1,7 @@
-import { normalizeForSearch, type Category, type Flow } from '@family/core';
+import { DEFAULT_PURPOSE, normalizeForSearch, type Category, type Flow } from '@family/core';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
+import { payerNameFor } from './notes';
 
 // The overview, the rows behind its figures and the yearly statement all classify rows here, so they agree.
 
@@ -65,6 +66,32 @@ export async function totalsByFlow(db: Database, scope: Scope): Promise<Record<F
   return totals;
 }
 
+/** Money in, by its source. A payer is known by the reader's own name for them, if there is one. */
+export const totalsBySource = (db: Database, scope: Scope, readerId: string) =>
+  db
+    .selectFrom(movements(db, scope).selectAll().where(isInFlow('in')).as('row'))
+    .select([
+      'rail',
+      'counterparty',
+      payerNameFor(readerId),
+      sql<number>`sum(amount_cents)::bigint`.as('cents'),
+    ])
+    .groupBy(['rail', 'counterparty', 'type'])
+    .execute();
+
+/** What the owner's own cards paid for, without fees and less refunds. */
+export async function ownersCardCents(
+  db: Database,
+  scope: Scope & { userId: string },
+): Promise<number> {
+  const { cents } = await movements(db, scope)
+    .select(sql<number>`coalesce(-sum(amount_cents), 0)::bigint`.as('cents'))
+    .where(isInFlow('spent'))
+    .where('type', '<>', 'fee')
+    .executeTakeFirstOrThrow();
+  return cents;
+}
+
 export const totalsByCategory = (db: Database, scope: Scope) =>
   movements(db, scope)
     .select([categoryOfRow.as('category'), sql<number>`-sum(amount_cents)::bigint`.as('cents')])
@@ -74,7 +101,25 @@ export const totalsByCategory = (db: Database, scope: Scope) =>
     .orderBy('cents', 'desc')
     .execute();
 
-/** What each member spent and each recipient was sent, without fees and less refunds. Equal names merge. */
+/** Whether a row is a member's purchase, or a transfer to a recipient whose purpose is family support. */
+const isForFamily = sql<boolean>`rail = 'card' or exists (
+  select from transfers join recipients on recipients.id = recipient_id
+  where transfers.id = transactions.ref_id and recipients.purpose = ${DEFAULT_PURPOSE}
+)`;
+
+/** Each linked member's legal name, by the normalized name of their recipient. */
+async function readLinkedNames(db: Database, { accountId, userId }: Scope) {
+  const links = await db
+    .selectFrom('memberships')
+    .innerJoin('recipients', 'recipients.id', 'linkedRecipientId')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['name', 'legalName'])
+    .where((eb) => eb.and({ accountId, userId }))
+    .execute();
+  return new Map(links.map(({ name, legalName }) => [normalizeForSearch(name), legalName]));
+}
+
+/** What each member spent and each recipient was sent, without fees and less refunds. Equal or linked names merge. */
 export async function totalsByRelative(db: Database, scope: Scope) {
   const withoutFee = sql`case type
     when 'fee' then 0 when 'send' then amount_cents
@@ -82,7 +127,8 @@ export async function totalsByRelative(db: Database, scope: Scope) {
   const rows = await movements(db, scope)
     .select([
       relativeOfRow.as('name'),
-      sql<number>`coalesce(-sum(amount_cents) filter (where ${flowOfRow} = 'spent'), 0)::bigint`.as(
+      sql<boolean>`bool_or(${isForFamily})`.as('isFamily'),
+      sql<number>`coalesce(-sum(amount_cents) filter (where ${flowOfRow} = 'spent' and type <> 'fee'), 0)::bigint`.as(
         'cardCents',
       ),
       sql<number>`coalesce(-sum(${withoutFee}) filter (where ${flowOfRow} = 'sent'), 0)::bigint`.as(
@@ -93,19 +139,30 @@ export async function totalsByRelative(db: Database, scope: Scope) {
     .orderBy(sql`min(seq)`)
     .execute();
 
+  const linkedNames = await readLinkedNames(db, scope);
   const relatives = new Map<
     string,
-    { name: string; spellings: string[]; cardCents: number; transferCents: number }
+    {
+      name: string;
+      spellings: string[];
+      isFamily: boolean;
+      cardCents: number;
+      transferCents: number;
+    }
   >();
-  for (const { name, cardCents, transferCents } of rows) {
+  for (const { name, isFamily, cardCents, transferCents } of rows) {
     if (name === null) continue;
-    const relative = relatives.get(normalizeForSearch(name)) ?? {
-      name,
+    const linkedName = linkedNames.get(normalizeForSearch(name));
+    const key = normalizeForSearch(linkedName ?? name);
+    const relative = relatives.get(key) ?? {
+      name: linkedName ?? name,
       spellings: [],
+      isFamily: false,
       cardCents: 0,
       transferCents: 0,
     };
-    relatives.set(normalizeForSearch(name), relative);
+    relatives.set(key, relative);
+    relative.isFamily ||= isFamily || Boolean(linkedName);
     relative.spellings.push(name);
     relative.cardCents += cardCents;
     relative.transferCents += transferCents;
@@ -129,7 +186,7 @@ export const wentTo = (
   spellings: string[],
   { before }: Scope,
 ) => sql<boolean>`${movedMoney} and ${relativeOfRow} = any(${spellings}) and (
-  type <> 'fee' or rail = 'card' or exists (
+  type <> 'fee' or exists (
     select from transactions as refund
     where refund.ref_id = transactions.ref_id and refund.type = 'reversal' and refund.occurred_at < ${before}
   )

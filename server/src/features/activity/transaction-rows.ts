@@ -9,6 +9,7 @@ import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../platform/database';
 import type { Actor } from '../../services';
 import { memberName } from '../membership/members';
+import { noteOn, payerNameFor } from './notes';
 
 // The name of the member who made the transaction, even if they have since been removed.
 const whose = sql<string>`(
@@ -43,7 +44,7 @@ const isCardFeeReturned = sql<boolean>`"row".type = 'fee' and "row".rail = 'card
  * relates to. A credit from support relates to its case's transaction. Activity and statements both
  * use this query, so they agree.
  */
-export const transactionsWithContext = (db: Database) => {
+export const transactionsWithContext = (db: Database, readerId: string | null) => {
   const subjectId = sql<string>`coalesce(cases.ref_id, "row".ref_id)`;
   return db
     .selectFrom('transactions as row')
@@ -60,11 +61,14 @@ export const transactionsWithContext = (db: Database) => {
       'original.amountCents as originalCents',
       'original.occurredAt as originalAt',
       'deposits.state as depositState',
+      'memo',
+      noteOn('row.refId', readerId),
+      payerNameFor(readerId),
     ]);
 };
 
-export const transactionRows = (db: Database) =>
-  transactionsWithContext(db)
+export const transactionRows = (db: Database, { userId }: Actor) =>
+  transactionsWithContext(db, userId)
     .leftJoin('recipients', 'recipients.id', 'transfers.recipientId')
     .select([
       'transfers.state as transferState',

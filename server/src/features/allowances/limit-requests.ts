@@ -1,4 +1,10 @@
-import { may, MAX_OPEN_REQUESTS, refuse, type LimitRequestInput } from '@family/core';
+import {
+  MAX_OPEN_REQUESTS,
+  may,
+  refuse,
+  type LimitRequest,
+  type LimitRequestInput,
+} from '@family/core';
 import { subDays } from 'date-fns';
 import { sql, type Insertable } from 'kysely';
 import { lockAccount } from '../../ledger/locks';
@@ -6,9 +12,10 @@ import type { Tx } from '../../platform/database';
 import type { LimitRequests } from '../../platform/tables';
 import type { Actor, Services } from '../../services';
 import { activeMembers, requireAccess } from '../membership/access';
+import { copiedToDeputies } from '../membership/deputies';
 import { memberById, memberChanged, memberRows, ownerOf } from '../membership/members';
 import { monthOf } from '../membership/monthly-spending';
-import { notify } from '../notifications/notify';
+import { notify, type Change } from '../notifications/notify';
 import { limitRate } from '../sign-in/limit-rate';
 import { centsOf } from './monthly-limit';
 import { readLimitRequests } from './read-limit-requests';
@@ -18,12 +25,12 @@ export async function listLimitRequests(
   actor: Actor,
   { accountId }: { accountId: string },
 ) {
-  const isOwner = may(await requireAccess(db, actor, accountId, 'view_own'), 'manage');
+  const viewer = await requireAccess(db, actor, accountId, 'view_own');
+  const isOwner = may(viewer, 'manage');
+  const whose = may(viewer, 'look_after') ? { role: 'member' as const } : { userId: actor.userId };
   const now = clock.now();
   const members = await memberRows(db, now)
-    .where((eb) =>
-      eb.and({ accountId, state: 'active', ...(!isOwner && { userId: actor.userId }) }),
-    )
+    .where((eb) => eb.and({ accountId, state: 'active', ...(!isOwner && whose) }))
     .execute();
   const requests = await readLimitRequests(db, members, now);
 
@@ -33,8 +40,15 @@ export async function listLimitRequests(
     open.filter((request) => request.userId === userId).slice(0, MAX_OPEN_REQUESTS),
   );
   if (isOwner) return { items: shown };
-  const own = requests.filter((request) => request.state !== 'open' || shown.includes(request));
-  return { items: own.map((request) => ({ ...request, balanceIsShort: false })) };
+  const isOwn = ({ userId }: LimitRequest) => userId === actor.userId;
+  const items = requests.filter(
+    (request) => shown.includes(request) || (isOwn(request) && request.state !== 'open'),
+  );
+  return {
+    items: items.map((request) =>
+      isOwn(request) ? { ...request, balanceIsShort: false } : request,
+    ),
+  };
 }
 
 export async function askForMore(
@@ -76,10 +90,11 @@ export async function askForMore(
       },
     ]).execute(tx);
     const owner = await ownerOf(tx, accountId);
-    await notify(tx, {
+    const asked: Change = {
       ...memberChanged(member),
       notices: [{ kind: 'more_asked', to: owner.id, name, cents, minor, currency, at: now }],
-    });
+    };
+    await notify(tx, ...(await copiedToDeputies(tx, [asked])));
   });
 }
 
@@ -118,14 +133,14 @@ export function upsertLimitRequests(requests: NewLimitRequest[]) {
   );
   return sql`
     insert into limit_requests (
-      id, state, membership_id, kind, month, amount_cents, original_minor, original_currency, reason, updated_at
+      id, state, membership_id, kind, month, amount_cents, original_minor, original_currency, reason, updated_at, card_id
     )
     select gen_random_uuid(), 'open', * from json_to_recordset(${JSON.stringify([...latest.values()])}) as (
       "membershipId" uuid, kind limit_request_kind, month text, "amountCents" bigint,
-      "originalMinor" bigint, "originalCurrency" text, reason text, "updatedAt" timestamptz
+      "originalMinor" bigint, "originalCurrency" text, reason text, "updatedAt" timestamptz, "cardId" uuid
     )
     on conflict (membership_id, kind, reason) where state = 'open' do update set
       id = excluded.id, month = excluded.month, amount_cents = excluded.amount_cents,
       original_minor = excluded.original_minor, original_currency = excluded.original_currency,
-      reason = excluded.reason, updated_at = excluded.updated_at`;
+      card_id = excluded.card_id, updated_at = excluded.updated_at`;
 }

@@ -10,7 +10,7 @@ import { subHours } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database';
 import type { LimitRequests } from '../../platform/tables';
-import type { MemberRow } from '../membership/members';
+import { memberName, type MemberRow } from '../membership/members';
 import { allowanceOf, monthOf, type MonthlyAllowance } from '../membership/monthly-spending';
 
 const ANSWER_SHOWN_HOURS = 24;
@@ -28,6 +28,14 @@ const wasRetried = sql<boolean>`kind = 'decline' and exists (
     )
 )`.as('wasRetried');
 
+const answererName = sql<string | null>`(
+  select ${memberName} from memberships join users on users.id = user_id where memberships.id = answered_by
+)`.as('answererName');
+
+/** A covered request shows for as long as its cover is open. */
+const hasOpenCover = (now: Date) =>
+  sql<boolean>`exists (select from gifts where gifts.id = limit_requests.id and expires_at > ${now} and purchase_id is null)`;
+
 /** These members' current limit requests, each with the amount that it would cost the owner now. */
 export async function readLimitRequests(
   db: Database,
@@ -38,7 +46,7 @@ export async function readLimitRequests(
     .selectFrom('limitRequests')
     .innerJoin('memberships', 'memberships.id', 'membershipId')
     .selectAll('limitRequests')
-    .select(wasRetried)
+    .select([wasRetried, answererName])
     .where((eb) =>
       eb.or(
         members.map(({ id, timeZone }) =>
@@ -49,7 +57,12 @@ export async function readLimitRequests(
     .where((eb) =>
       eb.or([
         eb('limitRequests.state', '=', 'open'),
-        eb('updatedAt', '>', subHours(now, ANSWER_SHOWN_HOURS)),
+        eb('updatedAt', '>', subHours(now, ANSWER_SHOWN_HOURS)).and(
+          'limitRequests.state',
+          '<>',
+          'covered',
+        ),
+        hasOpenCover(now),
       ]),
     )
     .orderBy('amountCents', 'desc')
@@ -64,7 +77,7 @@ export async function readLimitRequests(
   );
 }
 
-type RequestRow = Selectable<LimitRequests>;
+type RequestRow = Selectable<LimitRequests> & { answererName: string | null };
 
 const priceOfRequest = (row: RequestRow): Price => ({
   cents: row.amountCents,
@@ -100,6 +113,8 @@ function showRequests(member: MemberRow, rows: RequestRow[], now: Date): LimitRe
       ...row,
       userId,
       name,
+      answeredBy: row.answererName,
+      billCents: row.amountCents,
       amountCents: cents,
       local,
       balanceIsShort: row.amountCents > balanceCents,

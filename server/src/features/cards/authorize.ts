@@ -3,7 +3,9 @@ import type { Decision } from '../../ports/card-issuer';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import { defaultSettings, type Services } from '../../services';
 import { postTransactions } from '../activity/post-transactions';
+import { markCoversUsed } from '../allowances/covers';
 import { upsertLimitRequests } from '../allowances/limit-requests';
+import { copiedToDeputies } from '../membership/deputies';
 import { notifyStatement } from '../notifications/notify';
 import { createBatchDecider, type Writes } from './batch-decider';
 import { savePurchases } from './purchases';
@@ -54,6 +56,8 @@ async function save(execute: Execute, writes: Writes, now: Date): Promise<void> 
   await execute(savePurchases([...writes.purchases.values()]));
   await postTransactions(execute, now, writes.postings, writes.declinedRows);
   if (writes.limitRequests.length > 0) await execute(upsertLimitRequests(writes.limitRequests));
+  if (writes.usedCovers.length > 0) await execute(markCoversUsed(writes.usedCovers));
+  const changes = await copiedToDeputies(execute, writes.changes);
   // A delivery job for every batch would slow a busy server by about 30%, so batches share jobs.
-  await execute(notifyStatement(writes.changes, { pooled: writes.purchases.size > 1 }));
+  await execute(notifyStatement(changes, { pooled: writes.purchases.size > 1 }));
 }

@@ -16,6 +16,7 @@ import type { Decision } from '../../ports/card-issuer';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import type { Settings } from '../../services';
 import { newRowId, type PostingWithRows, type Row } from '../activity/post-transactions';
+import type { OpenCover } from '../allowances/covers';
 import type { NewLimitRequest } from '../allowances/limit-requests';
 import { allowanceOf, monthOf } from '../membership/monthly-spending';
 import type { Change } from '../notifications/notify';
@@ -68,6 +69,7 @@ export function createBatchDecider(
     postings: [] as PostingWithRows[],
     declinedRows: [] as Row[],
     limitRequests: [] as NewLimitRequest[],
+    usedCovers: [] as { id: string; purchaseId: string }[],
     changes: [] as Change[],
   };
 
@@ -100,6 +102,19 @@ export function createBatchDecider(
     };
   }
 
+  const coverFor = (
+    { merchant, amountCents }: AuthorizationRequest,
+    { covers, cardId }: CardContext,
+  ) =>
+    covers?.find(
+      (cover) =>
+        cover.merchant === merchant &&
+        (cover.cardId ?? cardId) === cardId &&
+        amountCents > 0 &&
+        amountCents <= cover.maxCents &&
+        !writes.usedCovers.some(({ id }) => id === cover.id),
+    );
+
   function answerInquiry(request: AuthorizationRequest, card: CardContext): Decision {
     const position = positionOf(request, card);
     const reason = unusableReasonFor(position);
@@ -114,6 +129,8 @@ export function createBatchDecider(
     const { purchaseId, requestId, messageId, isOnline, amountCents: askedCents } = request;
     // An increase to a hold counts toward the limit of the month in which the purchase began.
     const position = positionOf(request, card, before?.month);
+    const cover = coverFor(request, card);
+    if (cover) position.limitCents = null;
     const cashCents = cashCentsOf(request, askedCents);
     const obstacle = declineReasonFor(
       { amountCents: askedCents, cashCents, category: categoryOf(request.mcc), isOnline },
@@ -124,6 +141,7 @@ export function createBatchDecider(
     const mayBePartial =
       request.acceptsPartial &&
       !before &&
+      !cover &&
       cashCents === 0 &&
       (obstacle === 'limit' || obstacle === 'balance');
     const partialCents = mayBePartial ? partialCentsFor(position) : 0;
@@ -154,7 +172,7 @@ export function createBatchDecider(
 
     const context = { purchase, holder: card, facts };
     if (reason) decline(context, reason, askedCents - remainingLimitCents(position));
-    else hold(context, { limitCents: position.limitCents, isPartial, cashCents });
+    else hold(context, { limitCents: position.limitCents, isPartial, cashCents, cover });
     return answer;
   }
 
@@ -184,7 +202,8 @@ export function createBatchDecider(
       limitCents,
       isPartial,
       cashCents,
-    }: { limitCents: number | null; isPartial: boolean; cashCents: number },
+      cover,
+    }: { limitCents: number | null; isPartial: boolean; cashCents: number; cover?: OpenCover },
   ) {
     const { purchase, holder: card, facts } = context;
     const { purchaseId, requestId, messageId, amountCents } = facts;
@@ -192,10 +211,15 @@ export function createBatchDecider(
     const key = `hold:${purchaseId}:${messageId ?? requestId}`;
     const held = movePurchase(
       context,
-      { ...purchase, heldCents: purchase.heldCents + amountCents },
+      {
+        ...purchase,
+        heldCents: purchase.heldCents + amountCents,
+        coveredCents: purchase.coveredCents + (cover?.maxCents ?? 0),
+      },
       { kind: 'hold', key, now, limitCents },
     );
     writes.purchases.set(purchaseId, held.purchase);
+    if (cover) writes.usedCovers.push({ id: cover.id, purchaseId: purchase.id });
     // A zero-amount request only verifies the card, and has no posting.
     const [posting] = held.postings;
     if (!posting) return;
@@ -209,7 +233,7 @@ export function createBatchDecider(
     if (cashCents > 0) card.drawnCents = (card.drawnCents ?? 0) + cashCents;
     card.months?.push({
       month: purchase.month,
-      spentCents: amountCents,
+      spentCents: posting.spend?.spentCents ?? 0,
       spentRoundingMicros: posting.spend?.roundingMicros ?? 0,
       extraCents: 0,
       extraRoundingMicros: 0,

@@ -12,7 +12,7 @@ const cardRows = (db: Database) =>
     .selectFrom('cards')
     .innerJoin('memberships', 'memberships.id', 'membershipId')
     .selectAll('cards')
-    .select('frozenByOwner');
+    .select(['frozenByOwner', 'frozenByDeputy']);
 
 export type CardRow = InferResult<ReturnType<typeof cardRows>>[number];
 
@@ -57,7 +57,7 @@ export const virtualCardIn = ({ card }: Pick<Spending, 'card'>) => card ?? refus
 function stateOf(card: CardRow): CardState {
   if (card.state === 'cancelled') return 'cancelled';
   if (!card.partnerCardId || (card.state === 'ordered' && card.delivery)) return 'ordered';
-  return card.frozenByHolder || card.frozenByOwner ? 'frozen' : 'active';
+  return card.frozenByHolder || card.frozenByOwner || card.frozenByDeputy ? 'frozen' : 'active';
 }
 
 /** Saves a card with its derived state, and schedules an issuer sync. */

@@ -1,11 +1,11 @@
 import { refuse } from '@family/core';
 import type { Actor, Services } from '../../services';
-import { requireAccess } from '../membership/access';
-import { ownerOf } from '../membership/members';
+import { reportToOwner, requireCarer } from '../membership/deputies';
+import { memberById } from '../membership/members';
 import { notify } from '../notifications/notify';
 import { changeCard, currentCardsOf, saveCard, virtualCardIn, type CardRow } from './card-rows';
 
-/** The holder and the owner each have a separate freeze. Each covers both of the holder's cards. */
+/** The holder, the deputies and the owner each have a separate freeze. Each covers both of the holder's cards. */
 const setFrozen =
   (frozen: boolean) =>
   (services: Services, actor: Actor, { id }: { id: string }) =>
@@ -19,16 +19,29 @@ const setFrozen =
       if (card.userId === actor.userId) {
         if (card.state === 'cancelled') refuse('card_cancelled');
         if (card.frozenByOwner && !frozen) refuse('frozen_by_owner');
+        if (card.frozenByDeputy && !frozen) refuse('frozen_by_deputy');
         return saveAll({ frozenByHolder: frozen });
       }
-      await requireAccess(tx, actor, card.accountId, 'manage');
+      const member = await memberById(tx, card.membershipId, now);
+      const carer = await requireCarer(tx, actor, member, now);
+      const isOwner = carer.role === 'owner';
+      if (!isOwner && !frozen && card.frozenByOwner) refuse('frozen_by_owner');
+      const freezes = {
+        frozenByOwner: isOwner ? frozen : card.frozenByOwner,
+        frozenByDeputy: frozen && !isOwner,
+      };
       await tx
         .updateTable('memberships')
-        .set({ frozenByOwner: frozen })
+        .set(freezes)
         .where('id', '=', card.membershipId)
         .execute();
-      if (card.frozenByOwner !== frozen) {
-        const { name } = await ownerOf(tx, card.accountId);
+      if ((card.frozenByOwner || card.frozenByDeputy) !== frozen) {
+        await reportToOwner(
+          tx,
+          { carer, member },
+          { kind: frozen ? 'deputy_froze' : 'deputy_unfroze', at: now },
+        );
+        const { name } = carer;
         const notice = {
           kind: frozen ? 'card_frozen' : 'card_unfrozen',
           name,

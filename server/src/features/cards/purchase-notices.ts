@@ -44,13 +44,14 @@ export function shortfallRequestFor(
 ): { limitRequest: NewLimitRequest; change: Change } {
   const {
     purchase,
-    holder: { membershipId, userId, accountId },
+    holder: { membershipId, userId, accountId, cardId },
     facts,
   } = context;
   const notices = ownerNotices(context, { kind: 'limit_reached', cents: shortCents, at: now });
   return {
     limitRequest: {
       membershipId,
+      cardId,
       kind: 'decline',
       month: purchase.month,
       amountCents,

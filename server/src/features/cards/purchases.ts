@@ -54,6 +54,7 @@ export const newPurchase = (facts: PurchaseFacts, { cardId }: Holder, month: str
   clearedCents: 0,
   refundedCents: 0,
   creditedCents: 0,
+  coveredCents: 0,
   surchargeCents: facts.surchargeCents ?? 0,
   cashCents: 0,
   cashAt: null,
@@ -104,7 +105,12 @@ export const declinedRow = (
 /** Applies new amounts to a purchase. Returns it updated, with a posting for any difference. */
 export function movePurchase(
   context: PurchaseContext,
-  { heldCents, clearedCents, refundedCents }: PurchaseAmounts,
+  {
+    heldCents,
+    clearedCents,
+    refundedCents,
+    coveredCents = context.purchase.coveredCents,
+  }: PurchaseAmounts & { coveredCents?: number },
   cause: { kind: 'hold' | 'purchase'; key: string; now: Date; limitCents?: number | null },
 ) {
   const { purchase: before, holder, facts } = context;
@@ -132,11 +138,12 @@ export function movePurchase(
       merchantAmount(facts)),
   }));
 
-  const counted = countedCents({ ...before, ...after });
+  const counted = countedCents({ ...before, ...after, coveredCents });
   const cashCents = Math.max(before.cashCents, cashCentsOf(facts, chargedCents(after)));
   const purchase = {
     ...before,
     ...after,
+    coveredCents,
     cashCents,
     cashAt: before.cashAt ?? (cashCents > 0 ? at : null),
     firstRow: first?.state ?? before.firstRow,
@@ -201,7 +208,7 @@ export async function creditPurchase(
 
 export const purchaseColumns = sql`
   partner_purchase_id, id, card_id, month, first_row, held_cents, cleared_cents, refunded_cents,
-  credited_cents, rounding_micros, revision, reported_requests, answers, timeline, surcharge_cents, cash_cents, cash_at`;
+  credited_cents, rounding_micros, revision, reported_requests, answers, timeline, surcharge_cents, cash_cents, cash_at, covered_cents`;
 
 /** Saves purchases. One that holds money is due for a check a day after its last change. */
 export const savePurchases = (purchases: Purchase[]) => sql`
@@ -211,12 +218,12 @@ export const savePurchases = (purchases: Purchase[]) => sql`
     "partnerPurchaseId" text, id uuid, "cardId" uuid, month text, "firstRow" first_row_state,
     "heldCents" bigint, "clearedCents" bigint, "refundedCents" bigint, "creditedCents" bigint,
     "roundingMicros" bigint, revision bigint, "reportedRequests" text[], answers json, timeline json,
-    "surchargeCents" bigint, "cashCents" bigint, "cashAt" timestamptz
+    "surchargeCents" bigint, "cashCents" bigint, "cashAt" timestamptz, "coveredCents" bigint
   )
   on conflict (partner_purchase_id) do update set
     first_row = excluded.first_row, held_cents = excluded.held_cents,
     cleared_cents = excluded.cleared_cents, refunded_cents = excluded.refunded_cents,
     credited_cents = excluded.credited_cents, rounding_micros = excluded.rounding_micros,
     revision = excluded.revision, reported_requests = excluded.reported_requests,
-    cash_cents = excluded.cash_cents, cash_at = excluded.cash_at,
+    cash_cents = excluded.cash_cents, cash_at = excluded.cash_at, covered_cents = excluded.covered_cents,
     answers = excluded.answers, timeline = excluded.timeline, due_at = excluded.due_at, short_checks = 0`;

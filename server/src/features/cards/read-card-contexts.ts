@@ -5,6 +5,7 @@ import { lockAccounts } from '../../ledger/locks';
 import type { Execute } from '../../platform/prepared-pool';
 import type { AccountStatus, KycState } from '../../platform/tables';
 import type { AuthorizationRequest } from '../../ports/partner-events';
+import { openCovers, type OpenCover } from '../allowances/covers';
 import { ownerKycState } from '../membership/access';
 import { memberName } from '../membership/members';
 import { currentMonths, type AllowanceFacts } from '../membership/monthly-spending';
@@ -32,6 +33,7 @@ export interface CardContext extends Holder, AllowanceFacts {
   accountStatus: AccountStatus;
   balanceCents: number;
   seesBalance: boolean;
+  covers: OpenCover[] | null;
   blockedCategories: BlockableCategory[] | null;
   /** The cash that the card has drawn lately. It is read only for a batch that asks for cash. */
   drawnCents?: number;
@@ -54,7 +56,7 @@ export async function readCardContexts(
     execute(sql<CardContext & { anyKnown: boolean }>`
       select cards.id as card_id, partner_card_id, cards.state as card_state, cards.membership_id,
         cards.user_id, ${memberName} as name, kyc_state, memberships.country, memberships.time_zone,
-        monthly_limit, monthly_limit_cents, ${currentMonths(now, known)}, ${recentRates},
+        monthly_limit, monthly_limit_cents, ${currentMonths(now, known)}, ${openCovers(now)}, ${recentRates},
         cards.account_id, owner_id, ${ownerKycState}, balance_cents, last_posted_at,
         accounts.status as account_status, accounts.time_zone as statement_zone,
         visibility <> 'allowance' as sees_balance, nullif(blocked_categories, '{}') as blocked_categories,

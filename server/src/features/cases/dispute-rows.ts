@@ -59,13 +59,14 @@ export async function openDispute(
     .selectAll()
     .where('id', '=', opened.purchaseId)
     .executeTakeFirstOrThrow();
-  if (countedCents(purchase) === 0) return;
+  const paidCents = countedCents({ ...purchase, coveredCents: 0 });
+  if (paidCents === 0) return;
   await tx
     .insertInto('disputes')
     .values({
       ...opened,
       state: 'waiting',
-      acceptedCents: Math.max(countedCents(purchase) - cents, 0),
+      acceptedCents: Math.max(paidCents - cents, 0),
     })
     .onConflict((conflict) => conflict.doNothing())
     .execute();

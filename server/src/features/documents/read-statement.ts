@@ -45,7 +45,12 @@ async function savedBefore(db: Database, accountId: string, moment: Date): Promi
 /** `period` is `YYYY-MM` or `YYYY`, by default in the zone that the account was opened in. */
 export async function readStatement(
   db: Database,
-  { accountId, period, zone }: { accountId: string; period: string; zone?: string },
+  {
+    accountId,
+    period,
+    zone,
+    readerId,
+  }: { accountId: string; period: string; zone?: string; readerId?: string },
   now: Date,
 ) {
   const { legalName, ownerId, accountNumber, ...account } = await db
@@ -75,7 +80,7 @@ export async function readStatement(
       snapshot: await snapshotOfRows(tx, accountId),
     }));
   // A long statement is read page by page. Rows that change meanwhile keep their first values.
-  const rows = statementRows(db, accountId)
+  const rows = statementRows(db, accountId, readerId)
     .where('row.occurredAt', '>=', start)
     .where('row.occurredAt', '<', end)
     .where(
@@ -102,6 +107,7 @@ export async function readStatement(
     last4: (accountNumber ?? accountId).slice(-4).toUpperCase(),
     ownerId,
     timeZone,
+    scope: { accountId, from: start, before: end },
     isYear: !month,
     isOpen: now < end,
     dated: min([now, end]),
@@ -141,11 +147,11 @@ async function snapshotOfRows(tx: Tx, accountId: string) {
   return { lastPostingId, pending: new Map(pending.map((row) => [row.id, row])) };
 }
 
-const statementRows = (db: Database, accountId: string) =>
-  transactionsWithContext(db)
+const statementRows = (db: Database, accountId: string, readerId: string | null = null) =>
+  transactionsWithContext(db, readerId)
     .innerJoin('users', 'users.id', 'row.userId')
     .leftJoin('quotes', 'quotes.id', 'quoteId')
-    .select(['legalName', 'memo', 'note', 'transfers.userId as senderId', 'rate'])
+    .select(['legalName', 'rate'])
     .where('row.accountId', '=', accountId)
     .where('row.amountCents', '<>', 0)
     .orderBy('row.occurredAt')

@@ -1,7 +1,6 @@
-import { formatFigure, formatRate } from '@family/core';
-import { stringify } from 'csv-stringify/sync';
+import { formatRate } from '@family/core';
 import type { Words } from '../../platform/words';
-import type { Actor } from '../../services';
+import { csvWriter } from './csv-writer';
 import type { Statement } from './read-statement';
 import { lineOf } from './statement-lines';
 
@@ -18,30 +17,14 @@ const columns = [
   'amount',
   'balance',
 ] as const;
-const yearColumns = [...columns, 'byCard', 'byTransfer'] as const;
+const yearColumns = ['byCard', 'byTransfer'] as const;
+const depositColumns = ['payerName', 'memo'] as const;
 
-/** Text cells are escaped so spreadsheets cannot run them. Amounts are not, to keep a minus. */
-type CsvRow = Partial<Record<(typeof yearColumns)[number], string | { figure: string } | null>>;
-
-/**
- * Writes a statement as CSV, with the reader's decimal mark so that their spreadsheet sees numbers.
- * Unlike the PDF, which is meant for sharing, it includes the reader's own private notes.
- */
-export async function* statementCsv(statement: Statement, words: Words, reader: Actor) {
+/** Writes a statement as CSV. Unlike the PDF, which is meant for sharing, it includes the reader's own notes and names for payers. */
+export async function* statementCsv(statement: Statement, words: Words) {
   const { t, locale } = words;
-  const keys = statement.isYear ? yearColumns : columns;
-  const figure = (minor: number, currency = 'USD') => ({
-    figure: (minor < 0 ? '-' : '') + formatFigure(Math.abs(minor), { currency, locale }),
-  });
-  const csv = (rows: CsvRow[], bom = false) =>
-    stringify(rows, {
-      bom,
-      columns: keys,
-      delimiter: figure(0).figure.includes(',') ? ';' : ',',
-      record_delimiter: 'windows',
-      escape_formulas: true,
-      cast: { object: (cell) => ({ value: String(cell.figure), escape_formulas: false }) },
-    });
+  const keys = [...columns, ...(statement.isYear ? yearColumns : []), ...depositColumns];
+  const { figure, csv } = csvWriter(keys, locale);
 
   yield csv(
     [
@@ -64,7 +47,9 @@ export async function* statementCsv(statement: Statement, words: Words, reader: 
         return {
           ...line,
           date: line.day,
-          note: (row.senderId === reader.userId && row.note) || line.note,
+          note: row.note ?? line.note,
+          payerName: row.payerName,
+          memo: row.memo,
           originalAmount: original && figure(original.minor, original.currency),
           originalCurrency: original?.currency,
           rate: rate && { figure: formatRate(rate, locale) },

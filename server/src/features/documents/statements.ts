@@ -18,7 +18,11 @@ export async function getStatement(
   const { db, clock } = services;
   await requireAccess(db, actor, id, 'view_all');
   await limitRate(services, 'documentsPerUser', actor.userId);
-  const statement = await readStatement(db, { accountId: id, period }, clock.now());
+  const statement = await readStatement(
+    db,
+    { accountId: id, period, readerId: actor.userId },
+    clock.now(),
+  );
   const words = await wordsForDevice(db, actor);
 
   const name = `statement-${period}.${format}`;
@@ -26,7 +30,7 @@ export async function getStatement(
     ? fileReply({
         name,
         type: 'text/csv; charset=utf-8',
-        content: statementCsv(statement, words, actor),
+        content: statementCsv(statement, words),
       })
     : fileReply({
         name,

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { refuse, widens, type TermsChange } from '@family/core';
 import { refuseIfStale } from '../../platform/version';
 import type { Actor, Services } from '../../services';
+import { withdrawCovers } from '../allowances/covers';
 import { centsOf, changeLimit, nextConversion } from '../allowances/monthly-limit';
 import { requireAccess } from '../membership/access';
 import { memberById, versionOfTerms, withManagedMember } from '../membership/members';
@@ -23,10 +24,14 @@ const changeTerms =
 
     return withManagedMember(services, actor, id, async (tx, member, now) => {
       const { simpleView, blockedCategories = member.blockedCategories } = terms;
+      const mayBeDeputy = visibility === 'everything' && member.role === 'member';
+      if (terms.isDeputy && !mayBeDeputy)
+        refuse({ code: 'invalid_input', fields: { isDeputy: 'deputy_sees_everything' } });
+      const isDeputy = mayBeDeputy && (terms.isDeputy ?? member.isDeputy);
       refuseIfStale({
         seen: version,
         stored: versionOfTerms(member),
-        wanted: versionOfTerms({ ...terms, blockedCategories }),
+        wanted: versionOfTerms({ ...terms, blockedCategories, isDeputy }),
       });
       if (!confirmed && widens(member, terms)) refuse('confirmation_required');
       // At a new rate, fewer pesos can be more dollars. Without the PIN, dollars must not rise.
@@ -43,10 +48,17 @@ const changeTerms =
         .updateTable('memberships')
         .set({
           nickname,
-          ...(member.role === 'member' && { canSend, visibility, blockedCategories, simpleView }),
+          ...(member.role === 'member' && {
+            canSend,
+            visibility,
+            blockedCategories,
+            simpleView,
+            isDeputy,
+          }),
         })
         .where('id', '=', id)
         .execute();
+      if (member.isDeputy && !isDeputy) await withdrawCovers(tx, { giverId: id }, now);
       if (member.userId && member.role === 'member' && !canSend)
         await endAuthorizationsOf(tx, member.account, member.userId, now);
       // Delete the member's payday plans, which would reveal deposits that they may no longer see.
@@ -61,8 +73,10 @@ const changeTerms =
         id,
         userId: member.userId ?? actor.userId,
         accountId: member.accountId,
+        notices:
+          member.userId && isDeputy && !member.isDeputy ? [{ kind: 'made_deputy', at: now }] : [],
       });
-      return showMember(await memberById(tx, id, now), now);
+      return showMember(services, await memberById(tx, id, now), now);
     });
   };
 

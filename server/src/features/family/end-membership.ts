@@ -2,6 +2,7 @@ import { refuse } from '@family/core';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
+import { withdrawCovers } from '../allowances/covers';
 import { deleteLimitRequestsOf } from '../allowances/limit-requests';
 import { cancelCardsOf } from '../cards/order-card';
 import { requireMembership } from '../membership/access';
@@ -45,6 +46,7 @@ export async function endMembership(
     .where('id', '=', id)
     .execute();
   await deleteLimitRequestsOf(tx, id);
+  for (const which of [{ giverId: id }, { membershipId: id }]) await withdrawCovers(tx, which, now);
   await deletePlansOf(tx, { userId, accountId });
   await cancelCardsOf(tx, account, id, now);
   await cancelPendingSends(tx, account, id, now);

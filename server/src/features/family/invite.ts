@@ -19,7 +19,7 @@ import {
 } from '../membership/members';
 import { notify, type Notice } from '../notifications/notify';
 import { limitRate } from '../sign-in/limit-rate';
-import { hasExpired, showMember } from './list-members';
+import { hasExpired, invitationUrlOf, showMember } from './list-members';
 
 const RETRY_MINUTES = 10;
 
@@ -43,7 +43,7 @@ export async function inviteMember(services: Services, actor: Actor, invitation:
       .where('memberships.createdAt', '>', subMinutes(now, RETRY_MINUTES))
       .executeTakeFirst();
     if (duplicate && versionOfTerms(duplicate) === versionOfTerms(invitation))
-      return showMember(duplicate, now);
+      return showMember(services, duplicate, now);
     await requireRoomForMember(tx, { accountId, invitedEmail: email }, now);
 
     const { timeZone } = await tx
@@ -79,7 +79,7 @@ export async function inviteMember(services: Services, actor: Actor, invitation:
 
     const member = await memberById(tx, id, now);
     await send(tx, member, now);
-    return showMember(member, now);
+    return showMember(services, member, now);
   });
 }
 
@@ -195,6 +195,6 @@ export async function mailInvitation(
   await mail.send({
     to: invitation.invitedEmail,
     subject: t('mail.invitation.subject', { name }),
-    text: t('mail.invitation.text', { name, link: `${settings.appUrl}/invitations/${id}` }),
+    text: t('mail.invitation.text', { name, link: invitationUrlOf(settings, id) }),
   });
 }

@@ -1,11 +1,11 @@
 import { isVerified, may, type Member } from '@family/core';
 import type { Database } from '../../platform/database';
-import type { Actor, Services } from '../../services';
+import type { Actor, Services, Settings } from '../../services';
 import { requireAccess } from '../membership/access';
 import { memberName, memberRows, spendingOf, type MemberRow } from '../membership/members';
 
 export async function listMembers(
-  { db, clock }: Services,
+  { db, clock, settings }: Services,
   actor: Actor,
   { accountId }: { accountId: string },
 ) {
@@ -20,7 +20,10 @@ export async function listMembers(
     .orderBy('memberships.id')
     .execute();
   const items = rows.map((row) => {
-    const member = { ...showMember(row, now), ...(!isOwner && { kycState: null }) };
+    const member = {
+      ...showMember({ settings }, row, now),
+      ...(!isOwner && { kycState: null, linkedRecipientId: null }),
+    };
     return row.userId === actor.userId || may(viewer, 'view_all')
       ? member
       : { ...member, spending: null };
@@ -46,8 +49,16 @@ const removedMembers = (db: Database, accountId: string) =>
 export const hasExpired = (row: Pick<MemberRow, 'state' | 'invitationExpiresAt'>, now: Date) =>
   row.state === 'invited' && row.invitationExpiresAt !== null && row.invitationExpiresAt <= now;
 
-export const showMember = (row: MemberRow, now: Date): Member => ({
+export const invitationUrlOf = ({ appUrl }: Settings, id: string) => `${appUrl}/invitations/${id}`;
+
+export const showMember = (
+  { settings }: Pick<Services, 'settings'>,
+  row: MemberRow,
+  now: Date,
+): Member => ({
   ...row,
+  phone: row.role === 'owner' || row.isDeputy ? row.phone : null,
+  invitationUrl: row.state === 'invited' ? invitationUrlOf(settings, row.id) : null,
   verified: isVerified(row.kycState),
   invitedEmail: row.state === 'invited' ? row.invitedEmail : null,
   invitationExpired: hasExpired(row, now),

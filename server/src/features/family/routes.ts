@@ -3,6 +3,7 @@ import { acceptInvitation, declineInvitation } from './answer-invitation';
 import { narrowTerms, setTerms } from './change-terms';
 import { leaveAccount, removeMember } from './end-membership';
 import { inviteMember, resendInvitation, revokeInvitation } from './invite';
+import { linkRecipient, unlinkRecipient } from './link-recipient';
 import { listMembers } from './list-members';
 import { setSimpleView } from './simple-view';
 
@@ -15,6 +16,8 @@ export const familyRoutes = {
   decline: guarded.family.decline.handler(fromUseCase(declineInvitation)),
   narrowTerms: guarded.family.narrowTerms.handler(fromUseCase(narrowTerms)),
   setTerms: guarded.family.setTerms.handler(fromUseCase(setTerms)),
+  link: guarded.family.link.handler(fromUseCase(linkRecipient)),
+  unlink: guarded.family.unlink.handler(fromUseCase(unlinkRecipient)),
   remove: guarded.family.remove.handler(fromUseCase(removeMember)),
   leave: guarded.family.leave.handler(fromUseCase(leaveAccount)),
   setSimpleView: guarded.family.setSimpleView.handler(fromUseCase(setSimpleView)),

@@ -8,6 +8,10 @@ export const getTerms = ({ settings }: Services): Terms => ({
 
   supportEmail: settings.supportEmail,
   supportPhone: settings.supportPhone,
+  supportPhoneAbroad: settings.supportPhoneAbroad,
+  fundsHolder: settings.fundsHolder,
+  insuredAt: settings.insuredAt ?? null,
+  estateContact: settings.estateContact ?? settings.supportEmail,
   unsupportedCountries: settings.unsupportedCountries,
   corridors: payoutCurrencies
     .filter((currency) => !settings.corridorsOff.includes(currency))

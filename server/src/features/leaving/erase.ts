@@ -14,6 +14,9 @@ const namelessNotices = [
 export const accountsOf = (tx: Tx, userId: string) =>
   tx.selectFrom('memberships').select('accountId').where('userId', '=', userId);
 
+const membershipsOf = (tx: Tx, userId: string) =>
+  tx.selectFrom('memberships').select('id').where('userId', '=', userId);
+
 export const ownAccountId = (db: Database, userId: string) =>
   db.selectFrom('accounts').select('id').where('ownerId', '=', userId);
 
@@ -25,17 +28,25 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
 
-  for (const table of ['sessions', 'challenges', 'rateAlerts', 'purchaseApprovals'] as const)
+  for (const table of [
+    'sessions',
+    'challenges',
+    'rateAlerts',
+    'purchaseApprovals',
+    'notes',
+    'payerNames',
+  ] as const)
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
   await tx.deleteFrom('partnerLogins').where('id', '=', userId).execute();
   await tx
     .updateTable('cards')
     .set({ shipTo: null, trackingNumber: null })
-    .where(
-      'membershipId',
-      'in',
-      tx.selectFrom('memberships').select('id').where('userId', '=', userId),
-    )
+    .where('membershipId', 'in', membershipsOf(tx, userId))
+    .execute();
+  await tx
+    .updateTable('gifts')
+    .set({ merchant: null })
+    .where('membershipId', 'in', membershipsOf(tx, userId))
     .execute();
   await tx.deleteFrom('signInCodes').where('email', '=', email).execute();
   // Other people keep the notifications that explain this person's leaving, without the name.
@@ -59,11 +70,7 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     await tx.deleteFrom(table).where('accountId', 'in', ownAccountId(tx, userId)).execute();
   await tx
     .deleteFrom('limitRequests')
-    .where(
-      'membershipId',
-      'in',
-      tx.selectFrom('memberships').select('id').where('userId', '=', userId),
-    )
+    .where('membershipId', 'in', membershipsOf(tx, userId))
     .execute();
   await tx
     .deleteFrom('memberships')
@@ -78,7 +85,6 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
   await tx
     .updateTable('transfers')
     .set({
-      note: null,
       trackingToken: null,
       trackingExpiresAt: null,
       recipient: sql`recipient || '{"nickname": null}'`,

@@ -4,6 +4,7 @@ import type { Database } from '../../platform/database';
 import { fileReply } from '../../platform/file-reply';
 import { inPages } from '../../platform/in-pages';
 import type { Actor, Services } from '../../services';
+import { noteOn, payerNameFor, payerNamesOf } from '../activity/notes';
 import { casesOf, showCases } from '../cases/own-cases';
 import { consentsOf } from '../customers/agreements';
 import { jarRows } from '../jars/jar-rows';
@@ -28,6 +29,7 @@ async function* write(db: Database, actor: Actor) {
       'monthlyLimit',
       'canSend',
       'blockedCategories',
+      'isDeputy',
       'timeZone',
       'createdAt',
     ])
@@ -100,6 +102,20 @@ async function* write(db: Database, actor: Actor) {
       .select(['planId', 'text', 'authorizedAt'])
       .where('userId', '=', userId)
       .execute(),
+    payerNames: await payerNamesOf(db, userId),
+    gifts: await db
+      .selectFrom('memberships')
+      .innerJoin('gifts', (join) =>
+        join.on(sql<boolean>`memberships.id in (membership_id, giver_id)`),
+      )
+      .select([
+        sql<boolean>`giver_id = memberships.id`.as('gaveIt'),
+        'cents',
+        'merchant',
+        'gifts.createdAt',
+      ])
+      .where('userId', '=', userId)
+      .execute(),
     rateAlerts: await rateAlertsOf(db, actor),
     limitRequests: await db
       .selectFrom('limitRequests')
@@ -130,6 +146,7 @@ async function* write(db: Database, actor: Actor) {
     'transactions',
     transactionsOf(db, userId, new Set(memberships.map(({ accountId }) => accountId))),
   );
+  yield* list('notes', notesOf(db, userId));
   yield* list('notifications', notificationsOf(db, userId));
   yield '\n}\n';
 }
@@ -148,6 +165,11 @@ async function* transactionsOf(db: Database, userId: string, accountIds: Set<str
   for (const accountId of accountIds) {
     const rows = db
       .selectFrom('transactions as row')
+      .leftJoin(
+        db.selectFrom('deposits').select(['id', 'memo']).as('deposit'),
+        'deposit.id',
+        'row.refId',
+      )
       .leftJoin('transfers', (join) =>
         join.onRef('transfers.id', '=', 'row.refId').on('transfers.userId', '=', userId),
       )
@@ -163,7 +185,9 @@ async function* transactionsOf(db: Database, userId: string, accountIds: Set<str
         'counterparty',
         'rail',
         'recipient',
-        'note',
+        noteOn('row.refId', userId),
+        payerNameFor(userId),
+        'memo',
         'message',
         'bankReference',
       ])
@@ -174,6 +198,17 @@ async function* transactionsOf(db: Database, userId: string, accountIds: Set<str
     yield* inPages(rows, (last) => sql`(occurred_at, seq) > (${last.occurredAt}, ${last.seq})`);
   }
 }
+
+/** These include their notes on other members' payments. */
+const notesOf = (db: Database, userId: string) =>
+  inPages(
+    db
+      .selectFrom('notes')
+      .select(['paymentId', 'note'])
+      .where('userId', '=', userId)
+      .orderBy('paymentId'),
+    (last) => sql`payment_id > ${last.paymentId}`,
+  );
 
 const notificationsOf = (db: Database, userId: string) =>
   inPages(

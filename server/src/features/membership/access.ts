@@ -11,7 +11,7 @@ export const activeMembers = (db: Database) =>
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select(['memberships.id as membershipId', 'users.id as userId', 'accountId'])
-    .select(['users.kycState', 'role', 'canSend', 'visibility'])
+    .select(['users.kycState', 'role', 'canSend', 'visibility', 'isDeputy'])
     .where('state', '=', 'active');
 
 /** Returns the actor's membership, even if they are unverified. A stranger gets `not_found`. */

@@ -19,6 +19,13 @@ import { allowanceOf, currentMonths } from './monthly-spending';
 /** A member's display name, for a query that joins `memberships` with `users`. */
 export const memberName = sql<string>`coalesce(memberships.nickname, users.legal_name, memberships.invited_email, '')`;
 
+/** The member's copy of the destination that the owner approved, unless either of them has since changed or deleted it. */
+const ownRecipientId = sql<string | null>`(
+  select own.id from recipients as own, recipients as linked
+  where own.id = own_recipient_id and own.deleted_at is null and own.destination_revision = 0
+    and linked.id = linked_recipient_id and linked.deleted_at is null and linked.destination_revision = linked_revision
+)`.as('approvedRecipientId');
+
 /** Selects memberships in any state, with their limits, spending and card. */
 export const memberRows = (db: Database, now: Date) =>
   db
@@ -28,6 +35,8 @@ export const memberRows = (db: Database, now: Date) =>
     .selectAll('memberships')
     .select((eb) => [
       'users.kycState',
+      'users.phone',
+      ownRecipientId,
       'accounts.status as accountStatus',
       'balanceCents',
       'ownerId',
@@ -63,7 +72,7 @@ export async function memberById(db: Database, id: string, now: Date): Promise<M
 }
 
 export function spendingOf(member: MemberRow, now: Date): Spending {
-  const { userId, accountId, cards, frozenByOwner } = member;
+  const { userId, accountId, cards, frozenByOwner, frozenByDeputy } = member;
   const [card, plastic] = ['virtual', 'plastic'].map((wanted) =>
     cards.find(({ kind }) => kind === wanted),
   );
@@ -77,6 +86,7 @@ export function spendingOf(member: MemberRow, now: Date): Spending {
       allowance.limitCents !== null &&
       Math.max(member.balanceCents, 0) < remainingLimitCents(allowance),
     version: versionOfTerms(member),
+    ownRecipientId: member.approvedRecipientId,
     card:
       card && userId
         ? {
@@ -84,6 +94,7 @@ export function spendingOf(member: MemberRow, now: Date): Spending {
             userId,
             accountId,
             frozenByOwner,
+            frozenByDeputy,
             walletProvisioned: card.provisioned,
             pinState: card.pin,
             monthSpentCents: allowance.spentCents,
@@ -109,6 +120,7 @@ export const versionOfTerms = (terms: MemberTerms & { nickname?: string | null }
     terms.canSend,
     terms.visibility,
     (terms.blockedCategories ?? []).toSorted(),
+    terms.isDeputy ?? false,
   ]);
 
 export const ownerOf = (db: Database, accountId: string) =>

@@ -25,6 +25,17 @@ export interface AllowanceFacts {
   rates: RecentRates;
 }
 
+/** What a deputy has given in a month. A cover counts in full while it is open, and then for what it paid. */
+const givenCents = (now: Date) => sql`case when not has_given then 0 else (
+    select coalesce(sum(case
+      when max_cents is null then cents
+      when purchase_id is not null then least(max_cents, greatest(held_cents + cleared_cents - refunded_cents - credited_cents, 0))
+      when expires_at > ${now} then max_cents
+    end), 0)
+    from gifts left join purchases on purchases.id = purchase_id
+    where giver_id = member_months.membership_id and giver_month = member_months.month
+  ) end`;
+
 /**
  * A member's monthly totals, as a column for a query on `memberships`. It covers the current month
  * in every time zone, and the months in `others`. Spending under an earlier membership of the same
@@ -33,7 +44,7 @@ export interface AllowanceFacts {
 export const currentMonths = (now: Date, others: { month: string }[] = []) =>
   sql<AllowanceFacts['months']>`(
     select json_agg(json_build_object(
-      'month', month, 'spentCents', spent_cents, 'spentRoundingMicros', spent_rounding_micros,
+      'month', month, 'spentCents', spent_cents + ${givenCents(now)}, 'spentRoundingMicros', spent_rounding_micros,
       'extraCents', case when same.id = memberships.id then extra_cents else 0 end,
       'extraRoundingMicros', case when same.id = memberships.id then extra_rounding_micros else 0 end
     ))

@@ -120,6 +120,14 @@ export const queuesOf = ({ db, clock }: Services) => ({
     .where('answeredAt', 'is', null)
     .orderBy('dueOn'),
 
+  urgent_cases: db
+    .selectFrom('cases')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['cases.id', 'openedAt', 'legalName', 'phone', 'language', latestMessage])
+    .where('kind', '=', 'urgent')
+    .where('answeredAt', 'is', null)
+    .orderBy('openedAt'),
+
   proposed_credits: db.selectFrom('proposedCredits').selectAll().orderBy('proposedAt'),
 
   double_credits: doubleCredits(db),

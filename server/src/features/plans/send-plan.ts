@@ -122,6 +122,7 @@ export async function sendOccurrence(
   if (savedCents > 0) {
     const { status, balanceCents } = await readSendContext(tx, actor, {
       accountId: account.id,
+      recipientIds: [],
       now,
     });
     if (status !== 'active') refuse('account_frozen');

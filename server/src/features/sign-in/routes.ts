@@ -2,6 +2,7 @@ import { fromUseCase, guarded, unguarded } from '../../guards';
 import { enrolBiometrics, removeBiometrics } from './biometrics';
 import { changeEmail, requestEmailCode } from './change-email';
 import { changePin } from './pin';
+import { checkRenewal, renewSession } from './renew-session';
 import { requestResetCode, resetPin, undoReset } from './reset-pin';
 import { signOut, signOutByKey, listDevices, signOutDevice } from './sessions';
 import { requestSignInCode, signIn } from './sign-in';
@@ -9,6 +10,8 @@ import { requestSignInCode, signIn } from './sign-in';
 export const signInRoutes = {
   requestCode: unguarded.signIn.requestCode.handler(fromUseCase(requestSignInCode)),
   createSession: unguarded.signIn.createSession.handler(fromUseCase(signIn)),
+  checkRenewal: unguarded.signIn.checkRenewal.handler(fromUseCase(checkRenewal)),
+  renewSession: unguarded.signIn.renewSession.handler(fromUseCase(renewSession)),
   signOut: guarded.signIn.signOut.handler(fromUseCase(signOut)),
   signOutByKey: unguarded.signIn.signOutByKey.handler(fromUseCase(signOutByKey)),
   // No handler is needed, because the guard marks a session that gives the right PIN.

@@ -1,5 +1,5 @@
 import { refuse } from '@family/core';
-import { addHours, differenceInMinutes, min } from 'date-fns';
+import { addHours, differenceInMinutes, min, subYears } from 'date-fns';
 import { sql } from 'kysely';
 import { lockUser } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
@@ -11,7 +11,10 @@ const IDLE_DAYS = 30;
 const LONGEST_DAYS = 90;
 const MAX_SESSIONS = 20;
 
-const seen = (createdAt: Date, now: Date) => ({
+/** The earliest expiry of a session that the PIN can still renew. */
+export const renewableSince = (now: Date) => subYears(now, 1);
+
+export const seen = (createdAt: Date, now: Date) => ({
   lastSeenAt: now,
   expiresAt: min([addHours(now, IDLE_DAYS * 24), addHours(createdAt, LONGEST_DAYS * 24)]),
 });
@@ -140,7 +143,12 @@ export async function listDevices({ db, clock }: Services, actor: Actor) {
     .selectFrom('sessions')
     .select(['id', 'deviceName', 'lastSeenAt'])
     .where('userId', '=', actor.userId)
-    .where('expiresAt', '>', clock.now())
+    // A session that the PIN can renew is listed, so that it can be signed out.
+    .where((eb) =>
+      eb('expiresAt', '>', clock.now()).or(
+        eb('expiresAt', '>', renewableSince(clock.now())).and('knowsPin', '=', true),
+      ),
+    )
     .orderBy('lastSeenAt', 'desc')
     .execute();
   return {

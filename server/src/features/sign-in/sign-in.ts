@@ -1,8 +1,9 @@
 import type { Language } from '@family/core';
+import { sql } from 'kysely';
 import { wordsFor } from '../../platform/words';
 import type { Caller, Services } from '../../services';
 import { redeemCode, sendCode } from './email-codes';
-import { startSession } from './sessions';
+import { renewableSince, startSession } from './sessions';
 
 export const requestSignInCode = (
   services: Services,
@@ -26,7 +27,19 @@ export async function signIn(
 }
 
 export async function deleteExpired({ db }: Services, now: Date): Promise<void> {
-  for (const table of ['signInCodes', 'sessions', 'rateLimits'] as const) {
+  for (const table of ['signInCodes', 'rateLimits'] as const) {
     await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
   }
+  await db
+    .deleteFrom('sessions')
+    .where(
+      sql<boolean>`expires_at < ${renewableSince(now)} or (expires_at <= ${now} and not knows_pin)`,
+    )
+    .execute();
+  await db
+    .updateTable('sessions')
+    .set({ pushToken: null })
+    .where('expiresAt', '<=', now)
+    .where('pushToken', 'is not', null)
+    .execute();
 }

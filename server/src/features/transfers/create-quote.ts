@@ -43,7 +43,11 @@ export async function createQuotes(
   const { db, clock } = services;
   const terms = { accountId, closing };
   const context = withoutHiddenBalance(
-    await readSendContext(db, actor, { ...terms, now: clock.now() }),
+    await readSendContext(db, actor, {
+      ...terms,
+      recipientIds: sends.map(({ recipientId }) => recipientId),
+      now: clock.now(),
+    }),
   );
   // Skip the balance check: a closing payout includes rewards that are not yet in the balance.
   if (closing) context.balanceCents = Infinity;

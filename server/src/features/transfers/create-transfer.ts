@@ -7,6 +7,7 @@ import type { Transfers } from '../../platform/tables';
 import { timelineWith } from '../../platform/timeline';
 import type { Clock } from '../../ports/clock';
 import type { Actor, Principal, Services } from '../../services';
+import { saveNote } from '../activity/notes';
 import { postTransactions } from '../activity/post-transactions';
 import { referenceOf } from '../activity/reference';
 import { requireVisible } from '../membership/access';
@@ -77,7 +78,12 @@ export async function sendQuotes(
   const { accountId } = quotes[0] ?? refuse('not_found');
 
   const now = clock.now();
-  const context = await readSendContext(tx, actor, { accountId, closing, now });
+  const context = await readSendContext(tx, actor, {
+    accountId,
+    recipientIds: quotes.map(({ recipientId }) => recipientId),
+    closing,
+    now,
+  });
   const refusal = (await refusalsOf(tx, quotes, context, now)).find(Boolean);
   if (refusal) refuse(refusal);
 
@@ -86,9 +92,9 @@ export async function sendQuotes(
   const transfers = [];
   for (const { id, note, message, quote } of sends) {
     const counted = { membershipId: member.membershipId, month: allowance.month };
+    if (note) await saveNote(tx, { paymentId: id, userId: actor.userId, note });
     const transfer = await insertTransfer(tx, quote, {
       id,
-      note,
       message:
         message === undefined
           ? quote.recipient.message
@@ -137,7 +143,7 @@ async function insertTransfer(
   quote: QuotedSend,
   own: Pick<
     Insertable<Transfers>,
-    'id' | 'note' | 'message' | 'occurrenceId' | 'membershipId' | 'month' | 'createdAt'
+    'id' | 'message' | 'occurrenceId' | 'membershipId' | 'month' | 'createdAt'
   >,
 ): Promise<TransferRow> {
   const { id, createdAt } = own;

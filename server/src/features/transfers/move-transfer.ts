@@ -1,7 +1,8 @@
 import {
+  displayName,
   isOpen,
   isReversed,
-  displayName,
+  may,
   totalCentsOf,
   type FailureReason,
   type NoticeKind,
@@ -14,8 +15,9 @@ import { enqueue } from '../../platform/jobs';
 import { timelineWith } from '../../platform/timeline';
 import type { PayoutStatus } from '../../ports/payments';
 import { postTransactions } from '../activity/post-transactions';
+import { activeMembers } from '../membership/access';
 import { withdrawDeletionRequest } from '../membership/deletion-requests';
-import { memberById } from '../membership/members';
+import { memberById, memberChanged, ownerOf } from '../membership/members';
 import { notify, type Notice } from '../notifications/notify';
 import { closeChallenge } from '../partner-codes/open-challenges';
 import { delivery, reversal } from './postings';
@@ -50,6 +52,7 @@ export async function moveTransfer(
   if (state === 'completed') {
     await post(tx, now, [delivery(transfer)]);
     await enqueue(tx, 'mailFinalReceipt', { id });
+    await tellLinkedMember(tx, transfer, now);
   }
   if (isReversed(state)) await postTransactions(tx, now, [reversal(transfer)]);
   if (transfer.state === 'pending') await closeChallenge(tx, id);
@@ -76,6 +79,25 @@ export async function moveTransfer(
   });
   if (transfer.closing && isReversed(state))
     await withdrawDeletionRequest(tx, transfer.userId, now);
+}
+
+/** If the recipient is a member of the account, her own app tells her that the money has come. */
+async function tellLinkedMember(tx: Tx, transfer: TransferRow, at: Date): Promise<void> {
+  const {
+    accountId,
+    recipientId: linkedRecipientId,
+    targetMinor: minor,
+    targetCurrency: currency,
+  } = transfer;
+  const member = await activeMembers(tx)
+    .where((eb) => eb.and({ accountId, linkedRecipientId }))
+    .executeTakeFirst();
+  if (!member || !may(member, 'view_own')) return;
+  const { id: names, name } = await ownerOf(tx, accountId);
+  await notify(tx, {
+    ...memberChanged(member),
+    notices: [{ kind: 'transfer_arrived', name, names, minor, currency, at }],
+  });
 }
 
 /** The partner reports only that a quote expired unused. We may know why it was not used. */

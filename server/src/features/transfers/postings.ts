@@ -7,14 +7,14 @@ import { recipientTagOf } from '../activity/search-label';
 import { transferById, type TransferRow } from './transfer-rows';
 
 function rowOf(transfer: TransferRow, type: Row['type'], amountCents: number): Row {
-  const { id, accountId, userId, recipientId, recipient, rail, note } = transfer;
+  const { id, accountId, userId, recipientId, recipient, rail } = transfer;
   return {
     accountId,
     userId,
     type,
     amountCents,
     counterparty: recipient.name,
-    privatelyKnownAs: [note, transfer.message, recipient.nickname],
+    privatelyKnownAs: [transfer.message, recipient.nickname],
     tags: [
       recipientTagOf({ id: recipientId, name: recipient.name }),
       `institution:${institutionCodeOf(recipient) ?? ''}`,

@@ -4,9 +4,10 @@ import {
   displayName,
   maxSourceCents,
   may,
+  refuse,
   sendRefusals,
-  type SendContext,
   type MemberAccess,
+  type SendContext,
 } from '@family/core';
 import { addHours, subHours } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
@@ -24,18 +25,22 @@ import { unrefundedTransfersOf } from './transfer-rows';
 interface Sending {
   accountId: string;
 
+  recipientIds: string[];
   closing?: boolean;
   now: Date;
 }
 
-/** Reads the balance and limits that decide a send. Refuses anyone who may not send. */
+/** Reads the balance and limits that decide a send. Refuses anyone who may not send to these recipients. */
 export async function readSendContext(
   db: Database,
   actor: Principal,
-  { accountId, closing, now }: Sending,
+  { accountId, recipientIds, closing, now }: Sending,
 ) {
-  const access = await requireAccess(db, actor, accountId, 'send');
+  const access = await requireAccess(db, actor, accountId, 'view_own');
   const member = await memberById(db, access.membershipId, now);
+  const isToOwnDestination =
+    recipientIds.length === 1 && recipientIds[0] === member.approvedRecipientId;
+  if (!may(access, 'send') && !isToOwnDestination) refuse('not_allowed');
   const { sentCents, oldest } = await unrefundedTransfersOf(db, actor.userId)
     .select(sql<number>`coalesce(sum(source_cents), 0)::bigint`.as('sentCents'))
     .select(sql<Date | null>`min(created_at)`.as('oldest'))
@@ -83,7 +88,11 @@ export async function getMaximumSend(
 ) {
   const { db, clock, settings } = services;
   const context = withoutHiddenBalance(
-    await readSendContext(db, actor, { accountId, now: clock.now() }),
+    await readSendContext(db, actor, {
+      accountId,
+      recipientIds: recipientId ? [recipientId] : [],
+      now: clock.now(),
+    }),
   );
   if (!recipientId)
     return { sourceCents: maxSourceCents({ ...context, feeCents: settings.sendFeeCents }) };

@@ -2,6 +2,7 @@ import { noDestination, reversedTransferStates, type Transfer } from '@family/co
 import { sql, type InferResult } from 'kysely';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
+import { noteOn } from '../activity/notes';
 import { dateAvailable, givenUpAt, leavesAt } from './arrival';
 
 const withQuotes = (db: Database) =>
@@ -27,6 +28,7 @@ export const transferRows = (db: Database) =>
       'purpose',
       'nameAccepted',
       'partnerFeeCents',
+      noteOn('transfers.id', sql.ref('transfers.userId')),
       sql<boolean>`exists (
         select from challenges where challenges.id = transfers.id and challenges.user_id <> transfers.user_id
       )`.as('awaitsOwnersCode'),

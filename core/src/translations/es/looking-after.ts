@@ -1,0 +1,82 @@
+export const deputy = {
+  title: 'Suplente',
+  text: 'Ve todo, responde las solicitudes de la familia dentro de su propio límite y puede congelar una tarjeta',
+  countsForYou: 'Lo que des cuenta para tu propio límite mensual.',
+};
+
+export const cover = {
+  offer: 'Cubrir la cuenta',
+  about: 'Si cubres la cuenta, su límite no se toca.',
+  purpose:
+    'Permitir que {{name}} pague una vez en {{reason}}, hasta {{mostCents, usd}}, en las próximas 48 horas',
+  done: '{{name}} ya puede pagar',
+  toMember:
+    '{{owner}} cubre los {{amount}} en {{reason}}. Vuelve a pagar con la misma tarjeta. No se descuenta de tu límite.',
+  given: 'Extras y cuentas cubiertas',
+  extra: 'Extra para el mes',
+  by: 'De {{name}}',
+  byYou: 'De tu parte',
+  states: { open: 'Cubierta hasta: {{until, moment}}', used: 'Pagada', ended: 'No se usó' },
+  withdraw: 'Retirarla',
+};
+
+export const link = {
+  label: 'También es tu destinatario',
+  hint: 'Lo que envíes ahí aparecerá junto a las compras de {{name}}, y le avisamos cuando llegue.',
+  nobody: 'Ninguno',
+  purpose: 'Vincular a {{name}} con {{recipient}}',
+  allow: 'Puede pasar dinero ahí',
+  allowText: 'Solo ahí, dentro de su límite y con su propio PIN',
+  allowPurpose: 'Permitir que {{name}} pase su dinero a {{recipient}}',
+  moveTo: 'Pasar a mi {{place}}',
+  move: 'Pasar a mi cuenta',
+  howMuch: 'Cuánto',
+  uses: 'De tu límite',
+  figures: 'Ver el tipo de cambio',
+  tooMuch: 'Con la comisión, es más de lo que puedes gastar ahora.',
+  moveIt: 'Pasarlo',
+  moved: 'Ya va en camino',
+};
+
+export const urgent = {
+  call: 'Llamar a {{name}}',
+  text: 'Avisamos a nuestro equipo de inmediato',
+  advice:
+    'Di dónde estás y qué necesitas. Si alguien corre peligro, llama primero al número local de emergencias.',
+  alerted: 'Ya avisamos a nuestro equipo, que responderá aquí hoy. Si no puedes esperar, llámanos.',
+  callUs: 'Llámanos desde cualquier país',
+  common: 'Preguntas frecuentes',
+};
+
+export const questions = {
+  declined: {
+    question: 'Rechazaron mi tarjeta',
+    answer:
+      'No se cobró nada. Abre la compra en esta app para ver el motivo. Si superaba tu límite, ya avisamos a tu familia, que puede cubrir la cuenta en un momento. Después vuelve a pagar con la misma tarjeta.',
+  },
+  lost: {
+    question: 'Perdí mi tarjeta o mi teléfono',
+    answer:
+      'Congela tu tarjeta en esta app, o pídeselo al titular de la cuenta. Deja de funcionar al instante. Si perdiste el teléfono, inicia sesión en otro y cierra la sesión del anterior en Ajustes.',
+  },
+  pin: {
+    question: 'Olvidé mi PIN',
+    answer:
+      'El PIN de la tarjeta tiene 4 dígitos. Abre tu tarjeta en esta app para elegir otro.\n\nEl PIN de la app tiene 6 dígitos. Para restablecerlo necesitas tu correo, tu fecha de nacimiento y el número de tu identificación.',
+  },
+  late: {
+    question: 'El dinero no ha llegado',
+    answer:
+      'Abre el envío para ver dónde está y el día que prometimos. Los montos grandes, y algunos bancos, esperan al siguiente día hábil. Si no se puede entregar, vuelve completo, con la comisión.',
+  },
+  notMine: {
+    question: 'No hice esta compra',
+    answer:
+      'Primero congela tu tarjeta. Luego abre la compra y reporta el problema. Tienes 120 días.',
+  },
+  cash: {
+    question: '¿Cómo saco efectivo?',
+    answer:
+      'Usa una tarjeta física en un cajero, con su PIN de 4 dígitos. Si el cajero ofrece cobrarte en dólares, di que no: su tipo de cambio suele ser peor.',
+  },
+};

@@ -1,0 +1,1 @@
+export { MemberSettingsScreen as default } from '../../../../features/family/member-settings-screen';

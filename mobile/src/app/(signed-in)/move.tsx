@@ -1,0 +1,1 @@
+export { OwnDestinationScreen as default } from '../../features/transfers/own-destination-screen';

@@ -1,0 +1,1 @@
+export { YourMoneyScreen as default } from '../../../features/settings/legal-screens';

@@ -1,0 +1,122 @@
+import { institutionOf, isDomestic, targetMinorFor, type Recipient } from '@family/core';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/client';
+import { BigAction } from '../../ui/action-tiles';
+import { AmountField } from '../../ui/amount-field';
+import { Button } from '../../ui/button';
+import { Fact } from '../../ui/facts';
+import { useFormat } from '../../ui/format';
+import { Card, CardList } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { toast } from '../../ui/toasts';
+import { MissingRecordScreen } from '../connection/missing-record-screen';
+import { useAccount } from '../membership/use-account';
+import { RecipientRow } from '../recipients/recipient-row';
+import { FoundSendNotice } from './earlier-send';
+import { FiguresCard } from './figures';
+import { NameQuestion } from './name-question';
+import { SendStatus } from './review';
+import { useAmount } from './use-amount';
+import { useSend } from './use-send';
+
+/** The one destination that the owner lets a member send to, and the name of that action. */
+function useOwnDestination() {
+  const { t } = useTranslation();
+  const id = useAccount().query.data?.spending.ownRecipientId;
+  const query = useQuery(useApi().recipients.list.queryOptions());
+  const recipient = query.data?.items.find((each) => each.id === id);
+  const place = recipient && institutionOf(recipient);
+  return { query, recipient, title: place ? t('link.moveTo', { place }) : t('link.move') };
+}
+
+export function MoveAction() {
+  const { recipient, title } = useOwnDestination();
+  return recipient ? (
+    <BigAction icon="wallet" label={title} onPress={() => router.push('/move')} />
+  ) : null;
+}
+
+export function OwnDestinationScreen() {
+  const { query, recipient, title } = useOwnDestination();
+  return recipient ? (
+    <Move recipient={recipient} title={title} />
+  ) : (
+    <MissingRecordScreen title={title} query={query} />
+  );
+}
+
+function Move({ recipient, title }: { recipient: Recipient; title: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const api = useApi();
+  const { amount, figures, live, field } = useAmount(recipient);
+  const [showsFigures, setShowsFigures] = useState(false);
+  const send = useSend(live, {
+    create: (id, quotes, confirmation) =>
+      Promise.all(
+        quotes.map((quote) => api.transfers.create.call({ id, quoteId: quote.id, confirmation })),
+      ),
+    onSent() {
+      toast(t('link.moved'));
+      router.dismissTo('/');
+    },
+  });
+
+  const { currency } = recipient;
+  const feeMinor = figures ? targetMinorFor(figures.feeCents, { currency, rate: figures.rate }) : 0;
+  const code = live.isCurrent && live.refusal?.code;
+  const isTooMuch = code === 'monthly_limit' || code === 'insufficient_balance';
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          {isTooMuch ? (
+            <Notice>{t('link.tooMuch')}</Notice>
+          ) : (
+            amount && <SendStatus live={live} send={send} />
+          )}
+          <Button
+            label={t('link.moveIt')}
+            disabled={!live.isCurrent || !live.payable || !send.settled}
+            busy={send.busy}
+            onPress={send.run}
+          />
+        </>
+      }
+    >
+      {send.foundAnother && <FoundSendNotice aboveNewSend />}
+      <AmountField
+        label={t('link.howMuch')}
+        currency={currency}
+        {...field(isDomestic(currency) ? 'sourceCents' : 'targetMinor')}
+      />
+      <CardList>
+        <RecipientRow recipient={recipient} />
+      </CardList>
+      <NameQuestion live={live} />
+      {figures && (
+        <>
+          <Card>
+            <Fact label={t('receive.fee')} value={format.money(feeMinor, currency)} />
+            <Fact
+              strong
+              label={t('link.uses')}
+              value={format.money(figures.targetMinor + feeMinor, currency)}
+            />
+          </Card>
+          {showsFigures ? (
+            <FiguresCard of={figures} />
+          ) : (
+            <Button kind="link" label={t('link.figures')} onPress={() => setShowsFigures(true)} />
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}

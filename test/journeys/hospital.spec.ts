@@ -1,0 +1,99 @@
+import { gcash, member, person } from '../support/callers';
+import { HOSPITAL, link } from '../support/deputies';
+import { pesos, setTerms } from '../support/invitations';
+import { operatorOf } from '../support/operator';
+import { expect, test } from './support/journey';
+import { phoneOf } from './support/phone';
+
+async function family(url) {
+  const maria = await person(url, { balanceCents: 4_000_00 });
+  const nanay = await member(url, maria, { simpleView: true });
+  await setTerms(maria, nanay, { monthlyLimit: pesos(5_000_00) });
+  return { maria, nanay };
+}
+
+test('the deputy covers a hospital bill, her medicine still passes, and the owner sees who did what', async ({
+  browser,
+  phone: marias,
+  secondPhone: nanays,
+  world,
+}) => {
+  const { maria, nanay } = await family(world.url);
+  const jose = await member(world.url, maria, { nickname: 'Jose', monthlyLimitCents: 2_000_00 });
+  const joses = phoneOf(await browser.newPage());
+
+  await test.step('Maria names Jose, and goes on shift', async () => {
+    await marias.openAs(maria, '/family');
+    for (const button of [/^Jose/, 'Limit and permissions']) await marias.tap(button);
+    await marias.control('switch', 'Deputy').click();
+    await marias.tap('Save');
+    await marias.type('PIN', maria.pin);
+    await marias.sees(/^Deputy · /);
+    await marias.page.goto('about:blank');
+  });
+
+  await Promise.all([nanays.openAs(nanay), joses.openAs(jose)]);
+  expect(await nanay.buyInPesos(80_000_00, HOSPITAL)).toMatchObject({ reason: 'limit' });
+  for (const name of ['Call Maria', 'Call Jose']) await expect(nanays.button(name)).toBeVisible();
+
+  await joses.tap('Cover the bill');
+  await joses.sees('once, up to $1,446.81');
+  await joses.type('PIN', jose.pin);
+  await nanays.sees('Jose is covering the ₱80,000.00 at Lipa Hospital');
+  expect(await nanay.buyInPesos(80_000_00, HOSPITAL)).toMatchObject({ approved: true });
+  expect(await nanay.buyInPesos(850_00, 'Town Pharmacy')).toMatchObject({ approved: true });
+  await nanays.sees(/^₱4,150$/);
+  await joses.page.close();
+
+  await marias.openAs(maria, '/notifications');
+  await marias.tap(/^Jose covered a bill of \$1,418\.44/);
+  await marias.sees(/^From Jose · .* · Paid$/);
+  await marias.sees('₱4,150.00');
+});
+
+test('she moves money to her GCash in pesos, and a month later her PIN lets her back in', async ({
+  page,
+  phone,
+  world,
+}) => {
+  const { maria, nanay } = await family(world.url);
+  await link(maria, nanay, (await maria.post('/v1/recipients', gcash)).id, true);
+  await phone.openAs(nanay);
+  await phone.tap('Move to my GCash');
+  await phone.type('How much (PHP)', '5,000');
+  await phone.sees('more than you can spend now');
+  await phone.type('How much (PHP)', '1,000');
+  await phone.sees('₱1,112.24');
+  await phone.tap('Move it');
+  await phone.doesNotSee('$');
+  await phone.type('PIN', nanay.pin);
+  await phone.sees(/^₱3,887$/);
+
+  await world.outside.clock.moveBy(40 * 86_400_000);
+  await page.reload();
+  await phone.sees('Welcome back');
+  await page.reload();
+  await phone.type('PIN', nanay.pin);
+  await phone.sees(/^₱5,000$/);
+});
+
+test('urgent help reaches the operators, and common questions open offline', async ({
+  context,
+  phone,
+  signedIn,
+  world,
+}) => {
+  await signedIn();
+  await phone.page.goto('/help');
+  await phone.tap(/^I need help now/);
+  await phone.type('Tell us more (optional)', 'I am at the hospital');
+  await phone.tap('Send to support');
+  await phone.sees('Our team has been alerted');
+  await phone.sees('+14155550100');
+  expect(await operatorOf(world).run('urgent-cases')).toContain('I am at the hospital');
+
+  await phone.tap('Back');
+  await context.setOffline(true);
+  await phone.tap('My card was declined');
+  await phone.sees('No money was taken');
+});
