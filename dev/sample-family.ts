@@ -54,8 +54,8 @@ export async function seedSampleFamily(databaseUrl: string): Promise<void> {
 async function addBankAndSavings(world: World): Promise<void> {
   const { token, pin, accountId } = await approvedPerson(world, { email: sampleEmails.maria });
   const api = world.apiFor(token);
-  const { id } = await api.banks.link({ ...mariasBank, accountId, confirmation: { pin } });
-  await api.banks.prove({ id, code: proofCodeOf(world.services, id) });
+  const bank = await api.banks.link({ ...mariasBank, accountId, confirmation: { pin } });
+  await api.banks.prove({ id: bank.id, code: proofCodeOf(world.services, bank.id) });
   await api.recipients.create(landlord);
 
   const goalOn = `${plusMonths(new Date().toISOString().slice(0, 7), 5)}-01`;

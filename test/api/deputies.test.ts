@@ -86,11 +86,9 @@ test('a cover is for one purchase, on that card, at that merchant, for at most 2
     await pay(nanay, 1_000_00, { merchant: 'Gadget Hut' }),
   ]).toEqual(['limit', 'limit', 'limit']);
 
-  expect((await atOnce(3, () => pay(nanay, 1_020_00))).toSorted()).toEqual([
-    'approved',
-    'limit',
-    'limit',
-  ]);
+  expect(
+    (await atOnce(3, () => pay(nanay, 1_020_00))).toSorted((a, b) => a.localeCompare(b)),
+  ).toEqual(['approved', 'limit', 'limit']);
   expect([await spent(nanay), await pay(nanay, 195_00)]).toEqual([5_00, 'approved']);
 });
 

@@ -97,6 +97,8 @@ async function greedyBody(fresh, { accountId, occurrenceId }) {
     monthlyLimit: null,
     canSend: true,
     visibility: 'everything',
+    isDeputy: true,
+    maySend: true,
     reason: 'Medicine',
     rail: 'sepa',
     topic: 'money',
@@ -136,7 +138,7 @@ test.each(['owner', 'member'])(
       const given = path.includes('{') ? unaddressed : body;
       for (const each of new Set(ids.map(pathWith))) {
         const reply = await (method === 'GET'
-          ? fresh.try(method, `${each}?currency=PHP`)
+          ? fresh.try(method, `${each}?currency=PHP&name=Nanay`)
           : fresh.try(method, each, given));
         replies.push({ name, guard, ...reply });
       }

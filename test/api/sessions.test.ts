@@ -20,6 +20,8 @@ test('only signing in, finishing a sign-out, the terms, bank lists and prices ar
   expect(open).toEqual([
     'POST /v1/sign-in/codes',
     'POST /v1/sessions',
+    'POST /v1/session-renewals/checks',
+    'POST /v1/session-renewals',
     'POST /v1/sign-outs',
     'GET /v1/terms',
     'GET /v1/institutions',

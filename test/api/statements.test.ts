@@ -32,14 +32,14 @@ test('the CSV has every movement between the opening and the closing balance', a
   expect(file).toMatchObject({ type: 'text/csv; charset=utf-8', name: 'statement-2027-03.csv' });
   // Excel reads the accents only after a byte order mark.
   expect(file.bytes.toString().split('\r\n')).toEqual([
-    '\uFEFFDate,Type,From or to,Member,Reference,Note,Original amount,Original currency,Rate,Amount,Balance',
-    '2027-03-01,Opening balance,,,,,,,,,0.00',
-    `2027-03-10,Received (ACH),Harbor Clinic,Maria Santos Reyes,${pay},Pay,,,,2000.00,2000.00`,
-    `2027-03-10,Received (SEPA),Jürgen Weiß,Maria Santos Reyes,${gift},,100.00,EUR,0.9259,108.00,2108.00`,
-    `2027-03-10,Fee (InstaPay),Niño Peña,Maria Santos Reyes,${fee},"Books, ""new""",,,,-1.99,2106.01`,
-    `2027-03-10,Sent (InstaPay),Niño Peña,Maria Santos Reyes,${send},"Books, ""new""",2820.00,PHP,56.4000,-50.00,2056.01`,
-    `2027-03-10,Purchase,Panadería Muñoz,Luzviminda Santos,${bread},,705.00,PHP,56.4000,-12.50,2043.51`,
-    '2027-03-10,Closing balance,,,,,,,,,2043.51',
+    "\uFEFFDate,Type,From or to,Member,Reference,Note,Original amount,Original currency,Rate,Amount,Balance,Your name for the payer,Sender's reference",
+    '2027-03-01,Opening balance,,,,,,,,,0.00,,',
+    `2027-03-10,Received (ACH),Harbor Clinic,Maria Santos Reyes,${pay},Pay,,,,2000.00,2000.00,,Pay`,
+    `2027-03-10,Received (SEPA),Jürgen Weiß,Maria Santos Reyes,${gift},,100.00,EUR,0.9259,108.00,2108.00,,`,
+    `2027-03-10,Fee (InstaPay),Niño Peña,Maria Santos Reyes,${fee},"Books, ""new""",,,,-1.99,2106.01,,`,
+    `2027-03-10,Sent (InstaPay),Niño Peña,Maria Santos Reyes,${send},"Books, ""new""",2820.00,PHP,56.4000,-50.00,2056.01,,`,
+    `2027-03-10,Purchase,Panadería Muñoz,Luzviminda Santos,${bread},,705.00,PHP,56.4000,-12.50,2043.51,,`,
+    '2027-03-10,Closing balance,,,,,,,,,2043.51,,',
     '',
   ]);
   expect(await maria.balance()).toBe(2_043_51);

@@ -57,7 +57,7 @@ const yearOf = ({ accountId }, year = 2027) => `/v1/accounts/${accountId}/years/
 const summary = await maria.get(yearOf(maria));
 
 const centsOf = (text) => Math.round(Number(text) * 100);
-const sumOf = (rows, column = 'Amount (USD)') =>
+const sumOf = (rows, column = 'Amount') =>
   rows.reduce((total, row) => total + centsOf(row[column]), 0);
 
 test('a year is summed by payer and by person, and a landlord is not a relative', () => {
@@ -82,9 +82,9 @@ test('it agrees with its twelve statements to the cent', async () => {
   for (const month of months) statements.push(rowsOf(await statementOf(url, maria, month, 'csv')));
   const lines = (isWanted) => statements.flat().filter(isWanted);
 
-  expect(
-    centsOf(statements[11].find(({ Type }) => Type === 'Closing balance')['Balance (USD)']),
-  ).toBe(summary.closingCents);
+  expect(centsOf(statements[11].find(({ Type }) => Type === 'Closing balance').Balance)).toBe(
+    summary.closingCents,
+  );
   expect(sumOf(lines(({ Type }) => Type.startsWith('Received')))).toBe(24_972_00);
   expect(sumOf(lines(({ Type }) => Type.startsWith('Reward')))).toBe(summary.rewardCents);
   expect(summary.rewardCents).toBeGreaterThan(100_00);
@@ -131,7 +131,7 @@ test("income has its value in the owner's home currency, only for days whose rat
   await world.advance(2 * 86_400);
   await lupe.receive({ rail: 'ach', amountMinor: 50_00, sender: 'Acme' });
   expect(rowsOf(await download(url, lupe, `${yearOf(lupe, 2028)}/income`))).toMatchObject([
-    { 'Amount (USD)': '100.00', 'Value in home currency': '1800.00', 'Home currency': 'MXN' },
-    { 'Amount (USD)': '50.00', 'Value in home currency': '' },
+    { Amount: '100.00', 'Value in home currency': '1800.00', 'Home currency': 'MXN' },
+    { Amount: '50.00', 'Value in home currency': '' },
   ]);
 });

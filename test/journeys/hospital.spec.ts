@@ -90,7 +90,7 @@ test('urgent help reaches the operators, and common questions open offline', asy
   await phone.tap('Send to support');
   await phone.sees('Our team has been alerted');
   await phone.sees('+14155550100');
-  expect(await operatorOf(world).run('urgent-cases')).toContain('I am at the hospital');
+  expect(await operatorOf(world).look('urgent-cases')).toContain('I am at the hospital');
 
   await phone.tap('Back');
   await context.setOffline(true);

@@ -9,7 +9,7 @@ export const contractRoutes = Object.values(contract)
     path: route.path,
     pathWith: (id) =>
       route.path
-        .replace('{period}', '2027')
+        .replace(/\{(period|year)\}/, '2027')
         .replace('{rail}', 'ach_wire')
         .replace(/\{\w+\}/g, id),
     guard: meta.guard,

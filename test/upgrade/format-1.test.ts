@@ -53,11 +53,17 @@ test.for(['maria', 'nanay', 'kuya', 'lito'])(
   },
 );
 
-test.for(['maria', 'lito'])("%s's statements are the same", async (name) => {
+test.for(['maria', 'lito'])("%s's statements are the same, with two more columns", async (name) => {
   const who = people[name];
   expect(Object.keys(who.statements)).toEqual(['2027-02', '2027-01']);
   for (const [month, before] of Object.entries(who.statements))
-    expect(rowsOf(await statementOf(url, who, month, 'csv'))).toEqual(rowsOf({ bytes: before }));
+    expect(rowsOf(await statementOf(url, who, month, 'csv'))).toEqual(
+      rowsOf({ bytes: before }).map((row) => ({
+        ...row,
+        'Your name for the payer': '',
+        "Sender's reference": row.Type.startsWith('Received') ? row.Note : '',
+      })),
+    );
 });
 
 test('purchases that changed keep their balances, and Activity now agrees with each statement', async () => {

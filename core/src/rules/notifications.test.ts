@@ -11,6 +11,7 @@ test.each([
       'credit_withdrawn',
       'deposit_held',
       'reward_paid',
+      'transfer_arrived',
     ],
   ],
   [
@@ -56,6 +57,9 @@ test.each([
       'balance_too_low',
       'member_not_verified',
       'former_member_left',
+      'bill_covered',
+      'cover_withdrawn',
+      'made_deputy',
       'shared_account_closed',
     ],
   ],

@@ -27,7 +27,8 @@ const badNumber = fc.oneof(
 export const wrongFor = (good) =>
   fc.oneof(
     nested,
-    fc.constantFrom('[]', '[null]', '[{"toString":1}]'),
+    // A list may be empty, as a plan's quotes are if it only saves.
+    fc.constantFrom(Array.isArray(good) ? '{}' : '[]', '[null]', '[{"toString":1}]'),
     ...Object.entries(ofType).flatMap(([type, values]) => (type === typeof good ? [] : [values])),
     { arbitrary: badNumber, weight: typeof good === 'number' ? 6 : 1 },
   );

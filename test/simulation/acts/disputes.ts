@@ -6,7 +6,7 @@ import { anyMember, apiOf } from './people';
 
 const DAY = 24 * HOUR;
 
-/** An account has one dispute at a time, of up to $500, so its credit comes as soon as it is filed. */
+/** The owner disputes one purchase at a time, of up to $500, so its credit comes as soon as it is filed. */
 export async function disputePurchase(run) {
   const member = anyMember(run);
   const { account } = member;
@@ -27,7 +27,7 @@ export async function disputePurchase(run) {
     .select('id')
     .where('partnerPurchaseId', '=', purchase.facts.purchaseId)
     .executeTakeFirstOrThrow();
-  const { cases } = await apiOf(run, member);
+  const { cases } = await apiOf(run, account.members[0]);
   purchase.caseId = (
     await cases.open({ accountId: account.id, transactionId, kind: 'not_mine' })
   ).id;

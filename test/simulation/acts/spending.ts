@@ -122,7 +122,7 @@ async function answerTo({ world }, request) {
   return answer?.partialCents ?? (answer?.approved ? 'approved' : String(answer?.reason));
 }
 
-export async function ask(run, purchase, { cover = undefined, ...asked }, operation) {
+export async function ask(run, purchase, { cover, ...asked }, operation) {
   const { chance } = run;
   const request = { ...purchase.facts, requestId: chance.uuid(), ...asked };
   const [asksAgain, answerLost] = [chance.percent(3), chance.percent(3)];

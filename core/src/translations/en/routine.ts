@@ -203,7 +203,7 @@ export const statement = {
   whereToAsk:
     'Questions or errors? Tap Report a problem in the app, write to {{supportEmail}}, or call {{supportPhone}}.',
   atRate: '{{amount}} at {{rate}}',
-  toEachRelative: 'What went to each relative',
+  toEachPerson: 'What went to each person',
   types: {
     card: 'Purchase',
     send: 'Sent',

@@ -203,7 +203,7 @@ export const statement = {
   whereToAsk:
     '¿Preguntas o errores? Toca Reportar un problema en la app, escribe a {{supportEmail}} o llama al {{supportPhone}}.',
   atRate: '{{amount}} a {{rate}}',
-  toEachRelative: 'Lo que recibió cada familiar',
+  toEachPerson: 'Lo que recibió cada persona',
   types: {
     card: 'Compra',
     send: 'Enviado',

@@ -208,7 +208,7 @@ export const statement = {
   whereToAsk:
     'May tanong o mali? I-tap ang I-report ang problema sa app, mag-email sa {{supportEmail}}, o tumawag sa {{supportPhone}}.',
   atRate: '{{amount}} sa palitang {{rate}}',
-  toEachRelative: 'Napunta sa bawat kapamilya',
+  toEachPerson: 'Ang napunta sa bawat tao',
   types: {
     card: 'Binili',
     send: 'Ipinadala',

@@ -14,6 +14,9 @@ import { useConfirm } from '../confirmation/confirmation';
 import { FailureNotice, WriteToggle } from '../connection/notices';
 import { useRecipients } from '../recipients/use-recipients';
 
+const describe = (recipient: Recipient) =>
+  [displayName(recipient), institutionOf(recipient)].filter(Boolean).join(' · ');
+
 /** Lets the owner say which of their recipients a member is. Each change is saved at once. */
 export function LinkFields({
   member: { id, name, linkedRecipientId },
@@ -27,8 +30,6 @@ export function LinkFields({
   const confirm = useConfirm();
   const recipients = useRecipients().data?.items ?? [];
   const linked = recipients.find((each) => each.id === linkedRecipientId);
-  const describe = (recipient: Recipient) =>
-    [displayName(recipient), institutionOf(recipient)].filter(Boolean).join(' · ');
 
   const saveLink = (recipient: Recipient, maySend: boolean) =>
     confirm(

@@ -78,7 +78,7 @@ export async function* statementCsv(statement: Statement, words: Words) {
   if (!statement.isYear) return;
   yield csv(
     statement.relatives.map(({ name, cardCents, transferCents }) => ({
-      type: t('statement.toEachRelative'),
+      type: t('statement.toEachPerson'),
       counterparty: name || t('activity.formerMember'),
       byCard: figure(cardCents),
       byTransfer: figure(transferCents),

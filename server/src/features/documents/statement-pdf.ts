@@ -101,7 +101,7 @@ export async function* statementPdf(
     if (index === 0 || !pdf.hasRoomFor(relativeColumns, cells)) {
       turnPage();
       pdf.skip();
-      pdf.write('heading', t('statement.toEachRelative'));
+      pdf.write('heading', t('statement.toEachPerson'));
       headings(relativeColumns, [
         '',
         t('statement.columns.byCard'),

@@ -39,11 +39,11 @@ export async function reportToOwner(
 }
 
 const forDeputiesToo = new Set<NoticeKind>(['more_asked', 'limit_reached', 'balance_too_low']);
+const sharedOf = ({ notices = [] }: Change) =>
+  notices.filter(({ kind }) => forDeputiesToo.has(kind));
 
 /** Copies the owner's notifications about members' requests and declines to the account's deputies. */
 export async function copiedToDeputies(tx: Tx | Execute, changes: Change[]): Promise<Change[]> {
-  const sharedOf = ({ notices = [] }: Change) =>
-    notices.filter(({ kind }) => forDeputiesToo.has(kind));
   const accountIds = changes
     .filter((change) => sharedOf(change).length > 0)
     .map(({ accountId }) => accountId);
