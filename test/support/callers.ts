@@ -10,7 +10,7 @@ export const gcash = {
 };
 
 const bodyOf = async (response) =>
-  response.headers.get('content-type') === 'application/pdf'
+  /pdf|csv/.test(response.headers.get('content-type'))
     ? { bytes: await response.arrayBuffer() }
     : response.json();
 

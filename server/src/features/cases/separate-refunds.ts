@@ -22,7 +22,7 @@ export async function withSeparateRefund(
     .where('cardId', '=', dispute.cardId)
     .where(
       sql<boolean>`refund.type = 'reversal' and refund.occurred_at >= charge.occurred_at
-        and refund.counterparty = charge.counterparty and held_cents + cleared_cents = 0
+        and refund.counterparty = charge.counterparty and held_cents + cleared_cents = 0 and refunded_cents > 0
         and (refund.amount_cents = ${cents} or refund.original_minor = charge.original_minor)
         and not exists (select from disputes where refund_id = partner_purchase_id)`,
     )
