@@ -6,6 +6,8 @@ alter table memberships
   add frozen_by_deputy boolean not null default false,
   -- The owner's recipient who is this same person.
   add linked_recipient_id uuid references recipients,
+  -- The spellings of that recipient's name. Under any other name, the recipient is someone else.
+  add linked_names text[] not null default '{}',
   -- The member's own copy of that recipient, and the revision of the destination that was copied.
   add own_recipient_id uuid references recipients,
   add linked_revision integer;
@@ -43,3 +45,5 @@ alter table purchases add covered_cents bigint not null default 0;
 
 -- An expired session that knows the PIN is kept, so that the PIN can renew it.
 create index on sessions (expires_at) where not knows_pin or push_token is not null;
+
+create index on memberships (linked_recipient_id) where linked_recipient_id is not null;

@@ -118,7 +118,7 @@ test('neither the owner nor someone without a limit asks for more', async () => 
   expect(tally([await ask(maria), await ask(nanay)])).toEqual({ not_allowed: 2 });
 });
 
-test('what was added, and what was not answered, end with the month', async () => {
+test('what was added ends with the month, and an unanswered decline two days later at most', async () => {
   await goTo('2027-03-31T15:00:00Z');
   const { maria, nanay } = await family();
   await ask(nanay);
@@ -128,6 +128,8 @@ test('what was added, and what was not answered, end with the month', async () =
   expect(unanswered.amountCents).toBe(10_00);
 
   await goTo('2027-03-31T16:00:00Z');
+  expect(await maria.limitRequests()).toMatchObject([{ amountCents: 60_00 }]);
+  await goTo('2027-04-02T15:00:00Z');
   expect(await maria.limitRequests()).toEqual([]);
   expect(outcome(await grant(maria, unanswered))).toBe('request_answered');
   expect((await nanay.spending()).limitCents).toBe(200_00);

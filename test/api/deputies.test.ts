@@ -4,8 +4,9 @@ import { activePlastic } from '../support/cards';
 import { cover, declinedBill, HOSPITAL, makeDeputy } from '../support/deputies';
 import { dollars, narrowTerms, setTerms } from '../support/invitations';
 import { atOnce, outcome, tally, verdict } from '../support/outcomes';
+import { authorizationRequest, postAuthorization } from '../support/partners';
 
-const { world, person, member } = await startApi();
+const { world, url, person, member, goTo } = await startApi();
 
 /** Maria has $5,000. Nanay may spend $200 a month, and Jose, the deputy, $2,000. */
 async function family() {
@@ -179,4 +180,55 @@ test('a member is given the phone numbers of the owner and the deputy, and no ot
     Jose: expect.stringMatching(/^\+\d+$/),
     Nanay: null,
   });
+});
+
+test("giving extra under a request's id does not make answering that request free", async () => {
+  const { maria, nanay, jose } = await family();
+  const { id } = await declinedBill(maria, nanay, 1_200_00);
+  await maria.confirm(`/v1/members/${nanay.memberId}/extras`, { ...dollars(1), extraId: id });
+
+  await jose.confirm(`/v1/limit-requests/${id}/grant`, { amountCents: 1_000_00 });
+  expect(await spent(jose)).toBe(1_000_00);
+});
+
+test('the unused part of a cover goes back to the deputy, and pays for no later increase', async () => {
+  const { maria, nanay, jose } = await family();
+  await cover(jose, await declinedBill(maria, nanay, 1_000_00));
+  const bill = await nanay.buy(300_00, { merchant: HOSPITAL });
+
+  const increase = async () =>
+    await postAuthorization(
+      url,
+      authorizationRequest(nanay, 200_00, { purchaseId: bill.purchaseId, merchant: HOSPITAL }),
+    );
+  expect([verdict(await increase()), verdict(await increase())]).toEqual(['approved', 'limit']);
+  expect([await spent(jose), await spent(nanay)]).toEqual([300_00, 200_00]);
+});
+
+test("medicine from the hospital's own pharmacy does not use up the cover", async () => {
+  const { maria, nanay, jose } = await family();
+  await cover(jose, await declinedBill(maria, nanay, 1_000_00));
+
+  expect([await pay(nanay, 15_07), await pay(nanay, 1_000_00)]).toEqual(['approved', 'approved']);
+  expect([await spent(jose), await spent(nanay)]).toEqual([1_000_00, 15_07]);
+});
+
+test("a deputy's cover does not replace the owner's", async () => {
+  const { maria, nanay, jose } = await family();
+  await cover(maria, await declinedBill(maria, nanay, 1_000_00));
+  const second = await declinedBill(maria, nanay, 1_500_00);
+  await cover(jose, second);
+  await jose.delete(`/v1/covers/${second.id}`);
+
+  expect(await pay(nanay, 1_000_00)).toBe('approved');
+});
+
+test('a bill that is declined just before the month ends can be covered just after', async () => {
+  await goTo('2027-08-31T23:00:00+08:00');
+  const { maria, nanay, jose } = await family();
+  await declinedBill(maria, nanay, 1_000_00);
+  await goTo('2027-09-01T01:00:00+08:00');
+
+  expect(outcome(await cover(jose, (await jose.limitRequests())[0]))).toBe('ok');
+  expect(await pay(nanay, 1_000_00)).toBe('approved');
 });

@@ -93,16 +93,6 @@ test('a refund that names no purchase replaces the credit', async () => {
   expect(await maria.balance()).toBe(100_00);
 });
 
-test('a released hold for the same amount is not taken for a refund', async () => {
-  const maria = await person({ balanceCents: 100_00 });
-  const { read } = await dispute(maria, 30_00);
-  await maria.changePurchase(await maria.buy(30_00, { merchant: 'Gadget Hut' }), 'expire');
-  await world.advance(DAY);
-
-  expect(await read()).toMatchObject({ state: 'filed', creditedCents: 30_00 });
-  expect(await maria.balance()).toBe(100_00);
-});
-
 test('a refund that came before the report, at another rate, leaves nothing to credit', async () => {
   const maria = await person({ balanceCents: 100_00 });
   const till = { merchant: 'Gadget Hut', currency: 'PHP', merchantMinor: 1_692_00 };
@@ -159,4 +149,14 @@ test("a member's own claim frees her limit only after ten business days, and bot
       ),
     ),
   ).toEqual(['₱2,820.00 is back while we look into it', '$50.00 is back while we look into it']);
+});
+
+test('a released hold for the same amount is not taken for a refund', async () => {
+  const maria = await person({ balanceCents: 100_00 });
+  const { read } = await dispute(maria, 30_00);
+  await maria.changePurchase(await maria.buy(30_00, { merchant: 'Gadget Hut' }), 'expire');
+  await world.advance(DAY);
+
+  expect(await read()).toMatchObject({ state: 'filed', creditedCents: 30_00 });
+  expect(await maria.balance()).toBe(100_00);
 });

@@ -89,3 +89,34 @@ test('a recipient is one person', async () => {
   const { maria, recipient } = await linked();
   expect(outcome(await link(maria, await member(maria), recipient.id))).toBe('recipient_linked');
 });
+
+test("correcting the recipient's name keeps her history, and editing it into someone else adds nothing to it", async () => {
+  const { maria, nanay, recipient } = await linked();
+  const edit = (fields) =>
+    maria.put(`/v1/recipients/${recipient.id}`, {
+      ...gcash,
+      ...fields,
+      confirmation: { pin: maria.pin },
+    });
+  await maria.send({ sourceCents: 100_00 }, recipient);
+  await maria.send({ sourceCents: 12_00 }, await edit({ name: 'Luz Cruz Santos' }));
+  await maria.send(
+    { sourceCents: 70_00 },
+    await edit({ name: 'Pedro Reyes', mobile: '0917 555 9876' }),
+  );
+  await world.advance(20);
+
+  expect(await movements(maria, `?userId=${nanay.userId}&type=send`)).toEqual([
+    ['send', -12_00],
+    ['send', -100_00],
+  ]);
+  const { relatives } = await maria.get(`/v1/accounts/${maria.accountId}/overview`);
+  expect(relatives.map(({ transferCents }) => transferCents)).toEqual([112_00, 70_00]);
+  expect((await nanay.noticeKinds()).filter((kind) => kind === 'transfer_arrived')).toHaveLength(2);
+  expect(
+    (await maria.members()).map(({ linkedRecipientId, phone }) => [linkedRecipientId, phone]),
+  ).toEqual([
+    [null, null],
+    [null, null],
+  ]);
+});

@@ -63,9 +63,9 @@ test("support's credit for a member's purchase names it, frees her limit and lea
   });
   expect(original.undone).toEqual({ how: 'refunded', cents: 117_20 });
   expect((await maria.noticeKinds())[0]).toBe('credit_given');
-  expect(await textOf(statementOf(url, maria, '2027'))).not.toContain('each relative');
+  expect(await textOf(statementOf(url, maria, '2027'))).not.toContain('each person');
   expect(verdict(await nanay.buy(200_00))).toBe('approved');
-  expect(await textOf(statementOf(url, maria, '2027'))).toContain('each relative');
+  expect(await textOf(statementOf(url, maria, '2027'))).toContain('each person');
 });
 
 test('the first page says when an older row has changed', async () => {

@@ -87,7 +87,7 @@ test('over a thousand lines of one instant each come once, under headings on eve
   for (const page of pages) expect(page).toContain('Date From or to Amount Balance');
 });
 
-test('the year adds what went to each relative, less fees and what came back', async () => {
+test('the year adds what went to each person, less fees and what came back', async () => {
   await goTo('2027-11-30T20:00:00Z');
   const maria = await person({ balanceCents: 1_000_00 });
   const nanay = await member(maria);

@@ -88,6 +88,12 @@ test('it agrees with its twelve statements to the cent', async () => {
   expect(sumOf(lines(({ Type }) => Type.startsWith('Received')))).toBe(24_972_00);
   expect(sumOf(lines(({ Type }) => Type.startsWith('Reward')))).toBe(summary.rewardCents);
   expect(summary.rewardCents).toBeGreaterThan(100_00);
+  const totalOf = (type) => sumOf(lines(({ Type }) => Type.startsWith(type)));
+  // A send of $55 was cancelled, with its fee, and support paid back another of $30.
+  expect(-totalOf('Fee') - 1_99).toBe(summary.feeCents);
+  expect(-totalOf('Sent') - totalOf('Purchase') - 85_00).toBe(
+    summary.relatives[0].cents + summary.others[0].cents + summary.ownCardCents,
+  );
   const income = rowsOf(await download(url, maria, `${yearOf(maria)}/income`));
   expect(sumOf(income)).toBe(24_972_00 + summary.rewardCents);
 });

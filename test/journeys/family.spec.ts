@@ -40,8 +40,7 @@ test('from an invitation, through a decline and its rescue, to an approved purch
   await nanay.control('checkbox', 'I accept the Cardholder Agreement.').click();
   await nanay.tap('Order card');
   await nanay.type('PIN', '739154');
-  await maria.sees(/^₱2,820\.00 left/);
-  await expect(maria.button(/^Nanay.*Card active/)).toBeVisible();
+  await expect(maria.button(/^Nanay.* ₱2,820\.00 left of ₱2,820\.00$/)).toBeVisible();
   await nanay.isAccessible();
   await nanay.tap('Back to Home');
   await nanay.sees(/^₱2,820$/);
@@ -116,13 +115,14 @@ test.describe('with a member', () => {
     await expect(nanay.control('switch', 'Freeze card')).toBeDisabled();
 
     await nanay.tab('Home');
+    await maria.tap('Limit and permissions');
     await maria.pick('What they see', 'Only their allowance and activity');
     await maria.isAccessible();
     await maria.tap('Save');
     await nanay.doesNotSee('Family balance');
 
     await nanay.tap('Ask for more');
-    await maria.tap(/^Nanay/);
+    await maria.tap('Limit and permissions');
     await maria.tap('Remove from account');
     await maria.tap('Remove from account');
     await maria.type('PIN', owner.pin);

@@ -136,6 +136,7 @@ test('a whole chat message fills the form, from the clipboard or in a field', as
   await page.evaluate(() => navigator.clipboard.writeText('Mi CLABE es 012180000000048213'));
   await phone.tap('Paste their message');
   await expect(phone.button('Send to: Mexico')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => localStorage.cache)).toContain('012180000000048213');
   await page.reload();
   await expect(phone.field('CLABE')).toHaveValue('012180000000048213');
 });

@@ -33,6 +33,7 @@ test('an expired session returns to Sign in, and a known address goes on to Home
   await phone.sees('Recent activity');
   await world.advance(31 * 86_400);
   await phone.page.reload();
+  await phone.tap('Sign in by email instead');
   await phone.sees('Your session has ended.');
 
   await signInByCode({ phone, outside }, maria.email.toUpperCase());

@@ -55,3 +55,11 @@ export const COVER_HOURS = 48;
 
 /** A bill is covered with 2% to spare, because the exchange rate can move before it is paid. */
 export const coverCentsFor = (billCents: number) => billCents + shareRoundedUp(billCents, 50);
+
+/** Whether a purchase at a cover's merchant uses it up. A small one that fits in the member's limit does not. */
+export const usesCover = ({
+  amountCents,
+  leftCents,
+  maxCents,
+}: Record<'amountCents' | 'leftCents' | 'maxCents', number>) =>
+  amountCents <= maxCents && (amountCents > Math.max(leftCents, 0) || amountCents * 2 > maxCents);

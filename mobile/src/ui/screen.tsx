@@ -4,7 +4,6 @@ import { useSetAtom } from 'jotai';
 import { use, useCallback, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
 import { AddError, useRevealErrors } from './reveal-errors';
 import { MaxTextScale, Title } from './text';
@@ -52,12 +51,13 @@ export const TabScreen = (frame: FrameProps) => <Frame {...frame} aboveTabs />;
 
 export function TabTitle({ children, actions }: { children: string; actions?: ReactNode }) {
   const { top } = useSafeAreaInsets();
+  const styles = useStyles();
   return (
-    <View style={[useStyles().tabTitle, { marginTop: top + space.gutter }]}>
-      <Column fill>
+    <View style={[styles.tabTitle, { marginTop: top + space.gutter }]}>
+      <View style={styles.tabTitleText}>
         <Title>{children}</Title>
-      </Column>
-      {actions}
+      </View>
+      <View style={styles.tabActions}>{actions}</View>
     </View>
   );
 }
@@ -153,9 +153,12 @@ const useStyles = themedStyles((colours) => ({
     paddingTop: space.close,
     paddingBottom: space.base,
   },
+  tabTitleText: { flexGrow: 1, flexShrink: 1 },
+  tabActions: { flexDirection: 'row', alignItems: 'center', marginStart: 'auto' },
   tabTitle: {
     minHeight: size.touch,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingHorizontal: space.gutter,
   },

@@ -39,7 +39,7 @@ export function layoutFaults() {
   const texts = document.createTreeWalker(front, NodeFilter.SHOW_TEXT);
   for (let node = texts.nextNode(); node; node = texts.nextNode()) {
     if (!node.parentElement.checkVisibility({ visibilityProperty: true })) continue;
-    for (const { 0: word, index } of node.textContent.matchAll(/[^\s-]+/g)) {
+    for (const { 0: word, index } of node.textContent.matchAll(/\S*@\S*|[^\s-]+/g)) {
       const lines = linesOf(node, index, index + word.length);
       if (lines.length > 1 && !UNBREAKABLE.test(word)) faults.add(`split: ${word}`);
       for (const line of lines) {

@@ -37,7 +37,7 @@ export const history = {
     await phone.sees('Nothing matches');
     await look('nothing found');
 
-    await visit('/statements', 'With what went to each relative');
+    await visit('/statements', 'With what went to each person');
     await visit('/rewards', 'Month by month');
     await visit('/notifications', 'You received');
     await visit('/receive', 'Routing number');

@@ -29,7 +29,7 @@ export const month = {
     await outside.post('/dev/rates', { currency: 'PHP', rate: '58.25' });
     await visit('/notifications', 'A dollar now buys ₱58.25');
     await phone.tap(/A dollar now buys/);
-    await phone.sees('A dollar buys this much now');
+    await phone.sees('A dollar already buys this or more');
     await phone.sees('Lowest');
     await look('rates');
   },

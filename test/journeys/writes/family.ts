@@ -140,6 +140,7 @@ export const familyWrites = {
   },
   'POST /v1/members/{id}/extras': {
     ...onHerForm,
+    at: ({ nanay }) => `/members/${nanay.memberId}`,
     act: steps('Give extra', type('Extra for Nanay (PHP)', '1,128'), 'Continue', pin),
     effect: herLimit,
     changes: [200_00, 220_00],

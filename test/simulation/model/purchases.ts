@@ -29,6 +29,9 @@ export function authorize(purchase, request, now) {
   const isPartial = amountCents < request.amountCents;
   if (isPartial && (isCash || !request.acceptsPartial || amountCents <= 0))
     return request.amountCents > room ? 'limit' : 'balance';
+  // A cover pays for no later increase.
+  if (purchase.cover)
+    purchase.cover.maxCents = Math.min(purchase.cover.maxCents, Math.max(purchase.chargedCents, 0));
   purchase.cover ??= cover;
   purchase.approvals.push({ ...request, amountCents });
   recharge(purchase, now);

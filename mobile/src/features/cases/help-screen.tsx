@@ -7,6 +7,7 @@ import { CardList } from '../../ui/layout';
 import { LinkRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Caption, Heading } from '../../ui/text';
+import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
 import { useMembership } from '../membership/use-account';
 import { useTerms } from '../membership/use-terms';
@@ -49,6 +50,7 @@ export function HelpScreen() {
         </>
       ) : null}
       <CommonQuestions />
+      {cases.error && <Loaded query={cases} />}
       {terms && <Caption selectable>{t('help.reachUs', { ...terms })}</Caption>}
     </Screen>
   );

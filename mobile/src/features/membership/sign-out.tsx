@@ -26,7 +26,8 @@ export function useSignOut(onSignedOut?: () => unknown) {
     api.signIn.signOut
       .call()
       .catch(tellLater)
-      .finally(() => session.end('signed_out'))
+      // The socket can close before the reply comes, which looks like an expiry.
+      .finally(() => Promise.all([session.end('signed_out'), session.forgetEndedToken()]))
       .then(onSignedOut),
   );
 }

@@ -9,15 +9,17 @@ import { endedTokenAtom } from '../../api/session';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { DigitsField } from '../../ui/digits-field';
+import { Skeleton } from '../../ui/placeholders';
 import { TabScreen, TabTitle } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { WelcomeScreen } from './welcome-screen';
 
 /** Asks only for the PIN if that can renew this device's last session. */
 export function SignInScreen() {
+  const { t } = useTranslation();
   const { api, session } = useClient();
   const token = useAtomValue(endedTokenAtom);
-  const { data } = useQuery(
+  const { data, isLoading } = useQuery(
     api.signIn.checkRenewal.queryOptions({
       input: token ? { token } : skipToken,
 
@@ -28,6 +30,12 @@ export function SignInScreen() {
   useEffect(() => {
     if (isRenewable === false) void session.forgetEndedToken();
   }, [isRenewable, session]);
+  if (isLoading)
+    return (
+      <TabScreen top={<TabTitle>{t('appName')}</TabTitle>}>
+        <Skeleton />
+      </TabScreen>
+    );
   return token && isRenewable ? <RenewSession token={token} /> : <WelcomeScreen />;
 }
 

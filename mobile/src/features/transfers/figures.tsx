@@ -1,5 +1,7 @@
 import { isDomestic, totalCentsOf, type Figures, type PayoutCurrency } from '@family/core';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
 import { Card, Divider } from '../../ui/layout';
@@ -50,4 +52,15 @@ function RateFact({ of: { rate, targetCurrency } }: FiguresProps) {
     currency: targetCurrency,
   });
   return <Fact label={t('send.figures.rate')} value={value} />;
+}
+
+/** For the simple view, which shows dollars only if the person asks. */
+export function FiguresOnRequest(props: ComponentProps<typeof FiguresCard>) {
+  const { t } = useTranslation();
+  const [isShown, setShown] = useState(false);
+  return isShown ? (
+    <FiguresCard {...props} />
+  ) : (
+    <Button kind="link" label={t('link.figures')} onPress={() => setShown(true)} />
+  );
 }

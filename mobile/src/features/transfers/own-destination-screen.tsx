@@ -1,7 +1,12 @@
-import { institutionOf, isDomestic, targetMinorFor, type Recipient } from '@family/core';
+import {
+  institutionOf,
+  isDomestic,
+  targetMinorFor,
+  typedAmountOf,
+  type Recipient,
+} from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { BigAction } from '../../ui/action-tiles';
@@ -17,9 +22,11 @@ import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { useAccount } from '../membership/use-account';
 import { RecipientRow } from '../recipients/recipient-row';
 import { FoundSendNotice } from './earlier-send';
-import { FiguresCard } from './figures';
+import { FiguresOnRequest } from './figures';
 import { NameQuestion } from './name-question';
-import { SendStatus } from './review';
+import { Arrival } from './quote-status';
+import { QuoteWarnings } from './quote-summary';
+import { ChangeNotice, SendersRights, SendStatus } from './review';
 import { useAmount } from './use-amount';
 import { useSend } from './use-send';
 
@@ -54,7 +61,7 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
   const format = useFormat();
   const api = useApi();
   const { amount, figures, live, field } = useAmount(recipient);
-  const [showsFigures, setShowsFigures] = useState(false);
+  const [quote] = live.quotes;
   const send = useSend(live, {
     create: (id, quotes, confirmation) =>
       Promise.all(
@@ -76,6 +83,9 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
       title={title}
       footer={
         <>
+          {quote && (
+            <ChangeNotice key={JSON.stringify(typedAmountOf(quote))} quotes={live.quotes} />
+          )}
           {isTooMuch ? (
             <Notice>{t('link.tooMuch')}</Notice>
           ) : (
@@ -100,6 +110,8 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
         <RecipientRow recipient={recipient} />
       </CardList>
       <NameQuestion live={live} />
+      {/* The owner chose this destination, so she has nobody to check it with. */}
+      {quote && <QuoteWarnings quote={{ ...quote, purpose: 'self' }} />}
       {figures && (
         <>
           <Card>
@@ -110,11 +122,9 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
               value={format.money(figures.targetMinor + feeMinor, currency)}
             />
           </Card>
-          {showsFigures ? (
-            <FiguresCard of={figures} />
-          ) : (
-            <Button kind="link" label={t('link.figures')} onPress={() => setShowsFigures(true)} />
-          )}
+          {quote && <Arrival rail={quote.rail} />}
+          <FiguresOnRequest of={figures} />
+          <SendersRights quotes={live.quotes} />
         </>
       )}
     </Screen>

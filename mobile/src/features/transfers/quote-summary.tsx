@@ -25,14 +25,7 @@ export function QuoteSummary({ quote, showsMessage }: { quote: Quote; showsMessa
   const { recipient } = quote;
   const name = displayName(recipient);
   const isOwn = quote.purpose === 'self';
-  // There is nobody to check one's own number with, and a wallet has a stronger warning of its own.
-  const warnings = quote.warnings.filter(
-    (warning) => warning !== 'first_send' || !(isOwn || recipient.network),
-  );
-  const correct = {
-    label: t('recipients.correct'),
-    onPress: () => router.push(`/recipients/${quote.recipientId}`),
-  };
+
   return (
     <Column>
       <Column centred gap="hair">
@@ -43,19 +36,7 @@ export function QuoteSummary({ quote, showsMessage }: { quote: Quote; showsMessa
         {!isLargeClosingPayout(quote) && <Arrival rail={quote.rail} />}
       </Column>
       {isLargeClosingPayout(quote) && <Notice icon="clock">{t('leaving.waits')}</Notice>}
-      {warnings.map((warning) => (
-        <Notice key={warning} action={warning === 'failed_before' ? correct : undefined}>
-          {t(`send.warnings.${warning}`, {
-            device: quote.addedOnDevice ?? t('security.unnamedDevice'),
-          })}
-        </Notice>
-      ))}
-      <DestinationWarning about={recipient} />
-      {recipient.network && (
-        <Notice icon="alert">
-          {t('send.cannotBeUndone', { network: institutionOf(recipient) ?? '' })}
-        </Notice>
-      )}
+      <QuoteWarnings quote={quote} />
       <CardList>
         <LargeFact
           label={t('recipients.name')}
@@ -75,6 +56,36 @@ export function QuoteSummary({ quote, showsMessage }: { quote: Quote; showsMessa
       </CardList>
       <FiguresCard of={quote} />
     </Column>
+  );
+}
+
+export function QuoteWarnings({ quote }: { quote: Quote }) {
+  const { t } = useTranslation();
+  const { recipient } = quote;
+  // There is nobody to check one's own number with, and a wallet has a stronger warning of its own.
+  const warnings = quote.warnings.filter(
+    (warning) => warning !== 'first_send' || !(quote.purpose === 'self' || recipient.network),
+  );
+  const correct = {
+    label: t('recipients.correct'),
+    onPress: () => router.push(`/recipients/${quote.recipientId}`),
+  };
+  return (
+    <>
+      {warnings.map((warning) => (
+        <Notice key={warning} action={warning === 'failed_before' ? correct : undefined}>
+          {t(`send.warnings.${warning}`, {
+            device: quote.addedOnDevice ?? t('security.unnamedDevice'),
+          })}
+        </Notice>
+      ))}
+      <DestinationWarning about={recipient} />
+      {recipient.network && (
+        <Notice icon="alert">
+          {t('send.cannotBeUndone', { network: institutionOf(recipient) ?? '' })}
+        </Notice>
+      )}
+    </>
   );
 }
 

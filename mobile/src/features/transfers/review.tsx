@@ -76,12 +76,19 @@ export function Review({
       ))}
       <Countdown live={live} />
       {children}
-      <Caption>
-        {quotes.every(({ targetCurrency }) => fixedRateOf(targetCurrency))
-          ? t('send.checkNumber')
-          : [t('send.rights'), t('send.mayGetLess')].join(' ')}
-      </Caption>
+      <SendersRights quotes={quotes} />
     </Screen>
+  );
+}
+
+export function SendersRights({ quotes }: { quotes: Quote[] }) {
+  const { t } = useTranslation();
+  return (
+    <Caption>
+      {quotes.every(({ targetCurrency }) => fixedRateOf(targetCurrency))
+        ? t('send.checkNumber')
+        : [t('send.rights'), t('send.mayGetLess')].join(' ')}
+    </Caption>
   );
 }
 
@@ -114,7 +121,7 @@ export function SendStatus({
 }
 
 /** Warns when renewed quotes differ from the ones that the person first saw on this screen. */
-function ChangeNotice({ quotes }: { quotes: Quote[] }) {
+export function ChangeNotice({ quotes }: { quotes: Quote[] }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [first] = useState(quotes);

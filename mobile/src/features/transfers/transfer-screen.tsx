@@ -33,7 +33,7 @@ import { ReportProblem, SupportNotice } from '../cases/support-links';
 import { Loaded } from '../connection/loaded';
 import { useOwnCurrency } from '../membership/use-own-currency';
 import { ChallengeForm } from '../partner-codes/challenge-form';
-import { FiguresCard } from './figures';
+import { FiguresCard, FiguresOnRequest } from './figures';
 import { Arrival } from './quote-status';
 import { TrackingLink } from './tracking-link';
 import { TransferActions } from './transfer-actions';
@@ -138,7 +138,7 @@ function Detail({ transfer }: { transfer: Transfer }) {
       )}
       <Timeline steps={steps} />
       {isSender && <TrackingLink transfer={transfer} />}
-      {!useOwnCurrency() && <FiguresCard of={transfer} />}
+      {useOwnCurrency() ? <FiguresOnRequest of={transfer} /> : <FiguresCard of={transfer} />}
       <Card>
         <Fact label={t('transfer.recipient')} value={recipient.name} />
         {describeDestination(t, recipient).map((line) => (

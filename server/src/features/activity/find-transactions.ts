@@ -46,13 +46,13 @@ export function newestIds(
   query: TransactionQuery & {
     readerId: string;
     meaningsOf: MeaningFinder;
-    /** With `userId`: the rows with this tag count as that member's too. */
-    sentTag?: string;
+    /** With `userId`: the rows with any of these tags count as that member's too. */
+    sentTags?: string[];
     conditions: RawBuilder<boolean>[];
   },
   count: number,
 ) {
-  const { id, userId, sentTag, type, search } = query;
+  const { id, userId, sentTags, type, search } = query;
   const rows = query.conditions.reduce(
     (some, condition) => some.where(condition),
     rowsWithin(db, query),
@@ -63,8 +63,8 @@ export function newestIds(
     ? sql`select ${userId}::uuid`
     : sql`select distinct user_id from memberships where account_id = ${id}`;
   const types = sql`${type ? [type] : transactionTypes}::transaction_type[]`;
-  const sentLabels = sql`select label as wanted from labels where account_id = ${id} and tags @> ${[sentTag]}`;
-  const orSentToThem = sentTag ? sql`or label = any(array(${sentLabels}))` : sql``;
+  const sentLabels = sql`select label as wanted from labels where account_id = ${id} and tags && ${sentTags}`;
+  const orSentToThem = sentTags ? sql`or label = any(array(${sentLabels}))` : sql``;
   const filtered = sql<boolean>`(${userId ?? null}::uuid is null or user_id = ${userId ?? null} ${orSentToThem})
     and type = any(${types})`;
 
@@ -76,7 +76,7 @@ export function newestIds(
           rows.where(sql<boolean>`user_id = person and type = kind`),
           count,
         ),
-        ...(sentTag
+        ...(sentTags
           ? [
               scanEachKey(
                 sql`${sentLabels} and type = any(${types})`,

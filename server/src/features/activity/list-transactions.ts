@@ -7,7 +7,7 @@ import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
 import { memberName } from '../membership/members';
 import { newestIds } from './find-transactions';
-import { readMeanings, tagOfLinkedRecipient } from './search-tags';
+import { readMeanings, tagsOfLinkedRecipient } from './search-tags';
 import { isInCategory, isInFlow, spellingsOf, wentTo } from './totals';
 import { showTransaction, transactionRows } from './transaction-rows';
 
@@ -22,14 +22,14 @@ export async function listTransactions({ db }: Services, actor: Actor, query: Tr
   const meaningsOf = query.search
     ? await readMeanings(db, member)
     : () => ({ tags: [], senders: [] });
-  const sentTag =
+  const sentTags =
     asksForOthers && userId
-      ? await tagOfLinkedRecipient(db, { accountId: query.id, userId })
+      ? await tagsOfLinkedRecipient(db, { accountId: query.id, userId })
       : undefined;
   const conditions = await figureConditions(db, { ...query, userId });
   const ids = newestIds(
     db,
-    { ...query, userId, sentTag, meaningsOf, conditions, readerId: actor.userId },
+    { ...query, userId, sentTags, meaningsOf, conditions, readerId: actor.userId },
     size + 1,
   );
   // Read before the rows, so that a change between the two reads shows as a new version next time.

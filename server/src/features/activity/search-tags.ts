@@ -68,19 +68,19 @@ const vocabulary = languages
   .flatMap((language) => phrasesByTag(wordsFor({ language, locale: language })))
   .map(([tag, ...phrases]) => ({ tag, words: phrases.flatMap(searchWords) }));
 
-/** The tag of the transfers to a member, if the owner has linked a recipient to her. */
-export async function tagOfLinkedRecipient(
+/** The tags of the transfers to a member, if the owner has linked a recipient to her. */
+export async function tagsOfLinkedRecipient(
   db: Database,
   member: { accountId: string; userId: string },
 ) {
-  const recipient = await db
+  const link = await db
     .selectFrom('memberships')
-    .innerJoin('recipients', 'recipients.id', 'linkedRecipientId')
-    .select(['recipients.id', 'name'])
+    .select(['linkedRecipientId', 'linkedNames'])
     .where((eb) => eb.and(member))
-    .orderBy('memberships.createdAt', 'desc')
+    .orderBy('createdAt', 'desc')
     .executeTakeFirst();
-  return recipient && recipientTagOf(recipient);
+  const id = link?.linkedRecipientId;
+  return id ? link.linkedNames.map((name) => recipientTagOf({ id, name })) : undefined;
 }
 
 /** Builds a function that finds a word's meanings, using the current names of recipients, members and payers. */

@@ -111,9 +111,9 @@ const isForFamily = sql<boolean>`rail = 'card' or exists (
 async function readLinkedNames(db: Database, { accountId, userId }: Scope) {
   const links = await db
     .selectFrom('memberships')
-    .innerJoin('recipients', 'recipients.id', 'linkedRecipientId')
+
     .innerJoin('users', 'users.id', 'userId')
-    .select(['name', 'legalName'])
+    .select([sql<string>`unnest(linked_names)`.as('name'), 'legalName'])
     .where((eb) => eb.and({ accountId, userId }))
     .execute();
   return new Map(links.map(({ name, legalName }) => [normalizeForSearch(name), legalName]));

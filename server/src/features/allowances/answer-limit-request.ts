@@ -9,7 +9,7 @@ import { notify } from '../notifications/notify';
 import { localRateOf } from '../rates/recent-rates';
 import { coverBill } from './covers';
 import { raiseMonth, recordGift } from './gifts';
-import { readLimitRequests } from './read-limit-requests';
+import { isCurrent, readLimitRequests } from './read-limit-requests';
 
 /** The notifications for each answer: the member's, and the owner's if a deputy gave it. */
 const noticeKinds = {
@@ -27,20 +27,18 @@ const answerWith =
     { id, amountCents }: { id: string; amountCents?: number },
   ) =>
     db.transaction().execute(async (tx) => {
-      const read = () =>
-        tx.selectFrom('limitRequests').selectAll().where('id', '=', id).executeTakeFirst();
-      const { membershipId } = (await read()) ?? refuse('not_found');
+      const stored = tx.selectFrom('limitRequests').selectAll().where('id', '=', id);
+      const { membershipId } = (await stored.executeTakeFirst()) ?? refuse('not_found');
       await lockAccount(tx, (await memberById(tx, membershipId, clock.now())).accountId);
       const now = clock.now();
       const member = await memberById(tx, membershipId, now);
       const carer = await requireCarer(tx, actor, member, now);
 
       const { userId, accountId, timeZone } = member;
-      const request = await read();
+      const request = await stored.where(isCurrent(timeZone, now)).executeTakeFirst();
       if (request?.state === state) return;
       const month = monthOf(now, timeZone);
-      if (request?.state !== 'open' || request.month !== month || !userId)
-        refuse('request_answered');
+      if (request?.state !== 'open' || !userId) refuse('request_answered');
 
       let given: { cents?: number; minor?: number; currency?: string } = {};
       if (state === 'covered') {
@@ -63,6 +61,7 @@ const answerWith =
         .updateTable('limitRequests')
         .set({
           state,
+          month,
           grantedCents: given.cents,
           grantedMinor: given.minor,
           answeredBy: carer.id,

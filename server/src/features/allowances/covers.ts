@@ -34,7 +34,7 @@ export const markCoversUsed = (used: { id: string; purchaseId: string }[]) => sq
   from json_to_recordset(${JSON.stringify(used)}) as used (id uuid, "purchaseId" uuid)
   where gifts.id = used.id`;
 
-/** Covers a declined purchase, in place of any earlier cover at that merchant. */
+/** Covers a declined purchase, in place of earlier covers at that merchant. A deputy replaces only their own. */
 export async function coverBill(
   tx: Tx,
   giver: MemberRow,
@@ -42,7 +42,11 @@ export async function coverBill(
   now: Date,
 ): Promise<void> {
   const { id, membershipId, reason: merchant, amountCents: cents, cardId } = request;
-  await endCovers(tx, { membershipId, merchant }, now);
+  await endCovers(
+    tx,
+    { membershipId, merchant, giverId: giver.role === 'owner' ? undefined : giver.id },
+    now,
+  );
   await recordGift(tx, await memberById(tx, giver.id, now), {
     id,
     membershipId,

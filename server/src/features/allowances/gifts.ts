@@ -9,12 +9,12 @@ import { allowanceOf } from '../membership/monthly-spending';
 
 const SHOWN_GIFTS = 10;
 
-/** Records a gift. A deputy's must fit in their own limit. Returns false if its id is already recorded. */
+/** Records a gift. A deputy's must fit in their own limit.  */
 export async function recordGift(
   tx: Tx,
   giver: MemberRow,
   gift: Omit<Insertable<Gifts>, 'giverId' | 'giverMonth'> & { createdAt: Date },
-): Promise<boolean> {
+): Promise<void> {
   const allowance = giver.role === 'owner' ? undefined : allowanceOf(giver, gift.createdAt);
   if (allowance) {
     const leftCents = Math.max(remainingLimitCents(allowance), 0);
@@ -27,12 +27,10 @@ export async function recordGift(
       )
       .execute();
   }
-  const { numInsertedOrUpdatedRows } = await tx
+  await tx
     .insertInto('gifts')
     .values({ ...gift, giverId: giver.id, giverMonth: allowance?.month })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return numInsertedOrUpdatedRows === 1n;
+    .execute();
 }
 
 export const raiseMonth = (tx: Tx, extra: Insertable<MemberMonths>) =>

@@ -1,3 +1,4 @@
+import { v5 as derivedId } from 'uuid';
 import { localMinorOf, refuse, roundingMicrosOf, type StatedAmount } from '@family/core';
 import type { Actor, Services } from '../../services';
 import { requireAccess } from '../membership/access';
@@ -28,16 +29,11 @@ export async function giveExtra(
     const price = { cents, minor, currency };
     const amount = local && { minor: localMinorOf(price, local), currency: local.currency };
     const owner = await requireCarer(tx, actor, member, now);
-    if (
-      !(await recordGift(tx, owner, {
-        id: extraId,
-        membershipId: id,
-        cents,
-        ...amount,
-        createdAt: now,
-      }))
-    )
+    // The caller chooses `extraId`, so it must not be able to take the id of someone else's gift.
+    const giftId = derivedId(extraId, id);
+    if (await tx.selectFrom('gifts').select('id').where('id', '=', giftId).executeTakeFirst())
       return;
+    await recordGift(tx, owner, { id: giftId, membershipId: id, cents, ...amount, createdAt: now });
 
     await raiseMonth(tx, {
       membershipId: id,

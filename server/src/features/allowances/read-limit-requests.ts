@@ -1,4 +1,5 @@
 import {
+  COVER_HOURS,
   localMinorOf,
   remainingLimitCents,
   remainingLimitMinor,
@@ -36,6 +37,12 @@ const answererName = sql<string | null>`(
 const hasOpenCover = (now: Date) =>
   sql<boolean>`exists (select from gifts where gifts.id = limit_requests.id and expires_at > ${now} and purchase_id is null)`;
 
+/** A request ends with its month, except that a bill can be covered, and then paid, across midnight. */
+export const isCurrent = (timeZone: string, now: Date) => sql<boolean>`(
+  month = ${monthOf(now, timeZone)} or ${hasOpenCover(now)}
+  or (kind = 'decline' and limit_requests.state = 'open' and updated_at > ${subHours(now, COVER_HOURS)})
+)`;
+
 /** These members' current limit requests, each with the amount that it would cost the owner now. */
 export async function readLimitRequests(
   db: Database,
@@ -50,7 +57,7 @@ export async function readLimitRequests(
     .where((eb) =>
       eb.or(
         members.map(({ id, timeZone }) =>
-          eb.and({ membershipId: id, month: monthOf(now, timeZone) }),
+          eb('membershipId', '=', id).and(isCurrent(timeZone, now)),
         ),
       ),
     )

@@ -2,12 +2,14 @@ import {
   accountStatusFor,
   availableCentsFor,
   categoryOf,
+  countedCents,
   declineReasonFor,
   limitCentsFor,
   partialCentsFor,
   proportionOf,
   remainingLimitCents,
   unusableReasonFor,
+  usesCover,
   type OwnDeclineReason,
   type PurchaseAnswer,
 } from '@family/core';
@@ -105,13 +107,13 @@ export function createBatchDecider(
   const coverFor = (
     { merchant, amountCents }: AuthorizationRequest,
     { covers, cardId }: CardContext,
+    leftCents: number,
   ) =>
     covers?.find(
       (cover) =>
         cover.merchant === merchant &&
         (cover.cardId ?? cardId) === cardId &&
-        amountCents > 0 &&
-        amountCents <= cover.maxCents &&
+        usesCover({ amountCents, leftCents, maxCents: cover.maxCents }) &&
         !writes.usedCovers.some(({ id }) => id === cover.id),
     );
 
@@ -129,7 +131,7 @@ export function createBatchDecider(
     const { purchaseId, requestId, messageId, isOnline, amountCents: askedCents } = request;
     // An increase to a hold counts toward the limit of the month in which the purchase began.
     const position = positionOf(request, card, before?.month);
-    const cover = coverFor(request, card);
+    const cover = coverFor(request, card, remainingLimitCents(position));
     if (cover) position.limitCents = null;
     const cashCents = cashCentsOf(request, askedCents);
     const obstacle = declineReasonFor(
@@ -214,7 +216,10 @@ export function createBatchDecider(
       {
         ...purchase,
         heldCents: purchase.heldCents + amountCents,
-        coveredCents: purchase.coveredCents + (cover?.maxCents ?? 0),
+        // What an earlier cover did not pay has gone back to its giver, so it cannot pay for an increase.
+        coveredCents:
+          Math.min(purchase.coveredCents, countedCents({ ...purchase, coveredCents: 0 })) +
+          (cover?.maxCents ?? 0),
       },
       { kind: 'hold', key, now, limitCents },
     );

@@ -38,6 +38,7 @@ export async function orderPlasticCard(
     if (!cards.card?.last4) refuse('card_not_ready');
     if (accountStatusFor(member) !== 'active') refuse('account_frozen');
     if (member.frozenByOwner) refuse('frozen_by_owner');
+    if (member.frozenByDeputy) refuse('frozen_by_deputy');
 
     const feeCents = settings.plasticCardFeeCents;
     const allowance = allowanceOf(member, now);

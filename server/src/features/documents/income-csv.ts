@@ -5,7 +5,7 @@ import type { Actor, Services } from '../../services';
 import { ownerOf } from '../membership/members';
 import { limitRate } from '../sign-in/limit-rate';
 import { csvWriter } from './csv-writer';
-import { isPay, readYearStatement } from './read-year';
+import { isIncomeRail, readYearStatement } from './read-year';
 import { lineOf, type Line } from './statement-lines';
 
 const columns = [
@@ -63,7 +63,7 @@ export async function getIncome(services: Services, actor: Actor, request: YearR
     );
     for await (const page of statement.pages) {
       const income = page.filter(
-        ({ rail, depositState }) => rail === 'rewards' || (depositState && isPay(rail)),
+        ({ rail, depositState }) => rail === 'rewards' || (depositState && isIncomeRail(rail)),
       );
       yield csv(
         income.map((row) => {

@@ -51,21 +51,22 @@ export const summarizeYear = (
       const ownCardCents = await ownersCardCents(tx, { ...scope, userId: ownerId });
 
       const payers = new Map<string, { name: string; cents: number }>();
-      const notPay = { rewardCents: 0, addedCents: 0, otherCents: 0 };
+      const otherInflows = { rewardCents: 0, addedCents: 0, otherCents: 0 };
       for (const { rail, counterparty, payerName, cents } of sources) {
         const name = payerName ?? counterparty;
         const known = payers.get(normalizeForSearch(name)) ?? { name, cents: 0 };
-        if (isPay(rail))
+        if (isIncomeRail(rail))
           payers.set(normalizeForSearch(name), { ...known, cents: known.cents + cents });
-        else if (rail === 'rewards') notPay.rewardCents += cents;
-        else notPay[rail === 'bank_debit' ? 'addedCents' : 'otherCents'] += cents;
+        else if (rail === 'rewards') otherInflows.rewardCents += cents;
+        else otherInflows[rail === 'bank_debit' ? 'addedCents' : 'otherCents'] += cents;
       }
 
       const feeCents = closing.feesCents - opening.feesCents;
       // A fee that support has paid back is still a fee on the statements, so that money counts as a credit.
-      notPay.otherCents += totalOf(people) + ownCardCents + feeCents - flows.sent - flows.spent;
+      otherInflows.otherCents +=
+        totalOf(people) + ownCardCents + feeCents - flows.sent - flows.spent;
       return {
-        ...notPay,
+        ...otherInflows,
         openingCents: opening.balanceCents,
         payers: largestFirst([...payers.values()]),
         relatives: largestFirst(people.filter(({ isFamily }) => isFamily)),
@@ -78,7 +79,7 @@ export const summarizeYear = (
     });
 
 /** Whether money that comes in on this rail is from someone else. */
-export const isPay = (rail: string) =>
+export const isIncomeRail = (rail: string) =>
   rail !== 'bank_debit' && depositRails.some((each) => each === rail);
 
 export const getYear = async ({ db, clock }: Services, actor: Actor, request: YearRequest) =>

@@ -1,4 +1,5 @@
 import { refuse } from '@family/core';
+import { sql } from 'kysely';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { activeMembers } from '../membership/access';
@@ -16,12 +17,13 @@ export const linkRecipient = (
     const { userId, accountId } = member;
     if (!userId || member.role === 'owner') refuse('not_allowed');
     const recipient = await findRecipient(tx, actor, recipientId);
-    if (member.linkedRecipientId === recipientId && Boolean(member.approvedRecipientId) === maySend)
-      return;
+    const isLinked = member.currentRecipientId === recipientId;
+    if (isLinked && Boolean(member.approvedRecipientId) === maySend) return;
 
     const other = await activeMembers(tx)
       .where((eb) => eb.and({ accountId, linkedRecipientId: recipientId }))
       .where('memberships.id', '<>', id)
+      .where(sql<boolean>`${recipient.name} = any(linked_names)`)
       .executeTakeFirst();
     if (other) refuse('recipient_linked');
     // Recipients are private to whoever saved them, so the member sends to a copy of her own.
@@ -33,6 +35,7 @@ export const linkRecipient = (
       member,
       {
         linkedRecipientId: recipientId,
+        linkedNames: isLinked ? member.linkedNames : [recipient.name],
         linkedRevision: recipient.destinationRevision,
         ownRecipientId,
       },
@@ -45,7 +48,7 @@ export const unlinkRecipient = (services: Services, actor: Actor, { id }: { id: 
     saveLink(
       tx,
       member,
-      { linkedRecipientId: null, linkedRevision: null, ownRecipientId: null },
+      { linkedRecipientId: null, linkedNames: [], linkedRevision: null, ownRecipientId: null },
       now,
     ),
   );
@@ -53,7 +56,7 @@ export const unlinkRecipient = (services: Services, actor: Actor, { id }: { id: 
 async function saveLink(
   tx: Tx,
   { id, userId, accountId, ownRecipientId }: MemberRow,
-  link: Pick<MemberRow, 'linkedRecipientId' | 'linkedRevision' | 'ownRecipientId'>,
+  link: Pick<MemberRow, 'linkedRecipientId' | 'linkedNames' | 'linkedRevision' | 'ownRecipientId'>,
   now: Date,
 ): Promise<void> {
   if (ownRecipientId) await discardCopy(tx, ownRecipientId, now);

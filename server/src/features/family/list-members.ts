@@ -23,6 +23,8 @@ export async function listMembers(
     const member = {
       ...showMember({ settings }, row, now),
       ...(!isOwner && { kycState: null, linkedRecipientId: null }),
+      // A session that has never given the PIN may not see its own person's number.
+      ...(row.userId === actor.userId && { phone: null }),
     };
     return row.userId === actor.userId || may(viewer, 'view_all')
       ? member
@@ -57,6 +59,7 @@ export const showMember = (
   now: Date,
 ): Member => ({
   ...row,
+  linkedRecipientId: row.currentRecipientId,
   phone: row.role === 'owner' || row.isDeputy ? row.phone : null,
   invitationUrl: row.state === 'invited' ? invitationUrlOf(settings, row.id) : null,
   verified: isVerified(row.kycState),

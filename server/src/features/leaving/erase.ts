@@ -83,6 +83,11 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     .where('userId', '=', userId)
     .execute();
   await tx
+    .updateTable('memberships')
+    .set({ linkedNames: [] })
+    .where((eb) => eb('userId', '=', userId).or('accountId', 'in', ownAccountId(tx, userId)))
+    .execute();
+  await tx
     .updateTable('transfers')
     .set({
       trackingToken: null,

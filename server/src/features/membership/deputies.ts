@@ -28,7 +28,7 @@ export async function reportToOwner(
 ): Promise<void> {
   if (carer.role === 'owner' || !member.userId) return;
   const { id, userId, accountId, ownerId: to } = member;
-  // A notification is erased with the one person that it names, so the member's name is on the page that it opens.
+  // A notification can name only one person, since it is deleted when that person is erased. This one names the deputy.
   await notify(tx, {
     about: 'member',
     id,

@@ -20,11 +20,25 @@ import { allowanceOf, currentMonths } from './monthly-spending';
 export const memberName = sql<string>`coalesce(memberships.nickname, users.legal_name, memberships.invited_email, '')`;
 
 /** The member's copy of the destination that the owner approved, unless either of them has since changed or deleted it. */
-const ownRecipientId = sql<string | null>`(
+const approvedRecipientId = sql<string | null>`(
   select own.id from recipients as own, recipients as linked
   where own.id = own_recipient_id and own.deleted_at is null and own.destination_revision = 0
     and linked.id = linked_recipient_id and linked.deleted_at is null and linked.destination_revision = linked_revision
 )`.as('approvedRecipientId');
+
+/** The linked recipient, unless it has been deleted or edited into someone else. */
+const currentRecipientId = sql<string | null>`(
+  select id from recipients where id = linked_recipient_id and deleted_at is null and name = any(linked_names)
+)`.as('currentRecipientId');
+
+/** Keeps a member linked to a recipient whose name has been corrected. */
+export const respellLinkedName = (tx: Tx, recipient: { id: string; name: string }, name: string) =>
+  tx
+    .updateTable('memberships')
+    .set({ linkedNames: sql`array_append(array_remove(linked_names, ${name}), ${name})` })
+    .where('linkedRecipientId', '=', recipient.id)
+    .where(sql<boolean>`${recipient.name} = any(linked_names)`)
+    .execute();
 
 /** Selects memberships in any state, with their limits, spending and card. */
 export const memberRows = (db: Database, now: Date) =>
@@ -36,7 +50,8 @@ export const memberRows = (db: Database, now: Date) =>
     .select((eb) => [
       'users.kycState',
       'users.phone',
-      ownRecipientId,
+      approvedRecipientId,
+      currentRecipientId,
       'accounts.status as accountStatus',
       'balanceCents',
       'ownerId',

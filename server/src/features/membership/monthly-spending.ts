@@ -29,7 +29,7 @@ export interface AllowanceFacts {
 const givenCents = (now: Date) => sql`case when not has_given then 0 else (
     select coalesce(sum(case
       when max_cents is null then cents
-      when purchase_id is not null then least(max_cents, greatest(held_cents + cleared_cents - refunded_cents - credited_cents, 0))
+      when purchase_id is not null then least(max_cents, covered_cents, greatest(held_cents + cleared_cents - refunded_cents - credited_cents, 0))
       when expires_at > ${now} then max_cents
     end), 0)
     from gifts left join purchases on purchases.id = purchase_id

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import {
   countryOfDestination,
   DEFAULT_PURPOSE,
@@ -15,12 +14,14 @@ import {
   type RecipientNames,
 } from '@family/core';
 import type { Selectable } from 'kysely';
+import { isDeepStrictEqual } from 'node:util';
 import { lockUser } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
 import type { Recipients } from '../../platform/tables';
 import { refuseIfStale } from '../../platform/version';
 import type { Actor, Services } from '../../services';
+import { respellLinkedName } from '../membership/members';
 import { notify, type Notice } from '../notifications/notify';
 import {
   findRecipient,
@@ -124,6 +125,7 @@ function update(
       .where('id', '=', id)
       .execute();
     if (hasMoved) await recheckPlansPaying(tx, stored);
+    else await respellLinkedName(tx, stored, edited.name);
     await announce(tx, actor, stored, { kind: 'recipient_renamed', at: clock.now() });
     return edited;
   });

@@ -1,6 +1,7 @@
 import { refuse } from '@family/core';
 import { subMinutes } from 'date-fns';
 import type { Caller, Services } from '../../services';
+import { notify } from '../notifications/notify';
 import { checkPin } from './pin';
 import { renewableSince, seen } from './sessions';
 
@@ -50,15 +51,25 @@ export async function renewSession(
   await checkPin(services, { ...caller, ...session }, pin);
 
   const [token, now] = [nextTokenAfter(services, expired), clock.now()];
-  await db
-    .updateTable('sessions')
-    .set({
-      tokenHash: hash('token', token),
-      createdAt: now,
-      ...seen(now, now),
-      deviceSecretHash: null,
-    })
-    .where('tokenHash', '=', hash('token', expired))
-    .execute();
-  return { token, userId: session.userId };
+  const { sessionId: id, userId } = session;
+  await db.transaction().execute(async (tx) => {
+    const { numUpdatedRows } = await tx
+      .updateTable('sessions')
+      .set({
+        tokenHash: hash('token', token),
+        createdAt: now,
+        ...seen(now, now),
+        deviceSecretHash: null,
+      })
+      .where('tokenHash', '=', hash('token', expired))
+      .executeTakeFirst();
+    if (numUpdatedRows > 0n)
+      await notify(tx, {
+        about: 'sign_in',
+        id,
+        userId,
+        notices: [{ kind: 'new_sign_in', at: now }],
+      });
+  });
+  return { token, userId };
 }

@@ -8,6 +8,7 @@ import {
   type NoticeKind,
   type TransferState,
 } from '@family/core';
+import { sql } from 'kysely';
 import type { Locked } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
@@ -91,6 +92,7 @@ async function tellLinkedMember(tx: Tx, transfer: TransferRow, at: Date): Promis
   } = transfer;
   const member = await activeMembers(tx)
     .where((eb) => eb.and({ accountId, linkedRecipientId }))
+    .where(sql<boolean>`${transfer.recipient.name} = any(linked_names)`)
     .executeTakeFirst();
   if (!member || !may(member, 'view_own')) return;
   const { id: names, name } = await ownerOf(tx, accountId);
