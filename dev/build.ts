@@ -47,7 +47,8 @@ await generateSW({
   globIgnores: [],
   maximumFileSizeToCacheInBytes: 10_000_000,
   navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/(v1|health|openapi|\.well-known)\b/],
+  // The server answers these itself. They include the tracking page and the card issuer's frame.
+  navigateFallbackDenylist: [/^\/(v1|health|openapi|t|card-page|\.well-known)\b/],
   inlineWorkboxRuntime: true,
   sourcemap: false,
   skipWaiting: true,

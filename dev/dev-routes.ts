@@ -15,7 +15,13 @@ import {
   rejectionReasons,
   visibilities,
 } from '@family/core';
-import { answerCase, reconcileNow, refreshDueRates } from '@family/server';
+import {
+  answerCase,
+  reconcileNow,
+  refreshDueRates,
+  releaseTransfer,
+  stopTransfer,
+} from '@family/server';
 import { number, type AnyObjectSchema, type InferType } from 'yup';
 import { fundIssuer, payInCapital } from './funding';
 import { approvedPerson, deposit, ownerIdOf } from './people';
@@ -103,7 +109,7 @@ const bodies = {
     reference: line(100),
   }),
   rate: group({ currency: choice(floatingCurrencies).required(), rate: line(20).required() }),
-  payoutReturn: group({ transferId: id() }),
+  oneTransfer: group({ transferId: id() }),
   clock: group({ advanceSeconds: number().strict().required().min(0).max(TEN_YEARS_IN_SECONDS) }),
   behaviour: group(
     Object.fromEntries(Object.entries(modes).map(([part, list]) => [part, choice(list)])),
@@ -148,7 +154,7 @@ export function serveDevRoutes(world: World): void {
   control('identity', bodies.identity, ({ userId, rejection, needs }) =>
     decideIdentity(outside, customerIdOf(userId), rejection ?? null, needs),
   );
-  control('payouts/return', bodies.payoutReturn, ({ transferId }) =>
+  control('payouts/return', bodies.oneTransfer, ({ transferId }) =>
     returnPayout(outside, transferId),
   );
   control('purchases', bodies.purchases, ({ needsApproval, ...wanted }) =>
@@ -162,6 +168,10 @@ export function serveDevRoutes(world: World): void {
   control('cases/answer', bodies.caseAnswer, (answer) =>
     world.services.db.transaction().execute((tx) => answerCase(tx, outside.clock, answer)),
   );
+  for (const [name, decide] of Object.entries({ release: releaseTransfer, stop: stopTransfer }))
+    control(`transfers/${name}`, bodies.oneTransfer, ({ transferId }) =>
+      world.services.db.transaction().execute((tx) => decide(tx, outside.clock, transferId)),
+    );
   control('cash/capital', bodies.funding, ({ amountCents }) => payInCapital(world, amountCents));
   control('cash/issuer-funding', bodies.funding, ({ amountCents }) =>
     fundIssuer(world, amountCents),

@@ -1,3 +1,4 @@
+export { buildServer } from './build-server';
 export { findChromium } from './chromium';
 export {
   createDatabase,
@@ -6,12 +7,13 @@ export {
   ensureDatabase,
   skipDiskSync,
 } from './databases';
-export { buildServer } from './build-server';
 export { serveDevRoutes } from './dev-routes';
-export { longRun, NotSetUp } from './long-run';
-export { approvedPerson, deposit, SAMPLE_PIN, sampleIdentity } from './people';
+export { NotSetUp, longRun } from './long-run';
+export { SAMPLE_PIN, approvedPerson, deposit, sampleIdentity } from './people';
 export { seedSampleFamily } from './sample-family';
 export { sampleEmails } from './sample-month';
+export { savedOnDevice } from './saved-on-device';
+export { softwarePasskey } from './stand-ins/authenticator';
 export { normalBehaviour } from './stand-ins/behaviour';
 export { partnerCardIdOf } from './stand-ins/card-issuer';
 export { waiveContactChecks } from './stand-ins/contacts';

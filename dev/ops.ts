@@ -15,7 +15,7 @@ const { outside, standIns } = await openStandIns(databaseUrl, log, Date.now).cat
     process.exit(1);
   },
 );
-const { services } = createServices({
+const services = await createServices({
   databaseUrl,
   log,
   ports: standIns,

@@ -55,6 +55,12 @@ export async function readSandboxState({ services: { db }, outside }: World, use
       .orderBy('id', 'desc')
       .limit(SHOWN)
       .execute(),
+    heldTransfers: await db
+      .selectFrom('transfers')
+      .select(['id', 'reference'])
+      .where('inReview', '=', true)
+      .limit(SHOWN)
+      .execute(),
     cases: await db
       .selectFrom('cases')
       .select(['id', 'kind', latestMessage, 'amountCents'])

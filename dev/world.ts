@@ -23,6 +23,7 @@ import { deliverEvents, type PostWebhook } from './stand-ins/webhooks';
 export const sampleSettings: Settings = {
   ...defaultSettings,
   secret: 'a secret for development only',
+  encryptionKey: 'a key for development only',
   providerName: 'Sample Provider, Inc.',
   partnerBank: 'Sample Partner Bank',
   supportEmail: 'support@sample-provider.example',

@@ -46,6 +46,11 @@ groups:
         labels: { severity: page }
         annotations: { summary: Someone has asked for urgent help. }
 
+      - alert: TransferHeld
+        expr: max(operator_queue_length{queue="held_transfers"}) > 0
+        labels: { severity: page }
+        annotations: { summary: A send is held because it shows signs of a takeover. }
+
       - alert: TransferLacksCash
         expr: max(operator_queue_length{queue="unfunded_transfers"}) > 0
         labels: { severity: page }

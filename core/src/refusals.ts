@@ -12,6 +12,11 @@ export const refusalStatus = {
   confirmation_required: 403,
   pin_wrong: 403,
   biometrics_unknown: 403,
+  passkey_unknown: 403,
+  too_many_passkeys: 422,
+  app_outdated: 426,
+  /** The server never sends this. The app uses it for a refusal that is newer than the app. */
+  unknown: 400,
   https_required: 403,
   not_allowed: 403,
   verification_pending: 403,
@@ -118,6 +123,7 @@ interface Details {
   too_many_recipients: { most: number };
   too_many_plans: { most: number };
   too_many_banks: { most: number };
+  too_many_passkeys: { most: number };
   too_many_jars: { most: number };
   too_many_alerts: { most: number };
   plan_too_costly: { costCents: number; maxCents: number };

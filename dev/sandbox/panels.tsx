@@ -115,6 +115,15 @@ export const SupportPanel = ({ state }: Props) => (
   <Panel title="Support">
     {state.cases.length === 0 && <p className="soft">No case is open.</p>}
     <ul>
+      {state.heldTransfers.map(({ id: transferId, reference }) => (
+        <li key={transferId}>
+          <span>
+            held send <small>{reference}</small>
+          </span>
+          <Action label="Release" act={() => tell('transfers/release', { transferId })} />
+          <Action label="Stop" act={() => tell('transfers/stop', { transferId })} />
+        </li>
+      ))}
       {state.cases.map(({ id: caseId, kind, message, amountCents }) => (
         <li key={caseId}>
           <span>

@@ -44,7 +44,13 @@ export const Phone = ({
       name={name}
       title={name}
       src="/app"
-      allow={['camera', 'clipboard-write', 'web-share']
+      allow={[
+        'camera',
+        'clipboard-write',
+        'web-share',
+        'publickey-credentials-create',
+        'publickey-credentials-get',
+      ]
         .map((power) => `${power} ${APP_URL}`)
         .join('; ')}
     />

@@ -51,7 +51,7 @@ import { reconcileBankIfDue, reconcileIssuerIfDue } from './features/reconciliat
 import { rewardRoutes } from './features/rewards/routes';
 import { runDueRewards } from './features/rewards/run-due-rewards';
 import { settleDueAccounts } from './features/settlement/settle';
-import { securityRoutes, signInRoutes } from './features/sign-in/routes';
+import { passkeyRoutes, securityRoutes, signInRoutes } from './features/sign-in/routes';
 import { deleteExpired } from './features/sign-in/sign-in';
 import { advanceDueTransfers } from './features/transfers/advance-due-transfers';
 import { discardUnusedQuotes } from './features/transfers/create-quote';
@@ -79,6 +79,7 @@ export const router = {
   rewards: rewardRoutes,
   notifications: notificationRoutes,
   security: securityRoutes,
+  passkeys: passkeyRoutes,
   leaving: leavingRoutes,
 };
 

@@ -1,11 +1,12 @@
 import { check, contract, field, refuse } from '@family/core';
 import { implement } from '@orpc/server';
 import {
-  limitAnonymousRequest,
   authenticateRequest,
+  limitAnonymousRequest,
   type Credentials,
 } from './features/sign-in/authenticate-request';
 import { checkDeviceSecret } from './features/sign-in/biometrics';
+import { checkPasskey } from './features/sign-in/passkeys';
 import { checkPin, hasPin, resetHoldOf } from './features/sign-in/pin';
 import type { Actor, Caller, Services } from './services';
 
@@ -48,10 +49,11 @@ const confirmed = field.group({ confirmation: field.confirmation });
 async function confirm(services: Services, actor: Actor & Caller, input: unknown) {
   const checked = check(confirmed, input);
   if ('problems' in checked) refuse({ code: 'invalid_input', fields: checked.problems });
-  const { pin, deviceSecret } = checked.value.confirmation;
+  const { pin, deviceSecret, passkey } = checked.value.confirmation;
   if (pin) await checkPin(services, actor, pin);
   else if (deviceSecret) await checkDeviceSecret(services, actor, deviceSecret);
-  return Boolean(pin ?? deviceSecret);
+  else if (passkey) await checkPasskey(services, actor, passkey);
+  return Boolean(pin ?? deviceSecret ?? passkey);
 }
 
 /** Turns a use case into a route handler. */

@@ -1,7 +1,7 @@
-export { bundledRates, bundledRateTable } from './adapters/bundled-rates';
-export { lithicCards } from './adapters/lithic/lithic-cards';
+export { bundledRateTable, bundledRates } from './adapters/bundled-rates';
 export { meaningByCode } from './adapters/grid/errors';
 export { gridPartner } from './adapters/grid/partner';
+export { lithicCards } from './adapters/lithic/lithic-cards';
 export { smtpMail } from './adapters/smtp-mail';
 export { createServer, createServices } from './create-server';
 export { postTransactions, type PostingWithRows } from './features/activity/post-transactions';
@@ -49,9 +49,14 @@ export { createMonitor } from './production/metrics';
 export { operatorProgram, runOperatorTool } from './production/operator-program';
 export { serveWebApp } from './production/serve-web-app';
 export { databaseUrlOf } from './production/server-options';
-export { defaultSettings, type Ports, type Settings } from './services';
+export { defaultSettings, type Ports, type Services, type Settings } from './services';
 export { warmUp } from './warm-up';
 
 export { proofCodeOf } from './features/banks/pay-proofs';
 export { advanceDuePlans } from './features/plans/advance-due-plans';
 export { refreshDueRates } from './features/rates/recent-rates';
+
+export { encryptedColumns } from './platform/encrypted-columns';
+export { hashDestinationKey } from './platform/secrets';
+
+export { releaseTransfer, stopTransfer } from './features/transfers/review-transfers';

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createServer } from './create-server';
 import { createLog } from './platform/log';
+import { OperatorMistake } from './platform/operator-mistake';
 import { BadSettings, readEnvironment, type Environment } from './production/environment';
 import { createMonitor } from './production/metrics';
 import { requireHttps } from './production/require-https';
@@ -43,6 +44,8 @@ try {
   await start(readEnvironment(process.env));
 } catch (error) {
   // No request has been served yet, so the error holds no personal data and can be printed in full.
-  console.error(error instanceof BadSettings ? error.message : error);
+  console.error(
+    error instanceof BadSettings || error instanceof OperatorMistake ? error.message : error,
+  );
   process.exit(1);
 }

@@ -13,10 +13,10 @@ let services: Services | undefined;
 process.exitCode = await runOperatorTool({
   operator: userInfo().username,
   // Connect only when a command runs, so that --help needs no settings.
-  connect: () =>
-    (services ??= createServices(
+  connect: async () =>
+    (services ??= await createServices(
       serverOptionsFrom(readEnvironment(process.env), createLog('error')),
-    ).services),
+    )),
   print: (text) => console.log(text),
   printError: (text) => console.error(text),
 }).finally(() => services?.db.destroy());

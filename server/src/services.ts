@@ -1,5 +1,6 @@
 import type { PayoutCurrency } from '@family/core';
 import type { FastifyBaseLogger } from 'fastify';
+import type { Cipher, Secrets } from './platform/cipher';
 import type { Database } from './platform/database';
 import type { KeyedHash } from './platform/secrets';
 import type { Clock } from './ports/clock';
@@ -42,6 +43,12 @@ export const defaultSettings = {
   dailyCashCents: 500_00,
   /** An account's open disputes are credited at once up to this total, and otherwise after ten business days. */
   earlyDisputeCreditCents: 500_00,
+  /** A send is held for an operator only if a day's sends to new destinations total this much. */
+  holdFromCents: 1_000_00,
+  holdBalancePercent: 70,
+  holdDestinations: 11,
+  /** For how long a device, a destination or the end of a PIN reset counts as new. */
+  holdNewHours: 24,
   databaseConnections: 10,
   partnerTimeLimitMs: 8_000,
   /** Issuers wait a few seconds for a card decision, and ask once more after a failure. */
@@ -52,31 +59,37 @@ export const defaultSettings = {
   requestsPerMinute: { user: 1_200, address: 600 },
 };
 
-export type Settings = typeof defaultSettings & {
-  /** The key for every stored hash. Changing it invalidates all sessions and PINs. */
-  secret: string;
-  providerName: string;
-  partnerBank: string;
-  /** Our own agreements. A new address counts as a new version, which everyone is asked to accept. */
-  termsUrl: string;
-  privacyUrl: string;
-  cardholderAgreementUrl: string;
-  supportEmail: string;
-  supportPhone: string;
-  supportPhoneAbroad: string;
-  /** The company that holds customers' balances. */
-  fundsHolder: string;
-  insuredAt?: string;
-  estateContact?: string;
-  /** The state regulator's name, phone and website, for receipts. */
-  regulator: string;
-  /** The web app's origin, which links in mail lead to. */
-  appUrl: string;
-  /** This server's own origin, which tracking links lead to, if it does not also serve the web app. */
-  serverUrl?: string;
-  /** Our reverse proxies' addresses. Callers behind an unlisted proxy share one rate limit. */
-  trustedProxies?: string[];
-};
+export type Settings = typeof defaultSettings &
+  Secrets & {
+    /** During a rotation, the other secrets that stored values may be encrypted with. */
+    fallbackSecret?: string;
+    fallbackEncryptionKey?: string;
+    /** An app below this version is asked to update. */
+    minAppVersion?: string;
+    /** The SHA-256 fingerprints of the Android app's signing certificates. */
+    androidCertificates?: string[];
+    providerName: string;
+    partnerBank: string;
+    /** Our own agreements. A new address counts as a new version, which everyone is asked to accept. */
+    termsUrl: string;
+    privacyUrl: string;
+    cardholderAgreementUrl: string;
+    supportEmail: string;
+    supportPhone: string;
+    supportPhoneAbroad: string;
+    /** The company that holds customers' balances. */
+    fundsHolder: string;
+    insuredAt?: string;
+    estateContact?: string;
+    /** The state regulator's name, phone and website, for receipts. */
+    regulator: string;
+    /** The web app's origin, which links in mail lead to. */
+    appUrl: string;
+    /** This server's own origin, which tracking links lead to, if it does not also serve the web app. */
+    serverUrl?: string;
+    /** Our reverse proxies' addresses. Callers behind an unlisted proxy share one rate limit. */
+    trustedProxies?: string[];
+  };
 
 export const sendFeeCentsOf = (settings: Settings, currency: PayoutCurrency) =>
   settings.corridorFeesCents[currency] ?? settings.sendFeeCents;
@@ -87,6 +100,8 @@ export interface Services extends Ports {
   settings: Settings;
   log: FastifyBaseLogger;
   hash: KeyedHash;
+  /** Queries encrypt and decrypt by themselves. This is for raw SQL that writes an encrypted column. */
+  cipher: Cipher;
 
   /** Creates the timeout signal for one call to a partner. */
   timeLimit: () => AbortSignal;

@@ -2,6 +2,7 @@ import { sampleEmails, seedSampleFamily } from '@family/dev';
 import { audit } from '@family/server';
 import { afterAll, expect, test, vi } from 'vitest';
 import { person } from '../support/callers';
+import { detailsInDump } from '../support/database-rows';
 import { testWorld, throwawayDatabase } from '../support/test-world';
 
 // The history ends yesterday, so what it holds depends on the date.
@@ -62,4 +63,11 @@ test('seeding again changes nothing', async () => {
   const before = await maria.activity('?limit=100');
   await seedSampleFamily(database.url);
   expect(await maria.activity('?limit=100')).toEqual(before);
+});
+
+test('a dump of the database shows no birth date, address or account number', async () => {
+  const { items: details } = await maria.get(`/v1/accounts/${maria.accountId}/receiving-details`);
+  expect(
+    await detailsInDump(world, [...details, ...(await maria.get('/v1/recipients')).items]),
+  ).toEqual([]);
 });

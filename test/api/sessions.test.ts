@@ -26,6 +26,8 @@ test('only signing in, finishing a sign-out, the terms, bank lists and prices ar
     'GET /v1/terms',
     'GET /v1/institutions',
     'GET /v1/price',
+    'POST /v1/sign-in/passkey-challenges',
+    'POST /v1/passkey-sessions',
   ]);
 });
 

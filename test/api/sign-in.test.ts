@@ -124,6 +124,13 @@ test('behind a trusted proxy, one caller does not use up the codes of all others
     too_many_requests: 1,
   });
   expect(outcome(await askFrom(server, '192.0.2.2'))).toBe('ok');
+  expect(outcome(await askFrom(server, '::ffff:192.0.2.1'))).toBe('too_many_requests');
+
+  // One customer can hold all the IPv6 addresses of a /56.
+  expect(
+    tally(await atOnce(61, (index) => askFrom(server, `2001:db8:0:${index}::${index}`))),
+  ).toEqual({ ok: 60, too_many_requests: 1 });
+  expect(outcome(await askFrom(server, '2001:db8:0:100::1'))).toBe('ok');
 });
 
 test('one caller gets three hundred guesses over all addresses', async () => {

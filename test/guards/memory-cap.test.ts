@@ -1,8 +1,8 @@
+import { sampleIdentity } from '@family/dev';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { sampleIdentity } from '@family/dev';
 import { afterAll, afterEach, expect, onTestFinished, test } from 'vitest';
 import { caller, person } from '../support/callers';
 import { openSocket, patiently } from '../support/live-socket';
@@ -61,6 +61,17 @@ test('a server takes sixteen of the largest submissions at once, and turns the r
   await expect.poll(uploads.outcomes, patiently).toEqual({ too_many_requests: 24 });
   uploads.finish();
   await expect.poll(uploads.outcomes, patiently).toEqual({ too_many_requests: 24, ok: 16 });
+});
+
+test('stalled uploads that fill the server do not keep an applicant out', async () => {
+  const uploads = stallUploads(await atOnce(17, () => signIn(url)));
+  await expect.poll(uploads.outcomes, patiently).toEqual({ too_many_requests: 1 });
+
+  const applicant = await signIn(url);
+  expect(
+    outcome(await applicant.try('POST', '/v1/identity', { ...sampleIdentity, selfie: photo })),
+  ).toBe('ok');
+  await expect.poll(uploads.outcomes, patiently).toEqual({ too_many_requests: 2 });
 });
 
 test('one person gets two of those places, and hanging up frees them', async () => {

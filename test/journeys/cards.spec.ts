@@ -1,3 +1,4 @@
+import { savedOnDevice } from '@family/dev';
 import { person } from '../support/callers';
 import { expect, test } from './support/journey';
 import { setCardPin } from './support/steps';
@@ -60,9 +61,7 @@ test("the card's details never pass through our API, are never saved, and hide a
 
   await page.clock.fastForward(20_000);
   await expect(shown).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
-    /9999 ?\d{4}|card-page/,
-  );
+  expect(await savedOnDevice(page)).not.toMatch(/9999 ?\d{4}|card-page/);
   await page.clock.fastForward(10_000);
   await expect(page.locator('iframe')).toHaveCount(0);
 });

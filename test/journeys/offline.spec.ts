@@ -1,8 +1,8 @@
+import { savedOnDevice } from '@family/dev';
 import { gcash } from '../support/callers';
 import { expect, test } from './support/journey';
 
-const cacheIsSaved = (page) =>
-  expect.poll(() => page.evaluate(() => localStorage.cache)).toContain('Sample Payer');
+const cacheIsSaved = (page) => expect.poll(() => savedOnDevice(page)).toContain('Sample Payer');
 
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });

@@ -1,3 +1,4 @@
+import { savedOnDevice } from '@family/dev';
 import { expect, test } from './support/journey';
 import {
   choosePin,
@@ -94,7 +95,7 @@ test('a restart returns to the same step with no secret saved, and signing out a
   page,
   phone,
 }) => {
-  const saved = () => page.evaluate(() => JSON.stringify(localStorage));
+  const saved = () => savedOnDevice(page);
   await reachDocumentStep(phone);
   await expect.poll(saved).toContain('passport');
   expect(await saved()).not.toMatch(/123-?45-?6789|123-?4567/);

@@ -1,3 +1,4 @@
+import { savedOnDevice } from '@family/dev';
 import { gcash } from '../support/callers';
 import { expect, test } from './support/journey';
 
@@ -136,7 +137,7 @@ test('a whole chat message fills the form, from the clipboard or in a field', as
   await page.evaluate(() => navigator.clipboard.writeText('Mi CLABE es 012180000000048213'));
   await phone.tap('Paste their message');
   await expect(phone.button('Send to: Mexico')).toBeVisible();
-  await expect.poll(() => page.evaluate(() => localStorage.cache)).toContain('012180000000048213');
+  await expect.poll(() => savedOnDevice(page)).toContain('012180000000048213');
   await page.reload();
   await expect(phone.field('CLABE')).toHaveValue('012180000000048213');
 });

@@ -1,3 +1,4 @@
+import { savedOnDevice } from '@family/dev';
 import { gcash, member, person } from '../support/callers';
 import { narrowTerms } from '../support/invitations';
 import { test as base, expect } from './support/journey';
@@ -56,7 +57,7 @@ test('once she may see less, nothing that she saw before is on screen or saved',
   phone,
   people: { maria, ate },
 }) => {
-  const saved = () => page.evaluate(() => localStorage.cache);
+  const saved = () => savedOnDevice(page);
   await maria.buy(18_00, { merchant: 'Vintage Wines' });
   await phone.tab('Activity');
   await phone.tap('Member');

@@ -1,7 +1,8 @@
+import { savedOnDevice } from '@family/dev';
+import { person } from '../support/callers';
+import { latestCode } from '../support/signing-in';
 import { expect, test } from './support/journey';
 import { signInByCode } from './support/steps';
-import { latestCode } from '../support/signing-in';
-import { person } from '../support/callers';
 
 test('an unreachable server gets a retry message, and the address stays typed', async ({
   page,
@@ -46,7 +47,7 @@ test('signing out ends the session and wipes what the device had saved', async (
   signedIn,
 }) => {
   const maria = await signedIn({ balanceCents: 75_00 });
-  const saved = () => page.evaluate(() => JSON.stringify(localStorage));
+  const saved = () => savedOnDevice(page);
   await expect.poll(saved).toContain('7500');
 
   await phone.tap('Settings');

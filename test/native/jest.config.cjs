@@ -14,6 +14,8 @@ const compiled = [
   '@openapi-spec',
   '@legendapp',
   '@noble',
+  '@scure',
+  '@sentry',
   'jotai',
   'lucide-react-native',
   'uqr',

@@ -1,3 +1,4 @@
+import { certificate } from '@family/dev';
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -8,7 +9,6 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { setTimeout as wait } from 'node:timers/promises';
-import { certificate } from '@family/dev';
 import { startFakeGrid } from '../partners/grid/fake-grid';
 import { startFakeLithic } from '../partners/lithic/fake-lithic';
 import { startFakeExpo } from '../support/fake-expo';
@@ -31,6 +31,7 @@ export async function openDeployment({ migrated = false } = {}) {
     DATABASE_URL: database.url,
     APP_URL: 'https://app.example.com',
     SECRET: randomUUID(),
+    ENCRYPTION_KEY: randomUUID(),
     HOST: '127.0.0.1',
     PORT: '0',
     METRICS_PORT: '0',

@@ -1,4 +1,4 @@
-import { convertNewDeposits, advanceDuePlans } from '@family/server';
+import { advanceDuePlans, convertNewDeposits, releaseTransfer } from '@family/server';
 import { dueWork } from '../../server/src/all-features';
 import { agree, checkBalances } from './checks';
 import { collectEvents } from './events';
@@ -25,6 +25,7 @@ export async function passSeconds(run, seconds, onArrival = () => {}) {
   for (const work of dueWork)
     if (work !== advanceDuePlans) await work(services, new Date(run.now()));
   await runPartners();
+  await releaseHeldSends(run);
   // A poll can find a deposit that needs converting, which the next run would do.
   await convertNewDeposits(run.world.services);
   for (const deposit of run.unconverted) convert(deposit);
@@ -35,6 +36,19 @@ export async function passSeconds(run, seconds, onArrival = () => {}) {
   await collectEvents(run);
   await checkBalances(run);
   await followClosures(run);
+}
+
+/** The model does not predict which sends are held for an operator. Once released, they count as delayed. */
+async function releaseHeldSends(run) {
+  const { db, clock } = run.world.services;
+  for (const { id } of await db
+    .selectFrom('transfers')
+    .select('id')
+    .where('inReview', '=', true)
+    .execute()) {
+    await db.transaction().execute((tx) => releaseTransfer(tx, clock, id));
+    run.faults.count('send held for an operator');
+  }
 }
 
 /** The model does not predict which sends the server has called delayed, only what then becomes of them. */

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { sampleIdentity } from '@family/dev';
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { addMoney, linkBank, provedBank } from './banks';
 import { inBatangas, onlinePurchase, orderPlastic, setCardPin } from './cards';
@@ -8,6 +8,7 @@ import { dollars, invite } from './invitations';
 import { jarWith } from './jars';
 import { jobsTried } from './notices';
 import { outcome, verdict } from './outcomes';
+import { withPasskey } from './passkeys';
 import { makePlan, sendPlan } from './plans';
 import { bbva, bdo, spanishBank } from './recipients';
 import { changeEmail, changePin, enrolBiometrics, resetPin } from './security';
@@ -114,7 +115,7 @@ async function send(her, { world, erased, retained }) {
     ...bdo,
     name: retained('Teofilo Macaraeg', 'cases', 'plan_authorizations', 'transactions', 'transfers'),
     nickname: erased('Tito Pilo'),
-    accountNumber: retained('0047718265', 'plan_authorizations', 'quotes', 'transfers'),
+    accountNumber: retained('0047718265', 'plan_authorizations', 'transfers'),
   };
   await her.send({ sourceCents: 40_00, note: erased('Dialysis copay') }, paid);
   const order = her.order(await her.quote({ sourceCents: 5_00 }, paid));
@@ -244,7 +245,7 @@ async function joinAccount(her, { person, member, erased, retained }) {
     {
       ...bdo,
       name: retained('Perpetua Dimalanta', 'transactions', 'transfers'),
-      accountNumber: retained('0093356174', 'quotes', 'transfers'),
+      accountNumber: retained('0093356174', 'transfers'),
     },
   );
   erased('sampaguitabakery');
@@ -264,6 +265,7 @@ async function joinAccount(her, { person, member, erased, retained }) {
 
 async function secureAccount(her, { url, person, erased, retained }) {
   erased((await enrolBiometrics(her)).deviceSecret);
+  await withPasskey(her, { deviceName: erased('Saffron Laptop') });
   const laptop = await signIn(url, her.email);
   await succeeds(resetPin(url, laptop, { dob: '1979-11-23', documentNumber: 'QZ7741905' }));
   await her.delete('/v1/me/pin-reset', { oldPin: her.pin });

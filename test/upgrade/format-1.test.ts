@@ -1,6 +1,7 @@
 import { audit } from '@family/server';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { actingAs } from '../support/callers';
+import { detailsInDump } from '../support/database-rows';
 import { rowsOf, statementOf } from '../support/documents';
 import { stateOf } from '../support/leaving';
 import { byId, outcome } from '../support/outcomes';
@@ -64,6 +65,13 @@ test.for(['maria', 'lito'])("%s's statements are the same, with two more columns
         "Sender's reference": row.Type.startsWith('Received') ? row.Note : '',
       })),
     );
+});
+
+test('what the release stored in the clear is now encrypted', async () => {
+  const { items: details } = await maria.get(`${accountOf(maria)}/receiving-details`);
+  expect(
+    await detailsInDump(world, [...details, ...(await maria.get('/v1/recipients')).items]),
+  ).toEqual([]);
 });
 
 test('purchases that changed keep their balances, and Activity now agrees with each statement', async () => {

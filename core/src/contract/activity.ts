@@ -23,6 +23,17 @@ export const transactionTypes = [
   'jar',
 ] as const;
 
+export const transactionRails = [
+  ...depositRails,
+  ...payoutRails,
+  'card',
+  'rewards',
+  'remainder',
+  'support',
+  'correction',
+  'jar',
+] as const;
+
 const transaction = reply.record({
   id: reply.id(),
   accountId: reply.id(),
@@ -33,16 +44,7 @@ const transaction = reply.record({
   originalMinor: reply.integer().nullable(),
   originalCurrency: reply.text().nullable(),
   counterparty: reply.text(),
-  rail: reply.oneOf([
-    ...depositRails,
-    ...payoutRails,
-    'card',
-    'rewards',
-    'remainder',
-    'support',
-    'correction',
-    'jar',
-  ]),
+  rail: reply.oneOf(transactionRails),
   /** The id of the transfer, deposit or purchase that this row belongs to. */
   refId: reply.id(),
   state: reply.oneOf(['pending', 'posted', 'declined', 'held']),

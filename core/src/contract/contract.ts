@@ -13,6 +13,7 @@ import { accounts } from './membership';
 import { notifications } from './notifications';
 import { overview } from './overview';
 import { challenges } from './partner-codes';
+import { passkeys } from './passkeys';
 import { plans } from './plans';
 import { rates } from './rates';
 import { receiving } from './receiving';
@@ -46,5 +47,8 @@ export const contract = {
   rewards,
   notifications,
   security,
+  passkeys,
   leaving,
 };
+
+export const APP_VERSION_HEADER = 'x-app-version';

@@ -99,7 +99,21 @@ export const minorUnits = () =>
 export const list = <Item>(item: yup.ISchema<Item>, most: number) =>
   yup.array(item).typeError('invalid').required().min(1, 'required').max(most, 'too_many');
 
-/** The input of a PIN-guarded route: the PIN, or the device secret that biometrics unlock. */
-export const confirmation = group({ pin: typed(parseSixDigits), deviceSecret: line(100) });
+export const base64Url = () => matching(/^[\w-]+={0,2}$/).required();
+
+/** A passkey's answer to a challenge: the credential's id, and the fields of WebAuthn's `response`. */
+export const passkeyProof = group({
+  id: base64Url(),
+  clientDataJSON: base64Url(),
+  authenticatorData: base64Url(),
+  signature: base64Url(),
+});
+
+/** The input of a PIN-guarded route: the PIN, the device secret that biometrics unlock, or a passkey's proof. */
+export const confirmation = group({
+  pin: typed(parseSixDigits),
+  deviceSecret: line(100),
+  passkey: passkeyProof.default(undefined).optional(),
+});
 
 export type Confirmation = yup.InferType<typeof confirmation>;

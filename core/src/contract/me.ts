@@ -5,8 +5,8 @@ import { countryCodes } from '../translations/countries';
 import { identityNeeds } from './identity-additions';
 import { documentTypes } from './identity-submission';
 import { challenge } from './partner-codes';
-import { statedLimit } from './stated-amounts';
 import * as reply from './reply-fields';
+import { statedLimit } from './stated-amounts';
 
 export const rejectionReasons = [
   'document_unreadable',
@@ -66,6 +66,7 @@ export const me = reply.record({
   hasPin: reply.flag(),
   /** Whether this session has a device secret. */
   hasBiometrics: reply.flag(),
+  hasPasskeys: reply.flag(),
   /** Set for 24 hours after a PIN reset, while sensitive actions are blocked. */
   pinReset: reply.record({ until: reply.instant(), canUndo: reply.flag() }).nullable(),
   hasUnread: reply.flag(),

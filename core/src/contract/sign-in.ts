@@ -1,22 +1,22 @@
 import type { InferType } from 'yup';
-import { parseEmail, parseSixDigits, parseNewPin } from '../input/credentials';
+import { parseEmail, parseNewPin, parseSignInCode, parseSixDigits } from '../input/credentials';
 import { parseDay, parseOfficialNumber } from '../input/identity';
 import { languages } from '../translations/languages';
-import { choice, confirmation, group, line, typed } from './fields';
-import { route } from './route';
-import { checked, nothing, stripped, byIdConfirmed } from './schema';
+import { choice, confirmation, flag, group, line, typed } from './fields';
 import * as reply from './reply-fields';
+import { route } from './route';
+import { byIdConfirmed, checked, nothing, stripped } from './schema';
 
 export const codeRequest = group({ email: typed(parseEmail).required() });
 
 const sessionRequest = codeRequest.shape({
-  code: typed(parseSixDigits).required(),
+  code: typed(parseSignInCode).required(),
   deviceName: line(100),
 });
 
 export const signIn = {
   requestCode: route('POST', '/v1/sign-in/codes', 'public', 'Email a one-time code')
-    .input(checked(codeRequest.shape({ language: choice(languages) })))
+    .input(checked(codeRequest.shape({ language: choice(languages), long: flag() })))
     .output(nothing),
 
   createSession: route('POST', '/v1/sessions', 'public', 'Trade the code for a session')

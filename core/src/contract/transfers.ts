@@ -8,9 +8,9 @@ import { MAX_NOTE_LENGTH } from '../rules/send';
 import { failureReasons, transferStates } from '../rules/transfer-states';
 import { choice, confirmation, group, id, line, matching, minorUnits, text } from './fields';
 import { recipientDetails } from './recipients';
+import * as reply from './reply-fields';
 import { route } from './route';
 import { byId, checked, nothing, stripped } from './schema';
-import * as reply from './reply-fields';
 
 const quoteRequest = group({
   accountId: id(),
@@ -89,6 +89,8 @@ export const transfer = priced.shape({
   delayed: reply.flag(),
   /** Set while a problem on our side delays the transfer: when it will be refunded at the latest. */
   heldByUsUntil: reply.instant().nullable(),
+  /** Whether it waits for an operator to check that the sender really made it. */
+  inReview: reply.flag(),
   /** The day by which the recipient has the money, in their own time zone. */
   dateAvailable: reply.text(),
   state: reply.oneOf(transferStates),

@@ -6,8 +6,8 @@ import { euroCountries, sepaCountries } from '../institutions/sepa-countries';
 import { usdcNetworks } from '../institutions/usdc-networks';
 import { vietnameseBanks } from '../institutions/vietnamese-banks';
 import { purposes, type Purpose } from '../rules/purpose';
-import type { PayoutRail } from './rails';
 import * as field from './fields';
+import type { PayoutRail } from './rails';
 
 export const payoutTypes = ['wallet', 'bank'] as const;
 export type PayoutType = (typeof payoutTypes)[number];
@@ -254,13 +254,26 @@ export const corridors: Record<PayoutCurrency, Corridor> = rows;
 export const isPayoutCurrency = (code: unknown): code is PayoutCurrency =>
   typeof code === 'string' && Object.hasOwn(rows, code);
 
+/** A newer server can name a currency that this app lacks. It has no ways to send, but its amounts can be shown. */
+export const corridorOf = (currency: string): Corridor =>
+  isPayoutCurrency(currency)
+    ? corridors[currency]
+    : {
+        writtenAs: currency,
+        countries: [],
+        timeZone: 'UTC',
+        minMinor: 0,
+        messageLength: 0,
+        methods: {},
+      };
+
 export const payoutCurrencies = Object.keys(rows).filter(isPayoutCurrency);
 
 export const payoutTypesOf = (currency: PayoutCurrency) =>
-  payoutTypes.filter((type) => corridors[currency].methods[type]);
+  payoutTypes.filter((type) => corridorOf(currency).methods[type]);
 
 export const purposesFor = (currency: PayoutCurrency) =>
-  purposes.filter((purpose) => !corridors[currency].refusedPurposes?.includes(purpose));
+  purposes.filter((purpose) => !corridorOf(currency).refusedPurposes?.includes(purpose));
 
 /** The currency in which a member in this country sees their allowance, if it is not dollars. */
 export const localCurrencyOf = (country: string | null | undefined): PayoutCurrency | null =>

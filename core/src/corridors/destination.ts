@@ -4,7 +4,7 @@ import { cleanText, withPlainLetters } from '../input/text';
 import { mexicanBanks } from '../institutions/mexican-banks';
 import { isCountry, type Country } from '../translations/countries';
 import {
-  corridors,
+  corridorOf,
   payoutCurrencies,
   payoutTypesOf,
   type PayoutCurrency,
@@ -27,14 +27,16 @@ export interface Destination extends DestinationValues {
 }
 
 export function methodOf({ currency, payoutType }: Destination): PayoutMethod {
-  const method = corridors[currency].methods[payoutType];
+  const method = corridorOf(currency).methods[payoutType];
   if (!method) throw new RangeError(`${currency} cannot be sent to a ${payoutType}`);
   return method;
 }
 
+const rulesOf = (to: Destination) => corridorOf(to.currency).methods[to.payoutType]?.fields ?? {};
+
 /** A destination's fields with their rules, in the form's order. */
 export const fieldsOf = (to: Destination) =>
-  Object.entries(corridors[to.currency].methods[to.payoutType]?.fields ?? {}).filter(
+  Object.entries(rulesOf(to)).filter(
     (entry): entry is [DestinationField, FieldRule] => entry[0] in noDestination,
   );
 
@@ -50,7 +52,7 @@ export const destinationKey = (to: DestinationValues) =>
 export function countryOfDestination(
   to: Pick<Destination, 'currency' | 'iban'>,
 ): Country | undefined {
-  const code = to.iban?.slice(0, 2) ?? corridors[to.currency].countries[0] ?? '';
+  const code = to.iban?.slice(0, 2) ?? corridorOf(to.currency).countries[0] ?? '';
   return isCountry(code) ? code : undefined;
 }
 
@@ -87,12 +89,12 @@ export const institutionOf = (to: DestinationValues) =>
 /** The field that people know an account by. */
 export const numberFieldOf = (to: Destination) =>
   (['accountNumber', 'mobile', 'clabe', 'iban', 'upiId', 'walletAddress'] as const).find(
-    (name) => methodOf(to).fields[name],
+    (name) => rulesOf(to)[name],
   ) ?? 'accountNumber';
 
 /** A field's value, grouped for checking by eye. */
 export function formatField(to: Destination, name: DestinationField): string {
-  const [rule, value] = [methodOf(to).fields[name], to[name] ?? ''];
+  const [rule, value] = [rulesOf(to)[name], to[name] ?? ''];
   return rule && 'mask' in rule && rule.mask ? rule.mask(value) : value;
 }
 
@@ -128,7 +130,7 @@ export function parseMessage(
   text: string,
   currency: PayoutCurrency,
 ): Parsed<'message_characters' | 'message_too_long' | 'message_not_carried'> {
-  const { messageLength } = corridors[currency];
+  const { messageLength } = corridorOf(currency);
   const message = withPlainLetters(cleanText(text))
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')

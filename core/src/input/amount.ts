@@ -1,4 +1,4 @@
-import { corridors, payoutCurrencies, type PayoutCurrency } from '../corridors/corridors';
+import { corridorOf, payoutCurrencies, type PayoutCurrency } from '../corridors/corridors';
 import { rateOf } from '../money/arithmetic';
 import { decimalsOf, MAX_MINOR } from '../money/currency';
 import { numberMarksOf } from '../money/number-marks';
@@ -26,7 +26,7 @@ interface Typing {
 }
 
 function withoutSigns(typed: string, currency: PayoutCurrency): string {
-  const sign = [`${currency}(?![A-Z])`, corridors[currency].writtenAs].join('|');
+  const sign = [`${currency}(?![A-Z])`, corridorOf(currency).writtenAs].join('|');
   return (
     typed
       .replace(new RegExp(`^((${sign}) ?)+`), '')
@@ -48,7 +48,7 @@ export const parseAmount = (text: string, typing: Omit<Typing, 'decimals'>) =>
 /** Parses what one dollar buys, such as `₱58` or `0,9259`. */
 export function parseRate(text: string, typing: Omit<Typing, 'decimals'>): Parsed<AmountProblem> {
   // Where a dollar buys thousands, the three digits of `25,400` are never decimals.
-  const isInThousands = corridors[typing.currency].grouping === 'dots';
+  const isInThousands = corridorOf(typing.currency).grouping === 'dots';
   const decimals = isInThousands ? decimalsOf(typing.currency) : 6;
   const parsed = parseFigure(text, { ...typing, decimals });
   if (!parsed.ok) return parsed;
@@ -70,7 +70,7 @@ function parseFigure(text: string, typing: Typing): ParsedAmount {
   if ((/٫(\d*)/.exec(figure)?.[1]?.length ?? 0) > decimals) return tooPrecise(decimals);
 
   // Colombians mark millions with an apostrophe, and thousands with a dot: 2'500.000.
-  const apostrophe = corridors[typing.currency].grouping === 'dots' ? '.' : ' ';
+  const apostrophe = corridorOf(typing.currency).grouping === 'dots' ? '.' : ' ';
   if (apostrophe === '.' && /['’](?!\d{3}\D?\d{3})/.test(figure))
     return reject('ambiguous_separator');
   return readFigure(
@@ -87,7 +87,7 @@ function tooPrecise(decimals: number): ParsedAmount {
 /** Whether the mark in a figure like `1.200` separates thousands or decimals. Null if that is unclear. */
 function meaningOfLoneMark(mark: string, { locale, currency, decimals }: Typing) {
   const { group, decimal } = numberMarksOf(locale);
-  const { grouping } = corridors[currency];
+  const { grouping } = corridorOf(currency);
   const localMark = grouping && { dots: '.', lakhs: ',' }[grouping];
   if (mark === group || mark === localMark || decimals === 0) return 'thousands';
   return mark === decimal && decimals > 2 ? 'decimals' : null;
@@ -99,7 +99,7 @@ function readFigure(typed: string, typing: Typing): ParsedAmount {
   if (meaning === null) return reject('ambiguous_separator');
 
   const isInLakhs =
-    corridors[typing.currency].grouping === 'lakhs' &&
+    corridorOf(typing.currency).grouping === 'lakhs' &&
     /^[1-9]\d?(,\d\d)+,\d{3}(\.\d*)?$/.test(typed);
   // A fourth digit shows that the three before it are decimals.
   const figure =

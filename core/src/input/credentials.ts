@@ -21,6 +21,15 @@ export function parseSixDigits(text: string): Parsed<'six_digits'> {
   return /^\d{6}$/.test(digits) ? accept(digits) : reject('six_digits');
 }
 
+export const LONG_CODE_DIGITS = 16;
+
+export function parseSignInCode(text: string): Parsed<'six_digits'> {
+  const digits = compact(text);
+  return digits.length === LONG_CODE_DIGITS && /^\d+$/.test(digits)
+    ? accept(digits)
+    : parseSixDigits(text);
+}
+
 /** Five guesses are allowed before a lock, so the PINs that a thief would try first are refused. */
 export function parseNewPin(text: string): Parsed<'six_digits' | 'pin_guessable'> {
   const pin = parseSixDigits(text);

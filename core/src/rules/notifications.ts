@@ -96,6 +96,8 @@ const notices = {
   contact_details_changed: ['security', '/settings/profile'],
   new_sign_in: ['security', '/settings/security'],
   pin_changed: ['security', '/settings/security'],
+  passkey_added: ['security', '/settings/security'],
+  transfer_in_review: ['security', '/transfers/:id'],
   pin_reset: ['security', '/settings/security'],
   pin_reset_undone: ['security', '/settings/security'],
   email_changed: ['security', '/settings/profile'],
@@ -125,7 +127,8 @@ export const noticeKinds = Object.keys(notices).filter(
 
 export const topicOfNotice = (kind: NoticeKind) => notices[kind][0];
 
-export const screenOfNotice = (kind: NoticeKind, id: string) => notices[kind][1].replace(':id', id);
+export const screenOfNotice = (kind: NoticeKind, id: string) =>
+  kind in notices ? notices[kind][1].replace(':id', id) : '/';
 
 /** Whether a topic is on for a channel. By default all are, except email for purchases. */
 export const isChosen = (choices: NoticeChoices, topic: NoticeTopic, channel: NoticeChannel) =>

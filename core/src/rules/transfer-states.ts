@@ -21,6 +21,7 @@ export const failureReasons = [
   'declined',
   'agreements_needed',
   'sender_unverified',
+  'stopped',
   'other',
 ] as const;
 

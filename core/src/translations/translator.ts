@@ -3,11 +3,11 @@ import type { ExchangeRate } from '../money/arithmetic';
 import { formatMoney, formatRateAsMoney } from '../money/format';
 import type { Refusal } from '../refusals';
 import type { NoticeKind, NoticeValues } from '../rules/notifications';
-import { isFieldProblem } from './field-problem';
-import { dateLocaleOf, type Language, type Reader, type Translation } from './languages';
 import * as en from './en';
 import * as es from './es';
+import { isFieldProblem } from './field-problem';
 import * as fil from './fil';
+import { dateLocaleOf, type Language, type Reader, type Translation } from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -45,6 +45,9 @@ export function createTranslator({ language, locale, timeZone, isToday }: Settin
     lng: language,
     resources: { [language]: { translation: { ...translations[language] } } },
     initAsync: false,
+    // The compiler checks every key, so a missing one comes from a value that is newer than this app.
+    parseMissingKeyHandler: (_key, fallback) =>
+      fallback ?? translations[language].connection.unknownValue,
     // No HTML escaping is needed, because text is only ever shown or emailed as plain text.
     interpolation: { escapeValue: false },
   });
@@ -105,7 +108,7 @@ export function describeNotice(
     buys: { rate: values.rate, currency },
   };
   return {
-    subject: t(`notices.${kind}.subject`, { replace }),
+    subject: t(`notices.${kind}.subject`, { replace, defaultValue: t('connection.unknownNotice') }),
     text: t(`notices.${kind}.text`, { replace }),
   };
 }

@@ -30,7 +30,11 @@ export function createClient(apiUrl: string, device: Device) {
     },
   });
   const session = sessionControls(store, queryClient, device);
-  const { calls, probe } = connect(apiUrl, store, () => void session.end('expired'));
+  const { calls, probe } = connect(
+    { apiUrl, appVersion: device.appVersion },
+    store,
+    () => void session.end('expired'),
+  );
   const api = createTanstackQueryUtils(calls);
   feedBalances(store, queryClient, api.accounts.get.key());
   dropDataOnAccessChange(queryClient, api.identity.me.queryKey());

@@ -1,4 +1,12 @@
-import { BATCH_PATH, contract, isRefusal, MAX_BATCHED, Refused } from '@family/core';
+import {
+  APP_VERSION_HEADER,
+  BATCH_PATH,
+  contract,
+  isRefusal,
+  MAX_BATCHED,
+  refusalStatus,
+  Refused,
+} from '@family/core';
 import { createORPCClient, ORPCError } from '@orpc/client';
 import { BatchLinkPlugin } from '@orpc/client/plugins';
 import type { ContractRouterClient } from '@orpc/contract';
@@ -20,6 +28,8 @@ const onlineAtom = atom(true);
 
 export const useOnline = () => useAtomValue(onlineAtom);
 
+export const isOutdatedAtom = atom(false);
+
 async function withTimeLimit<Result>(ms: number, work: (signal: AbortSignal) => Promise<Result>) {
   const limit = new AbortController();
   const timer = setTimeout(() => limit.abort(), ms);
@@ -36,7 +46,11 @@ export interface CallContext {
 }
 
 /** Creates the typed API client. A failed call throws `Refused`, `Offline` or `NoAnswer`. */
-export function connect(apiUrl: string, store: Store, onSessionExpired: () => void) {
+export function connect(
+  { apiUrl, appVersion }: { apiUrl: string; appVersion?: string },
+  store: Store,
+  onSessionExpired: () => void,
+) {
   async function probe(): Promise<boolean> {
     const answer = await withTimeLimit(PROBE_LIMIT_MS, (signal) =>
       fetch(`${apiUrl}/health`, { signal }),
@@ -49,8 +63,11 @@ export function connect(apiUrl: string, store: Store, onSessionExpired: () => vo
     if (error instanceof Offline) return error;
     // A 502, 503 or 504 comes from a proxy, and means that our server is unreachable.
     store.set(onlineAtom, error instanceof ORPCError && error.status <= 500);
-    const refusal: unknown = error instanceof ORPCError && error.data;
-    return isRefusal(refusal) ? new Refused(refusal) : new NoAnswer('No answer', { cause: error });
+    if (!(error instanceof ORPCError) || error.status >= 500)
+      return new NoAnswer('No answer', { cause: error });
+
+    if (error.status === refusalStatus.app_outdated) store.set(isOutdatedAtom, true);
+    return new Refused(isRefusal(error.data) ? error.data : { code: 'unknown' });
   }
 
   const link = new OpenAPILink<CallContext>(contract, {
@@ -72,7 +89,10 @@ export function connect(apiUrl: string, store: Store, onSessionExpired: () => vo
     ],
     headers() {
       const session = store.get(sessionAtom);
-      return session ? { authorization: `Bearer ${session.token}` } : {};
+      return {
+        [APP_VERSION_HEADER]: appVersion,
+        ...(session && { authorization: `Bearer ${session.token}` }),
+      };
     },
     async fetch(request, _init, { context }) {
       // A write is never queued for later: while offline, it fails at once.

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { atom, type createStore } from 'jotai';
 import type { Device } from '../device/device';
+import { encryptedStorage } from './encrypted-storage';
 import { persistCache } from './persisted-cache';
 import {
   forgetSession,
@@ -28,7 +29,7 @@ export function sessionControls(store: Store, queryClient: QueryClient, device: 
   let wipeCache: (() => Promise<void>) | undefined;
 
   async function enter(session: Session) {
-    wipeCache = await persistCache(queryClient, device.storage, session.userId);
+    wipeCache = await persistCache(queryClient, encryptedStorage(device), session.userId);
     store.set(sessionAtom, session);
   }
 

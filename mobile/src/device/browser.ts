@@ -1,11 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
+import Constants from 'expo-constants';
 import { createElement } from 'react';
 import type { Device } from './device';
+import { passkeys } from './passkeys';
 
 /** A browser has no keystore, so it offers no biometrics and keeps the token in local storage. */
 export const browser = (): Device => ({
   name: `Web · ${navigator.platform}`,
+  appVersion: Constants.expoConfig?.version,
+  updateApp: () => Promise.resolve(location.reload()),
+  passkeys: 'PublicKeyCredential' in globalThis ? passkeys : undefined,
   storage: AsyncStorage,
   secrets: AsyncStorage,
 

@@ -1,4 +1,10 @@
-import type { WalletChallenge, WalletPass } from '@family/core';
+import type {
+  NewCredential,
+  PasskeyChallenge,
+  PasskeyProof,
+  WalletChallenge,
+  WalletPass,
+} from '@family/core';
 import { createContext, use, type ComponentType } from 'react';
 
 export interface Storage {
@@ -28,8 +34,19 @@ interface Wallet {
 interface Push {
   /** The push token, or null without permission. It asks for permission only if `ask` is true. */
   getToken(options: { ask: boolean }): Promise<string | null>;
+  /** Creates Android's notification channels, from their ids and names. */
+  nameChannels?(names: Record<string, string>): Promise<void>;
   /** Calls `listener` for each notification that is tapped, including one that launched the app. */
   onTap(listener: (data: unknown) => void): () => void;
+}
+
+/** Each call resolves to null if the person closes the system's prompt. */
+export interface Passkeys {
+  create(
+    asked: PasskeyChallenge,
+    user: { id: string; email: string },
+  ): Promise<NewCredential | null>;
+  prove(asked: PasskeyChallenge): Promise<PasskeyProof | null>;
 }
 
 /** The phone's own biometrics or passcode. */
@@ -47,6 +64,11 @@ export interface SavedFile {
 /** What the app needs from the phone or browser. A device omits optional parts that it lacks. */
 export interface Device {
   name: string;
+  appVersion?: string;
+  /** Gets the newest app, or opens its page in the store. */
+  updateApp: () => Promise<void>;
+  reportCrash?: (error: Error) => void;
+  passkeys?: Passkeys;
   /** Storage for data that is not secret. Uninstalling the app wipes it. */
   storage: Storage;
   secrets: Storage;
@@ -65,6 +87,10 @@ export interface Device {
   saveFile: (file: SavedFile) => Promise<void>;
   /** Keeps what is on screen out of screenshots and the app switcher. */
   shieldScreen?: (on: boolean) => Promise<void>;
+  /** For Android, which takes its picture for Recents before the app can cover itself. It also blocks screenshots. */
+  hideFromRecents?: (on: boolean) => Promise<void>;
+  /** Deletes the files that taking or picking a photo leaves behind. */
+  deletePhotoFiles?: () => void;
   share?: (text: string) => Promise<unknown>;
   openSettings?: () => Promise<void>;
   signalSuccess?: () => void;

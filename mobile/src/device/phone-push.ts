@@ -10,14 +10,28 @@ function load(): typeof Notifications {
 }
 
 export const push: Device['push'] = {
-  async getToken({ ask }) {
+  async nameChannels(names) {
+    if (Platform.OS !== 'android') return;
     const system = load();
-    // Android shows the permission prompt only once a notification channel exists.
-    if (Platform.OS === 'android')
-      await system.setNotificationChannelAsync('default', {
-        name: 'Family Account',
+    for (const [id, name] of Object.entries(names))
+      await system.setNotificationChannelAsync(id, {
+        name,
         importance: system.AndroidImportance.HIGH,
       });
+  },
+
+  async getToken({ ask }) {
+    const system = load();
+    // Without a handler, a notification is dropped while the app is open.
+    system.setNotificationHandler({
+      handleNotification: () =>
+        Promise.resolve({
+          shouldShowBanner: true,
+          shouldShowList: true,
+          shouldPlaySound: true,
+          shouldSetBadge: false,
+        }),
+    });
     const { granted } = await (ask
       ? system.requestPermissionsAsync()
       : system.getPermissionsAsync());
@@ -37,5 +51,6 @@ export const push: Device['push'] = {
   },
 };
 
-/** Stops pushes on the device itself, in case our server could not be told of a sign-out. */
-export const stopPushes = () => load().unregisterForNotificationsAsync();
+/** Empties the tray, and stops pushes on the device itself in case our server could not be told of a sign-out. */
+export const stopPushes = () =>
+  Promise.all([load().dismissAllNotificationsAsync(), load().unregisterForNotificationsAsync()]);

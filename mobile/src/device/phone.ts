@@ -1,18 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
+import { modelName } from 'expo-device';
 import { Directory, File, Paths } from 'expo-file-system';
 import { loadAsync } from 'expo-font';
+import * as Haptics from 'expo-haptics';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import * as ScreenCapture from 'expo-screen-capture';
+import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { createElement } from 'react';
 import { Linking, Platform, Share } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { Device } from './device';
+import { passkeys } from './passkeys';
 import { push, stopPushes } from './phone-push';
+import { updateApp } from './phone-updates';
 import { phoneWallet } from './phone-wallet';
-import * as Haptics from 'expo-haptics';
-import * as ScreenCapture from 'expo-screen-capture';
-import * as SecureStore from 'expo-secure-store';
 
 const thisPhoneOnly = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
@@ -22,8 +26,20 @@ const DEVICE_SECRET = 'device-secret';
 
 const handedOver = () => new Directory(Paths.cache, 'handed-over');
 
+function deletePhotoFiles() {
+  // The folders of expo-camera, expo-image-picker and expo-image-manipulator.
+  for (const name of ['Camera', 'ImagePicker', 'ImageManipulator']) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+}
+
 export const phone: Device = {
-  name: Constants.deviceName ?? Platform.OS,
+  // iOS gives every iPhone's name as "iPhone".
+  name: (Platform.OS === 'ios' ? modelName : Constants.deviceName) ?? Platform.OS,
+  appVersion: Constants.expoConfig?.version,
+  updateApp,
+  passkeys: isRunningInExpoGo() ? undefined : passkeys,
   storage: AsyncStorage,
   secrets: {
     getItem: (key) => SecureStore.getItemAsync(key, thisPhoneOnly),
@@ -55,6 +71,7 @@ export const phone: Device = {
 
   async forgetUser() {
     if (handedOver().exists) handedOver().delete();
+    deletePhotoFiles();
     await stopPushes();
   },
   async saveFile({ name, type, bytes }) {
@@ -73,6 +90,13 @@ export const phone: Device = {
       ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
       : ScreenCapture.disableAppSwitcherProtectionAsync());
   },
+  hideFromRecents: Platform.select({
+    android: (on: boolean) =>
+      on
+        ? ScreenCapture.preventScreenCaptureAsync('app-lock')
+        : ScreenCapture.allowScreenCaptureAsync('app-lock'),
+  }),
+  deletePhotoFiles,
   share: (message) => Share.share({ message }),
   openSettings: () => Linking.openSettings(),
   signalSuccess: () => void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),

@@ -157,7 +157,8 @@ interface IconProps {
 
 /** Always beside words or inside a labelled control, so screen readers skip it. */
 export function Icon({ name, colour = 'text', size = 'base' }: IconProps) {
-  const Shape = icons[name];
+  // A value that is newer than this app has no icon in our tables.
+  const Shape = icons[name] ?? icons.info;
   return (
     <View aria-hidden>
       <Shape color={useColours()[colour]} size={sizes[size]} />

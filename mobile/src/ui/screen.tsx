@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, ScrollView, View, type LayoutChangeEvent } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from './pull-to-refresh';
 import { AddError, useRevealErrors } from './reveal-errors';
+import { aboveKeyboard } from './scrolling';
 import { MaxTextScale, Title } from './text';
 import { size, space, themedStyles } from './theme';
 import { footerHeightAtom } from './toasts';
@@ -101,7 +102,7 @@ export function Frame({
           <ScrollView
             ref={scroller}
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+            {...aboveKeyboard}
             contentContainerStyle={styles.grow}
             {...pull.props}
           >

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, type BadgeProps } from './badge';
 import { Field, SearchField, useFieldStyles, type FieldProps } from './field';
 import { Icon } from './icon';
-import { CardList, Column } from './layout';
+import { CardSlice, Column } from './layout';
 import { ListRow } from './list-row';
 import { Message } from './placeholders';
 import { Sheet } from './sheet';
@@ -82,12 +82,9 @@ export function OptionSheet<Value extends string>({
       title={title}
       onClose={onClose}
       pinned={options.length > MAX_WITHOUT_SEARCH ? search : undefined}
-    >
-      {found.length === 0 && <Message icon="search" title={t('actions.noMatch', { query })} />}
-      <CardList>
-        {found.map((option) => (
+      rows={found.map((option, index) => (
+        <CardSlice key={option.value} first={index === 0} last={index === found.length - 1}>
           <ListRow
-            key={option.value}
             badge={option.badge}
             title={option.label}
             subtitle={option.detail}
@@ -97,8 +94,10 @@ export function OptionSheet<Value extends string>({
               onClose();
             }}
           />
-        ))}
-      </CardList>
+        </CardSlice>
+      ))}
+    >
+      {found.length === 0 && <Message icon="search" title={t('actions.noMatch', { query })} />}
     </Sheet>
   );
 }

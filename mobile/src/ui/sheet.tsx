@@ -1,10 +1,19 @@
 import { useSetAtom } from 'jotai';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column } from './layout';
+import { aboveKeyboard } from './scrolling';
 import { lastTapAtom, TapShield } from './tap-shield';
 import { Heading } from './text';
 import { radius, size, space, themedStyles } from './theme';
@@ -15,16 +24,22 @@ interface SheetProps {
   onClose: () => void;
   /** Content fixed above the scrolling part. With it, the sheet keeps a constant height. */
   pinned?: ReactNode;
+  /** A long list below the children. Only the rows near the screen are drawn. */
+  rows?: ReactElement[];
+  /** Giving this closes the sheet. On iOS it is called once the sheet has gone. */
+  onGone?: () => void;
   children: ReactNode;
 }
 
-export function Sheet({ title, onClose, pinned, children }: SheetProps) {
+export function Sheet({ title, onClose, pinned, rows, onGone, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const shieldTap = useSetAtom(lastTapAtom);
   const native = Platform.OS === 'ios' && pinned !== undefined;
 
+  const scrolling = { ...aboveKeyboard, automaticallyAdjustKeyboardInsets: native };
+  const padding = [styles.content, { paddingBottom: bottom + space.gutter }];
   const panel = (
     <View style={[styles.panel, pinned !== undefined && styles.tall]}>
       <View style={styles.head}>
@@ -34,13 +49,21 @@ export function Sheet({ title, onClose, pinned, children }: SheetProps) {
         <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
       </View>
       {pinned && <View style={styles.pinned}>{pinned}</View>}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets={native}
-        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}
-      >
-        {children}
-      </ScrollView>
+      {rows ? (
+        <FlatList
+          {...scrolling}
+          contentContainerStyle={padding}
+          ListHeaderComponent={<>{children}</>}
+          data={rows}
+          renderItem={({ item }) => item}
+          initialNumToRender={16}
+          windowSize={5}
+        />
+      ) : (
+        <ScrollView {...scrolling} contentContainerStyle={[padding, styles.spaced]}>
+          {children}
+        </ScrollView>
+      )}
     </View>
   );
 
@@ -68,6 +91,8 @@ export function Sheet({ title, onClose, pinned, children }: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      visible={!onGone}
+      onDismiss={onGone}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -108,5 +133,6 @@ const useStyles = themedStyles((colours) => ({
     paddingLeft: space.gutter,
   },
   pinned: { paddingHorizontal: space.gutter, paddingBottom: space.base },
-  content: { gap: space.base, paddingHorizontal: space.gutter },
+  spaced: { gap: space.base },
+  content: { paddingHorizontal: space.gutter },
 }));

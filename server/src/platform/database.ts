@@ -1,6 +1,13 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type Transaction,
+  type KyselyPlugin,
+} from 'kysely';
 import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
+import { isEncrypted, type Cipher } from './cipher';
 import type { DB } from './tables';
 
 export type Database = Kysely<DB>;
@@ -14,6 +21,17 @@ parsers.setTypeParser(types.builtins.INT8, (digits) => {
   if (!Number.isSafeInteger(integer)) throw new RangeError(`Not a safe integer: ${digits}`);
   return integer;
 });
+
+/** Pool options with which the driver decrypts each encrypted value that it reads. */
+export function decryptReads(cipher: Cipher): PoolConfig {
+  const decrypting = new TypeOverrides(parsers);
+  const parseBytes: (text: string) => Buffer = types.getTypeParser(types.builtins.BYTEA);
+  decrypting.setTypeParser(types.builtins.BYTEA, (text) => {
+    const bytes = parseBytes(text);
+    return isEncrypted(bytes) ? cipher.decrypt(bytes) : bytes;
+  });
+  return { types: decrypting };
+}
 
 /** TCP keep-alive detects a dead connection in minutes, not hours. */
 export const keepAlive = { keepAlive: true, keepAliveInitialDelayMillis: 5_000 };
@@ -45,8 +63,8 @@ export const camelCase = new CamelCasePlugin({
   underscoreBetweenUppercaseLetters: true,
 });
 
-export const queryBuilder = <Tables = DB>(pool: Pool) =>
+export const queryBuilder = <Tables = DB>(pool: Pool, plugins: KyselyPlugin[] = []) =>
   new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [camelCase],
+    plugins: [...plugins, camelCase],
   });

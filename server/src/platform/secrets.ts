@@ -18,3 +18,7 @@ export const randomToken = () => randomBytes(32).toString('base64url');
 
 export const randomText = (alphabet: string, length: number) =>
   Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
+
+/** What is stored to find earlier sends to the same account. */
+export const hashDestinationKey = (hash: KeyedHash, key: string) =>
+  hash('destination', key).toString('base64url');

@@ -1,7 +1,13 @@
 import { BATCH_PATH, contract, MAX_PHOTO_LENGTH, refuse, Refused } from '@family/core';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { ORPCError, ValidationError, type Context, type Router } from '@orpc/server';
-import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  preParsingAsyncHookHandler,
+} from 'fastify';
 import { batchedReads, refuseMalformedBatch } from './batch';
 import { MAX_BODY_BYTES } from './http';
 import { openApiDocument } from './openapi';
@@ -11,7 +17,7 @@ export function serveApi<RequestContext extends Context>(
   http: FastifyInstance,
   router: Router<typeof contract, RequestContext>,
   contextOf: (request: FastifyRequest) => RequestContext,
-  beforePhotos: (request: FastifyRequest, reply: FastifyReply) => Promise<void>,
+  beforePhotos: preParsingAsyncHookHandler,
 ): void {
   const api = new OpenAPIHandler<Context>(router, {
     plugins: [batchedReads()],
@@ -50,7 +56,7 @@ export function serveApi<RequestContext extends Context>(
   ] as const)
     http.post(
       path,
-      { bodyLimit: photos * MAX_PHOTO_LENGTH + MAX_BODY_BYTES, onRequest: beforePhotos },
+      { bodyLimit: photos * MAX_PHOTO_LENGTH + MAX_BODY_BYTES, preParsing: beforePhotos },
       handler,
     );
   http.get(BATCH_PATH, handler);

@@ -1,7 +1,11 @@
+import type { NoticeTopic } from '@family/core';
+
 export interface PushMessage {
   token: string;
   title: string;
   body: string;
+  /** Android's notification channel. */
+  channelId: NoticeTopic | 'security';
   /** The screen and account that open when the notification is tapped. */
   data: { path: string; accountId: string | null };
 }

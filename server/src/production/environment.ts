@@ -1,6 +1,6 @@
+import { isCountry, isPayoutCurrency } from '@family/core';
 import { existsSync } from 'node:fs';
 import { isIP } from 'node:net';
-import { isCountry, isPayoutCurrency } from '@family/core';
 import { array, number, object, string, ValidationError, type InferType } from 'yup';
 import { defaultSettings } from '../services';
 
@@ -44,6 +44,9 @@ const environment = object({
   DATABASE_URL: address('postgres', 'postgresql'),
   APP_URL: address('https'),
   SECRET: required().min(32),
+  ENCRYPTION_KEY: required().min(32),
+  FALLBACK_SECRET: optional().min(32),
+  FALLBACK_ENCRYPTION_KEY: optional().min(32),
 
   HOST: optional().default('0.0.0.0'),
   PORT: port(8443),
@@ -127,6 +130,12 @@ const environment = object({
       codes.every(isCountry),
     ),
 
+  HOLD_FROM_CENTS: whole(defaultSettings.holdFromCents),
+  HOLD_BALANCE_PERCENT: whole(defaultSettings.holdBalancePercent).max(100),
+  HOLD_DESTINATIONS: whole(defaultSettings.holdDestinations),
+  HOLD_NEW_HOURS: whole(defaultSettings.holdNewHours),
+
+  MIN_APP_VERSION: optional().matches(/^\d+\.\d+\.\d+$/, '${path} must be like 1.2.0'),
   APPLE_APP_ID: optional(),
   ANDROID_PACKAGE: optional(),
   ANDROID_CERT_SHA256: list().when('ANDROID_PACKAGE', ([name], prints) =>

@@ -1,7 +1,9 @@
 import { describeRefusal, Refused } from '@family/core';
 import { Command, CommanderError } from 'commander';
 import { DatabaseError } from 'pg';
+import { withOperatorLog, type Operator } from '../features/operators/operator-log';
 import { OperatorMistake } from '../platform/operator-mistake';
+import { reencrypt } from '../platform/reencrypt';
 import { t } from '../platform/words';
 import { BadSettings } from './environment';
 import { addBookCommands } from './operator-books';
@@ -22,6 +24,13 @@ export function operatorProgram(terminal: Terminal): Command {
   addCaseCommands(parts);
   addBookCommands(parts);
   addCheckCommands(parts);
+  parts
+    .act('reencrypt', 'Encrypt everything with the current SECRET and ENCRYPTION_KEY')
+    .action(async (operator: Operator) => {
+      const services = parts.connect();
+      await withOperatorLog(services, operator, { act: 'reencrypt', subject: '' });
+      parts.print(`Re-encrypted ${await reencrypt(services.db, services.cipher)} values.`);
+    });
   return program;
 }
 

@@ -4,6 +4,7 @@ import { recordRepayment } from '../features/operators/record-repayment';
 import { decideEvent, readEventBody } from '../features/partner-events/webhook-inbox';
 import { returnDeposit } from '../features/receiving/return-deposit';
 import { retryTransfer } from '../features/transfers/advance-due-transfers';
+import { releaseTransfer, stopTransfer } from '../features/transfers/review-transfers';
 import { dollars, idArgument, textArgument } from './operator-arguments';
 import type { CommandParts } from './operator-terminal';
 
@@ -11,6 +12,7 @@ export function addQueueCommands({ program, connect, print, show, act, onId }: C
   program.commandsGroup('What is waiting:');
   const queues = [
     ['urgent_cases', 'People who need help now'],
+    ['held_transfers', 'Sends that show signs of a takeover, and wait for a decision'],
     ['open_cases', 'Cases, by deadline'],
     ['proposed_credits', 'Large credits that wait for a second operator'],
     ['double_credits', 'Credits for a payment that then came back by itself'],
@@ -48,6 +50,14 @@ export function addQueueCommands({ program, connect, print, show, act, onId }: C
   act('retry-transfer', 'Ask the partner about a stuck transfer now')
     .argument('<transfer>', 'its id', idArgument)
     .action(onId(retryTransfer));
+  act('release-transfer', 'Let a held transfer go')
+    .argument('<transfer>', 'its id', idArgument)
+    .action(onId(releaseTransfer));
+
+  act('stop-transfer', 'Refund a held transfer')
+    .argument('<transfer>', 'its id', idArgument)
+    .action(onId(stopTransfer));
+
   act('read-event', 'Show an unapplied event as the partner sent it')
     .argument('<event>', 'its id')
     .action(async (id: string, operator: Operator) =>

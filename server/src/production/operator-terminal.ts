@@ -8,7 +8,7 @@ import { dollars, textArgument } from './operator-arguments';
 
 export interface Terminal {
   operator: string;
-  connect: () => Services;
+  connect: () => Services | Promise<Services>;
   print: (text: string) => void;
 }
 
@@ -25,7 +25,14 @@ const inDollars = (record: unknown) =>
     : record;
 
 /** Helpers for defining commands. `act` defines one that needs a reason and is logged. */
-export function commandParts(program: Command, { operator, connect, print }: Terminal) {
+export function commandParts(program: Command, terminal: Terminal) {
+  const { operator, print } = terminal;
+  let services: Services;
+  program.hook('preAction', async () => {
+    services = await terminal.connect();
+  });
+  const connect = () => services;
+
   // Users' text is quoted and escaped, so that it cannot inject terminal control codes.
   const show = (found: unknown[]) =>
     print(

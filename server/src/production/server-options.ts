@@ -1,6 +1,6 @@
+import type { FastifyBaseLogger } from 'fastify';
 import { readFileSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import type { FastifyBaseLogger } from 'fastify';
 import { expoPush } from '../adapters/expo-push';
 import { gridPartner } from '../adapters/grid/partner';
 import { lithicCards } from '../adapters/lithic/lithic-cards';
@@ -54,6 +54,15 @@ export function databaseUrlOf({ DATABASE_URL }: Pick<Environment, 'DATABASE_URL'
 const settingsOf = (env: Environment): Settings => ({
   ...defaultSettings,
   secret: env.SECRET,
+  encryptionKey: env.ENCRYPTION_KEY,
+  fallbackSecret: env.FALLBACK_SECRET,
+  fallbackEncryptionKey: env.FALLBACK_ENCRYPTION_KEY,
+  minAppVersion: env.MIN_APP_VERSION,
+  androidCertificates: env.ANDROID_CERT_SHA256,
+  holdFromCents: env.HOLD_FROM_CENTS,
+  holdBalancePercent: env.HOLD_BALANCE_PERCENT,
+  holdDestinations: env.HOLD_DESTINATIONS,
+  holdNewHours: env.HOLD_NEW_HOURS,
   appUrl: new URL(env.APP_URL).origin,
   trustedProxies: env.TRUSTED_PROXIES,
   providerName: env.PROVIDER_NAME,

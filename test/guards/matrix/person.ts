@@ -1,4 +1,6 @@
-import { sampleIdentity } from '@family/dev';
+import { sampleIdentity, sampleSettings, softwarePasskey } from '@family/dev';
+import { person } from '../../support/callers';
+import { challengeFor, signInProof, withPasskey } from '../../support/passkeys';
 import { NEW_PIN, resetPin } from '../../support/security';
 import { inbox, latestCode, mailedCode, newEmail, signIn } from '../../support/signing-in';
 import { SPANISH_PHONE } from '../support/family';
@@ -36,6 +38,19 @@ async function loginCode({ url, callers: { owner } }, who) {
   return { code: (await inbox(url, SPANISH_PHONE))[0].subject.slice(-6) };
 }
 
+async function newPasskey({ callers: { owner } }, who) {
+  const challenge = await challengeFor(who).catch(() => challengeFor(owner));
+  return {
+    credential: softwarePasskey(sampleSettings.appUrl).create(challenge),
+    deviceName: 'Pixel',
+  };
+}
+
+async function ownersPasskey({ callers: { owner } }) {
+  await withPasskey(owner);
+  return { id: (await owner.get('/v1/me/passkeys')).items[0].id };
+}
+
 const euOwners = { ...signedIn('challenge_over'), owner: 'ok' };
 const applicants = { ...signedIn(), newcomer: 'verification_required' };
 
@@ -71,6 +86,19 @@ export const personRows = [
     () => ({ pushToken: 'ExponentPushToken[a]' }),
   ],
 
+  ['POST /v1/sign-in/passkey-challenges', anyone],
+  [
+    'POST /v1/passkey-sessions',
+    anyone,
+    async ({ url }) => ({
+      passkey: await signInProof(url, await withPasskey(await person(url))),
+      deviceName: 'Pixel',
+    }),
+  ],
+  ['POST /v1/me/passkey-challenges', signedIn()],
+  ['POST /v1/me/passkeys', withPin(signedIn()), newPasskey],
+  ['GET /v1/me/passkeys', signedIn()],
+  ['POST /v1/passkeys/{id}/remove', withPin(privateTo('owner')), ownersPasskey],
   ['GET /v1/me', signedIn()],
   ['PUT /v1/me/language', signedIn(), () => ({ language: 'es', locale: 'es-MX' })],
   [

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { storedRows } from '../../support/database-rows';
+import { decryptedRows, storedRows } from '../../support/database-rows';
 import { jobsTried } from '../../support/notices';
 
 /** Every stored row, but for the counts of requests, which a refused one rightly adds to. */
@@ -14,14 +14,16 @@ async function storedState(world) {
 }
 
 /** Every row of ours as JSON, in which a hash is hex and so cannot look like odd text. */
-export async function storedText({ services: { db } }) {
+export async function storedText(world) {
+  const { db } = world.services;
   const { rows: tables } =
     await sql`select tablename from pg_tables where schemaname = 'public'`.execute(db);
   const all = tables.map(
     ({ tablename }) =>
       sql`select to_json(stored)::text as line from ${sql.table(tablename)} stored`,
   );
-  return (await sql.join(all, sql` union all `).execute(db)).rows.map(({ line }) => line);
+  const { rows } = await sql.join(all, sql` union all `).execute(db);
+  return [...rows, ...(await decryptedRows(world, 'hex'))].map(({ line }) => line);
 }
 
 /** The rows that came, went or changed while `act` ran. */

@@ -38,7 +38,11 @@ export function phoneOf(page) {
 
     async pick(label, option) {
       await button(new RegExp(`^${label}: `)).click();
-      await page.getByRole('dialog').getByText(option, { exact: true }).click();
+      const sheet = page.getByRole('dialog');
+      await sheet.waitFor();
+      // A long list draws only its first rows.
+      for (const search of await sheet.locator('input').all()) await search.fill(option);
+      await sheet.getByText(option, { exact: true }).click();
     },
 
     openWith,

@@ -16,7 +16,7 @@ export const toggle = (name) => (phone) => phone.toggle(name);
 export const pin = type('PIN', SAMPLE_PIN);
 
 /** For a write that only a phone's hardware starts, which a browser lacks: the page makes its request. */
-export const asOnAPhone = (method, path, body?) => (phone, scene) =>
+export const asOnAPhone = (method, path, body?) => async (phone, scene) =>
   phone.page.evaluate(
     ([address, init]) => void fetch(address, init).catch(() => {}),
     [
@@ -27,7 +27,7 @@ export const asOnAPhone = (method, path, body?) => (phone, scene) =>
           authorization: `Bearer ${scene.phoneSession.token}`,
           'content-type': 'application/json',
         },
-        body: JSON.stringify(body ?? {}),
+        body: JSON.stringify(typeof body === 'function' ? await body(scene) : (body ?? {})),
       },
     ],
   );

@@ -5,6 +5,7 @@ import { jarWrites } from './jars';
 import { joiningWrites } from './joining';
 import { lookingAfterWrites } from './looking-after';
 import { partnerRequestWrites } from './partner-requests';
+import { passkeyWrites } from './passkeys';
 import { planWrites } from './plans';
 import { sendingWrites } from './sending';
 import { settingsWrites } from './settings';
@@ -28,5 +29,6 @@ export const writes = {
   ...cardWrites,
   ...familyWrites,
   ...settingsWrites,
+  ...passkeyWrites,
   ...partnerRequestWrites,
 };

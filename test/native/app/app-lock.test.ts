@@ -1,7 +1,10 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { phone } from '../support/phone';
 import { signedIn } from '../support/steps';
 import { appBecomes } from '../system/app-state';
 import { biometricPrompt, changeEnrolment, keystore } from '../system/keystore';
+import { showsIn } from '../system/screen-capture';
 
 const SWITCH = 'Lock the app';
 const LOCKED = 'Family Account is locked';
@@ -20,18 +23,37 @@ async function turnLockOn() {
   keystore.prompts = [];
 }
 
+/** The app went to the background this long ago. */
+function leave(secondsAgo) {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - secondsAgo * 1_000);
+  appBecomes('background');
+  clock.mockRestore();
+}
+
+test('a quick switch to another app needs no unlocking, and Android keeps the balance out of Recents', async () => {
+  await turnLockOn();
+  expect(showsIn.appSwitcher).toBe(Platform.OS === 'ios');
+  const isCovered = () => screen.UNSAFE_queryAllByProps({ 'aria-modal': true }).length > 0;
+
+  leave(50);
+  expect(isCovered()).toBe(true);
+  appBecomes('active');
+  await phone.settle();
+  expect([isCovered(), keystore.prompts]).toEqual([false, []]);
+});
+
 test.each([
   ['biometrics', 'strong'],
   ['only a passcode', 'passcode'],
-])('on a phone with %s, leaving locks the app and returning prompts once', async (_, level) => {
+])('on a phone with %s, returning after a minute prompts once', async (_, level) => {
   changeEnrolment(level);
   await turnLockOn();
   phone.doesNotSee(LOCKED);
-  appBecomes('background');
-  await phone.sees(LOCKED);
+  leave(61);
   expect(keystore.prompts).toEqual([]);
 
   appBecomes('active');
+  await phone.sees(LOCKED);
   await biometricPrompt.accept();
   await phone.settle();
   phone.doesNotSee(LOCKED);

@@ -1,10 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { outside } from '../support/outside';
 import { phone } from '../support/phone';
 import { signedIn } from '../support/steps';
 import { appBecomes } from '../system/app-state';
-import { notifications, tapPush } from '../system/notifications';
+import { notifications, receiveInForeground, tapPush } from '../system/notifications';
 
 const TURN_ON = 'Turn on notifications';
 const TRANSACTION = 'Amount in USD';
@@ -66,4 +66,21 @@ test('a push that starts the app opens its transaction over Home, that once', as
   await phone.sees(/^\$575\.00$/);
   await phone.settle();
   phone.doesNotSee(TRANSACTION);
+});
+
+test('a push shows while the app is open, and leaves the tray at sign-out', async () => {
+  notifications.permission = 'granted';
+  await signedIn();
+  await phone.settle();
+  await receiveInForeground('You received $75.00');
+  expect(notifications.tray).toEqual(['You received $75.00']);
+  expect([...new Set(notifications.channels)]).toEqual(
+    Platform.OS === 'android'
+      ? ['money', 'transfers', 'purchases', 'family', 'identity', 'security']
+      : [],
+  );
+
+  await phone.tap('Settings');
+  await phone.tap('Sign out');
+  await waitFor(() => expect(notifications.tray).toEqual([]));
 });

@@ -3,6 +3,7 @@ import { cleanupAsync, configure } from '@testing-library/react-native';
 import { resetAppState } from '../system/app-state';
 import { resetCamera } from '../system/camera';
 import { resetKeystore } from '../system/keystore';
+import { resetModals } from '../system/modal';
 import { resetNetwork } from '../system/network';
 import { resetNotifications } from '../system/notifications';
 import { resetScreenCapture } from '../system/screen-capture';
@@ -34,6 +35,7 @@ beforeEach(async () => {
   resetAppState();
   resetCamera();
   resetKeystore();
+  resetModals();
   resetNotifications();
   resetScreenCapture();
   shareSheet.mockReset();

@@ -1,8 +1,19 @@
+import { File, Paths } from 'expo-file-system';
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 
 // The native halves of expo-camera, expo-image-picker and expo-image-manipulator.
 
-const picture = { uri: 'file:///cache/picture.jpg', width: 4032, height: 3024 };
+/** Every file that these modules have written. */
+export const photoFiles = [];
+
+function savedIn(folder) {
+  const file = new File(Paths.cache, folder, 'picture.jpg');
+  file.create({ intermediates: true, overwrite: true });
+  photoFiles.push(file);
+  return file.uri;
+}
+
+const picture = { width: 4032, height: 3024 };
 const START_OF_A_JPEG = '/9j/4AAQSkZJRg==';
 
 /** `answer` is what the person says when the system asks. It asks once. */
@@ -13,7 +24,7 @@ export const resetCamera = () =>
 
 export function CameraView({ ref, onCameraReady }) {
   useImperativeHandle(ref, () => ({
-    takePictureAsync: async () => ({ ...picture, format: 'jpg' }),
+    takePictureAsync: async () => ({ ...picture, uri: savedIn('Camera'), format: 'jpg' }),
   }));
   const start = useEffectEvent(onCameraReady);
   useEffect(() => void start(), []);
@@ -36,7 +47,10 @@ globalThis.expo.modules.ExpoCamera = {
 };
 
 globalThis.expo.modules.ExponentImagePicker = {
-  launchImageLibraryAsync: async () => ({ canceled: false, assets: [picture] }),
+  launchImageLibraryAsync: async () => ({
+    canceled: false,
+    assets: [{ ...picture, uri: savedIn('ImagePicker') }],
+  }),
 };
 
 const drawing = ({ width, height }) => ({
@@ -50,7 +64,7 @@ const drawing = ({ width, height }) => ({
     height,
     release() {},
     saveAsync: async ({ base64 }) => ({
-      uri: 'file:///cache/drawn.jpg',
+      uri: savedIn('ImageManipulator'),
       width,
       height,
       base64: base64 ? START_OF_A_JPEG : undefined,

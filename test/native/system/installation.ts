@@ -15,3 +15,6 @@ globalThis.expo.modules.ExponentConstants = {
 };
 
 globalThis.expo.modules.ExpoApplication = { applicationId: 'com.example.familyaccount' };
+
+globalThis.expo.modules.ExpoDevice = { modelName: 'iPhone 13 mini' };
+globalThis.expo.modules.ExpoUpdates = { isEnabled: false, initialContext: {}, addListener() {} };

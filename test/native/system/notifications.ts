@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { act } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { services } from './network';
 
@@ -8,17 +8,18 @@ import { services } from './network';
 /** `answer` is what the person says when the system asks. It asks once. */
 export const notifications = {};
 
-let hasChannel, deviceToken, lastTap;
+let deviceToken, lastTap;
 
 const expoTokenFor = (token) => `ExponentPushToken[${token}]`;
 
 export function resetNotifications() {
-  hasChannel = false;
   deviceToken = randomUUID();
   lastTap = null;
   Object.assign(notifications, {
     permission: 'undetermined',
     answer: 'granted',
+    channels: [],
+    tray: [],
     token: expoTokenFor(deviceToken),
   });
 }
@@ -33,6 +34,13 @@ export async function tapPush({ title, body, data }) {
   await act(async () => DeviceEventEmitter.emit('onDidReceiveNotificationResponse', lastTap));
 }
 
+export async function receiveInForeground(title) {
+  const notification = { request: { identifier: title, content: { title } } };
+  await act(async () =>
+    DeviceEventEmitter.emit('onHandleNotification', { id: title, notification }),
+  );
+}
+
 const permission = () => ({
   status: notifications.permission,
   granted: notifications.permission === 'granted',
@@ -43,16 +51,25 @@ const permission = () => ({
 Object.assign(globalThis.expo.modules, {
   ExpoNotificationChannelGroupManager: {},
   ExpoTopicSubscriptionModule: {},
+  ExpoNotificationsHandlerModule: {
+    addListener() {},
+    removeListeners() {},
+    handleNotificationAsync: async (id, { shouldShowBanner }) =>
+      shouldShowBanner && notifications.tray.push(id),
+  },
+  ExpoNotificationPresenter: {
+    dismissAllNotificationsAsync: async () => void (notifications.tray = []),
+  },
   ExpoNotificationChannelManager: {
     async setNotificationChannelAsync(id, channel) {
-      hasChannel = true;
+      notifications.channels.push(id);
       return { id, ...channel };
     },
   },
   ExpoNotificationPermissionsModule: {
     getPermissionsAsync: async () => permission(),
     async requestPermissionsAsync() {
-      const asks = Platform.OS === 'ios' || hasChannel;
+      const asks = Platform.OS === 'ios' || notifications.channels.length > 0;
       if (asks && notifications.permission === 'undetermined')
         notifications.permission = notifications.answer;
       return permission();

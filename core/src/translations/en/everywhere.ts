@@ -33,6 +33,9 @@ export const connection = {
   crashedText: 'If you were sending money, look in Activity before you send it again.',
   unanswered:
     "We can't reach the server, and can't tell if that went through. Check your connection, and if nothing has changed, try again.",
+  unknownValue: 'Update the app to see this',
+  unknownNotice: 'New notification',
+  update: 'Update the app',
 } as const;
 
 export const confirmation = {

@@ -23,6 +23,12 @@ export const signIn = {
   welcomeBack: 'Welcome back',
   renewText: 'It has been a while. Type your 6-digit PIN to go on.',
   useEmail: 'Sign in by email instead',
+  long: {
+    ask: 'Email me a longer code',
+    text: 'Use the 16-digit code in your email. We send one every 20 minutes at most, so it may be there already.',
+    code: '16-digit code',
+    digits: 'Type all 16 digits.',
+  },
 } as const;
 
 export const onboarding = {

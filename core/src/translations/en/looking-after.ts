@@ -10,13 +10,15 @@ export const cover = {
   purpose: 'Let {{name}} pay {{reason}} once, up to {{mostCents, usd}}, in the next 48 hours',
   done: '{{name}} can pay it now',
   toMember:
-    "{{owner}} is covering the {{amount}} at {{reason}}. Pay again with the same card. It won't use your allowance.",
+    "{{owner}} is covering the {{amount}} at {{reason}}. Pay again with the same card within two days. It won't use your allowance.",
   given: 'Extras and covered bills',
   extra: 'Extra for the month',
   by: 'From {{name}}',
   byYou: 'From you',
   states: { open: 'Covered until {{until, moment}}', used: 'Paid', ended: 'Not used' },
   withdraw: 'Take it back',
+  withdrawQuestion: 'Stop covering this bill?',
+  withdrawText: 'Their card will be declined for it again.',
 } as const;
 
 export const link = {

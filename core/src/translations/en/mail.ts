@@ -421,7 +421,7 @@ export const notices = {
   },
   deputy_covered: {
     subject: '{{name}} covered a bill of {{cents, usd}}',
-    text: 'Open the app to see whose it is. You can take it back until it is paid.',
+    text: 'You can take it back until it is paid.',
   },
   deputy_declined: {
     subject: "{{name}} said no to a member's request",
@@ -433,10 +433,18 @@ export const notices = {
   },
   deputy_froze: {
     subject: "{{name}} froze a member's card",
-    text: 'Open the app to see whose, or to unfreeze it.',
+    text: 'You can unfreeze it in Family.',
   },
   deputy_unfroze: {
     subject: "{{name}} unfroze a member's card",
-    text: 'Open the app to see whose.',
+    text: 'It can be used again.',
+  },
+  passkey_added: {
+    subject: 'A passkey was added to your account',
+    text: "It can sign in and confirm payments. If that wasn't you, contact us at once.",
+  },
+  transfer_in_review: {
+    subject: 'We are checking your transfer to {{name}}',
+    text: "To protect you, the {{cents, usd}} won't leave until our team has checked it. We may call you, but we never ask for your PIN or a code. If you didn't send it, cancel it and contact us at once.",
   },
 } satisfies Record<NoticeKind, object>;

@@ -117,4 +117,9 @@ export const refusals: Record<RefusalCode, string> = {
     'That is more than the {{leftCents, usd}} left of your own monthly limit. Only the owner can give more.',
   cover_used: 'That bill has already been paid.',
   recipient_linked: 'That recipient is already linked to another member.',
+  passkey_unknown: "That passkey didn't work. It may have been removed from your account.",
+  too_many_passkeys: 'You can have up to {{most}} passkeys. Remove one first.',
+  app_outdated:
+    'This version of the app is too old. Update it to go on. Your money is not affected.',
+  unknown: "That wasn't possible, and nothing was changed. Updating the app may help.",
 };

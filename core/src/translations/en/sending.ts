@@ -197,6 +197,7 @@ export const transfer = {
       "The account's owner has to accept our payment partner's new terms first, in Settings, under Agreements.",
     sender_unverified:
       "Our payment partner has to check the account owner's identity again first. Contact support to get that done.",
+    stopped: 'We stopped this to protect your account. Contact support before you send it again.',
   },
   refunded: '{{cents, usd}}, fee included, is back in your balance.',
   cancel: 'Cancel transfer',
@@ -219,13 +220,16 @@ export const transfer = {
     "The problem is on our side, and we are working on it. If this hasn't left by {{until, moment}}, you get it all back, fee included. You can also cancel it now.",
   bankReference: "Bank's tracking number",
   speiKey: 'Tracking key (clave de rastreo)',
+  inReview: 'We are checking that this is really you.',
+  inReviewText:
+    "Our team has been alerted, and may call you. If it hasn't left by {{until, moment}}, you get it all back, fee included. You can also cancel it now.",
 } as const;
 
 export const purposes = {
   family_support: 'Family support',
   self: 'My own account',
   goods_or_services: 'Goods or services',
-  bills: 'Household bills',
+  bills: 'Rent or bills',
   education: 'School or tuition',
   medical: 'Medical costs',
   gift: 'A gift',

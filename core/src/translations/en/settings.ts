@@ -142,3 +142,15 @@ export const leaving = {
     'Because it is large, this payout waits 48 hours before it leaves. You can cancel it until then.',
   leavesAt: 'This leaves on {{when}}. Cancelling it also keeps your account open.',
 } as const;
+
+export const passkeys = {
+  title: 'Passkeys',
+  add: 'Add a passkey',
+  about: 'Sign in and confirm with your face, finger or screen lock',
+  added: 'Passkey added',
+  addedOn: 'Added {{day}}',
+  remove: 'Remove',
+  removePurpose: 'Remove this passkey',
+  use: 'Use a passkey',
+  signIn: 'Sign in with a passkey',
+} as const;

@@ -33,6 +33,9 @@ export const connection = {
   crashedText: 'Si estabas enviando dinero, revisa Actividad antes de enviarlo otra vez.',
   unanswered:
     'No pudimos conectar con el servidor y no sabemos si se realizó. Revisa tu conexión y, si nada cambió, inténtalo de nuevo.',
+  unknownValue: 'Actualiza la app para verlo',
+  unknownNotice: 'Nueva notificación',
+  update: 'Actualizar la app',
 };
 
 export const confirmation = {

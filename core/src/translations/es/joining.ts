@@ -26,6 +26,12 @@ export const signIn = {
   welcomeBack: 'Hola de nuevo',
   renewText: 'Ha pasado un tiempo. Escribe tu PIN de 6 dígitos para continuar.',
   useEmail: 'Iniciar sesión con el correo',
+  long: {
+    ask: 'Envíenme un código más largo',
+    text: 'Usa el código de 16 dígitos de tu correo. Enviamos uno cada 20 minutos como máximo, así que quizá ya lo tengas.',
+    code: 'Código de 16 dígitos',
+    digits: 'Escribe los 16 dígitos.',
+  },
 };
 
 export const onboarding = {

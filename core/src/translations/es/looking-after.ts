@@ -11,13 +11,15 @@ export const cover = {
     'Permitir que {{name}} pague una vez en {{reason}}, hasta {{mostCents, usd}}, en las próximas 48 horas',
   done: '{{name}} ya puede pagar',
   toMember:
-    '{{owner}} cubre los {{amount}} en {{reason}}. Vuelve a pagar con la misma tarjeta. No se descuenta de tu límite.',
+    '{{owner}} cubre los {{amount}} en {{reason}}. Vuelve a pagar con la misma tarjeta antes de dos días. No se descuenta de tu límite.',
   given: 'Extras y cuentas cubiertas',
   extra: 'Extra para el mes',
   by: 'De {{name}}',
   byYou: 'De tu parte',
   states: { open: 'Cubierta hasta: {{until, moment}}', used: 'Pagada', ended: 'No se usó' },
   withdraw: 'Retirarla',
+  withdrawQuestion: '¿Dejar de cubrir esta cuenta?',
+  withdrawText: 'Su tarjeta volverá a ser rechazada al pagarla.',
 };
 
 export const link = {

@@ -416,7 +416,7 @@ export const notices = {
   },
   deputy_covered: {
     subject: '{{name}} cubrió una cuenta de {{cents, usd}}',
-    text: 'Abre la app para ver de quién es. Puedes retirarla mientras no se pague.',
+    text: 'Puedes retirarla mientras no se pague.',
   },
   deputy_declined: {
     subject: '{{name}} rechazó la solicitud de un miembro',
@@ -428,10 +428,18 @@ export const notices = {
   },
   deputy_froze: {
     subject: '{{name}} congeló la tarjeta de un miembro',
-    text: 'Abre la app para ver de quién es o para descongelarla.',
+    text: 'Puedes descongelarla en Familia.',
   },
   deputy_unfroze: {
     subject: '{{name}} descongeló la tarjeta de un miembro',
-    text: 'Abre la app para ver de quién es.',
+    text: 'Ya se puede usar de nuevo.',
+  },
+  passkey_added: {
+    subject: 'Se agregó una llave de acceso a tu cuenta',
+    text: 'Puede iniciar sesión y confirmar pagos. Si no fuiste tú, contáctanos de inmediato.',
+  },
+  transfer_in_review: {
+    subject: 'Estamos revisando tu envío a {{name}}',
+    text: 'Para protegerte, los {{cents, usd}} no saldrán hasta que nuestro equipo lo revise. Quizá te llamemos, pero nunca pedimos tu PIN ni un código. Si no lo enviaste tú, cancélalo y contáctanos de inmediato.',
   },
 };

@@ -117,4 +117,9 @@ export const refusals = {
     'Es más que los {{leftCents, usd}} que quedan de tu propio límite mensual. Solo el titular puede dar más.',
   cover_used: 'Esa cuenta ya se pagó.',
   recipient_linked: 'Ese destinatario ya está vinculado a otro miembro.',
+  passkey_unknown: 'Esa llave de acceso no funcionó. Puede que se haya quitado de tu cuenta.',
+  too_many_passkeys: 'Puedes tener hasta {{most}} llaves de acceso. Quita una primero.',
+  app_outdated:
+    'Esta versión de la app es muy antigua. Actualízala para continuar. Tu dinero no se ve afectado.',
+  unknown: 'No fue posible y no se cambió nada. Actualizar la app puede ayudar.',
 };

@@ -202,6 +202,7 @@ export const transfer = {
       'El titular de la cuenta debe aceptar antes los nuevos términos de nuestro socio de pagos, en Ajustes, en Acuerdos.',
     sender_unverified:
       'Nuestro socio de pagos debe volver a verificar antes la identidad del titular. Contacta a soporte para hacerlo.',
+    stopped: 'Lo detuvimos para proteger tu cuenta. Contacta a soporte antes de enviarlo de nuevo.',
   },
   refunded: 'Devolvimos {{cents, usd}} a tu saldo, con el cargo incluido.',
   cancel: 'Cancelar envío',
@@ -225,13 +226,16 @@ export const transfer = {
     'El problema es nuestro y lo estamos resolviendo. Si no sale a tiempo (límite: {{until, moment}}), te devolvemos todo, con la comisión. También puedes cancelarlo ahora.',
   bankReference: 'Número de rastreo del banco',
   speiKey: 'Clave de rastreo',
+  inReview: 'Estamos verificando que de verdad seas tú.',
+  inReviewText:
+    'Ya avisamos a nuestro equipo, que quizá te llame. Si no ha salido antes de {{until, moment}}, te devolvemos todo, comisión incluida. También puedes cancelarlo ahora.',
 };
 
 export const purposes = {
   family_support: 'Apoyo familiar',
   self: 'Mi propia cuenta',
   goods_or_services: 'Bienes o servicios',
-  bills: 'Facturas del hogar',
+  bills: 'Renta o facturas',
   education: 'Estudios',
   medical: 'Gastos médicos',
   gift: 'Un regalo',

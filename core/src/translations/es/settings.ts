@@ -144,3 +144,15 @@ export const leaving = {
     'Por ser grande, este pago espera 48 horas antes de salir. Hasta entonces puedes cancelarlo.',
   leavesAt: 'Sale el {{when}}. Si lo cancelas, tu cuenta sigue abierta.',
 };
+
+export const passkeys = {
+  title: 'Llaves de acceso',
+  add: 'Agregar una llave de acceso',
+  about: 'Entra y confirma con tu cara, tu huella o el bloqueo de pantalla',
+  added: 'Llave de acceso agregada',
+  addedOn: 'Agregada el {{day}}',
+  remove: 'Quitar',
+  removePurpose: 'Quitar esta llave de acceso',
+  use: 'Usar una llave de acceso',
+  signIn: 'Entrar con una llave de acceso',
+};

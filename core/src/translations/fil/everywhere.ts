@@ -33,6 +33,9 @@ export const connection = {
   crashedText: 'Kung nagpapadala ka ng pera, tingnan muna ang Activity bago magpadala ulit.',
   unanswered:
     'Hindi namin maabot ang server, kaya hindi namin alam kung natuloy iyon. I-check ang koneksyon mo, at kung walang nagbago, subukan ulit.',
+  unknownValue: 'I-update ang app para makita ito',
+  unknownNotice: 'Bagong abiso',
+  update: 'I-update ang app',
 };
 
 export const confirmation = {

@@ -27,6 +27,12 @@ export const signIn = {
   welcomeBack: 'Maligayang pagbabalik',
   renewText: 'Medyo matagal na. I-type ang 6-digit PIN mo para magpatuloy.',
   useEmail: 'Mag-sign in na lang sa email',
+  long: {
+    ask: 'Padalhan ako ng mas mahabang code',
+    text: 'Gamitin ang 16-digit na code sa email mo. Isa lang ang ipinapadala namin kada 20 minuto, kaya baka nandoon na ito.',
+    code: '16-digit na code',
+    digits: 'I-type ang lahat ng 16 na digit.',
+  },
 };
 
 export const onboarding = {

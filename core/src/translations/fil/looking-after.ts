@@ -11,13 +11,15 @@ export const cover = {
     'Payagan si {{name}} na magbayad nang isang beses sa {{reason}}, hanggang {{mostCents, usd}}, sa loob ng 48 oras',
   done: 'Puwede na itong bayaran ni {{name}}',
   toMember:
-    'Sagot ni {{owner}} ang {{amount}} sa {{reason}}. Magbayad ulit gamit ang parehong card. Hindi ito ibabawas sa allowance mo.',
+    'Sagot ni {{owner}} ang {{amount}} sa {{reason}}. Magbayad ulit gamit ang parehong card sa loob ng dalawang araw. Hindi ito ibabawas sa allowance mo.',
   given: 'Mga dagdag at sinagot na bill',
   extra: 'Dagdag para sa buwan',
   by: 'Mula kay {{name}}',
   byYou: 'Mula sa iyo',
   states: { open: 'Sagot hanggang {{until, moment}}', used: 'Bayad na', ended: 'Hindi nagamit' },
   withdraw: 'Bawiin',
+  withdrawQuestion: 'Bawiin ang pagsagot sa bill na ito?',
+  withdrawText: 'Tatanggihan ulit ang card niya para rito.',
 };
 
 export const link = {

@@ -419,7 +419,7 @@ export const notices = {
   },
   deputy_covered: {
     subject: 'Sinagot ni {{name}} ang bill na {{cents, usd}}',
-    text: "Buksan ang app para makita kung kanino. Mababawi mo ito hangga't hindi pa bayad.",
+    text: "Mababawi mo ito hangga't hindi pa bayad.",
   },
   deputy_declined: {
     subject: 'Tinanggihan ni {{name}} ang request ng isang miyembro',
@@ -431,10 +431,18 @@ export const notices = {
   },
   deputy_froze: {
     subject: 'Ni-freeze ni {{name}} ang card ng isang miyembro',
-    text: 'Buksan ang app para makita kung kanino, o para i-unfreeze.',
+    text: 'Puwede mo itong i-unfreeze sa Pamilya.',
   },
   deputy_unfroze: {
     subject: 'In-unfreeze ni {{name}} ang card ng isang miyembro',
-    text: 'Buksan ang app para makita kung kanino.',
+    text: 'Magagamit na ulit ito.',
+  },
+  passkey_added: {
+    subject: 'May idinagdag na passkey sa account mo',
+    text: 'Kaya nitong mag-sign in at magkumpirma ng bayad. Kung hindi ikaw iyon, kontakin kami agad.',
+  },
+  transfer_in_review: {
+    subject: 'Sinusuri namin ang padala mo kay {{name}}',
+    text: "Para protektahan ka, hindi aalis ang {{cents, usd}} hangga't hindi ito nasusuri ng team namin. Baka tawagan ka namin, pero hindi kami kailanman humihingi ng PIN o code. Kung hindi ikaw ang nagpadala, kanselahin ito at kontakin kami agad.",
   },
 };

@@ -122,4 +122,9 @@ export const refusals = {
     'Higit iyan sa {{leftCents, usd}} na natitira sa sarili mong buwanang limit. Ang may-ari lang ang makakapagbigay ng higit.',
   cover_used: 'Bayad na ang bill na iyon.',
   recipient_linked: 'Naka-link na ang recipient na iyon sa ibang miyembro.',
+  passkey_unknown: 'Hindi gumana ang passkey na iyon. Baka inalis na ito sa account mo.',
+  too_many_passkeys: 'Hanggang {{most}} passkey lang. Mag-alis muna ng isa.',
+  app_outdated:
+    'Masyado nang luma ang bersyong ito ng app. I-update ito para magpatuloy. Hindi apektado ang pera mo.',
+  unknown: 'Hindi iyon nagawa, at walang nabago. Baka makatulong ang pag-update ng app.',
 };

@@ -202,6 +202,8 @@ export const transfer = {
       'Kailangan munang tanggapin ng may-ari ng account ang bagong terms ng payment partner namin, sa Settings, sa Mga kasunduan.',
     sender_unverified:
       'Kailangan munang i-check ulit ng payment partner namin ang pagkakakilanlan ng may-ari ng account. Kontakin ang support para dito.',
+    stopped:
+      'Itinigil namin ito para protektahan ang account mo. Kontakin ang support bago ito ipadala ulit.',
   },
   refunded: 'Naibalik sa balance mo ang {{cents, usd}}, kasama ang fee.',
   cancel: 'I-cancel ang padala',
@@ -225,13 +227,16 @@ export const transfer = {
     'Nasa panig namin ang problema, at inaayos na namin ito. Kung hindi pa ito naipapadala pagdating ng {{until, moment}}, ibabalik ang lahat, kasama ang fee. Puwede mo rin itong i-cancel ngayon.',
   bankReference: 'Tracking number ng bangko',
   speiKey: 'Pang-track (clave de rastreo)',
+  inReview: 'Tinitiyak naming ikaw talaga ito.',
+  inReviewText:
+    'Naabisuhan na ang team namin, at baka tawagan ka nila. Kung hindi pa ito umaalis pagsapit ng {{until, moment}}, ibabalik ang lahat, kasama ang bayad. Puwede mo rin itong kanselahin ngayon.',
 };
 
 export const purposes = {
   family_support: 'Suporta sa pamilya',
   self: 'Sarili kong account',
   goods_or_services: 'Produkto o serbisyo',
-  bills: 'Mga bayarin sa bahay',
+  bills: 'Upa o mga bayarin',
   education: 'Pag-aaral o tuition',
   medical: 'Gastos sa pagpapagamot',
   gift: 'Regalo',

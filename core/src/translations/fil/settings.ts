@@ -147,3 +147,15 @@ export const leaving = {
     'Dahil malaki ito, maghihintay nang 48 oras ang payout bago umalis. Puwede mo itong i-cancel hanggang doon.',
   leavesAt: 'Aalis ito sa {{when}}. Kapag kinancel mo ito, mananatiling bukas ang account mo.',
 };
+
+export const passkeys = {
+  title: 'Mga passkey',
+  add: 'Magdagdag ng passkey',
+  about: 'Mag-sign in at magkumpirma gamit ang mukha, daliri o screen lock',
+  added: 'Naidagdag ang passkey',
+  addedOn: 'Idinagdag noong {{day}}',
+  remove: 'Alisin',
+  removePurpose: 'Alisin ang passkey na ito',
+  use: 'Gumamit ng passkey',
+  signIn: 'Mag-sign in gamit ang passkey',
+};

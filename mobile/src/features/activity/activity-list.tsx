@@ -10,13 +10,14 @@ import { Button } from '../../ui/button';
 import { useFormat } from '../../ui/format';
 import { CardSlice, Column } from '../../ui/layout';
 import { Spinner } from '../../ui/placeholders';
+import { aboveKeyboard } from '../../ui/scrolling';
 import { Heading } from '../../ui/text';
 import { FeeTotals } from '../documents/fee-totals';
 import { TransactionRow } from './transaction-row';
 import type { Activity } from './use-activity';
 
 // In a browser the list passes unknown props to a plain <div>, so these are for phones only.
-const phoneOnly = Platform.OS !== 'web' && ({ keyboardShouldPersistTaps: 'handled' } as const);
+const phoneOnly = Platform.OS !== 'web' && aboveKeyboard;
 
 export function ActivityList({ activity, showsFees }: { activity: Activity; showsFees?: boolean }) {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import { Button, IconButton } from '../../ui/button';
 import { SearchField } from '../../ui/field';
 import { Message } from '../../ui/placeholders';
 import { TabScreen, TabTitle } from '../../ui/screen';
+import { aboveKeyboard } from '../../ui/scrolling';
 import { useDebounced } from '../../ui/use-debounced';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
@@ -93,7 +94,7 @@ function Activity() {
       <Loaded query={activity}>
         {({ pages }) =>
           pages.every(({ items }) => items.length === 0) ? (
-            <ScrollView keyboardShouldPersistTaps="handled">{nothing}</ScrollView>
+            <ScrollView {...aboveKeyboard}>{nothing}</ScrollView>
           ) : (
             <ActivityList
               key={JSON.stringify(filter)}

@@ -1,4 +1,10 @@
-import { isReversed, internalCounterpartyName, type Transaction } from '@family/core';
+import {
+  internalCounterpartyName,
+  isReversed,
+  transactionRails,
+  transactionTypes,
+  type Transaction,
+} from '@family/core';
 import type { TFunction } from 'i18next';
 import type { IconName } from '../../ui/icon';
 import type { Tone } from '../../ui/theme';
@@ -71,6 +77,13 @@ function describeByKind(t: TFunction, transaction: Transaction): Description {
     return { icon: 'jar', tone: 'brand', title: transaction.counterparty, notes };
   }
   if (rail === 'remainder') return { icon: 'wallet', tone: 'brand', title, notes: [] };
+  if (!transactionTypes.includes(transaction.type) || !transactionRails.includes(rail))
+    return {
+      icon: 'info',
+      tone: 'brand',
+      title: transaction.counterparty || t('appName'),
+      notes: [t('connection.unknownValue')],
+    };
   const railName = t(`rails.${rail}`);
   return transfer
     ? describeTransfer(t, { ...transaction, transfer }, railName)
@@ -101,7 +114,7 @@ function describeTransfer(
 }
 
 /** `0x71C7…976F`, for a sender who is only a wallet address. The detail screen shows all of it. */
-const shortened = (sender: string) => sender.replace(/^(\w{6})\w{16,}(\w{4})$/, '$1…$2');
+export const shortened = (sender: string) => sender.replace(/^(\w{6})\w{16,}(\w{4})$/, '$1…$2');
 
 function describeDeposit(
   t: TFunction,

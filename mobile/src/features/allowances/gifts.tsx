@@ -2,12 +2,11 @@ import type { Gift, Member } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
-import { useWrite } from '../../api/use-write';
 import { useFormat } from '../../ui/format';
 import { CardList } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Caption, Heading, Text } from '../../ui/text';
-import { WriteButton } from '../connection/notices';
+import { AskFirstButton } from '../confirmation/ask-first';
 import { useMay, useMembership } from '../membership/use-account';
 
 /** What a member has been given lately, and by whom. An open cover can be withdrawn. */
@@ -38,7 +37,7 @@ function GiftRow({
   const { limitRequests } = useApi();
   const isOwn = useMembership()?.membershipId === giverId;
   const mayWithdraw = useMay('manage') || isOwn;
-  const withdraw = useWrite(() => limitRequests.withdrawCover.call({ id }));
+
   return (
     <ListRow
       badge={{ icon: cover ? 'shield' : 'ask' }}
@@ -63,11 +62,12 @@ function GiftRow({
       below={
         cover?.state === 'open' &&
         mayWithdraw && (
-          <WriteButton
-            write={withdraw}
+          <AskFirstButton
             kind="second"
             label={t('cover.withdraw')}
-            onPress={withdraw.run}
+            question={t('cover.withdrawQuestion')}
+            consequence={t('cover.withdrawText')}
+            act={() => limitRequests.withdrawCover.call({ id })}
           />
         )
       }

@@ -1,4 +1,4 @@
-import { coverCentsFor, type LimitRequest } from '@family/core';
+import { coverCentsFor, remainingLimitCents, type LimitRequest } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
@@ -9,7 +9,7 @@ import { Notice } from '../../ui/notice';
 import { toast } from '../../ui/toasts';
 import { useConfirm } from '../confirmation/confirmation';
 import { FailureNotice } from '../connection/notices';
-import { useAccountId, useMay, useMembership } from '../membership/use-account';
+import { useAccount, useAccountId, useMay, useMembership } from '../membership/use-account';
 import { useCallActions } from '../membership/use-call-actions';
 
 /** Shows the owner and deputies the limit requests to answer, and shows a member the state of their own. */
@@ -66,9 +66,21 @@ function RequestToAnswer({ request }: { request: LimitRequest }) {
     if (given) toast(t(how === 'cover' ? 'cover.done' : 'ask.granted', words));
   });
   const disabled = answer.offline;
-  const grant = { label: t('ask.grant', words), disabled, onPress: () => answer.run('grant') };
-  const cover = { label: t('cover.offer'), disabled, onPress: () => answer.run('cover') };
   const isDeputy = !useMay('manage');
+  const own = useAccount().query.data?.spending;
+  const leftCents = isDeputy && own ? Math.max(remainingLimitCents(own), 0) : Infinity;
+  const isBeyondOwnLimit = (kind === 'decline' ? words.mostCents : amountCents) > leftCents;
+  const calls = useCallActions();
+  const grant = {
+    label: t('ask.grant', words),
+    disabled: disabled || amountCents > leftCents,
+    onPress: () => answer.run('grant'),
+  };
+  const cover = {
+    label: t('cover.offer'),
+    disabled: disabled || isBeyondOwnLimit,
+    onPress: () => answer.run('cover'),
+  };
 
   return (
     <>
@@ -76,7 +88,7 @@ function RequestToAnswer({ request }: { request: LimitRequest }) {
         icon={request.kind === 'ask' ? 'ask' : 'card'}
         title={t(`ask.toOwner.${kind}.title`, words)}
         mainAction={kind === 'decline' ? cover : grant}
-        moreActions={kind === 'decline' ? [grant] : []}
+        moreActions={[...(kind === 'decline' ? [grant] : []), ...(isBeyondOwnLimit ? calls : [])]}
         action={{
           label: t(`ask.toOwner.${kind}.no`),
           disabled,
@@ -91,7 +103,8 @@ function RequestToAnswer({ request }: { request: LimitRequest }) {
             words,
           ),
           kind === 'decline' ? t('cover.about') : [],
-          isDeputy ? t('deputy.countsForYou') : [],
+          isBeyondOwnLimit ? t('refusals.over_own_limit', { leftCents }) : [],
+          isDeputy && !isBeyondOwnLimit ? t('deputy.countsForYou') : [],
           request.balanceIsShort ? t('ask.balanceIsShort') : [],
         ]
           .flat()
@@ -120,7 +133,7 @@ function OwnRequest({ request }: { request: LimitRequest }) {
     <>
       <Notice
         {...look[state]}
-        moreActions={state === 'open' ? calls : []}
+        moreActions={state === 'open' || state === 'declined' ? calls : []}
         action={{ label, disabled: dismiss.offline, onPress: dismiss.run }}
       >
         {state === 'covered'

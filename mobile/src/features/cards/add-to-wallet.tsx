@@ -9,6 +9,7 @@ import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Caption, Text } from '../../ui/text';
 import { toast } from '../../ui/toasts';
+import { useConfirmFirst } from '../confirmation/confirmation';
 import { FailureNotice } from '../connection/notices';
 import { useConfirmForCard } from './use-confirm-for-card';
 
@@ -22,17 +23,18 @@ export function AddToWallet({
   const { t } = useTranslation();
   const { cards } = useApi();
   const { wallet } = useDevice();
-  const confirm = useConfirmForCard({ last4 });
+  const confirm = useConfirmFirst(useConfirmForCard({ last4 }));
   const holderName = useMe().legalName ?? '';
   const [explaining, setExplaining] = useState(false);
 
   const add = useWrite(async () => {
     if (!wallet || !(await wallet.isAvailable())) return setExplaining(true);
-    const added = await confirm(t('card.addToWallet'), (confirmation) =>
-      wallet.add({ last4, holderName }, (challenge) =>
+    const confirmation = await confirm(t('card.addToWallet'));
+    const added =
+      confirmation &&
+      (await wallet.add({ last4, holderName }, (challenge) =>
         cards.provisionWallet.call({ id, challenge, confirmation }),
-      ),
-    );
+      ));
     if (!added) return;
     await cards.markProvisioned.call({ id });
     toast(t('card.addedToWallet'));

@@ -13,6 +13,7 @@ import { Card, CardList, Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
+import { shortened } from '../activity/describe-transaction';
 import { Loaded } from '../connection/loaded';
 import { FailureNotice } from '../connection/notices';
 import { useAccountId } from '../membership/use-account';
@@ -65,7 +66,11 @@ export function YearScreen() {
                 <Fact strong label={title} value={format.money(cents)} />
                 <Divider />
                 {lines.map((line) => (
-                  <Fact key={line.name} label={line.name} value={format.money(line.cents)} />
+                  <Fact
+                    key={line.name}
+                    label={shortened(line.name)}
+                    value={format.money(line.cents)}
+                  />
                 ))}
                 {key === 'relatives' && <Caption>{t('year.whoIsFamily')}</Caption>}
               </Card>

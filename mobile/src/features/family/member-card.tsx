@@ -1,4 +1,4 @@
-import type { Member, Spending } from '@family/core';
+import { parseTimeZone, type Member, type Spending } from '@family/core';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../ui/badge';
 import { useFormat } from '../../ui/format';
@@ -35,7 +35,7 @@ function alertOf({
   if (!verified) return kycState === 'none' ? 'not_started' : 'verifying';
   if (spending.card?.state === 'frozen') return 'frozen';
   if (!spending.card && role === 'member') return 'none';
-  return leftOf(spending).minor === 0 ? 'spent' : undefined;
+  return leftOf(spending).minor < 100 ? 'spent' : undefined;
 }
 
 /** Each person's colour, in the order that they joined. */
@@ -48,7 +48,8 @@ export function MemberCard({ member, onPress }: { member: Member; onPress?: () =
   const { id, name, role, isDeputy, state, country, timeZone, spending } = member;
   const place = useMembers().data?.items.findIndex((each) => each.id === id) ?? 0;
   const alert = alertOf(member);
-  const timeThere = format.timeIn(timeZone, now);
+  // An older Android lacks the newer time zones.
+  const timeThere = parseTimeZone(timeZone).ok ? format.timeIn(timeZone, now) : format.time(now);
   const notes = [
     role === 'owner' && t('family.roles.owner'),
     isDeputy && t('deputy.title'),

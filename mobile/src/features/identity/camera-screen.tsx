@@ -47,11 +47,12 @@ export function CameraScreen() {
   const [lens, setLens] = useState<'starting' | 'ready' | 'broken'>('starting');
   const showsCamera = permission === PermissionStatus.GRANTED && lens !== 'broken';
 
+  const { deletePhotoFiles } = useDevice();
   const keep = useMutation({
     async mutationFn(source: () => Promise<{ uri: string } | undefined> | undefined) {
       const picture = await source();
       if (!picture) return;
-      const jpeg = await preparePhoto(picture.uri);
+      const jpeg = await preparePhoto(picture.uri).finally(deletePhotoFiles);
       amend({ document: { ...read().document, [name]: jpeg } });
       router.dismissTo(isAddition ? '/onboarding/more' : '/onboarding/document');
     },

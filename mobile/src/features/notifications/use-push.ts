@@ -1,7 +1,8 @@
-import { field } from '@family/core';
+import { field, noticeTopics } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useDevice } from '../../device/device';
 import { useInForeground } from '../../ui/use-in-foreground';
@@ -23,11 +24,17 @@ export function useOpenNotification() {
 
 /** Registers this phone's push token. The query's data says whether pushes are allowed. */
 export function usePushRegistration() {
+  const { t } = useTranslation();
   const api = useApi();
   const { push } = useDevice();
   return useQuery({
     queryKey: ['push-registered'],
     async queryFn() {
+      // Android shows the permission prompt only once a channel exists.
+      await push?.nameChannels?.({
+        ...Object.fromEntries(noticeTopics.map((topic) => [topic, t(`inbox.topics.${topic}`)])),
+        security: t('settings.security'),
+      });
       const pushToken = await push?.getToken({ ask: false });
       if (pushToken) await api.notifications.setPushToken.call({ pushToken });
       return Boolean(pushToken);

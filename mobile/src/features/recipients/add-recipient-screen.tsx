@@ -1,6 +1,7 @@
 import {
   DEFAULT_PURPOSE,
   destinationKey,
+  isDomestic,
   recipientFields,
   type Recipient,
   type RecipientFields,
@@ -47,6 +48,8 @@ const fieldsFor = ({
 }: Pick<Place, 'currency' | 'country'>): Partial<RecipientFields> => ({
   ...recipientFields.cast(blankDestination(currency), { assert: false }),
   country,
+  // Dollars mostly go to a landlord, who must not count as a relative in the year's summary.
+  ...(isDomestic(currency) && { purpose: 'bills' }),
 });
 
 export function AddRecipientScreen() {

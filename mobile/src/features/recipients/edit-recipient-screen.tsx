@@ -17,12 +17,14 @@ import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
 import { useUnsavedChangesGuard } from '../confirmation/use-unsaved-changes-guard';
 import { MissingRecordScreen } from '../connection/missing-record-screen';
+import { isKnownKind, NeedsNewerApp } from './needs-newer-app';
 import { RecipientForm } from './recipient-form';
-import { useRecipient, useCacheRecipient } from './use-recipients';
+import { useCacheRecipient, useRecipient } from './use-recipients';
 
 export function EditRecipientScreen() {
   const { t } = useTranslation();
   const query = useRecipient(useLocalSearchParams<{ id: string }>().id);
+  if (query.data && !isKnownKind(query.data)) return <NeedsNewerApp title={t('recipients.edit')} />;
   return query.data ? (
     <EditRecipient recipient={query.data} />
   ) : (

@@ -1,5 +1,5 @@
 import {
-  corridors,
+  corridorOf,
   countryOfDestination,
   DEFAULT_PURPOSE,
   destinationFields,
@@ -74,7 +74,7 @@ export function RecipientForm({
   const placeIn = (where?: string) =>
     places.find((each) => each.currency === currency && each.country === where);
   const place = placeIn(country) ?? placeIn(countryOfDestination({ currency, iban }));
-  const isInNoCountry = corridors[currency].countries.length === 0;
+  const isInNoCountry = corridorOf(currency).countries.length === 0;
   const [pasteFailed, setPasteFailed] = useState(false);
 
   /** Moves the form to another destination. Numbers typed for another currency are cleared. */
@@ -120,7 +120,7 @@ export function RecipientForm({
   const types = payoutTypesOf(currency).map((value) => ({
     value,
     label:
-      corridors[currency].methods[value]?.rail === 'upi'
+      corridorOf(currency).methods[value]?.rail === 'upi'
         ? t('rails.upi')
         : t(`recipients.payoutTypes.${value}`),
   }));

@@ -1,9 +1,11 @@
 import { Stack } from 'expo-router';
 import { useAtomValue } from 'jotai';
+import { isOutdatedAtom } from '../../api/connection';
 import { sessionAtom } from '../../api/session';
 import { AppFrame, stackOptions } from '../../ui/navigation';
 import { useFinishSignOuts } from '../membership/sign-out';
 import { useRememberLink } from '../sign-in/progress';
+import { UpdateScreen } from './update-screen';
 
 export function RootLayout() {
   const signedIn = useAtomValue(sessionAtom) !== null;
@@ -20,6 +22,7 @@ export function RootLayout() {
           <Stack.Screen name="sign-in/code" />
         </Stack.Protected>
       </Stack>
+      {useAtomValue(isOutdatedAtom) && <UpdateScreen />}
     </AppFrame>
   );
 }

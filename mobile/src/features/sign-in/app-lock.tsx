@@ -13,6 +13,14 @@ import { useSignOut } from '../membership/sign-out';
 
 const queryKey = ['app-lock'];
 
+/** Long enough to fetch a code from the mail app. */
+const GRACE_MS = 60_000;
+
+/** The wall clock can be set back, and the steady one stops while the phone sleeps, so both are read. */
+const readClocks = () => [Date.now(), performance.now()];
+const isRecent = (then: number[]) =>
+  readClocks().every((now, index) => Math.abs(now - (then[index] ?? 0)) < GRACE_MS);
+
 // True during the unlock prompt, which Android reports as if the person had left the app.
 let prompting = false;
 
@@ -75,21 +83,29 @@ function Lock({ enabled, unlock }: { enabled: boolean; unlock: () => Promise<boo
   const signOut = useSignOut();
   const [locked, setLocked] = useState(enabled);
   const [glimpsed, setGlimpsed] = useState(false);
-  const owesPrompt = useRef(false);
+  const leftAt = useRef<number[]>(undefined);
+  const { hideFromRecents } = useDevice();
   const prompt = () => void unlock().then((passed) => passed && setLocked(false));
 
   const follow = useEffectEvent((state: string) => {
     // iOS takes the app switcher's snapshot in the `inactive` state, before `background`.
-    setGlimpsed(enabled && state === 'inactive');
+    setGlimpsed(enabled && state !== 'active');
     if (!enabled || prompting) return;
-    if (state === 'background') {
-      owesPrompt.current = true;
-      setLocked(true);
-    } else if (state === 'active' && owesPrompt.current) {
-      owesPrompt.current = false;
-      prompt();
-    }
+
+    if (state === 'background') leftAt.current ??= readClocks();
+    if (state !== 'active' || !leftAt.current) return;
+    const needsUnlocking = locked || !isRecent(leftAt.current);
+    leftAt.current = undefined;
+    if (!needsUnlocking) return;
+    setLocked(true);
+    prompt();
   });
+
+  useEffect(() => {
+    if (!enabled) return;
+    void hideFromRecents?.(true);
+    return () => void hideFromRecents?.(false);
+  }, [enabled, hideFromRecents]);
   const start = useEffectEvent(() => enabled && prompt());
   useEffect(() => {
     start();

@@ -1,12 +1,15 @@
+import { Refused } from '@family/core';
 import { Redirect } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../api/client';
+import { wasRefused } from '../../api/failures';
 import { useDevice } from '../../device/device';
 import { useReader } from '../../ui/reader';
 import { Screen } from '../../ui/screen';
 import { SentCode } from '../confirmation/sent-code';
+import { LongCodeButton } from './long-code';
 import { signInProgressAtom, useAwaitCode } from './progress';
 
 export function CodeScreen() {
@@ -18,15 +21,30 @@ export function CodeScreen() {
   const stopAwaiting = useEffectEvent(useAwaitCode());
   // Forget the saved email address on leaving. A restart skips this, so the address survives it.
   useEffect(() => () => stopAwaiting(), []);
+  const [isShutOut, setShutOut] = useState(false);
+  function noteIfShutOut(error: unknown): never {
+    if (
+      wasRefused(error, 'too_many_requests') ||
+      (error instanceof Refused && 'usedUp' in error.refusal)
+    )
+      setShutOut(true);
+    throw error;
+  }
   const signIn = async (code: string) =>
-    session.begin(await api.signIn.createSession.call({ email, code, deviceName }));
+    session.begin(
+      await api.signIn.createSession.call({ email, code, deviceName }).catch(noteIfShutOut),
+    );
 
   if (!email) return <Redirect href="/sign-in" />;
   return (
     <Screen title={t('signIn.checkEmail')}>
-      <SentCode onCode={signIn} onResend={() => api.signIn.requestCode.call({ email, language })}>
+      <SentCode
+        onCode={signIn}
+        onResend={() => api.signIn.requestCode.call({ email, language }).catch(noteIfShutOut)}
+      >
         {t('signIn.sentTo', { email })}
       </SentCode>
+      {isShutOut && <LongCodeButton email={email} />}
     </Screen>
   );
 }

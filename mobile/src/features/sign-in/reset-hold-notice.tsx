@@ -14,7 +14,7 @@ export function ResetHoldNotice() {
   const askForPin = useAskForPin();
   const undo = useWrite(async () => {
     const words = { title: t('security.oldPin'), purpose: t('security.undoPurpose') };
-    if (await askForPin(words, (oldPin) => api.security.undoReset.call({ oldPin })))
+    if (await askForPin(words, ({ pin: oldPin = '' }) => api.security.undoReset.call({ oldPin })))
       toast(t('security.undone'));
   });
   if (!pinReset) return null;

@@ -14,6 +14,7 @@ import { FailureNotice, OfflineNotice } from '../connection/notices';
 import { AppLockRow } from './app-lock';
 import { BiometricsRow } from './biometrics-row';
 import { Devices } from './devices';
+import { PasskeyList } from './passkeys';
 import { ResetHoldNotice } from './reset-hold-notice';
 
 export function SecurityScreen() {
@@ -54,6 +55,7 @@ export function SecurityScreen() {
         <BiometricsRow />
       </CardList>
       <AppLockRow />
+      <PasskeyList />
       <Devices />
       {choosing && (
         <Sheet title={t('security.changePin')} onClose={() => setChoosing(false)}>

@@ -4,6 +4,7 @@ import { useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
+import { wasRefused } from '../../api/failures';
 import { isLeavingAtom, sessionExpiredAtom } from '../../api/session';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
@@ -18,6 +19,8 @@ import { Caption, Text, Title } from '../../ui/text';
 import { FailureNotice } from '../connection/notices';
 import { LanguagePicker } from '../language/language-picker';
 import { PriceLink } from '../recipients/price-link';
+import { LongCodeButton } from './long-code';
+import { PasskeySignIn } from './passkeys';
 import { signInProgressAtom, useAwaitCode } from './progress';
 
 const promises = ['receive', 'rewards', 'send', 'card'] as const;
@@ -63,6 +66,9 @@ export function WelcomeScreen() {
       footer={
         <>
           <FailureNotice error={request.error} />
+          {wasRefused(request.error, 'too_many_requests') && (
+            <LongCodeButton email={form.getValues('email')} />
+          )}
           <Button
             label={t(request.error ? 'actions.tryAgain' : 'actions.continue')}
             busy={request.busy}
@@ -90,13 +96,16 @@ export function WelcomeScreen() {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      <Row>
-        <Button
-          kind="inline"
-          label={t('signIn.haveCode')}
-          onPress={() => form.submit(askForCode)}
-        />
-      </Row>
+      <Column gap="none">
+        <Row>
+          <Button
+            kind="inline"
+            label={t('signIn.haveCode')}
+            onPress={() => form.submit(askForCode)}
+          />
+        </Row>
+        <PasskeySignIn />
+      </Column>
       <Column gap="none">
         {promises.map((icon) => (
           <ListRow

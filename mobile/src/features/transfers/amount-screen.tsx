@@ -16,6 +16,7 @@ import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { PayingAccount } from '../membership/account-screen';
 import { useAccount, useAccountId } from '../membership/use-account';
 import { RatesLink } from '../rates/rates-link';
+import { isKnownKind, NeedsNewerApp } from '../recipients/needs-newer-app';
 import { RecipientRow } from '../recipients/recipient-row';
 import { useRecipient } from '../recipients/use-recipients';
 import { FiguresCard, PriceCard } from './figures';
@@ -27,6 +28,7 @@ import { useAmount } from './use-amount';
 export function AmountScreen() {
   const { t } = useTranslation();
   const query = useRecipient(useLocalSearchParams<{ recipientId: string }>().recipientId);
+  if (query.data && !isKnownKind(query.data)) return <NeedsNewerApp title={t('send.title')} />;
   return query.data ? (
     <InOneCurrency recipient={query.data} />
   ) : (

@@ -1,4 +1,4 @@
-import { corridors, parseMessage, type PayoutCurrency } from '@family/core';
+import { corridorOf, parseMessage, type PayoutCurrency } from '@family/core';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../ui/field';
 
@@ -12,7 +12,7 @@ export function MessageField({
   onChangeText: (text: string) => void;
 }) {
   const { t } = useTranslation();
-  const longest = corridors[currency].messageLength;
+  const longest = corridorOf(currency).messageLength;
   const parsed = parseMessage(input.value, currency);
   if (longest === 0) return null;
   return (

@@ -18,6 +18,7 @@ import { Card, CardList } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
+import { WhatIsLeft } from '../allowances/what-is-left';
 import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { useAccount } from '../membership/use-account';
 import { RecipientRow } from '../recipients/recipient-row';
@@ -62,6 +63,7 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
   const api = useApi();
   const { amount, figures, live, field } = useAmount(recipient);
   const [quote] = live.quotes;
+  const spending = useAccount().query.data?.spending;
   const send = useSend(live, {
     create: (id, quotes, confirmation) =>
       Promise.all(
@@ -106,6 +108,7 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
         currency={currency}
         {...field(isDomestic(currency) ? 'sourceCents' : 'targetMinor')}
       />
+      {spending && spending.limitCents !== null && <WhatIsLeft spending={spending} />}
       <CardList>
         <RecipientRow recipient={recipient} />
       </CardList>

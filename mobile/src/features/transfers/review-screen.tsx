@@ -1,6 +1,6 @@
 import {
   cleanText,
-  corridors,
+  corridorOf,
   MAX_NOTE_LENGTH,
   parseMessage,
   type PayoutCurrency,
@@ -39,7 +39,7 @@ export function ReviewScreen() {
   const draft = useDraft<string>(`message ${recipientId}`);
   const [typedMessage, setMessage] = useState(draft.read);
   const [quoted] = live.quotes;
-  const longest = quoted ? corridors[quoted.targetCurrency].messageLength : 0;
+  const longest = quoted ? corridorOf(quoted.targetCurrency).messageLength : 0;
   const message = longest > 0 ? (typedMessage ?? quoted?.message ?? '') : '';
   const parsed = quoted && parseMessage(message, quoted.targetCurrency);
   const guard = useUnsavedChangesGuard(note);

@@ -102,7 +102,12 @@ function Detail({ transfer }: { transfer: Transfer }) {
           {t('leaving.leavesAt', { when: format.moment(transfer.leavesAt) })}
         </Notice>
       )}
-      {delayed && (
+      {transfer.inReview && transfer.heldByUsUntil && (
+        <Notice icon="shield" title={t('transfer.inReview')}>
+          {t('transfer.inReviewText', { until: transfer.heldByUsUntil })}
+        </Notice>
+      )}
+      {delayed && !transfer.inReview && (
         <Notice icon="clock" title={t('transfer.delayed')}>
           {transfer.heldByUsUntil
             ? t('transfer.delayedByUs', { until: transfer.heldByUsUntil })

@@ -18,11 +18,6 @@ const whose = sql<string>`(
   order by memberships.created_at desc limit 1
 )`;
 
-/** The recipient's current nickname, unless their full name has changed since the transfer. */
-const nickname = sql<string | null>`case
-  when recipients.name = transfers.recipient ->> 'name' then recipients.nickname
-  else transfers.recipient ->> 'nickname' end`;
-
 const purchaseAmounts = sql<
   (PurchaseAmounts & { creditedCents: number; isProvisional: boolean }) | null
 >`(
@@ -80,7 +75,8 @@ export const transactionRows = (db: Database, { userId }: Actor) =>
     ])
     .select([
       whose.as('memberName'),
-      nickname.as('nickname'),
+      'recipients.name as currentName',
+      'recipients.nickname as currentNickname',
       purchaseAmounts.as('purchase'),
       isCardFeeReturned.as('isCardFeeReturned'),
     ]);
@@ -90,6 +86,9 @@ type TransactionRow = InferResult<ReturnType<typeof transactionRows>>[number];
 export function showTransaction(row: TransactionRow, actor: Actor): Transaction {
   const { transferState, recipient, originalId, originalCounterparty, originalAt } = row;
   const own = row.userId === actor.userId;
+  // If the recipient's full name has changed since the transfer, their current nickname may be someone else's.
+  const nickname =
+    row.currentName === recipient?.name ? row.currentNickname : (recipient?.nickname ?? null);
   return {
     ...row,
     memberName: own ? null : row.memberName,
@@ -109,7 +108,7 @@ export function showTransaction(row: TransactionRow, actor: Actor): Transaction 
             state: transferState,
             delayed: Boolean(row.delayed),
             deliveredAfterRefund: Boolean(row.latePayoutCents),
-            nickname: own ? row.nickname : null,
+            nickname: own ? nickname : null,
             institution: institutionOf(recipient) ?? null,
           }
         : null,

@@ -53,7 +53,9 @@ export async function listGifts({ db, clock }: Services, actor: Actor, { id }: {
     .selectFrom('gifts')
     .innerJoin('memberships', 'memberships.id', 'giverId')
     .innerJoin('users', 'users.id', 'userId')
+    .leftJoin('purchases', 'purchases.id', 'purchaseId')
     .selectAll('gifts')
+    .select(sql<number | null>`least(max_cents, held_cents + cleared_cents)`.as('paidCents'))
     .select(memberName.as('giverName'))
     .where('membershipId', '=', id)
     .orderBy('gifts.createdAt', 'desc')
@@ -63,6 +65,8 @@ export async function listGifts({ db, clock }: Services, actor: Actor, { id }: {
     const unused = expiresAt && expiresAt > now ? 'open' : 'ended';
     return {
       ...gift,
+      ...(purchaseId &&
+        gift.paidCents !== gift.cents && { cents: gift.paidCents ?? 0, minor: null }),
       createdAt: createdAt.toISOString(),
       cover: expiresAt && {
         merchant: merchant ?? '',

@@ -47,7 +47,9 @@ export function convertDueLimits(services: Services, now: Date): Promise<void> {
       .selectFrom('memberships')
       .selectAll()
       .where('id', '=', id)
-      .executeTakeFirstOrThrow();
+      .executeTakeFirst();
+    // An expired invitation may have been deleted since it fell due.
+    if (!member) return;
     const { monthlyLimit, country, userId, accountId } = member;
     const monthlyLimitCents =
       monthlyLimit &&

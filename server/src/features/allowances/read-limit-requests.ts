@@ -102,11 +102,16 @@ function showRequests(member: MemberRow, rows: RequestRow[], now: Date): LimitRe
   const left = allowance.local
     ? remainingLimitMinor(allowance.local)
     : remainingLimitCents(allowance);
-  // A grant is old news once its money is spent, or the same purchase has been declined again.
+  // An answer is old news once the same request is open again or covered. So is a grant whose money is spent.
   const isOutdated = ({ state, kind, reason }: RequestRow) =>
-    state === 'granted' &&
-    (left <= 0 ||
-      rows.some((row) => row.state === 'open' && row.kind === kind && row.reason === reason));
+    (state === 'granted' && left <= 0) ||
+    ((state === 'granted' || state === 'declined') &&
+      rows.some(
+        (row) =>
+          (row.state === 'open' || row.state === 'covered') &&
+          row.kind === kind &&
+          row.reason === reason,
+      ));
 
   return rows.flatMap((row) => {
     if (isOutdated(row)) return [];

@@ -8,6 +8,7 @@ import {
 } from '@family/core';
 import { subYears } from 'date-fns';
 import { lockAccount, lockUser } from '../../ledger/locks';
+import { fallbackOf } from '../../platform/cipher';
 import type { Actor, Services } from '../../services';
 import { refuseIfDeletionRequested } from '../membership/deletion-requests';
 import { announceBank, bankRows, lockOwnBank, showBank } from './bank-rows';
@@ -64,7 +65,9 @@ export async function proveBank(
     const known = await lockOwnBank(tx, actor, id);
     if (known.state !== 'proving') return showBank(known);
 
-    const isRight = code === proofCodeOf(services, id);
+    const isRight =
+      code === proofCodeOf(services, id) ||
+      code === proofCodeOf(services, id, fallbackOf(services.settings));
     const wrongCodes = known.wrongCodes + Number(!isRight);
     const unproved = wrongCodes < PROOF_TRIES ? 'proving' : 'failed';
     const outcome = { wrongCodes, state: isRight ? 'proved' : unproved } as const;

@@ -2,9 +2,11 @@ import { PROOF_CENTS } from '@family/core';
 import { addDays, addHours } from 'date-fns';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import { post } from '../../ledger/post';
+import type { Secrets } from '../../platform/cipher';
 import type { Database, Tx } from '../../platform/database';
 import { backOff, forEachDue } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
+import { keyedHash } from '../../platform/secrets';
 import type { PayoutStatus } from '../../ports/payments';
 import type { Services } from '../../services';
 import { announceBank, bankAtPartner, bankRows, type BankRow } from './bank-rows';
@@ -12,9 +14,12 @@ import { announceBank, bankAtPartner, bankRows, type BankRow } from './bank-rows
 /** A bank returns a payment to an account that does not exist within two banking days. */
 const DAYS_TO_WATCH = 8;
 
-/** The code is derived from the bank's id with our secret, so it is never stored. */
-export const proofCodeOf = ({ hash }: Services, bankId: string) =>
-  String(hash('bank-proof', bankId).readUIntBE(0, 6) % 1_000_000).padStart(6, '0');
+/** The code is derived from the bank's id with our current secret, so it is never stored. */
+export const proofCodeOf = (
+  { settings }: Services,
+  bankId: string,
+  { secret }: Secrets = settings,
+) => String(keyedHash(secret)('bank-proof', bankId).readUIntBE(0, 6) % 1_000_000).padStart(6, '0');
 
 const movementIdOf = ({ id, lapsedProofs }: BankRow) =>
   ['proof', id, lapsedProofs].filter(Boolean).join(':');

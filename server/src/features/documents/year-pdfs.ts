@@ -3,6 +3,7 @@ import {
   normalizeForSearch,
   plusMonths,
   refuse,
+  searchWords,
   sectionsOfYear,
   type YearRequest,
 } from '@family/core';
@@ -124,7 +125,7 @@ export async function getSupportRecord(
   pdf.skip();
   pdf.write('small', t('statement.whereToAsk', services.settings));
   return fileReply({
-    name: `support-${request.year}.pdf`,
+    name: `${['support', request.year, ...searchWords(request.name).filter((word) => /^\w+$/.test(word))].join('-')}.pdf`,
     type: 'application/pdf',
     content: pdf.finish(),
   });

@@ -45,6 +45,9 @@ export async function getMe(services: Services, actor: Actor): Promise<Me> {
           'isLeaving',
         ),
       )
+      .select(
+        sql<boolean>`exists (select from passkeys where user_id = users.id)`.as('hasPasskeys'),
+      )
       .select(hasNewAgreements(db, actor.userId).as('hasNewAgreements'))
       .select(
         sql<boolean>`exists (select from partner_logins where id = users.id and needed)`.as(

@@ -1,35 +1,79 @@
-import { finished } from 'node:stream';
-import { refuse } from '@family/core';
+import { MAX_PHOTO_LENGTH, Refused } from '@family/core';
 import { addMinutes } from 'date-fns';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { finished, Transform, type Readable } from 'node:stream';
 import { MAX_BODY_BYTES } from '../../platform/http';
-import type { Actor, Services } from '../../services';
+import type { Services } from '../../services';
 import { authenticateRequest } from '../sign-in/authenticate-request';
 
-const MAX_AT_ONCE = 16;
+/** Room for sixteen of the largest submissions. */
+const MAX_BYTES = 16 * (3 * MAX_PHOTO_LENGTH + MAX_BODY_BYTES);
 const MAX_PER_USER = 2;
 const PARTNER_CALLS = 4;
 
-/** Limits concurrent photo uploads, which use memory. It checks the session before reading. */
-export function createUploadGate(services: Services) {
-  const underWay = new Set<Actor>();
+interface Upload {
+  userId: string;
+  bytes: number;
+  body: Transform;
+}
 
-  return async ({ ip, headers, raw }: FastifyRequest, reply: FastifyReply): Promise<void> => {
-    if (Number(headers['content-length']) <= MAX_BODY_BYTES) return;
-    const actor = await authenticateRequest(services, { ip, authorization: headers.authorization });
-    const own = [...underWay].filter(({ userId }) => userId === actor.userId);
-    if (underWay.size >= MAX_AT_ONCE || own.length >= MAX_PER_USER)
-      refuse({
-        code: 'too_many_requests',
-        until: addMinutes(services.clock.now(), 1).toISOString(),
-      });
-    underWay.add(actor);
-    const free = () => underWay.delete(actor);
+/**
+ * Limits the memory that photo uploads take, and checks the session before reading. Only bytes that have
+ * arrived count. When they no longer fit, the largest unfinished upload is refused, so that stalled uploads
+ * cannot keep others out.
+ */
+export function createUploadGate(services: Services) {
+  const underWay = new Set<Upload>();
+  const busy = () =>
+    new Refused({
+      code: 'too_many_requests',
+      until: addMinutes(services.clock.now(), 1).toISOString(),
+    });
+
+  function makeRoom() {
+    const uploads = [...underWay];
+    if (uploads.reduce((total, { bytes }) => total + bytes, 0) <= MAX_BYTES) return;
+    const [largest] = uploads
+      .filter(({ body }) => !body.writableEnded)
+      .toSorted((a, b) => b.bytes - a.bytes);
+    if (!largest) return;
+    underWay.delete(largest);
+    largest.body.destroy(busy());
+  }
+
+  return async (
+    { ip, headers, raw }: FastifyRequest,
+    reply: FastifyReply,
+    payload: Readable,
+  ): Promise<Readable> => {
+    if (Number(headers['content-length']) <= MAX_BODY_BYTES) return payload;
+    const { userId } = await authenticateRequest(services, {
+      ip,
+      authorization: headers.authorization,
+    });
+    if ([...underWay].filter((other) => other.userId === userId).length >= MAX_PER_USER)
+      throw busy();
+
+    const upload: Upload = {
+      userId,
+      bytes: 0,
+      body: new Transform({
+        transform(chunk: Buffer, _encoding, done) {
+          upload.bytes += chunk.length;
+          makeRoom();
+          done(null, chunk);
+        },
+      }),
+    };
+    underWay.add(upload);
+    const free = () => underWay.delete(upload);
     finished(reply.raw, (hungUp) => {
-      // A complete upload is still submitted if its sender disconnects, so it keeps its slot.
+      // A complete upload is still submitted if its sender disconnects, so it keeps its room.
       if (hungUp && raw.complete)
         setTimeout(free, PARTNER_CALLS * services.settings.partnerTimeLimitMs).unref();
       else free();
     });
+    // Fastify stops listening once it has refused a body as too large, and an unheard error would end the process.
+    return payload.pipe(upload.body).on('error', () => {});
   };
 }

@@ -39,7 +39,14 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
     if (state === 'processing') {
       await scheduleCustomerUpdates(tx, [userId], now);
       const purgeAt = addYears(now, settings.retentionYears);
-      return { state: 'done', retainedIdentity: await erase(tx, userId), purgeAt, dueAt: purgeAt };
+      const retainedIdentity = await erase(tx, userId);
+      return {
+        state: 'done',
+        retainedIdentity,
+        retainedEmail: retainedIdentity.email,
+        purgeAt,
+        dueAt: purgeAt,
+      };
     }
 
     // A database trigger makes the request due whenever its closed account's balance changes.
@@ -54,7 +61,7 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
     if (account && (await isFlagged(tx, account.id)))
       return { announcedCents, dueAt: addDays(now, 30) };
     await purge(tx, userId);
-    return { retainedIdentity: null, dueAt: null };
+    return { retainedIdentity: null, retainedEmail: null, dueAt: null };
   }
 
   return forEachDue(services, { table: 'deletionRequests', now: due }, (id) =>

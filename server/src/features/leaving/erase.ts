@@ -1,4 +1,4 @@
-import { noDestination, type RetainedIdentity } from '@family/core';
+import { noDestination, type RecipientDetails, type RetainedIdentity } from '@family/core';
 import { sql } from 'kysely';
 import type { Database, Tx } from '../../platform/database';
 import { notify } from '../notifications/notify';
@@ -20,6 +20,25 @@ const membershipsOf = (tx: Tx, userId: string) =>
 export const ownAccountId = (db: Database, userId: string) =>
   db.selectFrom('accounts').select('id').where('ownerId', '=', userId);
 
+/** Overwrites details in each transfer's copy of its recipient. The copies are encrypted, so SQL cannot. */
+async function overwriteRecipients(
+  tx: Tx,
+  userId: string,
+  blanks: Partial<RecipientDetails>,
+): Promise<void> {
+  const transfers = await tx
+    .selectFrom('transfers')
+    .select(['id', 'recipient'])
+    .where('userId', '=', userId)
+    .execute();
+  for (const { id, recipient } of transfers)
+    await tx
+      .updateTable('transfers')
+      .set({ recipient: { ...recipient, ...blanks } })
+      .where('id', '=', id)
+      .execute();
+}
+
 /** Erases what the law lets us, keeping money records. Returns the identity details to retain. */
 export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
   const { email, language, documentNumberHash, legalName, dob, country, address } = await tx
@@ -30,6 +49,7 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
 
   for (const table of [
     'sessions',
+    'passkeys',
     'challenges',
     'rateAlerts',
     'purchaseApprovals',
@@ -92,10 +112,10 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     .set({
       trackingToken: null,
       trackingExpiresAt: null,
-      recipient: sql`recipient || '{"nickname": null}'`,
     })
     .where('userId', '=', userId)
     .execute();
+  await overwriteRecipients(tx, userId, { nickname: null });
   await tx
     .deleteFrom('labels')
     .where('accountId', 'in', accountsOf(tx, userId))
@@ -106,7 +126,7 @@ export async function erase(tx: Tx, userId: string): Promise<RetainedIdentity> {
     .updateTable('linkedBanks')
     .set({
       name: '',
-      destination: sql`destination || '{"routingNumber": "", "accountNumber": ""}'`,
+      destination: { routingNumber: '', accountNumber: '', accountType: 'checking' },
       state: 'removed',
     })
     .where('accountId', 'in', ownAccountId(tx, userId))
@@ -174,10 +194,10 @@ export async function purge(tx: Tx, userId: string): Promise<void> {
     .where('accountId', 'in', accountsOf(tx, userId))
     .where('userId', '=', userId)
     .execute();
+  await overwriteRecipients(tx, userId, { ...noName, ...noDestination });
   await tx
     .updateTable('transfers')
     .set({
-      recipient: sql`recipient || ${{ ...noName, ...noDestination }}::jsonb`,
       destinationKey: '',
       message: null,
       bankReference: null,

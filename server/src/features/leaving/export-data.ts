@@ -11,6 +11,7 @@ import { jarRows } from '../jars/jar-rows';
 import { plansOf } from '../plans/plan-rows';
 import { rateAlertsOf } from '../rates/rate-alerts';
 import { recipientsOf } from '../recipients/saved-recipients';
+import { passkeysOf } from '../sign-in/passkeys';
 import { ownAccountId } from './erase';
 
 /** Exports the person's own data as JSON. In a shared account, that is only their activity. */
@@ -62,6 +63,7 @@ async function* write(db: Database, actor: Actor) {
       .select(['deviceName', 'createdAt', 'lastSeenAt'])
       .where('userId', '=', userId)
       .execute(),
+    passkeys: await passkeysOf(db, userId).select(['deviceName', 'createdAt']).execute(),
     cards: await db
       .selectFrom('cards')
       .select([

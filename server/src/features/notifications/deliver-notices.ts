@@ -1,4 +1,10 @@
-import { declineNotices, describeNotice, isSentBy, screenOfNotice } from '@family/core';
+import {
+  declineNotices,
+  describeNotice,
+  isSentBy,
+  screenOfNotice,
+  topicOfNotice,
+} from '@family/core';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../platform/database';
 import { enqueue } from '../../platform/jobs';
@@ -114,7 +120,13 @@ async function pushAll({ db, push }: Services, notices: StoredNotice[]) {
         path: screenOfNotice(notice.kind, notice.aboutId),
         accountId: notice.accountId,
       };
-      return { token: notice.token, title: subject, body: text, data };
+      return {
+        token: notice.token,
+        title: subject,
+        body: text,
+        channelId: topicOfNotice(notice.kind),
+        data,
+      };
     }),
   );
 

@@ -33,7 +33,7 @@ export async function findUsers(services: Services, operator: Operator, text: st
       ).as('accounts'),
     )
     .where((eb) => {
-      if (email.ok) return sql`${email.value} in (email, retained_identity ->> 'email')`;
+      if (email.ok) return sql`${email.value} in (email, retained_email)`;
       if (id)
         return eb('users.id', 'in', [
           id,

@@ -23,6 +23,7 @@ export const queuesOf = ({ db, clock }: Services) => ({
     .select(['transfers.id', 'reference', 'state', 'rail', 'sourceCents', 'attempts', 'createdAt'])
     .where('dueAt', 'is not', null)
     .where('createdAt', '<', subMinutes(clock.now(), STUCK_AFTER_MINUTES))
+    .where('inReview', '=', false)
     // A payout on a slow rail is not stuck until its promised day has passed.
     .where((eb) =>
       eb.or([
@@ -36,6 +37,21 @@ export const queuesOf = ({ db, clock }: Services) => ({
       eb.or([eb('attempts', '>', 0), eb('dueAt', '<=', clock.now()), eb('closing', '=', false)]),
     )
     .orderBy('createdAt'),
+
+  held_transfers: transferRows(db)
+    .clearSelect()
+    .innerJoin('users', 'users.id', 'transfers.userId')
+    .select([
+      'transfers.id',
+      'heldFor',
+      'sourceCents',
+      'transfers.createdAt',
+      'transfers.accountId',
+      'legalName',
+      'phone',
+    ])
+    .where('inReview', '=', sql.lit(true))
+    .orderBy('transfers.createdAt'),
 
   unmatched_events: waitingEvents(db)
     .select(['id', 'receivedAt', 'attempts', 'failed', 'event'])
@@ -163,6 +179,7 @@ export const oldestUnfinished = ({ db }: Services) => ({
   transfer: db
     .selectFrom('transfers')
     .select(sql<Date | null>`min(created_at)`.as('since'))
+    .where('inReview', '=', false)
     .where('dueAt', 'is not', null),
   daily_task: db.selectFrom('dailyTasks').select(sql<Date | null>`min(done_through)`.as('since')),
 });

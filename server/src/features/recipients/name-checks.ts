@@ -7,6 +7,7 @@ import {
   type SavedRecipientCheck,
 } from '@family/core';
 import { addDays } from 'date-fns';
+import { isDeepStrictEqual } from 'node:util';
 import { lockUser } from '../../ledger/locks';
 import type { Database } from '../../platform/database';
 import { cleanPartnerText } from '../../platform/partner-text';
@@ -59,12 +60,18 @@ export async function saveCheck(
     ...check,
     accepted: last?.accepted === true && checkIdOf(last) === checkIdOf(check),
   };
-  await db
-    .updateTable('recipients')
-    .set({ lastCheck })
-    .where('id', '=', recipient.id)
-    .where('lastCheck', 'is not distinct from', last)
-    .execute();
+  await db.transaction().execute(async (tx) => {
+    const { id } = recipient;
+    const stored = await tx
+      .selectFrom('recipients')
+      .select('lastCheck')
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    // Another request may have saved or accepted a check since this one read the recipient.
+    if (isDeepStrictEqual(stored.lastCheck, last))
+      await tx.updateTable('recipients').set({ lastCheck }).where('id', '=', id).execute();
+  });
   return lastCheck;
 }
 

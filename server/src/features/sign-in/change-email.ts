@@ -53,7 +53,7 @@ export async function moveToEmail(tx: Tx, userId: string, email: string, at: Dat
   });
 }
 
-async function emailOf(db: Database, userId: string): Promise<string> {
+export async function emailOf(db: Database, userId: string): Promise<string> {
   const user = await db
     .selectFrom('users')
     .select('email')

@@ -1,5 +1,6 @@
 import { refuse } from '@family/core';
 import { addMinutes } from 'date-fns';
+import { networkOf } from '../../platform/network';
 import { randomText, sameHash } from '../../platform/secrets';
 import type { CodePurpose } from '../../platform/tables';
 import type { Words } from '../../platform/words';
@@ -12,7 +13,7 @@ const perAddress = ['codesPerAddress', 'codesPerAddressDaily'] as const;
 
 interface Addressed {
   email: string;
-  purpose: CodePurpose;
+  purpose: Exclude<CodePurpose, 'long_sign_in'>;
 }
 
 /** Emails a code to any address, so that the reply cannot reveal who has an account. */
@@ -23,8 +24,10 @@ export async function sendCode(
   { t }: Words,
 ) {
   const { db, clock, hash, mail } = services;
-  await limitRate(services, 'codesPerCaller', caller.ip);
-  for (const limit of perAddress) await limitRate(services, limit, email);
+  await limitRate(services, 'codesPerCaller', networkOf(caller.ip));
+  // Anyone can ask for a sign-in code, so those must not use up the codes for a PIN reset.
+  const counted = purpose === 'pin_reset' ? `${purpose} ${email}` : email;
+  for (const limit of perAddress) await limitRate(services, limit, counted);
 
   const code = randomText('0123456789', 6);
   const subject = t(`mail.code.${purpose}`, { code });
@@ -36,7 +39,7 @@ export async function sendCode(
       text: t('mail.code.text', { subject, minutes: LIFE_MINUTES }),
     })
     .catch(async (cause: unknown) => {
-      for (const limit of perAddress) await refundRateLimit(services, limit, email);
+      for (const limit of perAddress) await refundRateLimit(services, limit, counted);
       refuse('mail_unavailable', { cause });
     });
 
@@ -60,7 +63,7 @@ export async function redeemCode(
   { email, purpose, code }: Addressed & { code: string },
 ) {
   const { db, clock, hash } = services;
-  await limitRate(services, 'guessesPerCaller', caller.ip);
+  await limitRate(services, 'guessesPerCaller', networkOf(caller.ip));
 
   const given = hash('code', email, code);
   const live = await db

@@ -82,8 +82,8 @@ export async function checkPin(
   if (refusal) refuse(refusal);
 }
 
-const markKnowsPin = (tx: Tx, actor: Actor) =>
-  tx
+export const markKnowsPin = (db: Database, actor: Actor) =>
+  db
     .updateTable('sessions')
     .set({ knowsPin: true, pinMisses: 0, pinLockedUntil: null })
     .where('id', '=', actor.sessionId)

@@ -124,6 +124,11 @@ async function rememberOldPin(tx: Tx, { userId, sessionId }: Actor, now: Date): 
     .set({ knewOldPin: sql`knows_pin and id <> ${sessionId}` })
     .where('userId', '=', userId)
     .execute();
+  await tx
+    .updateTable('passkeys')
+    .set({ addedAfterReset: false })
+    .where('userId', '=', userId)
+    .execute();
 }
 
 export const startResetHold = (tx: Tx, userId: string, now: Date) =>
@@ -133,7 +138,7 @@ export const startResetHold = (tx: Tx, userId: string, now: Date) =>
     .where('id', '=', userId)
     .execute();
 
-/** Brings the old PIN back, and signs out every other device that did not know it. */
+/** Brings the old PIN back, removes the passkeys added since, and signs out every other device that did not know it. */
 export async function undoReset(services: Services, actor: Actor, { oldPin }: { oldPin: string }) {
   const { db, clock } = services;
   const { userId, sessionId } = actor;
@@ -159,6 +164,10 @@ export async function undoReset(services: Services, actor: Actor, { oldPin }: { 
       .deleteFrom('sessions')
       .where((eb) => eb.and({ userId, knewOldPin: false }))
       .where('id', '<>', sessionId)
+      .execute();
+    await tx
+      .deleteFrom('passkeys')
+      .where((eb) => eb.and({ userId, addedAfterReset: true }))
       .execute();
     await tx.updateTable('sessions').set({ knowsPin: true }).where('userId', '=', userId).execute();
     await notify(tx, {

@@ -29,7 +29,8 @@ export async function restoreAccess(
   if (numUpdatedRows === 0n) refuse('not_found');
 
   const pin = newPin ? randomText('0123456789', 6) : undefined;
-  await tx.deleteFrom('sessions').where('userId', '=', userId).execute();
+  for (const table of ['sessions', 'passkeys'] as const)
+    await tx.deleteFrom(table).where('userId', '=', userId).execute();
   await startResetHold(tx, userId, now);
   if (email) await moveToEmail(tx, userId, email, now);
   if (pin) await storePin(services, tx, userId, pin);

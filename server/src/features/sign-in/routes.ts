@@ -1,10 +1,18 @@
 import { fromUseCase, guarded, unguarded } from '../../guards';
 import { enrolBiometrics, removeBiometrics } from './biometrics';
 import { changeEmail, requestEmailCode } from './change-email';
+import {
+  addPasskey,
+  listPasskeys,
+  removePasskey,
+  sessionChallenge,
+  signInChallenge,
+  signInWithPasskey,
+} from './passkeys';
 import { changePin } from './pin';
 import { checkRenewal, renewSession } from './renew-session';
 import { requestResetCode, resetPin, undoReset } from './reset-pin';
-import { signOut, signOutByKey, listDevices, signOutDevice } from './sessions';
+import { listDevices, signOut, signOutByKey, signOutDevice } from './sessions';
 import { requestSignInCode, signIn } from './sign-in';
 
 export const signInRoutes = {
@@ -29,4 +37,13 @@ export const securityRoutes = {
   undoReset: guarded.security.undoReset.handler(fromUseCase(undoReset)),
   requestEmailCode: guarded.security.requestEmailCode.handler(fromUseCase(requestEmailCode)),
   changeEmail: guarded.security.changeEmail.handler(fromUseCase(changeEmail)),
+};
+
+export const passkeyRoutes = {
+  signInChallenge: unguarded.passkeys.signInChallenge.handler(fromUseCase(signInChallenge)),
+  createSession: unguarded.passkeys.createSession.handler(fromUseCase(signInWithPasskey)),
+  challenge: guarded.passkeys.challenge.handler(fromUseCase(sessionChallenge)),
+  add: guarded.passkeys.add.handler(fromUseCase(addPasskey)),
+  list: guarded.passkeys.list.handler(fromUseCase(listPasskeys)),
+  remove: guarded.passkeys.remove.handler(fromUseCase(removePasskey)),
 };

@@ -11,6 +11,7 @@ import { applyPayoutReport } from './apply-payout-report';
 import { isOverdue } from './arrival';
 import { dispatchOrPoll } from './dispatch-payout';
 import { announceTransfer } from './move-transfer';
+import { holdIfSuspicious } from './review-transfers';
 import { lockTransfer, transferById } from './transfer-rows';
 
 /** Dispatches transfers whose wait is over, and polls the partner about open ones. */
@@ -25,7 +26,7 @@ async function advance(services: Services, id: string): Promise<void> {
     .select(['ownerId', 'customerId'])
     .$narrowType<{ customerId: NotNull }>()
     .executeTakeFirstOrThrow();
-  if (!isOpen(transfer.state)) return;
+  if (!isOpen(transfer.state) || (await holdIfSuspicious(services, transfer))) return;
 
   // A timeout is an unknown outcome, not a failure, so the transfer keeps its state.
   const status = await dispatchOrPoll(services, transfer).catch(
@@ -86,6 +87,7 @@ export async function retryTransfer(tx: Tx, clock: Clock, id: string): Promise<v
     .where('dueAt', 'is not', null)
     // A transfer with no attempts is still in the wait during which its sender can cancel.
     .where('attempts', '>', 0)
+    .where('inReview', '=', false)
     .executeTakeFirst();
   if (numUpdatedRows === 0n) refuse('not_in_that_state');
 }

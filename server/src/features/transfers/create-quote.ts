@@ -11,12 +11,13 @@ import {
   type QuoteRequest,
 } from '@family/core';
 import { addSeconds, subHours } from 'date-fns';
+import { hashDestinationKey } from '../../platform/secrets';
 import type { Actor, Principal, Services } from '../../services';
 import { findRecipient, versionOfRecipient } from '../recipients/saved-recipients';
 import { checkRecipient } from './check-recipient';
 import { readDestinationHistory } from './destination-history';
 import { pricingOf, typedAmount } from './prices';
-import { withoutHiddenBalance, readSendContext, refusalsOf } from './send-context';
+import { readSendContext, refusalsOf, withoutHiddenBalance } from './send-context';
 
 type SendRequest = Omit<QuoteRequest, 'accountId'>;
 
@@ -109,7 +110,7 @@ export async function storeQuote(
       userId: actor.userId,
       recipientId: recipient.id,
       recipientVersion: versionOfRecipient(recipient),
-      destinationKey: destinationKey(recipient),
+      destinationKey: hashDestinationKey(services.hash, destinationKey(recipient)),
       ...price,
       feeCents: terms.closing ? 0 : pricing.feeCents,
       targetCurrency: recipient.currency,

@@ -89,6 +89,13 @@ export async function sendQuotes(
 
   const { member, allowance } = context;
 
+  const device =
+    actor.sessionId &&
+    (await tx
+      .selectFrom('sessions')
+      .select('signedInAt')
+      .where('id', '=', actor.sessionId)
+      .executeTakeFirst());
   const transfers = [];
   for (const { id, note, message, quote } of sends) {
     const counted = { membershipId: member.membershipId, month: allowance.month };
@@ -101,6 +108,7 @@ export async function sendQuotes(
           : await rememberMessage(tx, quote.recipient, message),
       occurrenceId,
       ...counted,
+      deviceSignedInAt: device ? device.signedInAt : null,
       createdAt: now,
     });
     const limitCents = closing ? null : allowance.limitCents;
@@ -143,7 +151,7 @@ async function insertTransfer(
   quote: QuotedSend,
   own: Pick<
     Insertable<Transfers>,
-    'id' | 'message' | 'occurrenceId' | 'membershipId' | 'month' | 'createdAt'
+    'id' | 'message' | 'occurrenceId' | 'membershipId' | 'month' | 'deviceSignedInAt' | 'createdAt'
   >,
 ): Promise<TransferRow> {
   const { id, createdAt } = own;

@@ -68,7 +68,7 @@ export async function moveTransfer(
 
       timeline: timelineWith(transfer.timeline, state, now),
       updatedAt: now,
-      ...(!isOpen(state) && { dueAt: null, delayed: false }),
+      ...(!isOpen(state) && { dueAt: null, delayed: false, inReview: false }),
     })
     .where('id', '=', id)
     .execute();
