@@ -8,7 +8,7 @@ export const pushStandIn = ({ store, behaviour }: Surroundings): Push => ({
     await misbehave(behaviour.push);
     const kept = await store
       .insertInto('outside.pushes')
-      .values(messages)
+      .values(messages.map(({ channelId: _channel, ...shown }) => shown))
       .returning('id')
       .execute();
     return kept.map(({ id }) => ({ ticket: String(id) }));

@@ -22,7 +22,12 @@ export function encryptedStorage({ storage, secrets }: Device): Storage {
       const [cipher, saved] = await Promise.all([opening, storage.getItem(name)]);
       // Format 1 saved plain JSON.
       if (!saved || saved.startsWith('{')) return saved;
-      return cipher && utf8.encode(cipher.decrypt(base64.decode(saved)));
+      try {
+        return cipher && utf8.encode(cipher.decrypt(base64.decode(saved)));
+      } catch {
+        // The key is gone, as on a new phone restored from a backup.
+        return null;
+      }
     },
     async setItem(name, value) {
       const cipher = await opening;

@@ -1,15 +1,17 @@
 import { Platform } from 'react-native';
-import { member } from '../../support/callers';
+import { member, person } from '../../support/callers';
 import { apiUrl } from '../support/outside';
 import { phone } from '../support/phone';
-import { signedIn } from '../support/steps';
+import { openAs } from '../support/steps';
 
 test('an iPhone is listed by its model', () => {
   expect(phone.device.name).toBe(Platform.OS === 'ios' ? 'iPhone 13 mini' : "Maria's phone");
 });
 
 test("Family opens on a phone that lacks a member's time zone", async () => {
-  await member(apiUrl, await signedIn(), { nickname: 'Lola' });
+  const maria = await person(apiUrl);
+  await member(apiUrl, maria, { nickname: 'Lola' });
+  await openAs(maria);
   const { DateTimeFormat } = Intl;
   const older = jest
     .spyOn(Intl, 'DateTimeFormat')

@@ -4,7 +4,7 @@ import { outside } from '../support/outside';
 import { phone } from '../support/phone';
 import { reachDocumentStep, signInByCode } from '../support/steps';
 import { appBecomes } from '../system/app-state';
-import { camera } from '../system/camera';
+import { camera, photoFiles } from '../system/camera';
 
 async function openCamera() {
   await phone.open();
@@ -12,6 +12,9 @@ async function openCamera() {
   await reachDocumentStep();
   await phone.tap(/^Front of your ID/);
 }
+
+const expectPhotoFilesGone = (count) =>
+  expect(photoFiles.splice(0).map(({ exists }) => exists)).toEqual(Array(count).fill(false));
 
 test('a new address signs in by code, passes every step, and reaches an empty Home', async () => {
   await openCamera();
@@ -22,6 +25,7 @@ test('a new address signs in by code, passes every step, and reaches an empty Ho
   await phone.type('New 6-digit PIN', '739154');
   await phone.type('The same PIN again', '739154');
   await phone.sees('March 1, 1990');
+  expectPhotoFilesGone(4);
   await phone.tap('Submit');
   await phone.sees('This usually takes a few minutes');
 
@@ -40,6 +44,7 @@ test('a denied camera offers the library, whose photo is kept', async () => {
 
   await phone.tap('Choose from library');
   expect(await phone.control('button', /^Front of your ID/)).toHaveTextContent(/Tap to retake/);
+  expectPhotoFilesGone(2);
 });
 
 test('a denied camera opens settings, and works on return once it is allowed there', async () => {

@@ -37,7 +37,9 @@ test("an invitation, a member's page and a request for more ask before typing is
   await openAs(maria);
   await phone.tab('Family');
   await expectGuarded(['Invite someone'], 'Their email', 'lola@example.com');
-  expect(await expectGuarded([/^Kuya/], /^Nickname/, 'Bunso')).not.toHaveTextContent(/Bunso/);
+  await phone.tap(/^Kuya/);
+  await expectGuarded(['Limit and permissions'], /^Nickname/, 'Bunso');
+  phone.doesNotSee('Bunso');
 
   await openAs(kuya);
   await expectGuarded(['Ask for more'], 'What is it for?', 'Medicine');

@@ -88,6 +88,8 @@ function Issuing({ rail, detail }: { rail: ReceivingRail; detail: ReceivingDetai
     );
   }
   if (offline) return <OfflineNotice />;
+  if (detail && !['issuing', 'failed'].includes(detail.state))
+    return <Message icon="download" title={t('connection.unknownValue')} />;
   if (!failed) return <Spinner>{t('receive.issuing')}</Spinner>;
   return (
     <Message icon="alert" tone="trouble" title={t('receive.failed')}>
