@@ -3,7 +3,8 @@ const featureOrder = {
   server: [
     ['notifications'],
     ['customers', 'rates'],
-    ['membership', 'recipients'],
+    ['membership'],
+    ['recipients'],
     ['sign-in', 'activity', 'settlement'],
     ['rewards', 'jars', 'partner-codes', 'allowances', 'live'],
     ['identity', 'transfers', 'cards'],

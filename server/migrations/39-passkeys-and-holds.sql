@@ -21,12 +21,11 @@ create table passkey_challenges (
 );
 create index on passkey_challenges (expires_at);
 
--- When the device signed in. Unlike `created_at`, it stays the same when the PIN renews the session.
-alter table sessions add signed_in_at timestamptz;
+-- When a device last gave the PIN for the first time. Devices from the person's first day do not count.
+alter table users add new_device_at timestamptz;
 
 create type hold_reason as enum ('new_device', 'after_pin_reset', 'many_recipients');
 alter table transfers
-  add device_signed_in_at timestamptz,
   add in_review boolean not null default false,
   -- Stays set after an operator has decided.
   add held_for hold_reason;

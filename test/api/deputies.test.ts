@@ -202,7 +202,7 @@ test('the unused part of a cover goes back to the deputy, and pays for no later 
       authorizationRequest(nanay, 200_00, { purchaseId: bill.purchaseId, merchant: HOSPITAL }),
     );
   expect([await increase(), await increase()].map(({ body }) => body.reason)).toEqual([
-    null,
+    undefined,
     'limit',
   ]);
   expect([await spent(jose), await spent(nanay)]).toEqual([300_00, 200_00]);

@@ -35,6 +35,9 @@ test('a value that was tampered with is not read', () => {
   const stored = cipher.encrypt('1988-04-12');
   stored[stored.length - 2] ^= 1;
   expect(() => cipher.decrypt(stored)).toThrow('unable to authenticate');
+  expect(() => cipher.decrypt(Buffer.from('\0encrypt\0\0\0\0j"2000-01-01"'))).toThrow(
+    'another SECRET',
+  );
 });
 
 async function restartedWith(settings) {

@@ -17,7 +17,10 @@ async function search(details) {
       .filter(({ line }) => line.toLowerCase().includes(detail.toLowerCase()))
       .map(({ source }) => source);
   return Object.fromEntries(
-    Object.keys(details).map((detail) => [detail, [...new Set(holding(detail).toSorted())]]),
+    Object.keys(details).map((detail) => [
+      detail,
+      [...new Set(holding(detail).toSorted((a, b) => a.localeCompare(b)))],
+    ]),
   );
 }
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
-import { actingAs, gcash } from '../support/callers';
+import { actingAs, gcash, member } from '../support/callers';
+import { setTerms } from '../support/invitations';
 import { operatorOf } from '../support/operator';
 import { bbva } from '../support/recipients';
 import { NEW_PIN, resetPin } from '../support/security';
@@ -86,4 +87,11 @@ test('the eleventh new destination in a day is held', async () => {
   for (let number = 10; number <= 20; number++)
     held.push((await sent(mule, 100_00, { ...gcash, mobile: `0917 555 01${number}` })).inReview);
   expect(held.indexOf(true)).toBe(10);
+});
+
+test('an accomplice whom the new device lets send is held too', async () => {
+  const thief = await onNewDevice();
+  const accomplice = await member(url, thief);
+  await setTerms(thief, accomplice, { monthlyLimit: null, canSend: true });
+  expect((await sent(accomplice, 1_900_00)).inReview).toBe(true);
 });

@@ -102,3 +102,13 @@ test('undoing the reset removes that passkey, and restoring access removes them 
   await operatorOf(world).act('restore-access', maria.userId, '--new-pin');
   expect(outcome(await signInWith(hers))).toBe('passkey_unknown');
 });
+
+test('a second reset during the hold removes the passkeys added since the first', async () => {
+  const { maria, hers, added } = await addedAfterReset();
+  await resetPin(url, maria, { newPin: '640281' });
+  await world.advance(86_400);
+  expect([await signInWith(hers), await signInWith(added)].map(outcome)).toEqual([
+    'ok',
+    'passkey_unknown',
+  ]);
+});

@@ -50,6 +50,8 @@ test('whatever moves money or widens access is guarded, and nothing else', () =>
     'POST /v1/sessions/{id}/sign-out',
     'PUT /v1/me/pin',
     'PUT /v1/me/email',
+    'POST /v1/me/passkeys',
+    'POST /v1/passkeys/{id}/remove',
     'POST /v1/me/deletion',
     'POST /v1/me/export',
   ]);

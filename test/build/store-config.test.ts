@@ -36,14 +36,14 @@ function introspect(settings = {}) {
 }
 
 const { infoPlist, entitlements, expoPlist, locales, permissions, metadata } = introspect();
+const named = (isRemoved) =>
+  new Set(
+    permissions
+      .filter((each) => (each['tools:node'] === 'remove') === isRemoved)
+      .map((each) => each['android:name'].split('.').at(-1)),
+  );
 
 test("Android's manifest removes the permissions that we do not need, and has a notification icon", () => {
-  const named = (isRemoved) =>
-    new Set(
-      permissions
-        .filter((each) => (each['tools:node'] === 'remove') === isRemoved)
-        .map((each) => each['android:name'].split('.').at(-1)),
-    );
   expect(named(false)).toEqual(
     new Set(['CAMERA', 'INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']),
   );

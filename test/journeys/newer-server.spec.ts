@@ -167,6 +167,7 @@ test('an unknown refusal is definite, and an app below the minimum asks to be up
 
   await refuseWith(409);
   await phone.sees("That wasn't possible, and nothing was changed.");
-  await refuseWith(426);
+  await page.route('**/v1/batch*', (call) => call.fulfill({ status: 426, json: {} }));
+  await page.reload();
   await expect(phone.button('Update the app')).toBeVisible();
 });

@@ -45,6 +45,8 @@ test('she adds a passkey, signs in with it, and sends without her PIN', async ({
   expect(await maria.balance()).toBe(100_00);
 
   await devtools.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified: true });
+  // The quote has expired, so the send takes a second proof.
+  await world.outside.clock.moveBy(31_000);
   await phone.tap('Use a passkey');
   await expect.poll(maria.balance).toBe(88_01);
 });

@@ -1,8 +1,8 @@
+import { sampleIdentity } from '@family/dev';
+import { readEnvironment } from '@family/server';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { Agent, request } from 'node:https';
-import { sampleIdentity } from '@family/dev';
-import { readEnvironment } from '@family/server';
 import { expect, test } from 'vitest';
 import { gcash } from '../support/callers';
 import { patiently } from '../support/live-socket';
@@ -169,7 +169,7 @@ test('with no settings, the server names them all and stops, and the tool still 
     run('ops', ['--help'], {}).ended,
   ]);
   expect(refused.code).toBe(1);
-  expect(refused.output.match(/ is missing/g)).toHaveLength(28);
+  expect(refused.output.match(/ is missing/g)).toHaveLength(29);
   expect(help).toEqual({ code: 0, output: expect.stringContaining('restore-access') });
 });
 

@@ -9,10 +9,11 @@ export const gcash = {
   mobile: '0917 555 4567',
 };
 
-const bodyOf = async (response) =>
-  /pdf|csv/.test(response.headers.get('content-type'))
-    ? { bytes: await response.arrayBuffer() }
-    : response.json();
+async function bodyOf(response) {
+  const type = response.headers.get('content-type');
+  if (type === 'application/pdf') return { bytes: await response.arrayBuffer() };
+  return type?.startsWith('text/csv') ? { text: await response.text() } : response.json();
+}
 
 /** Calls over real HTTP. `try` gives `{ status, body }`; the rest give the body, and throw unless 200. */
 export function caller(url, token?) {

@@ -25,7 +25,7 @@ export const storedRows = async (world) => [
 ];
 
 /** Every row of every table but the stand-ins' own, as a dump has it. That includes the job queue. */
-export async function dumpedRows({ services: { db } }) {
+async function dumpedRows({ services: { db } }) {
   const { rows: tables } = await sql`
     select format('%I.%I', schemaname, tablename) as name from pg_tables
     where schemaname not in ('outside', 'pg_catalog', 'information_schema')`.execute(db);

@@ -5,6 +5,7 @@ import {
   isRefusal,
   MAX_BATCHED,
   refusalStatus,
+  refuse,
   Refused,
 } from '@family/core';
 import { createORPCClient, ORPCError } from '@orpc/client';
@@ -60,13 +61,12 @@ export function connect(
   }
 
   function failureOf(error: unknown): Error {
-    if (error instanceof Offline) return error;
+    if (error instanceof Offline || error instanceof Refused) return error;
     // A 502, 503 or 504 comes from a proxy, and means that our server is unreachable.
     store.set(onlineAtom, error instanceof ORPCError && error.status <= 500);
     if (!(error instanceof ORPCError) || error.status >= 500)
       return new NoAnswer('No answer', { cause: error });
 
-    if (error.status === refusalStatus.app_outdated) store.set(isOutdatedAtom, true);
     return new Refused(isRefusal(error.data) ? error.data : { code: 'unknown' });
   }
 
@@ -99,6 +99,11 @@ export function connect(
       if (request.method !== 'GET' && !store.get(onlineAtom) && !(await probe()))
         throw new Offline();
       const response = await fetch(request);
+      // Checked here, because it can be the answer to a whole batch.
+      if (response.status === refusalStatus.app_outdated) {
+        store.set(isOutdatedAtom, true);
+        refuse('app_outdated');
+      }
       if (!context.onFile || !response.ok) return response;
       const [, name = ''] =
         /filename="(.+)"/.exec(response.headers.get('content-disposition') ?? '') ?? [];

@@ -1,18 +1,22 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { managedNonce } from '@noble/ciphers/utils.js';
 import { base64, utf8 } from '@scure/base';
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import type { Device, Storage } from '../device/device';
 
 const KEY_NAME = 'cache-key';
 
-/** The device's storage, encrypted with a key from its keystore. Removing a value also removes the key. */
+const randomBytes = (length = 0) => getRandomValues(new Uint8Array(length));
+
+export const forgetStorageKey = (secrets: Storage) => secrets.removeItem(KEY_NAME);
+
+/** The device's storage, encrypted with a key from its keystore.  */
 export function encryptedStorage({ storage, secrets }: Device): Storage {
   async function openCipher() {
     const saved = await secrets.getItem(KEY_NAME);
-    const key = saved ? base64.decode(saved) : getRandomBytes(32);
+    const key = saved ? base64.decode(saved) : randomBytes(32);
     if (!saved) await secrets.setItem(KEY_NAME, base64.encode(key));
-    return managedNonce(xchacha20poly1305, (length = 0) => getRandomBytes(length))(key);
+    return managedNonce(xchacha20poly1305, randomBytes)(key);
   }
   // Without a keystore, nothing is saved.
   const opening = openCipher().catch(() => null);
@@ -34,9 +38,6 @@ export function encryptedStorage({ storage, secrets }: Device): Storage {
       if (cipher)
         await storage.setItem(name, base64.encode(cipher.encrypt(new TextEncoder().encode(value))));
     },
-    async removeItem(name) {
-      await opening;
-      await Promise.all([storage.removeItem(name), secrets.removeItem(KEY_NAME)]);
-    },
+    removeItem: (name) => storage.removeItem(name),
   };
 }

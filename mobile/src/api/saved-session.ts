@@ -1,4 +1,5 @@
 import type { Device } from '../device/device';
+import { forgetStorageKey } from './encrypted-storage';
 
 export interface Session {
   token: string;
@@ -29,6 +30,7 @@ export async function forgetSession({ secrets, storage, biometrics, forgetUser }
   await Promise.allSettled([
     secrets.removeItem('token'),
     storage.removeItem('user'),
+    forgetStorageKey(secrets),
     biometrics?.forget(),
     forgetUser?.(),
   ]);

@@ -36,7 +36,7 @@ function deletePhotoFiles() {
 
 export const phone: Device = {
   // iOS gives every iPhone's name as "iPhone".
-  name: (Platform.OS === 'ios' ? modelName : Constants.deviceName) ?? Platform.OS,
+  name: (Platform.OS === 'ios' ? modelName : Constants.deviceName)?.slice(0, 100) ?? Platform.OS,
   appVersion: Constants.expoConfig?.version,
   updateApp,
   passkeys: isRunningInExpoGo() ? undefined : passkeys,

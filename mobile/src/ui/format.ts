@@ -72,3 +72,6 @@ export function deviceTimeZone(): string {
 
 /** Today's date in the device's time zone, as `YYYY-MM-DD`. */
 export const today = () => lightFormat(new Date(), 'yyyy-MM-dd');
+
+/** `0x71C7…976F`, for a sender who is only a wallet address. The detail screen shows all of it. */
+export const shortSender = (sender: string) => sender.replace(/^(\w{6})\w{16,}(\w{4})$/, '$1…$2');

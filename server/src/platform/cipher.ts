@@ -12,7 +12,7 @@ const NOT_YET_ENCRYPTED = Buffer.alloc(4);
 
 export type Secrets = Record<'secret' | 'encryptionKey', string>;
 
-/** The key depends on both settings, so replacing either one makes a leaked copy of it useless. */
+/** The key depends on both settings, so replacing either one replaces it. */
 function keyFrom({ secret, encryptionKey }: Secrets) {
   const derive = (use: string, bytes: number) =>
     Buffer.from(hkdfSync('sha256', encryptionKey, secret, use, bytes));
@@ -43,9 +43,9 @@ export function createCipher(current: Secrets, fallback: Secrets) {
     return Buffer.concat([MARK, keyId, nonce, cipher.getAuthTag(), ...text]);
   }
 
-  function plaintextOf(stored: Buffer): Buffer {
+  function plaintextOf(stored: Buffer, isMigrating: boolean): Buffer {
     const id = stored.subarray(MARK.length, NONCE_AT);
-    if (id.equals(NOT_YET_ENCRYPTED)) return stored.subarray(NONCE_AT);
+    if (isMigrating && id.equals(NOT_YET_ENCRYPTED)) return stored.subarray(NONCE_AT);
 
     const found = keys.find((each) => each.id.equals(id));
     if (!found)
@@ -59,8 +59,8 @@ export function createCipher(current: Secrets, fallback: Secrets) {
     return Buffer.concat([decipher.update(stored.subarray(TEXT_AT)), decipher.final()]);
   }
 
-  function decrypt(stored: Buffer): unknown {
-    const plain = plaintextOf(stored);
+  function decrypt(stored: Buffer, { isMigrating = false } = {}): unknown {
+    const plain = plaintextOf(stored, isMigrating);
     return plain.toString('utf8', 0, 1) === 'b'
       ? plain.subarray(1)
       : JSON.parse(plain.toString('utf8', 1));

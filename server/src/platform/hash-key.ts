@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 import type { Cipher } from './cipher';
 import type { Database } from './database';
 import { reencrypt } from './reencrypt';
-import { hashDestinationKey, keyedHash, type KeyedHash } from './secrets';
+import { hashDestinationKey, keyedHash, randomToken, type KeyedHash } from './secrets';
 
-// Stored hashes cannot be redone, so their key stays the first SECRET that the database was used with.
-// It is kept encrypted, as are the hashes that could be guessed with it, such as those of PINs.
+// Stored hashes cannot be redone, so their key never changes. It is kept encrypted. In a database that
+// format 1 has used, it is that release's SECRET, and in any other it is random.
 
 export async function readKeyedHash(db: Database): Promise<KeyedHash> {
   const { key } = await db.selectFrom('hashKey').select('key').executeTakeFirstOrThrow();
@@ -20,11 +20,15 @@ export async function finishEncrypting(
 ): Promise<void> {
   if (await db.selectFrom('hashKey').select('id').executeTakeFirst()) return;
 
-  await reencrypt(db, cipher);
+  await reencrypt(db, {
+    ...cipher,
+    decrypt: (stored) => cipher.decrypt(stored, { isMigrating: true }),
+  });
+  const isUsed = await db.selectFrom('users').select('id').limit(1).executeTakeFirst();
   await db.transaction().execute(async (tx) => {
     const isFirst = await tx
       .insertInto('hashKey')
-      .values({ key: secret })
+      .values({ key: isUsed ? secret : randomToken() })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();

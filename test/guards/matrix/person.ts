@@ -47,8 +47,9 @@ async function newPasskey({ callers: { owner } }, who) {
 }
 
 async function ownersPasskey({ callers: { owner } }) {
-  await withPasskey(owner);
-  return { id: (await owner.get('/v1/me/passkeys')).items[0].id };
+  const first = async () => (await owner.get('/v1/me/passkeys')).items[0];
+  if (!(await first())) await withPasskey(owner);
+  return { id: (await first()).id };
 }
 
 const euOwners = { ...signedIn('challenge_over'), owner: 'ok' };

@@ -23,6 +23,8 @@ async function turnLockOn() {
   keystore.prompts = [];
 }
 
+const isCovered = () => screen.UNSAFE_queryAllByProps({ 'aria-modal': true }).length > 0;
+
 /** The app went to the background this long ago. */
 function leave(secondsAgo) {
   const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - secondsAgo * 1_000);
@@ -33,7 +35,6 @@ function leave(secondsAgo) {
 test('a quick switch to another app needs no unlocking, and Android keeps the balance out of Recents', async () => {
   await turnLockOn();
   expect(showsIn.appSwitcher).toBe(Platform.OS === 'ios');
-  const isCovered = () => screen.UNSAFE_queryAllByProps({ 'aria-modal': true }).length > 0;
 
   leave(50);
   expect(isCovered()).toBe(true);

@@ -38,7 +38,7 @@ test("an invitation, a member's page and a request for more ask before typing is
   await phone.tab('Family');
   await expectGuarded(['Invite someone'], 'Their email', 'lola@example.com');
   await phone.tap(/^Kuya/);
-  await expectGuarded(['Limit and permissions'], /^Nickname/, 'Bunso');
+  expect(await expectGuarded(['Limit and permissions'], /^Nickname/, 'Bunso')).toBeEnabled();
   phone.doesNotSee('Bunso');
 
   await openAs(kuya);

@@ -153,4 +153,5 @@ export const passkeys = {
   removePurpose: 'Remove this passkey',
   use: 'Use a passkey',
   signIn: 'Sign in with a passkey',
+  stillWork: "PIN changed. Your passkeys still work, so remove any that aren't yours.",
 } as const;

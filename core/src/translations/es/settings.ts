@@ -155,4 +155,5 @@ export const passkeys = {
   removePurpose: 'Quitar esta llave de acceso',
   use: 'Usar una llave de acceso',
   signIn: 'Entrar con una llave de acceso',
+  stillWork: 'PIN cambiado. Tus llaves de acceso siguen funcionando: quita las que no sean tuyas.',
 };

@@ -158,4 +158,5 @@ export const passkeys = {
   removePurpose: 'Alisin ang passkey na ito',
   use: 'Gumamit ng passkey',
   signIn: 'Mag-sign in gamit ang passkey',
+  stillWork: 'Napalitan ang PIN. Gumagana pa ang mga passkey mo, kaya alisin ang hindi sa iyo.',
 };

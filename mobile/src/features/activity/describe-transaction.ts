@@ -6,6 +6,7 @@ import {
   type Transaction,
 } from '@family/core';
 import type { TFunction } from 'i18next';
+import { shortSender } from '../../ui/format';
 import type { IconName } from '../../ui/icon';
 import type { Tone } from '../../ui/theme';
 import { categoryIcons } from './category-icons';
@@ -113,15 +114,12 @@ function describeTransfer(
   };
 }
 
-/** `0x71C7…976F`, for a sender who is only a wallet address. The detail screen shows all of it. */
-export const shortened = (sender: string) => sender.replace(/^(\w{6})\w{16,}(\w{4})$/, '$1…$2');
-
 function describeDeposit(
   t: TFunction,
   { type, state, depositState, depositNeeds, counterparty, payerName, original }: Transaction,
   rail: string,
 ): Description {
-  const title = (payerName ?? shortened(counterparty)) || t('activity.unknownSender');
+  const title = (payerName ?? shortSender(counterparty)) || t('activity.unknownSender');
   const saying = (note: string) => ({ title, notes: [rail, note] });
   if (state === 'declined')
     return {

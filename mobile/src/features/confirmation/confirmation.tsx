@@ -88,3 +88,14 @@ export function useConfirmFirst(confirm: ReturnType<typeof useConfirm>) {
       return confirmation;
     });
 }
+
+/** Makes a confirmation good for a second request. A passkey's proof works only once, so the device is asked again. */
+export function useRepeatConfirmation() {
+  const api = useApi();
+  const { passkeys } = useDevice();
+  return async (confirmation: Confirmation) => {
+    if (!confirmation.passkey) return confirmation;
+    const passkey = await passkeys?.prove(await api.passkeys.challenge.call());
+    return passkey && { passkey };
+  };
+}

@@ -7,13 +7,12 @@ import { notPersisted } from '../../api/persisted-cache';
 import { useDownload } from '../../api/use-download';
 import { useWrite } from '../../api/use-write';
 import { Fact } from '../../ui/facts';
-import { useFormat } from '../../ui/format';
+import { shortSender, useFormat } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { Card, CardList, Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
-import { shortened } from '../activity/describe-transaction';
 import { Loaded } from '../connection/loaded';
 import { FailureNotice } from '../connection/notices';
 import { useAccountId } from '../membership/use-account';
@@ -68,7 +67,7 @@ export function YearScreen() {
                 {lines.map((line) => (
                   <Fact
                     key={line.name}
-                    label={shortened(line.name)}
+                    label={shortSender(line.name)}
                     value={format.money(line.cents)}
                   />
                 ))}

@@ -1,4 +1,4 @@
-import { parseTimeZone, type Member, type Spending } from '@family/core';
+import { decimalsOf, parseTimeZone, type Member, type Spending } from '@family/core';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../ui/badge';
 import { useFormat } from '../../ui/format';
@@ -35,7 +35,9 @@ function alertOf({
   if (!verified) return kycState === 'none' ? 'not_started' : 'verifying';
   if (spending.card?.state === 'frozen') return 'frozen';
   if (!spending.card && role === 'member') return 'none';
-  return leftOf(spending).minor < 100 ? 'spent' : undefined;
+  // Her own Home rounds down, and so shows less than one peso as nothing.
+  const { minor, currency = 'USD' } = leftOf(spending);
+  return minor < 10 ** decimalsOf(currency) ? 'spent' : undefined;
 }
 
 /** Each person's colour, in the order that they joined. */

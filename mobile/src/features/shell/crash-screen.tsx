@@ -13,19 +13,21 @@ const hasCrashedAtom = atom(false);
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   const { reportCrash } = useDevice();
-  const { queryClient, store } = useClient();
+  const { queryClient, store, probe } = useClient();
 
   // The saved cache may be the cause, and would be again at each start. So the first crash drops it, and tries again.
   const recover = useEffectEvent(() => {
     reportCrash?.(error);
     if (store.get(hasCrashedAtom)) return;
     store.set(hasCrashedAtom, true);
-    tryAgain();
+    void tryAgain();
   });
   useEffect(() => recover(), []);
 
-  function tryAgain() {
-    void queryClient.resetQueries({ predicate: ({ queryKey: [route] }) => Array.isArray(route) });
+  async function tryAgain() {
+    // Offline, the cache is all that the other screens have.
+    if (await probe())
+      void queryClient.resetQueries({ predicate: ({ queryKey: [route] }) => Array.isArray(route) });
     void retry();
   }
 
@@ -37,7 +39,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
         title={t('connection.crashed')}
         text={t('connection.crashedText')}
       >
-        <Button label={t('actions.tryAgain')} onPress={tryAgain} />
+        <Button label={t('actions.tryAgain')} onPress={() => void tryAgain()} />
         <Button kind="link" label={t('home.backHome')} onPress={() => router.dismissTo('/')} />
       </Message>
     </TabScreen>

@@ -16,7 +16,7 @@ export function CodeScreen() {
   const { t } = useTranslation();
   const { api, session } = useClient();
   const { language } = useReader();
-  const deviceName = useDevice().name.slice(0, 100);
+  const deviceName = useDevice().name;
   const [email = ''] = useState(useAtomValue(signInProgressAtom).email);
   const stopAwaiting = useEffectEvent(useAwaitCode());
   // Forget the saved email address on leaving. A restart skips this, so the address survives it.

@@ -16,7 +16,7 @@ export function LongCodeButton({ email }: { email: string }) {
   const { t } = useTranslation();
   const { api, session } = useClient();
   const { language } = useReader();
-  const deviceName = useDevice().name.slice(0, 100);
+  const deviceName = useDevice().name;
   const [code, setCode] = useState<string>();
   const ask = useWrite(() =>
     api.signIn.requestCode.call({ email, language, long: true }).then(() => setCode('')),
@@ -24,6 +24,10 @@ export function LongCodeButton({ email }: { email: string }) {
   const signIn = useWrite(async (typed: string) =>
     session.begin(await api.signIn.createSession.call({ email, code: typed, deviceName })),
   );
+
+  const problem = wasRefused(signIn.error, 'invalid_input')
+    ? t('signIn.long.digits')
+    : describeFailure(t, signIn.error);
 
   return (
     <>
@@ -38,13 +42,7 @@ export function LongCodeButton({ email }: { email: string }) {
             autoComplete="off"
             value={code}
             onChangeText={setCode}
-            error={
-              signIn.error
-                ? wasRefused(signIn.error, 'invalid_input')
-                  ? t('signIn.long.digits')
-                  : describeFailure(t, signIn.error)
-                : undefined
-            }
+            error={signIn.error ? problem : undefined}
           />
           <Button
             label={t('actions.continue')}

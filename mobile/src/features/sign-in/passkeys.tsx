@@ -20,9 +20,7 @@ export function PasskeySignIn() {
   const signIn = useWrite(async () => {
     const passkey = await passkeys?.prove(await api.passkeys.signInChallenge.call());
     if (passkey)
-      await session.begin(
-        await api.passkeys.createSession.call({ passkey, deviceName: name.slice(0, 100) }),
-      );
+      await session.begin(await api.passkeys.createSession.call({ passkey, deviceName: name }));
   });
   if (!passkeys) return null;
 
@@ -53,7 +51,7 @@ export function PasskeyList() {
     const confirmation = await checkFirst(t('passkeys.add'));
     const credential = confirmation && (await passkeys?.create(await api.challenge.call(), me));
     if (!credential) return;
-    await api.add.call({ credential, deviceName: name.slice(0, 100), confirmation });
+    await api.add.call({ credential, deviceName: name, confirmation });
     toast(t('passkeys.added'));
   });
   const remove = useWrite((id: string) =>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { NoAnswer } from '../../api/failures';
+import { useMe } from '../../api/me';
 import { useWrite } from '../../api/use-write';
 import { CardList } from '../../ui/layout';
 import { LinkRow, ListRow } from '../../ui/list-row';
@@ -21,6 +22,7 @@ export function SecurityScreen() {
   const { t } = useTranslation();
   const { security, signIn } = useApi();
   const confirm = useConfirm();
+  const { hasPasskeys } = useMe();
   const [choosing, setChoosing] = useState(false);
   const change = useWrite(async (newPin: string) => {
     setChoosing(false);
@@ -33,7 +35,7 @@ export function SecurityScreen() {
           .catch(() => Promise.reject(error));
       }),
     );
-    if (done) toast(t('security.pinChanged'));
+    if (done) toast(t(hasPasskeys ? 'passkeys.stillWork' : 'security.pinChanged'));
   });
 
   return (

@@ -67,7 +67,7 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
   const send = useSend(live, {
     create: (id, quotes, confirmation) =>
       Promise.all(
-        quotes.map((quote) => api.transfers.create.call({ id, quoteId: quote.id, confirmation })),
+        quotes.map(({ id: quoteId }) => api.transfers.create.call({ id, quoteId, confirmation })),
       ),
     onSent() {
       toast(t('link.moved'));

@@ -19,7 +19,7 @@ import { useApi } from '../../api/client';
 import { useOnline } from '../../api/connection';
 import { wasRefused } from '../../api/failures';
 import { useFormat } from '../../ui/format';
-import { useConfirm } from '../confirmation/confirmation';
+import { useConfirm, useRepeatConfirmation } from '../confirmation/confirmation';
 import { useAccount, useAccountId, useAccountName } from '../membership/use-account';
 import { useOwnMoney } from '../membership/use-own-currency';
 import { useRecipient } from '../recipients/use-recipients';
@@ -122,6 +122,7 @@ export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes, alongsid
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
+  const repeat = useRepeatConfirmation();
   const money = useOwnMoney();
   const sends = agreed.map((quote) =>
     t('send.amountTo', {
@@ -145,7 +146,8 @@ export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes, alongsid
       } catch (error) {
         if (!wasRefused(error, 'quote_expired', 'recipient_changed')) throw error;
         const fresh = (await renew({ throwOnError: true })).data?.quotes ?? [];
-        return samePricesAndRecipients(fresh, agreed) ? send(fresh, confirmation) : undefined;
+        const again = samePricesAndRecipients(fresh, agreed) && (await repeat(confirmation));
+        return again ? send(fresh, again) : undefined;
       }
     });
 }

@@ -19,7 +19,7 @@ interface Upload {
 
 /**
  * Limits the memory that photo uploads take, and checks the session before reading. Only bytes that have
- * arrived count. When they no longer fit, the largest unfinished upload is refused, so that stalled uploads
+ * arrived count. When they no longer fit, the oldest unfinished uploads are refused, so that stalled uploads
  * cannot keep others out.
  */
 export function createUploadGate(services: Services) {
@@ -31,14 +31,14 @@ export function createUploadGate(services: Services) {
     });
 
   function makeRoom() {
-    const uploads = [...underWay];
-    if (uploads.reduce((total, { bytes }) => total + bytes, 0) <= MAX_BYTES) return;
-    const [largest] = uploads
-      .filter(({ body }) => !body.writableEnded)
-      .toSorted((a, b) => b.bytes - a.bytes);
-    if (!largest) return;
-    underWay.delete(largest);
-    largest.body.destroy(busy());
+    let excess = [...underWay].reduce((total, { bytes }) => total + bytes, -MAX_BYTES);
+    for (const upload of underWay) {
+      if (excess <= 0) return;
+      if (upload.body.writableEnded) continue;
+      excess -= upload.bytes;
+      underWay.delete(upload);
+      upload.body.destroy(busy());
+    }
   }
 
   return async (

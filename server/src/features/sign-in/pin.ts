@@ -1,5 +1,6 @@
 import { PIN_TRIES, pinLockMinutes, refuse, type Refusal } from '@family/core';
 import { addMinutes } from 'date-fns';
+import { sql } from 'kysely';
 import { lockUser } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
 import { sameHash } from '../../platform/secrets';
@@ -82,12 +83,17 @@ export async function checkPin(
   if (refusal) refuse(refusal);
 }
 
-export const markKnowsPin = (db: Database, actor: Actor) =>
-  db
+export async function markKnowsPin(db: Database, { sessionId }: Actor): Promise<void> {
+  await sql`
+    update users set new_device_at = last_seen_at from sessions
+    where sessions.id = ${sessionId} and users.id = user_id and not knows_pin
+      and sessions.created_at > users.created_at + interval '24 hours'`.execute(db);
+  await db
     .updateTable('sessions')
     .set({ knowsPin: true, pinMisses: 0, pinLockedUntil: null })
-    .where('id', '=', actor.sessionId)
+    .where('id', '=', sessionId)
     .execute();
+}
 
 const locked = (until: Date): Refusal => ({ code: 'pin_locked', until: until.toISOString() });
 

@@ -70,7 +70,8 @@ export async function resetPin(
     const now = clock.now();
     const needsHold = !isRejectedNewcomer || isMemberElsewhere;
     if (needsHold) {
-      await rememberOldPin(tx, actor, now);
+      if (await resetHoldOf(tx, userId, now)) await deletePasskeysSinceReset(tx, userId);
+      else await rememberOldPin(tx, actor, now);
       await startResetHold(tx, userId, now);
     }
     await setPin(services, tx, actor, proof.newPin);
@@ -113,7 +114,6 @@ async function impostorReachOf(db: Database, { id, kycState }: { id: string; kyc
  * overwrite it, or a thief could undo to their own PIN.
  */
 async function rememberOldPin(tx: Tx, { userId, sessionId }: Actor, now: Date): Promise<void> {
-  if (await resetHoldOf(tx, userId, now)) return;
   await tx
     .updateTable('users')
     .set({ previousPinHash: sql`pin_hash` })
@@ -130,6 +130,12 @@ async function rememberOldPin(tx: Tx, { userId, sessionId }: Actor, now: Date): 
     .where('userId', '=', userId)
     .execute();
 }
+
+const deletePasskeysSinceReset = (tx: Tx, userId: string) =>
+  tx
+    .deleteFrom('passkeys')
+    .where((eb) => eb.and({ userId, addedAfterReset: true }))
+    .execute();
 
 export const startResetHold = (tx: Tx, userId: string, now: Date) =>
   tx
@@ -165,10 +171,7 @@ export async function undoReset(services: Services, actor: Actor, { oldPin }: { 
       .where((eb) => eb.and({ userId, knewOldPin: false }))
       .where('id', '<>', sessionId)
       .execute();
-    await tx
-      .deleteFrom('passkeys')
-      .where((eb) => eb.and({ userId, addedAfterReset: true }))
-      .execute();
+    await deletePasskeysSinceReset(tx, userId);
     await tx.updateTable('sessions').set({ knowsPin: true }).where('userId', '=', userId).execute();
     await notify(tx, {
       about: 'sign_out',

@@ -46,7 +46,7 @@ export function startSession({ db, clock, hash }: Services, email: string, devic
         userId,
         deviceName,
         tokenHash: hash('token', token),
-        signedInAt: now,
+
         createdAt: now,
         ...seen(now, now),
       })

@@ -89,13 +89,6 @@ export async function sendQuotes(
 
   const { member, allowance } = context;
 
-  const device =
-    actor.sessionId &&
-    (await tx
-      .selectFrom('sessions')
-      .select('signedInAt')
-      .where('id', '=', actor.sessionId)
-      .executeTakeFirst());
   const transfers = [];
   for (const { id, note, message, quote } of sends) {
     const counted = { membershipId: member.membershipId, month: allowance.month };
@@ -108,7 +101,7 @@ export async function sendQuotes(
           : await rememberMessage(tx, quote.recipient, message),
       occurrenceId,
       ...counted,
-      deviceSignedInAt: device ? device.signedInAt : null,
+
       createdAt: now,
     });
     const limitCents = closing ? null : allowance.limitCents;
@@ -151,7 +144,7 @@ async function insertTransfer(
   quote: QuotedSend,
   own: Pick<
     Insertable<Transfers>,
-    'id' | 'message' | 'occurrenceId' | 'membershipId' | 'month' | 'deviceSignedInAt' | 'createdAt'
+    'id' | 'message' | 'occurrenceId' | 'membershipId' | 'month' | 'createdAt'
   >,
 ): Promise<TransferRow> {
   const { id, createdAt } = own;

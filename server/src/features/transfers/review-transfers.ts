@@ -26,7 +26,7 @@ export async function holdIfSuspicious(
   await db.transaction().execute(async (tx) => {
     const { id, state, attempts } = await lockTransfer(tx, transfer);
     if (state !== 'pending' || attempts > 0) return;
-    // It falls due again only to be refunded, if no operator has decided by then.
+    // The hold counts as an attempt, so it happens once. The transfer falls due again only to be refunded.
     await tx
       .updateTable('transfers')
       .set({
@@ -44,7 +44,7 @@ export async function holdIfSuspicious(
 }
 
 async function readHoldReason({ db, settings }: Services, transfer: TransferRow) {
-  const { id, userId, accountId, createdAt, deviceSignedInAt } = transfer;
+  const { id, userId, accountId, createdAt } = transfer;
   const since = subHours(createdAt, settings.holdNewHours);
   const sends = await unrefundedTransfersOf(db, userId)
     .select(['transfers.id', 'transfers.destinationKey', 'sourceCents'])
@@ -61,7 +61,14 @@ async function readHoldReason({ db, settings }: Services, transfer: TransferRow)
 
   const sender = await db
     .selectFrom(['users', 'accounts'])
-    .select(['users.createdAt as joinedAt', 'resetHoldUntil', 'balanceCents'])
+    .innerJoin('users as owner', 'owner.id', 'ownerId')
+    .select([
+      'users.newDeviceAt',
+      'owner.newDeviceAt as ownersNewDeviceAt',
+      'users.resetHoldUntil',
+      'owner.resetHoldUntil as ownersHoldUntil',
+      'balanceCents',
+    ])
     .where('users.id', '=', userId)
     .where('accounts.id', '=', accountId)
     .executeTakeFirstOrThrow();
@@ -71,8 +78,9 @@ async function readHoldReason({ db, settings }: Services, transfer: TransferRow)
       newCents: sends.reduce((cents, send) => cents + send.sourceCents, 0),
       newDestinations: new Set(sends.map(({ destinationKey }) => destinationKey)).size,
       balanceCents: sender.balanceCents,
-      isNewDevice: isRecent(deviceSignedInAt) && !isRecent(sender.joinedAt),
-      wasPinReset: isRecent(sender.resetHoldUntil),
+      // Whoever has taken over the owner's sign-in could invite an accomplice to do the sending.
+      isNewDevice: [sender.newDeviceAt, sender.ownersNewDeviceAt].some(isRecent),
+      wasPinReset: [sender.resetHoldUntil, sender.ownersHoldUntil].some(isRecent),
     },
     settings,
   );
