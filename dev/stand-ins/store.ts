@@ -46,7 +46,7 @@ interface Tracked {
 interface Tables {
   'outside.world': { clockOffsetMs: number; behaviour: Partial<Behaviour> };
   'outside.mail': Omit<MailMessage, 'attachment'> & { id: Generated<number>; pdf: Buffer | null };
-  'outside.pushes': PushMessage & { id: Generated<number> };
+  'outside.pushes': Omit<PushMessage, 'channelId'> & { id: Generated<number> };
   'outside.customers': { id: string; email: string; phone: string; inEu: boolean };
   'outside.codes': { purpose: string; code: string; given: boolean };
   'outside.checks': {

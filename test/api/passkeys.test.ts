@@ -73,6 +73,16 @@ test("another key's signature is refused, and so is a passkey that was removed",
   expect(outcome(await signInWith(passkey))).toBe('passkey_unknown');
 });
 
+test('a passkey cannot add another', async () => {
+  const maria = await person();
+  const passkey = await withPasskey(maria);
+  const body = {
+    credential: passkey.create(await challengeFor(maria)),
+    confirmation: { passkey: passkey.prove(await challengeFor(maria)) },
+  };
+  expect(outcome(await maria.try('POST', '/v1/me/passkeys', body))).toBe('confirmation_required');
+});
+
 async function addedAfterReset() {
   const maria = await person();
   const hers = await withPasskey(maria);

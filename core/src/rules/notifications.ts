@@ -125,10 +125,13 @@ export const noticeKinds = Object.keys(notices).filter(
   (kind): kind is NoticeKind => kind in notices,
 );
 
-export const topicOfNotice = (kind: NoticeKind) => notices[kind][0];
+/** A newer server can send the app a kind that it does not know. */
+const rulesOf = (kind: NoticeKind) =>
+  kind in notices ? notices[kind] : (['identity', '/'] as const);
 
-export const screenOfNotice = (kind: NoticeKind, id: string) =>
-  kind in notices ? notices[kind][1].replace(':id', id) : '/';
+export const topicOfNotice = (kind: NoticeKind) => rulesOf(kind)[0];
+
+export const screenOfNotice = (kind: NoticeKind, id: string) => rulesOf(kind)[1].replace(':id', id);
 
 /** Whether a topic is on for a channel. By default all are, except email for purchases. */
 export const isChosen = (choices: NoticeChoices, topic: NoticeTopic, channel: NoticeChannel) =>

@@ -1,5 +1,5 @@
 import { CrashScreen } from '../features/shell/crash-screen';
+export { AppCrashScreen as ErrorBoundary } from '../features/shell/crash-screen';
 export { RootLayout as default } from '../features/shell/root-layout';
-export { CrashScreen as ErrorBoundary };
 
 export const unstable_settings = { screenErrorBoundary: CrashScreen };

@@ -45,7 +45,7 @@ export interface Passkeys {
   create(
     asked: PasskeyChallenge,
     user: { id: string; email: string },
-  ): Promise<NewCredential | null>;
+  ): Promise<NewCredential | 'exists' | null>;
   prove(asked: PasskeyChallenge): Promise<PasskeyProof | null>;
 }
 

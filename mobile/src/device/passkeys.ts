@@ -29,8 +29,12 @@ export const passkeys: Passkeys = {
           userVerification: 'required',
         },
       })
-      .catch(nullIfClosed);
-    if (!made) return null;
+      .catch((error: unknown) =>
+        /InvalidStateError|excluded/i.test(String(error))
+          ? ('exists' as const)
+          : nullIfClosed(error),
+      );
+    if (!made || made === 'exists') return made;
     const { clientDataJSON, attestationObject } = made.response;
     return { id: made.id, clientDataJSON, attestationObject };
   },

@@ -114,6 +114,9 @@ export const otherCountryNames: Partial<Record<string, string>> = {
   US: 'USA America',
   GB: 'UK Britain England',
   AE: 'UAE Dubai',
+  CI: 'Ivory Coast',
+  PH: 'Pilipinas',
+  TR: 'Turkey',
 };
 const likeliest = ['US', 'PH', 'MX'];
 const rank = (code: string) =>

@@ -51,6 +51,8 @@ export function Sheet({ title, onClose, pinned, rows, onGone, children }: SheetP
       {pinned && <View style={styles.pinned}>{pinned}</View>}
       {rows ? (
         <FlatList
+          // A new search starts at the top.
+          key={rows.length}
           {...scrolling}
           contentContainerStyle={padding}
           ListHeaderComponent={<>{children}</>}

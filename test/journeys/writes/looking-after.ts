@@ -69,7 +69,7 @@ export const lookingAfterWrites = {
   'DELETE /v1/covers/{id}': {
     given: async (scene) => ({ covering: await cover(scene.maria, (await withBill(scene)).bill) }),
     at: ({ nanay }) => `/members/${nanay.memberId}`,
-    act: steps('Take it back'),
+    act: steps('Take it back', 'Take it back'),
     effect: openCovers,
     changes: [1, 0],
   },

@@ -150,8 +150,9 @@ export const passkeys = {
   added: 'Passkey added',
   addedOn: 'Added {{day}}',
   remove: 'Remove',
-  removePurpose: 'Remove this passkey',
+  removePurpose: 'Remove the passkey added {{day}}',
   use: 'Use a passkey',
   signIn: 'Sign in with a passkey',
   stillWork: "PIN changed. Your passkeys still work, so remove any that aren't yours.",
+  exists: 'This device already has your passkey',
 } as const;

@@ -152,8 +152,9 @@ export const passkeys = {
   added: 'Llave de acceso agregada',
   addedOn: 'Agregada el {{day}}',
   remove: 'Quitar',
-  removePurpose: 'Quitar esta llave de acceso',
+  removePurpose: 'Quitar la llave de acceso agregada el {{day}}',
   use: 'Usar una llave de acceso',
   signIn: 'Entrar con una llave de acceso',
   stillWork: 'PIN cambiado. Tus llaves de acceso siguen funcionando: quita las que no sean tuyas.',
+  exists: 'Este dispositivo ya tiene tu llave de acceso',
 };

@@ -155,8 +155,9 @@ export const passkeys = {
   added: 'Naidagdag ang passkey',
   addedOn: 'Idinagdag noong {{day}}',
   remove: 'Alisin',
-  removePurpose: 'Alisin ang passkey na ito',
+  removePurpose: 'Alisin ang passkey na idinagdag noong {{day}}',
   use: 'Gumamit ng passkey',
   signIn: 'Mag-sign in gamit ang passkey',
   stillWork: 'Napalitan ang PIN. Gumagana pa ang mga passkey mo, kaya alisin ang hindi sa iyo.',
+  exists: 'Nasa device na ito na ang passkey mo',
 };

@@ -10,7 +10,13 @@ import { TabScreen, TabTitle } from '../../ui/screen';
 
 const hasCrashedAtom = atom(false);
 
-export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+export const AppCrashScreen = (props: ErrorBoundaryProps) => <CrashScreen {...props} isWholeApp />;
+
+export function CrashScreen({
+  error,
+  retry,
+  isWholeApp = false,
+}: ErrorBoundaryProps & { isWholeApp?: boolean }) {
   const { t } = useTranslation();
   const { reportCrash } = useDevice();
   const { queryClient, store, probe } = useClient();
@@ -27,7 +33,11 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   async function tryAgain() {
     // Offline, the cache is all that the other screens have.
     if (await probe())
-      void queryClient.resetQueries({ predicate: ({ queryKey: [route] }) => Array.isArray(route) });
+      void queryClient.resetQueries({
+        // Dropping who the person is would close every screen.
+        predicate: ({ queryKey: [route] }) =>
+          Array.isArray(route) && (isWholeApp || route[0] !== 'identity'),
+      });
     void retry();
   }
 
@@ -40,7 +50,22 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
         text={t('connection.crashedText')}
       >
         <Button label={t('actions.tryAgain')} onPress={() => void tryAgain()} />
-        <Button kind="link" label={t('home.backHome')} onPress={() => router.dismissTo('/')} />
+        {!isWholeApp && (
+          <>
+            {router.canDismiss() && (
+              <Button
+                kind="link"
+                label={t('home.backHome')}
+                onPress={() => router.dismissTo('/')}
+              />
+            )}
+            <Button
+              kind="link"
+              label={t('settings.title')}
+              onPress={() => router.push('/settings')}
+            />
+          </>
+        )}
       </Message>
     </TabScreen>
   );

@@ -4,11 +4,14 @@ import { useDevice } from '../../device/device';
 import { Button } from '../../ui/button';
 import { Cover } from '../../ui/cover';
 import { Message } from '../../ui/placeholders';
+import { Caption } from '../../ui/text';
 import { FailureNotice } from '../connection/notices';
+import { useTerms } from '../membership/use-terms';
 
 export function UpdateScreen() {
   const { t } = useTranslation();
   const update = useMutation({ mutationFn: useDevice().updateApp });
+  const terms = useTerms().data;
   return (
     <Cover>
       <Message icon="download" title={t('connection.update')} text={t('refusals.app_outdated')}>
@@ -18,6 +21,7 @@ export function UpdateScreen() {
           busy={update.isPending}
           onPress={() => update.mutate()}
         />
+        {terms && <Caption selectable>{t('help.reachUs', { ...terms })}</Caption>}
       </Message>
     </Cover>
   );

@@ -31,7 +31,7 @@ export function LongCodeButton({ email }: { email: string }) {
 
   return (
     <>
-      <WriteButton write={ask} kind="link" label={t('signIn.long.ask')} onPress={ask.run} />
+      <WriteButton write={ask} kind="second" label={t('signIn.long.ask')} onPress={ask.run} />
       {code !== undefined && (
         <Sheet title={t('signIn.checkEmail')} onClose={() => setCode(undefined)}>
           <Text colour="soft">{t('signIn.long.text')}</Text>
@@ -41,7 +41,11 @@ export function LongCodeButton({ email }: { email: string }) {
             inputMode="numeric"
             autoComplete="off"
             value={code}
-            onChangeText={setCode}
+            onChangeText={(typed) => {
+              signIn.clearError();
+              setCode(typed);
+            }}
+            onSubmitEditing={() => signIn.run(code)}
             error={signIn.error ? problem : undefined}
           />
           <Button
@@ -49,6 +53,7 @@ export function LongCodeButton({ email }: { email: string }) {
             busy={signIn.busy}
             onPress={() => signIn.run(code)}
           />
+          <Button kind="link" label={t('signIn.resend')} busy={ask.busy} onPress={ask.run} />
         </Sheet>
       )}
     </>

@@ -6,11 +6,11 @@ import { useWrite } from '../../api/use-write';
 import { useDevice } from '../../device/device';
 import { Button } from '../../ui/button';
 import { useFormat } from '../../ui/format';
-import { CardList, Row } from '../../ui/layout';
+import { CardList } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Heading } from '../../ui/text';
 import { toast } from '../../ui/toasts';
-import { useConfirm, useConfirmFirst } from '../confirmation/confirmation';
+import { useAskForPin, useConfirm, useConfirmFirst } from '../confirmation/confirmation';
 import { FailureNotice } from '../connection/notices';
 
 export function PasskeySignIn() {
@@ -26,15 +26,14 @@ export function PasskeySignIn() {
 
   return (
     <>
-      <Row>
-        <Button
-          kind="inline"
-          label={t('passkeys.signIn')}
-          busy={signIn.busy}
-          onPress={signIn.run}
-        />
-      </Row>
       <FailureNotice error={signIn.error} />
+      <Button
+        kind="second"
+        icon="key"
+        label={t('passkeys.signIn')}
+        busy={signIn.busy}
+        onPress={signIn.run}
+      />
     </>
   );
 }
@@ -45,17 +44,21 @@ export function PasskeyList() {
   const [me, format, confirm] = [useMe(), useFormat(), useConfirm()];
   const { passkeys, name } = useDevice();
   const items = useQuery(api.list.queryOptions()).data?.items ?? [];
-  const checkFirst = useConfirmFirst(confirm);
+  const askForPin = useAskForPin();
+  const checkFirst = useConfirmFirst((purpose, act) => askForPin({ purpose }, act));
 
   const add = useWrite(async () => {
     const confirmation = await checkFirst(t('passkeys.add'));
     const credential = confirmation && (await passkeys?.create(await api.challenge.call(), me));
     if (!credential) return;
+    if (credential === 'exists') return toast(t('passkeys.exists'), 'info');
     await api.add.call({ credential, deviceName: name, confirmation });
     toast(t('passkeys.added'));
   });
-  const remove = useWrite((id: string) =>
-    confirm(t('passkeys.removePurpose'), (confirmation) => api.remove.call({ id, confirmation })),
+  const remove = useWrite(({ id, createdAt }: { id: string; createdAt: string }) =>
+    confirm(t('passkeys.removePurpose', { day: format.moment(createdAt) }), (confirmation) =>
+      api.remove.call({ id, confirmation }),
+    ),
   );
   if (!passkeys && items.length === 0) return null;
 
@@ -75,7 +78,7 @@ export function PasskeyList() {
                 kind="link"
                 label={t('passkeys.remove')}
                 disabled={remove.offline}
-                onPress={() => remove.run(id)}
+                onPress={() => remove.run({ id, createdAt })}
               />
             }
           />

@@ -1,4 +1,4 @@
-import { refuse, type NewCredential, type PasskeyProof } from '@family/core';
+import { refuse, type NewCredential, type PasskeyProof, type Confirmation } from '@family/core';
 import { lockUser } from '../../ledger/locks';
 import type { Database } from '../../platform/database';
 import type { Actor, Caller, Services } from '../../services';
@@ -29,8 +29,14 @@ export async function sessionChallenge(services: Services, { userId, sessionId }
 export async function addPasskey(
   services: Services,
   { userId, sessionId }: Actor,
-  { credential, deviceName }: { credential: NewCredential; deviceName?: string },
+  {
+    credential,
+    deviceName,
+    confirmation,
+  }: { credential: NewCredential; deviceName?: string; confirmation: Confirmation },
 ): Promise<void> {
+  // Otherwise a stolen passkey could make others, which would outlast its removal.
+  if (confirmation.passkey) refuse('confirmation_required');
   const { db, clock } = services;
   const isRetry = await passkeysOf(db, userId)
     .select('id')

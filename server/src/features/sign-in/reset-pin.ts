@@ -71,7 +71,7 @@ export async function resetPin(
     const needsHold = !isRejectedNewcomer || isMemberElsewhere;
     if (needsHold) {
       if (await resetHoldOf(tx, userId, now)) await deletePasskeysSinceReset(tx, userId);
-      else await rememberOldPin(tx, actor, now);
+      else await rememberOldPin(tx, actor);
       await startResetHold(tx, userId, now);
     }
     await setPin(services, tx, actor, proof.newPin);
@@ -113,7 +113,7 @@ async function impostorReachOf(db: Database, { id, kycState }: { id: string; kyc
  * Saves the current PIN so that the reset can be undone. A second reset during the hold does not
  * overwrite it, or a thief could undo to their own PIN.
  */
-async function rememberOldPin(tx: Tx, { userId, sessionId }: Actor, now: Date): Promise<void> {
+async function rememberOldPin(tx: Tx, { userId, sessionId }: Actor): Promise<void> {
   await tx
     .updateTable('users')
     .set({ previousPinHash: sql`pin_hash` })

@@ -30,7 +30,8 @@ async function dispatch(services: Services, transfer: Payout): Promise<PayoutSta
   const { clock, payments, settings, timeLimit } = services;
   const { accountId, recipient, attempts, delayed } = transfer;
   // The partner has not been told to pay, so it is safe to refund.
-  if (delayed && clock.now() > givenUpAt(transfer)) return { state: 'failed', reason: 'our_fault' };
+  if (delayed && clock.now() > givenUpAt(transfer))
+    return { state: 'failed', reason: transfer.inReview ? 'stopped' : 'our_fault' };
 
   const cover = await coverPayouts(services, accountId, { mayWait: attempts < PATIENT_ATTEMPTS });
   if (cover !== 'covered') return { state: cover === 'waiting' ? 'unstarted' : cover };

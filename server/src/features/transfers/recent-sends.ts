@@ -15,6 +15,7 @@ export async function listRecentSends({ db, hash }: Services, actor: Actor) {
   const latest = unrefundedTransfersOf(db, actor.userId)
     .select(['transfers.recipientId', 'typedSide', 'sourceCents', 'targetMinor', 'createdAt'])
     .where(sql<boolean>`transfers.destination_key = key`)
+    .where('inReview', '=', false)
     .orderBy('createdAt', 'desc')
     .limit(1);
   const { rows } = await sql<InferResult<typeof latest>[number] & { key: string }>`
