@@ -120,3 +120,25 @@ test("a person has thirty attempts an hour at a partner's codes", async () => {
     applicant.try('POST', '/v1/identity/contacts', { contact: 'email', code: '583016' });
   expect(tally(await atOnce(31, guess))).toEqual({ code_wrong: 30, too_many_requests: 1 });
 });
+
+test('a person can replace a card ten times a day, and export twenty times an hour', async () => {
+  const maria = await person();
+  const replacements = await inTurn(11, async () =>
+    maria.confirm(`/v1/cards/${(await maria.spending()).card.id}/replace`),
+  );
+  expect(tally(replacements)).toEqual({ ok: 10, too_many_requests: 1 });
+  expect(tally(await inTurn(21, () => maria.confirm('/v1/me/export')))).toEqual({
+    ok: 20,
+    too_many_requests: 1,
+  });
+});
+
+test('of a list that is far too long, only the first items are checked', async () => {
+  const maria = await person();
+  const { body } = await savePlan(
+    maria,
+    await planFields(maria, { sends: Array.from({ length: 5_000 }, () => ({})) }),
+  );
+  expect(body.data.fields.sends).toBe('too_many');
+  expect(JSON.stringify(body).length).toBeLessThan(4_000);
+});

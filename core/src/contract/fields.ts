@@ -97,7 +97,14 @@ export const minorUnits = () =>
 
 /** A list of at least one item and at most `most`. */
 export const list = <Item>(item: yup.ISchema<Item>, most: number) =>
-  yup.array(item).typeError('invalid').required().min(1, 'required').max(most, 'too_many');
+  yup
+    .array(item)
+    // One item past the limit is enough to refuse the list, so the rest are not checked.
+    .transform((items: unknown) => (Array.isArray(items) ? items.slice(0, most + 1) : items))
+    .typeError('invalid')
+    .required()
+    .min(1, 'required')
+    .max(most, 'too_many');
 
 export const base64Url = () => matching(/^[\w-]+={0,2}$/).required();
 

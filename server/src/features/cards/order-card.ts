@@ -7,6 +7,7 @@ import { scheduleCustomerUpdates } from '../customers/schedule-updates';
 import { requireAccess } from '../membership/access';
 import { refuseIfDeletionRequested } from '../membership/deletion-requests';
 import { notify } from '../notifications/notify';
+import { limitRate } from '../sign-in/limit-rate';
 import { requireCardHolder } from './card-holder';
 import {
   changeCard,
@@ -41,7 +42,8 @@ export async function orderCard(
 }
 
 /** Cancels a virtual card and orders another. A retry returns the replacement that was already ordered. */
-export function replaceCard(services: Services, actor: Actor, { id }: { id: string }) {
+export async function replaceCard(services: Services, actor: Actor, { id }: { id: string }) {
+  await limitRate(services, 'cardReplacementsPerUser', actor.userId);
   return changeCard(services, actor, id, async (tx, card, now) => {
     if (card.userId !== actor.userId || card.kind !== 'virtual') refuse('not_allowed');
     if (card.state === 'cancelled') return;

@@ -11,12 +11,19 @@ import { jarRows } from '../jars/jar-rows';
 import { plansOf } from '../plans/plan-rows';
 import { rateAlertsOf } from '../rates/rate-alerts';
 import { recipientsOf } from '../recipients/saved-recipients';
+import { limitRate } from '../sign-in/limit-rate';
 import { passkeysOf } from '../sign-in/passkeys';
 import { ownAccountId } from './erase';
 
 /** Exports the person's own data as JSON. In a shared account, that is only their activity. */
-export const exportData = ({ db }: Services, actor: Actor) =>
-  fileReply({ name: 'my-data.json', type: 'application/json', content: write(db, actor) });
+export async function exportData(services: Services, actor: Actor) {
+  await limitRate(services, 'exportsPerUser', actor.userId);
+  return fileReply({
+    name: 'my-data.json',
+    type: 'application/json',
+    content: write(services.db, actor),
+  });
+}
 
 async function* write(db: Database, actor: Actor) {
   const { userId } = actor;

@@ -22,6 +22,8 @@ const limitsWith = ({ requestsPerMinute }: Settings) => ({
   asksPerUser: { uses: 10, minutes: 24 * 60 },
   casesPerUser: { uses: 20, minutes: 24 * 60 },
   documentsPerUser: { uses: 120, minutes: 60 },
+  exportsPerUser: { uses: 20, minutes: 60 },
+  cardReplacementsPerUser: { uses: 10, minutes: 24 * 60 },
   guessesPerCaller: { uses: 300, minutes: 15 },
 });
 

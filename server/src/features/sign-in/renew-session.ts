@@ -1,9 +1,8 @@
 import { refuse } from '@family/core';
 import { subMinutes } from 'date-fns';
 import type { Caller, Services } from '../../services';
-import { notify } from '../notifications/notify';
 import { checkPin } from './pin';
-import { renewableSince, seen } from './sessions';
+import { announceSignIn, renewableSince, seen } from './sessions';
 
 const RETRY_MINUTES = 10;
 
@@ -63,13 +62,7 @@ export async function renewSession(
       })
       .where('tokenHash', '=', hash('token', expired))
       .executeTakeFirst();
-    if (numUpdatedRows > 0n)
-      await notify(tx, {
-        about: 'sign_in',
-        id,
-        userId,
-        notices: [{ kind: 'new_sign_in', at: now }],
-      });
+    if (numUpdatedRows > 0n) await announceSignIn(tx, { id, userId }, now);
   });
   return { token, userId };
 }

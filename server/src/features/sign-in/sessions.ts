@@ -52,16 +52,13 @@ export function startSession({ db, clock, hash }: Services, email: string, devic
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    if (!created)
-      await notify(tx, {
-        about: 'sign_in',
-        id,
-        userId,
-        notices: [{ kind: 'new_sign_in', at: now }],
-      });
+    if (!created) await announceSignIn(tx, { id, userId }, now);
     return { token, userId };
   });
 }
+
+export const announceSignIn = (tx: Tx, session: { id: string; userId: string }, at: Date) =>
+  notify(tx, { about: 'sign_in', ...session, notices: [{ kind: 'new_sign_in', at }] });
 
 /** Ends sessions over the limit, starting with those that never gave the PIN. */
 async function makeRoomForSession(tx: Tx, userId: string): Promise<void> {
