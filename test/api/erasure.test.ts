@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { storedRows } from '../support/database-rows';
 import { jobsRetried, jobsTried } from '../support/notices';
+import { operatorOf } from '../support/operator';
 import { outcome } from '../support/outcomes';
 import { useEveryFeature } from '../support/use-every-feature';
 
@@ -44,6 +45,10 @@ test('of someone who used every feature, only identity and money records outlast
   const recipientId = items.find(({ nickname }) => nickname === 'Tito Pilo').id;
   const quote = await her.post('/v1/me/deletion/quotes', { recipientId });
   expect(outcome(await her.confirm('/v1/me/deletion', { quoteId: quote.id }))).toBe('ok');
+  // It is all of her money, soon after a new device gave a PIN, so an operator has to release it.
+  await world.advance(20);
+  const [payout] = await her.activity('?type=send');
+  expect(await operatorOf(world).act('release-transfer', payout.id)).toBe('Done.');
   await world.advance(160);
   await jobsTried(world);
 
