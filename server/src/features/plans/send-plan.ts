@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import {
   costRefusal,
   refuse,
@@ -10,6 +8,8 @@ import {
   type PlannedSend,
 } from '@family/core';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import type { Locked } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Clock } from '../../ports/clock';
@@ -138,6 +138,7 @@ async function sentEarlier(tx: Tx, { userId, history }: PlanRecord, occurrenceId
   const rows = await transferRows(tx)
     .where('occurrenceId', '=', occurrenceId)
     .where('transfers.userId', '=', userId)
+    .orderBy(sql`(select seq from transactions where transactions.id = transfers.id)`)
     .execute();
   const wasSent =
     rows.length > 0 || history.some(({ id, outcome }) => id === occurrenceId && outcome === 'sent');
