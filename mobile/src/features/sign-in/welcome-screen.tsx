@@ -96,16 +96,14 @@ export function WelcomeScreen() {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      <Column gap="none">
-        <Row>
-          <Button
-            kind="inline"
-            label={t('signIn.haveCode')}
-            onPress={() => form.submit(askForCode)}
-          />
-        </Row>
-        <PasskeySignIn />
-      </Column>
+      <Row>
+        <Button
+          kind="inline"
+          label={t('signIn.haveCode')}
+          onPress={() => form.submit(askForCode)}
+        />
+      </Row>
+      <PasskeySignIn />
       <Column gap="none">
         {promises.map((icon) => (
           <ListRow
