@@ -37,7 +37,7 @@ export const sampleSettings: Settings = {
   cardholderAgreementUrl: 'https://sample-provider.example/cardholder-agreement',
   partnerTimeLimitMs: 2_000,
   // Tests run several servers at once, and PostgreSQL allows 100 connections by default.
-  databaseConnections: 7,
+  databaseConnections: 5,
   // A laptop that is also bundling the app can be slow to decide.
   authorizationDeadlineMs: 5_000,
   // On a stopped clock a minute never ends.
@@ -100,7 +100,7 @@ export async function createWorld({
     await collectIfDue(outside);
     await deliverEvents(outside, postWebhook);
   }
-  const partners = createScheduler([partnersAct], log);
+  const partners = createScheduler([{ run: partnersAct }], log);
 
   http.addHook('onListen', (done) => {
     if (!stoppedAt) for (const timer of [scheduler, partners]) timer.start();

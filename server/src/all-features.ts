@@ -50,7 +50,7 @@ import { recipientRoutes } from './features/recipients/routes';
 import { reconcileBankIfDue, reconcileIssuerIfDue } from './features/reconciliation/reconcile';
 import { rewardRoutes } from './features/rewards/routes';
 import { runDueRewards } from './features/rewards/run-due-rewards';
-import { settleDueAccounts } from './features/settlement/settle';
+import { scheduleSettlementsIfDue, settleDueAccounts } from './features/settlement/settle';
 import { passkeyRoutes, securityRoutes, signInRoutes } from './features/sign-in/routes';
 import { deleteExpired } from './features/sign-in/sign-in';
 import { advanceDueTransfers } from './features/transfers/advance-due-transfers';
@@ -83,38 +83,45 @@ export const router = {
   leaving: leavingRoutes,
 };
 
-/** The scheduled tasks. Each is safe to repeat, run late, or run on several servers at once. */
-export const dueWork = [
-  advanceDueTransfers,
-  issueDueDetails,
-  payDueProofs,
-  dispatchDueDebits,
-  advanceDueDeposits,
-  pollDueIdentities,
-  sendDueCustomerUpdates,
-  remindOfDueLogins,
-  scheduleRenewalsIfDue,
-  syncDueCards,
-  checkDueHolds,
-  advanceDueDisputes,
-  refreshDueRates,
-  convertDueLimits,
-  advanceDuePlans,
-  runDueRewards,
-  advanceDueDeletions,
-  retryDueEvents,
-  reconcileBankIfDue,
-  reconcileIssuerIfDue,
-  settleDueAccounts,
-  totalLedgerIfDue,
-  refreshAgreementsIfDue,
-  scheduleStatementsIfDue,
-  enqueuePooledNotices,
-  discardUnusedQuotes,
-  deleteExpired,
-  deleteOldInvitations,
-  deleteOldLimitRequests,
-  deleteOldApprovals,
+interface ScheduledTask {
+  run: (services: Services, now: Date) => Promise<void>;
+  /** Its statements can be long. So it has connections of its own, and is checked less often. */
+  isBulk?: boolean;
+}
+
+/** Each task is safe to repeat, run late, or run on several servers at once. */
+export const dueWork: ScheduledTask[] = [
+  { run: advanceDueTransfers },
+  { run: issueDueDetails },
+  { run: payDueProofs },
+  { run: dispatchDueDebits },
+  { run: advanceDueDeposits },
+  { run: pollDueIdentities },
+  { run: sendDueCustomerUpdates },
+  { run: remindOfDueLogins },
+  { run: scheduleRenewalsIfDue, isBulk: true },
+  { run: syncDueCards },
+  { run: checkDueHolds },
+  { run: advanceDueDisputes },
+  { run: refreshDueRates },
+  { run: convertDueLimits },
+  { run: advanceDuePlans },
+  { run: runDueRewards, isBulk: true },
+  { run: advanceDueDeletions, isBulk: true },
+  { run: retryDueEvents },
+  { run: reconcileBankIfDue, isBulk: true },
+  { run: reconcileIssuerIfDue, isBulk: true },
+  { run: scheduleSettlementsIfDue, isBulk: true },
+  { run: settleDueAccounts },
+  { run: totalLedgerIfDue, isBulk: true },
+  { run: refreshAgreementsIfDue, isBulk: true },
+  { run: scheduleStatementsIfDue, isBulk: true },
+  { run: enqueuePooledNotices },
+  { run: discardUnusedQuotes, isBulk: true },
+  { run: deleteExpired, isBulk: true },
+  { run: deleteOldInvitations, isBulk: true },
+  { run: deleteOldLimitRequests, isBulk: true },
+  { run: deleteOldApprovals, isBulk: true },
 ];
 
 export const jobsOf = (services: Services): TaskList => ({

@@ -9,14 +9,21 @@ import { addMissingRates } from './features/rates/recent-rates';
 import { serveTrackingPages } from './features/transfers/tracking-page';
 import { refuseOutdatedApps } from './platform/app-version';
 import { createCipher, fallbackOf } from './platform/cipher';
-import { decryptReads, openPool, queryBuilder, type Database } from './platform/database';
-import { createScheduler } from './platform/due-work';
+import {
+  decryptReads,
+  openPool,
+  queryBuilder,
+  statementsLimitedTo,
+  type Database,
+} from './platform/database';
 import { encryptWrites } from './platform/encrypted-columns';
+import { briefLockWaits } from './platform/fair-connections';
 import { finishEncrypting, readKeyedHash } from './platform/hash-key';
 import { createHttp, type Tls } from './platform/http';
 import { startJobs } from './platform/jobs';
 import { migrate } from './platform/migrate';
 import { withOperatorErrorsRecorded } from './platform/partner-problems';
+import { createScheduler } from './platform/scheduler';
 import { serveApi } from './platform/serve-api';
 import type { Ports, Services, Settings } from './services';
 
@@ -27,17 +34,46 @@ interface ServerOptions {
   log: FastifyBaseLogger;
 }
 
-function openDatabase({ databaseUrl, settings, log }: ServerOptions) {
+/** For work whose statements can cover every account. */
+const BULK = { connections: 2, timeLimitMs: 60 * 60_000, everyMs: 5_000 };
+
+function openDatabase(
+  { databaseUrl, settings, log }: ServerOptions,
+  { connections, timeLimitMs }: { connections: number; timeLimitMs: number },
+) {
   const cipher = createCipher(settings, fallbackOf(settings));
-  const pool = openPool(databaseUrl, log, settings.databaseConnections, decryptReads(cipher));
-  const db: Database = queryBuilder(pool, [encryptWrites(cipher)]);
-  return { cipher, pool, db };
+  const pool = openPool(databaseUrl, log, connections, {
+    ...decryptReads(cipher),
+    ...statementsLimitedTo(timeLimitMs),
+    ...briefLockWaits,
+  });
+  const limitedTo = (share?: number): Database =>
+    queryBuilder(pool, { plugins: [encryptWrites(cipher)], share });
+  return { cipher, db: limitedTo(), limitedTo };
 }
 
-/** The database must have been migrated. */
+/** It has no time limits, since a migration can be long, or wait for another server's. */
+async function upgradeDatabase({ databaseUrl, settings, log }: ServerOptions): Promise<void> {
+  const cipher = createCipher(settings, fallbackOf(settings));
+  const db = queryBuilder(openPool(databaseUrl, log, 2, decryptReads(cipher)), {
+    plugins: [encryptWrites(cipher)],
+  });
+  try {
+    await migrate(db);
+    await finishEncrypting(db, cipher, settings.secret);
+  } finally {
+    await db.destroy();
+  }
+}
+
+/** The database must have been migrated. By default, the services are those of the operator's tool. */
 export async function createServices(
   options: ServerOptions,
-  { db, cipher } = openDatabase(options),
+  { db, cipher } = openDatabase(options, {
+    ...BULK,
+    connections: options.settings.databaseConnections,
+  }),
+  stopping = new AbortController().signal,
 ): Promise<Services> {
   const { ports, settings, log } = options;
   const hash = await readKeyedHash(db).catch(async (error: unknown) => {
@@ -53,6 +89,7 @@ export async function createServices(
     log,
     hash,
     cipher,
+    stopping,
     timeLimit: () => AbortSignal.timeout(settings.partnerTimeLimitMs),
   };
 }
@@ -60,24 +97,38 @@ export async function createServices(
 /** Migrates the database and assembles the server. The caller starts `scheduler` and `http`. */
 export async function createServer({ tls, ...options }: ServerOptions & { tls?: Tls }) {
   const { databaseUrl, ports, settings, log } = options;
-  const { db, cipher, pool } = openDatabase(options);
-  await migrate(db);
-  await finishEncrypting(db, cipher, settings.secret);
-  const services = await createServices(options, { db, cipher, pool });
-  await addMissingRates(db);
-  const jobs = await startJobs(pool, jobsOf(services), {
-    log,
-    timeLimitMs: settings.jobTimeLimitMs,
+  await upgradeDatabase(options);
+  const shutdown = new AbortController();
+  const everyday = openDatabase(options, {
+    connections: settings.databaseConnections,
+    timeLimitMs: settings.databaseTimeLimitMs,
   });
+  const services = await createServices(options, everyday, shutdown.signal);
+  const { db } = services;
+  await addMissingRates(db);
+
+  // However much background work is waiting, requests keep half of the connections.
+  const background = {
+    ...services,
+    db: everyday.limitedTo(Math.ceil(settings.databaseConnections / 2)),
+  };
+  const bulk = { ...services, db: openDatabase(options, BULK).limitedTo(BULK.connections) };
+
+  const jobs = await startJobs(databaseUrl, jobsOf(background), { ...settings, log });
   const scheduler = createScheduler(
-    dueWork.map((work) => () => work(services, ports.clock.now())),
+    dueWork.map(({ run, isBulk }) =>
+      isBulk
+        ? { run: () => run(bulk, ports.clock.now()), everyMs: BULK.everyMs }
+        : { run: () => run(background, ports.clock.now()) },
+    ),
     log,
   );
 
   const http = await createHttp(log, { ...settings, tls });
   http.addHook('onClose', async () => {
+    shutdown.abort();
     await Promise.all([scheduler.stop(), jobs.stop()]);
-    await db.destroy();
+    await Promise.all([db.destroy(), bulk.db.destroy()]);
   });
   http.get('/health', async () => {
     await sql`select 1`.execute(db);

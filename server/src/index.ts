@@ -1,4 +1,4 @@
-export { bundledRateTable, bundledRates } from './adapters/bundled-rates';
+export { bundledRates, bundledRateTable } from './adapters/bundled-rates';
 export { meaningByCode } from './adapters/grid/errors';
 export { gridPartner } from './adapters/grid/partner';
 export { lithicCards } from './adapters/lithic/lithic-cards';
@@ -16,7 +16,7 @@ export { inviteMember } from './features/family/invite';
 export { convertNewDeposits } from './features/receiving/advance-due-deposits';
 export { differences } from './features/reconciliation/differences';
 export { reconcileNow } from './features/reconciliation/reconcile';
-export { settleDueAccounts } from './features/settlement/settle';
+export { scheduleSettlementsIfDue, settleDueAccounts } from './features/settlement/settle';
 export { startSession } from './features/sign-in/sessions';
 export { debit, delivery } from './features/transfers/postings';
 export { transferRows } from './features/transfers/transfer-rows';
@@ -25,11 +25,11 @@ export { lockAccount, lockAccounts, type Locked } from './ledger/locks';
 export { post } from './ledger/post';
 export { readTrialBalance } from './ledger/trial-balance';
 export { openPool, queryBuilder, type Database, type Tx } from './platform/database';
-export { createScheduler } from './platform/due-work';
 export { createHttp } from './platform/http';
 export { createLog } from './platform/log';
 export { OperatorMistake } from './platform/operator-mistake';
-export { openPreparedPool } from './platform/prepared-pool';
+export { prepared } from './platform/prepared';
+export { createScheduler } from './platform/scheduler';
 export type * from './ports/card-issuer';
 export type * from './ports/challenger';
 export type * from './ports/clock';
@@ -60,3 +60,7 @@ export { encryptedColumns } from './platform/encrypted-columns';
 export { hashDestinationKey } from './platform/secrets';
 
 export { releaseTransfer, stopTransfer } from './features/transfers/review-transfers';
+
+export { expoPush } from './adapters/expo-push';
+export { hashPin } from './features/sign-in/pin';
+export { advanceDueTransfers } from './features/transfers/advance-due-transfers';

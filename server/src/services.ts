@@ -50,10 +50,14 @@ export const defaultSettings = {
   /** For how long a device, a destination or the end of a PIN reset counts as new. */
   holdNewHours: 24,
   databaseConnections: 10,
+  /** The longest that one everyday statement may take. Migrations, daily tasks and operators get longer. */
+  databaseTimeLimitMs: 20_000,
   partnerTimeLimitMs: 8_000,
   /** Issuers wait a few seconds for a card decision, and ask once more after a failure. */
   authorizationDeadlineMs: 1_000,
-  /** A job that has been running for longer is given to another worker. */
+  /** A job is run again once its server has not been heard from for this long. */
+  jobLeaseMs: 10_000,
+  /** A job is also run again once it has taken this long. */
   jobTimeLimitMs: 5 * 60_000,
   /** The `address` limit applies per IP address, to requests without a session. */
   requestsPerMinute: { user: 1_200, address: 600 },
@@ -105,6 +109,8 @@ export interface Services extends Ports {
 
   /** Creates the timeout signal for one call to a partner. */
   timeLimit: () => AbortSignal;
+  /** Aborted at shutdown. Long work then stops at its next step, and another server carries on. */
+  stopping: AbortSignal;
 }
 
 /** The signed-in person behind a request. */

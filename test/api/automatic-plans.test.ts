@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { approvedPerson } from '@family/dev';
 import { advanceDuePlans } from '@family/server';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { gcash } from '../support/callers';
@@ -139,7 +139,7 @@ test('several servers at once run it once', async () => {
       .set({ dueAt: clock.now() })
       .where('id', '=', id)
       .execute();
-    await advanceDuePlans(world.services, new Date(clock.now().getTime() + 120_000));
+    await advanceDuePlans(world.services);
   });
   expect(await sent(maria)).toEqual([177_30]);
 });

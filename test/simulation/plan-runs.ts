@@ -7,7 +7,7 @@ import { trackSend } from './track-send';
 /** Runs the due plans as two servers would, and checks that exactly those that the model expects have gone. */
 export async function runPlans(run) {
   const { services, outside } = run.world;
-  await Promise.all([1, 2].map(() => advanceDuePlans(services, new Date(run.now()))));
+  await Promise.all([1, 2].map(() => advanceDuePlans(services)));
   const made = await services.db
     .selectFrom('transfers')
     .select(['id', 'accountId'])

@@ -23,7 +23,7 @@ export async function passSeconds(run, seconds, onArrival = () => {}) {
   const { services, runPartners } = run.world;
   await runPartners();
   for (const work of dueWork)
-    if (work !== advanceDuePlans) await work(services, new Date(run.now()));
+    if (work.run !== advanceDuePlans) await work.run(services, new Date(run.now()));
   await runPartners();
   await releaseHeldSends(run);
   // A poll can find a deposit that needs converting, which the next run would do.

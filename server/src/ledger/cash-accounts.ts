@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Tx } from '../platform/database';
-import { rowsOf, type Execute } from '../platform/prepared-pool';
+import { prepared } from '../platform/prepared';
 import type { LedgerAccount } from '../platform/tables';
 import { ledgerAccounts } from './chart';
 import type { Posting } from './posting';
@@ -33,21 +33,16 @@ function cashMovementsOf({ account, entries, cashReference = UNITEMISED }: Posti
   });
 }
 
-export async function listForMatching(
-  tx: Tx | Execute,
-  at: Date,
-  postings: Posting[],
-): Promise<void> {
+export async function listForMatching(tx: Tx, at: Date, postings: Posting[]): Promise<void> {
   const movements = postings.flatMap(cashMovementsOf);
   if (movements.length === 0) return;
-  await rowsOf(
-    tx,
-    sql`
+  await sql`
       insert into unmatched_cash (cash_account, reference, ours_cents, posted_at, since)
       select "cashAccount", reference, sum(cents), ${at}::timestamptz, ${at}::timestamptz
       from json_to_recordset(${JSON.stringify(movements)}) as ("cashAccount" text, reference text, cents bigint)
       group by 1, 2 having sum(cents) <> 0 order by 1, 2
       on conflict (cash_account, reference) do update set
-        ours_cents = unmatched_cash.ours_cents + excluded.ours_cents, posted_at = excluded.posted_at`,
+        ours_cents = unmatched_cash.ours_cents + excluded.ours_cents, posted_at = excluded.posted_at ${prepared}`.execute(
+    tx,
   );
 }

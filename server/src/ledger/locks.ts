@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Tx } from '../platform/database';
-import { rowsOf, type Execute } from '../platform/prepared-pool';
+import { prepared } from '../platform/prepared';
 
 // Every money operation locks, reads in a second statement, decides, writes and commits. A join in
 // the locking statement would return data from before the wait for the lock.
@@ -30,15 +30,12 @@ export async function lockAccount(tx: Tx, id: string): Promise<LockedAccount> {
 
 /** Locks the accounts that match a condition, in id order. `skipBusy` omits those locked already. */
 export async function lockAccounts(
-  tx: Tx | Execute,
+  tx: Tx,
   condition: RawBuilder<unknown>,
   { skipBusy = false, limit = null }: { skipBusy?: boolean; limit?: number | null } = {},
 ): Promise<LockedAccount[]> {
-  const rows = await rowsOf(
-    tx,
-    sql<{ id: string }>`
+  const { rows } = await sql<{ id: string }>`
       select id from accounts where ${condition} order by id limit ${sql.lit(limit)}
-      for no key update ${sql.raw(skipBusy ? 'skip locked' : '')}`,
-  );
+      for no key update ${sql.raw(skipBusy ? 'skip locked' : '')} ${prepared}`.execute(tx);
   return rows.map(({ id }) => ({ id, [isLocked]: true }));
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Tx } from '../platform/database';
-import { rowsOf, type Execute } from '../platform/prepared-pool';
+import { prepared } from '../platform/prepared';
 import { listForMatching } from './cash-accounts';
 import { chartOfAccounts, ledgerAccounts } from './chart';
 import type { Posting } from './posting';
@@ -9,11 +9,12 @@ import type { Posting } from './posting';
  * The only code that changes a balance. It writes any number of postings in one statement, and
  * returns their ids and dates. Read `at` from the clock after locking their accounts.
  */
-export async function post(tx: Tx | Execute, at: Date, postings: Posting[]) {
-  const written = await rowsOf(
-    tx,
-    writeLedger(at, postings.map(headOf), postings.flatMap(entriesOf)),
-  );
+export async function post(tx: Tx, at: Date, postings: Posting[]) {
+  const { rows: written } = await writeLedger(
+    at,
+    postings.map(headOf),
+    postings.flatMap(entriesOf),
+  ).execute(tx);
   await listForMatching(tx, at, postings);
   return written;
 }
@@ -87,7 +88,8 @@ const writeLedger = (at: Date, heads: object[], entries: object[]) => sql<{
       select "accountId", sum(cents) filter (where "ledgerAccount" = 'spendable') as cents, sum(fee) as fees
       from movement group by 1
     ) as moved
-    where id = "accountId"
+    -- Without the second condition, PostgreSQL prefers to read a table of up to about 10,000 accounts whole.
+    where id = "accountId" and id = any(array(select "accountId" from head))
     returning "accountId", balance_cents, fees_cents, last_posted_at
   ), other as (
     insert into balances (account_id, ledger_account, jar_id, cents)
@@ -120,4 +122,4 @@ const writeLedger = (at: Date, heads: object[], entries: object[]) => sql<{
       and jar_id is not distinct from "jarId"
     order by ordinality
   )
-  select key, id as posting_id, posted_at from posting`;
+  select key, id as posting_id, posted_at from posting ${prepared}`;

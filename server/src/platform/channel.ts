@@ -2,7 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Client } from 'pg';
-import { keepAlive } from './database';
+import { answeringWithin } from './database';
 
 // Carries short messages from a commit to every server process, by PostgreSQL's NOTIFY.
 
@@ -27,17 +27,26 @@ interface Subscriber {
 }
 
 /** Listens for messages. Resolves, once connected, to a function that stops listening. */
-export async function subscribe(url: string, subscriber: Subscriber, log: FastifyBaseLogger) {
+export async function subscribe(
+  url: string,
+  subscriber: Subscriber,
+  { log, timeLimitMs }: { log: FastifyBaseLogger; timeLimitMs: number },
+) {
   let stopped = false;
   let client: Client;
 
   async function connect() {
-    client = new Client({ connectionString: url, ...keepAlive });
+    client = new Client({ connectionString: url, ...answeringWithin(timeLimitMs) });
     client.on('error', (error) => log.warn({ err: error }, 'Lost the change channel'));
     client.on('notification', ({ payload = '' }) => subscriber.onMessage(payload));
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
-    client.once('end', () => void reconnect());
+    // A connection that has died silently looks like a quiet one, until a query on it times out.
+    const probe = setInterval(() => void client.query('select').catch(() => {}), timeLimitMs / 4);
+    client.once('end', () => {
+      clearInterval(probe);
+      void reconnect();
+    });
   }
 
   async function reconnect(): Promise<void> {

@@ -1,13 +1,16 @@
 import type { FastifyBaseLogger } from 'fastify';
 import {
   CamelCasePlugin,
+  DefaultQueryExecutor,
   Kysely,
   PostgresDialect,
-  type Transaction,
   type KyselyPlugin,
+  type Transaction,
 } from 'kysely';
-import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
+import { Pool, TypeOverrides, types, type ClientConfig, type PoolConfig } from 'pg';
 import { isEncrypted, type Cipher } from './cipher';
+import { fairConnections } from './fair-connections';
+import { preparingPool } from './prepared';
 import type { DB } from './tables';
 
 export type Database = Kysely<DB>;
@@ -33,8 +36,23 @@ export function decryptReads(cipher: Cipher): PoolConfig {
   return { types: decrypting };
 }
 
-/** TCP keep-alive detects a dead connection in minutes, not hours. */
-export const keepAlive = { keepAlive: true, keepAliveInitialDelayMillis: 5_000 };
+/** Options with which a connection is closed if PostgreSQL has not answered a query in time. */
+export const answeringWithin = (ms: number): ClientConfig => ({
+  connectionTimeoutMillis: Math.min(ms, 10_000),
+  query_timeout: ms,
+  // Only in this mode does the driver close the connection after a timeout. It would otherwise be reused.
+  pipeline: true,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 5_000,
+});
+
+/** Options with which PostgreSQL cancels a slow statement, and the driver gives up a second later. */
+export const statementsLimitedTo = (ms: number): ClientConfig => ({
+  ...answeringWithin(ms + 1_000),
+  statement_timeout: ms,
+  // So that a server that vanishes does not keep an account locked.
+  idle_in_transaction_session_timeout: Math.min(ms, 30_000),
+});
 
 export function openPool(
   url: string,
@@ -42,29 +60,30 @@ export function openPool(
   max: number,
   more?: PoolConfig,
 ): Pool {
-  const pool = new Pool({
-    connectionString: url,
-    max,
-    types: parsers,
-    connectionTimeoutMillis: 10_000,
-    ...keepAlive,
-    // So that a server that vanishes does not keep an account locked.
-    idle_in_transaction_session_timeout: 30_000,
-    ...more,
-  });
+  const pool = new Pool({ connectionString: url, max, types: parsers, ...more });
   // Without this listener, a dropped connection would crash the process. The pool reconnects.
   const report = (error: Error) => log.warn({ err: error }, 'Lost a database connection');
   return pool.on('error', () => {}).on('connect', (client) => client.on('error', report));
 }
 
 // Without the underscore, a column selected as `withinADay` comes back as `withinAday`.
-export const camelCase = new CamelCasePlugin({
+const camelCase = new CamelCasePlugin({
   maintainNestedObjectKeys: true,
   underscoreBetweenUppercaseLetters: true,
 });
 
-export const queryBuilder = <Tables = DB>(pool: Pool, plugins: KyselyPlugin[] = []) =>
-  new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [...plugins, camelCase],
-  });
+/** A query builder on a pool. With `share`, it uses at most that many of the pool's connections at once. */
+export function queryBuilder<Tables = DB>(
+  pool: Pool,
+  { plugins = [], share }: { plugins?: KyselyPlugin[]; share?: number } = {},
+) {
+  const dialect = new PostgresDialect({ pool: preparingPool(pool) });
+  const driver = dialect.createDriver();
+  const executor = new DefaultQueryExecutor(
+    dialect.createQueryCompiler(),
+    dialect.createAdapter(),
+    fairConnections(driver, share),
+    [...plugins, camelCase],
+  );
+  return new Kysely<Tables>({ config: { dialect }, dialect, driver, executor });
+}

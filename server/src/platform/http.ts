@@ -3,18 +3,21 @@ import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
 import {
   fastify,
+  LogController,
   type FastifyBaseLogger,
   type FastifyError,
   type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
-  LogController,
 } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { refusalReply } from './refusal-reply';
 
 export const MAX_BODY_BYTES = 16 * 1024;
-const LARGEST_SOCKET_MESSAGE = 1024;
+/** `closeTimeout` is how long a socket has to answer when we close it. The default is 30 seconds. */
+const socketOptions = { maxPayload: 1024, closeTimeout: 1_000 };
+/** Shutdown waits this long for requests. It outlasts a call to a partner, but not a caller who has stalled. */
+const SHUTDOWN_GRACE_MS = 9_000;
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -58,6 +61,11 @@ export async function createHttp(
     done();
   });
 
+  http.addHook('preClose', (done) => {
+    setTimeout(() => http.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    done();
+  });
+
   const parseJson = http.getDefaultJsonParser('error', 'error');
   http.removeAllContentTypeParsers();
   // Many clients label every request as JSON, even one with no body.
@@ -73,7 +81,7 @@ export async function createHttp(
     maxAge: 7_200,
   });
   await http.register(websocket, {
-    options: { maxPayload: LARGEST_SOCKET_MESSAGE },
+    options: socketOptions,
     // A malformed WebSocket frame is the caller's fault, and must not fill the error log.
     errorHandler(error, socket, request) {
       request.log.info({ err: error }, 'Dropped a socket');

@@ -1,12 +1,20 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { Logger, run, type Runner, type TaskList } from 'graphile-worker';
+import {
+  Logger,
+  run,
+  type Job,
+  type Runner,
+  type TaskList,
+  type WorkerEvents,
+} from 'graphile-worker';
 import { sql } from 'kysely';
+import { EventEmitter } from 'node:events';
 import type { Pool } from 'pg';
-import type { Tx } from './database';
-import { createScheduler } from './due-work';
+import { openPool, statementsLimitedTo, type Tx } from './database';
+import { createScheduler } from './scheduler';
 
-// The job queue is for background work such as email. It uses the database's clock, and a killed
-// worker keeps its job for minutes, so money movements never depend on it.
+// The job queue is for background work such as email. It uses the database's clock, and a job can run
+// twice if its server dies, so money movements never depend on it.
 
 export async function enqueue<Task extends keyof GraphileWorker.Tasks>(
   tx: Tx,
@@ -19,46 +27,86 @@ export async function enqueue<Task extends keyof GraphileWorker.Tasks>(
   )`.execute(tx);
 }
 
+const JOBS_AT_ONCE = 4;
+
+interface JobOptions {
+  log: FastifyBaseLogger;
+  databaseTimeLimitMs: number;
+  jobLeaseMs: number;
+  jobTimeLimitMs: number;
+}
+
 /** Runs queued jobs until stopped. It survives lost connections, and frees dead servers' jobs. */
-export async function startJobs(
-  pool: Pool,
-  tasks: TaskList,
-  { log, timeLimitMs }: { log: FastifyBaseLogger; timeLimitMs: number },
-) {
+export async function startJobs(url: string, tasks: TaskList, options: JobOptions) {
+  const { log, jobLeaseMs: leaseMs, jobTimeLimitMs: timeLimitMs } = options;
+  const pool = openPool(url, log, JOBS_AT_ONCE, statementsLimitedTo(options.databaseTimeLimitMs));
   let runner: Runner | undefined;
+  let retired: Promise<unknown> = Promise.resolve();
+  const startedAt = new Map<Job, number>();
   const report = (error: unknown) => log.warn({ err: error }, 'The job queue failed');
 
-  /** Restarts the runner, which shuts itself down if it cannot record a job's outcome. */
+  /**
+   * The library can only free all of a runner's jobs together. So a runner that may have lost track of one
+   * takes no more. It finishes the rest, and its lease then runs out.
+   */
+  function retire(old = runner) {
+    if (old !== runner) return;
+    retired = Promise.all([retired, runner?.stop().catch(report)]);
+    runner = undefined;
+  }
+
   async function keepRunning() {
     if (runner) return;
-    runner = await startRunner(pool, tasks, log);
-    void runner.promise.catch(report).finally(() => (runner = undefined));
+    const events: WorkerEvents = new EventEmitter();
+    events.on('job:start', ({ job }) => startedAt.set(job, performance.now()));
+    events.on('job:complete', ({ job }) => startedAt.delete(job));
+    const started = await startRunner(pool, tasks, { log, events });
+    runner = started;
+    events.on('worker:getJob:error', () => retire(started));
+    // A runner shuts itself down if it cannot record a job's outcome.
+    void started.promise.catch(report).finally(() => retire(started));
+  }
+
+  async function tendLeases() {
+    for (const [job, at] of startedAt) {
+      if (performance.now() - at < timeLimitMs) continue;
+      startedAt.delete(job);
+      retire();
+    }
+    const busy = new Set(Array.from(startedAt.keys(), (job) => job.locked_by));
+    await freeAbandonedJobs(pool, [...busy], leaseMs).catch(report);
   }
 
   await keepRunning();
-  const restarting = createScheduler([keepRunning], log);
-  restarting.start();
-  const freeing = setInterval(
-    () => void freeAbandonedJobs(pool, timeLimitMs).catch(report),
-    timeLimitMs / 5,
+  const upkeep = createScheduler(
+    [{ run: keepRunning }, { run: tendLeases, everyMs: leaseMs / 5 }],
+    log,
   );
+  upkeep.start();
 
   return {
     async stop() {
-      clearInterval(freeing);
-      await restarting.stop();
-      await runner?.stop().catch(report);
+      await upkeep.stop();
+      retire();
+      await retired;
+      if (!pool.ending) await pool.end();
     },
   };
 }
 
-/** Unlocks jobs past the time limit, whose worker has died. The library would wait four hours. */
-const freeAbandonedJobs = (pool: Pool, timeLimitMs: number) =>
+/** Renews the leases of our busy runners, and unlocks the jobs of any runner without one. The library would wait four hours. */
+const freeAbandonedJobs = (pool: Pool, busyRunnerIds: (string | null)[], leaseMs: number) =>
   pool.query(
-    `select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
-    from graphile_worker.jobs where locked_at < now() - $1 * interval '1 millisecond'
-    having count(*) > 0`,
-    [timeLimitMs],
+    `with renewed as (insert into job_leases select unnest($1::text[]), now() + $2::interval),
+       lapsed as (
+         delete from job_leases where ctid in (select ctid from job_leases where ends_at < now() for update skip locked)
+       )
+     select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+     from graphile_worker.jobs
+     where locked_at < now() - $2::interval and locked_by <> all($1)
+       and not exists (select from job_leases where runner_id = locked_by and ends_at >= now())
+     having count(*) > 0`,
+    [busyRunnerIds, `${leaseMs} ms`],
   );
 
 /**
@@ -76,7 +124,11 @@ function toleratingDoubleRelease(pool: Pool): Pool {
   });
 }
 
-function startRunner(pool: Pool, tasks: TaskList, log: FastifyBaseLogger) {
+function startRunner(
+  pool: Pool,
+  tasks: TaskList,
+  { log, events }: { log: FastifyBaseLogger; events: WorkerEvents },
+) {
   const logger = new Logger(() => (level: string, message: string) => {
     if (level === 'error' || level === 'warning') log.warn(message.split('\n')[0]);
   });
@@ -93,7 +145,8 @@ function startRunner(pool: Pool, tasks: TaskList, log: FastifyBaseLogger) {
     pgPool: toleratingDoubleRelease(pool),
     taskList,
     logger,
-    concurrency: 4,
+    events,
+    concurrency: JOBS_AT_ONCE,
     noHandleSignals: true,
     parsedCronItems: [],
     // Without batching, the library does not await the write of a job's outcome, and a failure

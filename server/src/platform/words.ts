@@ -1,4 +1,5 @@
 import { createTranslator, dateLocaleOf, formatMoney, type Reader } from '@family/core';
+import { LRUCache } from 'lru-cache';
 import type { Database } from './database';
 
 export const { t } = createTranslator({ language: 'en', locale: 'en-US', timeZone: 'UTC' });
@@ -13,19 +14,32 @@ export function wordsFor(reader: Reader): Words {
   return words;
 }
 
+/** Making a formatter takes far longer than using one. */
+const dateFormats = new LRUCache<string, Intl.DateTimeFormat>({
+  max: 500,
+  memoMethod: (key) => new Intl.DateTimeFormat(...JSON.parse(key)),
+});
+
+const formatDate = (date: string, reader: Reader, style: Intl.DateTimeFormatOptions) =>
+  dateFormats.memo(JSON.stringify([dateLocaleOf(reader), style])).format(new Date(date));
+
 const newWords = ({ language, locale }: Reader) => ({
   language,
   locale,
   t: createTranslator({ language, locale, timeZone: 'UTC' }).t,
   money: (minor: number, currency = 'USD') => formatMoney(minor, { currency, locale }),
   day: (day: string, style: Intl.DateTimeFormatOptions = { dateStyle: 'long' }) =>
-    new Date(day).toLocaleString(dateLocaleOf({ language, locale }), { timeZone: 'UTC', ...style }),
+    formatDate(day, { language, locale }, { timeZone: 'UTC', ...style }),
   moment: (at: string, timeZone: string) =>
-    new Date(at).toLocaleString(dateLocaleOf({ language, locale }), {
-      timeZone,
-      dateStyle: 'long',
-      timeStyle: 'long',
-    }),
+    formatDate(
+      at,
+      { language, locale },
+      {
+        timeZone,
+        dateStyle: 'long',
+        timeStyle: 'long',
+      },
+    ),
 });
 
 export type Words = ReturnType<typeof newWords>;

@@ -4,7 +4,7 @@ import type { LockedAccount } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Posting } from '../../ledger/posting';
 import type { Tx } from '../../platform/database';
-import { rowsOf, type Execute } from '../../platform/prepared-pool';
+import { prepared } from '../../platform/prepared';
 import type { Transactions } from '../../platform/tables';
 import { referenceOf } from './reference';
 import { searchLabelOf, type SearchTerms } from './search-label';
@@ -34,7 +34,7 @@ export const newRowId = () => timeOrderedId();
  * unconfirmed, and move no money.
  */
 export async function postTransactions(
-  tx: Tx | Execute,
+  tx: Tx,
   at: Date,
   postings: PostingWithRows[],
   unposted: Row[] = [],
@@ -47,7 +47,7 @@ export async function postTransactions(
   ];
   // A hold can grow within one batch, and only its last version is written.
   const latest = new Map(rows.map((row) => [row.id, row]));
-  await rowsOf(tx, upsertRows([...latest.values()]));
+  await upsertRows([...latest.values()]).execute(tx);
 }
 
 function withSpendableEntry(posting: PostingWithRows): Posting {
@@ -103,4 +103,4 @@ const upsertRows = (rows: object[]) => sql`
       select excluded.counterparty, excluded.label, excluded.occurred_at where transactions.posting_id is null
       union all
       select transactions.counterparty, transactions.label, transactions.occurred_at where transactions.posting_id is not null
-    )`;
+    ) ${prepared}`;

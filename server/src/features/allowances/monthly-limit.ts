@@ -42,7 +42,7 @@ export function nextConversion(
 /** Converts limits in other currencies to dollars each month. Without a rate, it retries later. */
 export function convertDueLimits(services: Services, now: Date): Promise<void> {
   const { db } = services;
-  return forEachDue(services, { table: 'memberships', now }, async (id) => {
+  return forEachDue(services, 'memberships', async (id) => {
     const member = await db
       .selectFrom('memberships')
       .selectAll()

@@ -19,8 +19,8 @@ const DAYS_UNTIL_GIVING_UP = 8;
 export const movementIdOf = (debitId: string) => `debit:${debitId}`;
 
 /** Sends each authorized debit to the partner. From then on, it is followed like any other deposit. */
-export const dispatchDueDebits = (services: Services, now: Date) =>
-  forEachDue(services, { table: 'bankDebits', now }, async (id) => {
+export const dispatchDueDebits = (services: Services) =>
+  forEachDue(services, 'bankDebits', async (id) => {
     const { db, clock, log, payments, settings, timeLimit } = services;
     const debit = await commitToDispatch(services, id);
     if (!debit) return;

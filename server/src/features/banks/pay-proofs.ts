@@ -25,8 +25,8 @@ const movementIdOf = ({ id, lapsedProofs }: BankRow) =>
   ['proof', id, lapsedProofs].filter(Boolean).join(':');
 
 /** Pays each new bank its $1.00, and watches for that payment coming back. */
-export const payDueProofs = (services: Services, now: Date) =>
-  forEachDue(services, { table: 'linkedBanks', now }, async (id) => {
+export const payDueProofs = (services: Services) =>
+  forEachDue(services, 'linkedBanks', async (id) => {
     const { db, clock, log, payments, timeLimit } = services;
     const read = (from: Database) => bankRows(from).where('id', '=', id).executeTakeFirstOrThrow();
     const asked = await read(db);

@@ -1,4 +1,4 @@
-import type { Execute, PreparedPool } from '../../platform/prepared-pool';
+import type { Database, Tx } from '../../platform/database';
 import type { Decision } from '../../ports/card-issuer';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import { defaultSettings, type Services } from '../../services';
@@ -17,13 +17,12 @@ import { lockFreeAccounts, readCardContexts } from './read-card-contexts';
  * delays the rest.
  */
 export function authorize(
-  pool: PreparedPool,
-  { clock, settings }: Pick<Services, 'clock' | 'settings'>,
+  { db, clock, settings }: Pick<Services, 'db' | 'clock' | 'settings'>,
   requests: AuthorizationRequest[],
 ) {
-  return pool.transaction(async (execute) => {
-    const locked = await lockFreeAccounts(execute, requests);
-    const read = await readCardContexts(execute, requests, clock.now());
+  return db.transaction().execute(async (tx) => {
+    const locked = await lockFreeAccounts(tx, requests);
+    const read = await readCardContexts(tx, requests, clock.now());
     const now = clock.now();
 
     const cards = new Map(read.cards.map((card) => [card.partnerCardId, card]));
@@ -35,29 +34,29 @@ export function authorize(
       // The card is not copied, because the batch adds each approval to its spending.
       return account ? decide(request, Object.assign(card, { account })) : 'busy';
     });
-    if (writes.purchases.size > 0) await save(execute, writes, now);
+    if (writes.purchases.size > 0) await save(tx, writes, now);
     return decisions;
   });
 }
 
 /** Prepares the usual statements on one connection, so that the first real batch is fast. */
-export const prepareStatements = (pool: PreparedPool, now: Date) =>
-  pool.transaction(async (execute) => {
-    await lockFreeAccounts(execute, []);
+export const prepareStatements = (db: Database, now: Date) =>
+  db.transaction().execute(async (tx) => {
+    await lockFreeAccounts(tx, []);
     const { writes } = createBatchDecider(
-      await readCardContexts(execute, [], now),
+      await readCardContexts(tx, [], now),
       now,
       defaultSettings,
     );
-    await save(execute, writes, now);
+    await save(tx, writes, now);
   });
 
-async function save(execute: Execute, writes: Writes, now: Date): Promise<void> {
-  await execute(savePurchases([...writes.purchases.values()]));
-  await postTransactions(execute, now, writes.postings, writes.declinedRows);
-  if (writes.limitRequests.length > 0) await execute(upsertLimitRequests(writes.limitRequests));
-  if (writes.usedCovers.length > 0) await execute(markCoversUsed(writes.usedCovers));
-  const changes = await copiedToDeputies(execute, writes.changes);
+async function save(tx: Tx, writes: Writes, now: Date): Promise<void> {
+  await savePurchases([...writes.purchases.values()]).execute(tx);
+  await postTransactions(tx, now, writes.postings, writes.declinedRows);
+  if (writes.limitRequests.length > 0) await upsertLimitRequests(writes.limitRequests).execute(tx);
+  if (writes.usedCovers.length > 0) await markCoversUsed(writes.usedCovers).execute(tx);
+  const changes = await copiedToDeputies(tx, writes.changes);
   // A delivery job for every batch would slow a busy server by about 30%, so batches share jobs.
-  await execute(notifyStatement(changes, { pooled: writes.purchases.size > 1 }));
+  await notifyStatement(changes, { pooled: writes.purchases.size > 1 }).execute(tx);
 }

@@ -1,4 +1,4 @@
-import { openPreparedPool } from '../../platform/prepared-pool';
+import { openPool, queryBuilder, statementsLimitedTo } from '../../platform/database';
 import type { Decision } from '../../ports/card-issuer';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import type { Services } from '../../services';
@@ -24,7 +24,13 @@ interface Waiting {
  * its deadline resolves to null.
  */
 export function createAuthorizer({ clock, log, settings }: Services, databaseUrl: string) {
-  const pool = openPreparedPool(databaseUrl, log, MAX_CONCURRENT_BATCHES);
+  // A pool of their own, so that other work never makes a decision wait for a connection.
+  const db = queryBuilder(
+    openPool(databaseUrl, log, MAX_CONCURRENT_BATCHES, {
+      min: 1,
+      ...statementsLimitedTo(2 * settings.authorizationDeadlineMs),
+    }),
+  );
   const queue = new Set<Waiting>();
   const cardsUnderWay = new Set<string>();
   let batches = 0;
@@ -60,8 +66,7 @@ export function createAuthorizer({ clock, log, settings }: Services, databaseUrl
     if (batch.length === 0) return;
     try {
       const answers = await authorize(
-        pool,
-        { clock, settings },
+        { db, clock, settings },
         batch.map(({ request }) => request),
       );
       for (const [index, answer] of answers.entries())
@@ -92,5 +97,5 @@ export function createAuthorizer({ clock, log, settings }: Services, databaseUrl
       enqueue(waiting);
     });
 
-  return { ask, warmUp: () => prepareStatements(pool, clock.now()), close: pool.end };
+  return { ask, warmUp: () => prepareStatements(db, clock.now()), close: () => db.destroy() };
 }

@@ -21,8 +21,8 @@ const CHECKS_BEFORE_RELEASE = 7;
 /** A hold that has not changed for this long is released, whatever the issuer says. */
 const LONGEST_HOLD_DAYS = 30;
 
-export const checkDueHolds = (services: Services, now: Date) =>
-  forEachDue(services, { table: 'purchases', now }, (id) => checkHold(services, id));
+export const checkDueHolds = (services: Services) =>
+  forEachDue(services, 'purchases', (id) => checkHold(services, id));
 
 const readPurchase = (db: Database, id: string) =>
   db

@@ -13,6 +13,7 @@ import { sql, type Selectable } from 'kysely';
 import type { Locked, LockedAccount } from '../../ledger/locks';
 import type { Posting } from '../../ledger/posting';
 import type { Tx } from '../../platform/database';
+import { prepared } from '../../platform/prepared';
 import type { Purchases } from '../../platform/tables';
 import type { PurchaseFacts } from '../../ports/partner-events';
 import { newRowId, type PostingWithRows, type Row } from '../activity/post-transactions';
@@ -226,4 +227,4 @@ export const savePurchases = (purchases: Purchase[]) => sql`
     credited_cents = excluded.credited_cents, rounding_micros = excluded.rounding_micros,
     revision = excluded.revision, reported_requests = excluded.reported_requests,
     cash_cents = excluded.cash_cents, cash_at = excluded.cash_at, covered_cents = excluded.covered_cents,
-    answers = excluded.answers, timeline = excluded.timeline, due_at = excluded.due_at, short_checks = 0`;
+    answers = excluded.answers, timeline = excluded.timeline, due_at = excluded.due_at, short_checks = 0 ${prepared}`;

@@ -2,7 +2,8 @@ import { CASH_LIMIT_HOURS, type BlockableCategory, type CardState } from '@famil
 import { subHours } from 'date-fns';
 import { sql } from 'kysely';
 import { lockAccounts } from '../../ledger/locks';
-import type { Execute } from '../../platform/prepared-pool';
+import type { Tx } from '../../platform/database';
+import { prepared } from '../../platform/prepared';
 import type { AccountStatus, KycState } from '../../platform/tables';
 import type { AuthorizationRequest } from '../../ports/partner-events';
 import { openCovers, type OpenCover } from '../allowances/covers';
@@ -15,10 +16,10 @@ import { cashCentsOf, purchaseColumns, type Holder, type Purchase } from './purc
 // These queries are plain SQL, because building them would take longer than running them.
 
 /** Locks the cards' accounts, skipping those already locked. Returns the rest by id. */
-export async function lockFreeAccounts(execute: Execute, requests: AuthorizationRequest[]) {
+export async function lockFreeAccounts(tx: Tx, requests: AuthorizationRequest[]) {
   const cardIds = requests.map(({ cardId }) => cardId);
   const accounts = await lockAccounts(
-    execute,
+    tx,
     sql`id = any(array(select account_id from cards where partner_card_id = any(${cardIds})))`,
     { skipBusy: true },
   );
@@ -40,11 +41,7 @@ export interface CardContext extends Holder, AllowanceFacts {
 }
 
 /** Reads the cards, limits and balances that a batch needs, usually in one statement. */
-export async function readCardContexts(
-  execute: Execute,
-  requests: AuthorizationRequest[],
-  now: Date,
-) {
+export async function readCardContexts(tx: Tx, requests: AuthorizationRequest[], now: Date) {
   const isAsked = sql<boolean>`partner_purchase_id = any(${requests.map(({ purchaseId }) => purchaseId)})`;
   const drawnCents = requests.some((request) => cashCentsOf(request, request.amountCents) > 0)
     ? sql`, (
@@ -53,7 +50,7 @@ export async function readCardContexts(
         ) as drawn_cents`
     : sql``;
   const readCards = (known: Purchase[]) =>
-    execute(sql<CardContext & { anyKnown: boolean }>`
+    sql<CardContext & { anyKnown: boolean }>`
       select cards.id as card_id, partner_card_id, cards.state as card_state, cards.membership_id,
         cards.user_id, ${memberName} as name, kyc_state, memberships.country, memberships.time_zone,
         monthly_limit, monthly_limit_cents, ${currentMonths(now, known)}, ${openCovers(now)}, ${recentRates},
@@ -65,15 +62,14 @@ export async function readCardContexts(
         join memberships on memberships.id = cards.membership_id
         join accounts on accounts.id = cards.account_id
         join users on users.id = cards.user_id
-      where partner_card_id = any(${requests.map(({ cardId }) => cardId)})`);
+      where partner_card_id = any(${requests.map(({ cardId }) => cardId)}) ${prepared}`.execute(tx);
 
-  const cards = await readCards([]);
+  const { rows: cards } = await readCards([]);
   if (!cards[0]?.anyKnown) return { cards, purchases: [] };
 
-  const purchases = await execute(
-    sql<Purchase>`select ${purchaseColumns} from purchases where ${isAsked}`,
-  );
-  return { cards: await readCards(purchases), purchases };
+  const { rows: purchases } =
+    await sql<Purchase>`select ${purchaseColumns} from purchases where ${isAsked}`.execute(tx);
+  return { cards: (await readCards(purchases)).rows, purchases };
 }
 
 export type CardContexts = Awaited<ReturnType<typeof readCardContexts>>;

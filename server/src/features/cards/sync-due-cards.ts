@@ -32,8 +32,8 @@ export const scheduleRenewalsIfDue = (services: Services, now: Date) =>
   );
 
 /** Creates newly ordered cards at the issuer, sends it each change of state, and renews those that will expire. */
-export const syncDueCards = (services: Services, now: Date) =>
-  forEachDue(services, { table: 'cards', now }, async (id) => {
+export const syncDueCards = (services: Services) =>
+  forEachDue(services, 'cards', async (id) => {
     const { db, clock, log } = services;
     const card = await cardById(db, id).executeTakeFirstOrThrow();
     try {

@@ -34,8 +34,8 @@ import { withSeparateRefund } from './separate-refunds';
 const NOTICE_BUSINESS_DAYS = 5;
 
 /** Files disputes with the card issuer, asks about the open ones each day, and credits or takes back what is due. */
-export const advanceDueDisputes = (services: Services, now: Date) =>
-  forEachDue(services, { table: 'disputes', now }, async (id) => {
+export const advanceDueDisputes = (services: Services) =>
+  forEachDue(services, 'disputes', async (id) => {
     const { db, clock, log } = services;
     const seen = await db
       .transaction()

@@ -56,7 +56,7 @@ export async function askToLogIn(tx: Tx, userId: string, at: Date): Promise<void
 }
 
 export const remindOfDueLogins = (services: Services, now: Date) =>
-  forEachDue(services, { table: 'partnerLogins', now }, (userId) =>
+  forEachDue(services, 'partnerLogins', (userId) =>
     services.db.transaction().execute((tx) => askToLogIn(tx, userId, now)),
   );
 

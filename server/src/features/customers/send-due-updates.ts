@@ -22,8 +22,8 @@ const DAYS_BEFORE_CLOSING = 40;
 type Person = Awaited<ReturnType<typeof readPerson>>;
 
 /** Passes on changed details, new consents, freezes and closures to both partners. */
-export const sendDueCustomerUpdates = (services: Services, now: Date) =>
-  forEachDue(services, { table: 'customerUpdates', now }, async (id) => {
+export const sendDueCustomerUpdates = (services: Services) =>
+  forEachDue(services, 'customerUpdates', async (id) => {
     const { db, clock, log } = services;
     const { revision, attempts } = await db
       .selectFrom('customerUpdates')

@@ -46,7 +46,11 @@ export async function getAccountLetter(
     }
     yield* pdf.finish();
   }
-  return fileReply({ name: 'account-details.pdf', type: 'application/pdf', content: content() });
+  return fileReply(actor, {
+    name: 'account-details.pdf',
+    type: 'application/pdf',
+    content: content(),
+  });
 }
 
 interface Letter {

@@ -94,6 +94,7 @@ export async function getDepositReceipt(services: Services, actor: Actor, { id }
   await limitRate(services, 'documentsPerUser', actor.userId);
   const reader = await wordsForDevice(db, actor);
   return fileReply(
+    actor,
     receiptFile(
       inBothLanguages(reader, (words) => depositReceipt(services, deposit, words)),
       reader.language,

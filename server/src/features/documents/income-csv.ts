@@ -84,7 +84,7 @@ export async function getIncome(services: Services, actor: Actor, request: YearR
       );
     }
   }
-  return fileReply({
+  return fileReply(actor, {
     name: `income-${request.year}.csv`,
     type: 'text/csv; charset=utf-8',
     content: content(),

@@ -1,15 +1,8 @@
 import PdfKit from 'pdfkit';
-import { interFile, notoFile, splitByScript } from './typefaces';
+import { interFont, notoFont, splitByScript } from './typefaces';
 
-// Text shaping takes five sixths of a receipt's time, and blocks card decisions meanwhile. Latin
-// names are stored in composed form, so they do not need it.
-// @ts-expect-error The types lack the object form, which is the only way to turn a feature off.
-const features: PDFKit.Mixins.OpenTypeFeatures[] = Object.fromEntries(
-  ['kern', 'mark', 'mkmk', 'calt', 'ccmp', 'locl', 'liga', 'frac', 'numr', 'dnom'].map((tag) => [
-    tag,
-    false,
-  ]),
-);
+/** PDFKit keeps the layout of each word, unless it is given `features`. Amounts and references would only fill that cache. */
+const cachingOf = (text: string) => (/\d[.,]\d|\w-\w/.test(text) ? { features: [] } : {});
 
 const MARGIN = 48;
 const WIDTH = 612 - 2 * MARGIN;
@@ -18,11 +11,11 @@ const GAP = 6;
 const INTER_ASCENT = 0.96875;
 
 const styles = {
-  title: { font: 'strong', size: 22, colour: '#0E4D54' },
-  heading: { font: 'strong', size: 12, colour: '#0E4D54' },
-  strong: { font: 'strong', size: 9.5, colour: '#12262A' },
-  body: { font: 'plain', size: 9.5, colour: '#12262A' },
-  small: { font: 'plain', size: 8.5, colour: '#566669' },
+  title: { weight: '600SemiBold', size: 22, colour: '#0E4D54' },
+  heading: { weight: '600SemiBold', size: 12, colour: '#0E4D54' },
+  strong: { weight: '600SemiBold', size: 9.5, colour: '#12262A' },
+  body: { weight: '400Regular', size: 9.5, colour: '#12262A' },
+  small: { weight: '400Regular', size: 8.5, colour: '#566669' },
 };
 
 type Style = keyof typeof styles;
@@ -43,33 +36,26 @@ const textsOf = (cell: Cell = '') =>
 const boxOf = ({ share, align }: Column) => ({
   width: (WIDTH * share) / 100 - (align ? 0 : GAP),
   align,
-  features,
 });
 
 const factColumns: Column[] = [{ share: 45 }, { share: 55, align: 'right' }];
 
 /** Starts a PDF of letter-size pages, which is written from top to bottom. */
-export function createPdfWriter(about: {
-  title: string;
-  language: string;
-  dated: Date;
-  mayBeLong?: boolean;
-}) {
+export function createPdfWriter(about: { title: string; language: string; dated: Date }) {
   const pdf = new PdfKit({
     size: 'LETTER',
     margin: MARGIN,
     lang: about.language,
     displayTitle: true,
     info: { Title: about.title, CreationDate: about.dated },
-    // The layout cache is four times as fast, but holds every word of a statement in memory.
-    fontLayoutCache: !about.mayBeLong,
+    // The fonts built into PDF have no ₱, so none of them is loaded.
+    font: '',
   });
-  // The fonts built into PDF have no ₱.
-  pdf
-    .registerFont('plain', interFile('400Regular'))
-    .registerFont('strong', interFile('600SemiBold'));
   const pen = (style: Style) =>
-    pdf.font(styles[style].font).fontSize(styles[style].size).fillColor(styles[style].colour);
+    pdf
+      .font(interFont(styles[style].weight))
+      .fontSize(styles[style].size)
+      .fillColor(styles[style].colour);
 
   /** Draws text from a point, changing typeface wherever its script changes. */
   function draw(
@@ -80,9 +66,9 @@ export function createPdfWriter(about: {
   ) {
     const parts = splitByScript(text).map(({ part, noto }) => ({
       part,
-      typeface: () => (noto ? pen(style).font(notoFile(noto)) : pen(style)),
-      // Arabic and Devanagari letters join, so these parts keep the shaping that Latin goes without.
-      shaping: { features: noto ? [] : features },
+      typeface: () => (noto ? pen(style).font(notoFont(noto)) : pen(style)),
+      // Right-to-left words would be out of order if each were laid out by itself.
+      shaping: noto ? { features: [] } : cachingOf(part),
     }));
     // PDFKit would align each part by itself, on top of the others. So mixed text is indented instead.
     const spareWidth = () =>
@@ -104,9 +90,13 @@ export function createPdfWriter(about: {
 
   function fits(column: Column, cell?: Cell) {
     const [words = '', smallPrint = ''] = textsOf(cell);
+    // Measuring is slow, so skip it if the cell would fit even with the widest letters and half of each line empty.
+    const { size } = styles.body;
+    const mostLines = 3 + (2 * size * (words.length + smallPrint.length)) / boxOf(column).width;
+    if (pdf.y + 2 * GAP + mostLines * 1.5 * size < pdf.page.maxY()) return true;
     const height =
-      pen('body').heightOfString(words, boxOf(column)) +
-      pen('small').heightOfString(smallPrint, boxOf(column));
+      pen('body').heightOfString(words, { ...boxOf(column), ...cachingOf(words) }) +
+      pen('small').heightOfString(smallPrint, { ...boxOf(column), ...cachingOf(smallPrint) });
     return pdf.y + 2 * GAP + height < pdf.page.maxY();
   }
 
@@ -135,9 +125,8 @@ export function createPdfWriter(about: {
       draw(style, words, [MARGIN, pdf.y + GAP], { width: WIDTH, lineGap: 1.5 }),
     skip: () => void (pdf.y += 2 * GAP),
     newPage: () => void pdf.addPage(),
-    // Measuring is slow, so skip it in the top two thirds of the page, where any row fits.
+
     hasRoomFor: (columns: Column[], cells: Cell[]) =>
-      pdf.y < (pdf.page.maxY() * 2) / 3 ||
       columns.every((column, index) => fits(column, cells[index])),
     /** Returns the bytes that were written since the last call. */
     take: (): Buffer => pdf.read() ?? Buffer.alloc(0),

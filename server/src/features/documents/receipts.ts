@@ -28,7 +28,10 @@ const receiptOf = async (services: Services, transfer: Transfer, words: Words) =
 export async function getReceipt(services: Services, actor: Actor, { id }: { id: string }) {
   const transfer = await getTransfer(services, actor, { id });
   await limitRate(services, 'documentsPerUser', actor.userId);
-  return fileReply(await receiptOf(services, transfer, await wordsForDevice(services.db, actor)));
+  return fileReply(
+    actor,
+    await receiptOf(services, transfer, await wordsForDevice(services.db, actor)),
+  );
 }
 
 /** Mails the receipt that U.S. remittance rules require when the sender pays. */

@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { formatRate } from '@family/core';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Words } from '../../platform/words';
 import type { Services } from '../../services';
 import { createPdfWriter, type Cell, type Column } from './pdf-writer';
@@ -30,7 +30,7 @@ export async function* statementPdf(
     ...(!statement.isYear && { month: 'long' }),
   });
   const title = t('statement.titleFor', { period });
-  const pdf = createPdfWriter({ title, language, dated: statement.dated, mayBeLong: true });
+  const pdf = createPdfWriter({ title, language, dated: statement.dated });
   const headings = (columns: Column[], cells: Cell[]) => pdf.row(columns, cells, 'small');
   const lineHeadings = (['date', 'counterparty', 'amount', 'balance'] as const).map((key) =>
     t(`statement.columns.${key}`),

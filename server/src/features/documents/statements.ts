@@ -27,12 +27,12 @@ export async function getStatement(
 
   const name = `statement-${period}.${format}`;
   return format === 'csv'
-    ? fileReply({
+    ? fileReply(actor, {
         name,
         type: 'text/csv; charset=utf-8',
         content: statementCsv(statement, words),
       })
-    : fileReply({
+    : fileReply(actor, {
         name,
         type: 'application/pdf',
         content: statementPdf(statement, words, services),

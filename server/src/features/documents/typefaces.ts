@@ -1,3 +1,6 @@
+import { create as parseFont, registerShaper } from 'fontkit';
+import { DefaultShaper } from 'fontkit/shapers/DefaultShaper';
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
 /** The scripts that our main font, Inter, lacks. Each uses the Noto Sans font of that name. */
@@ -27,10 +30,23 @@ export const splitByScript = (text: string) =>
 
 const { resolve } = createRequire(import.meta.url);
 
-export const interFile = (weight: string) =>
-  resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
+const fontsByFile = new Map<string, PDFKit.Mixins.PDFFontSource>();
 
-export const notoFile = (name: string) =>
-  resolve(
-    `@expo-google-fonts/noto-sans-${name.toLowerCase()}/400Regular/NotoSans${name}_400Regular.ttf`,
-  );
+/** Parsing a font takes longer than writing a receipt, so all documents share one copy. */
+function fontIn(file: string): PDFKit.Mixins.PDFFontSource {
+  // @ts-expect-error PDFKit takes a parsed font, but its types do not say so yet.
+  const font: PDFKit.Mixins.PDFFontSource =
+    fontsByFile.get(file) ?? parseFont(readFileSync(resolve(`@expo-google-fonts/${file}.ttf`)));
+  fontsByFile.set(file, font);
+  return font;
+}
+
+export const interFont = (weight: string) => fontIn(`inter/${weight}/Inter_${weight}`);
+export const notoFont = (name: string) =>
+  fontIn(`noto-sans-${name.toLowerCase()}/400Regular/NotoSans${name}_400Regular`);
+
+/** Kerning and ligatures would take most of a document's time. Latin text is stored composed, so it needs no shaping. */
+class PlainShaper extends DefaultShaper {
+  static plan() {}
+}
+registerShaper(PlainShaper, ['latn', 'DFLT']);

@@ -74,7 +74,7 @@ export async function getYearSummary(services: Services, actor: Actor, request: 
       pdf.row(summaryColumns, [line.name.slice(0, NAME_LENGTH), money(line.cents)]);
   }
   pdf.row(summaryColumns, [t('statement.closing'), money(summary.closingCents)], 'strong');
-  return fileReply({
+  return fileReply(actor, {
     name: `summary-${request.year}.pdf`,
     type: 'application/pdf',
     content: pdf.finish(),
@@ -124,7 +124,7 @@ export async function getSupportRecord(
   pdf.row(monthColumns, [t('send.figures.total'), ...cellsOf(year)], 'heading');
   pdf.skip();
   pdf.write('small', t('statement.whereToAsk', services.settings));
-  return fileReply({
+  return fileReply(actor, {
     name: `${['support', request.year, ...searchWords(request.name).filter((word) => /^\w+$/.test(word))].join('-')}.pdf`,
     type: 'application/pdf',
     content: pdf.finish(),

@@ -68,8 +68,8 @@ export async function recordAttempt(
 }
 
 /** Asks the partner about each pending check once an hour, in case its webhook was lost. */
-export const pollDueIdentities = (services: Services, now: Date) =>
-  forEachDue(services, { table: 'identityPolls', now }, async (id) => {
+export const pollDueIdentities = (services: Services) =>
+  forEachDue(services, 'identityPolls', async (id) => {
     const { db, clock, log, verification, timeLimit } = services;
     const pending = db
       .selectFrom('users')

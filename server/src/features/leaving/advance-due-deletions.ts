@@ -25,7 +25,7 @@ const read = (tx: Tx, id: string) =>
   tx.selectFrom('deletionRequests').selectAll().where('id', '=', id).executeTakeFirst();
 
 /** Moves each due deletion request to its next stage: close, erase, and years later purge. */
-export function advanceDueDeletions(services: Services, due: Date): Promise<void> {
+export function advanceDueDeletions(services: Services): Promise<void> {
   const { db, clock, settings } = services;
 
   async function step(tx: Tx, request: Request, now: Date): Promise<Next> {
@@ -64,7 +64,7 @@ export function advanceDueDeletions(services: Services, due: Date): Promise<void
     return { retainedIdentity: null, retainedEmail: null, dueAt: null };
   }
 
-  return forEachDue(services, { table: 'deletionRequests', now: due }, (id) =>
+  return forEachDue(services, 'deletionRequests', (id) =>
     db.transaction().execute(async (tx) => {
       const claimed = await read(tx, id);
       if (claimed) await lockUserAndAccounts(tx, claimed.userId);

@@ -18,7 +18,7 @@ import { ownAccountId } from './erase';
 /** Exports the person's own data as JSON. In a shared account, that is only their activity. */
 export async function exportData(services: Services, actor: Actor) {
   await limitRate(services, 'exportsPerUser', actor.userId);
-  return fileReply({
+  return fileReply(actor, {
     name: 'my-data.json',
     type: 'application/json',
     content: write(services.db, actor),

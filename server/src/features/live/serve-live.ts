@@ -17,6 +17,8 @@ import { audienceOf } from './audience';
 const GREETING_TIME_LIMIT_MS = 5_000;
 const CATCH_UP_DELAY_MS = 2_000;
 const MAX_SOCKETS_PER_SESSION = 10;
+/** A socket that has stopped reading is dropped once this much is waiting for it. */
+const MAX_UNREAD_BYTES = 256 * 1024;
 const POLICY_CLOSE = 1008;
 
 const greeting = field.group({ token: field.text().required() }).json();
@@ -28,7 +30,10 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
   function tell(sessionIds: Iterable<string>, message: LiveMessage) {
     const text = JSON.stringify(message);
     for (const id of sessionIds)
-      for (const socket of socketsBySession.get(id) ?? []) socket.send(text);
+      for (const socket of socketsBySession.get(id) ?? []) {
+        if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
+        else socket.send(text);
+      }
   }
 
   async function admit(socket: WebSocket, message: string) {
@@ -102,7 +107,7 @@ export async function serveLive(http: FastifyInstance, services: Services, datab
       // `ready` makes the app refetch everything.
       onGap: () => tell(socketsBySession.keys(), { about: 'ready' }),
     },
-    services.log,
+    { log: services.log, timeLimitMs: services.settings.databaseTimeLimitMs },
   );
   const heartbeat = setInterval(() => void beat().catch(report), HEARTBEAT_SECONDS * 1_000);
 

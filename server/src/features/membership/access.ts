@@ -1,6 +1,7 @@
-import { accessRefusal, may, refuse, type Permission, type MemberAccess } from '@family/core';
+import { accessRefusal, may, refuse, type MemberAccess, type Permission } from '@family/core';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
+import { prepared } from '../../platform/prepared';
 import type { KycState } from '../../platform/tables';
 import type { Actor, Principal } from '../../services';
 
@@ -23,6 +24,7 @@ export async function requireMembership(
   const member = await activeMembers(db)
     .where('accountId', '=', accountId)
     .where('userId', '=', actor.userId)
+    .modifyEnd(prepared)
     .executeTakeFirst();
   if (member) return member;
   const ended = await db

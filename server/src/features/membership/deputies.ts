@@ -1,7 +1,7 @@
 import { refuse, type NoticeKind } from '@family/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../platform/database';
-import { rowsOf, type Execute } from '../../platform/prepared-pool';
+import { prepared } from '../../platform/prepared';
 import type { Actor } from '../../services';
 import { notify, type Change, type Notice } from '../notifications/notify';
 import { requireAccess } from './access';
@@ -43,17 +43,16 @@ const sharedOf = ({ notices = [] }: Change) =>
   notices.filter(({ kind }) => forDeputiesToo.has(kind));
 
 /** Copies the owner's notifications about members' requests and declines to the account's deputies. */
-export async function copiedToDeputies(tx: Tx | Execute, changes: Change[]): Promise<Change[]> {
+export async function copiedToDeputies(tx: Tx, changes: Change[]): Promise<Change[]> {
   const accountIds = changes
     .filter((change) => sharedOf(change).length > 0)
     .map(({ accountId }) => accountId);
   if (accountIds.length === 0) return changes;
 
-  const deputies = await rowsOf(
-    tx,
-    sql<{ accountId: string; userId: string }>`
+  const { rows: deputies } = await sql<{ accountId: string; userId: string }>`
       select account_id, user_id from memberships join users on users.id = user_id
-      where account_id = any(${accountIds}) and is_deputy and state = 'active' and kyc_state = 'approved'`,
+      where account_id = any(${accountIds}) and is_deputy and state = 'active' and kyc_state = 'approved' ${prepared}`.execute(
+    tx,
   );
   return changes.map((change) => {
     const copies = deputies

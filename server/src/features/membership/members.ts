@@ -9,6 +9,7 @@ import { sql, type InferResult, type NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
+import { prepared } from '../../platform/prepared';
 import { versionOf } from '../../platform/version';
 import type { Actor, Services } from '../../services';
 import type { Change } from '../notifications/notify';
@@ -81,8 +82,10 @@ export type MemberRow = InferResult<ReturnType<typeof memberRows>>[number];
 
 export async function memberById(db: Database, id: string, now: Date): Promise<MemberRow> {
   return (
-    (await memberRows(db, now).where('memberships.id', '=', id).executeTakeFirst()) ??
-    refuse('not_found')
+    (await memberRows(db, now)
+      .where('memberships.id', '=', id)
+      .modifyEnd(prepared)
+      .executeTakeFirst()) ?? refuse('not_found')
   );
 }
 

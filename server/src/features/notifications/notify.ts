@@ -2,6 +2,7 @@ import { topicOfNotice, type LiveSubject, type NoticeKind, type NoticeValues } f
 import { sql, type RawBuilder } from 'kysely';
 import { publishStatement } from '../../platform/channel';
 import type { Tx } from '../../platform/database';
+import { prepared } from '../../platform/prepared';
 import type { Services } from '../../services';
 
 export interface Notice extends NoticeValues {
@@ -68,7 +69,7 @@ export function notifyStatement(changes: Change[], { pooled = false } = {}) {
       ))
       returning user_id as "userId", id
     ), handed_on as (${handedOn})
-    select (${published}), (select count(*) from handed_on)`;
+    select (${published}), (select count(*) from handed_on) ${prepared}`;
 }
 
 const deliveryJob = (notices: RawBuilder<unknown>) =>

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { cleanText, refuse } from '@family/core';
 import { sql, type Selectable } from 'kysely';
+import { createHash } from 'node:crypto';
 import type { Database, Tx } from '../../platform/database';
 import { backOff, forEachDue } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
@@ -66,8 +66,8 @@ export async function applyFoundEvent(
 }
 
 /** Retries waiting events. One can fail at first just because it arrived before our own commit. */
-export const retryDueEvents = (services: Services, now: Date) =>
-  forEachDue(services, { table: 'partnerEvents', now }, (id) => attempt(services, id));
+export const retryDueEvents = (services: Services) =>
+  forEachDue(services, 'partnerEvents', (id) => attempt(services, id));
 
 async function attempt(services: Services, id: string, { onlyIfUntried = false } = {}) {
   const whileLocked = (work: (tx: Tx, stored: StoredEvent) => Promise<Outcome> | Outcome) =>

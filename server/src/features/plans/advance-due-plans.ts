@@ -27,8 +27,8 @@ import { isDueToRun, readBalanceFor, runPlan } from './run-plan';
 import { showPlan } from './show-plan';
 
 /** Runs the automatic plans that are due, announces those that are coming, and reminds people of the others. */
-export const advanceDuePlans = (services: Services, due: Date) =>
-  forEachDue(services, { table: 'plans', now: due }, async (id) => {
+export const advanceDuePlans = (services: Services) =>
+  forEachDue(services, 'plans', async (id) => {
     const now = services.clock.now();
     const [plan] = await readPlans(services.db, { id }, now);
     // The plan may have been deleted since the scheduler claimed it.

@@ -46,7 +46,7 @@ export const addMissingRates = (db: Database) =>
 /** Refreshes and records the rates that estimates and alerts use. If the partner is down, they stay. */
 export function refreshDueRates(services: Services, now: Date): Promise<void> {
   const { db, log, rates, timeLimit } = services;
-  return forEachDue(services, { table: 'recentRates', now }, async (currency) => {
+  return forEachDue(services, 'recentRates', async (currency) => {
     const rate = await rates
       .getRate('USD', currency, timeLimit())
       // A currency that the partner does not offer is no outage, so it is not logged or retried early.

@@ -23,8 +23,8 @@ import {
 import { moveDeposit } from './move-deposit';
 
 /** Converts deposits that arrived in another currency, and polls the partner about open ones. */
-export const advanceDueDeposits = (services: Services, now: Date) =>
-  forEachDue(services, { table: 'deposits', now }, async (id) => {
+export const advanceDueDeposits = (services: Services) =>
+  forEachDue(services, 'deposits', async (id) => {
     const deposit = await depositById(services.db, id);
     await (awaitsConversion(deposit) ? convert(services, deposit) : poll(services, deposit));
   });

@@ -65,8 +65,8 @@ export async function requestDetails(
   );
 }
 
-export const issueDueDetails = (services: Services, now: Date) =>
-  forEachDue(services, { table: 'receivingDetails', now }, (id) => issue(services, id));
+export const issueDueDetails = (services: Services) =>
+  forEachDue(services, 'receivingDetails', (id) => issue(services, id));
 
 async function issue({ db, payments, timeLimit, log }: Services, id: string): Promise<void> {
   const { rail, accountId, ownerId, legalName, customerId } = await db

@@ -16,7 +16,7 @@ const ACCOUNTS_PER_BATCH = 200;
 
 /** Accrues and pays rewards up to now, in date order, because paid rewards also earn. */
 export async function runDueRewards(services: Services, now: Date): Promise<void> {
-  for (;;) {
+  while (!services.stopping.aborted) {
     const { day, paidBefore } = await readCalendar(services.db);
     if (!day) return;
     const start = new Date(day);
@@ -30,7 +30,7 @@ export async function runDueRewards(services: Services, now: Date): Promise<void
   }
 }
 
-async function payMonthBefore({ db, clock }: Services, first: string): Promise<void> {
+async function payMonthBefore({ db, clock, stopping }: Services, first: string): Promise<void> {
   const month = plusMonths(first.slice(0, 7), -1);
   const earnsFrom = addHours(new Date(first), PAID_AFTER_HOURS);
 
@@ -60,7 +60,10 @@ async function payMonthBefore({ db, clock }: Services, first: string): Promise<v
 
   for (const busyOnes of ['skip', 'wait'] as const) {
     let cursor: string | undefined = '00000000-0000-0000-0000-000000000000';
-    while (cursor) cursor = await payBatch(cursor, busyOnes);
+    while (cursor) {
+      if (stopping.aborted) return;
+      cursor = await payBatch(cursor, busyOnes);
+    }
   }
   await db
     .updateTable('rewardCalendar')

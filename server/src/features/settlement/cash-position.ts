@@ -1,6 +1,7 @@
 import { refuse, type CashPosition } from '@family/core';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
+import { prepared } from '../../platform/prepared';
 import type { LedgerAccount } from '../../platform/tables';
 
 interface Position extends CashPosition {
@@ -34,6 +35,6 @@ export async function readCashPosition(db: Database, accountId: string): Promise
     from accounts
     join users on users.id = owner_id
     left join settlements on settlements.id = accounts.id
-    where accounts.id = ${accountId}`.execute(db);
+    where accounts.id = ${accountId} ${prepared}`.execute(db);
   return rows[0] ?? refuse('not_found');
 }

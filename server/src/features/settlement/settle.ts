@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { settlementCents } from '@family/core';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import { postOnce } from '../../ledger/post';
 import { runDaily } from '../../platform/daily-tasks';
@@ -17,19 +17,20 @@ import { readCashPosition } from './cash-position';
 /** `refused` is the partner's definite answer. With `waiting`, the money may still move. */
 type Outcome = 'settled' | 'refused' | 'waiting';
 
-/** Each day, settles the accounts that have had a posting. Also retries unfinished settlements. */
-export async function settleDueAccounts(services: Services, now: Date): Promise<void> {
-  await runDaily(services, { task: 'settlement', now }, ({ since }) =>
+/** Each day, makes a settlement due for every account that has had a posting. */
+export const scheduleSettlementsIfDue = (services: Services, now: Date) =>
+  runDaily(services, { task: 'settlement', now }, ({ since }) =>
     sql`
       insert into settlements (id, due_at)
       select distinct account_id, ${now}::timestamptz from entries
       where posted_at >= ${since} and ledger_account in ('spendable', 'family_cash')
       order by 1 on conflict do nothing`.execute(services.db),
   );
-  await forEachDue(services, { table: 'settlements', now }, async (id) => {
+
+export const settleDueAccounts = (services: Services) =>
+  forEachDue(services, 'settlements', async (id) => {
     await settle(services, id);
   });
-}
 
 /** Finishes the settlement that is under way for an account, or else makes a new one. */
 export async function settle(services: Services, accountId: string): Promise<Outcome> {

@@ -15,8 +15,8 @@ import { holdIfSuspicious } from './review-transfers';
 import { lockTransfer, transferById } from './transfer-rows';
 
 /** Dispatches transfers whose wait is over, and polls the partner about open ones. */
-export const advanceDueTransfers = (services: Services, now: Date) =>
-  forEachDue(services, { table: 'transfers', now }, (id) => advance(services, id));
+export const advanceDueTransfers = (services: Services) =>
+  forEachDue(services, 'transfers', (id) => advance(services, id));
 
 async function advance(services: Services, id: string): Promise<void> {
   const { db, clock, log } = services;

@@ -2,6 +2,7 @@ import { noDestination, reversedTransferStates, type Transfer } from '@family/co
 import { sql, type InferResult } from 'kysely';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
+import { prepared } from '../../platform/prepared';
 import { noteOn } from '../activity/notes';
 import { dateAvailable, givenUpAt, leavesAt } from './arrival';
 
@@ -35,7 +36,7 @@ export const transferRows = (db: Database) =>
     ]);
 
 export const transferById = (db: Database, id: string) =>
-  transferRows(db).where('transfers.id', '=', id);
+  transferRows(db).where('transfers.id', '=', id).modifyEnd(prepared);
 
 export type TransferRow = InferResult<ReturnType<typeof transferById>>[number];
 
