@@ -80,6 +80,11 @@ groups:
         labels: { severity: ticket }
         annotations: { summary: Reconciliation found a difference that it could not repair. }
 
+      - alert: AuditFailed
+        expr: max(operator_queue_length{queue="audit_faults"}) > 0
+        labels: { severity: page }
+        annotations: { summary: The daily audit found a fault in the books. }
+
       - alert: DailyTaskOverdue
         expr: max(oldest_unfinished_seconds{kind="daily_task"}) > 27 * 60 * 60
         for: 1h

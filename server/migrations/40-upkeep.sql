@@ -3,3 +3,14 @@ create unlogged table job_leases (
   runner_id text not null,
   ends_at timestamptz not null
 );
+
+insert into daily_tasks (id) values ('audit'), ('old_notifications'), ('old_partner_events');
+
+-- What the daily audit has found. A full audit replaces the list.
+create table audit_faults (
+  fault text primary key,
+  found_at timestamptz not null
+);
+
+-- Each account's accruals for the months before this day have been merged into one row a month.
+alter table reward_calendar add merged_before date;

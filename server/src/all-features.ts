@@ -7,6 +7,7 @@ import { mailAuthorization } from './features/banks/authorize-debit';
 import { dispatchDueDebits } from './features/banks/dispatch-debits';
 import { payDueProofs } from './features/banks/pay-proofs';
 import { bankRoutes } from './features/banks/routes';
+import { auditIfDue } from './features/books/audits';
 import { totalLedgerIfDue } from './features/books/reports';
 import { checkDueHolds } from './features/cards/check-due-holds';
 import { deleteOldApprovals } from './features/cards/purchase-approvals';
@@ -34,10 +35,11 @@ import {
 import { leavingRoutes } from './features/leaving/routes';
 import { accountRoutes } from './features/membership/routes';
 import { deliverNotices, forgetGoneDevices } from './features/notifications/deliver-notices';
+import { deleteOldNotifications } from './features/notifications/inbox';
 import { enqueuePooledNotices } from './features/notifications/notify';
 import { notificationRoutes } from './features/notifications/routes';
 import { challengeRoutes } from './features/partner-codes/routes';
-import { retryDueEvents } from './features/partner-events/webhook-inbox';
+import { deleteOldEvents, retryDueEvents } from './features/partner-events/webhook-inbox';
 import { advanceDuePlans } from './features/plans/advance-due-plans';
 import { endOutdatedAuthorizations, mailPlanAuthorization } from './features/plans/authorization';
 import { planRoutes } from './features/plans/routes';
@@ -48,6 +50,7 @@ import { issueDueDetails } from './features/receiving/receiving-details';
 import { partnerLoginRoutes, receivingRoutes } from './features/receiving/routes';
 import { recipientRoutes } from './features/recipients/routes';
 import { reconcileBankIfDue, reconcileIssuerIfDue } from './features/reconciliation/reconcile';
+import { mergeOldAccruals } from './features/rewards/merge-accruals';
 import { rewardRoutes } from './features/rewards/routes';
 import { runDueRewards } from './features/rewards/run-due-rewards';
 import { scheduleSettlementsIfDue, settleDueAccounts } from './features/settlement/settle';
@@ -114,6 +117,7 @@ export const dueWork: ScheduledTask[] = [
   { run: scheduleSettlementsIfDue, isBulk: true },
   { run: settleDueAccounts },
   { run: totalLedgerIfDue, isBulk: true },
+  { run: auditIfDue, isBulk: true },
   { run: refreshAgreementsIfDue, isBulk: true },
   { run: scheduleStatementsIfDue, isBulk: true },
   { run: enqueuePooledNotices },
@@ -122,19 +126,27 @@ export const dueWork: ScheduledTask[] = [
   { run: deleteOldInvitations, isBulk: true },
   { run: deleteOldLimitRequests, isBulk: true },
   { run: deleteOldApprovals, isBulk: true },
+  { run: deleteOldNotifications, isBulk: true },
+  { run: deleteOldEvents, isBulk: true },
+  { run: mergeOldAccruals, isBulk: true },
 ];
 
-export const jobsOf = (services: Services): TaskList => ({
+/** The jobs that send email or pushes. */
+export const messageJobsOf = (services: Services): TaskList => ({
   deliverNotices: (job) => deliverNotices(services, job),
-  forgetGoneDevices: (job) => forgetGoneDevices(services, job),
   mailReceipt: (job) => mailReceipt(services, job),
   mailFinalReceipt: (job) => mailFinalReceipt(services, job),
   mailDepositReceipt: (job) => mailDepositReceipt(services, job),
   mailAuthorization: (job) => mailAuthorization(services, job),
   mailPlanAuthorization: (job) => mailPlanAuthorization(services, job),
-  endOutdatedAuthorizations: (job) => endOutdatedAuthorizations(services, job),
   mailStatement: (job) => mailStatement(services, job),
-  reportSecurityEvent: (job) => reportSecurityEvent(services, job),
   mailClosedAccountBalance: (job) => mailClosedAccountBalance(services, job),
   mailInvitation: (job) => mailInvitation(services, job),
+});
+
+export const jobsOf = (services: Services): TaskList => ({
+  ...messageJobsOf(services),
+  forgetGoneDevices: (job) => forgetGoneDevices(services, job),
+  endOutdatedAuthorizations: (job) => endOutdatedAuthorizations(services, job),
+  reportSecurityEvent: (job) => reportSecurityEvent(services, job),
 });

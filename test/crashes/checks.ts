@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { caller } from '../support/callers';
+import { authorizationRequest, postAuthorization } from '../support/partners';
 
 /** What the servers have yet to finish by themselves. */
 export async function unfinishedWork(db) {
@@ -14,7 +16,7 @@ export async function unfinishedWork(db) {
     select 'Notices are still pooled' from pooled_notices
     union all
     select 'No receipt was mailed: ' || id from transfers
-    where not exists (select from outside.mail where pdf is not null and strpos(text, reference) > 0)
+    where not exists (select from outside.mail where pdf is not null and substring(text from '[0-9A-Z]{4}-[0-9A-Z]{4}') = reference)
   `.execute(db);
   return rows.map(({ fault }) => fault);
 }
@@ -56,4 +58,13 @@ export async function brokenPromises(db, { owner, depositedCents, purchases, sen
     .executeTakeFirstOrThrow();
   if (balanceCents !== leftCents) faults.push(`A balance is ${balanceCents}, not ${leftCents}`);
   return faults;
+}
+
+/** Each server must answer a request, and commit a card decision, without having been restarted. */
+export async function serversOutOfService(servers, who) {
+  const isServing = async (url) =>
+    (await caller(url, who.token).try('GET', '/v1/me')).status === 200 &&
+    (await postAuthorization(url, authorizationRequest(who, 0))).status === 200;
+  const serving = await Promise.all(servers.map(({ url }) => isServing(url).catch(() => false)));
+  return serving.includes(false) ? ['A server is out of service'] : [];
 }

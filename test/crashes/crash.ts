@@ -1,71 +1,99 @@
+import { audit, createLog, openPool, queryBuilder } from '@family/server';
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { audit, createLog, openPool, queryBuilder } from '@family/server';
 import { cutConnections } from '../support/cut-connections';
 import { createTally, requireNone } from '../support/long-runs';
-import { inTurn } from '../support/outcomes';
+import { atOnce, inTurn } from '../support/outcomes';
 import { partnerFaults } from '../support/partner-faults';
-import { throwawayDatabase } from '../support/test-world';
 import { oneOf, untilNone } from './calls';
-import { brokenPromises, unfinishedWork } from './checks';
-import { serverOn } from './servers';
+import { brokenPromises, serversOutOfService, unfinishedWork } from './checks';
+import { startCluster } from './cluster';
+import { buildServerProcess, serverOn } from './servers';
 import { checkSocketsResume } from './sockets';
 import { newFamily, spendPayday } from './traffic';
 
 const FAMILIES = 3;
-const CUTS_PER_KILL = 2;
+/** A new family takes the oldest one's place this often, before that one reaches its daily limit on sends. */
+const BLOWS_PER_FAMILY = 25;
 
-/** Has two servers take traffic while they are killed, and throws at any violation. Returns the tally. */
-export async function crash({ kills, onKill = (_count) => {} }) {
-  const database = await throwawayDatabase();
-  const db = queryBuilder(openPool(database.url, createLog('error'), 2));
+/** Has two servers take traffic while they and their database are killed, and throws at any violation. Returns the tally. */
+export async function crash({ kills, databaseKills, failovers, onBlow = (_name, _count) => {} }) {
+  const [cluster, program] = await Promise.all([startCluster(), buildServerProcess()]);
+  const db = queryBuilder(openPool(cluster.url, createLog('error'), 2));
   const end = new AbortController();
-  const shared = { startedAt: Date.now(), onDeath: (error) => end.abort(error) };
-  const servers = [serverOn(database.url, shared), serverOn(database.url, shared)];
-  const trial = { db, servers, signal: end.signal, tally: createTally(), calm: false };
+  const shared = { program, startedAt: Date.now(), onDeath: (error) => end.abort(error) };
+  const servers = [serverOn(cluster.url, shared), serverOn(cluster.url, shared)];
+  const trial = {
+    db,
+    cluster,
+    servers,
+    families: [],
+    signal: end.signal,
+    tally: createTally(),
+    calm: false,
+  };
+  const { families } = trial;
 
   try {
     await Promise.all(servers.map((server) => server.start()));
     end.signal.throwIfAborted();
-    const families = await inTurn(FAMILIES, () => newFamily(servers[0].url));
+    families.push(...(await inTurn(FAMILIES, () => newFamily(servers[0].url))));
     await Promise.all([
-      wreck(trial, kills, onKill),
-      ...families.map((family) => keepSpending(trial, family)),
+      wreck(
+        trial,
+        spreadOut({ 'server kills': kills, 'database kills': databaseKills, failovers }),
+        onBlow,
+      ),
+      atOnce(FAMILIES, async (place) => {
+        while (!trial.calm) await spendPayday(trial, families.at(-1 - place));
+      }),
     ]);
 
     await untilNone(trial, () => unfinishedWork(db));
-    const promises = await inTurn(FAMILIES, (index) => brokenPromises(db, families[index]));
+    const promises = await inTurn(families.length, (index) => brokenPromises(db, families[index]));
     requireNone([await audit(db), await partnerFaults(db), ...promises].flat());
     await checkSocketsResume(trial, families[0].owner);
     return trial.tally;
   } finally {
     end.abort();
-    await Promise.all([...servers.map((server) => server.close()), db.destroy()]);
-    await database.drop();
+    await Promise.all([...servers.map((server) => server.close()), cluster.remove()]);
+    await db.destroy();
   }
 }
 
-async function keepSpending(trial, family) {
-  while (!trial.calm) await spendPayday(trial, family);
-}
+/** Lists each name so many times, evenly mixed. */
+const spreadOut = (counts) =>
+  Object.entries(counts)
+    .flatMap(([name, length]) =>
+      Array.from({ length }, (_, index) => ({ name, at: (index + 0.5) / length })),
+    )
+    .toSorted((a, b) => a.at - b.at)
+    .map(({ name }) => name);
 
-async function wreck(trial, kills, onKill) {
-  const { db, servers, signal, tally } = trial;
-  const pause = () => sleep(randomInt(100, 600), null, { signal });
-
-  for (let count = 1; count <= kills; count += 1) {
-    await inTurn(CUTS_PER_KILL, async () => {
-      await pause();
-      await cutConnections(db, oneOf([0.3, 1]));
-      tally.count('cuts of database connections');
-    });
-    await pause();
+const blows = {
+  async 'server kills'({ servers }, count) {
     const victim = servers[count % servers.length];
     await victim.kill();
-    tally.count('kills');
-    onKill(count);
-    signal.throwIfAborted();
     await victim.start();
+  },
+  'database kills': ({ cluster }) => cluster.crash(),
+  failovers: ({ cluster }) => cluster.failOver(),
+};
+
+async function wreck(trial, names, onBlow) {
+  const { db, servers, signal, tally } = trial;
+  const pause = () => sleep(randomInt(50, 400), null, { signal });
+  for (const [index, name] of names.entries()) {
+    await pause();
+    await cutConnections(db, oneOf([0.3, 1]));
+    tally.count('cuts of database connections');
+    await pause();
+    await blows[name](trial, index);
+    tally.count(name);
+    onBlow(name, tally.counts[name]);
+    await untilNone(trial, () => serversOutOfService(servers, trial.families[0].owner));
+    if (index % BLOWS_PER_FAMILY === BLOWS_PER_FAMILY - 1)
+      trial.families.push(await newFamily(servers[0].url));
   }
   trial.calm = true;
 }

@@ -13,7 +13,7 @@ const receipts = [];
 const world = await testWorld({
   databaseUrl: database.url,
   stoppedAt: new Date('2027-03-10T12:00:00Z'),
-  settings: { jobTimeLimitMs: 3_000 },
+  settings: { jobLeaseMs: 1_500, jobTimeLimitMs: 6_000 },
   ports: () => ({
     mail: {
       send: async ({ attachment }) =>
@@ -47,7 +47,7 @@ async function nextReceipt() {
   return receipts.shift();
 }
 
-test('a job whose worker is not heard from again is taken over', async () => {
+test('a job that never ends is taken over', async () => {
   await maria.send({ sourceCents: 10_00 });
   const abandoned = await nextReceipt();
   onTestFinished(() => abandoned.accept());
@@ -75,3 +75,21 @@ test.each([
     await expect.poll(queuedJobs, patiently).toEqual([]);
   },
 );
+
+test('a job that a dead server had locked is run, and a slow one of a live server is left to it', async () => {
+  await maria.send({ sourceCents: 10_00 });
+  const slow = await nextReceipt();
+  await db.transaction().execute(async (tx) => {
+    const { rows } =
+      await sql`select id from graphile_worker.add_job('deliverNotices', '{"notices": []}')`.execute(
+        tx,
+      );
+    await sql`update graphile_worker._private_jobs set locked_by = 'dead', locked_at = now() where id = ${rows[0].id}`.execute(
+      tx,
+    );
+  });
+
+  const queued = rowsOf(sql`select task_identifier as task, attempts from graphile_worker.jobs`);
+  await expect.poll(queued, patiently).toEqual([{ task: 'mailReceipt', attempts: 1 }]);
+  slow.accept();
+});

@@ -1,6 +1,6 @@
-import { once } from 'node:events';
 import { createWorld, serveDevRoutes } from '@family/dev';
 import { createLog } from '@family/server';
+import { once } from 'node:events';
 
 // One server, in a process that the test may kill. It starts when it is told to.
 
@@ -30,7 +30,7 @@ const world = await createWorld({
   databaseUrl,
   log: createLog('warn', { write: dieOfAnyRace }),
   time: () => START + (Date.now() - Number(startedAt)) * PACE,
-  settings: { jobTimeLimitMs: 5_000 },
+  settings: { jobLeaseMs: 5_000, holdFromCents: 1_000_000_00 },
   ports: ({ payments }) => ({
     payments: {
       ...payments,

@@ -1,5 +1,7 @@
+import { build } from 'esbuild';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
 
 /**
  * A place for one server process, with a `url` only while that is listening. Loading the code takes
@@ -24,14 +26,31 @@ export function serverOn(databaseUrl, options) {
   return server;
 }
 
-function loadProcess(databaseUrl, { startedAt, onDeath }) {
-  const child = fork(
-    new URL('server-process.ts', import.meta.url),
-    [databaseUrl, String(startedAt)],
-    {
-      execArgv: ['--import', 'tsx'],
-    },
+/** Compiles `server-process.ts` once, since every kill loads it again. Returns the file. */
+export async function buildServerProcess() {
+  const outfile = fileURLToPath(
+    new URL('../../server/.crash-test/server-process.js', import.meta.url),
   );
+  await build({
+    absWorkingDir: fileURLToPath(new URL('../..', import.meta.url)),
+    entryPoints: ['test/crashes/server-process.ts'],
+    // The server finds its migrations one folder above its program.
+    outfile,
+    bundle: true,
+    packages: 'external',
+    alias: {
+      '@family/core': './core/src/index.ts',
+      '@family/server': './server/src/index.ts',
+      '@family/dev': './dev/index.ts',
+    },
+    platform: 'node',
+    format: 'esm',
+  });
+  return outfile;
+}
+
+function loadProcess(databaseUrl, { program, startedAt, onDeath }) {
+  const child = fork(program, [databaseUrl, String(startedAt)], { execArgv: [] });
   const exited = once(child, 'exit').then(([code]) => {
     if (!child.killed) onDeath(new Error(`A server died by itself, with code ${code}`));
     return [];

@@ -1,7 +1,7 @@
+import { recordDeposit, recordPurchase } from '@family/dev';
 import assert from 'node:assert/strict';
 import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { recordDeposit, recordPurchase } from '@family/dev';
 import { caller, gcash, member, person } from '../support/callers';
 import { atOnce, outcome, verdict } from '../support/outcomes';
 import {
@@ -36,12 +36,14 @@ export async function spendPayday(trial, family) {
 }
 
 /** The test's own connections are cut too, so it repeats the write, which is idempotent. */
-const recordAtPartner = ({ db }, record, event) =>
+const recordAtPartner = ({ db, signal }, record, event) =>
   db
     .transaction()
     .execute((tx) => record(tx, { event, changedAt: new Date(0) }))
     .catch((error) =>
-      /^(2|42)/.test(error.code) ? Promise.reject(error) : recordAtPartner({ db }, record, event),
+      /^(2|42)/.test(error.code)
+        ? Promise.reject(error)
+        : sleep(50, null, { signal }).then(() => recordAtPartner({ db, signal }, record, event)),
     );
 
 /** As a partner does: until it is acknowledged, and sometimes to both servers at once. */

@@ -1,5 +1,5 @@
-import assert from 'node:assert/strict';
 import { audit, reconcileNow } from '@family/server';
+import assert from 'node:assert/strict';
 import { requireNone } from '../support/long-runs';
 import { partnerFaults } from '../support/partner-faults';
 import { savedIn } from './model/accounts';
@@ -41,15 +41,32 @@ async function checkCash({ world, accounts }) {
 export async function checkSettled(run) {
   const { db } = run.world.services;
   requireNone([...(await audit(db)), ...(await partnerFaults(db))]);
+  agree(
+    'What the daily audits found',
+    await db.selectFrom('auditFaults').select('fault').execute(),
+    [],
+  );
+  agree(
+    'The sends that were paid without their code',
+    run.sends.filter((send) => send.wasPaidWithoutCode).length,
+    0,
+  );
   await checkBalances(run);
   await checkCash(run);
 
+  // Older events have been deleted.
+  const keptFrom = run.now() - 90 * 24 * 60 * 60 * 1_000;
   const events = await db
     .selectFrom('partnerEvents')
     .select(['id', 'attempts'])
     .where('id', 'like', 'payments:%')
+    .where('receivedAt', '>=', new Date(keptFrom))
     .execute();
-  agree('The number of events taken', events.length, run.arrived.size);
+  agree(
+    'The number of events taken',
+    events.length,
+    [...run.arrived.values()].filter((at) => at >= keptFrom).length,
+  );
   agree(
     'The events applied more than once',
     events.filter(({ attempts }) => attempts > 1),

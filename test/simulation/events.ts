@@ -1,5 +1,5 @@
-import assert from 'node:assert/strict';
 import { sign } from '@family/dev';
+import assert from 'node:assert/strict';
 import { hearOfDeposit } from './model/deposits';
 import { hearOfPurchase } from './model/purchases';
 import { hearOfPayout } from './model/sends';
@@ -72,6 +72,6 @@ export async function deliverOne(run) {
   else subject.newestArrived = place;
   if (run.arrived.has(id)) run.faults.count('event repeated');
   else run.record(subject.account, 'event', event.type);
-  run.arrived.add(id);
+  run.arrived.set(id, run.arrived.get(id) ?? now);
   return true;
 }

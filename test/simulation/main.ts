@@ -1,32 +1,43 @@
-import { randomInt } from 'node:crypto';
 import { longRun } from '@family/dev';
 import { Command } from 'commander';
-import { countingNumber } from '../support/long-runs';
+import { fork } from 'node:child_process';
+import { randomInt } from 'node:crypto';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { Readable } from 'node:stream';
+import { countingNumber, requireNone } from '../support/long-runs';
 import { simulate } from './simulate';
 
-const PROGRESS_STEPS = 2_500;
-
-const { seed, steps } = new Command('npm run simulate --')
+const { seed, seeds, steps, processes } = new Command('npm run simulate --')
   .option(
     '--seed <number>',
     'the same seed replays the same run',
     countingNumber,
     randomInt(1, 1e9),
   )
-  .option('--steps <count>', 'how many operations, at least', countingNumber, 10_000)
+  .option('--steps <count>', 'how many operations in each run, at least', countingNumber, 10_000)
+  .option(
+    '--seeds <count>',
+    'how many runs, with seeds counted up from the first',
+    countingNumber,
+    1,
+  )
+  .option('--processes <count>', 'how many runs at once', countingNumber, availableParallelism())
   .parse()
   .opts();
-const startedAt = performance.now();
-let shownAt = 0;
 
-function showProgress(run) {
-  const pace = Math.round((run.steps * 1_000) / (performance.now() - startedAt));
-  const day = new Date(run.now()).toISOString().slice(0, 10);
-  console.log(`Seed ${seed}: ${run.steps} operations, ${pace} a second, at ${day}`);
-  shownAt = run.steps;
-}
+const PROGRESS_STEPS = 2_500;
+const paceOf = (operations) => `${Math.round((operations * 1_000) / performance.now())} a second`;
 
-await longRun(async (interruption) => {
+async function runOne(interruption) {
+  let shownAt = 0;
+  function showProgress(run) {
+    console.log(
+      `Seed ${seed}: ${run.steps} operations, ${paceOf(run.steps)}, at ${new Date(run.now()).toISOString().slice(0, 10)}`,
+    );
+    shownAt = run.steps;
+  }
+
   console.log(`Seed ${seed}: starting`);
   const finished = await simulate({
     seed,
@@ -36,11 +47,33 @@ await longRun(async (interruption) => {
       if (run.steps >= shownAt + PROGRESS_STEPS) showProgress(run);
     },
   });
-
-  console.log(`\nOperations\n${finished.operations.table()}`);
-  console.log(`\nFaults and surprises\n${finished.faults.table()}\n`);
+  // One of many runs leaves out its tables.
+  if (!process.send)
+    console.log(
+      `\nOperations\n${finished.operations.table()}\n\nFaults and surprises\n${finished.faults.table()}\n`,
+    );
   showProgress(finished);
   console.log(
-    `No violation in ${finished.accounts.length} accounts, with ${finished.rewardsPaid} rewards paid. Trace ${finished.trace}`,
+    `Seed ${seed}: no violation in ${finished.accounts.length} accounts, with ${finished.rewardsPaid} rewards paid. Trace ${finished.trace}`,
   );
-});
+}
+
+/** Each run has a process and a database of its own. */
+async function runMany(interruption) {
+  async function fails(each) {
+    interruption.throwIfAborted();
+    const [code] = await once(
+      fork(new URL(import.meta.url), [`--seed=${each}`, `--steps=${steps}`]),
+      'exit',
+    );
+    return code !== 0;
+  }
+  const all = Array.from({ length: seeds }, (_, index) => seed + index);
+  const failed = await Readable.from(all)
+    .filter(fails, { concurrency: processes, highWaterMark: seeds })
+    .toArray();
+  requireNone(failed.map((each) => `Seed ${each} failed`));
+  console.log(`\nNo violation in ${seeds * steps} operations, ${paceOf(seeds * steps)}`);
+}
+
+await longRun(seeds > 1 ? runMany : runOne);

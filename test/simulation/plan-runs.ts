@@ -1,7 +1,7 @@
 import { advanceDuePlans } from '@family/server';
 import { agree } from './checks';
+import { feeOf } from './model/exchange';
 import { tryPlan } from './model/plans';
-import { FEE_CENTS } from './model/sends';
 import { trackSend } from './track-send';
 
 /** Runs the due plans as two servers would, and checks that exactly those that the model expects have gone. */
@@ -26,7 +26,11 @@ export async function runPlans(run) {
       Number(tried?.outcome === 'ok'),
     );
     for (const { id } of sent)
-      trackSend(run, account.plan.member, { id, cents: tried.cents, feeCents: FEE_CENTS });
+      trackSend(run, account.plan.member, {
+        id,
+        cents: tried.cents,
+        feeCents: feeOf(account.plan.member),
+      });
     if (tried) run.record(account, 'automatic run', tried.outcome);
   }
 }

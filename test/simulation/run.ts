@@ -31,7 +31,8 @@ export async function startRun(seed, databaseUrl) {
     unconverted: new Set(),
     checkedHolds: new Set(),
     inTransit: [],
-    arrived: new Set(),
+    /** When each event first reached the server. */
+    arrived: new Map(),
 
     steps: 0,
     rewardsPaid: 0,
@@ -52,10 +53,11 @@ export async function startRun(seed, databaseUrl) {
     // No real time limit may decide anything, however busy the machine.
     settings: { partnerTimeLimitMs: 60_000, authorizationDeadlineMs: 60_000 },
     ports: ({ payments }) => ({
-      mail: { send: async () => {} },
       payments: partnerCalls(run, payments),
     }),
   });
+  // Emails and pushes move no money, and would take a third of the time.
+  await run.world.stopJobs();
   // The run carries every event itself.
   await run.world.behave({ events: 'hold' });
   return run;

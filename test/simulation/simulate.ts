@@ -1,24 +1,33 @@
 import { normalBehaviour } from '@family/dev';
 import { throwawayDatabase } from '../support/test-world';
 import { debitBank, endDebitHold, spendThenReturnDebit } from './acts/bank-debits';
-import { freezeCard, replaceCard, unfreezeCard } from './acts/cards';
+import { freezeCard, orderPlastic, replaceCard, unfreezeCard } from './acts/cards';
 import { closeAccount, finishClosing } from './acts/closing';
 import { helpRelative } from './acts/deputies';
 import { disputePurchase, endDispute } from './acts/disputes';
-import { changeLimit, invite, lookAtAccount, openAccount, removeMember } from './acts/family';
+import {
+  changeLimit,
+  giveExtra,
+  invite,
+  lookAtAccount,
+  openAccount,
+  removeMember,
+} from './acts/family';
 import { moveSavings } from './acts/jars';
-import { authorizePlan, deletePlan } from './acts/plans';
+import { authorizePlan, deletePlan, sendPlanByHand } from './acts/plans';
 import { decideDeposit, receive, reverseDeposit } from './acts/receiving';
-import { cancelSend, returnSend, send, sendSavings } from './acts/sending';
+import { cancelSend, giveCode, returnSend, send, sendSavings } from './acts/sending';
 import {
   clearUnasked,
   drawCash,
   growHold,
   reopenPurchase,
   settleHold,
+  spendAllPesos,
   swipe,
   swipeTogether,
 } from './acts/spending';
+import { giveCredit } from './acts/support';
 import { checkSettled } from './checks';
 import { deliverOne } from './events';
 import { startRun } from './run';
@@ -47,6 +56,12 @@ const acts = [
   [8, authorizePlan],
   [80, send],
   [3, sendSavings],
+  [6, sendPlanByHand],
+  [40, giveCode],
+  [4, spendAllPesos],
+  [4, giveExtra],
+  [2, orderPlastic],
+  [3, giveCredit],
   [20, cancelSend],
   [5, returnSend],
   [60, lookAtAccount],

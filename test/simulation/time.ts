@@ -1,8 +1,9 @@
 import { advanceDuePlans, convertNewDeposits, releaseTransfer } from '@family/server';
 import { dueWork } from '../../server/src/all-features';
+import { advanceDueDeletions } from '../../server/src/features/leaving/advance-due-deletions';
 import { agree, checkBalances } from './checks';
 import { collectEvents } from './events';
-import { isEmpty } from './model/accounts';
+import { convertLimit, isEmpty } from './model/accounts';
 import { convert } from './model/deposits';
 import { releaseIfTooOld } from './model/purchases';
 import { earn } from './model/rewards';
@@ -10,20 +11,29 @@ import { giveUpIfTooOld } from './model/sends';
 import { runPlans } from './plan-runs';
 
 export const HOUR = 60 * 60;
+const hourOf = (ms) => Math.floor(ms / HOUR / 1_000);
 
 /** Jumps ahead, as if the server had been down meanwhile, and runs what has fallen due. `onArrival` updates the model first. */
 export async function passSeconds(run, seconds, onArrival = () => {}) {
   const from = run.now();
   await run.world.outside.clock.moveBy(seconds * 1_000);
   for (const account of run.accounts) run.rewardsPaid += earn(account, from, run.now());
+  for (const member of run.accounts.flatMap(({ members }) => members))
+    convertLimit(member, run.world.outside.behaviour.rates, run.now());
   onArrival();
   await followDelays(run);
 
+  // The daily tasks fall due on the hour, and each check of them costs a query.
+  const isNewHour = hourOf(run.now()) > hourOf(from);
   // Plans run last, once the model has heard of all that the other tasks did.
   const { services, runPartners } = run.world;
   await runPartners();
   for (const work of dueWork)
-    if (work.run !== advanceDuePlans) await work.run(services, new Date(run.now()));
+    if (
+      work.run !== advanceDuePlans &&
+      (isNewHour || !work.isBulk || work.run === advanceDueDeletions)
+    )
+      await work.run(services, new Date(run.now()));
   await runPartners();
   await releaseHeldSends(run);
   // A poll can find a deposit that needs converting, which the next run would do.

@@ -34,6 +34,7 @@ const notices = {
   plan_balance_low: ['security', '/plans/:id'],
   plan_delayed: ['security', '/plans/:id'],
   plan_too_costly: ['security', '/plans/:id'],
+  plan_may_have_gone: ['security', '/plans/:id'],
   plan_needs_tap: ['security', '/plans/:id'],
   plan_authorization_ended: ['security', '/plans/:id'],
   // Deleting the alert is how to switch this off.

@@ -1,41 +1,45 @@
 import { DAILY_CAP_CENTS, DAILY_CAP_HOURS } from '@family/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/database';
+import { scopeSince, type AuditScope } from './audit-scope';
 
 const capWindow = sql`make_interval(hours => ${DAILY_CAP_HOURS})`;
 
 /** The ledger's invariants. Each key names a violation, and its query lists the bad rows. */
-const faults: Record<string, RawBuilder<unknown>> = {
+const faultsIn = (scope: AuditScope): Record<string, RawBuilder<unknown>> => ({
   'A posting does not sum to zero': sql`
-    select posting_id as id from entries group by 1 having sum(amount_cents) <> 0`,
+    select posting_id as id from ${scope.entries} as entry group by 1 having sum(amount_cents) <> 0`,
 
   'A balance differs from its entries': sql`
     select account_id as id from (
-      select account_id, ledger_account, jar_id, -amount_cents as cents from entries where account_id is not null
-      union all select id, 'spendable', null, balance_cents from accounts
-      union all select account_id, ledger_account, jar_id, cents from balances
+      select account_id, ledger_account, jar_id, -amount_cents as cents from ${scope.entries} as entry
+      where account_id is not null
+      union all select account_id, ledger_account, jar_id, cents - opening_cents from ${scope.balances} as balance
     ) as both_sides
     group by account_id, ledger_account, jar_id having sum(cents) <> 0`,
 
   'An entry records the wrong balance': sql`
-    select account_id as id from (
-      select account_id, balance_cents,
-        sum(amount_cents) over (partition by account_id, ledger_account, jar_id order by posted_at, seq)
-      from entries where account_id is not null
-    ) as running
-    where balance_cents <> sum`,
+    select account_id as id from ${scope.runningBalances} as entry where balance_cents <> running_cents`,
 
   'A balance differs from its transactions': sql`
-    select accounts.id from accounts
-    left join transactions on account_id = accounts.id and posting_id is not null
-    group by 1 having accounts.balance_cents <> coalesce(sum(amount_cents), 0)`,
+    select id from ${scope.accounts} as account
+    where balance_cents <> coalesce((
+      select balance_cents from entries
+      where account_id = account.id and ledger_account = 'spendable' and posted_at < month_start
+      order by posted_at desc, seq desc limit 1
+    ), 0) + (
+      select coalesce(sum(amount_cents), 0) from transactions
+      where account_id = account.id and occurred_at >= month_start and posting_id is not null
+    )`,
 
   "A month's transactions differ from its entries": sql`
     with zones as materialized (select name from pg_timezone_names), unmatched as (
       select account_id, at, sum(cents) as cents from (
-        select account_id, posted_at as at, amount_cents as cents from entries where ledger_account = 'spendable'
+        select account_id, posted_at as at, amount_cents as cents
+        from ${scope.accounts} as account join entries on account_id = account.id and posted_at >= month_start
+        where ledger_account = 'spendable'
         union all
-        select account_id, occurred_at, -amount_cents from transactions where posting_id is not null
+        select account_id, occurred_at, -amount_cents from ${scope.monthsRows} as recent where posting_id is not null
       ) as both_sides group by 1, 2 having sum(cents) <> 0
     )
     select account_id as id from unmatched join accounts on accounts.id = account_id
@@ -44,30 +48,28 @@ const faults: Record<string, RawBuilder<unknown>> = {
     having sum(cents) <> 0`,
 
   'Something we approved overdrew its account': sql`
-    select key as id from postings join (
-      select posting_id, sum(amount_cents) over (partition by account_id order by posting_id) as left_cents
-      from entries where ledger_account = 'spendable'
-    ) as running on posting_id = postings.id
-    where kind in ('send', 'hold') and left_cents < 0`,
+    select key as id from ${scope.runningBalances} as entry join postings on postings.id = posting_id
+    where kind in ('send', 'hold') and ledger_account = 'spendable' and running_cents < 0`,
 
   'A jar holds less than nothing': sql`
-    select jar_id as id from entries where ledger_account = 'jar' and balance_cents < 0`,
+    select jar_id as id from ${scope.entries} as entry where ledger_account = 'jar' and balance_cents < 0`,
 
   'A jar was filled with money that the balance lacked': sql`
-    select key as id from postings join entries on posting_id = postings.id
+    select key as id from postings join ${scope.entries} as entry on posting_id = postings.id
     where kind = 'jar' and ledger_account = 'spendable' and amount_cents < 0 and balance_cents < 0`,
 
   'Something we approved passed a monthly limit': sql`
     select key as id from (
       select key, limit_cents, sum(spent_cents) over (partition by membership_id, month order by id) as spent
-      from postings where membership_id is not null
+      from ${scope.spending} as posting
     ) as running
     where spent > limit_cents`,
 
   "A member's month differs from its postings": sql`
-    select membership_id as id from member_months full join (
+    select membership_id as id from (select * from member_months where month >= ${scope.firstMonth}) as recorded
+    full join (
       select membership_id, month, sum(spent_cents) as posted
-      from postings where membership_id is not null group by 1, 2
+      from ${scope.spending} as posting group by 1, 2
     ) as sums using (membership_id, month)
     where coalesce(spent_cents, 0) <> coalesce(posted, 0)`,
 
@@ -78,7 +80,8 @@ const faults: Record<string, RawBuilder<unknown>> = {
       from transfers join quotes on quotes.id = quote_id
       join postings as debit on debit.key = 'send:' || transfers.id
       left join postings as refund on refund.key = 'reversal:' || transfers.id
-      where not closing
+      where not closing and created_at >= ${scope.from} - ${capWindow}
+        and transfers.user_id in (select user_id from transfers where ${scope.hasChanged('id')})
     ), suspect as (
       -- A cheap first pass. It ignores refunds, and looks a day each way in case clocks disagreed.
       select * from (
@@ -99,17 +102,20 @@ const faults: Record<string, RawBuilder<unknown>> = {
     select plan_occurrences.id from plan_occurrences
     left join transfers on occurrence_id = plan_occurrences.id left join quotes on quotes.id = quote_id
     where max_cents is not null
+      and ${scope.since ? sql`occurrence_id in (select occurrence_id from transfers where ${scope.hasChanged('id')})` : sql`true`}
     group by 1 having saved_cents + coalesce(sum(source_cents + fee_cents), 0) > max_cents`,
 
   'A transfer was not debited exactly once': sql`
     select transfers.id from transfers join quotes on quotes.id = quote_id
     left join transactions on ref_id = transfers.id and type in ('send', 'fee')
+    where ${scope.hasChanged('transfers.id')}
     group by transfers.id, quotes.id
     having coalesce(sum(amount_cents), 0) <> -(source_cents + fee_cents)`,
 
   'A transfer was not refunded as its state says': sql`
     select transfers.id from transfers join quotes on quotes.id = quote_id
     left join transactions on ref_id = transfers.id and type = 'reversal' and transactions.rail <> 'correction'
+    where ${scope.hasChanged('transfers.id')}
     group by transfers.id, quotes.id
     having array_remove(array_agg(amount_cents), null) <> case
       when transfers.state in ('cancelled', 'failed', 'returned') then array[source_cents + fee_cents]
@@ -118,6 +124,7 @@ const faults: Record<string, RawBuilder<unknown>> = {
   'A deposit was not credited as its state says': sql`
     select deposits.id from deposits
     left join transactions on ref_id = deposits.id and posting_id is not null
+    where ${scope.hasChanged('deposits.id')}
     group by 1
     having coalesce(sum(amount_cents), 0)
       is distinct from case deposits.state when 'completed' then credited_cents else 0 end`,
@@ -125,37 +132,38 @@ const faults: Record<string, RawBuilder<unknown>> = {
   'A purchase was not charged what it amounts to': sql`
     select purchases.id from purchases
     left join transactions on ref_id = purchases.id and posting_id is not null
+    where ${scope.hasChanged('purchases.id')}
     group by partner_purchase_id
     having coalesce(sum(amount_cents), 0) <> refunded_cents - held_cents - cleared_cents`,
 
   'Rewards paid differ from those accrued': sql`
-    select account_id as id from (
-      select account_id, sum(cents) as cents from (
-        select account_id, div(sum(accrued_micros), 10000) as cents from reward_accruals
-        where paid group by account_id, date_trunc('month', date)
-      ) as months group by 1
-    ) as accrued full join (
-      select account_id, sum(amount_cents) as cents from transactions where type = 'reward' group by 1
-    ) as paid using (account_id)
-    -- Rewards that are paid early, when an account closes, are rounded separately.
-    left join (
-      select split_part(key, ':', 2)::uuid as account_id, count(*) from postings
-      where key like 'reward:%:closing:%' group by 1
-    ) as early using (account_id)
-    where abs(coalesce(accrued.cents, 0) - coalesce(paid.cents, 0)) > coalesce(early.count, 0)`,
+    select id from ${scope.accounts} as account
+    where ${scope.since ? sql`id in (select account_id from ${scope.entries} as entry where earns_from is not null)` : sql`true`}
+      and (
+        -- Rewards that are paid early, when an account closes, are rounded separately.
+        select abs(coalesce(sum(amount_cents), 0) - (
+          select coalesce(sum(cents), 0) from (
+            select div(sum(accrued_micros), 10000) as cents from reward_accruals
+            where account_id = account.id and paid group by date_trunc('month', date)
+          ) as months
+        )) > count(*) filter (where key like 'reward:%:closing:%')
+        from transactions join postings on postings.id = posting_id
+        where account_id = account.id and user_id = owner_id and type = 'reward'
+      )`,
 
   "A cash account differs from its partner's balance by more than the unmatched movements": sql`
     select id from (
-      select coalesce(account_id::text, case ledger_account when 'platform_cash' then 'platform' else 'issuer' end) as id,
-        amount_cents as cents
-      from entries where ledger_account in ('family_cash', 'platform_cash', 'issuer_cash', 'owed_to_issuer')
+      select case ledger_account when 'platform_cash' then 'platform' else 'issuer' end as id, cents
+      from ${scope.totalsAndEntries} as entry where ledger_account in ('platform_cash', 'issuer_cash', 'owed_to_issuer')
+      union all select account_id::text, cents from balances where ledger_account = 'family_cash'
       union all select cash_account, closing_cents from cash_statements
       union all select cash_account, ours_cents - theirs_cents from unmatched_cash
-    ) as both_sides group by 1 having sum(cents) <> 0`,
+    ) as both_sides
+    group by 1 having sum(cents) <> 0`,
 
   'The latest daily total differs from its entries': sql`
     select ledger_account as id from (
-      select ledger_account, amount_cents as cents from entries
+      select ledger_account, cents from ${scope.totalsAndEntries} as entry
       where posted_at < (select max(before) from ledger_totals)
       union all
       select ledger_account, debit_cents - credit_cents from ledger_totals
@@ -164,25 +172,28 @@ const faults: Record<string, RawBuilder<unknown>> = {
 
   'Card holds differ from the open purchases': sql`
     select 'card_holds' as id
-    where (select coalesce(sum(amount_cents), 0) from entries where ledger_account = 'card_holds')
-      <> (select coalesce(sum(held_cents), 0) from purchases)`,
+    where (select coalesce(sum(cents), 0) from ${scope.totalsAndEntries} as entry where ledger_account = 'card_holds')
+      <> (select coalesce(sum(held_cents), 0) from purchases where held_cents > 0)`,
 
   'Payouts in flight differ from the open transfers': sql`
     select 'payouts_in_flight' as id
-    where (select coalesce(sum(amount_cents), 0) from entries where ledger_account = 'payouts_in_flight') <> (
+    where (select coalesce(sum(cents), 0) from ${scope.totalsAndEntries} as entry where ledger_account = 'payouts_in_flight') <> (
       select coalesce(sum(source_cents), 0) from transfers join quotes on quotes.id = quote_id
-      where state in ('pending', 'processing')
+      where due_at is not null
     )`,
-};
+});
 
-/** Returns a line for each ledger violation. It reads one snapshot, so it is safe to run live. */
-export function audit(db: Database): Promise<string[]> {
+/**
+ * Returns a line for each ledger violation, in all history or in what has changed `since` a moment. It reads one
+ * snapshot, so it is safe to run live.
+ */
+export function audit(db: Database, since?: Date): Promise<string[]> {
   return db
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (tx) => {
       const found = [];
-      for (const [fault, query] of Object.entries(faults)) {
+      for (const [fault, query] of Object.entries(faultsIn(await scopeSince(tx, since)))) {
         const { rows } = await sql<{
           id: string;
         }>`select distinct id::text from (${query}) as found`.execute(tx);

@@ -10,7 +10,10 @@ type DailyTask =
   | 'issuer_reconciliation'
   | 'agreements'
   | 'statements'
-  | 'card_renewals';
+  | 'card_renewals'
+  | 'audit'
+  | 'old_notifications'
+  | 'old_partner_events';
 type Work = (period: { since: Date; now: Date }) => Promise<unknown>;
 
 const RUNS_AT_UTC_HOUR = 1;

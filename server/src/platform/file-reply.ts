@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import PQueue from 'p-queue';
 
 interface Download {
@@ -9,11 +8,13 @@ interface Download {
 }
 
 const FILES_AT_ONCE_PER_USER = 2;
-/** After this long a file stops counting, so that a stalled download does not hold up the next. */
-const TURN_MS = 60_000;
+/** The pause after each part, in which a card decision can run from start to end. */
+const REST_MS = 5;
 
+// A turn ends by itself after its `timeout`, so that a stalled download or query does not hold up the next.
+const newFileQueue = () => new PQueue({ concurrency: FILES_AT_ONCE_PER_USER, timeout: 60_000 });
+const parts = new PQueue({ concurrency: 1, timeout: 500 });
 const filesByUser = new Map<string, PQueue>();
-const parts = new PQueue({ concurrency: 2 });
 
 /** The reply of a route that returns a file. It is streamed, so it uses little memory. */
 export const fileReply = ({ userId }: { userId: string }, { name, type, content }: Download) => ({
@@ -26,26 +27,25 @@ export const fileReply = ({ userId }: { userId: string }, { name, type, content 
  * wait for their earlier ones.
  */
 async function* inTurn(userId: string, content: Download['content']) {
-  const endTurn = await turnOf(userId);
-  const file = content[Symbol.asyncIterator]();
-  const nextPart = () => parts.add(() => nextTurn().then(() => file.next()));
+  const files =
+    filesByUser.get(userId) ?? newFileQueue().on('idle', () => filesByUser.delete(userId));
+  filesByUser.set(userId, files);
+  const endFile = await turnIn(files);
+  let endPart = await turnIn(parts);
   try {
-    for (let part = await nextPart(); !part.done; part = await nextPart()) yield part.value;
+    for await (const part of content) {
+      setTimeout(endPart, REST_MS);
+      yield part;
+      endPart = await turnIn(parts);
+    }
   } finally {
-    endTurn();
-    await file.return?.();
+    endPart();
+    endFile();
   }
 }
 
-/** Resolves, once the person may have another file written, to the function that ends that turn. */
-function turnOf(userId: string) {
-  const files =
-    filesByUser.get(userId) ??
-    new PQueue({ concurrency: FILES_AT_ONCE_PER_USER }).on('idle', () =>
-      filesByUser.delete(userId),
-    );
-  filesByUser.set(userId, files);
-  return new Promise<() => void>((begin) => {
-    files.add(() => new Promise<void>(begin), { timeout: TURN_MS }).catch(() => {});
+/** Waits for a turn, and resolves to the function that ends it. */
+const turnIn = (queue: PQueue) =>
+  new Promise<() => void>((begin) => {
+    queue.add(() => new Promise<void>(begin)).catch(() => {});
   });
-}

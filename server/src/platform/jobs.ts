@@ -10,8 +10,8 @@ import {
 import { sql } from 'kysely';
 import { EventEmitter } from 'node:events';
 import type { Pool } from 'pg';
-import { openPool, statementsLimitedTo, type Tx } from './database';
-import { createScheduler } from './scheduler';
+import { openPool, statementsLimitedTo, type Database, type Tx } from './database';
+import { createScheduler, TICK_MS } from './scheduler';
 
 // The job queue is for background work such as email. It uses the database's clock, and a job can run
 // twice if its server dies, so money movements never depend on it.
@@ -62,7 +62,8 @@ export async function startJobs(url: string, tasks: TaskList, options: JobOption
     events.on('job:complete', ({ job }) => startedAt.delete(job));
     const started = await startRunner(pool, tasks, { log, events });
     runner = started;
-    events.on('worker:getJob:error', () => retire(started));
+    // Not at once, since the library prints a trace for each worker that is stopped in the middle of a failure.
+    events.on('worker:getJob:error', () => setTimeout(retire, TICK_MS, started).unref());
     // A runner shuts itself down if it cannot record a job's outcome.
     void started.promise.catch(report).finally(() => retire(started));
   }
@@ -153,4 +154,16 @@ function startRunner(
     // would crash the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+}
+
+/** Deletes the queued jobs of some tasks, and returns how many. No server may be running. */
+export async function dropJobs(db: Database, tasks: string[]): Promise<number> {
+  await sql`select graphile_worker.force_unlock_workers(array(select locked_by from graphile_worker.jobs))`.execute(
+    db,
+  );
+  const { rows } = await sql`
+    select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where task_identifier = any(${tasks})))`.execute(
+    db,
+  );
+  return rows.length;
 }

@@ -1,8 +1,9 @@
 import { cleanText } from '@family/core';
+import { auditEverything } from '../features/books/audits';
 import { withOperatorLog, type Operator } from '../features/operators/operator-log';
 import { reconcileNow } from '../features/reconciliation/reconcile';
 import { settle } from '../features/settlement/settle';
-import { audit } from '../ledger/audit';
+import { catchUpAfterRestore } from './after-restore';
 import { countArgument, idArgument } from './operator-arguments';
 import { fail, type CommandParts } from './operator-terminal';
 
@@ -10,9 +11,9 @@ export function addCheckCommands({ program, connect, print, show, act }: Command
   program.commandsGroup('Checks:');
   program
     .command('audit')
-    .description('Check the books')
+    .description("Check the books' whole history")
     .action(async () => {
-      const faults = await audit(connect().db);
+      const faults = await auditEverything(connect());
       print(faults.join('\n') || 'The books are clean.');
       if (faults.length > 0) fail();
     });
@@ -25,6 +26,21 @@ export function addCheckCommands({ program, connect, print, show, act }: Command
     show(found);
     if (found.length > 0) fail();
   });
+  act(
+    'restored',
+    'Make a restored backup safe to start. Run it while the servers are stopped.',
+  ).action(async (operator: Operator) => {
+    await withOperatorLog(connect(), operator, { act: 'restored', subject: '' });
+    const { droppedJobs, refundedTransfers, skippedPlans, lost } =
+      await catchUpAfterRestore(connect());
+    print(
+      `Messages dropped: ${droppedJobs}\nUnsent transfers refunded: ${refundedTransfers}\nPlans skipped: ${skippedPlans}`,
+    );
+    print('Differences from the partners:');
+    show(lost);
+    if (lost.length > 0) fail();
+  });
+
   act('settle', "Settle a family's cash with the platform's now")
     .argument('<account>', 'its id', idArgument)
     .action(async (accountId: string, operator: Operator) => {

@@ -27,6 +27,7 @@ export function addQueueCommands({ program, connect, print, show, act, onId }: C
     ['stuck_customer_updates', 'People whose changed details a partner has not taken'],
     ['stuck_cards', 'Cards that the issuer has not made or changed after an hour'],
     ['differences', 'What reconciliation found and could not repair'],
+    ['audit_faults', 'What the daily audit has found'],
     ['proposed_adjustments', 'Large adjustments that wait for a second operator'],
     ['money_owed', 'Money of people who have left'],
   ] as const;

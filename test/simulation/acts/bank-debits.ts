@@ -3,7 +3,7 @@ import { ownBank } from '../../support/banks';
 import { chanceFrom } from '../../support/chance';
 import { agree, outcomeOf } from '../checks';
 import { outcomeOfDebit } from '../model/deposits';
-import { FEE_CENTS } from '../model/sends';
+import { feeOf } from '../model/exchange';
 import { apiOf, confirmation } from './people';
 import { report } from './receiving';
 import { quoteAndConfirm } from './sending';
@@ -70,7 +70,7 @@ export async function spendThenReturnDebit(run) {
   if (!debit) return;
 
   const { account } = debit;
-  const cents = Math.min(account.balanceCents - FEE_CENTS, 5_000_00);
+  const cents = Math.min(account.balanceCents - feeOf(account.members[0]), 5_000_00);
   if (cents >= 1_00)
     run.record(account, 'send', await quoteAndConfirm(run, account.members[0], cents));
   if (account.balanceCents < debit.said.originalMinor)

@@ -1,3 +1,6 @@
+import { sampleIdentity } from '@family/dev';
+import { agree, outcomeOf } from '../checks';
+import { countAgainst, monthOf, roomIn } from '../model/accounts';
 import { passSeconds } from '../time';
 import { anyMember, apiOf, confirmation } from './people';
 
@@ -25,4 +28,33 @@ export async function replaceCard(run) {
   member.card = { id };
   await passSeconds(run, 0);
   run.record(member.account, 'replace a card');
+}
+
+const PLASTIC_CENTS = 5_00;
+
+export async function orderPlastic(run) {
+  const member = anyMember(run);
+  const { account } = member;
+  const month = monthOf(member, run.now());
+  const { cards } = await apiOf(run, member);
+  const ordering = cards.orderPlastic({
+    accountId: account.id,
+    country: 'US',
+    address: sampleIdentity.address,
+    confirmation,
+  });
+  const outcome = await outcomeOf(ordering);
+  const withinLimit = PLASTIC_CENTS > account.balanceCents ? 'insufficient_balance' : 'ok';
+  agree(
+    'An order for a plastic card',
+    outcome,
+    PLASTIC_CENTS > roomIn(member, month) ? 'monthly_limit' : withinLimit,
+  );
+  if (outcome === 'ok') {
+    account.balanceCents -= PLASTIC_CENTS;
+    countAgainst(member, month, PLASTIC_CENTS);
+    await passSeconds(run, 0);
+    await cards.reportLost({ id: (await ordering).id });
+  }
+  run.record(account, 'order a plastic card', outcome);
 }

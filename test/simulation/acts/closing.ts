@@ -1,3 +1,4 @@
+import { bdo } from '../../support/recipients';
 import { agree, outcomeOf } from '../checks';
 import { moveToJar, savedIn } from '../model/accounts';
 import { exchange } from '../model/exchange';
@@ -27,12 +28,14 @@ async function withdrawAll(run, account, operation) {
   const market = run.world.outside.behaviour.rates;
   if (market === 'fail') return;
   const [owner] = account.members;
-  const { leaving, accounts } = await apiOf(run, owner);
+  const { leaving, accounts, recipients } = await apiOf(run, owner);
   agree('Whether deletion is requested', (await leaving.status()).state !== null, account.closing);
   const cents = account.balanceCents + savedIn(account) + unpaidCents(account);
-  const paysOut = cents > 0 && exchange(market, owner.recipient.currency).isPayable(cents);
-
-  const quote = paysOut && (await leaving.quote({ recipientId: owner.recipient.id }));
+  // To a bank in the Philippines, which takes any amount.
+  const pesos = exchange(market, 'PHP');
+  const paysOut = cents > 0 && pesos.minorFor(cents) >= pesos.leastMinor;
+  owner.ownBank ??= await recipients.create({ ...bdo, accountNumber: '0000552087' });
+  const quote = paysOut && (await leaving.quote({ recipientId: owner.ownBank.id }));
   const how = quote ? { quoteId: quote.id } : { leaveRemainder: true };
   const outcome = await outcomeOf(leaving.request({ ...how, confirmation }));
   if (quote) agree('A closing payout', [quote.sourceCents, outcome], [cents, 'ok']);

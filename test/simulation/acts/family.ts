@@ -1,25 +1,41 @@
 import { customerIdOf } from '@family/dev';
 import { agree, outcomeOf } from '../checks';
 import { monthOf, newAccount, newMember, savedIn, spentIn } from '../model/accounts';
+import { exchange } from '../model/exchange';
 import { endMembership } from '../model/leaving';
 import { anyMember, apiOf, confirmation, newPerson, settleIn, verify } from './people';
 
-const anyTerms = ({ chance }) => ({
-  limitCents: chance.percent(25) ? null : chance.between(0, 6_000_00),
-  canSend: chance.percent(85),
-});
+/** A member's limit is sometimes in pesos. Then `limitCents` is what it converts to today. */
+function anyTerms({ chance, world }, { isOwner = false } = {}) {
+  const limitCents = chance.percent(25) ? null : chance.between(0, 6_000_00);
+  const pesos =
+    limitCents && !isOwner && chance.percent(40) && exchange(world.outside.behaviour.rates, 'PHP');
+  const limitPesos = pesos ? chance.between(100_00, 200_000_00) : null;
+  return {
+    limitCents: pesos ? pesos.centsFor(limitPesos) : limitCents,
+    limitPesos,
+    canSend: chance.percent(85),
+  };
+}
 
-export const stated = ({ limitCents, canSend }) => ({
-  monthlyLimit: limitCents === null ? null : { minor: limitCents, currency: 'USD' },
+export const stated = ({ limitCents, limitPesos, canSend }) => ({
+  monthlyLimit:
+    limitCents === null
+      ? null
+      : { minor: limitPesos ?? limitCents, currency: limitPesos ? 'PHP' : 'USD' },
   canSend,
   visibility: 'balance',
   confirmation,
 });
 
 export async function openAccount(run) {
-  const person = newPerson(run);
+  const person = { ...newPerson(run), isInEu: run.accounts.length % 4 === 1 };
   const { accounts } = await verify(run, person);
-  const account = { ...newAccount(accounts[0].id), customerId: customerIdOf(person.userId) };
+  const account = {
+    ...newAccount(accounts[0].id),
+    customerId: customerIdOf(person.userId),
+    isInEu: person.isInEu,
+  };
   run.accounts.push(account);
   run.open.push(account);
   const { items } = await person.api.family.list({ accountId: account.id });
@@ -44,7 +60,8 @@ export async function invite(run) {
     const { id } = await inviting;
     await (await apiOf(run, person)).family.accept({ id, timeZone: person.timeZone });
     await verify(run, person);
-    await settleIn(run, { ...person, ...newMember(account, person), id });
+    const member = { ...person, ...newMember(account, person), id };
+    await settleIn(run, { ...member, convertedIn: monthOf(member, run.now()) });
   }
   run.record(account, 'invite', outcome);
 }
@@ -70,11 +87,12 @@ export async function removeMember(run) {
 export async function changeLimit(run) {
   const member = anyMember(run);
   const [owner] = member.account.members;
-  const terms = anyTerms(run);
+  const terms = anyTerms(run, { isOwner: member === owner });
   await (await apiOf(run, owner)).family.setTerms({ id: member.id, ...stated(terms) });
-  if ((terms.limitCents ?? Infinity) < (member.limitCents ?? Infinity))
-    member.extraByMonth[monthOf(member, run.now())] = 0;
-  Object.assign(member, terms, member === owner && { canSend: true });
+  const unit = terms.limitPesos && member.limitPesos ? 'limitPesos' : 'limitCents';
+  const month = monthOf(member, run.now());
+  if ((terms[unit] ?? Infinity) < (member[unit] ?? Infinity)) member.extraByMonth[month] = 0;
+  Object.assign(member, terms, { convertedIn: month }, member === owner && { canSend: true });
   run.record(member.account, 'change a limit');
 }
 
@@ -91,4 +109,20 @@ export async function lookAtAccount(run) {
   );
   agree("The month's spending", spending.spentCents, spentIn(member, monthOf(member, run.now())));
   run.record(account, 'look at the account');
+}
+
+export async function giveExtra(run) {
+  const member = anyMember(run);
+  if (member.limitCents === null) return;
+  const [cents, month] = [run.chance.between(1, 200_00), monthOf(member, run.now())];
+  const { limitRequests } = await apiOf(run, member.account.members[0]);
+  await limitRequests.giveExtra({
+    id: member.id,
+    extraId: run.chance.uuid(),
+    minor: cents,
+    currency: 'USD',
+    confirmation,
+  });
+  member.extraByMonth[month] = (member.extraByMonth[month] ?? 0) + cents;
+  run.record(member.account, 'give extra');
 }

@@ -7,8 +7,7 @@ import {
   waiveContactChecks,
 } from '@family/dev';
 import { startSession } from '@family/server';
-import { gcash } from '../../support/callers';
-import { bbva, bdo, spanishBank } from '../../support/recipients';
+import { everyMethod } from '../../support/recipients';
 import { monthOf, roomIn } from '../model/accounts';
 import { passSeconds } from '../time';
 
@@ -16,6 +15,16 @@ export const confirmation = { pin: SAMPLE_PIN };
 
 const SESSION_MS = 29 * 24 * 60 * 60 * 1_000;
 const timeZones = ['America/Los_Angeles', 'Asia/Manila', 'Europe/Madrid', 'Pacific/Kiritimati'];
+
+const inSpain = {
+  country: 'ES',
+  address: { line1: '3 Calle Muestra', city: 'Madrid', postalCode: '28013' },
+  phone: '+34612345678',
+};
+/** UPI is left out, since its ceiling is below our own. */
+const recipients = everyMethod
+  .filter(({ method }) => method !== 'INR wallet')
+  .map(({ recipient }) => recipient);
 
 /** The API as this person sees it. They sign in again before their session can expire. */
 export async function apiOf({ world, now }, person) {
@@ -35,10 +44,11 @@ export async function verify(run, person) {
   const { outside, postWebhook } = run.world;
   const api = await apiOf(run, person);
   const customerId = customerIdOf(person.userId);
-  await waiveContactChecks(outside, customerId, [person.email, sampleIdentity.phone]);
+  const identity = { ...sampleIdentity, ...(person.isInEu && inSpain) };
+  await waiveContactChecks(outside, customerId, [person.email, identity.phone]);
   await api.agreements.accept(await api.agreements.list());
   const me = await api.identity.submit({
-    ...sampleIdentity,
+    ...identity,
     timeZone: person.timeZone,
     confirmation,
   });
@@ -50,7 +60,7 @@ export async function verify(run, person) {
 /** Gives a new member a card, and someone to send to. */
 export async function settleIn(run, member) {
   const { api, account } = member;
-  member.recipient = await api.recipients.create(run.chance.oneOf([gcash, bdo, bbva, spanishBank]));
+  member.recipient = await api.recipients.create(run.chance.oneOf(recipients));
   member.card = { id: (await api.cards.order({ accountId: account.id, confirmation })).id };
   account.members.push(member);
   await passSeconds(run, 0);

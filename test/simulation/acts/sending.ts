@@ -1,8 +1,8 @@
 import { returnPayout } from '@family/dev';
 import { agree, outcomeOf } from '../checks';
 import { collectEvents } from '../events';
-import { exchange } from '../model/exchange';
-import { cancel, FEE_CENTS, outcomeOfSend } from '../model/sends';
+import { exchange, feeOf } from '../model/exchange';
+import { cancel, outcomeOfSend } from '../model/sends';
 import { passSeconds } from '../time';
 import { trackSend } from '../track-send';
 import { amountFor, anyMember, apiOf, confirmation } from './people';
@@ -10,7 +10,7 @@ import { amountFor, anyMember, apiOf, confirmation } from './people';
 export async function send(run) {
   const member = anyMember(run);
   const usualCents = run.chance.percent(80) ? 400_00 : run.chance.oneOf([3_00, 6_000_00]);
-  const cents = amountFor(run, member, { usualCents, feeCents: FEE_CENTS });
+  const cents = amountFor(run, member, { usualCents, feeCents: feeOf(member) });
   run.record(member.account, 'send', await quoteAndConfirm(run, member, cents));
 }
 
@@ -25,36 +25,39 @@ export async function sendSavings(run) {
 export async function quoteAndConfirm(run, member, wantedCents) {
   const { chance, world } = run;
   const { transfers } = await apiOf(run, member);
-  const market = world.outside.behaviour.rates;
+  const market = exchange(world.outside.behaviour.rates, member.recipient.currency);
   const ask = (typed) =>
     transfers.quote({ accountId: member.account.id, recipientId: member.recipient.id, ...typed });
 
-  if (!member.canSend || market === 'fail') {
+  if (!member.canSend || !market) {
     const outcome = await outcomeOf(ask({ sourceCents: 50_00 }));
     agree('A quote', outcome, member.canSend ? 'rates_unavailable' : 'not_allowed');
     return outcome;
   }
 
-  const { minorFor, centsFor } = exchange(market, member.recipient.currency);
+  const { minorFor, centsFor } = market;
   const inDollars = chance.percent(60);
-  const targetMinor = minorFor(wantedCents) + (inDollars ? 0 : chance.between(0, 20));
+  const isOdd = !inDollars && member.recipient.currency !== 'USDC';
+  const targetMinor = minorFor(wantedCents) + (isOdd ? chance.between(0, 20) : 0);
   const sourceCents = inDollars ? wantedCents : centsFor(targetMinor);
   const quote = await ask(inDollars ? { sourceCents } : { targetMinor });
   agree('A quote', [quote.sourceCents, quote.targetMinor], [sourceCents, targetMinor]);
   return confirm(run, member, quote);
 }
 
-async function confirm(run, member, { id: quoteId, sourceCents: cents }) {
+async function confirm(run, member, { id: quoteId, sourceCents: cents, targetMinor }) {
   const { chance } = run;
   const [id, dawdles, tapsTwice] = [chance.uuid(), chance.percent(2), chance.percent(5)];
   if (dawdles) await passSeconds(run, 31);
   if (tapsTwice) run.faults.count('send confirmed twice at once');
 
-  const expected = dawdles ? 'quote_expired' : outcomeOfSend(member, cents, run.now());
+  const expected = dawdles
+    ? 'quote_expired'
+    : outcomeOfSend(member, { cents, targetMinor }, run.now());
   const tap = () => outcomeOf(member.api.transfers.create({ id, quoteId, confirmation }));
   for (const outcome of await Promise.all(tapsTwice ? [tap(), tap()] : [tap()]))
     agree(`A send of ${cents} cents`, outcome, expected);
-  if (expected === 'ok') trackSend(run, member, { id, cents, feeCents: FEE_CENTS });
+  if (expected === 'ok') trackSend(run, member, { id, cents, feeCents: feeOf(member) });
   return expected;
 }
 
@@ -81,5 +84,36 @@ export async function returnSend(run) {
   const paid = run.chance.oneOf(run.sends.slice(-200).filter(({ state }) => state === 'completed'));
   if (!paid) return;
   await returnPayout(run.world.outside, paid.id);
+  await collectEvents(run);
+}
+
+/** An owner in the EU gives the code that the partner texted about a send. Some mistype it, and some are too late. */
+export async function giveCode(run) {
+  const { chance, world } = run;
+  const waiting = run.sends
+    .slice(-50)
+    .filter(
+      ({ isChallenged, isCodeGiven, state }) => isChallenged && !isCodeGiven && state === 'pending',
+    );
+  const chosen = chance.oneOf(waiting);
+  if (!chosen) return;
+  const { id, account } = chosen;
+  const texted = await world.outside.store
+    .selectFrom('outside.codes')
+    .innerJoin('outside.payouts', 'transferId', 'purpose')
+    .select(['code', 'state'])
+    .where('purpose', '=', id)
+    .executeTakeFirstOrThrow();
+  const code = chance.percent(85)
+    ? texted.code
+    : texted.code.replace(/^./, (digit) => (Number(digit) + 1) % 10);
+
+  const outcome = await outcomeOf(
+    (await apiOf(run, account.members[0])).challenges.answer({ id, code }),
+  );
+  const atThePartner = code === texted.code && texted.state === 'challenged' ? 'ok' : 'code_wrong';
+  agree("A send's code", outcome, chosen.unwanted ? 'not_found' : atThePartner);
+  chosen.isCodeGiven = outcome === 'ok';
+  run.record(account, 'give a code', outcome);
   await collectEvents(run);
 }

@@ -1,8 +1,10 @@
 import { partnerCardIdOf, recordPurchase, sign } from '@family/dev';
 import { agree } from '../checks';
 import { emit } from '../events';
+import { monthOf, roomIn } from '../model/accounts';
+import { exchange } from '../model/exchange';
 import { authorize, newPurchase } from '../model/purchases';
-import { amountFor, anyMember } from './people';
+import { amountFor, anyMember, apiOf } from './people';
 
 // The card network. A purchase's `said` is its own record, which the stand-in also keeps.
 
@@ -20,7 +22,10 @@ export function atTheTill(
     merchantMinor: cents,
     merchantCurrency: 'USD',
   };
-  return { cents, purchase: { ...purchase, madeAt: run.now(), facts, said: purchase.heard } };
+  return {
+    cents,
+    purchase: { ...purchase, cents, madeAt: run.now(), facts, said: purchase.heard },
+  };
 }
 
 export function swipe(run) {
@@ -79,6 +84,36 @@ export async function swipeTogether(run) {
   }
 }
 
+/** A member spends, in parts, all the pesos that her app says are left. Rounding to cents must decline none. */
+export async function spendAllPesos(run) {
+  const { chance } = run;
+  const member = chance.oneOf(
+    run.open.flatMap(({ members }) => members).filter(({ limitPesos }) => limitPesos),
+  );
+  if (!member) return;
+  const { local } = (await (await apiOf(run, member)).accounts.get({ id: member.account.id }))
+    .spending;
+  const { centsFor } = exchange(local.rate === '56.400000' ? 'work' : 'moved', 'PHP');
+  let leftMinor = local.limitMinor - local.spentMinor;
+  if (leftMinor < 1_00) return;
+  // The rate may have moved by 0.8% since her limit was converted.
+  const driftCents = Math.abs(centsFor(leftMinor) - roomIn(member, monthOf(member, run.now())));
+  agree('Whether her pesos match her dollars', driftCents <= 20 + member.limitCents / 100, true);
+
+  for (let parts = chance.between(1, 4); leftMinor >= 1_00; parts -= 1) {
+    const merchantMinor = Math.max(Math.ceil(leftMinor / parts), 1_00);
+    leftMinor -= merchantMinor;
+    const { purchase, cents } = atTheTill(run, member, centsFor(merchantMinor));
+    const facts = { ...purchase.facts, merchantMinor, merchantCurrency: 'PHP' };
+    await ask(
+      run,
+      { ...purchase, facts },
+      { amountCents: cents, fitsInPesos: true },
+      'spend the last pesos',
+    );
+  }
+}
+
 export function clearUnasked(run) {
   const { purchase, cents } = atTheTill(run);
   run.faults.count('purchase cleared without asking');
@@ -114,7 +149,7 @@ export async function reopenPurchase(run) {
   run.faults.count(clearedCents ? 'purchase refunded' : 'purchase cleared late');
   if (clearedCents)
     await report(run, purchase, { refundedCents: run.chance.between(refundedCents, clearedCents) });
-  else await report(run, purchase, { clearedCents: purchase.facts.merchantMinor });
+  else await report(run, purchase, { clearedCents: purchase.cents });
 }
 
 async function answerTo({ world }, request) {
@@ -122,14 +157,14 @@ async function answerTo({ world }, request) {
   return answer?.partialCents ?? (answer?.approved ? 'approved' : String(answer?.reason));
 }
 
-export async function ask(run, purchase, { cover, ...asked }, operation) {
+export async function ask(run, purchase, { cover, fitsInPesos, ...asked }, operation) {
   const { chance } = run;
   const request = { ...purchase.facts, requestId: chance.uuid(), ...asked };
   const [asksAgain, answerLost] = [chance.percent(3), chance.percent(3)];
   if (asksAgain) run.faults.count('card request repeated');
   if (answerLost) run.faults.count('card answer lost');
 
-  const verdict = authorize(purchase, { ...request, cover }, run.now());
+  const verdict = authorize(purchase, { ...request, cover, fitsInPesos }, run.now());
   const isPartial = verdict === 'approved in part';
   const answered = isPartial ? purchase.approvals.at(-1) : request;
   // A till is not told which limit was reached.

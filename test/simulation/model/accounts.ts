@@ -1,3 +1,5 @@
+import { exchange } from './exchange';
+
 export const newAccount = (id) => ({
   id,
   /** The owner first. */
@@ -13,9 +15,14 @@ export const newAccount = (id) => ({
   closed: false,
 });
 
-export const newMember = (account, { timeZone, limitCents = null, canSend = true }) => ({
+export const newMember = (
+  account,
+  { timeZone, limitCents = null, limitPesos = null, canSend = true },
+) => ({
   account,
   limitCents,
+  /** The limit in centavos, if that is how it was stated. */
+  limitPesos,
   canSend,
   calendar: new Intl.DateTimeFormat('en', { timeZone, year: 'numeric', month: 'numeric' }),
   spentByMonth: {},
@@ -43,3 +50,13 @@ export function countAgainst(member, month, cents) {
 
 export const isEmpty = ({ balanceCents, heldCents, openSends }) =>
   balanceCents === 0 && heldCents === 0 && openSends.size === 0;
+
+/** A limit in pesos is converted again in each new month. While the rates are down, that is tried once a minute. */
+export function convertLimit(member, market, now) {
+  const month = monthOf(member, now);
+  if (member.limitPesos === null || member.convertedIn === month || now < member.convertAt) return;
+  const pesos = exchange(market, 'PHP');
+  if (pesos)
+    Object.assign(member, { limitCents: pesos.centsFor(member.limitPesos), convertedIn: month });
+  else member.convertAt = now + 60_000;
+}

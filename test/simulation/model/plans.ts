@@ -1,6 +1,6 @@
 import { moveToJar } from './accounts';
-import { exchange } from './exchange';
-import { FEE_CENTS, outcomeOfSend } from './sends';
+import { exchange, feeOf } from './exchange';
+import { outcomeOfSend } from './sends';
 
 const HOUR = 60 * 60 * 1_000;
 const WEEK = 7 * 24 * HOUR;
@@ -29,11 +29,8 @@ export function tryPlan(plan, market, now) {
     return null;
   }
 
-  const cents =
-    market === 'fail'
-      ? 0
-      : exchange(market, plan.member.recipient.currency).centsFor(plan.targetMinor);
-  const outcome = market === 'fail' ? 'rates_unavailable' : outcomeOfRun(plan, cents, now);
+  const cents = exchange(market, plan.member.recipient.currency)?.centsFor(plan.targetMinor);
+  const outcome = outcomeOfRun(plan, cents, now);
   if (outcome === 'ok') {
     moveToJar(plan.member.account, 'Tuition', plan.savingCents);
     Object.assign(plan, { due: null, pay: [] });
@@ -51,10 +48,12 @@ export function tryPlan(plan, market, now) {
   return { outcome };
 }
 
-function outcomeOfRun({ member, savingCents, maxCents }, cents, now) {
-  const costCents = cents + FEE_CENTS + savingCents;
+function outcomeOfRun({ member, savingCents, maxCents, targetMinor }, cents, now) {
+  if (member.account.isInEu) return 'plan_needs_code';
+  if (cents === undefined) return 'rates_unavailable';
+  const costCents = cents + feeOf(member) + savingCents;
   if (costCents > maxCents) return 'plan_too_costly';
-  const outcome = outcomeOfSend(member, cents, now);
+  const outcome = outcomeOfSend(member, { cents, targetMinor }, now);
   return outcome === 'ok' && costCents > member.account.balanceCents
     ? 'insufficient_balance'
     : outcome;

@@ -24,7 +24,7 @@ export function authorize(purchase, request, now) {
   if (card.frozen || card.cancelled) return 'frozen';
   if (isCash && cashDrawnWith(card, now) + request.amountCents > 500_00) return 'cash_limit';
   const { cover } = request;
-  const room = cover ? Infinity : roomIn(member, purchase.month);
+  const room = cover || request.fitsInPesos ? Infinity : roomIn(member, purchase.month);
   const amountCents = Math.min(request.amountCents, room, account.balanceCents);
   const isPartial = amountCents < request.amountCents;
   if (isPartial && (isCash || !request.acceptsPartial || amountCents <= 0))

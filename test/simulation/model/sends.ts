@@ -1,14 +1,15 @@
 import { countAgainst, monthOf, roomIn } from './accounts';
+import { exchange, feeOf } from './exchange';
 
-export const FEE_CENTS = 1_99;
 const DAY = 24 * 60 * 60 * 1_000;
 
 /** Returns `ok`, or the refusal's code. */
-export function outcomeOfSend(member, cents, now) {
-  if (cents < 1_00) return 'amount_too_small';
+export function outcomeOfSend(member, { cents, targetMinor }, now) {
+  if (cents < 1_00 || targetMinor < exchange('work', member.recipient.currency).leastMinor)
+    return 'amount_too_small';
   if (cents > 5_000_00) return 'amount_too_large';
-  if (cents + FEE_CENTS > roomIn(member, monthOf(member, now))) return 'monthly_limit';
-  if (cents + FEE_CENTS > member.account.balanceCents) return 'insufficient_balance';
+  if (cents + feeOf(member) > roomIn(member, monthOf(member, now))) return 'monthly_limit';
+  if (cents + feeOf(member) > member.account.balanceCents) return 'insufficient_balance';
   return passesDailyCap(member, cents, now) ? 'daily_cap' : 'ok';
 }
 
@@ -46,7 +47,10 @@ export function giveUpIfTooOld(send, now) {
 
 /** Takes the partner's word, from an event or from an answer that got through. */
 export function hearOfPayout(send, word) {
+  if (send.account.isInEu && !send.isCodeGiven && ['pending', 'completed'].includes(word))
+    send.wasPaidWithoutCode = true;
   if (send.refunded) return;
+  if (word === 'challenged') send.isChallenged = true;
   const pending = send.state === 'pending';
   if (word === 'pending' && pending) send.state = 'processing';
   if (word === 'completed') settle(send, 'completed');

@@ -331,6 +331,10 @@ export const notices = {
     subject: 'Your plan needs your OK',
     text: 'It now comes to {{cents, usd}}, which is more than you allowed. Nothing goes to {{name}} until you confirm it.',
   },
+  plan_may_have_gone: {
+    subject: 'Your plan may already have been sent',
+    text: 'After a technical problem, we cannot tell whether your plan went to {{name}}. We skipped it, so that nobody is paid twice. If the money has not arrived, open the plan and undo the skip.',
+  },
   plan_needs_tap: {
     subject: "Your plan couldn't go by itself",
     text: 'Nothing has gone to {{name}}. Open it to see why, and to send it yourself.',

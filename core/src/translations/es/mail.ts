@@ -326,6 +326,10 @@ export const notices = {
     subject: 'Tu plan necesita tu visto bueno',
     text: 'Ahora suma {{cents, usd}}, más de lo que permitiste. No se envía nada a {{name}} hasta que lo confirmes.',
   },
+  plan_may_have_gone: {
+    subject: 'Puede que tu plan ya se haya enviado',
+    text: 'Tras un problema técnico, no sabemos si tu plan se envió a {{name}}. Lo omitimos para que nadie reciba el pago dos veces. Si el dinero no llegó, abre el plan y deshaz la omisión.',
+  },
   plan_needs_tap: {
     subject: 'Tu plan no pudo enviarse solo',
     text: 'No se envió nada a {{name}}. Ábrelo para ver por qué y enviarlo tú.',

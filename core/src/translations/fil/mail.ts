@@ -329,6 +329,10 @@ export const notices = {
     subject: 'Kailangan ng OK mo ang plano mo',
     text: "{{cents, usd}} na ito ngayon, lampas sa pinayagan mo. Walang ipapadala kay {{name}} hangga't hindi mo kinukumpirma.",
   },
+  plan_may_have_gone: {
+    subject: 'Maaaring naipadala na ang plano mo',
+    text: 'Dahil sa teknikal na problema, hindi namin matiyak kung naipadala ang plano mo kay {{name}}. Nilaktawan namin ito para walang mabayaran nang dalawang beses. Kung hindi dumating ang pera, buksan ang plano at bawiin ang paglaktaw.',
+  },
   plan_needs_tap: {
     subject: 'Hindi kusang naipadala ang plano mo',
     text: 'Walang naipadala kay {{name}}. Buksan ito para makita kung bakit, at ikaw na ang magpadala.',

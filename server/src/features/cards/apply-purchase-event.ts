@@ -1,6 +1,7 @@
 import { readableMerchant } from '@family/core';
 import { lockAccount } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
+import { prepared } from '../../platform/prepared';
 import type { Clock } from '../../ports/clock';
 import type { PurchaseEvent } from '../../ports/partner-events';
 import { newRowId, postTransactions } from '../activity/post-transactions';
@@ -33,7 +34,8 @@ export async function lockHolder(tx: Tx, partnerCardId: string) {
       'lastPostedAt',
       'accounts.timeZone as statementZone',
     ])
-    .where('partnerCardId', '=', partnerCardId);
+    .where('partnerCardId', '=', partnerCardId)
+    .modifyEnd(prepared);
   const card = await holderQuery.clearSelect().select('cards.accountId').executeTakeFirst();
   if (!card) return undefined;
 

@@ -1,6 +1,7 @@
 import { chargedCents, isUndecided } from '@family/core';
 import type { Locked } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
+import { prepared } from '../../platform/prepared';
 import type { Clock } from '../../ports/clock';
 import type { PurchaseEvent } from '../../ports/partner-events';
 import { ownerOf } from '../membership/members';
@@ -67,6 +68,7 @@ export async function followPurchase(tx: Tx, clock: Clock, event: PurchaseEvent)
     )
     .whereRef('cards.accountId', '=', 'cases.accountId')
     .orderBy('openedAt')
+    .modifyEnd(prepared)
     .execute();
   for (const found of affected) {
     // A hold that was released can still be charged late.

@@ -1,8 +1,9 @@
 import PdfKit from 'pdfkit';
 import { interFont, notoFont, splitByScript } from './typefaces';
 
-/** PDFKit keeps the layout of each word, unless it is given `features`. Amounts and references would only fill that cache. */
-const cachingOf = (text: string) => (/\d[.,]\d|\w-\w/.test(text) ? { features: [] } : {});
+// Without `features`, PDFKit lays out each word by itself, which puts right-to-left words out of order, and
+// keeps every word in memory.
+const features: PDFKit.Mixins.OpenTypeFeatures[] = [];
 
 const MARGIN = 48;
 const WIDTH = 612 - 2 * MARGIN;
@@ -36,6 +37,7 @@ const textsOf = (cell: Cell = '') =>
 const boxOf = ({ share, align }: Column) => ({
   width: (WIDTH * share) / 100 - (align ? 0 : GAP),
   align,
+  features,
 });
 
 const factColumns: Column[] = [{ share: 45 }, { share: 55, align: 'right' }];
@@ -67,13 +69,11 @@ export function createPdfWriter(about: { title: string; language: string; dated:
     const parts = splitByScript(text).map(({ part, noto }) => ({
       part,
       typeface: () => (noto ? pen(style).font(notoFont(noto)) : pen(style)),
-      // Right-to-left words would be out of order if each were laid out by itself.
-      shaping: noto ? { features: [] } : cachingOf(part),
     }));
     // PDFKit would align each part by itself, on top of the others. So mixed text is indented instead.
     const spareWidth = () =>
       parts.reduce(
-        (left, each) => left - each.typeface().widthOfString(each.part, each.shaping),
+        (left, each) => left - each.typeface().widthOfString(each.part, { features }),
         width,
       );
     const placing =
@@ -82,9 +82,9 @@ export function createPdfWriter(about: { title: string; language: string; dated:
     const baseline = -INTER_ASCENT * styles[style].size;
 
     Object.assign(pdf, { x, y });
-    for (const [index, { part, typeface, shaping }] of parts.entries()) {
+    for (const [index, { part, typeface }] of parts.entries()) {
       const continued = index < parts.length - 1;
-      typeface().text(part, { width, lineGap, baseline, continued, ...placing, ...shaping });
+      typeface().text(part, { width, lineGap, baseline, continued, features, ...placing });
     }
   }
 
@@ -95,8 +95,8 @@ export function createPdfWriter(about: { title: string; language: string; dated:
     const mostLines = 3 + (2 * size * (words.length + smallPrint.length)) / boxOf(column).width;
     if (pdf.y + 2 * GAP + mostLines * 1.5 * size < pdf.page.maxY()) return true;
     const height =
-      pen('body').heightOfString(words, { ...boxOf(column), ...cachingOf(words) }) +
-      pen('small').heightOfString(smallPrint, { ...boxOf(column), ...cachingOf(smallPrint) });
+      pen('body').heightOfString(words, boxOf(column)) +
+      pen('small').heightOfString(smallPrint, boxOf(column));
     return pdf.y + 2 * GAP + height < pdf.page.maxY();
   }
 

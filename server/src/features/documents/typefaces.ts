@@ -1,5 +1,4 @@
-import { create as parseFont, registerShaper } from 'fontkit';
-import { DefaultShaper } from 'fontkit/shapers/DefaultShaper';
+import { create as parseFont, type Font } from 'fontkit';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
@@ -33,20 +32,37 @@ const { resolve } = createRequire(import.meta.url);
 const fontsByFile = new Map<string, PDFKit.Mixins.PDFFontSource>();
 
 /** Parsing a font takes longer than writing a receipt, so all documents share one copy. */
-function fontIn(file: string): PDFKit.Mixins.PDFFontSource {
+function fontIn(file: string, adapt = (font: Font) => font): PDFKit.Mixins.PDFFontSource {
+  const read = () => parseFont(readFileSync(resolve(`@expo-google-fonts/${file}.ttf`)));
   // @ts-expect-error PDFKit takes a parsed font, but its types do not say so yet.
-  const font: PDFKit.Mixins.PDFFontSource =
-    fontsByFile.get(file) ?? parseFont(readFileSync(resolve(`@expo-google-fonts/${file}.ttf`)));
+  const font: PDFKit.Mixins.PDFFontSource = fontsByFile.get(file) ?? adapt(read());
   fontsByFile.set(file, font);
   return font;
 }
 
-export const interFont = (weight: string) => fontIn(`inter/${weight}/Inter_${weight}`);
+/** Sets letters side by side. Shaping would take four fifths of a statement's time, and composed Latin text needs none. */
+const withoutShaping = (font: Font) =>
+  Object.assign(font, {
+    layout(text: string) {
+      const glyphs = font.glyphsForString(text);
+      const positions = glyphs.map(({ advanceWidth }) => ({
+        xAdvance: advanceWidth,
+        yAdvance: 0,
+        xOffset: 0,
+        yOffset: 0,
+      }));
+      return {
+        glyphs,
+        positions,
+        // PDFKit scales the positions before it reads this.
+        get advanceWidth() {
+          return positions.reduce((width, { xAdvance }) => width + xAdvance, 0);
+        },
+      };
+    },
+  });
+
+export const interFont = (weight: string) =>
+  fontIn(`inter/${weight}/Inter_${weight}`, withoutShaping);
 export const notoFont = (name: string) =>
   fontIn(`noto-sans-${name.toLowerCase()}/400Regular/NotoSans${name}_400Regular`);
-
-/** Kerning and ligatures would take most of a document's time. Latin text is stored composed, so it needs no shaping. */
-class PlainShaper extends DefaultShaper {
-  static plan() {}
-}
-registerShaper(PlainShaper, ['latn', 'DFLT']);

@@ -1,5 +1,7 @@
 import { screenOfNotice } from '@family/core';
+import { subDays } from 'date-fns';
 import { sql } from 'kysely';
+import { runDaily } from '../../platform/daily-tasks';
 import type { Actor, Services } from '../../services';
 
 const PAGE_SIZE = 20;
@@ -45,3 +47,14 @@ export async function markRead(
     .where('id', '=', userId)
     .execute();
 }
+
+/** A little over a year, so that last year's notification about a yearly matter can still be found. */
+const KEPT_DAYS = 400;
+
+export const deleteOldNotifications = (services: Services, now: Date) =>
+  runDaily(services, { task: 'old_notifications', now }, () =>
+    services.db
+      .deleteFrom('notifications')
+      .where('createdAt', '<', subDays(now, KEPT_DAYS))
+      .execute(),
+  );

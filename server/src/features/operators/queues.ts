@@ -93,6 +93,8 @@ export const queuesOf = ({ db, clock }: Services) => ({
 
   differences: differences(db),
 
+  audit_faults: db.selectFrom('auditFaults').selectAll().orderBy('foundAt'),
+
   proposed_adjustments: proposedAdjustments(db),
 
   held_deposits: db

@@ -1,6 +1,8 @@
 import { cleanText, refuse } from '@family/core';
+import { subHours } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
 import { createHash } from 'node:crypto';
+import { runDaily } from '../../platform/daily-tasks';
 import type { Database, Tx } from '../../platform/database';
 import { backOff, forEachDue } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
@@ -146,3 +148,15 @@ export async function decideEvent(tx: Tx, clock: Clock, id: string, choice: 'ret
     .executeTakeFirst();
   if (numUpdatedRows === 0n) refuse('not_in_that_state');
 }
+
+/** Partners stop repeating a webhook within days. One that came later still would be applied, and change nothing. */
+const KEPT_DAYS = 90;
+
+export const deleteOldEvents = (services: Services, now: Date) =>
+  runDaily(services, { task: 'old_partner_events', now }, () =>
+    services.db
+      .deleteFrom('partnerEvents')
+      .where('receivedAt', '<', subHours(now, 24 * KEPT_DAYS))
+      .where((eb) => eb.not(isWaiting))
+      .execute(),
+  );

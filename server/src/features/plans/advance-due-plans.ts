@@ -34,10 +34,10 @@ export const advanceDuePlans = (services: Services) =>
     // The plan may have been deleted since the scheduler claimed it.
     if (!plan) return;
     const open = openOccurrence(plan, now);
-    await (isDueToRun(plan, open) ? runPlan(services, plan, open) : check(services, plan));
+    await (isDueToRun(plan, open) ? runPlan(services, plan, open) : checkPlan(services, plan));
   });
 
-const check = (services: Services, seen: PlanRecord) =>
+export const checkPlan = (services: Services, seen: PlanRecord) =>
   withPlanIfKept(services, seen, async (tx, plan, now) => {
     if (plan.pausedAt) return;
     const open = regularOccurrence(plan, now);

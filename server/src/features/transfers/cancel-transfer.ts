@@ -56,3 +56,19 @@ async function stop(tx: Tx, transfer: Locked<TransferRow>, now: Date): Promise<v
   await tx.updateTable('transfers').set({ cancelRequested: true }).where('id', '=', id).execute();
   await notify(tx, { about: 'transfer', id, accountId, userId });
 }
+
+/** After a restore, refunds the transfers that the partner never began. Their senders may have cancelled them. */
+export async function refundUnsentTransfers({ db, clock }: Services): Promise<number> {
+  const unsent = await transferRows(db)
+    .where('dueAt', 'is not', null)
+    .where('state', '=', 'pending')
+    .where('dispatchedAt', 'is', null)
+    .execute();
+  for (const transfer of unsent)
+    await db.transaction().execute(async (tx) => {
+      const locked = await lockTransfer(tx, transfer);
+      if (locked.state === 'pending' && !locked.dispatchedAt)
+        await moveTransfer(tx, locked, { state: 'failed', reason: 'our_fault', now: clock.now() });
+    });
+  return unsent.length;
+}

@@ -1,0 +1,105 @@
+import { subHours } from 'date-fns';
+import { sql } from 'kysely';
+import type { Tx } from '../platform/database';
+import { dayOf, startOf } from '../platform/days';
+
+export type AuditScope = Awaited<ReturnType<typeof scopeSince>>;
+
+/**
+ * The parts of the books that an audit reads, as SQL. Without `since` they are the whole. With it, they start
+ * from balances and totals that earlier audits have checked, so their size does not depend on the history.
+ */
+export async function scopeSince(tx: Tx, since?: Date) {
+  const from = sql`${since ?? '-infinity'}::timestamptz`;
+  // A purchase's row can change until its month ends, so rows can be compared only from a month's start.
+  const zones = since
+    ? await tx.selectFrom('accounts').select('timeZone').distinct().execute()
+    : [];
+  const monthStarts =
+    since &&
+    zones.map(({ timeZone }) => [
+      timeZone,
+      startOf(`${dayOf(since, timeZone).slice(0, 7)}-01`, timeZone),
+    ]);
+  // Every time zone is within a day of UTC.
+  const firstMonth = since ? subHours(since, 24).toISOString().slice(0, 7) : '';
+  const beforeFirstMonth = since ? subHours(`${firstMonth}-01T00:00Z`, 24) : '-infinity';
+  const { totalledAt } = await tx
+    .selectFrom('ledgerTotals')
+    .select(sql<Date | null>`max(before)`.as('totalledAt'))
+    .where(sql<boolean>`before <= ${from}`)
+    .executeTakeFirstOrThrow();
+
+  const entries = sql`(select * from entries where posted_at >= ${from})`;
+
+  const accounts = sql`(
+    select *, coalesce(
+      case when status <> 'closed' then ${JSON.stringify(Object.fromEntries(monthStarts ?? []))}::jsonb ->> time_zone end,
+      '-infinity'
+    )::timestamptz as month_start
+    from accounts where coalesce(last_posted_at, '-infinity') >= ${from}
+  )`;
+
+  const balances = sql`(
+    select *, coalesce((
+      select balance_cents from entries
+      where (account_id, ledger_account) = (balance.account_id, balance.ledger_account)
+        and jar_id is not distinct from balance.jar_id and posted_at < ${from}
+      order by posted_at desc, seq desc limit 1
+    ), 0) as opening_cents
+    from (
+      select id as account_id, 'spendable'::ledger_account, null::uuid as jar_id, balance_cents as cents from ${accounts} as account
+      union all
+      select account_id, ledger_account, jar_id, cents from balances join ${accounts} as account on id = account_id
+    ) as balance
+  )`;
+
+  const monthsRows = sql`(
+    select transactions.* from ${accounts} as account
+    join transactions on account_id = account.id and occurred_at >= month_start
+  )`;
+
+  return {
+    since,
+    from,
+    entries,
+    /** The accounts that have had a posting, with the start of the first month to compare. */
+    accounts,
+    /** Their balances, with what each was at the start. */
+    balances,
+    /** Their Activity rows, from that month on. */
+    monthsRows,
+    /** The families' entries, each with the balance that it should have left. */
+    runningBalances: sql`(
+      select entry.*, coalesce(opening_cents, 0) + sum(amount_cents) over (
+        partition by entry.account_id, entry.ledger_account, entry.jar_id order by posted_at, seq
+      ) as running_cents
+      from ${entries} as entry left join ${balances} as balance
+        on (balance.account_id, balance.ledger_account) = (entry.account_id, entry.ledger_account)
+        and balance.jar_id is not distinct from entry.jar_id
+      where entry.account_id is not null
+    )`,
+    /** All entries, with the older ones replaced by a day's totals. */
+    totalsAndEntries: sql`(
+      select ledger_account, credit_cents - debit_cents as cents, '-infinity'::timestamptz as posted_at
+      from ledger_totals where before = ${totalledAt}
+      union all
+      select ledger_account, amount_cents, posted_at from entries where posted_at >= ${totalledAt ?? '-infinity'}
+    )`,
+    firstMonth,
+    /** The postings that count toward members' limits, from `firstMonth` on. */
+    spending: sql`(
+      select * from postings
+      where id >= (select coalesce(min(posting_id), 0) from entries where posted_at >= ${beforeFirstMonth})
+        and membership_id is not null and month >= ${firstMonth}
+    )`,
+    /** Whether a transfer, deposit or purchase has been made or has moved money. */
+    hasChanged: (id: string) =>
+      since
+        ? sql`${sql.ref(id)} in (
+            select ref_id from ${monthsRows} as recent
+            where occurred_at >= ${from} or posting_id >= (select min(posting_id) from ${entries} as entry)
+          )`
+        : sql`true`,
+  };
+}
