@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { parseArgs } from 'node:util';
-import { gzipSync } from 'node:zlib';
+import { parseArgs, promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { buildServer } from './build-server';
 import { expo } from './expo';
@@ -55,12 +55,15 @@ await generateSW({
   clientsClaim: true,
 });
 // The server sends these to browsers that take them.
-for (const name of await readdir(dist, { recursive: true })) {
-  if (/\.js$|Inter_.*\.ttf$/.test(name))
-    await writeFile(
-      `${dist}/${name}.gz`,
-      gzipSync(await readFile(`${dist}/${name}`), { level: 9 }),
-    );
-}
+const names = (await readdir(dist, { recursive: true })).filter((name) =>
+  /\.js$|Inter_.*\.ttf$/.test(name),
+);
+await Promise.all(
+  names.map(async (name) => {
+    const plain = await readFile(`${dist}/${name}`);
+    await writeFile(`${dist}/${name}.gz`, await promisify(gzip)(plain, { level: 9 }));
+    await writeFile(`${dist}/${name}.br`, await promisify(brotliCompress)(plain));
+  }),
+);
 
 console.log('Built server/dist and mobile/dist.');

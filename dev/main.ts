@@ -1,6 +1,7 @@
-import { networkInterfaces } from 'node:os';
-import { parseArgs } from 'node:util';
 import { smtpMail, type Mail } from '@family/server';
+import { networkInterfaces } from 'node:os';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { parseArgs } from 'node:util';
 import { pino } from 'pino';
 import pretty from 'pino-pretty';
 import { renderUnicodeCompact } from 'uqr';
@@ -26,6 +27,11 @@ const appUrl = `http://${host}:${port + 1}`;
 await ensureDatabase(databaseUrl).catch((error: unknown) =>
   quit(error instanceof NotSetUp ? error.message : error),
 );
+if (!flags['server-only']) startBundler();
+// Until the server is up, nothing needs closing but the bundler.
+const signals = ['SIGINT', 'SIGTERM'];
+const exit = () => process.exit();
+for (const signal of signals) process.once(signal, exit);
 await seedSampleFamily(databaseUrl);
 
 const log = pino(pretty({ ignore: 'pid,hostname', sync: true }));
@@ -48,10 +54,8 @@ await world.http
     quit(`Could not listen on port ${port} (${String(error)}): set PORT to another.`),
   );
 
-if (!flags['server-only']) startBundler();
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => void world.close().finally(() => process.exit()));
-}
+for (const signal of signals)
+  process.once(signal, () => void world.close().finally(exit)).off(signal, exit);
 
 console.log(`\n  ${flags['server-only'] ? 'The API is at' : 'Open the sandbox at'} ${apiUrl}\n`);
 if (flags.lan && !flags['server-only']) {
@@ -77,9 +81,22 @@ function startBundler() {
     },
   );
   process.once('exit', () => bundler.kill());
+  void buildAhead(`http://localhost:${port + 1}`);
   bundler.once('exit', (code) => {
     if (code) quit(`The app's bundler stopped. If port ${port + 1} is taken, set PORT to another.`);
   });
+}
+
+/** Asks for the app's script as a browser would, so that it is built while the sample family is made. */
+async function buildAhead(origin: string): Promise<void> {
+  const read = (path: string) =>
+    fetch(new URL(path, origin), { headers: { accept: 'text/html' } })
+      .then((reply) => reply.text())
+      .catch(() => '');
+  let page = '';
+  while (!page) page = await sleep(300).then(() => read('/'));
+  const [, script] = /<script src="(.+?)"/.exec(page) ?? [];
+  if (script) await read(script);
 }
 
 function lanAddress(): string {

@@ -1,13 +1,13 @@
 import {
-  createTranslator,
   describeProblem,
   formatMoney,
+  inEnglish,
   parseAmount,
   type PayoutCurrency,
 } from '@family/core';
 
 const locale = navigator.language;
-const { t } = createTranslator({ language: 'en', locale });
+const { t } = inEnglish({ locale });
 
 export const money = (minor: number, currency: string) => formatMoney(minor, { currency, locale });
 

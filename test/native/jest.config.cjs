@@ -27,7 +27,9 @@ function project(platform) {
   const [transformer, options] = preset.transform[SCRIPTS];
   // The app has no Babel configuration for the preset to find.
   const caller = { ...options.caller, engine: 'hermes' };
-  const babel = [transformer, { ...options, caller, presets: ['babel-preset-expo'] }];
+  // Metro puts what `import()` loads into a phone's one bundle.
+  const plugins = ['babel-plugin-dynamic-import-node'];
+  const babel = [transformer, { ...options, caller, plugins, presets: ['babel-preset-expo'] }];
   return {
     ...preset,
     rootDir: path.join(__dirname, '../..'),

@@ -124,6 +124,9 @@ test('the web app is served under a strict policy, with the files that open the 
     'content-encoding': 'gzip',
     'cache-control': 'public, max-age=31536000, immutable',
   });
+  expect(
+    (await server.send('GET', script, { headers: { 'accept-encoding': 'gzip, br' } })).headers,
+  ).toMatchObject({ 'content-encoding': 'br' });
   expect((await server.send('GET', `${script}.map`)).status).toBe(404);
 
   expect(await call('GET', '/.well-known/apple-app-site-association')).toMatchObject({

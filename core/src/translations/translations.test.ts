@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import * as en from './en';
 import * as es from './es';
 import * as fil from './fil';
-import { createTranslator } from './translator';
+import { loadLanguage } from './translator';
 
 const PLACEHOLDER = /{{.*?}}/g;
 
@@ -39,8 +39,8 @@ describe.each([
 test.each([
   ['es', ['Andorra', 'México', 'Filipinas', 'Estados Unidos', 'Zimbabue']],
   ['fil', ['Andorra', 'Mexico', 'Pilipinas', 'Estados Unidos', 'Zimbabwe']],
-] as const)('countries keep their own names in %s, from first to last', (language, names) => {
-  const { t } = createTranslator({ language, locale: 'en-US' });
+] as const)('countries keep their own names in %s, from first to last', async (language, names) => {
+  const { t } = (await loadLanguage(language))({ locale: 'en-US' });
   const codes = ['AD', 'MX', 'PH', 'US', 'ZW'] as const;
   expect(codes.map((code) => t(`countries.${code}`))).toEqual(names);
 });

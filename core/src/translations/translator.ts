@@ -4,9 +4,7 @@ import { formatMoney, formatRateAsMoney } from '../money/format';
 import type { Refusal } from '../refusals';
 import type { NoticeKind, NoticeValues } from '../rules/notifications';
 import * as en from './en';
-import * as es from './es';
 import { isFieldProblem } from './field-problem';
-import * as fil from './fil';
 import { dateLocaleOf, type Language, type Reader, type Translation } from './languages';
 
 declare module 'i18next' {
@@ -23,7 +21,20 @@ declare module 'i18next' {
   }
 }
 
-const translations: Record<Language, Translation> = { en, es, fil };
+/** English is always at hand. A browser downloads another language only if it is used. */
+const translations: Record<Language, () => Promise<Translation>> = {
+  en: () => Promise.resolve(en),
+  es: () => import('./es'),
+  fil: () => import('./fil'),
+};
+
+/** Loads a language, and returns the function that makes its translators. */
+export async function loadLanguage(language: Language) {
+  const translation = await translations[language]();
+  return (setting: Setting) => createTranslator(translation, { ...setting, language });
+}
+
+export const inEnglish = (setting: Setting) => createTranslator(en, { ...setting, language: 'en' });
 
 const MINUTE_MS = 60_000;
 
@@ -32,22 +43,25 @@ interface Money {
   currency: string;
 }
 
-interface Setting extends Reader {
+interface Setting {
+  locale: string;
   /** If given, times are shown in this zone, with its name. */
   timeZone?: string;
   isToday?: (moment: Date) => boolean;
 }
 
-export function createTranslator({ language, locale, timeZone, isToday }: Setting): i18n {
+function createTranslator(
+  translation: Translation,
+  { language, locale, timeZone, isToday }: Setting & Reader,
+): i18n {
   const dateLocale = dateLocaleOf({ language, locale });
   const translator = createInstance();
   void translator.init({
     lng: language,
-    resources: { [language]: { translation: { ...translations[language] } } },
+    resources: { [language]: { translation: { ...translation } } },
     initAsync: false,
     // The compiler checks every key, so a missing one comes from a value that is newer than this app.
-    parseMissingKeyHandler: (_key, fallback) =>
-      fallback ?? translations[language].connection.unknownValue,
+    parseMissingKeyHandler: (_key, fallback) => fallback ?? translation.connection.unknownValue,
     // No HTML escaping is needed, because text is only ever shown or emailed as plain text.
     interpolation: { escapeValue: false },
   });

@@ -3,6 +3,7 @@ import { QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-quer
 import { createStore } from 'jotai';
 import { createContext, use } from 'react';
 import type { Device } from '../device/device';
+import { isAffected } from './affected-reads';
 import { feedBalances } from './balances';
 import { connect } from './connection';
 import { secretDraftsKey } from './drafts';
@@ -40,9 +41,11 @@ export function createClient(apiUrl: string, device: Device) {
   dropDataOnAccessChange(queryClient, api.identity.me.queryKey());
   queryClient.setQueryDefaults(secretDraftsKey, { meta: { notPersisted: true } });
 
-  /** Refetches the data on screen. Quotes are left out, because they renew on their own timer. */
-  async function refresh({ cancelRefetch = true } = {}) {
-    const shown: QueryFilters = { predicate: ({ meta }) => !meta?.selfTimed };
+  /** Refetches the data on screen, or the part of it that a live message is `about`. Quotes renew on their own timer. */
+  async function refresh({ cancelRefetch = true, about = '' } = {}) {
+    const shown: QueryFilters = {
+      predicate: ({ meta, queryKey }) => !meta?.selfTimed && isAffected(queryKey, about),
+    };
     // Cancel reads in flight, whose replies may predate the change. Invalidating alone does not
     // restart a query's first fetch.
     if (cancelRefetch) await queryClient.cancelQueries(shown);

@@ -35,7 +35,7 @@ export function useLive(onNews: (about: string) => void): void {
     void refresh({ cancelRefetch: false });
     return keepSocketOpen(apiUrl, token, {
       onNews(about) {
-        void (about === 'ready' ? catchUp() : refresh());
+        void (about === 'ready' ? catchUp() : refresh({ about }));
         announce(about);
       },
       // A refresh detects being offline. If only sockets are blocked, it also acts as polling.

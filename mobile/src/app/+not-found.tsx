@@ -1,1 +1,3 @@
-export { NotFoundScreen as default } from '../features/shell/not-found-screen';
+import { onDemand } from '../on-demand';
+
+export default onDemand('NotFoundScreen');

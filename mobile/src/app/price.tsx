@@ -1,1 +1,3 @@
-export { PriceScreen as default } from '../features/transfers/price-screen';
+import { onDemand } from '../on-demand';
+
+export default onDemand('PriceScreen');

@@ -17,14 +17,18 @@ export const browser = (): Device => ({
   // Without the browser's own reader, expo-camera would download one from another site.
   scansCodes: 'BarcodeDetector' in globalThis,
   // expo-font would write a <style>, which the content security policy forbids.
-  loadFonts: (assets) =>
-    Promise.all(
-      Object.entries(assets).map(async ([family, asset]) =>
-        document.fonts.add(
-          await new FontFace(family, `url("${Asset.fromModule(asset).uri}")`).load(),
-        ),
-      ),
-    ),
+  loadFonts(assets) {
+    const faces = Object.entries(assets).map(
+      ([family, asset]) =>
+        new FontFace(family, `url("${Asset.fromModule(asset).uri}")`, { display: 'swap' }),
+    );
+    for (const face of faces) document.fonts.add(face);
+    // Saved fonts load within this time. On a slow first visit, the app opens without waiting for them.
+    return Promise.race([
+      Promise.all(faces.map((face) => face.load())),
+      new Promise((resolve) => setTimeout(resolve, 300)),
+    ]);
+  },
   WebPage: ({ url: src, title }) =>
     createElement('iframe', {
       src,

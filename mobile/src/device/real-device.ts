@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { browser } from './browser';
-import { phone } from './phone';
+import type { Device } from './device';
 
-export const realDevice = Platform.OS === 'web' ? browser() : phone;
+// `require` inside this check keeps the phone's libraries out of the web bundle.
+export const realDevice: Device = Platform.OS === 'web' ? browser() : require('./phone').phone;

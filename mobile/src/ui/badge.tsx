@@ -1,12 +1,16 @@
 import type { Country } from '@family/core';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
+import { codeOnDemand } from './code-on-demand';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { radius, tones, useColours, type Tone } from './theme';
-import * as flags from 'country-flag-icons/string/1x1';
+const flags = codeOnDemand(() => import('./flags'));
 
-const flagSvgs: Record<Country | 'EU', string> = flags;
+function Flag({ of, width }: { of: Country | 'EU'; width: number }) {
+  const { code } = flags.useCode();
+  return code && <SvgXml xml={code.flagSvgs[of]} width={width} height={width} />;
+}
 
 const widths = { small: 36, base: 42, medium: 54, large: 68 };
 
@@ -32,7 +36,7 @@ export function Badge({ tone = 'brand', size = 'base', ...mark }: BadgeProps) {
       }}
     >
       {'icon' in mark && <Icon name={mark.icon} colour={ink} size={size} />}
-      {'flagOf' in mark && <SvgXml xml={flagSvgs[mark.flagOf]} width={width} height={width} />}
+      {'flagOf' in mark && <Flag of={mark.flagOf} width={width} />}
       {'initialOf' in mark && (
         <Text kind="strong" colour={ink} maxFontSizeMultiplier={1}>
           {/[\p{L}\p{N}]/u.exec(mark.initialOf)?.[0].toUpperCase()}

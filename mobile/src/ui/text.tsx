@@ -13,20 +13,27 @@ import { useColours, type Colour } from './theme';
 
 export const fonts = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 
+/** A browser shows text in its own font until Inter has arrived. */
+const familyOf = (font: keyof typeof fonts) =>
+  Platform.OS === 'web' ? `${font}, system-ui, sans-serif` : font;
+const regular = familyOf('Inter_400Regular');
+const semiBold = familyOf('Inter_600SemiBold');
+const bold = familyOf('Inter_700Bold');
+
 export const type = StyleSheet.create({
-  giant: { fontFamily: 'Inter_700Bold', fontSize: 60, lineHeight: 68, letterSpacing: -1.5 },
-  balance: { fontFamily: 'Inter_700Bold', fontSize: 44, lineHeight: 52, letterSpacing: -1 },
-  amount: { fontFamily: 'Inter_700Bold', fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
-  title: { fontFamily: 'Inter_700Bold', fontSize: 27, lineHeight: 34, letterSpacing: -0.6 },
-  large: { fontFamily: 'Inter_600SemiBold', fontSize: 22, lineHeight: 28 },
-  heading: { fontFamily: 'Inter_600SemiBold', fontSize: 17, lineHeight: 24 },
-  strong: { fontFamily: 'Inter_600SemiBold', fontSize: 15, lineHeight: 21 },
-  body: { fontFamily: 'Inter_400Regular', fontSize: 15, lineHeight: 22 },
+  giant: { fontFamily: bold, fontSize: 60, lineHeight: 68, letterSpacing: -1.5 },
+  balance: { fontFamily: bold, fontSize: 44, lineHeight: 52, letterSpacing: -1 },
+  amount: { fontFamily: bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
+  title: { fontFamily: bold, fontSize: 27, lineHeight: 34, letterSpacing: -0.6 },
+  large: { fontFamily: semiBold, fontSize: 22, lineHeight: 28 },
+  heading: { fontFamily: semiBold, fontSize: 17, lineHeight: 24 },
+  strong: { fontFamily: semiBold, fontSize: 15, lineHeight: 21 },
+  body: { fontFamily: regular, fontSize: 15, lineHeight: 22 },
   // Below 16, Safari zooms in on a field that takes the focus.
-  input: { fontFamily: 'Inter_400Regular', fontSize: 16 },
-  label: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 18 },
-  caption: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
-  tiny: { fontFamily: 'Inter_600SemiBold', fontSize: 11, lineHeight: 14, letterSpacing: -0.3 },
+  input: { fontFamily: regular, fontSize: 16 },
+  label: { fontFamily: semiBold, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
+  tiny: { fontFamily: semiBold, fontSize: 11, lineHeight: 14, letterSpacing: -0.3 },
 });
 
 /** Large text styles are enlarged less, because they need it less and have less room. */

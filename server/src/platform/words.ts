@@ -1,8 +1,14 @@
-import { createTranslator, dateLocaleOf, formatMoney, type Reader } from '@family/core';
+import { dateLocaleOf, formatMoney, inEnglish, loadLanguage, type Reader } from '@family/core';
 import { LRUCache } from 'lru-cache';
 import type { Database } from './database';
 
-export const { t } = createTranslator({ language: 'en', locale: 'en-US', timeZone: 'UTC' });
+const translatorIn = {
+  en: inEnglish,
+  es: await loadLanguage('es'),
+  fil: await loadLanguage('fil'),
+};
+
+export const { t } = inEnglish({ locale: 'en-US', timeZone: 'UTC' });
 
 const known = new Map<string, Words>();
 
@@ -26,7 +32,7 @@ const formatDate = (date: string, reader: Reader, style: Intl.DateTimeFormatOpti
 const newWords = ({ language, locale }: Reader) => ({
   language,
   locale,
-  t: createTranslator({ language, locale, timeZone: 'UTC' }).t,
+  t: translatorIn[language]({ locale, timeZone: 'UTC' }).t,
   money: (minor: number, currency = 'USD') => formatMoney(minor, { currency, locale }),
   day: (day: string, style: Intl.DateTimeFormatOptions = { dateStyle: 'long' }) =>
     formatDate(day, { language, locale }, { timeZone: 'UTC', ...style }),

@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { refuse } from '@family/core';
 import helmet from '@fastify/helmet';
 import serveFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { webAppFolder as root } from '../paths';
 
 const notTheApps = /^\/(v1|dev|webhooks|metrics|\.well-known|_expo|assets)(\/|\?|$)/;
@@ -48,7 +48,7 @@ export async function serveWebApp(http: FastifyInstance): Promise<void> {
     wildcard: false,
     index: false,
     preCompressed: true,
-    globIgnore: ['**/*.{map,gz}', 'metadata.json'],
+    globIgnore: ['**/*.{map,gz,br}', 'metadata.json'],
     cacheControl: false,
     // Files in these folders have a content hash in their names, so they can be cached for ever.
     setHeaders: (response, path) =>

@@ -1,5 +1,6 @@
 /** Runs in the page, so it stands alone. Lists the text that is cut off, split or overlapping. */
-export function layoutFaults() {
+export async function layoutFaults() {
+  await document.fonts.ready;
   const SLACK = 1.5;
   // Emails, links and account numbers have nowhere better to break.
   const UNBREAKABLE = /@|\/|\w{18,}|\d{10,}/;

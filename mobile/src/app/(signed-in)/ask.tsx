@@ -1,1 +1,3 @@
-export { AskScreen as default } from '../../features/allowances/ask-screen';
+import { onDemand } from '../../on-demand';
+
+export default onDemand('AskScreen');

@@ -1,1 +1,3 @@
-export { InvitationScreen as default } from '../../features/family/invitation-screen';
+import { onDemand } from '../../on-demand';
+
+export default onDemand('InvitationScreen');

@@ -1,1 +1,3 @@
-export { OwnDestinationScreen as default } from '../../features/transfers/own-destination-screen';
+import { onDemand } from '../../on-demand';
+
+export default onDemand('OwnDestinationScreen');

@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '../../features/notifications/inbox-screen';
+import { onDemand } from '../../on-demand';
+
+export default onDemand('InboxScreen');

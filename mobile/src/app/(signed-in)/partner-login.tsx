@@ -1,1 +1,3 @@
-export { PartnerLoginScreen as default } from '../../features/partner-codes/partner-login';
+import { onDemand } from '../../on-demand';
+
+export default onDemand('PartnerLoginScreen');

@@ -1,1 +1,3 @@
-export { RatesScreen as default } from '../../features/rates/rates-screen';
+import { onDemand } from '../../on-demand';
+
+export default onDemand('RatesScreen');

@@ -1,1 +1,3 @@
-export { ReceiveScreen as default } from '../../features/receiving/receive-screen';
+import { onDemand } from '../../on-demand';
+
+export default onDemand('ReceiveScreen');

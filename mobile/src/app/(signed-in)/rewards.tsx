@@ -1,1 +1,3 @@
-export { RewardsScreen as default } from '../../features/rewards/rewards-screen';
+import { onDemand } from '../../on-demand';
+
+export default onDemand('RewardsScreen');

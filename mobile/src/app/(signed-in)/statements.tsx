@@ -1,1 +1,3 @@
-export { StatementsScreen as default } from '../../features/documents/statements-screen';
+import { onDemand } from '../../on-demand';
+
+export default onDemand('StatementsScreen');

@@ -1,6 +1,6 @@
 import {
-  createTranslator,
   formatMoney,
+  inEnglish,
   languageAmong,
   languageNames,
   languages,
@@ -29,11 +29,9 @@ export function likelyLanguage(acceptLanguage = '', country = ''): PageLanguage 
   return ofBrowser === 'en' ? (languageOfCountry[country] ?? 'en') : ofBrowser;
 }
 
-const vietnamese = createTranslator({ language: 'en', locale: 'vi-VN' }).addResourceBundle(
-  'en',
-  'translation',
-  { tracking: trackingInVietnamese },
-);
+const vietnamese = inEnglish({ locale: 'vi-VN' }).addResourceBundle('en', 'translation', {
+  tracking: trackingInVietnamese,
+});
 
 /** The page's words, with amounts written as in the recipient's country. */
 export function pageWordsFor(language: PageLanguage, country = 'US') {

@@ -1,1 +1,3 @@
-export { ActivityScreen as default } from '../../../features/activity/activity-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('ActivityScreen');

@@ -1,1 +1,3 @@
-export { CardScreen as default } from '../../../features/cards/card-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('CardScreen');

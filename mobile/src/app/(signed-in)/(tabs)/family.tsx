@@ -1,1 +1,3 @@
-export { FamilyScreen as default } from '../../../features/family/family-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('FamilyScreen');

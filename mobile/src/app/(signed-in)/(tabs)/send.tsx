@@ -1,1 +1,3 @@
-export { ChooseRecipientScreen as default } from '../../../features/transfers/choose-recipient-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('ChooseRecipientScreen');

@@ -1,1 +1,3 @@
-export { LinkedBankScreen as default } from '../../../features/banks/linked-bank-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('LinkedBankScreen');

@@ -1,1 +1,3 @@
-export { AddMoneyScreen as default } from '../../../features/banks/add-money-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('AddMoneyScreen');

@@ -1,1 +1,3 @@
-export { BankScreen as default } from '../../../features/banks/bank-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('BankScreen');

@@ -1,1 +1,3 @@
-export { LinkBankScreen as default } from '../../../features/banks/link-bank-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('LinkBankScreen');

@@ -1,1 +1,3 @@
-export { WithdrawScreen as default } from '../../../features/banks/withdraw-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('WithdrawScreen');

@@ -1,1 +1,3 @@
-export { ChallengeScreen as default } from '../../../features/partner-codes/challenge-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('ChallengeScreen');

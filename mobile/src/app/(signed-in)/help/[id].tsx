@@ -1,1 +1,3 @@
-export { CaseScreen as default } from '../../../features/cases/case-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('CaseScreen');

@@ -1,1 +1,3 @@
-export { HelpScreen as default } from '../../../features/cases/help-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('HelpScreen');

@@ -1,1 +1,3 @@
-export { ReportScreen as default } from '../../../features/activity/report-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('ReportScreen');

@@ -1,1 +1,3 @@
-export { JarsScreen as default } from '../../../features/jars/jars-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('JarsScreen');

@@ -1,1 +1,3 @@
-export { NewJarScreen as default } from '../../../features/jars/edit-jar-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('NewJarScreen');

@@ -1,1 +1,3 @@
-export { InviteScreen as default } from '../../../features/family/invite-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('InviteScreen');

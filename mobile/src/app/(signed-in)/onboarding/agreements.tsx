@@ -1,1 +1,3 @@
-export { AgreementsStep as default } from '../../../features/identity/agreements-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('AgreementsStep');

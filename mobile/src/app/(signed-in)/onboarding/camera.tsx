@@ -1,1 +1,3 @@
-export { CameraScreen as default } from '../../../features/identity/camera-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('CameraScreen');

@@ -1,1 +1,3 @@
-export { DetailsScreen as default } from '../../../features/identity/details-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('DetailsScreen');

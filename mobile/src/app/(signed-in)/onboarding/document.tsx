@@ -1,1 +1,3 @@
-export { DocumentScreen as default } from '../../../features/identity/document-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('DocumentScreen');

@@ -1,1 +1,3 @@
-export { FeesScreen as default } from '../../../features/identity/fees-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('FeesScreen');

@@ -1,1 +1,3 @@
-export { ResumeScreen as default } from '../../../features/identity/resume-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('ResumeScreen');

@@ -1,1 +1,3 @@
-export { AdditionsScreen as default } from '../../../features/identity/additions-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('AdditionsScreen');

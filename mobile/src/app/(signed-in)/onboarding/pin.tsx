@@ -1,1 +1,3 @@
-export { PinScreen as default } from '../../../features/identity/pin-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('PinScreen');

@@ -1,1 +1,3 @@
-export { StatusScreen as default } from '../../../features/identity/status-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('StatusScreen');

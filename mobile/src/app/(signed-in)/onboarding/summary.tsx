@@ -1,1 +1,3 @@
-export { SummaryScreen as default } from '../../../features/identity/summary-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('SummaryScreen');

@@ -1,1 +1,3 @@
-export { OverviewScreen as default } from '../../../features/overview/overview-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('OverviewScreen');

@@ -1,1 +1,3 @@
-export { RowsScreen as default } from '../../../features/overview/rows-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('RowsScreen');

@@ -1,1 +1,3 @@
-export { PlansScreen as default } from '../../../features/plans/plans-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('PlansScreen');

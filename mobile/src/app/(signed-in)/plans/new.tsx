@@ -1,1 +1,3 @@
-export { NewPlanScreen as default } from '../../../features/plans/edit-plan-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('NewPlanScreen');

@@ -1,1 +1,3 @@
-export { PlasticScreen as default } from '../../../features/cards/plastic-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('PlasticScreen');

@@ -1,1 +1,3 @@
-export { OrderPlasticScreen as default } from '../../../features/cards/order-plastic-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('OrderPlasticScreen');

@@ -1,1 +1,3 @@
-export { EditRecipientScreen as default } from '../../../features/recipients/edit-recipient-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('EditRecipientScreen');

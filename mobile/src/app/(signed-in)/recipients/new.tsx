@@ -1,1 +1,3 @@
-export { AddRecipientScreen as default } from '../../../features/recipients/add-recipient-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('AddRecipientScreen');

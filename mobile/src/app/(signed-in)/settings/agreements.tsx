@@ -1,1 +1,3 @@
-export { AgreementsScreen as default } from '../../../features/settings/legal-screens';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('AgreementsScreen');

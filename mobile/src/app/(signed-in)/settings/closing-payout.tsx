@@ -1,1 +1,3 @@
-export { ClosingPayoutScreen as default } from '../../../features/leaving/closing-payout-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('ClosingPayoutScreen');

@@ -1,1 +1,3 @@
-export { ClosingReviewScreen as default } from '../../../features/leaving/closing-review-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('ClosingReviewScreen');

@@ -1,1 +1,3 @@
-export { ContactDetailsScreen as default } from '../../../features/settings/contact-details-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('ContactDetailsScreen');

@@ -1,1 +1,3 @@
-export { DeletionScreen as default } from '../../../features/leaving/deletion-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('DeletionScreen');

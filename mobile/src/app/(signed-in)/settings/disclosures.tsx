@@ -1,1 +1,3 @@
-export { DisclosuresScreen as default } from '../../../features/settings/legal-screens';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('DisclosuresScreen');

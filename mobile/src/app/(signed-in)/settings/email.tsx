@@ -1,1 +1,3 @@
-export { EmailScreen as default } from '../../../features/settings/email-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('EmailScreen');

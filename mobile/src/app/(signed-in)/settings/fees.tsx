@@ -1,1 +1,3 @@
-export { FeeScheduleScreen as default } from '../../../features/settings/legal-screens';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('FeeScheduleScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '../../../features/settings/settings-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('SettingsScreen');

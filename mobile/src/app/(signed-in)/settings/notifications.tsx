@@ -1,1 +1,3 @@
-export { ChoicesScreen as default } from '../../../features/notifications/choices-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('ChoicesScreen');

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '../../../features/settings/profile-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('ProfileScreen');

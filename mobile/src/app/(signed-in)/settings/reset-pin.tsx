@@ -1,1 +1,3 @@
-export { ResetPinScreen as default } from '../../../features/sign-in/reset-pin-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('ResetPinScreen');

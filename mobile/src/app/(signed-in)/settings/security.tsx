@@ -1,1 +1,3 @@
-export { SecurityScreen as default } from '../../../features/sign-in/security-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('SecurityScreen');

@@ -1,1 +1,3 @@
-export { YourMoneyScreen as default } from '../../../features/settings/legal-screens';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('YourMoneyScreen');

@@ -1,1 +1,3 @@
-export { TransactionScreen as default } from '../../../features/activity/transaction-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('TransactionScreen');

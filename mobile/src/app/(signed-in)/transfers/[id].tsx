@@ -1,1 +1,3 @@
-export { TransferScreen as default } from '../../../features/transfers/transfer-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('TransferScreen');

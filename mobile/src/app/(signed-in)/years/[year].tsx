@@ -1,1 +1,3 @@
-export { YearScreen as default } from '../../../features/documents/year-screen';
+import { onDemand } from '../../../on-demand';
+
+export default onDemand('YearScreen');

@@ -1,1 +1,3 @@
-export { EditJarScreen as default } from '../../../../features/jars/edit-jar-screen';
+import { onDemand } from '../../../../on-demand';
+
+export default onDemand('EditJarScreen');

@@ -1,1 +1,3 @@
-export { JarScreen as default } from '../../../../features/jars/jar-screen';
+import { onDemand } from '../../../../on-demand';
+
+export default onDemand('JarScreen');

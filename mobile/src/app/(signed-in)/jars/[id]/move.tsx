@@ -1,1 +1,3 @@
-export { MoveScreen as default } from '../../../../features/jars/move-screen';
+import { onDemand } from '../../../../on-demand';
+
+export default onDemand('MoveScreen');

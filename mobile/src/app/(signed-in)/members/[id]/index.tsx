@@ -1,1 +1,3 @@
-export { MemberScreen as default } from '../../../../features/family/member-screen';
+import { onDemand } from '../../../../on-demand';
+
+export default onDemand('MemberScreen');

@@ -1,1 +1,3 @@
-export { MemberSettingsScreen as default } from '../../../../features/family/member-settings-screen';
+import { onDemand } from '../../../../on-demand';
+
+export default onDemand('MemberSettingsScreen');

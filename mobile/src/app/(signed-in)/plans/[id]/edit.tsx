@@ -1,1 +1,3 @@
-export { EditPlanScreen as default } from '../../../../features/plans/edit-plan-screen';
+import { onDemand } from '../../../../on-demand';
+
+export default onDemand('EditPlanScreen');

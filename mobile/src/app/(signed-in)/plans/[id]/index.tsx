@@ -1,1 +1,3 @@
-export { PlanScreen as default } from '../../../../features/plans/plan-screen';
+import { onDemand } from '../../../../on-demand';
+
+export default onDemand('PlanScreen');

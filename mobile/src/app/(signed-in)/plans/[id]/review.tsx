@@ -1,1 +1,3 @@
-export { PlanReviewScreen as default } from '../../../../features/plans/plan-review-screen';
+import { onDemand } from '../../../../on-demand';
+
+export default onDemand('PlanReviewScreen');

@@ -1,1 +1,3 @@
-export { AmountScreen as default } from '../../../../features/transfers/amount-screen';
+import { onDemand } from '../../../../on-demand';
+
+export default onDemand('AmountScreen');

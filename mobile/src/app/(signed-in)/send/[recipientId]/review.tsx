@@ -1,1 +1,3 @@
-export { ReviewScreen as default } from '../../../../features/transfers/review-screen';
+import { onDemand } from '../../../../on-demand';
+
+export default onDemand('ReviewScreen');

@@ -1,0 +1,73 @@
+// Every screen but sign-in and Home. In a browser they are one download, which starts once the first screen shows.
+export { ActivityScreen } from './features/activity/activity-screen';
+export { ReportScreen } from './features/activity/report-screen';
+export { TransactionScreen } from './features/activity/transaction-screen';
+export { AskScreen } from './features/allowances/ask-screen';
+export { AddMoneyScreen } from './features/banks/add-money-screen';
+export { BankScreen } from './features/banks/bank-screen';
+export { LinkBankScreen } from './features/banks/link-bank-screen';
+export { LinkedBankScreen } from './features/banks/linked-bank-screen';
+export { WithdrawScreen } from './features/banks/withdraw-screen';
+export { CardScreen } from './features/cards/card-screen';
+export { OrderPlasticScreen } from './features/cards/order-plastic-screen';
+export { PlasticScreen } from './features/cards/plastic-screen';
+export { CaseScreen } from './features/cases/case-screen';
+export { HelpScreen } from './features/cases/help-screen';
+export { StatementsScreen } from './features/documents/statements-screen';
+export { YearScreen } from './features/documents/year-screen';
+export { FamilyScreen } from './features/family/family-screen';
+export { InvitationScreen } from './features/family/invitation-screen';
+export { InviteScreen } from './features/family/invite-screen';
+export { MemberScreen } from './features/family/member-screen';
+export { MemberSettingsScreen } from './features/family/member-settings-screen';
+export { AdditionsScreen } from './features/identity/additions-screen';
+export { AgreementsStep } from './features/identity/agreements-screen';
+export { CameraScreen } from './features/identity/camera-screen';
+export { DetailsScreen } from './features/identity/details-screen';
+export { DocumentScreen } from './features/identity/document-screen';
+export { FeesScreen } from './features/identity/fees-screen';
+export { PinScreen } from './features/identity/pin-screen';
+export { ResumeScreen } from './features/identity/resume-screen';
+export { StatusScreen } from './features/identity/status-screen';
+export { SummaryScreen } from './features/identity/summary-screen';
+export { EditJarScreen, NewJarScreen } from './features/jars/edit-jar-screen';
+export { JarScreen } from './features/jars/jar-screen';
+export { JarsScreen } from './features/jars/jars-screen';
+export { MoveScreen } from './features/jars/move-screen';
+export { ClosingPayoutScreen } from './features/leaving/closing-payout-screen';
+export { ClosingReviewScreen } from './features/leaving/closing-review-screen';
+export { DeletionScreen } from './features/leaving/deletion-screen';
+export { ChoicesScreen } from './features/notifications/choices-screen';
+export { InboxScreen } from './features/notifications/inbox-screen';
+export { OverviewScreen } from './features/overview/overview-screen';
+export { RowsScreen } from './features/overview/rows-screen';
+export { ChallengeScreen } from './features/partner-codes/challenge-screen';
+export { PartnerLoginScreen } from './features/partner-codes/partner-login';
+export { EditPlanScreen, NewPlanScreen } from './features/plans/edit-plan-screen';
+export { PlanReviewScreen } from './features/plans/plan-review-screen';
+export { PlanScreen } from './features/plans/plan-screen';
+export { PlansScreen } from './features/plans/plans-screen';
+export { RatesScreen } from './features/rates/rates-screen';
+export { ReceiveScreen } from './features/receiving/receive-screen';
+export { AddRecipientScreen } from './features/recipients/add-recipient-screen';
+export { EditRecipientScreen } from './features/recipients/edit-recipient-screen';
+export { RewardsScreen } from './features/rewards/rewards-screen';
+export { ContactDetailsScreen } from './features/settings/contact-details-screen';
+export { EmailCodeScreen, EmailScreen } from './features/settings/email-screen';
+export {
+  AgreementsScreen,
+  DisclosuresScreen,
+  FeeScheduleScreen,
+  YourMoneyScreen,
+} from './features/settings/legal-screens';
+export { ProfileScreen } from './features/settings/profile-screen';
+export { SettingsScreen } from './features/settings/settings-screen';
+export { NotFoundScreen } from './features/shell/not-found-screen';
+export { ResetPinScreen } from './features/sign-in/reset-pin-screen';
+export { SecurityScreen } from './features/sign-in/security-screen';
+export { AmountScreen } from './features/transfers/amount-screen';
+export { ChooseRecipientScreen } from './features/transfers/choose-recipient-screen';
+export { OwnDestinationScreen } from './features/transfers/own-destination-screen';
+export { PriceScreen } from './features/transfers/price-screen';
+export { ReviewScreen } from './features/transfers/review-screen';
+export { TransferScreen } from './features/transfers/transfer-screen';
