@@ -196,7 +196,7 @@ export function serveDevRoutes(world: World): void {
       .updateTable('recentRates')
       .set({ dueAt: outside.clock.now() })
       .execute();
-    await refreshDueRates(world.services, outside.clock.now());
+    await refreshDueRates(world.services);
   });
   control('behaviour', bodies.behaviour, (changes) => world.behave(changes));
 

@@ -81,11 +81,13 @@ export async function statusOfPayout(
   { store }: Surroundings,
   transferId: string,
 ): Promise<PayoutStatus> {
-  const { state, reason, costCents, dueAt } = await store
+  const payout = await store
     .selectFrom('outside.payouts')
     .selectAll()
     .where('transferId', '=', transferId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  if (!payout) return { state: 'unstarted' };
+  const { state, reason, costCents, dueAt } = payout;
   return {
     state,
     reason: reason ?? undefined,

@@ -1,10 +1,12 @@
 -- A job runner adds a row every few seconds while it is busy. Jobs whose runner has none are freed.
-create unlogged table job_leases (
+create table job_leases (
   runner_id text not null,
   ends_at timestamptz not null
 );
 
 insert into daily_tasks (id) values ('audit'), ('old_notifications'), ('old_partner_events');
+
+create index on transfers (updated_at);
 
 -- What the daily audit has found. A full audit replaces the list.
 create table audit_faults (

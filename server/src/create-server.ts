@@ -35,7 +35,9 @@ interface ServerOptions {
 }
 
 /** For work whose statements can cover every account. */
-const BULK = { connections: 2, timeLimitMs: 60 * 60_000, everyMs: 5_000 };
+const BULK = { connections: 2, timeLimitMs: 10 * 60_000, everyMs: 5_000 };
+/** Long enough to audit all history. */
+const OPERATORS = { connections: 10, timeLimitMs: 12 * 60 * 60_000 };
 
 function openDatabase(
   { databaseUrl, settings, log }: ServerOptions,
@@ -69,10 +71,7 @@ async function upgradeDatabase({ databaseUrl, settings, log }: ServerOptions): P
 /** The database must have been migrated. By default, the services are those of the operator's tool. */
 export async function createServices(
   options: ServerOptions,
-  { db, cipher } = openDatabase(options, {
-    ...BULK,
-    connections: options.settings.databaseConnections,
-  }),
+  { db, cipher } = openDatabase(options, OPERATORS),
   stopping = new AbortController().signal,
 ): Promise<Services> {
   const { ports, settings, log } = options;

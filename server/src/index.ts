@@ -63,4 +63,3 @@ export { releaseTransfer, stopTransfer } from './features/transfers/review-trans
 
 export { expoPush } from './adapters/expo-push';
 export { hashPin } from './features/sign-in/pin';
-export { advanceDueTransfers } from './features/transfers/advance-due-transfers';

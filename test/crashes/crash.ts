@@ -14,11 +14,17 @@ import { newFamily, spendPayday } from './traffic';
 
 const FAMILIES = 3;
 /** A new family takes the oldest one's place this often, before that one reaches its daily limit on sends. */
-const BLOWS_PER_FAMILY = 25;
+const FAILURES_PER_FAMILY = 25;
 
 /** Has two servers take traffic while they and their database are killed, and throws at any violation. Returns the tally. */
-export async function crash({ kills, databaseKills, failovers, onBlow = (_name, _count) => {} }) {
-  const [cluster, program] = await Promise.all([startCluster(), buildServerProcess()]);
+export async function crash({
+  kills,
+  databaseKills,
+  failovers,
+  onFailure = (_name, _count) => {},
+}) {
+  const program = await buildServerProcess();
+  const cluster = await startCluster();
   const db = queryBuilder(openPool(cluster.url, createLog('error'), 2));
   const end = new AbortController();
   const shared = { program, startedAt: Date.now(), onDeath: (error) => end.abort(error) };
@@ -39,10 +45,10 @@ export async function crash({ kills, databaseKills, failovers, onBlow = (_name, 
     end.signal.throwIfAborted();
     families.push(...(await inTurn(FAMILIES, () => newFamily(servers[0].url))));
     await Promise.all([
-      wreck(
+      causeFailures(
         trial,
         spreadOut({ 'server kills': kills, 'database kills': databaseKills, failovers }),
-        onBlow,
+        onFailure,
       ),
       atOnce(FAMILIES, async (place) => {
         while (!trial.calm) await spendPayday(trial, families.at(-1 - place));
@@ -70,7 +76,7 @@ const spreadOut = (counts) =>
     .toSorted((a, b) => a.at - b.at)
     .map(({ name }) => name);
 
-const blows = {
+const failures = {
   async 'server kills'({ servers }, count) {
     const victim = servers[count % servers.length];
     await victim.kill();
@@ -80,7 +86,7 @@ const blows = {
   failovers: ({ cluster }) => cluster.failOver(),
 };
 
-async function wreck(trial, names, onBlow) {
+async function causeFailures(trial, names, onFailure) {
   const { db, servers, signal, tally } = trial;
   const pause = () => sleep(randomInt(50, 400), null, { signal });
   for (const [index, name] of names.entries()) {
@@ -88,11 +94,11 @@ async function wreck(trial, names, onBlow) {
     await cutConnections(db, oneOf([0.3, 1]));
     tally.count('cuts of database connections');
     await pause();
-    await blows[name](trial, index);
+    await failures[name](trial, index);
     tally.count(name);
-    onBlow(name, tally.counts[name]);
+    onFailure(name, tally.counts[name]);
     await untilNone(trial, () => serversOutOfService(servers, trial.families[0].owner));
-    if (index % BLOWS_PER_FAMILY === BLOWS_PER_FAMILY - 1)
+    if (index % FAILURES_PER_FAMILY === FAILURES_PER_FAMILY - 1)
       trial.families.push(await newFamily(servers[0].url));
   }
   trial.calm = true;

@@ -14,7 +14,7 @@ const seconds = () => Math.round(performance.now() / 1_000);
 await longRun(async (interruption) => {
   const tally = await crash({
     ...counts,
-    onBlow(name, count) {
+    onFailure(name, count) {
       interruption.throwIfAborted();
       console.log(`${count} ${name}, after ${seconds()} s`);
     },

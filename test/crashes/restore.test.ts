@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
+import { addMoney, provedBank } from '../support/banks';
 import { actingAs, gcash } from '../support/callers';
 import { operatorOf } from '../support/operator';
 import { inTurn } from '../support/outcomes';
@@ -34,6 +35,7 @@ const payoutsOf = ({ outside }) =>
   outside.store
     .selectFrom('outside.payouts')
     .select(['costCents', 'state'])
+    .where('currency', '=', 'PHP')
     .orderBy('costCents')
     .execute();
 
@@ -49,6 +51,7 @@ async function automatic(who, sourceCents, timing) {
 }
 await automatic(maria, 30_00, { startsOn: '2027-03-10' });
 await automatic(jose, 40_00, { repeat: 'payday', aboveCents: 100_00 });
+const { body: debit } = await addMoney(ana, await provedBank(world, ana), 50_00);
 await untilMailed(world);
 await world.stopJobs();
 const paid = await ana.send({ sourceCents: 10_00 });
@@ -59,9 +62,10 @@ await dump('family.dump', '--exclude-schema=outside');
 // The hour that is lost.
 const mailer = await testWorld({ databaseUrl, stoppedAt: new Date(BACKED_UP_AT) });
 await ana.post(`/v1/transfers/${cancelled.id}/cancel`);
+await ana.post(`/v1/deposits/${debit.transactionId}/cancel`);
 await jose.receive({ rail: 'ach', amountMinor: 500_00 });
 await ana.buy(7_00, { forced: true });
-await world.advance(3_600);
+await inTurn(2, () => world.advance(1_800));
 await untilMailed(world);
 await mailer.close();
 const mailBefore = await mailOf(world);
@@ -76,7 +80,7 @@ const services = await createServices({
   settings,
   log,
 });
-const printed = await operatorOf({ services }).act('restored');
+const printed = await operatorOf({ services }).act('restored', '2027-03-10T09:30Z');
 const found = await differences(services.db).execute();
 const lost = found.filter(({ cashAccount }) => cashAccount);
 await services.db.destroy();
@@ -104,13 +108,15 @@ afterAll(async () => {
 });
 
 test('reconciliation reports the payouts that the hour lost, and applies its deposit and purchase', async () => {
-  expect(printed).toContain('Unsent transfers refunded: 1\nPlans skipped: 2');
+  expect(printed).toContain(
+    'Unsent transfers refunded: 1\nUnsent bank debits ended: 1\nDeletion requests withdrawn: 0\nPlans paused: 2',
+  );
   expect(lost.toSorted((a, b) => a.theirsCents - b.theirsCents)).toMatchObject([
     { kind: 'only_theirs', cashAccount: jose.accountId, theirsCents: -40_00 },
     { kind: 'only_theirs', cashAccount: maria.accountId, theirsCents: -30_00 },
   ]);
   expect(await Promise.all([maria, jose, ana].map((who) => actingAs(url, who).balance()))).toEqual([
-    870_00, 1_360_00, 881_01,
+    870_00, 1_360_00, 882_01,
   ]);
   expect(await reconcileNow(server.services)).toEqual([]);
   expect(await sam.look('audit')).toBe('The books are clean.');

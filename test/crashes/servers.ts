@@ -37,12 +37,13 @@ export async function buildServerProcess() {
     // The server finds its migrations one folder above its program.
     outfile,
     bundle: true,
-    packages: 'external',
-    alias: {
-      '@family/core': './core/src/index.ts',
-      '@family/server': './server/src/index.ts',
-      '@family/dev': './dev/index.ts',
+    // These read files of their own.
+    external: ['esbuild', 'fontkit', 'graphile-worker', 'pdfkit'],
+    banner: {
+      js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`,
     },
+    mainFields: ['module', 'main'],
+    minifyWhitespace: true,
     platform: 'node',
     format: 'esm',
   });

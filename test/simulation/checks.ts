@@ -22,7 +22,20 @@ export async function checkBalances({ world, accounts }) {
     .execute();
   const balances = new Map(rows.map(({ id, balanceCents }) => [id, balanceCents]));
   for (const [number, { id, balanceCents }] of accounts.entries())
-    agree(`The balance of account ${number}`, balances.get(id), balanceCents);
+    if (balances.get(id) !== balanceCents) {
+      const latest = await world.services.db
+        .selectFrom('transactions')
+        .select(['type', 'rail', 'state', 'amountCents', 'occurredAt'])
+        .where('accountId', '=', id)
+        .orderBy('seq', 'desc')
+        .limit(4)
+        .execute();
+      agree(
+        `After ${JSON.stringify(latest.map(Object.values))}, the balance of account ${number}`,
+        balances.get(id),
+        balanceCents,
+      );
+    }
 }
 
 /** Settlement must have left each family's money in its own account at the partner. */
@@ -41,6 +54,16 @@ async function checkCash({ world, accounts }) {
 export async function checkSettled(run) {
   const { db } = run.world.services;
   requireNone([...(await audit(db)), ...(await partnerFaults(db))]);
+  const { doneThrough } = await db
+    .selectFrom('dailyTasks')
+    .selectAll()
+    .where('id', '=', 'audit')
+    .executeTakeFirstOrThrow();
+  agree(
+    'Whether the daily audit is up to date',
+    run.now() - doneThrough <= 24 * 60 * 60 * 1_000,
+    true,
+  );
   agree(
     'What the daily audits found',
     await db.selectFrom('auditFaults').select('fault').execute(),

@@ -62,10 +62,11 @@ async function runOne(interruption) {
 async function runMany(interruption) {
   async function fails(each) {
     interruption.throwIfAborted();
-    const [code] = await once(
-      fork(new URL(import.meta.url), [`--seed=${each}`, `--steps=${steps}`]),
-      'exit',
-    );
+    const child = fork(new URL(import.meta.url), [`--seed=${each}`, `--steps=${steps}`]);
+    const stop = () => child.kill();
+    interruption.addEventListener('abort', stop);
+    const [code] = await once(child, 'exit');
+    interruption.removeEventListener('abort', stop);
     return code !== 0;
   }
   const all = Array.from({ length: seeds }, (_, index) => seed + index);

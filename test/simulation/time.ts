@@ -66,7 +66,7 @@ async function followDelays(run) {
   const delayed = await run.world.services.db
     .selectFrom('transfers')
     .select('id')
-    .where('dueAt', 'is not', null)
+    .where('dueAt', '<=', new Date(run.now()))
     .where('delayed', '=', true)
     .execute();
   for (const { id } of delayed) giveUpIfTooOld(run.sendsById.get(id), run.now());

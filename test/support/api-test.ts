@@ -14,12 +14,13 @@ export const forBursts = { authorizationDeadlineMs: 30_000 };
  * A server and database for one test file, on a clock that moves only when told to. After every
  * test the books must pass the audit, and the server must have logged no error.
  */
-export async function startApi(stoppedAt = '2027-03-10T12:00:00Z', settings = {}) {
+export async function startApi(stoppedAt = '2027-03-10T12:00:00Z', settings = {}, ports?) {
   const database = await throwawayDatabase();
   const world = await testWorld({
     databaseUrl: database.url,
     stoppedAt: new Date(stoppedAt),
     settings: { partnerTimeLimitMs: 150, ...settings },
+    ports,
   });
   const url = await world.listen();
 

@@ -27,10 +27,10 @@ const readsBySubject: Partial<Record<string, Read[]>> = {
   reward: [...money, 'rewards'],
   balance: money,
   card: [...money, 'cards'],
-  recipient: ['recipients', 'accounts', 'family.list', 'transfers', 'plans', 'banks'],
+  recipient: ['recipients', 'accounts', 'family.list', 'transfers', 'plans', 'banks', 'documents'],
   bank: ['banks', 'accounts', 'recipients'],
   receiving_detail: ['receiving'],
-  plan: ['plans'],
+  plan: ['plans', 'recipients', 'jars'],
   rate: ['rates'],
   case: ['cases', 'accounts', 'leaving'],
 } satisfies Partial<Record<LiveSubject, Read[]>>;

@@ -28,6 +28,8 @@ export async function scopeSince(tx: Tx, since?: Date) {
     .selectFrom('ledgerTotals')
     .select(sql<Date | null>`max(before)`.as('totalledAt'))
     .where(sql<boolean>`before <= ${from}`)
+    // The latest totals may have been saved after the last audit began.
+    .where(sql<boolean>`before < (select max(before) from ledger_totals)`)
     .executeTakeFirstOrThrow();
 
   const entries = sql`(select * from entries where posted_at >= ${from})`;
@@ -93,12 +95,13 @@ export async function scopeSince(tx: Tx, since?: Date) {
       where id >= (select coalesce(min(posting_id), 0) from entries where posted_at >= ${beforeFirstMonth})
         and membership_id is not null and month >= ${firstMonth}
     )`,
-    /** Whether a transfer, deposit or purchase has been made or has moved money. */
+    /** Whether a transfer, deposit or purchase has been made or has moved money, or a transfer has changed state. */
     hasChanged: (id: string) =>
       since
         ? sql`${sql.ref(id)} in (
             select ref_id from ${monthsRows} as recent
             where occurred_at >= ${from} or posting_id >= (select min(posting_id) from ${entries} as entry)
+            union all select id from transfers where updated_at >= ${from}
           )`
         : sql`true`,
   };

@@ -137,8 +137,8 @@ const faultsIn = (scope: AuditScope): Record<string, RawBuilder<unknown>> => ({
     having coalesce(sum(amount_cents), 0) <> refunded_cents - held_cents - cleared_cents`,
 
   'Rewards paid differ from those accrued': sql`
-    select id from ${scope.accounts} as account
-    where ${scope.since ? sql`id in (select account_id from ${scope.entries} as entry where earns_from is not null)` : sql`true`}
+    select id from accounts as account
+    where ${scope.since ? sql`exists (select from ${scope.entries} as entry where earns_from is not null)` : sql`true`}
       and (
         -- Rewards that are paid early, when an account closes, are rounded separately.
         select abs(coalesce(sum(amount_cents), 0) - (

@@ -50,6 +50,8 @@ export const answeringWithin = (ms: number): ClientConfig => ({
 export const statementsLimitedTo = (ms: number): ClientConfig => ({
   ...answeringWithin(ms + 1_000),
   statement_timeout: ms,
+  // Compiling a statement that sums a few thousand rows takes ten times as long as running it.
+  options: '-c jit=off',
   // So that a server that vanishes does not keep an account locked.
   idle_in_transaction_session_timeout: Math.min(ms, 30_000),
 });

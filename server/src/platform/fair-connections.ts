@@ -35,7 +35,8 @@ export function fairConnections(driver: Driver, share?: number): ConnectionProvi
         return await attempt();
       } catch (error) {
         if (!shouldRetry(error)) throw error;
-        return pRetry(() => retrying.add(attempt), {
+        // First retries go ahead, so that those waiting on one account do not delay those for another.
+        return pRetry((tries) => retrying.add(attempt, { priority: -tries }), {
           ...forTenSeconds,
           shouldRetry,
         });

@@ -42,6 +42,7 @@ export async function startJobs(url: string, tasks: TaskList, options: JobOption
   const pool = openPool(url, log, JOBS_AT_ONCE, statementsLimitedTo(options.databaseTimeLimitMs));
   let runner: Runner | undefined;
   let retired: Promise<unknown> = Promise.resolve();
+  let failedAt = performance.now();
   const startedAt = new Map<Job, number>();
   const report = (error: unknown) => log.warn({ err: error }, 'The job queue failed');
 
@@ -75,7 +76,14 @@ export async function startJobs(url: string, tasks: TaskList, options: JobOption
       retire();
     }
     const busy = new Set(Array.from(startedAt.keys(), (job) => job.locked_by));
-    await freeAbandonedJobs(pool, [...busy], leaseMs).catch(report);
+    try {
+      await renewLeases(pool, [...busy], leaseMs);
+      // After an outage every lease has run out, so the other servers get time to renew theirs.
+      if (performance.now() - failedAt > leaseMs / 2) await freeAbandonedJobs(pool, leaseMs);
+    } catch (error) {
+      failedAt = performance.now();
+      report(error);
+    }
   }
 
   await keepRunning();
@@ -95,19 +103,24 @@ export async function startJobs(url: string, tasks: TaskList, options: JobOption
   };
 }
 
-/** Renews the leases of our busy runners, and unlocks the jobs of any runner without one. The library would wait four hours. */
-const freeAbandonedJobs = (pool: Pool, busyRunnerIds: (string | null)[], leaseMs: number) =>
+const renewLeases = (pool: Pool, runnerIds: (string | null)[], leaseMs: number) =>
   pool.query(
-    `with renewed as (insert into job_leases select unnest($1::text[]), now() + $2::interval),
-       lapsed as (
-         delete from job_leases where ctid in (select ctid from job_leases where ends_at < now() for update skip locked)
-       )
-     select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    `with lapsed as (
+       delete from job_leases where ctid in (select ctid from job_leases where ends_at < now() for update skip locked)
+     )
+     insert into job_leases select unnest($1::text[]), now() + $2::interval`,
+    [runnerIds, `${leaseMs} ms`],
+  );
+
+/** Unlocks the jobs of any runner without a lease. The library would wait four hours. */
+const freeAbandonedJobs = (pool: Pool, leaseMs: number) =>
+  pool.query(
+    `select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
      from graphile_worker.jobs
-     where locked_at < now() - $2::interval and locked_by <> all($1)
+     where locked_at < now() - $1::interval
        and not exists (select from job_leases where runner_id = locked_by and ends_at >= now())
      having count(*) > 0`,
-    [busyRunnerIds, `${leaseMs} ms`],
+    [`${leaseMs} ms`],
   );
 
 /**

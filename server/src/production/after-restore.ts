@@ -1,7 +1,10 @@
 import { dueWork, messageJobsOf } from '../all-features';
+import { dispatchDueDebits, endUnsentDebits } from '../features/banks/dispatch-debits';
+import { advanceDueDeletions } from '../features/leaving/advance-due-deletions';
+import { withdrawOpenDeletions } from '../features/membership/deletion-requests';
 import { enqueuePooledNotices } from '../features/notifications/notify';
 import { advanceDuePlans } from '../features/plans/advance-due-plans';
-import { checkDuePlans, skipDuePlans } from '../features/plans/after-restore';
+import { checkDuePlans, pausePlansInDoubt } from '../features/plans/after-restore';
 import type { Difference } from '../features/reconciliation/differences';
 import { reconcileNow } from '../features/reconciliation/reconcile';
 import { settleDueAccounts } from '../features/settlement/settle';
@@ -11,26 +14,40 @@ import { isFamilyCash } from '../ledger/cash-accounts';
 import { dropJobs } from '../platform/jobs';
 import type { Services } from '../services';
 
-/** These move cash, so they wait until an operator has booked the differences and started the servers. */
-const leftToServers: unknown[] = [advanceDueTransfers, advanceDuePlans, settleDueAccounts];
+/** These move money or erase people, so they wait until an operator has started the servers. */
+const leftToServers: unknown[] = [
+  advanceDueTransfers,
+  dispatchDueDebits,
+  advanceDuePlans,
+  advanceDueDeletions,
+  settleDueAccounts,
+];
 
 /**
- * A backup lacks what happened after it was taken, so a server would do that work again. This does it first,
- * without sending anything. `lost` lists the movements of cash that only the partners now know of.
+ * A backup lacks what happened between its making and `failedAt`, so a server would do that work again. This does
+ * it first, without sending anything. `lost` lists the movements of cash that only the partners now know of.
  */
-export async function catchUpAfterRestore(services: Services) {
-  const { db, clock } = services;
+export async function catchUpAfterRestore(services: Services, failedAt: Date) {
+  const atFailure = { ...services, clock: { now: () => failedAt } };
+  for (const { run } of dueWork) if (!leftToServers.includes(run)) await run(atFailure, failedAt);
+  await checkDuePlans(atFailure);
   const lost = await reconcileNow(services);
-  for (const { run } of dueWork) if (!leftToServers.includes(run)) await run(services, clock.now());
-  await checkDuePlans(services);
   await enqueuePooledNotices(services);
-  const droppedJobs = await dropJobs(db, Object.keys(messageJobsOf(services)));
 
-  // People have not been told of what follows, so its emails stay queued.
-  const refundedTransfers = await refundUnsentTransfers(services);
-  const skippedPlans = await skipDuePlans(services, new Set(lost.flatMap(familyThatPaid)));
-  return { droppedJobs, refundedTransfers, skippedPlans, lost };
+  const counts = {
+    'Messages dropped': await dropJobs(services.db, Object.keys(messageJobsOf(services))),
+    // People have not been told of what follows, so its emails stay queued.
+    'Unsent transfers refunded': await refundUnsentTransfers(services),
+    'Unsent bank debits ended': await endUnsentDebits(services),
+    'Deletion requests withdrawn': await withdrawOpenDeletions(services),
+    'Plans paused': await pausePlansInDoubt(services, new Set(lost.flatMap(familyThatMayHavePaid))),
+  };
+  return { counts, lost };
 }
 
-const familyThatPaid = ({ cashAccount, theirsCents }: Difference) =>
-  cashAccount && isFamilyCash(cashAccount) && (theirsCents ?? 0) < 0 ? [cashAccount] : [];
+const familyThatMayHavePaid = ({ kind, cashAccount, theirsCents }: Difference) =>
+  cashAccount &&
+  isFamilyCash(cashAccount) &&
+  (kind === 'statement_unread' || (theirsCents ?? 0) < 0)
+    ? [cashAccount]
+    : [];

@@ -8,6 +8,7 @@ import {
   parseEmail,
 } from '@family/core';
 import { InvalidArgumentError } from 'commander';
+import { isValid, parseISO } from 'date-fns';
 import { t } from '../platform/words';
 
 function invalid(why: string): never {
@@ -40,4 +41,11 @@ export const positiveDollarsArgument = (text: string) =>
 export function dollarsArgument(text: string): number {
   const amount = parseAmount(text, { locale: 'en-US', currency: 'USD' });
   return amount.ok ? amount.minor : invalid(describeProblem(t, amount.reason));
+}
+
+export function momentArgument(text: string): Date {
+  const moment = parseISO(text.trim());
+  return isValid(moment) && /\d:.*(Z|[+-][\d:]+)\s*$/.test(text)
+    ? moment
+    : invalid('Give a date and a time with its zone, such as 2027-03-10T09:30Z.');
 }

@@ -3,8 +3,9 @@ import { auditEverything } from '../features/books/audits';
 import { withOperatorLog, type Operator } from '../features/operators/operator-log';
 import { reconcileNow } from '../features/reconciliation/reconcile';
 import { settle } from '../features/settlement/settle';
+import { rejectCommand } from '../platform/operator-mistake';
 import { catchUpAfterRestore } from './after-restore';
-import { countArgument, idArgument } from './operator-arguments';
+import { countArgument, idArgument, momentArgument } from './operator-arguments';
 import { fail, type CommandParts } from './operator-terminal';
 
 export function addCheckCommands({ program, connect, print, show, act }: CommandParts) {
@@ -26,20 +27,17 @@ export function addCheckCommands({ program, connect, print, show, act }: Command
     show(found);
     if (found.length > 0) fail();
   });
-  act(
-    'restored',
-    'Make a restored backup safe to start. Run it while the servers are stopped.',
-  ).action(async (operator: Operator) => {
-    await withOperatorLog(connect(), operator, { act: 'restored', subject: '' });
-    const { droppedJobs, refundedTransfers, skippedPlans, lost } =
-      await catchUpAfterRestore(connect());
-    print(
-      `Messages dropped: ${droppedJobs}\nUnsent transfers refunded: ${refundedTransfers}\nPlans skipped: ${skippedPlans}`,
-    );
-    print('Differences from the partners:');
-    show(lost);
-    if (lost.length > 0) fail();
-  });
+  act('restored', 'Make a restored backup safe to start. Run it while the servers are stopped.')
+    .argument('<failed-at>', 'when the servers last ran, such as 2027-03-10T09:30Z', momentArgument)
+    .action(async (failedAt: Date, operator: Operator) => {
+      if (failedAt > connect().clock.now()) rejectCommand('That time has not come yet.');
+      await withOperatorLog(connect(), operator, { act: 'restored', subject: '' });
+      const { counts, lost } = await catchUpAfterRestore(connect(), failedAt);
+      for (const [what, count] of Object.entries(counts)) print(`${what}: ${count}`);
+      print('Differences from the partners:');
+      show(lost);
+      if (lost.length > 0) fail();
+    });
 
   act('settle', "Settle a family's cash with the platform's now")
     .argument('<account>', 'its id', idArgument)

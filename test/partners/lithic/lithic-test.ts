@@ -22,20 +22,19 @@ export async function startLithic() {
 /** The real server, with Lithic for its cards and the stand-in for its bank. */
 export async function startApiOnLithic() {
   const { lithic, issuer } = await startLithic();
-  const api = await startApi();
-  const { services } = api.world;
-  const bank = services.payments;
   // Room for real HTTP, and for compiling a schema at its first use.
-  services.settings.partnerTimeLimitMs = 30_000;
-  services.payments = {
-    ...bank,
-    ...issuer,
-    verifyWebhook(webhook) {
-      const verified = issuer.verifyWebhook(webhook);
-      return verified === 'forged' ? bank.verifyWebhook(webhook) : verified;
+  const api = await startApi(undefined, { partnerTimeLimitMs: 30_000 }, ({ payments: bank }) => ({
+    payments: {
+      ...bank,
+      ...issuer,
+      verifyWebhook(webhook) {
+        const verified = issuer.verifyWebhook(webhook);
+        return verified === 'forged' ? bank.verifyWebhook(webhook) : verified;
+      },
+      readEvent: (body) => bank.readEvent(body) ?? issuer.readEvent(body),
     },
-    readEvent: (body) => bank.readEvent(body) ?? issuer.readEvent(body),
-  };
+  }));
+  const { services } = api.world;
   lithic.webhooks.sendTo(api.url);
   lithic.useClock(() => services.clock.now().getTime());
 

@@ -333,7 +333,7 @@ export const notices = {
   },
   plan_may_have_gone: {
     subject: 'Your plan may already have been sent',
-    text: 'After a technical problem, we cannot tell whether your plan went to {{name}}. We skipped it, so that nobody is paid twice. If the money has not arrived, open the plan and undo the skip.',
+    text: 'After a technical problem, we cannot tell whether your plan recently went to {{name}}. We paused it, so that nobody is paid twice. Ask whether the money arrived before you resume it.',
   },
   plan_needs_tap: {
     subject: "Your plan couldn't go by itself",

@@ -328,7 +328,7 @@ export const notices = {
   },
   plan_may_have_gone: {
     subject: 'Puede que tu plan ya se haya enviado',
-    text: 'Tras un problema técnico, no sabemos si tu plan se envió a {{name}}. Lo omitimos para que nadie reciba el pago dos veces. Si el dinero no llegó, abre el plan y deshaz la omisión.',
+    text: 'Tras un problema técnico, no sabemos si tu plan se envió hace poco a {{name}}. Lo pausamos para que nadie reciba el pago dos veces. Pregunta si el dinero llegó antes de reanudarlo.',
   },
   plan_needs_tap: {
     subject: 'Tu plan no pudo enviarse solo',

@@ -331,7 +331,7 @@ export const notices = {
   },
   plan_may_have_gone: {
     subject: 'Maaaring naipadala na ang plano mo',
-    text: 'Dahil sa teknikal na problema, hindi namin matiyak kung naipadala ang plano mo kay {{name}}. Nilaktawan namin ito para walang mabayaran nang dalawang beses. Kung hindi dumating ang pera, buksan ang plano at bawiin ang paglaktaw.',
+    text: 'Dahil sa teknikal na problema, hindi namin matiyak kung naipadala kamakailan ang plano mo kay {{name}}. Naka-pause ito para walang mabayaran nang dalawang beses. Itanong muna kung dumating ang pera bago mo ito ituloy.',
   },
   plan_needs_tap: {
     subject: 'Hindi kusang naipadala ang plano mo',

@@ -40,7 +40,7 @@ export function nextConversion(
 }
 
 /** Converts limits in other currencies to dollars each month. Without a rate, it retries later. */
-export function convertDueLimits(services: Services, now: Date): Promise<void> {
+export function convertDueLimits(services: Services): Promise<void> {
   const { db } = services;
   return forEachDue(services, 'memberships', async (id) => {
     const member = await db
@@ -62,7 +62,7 @@ export function convertDueLimits(services: Services, now: Date): Promise<void> {
       await lockAccount(tx, accountId);
       await tx
         .updateTable('memberships')
-        .set({ monthlyLimitCents, dueAt: nextConversion(member, now) })
+        .set({ monthlyLimitCents, dueAt: nextConversion(member, services.clock.now()) })
         .where('id', '=', id)
         // Skip the update if the owner changed the limit while we were fetching the rate.
         .where('monthlyLimit', '=', monthlyLimit)

@@ -140,3 +140,21 @@ export async function revokeDebit(tx: Tx, clock: Clock, depositId: string): Prom
   await lockDeposit(tx, await depositById(tx, depositId));
   if (!(await cancelUnsentDebits(tx, { depositId }, clock.now()))) refuse('debit_sent');
 }
+
+/** After a restore, ends the debits that the partner has not reported. Their owners may have cancelled them. */
+export async function endUnsentDebits({ db, clock }: Services): Promise<number> {
+  const unsent = await db
+    .selectFrom('bankDebits')
+    .innerJoin('deposits', 'deposits.id', 'depositId')
+    .select(['bankDebits.id', 'bankDebits.accountId'])
+    .where('bankDebits.dueAt', 'is not', null)
+    .where('dispatchedAt', 'is', null)
+    .where('reportedRevision', '=', 0)
+    .execute();
+  for (const { id, accountId } of unsent)
+    await db.transaction().execute(async (tx) => {
+      await lockAccount(tx, accountId);
+      await cancelUnsentDebits(tx, { id }, clock.now(), 'not_started');
+    });
+  return unsent.length;
+}

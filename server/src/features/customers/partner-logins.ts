@@ -55,9 +55,9 @@ export async function askToLogIn(tx: Tx, userId: string, at: Date): Promise<void
     });
 }
 
-export const remindOfDueLogins = (services: Services, now: Date) =>
+export const remindOfDueLogins = (services: Services) =>
   forEachDue(services, 'partnerLogins', (userId) =>
-    services.db.transaction().execute((tx) => askToLogIn(tx, userId, now)),
+    services.db.transaction().execute((tx) => askToLogIn(tx, userId, services.clock.now())),
   );
 
 declare global {

@@ -82,13 +82,13 @@ export async function* statementPdf(
       if (!pdf.hasRoomFor(lineColumns, cells)) {
         turnPage();
         headings(lineColumns, lineHeadings);
-        yield pdf.take();
       }
 
       pdf.row(lineColumns, cells);
       // Yield to the event loop, because PDF layout is slow and a card decision may be waiting.
       await nextTurn();
     }
+    yield pdf.take();
   }
 
   for (const [index, { name, cardCents, transferCents }] of statement.relatives.entries()) {

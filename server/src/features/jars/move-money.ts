@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   jarMoveRefusal,
   refuse,
@@ -6,12 +5,14 @@ import {
   type JarMove,
   type PlannedSaving,
 } from '@family/core';
+import { randomUUID } from 'node:crypto';
 import type { Locked, LockedAccount } from '../../ledger/locks';
 import { isPosted } from '../../ledger/post';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { newRowId, postTransactions, type PostingWithRows } from '../activity/post-transactions';
 import { refuseIfDeletionRequested } from '../membership/deletion-requests';
+import { notify } from '../notifications/notify';
 import { jarById, jarRows, showJar, withOwnJar, type JarRow } from './jar-rows';
 
 /** Moves cents into a jar, or with negative cents, out of it. Activity shows it as a change to the balance. */
@@ -83,7 +84,7 @@ export async function fillJars(
     const key = `jar:${account.id}:${occurrenceId}:${jarId}`;
     postings.push(jarPosting({ ...(await jarById(tx, jarId)), account }, { key, userId, cents }));
   }
-  await postTransactions(tx, now, postings);
+  await postAndAnnounce(tx, postings, { userId, now });
 }
 
 /** Moves all of an account's savings back to its balance, as it closes. */
@@ -101,5 +102,15 @@ export async function emptyJars(
         { key: `jar:${account.id}:${randomUUID()}`, userId, cents: -jar.balanceCents },
       ),
     );
+  await postAndAnnounce(tx, postings, { userId, now });
+}
+
+async function postAndAnnounce(
+  tx: Tx,
+  postings: PostingWithRows[],
+  { userId, now }: { userId: string; now: Date },
+) {
   await postTransactions(tx, now, postings);
+  for (const { jarId: id, account } of postings)
+    if (id) await notify(tx, { about: 'jar', id, accountId: account.id, userId });
 }

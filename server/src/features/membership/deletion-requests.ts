@@ -1,5 +1,8 @@
 import { refuse } from '@family/core';
+import { sql } from 'kysely';
+import { lockAccounts } from '../../ledger/locks';
 import type { Database, Tx } from '../../platform/database';
+import type { Services } from '../../services';
 import { notify } from '../notifications/notify';
 import { setAccountClosed } from './account-status';
 
@@ -31,4 +34,19 @@ export async function withdrawDeletionRequest(tx: Tx, userId: string, now: Date)
     userId,
     notices: [{ kind: 'deletion_withdrawn', at: now }],
   });
+}
+
+/** After a restore, withdraws the open requests. Their people may have done so, and erasure cannot be undone. */
+export async function withdrawOpenDeletions({ db, clock }: Services): Promise<number> {
+  const open = await db
+    .selectFrom('deletionRequests')
+    .select('userId')
+    .where('state', '<>', 'done')
+    .execute();
+  for (const { userId } of open)
+    await db.transaction().execute(async (tx) => {
+      await lockAccounts(tx, sql`owner_id = ${userId}`);
+      await withdrawDeletionRequest(tx, userId, clock.now());
+    });
+  return open.length;
 }

@@ -44,7 +44,7 @@ export const addMissingRates = (db: Database) =>
     .execute();
 
 /** Refreshes and records the rates that estimates and alerts use. If the partner is down, they stay. */
-export function refreshDueRates(services: Services, now: Date): Promise<void> {
+export function refreshDueRates(services: Services): Promise<void> {
   const { db, log, rates, timeLimit } = services;
   return forEachDue(services, 'recentRates', async (currency) => {
     const rate = await rates
@@ -54,6 +54,7 @@ export function refreshDueRates(services: Services, now: Date): Promise<void> {
         isRefusedForGood(error) ? undefined : warnOf(log, 'Could not refresh a rate')(error),
       );
     if (rate === null) return;
+    const now = services.clock.now();
     if (rate) {
       await recordRate(db, { currency, rate }, now);
       await sendRateAlerts(db, { currency, rate }, now);

@@ -36,29 +36,29 @@ async function payMonthBefore({ db, clock, stopping }: Services, first: string):
   const month = plusMonths(first.slice(0, 7), -1);
   const earnsFrom = addHours(new Date(first), PAID_AFTER_HOURS);
 
-  /** Pays the next batch of accounts after `cursor`, up to `last`, and returns the id that it reached. */ const payBatch =
-    (cursor: string, last: string, busyOnes: 'skip' | 'wait') =>
-      db.transaction().execute(async (tx) => {
-        const isUnpaid = sql`id > ${cursor} and id <= ${last} and (
+  /** Pays the next batch of accounts after `cursor`, up to `last`, and returns the id that it reached. */
+  const payBatch = (cursor: string, last: string, busyOnes: 'skip' | 'wait') =>
+    db.transaction().execute(async (tx) => {
+      const isUnpaid = sql`id > ${cursor} and id <= ${last} and (
         select true from reward_accruals
         where account_id = accounts.id and date >= ${`${month}-01`} and date < ${first} and not paid limit 1
       )`;
-        const skipBusy = busyOnes === 'skip';
-        const accounts = await lockAccounts(tx, isUnpaid, {
-          skipBusy,
-          limit: skipBusy ? ACCOUNTS_PER_BATCH : 1,
-        });
-        await payRewards(tx, {
-          accounts,
-          month,
-          before: first,
-          occasion: month,
-          announced: true,
-          earnsFrom,
-          now: clock.now(),
-        });
-        return accounts.at(-1)?.id;
+      const skipBusy = busyOnes === 'skip';
+      const accounts = await lockAccounts(tx, isUnpaid, {
+        skipBusy,
+        limit: skipBusy ? ACCOUNTS_PER_BATCH : 1,
       });
+      await payRewards(tx, {
+        accounts,
+        month,
+        before: first,
+        occasion: month,
+        announced: true,
+        earnsFrom,
+        now: clock.now(),
+      });
+      return accounts.at(-1)?.id;
+    });
 
   async function payRange(after: string, last: string) {
     for (const busyOnes of ['skip', 'wait'] as const) {

@@ -58,12 +58,21 @@ async function stop(tx: Tx, transfer: Locked<TransferRow>, now: Date): Promise<v
 }
 
 /** After a restore, refunds the transfers that the partner never began. Their senders may have cancelled them. */
-export async function refundUnsentTransfers({ db, clock }: Services): Promise<number> {
-  const unsent = await transferRows(db)
+export async function refundUnsentTransfers({
+  db,
+  clock,
+  payments,
+  timeLimit,
+}: Services): Promise<number> {
+  const undispatched = await transferRows(db)
     .where('dueAt', 'is not', null)
     .where('state', '=', 'pending')
     .where('dispatchedAt', 'is', null)
     .execute();
+  const unsent = [];
+  for (const transfer of undispatched)
+    if ((await payments.getPayout(transfer.id, timeLimit())).state === 'unstarted')
+      unsent.push(transfer);
   for (const transfer of unsent)
     await db.transaction().execute(async (tx) => {
       const locked = await lockTransfer(tx, transfer);
