@@ -8,7 +8,6 @@ import { fieldProblemsOf } from '../../api/failures';
 import { useWrite } from '../../api/use-write';
 import { FormCountry, FormText, useCheckedForm } from '../../ui/form';
 import { CardList } from '../../ui/layout';
-import { ToggleRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
 import { useConfirm } from '../confirmation/confirmation';
@@ -16,7 +15,7 @@ import { useUnsavedChangesGuard } from '../confirmation/use-unsaved-changes-guar
 import { WriteButton } from '../connection/notices';
 import { useAccountId } from '../membership/use-account';
 import { useDescribeTerms } from './describe-terms';
-import { LimitFields, PermissionFields, useTermsDraft } from './terms-fields';
+import { LimitFields, PermissionFields, SimpleViewRow, useTermsDraft } from './terms-fields';
 
 export function InviteScreen() {
   const { t } = useTranslation();
@@ -75,13 +74,7 @@ export function InviteScreen() {
       <LimitFields draft={draft} />
       <PermissionFields draft={draft} />
       <CardList>
-        <ToggleRow
-          badge={{ icon: 'simple' }}
-          title={t('settings.simpleView')}
-          subtitle={t('settings.simpleViewText')}
-          on={simpleView}
-          onChange={setSimpleView}
-        />
+        <SimpleViewRow on={simpleView} onChange={setSimpleView} />
       </CardList>
       {guard.question}
     </Screen>

@@ -23,7 +23,13 @@ import { useMembers } from '../membership/use-members';
 import { useDescribeLowering, useDescribeTerms } from './describe-terms';
 import { LinkFields } from './link-fields';
 import { MemberCard } from './member-card';
-import { BlockFields, LimitFields, PermissionFields, useTermsDraft } from './terms-fields';
+import {
+  BlockFields,
+  LimitFields,
+  PermissionFields,
+  SimpleViewRow,
+  useTermsDraft,
+} from './terms-fields';
 
 export function MemberSettingsScreen() {
   const { t } = useTranslation();
@@ -102,13 +108,7 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
         <>
           <PermissionFields draft={draft} />
           <CardList>
-            <ToggleRow
-              badge={{ icon: 'simple' }}
-              title={t('settings.simpleView')}
-              subtitle={t('settings.simpleViewText')}
-              on={simpleView}
-              onChange={(on) => edit({ simpleView: on })}
-            />
+            <SimpleViewRow on={simpleView} onChange={(on) => edit({ simpleView: on })} />
             {member.verified && (
               <ToggleRow
                 badge={{ icon: 'shield' }}

@@ -96,3 +96,15 @@ export function BlockFields({ draft: { blockedCategories: blocked, choose } }: P
     </Column>
   );
 }
+
+export function SimpleViewRow(toggle: { on: boolean; onChange: (on: boolean) => void }) {
+  const { t } = useTranslation();
+  return (
+    <ToggleRow
+      badge={{ icon: 'simple' }}
+      title={t('settings.simpleView')}
+      subtitle={t('settings.simpleViewText')}
+      {...toggle}
+    />
+  );
+}

@@ -1,5 +1,4 @@
 import { refuse } from '@family/core';
-import { networkOf } from '../../platform/network';
 import type { Actor, Caller, Services } from '../../services';
 import { limitRate } from './limit-rate';
 import { authenticate } from './sessions';
@@ -13,8 +12,8 @@ export interface Credentials extends Caller {
 const actorsByRequest = new WeakMap<object, Promise<Actor>>();
 
 /** Applies the rate limit for requests without a session, which is counted per IP address. */
-export async function limitAnonymousRequest(services: Services, { ip }: Caller): Promise<void> {
-  await limitRate(services, 'requestsPerCaller', networkOf(ip));
+export async function limitAnonymousRequest(services: Services, caller: Caller): Promise<void> {
+  await limitRate(services, 'requestsPerCaller', caller);
 }
 
 /** Authenticates a request, and rate-limits per user so that a shared network locks nobody out. */

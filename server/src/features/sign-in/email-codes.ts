@@ -1,6 +1,5 @@
 import { refuse } from '@family/core';
 import { addMinutes } from 'date-fns';
-import { networkOf } from '../../platform/network';
 import { randomText, sameHash } from '../../platform/secrets';
 import type { CodePurpose } from '../../platform/tables';
 import type { Words } from '../../platform/words';
@@ -24,7 +23,7 @@ export async function sendCode(
   { t }: Words,
 ) {
   const { db, clock, hash, mail } = services;
-  await limitRate(services, 'codesPerCaller', networkOf(caller.ip));
+  await limitRate(services, 'codesPerCaller', caller);
   // Anyone can ask for a sign-in code, so those must not use up the codes for a PIN reset.
   const counted = purpose === 'pin_reset' ? `${purpose} ${email}` : email;
   for (const limit of perAddress) await limitRate(services, limit, counted);
@@ -63,7 +62,7 @@ export async function redeemCode(
   { email, purpose, code }: Addressed & { code: string },
 ) {
   const { db, clock, hash } = services;
-  await limitRate(services, 'guessesPerCaller', networkOf(caller.ip));
+  await limitRate(services, 'guessesPerCaller', caller);
 
   const given = hash('code', email, code);
   const live = await db

@@ -1,7 +1,8 @@
 import { PIN_TRIES, refuse } from '@family/core';
 import { addMinutes } from 'date-fns';
 import { sql } from 'kysely';
-import type { Services, Settings } from '../../services';
+import { networkOf } from '../../platform/network';
+import type { Caller, Services, Settings } from '../../services';
 
 const limitsWith = ({ requestsPerMinute }: Settings) => ({
   requestsPerUser: { uses: requestsPerMinute.user, minutes: 1 },
@@ -33,8 +34,9 @@ type LimitName = keyof ReturnType<typeof limitsWith>;
 export async function limitRate(
   { db, clock, hash, settings }: Services,
   name: LimitName,
-  subject: string,
+  who: string | Caller,
 ) {
+  const subject = typeof who === 'string' ? who : networkOf(who.ip);
   const limit = limitsWith(settings)[name];
   const now = clock.now();
   const lapsed = sql`rate_limits.expires_at <= ${now}`;

@@ -1,6 +1,5 @@
 import { LONG_CODE_DIGITS, refuse } from '@family/core';
 import { addMinutes } from 'date-fns';
-import { networkOf } from '../../platform/network';
 import { randomText } from '../../platform/secrets';
 import type { Words } from '../../platform/words';
 import type { Caller, Services } from '../../services';
@@ -20,7 +19,7 @@ export async function sendLongCode(
   { t }: Words,
 ): Promise<void> {
   const { db, clock, hash, mail } = services;
-  await limitRate(services, 'codesPerCaller', networkOf(caller.ip));
+  await limitRate(services, 'codesPerCaller', caller);
   const code = randomText('0123456789', LONG_CODE_DIGITS);
   const fresh = {
     codeHash: hash('code', email, code),
@@ -62,6 +61,6 @@ export async function redeemLongCode(
   caller: Caller,
   { email, code }: { email: string; code: string },
 ): Promise<void> {
-  await limitRate(services, 'guessesPerCaller', networkOf(caller.ip));
+  await limitRate(services, 'guessesPerCaller', caller);
   if (!(await takeLongCode(services, email, code))) refuse('code_wrong');
 }

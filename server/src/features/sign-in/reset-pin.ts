@@ -109,10 +109,7 @@ async function impostorReachOf(db: Database, { id, kycState }: { id: string; kyc
   };
 }
 
-/**
- * Saves the current PIN so that the reset can be undone. A second reset during the hold does not
- * overwrite it, or a thief could undo to their own PIN.
- */
+/** Saves the current PIN, and which devices and passkeys knew it, so that the reset can be undone. */
 async function rememberOldPin(tx: Tx, { userId, sessionId }: Actor): Promise<void> {
   await tx
     .updateTable('users')
