@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Offline } from './api/failures';
 import { Loaded } from './features/connection/loaded';
 import type * as LaterScreens from './later-screens';
 import { codeOnDemand } from './ui/code-on-demand';
-import { TabScreen, TabTitle } from './ui/screen';
+import { Screen, TabScreen, TabTitle } from './ui/screen';
 
 export const laterScreens = codeOnDemand(() => import('./later-screens'));
 
@@ -11,19 +12,23 @@ export const laterScreens = codeOnDemand(() => import('./later-screens'));
 export const onDemand = (name: keyof typeof LaterScreens) =>
   function ScreenOnDemand() {
     const { t } = useTranslation();
-    const { code, hasFailed, retry } = laterScreens.useCode();
+    const { code, hasFailed } = laterScreens.useCode();
     const Wanted = code?.[name];
     if (Wanted) return <Wanted />;
-    return (
-      <TabScreen top={<TabTitle>{t('appName')}</TabTitle>}>
-        <Loaded
-          query={{
-            data: undefined,
-            error: hasFailed && new Offline(),
-            isFetching: false,
-            refetch: retry,
-          }}
-        />
-      </TabScreen>
+
+    const waiting = (
+      <Loaded
+        query={{
+          data: undefined,
+          error: hasFailed && new Offline(),
+          isFetching: false,
+          refetch: laterScreens.load,
+        }}
+      />
+    );
+    return router.canDismiss() ? (
+      <Screen title={t('appName')}>{waiting}</Screen>
+    ) : (
+      <TabScreen top={<TabTitle>{t('appName')}</TabTitle>}>{waiting}</TabScreen>
     );
   };

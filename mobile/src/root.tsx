@@ -10,7 +10,7 @@ const PREFETCH_AFTER_MS = 1_000;
 
 function Routes() {
   useEffect(() => {
-    const timer = setTimeout(laterScreens.prefetch, PREFETCH_AFTER_MS);
+    const timer = setTimeout(laterScreens.load, PREFETCH_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
   return <ExpoRoot context={routes} />;

@@ -15,13 +15,14 @@ const deposit = depositEvent(await maria());
 await postEvent(url, deposit, 'old');
 await postEvent(url, depositEvent({ userId: 'nobody' }), 'unmatched');
 
+const kept = async () =>
+  (
+    await rowsOf(
+      sql`select id from partner_events where id in ('payments:old', 'payments:unmatched') order by id`,
+    )
+  ).map(({ id }) => id);
+
 test('a finished event is kept for 90 days, a waiting one stays, and a repeat after that changes nothing', async () => {
-  const kept = async () =>
-    (
-      await rowsOf(
-        sql`select id from partner_events where id in ('payments:old', 'payments:unmatched') order by id`,
-      )
-    ).map(({ id }) => id);
   await goTo('2027-04-01T11:00:00Z');
   expect(await kept()).toEqual(['payments:old', 'payments:unmatched']);
   await goTo('2027-04-02T11:00:00Z');
@@ -33,11 +34,12 @@ test('a finished event is kept for 90 days, a waiting one stays, and a repeat af
   expect(await balance()).toBe(before);
 });
 
+const january = () =>
+  rowsOf(
+    sql`select count(*), sum(accrued_micros)::bigint as micros from reward_accruals where date < '2027-02-01'`,
+  );
+
 test("three months after it was paid, a month's daily accruals become one row, and its rewards read the same", async () => {
-  const january = () =>
-    rowsOf(
-      sql`select count(*), sum(accrued_micros)::bigint as micros from reward_accruals where date < '2027-02-01'`,
-    );
   expect(await january()).toEqual([{ count: 31, micros: 25_734_216 }]);
   await goTo('2027-05-01T13:00:00Z');
   expect(await january()).toEqual([{ count: 1, micros: 25_734_216 }]);
@@ -71,9 +73,10 @@ test('the daily audit reads only what has changed, and what it finds stays liste
   expect(await sam.look('audit-faults')).not.toContain(accountId);
 });
 
+const oldest = async () =>
+  (await rowsOf(sql`select min(created_at) as at from notifications`))[0].at.toISOString();
+
 test('a notification is kept for 400 days', async () => {
-  const oldest = async () =>
-    (await rowsOf(sql`select min(created_at) as at from notifications`))[0].at.toISOString();
   await goTo('2028-02-05T02:00:00Z');
   expect(await oldest()).toBe('2027-01-01T12:00:00.000Z');
   await goTo('2028-02-06T02:00:00Z');

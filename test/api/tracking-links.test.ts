@@ -55,6 +55,9 @@ test("it is in the browser's language, or else in that of the recipient's countr
   expect((await open('?language=constructor', { 'accept-language': 'tl-PH' })).text).toContain(
     'Nagpadala sa iyo si Maria',
   );
+  expect((await open('', { 'accept-language': 'vi-VN,en;q=0.5' })).text).toContain(
+    '<html lang="vi"',
+  );
 });
 
 test('a name stays text', async () => {

@@ -56,7 +56,7 @@ export async function crash({
     ]);
 
     await untilNone(trial, () => unfinishedWork(db));
-    const promises = await inTurn(families.length, (index) => brokenPromises(db, families[index]));
+    const promises = await Promise.all(families.map(brokenPromises.bind(null, db)));
     requireNone([await audit(db), await partnerFaults(db), ...promises].flat());
     await checkSocketsResume(trial, families[0].owner);
     return trial.tally;

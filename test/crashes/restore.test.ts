@@ -91,7 +91,7 @@ const sam = operatorOf(server);
 for (const { cashAccount, reference, theirsCents } of lost)
   await sam.act(
     'adjust',
-    String(-theirsCents / 100),
+    String(theirsCents / -100),
     '--debit=spendable',
     '--credit=family_cash',
     `--account=${cashAccount}`,

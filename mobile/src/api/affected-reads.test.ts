@@ -16,7 +16,7 @@ const refetched = (about: string) =>
 
 test('a live message refetches only the reads that it can have changed', () => {
   expect(refetched('purchase')).toEqual(['identity.me', 'accounts.get', 'accounts.transactions']);
-  expect(refetched('rate')).toEqual(['identity.me']);
+  expect(refetched('receiving_detail')).toEqual(['identity.me']);
 });
 
 test.each(['member', 'a subject from a newer server'])('%s refetches everything', (about) => {

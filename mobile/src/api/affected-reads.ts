@@ -31,7 +31,7 @@ const readsBySubject: Partial<Record<string, Read[]>> = {
   bank: ['banks', 'accounts', 'recipients'],
   receiving_detail: ['receiving'],
   plan: ['plans', 'recipients', 'jars'],
-  rate: ['rates'],
+  rate: ['rates', 'jars', 'plans', 'accounts.get', 'family.list'],
   case: ['cases', 'accounts', 'leaving'],
 } satisfies Partial<Record<LiveSubject, Read[]>>;
 

@@ -1,21 +1,33 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
-/** Code that is fetched when it is first needed. `useCode` gives it at once if it has already arrived. */
+/** Code that is fetched when it is first needed. Every component that uses it hears when it arrives. */
 export function codeOnDemand<Code>(fetchCode: () => Promise<Code>) {
-  let loaded: Code | undefined;
-  const load = async () => (loaded ??= await fetchCode());
+  let state: { code?: Code; hasFailed?: boolean } = {};
+  const listeners = new Set<() => void>();
 
-  function useCode() {
-    const [{ code, hasFailed }, setState] = useState({ code: loaded, hasFailed: false });
-    useEffect(() => {
-      if (code || hasFailed) return;
-      load().then(
-        (fetched) => setState({ code: fetched, hasFailed: false }),
-        () => setState({ code: undefined, hasFailed: true }),
-      );
-    }, [code, hasFailed]);
-    return { code, hasFailed, retry: () => setState({ code, hasFailed: false }) };
+  function update(next: typeof state) {
+    state = next;
+    for (const listener of listeners) listener();
   }
 
-  return { useCode, prefetch: () => void load().catch(() => {}) };
+  function subscribe(listener: () => void) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  function load() {
+    if (state.code) return;
+    update({});
+    fetchCode().then(
+      (code) => update({ code }),
+      () => update({ ...state, hasFailed: true }),
+    );
+  }
+
+  function useCode() {
+    useEffect(() => load(), []);
+    return useSyncExternalStore(subscribe, () => state);
+  }
+
+  return { useCode, load };
 }

@@ -63,6 +63,10 @@ export function HeroAmount({ giant, children: amount }: { giant?: boolean; child
   );
 }
 
+export const HeroChips = ({ children }: { children: ReactNode }) => (
+  <View style={useStyles().chips}>{children}</View>
+);
+
 export function HeroChip({
   icon,
   label,
@@ -96,6 +100,7 @@ const useStyles = themedStyles((colours) => ({
     marginBottom: space.tight,
   },
 
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: space.base },
   chipTarget: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

@@ -319,7 +319,7 @@ export const jars = {
   title: 'Jars',
   one: 'Jar',
   save: 'Save in a jar',
-  about: 'It earns the same rewards, and no card can spend it.',
+  about: 'Money in a jar earns the same rewards, and no card can spend it.',
   saved: '{{cents, usd}} in jars',
   cover: 'Cover it from a jar',
   new: 'New jar',

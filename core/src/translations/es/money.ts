@@ -328,7 +328,7 @@ export const jars = {
   title: 'Alcancías',
   one: 'Alcancía',
   save: 'Ahorrar en una alcancía',
-  about: 'Gana las mismas recompensas, y ninguna tarjeta puede gastarlo.',
+  about: 'El dinero apartado gana las mismas recompensas, y ninguna tarjeta puede gastarlo.',
   saved: '{{cents, usd}} en alcancías',
   cover: 'Cubrirlo con una alcancía',
   new: 'Nueva alcancía',

@@ -332,7 +332,7 @@ export const jars = {
   title: 'Mga alkansya',
   one: 'Alkansya',
   save: 'Mag-ipon sa alkansya',
-  about: 'Pareho ang kinikita nitong rewards, at walang card na makakagastos nito.',
+  about: 'Pareho ang kinikitang rewards ng naitabing pera, at walang card na makakagastos nito.',
   saved: '{{cents, usd}} sa mga alkansya',
   cover: 'Takpan mula sa alkansya',
   new: 'Bagong alkansya',

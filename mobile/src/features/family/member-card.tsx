@@ -1,5 +1,6 @@
 import { decimalsOf, parseTimeZone, type Member, type Spending } from '@family/core';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
 import { Pill } from '../../ui/badge';
 import { useFormat } from '../../ui/format';
 import { CardSlice, Column, Row } from '../../ui/layout';
@@ -50,6 +51,7 @@ export function MemberCard({ member, onPress }: { member: Member; onPress?: () =
   const { id, name, role, isDeputy, state, country, timeZone, spending } = member;
   const place = useMembers().data?.items.findIndex((each) => each.id === id) ?? 0;
   const alert = alertOf(member);
+  const me = useMe();
   // An older Android lacks the newer time zones.
   const timeThere = parseTimeZone(timeZone).ok ? format.timeIn(timeZone, now) : format.time(now);
   const notes = [
@@ -57,6 +59,7 @@ export function MemberCard({ member, onPress }: { member: Member; onPress?: () =
     isDeputy && t('deputy.title'),
     t(`countries.${country}`),
     state === 'active' &&
+      member.userId !== me.id &&
       timeThere !== format.time(now) &&
       t('family.timeThere', { time: timeThere }).replaceAll(' ', '\u00A0'),
   ];

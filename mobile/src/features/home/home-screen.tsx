@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../api/connection';
 import { Button } from '../../ui/button';
 import { ButtonBar } from '../../ui/button-row';
+import { HeroChips } from '../../ui/hero';
 import { CardList, Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { AddMoneyButton, NoActivity } from '../activity/no-activity';
@@ -36,8 +37,12 @@ const FullHome = () => (
     hero={
       <>
         <MainFigure />
-        <SavingsChip />
-        {useMay('view_all') && <RewardsChip />}
+        {useMay('view_all') && (
+          <HeroChips>
+            <SavingsChip />
+            <RewardsChip />
+          </HeroChips>
+        )}
         <QuickActions />
       </>
     }

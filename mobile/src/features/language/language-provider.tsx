@@ -3,11 +3,14 @@ import { isToday } from 'date-fns/isToday';
 import { useLocales } from 'expo-localization';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useOnline } from '../../api/connection';
+import { describeFailure, Offline } from '../../api/failures';
 import { useDevice } from '../../device/device';
 import { ReaderContext } from '../../ui/reader';
+import { toast } from '../../ui/toasts';
 
 const KEY = 'language';
+/** While a language's download takes longer than this, the app opens in English. */
+const LONGEST_WAIT_MS = 5_000;
 const english: { language: Language; translatorFor: typeof inEnglish } = {
   language: 'en',
   translatorFor: inEnglish,
@@ -19,37 +22,43 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
   const locales = useLocales();
   const [saved, setSaved] = useState<string | null>();
   const chosen = languages.find((each) => each === saved);
-  const preferred = chosen ?? languageAmong(locales.map(({ languageTag }) => languageTag));
+  const ofDevice = languageAmong(locales.map(({ languageTag }) => languageTag));
+  const preferred = chosen ?? ofDevice;
   const [loaded, setLoaded] = useState<typeof english>();
   const { language, translatorFor } = loaded ?? english;
   const locale = locales[0].languageTag;
   const translator = useMemo(() => translatorFor({ locale, isToday }), [translatorFor, locale]);
-  const online = useOnline();
   const isKnown = saved !== undefined;
 
-  // If a language cannot be downloaded, the last one stays until the connection is back.
   useEffect(() => {
     if (!isKnown) return undefined;
     let isWanted = true;
+    const goOnWithout = () => setLoaded((last) => last ?? english);
+    const timer = setTimeout(goOnWithout, LONGEST_WAIT_MS);
     loadLanguage(preferred).then(
-      (made) =>
-        isWanted &&
-        setLoaded((last) =>
-          last?.language === preferred ? last : { language: preferred, translatorFor: made },
-        ),
-      () => setLoaded((last) => last ?? english),
+      (made) => isWanted && setLoaded({ language: preferred, translatorFor: made }),
+      goOnWithout,
     );
-    return () => void (isWanted = false);
-  }, [preferred, isKnown, online]);
+    return () => {
+      isWanted = false;
+      clearTimeout(timer);
+    };
+  }, [preferred, isKnown]);
 
   useEffect(() => void storage.getItem(KEY).then(setSaved, () => setSaved(null)), [storage]);
   useEffect(() => declareLanguage?.(language), [declareLanguage, language]);
 
-  function choose(wanted = '') {
+  function save(wanted: string) {
     setSaved(wanted);
     // If the choice cannot be saved, it still lasts until the app closes.
     storage.setItem(KEY, wanted).catch(() => {});
   }
+
+  const choose = (wanted?: Language) =>
+    void loadLanguage(wanted ?? ofDevice).then(
+      () => save(wanted ?? ''),
+      () => toast(describeFailure(translator.t, new Offline()), 'info'),
+    );
 
   return (
     <ReaderContext value={{ language, locale, chosen, choose }}>

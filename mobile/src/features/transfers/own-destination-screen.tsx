@@ -64,7 +64,12 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
   const { amount, figures, live, field } = useAmount(recipient);
   const [quote] = live.quotes;
   const spending = useAccount().query.data?.spending;
+  const { currency } = recipient;
+  const feeMinor = figures ? targetMinorFor(figures.feeCents, { currency, rate: figures.rate }) : 0;
+  const movedMinor = figures?.targetMinor ?? 0;
+  const total = format.money(movedMinor + feeMinor, currency);
   const send = useSend(live, {
+    summary: `${title}: ${format.money(movedMinor, currency)}\n${t('link.uses')}: ${total}`,
     create: (id, quotes, confirmation) =>
       Promise.all(
         quotes.map(({ id: quoteId }) => api.transfers.create.call({ id, quoteId, confirmation })),
@@ -75,8 +80,6 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
     },
   });
 
-  const { currency } = recipient;
-  const feeMinor = figures ? targetMinorFor(figures.feeCents, { currency, rate: figures.rate }) : 0;
   const code = live.isCurrent && live.refusal?.code;
   const isTooMuch = code === 'monthly_limit' || code === 'insufficient_balance';
 
@@ -119,11 +122,7 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
         <>
           <Card>
             <Fact label={t('receive.fee')} value={format.money(feeMinor, currency)} />
-            <Fact
-              strong
-              label={t('link.uses')}
-              value={format.money(figures.targetMinor + feeMinor, currency)}
-            />
+            <Fact strong label={t('link.uses')} value={total} />
           </Card>
           {quote && <Arrival rail={quote.rail} />}
           <FiguresOnRequest of={figures} />

@@ -114,11 +114,21 @@ export const sameRecipients = pairwise(
 export const samePricesAndRecipients = (these: Deal[], those: Deal[]) =>
   samePrices(these, those) && sameRecipients(these, those);
 
+export interface ConfirmationWords {
+  /** Takes the place of the usual line of amounts and names. */
+  summary?: string;
+  /** What else the same confirmation does. */
+  alongside?: string;
+}
+
 /**
  * Asks the person to confirm the quotes on screen, and sends them. Expired quotes are renewed, and
  * sent only if nothing changed. Otherwise it resolves to undefined, and Review asks again.
  */
-export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes, alongside?: string) {
+export function useConfirmQuotes(
+  { quotes: agreed, renew }: LiveQuotes,
+  { summary, alongside }: ConfirmationWords,
+) {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
@@ -133,7 +143,8 @@ export function useConfirmQuotes({ quotes: agreed, renew }: LiveQuotes, alongsid
 
   const account = useAccountName()(agreed[0]?.accountId);
   const purpose = [
-    t('send.confirmPurpose', { sends: sends.join(', '), total: money(sumOfTotals(agreed)) }),
+    summary ??
+      t('send.confirmPurpose', { sends: sends.join(', '), total: money(sumOfTotals(agreed)) }),
     alongside,
     account && `${t('account.paysFrom')}: ${account}`,
     agreed[0]?.closing && t('leaving.thenDelete'),

@@ -8,22 +8,25 @@ import { useWrite } from '../../api/use-write';
 import { useDevice } from '../../device/device';
 import { toast } from '../../ui/toasts';
 import { useRecoveredTransfer, useSavedTransferId, useSettleUnansweredSend } from './earlier-send';
-import { samePricesAndRecipients, useConfirmQuotes, type LiveQuotes } from './use-quotes';
+import {
+  samePricesAndRecipients,
+  useConfirmQuotes,
+  type ConfirmationWords,
+  type LiveQuotes,
+} from './use-quotes';
 
-interface Sending {
+interface Sending extends ConfirmationWords {
   /** Creates the transfers, the first with this id. Returns any that the reply includes. */
   create: (transferId: string, quotes: Quote[], confirmation: Confirmation) => Promise<Transfer[]>;
   onSent: (transferId: string) => void;
-  /** What else the same confirmation does. */
-  alongside?: string;
 }
 
 /** Confirms and sends the quotes on screen exactly once, for a single send, a plan or a closing payout. */
-export function useSend(live: LiveQuotes, { create, onSent, alongside }: Sending) {
+export function useSend(live: LiveQuotes, { create, onSent, ...words }: Sending) {
   const { t } = useTranslation();
   const { api, queryClient } = useClient();
   const { signalSuccess } = useDevice();
-  const confirmQuotes = useConfirmQuotes(live, alongside);
+  const confirmQuotes = useConfirmQuotes(live, words);
   const savedId = useSavedTransferId();
   const { unsettle, ...outcome } = useSettleUnansweredSend();
   const { found, dismiss } = useRecoveredTransfer();

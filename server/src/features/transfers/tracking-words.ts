@@ -25,6 +25,7 @@ const languageOfCountry: Partial<Record<string, PageLanguage>> = {
 
 /** Many phones are left in English, so in that case the recipient's country decides. */
 export function likelyLanguage(acceptLanguage = '', country = ''): PageLanguage {
+  if (/^vi\b/.test(acceptLanguage)) return 'vi';
   const ofBrowser = languageAmong(acceptLanguage.split(/[,; ]+/));
   return ofBrowser === 'en' ? (languageOfCountry[country] ?? 'en') : ofBrowser;
 }
