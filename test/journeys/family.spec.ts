@@ -45,6 +45,8 @@ test('from an invitation, through a decline and its rescue, to an approved purch
   await nanay.tap('Back to Home');
   await nanay.sees(/^₱2,820$/);
 
+  // The card is made in the background.
+  await outside.post('/dev/clock', { advanceSeconds: 1 });
   const { cardId } = (await outside.get('/dev/state')).person;
   const swipe = () =>
     outside.post('/dev/purchases', {
