@@ -45,6 +45,8 @@ await generateSW({
   globDirectory: dist,
   globPatterns: ['index.html', '_expo/static/js/web/*.js', 'assets/**/Inter_*.ttf'],
   globIgnores: [],
+  // Their names change with their content, so the copies that the page has just downloaded will do.
+  dontCacheBustURLsMatching: /^(_expo|assets)\//,
   maximumFileSizeToCacheInBytes: 10_000_000,
   navigateFallback: '/index.html',
   // The server answers these itself. They include the tracking page and the card issuer's frame.

@@ -1,7 +1,7 @@
 import type { RawBuilder, SelectQueryBuilder, Simplify } from 'kysely';
 
 /** Few enough that parsing and formatting a page keeps a card decision waiting for only milliseconds. */
-const ROWS_AT_A_TIME = 100;
+const ROWS_AT_A_TIME = 50;
 
 /** Reads an ordered query page by page. Unlike a cursor, it holds no connection in between. */
 export async function* inPages<Tables, From extends keyof Tables, Row>(

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { wordsFor, type Words } from '../../platform/words';
 import type { Disclosures } from '../../ports/records';
 import { createPdfWriter, type PdfWriter } from './pdf-writer';
@@ -60,20 +61,23 @@ export function receiptFile(receipts: [Receipt, ...Receipt[]], language: string)
     const pdf = createPdfWriter({ title: `${title} ${reference}`, language, dated });
     for (const [index, receipt] of receipts.entries()) {
       if (index > 0) pdf.newPage();
-      writePage(pdf, receipt);
+      await writePage(pdf, receipt);
     }
+    await nextTurn();
     yield* pdf.finish();
   }
   return { name: `receipt-${reference}.pdf`, type: 'application/pdf', content: content() };
 }
 
-function writePage(pdf: PdfWriter, { issuer, title, headlines, facts, sections }: Receipt) {
+async function writePage(pdf: PdfWriter, { issuer, title, headlines, facts, sections }: Receipt) {
   pdf.write('strong', issuer);
   pdf.write('title', title);
   for (const [index, headline] of headlines.entries())
     pdf.write(index === 0 ? 'heading' : 'strong', headline);
   for (const [label, value, emphasis] of facts.flat()) if (value) pdf.fact(label, value, emphasis);
   for (const { heading, paragraphs } of sections) {
+    // A card decision may be waiting.
+    await nextTurn();
     pdf.write('heading', heading);
     for (const paragraph of paragraphs) pdf.write('small', paragraph);
   }
