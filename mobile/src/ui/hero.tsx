@@ -63,10 +63,6 @@ export function HeroAmount({ giant, children: amount }: { giant?: boolean; child
   );
 }
 
-export const HeroChips = ({ children }: { children: ReactNode }) => (
-  <View style={useStyles().chips}>{children}</View>
-);
-
 export function HeroChip({
   icon,
   label,
@@ -100,7 +96,6 @@ const useStyles = themedStyles((colours) => ({
     marginBottom: space.tight,
   },
 
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: space.base },
   chipTarget: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

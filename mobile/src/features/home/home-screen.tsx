@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../api/connection';
 import { Button } from '../../ui/button';
 import { ButtonBar } from '../../ui/button-row';
-import { HeroChips } from '../../ui/hero';
 import { CardList, Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { AddMoneyButton, NoActivity } from '../activity/no-activity';
@@ -37,12 +36,8 @@ const FullHome = () => (
     hero={
       <>
         <MainFigure />
-        {useMay('view_all') && (
-          <HeroChips>
-            <SavingsChip />
-            <RewardsChip />
-          </HeroChips>
-        )}
+        <SavingsChip />
+        {useMay('view_all') && <RewardsChip />}
         <QuickActions />
       </>
     }
