@@ -48,8 +48,12 @@ const faultsIn = (scope: AuditScope): Record<string, RawBuilder<unknown>> => ({
     having sum(cents) <> 0`,
 
   'Something we approved overdrew its account': sql`
-    select key as id from ${scope.runningBalances} as entry join postings on postings.id = posting_id
-    where kind in ('send', 'hold') and ledger_account = 'spendable' and running_cents < 0`,
+    select id from (
+      -- Not a join, for which PostgreSQL may work out all the balances again for each posting.
+      select (select key from postings where id = posting_id and kind in ('send', 'hold')) as id
+      from ${scope.runningBalances} as entry where ledger_account = 'spendable' and running_cents < 0
+    ) as overdrawn
+    where id is not null`,
 
   'A jar holds less than nothing': sql`
     select jar_id as id from ${scope.entries} as entry where ledger_account = 'jar' and balance_cents < 0`,
