@@ -39,30 +39,25 @@ const BULK = { connections: 2, timeLimitMs: 10 * 60_000, everyMs: 5_000 };
 /** Long enough to audit all history. */
 const OPERATORS = { connections: 10, timeLimitMs: 12 * 60 * 60_000 };
 
+/** Without `timeLimitMs`, statements and waits for locks can take any time. */
 function openDatabase(
   { databaseUrl, settings, log }: ServerOptions,
-  { connections, timeLimitMs }: { connections: number; timeLimitMs: number },
+  { connections, timeLimitMs }: { connections: number; timeLimitMs?: number },
 ) {
   const cipher = createCipher(settings, fallbackOf(settings));
-  const pool = openPool(databaseUrl, log, connections, {
-    ...decryptReads(cipher),
-    ...statementsLimitedTo(timeLimitMs),
-    ...briefLockWaits,
-  });
+  const limits = timeLimitMs ? { ...statementsLimitedTo(timeLimitMs), ...briefLockWaits } : {};
+  const pool = openPool(databaseUrl, log, connections, { ...decryptReads(cipher), ...limits });
   const limitedTo = (share?: number): Database =>
     queryBuilder(pool, { plugins: [encryptWrites(cipher)], share });
   return { cipher, db: limitedTo(), limitedTo };
 }
 
 /** It has no time limits, since a migration can be long, or wait for another server's. */
-async function upgradeDatabase({ databaseUrl, settings, log }: ServerOptions): Promise<void> {
-  const cipher = createCipher(settings, fallbackOf(settings));
-  const db = queryBuilder(openPool(databaseUrl, log, 2, decryptReads(cipher)), {
-    plugins: [encryptWrites(cipher)],
-  });
+async function upgradeDatabase(options: ServerOptions): Promise<void> {
+  const { db, cipher } = openDatabase(options, { connections: 2 });
   try {
     await migrate(db);
-    await finishEncrypting(db, cipher, settings.secret);
+    await finishEncrypting(db, cipher, options.settings.secret);
   } finally {
     await db.destroy();
   }

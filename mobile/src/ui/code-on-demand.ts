@@ -2,7 +2,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 
 /** Code that is fetched when it is first needed. Every component that uses it hears when it arrives. */
 export function codeOnDemand<Code>(fetchCode: () => Promise<Code>) {
-  let state: { code?: Code; hasFailed?: boolean } = {};
+  let state: { code?: Code; isLoading?: boolean; hasFailed?: boolean } = {};
   const listeners = new Set<() => void>();
 
   function update(next: typeof state) {
@@ -16,11 +16,11 @@ export function codeOnDemand<Code>(fetchCode: () => Promise<Code>) {
   }
 
   function load() {
-    if (state.code) return;
-    update({});
+    if (state.code || state.isLoading) return;
+    update({ isLoading: true });
     fetchCode().then(
       (code) => update({ code }),
-      () => update({ ...state, hasFailed: true }),
+      () => update({ hasFailed: true }),
     );
   }
 

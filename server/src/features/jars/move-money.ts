@@ -12,7 +12,7 @@ import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { newRowId, postTransactions, type PostingWithRows } from '../activity/post-transactions';
 import { refuseIfDeletionRequested } from '../membership/deletion-requests';
-import { notify } from '../notifications/notify';
+import { notify, type Change } from '../notifications/notify';
 import { jarById, jarRows, showJar, withOwnJar, type JarRow } from './jar-rows';
 
 /** Moves cents into a jar, or with negative cents, out of it. Activity shows it as a change to the balance. */
@@ -111,6 +111,10 @@ async function postAndAnnounce(
   { userId, now }: { userId: string; now: Date },
 ) {
   await postTransactions(tx, now, postings);
-  for (const { jarId: id, account } of postings)
-    if (id) await notify(tx, { about: 'jar', id, accountId: account.id, userId });
+  await notify(
+    tx,
+    ...postings.flatMap(({ jarId: id, account }): Change[] =>
+      id ? [{ about: 'jar', id, accountId: account.id, userId }] : [],
+    ),
+  );
 }
