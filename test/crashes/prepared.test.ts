@@ -26,7 +26,7 @@ test.each([
   [
     'loses its connection',
     sql`select pg_terminate_backend(pg_backend_pid())`,
-    /terminat|ECONNRESET|not queryable/,
+    /terminat|ECONNRESET/,
   ],
 ])('a write that %s commits nothing, and the next transaction works', async (_how, bad, cause) => {
   await expect(write(insert('first'), bad, insert('third'))).rejects.toThrow(cause);
