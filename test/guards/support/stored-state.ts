@@ -2,13 +2,16 @@ import { sql } from 'kysely';
 import { decryptedRows, storedRows } from '../../support/database-rows';
 import { jobsTried } from '../../support/notices';
 
-/** Every stored row, but for the counts of requests, which a refused one rightly adds to. */
+/** A refused request rightly counts towards a rate limit, and a timer renews and deletes job leases. */
+const bookkeeping = ['public.rate_limits', 'public.job_leases'];
+
+/** Every stored row that a refused request must leave alone. */
 async function storedState(world) {
   // Mail and pushes mark their rows as they go out.
   await jobsTried(world);
   return new Set(
     (await storedRows(world))
-      .filter(({ source }) => source !== 'public.rate_limits')
+      .filter(({ source }) => !bookkeeping.includes(source))
       .map(({ source, line }) => `${source} ${line}`),
   );
 }
