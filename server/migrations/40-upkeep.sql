@@ -6,7 +6,13 @@ create table job_leases (
 
 insert into daily_tasks (id) values ('audit'), ('old_notifications'), ('old_partner_events');
 
+-- For the daily audit.
 create index on transfers (updated_at);
+create index on member_months (month);
+
+-- For deleting old rows.
+create index on notifications (created_at);
+create index on partner_events (received_at) where body is null and event is null;
 
 -- What the daily audit has found. A full audit replaces the list.
 create table audit_faults (

@@ -7,6 +7,7 @@ export { createServer, createServices } from './create-server';
 export { postTransactions, type PostingWithRows } from './features/activity/post-transactions';
 export { referenceOf } from './features/activity/reference';
 export { recordCapital, recordIssuerFunding } from './features/books/funding';
+export { auditIfDue } from './features/books/audits';
 export { totalLedgerIfDue } from './features/books/reports';
 export { orderCard } from './features/cards/order-card';
 export { answerCase } from './features/cases/answer-case';

@@ -49,12 +49,15 @@ test("three months after it was paid, a month's daily accruals become one row, a
   });
 });
 
-test('the daily audit reads only what has changed, and what it finds stays listed until a full audit is clean', async () => {
+test("the daily audit finds an idle account's damage in the total, names the account once it changes, and keeps both until a full audit is clean", async () => {
   const shift = (cents) =>
     sql`update accounts set balance_cents = balance_cents + ${cents}`.execute(db);
   await goTo('2027-05-03T02:00:00Z');
   await shift(1);
   await goTo('2027-05-04T02:00:00Z');
+  expect(await sam.look('audit-faults')).toContain(
+    "All families' balances together differ from the ledger: spendable",
+  );
   expect(await sam.look('audit-faults')).not.toContain(accountId);
 
   await postEvent(url, depositEvent(await maria()));
@@ -70,13 +73,18 @@ test('the daily audit reads only what has changed, and what it finds stays liste
     db,
   );
   expect(await sam.look('audit')).toBe('The books are clean.');
+  expect(await sam.look('audit-faults')).not.toContain('together');
   expect(await sam.look('audit-faults')).not.toContain(accountId);
 });
 
 const oldest = async () =>
   (await rowsOf(sql`select min(created_at) as at from notifications`))[0].at.toISOString();
 
-test('a notification is kept for 400 days', async () => {
+test('a notification is kept for 400 days, however many end on one day', async () => {
+  await sql`insert into notifications (user_id, kind, "values", about_id, created_at)
+    select user_id, kind, "values", about_id, created_at from (select * from notifications order by id limit 1) as first, generate_series(1, 12000)`.execute(
+    db,
+  );
   await goTo('2028-02-05T02:00:00Z');
   expect(await oldest()).toBe('2027-01-01T12:00:00.000Z');
   await goTo('2028-02-06T02:00:00Z');

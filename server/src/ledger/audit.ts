@@ -18,6 +18,19 @@ const faultsIn = (scope: AuditScope): Record<string, RawBuilder<unknown>> => ({
     ) as both_sides
     group by account_id, ledger_account, jar_id having sum(cents) <> 0`,
 
+  // The daily audit compares only the accounts that have had a posting, so this covers the idle ones.
+  ...(scope.since && {
+    "All families' balances together differ from the ledger": sql`
+      select ledger_account as id from (
+        select 'spendable'::ledger_account as ledger_account, balance_cents as cents from accounts
+        union all
+        select ledger_account, cents from balances where ledger_account = 'jar'
+        union all
+        select ledger_account, -cents from ${scope.totalsAndEntries} as entry where ledger_account in ('spendable', 'jar')
+      ) as both_sides
+      group by 1 having sum(cents) <> 0`,
+  }),
+
   'An entry records the wrong balance': sql`
     select account_id as id from ${scope.runningBalances} as entry where balance_cents <> running_cents`,
 

@@ -1,3 +1,4 @@
+import { deleteInBatches } from '../../platform/delete-in-batches';
 import { screenOfNotice } from '@family/core';
 import { subDays } from 'date-fns';
 import { sql } from 'kysely';
@@ -53,8 +54,5 @@ const KEPT_DAYS = 400;
 
 export const deleteOldNotifications = (services: Services, now: Date) =>
   runDaily(services, { task: 'old_notifications', now }, () =>
-    services.db
-      .deleteFrom('notifications')
-      .where('createdAt', '<', subDays(now, KEPT_DAYS))
-      .execute(),
+    deleteInBatches(services, 'notifications', sql`created_at < ${subDays(now, KEPT_DAYS)}`),
   );

@@ -1,3 +1,4 @@
+import { deleteInBatches } from '../../platform/delete-in-batches';
 import { cleanText, refuse } from '@family/core';
 import { subHours } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
@@ -154,9 +155,9 @@ const KEPT_DAYS = 90;
 
 export const deleteOldEvents = (services: Services, now: Date) =>
   runDaily(services, { task: 'old_partner_events', now }, () =>
-    services.db
-      .deleteFrom('partnerEvents')
-      .where('receivedAt', '<', subHours(now, 24 * KEPT_DAYS))
-      .where((eb) => eb.not(isWaiting))
-      .execute(),
+    deleteInBatches(
+      services,
+      'partnerEvents',
+      sql`received_at < ${subHours(now, 24 * KEPT_DAYS)} and not ${isWaiting}`,
+    ),
   );
