@@ -9,7 +9,7 @@ export {
 } from './databases';
 export { serveDevRoutes } from './dev-routes';
 export { NotSetUp, longRun } from './long-run';
-export { SAMPLE_PIN, approvedPerson, deposit, sampleIdentity } from './people';
+export { SAMPLE_PIN, approvedPerson, deposit, inSpain, sampleIdentity } from './people';
 export { seedSampleFamily } from './sample-family';
 export { sampleEmails } from './sample-month';
 export { savedOnDevice } from './saved-on-device';

@@ -32,6 +32,13 @@ export const sampleIdentity: IdentitySubmission = {
   pin: SAMPLE_PIN,
 };
 
+/** What differs for someone in the EU, where the partner asks for its codes. */
+export const inSpain = {
+  country: 'ES',
+  address: { line1: '3 Calle Muestra', city: 'Madrid', postalCode: '28013' },
+  phone: '+34612345678',
+} as const;
+
 const relativeAbroad: Partial<IdentitySubmission> = {
   givenName: 'Luzviminda',
   familyName: 'Santos',

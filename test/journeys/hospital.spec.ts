@@ -65,6 +65,7 @@ test('she moves money to her GCash in pesos, and a month later her PIN lets her 
   await phone.type('How much (PHP)', '1,000');
   await phone.sees('₱1,112.24');
   await phone.tap('Move it');
+  await expect(page.getByRole('dialog')).toContainText(/₱1,000\.00.*₱1,112\.24/s);
   await phone.doesNotSee('$');
   await phone.type('PIN', nanay.pin);
   await phone.sees(/^₱3,887$/);

@@ -60,6 +60,7 @@ async function screensOf(maria) {
   const [[recipient], [jar], [plan], [, member]] = await Promise.all(
     ['/v1/recipients', `${account}/jars`, `${account}/plans`, `${account}/members`].map(ids),
   );
+  const [{ occurrenceId }] = (await maria.get(`${account}/plans`)).items;
   return [
     ...'/ /activity /send /card /plastic /family /receive /notifications /overview /rates /bank /plans /help /settings /settings/profile /settings/agreements /settings/deletion'.split(
       ' ',
@@ -69,7 +70,7 @@ async function screensOf(maria) {
     `/send/${recipient}`,
     `/jars/${jar}`,
     `/plans/${plan}`,
-    `/plans/${plan}/review`,
+    `/plans/${plan}/review?occurrenceId=${occurrenceId}`,
     `/members/${member}`,
     `/members/${member}/settings`,
     `/help/${dispute.id}`,

@@ -52,3 +52,13 @@ test.describe('on a phone set to Mexico', () => {
     await phone.sees('Available balance');
   });
 });
+
+test('a page that is older than the server reloads to change language', async ({ page, phone }) => {
+  await page.goto('/');
+  await phone.tap('English');
+  await page.route('**/web/index-*.js', (route) => route.fulfill({ status: 404 }), { times: 1 });
+  const reloaded = page.waitForEvent('load');
+  await page.getByRole('dialog').getByText('Filipino').click();
+  await reloaded;
+  await phone.sees('Isang account para sa buong pamilya');
+});

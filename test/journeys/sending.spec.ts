@@ -1,4 +1,5 @@
 import { gcash } from '../support/callers';
+import { makePlan } from '../support/plans';
 import { expect, test as base } from './support/journey';
 import { confirmWithPin, startSend } from './support/steps';
 
@@ -207,4 +208,22 @@ test.describe('once confirmed', () => {
     await phone.sees('Cancelled, and not sent to Nanay');
     expect(await maria.balance()).toBe(500_00);
   });
+});
+
+test('a link to a Review that was cut short opens the step before it', async ({
+  page,
+  signedIn,
+}) => {
+  const maria = await signedIn({ balanceCents: 500_00 });
+  const plan = await makePlan(maria);
+  const [{ recipientId: id }] = plan.sends;
+  for (const [link, before] of [
+    [`/send/${id}/review`, `/send/${id}`],
+    [`/send/${id}/review?sourceCents=`, `/send/${id}`],
+    [`/plans/${plan.id}/review`, `/plans/${plan.id}`],
+    ['/settings/closing-review', '/settings/deletion'],
+  ]) {
+    await page.goto(link);
+    await expect(page).toHaveURL(before);
+  }
 });

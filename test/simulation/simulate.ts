@@ -16,7 +16,14 @@ import {
 import { moveSavings } from './acts/jars';
 import { authorizePlan, deletePlan, sendPlanByHand } from './acts/plans';
 import { decideDeposit, receive, reverseDeposit } from './acts/receiving';
-import { cancelSend, giveCode, returnSend, send, sendSavings } from './acts/sending';
+import {
+  cancelSend,
+  giveCode,
+  returnSend,
+  send,
+  sendSavings,
+  sendToOwnWallet,
+} from './acts/sending';
 import {
   clearUnasked,
   drawCash,
@@ -27,7 +34,7 @@ import {
   swipe,
   swipeTogether,
 } from './acts/spending';
-import { giveCredit } from './acts/support';
+import { correctBalance, giveCredit } from './acts/support';
 import { checkSettled } from './checks';
 import { deliverOne } from './events';
 import { startRun } from './run';
@@ -62,6 +69,8 @@ const acts = [
   [4, giveExtra],
   [2, orderPlastic],
   [3, giveCredit],
+  [4, correctBalance],
+  [8, sendToOwnWallet],
   [20, cancelSend],
   [5, returnSend],
   [60, lookAtAccount],

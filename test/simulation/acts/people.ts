@@ -3,6 +3,7 @@ import {
   decideIdentity,
   deliverEvents,
   SAMPLE_PIN,
+  inSpain,
   sampleIdentity,
   waiveContactChecks,
 } from '@family/dev';
@@ -16,12 +17,7 @@ export const confirmation = { pin: SAMPLE_PIN };
 const SESSION_MS = 29 * 24 * 60 * 60 * 1_000;
 const timeZones = ['America/Los_Angeles', 'Asia/Manila', 'Europe/Madrid', 'Pacific/Kiritimati'];
 
-const inSpain = {
-  country: 'ES',
-  address: { line1: '3 Calle Muestra', city: 'Madrid', postalCode: '28013' },
-  phone: '+34612345678',
-};
-/** UPI is left out, since its ceiling is below our own. */
+/** UPI's ceiling is below our own, so it is used only for members' own wallets. */
 const recipients = everyMethod
   .filter(({ method }) => method !== 'INR wallet')
   .map(({ recipient }) => recipient);

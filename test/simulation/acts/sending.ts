@@ -1,3 +1,4 @@
+import { upi } from '../../support/recipients';
 import { returnPayout } from '@family/dev';
 import { agree, outcomeOf } from '../checks';
 import { collectEvents } from '../events';
@@ -22,30 +23,62 @@ export async function sendSavings(run) {
     run.record(account, 'send', await quoteAndConfirm(run, account.members[0], cents));
 }
 
-export async function quoteAndConfirm(run, member, wantedCents) {
+/** A member moves money to the one wallet that the owner has approved, even without permission to send. */
+export async function sendToOwnWallet(run) {
+  const member = run.chance.oneOf(run.open.flatMap(({ members }) => members.slice(1)));
+  if (!member) return;
+  const [owner] = member.account.members;
+  member.wallet ??= await linkWallet(run, owner, member);
+  const cents = amountFor(run, member, { usualCents: 400_00, feeCents: 1_99 });
+  run.record(
+    member.account,
+    'send to own wallet',
+    await quoteAndConfirm(run, member, cents, member.wallet),
+  );
+}
+
+async function linkWallet(run, owner, member) {
+  const { recipients, family } = await apiOf(run, owner);
+  const wallet = await recipients.create({ ...upi, upiId: `member${run.steps}@okaxis` });
+  await family.link({
+    id: member.id,
+    recipientId: wallet.id,
+    maySend: true,
+    confirmation,
+  });
+  const { spending } = await (await apiOf(run, member)).accounts.get({ id: member.account.id });
+  return { ...wallet, id: spending.ownRecipientId };
+}
+
+export async function quoteAndConfirm(run, member, wantedCents, recipient = member.recipient) {
+  const maySend = member.canSend || recipient === member.wallet;
   const { chance, world } = run;
   const { transfers } = await apiOf(run, member);
-  const market = exchange(world.outside.behaviour.rates, member.recipient.currency);
+  const market = exchange(world.outside.behaviour.rates, recipient.currency);
   const ask = (typed) =>
-    transfers.quote({ accountId: member.account.id, recipientId: member.recipient.id, ...typed });
+    transfers.quote({ accountId: member.account.id, recipientId: recipient.id, ...typed });
 
-  if (!member.canSend || !market) {
+  if (!maySend || !market) {
     const outcome = await outcomeOf(ask({ sourceCents: 50_00 }));
-    agree('A quote', outcome, member.canSend ? 'rates_unavailable' : 'not_allowed');
+    agree('A quote', outcome, maySend ? 'rates_unavailable' : 'not_allowed');
     return outcome;
   }
 
   const { minorFor, centsFor } = market;
   const inDollars = chance.percent(60);
-  const isOdd = !inDollars && member.recipient.currency !== 'USDC';
+  const isOdd = !inDollars && recipient.currency !== 'USDC';
   const targetMinor = minorFor(wantedCents) + (isOdd ? chance.between(0, 20) : 0);
   const sourceCents = inDollars ? wantedCents : centsFor(targetMinor);
   const quote = await ask(inDollars ? { sourceCents } : { targetMinor });
   agree('A quote', [quote.sourceCents, quote.targetMinor], [sourceCents, targetMinor]);
-  return confirm(run, member, quote);
+  return confirm(run, member, { ...quote, recipient, feeCents: market.feeCents });
 }
 
-async function confirm(run, member, { id: quoteId, sourceCents: cents, targetMinor }) {
+async function confirm(
+  run,
+  member,
+  { id: quoteId, sourceCents: cents, targetMinor, recipient, feeCents },
+) {
   const { chance } = run;
   const [id, dawdles, tapsTwice] = [chance.uuid(), chance.percent(2), chance.percent(5)];
   if (dawdles) await passSeconds(run, 31);
@@ -53,11 +86,11 @@ async function confirm(run, member, { id: quoteId, sourceCents: cents, targetMin
 
   const expected = dawdles
     ? 'quote_expired'
-    : outcomeOfSend(member, { cents, targetMinor }, run.now());
+    : outcomeOfSend(member, { cents, targetMinor, recipient }, run.now());
   const tap = () => outcomeOf(member.api.transfers.create({ id, quoteId, confirmation }));
   for (const outcome of await Promise.all(tapsTwice ? [tap(), tap()] : [tap()]))
     agree(`A send of ${cents} cents`, outcome, expected);
-  if (expected === 'ok') trackSend(run, member, { id, cents, feeCents: feeOf(member) });
+  if (expected === 'ok') trackSend(run, member, { id, cents, feeCents });
   return expected;
 }
 

@@ -1,3 +1,5 @@
+import { operatorOf } from '../../support/operator';
+import assert from 'node:assert/strict';
 import { answerCase } from '@family/server';
 import { apiOf } from './people';
 
@@ -17,4 +19,28 @@ export async function giveCredit(run) {
     .execute((tx) => answerCase(tx, clock, { caseId: id, answer: 'Sorry.', creditCents }));
   account.balanceCents += creditCents;
   run.record(account, 'credit from support');
+}
+
+/** An operator corrects a balance, up or down. A second operator approves a large correction. */
+export async function correctBalance(run) {
+  const { chance, world } = run;
+  const account = chance.oneOf(run.open);
+  const [cents, isUp] = [
+    chance.between(1, chance.percent(80) ? 50_00 : 2_000_00),
+    chance.percent(70),
+  ];
+  const sides = ['credits_and_losses', 'spendable'];
+  const [debit, credit] = isUp ? sides : sides.toReversed();
+  const said = await operatorOf(world).act(
+    'adjust',
+    (cents / 100).toFixed(2),
+    `--debit=${debit}`,
+    `--credit=${credit}`,
+    `--account=${account.id}`,
+  );
+  const [, proposal] = /approve-adjustment (\S+)/.exec(said) ?? [];
+  const last = proposal ? await operatorOf(world, 'ana').act('approve-adjustment', proposal) : said;
+  assert.match(last, /^Done\./);
+  account.balanceCents += isUp ? cents : -cents;
+  run.record(account, 'correct a balance', proposal ? 'approved' : 'ok');
 }

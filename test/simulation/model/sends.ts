@@ -1,15 +1,16 @@
 import { countAgainst, monthOf, roomIn } from './accounts';
-import { exchange, feeOf } from './exchange';
+import { exchange } from './exchange';
 
 const DAY = 24 * 60 * 60 * 1_000;
 
 /** Returns `ok`, or the refusal's code. */
-export function outcomeOfSend(member, { cents, targetMinor }, now) {
-  if (cents < 1_00 || targetMinor < exchange('work', member.recipient.currency).leastMinor)
-    return 'amount_too_small';
+export function outcomeOfSend(member, { cents, targetMinor, recipient = member.recipient }, now) {
+  const { leastMinor, feeCents } = exchange('work', recipient.currency);
+  if (recipient.upiId && targetMinor > 200_000_00) return 'amount_too_large';
+  if (cents < 1_00 || targetMinor < leastMinor) return 'amount_too_small';
   if (cents > 5_000_00) return 'amount_too_large';
-  if (cents + feeOf(member) > roomIn(member, monthOf(member, now))) return 'monthly_limit';
-  if (cents + feeOf(member) > member.account.balanceCents) return 'insufficient_balance';
+  if (cents + feeCents > roomIn(member, monthOf(member, now))) return 'monthly_limit';
+  if (cents + feeCents > member.account.balanceCents) return 'insufficient_balance';
   return passesDailyCap(member, cents, now) ? 'daily_cap' : 'ok';
 }
 

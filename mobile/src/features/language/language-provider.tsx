@@ -1,3 +1,4 @@
+import { useClient } from '../../api/client';
 import { inEnglish, languageAmong, languages, loadLanguage, type Language } from '@family/core';
 import { isToday } from 'date-fns/isToday';
 import { useLocales } from 'expo-localization';
@@ -18,7 +19,8 @@ const english: { language: Language; translatorFor: typeof inEnglish } = {
 
 /** The language is saved per device, not per user, so it also applies while signed out. */
 export function LanguageProvider({ children }: { children: ReactNode }) {
-  const { storage, declareLanguage } = useDevice();
+  const { storage, declareLanguage, updateApp } = useDevice();
+  const { probe } = useClient();
   const locales = useLocales();
   const [saved, setSaved] = useState<string | null>();
   const chosen = languages.find((each) => each === saved);
@@ -48,17 +50,21 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
   useEffect(() => void storage.getItem(KEY).then(setSaved, () => setSaved(null)), [storage]);
   useEffect(() => declareLanguage?.(language), [declareLanguage, language]);
 
-  function save(wanted: string) {
-    setSaved(wanted);
-    // If the choice cannot be saved, it still lasts until the app closes.
-    storage.setItem(KEY, wanted).catch(() => {});
-  }
+  // If the choice cannot be saved, it still lasts until the app closes.
+  const store = (choice: string) => storage.setItem(KEY, choice).catch(() => {});
 
-  const choose = (wanted?: Language) =>
-    void loadLanguage(wanted ?? ofDevice).then(
-      () => save(wanted ?? ''),
-      () => toast(describeFailure(translator.t, new Offline()), 'info'),
-    );
+  async function switchTo(wanted?: Language) {
+    try {
+      await loadLanguage(wanted ?? ofDevice);
+      setSaved(wanted ?? '');
+      await store(wanted ?? '');
+    } catch {
+      // A server that answers has been updated since this page loaded, and no longer has the old file.
+      if (await probe()) await store(wanted ?? '').then(updateApp);
+      else toast(describeFailure(translator.t, new Offline()), 'info');
+    }
+  }
+  const choose = (wanted?: Language) => void switchTo(wanted);
 
   return (
     <ReaderContext value={{ language, locale, chosen, choose }}>

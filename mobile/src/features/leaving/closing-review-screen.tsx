@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
@@ -8,9 +8,17 @@ import { useLiveQuotes } from '../transfers/use-quotes';
 import { useSend } from '../transfers/use-send';
 
 export function ClosingReviewScreen() {
+  const { recipientId } = useLocalSearchParams<{ recipientId?: string }>();
+  return recipientId ? (
+    <ClosingReview recipientId={recipientId} />
+  ) : (
+    <Redirect href="/settings/deletion" />
+  );
+}
+
+function ClosingReview({ recipientId }: { recipientId: string }) {
   const { t } = useTranslation();
   const { leaving } = useApi();
-  const { recipientId } = useLocalSearchParams<{ recipientId: string }>();
   const [asking, setAsking] = useState(false);
   const live = useLiveQuotes({ closing: recipientId }, async () => [
     await leaving.quote.call({ recipientId }),

@@ -6,7 +6,7 @@ import {
   type Plan,
   type Quote,
 } from '@family/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
@@ -26,9 +26,10 @@ import { openLinesOf, useLinesInWords, usePlanInUrl } from './use-plans';
 
 export function PlanReviewScreen() {
   const { t } = useTranslation();
-  const { occurrenceId } = useLocalSearchParams<{ occurrenceId: string }>();
+  const { occurrenceId } = useLocalSearchParams<{ occurrenceId?: string }>();
   const { query, plan } = usePlanInUrl();
   if (!plan) return <MissingRecordScreen title={t('send.review')} query={query} />;
+  if (!occurrenceId) return <Redirect href={`/plans/${plan.id}`} />;
   const ItsReview = plan.sends.length > 0 || plan.lostRecipient ? SendsReview : SavingsReview;
   return <ItsReview plan={plan} occurrenceId={occurrenceId} />;
 }

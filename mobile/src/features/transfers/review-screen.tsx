@@ -6,7 +6,7 @@ import {
   type PayoutCurrency,
   type TypedAmount,
 } from '@family/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
@@ -20,17 +20,30 @@ import { useQuote } from './use-quotes';
 import { useSend } from './use-send';
 
 export function ReviewScreen() {
-  const { t } = useTranslation();
-  const api = useApi();
   const { recipientId, currency, sourceCents, targetMinor } = useLocalSearchParams<{
     recipientId: string;
     currency?: PayoutCurrency;
     sourceCents?: string;
     targetMinor?: string;
   }>();
-  const amount: TypedAmount = sourceCents
-    ? { sourceCents: Number(sourceCents) }
-    : { targetMinor: Number(targetMinor) };
+  const typed = Number(sourceCents ?? targetMinor);
+  // A link that was cut short has no amount.
+  if (!Number.isSafeInteger(typed) || typed <= 0) return <Redirect href={`/send/${recipientId}`} />;
+  const amount = sourceCents ? { sourceCents: typed } : { targetMinor: typed };
+  return <SendReview recipientId={recipientId} currency={currency} amount={amount} />;
+}
+
+function SendReview({
+  recipientId,
+  currency,
+  amount,
+}: {
+  recipientId: string;
+  currency?: PayoutCurrency;
+  amount: TypedAmount;
+}) {
+  const { t } = useTranslation();
+  const api = useApi();
   const live = useQuote({ recipientId, currency }, amount);
 
   const [note, setNote] = useState('');
