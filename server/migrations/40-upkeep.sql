@@ -22,3 +22,6 @@ create table audit_faults (
 
 -- Each account's accruals for the months before this day have been merged into one row a month.
 alter table reward_calendar add merged_before date;
+
+-- Whether a member sent it to her own destination, as the owner had approved it at the time.
+alter table transfers add is_own_move boolean not null default false;

@@ -1,3 +1,4 @@
+import { setTerms } from '../support/invitations';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { gcash } from '../support/callers';
@@ -119,4 +120,28 @@ test("correcting the recipient's name keeps her history, and editing it into som
     [null, null],
     [null, null],
   ]);
+});
+
+test('she is told of her own moves in pesos, whether they arrive or come back', async () => {
+  const { nanay, quote } = await linked(true);
+  const told = await watchNotices(api, nanay);
+  for (const payouts of ['deliver', 'refuse']) {
+    await world.behave({ payouts });
+    await nanay.post('/v1/transfers', nanay.order((await quote(10_00)).body));
+    await world.advance(20);
+  }
+
+  expect((await told()).pushes).toMatchObject([
+    { title: '₱564.00 has arrived' },
+    { body: expect.stringMatching(/^₱676\.24, fee included, is back/) },
+  ]);
+});
+
+test('a send to her copy of the destination is not called her own once she has changed it', async () => {
+  const { maria, nanay, ownRecipientId, quote } = await linked(true);
+  await setTerms(maria, nanay, { canSend: true });
+  const send = async () => nanay.post('/v1/transfers', nanay.order((await quote(5_00)).body));
+  expect((await send()).isOwnMove).toBe(true);
+  await redirect(nanay, ownRecipientId);
+  expect((await send()).isOwnMove).toBe(false);
 });

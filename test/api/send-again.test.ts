@@ -1,3 +1,4 @@
+import { DELETION, leave } from '../support/leaving';
 import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { gcash } from '../support/callers';
@@ -60,4 +61,15 @@ test('a note is optional, cleaned, and at most 140 characters', async () => {
   expect([await kept(undefined), await kept(' ')]).toEqual([null, null]);
   expect(await kept('ñ'.repeat(140))).toHaveLength(140);
   await expect(kept('ñ'.repeat(141))).rejects.toThrow('"note":"too_long"');
+});
+
+test('a closing payout is not offered', async () => {
+  const maria = await person({ balanceCents: 50_00 });
+  const { recipientId } = await maria.send({ sourceCents: 10_00 }, gcash);
+  await world.advance(20);
+  const { id: quoteId } = await maria.post(`${DELETION}/quotes`, { recipientId });
+  await leave(maria, { quoteId });
+
+  expect(await maria.balance()).toBe(0);
+  expect(await recent(maria)).toEqual([['Luzviminda Santos', { sourceCents: 10_00 }]]);
 });

@@ -74,4 +74,15 @@ test('someone in the EU confirms both contacts, and gives a texted code to send'
   await phone.sees('New code sent');
   await typeWhileAway(mobile);
   await expect(phone.text('Delivered to Nanay')).toBeVisible();
+
+  await test.step('closing asks for a code too, and keeping the account says where the money is', async () => {
+    const [{ id: recipientId }] = (await jose.get('/v1/recipients')).items;
+    const { id: quoteId } = await jose.post('/v1/me/deletion/quotes', { recipientId });
+    await jose.post('/v1/me/deletion', { quoteId, confirmation: { pin } });
+    await world.advance(10);
+    await page.goto('/settings/deletion');
+    await phone.sees('for Luzviminda Santos is waiting for your code.');
+    await phone.tap('Keep my account');
+    await phone.sees('its payout had already started');
+  });
 });

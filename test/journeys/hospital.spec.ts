@@ -62,6 +62,8 @@ test('she moves money to her GCash in pesos, and a month later her PIN lets her 
   await phone.tap('Move to my GCash');
   await phone.type('How much (PHP)', '5,000');
   await phone.sees('more than you can spend now');
+  await phone.type('How much (PHP)', '20');
+  await phone.sees('The least you can move is ₱56.40.');
   await phone.type('How much (PHP)', '1,000');
   await phone.sees('₱1,112.24');
   await phone.tap('Move it');
@@ -90,7 +92,7 @@ test('urgent help reaches the operators, and common questions open offline', asy
   await phone.type('Tell us more (optional)', 'I am at the hospital');
   await phone.tap('Send to support');
   await phone.sees('Our team has been alerted');
-  await phone.sees('+14155550100');
+  await phone.sees('+1 415 555 0100');
   expect(await operatorOf(world).look('urgent-cases')).toContain('I am at the hospital');
 
   await phone.tap('Back');

@@ -45,6 +45,8 @@ test('a skipped field above the visible area is brought into view', async ({ pho
   await phone.type('SSN or ITIN', '123456789');
   await phone.tap('Continue');
   await expect(phone.text('Enter a real date')).toBeInViewport();
+  await expect(phone.field('Year')).toHaveAttribute('aria-invalid', 'true');
+  await expect(phone.field('Day')).not.toHaveAttribute('aria-invalid', 'true');
 });
 
 /** From the ID step to approval. Returns what was submitted. */

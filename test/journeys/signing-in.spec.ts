@@ -127,3 +127,18 @@ test('signing out in one tab signs out the other, even offline, and the server h
   await context.setOffline(false);
   await expect.poll(async () => (await maria.try('GET', '/v1/me')).status).toBe(401);
 });
+
+test('after a reload on the code screen, a mistyped address can still be changed', async ({
+  page,
+  phone,
+}) => {
+  await page.goto('/');
+  await phone.type('Email', 'maria@exmaple.com');
+  await phone.tap('Continue');
+  await phone.sees('maria@exmaple.com');
+  await page.reload();
+  await phone.tap('Use another email address');
+  await phone.type('Email', 'maria@example.com');
+  await phone.tap('Continue');
+  await phone.sees('We sent a code to maria@example.com');
+});

@@ -101,6 +101,8 @@ export const transfer = priced.shape({
   awaitsOwnersCode: reply.flag(),
   /** True if the partner delivered the money after we had refunded the transfer. */
   deliveredAfterRefund: reply.flag(),
+  /** A member sent it to her own bank account or wallet, which the owner had approved. */
+  isOwnMove: reply.flag(),
   timeline: reply.timeline(transferStates),
   createdAt: reply.instant(),
   updatedAt: reply.instant(),

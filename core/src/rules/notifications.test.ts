@@ -18,6 +18,7 @@ test.each([
     'transfers',
     [
       'transfer_completed',
+      'move_completed',
       'transfer_undelivered',
       'plan_due',
       'plan_needs_mending',

@@ -23,6 +23,7 @@ const notices = {
   member_send_completed: ['transfers', '/transfers/:id'],
   member_send_undone: ['transfers', '/transfers/:id'],
   transfer_completed: ['transfers', '/transfers/:id'],
+  move_completed: ['transfers', '/transfers/:id'],
   transfer_undelivered: ['transfers', '/transfers/:id'],
   plan_due: ['transfers', '/plans/:id'],
   plan_needs_mending: ['transfers', '/plans/:id'],
@@ -152,7 +153,12 @@ export const declineNotices: NoticeKind[] = [
 ];
 
 /** These are not emailed as notifications, because an invitation or a receipt says the same. */
-const haveOwnEmail = new Set<NoticeKind>(['invited', 'money_arrived', 'transfer_completed']);
+const haveOwnEmail = new Set<NoticeKind>([
+  'invited',
+  'money_arrived',
+  'transfer_completed',
+  'move_completed',
+]);
 
 export function isSentBy(
   channel: NoticeChannel,

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { payoutRailFor } from '../corridors/destination';
 import { arrivalBy } from '../corridors/rails';
-import { convert, sameFigures, warningsFor } from './quote';
+import { convert, sameFigures, warningsFor, minimumMinorFor } from './quote';
 
 const wallet = {
   currency: 'PHP',
@@ -65,4 +65,13 @@ test('only a wallet is warned of passing ₱100,000 in a month', () => {
   expect(warningsFor(wallet, 10_000_00, history)).toEqual([]);
   expect(warningsFor(wallet, 10_000_01, history)).toEqual(['wallet_ceiling']);
   expect(warningsFor(bank, 10_000_01, history)).toEqual([]);
+});
+
+test.each([
+  ['PHP', '56.400000', 56_40],
+  ['GBP', '0.790000', 79],
+  // £0.78 would cost 99 cents.
+  ['GBP', '0.784500', 79],
+] as const)('the least to deliver in %s at %s for a one-dollar minimum is %i', (currency, rate, minor) => {
+  expect(minimumMinorFor(1_00, { currency, rate })).toBe(minor);
 });

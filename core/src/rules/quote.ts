@@ -22,6 +22,21 @@ export function convert(typed: TypedAmount, rate: ExchangeRate) {
 export const totalCentsOf = (figures: Pick<Figures, 'sourceCents' | 'feeCents'>) =>
   figures.sourceCents + figures.feeCents;
 
+/** A send's whole cost in the currency that it delivers. */
+export const totalMinorOf = ({
+  targetMinor,
+  feeCents,
+  rate,
+  targetCurrency: currency,
+}: Figures & { targetCurrency: ExchangeRate['currency'] }) =>
+  targetMinor + targetMinorFor(feeCents, { currency, rate });
+
+/** An amount to deliver that costs `minCents`, or the nearest that costs more. */
+export function minimumMinorFor(minCents: number, rate: ExchangeRate): number {
+  const nearest = targetMinorFor(minCents, rate);
+  return sourceCentsFor(nearest, rate) < minCents ? nearest + 1 : nearest;
+}
+
 export const sumOfTotals = (sends: Figures[]) =>
   sends.reduce((cents, send) => cents + totalCentsOf(send), 0);
 

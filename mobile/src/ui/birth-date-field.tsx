@@ -13,6 +13,11 @@ export function BirthDateField<Values extends FieldValues>({ label, ...bound }: 
   const format = useFormat();
   const { ref, value, onChange, error } = useBoundField(bound);
   const [year = '', month = '', day = ''] = value.split('-');
+  // An error belongs to the parts that are incomplete. If none is, the date as a whole is wrong.
+  const lacks = { month: !month, day: !day, year: year.length < 4 };
+  const isComplete = !Object.values(lacks).includes(true);
+  const isWrong = (part: keyof typeof lacks) => Boolean(error) && (isComplete || lacks[part]);
+  const focusesYear = lacks.year && !lacks.day;
   const change = (part: 'year' | 'month' | 'day') => (text: string) => {
     const next = { year, month, day, [part]: text.replaceAll('-', '') };
     onChange(`${next.year}-${next.month}-${next.day}`);
@@ -28,13 +33,15 @@ export function BirthDateField<Values extends FieldValues>({ label, ...bound }: 
       <SelectField
         label={t('onboarding.details.month')}
         options={months}
+        error={isWrong('month') ? '' : undefined}
         value={month}
         onChange={change('month')}
       />
       <Row>
         <Column fill>
           <TextField
-            ref={ref}
+            ref={focusesYear ? undefined : ref}
+            invalid={isWrong('day')}
             label={t('onboarding.details.day')}
             value={day}
             onChangeText={change('day')}
@@ -43,6 +50,8 @@ export function BirthDateField<Values extends FieldValues>({ label, ...bound }: 
         </Column>
         <Column fill>
           <TextField
+            ref={focusesYear ? ref : undefined}
+            invalid={isWrong('year')}
             label={t('onboarding.details.year')}
             value={year}
             onChangeText={change('year')}

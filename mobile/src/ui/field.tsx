@@ -37,7 +37,11 @@ export function FieldError({ children }: { children: string }) {
   );
 }
 
-export type InputProps = Omit<TextInputProps, 'style'> & { ref?: Ref<TextInput> };
+export type InputProps = Omit<TextInputProps, 'style'> & {
+  ref?: Ref<TextInput>;
+  /** Marks it as wrong, for an error that is shown once for several fields. */
+  invalid?: boolean;
+};
 
 export function TextField({ label, hint, error, ...input }: FieldProps & InputProps) {
   return (
@@ -64,7 +68,7 @@ export function SearchField({ label, ...input }: { label: string } & InputProps)
   );
 }
 
-function Input({ invalid, children, onBlur, ...input }: InputProps & { invalid?: boolean }) {
+function Input({ invalid, children, onBlur, ...input }: InputProps) {
   const styles = useFieldStyles();
   const [focused, setFocused] = useState(false);
   return (

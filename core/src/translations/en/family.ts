@@ -113,7 +113,8 @@ export const family = {
 export const terms = {
   limit: 'Monthly limit',
   limitHint: 'It covers purchases, sends and fees, and starts afresh on the 1st.',
-  localLimitHint: "It starts afresh on the 1st, in dollars at that day's rate.",
+  localLimitHint:
+    "It starts afresh on the 1st. What it costs you in dollars follows that day's rate.",
   noLimit: 'No limit',
   unlimited: 'No limit: the whole balance can be spent',
   currency: 'Currency',

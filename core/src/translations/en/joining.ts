@@ -13,6 +13,7 @@ export const signIn = {
   email: 'Email',
   emailHint: "New or returning, we'll email you a code. No password.",
   haveCode: 'I already have a code',
+  otherEmail: 'Use another email address',
   checkEmail: 'Check your email',
   sentTo: 'We sent a code to {{email}}. It works for 10 minutes.',
   code: '6-digit code',
@@ -71,7 +72,7 @@ export const onboarding = {
     title: 'What it costs',
     why: 'These are all our fees. Receiving money is free.',
     howMoneyLeaves:
-      'Your balance is held in U.S. dollars. Money leaves it by card, or as pesos or euros that you send. {{providerName}} is not a bank.',
+      'Your balance is held in U.S. dollars. Money leaves it by card, or when you send or withdraw it. {{providerName}} is not a bank.',
   },
   document: {
     title: 'Your ID',

@@ -34,6 +34,7 @@ export const link = {
   howMuch: 'How much',
   uses: 'From your allowance',
   figures: 'See the exchange rate',
+  tooLittle: 'The least you can move is {{amount, money}}.',
   tooMuch: 'With the fee, that is more than you can spend now.',
   moveIt: 'Move it',
   moved: 'It is on its way',

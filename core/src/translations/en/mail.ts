@@ -63,9 +63,13 @@ export const notices = {
     subject: '{{name}} has your money',
     text: 'Your transfer to {{name}} was delivered. It cost {{cents, usd}} in all.',
   },
+  move_completed: {
+    subject: '{{amount, money}} has arrived',
+    text: 'It is in your own bank account or wallet.',
+  },
   transfer_undelivered: {
     subject: "Your transfer to {{name}} wasn't delivered",
-    text: '{{cents, usd}}, fee included, is back in your balance. Open the transfer in the app to see why.',
+    text: '{{amount, money}}, fee included, is back in your balance. Open the transfer in the app to see why.',
   },
   plan_due: {
     subject: 'Time to send to {{name}}',
@@ -217,7 +221,7 @@ export const notices = {
   },
   transfer_delayed: {
     subject: 'Your transfer to {{name}} is delayed',
-    text: "We are following it up, so don't send it again. If it isn't delivered, you get all {{cents, usd}} back.",
+    text: "We are following it up, so don't send it again. If it isn't delivered, you get all {{amount, money}} back.",
   },
   member_sent: {
     subject: '{{name}} sent {{cents, usd}}',
@@ -449,6 +453,6 @@ export const notices = {
   },
   transfer_in_review: {
     subject: 'We are checking your transfer to {{name}}',
-    text: "To protect you, the {{cents, usd}} won't leave until our team has checked it. We may call you, but we never ask for your PIN or a code. If you didn't send it, cancel it and contact us at once.",
+    text: "To protect you, the {{amount, money}} won't leave until our team has checked it. We may call you, but we never ask for your PIN or a code. If you didn't send it, cancel it and contact us at once.",
   },
 } satisfies Record<NoticeKind, object>;

@@ -124,7 +124,7 @@ export const send = {
       'Your last send to this account is delayed, and may still arrive. If you send now, they could get both.',
   },
   rights:
-    'You can cancel for a full refund within 30 minutes, unless the money has been delivered, which usually takes seconds. If the account number is wrong, you could lose the money.',
+    'You can cancel for a full refund within 30 minutes, unless the money has been delivered, which can take only seconds. If the account number is wrong, you could lose the money.',
   priceChanged: 'The rate changed. Nothing was sent.',
   deal: '{{amount}} for {{cents, usd}}',
   wasAndIs: 'It was {{was}}. It is now {{is}}.',
@@ -199,7 +199,7 @@ export const transfer = {
       "Our payment partner has to check the account owner's identity again first. Contact support to get that done.",
     stopped: 'We stopped this to protect your account. Contact support before you send it again.',
   },
-  refunded: '{{cents, usd}}, fee included, is back in your balance.',
+  refunded: '{{amount, money}}, fee included, is back in your balance.',
   cancel: 'Cancel transfer',
   cancelling: 'Cancelling…',
   cancellingText:

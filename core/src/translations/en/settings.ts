@@ -137,6 +137,8 @@ export const leaving = {
     dispute: 'A problem that you reported. After support answers, you have 14 days to reply.',
   },
   keep: 'Keep my account',
+  keptWithPayout:
+    'Your account stays open, but its payout had already started. If that is not delivered, the money comes back to your balance.',
   thenDelete: 'Then close the account, and delete my data',
   waits:
     'Because it is large, this payout waits 48 hours before it leaves. You can cancel it until then.',

@@ -114,7 +114,8 @@ export const family = {
 export const terms = {
   limit: 'Límite mensual',
   limitHint: 'Incluye compras, envíos y cargos, y se renueva el día 1.',
-  localLimitHint: 'Se renueva el día 1, en dólares al tipo de cambio de ese día.',
+  localLimitHint:
+    'Se renueva el día 1. Lo que te cuesta en dólares depende del tipo de cambio de ese día.',
   noLimit: 'Sin límite',
   unlimited: 'Sin límite: se puede gastar todo el saldo',
   currency: 'Moneda',

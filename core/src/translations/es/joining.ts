@@ -16,6 +16,7 @@ export const signIn = {
   email: 'Correo electrónico',
   emailHint: 'Tengas cuenta o no, te enviamos un código. Sin contraseña.',
   haveCode: 'Ya tengo un código',
+  otherEmail: 'Usar otro correo',
   checkEmail: 'Revisa tu correo',
   sentTo: 'Enviamos un código a {{email}}. Sirve por 10 minutos.',
   code: 'Código de 6 dígitos',
@@ -74,7 +75,7 @@ export const onboarding = {
     title: 'Cuánto cuesta',
     why: 'Estos son todos nuestros cargos. Recibir dinero es gratis.',
     howMoneyLeaves:
-      'Tu saldo se guarda en dólares de EE.\u00a0UU. El dinero sale con la tarjeta, o en los pesos o euros que envíes. {{providerName}} no es un banco.',
+      'Tu saldo se guarda en dólares de EE.\u00a0UU. El dinero sale con la tarjeta, o cuando lo envías o lo retiras. {{providerName}} no es un banco.',
   },
   document: {
     title: 'Tu identificación',

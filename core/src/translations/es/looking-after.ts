@@ -35,6 +35,7 @@ export const link = {
   howMuch: 'Cuánto',
   uses: 'De tu límite',
   figures: 'Ver el tipo de cambio',
+  tooLittle: 'Lo mínimo que puedes pasar es {{amount, money}}.',
   tooMuch: 'Con la comisión, es más de lo que puedes gastar ahora.',
   moveIt: 'Pasarlo',
   moved: 'Ya va en camino',

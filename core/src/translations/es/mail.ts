@@ -57,9 +57,13 @@ export const notices = {
     subject: '{{name}} ya tiene tu dinero',
     text: 'Tu envío a {{name}} se entregó. Costó {{cents, usd}} en total.',
   },
+  move_completed: {
+    subject: 'Ya llegaron {{amount, money}}',
+    text: 'Están en tu propia cuenta o billetera.',
+  },
   transfer_undelivered: {
     subject: 'Tu envío a {{name}} no se entregó',
-    text: 'Devolvimos {{cents, usd}} a tu saldo, con el cargo incluido. Abre el envío en la app para ver por qué.',
+    text: 'Devolvimos {{amount, money}} a tu saldo, con el cargo incluido. Abre el envío en la app para ver por qué.',
   },
   plan_due: {
     subject: 'Es hora de enviar a {{name}}',
@@ -212,7 +216,7 @@ export const notices = {
   },
   transfer_delayed: {
     subject: 'Tu envío a {{name}} está retrasado',
-    text: 'Le estamos dando seguimiento, así que no lo envíes de nuevo. Si no se entrega, te devolvemos los {{cents, usd}}.',
+    text: 'Le estamos dando seguimiento, así que no lo envíes de nuevo. Si no se entrega, te devolvemos los {{amount, money}}.',
   },
   member_sent: {
     subject: '{{name}} envió {{cents, usd}}',
@@ -444,6 +448,6 @@ export const notices = {
   },
   transfer_in_review: {
     subject: 'Estamos revisando tu envío a {{name}}',
-    text: 'Para protegerte, los {{cents, usd}} no saldrán hasta que nuestro equipo lo revise. Quizá te llamemos, pero nunca pedimos tu PIN ni un código. Si no lo enviaste tú, cancélalo y contáctanos de inmediato.',
+    text: 'Para protegerte, los {{amount, money}} no saldrán hasta que nuestro equipo lo revise. Quizá te llamemos, pero nunca pedimos tu PIN ni un código. Si no lo enviaste tú, cancélalo y contáctanos de inmediato.',
   },
 };

@@ -126,7 +126,7 @@ export const send = {
       'Tu último envío a esta cuenta está retrasado y aún puede llegar. Si envías ahora, podría recibir los dos.',
   },
   rights:
-    'Tienes 30 minutos para cancelar con reembolso total, a menos que el dinero ya se haya entregado, lo que suele tardar segundos. Si el número de cuenta está mal, podrías perder el dinero.',
+    'Tienes 30 minutos para cancelar con reembolso total, a menos que el dinero ya se haya entregado, lo que puede tardar solo segundos. Si el número de cuenta está mal, podrías perder el dinero.',
   priceChanged: 'Hay un nuevo tipo de cambio. No se envió nada.',
   deal: '{{amount}} por {{cents, usd}}',
   wasAndIs: 'Antes: {{was}}. Ahora: {{is}}.',
@@ -204,7 +204,7 @@ export const transfer = {
       'Nuestro socio de pagos debe volver a verificar antes la identidad del titular. Contacta a soporte para hacerlo.',
     stopped: 'Lo detuvimos para proteger tu cuenta. Contacta a soporte antes de enviarlo de nuevo.',
   },
-  refunded: 'Devolvimos {{cents, usd}} a tu saldo, con el cargo incluido.',
+  refunded: 'Devolvimos {{amount, money}} a tu saldo, con el cargo incluido.',
   cancel: 'Cancelar envío',
   cancelling: 'Cancelando…',
   cancellingText:

@@ -139,6 +139,8 @@ export const leaving = {
     dispute: 'Un problema que reportaste. Cuando soporte responda, tienes 14 días para contestar.',
   },
   keep: 'Conservar mi cuenta',
+  keptWithPayout:
+    'Tu cuenta sigue abierta, pero su pago ya se había iniciado. Si no se entrega, el dinero vuelve a tu saldo.',
   thenDelete: 'Después, cerrar la cuenta y eliminar mis datos',
   waits:
     'Por ser grande, este pago espera 48 horas antes de salir. Hasta entonces puedes cancelarlo.',

@@ -114,7 +114,8 @@ export const family = {
 export const terms = {
   limit: 'Buwanang limit',
   limitHint: 'Kasama rito ang mga bili, padala at fee. Nare-reset ito tuwing a-uno.',
-  localLimitHint: 'Nare-reset ito tuwing a-uno, sa dolyar ayon sa palitan sa araw na iyon.',
+  localLimitHint:
+    'Nare-reset ito tuwing a-uno. Ang halaga nito sa dolyar ay ayon sa palitan sa araw na iyon.',
   noLimit: 'Walang limit',
   unlimited: 'Walang limit: puwedeng gastusin ang buong balance',
   currency: 'Currency',

@@ -16,6 +16,7 @@ export const signIn = {
   email: 'Email',
   emailHint: 'Bago ka man o hindi, mag-e-email kami ng code. Walang password.',
   haveCode: 'May code na ako',
+  otherEmail: 'Gumamit ng ibang email',
   checkEmail: 'I-check ang email mo',
   sentTo: 'Nagpadala kami ng code sa {{email}}. Gagana ito nang 10 minuto.',
   code: '6-digit na code',
@@ -75,7 +76,7 @@ export const onboarding = {
     title: 'Magkano ang bayad',
     why: 'Ito na ang lahat ng fee namin. Libre ang pagtanggap ng pera.',
     howMoneyLeaves:
-      'Nasa U.S. dollars ang balance mo. Lumalabas ang pera sa card, o bilang piso o euro na ipinapadala mo. Ang {{providerName}} ay hindi bangko.',
+      'Nasa U.S. dollars ang balance mo. Lumalabas ang pera sa card, o kapag ipinadala o winithdraw mo ito. Ang {{providerName}} ay hindi bangko.',
   },
   document: {
     title: 'Ang ID mo',

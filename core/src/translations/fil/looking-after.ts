@@ -35,6 +35,7 @@ export const link = {
   howMuch: 'Magkano',
   uses: 'Mula sa allowance mo',
   figures: 'Tingnan ang palitan',
+  tooLittle: '{{amount, money}} ang pinakamababang puwedeng ilipat.',
   tooMuch: 'Kasama ang fee, higit iyan sa puwede mong gastusin ngayon.',
   moveIt: 'Ilipat',
   moved: 'Papunta na ito',

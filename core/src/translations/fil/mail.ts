@@ -57,9 +57,13 @@ export const notices = {
     subject: 'Natanggap na ni {{name}} ang padala mo',
     text: 'Dumating na ang padala mo kay {{name}}. {{cents, usd}} ang kabuuang bayad.',
   },
+  move_completed: {
+    subject: 'Dumating na ang {{amount, money}}',
+    text: 'Nasa sarili mong bank account o wallet na ito.',
+  },
   transfer_undelivered: {
     subject: 'Hindi dumating ang padala mo kay {{name}}',
-    text: 'Naibalik sa balance mo ang {{cents, usd}}, kasama ang fee. Buksan ang padala sa app para makita kung bakit.',
+    text: 'Naibalik sa balance mo ang {{amount, money}}, kasama ang fee. Buksan ang padala sa app para makita kung bakit.',
   },
   plan_due: {
     subject: 'Oras nang magpadala kay {{name}}',
@@ -215,7 +219,7 @@ export const notices = {
   },
   transfer_delayed: {
     subject: 'Na-delay ang padala mo kay {{name}}',
-    text: 'Sinusundan namin ito, kaya huwag mo itong ipadala ulit. Kung hindi ito makarating, ibabalik sa iyo ang buong {{cents, usd}}.',
+    text: 'Sinusundan namin ito, kaya huwag mo itong ipadala ulit. Kung hindi ito makarating, ibabalik sa iyo ang buong {{amount, money}}.',
   },
   member_sent: {
     subject: 'Nagpadala si {{name}} ng {{cents, usd}}',
@@ -447,6 +451,6 @@ export const notices = {
   },
   transfer_in_review: {
     subject: 'Sinusuri namin ang padala mo kay {{name}}',
-    text: "Para protektahan ka, hindi aalis ang {{cents, usd}} hangga't hindi ito nasusuri ng team namin. Baka tawagan ka namin, pero hindi kami kailanman humihingi ng PIN o code. Kung hindi ikaw ang nagpadala, kanselahin ito at kontakin kami agad.",
+    text: "Para protektahan ka, hindi aalis ang {{amount, money}} hangga't hindi ito nasusuri ng team namin. Baka tawagan ka namin, pero hindi kami kailanman humihingi ng PIN o code. Kung hindi ikaw ang nagpadala, kanselahin ito at kontakin kami agad.",
   },
 };

@@ -141,7 +141,7 @@ export const help = {
 
   cases: 'Mga ticket mo',
   reachUs: 'Puwede ka ring mag-email sa {{supportEmail}}, o tumawag sa {{supportPhone}}.',
-  states: { open: 'Bukas pa', answered: 'Nasagot na' },
+  states: { open: 'Naghihintay ng sagot', answered: 'Nasagot na' },
   received: 'Natanggap namin ang mensahe mo',
   deadline: 'Sasagot kami nang hindi lalampas sa {{day}}, dito at sa email.',
   answer: 'Sagot namin',

@@ -127,7 +127,7 @@ export const send = {
       'Naantala ang huli mong padala sa account na ito, at baka dumating pa. Kung magpapadala ka ngayon, baka pareho niyang matanggap.',
   },
   rights:
-    'Puwede kang mag-cancel at makuha ang buong refund sa loob ng 30 minuto, maliban kung natanggap na ang pera, na kadalasang ilang segundo lang. Kung mali ang account number, puwedeng mawala ang pera mo.',
+    'Puwede kang mag-cancel at makuha ang buong refund sa loob ng 30 minuto, maliban kung natanggap na ang pera, na puwedeng ilang segundo lang. Kung mali ang account number, puwedeng mawala ang pera mo.',
   priceChanged: 'Nagbago ang palitan. Walang naipadala.',
   deal: '{{amount}} sa halagang {{cents, usd}}',
   wasAndIs: 'Dati: {{was}}. Ngayon: {{is}}.',
@@ -205,7 +205,7 @@ export const transfer = {
     stopped:
       'Itinigil namin ito para protektahan ang account mo. Kontakin ang support bago ito ipadala ulit.',
   },
-  refunded: 'Naibalik sa balance mo ang {{cents, usd}}, kasama ang fee.',
+  refunded: 'Naibalik sa balance mo ang {{amount, money}}, kasama ang fee.',
   cancel: 'I-cancel ang padala',
   cancelling: 'Kina-cancel…',
   cancellingText:

@@ -142,6 +142,8 @@ export const leaving = {
     dispute: 'Problemang ini-report mo. Pagkasagot ng support, may 14 na araw ka para sumagot.',
   },
   keep: 'Panatilihin ang account ko',
+  keptWithPayout:
+    'Mananatiling bukas ang account mo, pero nasimulan na ang payout nito. Kung hindi ito makarating, babalik ang pera sa balance mo.',
   thenDelete: 'Pagkatapos, isara ang account at burahin ang data ko',
   waits:
     'Dahil malaki ito, maghihintay nang 48 oras ang payout bago umalis. Puwede mo itong i-cancel hanggang doon.',

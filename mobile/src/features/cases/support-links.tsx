@@ -1,4 +1,4 @@
-import type { CaseKind } from '@family/core';
+import { formatPhone, type CaseKind } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +52,7 @@ export function CallSupportRow() {
     <ListRow
       badge={{ icon: 'call' }}
       title={t('urgent.callUs')}
-      subtitle={phone}
+      subtitle={formatPhone(phone)}
       onPress={() => dial(phone)}
     />
   ) : null;

@@ -59,7 +59,7 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
       setSaved(wanted ?? '');
       await store(wanted ?? '');
     } catch {
-      // A server that answers has been updated since this page loaded, and no longer has the old file.
+      // If the server answers, it has probably been updated and no longer has this page's file. A reload gets the new one.
       if (await probe()) await store(wanted ?? '').then(updateApp);
       else toast(describeFailure(translator.t, new Offline()), 'info');
     }

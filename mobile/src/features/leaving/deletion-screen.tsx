@@ -21,6 +21,7 @@ import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
 import { WriteButton } from '../connection/notices';
+import { ChallengeNotices } from '../partner-codes/challenge-notices';
 
 export function DeletionScreen() {
   const { t } = useTranslation();
@@ -43,8 +44,10 @@ export function DeletionScreen() {
       <Loaded query={query}>
         {({ state, leftCents, waitingFor, payoutId, keptUntil }) => (
           <>
+            {!state && payoutId && <Notice icon="clock">{t('leaving.keptWithPayout')}</Notice>}
             {state ? <Progress state={state} waitingFor={waitingFor} /> : <Text>{about}</Text>}
-            {state && payoutId && (
+            {state && <ChallengeNotices />}
+            {payoutId && (
               <CardList>
                 <LinkRow
                   to={`/transfers/${payoutId}`}

@@ -1,11 +1,12 @@
 import { Refused } from '@family/core';
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../api/client';
 import { wasRefused } from '../../api/failures';
 import { useDevice } from '../../device/device';
+import { Button } from '../../ui/button';
 import { useReader } from '../../ui/reader';
 import { Screen } from '../../ui/screen';
 import { SentCode } from '../confirmation/sent-code';
@@ -18,7 +19,8 @@ export function CodeScreen() {
   const { language } = useReader();
   const deviceName = useDevice().name;
   const [email = ''] = useState(useAtomValue(signInProgressAtom).email);
-  const stopAwaiting = useEffectEvent(useAwaitCode());
+  const awaitCode = useAwaitCode();
+  const stopAwaiting = useEffectEvent(awaitCode);
   // Forget the saved email address on leaving. A restart skips this, so the address survives it.
   useEffect(() => () => stopAwaiting(), []);
   const [isShutOut, setShutOut] = useState(false);
@@ -35,6 +37,11 @@ export function CodeScreen() {
       await api.signIn.createSession.call({ email, code, deviceName }).catch(noteIfShutOut),
     );
 
+  function startAgain() {
+    awaitCode();
+    router.replace('/sign-in');
+  }
+
   if (!email) return <Redirect href="/sign-in" />;
   return (
     <Screen title={t('signIn.checkEmail')}>
@@ -45,6 +52,10 @@ export function CodeScreen() {
         {t('signIn.sentTo', { email })}
       </SentCode>
       {isShutOut && <LongCodeButton email={email} />}
+      {/* After a reload, the header has no Back. */}
+      {!router.canGoBack() && (
+        <Button kind="link" label={t('signIn.otherEmail')} onPress={startAgain} />
+      )}
     </Screen>
   );
 }

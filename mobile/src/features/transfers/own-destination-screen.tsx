@@ -1,10 +1,14 @@
 import {
   institutionOf,
   isDomestic,
-  targetMinorFor,
+  minimumMinorFor,
+  totalMinorOf,
   typedAmountOf,
+  type Quote,
   type Recipient,
+  type Refusal,
 } from '@family/core';
+import type { TFunction } from 'i18next';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -57,6 +61,26 @@ export function OwnDestinationScreen() {
   );
 }
 
+const tooMuch = new Set<Refusal['code']>([
+  'monthly_limit',
+  'insufficient_balance',
+  'daily_cap',
+  'amount_too_large',
+]);
+
+/** Why an amount cannot be moved, in words without dollars. */
+function amountProblemOf(
+  t: TFunction,
+  refusal: Refusal,
+  { targetCurrency: currency, rate }: Quote,
+) {
+  if (refusal.code === 'amount_too_small')
+    return t('link.tooLittle', {
+      amount: { minor: minimumMinorFor(refusal.minCents, { currency, rate }), currency },
+    });
+  return tooMuch.has(refusal.code) ? t('link.tooMuch') : undefined;
+}
+
 function Move({ recipient, title }: { recipient: Recipient; title: string }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -65,9 +89,9 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
   const [quote] = live.quotes;
   const spending = useAccount().query.data?.spending;
   const { currency } = recipient;
-  const feeMinor = figures ? targetMinorFor(figures.feeCents, { currency, rate: figures.rate }) : 0;
   const movedMinor = figures?.targetMinor ?? 0;
-  const total = format.money(movedMinor + feeMinor, currency);
+  const totalMinor = figures ? totalMinorOf(figures) : 0;
+  const total = format.money(totalMinor, currency);
   const send = useSend(live, {
     summary: `${title}: ${format.money(movedMinor, currency)}\n${t('link.uses')}: ${total}`,
     create: (id, quotes, confirmation) =>
@@ -80,8 +104,8 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
     },
   });
 
-  const code = live.isCurrent && live.refusal?.code;
-  const isTooMuch = code === 'monthly_limit' || code === 'insufficient_balance';
+  const problem =
+    quote && live.isCurrent && live.refusal && amountProblemOf(t, live.refusal, quote);
 
   return (
     <Screen
@@ -91,11 +115,7 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
           {quote && (
             <ChangeNotice key={JSON.stringify(typedAmountOf(quote))} quotes={live.quotes} />
           )}
-          {isTooMuch ? (
-            <Notice>{t('link.tooMuch')}</Notice>
-          ) : (
-            amount && <SendStatus live={live} send={send} />
-          )}
+          {problem ? <Notice>{problem}</Notice> : amount && <SendStatus live={live} send={send} />}
           <Button
             label={t('link.moveIt')}
             disabled={!live.isCurrent || !live.payable || !send.settled}
@@ -121,7 +141,10 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
       {figures && (
         <>
           <Card>
-            <Fact label={t('receive.fee')} value={format.money(feeMinor, currency)} />
+            <Fact
+              label={t('receive.fee')}
+              value={format.money(totalMinor - movedMinor, currency)}
+            />
             <Fact strong label={t('link.uses')} value={total} />
           </Card>
           {quote && <Arrival rail={quote.rail} />}

@@ -10,7 +10,7 @@ import { FailureNotice } from '../connection/notices';
 
 /** Shares a link at which the recipient can follow the transfer, or switches it off. */
 export function TrackingLink({
-  transfer: { id, state, purpose, recipient, trackingExpiresAt },
+  transfer: { id, state, purpose, isOwnMove, recipient, trackingExpiresAt },
 }: {
   transfer: Transfer;
 }) {
@@ -25,7 +25,7 @@ export function TrackingLink({
     transfers.untrack.call({ id }).then(() => toast(t('tracking.switchedOff'))),
   );
 
-  if (!trackingExpiresAt && (isReversed(state) || purpose === 'self')) return null;
+  if (!trackingExpiresAt && (isReversed(state) || purpose === 'self' || isOwnMove)) return null;
   return (
     <>
       <CardList>

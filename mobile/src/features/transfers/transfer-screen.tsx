@@ -8,6 +8,7 @@ import {
   isOpen,
   isReversed,
   totalCentsOf,
+  totalMinorOf,
   type Transfer,
   type TransferState,
 } from '@family/core';
@@ -75,6 +76,10 @@ function Detail({ transfer }: { transfer: Transfer }) {
   const outcome = deliveredAfterRefund ? 'completed' : state;
   const isSlow = businessDaysOf(transfer.rail) > 0;
   const isSender = useMe().id === transfer.userId;
+  const cost =
+    isSender && transfer.isOwnMove
+      ? { minor: totalMinorOf(transfer), currency: transfer.targetCurrency }
+      : { minor: totalCentsOf(transfer), currency: 'USD' };
   const steps = [
     ...transfer.timeline.map((step) => ({
       label: t(`transfer.steps.${step.state}`),
@@ -133,7 +138,7 @@ function Detail({ transfer }: { transfer: Transfer }) {
       )}
       {isReversed(outcome) && (
         <Notice tone="good" icon="check">
-          {t('transfer.refunded', { cents: totalCentsOf(transfer) })}
+          {t('transfer.refunded', { amount: cost })}
         </Notice>
       )}
       {state === 'processing' && (delayed || (isSlow && !isDomestic(transfer.targetCurrency))) && (

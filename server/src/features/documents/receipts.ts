@@ -1,3 +1,4 @@
+import { sendersNotice } from '../transfers/senders-notice';
 import { displayName, totalCentsOf, type Transfer } from '@family/core';
 import { fileReply } from '../../platform/file-reply';
 import { wordsForDevice, type Words } from '../../platform/words';
@@ -71,16 +72,18 @@ export async function mailFinalReceipt(
   const owner = await ownerOf(db, row.accountId);
   for (const userId of new Set([row.userId, owner.id])) {
     const transfer = asSeenBy(userId, showTransfer(row));
-    const values = { name: displayName(transfer.recipient), cents: totalCentsOf(transfer) };
+    const { kind, ...values } =
+      userId === row.userId
+        ? sendersNotice(row, 'transfer_completed')
+        : {
+            kind: 'member_send_completed' as const,
+            name: displayName(transfer.recipient),
+            cents: totalCentsOf(transfer),
+          };
     await deliverReceipt(services, {
       key: `transfer:${id}:${userId}`,
       userId,
-      notice: {
-        kind: userId === row.userId ? 'transfer_completed' : 'member_send_completed',
-        values,
-        aboutId: id,
-        accountId: row.accountId,
-      },
+      notice: { kind, values, aboutId: id, accountId: row.accountId },
       receiptsIn: (words) => receiptsOf(services, transfer, words),
       partnerTransactionIds: userId === owner.id ? [row.partnerTransactionId] : [],
     });

@@ -36,7 +36,9 @@ export function transferReceipt(
     dated: new Date(transfer.createdAt),
     headlines: [
       t(`receipt.states.${transfer.deliveredAfterRefund ? 'completed' : state}`),
-      ...(cameBack ? [t('transfer.refunded', { cents: totalCentsOf(transfer) })] : []),
+      ...(cameBack
+        ? [t('transfer.refunded', { amount: { minor: totalCentsOf(transfer), currency: 'USD' } })]
+        : []),
       ...(delayed ? [t('transfer.delayed')] : []),
     ],
     facts: [

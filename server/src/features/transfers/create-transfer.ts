@@ -87,7 +87,7 @@ export async function sendQuotes(
   const refusal = (await refusalsOf(tx, quotes, context, now)).find(Boolean);
   if (refusal) refuse(refusal);
 
-  const { member, allowance } = context;
+  const { member, allowance, isOwnMove } = context;
 
   const transfers = [];
   for (const { id, note, message, quote } of sends) {
@@ -100,6 +100,7 @@ export async function sendQuotes(
           ? quote.recipient.message
           : await rememberMessage(tx, quote.recipient, message),
       occurrenceId,
+      isOwnMove,
       ...counted,
 
       createdAt: now,
@@ -144,7 +145,7 @@ async function insertTransfer(
   quote: QuotedSend,
   own: Pick<
     Insertable<Transfers>,
-    'id' | 'message' | 'occurrenceId' | 'membershipId' | 'month' | 'createdAt'
+    'id' | 'message' | 'occurrenceId' | 'isOwnMove' | 'membershipId' | 'month' | 'createdAt'
   >,
 ): Promise<TransferRow> {
   const { id, createdAt } = own;

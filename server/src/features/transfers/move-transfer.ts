@@ -1,5 +1,4 @@
 import {
-  displayName,
   isOpen,
   isReversed,
   may,
@@ -22,6 +21,7 @@ import { memberById, memberChanged, ownerOf } from '../membership/members';
 import { notify, type Notice } from '../notifications/notify';
 import { closeChallenge } from '../partner-codes/open-challenges';
 import { delivery, reversal } from './postings';
+import { sendersNotice } from './senders-notice';
 import type { TransferRow } from './transfer-rows';
 
 declare global {
@@ -122,9 +122,7 @@ export async function announceTransfer(
 ): Promise<void> {
   const { id, accountId, userId, membershipId, recipient } = transfer;
   const cents = totalCentsOf(transfer);
-  const notices: Notice[] = toSender
-    ? [{ kind: toSender, name: displayName(recipient), cents, at }]
-    : [];
+  const notices: Notice[] = toSender ? [{ ...sendersNotice(transfer, toSender), at }] : [];
   const sender = toOwner && (await memberById(tx, membershipId, at));
   if (toOwner && sender?.role === 'member') {
     // The owner sees who was paid, but not the sender's nickname for them.

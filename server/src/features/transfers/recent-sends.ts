@@ -16,6 +16,7 @@ export async function listRecentSends({ db, hash }: Services, actor: Actor) {
     .select(['transfers.recipientId', 'typedSide', 'sourceCents', 'targetMinor', 'createdAt'])
     .where(sql<boolean>`transfers.destination_key = key`)
     .where('inReview', '=', false)
+    .where('closing', '=', false)
     .orderBy('createdAt', 'desc')
     .limit(1);
   const { rows } = await sql<InferResult<typeof latest>[number] & { key: string }>`

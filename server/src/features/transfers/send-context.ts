@@ -38,9 +38,8 @@ export async function readSendContext(
 ) {
   const access = await requireAccess(db, actor, accountId, 'view_own');
   const member = await memberById(db, access.membershipId, now);
-  const isToOwnDestination =
-    recipientIds.length === 1 && recipientIds[0] === member.approvedRecipientId;
-  if (!may(access, 'send') && !isToOwnDestination) refuse('not_allowed');
+  const isOwnMove = recipientIds.length === 1 && recipientIds[0] === member.approvedRecipientId;
+  if (!may(access, 'send') && !isOwnMove) refuse('not_allowed');
   const { sentCents, oldest } = await unrefundedTransfersOf(db, actor.userId)
     .select(sql<number>`coalesce(sum(source_cents), 0)::bigint`.as('sentCents'))
     .select(sql<Date | null>`min(created_at)`.as('oldest'))
@@ -51,6 +50,7 @@ export async function readSendContext(
     status: accountStatusFor(member),
     balanceCents: member.balanceCents,
     member: access,
+    isOwnMove,
     allowance: allowanceOf(member, now),
     closing,
     sentCents,
