@@ -1,4 +1,6 @@
+import { performance } from 'node:perf_hooks';
 import { Readable } from 'node:stream';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import PQueue from 'p-queue';
 
 interface Download {
@@ -8,8 +10,11 @@ interface Download {
 }
 
 const FILES_AT_ONCE_PER_USER = 2;
-/** The pause after each part, in which a card decision can run from start to end. */
 const REST_MS = 5;
+/** Enough for a send and a card decision that is waiting for its lock. On a busy server, files still advance. */
+const MOST_RESTS = 10;
+/** The event loop counts as busy if it works for more than this share of a rest. */
+const BUSY_SHARE = 0.15;
 
 // A turn ends by itself after its `timeout`, so that a stalled download or query does not hold up the next.
 const newFileQueue = () => new PQueue({ concurrency: FILES_AT_ONCE_PER_USER, timeout: 60_000 });
@@ -34,13 +39,23 @@ async function* inTurn(userId: string, content: Download['content']) {
   let endPart = await turnIn(parts);
   try {
     for await (const part of content) {
-      setTimeout(endPart, REST_MS);
+      void restWhileBusy().then(endPart);
       yield part;
       endPart = await turnIn(parts);
     }
   } finally {
     endPart();
     endFile();
+  }
+}
+
+/** A request makes many trips to the database, and would wait for a part at each. So it gets time to finish. */
+async function restWhileBusy(): Promise<void> {
+  await nextTurn();
+  for (let rests = 0; rests < MOST_RESTS; rests += 1) {
+    const before = performance.eventLoopUtilization();
+    await sleep(REST_MS);
+    if (performance.eventLoopUtilization(before).utilization < BUSY_SHARE) return;
   }
 }
 
