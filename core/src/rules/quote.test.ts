@@ -72,6 +72,9 @@ test.each([
   ['GBP', '0.790000', 79],
   // £0.78 would cost 99 cents.
   ['GBP', '0.784500', 79],
-] as const)('the least to deliver in %s at %s for a one-dollar minimum is %i', (currency, rate, minor) => {
-  expect(minimumMinorFor(1_00, { currency, rate })).toBe(minor);
-});
+] as const)(
+  'the least to deliver in %s at %s for a one-dollar minimum is %i',
+  (currency, rate, minor) => {
+    expect(minimumMinorFor(1_00, { currency, rate })).toBe(minor);
+  },
+);
