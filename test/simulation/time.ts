@@ -28,12 +28,13 @@ export async function passSeconds(run, seconds, onArrival = () => {}) {
   // Plans run last, once the model has heard of all that the other tasks did.
   const { services, runPartners } = run.world;
   await runPartners();
-  for (const work of dueWork)
-    if (
-      work.run !== advanceDuePlans &&
-      (isNewHour || !work.isBulk || work.run === advanceDueDeletions)
-    )
+  for (const work of dueWork) {
+    const isDeletions = work.run === advanceDueDeletions;
+    if (work.run !== advanceDuePlans && (isNewHour || !work.isBulk || isDeletions))
       await work.run(services, new Date(run.now()));
+    // At once, since a later task can find money that arrives after the closing.
+    if (isDeletions) await followClosures(run);
+  }
   await runPartners();
   await releaseHeldSends(run);
   // A poll can find a deposit that needs converting, which the next run would do.
@@ -45,7 +46,8 @@ export async function passSeconds(run, seconds, onArrival = () => {}) {
   await runPlans(run);
   await collectEvents(run);
   await checkBalances(run);
-  await followClosures(run);
+  // The owner of an account that has just closed is erased a minute later.
+  if (run.isErasureDue) await passSeconds(run, 61);
 }
 
 /** The model does not predict which sends are held for an operator. Once released, they count as delayed. */
@@ -87,8 +89,7 @@ async function followClosures(run) {
     account.closed = true;
   }
   run.closing = run.closing.filter(({ closed }) => !closed);
-  // The owner of an account that has just closed is erased a minute later.
-  if (requests.some(({ state }) => state === 'processing')) await passSeconds(run, 61);
+  run.isErasureDue = requests.some(({ state }) => state === 'processing');
 }
 
 /** Time passes, and the market and the payout partner change their moods. */

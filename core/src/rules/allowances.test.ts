@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { localMinorOf, remainingLimitCents } from './allowances';
+import { limitCentsFor, localAllowanceOf, localMinorOf, remainingLimitCents } from './allowances';
 
 test.each([
   [200_00, 150_00, 50_00],
@@ -15,4 +15,32 @@ test('a price at our rate reads as it was stated, and any other is converted', (
   expect(localMinorOf({ cents: 177_30, minor: 10_000_00, currency: 'PHP' }, pesos)).toBe(10_000_00);
   expect(localMinorOf({ cents: 50_00, minor: 10_000_00, currency: 'PHP' }, pesos)).toBe(2_820_00);
   expect(localMinorOf({ cents: 177_30, minor: 177_30, currency: 'USD' }, pesos)).toBe(9_999_72);
+});
+
+test('the pesos that she was shown all fit, though her spending lies at half a centavo', () => {
+  const afterSpending = (spentCents, spentRoundingMicros) => {
+    const month = {
+      monthlyLimit: { minor: 96_173_93, currency: 'PHP' },
+      monthlyLimitCents: 1_705_21,
+      extraCents: 0,
+      extraRoundingMicros: 0,
+      spentCents,
+      spentRoundingMicros,
+    };
+    const local = localAllowanceOf(month, { currency: 'PHP', rate: '55.950000' });
+    return { ...month, limitCents: 1_705_21, local };
+  };
+  // $1,119.50 is ₱62,636.025, which leaves her four purchases of ₱8,192.62.
+  expect(afterSpending(1_119_50, 0).local).toMatchObject({
+    limitMinor: 95_406_50,
+    spentMinor: 62_636_02,
+  });
+
+  const afterThree = afterSpending(1_558_79, 7_425);
+  expect(limitCentsFor({ cents: 146_43, minor: 8_192_62, currency: 'PHP' }, afterThree)).toBe(
+    1_705_22,
+  );
+  expect(limitCentsFor({ cents: 146_43, minor: 8_192_63, currency: 'PHP' }, afterThree)).toBe(
+    1_705_21,
+  );
 });

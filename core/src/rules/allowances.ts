@@ -86,9 +86,18 @@ export const remainingLimitMinor = ({
  */
 export function limitCentsFor(
   price: Price,
-  { limitCents, spentCents, local }: Allowance & { local: LocalAllowance | null },
+  {
+    limitCents,
+    spentCents,
+    spentRoundingMicros,
+    local,
+  }: Allowance & { spentRoundingMicros: number; local: LocalAllowance | null },
 ): number | null {
-  const fits =
-    local?.isStated && isAtRate(price, local) && price.minor <= remainingLimitMinor(local);
-  return fits && limitCents !== null ? Math.max(limitCents, spentCents + price.cents) : limitCents;
+  if (limitCents === null || !local?.isStated || !isAtRate(price, local)) return limitCents;
+  // Spending that lies near half a centavo can round down before one purchase and up after it. So it is
+  // taken as a quarter of a centavo less, and everything that the member was shown still fits.
+  const quarterMicros = Math.trunc(-microsAbove(0, 1, local) / 4);
+  const spentMinor = targetMinorFor(spentCents, local, spentRoundingMicros + quarterMicros);
+  const fits = price.minor <= remainingLimitMinor({ limitMinor: local.limitMinor, spentMinor });
+  return fits ? Math.max(limitCents, spentCents + price.cents) : limitCents;
 }

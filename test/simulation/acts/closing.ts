@@ -42,7 +42,7 @@ async function withdrawAll(run, account, operation) {
   else agree('A closing', outcome, cents < 0 ? 'balance_owed' : 'ok');
 
   if (outcome === 'ok') {
-    payRewards(account);
+    if (unpaidCents(account) > 0) payRewards(account);
     account.plan = undefined;
     for (const name of Object.keys(account.jars)) moveToJar(account, name, -account.jars[name]);
     if (paysOut) {

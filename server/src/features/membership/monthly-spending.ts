@@ -73,6 +73,7 @@ export function allowanceOf(
   return {
     month,
     spentCents: soFar.spentCents,
+    spentRoundingMicros: soFar.spentRoundingMicros,
     extraCents: soFar.extraCents,
     limitCents: monthlyLimitCents === null ? null : monthlyLimitCents + soFar.extraCents,
     local: rate && localAllowanceOf(soFar, rate),

@@ -96,10 +96,11 @@ export async function closingRewards(db: Database, accountId: string, now: Date)
   const unpaid = await unpaidRewards(db, accountId);
   const unrecorded = await unrecordedAccruals(db, accountId, now);
   const month = unpaid.month ?? unrecorded[0]?.date.slice(0, 7);
+  const cents = centsForMicros(
+    unrecorded.reduce((micros, day) => micros + day.accruedMicros, unpaid.micros),
+  );
   return {
-    cents: centsForMicros(
-      unrecorded.reduce((micros, day) => micros + day.accruedMicros, unpaid.micros),
-    ),
+    cents,
     async pay(tx: Tx) {
       const last = unrecorded.at(-1);
       if (last) {
@@ -110,7 +111,8 @@ export async function closingRewards(db: Database, accountId: string, now: Date)
           .where('id', '=', accountId)
           .execute();
       }
-      if (month)
+      // Less than a cent stays unpaid, and still counts if the account is kept after all.
+      if (month && cents > 0)
         await payRewards(tx, {
           accounts: [await lockAccount(tx, accountId)],
           month,
