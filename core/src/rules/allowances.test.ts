@@ -17,19 +17,20 @@ test('a price at our rate reads as it was stated, and any other is converted', (
   expect(localMinorOf({ cents: 177_30, minor: 177_30, currency: 'USD' }, pesos)).toBe(9_999_72);
 });
 
-test('the pesos that she was shown all fit, though her spending lies at half a centavo', () => {
-  const afterSpending = (spentCents, spentRoundingMicros) => {
-    const month = {
-      monthlyLimit: { minor: 96_173_93, currency: 'PHP' },
-      monthlyLimitCents: 1_705_21,
-      extraCents: 0,
-      extraRoundingMicros: 0,
-      spentCents,
-      spentRoundingMicros,
-    };
-    const local = localAllowanceOf(month, { currency: 'PHP', rate: '55.950000' });
-    return { ...month, limitCents: 1_705_21, local };
+const afterSpending = (spentCents, spentRoundingMicros) => {
+  const month = {
+    monthlyLimit: { minor: 96_173_93, currency: 'PHP' },
+    monthlyLimitCents: 1_705_21,
+    extraCents: 0,
+    extraRoundingMicros: 0,
+    spentCents,
+    spentRoundingMicros,
   };
+  const local = localAllowanceOf(month, { currency: 'PHP', rate: '55.950000' });
+  return { ...month, limitCents: 1_705_21, local };
+};
+
+test('the pesos that she was shown all fit, though her spending lies at half a centavo', () => {
   // $1,119.50 is ₱62,636.025, which leaves her four purchases of ₱8,192.62.
   expect(afterSpending(1_119_50, 0).local).toMatchObject({
     limitMinor: 95_406_50,
