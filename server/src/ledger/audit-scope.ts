@@ -1,5 +1,5 @@
 import { subHours } from 'date-fns';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Tx } from '../platform/database';
 import { dayOf, startOf } from '../platform/days';
 
@@ -42,13 +42,16 @@ export async function scopeSince(tx: Tx, since?: Date) {
     from accounts where coalesce(last_posted_at, '-infinity') >= ${from}
   )`;
 
+  const balanceBefore = (isItsEntry: RawBuilder<unknown>) => sql`(
+    select balance_cents from entries where ${isItsEntry} and posted_at < ${from} order by posted_at desc, seq desc limit 1
+  )`;
+
+  // Two lookups, since with one condition for both PostgreSQL would sort each account's whole history.
   const balances = sql`(
-    select *, coalesce((
-      select balance_cents from entries
-      where (account_id, ledger_account) = (balance.account_id, balance.ledger_account)
-        and jar_id is not distinct from balance.jar_id and posted_at < ${from}
-      order by posted_at desc, seq desc limit 1
-    ), 0) as opening_cents
+    select *, coalesce(case
+      when jar_id is null then ${balanceBefore(sql`account_id = balance.account_id and ledger_account = balance.ledger_account`)}
+      else ${balanceBefore(sql`jar_id = balance.jar_id`)}
+    end, 0) as opening_cents
     from (
       select id as account_id, 'spendable'::ledger_account, null::uuid as jar_id, balance_cents as cents from ${accounts} as account
       union all
@@ -73,13 +76,17 @@ export async function scopeSince(tx: Tx, since?: Date) {
     monthsRows,
     /** The families' entries, each with the balance that it should have left. */
     runningBalances: sql`(
-      select entry.*, coalesce(opening_cents, 0) + sum(amount_cents) over (
-        partition by entry.account_id, entry.ledger_account, entry.jar_id order by posted_at, seq
-      ) as running_cents
-      from ${entries} as entry left join ${balances} as balance
-        on (balance.account_id, balance.ledger_account) = (entry.account_id, entry.ledger_account)
-        and balance.jar_id is not distinct from entry.jar_id
-      where entry.account_id is not null
+      select * from (
+        select *, sum(amount_cents) over (partition by account_id, ledger_account, jar_id order by posted_at, seq) as running_cents
+        from (
+          select posting_id, account_id, ledger_account, jar_id, amount_cents, balance_cents, posted_at, seq
+          from ${entries} as entry where account_id is not null
+          -- Not a join, for which PostgreSQL may look up every opening balance again for each entry.
+          union all
+          select null, account_id, ledger_account, jar_id, opening_cents, null, '-infinity', 0 from ${balances} as balance
+        ) as movement
+      ) as running
+      where posting_id is not null
     )`,
     /** All entries, with the older ones replaced by a day's totals. */
     totalsAndEntries: sql`(
