@@ -1,4 +1,5 @@
-import { create as parseFont, type Font } from 'fontkit';
+import { create as parseFont, type Font, type Glyph } from 'fontkit';
+import { LRUCache } from 'lru-cache';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
@@ -40,27 +41,33 @@ function fontIn(file: string, adapt = (font: Font) => font): PDFKit.Mixins.PDFFo
   return font;
 }
 
-/** Sets letters side by side. Shaping would take four fifths of a statement's time, and composed Latin text needs none. */
-const withoutShaping = (font: Font) =>
-  Object.assign(font, {
-    layout(text: string) {
-      const glyphs = font.glyphsForString(text);
-      const positions = glyphs.map(({ advanceWidth }) => ({
-        xAdvance: advanceWidth,
-        yAdvance: 0,
-        xOffset: 0,
-        yOffset: 0,
-      }));
-      return {
-        glyphs,
-        positions,
-        // PDFKit scales the positions before it reads this.
-        get advanceWidth() {
-          return positions.reduce((width, { xAdvance }) => width + xAdvance, 0);
-        },
-      };
-    },
+/** Letters set side by side, with the properties that PDFKit reads from a run of shaped text. */
+class PlainRun {
+  readonly positions;
+
+  constructor(readonly glyphs: Glyph[]) {
+    this.positions = glyphs.map(({ advanceWidth }) => ({
+      xAdvance: advanceWidth,
+      yAdvance: 0,
+      xOffset: 0,
+      yOffset: 0,
+    }));
+  }
+
+  // PDFKit scales the positions before it reads this.
+  get advanceWidth() {
+    return this.positions.reduce((width, { xAdvance }) => width + xAdvance, 0);
+  }
+}
+
+/** Shaping would take four fifths of a statement's time, and composed Latin text needs none. */
+function withoutShaping(font: Font) {
+  const glyphsOf = new LRUCache<string, Glyph[]>({
+    max: 2_000,
+    memoMethod: (text) => font.glyphsForString(text),
   });
+  return Object.assign(font, { layout: (text: string) => new PlainRun(glyphsOf.memo(text)) });
+}
 
 export const interFont = (weight: string) =>
   fontIn(`inter/${weight}/Inter_${weight}`, withoutShaping);
