@@ -1,6 +1,7 @@
-import { operatorOf } from '../../support/operator';
-import assert from 'node:assert/strict';
+import { formatFigure } from '@family/core';
 import { answerCase } from '@family/server';
+import assert from 'node:assert/strict';
+import { operatorOf } from '../../support/operator';
 import { apiOf } from './people';
 
 /** Support answers a question with a goodwill credit. */
@@ -33,7 +34,7 @@ export async function correctBalance(run) {
   const [debit, credit] = isUp ? sides : sides.toReversed();
   const said = await operatorOf(world).act(
     'adjust',
-    (cents / 100).toFixed(2),
+    formatFigure(cents, { currency: 'USD', locale: 'en-US' }),
     `--debit=${debit}`,
     `--credit=${credit}`,
     `--account=${account.id}`,

@@ -1,9 +1,9 @@
-import { useClient } from '../../api/client';
 import { inEnglish, languageAmong, languages, loadLanguage, type Language } from '@family/core';
 import { isToday } from 'date-fns/isToday';
 import { useLocales } from 'expo-localization';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { useClient } from '../../api/client';
 import { describeFailure, Offline } from '../../api/failures';
 import { useDevice } from '../../device/device';
 import { ReaderContext } from '../../ui/reader';

@@ -1,4 +1,3 @@
-import { sendersNotice } from '../transfers/senders-notice';
 import { displayName, totalCentsOf, type Transfer } from '@family/core';
 import { fileReply } from '../../platform/file-reply';
 import { wordsForDevice, type Words } from '../../platform/words';
@@ -6,6 +5,7 @@ import type { Actor, Services } from '../../services';
 import { ownerOf } from '../membership/members';
 import { limitRate } from '../sign-in/limit-rate';
 import { asSeenBy, getTransfer } from '../transfers/get-transfer';
+import { sendersNotice } from '../transfers/senders-notice';
 import { showTransfer, transferById } from '../transfers/transfer-rows';
 import { deliverReceipt } from './deliveries';
 import { inBothLanguages, receiptFile } from './receipt-layout';

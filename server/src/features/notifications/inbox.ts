@@ -1,8 +1,8 @@
-import { deleteInBatches } from '../../platform/delete-in-batches';
 import { screenOfNotice } from '@family/core';
 import { subDays } from 'date-fns';
 import { sql } from 'kysely';
 import { runDaily } from '../../platform/daily-tasks';
+import { deleteInBatches } from '../../platform/delete-in-batches';
 import type { Actor, Services } from '../../services';
 
 const PAGE_SIZE = 20;

@@ -1,10 +1,10 @@
-import { deleteInBatches } from '../../platform/delete-in-batches';
 import { cleanText, refuse } from '@family/core';
 import { subHours } from 'date-fns';
 import { sql, type Selectable } from 'kysely';
 import { createHash } from 'node:crypto';
 import { runDaily } from '../../platform/daily-tasks';
 import type { Database, Tx } from '../../platform/database';
+import { deleteInBatches } from '../../platform/delete-in-batches';
 import { backOff, forEachDue } from '../../platform/due-work';
 import { warnOf } from '../../platform/log';
 import { cleanPartnerEvent } from '../../platform/partner-text';
