@@ -18,6 +18,7 @@ export { YearScreen } from './features/documents/year-screen';
 export { FamilyScreen } from './features/family/family-screen';
 export { InvitationScreen } from './features/family/invitation-screen';
 export { InviteScreen } from './features/family/invite-screen';
+export { LinkScreen } from './features/family/link-screen';
 export { MemberScreen } from './features/family/member-screen';
 export { MemberSettingsScreen } from './features/family/member-settings-screen';
 export { AdditionsScreen } from './features/identity/additions-screen';

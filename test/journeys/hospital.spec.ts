@@ -61,7 +61,7 @@ test('she moves money to her GCash in pesos, and a month later her PIN lets her 
   await phone.openAs(nanay);
   await phone.tap('Move to my GCash');
   await phone.type('How much (PHP)', '5,000');
-  await phone.sees('more than you can spend now');
+  await phone.sees('The most you can move now is ₱4,887.62.');
   await phone.type('How much (PHP)', '20');
   await phone.sees('The least you can move is ₱56.40.');
   await phone.type('How much (PHP)', '1,000');
@@ -78,6 +78,35 @@ test('she moves money to her GCash in pesos, and a month later her PIN lets her 
   await page.reload();
   await phone.type('PIN', nanay.pin);
   await phone.sees(/^₱5,000$/);
+});
+
+test('the owner lets her move money to her GCash, and gives the PIN once', async ({
+  phone,
+  world,
+}) => {
+  const { maria, nanay } = await family(world.url);
+  await phone.openAs(maria);
+  await phone.page.goto(`/members/${nanay.memberId}`);
+  await phone.tap(/^Their bank or wallet/);
+  await phone.sees("First save Nanay's bank account or wallet as a recipient.");
+
+  const recipient = await maria.post('/v1/recipients', gcash);
+  await phone.page.reload();
+  await phone.pick('Which recipient is Nanay?', 'Nanay · GCash');
+  await phone.control('switch', /^Can move money there/).click();
+  await phone.tap('Save');
+  await phone.sees('Let Nanay move their allowance to Nanay · GCash');
+  await phone.type('PIN', maria.pin);
+  await phone.sees('Send to Nanay');
+  expect((await maria.members())[1].spending.ownRecipientId).toBe(recipient.id);
+});
+
+test('the answer about a forgotten PIN leads to its reset', async ({ phone, signedIn }) => {
+  await signedIn();
+  await phone.page.goto('/help');
+  await phone.tap('I forgot my PIN');
+  await phone.tap("Reset the app's PIN");
+  await phone.sees("We'll email you a code");
 });
 
 test('urgent help reaches the operators, and common questions open offline', async ({

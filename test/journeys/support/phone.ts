@@ -37,7 +37,7 @@ export function phoneOf(page) {
     doesNotSee: (words) => expect(text(words)).toHaveCount(0),
 
     async pick(label, option) {
-      await button(new RegExp(`^${label}: `)).click();
+      await button(new RegExp(`^${label.replace('?', '\\?')}: `)).click();
       const sheet = page.getByRole('dialog');
       await sheet.waitFor();
       // A long list draws only its first rows.

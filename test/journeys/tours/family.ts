@@ -6,6 +6,7 @@ export const family = {
   screens: [
     'family',
     'members/[id]/index',
+    'members/[id]/link',
     'members/[id]/settings',
     'members/invite',
     'card',
@@ -48,6 +49,7 @@ export const family = {
     await phone.tap('Limit and permissions');
     await phone.sees('Remove from account');
     await look("a member's settings");
+    await visit(`/members/${nanay.memberId}/link`, 'Can move money there');
     await visit('/members/invite', 'Their email');
     await visit('/card', 'Freeze card');
     await phone.tap('Show details');

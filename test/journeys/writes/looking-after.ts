@@ -16,7 +16,7 @@ async function withRecipient(scene) {
   return { recipient: await scene.maria.post('/v1/recipients', gcash) };
 }
 const onHerLink = {
-  at: ({ nanay }) => `/members/${nanay.memberId}/settings`,
+  at: ({ nanay }) => `/members/${nanay.memberId}/link`,
   effect: async ({ maria }) => (await maria.members())[1].linkedRecipientId !== null,
 };
 
@@ -76,7 +76,7 @@ export const lookingAfterWrites = {
   'PUT /v1/members/{id}/recipient': {
     ...onHerLink,
     given: withRecipient,
-    act: steps(pick('Also your recipient', 'Nanay · GCash'), pin),
+    act: steps(pick('Which recipient is Nanay?', 'Nanay · GCash'), 'Save', pin),
     changes: [false, true],
   },
   'DELETE /v1/members/{id}/recipient': {
@@ -85,7 +85,7 @@ export const lookingAfterWrites = {
       const { recipient } = await withRecipient(scene);
       await link(scene.maria, scene.nanay, recipient.id);
     },
-    act: steps(pick('Also your recipient', 'None')),
+    act: steps(pick('Which recipient is Nanay?', 'None'), 'Save'),
     changes: [true, false],
   },
   'PUT /v1/transactions/{id}/note': {

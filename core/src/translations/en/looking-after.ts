@@ -22,7 +22,10 @@ export const cover = {
 } as const;
 
 export const link = {
-  label: 'Also your recipient',
+  title: 'Their bank or wallet',
+  offer: 'Let them move their allowance there',
+  addFirst: "First save {{name}}'s bank account or wallet as a recipient.",
+  label: 'Which recipient is {{name}}?',
   hint: "What you send there then shows with {{name}}'s purchases, and they are told when it arrives.",
   nobody: 'None',
   purpose: 'Link {{name}} to {{recipient}}',
@@ -36,6 +39,7 @@ export const link = {
   figures: 'See the exchange rate',
   tooLittle: 'The least you can move is {{amount, money}}.',
   tooMuch: 'With the fee, that is more than you can spend now.',
+  most: 'The most you can move now is {{amount, money}}.',
   moveIt: 'Move it',
   moved: 'It is on its way',
 } as const;
@@ -65,6 +69,7 @@ export const questions = {
     question: 'I forgot my PIN',
     answer:
       "The card's PIN has 4 digits. Open your card in this app to set a new one.\n\nThe app's PIN has 6 digits. To reset it you need your email, your date of birth and your ID's number.",
+    reset: "Reset the app's PIN",
   },
   late: {
     question: "Money hasn't arrived",

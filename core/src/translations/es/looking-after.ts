@@ -23,7 +23,10 @@ export const cover = {
 };
 
 export const link = {
-  label: 'También es tu destinatario',
+  title: 'Su banco o billetera',
+  offer: 'Permite que pase su dinero ahí',
+  addFirst: 'Primero guarda la cuenta o billetera de {{name}} como destinatario.',
+  label: '¿Qué destinatario es {{name}}?',
   hint: 'Lo que envíes ahí aparecerá junto a las compras de {{name}}, y le avisamos cuando llegue.',
   nobody: 'Ninguno',
   purpose: 'Vincular a {{name}} con {{recipient}}',
@@ -37,6 +40,7 @@ export const link = {
   figures: 'Ver el tipo de cambio',
   tooLittle: 'Lo mínimo que puedes pasar es {{amount, money}}.',
   tooMuch: 'Con la comisión, es más de lo que puedes gastar ahora.',
+  most: 'Lo máximo que puedes pasar ahora es {{amount, money}}.',
   moveIt: 'Pasarlo',
   moved: 'Ya va en camino',
 };
@@ -66,6 +70,7 @@ export const questions = {
     question: 'Olvidé mi PIN',
     answer:
       'El PIN de la tarjeta tiene 4 dígitos. Abre tu tarjeta en esta app para elegir otro.\n\nEl PIN de la app tiene 6 dígitos. Para restablecerlo necesitas tu correo, tu fecha de nacimiento y el número de tu identificación.',
+    reset: 'Restablecer el PIN de la app',
   },
   late: {
     question: 'El dinero no ha llegado',

@@ -23,7 +23,10 @@ export const cover = {
 };
 
 export const link = {
-  label: 'Siya rin ang recipient na',
+  title: 'Bangko o wallet niya',
+  offer: 'Payagan siyang ilipat doon ang allowance niya',
+  addFirst: 'I-save muna bilang recipient ang bank account o wallet ni {{name}}.',
+  label: 'Aling recipient si {{name}}?',
   hint: 'Lalabas ang ipapadala mo roon kasama ng mga binili ni {{name}}, at sasabihan siya pagdating nito.',
   nobody: 'Wala',
   purpose: 'I-link si {{name}} sa {{recipient}}',
@@ -37,6 +40,7 @@ export const link = {
   figures: 'Tingnan ang palitan',
   tooLittle: '{{amount, money}} ang pinakamababang puwedeng ilipat.',
   tooMuch: 'Kasama ang fee, higit iyan sa puwede mong gastusin ngayon.',
+  most: '{{amount, money}} ang pinakamalaking puwedeng ilipat ngayon.',
   moveIt: 'Ilipat',
   moved: 'Papunta na ito',
 };
@@ -67,6 +71,7 @@ export const questions = {
     question: 'Nakalimutan ko ang PIN ko',
     answer:
       '4 na numero ang PIN ng card. Buksan ang card mo sa app na ito para magtakda ng bago.\n\n6 na numero ang PIN ng app. Para i-reset ito, kailangan ang email mo, petsa ng kapanganakan at numero ng ID mo.',
+    reset: 'I-reset ang PIN ng app',
   },
   late: {
     question: 'Hindi pa dumarating ang pera',

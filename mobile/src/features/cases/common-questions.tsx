@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
 import { CardList } from '../../ui/layout';
 import { LinkRow, ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
@@ -23,6 +25,16 @@ export function CommonQuestions() {
       {open && (
         <Sheet title={t(`questions.${open}.question`)} onClose={() => setOpen(undefined)}>
           <Text>{t(`questions.${open}.answer`)}</Text>
+          {open === 'pin' && (
+            <Button
+              kind="second"
+              label={t('questions.pin.reset')}
+              onPress={() => {
+                setOpen(undefined);
+                router.push('/settings/reset-pin');
+              }}
+            />
+          )}
         </Sheet>
       )}
     </>

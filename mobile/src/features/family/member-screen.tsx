@@ -16,6 +16,7 @@ import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { useMay } from '../membership/use-account';
 import { useMembers } from '../membership/use-members';
 import { useRecipients } from '../recipients/use-recipients';
+import { isLinkable, nameAndPlaceOf } from './link-screen';
 import { MemberCard } from './member-card';
 
 const SHOWN_ROWS = 10;
@@ -67,6 +68,14 @@ function AboutMember({
               to={`/members/${id}/settings`}
               badge={{ icon: 'settings' }}
               title={t('family.settings')}
+            />
+          )}
+          {isOwner && isLinkable(member) && (
+            <LinkRow
+              to={`/members/${id}/link`}
+              badge={{ icon: 'wallet' }}
+              title={t('link.title')}
+              subtitle={recipient ? nameAndPlaceOf(recipient) : t('link.offer')}
             />
           )}
         </CardList>

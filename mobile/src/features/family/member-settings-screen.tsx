@@ -21,7 +21,6 @@ import { FailureNotice, WriteButton } from '../connection/notices';
 import { useMay } from '../membership/use-account';
 import { useMembers } from '../membership/use-members';
 import { useDescribeLowering, useDescribeTerms } from './describe-terms';
-import { LinkFields } from './link-fields';
 import { MemberCard } from './member-card';
 import {
   BlockFields,
@@ -129,7 +128,7 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
             maxLength={40}
             autoCapitalize="words"
           />
-          {member.verified && <LinkFields member={member} spending={spending} />}
+
           <Remove
             member={member}
             onRemoved={() => {

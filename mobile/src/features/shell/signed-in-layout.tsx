@@ -70,6 +70,7 @@ const accountScreens: Partial<Record<string, Permission>> = {
   'jars/[id]/move': 'manage',
   'members/invite': 'manage',
   'members/[id]/index': 'view_all',
+  'members/[id]/link': 'manage',
   'members/[id]/settings': 'manage',
   'years/[year]': 'view_all',
   move: 'view_own',

@@ -1,10 +1,7 @@
 import { displayName, isDomestic, payoutRailFor, type Recipient } from '@family/core';
-import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../api/client';
-import { notPersisted } from '../../api/persisted-cache';
 import { AmountField } from '../../ui/amount-field';
 import { Button } from '../../ui/button';
 import { CardList, Column, Row } from '../../ui/layout';
@@ -24,6 +21,7 @@ import { NameQuestion } from './name-question';
 import { goToReview } from './prepared-sends';
 import { Arrival, Countdown, Obstacle } from './quote-status';
 import { useAmount } from './use-amount';
+import { useMaximumCents } from './use-maximum';
 
 export function AmountScreen() {
   const { t } = useTranslation();
@@ -132,9 +130,7 @@ function Available({
 }) {
   const { t } = useTranslation();
   const { spendableCents } = useAccount();
-  const input = { accountId: useAccountId(), recipientId };
-  const most = useQuery(useApi().transfers.maximum.queryOptions({ input, ...notPersisted })).data
-    ?.sourceCents;
+  const most = useMaximumCents(recipientId);
   return (
     <Row spread>
       {spendableCents !== undefined && (

@@ -1,6 +1,7 @@
 import {
   institutionOf,
   isDomestic,
+  maximumMinorFor,
   minimumMinorFor,
   totalMinorOf,
   typedAmountOf,
@@ -8,9 +9,9 @@ import {
   type Recipient,
   type Refusal,
 } from '@family/core';
-import type { TFunction } from 'i18next';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { BigAction } from '../../ui/action-tiles';
@@ -33,6 +34,7 @@ import { Arrival } from './quote-status';
 import { QuoteWarnings } from './quote-summary';
 import { ChangeNotice, SendersRights, SendStatus } from './review';
 import { useAmount } from './use-amount';
+import { useMaximumCents } from './use-maximum';
 import { useSend } from './use-send';
 
 /** The one destination that the owner lets a member send to, and the name of that action. */
@@ -72,13 +74,18 @@ const tooMuch = new Set<Refusal['code']>([
 function amountProblemOf(
   t: TFunction,
   refusal: Refusal,
-  { targetCurrency: currency, rate }: Quote,
+  { targetCurrency: currency, rate, sourceCents }: Quote,
+  maxCents?: number | null,
 ) {
   if (refusal.code === 'amount_too_small')
     return t('link.tooLittle', {
       amount: { minor: minimumMinorFor(refusal.minCents, { currency, rate }), currency },
     });
-  return tooMuch.has(refusal.code) ? t('link.tooMuch') : undefined;
+  if (!tooMuch.has(refusal.code)) return undefined;
+  // The maximum leaves out a balance that she may not see, so it does not explain every refusal.
+  return maxCents && maxCents < sourceCents
+    ? t('link.most', { amount: { minor: maximumMinorFor(maxCents, { currency, rate }), currency } })
+    : t('link.tooMuch');
 }
 
 function Move({ recipient, title }: { recipient: Recipient; title: string }) {
@@ -88,6 +95,7 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
   const { amount, figures, live, field } = useAmount(recipient);
   const [quote] = live.quotes;
   const spending = useAccount().query.data?.spending;
+  const maxCents = useMaximumCents(recipient.id);
   const { currency } = recipient;
   const movedMinor = figures?.targetMinor ?? 0;
   const totalMinor = figures ? totalMinorOf(figures) : 0;
@@ -105,7 +113,7 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
   });
 
   const problem =
-    quote && live.isCurrent && live.refusal && amountProblemOf(t, live.refusal, quote);
+    quote && live.isCurrent && live.refusal && amountProblemOf(t, live.refusal, quote, maxCents);
 
   return (
     <Screen

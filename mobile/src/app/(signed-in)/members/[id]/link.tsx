@@ -1,0 +1,3 @@
+import { onDemand } from '../../../../on-demand';
+
+export default onDemand('LinkScreen');
