@@ -96,6 +96,20 @@ test("a corridor's own limits hold, and the maximum uses its fee", async () => {
   ]);
 });
 
+test("there is no maximum when what is left is below the currency's minimum", async () => {
+  // After the fee, $3.01 is left. That is Q23.33, and the least is Q50.
+  const [inGuatemala] = everyMethod.find(([{ currency }]) => currency === 'GTQ');
+  const maria = await person({ balanceCents: 5_00 });
+  const maximumTo = async (recipient) => {
+    const { id } = await maria.post('/v1/recipients', recipient);
+    return maria.get(`/v1/accounts/${maria.accountId}/maximum-send?recipientId=${id}`);
+  };
+  expect([await maximumTo(gcash), await maximumTo(inGuatemala)]).toEqual([
+    { sourceCents: 3_01, targetMinor: 169_76 },
+    { sourceCents: null },
+  ]);
+});
+
 test('a search for an amount knows which currencies have decimals', async () => {
   const maria = await person({ balanceCents: 500_00 });
   await maria.send({ targetMinor: 2_500_000 }, vietcombank);

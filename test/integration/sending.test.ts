@@ -125,6 +125,17 @@ test.each([
   ]);
 });
 
+test("the maximum in pesos can be sent, though Grid's fixed fee makes the rate depend on the amount", async () => {
+  Object.assign(grid.conditions, { feeCents: 3_00 });
+  const maria = await personWith(88_65);
+  const { id } = await maria.post('/v1/recipients', gcash);
+  const maximum = await maria.get(`/v1/accounts/${maria.accountId}/maximum-send?recipientId=${id}`);
+  // $86.66, less the $1.01 of Grid's fee that ours does not cover, at 56.40.
+  expect(maximum).toEqual({ sourceCents: 86_66, targetMinor: 4_830_66 });
+  await maria.send({ targetMinor: maximum.targetMinor });
+  expect(await maria.balance()).toBe(0);
+});
+
 test.each([
   ['002', 'failed', 'not_started'],
   ['004', 'failed', 'other'],

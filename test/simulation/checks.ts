@@ -48,8 +48,8 @@ async function checkCash({ world, accounts }) {
     .select('customerId')
     .where('customerClosed', '=', true)
     .execute();
-  for (const [number, { customerId, balanceCents, heldCents, jars }] of accounts.entries())
-    if (!deleted.some((user) => user.customerId === customerId))
+  for (const [number, { customerId, balanceCents, heldCents, jars, closed }] of accounts.entries())
+    if (!closed || !deleted.some((user) => user.customerId === customerId))
       agree(
         `The cash of account ${number}`,
         cash.get(customerId) ?? 0,

@@ -139,7 +139,15 @@ export const transfers = {
     "The most one send can be, with the given recipient's fee or the usual one",
   )
     .input(checked(group({ accountId: id(), recipientId: id().optional() })))
-    .output(stripped(reply.record({ sourceCents: reply.integer().nullable() }))),
+    .output(
+      stripped(
+        reply.record({
+          sourceCents: reply.integer().nullable(),
+          /** The same maximum in the given recipient's currency. */
+          targetMinor: reply.integer().optional(),
+        }),
+      ),
+    ),
 
   recent: route(
     'GET',

@@ -1,5 +1,13 @@
 import { expect, test } from 'vitest';
-import { limitCentsFor, localAllowanceOf, localMinorOf, remainingLimitCents } from './allowances';
+import { sourceCentsFor } from '../money/arithmetic';
+import {
+  limitCentsFor,
+  localAllowanceOf,
+  localMinorOf,
+  remainingLimitCents,
+  remainingLimitMinor,
+  roundingMicrosOf,
+} from './allowances';
 
 test.each([
   [200_00, 150_00, 50_00],
@@ -44,4 +52,39 @@ test('the pesos that she was shown all fit, though her spending lies at half a c
   expect(limitCentsFor({ cents: 146_43, minor: 8_192_63, currency: 'PHP' }, afterThree)).toBe(
     1_705_21,
   );
+});
+
+test.each([
+  ['COP', '4100.000000', 15_000_00],
+  ['COP', '4100.000000', 7_300_00],
+  ['VND', '25400.000000', 33_000],
+  ['INR', '83.500000', 333_00],
+  ['PHP', '56.400000', 500_00],
+  ['MXN', '17.250000', 125_00],
+  ['GTQ', '7.750000', 35_00],
+  ['EUR', '0.925926', 12_50],
+  ['GBP', '0.790000', 9_99],
+])('forty equal purchases in %s at %s of %i fill a limit exactly', (currency, rate, minor) => {
+  const local = { currency, rate };
+  const price = { cents: sourceCentsFor(minor, local), minor, currency };
+  const limitCents = sourceCentsFor(40 * minor, local);
+  const after = (purchases) => {
+    const month = {
+      monthlyLimit: { minor: 40 * minor, currency },
+      monthlyLimitCents: limitCents,
+      extraCents: 0,
+      extraRoundingMicros: 0,
+      spentCents: purchases * price.cents,
+      spentRoundingMicros: purchases * roundingMicrosOf(price, local),
+    };
+    return { ...month, limitCents, local: localAllowanceOf(month, local) };
+  };
+  const fitsAfter = (purchases) =>
+    limitCentsFor(price, after(purchases)) >= (purchases + 1) * price.cents;
+
+  expect([remainingLimitMinor(after(39).local), fitsAfter(39), fitsAfter(40)]).toEqual([
+    minor,
+    true,
+    false,
+  ]);
 });

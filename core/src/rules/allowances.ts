@@ -1,6 +1,6 @@
 import type { PayoutCurrency } from '../corridors/corridors';
 import { microsAbove, sourceCentsFor, targetMinorFor, type Rate } from '../money/arithmetic';
-import type { Currency } from '../money/currency';
+import { decimalsOf, type Currency } from '../money/currency';
 import type { StatedAmount } from './family';
 
 /** The most limit requests, declined purchases included, that one member can have open. */
@@ -56,12 +56,25 @@ export interface MonthSoFar {
   spentRoundingMicros: number;
 }
 
+/** Each purchase's rounding is stored in whole millionths of a dollar. This allows for the error of 80 purchases. */
+const STORED_ERROR_MICROS = 40;
+
+/** Where a centavo is worth less than that error, as in Colombia, an amount that near a whole peso is that peso. */
+function withoutStoredError(minor: number, local: LocalRate): number {
+  const unit = 10 ** decimalsOf(local.currency);
+  const rest = minor % unit;
+  const whole = minor - rest + (2 * rest > unit ? unit : 0);
+  return Math.abs(microsAbove(0, minor - whole, local)) <= STORED_ERROR_MICROS ? whole : minor;
+}
+
 /** A member's limit and spending in their own currency. Exact if the limit was set in it. */
 export function localAllowanceOf(month: MonthSoFar, local: LocalRate) {
   const { monthlyLimit, monthlyLimitCents: cents } = month;
   const isStated = monthlyLimit?.currency === local.currency;
   const inLocal = (dollars: number, roundingMicros: number) =>
-    targetMinorFor(dollars, local, isStated ? roundingMicros : 0);
+    isStated
+      ? withoutStoredError(targetMinorFor(dollars, local, roundingMicros), local)
+      : targetMinorFor(dollars, local);
 
   const spentMinor = inLocal(month.spentCents, month.spentRoundingMicros);
   const extraMinor = inLocal(month.extraCents, month.extraRoundingMicros);
@@ -94,10 +107,12 @@ export function limitCentsFor(
   }: Allowance & { spentRoundingMicros: number; local: LocalAllowance | null },
 ): number | null {
   if (limitCents === null || !local?.isStated || !isAtRate(price, local)) return limitCents;
-  // Spending that lies near half a centavo can round down before one purchase and up after it. So it is
-  // taken as a quarter of a centavo less, and everything that the member was shown still fits.
-  const quarterMicros = Math.trunc(-microsAbove(0, 1, local) / 4);
-  const spentMinor = targetMinorFor(spentCents, local, spentRoundingMicros + quarterMicros);
+  // The stored error can make spending round down before one purchase and up after it. So spending is
+  // taken as that much less, and everything that the member was shown still fits.
+  const spentMinor = Math.min(
+    local.spentMinor,
+    targetMinorFor(spentCents, local, spentRoundingMicros + STORED_ERROR_MICROS),
+  );
   const fits = price.minor <= remainingLimitMinor({ limitMinor: local.limitMinor, spentMinor });
   return fits ? Math.max(limitCents, spentCents + price.cents) : limitCents;
 }

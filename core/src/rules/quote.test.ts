@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { payoutRailFor } from '../corridors/destination';
 import { arrivalBy } from '../corridors/rails';
-import { convert, sameFigures, warningsFor, maximumMinorFor, minimumMinorFor } from './quote';
+import { convert, sameFigures, warningsFor, minimumMinorFor } from './quote';
 
 const wallet = {
   currency: 'PHP',
@@ -76,17 +76,5 @@ test.each([
   'the least to deliver in %s at %s for a one-dollar minimum is %i',
   (currency, rate, minor) => {
     expect(minimumMinorFor(1_00, { currency, rate })).toBe(minor);
-  },
-);
-
-test.each([
-  ['PHP', '56.400000', 56_40],
-  ['GBP', '0.790000', 79],
-  // £0.79 would cost $1.01.
-  ['GBP', '0.785100', 78],
-] as const)(
-  'the most to deliver in %s at %s for a one-dollar maximum is %i',
-  (currency, rate, minor) => {
-    expect(maximumMinorFor(1_00, { currency, rate })).toBe(minor);
   },
 );

@@ -37,12 +37,6 @@ export function minimumMinorFor(minCents: number, rate: ExchangeRate): number {
   return sourceCentsFor(nearest, rate) < minCents ? nearest + 1 : nearest;
 }
 
-/** An amount to deliver that costs `maxCents`, or the nearest that costs less. */
-export function maximumMinorFor(maxCents: number, rate: ExchangeRate): number {
-  const nearest = targetMinorFor(maxCents, rate);
-  return sourceCentsFor(nearest, rate) > maxCents ? nearest - 1 : nearest;
-}
-
 export const sumOfTotals = (sends: Figures[]) =>
   sends.reduce((cents, send) => cents + totalCentsOf(send), 0);
 

@@ -23,7 +23,7 @@ import { useRecipients } from '../recipients/use-recipients';
 export const nameAndPlaceOf = (recipient: Recipient) =>
   [displayName(recipient), institutionOf(recipient)].filter(Boolean).join(' · ');
 
-export const isLinkable = ({ role, verified }: Member) => role === 'member' && verified;
+export const isVerifiedRelative = ({ role, verified }: Member) => role === 'member' && verified;
 
 /** Lets the owner say which of their recipients a member is, and whether the member may send there. */
 export function LinkScreen() {
@@ -32,7 +32,7 @@ export function LinkScreen() {
   const members = useMembers();
   const recipients = useRecipients();
   const member = members.data?.items.find((each) => each.id === id);
-  if (!useMay('manage') || !member || !isLinkable(member))
+  if (!useMay('manage') || !member || !isVerifiedRelative(member))
     return <MissingRecordScreen title={t('link.title')} query={members} />;
   return recipients.data ? (
     <LinkForm member={member} recipients={recipients.data.items} />

@@ -16,7 +16,7 @@ import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { useMay } from '../membership/use-account';
 import { useMembers } from '../membership/use-members';
 import { useRecipients } from '../recipients/use-recipients';
-import { isLinkable, nameAndPlaceOf } from './link-screen';
+import { isVerifiedRelative, nameAndPlaceOf } from './link-screen';
 import { MemberCard } from './member-card';
 
 const SHOWN_ROWS = 10;
@@ -47,7 +47,8 @@ function AboutMember({
   const isOwner = useMay('manage');
   const mayFreeze = useMay('look_after') && (isOwner || role === 'member');
   const recipient = useRecipients().data?.items.find((each) => each.id === linkedRecipientId);
-  const mayGive = isOwner && role === 'member' && member.verified && spending.monthlyLimit;
+  const isOwnersRelative = isOwner && isVerifiedRelative(member);
+  const mayGive = isOwnersRelative && spending.monthlyLimit;
 
   return (
     <Screen title={name}>
@@ -70,7 +71,7 @@ function AboutMember({
               title={t('family.settings')}
             />
           )}
-          {isOwner && isLinkable(member) && (
+          {isOwnersRelative && (
             <LinkRow
               to={`/members/${id}/link`}
               badge={{ icon: 'wallet' }}

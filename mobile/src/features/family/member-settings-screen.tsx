@@ -128,7 +128,6 @@ function ManageMember({ member, spending }: { member: Member; spending: Spending
             maxLength={40}
             autoCapitalize="words"
           />
-
           <Remove
             member={member}
             onRemoved={() => {

@@ -21,7 +21,7 @@ import { NameQuestion } from './name-question';
 import { goToReview } from './prepared-sends';
 import { Arrival, Countdown, Obstacle } from './quote-status';
 import { useAmount } from './use-amount';
-import { useMaximumCents } from './use-maximum';
+import { useMaximum } from './use-maximum';
 
 export function AmountScreen() {
   const { t } = useTranslation();
@@ -130,7 +130,7 @@ function Available({
 }) {
   const { t } = useTranslation();
   const { spendableCents } = useAccount();
-  const most = useMaximumCents(recipientId);
+  const most = useMaximum(recipientId)?.sourceCents;
   return (
     <Row spread>
       {spendableCents !== undefined && (

@@ -1,7 +1,6 @@
 import {
   institutionOf,
   isDomestic,
-  maximumMinorFor,
   minimumMinorFor,
   totalMinorOf,
   typedAmountOf,
@@ -34,7 +33,7 @@ import { Arrival } from './quote-status';
 import { QuoteWarnings } from './quote-summary';
 import { ChangeNotice, SendersRights, SendStatus } from './review';
 import { useAmount } from './use-amount';
-import { useMaximumCents } from './use-maximum';
+import { useMaximum } from './use-maximum';
 import { useSend } from './use-send';
 
 /** The one destination that the owner lets a member send to, and the name of that action. */
@@ -74,17 +73,17 @@ const tooMuch = new Set<Refusal['code']>([
 function amountProblemOf(
   t: TFunction,
   refusal: Refusal,
-  { targetCurrency: currency, rate, sourceCents }: Quote,
-  maxCents?: number | null,
+  { targetCurrency: currency, rate, targetMinor }: Quote,
+  maxMinor?: number,
 ) {
   if (refusal.code === 'amount_too_small')
     return t('link.tooLittle', {
       amount: { minor: minimumMinorFor(refusal.minCents, { currency, rate }), currency },
     });
   if (!tooMuch.has(refusal.code)) return undefined;
-  // The maximum leaves out a balance that she may not see, so it does not explain every refusal.
-  return maxCents && maxCents < sourceCents
-    ? t('link.most', { amount: { minor: maximumMinorFor(maxCents, { currency, rate }), currency } })
+  // The maximum is fetched separately from the quote, so it may be missing or out of date.
+  return maxMinor && maxMinor < targetMinor
+    ? t('link.most', { amount: { minor: maxMinor, currency } })
     : t('link.tooMuch');
 }
 
@@ -94,8 +93,11 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
   const api = useApi();
   const { amount, figures, live, field } = useAmount(recipient);
   const [quote] = live.quotes;
-  const spending = useAccount().query.data?.spending;
-  const maxCents = useMaximumCents(recipient.id);
+  const { query, spendableCents } = useAccount();
+  const spending = query.data?.spending;
+  const maximum = useMaximum(recipient.id);
+  // The maximum ignores a balance that she may not see, so it is not named when that balance is low.
+  const maxMinor = spendableCents === undefined ? undefined : maximum?.targetMinor;
   const { currency } = recipient;
   const movedMinor = figures?.targetMinor ?? 0;
   const totalMinor = figures ? totalMinorOf(figures) : 0;
@@ -113,7 +115,7 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
   });
 
   const problem =
-    quote && live.isCurrent && live.refusal && amountProblemOf(t, live.refusal, quote, maxCents);
+    quote && live.isCurrent && live.refusal && amountProblemOf(t, live.refusal, quote, maxMinor);
 
   return (
     <Screen

@@ -43,6 +43,13 @@ export async function pricingOf(
     price,
     minMinor,
     minCents: centsFor(minMinor, 1),
+    /** The most to deliver that costs no more than `maxCents`, when it is typed in the recipient's currency. */
+    maxMinorFor(maxCents: number) {
+      for (let sourceCents = maxCents; ; sourceCents -= 1) {
+        const { targetMinor } = price({ sourceCents });
+        if (price({ targetMinor }).sourceCents <= maxCents) return targetMinor;
+      }
+    },
     maxCentsTo(to: Destination) {
       const { maxMinor } = methodOf(to);
       return maxMinor ? centsFor(maxMinor, -1) : Infinity;

@@ -99,11 +99,12 @@ export async function getMaximumSend(
 
   const recipient = await findRecipient(db, actor, recipientId);
   const pricing = await pricingOf(services, recipient.currency);
-  return {
-    sourceCents: maxSourceCents({
-      ...context,
-      feeCents: pricing.feeCents,
-      maxCents: pricing.maxCentsTo(recipient),
-    }),
-  };
+  const sourceCents = maxSourceCents({
+    ...context,
+    feeCents: pricing.feeCents,
+    maxCents: pricing.maxCentsTo(recipient),
+  });
+  return sourceCents !== null && sourceCents >= pricing.minCents
+    ? { sourceCents, targetMinor: pricing.maxMinorFor(sourceCents) }
+    : { sourceCents: null };
 }
