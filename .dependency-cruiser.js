@@ -31,7 +31,8 @@ const featureOrder = {
     ],
     ['identity', 'activity', 'cards', 'settings'],
     ['transfers', 'family', 'overview'],
-    ['plans', 'banks', 'leaving'],
+    ['plans', 'banks'],
+    ['leaving'],
     ['home', 'shell'],
   ],
 };

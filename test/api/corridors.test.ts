@@ -98,7 +98,7 @@ test("a corridor's own limits hold, and the maximum uses its fee", async () => {
 
 test("there is no maximum when what is left is below the currency's minimum", async () => {
   // After the fee, $3.01 is left. That is Q23.33, and the least is Q50.
-  const [inGuatemala] = everyMethod.find(([{ currency }]) => currency === 'GTQ');
+  const inGuatemala = everyMethod.find(({ method }) => method === 'GTQ bank').recipient;
   const maria = await person({ balanceCents: 5_00 });
   const maximumTo = async (recipient) => {
     const { id } = await maria.post('/v1/recipients', recipient);

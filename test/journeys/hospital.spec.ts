@@ -1,4 +1,4 @@
-import { gcash, member, person } from '../support/callers';
+import { caller, gcash, member, person } from '../support/callers';
 import { HOSPITAL, link } from '../support/deputies';
 import { pesos, setTerms } from '../support/invitations';
 import { operatorOf } from '../support/operator';
@@ -62,6 +62,8 @@ test('she moves money to her GCash in pesos, and a month later her PIN lets her 
   await phone.tap('Move to my GCash');
   await phone.type('How much (PHP)', '5,000');
   await phone.sees('The most you can move now is ₱4,887.62.');
+  await phone.tap('Use that amount');
+  await phone.sees(/^₱4,999\.86$/);
   await phone.type('How much (PHP)', '20');
   await phone.sees('The least you can move is ₱56.40.');
   await phone.type('How much (PHP)', '1,000');
@@ -92,15 +94,68 @@ test('the owner lets her move money to her GCash, and gives the PIN once', async
 
   await maria.post('/v1/recipients', gcash);
   await phone.page.reload();
-  await phone.pick('Which recipient is Nanay?', 'Nanay · GCash');
+  await phone.pick('Which recipient is Nanay?', 'Nanay · GCash · •••• 4567');
   await phone.control('switch', /^Can move money there/).click();
   await phone.tap('Save');
   await phone.sees('Let Nanay move their allowance to Nanay · GCash');
   await phone.type('PIN', maria.pin);
-  await phone.sees('Send to Nanay');
+  await expect(phone.button(/^Their bank or wallet.*4567.*Can move money there/s)).toBeVisible();
 
   await phone.openAs(nanay);
   await phone.sees('Move to my GCash');
+});
+
+test('a move that the hidden balance cannot cover names no maximum, and says what to do', async ({
+  phone,
+  world,
+}) => {
+  const maria = await person(world.url, { balanceCents: 50_00 });
+  const nanay = await member(world.url, maria, {
+    simpleView: true,
+    visibility: 'allowance',
+    monthlyLimitCents: 200_00,
+  });
+  await link(maria, nanay, (await maria.post('/v1/recipients', gcash)).id, true);
+  await phone.openAs(nanay, '/move');
+  await phone.sees("The family's balance is low");
+  await phone.type('How much (PHP)', '20,000');
+  await phone.sees('more than you can spend now');
+  await phone.type('How much (PHP)', '5,000');
+  await phone.tap('Move it');
+  await phone.type('PIN', nanay.pin);
+  await phone.sees(/can't cover this just now\. Try less, or ask Maria/);
+  await phone.doesNotSee('$');
+});
+
+test.describe('on a stopped clock', () => {
+  test.use({ stoppedAt: new Date() });
+
+  test('after her move fails, she is told to ask the owner, and is offered no edit', async ({
+    phone,
+    world,
+  }) => {
+    const { maria, nanay } = await family(world.url);
+    const { id: recipientId } = await maria.post('/v1/recipients', gcash);
+    await link(maria, nanay, recipientId, true);
+    await world.behave({ payouts: 'refuse' });
+    await phone.openAs(nanay, '/move');
+    await phone.type('How much (PHP)', '1,000');
+    await phone.tap('Move it');
+    await phone.type('PIN', nanay.pin);
+    await phone.sees('It is on its way');
+    await caller(world.url).post('/dev/clock', { advanceSeconds: 60 });
+
+    const { refId } = (await nanay.activity()).find(({ type }) => type === 'send');
+    await phone.page.goto(`/transfers/${refId}`);
+    await phone.sees("Your bank or wallet didn't accept it.");
+    await phone.sees('₱1,112.24, fee included, has come back.');
+    await phone.page.goto('/move');
+    await phone.sees('If these details are wrong, ask Maria');
+    await expect(phone.button('Correct the details')).toHaveCount(0);
+
+    await link(maria, nanay, recipientId, false);
+    await phone.sees("You can't move money here now.");
+  });
 });
 
 test('the answer about a forgotten PIN leads to its reset', async ({ phone, signedIn }) => {

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { ownBank, provedBank } from '../support/banks';
 import { gcash, person } from '../support/callers';
 import { expect, test } from './support/journey';
 import { resetPin, typeNewPin } from './support/steps';
@@ -142,4 +143,13 @@ test('an owner with $0.50 downloads their data, withdraws it all and leaves', as
   await phone.isAccessible();
   await world.advance(300);
   await phone.sees('One account for your whole family');
+});
+
+test("closing offers the owner's own linked bank", async ({ phone, signedIn, world }) => {
+  const maria = await signedIn({ balanceCents: 40_00 });
+  await provedBank(world, maria);
+  await phone.page.goto('/settings/deletion');
+  await phone.tap(/^Withdraw /);
+  await phone.tap(new RegExp(ownBank.accountNumber.slice(-4)));
+  await expect(phone.button('Send it and delete my data')).toBeEnabled();
 });

@@ -27,17 +27,19 @@ test.each([
   expect(parseDay(typed)).toEqual({ ok: true, value });
 });
 
-test.each([
-  '1900-02-29',
-  '1975-04-31',
-  '1975-13-01',
-  '1975-01-00',
-  '05/01/1975',
-  '1975-01-05T00:00Z',
-  '',
-])('%j is not a birthday', (typed) => {
-  expect(parseDay(typed)).toEqual({ ok: false, reason: 'date_invalid' });
-});
+test.each(['1900-02-29', '1975-04-31', '1975-13-01', '1975-01-00'])(
+  '%j is not a birthday',
+  (typed) => {
+    expect(parseDay(typed)).toEqual({ ok: false, reason: 'date_invalid' });
+  },
+);
+
+test.each(['05/01/1975', '75-01-05', '1975-01-', '1975-01-05T00:00Z', ''])(
+  '%j is not a whole date',
+  (typed) => {
+    expect(parseDay(typed)).toEqual({ ok: false, reason: 'date_incomplete' });
+  },
+);
 
 test('a document number is the same however it is grouped', () => {
   expect(parseOfficialNumber('p 12-345.678/9')).toEqual({ ok: true, value: 'P123456789' });

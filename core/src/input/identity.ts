@@ -9,9 +9,10 @@ export function parseName(text: string): Parsed<'name_invalid' | 'too_long'> {
 }
 
 /** Parses a calendar day, year first. It stays a string, so no time zone can shift it. */
-export function parseDay(text: string): Parsed<'date_invalid'> {
+export function parseDay(text: string): Parsed<'date_incomplete' | 'date_invalid'> {
   const [, year, month = '', day = ''] =
     /^((?:19|2\d)\d\d) ?- ?(\d\d?) ?- ?(\d\d?)$/.exec(cleanNumber(text)) ?? [];
+  if (!year) return reject('date_incomplete');
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   // `Date` rolls February 30 over into March, so a day that does not exist comes back changed.
   const exists = new Date(`${date}T00:00:00Z`).getUTCDate() === Number(day);

@@ -76,7 +76,7 @@ export const lookingAfterWrites = {
   'PUT /v1/members/{id}/recipient': {
     ...onHerLink,
     given: withRecipient,
-    act: steps(pick('Which recipient is Nanay?', 'Nanay · GCash'), 'Save', pin),
+    act: steps(pick('Which recipient is Nanay?', 'Nanay · GCash · •••• 4567'), 'Save', pin),
     changes: [false, true],
   },
   'DELETE /v1/members/{id}/recipient': {

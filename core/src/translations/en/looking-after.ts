@@ -40,6 +40,23 @@ export const link = {
   tooLittle: 'The least you can move is {{amount, money}}.',
   tooMuch: 'With the fee, that is more than you can spend now.',
   most: 'The most you can move now is {{amount, money}}.',
+  cannotMove: "Can't move money there",
+  useMost: 'Use that amount',
+  nothingLeft: 'Too little is left to move just now.',
+  balanceTooLow:
+    "The family's balance can't cover this just now. Try less, or ask {{name}} to add money.",
+  askToCorrect: 'If these details are wrong, ask {{name}} to change them.',
+  refused: "Your bank or wallet didn't accept it. Ask {{name}} to check its details.",
+  cameBack: '{{amount, money}}, fee included, has come back.',
+  ended: "You can't move money here now. Ask {{name}} to allow it.",
+  headlines: {
+    pending: 'Pending',
+    processing: 'On its way to you',
+    completed: 'Delivered to you',
+    failed: 'Not delivered',
+    cancelled: 'Cancelled, and not sent',
+    returned: 'It came back',
+  },
   moveIt: 'Move it',
   moved: 'It is on its way',
 } as const;

@@ -24,7 +24,7 @@ export const year = {
   saved: 'Put in jars',
   whoIsFamily:
     'Members count as relatives, and so do recipients whose purpose is family support. You can change that by editing the recipient.',
-  onePage: 'This on one page (PDF)',
+  onePage: 'This summary (PDF)',
   incomeFile: 'Every payment received (CSV)',
   supportFile: 'Record of support (PDF)',
   supportIn: 'Record of support, {{year}}',

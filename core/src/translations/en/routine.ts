@@ -59,6 +59,7 @@ export const plans = {
   dueOn: 'Due {{day}}',
   about:
     'Pay your family and your rent, and fill a jar, all in one go. We remind you, or send it for you.',
+  whileOff: "While this is off, we remind you, and you confirm at that day's rate.",
   notByItself: "We remind you, and you confirm at that day's rate.",
   byItself: 'It goes without asking, unless it would cost more than you allow.',
   sendAutomatically: 'Send automatically',

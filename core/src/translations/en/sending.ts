@@ -83,6 +83,7 @@ export const recipients = {
 } as const;
 
 export const send = {
+  to: 'Send to {{name}}',
   title: 'Send',
   change: 'Change',
   again: 'Send again',

@@ -104,7 +104,7 @@ export const leaving = {
   title: 'Request data deletion',
   about: {
     owner:
-      "This cancels your cards and your family's, tells your family, closes your account, and erases your data. Move your pay and other direct deposits elsewhere first. Once the account has closed, it cannot be undone.",
+      'This removes your family from the account and cancels every card at once, even if you later change your mind. Then it closes your account and erases your data. Move your pay and other direct deposits elsewhere first. Once the account has closed, it cannot be undone.',
     member:
       "This takes you off the family's account, cancels your card, and erases your data. The account and its money stay with its owner, who is told. It cannot be undone.",
     nobody: 'This erases your data and signs you out. It cannot be undone.',
@@ -137,6 +137,10 @@ export const leaving = {
     dispute: 'A problem that you reported. After support answers, you have 14 days to reply.',
   },
   keep: 'Keep my account',
+  keptText:
+    'Nothing was erased. Cards, plans and family members do not come back by themselves, so order a new card and invite your family again.',
+  keptAsMember: 'Nothing was erased. To be on a family account again, ask its owner to invite you.',
+  goHome: 'Go to Home',
   keptWithPayout:
     'Your account stays open, but its payout had already started. If that is not delivered, the money comes back to your balance.',
   thenDelete: 'Then close the account, and delete my data',

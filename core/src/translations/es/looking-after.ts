@@ -41,6 +41,23 @@ export const link = {
   tooLittle: 'Lo mínimo que puedes pasar es {{amount, money}}.',
   tooMuch: 'Con la comisión, es más de lo que puedes gastar ahora.',
   most: 'Lo máximo que puedes pasar ahora es {{amount, money}}.',
+  cannotMove: 'No puede pasar dinero ahí',
+  useMost: 'Usar ese monto',
+  nothingLeft: 'Por ahora queda muy poco para pasar.',
+  balanceTooLow:
+    'El saldo de la familia no alcanza por ahora. Prueba con menos, o pide a {{name}} que agregue dinero.',
+  askToCorrect: 'Si estos datos están mal, pide a {{name}} que los cambie.',
+  refused: 'Tu banco o billetera no lo aceptó. Pide a {{name}} que revise los datos.',
+  cameBack: 'Se devolvieron {{amount, money}}, con la comisión incluida.',
+  ended: 'Ahora no puedes pasar dinero aquí. Pide a {{name}} que lo permita.',
+  headlines: {
+    pending: 'Pendiente',
+    processing: 'Va en camino',
+    completed: 'Ya lo recibiste',
+    failed: 'No se entregó',
+    cancelled: 'Cancelado: no se envió',
+    returned: 'Se devolvió',
+  },
   moveIt: 'Pasarlo',
   moved: 'Ya va en camino',
 };

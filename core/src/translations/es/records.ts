@@ -24,7 +24,7 @@ export const year = {
   saved: 'Puesto en alcancías',
   whoIsFamily:
     'Cuentan como familiares los miembros y los destinatarios cuyo motivo es el apoyo familiar. Puedes cambiarlo al editar el destinatario.',
-  onePage: 'Todo en una página (PDF)',
+  onePage: 'Este resumen (PDF)',
   incomeFile: 'Cada pago recibido (CSV)',
   supportFile: 'Constancia de apoyo (PDF)',
   supportIn: 'Constancia de apoyo, {{year}}',

@@ -61,6 +61,7 @@ export const plans = {
   dueOn: 'Para el {{day}}',
   about:
     'Paga a tu familia y tu renta, y llena una alcancía, todo de una vez. Te lo recordamos o lo enviamos por ti.',
+  whileOff: 'Mientras esté desactivado, te avisamos y tú confirmas al tipo de cambio de ese día.',
   notByItself: 'Te avisamos y tú confirmas al tipo de cambio de ese día.',
   byItself: 'Se envía sin preguntarte, salvo que cueste más de lo que permites.',
   sendAutomatically: 'Enviar sin preguntar',

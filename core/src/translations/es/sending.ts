@@ -84,6 +84,7 @@ export const recipients = {
 };
 
 export const send = {
+  to: 'Enviar a {{name}}',
   title: 'Enviar',
   change: 'Cambiar',
   again: 'Repetir envío',

@@ -106,7 +106,7 @@ export const leaving = {
   title: 'Eliminar mis datos',
   about: {
     owner:
-      'Esto cancela tus tarjetas y las de tu familia, les avisa, cierra tu cuenta y borra tus datos. Primero cambia tu sueldo y otros depósitos directos a otra cuenta. Una vez cerrada la cuenta, no se puede deshacer.',
+      'Esto quita a tu familia de la cuenta y cancela todas las tarjetas de inmediato, aunque después cambies de idea. Luego cierra tu cuenta y borra tus datos. Primero cambia tu sueldo y otros depósitos directos a otra cuenta. Una vez cerrada la cuenta, no se puede deshacer.',
     member:
       'Esto te quita de la cuenta familiar, cancela tu tarjeta y borra tus datos. La cuenta y su dinero siguen con su titular, a quien le avisamos. No se puede deshacer.',
     nobody: 'Esto borra tus datos y cierra tu sesión. No se puede deshacer.',
@@ -139,6 +139,11 @@ export const leaving = {
     dispute: 'Un problema que reportaste. Cuando soporte responda, tienes 14 días para contestar.',
   },
   keep: 'Conservar mi cuenta',
+  keptText:
+    'No se borró nada. Las tarjetas, los planes y los miembros no regresan solos: pide otra tarjeta e invita de nuevo a tu familia.',
+  keptAsMember:
+    'No se borró nada. Para volver a una cuenta familiar, pide a su titular que te invite.',
+  goHome: 'Ir al inicio',
   keptWithPayout:
     'Tu cuenta sigue abierta, pero su pago ya se había iniciado. Si no se entrega, el dinero vuelve a tu saldo.',
   thenDelete: 'Después, cerrar la cuenta y eliminar mis datos',

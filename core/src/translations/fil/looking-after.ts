@@ -41,6 +41,23 @@ export const link = {
   tooLittle: '{{amount, money}} ang pinakamababang puwedeng ilipat.',
   tooMuch: 'Kasama ang fee, higit iyan sa puwede mong gastusin ngayon.',
   most: '{{amount, money}} ang pinakamalaking puwedeng ilipat ngayon.',
+  cannotMove: 'Hindi puwedeng maglipat doon',
+  useMost: 'Gamitin ang halagang iyon',
+  nothingLeft: 'Kulang ang natitira para makapaglipat ngayon.',
+  balanceTooLow:
+    'Hindi ito kaya ng balance ng pamilya ngayon. Subukan ang mas maliit, o hilingin kay {{name}} na magdagdag ng pera.',
+  askToCorrect: 'Kung mali ang mga detalyeng ito, hilingin kay {{name}} na palitan ang mga ito.',
+  refused: 'Hindi ito tinanggap ng bangko o wallet mo. Ipa-check ang mga detalye kay {{name}}.',
+  cameBack: 'Bumalik ang {{amount, money}}, kasama ang fee.',
+  ended: 'Hindi ka makakapaglipat dito ngayon. Hilingin kay {{name}} na payagan ito.',
+  headlines: {
+    pending: 'Pending',
+    processing: 'Papunta na sa iyo',
+    completed: 'Natanggap mo na',
+    failed: 'Hindi naihatid',
+    cancelled: 'Na-cancel, at hindi naipadala',
+    returned: 'Bumalik ito',
+  },
   moveIt: 'Ilipat',
   moved: 'Papunta na ito',
 };

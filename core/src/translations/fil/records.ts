@@ -28,7 +28,7 @@ export const year = {
   saved: 'Inilagay sa alkansiya',
   whoIsFamily:
     'Kapamilya ang mga miyembro, at ang mga recipient na suporta sa pamilya ang layunin. Mababago mo ito sa pag-edit ng recipient.',
-  onePage: 'Ito sa isang pahina (PDF)',
+  onePage: 'Ang buod na ito (PDF)',
   incomeFile: 'Bawat bayad na natanggap (CSV)',
   supportFile: 'Rekord ng suporta (PDF)',
   supportIn: 'Rekord ng suporta, {{year}}',

@@ -61,6 +61,8 @@ export const plans = {
   dueOn: 'Para sa {{day}}',
   about:
     'Magpadala sa pamilya, magbayad ng upa at maghulog sa alkansya nang sabay-sabay. Paaalalahanan ka namin, o kami na ang magpapadala.',
+  whileOff:
+    'Habang naka-off ito, paaalalahanan ka namin, at ikaw ang magkukumpirma sa rate ng araw na iyon.',
   notByItself: 'Paaalalahanan ka namin, at ikaw ang magkukumpirma sa rate ng araw na iyon.',
   byItself: 'Ipapadala ito nang hindi ka tinatanong, maliban kung lalampas sa pinayagan mo.',
   sendAutomatically: 'Kusang ipadala',

@@ -86,6 +86,7 @@ export const recipients = {
 };
 
 export const send = {
+  to: 'Magpadala kay {{name}}',
   title: 'Padala',
   change: 'Ibahin',
   again: 'Ipadala ulit',

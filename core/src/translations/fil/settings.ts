@@ -105,7 +105,7 @@ export const leaving = {
   title: 'Ipabura ang data',
   about: {
     owner:
-      'Makakansela ang mga card mo at ng pamilya mo, sasabihan sila, isasara ang account mo at buburahin ang data mo. Ilipat muna ang sahod at iba pang direct deposit mo. Kapag sarado na ang account, hindi na ito mababawi.',
+      'Maaalis agad ang pamilya mo sa account at makakansela ang lahat ng card, kahit magbago pa ang isip mo. Pagkatapos, isasara ang account mo at buburahin ang data mo. Ilipat muna ang sahod at iba pang direct deposit mo. Kapag sarado na ang account, hindi na ito mababawi.',
     member:
       'Aalisin ka sa account ng pamilya, makakansela ang card mo at buburahin ang data mo. Mananatili sa may-ari ang account at ang pera, at sasabihan siya. Hindi na ito mababawi.',
     nobody: 'Buburahin ang data mo at isa-sign out ka. Hindi na ito mababawi.',
@@ -142,6 +142,11 @@ export const leaving = {
     dispute: 'Problemang ini-report mo. Pagkasagot ng support, may 14 na araw ka para sumagot.',
   },
   keep: 'Panatilihin ang account ko',
+  keptText:
+    'Walang nabura. Hindi kusang babalik ang mga card, plano at miyembro, kaya kumuha ng bagong card at i-invite ulit ang pamilya mo.',
+  keptAsMember:
+    'Walang nabura. Para makabalik sa account ng pamilya, magpa-invite sa may-ari nito.',
+  goHome: 'Pumunta sa Home',
   keptWithPayout:
     'Mananatiling bukas ang account mo, pero nasimulan na ang payout nito. Kung hindi ito makarating, babalik ang pera sa balance mo.',
   thenDelete: 'Pagkatapos, isara ang account at burahin ang data ko',

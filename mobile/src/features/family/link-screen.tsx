@@ -1,4 +1,4 @@
-import { displayName, institutionOf, type Member, type Recipient } from '@family/core';
+import { displayName, type Member, type Recipient } from '@family/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
@@ -18,10 +18,8 @@ import { WriteButton } from '../connection/notices';
 import { useMay } from '../membership/use-account';
 import { useMembers } from '../membership/use-members';
 import { useAddRecipient } from '../recipients/add-recipient-screen';
+import { accountOf } from '../recipients/recipient-row';
 import { useRecipients } from '../recipients/use-recipients';
-
-export const nameAndPlaceOf = (recipient: Recipient) =>
-  [displayName(recipient), institutionOf(recipient)].filter(Boolean).join(' · ');
 
 export const isVerifiedRelative = ({ role, verified }: Member) => role === 'member' && verified;
 
@@ -58,22 +56,20 @@ function LinkForm({
   const {
     values: { recipientId, maySend },
     edit,
-    discard,
   } = useEdits(saved);
-  const isChanged = recipientId !== saved.recipientId || maySend !== saved.maySend;
-  const guard = useUnsavedChangesGuard(isChanged);
   const chosen = recipients.find((each) => each.id === recipientId);
-
-  // The permission to send is never carried over to another destination.
-  const choose = (picked: string) =>
-    picked === saved.recipientId ? discard() : edit({ recipientId: picked, maySend: false });
-  const addRecipient = useAddRecipient((added) => choose(added.id));
+  const isChanged =
+    recipientId !== saved.recipientId || (chosen !== undefined && maySend !== saved.maySend);
+  const guard = useUnsavedChangesGuard(isChanged);
+  const addRecipient = useAddRecipient((added) => edit({ recipientId: added.id }));
+  const describe = (recipient: Recipient) =>
+    `${displayName(recipient)} · ${accountOf(t, recipient)}`;
 
   const link = (recipient: Recipient) =>
     confirm(
       t(maySend ? 'link.allowPurpose' : 'link.purpose', {
         name,
-        recipient: nameAndPlaceOf(recipient),
+        recipient: describe(recipient),
       }),
       (confirmation) => family.link.call({ id, recipientId, maySend, confirmation }),
     );
@@ -109,23 +105,23 @@ function LinkForm({
         hint={t('link.hint', { name })}
         options={[
           { value: '', label: t('link.nobody') },
-          ...recipients.map((each) => ({ value: each.id, label: nameAndPlaceOf(each) })),
+          ...recipients.map((each) => ({ value: each.id, label: describe(each) })),
         ]}
         value={chosen?.id ?? ''}
-        onChange={choose}
+        onChange={(picked) => edit({ recipientId: picked })}
       />
       {chosen && (
         <CardList>
           <ToggleRow
             on={maySend}
-            onChange={(on) => edit({ recipientId, maySend: on })}
+            onChange={(on) => edit({ maySend: on })}
             badge={{ icon: 'wallet' }}
             title={t('link.allow')}
             subtitle={t('link.allowText')}
           />
         </CardList>
       )}
-      {!chosen && <Button kind="link" label={t('recipients.add')} onPress={addRecipient} />}
+      <Button kind="link" label={t('recipients.add')} onPress={addRecipient} />
       {guard.question}
     </Screen>
   );

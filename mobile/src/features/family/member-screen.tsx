@@ -15,8 +15,9 @@ import { Loaded } from '../connection/loaded';
 import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { useMay } from '../membership/use-account';
 import { useMembers } from '../membership/use-members';
+import { accountOf } from '../recipients/recipient-row';
 import { useRecipients } from '../recipients/use-recipients';
-import { isVerifiedRelative, nameAndPlaceOf } from './link-screen';
+import { isVerifiedRelative } from './link-screen';
 import { MemberCard } from './member-card';
 
 const SHOWN_ROWS = 10;
@@ -56,7 +57,7 @@ function AboutMember({
       {recipient && (
         <Button
           icon="send"
-          label={t('activity.sendTo', { name })}
+          label={t('send.to', { name })}
           onPress={() => router.push(`/send/${recipient.id}`)}
         />
       )}
@@ -76,7 +77,11 @@ function AboutMember({
               to={`/members/${id}/link`}
               badge={{ icon: 'wallet' }}
               title={t('link.title')}
-              subtitle={recipient ? nameAndPlaceOf(recipient) : t('link.offer')}
+              subtitle={
+                recipient
+                  ? `${accountOf(t, recipient)}\n${t(spending.ownRecipientId ? 'link.allow' : 'link.cannotMove')}`
+                  : t('link.offer')
+              }
             />
           )}
         </CardList>

@@ -1,10 +1,13 @@
-import type { Recipient } from '@family/core';
+import { bankLabelOf, type Recipient } from '@family/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { useUnsavedBanks } from '../banks/use-unsaved-banks';
 import { Loaded } from '../connection/loaded';
+import { FailureNotice } from '../connection/notices';
 import { PayingAccount } from '../membership/account-screen';
 import { useAddRecipient } from '../recipients/add-recipient-screen';
 import { RecipientRow } from '../recipients/recipient-row';
@@ -16,6 +19,8 @@ const review = ({ id }: Recipient) =>
 export function ClosingPayoutScreen() {
   const { t } = useTranslation();
   const addRecipient = useAddRecipient(review);
+  const saved = useRecipients();
+  const { banks, choose } = useUnsavedBanks(saved.data?.items ?? [], review);
   return (
     <Screen
       title={t('leaving.whoGetsIt')}
@@ -24,9 +29,18 @@ export function ClosingPayoutScreen() {
       }
     >
       <PayingAccount />
-      <Loaded query={useRecipients()}>
+      <FailureNotice error={choose.error} />
+      <Loaded query={saved}>
         {({ items }) => (
           <CardList>
+            {banks.map((bank) => (
+              <ListRow
+                key={bank.id}
+                badge={{ icon: 'bank' }}
+                title={bankLabelOf(bank)}
+                onPress={() => choose.run(bank)}
+              />
+            ))}
             {items.map((recipient) => (
               <RecipientRow
                 key={recipient.id}

@@ -1,6 +1,7 @@
 import type { Deletion } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useMe } from '../../api/me';
@@ -16,7 +17,6 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 import { Timeline } from '../../ui/timeline';
-import { toast } from '../../ui/toasts';
 import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
@@ -39,23 +39,21 @@ export function DeletionScreen() {
     ),
   );
 
+  const [isKept, setIsKept] = useState(false);
+  if (isKept) return <KeptScreen payoutId={query.data?.payoutId} />;
+
   return (
-    <Screen title={t('leaving.title')} footer={query.data && <NextStep {...query.data} />}>
+    <Screen
+      title={t('leaving.title')}
+      footer={query.data && <NextStep {...query.data} onKept={() => setIsKept(true)} />}
+    >
       <Loaded query={query}>
         {({ state, leftCents, waitingFor, payoutId, keptUntil }) => (
           <>
             {!state && payoutId && <Notice icon="clock">{t('leaving.keptWithPayout')}</Notice>}
             {state ? <Progress state={state} waitingFor={waitingFor} /> : <Text>{about}</Text>}
             {state && <ChallengeNotices />}
-            {payoutId && (
-              <CardList>
-                <LinkRow
-                  to={`/transfers/${payoutId}`}
-                  badge={{ icon: 'send' }}
-                  title={t('activity.seeTransfer')}
-                />
-              </CardList>
-            )}
+            {payoutId && <PayoutLink id={payoutId} />}
             {leftCents > 0 && (
               <Notice title={t('leaving.withdrawFirst')}>
                 {t('leaving.withdrawText', { cents: leftCents })}
@@ -78,6 +76,34 @@ export function DeletionScreen() {
           </>
         )}
       </Loaded>
+    </Screen>
+  );
+}
+
+function PayoutLink({ id }: { id: string }) {
+  const { t } = useTranslation();
+  return (
+    <CardList>
+      <LinkRow to={`/transfers/${id}`} badge={{ icon: 'send' }} title={t('activity.seeTransfer')} />
+    </CardList>
+  );
+}
+
+/** Shown after "Keep my account", so that a second tap cannot land on a button that deletes it. */
+function KeptScreen({ payoutId }: { payoutId?: string | null }) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={t('notices.deletion_withdrawn.subject')}
+      footer={<Button label={t('leaving.goHome')} onPress={() => router.dismissTo('/')} />}
+    >
+      <Text>{t(useOwnAccountId() ? 'leaving.keptText' : 'leaving.keptAsMember')}</Text>
+      {payoutId && (
+        <>
+          <Notice icon="clock">{t('leaving.keptWithPayout')}</Notice>
+          <PayoutLink id={payoutId} />
+        </>
+      )}
     </Screen>
   );
 }
@@ -118,7 +144,12 @@ function Progress({
   );
 }
 
-function NextStep({ state, leftCents, mayLeaveRemainder }: Deletion) {
+function NextStep({
+  state,
+  leftCents,
+  mayLeaveRemainder,
+  onKept,
+}: Deletion & { onKept: () => void }) {
   const { t } = useTranslation();
   const { leaving } = useApi();
   const confirm = useConfirm();
@@ -130,9 +161,7 @@ function NextStep({ state, leftCents, mayLeaveRemainder }: Deletion) {
   const cents = leftCents;
   const about = useWhatDeletionDoes();
   const account = useOwnAccountId();
-  const keep = useWrite(() =>
-    leaving.withdrawRequest.call().then(() => toast(t('notices.deletion_withdrawn.subject'))),
-  );
+  const keep = useWrite(() => leaving.withdrawRequest.call().then(onKept));
   return (
     <>
       {leftCents > 0 && (

@@ -23,7 +23,7 @@ export function AutomaticFields({ draft }: { draft: PlanDraft }) {
       <CardList>
         <ToggleRow
           title={t('plans.sendAutomatically')}
-          subtitle={t(isAutomatic ? 'plans.byItself' : 'plans.notByItself')}
+          subtitle={t(isAutomatic ? 'plans.byItself' : 'plans.whileOff')}
           on={isAutomatic}
           onChange={draft.setAutomatic}
         />

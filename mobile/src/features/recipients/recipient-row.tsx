@@ -1,4 +1,5 @@
 import { displayName, institutionOf, lastFourOf, type RecipientDetails } from '@family/core';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../ui/list-row';
@@ -10,15 +11,21 @@ interface RecipientRowProps {
   onPress?: () => void;
 }
 
+/** Tells a recipient's accounts apart, as in "GCash · •••• 4567". */
+export function accountOf(t: TFunction, recipient: RecipientDetails): string {
+  const where = institutionOf(recipient) ?? t(`currencies.${recipient.currency}.name`);
+  return `${where} · ••••\u00A0${lastFourOf(recipient)}`;
+}
+
 export function RecipientRow({ recipient, ...row }: RecipientRowProps) {
   const { t } = useTranslation();
   const name = displayName(recipient);
-  const where = institutionOf(recipient) ?? t(`currencies.${recipient.currency}.name`);
+
   return (
     <ListRow
       badge={{ initialOf: name, tone: 'notice' }}
       title={name}
-      subtitle={`${where} · ••••\u00A0${lastFourOf(recipient)}`}
+      subtitle={accountOf(t, recipient)}
       {...row}
     />
   );

@@ -69,7 +69,7 @@ function Amount({
 
   return (
     <Screen
-      title={t('activity.sendTo', { name: displayName(recipient) })}
+      title={t('send.to', { name: displayName(recipient) })}
       footer={
         <>
           {currencyChanged && !amount && <Notice>{t('refusals.currency_changed')}</Notice>}

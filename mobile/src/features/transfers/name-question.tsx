@@ -1,10 +1,10 @@
 import { displayName, type Quote, type Refusal } from '@family/core';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { useWrite } from '../../api/use-write';
 import { Notice } from '../../ui/notice';
 import { FailureNotice } from '../connection/notices';
+import { useCorrection } from './use-correction';
 import type { LiveQuotes } from './use-quotes';
 
 interface NameQuestionProps {
@@ -26,6 +26,7 @@ function Question({
 }: NameQuestionProps) {
   const { t } = useTranslation();
   const api = useApi();
+  const correction = useCorrection(id);
   const quote = quotes.find(({ recipientId }) => recipientId === id);
   const isClose = quote?.nameCheck === 'close';
   const name = quote?.recipient.name ?? '';
@@ -41,10 +42,7 @@ function Question({
       <Notice
         tone={isClose ? 'notice' : 'trouble'}
         title={about ? t('send.refusedFor', { name: about, reason: title }) : title}
-        mainAction={{
-          label: t('recipients.correct'),
-          onPress: () => router.push(`/recipients/${id}`),
-        }}
+        mainAction={correction}
         action={{
           label: about ? t('nameCheck.acceptNamed', { name: about }) : t('nameCheck.accept'),
           busy: accept.busy,

@@ -1,16 +1,13 @@
 import {
+  formatFigure,
   institutionOf,
   isDomestic,
-  minimumMinorFor,
   totalMinorOf,
   typedAmountOf,
-  type Quote,
   type Recipient,
-  type Refusal,
 } from '@family/core';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { BigAction } from '../../ui/action-tiles';
@@ -21,19 +18,20 @@ import { useFormat } from '../../ui/format';
 import { Card, CardList } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { Caption } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { WhatIsLeft } from '../allowances/what-is-left';
-import { MissingRecordScreen } from '../connection/missing-record-screen';
-import { useAccount } from '../membership/use-account';
+import { Loaded } from '../connection/loaded';
+import { useAccount, useMembership } from '../membership/use-account';
 import { RecipientRow } from '../recipients/recipient-row';
 import { FoundSendNotice } from './earlier-send';
 import { FiguresOnRequest } from './figures';
+import { MoveStatus } from './move-status';
 import { NameQuestion } from './name-question';
 import { Arrival } from './quote-status';
 import { QuoteWarnings } from './quote-summary';
-import { ChangeNotice, SendersRights, SendStatus } from './review';
+import { ChangeNotice, SendersRights } from './review';
 import { useAmount } from './use-amount';
-import { useMaximum } from './use-maximum';
 import { useSend } from './use-send';
 
 /** The one destination that the owner lets a member send to, and the name of that action. */
@@ -54,37 +52,18 @@ export function MoveAction() {
 }
 
 export function OwnDestinationScreen() {
+  const { t } = useTranslation();
   const { query, recipient, title } = useOwnDestination();
-  return recipient ? (
-    <Move recipient={recipient} title={title} />
-  ) : (
-    <MissingRecordScreen title={title} query={query} />
+  const account = useAccount().query;
+  const name = useMembership()?.ownerName ?? '';
+  if (recipient) return <Move recipient={recipient} title={title} />;
+  return (
+    <Screen title={title}>
+      <Loaded query={account.data ? query : account}>
+        {() => <Notice>{t('link.ended', { name })}</Notice>}
+      </Loaded>
+    </Screen>
   );
-}
-
-const tooMuch = new Set<Refusal['code']>([
-  'monthly_limit',
-  'insufficient_balance',
-  'daily_cap',
-  'amount_too_large',
-]);
-
-/** Why an amount cannot be moved, in words without dollars. */
-function amountProblemOf(
-  t: TFunction,
-  refusal: Refusal,
-  { targetCurrency: currency, rate, targetMinor }: Quote,
-  maxMinor?: number,
-) {
-  if (refusal.code === 'amount_too_small')
-    return t('link.tooLittle', {
-      amount: { minor: minimumMinorFor(refusal.minCents, { currency, rate }), currency },
-    });
-  if (!tooMuch.has(refusal.code)) return undefined;
-  // The maximum is fetched separately from the quote, so it may be missing or out of date.
-  return maxMinor && maxMinor < targetMinor
-    ? t('link.most', { amount: { minor: maxMinor, currency } })
-    : t('link.tooMuch');
 }
 
 function Move({ recipient, title }: { recipient: Recipient; title: string }) {
@@ -95,10 +74,9 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
   const [quote] = live.quotes;
   const { query, spendableCents } = useAccount();
   const spending = query.data?.spending;
-  const maximum = useMaximum(recipient.id);
-  // The maximum ignores a balance that she may not see, so it is not named when that balance is low.
-  const maxMinor = spendableCents === undefined ? undefined : maximum?.targetMinor;
+  const name = useMembership()?.ownerName ?? '';
   const { currency } = recipient;
+  const entry = field(isDomestic(currency) ? 'sourceCents' : 'targetMinor');
   const movedMinor = figures?.targetMinor ?? 0;
   const totalMinor = figures ? totalMinorOf(figures) : 0;
   const total = format.money(totalMinor, currency);
@@ -114,8 +92,8 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
     },
   });
 
-  const problem =
-    quote && live.isCurrent && live.refusal && amountProblemOf(t, live.refusal, quote, maxMinor);
+  const isInDoubt =
+    quote?.warnings.includes('failed_before') || live.refusal?.code === 'name_unconfirmed';
 
   return (
     <Screen
@@ -125,7 +103,16 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
           {quote && (
             <ChangeNotice key={JSON.stringify(typedAmountOf(quote))} quotes={live.quotes} />
           )}
-          {problem ? <Notice>{problem}</Notice> : amount && <SendStatus live={live} send={send} />}
+          {amount && (
+            <MoveStatus
+              recipientId={recipient.id}
+              live={live}
+              send={send}
+              onUseAmount={(minor) =>
+                entry.onChangeText(formatFigure(minor, { currency, locale: format.locale }))
+              }
+            />
+          )}
           <Button
             label={t('link.moveIt')}
             disabled={!live.isCurrent || !live.payable || !send.settled}
@@ -136,18 +123,19 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
       }
     >
       {send.foundAnother && <FoundSendNotice aboveNewSend />}
-      <AmountField
-        label={t('link.howMuch')}
-        currency={currency}
-        {...field(isDomestic(currency) ? 'sourceCents' : 'targetMinor')}
-      />
-      {spending && spending.limitCents !== null && <WhatIsLeft spending={spending} />}
+      <AmountField label={t('link.howMuch')} currency={currency} {...entry} />
+      {spending?.balanceIsLow && spendableCents === undefined ? (
+        <Notice>{t('home.balanceIsLow')}</Notice>
+      ) : (
+        spending && spending.limitCents !== null && <WhatIsLeft spending={spending} />
+      )}
       <CardList>
         <RecipientRow recipient={recipient} />
       </CardList>
       <NameQuestion live={live} />
       {/* The owner chose this destination, so she has nobody to check it with. */}
       {quote && <QuoteWarnings quote={{ ...quote, purpose: 'self' }} />}
+      {isInDoubt && <Caption>{t('link.askToCorrect', { name })}</Caption>}
       {figures && (
         <>
           <Card>

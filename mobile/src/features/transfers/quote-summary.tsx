@@ -6,7 +6,6 @@ import {
   isLargeClosingPayout,
   type Quote,
 } from '@family/core';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { LargeFact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
@@ -18,6 +17,7 @@ import { Caption, Text } from '../../ui/text';
 import { DestinationWarning } from '../recipients/destination-warning';
 import { FiguresCard } from './figures';
 import { Arrival } from './quote-status';
+import { useCorrection } from './use-correction';
 
 export function QuoteSummary({ quote, showsMessage }: { quote: Quote; showsMessage: boolean }) {
   const { t } = useTranslation();
@@ -66,14 +66,11 @@ export function QuoteWarnings({ quote }: { quote: Quote }) {
   const warnings = quote.warnings.filter(
     (warning) => warning !== 'first_send' || !(quote.purpose === 'self' || recipient.network),
   );
-  const correct = {
-    label: t('recipients.correct'),
-    onPress: () => router.push(`/recipients/${quote.recipientId}`),
-  };
+  const correction = useCorrection(quote.recipientId);
   return (
     <>
       {warnings.map((warning) => (
-        <Notice key={warning} action={warning === 'failed_before' ? correct : undefined}>
+        <Notice key={warning} action={warning === 'failed_before' ? correction : undefined}>
           {t(`send.warnings.${warning}`, {
             device: quote.addedOnDevice ?? t('security.unnamedDevice'),
           })}

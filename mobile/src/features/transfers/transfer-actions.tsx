@@ -86,10 +86,13 @@ function useNextStep(transfer: Transfer, maySend: boolean): ButtonProps | undefi
 
   const samePlace = destinationKey(saved) === destinationKey(recipient);
   if (samePlace && needsCorrection(failureReason, { nameChanged: saved.name !== recipient.name }))
-    return {
-      label: t('recipients.correct'),
-      onPress: () => router.push(`/recipients/${recipientId}`),
-    };
+    // Only the owner can change a member's own destination.
+    return transfer.isOwnMove
+      ? undefined
+      : {
+          label: t('recipients.correct'),
+          onPress: () => router.push(`/recipients/${recipientId}`),
+        };
   if (!samePlace && !isCausedByWrongDetails(failureReason)) return undefined;
   const chosen = { account: accountId, recipientId, currency: recipient.currency };
   return { label: t('send.again'), onPress: () => goToReview(chosen, typedAmountOf(transfer)) };

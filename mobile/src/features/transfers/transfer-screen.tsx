@@ -3,6 +3,7 @@ import {
   businessDaysOf,
   describeDestination,
   displayName,
+  isCausedByWrongDetails,
   isDomestic,
   isLargeClosingPayout,
   isOpen,
@@ -75,11 +76,10 @@ function Detail({ transfer }: { transfer: Transfer }) {
   const { state, recipient, failureReason, delayed, deliveredAfterRefund } = transfer;
   const outcome = deliveredAfterRefund ? 'completed' : state;
   const isSlow = businessDaysOf(transfer.rail) > 0;
-  const isSender = useMe().id === transfer.userId;
-  const cost =
-    isSender && transfer.isOwnMove
-      ? { minor: totalMinorOf(transfer), currency: transfer.targetCurrency }
-      : { minor: totalCentsOf(transfer), currency: 'USD' };
+  const me = useMe();
+  const isSender = me.id === transfer.userId;
+  const ownerName = me.accounts.find(({ id }) => id === transfer.accountId)?.ownerName ?? '';
+  const isMyMove = isSender && transfer.isOwnMove;
   const steps = [
     ...transfer.timeline.map((step) => ({
       label: t(`transfer.steps.${step.state}`),
@@ -96,7 +96,9 @@ function Detail({ transfer }: { transfer: Transfer }) {
         amount={format.money(transfer.targetMinor, transfer.targetCurrency)}
         struck={isReversed(outcome)}
       >
-        {t(`transfer.headlines.${outcome}`, { name: displayName(recipient) })}
+        {isMyMove
+          ? t(`link.headlines.${outcome}`)
+          : t(`transfer.headlines.${outcome}`, { name: displayName(recipient) })}
       </Headline>
       <ChallengeForm id={transfer.id} />
       {transfer.awaitsOwnersCode && isSender && !transfer.cancelRequested && (
@@ -134,11 +136,21 @@ function Detail({ transfer }: { transfer: Transfer }) {
         <Notice>{t('transfer.deliveredAfterRefund', { cents: totalCentsOf(transfer) })}</Notice>
       )}
       {failureReason && !deliveredAfterRefund && (
-        <Notice tone="trouble">{t(`transfer.failures.${failureReason}`)}</Notice>
+        <Notice tone="trouble">
+          {isMyMove && (isCausedByWrongDetails(failureReason) || failureReason === 'other')
+            ? t('link.refused', { name: ownerName })
+            : t(`transfer.failures.${failureReason}`)}
+        </Notice>
       )}
       {isReversed(outcome) && (
         <Notice tone="good" icon="check">
-          {t('transfer.refunded', { amount: cost })}
+          {isMyMove
+            ? t('link.cameBack', {
+                amount: { minor: totalMinorOf(transfer), currency: transfer.targetCurrency },
+              })
+            : t('transfer.refunded', {
+                amount: { minor: totalCentsOf(transfer), currency: 'USD' },
+              })}
         </Notice>
       )}
       {state === 'processing' && (delayed || (isSlow && !isDomestic(transfer.targetCurrency))) && (
