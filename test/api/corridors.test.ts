@@ -105,7 +105,7 @@ test("there is no maximum when what is left is below the currency's minimum", as
     return maria.get(`/v1/accounts/${maria.accountId}/maximum-send?recipientId=${id}`);
   };
   expect([await maximumTo(gcash), await maximumTo(inGuatemala)]).toEqual([
-    { sourceCents: 3_01, targetMinor: 169_76 },
+    { sourceCents: 3_01, targetMinor: 169_76, minTargetMinor: 56_40 },
     { sourceCents: null },
   ]);
 });

@@ -86,6 +86,15 @@ test.each([
   expect(await maria.balance()).toBe(500_00);
 });
 
+test("when the owner corrects the recipient's name, her moves use it", async () => {
+  const { maria, recipient, quote } = await linked(true);
+  await maria.patch(`/v1/recipients/${recipient.id}`, { name: 'Luz Cruz Santos' });
+  expect((await quote(5_00)).body).toMatchObject({
+    recipient: { name: 'Luz Cruz Santos' },
+    refusal: null,
+  });
+});
+
 test('a recipient is one person', async () => {
   const { maria, recipient } = await linked();
   expect(outcome(await link(maria, await member(maria), recipient.id))).toBe('recipient_linked');

@@ -19,7 +19,7 @@ test('each wrong detail gets its error beside its field', async ({ phone }) => {
   await phone.type('Day', '32');
   await phone.type('SSN or ITIN', '000-12-3456');
   await phone.tap('Continue');
-  await phone.sees('Enter a real date');
+  await phone.sees('Check the day, the month and the year');
   await phone.sees('Enter a valid 9-digit SSN or ITIN.');
 
   await phone.type('Day', '1');
@@ -44,7 +44,7 @@ test('a skipped field above the visible area is brought into view', async ({ pho
   await phone.type('Year', '');
   await phone.type('SSN or ITIN', '123456789');
   await phone.tap('Continue');
-  await expect(phone.text('Enter a real date')).toBeInViewport();
+  await expect(phone.text('Enter the whole date')).toBeInViewport();
   await expect(phone.field('Year')).toHaveAttribute('aria-invalid', 'true');
   await expect(phone.field('Day')).not.toHaveAttribute('aria-invalid', 'true');
 });

@@ -47,7 +47,7 @@ async function sendDespiteName(phone) {
   await phone.type('Full name on the account', 'Luz Santos');
   await phone.pick("What it's for", 'Medical costs');
   await phone.tap('Save recipient');
-  await phone.sees('It belongs to LUZ D. SANTOS, and you wrote Luz Santos.');
+  await phone.sees('It belongs to LUZ D. SANTOS, but it is saved as Luz Santos.');
   await phone.tap("It's the right person");
   await phone.type('You send (USD)', '100');
   await phone.tap('Review');

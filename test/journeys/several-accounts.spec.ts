@@ -52,6 +52,7 @@ test("closing empties her own account, although the family's is showing", async 
   await expect.poll(ate.balance).toBe(7_000_00);
   await phone.sees('order a new card and invite your family again');
   await expect(phone.button(/^Withdraw/)).toHaveCount(0);
+  await phone.doesNotSee('already started');
 });
 
 test('once she may see less, nothing that she saw before is on screen or saved', async ({

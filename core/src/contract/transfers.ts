@@ -145,6 +145,8 @@ export const transfers = {
           sourceCents: reply.integer().nullable(),
           /** The same maximum in the given recipient's currency. */
           targetMinor: reply.integer().optional(),
+          /** The smallest send, in that currency. */
+          minTargetMinor: reply.integer().optional(),
         }),
       ),
     ),

@@ -27,7 +27,7 @@ test.each([
   expect(parseDay(typed)).toEqual({ ok: true, value });
 });
 
-test.each(['1900-02-29', '1975-04-31', '1975-13-01', '1975-01-00'])(
+test.each(['1890-01-05', '1900-02-29', '1975-04-31', '1975-13-01', '1975-01-00'])(
   '%j is not a birthday',
   (typed) => {
     expect(parseDay(typed)).toEqual({ ok: false, reason: 'date_invalid' });

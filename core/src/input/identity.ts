@@ -11,12 +11,12 @@ export function parseName(text: string): Parsed<'name_invalid' | 'too_long'> {
 /** Parses a calendar day, year first. It stays a string, so no time zone can shift it. */
 export function parseDay(text: string): Parsed<'date_incomplete' | 'date_invalid'> {
   const [, year, month = '', day = ''] =
-    /^((?:19|2\d)\d\d) ?- ?(\d\d?) ?- ?(\d\d?)$/.exec(cleanNumber(text)) ?? [];
+    /^(\d{4}) ?- ?(\d\d?) ?- ?(\d\d?)$/.exec(cleanNumber(text)) ?? [];
   if (!year) return reject('date_incomplete');
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   // `Date` rolls February 30 over into March, so a day that does not exist comes back changed.
   const exists = new Date(`${date}T00:00:00Z`).getUTCDate() === Number(day);
-  return exists ? accept(date) : reject('date_invalid');
+  return exists && /^(19|2)/.test(year) ? accept(date) : reject('date_invalid');
 }
 
 /** The number on an ID document, or a tax ID from outside the U.S. */

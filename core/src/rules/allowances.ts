@@ -56,11 +56,14 @@ export interface MonthSoFar {
   spentRoundingMicros: number;
 }
 
-/** Each purchase's rounding is stored in whole millionths of a dollar. This allows for the error of 80 purchases. */
+/** Each purchase's rounding is stored in whole millionths of a dollar. These errors add up, and we allow for this much. */
 const STORED_ERROR_MICROS = 40;
 
-/** Where a centavo is worth less than that error, as in Colombia, an amount that near a whole peso is that peso. */
-function withoutStoredError(minor: number, local: LocalRate): number {
+/**
+ * Rounds an amount to a whole unit if it is within the stored error of one. In effect this rounds Colombian
+ * pesos by up to 16 centavos. In our other currencies, the smallest unit is worth about that error or more.
+ */
+function wholeUnitIfNear(minor: number, local: LocalRate): number {
   const unit = 10 ** decimalsOf(local.currency);
   const rest = minor % unit;
   const whole = minor - rest + (2 * rest > unit ? unit : 0);
@@ -73,7 +76,7 @@ export function localAllowanceOf(month: MonthSoFar, local: LocalRate) {
   const isStated = monthlyLimit?.currency === local.currency;
   const inLocal = (dollars: number, roundingMicros: number) =>
     isStated
-      ? withoutStoredError(targetMinorFor(dollars, local, roundingMicros), local)
+      ? wholeUnitIfNear(targetMinorFor(dollars, local, roundingMicros), local)
       : targetMinorFor(dollars, local);
 
   const spentMinor = inLocal(month.spentCents, month.spentRoundingMicros);

@@ -40,6 +40,7 @@ export const link = {
   tooLittle: 'The least you can move is {{amount, money}}.',
   tooMuch: 'With the fee, that is more than you can spend now.',
   most: 'The most you can move now is {{amount, money}}.',
+  ends: "After you save, {{name}} can't move money.",
   cannotMove: "Can't move money there",
   useMost: 'Use that amount',
   nothingLeft: 'Too little is left to move just now.',

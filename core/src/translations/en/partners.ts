@@ -94,7 +94,7 @@ export const nameCheck = {
   close: 'The name is not quite the same',
   different: 'This account has another name',
   heldBy:
-    'It belongs to {{nameAtBank}}, and you wrote {{name}}. Money sent to the wrong person may be lost.',
+    'It belongs to {{nameAtBank}}, but it is saved as {{name}}. Money sent to the wrong person may be lost.',
   notShown:
     "Their bank doesn't have it as {{name}}, and won't tell us the name. Money sent to the wrong person may be lost.",
   accept: "It's the right person",

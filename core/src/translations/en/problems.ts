@@ -27,7 +27,7 @@ export const problems = {
   pin_mismatch: "The two PINs didn't match. Choose it again.",
 
   name_invalid: 'Enter the name in letters.',
-  date_invalid: 'There is no such day. Check the day and the month.',
+  date_invalid: "That date can't be right. Check the day, the month and the year.",
   date_incomplete: 'Enter the whole date, with all four digits of the year.',
   under_age: 'You must be 18 or older to open an account.',
   country_unsupported: "We can't serve this country.",

@@ -138,9 +138,8 @@ export const leaving = {
   },
   keep: 'Keep my account',
   keptText:
-    'Nothing was erased. Cards, plans and family members do not come back by themselves, so order a new card and invite your family again.',
+    'Nothing was erased. Cards, plans and family members do not come back by themselves, so order a new card and invite your family again. Any money from your jars is now in your balance.',
   keptAsMember: 'Nothing was erased. To be on a family account again, ask its owner to invite you.',
-  goHome: 'Go to Home',
   keptWithPayout:
     'Your account stays open, but its payout had already started. If that is not delivered, the money comes back to your balance.',
   thenDelete: 'Then close the account, and delete my data',

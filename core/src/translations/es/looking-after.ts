@@ -41,6 +41,7 @@ export const link = {
   tooLittle: 'Lo mínimo que puedes pasar es {{amount, money}}.',
   tooMuch: 'Con la comisión, es más de lo que puedes gastar ahora.',
   most: 'Lo máximo que puedes pasar ahora es {{amount, money}}.',
+  ends: 'Al guardar, {{name}} ya no podrá pasar dinero.',
   cannotMove: 'No puede pasar dinero ahí',
   useMost: 'Usar ese monto',
   nothingLeft: 'Por ahora queda muy poco para pasar.',

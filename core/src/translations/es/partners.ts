@@ -98,7 +98,7 @@ export const nameCheck = {
   close: 'El nombre no es del todo igual',
   different: 'Esta cuenta tiene otro nombre',
   heldBy:
-    'Es de {{nameAtBank}}, y tú escribiste {{name}}. El dinero enviado a otra persona puede perderse.',
+    'Es de {{nameAtBank}}, pero está guardada como {{name}}. El dinero enviado a otra persona puede perderse.',
   notShown:
     'Su banco no la tiene a nombre de {{name}}, y no nos dice el nombre. El dinero enviado a otra persona puede perderse.',
   accept: 'Es la persona correcta',

@@ -27,7 +27,7 @@ export const problems = {
   pin_mismatch: 'Los dos PIN no coinciden. Elígelo otra vez.',
 
   name_invalid: 'Escribe el nombre con letras.',
-  date_invalid: 'Ese día no existe. Revisa el día y el mes.',
+  date_invalid: 'Revisa el día, el mes y el año. Esa fecha no puede ser.',
   date_incomplete: 'Escribe la fecha completa, con los cuatro dígitos del año.',
   under_age: 'Debes tener 18 años o más para abrir una cuenta.',
   country_unsupported: 'No damos servicio en este país.',

@@ -140,10 +140,9 @@ export const leaving = {
   },
   keep: 'Conservar mi cuenta',
   keptText:
-    'No se borró nada. Las tarjetas, los planes y los miembros no regresan solos: pide otra tarjeta e invita de nuevo a tu familia.',
+    'No se borró nada. Las tarjetas, los planes y los miembros no regresan solos: pide otra tarjeta e invita de nuevo a tu familia. El dinero que tuvieras ahorrado está ahora en tu saldo.',
   keptAsMember:
     'No se borró nada. Para volver a una cuenta familiar, pide a su titular que te invite.',
-  goHome: 'Ir al inicio',
   keptWithPayout:
     'Tu cuenta sigue abierta, pero su pago ya se había iniciado. Si no se entrega, el dinero vuelve a tu saldo.',
   thenDelete: 'Después, cerrar la cuenta y eliminar mis datos',

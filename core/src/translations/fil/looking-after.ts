@@ -41,6 +41,7 @@ export const link = {
   tooLittle: '{{amount, money}} ang pinakamababang puwedeng ilipat.',
   tooMuch: 'Kasama ang fee, higit iyan sa puwede mong gastusin ngayon.',
   most: '{{amount, money}} ang pinakamalaking puwedeng ilipat ngayon.',
+  ends: 'Kapag na-save, hindi na makakapaglipat si {{name}}.',
   cannotMove: 'Hindi puwedeng maglipat doon',
   useMost: 'Gamitin ang halagang iyon',
   nothingLeft: 'Kulang ang natitira para makapaglipat ngayon.',

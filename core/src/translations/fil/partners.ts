@@ -99,7 +99,7 @@ export const nameCheck = {
   close: 'Medyo iba ang pangalan',
   different: 'Iba ang pangalan sa account na ito',
   heldBy:
-    'Kay {{nameAtBank}} ito, pero {{name}} ang isinulat mo. Puwedeng mawala ang perang naipadala sa maling tao.',
+    'Kay {{nameAtBank}} ito, pero {{name}} ang naka-save. Puwedeng mawala ang perang naipadala sa maling tao.',
   notShown:
     'Hindi {{name}} ang pangalan sa bangko nila, at hindi nito sinasabi ang tama. Puwedeng mawala ang perang naipadala sa maling tao.',
   accept: 'Siya nga ito',

@@ -27,7 +27,7 @@ export const problems = {
   pin_mismatch: 'Hindi magkapareho ang dalawang PIN. Pumili ulit.',
 
   name_invalid: 'Mga letra ang gamitin sa pangalan.',
-  date_invalid: 'Walang ganitong araw. Tingnan ang araw at buwan.',
+  date_invalid: 'Tingnan ang araw, buwan at taon. Hindi tama ang petsang iyan.',
   date_incomplete: 'Ilagay ang buong petsa, kumpleto ang apat na digit ng taon.',
   under_age: 'Dapat 18 taong gulang pataas para makapagbukas ng account.',
   country_unsupported: 'Wala kaming serbisyo sa bansang ito.',

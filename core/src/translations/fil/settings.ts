@@ -143,10 +143,9 @@ export const leaving = {
   },
   keep: 'Panatilihin ang account ko',
   keptText:
-    'Walang nabura. Hindi kusang babalik ang mga card, plano at miyembro, kaya kumuha ng bagong card at i-invite ulit ang pamilya mo.',
+    'Walang nabura. Hindi kusang babalik ang mga card, plano at miyembro, kaya kumuha ng bagong card at i-invite ulit ang pamilya mo. Nasa balance mo na ngayon ang anumang naipon mo.',
   keptAsMember:
     'Walang nabura. Para makabalik sa account ng pamilya, magpa-invite sa may-ari nito.',
-  goHome: 'Pumunta sa Home',
   keptWithPayout:
     'Mananatiling bukas ang account mo, pero nasimulan na ang payout nito. Kung hindi ito makarating, babalik ang pera sa balance mo.',
   thenDelete: 'Pagkatapos, isara ang account at burahin ang data ko',

@@ -6,6 +6,7 @@ import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/layout';
 import { ToggleRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { SelectField } from '../../ui/select';
 import { Text } from '../../ui/text';
@@ -18,7 +19,7 @@ import { WriteButton } from '../connection/notices';
 import { useMay } from '../membership/use-account';
 import { useMembers } from '../membership/use-members';
 import { useAddRecipient } from '../recipients/add-recipient-screen';
-import { accountOf } from '../recipients/recipient-row';
+import { destinationLabelOf } from '../recipients/recipient-row';
 import { useRecipients } from '../recipients/use-recipients';
 
 export const isVerifiedRelative = ({ role, verified }: Member) => role === 'member' && verified;
@@ -61,9 +62,12 @@ function LinkForm({
   const isChanged =
     recipientId !== saved.recipientId || (chosen !== undefined && maySend !== saved.maySend);
   const guard = useUnsavedChangesGuard(isChanged);
-  const addRecipient = useAddRecipient((added) => edit({ recipientId: added.id }));
+  // The permission to send is never carried over to another destination.
+  const choose = (picked: string) =>
+    edit({ recipientId: picked, maySend: saved.maySend && picked === saved.recipientId });
+  const addRecipient = useAddRecipient((added) => choose(added.id));
   const describe = (recipient: Recipient) =>
-    `${displayName(recipient)} · ${accountOf(t, recipient)}`;
+    `${displayName(recipient)} · ${destinationLabelOf(t, recipient)}`;
 
   const link = (recipient: Recipient) =>
     confirm(
@@ -92,12 +96,15 @@ function LinkForm({
     <Screen
       title={t('link.title')}
       footer={
-        <WriteButton
-          write={save}
-          label={t('actions.save')}
-          disabled={!isChanged}
-          onPress={save.run}
-        />
+        <>
+          {saved.maySend && !maySend && <Notice>{t('link.ends', { name })}</Notice>}
+          <WriteButton
+            write={save}
+            label={t('actions.save')}
+            disabled={!isChanged}
+            onPress={save.run}
+          />
+        </>
       }
     >
       <SelectField
@@ -108,7 +115,7 @@ function LinkForm({
           ...recipients.map((each) => ({ value: each.id, label: describe(each) })),
         ]}
         value={chosen?.id ?? ''}
-        onChange={(picked) => edit({ recipientId: picked })}
+        onChange={choose}
       />
       {chosen && (
         <CardList>

@@ -15,7 +15,7 @@ import { Loaded } from '../connection/loaded';
 import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { useMay } from '../membership/use-account';
 import { useMembers } from '../membership/use-members';
-import { accountOf } from '../recipients/recipient-row';
+import { destinationLabelOf } from '../recipients/recipient-row';
 import { useRecipients } from '../recipients/use-recipients';
 import { isVerifiedRelative } from './link-screen';
 import { MemberCard } from './member-card';
@@ -79,7 +79,7 @@ function AboutMember({
               title={t('link.title')}
               subtitle={
                 recipient
-                  ? `${accountOf(t, recipient)}\n${t(spending.ownRecipientId ? 'link.allow' : 'link.cannotMove')}`
+                  ? `${destinationLabelOf(t, recipient)}\n${t(spending.ownRecipientId ? 'link.allow' : 'link.cannotMove')}`
                   : t('link.offer')
               }
             />

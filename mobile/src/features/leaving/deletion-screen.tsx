@@ -40,7 +40,8 @@ export function DeletionScreen() {
   );
 
   const [isKept, setIsKept] = useState(false);
-  if (isKept) return <KeptScreen payoutId={query.data?.payoutId} />;
+  // Until the status is fetched again, it still names a payout that may just have been cancelled.
+  if (isKept) return <KeptScreen payoutId={query.data?.state ? null : query.data?.payoutId} />;
 
   return (
     <Screen
@@ -95,7 +96,7 @@ function KeptScreen({ payoutId }: { payoutId?: string | null }) {
   return (
     <Screen
       title={t('notices.deletion_withdrawn.subject')}
-      footer={<Button label={t('leaving.goHome')} onPress={() => router.dismissTo('/')} />}
+      footer={<Button label={t('verification.goHome')} onPress={() => router.dismissTo('/')} />}
     >
       <Text>{t(useOwnAccountId() ? 'leaving.keptText' : 'leaving.keptAsMember')}</Text>
       {payoutId && (

@@ -76,13 +76,15 @@ export function useAccount() {
   const balanceCents = useAtomValue(balancesAtom)[id] ?? undefined;
   const spending = query.data?.spending;
   // If a hidden balance is lower than the allowance, we do not know how much the member can spend.
-  const isKnown = spending && (balanceCents !== undefined || !spending.balanceIsLow);
+  const isHiddenBalanceLow = balanceCents === undefined && Boolean(spending?.balanceIsLow);
+  const isKnown = spending && !isHiddenBalanceLow;
   const mostCents = isKnown
     ? Math.min(balanceCents ?? Infinity, remainingLimitCents(spending))
     : Infinity;
   return {
     query,
     balanceCents,
+    isHiddenBalanceLow,
     /** The lesser of the balance and what is left of the limit, as far as this person knows them. */
     spendableCents: mostCents === Infinity ? undefined : Math.max(mostCents, 0),
   };

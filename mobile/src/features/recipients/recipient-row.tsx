@@ -12,7 +12,7 @@ interface RecipientRowProps {
 }
 
 /** Tells a recipient's accounts apart, as in "GCash · •••• 4567". */
-export function accountOf(t: TFunction, recipient: RecipientDetails): string {
+export function destinationLabelOf(t: TFunction, recipient: RecipientDetails): string {
   const where = institutionOf(recipient) ?? t(`currencies.${recipient.currency}.name`);
   return `${where} · ••••\u00A0${lastFourOf(recipient)}`;
 }
@@ -25,7 +25,7 @@ export function RecipientRow({ recipient, ...row }: RecipientRowProps) {
     <ListRow
       badge={{ initialOf: name, tone: 'notice' }}
       title={name}
-      subtitle={accountOf(t, recipient)}
+      subtitle={destinationLabelOf(t, recipient)}
       {...row}
     />
   );

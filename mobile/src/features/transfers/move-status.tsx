@@ -1,4 +1,4 @@
-import { minimumMinorFor, type Refusal } from '@family/core';
+import type { Refusal } from '@family/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { wasRefused } from '../../api/failures';
@@ -32,7 +32,7 @@ export function MoveStatus({
   const name = useMembership()?.ownerName ?? '';
   const maximum = useMaximum(recipientId);
   // The maximum ignores a balance that she may not see, so it is not named when that balance is low.
-  const maxMinor = useAccount().spendableCents === undefined ? undefined : maximum?.targetMinor;
+  const maxMinor = useAccount().isHiddenBalanceLow ? undefined : maximum?.targetMinor;
   const askForMore = useMayAskForMore()
     ? { label: t('ask.title'), onPress: () => router.push('/ask') }
     : undefined;
@@ -49,14 +49,24 @@ export function MoveStatus({
   if (!quote || !refusal || !(refusal.code === 'amount_too_small' || tooMuch.has(refusal.code)))
     return <SendStatus live={live} send={send} />;
 
-  const { targetCurrency: currency, rate, targetMinor } = quote;
+  const { targetCurrency: currency, targetMinor } = quote;
   if (maximum?.sourceCents === null)
-    return <Notice action={askForMore}>{t('link.nothingLeft')}</Notice>;
-  if (refusal.code === 'amount_too_small') {
-    const minor = minimumMinorFor(refusal.minCents, { currency, rate });
-    return <Notice>{t('link.tooLittle', { amount: { minor, currency } })}</Notice>;
-  }
+    return refusal.code === 'insufficient_balance' ? (
+      <Notice>{t('link.balanceTooLow', { name })}</Notice>
+    ) : (
+      <Notice action={refusal.code === 'monthly_limit' ? askForMore : undefined}>
+        {t('link.nothingLeft')}
+      </Notice>
+    );
   // The maximum is fetched separately from the quote, so it may be missing or out of date.
+  if (refusal.code === 'amount_too_small')
+    return maximum?.minTargetMinor ? (
+      <Notice>
+        {t('link.tooLittle', { amount: { minor: maximum.minTargetMinor, currency } })}
+      </Notice>
+    ) : (
+      <SendStatus live={live} send={send} />
+    );
   return maxMinor && maxMinor < targetMinor ? (
     <Notice action={{ label: t('link.useMost'), onPress: () => onUseAmount(maxMinor) }}>
       {t('link.most', { amount: { minor: maxMinor, currency } })}

@@ -72,7 +72,7 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
   const api = useApi();
   const { amount, figures, live, field } = useAmount(recipient);
   const [quote] = live.quotes;
-  const { query, spendableCents } = useAccount();
+  const { query, isHiddenBalanceLow } = useAccount();
   const spending = query.data?.spending;
   const name = useMembership()?.ownerName ?? '';
   const { currency } = recipient;
@@ -124,7 +124,7 @@ function Move({ recipient, title }: { recipient: Recipient; title: string }) {
     >
       {send.foundAnother && <FoundSendNotice aboveNewSend />}
       <AmountField label={t('link.howMuch')} currency={currency} {...entry} />
-      {spending?.balanceIsLow && spendableCents === undefined ? (
+      {isHiddenBalanceLow ? (
         <Notice>{t('home.balanceIsLow')}</Notice>
       ) : (
         spending && spending.limitCents !== null && <WhatIsLeft spending={spending} />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../membership/use-account';
 
-/** The button that edits a recipient. A member's own destination has none, since an edit ends her permission to use it. */
+/** The button that edits a recipient. A member's own destination has none, since the owner looks after it. */
 export function useCorrection(recipientId: string) {
   const { t } = useTranslation();
   return useAccount().query.data?.spending.ownRecipientId === recipientId

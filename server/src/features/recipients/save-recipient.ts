@@ -23,6 +23,7 @@ import { refuseIfStale } from '../../platform/version';
 import type { Actor, Services } from '../../services';
 import { respellLinkedName } from '../membership/members';
 import { notify, type Notice } from '../notifications/notify';
+import { renameCopy } from './copies';
 import {
   findRecipient,
   recipientsOf,
@@ -125,7 +126,10 @@ function update(
       .where('id', '=', id)
       .execute();
     if (hasMoved) await recheckPlansPaying(tx, stored);
-    else await respellLinkedName(tx, stored, edited.name);
+    else if (edited.name !== stored.name) {
+      await renameCopy(tx, stored, edited.name);
+      await respellLinkedName(tx, stored, edited.name);
+    }
     await announce(tx, actor, stored, { kind: 'recipient_renamed', at: clock.now() });
     return edited;
   });

@@ -3,6 +3,7 @@ import {
   fixedRateOf,
   methodOf,
   MIN_SEND_CENTS,
+  minimumMinorFor,
   refuse,
   sendPriceOf,
   type Destination,
@@ -43,6 +44,11 @@ export async function pricingOf(
     price,
     minMinor,
     minCents: centsFor(minMinor, 1),
+    /** The least to deliver that meets both the corridor's minimum and our minimum in dollars. */
+    minTargetMinor() {
+      const atOneDollar = { currency, rate: price({ sourceCents: MIN_SEND_CENTS }).rate };
+      return Math.max(minMinor, minimumMinorFor(MIN_SEND_CENTS, atOneDollar));
+    },
     /** The most to deliver that costs no more than `maxCents`, when it is typed in the recipient's currency. */
     maxMinorFor(maxCents: number) {
       for (let sourceCents = maxCents; ; sourceCents -= 1) {

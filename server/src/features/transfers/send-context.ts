@@ -104,7 +104,10 @@ export async function getMaximumSend(
     feeCents: pricing.feeCents,
     maxCents: pricing.maxCentsTo(recipient),
   });
-  return sourceCents !== null && sourceCents >= pricing.minCents
-    ? { sourceCents, targetMinor: pricing.maxMinorFor(sourceCents) }
+  if (sourceCents === null || sourceCents < pricing.minCents) return { sourceCents: null };
+
+  const targetMinor = pricing.maxMinorFor(sourceCents);
+  return targetMinor >= pricing.minMinor
+    ? { sourceCents, targetMinor, minTargetMinor: pricing.minTargetMinor() }
     : { sourceCents: null };
 }
