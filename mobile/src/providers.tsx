@@ -2,11 +2,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { Provider as StoreProvider } from 'jotai';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { ClientContext, createClient } from './api/client';
 import { DeviceContext, type Device } from './device/device';
 import { LanguageProvider } from './features/language/language-provider';
 import { resumeSignIn } from './features/sign-in/progress';
 import { fonts } from './ui/text';
+import { IsDark } from './ui/theme';
 
 export interface AppEnvironment {
   apiUrl: string;
@@ -19,6 +21,7 @@ void SplashScreen.preventAutoHideAsync();
 export function Providers({ apiUrl, device, children }: AppEnvironment & { children: ReactNode }) {
   const [client] = useState(() => createClient(apiUrl, device));
   const [ready, setReady] = useState(false);
+  const isDark = useColorScheme() === 'dark';
 
   useEffect(() => {
     void Promise.allSettled([
@@ -37,7 +40,9 @@ export function Providers({ apiUrl, device, children }: AppEnvironment & { child
       <ClientContext value={client}>
         <StoreProvider store={client.store}>
           <QueryClientProvider client={client.queryClient}>
-            <LanguageProvider>{ready && children}</LanguageProvider>
+            <IsDark value={isDark}>
+              <LanguageProvider>{ready && children}</LanguageProvider>
+            </IsDark>
           </QueryClientProvider>
         </StoreProvider>
       </ClientContext>

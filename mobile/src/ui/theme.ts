@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 
 const light = {
   page: '#F7F5F0',
@@ -74,7 +75,10 @@ export const space = { none: 0, hair: 2, tight: 6, close: 10, base: 14, gutter: 
 export const radius = { field: 14, button: 16, card: 20, hero: 28, round: 999 };
 export const size = { touch: 44, button: 50, column: 520 };
 
-export const useDark = () => useColorScheme() === 'dark';
+/** Read from the device once, for the whole app. In a browser, components that each ask can miss a change. */
+export const IsDark = createContext(false);
+
+export const useDark = () => use(IsDark);
 
 export const useColours = () => (useDark() ? dark : light);
 
