@@ -59,10 +59,13 @@ export async function scopeSince(tx: Tx, since?: Date) {
     ) as balance
   )`;
 
-  const monthsRows = sql`(
-    select transactions.* from ${accounts} as account
-    join transactions on account_id = account.id and occurred_at >= month_start
+  // Here and below, `offset 0` keeps a lookup by index. For a join, PostgreSQL may read the whole table.
+  const sinceMonthStart = (table: string, datedBy: string) => sql`(
+    select recent.* from ${accounts} as account, lateral (
+      select * from ${sql.table(table)} where account_id = account.id and ${sql.ref(datedBy)} >= month_start offset 0
+    ) as recent
   )`;
+  const monthsRows = sinceMonthStart('transactions', 'occurred_at');
 
   return {
     since,
@@ -74,6 +77,8 @@ export async function scopeSince(tx: Tx, since?: Date) {
     balances,
     /** Their Activity rows, from that month on. */
     monthsRows,
+    /** Their entries, from that month on. */
+    monthsEntries: sinceMonthStart('entries', 'posted_at'),
     /** The families' entries, each with the balance that it should have left. */
     runningBalances: sql`(
       select * from (
@@ -102,14 +107,16 @@ export async function scopeSince(tx: Tx, since?: Date) {
       where id >= (select coalesce(min(posting_id), 0) from entries where posted_at >= ${beforeFirstMonth})
         and membership_id is not null and month >= ${firstMonth}
     )`,
-    /** Whether a transfer, deposit or purchase has been made or has moved money, or a transfer has changed state. */
-    hasChanged: (id: string) =>
+    /** The transfers, deposits or purchases that have been made or have moved money, and transfers that have changed state. */
+    changed: (table: 'transfers' | 'deposits' | 'purchases') =>
       since
-        ? sql`${sql.ref(id)} in (
-            select ref_id from ${monthsRows} as recent
-            where occurred_at >= ${from} or posting_id >= (select min(posting_id) from ${entries} as entry)
-            union all select id from transfers where updated_at >= ${from}
+        ? sql`(
+            select subject.* from (
+              select ref_id from ${monthsRows} as recent
+              where occurred_at >= ${from} or posting_id >= (select min(posting_id) from ${entries} as entry)
+              union select id from transfers where updated_at >= ${from}
+            ) as changed, lateral (select * from ${sql.table(table)} where id = changed.ref_id offset 0) as subject
           )`
-        : sql`true`,
+        : sql.table(table),
   };
 }

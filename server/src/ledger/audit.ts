@@ -5,6 +5,11 @@ import { scopeSince, type AuditScope } from './audit-scope';
 
 const capWindow = sql`make_interval(hours => ${DAILY_CAP_HOURS})`;
 
+/** The sum of the Activity rows that have moved money for a deposit or a purchase. */
+const postedFor = (subject: string) => sql`(
+  select coalesce(sum(amount_cents), 0) from transactions where ref_id = ${sql.ref(subject)}.id and posting_id is not null
+)`;
+
 /** The ledger's invariants. Each key names a violation, and its query lists the bad rows. */
 const faultsIn = (scope: AuditScope): Record<string, RawBuilder<unknown>> => ({
   'A posting does not sum to zero': sql`
@@ -49,8 +54,7 @@ const faultsIn = (scope: AuditScope): Record<string, RawBuilder<unknown>> => ({
     with zones as materialized (select name from pg_timezone_names), unmatched as (
       select account_id, at, sum(cents) as cents from (
         select account_id, posted_at as at, amount_cents as cents
-        from ${scope.accounts} as account join entries on account_id = account.id and posted_at >= month_start
-        where ledger_account = 'spendable'
+        from ${scope.monthsEntries} as recent where ledger_account = 'spendable'
         union all
         select account_id, occurred_at, -amount_cents from ${scope.monthsRows} as recent where posting_id is not null
       ) as both_sides group by 1, 2 having sum(cents) <> 0
@@ -98,7 +102,7 @@ const faultsIn = (scope: AuditScope): Record<string, RawBuilder<unknown>> => ({
       join postings as debit on debit.key = 'send:' || transfers.id
       left join postings as refund on refund.key = 'reversal:' || transfers.id
       where not closing and created_at >= ${scope.from} - ${capWindow}
-        and transfers.user_id in (select user_id from transfers where ${scope.hasChanged('id')})
+        and transfers.user_id in (select user_id from ${scope.changed('transfers')} as transfer)
     ), suspect as (
       -- A cheap first pass. It ignores refunds, and looks a day each way in case clocks disagreed.
       select * from (
@@ -119,39 +123,31 @@ const faultsIn = (scope: AuditScope): Record<string, RawBuilder<unknown>> => ({
     select plan_occurrences.id from plan_occurrences
     left join transfers on occurrence_id = plan_occurrences.id left join quotes on quotes.id = quote_id
     where max_cents is not null
-      and ${scope.since ? sql`occurrence_id in (select occurrence_id from transfers where ${scope.hasChanged('id')})` : sql`true`}
+      and ${scope.since ? sql`occurrence_id in (select occurrence_id from ${scope.changed('transfers')} as transfer)` : sql`true`}
     group by 1 having saved_cents + coalesce(sum(source_cents + fee_cents), 0) > max_cents`,
 
   'A transfer was not debited exactly once': sql`
-    select transfers.id from transfers join quotes on quotes.id = quote_id
-    left join transactions on ref_id = transfers.id and type in ('send', 'fee')
-    where ${scope.hasChanged('transfers.id')}
-    group by transfers.id, quotes.id
-    having coalesce(sum(amount_cents), 0) <> -(source_cents + fee_cents)`,
+    select id from ${scope.changed('transfers')} as transfer
+    where (select -(source_cents + fee_cents) from quotes where id = quote_id) <> (
+      select coalesce(sum(amount_cents), 0) from transactions where ref_id = transfer.id and type in ('send', 'fee')
+    )`,
 
   'A transfer was not refunded as its state says': sql`
-    select transfers.id from transfers join quotes on quotes.id = quote_id
-    left join transactions on ref_id = transfers.id and type = 'reversal' and transactions.rail <> 'correction'
-    where ${scope.hasChanged('transfers.id')}
-    group by transfers.id, quotes.id
-    having array_remove(array_agg(amount_cents), null) <> case
-      when transfers.state in ('cancelled', 'failed', 'returned') then array[source_cents + fee_cents]
-      else '{}' end`,
+    select id from ${scope.changed('transfers')} as transfer
+    where array(
+      select amount_cents from transactions where ref_id = transfer.id and type = 'reversal' and rail <> 'correction'
+    ) <> array(
+      select source_cents + fee_cents from quotes
+      where id = quote_id and transfer.state in ('cancelled', 'failed', 'returned')
+    )`,
 
   'A deposit was not credited as its state says': sql`
-    select deposits.id from deposits
-    left join transactions on ref_id = deposits.id and posting_id is not null
-    where ${scope.hasChanged('deposits.id')}
-    group by 1
-    having coalesce(sum(amount_cents), 0)
-      is distinct from case deposits.state when 'completed' then credited_cents else 0 end`,
+    select id from ${scope.changed('deposits')} as deposit
+    where ${postedFor('deposit')} is distinct from case state when 'completed' then credited_cents else 0 end`,
 
   'A purchase was not charged what it amounts to': sql`
-    select purchases.id from purchases
-    left join transactions on ref_id = purchases.id and posting_id is not null
-    where ${scope.hasChanged('purchases.id')}
-    group by partner_purchase_id
-    having coalesce(sum(amount_cents), 0) <> refunded_cents - held_cents - cleared_cents`,
+    select id from ${scope.changed('purchases')} as purchase
+    where ${postedFor('purchase')} <> refunded_cents - held_cents - cleared_cents`,
 
   'Rewards paid differ from those accrued': sql`
     select id from accounts as account
