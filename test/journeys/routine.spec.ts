@@ -146,7 +146,7 @@ test('a problem is reported, and its answer and credit arrive while the case is 
 }) => {
   await openTransfer(phone);
   await phone.tap('Report a problem');
-  await phone.pick('What went wrong\\?', "It wasn't received");
+  await phone.pick('What went wrong?', "It wasn't received");
   await page.getByLabel('Tell us more (optional)').fill('Nanay has nothing yet');
   await phone.isAccessible();
   await phone.tap('Send to support');
