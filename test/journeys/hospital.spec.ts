@@ -1,4 +1,4 @@
-import { caller, gcash, member, person } from '../support/callers';
+import { gcash, member, person } from '../support/callers';
 import { HOSPITAL, link } from '../support/deputies';
 import { pesos, setTerms } from '../support/invitations';
 import { operatorOf } from '../support/operator';
@@ -132,6 +132,7 @@ test.describe('on a stopped clock', () => {
 
   test('after her move fails, she is told to ask the owner, and is offered no edit', async ({
     phone,
+    outside,
     world,
   }) => {
     const { maria, nanay } = await family(world.url);
@@ -143,7 +144,7 @@ test.describe('on a stopped clock', () => {
     await phone.tap('Move it');
     await phone.type('PIN', nanay.pin);
     await phone.sees('It is on its way');
-    await caller(world.url).post('/dev/clock', { advanceSeconds: 60 });
+    await outside.post('/dev/clock', { advanceSeconds: 60 });
 
     const { refId } = (await nanay.activity()).find(({ type }) => type === 'send');
     await phone.page.goto(`/transfers/${refId}`);

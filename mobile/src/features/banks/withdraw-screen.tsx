@@ -1,8 +1,8 @@
-import { bankLabelOf, isDomestic, type Recipient } from '@family/core';
+import { isDomestic, type Recipient } from '@family/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../ui/layout';
-import { LinkRow, ListRow } from '../../ui/list-row';
+import { LinkRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { Loaded } from '../connection/loaded';
@@ -22,12 +22,12 @@ export function WithdrawScreen() {
     saved.data?.items.filter(
       ({ currency, purpose }) => isDomestic(currency) && purpose === 'self',
     ) ?? [];
-  const { banks, choose } = useUnsavedBanks(own, sendTo);
+  const banks = useUnsavedBanks(own, sendTo);
 
   return (
     <Screen title={t('bank.withdraw')}>
       <Text colour="soft">{t('bank.withdrawText')}</Text>
-      <FailureNotice error={choose.error} />
+      <FailureNotice error={banks.error} />
       <Loaded query={saved}>
         {() => (
           <CardList>
@@ -38,14 +38,7 @@ export function WithdrawScreen() {
                 onPress={() => sendTo(recipient)}
               />
             ))}
-            {banks.map((bank) => (
-              <ListRow
-                key={bank.id}
-                badge={{ icon: 'bank' }}
-                title={bankLabelOf(bank)}
-                onPress={() => choose.run(bank)}
-              />
-            ))}
+            {banks.rows}
             <LinkRow
               to={{ pathname: '/recipients/new', params: { own: 'yes' } }}
               badge={{ icon: 'add' }}

@@ -1,9 +1,8 @@
-import { bankLabelOf, type Recipient } from '@family/core';
+import type { Recipient } from '@family/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { useUnsavedBanks } from '../banks/use-unsaved-banks';
 import { Loaded } from '../connection/loaded';
@@ -20,7 +19,7 @@ export function ClosingPayoutScreen() {
   const { t } = useTranslation();
   const addRecipient = useAddRecipient(review);
   const saved = useRecipients();
-  const { banks, choose } = useUnsavedBanks(saved.data?.items ?? [], review);
+  const banks = useUnsavedBanks(saved.data?.items ?? [], review);
   return (
     <Screen
       title={t('leaving.whoGetsIt')}
@@ -29,18 +28,11 @@ export function ClosingPayoutScreen() {
       }
     >
       <PayingAccount />
-      <FailureNotice error={choose.error} />
+      <FailureNotice error={banks.error} />
       <Loaded query={saved}>
         {({ items }) => (
           <CardList>
-            {banks.map((bank) => (
-              <ListRow
-                key={bank.id}
-                badge={{ icon: 'bank' }}
-                title={bankLabelOf(bank)}
-                onPress={() => choose.run(bank)}
-              />
-            ))}
+            {banks.rows}
             {items.map((recipient) => (
               <RecipientRow
                 key={recipient.id}

@@ -86,7 +86,7 @@ function useNextStep(transfer: Transfer, maySend: boolean): ButtonProps | undefi
 
   const samePlace = destinationKey(saved) === destinationKey(recipient);
   if (samePlace && needsCorrection(failureReason, { nameChanged: saved.name !== recipient.name }))
-    // Only the owner can change a member's own destination.
+    // The owner looks after a member's own destination.
     return transfer.isOwnMove
       ? undefined
       : {

@@ -1,11 +1,12 @@
-import { destinationKey, type LinkedBank, type Recipient } from '@family/core';
+import { bankLabelOf, destinationKey, type LinkedBank, type Recipient } from '@family/core';
 import { useApi } from '../../api/client';
 import { useMe } from '../../api/me';
 import { useWrite } from '../../api/use-write';
+import { ListRow } from '../../ui/list-row';
 import { useCacheRecipient } from '../recipients/use-recipients';
 import { useBanks } from './use-banks';
 
-/** The owner's proved banks that are not among `listed`. Choosing one saves it as a recipient. */
+/** List rows for the owner's proved banks that are not among `listed`. Choosing one saves it as a recipient. */
 export function useUnsavedBanks(listed: Recipient[], onSaved: (recipient: Recipient) => void) {
   const api = useApi();
   const remember = useCacheRecipient();
@@ -28,5 +29,13 @@ export function useUnsavedBanks(listed: Recipient[], onSaved: (recipient: Recipi
     remember(recipient);
     onSaved(recipient);
   });
-  return { banks, choose };
+  const rows = banks.map((bank) => (
+    <ListRow
+      key={bank.id}
+      badge={{ icon: 'bank' }}
+      title={bankLabelOf(bank)}
+      onPress={() => choose.run(bank)}
+    />
+  ));
+  return { rows, error: choose.error };
 }
