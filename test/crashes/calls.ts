@@ -7,22 +7,28 @@ const PATIENCE_MS = 60_000;
 export const oneOf = (items) => items[randomInt(items.length)];
 export const percent = (likelihood) => randomInt(100) < likelihood;
 
-/** Calls either server. Null means that nobody knows whether the call took effect. */
-export async function tryOnce({ servers, tally }, call) {
+/** Calls either server, and returns its reply or what went wrong. */
+async function attempt({ servers, tally }, call) {
   const urls = servers.flatMap(({ url }) => url ?? []);
-  const reply = urls.length > 0 && (await call(oneOf(urls)).catch(() => null));
-  if (reply && reply.status < 500) return reply;
+  const reply =
+    urls.length > 0
+      ? await call(oneOf(urls)).catch((error) => ({ body: String(error.cause ?? error) }))
+      : { body: 'No server was listening' };
+  if (reply.status < 500) return { reply };
   tally.count('calls left without an answer');
-  return null;
+  return { reply: null, failure: JSON.stringify(reply) };
 }
 
+/** Null means that nobody knows whether the call took effect. */
+export const tryOnce = async (trial, call) => (await attempt(trial, call)).reply;
+
 export async function untilAnswered(trial, call) {
-  let reply;
+  let last;
   await untilNone(trial, async () => {
-    reply = await tryOnce(trial, call);
-    return reply ? [] : ['A call was never answered'];
+    last = await attempt(trial, call);
+    return last.reply ? [] : [`A call was never answered. Its last try got ${last.failure}`];
   });
-  return reply;
+  return last.reply;
 }
 
 /** Waits for `findFaults` to find nothing, and throws with what it still finds if that takes too long. */

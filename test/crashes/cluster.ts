@@ -37,20 +37,15 @@ const start = (node) =>
     return ask(node, 'select');
   });
 
-/** Sends SIGKILL to the server and to each of its processes. */
-async function kill(node) {
-  const processes = await ask(
-    node,
-    'select pid from pg_stat_activity where pid <> pg_backend_pid()',
-  );
-  const exited = once(node.child, 'exit');
-  for (const { pid } of [node.child, ...processes]) {
-    try {
-      process.kill(pid, 'SIGKILL');
-    } catch (error) {
-      if (error.code !== 'ESRCH') throw error;
-    }
-  }
+/**
+ * Sends SIGKILL to the server and to each of its processes. The server is stopped first, so that it starts no more:
+ * a survivor could wait for ever on a dead process's lock, and PostgreSQL will not start while one remains.
+ */
+async function kill({ child }) {
+  const exited = once(child, 'exit');
+  child.kill('SIGSTOP');
+  execFileSync('pkill', ['-KILL', '-P', String(child.pid)]);
+  child.kill('SIGKILL');
   await exited;
 }
 
@@ -108,7 +103,7 @@ export async function startCluster() {
     ]);
     await appendFile(
       `${primary.folder}/postgresql.conf`,
-      `listen_addresses = ''\nsynchronous_standby_names = '*'\nwal_keep_size = 64MB\n`,
+      `listen_addresses = ''\nsynchronous_standby_names = '*'\nwal_keep_size = 64MB\nwal_retrieve_retry_interval = 100ms\n`,
     );
     await start(primary);
     await takeOver();
