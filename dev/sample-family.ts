@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { plusDays, plusMonths } from '@family/core';
 import { proofCodeOf } from '@family/server';
 import { eachMonthOfInterval, subDays, subMonths } from 'date-fns';
+import { randomUUID } from 'node:crypto';
 import { pino } from 'pino';
 import { approvedPerson, deposit } from './people';
 import {
@@ -45,6 +45,8 @@ export async function seedSampleFamily(databaseUrl: string): Promise<void> {
       }
     }
     await addBankAndSavings(world);
+    // Otherwise each of these sign-ins would be listed among the family's devices.
+    await world.services.db.deleteFrom('sessions').execute();
   }
   // Also after a seeding that was interrupted.
   if (clock.now() < new Date()) await goTo(new Date());

@@ -27,6 +27,30 @@ test('the simple view counts only her own purchases, exactly', async ({ phone, f
   await phone.doesNotSee('Vintage Wines');
 });
 
+test('when the rate moves, she and the owner are told what her peso limit is worth', async ({
+  phone,
+  world,
+}) => {
+  const maria = await person(world.url, { balanceCents: 500_00 });
+  const nanay = await member(world.url, maria);
+  await setTerms(maria, nanay, { monthlyLimit: pesos(5_000_00) });
+  await phone.openAs(nanay, '/card');
+  await phone.sees('₱5,000.00');
+  await phone.doesNotSee('exchange rate has moved');
+
+  await world.behave({ rates: 'moved' });
+  await world.advance(16 * 60);
+  const explanation = 'the limit of ₱5,000.00 is worth ₱4,959.97 today';
+  await phone.page.reload();
+  await phone.sees(explanation);
+  await phone.openAs(maria, `/members/${nanay.memberId}`);
+  await phone.sees(explanation);
+
+  await setTerms(maria, nanay, { monthlyLimit: { minor: 100_00, currency: 'USD' } });
+  await phone.sees('left of ₱5,595.00 ($100.00)');
+  await phone.doesNotSee('exchange rate has moved');
+});
+
 test('a low balance that she may not see is put in words, with no figure to spend', async ({
   phone,
   family,

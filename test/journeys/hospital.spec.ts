@@ -73,6 +73,8 @@ test('she moves money to her GCash in pesos, and a month later her PIN lets her 
   await phone.doesNotSee('$');
   await phone.type('PIN', nanay.pin);
   await phone.sees(/^₱3,887$/);
+  await phone.sees('Last money moved');
+  await expect(phone.button(/GCash.*₱1,000\.00/s)).toBeVisible();
 
   await world.outside.clock.moveBy(40 * 86_400_000);
   await page.reload();

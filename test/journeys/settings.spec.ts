@@ -116,7 +116,7 @@ test('an owner with $0.50 downloads their data, withdraws it all and leaves', as
   const maria = await signedIn({ balanceCents: 50 });
   await maria.post('/v1/recipients', gcash);
   await phone.tap('Settings');
-  await phone.tap('Request data deletion');
+  await phone.tap(/^Request data deletion/);
   await phone.sees('Withdraw first');
   await phone.isAccessible();
 

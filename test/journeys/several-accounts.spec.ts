@@ -38,7 +38,7 @@ test("closing empties her own account, although the family's is showing", async 
   phone,
   people: { maria, ate },
 }) => {
-  for (const button of ['Settings', 'Request data deletion', 'Withdraw $7,000.00', /^Nanay/])
+  for (const button of ['Settings', /^Request data deletion/, 'Withdraw $7,000.00', /^Nanay/])
     await phone.tap(button);
   await phone.sees('waits 48 hours');
   await phone.tap('Send it and delete my data');

@@ -19,7 +19,7 @@ test('each page of Settings opens', async () => {
     [['Notifications'], 'Money arriving'],
     [['Fee schedule'], '$1.99'],
     [['Disclosures'], 'We are not a bank'],
-    [['Request data deletion', 'Withdraw $500.00'], 'Nanay'],
+    [[/^Request data deletion/, 'Withdraw $500.00'], 'Nanay'],
   ]) {
     for (const name of taps) await phone.tap(name);
     expect(await phone.sees(words)).not.toHaveLength(0);
@@ -29,7 +29,7 @@ test('each page of Settings opens', async () => {
 
 test('the data download is handed to the share sheet as a file', async () => {
   const { email, pin } = await openSettings();
-  await phone.tap('Request data deletion');
+  await phone.tap(/^Request data deletion/);
   await phone.tap('Download my data');
   await phone.type('PIN', pin);
   await waitFor(() => expect(shareSheet).toHaveBeenCalledTimes(1));
@@ -44,7 +44,7 @@ test('the data download is handed to the share sheet as a file', async () => {
 
 test('the closing payout is confirmed with the PIN, and deletion waits for it', async () => {
   const { pin } = await openSettings();
-  await phone.tap('Request data deletion');
+  await phone.tap(/^Request data deletion/);
   await phone.tap('Withdraw $500.00');
   await phone.tap(/^Nanay/);
   await phone.tap('Send it and delete my data');

@@ -103,6 +103,8 @@ export const family = {
   boughtAndSent: 'Bought and received',
   nothingYet: 'Nothing yet.',
   leftOf: 'left of {{limit}}',
+  rateMoved:
+    'The exchange rate has moved, so the limit of {{stated}} is worth {{today}} today. It is converted again on the 1st.',
   spentThisMonth: 'spent this month, with no limit',
   shareInvitation: 'Share it by chat',
   invitationLink: 'Invitation',

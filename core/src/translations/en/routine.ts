@@ -137,7 +137,7 @@ export const help = {
   send: 'Send to support',
 
   cases: 'Your cases',
-  reachUs: 'You can also write to {{supportEmail}}, or call {{supportPhone}}.',
+  reachUs: 'You can also write to {{supportEmail}}, or call {{supportPhone}} from the U.S.',
   states: { open: 'Open', answered: 'Answered' },
   received: 'We got your message',
   deadline: "We'll answer by {{day}} at the latest, here and by email.",

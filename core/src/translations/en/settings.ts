@@ -102,6 +102,7 @@ export const inbox = {
 
 export const leaving = {
   title: 'Request data deletion',
+  closesAccount: 'This also closes your account',
   about: {
     owner:
       'This removes your family from the account and cancels every card at once, even if you later change your mind. Then it closes your account and erases your data. Move your pay and other direct deposits elsewhere first. Once the account has closed, it cannot be undone.',

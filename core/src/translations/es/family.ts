@@ -104,6 +104,8 @@ export const family = {
   boughtAndSent: 'Compras y envíos recibidos',
   nothingYet: 'Nada todavía.',
   leftOf: 'quedan de {{limit}}',
+  rateMoved:
+    'El tipo de cambio se movió, así que el límite de {{stated}} hoy vale {{today}}. Se vuelve a convertir el día 1.',
   spentThisMonth: 'gastados este mes, sin límite',
   shareInvitation: 'Compartir por chat',
   invitationLink: 'Invitación',

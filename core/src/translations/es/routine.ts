@@ -137,7 +137,7 @@ export const help = {
   send: 'Enviar a soporte',
 
   cases: 'Tus casos',
-  reachUs: 'También puedes escribir a {{supportEmail}} o llamar al {{supportPhone}}.',
+  reachUs: 'También puedes escribir a {{supportEmail}} o llamar al {{supportPhone}} desde EE. UU.',
   states: { open: 'Abierto', answered: 'Respondido' },
   received: 'Recibimos tu mensaje',
   deadline: 'Te responderemos a más tardar el {{day}}, aquí y por correo.',

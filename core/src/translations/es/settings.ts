@@ -104,6 +104,7 @@ export const inbox = {
 
 export const leaving = {
   title: 'Eliminar mis datos',
+  closesAccount: 'También cierra tu cuenta',
   about: {
     owner:
       'Esto quita a tu familia de la cuenta y cancela todas las tarjetas de inmediato, aunque después cambies de idea. Luego cierra tu cuenta y borra tus datos. Primero cambia tu sueldo y otros depósitos directos a otra cuenta. Una vez cerrada la cuenta, no se puede deshacer.',

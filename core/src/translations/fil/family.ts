@@ -104,6 +104,8 @@ export const family = {
   boughtAndSent: 'Mga binili at natanggap',
   nothingYet: 'Wala pa.',
   leftOf: 'ang natitira sa {{limit}}',
+  rateMoved:
+    'Nagbago ang palitan, kaya ang limit na {{stated}} ay katumbas ngayon ng {{today}}. Iko-convert ito ulit sa unang araw ng buwan.',
   spentThisMonth: 'ang nagastos ngayong buwan, walang limit',
   shareInvitation: 'I-share sa chat',
   invitationLink: 'Imbitasyon',

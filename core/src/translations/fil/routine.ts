@@ -142,7 +142,8 @@ export const help = {
   send: 'Ipadala sa support',
 
   cases: 'Mga ticket mo',
-  reachUs: 'Puwede ka ring mag-email sa {{supportEmail}}, o tumawag sa {{supportPhone}}.',
+  reachUs:
+    'Puwede ka ring mag-email sa {{supportEmail}}, o tumawag sa {{supportPhone}} mula sa U.S.',
   states: { open: 'Naghihintay ng sagot', answered: 'Nasagot na' },
   received: 'Natanggap namin ang mensahe mo',
   deadline: 'Sasagot kami nang hindi lalampas sa {{day}}, dito at sa email.',

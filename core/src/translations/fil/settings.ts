@@ -103,6 +103,7 @@ export const inbox = {
 
 export const leaving = {
   title: 'Ipabura ang data',
+  closesAccount: 'Isasara rin nito ang account mo',
   about: {
     owner:
       'Maaalis agad ang pamilya mo sa account at makakansela ang lahat ng card, kahit magbago pa ang isip mo. Pagkatapos, isasara ang account mo at buburahin ang data mo. Ilipat muna ang sahod at iba pang direct deposit mo. Kapag sarado na ang account, hindi na ito mababawi.',

@@ -32,3 +32,13 @@ export function WhatIsLeft({ spending }: { spending: Spending }) {
     </Caption>
   );
 }
+
+/** Explains why a limit that was set in the member's currency shows as another amount. */
+export function RateMoved({ spending: { local, monthlyLimit } }: { spending: Spending }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  if (!local?.limitMinor || monthlyLimit?.currency !== local.currency) return null;
+  const stated = money(monthlyLimit.minor, local.currency);
+  const today = money(local.limitMinor - local.extraMinor, local.currency);
+  return stated === today ? null : <Caption>{t('family.rateMoved', { stated, today })}</Caption>;
+}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Fact } from '../../ui/facts';
 import { useFormat } from '../../ui/format';
-import { Card as Panel, CardList, Row } from '../../ui/layout';
+import { CardList, Card as Panel, Row } from '../../ui/layout';
 import { LinkRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { PaymentCard } from '../../ui/payment-card';
@@ -12,7 +12,7 @@ import { Spinner } from '../../ui/placeholders';
 import { ProgressBar } from '../../ui/progress';
 import { TabScreen, TabTitle } from '../../ui/screen';
 import { Caption, Text } from '../../ui/text';
-import { useAllowanceInWords, WhatIsLeft } from '../allowances/what-is-left';
+import { RateMoved, useAllowanceInWords, WhatIsLeft } from '../allowances/what-is-left';
 import { Loaded } from '../connection/loaded';
 import { OfflineNotice } from '../connection/notices';
 import { PayingAccount } from '../membership/account-screen';
@@ -160,6 +160,7 @@ function MonthlyLimit({
           />
         )}
       </Row>
+      <RateMoved spending={spending} />
       {spending.blockedCategories.length > 0 && (
         <Fact
           label={t('terms.blocked')}

@@ -89,11 +89,15 @@ export function MemberCard({ member, onPress }: { member: Member; onPress?: () =
 }
 
 /** What is left, with a bar that empties as it does on the member's own Home. Without a limit, what was spent. */
-function ThisMonth({ spending, spending: { limitCents, spentCents } }: { spending: Spending }) {
+function ThisMonth({ spending }: { spending: Spending }) {
+  const { limitCents, spentCents, local } = spending;
   const { t } = useTranslation();
   const format = useFormat();
   const { limit = '', spent } = useAllowanceInWords(spending);
   const { minor, currency } = leftOf(spending);
+  // What is left is in the member's currency, so a limit that was set in dollars is given in both.
+  const localLimit = local?.limitMinor ? format.money(local.limitMinor, currency) : limit;
+  const whole = localLimit === limit ? limit : `${localLimit} (${limit})`;
   return (
     <>
       <Column gap="none">
@@ -101,7 +105,7 @@ function ThisMonth({ spending, spending: { limitCents, spentCents } }: { spendin
           {limitCents === null ? spent : format.money(minor, currency)}
         </Text>
         <Caption figures>
-          {limitCents === null ? t('family.spentThisMonth') : t('family.leftOf', { limit })}
+          {limitCents === null ? t('family.spentThisMonth') : t('family.leftOf', { limit: whole })}
         </Caption>
       </Column>
       {limitCents !== null && <ProgressBar done={limitCents - spentCents} of={limitCents} />}

@@ -10,6 +10,7 @@ import { TransactionRow } from '../activity/transaction-row';
 import { useActivity } from '../activity/use-activity';
 import { Gifts } from '../allowances/gifts';
 import { GiveExtraButton } from '../allowances/give-extra';
+import { RateMoved } from '../allowances/what-is-left';
 import { FreezeRow } from '../cards/freeze-row';
 import { Loaded } from '../connection/loaded';
 import { MissingRecordScreen } from '../connection/missing-record-screen';
@@ -54,6 +55,7 @@ function AboutMember({
   return (
     <Screen title={name}>
       <MemberCard member={member} />
+      <RateMoved spending={spending} />
       {recipient && (
         <Button
           icon="send"

@@ -18,10 +18,7 @@ import { MainFigure } from './main-figure';
 export function SimpleHome() {
   const { t } = useTranslation();
   const rows = useActivity({}).data?.pages[0]?.items ?? [];
-  const last = rows.find(
-    ({ type, state, original, undone }) =>
-      type === 'card' && state !== 'declined' && !original && undone?.how !== 'not_charged',
-  );
+  const last = rows.find(isPayment);
   return (
     <HomeFrame hero={<MainFigure />}>
       <AccountNotices />
@@ -44,7 +41,9 @@ export function SimpleHome() {
       <BigAction icon="help" label={t('home.getHelp')} onPress={() => router.push('/help')} />
       {last && (
         <>
-          <Heading kind="heading">{t('home.lastPurchase')}</Heading>
+          <Heading kind="heading">
+            {t(last.type === 'card' ? 'home.lastPurchase' : 'home.lastMove')}
+          </Heading>
           <CardList>
             <TransactionRow transaction={last} dated />
           </CardList>
@@ -53,6 +52,10 @@ export function SimpleHome() {
     </HomeFrame>
   );
 }
+
+const isPayment = ({ type, state, original, undone }: Transaction) =>
+  type === 'send' ||
+  (type === 'card' && state !== 'declined' && !original && undone?.how !== 'not_charged');
 
 /** Home has other notices for these, which go once the cause has. */
 const shownElsewhere = new Set<DeclineReason | null>([

@@ -13,7 +13,7 @@ import { useMay, useMembership } from '../membership/use-account';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const { email } = useMe();
+  const { email, accounts } = useMe();
   const membership = useMembership();
 
   return (
@@ -71,6 +71,9 @@ export function SettingsScreen() {
           to="/settings/deletion"
           badge={{ icon: 'delete', tone: 'trouble' }}
           title={t('leaving.title')}
+          subtitle={
+            accounts.some(({ role }) => role === 'owner') ? t('leaving.closesAccount') : undefined
+          }
         />
       </CardList>
       <SignOutButton kind="second" icon="signOut" />

@@ -6,7 +6,6 @@ import {
   typedAmountOf,
   type Transfer,
 } from '@family/core';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../api/client';
 import { useMe } from '../../api/me';
@@ -18,6 +17,7 @@ import { openCase } from '../cases/support-links';
 import { FailureNotice, OfflineNotice } from '../connection/notices';
 import { useRecipient } from '../recipients/use-recipients';
 import { goToReview } from './prepared-sends';
+import { correctionOf } from './use-correction';
 
 /** The Receipt button, and the best next action: cancel, get help, fix details or send again. */
 export function TransferActions({ transfer }: { transfer: Transfer }) {
@@ -87,12 +87,7 @@ function useNextStep(transfer: Transfer, maySend: boolean): ButtonProps | undefi
   const samePlace = destinationKey(saved) === destinationKey(recipient);
   if (samePlace && needsCorrection(failureReason, { nameChanged: saved.name !== recipient.name }))
     // The owner looks after a member's own destination.
-    return transfer.isOwnMove
-      ? undefined
-      : {
-          label: t('recipients.correct'),
-          onPress: () => router.push(`/recipients/${recipientId}`),
-        };
+    return transfer.isOwnMove ? undefined : correctionOf(t, recipientId);
   if (!samePlace && !isCausedByWrongDetails(failureReason)) return undefined;
   const chosen = { account: accountId, recipientId, currency: recipient.currency };
   return { label: t('send.again'), onPress: () => goToReview(chosen, typedAmountOf(transfer)) };
