@@ -8,6 +8,8 @@ import { customerIdOf } from './stand-ins/customers';
 import type { World } from './world';
 
 const SHOWN = 3;
+/** Enough that a card's envelope or a bank's code is still there after a month's notices. */
+const MAIL_SHOWN = 40;
 
 /** What the sandbox page shows of the outside world, for one person or else whoever signed in last. */
 export async function readSandboxState({ services: { db }, outside }: World, userId?: string) {
@@ -53,7 +55,7 @@ export async function readSandboxState({ services: { db }, outside }: World, use
       .selectFrom('outside.mail')
       .select(['id', 'to', 'subject', 'text', sql<boolean>`pdf is not null`.as('hasPdf')])
       .orderBy('id', 'desc')
-      .limit(SHOWN)
+      .limit(MAIL_SHOWN)
       .execute(),
     heldTransfers: await db
       .selectFrom('transfers')

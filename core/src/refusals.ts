@@ -47,6 +47,7 @@ export const refusalStatus = {
   debit_sent: 409,
   jar_not_empty: 409,
   card_not_ready: 409,
+  plastic_exists: 409,
   card_cancelled: 409,
   approval_over: 409,
   family_full: 409,

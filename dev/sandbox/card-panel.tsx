@@ -2,13 +2,13 @@ import type { PurchaseEvent } from '@family/server';
 import { useState } from 'react';
 import type { SandboxState } from '../sandbox-state';
 import { minorOf, money } from './amounts';
-import { Action, Panel, tell } from './controls';
+import { Action, inWords, Panel, tell } from './controls';
 
 function describePurchase({ heldCents, clearedCents, refundedCents, declined }: PurchaseEvent) {
   if (heldCents > 0) return { word: 'held', acts: { Clear: 'clear', Expire: 'expire' } };
   if (refundedCents > 0) return { word: 'refunded', acts: {} };
   if (clearedCents > 0) return { word: 'cleared', acts: { Refund: 'refund' } };
-  return { word: declined ? `declined: ${declined.reason}` : 'released', acts: {} };
+  return { word: declined ? `declined: ${inWords(declined.reason)}` : 'released', acts: {} };
 }
 
 const ways = {
@@ -28,25 +28,31 @@ export function CardPanel({ state: { person, purchases } }: { state: SandboxStat
   const [merchant, setMerchant] = useState('Town Pharmacy');
   const [price, setPrice] = useState(currency === 'PHP' ? '3384' : '60');
   const [way, setWay] = useState('At a pharmacy');
-  const [inquiry, setInquiry] = useState('');
-  const swipe = async () =>
-    tell('purchases', {
+
+  async function swipe() {
+    const how = new Map(Object.entries(ways)).get(way);
+    await tell('purchases', {
       cardId,
       merchant,
       currency,
       merchantMinor: minorOf(price, currency),
-      ...new Map(Object.entries(ways)).get(way),
+      ...how,
     });
-  const inquire = async () =>
-    setInquiry(
-      JSON.stringify(await tell('purchases', { cardId, merchant, isBalanceInquiry: true }), [
-        'availableCents',
-        'reason',
-      ]),
-    );
+    return how && 'needsApproval' in how ? 'Now approve or refuse it on their phone.' : undefined;
+  }
+
+  async function inquire() {
+    const { availableCents, reason = '' } = await tell<{
+      availableCents?: number;
+      reason?: string;
+    }>('purchases', { cardId, merchant, isBalanceInquiry: true });
+    return availableCents === undefined
+      ? `The machine refused: ${inWords(reason)}.`
+      : `The machine showed ${money(availableCents, 'USD')}.`;
+  }
 
   return (
-    <Panel title="Pay with their card">
+    <Panel title="Pay with their card" person={person}>
       <div className="row">
         <label>
           Shop
@@ -71,7 +77,7 @@ export function CardPanel({ state: { person, purchases } }: { state: SandboxStat
         <Action main label="Swipe" act={swipe} disabled={!cardId} />
         <Action label="Ask a machine for the balance" act={inquire} disabled={!cardId} />
       </div>
-      {inquiry && <p className="soft">{inquiry}</p>}
+
       {!cardId && <p className="soft">This person has no card yet.</p>}
       <ul>
         {purchases.map(({ event, event: { purchaseId }, dispute }) => {

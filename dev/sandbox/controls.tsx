@@ -1,20 +1,22 @@
-import { useActionState, type ReactNode } from 'react';
+import { useState, type FormEvent, type ReactNode } from 'react';
 import type { Modes } from '../stand-ins/behaviour';
 
 /** Calls one of the dev routes. */
-export async function tell(path: string, body: object): Promise<unknown> {
+export async function tell<Reply>(path: string, body: object): Promise<Reply> {
   const response = await fetch(`/dev/${path}`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify(body),
   });
-  if (!response.ok) throw new Error(await response.text());
+  const reply = await response.json();
+  if (!response.ok) throw new Error(reply.message ?? reply.code);
   dispatchEvent(new Event('world-changed'));
-  return response.json();
+  return reply;
 }
 
 interface ActionProps {
   label: string;
+  /** If it resolves to a string, that is shown beside the button. */
   act: (form: FormData) => Promise<unknown>;
   main?: boolean;
   disabled?: boolean;
@@ -23,21 +25,27 @@ interface ActionProps {
 
 /** A button, after any fields that it needs. It waits for its act, and says if that failed. */
 export function Action({ label, act, main, disabled, children }: ActionProps) {
-  const [failure, submit, busy] = useActionState(
-    (_failure: string, form: FormData) =>
-      act(form).then(
-        () => '',
-        (error: Error) => error.message,
-      ),
-    '',
-  );
+  const [outcome, setOutcome] = useState({ role: 'status', text: '' });
+  const [busy, setBusy] = useState(false);
+
+  // Not a form action, after which React would reset the fields.
+  function submit(event: FormEvent<HTMLFormElement>) {
+    event.preventDefault();
+    setBusy(true);
+    void act(new FormData(event.currentTarget))
+      .then(
+        (said) => setOutcome({ role: 'status', text: typeof said === 'string' ? said : '' }),
+        (error: Error) => setOutcome({ role: 'alert', text: error.message }),
+      )
+      .finally(() => setBusy(false));
+  }
   return (
-    <form className="row" action={submit}>
+    <form className="row" onSubmit={submit}>
       {children}
       <button className={main ? 'main' : undefined} disabled={busy || disabled}>
         {label}
       </button>
-      {failure && <p role="alert">{failure}</p>}
+      {outcome.text && <p role={outcome.role}>{outcome.text}</p>}
     </form>
   );
 }
@@ -125,9 +133,22 @@ export const Options = ({ labels }: { labels: Record<string, string> }) =>
     </option>
   ));
 
-export const Panel = ({ title, children }: { title: string; children: ReactNode }) => (
+/** Turns a code such as `wrong_pin` or `sourceOfWealth` into words. */
+export const inWords = (code: string) => code.replaceAll(/_|(?=[A-Z])/g, ' ').toLowerCase();
+
+/** `person` is whom the panel's buttons act on. */
+export const Panel = ({
+  title,
+  person,
+  children,
+}: {
+  title: string;
+  person?: { email: string };
+  children: ReactNode;
+}) => (
   <section aria-label={title}>
     <h2>{title}</h2>
+    {person && <p className="soft">For {person.email}</p>}
     {children}
   </section>
 );

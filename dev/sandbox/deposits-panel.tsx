@@ -49,7 +49,7 @@ export function DepositsPanel({ state }: { state: SandboxState }) {
   }
 
   return (
-    <Panel title="Pay money in">
+    <Panel title="Pay money in" person={state.person}>
       <div className="row">
         <label>
           By

@@ -1,14 +1,14 @@
 import { floatingCurrencies, identityNeeds } from '@family/core';
 import type { SandboxState } from '../sandbox-state';
 import { money } from './amounts';
-import { Action, Mode, Options, Panel, tell } from './controls';
+import { Action, inWords, Mode, Options, Panel, tell } from './controls';
 import { tellPhone } from './phone';
 
 type Props = { state: SandboxState };
 
 export const MailPanel = ({ state }: Props) => (
   <Panel title="Mail inbox">
-    <ul>
+    <ul className="inbox">
       {state.mail.map(({ id, to, subject, text, hasPdf }) => {
         const [words, code] = subject.split(/(\d{6})$/);
         const link = /\/invitations\/[\w-]+/.exec(text)?.[0];
@@ -52,7 +52,7 @@ export function IdentityPanel({ state, state: { person } }: Props) {
   // A verdict can be overturned later, as a partner's review can overturn one.
   const disabled = (person?.kycState ?? 'none') === 'none';
   return (
-    <Panel title="Identity check">
+    <Panel title="Identity check" person={person}>
       <Mode part="identity" behaviour={state.behaviour} />
       <div className="row">
         <Action label="Approve" disabled={disabled} act={() => tell('identity', { userId })} />
@@ -79,7 +79,9 @@ export function IdentityPanel({ state, state: { person } }: Props) {
             Missing
             <select name="needs">
               {identityNeeds.map((need) => (
-                <option key={need}>{need}</option>
+                <option key={need} value={need}>
+                  {need === 'dob' ? 'date of birth' : inWords(need)}
+                </option>
               ))}
             </select>
           </label>
@@ -113,7 +115,10 @@ export const PayoutsPanel = ({ state }: Props) => (
 
 export const SupportPanel = ({ state }: Props) => (
   <Panel title="Support">
-    {state.cases.length === 0 && <p className="soft">No case is open.</p>}
+    <p className="soft">
+      {state.cases.length === 0 && 'No case is open. '}
+      For support's other powers, such as allowing bank debits again, run npm run dev:ops.
+    </p>
     <ul>
       {state.heldTransfers.map(({ id: transferId, reference }) => (
         <li key={transferId}>
@@ -127,7 +132,7 @@ export const SupportPanel = ({ state }: Props) => (
       {state.cases.map(({ id: caseId, kind, message, amountCents }) => (
         <li key={caseId}>
           <span>
-            {kind.replace('_', ' ')}
+            {inWords(kind)}
             <small>{message}</small>
           </span>
           <Action
@@ -154,9 +159,14 @@ export const SupportPanel = ({ state }: Props) => (
   </Panel>
 );
 
+async function moveRate(form: FormData) {
+  await tell('rates', Object.fromEntries(form));
+  return "Quotes and allowances now use this rate. Card purchases keep the card network's.";
+}
+
 export const RatesPanel = () => (
   <Panel title="Exchange rates">
-    <Action label="Move the rate" act={(form) => tell('rates', Object.fromEntries(form))}>
+    <Action label="Move the rate" act={moveRate}>
       <label>
         A dollar buys
         <input name="rate" defaultValue="58" inputMode="decimal" size={8} />

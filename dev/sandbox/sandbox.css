@@ -238,3 +238,8 @@ tfoot {
     visibility: hidden;
   }
 }
+
+.inbox {
+  max-height: 240px;
+  overflow-y: auto;
+}

@@ -61,7 +61,8 @@ export function Sandbox() {
               <p>
                 Maria owns the account, and Nanay has a card. Their PIN is{' '}
                 <mark>{state.sample.pin}</mark>. Or sign up on a phone with any email address: the
-                code comes to the inbox below.
+                code comes to the inbox below. To start afresh, drop the database and run npm run
+                dev again.
               </p>
               <label>
                 Deposits, swipes and identity checks are for

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import type { DeclineReason } from '@family/core';
+import { createHash } from 'node:crypto';
 import { customerById, customerIdOf } from './customers';
 import type { Store } from './store';
 import type { Surroundings } from './surroundings';
@@ -51,7 +51,7 @@ export async function shipDueCards(outside: Surroundings): Promise<void> {
       outside,
       customerIdOf(holderId?.replace('holder-', '') ?? ''),
     );
-    const { number, cvv } = detailsOf(cardId);
+    const { number } = detailsOf(cardId);
     const envelope = {
       to,
       subject: `In the post: your card, ending in ${number.slice(-4)}`,
@@ -61,7 +61,7 @@ export async function shipDueCards(outside: Surroundings): Promise<void> {
     await emit(store, 'payments', {
       type: 'card.changed',
       cardId,
-      shipment: { trackingNumber: `SAMPLE${Number(cvv) * 7919}US` },
+      shipment: { trackingNumber: `00000000${number.slice(4, 12)}` },
     });
   }
 }

@@ -21,6 +21,19 @@ test('the fee is published, and ordering from two devices at once pays it once',
   expect(await maria.balance()).toBe(495_00);
 });
 
+test('an order to another address is refused, and so is one for a card already in hand', async () => {
+  const { maria, nanay } = await family();
+  const elsewhere = { ...inBatangas, address: { ...inBatangas.address, line1: '2 Other Road' } };
+  const { id } = (await orderPlastic(nanay)).body;
+  await world.runDue();
+  expect(outcome(await orderPlastic(nanay, elsewhere))).toBe('plastic_exists');
+  expect((await orderPlastic(nanay)).body.id).toBe(id);
+
+  await activePlastic(world, maria);
+  expect(outcome(await orderPlastic(maria))).toBe('plastic_exists');
+  expect(await maria.balance()).toBe(490_00);
+});
+
 test('an order that cannot be paid for or delivered is refused, and costs nothing', async () => {
   const { maria, nanay } = await family({ monthlyLimitCents: 4_99 });
   expect(outcome(await orderPlastic(nanay))).toBe('monthly_limit');

@@ -3,9 +3,9 @@ import { parseFourDigits } from '../input/credentials';
 import { cardPinStates, cardStates } from '../rules/purchase';
 import { choice, confirmation, group, id, line, typed } from './fields';
 import { shippingAddress, taxIdIn } from './identity-submission';
+import * as reply from './reply-fields';
 import { route } from './route';
 import { byId, byIdConfirmed, checked, nothing, stripped } from './schema';
-import * as reply from './reply-fields';
 
 export const card = reply.record({
   id: reply.id(),
@@ -112,7 +112,7 @@ export const cards = {
     'POST',
     '/v1/accounts/{accountId}/plastic-cards',
     'pin',
-    'Order your plastic card and pay its fee, unless you have one',
+    'Order your plastic card and pay its fee. Repeating an order returns the same card',
   )
     .input(checked(shippingAddress.shape({ accountId: id(), confirmation })))
     .output(stripped(plasticCard)),

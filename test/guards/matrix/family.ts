@@ -106,7 +106,8 @@ export const familyRows = [
   ...cardRows('balance'),
   [
     'POST /v1/accounts/{accountId}/plastic-cards',
-    withPin(members),
+    // This member already has one.
+    { ...withPin(members), balance: 'plastic_exists' },
     ({ accountId }) => ({ accountId, ...inBatangas }),
   ],
   ['POST /v1/cards/{id}/activate', withPin(holderAlone('balance')), ({ plastic }) => plastic],

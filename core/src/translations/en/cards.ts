@@ -22,6 +22,7 @@ export const plastic = {
   cashText: 'Cash counts toward the monthly limit, and so does any fee that the machine adds.',
   lost: 'Lost, stolen or broken',
   lostQuestion: 'Cancel this plastic card?',
+  cancel: 'Cancel this card',
   lostText: 'It stops working at once, for good. A new one costs {{fee}}.',
   tooDear: 'A plastic card costs {{fee}}, which is more than you can spend now.',
 } as const;

@@ -89,6 +89,8 @@ export const onboarding = {
     take: 'Tap to take',
     retake: 'Tap to retake',
     taxIdAgain: "We don't keep this, so please enter it again.",
+    again:
+      'For your safety, this device does not save your ID number or photos. Please add them again.',
     inPhilippines:
       "A PhilSys card (PhilID) is a national ID. Our partner doesn't list UMID, senior citizen, postal or voter's IDs among those that it takes.",
   },

@@ -30,7 +30,7 @@ export const link = {
   nobody: 'None',
   purpose: 'Link {{name}} to {{recipient}}',
   allow: 'Can move money there',
-  allowText: 'Only there, within their limit, with their own PIN',
+  allowText: '{{name}} can send to this account only, within their limit and with their own PIN',
   allowPurpose: 'Let {{name}} move their allowance to {{recipient}}',
   moveTo: 'Move to my {{place}}',
   move: 'Move to my account',
@@ -81,7 +81,7 @@ export const questions = {
   lost: {
     question: 'I lost my card or my phone',
     answer:
-      "Freeze your card in this app, or ask the account's owner to. That stops it at once. For a lost phone, sign in on another one, and sign the old one out in Settings.",
+      "Freeze your card in this app, or ask the account's owner to. That stops it at once. If the card does not turn up, replace it. For a lost phone, sign in on another one, and sign the old one out in Settings.",
   },
   pin: {
     question: 'I forgot my PIN',

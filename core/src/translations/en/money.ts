@@ -120,6 +120,7 @@ export const activity = {
   },
   why: {
     hold: 'This amount is held until the merchant collects it. The final amount can differ, as with a tip.',
+    cashHold: "This amount is held until the machine's bank collects it.",
     pending: 'This payment is on its way. It joins your balance once the network confirms it.',
     held: "This payment is not in your balance. It came by a network that we don't support, or needs a check.",
     reversed: "This payment went back to the sender's bank, so it is not in your balance.",

@@ -47,6 +47,8 @@ export const refusals: Record<RefusalCode, string> = {
   monthly_limit: 'With fees, this is over your monthly limit. You have {{leftCents, usd}} left.',
   frozen_by_owner: "The account's owner froze this card, and only they can unfreeze it.",
   card_not_ready: 'This card is still being made. Try again in a moment.',
+  plastic_exists:
+    'You already have a plastic card, or one is on its way. Cancel it before you order another.',
   card_cancelled: 'This card was cancelled.',
   issuer_unavailable: "We couldn't reach the card's bank. Try again in a moment.",
   family_full: 'An account has at most 5 members, counting you and open invitations.',
@@ -101,7 +103,7 @@ export const refusals: Record<RefusalCode, string> = {
   too_many_banks:
     'You can link {{most}} banks a year. Your bank can still send money to your details under Receive.',
   debit_limit:
-    'You can add {{dailyLimitCents, usd}} in 24 hours, and have {{leftCents, usd}} left.',
+    'The most you can add now is {{leftCents, usd}}. The limit is {{dailyLimitCents, usd}} in any 24 hours.',
   jar_not_empty: 'Take its money out before you delete this jar.',
   too_many_jars: 'You can have up to {{most}} jars.',
   too_much_to_move: 'There is only {{maxCents, usd}} to move.',

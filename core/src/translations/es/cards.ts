@@ -24,6 +24,7 @@ export const plastic = {
     'El efectivo cuenta para el límite mensual, igual que la comisión que agregue el cajero.',
   lost: 'Perdida, robada o dañada',
   lostQuestion: '¿Cancelar esta tarjeta física?',
+  cancel: 'Cancelar esta tarjeta',
   lostText: 'Deja de funcionar de inmediato y para siempre. Una nueva cuesta {{fee}}.',
   tooDear: 'La tarjeta física cuesta {{fee}}, más de lo que puedes gastar ahora.',
 };

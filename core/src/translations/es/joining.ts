@@ -92,6 +92,8 @@ export const onboarding = {
     retake: 'Toca para repetirla',
     issuingCountry: 'País que la emitió',
     taxIdAgain: 'No lo guardamos, así que escríbelo otra vez.',
+    again:
+      'Por tu seguridad, este dispositivo no guarda el número ni las fotos de tu identificación. Agrégalos de nuevo.',
     inPhilippines:
       'La tarjeta PhilSys (PhilID) es una identificación nacional. Nuestro socio no incluye la UMID ni las credenciales de adulto mayor, postal o de votante entre las que acepta.',
   },

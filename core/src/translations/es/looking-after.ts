@@ -31,7 +31,7 @@ export const link = {
   nobody: 'Ninguno',
   purpose: 'Vincular a {{name}} con {{recipient}}',
   allow: 'Puede pasar dinero ahí',
-  allowText: 'Solo ahí, dentro de su límite y con su propio PIN',
+  allowText: '{{name}} puede enviar solo a esta cuenta, dentro de su límite y con su propio PIN',
   allowPurpose: 'Permitir que {{name}} pase su dinero a {{recipient}}',
   moveTo: 'Pasar a mi {{place}}',
   move: 'Pasar a mi cuenta',
@@ -82,7 +82,7 @@ export const questions = {
   lost: {
     question: 'Perdí mi tarjeta o mi teléfono',
     answer:
-      'Congela tu tarjeta en esta app, o pídeselo al titular de la cuenta. Deja de funcionar al instante. Si perdiste el teléfono, inicia sesión en otro y cierra la sesión del anterior en Ajustes.',
+      'Congela tu tarjeta en esta app, o pídeselo al titular de la cuenta. Deja de funcionar al instante. Si la tarjeta no aparece, reemplázala. Si perdiste el teléfono, inicia sesión en otro y cierra la sesión del anterior en Ajustes.',
   },
   pin: {
     question: 'Olvidé mi PIN',

@@ -125,6 +125,7 @@ export const activity = {
   },
   why: {
     hold: 'Esta cantidad queda retenida hasta que el comercio la cobre. La cantidad final puede cambiar, por ejemplo con una propina.',
+    cashHold: 'Esta cantidad queda retenida hasta que el banco del cajero la cobre.',
     pending: 'Este pago está en camino. Se suma a tu saldo cuando la red lo confirme.',
     held: 'Este pago no está en tu saldo. Llegó por una red que no aceptamos, o necesita una revisión.',
     reversed: 'Este pago volvió al banco de quien lo envió, así que no está en tu saldo.',

@@ -35,6 +35,8 @@ export const refusals = {
   monthly_limit: 'Con los cargos, esto supera tu límite mensual. Te quedan {{leftCents, usd}}.',
   frozen_by_owner: 'El titular de la cuenta congeló esta tarjeta, y nadie más puede descongelarla.',
   card_not_ready: 'Aún estamos creando esta tarjeta. Inténtalo en un momento.',
+  plastic_exists:
+    'Ya tienes una tarjeta física, o hay una en camino. Cancélala antes de pedir otra.',
   card_cancelled: 'Esta tarjeta se canceló.',
   issuer_unavailable: 'No pudimos conectar con el banco de la tarjeta. Inténtalo en un momento.',
   family_full: 'Una cuenta tiene hasta 5 miembros, contándote a ti y las invitaciones abiertas.',
@@ -101,7 +103,7 @@ export const refusals = {
   too_many_banks:
     'Puedes vincular {{most}} bancos al año. Tu banco aún puede enviar dinero a tus datos de Recibir.',
   debit_limit:
-    'Puedes agregar {{dailyLimitCents, usd}} en 24 horas, y te quedan {{leftCents, usd}}.',
+    'Ahora puedes agregar hasta {{leftCents, usd}}. El límite es de {{dailyLimitCents, usd}} cada 24 horas.',
   jar_not_empty: 'Saca su dinero antes de eliminar esta alcancía.',
   too_many_jars: 'Puedes tener hasta {{most}} alcancías.',
   too_much_to_move: 'Solo hay {{maxCents, usd}} para mover.',

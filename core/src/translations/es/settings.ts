@@ -129,6 +129,8 @@ export const leaving = {
   whoGetsIt: '¿Quién lo recibe?',
   states: { requested: 'Solicitado', processing: 'Cuenta cerrada', done: 'Datos borrados' },
   waiting: 'Cerraremos tu sesión cuando se borren tus datos. Antes esperamos:',
+  willWait: 'Antes de cerrar la cuenta, tenemos que esperar:',
+  findDeposit: 'Un pago retenido puede necesitar algo de ti. Ábrelo en Actividad para verlo.',
   erasing: 'Tus datos se borrarán en menos de un minuto y se cerrará tu sesión.',
   farewell: 'Cerramos tu sesión para borrar tus datos. Puedes registrarte otra vez cuando quieras.',
   underWay: 'Tu cuenta se está eliminando.',

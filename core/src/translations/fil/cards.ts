@@ -22,6 +22,7 @@ export const plastic = {
   cashText: 'Kasama sa buwanang limit ang cash, pati ang fee na idinadagdag ng ATM.',
   lost: 'Nawala, ninakaw o sira',
   lostQuestion: 'Kanselahin ang plastic card na ito?',
+  cancel: 'Kanselahin ang card na ito',
   lostText: 'Hindi na ito gagana kailanman. {{fee}} ang bago.',
   tooDear: '{{fee}} ang plastic card, higit sa puwede mong gastusin ngayon.',
 };

@@ -93,6 +93,8 @@ export const onboarding = {
     retake: 'I-tap para ulitin',
     issuingCountry: 'Bansang nag-isyu',
     taxIdAgain: 'Hindi namin ito itinatago, kaya pakilagay ulit.',
+    again:
+      'Para sa seguridad mo, hindi sine-save ng device na ito ang numero at mga litrato ng ID mo. Pakilagay ulit.',
     inPhilippines:
       "National ID ang PhilSys card (PhilID). Wala sa listahan ng partner namin ang UMID, senior citizen, postal o voter's ID.",
   },

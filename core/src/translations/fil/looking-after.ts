@@ -31,7 +31,8 @@ export const link = {
   nobody: 'Wala',
   purpose: 'I-link si {{name}} sa {{recipient}}',
   allow: 'Puwedeng maglipat doon',
-  allowText: 'Doon lang, sa loob ng limit niya, gamit ang sarili niyang PIN',
+  allowText:
+    'Sa account na ito lang makakapagpadala si {{name}}, sa loob ng limit niya at gamit ang sarili niyang PIN',
   allowPurpose: 'Payagan si {{name}} na ilipat ang allowance niya sa {{recipient}}',
   moveTo: 'Ilipat sa {{place}} ko',
   move: 'Ilipat sa account ko',
@@ -83,7 +84,7 @@ export const questions = {
   lost: {
     question: 'Nawala ang card o phone ko',
     answer:
-      'I-freeze ang card mo sa app na ito, o ipagawa sa may-ari ng account. Titigil agad ito. Kung phone ang nawala, mag-sign in sa iba, at i-sign out ang luma sa Settings.',
+      'I-freeze ang card mo sa app na ito, o ipagawa sa may-ari ng account. Titigil agad ito. Kung hindi mahanap ang card, palitan ito. Kung phone ang nawala, mag-sign in sa iba, at i-sign out ang luma sa Settings.',
   },
   pin: {
     question: 'Nakalimutan ko ang PIN ko',

@@ -125,6 +125,7 @@ export const activity = {
   },
   why: {
     hold: 'Naka-hold ang halagang ito hanggang singilin ng tindahan. Puwedeng mag-iba ang huling halaga, gaya kapag may tip.',
+    cashHold: 'Naka-hold ang halagang ito hanggang singilin ng bangko ng ATM.',
     pending: 'Parating na ang bayad na ito. Papasok ito sa balance mo kapag na-confirm ng network.',
     held: 'Wala sa balance mo ang bayad na ito. Dumaan ito sa network na hindi namin suportado, o kailangan pang suriin.',
     reversed: 'Bumalik sa bangko ng nagpadala ang bayad na ito, kaya wala ito sa balance mo.',

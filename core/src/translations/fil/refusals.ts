@@ -37,6 +37,8 @@ export const refusals = {
   frozen_by_owner:
     'May-ari ng account ang nag-freeze sa card na ito, at siya lang ang makakapag-unfreeze.',
   card_not_ready: 'Ginagawa pa ang card na ito. Subukan ulit maya-maya.',
+  plastic_exists:
+    'May plastic card ka na, o may parating na. Kanselahin muna iyon bago umorder ng bago.',
   card_cancelled: 'Kanselado na ang card na ito.',
   issuer_unavailable: 'Hindi namin makontak ang bangko ng card. Subukan ulit maya-maya.',
   family_full: 'Hanggang 5 miyembro lang ang isang account, kasama ka at ang mga bukas na invite.',
@@ -106,7 +108,7 @@ export const refusals = {
   too_many_banks:
     '{{most}} bangko ang puwede mong i-link bawat taon. Makakapagpadala pa rin ang bangko mo sa mga detalye mo sa Tumanggap.',
   debit_limit:
-    'Hanggang {{dailyLimitCents, usd}} ang maidadagdag mo sa loob ng 24 na oras, at {{leftCents, usd}} ang natitira.',
+    'Hanggang {{leftCents, usd}} ang maidadagdag mo ngayon. {{dailyLimitCents, usd}} ang limit sa loob ng 24 na oras.',
   jar_not_empty: 'Kunin muna ang laman bago burahin ang alkansyang ito.',
   too_many_jars: 'Hanggang {{most}} alkansya lang ang puwede.',
   too_much_to_move: '{{maxCents, usd}} lang ang maililipat.',

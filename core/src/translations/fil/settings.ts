@@ -132,6 +132,8 @@ export const leaving = {
     done: 'Nabura na ang data',
   },
   waiting: 'Masa-sign out ka kapag nabura na ang data mo. Hinihintay muna namin ang:',
+  willWait: 'Bago maisara ang account, kailangan muna naming hintayin ang:',
+  findDeposit: 'Baka may kailangan mula sa iyo ang naka-hold na bayad. Buksan ito sa Activity.',
   erasing: 'Mabubura ang data mo sa loob ng isang minuto, at masa-sign out ka.',
   farewell: 'Na-sign out ka para mabura ang data mo. Puwede kang mag-sign up ulit kahit kailan.',
   underWay: 'Binubura na ang account mo.',

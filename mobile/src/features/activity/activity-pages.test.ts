@@ -25,6 +25,7 @@ const row = (id: string, more?: Partial<Transaction>): Transaction => ({
   transfer: null,
   depositState: null,
   depositNeeds: null,
+  depositCancelled: false,
   undone: null,
   original: null,
   ...more,

@@ -116,11 +116,22 @@ function describeTransfer(
 
 function describeDeposit(
   t: TFunction,
-  { type, state, depositState, depositNeeds, counterparty, payerName, original }: Transaction,
+  {
+    type,
+    state,
+    depositState,
+    depositNeeds,
+    depositCancelled,
+    counterparty,
+    payerName,
+    original,
+  }: Transaction,
   rail: string,
 ): Description {
   const title = (payerName ?? shortSender(counterparty)) || t('activity.unknownSender');
   const saying = (note: string) => ({ title, notes: [rail, note] });
+  if (depositCancelled)
+    return { icon: 'undo', tone: 'brand', struck: true, ...saying(t('transfer.states.cancelled')) };
   if (state === 'declined')
     return {
       icon: 'declined',

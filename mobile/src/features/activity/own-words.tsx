@@ -20,7 +20,7 @@ export function OwnWords({ id }: { id: string }) {
   if (!data) return null;
   return (
     <CardList>
-      {data.type === 'receive' && data.counterparty !== '' && (
+      {data.type === 'receive' && data.rail !== 'bank_debit' && data.counterparty !== '' && (
         <EditableRow
           icon="person"
           words={t('notes.payer', { returnObjects: true })}

@@ -110,7 +110,9 @@ function Detail({ transaction }: { transaction: Known }) {
         <Notice>{t(original ? 'activity.lateChargeWhy' : 'activity.correctionWhy')}</Notice>
       )}
       {rail === 'card' && state === 'pending' && !isSimple && (
-        <Notice>{t('activity.why.hold')}</Notice>
+        <Notice>
+          {t(transaction.category === 'cash' ? 'activity.why.cashHold' : 'activity.why.hold')}
+        </Notice>
       )}
       {!isSimple && <Timeline steps={stepsOf(t, transaction)} />}
       <Facts transaction={transaction} title={title} />
@@ -189,11 +191,14 @@ function Facts({ transaction, title }: { transaction: Known; title: string }) {
 
 function stepsOf(
   t: TFunction,
-  { deposit, purchaseSteps = [], state, amountCents, occurredAt }: Known,
+  { deposit, depositCancelled, purchaseSteps = [], state, amountCents, occurredAt }: Known,
 ): Step[] {
   if (deposit) {
     return deposit.timeline.map((step) => ({
-      label: t(`activity.depositStates.${step.state}`),
+      label:
+        depositCancelled && step.state === 'reversed'
+          ? t('transfer.states.cancelled')
+          : t(`activity.depositStates.${step.state}`),
       at: step.at,
       stopped: step.state === 'held' || step.state === 'reversed',
     }));

@@ -66,7 +66,12 @@ function Plastic({ plastic }: { plastic: PlasticCard }) {
         delivery ? (
           activation.button
         ) : (
-          <Button icon="key" label={t('card.setPin')} onPress={pin.open} />
+          <Button
+            kind={pinState === 'unset' ? undefined : 'second'}
+            icon="key"
+            label={t('card.setPin')}
+            onPress={pin.open}
+          />
         )
       }
     >
@@ -108,7 +113,8 @@ function Plastic({ plastic }: { plastic: PlasticCard }) {
       <FailureNotice error={pin.error} />
       {pin.path && <PinSheet path={pin.path} onClose={pin.close} />}
       <AskFirstButton
-        label={t('plastic.lost')}
+        kind={delivery ? 'link' : 'danger'}
+        label={t(last4 ? 'plastic.lost' : 'plastic.cancel')}
         question={t('plastic.lostQuestion')}
         consequence={t('plastic.lostText', { fee: money(terms?.feesCents.plasticCard ?? 0) })}
         act={() =>

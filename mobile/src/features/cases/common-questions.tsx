@@ -6,6 +6,7 @@ import { CardList } from '../../ui/layout';
 import { LinkRow, ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Heading, Text } from '../../ui/text';
+import { useMay } from '../membership/use-account';
 
 const questions = ['declined', 'lost', 'pin', 'late', 'notMine', 'cash'] as const;
 
@@ -13,6 +14,7 @@ const questions = ['declined', 'lost', 'pin', 'late', 'notMine', 'cash'] as cons
 export function CommonQuestions() {
   const { t } = useTranslation();
   const [open, setOpen] = useState<(typeof questions)[number]>();
+  const hasCardTab = useMay('view_own');
   return (
     <>
       <Heading>{t('urgent.common')}</Heading>
@@ -25,6 +27,16 @@ export function CommonQuestions() {
       {open && (
         <Sheet title={t(`questions.${open}.question`)} onClose={() => setOpen(undefined)}>
           <Text>{t(`questions.${open}.answer`)}</Text>
+          {hasCardTab && (open === 'pin' || open === 'lost') && (
+            <Button
+              kind="second"
+              label={t('home.myCard')}
+              onPress={() => {
+                setOpen(undefined);
+                router.dismissTo('/card');
+              }}
+            />
+          )}
           {open === 'pin' && (
             <Button
               kind="second"

@@ -43,7 +43,11 @@ export function AskFirstButton({
   icon,
   act,
   ...question
-}: Question & { kind?: 'danger' | 'second'; icon?: IconName; act: () => Promise<unknown> }) {
+}: Question & {
+  kind?: 'danger' | 'second' | 'link';
+  icon?: IconName;
+  act: () => Promise<unknown>;
+}) {
   const [asking, setAsking] = useState(false);
   const write = useWrite(act);
   return (

@@ -124,7 +124,7 @@ function LinkForm({
             onChange={(on) => edit({ maySend: on })}
             badge={{ icon: 'wallet' }}
             title={t('link.allow')}
-            subtitle={t('link.allowText')}
+            subtitle={t('link.allowText', { name })}
           />
         </CardList>
       )}

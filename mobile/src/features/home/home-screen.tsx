@@ -97,22 +97,24 @@ function RecentActivity() {
         items.length === 0 ? (
           <NoActivity />
         ) : (
-          <Column gap="none">
+          <>
             {shouldAddMoney && <AddMoneyButton />}
-            <Row spread>
-              <Heading>{t('home.recent')}</Heading>
-              <Button
-                kind="link"
-                label={t('home.seeAll')}
-                onPress={() => router.navigate('/activity')}
-              />
-            </Row>
-            <CardList>
-              {items.map((transaction) => (
-                <TransactionRow key={transaction.id} transaction={transaction} dated />
-              ))}
-            </CardList>
-          </Column>
+            <Column gap="none">
+              <Row spread>
+                <Heading>{t('home.recent')}</Heading>
+                <Button
+                  kind="link"
+                  label={t('home.seeAll')}
+                  onPress={() => router.navigate('/activity')}
+                />
+              </Row>
+              <CardList>
+                {items.map((transaction) => (
+                  <TransactionRow key={transaction.id} transaction={transaction} dated />
+                ))}
+              </CardList>
+            </Column>
+          </>
         )
       }
     </Loaded>

@@ -13,6 +13,7 @@ import { useMe } from '../../api/me';
 import { Button } from '../../ui/button';
 import { useCheckedForm } from '../../ui/form';
 import { CardList } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { AskFirstSheet } from '../confirmation/ask-first';
 import { DocumentFields, PhotoRow } from './document-fields';
 import { lacksTaxId, useAnswers, useCurrentAnswers } from './draft';
@@ -31,6 +32,7 @@ export function DocumentScreen() {
   const { details, document, pin } = answers;
   const country = details?.country ?? '';
   const [asksTaxId] = useState(() => lacksTaxId(answers));
+  const [isAgain] = useState(answers.lostDocument && !document?.documentNumber);
   const [withoutTaxId, setWithoutTaxId] = useState<Values>();
 
   const keep = ({ taxId, hasUsTaxId, country: _known, ...typed }: Partial<Values>) =>
@@ -61,6 +63,7 @@ export function DocumentScreen() {
       name="document"
       footer={<Button label={t('actions.continue')} onPress={() => submit(proceedOrAsk)} />}
     >
+      {isAgain && <Notice>{t('onboarding.document.again')}</Notice>}
       <DocumentFields control={control} pathOf={(name) => name} />
       {asksTaxId && (
         <TaxIdField

@@ -29,6 +29,8 @@ export interface Answers {
   details?: Partial<PersonalDetails>;
   /** Saved even though the tax ID itself is not, so that we know to ask for it again. */
   gaveTaxId?: boolean;
+  /** Set only on disk, so it means that a restart has lost the ID number and photos. */
+  lostDocument?: boolean;
   consent?: boolean;
   document?: Partial<IdentityDocument> & { proofPhoto?: string };
   pin?: string;
@@ -39,11 +41,12 @@ export interface Answers {
 const NAME = 'onboarding';
 
 /** The answers that may be saved to disk: all but the tax ID, ID number, photos and PIN. */
-function withoutSecrets({ details, gaveTaxId, consent, document }: Answers): Answers {
+function withoutSecrets({ details, gaveTaxId, lostDocument, consent, document }: Answers): Answers {
   const { documentType, issuingCountry } = document ?? {};
   return {
     details: { ...details, taxId: undefined },
     gaveTaxId: gaveTaxId || Boolean(details?.taxId),
+    lostDocument: lostDocument || Boolean(document?.documentNumber),
     consent,
     document: { documentType, issuingCountry },
   };

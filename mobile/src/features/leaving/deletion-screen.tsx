@@ -52,7 +52,8 @@ export function DeletionScreen() {
         {({ state, leftCents, waitingFor, payoutId, keptUntil }) => (
           <>
             {!state && payoutId && <Notice icon="clock">{t('leaving.keptWithPayout')}</Notice>}
-            {state ? <Progress state={state} waitingFor={waitingFor} /> : <Text>{about}</Text>}
+            {state ? <Progress state={state} /> : <Text>{about}</Text>}
+            <WaitingFor state={state} waitingFor={waitingFor} />
             {state && <ChallengeNotices />}
             {payoutId && <PayoutLink id={payoutId} />}
             {leftCents > 0 && (
@@ -119,10 +120,7 @@ function useWhatDeletionDoes() {
 
 const states = ['requested', 'processing', 'done'] as const;
 
-function Progress({
-  state,
-  waitingFor,
-}: Pick<Deletion, 'waitingFor'> & { state: (typeof states)[number] }) {
+function Progress({ state }: { state: (typeof states)[number] }) {
   const { t } = useTranslation();
   const steps = states.map(
     (each, index) =>
@@ -135,11 +133,23 @@ function Progress({
     <>
       <Timeline steps={steps} />
       {state === 'processing' && <Text>{t('leaving.erasing')}</Text>}
-      {waitingFor.length > 0 && (
-        <>
-          <Text>{t('leaving.waiting')}</Text>
-          <Bullets items={waitingFor.map((work) => t(`leaving.waitingFor.${work}`))} />
-        </>
+    </>
+  );
+}
+
+function WaitingFor({ state, waitingFor }: Pick<Deletion, 'state' | 'waitingFor'>) {
+  const { t } = useTranslation();
+  if (waitingFor.length === 0) return null;
+  return (
+    <>
+      <Text>{t(state ? 'leaving.waiting' : 'leaving.willWait')}</Text>
+      <Bullets items={waitingFor.map((work) => t(`leaving.waitingFor.${work}`))} />
+      {waitingFor.includes('deposit') && (
+        <Notice
+          action={{ label: t('activity.title'), onPress: () => router.dismissTo('/activity') }}
+        >
+          {t('leaving.findDeposit')}
+        </Notice>
       )}
     </>
   );

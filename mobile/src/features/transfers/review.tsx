@@ -128,14 +128,14 @@ export function ChangeNotice({ quotes }: { quotes: Quote[] }) {
 
   const sameAmounts =
     JSON.stringify(first.map(typedAmountOf)) === JSON.stringify(quotes.map(typedAmountOf));
-  const [was = '', is = ''] = [first, quotes].map((some) =>
-    t('send.deal', {
-      amount: some
-        .map((quote) => format.money(quote.targetMinor, quote.targetCurrency))
-        .join(' + '),
-      cents: sumOfTotals(some),
-    }),
-  );
+  const [was = '', is = ''] = [first, quotes].map((some) => {
+    const amount = some
+      .map((quote) => format.money(quote.targetMinor, quote.targetCurrency))
+      .join(' + ');
+    const cents = sumOfTotals(some);
+    // Dollars sent for free cost what they deliver.
+    return amount === format.money(cents) ? amount : t('send.deal', { amount, cents });
+  });
   return (
     <>
       {!sameRecipients(first, quotes) && <Notice>{t('refusals.recipient_changed')}</Notice>}

@@ -25,7 +25,7 @@ export async function getTransaction(
       'surchargeCents',
       disputeAbout('row.refId'),
     ])
-    .select(['network', 'expectedOn', 'returnReason', 'deposits.timeline as depositSteps'])
+    .select(['network', 'expectedOn', 'deposits.timeline as depositSteps'])
     .select(
       sql<boolean>`exists (
       select from bank_debits where deposit_id = deposits.id and bank_debits.due_at is not null and bank_debits.dispatched_at is null

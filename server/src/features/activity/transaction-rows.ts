@@ -72,6 +72,7 @@ export const transactionRows = (db: Database, { userId }: Actor) =>
       'transfers.delayed',
       'latePayoutCents',
       'deposits.needs as depositNeeds',
+      'deposits.returnReason',
     ])
     .select([
       whose.as('memberName'),
@@ -94,6 +95,7 @@ export function showTransaction(row: TransactionRow, actor: Actor): Transaction 
     memberName: own ? null : row.memberName,
     occurredAt: row.occurredAt.toISOString(),
     undone: returnedMoneyOf(row),
+    depositCancelled: row.returnReason === 'cancelled',
     original:
       originalId && originalAt
         ? {

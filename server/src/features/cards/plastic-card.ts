@@ -9,6 +9,7 @@ import {
 import { sql } from 'kysely';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
+import { versionOf } from '../../platform/version';
 import type { Actor, Services } from '../../services';
 import { postTransactions, type PostingWithRows } from '../activity/post-transactions';
 import { requireAccess } from '../membership/access';
@@ -16,7 +17,7 @@ import { memberById, spendingOf } from '../membership/members';
 import { allowanceOf } from '../membership/monthly-spending';
 import { notify } from '../notifications/notify';
 import { localRateOf } from '../rates/recent-rates';
-import { changeCard, saveCard, showCards, type CardRow } from './card-rows';
+import { changeCard, currentCardOf, saveCard, showCards, type CardRow } from './card-rows';
 import { insertOrder } from './order-card';
 
 export async function orderPlasticCard(
@@ -33,7 +34,11 @@ export async function orderPlasticCard(
     const now = clock.now();
     const member = await memberById(tx, holder.membershipId, now);
     const cards = spendingOf(member, now);
-    if (cards.plastic) return cards;
+    if (cards.plastic) {
+      const earlier = await currentCardOf(tx, holder.membershipId, 'plastic');
+      const isRetry = versionOf([earlier?.shipTo]) === versionOf([{ country, address }]);
+      return isRetry ? cards : refuse('plastic_exists');
+    }
     // The issuer has accepted them as a cardholder only once it has made their virtual card.
     if (!cards.card?.last4) refuse('card_not_ready');
     if (accountStatusFor(member) !== 'active') refuse('account_frozen');
