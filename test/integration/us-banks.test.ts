@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { confirmation } from '../partners/grid/people';
 import { startServerOnGrid } from '../partners/grid/server-on-grid';
 import { addMoney, banksOf, linkBank } from '../support/banks';
 import { operatorOf } from '../support/operator';
 import { inTurn } from '../support/outcomes';
 import { usBank } from '../support/recipients';
 
+const DAY = 86_400;
 const { grid, person, advance, reconcile, services } = await startServerOnGrid();
 
 const lastQuote = () => grid.requests.findLast(({ route }) => route === 'POST /quotes').body;
@@ -144,3 +147,41 @@ test.each([
     });
   },
 );
+
+test('someone who leaves stays at Grid while their pull can come back, and a later return is still booked', async () => {
+  const { maria, debit } = await withBank();
+  await advance(300);
+  await grid.endDebit(debit.id);
+  const { id: recipientId } = await maria.post('/v1/recipients', usBank);
+  const { id: quoteId } = await maria.post('/v1/me/deletion/quotes', { recipientId });
+  const transferId = randomUUID();
+  await maria.post('/v1/me/deletion', { quoteId, transferId, confirmation });
+  await inTurn(2, () => advance(10));
+  await grid.completePayout(transferId);
+  await inTurn(3, () => advance(61));
+
+  const isDeletedAfter = async (days) => {
+    await advance((days - 1) * DAY);
+    await advance(DAY);
+    return grid.customerOf(maria.userId).isDeleted ?? false;
+  };
+  expect([await isDeletedAfter(2), await isDeletedAfter(66), await isDeletedAfter(4)]).toEqual([
+    false,
+    false,
+    true,
+  ]);
+
+  const owedCents = async () => {
+    const [, dollars] =
+      /Owed to the bank partner\D+(\d+)\.00/.exec(
+        await operatorOf({ services }).look('trial-balance'),
+      ) ?? [];
+    return Number(dollars ?? 0) * 100;
+  };
+  await reconcile();
+  const before = await owedCents();
+  await grid.endDebit(debit.id, 'R10');
+  await advance(3_600);
+  expect([await reconcile(), await reconcile()]).toEqual([[], []]);
+  expect((await owedCents()) - before).toBe(500_00);
+});

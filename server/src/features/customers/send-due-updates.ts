@@ -18,6 +18,8 @@ import { consentsOf } from './agreements';
 
 /** Someone who has left keeps their account at the bank for this long, for returned payouts and the last statement. */
 const DAYS_BEFORE_CLOSING = 40;
+/** A bank can return a debit as unauthorized for 60 days, and the return takes some more to reach us. */
+const DAYS_AFTER_BANK_DEBIT = 70;
 
 type Person = Awaited<ReturnType<typeof readPerson>>;
 
@@ -135,6 +137,12 @@ async function closeAtBank(
     )
     .where(
       sql<boolean>`not exists (select from deposits where account_id = accounts.id and deposits.state in ('pending', 'held'))`,
+    )
+    .where(
+      sql<boolean>`not exists (
+        select from transactions
+        where account_id = accounts.id and rail = 'bank_debit' and occurred_at > ${subDays(clock.now(), DAYS_AFTER_BANK_DEBIT)}
+      )`,
     )
     .where(
       sql<boolean>`not exists (select from unmatched_cash where cash_account = accounts.id::text)`,

@@ -1,6 +1,6 @@
-import { Readable } from 'node:stream';
 import { refuse } from '@family/core';
 import { sql } from 'kysely';
+import { Readable } from 'node:stream';
 import { isFamilyCash, UNITEMISED } from '../../ledger/cash-accounts';
 import { runDaily, runSinceLast } from '../../platform/daily-tasks';
 import type { Database } from '../../platform/database';
@@ -106,12 +106,15 @@ async function askAbout(
   }
 }
 
-/** Gives each new account its turn to be read, even if it never has any activity, and drops closed ones. */
+/**
+ * Gives each new account its turn to be read, even if it never has any activity. A deleted customer's account
+ * loses its turn but keeps its cursor, because a payment can still be returned.
+ */
 const updateRotation = (db: Database, since: Date) =>
   sql`
     with closed as (
-      delete from cash_statements using accounts join users on users.id = owner_id
-      where customer_closed and cash_account = accounts.id::text
+      update cash_statements set tried_at = null from accounts join users on users.id = owner_id
+      where customer_closed and cash_account = accounts.id::text and tried_at is not null
     )
     insert into cash_statements (cash_account, tried_at)
     select id, created_at from accounts where created_at >= ${since} order by 1
@@ -126,8 +129,7 @@ async function familiesToRead(db: Database, customerIds: string[]) {
     .selectFrom('accounts')
     .innerJoin('users', 'users.id', 'ownerId')
     .select(['accounts.id', 'customerId'])
-    .where('customerId', 'is not', null)
-    .where('customerClosed', '=', false);
+    .where('customerId', 'is not', null);
   const withCashAccounts = (rows: { cashAccount: string }[]) => {
     const ids = rows.map(({ cashAccount }) => cashAccount).filter(isFamilyCash);
     return families.where('accounts.id', '=', sql<string>`any(${ids})`).execute();
@@ -145,6 +147,7 @@ async function familiesToRead(db: Database, customerIds: string[]) {
   const chosen = new Map(active.map((family) => [family.id, family]));
 
   const inTurn = await statements
+    .where('triedAt', 'is not', null)
     .orderBy('triedAt')
     .limit(Math.max(chosen.size, FEWEST_IDLE_ACCOUNTS))
     .execute();
