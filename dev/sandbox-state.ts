@@ -20,6 +20,7 @@ export async function readSandboxState({ services: { db }, outside }: World, use
     .orderBy(sql`(select max(created_at) from sessions where user_id = users.id)`, (order) =>
       order.desc().nullsLast(),
     )
+    .orderBy('createdAt')
     .limit(20)
     .execute();
   const person = people.find(({ id }) => id === userId) ?? people[0];

@@ -1,5 +1,6 @@
 import { savedOnDevice } from '@family/dev';
 import { person } from '../support/callers';
+import { orderPlastic } from '../support/cards';
 import { expect, test } from './support/journey';
 import { setCardPin } from './support/steps';
 
@@ -92,4 +93,24 @@ test('a card gets a PIN, explains the wallet by hand, and is replaced when lost'
     { state: 'active', pin: null },
     { state: 'cancelled', pin: '0473' },
   ]);
+});
+
+test('a second plastic order is refused until the first is cancelled', async ({
+  phone,
+  signedIn,
+  world,
+}) => {
+  const maria = await signedIn({ balanceCents: 50_00 });
+  await orderPlastic(maria);
+  await world.advance(3_700);
+  await phone.page.goto('/plastic/order');
+  await phone.tap('Order it for $5.00');
+  await phone.type('PIN', maria.pin);
+  await phone.sees('You already have a plastic card, or one is on its way.');
+
+  await phone.page.goto('/plastic');
+  await phone.tap('Cancel this card');
+  await phone.sees('Cancel this plastic card?');
+  await phone.tap('Cancel this card');
+  await phone.sees('You have no plastic card');
 });

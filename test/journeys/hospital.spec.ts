@@ -169,6 +169,14 @@ test('the answer about a forgotten PIN leads to its reset', async ({ phone, sign
   await phone.sees("We'll email you a code");
 });
 
+test('the answer about a lost card leads to the card', async ({ phone, signedIn }) => {
+  await signedIn();
+  await phone.page.goto('/help');
+  await phone.tap('I lost my card or my phone');
+  await phone.tap('My card');
+  await expect(phone.control('switch', 'Freeze card')).toBeVisible();
+});
+
 test('urgent help reaches the operators, and common questions open offline', async ({
   context,
   phone,

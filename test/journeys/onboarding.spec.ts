@@ -102,8 +102,10 @@ test('a restart returns to the same step with no secret saved, and signing out a
   await expect.poll(saved).toContain('passport');
   expect(await saved()).not.toMatch(/123-?45-?6789|123-?4567/);
 
+  await phone.doesNotSee('does not save your ID number');
   await page.goto('/');
   await expect(phone.button('Kind of ID: Passport')).toBeVisible();
+  await phone.sees('does not save your ID number');
   await page.goto('/onboarding/details');
   await expect(phone.field('Last names')).toHaveValue('Peña Cruz');
   await phone.tap('Sign out');

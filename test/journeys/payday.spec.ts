@@ -28,6 +28,7 @@ test('a payday that was set up once is done while the app is closed', async ({
   await phone.tap('Authorize and save');
   await phone.sees('each time that a deposit above $2,000.00 arrives');
   await phone.sees('for up to $1,238.26 each time');
+  await expect(page.getByRole('dialog')).toContainText('You authorize Sample Provider, Inc.');
   await phone.type('PIN', maria.pin);
   await phone.sees('Plan saved');
 

@@ -1,3 +1,4 @@
+import { addMoney, provedBank } from '../support/banks';
 import { expect, test } from './support/journey';
 
 test('details that failed to issue can be asked for again, and shared', async ({
@@ -55,4 +56,19 @@ test('a reversed deposit that leaves the balance negative is explained', async (
   await phone.sees(/^−\$41\.99$/);
   await phone.sees('Your balance is below zero');
   await expect(phone.button('Add money')).toBeVisible();
+});
+
+test('a bank debit that its owner cancels is called cancelled everywhere', async ({
+  phone,
+  signedIn,
+  world,
+}) => {
+  const maria = await signedIn();
+  await addMoney(maria, await provedBank(world, maria), 50_00);
+  await phone.tap(/Bank debit · Pending/);
+  await phone.tap('Cancel it');
+  await phone.sees('Bank debit · Cancelled');
+  await phone.doesNotSee(/Reversed|Not received|Name this payer/);
+  await phone.tap('Back');
+  await expect(phone.button(/Bank debit · Cancelled/)).toBeVisible();
 });

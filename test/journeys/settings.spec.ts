@@ -153,3 +153,16 @@ test("closing offers the owner's own linked bank", async ({ phone, signedIn, wor
   await phone.tap(new RegExp(ownBank.accountNumber.slice(-4)));
   await expect(phone.button('Send it and delete my data')).toBeEnabled();
 });
+
+test('closing says beforehand that a held payment will delay it, and leads there', async ({
+  phone,
+  signedIn,
+}) => {
+  const maria = await signedIn();
+  await maria.receive({ rail: 'usdc', amountMinor: 70_000_000, state: 'held' });
+  await phone.page.goto('/settings/deletion');
+  await phone.sees('Before the account can close, we have to wait for:');
+  await phone.tap('Activity');
+  await expect(phone.control('heading', 'Activity')).toBeVisible();
+  await expect(phone.button(/held — contact support/)).toBeVisible();
+});
