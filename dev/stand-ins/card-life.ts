@@ -61,7 +61,7 @@ export async function shipDueCards(outside: Surroundings): Promise<void> {
     await emit(store, 'payments', {
       type: 'card.changed',
       cardId,
-      shipment: { trackingNumber: `00000000${number.slice(4, 12)}` },
+      shipment: { trackingNumber: detailsOf(`parcel:${cardId}`).number },
     });
   }
 }

@@ -44,8 +44,11 @@ const start = (node) =>
 async function kill({ child }) {
   const exited = once(child, 'exit');
   child.kill('SIGSTOP');
-  execFileSync('pkill', ['-KILL', '-P', String(child.pid)]);
-  child.kill('SIGKILL');
+  try {
+    execFileSync('pkill', ['-KILL', '-P', String(child.pid)]);
+  } finally {
+    child.kill('SIGKILL');
+  }
   await exited;
 }
 

@@ -112,7 +112,7 @@ export const cards = {
     'POST',
     '/v1/accounts/{accountId}/plastic-cards',
     'pin',
-    'Order your plastic card and pay its fee. Repeating an order returns the same card',
+    'Order your plastic card and pay its fee. Until that card is activated, the same order returns it again',
   )
     .input(checked(shippingAddress.shape({ accountId: id(), confirmation })))
     .output(stripped(plasticCard)),

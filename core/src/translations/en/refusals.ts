@@ -48,7 +48,7 @@ export const refusals: Record<RefusalCode, string> = {
   frozen_by_owner: "The account's owner froze this card, and only they can unfreeze it.",
   card_not_ready: 'This card is still being made. Try again in a moment.',
   plastic_exists:
-    'You already have a plastic card, or one is on its way. Cancel it before you order another.',
+    'You already have a plastic card, or one is on its way. You can have one at a time.',
   card_cancelled: 'This card was cancelled.',
   issuer_unavailable: "We couldn't reach the card's bank. Try again in a moment.",
   family_full: 'An account has at most 5 members, counting you and open invitations.',

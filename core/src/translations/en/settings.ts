@@ -128,7 +128,7 @@ export const leaving = {
   states: { requested: 'Requested', processing: 'Account closed', done: 'Data erased' },
   waiting: 'You will be signed out when your data is erased. First we are waiting for:',
   willWait: 'Before the account can close, we have to wait for:',
-  findDeposit: 'A held payment may need something from you. Open it in Activity to see.',
+  findDeposit: 'You may have to do something to release a held payment. Check it in Activity.',
   erasing: 'Your data will be erased within a minute, and you will be signed out.',
   farewell: 'We signed you out to erase your data. You can sign up again at any time.',
   underWay: 'Your account is being deleted.',

@@ -36,7 +36,7 @@ export const refusals = {
   frozen_by_owner: 'El titular de la cuenta congeló esta tarjeta, y nadie más puede descongelarla.',
   card_not_ready: 'Aún estamos creando esta tarjeta. Inténtalo en un momento.',
   plastic_exists:
-    'Ya tienes una tarjeta física, o hay una en camino. Cancélala antes de pedir otra.',
+    'Ya tienes una tarjeta física, o hay una en camino. Solo puedes tener una a la vez.',
   card_cancelled: 'Esta tarjeta se canceló.',
   issuer_unavailable: 'No pudimos conectar con el banco de la tarjeta. Inténtalo en un momento.',
   family_full: 'Una cuenta tiene hasta 5 miembros, contándote a ti y las invitaciones abiertas.',

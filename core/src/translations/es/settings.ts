@@ -130,7 +130,7 @@ export const leaving = {
   states: { requested: 'Solicitado', processing: 'Cuenta cerrada', done: 'Datos borrados' },
   waiting: 'Cerraremos tu sesión cuando se borren tus datos. Antes esperamos:',
   willWait: 'Antes de cerrar la cuenta, tenemos que esperar:',
-  findDeposit: 'Un pago retenido puede necesitar algo de ti. Ábrelo en Actividad para verlo.',
+  findDeposit: 'Quizá tengas que hacer algo para liberar un pago retenido. Revísalo en Actividad.',
   erasing: 'Tus datos se borrarán en menos de un minuto y se cerrará tu sesión.',
   farewell: 'Cerramos tu sesión para borrar tus datos. Puedes registrarte otra vez cuando quieras.',
   underWay: 'Tu cuenta se está eliminando.',

@@ -345,7 +345,7 @@ export const jars = {
   name: 'Pangalan',
   nameHint: 'Kung para saan ang ipon, gaya ng matrikula',
   goal: 'Target (opsyonal)',
-  by: 'Kailan aabutin',
+  by: 'Target na petsa',
   noDate: 'Walang petsa',
   progress: '{{saved}} sa {{wanted}}',
   short: 'Kulang pa',

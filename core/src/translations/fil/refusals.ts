@@ -38,7 +38,7 @@ export const refusals = {
     'May-ari ng account ang nag-freeze sa card na ito, at siya lang ang makakapag-unfreeze.',
   card_not_ready: 'Ginagawa pa ang card na ito. Subukan ulit maya-maya.',
   plastic_exists:
-    'May plastic card ka na, o may parating na. Kanselahin muna iyon bago umorder ng bago.',
+    'May plastic card ka na, o may parating na. Isa lang ang puwede sa bawat pagkakataon.',
   card_cancelled: 'Kanselado na ang card na ito.',
   issuer_unavailable: 'Hindi namin makontak ang bangko ng card. Subukan ulit maya-maya.',
   family_full: 'Hanggang 5 miyembro lang ang isang account, kasama ka at ang mga bukas na invite.',

@@ -133,7 +133,7 @@ export const leaving = {
   },
   waiting: 'Masa-sign out ka kapag nabura na ang data mo. Hinihintay muna namin ang:',
   willWait: 'Bago maisara ang account, kailangan muna naming hintayin ang:',
-  findDeposit: 'Baka may kailangan mula sa iyo ang naka-hold na bayad. Buksan ito sa Activity.',
+  findDeposit: 'Baka may kailangan kang gawin para sa naka-hold na bayad. Tingnan ito sa Activity.',
   erasing: 'Mabubura ang data mo sa loob ng isang minuto, at masa-sign out ka.',
   farewell: 'Na-sign out ka para mabura ang data mo. Puwede kang mag-sign up ulit kahit kailan.',
   underWay: 'Binubura na ang account mo.',

@@ -1,4 +1,5 @@
 import type { DeclineReason, Transaction } from '@family/core';
+import { isReversed } from '@family/core';
 import { differenceInHours } from 'date-fns';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -53,8 +54,8 @@ export function SimpleHome() {
   );
 }
 
-const isPayment = ({ type, state, original, undone }: Transaction) =>
-  type === 'send' ||
+const isPayment = ({ type, state, original, undone, transfer }: Transaction) =>
+  (type === 'send' && transfer && !isReversed(transfer.state)) ||
   (type === 'card' && state !== 'declined' && !original && undone?.how !== 'not_charged');
 
 /** Home has other notices for these, which go once the cause has. */

@@ -29,7 +29,7 @@ export interface Answers {
   details?: Partial<PersonalDetails>;
   /** Saved even though the tax ID itself is not, so that we know to ask for it again. */
   gaveTaxId?: boolean;
-  /** Set only on disk, so it means that a restart has lost the ID number and photos. */
+  /** True if an ID number was given before the app last started, so that it and the photos have been lost. */
   lostDocument?: boolean;
   consent?: boolean;
   document?: Partial<IdentityDocument> & { proofPhoto?: string };
@@ -58,6 +58,7 @@ function lastSubmitted({ application, dob, country, address, phone }: Me): Answe
   return {
     details: { ...person, dob, country, address, phone: phone ?? undefined },
     gaveTaxId,
+    lostDocument: true,
     consent: true,
     document: { documentType, issuingCountry },
     submitted: true,

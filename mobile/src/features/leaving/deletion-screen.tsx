@@ -21,6 +21,7 @@ import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
 import { WriteButton } from '../connection/notices';
+import { useSwitchAccount } from '../membership/use-account';
 import { ChallengeNotices } from '../partner-codes/challenge-notices';
 
 export function DeletionScreen() {
@@ -139,15 +140,20 @@ function Progress({ state }: { state: (typeof states)[number] }) {
 
 function WaitingFor({ state, waitingFor }: Pick<Deletion, 'state' | 'waitingFor'>) {
   const { t } = useTranslation();
+  const accountId = useOwnAccountId();
+  const switchTo = useSwitchAccount();
   if (waitingFor.length === 0) return null;
+
+  function openActivity() {
+    if (accountId) switchTo(accountId);
+    router.dismissTo('/activity');
+  }
   return (
     <>
       <Text>{t(state ? 'leaving.waiting' : 'leaving.willWait')}</Text>
       <Bullets items={waitingFor.map((work) => t(`leaving.waitingFor.${work}`))} />
       {waitingFor.includes('deposit') && (
-        <Notice
-          action={{ label: t('activity.title'), onPress: () => router.dismissTo('/activity') }}
-        >
+        <Notice action={{ label: t('activity.title'), onPress: openActivity }}>
           {t('leaving.findDeposit')}
         </Notice>
       )}

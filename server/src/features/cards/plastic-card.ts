@@ -9,7 +9,6 @@ import {
 import { sql } from 'kysely';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
-import { versionOf } from '../../platform/version';
 import type { Actor, Services } from '../../services';
 import { postTransactions, type PostingWithRows } from '../activity/post-transactions';
 import { requireAccess } from '../membership/access';
@@ -36,7 +35,7 @@ export async function orderPlasticCard(
     const cards = spendingOf(member, now);
     if (cards.plastic) {
       const earlier = await currentCardOf(tx, holder.membershipId, 'plastic');
-      const isRetry = versionOf([earlier?.shipTo]) === versionOf([{ country, address }]);
+      const isRetry = earlier?.shipTo && linesOf(earlier.shipTo) === linesOf({ country, address });
       return isRetry ? cards : refuse('plastic_exists');
     }
     // The issuer has accepted them as a cardholder only once it has made their virtual card.
@@ -64,6 +63,11 @@ export async function orderPlasticCard(
   });
   return plastic ?? refuse('not_found');
 }
+
+const linesOf = ({
+  country,
+  address: { line1, line2, city, region, postalCode },
+}: ShippingAddress) => [line1, line2, city, region, postalCode, country].join('\n');
 
 type OrderedCard = Locked<Pick<CardRow, 'id' | 'membershipId' | 'userId' | 'accountId'>>;
 

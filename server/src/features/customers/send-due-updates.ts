@@ -141,7 +141,8 @@ async function closeAtBank(
     .where(
       sql<boolean>`not exists (
         select from transactions
-        where account_id = accounts.id and rail = 'bank_debit' and occurred_at > ${subDays(clock.now(), DAYS_AFTER_BANK_DEBIT)}
+        where account_id = accounts.id and rail = 'bank_debit' and type = 'receive' and posting_id is not null
+          and occurred_at > ${subDays(clock.now(), DAYS_AFTER_BANK_DEBIT)}
       )`,
     )
     .where(

@@ -218,6 +218,10 @@ export async function purge(tx: Tx, userId: string): Promise<void> {
     .deleteFrom('cashStatements')
     .where('cashAccount', '=', sql<string>`${ownAccountId(tx, userId)}::text`)
     .where('closingCents', '=', 0)
+    // Without this row, a difference would be taken for cash in transit.
+    .where(
+      sql<boolean>`not exists (select from unmatched_cash where cash_account = cash_statements.cash_account)`,
+    )
     .execute();
   await tx.updateTable('cards').set({ last4: null }).where('userId', '=', userId).execute();
   await tx.updateTable('accounts').set({ timeZone: 'UTC' }).where('ownerId', '=', userId).execute();

@@ -68,7 +68,7 @@ async function reconcileBank(services: Services, period: Period): Promise<void> 
       payments.readBankStatement(customerId, request, timeLimit),
     );
   await importFor({ id: 'platform', customerId: null });
-  await updateRotation(db, period.since);
+  await addToRotation(db, period.since);
   const families = await familiesToRead(db, [...customerIds]);
   await Readable.from(families).forEach(importFor, { concurrency: STATEMENTS_AT_ONCE });
 
@@ -106,19 +106,20 @@ async function askAbout(
   }
 }
 
-/**
- * Gives each new account its turn to be read, even if it never has any activity. A deleted customer's account
- * loses its turn but keeps its cursor, because a payment can still be returned.
- */
-const updateRotation = (db: Database, since: Date) =>
+/** Gives each new account its turn to be read, even if it never has any activity. */
+const addToRotation = (db: Database, since: Date) =>
   sql`
-    with closed as (
-      update cash_statements set tried_at = null from accounts join users on users.id = owner_id
-      where customer_closed and cash_account = accounts.id::text and tried_at is not null
-    )
     insert into cash_statements (cash_account, tried_at)
     select id, created_at from accounts where created_at >= ${since} order by 1
     on conflict do nothing`.execute(db);
+
+/** For a customer whom the partner has deleted. The cursor stays, because a payment can still be returned. */
+const dropFromRotation = (db: Database, cashAccount: string) =>
+  db
+    .updateTable('cashStatements')
+    .set({ triedAt: null })
+    .where('cashAccount', '=', cashAccount)
+    .execute();
 
 /**
  * The families whose cash has moved, according to either side. A partner can also change a balance
@@ -128,7 +129,7 @@ async function familiesToRead(db: Database, customerIds: string[]) {
   const families = db
     .selectFrom('accounts')
     .innerJoin('users', 'users.id', 'ownerId')
-    .select(['accounts.id', 'customerId'])
+    .select(['accounts.id', 'customerId', 'customerClosed'])
     .where('customerId', 'is not', null);
   const withCashAccounts = (rows: { cashAccount: string }[]) => {
     const ids = rows.map(({ cashAccount }) => cashAccount).filter(isFamilyCash);
@@ -151,6 +152,8 @@ async function familiesToRead(db: Database, customerIds: string[]) {
     .orderBy('triedAt')
     .limit(Math.max(chosen.size, FEWEST_IDLE_ACCOUNTS))
     .execute();
-  for (const family of await withCashAccounts(inTurn)) chosen.set(family.id, family);
+  for (const family of await withCashAccounts(inTurn))
+    if (family.customerClosed) await dropFromRotation(db, family.id);
+    else chosen.set(family.id, family);
   return [...chosen.values()];
 }
