@@ -148,6 +148,12 @@ test.each([
   },
 );
 
+async function owedCents() {
+  const trialBalance = await operatorOf({ services }).look('trial-balance');
+  const [, dollars = 0] = /Owed to the bank partner\D+(\d+)\.00/.exec(trialBalance) ?? [];
+  return Number(dollars) * 100;
+}
+
 test('someone who leaves stays at Grid while their pull can come back, and a later return is still booked', async () => {
   const { maria, debit } = await withBank();
   await advance(300);
@@ -171,13 +177,6 @@ test('someone who leaves stays at Grid while their pull can come back, and a lat
     true,
   ]);
 
-  const owedCents = async () => {
-    const [, dollars] =
-      /Owed to the bank partner\D+(\d+)\.00/.exec(
-        await operatorOf({ services }).look('trial-balance'),
-      ) ?? [];
-    return Number(dollars ?? 0) * 100;
-  };
   await reconcile();
   const before = await owedCents();
   await grid.endDebit(debit.id, 'R10');
