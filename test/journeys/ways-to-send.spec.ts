@@ -31,7 +31,9 @@ test('she proves her bank, adds $500, waits out the hold, and withdraws $200', a
 
   await phone.tap('Add money');
   await phone.type('You add (USD)', '1,500');
-  await phone.sees('You can add $1,000.00 in 24 hours');
+  await phone.sees(
+    'The most you can add now is $1,000.00. The limit is $1,000.00 in any 24 hours.',
+  );
   await phone.type('You add (USD)', '500');
   await phone.sees('to debit $500.00 once, by ACH, from my account Chase •••• 6789');
   await phone.tap('Agree and add');

@@ -10,7 +10,7 @@ export const jars = {
     await phone.type('Name', 'Tuition');
     await phone.pick('Currency', 'Philippine pesos');
     await phone.type('Goal (optional) (PHP)', '60,000');
-    await phone.pick('By', `June ${new Date().getFullYear() + 1}`);
+    await phone.pick('Reach it by', `June ${new Date().getFullYear() + 1}`);
     await look('new jar');
     await phone.tap('Save jar');
 
