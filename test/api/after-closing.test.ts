@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { startApi } from '../support/api-test';
 import { everythingStored } from '../support/database-rows';
 import { jobsTried } from '../support/notices';
+import { operatorOf } from '../support/operator';
 
 const { world, anyone, person, goTo } = await startApi();
 
@@ -39,4 +40,18 @@ test('money that comes after closing, or is left for an operator, is flagged, ea
   expect(stored).toContain('Maria Santos Reyes');
   expect(stored).toContain('Perpetua Lim');
   expect(stored).not.toMatch(/Teofilo Cruz|money_arrived|transfer_undelivered/);
+});
+
+test('a purge keeps the differences in a closed account in view', async () => {
+  const { accountId: cashAccount } = await leaveAs('Anacleto Uy', 0);
+  await anyone.post('/dev/cash/plant', { cashAccount, amountCents: 7_00, reference: 'in' });
+  await anyone.post('/dev/cash/plant', { cashAccount, amountCents: -7_00, reference: 'out' });
+  await anyone.post('/dev/reconcile');
+  await world.advance(160);
+  await goTo('2037-03-20T12:00:00Z');
+
+  await jobsTried(world);
+  expect(await everythingStored(world)).not.toContain('Anacleto Uy');
+  const listed = await operatorOf(world).look('differences');
+  expect(listed.match(/(?<=reference: ')\w+/g)).toEqual(['in', 'out']);
 });
