@@ -71,7 +71,7 @@ const transaction = reply.record({
     .record({ id: reply.id(), counterparty: reply.text(), occurredAt: reply.instant() })
     .nullable(),
   depositState: reply.oneOf(depositStates).nullable(),
-  /** True for a bank debit that the owner cancelled before it went to their bank. */
+  /** True for a bank debit that the owner or an operator cancelled before it went to their bank. */
   depositCancelled: reply.flag(),
   /** What the owner must do to have a held deposit released, if it is up to them. */
   depositNeeds: reply.oneOf(depositNeeds).nullable(),

@@ -21,6 +21,9 @@ import type { PartnerEvent, WebhookSource } from './partner-events';
 import type { DeliveryRecords } from './records';
 import type { CashStatement, Period, StatementRequest, TimeLimit } from './statements';
 
+/** A bank can return an ACH payment for 60 days, and the return takes some more to reach us. */
+export const RETURN_WINDOW_DAYS = 70;
+
 /** Receiving details from the partner. `holderName` defaults to the account owner's name. */
 export type IssuedDetails = Partial<
   Omit<ReceivingDetail, 'id' | 'accountId' | 'rail' | 'state' | 'payment'>

@@ -2,13 +2,11 @@ import { subDays } from 'date-fns';
 import { string, type InferType } from 'yup';
 import type { PartnerEvent } from '../../ports/partner-events';
 import type { BankRails } from '../../ports/payments';
+import { RETURN_WINDOW_DAYS } from '../../ports/payments';
 import { onError, type GridClient } from './client';
 import { instant, objectWithId, parse } from './parse';
 import { paymentEventOf } from './payment-events';
 import { transaction } from './transactions';
-
-/** An ACH deposit can be returned for 60 days, and the return takes some days to arrive. */
-const RETURN_WINDOW_DAYS = 70;
 
 const listed = objectWithId.shape({ customerId: string(), updatedAt: instant() });
 

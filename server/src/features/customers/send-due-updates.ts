@@ -12,14 +12,13 @@ import { warnOf } from '../../platform/log';
 import type { CustomerUpdates } from '../../platform/tables';
 import type { CustomerUpdate } from '../../ports/customer';
 import { isRefusedForGood } from '../../ports/partner-error';
+import { RETURN_WINDOW_DAYS } from '../../ports/payments';
 import type { Services } from '../../services';
 import { notify } from '../notifications/notify';
 import { consentsOf } from './agreements';
 
 /** Someone who has left keeps their account at the bank for this long, for returned payouts and the last statement. */
 const DAYS_BEFORE_CLOSING = 40;
-/** A bank can return a debit as unauthorized for 60 days, and the return takes some more to reach us. */
-const DAYS_AFTER_BANK_DEBIT = 70;
 
 type Person = Awaited<ReturnType<typeof readPerson>>;
 
@@ -142,7 +141,7 @@ async function closeAtBank(
       sql<boolean>`not exists (
         select from transactions
         where account_id = accounts.id and rail = 'bank_debit' and type = 'receive' and posting_id is not null
-          and occurred_at > ${subDays(clock.now(), DAYS_AFTER_BANK_DEBIT)}
+          and occurred_at > ${subDays(clock.now(), RETURN_WINDOW_DAYS)}
       )`,
     )
     .where(

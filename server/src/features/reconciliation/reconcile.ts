@@ -1,9 +1,7 @@
 import { refuse } from '@family/core';
-import { sql } from 'kysely';
 import { Readable } from 'node:stream';
-import { isFamilyCash, UNITEMISED } from '../../ledger/cash-accounts';
+import { UNITEMISED } from '../../ledger/cash-accounts';
 import { runDaily, runSinceLast } from '../../platform/daily-tasks';
-import type { Database } from '../../platform/database';
 import { warnOf } from '../../platform/log';
 import type { PartnerEvent } from '../../ports/partner-events';
 import type { Period } from '../../ports/statements';
@@ -11,6 +9,7 @@ import type { Services } from '../../services';
 import { applyFoundEvent } from '../partner-events/webhook-inbox';
 import { convertNewDeposits } from '../receiving/advance-due-deposits';
 import { cashDifferences, differences, type Difference } from './differences';
+import { activeFamilies, addToRotation, takeTurns } from './families-to-read';
 import { importStatement } from './import-statement';
 import { bookReturnShortfalls } from './return-shortfalls';
 
@@ -69,7 +68,9 @@ async function reconcileBank(services: Services, period: Period): Promise<void> 
     );
   await importFor({ id: 'platform', customerId: null });
   await addToRotation(db, period.since);
-  const families = await familiesToRead(db, [...customerIds]);
+  const active = await activeFamilies(db, [...customerIds]);
+  const idle = await takeTurns(db, Math.max(active.length, FEWEST_IDLE_ACCOUNTS));
+  const families = new Map([...active, ...idle].map((family) => [family.id, family])).values();
   await Readable.from(families).forEach(importFor, { concurrency: STATEMENTS_AT_ONCE });
 
   const unmatched = await cashDifferences(db)
@@ -104,56 +105,4 @@ async function askAbout(
     const event = await find(reference).catch(warnOf(services.log, 'No answer about a difference'));
     if (event) await applyFoundEvent(services, event);
   }
-}
-
-/** Gives each new account its turn to be read, even if it never has any activity. */
-const addToRotation = (db: Database, since: Date) =>
-  sql`
-    insert into cash_statements (cash_account, tried_at)
-    select id, created_at from accounts where created_at >= ${since} order by 1
-    on conflict do nothing`.execute(db);
-
-/** For a customer whom the partner has deleted. The cursor stays, because a payment can still be returned. */
-const dropFromRotation = (db: Database, cashAccount: string) =>
-  db
-    .updateTable('cashStatements')
-    .set({ triedAt: null })
-    .where('cashAccount', '=', cashAccount)
-    .execute();
-
-/**
- * The families whose cash has moved, according to either side. A partner can also change a balance
- * without any transaction, so idle families are read in turn, starting with the least recently read.
- */
-async function familiesToRead(db: Database, customerIds: string[]) {
-  const families = db
-    .selectFrom('accounts')
-    .innerJoin('users', 'users.id', 'ownerId')
-    .select(['accounts.id', 'customerId', 'customerClosed'])
-    .where('customerId', 'is not', null);
-  const withCashAccounts = (rows: { cashAccount: string }[]) => {
-    const ids = rows.map(({ cashAccount }) => cashAccount).filter(isFamilyCash);
-    return families.where('accounts.id', '=', sql<string>`any(${ids})`).execute();
-  };
-  const statements = db.selectFrom('cashStatements').select('cashAccount');
-
-  const unfinished = await statements
-    .where('failed', '=', true)
-    .union(db.selectFrom('unmatchedCash').select('cashAccount'))
-    .execute();
-  const active = [
-    ...(await withCashAccounts(unfinished)),
-    ...(await families.where('customerId', '=', sql<string>`any(${customerIds})`).execute()),
-  ];
-  const chosen = new Map(active.map((family) => [family.id, family]));
-
-  const inTurn = await statements
-    .where('triedAt', 'is not', null)
-    .orderBy('triedAt')
-    .limit(Math.max(chosen.size, FEWEST_IDLE_ACCOUNTS))
-    .execute();
-  for (const family of await withCashAccounts(inTurn))
-    if (family.customerClosed) await dropFromRotation(db, family.id);
-    else chosen.set(family.id, family);
-  return [...chosen.values()];
 }
