@@ -3,7 +3,7 @@ import { startApi } from '../support/api-test';
 import { addMoney, banksOf, codeAtBank, linkBank, provedBank } from '../support/banks';
 import { jobsTried } from '../support/notices';
 import { operatorOf } from '../support/operator';
-import { inTurn, outcome } from '../support/outcomes';
+import { inTurn, movements, outcome } from '../support/outcomes';
 import { usBank } from '../support/recipients';
 import { inbox } from '../support/signing-in';
 
@@ -145,6 +145,14 @@ test.each([
     ).toBeNull();
   },
 );
+
+test('a search for "cancelled" finds a cancelled debit, and not one that is on its way', async () => {
+  const { maria, bank, debit } = await debited(120_00);
+  await maria.post(`/v1/deposits/${debit.transactionId}/cancel`);
+  await addMoney(maria, bank, 80_00);
+  for (const word of ['Cancelled', 'cancelado'])
+    expect(await movements(maria, `?search=${word}`)).toEqual([['receive', 120_00]]);
+});
 
 test('a debit whose reply was lost cannot be cancelled, and is made once', async () => {
   const { maria, debit } = await debited();

@@ -45,6 +45,7 @@ function phrasesByTag({ t, day }: Words): [tag: string, ...phrases: string[]][] 
     ],
     ['state:declined', t('activity.declined')],
     ['state:held', t('activity.depositStates.held')],
+    ['state:cancelled', t('transfer.states.cancelled')],
     ...[...depositRails, ...payoutRails].map((rail): [string, string] => [
       `rail:${rail}`,
       t(`rails.${rail}`),

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { fixedCentsOf, sourceCentsFor, type DepositState } from '@family/core';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import type { Locked } from '../../ledger/locks';
 import { post } from '../../ledger/post';
 import type { Database, Tx } from '../../platform/database';
@@ -209,6 +209,7 @@ function firstRow(facts: Facts, own: Pick<Row, 'state' | 'amountCents'> & { id: 
     ...(currency !== 'USD' && { originalMinor: minor, originalCurrency: currency }),
     counterparty: facts.sender,
     alsoKnownAs: [facts.memo],
+    tags: facts.returnReason === 'cancelled' ? ['state:cancelled'] : [],
     rail,
   };
 }
