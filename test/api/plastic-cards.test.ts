@@ -3,7 +3,8 @@ import { startApi } from '../support/api-test';
 import { activePlastic, inBatangas, orderPlastic, printedLast4 } from '../support/cards';
 import { atOnce, movements, outcome, tally, verdict } from '../support/outcomes';
 import { partnerCard } from '../support/partners';
-import { inbox } from '../support/signing-in';
+import { tryPin } from '../support/security';
+import { inbox, signIn } from '../support/signing-in';
 
 const { world, url, anyone, person, family, setStatus } = await startApi();
 
@@ -33,6 +34,22 @@ test('an order to another address is refused, and so is one for a card already i
   await activePlastic(world, maria);
   expect(outcome(await orderPlastic(maria))).toBe('plastic_exists');
   expect(await maria.balance()).toBe(490_00);
+});
+
+test('the holder sees where the card is going, on a device that has given the PIN, until it is activated', async () => {
+  const maria = await person({ balanceCents: 50_00 });
+  const { id } = (await orderPlastic(maria)).body;
+  const mailing = `/v1/cards/${id}/mailing`;
+  expect(await maria.get(mailing)).toEqual({ to: inBatangas });
+
+  const newDevice = await signIn(url, maria.email);
+  expect(await newDevice.get(mailing)).toEqual({ to: null });
+  await tryPin(newDevice, maria.pin);
+  expect(await newDevice.get(mailing)).toEqual({ to: inBatangas });
+
+  await world.runDue();
+  await maria.confirm(`/v1/cards/${id}/activate`, { last4: await printedLast4(world, id) });
+  expect(await maria.get(mailing)).toEqual({ to: null });
 });
 
 test('an order that cannot be paid for or delivered is refused, and costs nothing', async () => {

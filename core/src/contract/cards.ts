@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 import { parseFourDigits } from '../input/credentials';
 import { cardPinStates, cardStates } from '../rules/purchase';
+import { countryCodes } from '../translations/countries';
 import { choice, confirmation, group, id, line, typed } from './fields';
 import { shippingAddress, taxIdIn } from './identity-submission';
 import * as reply from './reply-fields';
@@ -116,6 +117,23 @@ export const cards = {
   )
     .input(checked(shippingAddress.shape({ accountId: id(), confirmation })))
     .output(stripped(plasticCard)),
+
+  mailing: route(
+    'GET',
+    '/v1/cards/{id}/mailing',
+    'session',
+    'The address to which your plastic card is being mailed. It is null once the card is activated, and until this session has given the PIN',
+  )
+    .input(byId)
+    .output(
+      stripped(
+        reply.record({
+          to: reply
+            .record({ country: reply.oneOf(countryCodes), address: reply.address() })
+            .nullable(),
+        }),
+      ),
+    ),
 
   activate: route(
     'POST',

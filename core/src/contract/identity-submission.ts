@@ -131,6 +131,10 @@ export type IdentityDocument = InferType<typeof identityDocument>;
 export type IdentitySubmission = InferType<typeof identitySubmission>;
 export type Address = PersonalDetails['address'];
 
+/** The parts of an address that are filled in, in the order in which they are written. */
+export const addressLines = ({ line1, line2, city, region, postalCode }: Address) =>
+  [line1, line2, city, region, postalCode].filter(Boolean);
+
 /** The answers that we keep to prefill another try, besides the date of birth and the address. */
 export type Application = Pick<
   IdentitySubmission,

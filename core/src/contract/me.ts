@@ -38,15 +38,7 @@ export const me = reply.record({
    */
   dob: reply.text().nullable(),
   country: reply.oneOf(countryCodes).nullable(),
-  address: reply
-    .record({
-      line1: reply.text(),
-      line2: reply.text().optional(),
-      city: reply.text(),
-      region: reply.text().optional(),
-      postalCode: reply.text().optional(),
-    })
-    .nullable(),
+  address: reply.address().nullable(),
   /** After a rejection, the answers that were kept from the last try. */
   application: reply
     .record({

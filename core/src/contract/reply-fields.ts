@@ -17,4 +17,13 @@ export const record = <Shape extends yup.ObjectShape>(shape: Shape) => yup.objec
 export const timeline = <State extends string>(states: readonly State[]) =>
   list(record({ state: oneOf(states), at: instant() }));
 
+export const address = () =>
+  record({
+    line1: text(),
+    line2: text().optional(),
+    city: text(),
+    region: text().optional(),
+    postalCode: text().optional(),
+  });
+
 export const refusal = () => yup.mixed(isRefusal).defined();

@@ -110,6 +110,7 @@ export const familyRows = [
     { ...withPin(members), balance: 'plastic_exists' },
     ({ accountId }) => ({ accountId, ...inBatangas }),
   ],
+  ['GET /v1/cards/{id}/mailing', holderAlone('balance'), ({ plastic: { id } }) => ({ id })],
   ['POST /v1/cards/{id}/activate', withPin(holderAlone('balance')), ({ plastic }) => plastic],
   ['POST /v1/cards/{id}/lost', holderAlone('balance'), ({ plastic: { id } }) => ({ id })],
   ['GET /v1/purchase-approvals', signedIn()],

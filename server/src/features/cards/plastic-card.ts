@@ -1,5 +1,6 @@
 import {
   accountStatusFor,
+  addressLines,
   refuse,
   remainingLimitCents,
   targetMinorFor,
@@ -7,16 +8,25 @@ import {
   type ShippingAddress,
 } from '@family/core';
 import { sql } from 'kysely';
+import { isDeepStrictEqual } from 'node:util';
 import { lockAccount, type Locked } from '../../ledger/locks';
 import type { Tx } from '../../platform/database';
 import type { Actor, Services } from '../../services';
 import { postTransactions, type PostingWithRows } from '../activity/post-transactions';
-import { requireAccess } from '../membership/access';
+import { requireAccess, requireVisible } from '../membership/access';
 import { memberById, spendingOf } from '../membership/members';
 import { allowanceOf } from '../membership/monthly-spending';
 import { notify } from '../notifications/notify';
 import { localRateOf } from '../rates/recent-rates';
-import { changeCard, currentCardOf, saveCard, showCards, type CardRow } from './card-rows';
+import { sessionOf } from '../sign-in/sessions';
+import {
+  cardById,
+  changeCard,
+  currentCardOf,
+  saveCard,
+  showCards,
+  type CardRow,
+} from './card-rows';
 import { insertOrder } from './order-card';
 
 export async function orderPlasticCard(
@@ -35,7 +45,7 @@ export async function orderPlasticCard(
     const cards = spendingOf(member, now);
     if (cards.plastic) {
       const earlier = await currentCardOf(tx, holder.membershipId, 'plastic');
-      const isRetry = earlier?.shipTo && linesOf(earlier.shipTo) === linesOf({ country, address });
+      const isRetry = earlier?.shipTo && isSameAddress(earlier.shipTo, { country, address });
       return isRetry ? cards : refuse('plastic_exists');
     }
     // The issuer has accepted them as a cardholder only once it has made their virtual card.
@@ -64,10 +74,9 @@ export async function orderPlasticCard(
   return plastic ?? refuse('not_found');
 }
 
-const linesOf = ({
-  country,
-  address: { line1, line2, city, region, postalCode },
-}: ShippingAddress) => [line1, line2, city, region, postalCode, country].join('\n');
+const isSameAddress = (one: ShippingAddress, other: ShippingAddress) =>
+  one.country === other.country &&
+  isDeepStrictEqual(addressLines(one.address), addressLines(other.address));
 
 type OrderedCard = Locked<Pick<CardRow, 'id' | 'membershipId' | 'userId' | 'accountId'>>;
 
@@ -123,6 +132,13 @@ export async function refundCardFee(tx: Tx, card: OrderedCard, now: Date): Promi
 
 function requireOwnPlastic(card: CardRow, actor: Actor): void {
   if (card.userId !== actor.userId || card.kind !== 'plastic') refuse('not_allowed');
+}
+
+export async function getMailing({ db }: Services, actor: Actor, { id }: { id: string }) {
+  const card = await requireVisible(db, actor, await cardById(db, id).executeTakeFirst());
+  requireOwnPlastic(card, actor);
+  const { knowsPin } = await sessionOf(db, actor);
+  return { to: knowsPin ? card.shipTo : null };
 }
 
 export async function activatePlasticCard(

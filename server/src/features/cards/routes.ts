@@ -2,7 +2,12 @@ import { fromUseCase, guarded } from '../../guards';
 import { markProvisioned, openCardPage, provisionWallet, unblockCardPin } from './card-secrets';
 import { freezeCard, unfreezeCard } from './freeze-card';
 import { orderCard, replaceCard } from './order-card';
-import { activatePlasticCard, orderPlasticCard, reportPlasticCardLost } from './plastic-card';
+import {
+  activatePlasticCard,
+  getMailing,
+  orderPlasticCard,
+  reportPlasticCardLost,
+} from './plastic-card';
 import { approvePurchase, listApprovals, refusePurchase } from './purchase-approvals';
 
 export const cardRoutes = {
@@ -11,6 +16,7 @@ export const cardRoutes = {
   freeze: guarded.cards.freeze.handler(fromUseCase(freezeCard)),
   unfreeze: guarded.cards.unfreeze.handler(fromUseCase(unfreezeCard)),
   orderPlastic: guarded.cards.orderPlastic.handler(fromUseCase(orderPlasticCard)),
+  mailing: guarded.cards.mailing.handler(fromUseCase(getMailing)),
   activate: guarded.cards.activate.handler(fromUseCase(activatePlasticCard)),
   reportLost: guarded.cards.reportLost.handler(fromUseCase(reportPlasticCardLost)),
   openPage: guarded.cards.openPage.handler(fromUseCase(openCardPage)),

@@ -13,6 +13,7 @@ import { notify } from '../notifications/notify';
 import { redeemCode, sendCode } from './email-codes';
 import { limitRate, refundRateLimit } from './limit-rate';
 import { hashPin, resetHoldOf, setPin } from './pin';
+import { sessionOf } from './sessions';
 
 const HOLD_HOURS = 24;
 
@@ -24,10 +25,6 @@ const photoRejections = new Set<RejectionReason | null>([
 
 const userOf = (db: Database, { userId }: Actor) =>
   db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
-
-const sessionOf = async (db: Database, { sessionId }: Actor) =>
-  (await db.selectFrom('sessions').selectAll().where('id', '=', sessionId).executeTakeFirst()) ??
-  refuse('session_expired');
 
 export async function requestResetCode(services: Services, actor: Actor & Caller) {
   const { email } = await userOf(services.db, actor);

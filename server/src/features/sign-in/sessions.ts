@@ -161,3 +161,7 @@ export async function listDevices({ db, clock }: Services, actor: Actor) {
 export async function signOutDevice({ db }: Services, { userId }: Actor, { id }: { id: string }) {
   if (!(await endSession(db, { id, userId }))) refuse('not_found');
 }
+
+export const sessionOf = async (db: Database, { sessionId }: Actor) =>
+  (await db.selectFrom('sessions').selectAll().where('id', '=', sessionId).executeTakeFirst()) ??
+  refuse('session_expired');
