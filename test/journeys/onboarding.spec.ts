@@ -29,6 +29,54 @@ test('each wrong detail gets its error beside its field', async ({ phone }) => {
   await expect(phone.text('You must be 18 or older')).toBeVisible();
 });
 
+test('a missing month is in view together with its error', async ({ page, phone }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.type('First and middle names', 'Niño');
+  await phone.type('Day', '1');
+  await phone.type('Year', '1990');
+  await phone.type('Street and number', '12 Sample Avenue');
+  await phone.tap('Continue');
+  await expect(phone.text('Enter the whole date')).toBeInViewport();
+  await expect(phone.button(/^Month/)).toBeInViewport({ ratio: 1 });
+});
+
+test('a correction to the details or the ID leads straight back to the summary', async ({
+  phone,
+}) => {
+  await reachDocumentStep(phone);
+  await takePhotos(phone);
+  await phone.tap('Continue');
+  await choosePin(phone, '739154');
+
+  await phone.tap('Change my details');
+  await phone.type('Last names', 'Peña Ortiz');
+  await phone.tap('Continue');
+  await phone.tap('Change my ID or photos');
+  await phone.type('ID number', 'P7654321');
+  await phone.tap('Continue');
+
+  const uploading = phone.page.waitForRequest('**/v1/identity');
+  await phone.tap('Submit');
+  expect((await uploading).postDataJSON()).toMatchObject({
+    familyName: 'Peña Ortiz',
+    documentNumber: 'P7654321',
+  });
+});
+
+test('after a reload, Back is offered only where it leads somewhere', async ({ page, phone }) => {
+  await fillDetails(phone);
+  await expect.poll(() => savedOnDevice(page)).toContain('"gaveTaxId":true');
+  await page.reload();
+  await expect(phone.field('Last names')).toHaveValue('Peña Cruz');
+  await expect(phone.button('Back')).toHaveCount(0);
+
+  await phone.type('SSN or ITIN', '123-45-6789');
+  await phone.tap('Continue');
+  await phone.sees('Monthly fee');
+  await phone.tap('Back');
+  await expect(phone.field('Last names')).toBeVisible();
+});
+
 test('a failed upload loses nothing', async ({ phone, world }) => {
   await world.behave({ identity: 'fail' });
   await onboard(phone, '739154');
@@ -99,7 +147,7 @@ test('a restart returns to the same step with no secret saved, and signing out a
 }) => {
   const saved = () => savedOnDevice(page);
   await reachDocumentStep(phone);
-  await expect.poll(saved).toContain('passport');
+  await expect.poll(saved).toContain('"lostDocument":true');
   expect(await saved()).not.toMatch(/123-?45-?6789|123-?4567/);
 
   await phone.doesNotSee('does not save your ID number');

@@ -30,6 +30,8 @@ export function BirthDateField<Values extends FieldValues>({ label, ...bound }: 
   return (
     <Column gap="close">
       <Heading>{label}</Heading>
+      {/* Above the parts, so that scrolling to the error shows all three. */}
+      {error && <FieldError>{error}</FieldError>}
       <SelectField
         label={t('onboarding.details.month')}
         options={months}
@@ -59,7 +61,6 @@ export function BirthDateField<Values extends FieldValues>({ label, ...bound }: 
           />
         </Column>
       </Row>
-      {error && <FieldError>{error}</FieldError>}
     </Column>
   );
 }

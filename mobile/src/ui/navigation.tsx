@@ -44,13 +44,22 @@ function BackButton() {
   return <IconButton icon="back" label={t('actions.back')} onPress={() => router.back()} />;
 }
 
+/** With nothing at all on its left, the web's header would indent the title. */
+const noBackButton = () => <View />;
+
+export const withoutBackButton = Platform.select({
+  web: { headerLeft: noBackButton },
+  default: { headerBackVisible: false },
+});
+
 export const stackOptions = {
   headerShown: false,
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
   headerTitleStyle: { fontFamily: type.heading.fontFamily, fontSize: type.heading.fontSize },
   ...(Platform.OS === 'web' && {
-    headerLeft: ({ canGoBack }: { canGoBack?: boolean }) => canGoBack && <BackButton />,
+    headerLeft: ({ canGoBack }: { canGoBack?: boolean }) =>
+      canGoBack ? <BackButton /> : noBackButton(),
     headerLeftContainerStyle: {
       paddingStart: space.close,
       minWidth: space.gutter - 4,

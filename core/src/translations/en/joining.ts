@@ -129,7 +129,8 @@ export const onboarding = {
   summary: {
     title: 'Check and submit',
     why: 'These must match your ID exactly.',
-    change: 'Change something',
+    changeDetails: 'Change my details',
+    changeId: 'Change my ID or photos',
     submit: 'Submit',
     notGiven: 'Not given',
     endingIn: 'Ending in {{last4}}',

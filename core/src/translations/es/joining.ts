@@ -135,7 +135,8 @@ export const onboarding = {
   summary: {
     title: 'Revisa y envía',
     why: 'Deben ser iguales a los de tu identificación.',
-    change: 'Cambiar algo',
+    changeDetails: 'Cambiar mis datos',
+    changeId: 'Cambiar mi identificación o mis fotos',
     submit: 'Enviar',
     notGiven: 'No se indicó',
     endingIn: 'Termina en {{last4}}',

@@ -133,7 +133,8 @@ export const onboarding = {
   summary: {
     title: 'I-check at i-submit',
     why: 'Dapat eksaktong tugma ang mga ito sa ID mo.',
-    change: 'May babaguhin',
+    changeDetails: 'Baguhin ang mga detalye ko',
+    changeId: 'Baguhin ang ID o mga litrato ko',
     submit: 'I-submit',
     notGiven: 'Hindi ibinigay',
     endingIn: 'Nagtatapos sa {{last4}}',

@@ -1,8 +1,9 @@
 import { eligibilityProblems, personalDetails, type PersonalDetails } from '@family/core';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
 import { BirthDateField } from '../../ui/birth-date-field';
 import { Button } from '../../ui/button';
 import { FormCountry, useCheckedForm } from '../../ui/form';
@@ -12,15 +13,14 @@ import { AskFirstSheet } from '../confirmation/ask-first';
 import { AddressFields, PhoneField } from '../membership/address-fields';
 import { SignOutButton } from '../membership/sign-out';
 import { useTerms } from '../membership/use-terms';
-import { useAnswers } from './draft';
+import { firstOpenStep, useAnswers } from './draft';
 import { NameFields, TaxIdField } from './person-fields';
 import { Step } from './step';
-
-const proceed = () => router.push('/onboarding/fees');
 
 export function DetailsScreen() {
   const { t } = useTranslation();
   const [askingAboutTaxId, setAskingAboutTaxId] = useState(false);
+  const proceed = useProceed();
   const { control, submit } = useDetailsForm(({ taxId }) =>
     taxId ? proceed() : setAskingAboutTaxId(true),
   );
@@ -63,6 +63,15 @@ export function DetailsScreen() {
       )}
     </Step>
   );
+}
+
+/** Someone who came from the summary to correct a detail skips the steps that they have finished. */
+function useProceed() {
+  const me = useMe();
+  const { read } = useAnswers();
+  const { from } = useLocalSearchParams<{ from?: string }>();
+  return () =>
+    router.push(`/onboarding/${from === 'summary' ? firstOpenStep(read(), me) : 'fees'}`);
 }
 
 function useDetailsForm(onSaved: (details: PersonalDetails) => void) {

@@ -1,8 +1,9 @@
-import { Redirect } from 'expo-router';
+import { Redirect, Stack, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { Column } from '../../ui/layout';
+import { withoutBackButton } from '../../ui/navigation';
 import { Notice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
@@ -21,11 +22,17 @@ export function Step({ name, children, ...screen }: StepProps) {
   const me = useMe();
   const { hasPin, kycState, kycRejection } = me;
   const { read } = useAnswers();
+  const navigation = useNavigation();
   // A reload loses the answers that are kept only in memory, so an earlier step may be due again.
   const [opened] = useState(() => ({
     kycState,
     firstOpen: firstOpenStep(read(), me),
     needsResuming: me.kycNeeds.length > 0 || kycRejection === 'refused',
+    // A reload also puts the tabs beneath this step, and they send a new person straight back here.
+    isBackUseless:
+      kycState === 'none' &&
+      me.invitations.length === 0 &&
+      navigation.getState()?.routes.at(-2)?.name === '(tabs)',
   }));
   if (opened.kycState === 'pending') return <Redirect href="/" />;
   if (opened.needsResuming) return <Redirect href="/onboarding" />;
@@ -36,6 +43,7 @@ export function Step({ name, children, ...screen }: StepProps) {
   const place = { step: steps.indexOf(name) + 1, steps: steps.length };
   return (
     <Screen title={t(`onboarding.${name}.title`)} {...screen}>
+      {opened.isBackUseless && <Stack.Screen options={withoutBackButton} />}
       <Column gap="tight">
         <Caption>{t('onboarding.step', place)}</Caption>
         <ProgressBar done={place.step} of={place.steps} />

@@ -63,6 +63,13 @@ export function SummaryScreen() {
               : t('onboarding.summary.notGiven')
           }
         />
+      </CardList>
+      <Button
+        kind="link"
+        label={t('onboarding.summary.changeDetails')}
+        onPress={() => router.dismissTo('/onboarding/details?from=summary')}
+      />
+      <CardList>
         <LargeFact
           label={t(`onboarding.document.types.${details.documentType}`)}
           value={details.documentNumber}
@@ -70,8 +77,8 @@ export function SummaryScreen() {
       </CardList>
       <Button
         kind="link"
-        label={t('onboarding.summary.change')}
-        onPress={() => router.dismissTo('/onboarding/details')}
+        label={t('onboarding.summary.changeId')}
+        onPress={() => router.dismissTo('/onboarding/document')}
       />
       {submit.sheet}
     </Step>
