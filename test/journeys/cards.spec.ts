@@ -1,6 +1,6 @@
 import { savedOnDevice } from '@family/dev';
 import { person } from '../support/callers';
-import { orderPlastic } from '../support/cards';
+import { activePlastic, atm, orderPlastic } from '../support/cards';
 import { expect, test } from './support/journey';
 import { setCardPin } from './support/steps';
 
@@ -95,6 +95,26 @@ test('a card gets a PIN, explains the wallet by hand, and is replaced when lost'
   ]);
 });
 
+test('with two cards, the PIN page names the plastic one, and a cash hold is explained', async ({
+  phone,
+  signedIn,
+  world,
+}) => {
+  const maria = await signedIn({ balanceCents: 200_00 });
+  await activePlastic(world, maria);
+  const { id: cardId, last4 } = (await maria.spending()).plastic;
+  await phone.page.goto('/card');
+  await phone.tap('Set PIN');
+  await phone.type('PIN', maria.pin);
+  await expect(phone.issuersPage.getByLabel('Card PIN')).toBeVisible();
+  await phone.sees(`Plastic card ending in ${last4}`);
+
+  await maria.buy(60_00, { ...atm, cardId });
+  await phone.page.goto('/activity');
+  await phone.tap(/^BDO ATM/);
+  await phone.sees("This amount is held until the machine's bank collects it.");
+});
+
 test('a second plastic order is refused until the first is cancelled', async ({
   phone,
   signedIn,
@@ -109,6 +129,7 @@ test('a second plastic order is refused until the first is cancelled', async ({
   await phone.sees('You already have a plastic card, or one is on its way.');
 
   await phone.page.goto('/plastic');
+  await phone.sees(/Batangas.*Philippines/);
   await phone.tap('Cancel this card');
   await phone.sees('Cancel this plastic card?');
   await phone.tap('Cancel this card');

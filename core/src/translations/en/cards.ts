@@ -11,6 +11,8 @@ export const plastic = {
   deliveries: { being_made: 'Being made', shipped: 'On its way' },
   meanwhile: 'The card in this app keeps working meanwhile.',
   oldOneWorks: 'Wait until the new card is in your hand. Activating it stops the old one.',
+  endingIn: 'Plastic card ending in {{last4}}',
+  mailedTo: 'Going to',
   tracking: 'Tracking number',
   itCame: 'It has come',
   last4: 'Last 4 digits',

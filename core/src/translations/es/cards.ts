@@ -12,6 +12,8 @@ export const plastic = {
   meanwhile: 'Mientras tanto, la tarjeta de esta app sigue funcionando.',
   oldOneWorks:
     'Espera a tener la tarjeta nueva en la mano. Al activarla, la anterior deja de funcionar.',
+  endingIn: 'Tarjeta física que termina en {{last4}}',
+  mailedTo: 'Dirección de entrega',
   tracking: 'Número de rastreo',
   itCame: 'Ya llegó',
   last4: 'Últimos 4 dígitos',

@@ -11,6 +11,8 @@ export const plastic = {
   deliveries: { being_made: 'Ginagawa pa', shipped: 'Parating na' },
   meanwhile: 'Gumagana pa rin ang card sa app habang naghihintay.',
   oldOneWorks: 'Hintaying hawak mo na ang bagong card. Kapag in-activate ito, titigil ang luma.',
+  endingIn: 'Plastic card na nagtatapos sa {{last4}}',
+  mailedTo: 'Ipapadala sa',
   tracking: 'Tracking number',
   itCame: 'Dumating na',
   last4: 'Huling 4 na numero',

@@ -26,7 +26,8 @@ export function CardActions({
   // The simple view shows one card, which is the plastic once there is one.
   const isPlasticShown = useMembership()?.simpleView && inHand;
   const details = useIssuerPage(isPlasticShown ? inHand : { id, last4 }, 'details');
-  const pin = useIssuerPage(inHand ?? { id, last4 }, 'pin');
+  const cardWithPin = inHand ?? { id, last4 };
+  const pin = useIssuerPage(cardWithPin, 'pin');
   const replace = useWrite(() =>
     confirm(t('card.replaceLost'), (confirmation) => cards.replace.call({ id, confirmation })),
   );
@@ -49,7 +50,7 @@ export function CardActions({
       />
       <FailureNotice error={details.error ?? pin.error ?? replace.error} />
       {details.path && <CardDetails path={details.path} onHide={details.close} />}
-      {pin.path && <PinSheet path={pin.path} onClose={pin.close} />}
+      {pin.path && <PinSheet card={cardWithPin} path={pin.path} onClose={pin.close} />}
       {isReplacing && (
         <AskFirstSheet
           label={t('card.replaceLost')}

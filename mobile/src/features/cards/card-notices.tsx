@@ -20,7 +20,7 @@ export function BlockedPinNotice({
 }) {
   const { t } = useTranslation();
   const { cards } = useApi();
-  const confirm = useConfirmForCard({ last4: card?.last4 ?? null });
+  const confirm = useConfirmForCard(card ?? { last4: null });
   const unblock = useWrite((id: string) =>
     confirm(t('card.unblock'), (confirmation) => cards.unblockPin.call({ id, confirmation })),
   );

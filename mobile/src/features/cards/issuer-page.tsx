@@ -1,4 +1,4 @@
-import type { Card, CardPagePurpose } from '@family/core';
+import type { CardPagePurpose } from '@family/core';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,18 +9,18 @@ import { PageFrame } from '../../ui/page-frame';
 import { Sheet } from '../../ui/sheet';
 import { Caption, Text } from '../../ui/text';
 import { useInForeground } from '../../ui/use-in-foreground';
-import { useConfirmForCard } from './use-confirm-for-card';
+import { cardName, useConfirmForCard, type NamedCard } from './use-confirm-for-card';
 
 /** Opens the page in which the card's issuer shows its details or takes its PIN. The page's address is never cached. */
-export function useIssuerPage({ id, last4 }: Pick<Card, 'id' | 'last4'>, purpose: CardPagePurpose) {
+export function useIssuerPage(card: NamedCard & { id: string }, purpose: CardPagePurpose) {
   const { t } = useTranslation();
   const { cards } = useApi();
-  const confirm = useConfirmForCard({ last4 });
+  const confirm = useConfirmForCard(card);
   const [path, setPath] = useState<string>();
   const { run, error } = useWrite(async () => {
     const opened = await confirm(
       t(purpose === 'pin' ? 'card.pinConfirm' : 'card.revealPurpose'),
-      (confirmation) => cards.openPage.call({ id, purpose, confirmation }),
+      (confirmation) => cards.openPage.call({ id: card.id, purpose, confirmation }),
     );
     setPath(opened?.path);
   });
@@ -45,10 +45,19 @@ function IssuerPage({
   );
 }
 
-export function PinSheet({ path, onClose }: { path: string; onClose: () => void }) {
+export function PinSheet({
+  card,
+  path,
+  onClose,
+}: {
+  card: NamedCard;
+  path: string;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   return (
     <Sheet title={t('card.pinPurpose')} onClose={onClose}>
+      <Text kind="strong">{cardName(t, card)}</Text>
       <Text colour="soft">{t('card.pinText')}</Text>
       <IssuerPage path={path} title={t('card.pinPurpose')} height={230} />
     </Sheet>

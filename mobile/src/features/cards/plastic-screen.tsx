@@ -1,4 +1,5 @@
 import { activationFields, type PlasticCard } from '@family/core';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
@@ -19,6 +20,7 @@ import { AskFirstButton } from '../confirmation/ask-first';
 import { useConfirm } from '../confirmation/confirmation';
 import { Loaded } from '../connection/loaded';
 import { FailureNotice, WriteButton } from '../connection/notices';
+import { AddressFact } from '../membership/address-fact';
 import { useAccount } from '../membership/use-account';
 import { useOwnMoney } from '../membership/use-own-currency';
 import { useTerms } from '../membership/use-terms';
@@ -56,6 +58,9 @@ function Plastic({ plastic }: { plastic: PlasticCard }) {
     : Math.min(terms?.dailyCashCents ?? 0, Math.max(spendableCents, 0));
   const money = useOwnMoney();
   const activation = useActivation(id);
+  const mailedTo = useQuery(
+    cards.mailing.queryOptions({ input: { id }, enabled: delivery !== null }),
+  ).data?.to;
 
   return (
     <Screen
@@ -80,13 +85,16 @@ function Plastic({ plastic }: { plastic: PlasticCard }) {
           <Notice tone="brand" icon="mail" title={t(`plastic.deliveries.${delivery}`)}>
             {t(last4 ? 'plastic.oldOneWorks' : 'plastic.meanwhile')}
           </Notice>
-          {trackingNumber && (
+          {(mailedTo ?? trackingNumber) && (
             <CardList>
-              <CopyableFact
-                label={t('plastic.tracking')}
-                value={trackingNumber}
-                shown={trackingNumber.replace(/\S{4}(?=\S)/g, '$& ')}
-              />
+              {mailedTo && <AddressFact label={t('plastic.mailedTo')} {...mailedTo} />}
+              {trackingNumber && (
+                <CopyableFact
+                  label={t('plastic.tracking')}
+                  value={trackingNumber}
+                  shown={trackingNumber.replace(/\S{4}(?=\S)/g, '$& ')}
+                />
+              )}
             </CardList>
           )}
           {activation.field}
@@ -111,7 +119,7 @@ function Plastic({ plastic }: { plastic: PlasticCard }) {
         </>
       )}
       <FailureNotice error={pin.error} />
-      {pin.path && <PinSheet path={pin.path} onClose={pin.close} />}
+      {pin.path && <PinSheet card={plastic} path={pin.path} onClose={pin.close} />}
       <AskFirstButton
         kind={delivery ? 'link' : 'danger'}
         label={t(last4 ? 'plastic.lost' : 'plastic.cancel')}
