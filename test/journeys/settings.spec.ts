@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { ownBank, provedBank } from '../support/banks';
 import { gcash, person } from '../support/callers';
+import { usBank } from '../support/recipients';
 import { expect, test } from './support/journey';
 import { resetPin, typeNewPin } from './support/steps';
 
@@ -152,6 +153,20 @@ test("closing offers the owner's own linked bank", async ({ phone, signedIn, wor
   await phone.tap(/^Withdraw /);
   await phone.tap(new RegExp(ownBank.accountNumber.slice(-4)));
   await expect(phone.button('Send it and delete my data')).toBeEnabled();
+});
+
+test('a closing payout in dollars that changes is given as two plain amounts', async ({
+  phone,
+  signedIn,
+}) => {
+  const maria = await signedIn({ balanceCents: 80_00 });
+  const recipient = await maria.post('/v1/recipients', usBank);
+  await phone.page.goto(`/settings/closing-review?recipientId=${recipient.id}`);
+  await phone.tap('Send it and delete my data');
+  await maria.receive({ rail: 'ach', amountMinor: 20_00 });
+  await phone.tap('Send it and delete my data');
+  await phone.type('PIN', maria.pin);
+  await phone.sees('It was $80.00. It is now $100.00.');
 });
 
 test('closing says beforehand that a held payment will delay it, and leads there', async ({

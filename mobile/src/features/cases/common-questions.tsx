@@ -15,6 +15,10 @@ export function CommonQuestions() {
   const { t } = useTranslation();
   const [open, setOpen] = useState<(typeof questions)[number]>();
   const hasCardTab = useMay('view_own');
+  const closingFirst = (navigate: () => void) => () => {
+    setOpen(undefined);
+    navigate();
+  };
   return (
     <>
       <Heading>{t('urgent.common')}</Heading>
@@ -31,20 +35,14 @@ export function CommonQuestions() {
             <Button
               kind="second"
               label={t('home.myCard')}
-              onPress={() => {
-                setOpen(undefined);
-                router.dismissTo('/card');
-              }}
+              onPress={closingFirst(() => router.dismissTo('/card'))}
             />
           )}
           {open === 'pin' && (
             <Button
               kind="second"
               label={t('questions.pin.reset')}
-              onPress={() => {
-                setOpen(undefined);
-                router.push('/settings/reset-pin');
-              }}
+              onPress={closingFirst(() => router.push('/settings/reset-pin'))}
             />
           )}
         </Sheet>

@@ -17,6 +17,7 @@ const DATES_SHOWN = 3;
 export function AutomaticFields({ draft }: { draft: PlanDraft }) {
   const { t } = useTranslation();
   const { isAutomatic, estimate, most } = draft;
+  const authorization = useAuthorizationText(most.stated?.minor);
 
   return (
     <>
@@ -55,7 +56,7 @@ export function AutomaticFields({ draft }: { draft: PlanDraft }) {
               </Column>
             ))}
           <NextDates days={draft.days.slice(0, DATES_SHOWN)} />
-          {most.stated && <Agreement cents={most.stated.minor} />}
+          {authorization && <Caption>{authorization}</Caption>}
         </>
       )}
     </>
@@ -76,12 +77,9 @@ function NextDates({ days }: { days: string[] }) {
   );
 }
 
-function Agreement({ cents }: { cents: number }) {
+/** What a person agrees to by letting a plan spend up to `cents` on each run. */
+export function useAuthorizationText(cents: number | undefined) {
   const { t } = useTranslation();
-  const terms = useTerms().data;
-  return (
-    terms && (
-      <Caption>{t('plans.authorization', { providerName: terms.providerName, cents })}</Caption>
-    )
-  );
+  const providerName = useTerms().data?.providerName;
+  return cents && providerName ? t('plans.authorization', { providerName, cents }) : null;
 }

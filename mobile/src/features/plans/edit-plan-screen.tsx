@@ -16,8 +16,7 @@ import { MissingRecordScreen } from '../connection/missing-record-screen';
 import { WriteButton } from '../connection/notices';
 import { useLinkedJar } from '../jars/use-jars';
 import { useAccountId } from '../membership/use-account';
-import { useTerms } from '../membership/use-terms';
-import { AutomaticFields } from './automatic-fields';
+import { AutomaticFields, useAuthorizationText } from './automatic-fields';
 import { LineFields } from './line-fields';
 import { ScheduleFields } from './schedule-fields';
 import { usePlanDraft } from './use-plan-draft';
@@ -44,7 +43,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
   const [id] = useState(() => plan?.id ?? newId());
   const guard = useUnsavedChangesGuard(draft.edits);
   const maxCents = draft.isAutomatic ? draft.most.stated?.minor : undefined;
-  const providerName = useTerms().data?.providerName;
+  const authorization = useAuthorizationText(maxCents);
   const purpose = [
     maxCents ? t('plans.authorizePurpose', { cents: maxCents }) : t('plans.save'),
     useLinesInWords(draft.lines),
@@ -54,7 +53,7 @@ function PlanForm({ plan }: { plan?: Plan }) {
     maxCents && draft.days[0] === today() && t('plans.firstRunToday'),
     maxCents && draft.isMostTooLow && t('plans.overMost'),
     // The form has these terms too, but they can be below the fold.
-    maxCents && providerName && `\n${t('plans.authorization', { providerName, cents: maxCents })}`,
+    authorization && `\n${authorization}`,
   ]
     .filter(Boolean)
     .join('\n');
