@@ -28,6 +28,11 @@ test('an order to another address is refused, and so is one for a card already i
   const { id } = (await orderPlastic(nanay)).body;
   await world.runDue();
   expect(outcome(await orderPlastic(nanay, elsewhere))).toBe('plastic_exists');
+  const { line1, city, region, postalCode } = inBatangas.address;
+  const shifted = { line1, line2: city, city: region, postalCode };
+  expect(outcome(await orderPlastic(nanay, { ...inBatangas, address: shifted }))).toBe(
+    'plastic_exists',
+  );
   const reordered = Object.fromEntries(Object.entries(inBatangas.address).toReversed());
   expect((await orderPlastic(nanay, { ...inBatangas, address: reordered })).body.id).toBe(id);
 
@@ -50,6 +55,13 @@ test('the holder sees where the card is going, on a device that has given the PI
   await world.runDue();
   await maria.confirm(`/v1/cards/${id}/activate`, { last4: await printedLast4(world, id) });
   expect(await maria.get(mailing)).toEqual({ to: null });
+});
+
+test('a cancelled order is no longer on its way', async () => {
+  const maria = await person({ balanceCents: 50_00 });
+  const { id } = (await orderPlastic(maria)).body;
+  await maria.post(`/v1/cards/${id}/lost`);
+  expect(await maria.get(`/v1/cards/${id}/mailing`)).toEqual({ to: null });
 });
 
 test('an order that cannot be paid for or delivered is refused, and costs nothing', async () => {

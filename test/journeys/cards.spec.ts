@@ -95,21 +95,21 @@ test('a card gets a PIN, explains the wallet by hand, and is replaced when lost'
   ]);
 });
 
-test('with two cards, the PIN page names the plastic one, and a cash hold is explained', async ({
-  phone,
-  signedIn,
-  world,
-}) => {
+test('with two cards, the PIN page names the plastic one', async ({ phone, signedIn, world }) => {
   const maria = await signedIn({ balanceCents: 200_00 });
   await activePlastic(world, maria);
-  const { id: cardId, last4 } = (await maria.spending()).plastic;
+  const { last4 } = (await maria.spending()).plastic;
   await phone.page.goto('/card');
   await phone.tap('Set PIN');
   await phone.type('PIN', maria.pin);
   await expect(phone.issuersPage.getByLabel('Card PIN')).toBeVisible();
   await phone.sees(`Plastic card ending in ${last4}`);
+});
 
-  await maria.buy(60_00, { ...atm, cardId });
+test('a hold for cash is explained', async ({ phone, signedIn, world }) => {
+  const maria = await signedIn({ balanceCents: 200_00 });
+  await activePlastic(world, maria);
+  await maria.buy(60_00, { ...atm, cardId: (await maria.spending()).plastic.id });
   await phone.page.goto('/activity');
   await phone.tap(/^BDO ATM/);
   await phone.sees("This amount is held until the machine's bank collects it.");

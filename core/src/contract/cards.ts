@@ -122,7 +122,7 @@ export const cards = {
     'GET',
     '/v1/cards/{id}/mailing',
     'session',
-    'The address to which your plastic card is being mailed. It is null once the card is activated, and until this session has given the PIN',
+    'The address that you gave for a plastic card that is on its way. It is null for a renewal, and until this session has given the PIN',
   )
     .input(byId)
     .output(

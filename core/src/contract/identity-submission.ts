@@ -131,9 +131,14 @@ export type IdentityDocument = InferType<typeof identityDocument>;
 export type IdentitySubmission = InferType<typeof identitySubmission>;
 export type Address = PersonalDetails['address'];
 
-/** The parts of an address that are filled in, in the order in which they are written. */
-export const addressLines = ({ line1, line2, city, region, postalCode }: Address) =>
-  [line1, line2, city, region, postalCode].filter(Boolean);
+/** The parts of an address, in the order in which they are written. A missing part is empty. */
+export const addressLines = ({
+  line1,
+  line2 = '',
+  city,
+  region = '',
+  postalCode = '',
+}: Address) => [line1, line2, city, region, postalCode];
 
 /** The answers that we keep to prefill another try, besides the date of birth and the address. */
 export type Application = Pick<

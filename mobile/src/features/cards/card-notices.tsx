@@ -13,11 +13,7 @@ import { FailureNotice } from '../connection/notices';
 import { useOwnMoney } from '../membership/use-own-currency';
 import { useConfirmForCard } from './use-confirm-for-card';
 
-export function BlockedPinNotice({
-  card,
-}: {
-  card?: Pick<Card, 'id' | 'last4' | 'pinState'> | null;
-}) {
+export function BlockedPinNotice({ card }: { card?: Card | PlasticCard | null }) {
   const { t } = useTranslation();
   const { cards } = useApi();
   const confirm = useConfirmForCard(card ?? { last4: null });

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/client';
 import { fieldProblemsOf } from '../../api/failures';
+import { notPersisted } from '../../api/persisted-cache';
 import { useWrite } from '../../api/use-write';
 import { Button } from '../../ui/button';
 import { CopyableFact } from '../../ui/copy';
@@ -59,7 +60,7 @@ function Plastic({ plastic }: { plastic: PlasticCard }) {
   const money = useOwnMoney();
   const activation = useActivation(id);
   const mailedTo = useQuery(
-    cards.mailing.queryOptions({ input: { id }, enabled: delivery !== null }),
+    cards.mailing.queryOptions({ input: { id }, enabled: delivery !== null, ...notPersisted }),
   ).data?.to;
 
   return (

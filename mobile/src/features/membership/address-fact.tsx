@@ -13,6 +13,6 @@ export function AddressFact({
   country: Country;
 }) {
   const { t } = useTranslation();
-  const lines = [...addressLines(address), t(`countries.${country}`)];
+  const lines = [...addressLines(address), t(`countries.${country}`)].filter(Boolean);
   return <LargeFact label={label ?? t('onboarding.details.address')} value={lines.join(', ')} />;
 }

@@ -138,7 +138,7 @@ export async function getMailing({ db }: Services, actor: Actor, { id }: { id: s
   const card = await requireVisible(db, actor, await cardById(db, id).executeTakeFirst());
   requireOwnPlastic(card, actor);
   const { knowsPin } = await sessionOf(db, actor);
-  return { to: knowsPin ? card.shipTo : null };
+  return { to: knowsPin && card.state !== 'cancelled' ? card.shipTo : null };
 }
 
 export async function activatePlasticCard(

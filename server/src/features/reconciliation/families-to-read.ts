@@ -37,7 +37,7 @@ export const addToRotation = (db: Database, since: Date) =>
     on conflict do nothing`.execute(db);
 
 /** Returns up to `count` of the least recently read families. Any that the partner has deleted leave the rotation instead. */
-export async function takeTurns(db: Database, count: number) {
+export async function nextInRotation(db: Database, count: number) {
   const next = await db
     .selectFrom('cashStatements')
     .select('cashAccount')
@@ -47,7 +47,7 @@ export async function takeTurns(db: Database, count: number) {
     .execute();
   const inTurn = await families(db).where(isOneOf(next)).execute();
 
-  // The cursor stays, because a payment can still be returned.
+  // Keep the row, because the statement is read on from its cursor if a payment is returned.
   for (const { id, customerClosed } of inTurn)
     if (customerClosed)
       await db
