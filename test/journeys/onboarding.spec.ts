@@ -63,6 +63,38 @@ test('a correction to the details or the ID leads straight back to the summary',
   });
 });
 
+test.describe('on the summary after a restart', () => {
+  test.beforeEach(async ({ page, phone }) => {
+    await reachDocumentStep(phone);
+    await expect.poll(() => savedOnDevice(page)).toContain('"lostDocument":true');
+    await page.goto('/');
+    await phone.type('ID number', 'P1234567');
+    await phone.type('SSN or ITIN', '123-45-6789');
+    await takePhotos(phone);
+    await phone.tap('Continue');
+    await choosePin(phone, '739154');
+    await phone.tap('Change my details');
+  });
+
+  test('a corrected tax ID survives a visit to the ID step', async ({ phone }) => {
+    await phone.type('SSN or ITIN', '123-45-4321');
+    await phone.tap('Continue');
+    await phone.tap('Change my ID or photos');
+    await phone.type('ID number', 'P7654321');
+    await phone.tap('Continue');
+    await phone.sees('P7654321');
+    await phone.sees('Ending in 4321');
+  });
+
+  test('a tax ID that is taken out is not asked for again', async ({ phone }) => {
+    await phone.type('SSN or ITIN', '');
+    await phone.pick('Country', 'Philippines');
+    await phone.tap('Continue');
+    await phone.tap('Go on without it');
+    await phone.sees('Not given');
+  });
+});
+
 test('after a reload, Back is offered only where it leads somewhere', async ({ page, phone }) => {
   await fillDetails(phone);
   await expect.poll(() => savedOnDevice(page)).toContain('"gaveTaxId":true');

@@ -21,6 +21,7 @@ export function DetailsScreen() {
   const { t } = useTranslation();
   const [askingAboutTaxId, setAskingAboutTaxId] = useState(false);
   const proceed = useProceed();
+  const { amend } = useAnswers();
   const { control, submit } = useDetailsForm(({ taxId }) =>
     taxId ? proceed() : setAskingAboutTaxId(true),
   );
@@ -57,7 +58,10 @@ export function DetailsScreen() {
       {askingAboutTaxId && (
         <AskFirstSheet
           {...t('onboarding.details.withoutTaxId', { returnObjects: true })}
-          onYes={proceed}
+          onYes={() => {
+            amend({ gaveTaxId: false });
+            proceed();
+          }}
           onClose={() => setAskingAboutTaxId(false)}
         />
       )}
@@ -79,7 +83,7 @@ function useDetailsForm(onSaved: (details: PersonalDetails) => void) {
   const unsupportedCountries = useTerms().data?.unsupportedCountries ?? [];
   const form = useCheckedForm(personalDetails, {
     initial: read().details,
-    onEdit: (details) => amend({ details }),
+    onEdit: (details) => amend({ details, detailsEdits: (read().detailsEdits ?? 0) + 1 }),
   });
 
   function onValid(details: PersonalDetails) {

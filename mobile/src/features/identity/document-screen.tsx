@@ -24,7 +24,10 @@ type Values = IdentityDocument & Pick<PersonalDetails, 'taxId' | 'hasUsTaxId' | 
 
 const shape = identityDocument.concat(personalDetails.pick(['country', 'hasUsTaxId', 'taxId']));
 
-export function DocumentScreen() {
+/** The form has a copy of the tax ID, and can stay open beneath the details step. So it starts again when that is edited. */
+export const DocumentScreen = () => <DocumentForm key={useCurrentAnswers().detailsEdits} />;
+
+function DocumentForm() {
   const { t } = useTranslation();
   const { hasPin } = useMe();
   const { amend } = useAnswers();

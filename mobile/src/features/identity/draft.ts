@@ -27,6 +27,8 @@ export type StepName = (typeof onboardingSteps)[number];
 
 export interface Answers {
   details?: Partial<PersonalDetails>;
+  /** Counts the edits on the details step, so that the ID step can tell when its copy of them is stale. */
+  detailsEdits?: number;
   /** Saved even though the tax ID itself is not, so that we know to ask for it again. */
   gaveTaxId?: boolean;
   /** True if an ID number was given before the app last started, so that it and the photos have been lost. */
@@ -102,7 +104,8 @@ export const lacksTaxId = ({ details, gaveTaxId }: Answers) =>
 const detailsBesidesTaxId = personalDetails.omit(['taxId']);
 
 export function firstOpenStep(answers: Answers, { hasPin }: Me): StepName {
-  if ('problems' in check(detailsBesidesTaxId, answers.details)) return 'details';
+  const details = lacksTaxId(answers) ? detailsBesidesTaxId : personalDetails;
+  if ('problems' in check(details, answers.details)) return 'details';
   if (!answers.consent) return 'agreements';
   if (lacksTaxId(answers) || 'problems' in check(identityDocument, answers.document))
     return 'document';

@@ -1,7 +1,7 @@
 import { Redirect, Stack, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '../../api/me';
+import { entryFor, useMe } from '../../api/me';
 import { Column } from '../../ui/layout';
 import { withoutBackButton } from '../../ui/navigation';
 import { Notice } from '../../ui/notice';
@@ -30,9 +30,7 @@ export function Step({ name, children, ...screen }: StepProps) {
     needsResuming: me.kycNeeds.length > 0 || kycRejection === 'refused',
     // A reload also puts the tabs beneath this step, and they send a new person straight back here.
     isBackUseless:
-      kycState === 'none' &&
-      me.invitations.length === 0 &&
-      navigation.getState()?.routes.at(-2)?.name === '(tabs)',
+      entryFor(me) === '/onboarding' && navigation.getState()?.routes.at(-2)?.name === '(tabs)',
   }));
   if (opened.kycState === 'pending') return <Redirect href="/" />;
   if (opened.needsResuming) return <Redirect href="/onboarding" />;

@@ -1,7 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '../../api/me';
+import { entryFor, useMe } from '../../api/me';
 import { Button } from '../../ui/button';
 import { BottomBar, TabBar, tabScreenLayout } from '../../ui/tabs';
 import { useRememberAccount } from '../membership/account-screen';
@@ -9,14 +9,10 @@ import { useMembership } from '../membership/use-account';
 
 export function TabsLayout() {
   const { t } = useTranslation();
-  const { kycState, accounts, invitations } = useMe();
+  const entry = entryFor(useMe());
   const simple = useMembership()?.simpleView;
   useRememberAccount();
-  const isNew = kycState === 'none';
-
-  if (isNew && accounts.length === 0 && invitations.length > 0)
-    return <Redirect href="/invitation" />;
-  if (isNew) return <Redirect href="/onboarding" />;
+  if (entry) return <Redirect href={entry} />;
 
   const tabs = [
     { name: 'index', icon: 'home', label: t('home.title') } as const,
