@@ -132,13 +132,8 @@ export type IdentitySubmission = InferType<typeof identitySubmission>;
 export type Address = PersonalDetails['address'];
 
 /** The parts of an address, in the order in which they are written. A missing part is empty. */
-export const addressLines = ({
-  line1,
-  line2 = '',
-  city,
-  region = '',
-  postalCode = '',
-}: Address) => [line1, line2, city, region, postalCode];
+export const addressLines = (of: Address) =>
+  [of.line1, of.line2, of.city, of.region, of.postalCode].map((part) => part ?? '');
 
 /** The answers that we keep to prefill another try, besides the date of birth and the address. */
 export type Application = Pick<
