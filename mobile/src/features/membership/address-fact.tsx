@@ -1,5 +1,4 @@
-import type { Address, Country } from '@family/core';
-import { addressLines } from '@family/core';
+import { addressLines, type Address, type Country } from '@family/core';
 import { useTranslation } from 'react-i18next';
 import { LargeFact } from '../../ui/facts';
 

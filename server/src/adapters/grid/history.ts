@@ -1,8 +1,7 @@
 import { subDays } from 'date-fns';
 import { string, type InferType } from 'yup';
 import type { PartnerEvent } from '../../ports/partner-events';
-import type { BankRails } from '../../ports/payments';
-import { RETURN_WINDOW_DAYS } from '../../ports/payments';
+import { RETURN_WINDOW_DAYS, type BankRails } from '../../ports/payments';
 import { onError, type GridClient } from './client';
 import { instant, objectWithId, parse } from './parse';
 import { paymentEventOf } from './payment-events';

@@ -36,7 +36,7 @@ export const addToRotation = (db: Database, since: Date) =>
     select id, created_at from accounts where created_at >= ${since} order by 1
     on conflict do nothing`.execute(db);
 
-/** Returns up to `count` of the least recently read families. Any that the partner has deleted leave the rotation instead. */
+/** Up to `count` of the least recently read families. */
 export async function nextInRotation(db: Database, count: number) {
   const next = await db
     .selectFrom('cashStatements')
@@ -45,15 +45,13 @@ export async function nextInRotation(db: Database, count: number) {
     .orderBy('triedAt')
     .limit(count)
     .execute();
-  const inTurn = await families(db).where(isOneOf(next)).execute();
-
-  // Keep the row, because the statement is read on from its cursor if a payment is returned.
-  for (const { id, customerClosed } of inTurn)
-    if (customerClosed)
-      await db
-        .updateTable('cashStatements')
-        .set({ triedAt: null })
-        .where('cashAccount', '=', id)
-        .execute();
-  return inTurn.filter(({ customerClosed }) => !customerClosed);
+  return families(db).where(isOneOf(next)).execute();
 }
+
+/** For a customer whom the partner has deleted. The row stays, because its cursor is needed if a payment is returned. */
+export const dropFromRotation = (db: Database, cashAccount: string) =>
+  db
+    .updateTable('cashStatements')
+    .set({ triedAt: null })
+    .where('cashAccount', '=', cashAccount)
+    .execute();

@@ -9,7 +9,12 @@ import type { Services } from '../../services';
 import { applyFoundEvent } from '../partner-events/webhook-inbox';
 import { convertNewDeposits } from '../receiving/advance-due-deposits';
 import { cashDifferences, differences, type Difference } from './differences';
-import { activeFamilies, addToRotation, nextInRotation } from './families-to-read';
+import {
+  activeFamilies,
+  addToRotation,
+  dropFromRotation,
+  nextInRotation,
+} from './families-to-read';
 import { importStatement } from './import-statement';
 import { bookReturnShortfalls } from './return-shortfalls';
 
@@ -69,9 +74,11 @@ async function reconcileBank(services: Services, period: Period): Promise<void> 
   await importFor({ id: 'platform', customerId: null });
   await addToRotation(db, period.since);
   const active = await activeFamilies(db, [...customerIds]);
-  const inTurn = await nextInRotation(db, Math.max(active.length, FEWEST_IDLE_ACCOUNTS));
-  const families = new Map([...active, ...inTurn].map((family) => [family.id, family])).values();
-  await Readable.from(families).forEach(importFor, { concurrency: STATEMENTS_AT_ONCE });
+  const families = new Map(active.map((family) => [family.id, family]));
+  for (const family of await nextInRotation(db, Math.max(active.length, FEWEST_IDLE_ACCOUNTS)))
+    if (family.customerClosed) await dropFromRotation(db, family.id);
+    else families.set(family.id, family);
+  await Readable.from(families.values()).forEach(importFor, { concurrency: STATEMENTS_AT_ONCE });
 
   const unmatched = await cashDifferences(db)
     .where('unmatchedCash.cashAccount', '<>', 'issuer')
